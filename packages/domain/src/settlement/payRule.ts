@@ -1,0 +1,192 @@
+import { firstDayOf, isDay, lastDayOf, monthOf } from '../calendar';
+import type { Day } from '../calendar';
+import { fromBasisPoints, MAX_AMOUNT, toBasisPoints } from '../money';
+import { invalid } from '../refusal';
+import type { Refusal } from '../refusal';
+
+export const PAY_RULE_KINDS = [
+  'base',
+  'perMember',
+  'perGroupClass',
+  'excessClass',
+  'excessSales',
+  'salesPct',
+  'perPrivateClass',
+  'perHour',
+  'perAttendee',
+  'lessonValuePct',
+] as const;
+export type PayRuleKind = (typeof PAY_RULE_KINDS)[number];
+
+/** What an operator sets. `fieldsOf` says which of the optional fields a kind takes. */
+export interface PayRuleTerms {
+  kind: PayRuleKind;
+  /** In force from this day to `endsOn`, both included. */
+  startsOn: Day;
+  endsOn?: Day;
+  amount?: number;
+  pct?: number;
+  /** Classes for `excessClass`, money for `excessSales`, heads for `perAttendee`. */
+  threshold?: number;
+  maxHeads?: number;
+  classTypeIds?: string[];
+  minHeads?: number;
+  countNoShows?: boolean;
+  /** The rule earns only in a month whose net sales are strictly above this. */
+  aboveNetSales?: number;
+}
+
+export interface PayRule extends PayRuleTerms {
+  id: string;
+  instructorId: string;
+}
+
+export const PAY_RULE_FIELDS = [
+  'amount',
+  'pct',
+  'threshold',
+  'maxHeads',
+  'classTypeIds',
+  'minHeads',
+  'countNoShows',
+  'aboveNetSales',
+] as const;
+export type PayRuleField = (typeof PAY_RULE_FIELDS)[number];
+
+export interface KindFields {
+  required: readonly PayRuleField[];
+  optional: readonly PayRuleField[];
+}
+
+const SALES_OPTIONS = ['aboveNetSales'] as const;
+const CLASS_OPTIONS = ['classTypeIds', 'minHeads', 'countNoShows', 'aboveNetSales'] as const;
+
+const FIELDS: Record<PayRuleKind, KindFields> = {
+  base: { required: ['amount'], optional: SALES_OPTIONS },
+  perMember: { required: ['amount'], optional: CLASS_OPTIONS },
+  perGroupClass: { required: ['amount'], optional: CLASS_OPTIONS },
+  excessClass: { required: ['amount', 'threshold'], optional: CLASS_OPTIONS },
+  excessSales: { required: ['amount', 'threshold'], optional: SALES_OPTIONS },
+  salesPct: { required: ['pct'], optional: SALES_OPTIONS },
+  perPrivateClass: { required: ['amount'], optional: CLASS_OPTIONS },
+  perHour: { required: ['amount'], optional: CLASS_OPTIONS },
+  perAttendee: { required: ['amount'], optional: ['threshold', 'maxHeads', ...CLASS_OPTIONS] },
+  lessonValuePct: { required: ['pct'], optional: CLASS_OPTIONS },
+};
+
+export const fieldsOf = (kind: PayRuleKind): KindFields => FIELDS[kind];
+
+export const takesField = (kind: PayRuleKind, field: PayRuleField): boolean =>
+  FIELDS[kind].required.includes(field) || FIELDS[kind].optional.includes(field);
+
+export const countsClasses = (kind: PayRuleKind): boolean => takesField(kind, 'classTypeIds');
+
+/** Such a rule starts on a 1st and ends on a month's last day. */
+export const judgesWholeMonth = (kind: PayRuleKind): boolean =>
+  kind === 'perMember' || kind === 'excessClass' || kind === 'excessSales';
+
+export const isInForce = (rule: PayRuleTerms, first: Day, last: Day = first): boolean =>
+  rule.startsOn <= last && (rule.endsOn === undefined || rule.endsOn >= first);
+
+export const MAX_COUNT = 10_000;
+
+const FIELD_NAMES: Record<PayRuleField, string> = {
+  amount: 'amount',
+  pct: 'percentage',
+  threshold: 'threshold',
+  maxHeads: 'most heads paid',
+  classTypeIds: 'class types',
+  minHeads: 'minimum heads',
+  countNoShows: 'no-show option',
+  aboveNetSales: 'net sales condition',
+};
+
+type Problem = [field: string, code: string, message: string];
+
+export function percentageProblem(pct: number): string | undefined {
+  if (!(pct >= 0 && pct <= 100)) return 'Enter a percentage from 0 to 100.';
+  return fromBasisPoints(toBasisPoints(pct)) === pct ? undefined : 'Use at most two decimals.';
+}
+
+function amountProblem(amount: number): string | undefined {
+  if (amount < 0) return 'Enter an amount of 0 or more.';
+  if (amount > MAX_AMOUNT) return 'That amount is too large.';
+  return Number.isInteger(amount) ? undefined : 'That amount has too many decimals for the currency.';
+}
+
+const countProblem = (count: number, least: number): string | undefined =>
+  Number.isInteger(count) && count >= least && count <= MAX_COUNT
+    ? undefined
+    : `Enter a whole number from ${least} to 10,000.`;
+
+function valueProblem(rule: PayRuleTerms, field: PayRuleField): string | undefined {
+  if (field === 'countNoShows') return undefined;
+  if (field === 'classTypeIds') {
+    return rule.classTypeIds?.length === 0 ? 'Choose at least one class type.' : undefined;
+  }
+  const value = rule[field] ?? 0;
+  switch (field) {
+    case 'pct':
+      return percentageProblem(value);
+    case 'amount':
+    case 'aboveNetSales':
+      return amountProblem(value);
+    case 'threshold':
+      return rule.kind === 'excessSales' ? amountProblem(value) : countProblem(value, 0);
+    case 'minHeads':
+      return countProblem(value, 0);
+    case 'maxHeads':
+      return (
+        countProblem(value, 1) ??
+        (value <= (rule.threshold ?? 0) ? 'The most heads paid must be above the threshold.' : undefined)
+      );
+  }
+}
+
+function fieldProblems(rule: PayRuleTerms): Problem[] {
+  return PAY_RULE_FIELDS.flatMap((field): Problem[] => {
+    if (rule[field] === undefined) {
+      const required = FIELDS[rule.kind].required.includes(field);
+      return required ? [[field, 'ruleFieldMissing', `Enter the ${FIELD_NAMES[field]}.`]] : [];
+    }
+    if (!takesField(rule.kind, field)) {
+      if (rule[field] === false) return [];
+      return [[field, 'ruleFieldNotTaken', `This kind of rule takes no ${FIELD_NAMES[field]}.`]];
+    }
+    const message = valueProblem(rule, field);
+    return message ? [[field, 'ruleFieldInvalid', message]] : [];
+  });
+}
+
+function dateProblems({ kind, startsOn, endsOn }: PayRuleTerms): Problem[] {
+  if (!isDay(startsOn)) return [['startsOn', 'invalidDay', 'Enter a real date.']];
+  if (endsOn !== undefined && !isDay(endsOn)) return [['endsOn', 'invalidDay', 'Enter a real date.']];
+  if (endsOn !== undefined && endsOn < startsOn) {
+    return [['endsOn', 'datesReversed', 'The last day cannot be before the first day.']];
+  }
+  if (!judgesWholeMonth(kind)) return [];
+  const problems: Problem[] = [];
+  if (startsOn !== firstDayOf(monthOf(startsOn))) {
+    problems.push(['startsOn', 'wholeMonthRule', 'This rule judges a whole month, so it starts on a 1st.']);
+  }
+  if (endsOn !== undefined && endsOn !== lastDayOf(monthOf(endsOn))) {
+    problems.push([
+      'endsOn',
+      'wholeMonthRule',
+      'This rule judges a whole month, so it ends on the last day of one.',
+    ]);
+  }
+  return problems;
+}
+
+/** Everything wrong with a rule, each on its field. `path` prefixes the fields, as in `rules.0`. */
+export function payRuleProblems(rule: PayRuleTerms, path?: string): Refusal[] {
+  return [...fieldProblems(rule), ...dateProblems(rule)].map(([field, code, message]) =>
+    invalid(code, message, path ? `${path}.${field}` : field),
+  );
+}
+
+export function assertValidPayRule(rule: PayRuleTerms, path?: string): void {
+  const [problem] = payRuleProblems(rule, path);
+  if (problem) throw problem;
+}
