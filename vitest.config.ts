@@ -2,8 +2,13 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/*/src/**/*.test.ts', 'apps/server/src/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['packages/*/src/**/*.test.ts'] } },
+      // These run on SQLite, or on the PostgreSQL that TEST_DATABASE_URL names.
+      { extends: true, test: { name: 'server', include: ['apps/server/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'tools', include: ['scripts/**/*.test.ts'] } },
+    ],
   },
 });

@@ -1,0 +1,34 @@
+import { cp, readdir, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+import { build } from 'esbuild';
+import manifest from '../../package.json';
+
+const fromServer = createRequire(resolve('apps/server/package.json'));
+
+/** Writes dist/cli.js, its lazily loaded chunks, and the font that PDFs embed. */
+export async function bundleServer(): Promise<void> {
+  const previous = await readdir('dist').catch(() => []);
+  for (const name of previous) if (name !== 'web') await rm(`dist/${name}`, { recursive: true });
+
+  await build({
+    entryPoints: { cli: 'apps/server/src/cli/main.ts' },
+    // Chunks sit beside cli.js, so `import.meta.url` leads to the same folder from all of them.
+    outdir: 'dist',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+    // Bundled CommonJS packages still call `require` for Node's built-ins.
+    banner: {
+      js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });
+
+  const font = fromServer.resolve('pretendard/dist/public/static/alternative/Pretendard-Regular.ttf');
+  await cp(font, 'dist/fonts/Pretendard-Regular.ttf');
+  await cp(fromServer.resolve('pretendard/dist/LICENSE.txt'), 'dist/fonts/LICENSE.txt');
+}

@@ -1,0 +1,3 @@
+import { runAppScript } from './run';
+
+process.exitCode = await runAppScript('export:phones', process.argv.slice(2));
