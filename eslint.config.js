@@ -20,7 +20,7 @@ const APP_IMPORTS = [
 ];
 
 const PERMISSION_MODULES = {
-  group: ['expo-location', 'expo-camera', 'expo-notifications'],
+  group: ['expo-location', 'expo-camera', 'expo-notifications', 'expo-image-picker', 'react-native-maps'],
   message: 'Go through src/permissions or src/notifications, which keep the feature working when refused.',
 };
 

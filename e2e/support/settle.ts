@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+/** Waits until the page stops changing, or three seconds if it never does (a spinner, a countdown). */
+export async function settle(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    const started = performance.now();
+    let changed = started;
+    const observer = new MutationObserver(() => (changed = performance.now()));
+    observer.observe(document.body, {
+      attributes: true,
+      characterData: true,
+      childList: true,
+      subtree: true,
+    });
+    while (performance.now() - changed < 150 && performance.now() - started < 3000) {
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  });
+}
