@@ -1,0 +1,44 @@
+import { NOT_HELD_REASONS, RULE_MISSES, whyNotHeld, whyRuleMisses } from './classes';
+import type { SessionRecord } from './inputs';
+import type { RuleLine } from './lines';
+import { countsClasses, isInForce } from './payRule';
+import type { Statement } from './settle';
+
+/** From the widest miss to the nearest. */
+const LINE_MISSES = [...RULE_MISSES, 'salesCondition'] as const;
+
+/** `coveredByBase`: the instructor is salaried, with no rule that counts classes. */
+export const LEFT_OUT_REASONS = [...NOT_HELD_REASONS, ...LINE_MISSES, 'coveredByBase', 'noRule'] as const;
+export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
+
+export interface ClassOutcome {
+  session: SessionRecord;
+  held: boolean;
+  /** Why no line counts the class; null when one does. */
+  reason: LeftOutReason | null;
+  /** The lines that pass over this held class, even if another counts it. */
+  missedBy: { lineId: string; reason: (typeof LINE_MISSES)[number] }[];
+}
+
+/** What became of each of an instructor's sessions. */
+export function classOutcomes({ work, lines }: Statement): ClassOutcome[] {
+  const ruleLines = lines.filter((line): line is RuleLine => line.type === 'rule');
+  const classLines = ruleLines.filter(({ rule }) => countsClasses(rule.kind));
+  const salaried = (session: SessionRecord): boolean =>
+    ruleLines.some(
+      ({ rule, amount }) => rule.kind === 'base' && amount > 0 && isInForce(rule, session.day),
+    ) && !classLines.some(({ rule }) => isInForce(rule, session.day));
+
+  return work.sessions.map((session): ClassOutcome => {
+    const notHeld = whyNotHeld(session, work.now);
+    if (notHeld) return { session, held: false, reason: notHeld, missedBy: [] };
+    const missedBy = classLines.flatMap(({ id, rule, conditionMet }): ClassOutcome['missedBy'] => {
+      const reason = whyRuleMisses(rule, session, work.now) ?? (conditionMet ? undefined : 'salesCondition');
+      return reason ? [{ lineId: id, reason }] : [];
+    });
+    if (missedBy.length < classLines.length) return { session, held: true, reason: null, missedBy };
+    if (salaried(session)) return { session, held: true, reason: 'coveredByBase', missedBy };
+    const nearest = LINE_MISSES.filter((miss) => missedBy.some(({ reason }) => reason === miss)).pop();
+    return { session, held: true, reason: nearest ?? 'noRule', missedBy };
+  });
+}

@@ -1,0 +1,110 @@
+import { lastDayOf } from '../calendar';
+import type { Day } from '../calendar';
+import { isHeld, noShowsOf } from './classes';
+import type { MonthInputs, Sale, SessionRecord } from './inputs';
+import { classOutcomes } from './leftOut';
+import type { LeftOutReason } from './leftOut';
+import type { Statement } from './settle';
+import { totalOf } from './workload';
+
+export const REVIEW_KINDS = [
+  'noInstructor',
+  'unpaidClass',
+  'emptyGroupClass',
+  'selfMarkedAttendance',
+  'uncreditedSale',
+  'bonusLostToRefund',
+  'negativeTotal',
+  'leaverDebt',
+  'unusualTotal',
+] as const;
+export type ReviewKind = (typeof REVIEW_KINDS)[number];
+
+/** Something that is probably wrong. It never blocks the lock. */
+export interface Finding {
+  kind: ReviewKind;
+  instructorId: string | null;
+  session?: SessionRecord;
+  sale?: Sale;
+  lineId?: string;
+  reason?: LeftOutReason;
+  /** Visits that the instructor marked. */
+  count?: number;
+  /** The sale, the month's refunds, the total or the debt. */
+  amount?: number;
+  previousAmount?: number;
+}
+
+export interface ReviewContext {
+  /** By session: the visits that its own instructor marked as attended. */
+  selfMarked: ReadonlyMap<string, number>;
+  /** By instructor. */
+  lastDays: ReadonlyMap<string, Day | null>;
+  previousTotals: ReadonlyMap<string, number>;
+}
+
+const UNUSUAL_CHANGE_PCT = 30;
+
+function sessionFindings({ sessions, now }: MonthInputs, { selfMarked }: ReviewContext): Finding[] {
+  return sessions
+    .filter((session) => isHeld(session, now))
+    .flatMap((session) => {
+      const about = { session, instructorId: session.instructorId };
+      const findings: Finding[] = [];
+      if (session.instructorId === null) findings.push({ kind: 'noInstructor', ...about });
+      if (session.kind === 'group' && session.attended.count === 0) {
+        findings.push({ kind: 'emptyGroupClass', ...about, count: noShowsOf(session, now) });
+      }
+      const count = selfMarked.get(session.id);
+      if (count) findings.push({ kind: 'selfMarkedAttendance', ...about, count });
+      return findings;
+    });
+}
+
+function statementFindings(statement: Statement, context: ReviewContext): Finding[] {
+  const { work, lines, payout } = statement;
+  const instructorId = work.payee.id;
+  const findings: Finding[] = [];
+
+  for (const { session, held, reason } of classOutcomes(statement)) {
+    if (held && reason && reason !== 'coveredByBase') {
+      findings.push({ kind: 'unpaidClass', instructorId, session, reason });
+    }
+  }
+
+  const refunded = totalOf(work.refunds);
+  for (const line of lines) {
+    if (line.type !== 'rule') continue;
+    const short = line.thresholds.filter(({ toGo }) => toGo > 0);
+    if (short.length > 0 && short.every(({ measure, toGo }) => measure === 'netSales' && toGo <= refunded)) {
+      findings.push({ kind: 'bonusLostToRefund', instructorId, lineId: line.id, amount: refunded });
+    }
+  }
+
+  if (payout.total < 0) findings.push({ kind: 'negativeTotal', instructorId, amount: payout.total });
+  const lastDay = context.lastDays.get(instructorId);
+  if (lastDay && lastDay <= lastDayOf(work.month) && payout.carriedOut < 0) {
+    findings.push({ kind: 'leaverDebt', instructorId, amount: payout.carriedOut });
+  }
+
+  const previousAmount = context.previousTotals.get(instructorId) ?? 0;
+  const change = Math.abs(payout.total - previousAmount);
+  if (previousAmount > 0 && change * 100 > previousAmount * UNUSUAL_CHANGE_PCT) {
+    findings.push({ kind: 'unusualTotal', instructorId, amount: payout.total, previousAmount });
+  }
+  return findings;
+}
+
+export function reviewMonth(
+  inputs: MonthInputs,
+  statements: readonly Statement[],
+  context: ReviewContext,
+): Finding[] {
+  return [
+    ...sessionFindings(inputs, context),
+    ...inputs.sales
+      .filter((sale) => sale.instructorId === null && sale.amount > 0)
+      .map((sale): Finding => ({ kind: 'uncreditedSale', instructorId: null, sale, amount: sale.amount })),
+    ...statements.flatMap((statement) => statementFindings(statement, context)),
+  ];
+}
