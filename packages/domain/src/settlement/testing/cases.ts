@@ -8,6 +8,8 @@ import { dayAt } from '../../zones';
 import type { Adjustment, MonthInputs, Refund, Sale, SessionRecord, Tally, Visit } from '../inputs';
 import type { PayRule } from '../payRule';
 import { commissionRules } from '../ruleLines';
+import { settleMonth } from '../settle';
+import type { Settlement } from '../settle';
 import type { Withholding } from '../withholding';
 import { totalOf } from '../workload';
 
@@ -80,12 +82,18 @@ export function readCases(path = process.env.SETTLEMENT_CASES): SettlementCase[]
   ) as SettlementCase[];
 }
 
+const lineKey = ({ ruleId, refundId }: ExpectedLine): string => `${ruleId} ${refundId ?? ''}`;
+
 /** The format lists lines in any order, and only those that are not zero. */
-export const comparableLines = (lines: readonly ExpectedLine[]): string[] =>
-  lines
-    .filter(({ amount }) => amount !== 0)
-    .map(({ ruleId, refundId, amount }) => [ruleId, refundId, amount].join(' '))
-    .sort();
+export const comparable = (figures: ExpectedMonth): ExpectedMonth => ({
+  ...figures,
+  instructors: Object.fromEntries(
+    Object.entries(figures.instructors).map(([id, statement]) => {
+      const lines = statement.lines.filter(({ amount }) => amount !== 0);
+      return [id, { ...statement, lines: lines.sort((a, b) => lineKey(a).localeCompare(lineKey(b))) }];
+    }),
+  ),
+});
 
 export function visitValueOf(scenario: Scenario, paymentId: string | undefined): number {
   const purchase = scenario.payments.find(({ id }) => id === paymentId);
@@ -184,3 +192,36 @@ export function inputsOf(
       ),
   };
 }
+
+/** Settles consecutive months, the first with nothing carried in. */
+export function settleInOrder(scenario: Scenario, months: readonly Month[]): Settlement[] {
+  let carried = new Map<string, number>();
+  return months.map((month) => {
+    const settlement = settleMonth(inputsOf(scenario, month, carried));
+    carried = new Map(settlement.statements.map(({ work, payout }) => [work.payee.id, payout.carriedOut]));
+    return settlement;
+  });
+}
+
+/** A settlement in the terms of a case's `expected`. */
+export const figuresOf = ({ statements, totals }: Settlement): ExpectedMonth => ({
+  income: totals.income,
+  expenses: totals.expenses,
+  instructors: Object.fromEntries(
+    statements.map(({ work, lines, payout: { total, carriedIn, withheld, payable } }) => [
+      work.payee.id,
+      {
+        netSales: work.netSales,
+        lines: lines.flatMap((line): ExpectedLine[] => {
+          if (line.type === 'rule') return [{ ruleId: line.rule.id, amount: line.amount }];
+          if (line.type !== 'refund') return [];
+          return [{ ruleId: line.rule.id, refundId: line.refund.id, amount: line.amount }];
+        }),
+        total,
+        carriedIn,
+        withheld,
+        payable,
+      },
+    ]),
+  ),
+});
