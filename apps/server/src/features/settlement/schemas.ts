@@ -1,0 +1,251 @@
+import { z } from 'zod';
+import { CURRENCIES } from '@facility/domain/money';
+import { LEFT_OUT_REASONS } from '@facility/domain/settlement/leftOut';
+import { LINE_UNITS } from '@facility/domain/settlement/lines';
+import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
+import { REVIEW_KINDS } from '@facility/domain/settlement/review';
+import { TAX_KINDS } from '@facility/domain/settlement/withholding';
+import { CLASS_COLOURS, CLASS_KINDS, PAYMENT_METHODS } from '@facility/domain/vocabulary';
+
+const text = z.string();
+const number = z.number();
+/** Null once the person has deleted their account. */
+const personName = text.nullable();
+
+/** The shape alone: `assertValidPayRule` judges the values, so that each refusal has its own sentence. */
+export const payRuleTerms = z.object({
+  kind: z.enum(PAY_RULE_KINDS),
+  startsOn: text.max(10),
+  endsOn: text.max(10).optional(),
+  amount: number.optional(),
+  pct: number.optional(),
+  threshold: number.optional(),
+  maxHeads: number.optional(),
+  classTypeIds: z.array(z.uuid()).max(200).optional(),
+  minHeads: number.optional(),
+  countNoShows: z.boolean().optional(),
+  aboveNetSales: number.optional(),
+});
+
+export const withholding = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('none') }),
+  z.object({ kind: z.literal('percent'), pct: number }),
+  z.object({ kind: z.literal('koreanFreelancer') }),
+]);
+
+const ruleView = payRuleTerms.extend({ id: text, classTypeNames: z.array(text).optional() });
+
+const classView = z.object({
+  sessionId: text,
+  className: text,
+  classKind: z.enum(CLASS_KINDS),
+  colour: z.enum(CLASS_COLOURS),
+  day: text,
+  startTime: text,
+  endTime: text,
+  minutes: number,
+  attended: number,
+  noShows: number,
+});
+
+export const paymentView = z.object({
+  paymentId: text,
+  type: z.enum(['purchase', 'refund']),
+  day: text,
+  /** Negative for a refund. */
+  amount: number,
+  method: z.enum(PAYMENT_METHODS),
+  memberId: text,
+  memberName: personName,
+  passName: text,
+  /** The purchase itself, or the one that a refund undoes. */
+  saleId: text,
+  saleMonth: text,
+  instructorId: text.nullable(),
+  instructorName: text.nullable(),
+});
+
+const adjustmentView = z.object({
+  id: text,
+  month: text,
+  amount: number,
+  reason: text,
+  correctsMonth: text.nullable(),
+  saleId: text.nullable(),
+  authorId: text,
+  authorName: personName,
+  createdAt: text,
+  day: text,
+});
+
+const working = { id: text, quantity: number, unit: z.enum(LINE_UNITS), amount: number };
+
+export const lineView = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('rule'),
+    ...working,
+    rule: ruleView,
+    conditionMet: z.boolean(),
+    thresholds: z.array(
+      z.object({
+        measure: z.enum(['classes', 'netSales']),
+        threshold: number,
+        current: number,
+        toGo: number,
+      }),
+    ),
+  }),
+  z.object({ type: z.literal('refund'), ...working, rule: ruleView, refund: paymentView }),
+  z.object({ type: z.literal('adjustment'), ...working, adjustment: adjustmentView }),
+  z.object({ type: z.literal('reversal'), ...working, adjustment: adjustmentView, refund: paymentView }),
+]);
+
+const member = { memberId: text, memberName: personName };
+
+export const factView = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('days'), quantity: number, from: text, to: text }),
+  z.object({ type: z.literal('class'), quantity: number, class: classView, heads: number }),
+  z.object({ type: z.literal('member'), quantity: number, ...member, visits: number }),
+  z.object({
+    type: z.literal('visit'),
+    quantity: number,
+    ...member,
+    ...classView.pick({ sessionId: true, className: true, day: true, startTime: true }).shape,
+    noShow: z.boolean(),
+  }),
+  z.object({ type: z.literal('payment'), quantity: number, payment: paymentView }),
+  z.object({ type: z.literal('adjustment'), quantity: number, adjustment: adjustmentView }),
+]);
+
+const leftOutReason = z.enum(LEFT_OUT_REASONS);
+
+/** A session and what became of it. `reason` says why no line counts it. */
+export const classOutcomeView = classView.extend({
+  held: z.boolean(),
+  reason: leftOutReason.nullable(),
+  missedBy: z.array(z.object({ lineId: text, reason: leftOutReason })),
+});
+
+export const leftOutView = classView.extend({ reason: leftOutReason });
+
+const lockView = z.object({ at: text, day: text, byId: text, byName: personName });
+
+const period = {
+  month: text,
+  currency: z.enum(CURRENCIES),
+  state: z.enum(['draft', 'locked']),
+  lock: lockView.nullable(),
+};
+
+const payout = z.object({
+  total: number,
+  carriedIn: number,
+  gross: number,
+  taxes: z.array(z.object({ kind: z.enum(TAX_KINDS), pct: number, base: number, amount: number })),
+  withheld: number,
+  payable: number,
+  carriedOut: number,
+});
+
+export const statementRow = payout.extend({
+  instructorId: text,
+  instructorName: text,
+  lastDay: text.nullable(),
+  netSales: number,
+  heldClasses: number,
+  leftOutClasses: number,
+  /** Whether any pay rule is in force in the month. */
+  hasRules: z.boolean(),
+});
+
+export const statementBody = statementRow.extend({ withholding, lines: z.array(lineView) });
+
+export const statementView = statementBody.extend({ ...period, paidOn: text.nullable() });
+
+const incomeGroup = z.object({ count: number, amount: number });
+
+export const totalsView = z.object({
+  income: number,
+  /** Refund amounts are negative. `earlierRefunds` undo sales of earlier months. */
+  incomeGroups: z.object({ sales: incomeGroup, refunds: incomeGroup, earlierRefunds: incomeGroup }),
+  instructorPay: number,
+  otherExpenses: number,
+  expenses: number,
+  result: number,
+});
+
+export const chartMonth = totalsView
+  .pick({ income: true, expenses: true, result: true })
+  .extend({ month: text, state: period.state });
+
+export const lockBlocker = z.object({
+  code: z.enum(['monthNotEnded', 'noShowsPending', 'earlierMonthOpen']),
+  message: text,
+  /** The month to lock first. */
+  month: text.optional(),
+});
+
+export const overview = totalsView.extend({
+  ...period,
+  /** The facility's running month. */
+  currentMonth: text,
+  previous: chartMonth,
+  instructors: z.array(statementRow.extend({ paidOn: text.nullable() })),
+  /** To send with the lock. */
+  fingerprint: text,
+  /** Why a draft cannot be locked yet. */
+  lockBlocker: lockBlocker.nullable(),
+});
+
+export const historyMonth = z.object({
+  month: text,
+  state: period.state,
+  total: number,
+  payable: number,
+  paidOn: text.nullable(),
+});
+
+export const expenseView = z.object({ id: text, month: text, label: text, amount: number });
+
+export const findingView = z.object({
+  kind: z.enum(REVIEW_KINDS),
+  instructorId: text.nullable(),
+  instructorName: text.nullable(),
+  class: classView.optional(),
+  payment: paymentView.optional(),
+  lineId: text.optional(),
+  reason: leftOutReason.optional(),
+  /** Visits that the instructor marked, or an empty class's no-shows. */
+  count: number.optional(),
+  /** The sale, the month's refunds, the total or the debt. */
+  amount: number.optional(),
+  previousAmount: number.optional(),
+});
+
+/** Only the kinds with findings, each with its first few. */
+export const reviewView = z.object({
+  groups: z.array(z.object({ kind: z.enum(REVIEW_KINDS), count: number, items: z.array(findingView) })),
+});
+
+export const previewView = z.object({ before: statementView, after: statementBody, difference: number });
+
+export type RuleView = z.infer<typeof ruleView>;
+export type ClassView = z.infer<typeof classView>;
+export type PaymentView = z.infer<typeof paymentView>;
+export type AdjustmentView = z.infer<typeof adjustmentView>;
+export type LineView = z.infer<typeof lineView>;
+export type FactView = z.infer<typeof factView>;
+export type ClassOutcomeView = z.infer<typeof classOutcomeView>;
+export type LeftOutView = z.infer<typeof leftOutView>;
+export type LockView = z.infer<typeof lockView>;
+export type StatementRow = z.infer<typeof statementRow>;
+export type StatementBody = z.infer<typeof statementBody>;
+export type StatementView = z.infer<typeof statementView>;
+export type ChartMonth = z.infer<typeof chartMonth>;
+export type LockBlocker = z.infer<typeof lockBlocker>;
+export type Overview = z.infer<typeof overview>;
+export type HistoryMonth = z.infer<typeof historyMonth>;
+export type ExpenseView = z.infer<typeof expenseView>;
+export type FindingView = z.infer<typeof findingView>;
+export type ReviewView = z.infer<typeof reviewView>;
+export type PreviewView = z.infer<typeof previewView>;
