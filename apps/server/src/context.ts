@@ -1,0 +1,47 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import type { Database } from './database/database';
+import { migrate } from './database/migrate';
+import { settleSetting } from './database/settings';
+import type { Clock } from './services/clock';
+import type { CodeSender } from './services/codeSender';
+import type { PaymentService } from './services/paymentService';
+import { StartupError } from './startupError';
+
+export type Mode = 'local' | 'live';
+
+export interface Services {
+  mode: Mode;
+  database: Database;
+  clock: Clock;
+  codeSender: CodeSender;
+  /** Null where the operator has configured none: passes are then sold at the desk only. */
+  payments: PaymentService | null;
+  /** How long one call to the payment service is waited for. */
+  paymentTimeoutMs: number;
+}
+
+/** What every use case is given. */
+export interface Context extends Services {
+  /** A keyed hash in hex. `purpose` keeps one use's signatures from passing for another's. */
+  sign(purpose: string, text: string): string;
+}
+
+export const newSigningKey = (): string => randomBytes(32).toString('hex');
+
+export async function openContext(services: Services): Promise<Context> {
+  const { db } = services.database;
+  await migrate(services.database);
+  const storedMode = await settleSetting(db, 'mode', services.mode);
+  if (storedMode !== services.mode) {
+    throw new StartupError(
+      storedMode === 'live'
+        ? 'This database belongs to a live server. Set PUBLIC_URL, or name another database.'
+        : 'This database was made in local mode. Run `facility-booking go-live` first, or name another database.',
+    );
+  }
+  const key = await settleSetting(db, 'signingKey', newSigningKey());
+  return {
+    ...services,
+    sign: (purpose, text) => createHmac('sha256', key).update(`${purpose}\n${text}`).digest('hex'),
+  };
+}

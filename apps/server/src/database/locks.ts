@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { isPostgres } from './database';
+import type { Tx } from './database';
+
+export interface Locks {
+  facilities?: readonly string[];
+  /** Shuts every other writer out of `facilities`, which makes session and pass locks needless. */
+  exclusive?: boolean;
+  /** User ids, or the member id of someone with no account: see `personKey`. */
+  people?: readonly string[];
+  sessions?: readonly string[];
+  passes?: readonly string[];
+}
+
+const ORDER = ['facilities', 'people', 'sessions', 'passes'] as const;
+
+interface Held {
+  keys: Set<string>;
+  rank: number;
+  exclusive: boolean;
+}
+
+const heldBy = new WeakMap<Tx, Held>();
+
+export const personKey = (member: { id: string; userId: string | null }): string =>
+  member.userId ?? member.id;
+
+/**
+ * The only place that takes locks. Each kind is taken in one call and in `ORDER`, so no two transactions can
+ * wait for each other. Asking again for a held lock is free. Read what a lock guards only after taking it.
+ * SQLite has one writer and needs no locks, but the order is checked there too, so every test run checks it.
+ */
+export async function takeLocks(tx: Tx, locks: Locks): Promise<void> {
+  const held = heldBy.get(tx) ?? { keys: new Set<string>(), rank: -1, exclusive: false };
+  heldBy.set(tx, held);
+  if (locks.exclusive && !held.exclusive && held.rank >= 0)
+    throw new Error('An exclusive lock must come first');
+  held.exclusive ||= locks.exclusive ?? false;
+
+  const calls = ORDER.flatMap((kind, rank) => {
+    if (held.exclusive && (kind === 'sessions' || kind === 'passes')) return [];
+    const wanted = new Set(locks[kind]?.map((id) => `${kind} ${id}`));
+    const keys = [...wanted].filter((key) => !held.keys.has(key)).sort();
+    if (keys.length === 0) return [];
+    if (rank <= held.rank) throw new Error(`Locks on ${kind} asked for after ${ORDER[held.rank]}`);
+    held.rank = rank;
+    const shared = kind === 'facilities' && !held.exclusive;
+    return keys.map((key) => {
+      held.keys.add(key);
+      return { key, shared };
+    });
+  });
+  if (calls.length === 0 || !isPostgres(tx)) return;
+
+  await sql`
+    select case when shared then pg_advisory_xact_lock_shared(hashtextextended(key, 0))
+      else pg_advisory_xact_lock(hashtextextended(key, 0)) end
+    from unnest(${calls.map((call) => call.key)}::text[], ${calls.map((call) => call.shared)}::boolean[])
+      as wanted (key, shared)`.execute(tx);
+}

@@ -1,0 +1,86 @@
+import type { Statement } from '../statement';
+
+export const facilities: Statement[] = [
+  `create table facilities (
+    id text primary key,
+    "ownerId" text not null references users (id),
+    name text not null,
+    description text not null default '',
+    sports text not null,
+    lat double precision,
+    lng double precision,
+    "areaText" text not null,
+    "searchName" text not null,
+    "searchArea" text not null,
+    "timeZone" text not null,
+    currency text not null,
+    "openHours" text not null,
+    "cancelWindowHours" integer not null default 3,
+    "refundFeeBasisPoints" integer not null default 0,
+    "houseRules" text not null default '',
+    "lockedThrough" text,
+    "createdAt" bigint not null,
+    "closedAt" bigint
+  )`,
+  `create index facilities_by_owner on facilities ("ownerId")`,
+  `create index facilities_by_name on facilities ("searchName", id)`,
+  `create table photos (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    "mediaType" text not null,
+    "createdAt" bigint not null,
+    bytes blob not null
+  )`,
+  `create index photos_by_facility on photos ("facilityId", id)`,
+  `create table managers (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    "userId" text references users (id),
+    name text not null,
+    contact text,
+    "createdAt" bigint not null,
+    unique ("facilityId", contact)
+  )`,
+  `create index managers_by_user on managers ("userId")`,
+  `create table instructors (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    "userId" text references users (id),
+    name text not null,
+    contact text,
+    sports text not null default '[]',
+    bio text not null default '',
+    availability text not null default '[]',
+    "withholdingKind" text not null default 'none',
+    "withholdingBasisPoints" integer,
+    "hiredOn" text,
+    "lastDay" text,
+    "createdAt" bigint not null,
+    unique ("facilityId", contact),
+    unique ("userId", "facilityId")
+  )`,
+  `create table "classTypes" (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    name text not null,
+    sport text not null,
+    kind text not null,
+    capacity integer not null check (capacity > 0),
+    colour text not null,
+    minutes integer not null check (minutes > 0),
+    "archivedAt" bigint
+  )`,
+  `create index class_types_by_facility on "classTypes" ("facilityId")`,
+  `create table "passTypes" (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    name text not null,
+    kind text not null,
+    sessions integer,
+    days integer,
+    price bigint not null check (price >= 0),
+    "allowedClassTypeIds" text not null,
+    "archivedAt" bigint
+  )`,
+  `create index pass_types_by_facility on "passTypes" ("facilityId")`,
+];

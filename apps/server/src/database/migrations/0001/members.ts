@@ -1,0 +1,73 @@
+import type { Statement } from '../statement';
+
+export const members: Statement[] = [
+  `create table levels (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    name text not null,
+    rank integer not null,
+    "mileageBasisPoints" integer not null,
+    "archivedAt" bigint
+  )`,
+  `create index levels_by_facility on levels ("facilityId")`,
+  `create table members (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    "userId" text references users (id),
+    name text not null,
+    contact text,
+    phone text,
+    "phoneLast4" text,
+    "searchName" text not null,
+    "levelId" text references levels (id),
+    "inflowSource" text not null,
+    availability text not null default '[]',
+    mileage bigint not null default 0,
+    listed integer not null default 1,
+    "joinedAt" bigint,
+    "createdAt" bigint not null,
+    "deletedAt" bigint,
+    unique (contact, "facilityId")
+  )`,
+  `create index members_by_user on members ("userId", "facilityId")`,
+  `create index members_by_name on members ("facilityId", "searchName", id)`,
+  `create index members_by_last4 on members ("facilityId", "phoneLast4")`,
+  `create index members_by_joining on members ("facilityId", "joinedAt")`,
+  // "purchaseId" has no foreign key because payments point here, and a cycle would leave no order to insert in.
+  `create table memberships (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    "memberId" text not null references members (id),
+    "passTypeId" text not null references "passTypes" (id),
+    name text not null,
+    kind text not null,
+    "allowedClassTypeIds" text not null,
+    terms text not null,
+    "totalSessions" integer,
+    "remainingSessions" integer,
+    "totalDays" integer,
+    "startsOn" text not null,
+    "endsOn" text not null,
+    state text not null default 'active',
+    origin text not null,
+    "previousId" text references memberships (id),
+    "purchaseId" text,
+    value bigint not null check (value >= 0),
+    "visitValue" bigint not null check ("visitValue" >= 0),
+    "createdAt" bigint not null,
+    "endedAt" bigint,
+    constraint balance_within_pass check ("remainingSessions" between 0 and "totalSessions")
+  )`,
+  `create index memberships_by_member on memberships ("memberId", "endsOn")`,
+  `create index memberships_by_end on memberships ("facilityId", "endsOn")`,
+  `create index memberships_by_purchase on memberships ("purchaseId")`,
+  `create table freezes (
+    id text primary key,
+    "membershipId" text not null references memberships (id),
+    "startsOn" text not null,
+    "endsOn" text not null,
+    "createdAt" bigint not null,
+    check ("startsOn" <= "endsOn")
+  )`,
+  `create index freezes_by_membership on freezes ("membershipId")`,
+];

@@ -1,0 +1,34 @@
+import type { Instant, WeeklyBlock } from '@facility/domain/calendar';
+import type { Role } from '@facility/domain/vocabulary';
+import type { Generated } from 'kysely';
+import type { Json } from './columns';
+
+export interface AccountTables {
+  settings: { key: 'mode' | 'signingKey' | 'sampleAccounts' | 'standInPayments'; value: string };
+  users: {
+    id: string;
+    /** The screens last chosen. It grants nothing. */
+    role: Role;
+    name: Generated<string>;
+    /** `phone` and `email` were verified by code. */
+    phone: string | null;
+    email: string | null;
+    /** An unverified number for the kiosk. It claims nothing. */
+    kioskPhone: string | null;
+    availability: Generated<Json<WeeklyBlock[]>>;
+    createdAt: Instant;
+    deletedAt: Instant | null;
+  };
+  tokens: {
+    hash: string;
+    kind: 'access' | 'refresh' | 'kiosk';
+    /** Shared by every token that descends from one sign-in. */
+    signInId: string;
+    userId: string;
+    /** The facility of a kiosk token. */
+    facilityId: string | null;
+    expiresAt: Instant;
+  };
+  signInCodes: { contactHash: string; codeHash: string; expiresAt: Instant };
+  attempts: { key: string; count: number; resetsAt: Instant };
+}

@@ -1,0 +1,76 @@
+import type { Day, Instant, Month, WeeklyBlock } from '@facility/domain/calendar';
+import type { Currency } from '@facility/domain/money';
+import type { ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
+import type { Generated } from 'kysely';
+import type { Json } from './columns';
+
+interface StaffRecord {
+  id: string;
+  facilityId: string;
+  /** Set once someone has verified `contact`. */
+  userId: string | null;
+  name: string;
+  contact: string | null;
+  createdAt: Instant;
+}
+
+export interface FacilityTables {
+  facilities: {
+    id: string;
+    ownerId: string;
+    name: string;
+    description: Generated<string>;
+    sports: Json<Sport[]>;
+    lat: number | null;
+    lng: number | null;
+    areaText: string;
+    /** `name` and `areaText` through `foldForSearch`. */
+    searchName: string;
+    searchArea: string;
+    timeZone: string;
+    currency: Currency;
+    openHours: Json<WeeklyBlock[]>;
+    cancelWindowHours: Generated<number>;
+    refundFeeBasisPoints: Generated<number>;
+    houseRules: Generated<string>;
+    lockedThrough: Month | null;
+    createdAt: Instant;
+    closedAt: Instant | null;
+  };
+  photos: { id: string; facilityId: string; mediaType: string; bytes: Buffer; createdAt: Instant };
+  managers: StaffRecord;
+  instructors: StaffRecord & {
+    sports: Generated<Json<Sport[]>>;
+    bio: Generated<string>;
+    availability: Generated<Json<WeeklyBlock[]>>;
+    withholdingKind: Generated<'none' | 'percent' | 'koreanFreelancer'>;
+    withholdingBasisPoints: number | null;
+    hiredOn: Day | null;
+    lastDay: Day | null;
+  };
+  classTypes: {
+    id: string;
+    facilityId: string;
+    name: string;
+    sport: Sport;
+    kind: ClassKind;
+    capacity: number;
+    colour: ClassColour;
+    /** The length of a free slot, and the default length of a session. */
+    minutes: number;
+    archivedAt: Instant | null;
+  };
+  passTypes: {
+    id: string;
+    facilityId: string;
+    name: string;
+    kind: PassKind;
+    /** 1 for a one-time ticket, null for a period pass. */
+    sessions: number | null;
+    /** How long it is valid. Null for a one-time ticket. */
+    days: number | null;
+    price: number;
+    allowedClassTypeIds: Json<string[]>;
+    archivedAt: Instant | null;
+  };
+}

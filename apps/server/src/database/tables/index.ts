@@ -1,0 +1,22 @@
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { AccountTables } from './accounts';
+import type { FacilityTables } from './facilities';
+import type { MemberTables } from './members';
+import type { MessageTables } from './messages';
+import type { PayTables } from './pay';
+import type { PaymentTables } from './payments';
+import type { ScheduleTables } from './schedule';
+
+export interface Tables
+  extends
+    AccountTables,
+    FacilityTables,
+    MemberTables,
+    ScheduleTables,
+    PaymentTables,
+    MessageTables,
+    PayTables {}
+
+export type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;
+export type NewRow<Name extends keyof Tables> = Insertable<Tables[Name]>;
+export type RowChanges<Name extends keyof Tables> = Updateable<Tables[Name]>;

@@ -1,0 +1,67 @@
+import type { Day, Instant, WeeklyBlock } from '@facility/domain/calendar';
+import type { InflowSource, PassKind } from '@facility/domain/vocabulary';
+import type { Generated } from 'kysely';
+import type { Flag, Json } from './columns';
+
+export interface PassTerms {
+  cancelWindowHours: number;
+  refundFeePct: number;
+  houseRules: string;
+}
+
+export interface MemberTables {
+  /** A facility's own record of a person. A user can claim more than one, by phone and by e-mail. */
+  members: {
+    id: string;
+    facilityId: string;
+    userId: string | null;
+    name: string;
+    /** What staff typed: whoever verifies it claims the record. Null for someone who bought in the app. */
+    contact: string | null;
+    /** For the desk and the kiosk. It claims nothing. */
+    phone: string | null;
+    phoneLast4: string | null;
+    /** The name through `foldForSearch`. */
+    searchName: string;
+    levelId: string | null;
+    inflowSource: InflowSource;
+    availability: Generated<Json<WeeklyBlock[]>>;
+    /** The sum of their mileage entries. Only taking mileage back for a refund can make it negative. */
+    mileage: Generated<number>;
+    /** 0 until a buyer's first payment goes through: staff do not see them. */
+    listed: Generated<Flag>;
+    /** When their first pass was assigned, unless it was carried over. */
+    joinedAt: Instant | null;
+    createdAt: Instant;
+    deletedAt: Instant | null;
+  };
+  /** A pass as it was sold: later edits to its type change nothing here. */
+  memberships: {
+    id: string;
+    facilityId: string;
+    memberId: string;
+    passTypeId: string;
+    name: string;
+    kind: PassKind;
+    allowedClassTypeIds: Json<string[]>;
+    terms: Json<PassTerms>;
+    totalSessions: number | null;
+    remainingSessions: number | null;
+    totalDays: number | null;
+    startsOn: Day;
+    endsOn: Day;
+    /** Frozen and expired are derived from the clock. */
+    state: Generated<'active' | 'refunded' | 'transferred' | 'changed' | 'voided'>;
+    origin: 'app' | 'desk' | 'carriedOver' | 'transfer' | 'change';
+    /** The pass that this one was transferred or changed from. */
+    previousId: string | null;
+    /** The sale behind it. Null when carried over. */
+    purchaseId: string | null;
+    /** What was paid for the whole pass. */
+    value: number;
+    visitValue: number;
+    createdAt: Instant;
+    endedAt: Instant | null;
+  };
+  freezes: { id: string; membershipId: string; startsOn: Day; endsOn: Day; createdAt: Instant };
+}

@@ -1,0 +1,36 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Flag } from './columns';
+
+export interface MessageTables {
+  reviews: {
+    id: string;
+    bookingId: string;
+    memberId: string;
+    facilityId: string;
+    instructorId: string | null;
+    stars: number;
+    body: string;
+    createdAt: Instant;
+  };
+  notices: { id: string; facilityId: string; title: string; body: string; postedAt: Instant };
+  noticeReads: { noticeId: string; userId: string };
+  inquiries: {
+    id: string;
+    facilityId: string;
+    userId: string;
+    /** The name that the person gave with it. */
+    name: string;
+    status: 'open' | 'answered';
+    updatedAt: Instant;
+  };
+  inquiryMessages: { id: string; inquiryId: string; fromStaff: Flag; body: string; sentAt: Instant };
+  /** Tells a member what the facility did to their booking. */
+  alerts: {
+    id: string;
+    memberId: string;
+    bookingId: string;
+    kind: 'sessionCancelled' | 'sessionMoved' | 'bookingCancelled';
+    createdAt: Instant;
+    readAt: Instant | null;
+  };
+}

@@ -1,0 +1,73 @@
+import type { Day, Instant } from '@facility/domain/calendar';
+import type { PaymentMethod } from '@facility/domain/vocabulary';
+import type { Generated } from 'kysely';
+import type { Flag, Json } from './columns';
+
+export interface PaymentTables {
+  payments: {
+    /** Also the reference that the payment service is given. */
+    id: string;
+    facilityId: string;
+    memberId: string;
+    /** Null while a checkout is pending, and after it fails. */
+    membershipId: string | null;
+    passName: string;
+    type: 'purchase' | 'refund';
+    /** Only `paid` counts. `reversed` went through after its timeout and was given back. */
+    status: 'pending' | 'paid' | 'failed' | 'voided' | 'reversed';
+    /** Never negative, for a refund too. */
+    amount: number;
+    method: PaymentMethod;
+    providerRef: string | null;
+    /** Who a purchase is credited to. Null on a refund, which follows its purchase. */
+    instructorId: string | null;
+    refundOf: string | null;
+    /** On a purchase: its pending and paid refunds. A constraint keeps this within `amount`. */
+    refundedAmount: Generated<number>;
+    /** On a refund: whether the pass ends with it. */
+    endsPass: Generated<Flag>;
+    couponDiscount: Generated<number>;
+    mileageUsed: Generated<number>;
+    mileageEarned: Generated<number>;
+    reason: string | null;
+    /** Unique for each `createdBy`. */
+    idempotencyKey: string | null;
+    createdBy: string;
+    createdAt: Instant;
+    paidAt: Instant | null;
+    /** While the outcome is in doubt: when any process may next ask the payment service. */
+    recheckAt: Instant | null;
+  };
+  /** What a pending checkout will issue. Its ticket and booking exist only once it is paid. */
+  holds: { paymentId: string; memberId: string; sessionId: string | null; offer: Json<unknown> };
+  levels: {
+    id: string;
+    facilityId: string;
+    name: string;
+    rank: number;
+    mileageBasisPoints: number;
+    archivedAt: Instant | null;
+  };
+  /** For one member, or for every member of a level. */
+  coupons: {
+    id: string;
+    facilityId: string;
+    name: string;
+    memberId: string | null;
+    levelId: string | null;
+    discountBasisPoints: number | null;
+    discountAmount: number | null;
+    expiresOn: Day;
+    createdAt: Instant;
+    archivedAt: Instant | null;
+  };
+  couponUses: { couponId: string; memberId: string; paymentId: string; usedAt: Instant };
+  mileageEntries: {
+    id: string;
+    memberId: string;
+    delta: number;
+    reason: string;
+    paymentId: string | null;
+    at: Instant;
+  };
+}

@@ -1,0 +1,103 @@
+import type { WeeklyBlock } from '@facility/domain/calendar';
+import { lastFourDigits, parsePhone } from '@facility/domain/contact';
+import type { Contact } from '@facility/domain/contact';
+import { CURRENCIES } from '@facility/domain/money';
+import { conflict } from '@facility/domain/refusal';
+import { ROLES } from '@facility/domain/vocabulary';
+import type { Role } from '@facility/domain/vocabulary';
+import { dayAt } from '@facility/domain/zones';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import { fromJson, toJson } from '../../database/tables/columns';
+import { day, month, weeklyBlocks } from '../../http/fields';
+import { claimRecords, findUserIdByContact } from '../auth/repository';
+import { getUser, listWorkplaces, replaceMemberPhone, shareAvailability, updateUser } from './repository';
+
+export const profileSchema = z.object({
+  id: z.string(),
+  role: z.enum(ROLES),
+  name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  kioskPhone: z.string().nullable(),
+  phoneLast4: z.string().nullable(),
+  availability: weeklyBlocks,
+  workplaces: z.array(
+    z.object({
+      facilityId: z.string(),
+      name: z.string(),
+      currency: z.enum(CURRENCIES),
+      timeZone: z.string(),
+      today: day,
+      lockedThrough: month.nullable(),
+      closed: z.boolean(),
+      isOwner: z.boolean(),
+      isOperator: z.boolean(),
+      instructorId: z.string().nullable(),
+      lastDay: day.nullable(),
+    }),
+  ),
+});
+
+export async function readProfile(
+  { database, clock }: Context,
+  userId: string,
+): Promise<z.infer<typeof profileSchema>> {
+  const user = await getUser(database.db, userId);
+  const phone = user.phone ?? user.kioskPhone;
+  return {
+    ...user,
+    phoneLast4: phone && lastFourDigits(phone),
+    availability: fromJson(user.availability),
+    workplaces: (await listWorkplaces(database.db, userId)).map((place) => ({
+      ...place,
+      facilityId: place.id,
+      today: dayAt(clock.now(), place.timeZone),
+      closed: place.closedAt !== null,
+      isOwner: place.ownerId === userId,
+      isOperator: place.ownerId === userId || place.managerId !== null,
+    })),
+  };
+}
+
+export interface ProfileChanges {
+  name?: string;
+  role?: Role;
+  availability?: WeeklyBlock[];
+  kioskPhone?: string;
+  country?: string;
+}
+
+/** Takes a transaction, since checkout asks for a missing name or kiosk number too. */
+export async function changeProfile(tx: Tx, userId: string, changes: ProfileChanges): Promise<void> {
+  const user = await getUser(tx, userId);
+  const kioskPhone = changes.kioskPhone && parsePhone(changes.kioskPhone, changes.country, 'kioskPhone');
+  const availability = changes.availability && toJson(changes.availability);
+  await updateUser(tx, userId, { name: changes.name, role: changes.role, kioskPhone, availability });
+  if (availability) await shareAvailability(tx, userId, availability);
+  if (kioskPhone && !user.phone) await replaceMemberPhone(tx, userId, user.kioskPhone, kioskPhone);
+}
+
+/** For a contact that has just been proved. */
+export function changeContact({ database }: Context, userId: string, contact: Contact): Promise<void> {
+  return database.write(async (tx) => {
+    const holder = await findUserIdByContact(tx, contact);
+    if (holder !== null && holder !== userId) {
+      throw conflict(
+        'contactTaken',
+        'Another account signs in with that. Delete that account first.',
+        'contact',
+      );
+    }
+    const user = await getUser(tx, userId);
+    await updateUser(
+      tx,
+      userId,
+      contact.kind === 'phone' ? { phone: contact.value, kioskPhone: null } : { email: contact.value },
+    );
+    await claimRecords(tx, userId, contact);
+    if (contact.kind === 'phone')
+      await replaceMemberPhone(tx, userId, user.phone ?? user.kioskPhone, contact.value);
+  });
+}

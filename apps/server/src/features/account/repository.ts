@@ -1,0 +1,70 @@
+import { lastFourDigits } from '@facility/domain/contact';
+import type { Db } from '../../database/database';
+import type { Row, RowChanges } from '../../database/tables';
+import type { Standing } from '../auth/repository';
+
+export const getUser = (db: Db, userId: string): Promise<Row<'users'>> =>
+  db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+
+export async function updateUser(db: Db, userId: string, changes: RowChanges<'users'>): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ id: userId, ...changes })
+    .where('id', '=', userId)
+    .execute();
+}
+
+/** Every facility that the user owns, manages or has taught at. */
+export const listWorkplaces = (db: Db, userId: string): Promise<Standing[]> =>
+  db
+    .selectFrom('facilities')
+    .leftJoin('instructors', (on) =>
+      on.onRef('instructors.facilityId', '=', 'facilities.id').on('instructors.userId', '=', userId),
+    )
+    .selectAll('facilities')
+    .select((eb) => [
+      'instructors.id as instructorId',
+      'instructors.lastDay',
+      eb
+        .selectFrom('managers')
+        .select('managers.id')
+        .whereRef('managers.facilityId', '=', 'facilities.id')
+        .where('managers.userId', '=', userId)
+        .limit(1)
+        .as('managerId'),
+    ])
+    .where(
+      'facilities.id',
+      'in',
+      db
+        .selectFrom('facilities')
+        .select('id')
+        .where('ownerId', '=', userId)
+        .union(db.selectFrom('managers').select('facilityId as id').where('userId', '=', userId))
+        .union(db.selectFrom('instructors').select('facilityId as id').where('userId', '=', userId)),
+    )
+    .orderBy('facilities.id')
+    .execute();
+
+/** The kiosk finds people by the number on each facility's own record of them. */
+export async function replaceMemberPhone(
+  db: Db,
+  userId: string,
+  before: string | null,
+  phone: string,
+): Promise<void> {
+  await db
+    .updateTable('members')
+    .set({ phone, phoneLast4: lastFourDigits(phone) })
+    .where('userId', '=', userId)
+    .where((eb) => eb.or([eb('phone', 'is', null), eb('phone', '=', before)]))
+    .execute();
+}
+
+export async function shareAvailability(
+  db: Db,
+  userId: string,
+  availability: Row<'users'>['availability'],
+): Promise<void> {
+  await db.updateTable('members').set({ availability }).where('userId', '=', userId).execute();
+}

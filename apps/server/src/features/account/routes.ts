@@ -1,0 +1,52 @@
+import { parseContact } from '@facility/domain/contact';
+import { ROLES } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { contactFields, country, line, weeklyBlocks } from '../../http/fields';
+import { route } from '../../http/route';
+import { proveContact } from '../auth/codes';
+import { changeContact, changeProfile, profileSchema, readProfile } from './profile';
+
+export const accountRoutes = [
+  route({
+    method: 'GET',
+    path: '/me',
+    access: 'signedIn',
+    summary: 'The signed-in user, and the facilities where they work',
+    response: profileSchema,
+    handle: ({ context, actor }) => readProfile(context, actor.userId),
+  }),
+  route({
+    method: 'PATCH',
+    path: '/me',
+    access: 'signedIn',
+    summary: 'Change name, role, weekly availability or the kiosk number',
+    body: z
+      .object({
+        name: line(),
+        role: z.enum(ROLES),
+        availability: weeklyBlocks,
+        kioskPhone: line(40),
+        country,
+      })
+      .partial(),
+    response: profileSchema,
+    handle: async ({ context, actor, body }) => {
+      await context.database.write((tx) => changeProfile(tx, actor.userId, body));
+      return readProfile(context, actor.userId);
+    },
+  }),
+  route({
+    method: 'PUT',
+    path: '/me/contact',
+    access: 'signedIn',
+    summary: 'Add or replace the phone number or e-mail address, with a code from /auth/otp/request',
+    body: z.object({ ...contactFields, code: line(20) }),
+    response: profileSchema,
+    handle: async ({ context, actor, body }) => {
+      const contact = parseContact(body.contact, body.country);
+      await proveContact(context, contact, body.code);
+      await changeContact(context, actor.userId, contact);
+      return readProfile(context, actor.userId);
+    },
+  }),
+];

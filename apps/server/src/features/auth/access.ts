@@ -1,0 +1,110 @@
+import { forbidden, Refusal } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { ID_PATTERN } from '../../http/fields';
+import { toFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { findStanding, findToken } from './repository';
+import { hashToken } from './tokens';
+
+/**
+ * Who may call a route. The last four are about the facility in its path:
+ * `payee` is its operators and anyone who ever taught there, `staff` leaves out instructors past their last
+ * day, and `operator` is its owner and managers.
+ */
+export type Access = 'public' | 'signedIn' | 'kiosk' | 'payee' | 'staff' | 'operator' | 'owner';
+
+export interface UserActor {
+  userId: string;
+  signInId: string;
+}
+
+export interface StaffActor {
+  userId: string;
+  /** As it was when the request arrived. A write reads it again through `lockFacility`. */
+  facility: Facility;
+  isOwner: boolean;
+  isOperator: boolean;
+  /** Their own instructor record there, if they have one. */
+  instructorId: string | null;
+}
+
+export interface KioskActor extends UserActor {
+  facility: Facility;
+}
+
+export type ActorFor<Rule extends Access> = Rule extends 'public'
+  ? null
+  : Rule extends 'signedIn'
+    ? UserActor
+    : Rule extends 'kiosk'
+      ? KioskActor
+      : StaffActor;
+
+export const signInRequired = (): Refusal =>
+  new Refusal('unauthenticated', 'signInRequired', 'Sign in to continue.');
+
+const REFUSALS = {
+  payee: 'Only this facility’s staff can do that.',
+  staff: 'Only this facility’s current staff can do that.',
+  operator: 'Only this facility’s owner or a manager can do that.',
+  owner: 'Only this facility’s owner can do that.',
+};
+
+type StaffRule = keyof typeof REFUSALS;
+
+/** The user's place at a facility, if it meets the rule. */
+export async function staffActor(
+  { database, clock }: Context,
+  rule: StaffRule,
+  userId: string,
+  facilityId: string,
+): Promise<StaffActor | undefined> {
+  const standing = ID_PATTERN.test(facilityId)
+    ? await findStanding(database.db, userId, facilityId)
+    : undefined;
+  if (!standing) return undefined;
+  const { managerId, instructorId, lastDay, ...row } = standing;
+  const isOwner = row.ownerId === userId;
+  const isOperator = isOwner || managerId !== null;
+  const hasLeft = lastDay !== null && lastDay < dayAt(clock.now(), row.timeZone);
+  const payee = isOperator || instructorId !== null;
+  const allowed = { owner: isOwner, operator: isOperator, payee, staff: isOperator || (payee && !hasLeft) };
+  return allowed[rule] ? { userId, facility: toFacility(row), isOwner, isOperator, instructorId } : undefined;
+}
+
+/** Tokens and roles are read from the database on every request, so taking either away works at once. */
+export async function authorize(
+  context: Context,
+  rule: Access,
+  authorization: string | undefined,
+  facilityId = '',
+): Promise<ActorFor<Access>> {
+  if (rule === 'public') return null;
+  const presented = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  const token =
+    presented && (await findToken(context.database.db, hashToken(presented), context.clock.now()));
+  if (!token || token.kind === 'refresh') throw signInRequired();
+  const { userId, signInId } = token;
+
+  if (token.kind === 'kiosk') {
+    if (rule !== 'kiosk') throw forbidden('kioskOnly', 'A kiosk can only check people in.');
+    // A kiosk lasts only as long as whoever set it up runs the facility.
+    const issuer = await staffActor(context, 'operator', userId, token.facilityId ?? '');
+    if (!issuer) throw signInRequired();
+    return { userId, signInId, facility: issuer.facility };
+  }
+  if (rule === 'kiosk') throw forbidden('kioskRequired', 'Only a front-desk kiosk can do that.');
+  if (rule === 'signedIn') return { userId, signInId };
+
+  const actor = await staffActor(context, rule, userId, facilityId);
+  if (!actor) throw forbidden('notAllowed', REFUSALS[rule]);
+  return actor;
+}
+
+/** Operators reach every instructor's data, and an instructor only their own. */
+export function assertOwnOrOperator(actor: StaffActor, instructorId: string | null): void {
+  if (!actor.isOperator && (instructorId === null || instructorId !== actor.instructorId)) {
+    throw forbidden('notYours', 'Instructors can see and change only their own classes and pay.');
+  }
+}

@@ -1,0 +1,152 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Contact } from '@facility/domain/contact';
+import type { Role } from '@facility/domain/vocabulary';
+import { sql } from 'kysely';
+import type { Db } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { NewRow, Row } from '../../database/tables';
+
+export const findToken = (db: Db, hash: string, now: Instant): Promise<Row<'tokens'> | undefined> =>
+  db
+    .selectFrom('tokens')
+    .selectAll()
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+export async function insertToken(db: Db, token: NewRow<'tokens'>): Promise<void> {
+  await db.insertInto('tokens').values(token).execute();
+}
+
+/** Never extends a token's life. Returns the token only if it was still alive, which a sign-out may have changed. */
+export function shortenRefreshToken(
+  db: Db,
+  hash: string,
+  now: Instant,
+  until: Instant,
+): Promise<Row<'tokens'> | undefined> {
+  return db
+    .updateTable('tokens')
+    .set({ expiresAt: sql`case when "expiresAt" > ${until} then ${until} else "expiresAt" end` })
+    .where('hash', '=', hash)
+    .where('kind', '=', 'refresh')
+    .where('expiresAt', '>', now)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function deleteSignIn(db: Db, userId: string, signInId: string): Promise<void> {
+  await db.deleteFrom('tokens').where('userId', '=', userId).where('signInId', '=', signInId).execute();
+}
+
+export async function deleteExpiredTokens(db: Db, userId: string, now: Instant): Promise<void> {
+  await db.deleteFrom('tokens').where('userId', '=', userId).where('expiresAt', '<=', now).execute();
+}
+
+export type Standing = Row<'facilities'> & {
+  managerId: string | null;
+  instructorId: string | null;
+  lastDay: string | null;
+};
+
+export const findStanding = (db: Db, userId: string, facilityId: string): Promise<Standing | undefined> =>
+  db
+    .selectFrom('facilities')
+    .leftJoin('managers', (on) =>
+      on.onRef('managers.facilityId', '=', 'facilities.id').on('managers.userId', '=', userId),
+    )
+    .leftJoin('instructors', (on) =>
+      on.onRef('instructors.facilityId', '=', 'facilities.id').on('instructors.userId', '=', userId),
+    )
+    .selectAll('facilities')
+    .select(['managers.id as managerId', 'instructors.id as instructorId', 'instructors.lastDay'])
+    .where('facilities.id', '=', facilityId)
+    .executeTakeFirst();
+
+export async function saveCode(db: Db, code: NewRow<'signInCodes'>, now: Instant): Promise<void> {
+  await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
+  await db
+    .insertInto('signInCodes')
+    .values(code)
+    .onConflict((on) => on.column('contactHash').doUpdateSet(code))
+    .execute();
+}
+
+/** Whether the code was there to be used up. */
+export async function useUpCode(
+  db: Db,
+  contactHash: string,
+  codeHash: string,
+  now: Instant,
+): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('signInCodes')
+    .where('contactHash', '=', contactHash)
+    .where('codeHash', '=', codeHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+export const findAttempts = (db: Db, key: string, now: Instant): Promise<Row<'attempts'> | undefined> =>
+  db.selectFrom('attempts').selectAll().where('key', '=', key).where('resetsAt', '>', now).executeTakeFirst();
+
+export async function addAttempt(
+  db: Db,
+  key: string,
+  now: Instant,
+  resetsAt: Instant,
+): Promise<Row<'attempts'>> {
+  await db.deleteFrom('attempts').where('resetsAt', '<=', now).execute();
+  return db
+    .insertInto('attempts')
+    .values({ key, count: 1, resetsAt })
+    .onConflict((on) => on.column('key').doUpdateSet({ count: sql`attempts.count + 1` }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteAttempts(db: Db, key: string): Promise<void> {
+  await db.deleteFrom('attempts').where('key', '=', key).execute();
+}
+
+/** The user who has verified this contact. A record that staff add for it is theirs from the start. */
+export async function findUserIdByContact(db: Db, contact: Contact): Promise<string | null> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where(contact.kind, '=', contact.value)
+    .executeTakeFirst();
+  return user?.id ?? null;
+}
+
+export const upsertUser = (db: Db, contact: Contact, role: Role, now: Instant): Promise<Row<'users'>> =>
+  db
+    .insertInto('users')
+    .values({ id: newId(), role, [contact.kind]: contact.value, createdAt: now })
+    .onConflict((on) => on.column(contact.kind).doUpdateSet({ role }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Gives the user the records that staff made for a contact that the user has just verified. */
+export async function claimRecords(db: Db, userId: string, contact: Contact): Promise<void> {
+  for (const table of ['members', 'managers'] as const) {
+    await db
+      .updateTable(table)
+      .set({ userId })
+      .where('contact', '=', contact.value)
+      .where('userId', 'is', null)
+      .execute();
+  }
+  await db
+    .updateTable('instructors')
+    .set({ userId })
+    .where('contact', '=', contact.value)
+    .where('userId', 'is', null)
+    .where(
+      'facilityId',
+      'not in',
+      db.selectFrom('instructors').select('facilityId').where('userId', '=', userId),
+    )
+    .execute();
+}

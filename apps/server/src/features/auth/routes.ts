@@ -1,0 +1,59 @@
+import { parseContact } from '@facility/domain/contact';
+import { ROLES } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { contactFields, DONE, done, line } from '../../http/fields';
+import { route } from '../../http/route';
+import { CODE_LIFETIME, proveContact, requestCode } from './codes';
+import { deleteSignIn } from './repository';
+import { refreshSignIn, signIn } from './signIn';
+
+const tokenPair = z.object({ token: z.string(), refreshToken: z.string() });
+
+export const authRoutes = [
+  route({
+    method: 'POST',
+    path: '/auth/otp/request',
+    access: 'public',
+    summary: 'Send a sign-in code to a phone number or e-mail address',
+    body: z.object(contactFields),
+    response: z.object({ sentTo: z.string(), expiresInSeconds: z.number() }),
+    handle: async ({ context, body, address }) => {
+      const contact = parseContact(body.contact, body.country);
+      await requestCode(context, contact, address);
+      return { sentTo: contact.value, expiresInSeconds: CODE_LIFETIME / 1000 };
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/otp/verify',
+    access: 'public',
+    summary: 'Exchange a code for tokens. The role picks the screens and grants nothing',
+    body: z.object({ ...contactFields, code: line(20), role: z.enum(ROLES) }),
+    response: tokenPair,
+    handle: async ({ context, body }) => {
+      const contact = parseContact(body.contact, body.country);
+      await proveContact(context, contact, body.code);
+      return signIn(context, contact, body.role);
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/refresh',
+    access: 'public',
+    summary: 'Exchange a refresh token for a new pair',
+    body: z.object({ refreshToken: line(200) }),
+    response: tokenPair,
+    handle: ({ context, body }) => refreshSignIn(context, body.refreshToken),
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/sign-out',
+    access: 'signedIn',
+    summary: 'Revoke this device’s tokens',
+    response: done,
+    handle: async ({ context, actor }) => {
+      await deleteSignIn(context.database.db, actor.userId, actor.signInId);
+      return DONE;
+    },
+  }),
+];

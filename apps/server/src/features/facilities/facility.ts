@@ -1,0 +1,39 @@
+import type { WeeklyBlock } from '@facility/domain/calendar';
+import { fromBasisPoints } from '@facility/domain/money';
+import { found } from '@facility/domain/refusal';
+import type { Sport } from '@facility/domain/vocabulary';
+import type { Db, Tx } from '../../database/database';
+import { takeLocks } from '../../database/locks';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+
+export interface Facility extends Omit<Row<'facilities'>, 'sports' | 'openHours'> {
+  sports: Sport[];
+  openHours: WeeklyBlock[];
+  refundFeePct: number;
+}
+
+export const toFacility = (row: Row<'facilities'>): Facility => ({
+  ...row,
+  sports: fromJson(row.sports),
+  openHours: fromJson(row.openHours),
+  refundFeePct: fromBasisPoints(row.refundFeeBasisPoints),
+});
+
+export async function getFacility(db: Db, facilityId: string): Promise<Facility> {
+  const row = await db.selectFrom('facilities').selectAll().where('id', '=', facilityId).executeTakeFirst();
+  return toFacility(found(row, 'facility'));
+}
+
+/**
+ * How every write that feeds a statement begins. The facility is read after its lock is held, so
+ * `assertMonthOpen` on the result cannot be overtaken by the locking of that month.
+ */
+export async function lockFacility(
+  tx: Tx,
+  facilityId: string,
+  mode: 'shared' | 'exclusive' = 'shared',
+): Promise<Facility> {
+  await takeLocks(tx, { facilities: [facilityId], exclusive: mode === 'exclusive' });
+  return getFacility(tx, facilityId);
+}

@@ -1,0 +1,74 @@
+// The kinds of input that routes share, each with its limit.
+import { isDay, isMonth } from '@facility/domain/calendar';
+import { MAX_AMOUNT, toBasisPoints } from '@facility/domain/money';
+import { z } from 'zod';
+
+export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+export const id = z.string().regex(ID_PATTERN, 'That is not a valid id.');
+export const day = z
+  .string()
+  .refine(isDay, 'Give a real date from 2000 to 2099, as YYYY-MM-DD.')
+  .meta({ format: 'date' });
+export const month = z
+  .string()
+  .refine(isMonth, 'Give a month from 2000 to 2099, as YYYY-MM.')
+  .meta({ examples: ['2026-09'] });
+export const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time as HH:mm.');
+
+/** An instant in a response, written by `iso`. */
+export const instant = z.string().meta({ format: 'date-time' });
+export const iso = (time: number): string => new Date(time).toISOString();
+
+export const amount = z.int().min(0).max(MAX_AMOUNT);
+export const signedAmount = z.int().min(-MAX_AMOUNT).max(MAX_AMOUNT);
+export const percent = z
+  .number()
+  .min(0)
+  .max(100)
+  .refine((pct) => toBasisPoints(pct) / 100 === pct, 'A percentage has at most two decimals.');
+
+// PostgreSQL cannot store NUL, nor a spreadsheet the other control characters or half a surrogate pair.
+const UNSTORABLE = /(?![\t\n\r])\p{Cc}|\p{Cs}|[\uFFFE\uFFFF]/u;
+
+/** Trimmed text that may be empty and span lines. */
+export const text = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .normalize()
+    .max(maxLength)
+    .refine((value) => !UNSTORABLE.test(value), 'Remove the control characters from this text.');
+
+/** A name or a title: required, and on one line. */
+export const line = (maxLength = 80): z.ZodString =>
+  text(maxLength)
+    .overwrite((value) => value.replace(/\s+/g, ' '))
+    .min(1);
+
+export const country = z
+  .string()
+  .regex(/^[A-Za-z]{2}$/, 'Give the country as two letters, such as KR.')
+  .optional();
+
+/** A phone number or e-mail address as typed. Read it with `parseContact`. */
+export const contactFields = { contact: line(254), country };
+
+export const idempotencyKey = z
+  .string()
+  .regex(/^[\w-]{8,64}$/, 'An idempotency key is 8 to 64 letters, digits or dashes.');
+
+export const weeklyBlocks = z
+  .array(
+    z
+      .object({ weekday: z.int().min(0).max(6), start: clockTime, end: clockTime })
+      .refine((block) => block.start < block.end, {
+        message: 'The end must be after the start.',
+        path: ['end'],
+      }),
+  )
+  .max(70);
+
+/** The response of a request that has nothing to tell. */
+export const done = z.object({ ok: z.literal(true) });
+export const DONE = { ok: true } as const;

@@ -1,0 +1,69 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { authorize } from '../features/auth/access';
+import { errorBody } from './errors';
+import { day, id, month } from './fields';
+import type { FileReply, Route } from './route';
+
+const PARAM_SCHEMAS: Record<string, z.ZodType> = { day, month };
+
+function paramsOf(path: string): z.ZodType | undefined {
+  const names = path.split('/').flatMap((part) => (part.startsWith(':') ? [part.slice(1)] : []));
+  if (names.length === 0) return undefined;
+  return z.object(Object.fromEntries(names.map((name) => [name, PARAM_SCHEMAS[name] ?? id])));
+}
+
+function sendFile(reply: FastifyReply, file: FileReply): FastifyReply {
+  if (file.fileName) {
+    const encoded = encodeURIComponent(file.fileName).replace(/['()*]/g, '_');
+    reply.header('content-disposition', `attachment; filename*=UTF-8''${encoded}`);
+  }
+  if (file.immutable) reply.header('cache-control', 'public, max-age=31536000, immutable');
+  return reply.type(file.mediaType).send(file.bytes);
+}
+
+const FILE_RESPONSE = {
+  description: 'A file',
+  content: { 'application/octet-stream': { schema: z.string().meta({ format: 'binary' }) } },
+};
+
+export function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
+  const status = route.status ?? 200;
+  const params = paramsOf(route.path);
+  const actors = new WeakMap<FastifyRequest, unknown>();
+  app.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.bodyLimit,
+    schema: {
+      summary: route.summary,
+      description: `Access: ${route.access}`,
+      security: route.access === 'public' ? [] : [{ bearer: [] }],
+      ...(params && { params }),
+      ...(route.query && { querystring: route.query }),
+      ...(route.body && { body: route.body }),
+      response: { [status]: route.response === 'file' ? FILE_RESPONSE : route.response, default: errorBody },
+    },
+    // Before the body is read, so a stranger learns nothing from validation and cannot make us parse.
+    onRequest: async (request, reply) => {
+      reply.header('cache-control', 'no-store');
+      const { facilityId } = request.params as { facilityId?: string };
+      actors.set(request, await authorize(context, route.access, request.headers.authorization, facilityId));
+    },
+    handler: async (request, reply) => {
+      const { params, query, body, ip } = request;
+      const result = await route.handle({
+        context,
+        actor: actors.get(request),
+        params,
+        query,
+        body,
+        address: ip,
+      });
+      return route.response === 'file'
+        ? sendFile(reply, result as FileReply)
+        : reply.code(status).send(result);
+    },
+  });
+}

@@ -1,0 +1,52 @@
+import { invalid } from '@facility/domain/refusal';
+import { z } from 'zod';
+
+export interface Page<T> {
+  items: T[];
+  nextCursor: string | null;
+}
+
+export interface PageRequest {
+  cursor?: string;
+  limit: number;
+}
+
+/** Spread into a route's query. */
+export const pageFields = {
+  cursor: z.string().max(1000).optional(),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+};
+
+export const pageOf = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+const encode = (position: unknown): string => Buffer.from(JSON.stringify(position)).toString('base64url');
+
+/** The sort key of the last item of the page before. `shape` must refuse what the database would. */
+export function readCursor<T>(cursor: string | undefined, shape: z.ZodType<T>): T | undefined {
+  if (!cursor) return undefined;
+  try {
+    return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalid(
+      'badCursor',
+      'That cursor did not come from this list. Start again from the first page.',
+      'cursor',
+    );
+  }
+}
+
+/** Makes a page from a query that asked for `limit + 1` rows. */
+export function toPage<T>(rows: T[], limit: number, sortKey: (row: T) => unknown): Page<T> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), nextCursor: last === undefined ? null : encode(sortKey(last)) };
+}
+
+/** Makes a page from a list that is already whole in memory. */
+export function slicePage<T>(all: readonly T[], { cursor, limit }: PageRequest): Page<T> {
+  const start = readCursor(cursor, z.int().min(0)) ?? 0;
+  const end = start + limit;
+  return { items: all.slice(start, end), nextCursor: end < all.length ? encode(end) : null };
+}

@@ -1,0 +1,68 @@
+import type { z } from 'zod';
+import type { Context } from '../context';
+import type { Access, ActorFor } from '../features/auth/access';
+
+export interface FileReply {
+  mediaType: string;
+  bytes: Buffer;
+  /** Makes it a download. */
+  fileName?: string;
+  /** Public, and the same for ever at this address. */
+  immutable?: boolean;
+}
+
+type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never;
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+interface RouteSpec<Path extends string, Rule extends Access, Query, Body, Response> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** `:month` and `:day` are checked as such, and every other parameter as an id. */
+  path: Path;
+  access: Rule;
+  summary: string;
+  query?: Query;
+  body?: Body;
+  /** Fields that it does not declare are dropped. */
+  response: Response;
+  status?: 201;
+  bodyLimit?: number;
+  handle(request: {
+    context: Context;
+    actor: ActorFor<Rule>;
+    params: Record<ParamNames<Path>, string>;
+    query: Parsed<Query>;
+    body: Parsed<Body>;
+    /** The client's network address. */
+    address: string;
+  }): Promise<Response extends z.ZodType ? z.output<Response> : FileReply>;
+}
+
+export interface Route extends Omit<
+  RouteSpec<string, Access, z.ZodType, z.ZodType, z.ZodType | 'file'>,
+  'handle'
+> {
+  handle(request: {
+    context: Context;
+    actor: unknown;
+    params: unknown;
+    query: unknown;
+    body: unknown;
+    address: string;
+  }): Promise<unknown>;
+}
+
+/** Declares a route. It does not compile without an access rule and a response schema. */
+export const route = <
+  Path extends string,
+  Rule extends Access,
+  Response extends z.ZodType | 'file',
+  Query extends z.ZodType | undefined = undefined,
+  Body extends z.ZodType | undefined = undefined,
+>(
+  spec: RouteSpec<Path, Rule, Query, Body, Response>,
+): Route => spec as Route;

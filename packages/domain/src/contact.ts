@@ -1,0 +1,45 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { invalid } from './refusal';
+
+/** `value` is an E.164 number or a lower-case address, so equal contacts are equal strings. */
+export interface Contact {
+  kind: 'phone' | 'email';
+  value: string;
+}
+
+/** How a number with no country code is read when the caller names no country. The app always names one. */
+export const DEFAULT_COUNTRY = 'KR';
+
+const EMAIL = /^[^\s@<>(),;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+
+// Phones wrap a copied number in invisible direction marks.
+const tidy = (typed: string): string =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+
+export function parsePhone(typed: string, country: string = DEFAULT_COUNTRY, field = 'phone'): string {
+  const defaultCountry = country.toUpperCase();
+  if (!isSupportedCountry(defaultCountry)) {
+    throw invalid('unknownCountry', `“${country}” is not a two-letter country code.`, 'country');
+  }
+  const text = tidy(typed).replace(/^\(\s*\+/, '+(');
+  const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
+  if (!phone?.isValid()) {
+    const place = text.startsWith('+') ? '' : ` in ${defaultCountry}`;
+    throw invalid('badPhone', `That is not a phone number${place}. Check the digits and the country.`, field);
+  }
+  return phone.number;
+}
+
+export function parseContact(typed: string, country?: string, field = 'contact'): Contact {
+  const text = tidy(typed);
+  if (!/[@\p{L}]/u.test(text)) return { kind: 'phone', value: parsePhone(text, country, field) };
+  if (!EMAIL.test(text)) {
+    throw invalid('badEmail', 'Enter a phone number, or an e-mail address such as name@example.com.', field);
+  }
+  return { kind: 'email', value: text.toLowerCase() };
+}
+
+export const lastFourDigits = (phone: string): string => phone.slice(-4);

@@ -1,0 +1,21 @@
+import { formatMonth, monthOf } from './calendar';
+import type { Day, Month } from './calendar';
+import { conflict } from './refusal';
+
+/** Months lock in order, so the latest locked month tells which are open. */
+export interface LockState {
+  lockedThrough: Month | null;
+}
+
+export const isLocked = ({ lockedThrough }: LockState, date: Day | Month): boolean =>
+  lockedThrough !== null && monthOf(date) <= lockedThrough;
+
+export function assertMonthOpen(facility: LockState, date: Day | Month, field?: string): void {
+  if (isLocked(facility, date)) {
+    throw conflict(
+      'monthLocked',
+      `${formatMonth(monthOf(date))} is locked. To correct pay, add an adjustment to an open month.`,
+      field,
+    );
+  }
+}
