@@ -39,7 +39,15 @@ export interface PaymentTables {
     recheckAt: Instant | null;
   };
   /** What a pending checkout will issue. Its ticket and booking exist only once it is paid. */
-  holds: { paymentId: string; memberId: string; sessionId: string | null; offer: Json<unknown> };
+  holds: {
+    paymentId: string;
+    memberId: string;
+    /** Where it holds a seat. Null for a pass, and once the seat has been given up. */
+    sessionId: string | null;
+    offer: Json<unknown>;
+    /** From then on it holds nothing and can only be released. */
+    expiresAt: Instant;
+  };
   levels: {
     id: string;
     facilityId: string;

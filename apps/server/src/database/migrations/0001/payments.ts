@@ -37,8 +37,10 @@ export const payments: Statement[] = [
     "paymentId" text primary key references payments (id),
     "memberId" text not null references members (id),
     "sessionId" text references sessions (id),
-    offer text not null
+    offer text not null,
+    "expiresAt" bigint not null
   )`,
+  `create index holds_by_session on holds ("sessionId")`,
   `create table coupons (
     id text primary key,
     "facilityId" text not null references facilities (id),

@@ -1,0 +1,37 @@
+import type { Instant } from '@facility/domain/calendar';
+import { assertMonthOpen } from '@facility/domain/openMonth';
+import { dayAt } from '@facility/domain/zones';
+import type { Tx } from '../../database/database';
+import { personKey, takeLocks } from '../../database/locks';
+import type { Row } from '../../database/tables';
+import { addToBalance } from './passRepository';
+import { insertAlert, listLiveBookings, markCancelled } from './repository';
+import type { BookingSelection, LiveBooking } from './repository';
+import { giveSeatsBack } from './seatRepository';
+
+/**
+ * Gives each booking's seat and session back, once, whatever the cancel window. Returns those it cancelled, as
+ * they were. The caller holds the facility's lock, and has taken no session or pass lock that leaves one out.
+ */
+export async function cancelBookings(
+  tx: Tx,
+  which: BookingSelection,
+  { now, alert }: { now: Instant; alert?: Row<'alerts'>['kind'] },
+): Promise<LiveBooking[]> {
+  const chosen = await listLiveBookings(tx, which);
+  await takeLocks(tx, {
+    people: chosen.map(({ memberId, userId }) => personKey({ id: memberId, userId })),
+    sessions: chosen.map((booking) => booking.sessionId),
+    passes: chosen.map((booking) => booking.membershipId),
+  });
+  const cancelled: LiveBooking[] = [];
+  for (const booking of chosen) {
+    assertMonthOpen(booking, dayAt(booking.startsAt, booking.timeZone));
+    if (!(await markCancelled(tx, booking.id, now))) continue;
+    await giveSeatsBack(tx, booking.sessionId, 1, now);
+    await addToBalance(tx, booking.membershipId, 1);
+    if (alert) await insertAlert(tx, booking, alert, now);
+    cancelled.push(booking);
+  }
+  return cancelled;
+}

@@ -1,0 +1,58 @@
+import { sessionFull, sessionStarted } from '@facility/domain/booking';
+import type { Instant } from '@facility/domain/calendar';
+import { assertMonthOpen } from '@facility/domain/openMonth';
+import { conflict } from '@facility/domain/refusal';
+import type { Refusal } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+import type { Facility } from '../facilities/facility';
+import { findClash, reclaimLapsedSeats, takeSeatIfFree } from './seatRepository';
+import type { Booker } from './seatRepository';
+
+export interface SeatRequest {
+  member: Booker;
+  now: Instant;
+  /** Staff may also add someone to a session that has started or ended, or that is another member's slot. */
+  byStaff?: boolean;
+}
+
+export const slotTaken = (): Refusal => conflict('slotTaken', 'That time is no longer free. Choose another.');
+
+export function assertFacilityOpen(facility: Facility): void {
+  if (facility.closedAt !== null) throw conflict('facilityClosed', 'This facility has closed.');
+}
+
+export function assertSessionBookable(
+  facility: Facility,
+  session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
+  { now, byStaff }: Omit<SeatRequest, 'member'>,
+): void {
+  if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
+  assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
+  if (byStaff) return;
+  assertFacilityOpen(facility);
+  if (session.startsAt <= now) throw sessionStarted();
+  if (session.onDemand && session.bookedCount > 0) throw slotTaken();
+}
+
+export async function assertNoClash(
+  db: Db,
+  session: { id?: string; startsAt: Instant; endsAt: Instant },
+  { member, now, byStaff }: SeatRequest,
+): Promise<void> {
+  const clash = await findClash(db, member, session, now);
+  if (clash === undefined) return;
+  const who = byStaff ? 'This member already has' : 'You already have';
+  throw clash === session.id
+    ? conflict('alreadyBooked', `${who} a seat in this session.`)
+    : conflict('bookingOverlaps', `${who} a booking at that time.`);
+}
+
+/** Takes a seat, for a booking or for a checkout's hold. The caller holds the person's and the session's locks. */
+export async function claimSeat(tx: Tx, session: Row<'sessions'>, request: SeatRequest): Promise<void> {
+  await assertNoClash(tx, session, request);
+  if (await takeSeatIfFree(tx, session.id)) return;
+  if (!session.onDemand) await reclaimLapsedSeats(tx, session.id, request.now);
+  if (!(await takeSeatIfFree(tx, session.id))) throw sessionFull();
+}

@@ -1,0 +1,48 @@
+import type { BookablePass } from '@facility/domain/booking';
+import { sql } from 'kysely';
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+
+export interface HeldPass extends BookablePass {
+  id: string;
+}
+
+type PassRow = Pick<
+  Row<'memberships'>,
+  'id' | 'state' | 'allowedClassTypeIds' | 'startsOn' | 'endsOn' | 'remainingSessions'
+> & { pendingRefunds: number; frozenFrom: string | null; frozenTo: string | null };
+
+/** One of a member's passes, or all that have not been ended, as the booking rules need them. */
+export async function listBookablePasses(
+  db: Db,
+  memberId: string,
+  membershipId?: string,
+): Promise<HeldPass[]> {
+  const { rows } = await sql<PassRow>`
+    select p.id, p.state, p."allowedClassTypeIds", p."startsOn", p."endsOn", p."remainingSessions",
+      f."startsOn" as "frozenFrom", f."endsOn" as "frozenTo",
+      (select count(*) from payments r where r."memberId" = p."memberId" and r."membershipId" = p.id
+        and r.type = 'refund' and r.status = 'pending') as "pendingRefunds"
+    from memberships p left join freezes f on f."membershipId" = p.id
+    where p."memberId" = ${memberId} and ${membershipId ? sql`p.id = ${membershipId}` : sql`p.state = 'active'`}
+  `.execute(db);
+  const passes = new Map<string, HeldPass>();
+  for (const { frozenFrom, frozenTo, pendingRefunds, ...row } of rows) {
+    const earlier = passes.get(row.id)?.freezes ?? [];
+    passes.set(row.id, {
+      ...row,
+      allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
+      refundPending: pendingRefunds > 0,
+      freezes: frozenFrom && frozenTo ? [...earlier, { startsOn: frozenFrom, endsOn: frozenTo }] : earlier,
+    });
+  }
+  return [...passes.values()];
+}
+
+/** A period pass has no balance, and stays as it is. */
+export async function addToBalance(tx: Tx, membershipId: string, sessions: number): Promise<void> {
+  await sql`
+    update memberships set "remainingSessions" = "remainingSessions" + ${sessions}
+    where id = ${membershipId} and "remainingSessions" is not null`.execute(tx);
+}

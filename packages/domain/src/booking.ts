@@ -1,0 +1,95 @@
+import { HOUR, MINUTE } from './calendar';
+import type { Day, Instant } from './calendar';
+import { conflict } from './refusal';
+import type { Refusal } from './refusal';
+import type { BookingStatus, MembershipStatus } from './vocabulary';
+
+export const NO_SHOW_AFTER = 15 * MINUTE;
+
+/** How far ahead Book Class looks, today included. */
+export const BOOK_CLASS_DAYS = 14;
+
+export const SESSION_STATUSES = ['open', 'full', 'cancelled'] as const;
+export type SessionStatus = (typeof SESSION_STATUSES)[number];
+
+export const noShowAt = (endsAt: Instant): Instant => endsAt + NO_SHOW_AFTER;
+
+/** The stored status, read against the clock. */
+export const bookingStatusAt = (
+  { status, endsAt }: { status: BookingStatus; endsAt: Instant },
+  now: Instant,
+): BookingStatus => (status === 'reserved' && now >= noShowAt(endsAt) ? 'noShow' : status);
+
+export function sessionStatusOf(session: {
+  capacity: number;
+  bookedCount: number;
+  cancelledAt: Instant | null;
+}): SessionStatus {
+  if (session.cancelledAt !== null) return 'cancelled';
+  return session.bookedCount < session.capacity ? 'open' : 'full';
+}
+
+export const sessionFull = (): Refusal => conflict('sessionFull', 'Session full');
+
+export const sessionStarted = (): Refusal => conflict('sessionStarted', 'That time has already passed.');
+
+export interface BookablePass {
+  state: Exclude<MembershipStatus, 'frozen' | 'expired'>;
+  allowedClassTypeIds: readonly string[];
+  startsOn: Day;
+  endsOn: Day;
+  /** Null on a period pass. */
+  remainingSessions: number | null;
+  freezes: readonly { startsOn: Day; endsOn: Day }[];
+  refundPending: boolean;
+}
+
+export interface Visit {
+  classTypeId: string;
+  day: Day;
+}
+
+export function whyPassCannotBook(pass: BookablePass, { classTypeId, day }: Visit): Refusal | undefined {
+  if (pass.state !== 'active')
+    return conflict('passEnded', `This pass was ${pass.state}, so it cannot book.`);
+  if (pass.refundPending) return conflict('refundPending', 'This pass is being refunded, so it cannot book.');
+  if (!pass.allowedClassTypeIds.includes(classTypeId)) {
+    return conflict('classNotAllowed', 'This pass does not cover that class.');
+  }
+  if (day < pass.startsOn) return conflict('passNotStarted', `This pass starts on ${pass.startsOn}.`);
+  if (day > pass.endsOn) return conflict('passExpired', `This pass’s last valid day is ${pass.endsOn}.`);
+  if (pass.freezes.some((freeze) => freeze.startsOn <= day && day <= freeze.endsOn)) {
+    return conflict('passFrozen', 'This pass is frozen on that day.');
+  }
+  return pass.remainingSessions === 0 ? conflict('passUsedUp', 'This pass has no sessions left.') : undefined;
+}
+
+/** Of the passes that can book the visit: a period pass, which loses nothing by it, or else the first to end. */
+export const bestPassFor = <Pass extends BookablePass>(
+  passes: readonly Pass[],
+  visit: Visit,
+): Pass | undefined =>
+  passes
+    .filter((pass) => !whyPassCannotBook(pass, visit))
+    .sort(
+      (a, b) =>
+        Number(a.remainingSessions !== null) - Number(b.remainingSessions !== null) ||
+        a.endsOn.localeCompare(b.endsOn),
+    )[0];
+
+/** The last instant at which a member may still cancel or change. */
+export const cancelDeadline = (startsAt: Instant, cancelWindowHours: number): Instant =>
+  startsAt - cancelWindowHours * HOUR;
+
+export function whyCannotCancel(
+  booking: { status: BookingStatus; startsAt: Instant; cancelWindowHours: number },
+  now: Instant,
+): Refusal | undefined {
+  const { status, startsAt, cancelWindowHours: hours } = booking;
+  if (status === 'cancelled') return conflict('alreadyCancelled', 'This booking is already cancelled.');
+  if (status === 'attended')
+    return conflict('alreadyAttended', 'You have already checked in to this booking.');
+  if (status === 'reserved' && now <= cancelDeadline(startsAt, hours)) return undefined;
+  const limit = hours === 0 ? 'at the start' : `${hours} ${hours === 1 ? 'hour' : 'hours'} before the start`;
+  return conflict('cancelWindowClosed', `Cancelling and changing closed ${limit}.`);
+}
