@@ -1,6 +1,6 @@
 import type { WeeklyBlock } from '@facility/domain/calendar';
 import { fromBasisPoints } from '@facility/domain/money';
-import { found } from '@facility/domain/refusal';
+import { conflict, found } from '@facility/domain/refusal';
 import type { Sport } from '@facility/domain/vocabulary';
 import type { Db, Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
@@ -36,4 +36,8 @@ export async function lockFacility(
 ): Promise<Facility> {
   await takeLocks(tx, { facilities: [facilityId], exclusive: mode === 'exclusive' });
   return getFacility(tx, facilityId);
+}
+
+export function assertNotClosed(facility: Pick<Facility, 'closedAt'>): void {
+  if (facility.closedAt !== null) throw conflict('facilityClosed', 'This facility has closed.');
 }

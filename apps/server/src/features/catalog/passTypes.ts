@@ -1,0 +1,84 @@
+import { found, invalid } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { Db, Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { Row } from '../../database/tables';
+import { fromJson, toJson } from '../../database/tables/columns';
+import type { StaffActor } from '../auth/access';
+import { lockFacility } from '../facilities/facility';
+import { archivedAt, assertFitsAmong } from './entries';
+import { listClassTypeRows, listPassTypeRows, saveRow } from './repository';
+import type { NewPassType, PassTypeChanges, PassTypeView } from './schemas';
+
+type PassType = Row<'passTypes'>;
+
+const toView = (row: PassType): PassTypeView => ({
+  ...row,
+  allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
+  archived: row.archivedAt !== null,
+});
+
+export const listPassTypes = async (db: Db, facilityId: string): Promise<PassTypeView[]> =>
+  (await listPassTypeRows(db, facilityId)).map(toView);
+
+function sizeOf({ kind, sessions = null, days = null }: NewPassType): Pick<PassType, 'sessions' | 'days'> {
+  if (kind === 'oneTime') return { sessions: 1, days: null };
+  if (kind === 'sessions' && sessions === null) {
+    throw invalid('sessionsRequired', 'Say how many sessions the pass holds.', 'sessions');
+  }
+  if (days === null) throw invalid('daysRequired', 'Say for how many days the pass is valid.', 'days');
+  return { sessions: kind === 'sessions' ? sessions : null, days };
+}
+
+async function save(
+  tx: Tx,
+  entry: Pick<PassType, 'id' | 'facilityId' | 'archivedAt'>,
+  terms: NewPassType,
+  all: PassType[],
+): Promise<PassTypeView> {
+  const classTypes = await listClassTypeRows(tx, entry.facilityId);
+  const allowed = [...new Set(terms.allowedClassTypeIds)];
+  for (const classTypeId of allowed) {
+    found(
+      classTypes.find(({ id }) => id === classTypeId),
+      'class type',
+      'allowedClassTypeIds',
+    );
+  }
+  const { name, kind, price } = terms;
+  const row = { ...entry, name, kind, price, ...sizeOf(terms), allowedClassTypeIds: toJson(allowed) };
+  assertFitsAmong(row, all, 'pass');
+  await saveRow(tx, 'passTypes', row);
+  return toView(row);
+}
+
+export function createPassType(
+  { database }: Context,
+  actor: StaffActor,
+  input: NewPassType,
+): Promise<PassTypeView> {
+  return database.write(async (tx) => {
+    const { id: facilityId } = await lockFacility(tx, actor.facility.id, 'exclusive');
+    const all = await listPassTypeRows(tx, facilityId);
+    return save(tx, { id: newId(), facilityId, archivedAt: null }, input, all);
+  });
+}
+
+/** Passes that are already sold keep the terms they were sold with. */
+export function changePassType(
+  { database, clock }: Context,
+  actor: StaffActor,
+  passTypeId: string,
+  changes: PassTypeChanges,
+): Promise<PassTypeView> {
+  return database.write(async (tx) => {
+    const { id: facilityId } = await lockFacility(tx, actor.facility.id, 'exclusive');
+    const all = await listPassTypeRows(tx, facilityId);
+    const before = found(
+      all.find(({ id }) => id === passTypeId),
+      'pass type',
+    );
+    const entry = { id: passTypeId, facilityId, archivedAt: archivedAt(before, changes.archived, clock.now()) };
+    return save(tx, entry, { ...toView(before), ...changes }, all);
+  });
+}

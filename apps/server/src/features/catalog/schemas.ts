@@ -1,0 +1,42 @@
+import { CLASS_COLOURS, CLASS_KINDS, PASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { amount, id, line } from '../../http/fields';
+
+export const MAX_SESSION_MINUTES = 720;
+export const MAX_CATALOG_ITEMS = 200;
+
+export const capacity = z.int().min(1).max(1000);
+export const minutes = z.int().min(5).max(MAX_SESSION_MINUTES);
+
+const classTypeFields = z.object({
+  name: line(),
+  sport: z.enum(SPORTS),
+  kind: z.enum(CLASS_KINDS),
+  capacity,
+  minutes,
+  colour: z.enum(CLASS_COLOURS),
+});
+
+export const newClassType = classTypeFields.partial({ minutes: true, colour: true });
+export const classTypeView = classTypeFields.extend({ id: z.string(), archived: z.boolean() });
+export const classTypeChanges = classTypeView.omit({ id: true }).partial();
+
+const passTypeFields = z.object({
+  name: line(),
+  kind: z.enum(PASS_KINDS),
+  sessions: z.int().min(1).max(1000).nullable(),
+  days: z.int().min(1).max(3660).nullable(),
+  price: amount,
+  allowedClassTypeIds: z.array(id).min(1, 'Choose at least one class.').max(MAX_CATALOG_ITEMS),
+});
+
+export const newPassType = passTypeFields.partial({ sessions: true, days: true });
+export const passTypeView = passTypeFields.extend({ id: z.string(), archived: z.boolean() });
+export const passTypeChanges = passTypeView.omit({ id: true }).partial();
+
+export type NewClassType = z.infer<typeof newClassType>;
+export type ClassTypeChanges = z.infer<typeof classTypeChanges>;
+export type ClassTypeView = z.infer<typeof classTypeView>;
+export type NewPassType = z.infer<typeof newPassType>;
+export type PassTypeChanges = z.infer<typeof passTypeChanges>;
+export type PassTypeView = z.infer<typeof passTypeView>;

@@ -1,0 +1,38 @@
+import { CURRENCIES } from '@facility/domain/money';
+import { SPORTS } from '@facility/domain/vocabulary';
+import { isTimeZone } from '@facility/domain/zones';
+import { z } from 'zod';
+import { line, percent, text, weeklyBlocks } from '../../http/fields';
+
+const position = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
+
+const settings = z.object({
+  name: line(),
+  areaText: line(160),
+  sports: z.array(z.enum(SPORTS)).min(1, 'Choose at least one sport.').max(SPORTS.length),
+  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Choose a time zone such as Asia/Seoul.'),
+  currency: z.enum(CURRENCIES),
+  description: text(2000),
+  position: position.nullable(),
+  openHours: weeklyBlocks,
+  cancelWindowHours: z.int().min(0).max(336),
+  refundFeePct: percent,
+  houseRules: text(4000),
+});
+
+export const facilityChanges = settings.partial();
+export type FacilityChanges = z.infer<typeof facilityChanges>;
+
+export const newFacility = facilityChanges.extend(
+  settings.pick({ name: true, areaText: true, sports: true, timeZone: true, currency: true }).shape,
+);
+export type NewFacility = z.infer<typeof newFacility>;
+
+export const setupView = settings.extend({
+  id: z.string(),
+  photoIds: z.array(z.string()),
+  currencyFixed: z.boolean(),
+  timeZoneFixed: z.boolean(),
+  closed: z.boolean(),
+});
+export type SetupView = z.infer<typeof setupView>;

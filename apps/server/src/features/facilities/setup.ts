@@ -1,0 +1,124 @@
+import { CURRENCY_DECIMALS, toBasisPoints } from '@facility/domain/money';
+import type { Currency } from '@facility/domain/money';
+import { conflict } from '@facility/domain/refusal';
+import { foldForSearch } from '@facility/domain/search';
+import { clockTimeAt, dayAt, instantOf } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import type { Db, Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { RowChanges } from '../../database/tables';
+import { toJson } from '../../database/tables/columns';
+import type { StaffActor } from '../auth/access';
+import { getFacility, lockFacility } from './facility';
+import type { Facility } from './facility';
+import {
+  countOwnedFacilities,
+  hasPayments,
+  insertFacility,
+  listPhotoIds,
+  listSessionTimes,
+  shiftAmounts,
+  shiftSessions,
+  updateFacility,
+} from './repository';
+import type { FacilityChanges, NewFacility, SetupView } from './schemas';
+
+const MAX_OWNED_FACILITIES = 50;
+const FIRST_OPENING_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+  weekday,
+  start: '06:00',
+  end: '22:00',
+}));
+
+function toColumns(changes: FacilityChanges): RowChanges<'facilities'> {
+  const { sports, position, openHours, refundFeePct, ...plain } = changes;
+  return {
+    ...plain,
+    ...(plain.name && { searchName: foldForSearch(plain.name) }),
+    ...(plain.areaText && { searchArea: foldForSearch(plain.areaText) }),
+    ...(sports && { sports: toJson([...new Set(sports)]) }),
+    ...(openHours && { openHours: toJson(openHours) }),
+    ...(position !== undefined && { lat: position?.lat ?? null, lng: position?.lng ?? null }),
+    ...(refundFeePct !== undefined && { refundFeeBasisPoints: toBasisPoints(refundFeePct) }),
+  };
+}
+
+const isCurrencyFixed = async (db: Db, facility: Facility): Promise<boolean> =>
+  facility.lockedThrough !== null || (await hasPayments(db, facility.id));
+
+export async function readSetup(db: Db, facilityId: string): Promise<SetupView> {
+  const facility = await getFacility(db, facilityId);
+  const { lat, lng } = facility;
+  return {
+    ...facility,
+    position: lat === null || lng === null ? null : { lat, lng },
+    photoIds: await listPhotoIds(db, facilityId),
+    currencyFixed: await isCurrencyFixed(db, facility),
+    timeZoneFixed: facility.lockedThrough !== null,
+    closed: facility.closedAt !== null,
+  };
+}
+
+export function createFacility(
+  { database, clock }: Context,
+  { userId }: { userId: string },
+  input: NewFacility,
+): Promise<SetupView> {
+  return database.write(async (tx) => {
+    if ((await countOwnedFacilities(tx, userId)) >= MAX_OWNED_FACILITIES) {
+      throw conflict('tooManyFacilities', `One account can own at most ${MAX_OWNED_FACILITIES} facilities.`);
+    }
+    const id = newId();
+    const { name, areaText, timeZone, currency } = input;
+    await insertFacility(tx, {
+      ...{ searchName: '', searchArea: '', sports: toJson([]), openHours: toJson(FIRST_OPENING_HOURS) },
+      ...toColumns(input),
+      ...{ id, ownerId: userId, name, areaText, timeZone, currency, createdAt: clock.now() },
+    });
+    return readSetup(tx, id);
+  });
+}
+
+/** Someone who picked the wrong currency meant the figures that they typed, so those stay. */
+async function changeCurrency(tx: Tx, facility: Facility, currency: Currency): Promise<void> {
+  if (await isCurrencyFixed(tx, facility)) {
+    throw conflict(
+      'currencyFixed',
+      'The currency cannot change once a payment exists or a month is locked.',
+      'currency',
+    );
+  }
+  const places = CURRENCY_DECIMALS[currency] - CURRENCY_DECIMALS[facility.currency];
+  if (places !== 0) await shiftAmounts(tx, facility.id, places);
+}
+
+/** Sessions keep their day and wall-clock time, so tickets, passes and opening hours still fit them. */
+async function changeTimeZone(tx: Tx, facility: Facility, timeZone: string): Promise<void> {
+  if (facility.lockedThrough !== null) {
+    throw conflict('timeZoneFixed', 'The time zone cannot change once a month is locked.', 'timeZone');
+  }
+  const idsByShift = new Map<number, string[]>();
+  for (const { id, startsAt } of await listSessionTimes(tx, facility.id)) {
+    const [day, time] = [dayAt(startsAt, facility.timeZone), clockTimeAt(startsAt, facility.timeZone)];
+    const shift = instantOf(day, time, timeZone) - startsAt;
+    const ids = idsByShift.get(shift) ?? [];
+    ids.push(id);
+    idsByShift.set(shift, ids);
+  }
+  for (const [shift, ids] of idsByShift) await shiftSessions(tx, ids, shift);
+}
+
+export function changeFacility(
+  { database }: Context,
+  actor: StaffActor,
+  changes: FacilityChanges,
+): Promise<SetupView> {
+  return database.write(async (tx) => {
+    const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
+    const { currency = facility.currency, timeZone = facility.timeZone } = changes;
+    if (currency !== facility.currency) await changeCurrency(tx, facility, currency);
+    if (timeZone !== facility.timeZone) await changeTimeZone(tx, facility, timeZone);
+    await updateFacility(tx, facility.id, toColumns(changes));
+    return readSetup(tx, facility.id);
+  });
+}

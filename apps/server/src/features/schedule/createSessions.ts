@@ -1,0 +1,60 @@
+import { MINUTE } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import { seriesDays } from '@facility/domain/series';
+import { dayAt, instantOf } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import type { StaffActor } from '../auth/access';
+import { assertNotClosed, lockFacility } from '../facilities/facility';
+import { assertPlaceable, loadResources } from './placement';
+import { insertSessions } from './repository';
+import type { Session } from './repository';
+import type { NewSessions, SavedSessions } from './schemas';
+import { recordSessionChanges } from './sessionChanges';
+
+export function toSaved(sessions: Session[], timeZone: string): SavedSessions {
+  const { id, startsAt } = found(sessions[0], 'session');
+  return { id, day: dayAt(startsAt, timeZone), sessionIds: sessions.map((session) => session.id) };
+}
+
+/** One session, or a weekly series. A clash on any day refuses the whole series. */
+export function createSessions(
+  { database, clock }: Context,
+  actor: StaffActor,
+  input: NewSessions,
+): Promise<SavedSessions> {
+  return database.write(async (tx) => {
+    const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
+    assertNotClosed(facility);
+    const resources = await loadResources(tx, facility);
+    const classType = resources.classType(input.classTypeId);
+    const { instructorId = null, minutes = classType.minutes, capacity = classType.capacity } = input;
+    const days = input.repeat ? seriesDays(input.day, input.repeat) : [input.day];
+    const seriesId = days.length > 1 ? newId() : null;
+    const now = clock.now();
+
+    const sessions = days.map((day): Session => {
+      const startsAt = instantOf(day, input.startTime, facility.timeZone);
+      return {
+        id: newId(),
+        facilityId: facility.id,
+        classTypeId: classType.id,
+        instructorId,
+        spaceId: classType.kind === 'space' ? classType.id : (input.spaceId ?? null),
+        seriesId,
+        startsAt,
+        endsAt: startsAt + minutes * MINUTE,
+        capacity,
+        bookedCount: 0,
+        onDemand: 0,
+        createdAt: now,
+        cancelledAt: null,
+      };
+    });
+    const placements = sessions.map((after) => ({ after }));
+    await assertPlaceable(tx, resources, placements);
+    await insertSessions(tx, sessions);
+    await recordSessionChanges(tx, resources, placements, { userId: actor.userId, at: now });
+    return toSaved(sessions, facility.timeZone);
+  });
+}

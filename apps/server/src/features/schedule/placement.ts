@@ -1,0 +1,95 @@
+// Whether sessions can stand where they are put. The caller holds the facility's exclusive lock.
+import { overlaps } from '@facility/domain/calendar';
+import { assertMonthOpen } from '@facility/domain/openMonth';
+import { conflict, found, invalid } from '@facility/domain/refusal';
+import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { listClassTypeRows } from '../catalog/repository';
+import type { Facility } from '../facilities/facility';
+import { listInstructorTerms, listOccupying } from './repository';
+import type { Session } from './repository';
+import { whenIs } from './wording';
+
+export interface Resources {
+  facility: Facility;
+  classType(id: string, field?: string): Row<'classTypes'>;
+  instructor(id: string): Pick<Row<'instructors'>, 'name' | 'lastDay'>;
+}
+
+/** Looks ids up within the facility, so another facility's are not found. */
+export async function loadResources(db: Db, facility: Facility): Promise<Resources> {
+  const classTypes = new Map((await listClassTypeRows(db, facility.id)).map((row) => [row.id, row]));
+  const instructors = new Map((await listInstructorTerms(db, facility.id)).map((row) => [row.id, row]));
+  return {
+    facility,
+    classType: (id, field = 'classTypeId') => found(classTypes.get(id), 'class type', field),
+    instructor: (id) => found(instructors.get(id), 'instructor', 'instructorId'),
+  };
+}
+
+export interface Placement {
+  /** Absent for a new session. */
+  before?: Session;
+  after: Session;
+}
+
+export const isMoved = ({ before, after }: Placement): boolean =>
+  before?.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
+
+function assertUsable(resources: Resources, placement: Placement): void {
+  const { before, after } = placement;
+  const { facility } = resources;
+  const day = dayAt(after.startsAt, facility.timeZone);
+  assertMonthOpen(facility, day, 'day');
+  for (const field of ['classTypeId', 'spaceId'] as const) {
+    const id = after[field];
+    if (id === null || id === before?.[field]) continue;
+    const { name, kind, archivedAt } = resources.classType(id, field);
+    if (archivedAt !== null) throw conflict('archived', `${name} is archived. Restore it first.`, field);
+    if (field === 'spaceId' && kind !== 'space') throw invalid('notASpace', `${name} is not a space.`, field);
+  }
+  if (after.instructorId !== null && (isMoved(placement) || after.instructorId !== before?.instructorId)) {
+    const { name, lastDay } = resources.instructor(after.instructorId);
+    if (lastDay !== null && day > lastDay) {
+      const when = whenIs(after, facility);
+      throw conflict('instructorLeft', `${name}’s last day comes before ${when}.`, 'instructorId');
+    }
+  }
+}
+
+async function assertFree(
+  db: Db,
+  resources: Resources,
+  column: 'instructorId' | 'spaceId',
+  sessions: Session[],
+): Promise<void> {
+  const { facility } = resources;
+  const ids = [...new Set(sessions.flatMap((session) => session[column] ?? []))];
+  if (ids.length === 0) return;
+  const stored = await listOccupying(db, facility.id, column, ids, {
+    startsAt: Math.min(...sessions.map((session) => session.startsAt)),
+    endsAt: Math.max(...sessions.map((session) => session.endsAt)),
+  });
+  const placed = new Set(sessions.map((session) => session.id));
+  const everything = [...stored.filter((other) => !placed.has(other.id)), ...sessions];
+  for (const session of sessions) {
+    const id = session[column];
+    const clash = everything.find(
+      (other) => overlaps(other, session) && other[column] === id && other.id !== session.id,
+    );
+    if (id === null || !clash) continue;
+    const when = `${whenIs(clash, facility)}–${clockTimeAt(clash.endsAt, facility.timeZone)}`;
+    const what = `${resources.classType(clash.classTypeId).name} on ${when}`;
+    throw column === 'instructorId'
+      ? conflict('instructorBusy', `${resources.instructor(id).name} already teaches ${what}.`, column)
+      : conflict('spaceTaken', `${resources.classType(id).name} is taken by ${what}.`, column);
+  }
+}
+
+export async function assertPlaceable(db: Db, resources: Resources, placements: Placement[]): Promise<void> {
+  for (const placement of placements) assertUsable(resources, placement);
+  const sessions = placements.map(({ after }) => after);
+  await assertFree(db, resources, 'instructorId', sessions);
+  await assertFree(db, resources, 'spaceId', sessions);
+}
