@@ -1,6 +1,16 @@
 import type { Route } from '../http/route';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
+import { facilityRoutes } from './facilities/routes';
+import { catalogRoutes } from './catalog/routes';
+import { scheduleRoutes } from './schedule/routes';
 import { systemRoutes } from './system/routes';
 
-export const ROUTES: Route[] = [...accountRoutes, ...authRoutes, ...systemRoutes];
+export const ROUTES: Route[] = [
+  ...accountRoutes,
+  ...authRoutes,
+  ...facilityRoutes,
+  ...catalogRoutes,
+  ...scheduleRoutes,
+  ...systemRoutes,
+];

@@ -78,7 +78,11 @@ export function changePassType(
       all.find(({ id }) => id === passTypeId),
       'pass type',
     );
-    const entry = { id: passTypeId, facilityId, archivedAt: archivedAt(before, changes.archived, clock.now()) };
+    const entry = {
+      id: passTypeId,
+      facilityId,
+      archivedAt: archivedAt(before, changes.archived, clock.now()),
+    };
     return save(tx, entry, { ...toView(before), ...changes }, all);
   });
 }

@@ -73,7 +73,11 @@ export async function shiftAmounts(db: Db, facilityId: string, places: number): 
 }
 
 export const listSessionTimes = (db: Db, facilityId: string): Promise<(Span & { id: string })[]> =>
-  db.selectFrom('sessions').select(['id', 'startsAt', 'endsAt']).where('facilityId', '=', facilityId).execute();
+  db
+    .selectFrom('sessions')
+    .select(['id', 'startsAt', 'endsAt'])
+    .where('facilityId', '=', facilityId)
+    .execute();
 
 export async function shiftSessions(db: Db, sessionIds: string[], by: number): Promise<void> {
   for (const ids of inBatches(sessionIds)) {

@@ -15,7 +15,11 @@ export const listInstructorTerms = (
   db: Db,
   facilityId: string,
 ): Promise<Pick<Row<'instructors'>, 'id' | 'name' | 'lastDay'>[]> =>
-  db.selectFrom('instructors').select(['id', 'name', 'lastDay']).where('facilityId', '=', facilityId).execute();
+  db
+    .selectFrom('instructors')
+    .select(['id', 'name', 'lastDay'])
+    .where('facilityId', '=', facilityId)
+    .execute();
 
 /** The sessions that take up any of these instructors or spaces during `span`. */
 export const listOccupying = (

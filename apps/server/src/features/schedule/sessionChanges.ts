@@ -36,7 +36,9 @@ export async function recordSessionChanges(
     if (parts.length === 0) continue;
     const { after, before = after } = placement;
     const { name } = resources.classType(after.classTypeId);
-    for (const month of new Set([before, after].map(({ startsAt }) => monthAt(startsAt, facility.timeZone)))) {
+    for (const month of new Set(
+      [before, after].map(({ startsAt }) => monthAt(startsAt, facility.timeZone)),
+    )) {
       await recordChange(tx, {
         ...by,
         facilityId: facility.id,
