@@ -55,11 +55,19 @@ export interface MemberTables {
     origin: 'app' | 'desk' | 'carriedOver' | 'transfer' | 'change';
     /** The pass that this one was transferred or changed from. */
     previousId: string | null;
-    /** The sale behind it. Null when carried over. */
+    /** The latest sale behind it. Null when carried over. */
     purchaseId: string | null;
     /** What was paid for the whole pass. */
     value: number;
     visitValue: number;
+    /** The remaining value that came from `previousId`. */
+    movedValue: Generated<number>;
+    /** Pending and paid refunds out of `value`. A transfer carries it over. */
+    refundedValue: Generated<number>;
+    /** While the payment service has a refund in hand, the pass cannot be booked with or altered. */
+    refundPending: Generated<Flag>;
+    /** For a carried-over pass, which has no payment to hold one. */
+    idempotencyKey: string | null;
     createdAt: Instant;
     endedAt: Instant | null;
   };

@@ -3,6 +3,14 @@ import type { PaymentMethod } from '@facility/domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from './columns';
 
+export interface PassChange {
+  passTypeId: string;
+  startsOn: Day;
+  /** The new pass's whole value. */
+  value: number;
+  movedValue: number;
+}
+
 export interface PaymentTables {
   payments: {
     /** Also the reference that the payment service is given. */
@@ -21,7 +29,12 @@ export interface PaymentTables {
     providerRef: string | null;
     /** Who a purchase is credited to. Null on a refund, which follows its purchase. */
     instructorId: string | null;
+    /** Null on the refund of a pass that was carried over, since no sale is behind it. */
     refundOf: string | null;
+    /** A refund that draws on several purchases has a row for each. The others name the first. */
+    partOf: string | null;
+    /** On the refund of a difference: the pass to issue once the money has gone back. */
+    passChange: Json<PassChange> | null;
     /** On a purchase: its pending and paid refunds. A constraint keeps this within `amount`. */
     refundedAmount: Generated<number>;
     /** On a refund: whether the pass ends with it. */
@@ -29,6 +42,8 @@ export interface PaymentTables {
     couponDiscount: Generated<number>;
     mileageUsed: Generated<number>;
     mileageEarned: Generated<number>;
+    /** The rate that a desk sale earned at, for when its amount is corrected. */
+    mileageBasisPoints: Generated<number>;
     reason: string | null;
     /** Unique for each `createdBy`. */
     idempotencyKey: string | null;

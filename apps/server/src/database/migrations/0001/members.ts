@@ -54,13 +54,20 @@ export const members: Statement[] = [
     "purchaseId" text,
     value bigint not null check (value >= 0),
     "visitValue" bigint not null check ("visitValue" >= 0),
+    "movedValue" bigint not null default 0,
+    "refundedValue" bigint not null default 0,
+    "refundPending" integer not null default 0,
+    "idempotencyKey" text,
     "createdAt" bigint not null,
     "endedAt" bigint,
+    constraint refunds_within_pass check ("refundedValue" between 0 and value),
     constraint balance_within_pass check ("remainingSessions" between 0 and "totalSessions")
   )`,
   `create index memberships_by_member on memberships ("memberId", "endsOn")`,
   `create index memberships_by_end on memberships ("facilityId", "endsOn")`,
   `create index memberships_by_purchase on memberships ("purchaseId")`,
+  `create unique index memberships_by_key on memberships ("facilityId", "idempotencyKey")
+    where "idempotencyKey" is not null`,
   `create table freezes (
     id text primary key,
     "membershipId" text not null references memberships (id),

@@ -1,0 +1,30 @@
+import { fromBasisPoints } from '@facility/domain/money';
+import type { Db, Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { NewRow } from '../../database/tables';
+
+/** The only way that a balance changes. Whoever spends mileage checks the balance under the person's lock. */
+export async function addMileage(tx: Tx, entry: Omit<NewRow<'mileageEntries'>, 'id'>): Promise<void> {
+  if (entry.delta === 0) return;
+  await tx
+    .insertInto('mileageEntries')
+    .values({ ...entry, id: newId() })
+    .execute();
+  await tx
+    .updateTable('members')
+    .set((eb) => ({ mileage: eb('mileage', '+', entry.delta) }))
+    .where('id', '=', entry.memberId)
+    .execute();
+}
+
+/** The percentage of each payment that the member's level earns. */
+export async function mileageRateOf(db: Db, memberId: string): Promise<number> {
+  const level = await db
+    .selectFrom('members')
+    .innerJoin('levels', 'levels.id', 'members.levelId')
+    .select('levels.mileageBasisPoints')
+    .where('members.id', '=', memberId)
+    .where('levels.archivedAt', 'is', null)
+    .executeTakeFirst();
+  return fromBasisPoints(level?.mileageBasisPoints ?? 0);
+}

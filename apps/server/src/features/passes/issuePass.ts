@@ -1,0 +1,91 @@
+import { addDays } from '@facility/domain/calendar';
+import type { Day, Instant } from '@facility/domain/calendar';
+import { visitValueOf } from '@facility/domain/passes/value';
+import type { Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { NewRow, Row } from '../../database/tables';
+import { toJson } from '../../database/tables/columns';
+import type { PassTerms } from '../../database/tables/members';
+import type { Facility } from '../facilities/facility';
+
+export type Pass = Row<'memberships'>;
+export type PassOffer = Pick<
+  Row<'passTypes'>,
+  'id' | 'name' | 'kind' | 'sessions' | 'days' | 'allowedClassTypeIds'
+>;
+
+export interface PassOrder {
+  facility: Facility;
+  memberId: string;
+  passType: PassOffer;
+  origin: Pass['origin'];
+  purchaseId: string | null;
+  /** What was really paid, after coupon and mileage. */
+  value: number;
+  /** For a one-time ticket, the day of its slot. */
+  startsOn: Day;
+  now: Instant;
+  /** The terms that the buyer accepted. The facility's present ones unless given. */
+  terms?: PassTerms;
+}
+
+export const termsOf = ({ cancelWindowHours, refundFeePct, houseRules }: Facility): PassTerms => ({
+  cancelWindowHours,
+  refundFeePct,
+  houseRules,
+});
+
+export const lastValidDay = (passType: Pick<PassOffer, 'days'>, startsOn: Day): Day =>
+  addDays(startsOn, (passType.days ?? 1) - 1);
+
+/** Gives a member a whole new pass. `extras` are the columns in which a carried-over or changed one differs. */
+export function issuePass(
+  tx: Tx,
+  order: PassOrder,
+  extras: Partial<NewRow<'memberships'>> = {},
+): Promise<Pass> {
+  const { facility, passType, value, startsOn } = order;
+  return insertPass(tx, {
+    facilityId: facility.id,
+    memberId: order.memberId,
+    passTypeId: passType.id,
+    name: passType.name,
+    kind: passType.kind,
+    allowedClassTypeIds: passType.allowedClassTypeIds,
+    terms: toJson(order.terms ?? termsOf(facility)),
+    totalSessions: passType.sessions,
+    remainingSessions: passType.sessions,
+    totalDays: passType.days,
+    startsOn,
+    endsOn: lastValidDay(passType, startsOn),
+    origin: order.origin,
+    purchaseId: order.purchaseId,
+    value,
+    visitValue: visitValueOf(value, passType.sessions),
+    createdAt: order.now,
+    ...extras,
+  });
+}
+
+/** Holding a pass is what shows someone to staff, and their first makes them a new member. */
+export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>): Promise<Pass> {
+  const earlier = await tx
+    .selectFrom('memberships')
+    .select('id')
+    .where('memberId', '=', pass.memberId)
+    .where('state', '<>', 'voided')
+    .limit(1)
+    .executeTakeFirst();
+  if (!earlier) {
+    await tx
+      .updateTable('members')
+      .set({ listed: 1, joinedAt: pass.origin === 'carriedOver' ? null : pass.createdAt })
+      .where('id', '=', pass.memberId)
+      .execute();
+  }
+  return tx
+    .insertInto('memberships')
+    .values({ ...pass, id: newId() })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,103 @@
+import type { Instant } from '@facility/domain/calendar';
+import { CURRENCIES } from '@facility/domain/money';
+import { membershipStatus, usableDaysFrom } from '@facility/domain/passes/status';
+import { CLASS_COLOURS, MEMBERSHIP_STATUSES, PASS_KINDS } from '@facility/domain/vocabulary';
+import { dayAt } from '@facility/domain/zones';
+import { z } from 'zod';
+import type { Db } from '../../database/database';
+import { fromJson } from '../../database/tables/columns';
+import { day } from '../../http/fields';
+import { listFreezes } from './repository';
+
+/** A pass as its holder and the desk both see it. */
+export const membershipView = z
+  .object({
+    id: z.string(),
+    facilityId: z.string(),
+    facilityName: z.string(),
+    currency: z.enum(CURRENCIES),
+    /** The facility's day on which `status` and `remainingDays` were worked out. */
+    today: day,
+    memberId: z.string(),
+    passTypeId: z.string(),
+    name: z.string(),
+    kind: z.enum(PASS_KINDS),
+    status: z.enum(MEMBERSHIP_STATUSES),
+    origin: z.enum(['app', 'desk', 'carriedOver', 'transfer', 'change']),
+    totalSessions: z.int().nullable(),
+    remainingSessions: z.int().nullable(),
+    totalDays: z.int().nullable(),
+    /** Today included, frozen days left out. */
+    remainingDays: z.int(),
+    startsOn: day,
+    endsOn: day,
+    freezes: z.array(z.object({ id: z.string(), startsOn: day, endsOn: day })),
+    classTypes: z.array(z.object({ id: z.string(), name: z.string(), colour: z.enum(CLASS_COLOURS) })),
+    terms: z.object({ cancelWindowHours: z.number(), refundFeePct: z.number(), houseRules: z.string() }),
+    value: z.int(),
+    refundedValue: z.int(),
+    refundPending: z.boolean(),
+  })
+  .meta({ id: 'Membership' });
+
+export type MembershipView = z.infer<typeof membershipView>;
+
+/** Every part that is given must hold. */
+export type MembershipSelection = { membershipId?: string; facilityId?: string } & (
+  | { userId: string; memberId?: undefined }
+  | { memberId: string; userId?: undefined }
+  | { membershipId: string; userId?: undefined; memberId?: undefined }
+);
+
+const isCurrent = ({ status }: MembershipView): number => Number(status === 'active' || status === 'frozen');
+
+/** Current passes first, and within each group the one that ends last. */
+export async function readMemberships(
+  db: Db,
+  { userId, memberId, membershipId, facilityId }: MembershipSelection,
+  now: Instant,
+): Promise<MembershipView[]> {
+  let query = db
+    .selectFrom('memberships')
+    .innerJoin('members', 'members.id', 'memberships.memberId')
+    .innerJoin('facilities', 'facilities.id', 'memberships.facilityId')
+    .selectAll('memberships')
+    .select(['facilities.name as facilityName', 'facilities.currency', 'facilities.timeZone'])
+    .orderBy('memberships.endsOn', 'desc')
+    .orderBy('memberships.id', 'desc');
+  if (userId) query = query.where('members.userId', '=', userId);
+  if (memberId) query = query.where('memberships.memberId', '=', memberId);
+  if (membershipId) query = query.where('memberships.id', '=', membershipId);
+  if (facilityId) query = query.where('members.facilityId', '=', facilityId);
+  const passes = await query.execute();
+  if (passes.length === 0) return [];
+
+  const allFreezes = await listFreezes(
+    db,
+    passes.map((pass) => pass.id),
+  );
+  const classTypes = await db
+    .selectFrom('classTypes')
+    .select(['id', 'name', 'colour'])
+    .where('facilityId', 'in', [...new Set(passes.map((pass) => pass.facilityId))])
+    .orderBy('name')
+    .execute();
+
+  return passes
+    .map((pass): MembershipView => {
+      const today = dayAt(now, pass.timeZone);
+      const freezes = allFreezes.filter((freeze) => freeze.membershipId === pass.id);
+      const allowed = fromJson(pass.allowedClassTypeIds);
+      return {
+        ...pass,
+        today,
+        status: membershipStatus(pass, freezes, today),
+        remainingDays: pass.state === 'active' ? usableDaysFrom(today, pass, freezes) : 0,
+        freezes,
+        classTypes: classTypes.filter((classType) => allowed.includes(classType.id)),
+        terms: fromJson(pass.terms),
+        refundPending: pass.refundPending === 1,
+      };
+    })
+    .sort((a, b) => isCurrent(b) - isCurrent(a));
+}

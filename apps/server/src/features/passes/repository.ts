@@ -1,0 +1,88 @@
+import { found } from '@facility/domain/refusal';
+import type { Db, Tx } from '../../database/database';
+import type { Row, RowChanges } from '../../database/tables';
+import type { Pass } from './issuePass';
+
+export type Freeze = Row<'freezes'>;
+export type Payment = Row<'payments'>;
+export type PassBooking = Row<'bookings'> & { classTypeId: string };
+
+export async function getPass(db: Db, facilityId: string, membershipId: string): Promise<Pass> {
+  const pass = await db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('id', '=', membershipId)
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirst();
+  return found(pass, 'pass');
+}
+
+export async function updatePass(
+  tx: Tx,
+  membershipId: string,
+  changes: RowChanges<'memberships'>,
+): Promise<void> {
+  await tx.updateTable('memberships').set(changes).where('id', '=', membershipId).execute();
+}
+
+/** The pass and those it was transferred or changed from, latest first. */
+export async function listLineage(db: Db, pass: Pass): Promise<Pass[]> {
+  if (!pass.previousId) return [pass];
+  return [pass, ...(await listLineage(db, await getPass(db, pass.facilityId, pass.previousId)))];
+}
+
+export const listFreezes = (db: Db, membershipIds: string[]): Promise<Freeze[]> =>
+  membershipIds.length === 0
+    ? Promise.resolve([])
+    : db
+        .selectFrom('freezes')
+        .selectAll()
+        .where('membershipId', 'in', membershipIds)
+        .orderBy('startsOn')
+        .execute();
+
+/** Those that are not cancelled, earliest first. */
+export const listPassBookings = (db: Db, pass: Pass): Promise<PassBooking[]> =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .selectAll('bookings')
+    .select('sessions.classTypeId')
+    .where('bookings.memberId', '=', pass.memberId)
+    .where('bookings.membershipId', '=', pass.id)
+    .where('bookings.status', '<>', 'cancelled')
+    .orderBy('bookings.startsAt')
+    .execute();
+
+export async function getPassType(db: Db, facilityId: string, passTypeId: string): Promise<Row<'passTypes'>> {
+  const passType = await db
+    .selectFrom('passTypes')
+    .selectAll()
+    .where('id', '=', passTypeId)
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirst();
+  return found(passType, 'pass type', 'passTypeId');
+}
+
+export const getPayment = (db: Db, paymentId: string): Promise<Payment> =>
+  db.selectFrom('payments').selectAll().where('id', '=', paymentId).executeTakeFirstOrThrow();
+
+export async function updatePayment(
+  tx: Tx,
+  paymentId: string,
+  changes: RowChanges<'payments'>,
+): Promise<void> {
+  await tx.updateTable('payments').set(changes).where('id', '=', paymentId).execute();
+}
+
+export const findPaymentByKey = (
+  db: Db,
+  userId: string,
+  idempotencyKey: string,
+): Promise<Payment | undefined> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('createdBy', '=', userId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();

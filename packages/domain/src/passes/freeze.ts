@@ -1,0 +1,63 @@
+import { addDays } from '../calendar';
+import type { Day } from '../calendar';
+import { sum } from '../money';
+import { conflict, invalid } from '../refusal';
+import type { PassKind } from '../vocabulary';
+import { lengthOf, sharedDays } from './status';
+import type { DayRange } from './status';
+
+export const MAX_FREEZE_DAYS = 366;
+
+/** The pass's last day with the freeze added. */
+export function endAfterFreezing(
+  pass: DayRange & { kind: PassKind },
+  freezes: readonly DayRange[],
+  freeze: DayRange,
+): Day {
+  if (freeze.endsOn < freeze.startsOn) {
+    throw invalid('datesReversed', 'The last day of the freeze is before its first.', 'endsOn');
+  }
+  if (lengthOf(freeze) > MAX_FREEZE_DAYS) {
+    throw invalid('freezeTooLong', `A freeze lasts at most ${MAX_FREEZE_DAYS} days.`, 'endsOn');
+  }
+  if (pass.kind === 'oneTime') throw conflict('ticketNotFreezable', 'A one-time ticket cannot be frozen.');
+  if (freeze.startsOn < pass.startsOn || freeze.startsOn > pass.endsOn) {
+    throw conflict(
+      'freezeOutsidePass',
+      `Start the freeze while the pass is valid: ${pass.startsOn} to ${pass.endsOn}.`,
+      'startsOn',
+    );
+  }
+  const clash = freezes.find((other) => lengthOf(sharedDays(other, freeze)) > 0);
+  if (clash) {
+    throw conflict(
+      'alreadyFrozen',
+      `The pass is already frozen from ${clash.startsOn} to ${clash.endsOn}.`,
+      'startsOn',
+    );
+  }
+  return addDays(pass.endsOn, lengthOf(freeze));
+}
+
+/**
+ * Makes the pass usable from today: the freeze keeps only its days before today. A later freeze that the
+ * shortened pass no longer reaches goes too.
+ */
+export function afterThawing<Freeze extends DayRange>(
+  pass: DayRange,
+  freezes: readonly Freeze[],
+  ending: Freeze,
+  today: Day,
+): { endsOn: Day; freezes: Freeze[] } {
+  if (ending.endsOn < today) throw conflict('freezeOver', 'That freeze has already ended.');
+  let endsOn = addDays(pass.endsOn, -sum(freezes.map(lengthOf)));
+  const kept = freezes
+    .map((freeze) => (freeze === ending ? { ...freeze, endsOn: addDays(today, -1) } : freeze))
+    .sort((a, b) => (a.startsOn < b.startsOn ? -1 : 1))
+    .filter((freeze) => {
+      if (lengthOf(freeze) === 0 || freeze.startsOn > endsOn) return false;
+      endsOn = addDays(endsOn, lengthOf(freeze));
+      return true;
+    });
+  return { endsOn, freezes: kept };
+}

@@ -1,0 +1,40 @@
+import { daysBetween } from '../calendar';
+import type { Day } from '../calendar';
+import { sum } from '../money';
+import type { MembershipStatus } from '../vocabulary';
+
+/** Both ends included. */
+export interface DayRange {
+  startsOn: Day;
+  endsOn: Day;
+}
+
+/** What is stored. The other statuses follow from the date. */
+export type PassState = Exclude<MembershipStatus, 'frozen' | 'expired'>;
+
+export const lengthOf = ({ startsOn, endsOn }: DayRange): number =>
+  Math.max(0, daysBetween(startsOn, endsOn) + 1);
+
+export const isFrozenOn = (freezes: readonly DayRange[], day: Day): boolean =>
+  freezes.some(({ startsOn, endsOn }) => startsOn <= day && day <= endsOn);
+
+export function membershipStatus(
+  pass: { state: PassState; endsOn: Day },
+  freezes: readonly DayRange[],
+  today: Day,
+): MembershipStatus {
+  if (pass.state !== 'active') return pass.state;
+  if (pass.endsOn < today) return 'expired';
+  return isFrozenOn(freezes, today) ? 'frozen' : 'active';
+}
+
+export const sharedDays = (a: DayRange, b: DayRange): DayRange => ({
+  startsOn: a.startsOn > b.startsOn ? a.startsOn : b.startsOn,
+  endsOn: a.endsOn < b.endsOn ? a.endsOn : b.endsOn,
+});
+
+/** The days on which the pass can be used, counting from `day`. */
+export function usableDaysFrom(day: Day, pass: DayRange, freezes: readonly DayRange[]): number {
+  const rest = sharedDays(pass, { startsOn: day, endsOn: pass.endsOn });
+  return lengthOf(rest) - sum(freezes.map((freeze) => lengthOf(sharedDays(rest, freeze))));
+}
