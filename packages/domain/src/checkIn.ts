@@ -1,10 +1,19 @@
 import { MINUTE } from './calendar';
-import type { Instant } from './calendar';
+import type { Instant, Span } from './calendar';
 
 export const CHECK_IN_CODE_LIFETIME = MINUTE;
 
-export const checkInOpensAt = (startsAt: Instant): Instant => startsAt - 30 * MINUTE;
-export const checkInClosesAt = (startsAt: Instant): Instant => startsAt + 15 * MINUTE;
+const OPENS_BEFORE = 30 * MINUTE;
+const CLOSES_AFTER = 15 * MINUTE;
+
+export const checkInOpensAt = (startsAt: Instant): Instant => startsAt - OPENS_BEFORE;
+export const checkInClosesAt = (startsAt: Instant): Instant => startsAt + CLOSES_AFTER;
+
+/** The earliest and the latest start time that can be checked in to now. */
+export const startsOpenForCheckIn = (now: Instant): Span => ({
+  startsAt: now - CLOSES_AFTER,
+  endsAt: now + OPENS_BEFORE,
+});
 
 export type CheckInWindow = 'early' | 'open' | 'closed';
 

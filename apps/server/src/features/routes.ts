@@ -1,5 +1,8 @@
 import type { Route } from '../http/route';
 import { accountRoutes } from './account/routes';
+import { alertRoutes } from './alerts/routes';
+import { checkInRoutes } from './checkin/routes';
+import { discoverRoutes } from './discover/routes';
 import { authRoutes } from './auth/routes';
 import { facilityRoutes } from './facilities/routes';
 import { catalogRoutes } from './catalog/routes';
@@ -8,7 +11,10 @@ import { systemRoutes } from './system/routes';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
+  ...alertRoutes,
   ...authRoutes,
+  ...checkInRoutes,
+  ...discoverRoutes,
   ...facilityRoutes,
   ...catalogRoutes,
   ...scheduleRoutes,

@@ -39,7 +39,7 @@ export type ActorFor<Rule extends Access> = Rule extends 'public'
     ? UserActor
     : Rule extends 'kiosk'
       ? KioskActor
-      : StaffActor;
+      : StaffActor & UserActor;
 
 export const signInRequired = (): Refusal =>
   new Refusal('unauthenticated', 'signInRequired', 'Sign in to continue.');
@@ -99,7 +99,7 @@ export async function authorize(
 
   const actor = await staffActor(context, rule, userId, facilityId);
   if (!actor) throw forbidden('notAllowed', REFUSALS[rule]);
-  return actor;
+  return { ...actor, signInId };
 }
 
 /** Operators reach every instructor's data, and an instructor only their own. */

@@ -1,0 +1,61 @@
+import type { Instant } from '@facility/domain/calendar';
+import { checkInClosesAt, checkInOpensAt, checkInWindow, maskName } from '@facility/domain/checkIn';
+import { isLocked } from '@facility/domain/openMonth';
+import { conflict, found } from '@facility/domain/refusal';
+import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { personKey, takeLocks } from '../../database/locks';
+import { lockFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { findVisit, markAttended } from './repository';
+import type { Visit } from './repository';
+
+/** All that a public screen is told about a booking. */
+export interface Arrival {
+  maskedName: string;
+  className: string;
+  startTime: string;
+}
+
+export const arrivalOf = (visit: Visit, zone: string): Arrival => ({
+  maskedName: maskName(visit.name),
+  className: visit.className,
+  startTime: clockTimeAt(visit.startsAt, zone),
+});
+
+export const personOf = (visit: Visit): string => personKey({ id: visit.memberId, userId: visit.userId });
+
+function assertCanCheckIn({ status, startsAt }: Visit, facility: Facility, now: Instant): void {
+  const zone = facility.timeZone;
+  const when = (instant: Instant): string => {
+    const day = dayAt(instant, zone);
+    return `at ${clockTimeAt(instant, zone)}${day === dayAt(now, zone) ? '' : ` on ${day}`}`;
+  };
+  if (status === 'cancelled') throw conflict('bookingCancelled', 'This booking was cancelled.');
+  if (status === 'attended') throw conflict('alreadyCheckedIn', 'You’re already checked in.');
+  const window = checkInWindow(startsAt, now);
+  if (window === 'early') {
+    throw conflict('checkInNotOpen', `Check-in opens ${when(checkInOpensAt(startsAt))}.`);
+  }
+  if (window === 'closed') {
+    throw conflict(
+      'checkInClosed',
+      `Check-in closed ${when(checkInClosesAt(startsAt))}. Please ask at the desk.`,
+    );
+  }
+  if (isLocked(facility, dayAt(startsAt, zone))) {
+    throw conflict('monthLocked', 'Attendance for this class is closed. Please ask at the desk.');
+  }
+}
+
+/** Marks the booking as attended, if its window is open. */
+export const admit = (context: Context, seen: Visit, method: 'last4' | 'qr'): Promise<Arrival> =>
+  context.database.write(async (tx) => {
+    const facility = await lockFacility(tx, seen.facilityId);
+    await takeLocks(tx, { people: [personOf(seen)] });
+    const visit = found(await findVisit(tx, seen.id), 'booking');
+    const now = context.clock.now();
+    assertCanCheckIn(visit, facility, now);
+    await markAttended(tx, visit.id, method, now);
+    return arrivalOf(visit, facility.timeZone);
+  });

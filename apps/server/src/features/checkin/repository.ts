@@ -1,0 +1,47 @@
+import type { Instant, Span } from '@facility/domain/calendar';
+import type { CheckInMethod } from '@facility/domain/vocabulary';
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+
+/** A booking, with the person and the class that it is for. */
+export type Visit = Pick<Row<'bookings'>, 'id' | 'facilityId' | 'memberId' | 'startsAt' | 'status'> &
+  Pick<Row<'members'>, 'userId' | 'name' | 'phone' | 'phoneLast4'> & { className: string };
+
+const visits = (db: Db) =>
+  db
+    .selectFrom('members')
+    .innerJoin('bookings', 'bookings.memberId', 'members.id')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+    .select(['bookings.id', 'bookings.facilityId', 'memberId', 'bookings.startsAt', 'bookings.status'])
+    .select(['members.userId', 'members.name', 'phone', 'phoneLast4', 'classTypes.name as className']);
+
+export const findVisit = (db: Db, bookingId: string): Promise<Visit | undefined> =>
+  visits(db).where('bookings.id', '=', bookingId).executeTakeFirst();
+
+/** Earliest first, without the cancelled. */
+export const listVisitsByLast4 = (db: Db, facilityId: string, last4: string, span: Span): Promise<Visit[]> =>
+  visits(db)
+    .where('members.facilityId', '=', facilityId)
+    .where('phoneLast4', '=', last4)
+    // Implied by the next line, but it lets the index skip the member's history.
+    .where('bookings.endsAt', '>', span.startsAt)
+    .where('bookings.startsAt', '>=', span.startsAt)
+    .where('bookings.startsAt', '<=', span.endsAt)
+    .where('bookings.status', '<>', 'cancelled')
+    .orderBy('bookings.startsAt')
+    .orderBy('bookings.id')
+    .execute();
+
+export async function markAttended(
+  tx: Tx,
+  bookingId: string,
+  checkInMethod: CheckInMethod,
+  checkInAt: Instant,
+): Promise<void> {
+  await tx
+    .updateTable('bookings')
+    .set({ status: 'attended', checkInMethod, checkInAt, markedBy: null })
+    .where('id', '=', bookingId)
+    .execute();
+}

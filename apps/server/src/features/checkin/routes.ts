@@ -1,0 +1,78 @@
+import { invalid } from '@facility/domain/refusal';
+import { z } from 'zod';
+import { newId } from '../../database/ids';
+import { clockTime, done, DONE, id } from '../../http/fields';
+import { route } from '../../http/route';
+import { deleteSignIn } from '../auth/repository';
+import { issueToken } from '../auth/tokens';
+import { checkInByCode, issueCode, memberCode } from './byCode';
+import { checkInByLast4 } from './byLast4';
+
+const arrival = z.object({ maskedName: z.string(), className: z.string(), startTime: clockTime });
+
+export const checkInRoutes = [
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/kiosk',
+    access: 'operator',
+    summary: 'End this sign-in, in exchange for a token that can only check people in here',
+    response: z.object({ token: z.string(), facilityId: id, facilityName: z.string() }),
+    status: 201,
+    handle: ({ context, actor: { userId, signInId, facility } }) =>
+      context.database.write(async (tx) => {
+        await deleteSignIn(tx, userId, signInId);
+        const holder = { userId, signInId: newId(), facilityId: facility.id };
+        const token = await issueToken(tx, 'kiosk', holder, context.clock.now());
+        return { token, facilityId: facility.id, facilityName: facility.name };
+      }),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/kiosk',
+    access: 'kiosk',
+    summary: 'Revoke this kiosk’s token',
+    response: done,
+    handle: async ({ context, actor }) => {
+      await deleteSignIn(context.database.db, actor.userId, actor.signInId);
+      return DONE;
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/checkin',
+    access: 'kiosk',
+    summary: 'Check in by QR `code`, or by `last4` with the chosen `bookingId` if it matched several people',
+    body: z
+      .object({
+        // As long as any QR code, so that a stray one is refused in plain words.
+        code: z.string().trim().max(8000),
+        last4: z
+          .string()
+          .trim()
+          .normalize('NFKC')
+          .regex(/^\d{4}$/, 'Enter the last four digits of your phone number.'),
+        bookingId: id,
+      })
+      .partial(),
+    response: z.discriminatedUnion('outcome', [
+      arrival.extend({ outcome: z.literal('checkedIn') }),
+      z.object({
+        outcome: z.literal('choose'),
+        candidates: z.array(arrival.extend({ bookingId: id, phoneEnding: z.string().nullable() })),
+      }),
+    ]),
+    handle: async ({ context, actor, body: { code, last4, bookingId } }) => {
+      if (code && !last4) return checkInByCode(context, actor, code);
+      if (last4 && !code) return checkInByLast4(context, actor, last4, bookingId);
+      throw invalid('codeOrDigits', 'Give either a QR code or the last four digits of a phone number.');
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/bookings/:bookingId/code',
+    access: 'signedIn',
+    summary: 'A check-in code for the user’s own booking, valid for 60 seconds',
+    response: memberCode,
+    handle: ({ context, actor, params }) => issueCode(context, actor.userId, params.bookingId),
+  }),
+];

@@ -1,0 +1,101 @@
+import { addDays } from '@facility/domain/calendar';
+import type { Instant } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import { clockTimeAt, dayAt, spanOfDays } from '@facility/domain/zones';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { fromJson } from '../../database/tables/columns';
+import { id } from '../../http/fields';
+import { readCursor, toPage } from '../../http/paging';
+import type { Page } from '../../http/paging';
+import { getFacility } from '../facilities/facility';
+import { listFacilities, listGroupClasses, listInstructors, readOffering } from './repository';
+import type { FacilityRow, Filter, InstructorRow, Stars } from './repository';
+import type { FacilityCard, FacilityPage, InstructorCard, InstructorPage, Search } from './schemas';
+
+const ratingOf = ({ reviewCount: count, starTotal }: Stars): FacilityCard['rating'] =>
+  starTotal === null ? null : { average: Math.round((starTotal * 10) / count) / 10, count };
+
+const toCard = <Listed extends FacilityRow | InstructorRow>(row: Listed) => ({
+  ...row,
+  sports: fromJson(row.sports) as FacilityCard['sports'],
+  rating: ratingOf(row),
+});
+
+const stillTeaches = ({ lastDay, timeZone }: InstructorRow, now: Instant): boolean =>
+  lastDay === null || lastDay >= dayAt(now, timeZone);
+
+const cursorShape = z.tuple([z.string().refine((name) => !name.includes('\0')), id]);
+
+async function pageByName<Listed extends FacilityRow | InstructorRow>(
+  list: (filter: Filter) => Promise<Listed[]>,
+  { cursor, limit, ...filter }: Search,
+): Promise<Page<Listed>> {
+  const rows = await list({ ...filter, after: readCursor(cursor, cursorShape), limit: limit + 1 });
+  return toPage(rows, limit, (last) => [last.sortName, last.id]);
+}
+
+export async function searchFacilities({ database }: Context, search: Search): Promise<Page<FacilityCard>> {
+  const page = await pageByName((filter) => listFacilities(database.db, filter), search);
+  return { ...page, items: page.items.map(toCard) };
+}
+
+export async function searchInstructors(
+  { database, clock }: Context,
+  search: Search,
+): Promise<Page<InstructorCard>> {
+  const page = await pageByName((filter) => listInstructors(database.db, filter), search);
+  return { ...page, items: page.items.filter((row) => stillTeaches(row, clock.now())).map(toCard) };
+}
+
+export async function readFacilityPage(context: Context, facilityId: string): Promise<FacilityPage> {
+  const { db } = context.database;
+  const now = context.clock.now();
+  const [listed] = await listFacilities(db, { facilityId });
+  const card = toCard(found(listed, 'facility'));
+  const { description, timeZone, openHours, ...facility } = await getFacility(db, facilityId);
+  const { cancelWindowHours, refundFeePct, houseRules } = facility;
+  const { passTypes, ...offering } = await readOffering(db, facilityId);
+  const instructors = await listInstructors(db, { facilityId });
+  return {
+    ...card,
+    ...offering,
+    description,
+    timeZone,
+    openHours,
+    today: dayAt(now, timeZone),
+    terms: { cancelWindowHours, refundFeePct, houseRules },
+    sellsInApp: context.payments !== null,
+    instructors: instructors.filter((row) => stillTeaches(row, now)).map(toCard),
+    passTypes: passTypes.map((row) => ({ ...row, allowedClassTypeIds: fromJson(row.allowedClassTypeIds) })),
+  };
+}
+
+export async function readInstructorPage(context: Context, instructorId: string): Promise<InstructorPage> {
+  const { db } = context.database;
+  const now = context.clock.now();
+  const rows = await listInstructors(db, { instructorId });
+  const instructor = found(
+    rows.find((row) => stillTeaches(row, now)),
+    'instructor',
+  );
+  const zone = instructor.timeZone;
+  const today = dayAt(now, zone);
+  const sessions = await listGroupClasses(db, instructorId, spanOfDays(today, addDays(today, 6), zone));
+  return {
+    ...toCard(instructor),
+    today,
+    availability: fromJson(instructor.availability),
+    classes: sessions.map(
+      ({ id: sessionId, className, colour, startsAt, endsAt, capacity, bookedCount }) => ({
+        sessionId,
+        className,
+        colour,
+        day: dayAt(startsAt, zone),
+        startTime: clockTimeAt(startsAt, zone),
+        endTime: clockTimeAt(endsAt, zone),
+        seatsLeft: capacity - bookedCount,
+      }),
+    ),
+  };
+}

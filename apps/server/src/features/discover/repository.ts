@@ -1,0 +1,142 @@
+import type { Span } from '@facility/domain/calendar';
+import { foldForSearch } from '@facility/domain/search';
+import type { Sport } from '@facility/domain/vocabulary';
+import { sql } from 'kysely';
+import type { RawBuilder, SqlBool } from 'kysely';
+import type { Db } from '../../database/database';
+import { contains } from '../../database/expressions';
+import type { Row } from '../../database/tables';
+
+export interface Filter {
+  sport?: Sport;
+  area?: string;
+  facilityId?: string;
+  instructorId?: string;
+  /** The sort name and id of the last row of the page before. */
+  after?: [string, string];
+  limit?: number;
+}
+
+export interface Stars {
+  reviewCount: number;
+  starTotal: number | null;
+}
+
+type Place = Pick<Row<'facilities'>, 'areaText' | 'lat' | 'lng'> & Stars & { sortName: string };
+
+export type FacilityRow = Place &
+  Pick<Row<'facilities'>, 'id' | 'name' | 'sports' | 'currency'> & {
+    lowestTicketPrice: number | null;
+    coverPhotoId: string | null;
+  };
+
+export type InstructorRow = Place &
+  Pick<Row<'instructors'>, 'id' | 'name' | 'sports' | 'facilityId' | 'bio' | 'availability' | 'lastDay'> & {
+    facilityName: string;
+    timeZone: string;
+  };
+
+/** Every word must be in the area, in any order: "seoul mapo gu" finds "Mapo-gu, Seoul". */
+function inArea(area: string): RawBuilder<SqlBool>[] {
+  const folded = foldForSearch(area);
+  const words = folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [folded];
+  return words.filter(Boolean).map((word) => contains('facilities.searchArea', word));
+}
+
+function conditions(
+  table: 'facilities' | 'instructors',
+  sortName: RawBuilder<string>,
+  { sport, area = '', facilityId, instructorId, after }: Filter,
+): RawBuilder<SqlBool> {
+  const id = sql.ref(`${table}.id`);
+  const all = [
+    sql`facilities."closedAt" is null`,
+    ...inArea(area),
+    sport && contains(`${table}.sports`, `"${sport}"`),
+    facilityId && sql`facilities.id = ${facilityId}`,
+    instructorId && sql`${id} = ${instructorId}`,
+    after && sql`(${sortName}, ${id}) > (${after[0]}, ${after[1]})`,
+  ];
+  return sql`${sql.join(all.filter(Boolean), sql` and `)}`;
+}
+
+const starsOf = (table: 'facilities' | 'instructors') => {
+  const reviews = sql`reviews where ${sql.ref(table === 'facilities' ? 'reviews.facilityId' : 'reviews.instructorId')} = ${sql.ref(`${table}.id`)}`;
+  return [
+    sql<number>`(select count(*) from ${reviews})`.as('reviewCount'),
+    sql<number | null>`(select sum(stars) from ${reviews})`.as('starTotal'),
+  ] as const;
+};
+
+export function listFacilities(db: Db, filter: Filter): Promise<FacilityRow[]> {
+  const sortName = sql<string>`facilities."searchName"`;
+  return db
+    .selectFrom('facilities')
+    .select(['id', 'name', 'sports', 'areaText', 'lat', 'lng', 'currency', sortName.as('sortName')])
+    .select(starsOf('facilities'))
+    .select(({ selectFrom }) => [
+      selectFrom('passTypes')
+        .select(({ fn }) => fn.min('price').as('price'))
+        .whereRef('facilityId', '=', 'facilities.id')
+        .where('kind', '=', 'oneTime')
+        .where('archivedAt', 'is', null)
+        .as('lowestTicketPrice'),
+      selectFrom('photos')
+        .select(({ fn }) => fn.min('photos.id').as('id'))
+        .whereRef('facilityId', '=', 'facilities.id')
+        .as('coverPhotoId'),
+    ])
+    .where(conditions('facilities', sortName, filter))
+    .orderBy(sortName)
+    .orderBy('id')
+    .limit(filter.limit ?? 1)
+    .execute();
+}
+
+/** Those who have left included, since a last day is judged in each facility's own zone. */
+export function listInstructors(db: Db, filter: Filter): Promise<InstructorRow[]> {
+  const sortName = sql<string>`lower(instructors.name)`;
+  const query = db
+    .selectFrom('instructors')
+    .innerJoin('facilities', 'facilities.id', 'instructors.facilityId')
+    .select(['instructors.id', 'instructors.name', 'instructors.sports', 'bio', 'availability', 'lastDay'])
+    .select(['facilityId', 'facilities.name as facilityName', 'areaText', 'lat', 'lng', 'timeZone'])
+    .select([sortName.as('sortName'), ...starsOf('instructors')])
+    .where(conditions('instructors', sortName, filter))
+    .orderBy(sortName)
+    .orderBy('instructors.id');
+  return (filter.limit ? query.limit(filter.limit) : query).execute();
+}
+
+export interface Offering {
+  photoIds: string[];
+  classTypes: Row<'classTypes'>[];
+  passTypes: Row<'passTypes'>[];
+}
+
+export async function readOffering(db: Db, facilityId: string): Promise<Offering> {
+  const photos = db.selectFrom('photos').select('id').where('facilityId', '=', facilityId).orderBy('id');
+  const classTypes = db.selectFrom('classTypes').selectAll().where('facilityId', '=', facilityId);
+  const passTypes = db.selectFrom('passTypes').selectAll().where('facilityId', '=', facilityId);
+  return {
+    photoIds: (await photos.execute()).map(({ id }) => id),
+    classTypes: await classTypes.where('archivedAt', 'is', null).orderBy('name').execute(),
+    passTypes: await passTypes.where('archivedAt', 'is', null).orderBy('price').orderBy('id').execute(),
+  };
+}
+
+type GroupClass = Row<'sessions'> & Pick<Row<'classTypes'>, 'colour'> & { className: string };
+
+export const listGroupClasses = (db: Db, instructorId: string, span: Span): Promise<GroupClass[]> =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+    .selectAll('sessions')
+    .select(['classTypes.name as className', 'colour'])
+    .where('instructorId', '=', instructorId)
+    .where('startsAt', '>=', span.startsAt)
+    .where('startsAt', '<', span.endsAt)
+    .where('cancelledAt', 'is', null)
+    .where('kind', '=', 'group')
+    .orderBy('startsAt')
+    .execute();
