@@ -7,6 +7,8 @@ import { authRoutes } from './auth/routes';
 import { facilityRoutes } from './facilities/routes';
 import { catalogRoutes } from './catalog/routes';
 import { scheduleRoutes } from './schedule/routes';
+import { payRuleRoutes } from './payRules/routes';
+import { staffRoutes } from './staff/routes';
 import { systemRoutes } from './system/routes';
 
 export const ROUTES: Route[] = [
@@ -18,5 +20,7 @@ export const ROUTES: Route[] = [
   ...facilityRoutes,
   ...catalogRoutes,
   ...scheduleRoutes,
+  ...payRuleRoutes,
+  ...staffRoutes,
   ...systemRoutes,
 ];

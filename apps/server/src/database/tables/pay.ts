@@ -28,6 +28,8 @@ export interface PayTables {
     aboveNetSales: number | null;
     startsOn: Day;
     endsOn: Day | null;
+    /** Where it would have ended but for the instructor's last day: a day, or `open`. */
+    plannedEnd: string | null;
     createdAt: Instant;
   };
   adjustments: {

@@ -16,6 +16,7 @@ export const pay: Statement[] = [
     "aboveNetSales" bigint,
     "startsOn" text not null,
     "endsOn" text,
+    "plannedEnd" text,
     "createdAt" bigint not null,
     check ("startsOn" <= "endsOn")
   )`,
@@ -54,5 +55,6 @@ export const pay: Statement[] = [
     at bigint not null
   )`,
   `create index changes_by_month on changes ("facilityId", month, "instructorId")`,
+  `create index rule_changes_by_instructor on changes ("instructorId", id) where subject = 'rule'`,
   `create index changes_by_subject on changes ("subjectId")`,
 ];

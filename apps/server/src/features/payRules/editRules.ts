@@ -1,0 +1,79 @@
+import { applyEdit, namedIds } from '@facility/domain/payRules/edits';
+import type { EditableRule, RuleEdit } from '@facility/domain/payRules/edits';
+import { differenceOf, editSentence } from '@facility/domain/payRules/history';
+import type { RuleDifference } from '@facility/domain/payRules/history';
+import { conflict, found } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { Row } from '../../database/tables';
+import type { StaffActor } from '../auth/access';
+import { lockFacility } from '../facilities/facility';
+import { getInstructor } from '../staff/repository';
+import { recordPayChange } from './history';
+import type { PayWrite } from './history';
+import { readPayTerms, versionOf } from './payTerms';
+import type { PayTermsView } from './payTerms';
+import { deletePayRule, insertPayRules, listClassTypeNames, listPayRules, updateRuleEnd } from './repository';
+import type { StoredRule } from './repository';
+
+/** The lock is exclusive because each of these reads a list, and then writes what follows from it. */
+export const writeStaff = <T>(
+  { database, clock }: Context,
+  actor: StaffActor,
+  work: (write: PayWrite) => Promise<T>,
+): Promise<T> =>
+  database.write(async (tx) => {
+    const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
+    return work({ tx, facility, userId: actor.userId, now: clock.now() });
+  });
+
+export async function saveRules(
+  { tx, now }: PayWrite,
+  instructor: Row<'instructors'>,
+  before: readonly StoredRule[],
+  after: readonly EditableRule[],
+): Promise<RuleDifference> {
+  for (const was of before) {
+    const rule = after.find(({ id }) => id === was.id);
+    if (!rule) await deletePayRule(tx, was.id);
+    else if (rule !== was) await updateRuleEnd(tx, was.id, rule);
+  }
+  const difference = differenceOf(before, after);
+  await insertPayRules(tx, instructor, difference.added, now);
+  return difference;
+}
+
+export async function saveEdit(
+  write: PayWrite,
+  instructor: Row<'instructors'>,
+  edit: RuleEdit,
+  version?: string,
+): Promise<void> {
+  const { tx, facility } = write;
+  const before = await listPayRules(tx, facility.id, instructor.id);
+  if (version !== undefined && version !== versionOf(before)) {
+    throw conflict('rulesChanged', 'These pay rules have just been changed. Check them, then save again.');
+  }
+  const after = applyEdit(before, edit, { ...facility, lastDay: instructor.lastDay });
+  const classTypes = await listClassTypeNames(tx, facility.id);
+  for (const [index, rule] of ('rules' in edit ? edit.rules : []).entries()) {
+    for (const wanted of rule.classTypeIds ?? []) {
+      const classType = classTypes.find(({ id }) => id === wanted);
+      found(classType, 'class type', `rules.${index}.classTypeIds`);
+    }
+  }
+  const { from } = await saveRules(write, instructor, before, after);
+  if (!from) return;
+  const named = before.filter(({ id }) => namedIds(edit).includes(id));
+  await recordPayChange(write, instructor.id, from, editSentence(edit, named, { ...facility, classTypes }));
+}
+
+export const editPayRules = (
+  context: Context,
+  actor: StaffActor,
+  instructorId: string,
+  { version, ...edit }: RuleEdit & { version?: string },
+): Promise<PayTermsView> =>
+  writeStaff(context, actor, async (write) => {
+    await saveEdit(write, await getInstructor(write.tx, write.facility.id, instructorId), edit, version);
+    return readPayTerms(write.tx, actor, instructorId);
+  });

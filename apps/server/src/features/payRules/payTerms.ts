@@ -1,0 +1,52 @@
+import { createHash } from 'node:crypto';
+import { fromBasisPoints } from '@facility/domain/money';
+import type { Withholding } from '@facility/domain/settlement/withholding';
+import { z } from 'zod';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { day, month } from '../../http/fields';
+import type { StaffActor } from '../auth/access';
+import { payRuleTerms, withholding } from '../settlement/schemas';
+import { reachInstructor } from '../staff/instructors';
+import { listClassTypeNames, listPayRules } from './repository';
+import type { StoredRule } from './repository';
+
+export const payTermsView = z.object({
+  instructorId: z.string(),
+  name: z.string(),
+  hiredOn: day.nullable(),
+  lastDay: day.nullable(),
+  lockedThrough: month.nullable(),
+  withholding,
+  rules: z.array(payRuleTerms.extend({ id: z.string(), plannedEnd: z.string().optional() })),
+  /** For the rules' sentences, archived ones too. */
+  classTypes: z.array(z.object({ id: z.string(), name: z.string() })),
+  /** Send it back with an edit, which is then refused if the rules have changed since. */
+  version: z.string(),
+});
+export type PayTermsView = z.infer<typeof payTermsView>;
+
+export const versionOf = (rules: readonly StoredRule[]): string =>
+  createHash('sha256').update(JSON.stringify(rules)).digest('hex').slice(0, 16);
+
+export const withholdingOf = ({
+  withholdingKind: kind,
+  withholdingBasisPoints,
+}: Pick<Row<'instructors'>, 'withholdingKind' | 'withholdingBasisPoints'>): Withholding =>
+  kind === 'percent' ? { kind, pct: fromBasisPoints(withholdingBasisPoints ?? 0) } : { kind };
+
+export async function readPayTerms(db: Db, actor: StaffActor, instructorId: string): Promise<PayTermsView> {
+  const instructor = await reachInstructor(db, actor, instructorId);
+  const rules = await listPayRules(db, actor.facility.id, instructorId);
+  return {
+    instructorId,
+    name: instructor.name,
+    hiredOn: instructor.hiredOn,
+    lastDay: instructor.lastDay,
+    lockedThrough: actor.facility.lockedThrough,
+    withholding: withholdingOf(instructor),
+    rules,
+    classTypes: await listClassTypeNames(db, actor.facility.id),
+    version: versionOf(rules),
+  };
+}

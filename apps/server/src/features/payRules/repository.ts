@@ -1,0 +1,114 @@
+import type { Instant } from '@facility/domain/calendar';
+import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
+import type { EditableRule } from '@facility/domain/payRules/edits';
+import type { PayRule } from '@facility/domain/settlement/payRule';
+import { sql } from 'kysely';
+import type { Db } from '../../database/database';
+import { inBatches } from '../../database/expressions';
+import { newId } from '../../database/ids';
+import type { Row } from '../../database/tables';
+import { fromJson, toFlag, toJson } from '../../database/tables/columns';
+
+export type StoredRule = PayRule & Pick<EditableRule, 'plannedEnd'>;
+
+export const toPayRule = (row: Row<'payRules'>): StoredRule => ({
+  id: row.id,
+  instructorId: row.instructorId,
+  kind: row.kind,
+  startsOn: row.startsOn,
+  endsOn: row.endsOn ?? undefined,
+  plannedEnd: row.plannedEnd ?? undefined,
+  amount: row.amount ?? undefined,
+  pct: row.basisPoints === null ? undefined : fromBasisPoints(row.basisPoints),
+  threshold: row.threshold ?? undefined,
+  maxHeads: row.maxHeads ?? undefined,
+  classTypeIds: row.classTypeIds ? fromJson(row.classTypeIds) : undefined,
+  minHeads: row.minHeads ?? undefined,
+  countNoShows: row.countNoShows === 1 || undefined,
+  aboveNetSales: row.aboveNetSales ?? undefined,
+});
+
+/** In the order they were made: one instructor's, or the whole facility's. */
+export async function listPayRules(db: Db, facilityId: string, instructorId?: string): Promise<StoredRule[]> {
+  const all = db.selectFrom('payRules').selectAll().where('facilityId', '=', facilityId).orderBy('id');
+  return (await (instructorId ? all.where('instructorId', '=', instructorId) : all).execute()).map(toPayRule);
+}
+
+export async function insertPayRules(
+  db: Db,
+  instructor: { id: string; facilityId: string },
+  rules: readonly EditableRule[],
+  now: Instant,
+): Promise<void> {
+  const rows = rules.map(({ pct, classTypeIds, countNoShows = false, ...rule }) => ({
+    ...rule,
+    id: newId(),
+    facilityId: instructor.facilityId,
+    instructorId: instructor.id,
+    basisPoints: pct === undefined ? null : toBasisPoints(pct),
+    classTypeIds: classTypeIds ? toJson(classTypeIds) : null,
+    countNoShows: toFlag(countNoShows),
+    createdAt: now,
+  }));
+  for (const batch of inBatches(rows)) await db.insertInto('payRules').values(batch).execute();
+}
+
+export async function updateRuleEnd(db: Db, ruleId: string, rule: EditableRule): Promise<void> {
+  await db
+    .updateTable('payRules')
+    .set({ endsOn: rule.endsOn ?? null, plannedEnd: rule.plannedEnd ?? null })
+    .where('id', '=', ruleId)
+    .execute();
+}
+
+export async function deletePayRule(db: Db, ruleId: string): Promise<void> {
+  await db.deleteFrom('payRules').where('id', '=', ruleId).execute();
+}
+
+export const listClassTypeNames = (db: Db, facilityId: string): Promise<{ id: string; name: string }[]> =>
+  db
+    .selectFrom('classTypes')
+    .select(['id', 'name'])
+    .where('facilityId', '=', facilityId)
+    .orderBy('id')
+    .execute();
+
+export interface HistoryRow {
+  id: string;
+  summary: string;
+  at: Instant;
+  authorName: string;
+}
+
+/** Newest first. A change has a row for each month that it touches, and they share a `subjectId`. */
+export function listRuleHistory(
+  db: Db,
+  instructorId: string,
+  beforeId: string | undefined,
+  limit: number,
+): Promise<HistoryRow[]> {
+  const all = db
+    .selectFrom('changes')
+    .innerJoin('users', 'users.id', 'changes.userId')
+    .select(['changes.subjectId as id', 'changes.summary', 'changes.at'])
+    .select((eb) =>
+      eb.fn
+        .coalesce(
+          eb
+            .selectFrom('managers')
+            .select('managers.name')
+            .whereRef('managers.userId', '=', 'changes.userId')
+            .whereRef('managers.facilityId', '=', 'changes.facilityId')
+            .orderBy('managers.id')
+            .limit(1),
+          'users.name',
+        )
+        .as('authorName'),
+    )
+    .distinct()
+    .where('changes.instructorId', '=', instructorId)
+    .where('changes.subject', '=', sql.lit('rule'))
+    .orderBy('changes.subjectId', 'desc')
+    .limit(limit);
+  return (beforeId ? all.where('changes.subjectId', '<', beforeId) : all).execute();
+}

@@ -1,0 +1,86 @@
+import { readBands } from '@facility/domain/payRules/bands';
+import { bandedSentence, classTypeNamesOf } from '@facility/domain/payRules/sentence';
+import { SPORTS } from '@facility/domain/vocabulary';
+import { dayAt } from '@facility/domain/zones';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+import { day, weeklyBlocks } from '../../http/fields';
+import { assertOwnOrOperator } from '../auth/access';
+import type { StaffActor } from '../auth/access';
+import { listClassTypeNames, listPayRules } from '../payRules/repository';
+import { getInstructor, listInstructors } from './repository';
+
+export const instructorView = z.object({
+  id: z.string(),
+  name: z.string(),
+  contact: z.string().nullable(),
+  hasSignedIn: z.boolean(),
+  isYou: z.boolean(),
+  sports: z.array(z.enum(SPORTS)),
+  bio: z.string(),
+  availability: weeklyBlocks,
+  hiredOn: day.nullable(),
+  lastDay: day.nullable(),
+  /** Their last day has passed. */
+  hasLeft: z.boolean(),
+});
+export type InstructorView = z.infer<typeof instructorView>;
+
+/** `pay` has a sentence for each rule in force today, or for those still to start if none is. */
+export const listedInstructorView = instructorView.extend({ pay: z.array(z.string()) });
+
+export const toInstructorView = (
+  { clock }: Context,
+  actor: StaffActor,
+  row: Row<'instructors'>,
+): InstructorView => ({
+  id: row.id,
+  name: row.name,
+  contact: row.contact,
+  hasSignedIn: row.userId !== null,
+  isYou: row.userId === actor.userId,
+  sports: fromJson(row.sports),
+  bio: row.bio,
+  availability: fromJson(row.availability),
+  hiredOn: row.hiredOn,
+  lastDay: row.lastDay,
+  hasLeft: row.lastDay !== null && row.lastDay < dayAt(clock.now(), actor.facility.timeZone),
+});
+
+/** An instructor of the actor's facility whom the actor may see: anyone for an operator, else themselves. */
+export function reachInstructor(
+  db: Db,
+  actor: StaffActor,
+  instructorId: string,
+): Promise<Row<'instructors'>> {
+  assertOwnOrOperator(actor, instructorId);
+  return getInstructor(db, actor.facility.id, instructorId);
+}
+
+const byName = new Intl.Collator('en').compare;
+
+export async function readInstructors(
+  context: Context,
+  actor: StaffActor,
+): Promise<z.infer<typeof listedInstructorView>[]> {
+  const { db } = context.database;
+  const { id: facilityId, currency, timeZone } = actor.facility;
+  const today = dayAt(context.clock.now(), timeZone);
+  const rows = await listInstructors(db, facilityId);
+  const notEnded = (await listPayRules(db, facilityId)).filter(({ endsOn = today }) => endsOn >= today);
+  const classTypes = await listClassTypeNames(db, facilityId);
+  return rows
+    .filter((row) => actor.isOperator || row.id === actor.instructorId)
+    .sort((a, b) => byName(a.name, b.name))
+    .map((row) => {
+      const own = notEnded.filter((rule) => rule.instructorId === row.id);
+      const started = own.filter((rule) => rule.startsOn <= today);
+      const pay = readBands(started.length > 0 ? started : own).map((stack) =>
+        bandedSentence(stack, currency, classTypeNamesOf(stack.terms, classTypes)),
+      );
+      return { ...toInstructorView(context, actor, row), pay };
+    });
+}

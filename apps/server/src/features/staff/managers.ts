@@ -1,0 +1,63 @@
+import { conflict, found } from '@facility/domain/refusal';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import type { Row } from '../../database/tables';
+import type { StaffActor } from '../auth/access';
+import { writeStaff } from '../payRules/editRules';
+import { deleteManager, insertManager, listManagers } from './repository';
+import { assertNotAmong, readStaffContact } from './staffContact';
+
+const MAX_MANAGERS = 100;
+
+export const managerView = z.object({
+  id: z.string(),
+  name: z.string(),
+  contact: z.string().nullable(),
+  hasSignedIn: z.boolean(),
+  isYou: z.boolean(),
+});
+type ManagerView = z.infer<typeof managerView>;
+
+const toManagerView = (actor: StaffActor, { id, name, contact, userId }: Row<'managers'>): ManagerView => ({
+  id,
+  name,
+  contact,
+  hasSignedIn: userId !== null,
+  isYou: userId === actor.userId,
+});
+
+export const readManagers = async ({ database }: Context, actor: StaffActor): Promise<ManagerView[]> =>
+  (await listManagers(database.db, actor.facility.id)).map((row) => toManagerView(actor, row));
+
+export const addManager = (
+  context: Context,
+  actor: StaffActor,
+  input: { name: string; contact: string; country?: string },
+): Promise<ManagerView> =>
+  writeStaff(context, actor, async ({ tx, facility, now }) => {
+    const who = await readStaffContact(tx, input.contact, input.country);
+    if (who.userId === facility.ownerId) {
+      throw conflict('alreadyOwner', 'You own this facility, so you can already manage it.', 'contact');
+    }
+    const others = await listManagers(tx, facility.id);
+    assertNotAmong(who, others, 'a manager');
+    if (others.length >= MAX_MANAGERS)
+      throw conflict('tooManyManagers', 'A facility can have at most 100 managers.');
+    const row = { ...who, id: newId(), facilityId: facility.id, name: input.name, createdAt: now };
+    return toManagerView(actor, await insertManager(tx, row));
+  });
+
+export const removeManager = (context: Context, actor: StaffActor, managerId: string): Promise<void> =>
+  writeStaff(context, actor, async ({ tx, facility }) => {
+    const managers = await listManagers(tx, facility.id);
+    const { userId } = found(
+      managers.find(({ id }) => id === managerId),
+      'manager',
+    );
+    // Someone added by phone and by e-mail holds two records, and either would keep their access.
+    for (const manager of managers) {
+      if (manager.id === managerId || (userId && manager.userId === userId))
+        await deleteManager(tx, manager.id);
+    }
+  });

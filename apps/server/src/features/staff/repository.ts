@@ -1,0 +1,75 @@
+import type { Instant, Span } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import type { ClassColour } from '@facility/domain/vocabulary';
+import type { Db } from '../../database/database';
+import type { NewRow, Row, RowChanges } from '../../database/tables';
+
+export const listInstructors = (db: Db, facilityId: string): Promise<Row<'instructors'>[]> =>
+  db.selectFrom('instructors').selectAll().where('facilityId', '=', facilityId).orderBy('id').execute();
+
+export async function getInstructor(
+  db: Db,
+  facilityId: string,
+  instructorId: string,
+  field?: string,
+): Promise<Row<'instructors'>> {
+  const instructor = await db
+    .selectFrom('instructors')
+    .selectAll()
+    .where('id', '=', instructorId)
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirst();
+  return found(instructor, 'instructor', field);
+}
+
+export const insertInstructor = (db: Db, row: NewRow<'instructors'>): Promise<Row<'instructors'>> =>
+  db.insertInto('instructors').values(row).returningAll().executeTakeFirstOrThrow();
+
+export const updateInstructor = (
+  db: Db,
+  instructorId: string,
+  changes: RowChanges<'instructors'>,
+): Promise<Row<'instructors'>> =>
+  db
+    .updateTable('instructors')
+    .set({ id: instructorId, ...changes })
+    .where('id', '=', instructorId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const listManagers = (db: Db, facilityId: string): Promise<Row<'managers'>[]> =>
+  db.selectFrom('managers').selectAll().where('facilityId', '=', facilityId).orderBy('id').execute();
+
+export const insertManager = (db: Db, row: NewRow<'managers'>): Promise<Row<'managers'>> =>
+  db.insertInto('managers').values(row).returningAll().executeTakeFirstOrThrow();
+
+export async function deleteManager(db: Db, managerId: string): Promise<void> {
+  await db.deleteFrom('managers').where('id', '=', managerId).execute();
+}
+
+export interface TaughtSession extends Span {
+  id: string;
+  seriesId: string | null;
+  className: string;
+  colour: ClassColour;
+  bookedCount: number;
+}
+
+/** What the instructor is still named on from `from`, earliest first. */
+export const listSessionsFrom = (
+  db: Db,
+  instructor: { id: string; facilityId: string },
+  from: Instant,
+): Promise<TaughtSession[]> =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+    .select(['sessions.id', 'seriesId', 'startsAt', 'endsAt', 'bookedCount', 'name as className', 'colour'])
+    .where('sessions.facilityId', '=', instructor.facilityId)
+    .where('instructorId', '=', instructor.id)
+    .where('startsAt', '>=', from)
+    .where('cancelledAt', 'is', null)
+    .where((eb) => eb.or([eb('onDemand', '=', 0), eb('bookedCount', '>', 0)]))
+    .orderBy('startsAt')
+    .orderBy('sessions.id')
+    .execute();

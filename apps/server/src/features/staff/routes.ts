@@ -1,0 +1,130 @@
+import { SPORTS } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { contactFields, country, day, done, DONE, line, month, text, weeklyBlocks } from '../../http/fields';
+import { pageFields, pageOf } from '../../http/paging';
+import { route } from '../../http/route';
+import { payRuleTerms, withholding } from '../settlement/schemas';
+import { addInstructor } from './addInstructor';
+import { changeInstructor } from './changeInstructor';
+import {
+  instructorView,
+  listedInstructorView,
+  reachInstructor,
+  readInstructors,
+  toInstructorView,
+} from './instructors';
+import { laterSessionView, readLaterSessions, setLastDay } from './lastDay';
+import { addManager, managerView, readManagers, removeManager } from './managers';
+
+const INSTRUCTORS = '/facilities/:facilityId/instructors';
+const MANAGERS = '/facilities/:facilityId/managers';
+
+const instructorFields = z.object({
+  name: line(),
+  contact: text(254),
+  country,
+  sports: z.array(z.enum(SPORTS)).max(SPORTS.length),
+  bio: text(1000),
+  availability: weeklyBlocks,
+});
+
+export const staffRoutes = [
+  route({
+    method: 'GET',
+    path: INSTRUCTORS,
+    access: 'payee',
+    summary: 'Every instructor by name, leavers too. An instructor gets only their own record',
+    response: z.object({ items: z.array(listedInstructorView) }),
+    handle: async ({ context, actor }) => ({ items: await readInstructors(context, actor) }),
+  }),
+  route({
+    method: 'POST',
+    path: INSTRUCTORS,
+    access: 'operator',
+    summary: 'Add an instructor, with their first pay rules',
+    status: 201,
+    body: instructorFields
+      .extend({
+        isYou: z.boolean(),
+        hiredOn: day,
+        month,
+        rules: z.array(payRuleTerms.partial({ startsOn: true })).max(100),
+        withholding,
+      })
+      .partial()
+      .extend({ name: line() }),
+    response: instructorView,
+    handle: ({ context, actor, body }) => addInstructor(context, actor, body),
+  }),
+  route({
+    method: 'GET',
+    path: `${INSTRUCTORS}/:instructorId`,
+    access: 'payee',
+    summary: 'One instructor',
+    response: instructorView,
+    handle: async ({ context, actor, params }) =>
+      toInstructorView(
+        context,
+        actor,
+        await reachInstructor(context.database.db, actor, params.instructorId),
+      ),
+  }),
+  route({
+    method: 'PATCH',
+    path: `${INSTRUCTORS}/:instructorId`,
+    access: 'staff',
+    summary: 'Change an instructor. They can change their own bio, sports and availability',
+    body: instructorFields.partial(),
+    response: instructorView,
+    handle: ({ context, actor, params, body }) => changeInstructor(context, actor, params.instructorId, body),
+  }),
+  route({
+    method: 'PUT',
+    path: `${INSTRUCTORS}/:instructorId/last-day`,
+    access: 'operator',
+    summary: 'Set, move or take back an instructor’s last day',
+    body: z.object({ lastDay: day.nullable() }),
+    response: instructorView,
+    handle: ({ context, actor, params, body }) =>
+      setLastDay(context, actor, params.instructorId, body.lastDay),
+  }),
+  route({
+    method: 'GET',
+    path: `${INSTRUCTORS}/:instructorId/later-sessions`,
+    access: 'operator',
+    summary: 'The sessions to reassign, which name the instructor after their last day',
+    query: z.object(pageFields),
+    response: pageOf(laterSessionView).extend({ total: z.number() }),
+    handle: ({ context, actor, params, query }) =>
+      readLaterSessions(context, actor, params.instructorId, query),
+  }),
+  route({
+    method: 'GET',
+    path: MANAGERS,
+    access: 'operator',
+    summary: 'The managers',
+    response: z.object({ items: z.array(managerView) }),
+    handle: async ({ context, actor }) => ({ items: await readManagers(context, actor) }),
+  }),
+  route({
+    method: 'POST',
+    path: MANAGERS,
+    access: 'owner',
+    summary: 'Add a manager by phone number or e-mail address',
+    status: 201,
+    body: z.object({ name: line(), ...contactFields }),
+    response: managerView,
+    handle: ({ context, actor, body }) => addManager(context, actor, body),
+  }),
+  route({
+    method: 'DELETE',
+    path: `${MANAGERS}/:managerId`,
+    access: 'owner',
+    summary: 'Remove a manager, who loses access at once',
+    response: done,
+    handle: async ({ context, actor, params }) => {
+      await removeManager(context, actor, params.managerId);
+      return DONE;
+    },
+  }),
+];

@@ -1,0 +1,66 @@
+import { formatDate } from '../calendar';
+import type { Day } from '../calendar';
+import type { Currency } from '../money';
+import type { PayRuleTerms } from '../settlement/payRule';
+import { readBands } from './bands';
+import { firstDayBetweenEnds, firstStart } from './edits';
+import type { EditableRule, RuleEdit } from './edits';
+import { bandedSentence, classTypeNamesOf, rulePeriod } from './sentence';
+
+export interface RuleDifference {
+  added: EditableRule[];
+  removed: EditableRule[];
+  /** Rules whose end moved, as they now are. */
+  ended: EditableRule[];
+  /** The first day whose pay can differ, if any can. */
+  from?: Day;
+}
+
+export function differenceOf(
+  before: readonly EditableRule[],
+  after: readonly EditableRule[],
+): RuleDifference {
+  const added = after.filter((rule) => !rule.id);
+  const pairs = before.map((was) => ({ was, now: after.find((rule) => rule.id === was.id) }));
+  const removed = pairs.flatMap(({ was, now }) => (now ? [] : [was]));
+  const ended = pairs.flatMap(({ was, now }) => (now && now.endsOn !== was.endsOn ? [now] : []));
+  const [from] = [
+    ...[...added, ...removed].map((rule) => rule.startsOn),
+    ...pairs.flatMap(({ was, now }) => (now && firstDayBetweenEnds(was.endsOn, now.endsOn)) ?? []),
+  ].sort();
+  return { added, removed, ended, from };
+}
+
+export interface Wording {
+  currency: Currency;
+  classTypes: readonly { id: string; name: string }[];
+}
+
+export const quoteRules = (rules: readonly PayRuleTerms[], wording: Wording, dated = false): string =>
+  readBands(rules)
+    .map((stack) => {
+      const names = classTypeNamesOf(stack.terms, wording.classTypes);
+      return `“${bandedSentence(stack, wording.currency, names)}”${dated ? ` ${rulePeriod(stack.terms)}` : ''}`;
+    })
+    .join(' and ');
+
+/** The entry that an edit leaves in the history. `named` are its rules as they were. */
+export function editSentence(edit: RuleEdit, named: readonly PayRuleTerms[], wording: Wording): string {
+  const dated = (rules: readonly PayRuleTerms[]): string => quoteRules(rules, wording, true);
+  switch (edit.type) {
+    case 'add':
+      return `Added ${dated(edit.rules)}.`;
+    case 'change': {
+      const from = formatDate(firstStart(edit.rules));
+      return `Changed ${quoteRules(named, wording)} to ${quoteRules(edit.rules, wording)} from ${from}.`;
+    }
+    case 'correct':
+      return `Corrected ${dated(named)} to ${dated(edit.rules)}.`;
+    case 'end':
+      return edit.endsOn
+        ? `Ended ${quoteRules(named, wording)} on ${formatDate(edit.endsOn)}.`
+        : `Let ${quoteRules(named, wording)} run on with no end.`;
+    case 'remove':
+      return `Deleted ${dated(named)}.`;
+  }
+}

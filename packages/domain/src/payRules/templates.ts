@@ -1,0 +1,40 @@
+// Where an instructor's first rules come from, and when they start.
+import { addMonths, firstDayOf } from '../calendar';
+import type { Day } from '../calendar';
+import { isLocked } from '../openMonth';
+import type { LockState } from '../openMonth';
+import { isInForce } from '../settlement/payRule';
+import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
+import { termsOf } from './bands';
+import { firstStart, startFor } from './edits';
+
+/** The kinds that each template asks a rate for. Rates differ too much from studio to studio to suggest any. */
+export const PAY_TEMPLATES = {
+  salaried: ['base', 'perGroupClass'],
+  perClass: ['perGroupClass', 'perPrivateClass'],
+  ptShare: ['lessonValuePct', 'salesPct'],
+} as const satisfies Record<string, readonly PayRuleKind[]>;
+export type PayTemplate = keyof typeof PAY_TEMPLATES;
+
+/** `wanted`, or the first open day if that one is locked. */
+export const defaultStart = (lock: LockState, wanted: Day): Day =>
+  lock.lockedThrough && isLocked(lock, wanted) ? firstDayOf(addMonths(lock.lockedThrough, 1)) : wanted;
+
+/** The rules in force today. For a leaver, those of their last day; for a newcomer, those of their first. */
+export function currentRules<Rule extends PayRuleTerms>(
+  { rules, lastDay }: { rules: readonly Rule[]; lastDay: Day | null },
+  today: Day,
+): Rule[] {
+  if (rules.length === 0) return [];
+  const latest = lastDay && lastDay < today ? lastDay : today;
+  const started = rules.filter((rule) => isInForce(rule, latest));
+  const ahead = rules.filter((rule) => rule.startsOn > latest);
+  if (started.length > 0 || ahead.length === 0) return started;
+  // Whole-month rules start on the 1st, ahead of a mid-month hire's others.
+  const month = firstStart(ahead).slice(0, 7);
+  return ahead.filter((rule) => rule.startsOn.startsWith(month));
+}
+
+/** The same terms for someone else, from `start` and with no end. */
+export const copyRules = (rules: readonly PayRuleTerms[], start: Day): PayRuleTerms[] =>
+  rules.map((rule) => ({ ...termsOf(rule), startsOn: startFor(rule.kind, start), endsOn: undefined }));
