@@ -64,8 +64,6 @@ export interface MemberTables {
     movedValue: Generated<number>;
     /** Pending and paid refunds out of `value`. A transfer carries it over. */
     refundedValue: Generated<number>;
-    /** While the payment service has a refund in hand, the pass cannot be booked with or altered. */
-    refundPending: Generated<Flag>;
     /** For a carried-over pass, which has no payment to hold one. */
     idempotencyKey: string | null;
     createdAt: Instant;

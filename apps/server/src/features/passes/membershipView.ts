@@ -2,6 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import { CURRENCIES } from '@facility/domain/money';
 import { membershipStatus, usableDaysFrom } from '@facility/domain/passes/status';
 import { CLASS_COLOURS, MEMBERSHIP_STATUSES, PASS_KINDS } from '@facility/domain/vocabulary';
+import { found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
@@ -42,6 +43,13 @@ export const membershipView = z
 
 export type MembershipView = z.infer<typeof membershipView>;
 
+/** The desk also sees the sale behind it, which after a transfer is someone else's. */
+export const deskMembershipView = membershipView
+  .extend({ purchaseId: z.string().nullable() })
+  .meta({ id: 'DeskMembership' });
+
+export type DeskMembershipView = z.infer<typeof deskMembershipView>;
+
 /** Every part that is given must hold. */
 export type MembershipSelection = { membershipId?: string; facilityId?: string } & (
   | { userId: string; memberId?: undefined }
@@ -56,13 +64,24 @@ export async function readMemberships(
   db: Db,
   { userId, memberId, membershipId, facilityId }: MembershipSelection,
   now: Instant,
-): Promise<MembershipView[]> {
+): Promise<DeskMembershipView[]> {
   let query = db
     .selectFrom('memberships')
     .innerJoin('members', 'members.id', 'memberships.memberId')
     .innerJoin('facilities', 'facilities.id', 'memberships.facilityId')
     .selectAll('memberships')
     .select(['facilities.name as facilityName', 'facilities.currency', 'facilities.timeZone'])
+    .select((eb) =>
+      eb
+        .selectFrom('payments')
+        .select('payments.id')
+        .whereRef('payments.memberId', '=', 'memberships.memberId')
+        .whereRef('payments.membershipId', '=', 'memberships.id')
+        .where('payments.type', '=', 'refund')
+        .where('payments.status', '=', 'pending')
+        .limit(1)
+        .as('pendingRefundId'),
+    )
     .orderBy('memberships.endsOn', 'desc')
     .orderBy('memberships.id', 'desc');
   if (userId) query = query.where('members.userId', '=', userId);
@@ -84,7 +103,7 @@ export async function readMemberships(
     .execute();
 
   return passes
-    .map((pass): MembershipView => {
+    .map((pass): DeskMembershipView => {
       const today = dayAt(now, pass.timeZone);
       const freezes = allFreezes.filter((freeze) => freeze.membershipId === pass.id);
       const allowed = fromJson(pass.allowedClassTypeIds);
@@ -96,8 +115,17 @@ export async function readMemberships(
         freezes,
         classTypes: classTypes.filter((classType) => allowed.includes(classType.id)),
         terms: fromJson(pass.terms),
-        refundPending: pass.refundPending === 1,
+        refundPending: pass.pendingRefundId !== null,
       };
     })
     .sort((a, b) => isCurrent(b) - isCurrent(a));
+}
+
+export async function readMembership(
+  db: Db,
+  membershipId: string,
+  now: Instant,
+): Promise<DeskMembershipView> {
+  const [view] = await readMemberships(db, { membershipId }, now);
+  return found(view, 'pass');
 }

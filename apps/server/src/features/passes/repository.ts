@@ -86,3 +86,35 @@ export const findPaymentByKey = (
     .where('createdBy', '=', userId)
     .where('idempotencyKey', '=', idempotencyKey)
     .executeTakeFirst();
+
+/** A refund's rows are pending together, and a pass has one such refund at a time. */
+export const listPendingRefunds = (db: Db, pass: Pass): Promise<Payment[]> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('memberId', '=', pass.memberId)
+    .where('membershipId', '=', pass.id)
+    .where('type', '=', 'refund')
+    .where('status', '=', 'pending')
+    .execute();
+
+export const findPassByKey = (
+  db: Db,
+  facilityId: string,
+  idempotencyKey: string,
+): Promise<Pass | undefined> =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('facilityId', '=', facilityId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+
+export async function replaceFreezes(tx: Tx, membershipId: string, freezes: Freeze[]): Promise<void> {
+  await tx.deleteFrom('freezes').where('membershipId', '=', membershipId).execute();
+  if (freezes.length > 0) await tx.insertInto('freezes').values(freezes).execute();
+}
+
+export async function moveBooking(tx: Tx, bookingId: string, membershipId: string): Promise<void> {
+  await tx.updateTable('bookings').set({ membershipId }).where('id', '=', bookingId).execute();
+}

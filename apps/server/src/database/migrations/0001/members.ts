@@ -56,7 +56,6 @@ export const members: Statement[] = [
     "visitValue" bigint not null check ("visitValue" >= 0),
     "movedValue" bigint not null default 0,
     "refundedValue" bigint not null default 0,
-    "refundPending" integer not null default 0,
     "idempotencyKey" text,
     "createdAt" bigint not null,
     "endedAt" bigint,

@@ -1,0 +1,82 @@
+import { Refusal } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import { outcomeWithin } from '../../services/paymentService';
+import type { PaymentResult, PaymentService } from '../../services/paymentService';
+import { lockPass } from '../passes/lockPass';
+import { getPayment, updatePayment } from '../passes/repository';
+import type { Payment } from '../passes/repository';
+import { applyRefund } from './applyRefund';
+import { claimRefundsInDoubt, countRefund, listRefundParts } from './repository';
+import { RECHECK_AFTER_MS } from './reserveRefund';
+
+export type RefundOutcome = PaymentResult['status'];
+
+const outcomeOf = ({ status }: Payment): RefundOutcome =>
+  status === 'paid' || status === 'pending' ? status : 'failed';
+
+const NO_SERVICE: PaymentResult = { providerRef: '', status: 'failed' };
+
+/** The refund's id is the reference, so asking again never moves the money twice. */
+const send = (payments: PaymentService, refund: Payment): Promise<PaymentResult> =>
+  payments.refund(refund.refundOf ?? '', { reference: refund.id, amount: refund.amount });
+
+function record(
+  { database, clock }: Context,
+  { id, facilityId, membershipId }: Payment,
+  { status, providerRef }: PaymentResult,
+): Promise<RefundOutcome> {
+  if (status === 'pending') return Promise.resolve(status);
+  return database.write(async (tx) => {
+    const held = await lockPass(tx, clock, facilityId, membershipId ?? '');
+    const refund = await getPayment(tx, id);
+    if (refund.status !== 'pending') return outcomeOf(refund);
+    await updatePayment(tx, id, { providerRef: providerRef || null });
+    if (status === 'paid') {
+      await applyRefund(tx, held, refund);
+      return status;
+    }
+    for (const part of await listRefundParts(tx, refund)) {
+      // The key is freed too, so that sending the same form again is a new attempt.
+      await updatePayment(tx, part.id, { status: 'failed', recheckAt: null, idempotencyKey: null });
+      await countRefund(tx, part, -1);
+    }
+    return status;
+  });
+}
+
+/** Call after the transaction that reserved the refund has committed. `pending` is settled later, unprompted. */
+export async function completeRefund(context: Context, refundId: string): Promise<RefundOutcome> {
+  const { database, payments, paymentTimeoutMs } = context;
+  const refund = await getPayment(database.db, refundId);
+  if (refund.status !== 'pending') return outcomeOf(refund);
+  const result = payments ? await outcomeWithin(paymentTimeoutMs, () => send(payments, refund)) : NO_SERVICE;
+  return record(context, refund, result);
+}
+
+/** For a caller with someone waiting on the answer. */
+export async function completeRefundOrRefuse(
+  context: Context,
+  refundId: string | null,
+): Promise<'paid' | 'pending'> {
+  const outcome = refundId ? await completeRefund(context, refundId) : 'paid';
+  if (outcome !== 'failed') return outcome;
+  throw new Refusal(
+    'paymentFailed',
+    'refundFailed',
+    context.payments
+      ? 'The payment service refused the refund. Nothing was changed.'
+      : 'This was paid in the app, and no payment service is set up to refund it. Nothing was changed.',
+  );
+}
+
+/** Asks again about every refund whose outcome is still unknown. Safe to run in several processes at once. */
+export async function settleRefundsInDoubt(context: Context): Promise<void> {
+  const { database, clock, payments, paymentTimeoutMs } = context;
+  if (!payments) return;
+  const now = clock.now();
+  for (const refund of await claimRefundsInDoubt(database.db, now, now + RECHECK_AFTER_MS)) {
+    const ask = async (): Promise<PaymentResult> =>
+      (await payments.lookup(refund.id)) ?? send(payments, refund);
+    await record(context, refund, await outcomeWithin(paymentTimeoutMs, ask));
+  }
+}
