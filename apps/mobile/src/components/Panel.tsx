@@ -1,0 +1,104 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, size, space, useTheme, type IconName } from '../theme';
+import { Icon, IconTile } from './Icon';
+import { Rule, Stack } from './layout';
+import { AttentionDot } from './Pill';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** A group of `PanelRow`s or `Fact`s with rules between them or, when `padded`, of anything else. */
+export function Panel({ children, padded }: { children: ReactNode; padded?: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.border }, padded && styles.padded]}>
+      {padded
+        ? children
+        : Children.toArray(children).map((child, index) => (
+            <Fragment key={isValidElement(child) ? child.key : index}>
+              {index > 0 && <Rule />}
+              {child}
+            </Fragment>
+          ))}
+    </View>
+  );
+}
+
+interface PanelRowProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  /** Text, or something like `<Money>` or `<Pill>`. A control goes here only if the row has no `onPress`. */
+  value?: ReactNode;
+  dot?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress?: () => unknown;
+}
+
+export function PanelRow({ label, detail, icon, value, dot, danger, disabled, onPress }: PanelRowProps): ReactNode {
+  const content = (
+    <>
+      {icon && (
+        <View>
+          <IconTile name={icon} tone={danger ? 'danger' : 'accent'} size={32} />
+          {dot && <AttentionDot />}
+        </View>
+      )}
+      <Stack gap="none" grow>
+        <Text variant="subheading" color={danger ? 'danger' : 'text'} style={styles.label}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {typeof value === 'string' ? (
+        <Text color="muted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+      {onPress && <Icon name="chevronRight" size={16} />}
+    </>
+  );
+  return onPress ? (
+    <Tappable disabled={disabled} onPress={() => void onPress()} style={styles.row}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+/** A label and its value. `strong` marks a total. */
+export function Fact({ label, value, strong }: { label: string; value: ReactNode; strong?: boolean }): ReactNode {
+  return (
+    <View style={[styles.row, styles.fact]}>
+      <Text variant={strong ? 'subheading' : 'body'} color={strong ? 'text' : 'muted'} style={styles.factLabel}>
+        {label}
+      </Text>
+      {typeof value === 'string' || typeof value === 'number' ? (
+        <Text variant={strong ? 'subheading' : 'body'} align="right" style={styles.factValue}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: corner.panel, borderWidth: StyleSheet.hairlineWidth, paddingHorizontal: space.lg },
+  padded: { paddingVertical: space.lg, gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, paddingVertical: 10 },
+  label: { fontSize: 14 },
+  value: { maxWidth: '50%' },
+  fact: { minHeight: size.touch, justifyContent: 'space-between' },
+  factLabel: { flexShrink: 1, maxWidth: '65%' },
+  factValue: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { space } from '../theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Input } from './Input';
+
+interface SearchBoxProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  onSubmit?: () => void;
+}
+
+export function SearchBox({ label, value, onChange, onSubmit }: SearchBoxProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Input
+      role="searchbox"
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      maxLength={100}
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      before={<Icon name="search" />}
+      after={
+        value !== '' && (
+          <View style={{ marginRight: -space.md }}>
+            <IconButton icon="close" color="muted" label={t('common.clear')} onPress={() => onChange('')} />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+/** The value once it has stopped changing, so that typing does not send a request for each key. */
+export function useSettled<Value>(value: Value, delay = 250): Value {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), delay);
+    return () => clearTimeout(timer);
+  }, [value, delay]);
+  return settled;
+}

@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { corner, size, space, useIsWide, useTheme, type IconName } from '../theme';
+import { Icon } from './Icon';
+import { Inline } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface ChoiceProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Two to four views of the same thing. Each option is a radio. */
+export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.sunken }]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const ink = chosen ? 'onFill' : 'muted';
+        return (
+          <Tappable key={option.label} role="radio" aria-checked={chosen} onPress={() => onChange(option.value)} style={styles.segment}>
+            <Inline gap="xs" style={[styles.thumb, chosen && { backgroundColor: colors.fill }]}>
+              {option.icon && <Icon name={option.icon} size={16} color={ink} />}
+              <Text variant="label" color={ink} align="center" style={styles.shrink}>
+                {option.label}
+              </Text>
+            </Inline>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
+}
+
+export function Chip({ label, selected, onPress, icon, role = 'checkbox', disabled }: ChipProps): ReactNode {
+  const { colors } = useTheme();
+  const ink = selected ? 'onFill' : 'text';
+  return (
+    <Tappable role={role} aria-checked={selected} disabled={disabled} onPress={onPress} style={styles.chipTarget}>
+      <Inline
+        gap="xs"
+        style={[
+          styles.chip,
+          selected ? { backgroundColor: colors.fill, borderColor: colors.fill } : { backgroundColor: colors.card, borderColor: colors.border },
+        ]}
+      >
+        {icon && <Icon name={icon} size={16} color={ink} />}
+        <Text variant="label" color={ink}>
+          {label}
+        </Text>
+      </Inline>
+    </Tappable>
+  );
+}
+
+/** A filter with one choice. It scrolls sideways unless told to `wrap`. */
+export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): ReactNode {
+  const { label, options, value, onChange } = props;
+  // A mouse cannot scroll sideways, so a wide window always wraps.
+  const wrap = useIsWide() || props.wrap;
+  const group = (
+    <Inline role="radiogroup" aria-label={label} wrap={wrap} style={styles.chips}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Inline>
+  );
+  return wrap ? group : (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.scrolled}>
+      {group}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: corner.control },
+  segment: { flex: 1, minHeight: size.touch, padding: 3, borderRadius: corner.control },
+  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: corner.control - 3, paddingHorizontal: space.xs },
+  shrink: { flexShrink: 1 },
+  chipTarget: { minHeight: size.touch, justifyContent: 'center', borderRadius: corner.round },
+  chip: { minHeight: 36, minWidth: size.touch, justifyContent: 'center', paddingHorizontal: 14, borderRadius: corner.round, borderWidth: 1 },
+  chips: { rowGap: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  scrolled: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space, useTheme, type Gap } from '../theme';
+
+interface StackProps extends ViewProps {
+  gap?: Gap | 'none';
+  /** Takes an equal share of the room that its parent has left. */
+  grow?: boolean;
+}
+
+const gapOf = (gap: Gap | 'none'): number => (gap === 'none' ? 0 : space[gap]);
+
+export function Stack({ gap = 'md', grow, style, ...rest }: StackProps): ReactNode {
+  return <View {...rest} style={[{ gap: gapOf(gap) }, grow && styles.grow, style]} />;
+}
+
+interface InlineProps extends StackProps {
+  wrap?: boolean;
+  /** Pushes the first and last child to the two ends. */
+  spread?: boolean;
+  top?: boolean;
+}
+
+export function Inline({ gap = 'sm', wrap, spread, top, style, ...rest }: InlineProps): ReactNode {
+  return (
+    <Stack
+      {...rest}
+      gap={gap}
+      style={[styles.inline, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
+    />
+  );
+}
+
+export function Rule(): ReactNode {
+  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: useTheme().colors.border }} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
+});
