@@ -19,9 +19,9 @@ const config: ExpoConfig = {
   // The paths in tsconfig.json point at type declarations, which Metro must not follow.
   experiments: { tsconfigPaths: false },
   plugins: [
+    './plugins/optionalPermissions.js',
     'expo-font',
     'expo-localization',
-    ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_DARK }],
   ],
 };

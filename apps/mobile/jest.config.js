@@ -1,4 +1,11 @@
-const TRANSFORMED = ['(jest-)?react-native', '@react-native', '@react-navigation', '@?expo', 'phosphor', 'color'];
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  'phosphor',
+  'color',
+];
 
 const project = (platform) => ({
   displayName: platform,

@@ -13,7 +13,13 @@ interface BannerProps {
   action?: ReactNode;
 }
 
-const TONE_ICONS = { neutral: 'info', accent: 'info', success: 'checkCircle', warning: 'warning', danger: 'warning' } as const;
+const TONE_ICONS = {
+  neutral: 'info',
+  accent: 'info',
+  success: 'checkCircle',
+  warning: 'warning',
+  danger: 'warning',
+} as const;
 
 /** A `danger` banner is an alert, which a screen reader speaks at once. */
 export function Banner({ message, title, tone = 'accent', icon, action }: BannerProps): ReactNode {

@@ -21,7 +21,15 @@ export interface Bar {
 const PLOT_HEIGHT = 112;
 
 /** A negative value hangs below the base line. */
-export function BarChart({ label, bars, series }: { label: string; bars: Bar[]; series?: string[] }): ReactNode {
+export function BarChart({
+  label,
+  bars,
+  series,
+}: {
+  label: string;
+  bars: Bar[];
+  series?: string[];
+}): ReactNode {
   const { colors, classColours } = useTheme();
   const values = bars.flatMap((bar) => bar.value);
   const highest = Math.max(0, ...values);
@@ -51,8 +59,21 @@ export function BarChart({ label, bars, series }: { label: string; bars: Bar[]; 
               <View style={[styles.bars, { marginBottom: -lowest * unit, borderColor: colors.border }]}>
                 {[value].flat().map((amount, index) => {
                   const height = Math.max(2, Math.abs(amount) * unit);
-                  const backgroundColor = blend(colourOf(index), colors.card, anySelected && !selected ? 0.5 : 1);
-                  return <View key={index} style={[styles.bar, { height, backgroundColor }, amount < 0 && { marginBottom: -height }]} />;
+                  const backgroundColor = blend(
+                    colourOf(index),
+                    colors.card,
+                    anySelected && !selected ? 0.5 : 1,
+                  );
+                  return (
+                    <View
+                      key={index}
+                      style={[
+                        styles.bar,
+                        { height, backgroundColor },
+                        amount < 0 && { marginBottom: -height },
+                      ]}
+                    />
+                  );
                 })}
               </View>
               <Text variant="caption" color={selected ? 'accent' : 'muted'} numberOfLines={1}>

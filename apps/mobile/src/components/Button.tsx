@@ -65,7 +65,14 @@ interface IconButtonProps {
   dot?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color = 'accent', disabled, dot }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'accent',
+  disabled,
+  dot,
+}: IconButtonProps): ReactNode {
   return (
     <Tappable aria-label={label} disabled={disabled} onPress={() => void onPress()} style={styles.iconButton}>
       <View>

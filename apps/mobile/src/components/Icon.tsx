@@ -35,7 +35,12 @@ export function IconTile(props: { name: IconName; tone?: Tone; size?: number }):
         justifyContent: 'center',
       }}
     >
-      <Icon name={name} size={Math.round(size * 0.55)} color={tone === 'neutral' ? 'muted' : tone} weight="duotone" />
+      <Icon
+        name={name}
+        size={Math.round(size * 0.55)}
+        color={tone === 'neutral' ? 'muted' : tone}
+        weight="duotone"
+      />
     </View>
   );
 }

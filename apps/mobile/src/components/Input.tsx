@@ -11,7 +11,16 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The bare box. Forms use the fields in `forms/`, which add the visible label and the error. */
-export function Input({ label, invalid, before, after, onFocus, onBlur, style, ...rest }: InputProps): ReactNode {
+export function Input({
+  label,
+  invalid,
+  before,
+  after,
+  onFocus,
+  onBlur,
+  style,
+  ...rest
+}: InputProps): ReactNode {
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const edge = invalid ? colors.danger : focused ? colors.accent : colors.outline;
@@ -58,6 +67,14 @@ export const inputBox = {
 
 const styles = StyleSheet.create({
   // Safari zooms in on a field set smaller than 16. The box draws the focus ring.
-  input: { flex: 1, minWidth: 0, minHeight: size.field - 2, fontFamily: font.body, fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.field - 2,
+    fontFamily: font.body,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   multiline: { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
 });

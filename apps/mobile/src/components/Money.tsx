@@ -11,7 +11,12 @@ interface MoneyProps extends Omit<TextProps, 'children'> {
 
 export function Money({ amount, currency, signed, style, ...text }: MoneyProps): ReactNode {
   return (
-    <Text variant="subheading" color={amount < 0 ? 'danger' : 'text'} {...text} style={[{ fontVariant: ['tabular-nums'] }, style]}>
+    <Text
+      variant="subheading"
+      color={amount < 0 ? 'danger' : 'text'}
+      {...text}
+      style={[{ fontVariant: ['tabular-nums'] }, style]}
+    >
       {(signed && amount > 0 ? '+' : '') + formatMoney(amount, currency)}
     </Text>
   );

@@ -11,7 +11,13 @@ import { Text } from './Text';
 export function Panel({ children, padded }: { children: ReactNode; padded?: boolean }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.border }, padded && styles.padded]}>
+    <View
+      style={[
+        styles.panel,
+        { backgroundColor: colors.card, borderColor: colors.border },
+        padded && styles.padded,
+      ]}
+    >
       {padded
         ? children
         : Children.toArray(children).map((child, index) => (
@@ -36,7 +42,16 @@ interface PanelRowProps {
   onPress?: () => unknown;
 }
 
-export function PanelRow({ label, detail, icon, value, dot, danger, disabled, onPress }: PanelRowProps): ReactNode {
+export function PanelRow({
+  label,
+  detail,
+  icon,
+  value,
+  dot,
+  danger,
+  disabled,
+  onPress,
+}: PanelRowProps): ReactNode {
   const content = (
     <>
       {icon && (
@@ -75,10 +90,22 @@ export function PanelRow({ label, detail, icon, value, dot, danger, disabled, on
 }
 
 /** A label and its value. `strong` marks a total. */
-export function Fact({ label, value, strong }: { label: string; value: ReactNode; strong?: boolean }): ReactNode {
+export function Fact({
+  label,
+  value,
+  strong,
+}: {
+  label: string;
+  value: ReactNode;
+  strong?: boolean;
+}): ReactNode {
   return (
     <View style={[styles.row, styles.fact]}>
-      <Text variant={strong ? 'subheading' : 'body'} color={strong ? 'text' : 'muted'} style={styles.factLabel}>
+      <Text
+        variant={strong ? 'subheading' : 'body'}
+        color={strong ? 'text' : 'muted'}
+        style={styles.factLabel}
+      >
         {label}
       </Text>
       {typeof value === 'string' || typeof value === 'number' ? (

@@ -17,11 +17,21 @@ export function PeriodSwitch({ title, unit, onStep, atStart, atEnd }: PeriodSwit
   const { t } = useTranslation();
   return (
     <Inline gap="none">
-      <IconButton icon="chevronLeft" label={t(`common.previous.${unit}`)} disabled={atStart} onPress={() => onStep(-1)} />
+      <IconButton
+        icon="chevronLeft"
+        label={t(`common.previous.${unit}`)}
+        disabled={atStart}
+        onPress={() => onStep(-1)}
+      />
       <Text variant="subheading" align="center" aria-live="polite" style={{ flex: 1 }}>
         {title}
       </Text>
-      <IconButton icon="chevronRight" label={t(`common.next.${unit}`)} disabled={atEnd} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevronRight"
+        label={t(`common.next.${unit}`)}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
     </Inline>
   );
 }
@@ -33,7 +43,12 @@ interface MonthSwitchProps {
   max?: Month;
 }
 
-export function MonthSwitch({ month, onChange, min = '2000-01', max = '2099-12' }: MonthSwitchProps): ReactNode {
+export function MonthSwitch({
+  month,
+  onChange,
+  min = '2000-01',
+  max = '2099-12',
+}: MonthSwitchProps): ReactNode {
   return (
     <PeriodSwitch
       title={formatMonth(month)}

@@ -26,7 +26,12 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
 /** Sits on the top right corner of its parent. */
 export function AttentionDot(): ReactNode {
   const { colors } = useTheme();
-  return <View testID="attention-dot" style={[styles.dot, { backgroundColor: colors.warning, borderColor: colors.card }]} />;
+  return (
+    <View
+      testID="attention-dot"
+      style={[styles.dot, { backgroundColor: colors.warning, borderColor: colors.card }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,14 @@ export function Progress(props: { label: string; value: number; max: number; ton
       aria-valuenow={percent}
       style={{ height: 6, borderRadius: corner.round, backgroundColor: colors.border }}
     >
-      <View style={{ width: `${percent}%`, height: 6, borderRadius: corner.round, backgroundColor: tones[tone].text }} />
+      <View
+        style={{
+          width: `${percent}%`,
+          height: 6,
+          borderRadius: corner.round,
+          backgroundColor: tones[tone].text,
+        }}
+      />
     </View>
   );
 }

@@ -66,7 +66,12 @@ export function Row(props: RowProps): ReactNode {
       ]}
     >
       {onPress ? (
-        <Tappable aria-current={selected} disabled={disabled} onPress={() => void onPress()} style={styles.body}>
+        <Tappable
+          aria-current={selected}
+          disabled={disabled}
+          onPress={() => void onPress()}
+          style={styles.body}
+        >
           {content}
         </Tappable>
       ) : (
@@ -78,7 +83,12 @@ export function Row(props: RowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: corner.row, borderWidth: StyleSheet.hairlineWidth },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: corner.row,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
   body: {
     flex: 1,
     flexDirection: 'row',

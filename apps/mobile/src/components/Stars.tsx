@@ -12,7 +12,13 @@ export function Stars({ stars }: { stars: number }): ReactNode {
   return (
     <Inline accessible role="img" aria-label={t('common.stars', { count: stars })} style={{ gap: 2 }}>
       {STAR_COUNTS.map((count) => (
-        <Icon key={count} name="star" size={14} color={count <= stars ? 'star' : 'outline'} weight={count <= stars ? 'fill' : 'regular'} />
+        <Icon
+          key={count}
+          name="star"
+          size={14}
+          color={count <= stars ? 'star' : 'outline'}
+          weight={count <= stars ? 'fill' : 'regular'}
+        />
       ))}
     </Inline>
   );
@@ -29,7 +35,12 @@ export function Rating({ average, count }: { average: number | null; count: numb
     );
   }
   return (
-    <Inline accessible role="img" aria-label={t('common.rating', { average: average.toFixed(1), count })} gap="xs">
+    <Inline
+      accessible
+      role="img"
+      aria-label={t('common.rating', { average: average.toFixed(1), count })}
+      gap="xs"
+    >
       <Icon name="star" size={14} color="star" weight="fill" />
       <Text variant="label">{average.toFixed(1)}</Text>
       <Text variant="small" color="muted">{`(${count})`}</Text>

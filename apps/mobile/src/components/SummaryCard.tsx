@@ -49,7 +49,12 @@ export function SummaryCard({ title, figures, note, aside, children }: SummaryCa
             <Fragment key={label}>
               {index > 0 && <View style={styles.rule} />}
               <Box style={styles.figure} {...(onPress && { onPress })}>
-                <Text variant="figure" color="onFill" maxFontSizeMultiplier={1.2} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+                <Text
+                  variant="figure"
+                  color="onFill"
+                  maxFontSizeMultiplier={1.2}
+                  style={{ fontSize, lineHeight: fontSize * 1.3 }}
+                >
                   {value}
                 </Text>
                 <Text variant="label" color="onFill">

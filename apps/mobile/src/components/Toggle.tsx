@@ -17,7 +17,14 @@ interface ToggleProps {
 export function Toggle({ label, detail, value, onChange, disabled }: ToggleProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Tappable role="switch" aria-label={label} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={styles.line}>
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.line}
+    >
       <Stack gap="none" grow>
         <Text variant="subheading" style={styles.label}>
           {label}
@@ -28,7 +35,15 @@ export function Toggle({ label, detail, value, onChange, disabled }: ToggleProps
           </Text>
         )}
       </Stack>
-      <View style={[styles.track, { backgroundColor: value ? colors.fill : colors.outline, alignItems: value ? 'flex-end' : 'flex-start' }]}>
+      <View
+        style={[
+          styles.track,
+          {
+            backgroundColor: value ? colors.fill : colors.outline,
+            alignItems: value ? 'flex-end' : 'flex-start',
+          },
+        ]}
+      >
         <View style={[styles.thumb, { backgroundColor: colors.onFill }]} />
       </View>
     </Tappable>
@@ -36,7 +51,13 @@ export function Toggle({ label, detail, value, onChange, disabled }: ToggleProps
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.field, paddingVertical: space.sm },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.field,
+    paddingVertical: space.sm,
+  },
   label: { fontSize: 14 },
   track: { width: 48, padding: 3, borderRadius: corner.round },
   thumb: { width: 22, height: 22, borderRadius: corner.round },

@@ -29,7 +29,13 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
         const chosen = option.value === value;
         const ink = chosen ? 'onFill' : 'muted';
         return (
-          <Tappable key={option.label} role="radio" aria-checked={chosen} onPress={() => onChange(option.value)} style={styles.segment}>
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
             <Inline gap="xs" style={[styles.thumb, chosen && { backgroundColor: colors.fill }]}>
               {option.icon && <Icon name={option.icon} size={16} color={ink} />}
               <Text variant="label" color={ink} align="center" style={styles.shrink}>
@@ -56,12 +62,20 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox', disabl
   const { colors } = useTheme();
   const ink = selected ? 'onFill' : 'text';
   return (
-    <Tappable role={role} aria-checked={selected} disabled={disabled} onPress={onPress} style={styles.chipTarget}>
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.chipTarget}
+    >
       <Inline
         gap="xs"
         style={[
           styles.chip,
-          selected ? { backgroundColor: colors.fill, borderColor: colors.fill } : { backgroundColor: colors.card, borderColor: colors.border },
+          selected
+            ? { backgroundColor: colors.fill, borderColor: colors.fill }
+            : { backgroundColor: colors.card, borderColor: colors.border },
         ]}
       >
         {icon && <Icon name={icon} size={16} color={ink} />}
@@ -92,8 +106,16 @@ export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): Re
       ))}
     </Inline>
   );
-  return wrap ? group : (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.scrolled}>
+  return wrap ? (
+    group
+  ) : (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
       {group}
     </ScrollView>
   );
@@ -102,10 +124,22 @@ export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): Re
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: corner.control },
   segment: { flex: 1, minHeight: size.touch, padding: 3, borderRadius: corner.control },
-  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: corner.control - 3, paddingHorizontal: space.xs },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    borderRadius: corner.control - 3,
+    paddingHorizontal: space.xs,
+  },
   shrink: { flexShrink: 1 },
   chipTarget: { minHeight: size.touch, justifyContent: 'center', borderRadius: corner.round },
-  chip: { minHeight: 36, minWidth: size.touch, justifyContent: 'center', paddingHorizontal: 14, borderRadius: corner.round, borderWidth: 1 },
+  chip: {
+    minHeight: 36,
+    minWidth: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: corner.round,
+    borderWidth: 1,
+  },
   chips: { rowGap: 0 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   scrolled: { paddingHorizontal: space.lg },

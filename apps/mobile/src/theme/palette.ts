@@ -121,7 +121,10 @@ export function buildTheme(scheme: Scheme, accent: Accent): Theme {
     colors: { ...neutrals, accent: shades[scheme], fill: shades.fill, onFill: '#FFFFFF' },
     tones: {
       neutral: { text: neutrals.muted, ground: neutrals.sunken },
-      accent: { text: shades[scheme], ground: blend(shades.fill, neutrals.card, scheme === 'dark' ? 0.24 : 0.1) },
+      accent: {
+        text: shades[scheme],
+        ground: blend(shades.fill, neutrals.card, scheme === 'dark' ? 0.24 : 0.1),
+      },
       success: tone(neutrals.success),
       warning: tone(neutrals.warning),
       danger: tone(neutrals.danger),

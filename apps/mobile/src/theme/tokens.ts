@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Gap = keyof typeof space;
@@ -16,10 +16,13 @@ export const size = {
   wideColumn: 1200,
 } as const;
 
+// Phones fall back to the system font for scripts that a family lacks; a browser has to be told.
+const family = (name: string): string => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
 export const font = {
-  display: 'Poppins_700Bold',
-  heading: 'Montserrat_600SemiBold',
-  body: 'Outfit_400Regular',
+  display: family('Poppins_700Bold'),
+  heading: family('Montserrat_600SemiBold'),
+  body: family('Outfit_400Regular'),
 } as const;
 
 export const textStyles = {

@@ -34,7 +34,11 @@ export function DayCell({ date, choice }: { date: Day; choice: DayChoice }): Rea
       style={styles.cell}
     >
       <View style={[styles.disc, { backgroundColor: ground }]}>
-        <Text variant="label" color={selected ? 'onFill' : date === today ? 'accent' : 'text'} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="label"
+          color={selected ? 'onFill' : date === today ? 'accent' : 'text'}
+          maxFontSizeMultiplier={1.4}
+        >
           {Number(date.slice(8))}
         </Text>
       </View>
@@ -51,7 +55,14 @@ export function WeekdayNames(): ReactNode {
   return (
     <View aria-hidden style={styles.names}>
       {WEEKDAYS.map((weekday) => (
-        <Text key={weekday} variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.4} style={styles.name}>
+        <Text
+          key={weekday}
+          variant="caption"
+          color="muted"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
           {formatWeekday(weekday, 'short')}
         </Text>
       ))}
@@ -60,7 +71,13 @@ export function WeekdayNames(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', minHeight: size.touch, gap: 3, borderRadius: corner.control },
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    minHeight: size.touch,
+    gap: 3,
+    borderRadius: corner.control,
+  },
   disc: { width: 36, height: 36, borderRadius: corner.round, alignItems: 'center', justifyContent: 'center' },
   dots: { flexDirection: 'row', gap: 2, height: 5 },
   dot: { width: 5, height: 5, borderRadius: corner.round },

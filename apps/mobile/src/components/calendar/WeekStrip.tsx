@@ -1,4 +1,13 @@
-import { addDays, addMonths, daysFrom, firstDayOf, formatMonth, lastDayOf, monthOf, type Day } from '@facility/domain/calendar';
+import {
+  addDays,
+  addMonths,
+  daysFrom,
+  firstDayOf,
+  formatMonth,
+  lastDayOf,
+  monthOf,
+  type Day,
+} from '@facility/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +44,13 @@ export function WeekStrip({ view: fixedView, ...choice }: WeekStripProps): React
     <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <Inline gap="none">
         <Stack grow>
-          <PeriodSwitch title={formatMonth(month)} unit={view} onStep={step} atStart={shown.from <= min} atEnd={shown.to >= max} />
+          <PeriodSwitch
+            title={formatMonth(month)}
+            unit={view}
+            onStep={step}
+            atStart={shown.from <= min}
+            atEnd={shown.to >= max}
+          />
         </Stack>
         {!fixedView && (
           <IconButton
@@ -70,5 +85,10 @@ export const daysAround = (day: Day): { from: Day; to: Day } => ({
 });
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.panel, borderWidth: StyleSheet.hairlineWidth, padding: space.xs, paddingBottom: space.sm },
+  card: {
+    borderRadius: corner.panel,
+    borderWidth: StyleSheet.hairlineWidth,
+    padding: space.xs,
+    paddingBottom: space.sm,
+  },
 });

@@ -43,7 +43,12 @@ export function DialogFrame(props: DialogProps & { above?: ReactNode }): ReactNo
         onResponderRelease={onClose}
       />
       <AboveKeyboard style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border, boxShadow: shadow }]}>
+        <View
+          style={[
+            styles.card,
+            { backgroundColor: colors.card, borderColor: colors.border, boxShadow: shadow },
+          ]}
+        >
           <Inline style={styles.titleLine}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}
@@ -58,7 +63,11 @@ export function DialogFrame(props: DialogProps & { above?: ReactNode }): ReactNo
           ) : (
             <Stack style={[styles.body, styles.shrink]}>{children}</Stack>
           )}
-          {footer && <Stack gap="sm" style={styles.body}>{footer}</Stack>}
+          {footer && (
+            <Stack gap="sm" style={styles.body}>
+              {footer}
+            </Stack>
+          )}
         </View>
       </AboveKeyboard>
       {above}
@@ -67,7 +76,13 @@ export function DialogFrame(props: DialogProps & { above?: ReactNode }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
   card: {
     width: '100%',
     maxWidth: 460,

@@ -73,7 +73,10 @@ function Toast(): ReactNode {
     <View style={[styles.shelf, { top: top + space.sm }]}>
       <Inline
         role={failed ? 'alert' : 'status'}
-        style={[styles.toast, { backgroundColor: colors.card, borderColor: colors[toast.tone], boxShadow: shadow }]}
+        style={[
+          styles.toast,
+          { backgroundColor: colors.card, borderColor: colors[toast.tone], boxShadow: shadow },
+        ]}
       >
         <Icon name={failed ? 'warning' : 'checkCircle'} color={toast.tone} weight="fill" />
         <Text style={styles.message}>{toast.message}</Text>
@@ -83,7 +86,19 @@ function Toast(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shelf: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: '100%', paddingVertical: space.md, paddingHorizontal: space.lg, borderRadius: corner.panel, borderWidth: 1 },
+  shelf: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: corner.panel,
+    borderWidth: 1,
+  },
   message: { flexShrink: 1, maxWidth: 480 },
 });

@@ -50,7 +50,8 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
   function renderRow({ item, index }: { item: Item; index: number }) {
     const previous = items?.[index - 1];
     const section = sectionOf?.(item);
-    const opensSection = section !== undefined && (previous === undefined || sectionOf?.(previous) !== section);
+    const opensSection =
+      section !== undefined && (previous === undefined || sectionOf?.(previous) !== section);
     const row = (
       <Stack gap="sm" style={styles.row}>
         {opensSection && <SectionTitle title={section} />}

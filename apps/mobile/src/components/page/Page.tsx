@@ -22,7 +22,9 @@ export interface FrameProps extends HeaderProps {
 const ADD_BUTTON_ROOM = 72;
 
 /** Everything around a page's body. The body is given the style that centres it and clears what floats. */
-export function PageFrame(props: FrameProps & { children: (content: StyleProp<ViewStyle>) => ReactNode }): ReactNode {
+export function PageFrame(
+  props: FrameProps & { children: (content: StyleProp<ViewStyle>) => ReactNode },
+): ReactNode {
   const { toolbar, footer, add, wide, children, ...header } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -36,7 +38,11 @@ export function PageFrame(props: FrameProps & { children: (content: StyleProp<Vi
     <View role={inPane ? undefined : 'main'} style={[styles.fill, { backgroundColor: colors.page }, edges]}>
       <View style={column}>
         <PageHeader {...header} onBack={onBack} large={!onBack && !inPane} />
-        {toolbar && <Stack gap="sm" style={styles.toolbar}>{toolbar}</Stack>}
+        {toolbar && (
+          <Stack gap="sm" style={styles.toolbar}>
+            {toolbar}
+          </Stack>
+        )}
       </View>
       <View style={styles.fill}>
         {children([column, styles.content, { paddingBottom: bodyEdge + (add ? ADD_BUTTON_ROOM : space.sm) }])}
@@ -71,7 +77,11 @@ export function Page({ children, scroll = true, ...frame }: PageProps): ReactNod
     <PageFrame {...frame}>
       {(content) =>
         scroll ? (
-          <FieldScroller tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[content, styles.spaced]}>
+          <FieldScroller
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[content, styles.spaced]}
+          >
             {children}
           </FieldScroller>
         ) : (

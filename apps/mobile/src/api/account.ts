@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { endSession, setProfile, startSession, useSession, type Profile } from '../session/store';
+import { api, dataOf } from './client';
+import { useApiMutation, useApiQuery, type Query, type Write } from './hooks';
+import type { Body, Reply } from './types';
+
+const PROFILE_REFRESH_MS = 5 * 60_000;
+
+export type ServerConfig = Reply<'/config'>;
+
+export const useServerConfig = (): Query<ServerConfig> =>
+  useApiQuery(['config'], () => api.GET('/config'), { staleTime: 'static' });
+
+/** Keeps the session's profile current: after each write, on focus, and often enough to notice a new day. */
+export function useProfileSync(): Query<Profile> {
+  const query = useApiQuery(['me'], () => api.GET('/me'), { refetchInterval: PROFILE_REFRESH_MS });
+  useEffect(() => query.data && setProfile(query.data), [query.data]);
+  return query;
+}
+
+/** For a write whose next step needs the new profile, such as opening a facility that was just created. */
+export const reloadProfile = async (): Promise<void> => setProfile(await dataOf(api.GET('/me')));
+
+export const requestCode = (body: Body<'/auth/otp/request'>): Promise<Reply<'/auth/otp/request', 'post'>> =>
+  dataOf(api.POST('/auth/otp/request', { body }));
+
+export async function signIn(body: Body<'/auth/otp/verify'>): Promise<void> {
+  startSession(await dataOf(api.POST('/auth/otp/verify', { body })));
+}
+
+const SIGN_OUT_PATIENCE_MS = 3000;
+
+/** Works offline too: the device forgets its tokens whether or not the server heard. */
+export async function signOut(): Promise<void> {
+  const { epoch } = useSession.getState();
+  const patience = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_PATIENCE_MS));
+  await Promise.race([api.POST('/auth/sign-out').catch(() => undefined), patience]);
+  if (useSession.getState().epoch === epoch) endSession({ byChoice: true });
+}
+
+export const useChangeProfile = (): Write<Body<'/me', 'patch'>, Profile> =>
+  useApiMutation((body) => api.PATCH('/me', { body }), { onSuccess: setProfile });
+
+export const useChangeContact = (): Write<Body<'/me/contact', 'put'>, Profile> =>
+  useApiMutation((body) => api.PUT('/me/contact', { body }), { onSuccess: setProfile });

@@ -1,0 +1,56 @@
+import { Refusal } from '@facility/domain/refusal';
+import { t } from 'i18next';
+
+interface ErrorBody {
+  code: string;
+  message: string;
+  field?: string;
+  retryAfterSeconds?: number;
+}
+
+/** A request that failed. Its message is fit to show. Status 0 means that no answer came. */
+export class ApiError extends Error {
+  readonly code: string;
+  readonly field?: string;
+  readonly retryAfterSeconds?: number;
+
+  constructor(
+    readonly status: number,
+    body: ErrorBody,
+  ) {
+    super(body.message);
+    this.code = body.code;
+    this.field = body.field;
+    this.retryAfterSeconds = body.retryAfterSeconds;
+  }
+}
+
+export const offlineError = (): ApiError =>
+  new ApiError(0, { code: 'offline', message: t('common.offline') });
+
+/** A proxy in front of the server may answer in its own words, which are not for the user. */
+export async function errorFrom(response: Response): Promise<ApiError> {
+  const body = (await response.json().catch(() => null)) as ErrorBody | null;
+  const isOurs = typeof body?.code === 'string' && typeof body.message === 'string';
+  return new ApiError(
+    response.status,
+    isOurs ? body : { code: 'unexpected', message: t('common.serverTrouble') },
+  );
+}
+
+export const hasCode = (error: unknown, code: string): error is ApiError =>
+  error instanceof ApiError && error.code === code;
+
+export const isOffline = (error: unknown): boolean => hasCode(error, 'offline');
+
+/** The server read the request and said no, so nothing was saved. After other failures that is unknown. */
+export const isRefusal = (error: unknown): boolean =>
+  error instanceof ApiError && error.status >= 400 && error.status < 500;
+
+export const messageOf = (error: unknown): string =>
+  error instanceof ApiError || error instanceof Refusal ? error.message : t('common.unexpected');
+
+export function fieldOf(error: unknown): string | undefined {
+  if (error instanceof Refusal) return error.extras.field;
+  return error instanceof ApiError ? error.field : undefined;
+}

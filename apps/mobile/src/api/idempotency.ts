@@ -1,0 +1,26 @@
+import { getRandomBytes } from 'expo-crypto';
+import { useState } from 'react';
+import { isRefusal } from './errors';
+
+// Not randomUUID, which a browser withholds from a page served over plain HTTP on the local network.
+const newKey = (): string =>
+  Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+type WithKey = <Result>(write: (idempotencyKey: string) => Result | Promise<Result>) => Promise<Result>;
+
+function keyKeeper(): WithKey {
+  let key = newKey();
+  return async (write) => {
+    try {
+      const result = await write(key);
+      key = newKey();
+      return result;
+    } catch (error) {
+      if (isRefusal(error)) key = newKey();
+      throw error;
+    }
+  };
+}
+
+/** Runs a write with a key that stays the same until the outcome is known, so that a retry counts once. */
+export const useIdempotency = (): WithKey => useState(keyKeeper)[0];

@@ -1,0 +1,15 @@
+export { apiUrl } from './address';
+export { api, dataOf, fetchFile, type DownloadedFile } from './client';
+export { ApiError, hasCode, isOffline, messageOf } from './errors';
+export {
+  useApiMutation,
+  useApiQuery,
+  useIsOnline,
+  usePagedQuery,
+  type PagedQuery,
+  type Query,
+  type Write,
+} from './hooks';
+export { useIdempotency } from './idempotency';
+export { queryClient } from './queryClient';
+export type { Body, ItemOf, Reply } from './types';

@@ -1,0 +1,97 @@
+import { getLocales } from 'expo-localization';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, Tappable, Text } from '../components';
+// Hermes has no Intl.DisplayNames, so the names of the countries that the server knows are listed.
+import COUNTRIES from '../locales/en/countries.json';
+import { deviceValue, isOneOf } from '../storage/deviceValue';
+import { size, space } from '../theme';
+import { PickerDialog } from './PickerDialog';
+import { TextField, type TextFieldProps } from './TextField';
+import { useField } from './useField';
+
+const OPTIONS = Object.entries(COUNTRIES).map(([value, label]) => ({ value, label }));
+const isCountry = isOneOf(Object.keys(COUNTRIES));
+const lastChosen = deviceValue('contact.country', isCountry);
+
+/** The one last chosen on this device, or else the device's own. */
+export const startingCountry = (): string =>
+  lastChosen.read() ??
+  getLocales()
+    .map((locale) => locale.regionCode)
+    .find(isCountry) ??
+  'KR';
+
+interface ContactFieldProps<Values extends FieldValues> extends Omit<TextFieldProps<Values>, 'label'> {
+  label?: string;
+  /** The form value that holds the country; `country` unless given. The field fills it in itself. */
+  countryName?: FieldPath<Values>;
+  phoneOnly?: boolean;
+}
+
+/** The text goes to the server as typed, with the country in which to read a number that has no code. */
+export function ContactField<Values extends FieldValues>(props: ContactFieldProps<Values>): ReactNode {
+  const { countryName = 'country' as FieldPath<Values>, phoneOnly, label, ...field } = props;
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const { value: country, change } = useField<string, Values>({ form: field.form, name: countryName });
+  const typed = String(useWatch({ control: field.form.control, name: field.name }) ?? '');
+  const { resetField } = field.form;
+  useEffect(() => {
+    if (country === null) resetField(countryName, { defaultValue: startingCountry() as never });
+  }, [country, countryName, resetField]);
+
+  return (
+    <>
+      <TextField
+        {...field}
+        label={label ?? t('forms.contact')}
+        inputMode={phoneOnly ? 'tel' : 'email'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        after={
+          !/[@\p{L}]|^\s*\+/u.test(typed) && (
+            <Tappable
+              aria-label={`${t('forms.country')}: ${country}`}
+              disabled={field.disabled}
+              onPress={() => setOpen(true)}
+              style={styles.country}
+            >
+              <Text variant="label" color="accent">
+                {country}
+              </Text>
+              <Icon name="chevronDown" size={14} color="accent" />
+            </Tappable>
+          )
+        }
+      />
+      {open && (
+        <PickerDialog
+          title={t('forms.country')}
+          options={OPTIONS}
+          chosen={country ? [country] : []}
+          onClose={() => setOpen(false)}
+          onPick={(picked) => {
+            lastChosen.write(picked);
+            change(picked);
+            field.form.clearErrors(field.name);
+            setOpen(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  country: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    minWidth: size.touch,
+    minHeight: size.touch,
+  },
+});

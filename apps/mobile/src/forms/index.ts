@@ -1,0 +1,15 @@
+export { ChoiceField, SwitchField } from './choiceFields';
+export { ContactField, startingCountry } from './ContactField';
+export { FormDialog, FormPage, SubmitButton } from './containers';
+export { DateField, TimeField } from './dateFields';
+export { Field, FieldRow } from './Field';
+export { useLeaveGuard } from './leaving';
+export { MoneyField, NumberField, PercentField } from './numberFields';
+export { ParsedField } from './ParsedField';
+export { PickerButton } from './PickerButton';
+export { PickerDialog, type PickerOption } from './PickerDialog';
+export { MultiSelectField, SelectField } from './pickerFields';
+export { TextField } from './TextField';
+export { useField, type FieldProps } from './useField';
+export { useForm, type Form } from './useForm';
+export { WeeklyBlocksField } from './WeeklyBlocksField';

@@ -1,0 +1,26 @@
+export const account = {
+  signOut: 'Sign out',
+  signIn: {
+    title: 'Sign in',
+    tagline: 'Book a class, run a studio, and get pay right.',
+    intro: 'New here? The same code makes your account.',
+    role: 'Continue as',
+    roles: {
+      consumer: 'Find a facility and try it with a one-time ticket.',
+      member: 'Book classes with your pass and check in.',
+      operator: 'Run a facility: schedule, members and settlement.',
+      instructor: 'See your classes, timetable and pay.',
+    },
+    email: 'E-mail',
+    phone: 'Phone number',
+    sendCode: 'Send code',
+    enterCode: 'Enter your code',
+    code: 'Code',
+    sentTo: 'We sent a code to {{contact}}.',
+    standIn: 'This server is a local trial and sends nothing. The code is {{code}}.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+    changeContact: 'Use another number or address',
+    samples: 'Sample accounts',
+  },
+} as const;

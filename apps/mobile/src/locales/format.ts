@@ -1,0 +1,83 @@
+import {
+  addDays,
+  clockTimeOf,
+  daysBetween,
+  firstDayOf,
+  MINUTE,
+  weekdayOf,
+  type ClockTime,
+  type Day,
+  type Month,
+} from '@facility/domain/calendar';
+import { t } from 'i18next';
+
+export const FIRST_WEEKDAY = 1;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
+// A day is formatted as midnight UTC, so the device's zone cannot move it.
+function dayFormat(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  const format = new Intl.DateTimeFormat('en', { ...options, timeZone: 'UTC' });
+  return (day) => format.format(Date.parse(`${day}T00:00:00Z`));
+}
+
+/** "Sep 25, 2026". */
+export const formatDay = dayFormat({ year: 'numeric', month: 'short', day: 'numeric' });
+/** "Sep 25". */
+export const formatShortDay = dayFormat({ month: 'short', day: 'numeric' });
+/** "Fri, Sep 25". */
+export const formatDayWithWeekday = dayFormat({ weekday: 'short', month: 'short', day: 'numeric' });
+/** "Friday, September 25, 2026": the label of a day in a calendar. */
+export const formatFullDay = dayFormat({ weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' });
+
+const shortMonth = dayFormat({ month: 'short' });
+/** "Sep". */
+export const formatShortMonth = (month: Month): string => shortMonth(firstDayOf(month));
+
+const WEEKDAY_FORMATS = { short: dayFormat({ weekday: 'short' }), long: dayFormat({ weekday: 'long' }) };
+const A_SUNDAY = '2023-01-01';
+
+export const formatWeekday = (weekday: number, length: 'short' | 'long' = 'long'): string =>
+  WEEKDAY_FORMATS[length](addDays(A_SUNDAY, weekday));
+
+/** "Today", "Tomorrow", "Yesterday", "Fri, Sep 25", or with the year when it is another. */
+export function formatRelativeDay(day: Day, today: Day): string {
+  const near = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, day) + 1];
+  if (near) return t(`common.${near}`);
+  return day.slice(0, 4) === today.slice(0, 4) ? formatDayWithWeekday(day) : formatDay(day);
+}
+
+export const formatDayRange = (first: Day, last: Day): string =>
+  first === last
+    ? formatDay(first)
+    : `${first.slice(0, 4) === last.slice(0, 4) ? formatShortDay(first) : formatDay(first)} – ${formatDay(last)}`;
+
+/** Times are shown on the 24-hour clock, as they come. */
+export const formatTimeRange = (start: ClockTime, end: ClockTime): string => `${start}–${end}`;
+
+export function weekOf(day: Day): { from: Day; to: Day } {
+  const from = addDays(day, -((weekdayOf(day) - FIRST_WEEKDAY + 7) % 7));
+  return { from, to: addDays(from, 6) };
+}
+
+/** An instant on this device's clock. A facility's own days and times come from the server. */
+export function onDeviceClock(instant: string | number): { day: Day; time: ClockTime } {
+  const date = new Date(instant);
+  return {
+    day: new Date(date.getTime() - date.getTimezoneOffset() * MINUTE).toISOString().slice(0, 10),
+    time: clockTimeOf(date.getHours() * 60 + date.getMinutes()),
+  };
+}
+
+export const deviceToday = (): Day => onDeviceClock(Date.now()).day;
+
+/** "Today, 14:05", on this device's clock. */
+export function formatMoment(instant: string | number): string {
+  const { day, time } = onDeviceClock(instant);
+  return `${formatRelativeDay(day, deviceToday())}, ${time}`;
+}
+
+export const formatCount = (count: number): string => count.toLocaleString('en');
+
+export type FactList = readonly (string | false | null | undefined)[];
+
+export const joinFacts = (facts: FactList): string => facts.filter(Boolean).join(' · ');

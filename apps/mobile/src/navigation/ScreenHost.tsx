@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Component, useMemo, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Empty, Page } from '../components';
+import { PlacementContext } from '../components/page/frame';
+import { size, useIsWide } from '../theme';
+import { ROUTES } from './routes';
+import { useTabBarGap } from './TabBar';
+import type { ScreenName } from './types';
+import { useNav } from './useNav';
+
+function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('common.appName')}>
+      <Empty
+        icon="warning"
+        tone="warning"
+        title={t('common.unexpected')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </Page>
+  );
+}
+
+/** A screen that fails to draw leaves Back and the tabs working. */
+class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? (
+      <Crashed onRetry={() => this.setState({ crashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+interface ScreenHostProps {
+  route: { name: string; params?: object };
+  place: 'tab' | 'stack' | 'alone';
+}
+
+/** Gives a screen its parameters as props, and tells its `Page` where it stands. */
+export function ScreenHost({ route, place }: ScreenHostProps): ReactNode {
+  const Screen = ROUTES[route.name as ScreenName].component as ComponentType<object>;
+  const { back } = useNav();
+  const isWide = useIsWide();
+  const tabBarRoom = size.tabBar + useTabBarGap();
+  const placement = useMemo(
+    () =>
+      place === 'stack'
+        ? { onBack: back }
+        : { tabBarRoom: place === 'tab' && !isWide ? tabBarRoom : undefined },
+    [place, back, isWide, tabBarRoom],
+  );
+  // On the web a covered screen would otherwise still take the keyboard's focus.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[{ flex: 1 }, isCovered && ({ visibility: 'hidden' } as object)]}>
+      <PlacementContext value={placement}>
+        <CrashGuard>
+          <Screen {...route.params} />
+        </CrashGuard>
+      </PlacementContext>
+    </View>
+  );
+}

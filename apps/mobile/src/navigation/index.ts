@@ -1,0 +1,2 @@
+export type { ScreenProps } from './types';
+export { useNav, type Nav } from './useNav';

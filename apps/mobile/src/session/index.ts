@@ -1,0 +1,52 @@
+import type { Day } from '@facility/domain/calendar';
+import type { Role } from '@facility/domain/vocabulary';
+import { createContext, useContext } from 'react';
+import { deviceToday } from '../locales/format';
+import type { Profile } from './store';
+
+export {
+  chooseFacility,
+  chooseRole,
+  enterKiosk,
+  leaveKiosk,
+  onSignOut,
+  useSession,
+  type Profile,
+} from './store';
+
+export type Workplace = Profile['workplaces'][number];
+
+export interface Viewer {
+  profile: Profile;
+  role: Role;
+  /** Where an operator or instructor is working now. */
+  facility?: Workplace;
+}
+
+/** A context and not the store, so that a screen never renders with a session that has just ended. */
+export const ViewerContext = createContext<Viewer | undefined>(undefined);
+
+export function useViewer(): Viewer {
+  const viewer = useContext(ViewerContext);
+  if (!viewer) throw new Error('This screen needs a signed-in user.');
+  return viewer;
+}
+
+/** For staff screens, which the navigator offers only to someone with a facility. */
+export function useFacility(): Workplace {
+  const { facility } = useViewer();
+  if (!facility) throw new Error('This screen needs a facility.');
+  return facility;
+}
+
+/** The facility's day for its staff, and otherwise the device's. */
+export const useToday = (): Day => useContext(ViewerContext)?.facility?.today ?? deviceToday();
+
+/** The facilities that a role can work in, open ones first. */
+export function workplacesFor({ workplaces }: Profile, role: Role): Workplace[] {
+  return workplaces
+    .filter((place) =>
+      role === 'operator' ? place.isOperator : role === 'instructor' && place.instructorId !== null,
+    )
+    .sort((a, b) => Number(a.closed) - Number(b.closed));
+}

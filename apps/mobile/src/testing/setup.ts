@@ -1,0 +1,20 @@
+import 'react-native-gesture-handler/jestSetup';
+import '../locales/i18n';
+
+// mmkv keeps its values in memory under jest, once its native bridge is out of the way.
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-crypto', () => ({ getRandomBytes: (count) => require('node:crypto').randomBytes(count) }));
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return { getItem: (key) => secrets.get(key) ?? null, setItem: (key, value) => secrets.set(key, value) };
+});

@@ -1,0 +1,9 @@
+/** Lower case, plain digits and dashes, single spaces, and none of the invisible marks that pasting brings. */
+export const tidy = (typed: string): string =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[−–—]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
