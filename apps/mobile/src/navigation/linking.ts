@@ -22,13 +22,14 @@ const pathsOf = (names: ScreenName[]): Record<string, string> =>
 
 /** An address that this viewer has no screen for opens their home. */
 export function linkingFor(viewer: Standing): LinkingOptions<ParamListBase> {
+  const tabs: object = { screens: pathsOf(tabsFor(viewer)) };
   return {
     prefixes: [LINK_PREFIX],
     getInitialURL: startingAddress,
     config: {
       path: 'app',
       initialRouteName: 'Tabs',
-      screens: { Tabs: { screens: pathsOf(tabsFor(viewer)) }, ...pathsOf(stackedScreensFor(viewer)) },
+      screens: { Tabs: tabs, ...pathsOf(stackedScreensFor(viewer)) },
     },
   };
 }

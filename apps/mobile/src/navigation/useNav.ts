@@ -37,7 +37,7 @@ export function useNav(): Nav {
   return useMemo(() => {
     const navigation = screen ?? root;
     const isTab = (name: string): boolean => tabNames.split(',').includes(name);
-    const isCovered = (): boolean => (root?.getRootState().index ?? 0) > 0;
+    const isCovered = (): boolean => (root?.getRootState()?.index ?? 0) > 0;
     const go: Nav['go'] = (...[name, params]) =>
       navigation?.dispatch(
         isTab(name)
@@ -52,7 +52,7 @@ export function useNav(): Nav {
           : navigation?.dispatch(StackActions.replace(target[0], target[1])),
       finishAt: (...target) => {
         if (isTab(target[0])) return go(...target);
-        const tabs = root?.getRootState().routes[0];
+        const tabs = root?.getRootState()?.routes[0];
         root?.dispatch(
           CommonActions.reset({ index: 1, routes: [tabs, { name: target[0], params: target[1] }] as never }),
         );
