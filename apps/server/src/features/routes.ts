@@ -9,6 +9,7 @@ import { catalogRoutes } from './catalog/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { payRuleRoutes } from './payRules/routes';
 import { staffRoutes } from './staff/routes';
+import { settlementRoutes } from './settlement/routes';
 import { systemRoutes } from './system/routes';
 
 export const ROUTES: Route[] = [
@@ -22,5 +23,6 @@ export const ROUTES: Route[] = [
   ...scheduleRoutes,
   ...payRuleRoutes,
   ...staffRoutes,
+  ...settlementRoutes,
   ...systemRoutes,
 ];

@@ -24,7 +24,7 @@ export const reversalLines = ({ adjustments }: Workload, refunds: readonly Refun
     const { sale } = adjustment;
     if (!sale || sale.unrefunded <= 0) return [];
     return refunds
-      .filter((refund) => refund.sale.id === sale.id && refund.paidAt >= adjustment.createdAt)
+      .filter((refund) => refund.sale?.id === sale.id && refund.paidAt >= adjustment.createdAt)
       .map((refund) => ({
         type: 'reversal',
         id: `${adjustment.id}_${refund.id}`,

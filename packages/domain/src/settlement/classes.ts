@@ -1,10 +1,9 @@
+import { noShowAt } from '../booking';
 import { MINUTE } from '../calendar';
 import type { Instant } from '../calendar';
 import type { SessionRecord, VisitStatus } from './inputs';
 import { isInForce } from './payRule';
 import type { PayRule } from './payRule';
-
-export const NO_SHOW_AFTER = 15 * MINUTE;
 
 export const NOT_HELD_REASONS = ['space', 'cancelled', 'notEnded', 'noAttendance'] as const;
 export type NotHeldReason = (typeof NOT_HELD_REASONS)[number];
@@ -13,8 +12,7 @@ export type NotHeldReason = (typeof NOT_HELD_REASONS)[number];
 export const RULE_MISSES = ['otherKind', 'otherClassType', 'notInForce', 'tooFewHeads'] as const;
 export type RuleMiss = (typeof RULE_MISSES)[number];
 
-const pastNoShowDeadline = (session: SessionRecord, now: Instant): boolean =>
-  now >= session.endsAt + NO_SHOW_AFTER;
+const pastNoShowDeadline = (session: SessionRecord, now: Instant): boolean => now >= noShowAt(session.endsAt);
 
 export const noShowsOf = (session: SessionRecord, now: Instant): number =>
   session.noShow.count + (pastNoShowDeadline(session, now) ? session.reserved.count : 0);

@@ -46,7 +46,8 @@ export interface Refund {
   day: Day;
   paidAt: Instant;
   amount: number;
-  sale: Sale;
+  /** Null for a pass carried over from an earlier system: its refund is nobody's. */
+  sale: Sale | null;
 }
 
 export interface Adjustment {

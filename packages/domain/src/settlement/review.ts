@@ -36,7 +36,7 @@ export interface Finding {
 }
 
 export interface ReviewContext {
-  /** By session: the visits that its own instructor marked as attended. */
+  /** By session: the visits that its own instructor marked. */
   selfMarked: ReadonlyMap<string, number>;
   /** By instructor. */
   lastDays: ReadonlyMap<string, Day | null>;

@@ -48,7 +48,10 @@ export function paymentsCounted(
 ): { sales: readonly Sale[]; refunds: readonly Refund[] } {
   if (rule.kind === 'excessSales') return work;
   const covers = (sale: Sale): boolean => monthOf(sale.day) === work.month && isInForce(rule, sale.day);
-  return { sales: work.sales.filter(covers), refunds: work.refunds.filter(({ sale }) => covers(sale)) };
+  return {
+    sales: work.sales.filter(covers),
+    refunds: work.refunds.filter(({ sale }) => sale && covers(sale)),
+  };
 }
 
 const headTallies = (rule: PayRule, { held, now }: Workload): Tally[] =>
@@ -128,14 +131,17 @@ export const ruleLines = (work: Workload): RuleLine[] =>
     };
   });
 
-export const refundsEarlierSale = (refund: Refund): boolean => monthOf(refund.sale.day) < monthOf(refund.day);
+export const refundsEarlierSale = ({ sale, day }: Refund): boolean =>
+  !sale || monthOf(sale.day) < monthOf(day);
 
 /** A refund is deducted at the rate that its sale earned, whatever has happened to the rule since. */
 export const refundLines = (work: Workload): RefundLine[] =>
-  work.refunds.filter(refundsEarlierSale).flatMap((refund) =>
-    work
-      .commissionsIn(monthOf(refund.sale.day))
-      .filter((rule) => isInForce(rule, refund.sale.day))
+  work.refunds.flatMap((refund) => {
+    const { sale } = refund;
+    if (!sale || !refundsEarlierSale(refund)) return [];
+    return work
+      .commissionsIn(monthOf(sale.day))
+      .filter((rule) => isInForce(rule, sale.day))
       .map((rule) => ({
         type: 'refund',
         id: `${rule.id}_${refund.id}`,
@@ -144,5 +150,5 @@ export const refundLines = (work: Workload): RefundLine[] =>
         quantity: 0 - refund.amount,
         unit: 'money',
         amount: percentOf(-refund.amount, rule.pct ?? 0),
-      })),
-  );
+      }));
+  });

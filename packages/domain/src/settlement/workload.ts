@@ -29,7 +29,7 @@ export function workloadsOf(inputs: MonthInputs): Workload[] {
   const rulesOf = groupBy(inputs.rules, (rule) => rule.instructorId);
   const sessionsOf = groupBy(inputs.sessions, (session) => session.instructorId);
   const salesOf = groupBy(inputs.sales, (sale) => sale.instructorId);
-  const refundsOf = groupBy(inputs.refunds, (refund) => refund.sale.instructorId);
+  const refundsOf = groupBy(inputs.refunds, (refund) => refund.sale?.instructorId);
   const adjustmentsOf = groupBy(inputs.adjustments, (adjustment) => adjustment.instructorId);
   return inputs.payees.map((payee) => {
     const sessions = sessionsOf.get(payee.id) ?? [];

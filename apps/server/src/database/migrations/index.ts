@@ -1,5 +1,6 @@
 import { accounts } from './0001/accounts';
 import { facilities } from './0001/facilities';
+import { locked } from './0001/locked';
 import { members } from './0001/members';
 import { messages } from './0001/messages';
 import { pay } from './0001/pay';
@@ -9,5 +10,5 @@ import type { Statement } from './statement';
 
 /** A database's version is how many of these it has run. A released one is never edited: add the next. */
 export const MIGRATIONS: Statement[][] = [
-  [...accounts, ...facilities, ...members, ...schedule, ...payments, ...messages, ...pay],
+  [...accounts, ...facilities, ...members, ...schedule, ...payments, ...messages, ...pay, ...locked],
 ];

@@ -1,6 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { AccountTables } from './accounts';
 import type { FacilityTables } from './facilities';
+import type { LockedTables } from './locked';
 import type { MemberTables } from './members';
 import type { MessageTables } from './messages';
 import type { PayTables } from './pay';
@@ -15,7 +16,8 @@ export interface Tables
     ScheduleTables,
     PaymentTables,
     MessageTables,
-    PayTables {}
+    PayTables,
+    LockedTables {}
 
 export type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;
 export type NewRow<Name extends keyof Tables> = Insertable<Tables[Name]>;

@@ -6,6 +6,7 @@ import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
 import { REVIEW_KINDS } from '@facility/domain/settlement/review';
 import { TAX_KINDS } from '@facility/domain/settlement/withholding';
 import { CLASS_COLOURS, CLASS_KINDS, PAYMENT_METHODS } from '@facility/domain/vocabulary';
+import { id } from '../../http/fields';
 
 const text = z.string();
 const number = z.number();
@@ -21,7 +22,7 @@ export const payRuleTerms = z.object({
   pct: number.optional(),
   threshold: number.optional(),
   maxHeads: number.optional(),
-  classTypeIds: z.array(z.uuid()).max(200).optional(),
+  classTypeIds: z.array(id).max(200).optional(),
   minHeads: number.optional(),
   countNoShows: z.boolean().optional(),
   aboveNetSales: number.optional(),
@@ -58,9 +59,9 @@ export const paymentView = z.object({
   memberId: text,
   memberName: personName,
   passName: text,
-  /** The purchase itself, or the one that a refund undoes. */
-  saleId: text,
-  saleMonth: text,
+  /** The purchase itself, or the one that a refund undoes. Null for the refund of a carried-over pass. */
+  saleId: text.nullable(),
+  saleMonth: text.nullable(),
   instructorId: text.nullable(),
   instructorName: text.nullable(),
 });
@@ -97,7 +98,14 @@ export const lineView = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('refund'), ...working, rule: ruleView, refund: paymentView }),
   z.object({ type: z.literal('adjustment'), ...working, adjustment: adjustmentView }),
-  z.object({ type: z.literal('reversal'), ...working, adjustment: adjustmentView, refund: paymentView }),
+  z.object({
+    type: z.literal('reversal'),
+    ...working,
+    adjustment: adjustmentView,
+    refund: paymentView,
+    /** The line is the adjustment × quantity ÷ this: what was left of the sale when it was adjusted. */
+    saleAmount: number,
+  }),
 ]);
 
 const member = { memberId: text, memberName: personName };
@@ -127,6 +135,20 @@ export const classOutcomeView = classView.extend({
 });
 
 export const leftOutView = classView.extend({ reason: leftOutReason });
+
+export const changeView = z.object({
+  id: text,
+  subject: z.enum(['attendance', 'session', 'sale', 'credit', 'rule']),
+  subjectId: text,
+  summary: text,
+  memberId: text.nullable(),
+  memberName: personName,
+  authorId: text,
+  authorName: personName,
+  at: text,
+  day: text,
+  time: text,
+});
 
 const lockView = z.object({ at: text, day: text, byId: text, byName: personName });
 
@@ -249,3 +271,5 @@ export type ExpenseView = z.infer<typeof expenseView>;
 export type FindingView = z.infer<typeof findingView>;
 export type ReviewView = z.infer<typeof reviewView>;
 export type PreviewView = z.infer<typeof previewView>;
+export type ChangeView = z.infer<typeof changeView>;
+export type TotalsView = z.infer<typeof totalsView>;

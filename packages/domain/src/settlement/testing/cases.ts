@@ -188,7 +188,7 @@ export function inputsOf(
         scenario.rules.filter((rule) => rule.instructorId === instructorId),
         earlier,
         totalOf(during(sales, earlier).filter((sale) => sale.instructorId === instructorId)) -
-          totalOf(during(refunds, earlier).filter(({ sale }) => sale.instructorId === instructorId)),
+          totalOf(during(refunds, earlier).filter(({ sale }) => sale?.instructorId === instructorId)),
       ),
   };
 }

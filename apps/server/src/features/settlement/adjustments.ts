@@ -1,0 +1,57 @@
+import { formatMonth } from '@facility/domain/calendar';
+import type { Month } from '@facility/domain/calendar';
+import { isLocked } from '@facility/domain/openMonth';
+import { conflict, found } from '@facility/domain/refusal';
+import { monthAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import { getInstructor } from './books';
+import { deleteAdjustment, insertAdjustment } from './repository/entries';
+import type { StatementKey } from './repository/entries';
+import { findSale } from './repository/payments';
+import { writeInMonth } from './writeInMonth';
+
+export interface NewAdjustment {
+  amount: number;
+  reason: string;
+  correctsMonth?: Month | null;
+  saleId?: string | null;
+}
+
+export const addAdjustment = (
+  context: Context,
+  key: StatementKey,
+  { amount, reason, correctsMonth, saleId }: NewAdjustment,
+  userId: string,
+): Promise<{ id: string }> =>
+  writeInMonth(context, key, async (tx, facility) => {
+    const now = context.clock.now();
+    await getInstructor(tx, facility.id, key.instructorId);
+    if (correctsMonth && !isLocked(facility, correctsMonth)) {
+      const message = `${formatMonth(correctsMonth)} is still open, so it can be corrected directly.`;
+      throw conflict('monthStillOpen', message, 'correctsMonth');
+    }
+    if (saleId) {
+      found(await findSale(tx, facility.id, saleId), 'sale', 'saleId');
+      // Otherwise a refund could reverse it in a month before its own.
+      if (key.month > monthAt(now, facility.timeZone)) {
+        const message = 'An adjustment that names a sale cannot be put in a future month.';
+        throw conflict('adjustmentInFuture', message, 'saleId');
+      }
+    }
+    const id = newId();
+    await insertAdjustment(tx, {
+      ...key,
+      id,
+      amount,
+      reason,
+      correctsMonth,
+      correctsPaymentId: saleId,
+      createdBy: userId,
+      createdAt: now,
+    });
+    return { id };
+  });
+
+export const removeAdjustment = (context: Context, key: StatementKey & { id: string }): Promise<unknown> =>
+  writeInMonth(context, key, async (tx) => found(await deleteAdjustment(tx, key), 'adjustment'));

@@ -1,0 +1,67 @@
+import { addMonths, formatMonth } from '@facility/domain/calendar';
+import type { Instant, Month } from '@facility/domain/calendar';
+import { found, invalid } from '@facility/domain/refusal';
+import type { PayRule } from '@facility/domain/settlement/payRule';
+import { monthAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { getFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { listInstructors, listRules } from './repository/rules';
+
+/** One moment's view of a facility. */
+export interface Reading {
+  db: Db;
+  facility: Facility;
+  now: Instant;
+}
+
+/** What every month's draft starts from: the whole facility's, or some instructors' alone. */
+export interface Books extends Reading {
+  instructors: Row<'instructors'>[];
+  rules: PayRule[];
+  /** Set when only these instructors' statements are wanted. The facility's totals then mean nothing. */
+  instructorIds?: string[];
+}
+
+const MONTHS_AHEAD = 12;
+
+export function assertWithinReach({ facility, now }: Omit<Reading, 'db'>, month: Month): void {
+  const last = addMonths(monthAt(now, facility.timeZone), MONTHS_AHEAD);
+  if (month > last) {
+    throw invalid('monthTooFar', `Settlement looks no further ahead than ${formatMonth(last)}.`, 'month');
+  }
+}
+
+/** The facility is read again inside the snapshot, so a month is never seen half locked. */
+export const reading = <T>(
+  { database, clock }: Context,
+  { facilityId, month }: { facilityId: string; month: Month },
+  read: (view: Reading) => Promise<T>,
+): Promise<T> =>
+  database.snapshot(async (db) => {
+    const view = { db, facility: await getFacility(db, facilityId), now: clock.now() };
+    assertWithinReach(view, month);
+    return read(view);
+  });
+
+export async function getInstructor(db: Db, facilityId: string, id: string): Promise<Row<'instructors'>> {
+  const [instructor] = await listInstructors(db, facilityId, id);
+  return found(instructor, 'instructor');
+}
+
+export async function openBooks(view: Reading, instructorId?: string): Promise<Books> {
+  const { db, facility } = view;
+  const rules = await listRules(db, facility.id, instructorId);
+  if (!instructorId) return { ...view, rules, instructors: await listInstructors(db, facility.id) };
+  const instructor = await getInstructor(db, facility.id, instructorId);
+  return { ...view, rules, instructors: [instructor], instructorIds: [instructorId] };
+}
+
+export const narrowBooks = (books: Books, instructorIds: string[]): Books => ({
+  ...books,
+  instructorIds,
+  instructors: books.instructors.filter(({ id }) => instructorIds.includes(id)),
+  rules: books.rules.filter(({ instructorId }) => instructorIds.includes(instructorId)),
+});

@@ -1,0 +1,178 @@
+import { MINUTE, monthOf } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import { noShowsOf } from '@facility/domain/settlement/classes';
+import type { Fact } from '@facility/domain/settlement/facts';
+import type { Adjustment, Refund, Sale, SessionRecord } from '@facility/domain/settlement/inputs';
+import type { Line } from '@facility/domain/settlement/lines';
+import type { PayRule } from '@facility/domain/settlement/payRule';
+import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import type { Row } from '../../database/tables';
+import { iso } from '../../http/fields';
+import type { Draft } from './draft';
+import { findPaymentDetails } from './repository/payments';
+import { listClassTypes, listInstructors } from './repository/rules';
+import type {
+  AdjustmentView,
+  ChangeView,
+  ClassView,
+  FactView,
+  LineView,
+  PaymentView,
+  RuleView,
+} from './schemas';
+
+/** Puts a draft's records into words and local times. People's names come later: see `withNames`. */
+export interface Describer {
+  instructorName(id: string | null): string | null;
+  session(session: SessionRecord): ClassView;
+  payment(payment: Sale | Refund): PaymentView;
+  line(line: Line): LineView;
+  fact(fact: Fact): FactView;
+}
+
+export function describeChange(row: Row<'changes'>, timeZone: string): ChangeView {
+  const { id, subject, subjectId, summary, memberId, userId, at } = row;
+  const when = { at: iso(at), day: dayAt(at, timeZone), time: clockTimeAt(at, timeZone) };
+  return {
+    id,
+    subject,
+    subjectId,
+    summary,
+    memberId,
+    memberName: null,
+    authorId: userId,
+    authorName: null,
+    ...when,
+  };
+}
+
+/** `payments` are the only ones that it will be asked to describe. */
+export async function describerOf(
+  { books, inputs }: Draft,
+  payments: readonly { id: string }[],
+): Promise<Describer> {
+  const { db, facility, now } = books;
+  const byId = <T extends { id: string }>(rows: readonly T[]) => new Map(rows.map((row) => [row.id, row]));
+  const classTypes = byId(await listClassTypes(db, facility.id));
+  const instructors = byId(await listInstructors(db, facility.id));
+  const adjustments = byId(inputs.adjustments);
+  const details = await findPaymentDetails(db, [...new Set(payments.map(({ id }) => id))]);
+  const classes = new Map<string, ClassView>();
+
+  const instructorName = (id: string | null): string | null => instructors.get(id ?? '')?.name ?? null;
+
+  function session(record: SessionRecord): ClassView {
+    const known = classes.get(record.id);
+    if (known) return known;
+    const { name, kind, colour } = found(classTypes.get(record.classTypeId), 'class type');
+    const view = {
+      sessionId: record.id,
+      className: name,
+      classKind: kind,
+      colour,
+      day: record.day,
+      startTime: clockTimeAt(record.startsAt, facility.timeZone),
+      endTime: clockTimeAt(record.endsAt, facility.timeZone),
+      minutes: (record.endsAt - record.startsAt) / MINUTE,
+      attended: record.attended.count,
+      noShows: noShowsOf(record, now),
+    };
+    classes.set(record.id, view);
+    return view;
+  }
+
+  function payment(record: Sale | Refund): PaymentView {
+    const isRefund = 'sale' in record;
+    const sale = isRefund ? record.sale : record;
+    const instructorId = sale?.instructorId ?? null;
+    const { memberId, passName, method } = found(details.get(record.id), 'payment');
+    return {
+      paymentId: record.id,
+      type: isRefund ? 'refund' : 'purchase',
+      day: record.day,
+      amount: isRefund ? 0 - record.amount : record.amount,
+      method,
+      memberId,
+      memberName: null,
+      passName,
+      saleId: sale?.id ?? null,
+      saleMonth: sale && monthOf(sale.day),
+      instructorId,
+      instructorName: instructorName(instructorId),
+    };
+  }
+
+  function adjustment({ id }: Adjustment): AdjustmentView {
+    const row = found(adjustments.get(id), 'adjustment');
+    return {
+      id,
+      month: row.month,
+      amount: row.amount,
+      reason: row.reason,
+      correctsMonth: row.correctsMonth,
+      saleId: row.correctsPaymentId,
+      authorId: row.createdBy,
+      authorName: null,
+      createdAt: iso(row.createdAt),
+      day: dayAt(row.createdAt, facility.timeZone),
+    };
+  }
+
+  const rule = ({ instructorId, ...terms }: PayRule): RuleView => ({
+    ...terms,
+    classTypeNames: terms.classTypeIds?.map((id) => found(classTypes.get(id), 'class type').name),
+  });
+
+  function line(record: Line): LineView {
+    switch (record.type) {
+      case 'rule':
+        return { ...record, rule: rule(record.rule) };
+      case 'refund':
+        return { ...record, rule: rule(record.rule), refund: payment(record.refund) };
+      case 'adjustment':
+        return { ...record, adjustment: adjustment(record.adjustment) };
+      case 'reversal':
+        return {
+          ...record,
+          adjustment: adjustment(record.adjustment),
+          refund: payment(record.refund),
+          saleAmount: record.adjustment.sale?.unrefunded ?? 0,
+        };
+    }
+  }
+
+  function fact(record: Fact): FactView {
+    const { quantity } = record;
+    switch (record.type) {
+      case 'days':
+        return record;
+      case 'class':
+        return { type: 'class', quantity, class: session(record.session), heads: record.heads };
+      case 'member':
+        return { ...record, memberName: null };
+      case 'visit': {
+        const { memberId, noShow } = record;
+        const { sessionId, className, day, startTime } = session(record.session);
+        return {
+          type: 'visit',
+          quantity,
+          memberId,
+          memberName: null,
+          sessionId,
+          className,
+          day,
+          startTime,
+          noShow,
+        };
+      }
+      case 'sale':
+        return { type: 'payment', quantity, payment: payment(record.sale) };
+      case 'refund':
+        return { type: 'payment', quantity, payment: payment(record.refund) };
+      case 'adjustment':
+        return { type: 'adjustment', quantity, adjustment: adjustment(record.adjustment) };
+    }
+  }
+
+  return { instructorName, session, payment, line, fact };
+}

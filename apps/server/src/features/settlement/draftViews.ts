@@ -1,0 +1,71 @@
+// What a draft shows. The lock stores exactly these, so a month reads the same before and after it.
+import { firstDayOf, lastDayOf } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import type { Refund, Sale } from '@facility/domain/settlement/inputs';
+import { classOutcomes } from '@facility/domain/settlement/leftOut';
+import type { ClassOutcome } from '@facility/domain/settlement/leftOut';
+import { refundsEarlierSale } from '@facility/domain/settlement/ruleLines';
+import { isBlank } from '@facility/domain/settlement/settle';
+import type { IncomeGroup, Statement } from '@facility/domain/settlement/settle';
+import { dayAt } from '@facility/domain/zones';
+import type { Row } from '../../database/tables';
+import type { Describer } from './describe';
+import type { Draft } from './draft';
+import { fingerprintOf } from './fingerprint';
+import type { MonthSummary } from './repository/locked';
+import type { ClassOutcomeView, StatementBody, StatementRow } from './schemas';
+
+const instructorOf = ({ books }: Draft, { work }: Statement): Row<'instructors'> =>
+  found(
+    books.instructors.find(({ id }) => id === work.payee.id),
+    'instructor',
+  );
+
+/** Everyone on the staff that month, and anyone else that it concerns. */
+export const listedStatements = (draft: Draft): Statement[] =>
+  draft.statements.filter((statement) => {
+    if (!isBlank(statement)) return true;
+    const { month } = draft.inputs;
+    const { hiredOn, createdAt, lastDay } = instructorOf(draft, statement);
+    const joined = hiredOn ?? dayAt(createdAt, draft.books.facility.timeZone);
+    return joined <= lastDayOf(month) && (lastDay === null || lastDay >= firstDayOf(month));
+  });
+
+function rowOf(draft: Draft, statement: Statement): StatementRow {
+  const { id, name, lastDay } = instructorOf(draft, statement);
+  const { work, lines, payout } = statement;
+  return {
+    ...payout,
+    instructorId: id,
+    instructorName: name,
+    lastDay,
+    netSales: work.netSales,
+    heldClasses: work.held.length,
+    leftOutClasses: classOutcomes(statement).filter(({ reason }) => reason !== null).length,
+    hasRules: lines.some(({ type }) => type === 'rule'),
+  };
+}
+
+export const bodyOf = (draft: Draft, statement: Statement, describe: Describer): StatementBody => ({
+  ...rowOf(draft, statement),
+  withholding: statement.work.payee.withholding,
+  lines: statement.lines.map(describe.line),
+});
+
+export const summaryOf = (draft: Draft): MonthSummary => ({
+  currency: draft.books.facility.currency,
+  totals: draft.totals,
+  instructors: listedStatements(draft).map((statement) => rowOf(draft, statement)),
+  expenses: draft.inputs.expenses,
+  fingerprint: fingerprintOf(draft),
+});
+
+export const outcomeView = (
+  { session, ...outcome }: ClassOutcome,
+  describe: Describer,
+): ClassOutcomeView => ({ ...describe.session(session), ...outcome });
+
+export const paymentsIn = ({ inputs }: Draft, group: IncomeGroup): readonly (Sale | Refund)[] =>
+  group === 'sales'
+    ? inputs.sales
+    : inputs.refunds.filter((refund) => refundsEarlierSale(refund) === (group === 'earlierRefunds'));

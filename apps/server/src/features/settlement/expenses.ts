@@ -1,0 +1,73 @@
+import { addMonths, formatMonth } from '@facility/domain/calendar';
+import type { Month } from '@facility/domain/calendar';
+import { isLocked } from '@facility/domain/openMonth';
+import { conflict, found } from '@facility/domain/refusal';
+import { foldForSearch } from '@facility/domain/search';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { Reading } from './books';
+import { lockedSummary } from './lockedRecord';
+import { deleteExpense, insertExpenses, listExpenses, updateExpense } from './repository/entries';
+import type { ExpenseKey } from './repository/entries';
+import type { MonthKey } from './repository/locked';
+import type { ExpenseView } from './schemas';
+import { writeInMonth } from './writeInMonth';
+
+type Entry = Pick<ExpenseView, 'label' | 'amount'>;
+
+const MOST_A_MONTH = 500;
+
+export const readExpenses = async ({ db, facility }: Reading, month: Month): Promise<ExpenseView[]> =>
+  isLocked(facility, month)
+    ? (await lockedSummary(db, facility, month)).expenses
+    : listExpenses(db, facility.id, month);
+
+async function append(tx: Tx, { facilityId, month }: MonthKey, entries: ExpenseView[]): Promise<void> {
+  if ((await listExpenses(tx, facilityId, month)).length + entries.length > MOST_A_MONTH) {
+    throw conflict(
+      'tooManyExpenses',
+      `A month holds at most ${MOST_A_MONTH} expenses. Combine some of them.`,
+    );
+  }
+  await insertExpenses(
+    tx,
+    entries.map((entry) => ({ ...entry, facilityId })),
+  );
+}
+
+export const addExpense = (context: Context, key: MonthKey, entry: Entry): Promise<ExpenseView> =>
+  writeInMonth(context, key, async (tx) => {
+    const expense = { ...entry, id: newId(), month: key.month };
+    await append(tx, key, [expense]);
+    return expense;
+  });
+
+export const changeExpense = (context: Context, key: ExpenseKey, entry: Entry): Promise<ExpenseView> =>
+  writeInMonth(context, key, async (tx) => found(await updateExpense(tx, key, entry), 'expense'));
+
+export const removeExpense = (context: Context, key: ExpenseKey): Promise<unknown> =>
+  writeInMonth(context, key, async (tx) => found(await deleteExpense(tx, key), 'expense'));
+
+/** Labels that the month already has are skipped, so copying twice adds nothing. */
+export const copyExpenses = (context: Context, key: MonthKey): Promise<ExpenseView[]> =>
+  writeInMonth(
+    context,
+    key,
+    async (tx) => {
+      const { facilityId, month } = key;
+      const before = addMonths(month, -1);
+      const source = await listExpenses(tx, facilityId, before);
+      if (source.length === 0) {
+        throw conflict('nothingToCopy', `${formatMonth(before)} has no expenses to copy.`);
+      }
+      const existing = await listExpenses(tx, facilityId, month);
+      const labels = new Set(existing.map(({ label }) => foldForSearch(label)));
+      const copies = source
+        .filter(({ label }) => !labels.has(foldForSearch(label)))
+        .map((entry) => ({ ...entry, id: newId(), month }));
+      await append(tx, key, copies);
+      return [...existing, ...copies];
+    },
+    'exclusive',
+  );

@@ -1,0 +1,35 @@
+import { firstDayOf, formatMonth } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
+import { found, invalid } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { getFacility } from '../facilities/facility';
+import { assertLocked } from './lockedRecord';
+import { deletePayout, savePayout } from './repository/entries';
+import type { StatementKey } from './repository/entries';
+import { listStatements } from './repository/locked';
+
+/** A record beside the locked statement, which it leaves untouched. Null takes the mark off. */
+export const markPaid = (
+  { database, clock }: Context,
+  key: StatementKey,
+  paidOn: Day | null,
+  userId: string,
+): Promise<void> =>
+  database.write(async (tx) => {
+    const facility = await getFacility(tx, key.facilityId);
+    assertLocked(facility, key.month);
+    found((await listStatements(tx, key))[0], 'statement');
+    if (paidOn === null) return deletePayout(tx, key);
+    if (paidOn > dayAt(clock.now(), facility.timeZone)) {
+      throw invalid('paidInFuture', 'The day of payment cannot be in the future.', 'paidOn');
+    }
+    if (paidOn < firstDayOf(key.month)) {
+      throw invalid(
+        'paidTooEarly',
+        `The day of payment cannot be before ${formatMonth(key.month)}.`,
+        'paidOn',
+      );
+    }
+    return savePayout(tx, { ...key, paidOn, markedBy: userId, markedAt: clock.now() });
+  });

@@ -1,0 +1,40 @@
+import { toBasisPoints } from '@facility/domain/money';
+import { found } from '@facility/domain/refusal';
+import { assertValidPayRule } from '@facility/domain/settlement/payRule';
+import type { PayRule, PayRuleTerms } from '@facility/domain/settlement/payRule';
+import { openBooks } from './books';
+import type { Reading } from './books';
+import { draftBody, readStatement } from './readStatement';
+import type { StatementKey } from './repository/entries';
+import { inStatementOrder, listClassTypes } from './repository/rules';
+import type { PreviewView } from './schemas';
+
+/** What a month would pay if `terms` were the instructor's whole list of rules. Nothing is saved. */
+export async function previewRules(
+  view: Reading,
+  key: StatementKey,
+  terms: readonly (PayRuleTerms & { id?: string })[],
+): Promise<PreviewView> {
+  const { instructorId, month } = key;
+  const classTypes = await listClassTypes(view.db, key.facilityId);
+  const rules = terms.map((rule, index): PayRule => {
+    assertValidPayRule(rule, `rules.${index}`);
+    for (const classTypeId of rule.classTypeIds ?? []) {
+      const classType = classTypes.find(({ id }) => id === classTypeId);
+      found(classType, 'class type', `rules.${index}.classTypeIds`);
+    }
+    return { ...rule, id: rule.id ?? `unsaved${index}`, instructorId };
+  });
+
+  const before = await readStatement(view, key);
+  const books = await openBooks(view, instructorId);
+  // A locked month keeps the withholding it was locked with, so that only the rules make the difference.
+  const { withholding } = before;
+  const instructors = books.instructors.map((instructor) => ({
+    ...instructor,
+    withholdingKind: withholding.kind,
+    withholdingBasisPoints: withholding.kind === 'percent' ? toBasisPoints(withholding.pct) : null,
+  }));
+  const after = await draftBody({ ...books, instructors, rules: inStatementOrder(rules) }, month);
+  return { before, after, difference: after.total - before.total };
+}

@@ -1,0 +1,98 @@
+// A facility's month as its operators see it, from the locked record or else from a fresh draft.
+import { addMonths } from '@facility/domain/calendar';
+import type { Month } from '@facility/domain/calendar';
+import { isLocked } from '@facility/domain/openMonth';
+import type { IncomeGroup, MonthTotals } from '@facility/domain/settlement/settle';
+import { monthAt } from '@facility/domain/zones';
+import { slicePage } from '../../http/paging';
+import type { Page, PageRequest } from '../../http/paging';
+import { openBooks } from './books';
+import type { Books, Reading } from './books';
+import { describerOf } from './describe';
+import { draftOf, draftsOf, nextDraft } from './draft';
+import type { Draft } from './draft';
+import { paymentsIn, summaryOf } from './draftViews';
+import { LISTS, lockedOverview, lockedPage } from './lockedRecord';
+import { whyNotLockable } from './lockMonth';
+import { withNames } from './names';
+import { listLockedTotals } from './repository/locked';
+import { currentNames } from './repository/names';
+import type { ChartMonth, Overview, PaymentView } from './schemas';
+
+/** The twelve months that end with this one. */
+export const yearTo = (month: Month): Month[] =>
+  Array.from({ length: 12 }, (_, index) => addMonths(month, index - 11));
+
+const barOf = (
+  month: Month,
+  state: ChartMonth['state'],
+  { income, expenses }: Pick<MonthTotals, 'income' | 'expenses'> = { income: 0, expenses: 0 },
+): ChartMonth => ({ month, state, income, expenses, result: income - expenses });
+
+async function lockedBar({ db, facility }: Reading, month: Month): Promise<ChartMonth> {
+  const [totals] = await listLockedTotals(db, facility.id, [month]);
+  return barOf(month, 'locked', totals);
+}
+
+/** A month's draft, and the month before's while that is open too. */
+export async function draftWithPrevious(books: Books, month: Month): Promise<[Draft, Draft?]> {
+  const before = addMonths(month, -1);
+  if (isLocked(books.facility, before)) return [await draftOf(books, month)];
+  const previous = await draftOf(books, before);
+  return [await nextDraft(previous), previous];
+}
+
+export async function readOverview(view: Reading, month: Month): Promise<Overview> {
+  const { db, facility, now } = view;
+  const currentMonth = monthAt(now, facility.timeZone);
+  const before = addMonths(month, -1);
+  if (isLocked(facility, month)) {
+    return {
+      ...(await lockedOverview(db, facility, month)),
+      currentMonth,
+      previous: await lockedBar(view, before),
+    };
+  }
+  const [draft, previous] = await draftWithPrevious(await openBooks(view), month);
+  const { currency, totals, instructors, fingerprint } = summaryOf(draft);
+  return {
+    ...totals,
+    month,
+    currency,
+    fingerprint,
+    currentMonth,
+    state: 'draft',
+    lock: null,
+    lockBlocker: await whyNotLockable(draft),
+    previous: previous ? barOf(before, 'draft', previous.totals) : await lockedBar(view, before),
+    instructors: instructors.map((row) => ({ ...row, paidOn: null })),
+  };
+}
+
+export async function readChart(view: Reading, month: Month): Promise<ChartMonth[]> {
+  const bars: ChartMonth[] = [];
+  for (const each of yearTo(month)) {
+    if (isLocked(view.facility, each)) {
+      bars.push(await lockedBar(view, each));
+      continue;
+    }
+    for await (const { inputs, totals } of draftsOf(await openBooks(view), each, month)) {
+      bars.push(barOf(inputs.month, 'draft', totals));
+    }
+    break;
+  }
+  return bars;
+}
+
+export async function readIncome(
+  view: Reading,
+  month: Month,
+  { group, ...request }: PageRequest & { group: IncomeGroup },
+): Promise<Page<PaymentView>> {
+  const { db, facility } = view;
+  if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.income(group), request);
+  const draft = await draftOf(await openBooks(view), month);
+  const { items, nextCursor } = slicePage(paymentsIn(draft, group), request);
+  const describe = await describerOf(draft, items);
+  return withNames({ items: items.map(describe.payment), nextCursor }, currentNames(db));
+}

@@ -1,0 +1,78 @@
+import { addMonths } from '@facility/domain/calendar';
+import type { Month } from '@facility/domain/calendar';
+import { isLocked } from '@facility/domain/openMonth';
+import { REVIEW_KINDS, reviewMonth } from '@facility/domain/settlement/review';
+import type { Finding, ReviewKind } from '@facility/domain/settlement/review';
+import { slicePage } from '../../http/paging';
+import type { Page, PageRequest } from '../../http/paging';
+import { openBooks } from './books';
+import type { Reading } from './books';
+import { describerOf } from './describe';
+import type { Draft } from './draft';
+import { lockedSummary } from './lockedRecord';
+import { withNames } from './names';
+import { draftWithPrevious } from './readMonth';
+import { currentNames } from './repository/names';
+import { scopeOf } from './repository/scope';
+import { countSelfMarked } from './repository/sessions';
+import type { FindingView, ReviewView } from './schemas';
+
+const FIRST_FEW = 5;
+
+async function review(view: Reading, month: Month): Promise<{ draft: Draft; findings: Finding[] }> {
+  const { db, facility } = view;
+  const books = await openBooks(view);
+  const [draft, previous] = await draftWithPrevious(books, month);
+  const previousTotals = previous
+    ? previous.statements.map(({ work, payout }) => [work.payee.id, payout.total] as const)
+    : (await lockedSummary(db, facility, addMonths(month, -1))).instructors.map(
+        ({ instructorId, total }) => [instructorId, total] as const,
+      );
+  const findings = reviewMonth(draft.inputs, draft.statements, {
+    selfMarked: await countSelfMarked(db, scopeOf(facility, month)),
+    lastDays: new Map(books.instructors.map(({ id, lastDay }) => [id, lastDay])),
+    previousTotals: new Map(previousTotals),
+  });
+  return { draft, findings };
+}
+
+async function describeFindings(draft: Draft, findings: Finding[]): Promise<FindingView[]> {
+  const describe = await describerOf(
+    draft,
+    findings.flatMap(({ sale }) => sale ?? []),
+  );
+  const views = findings.map(({ session, sale, ...finding }) => ({
+    ...finding,
+    instructorName: describe.instructorName(finding.instructorId),
+    class: session && describe.session(session),
+    payment: sale && describe.payment(sale),
+  }));
+  return withNames(views, currentNames(draft.books.db));
+}
+
+/** A locked month has nothing left to fix. */
+export async function readReview(view: Reading, month: Month): Promise<ReviewView> {
+  if (isLocked(view.facility, month)) return { groups: [] };
+  const { draft, findings } = await review(view, month);
+  const groups: ReviewView['groups'] = [];
+  for (const kind of REVIEW_KINDS) {
+    const own = findings.filter((finding) => finding.kind === kind);
+    if (own.length === 0) continue;
+    groups.push({ kind, count: own.length, items: await describeFindings(draft, own.slice(0, FIRST_FEW)) });
+  }
+  return { groups };
+}
+
+export async function readFindings(
+  view: Reading,
+  month: Month,
+  { kind, ...request }: PageRequest & { kind: ReviewKind },
+): Promise<Page<FindingView>> {
+  if (isLocked(view.facility, month)) return { items: [], nextCursor: null };
+  const { draft, findings } = await review(view, month);
+  const { items, nextCursor } = slicePage(
+    findings.filter((finding) => finding.kind === kind),
+    request,
+  );
+  return { items: await describeFindings(draft, items), nextCursor };
+}

@@ -1,0 +1,148 @@
+// One instructor's month. Nothing here loads another instructor's pay.
+import type { Month } from '@facility/domain/calendar';
+import { isLocked } from '@facility/domain/openMonth';
+import { found } from '@facility/domain/refusal';
+import { factsBehind, listsVisits } from '@facility/domain/settlement/facts';
+import { classOutcomes } from '@facility/domain/settlement/leftOut';
+import type { Statement } from '@facility/domain/settlement/settle';
+import { slicePage } from '../../http/paging';
+import type { Page, PageRequest } from '../../http/paging';
+import { getInstructor, openBooks } from './books';
+import type { Books, Reading } from './books';
+import { describeChange, describerOf } from './describe';
+import { draftOf, draftsOf } from './draft';
+import type { Draft } from './draft';
+import { bodyOf, outcomeView } from './draftViews';
+import { LISTS, lockedPage, lockedStatement } from './lockedRecord';
+import { withNames } from './names';
+import { yearTo } from './readMonth';
+import { listChanges } from './repository/activity';
+import type { StatementKey } from './repository/entries';
+import { listLockedPay, listStatements, readList } from './repository/locked';
+import { currentNames } from './repository/names';
+import { scopeOf } from './repository/scope';
+import { listVisits } from './repository/sessions';
+import type {
+  ChangeView,
+  ClassOutcomeView,
+  FactView,
+  HistoryMonth,
+  LeftOutView,
+  StatementBody,
+  StatementView,
+} from './schemas';
+
+const onlyStatement = (draft: Draft): Statement => found(draft.statements[0], 'instructor');
+
+const ownDraft = async (view: Reading, { month, instructorId }: StatementKey): Promise<Draft> =>
+  draftOf(await openBooks(view, instructorId), month);
+
+/** `books` are one instructor's. */
+export async function draftBody(books: Books, month: Month): Promise<StatementBody> {
+  const draft = await draftOf(books, month);
+  const statement = onlyStatement(draft);
+  const refunds = statement.lines.flatMap((line) => ('refund' in line ? [line.refund] : []));
+  return withNames(bodyOf(draft, statement, await describerOf(draft, refunds)), currentNames(books.db));
+}
+
+export async function readStatement(view: Reading, key: StatementKey): Promise<StatementView> {
+  const { db, facility } = view;
+  const { month, instructorId } = key;
+  if (isLocked(facility, month)) return lockedStatement(db, facility, month, instructorId);
+  const body = await draftBody(await openBooks(view, instructorId), month);
+  return { ...body, month, currency: facility.currency, state: 'draft', lock: null, paidOn: null };
+}
+
+const lineIn = <T extends { id: string }>(lines: readonly T[] | undefined, lineId: string): T =>
+  found(
+    lines?.find(({ id }) => id === lineId),
+    'line',
+    'lineId',
+  );
+
+export async function readFacts(
+  view: Reading,
+  key: StatementKey,
+  { lineId, ...request }: PageRequest & { lineId: string },
+): Promise<Page<FactView>> {
+  const { db, facility } = view;
+  const { month, instructorId } = key;
+  if (isLocked(facility, month)) {
+    lineIn((await listStatements(db, key))[0]?.lines, lineId);
+    return lockedPage(db, facility, month, LISTS.facts(instructorId, lineId), request);
+  }
+  const draft = await ownDraft(view, key);
+  const { work, lines } = onlyStatement(draft);
+  const line = lineIn(lines, lineId);
+  const visits = listsVisits(line)
+    ? await listVisits(db, scopeOf(facility, month, [instructorId]))
+    : undefined;
+  const facts = factsBehind(line, work, (sessionId) => visits?.get(sessionId) ?? []);
+  const { items, nextCursor } = slicePage(facts, request);
+  const payments = items.flatMap((fact) => {
+    if (fact.type === 'sale') return [fact.sale];
+    return fact.type === 'refund' ? [{ id: fact.refund.id }] : [];
+  });
+  const describe = await describerOf(draft, payments);
+  return withNames({ items: items.map(describe.fact), nextCursor }, currentNames(db));
+}
+
+async function readClasses(view: Reading, key: StatementKey): Promise<ClassOutcomeView[]> {
+  const { facilityId, month, instructorId } = key;
+  if (isLocked(view.facility, month)) {
+    return readList(view.db, { facilityId, month }, LISTS.classes(instructorId));
+  }
+  const draft = await ownDraft(view, key);
+  const describe = await describerOf(draft, []);
+  return classOutcomes(onlyStatement(draft)).map((outcome) => outcomeView(outcome, describe));
+}
+
+/** The classes that no line counts or, given a line, the classes that it does not count. */
+export async function readLeftOut(
+  view: Reading,
+  key: StatementKey,
+  { lineId, ...request }: PageRequest & { lineId?: string },
+): Promise<Page<LeftOutView>> {
+  const leftOut = (await readClasses(view, key)).flatMap(({ held, missedBy, ...session }) => {
+    const reason = held && lineId ? missedBy.find((miss) => miss.lineId === lineId)?.reason : session.reason;
+    return reason ? [{ ...session, reason }] : [];
+  });
+  return slicePage(leftOut, request);
+}
+
+export async function readChanges(
+  { db, facility }: Reading,
+  { month, instructorId }: StatementKey,
+  request: PageRequest,
+): Promise<Page<ChangeView>> {
+  if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.changes(instructorId), request);
+  const { items, nextCursor } = slicePage(
+    await listChanges(db, scopeOf(facility, month, [instructorId])),
+    request,
+  );
+  const changes = items.map((row) => describeChange(row, facility.timeZone));
+  return withNames({ items: changes, nextCursor }, currentNames(db));
+}
+
+export async function readHistory(
+  view: Reading,
+  { month, instructorId }: StatementKey,
+): Promise<HistoryMonth[]> {
+  const { db, facility } = view;
+  await getInstructor(db, facility.id, instructorId);
+  const year = yearTo(month);
+  const stored = await listLockedPay(db, facility.id, instructorId, year);
+  const history = year
+    .filter((each) => isLocked(facility, each))
+    .map((each): HistoryMonth => {
+      const pay = stored.find((row) => row.month === each);
+      return { month: each, state: 'locked', total: 0, payable: 0, paidOn: null, ...pay };
+    });
+  const firstOpen = year[history.length];
+  if (firstOpen === undefined) return history;
+  for await (const draft of draftsOf(await openBooks(view, instructorId), firstOpen, month)) {
+    const { total, payable } = onlyStatement(draft).payout;
+    history.push({ month: draft.inputs.month, state: 'draft', total, payable, paidOn: null });
+  }
+  return history;
+}

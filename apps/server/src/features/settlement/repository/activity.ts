@@ -1,0 +1,50 @@
+import { addMonths, firstDayOf, monthOf } from '@facility/domain/calendar';
+import type { Month } from '@facility/domain/calendar';
+import { monthAt, spanOfMonth } from '@facility/domain/zones';
+import { sql } from 'kysely';
+import type { Db } from '../../../database/database';
+import type { Row } from '../../../database/tables';
+import type { Facility } from '../../facilities/facility';
+import { namesInstructor } from './scope';
+import type { Scope } from './scope';
+
+interface Firsts {
+  session: number | null;
+  payment: number | null;
+  adjustment: Month | null;
+  expense: Month | null;
+  salary: string | null;
+}
+
+/** The first open month with a session, a payment, an entry or a salary. Those before it are empty. */
+export async function firstBusyMonth(db: Db, facility: Facility): Promise<Month | undefined> {
+  const { id, timeZone, lockedThrough } = facility;
+  const from = lockedThrough === null ? '2000-01' : addMonths(lockedThrough, 1);
+  const { startsAt } = spanOfMonth(from, timeZone);
+  const { rows } = await sql<Firsts>`select
+    (select "startsAt" from sessions where "facilityId" = ${id} and "startsAt" >= ${startsAt}
+      and "cancelledAt" is null order by "startsAt" limit 1) as session,
+    (select "paidAt" from payments where "facilityId" = ${id} and "paidAt" >= ${startsAt}
+      and status = 'paid' order by "paidAt" limit 1) as payment,
+    (select min(month) from adjustments where "facilityId" = ${id} and month >= ${from}) as adjustment,
+    (select min(month) from expenses where "facilityId" = ${id} and month >= ${from}) as expense,
+    (select min("startsOn") from "payRules" where "facilityId" = ${id} and kind = 'base' and amount > 0
+      and ("endsOn" is null or "endsOn" >= ${firstDayOf(from)})) as salary`.execute(db);
+  const [first] = rows
+    .flatMap((row) => Object.values(row) as Firsts[keyof Firsts][])
+    .filter((moment) => moment !== null)
+    .map((moment) => (typeof moment === 'number' ? monthAt(moment, timeZone) : monthOf(moment)))
+    .sort();
+  return first !== undefined && first < from ? from : first;
+}
+
+/** Newest first. */
+export const listChanges = (db: Db, scope: Scope): Promise<Row<'changes'>[]> =>
+  db
+    .selectFrom('changes')
+    .selectAll()
+    .where('facilityId', '=', scope.facilityId)
+    .where('month', '=', scope.month)
+    .where(namesInstructor(scope, 'changes'))
+    .orderBy('id', 'desc')
+    .execute();
