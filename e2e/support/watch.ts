@@ -1,5 +1,10 @@
 import type { BrowserContext } from '@playwright/test';
 
+// The server's policy stops most requests to other hosts before they are made.
+const BLOCKED = /Content Security Policy/i;
+// Playwright's clock catches what a timer throws, and React what a screen throws. Both only log it.
+const THROWN = /^\w*Error\b.*\n\s+at /s;
+
 /** Collects what must never happen in a test: an uncaught error, or a request to another host. */
 export function watchForProblems(context: BrowserContext, origin: string): string[] {
   const problems: string[] = [];
@@ -10,10 +15,9 @@ export function watchForProblems(context: BrowserContext, origin: string): strin
     const url = new URL(request.url());
     if (url.protocol.startsWith('http') && url.origin !== origin) problems.push(`Asked another host: ${url}`);
   });
-  // The server's content security policy stops most such requests before they are made.
   context.on('console', (message) => {
-    if (message.type() === 'error' && /Content Security Policy/i.test(message.text()))
-      problems.push(message.text());
+    const text = message.text();
+    if (message.type() === 'error' && (BLOCKED.test(text) || THROWN.test(text))) problems.push(text);
   });
   return problems;
 }
