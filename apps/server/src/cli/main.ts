@@ -1,23 +1,70 @@
 #!/usr/bin/env node
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { openContext } from '../context';
-import { connect } from '../database/database';
-import { buildServer } from '../http/server';
-import { WEB_ROOT } from '../installation';
-import { systemClock } from '../services/clock';
-import { standInSender } from '../services/codeSender';
-import { LocalPayments } from '../services/localPayments';
+import { Command, Option } from 'commander';
+import { goLive } from '../features/system/goLive';
+import { StartupError } from '../startupError';
+import { checkPayments } from './checkPayments';
+import { backup, copyToPostgres, restore } from './copying';
+import { databaseAddressOf, readEnvironment } from './environment';
+import type { Environment } from './environment';
+import { withDatabase } from './openDatabase';
+import { serve } from './serve';
+import type { ServeFlags } from './serve';
 
-const dataDir = process.env.DATA_DIR ?? 'data';
-mkdirSync(dataDir, { recursive: true });
-const context = await openContext({
-  mode: 'local',
-  database: await connect({ engine: 'sqlite', file: join(dataDir, 'facility.sqlite') }),
-  clock: systemClock,
-  codeSender: standInSender,
-  payments: new LocalPayments(),
-  paymentTimeoutMs: 15_000,
+const environment = (): Environment => readEnvironment(process.env);
+
+const program = new Command('facility-booking')
+  .description('Booking, memberships and instructor settlement for fitness studios.')
+  .showHelpAfterError('Run facility-booking --help for the commands.')
+  .addHelpText(
+    'after',
+    `
+Settings come from the environment (docs/configuration.md lists them all):
+  PORT          3000 unless set
+  DATA_DIR      the folder of the SQLite database, ./data unless set
+  DATABASE_URL  use this PostgreSQL database instead
+  PUBLIC_URL    run in live mode, with SMTP_URL or SMS_GATEWAY_URL for sign-in codes`,
+  );
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app (the default)')
+  .option('--empty', 'start a new local database without the sample studio')
+  .addOption(
+    new Option('--lan', 'open a throw-away sample studio to phones on this network').conflicts('empty'),
+  )
+  .action((flags: ServeFlags) => serve(environment(), flags));
+
+program
+  .command('backup <file>')
+  .description('write the whole database to a new file; the server can keep running')
+  .action(async (file: string) => console.log(await backup(environment(), file)));
+
+program
+  .command('restore <file>')
+  .description('load a backup into a new, empty database')
+  .action(async (file: string) => console.log(await restore(environment(), file)));
+
+program
+  .command('go-live')
+  .description('turn a local database into a live one; stop the server first')
+  .action(async () => {
+    await withDatabase(databaseAddressOf(environment()), {}, goLive);
+    console.log('The database is live, and everyone is signed out. Start the server with PUBLIC_URL.');
+  });
+
+program
+  .command('copy-to-postgres')
+  .description('copy the database in DATA_DIR to an empty one at DATABASE_URL; stop the server first')
+  .action(async () => console.log(await copyToPostgres(environment())));
+
+program
+  .command('check-payments <amount> <currency>')
+  .description('test PAYMENT_MODULE with one purchase, which it refunds; use your provider’s sandbox')
+  .action(async (amount: string, currency: string) =>
+    console.log(await checkPayments(environment(), amount, currency)),
+  );
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
 });
-const app = await buildServer(context, { webRoot: WEB_ROOT });
-console.log(await app.listen({ host: '127.0.0.1', port: Number(process.env.PORT ?? 3000) }));

@@ -7,7 +7,8 @@ import type { Tables } from './tables';
 export type Db = Kysely<Tables>;
 export type Tx = Transaction<Tables>;
 
-export type DatabaseAddress = { engine: 'sqlite'; file: string } | { engine: 'postgres'; url: string };
+export type DatabaseAddress =
+  { engine: 'sqlite'; file: string; readOnly?: boolean } | { engine: 'postgres'; url: string };
 
 export interface Database {
   engine: Engine;
@@ -27,7 +28,7 @@ export const isPostgres = (tx: Tx): boolean => postgresTransactions.has(tx);
 export async function connect(address: DatabaseAddress): Promise<Database> {
   const dialect =
     address.engine === 'sqlite'
-      ? (await import('./sqlite')).sqliteDialect(address.file)
+      ? (await import('./sqlite')).sqliteDialect(address.file, address.readOnly)
       : (await import('./postgres')).postgresDialect(address.url);
   const db = new Kysely<Tables>({ dialect });
   return {

@@ -1,30 +1,43 @@
 import { sql } from 'kysely';
 import { StartupError } from '../startupError';
-import type { Database } from './database';
+import type { Database, Db, Tx } from './database';
 import { MIGRATIONS } from './migrations';
 import { sqlFor } from './migrations/statement';
+import type { Engine } from './migrations/statement';
 
-/** One transaction, so an upgrade happens whole or not at all, and a newer database is left untouched. */
+/** How many migrations the database has run: 0 for a new one. One from a newer release is refused. */
+export async function versionOf(db: Db, engine: Engine, known = MIGRATIONS.length): Promise<number> {
+  const table =
+    engine === 'sqlite'
+      ? sql`select 1 from sqlite_master where name = 'migrations'`
+      : sql`select 1 from pg_tables where tablename = 'migrations' and schemaname = current_schema()`;
+  if ((await table.execute(db)).rows.length === 0) return 0;
+  const version = (await sql`select version from migrations`.execute(db)).rows.length;
+  if (version > known) {
+    throw new StartupError(
+      `The database is from a newer version (format ${version}; this one reads up to ${known}). Upgrade the server.`,
+    );
+  }
+  return version;
+}
+
+/** Runs those that are missing, and returns the version that it found. Other processes wait their turn. */
+export async function applyMigrations(tx: Tx, engine: Engine, migrations = MIGRATIONS): Promise<number> {
+  if (engine === 'postgres') {
+    await sql`select pg_advisory_xact_lock(hashtextextended('migrate ' || current_schema(), 0))`.execute(tx);
+  }
+  const found = await versionOf(tx, engine, migrations.length);
+  if (found === 0) await sql`create table migrations (version integer primary key)`.execute(tx);
+  for (const [index, statements] of migrations.slice(found).entries()) {
+    for (const text of statements.flatMap((statement) => sqlFor(engine, statement))) {
+      await sql.raw(text).execute(tx);
+    }
+    await sql`insert into migrations (version) values (${found + index + 1})`.execute(tx);
+  }
+  return found;
+}
+
+/** One transaction, so an upgrade happens whole or not at all. */
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {
-  await database.write(async (tx) => {
-    if (database.engine === 'postgres') {
-      await sql`select pg_advisory_xact_lock(hashtextextended('migrate ' || current_schema(), 0))`.execute(
-        tx,
-      );
-    }
-    await sql`create table if not exists migrations (version integer primary key)`.execute(tx);
-    const applied = (await sql`select version from migrations`.execute(tx)).rows.length;
-    if (applied > migrations.length) {
-      throw new StartupError(
-        `The database is from a newer version (format ${applied}; this one reads up to ${migrations.length}). Upgrade the server.`,
-      );
-    }
-    for (const [index, statements] of migrations.entries()) {
-      if (index < applied) continue;
-      for (const text of statements.flatMap((statement) => sqlFor(database.engine, statement))) {
-        await sql.raw(text).execute(tx);
-      }
-      await sql`insert into migrations (version) values (${index + 1})`.execute(tx);
-    }
-  });
+  await database.write((tx) => applyMigrations(tx, database.engine, migrations));
 }

@@ -23,9 +23,9 @@ class ImmediateDialect extends SqliteDialect {
   }
 }
 
-export function sqliteDialect(file: string): Dialect {
-  const connection = new Sqlite(file);
-  connection.pragma('journal_mode = WAL');
+export function sqliteDialect(file: string, readonly = false): Dialect {
+  const connection = new Sqlite(file, { readonly });
+  if (!readonly) connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   // Erased names must not linger in free pages.

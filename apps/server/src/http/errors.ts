@@ -29,6 +29,8 @@ function describe(
   request: FastifyRequest,
 ): [number, z.infer<typeof errorBody>] {
   if (error instanceof Refusal) {
+    if (error.kind === 'unavailable')
+      request.log.error({ code: error.code, cause: error.cause }, error.message);
     return [STATUS[error.kind], { code: error.code, message: error.message, ...error.extras }];
   }
   if (error.statusCode === 413) {

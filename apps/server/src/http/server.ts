@@ -1,8 +1,9 @@
 import { Refusal } from '@facility/domain/refusal';
 import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify';
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
@@ -10,6 +11,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Context } from '../context';
+import { tooManyAttempts } from '../features/auth/attempts';
 import { ROUTES } from '../features/routes';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
@@ -22,18 +24,28 @@ export interface ServerOptions {
   /** Local mode only: also answer to this computer's network addresses. */
   lan?: boolean;
   trustProxy?: FastifyServerOptions['trustProxy'];
-  logger?: FastifyServerOptions['logger'];
+  /** Requests a minute from one address. Unset, there is no limit. */
+  rateLimit?: number;
+  logger?: { level: string; stream?: { write(line: string): void } };
 }
 
 const BODY_LIMIT = 256 * 1024;
 
+// The route's pattern, not the address: a search's query string holds names and phone numbers.
+const describeRequest = (request: FastifyRequest): { method: string; url?: string } => ({
+  method: request.method,
+  url: request.routeOptions.url,
+});
+
 export async function buildServer(context: Context, options: ServerOptions = {}): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: options.logger ?? false,
+    logger: options.logger ? { ...options.logger, serializers: { req: describeRequest } } : false,
     trustProxy: options.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 60_000,
     frameworkErrors: sendError,
+    // Requests that arrive during a shutdown are served, rather than refused in Fastify's own error shape.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler<z.ZodType>(
     ({ schema }) =>
@@ -48,6 +60,16 @@ export async function buildServer(context: Context, options: ServerOptions = {})
 
   const live = context.mode === 'live';
   if (!live) app.addHook('onRequest', async (request) => refuseRemote(request, options.lan ?? false));
+  if (options.rateLimit) {
+    await app.register(rateLimit, {
+      global: false,
+      max: options.rateLimit,
+      timeWindow: 60_000,
+      errorResponseBuilder: (_request, { ttl }) => tooManyAttempts(ttl),
+    });
+    // Ahead of every route's own hook, so that requests with a bad token are counted too.
+    app.addHook('onRequest', app.rateLimit());
+  }
   await app.register(helmet, {
     hsts: live,
     contentSecurityPolicy: {

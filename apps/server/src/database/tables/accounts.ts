@@ -4,7 +4,7 @@ import type { Generated } from 'kysely';
 import type { Json } from './columns';
 
 export interface AccountTables {
-  settings: { key: 'mode' | 'signingKey' | 'sampleAccounts' | 'standInPayments'; value: string };
+  settings: { key: 'mode' | 'signingKey' | 'sampleAccounts'; value: string };
   users: {
     id: string;
     /** The screens last chosen. It grants nothing. */

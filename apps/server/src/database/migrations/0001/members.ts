@@ -50,7 +50,7 @@ export const members: Statement[] = [
     "endsOn" text not null,
     state text not null default 'active',
     origin text not null,
-    "previousId" text references memberships (id),
+    "previousId" text references memberships (id) deferrable initially deferred,
     "purchaseId" text,
     value bigint not null check (value >= 0),
     "visitValue" bigint not null check ("visitValue" >= 0),

@@ -1,0 +1,24 @@
+import { CURRENCIES, MAX_AMOUNT } from '@facility/domain/money';
+import { checkPaymentContract } from '../services/paymentContract';
+import { loadPaymentModule } from '../services/paymentModule';
+import { StartupError } from '../startupError';
+import type { Environment } from './environment';
+
+export async function checkPayments(
+  { PAYMENT_MODULE }: Environment,
+  typedAmount: string,
+  typedCurrency: string,
+): Promise<string> {
+  const amount = Number(typedAmount);
+  const currency = CURRENCIES.find((code) => code === typedCurrency.toUpperCase());
+  if (!PAYMENT_MODULE) throw new StartupError('Set PAYMENT_MODULE to the file to check.');
+  if (!/^\d+$/.test(typedAmount) || amount < 2 || amount > MAX_AMOUNT) {
+    throw new StartupError('The amount must be a whole number of minor units, 2 or more.');
+  }
+  if (!currency) throw new StartupError(`The currency must be one of ${CURRENCIES.join(', ')}.`);
+
+  const clauses = await checkPaymentContract(await loadPaymentModule(PAYMENT_MODULE), amount, currency);
+  for (const { promise, kept } of clauses) console.log(`${kept ? 'ok    ' : 'FAILED'}  ${promise}`);
+  if (clauses.some(({ kept }) => !kept)) throw new StartupError('The module breaks the contract.');
+  return 'The module keeps the contract.';
+}

@@ -1,0 +1,47 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { folderForTest } from '../testing/forTest';
+import { readEnvironment } from './environment';
+import { servicesFor } from './services';
+
+const LIVE = { PUBLIC_URL: 'https://studio.example', SMTP_URL: 'smtp://127.0.0.1:2525' };
+const start = async (variables) => servicesFor(readEnvironment(variables));
+
+test.each([
+  [{ PORT: 'eighty' }, /^PORT must be a whole number/],
+  [{ PORT: '70000' }, /^PORT must be a whole number/],
+  [{ DATABASE_URL: 'mysql://user:secret@db.example/x' }, /^DATABASE_URL must start with postgres:\/\/\.$/],
+  [{ LOCAL_PAYMENT: 'sometimes' }, /^LOCAL_PAYMENT must be one of paid, failed/],
+  [{ ...LIVE, PUBLIC_URL: 'studio.example' }, /^PUBLIC_URL must be an address/],
+  [{ ...LIVE, PUBLIC_URL: 'http://localhost.studio.example' }, /^PUBLIC_URL must use https/],
+  [{ ...LIVE, SMS_GATEWAY_URL: 'http://sms.example/send' }, /^SMS_GATEWAY_URL must use https/],
+  [{ ...LIVE, TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
+  [{ ...LIVE, PAYMENT_MODULE: 'missing.mjs' }, /^PAYMENT_MODULE could not be loaded/],
+  [{ PUBLIC_URL: LIVE.PUBLIC_URL }, /Set SMTP_URL, SMS_GATEWAY_URL or both/],
+  [{ SMTP_URL: LIVE.SMTP_URL }, /^SMTP_URL is for live mode/],
+])('%j stops the start with a sentence that names it', async (variables, sentence) => {
+  await expect(start(variables)).rejects.toThrow(sentence);
+});
+
+test('blank settings count as unset, and spaces and letter case do not matter', () => {
+  expect(
+    readEnvironment({
+      PORT: ' 8080 ',
+      DATABASE_URL: '',
+      LOCAL_PAYMENT: 'Failed',
+      TRUST_PROXY: '::1, 10.0.0.0/8',
+    }),
+  ).toMatchObject({
+    PORT: 8080,
+    LOCAL_PAYMENT: 'failed',
+    TRUST_PROXY: ['::1', '10.0.0.0/8'],
+  });
+});
+
+test('live mode takes no stand-in payments, and only a whole payment module', async () => {
+  expect((await start(LIVE)).payments).toBeNull();
+  const PAYMENT_MODULE = join(folderForTest(), 'payments.mjs');
+  writeFileSync(PAYMENT_MODULE, 'export default { purchase() {}, refund() {} };');
+  await expect(start({ ...LIVE, PAYMENT_MODULE })).rejects.toThrow('no function named lookup');
+});

@@ -1,0 +1,81 @@
+import { isIP } from 'node:net';
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import type { DatabaseAddress } from '../database/database';
+import { LOCAL_OUTCOMES } from '../services/localPayments';
+import { StartupError } from '../startupError';
+
+const LOG_LEVELS = ['error', 'warn', 'info', 'silent'] as const;
+
+const wholeNumber = (min: number, max: number): z.ZodType<number> => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
+};
+
+const oneOf = <const Value extends string>(values: readonly Value[]): z.ZodType<Value> =>
+  z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(values, `must be one of ${values.join(', ')}`));
+
+/** Codes and tokens travel to these, so plain HTTP is for this computer only. */
+const secureUrl = z
+  .url({ protocol: /^https?$/, error: 'must be an address that starts with https://', abort: true })
+  .refine(
+    (url) => /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])([:/]|$))/i.test(url),
+    'must use https://',
+  );
+
+const isProxy = (entry: string): boolean =>
+  entry === 'loopback' || isIP(entry.replace(/\/\d{1,3}$/, '')) !== 0;
+
+const variables = z.object({
+  PORT: wholeNumber(0, 65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  PUBLIC_URL: secureUrl.optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be an address that starts with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+  SMS_GATEWAY_URL: secureUrl.optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  PAYMENT_MODULE: z.string().optional(),
+  PAYMENT_TIMEOUT_MS: wholeNumber(100, 120_000).default(15_000),
+  LOCAL_PAYMENT: oneOf(LOCAL_OUTCOMES).default('paid'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      (list) => list.every(isProxy),
+      'must list your proxies’ addresses, such as 127.0.0.1 or 10.0.0.0/8',
+    )
+    .optional(),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 100_000_000).default(3000),
+  LOG_LEVEL: oneOf(LOG_LEVELS).optional(),
+});
+
+export type Environment = z.infer<typeof variables>;
+
+/** An empty variable counts as unset. A bad one is named, and its value never shown: it may hold a password. */
+export function readEnvironment(source: NodeJS.ProcessEnv): Environment {
+  const given = Object.entries(source).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const result = variables.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new StartupError(`${String(issue?.path[0])} ${issue?.message}.`);
+}
+
+export const sqliteFileOf = (environment: Environment): string =>
+  resolve(join(environment.DATA_DIR, 'facility.sqlite'));
+
+export const databaseAddressOf = (environment: Environment): DatabaseAddress =>
+  environment.DATABASE_URL
+    ? { engine: 'postgres', url: environment.DATABASE_URL }
+    : { engine: 'sqlite', file: sqliteFileOf(environment) };

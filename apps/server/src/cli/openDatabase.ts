@@ -1,0 +1,45 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { connect } from '../database/database';
+import type { Database, DatabaseAddress } from '../database/database';
+import { versionOf } from '../database/migrate';
+import { StartupError } from '../startupError';
+
+/** It will hold people's pay and phone numbers, so only its owner may read it. */
+function createPrivately(file: string): void {
+  mkdirSync(dirname(file), { recursive: true });
+  closeSync(openSync(file, 'a', 0o600));
+}
+
+/** Connects, and says what to put right if that fails. A SQLite file is made if `create` allows. */
+export async function openDatabase(address: DatabaseAddress, { create = false } = {}): Promise<Database> {
+  const name = address.engine === 'sqlite' ? address.file : 'DATABASE_URL';
+  let database: Database | undefined;
+  try {
+    if (address.engine === 'sqlite' && !existsSync(address.file)) {
+      if (!create) throw new StartupError(`There is no database at ${name}.`);
+      createPrivately(address.file);
+    }
+    database = await connect(address);
+    await versionOf(database.db, database.engine);
+    return database;
+  } catch (error) {
+    await database?.close();
+    if (error instanceof StartupError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`The database at ${name} could not be opened: ${message || code}.`);
+  }
+}
+
+export async function withDatabase<T>(
+  address: DatabaseAddress,
+  options: { create?: boolean },
+  work: (database: Database) => Promise<T>,
+): Promise<T> {
+  const database = await openDatabase(address, options);
+  try {
+    return await work(database);
+  } finally {
+    await database.close();
+  }
+}

@@ -1,0 +1,42 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { clientAt, signInAt } from '../testing/client';
+import { runCommand, startServerProcess } from '../testing/command';
+import { storageForTest } from '../testing/forTest';
+
+const LIVE = { PUBLIC_URL: 'https://studio.example', SMS_GATEWAY_URL: 'http://127.0.0.1:1/never-called' };
+
+async function serve(variables) {
+  const server = await startServerProcess(['--empty'], variables);
+  onTestFinished(() => server.stop('SIGKILL').then(() => {}));
+  return server;
+}
+
+test('data and sign-ins survive a restart, and going live keeps the data but not the sign-ins', async () => {
+  const storage = await storageForTest();
+  const first = await serve(storage);
+  expect(first.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
+  const token = await signInAt(first.url, 'ana@example.com');
+  await clientAt(first.url, token).patch('/me', { name: '김하나' });
+  await first.stop('SIGKILL');
+
+  const second = await serve(storage);
+  expect((await clientAt(second.url, token).get('/me')).name).toBe('김하나');
+  const samePort = await runCommand([], { ...storage, PORT: new URL(second.url).port });
+  expect(samePort).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/Port \d+ is in use\. Set PORT to another\.\n$/),
+  });
+  expect((await second.stop()).exitCode).toBe(0);
+
+  expect(await runCommand([], { ...storage, ...LIVE })).toMatchObject({
+    exitCode: 1,
+    output: expect.stringContaining('go-live'),
+  });
+  expect((await runCommand(['go-live'], storage)).exitCode).toBe(0);
+  expect(await runCommand([], storage)).toMatchObject({
+    exitCode: 1,
+    output: expect.stringContaining('live server'),
+  });
+  const live = await serve({ ...storage, ...LIVE });
+  expect((await clientAt(live.url, token).try.get('/me')).status).toBe(401);
+}, 120_000);

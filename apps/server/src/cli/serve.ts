@@ -1,0 +1,81 @@
+import type { FastifyInstance } from 'fastify';
+import { openContext } from '../context';
+import type { Context } from '../context';
+import { connect } from '../database/database';
+import { versionOf } from '../database/migrate';
+import { readSampleAccounts } from '../features/system/sampleAccounts';
+import { watchPaymentsInDoubt } from '../features/system/watchPayments';
+import { buildServer } from '../http/server';
+import { WEB_ROOT } from '../installation';
+import { STAND_IN_CODE } from '../services/codeSender';
+import { StartupError } from '../startupError';
+import { databaseAddressOf } from './environment';
+import type { Environment } from './environment';
+import { openDatabase } from './openDatabase';
+import { servicesFor } from './services';
+
+export interface ServeFlags {
+  empty?: boolean;
+  lan?: boolean;
+}
+
+async function listen(app: FastifyInstance, host: string, port: number): Promise<string[]> {
+  const addresses: string[] = [];
+  // Fastify calls this once for each address that the host stands for.
+  const listenTextResolver = (address: string): string =>
+    `listening at ${addresses[addresses.push(address) - 1]}`;
+  await app.listen({ host, port, listenTextResolver }).catch(({ code, message }: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Set PORT to another.`
+        : `Check HOST and PORT: ${message}.`,
+    );
+  });
+  return addresses;
+}
+
+async function greet(context: Context, addresses: string[], publicUrl?: string): Promise<void> {
+  console.log(`Facility Booking is running at ${addresses.join(' and ')}`);
+  if (publicUrl) return console.log(`Live mode, for ${publicUrl}`);
+  console.log(`Local mode: the sign-in code is ${STAND_IN_CODE}, and no real money moves.`);
+  for (const { role, contact } of await readSampleAccounts(context.database.db)) {
+    console.log(`  Sample ${role.padEnd(10)}  ${contact}`);
+  }
+}
+
+export async function serve(environment: Environment, { empty, lan }: ServeFlags): Promise<void> {
+  const services = await servicesFor(environment);
+  const live = services.mode === 'live';
+  if (lan && live) throw new StartupError('--lan is for local mode. In live mode, set HOST.');
+
+  // With --lan anyone on the network can sign in as anyone, so it never touches stored data.
+  const database = lan
+    ? await connect({ engine: 'sqlite', file: ':memory:' })
+    : await openDatabase(databaseAddressOf(environment), { create: true });
+  if (!live && !empty && (await versionOf(database.db, database.engine)) === 0) {
+    console.log('Making the sample studio…');
+    const { installSample } = await import('../sample/install');
+    await installSample(database, services.clock.now());
+  }
+  const context = await openContext({ ...services, database });
+  const app = await buildServer(context, {
+    webRoot: WEB_ROOT,
+    lan,
+    logger: { level: environment.LOG_LEVEL ?? (live ? 'info' : 'warn') },
+    ...(live && { trustProxy: environment.TRUST_PROXY, rateLimit: environment.RATE_LIMIT_PER_MINUTE }),
+  });
+  const localHost = lan ? '0.0.0.0' : '127.0.0.1';
+  const addresses = await listen(app, live ? environment.HOST : localHost, environment.PORT);
+  const stopWatching = watchPaymentsInDoubt(context, app.log);
+
+  let stopping: Promise<void> | undefined;
+  const stop = async (): Promise<void> => {
+    await app.close();
+    await stopWatching();
+    await database.close();
+    // The operator's payment module may keep connections open.
+    process.exit(0);
+  };
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  await greet(context, addresses, environment.PUBLIC_URL);
+}

@@ -1,0 +1,41 @@
+import type { Services } from '../context';
+import { systemClock } from '../services/clock';
+import { standInSender } from '../services/codeSender';
+import { LocalPayments } from '../services/localPayments';
+import { loadPaymentModule } from '../services/paymentModule';
+import { StartupError } from '../startupError';
+import type { Environment } from './environment';
+
+/** Local mode gets the stand-ins, and live mode never does. */
+export async function servicesFor(environment: Environment): Promise<Omit<Services, 'database'>> {
+  const { PUBLIC_URL, SMTP_URL, SMS_GATEWAY_URL, PAYMENT_MODULE } = environment;
+  const common = { clock: systemClock, paymentTimeoutMs: environment.PAYMENT_TIMEOUT_MS };
+  if (!PUBLIC_URL) {
+    const stray = (['SMTP_URL', 'SMS_GATEWAY_URL', 'PAYMENT_MODULE'] as const).find(
+      (name) => environment[name],
+    );
+    if (stray) throw new StartupError(`${stray} is for live mode. Set PUBLIC_URL too, or unset it.`);
+    return {
+      ...common,
+      mode: 'local',
+      codeSender: standInSender,
+      payments: new LocalPayments(environment.LOCAL_PAYMENT),
+    };
+  }
+  if (!SMTP_URL && !SMS_GATEWAY_URL) {
+    throw new StartupError(
+      'Live mode needs a way to send sign-in codes. Set SMTP_URL, SMS_GATEWAY_URL or both.',
+    );
+  }
+  const { liveCodeSender } = await import('../services/liveCodeSender');
+  const from = environment.MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`;
+  return {
+    ...common,
+    mode: 'live',
+    codeSender: liveCodeSender({
+      mail: SMTP_URL ? { url: SMTP_URL, from } : undefined,
+      sms: SMS_GATEWAY_URL ? { url: SMS_GATEWAY_URL, token: environment.SMS_GATEWAY_TOKEN } : undefined,
+    }),
+    payments: PAYMENT_MODULE ? await loadPaymentModule(PAYMENT_MODULE) : null,
+  };
+}

@@ -1,0 +1,75 @@
+import type { Contact } from '@facility/domain/contact';
+import { Refusal } from '@facility/domain/refusal';
+import { randomInt } from 'node:crypto';
+import { createTransport } from 'nodemailer';
+import type { CodeSender } from './codeSender';
+
+export interface SenderSettings {
+  mail?: { url: string; from: string };
+  sms?: { url: string; token?: string };
+}
+
+type Deliver = (to: string, code: string) => Promise<unknown>;
+
+const TIMEOUT_MS = 10_000;
+
+const messageFor = (code: string): string => `Your Facility Booking code is ${code}. It works for 5 minutes.`;
+
+function byMail({ url, from }: NonNullable<SenderSettings['mail']>): Deliver {
+  const transport = createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  return (address, code) =>
+    transport.sendMail({
+      from,
+      to: { name: '', address },
+      subject: 'Your sign-in code',
+      text: messageFor(code),
+    });
+}
+
+function byGateway({ url, token }: NonNullable<SenderSettings['sms']>): Deliver {
+  return async (to, code) => {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+      body: JSON.stringify({ to, code, text: messageFor(code) }),
+      redirect: 'error',
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    await response.body?.cancel();
+    if (!response.ok) throw Object.assign(new Error(), { code: `HTTP ${response.status}` });
+  };
+}
+
+/** Only the error's code is kept for the log: its message can quote the recipient. */
+function notSent(error: unknown): Refusal {
+  const { code, name } = error as NodeJS.ErrnoException;
+  const refusal = new Refusal(
+    'unavailable',
+    'codeNotSent',
+    'The code could not be sent. Try again in a moment.',
+  );
+  return Object.assign(refusal, { cause: code ?? name });
+}
+
+export function liveCodeSender({ mail, sms }: SenderSettings): CodeSender {
+  const senders = new Map<Contact['kind'], Deliver>();
+  if (sms) senders.set('phone', byGateway(sms));
+  if (mail) senders.set('email', byMail(mail));
+  return {
+    channels: [...senders.keys()],
+    // From 1, so that the stand-in code is never a real one.
+    newCode: () => String(randomInt(1, 1_000_000)).padStart(6, '0'),
+    async send(contact, code) {
+      await senders
+        .get(contact.kind)?.(contact.value, code)
+        .catch((error: unknown) => {
+          throw notSent(error);
+        });
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import type { Currency } from '@facility/domain/money';
+import { newId } from '../database/ids';
+import type { PaymentResult, PaymentService } from './paymentService';
+
+export interface Clause {
+  promise: string;
+  kept: boolean;
+}
+
+const isPaid = (result: PaymentResult | null): boolean =>
+  result?.status === 'paid' && Boolean(result.providerRef);
+const isSame = (first: PaymentResult, again: PaymentResult | null): boolean =>
+  again?.status === first.status && again.providerRef === first.providerRef;
+
+/** Makes one purchase and refunds all of it, checking each thing that checkout and refunds rely on. */
+export async function checkPaymentContract(
+  service: PaymentService,
+  amount: number,
+  currency: Currency,
+): Promise<Clause[]> {
+  const clauses: Clause[] = [];
+  const check = (promise: string, kept: boolean): number => clauses.push({ promise, kept });
+
+  check('lookup gives null for a reference that it never received', (await service.lookup(newId())) === null);
+
+  const reference = newId();
+  const buy = (): Promise<PaymentResult> => service.purchase(newId(), amount, { reference, currency });
+  const bought = await buy();
+  check('purchase gives paid and a providerRef', isPaid(bought));
+  check('a purchase repeated with its reference gives the first result', isSame(bought, await buy()));
+  check('lookup finds the purchase', isSame(bought, await service.lookup(reference)));
+
+  const part = { reference: newId(), amount: Math.floor(amount / 2) };
+  const refunded = await service.refund(reference, part);
+  check('part of a purchase can be refunded', isPaid(refunded));
+  check(
+    'a refund repeated with its reference gives the first result',
+    isSame(refunded, await service.refund(reference, part)),
+  );
+  check('lookup finds the refund', isSame(refunded, await service.lookup(part.reference)));
+
+  const rest = await service.refund(reference, { reference: newId(), amount: amount - part.amount });
+  check('the rest can be refunded too', isPaid(rest));
+  return clauses;
+}
