@@ -17,14 +17,15 @@ function splitDigits(text: string, decimals: number): Digits | undefined {
     mark && /\d/.test(text) && !whole.includes(mark) && (/^\d*$/.test(whole) || GROUPED.test(whole))
       ? { whole: whole.replace(/\D/g, ''), fraction }
       : undefined;
-  if (!GROUPED.test(text)) return asDecimal;
+  // "20,00" in won is a slip in "20,000" far more often than it is twenty.
+  const isMisgrouped = mark === ',' && fraction.length > decimals;
+  if (!GROUPED.test(text)) return isMisgrouped ? undefined : asDecimal;
   const asGrouped = { whole: text.replace(/\D/g, ''), fraction: '' };
-  // The app itself writes "1,250" for thousands, and a point can be no decimal mark where there are none.
-  if (!asDecimal || mark === ',' || decimals === 0) return asGrouped;
-  if (decimals >= 3) return asDecimal;
+  if (!asDecimal || decimals === 0 || isMisgrouped) return asGrouped;
+  if (mark === '.' && decimals >= fraction.length) return asDecimal;
   throw invalid(
     'ambiguousNumber',
-    `“${text}” has too many decimals, or means ${asGrouped.whole}. Use at most ${decimals} decimals, or leave the point out.`,
+    `“${text}” could be thousands or decimals. Write ${asGrouped.whole}, or use a point and at most ${decimals} decimals.`,
   );
 }
 
