@@ -10,6 +10,9 @@ import { scheduleRoutes } from './schedule/routes';
 import { payRuleRoutes } from './payRules/routes';
 import { staffRoutes } from './staff/routes';
 import { settlementRoutes } from './settlement/routes';
+import { inquiryRoutes } from './inquiries/routes';
+import { noticeRoutes } from './notices/routes';
+import { reviewRoutes } from './reviews/routes';
 import { systemRoutes } from './system/routes';
 
 export const ROUTES: Route[] = [
@@ -24,5 +27,8 @@ export const ROUTES: Route[] = [
   ...payRuleRoutes,
   ...staffRoutes,
   ...settlementRoutes,
+  ...inquiryRoutes,
+  ...noticeRoutes,
+  ...reviewRoutes,
   ...systemRoutes,
 ];

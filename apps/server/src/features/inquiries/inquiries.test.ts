@@ -1,0 +1,70 @@
+import { expect, test } from 'vitest';
+import { studioForTest } from '../../testing/forTest';
+
+async function setUp(options = {}) {
+  const studio = await studioForTest();
+  const facility = await studio.facility();
+  const asker = await studio.person({ name: 'Jun Park', ...options });
+  const threads = async (query = '') =>
+    (await facility.owner.get(`${facility.path}/inquiries${query}`)).items;
+  return { studio, facility, asker, threads, own: `/me/inquiries/${facility.id}` };
+}
+
+test('a thread is open until answered, and opens again when the person writes back', async () => {
+  const { facility, asker, threads, own } = await setUp();
+  const { id } = await asker.post(own, { body: 'Is there parking?' });
+  expect(await threads('?status=open')).toMatchObject([
+    { id, name: 'Jun Park', lastMessage: 'Is there parking?' },
+  ]);
+
+  await facility.owner.post(`${facility.path}/inquiries/${id}/messages`, { body: 'Two hours free.' });
+  expect(await threads('?status=open')).toEqual([]);
+  expect((await asker.get('/me/inquiries')).items).toMatchObject([
+    { status: 'answered', facilityName: 'Test Studio' },
+  ]);
+
+  await asker.post(own, { body: 'And showers?' });
+  expect(await threads()).toMatchObject([{ id, status: 'open' }]);
+  const newest = await asker.get(`${own}?limit=2`);
+  expect(newest.items).toMatchObject([
+    { body: 'And showers?', fromStaff: false },
+    { body: 'Two hours free.', fromStaff: true },
+  ]);
+  expect((await asker.get(`${own}?cursor=${newest.nextCursor}`)).items).toMatchObject([
+    { body: 'Is there parking?' },
+  ]);
+});
+
+test('two first messages at once make one thread', async () => {
+  const { asker, threads, own } = await setUp();
+  await Promise.all([asker.post(own, { body: 'Hello' }), asker.post(own, { body: 'Hello?' })]);
+  expect(await threads()).toHaveLength(1);
+});
+
+test('other people and other facilities see nothing of a thread', async () => {
+  const { studio, asker, own } = await setUp();
+  const { id } = await asker.post(own, { body: 'Private' });
+  const [other, rival] = [await studio.person(), await studio.facility()];
+  expect((await other.get(own)).items).toEqual([]);
+  expect((await other.get('/me/inquiries')).items).toEqual([]);
+  expect((await rival.owner.get(`${rival.path}/inquiries`)).items).toEqual([]);
+  const thread = `${rival.path}/inquiries/${id}`;
+  expect((await rival.owner.try.get(thread)).status).toBe(404);
+  expect((await rival.owner.try.get(`${thread}/messages`)).status).toBe(404);
+  expect((await rival.owner.try.post(`${thread}/messages`, { body: 'Hi' })).status).toBe(404);
+});
+
+test('someone with no name is asked for one, once', async () => {
+  const { asker, threads, own } = await setUp({ name: '' });
+  expect((await asker.try.post(own, { body: 'Hi' })).body.field).toBe('name');
+  await asker.post(own, { body: 'Hi', name: 'Sol' });
+  await asker.post(own, { body: 'Me again' });
+  expect(await threads()).toMatchObject([{ name: 'Sol' }]);
+});
+
+test('a blank message, and the 31st in an hour, are refused', async () => {
+  const { asker, own } = await setUp();
+  expect((await asker.try.post(own, { body: ' \n ' })).body.field).toBe('body');
+  for (let sent = 0; sent < 30; sent++) await asker.post(own, { body: 'Hi' });
+  expect((await asker.try.post(own, { body: 'Hi' })).status).toBe(429);
+});

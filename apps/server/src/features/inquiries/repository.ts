@@ -1,0 +1,78 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+
+export type Inquiry = Row<'inquiries'>;
+export type InquiryRow = Inquiry & { facilityName: string; lastMessage: string | null };
+
+/** Every key that is given must match. */
+export type InquiryFilter = Partial<Pick<Inquiry, 'id' | 'facilityId' | 'userId' | 'status'>>;
+
+export const findInquiry = (db: Db, filter: InquiryFilter): Promise<Inquiry | undefined> =>
+  db
+    .selectFrom('inquiries')
+    .selectAll()
+    .where((eb) => eb.and(filter))
+    .executeTakeFirst();
+
+/** The most recently written in first. */
+export const listInquiries = (
+  db: Db,
+  filter: Omit<InquiryFilter, 'id'>,
+  before: [updatedAt: Instant, id: string] | undefined,
+  limit: number,
+): Promise<InquiryRow[]> =>
+  db
+    .selectFrom('inquiries')
+    .selectAll()
+    .select((eb) => [
+      eb
+        .selectFrom('facilities')
+        .select('facilities.name')
+        .whereRef('facilities.id', '=', 'inquiries.facilityId')
+        .$asScalar()
+        .$notNull()
+        .as('facilityName'),
+      eb
+        .selectFrom('inquiryMessages')
+        .select('body')
+        .whereRef('inquiryId', '=', 'inquiries.id')
+        .orderBy('inquiryMessages.id', 'desc')
+        .limit(1)
+        .as('lastMessage'),
+    ])
+    .where((eb) => eb.and(filter))
+    .where((eb) => (before ? eb(eb.refTuple('updatedAt', 'id'), '<', eb.tuple(...before)) : eb.and([])))
+    .orderBy('updatedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+
+/** Newest first. */
+export const listMessages = (
+  db: Db,
+  inquiryId: string,
+  beforeId: string | undefined,
+  limit: number,
+): Promise<Row<'inquiryMessages'>[]> =>
+  db
+    .selectFrom('inquiryMessages')
+    .selectAll()
+    .where('inquiryId', '=', inquiryId)
+    .where((eb) => (beforeId ? eb('id', '<', beforeId) : eb.and([])))
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+
+export async function saveInquiry(tx: Tx, inquiry: Inquiry): Promise<void> {
+  const { name, status, updatedAt } = inquiry;
+  await tx
+    .insertInto('inquiries')
+    .values(inquiry)
+    .onConflict((clash) => clash.column('id').doUpdateSet({ name, status, updatedAt }))
+    .execute();
+}
+
+export async function insertMessage(tx: Tx, message: Row<'inquiryMessages'>): Promise<void> {
+  await tx.insertInto('inquiryMessages').values(message).execute();
+}

@@ -1,0 +1,117 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+import type { Facility } from '../facilities/facility';
+import { matchesFilter, visibleAt } from '../members/conditions';
+
+export type NoticeRow = Row<'notices'> & { facilityName: string; timeZone: string };
+export type NoticePosition = [postedAt: Instant, id: string];
+type Wording = Pick<Row<'notices'>, 'title' | 'body'>;
+
+const newestFirst = (db: Db, before: NoticePosition | undefined, limit: number) =>
+  db
+    .selectFrom('notices')
+    .innerJoin('facilities', 'facilities.id', 'notices.facilityId')
+    .selectAll('notices')
+    .select(['facilities.name as facilityName', 'facilities.timeZone'])
+    .where((eb) =>
+      before ? eb(eb.refTuple('notices.postedAt', 'notices.id'), '<', eb.tuple(...before)) : eb.and([]),
+    )
+    .orderBy('notices.postedAt', 'desc')
+    .orderBy('notices.id', 'desc')
+    .limit(limit);
+
+export const listNotices = (
+  db: Db,
+  facilityId: string,
+  before: NoticePosition | undefined,
+  limit: number,
+): Promise<NoticeRow[]> =>
+  newestFirst(db, before, limit).where('notices.facilityId', '=', facilityId).execute();
+
+/** From the facilities where the user has held a pass. `readBy` is null for one that they have not opened. */
+export const listNoticesFor = (
+  db: Db,
+  userId: string,
+  before: NoticePosition | undefined,
+  limit: number,
+): Promise<(NoticeRow & { readBy: string | null })[]> =>
+  newestFirst(db, before, limit)
+    .leftJoin('noticeReads', (join) =>
+      join.onRef('noticeReads.noticeId', '=', 'notices.id').on('noticeReads.userId', '=', userId),
+    )
+    .select('noticeReads.userId as readBy')
+    .where(
+      'notices.facilityId',
+      'in',
+      db
+        .selectFrom('members')
+        .innerJoin('memberships', 'memberships.memberId', 'members.id')
+        .select('members.facilityId')
+        .where('members.userId', '=', userId),
+    )
+    .execute();
+
+/** The active members who use the app, and how many of them have opened each notice. */
+export async function countReaders(
+  db: Db,
+  facility: Facility,
+  noticeIds: string[],
+  now: Instant,
+): Promise<{ audience: number; readers: Map<string, number> }> {
+  if (noticeIds.length === 0) return { audience: 0, readers: new Map() };
+  const active = db
+    .selectFrom('members')
+    .where(visibleAt(facility.id))
+    .where(matchesFilter('active', facility, now));
+  const count = db.fn.count<number>('members.userId').distinct().as('count');
+  const audience = await active.select(count).executeTakeFirstOrThrow();
+  const reads = await active
+    .innerJoin('noticeReads', 'noticeReads.userId', 'members.userId')
+    .select(['noticeReads.noticeId', count])
+    .where('noticeReads.noticeId', 'in', noticeIds)
+    .groupBy('noticeReads.noticeId')
+    .execute();
+  return { audience: audience.count, readers: new Map(reads.map((read) => [read.noticeId, read.count])) };
+}
+
+export async function insertNotice(tx: Tx, notice: Row<'notices'>): Promise<void> {
+  await tx.insertInto('notices').values(notice).execute();
+}
+
+export const updateNotice = (
+  tx: Tx,
+  facilityId: string,
+  noticeId: string,
+  wording: Wording,
+): Promise<{ id: string } | undefined> =>
+  tx
+    .updateTable('notices')
+    .set(wording)
+    .where('id', '=', noticeId)
+    .where('facilityId', '=', facilityId)
+    .returning('id')
+    .executeTakeFirst();
+
+export const deleteNotice = (
+  tx: Tx,
+  facilityId: string,
+  noticeId: string,
+): Promise<{ id: string } | undefined> =>
+  tx
+    .deleteFrom('notices')
+    .where('id', '=', noticeId)
+    .where('facilityId', '=', facilityId)
+    .returning('id')
+    .executeTakeFirst();
+
+export const findNotice = (db: Db, noticeId: string): Promise<{ id: string } | undefined> =>
+  db.selectFrom('notices').select('id').where('id', '=', noticeId).executeTakeFirst();
+
+export async function insertRead(tx: Tx, read: Row<'noticeReads'>): Promise<void> {
+  await tx
+    .insertInto('noticeReads')
+    .values(read)
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+}

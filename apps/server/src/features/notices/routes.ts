@@ -1,0 +1,141 @@
+import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/messageLimits';
+import { found } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import { z } from 'zod';
+import { newId } from '../../database/ids';
+import { day, done, DONE, id, line, text } from '../../http/fields';
+import { pageFields, pageOf, readCursor, toPage } from '../../http/paging';
+import { route } from '../../http/route';
+import {
+  countReaders,
+  deleteNotice,
+  findNotice,
+  insertNotice,
+  insertRead,
+  listNotices,
+  listNoticesFor,
+  updateNotice,
+} from './repository';
+import type { NoticeRow } from './repository';
+
+const wording = z.object({ title: line(MAX_NOTICE_TITLE_LENGTH), body: text(MAX_NOTICE_LENGTH).min(1) });
+const notice = z.object({ id, title: z.string(), body: z.string(), day, facilityName: z.string() });
+const position = z.tuple([z.int(), id]);
+
+const pageOfNotices = <Notice extends NoticeRow>(rows: Notice[], limit: number) =>
+  toPage(
+    rows.map((row) => ({ ...row, day: dayAt(row.postedAt, row.timeZone) })),
+    limit,
+    (last) => [last.postedAt, last.id],
+  );
+
+export const noticeRoutes = [
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/notices',
+    access: 'public',
+    summary: 'A facility’s notices, newest first',
+    query: z.object(pageFields),
+    response: pageOf(notice),
+    handle: async ({ context, params, query: { cursor, limit } }) =>
+      pageOfNotices(
+        await listNotices(context.database.db, params.facilityId, readCursor(cursor, position), limit + 1),
+        limit,
+      ),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/notice-board',
+    access: 'operator',
+    summary: 'The notices, each with how many of the active members who use the app have opened it',
+    query: z.object(pageFields),
+    response: pageOf(notice.extend({ readers: z.int(), audience: z.int() })),
+    handle: async ({ context: { database, clock }, actor: { facility }, query: { cursor, limit } }) => {
+      const rows = await listNotices(database.db, facility.id, readCursor(cursor, position), limit + 1);
+      const { audience, readers } = await countReaders(
+        database.db,
+        facility,
+        rows.map((row) => row.id),
+        clock.now(),
+      );
+      return pageOfNotices(
+        rows.map((row) => ({ ...row, audience, readers: readers.get(row.id) ?? 0 })),
+        limit,
+      );
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/notices',
+    access: 'operator',
+    summary: 'Post a notice',
+    body: wording,
+    response: z.object({ id }),
+    status: 201,
+    handle: async ({ context, actor, body }) => {
+      const posted = { id: newId(), facilityId: actor.facility.id, ...body, postedAt: context.clock.now() };
+      await context.database.write((tx) => insertNotice(tx, posted));
+      return posted;
+    },
+  }),
+  route({
+    method: 'PUT',
+    path: '/facilities/:facilityId/notices/:noticeId',
+    access: 'operator',
+    summary: 'Reword a notice. It keeps its date and its readers',
+    body: wording,
+    response: z.object({ id }),
+    handle: async ({ context, actor, params, body }) =>
+      found(
+        await context.database.write((tx) => updateNotice(tx, actor.facility.id, params.noticeId, body)),
+        'notice',
+      ),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/facilities/:facilityId/notices/:noticeId',
+    access: 'operator',
+    summary: 'Take a notice down',
+    response: done,
+    handle: async ({ context, actor, params }) => {
+      found(
+        await context.database.write((tx) => deleteNotice(tx, actor.facility.id, params.noticeId)),
+        'notice',
+      );
+      return DONE;
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/me/notices',
+    access: 'signedIn',
+    summary: 'The notices of the facilities where the user has held a pass, newest first',
+    query: z.object(pageFields),
+    response: pageOf(notice.extend({ unread: z.boolean() })),
+    handle: async ({ context, actor, query: { cursor, limit } }) => {
+      const rows = await listNoticesFor(
+        context.database.db,
+        actor.userId,
+        readCursor(cursor, position),
+        limit + 1,
+      );
+      return pageOfNotices(
+        rows.map((row) => ({ ...row, unread: row.readBy === null })),
+        limit,
+      );
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/me/notices/:noticeId/read',
+    access: 'signedIn',
+    summary: 'Record that the user opened a notice',
+    response: done,
+    handle: ({ context, actor, params: { noticeId } }) =>
+      context.database.write(async (tx) => {
+        found(await findNotice(tx, noticeId), 'notice');
+        await insertRead(tx, { noticeId, userId: actor.userId });
+        return DONE;
+      }),
+  }),
+];

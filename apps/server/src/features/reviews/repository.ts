@@ -1,0 +1,64 @@
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+
+export type ReviewedBooking = Pick<Row<'bookings'>, 'status' | 'memberId' | 'facilityId'> & {
+  instructorId: string | null;
+};
+
+export const findOwnBooking = (
+  db: Db,
+  userId: string,
+  bookingId: string,
+): Promise<ReviewedBooking | undefined> =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('members', 'members.id', 'bookings.memberId')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .select(['bookings.status', 'bookings.memberId', 'bookings.facilityId', 'sessions.instructorId'])
+    .where('bookings.id', '=', bookingId)
+    .where('members.userId', '=', userId)
+    .executeTakeFirst();
+
+/** False if the booking has a review already. */
+export async function insertReview(tx: Tx, review: Row<'reviews'>): Promise<boolean> {
+  const inserted = await tx
+    .insertInto('reviews')
+    .values(review)
+    .onConflict((clash) => clash.column('bookingId').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return inserted !== undefined;
+}
+
+export type ReviewRow = Pick<Row<'reviews'>, 'id' | 'stars' | 'body' | 'createdAt'> &
+  Record<'authorName' | 'className' | 'timeZone', string> & {
+    authorDeletedAt: number | null;
+    instructorName: string | null;
+  };
+
+/** Newest first. */
+export const listReviews = (
+  db: Db,
+  subject: { column: 'facilityId' | 'instructorId'; id: string },
+  before: [createdAt: number, id: string] | undefined,
+  limit: number,
+): Promise<ReviewRow[]> =>
+  db
+    .selectFrom('reviews')
+    .innerJoin('members', 'members.id', 'reviews.memberId')
+    .innerJoin('facilities', 'facilities.id', 'reviews.facilityId')
+    .innerJoin('bookings', 'bookings.id', 'reviews.bookingId')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+    .leftJoin('instructors', 'instructors.id', 'reviews.instructorId')
+    .select(['reviews.id', 'reviews.stars', 'reviews.body', 'reviews.createdAt', 'facilities.timeZone'])
+    .select(['members.name as authorName', 'members.deletedAt as authorDeletedAt'])
+    .select(['classTypes.name as className', 'instructors.name as instructorName'])
+    .where(`reviews.${subject.column}`, '=', subject.id)
+    .where((eb) =>
+      before ? eb(eb.refTuple('reviews.createdAt', 'reviews.id'), '<', eb.tuple(...before)) : eb.and([]),
+    )
+    .orderBy('reviews.createdAt', 'desc')
+    .orderBy('reviews.id', 'desc')
+    .limit(limit)
+    .execute();

@@ -1,0 +1,24 @@
+import { conflict, found } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import { takeLocks } from '../../database/locks';
+import type { UserActor } from '../auth/access';
+import { findOwnBooking, insertReview } from './repository';
+
+export function writeReview(
+  { database, clock }: Context,
+  { userId }: Pick<UserActor, 'userId'>,
+  { bookingId, stars, text }: { bookingId: string; stars: number; text: string },
+): Promise<{ id: string }> {
+  return database.write(async (tx) => {
+    // Deleting the account, which erases review text, takes the same lock.
+    await takeLocks(tx, { people: [userId] });
+    const { status, ...about } = found(await findOwnBooking(tx, userId, bookingId), 'booking');
+    if (status !== 'attended')
+      throw conflict('notAttended', 'You can review a class once you have attended it.');
+    const review = { id: newId(), bookingId, ...about, stars, body: text, createdAt: clock.now() };
+    if (!(await insertReview(tx, review)))
+      throw conflict('alreadyReviewed', 'You have already reviewed this booking.');
+    return { id: review.id };
+  });
+}
