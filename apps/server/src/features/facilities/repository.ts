@@ -1,8 +1,8 @@
-import type { Span } from '@facility/domain/calendar';
+import type { Day, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import type { NewRow, RowChanges } from '../../database/tables';
+import type { NewRow, Row, RowChanges } from '../../database/tables';
 
 export async function insertFacility(db: Db, facility: NewRow<'facilities'>): Promise<void> {
   await db.insertInto('facilities').values(facility).execute();
@@ -87,4 +87,39 @@ export async function shiftSessions(db: Db, sessionIds: string[], by: number): P
       .where('id', 'in', ids)
       .execute();
   }
+}
+
+export async function insertPhoto(db: Db, photo: NewRow<'photos'>): Promise<void> {
+  await db.insertInto('photos').values(photo).execute();
+}
+
+export const findPhoto = (db: Db, id: string): Promise<Row<'photos'> | undefined> =>
+  db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const deletePhoto = (db: Db, facilityId: string, id: string): Promise<{ id: string } | undefined> =>
+  db.deleteFrom('photos').where('id', '=', id).where('facilityId', '=', facilityId).returning('id').executeTakeFirst();
+
+/** Removes the manager's record and returns it. */
+export const takeManager = (db: Db, facilityId: string, id: string): Promise<Row<'managers'> | undefined> =>
+  db.deleteFrom('managers').where('id', '=', id).where('facilityId', '=', facilityId).returningAll().executeTakeFirst();
+
+export async function keepAsManager(db: Db, manager: NewRow<'managers'>): Promise<void> {
+  await db
+    .insertInto('managers')
+    .values(manager)
+    .onConflict((on) => on.doNothing())
+    .execute();
+}
+
+export async function countUsablePasses(db: Db, facilityId: string, today: Day): Promise<number> {
+  const { passes } = await db
+    .selectFrom('memberships')
+    .select((eb) => eb.fn.countAll<number>().as('passes'))
+    .where('facilityId', '=', facilityId)
+    .where('endsOn', '>=', today)
+    .where('state', '=', 'active')
+    .where('kind', '<>', 'oneTime')
+    .where((eb) => eb('remainingSessions', 'is', null).or('remainingSessions', '>', 0))
+    .executeTakeFirstOrThrow();
+  return passes;
 }

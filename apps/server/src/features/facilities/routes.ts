@@ -1,6 +1,13 @@
+import { MAX_PHOTO_CHARACTERS, MAX_PHOTO_MEGABYTES } from '@facility/domain/photos';
+import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
+import { DONE, done, id } from '../../http/fields';
 import { route } from '../../http/route';
-import { facilityChanges, newFacility, setupView } from './schemas';
+import { scheduleOutcome } from '../schedule/schemas';
+import { closeFacility, handOver, previewClosing, reopenFacility } from './ownership';
+import { addPhoto, removePhoto } from './photos';
+import { findPhoto } from './repository';
+import { closingView, facilityChanges, newFacility, setupView } from './schemas';
 import { changeFacility, createFacility, readSetup } from './setup';
 import { listTimeZones, timeZoneView } from './timeZones';
 
@@ -39,5 +46,79 @@ export const facilityRoutes = [
     body: facilityChanges,
     response: setupView,
     handle: ({ context, actor, body }) => changeFacility(context, actor, body),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/photos',
+    access: 'operator',
+    summary: 'Add a JPEG, PNG or WebP photo. It is scaled down, and its metadata removed',
+    body: z.object({
+      base64: z.string().max(MAX_PHOTO_CHARACTERS, `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB.`),
+    }),
+    bodyLimit: MAX_PHOTO_CHARACTERS + 1024,
+    response: z.object({ id: z.string() }),
+    status: 201,
+    handle: ({ context, actor, body }) => addPhoto(context, actor, Buffer.from(body.base64, 'base64')),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/facilities/:facilityId/photos/:photoId',
+    access: 'operator',
+    summary: 'Remove a photo',
+    response: done,
+    handle: async ({ context, actor, params }) => {
+      await removePhoto(context, actor, params.photoId);
+      return DONE;
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/photos/:photoId',
+    access: 'public',
+    summary: 'A facility’s photo',
+    response: 'file',
+    handle: async ({ context, params }) => ({
+      ...found(await findPhoto(context.database.db, params.photoId), 'photo'),
+      immutable: true,
+    }),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/hand-over',
+    access: 'owner',
+    summary: 'Make a manager the owner. The caller stays on as a manager',
+    body: z.object({ managerId: id }),
+    response: done,
+    handle: async ({ context, actor, body }) => {
+      await handOver(context, actor, body.managerId);
+      return DONE;
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/close',
+    access: 'owner',
+    summary: 'What closing the facility would cancel',
+    response: closingView,
+    handle: ({ context, actor }) => previewClosing(context, actor),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/close',
+    access: 'owner',
+    summary: 'Close the facility, and cancel its upcoming sessions',
+    response: scheduleOutcome,
+    handle: ({ context, actor }) => closeFacility(context, actor),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/reopen',
+    access: 'owner',
+    summary: 'Open a closed facility again. Its cancelled sessions stay cancelled',
+    response: done,
+    handle: async ({ context, actor }) => {
+      await reopenFacility(context, actor);
+      return DONE;
+    },
   }),
 ];

@@ -1,8 +1,8 @@
 import { MINUTE } from '@facility/domain/calendar';
-import type { Span } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import type { Row } from '../../database/tables';
+import type { Row, RowChanges } from '../../database/tables';
 import { MAX_SESSION_MINUTES } from '../catalog/schemas';
 
 export type Session = Row<'sessions'>;
@@ -37,5 +37,39 @@ export const listOccupying = (
     .where('startsAt', '>', span.startsAt - MAX_SESSION_MINUTES * MINUTE)
     .where('startsAt', '<', span.endsAt)
     .where('cancelledAt', 'is', null)
-    .where((eb) => eb('onDemand', '=', 0).or('bookedCount', '>', 0))
+    .execute();
+
+/** The session and the later ones of its series, leaving out those that are cancelled. */
+export const listFollowing = (db: Db, session: Session): Promise<Session[]> =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where((eb) => (session.seriesId ? eb('seriesId', '=', session.seriesId) : eb('id', '=', session.id)))
+    .where('startsAt', '>=', session.startsAt)
+    .where('cancelledAt', 'is', null)
+    .orderBy('startsAt')
+    .execute();
+
+export const listUpcoming = (db: Db, facilityId: string, now: Instant): Promise<Session[]> =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('facilityId', '=', facilityId)
+    .where('startsAt', '>', now)
+    .where('cancelledAt', 'is', null)
+    .execute();
+
+export async function updateSessions(db: Db, ids: string[], changes: RowChanges<'sessions'>): Promise<void> {
+  for (const batch of inBatches(ids)) {
+    await db.updateTable('sessions').set(changes).where('id', 'in', batch).execute();
+  }
+}
+
+/** The seats that checkouts hold at the facility. */
+export const listHeldSeats = (db: Db, facilityId: string): Promise<{ sessionId: string; expiresAt: Instant }[]> =>
+  db
+    .selectFrom('holds')
+    .innerJoin('sessions', 'sessions.id', 'holds.sessionId')
+    .select(['sessions.id as sessionId', 'holds.expiresAt'])
+    .where('sessions.facilityId', '=', facilityId)
     .execute();

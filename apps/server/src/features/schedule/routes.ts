@@ -1,8 +1,45 @@
+import { z } from 'zod';
+import { DONE, done, id } from '../../http/fields';
+import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
+import { sessionView } from '../slots/sessionView';
+import { listDayMarks, listSchedule } from './calendar';
+import { cancelSessions } from './cancelSessions';
 import { createSessions } from './createSessions';
-import { newSessions, savedSessions } from './schemas';
+import { editSessions } from './editSessions';
+import { addToRoster, removeFromRoster, setAttendance } from './roster';
+import {
+  attendance,
+  dayMarks,
+  newSessions,
+  savedSessions,
+  scheduleOutcome,
+  scheduleRange,
+  scope,
+  sessionDetail,
+  sessionEdit,
+} from './schemas';
+import { readSessionDetail } from './sessionDetail';
 
 export const scheduleRoutes = [
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/schedule',
+    access: 'staff',
+    summary: 'Sessions from one day to another, in order. An instructor gets their own',
+    query: scheduleRange.extend(pageFields),
+    response: pageOf(sessionView),
+    handle: ({ context, actor, query }) => listSchedule(context, actor, query),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/schedule/days',
+    access: 'staff',
+    summary: 'The number and colours of each day’s sessions',
+    query: scheduleRange,
+    response: dayMarks,
+    handle: ({ context, actor, query }) => listDayMarks(context, actor, query),
+  }),
   route({
     method: 'POST',
     path: '/facilities/:facilityId/sessions',
@@ -12,5 +49,64 @@ export const scheduleRoutes = [
     response: savedSessions,
     status: 201,
     handle: ({ context, actor, body }) => createSessions(context, actor, body),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/sessions/:sessionId',
+    access: 'staff',
+    summary: 'A session and its roster',
+    response: sessionDetail,
+    handle: ({ context, actor, params }) => readSessionDetail(context, actor, params.sessionId),
+  }),
+  route({
+    method: 'PATCH',
+    path: '/facilities/:facilityId/sessions/:sessionId',
+    access: 'operator',
+    summary: 'Change a session, or it and the rest of its series',
+    body: sessionEdit,
+    response: scheduleOutcome,
+    handle: ({ context, actor, params, body }) => editSessions(context, actor, params.sessionId, body),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/sessions/:sessionId/cancel',
+    access: 'operator',
+    summary: 'Cancel a session, or it and the rest of its series, and give its bookings back',
+    body: z.object({ scope: scope.optional() }),
+    response: scheduleOutcome,
+    handle: ({ context, actor, params, body }) => cancelSessions(context, actor, params.sessionId, body.scope),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/sessions/:sessionId/roster',
+    access: 'staff',
+    summary: 'Add a member to a roster, on the pass named or on their best one',
+    body: z.object({ memberId: id, membershipId: id.optional() }),
+    response: z.object({ bookingId: z.string() }),
+    status: 201,
+    handle: ({ context, actor, params, body }) => addToRoster(context, actor, params.sessionId, body),
+  }),
+  route({
+    method: 'PUT',
+    path: '/facilities/:facilityId/sessions/:sessionId/roster/:bookingId',
+    access: 'staff',
+    summary: 'Mark or correct attendance',
+    body: z.object({ status: attendance }),
+    response: done,
+    handle: async ({ context, actor, params, body }) => {
+      await setAttendance(context, actor, params, body.status);
+      return DONE;
+    },
+  }),
+  route({
+    method: 'DELETE',
+    path: '/facilities/:facilityId/sessions/:sessionId/roster/:bookingId',
+    access: 'staff',
+    summary: 'Take a member off a roster, and give the session back to their pass',
+    response: done,
+    handle: async ({ context, actor, params }) => {
+      await removeFromRoster(context, actor, params);
+      return DONE;
+    },
   }),
 ];

@@ -1,6 +1,8 @@
+import { BOOKING_STATUSES, CHECK_IN_METHODS, CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { clockTime, day, id } from '../../http/fields';
 import { capacity, minutes } from '../catalog/schemas';
+import { sessionView } from '../slots/sessionView';
 
 const sessionFields = z.object({
   classTypeId: id,
@@ -24,3 +26,57 @@ export type NewSessions = z.infer<typeof newSessions>;
 /** `id` and `day` are the first session's. */
 export const savedSessions = z.object({ id: z.string(), day, sessionIds: z.array(z.string()) });
 export type SavedSessions = z.infer<typeof savedSessions>;
+
+/** `following` is this session and the later ones of its series. */
+export const scope = z.enum(['one', 'following']);
+export type Scope = z.infer<typeof scope>;
+
+export const sessionEdit = sessionFields.partial().extend({
+  scope: scope.optional(),
+  /** Confirms that bookings whose pass no longer covers the session are to be cancelled. */
+  cancelUncovered: z.boolean().optional(),
+});
+export type SessionEdit = z.infer<typeof sessionEdit>;
+
+/** What became of one-time tickets. `owedAtDesk` is the part that staff hand back themselves. */
+export const ticketRefunds = z.object({ refunded: z.int(), notRefunded: z.int(), owedAtDesk: z.int() });
+export type TicketRefunds = z.infer<typeof ticketRefunds>;
+
+export const scheduleOutcome = z.object({ sessions: z.int(), cancelledBookings: z.int(), tickets: ticketRefunds });
+export type ScheduleOutcome = z.infer<typeof scheduleOutcome>;
+
+export const scheduleRange = z.object({ from: day, to: day, instructorId: id.optional() });
+export type ScheduleRange = z.infer<typeof scheduleRange>;
+
+export const dayMarks = z.object({
+  today: day,
+  days: z.array(z.object({ day, sessions: z.int(), colours: z.array(z.enum(CLASS_COLOURS)) })),
+});
+export type DayMarks = z.infer<typeof dayMarks>;
+
+export const attendance = z.enum(BOOKING_STATUSES).exclude(['cancelled']);
+export type Attendance = z.infer<typeof attendance>;
+
+export const sessionDetail = sessionView.extend({
+  minutes: z.int(),
+  spaceName: z.string().nullable(),
+  /** Later sessions of its series that are not cancelled. */
+  following: z.int(),
+  monthLocked: z.boolean(),
+  checkInOpened: z.boolean(),
+  started: z.boolean(),
+  roster: z.array(
+    z.object({
+      bookingId: z.string(),
+      memberId: z.string(),
+      /** Null once they have deleted their account. */
+      name: z.string().nullable(),
+      passName: z.string(),
+      oneTime: z.boolean(),
+      remainingSessions: z.int().nullable(),
+      status: z.enum(BOOKING_STATUSES),
+      checkInMethod: z.enum(CHECK_IN_METHODS).nullable(),
+    }),
+  ),
+});
+export type SessionDetail = z.infer<typeof sessionDetail>;

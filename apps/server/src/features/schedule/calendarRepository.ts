@@ -1,0 +1,50 @@
+import type { Instant, Span } from '@facility/domain/calendar';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import type { Db } from '../../database/database';
+import type { Tables } from '../../database/tables';
+import { selectSessions } from '../slots/sessionView';
+import type { SessionRow } from '../slots/sessionView';
+
+export interface CalendarFilter extends Span {
+  facilityId: string;
+  instructorId?: string;
+}
+
+const matching =
+  ({ facilityId, instructorId, startsAt, endsAt }: CalendarFilter) =>
+  (eb: ExpressionBuilder<Tables, 'sessions'>): ExpressionWrapper<Tables, 'sessions', SqlBool> =>
+    eb.and([
+      eb('sessions.facilityId', '=', facilityId),
+      eb('sessions.startsAt', '>=', startsAt),
+      eb('sessions.startsAt', '<', endsAt),
+      ...(instructorId ? [eb('sessions.instructorId', '=', instructorId)] : []),
+    ]);
+
+/** A free slot that was booked and given up again was never on the timetable, so it is left out. */
+export function listCalendarRows(
+  db: Db,
+  filter: CalendarFilter,
+  { after, limit, now }: { after?: [Instant, string]; limit: number; now: Instant },
+): Promise<SessionRow[]> {
+  const [afterStart, afterId] = after ?? [0, ''];
+  return selectSessions(db, now)
+    .where(matching({ ...filter, startsAt: Math.max(filter.startsAt, afterStart) }))
+    .where((eb) => eb('sessions.startsAt', '>', afterStart).or('sessions.id', '>', afterId))
+    .where((eb) => eb('sessions.onDemand', '=', 0).or('sessions.cancelledAt', 'is', null))
+    .orderBy('sessions.startsAt')
+    .orderBy('sessions.id')
+    .limit(limit)
+    .execute();
+}
+
+export const listStarts = (db: Db, filter: CalendarFilter): Promise<{ startsAt: Instant; classTypeId: string }[]> =>
+  db
+    .selectFrom('sessions')
+    .select(['startsAt', 'classTypeId'])
+    .where(matching(filter))
+    .where('cancelledAt', 'is', null)
+    .orderBy('startsAt')
+    .execute();
+
+export const findSessionRow = (db: Db, sessionId: string, now: Instant): Promise<SessionRow | undefined> =>
+  selectSessions(db, now).where('sessions.id', '=', sessionId).executeTakeFirst();

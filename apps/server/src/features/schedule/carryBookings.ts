@@ -1,0 +1,90 @@
+// What a change of time or class does to the people who have booked.
+import { whyPassCannotBook } from '@facility/domain/booking';
+import type { Instant } from '@facility/domain/calendar';
+import { checkInOpensAt } from '@facility/domain/checkIn';
+import { conflict, found } from '@facility/domain/refusal';
+import type { Refusal } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Tx } from '../../database/database';
+import { personKey, takeLocks } from '../../database/locks';
+import { alertMembers } from '../alerts/repository';
+import { cancelBookings } from '../bookings/cancelBookings';
+import { listBookablePasses } from '../bookings/passRepository';
+import { findClash } from '../bookings/seatRepository';
+import type { Facility } from '../facilities/facility';
+import { isMoved } from './placement';
+import type { Placement } from './placement';
+import { listRoster, redateTicket } from './rosterRepository';
+import type { RosterEntry } from './rosterRepository';
+import { whenIs } from './wording';
+
+export const affectsBookings = (placement: Placement): boolean =>
+  isMoved(placement) || placement.before?.classTypeId !== placement.after.classTypeId;
+
+async function stillCovers(
+  tx: Tx,
+  { timeZone }: Facility,
+  entry: RosterEntry,
+  { after, before = after }: Placement,
+): Promise<boolean> {
+  const visit = { classTypeId: after.classTypeId, day: dayAt(after.startsAt, timeZone) };
+  if (visit.classTypeId === before.classTypeId && visit.day === dayAt(before.startsAt, timeZone)) return true;
+  const [pass] = await listBookablePasses(tx, entry.memberId, entry.membershipId);
+  // This booking is already paid for, so only the pass's classes and days matter.
+  const terms = { ...found(pass, 'pass'), state: 'active', refundPending: false, remainingSessions: null } as const;
+  if (entry.kind !== 'oneTime') return !whyPassCannotBook(terms, visit);
+  // A ticket was bought for this session, and goes where it goes.
+  if (!terms.allowedClassTypeIds.includes(visit.classTypeId)) return false;
+  await redateTicket(tx, entry.membershipId, visit.day);
+  return true;
+}
+
+function uncoveredRefusal(entries: RosterEntry[]): Refusal {
+  const names = [...new Set(entries.map((entry) => entry.name))];
+  const who = names.slice(0, 3).join(', ') + (names.length > 3 ? ` and ${names.length - 3} more` : '');
+  const what = entries.length === 1 ? 'That booking' : `Those ${entries.length} bookings`;
+  return conflict(
+    'passesDoNotCover',
+    `This change is not covered by the pass held by ${who}. ${what} would be cancelled and given back.`,
+  );
+}
+
+/** Runs once the sessions are saved, so that a series is judged as it now stands. Returns what it cancelled. */
+export async function carryBookings(
+  tx: Tx,
+  facility: Facility,
+  placements: Placement[],
+  { now, cancelUncovered }: { now: Instant; cancelUncovered: boolean },
+): Promise<RosterEntry[]> {
+  const bySession = new Map(placements.map((placement) => [placement.after.id, placement]));
+  const entries = await listRoster(tx, [...bySession.keys()]);
+  await takeLocks(tx, { people: entries.map(({ memberId, userId }) => personKey({ id: memberId, userId })) });
+
+  const uncovered: RosterEntry[] = [];
+  for (const entry of entries) {
+    const placement = found(bySession.get(entry.sessionId), 'session');
+    const { after, before = after } = placement;
+    if (entry.status !== 'reserved' && now < checkInOpensAt(after.startsAt)) {
+      throw conflict(
+        'attendanceTaken',
+        `${entry.name}’s attendance is already marked, so this session cannot move to the future.`,
+        'day',
+      );
+    }
+    if (!(await stillCovers(tx, facility, entry, placement))) {
+      uncovered.push(entry);
+      continue;
+    }
+    if (await findClash(tx, { id: entry.memberId, userId: entry.userId }, after, now, after.id)) {
+      throw conflict(
+        'memberBusy',
+        `${entry.name} has another booking on ${whenIs(after, facility)}. Take them off this roster, or choose another time.`,
+        'startTime',
+      );
+    }
+    if (Math.max(before.endsAt, after.endsAt) > now) await alertMembers(tx, 'sessionMoved', [entry], now);
+  }
+  if (uncovered.length > 0 && !cancelUncovered) throw uncoveredRefusal(uncovered);
+  await cancelBookings(tx, { ids: uncovered.map(({ id }) => id) }, { now, alert: 'bookingCancelled' });
+  return uncovered;
+}

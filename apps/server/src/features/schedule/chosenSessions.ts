@@ -1,0 +1,26 @@
+import { assertMonthOpen } from '@facility/domain/openMonth';
+import { conflict, found } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Db } from '../../database/database';
+import { assertOwnOrOperator } from '../auth/access';
+import type { StaffActor } from '../auth/access';
+import { findSession } from '../bookings/seatRepository';
+import type { Facility } from '../facilities/facility';
+import { listFollowing } from './repository';
+import type { Session } from './repository';
+import type { Scope } from './schemas';
+
+export async function getOwnSession(db: Db, actor: StaffActor, sessionId: string): Promise<Session> {
+  const session = found(await findSession(db, actor.facility.id, sessionId), 'session');
+  assertOwnOrOperator(actor, session.instructorId);
+  return session;
+}
+
+/** `facility` comes from `lockFacility`. */
+export function assertChangeable(facility: Facility, session: Session): void {
+  assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
+  if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
+}
+
+export const sessionsInScope = async (db: Db, session: Session, scope: Scope = 'one'): Promise<Session[]> =>
+  scope === 'following' ? listFollowing(db, session) : [session];

@@ -1,0 +1,41 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import { inBatches } from '../../database/expressions';
+import type { Facility } from '../facilities/facility';
+import { getPayment } from '../passes/repository';
+import { completeRefund } from '../refunds/completeRefund';
+import { reserveTicketRefund } from '../refunds/ticketRefund';
+import type { RosterEntry } from './rosterRepository';
+import type { TicketRefunds } from './schemas';
+
+const REFUNDS_AT_ONCE = 10;
+
+/** For the one-time tickets among bookings that the facility has just cancelled. */
+export async function reserveTicketRefunds(
+  tx: Tx,
+  facility: Facility,
+  cancelled: RosterEntry[],
+  { userId, at: now }: { userId: string; at: Instant },
+): Promise<string[]> {
+  const refundIds: string[] = [];
+  for (const { membershipId } of cancelled.filter((entry) => entry.kind === 'oneTime')) {
+    const reason = 'The facility cancelled the booking';
+    const refundId = await reserveTicketRefund(tx, { facility, membershipId, userId, reason, now });
+    if (refundId) refundIds.push(refundId);
+  }
+  return refundIds;
+}
+
+/** After the commit. A ticket whose refund fails keeps its session, so its holder or the desk can try again. */
+export async function sendTicketRefunds(context: Context, refundIds: string[]): Promise<TicketRefunds> {
+  const tally = { refunded: 0, notRefunded: 0, owedAtDesk: 0 };
+  const send = async (refundId: string): Promise<void> => {
+    const outcome = await completeRefund(context, refundId);
+    const { method, amount } = await getPayment(context.database.db, refundId);
+    tally[outcome === 'failed' ? 'notRefunded' : 'refunded'] += 1;
+    if (method !== 'app') tally.owedAtDesk += amount;
+  };
+  for (const batch of inBatches(refundIds, REFUNDS_AT_ONCE)) await Promise.all(batch.map(send));
+  return tally;
+}
