@@ -13,6 +13,7 @@ import { settlementRoutes } from './settlement/routes';
 import { inquiryRoutes } from './inquiries/routes';
 import { noticeRoutes } from './notices/routes';
 import { reviewRoutes } from './reviews/routes';
+import { dashboardRoutes } from './dashboard/routes';
 import { systemRoutes } from './system/routes';
 
 export const ROUTES: Route[] = [
@@ -30,5 +31,6 @@ export const ROUTES: Route[] = [
   ...inquiryRoutes,
   ...noticeRoutes,
   ...reviewRoutes,
+  ...dashboardRoutes,
   ...systemRoutes,
 ];

@@ -37,7 +37,8 @@ async function readChecklist(db: Db, facilityId: string): Promise<SetupStep[]> {
   if (kinds.some((kind) => kind !== 'space')) {
     steps.push({ step: 'instructor', done: await hasAny(db, 'payRules', facilityId) });
   }
-  if (kinds.includes('group')) steps.push({ step: 'session', done: await hasAny(db, 'sessions', facilityId) });
+  if (kinds.includes('group'))
+    steps.push({ step: 'session', done: await hasAny(db, 'sessions', facilityId) });
   return steps;
 }
 
@@ -52,7 +53,9 @@ export async function readDashboard(
     expiringMembers: await countExpiringMembers(db, facility, now),
     openInquiries: await countOpenInquiries(db, facility.id),
     unreadNotices: await countUnreadNotices(db, facility, now),
-    inflow: INFLOW_SOURCES.map((source) => bySource.find((row) => row.source === source) ?? { source, members: 0 }),
+    inflow: INFLOW_SOURCES.map(
+      (source) => bySource.find((row) => row.source === source) ?? { source, members: 0 },
+    ),
     checklist: await readChecklist(db, facility.id),
   };
 }

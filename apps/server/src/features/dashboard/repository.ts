@@ -54,6 +54,11 @@ export async function countUnreadNotices(db: Db, facility: Facility, now: Instan
 }
 
 export async function hasAny(db: Db, table: 'payRules' | 'sessions', facilityId: string): Promise<boolean> {
-  const row = await db.selectFrom(table).select('id').where('facilityId', '=', facilityId).limit(1).executeTakeFirst();
+  const row = await db
+    .selectFrom(table)
+    .select('id')
+    .where('facilityId', '=', facilityId)
+    .limit(1)
+    .executeTakeFirst();
   return row !== undefined;
 }

@@ -40,7 +40,10 @@ export function handOver({ database, clock }: Context, actor: StaffActor, manage
   });
 }
 
-export async function previewClosing({ database, clock }: Context, { facility }: StaffActor): Promise<ClosingView> {
+export async function previewClosing(
+  { database, clock }: Context,
+  { facility }: StaffActor,
+): Promise<ClosingView> {
   const now = clock.now();
   const sessions = await listUpcoming(database.db, facility.id, now);
   return {

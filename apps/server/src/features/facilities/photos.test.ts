@@ -3,12 +3,14 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { studioForTest } from '../../testing/forTest';
 
-const picture = (width = 8, height = 8) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
+const picture = (width = 8, height = 8) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
 async function given() {
   const studio = await studioForTest();
   const facility = await studio.facility();
-  const upload = (bytes) => facility.owner.try.post(`${facility.path}/photos`, { base64: bytes.toString('base64') });
+  const upload = (bytes) =>
+    facility.owner.try.post(`${facility.path}/photos`, { base64: bytes.toString('base64') });
   return { ...facility, studio, upload };
 }
 
@@ -23,7 +25,10 @@ it('serves a photo upright, scaled down and without its location, until it is re
   const { id } = (await upload(original)).body;
 
   const served = await studio.nobody.try.get(`/photos/${id}`);
-  expect(served.headers).toMatchObject({ 'content-type': 'image/webp', 'cache-control': expect.stringContaining('immutable') });
+  expect(served.headers).toMatchObject({
+    'content-type': 'image/webp',
+    'cache-control': expect.stringContaining('immutable'),
+  });
   const { width, height, exif, xmp } = await sharp(served.body).metadata();
   expect({ width, height, exif, xmp }).toEqual({ width: 800, height: 1600 });
 
@@ -47,7 +52,9 @@ it('refuses other formats, damaged files and files over the limit', async () => 
 it('keeps to the number of photos, even when they arrive together', async () => {
   const { owner, path, upload } = await given();
   const [png, webp] = [await picture().png().toBuffer(), await picture().webp().toBuffer()];
-  const answers = await Promise.all(Array.from({ length: MAX_PHOTOS + 2 }, (_, index) => upload(index % 2 ? png : webp)));
+  const answers = await Promise.all(
+    Array.from({ length: MAX_PHOTOS + 2 }, (_, index) => upload(index % 2 ? png : webp)),
+  );
   expect(answers.flatMap(({ body }) => body.code ?? [])).toEqual(['tooManyPhotos', 'tooManyPhotos']);
   expect((await owner.get(`${path}/setup`)).photoIds).toHaveLength(MAX_PHOTOS);
 });

@@ -48,7 +48,13 @@ export async function addPhoto(
     await lockFacility(tx, facility.id, 'exclusive');
     await assertRoomForPhoto(tx, facility.id);
     const id = newId();
-    await insertPhoto(tx, { id, facilityId: facility.id, mediaType: 'image/webp', bytes, createdAt: clock.now() });
+    await insertPhoto(tx, {
+      id,
+      facilityId: facility.id,
+      mediaType: 'image/webp',
+      bytes,
+      createdAt: clock.now(),
+    });
     return { id };
   });
 }

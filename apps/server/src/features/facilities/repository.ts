@@ -97,11 +97,21 @@ export const findPhoto = (db: Db, id: string): Promise<Row<'photos'> | undefined
   db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
 
 export const deletePhoto = (db: Db, facilityId: string, id: string): Promise<{ id: string } | undefined> =>
-  db.deleteFrom('photos').where('id', '=', id).where('facilityId', '=', facilityId).returning('id').executeTakeFirst();
+  db
+    .deleteFrom('photos')
+    .where('id', '=', id)
+    .where('facilityId', '=', facilityId)
+    .returning('id')
+    .executeTakeFirst();
 
 /** Removes the manager's record and returns it. */
 export const takeManager = (db: Db, facilityId: string, id: string): Promise<Row<'managers'> | undefined> =>
-  db.deleteFrom('managers').where('id', '=', id).where('facilityId', '=', facilityId).returningAll().executeTakeFirst();
+  db
+    .deleteFrom('managers')
+    .where('id', '=', id)
+    .where('facilityId', '=', facilityId)
+    .returningAll()
+    .executeTakeFirst();
 
 export async function keepAsManager(db: Db, manager: NewRow<'managers'>): Promise<void> {
   await db

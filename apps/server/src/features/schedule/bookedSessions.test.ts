@@ -28,7 +28,10 @@ describe('cancelling a session', () => {
     const { facility, owner, url, session, dropIn, yoga, all, refunds } = await given();
     const period = await facility.passType([yoga], { kind: 'period' });
     await facility.booking(await facility.pass(await facility.member(), period), session);
-    await facility.booking(await facility.pass(await facility.member(), dropIn, { startsOn: '2026-09-16' }), session);
+    await facility.booking(
+      await facility.pass(await facility.member(), dropIn, { startsOn: '2026-09-16' }),
+      session,
+    );
 
     const answers = await Promise.all([1, 2].map(() => owner.try.post(`${url}/cancel`, {})));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
@@ -51,7 +54,11 @@ describe('cancelling a session', () => {
   it('leaves a ticket usable, and says so, when the payment service refuses its refund', async () => {
     const { studio, owner, url, all } = await given();
     studio.payments.refund = async () => ({ providerRef: '', status: 'failed' });
-    expect((await owner.post(`${url}/cancel`, {})).tickets).toEqual({ refunded: 0, notRefunded: 1, owedAtDesk: 0 });
+    expect((await owner.post(`${url}/cancel`, {})).tickets).toEqual({
+      refunded: 0,
+      notRefunded: 1,
+      owedAtDesk: 0,
+    });
     expect((await all('memberships'))[1]).toMatchObject({ state: 'active', remainingSessions: 1 });
   });
 });
@@ -60,7 +67,9 @@ describe('changing a booked session', () => {
   it('takes bookings and tickets to the new day, and tells the members', async () => {
     const { owner, url, all } = await given();
     await owner.patch(url, { day: '2026-09-18', startTime: '19:00' });
-    expect(await all('bookings')).toMatchObject(Array(2).fill({ status: 'reserved', startsAt: Date.parse('2026-09-18T19:00+09:00') }));
+    expect(await all('bookings')).toMatchObject(
+      Array(2).fill({ status: 'reserved', startsAt: Date.parse('2026-09-18T19:00+09:00') }),
+    );
     expect((await all('memberships'))[1]).toMatchObject({ startsOn: '2026-09-18', endsOn: '2026-09-18' });
     expect(await all('alerts')).toMatchObject(Array(2).fill({ kind: 'sessionMoved' }));
   });
@@ -74,9 +83,16 @@ describe('changing a booked session', () => {
     expect(await all('alerts')).toEqual([]);
 
     await owner.patch(url, { day: '2026-09-21', cancelUncovered: true });
-    expect(await owner.get(url)).toMatchObject({ day: '2026-09-21', bookedCount: 1, roster: [{ name: 'Bo' }] });
+    expect(await owner.get(url)).toMatchObject({
+      day: '2026-09-21',
+      bookedCount: 1,
+      roster: [{ name: 'Bo' }],
+    });
     expect((await all('memberships'))[0].remainingSessions).toBe(10);
-    expect((await all('alerts')).map(({ kind }) => kind).sort()).toEqual(['bookingCancelled', 'sessionMoved']);
+    expect((await all('alerts')).map(({ kind }) => kind).sort()).toEqual([
+      'bookingCancelled',
+      'sessionMoved',
+    ]);
   });
 
   it('refunds a ticket that does not cover the new class', async () => {
@@ -90,7 +106,10 @@ describe('changing a booked session', () => {
     const { studio, owner, url, ana } = await given();
     const other = await studio.facility();
     const boxing = await other.classType({ name: 'Boxing' });
-    const pass = await other.pass(await other.member({ name: 'Ana', contact: ana.contact }), await other.passType([boxing]));
+    const pass = await other.pass(
+      await other.member({ name: 'Ana', contact: ana.contact }),
+      await other.passType([boxing]),
+    );
     await other.booking(pass, await other.session(boxing, { time: '12:00' }));
     expect((await owner.try.patch(url, { startTime: '11:30' })).body.code).toBe('memberBusy');
     expect((await owner.try.patch(url, { minutes: 121 })).body.code).toBe('memberBusy');
@@ -99,7 +118,10 @@ describe('changing a booked session', () => {
 
   it('keeps the capacity at or above the seats booked', async () => {
     const { owner, url, all } = await given();
-    expect((await owner.try.patch(url, { capacity: 1 })).body).toMatchObject({ code: 'capacityBelowBooked', field: 'capacity' });
+    expect((await owner.try.patch(url, { capacity: 1 })).body).toMatchObject({
+      code: 'capacityBelowBooked',
+      field: 'capacity',
+    });
     await owner.patch(url, { capacity: 2 });
     expect((await owner.get(url)).status).toBe('full');
     expect(await all('alerts')).toEqual([]);

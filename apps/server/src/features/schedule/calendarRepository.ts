@@ -37,7 +37,10 @@ export function listCalendarRows(
     .execute();
 }
 
-export const listStarts = (db: Db, filter: CalendarFilter): Promise<{ startsAt: Instant; classTypeId: string }[]> =>
+export const listStarts = (
+  db: Db,
+  filter: CalendarFilter,
+): Promise<{ startsAt: Instant; classTypeId: string }[]> =>
   db
     .selectFrom('sessions')
     .select(['startsAt', 'classTypeId'])

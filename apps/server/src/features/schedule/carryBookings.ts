@@ -31,7 +31,12 @@ async function stillCovers(
   if (visit.classTypeId === before.classTypeId && visit.day === dayAt(before.startsAt, timeZone)) return true;
   const [pass] = await listBookablePasses(tx, entry.memberId, entry.membershipId);
   // This booking is already paid for, so only the pass's classes and days matter.
-  const terms = { ...found(pass, 'pass'), state: 'active', refundPending: false, remainingSessions: null } as const;
+  const terms = {
+    ...found(pass, 'pass'),
+    state: 'active',
+    refundPending: false,
+    remainingSessions: null,
+  } as const;
   if (entry.kind !== 'oneTime') return !whyPassCannotBook(terms, visit);
   // A ticket was bought for this session, and goes where it goes.
   if (!terms.allowedClassTypeIds.includes(visit.classTypeId)) return false;

@@ -79,10 +79,20 @@ export async function editSessions(
         throw conflict('capacityBelowBooked', `${seats}, so the capacity cannot be lower.`, 'capacity');
       }
       if (beingPaidFor.has(after.id) && affectsBookings({ before, after })) {
-        throw conflict('checkoutUnderWay', 'Someone is paying for this session right now. Try again in a minute.');
+        throw conflict(
+          'checkoutUnderWay',
+          'Someone is paying for this session right now. Try again in a minute.',
+        );
       }
       const { classTypeId, instructorId, spaceId, capacity, startsAt, endsAt } = after;
-      await updateSessions(tx, [after.id], { classTypeId, instructorId, spaceId, capacity, startsAt, endsAt });
+      await updateSessions(tx, [after.id], {
+        classTypeId,
+        instructorId,
+        spaceId,
+        capacity,
+        startsAt,
+        endsAt,
+      });
     }
     const cancelled = await carryBookings(tx, facility, placements.filter(affectsBookings), {
       now,

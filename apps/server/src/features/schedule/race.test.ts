@@ -31,6 +31,9 @@ it('gives an instructor to exactly one of the sessions that race for them', asyn
   expect(await race(5)).toEqual([1, 1, 1, 1, 1]);
 });
 
-it.runIf(process.env.TEST_DATABASE_URL)('control: without the lock, the instructor is booked twice', async () => {
-  expect(Math.max(...(await race(15, { withoutLocks: true })))).toBeGreaterThan(1);
-});
+it.runIf(process.env.TEST_DATABASE_URL)(
+  'control: without the lock, the instructor is booked twice',
+  async () => {
+    expect(Math.max(...(await race(15, { withoutLocks: true })))).toBeGreaterThan(1);
+  },
+);

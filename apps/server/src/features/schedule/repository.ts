@@ -66,7 +66,10 @@ export async function updateSessions(db: Db, ids: string[], changes: RowChanges<
 }
 
 /** The seats that checkouts hold at the facility. */
-export const listHeldSeats = (db: Db, facilityId: string): Promise<{ sessionId: string; expiresAt: Instant }[]> =>
+export const listHeldSeats = (
+  db: Db,
+  facilityId: string,
+): Promise<{ sessionId: string; expiresAt: Instant }[]> =>
   db
     .selectFrom('holds')
     .innerJoin('sessions', 'sessions.id', 'holds.sessionId')

@@ -10,25 +10,41 @@ async function given(when, row = {}) {
   const ana = await facility.member({ name: 'Ana' });
   const pass = await facility.pass(ana, await facility.passType([yoga]), { startsOn: '2026-08-01' });
   const all = (table) => studio.db.selectFrom(table).selectAll().orderBy('id').execute();
-  return { studio, facility, owner: facility.owner, mina, ana, pass, session, all, url: `${facility.path}/sessions/${session.id}` };
+  return {
+    studio,
+    facility,
+    owner: facility.owner,
+    mina,
+    ana,
+    pass,
+    session,
+    all,
+    url: `${facility.path}/sessions/${session.id}`,
+  };
 }
 
 it('lets the instructor correct a past roster, and records each step without the member’s name', async () => {
   const { mina, ana, url, all } = await given({ day: '2026-09-14' });
   const { bookingId } = await mina.post(`${url}/roster`, { memberId: ana.id });
-  expect((await mina.get(url)).roster).toMatchObject([{ name: 'Ana', status: 'attended', checkInMethod: 'staff', remainingSessions: 9 }]);
+  expect((await mina.get(url)).roster).toMatchObject([
+    { name: 'Ana', status: 'attended', checkInMethod: 'staff', remainingSessions: 9 },
+  ]);
   await mina.put(`${url}/roster/${bookingId}`, { status: 'noShow' });
-  expect(await all('bookings')).toMatchObject([{ status: 'noShow', checkInMethod: null, markedBy: mina.userId }]);
+  expect(await all('bookings')).toMatchObject([
+    { status: 'noShow', checkInMethod: null, markedBy: mina.userId },
+  ]);
   await mina.delete(`${url}/roster/${bookingId}`);
   expect((await mina.try.delete(`${url}/roster/${bookingId}`)).status).toBe(404);
   expect(await all('memberships')).toMatchObject([{ remainingSessions: 10 }]);
   expect(await all('changes')).toMatchObject(
-    ['added as attended', 'changed from attended to no-show', 'removed from the roster (was no-show)'].map((what) => ({
-      summary: `Yoga on 14 Sep 2026 at 10:00: ${what}.`,
-      instructorId: mina.id,
-      memberId: ana.id,
-      userId: mina.userId,
-    })),
+    ['added as attended', 'changed from attended to no-show', 'removed from the roster (was no-show)'].map(
+      (what) => ({
+        summary: `Yoga on 14 Sep 2026 at 10:00: ${what}.`,
+        instructorId: mina.id,
+        memberId: ana.id,
+        userId: mina.userId,
+      }),
+    ),
   );
 });
 

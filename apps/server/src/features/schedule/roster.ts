@@ -30,7 +30,12 @@ interface OpenRoster {
   now: Instant;
 }
 
-const STATUS_WORDS = { reserved: 'reserved', attended: 'attended', noShow: 'no-show', cancelled: 'cancelled' };
+const STATUS_WORDS = {
+  reserved: 'reserved',
+  attended: 'attended',
+  noShow: 'no-show',
+  cancelled: 'cancelled',
+};
 
 function withRoster<T>(
   { database, clock }: Context,

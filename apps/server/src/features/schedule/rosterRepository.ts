@@ -50,5 +50,9 @@ export async function updateBooking(db: Db, id: string, changes: RowChanges<'boo
 }
 
 export async function redateTicket(db: Db, membershipId: string, day: Day): Promise<void> {
-  await db.updateTable('memberships').set({ startsOn: day, endsOn: day }).where('id', '=', membershipId).execute();
+  await db
+    .updateTable('memberships')
+    .set({ startsOn: day, endsOn: day })
+    .where('id', '=', membershipId)
+    .execute();
 }

@@ -74,7 +74,8 @@ export const scheduleRoutes = [
     summary: 'Cancel a session, or it and the rest of its series, and give its bookings back',
     body: z.object({ scope: scope.optional() }),
     response: scheduleOutcome,
-    handle: ({ context, actor, params, body }) => cancelSessions(context, actor, params.sessionId, body.scope),
+    handle: ({ context, actor, params, body }) =>
+      cancelSessions(context, actor, params.sessionId, body.scope),
   }),
   route({
     method: 'POST',

@@ -42,7 +42,11 @@ export type SessionEdit = z.infer<typeof sessionEdit>;
 export const ticketRefunds = z.object({ refunded: z.int(), notRefunded: z.int(), owedAtDesk: z.int() });
 export type TicketRefunds = z.infer<typeof ticketRefunds>;
 
-export const scheduleOutcome = z.object({ sessions: z.int(), cancelledBookings: z.int(), tickets: ticketRefunds });
+export const scheduleOutcome = z.object({
+  sessions: z.int(),
+  cancelledBookings: z.int(),
+  tickets: ticketRefunds,
+});
 export type ScheduleOutcome = z.infer<typeof scheduleOutcome>;
 
 export const scheduleRange = z.object({ from: day, to: day, instructorId: id.optional() });

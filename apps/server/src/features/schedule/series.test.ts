@@ -16,7 +16,8 @@ async function given(timeZone = 'Asia/Seoul', row = {}) {
     create: (more = {}) => owner.post(`${path}/sessions`, body(more)),
     tryCreate: (more = {}) => owner.try.post(`${path}/sessions`, body(more)),
     tryEdit: (id, edit) => owner.try.patch(`${path}/sessions/${id}`, edit),
-    list: async (from = '2026-10-01', to = '2026-11-30') => (await owner.get(`${path}/schedule?from=${from}&to=${to}`)).items,
+    list: async (from = '2026-10-01', to = '2026-11-30') =>
+      (await owner.get(`${path}/schedule?from=${from}&to=${to}`)).items,
   };
 }
 
@@ -40,19 +41,31 @@ describe('a weekly series', () => {
       ]);
       // Monday to Saturday takes the middle one back over the change of clocks.
       await tryEdit(sessionIds[1], { scope: 'following', day: '2026-10-24' });
-      expect(times(await list())).toEqual(['2026-10-19 23:30', '2026-10-24 23:30', '2026-10-31 23:30', '2026-11-07 23:30']);
+      expect(times(await list())).toEqual([
+        '2026-10-19 23:30',
+        '2026-10-24 23:30',
+        '2026-10-31 23:30',
+        '2026-11-07 23:30',
+      ]);
     },
   );
 
   it('moves forward only the session whose time the clocks skip', async () => {
     const { create, list } = await given('Europe/Berlin');
     await create({ day: '2027-03-21', startTime: '02:30', repeat: { until: '2027-04-04' } });
-    expect(times(await list('2027-03-01', '2027-04-30'))).toEqual(['2027-03-21 02:30', '2027-03-28 03:30', '2027-04-04 02:30']);
+    expect(times(await list('2027-03-01', '2027-04-30'))).toEqual([
+      '2027-03-21 02:30',
+      '2027-03-28 03:30',
+      '2027-04-04 02:30',
+    ]);
   });
 
   it('changes only what an edit names, from the chosen session on', async () => {
     const { create, tryEdit, list, mina, instructor } = await given();
-    const { sessionIds } = await create({ instructorId: mina.id, repeat: { until: '2026-10-28', weekdays: [1, 3] } });
+    const { sessionIds } = await create({
+      instructorId: mina.id,
+      repeat: { until: '2026-10-28', weekdays: [1, 3] },
+    });
     await tryEdit(sessionIds[3], { instructorId: (await instructor({ name: 'Joon' })).id });
     await tryEdit(sessionIds[1], { scope: 'following', day: '2026-10-22', capacity: 4 });
     expect((await list()).map(({ day, capacity, instructor }) => [day, capacity, instructor.name])).toEqual([
@@ -75,7 +88,13 @@ describe('a weekly series', () => {
     const { sessionIds } = await create({ repeat: { until: '2026-11-16' } });
     await owner.post(`${path}/sessions/${sessionIds[1]}/cancel`, {});
     await owner.post(`${path}/sessions/${sessionIds[3]}/cancel`, { scope: 'following' });
-    expect((await list()).map(({ status }) => status)).toEqual(['open', 'cancelled', 'open', 'cancelled', 'cancelled']);
+    expect((await list()).map(({ status }) => status)).toEqual([
+      'open',
+      'cancelled',
+      'open',
+      'cancelled',
+      'cancelled',
+    ]);
   });
 
   it.each([
@@ -115,7 +134,9 @@ describe('placing sessions', () => {
   it('gives an instructor nothing after their last day', async () => {
     const { create, tryCreate, tryEdit, instructor } = await given();
     const { id: instructorId } = await instructor({ lastDay: '2026-10-19' });
-    expect((await tryCreate({ instructorId, repeat: { until: '2026-10-26' } })).body.code).toBe('instructorLeft');
+    expect((await tryCreate({ instructorId, repeat: { until: '2026-10-26' } })).body.code).toBe(
+      'instructorLeft',
+    );
     const { id } = await create({ instructorId });
     expect((await tryEdit(id, { day: '2026-10-20' })).body.code).toBe('instructorLeft');
   });
@@ -124,13 +145,19 @@ describe('placing sessions', () => {
     const { tryCreate, studio } = await given();
     const other = await studio.facility();
     const { id } = await other.classType({ kind: 'space' });
-    for (const ids of [{ classTypeId: id }, { spaceId: id }, { instructorId: (await other.instructor()).id }]) {
+    for (const ids of [
+      { classTypeId: id },
+      { spaceId: id },
+      { instructorId: (await other.instructor()).id },
+    ]) {
       expect((await tryCreate(ids)).status).toBe(404);
     }
   });
 
   it('leaves a locked month alone', async () => {
-    const { create, tryCreate, tryEdit, session, yoga, owner, path } = await given('Asia/Seoul', { lockedThrough: '2026-08' });
+    const { create, tryCreate, tryEdit, session, yoga, owner, path } = await given('Asia/Seoul', {
+      lockedThrough: '2026-08',
+    });
     const locked = await session(yoga, { day: '2026-08-31', time: '23:30' });
     const open = await create({ day: '2026-09-01', startTime: '00:00' });
     for (const answer of [
@@ -159,7 +186,8 @@ describe('the calendar', () => {
   it('pages sessions that start together without losing or repeating one', async () => {
     const { create, owner, path } = await given();
     const made = [];
-    for (const startTime of ['09:00', '10:00', '10:00', '10:00', '11:00']) made.push((await create({ startTime })).id);
+    for (const startTime of ['09:00', '10:00', '10:00', '10:00', '11:00'])
+      made.push((await create({ startTime })).id);
     const seen = [];
     let cursor = '';
     do {
@@ -181,9 +209,15 @@ describe('the calendar', () => {
       { day: '2026-10-19', sessions: 2, colours: ['violet', 'teal'] },
       { day: '2026-10-20', sessions: 1, colours: ['violet'] },
     ]);
-    expect((await mina.get(`${path}/schedule/days?${range}`)).days).toEqual([{ day: '2026-10-19', sessions: 1, colours: ['violet'] }]);
+    expect((await mina.get(`${path}/schedule/days?${range}`)).days).toEqual([
+      { day: '2026-10-19', sessions: 1, colours: ['violet'] },
+    ]);
     expect((await mina.get(`${path}/schedule?${range}`)).items).toHaveLength(1);
-    expect((await (await instructor()).try.get(`${path}/schedule?${range}&instructorId=${mina.id}`)).status).toBe(403);
-    expect((await owner.try.get(`${path}/schedule?from=2026-01-01&to=2026-12-31`)).body.code).toBe('badRange');
+    expect(
+      (await (await instructor()).try.get(`${path}/schedule?${range}&instructorId=${mina.id}`)).status,
+    ).toBe(403);
+    expect((await owner.try.get(`${path}/schedule?from=2026-01-01&to=2026-12-31`)).body.code).toBe(
+      'badRange',
+    );
   });
 });
