@@ -1,9 +1,10 @@
 import { parseContact } from '@facility/domain/contact';
 import { ROLES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { contactFields, country, line, weeklyBlocks } from '../../http/fields';
+import { contactFields, country, DONE, done, line, weeklyBlocks } from '../../http/fields';
 import { route } from '../../http/route';
 import { proveContact } from '../auth/codes';
+import { deleteAccount, deletionPreview, previewDeletion } from './deleteAccount';
 import { changeContact, changeProfile, profileSchema, readProfile } from './profile';
 
 export const accountRoutes = [
@@ -47,6 +48,25 @@ export const accountRoutes = [
       await proveContact(context, contact, body.code);
       await changeContact(context, actor.userId, contact);
       return readProfile(context, actor.userId);
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/me/deletion',
+    access: 'signedIn',
+    summary: 'What deleting the account would lose, and what stands in its way',
+    response: deletionPreview,
+    handle: ({ context, actor }) => previewDeletion(context, actor.userId),
+  }),
+  route({
+    method: 'DELETE',
+    path: '/me',
+    access: 'signedIn',
+    summary: 'Delete the account. Payments stay, without a person',
+    response: done,
+    handle: async ({ context, actor }) => {
+      await deleteAccount(context, actor.userId);
+      return DONE;
     },
   }),
 ];

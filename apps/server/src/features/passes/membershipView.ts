@@ -57,7 +57,7 @@ export type MembershipSelection = { membershipId?: string; facilityId?: string }
   | { membershipId: string; userId?: undefined; memberId?: undefined }
 );
 
-const isCurrent = ({ status }: MembershipView): number => Number(status === 'active' || status === 'frozen');
+export const isCurrent = ({ status }: MembershipView): boolean => status === 'active' || status === 'frozen';
 
 /** Current passes first, and within each group the one that ends last. */
 export async function readMemberships(
@@ -118,7 +118,7 @@ export async function readMemberships(
         refundPending: pass.pendingRefundId !== null,
       };
     })
-    .sort((a, b) => isCurrent(b) - isCurrent(a));
+    .sort((a, b) => Number(isCurrent(b)) - Number(isCurrent(a)));
 }
 
 export async function readMembership(
