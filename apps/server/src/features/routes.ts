@@ -14,6 +14,11 @@ import { inquiryRoutes } from './inquiries/routes';
 import { noticeRoutes } from './notices/routes';
 import { reviewRoutes } from './reviews/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { loyaltyRoutes } from './loyalty/routes';
+import { memberRoutes } from './members/routes';
+import { passRoutes } from './passes/routes';
+import { refundRoutes } from './refunds/routes';
+import { saleRoutes } from './sales/routes';
 import { systemRoutes } from './system/routes';
 
 export const ROUTES: Route[] = [
@@ -32,5 +37,10 @@ export const ROUTES: Route[] = [
   ...noticeRoutes,
   ...reviewRoutes,
   ...dashboardRoutes,
+  ...memberRoutes,
+  ...loyaltyRoutes,
+  ...saleRoutes,
+  ...passRoutes,
+  ...refundRoutes,
   ...systemRoutes,
 ];

@@ -1,4 +1,4 @@
-import { addDays } from '../calendar';
+import { addDays, formatDate } from '../calendar';
 import type { Day } from '../calendar';
 import { sum } from '../money';
 import { conflict, invalid } from '../refusal';
@@ -24,7 +24,7 @@ export function endAfterFreezing(
   if (freeze.startsOn < pass.startsOn || freeze.startsOn > pass.endsOn) {
     throw conflict(
       'freezeOutsidePass',
-      `Start the freeze while the pass is valid: ${pass.startsOn} to ${pass.endsOn}.`,
+      `Start the freeze while the pass is valid: ${formatDate(pass.startsOn)} to ${formatDate(pass.endsOn)}.`,
       'startsOn',
     );
   }
@@ -32,7 +32,7 @@ export function endAfterFreezing(
   if (clash) {
     throw conflict(
       'alreadyFrozen',
-      `The pass is already frozen from ${clash.startsOn} to ${clash.endsOn}.`,
+      `The pass is already frozen from ${formatDate(clash.startsOn)} to ${formatDate(clash.endsOn)}.`,
       'startsOn',
     );
   }

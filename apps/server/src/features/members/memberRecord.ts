@@ -1,6 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
 import { lastFourDigits } from '@facility/domain/contact';
-import { found } from '@facility/domain/refusal';
+import { conflict, found } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
@@ -75,4 +75,9 @@ export async function ensureMemberRecord(
     .values({ ...details, id: newId(), facilityId, userId, inflowSource: 'app', listed: 0, createdAt: now })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function assertNotDeleted(member: Member, field?: string): void {
+  if (member.deletedAt !== null)
+    throw conflict('memberDeleted', 'This member has deleted their account.', field);
 }

@@ -1,0 +1,74 @@
+import type { Instant } from '@facility/domain/calendar';
+import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
+import { found, invalid } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import type { StaffActor } from '../auth/access';
+import { assertNotDeleted, getMember } from '../members/memberRecord';
+import { getLevelInUse } from './levels';
+import { archiveCoupon, insertCoupon, listCoupons, listLevels } from './repository';
+import type { Coupon } from './repository';
+import type { CouponView, NewCoupon } from './schemas';
+
+const toCouponView = (coupon: Coupon & { usedAt?: Instant | null }): CouponView => ({
+  ...coupon,
+  discountPct: coupon.discountBasisPoints === null ? null : fromBasisPoints(coupon.discountBasisPoints),
+  used: typeof coupon.usedAt === 'number',
+});
+
+/** A member's coupons, their level's included, or with no member every level's. */
+export async function readCoupons(
+  { database: { db }, clock }: Context,
+  { facility }: StaffActor,
+  memberId?: string,
+): Promise<CouponView[]> {
+  const member = memberId ? await getMember(db, facility.id, memberId) : null;
+  const levelIds = (await listLevels(db, facility.id))
+    .map((level) => level.id)
+    .filter((levelId) => !member || member.levelId === levelId);
+  return (await listCoupons(db, levelIds, member, dayAt(clock.now(), facility.timeZone))).map(toCouponView);
+}
+
+export function issueCoupon(
+  { database, clock }: Context,
+  { facility }: StaffActor,
+  { name, memberId, levelId, discountPct, discountAmount, expiresOn }: NewCoupon,
+): Promise<CouponView> {
+  return database.write(async (tx) => {
+    if (memberId) assertNotDeleted(await getMember(tx, facility.id, memberId, 'memberId'), 'memberId');
+    if (levelId) await getLevelInUse(tx, facility.id, levelId);
+    if (!memberId === !levelId) {
+      throw invalid('couponHolder', 'A coupon is for one member or for one level.', 'memberId');
+    }
+    if (!discountPct === !discountAmount) {
+      throw invalid('couponDiscount', 'Give either a percentage or an amount off.', 'discountPct');
+    }
+    const now = clock.now();
+    if (expiresOn < dayAt(now, facility.timeZone)) {
+      throw invalid('couponExpired', 'That day has already passed.', 'expiresOn');
+    }
+    const coupon = {
+      id: newId(),
+      facilityId: facility.id,
+      name,
+      memberId: memberId ?? null,
+      levelId: levelId ?? null,
+      discountBasisPoints: discountPct ? toBasisPoints(discountPct) : null,
+      discountAmount: discountAmount ?? null,
+      expiresOn,
+      createdAt: now,
+      archivedAt: null,
+    };
+    await insertCoupon(tx, coupon);
+    return toCouponView(coupon);
+  });
+}
+
+export async function withdrawCoupon(
+  { database, clock }: Context,
+  actor: StaffActor,
+  couponId: string,
+): Promise<void> {
+  found(await archiveCoupon(database.db, actor.facility.id, couponId, clock.now()), 'coupon');
+}

@@ -1,0 +1,47 @@
+import { formatMoney, MAX_AMOUNT } from '@facility/domain/money';
+import { conflict } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { id } from '../../http/fields';
+import { readCursor, toPage } from '../../http/paging';
+import type { Page, PageRequest } from '../../http/paging';
+import type { StaffActor } from '../auth/access';
+import { getMember } from '../members/memberRecord';
+import { lockMember } from '../passes/assignable';
+import { addMileage } from './mileage';
+import { listMileageEntries } from './repository';
+import type { MileageAdjustment, MileageEntryView } from './schemas';
+
+export async function readMileageEntries(
+  { database: { db } }: Context,
+  { facility }: StaffActor,
+  memberId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<MileageEntryView>> {
+  await getMember(db, facility.id, memberId);
+  const entries = await listMileageEntries(db, memberId, readCursor(cursor, id), limit + 1);
+  const views = entries.map((entry) => ({ ...entry, day: dayAt(entry.at, facility.timeZone) }));
+  return toPage(views, limit, (entry) => entry.id);
+}
+
+export const adjustMileage = (
+  { database, clock }: Context,
+  actor: StaffActor,
+  memberId: string,
+  { delta, reason }: MileageAdjustment,
+): Promise<{ mileage: number }> =>
+  database.write(async (tx) => {
+    const facility = await lockMember(tx, actor.facility.id, memberId);
+    const { mileage: before } = await getMember(tx, facility.id, memberId);
+    const mileage = before + delta;
+    if (delta < 0 && mileage < 0) {
+      const message = `The member has only ${formatMoney(Math.max(before, 0), facility.currency)} of mileage.`;
+      throw conflict('notEnoughMileage', message, 'delta');
+    }
+    if (mileage > MAX_AMOUNT) {
+      const message = `A balance is at most ${formatMoney(MAX_AMOUNT, facility.currency)}.`;
+      throw conflict('tooMuchMileage', message, 'delta');
+    }
+    await addMileage(tx, { memberId, delta, reason, at: clock.now() });
+    return { mileage };
+  });

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { amount, day, id, line, percent, signedAmount } from '../../http/fields';
+
+const levelFields = z.object({ name: line(40), rank: z.int().min(1).max(1000), mileageRatePct: percent });
+
+/** With no rank, it goes above the others. */
+export const newLevel = levelFields.partial({ rank: true });
+export const levelChanges = levelFields.extend({ archived: z.boolean() }).partial();
+export const levelView = levelFields.extend({ id: z.string(), archived: z.boolean() }).meta({ id: 'Level' });
+
+/** For one member or for one level, with one kind of discount. */
+export const newCoupon = z.object({
+  name: line(),
+  memberId: id.optional(),
+  levelId: id.optional(),
+  discountPct: percent.gt(0).optional(),
+  discountAmount: amount.min(1).optional(),
+  expiresOn: day,
+});
+
+export const couponView = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    levelId: z.string().nullable(),
+    discountPct: z.number().nullable(),
+    discountAmount: z.int().nullable(),
+    expiresOn: day,
+    /** Whether the member asked about has used it. */
+    used: z.boolean(),
+  })
+  .meta({ id: 'DeskCoupon' });
+
+export const mileageAdjustment = z.object({
+  delta: signedAmount.refine((delta) => delta !== 0, 'Enter an amount other than zero.'),
+  reason: line(200),
+});
+
+export const mileageEntryView = z.object({ id: z.string(), delta: z.int(), reason: z.string(), day });
+
+export type NewLevel = z.infer<typeof newLevel>;
+export type LevelChanges = z.infer<typeof levelChanges>;
+export type LevelView = z.infer<typeof levelView>;
+export type NewCoupon = z.infer<typeof newCoupon>;
+export type CouponView = z.infer<typeof couponView>;
+export type MileageAdjustment = z.infer<typeof mileageAdjustment>;
+export type MileageEntryView = z.infer<typeof mileageEntryView>;

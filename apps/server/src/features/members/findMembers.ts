@@ -1,0 +1,82 @@
+import { readMemberSearch } from '@facility/domain/passes/memberSearch';
+import { memberStatus } from '@facility/domain/passes/memberStatus';
+import { membershipStatus } from '@facility/domain/passes/status';
+import { dayAt } from '@facility/domain/zones';
+import type { Expression, SqlBool } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Db } from '../../database/database';
+import { id, text } from '../../http/fields';
+import { readCursor, toPage } from '../../http/paging';
+import type { Page, PageRequest } from '../../http/paging';
+import type { StaffActor } from '../auth/access';
+import { listLevels } from '../loyalty/repository';
+import { listFreezes } from '../passes/repository';
+import { matchesFilter, visibleAt } from './conditions';
+import { hasLevel, listMembers, listPassSummaries, matchesSearch } from './repository';
+import type { ListedMember } from './repository';
+import type { MemberName, MemberQuery, MemberRow, SearchQuery } from './schemas';
+
+const position = z.tuple([text(2000), id]);
+
+async function readPage(
+  db: Db,
+  conditions: Expression<SqlBool>[],
+  { cursor, limit }: PageRequest,
+): Promise<Page<ListedMember>> {
+  const rows = await listMembers(db, conditions, readCursor(cursor, position), limit + 1);
+  return toPage(rows, limit, (member) => [member.searchName, member.id]);
+}
+
+export async function findMembers(
+  { database: { db }, clock }: Context,
+  { facility }: StaffActor,
+  query: MemberQuery,
+): Promise<Page<MemberRow>> {
+  const now = clock.now();
+  const today = dayAt(now, facility.timeZone);
+  const conditions = [visibleAt(facility.id), matchesSearch(readMemberSearch(query.search))];
+  if (query.levelId) conditions.push(hasLevel(query.levelId));
+  if (query.status) conditions.push(matchesFilter(query.status, facility, now));
+  const { items, nextCursor } = await readPage(db, conditions, query);
+
+  const levels = await listLevels(db, facility.id);
+  const passes = await listPassSummaries(
+    db,
+    items.map((member) => member.id),
+  );
+  const current = passes.filter((pass) => pass.state === 'active' && pass.endsOn >= today);
+  const freezes = await listFreezes(
+    db,
+    current.map((pass) => pass.id),
+  );
+  const statusOf = (pass: (typeof passes)[number]): ReturnType<typeof membershipStatus> =>
+    membershipStatus(
+      pass,
+      freezes.filter((freeze) => freeze.membershipId === pass.id),
+      today,
+    );
+  return {
+    nextCursor,
+    items: items.map((member) => ({
+      ...member,
+      level: levels.find((level) => level.id === member.levelId) ?? null,
+      status: memberStatus(passes.filter((pass) => pass.memberId === member.id).map(statusOf)),
+      pass: current.find((pass) => pass.memberId === member.id) ?? null,
+    })),
+  };
+}
+
+/** An instructor gets what adding someone to a roster needs: a few names that match a typed name. */
+export async function findMemberNames(
+  { database: { db } }: Context,
+  { facility, isOperator }: StaffActor,
+  query: SearchQuery,
+): Promise<Page<MemberName>> {
+  const search = readMemberSearch(query.search);
+  if (isOperator) return readPage(db, [visibleAt(facility.id), matchesSearch(search)], query);
+  const { words } = search;
+  const conditions = [visibleAt(facility.id), matchesSearch({ words, digits: [] })];
+  const members = words.length > 0 ? await listMembers(db, conditions, undefined, 20) : [];
+  return { items: members.map((member) => ({ ...member, phoneLast4: null })), nextCursor: null };
+}

@@ -1,0 +1,30 @@
+import type { Instant } from '@facility/domain/calendar';
+import { memberStatus } from '@facility/domain/passes/memberStatus';
+import { dayAt } from '@facility/domain/zones';
+import type { Db } from '../../database/database';
+import { fromJson } from '../../database/tables/columns';
+import type { Facility } from '../facilities/facility';
+import { getLevel } from '../loyalty/repository';
+import { readMemberships } from '../passes/membershipView';
+import { getMember } from './memberRecord';
+import type { MemberView } from './schemas';
+
+export async function readMember(
+  db: Db,
+  facility: Facility,
+  memberId: string,
+  now: Instant,
+): Promise<MemberView> {
+  const member = await getMember(db, facility.id, memberId);
+  const memberships = await readMemberships(db, { memberId }, now);
+  return {
+    ...member,
+    level: member.levelId ? await getLevel(db, facility.id, member.levelId) : null,
+    status: memberStatus(memberships.map((pass) => pass.status)),
+    hasAccount: member.userId !== null,
+    deleted: member.deletedAt !== null,
+    availability: fromJson(member.availability),
+    joinedOn: member.joinedAt === null ? null : dayAt(member.joinedAt, facility.timeZone),
+    memberships,
+  };
+}

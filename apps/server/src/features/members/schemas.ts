@@ -1,0 +1,74 @@
+import { MEMBER_FILTERS, MEMBER_STATUSES } from '@facility/domain/passes/memberStatus';
+import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { country, day, id, line, text, weeklyBlocks } from '../../http/fields';
+import { pageFields } from '../../http/paging';
+import { deskMembershipView } from '../passes/membershipView';
+
+export const searchQuery = z.object({ ...pageFields, search: text(100).default('') });
+
+export const memberQuery = searchQuery.extend({
+  status: z.enum(MEMBER_FILTERS).optional(),
+  levelId: id.optional(),
+});
+
+export const memberChanges = z
+  .object({
+    name: line(),
+    /** A phone number or e-mail address as typed, or empty. */
+    contact: text(254),
+    /** For the kiosk, where `contact` is not the number to use. */
+    phone: text(40),
+    country,
+    inflowSource: z.enum(INFLOW_SOURCES),
+    levelId: id.nullable(),
+    availability: weeklyBlocks,
+  })
+  .partial();
+
+export const newMember = memberChanges.required({ name: true });
+
+const memberFields = z.object({
+  id: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  level: z.object({ id: z.string(), name: z.string() }).nullable(),
+  status: z.enum(MEMBER_STATUSES),
+});
+
+export const memberRow = memberFields
+  .extend({
+    /** Of their current passes, the one that ends last. */
+    pass: z.object({ name: z.string(), remainingSessions: z.int().nullable(), endsOn: day }).nullable(),
+  })
+  .meta({ id: 'MemberRow' });
+
+export const memberName = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    /** For operators only, to tell namesakes apart. */
+    phoneLast4: z.string().nullable(),
+  })
+  .meta({ id: 'MemberName' });
+
+export const memberView = memberFields
+  .extend({
+    contact: z.string().nullable(),
+    hasAccount: z.boolean(),
+    deleted: z.boolean(),
+    inflowSource: z.enum(INFLOW_SOURCES),
+    availability: weeklyBlocks,
+    mileage: z.int(),
+    joinedOn: day.nullable(),
+    memberships: z.array(deskMembershipView),
+  })
+  .meta({ id: 'Member' });
+
+export type SearchQuery = z.infer<typeof searchQuery>;
+export type MemberQuery = z.infer<typeof memberQuery>;
+export type MemberChanges = z.infer<typeof memberChanges>;
+export type NewMember = z.infer<typeof newMember>;
+export type MemberRow = z.infer<typeof memberRow>;
+export type MemberName = z.infer<typeof memberName>;
+export type MemberView = z.infer<typeof memberView>;

@@ -1,0 +1,84 @@
+import { lengthOf } from '@facility/domain/passes/status';
+import { conflict, invalid } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { StaffActor } from '../auth/access';
+import { keyReused } from '../sales/recordSale';
+import { voidUnusedPass } from '../sales/voidSale';
+import { lockMember } from './assignable';
+import { issuePass } from './issuePass';
+import type { PassOffer } from './issuePass';
+import { lockPass } from './lockPass';
+import { readMembership } from './membershipView';
+import type { DeskMembershipView } from './membershipView';
+import { findPassByKey, getPassType } from './repository';
+import type { CarriedOverPass } from './schemas';
+
+function originalSize(
+  passType: PassOffer,
+  input: CarriedOverPass,
+): { sessions: number | null; days: number | null; remainingSessions: number | null } {
+  if (passType.kind === 'oneTime') {
+    throw invalid('ticketNotCarried', 'Only session and period passes are carried over.', 'passTypeId');
+  }
+  if (input.endsOn < input.startsOn)
+    throw invalid('datesReversed', 'The last day is before the first.', 'endsOn');
+  if (passType.sessions === null) {
+    return { sessions: null, remainingSessions: null, days: input.totalDays ?? lengthOf(input) };
+  }
+  const { totalSessions: sessions = passType.sessions, remainingSessions } = input;
+  if (remainingSessions === undefined) {
+    throw invalid('balanceMissing', 'Enter the sessions that are left.', 'remainingSessions');
+  }
+  if (remainingSessions > sessions) {
+    throw invalid(
+      'balanceTooLarge',
+      `The pass had only ${sessions} sessions to begin with.`,
+      'remainingSessions',
+    );
+  }
+  return { sessions, remainingSessions, days: lengthOf(input) };
+}
+
+/** Brings a pass in from an earlier system. Its price gives it a visit value and a refund value, but it is no sale. */
+export function carryOverPass(
+  { database, clock }: Context,
+  actor: StaffActor,
+  input: CarriedOverPass,
+): Promise<DeskMembershipView> {
+  const { memberId, passTypeId, originalPrice: value, startsOn, endsOn, idempotencyKey } = input;
+  return database.write(async (tx) => {
+    const facility = await lockMember(tx, actor.facility.id, memberId);
+    const now = clock.now();
+    const earlier = await findPassByKey(tx, facility.id, idempotencyKey);
+    if (earlier) {
+      if (earlier.memberId !== memberId || earlier.passTypeId !== passTypeId || earlier.value !== value) {
+        throw keyReused();
+      }
+      return readMembership(tx, earlier.id, now);
+    }
+    const offer = await getPassType(tx, facility.id, passTypeId);
+    const { remainingSessions, ...size } = originalSize(offer, input);
+    const passType = { ...offer, ...size };
+    const pass = await issuePass(
+      tx,
+      { facility, memberId, passType, origin: 'carriedOver', purchaseId: null, value, startsOn, now },
+      { remainingSessions, endsOn, idempotencyKey },
+    );
+    return readMembership(tx, pass.id, now);
+  });
+}
+
+/** For one that was entered by mistake. */
+export const voidCarriedOverPass = (
+  { database, clock }: Context,
+  actor: StaffActor,
+  membershipId: string,
+): Promise<DeskMembershipView> =>
+  database.write(async (tx) => {
+    const held = await lockPass(tx, clock, actor.facility.id, membershipId);
+    if (held.pass.origin !== 'carriedOver') {
+      throw conflict('notCarriedOver', 'This pass was not carried over. Void its sale, or refund it.');
+    }
+    await voidUnusedPass(tx, held);
+    return readMembership(tx, membershipId, held.now);
+  });

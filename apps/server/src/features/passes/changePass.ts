@@ -1,0 +1,73 @@
+import { formatMoney } from '@facility/domain/money';
+import { remainingValueOf } from '@facility/domain/passes/value';
+import { conflict } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { PassChange } from '../../database/tables/payments';
+import type { StaffActor } from '../auth/access';
+import { assertNotClosed } from '../facilities/facility';
+import { assertNotDeleted, getMember } from '../members/memberRecord';
+import { completeRefundOrRefuse } from '../refunds/completeRefund';
+import { reserveRefund } from '../refunds/reserveRefund';
+import { recordSale } from '../sales/recordSale';
+import { getPassTypeOnSale } from './assignable';
+import { assertAlterable, lockPass, usageOf } from './lockPass';
+import type { PassInHand } from './lockPass';
+import { readMembership } from './membershipView';
+import { replacePass } from './replacePass';
+import { findSuccessorId, getPayment } from './repository';
+import type { PassChangeInput, PassChangeResult } from './schemas';
+
+async function planChange(tx: Tx, held: PassInHand, input: PassChangeInput): Promise<PassChange> {
+  const { facility, pass } = held;
+  assertNotClosed(facility);
+  assertAlterable(held);
+  assertNotDeleted(await getMember(tx, facility.id, pass.memberId));
+  const { passTypeId, startsOn = held.today, expectedDifference } = input;
+  const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, startsOn);
+  const value = input.price ?? passType.price;
+  const movedValue = remainingValueOf(pass, usageOf(held)).remainingValue;
+  if (expectedDifference !== undefined && expectedDifference !== value - movedValue) {
+    const worth = formatMoney(movedValue, facility.currency);
+    throw conflict('valueChanged', `The pass is now worth ${worth}. Check the difference again.`);
+  }
+  return { passTypeId, startsOn, value, movedValue };
+}
+
+/** Only the difference between the new price and the remaining value is a sale or a refund. There is no fee. */
+export async function changePass(
+  context: Context,
+  { facility: { id: facilityId }, userId }: StaffActor,
+  membershipId: string,
+  input: PassChangeInput,
+): Promise<PassChangeResult> {
+  const { database, clock } = context;
+  const { method } = input;
+  const { refundId, ...amounts } = await database.write(async (tx) => {
+    const held = await lockPass(tx, clock, facilityId, membershipId);
+    const { purchaseId } = held.pass;
+    const change = await planChange(tx, held, input);
+    const difference = change.value - change.movedValue;
+    const result = { movedValue: change.movedValue, difference, refundId: null };
+
+    if (difference < 0) {
+      const refund = { amount: -difference, endsPass: false, reason: 'Change of pass', passChange: change };
+      return { ...result, refundId: await reserveRefund(tx, held, { ...refund, method, userId }) };
+    }
+    if (difference === 0) {
+      await replacePass(tx, held, change, purchaseId);
+      return result;
+    }
+    const id = newId();
+    const { instructorId = purchaseId && (await getPayment(tx, purchaseId)).instructorId } = input;
+    const successor = await replacePass(tx, held, change, id);
+    const payment = { id, amount: difference, method, paidOn: held.today, instructorId, userId };
+    await recordSale(tx, held.facility, successor, payment);
+    return result;
+  });
+
+  const status = await completeRefundOrRefuse(context, refundId);
+  const shownId = (await findSuccessorId(database.db, facilityId, membershipId)) ?? membershipId;
+  return { ...amounts, status, membership: await readMembership(database.db, shownId, clock.now()) };
+}

@@ -1,0 +1,64 @@
+import { formatDate } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
+import { afterThawing, endAfterFreezing } from '@facility/domain/passes/freeze';
+import { isFrozenOn } from '@facility/domain/passes/status';
+import type { DayRange } from '@facility/domain/passes/status';
+import { conflict, found } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import type { StaffActor } from '../auth/access';
+import { assertEndsInRange } from './assignable';
+import { assertAlterable, dropBookings, lockPass } from './lockPass';
+import type { PassInHand } from './lockPass';
+import { readMembership } from './membershipView';
+import type { DeskMembershipView } from './membershipView';
+import { replaceFreezes, updatePass } from './repository';
+import type { PassBooking } from './repository';
+
+const dayOf = (booking: PassBooking, { facility }: PassInHand): Day =>
+  dayAt(booking.startsAt, facility.timeZone);
+
+/** A freeze may start in the past, as long as the pass was not used on any of its days. */
+export const freezePass = (
+  { database, clock }: Context,
+  actor: StaffActor,
+  membershipId: string,
+  range: DayRange,
+): Promise<DeskMembershipView> =>
+  database.write(async (tx) => {
+    const held = await lockPass(tx, clock, actor.facility.id, membershipId);
+    const { pass, freezes, now } = held;
+    assertAlterable(held);
+    const endsOn = endAfterFreezing(pass, freezes, range);
+    assertEndsInRange(endsOn, 'endsOn');
+    const inside = held.bookings.filter((booking) => isFrozenOn([range], dayOf(booking, held)));
+    const lastVisit = inside.filter((booking) => !held.future.includes(booking)).at(-1);
+    if (lastVisit) {
+      const message = `The pass was used on ${formatDate(dayOf(lastVisit, held))}. Start the freeze after that.`;
+      throw conflict('usedInFreeze', message, 'startsOn');
+    }
+    await dropBookings(tx, inside, now);
+    await replaceFreezes(tx, pass.id, [...freezes, { ...range, id: newId(), membershipId, createdAt: now }]);
+    await updatePass(tx, pass.id, { endsOn });
+    return readMembership(tx, pass.id, now);
+  });
+
+/** The pass ends sooner again, so bookings after its new last day are cancelled. */
+export const endFreeze = (
+  { database, clock }: Context,
+  actor: StaffActor,
+  membershipId: string,
+  freezeId: string,
+): Promise<DeskMembershipView> =>
+  database.write(async (tx) => {
+    const held = await lockPass(tx, clock, actor.facility.id, membershipId);
+    assertAlterable(held);
+    const ending = held.freezes.find(({ id }) => id === freezeId);
+    const { endsOn, freezes } = afterThawing(held.pass, held.freezes, found(ending, 'freeze'), held.today);
+    const beyond = held.future.filter((booking) => dayOf(booking, held) > endsOn);
+    await dropBookings(tx, beyond, held.now);
+    await replaceFreezes(tx, membershipId, freezes);
+    await updatePass(tx, membershipId, { endsOn });
+    return readMembership(tx, membershipId, held.now);
+  });

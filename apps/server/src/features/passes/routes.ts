@@ -1,0 +1,79 @@
+import { found } from '@facility/domain/refusal';
+import { z } from 'zod';
+import { day, id } from '../../http/fields';
+import { route } from '../../http/route';
+import { carryOverPass, voidCarriedOverPass } from './carryOver';
+import { changePass } from './changePass';
+import { endFreeze, freezePass } from './freezePass';
+import { deskMembershipView, readMemberships } from './membershipView';
+import { carriedOverPass, passChange, passChangeResult } from './schemas';
+import { transferPass } from './transferPass';
+
+export const passRoutes = [
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/carry-overs',
+    access: 'operator',
+    summary: 'Carry a pass over from an earlier system, with its balance',
+    body: carriedOverPass,
+    response: deskMembershipView,
+    status: 201,
+    handle: ({ context, actor, body }) => carryOverPass(context, actor, body),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/memberships/:membershipId',
+    access: 'operator',
+    summary: 'A member’s pass',
+    response: deskMembershipView,
+    async handle({ context, actor, params: { membershipId } }) {
+      const selection = { membershipId, facilityId: actor.facility.id };
+      const [pass] = await readMemberships(context.database.db, selection, context.clock.now());
+      return found(pass, 'pass');
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/memberships/:membershipId/void',
+    access: 'operator',
+    summary: 'Void an unused pass that was carried over by mistake',
+    response: deskMembershipView,
+    handle: ({ context, actor, params }) => voidCarriedOverPass(context, actor, params.membershipId),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/memberships/:membershipId/freezes',
+    access: 'operator',
+    summary: 'Freeze a pass for a range of days',
+    body: z.object({ startsOn: day, endsOn: day }),
+    response: deskMembershipView,
+    handle: ({ context, actor, params, body }) => freezePass(context, actor, params.membershipId, body),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/memberships/:membershipId/freezes/:freezeId/end',
+    access: 'operator',
+    summary: 'End a freeze early, or call off one that has not begun',
+    response: deskMembershipView,
+    handle: ({ context, actor, params }) => endFreeze(context, actor, params.membershipId, params.freezeId),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/memberships/:membershipId/transfer',
+    access: 'operator',
+    summary: 'Transfer what is left of a pass to another member',
+    body: z.object({ memberId: id }),
+    response: deskMembershipView,
+    handle: ({ context, actor, params, body }) =>
+      transferPass(context, actor, params.membershipId, body.memberId),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/memberships/:membershipId/change',
+    access: 'operator',
+    summary: 'Move a pass’s remaining value to another pass',
+    body: passChange,
+    response: passChangeResult,
+    handle: ({ context, actor, params, body }) => changePass(context, actor, params.membershipId, body),
+  }),
+];

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { amount, day, id, idempotencyKey, signedAmount } from '../../http/fields';
+import { deskMethod } from '../sales/schemas';
+import { deskMembershipView } from './membershipView';
+
+export const carriedOverPass = z.object({
+  memberId: id,
+  passTypeId: id,
+  originalPrice: amount,
+  /** For a session pass. The size is the pass type's unless given. */
+  totalSessions: z.int().min(1).max(1000).optional(),
+  remainingSessions: z.int().min(0).max(1000).optional(),
+  /** For a period pass. The days from start to end unless given. */
+  totalDays: z.int().min(1).max(3660).optional(),
+  startsOn: day,
+  endsOn: day,
+  idempotencyKey,
+});
+
+export const passChange = z.object({
+  passTypeId: id,
+  /** The agreed price of the new pass. The pass type's unless given. */
+  price: amount.optional(),
+  startsOn: day.optional(),
+  /** How the difference is paid, either way. */
+  method: deskMethod.default('cash'),
+  /** Who a difference to pay is credited to. Whoever has the old pass's sale, unless given. */
+  instructorId: id.nullish(),
+  /** The difference that the operator saw. The change is refused if it has moved since. */
+  expectedDifference: signedAmount.optional(),
+});
+
+export const passChangeResult = z.object({
+  /** `pending` while the payment service has the difference in hand. */
+  status: z.enum(['paid', 'pending']),
+  movedValue: z.int(),
+  difference: z.int(),
+  /** The new pass, or the old one while pending. */
+  membership: deskMembershipView,
+});
+
+export type CarriedOverPass = z.infer<typeof carriedOverPass>;
+export type PassChangeInput = z.infer<typeof passChange>;
+export type PassChangeResult = z.infer<typeof passChangeResult>;

@@ -1,0 +1,66 @@
+import { lengthOf, sharedDays } from '@facility/domain/passes/status';
+import { remainingValueOf } from '@facility/domain/passes/value';
+import { conflict } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import { personKey } from '../../database/locks';
+import type { StaffActor } from '../auth/access';
+import { assertNotClosed } from '../facilities/facility';
+import { assertNotDeleted, getMember } from '../members/memberRecord';
+import { insertPass } from './issuePass';
+import { assertAlterable, endPass, lockPass, usageOf } from './lockPass';
+import { readMembership } from './membershipView';
+import type { DeskMembershipView } from './membershipView';
+import { replaceFreezes } from './repository';
+
+/**
+ * The new holder's pass is the old one carried on: the same size, value, refunds, terms and end date. No payment
+ * is written, so nobody's sales change.
+ */
+export const transferPass = (
+  { database, clock }: Context,
+  actor: StaffActor,
+  membershipId: string,
+  memberId: string,
+): Promise<DeskMembershipView> =>
+  database.write(async (tx) => {
+    const facilityId = actor.facility.id;
+    const recipientKey = personKey(await getMember(tx, facilityId, memberId, 'memberId'));
+    const held = await lockPass(tx, clock, facilityId, membershipId, [recipientKey]);
+    const { pass, now, today } = held;
+    assertNotClosed(held.facility);
+    assertAlterable(held);
+    assertNotDeleted(await getMember(tx, facilityId, memberId), 'memberId');
+    if (memberId === pass.memberId) {
+      throw conflict('sameHolder', 'That member already holds this pass.', 'memberId');
+    }
+    if (pass.endsOn < today)
+      throw conflict('passExpired', 'This pass has expired, so it cannot be transferred.');
+    const { unit, unused, remainingValue } = remainingValueOf(pass, usageOf(held));
+    if (unused === 0) throw conflict('passUsedUp', `This pass has no ${unit} left to transfer.`);
+
+    await endPass(tx, held, 'transferred');
+    const rest = sharedDays(pass, { startsOn: today, endsOn: pass.endsOn });
+    const successor = await insertPass(tx, {
+      ...pass,
+      ...rest,
+      memberId,
+      remainingSessions: unit === 'sessions' ? unused : null,
+      origin: 'transfer',
+      previousId: pass.id,
+      movedValue: remainingValue,
+      idempotencyKey: null,
+      createdAt: now,
+    });
+    // The end date already includes the days still to be frozen, so they go with it.
+    const freezes = held.freezes
+      .map((freeze) => ({
+        ...sharedDays(freeze, rest),
+        id: newId(),
+        membershipId: successor.id,
+        createdAt: now,
+      }))
+      .filter((freeze) => lengthOf(freeze) > 0);
+    await replaceFreezes(tx, successor.id, freezes);
+    return readMembership(tx, successor.id, now);
+  });

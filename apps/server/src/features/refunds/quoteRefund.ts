@@ -1,0 +1,32 @@
+import { refundWorkingOf } from '@facility/domain/passes/value';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import { fromJson } from '../../database/tables/columns';
+import type { StaffActor } from '../auth/access';
+import { readPassInHand, usageOf } from '../passes/lockPass';
+import { listInstructors } from '../staff/repository';
+import { assertRefundable } from './refundPass';
+import type { RefundQuote } from './schemas';
+import { listRefundSources } from './sources';
+
+/** The fee is the one in the terms that the pass was sold with. */
+export const quoteRefund = (
+  { database, clock }: Context,
+  { facility }: StaffActor,
+  membershipId: string,
+): Promise<RefundQuote> =>
+  database.snapshot(async (db) => {
+    const held = await readPassInHand(db, facility, membershipId, clock.now());
+    const { pass } = held;
+    assertRefundable(pass);
+    const instructors = await listInstructors(db, facility.id);
+    return {
+      ...refundWorkingOf(pass, usageOf(held), fromJson(pass.terms).refundFeePct),
+      futureBookings: held.future.length,
+      sources: (await listRefundSources(db, pass)).map((source) => ({
+        ...source,
+        paidOn: dayAt(source.paidAt ?? source.createdAt, facility.timeZone),
+        instructor: instructors.find(({ id }) => id === source.instructorId) ?? null,
+      })),
+    };
+  });

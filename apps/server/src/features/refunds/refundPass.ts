@@ -1,0 +1,59 @@
+import { formatMoney, sum } from '@facility/domain/money';
+import { conflict, invalid } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { StaffActor } from '../auth/access';
+import type { Pass } from '../passes/issuePass';
+import { assertNoRefundPending, lockPass } from '../passes/lockPass';
+import { readMembership } from '../passes/membershipView';
+import { findPaymentByKey } from '../passes/repository';
+import { keyReused } from '../sales/recordSale';
+import { completeRefundOrRefuse } from './completeRefund';
+import { listRefundParts } from './repository';
+import { reserveRefund } from './reserveRefund';
+import type { NewRefund, RefundResult } from './schemas';
+
+const NOT_REFUNDABLE: Partial<Record<Pass['state'], string>> = {
+  transferred: 'This pass was transferred. Only its present holder’s pass can be refunded.',
+  changed: 'This pass was changed for another. Refund the new one.',
+  voided: 'This pass was voided, so there is nothing to refund.',
+};
+
+/** A pass that a refund has ended can still have the rest of its price returned, such as the fee. */
+export function assertRefundable({ state }: Pass): void {
+  const message = NOT_REFUNDABLE[state];
+  if (message) throw conflict('passEnded', message);
+}
+
+export async function refundPass(
+  context: Context,
+  { facility, userId }: StaffActor,
+  membershipId: string,
+  input: NewRefund,
+): Promise<RefundResult> {
+  const { database, clock } = context;
+  if (input.amount === 0 && !input.endsPass) {
+    throw invalid('nothingToRefund', 'Enter an amount to refund, or end the pass.', 'amount');
+  }
+  const id = await database.write(async (tx) => {
+    const held = await lockPass(tx, clock, facility.id, membershipId);
+    const earlier = await findPaymentByKey(tx, userId, input.idempotencyKey);
+    if (earlier) {
+      const amount = sum((await listRefundParts(tx, earlier)).map((part) => part.amount));
+      const same =
+        earlier.type === 'refund' && earlier.membershipId === membershipId && amount === input.amount;
+      if (!same || Boolean(earlier.endsPass) !== input.endsPass) throw keyReused();
+      return earlier.id;
+    }
+    assertRefundable(held.pass);
+    assertNoRefundPending(held);
+    const refundable = held.pass.value - held.pass.refundedValue;
+    if (input.amount > refundable) {
+      const most = formatMoney(refundable, facility.currency);
+      const message = refundable > 0 ? `At most ${most} is left to refund.` : 'Nothing is left to refund.';
+      throw conflict('refundTooLarge', message, 'amount');
+    }
+    return reserveRefund(tx, held, { ...input, userId });
+  });
+  const status = await completeRefundOrRefuse(context, id);
+  return { id, status, membership: await readMembership(database.db, membershipId, clock.now()) };
+}

@@ -1,0 +1,120 @@
+import { formatDate, formatMonth, monthOf } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
+import { formatMoney, fromBasisPoints } from '@facility/domain/money';
+import { isLocked } from '@facility/domain/openMonth';
+import { mileageEarned, mileageShare } from '@facility/domain/passes/mileage';
+import { remainingValueOf, visitValueOf } from '@facility/domain/passes/value';
+import { conflict, invalid } from '@facility/domain/refusal';
+import type { PaymentMethod } from '@facility/domain/vocabulary';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import type { StaffActor } from '../auth/access';
+import { addMileage } from '../loyalty/mileage';
+import { assertNoRefundPending, readPassInHand } from '../passes/lockPass';
+import { updatePass, updatePayment } from '../passes/repository';
+import { assertDeskSale, editSale } from './editSale';
+import type { SaleEdit } from './editSale';
+import { paymentInstant } from './recordSale';
+import { listPassesOfSale, listRefundsOf } from './repository';
+import type { SaleCorrection, SaleView } from './schemas';
+
+const METHOD_NAMES: Record<PaymentMethod, string> = {
+  app: 'the app',
+  cash: 'cash',
+  card: 'card',
+  bankTransfer: 'bank transfer',
+};
+
+/** The pass that was sold, and each that it was transferred to, are worth what was really paid. */
+async function revaluePasses({ tx, facility, sale, now }: SaleEdit, difference: number): Promise<void> {
+  let movedValue: number | undefined;
+  for (const { id } of await listPassesOfSale(tx, sale.id)) {
+    const held = await readPassInHand(tx, facility, id, now);
+    const { pass, freezes } = held;
+    assertNoRefundPending(held);
+    if (pass.state === 'changed') {
+      throw conflict(
+        'passChangedSince',
+        'This pass was changed for another, whose price rests on this amount, so the amount cannot be corrected.',
+        'amount',
+      );
+    }
+    const value = pass.value + difference;
+    const visitValue = visitValueOf(value, pass.totalSessions);
+    const firstVisit = held.bookings[0] && dayAt(held.bookings[0].startsAt, facility.timeZone);
+    if (visitValue !== pass.visitValue && firstVisit && isLocked(facility, firstVisit)) {
+      throw conflict(
+        'visitValueLocked',
+        `This pass was used in ${formatMonth(monthOf(firstVisit))}, which is locked, so its value cannot change. To correct pay, add an adjustment to an open month.`,
+        'amount',
+      );
+    }
+    await updatePass(tx, id, { value, visitValue, movedValue });
+    const use = { today: dayAt(pass.endedAt ?? now, facility.timeZone), freezes, futureBookings: 0 };
+    movedValue = remainingValueOf({ ...pass, value, state: 'active' }, use).remainingValue;
+  }
+}
+
+async function correctAmount(edit: SaleEdit, amount: number): Promise<void> {
+  const { tx, facility, sale, now } = edit;
+  if (amount < sale.refundedAmount) {
+    const refunded = formatMoney(sale.refundedAmount, facility.currency);
+    throw conflict('belowRefunds', `${refunded} of this sale was refunded, so it cannot be less.`, 'amount');
+  }
+  await revaluePasses(edit, amount - sale.amount);
+  const earned = mileageEarned(amount, fromBasisPoints(sale.mileageBasisPoints));
+  const kept = (mileage: number, paid: number): number =>
+    mileage - mileageShare(mileage, sale.refundedAmount, paid);
+  await updatePayment(tx, sale.id, { amount, mileageEarned: earned });
+  await addMileage(tx, {
+    memberId: sale.memberId,
+    delta: kept(earned, amount) - kept(sale.mileageEarned, sale.amount),
+    reason: `Corrected with the sale of ${sale.passName}`,
+    paymentId: sale.id,
+    at: now,
+  });
+}
+
+async function correctDate({ tx, facility, sale, now }: SaleEdit, paidOn: Day): Promise<void> {
+  const paidAt = paymentInstant(facility, paidOn, now);
+  const [refund] = await listRefundsOf(tx, sale.id);
+  const refundedAt = refund?.createdAt ?? now;
+  const refundedOn = dayAt(refundedAt, facility.timeZone);
+  if (paidOn > refundedOn) {
+    const message = `This sale was refunded on ${formatDate(refundedOn)}, so it cannot be dated later.`;
+    throw conflict('afterRefund', message, 'paidOn');
+  }
+  await updatePayment(tx, sale.id, { paidAt: Math.min(paidAt, refundedAt) });
+}
+
+/** Puts right what was typed. It is no refund: the sale reads as if it had been entered this way. */
+export const correctSale = (
+  context: Context,
+  actor: StaffActor,
+  paymentId: string,
+  input: SaleCorrection,
+): Promise<SaleView> =>
+  editSale(context, actor, paymentId, async (edit) => {
+    const { tx, facility, sale } = edit;
+    assertDeskSale(sale);
+    const { amount = sale.amount, method = sale.method, paidOn = edit.paidOn } = input;
+    const money = (value: number): string => formatMoney(value, facility.currency);
+    const differences: string[] = [];
+    if (amount !== sale.amount) {
+      await correctAmount(edit, amount);
+      differences.push(`${money(sale.amount)} to ${money(amount)}`);
+    }
+    if (paidOn !== edit.paidOn) {
+      await correctDate(edit, paidOn);
+      differences.push(`${formatDate(edit.paidOn)} to ${formatDate(paidOn)}`);
+    }
+    if (method !== sale.method) {
+      await updatePayment(tx, sale.id, { method });
+      differences.push(`${METHOD_NAMES[sale.method]} to ${METHOD_NAMES[method]}`);
+    }
+    if (differences.length === 0) {
+      throw invalid('nothingToCorrect', 'Change the amount, the date or the method.', 'amount');
+    }
+    const summary = `Corrected the sale of ${sale.passName}: ${differences.join(', ')}. Reason: ${input.reason}`;
+    for (const month of new Set([edit.paidOn, paidOn].map(monthOf))) await edit.note({ summary, month });
+  });

@@ -1,0 +1,67 @@
+import { monthOf } from '@facility/domain/calendar';
+import type { Day, Instant } from '@facility/domain/calendar';
+import { assertMonthOpen } from '@facility/domain/openMonth';
+import { conflict } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import type { StaffActor } from '../auth/access';
+import { recordChange } from '../changes/recordChange';
+import type { Change } from '../changes/recordChange';
+import { lockFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { getSale } from './repository';
+import type { Sale } from './repository';
+import { readSale } from './saleView';
+import type { SaleView } from './schemas';
+
+export interface SaleEdit {
+  tx: Tx;
+  facility: Facility;
+  sale: Sale;
+  paidOn: Day;
+  now: Instant;
+  /** Records the change, on the statement of the sale's month and credit unless told otherwise. */
+  note(change: Pick<Change, 'summary'> & Partial<Change>): Promise<void>;
+}
+
+/** The lock is exclusive because one sale can stand behind the passes and visits of several people. */
+export function editSale(
+  { database, clock }: Context,
+  actor: StaffActor,
+  paymentId: string,
+  edit: (sale: SaleEdit) => Promise<void>,
+): Promise<SaleView> {
+  return database.write(async (tx) => {
+    const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
+    const sale = await getSale(tx, facility.id, paymentId);
+    if (sale.id !== paymentId) throw conflict('notASale', 'That is a refund. It follows its sale.');
+    if (sale.status === 'voided') throw conflict('saleVoided', 'This sale was voided.');
+    const paidOn = dayAt(sale.paidAt, facility.timeZone);
+    assertMonthOpen(facility, paidOn);
+    const now = clock.now();
+    const note: SaleEdit['note'] = (change) =>
+      recordChange(tx, {
+        facilityId: facility.id,
+        instructorIds: [sale.instructorId],
+        month: monthOf(paidOn),
+        subject: 'sale',
+        subjectId: sale.id,
+        memberId: sale.memberId,
+        userId: actor.userId,
+        at: now,
+        ...change,
+      });
+    await edit({ tx, facility, sale, paidOn, now, note });
+    return readSale(tx, facility, sale.id);
+  });
+}
+
+export function assertDeskSale(sale: Sale): void {
+  if (sale.method === 'app') {
+    throw conflict(
+      'paidInApp',
+      'This was paid in the app, so it can be refunded but not corrected or voided.',
+    );
+  }
+}

@@ -1,0 +1,84 @@
+import { monthOf } from '@facility/domain/calendar';
+import type { Day, Instant } from '@facility/domain/calendar';
+import { formatMoney, toBasisPoints } from '@facility/domain/money';
+import { assertMonthOpen } from '@facility/domain/openMonth';
+import { mileageEarned } from '@facility/domain/passes/mileage';
+import { conflict, invalid } from '@facility/domain/refusal';
+import type { Refusal } from '@facility/domain/refusal';
+import type { PaymentMethod } from '@facility/domain/vocabulary';
+import { dayAt, instantOf } from '@facility/domain/zones';
+import type { Tx } from '../../database/database';
+import { recordChange } from '../changes/recordChange';
+import type { Facility } from '../facilities/facility';
+import { addMileage, mileageRateOf } from '../loyalty/mileage';
+import type { Pass } from '../passes/issuePass';
+import { getInstructor } from '../staff/repository';
+import { insertSale } from './repository';
+
+export const keyReused = (): Refusal =>
+  conflict(
+    'keyReused',
+    'This form was already saved with other details. Go back and check what was recorded.',
+  );
+
+/** An earlier day's payment is placed at noon, which is that day in whatever way the clocks changed. */
+export function paymentInstant(facility: Facility, paidOn: Day, now: Instant): Instant {
+  const today = dayAt(now, facility.timeZone);
+  if (paidOn > today) throw invalid('futureSale', 'A sale cannot be dated in the future.', 'paidOn');
+  assertMonthOpen(facility, paidOn, 'paidOn');
+  return paidOn === today ? now : instantOf(paidOn, '12:00', facility.timeZone);
+}
+
+export interface DeskPayment {
+  id: string;
+  amount: number;
+  method: PaymentMethod;
+  paidOn: Day;
+  instructorId: string | null;
+  userId: string;
+  idempotencyKey?: string;
+}
+
+/** Money taken at the desk for a pass that has just been issued, and the mileage that it earns. */
+export async function recordSale(
+  tx: Tx,
+  facility: Facility,
+  pass: Pass,
+  payment: DeskPayment,
+): Promise<void> {
+  const { paidOn, userId, ...sale } = payment;
+  const { memberId, createdAt: now } = pass;
+  if (sale.instructorId) await getInstructor(tx, facility.id, sale.instructorId, 'instructorId');
+  const ratePct = await mileageRateOf(tx, memberId);
+  const earned = mileageEarned(sale.amount, ratePct);
+  await insertSale(tx, {
+    ...sale,
+    facilityId: facility.id,
+    memberId,
+    membershipId: pass.id,
+    passName: pass.name,
+    mileageEarned: earned,
+    mileageBasisPoints: toBasisPoints(ratePct),
+    createdBy: userId,
+    createdAt: now,
+    paidAt: paymentInstant(facility, paidOn, now),
+  });
+  await addMileage(tx, {
+    memberId,
+    delta: earned,
+    reason: `Earned on ${pass.name}`,
+    paymentId: sale.id,
+    at: now,
+  });
+  await recordChange(tx, {
+    facilityId: facility.id,
+    instructorIds: [sale.instructorId],
+    month: monthOf(paidOn),
+    subject: 'sale',
+    subjectId: sale.id,
+    memberId,
+    summary: `Recorded the sale of ${pass.name} for ${formatMoney(sale.amount, facility.currency)}.`,
+    userId,
+    at: now,
+  });
+}

@@ -1,0 +1,80 @@
+import type { Instant } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import type { Db, Tx } from '../../database/database';
+import type { NewRow } from '../../database/tables';
+import type { Pass } from '../passes/issuePass';
+import type { Payment } from '../passes/repository';
+
+export interface Sale extends Payment {
+  membershipId: string;
+  paidAt: Instant;
+}
+
+/** A purchase that went through. A refund's id finds the purchase that it belongs to. */
+export async function getSale(db: Db, facilityId: string, paymentId: string): Promise<Sale> {
+  const payment = await db
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .where('facilityId', '=', facilityId)
+    .where('status', 'in', ['paid', 'voided'])
+    .$narrowType<{ membershipId: string; paidAt: Instant }>()
+    .executeTakeFirst();
+  if (payment?.refundOf) return getSale(db, facilityId, payment.refundOf);
+  return found(payment?.type === 'purchase' ? payment : undefined, 'sale');
+}
+
+export async function insertSale(tx: Tx, sale: Omit<NewRow<'payments'>, 'type' | 'status'>): Promise<void> {
+  await tx
+    .insertInto('payments')
+    .values({ ...sale, type: 'purchase', status: 'paid' })
+    .execute();
+}
+
+/** Paid and pending, earliest first. */
+export const listRefundsOf = (db: Db, saleId: string): Promise<Payment[]> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('refundOf', '=', saleId)
+    .where('status', 'in', ['paid', 'pending'])
+    .orderBy('id')
+    .execute();
+
+/** The pass that was sold, and then each that it was transferred to. */
+export const listPassesOfSale = (db: Db, saleId: string): Promise<Pass[]> =>
+  db.selectFrom('memberships').selectAll().where('purchaseId', '=', saleId).orderBy('id').execute();
+
+/** Someone whose only pass was voided never joined. */
+export async function forgetJoining(tx: Tx, memberId: string): Promise<void> {
+  const held = tx
+    .selectFrom('memberships')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where('state', '<>', 'voided');
+  await tx
+    .updateTable('members')
+    .set({ joinedAt: null })
+    .where('id', '=', memberId)
+    .where((eb) => eb.not(eb.exists(held)))
+    .execute();
+}
+
+export interface SaleChange {
+  id: string;
+  summary: string;
+  at: Instant;
+  authorName: string;
+}
+
+/** Latest first. A change of credit has a row for each instructor that it touches. */
+export async function listSaleChanges(db: Db, saleId: string): Promise<SaleChange[]> {
+  const rows = await db
+    .selectFrom('changes')
+    .innerJoin('users', 'users.id', 'changes.userId')
+    .select(['changes.id', 'changes.subject', 'changes.summary', 'changes.at', 'users.name as authorName'])
+    .where('changes.subjectId', '=', saleId)
+    .orderBy('changes.id', 'desc')
+    .execute();
+  return rows.filter((row, index) => row.subject !== 'credit' || row.summary !== rows[index - 1]?.summary);
+}

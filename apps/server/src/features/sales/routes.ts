@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { id } from '../../http/fields';
+import { route } from '../../http/route';
+import { correctSale } from './correctSale';
+import { creditSale } from './creditSale';
+import { readSale } from './saleView';
+import { newSale, reason, saleCorrection, saleView } from './schemas';
+import { sellPass } from './sellPass';
+import { voidSale } from './voidSale';
+
+export const saleRoutes = [
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/sales',
+    access: 'operator',
+    summary: 'Sell a pass at the desk',
+    body: newSale,
+    response: saleView,
+    status: 201,
+    handle: ({ context, actor, body }) => sellPass(context, actor, body),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/sales/:paymentId',
+    access: 'operator',
+    summary: 'A sale with its refunds and changes, by its own id or a refund’s',
+    response: saleView,
+    handle: ({ context, actor, params }) => readSale(context.database.db, actor.facility, params.paymentId),
+  }),
+  route({
+    method: 'PATCH',
+    path: '/facilities/:facilityId/sales/:paymentId',
+    access: 'operator',
+    summary: 'Correct a desk sale’s amount, date or method',
+    body: saleCorrection,
+    response: saleView,
+    handle: ({ context, actor, params, body }) => correctSale(context, actor, params.paymentId, body),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/sales/:paymentId/void',
+    access: 'operator',
+    summary: 'Void a desk sale whose pass is unused',
+    body: z.object({ reason }),
+    response: saleView,
+    handle: ({ context, actor, params, body }) => voidSale(context, actor, params.paymentId, body.reason),
+  }),
+  route({
+    method: 'PUT',
+    path: '/facilities/:facilityId/sales/:paymentId/credit',
+    access: 'operator',
+    summary: 'Credit a sale to an instructor, or to nobody',
+    body: z.object({ instructorId: id.nullable() }),
+    response: saleView,
+    handle: ({ context, actor, params, body }) =>
+      creditSale(context, actor, params.paymentId, body.instructorId),
+  }),
+];

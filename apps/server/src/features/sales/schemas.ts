@@ -1,0 +1,66 @@
+import { CURRENCIES } from '@facility/domain/money';
+import { DESK_METHODS, PAYMENT_METHODS } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { amount, day, id, idempotencyKey, line } from '../../http/fields';
+
+export const deskMethod = z.enum(DESK_METHODS);
+export const reason = line(200);
+
+export const newSale = z.object({
+  memberId: id,
+  passTypeId: id,
+  amount,
+  method: deskMethod,
+  /** Today unless given. */
+  paidOn: day.optional(),
+  /** The day of payment unless given. */
+  startsOn: day.optional(),
+  instructorId: id.nullish(),
+  idempotencyKey,
+});
+
+export const saleCorrection = z.object({
+  amount: amount.optional(),
+  method: deskMethod.optional(),
+  paidOn: day.optional(),
+  reason,
+});
+
+const named = z.object({ id: z.string(), name: z.string() });
+
+export const saleView = z
+  .object({
+    id: z.string(),
+    status: z.enum(['paid', 'voided']),
+    member: named,
+    membershipId: z.string(),
+    passName: z.string(),
+    amount: z.int(),
+    currency: z.enum(CURRENCIES),
+    method: z.enum(PAYMENT_METHODS),
+    paidOn: day,
+    locked: z.boolean(),
+    instructor: named.nullable(),
+    couponDiscount: z.int(),
+    mileageUsed: z.int(),
+    mileageEarned: z.int(),
+    refundedAmount: z.int(),
+    refunds: z.array(
+      z.object({
+        id: z.string(),
+        status: z.enum(['paid', 'pending']),
+        amount: z.int(),
+        method: z.enum(PAYMENT_METHODS),
+        day,
+        reason: z.string().nullable(),
+      }),
+    ),
+    changes: z.array(
+      z.object({ id: z.string(), summary: z.string(), authorName: z.string(), day, time: z.string() }),
+    ),
+  })
+  .meta({ id: 'Sale' });
+
+export type NewSale = z.infer<typeof newSale>;
+export type SaleCorrection = z.infer<typeof saleCorrection>;
+export type SaleView = z.infer<typeof saleView>;
