@@ -62,7 +62,7 @@ test.each([
   ['126.978, 37.5665', 'latitudeRange'],
   ['37.5, 181', 'longitudeRange'],
 ])('refuses "%s" as %s', (typed, fault) => {
-  expect(parsePosition(typed)).toBe(fault);
+  expect(() => parsePosition(typed)).toThrow(expect.objectContaining({ code: fault }));
 });
 
 test('a formatted position reads back', () => {

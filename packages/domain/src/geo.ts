@@ -1,3 +1,5 @@
+import { invalid } from './refusal';
+
 export interface Position {
   lat: number;
   lng: number;
@@ -47,10 +49,11 @@ function degreesOf([sign, degrees, minutes, seconds, hemisphere]: (string | unde
   return (negative ? -1 : 1) * (whole + sixtieths / 60 + rest / 3600);
 }
 
-export type PositionFault = 'unreadable' | 'latitudeRange' | 'longitudeRange';
+const unreadable = (): Error =>
+  invalid('unreadable', 'Give the latitude, then the longitude, such as 37.5665, 126.9780.');
 
 /** Reads latitude then longitude as map apps copy them: decimals, degrees and minutes, or a link. */
-export function parsePosition(typed: string): Position | PositionFault {
+export function parsePosition(typed: string): Position {
   const text = typed
     .replace(/[″”]/g, '"')
     .replace(/[′’]/g, "'")
@@ -60,11 +63,14 @@ export function parsePosition(typed: string): Position | PositionFault {
     .trim()
     .toUpperCase();
   // "37,56" may be one number with a decimal comma.
-  if (/^[+-]?\d+,\d+$/.test(text)) return 'unreadable';
+  if (/^[+-]?\d+,\d+$/.test(text)) throw unreadable();
   const parts = PAIR.exec(MAP_LINK.exec(text)?.slice(1).join(' ') ?? text);
-  if (!parts) return 'unreadable';
+  if (!parts) throw unreadable();
   const position = { lat: degreesOf(parts.slice(1, 6)), lng: degreesOf(parts.slice(6)) };
-  if (Number.isNaN(position.lat + position.lng)) return 'unreadable';
-  if (Math.abs(position.lat) > 90) return 'latitudeRange';
-  return Math.abs(position.lng) > 180 ? 'longitudeRange' : position;
+  if (Number.isNaN(position.lat + position.lng)) throw unreadable();
+  if (Math.abs(position.lat) > 90) {
+    throw invalid('latitudeRange', 'The latitude comes first, and lies between −90 and 90.');
+  }
+  if (Math.abs(position.lng) > 180) throw invalid('longitudeRange', 'A longitude lies between −180 and 180.');
+  return position;
 }

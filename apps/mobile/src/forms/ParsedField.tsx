@@ -7,11 +7,14 @@ import { Field } from './Field';
 import { useField, type FieldProps } from './useField';
 
 interface ParsedFieldProps<Values extends FieldValues, Value>
-  extends FieldProps<Values>, Pick<InputProps, 'before' | 'inputMode' | 'placeholder' | 'autoFocus'> {
+  extends
+    FieldProps<Values>,
+    Pick<InputProps, 'before' | 'inputMode' | 'placeholder' | 'autoFocus' | 'maxLength'> {
   /** Throws a `Refusal` that says what is wrong. */
   parse: (text: string) => Value;
   print: (value: Value) => string;
   check?: (value: Value) => string | undefined | false;
+  onType?: () => void;
   after?: (value: Value | null, change: (value: Value) => void) => ReactNode;
 }
 
@@ -30,7 +33,7 @@ export function tryParse<Value>(
 export function ParsedField<Values extends FieldValues, Value>(
   props: ParsedFieldProps<Values, Value>,
 ): ReactNode {
-  const { form, name, label, hint, optional, disabled, parse, print, check, after, ...input } = props;
+  const { form, name, label, hint, optional, disabled, parse, print, check, onType, after, ...input } = props;
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string>();
   const reading = typed === undefined ? undefined : tryParse(typed, parse);
@@ -50,11 +53,12 @@ export function ParsedField<Values extends FieldValues, Value>(
         readOnly={disabled}
         autoCorrect={false}
         autoCapitalize="none"
-        maxLength={40}
+        maxLength={input.maxLength ?? 40}
         value={text}
         after={after?.(value, change)}
         onChangeText={(next) => {
           setTyped(next);
+          onType?.();
           change(tryParse(next, parse).value);
         }}
         onBlur={() => !reading?.problem && setTyped(undefined)}

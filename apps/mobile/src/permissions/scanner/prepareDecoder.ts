@@ -1,0 +1,2 @@
+/** Phones decode QR codes natively. */
+export const prepareDecoder = async (): Promise<void> => {};
