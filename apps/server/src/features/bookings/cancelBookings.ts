@@ -18,9 +18,11 @@ export async function cancelBookings(
   which: BookingSelection,
   { now, alert }: { now: Instant; alert?: Row<'alerts'>['kind'] },
 ): Promise<LiveBooking[]> {
+  const holders = await listLiveBookings(tx, which);
+  await takeLocks(tx, { people: holders.map(({ memberId, userId }) => personKey({ id: memberId, userId })) });
+  // Until its holder was locked, a booking could still move to another session.
   const chosen = await listLiveBookings(tx, which);
   await takeLocks(tx, {
-    people: chosen.map(({ memberId, userId }) => personKey({ id: memberId, userId })),
     sessions: chosen.map((booking) => booking.sessionId),
     passes: chosen.map((booking) => booking.membershipId),
   });

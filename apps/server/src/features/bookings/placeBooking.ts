@@ -24,13 +24,13 @@ async function choosePass(tx: Tx, memberId: string, visit: Visit): Promise<strin
   return pass.id;
 }
 
-/** `facility` comes from `lockFacility`. The person's, the session's and the pass's locks are taken here. */
-export async function placeBooking(
+/** Takes the seat and the pass's session, with the person's, the session's and the pass's locks. */
+export async function spendPassOnSeat(
   tx: Tx,
   facility: Facility,
   request: BookingRequest,
-): Promise<Row<'bookings'>> {
-  const { member, sessionId, now } = request;
+): Promise<{ session: Row<'sessions'>; membershipId: string }> {
+  const { member, sessionId } = request;
   const passes = request.membershipId ? [request.membershipId] : [];
   await takeLocks(tx, { people: [personKey(member)], sessions: [sessionId], passes });
   const session = found(await findSession(tx, facility.id, sessionId), 'session', 'sessionId');
@@ -45,5 +45,11 @@ export async function placeBooking(
 
   await claimSeat(tx, session, request);
   await addToBalance(tx, membershipId, -1);
-  return insertBooking(tx, session, { memberId: member.id, membershipId, createdAt: now });
+  return { session, membershipId };
+}
+
+/** `facility` comes from `lockFacility`. */
+export async function placeBooking(tx: Tx, facility: Facility, request: BookingRequest): Promise<Row<'bookings'>> {
+  const { session, membershipId } = await spendPassOnSeat(tx, facility, request);
+  return insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.now });
 }

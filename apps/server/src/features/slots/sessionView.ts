@@ -3,7 +3,7 @@ import type { Instant, Span } from '@facility/domain/calendar';
 import { CLASS_COLOURS, CLASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import { sql } from 'kysely';
-import type { SelectQueryBuilder } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import type { Row, Tables } from '../../database/tables';
@@ -56,9 +56,13 @@ export interface SessionRow
   instructorName: string | null;
 }
 
+/** A lapsed hold counts as no seat, though nobody has released it yet. */
+export const seatsTaken = (now: Instant): RawBuilder<number> =>
+  sql`sessions."bookedCount" - (select count(*) from holds where "sessionId" = sessions.id and "expiresAt" <= ${now})`;
+
 type SessionQuery = SelectQueryBuilder<Tables, 'sessions' | 'classTypes', SessionRow>;
 
-/** Sessions with what `toSessionView` needs: add `where` and `orderBy`. A lapsed hold counts as no seat. */
+/** Sessions with what `toSessionView` needs: add `where` and `orderBy`. */
 export const selectSessions = (db: Db, now: Instant): SessionQuery =>
   db
     .selectFrom('sessions')
@@ -82,10 +86,7 @@ export const selectSessions = (db: Db, now: Instant): SessionQuery =>
       sql<string | null>`(select name from instructors where id = sessions."instructorId")`.as(
         'instructorName',
       ),
-      sql<number>`sessions."bookedCount" -
-        (select count(*) from holds where "sessionId" = sessions.id and "expiresAt" <= ${now})`.as(
-        'bookedCount',
-      ),
+      seatsTaken(now).as('bookedCount'),
     ]);
 
 export const toSessionView = (row: SessionRow, timeZone: string): SessionView => ({

@@ -1,0 +1,87 @@
+import { daysFrom, overlaps } from '@facility/domain/calendar';
+import type { Day, Instant, Span } from '@facility/domain/calendar';
+import { clockTimeAt, spanOfDays } from '@facility/domain/zones';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+import { iso } from '../../http/fields';
+import type { Facility } from '../facilities/facility';
+import { freeTimesOf, resourcesOf } from './freeTime';
+import { listOccupants, readCatalog } from './repository';
+import type { Catalog } from './repository';
+import type { DaySlots } from './schemas';
+
+export interface SlotFilter {
+  from: Day;
+  to: Day;
+  instructorId?: string;
+  classTypeIds?: readonly string[];
+}
+
+type Slot = DaySlots['sessions'][number];
+type Time = DaySlots['free'][number]['times'][number];
+
+function offeringOf({ id, name, sport, kind, colour }: Row<'classTypes'>, { tickets }: Catalog): Pick<Slot, 'classType' | 'ticket'> {
+  const ticket = tickets.find((candidate) => fromJson(candidate.allowedClassTypeIds).includes(id));
+  return {
+    classType: { id, name, sport, kind, colour },
+    ticket: ticket ? { passTypeId: ticket.id, price: ticket.price } : null,
+  };
+}
+
+/** Most slots of a day share their times with others, so each instant is written out once. */
+function timeWriter(timeZone: string): (span: Span) => Time {
+  const written = new Map<Instant, { instant: string; clock: string }>();
+  const write = (at: Instant): { instant: string; clock: string } => {
+    const text = written.get(at) ?? { instant: iso(at), clock: clockTimeAt(at, timeZone) };
+    written.set(at, text);
+    return text;
+  };
+  return ({ startsAt, endsAt }) => {
+    const start = write(startsAt);
+    return { startsAt: start.instant, startTime: start.clock, endTime: write(endsAt).clock };
+  };
+}
+
+/** Each day's sessions that have not started, full ones too, and its free space and private lessons. */
+export async function listSlots(db: Db, facility: Facility, filter: SlotFilter, now: Instant): Promise<DaySlots[]> {
+  const { timeZone } = facility;
+  const days = daysFrom(filter.from, filter.to);
+  if (facility.closedAt !== null) return days.map((day) => ({ day, sessions: [], free: [] }));
+  const [catalog, allOccupants] = await Promise.all([
+    readCatalog(db, facility.id),
+    listOccupants(db, facility.id, spanOfDays(filter.from, filter.to, timeZone), now),
+  ]);
+  const offerings = new Map(
+    catalog.classTypes
+      .filter(({ id }) => filter.classTypeIds?.includes(id) ?? true)
+      .map((classType) => [classType.id, offeringOf(classType, catalog)]),
+  );
+  const instructors = new Map<string | null, Slot['instructor']>(
+    catalog.instructors.map(({ id, name }) => [id, { id, name }]),
+  );
+  const offer = (classTypeId: string, instructorId: string | null): Pick<Slot, 'classType' | 'ticket' | 'instructor'> | undefined => {
+    const offering = offerings.get(classTypeId);
+    if (!offering || (filter.instructorId && filter.instructorId !== instructorId)) return undefined;
+    return { ...offering, instructor: instructors.get(instructorId) ?? null };
+  };
+  const resources = resourcesOf(facility, catalog);
+  const toTime = timeWriter(timeZone);
+
+  return days.map((day) => {
+    const span = spanOfDays(day, day, timeZone);
+    const occupants = allOccupants.filter((session) => overlaps(session, span));
+    const sessions = occupants.flatMap((session) => {
+      const offered = offer(session.classTypeId, session.instructorId);
+      if (!offered || session.onDemand || session.startsAt <= now || session.startsAt < span.startsAt) return [];
+      return { sessionId: session.id, seatsLeft: session.capacity - session.bookedCount, ...offered, ...toTime(session) };
+    });
+    const free = resources.flatMap((resource) => {
+      const offered = offer(resource.classType.id, resource.instructor?.id ?? null);
+      if (!offered) return [];
+      const times = freeTimesOf(resource, { day, timeZone, occupants, now }).map(toTime);
+      return times.length > 0 ? { ...offered, minutes: resource.classType.minutes, times } : [];
+    });
+    return { day, sessions, free };
+  });
+}

@@ -1,0 +1,63 @@
+import { sessionStarted } from '@facility/domain/booking';
+import type { Instant, Span } from '@facility/domain/calendar';
+import { conflict, found } from '@facility/domain/refusal';
+import { dayAt, spanOfDays } from '@facility/domain/zones';
+import type { Db, Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import type { Row } from '../../database/tables';
+import { slotTaken } from '../bookings/claimSeat';
+import { reclaimLapsedSeats } from '../bookings/seatRepository';
+import { lockFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { freeTimesOf, resourcesOf } from './freeTime';
+import { insertSession, listOccupants, listSessionsWithLapsedHolds, readCatalog } from './repository';
+import type { Occupant } from './repository';
+import type { FreeChoice, SlotChoice } from './schemas';
+
+/** Booking a free slot creates a session, which nobody else may do at that facility meanwhile. */
+export const lockFacilityForSlot = (tx: Tx, facilityId: string, slot: SlotChoice | undefined): Promise<Facility> =>
+  lockFacility(tx, facilityId, slot && !('sessionId' in slot) ? 'exclusive' : 'shared');
+
+/** The session that booking a free slot would create. */
+export async function draftSession(db: Db, facility: Facility, choice: FreeChoice, now: Instant): Promise<Row<'sessions'>> {
+  const { timeZone } = facility;
+  const catalog = await readCatalog(db, facility.id);
+  const classType = found(catalog.classTypes.find(({ id }) => id === choice.classTypeId), 'class type', 'slot.classTypeId');
+  const instructorId = choice.instructorId ?? null;
+  const resource = resourcesOf(facility, { ...catalog, classTypes: [classType] }).find(
+    ({ instructor }) => (instructor?.id ?? null) === instructorId,
+  );
+  const startsAt = Date.parse(choice.startsAt);
+  if (startsAt <= now) throw sessionStarted();
+  const day = dayAt(startsAt, timeZone);
+  const spanAmong = (occupants: Occupant[]): Span | undefined =>
+    resource && freeTimesOf(resource, { day, timeZone, occupants, now }).find((free) => free.startsAt === startsAt);
+  if (!spanAmong([])) throw conflict('slotNotOffered', 'That time is not offered. Choose one of the free times.', 'slot');
+  const span = spanAmong(await listOccupants(db, facility.id, spanOfDays(day, day, timeZone), now));
+  if (!span) throw slotTaken();
+  return {
+    id: newId(),
+    facilityId: facility.id,
+    classTypeId: classType.id,
+    instructorId,
+    spaceId: classType.kind === 'space' ? classType.id : null,
+    seriesId: null,
+    ...span,
+    capacity: classType.capacity,
+    bookedCount: 0,
+    onDemand: 1,
+    createdAt: now,
+    cancelledAt: null,
+  };
+}
+
+/** The id of the chosen session, made now if the slot was free. `facility` comes from `lockFacilityForSlot`. */
+export async function resolveSlot(tx: Tx, facility: Facility, slot: SlotChoice, now: Instant): Promise<string> {
+  if ('sessionId' in slot) return slot.sessionId;
+  for (const sessionId of await listSessionsWithLapsedHolds(tx, facility.id, now)) {
+    await reclaimLapsedSeats(tx, sessionId, now);
+  }
+  const session = await draftSession(tx, facility, slot, now);
+  await insertSession(tx, session);
+  return session.id;
+}

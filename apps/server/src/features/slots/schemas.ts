@@ -1,0 +1,45 @@
+import { CURRENCIES } from '@facility/domain/money';
+import { CLASS_COLOURS } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { clockTime, day, id, instant } from '../../http/fields';
+import { classTypeLabel, instructorLabel } from './sessionView';
+
+/** A scheduled session, or a free time of a space or of an instructor. */
+export const slotChoice = z.union(
+  [
+    z.object({ sessionId: id }),
+    z.object({ classTypeId: id, instructorId: id.nullish(), startsAt: z.iso.datetime({ offset: true }) }),
+  ],
+  'Name a sessionId, or a classTypeId with the startsAt of one of its free slots.',
+);
+
+export type SlotChoice = z.infer<typeof slotChoice>;
+export type FreeChoice = Exclude<SlotChoice, { sessionId: string }>;
+
+const offering = {
+  classType: classTypeLabel,
+  instructor: instructorLabel.nullable(),
+  /** The cheapest one-time ticket that covers it. */
+  ticket: z.object({ passTypeId: z.string(), price: z.int() }).nullable(),
+};
+
+const time = { startsAt: instant, startTime: clockTime, endTime: clockTime };
+
+export const daySlots = z.object({
+  day,
+  sessions: z.array(z.object({ sessionId: z.string(), ...offering, ...time, seatsLeft: z.int() })),
+  free: z.array(z.object({ ...offering, minutes: z.int(), times: z.array(z.object(time)) })),
+});
+
+export type DaySlots = z.infer<typeof daySlots>;
+
+export const publicDaySlots = daySlots.extend({
+  today: day,
+  currency: z.enum(CURRENCIES),
+  canPayInApp: z.boolean(),
+});
+
+export const slotDays = z.object({
+  today: day,
+  days: z.array(z.object({ day, colours: z.array(z.enum(CLASS_COLOURS)) })),
+});
