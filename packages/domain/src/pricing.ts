@@ -15,7 +15,10 @@ export interface Bill {
 
 /** The coupon comes off first, then as much of the offered mileage as there is left to pay. */
 export function billFor(price: number, coupon: Discount | undefined, mileage: number): Bill {
-  const couponDiscount = Math.min(price, coupon?.discountAmount ?? percentOf(price, coupon?.discountPct ?? 0));
+  const couponDiscount = Math.min(
+    price,
+    coupon?.discountAmount ?? percentOf(price, coupon?.discountPct ?? 0),
+  );
   const mileageUsed = Math.min(price - couponDiscount, mileage);
   return { price, couponDiscount, mileageUsed, total: price - couponDiscount - mileageUsed };
 }

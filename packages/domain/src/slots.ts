@@ -9,7 +9,9 @@ export const FREE_SLOT_DAYS_AHEAD = 90;
 /** In order, with blocks that touch or overlap joined into one. */
 export function mergeBlocks(blocks: readonly WeeklyBlock[]): WeeklyBlock[] {
   const merged: WeeklyBlock[] = [];
-  for (const block of [...blocks].sort((a, b) => a.weekday - b.weekday || minutesOf(a.start) - minutesOf(b.start))) {
+  for (const block of [...blocks].sort(
+    (a, b) => a.weekday - b.weekday || minutesOf(a.start) - minutesOf(b.start),
+  )) {
     const last = merged.at(-1);
     if (last?.weekday !== block.weekday || last.end < block.start) merged.push({ ...block });
     else if (last.end < block.end) last.end = block.end;

@@ -47,6 +47,8 @@ export interface PaymentTables {
     reason: string | null;
     /** Unique for each `createdBy`. */
     idempotencyKey: string | null;
+    /** On a checkout: a hash of what was ordered, which a repeat of its key must match. */
+    orderHash: string | null;
     createdBy: string;
     createdAt: Instant;
     paidAt: Instant | null;

@@ -4,8 +4,9 @@ import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
+import { alertMembers } from '../alerts/repository';
 import { addToBalance } from './passRepository';
-import { insertAlert, listLiveBookings, markCancelled } from './repository';
+import { listLiveBookings, markCancelled } from './repository';
 import type { BookingSelection, LiveBooking } from './repository';
 import { giveSeatsBack } from './seatRepository';
 
@@ -32,8 +33,8 @@ export async function cancelBookings(
     if (!(await markCancelled(tx, booking.id, now))) continue;
     await giveSeatsBack(tx, booking.sessionId, 1, now);
     await addToBalance(tx, booking.membershipId, 1);
-    if (alert) await insertAlert(tx, booking, alert, now);
     cancelled.push(booking);
   }
+  if (alert) await alertMembers(tx, alert, cancelled, now);
   return cancelled;
 }

@@ -10,8 +10,8 @@ export interface HeldPass extends BookablePass {
 
 type PassRow = Pick<
   Row<'memberships'>,
-  'id' | 'state' | 'allowedClassTypeIds' | 'startsOn' | 'endsOn' | 'remainingSessions'
-> & { pendingRefunds: number; frozenFrom: string | null; frozenTo: string | null };
+  'id' | 'state' | 'allowedClassTypeIds' | 'startsOn' | 'endsOn' | 'remainingSessions' | 'refundPending'
+> & { frozenFrom: string | null; frozenTo: string | null };
 
 /** One of a member's passes, or all that have not been ended, as the booking rules need them. */
 export async function listBookablePasses(
@@ -21,19 +21,17 @@ export async function listBookablePasses(
 ): Promise<HeldPass[]> {
   const { rows } = await sql<PassRow>`
     select p.id, p.state, p."allowedClassTypeIds", p."startsOn", p."endsOn", p."remainingSessions",
-      f."startsOn" as "frozenFrom", f."endsOn" as "frozenTo",
-      (select count(*) from payments r where r."memberId" = p."memberId" and r."membershipId" = p.id
-        and r.type = 'refund' and r.status = 'pending') as "pendingRefunds"
+      p."refundPending", f."startsOn" as "frozenFrom", f."endsOn" as "frozenTo"
     from memberships p left join freezes f on f."membershipId" = p.id
     where p."memberId" = ${memberId} and ${membershipId ? sql`p.id = ${membershipId}` : sql`p.state = 'active'`}
   `.execute(db);
   const passes = new Map<string, HeldPass>();
-  for (const { frozenFrom, frozenTo, pendingRefunds, ...row } of rows) {
+  for (const { frozenFrom, frozenTo, ...row } of rows) {
     const earlier = passes.get(row.id)?.freezes ?? [];
     passes.set(row.id, {
       ...row,
       allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
-      refundPending: pendingRefunds > 0,
+      refundPending: row.refundPending === 1,
       freezes: frozenFrom && frozenTo ? [...earlier, { startsOn: frozenFrom, endsOn: frozenTo }] : earlier,
     });
   }
@@ -45,4 +43,15 @@ export async function addToBalance(tx: Tx, membershipId: string, sessions: numbe
   await sql`
     update memberships set "remainingSessions" = "remainingSessions" + ${sessions}
     where id = ${membershipId} and "remainingSessions" is not null`.execute(tx);
+}
+
+export async function findOwnPass(
+  db: Db,
+  userId: string,
+  membershipId: string,
+): Promise<Pick<Row<'memberships'>, 'facilityId' | 'memberId'> | undefined> {
+  const { rows } = await sql<{ facilityId: string; memberId: string }>`
+    select p."facilityId", p."memberId" from memberships p join members m on m.id = p."memberId"
+    where p.id = ${membershipId} and m."userId" = ${userId}`.execute(db);
+  return rows[0];
 }

@@ -49,7 +49,11 @@ export async function spendPassOnSeat(
 }
 
 /** `facility` comes from `lockFacility`. */
-export async function placeBooking(tx: Tx, facility: Facility, request: BookingRequest): Promise<Row<'bookings'>> {
+export async function placeBooking(
+  tx: Tx,
+  facility: Facility,
+  request: BookingRequest,
+): Promise<Row<'bookings'>> {
   const { session, membershipId } = await spendPassOnSeat(tx, facility, request);
   return insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.now });
 }

@@ -69,11 +69,27 @@ export async function markCancelled(tx: Tx, bookingId: string, now: Instant): Pr
   return numUpdatedRows === 1n;
 }
 
-export async function insertAlert(
+export async function reseatBooking(
   tx: Tx,
-  { id: bookingId, memberId }: Pick<Row<'bookings'>, 'id' | 'memberId'>,
-  kind: Row<'alerts'>['kind'],
-  now: Instant,
+  bookingId: string,
+  { id: sessionId, startsAt, endsAt }: Row<'sessions'>,
 ): Promise<void> {
-  await tx.insertInto('alerts').values({ id: newId(), memberId, bookingId, kind, createdAt: now }).execute();
+  await tx
+    .updateTable('bookings')
+    .set({ sessionId, startsAt, endsAt, status: 'reserved', cancelledAt: null })
+    .where('id', '=', bookingId)
+    .execute();
 }
+
+export type OwnBooking = Row<'bookings'> & Pick<Row<'memberships'>, 'terms'>;
+
+export const findOwnBooking = (db: Db, userId: string, bookingId: string): Promise<OwnBooking | undefined> =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('members', 'members.id', 'bookings.memberId')
+    .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
+    .selectAll('bookings')
+    .select('memberships.terms')
+    .where('bookings.id', '=', bookingId)
+    .where('members.userId', '=', userId)
+    .executeTakeFirst();

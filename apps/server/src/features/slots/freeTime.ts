@@ -35,11 +35,17 @@ export const resourcesOf = ({ openHours }: Facility, { classTypes, instructors }
 /** What is still free of a resource on a day. `occupants` covers at least that day. */
 export function freeTimesOf(
   { classType, instructor, hours }: Resource,
-  { day, timeZone, occupants, now }: { day: Day; timeZone: string; occupants: readonly Occupant[]; now: Instant },
+  {
+    day,
+    timeZone,
+    occupants,
+    now,
+  }: { day: Day; timeZone: string; occupants: readonly Occupant[]; now: Instant },
 ): Span[] {
   const weekday = weekdayOf(day);
   const blocks = hours.filter((block) => block.weekday === weekday);
-  if (blocks.length === 0 || day < (instructor?.hiredOn ?? day) || day > (instructor?.lastDay ?? day)) return [];
+  if (blocks.length === 0 || day < (instructor?.hiredOn ?? day) || day > (instructor?.lastDay ?? day))
+    return [];
   if (day > addDays(dayAt(now, timeZone), FREE_SLOT_DAYS_AHEAD)) return [];
   return freeSpans({
     blocks,

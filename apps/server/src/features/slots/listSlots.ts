@@ -21,7 +21,10 @@ export interface SlotFilter {
 type Slot = DaySlots['sessions'][number];
 type Time = DaySlots['free'][number]['times'][number];
 
-function offeringOf({ id, name, sport, kind, colour }: Row<'classTypes'>, { tickets }: Catalog): Pick<Slot, 'classType' | 'ticket'> {
+function offeringOf(
+  { id, name, sport, kind, colour }: Row<'classTypes'>,
+  { tickets }: Catalog,
+): Pick<Slot, 'classType' | 'ticket'> {
   const ticket = tickets.find((candidate) => fromJson(candidate.allowedClassTypeIds).includes(id));
   return {
     classType: { id, name, sport, kind, colour },
@@ -44,7 +47,12 @@ function timeWriter(timeZone: string): (span: Span) => Time {
 }
 
 /** Each day's sessions that have not started, full ones too, and its free space and private lessons. */
-export async function listSlots(db: Db, facility: Facility, filter: SlotFilter, now: Instant): Promise<DaySlots[]> {
+export async function listSlots(
+  db: Db,
+  facility: Facility,
+  filter: SlotFilter,
+  now: Instant,
+): Promise<DaySlots[]> {
   const { timeZone } = facility;
   const days = daysFrom(filter.from, filter.to);
   if (facility.closedAt !== null) return days.map((day) => ({ day, sessions: [], free: [] }));
@@ -60,7 +68,10 @@ export async function listSlots(db: Db, facility: Facility, filter: SlotFilter, 
   const instructors = new Map<string | null, Slot['instructor']>(
     catalog.instructors.map(({ id, name }) => [id, { id, name }]),
   );
-  const offer = (classTypeId: string, instructorId: string | null): Pick<Slot, 'classType' | 'ticket' | 'instructor'> | undefined => {
+  const offer = (
+    classTypeId: string,
+    instructorId: string | null,
+  ): Pick<Slot, 'classType' | 'ticket' | 'instructor'> | undefined => {
     const offering = offerings.get(classTypeId);
     if (!offering || (filter.instructorId && filter.instructorId !== instructorId)) return undefined;
     return { ...offering, instructor: instructors.get(instructorId) ?? null };
@@ -73,8 +84,14 @@ export async function listSlots(db: Db, facility: Facility, filter: SlotFilter, 
     const occupants = allOccupants.filter((session) => overlaps(session, span));
     const sessions = occupants.flatMap((session) => {
       const offered = offer(session.classTypeId, session.instructorId);
-      if (!offered || session.onDemand || session.startsAt <= now || session.startsAt < span.startsAt) return [];
-      return { sessionId: session.id, seatsLeft: session.capacity - session.bookedCount, ...offered, ...toTime(session) };
+      if (!offered || session.onDemand || session.startsAt <= now || session.startsAt < span.startsAt)
+        return [];
+      return {
+        sessionId: session.id,
+        seatsLeft: session.capacity - session.bookedCount,
+        ...offered,
+        ...toTime(session),
+      };
     });
     const free = resources.flatMap((resource) => {
       const offered = offer(resource.classType.id, resource.instructor?.id ?? null);

@@ -5,7 +5,10 @@ import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { seatsTaken } from './sessionView';
 
-export type Teacher = Pick<Row<'instructors'>, 'id' | 'name' | 'sports' | 'availability' | 'hiredOn' | 'lastDay'>;
+export type Teacher = Pick<
+  Row<'instructors'>,
+  'id' | 'name' | 'sports' | 'availability' | 'hiredOn' | 'lastDay'
+>;
 export type Ticket = Pick<Row<'passTypes'>, 'id' | 'price' | 'allowedClassTypeIds'>;
 
 export interface Catalog {
@@ -18,7 +21,9 @@ export interface Catalog {
 // Plain SQL throughout: a day's slots are the busiest read, and building queries would cost more than running them.
 export async function readCatalog(db: Db, facilityId: string): Promise<Catalog> {
   const [classTypes, instructors, tickets] = await Promise.all([
-    sql<Row<'classTypes'>>`select * from "classTypes" where "facilityId" = ${facilityId} order by id`.execute(db),
+    sql<Row<'classTypes'>>`select * from "classTypes" where "facilityId" = ${facilityId} order by id`.execute(
+      db,
+    ),
     sql<Teacher>`
       select id, name, sports, availability, "hiredOn", "lastDay" from instructors
       where "facilityId" = ${facilityId} order by id`.execute(db),
@@ -33,7 +38,12 @@ export async function readCatalog(db: Db, facilityId: string): Promise<Catalog> 
 export type Occupant = Omit<Row<'sessions'>, 'facilityId' | 'seriesId' | 'createdAt' | 'cancelledAt'>;
 
 /** The sessions that take up time within `span`. None lasts longer than a day. */
-export async function listOccupants(db: Db, facilityId: string, span: Span, now: Instant): Promise<Occupant[]> {
+export async function listOccupants(
+  db: Db,
+  facilityId: string,
+  span: Span,
+  now: Instant,
+): Promise<Occupant[]> {
   const { rows } = await sql<Occupant>`
     select id, "classTypeId", "instructorId", "spaceId", "startsAt", "endsAt", capacity, "onDemand",
       ${seatsTaken(now)} as "bookedCount"
@@ -44,7 +54,11 @@ export async function listOccupants(db: Db, facilityId: string, span: Span, now:
   return rows.filter((session) => !session.onDemand || session.bookedCount > 0);
 }
 
-export async function listSessionsWithLapsedHolds(db: Db, facilityId: string, now: Instant): Promise<string[]> {
+export async function listSessionsWithLapsedHolds(
+  db: Db,
+  facilityId: string,
+  now: Instant,
+): Promise<string[]> {
   const rows = await db
     .selectFrom('holds')
     .innerJoin('sessions', 'sessions.id', 'holds.sessionId')

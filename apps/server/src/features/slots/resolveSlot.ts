@@ -15,14 +15,26 @@ import type { Occupant } from './repository';
 import type { FreeChoice, SlotChoice } from './schemas';
 
 /** Booking a free slot creates a session, which nobody else may do at that facility meanwhile. */
-export const lockFacilityForSlot = (tx: Tx, facilityId: string, slot: SlotChoice | undefined): Promise<Facility> =>
-  lockFacility(tx, facilityId, slot && !('sessionId' in slot) ? 'exclusive' : 'shared');
+export const lockFacilityForSlot = (
+  tx: Tx,
+  facilityId: string,
+  slot: SlotChoice | undefined,
+): Promise<Facility> => lockFacility(tx, facilityId, slot && !('sessionId' in slot) ? 'exclusive' : 'shared');
 
 /** The session that booking a free slot would create. */
-export async function draftSession(db: Db, facility: Facility, choice: FreeChoice, now: Instant): Promise<Row<'sessions'>> {
+export async function draftSession(
+  db: Db,
+  facility: Facility,
+  choice: FreeChoice,
+  now: Instant,
+): Promise<Row<'sessions'>> {
   const { timeZone } = facility;
   const catalog = await readCatalog(db, facility.id);
-  const classType = found(catalog.classTypes.find(({ id }) => id === choice.classTypeId), 'class type', 'slot.classTypeId');
+  const classType = found(
+    catalog.classTypes.find(({ id }) => id === choice.classTypeId),
+    'class type',
+    'slot.classTypeId',
+  );
   const instructorId = choice.instructorId ?? null;
   const resource = resourcesOf(facility, { ...catalog, classTypes: [classType] }).find(
     ({ instructor }) => (instructor?.id ?? null) === instructorId,
@@ -31,8 +43,10 @@ export async function draftSession(db: Db, facility: Facility, choice: FreeChoic
   if (startsAt <= now) throw sessionStarted();
   const day = dayAt(startsAt, timeZone);
   const spanAmong = (occupants: Occupant[]): Span | undefined =>
-    resource && freeTimesOf(resource, { day, timeZone, occupants, now }).find((free) => free.startsAt === startsAt);
-  if (!spanAmong([])) throw conflict('slotNotOffered', 'That time is not offered. Choose one of the free times.', 'slot');
+    resource &&
+    freeTimesOf(resource, { day, timeZone, occupants, now }).find((free) => free.startsAt === startsAt);
+  if (!spanAmong([]))
+    throw conflict('slotNotOffered', 'That time is not offered. Choose one of the free times.', 'slot');
   const span = spanAmong(await listOccupants(db, facility.id, spanOfDays(day, day, timeZone), now));
   if (!span) throw slotTaken();
   return {
@@ -52,7 +66,12 @@ export async function draftSession(db: Db, facility: Facility, choice: FreeChoic
 }
 
 /** The id of the chosen session, made now if the slot was free. `facility` comes from `lockFacilityForSlot`. */
-export async function resolveSlot(tx: Tx, facility: Facility, slot: SlotChoice, now: Instant): Promise<string> {
+export async function resolveSlot(
+  tx: Tx,
+  facility: Facility,
+  slot: SlotChoice,
+  now: Instant,
+): Promise<string> {
   if ('sessionId' in slot) return slot.sessionId;
   for (const sessionId of await listSessionsWithLapsedHolds(tx, facility.id, now)) {
     await reclaimLapsedSeats(tx, sessionId, now);

@@ -26,7 +26,15 @@ export const slotRoutes = [
       const { day: from = today, instructorId, classTypeId } = query;
       const filter = { from, to: from, instructorId, classTypeIds: classTypeId ? [classTypeId] : undefined };
       const [slots] = await listSlots(database.db, facility, filter, clock.now());
-      return { day: from, sessions: [], free: [], ...slots, today, currency: facility.currency, canPayInApp: payments !== null };
+      return {
+        day: from,
+        sessions: [],
+        free: [],
+        ...slots,
+        today,
+        currency: facility.currency,
+        canPayInApp: payments !== null,
+      };
     },
   }),
   route({
@@ -42,11 +50,16 @@ export const slotRoutes = [
         throw invalid('badRange', `Ask for 1 to ${LONGEST_RANGE_DAYS} days at a time.`, 'to');
       }
       const facility = await getFacility(database.db, params.facilityId);
-      const days = (await listSlots(database.db, facility, query, clock.now())).map(({ day, sessions, free }) => {
-        const open = [...sessions.filter((session) => session.seatsLeft > 0), ...free];
-        return { day, colours: [...new Set(open.map((slot) => slot.classType.colour))] };
-      });
-      return { today: dayAt(clock.now(), facility.timeZone), days: days.filter(({ colours }) => colours.length > 0) };
+      const days = (await listSlots(database.db, facility, query, clock.now())).map(
+        ({ day, sessions, free }) => {
+          const open = [...sessions.filter((session) => session.seatsLeft > 0), ...free];
+          return { day, colours: [...new Set(open.map((slot) => slot.classType.colour))] };
+        },
+      );
+      return {
+        today: dayAt(clock.now(), facility.timeZone),
+        days: days.filter(({ colours }) => colours.length > 0),
+      };
     },
   }),
 ];

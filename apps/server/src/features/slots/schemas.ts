@@ -4,17 +4,20 @@ import { z } from 'zod';
 import { clockTime, day, id, instant } from '../../http/fields';
 import { classTypeLabel, instructorLabel } from './sessionView';
 
+export const freeChoice = z.object({
+  classTypeId: id,
+  instructorId: id.nullish(),
+  startsAt: z.iso.datetime({ offset: true }),
+});
+
 /** A scheduled session, or a free time of a space or of an instructor. */
 export const slotChoice = z.union(
-  [
-    z.object({ sessionId: id }),
-    z.object({ classTypeId: id, instructorId: id.nullish(), startsAt: z.iso.datetime({ offset: true }) }),
-  ],
+  [z.object({ sessionId: id }), freeChoice],
   'Name a sessionId, or a classTypeId with the startsAt of one of its free slots.',
 );
 
 export type SlotChoice = z.infer<typeof slotChoice>;
-export type FreeChoice = Exclude<SlotChoice, { sessionId: string }>;
+export type FreeChoice = z.infer<typeof freeChoice>;
 
 const offering = {
   classType: classTypeLabel,

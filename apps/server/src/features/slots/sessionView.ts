@@ -26,6 +26,14 @@ export const toLocalSpan = ({ startsAt, endsAt }: Span, timeZone: string): z.inf
   endTime: clockTimeAt(endsAt, timeZone),
 });
 
+export const localMoment = z.object({ at: instant, day, time: clockTime });
+
+export const toLocalMoment = (at: Instant, timeZone: string): z.infer<typeof localMoment> => ({
+  at: iso(at),
+  day: dayAt(at, timeZone),
+  time: clockTimeAt(at, timeZone),
+});
+
 export const classTypeLabel = z.object({
   id: z.string(),
   name: z.string(),

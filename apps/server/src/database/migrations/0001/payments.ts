@@ -24,6 +24,7 @@ export const payments: Statement[] = [
     "mileageBasisPoints" integer not null default 0,
     reason text,
     "idempotencyKey" text,
+    "orderHash" text,
     "createdBy" text not null references users (id),
     "createdAt" bigint not null,
     "paidAt" bigint,

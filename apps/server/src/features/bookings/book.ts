@@ -1,0 +1,45 @@
+import { found } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { Row } from '../../database/tables';
+import { assertOwnOrOperator } from '../auth/access';
+import type { StaffActor } from '../auth/access';
+import { getMember } from '../members/memberRecord';
+import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
+import type { FreeChoice, SlotChoice } from '../slots/schemas';
+import { findOwnPass } from './passRepository';
+import { placeBooking } from './placeBooking';
+
+export function bookWithPass(
+  { database, clock }: Context,
+  userId: string,
+  { membershipId, slot }: { membershipId: string; slot: SlotChoice },
+): Promise<Row<'bookings'>> {
+  return database.write(async (tx) => {
+    const pass = found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
+    const facility = await lockFacilityForSlot(tx, pass.facilityId, slot);
+    const now = clock.now();
+    const sessionId = await resolveSlot(tx, facility, slot, now);
+    return placeBooking(tx, facility, {
+      member: { id: pass.memberId, userId },
+      membershipId,
+      sessionId,
+      now,
+    });
+  });
+}
+
+/** An instructor can book only their own time. */
+export function bookSlotForMember(
+  { database, clock }: Context,
+  actor: StaffActor,
+  { memberId, membershipId, slot }: { memberId: string; membershipId?: string; slot: FreeChoice },
+): Promise<Row<'bookings'>> {
+  assertOwnOrOperator(actor, slot.instructorId ?? null);
+  return database.write(async (tx) => {
+    const facility = await lockFacilityForSlot(tx, actor.facility.id, slot);
+    const member = await getMember(tx, facility.id, memberId, 'memberId');
+    const now = clock.now();
+    const sessionId = await resolveSlot(tx, facility, slot, now);
+    return placeBooking(tx, facility, { member, membershipId, sessionId, now, byStaff: true });
+  });
+}

@@ -1,0 +1,101 @@
+// What a member can do with a booking of their own.
+import { whyCannotCancel } from '@facility/domain/booking';
+import type { Instant } from '@facility/domain/calendar';
+import { conflict, found, Refusal } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import { takeLocks } from '../../database/locks';
+import { fromJson } from '../../database/tables/columns';
+import type { Facility } from '../facilities/facility';
+import { getPass } from '../passes/repository';
+import { completeRefund } from '../refunds/completeRefund';
+import { reserveTicketRefund } from '../refunds/ticketRefund';
+import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
+import type { SlotChoice } from '../slots/schemas';
+import { cancelBookings } from './cancelBookings';
+import { spendPassOnSeat } from './placeBooking';
+import { findOwnBooking, reseatBooking } from './repository';
+import type { OwnBooking } from './repository';
+
+async function lockOwnBooking(
+  tx: Tx,
+  userId: string,
+  bookingId: string,
+  nextSlot?: SlotChoice,
+): Promise<{ facility: Facility; booking: OwnBooking }> {
+  const read = async (): Promise<OwnBooking> => found(await findOwnBooking(tx, userId, bookingId), 'booking');
+  const facility = await lockFacilityForSlot(tx, (await read()).facilityId, nextSlot);
+  await takeLocks(tx, { people: [userId] });
+  return { facility, booking: await read() };
+}
+
+async function cancelInTime(tx: Tx, booking: OwnBooking, now: Instant): Promise<void> {
+  const refusal = whyCannotCancel({ ...booking, ...fromJson(booking.terms) }, now);
+  if (refusal) throw refusal;
+  await cancelBookings(tx, { ids: [booking.id] }, { now });
+}
+
+export function cancelOwnBooking(
+  { database, clock }: Context,
+  userId: string,
+  bookingId: string,
+): Promise<void> {
+  return database.write(async (tx) => {
+    const { booking } = await lockOwnBooking(tx, userId, bookingId);
+    await cancelInTime(tx, booking, clock.now());
+  });
+}
+
+/** The old seat is given up first, so the new one may overlap it or need the pass's last session. */
+export function changeOwnBooking(
+  { database, clock }: Context,
+  userId: string,
+  bookingId: string,
+  slot: SlotChoice,
+): Promise<void> {
+  return database.write(async (tx) => {
+    const { facility, booking } = await lockOwnBooking(tx, userId, bookingId, slot);
+    const now = clock.now();
+    if ('sessionId' in slot) {
+      if (slot.sessionId === booking.sessionId)
+        throw conflict('sameSession', 'Choose a different session to change to.', 'slot');
+      await takeLocks(tx, { sessions: [booking.sessionId, slot.sessionId] });
+    }
+    await cancelInTime(tx, booking, now);
+    const { session } = await spendPassOnSeat(tx, facility, {
+      member: { id: booking.memberId, userId },
+      membershipId: booking.membershipId,
+      sessionId: await resolveSlot(tx, facility, slot, now),
+      now,
+    });
+    await reseatBooking(tx, booking.id, session);
+  });
+}
+
+export async function refundOwnTicket(context: Context, userId: string, bookingId: string): Promise<void> {
+  const refundId = await context.database.write(async (tx) => {
+    const { facility, booking } = await lockOwnBooking(tx, userId, bookingId);
+    const { membershipId } = booking;
+    await takeLocks(tx, { passes: [membershipId] });
+    const ticket = await getPass(tx, facility.id, membershipId);
+    if (ticket.state === 'refunded' || ticket.refundPending) return null;
+    if (ticket.kind !== 'oneTime' || ticket.origin !== 'app' || ticket.state !== 'active') {
+      throw conflict('refundAtDesk', 'Only a ticket bought in the app is refunded here. Ask at the desk.');
+    }
+    if (booking.status !== 'cancelled' || ticket.remainingSessions === 0) {
+      throw conflict(
+        'ticketInUse',
+        'This ticket is booked or used. Only a cancelled ticket can be refunded.',
+      );
+    }
+    const reason = 'Ticket cancelled by its holder';
+    return reserveTicketRefund(tx, { facility, membershipId, userId, reason, now: context.clock.now() });
+  });
+  if (refundId && (await completeRefund(context, refundId)) === 'failed') {
+    throw new Refusal(
+      'paymentFailed',
+      'refundFailed',
+      'The refund did not go through. You still have the ticket: try again.',
+    );
+  }
+}

@@ -1,0 +1,115 @@
+// The two ways in which a hold ends. Whichever takes the buyer's lock first wins, and the other finds no hold.
+import type { Instant } from '@facility/domain/calendar';
+import { mileageEarned } from '@facility/domain/passes/mileage';
+import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import { personKey, takeLocks } from '../../database/locks';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+import type { Json } from '../../database/tables/columns';
+import { addToBalance } from '../bookings/passRepository';
+import { insertBooking } from '../bookings/repository';
+import { findSession, giveSeatsBack } from '../bookings/seatRepository';
+import { lockFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { addMileage, mileageRateOf } from '../loyalty/mileage';
+import { issuePass } from '../passes/issuePass';
+import { getPayment, updatePayment } from '../passes/repository';
+import type { Payment } from '../passes/repository';
+import type { Offer } from './offer';
+import { findHold, getBuyer, removeHold, removeUnbookedSlot, returnCoupon } from './repository';
+
+interface Taken {
+  facility: Facility;
+  payment: Payment;
+  hold: Row<'holds'> | undefined;
+}
+
+async function takeHold(tx: Tx, paymentId: string): Promise<Taken> {
+  const { facilityId, memberId, createdBy } = await getPayment(tx, paymentId);
+  const facility = await lockFacility(tx, facilityId);
+  await takeLocks(tx, { people: [createdBy, personKey(await getBuyer(tx, memberId))] });
+  const sessionId = (await findHold(tx, paymentId))?.sessionId;
+  if (sessionId) await takeLocks(tx, { sessions: [sessionId] });
+  return { facility, hold: await removeHold(tx, paymentId), payment: await getPayment(tx, paymentId) };
+}
+
+async function giveEverythingBack(tx: Tx, payment: Payment, hold: Row<'holds'>, now: Instant): Promise<void> {
+  if (hold.sessionId) {
+    await giveSeatsBack(tx, hold.sessionId, 1, now);
+    await removeUnbookedSlot(tx, hold.sessionId);
+  }
+  await returnCoupon(tx, payment.id);
+  await addMileage(tx, {
+    memberId: payment.memberId,
+    delta: payment.mileageUsed,
+    reason: `Returned: ${payment.passName} was not bought`,
+    paymentId: payment.id,
+    at: now,
+  });
+}
+
+/** `recheckAt` is null only when the payment service has said that it took no money. */
+export function releaseHold(
+  { database, clock }: Context,
+  paymentId: string,
+  recheckAt: Instant | null,
+): Promise<void> {
+  return database.write(async (tx) => {
+    const { payment, hold } = await takeHold(tx, paymentId);
+    if (!hold) return;
+    await giveEverythingBack(tx, payment, hold, clock.now());
+    await updatePayment(tx, paymentId, { status: 'failed', recheckAt });
+  });
+}
+
+/** Issues the pass, and a ticket's booking. False if that can no longer be done: the money is then owed back. */
+export function confirmHold(
+  { database, clock }: Context,
+  paymentId: string,
+  providerRef: string | null,
+): Promise<boolean> {
+  return database.write(async (tx) => {
+    const { facility, payment, hold } = await takeHold(tx, paymentId);
+    const now = clock.now();
+    const refuse = async (): Promise<false> => {
+      if (hold) await giveEverythingBack(tx, payment, hold, now);
+      if (payment.status !== 'reversed')
+        await updatePayment(tx, paymentId, { status: 'failed', providerRef, recheckAt: now });
+      return false;
+    };
+    if (!hold || hold.expiresAt <= now || facility.closedAt !== null) return refuse();
+    const { memberId, amount: value } = payment;
+    if ((await getBuyer(tx, memberId)).deletedAt !== null) return refuse();
+    const { startsAt, ...offer } = fromJson(hold.offer as Json<Offer>);
+    const session = hold.sessionId ? await findSession(tx, facility.id, hold.sessionId) : undefined;
+    if (startsAt !== null && (session?.cancelledAt !== null || session.startsAt !== startsAt))
+      return refuse();
+
+    const pass = await issuePass(tx, {
+      ...offer,
+      facility,
+      memberId,
+      origin: 'app',
+      purchaseId: paymentId,
+      value,
+      now,
+    });
+    if (session) {
+      await addToBalance(tx, pass.id, -1);
+      await insertBooking(tx, session, { memberId, membershipId: pass.id, createdAt: now });
+    }
+    const earned = mileageEarned(value, await mileageRateOf(tx, memberId));
+    await addMileage(tx, { memberId, delta: earned, reason: `Earned on ${pass.name}`, paymentId, at: now });
+    await updatePayment(tx, paymentId, {
+      status: 'paid',
+      paidAt: now,
+      providerRef,
+      membershipId: pass.id,
+      instructorId: session?.instructorId ?? null,
+      mileageEarned: earned,
+      recheckAt: null,
+    });
+    return true;
+  });
+}

@@ -1,0 +1,75 @@
+// What a quote shows and a checkout enforces, worked out in one place.
+import { addDays } from '@facility/domain/calendar';
+import type { Day, Instant } from '@facility/domain/calendar';
+import { conflict, invalid } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import { createHash } from 'node:crypto';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+import type { PassTerms } from '../../database/tables/members';
+import { assertFacilityOpen, assertSessionBookable } from '../bookings/claimSeat';
+import type { Facility } from '../facilities/facility';
+import { termsOf } from '../passes/issuePass';
+import type { SlotChoice } from '../slots/schemas';
+import { findLastDayHeld } from './repository';
+
+/** Kept with the hold, so that the buyer gets what they accepted whatever is edited while they pay. */
+export interface Offer {
+  passType: Row<'passTypes'>;
+  terms: PassTerms;
+  startsOn: Day;
+  /** When a ticket's session starts. */
+  startsAt: Instant | null;
+}
+
+export const digest = (value: unknown): string =>
+  createHash('sha256').update(JSON.stringify(value)).digest('base64url');
+
+export const termsVersionOf = ({ passType, terms }: Offer): string =>
+  digest([terms, passType.sessions, passType.days, passType.allowedClassTypeIds]);
+
+export function assertOnSale(
+  facility: Facility,
+  passType: Row<'passTypes'>,
+  slot: SlotChoice | undefined,
+): void {
+  assertFacilityOpen(facility);
+  if (passType.archivedAt !== null)
+    throw conflict('notOnSale', 'That pass is no longer on sale.', 'passTypeId');
+  if (passType.kind === 'oneTime' && !slot)
+    throw invalid('slotRequired', 'Choose a slot for this ticket.', 'slot');
+  if (passType.kind !== 'oneTime' && slot) {
+    throw invalid('slotNotWanted', 'Buy this pass without a slot, then book with it.', 'slot');
+  }
+}
+
+type OfferedSession = Pick<
+  Row<'sessions'>,
+  'classTypeId' | 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'
+>;
+
+export async function offerFor(
+  db: Db,
+  facility: Facility,
+  passType: Row<'passTypes'>,
+  {
+    session,
+    memberId,
+    now,
+  }: { session: OfferedSession | undefined; memberId: string | undefined; now: Instant },
+): Promise<Offer> {
+  const offer = { passType, terms: termsOf(facility), startsAt: session?.startsAt ?? null };
+  if (session) {
+    assertSessionBookable(facility, session, { now });
+    if (!fromJson(passType.allowedClassTypeIds).includes(session.classTypeId)) {
+      throw conflict('classNotAllowed', 'This ticket does not cover that class.', 'passTypeId');
+    }
+    return { ...offer, startsOn: dayAt(session.startsAt, facility.timeZone) };
+  }
+  // Renewing a period pass early must not waste the days that are left of it.
+  const today = dayAt(now, facility.timeZone);
+  const heldUntil =
+    passType.kind === 'period' && memberId ? await findLastDayHeld(db, memberId, passType.id) : null;
+  return { ...offer, startsOn: heldUntil !== null && heldUntil >= today ? addDays(heldUntil, 1) : today };
+}

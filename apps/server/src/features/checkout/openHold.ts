@@ -1,0 +1,152 @@
+import type { Day } from '@facility/domain/calendar';
+import { formatMoney } from '@facility/domain/money';
+import { billFor } from '@facility/domain/pricing';
+import type { Bill } from '@facility/domain/pricing';
+import { conflict, found, invalid } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import type { Db, Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import { takeLocks } from '../../database/locks';
+import type { Row } from '../../database/tables';
+import { toJson } from '../../database/tables/columns';
+import { changeProfile } from '../account/profile';
+import { claimSeat } from '../bookings/claimSeat';
+import { findSession } from '../bookings/seatRepository';
+import type { Facility } from '../facilities/facility';
+import { addMileage } from '../loyalty/mileage';
+import { ensureMemberRecord } from '../members/memberRecord';
+import type { Member } from '../members/memberRecord';
+import { findPaymentByKey, updatePayment } from '../passes/repository';
+import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
+import { assertOnSale, digest, offerFor, termsVersionOf } from './offer';
+import { getPassTypeById, insertCheckout, listUsableCoupons } from './repository';
+import type { Order } from './schemas';
+
+/** How long a hold outlives the wait for the payment service, so that a busy server can still confirm it. */
+const HOLD_GRACE_MS = 30_000;
+
+export type OpenedCheckout =
+  | { paymentId: string; isRepeat: true }
+  | { paymentId: string; isRepeat: false; total: number; facility: Facility };
+
+async function billOf(db: Db, member: Member, price: number, order: Order, today: Day): Promise<Bill> {
+  const coupons = order.couponId ? await listUsableCoupons(db, member, today) : [];
+  const coupon = coupons.find(({ id }) => id === order.couponId);
+  if (order.couponId && !coupon) {
+    throw conflict('couponUnavailable', 'That coupon is used, has expired or is not yours.', 'couponId');
+  }
+  const bill = billFor(price, coupon, order.mileage ?? 0);
+  if (bill.mileageUsed > Math.max(0, member.mileage)) {
+    throw conflict('notEnoughMileage', 'You do not have that much mileage.', 'mileage');
+  }
+  return bill;
+}
+
+/** The earlier checkout with this key, unless it failed: the key then passes to the new attempt. */
+async function findRepeated(
+  tx: Tx,
+  userId: string,
+  key: string,
+  orderHash: string,
+): Promise<string | undefined> {
+  const earlier = await findPaymentByKey(tx, userId, key);
+  if (!earlier) return undefined;
+  if (earlier.orderHash !== null && (earlier.status === 'failed' || earlier.status === 'reversed')) {
+    await updatePayment(tx, earlier.id, { idempotencyKey: null });
+    return undefined;
+  }
+  if (earlier.orderHash === orderHash) return earlier.id;
+  throw conflict(
+    'keyReused',
+    'A different order was already placed with this key. Check your bookings and passes.',
+    'idempotencyKey',
+  );
+}
+
+/** Commits a pending payment that holds the seat, the coupon and the mileage. */
+export function openHold(context: Context, userId: string, order: Order): Promise<OpenedCheckout> {
+  const { passTypeId, slot, couponId, idempotencyKey, name, kioskPhone, country } = order;
+  const orderHash = digest([passTypeId, slot, couponId, order.mileage ?? 0]);
+  return context.database.write(async (tx): Promise<OpenedCheckout> => {
+    const passType = await getPassTypeById(tx, passTypeId);
+    const facility = await lockFacilityForSlot(tx, passType.facilityId, slot);
+    await takeLocks(tx, { people: [userId] });
+    const repeated = await findRepeated(tx, userId, idempotencyKey, orderHash);
+    if (repeated) return { paymentId: repeated, isRepeat: true };
+    assertOnSale(facility, passType, slot);
+
+    const now = context.clock.now();
+    if (name || kioskPhone) await changeProfile(tx, userId, { name, kioskPhone, country });
+    const member = await ensureMemberRecord(tx, facility.id, userId, now);
+    if (!member.name)
+      throw invalid('nameRequired', 'Enter your name, so that the facility knows who is coming.', 'name');
+
+    let session: Row<'sessions'> | undefined;
+    if (slot) {
+      const sessionId = await resolveSlot(tx, facility, slot, now);
+      await takeLocks(tx, { sessions: [sessionId] });
+      session = found(await findSession(tx, facility.id, sessionId), 'session', 'sessionId');
+    }
+    const offer = await offerFor(tx, facility, passType, { session, memberId: member.id, now });
+    if (session) await claimSeat(tx, session, { member, now });
+
+    const { total, couponDiscount, mileageUsed } = await billOf(
+      tx,
+      member,
+      passType.price,
+      order,
+      dayAt(now, facility.timeZone),
+    );
+    if ((order.expectedTotal ?? total) !== total) {
+      throw conflict(
+        'priceChanged',
+        `The total is now ${formatMoney(total, facility.currency)}. Nothing was charged.`,
+        'expectedTotal',
+      );
+    }
+    if (order.termsVersion !== undefined && order.termsVersion !== termsVersionOf(offer)) {
+      throw conflict(
+        'termsChanged',
+        'The terms have changed. Read them again before you pay.',
+        'termsVersion',
+      );
+    }
+    if (total > 0 && !context.payments) {
+      throw conflict('noPaymentService', 'This facility takes no payments in the app. Buy at the desk.');
+    }
+
+    const paymentId = newId();
+    const expiresAt = now + context.paymentTimeoutMs + HOLD_GRACE_MS;
+    await insertCheckout(
+      tx,
+      {
+        id: paymentId,
+        facilityId: facility.id,
+        memberId: member.id,
+        passName: passType.name,
+        type: 'purchase',
+        status: 'pending',
+        amount: total,
+        method: 'app',
+        couponDiscount,
+        mileageUsed,
+        idempotencyKey,
+        orderHash,
+        createdBy: userId,
+        createdAt: now,
+        recheckAt: expiresAt,
+      },
+      { sessionId: session?.id ?? null, offer: toJson(offer), expiresAt },
+      couponDiscount > 0 ? couponId : undefined,
+    );
+    await addMileage(tx, {
+      memberId: member.id,
+      delta: -mileageUsed,
+      reason: `Spent on ${passType.name}`,
+      paymentId,
+      at: now,
+    });
+    return { paymentId, isRepeat: false, total, facility };
+  });
+}

@@ -1,0 +1,92 @@
+import { bestPassFor, cancelDeadline, sessionFull, sessionStatusOf } from '@facility/domain/booking';
+import type { Instant } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Context } from '../../context';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+import { getUser } from '../account/repository';
+import { assertNoClash } from '../bookings/claimSeat';
+import { listBookablePasses } from '../bookings/passRepository';
+import { getFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { mileageRateOf } from '../loyalty/mileage';
+import { findMemberRecord } from '../members/memberRecord';
+import { lastValidDay } from '../passes/issuePass';
+import { readCatalog } from '../slots/repository';
+import { draftSession } from '../slots/resolveSlot';
+import type { SlotChoice } from '../slots/schemas';
+import { selectSessions, toLocalMoment, toLocalSpan } from '../slots/sessionView';
+import { assertOnSale, offerFor, termsVersionOf } from './offer';
+import { getPassTypeById, listUsableCoupons } from './repository';
+import type { Goods, Quote } from './schemas';
+
+async function previewSession(
+  db: Db,
+  facility: Facility,
+  slot: SlotChoice,
+  now: Instant,
+): Promise<Omit<Row<'sessions'>, 'createdAt'>> {
+  if (!('sessionId' in slot)) return draftSession(db, facility, slot, now);
+  const session = await selectSessions(db, now)
+    .where('sessions.id', '=', slot.sessionId)
+    .where('sessions.facilityId', '=', facility.id)
+    .executeTakeFirst();
+  return found(session, 'session', 'sessionId');
+}
+
+/** Everything that Checkout shows. It holds nothing, and refuses what the checkout would. */
+export async function quoteFor(
+  { database: { db }, clock, payments }: Context,
+  userId: string,
+  goods: Goods,
+): Promise<Quote> {
+  const now = clock.now();
+  const passType = await getPassTypeById(db, goods.passTypeId);
+  const facility = await getFacility(db, passType.facilityId);
+  assertOnSale(facility, passType, goods.slot);
+  const user = await getUser(db, userId);
+  const member = await findMemberRecord(db, facility.id, userId);
+  const session = goods.slot && (await previewSession(db, facility, goods.slot, now));
+  const offer = await offerFor(db, facility, passType, { session, memberId: member?.id, now });
+  const { classTypes, instructors } = await readCatalog(db, facility.id);
+  const today = dayAt(now, facility.timeZone);
+
+  let slot: Quote['slot'] = null;
+  if (session) {
+    await assertNoClash(db, session, { member: { id: member?.id ?? userId, userId }, now });
+    if (sessionStatusOf(session) === 'full') throw sessionFull();
+    const deadline = cancelDeadline(session.startsAt, offer.terms.cancelWindowHours);
+    const passes = member ? await listBookablePasses(db, member.id) : [];
+    slot = {
+      ...toLocalSpan(session, facility.timeZone),
+      classType: found(
+        classTypes.find(({ id }) => id === session.classTypeId),
+        'class type',
+      ),
+      instructor: instructors.find(({ id }) => id === session.instructorId) ?? null,
+      cancelDeadline: toLocalMoment(deadline, facility.timeZone),
+      canStillCancel: now <= deadline,
+      usablePassId:
+        bestPassFor(passes, { classTypeId: session.classTypeId, day: offer.startsOn })?.id ?? null,
+    };
+  }
+  const allowed = fromJson(passType.allowedClassTypeIds);
+  return {
+    facility: { ...facility, today },
+    passType,
+    classTypes: classTypes.filter(({ id, archivedAt }) => allowed.includes(id) && archivedAt === null),
+    startsOn: offer.startsOn,
+    endsOn: lastValidDay(passType, offer.startsOn),
+    slot,
+    coupons: member ? await listUsableCoupons(db, member, today) : [],
+    mileageBalance: Math.max(0, member?.mileage ?? 0),
+    mileageRatePct: member ? await mileageRateOf(db, member.id) : 0,
+    terms: offer.terms,
+    termsVersion: termsVersionOf(offer),
+    needsName: !user.name && !member?.listed,
+    needsPhone: !user.phone && !user.kioskPhone && !member?.phone,
+    canPayInApp: payments !== null,
+  };
+}

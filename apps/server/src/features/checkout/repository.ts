@@ -1,0 +1,137 @@
+import type { Day, Instant } from '@facility/domain/calendar';
+import { fromBasisPoints } from '@facility/domain/money';
+import { found } from '@facility/domain/refusal';
+import type { Db, Tx } from '../../database/database';
+import type { NewRow, Row } from '../../database/tables';
+import type { UsableCoupon } from './schemas';
+
+export async function getPassTypeById(db: Db, passTypeId: string): Promise<Row<'passTypes'>> {
+  const row = await db.selectFrom('passTypes').selectAll().where('id', '=', passTypeId).executeTakeFirst();
+  return found(row, 'pass type', 'passTypeId');
+}
+
+/** The member's own coupons and their level's, which they have neither used nor put into a checkout. */
+export async function listUsableCoupons(
+  db: Db,
+  member: Pick<Row<'members'>, 'id' | 'levelId'>,
+  today: Day,
+): Promise<UsableCoupon[]> {
+  const rows = await db
+    .selectFrom('coupons')
+    .select(['id', 'name', 'discountBasisPoints', 'discountAmount', 'expiresOn'])
+    .where((eb) => eb.or([eb('memberId', '=', member.id), eb('levelId', '=', member.levelId)]))
+    .where('archivedAt', 'is', null)
+    .where('expiresOn', '>=', today)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('couponUses')
+            .select('couponId')
+            .whereRef('couponId', '=', 'coupons.id')
+            .where('couponUses.memberId', '=', member.id),
+        ),
+      ),
+    )
+    .orderBy('expiresOn')
+    .orderBy('id')
+    .execute();
+  return rows.map(({ discountBasisPoints: points, ...coupon }) => ({
+    ...coupon,
+    discountPct: points === null ? null : fromBasisPoints(points),
+  }));
+}
+
+export async function findLastDayHeld(db: Db, memberId: string, passTypeId: string): Promise<Day | null> {
+  const { lastDay } = await db
+    .selectFrom('memberships')
+    .select((eb) => eb.fn.max<Day | null>('endsOn').as('lastDay'))
+    .where('memberId', '=', memberId)
+    .where('passTypeId', '=', passTypeId)
+    .where('state', '=', 'active')
+    .executeTakeFirstOrThrow();
+  return lastDay;
+}
+
+export async function insertCheckout(
+  tx: Tx,
+  payment: NewRow<'payments'>,
+  hold: Pick<Row<'holds'>, 'sessionId' | 'offer' | 'expiresAt'>,
+  couponId: string | undefined,
+): Promise<void> {
+  const owner = { paymentId: payment.id, memberId: payment.memberId };
+  await tx.insertInto('payments').values(payment).execute();
+  await tx
+    .insertInto('holds')
+    .values({ ...owner, ...hold })
+    .execute();
+  if (couponId)
+    await tx
+      .insertInto('couponUses')
+      .values({ ...owner, couponId, usedAt: payment.createdAt })
+      .execute();
+}
+
+export const findHold = (db: Db, paymentId: string): Promise<Row<'holds'> | undefined> =>
+  db.selectFrom('holds').selectAll().where('paymentId', '=', paymentId).executeTakeFirst();
+
+export const removeHold = (tx: Tx, paymentId: string): Promise<Row<'holds'> | undefined> =>
+  tx.deleteFrom('holds').where('paymentId', '=', paymentId).returningAll().executeTakeFirst();
+
+export async function returnCoupon(tx: Tx, paymentId: string): Promise<void> {
+  await tx.deleteFrom('couponUses').where('paymentId', '=', paymentId).execute();
+}
+
+/** A free slot that was never paid for leaves no trace in the schedule or on a statement. */
+export async function removeUnbookedSlot(tx: Tx, sessionId: string): Promise<void> {
+  await tx
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .where('onDemand', '=', 1)
+    .where('bookedCount', '=', 0)
+    .where((eb) =>
+      eb.not(eb.exists(eb.selectFrom('bookings').select('id').where('sessionId', '=', sessionId))),
+    )
+    .execute();
+}
+
+export const getBuyer = (db: Db, memberId: string): Promise<Row<'members'>> =>
+  db.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirstOrThrow();
+
+export async function findTicketBookingId(
+  db: Db,
+  memberId: string,
+  membershipId: string,
+): Promise<string | null> {
+  const booking = await db
+    .selectFrom('bookings')
+    .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
+    .select('bookings.id')
+    .where('bookings.memberId', '=', memberId)
+    .where('membershipId', '=', membershipId)
+    .where('memberships.kind', '=', 'oneTime')
+    .orderBy('bookings.id')
+    .limit(1)
+    .executeTakeFirst();
+  return booking?.id ?? null;
+}
+
+export const listPurchasesDue = (db: Db, now: Instant): Promise<Row<'payments'>[]> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('recheckAt', '<=', now)
+    .where('type', '=', 'purchase')
+    .orderBy('recheckAt')
+    .limit(20)
+    .execute();
+
+/** True for the one process that gets to ask the payment service this time round. */
+export async function claimRecheck(tx: Tx, paymentId: string, now: Instant, next: Instant): Promise<boolean> {
+  const { numUpdatedRows } = await tx
+    .updateTable('payments')
+    .set({ recheckAt: next })
+    .where('id', '=', paymentId)
+    .where('recheckAt', '<=', now)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}

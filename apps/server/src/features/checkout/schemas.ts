@@ -1,0 +1,80 @@
+import { CURRENCIES } from '@facility/domain/money';
+import { PASS_KINDS } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import { amount, country, day, id, idempotencyKey, line } from '../../http/fields';
+import { slotChoice } from '../slots/schemas';
+import { classTypeLabel, instructorLabel, localMoment, localSpan } from '../slots/sessionView';
+
+/** A one-time ticket needs a slot, and a pass takes none. */
+export const goods = z.object({ passTypeId: id, slot: slotChoice.optional() });
+
+export const order = goods.extend({
+  couponId: id.optional(),
+  /** The most to spend. What the bill does not need stays with the buyer. */
+  mileage: amount.optional(),
+  /** What the buyer was shown. If either no longer holds, nothing is charged. */
+  expectedTotal: amount.optional(),
+  termsVersion: z.string().max(64).optional(),
+  /** For a buyer whose profile lacks them. */
+  name: line().optional(),
+  kioskPhone: line(40).optional(),
+  country,
+  idempotencyKey,
+});
+
+export const usableCoupon = z.object({
+  id: z.string(),
+  name: z.string(),
+  discountPct: z.number().nullable(),
+  discountAmount: z.int().nullable(),
+  expiresOn: day,
+});
+
+export const quote = z.object({
+  facility: z.object({ id: z.string(), name: z.string(), currency: z.enum(CURRENCIES), today: day }),
+  passType: z.object({
+    id: z.string(),
+    name: z.string(),
+    kind: z.enum(PASS_KINDS),
+    sessions: z.int().nullable(),
+    price: z.int(),
+  }),
+  classTypes: z.array(classTypeLabel),
+  startsOn: day,
+  endsOn: day,
+  slot: localSpan
+    .extend({
+      classType: classTypeLabel,
+      instructor: instructorLabel.nullable(),
+      cancelDeadline: localMoment,
+      canStillCancel: z.boolean(),
+      /** A pass that the buyer already holds and could book it with. */
+      usablePassId: z.string().nullable(),
+    })
+    .nullable(),
+  coupons: z.array(usableCoupon),
+  mileageBalance: z.int(),
+  mileageRatePct: z.number(),
+  terms: z.object({ cancelWindowHours: z.number(), refundFeePct: z.number(), houseRules: z.string() }),
+  termsVersion: z.string(),
+  needsName: z.boolean(),
+  needsPhone: z.boolean(),
+  canPayInApp: z.boolean(),
+});
+
+export const receipt = z.object({
+  paymentId: z.string(),
+  membershipId: z.string(),
+  /** Null when a pass was bought. */
+  bookingId: z.string().nullable(),
+  amount: z.int(),
+  couponDiscount: z.int(),
+  mileageUsed: z.int(),
+  mileageEarned: z.int(),
+});
+
+export type Goods = z.infer<typeof goods>;
+export type Order = z.infer<typeof order>;
+export type UsableCoupon = z.infer<typeof usableCoupon>;
+export type Quote = z.infer<typeof quote>;
+export type Receipt = z.infer<typeof receipt>;

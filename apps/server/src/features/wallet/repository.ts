@@ -1,0 +1,57 @@
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+
+type Pass = Row<'memberships'>;
+
+export type Visit = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt'> &
+  Pick<Row<'classTypes'>, 'colour'> & { className: string; instructorName: string | null };
+
+export const listVisits = (db: Db, pass: Pass): Promise<Visit[]> =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+    .leftJoin('instructors', 'instructors.id', 'sessions.instructorId')
+    .select(['bookings.id', 'bookings.status', 'bookings.startsAt', 'bookings.endsAt', 'classTypes.colour'])
+    .select(['classTypes.name as className', 'instructors.name as instructorName'])
+    .where('bookings.memberId', '=', pass.memberId)
+    .where('bookings.membershipId', '=', pass.id)
+    .orderBy('bookings.id')
+    .execute();
+
+export const listPassPayments = (db: Db, pass: Pass): Promise<Row<'payments'>[]> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('memberId', '=', pass.memberId)
+    .where('membershipId', '=', pass.id)
+    .orderBy('id')
+    .execute();
+
+/** The pass that this one was transferred or changed into. */
+export const findSuccessor = async (db: Db, pass: Pass): Promise<Pass | undefined> =>
+  pass.state === 'transferred' || pass.state === 'changed'
+    ? db.selectFrom('memberships').selectAll().where('previousId', '=', pass.id).executeTakeFirst()
+    : undefined;
+
+export type Standing = Pick<Row<'members'>, 'id' | 'facilityId' | 'levelId' | 'mileage'> &
+  Pick<Row<'facilities'>, 'currency' | 'timeZone'> & {
+    facilityName: string;
+    levelName: string | null;
+    mileageBasisPoints: number | null;
+  };
+
+export const listStandings = (db: Db, userId: string): Promise<Standing[]> =>
+  db
+    .selectFrom('members')
+    .innerJoin('facilities', 'facilities.id', 'members.facilityId')
+    .leftJoin('levels', (on) =>
+      on.onRef('levels.id', '=', 'members.levelId').on('levels.archivedAt', 'is', null),
+    )
+    .select(['members.id', 'members.facilityId', 'members.levelId', 'members.mileage'])
+    .select(['facilities.name as facilityName', 'facilities.currency', 'facilities.timeZone'])
+    .select(['levels.name as levelName', 'levels.mileageBasisPoints'])
+    .where('members.userId', '=', userId)
+    .where('members.listed', '=', 1)
+    .orderBy('members.id')
+    .execute();

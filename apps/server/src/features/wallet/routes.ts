@@ -1,0 +1,76 @@
+import { found } from '@facility/domain/refusal';
+import { z } from 'zod';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { pageFields, pageOf, slicePage } from '../../http/paging';
+import { route } from '../../http/route';
+import { findOwnPass } from '../bookings/passRepository';
+import { membershipView, readMemberships } from '../passes/membershipView';
+import { getPass } from '../passes/repository';
+import { daySlots } from '../slots/schemas';
+import { benefits, readBenefits } from './benefits';
+import { historyEntry, readPassHistory } from './history';
+import { listPassSlots } from './passSlots';
+
+async function getOwnPass(db: Db, userId: string, membershipId: string): Promise<Row<'memberships'>> {
+  const { facilityId } = found(await findOwnPass(db, userId, membershipId), 'pass');
+  return getPass(db, facilityId, membershipId);
+}
+
+const page = z.object(pageFields);
+
+export const walletRoutes = [
+  route({
+    method: 'GET',
+    path: '/me/memberships',
+    access: 'signedIn',
+    summary: 'The user’s passes and tickets, current ones first',
+    query: page,
+    response: pageOf(membershipView),
+    handle: async ({ context: { database, clock }, actor: { userId }, query }) =>
+      slicePage(await readMemberships(database.db, { userId }, clock.now()), query),
+  }),
+  route({
+    method: 'GET',
+    path: '/me/memberships/:membershipId',
+    access: 'signedIn',
+    summary: 'One of the user’s passes',
+    response: membershipView,
+    handle: async ({ context: { database, clock }, actor: { userId }, params }) =>
+      found((await readMemberships(database.db, { userId, ...params }, clock.now()))[0], 'pass'),
+  }),
+  route({
+    method: 'GET',
+    path: '/me/memberships/:membershipId/history',
+    access: 'signedIn',
+    summary: 'A pass’s usage and payments, latest first',
+    query: page,
+    response: pageOf(historyEntry),
+    async handle({ context: { database, clock }, actor, params, query }) {
+      const pass = await getOwnPass(database.db, actor.userId, params.membershipId);
+      return slicePage(await readPassHistory(database.db, pass, clock.now()), query);
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/me/memberships/:membershipId/slots',
+    access: 'signedIn',
+    summary: 'What a pass can book in the next 14 days, by day',
+    query: page,
+    response: pageOf(daySlots),
+    async handle({ context: { database, clock }, actor, params, query }) {
+      const pass = await getOwnPass(database.db, actor.userId, params.membershipId);
+      return listPassSlots(database.db, pass, query, clock.now());
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/me/benefits',
+    access: 'signedIn',
+    summary: 'The user’s level, mileage and coupons at each facility',
+    query: page,
+    response: pageOf(benefits),
+    handle: async ({ context: { database, clock }, actor, query }) =>
+      slicePage(await readBenefits(database.db, actor.userId, clock.now()), query),
+  }),
+];
