@@ -1,6 +1,10 @@
 import type { Route } from '../http/route';
 import { accountRoutes } from './account/routes';
 import { alertRoutes } from './alerts/routes';
+import { bookingRoutes } from './bookings/routes';
+import { checkoutRoutes } from './checkout/routes';
+import { slotRoutes } from './slots/routes';
+import { walletRoutes } from './wallet/routes';
 import { checkInRoutes } from './checkin/routes';
 import { discoverRoutes } from './discover/routes';
 import { authRoutes } from './auth/routes';
@@ -25,6 +29,10 @@ export const ROUTES: Route[] = [
   ...accountRoutes,
   ...alertRoutes,
   ...authRoutes,
+  ...bookingRoutes,
+  ...checkoutRoutes,
+  ...slotRoutes,
+  ...walletRoutes,
   ...checkInRoutes,
   ...discoverRoutes,
   ...facilityRoutes,

@@ -15,6 +15,7 @@ import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { localMoment, seatsTaken, sessionView, toLocalMoment, toSessionView } from '../slots/sessionView';
 import type { SessionRow } from '../slots/sessionView';
+import { PENDING_REFUNDS } from './passRepository';
 
 export const bookingView = z
   .object({
@@ -54,15 +55,13 @@ interface BookingRow
     SessionRow,
     Pick<Row<'bookings'>, 'status' | 'membershipId' | 'checkInAt' | 'checkInMethod'>,
     Pick<Row<'facilities'>, 'areaText' | 'currency' | 'timeZone'>,
-    Pick<
-      Row<'memberships'>,
-      'terms' | 'remainingSessions' | 'state' | 'origin' | 'value' | 'refundedValue' | 'refundPending'
-    > {
+    Pick<Row<'memberships'>, 'terms' | 'remainingSessions' | 'state' | 'origin' | 'value' | 'refundedValue'> {
   bookingId: string;
   facilityName: string;
   passName: string;
   passKind: Row<'memberships'>['kind'];
   reviews: number;
+  pendingRefunds: number;
 }
 
 async function queryBookings(
@@ -79,7 +78,7 @@ async function queryBookings(
       b.id as "bookingId", b.status, b."membershipId", b."checkInAt", b."checkInMethod",
       f.name as "facilityName", f."areaText", f.currency, f."timeZone",
       p.name as "passName", p.kind as "passKind", p.terms, p."remainingSessions", p.state, p.origin, p.value,
-      p."refundedValue", p."refundPending",
+      p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",
       (select count(*) from reviews where "bookingId" = b.id) as reviews
     from members m
     join bookings b on b."memberId" = m.id
@@ -96,7 +95,7 @@ function ticketRefundOf(row: BookingRow): BookingView['ticketRefund'] {
   if (row.status !== 'cancelled' || row.passKind !== 'oneTime') return null;
   if (row.state === 'refunded') return { state: 'refunded', amount: row.refundedValue };
   if (row.state !== 'active' || row.remainingSessions === 0) return null;
-  if (row.refundPending) return { state: 'pending', amount: row.value };
+  if (row.pendingRefunds > 0) return { state: 'pending', amount: row.value };
   return { state: row.origin === 'app' ? 'available' : 'atDesk', amount: row.value - row.refundedValue };
 }
 

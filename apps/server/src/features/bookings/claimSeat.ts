@@ -6,6 +6,7 @@ import type { Refusal } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { assertNotClosed } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { findClash, reclaimLapsedSeats, takeSeatIfFree } from './seatRepository';
 import type { Booker } from './seatRepository';
@@ -19,10 +20,6 @@ export interface SeatRequest {
 
 export const slotTaken = (): Refusal => conflict('slotTaken', 'That time is no longer free. Choose another.');
 
-export function assertFacilityOpen(facility: Facility): void {
-  if (facility.closedAt !== null) throw conflict('facilityClosed', 'This facility has closed.');
-}
-
 export function assertSessionBookable(
   facility: Facility,
   session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
@@ -31,7 +28,7 @@ export function assertSessionBookable(
   if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
   assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
   if (byStaff) return;
-  assertFacilityOpen(facility);
+  assertNotClosed(facility);
   if (session.startsAt <= now) throw sessionStarted();
   if (session.onDemand && session.bookedCount > 0) throw slotTaken();
 }

@@ -1,14 +1,14 @@
 // What a member can do with a booking of their own.
 import { whyCannotCancel } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
-import { conflict, found, Refusal } from '@facility/domain/refusal';
+import { conflict, found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import { fromJson } from '../../database/tables/columns';
 import type { Facility } from '../facilities/facility';
 import { getPass } from '../passes/repository';
-import { completeRefund } from '../refunds/completeRefund';
+import { completeRefundOrRefuse } from '../refunds/completeRefund';
 import { reserveTicketRefund } from '../refunds/ticketRefund';
 import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
 import type { SlotChoice } from '../slots/schemas';
@@ -78,7 +78,7 @@ export async function refundOwnTicket(context: Context, userId: string, bookingI
     const { membershipId } = booking;
     await takeLocks(tx, { passes: [membershipId] });
     const ticket = await getPass(tx, facility.id, membershipId);
-    if (ticket.state === 'refunded' || ticket.refundPending) return null;
+    if (ticket.state === 'refunded') return null;
     if (ticket.kind !== 'oneTime' || ticket.origin !== 'app' || ticket.state !== 'active') {
       throw conflict('refundAtDesk', 'Only a ticket bought in the app is refunded here. Ask at the desk.');
     }
@@ -91,11 +91,5 @@ export async function refundOwnTicket(context: Context, userId: string, bookingI
     const reason = 'Ticket cancelled by its holder';
     return reserveTicketRefund(tx, { facility, membershipId, userId, reason, now: context.clock.now() });
   });
-  if (refundId && (await completeRefund(context, refundId)) === 'failed') {
-    throw new Refusal(
-      'paymentFailed',
-      'refundFailed',
-      'The refund did not go through. You still have the ticket: try again.',
-    );
-  }
+  await completeRefundOrRefuse(context, refundId);
 }

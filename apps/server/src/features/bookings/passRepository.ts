@@ -8,10 +8,14 @@ export interface HeldPass extends BookablePass {
   id: string;
 }
 
+/** How many refunds of the pass `p` are under way. */
+export const PENDING_REFUNDS = sql<number>`(select count(*) from payments r where r."memberId" = p."memberId"
+  and r."membershipId" = p.id and r.type = 'refund' and r.status = 'pending')`;
+
 type PassRow = Pick<
   Row<'memberships'>,
-  'id' | 'state' | 'allowedClassTypeIds' | 'startsOn' | 'endsOn' | 'remainingSessions' | 'refundPending'
-> & { frozenFrom: string | null; frozenTo: string | null };
+  'id' | 'state' | 'allowedClassTypeIds' | 'startsOn' | 'endsOn' | 'remainingSessions'
+> & { pendingRefunds: number; frozenFrom: string | null; frozenTo: string | null };
 
 /** One of a member's passes, or all that have not been ended, as the booking rules need them. */
 export async function listBookablePasses(
@@ -21,17 +25,17 @@ export async function listBookablePasses(
 ): Promise<HeldPass[]> {
   const { rows } = await sql<PassRow>`
     select p.id, p.state, p."allowedClassTypeIds", p."startsOn", p."endsOn", p."remainingSessions",
-      p."refundPending", f."startsOn" as "frozenFrom", f."endsOn" as "frozenTo"
+      ${PENDING_REFUNDS} as "pendingRefunds", f."startsOn" as "frozenFrom", f."endsOn" as "frozenTo"
     from memberships p left join freezes f on f."membershipId" = p.id
     where p."memberId" = ${memberId} and ${membershipId ? sql`p.id = ${membershipId}` : sql`p.state = 'active'`}
   `.execute(db);
   const passes = new Map<string, HeldPass>();
-  for (const { frozenFrom, frozenTo, ...row } of rows) {
+  for (const { frozenFrom, frozenTo, pendingRefunds, ...row } of rows) {
     const earlier = passes.get(row.id)?.freezes ?? [];
     passes.set(row.id, {
       ...row,
       allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
-      refundPending: row.refundPending === 1,
+      refundPending: pendingRefunds > 0,
       freezes: frozenFrom && frozenTo ? [...earlier, { startsOn: frozenFrom, endsOn: frozenTo }] : earlier,
     });
   }

@@ -8,7 +8,8 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { PassTerms } from '../../database/tables/members';
-import { assertFacilityOpen, assertSessionBookable } from '../bookings/claimSeat';
+import { assertSessionBookable } from '../bookings/claimSeat';
+import { assertNotClosed } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { termsOf } from '../passes/issuePass';
 import type { SlotChoice } from '../slots/schemas';
@@ -34,7 +35,7 @@ export function assertOnSale(
   passType: Row<'passTypes'>,
   slot: SlotChoice | undefined,
 ): void {
-  assertFacilityOpen(facility);
+  assertNotClosed(facility);
   if (passType.archivedAt !== null)
     throw conflict('notOnSale', 'That pass is no longer on sale.', 'passTypeId');
   if (passType.kind === 'oneTime' && !slot)

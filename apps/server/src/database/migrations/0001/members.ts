@@ -64,6 +64,7 @@ export const members: Statement[] = [
   )`,
   `create index memberships_by_member on memberships ("memberId", "endsOn")`,
   `create index memberships_by_end on memberships ("facilityId", "endsOn")`,
+  `create index memberships_by_predecessor on memberships ("previousId") where "previousId" is not null`,
   `create index memberships_by_purchase on memberships ("purchaseId")`,
   `create unique index memberships_by_key on memberships ("facilityId", "idempotencyKey")
     where "idempotencyKey" is not null`,
