@@ -19,7 +19,11 @@ export function useProfileSync(): Query<Profile> {
 }
 
 /** For a write whose next step needs the new profile, such as opening a facility that was just created. */
-export const reloadProfile = async (): Promise<void> => setProfile(await dataOf(api.GET('/me')));
+export async function reloadProfile(): Promise<Profile> {
+  const profile = await dataOf(api.GET('/me'));
+  setProfile(profile);
+  return profile;
+}
 
 export const requestCode = (body: Body<'/auth/otp/request'>): Promise<Reply<'/auth/otp/request', 'post'>> =>
   dataOf(api.POST('/auth/otp/request', { body }));

@@ -27,3 +27,5 @@ export { SummaryCard } from './SummaryCard';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { Toggle } from './Toggle';
+export { ShowMore } from './ShowMore';
+export { WeeklyHours } from './WeeklyHours';

@@ -4,13 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { requestCode, signIn, useServerConfig, type ServerConfig } from '../../api/account';
 import { Panel, PanelRow, Pill, Section, toastError } from '../../components';
 import { nameOf } from '../../locales';
-
-export const ROLE_ICONS = {
-  consumer: 'discover',
-  member: 'membership',
-  operator: 'facility',
-  instructor: 'staff',
-} as const;
+import { ROLE_ICONS } from './RoleField';
 
 /** One tap into the sample studio, which only a local server has. */
 export function SampleAccounts(): ReactNode {

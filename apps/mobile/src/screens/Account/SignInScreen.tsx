@@ -1,6 +1,5 @@
-import { ROLES, type Role } from '@facility/domain/vocabulary';
+import type { Role } from '@facility/domain/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,10 +8,10 @@ import { Button, Inline, Stack, Text, toast, toastError } from '../../components
 import { BrandMark } from '../../components/BrandMark';
 import { Gradient } from '../../components/Gradient';
 import { FieldScroller } from '../../components/keyboard';
-import { ChoiceField, ContactField, SubmitButton, useForm } from '../../forms';
-import { choicesOf } from '../../locales';
+import { ContactField, SubmitButton, useForm } from '../../forms';
 import { corner, space, useIsWide, useTheme } from '../../theme';
 import { CodeField } from './CodeField';
+import { RoleField } from './RoleField';
 import { SampleAccounts } from './SampleAccounts';
 
 interface Applicant {
@@ -46,7 +45,6 @@ function ContactStep({
       onSent(applicant, sentTo);
     },
   });
-  const role = useWatch({ control: form.control, name: 'role' });
   return (
     <>
       <Stack gap="none">
@@ -61,13 +59,7 @@ function ContactStep({
         autoComplete="username"
         submits
       />
-      <ChoiceField
-        form={form}
-        name="role"
-        label={t('account.signIn.role')}
-        hint={t(`account.signIn.roles.${role}`)}
-        options={choicesOf('role', ROLES)}
-      />
+      <RoleField form={form} />
       <SubmitButton form={form} submitLabel={t('account.signIn.sendCode')} />
       <SampleAccounts />
     </>

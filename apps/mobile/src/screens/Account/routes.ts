@@ -1,5 +1,10 @@
 import type { AreaRoutes } from '../../navigation/types';
 import { Placeholder } from '../Placeholder';
+import { AppearanceScreen } from './AppearanceScreen';
+import { MyAvailabilityScreen } from './MyAvailabilityScreen';
+import { NoFacilityScreen } from './NoFacilityScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { SettingsScreen, useHasUnreadNotices } from './SettingsScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -13,10 +18,15 @@ declare module '../../navigation/types' {
 }
 
 export const accountRoutes = {
-  Settings: { path: 'settings', component: Placeholder, audience: 'anyone' },
-  Profile: { path: 'settings/profile', component: Placeholder, audience: 'anyone' },
-  MyAvailability: { path: 'settings/availability', component: Placeholder, audience: 'anyone' },
-  Appearance: { path: 'settings/appearance', component: Placeholder, audience: 'anyone' },
+  Settings: {
+    path: 'settings',
+    component: SettingsScreen,
+    useAttention: useHasUnreadNotices,
+    audience: 'anyone',
+  },
+  Profile: { path: 'settings/profile', component: ProfileScreen, audience: 'anyone' },
+  MyAvailability: { path: 'settings/availability', component: MyAvailabilityScreen, audience: 'anyone' },
+  Appearance: { path: 'settings/appearance', component: AppearanceScreen, audience: 'anyone' },
   DeleteAccount: { path: 'settings/delete-account', component: Placeholder, audience: 'anyone' },
-  NoFacility: { path: 'welcome', component: Placeholder, audience: 'anyone' },
+  NoFacility: { path: 'welcome', component: NoFacilityScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

@@ -1,14 +1,25 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { InquiriesScreen, MyInquiriesScreen } from './inquiryLists';
+import { MyNoticesScreen } from './MyNoticesScreen';
+import { NoticesScreen } from './NoticesScreen';
+import { InquireScreen, InquiryThreadScreen } from './threadScreens';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Notices: undefined;
+    MyNotices: undefined;
     Inquiries: undefined;
+    InquiryThread: { inquiryId: string };
+    MyInquiries: undefined;
+    Inquire: { facilityId: string };
   }
 }
 
 export const messagesRoutes = {
-  Notices: { path: 'notices', component: Placeholder, audience: 'operator' },
-  Inquiries: { path: 'inquiries', component: Placeholder, audience: 'operator' },
+  Notices: { path: 'notices', component: NoticesScreen, audience: 'operator' },
+  MyNotices: { path: 'settings/notices', component: MyNoticesScreen, audience: 'anyone' },
+  Inquiries: { path: 'inquiries', component: InquiriesScreen, audience: 'operator' },
+  InquiryThread: { path: 'inquiries/:inquiryId', component: InquiryThreadScreen, audience: 'operator' },
+  MyInquiries: { path: 'settings/inquiries', component: MyInquiriesScreen, audience: 'anyone' },
+  Inquire: { path: 'facilities/:facilityId/inquire', component: InquireScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

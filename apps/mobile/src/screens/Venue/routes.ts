@@ -1,18 +1,22 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { FacilityDetailScreen } from './FacilityDetailScreen';
+import { InstructorDetailScreen } from './InstructorDetailScreen';
+import { ReviewScreen } from './ReviewScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     FacilityDetail: { facilityId: string };
     InstructorDetail: { instructorId: string };
-    Inquire: { facilityId: string };
     Review: { bookingId: string };
   }
 }
 
 export const venueRoutes = {
-  FacilityDetail: { path: 'facilities/:facilityId', component: Placeholder, audience: 'anyone' },
-  InstructorDetail: { path: 'instructors/:instructorId', component: Placeholder, audience: 'anyone' },
-  Inquire: { path: 'facilities/:facilityId/inquire', component: Placeholder, audience: 'anyone' },
-  Review: { path: 'bookings/:bookingId/review', component: Placeholder, audience: 'anyone' },
+  FacilityDetail: { path: 'facilities/:facilityId', component: FacilityDetailScreen, audience: 'anyone' },
+  InstructorDetail: {
+    path: 'instructors/:instructorId',
+    component: InstructorDetailScreen,
+    audience: 'anyone',
+  },
+  Review: { path: 'bookings/:bookingId/review', component: ReviewScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

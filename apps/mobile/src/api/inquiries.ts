@@ -1,0 +1,45 @@
+import { api } from './client';
+import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
+import type { Body, ItemOf, Reply } from './types';
+
+const OWN_THREAD = '/me/inquiries/{facilityId}';
+const THREAD = '/facilities/{facilityId}/inquiries/{inquiryId}';
+const MESSAGES = '/facilities/{facilityId}/inquiries/{inquiryId}/messages';
+
+export type Inquiry = ItemOf<'/me/inquiries'>;
+export type InquiryMessage = ItemOf<typeof OWN_THREAD>;
+export type MessageInput = Body<typeof OWN_THREAD>;
+
+export const useMyInquiries = (): PagedQuery<Inquiry> =>
+  usePagedQuery(['myInquiries'], (cursor) => api.GET('/me/inquiries', { params: { query: { cursor } } }));
+
+export const useMyMessages = (facilityId: string): PagedQuery<InquiryMessage> =>
+  usePagedQuery(['myInquiries', facilityId], (cursor) =>
+    api.GET(OWN_THREAD, { params: { path: { facilityId }, query: { cursor } } }),
+  );
+
+export const useInquire = (facilityId: string): Write<MessageInput> =>
+  useApiMutation((body) => api.POST(OWN_THREAD, { params: { path: { facilityId } }, body }));
+
+export const useInquiries = (facilityId: string, status: Inquiry['status']): PagedQuery<Inquiry> =>
+  usePagedQuery(['inquiries', facilityId, status], (cursor) =>
+    api.GET('/facilities/{facilityId}/inquiries', {
+      params: { path: { facilityId }, query: { cursor, status } },
+    }),
+  );
+
+interface ThreadPath {
+  facilityId: string;
+  inquiryId: string;
+}
+
+export const useInquiry = (path: ThreadPath): Query<Reply<typeof THREAD>> =>
+  useApiQuery(['inquiry', path], () => api.GET(THREAD, { params: { path } }));
+
+export const useInquiryMessages = (path: ThreadPath): PagedQuery<InquiryMessage> =>
+  usePagedQuery(['inquiry', path, 'messages'], (cursor) =>
+    api.GET(MESSAGES, { params: { path, query: { cursor } } }),
+  );
+
+export const useAnswerInquiry = (path: ThreadPath): Write<MessageInput> =>
+  useApiMutation(({ body }) => api.POST(MESSAGES, { params: { path }, body: { body } }));

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChangeProfile, useServerConfig } from '../../api/account';
+import { Panel, PanelRow, Section, toast } from '../../components';
+import { ContactField, FormPage, TextField, useForm } from '../../forms';
+import { useNav } from '../../navigation';
+import { useViewer } from '../../session';
+import { ChangeContactDialog, type Channel } from './ChangeContactDialog';
+
+const CHANNEL_ICONS = { phone: 'phone', email: 'mail' } as const;
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { back } = useNav();
+  const { profile } = useViewer();
+  const channels = useServerConfig().data?.signInChannels ?? [];
+  const changeProfile = useChangeProfile();
+  const [changing, setChanging] = useState<Channel>();
+  const form = useForm<{ name: string; kioskPhone: string; country: string }>({
+    defaults: { name: profile.name, kioskPhone: profile.kioskPhone ?? '' },
+    onSubmit: ({ kioskPhone, ...rest }) =>
+      changeProfile.mutateAsync({ ...rest, kioskPhone: (!profile.phone && kioskPhone.trim()) || undefined }),
+    onSaved: () => {
+      toast(t('common.saved'));
+      back();
+    },
+  });
+  return (
+    <FormPage title={t('account.profile.title')} form={form}>
+      <TextField form={form} name="name" label={t('account.profile.name')} autoComplete="name" />
+      {!profile.phone && (
+        <ContactField
+          form={form}
+          name="kioskPhone"
+          phoneOnly
+          optional={!profile.kioskPhone}
+          label={t('account.profile.kioskPhone')}
+          hint={t('account.profile.kioskPhoneHint')}
+        />
+      )}
+      <Section title={t('account.profile.signInWith')}>
+        <Panel>
+          {(['phone', 'email'] as const).map((channel) => (
+            <PanelRow
+              key={channel}
+              icon={CHANNEL_ICONS[channel]}
+              label={t(`account.signIn.${channel}`)}
+              detail={profile[channel] ?? t('account.profile.notSet')}
+              onPress={channels.includes(channel) ? () => setChanging(channel) : undefined}
+            />
+          ))}
+        </Panel>
+      </Section>
+      {changing && <ChangeContactDialog channel={changing} onClose={() => setChanging(undefined)} />}
+    </FormPage>
+  );
+}

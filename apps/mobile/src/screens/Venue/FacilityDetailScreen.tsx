@@ -1,0 +1,102 @@
+import { formatMoney } from '@facility/domain/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFacilityPage, type FacilityPage } from '../../api/venues';
+import {
+  Button,
+  Columns,
+  IconTile,
+  Inline,
+  Loaded,
+  Page,
+  Panel,
+  Section,
+  Text,
+  WeeklyHours,
+} from '../../components';
+import { useNav, type ScreenProps } from '../../navigation';
+import { FacilityNotices, Instructors, Passes } from './facilitySections';
+import { Introduction } from './Introduction';
+import { Photos } from './Photos';
+import { Reviews } from './Reviews';
+
+function Actions({ facility }: { facility: FacilityPage }): ReactNode {
+  const { t } = useTranslation();
+  const { go } = useNav();
+  const { id: facilityId, sellsInApp, lowestTicketPrice, currency } = facility;
+  const canBuy = sellsInApp && lowestTicketPrice !== null;
+  return (
+    <>
+      <Text variant="small" color="muted" align="center">
+        {canBuy
+          ? t('venue.ticketFrom', { price: formatMoney(lowestTicketPrice, currency) })
+          : t(sellsInApp ? 'venue.noTickets' : 'venue.buyAtDesk')}
+      </Text>
+      <Inline wrap>
+        <Button
+          grow
+          kind={canBuy ? 'secondary' : 'main'}
+          label={t('messages.inquiries.inquire')}
+          onPress={() => go('Inquire', { facilityId })}
+        />
+        {canBuy && (
+          <Button
+            grow
+            kind="main"
+            label={t('venue.buyTicket')}
+            onPress={() => go('SlotPicker', { facilityId })}
+          />
+        )}
+      </Inline>
+    </>
+  );
+}
+
+export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useFacilityPage(facilityId);
+  return (
+    <Page
+      wide
+      title={query.data?.name ?? t('venue.facility')}
+      footer={query.data && <Actions facility={query.data} />}
+    >
+      <Loaded query={query}>
+        {(facility) => (
+          <Columns
+            left={
+              <>
+                <Photos photoIds={facility.photoIds} name={facility.name} />
+                <Introduction
+                  leading={<IconTile name="location" size={48} />}
+                  headline={facility.areaText}
+                  rating={facility.rating}
+                  sports={facility.sports}
+                  about={facility.description}
+                />
+                <FacilityNotices facilityId={facilityId} />
+                <Passes facility={facility} />
+              </>
+            }
+            right={
+              <>
+                <Instructors facility={facility} />
+                <Reviews of={{ facilityId }} />
+                <Section title={t('venue.hours')}>
+                  <WeeklyHours blocks={facility.openHours} none={t('venue.closed')} />
+                </Section>
+                {!!facility.terms.houseRules && (
+                  <Section title={t('venue.houseRules')}>
+                    <Panel padded>
+                      <Text>{facility.terms.houseRules}</Text>
+                    </Panel>
+                  </Section>
+                )}
+              </>
+            }
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}

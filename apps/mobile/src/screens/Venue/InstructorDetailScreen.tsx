@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useInstructorPage, type InstructorPage } from '../../api/venues';
+import {
+  Avatar,
+  Button,
+  Columns,
+  IconTile,
+  Loaded,
+  Page,
+  Row,
+  Section,
+  Text,
+  WeeklyHours,
+} from '../../components';
+import { formatRelativeDay, formatTimeRange } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { Introduction } from './Introduction';
+import { Reviews } from './Reviews';
+
+function Classes({ instructor: { classes, today } }: { instructor: InstructorPage }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('venue.thisWeek')}>
+      {classes.length === 0 && <Text color="muted">{t('venue.noClasses')}</Text>}
+      {classes.map(({ sessionId, className, colour, day, startTime, endTime, seatsLeft }) => (
+        <Row
+          key={sessionId}
+          colour={colour}
+          title={className}
+          facts={[formatRelativeDay(day, today), formatTimeRange(startTime, endTime)]}
+          pill={
+            seatsLeft > 0
+              ? { label: t('venue.seatsLeft', { count: seatsLeft }), tone: 'accent' }
+              : { label: t('venue.full') }
+          }
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function InstructorDetailScreen({ instructorId }: ScreenProps<'InstructorDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { go } = useNav();
+  const query = useInstructorPage(instructorId);
+  const facilityId = query.data?.facilityId;
+  return (
+    <Page
+      wide
+      title={t('venue.instructor')}
+      footer={
+        facilityId && (
+          <Button
+            kind="main"
+            label={t('venue.seeSlots')}
+            onPress={() => go('SlotPicker', { facilityId, instructorId })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(instructor) => (
+          <Columns
+            left={
+              <>
+                <Introduction
+                  leading={<Avatar name={instructor.name} size={56} />}
+                  headline={instructor.name}
+                  rating={instructor.rating}
+                  sports={instructor.sports}
+                  about={instructor.bio}
+                />
+                <Row
+                  leading={<IconTile name="facility" />}
+                  title={instructor.facilityName}
+                  facts={[instructor.areaText]}
+                  onPress={() => go('FacilityDetail', { facilityId: instructor.facilityId })}
+                />
+                <Classes instructor={instructor} />
+              </>
+            }
+            right={
+              <>
+                {instructor.availability.length > 0 && (
+                  <Section title={t('venue.timetable')}>
+                    <WeeklyHours blocks={instructor.availability} none={t('venue.unavailable')} />
+                  </Section>
+                )}
+                <Reviews of={{ instructorId }} />
+              </>
+            }
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,77 @@
+import { expect, expectAccessible, saveScreenshots, test } from './support';
+
+test('a notice reaches a member, and the operator sees that it was read', async ({
+  app,
+  page,
+  studio,
+  anotherDevice,
+}) => {
+  const facility = await studio.facility();
+  const member = await facility.member();
+  await facility.pass(member, await facility.passType([await facility.classType()]));
+
+  await app.open('/app/notices', facility.owner);
+  await page.getByRole('button', { name: 'New notice' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Closed on Friday');
+  await page.getByRole('button', { name: 'Post' }).click();
+  await expect(page.getByRole('alert')).toHaveText('Fill this in.');
+  await page.getByRole('textbox', { name: 'Message' }).fill('The floor is being sanded.');
+  await saveScreenshots(page, 'notice-editor');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Post' }).click();
+  await expect(page.getByRole('button', { name: /Closed on Friday/ })).toContainText('Read by 0 of 1');
+
+  const phone = await anotherDevice();
+  await phone.open('/app/settings', member);
+  await expect(phone.page.getByRole('tab', { name: 'Settings, needs attention' })).toBeVisible();
+  await phone.page.getByRole('button', { name: 'Notices' }).click();
+  await phone.page.getByRole('button', { name: /Closed on Friday/ }).click();
+  await expect(phone.page.getByRole('dialog')).toContainText('The floor is being sanded.');
+  await expect(phone.page.getByText('New', { exact: true })).toBeHidden();
+
+  await page.reload();
+  await page.getByRole('button', { name: /Read by 1 of 1/ }).click();
+  await page.getByRole('button', { name: 'Delete notice' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No notices yet')).toBeVisible();
+});
+
+test('an inquiry is answered, and one sent offline is kept and never replayed', async ({
+  app,
+  page,
+  studio,
+  anotherDevice,
+}) => {
+  const facility = await studio.facility();
+  const asker = await studio.person({ name: '' });
+  await app.open(`/app/facilities/${facility.id}`, asker);
+  await page.getByRole('button', { name: 'Inquire' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Sol Han');
+  const message = page.getByRole('textbox', { name: 'Message' });
+  await message.fill('Is there parking?');
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByRole('alert')).toHaveText("You're offline — try again");
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(message).toBeEmpty();
+  expect((await asker.get(`/me/inquiries/${facility.id}`)).items).toMatchObject([
+    { body: 'Is there parking?' },
+  ]);
+
+  const { page: desk, open } = await anotherDevice();
+  await open('/app/inquiries', facility.owner);
+  await saveScreenshots(desk, 'inquiries');
+  await desk.getByRole('button', { name: /Sol Han/ }).click();
+  await desk.getByRole('textbox', { name: 'Reply' }).fill('Yes, two hours free.');
+  await desk.getByRole('button', { name: 'Send' }).click();
+  await expect(desk.getByRole('textbox', { name: 'Reply' })).toBeEmpty();
+  await desk.getByRole('button', { name: 'Back' }).click();
+  await expect(desk.getByText('No open inquiries')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Yes, two hours free.')).toBeVisible();
+  await saveScreenshots(page, 'thread');
+  await expectAccessible(page);
+});
