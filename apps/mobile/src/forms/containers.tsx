@@ -18,6 +18,7 @@ export function SubmitButton({ form, submitLabel, submitDisabled, danger }: Subm
   return (
     <>
       {!!form.problem && <Banner tone="danger" message={form.problem} />}
+      {form.mayHideErrors && <Banner tone="warning" message={t('forms.checkFields')} />}
       <Button
         kind={danger ? 'danger' : 'main'}
         label={submitLabel ?? t('common.save')}

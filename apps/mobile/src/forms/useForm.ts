@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   useForm as useHookForm,
@@ -9,6 +8,8 @@ import {
 } from 'react-hook-form';
 import { fieldOf, messageOf } from '../api/errors';
 import { useIdempotency } from '../api/idempotency';
+
+const FIELDS_IN_SIGHT = 4;
 
 /** A field may start blank even where the saved value may not be. */
 type Draft<Values> = { [Key in keyof Values]?: Values[Key] | null };
@@ -27,6 +28,8 @@ export interface Submittable {
   busy: boolean;
   /** A failure that belongs to no field on screen. */
   problem: string | undefined;
+  /** A field is at fault, and the form is long enough for it to be scrolled out of sight. */
+  mayHideErrors: boolean;
   hasUnsavedChanges: () => boolean;
 }
 
@@ -92,7 +95,8 @@ export function useForm<Values extends FieldValues, Result = unknown>(
     ...form,
     submit,
     busy: isSubmitting,
-    problem: failure ?? (countErrors(errors) > 0 && shown.size > 2 ? t('forms.checkFields') : undefined),
+    problem: failure,
+    mayHideErrors: countErrors(errors) > 0 && shown.size > FIELDS_IN_SIGHT,
     hasUnsavedChanges: () => isDirty && !submitting.current && !justSaved.current,
     showField: (name) => {
       shown.add(name);

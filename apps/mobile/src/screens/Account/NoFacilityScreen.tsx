@@ -19,7 +19,7 @@ export function NoFacilityScreen(): ReactNode {
       <Empty
         icon="staff"
         title={t('account.noFacility.heading')}
-        message={t('account.noFacility.message', { contact: profile.phone ?? profile.email })}
+        message={t('account.noFacility.message', { contact: profile.phone ?? profile.email ?? '' })}
         action={{ label: t('account.noFacility.check'), icon: 'refresh', onPress: check }}
       />
     </Page>
