@@ -64,6 +64,6 @@ const MONTH_NAME = new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric
 /** "September 2026". */
 export const formatMonth = (month: Month): string => MONTH_NAME.format(utcMidnight(firstDayOf(month)));
 
-/** "1 Sep 2026". */
+/** "Sep 1, 2026". */
 export const formatDate = (day: Day): string =>
-  `${Number(day.slice(8))} ${formatMonth(monthOf(day)).slice(0, 3)} ${day.slice(0, 4)}`;
+  `${formatMonth(monthOf(day)).slice(0, 3)} ${Number(day.slice(8))}, ${day.slice(0, 4)}`;

@@ -82,7 +82,7 @@ export const classTypeNamesOf = (
   classTypes: readonly { id: string; name: string }[],
 ): string[] => classTypes.filter(({ id }) => rule.classTypeIds?.includes(id)).map(({ name }) => name);
 
-/** "from 1 Sep 2026", "from 1 Sep 2026 to 30 Sep 2026". */
+/** "from Sep 1, 2026", "from Sep 1, 2026 to Sep 30, 2026". */
 export const rulePeriod = ({ startsOn, endsOn }: PayRuleTerms): string =>
   `from ${formatDate(startsOn)}${endsOn ? ` to ${formatDate(endsOn)}` : ''}`;
 

@@ -5,7 +5,7 @@ import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import type { StaffActor } from '../auth/access';
 import { writeStaff } from '../payRules/editRules';
-import { deleteManager, insertManager, listManagers } from './repository';
+import { dropManagerRecord, insertManager, listManagers } from './repository';
 import { assertNotAmong, readStaffContact } from './staffContact';
 
 const MAX_MANAGERS = 100;
@@ -58,6 +58,6 @@ export const removeManager = (context: Context, actor: StaffActor, managerId: st
     // Someone added by phone and by e-mail holds two records, and either would keep their access.
     for (const manager of managers) {
       if (manager.id === managerId || (userId && manager.userId === userId))
-        await deleteManager(tx, manager.id);
+        await dropManagerRecord(tx, manager.id);
     }
   });

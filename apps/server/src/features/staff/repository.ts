@@ -43,7 +43,7 @@ export const listManagers = (db: Db, facilityId: string): Promise<Row<'managers'
 export const insertManager = (db: Db, row: NewRow<'managers'>): Promise<Row<'managers'>> =>
   db.insertInto('managers').values(row).returningAll().executeTakeFirstOrThrow();
 
-export async function deleteManager(db: Db, managerId: string): Promise<void> {
+export async function dropManagerRecord(db: Db, managerId: string): Promise<void> {
   await db.deleteFrom('managers').where('id', '=', managerId).execute();
 }
 
@@ -72,4 +72,20 @@ export const listSessionsFrom = (
     .where((eb) => eb.or([eb('onDemand', '=', 0), eb('bookedCount', '>', 0)]))
     .orderBy('startsAt')
     .orderBy('sessions.id')
+    .execute();
+
+/** When the person is booked, at any facility. */
+export const listBookedSpans = (
+  db: Db,
+  member: { id: string; userId: string | null },
+  within: Span,
+): Promise<Span[]> =>
+  db
+    .selectFrom('members')
+    .innerJoin('bookings', 'bookings.memberId', 'members.id')
+    .select(['startsAt', 'endsAt'])
+    .where(member.userId ? 'members.userId' : 'members.id', '=', member.userId ?? member.id)
+    .where('endsAt', '>', within.startsAt)
+    .where('startsAt', '<', within.endsAt)
+    .where('status', '<>', 'cancelled')
     .execute();

@@ -55,6 +55,6 @@ export const pay: Statement[] = [
     at bigint not null
   )`,
   `create index changes_by_month on changes ("facilityId", month, "instructorId")`,
-  `create index rule_changes_by_instructor on changes ("instructorId", id) where subject = 'rule'`,
+  `create index rule_changes_by_instructor on changes ("instructorId", "subjectId") where subject = 'rule'`,
   `create index changes_by_subject on changes ("subjectId")`,
 ];

@@ -1,0 +1,170 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { addDays, daysFrom } from '../calendar';
+import { Refusal } from '../refusal';
+import { isInForce, payRuleProblems } from '../settlement/payRule';
+import { ruleTerms } from '../settlement/testing/arbitraries';
+import { termsOf } from './bands';
+import { applyEdit, applyLastDay } from './edits';
+import type { EditableRule, RuleEdit } from './edits';
+import { rulesToPreview } from './preview';
+import { copyRules, currentRules } from './templates';
+
+const perClass: EditableRule = { id: 'class', kind: 'perGroupClass', amount: 20_000, startsOn: '2026-07-01' };
+const perMember: EditableRule = { id: 'member', kind: 'perMember', amount: 1_000, startsOn: '2026-07-01' };
+const raised = (startsOn: string) => ({ ...termsOf(perClass), amount: 25_000, startsOn });
+const limits = { lockedThrough: '2026-08', lastDay: null };
+const spans = (rules: EditableRule[]) =>
+  rules.map(({ amount, startsOn, endsOn }) => [amount, startsOn, endsOn]);
+const refusal = (code: string, field?: string) => expect.objectContaining({ code, extras: { field } });
+
+describe('changing from a date', () => {
+  const change = (rules, startsOn) =>
+    applyEdit(rules, { type: 'change', ruleIds: [rules[0].id], rules: [raised(startsOn)] }, limits);
+
+  it('ends the rule the day before its successor', () => {
+    expect(spans(change([perClass], '2026-09-16'))).toEqual([
+      [20_000, '2026-07-01', '2026-09-15'],
+      [25_000, '2026-09-16', undefined],
+    ]);
+  });
+
+  it('replaces a rule that starts that day, and never lengthens one that has ended', () => {
+    expect(spans(change([{ ...perClass, startsOn: '2026-09-16' }], '2026-09-16'))).toEqual([
+      [25_000, '2026-09-16', undefined],
+    ]);
+    expect(change([{ ...perClass, endsOn: '2026-07-31' }], '2026-09-16')[0].endsOn).toBe('2026-07-31');
+  });
+
+  it('is refused in a locked month, before the rule starts, and mid-month for a whole-month rule', () => {
+    expect(() => change([perClass], '2026-08-31')).toThrow(refusal('monthLocked', 'rules.0.startsOn'));
+    expect(() => change([{ ...perClass, startsOn: '2026-10-01' }], '2026-09-16')).toThrow(
+      refusal('changeBeforeStart', 'rules.0.startsOn'),
+    );
+    expect(() => change([perMember], '2026-09-16')).toThrow(refusal('wholeMonthRule', 'rules.0.startsOn'));
+  });
+});
+
+describe('a last day', () => {
+  const bonus = { ...perMember, id: 'bonus', amount: 7, endsOn: '2026-09-30' };
+  const later = { ...raised('2026-11-01'), id: 'later' };
+  const left = applyLastDay([perClass, perMember, bonus, later], '2026-09-10', limits);
+
+  it('ends rules on it, whole-month ones with its month, and drops later ones', () => {
+    expect(left.map((rule) => rule.endsOn)).toEqual(['2026-09-10', '2026-09-30', '2026-09-30']);
+  });
+
+  it('restores only what it cut short when it moves or is taken back', () => {
+    expect(applyLastDay(left, '2026-10-05', limits).map((rule) => rule.endsOn)).toEqual([
+      '2026-10-05',
+      '2026-10-31',
+      '2026-09-30',
+    ]);
+    expect(applyLastDay(left, null, limits)).toEqual([perClass, perMember, bonus]);
+  });
+
+  it('leaves a locked gap unpaid', () => {
+    expect(applyLastDay(left, null, { lockedThrough: '2026-10' })).toEqual(left);
+  });
+
+  it('bounds rules added afterwards', () => {
+    const add = (startsOn) =>
+      applyEdit([], { type: 'add', rules: [raised(startsOn)] }, { ...limits, lastDay: '2026-09-10' });
+    expect(add('2026-09-01')[0].endsOn).toBe('2026-09-10');
+    expect(() => add('2026-09-11')).toThrow(refusal('afterLastDay', 'rules.0.startsOn'));
+  });
+});
+
+it('no run of edits and last days changes a locked day or leaves an invalid rule', () => {
+  const lock = { lockedThrough: '2026-09', lastDay: null };
+  const lockedDays = (rules) =>
+    daysFrom('2026-08-25', '2026-09-30').map((day) =>
+      rules.filter((rule) => isInForce(rule, day)).map((rule) => ({ ...rule, endsOn: 0, plannedEnd: 0 })),
+    );
+  const day = fc.oneof(
+    fc.constantFrom('2026-09-30', '2026-10-01', '2026-10-31'),
+    fc.nat(70).map((n) => addDays('2026-09-01', n)),
+  );
+  const step = fc.tuple(
+    fc.constantFrom('add', 'change', 'correct', 'end', 'remove', 'leave'),
+    fc.nat(),
+    ruleTerms,
+    fc.option(day, { nil: undefined }),
+  );
+  const accepted = new Set();
+  fc.assert(
+    fc.property(fc.array(ruleTerms, { minLength: 1, maxLength: 4 }), fc.array(step), (first, steps) => {
+      let made = 0;
+      const saved = (rules) => rules.map((rule) => ({ ...rule, id: rule.id ?? `r${made++}` }));
+      let rules = saved(first);
+      const locked = lockedDays(rules);
+      for (const [type, pick, terms, date] of steps) {
+        const edit = {
+          type,
+          ruleIds: [rules[pick % rules.length]?.id],
+          endsOn: date,
+          ...(['end', 'remove'].includes(type) || {
+            rules: [{ ...terms, startsOn: date ?? terms.startsOn }],
+          }),
+        };
+        try {
+          rules = saved(
+            type === 'leave'
+              ? applyLastDay(rules, date ?? null, lock)
+              : applyEdit(rules, edit as RuleEdit, lock),
+          );
+          accepted.add(type);
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+        }
+      }
+      expect(lockedDays(rules)).toEqual(locked);
+      expect(rules.flatMap((rule) => payRuleProblems(rule))).toEqual([]);
+    }),
+    { seed: 2, numRuns: 300 },
+  );
+  expect(accepted.size).toBe(6);
+});
+
+describe('a preview', () => {
+  const forerunner = { ...perClass, id: 'old', amount: 18_000, startsOn: '2026-01-01', endsOn: '2026-06-30' };
+  const edit: RuleEdit = { type: 'change', ruleIds: ['class'], rules: [raised('2026-09-16')] };
+  const inForce = (month, change = edit) => {
+    const { rules, asIf } = rulesToPreview([forerunner, perClass, perMember], change, null, month);
+    return [
+      asIf,
+      rules.filter((rule) => isInForce(rule, `${month}-01`, `${month}-28`)).map((rule) => rule.amount),
+    ];
+  };
+
+  it('keeps the real dates from the month of the change', () => {
+    expect(inForce('2026-09')).toEqual([false, [20_000, 1_000, 25_000]]);
+  });
+
+  it('tries an earlier month at the new rate alone, whichever rule paid it then', () => {
+    expect(inForce('2026-08')).toEqual([true, [1_000, 25_000]]);
+    expect(inForce('2026-05')).toEqual([true, [25_000]]);
+  });
+
+  it('tries an earlier month without a rule that is ending, and with one that runs on', () => {
+    expect(inForce('2026-08', { type: 'end', ruleIds: ['class'], endsOn: '2026-09-30' })).toEqual([
+      true,
+      [1_000],
+    ]);
+    expect(inForce('2026-05', { type: 'end', ruleIds: ['old'] })).toEqual([true, [18_000]]);
+  });
+});
+
+it('a copy takes the rules that a leaver last had, and starts whole-month ones on the 1st', () => {
+  const rules = applyLastDay(
+    [{ ...perClass, amount: 1, startsOn: '2026-01-01', endsOn: '2026-06-30' }, perClass, perMember],
+    '2026-09-10',
+    limits,
+  );
+  expect(
+    spans(copyRules(currentRules({ rules, lastDay: '2026-09-10' }, '2026-12-01'), '2026-12-15')),
+  ).toEqual([
+    [20_000, '2026-12-15', undefined],
+    [1_000, '2026-12-01', undefined],
+  ]);
+});

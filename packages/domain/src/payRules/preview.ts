@@ -1,0 +1,46 @@
+import { addDays, firstDayOf, monthOf } from '../calendar';
+import type { Month } from '../calendar';
+import type { PayRuleTerms } from '../settlement/payRule';
+import { termsOf } from './bands';
+import { applyEdit, endedBy, namedIds } from './edits';
+import type { EditableRule, EditLimits, RuleEdit } from './edits';
+import { differenceOf } from './history';
+
+export interface RulesToPreview {
+  rules: EditableRule[];
+  /** The month is before the edit takes effect, so it is tried as if the edit had applied all that month. */
+  asIf: boolean;
+}
+
+const subjectOf = (rule: PayRuleTerms): string => JSON.stringify([rule.kind, termsOf(rule).classTypeIds]);
+
+/** The whole list to try against a month. Locks do not bind it, since nothing is saved. */
+export function rulesToPreview(
+  rules: readonly EditableRule[],
+  edit: RuleEdit,
+  lastDay: EditLimits['lastDay'],
+  month: Month,
+): RulesToPreview {
+  const after = applyEdit(rules, edit, { lastDay, lockedThrough: null });
+  const { added, from } = differenceOf(rules, after);
+  if (!from || monthOf(from) <= month) return { rules: after, asIf: false };
+
+  const startsOn = firstDayOf(month);
+  const named = rules.filter(({ id = '' }) => namedIds(edit).includes(id));
+  // In an earlier month the named rules' forerunners may have been paying, and must not pay as well.
+  const givesWay = (rule: EditableRule): boolean =>
+    named.some(
+      (one) =>
+        one === rule || (subjectOf(one) === subjectOf(rule) && (rule.endsOn ?? one.startsOn) < one.startsOn),
+    );
+  const runningOn = after.filter(
+    (rule) => edit.type === 'end' && edit.ruleIds.includes(rule.id ?? '') && (rule.endsOn ?? from) >= from,
+  );
+  return {
+    asIf: true,
+    rules: [
+      ...rules.flatMap((rule) => (givesWay(rule) ? endedBy(rule, addDays(startsOn, -1)) : [rule])),
+      ...[...added, ...runningOn].map((rule) => ({ ...termsOf(rule), startsOn, endsOn: undefined })),
+    ],
+  };
+}
