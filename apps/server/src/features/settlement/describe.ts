@@ -48,7 +48,7 @@ export function describeChange(row: Row<'changes'>, timeZone: string): ChangeVie
 
 /** `payments` are the only ones that it will be asked to describe. */
 export async function describerOf(
-  { books, inputs }: Draft,
+  { books, inputs }: Pick<Draft, 'books' | 'inputs'>,
   payments: readonly { id: string }[],
 ): Promise<Describer> {
   const { db, facility, now } = books;

@@ -1,7 +1,7 @@
 // What a draft shows. The lock stores exactly these, so a month reads the same before and after it.
 import { firstDayOf, lastDayOf } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
-import type { Refund, Sale } from '@facility/domain/settlement/inputs';
+import type { MonthInputs, Refund, Sale } from '@facility/domain/settlement/inputs';
 import { classOutcomes } from '@facility/domain/settlement/leftOut';
 import type { ClassOutcome } from '@facility/domain/settlement/leftOut';
 import { refundsEarlierSale } from '@facility/domain/settlement/ruleLines';
@@ -65,7 +65,7 @@ export const outcomeView = (
   describe: Describer,
 ): ClassOutcomeView => ({ ...describe.session(session), ...outcome });
 
-export const paymentsIn = ({ inputs }: Draft, group: IncomeGroup): readonly (Sale | Refund)[] =>
+export const paymentsIn = (inputs: MonthInputs, group: IncomeGroup): readonly (Sale | Refund)[] =>
   group === 'sales'
     ? inputs.sales
     : inputs.refunds.filter((refund) => refundsEarlierSale(refund) === (group === 'earlierRefunds'));

@@ -15,13 +15,17 @@ export function fingerprintOf({ books, inputs, statements }: Draft): string {
     ]);
   const hash = createHash('sha256');
   hash.update(JSON.stringify([inputs.month, facility.currency, pay, inputs.expenses, inputs.refunds]));
-  const sessions = inputs.sessions.map(
-    (session) =>
-      `${session.id} ${session.classTypeId} ${session.instructorId} ${session.startsAt} ${session.endsAt} ` +
-      `${session.cancelled} ${session.attended.count} ${noShowsOf(session, now)}`,
-  );
-  const sales = inputs.sales.map(
-    ({ id, instructorId, day, amount }) => `${id} ${instructorId} ${day} ${amount}`,
-  );
-  return hash.update(sessions.join()).update(sales.join()).digest('hex');
+  // Figures go in as bytes: writing 13,000 records' numbers out as text took longer than hashing them.
+  const ids: (string | null)[] = [];
+  const figures: number[] = [];
+  for (const session of inputs.sessions) {
+    const { startsAt, endsAt, cancelled, attended } = session;
+    ids.push(session.id, session.classTypeId, session.instructorId);
+    figures.push(startsAt, endsAt, Number(cancelled), attended.count, noShowsOf(session, now));
+  }
+  for (const { id, instructorId, day, amount } of inputs.sales) {
+    ids.push(id, instructorId, day);
+    figures.push(amount);
+  }
+  return hash.update(ids.join()).update(new Float64Array(figures)).digest('hex');
 }

@@ -28,16 +28,17 @@ const TALLY_PARTS = [
   ['perMember', 'memberIds'],
 ] as const;
 
-/** Looks into bookings one by one only for the instructors whose rules need it. */
+/** Looks into bookings one by one only for sessions that have begun, and whose instructor's rules need it. */
 export async function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
-  const { db, facility } = books;
+  const { db, facility, now } = books;
   const sessions = await listSessions(db, scopeOf(facility, month, books.instructorIds));
   const byId = new Map(sessions.map((session) => [session.id, session]));
   const inForce = rulesInForce(books.rules, month);
   for (const [kind, part] of TALLY_PARTS) {
     const rules = inForce.filter((rule) => rule.kind === kind);
     if (rules.length === 0) continue;
-    const scope = scopeOf(facility, month, [...new Set(rules.map((rule) => rule.instructorId))]);
+    const whole = scopeOf(facility, month, [...new Set(rules.map((rule) => rule.instructorId))]);
+    const scope = { ...whole, endsAt: Math.min(whole.endsAt, now) };
     const statuses = rules.some((rule) => rule.countNoShows) ? VISIT_STATUSES : (['attended'] as const);
     await completeTallies(db, scope, byId, part, statuses);
   }

@@ -12,6 +12,7 @@ import { describerOf } from './describe';
 import { draftOf, draftsOf, nextDraft } from './draft';
 import type { Draft } from './draft';
 import { paymentsIn, summaryOf } from './draftViews';
+import { loadInputs } from './loadInputs';
 import { LISTS, lockedOverview, lockedPage } from './lockedRecord';
 import { whyNotLockable } from './lockMonth';
 import { withNames } from './names';
@@ -91,8 +92,9 @@ export async function readIncome(
 ): Promise<Page<PaymentView>> {
   const { db, facility } = view;
   if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.income(group), request);
-  const draft = await draftOf(await openBooks(view), month);
-  const { items, nextCursor } = slicePage(paymentsIn(draft, group), request);
-  const describe = await describerOf(draft, items);
+  const books = await openBooks(view);
+  const inputs = await loadInputs(books, month, new Map(), []);
+  const { items, nextCursor } = slicePage(paymentsIn(inputs, group), request);
+  const describe = await describerOf({ books, inputs }, items);
   return withNames({ items: items.map(describe.payment), nextCursor }, currentNames(db));
 }

@@ -68,7 +68,7 @@ export async function storeRecord(tx: Tx, draft: Draft, lockedBy: string): Promi
     });
   await store(LISTS.classes(null), unassigned);
   for (const group of INCOME_GROUPS) {
-    await store(LISTS.income(group), paymentsIn(draft, group).map(describe.payment));
+    await store(LISTS.income(group), paymentsIn(inputs, group).map(describe.payment));
   }
 
   await storeNames(tx, facility.id, month, people);

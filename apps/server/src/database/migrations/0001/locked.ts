@@ -88,7 +88,8 @@ export const locked: Statement[] = [
     ],
   },
   ...['lockedStatements', 'lockedLists', 'lockedMonths'].map(frozen),
-  // A draft reads a month's payments from these alone.
+  // A draft reads visit values and a month's sales from these alone.
+  `create index visit_values on memberships (id, "visitValue")`,
   `create index sales_by_time on payments ("facilityId", "paidAt", id, "instructorId", amount)
     where type = 'purchase' and status = 'paid'`,
   `create index refunds_by_time on payments ("facilityId", "paidAt") where type = 'refund' and status = 'paid'`,
