@@ -1,0 +1,52 @@
+import type { MemberFilter } from '@facility/domain/passes/memberStatus';
+import { useFacility } from '../session';
+import { api } from './client';
+import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
+import type { Body, ItemOf, Reply } from './types';
+
+const MEMBERS = '/facilities/{facilityId}/members';
+const MEMBER = '/facilities/{facilityId}/members/{memberId}';
+const NAMES = '/facilities/{facilityId}/member-names';
+
+export type Member = Reply<typeof MEMBER>;
+export type MemberRow = ItemOf<typeof MEMBERS>;
+export type MemberName = ItemOf<typeof NAMES>;
+
+export function useMembers(filter: {
+  search: string;
+  status?: MemberFilter;
+  levelId?: string;
+}): PagedQuery<MemberRow> {
+  const { facilityId } = useFacility();
+  return usePagedQuery(
+    ['members', facilityId, filter],
+    (cursor) => api.GET(MEMBERS, { params: { path: { facilityId }, query: { ...filter, cursor } } }),
+    { keepPrevious: true },
+  );
+}
+
+export function useMemberNames(search: string): PagedQuery<MemberName> {
+  const { facilityId } = useFacility();
+  return usePagedQuery(
+    ['memberNames', facilityId, search],
+    (cursor) => api.GET(NAMES, { params: { path: { facilityId }, query: { search, cursor } } }),
+    { keepPrevious: true },
+  );
+}
+
+export function useMember(memberId: string): Query<Member> {
+  const { facilityId } = useFacility();
+  return useApiQuery(['member', facilityId, memberId], () =>
+    api.GET(MEMBER, { params: { path: { facilityId, memberId } } }),
+  );
+}
+
+export function useAddMember(): Write<Body<typeof MEMBERS>, Member> {
+  const { facilityId } = useFacility();
+  return useApiMutation((body) => api.POST(MEMBERS, { params: { path: { facilityId } }, body }));
+}
+
+export function useChangeMember(memberId: string): Write<Body<typeof MEMBER, 'patch'>, Member> {
+  const { facilityId } = useFacility();
+  return useApiMutation((body) => api.PATCH(MEMBER, { params: { path: { facilityId, memberId } }, body }));
+}
