@@ -70,7 +70,8 @@ test('appearance and role outlast a reload, and signing out leaves nothing perso
   await page.getByRole('button', { name: 'Appearance' }).click();
   await page.getByRole('radio', { name: 'Teal' }).click();
   await saveScreenshots(page, 'appearance');
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'Dark' }).press('Space');
+  await expect(page).toHaveTitle('Appearance · Facility Booking');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Role' }).click();
@@ -88,4 +89,32 @@ test('appearance and role outlast a reload, and signing out leaves nothing perso
   const kept = await page.evaluate(() => JSON.stringify(localStorage));
   for (const personal of [owner.token, owner.name, owner.contact]) expect(kept).not.toContain(personal);
   expect((await owner.try.get('/me')).status).toBe(401);
+});
+
+test('deleting an account first shows what will be lost, and an owner is stopped', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const facility = await studio.facility();
+  const yoga = await facility.classType();
+  const member = await facility.member();
+  await facility.booking(
+    await facility.pass(member, await facility.passType([yoga])),
+    await facility.session(yoga),
+  );
+  const deleteButton = page.getByRole('button', { name: 'Delete my account' });
+
+  await app.open('/app/settings/delete-account', facility.owner);
+  await expect(deleteButton).toBeDisabled();
+  await expect(page.getByText('First hand Test Studio to a manager')).toBeVisible();
+
+  await app.open('/app/settings/delete-account', member);
+  await expect(page.getByText('Test Studio · 9 sessions left · until Dec 13, 2026')).toBeVisible();
+  await expect(page.getByText('1 upcoming booking will be cancelled')).toBeVisible();
+  await saveScreenshots(page, 'delete-account');
+  await deleteButton.click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  expect((await member.try.get('/me')).status).toBe(401);
 });

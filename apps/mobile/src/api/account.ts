@@ -47,3 +47,9 @@ export const useChangeProfile = (): Write<Body<'/me', 'patch'>, Profile> =>
 
 export const useChangeContact = (): Write<Body<'/me/contact', 'put'>, Profile> =>
   useApiMutation((body) => api.PUT('/me/contact', { body }), { onSuccess: setProfile });
+
+export const useDeletionPreview = (): Query<Reply<'/me/deletion'>> =>
+  useApiQuery(['deletion'], () => api.GET('/me/deletion'));
+
+export const useDeleteAccount = (): Write =>
+  useApiMutation(() => api.DELETE('/me'), { onSuccess: () => endSession({ byChoice: true }) });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { corner, size, space, useTheme, type IconName } from '../theme';
+import { blend, corner, size, space, useTheme, type IconName } from '../theme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { AttentionDot } from './Pill';
@@ -39,6 +39,10 @@ export function Button(props: ButtonProps): ReactNode {
       style={[
         styles.button,
         kind !== 'quiet' && { backgroundColor: grounds[kind] },
+        (kind === 'secondary' || kind === 'danger') && {
+          borderWidth: 1,
+          borderColor: blend(colors[ink], grounds[kind], 0.16),
+        },
         compact && styles.compact,
         grow && styles.grow,
       ]}

@@ -13,6 +13,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../locales';
 import { useViewer } from '../session';
 import { useIsWide, useTheme } from '../theme';
 import { rememberAddress } from './address';
@@ -36,7 +37,7 @@ function Container(
   return (
     <NavigationContainer
       {...props}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ formatter: (options) => joinFacts([options?.title, t('common.appName')]) }}
       theme={{
         ...DefaultTheme,
         dark: scheme === 'dark',

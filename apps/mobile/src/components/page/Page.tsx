@@ -1,7 +1,8 @@
-import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space, useTheme } from '../../theme';
+import { size, space, useIsWide, useTheme } from '../../theme';
 import { AddButton, type AddAction } from '../Button';
 import { FieldScroller, OnKeyboard } from '../keyboard';
 import { Stack } from '../layout';
@@ -21,6 +22,14 @@ export interface FrameProps extends HeaderProps {
 
 const ADD_BUTTON_ROOM = 72;
 
+/** Names the browser's tab and its history entry. */
+function useDocumentTitle(title: string | undefined): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (title && Platform.OS === 'web') navigation?.setOptions({ title });
+  }, [navigation, title]);
+}
+
 /** Everything around a page's body. The body is given the style that centres it and clears what floats. */
 export function PageFrame(
   props: FrameProps & { children: (content: StyleProp<ViewStyle>) => ReactNode },
@@ -29,6 +38,8 @@ export function PageFrame(
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { onBack, tabBarRoom, inPane } = useContext(PlacementContext);
+  const isWide = useIsWide();
+  useDocumentTitle(inPane ? undefined : header.title);
   const column = [styles.column, { maxWidth: wide ? size.wideColumn : size.column }];
   const bottomEdge = tabBarRoom ?? insets.bottom;
   const bodyEdge = (footer ? 0 : bottomEdge) + space.lg;
@@ -56,9 +67,11 @@ export function PageFrame(
       </View>
       {footer && (
         <OnKeyboard style={[styles.footer, { backgroundColor: colors.page, borderColor: colors.border }]}>
-          <Stack gap="sm" style={[column, styles.footerContent, { paddingBottom: bottomEdge + space.md }]}>
-            {footer}
-          </Stack>
+          <View style={[column, styles.footerContent, { paddingBottom: bottomEdge + space.md }]}>
+            <Stack gap="sm" style={wide && isWide && styles.wideFooter}>
+              {footer}
+            </Stack>
+          </View>
         </OnKeyboard>
       )}
     </View>
@@ -101,5 +114,6 @@ const styles = StyleSheet.create({
   addShelf: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   addColumn: { alignItems: 'flex-end', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
+  wideFooter: { width: '50%', alignSelf: 'flex-end', paddingLeft: space.md },
   footerContent: { paddingHorizontal: space.lg, paddingTop: space.md },
 });

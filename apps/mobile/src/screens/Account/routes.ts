@@ -1,6 +1,6 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
 import { AppearanceScreen } from './AppearanceScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { MyAvailabilityScreen } from './MyAvailabilityScreen';
 import { NoFacilityScreen } from './NoFacilityScreen';
 import { ProfileScreen } from './ProfileScreen';
@@ -27,6 +27,6 @@ export const accountRoutes = {
   Profile: { path: 'settings/profile', component: ProfileScreen, audience: 'anyone' },
   MyAvailability: { path: 'settings/availability', component: MyAvailabilityScreen, audience: 'anyone' },
   Appearance: { path: 'settings/appearance', component: AppearanceScreen, audience: 'anyone' },
-  DeleteAccount: { path: 'settings/delete-account', component: Placeholder, audience: 'anyone' },
+  DeleteAccount: { path: 'settings/delete-account', component: DeleteAccountScreen, audience: 'anyone' },
   NoFacility: { path: 'welcome', component: NoFacilityScreen, audience: 'anyone' },
 } satisfies AreaRoutes;
