@@ -12,6 +12,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  // The preset would follow tsconfig.json's path, which leads to the icons' type declarations.
+  moduleNameMapper: { '^phosphor-react-native/src/icons/(.*)$': 'phosphor-react-native/src/icons/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
 });
 

@@ -31,10 +31,7 @@ beforeEach(() => {
   endSession({ byChoice: true });
 });
 
-afterEach(() => {
-  screen.unmount();
-  queryClient.clear();
-});
+afterEach(() => queryClient.clear());
 
 test('signing in sends what was typed, and opens the role’s tabs', async () => {
   render(<App />);

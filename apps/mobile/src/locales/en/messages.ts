@@ -1,7 +1,7 @@
 export const messages = {
   notices: {
     title: 'Notices',
-    help: 'A notice appears on your facility’s page and in your members’ Settings.\nThe count is of active members who use the app and have opened it.',
+    help: 'A notice appears on your facility’s page and in your members’ Settings.\nThe count is of active members who have opened it in the app.',
     none: 'No notices yet',
     noneHint: 'Tell members about closures, new classes or a change of rules.',
     noneForMember: 'News from the facilities where you hold a pass appears here.',

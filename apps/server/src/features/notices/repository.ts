@@ -52,7 +52,7 @@ export const listNoticesFor = (
     )
     .execute();
 
-/** The active members who use the app, and how many of them have opened each notice. */
+/** How many active members there are, and how many of them have opened each notice. */
 export async function countReaders(
   db: Db,
   facility: Facility,
@@ -64,7 +64,7 @@ export async function countReaders(
     .selectFrom('members')
     .where(visibleAt(facility.id))
     .where(matchesFilter('active', facility, now));
-  const count = db.fn.count<number>('members.userId').distinct().as('count');
+  const count = db.fn.countAll<number>().as('count');
   const audience = await active.select(count).executeTakeFirstOrThrow();
   const reads = await active
     .innerJoin('noticeReads', 'noticeReads.userId', 'members.userId')

@@ -47,7 +47,7 @@ export const noticeRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/notice-board',
     access: 'operator',
-    summary: 'The notices, each with how many of the active members who use the app have opened it',
+    summary: 'The notices, each with how many of the active members have opened it',
     query: z.object(pageFields),
     response: pageOf(notice.extend({ readers: z.int(), audience: z.int() })),
     handle: async ({ context: { database, clock }, actor: { facility }, query: { cursor, limit } }) => {
