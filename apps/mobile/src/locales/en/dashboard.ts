@@ -1,1 +1,28 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  title: 'Dashboard',
+  help: 'New members got their first pass in the last 30 days.\nExpiring members have a pass that ends within 14 days, and have not renewed.\nUnread notices are those of the last 30 days that an active member has not opened.',
+  greeting: 'Hello, {{name}}',
+  kiosk: 'Front-desk check-in',
+  newMembers: 'New members (30 days)',
+  expiring: 'Expiring in 14 days',
+  openInquiries: 'Open inquiries',
+  unreadNotices: 'Unread notices',
+  inflow: 'Where new members came from',
+  noInflow: 'Nobody has joined in the last 30 days. Sources show here as passes are sold.',
+  today: 'Today’s sessions',
+  seeAll: 'See all',
+  nothingToday: 'Nothing is scheduled today',
+  openSchedule: 'Open the schedule to add a session.',
+  checklist: {
+    title: 'Setup checklist',
+    progress: '{{done}} of {{total}} done',
+    facility: { label: 'Create your facility', detail: 'Its name, area, time zone and currency' },
+    classType: { label: 'Add a class type', detail: 'What you teach, or a space to hire out' },
+    ticket: { label: 'Add a one-time pass', detail: 'So that newcomers can try a class' },
+    instructor: {
+      label: 'Add an instructor with pay',
+      detail: 'Their pay is worked out from the first class',
+    },
+    session: { label: 'Schedule a session', detail: 'Once, or every week' },
+  },
+} as const;

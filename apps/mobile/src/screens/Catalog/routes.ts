@@ -1,16 +1,18 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { CatalogScreen } from './CatalogScreen';
+import { ClassTypeFormScreen } from './ClassTypeFormScreen';
+import { PassTypeFormScreen } from './PassTypeFormScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    Catalog: undefined;
+    Catalog: { show?: string } | undefined;
     ClassTypeForm: { classTypeId?: string } | undefined;
     PassTypeForm: { passTypeId?: string } | undefined;
   }
 }
 
 export const catalogRoutes = {
-  Catalog: { path: 'catalog', component: Placeholder, audience: 'operator' },
-  ClassTypeForm: { path: 'catalog/class', component: Placeholder, audience: 'operator' },
-  PassTypeForm: { path: 'catalog/pass', component: Placeholder, audience: 'operator' },
+  Catalog: { path: 'catalog', component: CatalogScreen, audience: 'operator' },
+  ClassTypeForm: { path: 'catalog/class', component: ClassTypeFormScreen, audience: 'operator' },
+  PassTypeForm: { path: 'catalog/pass', component: PassTypeFormScreen, audience: 'operator' },
 } satisfies AreaRoutes;

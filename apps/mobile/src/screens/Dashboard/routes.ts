@@ -1,5 +1,5 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { DashboardScreen, useHasOpenInquiries } from './DashboardScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -8,5 +8,10 @@ declare module '../../navigation/types' {
 }
 
 export const dashboardRoutes = {
-  Dashboard: { path: 'dashboard', component: Placeholder, audience: 'operator' },
+  Dashboard: {
+    path: 'dashboard',
+    component: DashboardScreen,
+    audience: 'operator',
+    useAttention: useHasOpenInquiries,
+  },
 } satisfies AreaRoutes;

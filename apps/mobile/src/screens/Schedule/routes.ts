@@ -1,16 +1,18 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { ScheduleScreen } from './ScheduleScreen';
+import { SessionDetailScreen } from './SessionDetailScreen';
+import { SessionFormScreen } from './SessionFormScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Schedule: { day?: string } | undefined;
-    SessionForm: { sessionId?: string; day?: string } | undefined;
+    SessionForm: { sessionId?: string; day?: string; instructorId?: string } | undefined;
     SessionDetail: { sessionId: string };
   }
 }
 
 export const scheduleRoutes = {
-  Schedule: { path: 'schedule', component: Placeholder, audience: 'staff' },
-  SessionForm: { path: 'schedule/edit', component: Placeholder, audience: 'operator' },
-  SessionDetail: { path: 'sessions/:sessionId', component: Placeholder, audience: 'staff' },
+  Schedule: { path: 'schedule', component: ScheduleScreen, audience: 'staff' },
+  SessionForm: { path: 'schedule/edit', component: SessionFormScreen, audience: 'operator' },
+  SessionDetail: { path: 'sessions/:sessionId', component: SessionDetailScreen, audience: 'staff' },
 } satisfies AreaRoutes;

@@ -30,7 +30,7 @@ export async function countOpenInquiries(db: Db, facilityId: string): Promise<nu
   return count;
 }
 
-/** Recent notices that some active member has not opened. */
+/** Recent notices that some active member has not opened. Someone with no account cannot, and is left out. */
 export async function countUnreadNotices(db: Db, facility: Facility, now: Instant): Promise<number> {
   const { count } = await db
     .selectFrom('notices')
@@ -45,6 +45,7 @@ export async function countUnreadNotices(db: Db, facility: Facility, now: Instan
           )
           .select('members.id')
           .where(visibleAt(facility.id))
+          .where('members.userId', 'is not', null)
           .where('noticeId', 'is', null)
           .where(matchesFilter('active', facility, now)),
       ),

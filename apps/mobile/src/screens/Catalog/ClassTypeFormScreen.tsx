@@ -1,0 +1,112 @@
+import { CLASS_COLOURS, CLASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useClassTypes, useSaveClassType, type ClassTypeInput } from '../../api/catalog';
+import { useFacilitySetup } from '../../api/facility';
+import { Missing, Page, toast } from '../../components';
+import {
+  ChoiceField,
+  FieldRow,
+  FormPage,
+  NumberField,
+  SelectField,
+  SwitchField,
+  TextField,
+  useForm,
+} from '../../forms';
+import { choicesOf } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { NotInCatalog } from './NotInCatalog';
+
+function ClassTypeForm(props: {
+  title: string;
+  classTypeId?: string;
+  defaults: Partial<ClassTypeInput>;
+}): ReactNode {
+  const { title, classTypeId, defaults } = props;
+  const { t } = useTranslation();
+  const nav = useNav();
+  const save = useSaveClassType(classTypeId);
+  const form = useForm<ClassTypeInput>({
+    defaults: { capacity: null, ...defaults },
+    onSubmit: (values) => save.mutateAsync(values),
+    onSaved: () => {
+      toast(t('common.saved'));
+      nav.back();
+    },
+  });
+  const kind = useWatch({ control: form.control, name: 'kind' });
+  return (
+    <FormPage title={title} form={form}>
+      <TextField
+        form={form}
+        name="name"
+        label={t('catalog.name')}
+        placeholder={t('catalog.classType.example')}
+        maxLength={80}
+      />
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={t('catalog.kind')}
+        options={choicesOf('classKind', CLASS_KINDS)}
+        hint={t(`catalog.classType.kindHint.${kind}`)}
+      />
+      <SelectField
+        form={form}
+        name="sport"
+        label={t('catalog.classType.sport')}
+        options={choicesOf('sport', SPORTS)}
+      />
+      <FieldRow>
+        <NumberField form={form} name="capacity" label={t('catalog.classType.capacity')} min={1} />
+        <NumberField
+          form={form}
+          name="minutes"
+          label={t('catalog.classType.minutes')}
+          unit={t('catalog.classType.minutesUnit')}
+        />
+      </FieldRow>
+      <SelectField
+        form={form}
+        name="colour"
+        label={t('catalog.classType.colour')}
+        options={choicesOf('colour', CLASS_COLOURS).map((choice) => ({ ...choice, colour: choice.value }))}
+      />
+      {!!classTypeId && (
+        <SwitchField
+          form={form}
+          name="archived"
+          label={t('catalog.archived')}
+          hint={t('catalog.classType.archivedHint')}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+export function ClassTypeFormScreen({ classTypeId }: ScreenProps<'ClassTypeForm'>): ReactNode {
+  const { t } = useTranslation();
+  const classTypes = useClassTypes();
+  const setup = useFacilitySetup();
+  const title = t(classTypeId ? 'catalog.classType.edit' : 'catalog.classType.add');
+  if (!classTypes.data || !setup.data) {
+    return (
+      <Page title={title}>
+        <Missing query={classTypes.data ? setup : classTypes} />
+      </Page>
+    );
+  }
+  const { items } = classTypes.data;
+  const saved = items.find(({ id }) => id === classTypeId);
+  if (classTypeId && !saved) return <NotInCatalog />;
+  const colour = CLASS_COLOURS[items.length % CLASS_COLOURS.length];
+  return (
+    <ClassTypeForm
+      title={title}
+      classTypeId={classTypeId}
+      defaults={saved ?? { name: '', kind: 'group', sport: setup.data.sports[0], minutes: 60, colour }}
+    />
+  );
+}

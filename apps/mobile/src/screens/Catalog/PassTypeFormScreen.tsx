@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  useClassTypes,
+  usePassTypes,
+  useSavePassType,
+  type ClassType,
+  type PassType,
+  type PassTypeInput,
+} from '../../api/catalog';
+import { Banner, Button, Missing, Page, toast } from '../../components';
+import {
+  ChoiceField,
+  FieldRow,
+  FormPage,
+  MoneyField,
+  MultiSelectField,
+  NumberField,
+  SwitchField,
+  TextField,
+  useForm,
+} from '../../forms';
+import { useNav, type ScreenProps } from '../../navigation';
+import { useFacility } from '../../session';
+import { classTypeOptions } from './classTypeOptions';
+import { NotInCatalog } from './NotInCatalog';
+
+const KINDS = ['oneTime', 'sessions', 'period'] as const;
+
+function PassTypeForm(props: { title: string; saved?: PassType; classTypes: ClassType[] }): ReactNode {
+  const { title, saved, classTypes } = props;
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { currency } = useFacility();
+  const save = useSavePassType(saved?.id);
+  const options = classTypeOptions(classTypes, saved?.allowedClassTypeIds);
+  const form = useForm<PassTypeInput>({
+    defaults: saved ?? {
+      name: '',
+      kind: 'oneTime',
+      price: null,
+      sessions: null,
+      days: null,
+      allowedClassTypeIds: options.length === 1 ? options.map(({ value }) => value) : [],
+    },
+    onSubmit: (values) => save.mutateAsync(values),
+    onSaved: () => {
+      toast(t('common.saved'));
+      nav.back();
+    },
+  });
+  const kind = useWatch({ control: form.control, name: 'kind' });
+  return (
+    <FormPage title={title} form={form}>
+      {saved && <Banner tone="neutral" message={t('catalog.passType.soldKeepTerms')} />}
+      {options.length === 0 && (
+        <Banner
+          message={t('catalog.passType.needsClassType')}
+          action={
+            <Button compact kind="quiet" label={t('common.add')} onPress={() => nav.go('ClassTypeForm')} />
+          }
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={t('catalog.kind')}
+        options={KINDS.map((value) => ({ value, label: t(`catalog.passType.kinds.${value}`) }))}
+        hint={t(`catalog.passType.kindHint.${kind}`)}
+      />
+      <TextField
+        form={form}
+        name="name"
+        label={t('catalog.name')}
+        placeholder={t(`catalog.passType.example.${kind}`)}
+        maxLength={80}
+      />
+      {kind !== 'oneTime' && (
+        <FieldRow>
+          {kind === 'sessions' && (
+            <NumberField form={form} name="sessions" label={t('catalog.passType.sessions')} min={1} />
+          )}
+          <NumberField
+            form={form}
+            name="days"
+            label={t('catalog.passType.days')}
+            unit={t('catalog.passType.daysUnit')}
+            min={1}
+          />
+        </FieldRow>
+      )}
+      <MoneyField form={form} name="price" label={t('catalog.passType.price')} currency={currency} />
+      <MultiSelectField
+        form={form}
+        name="allowedClassTypeIds"
+        label={t('catalog.passType.allowed')}
+        hint={t('catalog.passType.allowedHint')}
+        options={options}
+      />
+      {saved && (
+        <SwitchField
+          form={form}
+          name="archived"
+          label={t('catalog.archived')}
+          hint={t('catalog.passType.archivedHint')}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+export function PassTypeFormScreen({ passTypeId }: ScreenProps<'PassTypeForm'>): ReactNode {
+  const { t } = useTranslation();
+  const classTypes = useClassTypes();
+  const passTypes = usePassTypes();
+  const title = t(passTypeId ? 'catalog.passType.edit' : 'catalog.passType.add');
+  if (!classTypes.data || !passTypes.data) {
+    return (
+      <Page title={title}>
+        <Missing query={classTypes.data ? passTypes : classTypes} />
+      </Page>
+    );
+  }
+  const saved = passTypes.data.items.find(({ id }) => id === passTypeId);
+  if (passTypeId && !saved) return <NotInCatalog />;
+  return <PassTypeForm title={title} saved={saved} classTypes={classTypes.data.items} />;
+}

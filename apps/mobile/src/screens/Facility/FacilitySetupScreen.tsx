@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFacilitySetup } from '../../api/facility';
+import { Banner, Loaded, Page, Panel, PanelRow, Section } from '../../components';
+import { joinFacts } from '../../locales';
+import { useNav } from '../../navigation';
+import { useFacility, useViewer } from '../../session';
+import { NewFacilityScreen } from './NewFacilityScreen';
+import { Ownership } from './Ownership';
+import { Photos } from './Photos';
+
+function Overview(): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  return (
+    <Page title={t('facility.title')} subtitle={useFacility().name}>
+      <Loaded query={useFacilitySetup()}>
+        {(setup) => (
+          <>
+            {setup.closed && <Banner tone="warning" message={t('facility.close.closed')} />}
+            <Section title={t('facility.about')}>
+              <Panel>
+                <PanelRow
+                  icon="facility"
+                  label={t('facility.details')}
+                  detail={joinFacts([setup.areaText, setup.timeZone, setup.currency])}
+                  onPress={() => nav.go('FacilityProfile')}
+                />
+                <PanelRow
+                  icon="clock"
+                  label={t('facility.hours')}
+                  detail={t('facility.openDays', {
+                    count: new Set(setup.openHours.map(({ weekday }) => weekday)).size,
+                  })}
+                  onPress={() => nav.go('OpeningHours')}
+                />
+                <PanelRow
+                  icon="shield"
+                  label={t('facility.policies')}
+                  detail={t('facility.policiesSummary', {
+                    hours: setup.cancelWindowHours,
+                    fee: setup.refundFeePct,
+                  })}
+                  onPress={() => nav.go('FacilityPolicies')}
+                />
+              </Panel>
+            </Section>
+            <Photos photoIds={setup.photoIds} />
+            <Section title={t('facility.running')}>
+              <Panel>
+                <PanelRow icon="class" label={t('facility.catalog')} onPress={() => nav.go('Catalog')} />
+                <PanelRow icon="level" label={t('catalog.levels')} onPress={() => nav.go('Levels')} />
+                <PanelRow icon="staff" label={t('facility.staff')} onPress={() => nav.go('Staff')} />
+              </Panel>
+            </Section>
+            <Ownership />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+export function FacilitySetupScreen(): ReactNode {
+  return useViewer().facility?.isOperator ? <Overview /> : <NewFacilityScreen />;
+}

@@ -1,0 +1,96 @@
+import { CURRENCIES } from '@facility/domain/money';
+import { currencySymbol } from '@facility/domain/typed/numbers';
+import { SPORTS } from '@facility/domain/vocabulary';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useTimeZones, type FacilitySetup } from '../../api/facility';
+import { StaleNotice } from '../../components/states';
+import { MultiSelectField, SelectField, TextField, type Form, type PickerOption } from '../../forms';
+import { choicesOf, joinFacts } from '../../locales';
+import { PositionField } from '../../permissions';
+
+export type ProfileValues = Pick<
+  FacilitySetup,
+  'name' | 'areaText' | 'sports' | 'timeZone' | 'currency' | 'description' | 'position'
+>;
+
+const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
+  value,
+  label: currencySymbol(value) === value ? value : `${value} (${currencySymbol(value)})`,
+}));
+
+const zoneLabel = (id: string): string => id.replaceAll('_', ' ');
+
+function TimeZoneField(props: { form: Form<ProfileValues>; hint: string; disabled?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const zones = useTimeZones();
+  const chosen = useWatch({ control: props.form.control, name: 'timeZone' });
+  const options: PickerOption<string>[] = (zones.data?.items ?? []).map(({ id, name, offset }) => ({
+    value: id,
+    label: zoneLabel(id),
+    detail: joinFacts([name, offset]),
+  }));
+  // A device may know its zone by a name that the list does not use.
+  if (chosen && !options.some(({ value }) => value === chosen)) {
+    options.unshift({ value: chosen, label: zoneLabel(chosen) });
+  }
+  return (
+    <>
+      <SelectField {...props} name="timeZone" label={t('facility.timeZone')} options={options} />
+      <StaleNotice query={zones} />
+    </>
+  );
+}
+
+/** `saved` is absent while the facility is being created. */
+export function ProfileFields({
+  form,
+  saved,
+}: {
+  form: Form<ProfileValues>;
+  saved?: FacilitySetup;
+}): ReactNode {
+  const { t } = useTranslation();
+  const hintFor = (isFixed: boolean | undefined) => (isFixed ? 'Fixed' : saved ? 'Keeps' : 'Hint');
+  return (
+    <>
+      <TextField form={form} name="name" label={t('facility.name')} maxLength={80} autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="areaText"
+        label={t('facility.area')}
+        hint={t('facility.areaHint')}
+        maxLength={160}
+      />
+      <MultiSelectField
+        form={form}
+        name="sports"
+        label={t('facility.sports')}
+        options={choicesOf('sport', SPORTS)}
+      />
+      <TimeZoneField
+        form={form}
+        hint={t(`facility.timeZone${hintFor(saved?.timeZoneFixed)}`)}
+        disabled={saved?.timeZoneFixed}
+      />
+      <SelectField
+        form={form}
+        name="currency"
+        label={t('facility.currency')}
+        options={CURRENCY_OPTIONS}
+        hint={t(`facility.currency${hintFor(saved?.currencyFixed)}`)}
+        disabled={saved?.currencyFixed}
+      />
+      <TextField
+        form={form}
+        name="description"
+        label={t('facility.description')}
+        optional
+        multiline
+        maxLength={2000}
+      />
+      <PositionField form={form} name="position" />
+    </>
+  );
+}

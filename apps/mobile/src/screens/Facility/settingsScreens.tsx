@@ -1,0 +1,125 @@
+// The three forms that each change one part of a facility's settings.
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useChangeFacility, useFacilitySetup, type FacilitySetup } from '../../api/facility';
+import { Loaded, Text, toast } from '../../components';
+import {
+  FormPage,
+  NumberField,
+  PercentField,
+  TextField,
+  useForm,
+  WeeklyBlocksField,
+  type Form,
+} from '../../forms';
+import { useNav } from '../../navigation';
+import { ProfileFields, type ProfileValues } from './ProfileFields';
+
+interface SettingsFormProps<Values extends FieldValues> {
+  title: string;
+  /** Only these are sent, so one form never undoes what was saved in another. */
+  pick: (saved: FacilitySetup) => Values;
+  children: (form: Form<Values>, saved: FacilitySetup) => ReactNode;
+}
+
+function SettingsForm<Values extends Partial<FacilitySetup>>({
+  title,
+  pick,
+  children,
+}: SettingsFormProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const setup = useFacilitySetup();
+  const change = useChangeFacility();
+  const form = useForm<Values>({
+    defaults: setup.data ? pick(setup.data) : {},
+    onSubmit: (values) => change.mutateAsync(values),
+    onSaved: () => {
+      toast(t('common.saved'));
+      nav.back();
+    },
+  });
+  return (
+    <FormPage title={title} form={form} submitDisabled={!setup.data}>
+      <Loaded query={setup}>{(saved) => children(form, saved)}</Loaded>
+    </FormPage>
+  );
+}
+
+export function FacilityProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SettingsForm<ProfileValues>
+      title={t('facility.details')}
+      pick={({ name, areaText, sports, timeZone, currency, description, position }) => ({
+        name,
+        areaText,
+        sports,
+        timeZone,
+        currency,
+        description,
+        position,
+      })}
+    >
+      {(form, saved) => <ProfileFields form={form} saved={saved} />}
+    </SettingsForm>
+  );
+}
+
+export function OpeningHoursScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SettingsForm title={t('facility.hours')} pick={({ openHours }) => ({ openHours })}>
+      {(form) => (
+        <WeeklyBlocksField
+          form={form}
+          name="openHours"
+          label={t('facility.hours')}
+          hint={t('facility.hoursHint')}
+        />
+      )}
+    </SettingsForm>
+  );
+}
+
+export function FacilityPoliciesScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SettingsForm
+      title={t('facility.policies')}
+      pick={({ cancelWindowHours, refundFeePct, houseRules }) => ({
+        cancelWindowHours,
+        refundFeePct,
+        houseRules,
+      })}
+    >
+      {(form) => (
+        <>
+          <Text color="muted">{t('facility.policiesNote')}</Text>
+          <NumberField
+            form={form}
+            name="cancelWindowHours"
+            label={t('facility.cancelWindow')}
+            hint={t('facility.cancelWindowHint')}
+            unit={t('facility.hoursUnit')}
+          />
+          <PercentField
+            form={form}
+            name="refundFeePct"
+            label={t('facility.refundFee')}
+            hint={t('facility.refundFeeHint')}
+          />
+          <TextField
+            form={form}
+            name="houseRules"
+            label={t('facility.houseRules')}
+            optional
+            multiline
+            maxLength={4000}
+          />
+        </>
+      )}
+    </SettingsForm>
+  );
+}

@@ -1,0 +1,80 @@
+import { formatMonth, monthOf } from '@facility/domain/calendar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSessionDetail, type SessionDetail } from '../../api/schedule';
+import { Banner, Fact, IconButton, Loaded, Page, Panel } from '../../components';
+import { formatFullDay, formatTimeRange, joinFacts, nameOf } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { useViewer } from '../../session';
+import { Roster } from './Roster';
+import { SessionActions } from './SessionActions';
+import { teacherOf } from './SessionRow';
+
+function Facts({ session }: { session: SessionDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { day, startTime, endTime, minutes, classType, spaceName, following, status } = session;
+  const teacher = teacherOf(session);
+  return (
+    <Panel>
+      <Fact label={t('schedule.form.day')} value={formatFullDay(day)} />
+      <Fact
+        label={t('schedule.detail.time')}
+        value={joinFacts([formatTimeRange(startTime, endTime), t('common.minutes', { count: minutes })])}
+      />
+      {!!teacher && <Fact label={t('schedule.instructor')} value={teacher} />}
+      {!!spaceName && classType.kind !== 'space' && (
+        <Fact label={t('schedule.form.space')} value={spaceName} />
+      )}
+      {following > 0 && status !== 'cancelled' && (
+        <Fact
+          label={t('schedule.detail.repeats')}
+          value={t('schedule.detail.following', { count: following })}
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function SessionDetailScreen({ sessionId }: ScreenProps<'SessionDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useSessionDetail(sessionId);
+  const { classType, status, monthLocked } = query.data ?? {};
+  const isCancelled = status === 'cancelled';
+  const canChange = useViewer().role === 'operator' && monthLocked === false && !isCancelled;
+  return (
+    <Page
+      title={classType?.name ?? t('schedule.detail.title')}
+      subtitle={
+        classType && joinFacts([nameOf('classKind', classType.kind), nameOf('sport', classType.sport)])
+      }
+      actions={
+        canChange && (
+          <IconButton
+            icon="edit"
+            label={t('schedule.form.edit')}
+            onPress={() => nav.go('SessionForm', { sessionId })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(session) => (
+          <>
+            {isCancelled && <Banner tone="warning" message={t('schedule.detail.wasCancelled')} />}
+            {monthLocked && (
+              <Banner
+                tone="neutral"
+                icon="lock"
+                message={t('schedule.detail.locked', { month: formatMonth(monthOf(session.day)) })}
+              />
+            )}
+            <Facts session={session} />
+            {!isCancelled && <Roster session={session} />}
+            {canChange && <SessionActions session={session} />}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ClassType } from '../../api/catalog';
+import type { SeriesScope } from '../../api/schedule';
+import { DateField, FieldRow, NumberField, SelectField, TimeField, type Form } from '../../forms';
+import { classTypeOptions } from '../Catalog/classTypeOptions';
+import { useInstructorOptions } from './useInstructorOptions';
+
+export interface SessionTerms {
+  classTypeId: string;
+  instructorId: string | null;
+  spaceId: string | null;
+  day: string;
+  startTime: string;
+  minutes: number;
+  capacity: number;
+}
+
+export interface SessionValues extends SessionTerms {
+  weekly?: boolean;
+  repeat?: { until: string; weekdays: number[] };
+  scope?: SeriesScope;
+}
+
+export const isSpace = (classTypes: ClassType[], classTypeId: string): boolean =>
+  classTypes.some(({ id, kind }) => id === classTypeId && kind === 'space');
+
+interface SessionFieldsProps {
+  form: Form<SessionValues>;
+  classTypes: ClassType[];
+  /** Absent for a new session, whose length and capacity follow the class that is chosen. */
+  saved?: SessionTerms;
+}
+
+export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const [classTypeId, day, instructorId] = useWatch({
+    control: form.control,
+    name: ['classTypeId', 'day', 'instructorId'],
+  });
+  const instructors = useInstructorOptions(day, instructorId);
+  const spaces = classTypeOptions(
+    classTypes.filter(({ kind }) => kind === 'space'),
+    [saved?.spaceId],
+  );
+
+  const followClass = useEffectEvent(() => {
+    const chosen = classTypes.find(({ id }) => id === classTypeId);
+    if (!chosen || saved) return;
+    for (const name of ['minutes', 'capacity'] as const) {
+      form.setValue(name, chosen[name]);
+      form.clearErrors(name);
+    }
+  });
+  useEffect(() => followClass(), [classTypeId]);
+
+  return (
+    <>
+      <SelectField
+        form={form}
+        name="classTypeId"
+        label={t('schedule.form.classType')}
+        options={classTypeOptions(classTypes, [saved?.classTypeId])}
+      />
+      <FieldRow>
+        <DateField form={form} name="day" label={t('schedule.form.day')} />
+        <TimeField form={form} name="startTime" label={t('schedule.form.startTime')} />
+      </FieldRow>
+      <FieldRow>
+        <NumberField
+          form={form}
+          name="minutes"
+          label={t('catalog.classType.minutes')}
+          unit={t('catalog.classType.minutesUnit')}
+        />
+        <NumberField form={form} name="capacity" label={t('catalog.classType.capacity')} min={1} />
+      </FieldRow>
+      {!isSpace(classTypes, classTypeId) && (
+        <>
+          <SelectField
+            form={form}
+            name="instructorId"
+            label={t('schedule.instructor')}
+            placeholder={t('schedule.noInstructor')}
+            options={instructors}
+            optional
+          />
+          {spaces.length > 0 && (
+            <SelectField
+              form={form}
+              name="spaceId"
+              label={t('schedule.form.space')}
+              hint={t('schedule.form.spaceHint')}
+              options={spaces}
+              optional
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { useInstructors } from '../../api/staff';
+import type { PickerOption } from '../../forms';
+
+/** Those who had not left by `day`, and whoever is already chosen. */
+export function useInstructorOptions(
+  day: string | null,
+  alreadyChosen?: string | null,
+): PickerOption<string>[] {
+  return (useInstructors().data?.items ?? [])
+    .filter(({ id, lastDay }) => id === alreadyChosen || !lastDay || !day || day <= lastDay)
+    .map(({ id, name }) => ({ value: id, label: name }));
+}
