@@ -1,17 +1,23 @@
 import type { Instant } from '@facility/domain/calendar';
+import { dayAt } from '@facility/domain/zones';
 import { openContext } from '../context';
 import { copyDatabase, TargetInUse } from '../database/copy';
 import { connect } from '../database/database';
 import type { Database } from '../database/database';
+import { settleSetting } from '../database/settings';
+import { seededRandom } from '../seededRandom';
 import { ManualClock } from '../services/clock';
 import { standInSender } from '../services/codeSender';
 import { LocalPayments } from '../services/localPayments';
+import { ACCOUNTS } from './people';
+import { ZONE } from './stage';
+import { playStory } from './story';
 
 /** Fills an unused database. The studio is made in memory first, so an interrupted start leaves no half of it. */
 export async function installSample(target: Database, now: Instant): Promise<void> {
   const clock = new ManualClock(now);
   const database = await connect({ engine: 'sqlite', file: ':memory:' });
-  await openContext({
+  const context = await openContext({
     mode: 'local',
     database,
     clock,
@@ -19,6 +25,9 @@ export async function installSample(target: Database, now: Instant): Promise<voi
     payments: new LocalPayments('paid', 0),
     paymentTimeoutMs: 10_000,
   });
+  await playStory({ ...context, clock, today: dayAt(now, ZONE), random: seededRandom('sample') });
+  await settleSetting(database.db, 'sampleAccounts', JSON.stringify(ACCOUNTS));
+  await database.db.deleteFrom('tokens').execute();
   await copyDatabase(database, target).catch((error: unknown) => {
     // Another server on the same database got there first.
     if (!(error instanceof TargetInUse)) throw error;

@@ -1,10 +1,12 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
+import { settlePurchasesInDoubt } from '../checkout/settlePurchases';
+import { settleRefundsInDoubt } from '../refunds/completeRefund';
 
 const INTERVAL_MS = 2000;
 
-const JOBS: ((context: Context) => Promise<unknown>)[] = [];
+const JOBS = [settlePurchasesInDoubt, settleRefundsInDoubt];
 
 /** Settles the payments that a timeout or a crash left in doubt. Returns a function that stops it. */
 export function watchPaymentsInDoubt(context: Context, log: FastifyBaseLogger): () => Promise<void> {

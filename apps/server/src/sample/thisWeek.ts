@@ -1,0 +1,72 @@
+import { addDays, MINUTE } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import { newId } from '../database/ids';
+import { checkout } from '../features/checkout/checkout';
+import { inquire } from '../features/inquiries/conversation';
+import { insertNotice } from '../features/notices/repository';
+import { createSessions } from '../features/schedule/createSessions';
+import { addInstructor } from '../features/staff/addInstructor';
+import { CONSUMER } from './people';
+import { book, fill, renewPasses } from './regulars';
+import type { Regular } from './regulars';
+import { sessionsOn } from './sessions';
+import type { Studio } from './setUpStudio';
+import { signUp, ZONE } from './stage';
+import type { Stage } from './stage';
+
+/** A class whose check-in is open now, with the sample member and the sample consumer booked. */
+async function addClassSoon(
+  stage: Stage,
+  studio: Studio,
+  member: Regular,
+  consumerId: string,
+): Promise<void> {
+  const step = 5 * MINUTE;
+  const startsAt = Math.floor(stage.clock.now() / step) * step + 30 * MINUTE;
+  const day = dayAt(startsAt, ZONE);
+  // Whatever the hour, a guest teacher has no other class for it to clash with.
+  const guest = await addInstructor(stage, studio.owner, {
+    name: 'Gia Sample',
+    sports: ['yoga'],
+    bio: 'Guest teacher.',
+    hiredOn: day,
+    rules: [{ kind: 'perHour', amount: 45_000 }],
+  });
+  const { id: sessionId } = await createSessions(stage, studio.owner, {
+    classTypeId: studio.classes.yoga,
+    instructorId: guest.id,
+    day,
+    startTime: clockTimeAt(startsAt, ZONE),
+  });
+  await renewPasses(stage, studio, [member], day);
+  await book(stage, member, sessionId);
+  await checkout(stage, consumerId, {
+    passTypeId: studio.passes.ticket.id,
+    slot: { sessionId },
+    idempotencyKey: newId(),
+  });
+}
+
+/** What is waiting when someone first opens the app. */
+export async function fillThisWeek(stage: Stage, studio: Studio, regulars: Regular[]): Promise<void> {
+  const facilityId = studio.owner.facility.id;
+  const userId = await signUp(stage, CONSUMER);
+  await addClassSoon(stage, studio, found(regulars[0], 'member'), userId);
+  for (let ahead = 1; ahead <= 7; ahead += 1) {
+    const keen = regulars.slice(ahead === 1 ? 1 : 0);
+    for (const session of await sessionsOn(stage, facilityId, addDays(stage.today, ahead))) {
+      await fill(stage, keen, session, 0.3);
+    }
+  }
+  await inquire(stage, { userId }, { facilityId, body: 'Do you lend mats, or should I bring my own?' });
+  await stage.database.write((tx) =>
+    insertNotice(tx, {
+      id: newId(),
+      facilityId,
+      title: 'This studio is sample data',
+      body: 'Its people, classes and payments are made up, so that every screen has something to show.',
+      postedAt: stage.clock.now(),
+    }),
+  );
+}
