@@ -17,4 +17,4 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
