@@ -6,12 +6,14 @@ import type { Body, ItemOf, Reply } from './types';
 const INSTRUCTORS = '/facilities/{facilityId}/instructors';
 const INSTRUCTOR = '/facilities/{facilityId}/instructors/{instructorId}';
 const LATER_SESSIONS = '/facilities/{facilityId}/instructors/{instructorId}/later-sessions';
+const SHARED_TIMES = '/facilities/{facilityId}/instructors/{instructorId}/shared-times';
 const MANAGERS = '/facilities/{facilityId}/managers';
 
 export type Instructor = Reply<typeof INSTRUCTOR>;
 export type ListedInstructor = ItemOf<typeof INSTRUCTORS>;
 export type Manager = ItemOf<typeof MANAGERS>;
 export type LaterSession = ItemOf<typeof LATER_SESSIONS>;
+export type SharedTimes = Reply<typeof SHARED_TIMES>;
 
 export function useInstructorPath(instructorId: string): { facilityId: string; instructorId: string } {
   return { facilityId: useFacility().facilityId, instructorId };
@@ -38,6 +40,11 @@ export function useChangeInstructor(instructorId: string): Write<Body<typeof INS
   return useApiMutation((body) => api.PATCH(INSTRUCTOR, { params: { path }, body }));
 }
 
+export function useDiscardInstructor(instructorId: string): Write {
+  const path = useInstructorPath(instructorId);
+  return useApiMutation(() => api.DELETE(INSTRUCTOR, { params: { path } }));
+}
+
 export function useSetLastDay(instructorId: string): Write<string | null> {
   const path = useInstructorPath(instructorId);
   return useApiMutation((lastDay) =>
@@ -50,6 +57,14 @@ export function useLaterSessions(instructorId: string): PagedQuery<LaterSession>
   return usePagedQuery(['laterSessions', path], (cursor) =>
     api.GET(LATER_SESSIONS, { params: { path, query: { cursor, limit: 20 } } }),
   );
+}
+
+export function useSharedTimes(
+  instructorId: string,
+  query: { memberId: string; from: string },
+): Query<SharedTimes> {
+  const path = useInstructorPath(instructorId);
+  return useApiQuery(['sharedTimes', path, query], () => api.GET(SHARED_TIMES, { params: { path, query } }));
 }
 
 export function useManagers(): Query<{ items: Manager[] }> {

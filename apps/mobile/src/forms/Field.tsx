@@ -6,25 +6,28 @@ interface FrameProps {
   label: string;
   hint?: string;
   optional?: boolean;
+  bare?: boolean;
   error?: string;
   children: ReactNode;
 }
 
 /** A control's visible label, with its hint or error underneath. */
-export function Field({ label, hint, optional, error, children }: FrameProps): ReactNode {
+export function Field({ label, hint, optional, bare, error, children }: FrameProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Stack gap="xs">
-      <Inline spread>
-        <Text variant="label" style={{ flexShrink: 1 }}>
-          {label}
-        </Text>
-        {optional && (
-          <Text variant="caption" color="muted">
-            {t('forms.optional')}
+      {!bare && (
+        <Inline spread>
+          <Text variant="label" style={{ flexShrink: 1 }}>
+            {label}
           </Text>
-        )}
-      </Inline>
+          {optional && (
+            <Text variant="caption" color="muted">
+              {t('forms.optional')}
+            </Text>
+          )}
+        </Inline>
+      )}
       {children}
       <FieldNote hint={hint} error={error} />
     </Stack>

@@ -33,7 +33,8 @@ export function tryParse<Value>(
 export function ParsedField<Values extends FieldValues, Value>(
   props: ParsedFieldProps<Values, Value>,
 ): ReactNode {
-  const { form, name, label, hint, optional, disabled, parse, print, check, onType, after, ...input } = props;
+  const { form, name, label, hint, optional, disabled, bare, parse, print, check, onType, after, ...input } =
+    props;
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string>();
   const reading = typed === undefined ? undefined : tryParse(typed, parse);
@@ -44,7 +45,7 @@ export function ParsedField<Values extends FieldValues, Value>(
   const text = typed !== undefined && reading?.value === value ? typed : value === null ? '' : print(value);
 
   return (
-    <Field label={label} hint={hint} optional={optional} error={error}>
+    <Field label={label} hint={hint} optional={optional} bare={bare} error={error}>
       <Input
         {...input}
         ref={attach}

@@ -10,6 +10,8 @@ export interface FieldProps<Values extends FieldValues> {
   /** Left blank, an optional text field gives '' and any other gives null. */
   optional?: boolean;
   disabled?: boolean;
+  /** For a typed field in a table, whose column heading stands in for the visible label. */
+  bare?: boolean;
 }
 
 interface FieldState<Value> {

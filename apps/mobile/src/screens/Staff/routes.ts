@@ -1,16 +1,37 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { InstructorFormScreen } from './InstructorFormScreen';
+import { InstructorPayScreen } from './InstructorPayScreen';
+import { LaterSessionsScreen } from './LaterSessionsScreen';
+import { PayRuleScreen } from './PayRuleScreen';
+import { PayTemplateScreen } from './PayTemplateScreen';
+import { StaffScreen } from './StaffScreen';
 
+// `month` is the month being viewed in Settlement: new rules start on its 1st, and are previewed against it.
 declare module '../../navigation/types' {
   interface ScreenParams {
     Staff: undefined;
-    InstructorForm: { instructorId?: string } | undefined;
-    InstructorPay: { instructorId: string };
+    InstructorForm: { instructorId?: string; month?: string } | undefined;
+    InstructorPay: { instructorId: string; month?: string };
+    /** `change` or `correct` names a rule. With neither, a rule is added. */
+    PayRule: { instructorId: string; month?: string; change?: string; correct?: string };
+    PayTemplate: { instructorId: string; month?: string };
+    LaterSessions: { instructorId: string };
   }
 }
 
 export const staffRoutes = {
-  Staff: { path: 'staff', component: Placeholder, audience: 'operator' },
-  InstructorForm: { path: 'staff/instructor', component: Placeholder, audience: 'operator' },
-  InstructorPay: { path: 'staff/:instructorId/pay', component: Placeholder, audience: 'operator' },
+  Staff: { path: 'staff', component: StaffScreen, audience: 'operator' },
+  InstructorForm: { path: 'staff/instructor', component: InstructorFormScreen, audience: 'staff' },
+  InstructorPay: { path: 'staff/:instructorId/pay', component: InstructorPayScreen, audience: 'staff' },
+  PayRule: { path: 'staff/:instructorId/pay/rule', component: PayRuleScreen, audience: 'operator' },
+  PayTemplate: {
+    path: 'staff/:instructorId/pay/template',
+    component: PayTemplateScreen,
+    audience: 'operator',
+  },
+  LaterSessions: {
+    path: 'staff/:instructorId/reassign',
+    component: LaterSessionsScreen,
+    audience: 'operator',
+  },
 } satisfies AreaRoutes;

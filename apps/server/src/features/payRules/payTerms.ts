@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { fromBasisPoints } from '@facility/domain/money';
 import type { Withholding } from '@facility/domain/settlement/withholding';
+import { CLASS_KINDS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
@@ -20,7 +21,9 @@ export const payTermsView = z.object({
   withholding,
   rules: z.array(payRuleTerms.extend({ id: z.string(), plannedEnd: z.string().optional() })),
   /** For the rules' sentences, archived ones too. */
-  classTypes: z.array(z.object({ id: z.string(), name: z.string() })),
+  classTypes: z.array(
+    z.object({ id: z.string(), name: z.string(), kind: z.enum(CLASS_KINDS), archived: z.boolean() }),
+  ),
   /** Send it back with an edit, which is then refused if the rules have changed since. */
   version: z.string(),
 });
@@ -38,6 +41,7 @@ export const withholdingOf = ({
 export async function readPayTerms(db: Db, actor: StaffActor, instructorId: string): Promise<PayTermsView> {
   const instructor = await reachInstructor(db, actor, instructorId);
   const rules = await listPayRules(db, actor.facility.id, instructorId);
+  const classTypes = await listClassTypeNames(db, actor.facility.id);
   return {
     instructorId,
     name: instructor.name,
@@ -46,7 +50,7 @@ export async function readPayTerms(db: Db, actor: StaffActor, instructorId: stri
     lockedThrough: actor.facility.lockedThrough,
     withholding: withholdingOf(instructor),
     rules,
-    classTypes: await listClassTypeNames(db, actor.facility.id),
+    classTypes: classTypes.map((classType) => ({ ...classType, archived: classType.archivedAt !== null })),
     version: versionOf(rules),
   };
 }

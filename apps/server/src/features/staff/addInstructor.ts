@@ -72,7 +72,7 @@ export const addInstructor = (
       createdAt: now,
     });
     const month = input.month ?? monthAt(now, facility.timeZone);
-    const start = input.hiredOn ?? defaultStart(facility, firstDayOf(month));
+    const start = defaultStart(facility, input.hiredOn ?? firstDayOf(month));
     const rules = input.rules?.map((rule) => ({
       ...rule,
       startsOn: rule.startsOn ?? startFor(rule.kind, start),

@@ -1,4 +1,4 @@
-import { forbidden } from '@facility/domain/refusal';
+import { forbidden, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
@@ -13,7 +13,8 @@ import { assertNotAmong, readStaffContact } from './staffContact';
 import type { StaffContact } from './staffContact';
 
 export type InstructorChanges = Partial<
-  Pick<NewInstructor, 'name' | 'contact' | 'country' | 'sports' | 'bio' | 'availability'>
+  Pick<NewInstructor, 'name' | 'contact' | 'country' | 'sports' | 'bio' | 'availability'> &
+    Pick<Row<'instructors'>, 'hiredOn'>
 >;
 
 /** A new contact hands the record to whoever verifies it. The same one again leaves it with its holder. */
@@ -38,12 +39,22 @@ export const changeInstructor = (
 ): Promise<InstructorView> =>
   writeStaff(context, actor, async ({ tx }) => {
     const instructor = await reachInstructor(tx, actor, instructorId);
-    if (!actor.isOperator && (changes.name !== undefined || changes.contact !== undefined)) {
-      throw forbidden('operatorOnly', 'Ask the owner or a manager to change your name or contact here.');
+    if (
+      !actor.isOperator &&
+      [changes.name, changes.contact, changes.hiredOn].some((value) => value !== undefined)
+    ) {
+      throw forbidden(
+        'operatorOnly',
+        'Ask the owner or a manager to change your name, contact or hire date.',
+      );
+    }
+    if (changes.hiredOn && instructor.lastDay && changes.hiredOn > instructor.lastDay) {
+      throw invalid('datesReversed', 'The hire date cannot be after their last day.', 'hiredOn');
     }
     const changed = await updateInstructor(tx, instructorId, {
       ...(await newContact(tx, instructor, changes)),
       name: changes.name,
+      hiredOn: changes.hiredOn,
       bio: changes.bio,
       sports: changes.sports && toJson([...new Set(changes.sports)]),
       availability: changes.availability && toJson(changes.availability),

@@ -89,3 +89,34 @@ export const listBookedSpans = (
     .where('startsAt', '<', within.endsAt)
     .where('status', '<>', 'cancelled')
     .execute();
+
+type InstructorKey = Pick<Row<'instructors'>, 'id' | 'facilityId'>;
+
+export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Promise<boolean> {
+  for (const table of ['sessions', 'payments', 'adjustments', 'reviews', 'lockedStatements'] as const) {
+    const row = await db
+      .selectFrom(table)
+      .select('instructorId')
+      .where('facilityId', '=', facilityId)
+      .where('instructorId', '=', id)
+      .limit(1)
+      .executeTakeFirst();
+    if (row) return true;
+  }
+  return false;
+}
+
+export async function eraseInstructor(db: Db, { id, facilityId }: InstructorKey): Promise<void> {
+  const own = (table: 'payRules' | 'changes') =>
+    db.deleteFrom(table).where('facilityId', '=', facilityId).where('instructorId', '=', id);
+  await own('payRules').execute();
+  await own('changes').where('subject', '=', 'rule').execute();
+  // A session or sale that was once theirs keeps its own history.
+  await db
+    .updateTable('changes')
+    .set({ instructorId: null })
+    .where('facilityId', '=', facilityId)
+    .where('instructorId', '=', id)
+    .execute();
+  await db.deleteFrom('instructors').where('id', '=', id).execute();
+}

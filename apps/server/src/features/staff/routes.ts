@@ -1,11 +1,23 @@
 import { SPORTS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { contactFields, country, day, done, DONE, line, month, text, weeklyBlocks } from '../../http/fields';
+import {
+  contactFields,
+  country,
+  day,
+  done,
+  DONE,
+  id,
+  line,
+  month,
+  text,
+  weeklyBlocks,
+} from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
 import { payRuleTerms, withholding } from '../settlement/schemas';
 import { addInstructor } from './addInstructor';
 import { changeInstructor } from './changeInstructor';
+import { discardInstructor } from './discardInstructor';
 import {
   instructorView,
   listedInstructorView,
@@ -15,6 +27,7 @@ import {
 } from './instructors';
 import { laterSessionView, readLaterSessions, setLastDay } from './lastDay';
 import { addManager, managerView, readManagers, removeManager } from './managers';
+import { readSharedTimes, sharedTimesView } from './sharedTimes';
 
 const INSTRUCTORS = '/facilities/:facilityId/instructors';
 const MANAGERS = '/facilities/:facilityId/managers';
@@ -74,9 +87,20 @@ export const staffRoutes = [
     path: `${INSTRUCTORS}/:instructorId`,
     access: 'staff',
     summary: 'Change an instructor. They can change their own bio, sports and availability',
-    body: instructorFields.partial(),
+    body: instructorFields.extend({ hiredOn: day.nullable() }).partial(),
     response: instructorView,
     handle: ({ context, actor, params, body }) => changeInstructor(context, actor, params.instructorId, body),
+  }),
+  route({
+    method: 'DELETE',
+    path: `${INSTRUCTORS}/:instructorId`,
+    access: 'operator',
+    summary: 'Delete an instructor who is on no session, sale or statement',
+    response: done,
+    handle: async ({ context, actor, params }) => {
+      await discardInstructor(context, actor, params.instructorId);
+      return DONE;
+    },
   }),
   route({
     method: 'PUT',
@@ -97,6 +121,16 @@ export const staffRoutes = [
     response: pageOf(laterSessionView).extend({ total: z.number() }),
     handle: ({ context, actor, params, query }) =>
       readLaterSessions(context, actor, params.instructorId, query),
+  }),
+  route({
+    method: 'GET',
+    path: `${INSTRUCTORS}/:instructorId/shared-times`,
+    access: 'staff',
+    summary: 'Two weeks of the times at which both an instructor and a member are free',
+    query: z.object({ memberId: id, from: day.optional() }),
+    response: sharedTimesView,
+    handle: ({ context, actor, params, query }) =>
+      readSharedTimes(context, actor, params.instructorId, query),
   }),
   route({
     method: 'GET',

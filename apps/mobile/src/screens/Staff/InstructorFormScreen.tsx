@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useChangeInstructor,
+  useDiscardInstructor,
+  useStaffInstructor,
+  type Instructor,
+} from '../../api/staff';
+import { Button, confirm, Missing, Page, toast, toastError } from '../../components';
+import { usableData } from '../../components/states';
+import { ContactField, DateField, FormPage, TextField, useForm } from '../../forms';
+import { useNav, type ScreenProps } from '../../navigation';
+import { useViewer } from '../../session';
+import { NewInstructorForm } from './NewInstructorForm';
+import { ProfileFields, type InstructorValues } from './ProfileFields';
+
+function EditForm({ instructor }: { instructor: Instructor }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const isOperator = useViewer().role === 'operator';
+  const { id, name, contact, hiredOn, sports, bio } = instructor;
+  const change = useChangeInstructor(id);
+  const discard = useDiscardInstructor(id);
+  const form = useForm<InstructorValues>({
+    defaults: { name, contact: contact ?? '', hiredOn, sports, bio },
+    onSubmit: (values) =>
+      change.mutateAsync(isOperator ? values : { sports: values.sports, bio: values.bio }),
+    onSaved: () => {
+      toast(t('common.saved'));
+      nav.back();
+    },
+  });
+
+  async function askToDiscard(): Promise<void> {
+    const question = { title: t('staff.form.deleteTitle', { name }), message: t('staff.form.deleteMessage') };
+    if (!(await confirm({ ...question, confirmLabel: t('staff.form.delete'), danger: true }))) return;
+    await discard.mutateAsync().then(() => nav.finishAt('Staff'), toastError);
+  }
+
+  return (
+    <FormPage form={form} title={t('staff.form.editTitle')} subtitle={name}>
+      {isOperator && (
+        <>
+          <TextField
+            form={form}
+            name="name"
+            label={t('staff.form.name')}
+            maxLength={80}
+            autoCapitalize="words"
+          />
+          <ContactField optional form={form} name="contact" hint={t('staff.form.contactChange')} />
+          <DateField
+            optional
+            form={form}
+            name="hiredOn"
+            label={t('staff.form.hiredOn')}
+            hint={t('staff.form.hiredOnEdit')}
+          />
+        </>
+      )}
+      <ProfileFields form={form} />
+      {isOperator && (
+        <Button
+          kind="danger"
+          icon="delete"
+          label={t('staff.form.delete')}
+          busy={discard.isPending}
+          onPress={askToDiscard}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+function LoadedEditForm({ instructorId }: { instructorId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useStaffInstructor(instructorId);
+  const instructor = usableData(query);
+  return instructor ? (
+    <EditForm instructor={instructor} />
+  ) : (
+    <Page title={t('staff.form.editTitle')}>
+      <Missing query={query} />
+    </Page>
+  );
+}
+
+/** With no id, an operator adds an instructor, and an instructor gets their own profile. */
+export function InstructorFormScreen({ instructorId, month }: ScreenProps<'InstructorForm'>): ReactNode {
+  const { role, facility } = useViewer();
+  const id = instructorId ?? (role === 'instructor' ? facility?.instructorId : undefined);
+  return id ? <LoadedEditForm instructorId={id} /> : <NewInstructorForm month={month} />;
+}

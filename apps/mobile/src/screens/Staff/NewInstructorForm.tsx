@@ -1,0 +1,73 @@
+import { defaultStart } from '@facility/domain/payRules/templates';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAddInstructor } from '../../api/staff';
+import { SectionTitle, toast } from '../../components';
+import { ContactField, DateField, FormPage, SwitchField, TextField, useForm, type Form } from '../../forms';
+import { formatDay } from '../../locales';
+import { useNav } from '../../navigation';
+import { useFacility } from '../../session';
+import { showOn } from './editor/refusals';
+import { BLANK_STARTER, StarterFields, useStarterRules, type StarterValues } from './editor/starter';
+import { ProfileFields, type InstructorValues } from './ProfileFields';
+import { useUsualStart } from './stacks';
+
+interface NewValues extends InstructorValues, StarterValues {
+  isYou: boolean;
+}
+
+export function NewInstructorForm({ month }: { month?: string }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const facility = useFacility();
+  const add = useAddInstructor();
+  const usualStart = useUsualStart(month);
+  const form: Form<NewValues> = useForm<NewValues>({
+    defaults: { ...BLANK_STARTER, name: '', contact: '', isYou: false, hiredOn: null, sports: [], bio: '' },
+    onSubmit: ({ name, contact, country, isYou, hiredOn, sports, bio }) =>
+      add
+        .mutateAsync({
+          name,
+          contact,
+          country,
+          isYou,
+          sports,
+          bio,
+          hiredOn: hiredOn ?? undefined,
+          rules: rulesFrom(start),
+        })
+        .catch(showOn((field) => (field.endsWith('startsOn') ? 'hiredOn' : field))),
+    onSaved: (_added, { name }) => {
+      toast(t('staff.form.added', { name }));
+      nav.back();
+    },
+  });
+  const rulesFrom = useStarterRules(form);
+  const [isYou, hiredOn] = useWatch({ control: form.control, name: ['isYou', 'hiredOn'] });
+  const start = hiredOn ? defaultStart(facility, hiredOn) : usualStart;
+  return (
+    <FormPage form={form} title={t('staff.form.newTitle')} submitLabel={t('staff.addInstructor')}>
+      <TextField form={form} name="name" label={t('staff.form.name')} maxLength={80} autoCapitalize="words" />
+      {!isYou && <ContactField optional form={form} name="contact" hint={t('staff.form.contactHint')} />}
+      {facility.instructorId === null && (
+        <SwitchField
+          form={form}
+          name="isYou"
+          label={t('staff.form.isYou')}
+          hint={t('staff.form.isYouHint')}
+        />
+      )}
+      <SectionTitle title={t('staff.form.pay')} />
+      <StarterFields form={form} />
+      <DateField
+        optional
+        form={form}
+        name="hiredOn"
+        label={t('staff.form.hiredOn')}
+        hint={t('staff.form.hiredOnHint', { day: formatDay(start) })}
+      />
+      <ProfileFields form={form} />
+    </FormPage>
+  );
+}

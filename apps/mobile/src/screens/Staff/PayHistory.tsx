@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePayHistory } from '../../api/payRules';
+import { Button, Loaded, Panel, Section, Stack, Text } from '../../components';
+import { formatDay, joinFacts } from '../../locales';
+import { space } from '../../theme';
+
+export function PayHistory({ instructorId }: { instructorId: string }): ReactNode {
+  const { t } = useTranslation();
+  const history = usePayHistory(instructorId);
+  return (
+    <Section title={t('staff.pay.history')}>
+      <Loaded quiet query={history}>
+        {(changes) =>
+          changes.length === 0 ? (
+            <Text color="muted">{t('staff.pay.noHistory')}</Text>
+          ) : (
+            <Panel>
+              {changes.map(({ id, summary, authorName, day, time }) => (
+                <Stack key={id} gap="xs" style={{ paddingVertical: space.md }}>
+                  <Text>{summary}</Text>
+                  <Text variant="small" color="muted">
+                    {joinFacts([authorName ?? t('staff.pay.unnamed'), `${formatDay(day)}, ${time}`])}
+                  </Text>
+                </Stack>
+              ))}
+            </Panel>
+          )
+        }
+      </Loaded>
+      {history.hasNextPage && (
+        <Button
+          kind="quiet"
+          label={t('common.showMore')}
+          busy={history.isFetchingNextPage}
+          onPress={history.fetchNextPage}
+        />
+      )}
+    </Section>
+  );
+}

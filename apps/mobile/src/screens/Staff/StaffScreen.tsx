@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useInstructors, type ListedInstructor } from '../../api/staff';
+import { Avatar, ListPage, Row } from '../../components';
+import { formatShortDay } from '../../locales';
+import { useNav } from '../../navigation';
+import { Managers } from './Managers';
+
+function InstructorRow({ instructor }: { instructor: ListedInstructor }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { id, name, pay, lastDay, hasLeft, isYou, contact, hasSignedIn } = instructor;
+  const leaves = lastDay ? { label: t('staff.leaves', { day: formatShortDay(lastDay) }) } : undefined;
+  return (
+    <Row
+      leading={<Avatar name={name} />}
+      title={name}
+      facts={[
+        isYou && t('staff.you'),
+        ...pay.slice(0, 2),
+        pay.length > 2 && t('staff.moreRules', { count: pay.length - 2 }),
+        contact && !hasSignedIn && t('staff.notSignedIn'),
+      ]}
+      pill={pay.length === 0 && !hasLeft ? { label: t('staff.noPay'), tone: 'warning' } : leaves}
+      onPress={() => nav.go('InstructorPay', { instructorId: id })}
+    />
+  );
+}
+
+export function StaffScreen(): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useInstructors();
+  const leaversLast =
+    query.data && [...query.data.items].sort((a, b) => Number(a.hasLeft) - Number(b.hasLeft));
+  return (
+    <ListPage
+      title={t('staff.title')}
+      help={t('staff.help')}
+      query={{ data: leaversLast, error: query.error, refetch: query.refetch }}
+      keyOf={(instructor) => instructor.id}
+      sectionOf={(instructor) => t(instructor.hasLeft ? 'staff.former' : 'staff.instructors')}
+      renderItem={(instructor) => <InstructorRow instructor={instructor} />}
+      empty={{ icon: 'staff', title: t('staff.noInstructors'), message: t('staff.noInstructorsHint') }}
+      add={{ label: t('staff.addInstructor'), onPress: () => nav.go('InstructorForm') }}
+    >
+      <Managers />
+    </ListPage>
+  );
+}

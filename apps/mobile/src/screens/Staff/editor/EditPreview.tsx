@@ -1,0 +1,141 @@
+import { addMonths, firstDayOf, formatMonth, monthOf, type Month } from '@facility/domain/calendar';
+import { formatMoney } from '@facility/domain/money';
+import type { RuleEdit } from '@facility/domain/payRules/edits';
+import { rulesToPreview, type RulesToPreview } from '@facility/domain/payRules/preview';
+import { ruleSentence } from '@facility/domain/payRules/sentence';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { messageOf } from '../../../api';
+import { usePayPreview, type PayPreview, type PayTerms } from '../../../api/payRules';
+import {
+  Fact,
+  Inline,
+  Loaded,
+  Loading,
+  Money,
+  MonthSwitch,
+  Rule,
+  Section,
+  Stack,
+  Text,
+  useSettled,
+} from '../../../components';
+import { useFacility } from '../../../session';
+
+function ChangedLines({ before, after }: PayPreview): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = before;
+  const amountIn = ({ lines }: PayPreview['after'], id: string): number =>
+    lines.find((line) => line.id === id)?.amount ?? 0;
+  const changed = [...new Map([...before.lines, ...after.lines].map((line) => [line.id, line])).values()]
+    .map((line) => ({ line, was: amountIn(before, line.id), now: amountIn(after, line.id) }))
+    .filter(({ was, now }) => was !== now);
+  if (changed.length === 0)
+    return (
+      <Text variant="small" color="muted">
+        {t('staff.preview.same')}
+      </Text>
+    );
+  return changed.map(({ line, was, now }) => (
+    <Stack key={line.id} gap="none">
+      <Text variant="small" color="muted">
+        {line.type === 'rule' ? ruleSentence(line.rule, currency) : t('staff.preview.refund')}
+      </Text>
+      <Inline spread wrap>
+        <Text variant="small">{`${formatMoney(was, currency)} → ${formatMoney(now, currency)}`}</Text>
+        <Money signed variant="small" amount={now - was} currency={currency} />
+      </Inline>
+    </Stack>
+  ));
+}
+
+function Figures({
+  instructorId,
+  month,
+  rules,
+  asIf,
+}: RulesToPreview & { instructorId: string; month: Month }): ReactNode {
+  const { t } = useTranslation();
+  const { currency, today } = useFacility();
+  return (
+    <Loaded query={usePayPreview(instructorId, month, rules)}>
+      {(preview) => (
+        <>
+          <Stack gap="none" role="group" aria-label={t('staff.preview.title')}>
+            <Fact
+              label={t('staff.preview.before')}
+              value={<Money variant="body" amount={preview.before.total} currency={currency} />}
+            />
+            <Fact
+              label={t('staff.preview.after')}
+              value={<Money variant="body" amount={preview.after.total} currency={currency} />}
+            />
+            <Rule />
+            <Fact
+              strong
+              label={t('staff.preview.difference')}
+              value={<Money signed variant="heading" amount={preview.difference} currency={currency} />}
+            />
+          </Stack>
+          <ChangedLines {...preview} />
+          <Text variant="caption" color="muted">
+            {[
+              asIf && t('staff.preview.asIf', { month: formatMonth(month) }),
+              preview.before.state === 'locked' && t('staff.preview.locked'),
+              month === monthOf(today) && t('staff.preview.running'),
+              t('staff.preview.unsaved'),
+            ]
+              .filter(Boolean)
+              .join(' ')}
+          </Text>
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+interface EditPreviewProps {
+  terms: PayTerms;
+  edit: RuleEdit;
+  month: Month;
+  onMonth: (month: Month) => void;
+}
+
+/** Last month, as the latest whole one, unless the instructor had no pay then. */
+export function usePreviewMonth(
+  terms: PayTerms,
+  viewed?: Month,
+): Pick<EditPreviewProps, 'month' | 'onMonth'> {
+  const running = monthOf(useFacility().today);
+  const wasPaidBefore = terms.rules.some((rule) => rule.startsOn < firstDayOf(running));
+  const [month, onMonth] = useState(viewed ?? (wasPaidBefore ? addMonths(running, -1) : running));
+  return { month, onMonth };
+}
+
+/** What a month's total would be with an unsaved edit. */
+export function EditPreview({ terms, edit, month, onMonth }: EditPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const typed = JSON.stringify(edit);
+  const settled = useSettled(typed);
+  const trial = useMemo(() => {
+    try {
+      return rulesToPreview(terms.rules, JSON.parse(settled) as RuleEdit, terms.lastDay, month);
+    } catch (error) {
+      return messageOf(error);
+    }
+  }, [terms, settled, month]);
+  return (
+    <Section title={t('staff.preview.title')}>
+      <MonthSwitch month={month} onChange={onMonth} />
+      {typed !== settled ? (
+        <Loading />
+      ) : typeof trial === 'string' ? (
+        <Text variant="small" color="muted">
+          {trial}
+        </Text>
+      ) : (
+        <Figures instructorId={terms.instructorId} month={month} {...trial} />
+      )}
+    </Section>
+  );
+}

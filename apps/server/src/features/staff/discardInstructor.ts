@@ -1,0 +1,16 @@
+import { conflict } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { StaffActor } from '../auth/access';
+import { writeStaff } from '../payRules/editRules';
+import { eraseInstructor, getInstructor, isOnRecord } from './repository';
+
+/** For a record made by mistake. Anyone on a session, a sale or a statement gets a last day instead. */
+export const discardInstructor = (context: Context, actor: StaffActor, instructorId: string): Promise<void> =>
+  writeStaff(context, actor, async ({ tx, facility }) => {
+    const instructor = await getInstructor(tx, facility.id, instructorId);
+    if (await isOnRecord(tx, instructor)) {
+      const message = `${instructor.name} has sessions, sales or statements, which must be kept. Set a last day instead.`;
+      throw conflict('instructorInUse', message);
+    }
+    await eraseInstructor(tx, instructor);
+  });

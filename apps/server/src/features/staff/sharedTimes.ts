@@ -1,0 +1,68 @@
+import { addDays, clockTimeOf, MINUTE, minutesOf, overlaps, weekdayOf } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
+import { commonBlocks, mergeBlocks } from '@facility/domain/slots';
+import { dayAt, spanOfDays } from '@facility/domain/zones';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { fromJson } from '../../database/tables/columns';
+import { day, weeklyBlocks } from '../../http/fields';
+import type { StaffActor } from '../auth/access';
+import { getMember } from '../members/memberRecord';
+import { listSlots } from '../slots/listSlots';
+import { daySlots } from '../slots/schemas';
+import { reachInstructor } from './instructors';
+import { listBookedSpans } from './repository';
+
+const DAYS_SHOWN = 14;
+
+export const sharedTimesView = z.object({
+  /** A member who has stated none is offered all of the instructor's open times. */
+  memberAvailability: weeklyBlocks,
+  /** The hours of the week that suit both, booked or not. */
+  sharedHours: weeklyBlocks,
+  /** Only the days with a time that can be booked. */
+  days: z.array(z.object({ day, lessons: daySlots.shape.free })),
+});
+
+/** The instructor's free private lessons that fit the member's week and clash with none of their bookings. */
+export async function readSharedTimes(
+  { database: { db }, clock }: Context,
+  actor: StaffActor,
+  instructorId: string,
+  query: { memberId: string; from?: Day },
+): Promise<z.infer<typeof sharedTimesView>> {
+  const { facility } = actor;
+  const now = clock.now();
+  const instructor = await reachInstructor(db, actor, instructorId);
+  const member = await getMember(db, facility.id, query.memberId);
+  const from = query.from ?? dayAt(now, facility.timeZone);
+  const to = addDays(from, DAYS_SHOWN - 1);
+  const stated = mergeBlocks(fromJson(member.availability));
+  const booked = await listBookedSpans(db, member, spanOfDays(from, to, facility.timeZone));
+
+  const suits = (date: Day, time: { startsAt: string; startTime: string }, minutes: number): boolean => {
+    const startsAt = Date.parse(time.startsAt);
+    if (booked.some((span) => overlaps(span, { startsAt, endsAt: startsAt + minutes * MINUTE })))
+      return false;
+    const end = clockTimeOf(minutesOf(time.startTime) + minutes);
+    const weekday = weekdayOf(date);
+    return (
+      stated.length === 0 ||
+      stated.some((block) => block.weekday === weekday && block.start <= time.startTime && end <= block.end)
+    );
+  };
+  const days = (await listSlots(db, facility, { from, to, instructorId }, now)).map(({ day, free }) => ({
+    day,
+    lessons: free
+      .map((lesson) => ({
+        ...lesson,
+        times: lesson.times.filter((time) => suits(day, time, lesson.minutes)),
+      }))
+      .filter((lesson) => lesson.times.length > 0),
+  }));
+  return {
+    memberAvailability: stated,
+    sharedHours: commonBlocks(stated, fromJson(instructor.availability)),
+    days: days.filter(({ lessons }) => lessons.length > 0),
+  };
+}
