@@ -8,3 +8,5 @@ export const API_URL =
 
 /** The full address of a path that the server gave, such as a photo's. */
 export const apiUrl = (path: string): string => API_URL + path;
+
+export const photoUrl = (photoId: string): string => apiUrl(`/photos/${photoId}`);

@@ -98,7 +98,7 @@ function RailLayout({ state, navigation, children }: RailLayoutProps): ReactNode
   );
 }
 
-/** Mounted anew for each role and facility. `children` float above every screen, and can navigate. */
+/** Mounted anew for each role and facility. `children` stand above every screen, and can navigate. */
 export function Navigator({ children }: { children?: ReactNode }): ReactNode {
   const viewer = useViewer();
   const [linking] = useState(() => linkingFor(viewer));
@@ -107,6 +107,7 @@ export function Navigator({ children }: { children?: ReactNode }): ReactNode {
       linking={linking}
       onStateChange={(state) => state && rememberAddress(getPathFromState(state, linking.config))}
     >
+      {children}
       <Stack.Navigator screenOptions={STACK_OPTIONS} layout={(layout) => <RailLayout {...layout} />}>
         <Stack.Screen name="Tabs" component={TabScreens} />
         {stackedScreensFor(viewer).map((name) => (
@@ -115,7 +116,6 @@ export function Navigator({ children }: { children?: ReactNode }): ReactNode {
           </Stack.Screen>
         ))}
       </Stack.Navigator>
-      {children}
     </Container>
   );
 }

@@ -30,15 +30,15 @@ interface FeatureControlProps {
   onStart?: () => void;
   /** Shown in place of the control while the feature is on. Without it, the control stays. */
   whileOn?: ReactNode;
-  /** On a screen that the public uses, where nobody may be led to the device's or the app's settings. */
-  unattended?: boolean;
+  /** On a screen that the public uses, where nobody may undo the operator's switch in Settings. */
+  locked?: boolean;
 }
 
 /**
  * The inline control that asks for a permission, with its reason beside it. An earlier refusal is explained
  * only once the user reaches for the feature, or loses it while looking, so that no screen nags.
  */
-export function FeatureControl({ feature, onStart, whileOn, unattended }: FeatureControlProps): ReactNode {
+export function FeatureControl({ feature, onStart, whileOn, locked }: FeatureControlProps): ReactNode {
   const { t } = useTranslation();
   const { state, isOn, action } = feature;
   const [isWanted, setWanted] = useState(false);
@@ -51,7 +51,7 @@ export function FeatureControl({ feature, onStart, whileOn, unattended }: Featur
   if (isHopeless || (isWanted && !isOn && state.kind !== 'askable')) {
     return (
       <FeatureLine words={`${describeState(feature.permission, state).words} ${t(feature.fallback)}`}>
-        {(!unattended || action?.kind === 'retry') && <StateAction feature={feature} />}
+        {!(locked && action?.kind === 'switchOn') && <StateAction feature={feature} />}
       </FeatureLine>
     );
   }

@@ -89,7 +89,6 @@ export function endSession({ byChoice = false } = {}): void {
 
 /** Erases the staff tokens. From then on the app shows only the kiosk, across restarts. */
 export const enterKiosk = (kiosk: KioskSession): void => replaceSession({ kiosk });
-export const leaveKiosk = (): void => endSession({ byChoice: true });
 
 export function renewTokens(tokens: Tokens): void {
   writeSecret(CREDENTIALS, JSON.stringify({ tokens }));

@@ -1,1 +1,35 @@
-export const discover = {} as const;
+export const discover = {
+  title: 'Discover',
+  show: 'Show',
+  facilities: 'Facilities',
+  instructors: 'Instructors',
+  sport: 'Sport',
+  allSports: 'All sports',
+  area: 'Search by area',
+  showMap: 'Show map',
+  showList: 'Show list',
+  listInstead: '{{why}} Here is the list instead.',
+  nearestFirst: 'Nearest first',
+  nearestFirstRoughly: 'Nearest first, from your approximate location',
+  distance: '{{amount}} {{unit}}',
+  roughDistance: 'about {{amount}} {{unit}}',
+  ticketFrom: 'Ticket from {{price}}',
+  empty: {
+    facilities: {
+      sport: 'No facilities match this sport',
+      area: 'No facilities match this search',
+      none: 'No facilities yet',
+    },
+    instructors: {
+      sport: 'No instructors match this sport',
+      area: 'No instructors match this search',
+      none: 'No instructors yet',
+    },
+  },
+  emptyHint: {
+    sport: 'Try another sport, or look at them all.',
+    area: 'Try a wider area than “{{area}}”, such as the city.',
+    none: 'They appear here as soon as a facility is set up.',
+  },
+  widen: { sport: 'Show all sports', area: 'Search everywhere' },
+} as const;

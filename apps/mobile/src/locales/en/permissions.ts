@@ -3,6 +3,7 @@ export const permissions = {
   noneRequired: 'No permission is required',
   promise:
     'Each one below is optional. Without it only its own feature is off, and you can still do everything.',
+  purposeLabel: 'What it is for',
   without: 'Without it',
   withdraw: 'To withdraw it',
   neverAsked: 'Needs no permission',
@@ -19,10 +20,9 @@ export const permissions = {
     notifications: 'Reminds you of a class, or of a pass that is ending, while the app is closed.',
   },
   withdrawal: {
-    ios: 'Turn off the switch above, or go to Settings › Apps › Facility Booking › {{name}}.',
-    android:
-      'Turn off the switch above, or go to Settings › Apps › Facility Booking › Permissions › {{name}}.',
-    web: 'Turn off the switch above, or change {{name}} under the icon beside the browser’s address bar.',
+    ios: 'Switch it off here, or go to Settings › Apps › Facility Booking › {{name}}.',
+    android: 'Switch it off here, or go to Settings › Apps › Facility Booking › Permissions › {{name}}.',
+    web: 'Switch it off here, or change {{name}} under the icon beside the browser’s address bar.',
   },
   features: {
     sortByDistance: {
@@ -93,13 +93,12 @@ export const permissions = {
     noKey: 'This copy of the app was built without a Google Maps key.',
     failed: 'The map could not be loaded.',
   },
-  cameraFailed: 'The camera could not start: {{cause}}',
+  cameraFailed: 'The camera could not start ({{cause}}).',
   reminders: {
     title: 'Reminders',
     inbox: 'Inbox',
     unreadInbox: 'Inbox, with unread messages',
     leadTime: 'Remind me before a class',
-    leadMinutes: '{{count}} min',
     inApp: 'Reminder {{count}} minutes before',
     notified: 'You will get a notification, and see it in the app.',
     change: 'Adjust',

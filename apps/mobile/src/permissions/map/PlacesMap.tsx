@@ -68,10 +68,10 @@ function GoogleMap({ places, centre, onOpen, onPick, onFailed }: PlacesMapProps)
             key={place.id}
             coordinate={{ latitude: place.lat, longitude: place.lng }}
             title={place.name}
-            description={place.detail}
+            description={place.areaText}
             pinColor={colors.fill}
             tracksViewChanges={false}
-            onCalloutPress={() => onOpen?.(place)}
+            onCalloutPress={() => onOpen?.(place.id)}
           />
         ))}
       </MapView>

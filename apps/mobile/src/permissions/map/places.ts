@@ -3,14 +3,14 @@ import { nearestFirst, type Position } from '@facility/domain/geo';
 export interface Place extends Position {
   id: string;
   name: string;
-  detail?: string;
+  areaText?: string;
 }
 
 export interface PlacesMapProps {
   places: readonly Place[];
   /** Without it, the map starts with every place in view. */
   centre?: Position;
-  onOpen?: (place: Place) => void;
+  onOpen?: (id: string) => void;
   onPick?: (position: Position) => void;
   onFailed: () => void;
 }

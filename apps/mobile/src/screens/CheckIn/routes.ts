@@ -1,5 +1,6 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { CheckInCodeScreen } from './CheckInCodeScreen';
+import { KioskScreen } from './KioskScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -9,6 +10,6 @@ declare module '../../navigation/types' {
 }
 
 export const checkInRoutes = {
-  CheckInCode: { path: 'bookings/:bookingId/check-in', component: Placeholder, audience: 'anyone' },
-  Kiosk: { path: 'kiosk', component: Placeholder, audience: 'operator' },
+  CheckInCode: { path: 'bookings/:bookingId/check-in', component: CheckInCodeScreen, audience: 'anyone' },
+  Kiosk: { path: 'kiosk', component: KioskScreen, audience: 'operator' },
 } satisfies AreaRoutes;

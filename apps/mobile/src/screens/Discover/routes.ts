@@ -1,5 +1,5 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { DiscoverScreen } from './DiscoverScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -8,5 +8,5 @@ declare module '../../navigation/types' {
 }
 
 export const discoverRoutes = {
-  Discover: { path: 'discover', component: Placeholder, audience: 'anyone' },
+  Discover: { path: 'discover', component: DiscoverScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

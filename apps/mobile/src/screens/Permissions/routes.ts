@@ -1,5 +1,6 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { PermissionsScreen } from './PermissionsScreen';
+import { RemindersScreen } from './RemindersScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -9,6 +10,6 @@ declare module '../../navigation/types' {
 }
 
 export const permissionsRoutes = {
-  Permissions: { path: 'settings/permissions', component: Placeholder, audience: 'anyone' },
-  Reminders: { path: 'reminders', component: Placeholder, audience: 'anyone' },
+  Permissions: { path: 'settings/permissions', component: PermissionsScreen, audience: 'anyone' },
+  Reminders: { path: 'reminders', component: RemindersScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

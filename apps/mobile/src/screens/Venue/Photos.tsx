@@ -2,11 +2,9 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { apiUrl } from '../../api';
+import { photoUrl } from '../../api/address';
 import { Inline, Stack, Tappable } from '../../components';
 import { corner, useTheme } from '../../theme';
-
-const sourceOf = (photoId: string): string => apiUrl(`/photos/${photoId}`);
 
 /** One large picture, and the others under it to choose from. */
 export function Photos({ photoIds, name }: { photoIds: string[]; name: string }): ReactNode {
@@ -20,7 +18,7 @@ export function Photos({ photoIds, name }: { photoIds: string[]; name: string })
   return (
     <Stack gap="sm">
       <Image
-        source={sourceOf(shown)}
+        source={photoUrl(shown)}
         accessibilityLabel={labelOf(shown)}
         style={[styles.large, { backgroundColor: colors.sunken }]}
       />
@@ -33,7 +31,7 @@ export function Photos({ photoIds, name }: { photoIds: string[]; name: string })
               onPress={() => setChosen(photoId)}
               style={[styles.frame, { borderColor: photoId === shown ? colors.accent : 'transparent' }]}
             >
-              <Image source={sourceOf(photoId)} accessibilityLabel={labelOf(photoId)} style={styles.small} />
+              <Image source={photoUrl(photoId)} accessibilityLabel={labelOf(photoId)} style={styles.small} />
             </Tappable>
           ))}
         </Inline>

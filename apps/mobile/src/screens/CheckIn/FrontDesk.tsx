@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../api';
+import { Banner, Columns, IconButton, Page, Panel } from '../../components';
+import { useIsWide } from '../../theme';
+import { CameraPanel } from './CameraPanel';
+import { DeskAnswer } from './DeskAnswer';
+import { KeyCatcher } from './KeyCatcher';
+import { Keypad } from './Keypad';
+import { useDesk } from './useDesk';
+
+export function FrontDesk({
+  facilityName,
+  onLeave,
+}: {
+  facilityName: string;
+  onLeave: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const desk = useDesk();
+  const isWide = useIsWide();
+  const isOnline = useIsOnline();
+  const answer = desk.answer ? (
+    <DeskAnswer answer={desk.answer} desk={desk} />
+  ) : (
+    !isOnline && <Banner tone="warning" icon="offline" message={t('common.offline')} />
+  );
+  return (
+    <Page
+      wide={isWide}
+      title={facilityName}
+      subtitle={t('checkIn.kiosk.subtitle')}
+      actions={<IconButton icon="lock" color="muted" label={t('checkIn.kiosk.staff')} onPress={onLeave} />}
+      // Beside or under the keys and never above them, so that they do not move under the next person's finger.
+      footer={!isWide && answer}
+    >
+      <Columns
+        left={
+          <Panel padded>
+            <Keypad desk={desk} />
+          </Panel>
+        }
+        right={
+          <>
+            {isWide && answer}
+            <CameraPanel onCode={desk.scan} />
+          </>
+        }
+      />
+      <KeyCatcher value={desk.entry} onChange={desk.setEntry} onSubmit={desk.submit} />
+    </Page>
+  );
+}

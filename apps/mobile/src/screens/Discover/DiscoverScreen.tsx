@@ -1,0 +1,96 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListings } from '../../api/discover';
+import { Banner, IconButton, ListPage, Page, useSettled } from '../../components';
+import { loadMore } from '../../components/page/ListPage';
+import { StaleNotice } from '../../components/states';
+import { useNav } from '../../navigation';
+import { InboxButton } from '../../notifications';
+import { mapObstacle, PlacesMap, useFeature, usePosition } from '../../permissions';
+import { byDistance, hasPosition } from './arrange';
+import { emptyStateOf } from './emptyState';
+import { ListingRow, openListing } from './ListingRow';
+import { DistanceControl, Filters } from './SearchControls';
+import { useSearch } from './useSearch';
+
+export function DiscoverScreen(): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const [search, change] = useSearch();
+  const area = useSettled(search.area.trim());
+  const query = useListings({ ...search, area });
+  const feature = useFeature('sortByDistance');
+  const whereabouts = usePosition(feature);
+  const [view, setView] = useState<'list' | 'map' | 'failed'>('list');
+
+  const needsEveryMatch = feature.isOn || view === 'map' || query.data?.length === 0;
+  useEffect(() => {
+    if (needsEveryMatch) loadMore(query);
+  }, [needsEveryMatch, query]);
+
+  // Part of the matches could leave out the nearest, so the order stays by name until all are here.
+  const origin = query.hasNextPage ? undefined : whereabouts.position;
+  const { data } = query;
+  const listings = useMemo(() => (data && origin ? byDistance(data, origin) : data), [data, origin]);
+  const places = useMemo(() => data?.filter(hasPosition) ?? [], [data]);
+
+  const empty = emptyStateOf({ ...search, area }, change);
+  const noMap = view === 'failed' ? view : view === 'map' && mapObstacle();
+  const frame = {
+    title: t('discover.title'),
+    actions: (
+      <>
+        <IconButton
+          icon={view === 'list' ? 'map' : 'list'}
+          label={t(view === 'list' ? 'discover.showMap' : 'discover.showList')}
+          onPress={() => setView(view === 'list' ? 'map' : 'list')}
+        />
+        <InboxButton />
+      </>
+    ),
+  };
+  const controls = (
+    <>
+      <Filters search={search} change={change} />
+      <DistanceControl feature={feature} whereabouts={whereabouts} isSorted={!!origin} />
+    </>
+  );
+
+  if (view === 'map' && !noMap) {
+    return (
+      <Page {...frame} scroll={false}>
+        {controls}
+        <StaleNotice query={query} />
+        {data?.length === 0 && <Banner tone="neutral" message={empty.title} />}
+        <PlacesMap
+          places={places}
+          centre={area ? undefined : whereabouts.position}
+          onOpen={(id) => openListing(nav, search.kind, id)}
+          onFailed={() => setView('failed')}
+        />
+      </Page>
+    );
+  }
+
+  return (
+    <ListPage
+      {...frame}
+      query={{ ...query, data: listings }}
+      keyOf={(listing) => listing.id}
+      renderItem={(listing) => <ListingRow listing={listing} approximate={whereabouts.approximate} />}
+      top={
+        <>
+          {controls}
+          {noMap && (
+            <Banner
+              tone="neutral"
+              icon="map"
+              message={t('discover.listInstead', { why: t(`permissions.map.${noMap}`) })}
+            />
+          )}
+        </>
+      }
+      empty={empty}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile, ListPage, Panel, Row, Segmented, Text } from '../../components';
+import { LEAD_MINUTES, setLeadMinutes, useLeadMinutes } from '../../notifications/leadTime';
+import { NotificationControl } from '../../notifications/RemindMe';
+import { useInbox } from './useInbox';
+
+export function RemindersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const leadMinutes = useLeadMinutes();
+  const inbox = useInbox();
+  return (
+    <ListPage
+      title={t('permissions.reminders.title')}
+      query={inbox}
+      keyOf={(item) => item.id}
+      sectionOf={() => t('permissions.reminders.inbox')}
+      renderItem={({ title, body, icon, tone, isNew, open }) => (
+        <Row
+          title={title}
+          facts={[body]}
+          leading={<IconTile name={icon} tone={tone} size={40} />}
+          pill={isNew ? { label: t('permissions.reminders.new'), tone: 'accent' } : undefined}
+          onPress={open}
+        />
+      )}
+      top={
+        <Panel padded>
+          <Text variant="subheading">{t('permissions.reminders.leadTime')}</Text>
+          <Segmented
+            label={t('permissions.reminders.leadTime')}
+            options={LEAD_MINUTES.map((count) => ({ value: count, label: t('common.minutes', { count }) }))}
+            value={leadMinutes}
+            onChange={setLeadMinutes}
+          />
+          <NotificationControl />
+        </Panel>
+      }
+      empty={{
+        icon: 'bell',
+        title: t('permissions.reminders.empty'),
+        message: t('permissions.reminders.emptyHint'),
+      }}
+    />
+  );
+}
