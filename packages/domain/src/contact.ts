@@ -43,3 +43,7 @@ export function parseContact(typed: string, country?: string, field = 'contact')
 }
 
 export const lastFourDigits = (phone: string): string => phone.slice(-4);
+
+/** "+82 10 1234 5678". */
+export const formatPhone = (phone: string): string =>
+  parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

@@ -1,3 +1,4 @@
+import { formatPhone } from '@facility/domain/contact';
 import { readMemberSearch } from '@facility/domain/passes/memberSearch';
 import { memberStatus } from '@facility/domain/passes/memberStatus';
 import { membershipStatus } from '@facility/domain/passes/status';
@@ -60,6 +61,7 @@ export async function findMembers(
     nextCursor,
     items: items.map((member) => ({
       ...member,
+      phoneText: member.phone && formatPhone(member.phone),
       level: levels.find((level) => level.id === member.levelId) ?? null,
       status: memberStatus(passes.filter((pass) => pass.memberId === member.id).map(statusOf)),
       pass: current.find((pass) => pass.memberId === member.id) ?? null,

@@ -1,4 +1,5 @@
 import type { Instant } from '@facility/domain/calendar';
+import { formatPhone } from '@facility/domain/contact';
 import { memberStatus } from '@facility/domain/passes/memberStatus';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
@@ -19,6 +20,7 @@ export async function readMember(
   const memberships = await readMemberships(db, { memberId }, now);
   return {
     ...member,
+    phoneText: member.phone && formatPhone(member.phone),
     level: member.levelId ? await getLevel(db, facility.id, member.levelId) : null,
     status: memberStatus(memberships.map((pass) => pass.status)),
     hasAccount: member.userId !== null,

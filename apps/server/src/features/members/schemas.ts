@@ -32,6 +32,8 @@ const memberFields = z.object({
   id: z.string(),
   name: z.string(),
   phone: z.string().nullable(),
+  /** The same number, spaced for reading. */
+  phoneText: z.string().nullable(),
   level: z.object({ id: z.string(), name: z.string() }).nullable(),
   status: z.enum(MEMBER_STATUSES),
 });

@@ -11,12 +11,13 @@ import { assertNotDeleted, getMember } from '../members/memberRecord';
 import { completeRefundOrRefuse } from '../refunds/completeRefund';
 import { reserveRefund } from '../refunds/reserveRefund';
 import { recordSale } from '../sales/recordSale';
+import { findSuccessor } from '../wallet/repository';
 import { getPassTypeOnSale } from './assignable';
 import { assertAlterable, lockPass, usageOf } from './lockPass';
 import type { PassInHand } from './lockPass';
 import { readMembership } from './membershipView';
 import { replacePass } from './replacePass';
-import { findSuccessorId, getPayment } from './repository';
+import { getPass, getPayment } from './repository';
 import type { PassChangeInput, PassChangeResult } from './schemas';
 
 async function planChange(tx: Tx, held: PassInHand, input: PassChangeInput): Promise<PassChange> {
@@ -68,6 +69,7 @@ export async function changePass(
   });
 
   const status = await completeRefundOrRefuse(context, refundId);
-  const shownId = (await findSuccessorId(database.db, facilityId, membershipId)) ?? membershipId;
+  const successor = await findSuccessor(database.db, await getPass(database.db, facilityId, membershipId));
+  const shownId = successor?.id ?? membershipId;
   return { ...amounts, status, membership: await readMembership(database.db, shownId, clock.now()) };
 }

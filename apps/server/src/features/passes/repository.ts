@@ -118,19 +118,3 @@ export async function replaceFreezes(tx: Tx, membershipId: string, freezes: Free
 export async function moveBooking(tx: Tx, bookingId: string, membershipId: string): Promise<void> {
   await tx.updateTable('bookings').set({ membershipId }).where('id', '=', bookingId).execute();
 }
-
-/** The pass that the same member changed this one for. */
-export async function findSuccessorId(
-  db: Db,
-  facilityId: string,
-  membershipId: string,
-): Promise<string | undefined> {
-  const successor = await db
-    .selectFrom('memberships')
-    .select('id')
-    .where('memberId', '=', (await getPass(db, facilityId, membershipId)).memberId)
-    .where('previousId', '=', membershipId)
-    .where('state', '<>', 'voided')
-    .executeTakeFirst();
-  return successor?.id;
-}

@@ -2,10 +2,12 @@ import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import { day, id } from '../../http/fields';
 import { route } from '../../http/route';
+import { historyEntry, readPassHistory } from '../wallet/history';
 import { carryOverPass, voidCarriedOverPass } from './carryOver';
 import { changePass } from './changePass';
 import { endFreeze, freezePass } from './freezePass';
 import { deskMembershipView, readMemberships } from './membershipView';
+import { getPass } from './repository';
 import { carriedOverPass, passChange, passChangeResult } from './schemas';
 import { transferPass } from './transferPass';
 
@@ -30,6 +32,17 @@ export const passRoutes = [
       const selection = { membershipId, facilityId: actor.facility.id };
       const [pass] = await readMemberships(context.database.db, selection, context.clock.now());
       return found(pass, 'pass');
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/memberships/:membershipId/history',
+    access: 'operator',
+    summary: 'A pass’s visits and payments, as its holder sees them',
+    response: z.object({ items: z.array(historyEntry) }),
+    async handle({ context: { database, clock }, actor, params }) {
+      const pass = await getPass(database.db, actor.facility.id, params.membershipId);
+      return { items: await readPassHistory(database.db, pass, clock.now()) };
     },
   }),
   route({

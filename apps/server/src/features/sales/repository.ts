@@ -67,14 +67,16 @@ export interface SaleChange {
   authorName: string;
 }
 
-/** Latest first. A change of credit has a row for each instructor that it touches. */
+/** Latest first. One change has a row for each statement that it touches. */
 export async function listSaleChanges(db: Db, saleId: string): Promise<SaleChange[]> {
   const rows = await db
     .selectFrom('changes')
     .innerJoin('users', 'users.id', 'changes.userId')
-    .select(['changes.id', 'changes.subject', 'changes.summary', 'changes.at', 'users.name as authorName'])
+    .select(['changes.id', 'changes.summary', 'changes.at', 'users.name as authorName'])
     .where('changes.subjectId', '=', saleId)
     .orderBy('changes.id', 'desc')
     .execute();
-  return rows.filter((row, index) => row.subject !== 'credit' || row.summary !== rows[index - 1]?.summary);
+  return rows.filter(
+    (row, index) => row.at !== rows[index - 1]?.at || row.summary !== rows[index - 1]?.summary,
+  );
 }

@@ -31,7 +31,12 @@ export const listPassPayments = (db: Db, pass: Pass): Promise<Row<'payments'>[]>
 /** The pass that this one was transferred or changed into. */
 export const findSuccessor = async (db: Db, pass: Pass): Promise<Pass | undefined> =>
   pass.state === 'transferred' || pass.state === 'changed'
-    ? db.selectFrom('memberships').selectAll().where('previousId', '=', pass.id).executeTakeFirst()
+    ? db
+        .selectFrom('memberships')
+        .selectAll()
+        .where('previousId', '=', pass.id)
+        .where('state', '<>', 'voided')
+        .executeTakeFirst()
     : undefined;
 
 export type Standing = Pick<Row<'members'>, 'id' | 'facilityId' | 'levelId' | 'mileage'> &
