@@ -40,6 +40,7 @@ export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode 
   const matches = onSearch
     ? options
     : options.filter(({ label, detail = '' }) => foldForSearch(`${label} ${detail}`).includes(wanted));
+  const isLong = onSearch !== undefined || options.length >= SEARCH_FROM;
   const name = search.trim();
   const canAdd = onAdd && !options.some(({ label }) => foldForSearch(label) === wanted);
 
@@ -49,7 +50,7 @@ export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode 
       onClose={onClose}
       scroll={false}
       header={
-        (onSearch || onAdd || options.length >= SEARCH_FROM) && (
+        (isLong || onAdd) && (
           <SearchBox
             label={t('common.search')}
             value={search}
@@ -81,7 +82,7 @@ export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode 
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
-        style={styles.list}
+        style={[styles.list, isLong && styles.steady]}
         ItemSeparatorComponent={Rule}
         ListEmptyComponent={
           <Stack style={styles.empty}>
@@ -134,6 +135,8 @@ export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode 
 
 const styles = StyleSheet.create({
   list: { maxHeight: 400 },
+  // So that the search box stays put while the list narrows.
+  steady: { height: 400 },
   empty: { paddingVertical: space.lg },
   option: {
     flexDirection: 'row',

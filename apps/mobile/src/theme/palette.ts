@@ -113,9 +113,12 @@ export function blend(colour: string, ground: string, share: number): string {
 export function buildTheme(scheme: Scheme, accent: Accent): Theme {
   const neutrals = NEUTRALS[scheme];
   const shades = ACCENT_SHADES[accent];
-  const share = scheme === 'dark' ? 0.16 : 0.1;
-  const tone = (text: string) => ({ text, ground: blend(text, neutrals.card, share) });
-  const wash = (colour: string) => blend(colour, neutrals.card, share * 1.8);
+  // Grounds are tinted by the bright shade in both schemes: a dark shade thinned with white turns muddy.
+  const tone = (name: 'success' | 'warning' | 'danger') => ({
+    text: neutrals[name],
+    ground: blend(NEUTRALS.dark[name], neutrals.card, scheme === 'dark' ? 0.16 : 0.2),
+  });
+  const wash = (colour: string) => blend(colour, neutrals.card, scheme === 'dark' ? 0.3 : 0.18);
   return {
     scheme,
     colors: { ...neutrals, accent: shades[scheme], fill: shades.fill, onFill: '#FFFFFF' },
@@ -125,9 +128,9 @@ export function buildTheme(scheme: Scheme, accent: Accent): Theme {
         text: shades[scheme],
         ground: blend(shades.fill, neutrals.card, scheme === 'dark' ? 0.24 : 0.1),
       },
-      success: tone(neutrals.success),
-      warning: tone(neutrals.warning),
-      danger: tone(neutrals.danger),
+      success: tone('success'),
+      warning: tone('warning'),
+      danger: tone('danger'),
     },
     gradients: {
       action: [shades.fill, shades.partner],
