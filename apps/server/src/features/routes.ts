@@ -8,6 +8,7 @@ import { walletRoutes } from './wallet/routes';
 import { checkInRoutes } from './checkin/routes';
 import { discoverRoutes } from './discover/routes';
 import { authRoutes } from './auth/routes';
+import { exportRoutes } from './exports/routes';
 import { facilityRoutes } from './facilities/routes';
 import { catalogRoutes } from './catalog/routes';
 import { scheduleRoutes } from './schedule/routes';
@@ -41,6 +42,7 @@ export const ROUTES: Route[] = [
   ...payRuleRoutes,
   ...staffRoutes,
   ...settlementRoutes,
+  ...exportRoutes,
   ...inquiryRoutes,
   ...noticeRoutes,
   ...reviewRoutes,

@@ -53,6 +53,7 @@ export const bodyOf = (draft: Draft, statement: Statement, describe: Describer):
 });
 
 export const summaryOf = (draft: Draft): MonthSummary => ({
+  facilityName: draft.books.facility.name,
   currency: draft.books.facility.currency,
   totals: draft.totals,
   instructors: listedStatements(draft).map((statement) => rowOf(draft, statement)),

@@ -57,6 +57,7 @@ const NOTHING = { count: 0, amount: 0 };
 /** The months before a facility's first lock were empty, and have no record of their own. */
 export const lockedSummary = async (db: Db, facility: Facility, month: Month): Promise<MonthSummary> =>
   (await findSummary(db, keyOf(facility, month))) ?? {
+    facilityName: facility.name,
     currency: facility.currency,
     totals: {
       income: 0,

@@ -13,6 +13,7 @@ export const PART_SIZE = 200;
 export type MonthKey = Pick<StatementKey, 'facilityId' | 'month'>;
 
 export interface MonthSummary {
+  facilityName: string;
   currency: Currency;
   totals: TotalsView;
   instructors: StatementRow[];

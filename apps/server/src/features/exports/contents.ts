@@ -1,0 +1,115 @@
+// What the files hold. All of it comes from the locked record, so an export never changes. For the same
+// reason it leaves out the day of payment, which is marked after the lock.
+import type { Month } from '@facility/domain/calendar';
+import type { Currency } from '@facility/domain/money';
+import { INCOME_GROUPS } from '@facility/domain/settlement/settle';
+import type { Db } from '../../database/database';
+import type { Facility } from '../facilities/facility';
+import {
+  lockedClasses,
+  lockedFacts,
+  lockedPayments,
+  lockedStatement,
+  lockedSummary,
+  readLockedMonth,
+} from '../settlement/lockedRecord';
+import type {
+  ClassOutcomeView,
+  ExpenseView,
+  LineView,
+  PaymentView,
+  StatementView,
+  TotalsView,
+} from '../settlement/schemas';
+
+export type TaughtClass = ClassOutcomeView & { instructorName: string | null };
+
+export interface Contents {
+  facilityName: string;
+  month: Month;
+  currency: Currency;
+  statements: StatementView[];
+  /** Absent from an instructor's own export. */
+  accounts?: { totals: TotalsView; expenses: ExpenseView[] };
+  /** The long lists, read only by the formats that print them. */
+  classes(): Promise<TaughtClass[]>;
+  payments(): Promise<PaymentView[]>;
+}
+
+export interface StatementContents extends Contents {
+  statements: [StatementView];
+}
+
+async function collect<T>(pages: AsyncIterable<T[]>): Promise<T[]> {
+  const items: T[] = [];
+  for await (const page of pages) items.push(...page);
+  return items;
+}
+
+const byDay = (a: PaymentView, b: PaymentView): number => a.day.localeCompare(b.day);
+
+type Teacher = { instructorId: string | null; instructorName: string | null };
+
+async function classesOf(
+  db: Db,
+  facility: Facility,
+  month: Month,
+  teachers: readonly Teacher[],
+): Promise<TaughtClass[]> {
+  const classes: TaughtClass[] = [];
+  for (const { instructorId, instructorName } of teachers) {
+    const own = await collect(lockedClasses(db, facility, month, instructorId));
+    classes.push(...own.map((taught) => ({ ...taught, instructorName })));
+  }
+  return classes;
+}
+
+export async function monthContents(db: Db, facility: Facility, month: Month): Promise<Contents> {
+  const { overview, statements, expenses } = await readLockedMonth(db, facility, month);
+  const { facilityName } = await lockedSummary(db, facility, month);
+  const nobody = { instructorId: null, instructorName: null };
+  return {
+    facilityName,
+    month,
+    currency: overview.currency,
+    statements,
+    accounts: { totals: overview, expenses },
+    classes: () => classesOf(db, facility, month, [...statements, nobody]),
+    async payments() {
+      const groups: PaymentView[][] = [];
+      for (const group of INCOME_GROUPS)
+        groups.push(await collect(lockedPayments(db, facility, month, group)));
+      return groups.reverse().flat().sort(byDay);
+    },
+  };
+}
+
+const countsPayments = (line: LineView): boolean =>
+  line.type === 'rule' ? ['salesPct', 'excessSales'].includes(line.rule.kind) : line.type !== 'adjustment';
+
+/** Only what the instructor can also open on screen: their classes, and the payments behind their lines. */
+export async function statementContents(
+  db: Db,
+  facility: Facility,
+  month: Month,
+  instructorId: string,
+): Promise<StatementContents> {
+  const statement = await lockedStatement(db, facility, month, instructorId);
+  const { facilityName } = await lockedSummary(db, facility, month);
+  return {
+    facilityName,
+    month,
+    currency: statement.currency,
+    statements: [statement],
+    classes: () => classesOf(db, facility, month, [statement]),
+    async payments() {
+      const payments = new Map<string, PaymentView>();
+      for (const { id } of statement.lines.filter(countsPayments)) {
+        for (const fact of await collect(lockedFacts(db, facility, month, instructorId, id))) {
+          if (fact.type === 'payment') payments.set(fact.payment.paymentId, fact.payment);
+        }
+      }
+      return [...payments.values()].sort(byDay);
+    },
+  };
+}

@@ -1,0 +1,187 @@
+import { formatMoney, sum } from '@facility/domain/money';
+import { describe, expect, it } from 'vitest';
+import { studioForTest } from '../../testing/forTest';
+import { lock, monthPath, statementPath } from '../settlement/testing/months';
+import { readCsv, readPdf, readWorkbook, recordsOf } from './testing/readers';
+
+const MONTH = '2026-08';
+const at = (day) => Date.parse(`${day}T03:00:00Z`);
+
+/** August, locked: 김민지 teaches and sells; "=1+1" only loses the commission on a sale of July. */
+async function lockedAugust(currency = 'KRW') {
+  const studio = await studioForTest({ now: at('2026-08-20') });
+  const facility = await studio.facility({ name: '한강 요가', currency });
+  const { owner, path } = facility;
+  const minji = await facility.instructor({
+    name: '김민지',
+    ...(currency === 'KRW' && { withholdingKind: 'koreanFreelancer' }),
+  });
+  const formula = await facility.instructor({ name: '=1+1' });
+  await facility.payRule(minji, { kind: 'base', amount: 1_000_001 });
+  await facility.payRule(minji, { kind: 'perGroupClass', amount: 20_000 });
+  await facility.payRule(minji, { kind: 'salesPct', basisPoints: 1000 });
+  await facility.payRule(formula, { kind: 'salesPct', basisPoints: 1000, startsOn: '2026-07-01' });
+
+  const yoga = await facility.classType({ name: '아침 요가' });
+  const passType = await facility.passType([yoga]);
+  const member = await facility.member({ name: '박서준' });
+  const other = await facility.member({ name: '@SUM(A1)' });
+  const pass = await facility.pass(member, passType, { sale: { instructorId: minji.id } });
+  const july = await facility.pass(other, passType, {
+    sale: { instructorId: formula.id, paidAt: at('2026-07-10') },
+  });
+  for (let day = 10; day < 22; day += 1) {
+    const session = await facility.session(yoga, { day: `${MONTH}-${day}`, instructorId: minji.id });
+    if (day === 10) await facility.booking(pass, session, { status: 'attended' });
+  }
+  await facility.session(yoga, { day: '2026-08-25', instructorId: minji.id, cancelledAt: 1 });
+  await facility.session(yoga, { day: '2026-08-26' });
+  await lock(facility, '2026-07');
+  await owner.post(`${path}/memberships/${july.id}/refunds`, {
+    amount: 150_050,
+    endsPass: true,
+    idempotencyKey: crypto.randomUUID(),
+  });
+  await owner.post(`${monthPath(facility, MONTH)}/expenses`, { label: '+임대료', amount: 900_000 });
+  await owner.post(`${statementPath(facility, MONTH, minji)}/adjustments`, {
+    amount: -30_000,
+    reason: 'Paid twice in July',
+    correctsMonth: '2026-07',
+  });
+  studio.clock.set(at('2026-09-02'));
+  const overview = await lock(facility, MONTH);
+  const monthFile = (format) => `${monthPath(facility, MONTH)}/export?format=${format}`;
+  const ownFile = (who, format) => `${statementPath(facility, MONTH, who)}/export?format=${format}`;
+  return { studio, facility, owner, minji, formula, member, yoga, overview, monthFile, ownFile };
+}
+
+describe('the workbook', () => {
+  it('has the figures of the API, as numbers', async () => {
+    const { facility, owner, overview, monthFile } = await lockedAugust();
+    const sheets = await readWorkbook(await owner.get(monthFile('xlsx')));
+    expect(Object.keys(sheets)).toEqual(['Summary', 'Lines', 'Classes', 'Payments', 'Expenses']);
+    expect(sheets.Summary).toEqual(
+      expect.arrayContaining([
+        ['한강 요가: August 2026'],
+        ['Income', overview.income],
+        ['Expenses', overview.expenses],
+        ['Result', overview.result],
+        ['김민지', 1_230_001, 0, 1_230_001, 0, 36_900, 3_690, 1_189_411, 0],
+        ['=1+1', -15_005, 0, 0, 0, 0, 0, 0, -15_005],
+      ]),
+    );
+    for (const { instructorId, instructorName } of overview.instructors) {
+      const { lines } = await owner.get(statementPath(facility, MONTH, { id: instructorId }));
+      const rows = recordsOf(sheets.Lines).filter((row) => row.Instructor === instructorName);
+      expect(rows.map((row) => row.Amount)).toEqual(lines.map((line) => line.amount));
+    }
+    expect(sum(recordsOf(sheets.Payments).map((row) => row.Amount))).toBe(overview.income);
+    expect(recordsOf(sheets.Payments)[1]).toMatchObject({
+      Day: new Date('2026-08-20'),
+      Payment: 'Refund, sold in July 2026',
+      Member: '@SUM(A1)',
+      Amount: -150_050,
+      'Credited to': '=1+1',
+    });
+    expect(recordsOf(sheets.Classes).map((row) => row.Pay)).toEqual([
+      ...Array(12).fill('Counted'),
+      'Cancelled',
+      'No pay rule counts it',
+    ]);
+    expect(sheets.Expenses[1]).toEqual(['+임대료', 900_000]);
+  });
+});
+
+describe('the CSV', () => {
+  it('opens as UTF-8, with names as text and amounts as numbers', async () => {
+    const { owner, monthFile } = await lockedAugust();
+    const bytes = await owner.get(monthFile('csv'));
+    expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+    expect(readCsv(bytes)).toMatchObject([
+      { Instructor: "'=1+1", Total: -15_005, Gross: 0, Payable: 0, 'Carried out': -15_005 },
+      { Instructor: '김민지', Total: 1_230_001, 'Income tax': 36_900, Payable: 1_189_411, Currency: 'KRW' },
+    ]);
+  });
+
+  it('gives dollars, not cents, as the workbook does', async () => {
+    const { owner, monthFile } = await lockedAugust('USD');
+    expect(readCsv(await owner.get(monthFile('csv'))).map((row) => row.Total)).toEqual([-150.05, 12_300.01]);
+    const { Summary } = await readWorkbook(await owner.get(monthFile('xlsx')));
+    expect(Summary.slice(-2).map((row) => row[1])).toEqual([-150.05, 12_300.01]);
+  });
+});
+
+describe('the PDF', () => {
+  it('shows every line with its working, the payout, the classes and the sales', async () => {
+    const { facility, minji, formula, ownFile } = await lockedAugust();
+    const answer = await minji.try.get(ownFile(minji, 'pdf'));
+    expect(decodeURIComponent(answer.headers['content-disposition'])).toContain(
+      'statement-2026-08-김민지.pdf',
+    );
+    const text = await readPdf(answer.body);
+    const statement = await minji.get(statementPath(facility, MONTH, minji));
+    for (const { amount } of statement.lines) expect(text).toContain(formatMoney(amount, 'KRW'));
+    expect(text).toContain('한강 요가 김민지 Pay statement for August 2026 Payable ₩1,189,411');
+    expect(text).toContain('12 group classes × ₩20,000 ₩20,000 for each group class ₩240,000');
+    expect(text).toContain('Income tax 3% of ₩1,230,001, rounded down to ₩10 −₩36,900');
+    expect(text).toContain('Aug 25, 2026 10:00–11:00 아침 요가 60 0 0 Cancelled');
+    expect(text).toContain('Sale 박서준 10 sessions ₩200,000');
+    expect(await readPdf(await formula.get(ownFile(formula, 'pdf')))).toContain(
+      '@SUM(A1)’s 10 sessions, sold in July 2026, refunded on Aug 20, 2026 −₩15,005',
+    );
+  });
+});
+
+describe('every export', () => {
+  it('stays the same after renames, a new rate, a refund and the payout', async () => {
+    const { studio, facility, owner, minji, member, yoga, monthFile, ownFile } = await lockedAugust();
+    const files = async () => [
+      await readWorkbook(await owner.get(monthFile('xlsx'))),
+      await readWorkbook(await owner.get(ownFile(minji, 'xlsx'))),
+      (await owner.get(monthFile('csv'))).toString(),
+      (await owner.get(ownFile(minji, 'pdf'))).toString('base64'),
+    ];
+    const before = await files();
+    const { path } = facility;
+    studio.clock.set(at('2026-09-10'));
+    await owner.patch(`${path}/setup`, { name: 'Renamed' });
+    await owner.patch(`${path}/class-types/${yoga.id}`, { name: 'Renamed' });
+    await owner.patch(`${path}/instructors/${minji.id}`, { name: 'Renamed' });
+    await owner.patch(`${path}/members/${member.id}`, { name: 'Renamed' });
+    await owner.put(`${path}/instructors/${minji.id}/pay/withholding`, {
+      withholding: { kind: 'percent', pct: 20 },
+    });
+    const [pass] = (await owner.get(`${path}/members/${member.id}`)).memberships;
+    await owner.post(`${path}/memberships/${pass.id}/refunds`, {
+      amount: 1000,
+      endsPass: false,
+      idempotencyKey: crypto.randomUUID(),
+    });
+    await owner.put(`${statementPath(facility, MONTH, minji)}/paid`, { paidOn: '2026-09-10' });
+    expect(await files()).toEqual(before);
+  });
+
+  it('gives an instructor their own, with nothing of the facility or of a colleague', async () => {
+    const { minji, formula, monthFile, ownFile } = await lockedAugust();
+    for (const url of [
+      monthFile('xlsx'),
+      monthFile('csv'),
+      ownFile(formula, 'pdf'),
+      ownFile(formula, 'csv'),
+    ]) {
+      expect((await minji.try.get(url)).status).toBe(403);
+    }
+    const sheets = await readWorkbook(await minji.get(ownFile(minji, 'xlsx')));
+    expect(Object.keys(sheets)).toEqual(['Summary', 'Lines', 'Classes', 'Payments']);
+    expect(JSON.stringify(sheets)).not.toMatch(/=1\+1|@SUM|Result|임대료/);
+    expect(sheets.Classes).toHaveLength(1 + 13);
+    expect(readCsv(await minji.get(ownFile(minji, 'csv')))).toMatchObject([{ Payable: 1_189_411 }]);
+  });
+
+  it('is refused for a draft', async () => {
+    const { facility, owner, minji } = await lockedAugust();
+    for (const path of [monthPath(facility, '2026-09'), statementPath(facility, '2026-09', minji)]) {
+      expect((await owner.try.get(`${path}/export`)).body.code).toBe('monthNotLocked');
+    }
+  });
+});

@@ -1,0 +1,141 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { formatDate, formatMonth } from '@facility/domain/calendar';
+import { formatMoney } from '@facility/domain/money';
+import type { Currency } from '@facility/domain/money';
+import { lineWords, nameOrDeleted, payoutSteps } from '@facility/domain/settlement/wording';
+import PdfDocument from 'pdfkit';
+import { pdfFontFile } from '../../installation';
+import type { StatementView } from '../settlement/schemas';
+import type { StatementContents } from './contents';
+import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
+import type { Block, Run } from './pdfPage';
+import { CLASS_COLUMNS, PAYMENT_COLUMNS } from './tables';
+import type { Column } from './tables';
+
+type Pdf = PDFKit.PDFDocument;
+
+const note = (text: string): Run => ({ text, size: 8.5, ink: 'muted' });
+
+const amountBlock = (amount: number, currency: Currency, size: number): Block => ({
+  runs: [{ text: formatMoney(amount, currency), size, ink: amount < 0 ? 'danger' : 'text' }],
+  share: 1,
+  right: true,
+});
+
+function drawHeading(pdf: Pdf, title: string): void {
+  if (!makeRoom(pdf, 110)) pdf.y += 18;
+  drawRow(pdf, [{ runs: [{ text: title, size: 11, ink: 'accent' }], share: 1 }], {
+    padding: 4,
+    rule: 'accent',
+  });
+}
+
+function drawMasthead(pdf: Pdf, facilityName: string, statement: StatementView): void {
+  const { instructorName, month, currency, payable, heldClasses, netSales, lock } = statement;
+  pdf.rect(0, 0, pdf.page.width, 8).fill(INK.accent);
+  const who: Run[] = [
+    { text: facilityName, size: 11, ink: 'muted' },
+    { text: instructorName, size: 22 },
+    { text: `Pay statement for ${formatMonth(month)}`, size: 11 },
+  ];
+  const pay: Run[] = [
+    { text: 'Payable', size: 11, ink: 'muted' },
+    { text: formatMoney(payable, currency), size: 22, ink: 'accent' },
+  ];
+  drawRow(pdf, [
+    { runs: who, share: 1.1 },
+    { runs: pay, share: 1, right: true },
+  ]);
+  const figure = (label: string, text: string, share = 1): Block => ({
+    runs: [note(label), { text, size: 10 }],
+    share,
+  });
+  const locked = lock ? `${formatDate(lock.day)} by ${nameOrDeleted(lock.byName)}` : '';
+  drawRow(
+    pdf,
+    [
+      figure('Classes held', String(heldClasses)),
+      figure('Net sales', formatMoney(netSales, currency)),
+      figure('Locked', locked, 2),
+    ],
+    { rule: null },
+  );
+}
+
+function drawPay(pdf: Pdf, statement: StatementView): void {
+  const { lines, currency } = statement;
+  drawHeading(pdf, 'Lines');
+  for (const line of lines) {
+    const { title, working, basis } = lineWords(line, statement);
+    drawRow(pdf, [
+      { runs: [{ text: title, size: 10 }], share: 1.1 },
+      { runs: [{ text: working, size: 10 }, note(basis)], share: 2.9 },
+      amountBlock(line.amount, currency, 10),
+    ]);
+  }
+  if (lines.length === 0)
+    drawRow(pdf, [{ runs: [note('No pay rule or adjustment in this month.')], share: 1 }]);
+
+  drawHeading(pdf, 'Payout');
+  for (const { label, working = '', amount, isSum } of payoutSteps(statement, currency)) {
+    const size = isSum ? 11.5 : 10;
+    drawRow(pdf, [
+      { runs: [{ text: label, size }], share: 1.1 },
+      { runs: [{ text: working, size: 10, ink: 'muted' }], share: 2.9 },
+      amountBlock(amount, currency, size),
+    ]);
+  }
+}
+
+function textOf<Item>(column: Column<Item>, item: Item, currency: Currency): string {
+  if (column.type === 'money') return formatMoney(column.of(item), currency);
+  return column.type === 'day' ? formatDate(column.of(item)) : String(column.of(item) ?? '');
+}
+
+async function drawList<Item>(
+  pdf: Pdf,
+  title: string,
+  columns: Column<Item>[],
+  items: readonly Item[],
+  currency: Currency,
+): Promise<void> {
+  if (items.length === 0) return;
+  const blocks = (runOf: (column: Column<Item>) => Run): Block[] =>
+    columns.map((column) => ({
+      runs: [runOf(column)],
+      share: column.width,
+      right: column.type === 'money' || column.type === 'count',
+    }));
+  const header = blocks((column) => ({ ...note(column.title), size: 8 }));
+  const drawHeader = (): void => drawRow(pdf, header, { padding: 4 });
+  drawHeading(pdf, title);
+  drawHeader();
+  for (const item of items) {
+    const row = blocks((column) => ({ text: textOf(column, item, currency), size: 8 }));
+    drawRow(pdf, row, { padding: 3, onNewPage: drawHeader });
+    await yieldToOthers();
+  }
+}
+
+/** Dated at the lock, so that every download has the same bytes. */
+export async function writeStatementPdf(contents: StatementContents): Promise<Buffer> {
+  const { facilityName, month, currency, statements } = contents;
+  const [statement] = statements;
+  const title = `${statement.instructorName} · ${formatMonth(month)} · ${facilityName}`;
+  const pdf = new PdfDocument({
+    size: 'A4',
+    margin: MARGIN,
+    font: pdfFontFile(),
+    lang: 'en',
+    bufferPages: true,
+    info: { Title: title, CreationDate: new Date(statement.lock?.at ?? 0) },
+  });
+  drawMasthead(pdf, facilityName, statement);
+  drawPay(pdf, statement);
+  await drawList(pdf, 'Classes', CLASS_COLUMNS, await contents.classes(), currency);
+  await drawList(pdf, 'Sales and refunds', PAYMENT_COLUMNS, await contents.payments(), currency);
+  drawFooters(pdf, title);
+  pdf.end();
+  return buffer(pdf);
+}
