@@ -1,0 +1,45 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { POSTGRES_URL } from '../../testing/database';
+import { ACTIONS } from './testing/simulation/actions';
+import { simulate } from './testing/simulation/run';
+
+const SEED = 1;
+/** More histories to try, as in `SIMULATION_SEEDS=2,3,4`. */
+const MORE_SEEDS = process.env.SIMULATION_SEEDS?.split(',').map(Number) ?? [];
+
+/** With the offset that each has in January. */
+const SERVER_ZONES = { UTC: 0, 'Asia/Seoul': -540, 'America/Los_Angeles': 480 };
+
+const withoutIds = (months) =>
+  JSON.parse(
+    JSON.stringify(months, (key, value) => (key === 'facts' ? Object.values(value) : value)).replace(
+      /[0-9a-f]{64}|[0-9a-f]{8}-[0-9a-f-]{27}/g,
+      'id',
+    ),
+  );
+
+afterEach(() => vi.unstubAllEnvs());
+
+test('months of random business keep every promise, whatever the server’s time zone', async () => {
+  const results = [];
+  // The zone is the process's concern, so one is enough on the slower database.
+  for (const [zone, offset] of Object.entries(SERVER_ZONES).slice(POSTGRES_URL ? -1 : 0)) {
+    vi.stubEnv('TZ', zone);
+    expect(new Date('2027-01-15').getTimezoneOffset()).toBe(offset);
+    const { months, done, locked } = await simulate(SEED);
+    results.push(withoutIds(months));
+
+    // The history was eventful enough for its checks to mean something.
+    expect([...done]).toEqual(expect.arrayContaining([...Object.keys(ACTIONS), 'monthLocked']));
+    expect(locked).toBeGreaterThanOrEqual(3);
+    const lines = months.flatMap(({ statements }) => statements.flatMap((statement) => statement.lines));
+    expect(new Set(lines.map(({ type }) => type))).toEqual(
+      new Set(['rule', 'refund', 'adjustment', 'reversal']),
+    );
+  }
+  for (const result of results.slice(1)) expect(result).toEqual(results[0]);
+});
+
+test.each(MORE_SEEDS)('the history of seed %i keeps every promise', async (seed) => {
+  expect((await simulate(seed)).locked).toBeGreaterThan(0);
+});

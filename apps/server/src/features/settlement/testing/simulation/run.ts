@@ -1,0 +1,104 @@
+import { addMonths, firstDayOf, HOUR, monthOf } from '@facility/domain/calendar';
+import { sum } from '@facility/domain/money';
+import { expect } from 'vitest';
+import { studioForTest } from '../../../../testing/forTest';
+import { listRules } from '../../repository/rules';
+import { expectToAddUp } from '../addsUp';
+import { lock, monthPath, statementPath, wholeMonth } from '../months';
+import { ACTIONS, rulesFrom } from './actions';
+import { worldOf } from './world';
+import type { World } from './world';
+
+const FIRST_MONTH = '2026-09';
+/** From the month before, which back-dating reaches, to one that the clock never passes. */
+const MONTHS = [-1, 0, 1, 2, 3, 4].map((offset) => addMonths(FIRST_MONTH, offset));
+const STEPS = 240;
+const DECK = Object.entries(ACTIONS).flatMap(([name, [weight]]) => Array(weight).fill(name));
+
+/** Leans to what has not happened yet, so that every history holds every kind of event. */
+function nextAction({ dice }: World, done: Set<string>): string {
+  const untried = Object.keys(ACTIONS).filter((name) => !done.has(name));
+  return dice.pick(untried.length > 0 && dice.below(3) === 0 ? untried : DECK);
+}
+
+/** The one change that a locked month allows. */
+const afterDeletions = ({ deletedNames }: World, record: unknown) =>
+  JSON.parse(JSON.stringify(record), (_key, value) => (deletedNames.includes(value) ? null : value));
+
+async function expectUnchanged(world: World, month: string, record: unknown) {
+  const { facility, studio } = world;
+  expect(await wholeMonth(facility, month), `${month} as locked`).toEqual(afterDeletions(world, record));
+  // Nor has anything behind it moved: today's rules, run on today's rows, give the locked lines again.
+  for (const instructor of world.instructors) {
+    const rules = await listRules(studio.db, facility.id, instructor.id);
+    const preview = `${statementPath(facility, month, instructor)}/preview`;
+    const { before, after } = await facility.owner.post(preview, { rules });
+    const working = ({ lines }) => lines.map(({ id, quantity, amount }) => [id, quantity, amount]);
+    expect(working(after), `${month} recomputed`).toEqual(working(before));
+  }
+}
+
+async function expectPaymentsAccountedFor({ studio }: World, months) {
+  const payments = await studio.db.selectFrom('payments').selectAll().where('status', '=', 'paid').execute();
+  const shown = months.flatMap((month) => month.payments);
+  expect(shown.map(({ paymentId, amount }) => [paymentId, amount]).sort()).toEqual(
+    payments.map(({ id, type, amount }) => [id, type === 'refund' ? -amount : amount]).sort(),
+  );
+  for (const { id, amount } of payments) {
+    const refunds = payments.filter(({ refundOf }) => refundOf === id);
+    expect(sum(refunds.map((refund) => refund.amount))).toBeLessThanOrEqual(amount);
+  }
+}
+
+function expectDebtsCarried(months) {
+  const debts = ({ statements }, key) =>
+    statements
+      .filter((statement) => statement[key] < 0)
+      .map((statement) => [statement.instructorId, statement[key]]);
+  months.slice(1).forEach((month, index) => {
+    expect(debts(month, 'carriedIn')).toEqual(debts(months[index], 'carriedOut'));
+  });
+}
+
+/** Some hundred days of a studio's life. Gives every month as it reads at the end, and what was done. */
+export async function simulate(seed: number) {
+  const studio = await studioForTest({ now: '2026-09-08T12:00:00Z' });
+  const world = await worldOf(studio, seed);
+  const { facility, dice } = world;
+  const startsOn = firstDayOf(FIRST_MONTH);
+  for (const { id } of world.instructors) {
+    const shares = ['salesPct', 'lessonValuePct'].map((kind) => ({
+      kind,
+      pct: dice.below(4_000) / 100,
+      startsOn,
+    }));
+    const rules = [...shares, ...rulesFrom(world, startsOn, 3)];
+    await facility.owner.post(world.at(`instructors/${id}/pay/edits`), { type: 'add', rules });
+  }
+
+  const done = new Set<string>();
+  const records = new Map<string, unknown>();
+  for (let step = 0; step < STEPS; step += 1) {
+    const name = step < 3 ? 'sell' : nextAction(world, done);
+    const answer = await ACTIONS[name][1](world);
+    expect(answer?.status ?? 0, `step ${step}, ${name}`).toBeLessThan(500);
+    if (answer) done.add(answer.status < 400 ? name : answer.body.code);
+    studio.clock.advance((1 + dice.below(20)) * HOUR);
+
+    const next = MONTHS[records.size];
+    const due = next < monthOf(facility.today()) && dice.below(8) === 0;
+    if (due && !(await facility.owner.get(monthPath(facility, next))).lockBlocker) {
+      const draft = await wholeMonth(facility, next);
+      await lock(facility, next);
+      records.set(next, draft);
+    }
+  }
+
+  const months = [];
+  for (const month of MONTHS) months.push(await wholeMonth(facility, month));
+  for (const [month, record] of records) await expectUnchanged(world, month, record);
+  months.forEach(expectToAddUp);
+  expectDebtsCarried(months);
+  await expectPaymentsAccountedFor(world, months);
+  return { months, done, locked: records.size };
+}
