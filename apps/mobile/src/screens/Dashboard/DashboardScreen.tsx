@@ -31,7 +31,7 @@ function MemberCounts({ newMembers, expiringMembers }: Dashboard): ReactNode {
   const { name } = useViewer().profile;
   return (
     <SummaryCard
-      title={t('dashboard.greeting', { name })}
+      title={name ? t('dashboard.greeting', { name }) : t('dashboard.welcome')}
       aside={
         <Text variant="small" color="onFill">
           {formatDayWithWeekday(useFacility().today)}
