@@ -20,6 +20,7 @@ export const facility = {
   about: 'About',
   details: 'Details',
   hours: 'Opening hours',
+  everyWeek: 'Every week',
   hoursHint: 'Spaces and private lessons can be booked within these hours.',
   openDays_zero: 'No hours set',
   openDays_one: 'Open {{count}} day a week',

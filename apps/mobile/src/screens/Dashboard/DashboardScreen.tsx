@@ -18,6 +18,7 @@ import {
 import { formatCount, formatDayWithWeekday, nameOf } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
+import { useIsWide } from '../../theme';
 import { Checklist } from './Checklist';
 import { TodaysSessions } from './TodaysSessions';
 
@@ -102,6 +103,7 @@ export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { name, closed } = useFacility();
+  const isWide = useIsWide();
   return (
     <Page
       wide
@@ -123,12 +125,13 @@ export function DashboardScreen(): ReactNode {
                   <Checklist steps={dashboard.checklist} />
                 )}
                 <FrontDesk {...dashboard} />
+                {isWide && <Inflow {...dashboard} />}
               </>
             }
             right={
               <>
                 <TodaysSessions />
-                <Inflow {...dashboard} />
+                {!isWide && <Inflow {...dashboard} />}
               </>
             }
           />

@@ -75,7 +75,7 @@ export function OpeningHoursScreen(): ReactNode {
         <WeeklyBlocksField
           form={form}
           name="openHours"
-          label={t('facility.hours')}
+          label={t('facility.everyWeek')}
           hint={t('facility.hoursHint')}
         />
       )}

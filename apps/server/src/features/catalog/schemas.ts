@@ -31,8 +31,9 @@ const passTypeFields = z.object({
 });
 
 export const newPassType = passTypeFields.partial({ sessions: true, days: true });
-export const passTypeView = passTypeFields.extend({ id: z.string(), archived: z.boolean() });
-export const passTypeChanges = passTypeView.omit({ id: true }).partial();
+export const passTypeChanges = passTypeFields.extend({ archived: z.boolean() }).partial();
+// A change of currency can carry a price past the limit, and it must still be shown to be corrected.
+export const passTypeView = passTypeFields.extend({ id: z.string(), archived: z.boolean(), price: z.int() });
 
 export type NewClassType = z.infer<typeof newClassType>;
 export type ClassTypeChanges = z.infer<typeof classTypeChanges>;

@@ -56,6 +56,7 @@ const AMOUNT_COLUMNS = [
   { table: 'coupons', column: 'discountAmount' },
   { table: 'memberships', column: 'value' },
   { table: 'memberships', column: 'visitValue' },
+  { table: 'memberships', column: 'movedValue' },
 ];
 
 /** Moves the decimal point of the facility's amounts `places` to the right, rounding half away from zero. */

@@ -136,6 +136,29 @@ describe('changing a booked session', () => {
   });
 });
 
+describe('a session that someone is paying for', () => {
+  it('cannot move, and if it is cancelled the buyer gets the money back and no ticket', async () => {
+    const { studio, owner, url, session, dropIn, all } = await given();
+    const purchase = studio.payments.purchase.bind(studio.payments);
+    let move;
+    studio.payments.purchase = async (...order) => {
+      move = await owner.try.patch(url, { startTime: '12:00' });
+      await owner.post(`${url}/cancel`, {});
+      return purchase(...order);
+    };
+    studio.context.paymentTimeoutMs = 10_000;
+    const buyer = await studio.person();
+    const order = { passTypeId: dropIn.id, slot: { sessionId: session.id }, expectedTotal: 25_000 };
+    const answer = await buyer.try.post('/checkout', { ...order, idempotencyKey: 'one-attempt' });
+
+    expect(move.body.code).toBe('checkoutUnderWay');
+    expect(answer.status).toBe(409);
+    expect(await all('memberships')).toHaveLength(2);
+    expect((await all('payments')).filter(({ createdBy }) => createdBy === buyer.userId)).toMatchObject([{ status: 'reversed' }]);
+    expect((await owner.get(url)).bookedCount).toBe(0);
+  });
+});
+
 describe('closing the facility', () => {
   it('cancels what is to come, keeps what was held, and can be undone', async () => {
     const { facility, owner, url, yoga, refunds } = await given();
