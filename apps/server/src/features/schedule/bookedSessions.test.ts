@@ -154,7 +154,9 @@ describe('a session that someone is paying for', () => {
     expect(move.body.code).toBe('checkoutUnderWay');
     expect(answer.status).toBe(409);
     expect(await all('memberships')).toHaveLength(2);
-    expect((await all('payments')).filter(({ createdBy }) => createdBy === buyer.userId)).toMatchObject([{ status: 'reversed' }]);
+    expect((await all('payments')).filter(({ createdBy }) => createdBy === buyer.userId)).toMatchObject([
+      { status: 'reversed' },
+    ]);
     expect((await owner.get(url)).bookedCount).toBe(0);
   });
 });

@@ -39,7 +39,7 @@ it('lets the instructor correct a past roster, and records each step without the
   expect(await all('changes')).toMatchObject(
     ['added as attended', 'changed from attended to no-show', 'removed from the roster (was no-show)'].map(
       (what) => ({
-        summary: `Yoga on 14 Sep 2026 at 10:00: ${what}.`,
+        summary: `Yoga on Sep 14, 2026 at 10:00: ${what}.`,
         instructorId: mina.id,
         memberId: ana.id,
         userId: mina.userId,

@@ -113,7 +113,7 @@ describe('placing sessions', () => {
     expect((await tryCreate({ instructorId: mina.id, repeat: { until: '2026-11-09' } })).body).toEqual({
       code: 'instructorBusy',
       field: 'instructorId',
-      message: 'Mina already teaches Yoga on 2 Nov 2026 at 10:30–11:30.',
+      message: 'Mina already teaches Yoga on Nov 2, 2026 at 10:30–11:30.',
     });
     expect(await list()).toHaveLength(1);
     await create({ instructorId: mina.id, startTime: '09:30', repeat: { until: '2026-11-09' } });
@@ -175,7 +175,7 @@ describe('placing sessions', () => {
     const { create, tryEdit, mina, instructor, studio, owner } = await given();
     const joon = await instructor({ name: 'Joon' });
     await tryEdit((await create({ instructorId: mina.id })).id, { instructorId: joon.id });
-    const summary = 'Yoga on 19 Oct 2026 at 10:00: instructor changed from Mina to Joon.';
+    const summary = 'Yoga on Oct 19, 2026 at 10:00: instructor changed from Mina to Joon.';
     expect(await studio.db.selectFrom('changes').selectAll().orderBy('id').execute()).toMatchObject(
       [mina, joon].map(({ id }) => ({ instructorId: id, month: '2026-10', userId: owner.userId, summary })),
     );
