@@ -1,20 +1,38 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { BookClassScreen } from './BookClassScreen';
+import { BookingDetailScreen } from './BookingDetailScreen';
+import { BookingsScreen, useHasBookingToday } from './BookingsScreen';
+import { CheckoutScreen } from './CheckoutScreen';
+import { SlotPickerScreen } from './SlotPickerScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    SlotPicker: { facilityId: string; instructorId?: string };
-    Checkout: { facilityId: string; passTypeId?: string };
+    SlotPicker: { facilityId: string; instructorId?: string; day?: string };
+    /** A ticket also takes its slot: `sessionId`, or `classTypeId` with `startsAt` and any `instructorId`. */
+    Checkout: {
+      facilityId: string;
+      passTypeId: string;
+      sessionId?: string;
+      classTypeId?: string;
+      instructorId?: string;
+      startsAt?: string;
+    };
     BookingDetail: { bookingId: string };
-    Bookings: undefined;
-    BookClass: { membershipId: string };
+    Bookings: { when?: string } | undefined;
+    /** With `bookingId`, that booking is moved. */
+    BookClass: { membershipId: string; bookingId?: string };
   }
 }
 
 export const bookingRoutes = {
-  SlotPicker: { path: 'facilities/:facilityId/slots', component: Placeholder, audience: 'anyone' },
-  Checkout: { path: 'checkout', component: Placeholder, audience: 'anyone' },
-  BookingDetail: { path: 'bookings/:bookingId', component: Placeholder, audience: 'anyone' },
-  Bookings: { path: 'bookings', component: Placeholder, audience: 'anyone' },
-  BookClass: { path: 'memberships/:membershipId/book', component: Placeholder, audience: 'anyone' },
+  SlotPicker: { path: 'facilities/:facilityId/slots', component: SlotPickerScreen, audience: 'anyone' },
+  Checkout: { path: 'facilities/:facilityId/checkout', component: CheckoutScreen, audience: 'anyone' },
+  BookingDetail: { path: 'bookings/:bookingId', component: BookingDetailScreen, audience: 'anyone' },
+  Bookings: {
+    path: 'bookings',
+    component: BookingsScreen,
+    audience: 'anyone',
+    useAttention: useHasBookingToday,
+  },
+  BookClass: { path: 'memberships/:membershipId/book', component: BookClassScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

@@ -1,5 +1,6 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { MembershipDetailScreen } from './MembershipDetailScreen';
+import { MembershipsScreen } from './MembershipsScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -9,6 +10,10 @@ declare module '../../navigation/types' {
 }
 
 export const membershipsRoutes = {
-  Memberships: { path: 'memberships', component: Placeholder, audience: 'anyone' },
-  MembershipDetail: { path: 'memberships/:membershipId', component: Placeholder, audience: 'anyone' },
+  Memberships: { path: 'memberships', component: MembershipsScreen, audience: 'anyone' },
+  MembershipDetail: {
+    path: 'memberships/:membershipId',
+    component: MembershipDetailScreen,
+    audience: 'anyone',
+  },
 } satisfies AreaRoutes;

@@ -45,7 +45,11 @@ const charge = (
 
 function refusalFor({ status, providerRef, recheckAt, amount }: Payment): Refusal {
   if (status === 'pending')
-    return conflict('paymentInProgress', 'This payment is still going through. Try again in a moment.');
+    return new Refusal(
+      'unavailable',
+      'paymentInProgress',
+      'This payment is still going through. Try again in a moment.',
+    );
   if (status === 'reversed' || providerRef !== null || amount === 0) {
     const money =
       status === 'reversed' ? 'Your payment was given back.' : 'Anything you paid is being given back.';

@@ -1,0 +1,120 @@
+import { cancelDeadline } from '@facility/domain/booking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookWithPass, useChangeBooking, useUpcomingBookings } from '../../api/bookings';
+import { useMembership, type Membership } from '../../api/memberships';
+import { usePassSlots } from '../../api/slots';
+import { Banner, Button, confirm, ListPage, Missing, Page, toast, toastError } from '../../components';
+import { usableData } from '../../components/states';
+import { formatRelativeDay, formatTimeRange, joinFacts } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { balanceOf } from '../Memberships/passFacts';
+import { entriesOf, keyOfEntry, type PickedSlot } from './slotEntries';
+import { SlotRow } from './SlotRow';
+import { useOpenBooking } from './useOpenBooking';
+import { formatLocalMoment } from './wording';
+
+const isTooLateToCancel = (slot: PickedSlot, pass: Membership): boolean =>
+  Date.now() > cancelDeadline(Date.parse(slot.startsAt), pass.terms.cancelWindowHours);
+
+function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = usePassSlots(pass.id);
+  const book = useBookWithPass();
+  const change = useChangeBooking();
+  const openBooking = useOpenBooking();
+  const moving = useUpcomingBookings().data?.find(({ id }) => id === bookingId)?.session;
+  const usedUp = !bookingId && pass.remainingSessions === 0;
+
+  async function take(slot: PickedSlot): Promise<void> {
+    const { classType, instructor, day } = slot.entry;
+    const { name } = classType;
+    const when = joinFacts([
+      formatRelativeDay(day, pass.today),
+      formatTimeRange(slot.startTime, slot.endTime),
+      instructor?.name,
+    ]);
+    const terms = isTooLateToCancel(slot, pass)
+      ? t('booking.checkout.tooLateToCancel')
+      : t('booking.checkout.cancelWindow', { count: pass.terms.cancelWindowHours });
+    const sure = await confirm({
+      title: t(bookingId ? 'booking.bookClass.moveTitle' : 'booking.bookClass.reserveTitle', { name }),
+      message: `${when}\n\n${terms}`,
+      confirmLabel: t(bookingId ? 'booking.bookClass.move' : 'booking.bookClass.reserve'),
+      cancelLabel: t('booking.bookClass.notNow'),
+    });
+    if (!sure) return;
+    if (bookingId) {
+      await change.mutateAsync({ bookingId, slot: slot.choice });
+      toast(t('booking.bookClass.moved'));
+      return nav.finishAt('BookingDetail', { bookingId });
+    }
+    const booked = await book.mutateAsync({ membershipId: pass.id, slot: slot.choice });
+    toast(t('booking.bookClass.reserved', { name }));
+    // A class stays in the list, marked as booked, so that the next can be booked too.
+    const staysListed = 'sessionId' in slot.choice && pass.kind !== 'oneTime';
+    if (!staysListed) nav.replace('BookingDetail', { bookingId: booked.id });
+  }
+
+  return (
+    <ListPage
+      title={t(bookingId ? 'booking.bookClass.changeTitle' : 'booking.bookClass.title')}
+      subtitle={joinFacts([pass.name, balanceOf(pass)])}
+      top={
+        moving ? (
+          <Banner
+            icon="transfer"
+            message={t('booking.bookClass.changing', {
+              name: moving.classType.name,
+              moment: formatLocalMoment({ day: moving.day, time: moving.startTime }),
+            })}
+          />
+        ) : (
+          usedUp && (
+            <Banner
+              tone="warning"
+              message={t('booking.bookClass.usedUp')}
+              action={
+                <Button
+                  compact
+                  kind="quiet"
+                  label={t('booking.bookClass.buyAnother')}
+                  onPress={() => nav.go('FacilityDetail', { facilityId: pass.facilityId })}
+                />
+              }
+            />
+          )
+        )
+      }
+      query={{ ...query, data: query.data?.flatMap(entriesOf) }}
+      keyOf={keyOfEntry}
+      sectionOf={(entry) => formatRelativeDay(entry.day, pass.today)}
+      renderItem={(entry) => (
+        <SlotRow
+          entry={entry}
+          disabled={book.isPending || change.isPending}
+          onOpenBooking={openBooking(entry)}
+          onPick={usedUp ? undefined : (slot) => take(slot).catch(toastError)}
+        />
+      )}
+      empty={{
+        icon: 'calendar',
+        title: t('booking.bookClass.none'),
+        message: t('booking.bookClass.noneHint'),
+      }}
+    />
+  );
+}
+
+export function BookClassScreen({ membershipId, bookingId }: ScreenProps<'BookClass'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useMembership(membershipId);
+  const pass = usableData(query);
+  if (pass) return <PassSlots pass={pass} bookingId={bookingId} />;
+  return (
+    <Page title={t('booking.bookClass.title')}>
+      <Missing query={query} />
+    </Page>
+  );
+}

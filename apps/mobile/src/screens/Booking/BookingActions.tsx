@@ -1,0 +1,105 @@
+import { whyCannotCancel } from '@facility/domain/booking';
+import { formatMoney } from '@facility/domain/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCancelBooking, useRefundTicket, type Booking } from '../../api/bookings';
+import { Banner, Button, confirm, Inline, toast, toastError } from '../../components';
+import { useNav } from '../../navigation';
+import { awaitsCheckIn, type CurrentBooking } from './bookingAt';
+
+const CANCEL_MESSAGES = {
+  sessions: 'booking.detail.cancelSession',
+  period: 'booking.detail.cancelPeriod',
+  oneTime: 'booking.detail.cancelTicket',
+} as const;
+
+export function ReservedActions({ booking }: { booking: CurrentBooking }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { id: bookingId, pass, session, now } = booking;
+  const cancel = useCancelBooking(bookingId);
+  const closed = whyCannotCancel({ ...booking, startsAt: Date.parse(session.startsAt) }, now);
+
+  async function askToCancel(): Promise<void> {
+    const sure = await confirm({
+      title: t('booking.detail.cancelTitle'),
+      message: t(CANCEL_MESSAGES[pass.kind]),
+      confirmLabel: t('booking.detail.cancel'),
+      cancelLabel: t('booking.detail.keep'),
+      danger: true,
+    });
+    if (sure) await cancel.mutateAsync().then(() => toast(t('booking.detail.cancelled')), toastError);
+  }
+
+  return (
+    <>
+      {awaitsCheckIn(booking) && (
+        <Button
+          kind="main"
+          icon="qr"
+          label={t('booking.detail.checkIn')}
+          onPress={() => nav.go('CheckInCode', { bookingId })}
+        />
+      )}
+      {closed && <Banner tone="warning" icon="lock" message={closed.message} />}
+      <Inline>
+        <Button
+          grow
+          icon="transfer"
+          label={t('booking.detail.change')}
+          disabled={!!closed || cancel.isPending}
+          onPress={() => nav.go('BookClass', { membershipId: pass.id, bookingId })}
+        />
+        <Button
+          grow
+          kind="danger"
+          label={t('booking.detail.cancel')}
+          disabled={!!closed}
+          busy={cancel.isPending}
+          onPress={askToCancel}
+        />
+      </Inline>
+    </>
+  );
+}
+
+export function UnusedTicketActions({ booking, amount }: { booking: Booking; amount: number }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { id, pass, session, facility, ticketRefund } = booking;
+  const refund = useRefundTicket(id);
+  const words = { amount: formatMoney(amount, facility.currency) };
+
+  async function askToRefund(): Promise<void> {
+    const sure = await confirm({
+      title: t('booking.detail.refundTitle'),
+      message: t('booking.detail.refundMessage', words),
+      confirmLabel: t('booking.detail.refund', words),
+      cancelLabel: t('booking.detail.keepTicket'),
+    });
+    if (sure) await refund.mutateAsync().catch(toastError);
+  }
+
+  return (
+    <Inline>
+      {session.day >= facility.today && (
+        <Button
+          grow
+          icon="repeat"
+          label={t('booking.detail.rebook')}
+          disabled={refund.isPending}
+          onPress={() => nav.replace('BookClass', { membershipId: pass.id })}
+        />
+      )}
+      {ticketRefund?.state === 'available' && (
+        <Button
+          grow
+          icon="refund"
+          label={t('booking.detail.refund', words)}
+          busy={refund.isPending}
+          onPress={askToRefund}
+        />
+      )}
+    </Inline>
+  );
+}

@@ -1,0 +1,156 @@
+import { weekdayOf } from '@facility/domain/calendar';
+import { formatMoney } from '@facility/domain/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooking, type Booking } from '../../api/bookings';
+import { Banner, Button, Missing, Page, Panel, PanelRow, Pill, SummaryCard } from '../../components';
+import { usableData } from '../../components/states';
+import { bookingPill, formatShortDay, formatWeekday, joinFacts, nameOf } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { RemindMe } from '../../notifications';
+import { useViewer } from '../../session';
+import { ReservedActions, UnusedTicketActions } from './BookingActions';
+import { aged, useAgeOf } from './bookingAt';
+import { SavedCopyNotice } from './SavedCopyNotice';
+import { formatLocalMoment } from './wording';
+
+function Notices({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { phoneLast4 } = useViewer().profile;
+  const { status, session, facility, ticketRefund } = booking;
+  return (
+    <>
+      {session.status === 'cancelled' && !session.onDemand && (
+        <Banner tone="warning" message={t('booking.detail.byFacility')} />
+      )}
+      {ticketRefund && (
+        <Banner
+          tone={ticketRefund.state === 'refunded' ? 'success' : 'accent'}
+          icon="ticket"
+          message={t(`booking.detail.ticket.${ticketRefund.state}`, {
+            amount: formatMoney(ticketRefund.amount, facility.currency),
+          })}
+        />
+      )}
+      {status === 'noShow' && <Banner tone="warning" message={t('booking.detail.noShow')} />}
+      {booking.reviewed && <Banner tone="success" icon="star" message={t('booking.detail.reviewed')} />}
+      {status === 'reserved' && !phoneLast4 && (
+        <Banner
+          icon="phone"
+          message={t('booking.detail.addPhone')}
+          action={<Button compact kind="quiet" label={t('common.add')} onPress={() => nav.go('Profile')} />}
+        />
+      )}
+    </>
+  );
+}
+
+function Particulars({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const {
+    session: { instructor },
+    facility,
+    pass,
+    checkIn,
+  } = booking;
+  const left =
+    pass.kind === 'sessions' && t('booking.detail.sessionsLeft', { count: pass.remainingSessions ?? 0 });
+  return (
+    <Panel>
+      <PanelRow
+        icon="facility"
+        label={facility.name}
+        detail={facility.areaText}
+        onPress={() => nav.go('FacilityDetail', { facilityId: facility.id })}
+      />
+      {instructor && (
+        <PanelRow
+          icon="person"
+          label={instructor.name}
+          detail={t('booking.detail.instructor')}
+          onPress={() => nav.go('InstructorDetail', { instructorId: instructor.id })}
+        />
+      )}
+      <PanelRow
+        icon={pass.kind === 'oneTime' ? 'ticket' : 'membership'}
+        label={pass.name}
+        detail={joinFacts([nameOf('passKind', pass.kind), left])}
+        onPress={() => nav.go('MembershipDetail', { membershipId: pass.id })}
+      />
+      {booking.status === 'reserved' && (
+        <PanelRow
+          icon="clock"
+          label={t('booking.detail.cancelUntil')}
+          detail={formatLocalMoment(booking.cancelDeadline)}
+        />
+      )}
+      {checkIn && (
+        <PanelRow
+          icon="checkCircle"
+          label={t('booking.detail.checkedIn')}
+          detail={joinFacts([
+            formatLocalMoment(checkIn),
+            checkIn.method && nameOf('checkInMethod', checkIn.method),
+          ])}
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useBooking(bookingId);
+  const age = useAgeOf(query);
+  const read = usableData(query);
+  if (!read) {
+    return (
+      <Page title={t('booking.detail.title')}>
+        <Missing query={query} />
+      </Page>
+    );
+  }
+  const booking = aged(read, age);
+  const { status, session, facility, ticketRefund } = booking;
+
+  function actions(): ReactNode {
+    if (status === 'reserved') return <ReservedActions booking={booking} />;
+    if (status === 'attended' && !booking.reviewed) {
+      return (
+        <Button
+          kind="main"
+          icon="star"
+          label={t('booking.detail.review')}
+          onPress={() => nav.go('Review', { bookingId })}
+        />
+      );
+    }
+    const canRebook = ticketRefund?.state === 'atDesk' && session.day >= facility.today;
+    if (ticketRefund?.state === 'available' || canRebook)
+      return <UnusedTicketActions booking={booking} amount={ticketRefund.amount} />;
+    return undefined;
+  }
+
+  return (
+    <Page title={session.classType.name} subtitle={t('booking.detail.title')} footer={actions()}>
+      <SavedCopyNotice query={query} />
+      <SummaryCard
+        title={facility.name}
+        aside={<Pill {...bookingPill(status)} />}
+        figures={[
+          {
+            label: session.day === facility.today ? t('common.today') : formatWeekday(weekdayOf(session.day)),
+            value: formatShortDay(session.day),
+          },
+          { label: t('booking.detail.until', { time: session.endTime }), value: session.startTime },
+        ]}
+      />
+      <Notices booking={booking} />
+      <Particulars booking={booking} />
+      {status === 'reserved' && <RemindMe />}
+    </Page>
+  );
+}

@@ -1,0 +1,192 @@
+import { formatMoney } from '@facility/domain/money';
+import { mileageEarned } from '@facility/domain/passes/mileage';
+import { billFor, type Bill } from '@facility/domain/pricing';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../api/account';
+import { useBookWithPass, type SlotChoice } from '../../api/bookings';
+import type { Goods, Pay, Quote, Receipt } from '../../api/checkout';
+import { Banner, Button, Fact, Panel, Section, Stack, Text, toast, toastError } from '../../components';
+import { ContactField, FormPage, MoneyField, SelectField, TextField, useForm } from '../../forms';
+import { useNav } from '../../navigation';
+import { couponFacts } from '../Memberships/passFacts';
+import { BuyAtDeskNotice } from './BuyAtDeskNotice';
+import { OrderSummary } from './OrderSummary';
+import { Terms } from './Terms';
+
+interface Choices {
+  couponId: string | null;
+  mileage: number | null;
+  name: string;
+  kioskPhone: string;
+  country: string | null;
+}
+
+function billOf(quote: Quote, couponId: string | null | undefined, mileage: number | null | undefined): Bill {
+  const coupon = quote.coupons.find(({ id }) => id === couponId);
+  const offered = typeof mileage === 'number' && mileage > 0 ? Math.min(mileage, quote.mileageBalance) : 0;
+  return billFor(quote.passType.price, coupon, offered);
+}
+
+function UsePassOffer({ membershipId, slot }: { membershipId: string; slot: SlotChoice }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const book = useBookWithPass();
+  const reserve = (): Promise<void> =>
+    book
+      .mutateAsync({ membershipId, slot })
+      .then(({ id }) => nav.finishAt('BookingDetail', { bookingId: id }), toastError);
+  return (
+    <Banner
+      icon="membership"
+      message={t('booking.checkout.holdsPass')}
+      action={
+        <Button
+          compact
+          kind="quiet"
+          label={t('booking.checkout.usePass')}
+          busy={book.isPending}
+          onPress={reserve}
+        />
+      }
+    />
+  );
+}
+
+export function CheckoutForm({ goods, quote, pay }: { goods: Goods; quote: Quote; pay: Pay }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const isStandIn = useServerConfig().data?.mode === 'local';
+  const { facility, passType, coupons, mileageBalance, termsVersion } = quote;
+  const money = (amount: number): string => formatMoney(amount, facility.currency);
+
+  const form = useForm<Choices, Receipt>({
+    defaults: { couponId: null, mileage: null, name: '', kioskPhone: '', country: null },
+    onSubmit(choices, idempotencyKey) {
+      const { total, mileageUsed } = billOf(quote, choices.couponId, choices.mileage);
+      return pay.mutateAsync({
+        ...goods,
+        couponId: coupons.find(({ id }) => id === choices.couponId)?.id,
+        mileage: mileageUsed,
+        expectedTotal: total,
+        termsVersion,
+        name: choices.name || undefined,
+        kioskPhone: choices.kioskPhone || undefined,
+        country: choices.country ?? undefined,
+        idempotencyKey,
+      });
+    },
+    onSaved({ bookingId, membershipId }) {
+      toast(bookingId ? t('booking.checkout.booked') : t('booking.checkout.bought', { name: passType.name }));
+      if (bookingId) nav.finishAt('BookingDetail', { bookingId });
+      else nav.finishAt('MembershipDetail', { membershipId });
+    },
+  });
+  const { couponId, mileage } = useWatch({ control: form.control });
+  const bill = billOf(quote, couponId, mileage);
+  const earned = mileageEarned(bill.total, quote.mileageRatePct);
+  const mustUseDesk = bill.total > 0 && !quote.canPayInApp;
+  const usablePassId = quote.slot?.usablePassId;
+
+  return (
+    <FormPage
+      title={t('booking.checkout.title')}
+      subtitle={facility.name}
+      form={form}
+      submitLabel={
+        bill.total > 0
+          ? t('booking.checkout.pay', { amount: money(bill.total) })
+          : t('booking.checkout.confirmFree')
+      }
+      submitDisabled={mustUseDesk}
+      footer={
+        mustUseDesk ? (
+          <BuyAtDeskNotice facilityId={facility.id} />
+        ) : (
+          <Text variant="small" color="muted" align="center">
+            {t('booking.checkout.accepting')}
+          </Text>
+        )
+      }
+    >
+      <OrderSummary quote={quote} />
+      {usablePassId && goods.slot && <UsePassOffer membershipId={usablePassId} slot={goods.slot} />}
+      {quote.needsName && (
+        <TextField form={form} name="name" label={t('booking.checkout.name')} autoComplete="name" />
+      )}
+      {quote.needsPhone && (
+        <ContactField
+          form={form}
+          name="kioskPhone"
+          phoneOnly
+          optional
+          label={t('booking.checkout.phone')}
+          hint={t('booking.checkout.phoneHint')}
+        />
+      )}
+      {coupons.length > 0 && (
+        <SelectField
+          form={form}
+          name="couponId"
+          optional
+          label={t('booking.checkout.coupon')}
+          placeholder={t('booking.checkout.noCoupon')}
+          options={coupons.map((coupon) => ({
+            value: coupon.id,
+            label: coupon.name,
+            detail: couponFacts(coupon, facility.currency),
+          }))}
+        />
+      )}
+      {mileageBalance > 0 && (
+        <Stack gap="sm">
+          <MoneyField
+            form={form}
+            name="mileage"
+            optional
+            max={mileageBalance}
+            currency={facility.currency}
+            label={t('booking.checkout.mileage')}
+            hint={t('booking.checkout.mileageBalance', { amount: money(mileageBalance) })}
+          />
+          <Button
+            compact
+            icon="mileage"
+            label={t('booking.checkout.useAllMileage')}
+            onPress={() =>
+              form.setValue('mileage', billOf(quote, couponId, mileageBalance).mileageUsed, {
+                shouldValidate: true,
+              })
+            }
+          />
+        </Stack>
+      )}
+      <Section title={t('booking.checkout.bill')}>
+        <Panel>
+          <Fact label={passType.name} value={money(bill.price)} />
+          {bill.couponDiscount > 0 && (
+            <Fact label={t('booking.checkout.coupon')} value={money(-bill.couponDiscount)} />
+          )}
+          {bill.mileageUsed > 0 && (
+            <Fact label={t('booking.checkout.mileageUsed')} value={money(-bill.mileageUsed)} />
+          )}
+          <Fact strong label={t('booking.checkout.total')} value={money(bill.total)} />
+        </Panel>
+        {earned > 0 && (
+          <Text variant="small" color="success">
+            {t('booking.checkout.earns', { amount: money(earned) })}
+          </Text>
+        )}
+        {isStandIn && (
+          <Text variant="small" color="muted">
+            {t('booking.checkout.standIn')}
+          </Text>
+        )}
+      </Section>
+      <Section title={t('booking.checkout.terms')}>
+        <Terms kind={passType.kind} terms={quote.terms} slot={quote.slot} />
+      </Section>
+    </FormPage>
+  );
+}

@@ -1,0 +1,108 @@
+import { isDay, type Day } from '@facility/domain/calendar';
+import { CLASS_KINDS } from '@facility/domain/vocabulary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberships } from '../../api/memberships';
+import { useDaySlots, useSlotDays } from '../../api/slots';
+import { Banner, Button, daysAround, ListPage, Missing, Page, WeekStrip } from '../../components';
+import { formatDayWithWeekday, formatRelativeDay } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { canBookWith } from '../Memberships/passFacts';
+import { BuyAtDeskNotice } from './BuyAtDeskNotice';
+import { entriesOf, keyOfEntry } from './slotEntries';
+import { TicketRow } from './TicketRow';
+import { useFirstOpenDay } from './useFirstOpenDay';
+import { useOpenBooking } from './useOpenBooking';
+
+function HeldPassNotice({ facilityId }: { facilityId: string }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const pass = useMemberships().data?.find((held) => held.facilityId === facilityId && canBookWith(held));
+  if (!pass) return null;
+  return (
+    <Banner
+      icon="membership"
+      message={t('booking.slot.holdsPass', { name: pass.name })}
+      action={
+        <Button
+          compact
+          kind="quiet"
+          label={t('booking.slot.usePass')}
+          onPress={() => nav.go('BookClass', { membershipId: pass.id })}
+        />
+      }
+    />
+  );
+}
+
+function SlotCalendar({
+  facilityId,
+  instructorId,
+  day,
+  today,
+}: ScreenProps<'SlotPicker'> & { day: Day; today: Day }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const openBooking = useOpenBooking();
+  const query = useDaySlots(facilityId, { day, instructorId });
+  const openDays = useSlotDays(facilityId, { ...daysAround(day), instructorId }).data?.days ?? [];
+  const slots = query.data;
+  const entries =
+    slots && CLASS_KINDS.flatMap((kind) => entriesOf(slots).filter((entry) => entry.classType.kind === kind));
+  const nextOpen = openDays.find((open) => open.day > day)?.day;
+  const show = (chosen: Day): void => nav.setParams({ day: chosen });
+
+  return (
+    <ListPage
+      title={t('booking.slot.title')}
+      subtitle={formatRelativeDay(day, today)}
+      query={{ ...query, data: entries }}
+      keyOf={keyOfEntry}
+      sectionOf={(entry) => t(`booking.slot.kinds.${entry.classType.kind}`)}
+      renderItem={(entry) =>
+        slots && (
+          <TicketRow entry={entry} facilityId={facilityId} shop={slots} onOpenBooking={openBooking(entry)} />
+        )
+      }
+      top={
+        <>
+          <WeekStrip
+            day={day}
+            today={today}
+            min={today}
+            onChange={show}
+            dots={Object.fromEntries(openDays.map((open) => [open.day, open.colours]))}
+          />
+          <HeldPassNotice facilityId={facilityId} />
+          {slots?.canPayInApp === false && <BuyAtDeskNotice facilityId={facilityId} />}
+        </>
+      }
+      empty={{
+        icon: 'calendar',
+        title: t('booking.slot.none'),
+        message: t('booking.slot.noneHint'),
+        action: nextOpen
+          ? {
+              label: t('booking.slot.nextOpen', { day: formatDayWithWeekday(nextOpen) }),
+              onPress: () => show(nextOpen),
+            }
+          : undefined,
+      }}
+    />
+  );
+}
+
+export function SlotPickerScreen(params: ScreenProps<'SlotPicker'>): ReactNode {
+  const { t } = useTranslation();
+  const start = useFirstOpenDay(params.facilityId, params.instructorId);
+  if (!start.data) {
+    return (
+      <Page title={t('booking.slot.title')}>
+        <Missing query={start} />
+      </Page>
+    );
+  }
+  const { today, firstOpen = today } = start.data;
+  const day = params.day && isDay(params.day) && params.day >= today ? params.day : firstOpen;
+  return <SlotCalendar {...params} day={day} today={today} />;
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chips, Dialog, Row, Text, type PillProps } from '../../components';
+import { formatDayWithWeekday, formatTimeRange, joinFacts } from '../../locales';
+import type { FreeEntry, PickedSlot, SlotEntry } from './slotEntries';
+
+interface SlotRowProps {
+  entry: SlotEntry;
+  /** A price, at the right. */
+  value?: string;
+  note?: string;
+  /** Left out, the row only informs. */
+  onPick?: (slot: PickedSlot) => unknown;
+  /** Given when the user already has a seat in it. */
+  onOpenBooking?: () => unknown;
+  disabled?: boolean;
+}
+
+const FEW_SEATS = 2;
+
+function FreeTimeDialog(props: {
+  entry: FreeEntry;
+  onPick: (slot: PickedSlot) => unknown;
+  onClose: () => void;
+}): ReactNode {
+  const { entry, onPick, onClose } = props;
+  const { t } = useTranslation();
+  const [startsAt, setStartsAt] = useState('');
+  const time = entry.times.find((candidate) => candidate.startsAt === startsAt);
+
+  function pick(): void {
+    if (!time) return;
+    onClose();
+    onPick({
+      entry,
+      ...time,
+      choice: { classTypeId: entry.classType.id, instructorId: entry.instructor?.id, startsAt },
+    });
+  }
+
+  const label = time
+    ? t('booking.slot.continueWith', { times: formatTimeRange(time.startTime, time.endTime) })
+    : t('booking.slot.chooseTime');
+  return (
+    <Dialog
+      title={entry.classType.name}
+      onClose={onClose}
+      footer={<Button kind="main" label={label} disabled={!time} onPress={pick} />}
+    >
+      <Text color="muted">
+        {joinFacts([
+          formatDayWithWeekday(entry.day),
+          t('common.minutes', { count: entry.minutes }),
+          entry.instructor?.name,
+        ])}
+      </Text>
+      <Chips
+        wrap
+        label={t('booking.slot.startTime')}
+        options={entry.times.map((option) => ({ value: option.startsAt, label: option.startTime }))}
+        value={startsAt}
+        onChange={setStartsAt}
+      />
+    </Dialog>
+  );
+}
+
+export function SlotRow({ entry, value, note, onPick, onOpenBooking, disabled }: SlotRowProps): ReactNode {
+  const { t } = useTranslation();
+  const [choosingTime, setChoosingTime] = useState(false);
+  const { name: title, colour } = entry.classType;
+  const row = { title, colour, value, disabled };
+
+  if (!('sessionId' in entry)) {
+    return (
+      <>
+        <Row
+          {...row}
+          facts={[t('common.minutes', { count: entry.minutes }), entry.instructor?.name, note]}
+          pill={{ label: t('booking.slot.freeTimes', { count: entry.times.length }), tone: 'success' }}
+          onPress={onPick && (() => setChoosingTime(true))}
+        />
+        {choosingTime && onPick && (
+          <FreeTimeDialog entry={entry} onPick={onPick} onClose={() => setChoosingTime(false)} />
+        )}
+      </>
+    );
+  }
+
+  const { sessionId, seatsLeft, startsAt, startTime, endTime } = entry;
+  const facts = [formatTimeRange(startTime, endTime), entry.instructor?.name, note];
+  if (onOpenBooking) {
+    const pill: PillProps = { label: t('booking.slot.booked'), tone: 'accent', icon: 'check' };
+    return <Row {...row} value={undefined} facts={facts} pill={pill} onPress={onOpenBooking} />;
+  }
+  if (seatsLeft === 0) return <Row {...row} facts={facts} pill={{ label: t('booking.slot.full') }} />;
+  return (
+    <Row
+      {...row}
+      facts={facts}
+      pill={{
+        label: t('booking.slot.seatsLeft', { count: seatsLeft }),
+        tone: seatsLeft > FEW_SEATS ? 'success' : 'warning',
+      }}
+      onPress={onPick && (() => onPick({ entry, choice: { sessionId }, startsAt, startTime, endTime }))}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMembership, useMembershipHistory, type Membership } from '../../api/memberships';
+import {
+  Button,
+  Dialog,
+  ListPage,
+  Missing,
+  Page,
+  Panel,
+  PanelRow,
+  Pill,
+  SummaryCard,
+} from '../../components';
+import { usableData } from '../../components/states';
+import { formatDayRange, formatRelativeDay, formatShortDay, nameOf } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
+import { Terms } from '../Booking/Terms';
+import { HistoryRow } from './HistoryRow';
+import { canBookWith, isValid, passPill } from './passFacts';
+
+function Overview({ pass }: { pass: Membership }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const [showingTerms, setShowingTerms] = useState(false);
+  const balance =
+    pass.totalSessions === null
+      ? { label: t('memberships.figures.days'), value: pass.remainingDays }
+      : {
+          label: t('memberships.figures.sessions'),
+          value: `${isValid(pass) ? pass.remainingSessions : 0} / ${pass.totalSessions}`,
+        };
+  return (
+    <>
+      <SummaryCard
+        title={nameOf('passKind', pass.kind)}
+        aside={<Pill {...passPill(pass)} />}
+        figures={[balance, { label: t('memberships.figures.lastDay'), value: formatShortDay(pass.endsOn) }]}
+        note={formatDayRange(pass.startsOn, pass.endsOn)}
+      />
+      <Panel>
+        <PanelRow
+          icon="facility"
+          label={pass.facilityName}
+          detail={pass.classTypes.map(({ name }) => name).join(', ')}
+          onPress={() => nav.go('FacilityDetail', { facilityId: pass.facilityId })}
+        />
+        {pass.freezes.map(({ id, startsOn, endsOn }) => (
+          <PanelRow
+            key={id}
+            icon="freeze"
+            label={t('memberships.frozen')}
+            detail={formatDayRange(startsOn, endsOn)}
+          />
+        ))}
+        <PanelRow icon="file" label={t('memberships.showTerms')} onPress={() => setShowingTerms(true)} />
+      </Panel>
+      {showingTerms && (
+        <Dialog title={t('memberships.showTerms')} onClose={() => setShowingTerms(false)}>
+          <Terms kind={pass.kind} terms={pass.terms} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function MembershipDetailScreen({ membershipId }: ScreenProps<'MembershipDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useMembership(membershipId);
+  const history = useMembershipHistory(membershipId);
+  const pass = usableData(query);
+  if (!pass) {
+    return (
+      <Page title={t('memberships.detailTitle')}>
+        <Missing query={query} />
+      </Page>
+    );
+  }
+  return (
+    <ListPage
+      quiet
+      title={pass.name}
+      top={
+        <>
+          <SavedCopyNotice query={query} />
+          <Overview pass={pass} />
+        </>
+      }
+      query={history}
+      keyOf={(entry) => `${entry.type} ${entry.id}`}
+      sectionOf={(entry) => formatRelativeDay(entry.day, pass.today)}
+      renderItem={(entry) => (
+        <HistoryRow
+          entry={entry}
+          currency={pass.currency}
+          onPress={
+            entry.type === 'booking' ? () => nav.go('BookingDetail', { bookingId: entry.id }) : undefined
+          }
+        />
+      )}
+      empty={{
+        icon: 'history',
+        title: t('memberships.history.none'),
+        message: t('memberships.history.noneHint'),
+      }}
+      footer={
+        canBookWith(pass) && (
+          <Button
+            kind="main"
+            icon="booking"
+            label={t('memberships.bookClass')}
+            onPress={() => nav.go('BookClass', { membershipId })}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBenefits, useMemberships, type Membership } from '../../api/memberships';
+import { Button, ListPage, Progress, Row, Stack, Text } from '../../components';
+import { formatDay } from '../../locales';
+import { useNav } from '../../navigation';
+import { InboxButton } from '../../notifications';
+import { space } from '../../theme';
+import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
+import { BenefitsSection } from './BenefitsSection';
+import { balanceOf, canBookWith, isValid, passPill } from './passFacts';
+
+function MembershipCard({ pass }: { pass: Membership }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { id: membershipId, name } = pass;
+  const day = formatDay(pass.endsOn);
+  const bookable = canBookWith(pass);
+  return (
+    <Row
+      title={name}
+      colour={isValid(pass) ? pass.classTypes[0]?.colour : 'slate'}
+      facts={[
+        pass.facilityName,
+        isValid(pass) && t('memberships.ends', { day }),
+        pass.status === 'expired' && t('memberships.expired', { day }),
+      ]}
+      pill={bookable && pass.status === 'active' && pass.startsOn <= pass.today ? undefined : passPill(pass)}
+      action={
+        bookable && (
+          <Button
+            compact
+            label={t('memberships.book')}
+            spokenLabel={t('memberships.bookWith', { name })}
+            onPress={() => nav.go('BookClass', { membershipId })}
+          />
+        )
+      }
+      onPress={() => nav.go('MembershipDetail', { membershipId })}
+    >
+      {isValid(pass) && pass.kind !== 'oneTime' && (
+        <Stack gap="xs" style={{ paddingTop: space.sm }}>
+          <Text variant="label">{balanceOf(pass)}</Text>
+          <Stack aria-hidden>
+            <Progress
+              label={balanceOf(pass)}
+              value={pass.remainingSessions ?? pass.remainingDays}
+              max={pass.totalSessions ?? pass.totalDays ?? 0}
+            />
+          </Stack>
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+export function MembershipsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useMemberships();
+  const benefits = useBenefits().data;
+  // What can be booked with comes first, so that a used-up pass never hides a new one.
+  const passes =
+    query.data && [...query.data].sort((a, b) => Number(canBookWith(b)) - Number(canBookWith(a)));
+  const lastCurrent = passes?.filter(isValid).at(-1);
+  const allBenefits = benefits?.map((held) => <BenefitsSection key={held.memberId} benefits={held} />);
+
+  return (
+    <ListPage
+      quiet
+      title={t('memberships.title')}
+      actions={<InboxButton />}
+      top={<SavedCopyNotice query={query} />}
+      query={{ ...query, data: passes }}
+      keyOf={(pass) => pass.id}
+      sectionOf={(pass) => t(isValid(pass) ? 'memberships.current' : 'memberships.ended')}
+      renderItem={(pass) => (
+        <>
+          <MembershipCard pass={pass} />
+          {pass === lastCurrent && allBenefits}
+        </>
+      )}
+      empty={{
+        icon: 'membership',
+        title: t('memberships.none'),
+        action: {
+          label: t('booking.findFacility'),
+          kind: 'main',
+          icon: 'discover',
+          onPress: () => nav.go('Discover'),
+        },
+      }}
+    >
+      {!lastCurrent && allBenefits}
+    </ListPage>
+  );
+}

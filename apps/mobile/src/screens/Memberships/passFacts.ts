@@ -1,0 +1,38 @@
+import { formatMoney, type Currency } from '@facility/domain/money';
+import { t } from 'i18next';
+import type { Membership, OwnCoupon } from '../../api/memberships';
+import type { PillProps } from '../../components';
+import { formatDay, joinFacts, membershipPill } from '../../locales';
+
+export const isValid = ({ status }: Membership): boolean => status === 'active' || status === 'frozen';
+
+/** A frozen pass can still book the days after its freeze. */
+export const canBookWith = (pass: Membership): boolean =>
+  isValid(pass) && pass.remainingSessions !== 0 && !pass.refundPending;
+
+/** "9 of 10 sessions left", "12 days left". */
+export const balanceOf = ({ remainingSessions, totalSessions, remainingDays }: Membership): string =>
+  totalSessions === null
+    ? t('memberships.daysLeft', { count: remainingDays })
+    : t('memberships.sessionsLeft', { left: remainingSessions, count: totalSessions });
+
+export function passPill(pass: Membership): PillProps {
+  if (pass.refundPending) return { label: t('memberships.refundPending'), tone: 'warning' };
+  if (pass.status !== 'active') return membershipPill(pass.status);
+  if (pass.remainingSessions === 0)
+    return { label: t(pass.kind === 'oneTime' ? 'booking.slot.booked' : 'memberships.usedUp') };
+  const waiting = pass.kind !== 'oneTime' && pass.startsOn > pass.today;
+  return waiting ? { label: t('memberships.notStarted'), tone: 'accent' } : membershipPill('active');
+}
+
+/** "10% off · Until Sep 30, 2026". */
+export function couponFacts(
+  { discountAmount, discountPct, expiresOn }: OwnCoupon,
+  currency: Currency,
+): string {
+  const amount = discountAmount === null ? `${discountPct}%` : formatMoney(discountAmount, currency);
+  return joinFacts([
+    t('memberships.discount', { amount }),
+    t('memberships.couponUntil', { day: formatDay(expiresOn) }),
+  ]);
+}
