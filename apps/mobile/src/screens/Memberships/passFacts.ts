@@ -14,7 +14,7 @@ export const canBookWith = (pass: Membership): boolean =>
 export const balanceOf = ({ remainingSessions, totalSessions, remainingDays }: Membership): string =>
   totalSessions === null
     ? t('memberships.daysLeft', { count: remainingDays })
-    : t('memberships.sessionsLeft', { left: remainingSessions, count: totalSessions });
+    : t('memberships.sessionsLeft', { left: remainingSessions ?? 0, count: totalSessions });
 
 export function passPill(pass: Membership): PillProps {
   if (pass.refundPending) return { label: t('memberships.refundPending'), tone: 'warning' };
