@@ -10,9 +10,9 @@ const MORE_SEEDS = process.env.SIMULATION_SEEDS?.split(',').map(Number) ?? [];
 /** With the offset that each has in January. */
 const SERVER_ZONES = { UTC: 0, 'Asia/Seoul': -540, 'America/Los_Angeles': 480 };
 
-const withoutIds = (months) =>
+const withoutIds = (result) =>
   JSON.parse(
-    JSON.stringify(months, (key, value) => (key === 'facts' ? Object.values(value) : value)).replace(
+    JSON.stringify(result, (key, value) => (key === 'facts' ? Object.values(value) : value)).replace(
       /[0-9a-f]{64}|[0-9a-f]{8}-[0-9a-f-]{27}/g,
       'id',
     ),
@@ -26,12 +26,12 @@ test('months of random business keep every promise, whatever the server’s time
   for (const [zone, offset] of Object.entries(SERVER_ZONES).slice(POSTGRES_URL ? -1 : 0)) {
     vi.stubEnv('TZ', zone);
     expect(new Date('2027-01-15').getTimezoneOffset()).toBe(offset);
-    const { months, done, locked } = await simulate(SEED);
-    results.push(withoutIds(months));
+    const { months, done, files } = await simulate(SEED);
+    results.push(withoutIds({ months, files }));
 
     // The history was eventful enough for its checks to mean something.
     expect([...done]).toEqual(expect.arrayContaining([...Object.keys(ACTIONS), 'monthLocked']));
-    expect(locked).toBeGreaterThanOrEqual(3);
+    expect(files.length).toBeGreaterThanOrEqual(3);
     const lines = months.flatMap(({ statements }) => statements.flatMap((statement) => statement.lines));
     expect(new Set(lines.map(({ type }) => type))).toEqual(
       new Set(['rule', 'refund', 'adjustment', 'reversal']),
@@ -41,5 +41,5 @@ test('months of random business keep every promise, whatever the server’s time
 });
 
 test.each(MORE_SEEDS)('the history of seed %i keeps every promise', async (seed) => {
-  expect((await simulate(seed)).locked).toBeGreaterThan(0);
+  expect((await simulate(seed)).files.length).toBeGreaterThan(0);
 });

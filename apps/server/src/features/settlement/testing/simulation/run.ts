@@ -1,7 +1,9 @@
 import { addMonths, firstDayOf, HOUR, monthOf } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
+import { nameOrDeleted } from '@facility/domain/settlement/wording';
 import { expect } from 'vitest';
 import { studioForTest } from '../../../../testing/forTest';
+import { readCsv, readPdf, readWorkbook } from '../../../exports/testing/readers';
 import { listRules } from '../../repository/rules';
 import { expectToAddUp } from '../addsUp';
 import { lock, monthPath, statementPath, wholeMonth } from '../months';
@@ -21,13 +23,40 @@ function nextAction({ dice }: World, done: Set<string>): string {
   return dice.pick(untried.length > 0 && dice.below(3) === 0 ? untried : DECK);
 }
 
-/** The one change that a locked month allows. */
-const afterDeletions = ({ deletedNames }: World, record: unknown) =>
-  JSON.parse(JSON.stringify(record), (_key, value) => (deletedNames.includes(value) ? null : value));
+async function exportsOf({ facility, instructors }: World, month: string) {
+  const download = (path: string, format: string) => facility.owner.get(`${path}/export?format=${format}`);
+  return {
+    csv: readCsv(await download(monthPath(facility, month), 'csv')),
+    workbook: await readWorkbook(await download(monthPath(facility, month), 'xlsx')),
+    pdf: await readPdf(await download(statementPath(facility, month, instructors[0]), 'pdf')),
+  };
+}
 
-async function expectUnchanged(world: World, month: string, record: unknown) {
+/** Locks a month, and gives what it must read and export as from now on. */
+async function lockAndRecord(world: World, month: string) {
+  const shown = await wholeMonth(world.facility, month);
+  await lock(world.facility, month);
+  const files = await exportsOf(world, month);
+  expect(files.csv.map((row) => [row.Total, row.Payable])).toEqual(
+    shown.statements.map(({ total, payable }) => [total / 100, payable / 100]),
+  );
+  return { shown, files };
+}
+
+/** The one change that a locked month allows: a deleted account's name is gone. */
+function afterDeletions({ deletedNames }: World, { shown, files }) {
+  const replaced = (record: unknown, swap: (text: string, name: string) => string) =>
+    JSON.parse(deletedNames.reduce(swap, JSON.stringify(record)));
+  return {
+    shown: replaced(shown, (text, name) => text.replaceAll(`"${name}"`, 'null')),
+    files: replaced(files, (text, name) => text.replaceAll(name, nameOrDeleted(null))),
+  };
+}
+
+async function expectUnchanged(world: World, month: string, record) {
   const { facility, studio } = world;
-  expect(await wholeMonth(facility, month), `${month} as locked`).toEqual(afterDeletions(world, record));
+  const now = { shown: await wholeMonth(facility, month), files: await exportsOf(world, month) };
+  expect(JSON.parse(JSON.stringify(now)), `${month} as locked`).toEqual(afterDeletions(world, record));
   // Nor has anything behind it moved: today's rules, run on today's rows, give the locked lines again.
   for (const instructor of world.instructors) {
     const rules = await listRules(studio.db, facility.id, instructor.id);
@@ -77,7 +106,7 @@ export async function simulate(seed: number) {
   }
 
   const done = new Set<string>();
-  const records = new Map<string, unknown>();
+  const records = new Map();
   for (let step = 0; step < STEPS; step += 1) {
     const name = step < 3 ? 'sell' : nextAction(world, done);
     const answer = await ACTIONS[name][1](world);
@@ -88,9 +117,7 @@ export async function simulate(seed: number) {
     const next = MONTHS[records.size];
     const due = next < monthOf(facility.today()) && dice.below(8) === 0;
     if (due && !(await facility.owner.get(monthPath(facility, next))).lockBlocker) {
-      const draft = await wholeMonth(facility, next);
-      await lock(facility, next);
-      records.set(next, draft);
+      records.set(next, await lockAndRecord(world, next));
     }
   }
 
@@ -100,5 +127,5 @@ export async function simulate(seed: number) {
   months.forEach(expectToAddUp);
   expectDebtsCarried(months);
   await expectPaymentsAccountedFor(world, months);
-  return { months, done, locked: records.size };
+  return { months, done, files: [...records.values()].map(({ files }) => files) };
 }

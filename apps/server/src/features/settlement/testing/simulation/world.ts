@@ -1,12 +1,11 @@
 import { addDays } from '@facility/domain/calendar';
-import fc from 'fast-check';
+import { seededRandom } from '../../../../seededRandom';
 import type { Studio } from '../../../../testing/studio';
 
 /** Every choice comes from the seed, so a failure can be replayed. */
 function diceOf(seed: number) {
-  const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 20_000 });
-  let next = 0;
-  const below = (limit: number) => rolls[next++ % rolls.length] % limit;
+  const random = seededRandom(seed);
+  const below = (limit: number) => Math.floor(random() * limit);
   return {
     below,
     pick: <T>(items: readonly T[]): T => items[below(items.length)],
