@@ -21,7 +21,7 @@ type TableName = keyof Tables;
 const BULKY_TABLES: TableName[] = ['photos'];
 
 /** In the order of their creation, which puts each after those that it points to. */
-async function tablesOf(migrations: Statement[][]): Promise<TableName[]> {
+export async function tablesOf(migrations: Statement[][]): Promise<TableName[]> {
   const scratch = await connect({ engine: 'sqlite', file: ':memory:' });
   await migrate(scratch, migrations);
   const { rows } = await sql<{ name: TableName }>`

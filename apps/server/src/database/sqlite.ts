@@ -35,6 +35,13 @@ export function sqliteDialect(file: string, readonly = false): Dialect {
     memoMethod: (text) => connection.prepare(text),
   });
   return new ImmediateDialect({
-    database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
+    database: {
+      prepare: (text) => statements.memo(text),
+      close: () => connection.close(),
+      // Tells Kysely that a disk error has already rolled back, so that it reports that error and not its own.
+      get inTransaction() {
+        return connection.inTransaction;
+      },
+    },
   });
 }

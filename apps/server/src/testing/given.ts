@@ -127,7 +127,8 @@ export async function givenFacility(
       options: Given<'memberships'> & { sale?: Given<'payments'> } = {},
     ) {
       const { sale = {}, ...row } = options;
-      const { amount = passType.price, paidAt = clock.now() } = sale;
+      const amount = sale.amount ?? passType.price;
+      const paidAt = sale.paidAt ?? clock.now();
       const startsOn = row.startsOn ?? dayAt(paidAt, timeZone);
       const pass = await add('memberships', {
         memberId: member.id,

@@ -1,0 +1,19 @@
+// A PAYMENT_MODULE to start from. It talks to a JSON gateway at PAYMENT_GATEWAY_URL: put your provider's calls
+// in its place. The contract is in docs/payments.md.
+
+async function call(path, body) {
+  const response = await fetch(new URL(path, process.env.PAYMENT_GATEWAY_URL), {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  // Throwing means "outcome unknown", and the server then asks `lookup`. Never answer `failed` on a guess.
+  if (!response.ok) throw new Error(`The gateway answered ${response.status}`);
+  return response.json();
+}
+
+export default {
+  purchase: (passTypeId, amount, options) => call('purchase', { passTypeId, amount, ...options }),
+  refund: (paymentId, options) => call('refund', { paymentId, ...options }),
+  lookup: (reference) => call('lookup', { reference }),
+};
