@@ -115,7 +115,7 @@ test('an instructor’s name stays on their statements, and nothing else of them
   await manager.delete('/me');
   expect(await tablesHolding(studio, /yuri@|xavier/i)).toEqual([]);
   const { instructors } = await facility.owner.get(monthPath(facility, '2026-08'));
-  expect(instructors).toMatchObject([{ name: 'Yuri Teacher', total: 901_000 }]);
+  expect(instructors).toMatchObject([{ instructorName: 'Yuri Teacher', total: 901_000 }]);
 });
 
 test('an owner must first hand the facility over or close it', async () => {

@@ -1,0 +1,63 @@
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { installSample } from '../sample/install';
+import { POSTGRES_URL } from '../testing/database';
+import { folderForTest, storageForTest, studioForTest } from '../testing/forTest';
+import { sampleBooks } from '../testing/sampleBooks';
+import { TEST_NOW } from '../testing/studio';
+import { backup, copyToPostgres, restore } from './copying';
+import { databaseAddressOf, readEnvironment } from './environment';
+import { withDatabase } from './openDatabase';
+
+async function withSample(variables) {
+  const environment = readEnvironment(variables);
+  await withDatabase(databaseAddressOf(environment), { create: true }, (database) =>
+    installSample(database, Date.parse(TEST_NOW)),
+  );
+  return environment;
+}
+
+const serve = (environment) => studioForTest({ address: databaseAddressOf(environment) });
+
+test('a backup taken while the server runs restores to the same statements and exports', async () => {
+  const original = await withSample(await storageForTest());
+  const running = await serve(original);
+  const folder = folderForTest();
+  const file = join(folder, 'backup.sqlite');
+  await Promise.all([backup(original, file), running.person(), running.person()]);
+  expect(readdirSync(folder)).toEqual(['backup.sqlite']);
+  expect(statSync(file).mode & 0o077).toBe(0);
+
+  const copy = readEnvironment(await storageForTest());
+  await restore(copy, file);
+  const books = await sampleBooks(running);
+  expect(books.exports.length).toBeGreaterThan(3);
+  expect(await sampleBooks(await serve(copy))).toEqual(books);
+
+  await expect(backup(original, file)).rejects.toThrow('already exists');
+  await expect(restore(original, file)).rejects.toThrow('already in use');
+});
+
+test.runIf(POSTGRES_URL)(
+  'a database copied to PostgreSQL gives the same statements and exports',
+  async () => {
+    const storage = await storageForTest();
+    const onSqlite = await withSample({ DATA_DIR: storage.DATA_DIR });
+    await copyToPostgres(readEnvironment(storage));
+    expect(await sampleBooks(await serve(readEnvironment(storage)))).toEqual(
+      await sampleBooks(await serve(onSqlite)),
+    );
+  },
+);
+
+test('a missing, foreign or empty file is refused, and the target can still be restored into', async () => {
+  const environment = readEnvironment(await storageForTest());
+  const file = join(folderForTest(), 'notes.txt');
+  await expect(restore(environment, file)).rejects.toThrow('There is no database at');
+  writeFileSync(file, 'Not a database, but long enough to be read as one.'.repeat(10));
+  await expect(restore(environment, file)).rejects.toThrow('file is not a database');
+  writeFileSync(file, '');
+  await expect(restore(environment, file)).rejects.toThrow('not a Facility Booking database');
+  expect((await (await serve(environment)).nobody.get('/health')).status).toBe('ok');
+});
