@@ -1,12 +1,15 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { LevelsScreen } from './LevelsScreen';
+import { MileageScreen } from './MileageScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Levels: undefined;
+    Mileage: { memberId: string };
   }
 }
 
 export const loyaltyRoutes = {
-  Levels: { path: 'levels', component: Placeholder, audience: 'operator' },
+  Levels: { path: 'levels', component: LevelsScreen, audience: 'operator' },
+  Mileage: { path: 'members/:memberId/mileage', component: MileageScreen, audience: 'operator' },
 } satisfies AreaRoutes;

@@ -1,16 +1,43 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { MemberAvailabilityScreen } from './MemberAvailabilityScreen';
+import { MemberDetailScreen } from './MemberDetailScreen';
+import { AddMemberScreen, EditMemberScreen } from './memberForms';
+import { MembersScreen } from './MembersScreen';
+import { AssignPassScreen } from './passes/AssignPassScreen';
+import { CarryOverScreen } from './passes/CarryOverScreen';
+import { ChangePassScreen } from './passes/ChangePassScreen';
+import { PassDetailScreen } from './passes/PassDetailScreen';
+import { RefundPassScreen } from './passes/RefundPassScreen';
+import { SaleDetailScreen } from './sales/SaleDetailScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Members: { status?: string } | undefined;
+    AddMember: undefined;
     MemberDetail: { memberId: string };
+    EditMember: { memberId: string };
+    MemberAvailability: { memberId: string };
+    AssignPass: { memberId: string };
+    CarryOver: { memberId: string };
+    PassDetail: { membershipId: string };
+    RefundPass: { membershipId: string };
+    ChangePass: { membershipId: string };
     SaleDetail: { paymentId: string };
   }
 }
 
+const audience = 'operator';
+
 export const membersRoutes = {
-  Members: { path: 'members', component: Placeholder, audience: 'operator' },
-  MemberDetail: { path: 'members/:memberId', component: Placeholder, audience: 'operator' },
-  SaleDetail: { path: 'sales/:paymentId', component: Placeholder, audience: 'operator' },
+  Members: { path: 'members', component: MembersScreen, audience },
+  AddMember: { path: 'new-member', component: AddMemberScreen, audience },
+  MemberDetail: { path: 'members/:memberId', component: MemberDetailScreen, audience },
+  EditMember: { path: 'members/:memberId/edit', component: EditMemberScreen, audience },
+  MemberAvailability: { path: 'members/:memberId/availability', component: MemberAvailabilityScreen, audience },
+  AssignPass: { path: 'members/:memberId/assign', component: AssignPassScreen, audience },
+  CarryOver: { path: 'members/:memberId/carry-over', component: CarryOverScreen, audience },
+  PassDetail: { path: 'member-passes/:membershipId', component: PassDetailScreen, audience },
+  RefundPass: { path: 'member-passes/:membershipId/refund', component: RefundPassScreen, audience },
+  ChangePass: { path: 'member-passes/:membershipId/change', component: ChangePassScreen, audience },
+  SaleDetail: { path: 'sales/:paymentId', component: SaleDetailScreen, audience },
 } satisfies AreaRoutes;

@@ -45,7 +45,7 @@ export type MembershipView = z.infer<typeof membershipView>;
 
 /** The desk also sees the sale behind it, which after a transfer is someone else's. */
 export const deskMembershipView = membershipView
-  .extend({ purchaseId: z.string().nullable() })
+  .extend({ purchaseId: z.string().nullable(), memberName: z.string() })
   .meta({ id: 'DeskMembership' });
 
 export type DeskMembershipView = z.infer<typeof deskMembershipView>;
@@ -70,7 +70,7 @@ export async function readMemberships(
     .innerJoin('members', 'members.id', 'memberships.memberId')
     .innerJoin('facilities', 'facilities.id', 'memberships.facilityId')
     .selectAll('memberships')
-    .select(['facilities.name as facilityName', 'facilities.currency', 'facilities.timeZone'])
+    .select(['facilities.name as facilityName', 'facilities.currency', 'facilities.timeZone', 'members.name as memberName'])
     .select((eb) =>
       eb
         .selectFrom('payments')

@@ -1,0 +1,104 @@
+import { formatMoney } from '@facility/domain/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember, type Member } from '../../api/members';
+import { Banner, Button, Columns, Fact, IconButton, Loaded, Page, Panel, PanelRow, Pill, Section, SummaryCard } from '../../components';
+import { formatDay, nameOf } from '../../locales';
+import { useNav, type ScreenProps } from '../../navigation';
+import { useFacility } from '../../session';
+import { MemberBenefits } from '../Loyalty/MemberBenefits';
+import { isValid } from '../Memberships/passFacts';
+import { memberPill } from './memberPill';
+import { MemberPasses } from './passes/MemberPasses';
+
+function Summary({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = useFacility();
+  return (
+    <SummaryCard
+      title={member.level?.name ?? t('members.detail.title')}
+      aside={<Pill {...memberPill(member.status)} />}
+      figures={[
+        { label: t('members.detail.currentPasses'), value: member.memberships.filter(isValid).length },
+        { label: t('loyalty.mileage.title'), value: formatMoney(member.mileage, currency) },
+      ]}
+      note={member.joinedOn ? t('members.detail.joined', { day: formatDay(member.joinedOn) }) : undefined}
+    />
+  );
+}
+
+function Details({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const count = member.availability.length;
+  return (
+    <Section title={t('members.detail.details')}>
+      <Panel>
+        <Fact label={t('members.detail.phone')} value={member.phoneText ?? t('members.detail.notSet')} />
+        {member.contact?.includes('@') && <Fact label={t('members.detail.email')} value={member.contact} />}
+        <Fact
+          label={t('members.detail.account')}
+          value={t(member.hasAccount ? 'members.detail.hasAccount' : 'members.detail.noAccount')}
+        />
+        <Fact label={t('members.form.inflowSource')} value={nameOf('inflowSource', member.inflowSource)} />
+        <PanelRow
+          icon="clock"
+          label={t('members.detail.availability')}
+          value={count > 0 ? t('members.detail.times', { count }) : t('members.detail.notSet')}
+          onPress={() => nav.go('MemberAvailability', { memberId: member.id })}
+        />
+      </Panel>
+    </Section>
+  );
+}
+
+export function MemberDetailScreen({ memberId }: ScreenProps<'MemberDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useMember(memberId);
+  const editable = query.data?.deleted === false;
+  return (
+    <Page
+      wide
+      title={query.data?.name ?? t('members.detail.title')}
+      actions={
+        editable && (
+          <IconButton icon="edit" label={t('members.form.edit')} onPress={() => nav.go('EditMember', { memberId })} />
+        )
+      }
+      footer={
+        editable && (
+          <Button
+            kind="main"
+            icon="membership"
+            label={t('members.assign.title')}
+            onPress={() => nav.go('AssignPass', { memberId })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(member) => (
+          <Columns
+            left={
+              <>
+                <Summary member={member} />
+                <MemberPasses member={member} />
+              </>
+            }
+            right={
+              member.deleted ? (
+                <Banner tone="neutral" message={t('members.detail.deleted')} />
+              ) : (
+                <>
+                  <MemberBenefits member={member} />
+                  <Details member={member} />
+                </>
+              )
+            }
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}

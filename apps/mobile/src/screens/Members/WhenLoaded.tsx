@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Missing, Page, type QueryLike } from '../../components';
+
+interface WhenLoadedProps<Data> {
+  title: string;
+  query: QueryLike<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** For a form that starts from server data. A later failed refetch leaves it, and what was typed, in place. */
+export function WhenLoaded<Data>({ title, query, children }: WhenLoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <Page title={title}>
+      <Missing query={query} />
+    </Page>
+  );
+}

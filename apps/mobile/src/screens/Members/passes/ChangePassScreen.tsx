@@ -1,0 +1,102 @@
+import { formatMoney } from '@facility/domain/money';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useChangePass, useRefundQuote, type ChangeResult, type RefundQuote } from '../../../api/passes';
+import type { DeskMethod } from '../../../api/sales';
+import { Banner, Inline, Money, Text, toast } from '../../../components';
+import { DateField, FormPage, MoneyField, useForm } from '../../../forms';
+import { useNav, type ScreenProps } from '../../../navigation';
+import { useFacility } from '../../../session';
+import { CreditField, MethodField } from '../sales/saleFields';
+import { WhenLoaded } from '../WhenLoaded';
+import { askingFirst } from './askingFirst';
+import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
+import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
+import { usePassCaption } from './usePassCaption';
+import { Working } from './Working';
+
+interface ChangeValues {
+  passTypeId: string;
+  price: number;
+  startsOn: string;
+  method: DeskMethod;
+  instructorId: string | null;
+}
+
+function ChangeForm({ membershipId, quote }: { membershipId: string; quote: RefundQuote }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { currency, today } = useFacility();
+  const change = useChangePass(membershipId);
+  const form = useForm<ChangeValues, ChangeResult>({
+    defaults: {
+      passTypeId: null,
+      price: null,
+      startsOn: today,
+      method: usualMethod(quote),
+      instructorId: quote.sources[0]?.instructor?.id ?? null,
+    },
+    onSubmit: (values) => change.mutateAsync({ ...values, expectedDifference: values.price - quote.remainingValue }),
+    onSaved({ status }) {
+      toast(t(status === 'paid' ? 'members.change.done' : 'members.change.pending'));
+      nav.back();
+    },
+  });
+  const [passTypeId, price] = useWatch({ control: form.control, name: ['passTypeId', 'price'] });
+  const difference = price === null ? 0 : price - quote.remainingValue;
+  const direction = t(difference < 0 ? 'members.change.toRefund' : 'members.change.toPay');
+  const title = t('members.change.title');
+  return (
+    <FormPage
+      title={title}
+      subtitle={usePassCaption(membershipId)}
+      help={t('members.change.help')}
+      submitLabel={title}
+      form={askingFirst(form, {
+        title: t('members.change.confirm', { name: usePassType(passTypeId)?.name ?? '' }),
+        message: `${direction} ${formatMoney(Math.abs(difference), currency)}.`,
+        confirmLabel: title,
+      })}
+      footer={
+        price !== null && (
+          <Inline spread>
+            <Text variant="subheading">{direction}</Text>
+            <Money variant="heading" amount={Math.abs(difference)} currency={currency} />
+          </Inline>
+        )
+      }
+    >
+      <Working quote={quote} />
+      <PassTypeField
+        form={form}
+        name="passTypeId"
+        label={t('members.change.newPass')}
+        offers={isOnSale}
+        onChoose={(passType) => form.setValue('price', passType.price, { shouldValidate: true })}
+      />
+      <MoneyField form={form} name="price" label={t('members.change.price')} currency={currency} />
+      <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} />
+      {difference > 0 && (
+        <>
+          <MethodField form={form} name="method" label={t('members.sale.method')} />
+          <CreditField form={form} name="instructorId" />
+        </>
+      )}
+      {difference < 0 && isPaidAtDesk(-difference, quote) && (
+        <MethodField form={form} name="method" label={t('members.refund.method')} />
+      )}
+      <RefundRoute amount={-difference} quote={quote} />
+      {quote.futureBookings > 0 && <Banner message={t('members.change.bookings')} />}
+    </FormPage>
+  );
+}
+
+export function ChangePassScreen({ membershipId }: ScreenProps<'ChangePass'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <WhenLoaded title={t('members.change.title')} query={useRefundQuote(membershipId)}>
+      {(quote) => <ChangeForm membershipId={membershipId} quote={quote} />}
+    </WhenLoaded>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../../api/members';
+import { Button, Panel, PanelRow, Pill, Section, Stack } from '../../../components';
+import { formatDayRange, joinFacts } from '../../../locales';
+import { useNav } from '../../../navigation';
+import { space } from '../../../theme';
+import { balanceOf, isValid, passPill } from '../../Memberships/passFacts';
+import { PassActions } from './PassActions';
+
+const EARLIER_SHOWN = 3;
+
+function PassLine({ pass }: { pass: Member['memberships'][number] }): ReactNode {
+  const nav = useNav();
+  return (
+    <PanelRow
+      label={pass.name}
+      detail={joinFacts([isValid(pass) && balanceOf(pass), formatDayRange(pass.startsOn, pass.endsOn)])}
+      value={<Pill {...passPill(pass)} />}
+      onPress={() => nav.go('PassDetail', { membershipId: pass.id })}
+    />
+  );
+}
+
+export function MemberPasses({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const [showingAll, setShowingAll] = useState(false);
+  const current = member.memberships.filter(isValid);
+  const earlier = member.memberships.filter((pass) => !isValid(pass));
+  return (
+    <>
+      <Section title={t('members.detail.currentPasses')}>
+        {current.map((pass) => (
+          <Panel key={pass.id}>
+            <PassLine pass={pass} />
+            <Stack style={{ paddingVertical: space.md }}>
+              <PassActions pass={pass} />
+            </Stack>
+          </Panel>
+        ))}
+        {!member.deleted && (
+          <Panel>
+            {current.length === 0 && (
+              <PanelRow icon="membership" label={t('members.detail.noPass')} detail={t('members.detail.noPassHint')} />
+            )}
+            <PanelRow
+              icon="download"
+              label={t('members.carryOver.title')}
+              detail={t('members.carryOver.hint')}
+              onPress={() => nav.go('CarryOver', { memberId: member.id })}
+            />
+          </Panel>
+        )}
+      </Section>
+      {earlier.length > 0 && (
+        <Section title={t('members.detail.earlierPasses')}>
+          <Panel>
+            {earlier.slice(0, showingAll ? undefined : EARLIER_SHOWN).map((pass) => (
+              <PassLine key={pass.id} pass={pass} />
+            ))}
+          </Panel>
+          {!showingAll && earlier.length > EARLIER_SHOWN && (
+            <Button kind="quiet" label={t('common.showMore')} onPress={() => setShowingAll(true)} />
+          )}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { afterThawing } from '@facility/domain/passes/freeze';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndFreeze, type DeskPass } from '../../../api/passes';
+import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../../../components';
+import { formatDay, formatDayRange } from '../../../locales';
+import { useNav } from '../../../navigation';
+import type { IconName } from '../../../theme';
+import { isValid } from '../../Memberships/passFacts';
+import { FreezeDialog } from './FreezeDialog';
+import { TransferDialog } from './TransferDialog';
+
+function FreezeNotice({ pass, freeze }: { pass: DeskPass; freeze: DeskPass['freezes'][number] }): ReactNode {
+  const { t } = useTranslation();
+  const ending = useEndFreeze(pass.id);
+  const label = t(freeze.startsOn > pass.today ? 'members.freeze.callOff' : 'members.freeze.end');
+
+  async function end(): Promise<void> {
+    const day = formatDay(afterThawing(pass, pass.freezes, freeze, pass.today).endsOn);
+    if (await confirm({ title: label, message: t('members.freeze.endMessage', { day }), confirmLabel: label })) {
+      await ending.mutateAsync(freeze.id).then(() => toast(t('members.freeze.ended')), toastError);
+    }
+  }
+
+  return (
+    <Banner
+      icon="freeze"
+      message={formatDayRange(freeze.startsOn, freeze.endsOn)}
+      action={<Button compact kind="quiet" label={label} busy={ending.isPending} onPress={end} />}
+    />
+  );
+}
+
+/** What the desk can do to a pass as it stands. */
+export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const [open, setOpen] = useState<'freeze' | 'transfer'>();
+  const close = (): void => setOpen(undefined);
+  const { id: membershipId, name } = pass;
+  if (pass.refundPending) return <Banner tone="warning" message={t('members.pass.refundPending')} />;
+
+  const unended = isValid(pass) || pass.status === 'expired';
+  const refundable = unended || (pass.status === 'refunded' && pass.refundedValue < pass.value);
+  if (!refundable) return null;
+  const button = (kind: 'freeze' | 'change' | 'transfer' | 'refund', icon: IconName, onPress: () => void) => {
+    const action = t(`members.${kind}.action`);
+    const spokenLabel = t('members.pass.actionOn', { action, name });
+    return <Button grow icon={icon} label={action} spokenLabel={spokenLabel} onPress={onPress} />;
+  };
+  return (
+    <Stack gap="sm">
+      {unended &&
+        pass.freezes
+          .filter((freeze) => freeze.endsOn >= pass.today)
+          .map((freeze) => <FreezeNotice key={freeze.id} pass={pass} freeze={freeze} />)}
+      {unended && (
+        <Inline>
+          {pass.kind !== 'oneTime' && button('freeze', 'freeze', () => setOpen('freeze'))}
+          {button('change', 'repeat', () => nav.go('ChangePass', { membershipId }))}
+        </Inline>
+      )}
+      <Inline>
+        {isValid(pass) && button('transfer', 'transfer', () => setOpen('transfer'))}
+        {button('refund', 'refund', () => nav.go('RefundPass', { membershipId }))}
+      </Inline>
+      {open === 'freeze' && <FreezeDialog pass={pass} onClose={close} />}
+      {open === 'transfer' && <TransferDialog pass={pass} onClose={close} />}
+    </Stack>
+  );
+}

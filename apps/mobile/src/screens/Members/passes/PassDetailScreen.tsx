@@ -1,0 +1,82 @@
+import { formatMoney } from '@facility/domain/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeskPass, useDeskPassHistory, useVoidCarriedOver, type DeskPass } from '../../../api/passes';
+import { confirm, Fact, ListPage, Panel, PanelRow, toast, toastError } from '../../../components';
+import { formatRelativeDay } from '../../../locales';
+import { useNav, type ScreenProps } from '../../../navigation';
+import { HistoryRow } from '../../Memberships/HistoryRow';
+import { isValid } from '../../Memberships/passFacts';
+import { PassSummary } from '../../Memberships/PassSummary';
+import { WhenLoaded } from '../WhenLoaded';
+import { PassActions } from './PassActions';
+
+function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const voiding = useVoidCarriedOver(pass.id);
+  const { purchaseId, currency } = pass;
+  const voidLabel = t('members.carryOver.void');
+
+  async function voidPass(): Promise<void> {
+    const message = t('members.carryOver.voidMessage');
+    if (await confirm({ title: voidLabel, message, confirmLabel: voidLabel, danger: true })) {
+      await voiding.mutateAsync().then(() => toast(t('members.carryOver.voided')), toastError);
+    }
+  }
+
+  return (
+    <Panel>
+      <Fact label={t('members.pass.classes')} value={pass.classTypes.map(({ name }) => name).join(', ')} />
+      <Fact label={t('members.pass.value')} value={formatMoney(pass.value, currency)} />
+      {pass.refundedValue > 0 && (
+        <Fact label={t('members.sale.refunded')} value={formatMoney(-pass.refundedValue, currency)} />
+      )}
+      {purchaseId !== null && (
+        <PanelRow
+          icon="receipt"
+          label={t('members.pass.sale')}
+          detail={t('members.pass.saleHint')}
+          onPress={() => nav.go('SaleDetail', { paymentId: purchaseId })}
+        />
+      )}
+      {pass.origin === 'carriedOver' && (isValid(pass) || pass.status === 'expired') && (
+        <PanelRow danger icon="delete" label={voidLabel} onPress={voidPass} />
+      )}
+    </Panel>
+  );
+}
+
+export function PassDetailScreen({ membershipId }: ScreenProps<'PassDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const history = useDeskPassHistory(membershipId);
+  return (
+    <WhenLoaded title={t('members.pass.title')} query={useDeskPass(membershipId)}>
+      {(pass) => (
+        <ListPage
+          title={pass.name}
+          subtitle={pass.memberName}
+          top={
+            <>
+              <PassSummary pass={pass} />
+              <PassActions pass={pass} />
+              <PassFacts pass={pass} />
+            </>
+          }
+          query={history}
+          keyOf={(entry) => `${entry.type} ${entry.id}`}
+          sectionOf={(entry) => formatRelativeDay(entry.day, pass.today)}
+          renderItem={(entry) => (
+            <HistoryRow
+              entry={entry}
+              currency={pass.currency}
+              onPress={entry.type === 'purchase' ? () => nav.go('SaleDetail', { paymentId: entry.id }) : undefined}
+            />
+          )}
+          empty={{ icon: 'history', title: t('memberships.history.none'), message: t('memberships.history.noneHint') }}
+        />
+      )}
+    </WhenLoaded>
+  );
+}

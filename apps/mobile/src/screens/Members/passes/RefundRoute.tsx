@@ -1,0 +1,43 @@
+import { formatMoney } from '@facility/domain/money';
+import { splitRefund } from '@facility/domain/passes/value';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RefundQuote } from '../../../api/passes';
+import type { DeskMethod } from '../../../api/sales';
+import { Panel, PanelRow } from '../../../components';
+import { formatDay, joinFacts } from '../../../locales';
+import { useFacility } from '../../../session';
+
+export const isPaidAtDesk = (amount: number, { sources }: RefundQuote): boolean =>
+  splitRefund(amount, sources).some(({ purchase }) => !purchase?.throughService);
+
+/** Money goes back the way it came, where the desk can do that. */
+export function usualMethod({ sources: [latest] }: RefundQuote): DeskMethod {
+  return !latest || latest.method === 'app' ? 'cash' : latest.method;
+}
+
+/** Where each part of a refund goes, and whose sales it comes off. */
+export function RefundRoute({ amount, quote }: { amount: number; quote: RefundQuote }): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = useFacility();
+  if (amount <= 0 || amount > quote.refundable) return null;
+  return (
+    <Panel>
+      {splitRefund(amount, quote.sources).map(({ purchase, amount: part }) => (
+        <PanelRow
+          key={purchase?.id ?? 'carriedOver'}
+          icon={purchase?.throughService ? 'card' : 'money'}
+          label={t(purchase?.throughService ? 'members.refund.throughService' : 'members.refund.atDesk', {
+            amount: formatMoney(part, currency),
+          })}
+          detail={joinFacts([
+            purchase ? t('members.refund.ofSale', { day: formatDay(purchase.paidOn) }) : t('members.refund.ofCarryOver'),
+            purchase?.instructor
+              ? t('members.refund.offSales', { name: purchase.instructor.name })
+              : t('members.sale.uncredited'),
+          ])}
+        />
+      ))}
+    </Panel>
+  );
+}

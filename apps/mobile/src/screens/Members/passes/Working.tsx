@@ -1,0 +1,33 @@
+import { formatMoney } from '@facility/domain/money';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import type { RefundQuote } from '../../../api/passes';
+import { Fact, Panel, Section } from '../../../components';
+import { useFacility } from '../../../session';
+
+export const cancelledBookings = ({ futureBookings: count }: RefundQuote): string =>
+  count > 0 ? t('members.pass.bookingsCancelled', { count }) : '';
+
+export function UnusedFact({ quote: { unit, unused, total } }: { quote: RefundQuote }): ReactNode {
+  return <Fact label={t(`members.working.unused.${unit}`)} value={t('members.working.share', { unused, total })} />;
+}
+
+/** How a pass's remaining value comes about and, `withFee`, the suggested refund. */
+export function Working({ quote, withFee }: { quote: RefundQuote; withFee?: boolean }): ReactNode {
+  const { currency } = useFacility();
+  const money = (amount: number): string => formatMoney(amount, currency);
+  return (
+    <Section title={t('members.working.title')}>
+      <Panel>
+        <Fact label={t('members.working.paid')} value={money(quote.paid)} />
+        {quote.refunded > 0 && <Fact label={t('members.working.refunded')} value={money(-quote.refunded)} />}
+        <UnusedFact quote={quote} />
+        <Fact label={t('members.working.remaining')} value={money(quote.remainingValue)} strong={!withFee} />
+        {withFee && quote.fee > 0 && (
+          <Fact label={t('members.working.fee', { pct: quote.feePct })} value={money(-quote.fee)} />
+        )}
+        {withFee && <Fact strong label={t('members.working.suggested')} value={money(quote.suggested)} />}
+      </Panel>
+    </Section>
+  );
+}
