@@ -103,7 +103,8 @@ export const members = {
     done: 'Pass frozen',
     end: 'End freeze',
     callOff: 'Call off freeze',
-    endMessage: 'The pass can be used on those days again, and will end on {{day}}. Bookings after that are cancelled.',
+    endMessage:
+      'The pass can be used on those days again, and will end on {{day}}. Bookings after that are cancelled.',
     ended: 'Freeze ended',
   },
   transfer: {
@@ -177,14 +178,16 @@ export const members = {
     pending: 'Pending',
     changes: 'Changes',
     locked: 'Locked',
-    lockedNote: '{{month}} is locked, so this sale can no longer change. To correct pay, add an adjustment to an open month.',
+    lockedNote:
+      '{{month}} is locked, so this sale can no longer change. To correct pay, add an adjustment to an open month.',
     inApp: 'It was paid in the app, so it can be refunded from its pass but not corrected or voided.',
     reason: 'Reason',
     correct: 'Correct sale',
     correctNote: 'For what was typed wrongly. To give money back, refund the pass.',
     corrected: 'Sale corrected',
     void: 'Void sale',
-    voidNote: 'For a sale that never happened. Its unused pass ends, and no refund is recorded. This cannot be undone.',
+    voidNote:
+      'For a sale that never happened. Its unused pass ends, and no refund is recorded. This cannot be undone.',
     voided: 'Sale voided',
   },
 } as const;

@@ -4,7 +4,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIssueCoupon } from '../../api/loyalty';
 import { toast } from '../../components';
-import { ChoiceField, DateField, FormDialog, MoneyField, PercentField, TextField, useForm } from '../../forms';
+import {
+  ChoiceField,
+  DateField,
+  FormDialog,
+  MoneyField,
+  PercentField,
+  TextField,
+  useForm,
+} from '../../forms';
 import { useFacility } from '../../session';
 
 interface CouponValues {
@@ -26,7 +34,13 @@ export function CouponDialog({ holder, holderName, onClose }: CouponDialogProps)
   const { currency, today } = useFacility();
   const issue = useIssueCoupon();
   const form = useForm<CouponValues>({
-    defaults: { name: '', byPct: true, discountPct: null, discountAmount: null, expiresOn: addDays(today, 30) },
+    defaults: {
+      name: '',
+      byPct: true,
+      discountPct: null,
+      discountAmount: null,
+      expiresOn: addDays(today, 30),
+    },
     onSubmit: ({ byPct, discountPct, discountAmount, ...coupon }) =>
       issue.mutateAsync({ ...coupon, ...holder, ...(byPct ? { discountPct } : { discountAmount }) }),
     onSaved() {
@@ -55,7 +69,13 @@ export function CouponDialog({ holder, holderName, onClose }: CouponDialogProps)
       {byPct ? (
         <PercentField form={form} name="discountPct" label={t('loyalty.coupon.pct')} min={0.01} />
       ) : (
-        <MoneyField form={form} name="discountAmount" label={t('loyalty.coupon.amount')} currency={currency} min={1} />
+        <MoneyField
+          form={form}
+          name="discountAmount"
+          label={t('loyalty.coupon.amount')}
+          currency={currency}
+          min={1}
+        />
       )}
       <DateField form={form} name="expiresOn" label={t('loyalty.coupon.expiresOn')} min={today} />
     </FormDialog>

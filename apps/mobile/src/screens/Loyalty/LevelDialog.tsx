@@ -42,8 +42,20 @@ export function LevelDialog({ level, onClose }: { level?: Level; onClose: () => 
     >
       <TextField form={form} name="name" label={t('loyalty.name')} maxLength={40} autoFocus={!level} />
       <FieldRow>
-        <PercentField form={form} name="mileageRatePct" label={t('loyalty.rate')} hint={t('loyalty.rateHint')} />
-        <NumberField form={form} name="rank" label={t('loyalty.rank')} hint={t('loyalty.rankHint')} min={1} max={1000} />
+        <PercentField
+          form={form}
+          name="mileageRatePct"
+          label={t('loyalty.rate')}
+          hint={t('loyalty.rateHint')}
+        />
+        <NumberField
+          form={form}
+          name="rank"
+          label={t('loyalty.rank')}
+          hint={t('loyalty.rankHint')}
+          min={1}
+          max={1000}
+        />
       </FieldRow>
     </FormDialog>
   );

@@ -36,7 +36,11 @@ export function MemberBenefits({ member }: { member: Member }): ReactNode {
           onPress={() => (levels.length > 0 ? setOpen('level') : nav.go('Levels'))}
         />
         <PanelRow icon="mileage" label={t('loyalty.mileage.adjust')} onPress={() => setOpen('mileage')} />
-        <PanelRow icon="history" label={t('loyalty.mileage.history')} onPress={() => nav.go('Mileage', { memberId })} />
+        <PanelRow
+          icon="history"
+          label={t('loyalty.mileage.history')}
+          onPress={() => nav.go('Mileage', { memberId })}
+        />
         {coupons.map((coupon) => (
           <CouponRow key={coupon.id} coupon={coupon} inherited={coupon.levelId !== null} />
         ))}

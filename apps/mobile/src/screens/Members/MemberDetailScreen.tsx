@@ -2,7 +2,20 @@ import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember, type Member } from '../../api/members';
-import { Banner, Button, Columns, Fact, IconButton, Loaded, Page, Panel, PanelRow, Pill, Section, SummaryCard } from '../../components';
+import {
+  Banner,
+  Button,
+  Columns,
+  Fact,
+  IconButton,
+  Loaded,
+  Page,
+  Panel,
+  PanelRow,
+  Pill,
+  Section,
+  SummaryCard,
+} from '../../components';
 import { formatDay, nameOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
@@ -63,7 +76,11 @@ export function MemberDetailScreen({ memberId }: ScreenProps<'MemberDetail'>): R
       title={query.data?.name ?? t('members.detail.title')}
       actions={
         editable && (
-          <IconButton icon="edit" label={t('members.form.edit')} onPress={() => nav.go('EditMember', { memberId })} />
+          <IconButton
+            icon="edit"
+            label={t('members.form.edit')}
+            onPress={() => nav.go('EditMember', { memberId })}
+          />
         )
       }
       footer={

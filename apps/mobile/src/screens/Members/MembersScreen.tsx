@@ -2,7 +2,17 @@ import { EXPIRING_WITHIN_DAYS, MEMBER_FILTERS, NEW_FOR_DAYS } from '@facility/do
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers, type MemberRow } from '../../api/members';
-import { Avatar, Chips, IconButton, ListPage, Row, SearchBox, Stack, Text, useSettled } from '../../components';
+import {
+  Avatar,
+  Chips,
+  IconButton,
+  ListPage,
+  Row,
+  SearchBox,
+  Stack,
+  Text,
+  useSettled,
+} from '../../components';
 import { formatDay, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useLevelOptions } from '../Loyalty/useLevelOptions';
@@ -25,7 +35,9 @@ function MemberLine({ member }: { member: MemberRow }): ReactNode {
       {pass && (
         <Text variant="small" color="muted">
           {joinFacts([
-            pass.remainingSessions === null ? pass.name : t('members.sessionsLeft', { count: pass.remainingSessions }),
+            pass.remainingSessions === null
+              ? pass.name
+              : t('members.sessionsLeft', { count: pass.remainingSessions }),
             t('members.until', { day: formatDay(pass.endsOn) }),
           ])}
         </Text>

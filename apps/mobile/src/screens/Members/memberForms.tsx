@@ -40,14 +40,23 @@ function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNod
       inflowSource: member?.inflowSource ?? 'walkIn',
       levelId: member?.level?.id ?? null,
     },
-    onSubmit: ({ phone, ...values }) => save({ ...values, phone: asksPhone(values.contact) ? phone : undefined }),
+    onSubmit: ({ phone, ...values }) =>
+      save({ ...values, phone: asksPhone(values.contact) ? phone : undefined }),
     onSaved,
   });
   const contact = useWatch({ control: form.control, name: 'contact' });
   return (
     <FormPage title={title} form={form} submitLabel={member ? undefined : title}>
-      <TextField form={form} name="name" label={t('members.form.name')} maxLength={80} autoCapitalize="words" />
-      {!ownsContact && <ContactField form={form} name="contact" hint={t('members.form.contactHint')} optional />}
+      <TextField
+        form={form}
+        name="name"
+        label={t('members.form.name')}
+        maxLength={80}
+        autoCapitalize="words"
+      />
+      {!ownsContact && (
+        <ContactField form={form} name="contact" hint={t('members.form.contactHint')} optional />
+      )}
       {asksPhone(contact) && (
         <ContactField
           form={form}

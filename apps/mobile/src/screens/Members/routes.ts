@@ -33,7 +33,11 @@ export const membersRoutes = {
   AddMember: { path: 'new-member', component: AddMemberScreen, audience },
   MemberDetail: { path: 'members/:memberId', component: MemberDetailScreen, audience },
   EditMember: { path: 'members/:memberId/edit', component: EditMemberScreen, audience },
-  MemberAvailability: { path: 'members/:memberId/availability', component: MemberAvailabilityScreen, audience },
+  MemberAvailability: {
+    path: 'members/:memberId/availability',
+    component: MemberAvailabilityScreen,
+    audience,
+  },
   AssignPass: { path: 'members/:memberId/assign', component: AssignPassScreen, audience },
   CarryOver: { path: 'members/:memberId/carry-over', component: CarryOverScreen, audience },
   PassDetail: { path: 'member-passes/:membershipId', component: PassDetailScreen, audience },

@@ -1,44 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership, useMembershipHistory, type Membership } from '../../api/memberships';
-import {
-  Button,
-  Dialog,
-  ListPage,
-  Missing,
-  Page,
-  Panel,
-  PanelRow,
-  Pill,
-  SummaryCard,
-} from '../../components';
+import { Button, Dialog, ListPage, Missing, Page, Panel, PanelRow } from '../../components';
 import { usableData } from '../../components/states';
-import { formatDayRange, formatRelativeDay, formatShortDay, nameOf } from '../../locales';
+import { formatDayRange, formatRelativeDay } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { Terms } from '../Booking/Terms';
 import { HistoryRow } from './HistoryRow';
-import { canBookWith, isValid, passPill } from './passFacts';
+import { canBookWith } from './passFacts';
+import { PassSummary } from './PassSummary';
 
 function Overview({ pass }: { pass: Membership }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const [showingTerms, setShowingTerms] = useState(false);
-  const balance =
-    pass.totalSessions === null
-      ? { label: t('memberships.figures.days'), value: pass.remainingDays }
-      : {
-          label: t('memberships.figures.sessions'),
-          value: `${isValid(pass) ? pass.remainingSessions : 0} / ${pass.totalSessions}`,
-        };
   return (
     <>
-      <SummaryCard
-        title={nameOf('passKind', pass.kind)}
-        aside={<Pill {...passPill(pass)} />}
-        figures={[balance, { label: t('memberships.figures.lastDay'), value: formatShortDay(pass.endsOn) }]}
-        note={formatDayRange(pass.startsOn, pass.endsOn)}
-      />
+      <PassSummary pass={pass} />
       <Panel>
         <PanelRow
           icon="facility"

@@ -70,7 +70,12 @@ export async function readMemberships(
     .innerJoin('members', 'members.id', 'memberships.memberId')
     .innerJoin('facilities', 'facilities.id', 'memberships.facilityId')
     .selectAll('memberships')
-    .select(['facilities.name as facilityName', 'facilities.currency', 'facilities.timeZone', 'members.name as memberName'])
+    .select([
+      'facilities.name as facilityName',
+      'facilities.currency',
+      'facilities.timeZone',
+      'members.name as memberName',
+    ])
     .select((eb) =>
       eb
         .selectFrom('payments')

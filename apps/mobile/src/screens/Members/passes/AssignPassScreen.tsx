@@ -15,7 +15,14 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
   const { currency, today } = useFacility();
   const sell = useSellPass();
   const form = useForm<Omit<NewSale, 'memberId' | 'idempotencyKey'>>({
-    defaults: { passTypeId: null, amount: null, method: 'card', paidOn: today, startsOn: today, instructorId: null },
+    defaults: {
+      passTypeId: null,
+      amount: null,
+      method: 'card',
+      paidOn: today,
+      startsOn: today,
+      instructorId: null,
+    },
     onSubmit: (values, idempotencyKey) => sell.mutateAsync({ ...values, memberId, idempotencyKey }),
     onSaved() {
       toast(t('members.assign.done'));

@@ -59,7 +59,12 @@ export function CarryOverScreen({ memberId }: ScreenProps<'CarryOver'>): ReactNo
           form.setValue('totalSessions', sessions);
         }}
       />
-      <MoneyField form={form} name="originalPrice" label={t('members.carryOver.originalPrice')} currency={currency} />
+      <MoneyField
+        form={form}
+        name="originalPrice"
+        label={t('members.carryOver.originalPrice')}
+        currency={currency}
+      />
       {isPeriod ? (
         <NumberField
           form={form}
@@ -71,8 +76,17 @@ export function CarryOverScreen({ memberId }: ScreenProps<'CarryOver'>): ReactNo
         />
       ) : (
         <FieldRow>
-          <NumberField form={form} name="totalSessions" label={t('members.carryOver.totalSessions')} min={1} />
-          <NumberField form={form} name="remainingSessions" label={t('members.carryOver.remainingSessions')} />
+          <NumberField
+            form={form}
+            name="totalSessions"
+            label={t('members.carryOver.totalSessions')}
+            min={1}
+          />
+          <NumberField
+            form={form}
+            name="remainingSessions"
+            label={t('members.carryOver.remainingSessions')}
+          />
         </FieldRow>
       )}
       <FieldRow>

@@ -37,7 +37,8 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       method: usualMethod(quote),
       instructorId: quote.sources[0]?.instructor?.id ?? null,
     },
-    onSubmit: (values) => change.mutateAsync({ ...values, expectedDifference: values.price - quote.remainingValue }),
+    onSubmit: (values) =>
+      change.mutateAsync({ ...values, expectedDifference: values.price - quote.remainingValue }),
     onSaved({ status }) {
       toast(t(status === 'paid' ? 'members.change.done' : 'members.change.pending'));
       nav.back();

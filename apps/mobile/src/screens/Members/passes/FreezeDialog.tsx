@@ -24,7 +24,13 @@ export function FreezeDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
   const title = t('members.freeze.title');
   return (
     <FormDialog title={title} submitLabel={title} form={form} onClose={onClose}>
-      <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} min={pass.startsOn} max={pass.endsOn} />
+      <DateField
+        form={form}
+        name="startsOn"
+        label={t('members.pass.startsOn')}
+        min={pass.startsOn}
+        max={pass.endsOn}
+      />
       <DateField form={form} name="endsOn" label={t('members.pass.endsOn')} min={startsOn} />
       <Banner
         icon="freeze"

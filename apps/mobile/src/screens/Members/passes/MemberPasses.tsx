@@ -42,7 +42,11 @@ export function MemberPasses({ member }: { member: Member }): ReactNode {
         {!member.deleted && (
           <Panel>
             {current.length === 0 && (
-              <PanelRow icon="membership" label={t('members.detail.noPass')} detail={t('members.detail.noPassHint')} />
+              <PanelRow
+                icon="membership"
+                label={t('members.detail.noPass')}
+                detail={t('members.detail.noPassHint')}
+              />
             )}
             <PanelRow
               icon="download"

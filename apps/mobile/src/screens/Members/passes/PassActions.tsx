@@ -17,7 +17,9 @@ function FreezeNotice({ pass, freeze }: { pass: DeskPass; freeze: DeskPass['free
 
   async function end(): Promise<void> {
     const day = formatDay(afterThawing(pass, pass.freezes, freeze, pass.today).endsOn);
-    if (await confirm({ title: label, message: t('members.freeze.endMessage', { day }), confirmLabel: label })) {
+    if (
+      await confirm({ title: label, message: t('members.freeze.endMessage', { day }), confirmLabel: label })
+    ) {
       await ending.mutateAsync(freeze.id).then(() => toast(t('members.freeze.ended')), toastError);
     }
   }

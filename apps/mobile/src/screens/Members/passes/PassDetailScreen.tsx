@@ -71,10 +71,16 @@ export function PassDetailScreen({ membershipId }: ScreenProps<'PassDetail'>): R
             <HistoryRow
               entry={entry}
               currency={pass.currency}
-              onPress={entry.type === 'purchase' ? () => nav.go('SaleDetail', { paymentId: entry.id }) : undefined}
+              onPress={
+                entry.type === 'purchase' ? () => nav.go('SaleDetail', { paymentId: entry.id }) : undefined
+              }
             />
           )}
-          empty={{ icon: 'history', title: t('memberships.history.none'), message: t('memberships.history.noneHint') }}
+          empty={{
+            icon: 'history',
+            title: t('memberships.history.none'),
+            message: t('memberships.history.noneHint'),
+          }}
         />
       )}
     </WhenLoaded>

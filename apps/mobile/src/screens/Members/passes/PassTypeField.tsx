@@ -52,7 +52,9 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
           ) : (
             <Banner
               message={t('members.pass.none')}
-              action={<Button compact label={t('members.pass.create')} onPress={() => nav.go('PassTypeForm')} />}
+              action={
+                <Button compact label={t('members.pass.create')} onPress={() => nav.go('PassTypeForm')} />
+              }
             />
           )
         }
@@ -60,7 +62,11 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
       {open && (
         <PickerDialog
           title={label}
-          options={passTypes.map((passType) => ({ value: passType.id, label: passType.name, detail: describe(passType) }))}
+          options={passTypes.map((passType) => ({
+            value: passType.id,
+            label: passType.name,
+            detail: describe(passType),
+          }))}
           chosen={[value]}
           onPick={(picked) => passTypes.filter(({ id }) => id === picked).forEach(choose)}
           onClose={() => setOpen(false)}

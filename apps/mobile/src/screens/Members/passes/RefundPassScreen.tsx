@@ -74,7 +74,9 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
           { value: false, label: t('members.refund.stays') },
         ]}
       />
-      {isPaidAtDesk(amount, quote) && <MethodField form={form} name="method" label={t('members.refund.method')} />}
+      {isPaidAtDesk(amount, quote) && (
+        <MethodField form={form} name="method" label={t('members.refund.method')} />
+      )}
       <RefundRoute amount={amount} quote={quote} />
       <TextField form={form} name="reason" label={t('members.sale.reason')} maxLength={200} optional />
     </FormPage>

@@ -31,7 +31,9 @@ export function RefundRoute({ amount, quote }: { amount: number; quote: RefundQu
             amount: formatMoney(part, currency),
           })}
           detail={joinFacts([
-            purchase ? t('members.refund.ofSale', { day: formatDay(purchase.paidOn) }) : t('members.refund.ofCarryOver'),
+            purchase
+              ? t('members.refund.ofSale', { day: formatDay(purchase.paidOn) })
+              : t('members.refund.ofCarryOver'),
             purchase?.instructor
               ? t('members.refund.offSales', { name: purchase.instructor.name })
               : t('members.sale.uncredited'),

@@ -31,14 +31,22 @@ export function TransferDialog({ pass, onClose }: { pass: DeskPass; onClose: () 
   return (
     <FormDialog title={title} submitLabel={title} form={form} onClose={onClose}>
       <Field label={label} error={error}>
-        <PickerButton label={label} text={recipient?.name} invalid={!!error} onPress={() => setPicking(true)} />
+        <PickerButton
+          label={label}
+          text={recipient?.name}
+          invalid={!!error}
+          onPress={() => setPicking(true)}
+        />
       </Field>
       {quote && (
         <>
           <Panel>
             <UnusedFact quote={quote} />
             <Fact label={t('members.pass.endsOn')} value={formatDay(pass.endsOn)} />
-            <Fact label={t('members.working.remaining')} value={formatMoney(quote.remainingValue, pass.currency)} />
+            <Fact
+              label={t('members.working.remaining')}
+              value={formatMoney(quote.remainingValue, pass.currency)}
+            />
           </Panel>
           <Banner message={`${t('members.transfer.note')} ${cancelledBookings(quote)}`.trim()} />
         </>

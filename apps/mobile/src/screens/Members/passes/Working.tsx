@@ -9,7 +9,9 @@ export const cancelledBookings = ({ futureBookings: count }: RefundQuote): strin
   count > 0 ? t('members.pass.bookingsCancelled', { count }) : '';
 
 export function UnusedFact({ quote: { unit, unused, total } }: { quote: RefundQuote }): ReactNode {
-  return <Fact label={t(`members.working.unused.${unit}`)} value={t('members.working.share', { unused, total })} />;
+  return (
+    <Fact label={t(`members.working.unused.${unit}`)} value={t('members.working.share', { unused, total })} />
+  );
 }
 
 /** How a pass's remaining value comes about and, `withFee`, the suggested refund. */

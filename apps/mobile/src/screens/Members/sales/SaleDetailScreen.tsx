@@ -3,7 +3,24 @@ import { formatMoney } from '@facility/domain/money';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreditSale, useSale, type Sale } from '../../../api/sales';
-import { Banner, Button, Fact, Inline, Loaded, Money, Page, Panel, PanelRow, Pill, Section, Stack, SummaryCard, Text, toast, toastError } from '../../../components';
+import {
+  Banner,
+  Button,
+  Fact,
+  Inline,
+  Loaded,
+  Money,
+  Page,
+  Panel,
+  PanelRow,
+  Pill,
+  Section,
+  Stack,
+  SummaryCard,
+  Text,
+  toast,
+  toastError,
+} from '../../../components';
 import { PickerDialog } from '../../../forms';
 import { formatDay, joinFacts, membershipPill, nameOf } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
@@ -14,7 +31,10 @@ const isOpen = (sale: Sale): boolean => sale.status === 'paid' && !sale.locked;
 
 function Summary({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
-  const refunded = { label: t('members.sale.refunded'), value: formatMoney(-sale.refundedAmount, sale.currency) };
+  const refunded = {
+    label: t('members.sale.refunded'),
+    value: formatMoney(-sale.refundedAmount, sale.currency),
+  };
   return (
     <SummaryCard
       title={sale.passName}
@@ -121,7 +141,11 @@ function Trail({ sale: { refunds, changes, currency } }: { sale: Sale }): ReactN
                 key={id}
                 icon="refund"
                 label={formatDay(day)}
-                detail={joinFacts([status === 'pending' && t('members.sale.pending'), nameOf('paymentMethod', method), reason])}
+                detail={joinFacts([
+                  status === 'pending' && t('members.sale.pending'),
+                  nameOf('paymentMethod', method),
+                  reason,
+                ])}
                 value={<Money amount={-amount} currency={currency} />}
               />
             ))}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Membership } from '../../api/memberships';
+import { Pill, SummaryCard } from '../../components';
+import { formatDayRange, formatShortDay, nameOf } from '../../locales';
+import { isValid, passPill } from './passFacts';
+
+export function PassSummary({ pass }: { pass: Membership }): ReactNode {
+  const { t } = useTranslation();
+  const balance =
+    pass.totalSessions === null
+      ? { label: t('memberships.figures.days'), value: pass.remainingDays }
+      : {
+          label: t('memberships.figures.sessions'),
+          value: `${isValid(pass) ? pass.remainingSessions : 0} / ${pass.totalSessions}`,
+        };
+  return (
+    <SummaryCard
+      title={nameOf('passKind', pass.kind)}
+      aside={<Pill {...passPill(pass)} />}
+      figures={[balance, { label: t('memberships.figures.lastDay'), value: formatShortDay(pass.endsOn) }]}
+      note={formatDayRange(pass.startsOn, pass.endsOn)}
+    />
+  );
+}
