@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { STAND_IN_CODE } from '../../apps/server/src/services/codeSender';
 import type { Studio } from '../../apps/server/src/testing/studio';
 
-const CREDENTIALS_KEY = 'session.credentials';
+export const CREDENTIALS_KEY = 'session.credentials';
 
 export function driveApp(page: Page, studio: Studio) {
   const matchServerClock = () => page.clock.setSystemTime(studio.clock.now());

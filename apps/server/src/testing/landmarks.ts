@@ -1,0 +1,41 @@
+import { addDays, addMonths, monthOf } from '@facility/domain/calendar';
+import type { Client } from './client';
+
+/** One of each thing that an address can name, in a studio that has been running: found through the API. */
+export async function findLandmarks(owner: Client, member: Client) {
+  const [{ facilityId, today, lockedThrough }] = (await owner.get('/me')).workplaces;
+  const path = `/facilities/${facilityId}`;
+  const first = async (client: Client, url: string) => (await client.get(url)).items[0];
+  const booking = await first(member, '/me/bookings?when=past');
+  const passes: { id: string; memberId: string; kind: string }[] = (await member.get('/me/memberships'))
+    .items;
+  const passTypes: { id: string; kind: string }[] = (await owner.get(`${path}/pass-types`)).items;
+  const month = addMonths(monthOf(today), -1);
+  const inquiry = await member.post(`/me/inquiries/${facilityId}`, { body: 'Is there parking?' });
+  return {
+    facilityId,
+    today,
+    tomorrow: addDays(today, 1),
+    month,
+    lockedMonth: lockedThrough,
+    instructorId: (await owner.get(`${path}/settlement/${month}`)).instructors[0].instructorId,
+    memberId: passes[0]?.memberId,
+    membershipId: passes[0]?.id,
+    bookingId: booking.id,
+    sessionId: booking.session.id,
+    paymentId: (await first(owner, `${path}/settlement/${month}/income?group=sales`)).id,
+    passTypeId: passTypes.find(({ kind }) => kind !== 'oneTime')?.id,
+    classTypeId: (await first(owner, `${path}/class-types`)).id,
+    inquiryId: inquiry.id,
+  } as Record<string, string> & Record<'facilityId' | 'today' | 'month', string>;
+}
+
+export type Landmarks = Awaited<ReturnType<typeof findLandmarks>>;
+
+/** Puts landmarks in place of an address's `:names`. */
+export const fillIn = (address: string, landmarks: Landmarks): string =>
+  address.replace(/:([a-z]\w*)/g, (_match, name: string) => {
+    const value = landmarks[name];
+    if (!value) throw new Error(`Nothing to put for :${name} in ${address}`);
+    return value;
+  });

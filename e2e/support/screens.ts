@@ -1,0 +1,25 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const SCREENS = 'apps/mobile/src/screens';
+
+/** What a screen needs in its query string to show anything. */
+const QUERIES: Record<string, string> = {
+  'facilities/:facilityId/checkout': '?passTypeId=:passTypeId',
+};
+
+/** Every screen's address, read from the app's route files so that none can be left out. */
+export const allScreens = () =>
+  readdirSync(SCREENS, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('routes.ts'))
+    .flatMap((file) => [
+      ...readFileSync(join(SCREENS, file), 'utf8').matchAll(/path: '([^']+)'[^}]*?audience: '(\w+)'/g),
+    ])
+    .map(([, path = '', audience]) => ({
+      path,
+      address: `/app/${path}${QUERIES[path] ?? ''}`,
+      as:
+        audience === 'anyone' && !path.startsWith('facility-setup')
+          ? ('member' as const)
+          : ('owner' as const),
+    }));
