@@ -2,8 +2,7 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { STAND_IN_CODE } from '../../apps/server/src/services/codeSender';
 import type { Studio } from '../../apps/server/src/testing/studio';
-
-export const CREDENTIALS_KEY = 'session.credentials';
+import { CREDENTIALS_KEY } from './storageKeys';
 
 export function driveApp(page: Page, studio: Studio) {
   const matchServerClock = () => page.clock.setSystemTime(studio.clock.now());

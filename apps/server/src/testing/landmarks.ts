@@ -23,7 +23,7 @@ export async function findLandmarks(owner: Client, member: Client) {
     membershipId: passes[0]?.id,
     bookingId: booking.id,
     sessionId: booking.session.id,
-    paymentId: (await first(owner, `${path}/settlement/${month}/income?group=sales`)).id,
+    paymentId: (await first(owner, `${path}/settlement/${month}/income?group=sales`)).paymentId,
     passTypeId: passTypes.find(({ kind }) => kind !== 'oneTime')?.id,
     classTypeId: (await first(owner, `${path}/class-types`)).id,
     inquiryId: inquiry.id,

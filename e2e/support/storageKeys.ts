@@ -1,0 +1,2 @@
+/** Where the web app keeps its tokens. */
+export const CREDENTIALS_KEY = 'session.credentials';
