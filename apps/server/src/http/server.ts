@@ -4,11 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify';
-import {
-  jsonSchemaTransform,
-  jsonSchemaTransformObject,
-  serializerCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { tooManyAttempts } from '../features/auth/attempts';
@@ -16,6 +12,7 @@ import { ROUTES } from '../features/routes';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
 import { mountRoute } from './mountRoute';
+import { serialize } from './serialize';
 import { validate } from './validation';
 import { serveWebApp } from './webApp';
 
@@ -52,7 +49,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
       (input) =>
         validate(schema, input),
   );
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serialize);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('notFound', 'noSuchPath', 'There is nothing at this address.');

@@ -1,4 +1,5 @@
 import type { Instant } from '@facility/domain/calendar';
+import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
@@ -18,7 +19,10 @@ export async function insertBooking(
     status: 'reserved' as const,
     ...holder,
   };
-  await tx.insertInto('bookings').values(row).execute();
+  await sql`
+    insert into bookings (id, "facilityId", "sessionId", "startsAt", "endsAt", status, "memberId", "membershipId", "createdAt")
+    values (${row.id}, ${facilityId}, ${sessionId}, ${startsAt}, ${endsAt}, ${row.status}, ${row.memberId},
+      ${row.membershipId}, ${row.createdAt})`.execute(tx);
   return { ...row, checkInAt: null, checkInMethod: null, markedBy: null, cancelledAt: null };
 }
 

@@ -8,17 +8,16 @@ export interface Booker {
   userId: string | null;
 }
 
-export const findSession = (
+// Plain SQL on the path of a booking: building these queries would cost more than running them.
+export async function findSession(
   db: Db,
   facilityId: string,
   sessionId: string,
-): Promise<Row<'sessions'> | undefined> =>
-  db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('id', '=', sessionId)
-    .where('facilityId', '=', facilityId)
-    .executeTakeFirst();
+): Promise<Row<'sessions'> | undefined> {
+  const { rows } = await sql<Row<'sessions'>>`
+    select * from sessions where id = ${sessionId} and "facilityId" = ${facilityId}`.execute(db);
+  return rows[0];
+}
 
 /**
  * A session that the person has booked, or is paying for, during `span`: at any facility, through any of their

@@ -14,7 +14,7 @@ import type { Facility } from '../facilities/facility';
 import { mileageRateOf } from '../loyalty/mileage';
 import { findMemberRecord } from '../members/memberRecord';
 import { lastValidDay } from '../passes/issuePass';
-import { readCatalog } from '../slots/repository';
+import { readTimetable } from '../slots/repository';
 import { draftSession } from '../slots/resolveSlot';
 import type { SlotChoice } from '../slots/schemas';
 import { selectSessions, toLocalMoment, toLocalSpan } from '../slots/sessionView';
@@ -50,7 +50,12 @@ export async function quoteFor(
   const member = await findMemberRecord(db, facility.id, userId);
   const session = goods.slot && (await previewSession(db, facility, goods.slot, now));
   const offer = await offerFor(db, facility, passType, { session, memberId: member?.id, now });
-  const { classTypes, instructors } = await readCatalog(db, facility.id);
+  const { classTypes, instructors } = await readTimetable(
+    db,
+    facility.id,
+    { startsAt: now, endsAt: now },
+    now,
+  );
   const today = dayAt(now, facility.timeZone);
 
   let slot: Quote['slot'] = null;

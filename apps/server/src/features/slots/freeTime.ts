@@ -2,24 +2,23 @@ import { addDays, weekdayOf } from '@facility/domain/calendar';
 import type { Day, Instant, Span, WeeklyBlock } from '@facility/domain/calendar';
 import { commonBlocks, FREE_SLOT_DAYS_AHEAD, freeSpans, mergeBlocks } from '@facility/domain/slots';
 import { dayAt, instantOf } from '@facility/domain/zones';
-import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { Facility } from '../facilities/facility';
-import type { Catalog, Occupant, Teacher } from './repository';
+import type { ClassType, Occupant, Teacher, Timetable } from './repository';
 
 /** A space, or a private class type with one instructor who gives it. */
 export interface Resource {
-  classType: Row<'classTypes'>;
+  classType: ClassType;
   instructor: Teacher | null;
   hours: WeeklyBlock[];
 }
 
-function teaches(instructor: Teacher, { sport }: Row<'classTypes'>): boolean {
+function teaches(instructor: Teacher, { sport }: ClassType): boolean {
   const sports = fromJson(instructor.sports);
   return sports.length === 0 || sports.includes(sport);
 }
 
-export const resourcesOf = ({ openHours }: Facility, { classTypes, instructors }: Catalog): Resource[] =>
+export const resourcesOf = ({ openHours }: Facility, { classTypes, instructors }: Timetable): Resource[] =>
   classTypes.flatMap((classType): Resource[] => {
     if (classType.archivedAt !== null || classType.kind === 'group') return [];
     if (classType.kind === 'space') return [{ classType, instructor: null, hours: mergeBlocks(openHours) }];

@@ -2,13 +2,12 @@ import { daysFrom, overlaps } from '@facility/domain/calendar';
 import type { Day, Instant, Span } from '@facility/domain/calendar';
 import { clockTimeAt, spanOfDays } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
-import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import { iso } from '../../http/fields';
 import type { Facility } from '../facilities/facility';
 import { freeTimesOf, resourcesOf } from './freeTime';
-import { listOccupants, readCatalog } from './repository';
-import type { Catalog } from './repository';
+import { readTimetable } from './repository';
+import type { ClassType, Timetable } from './repository';
 import type { DaySlots } from './schemas';
 
 export interface SlotFilter {
@@ -22,8 +21,8 @@ type Slot = DaySlots['sessions'][number];
 type Time = DaySlots['free'][number]['times'][number];
 
 function offeringOf(
-  { id, name, sport, kind, colour }: Row<'classTypes'>,
-  { tickets }: Catalog,
+  { id, name, sport, kind, colour }: ClassType,
+  { tickets }: Timetable,
 ): Pick<Slot, 'classType' | 'ticket'> {
   const ticket = tickets.find((candidate) => fromJson(candidate.allowedClassTypeIds).includes(id));
   return {
@@ -47,26 +46,22 @@ function timeWriter(timeZone: string): (span: Span) => Time {
 }
 
 /** Each day's sessions that have not started, full ones too, and its free space and private lessons. */
-export async function listSlots(
-  db: Db,
+export function slotsIn(
+  timetable: Timetable,
   facility: Facility,
   filter: SlotFilter,
   now: Instant,
-): Promise<DaySlots[]> {
+): DaySlots[] {
   const { timeZone } = facility;
   const days = daysFrom(filter.from, filter.to);
   if (facility.closedAt !== null) return days.map((day) => ({ day, sessions: [], free: [] }));
-  const [catalog, allOccupants] = await Promise.all([
-    readCatalog(db, facility.id),
-    listOccupants(db, facility.id, spanOfDays(filter.from, filter.to, timeZone), now),
-  ]);
   const offerings = new Map(
-    catalog.classTypes
+    timetable.classTypes
       .filter(({ id }) => filter.classTypeIds?.includes(id) ?? true)
-      .map((classType) => [classType.id, offeringOf(classType, catalog)]),
+      .map((classType) => [classType.id, offeringOf(classType, timetable)]),
   );
   const instructors = new Map<string | null, Slot['instructor']>(
-    catalog.instructors.map(({ id, name }) => [id, { id, name }]),
+    timetable.instructors.map(({ id, name }) => [id, { id, name }]),
   );
   const offer = (
     classTypeId: string,
@@ -74,14 +69,15 @@ export async function listSlots(
   ): Pick<Slot, 'classType' | 'ticket' | 'instructor'> | undefined => {
     const offering = offerings.get(classTypeId);
     if (!offering || (filter.instructorId && filter.instructorId !== instructorId)) return undefined;
-    return { ...offering, instructor: instructors.get(instructorId) ?? null };
+    const { classType, ticket } = offering;
+    return { classType, ticket, instructor: instructors.get(instructorId) ?? null };
   };
-  const resources = resourcesOf(facility, catalog);
+  const resources = resourcesOf(facility, timetable);
   const toTime = timeWriter(timeZone);
 
   return days.map((day) => {
     const span = spanOfDays(day, day, timeZone);
-    const occupants = allOccupants.filter((session) => overlaps(session, span));
+    const occupants = timetable.occupants.filter((session) => overlaps(session, span));
     const sessions = occupants.flatMap((session) => {
       const offered = offer(session.classTypeId, session.instructorId);
       if (!offered || session.onDemand || session.startsAt <= now || session.startsAt < span.startsAt)
@@ -101,4 +97,14 @@ export async function listSlots(
     });
     return { day, sessions, free };
   });
+}
+
+export async function listSlots(
+  db: Db,
+  facility: Facility,
+  filter: SlotFilter,
+  now: Instant,
+): Promise<DaySlots[]> {
+  const span = spanOfDays(filter.from, filter.to, facility.timeZone);
+  return slotsIn(await readTimetable(db, facility.id, span, now), facility, filter, now);
 }

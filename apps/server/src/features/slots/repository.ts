@@ -1,58 +1,91 @@
 import { DAY } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
+import { packedRows } from '../../database/packedRows';
 import type { Row } from '../../database/tables';
 import { seatsTaken } from './sessionView';
 
-export type Teacher = Pick<
-  Row<'instructors'>,
-  'id' | 'name' | 'sports' | 'availability' | 'hiredOn' | 'lastDay'
->;
-export type Ticket = Pick<Row<'passTypes'>, 'id' | 'price' | 'allowedClassTypeIds'>;
+const CLASS_TYPE = ['id', 'name', 'sport', 'kind', 'colour', 'capacity', 'minutes', 'archivedAt'] as const;
+const TEACHER = ['id', 'name', 'sports', 'availability', 'hiredOn', 'lastDay'] as const;
+const TICKET = ['id', 'price', 'allowedClassTypeIds'] as const;
+const OCCUPANT = [
+  'id',
+  'classTypeId',
+  'instructorId',
+  'spaceId',
+  'startsAt',
+  'endsAt',
+  'capacity',
+  'onDemand',
+  'bookedCount',
+] as const;
 
-export interface Catalog {
-  classTypes: Row<'classTypes'>[];
+export type ClassType = Pick<Row<'classTypes'>, (typeof CLASS_TYPE)[number]>;
+export type Teacher = Pick<Row<'instructors'>, (typeof TEACHER)[number]>;
+type Ticket = Pick<Row<'passTypes'>, (typeof TICKET)[number]>;
+export type Occupant = Pick<Row<'sessions'>, (typeof OCCUPANT)[number]>;
+
+const classTypes = packedRows<ClassType>(CLASS_TYPE);
+const teachers = packedRows<Teacher>(TEACHER);
+const tickets = packedRows<Ticket>(TICKET);
+const occupants = packedRows<Occupant>(OCCUPANT);
+
+/** All that a facility's slots are worked out from, besides the facility itself and the time. */
+export interface Timetable {
+  classTypes: ClassType[];
   instructors: Teacher[];
   /** Cheapest first. */
   tickets: Ticket[];
+  /** The sessions that take up time within the span that was read, in order. */
+  occupants: Occupant[];
 }
 
-// Plain SQL throughout: a day's slots are the busiest read, and building queries would cost more than running them.
-export async function readCatalog(db: Db, facilityId: string): Promise<Catalog> {
-  const [classTypes, instructors, tickets] = await Promise.all([
-    sql<Row<'classTypes'>>`select * from "classTypes" where "facilityId" = ${facilityId} order by id`.execute(
-      db,
-    ),
-    sql<Teacher>`
-      select id, name, sports, availability, "hiredOn", "lastDay" from instructors
-      where "facilityId" = ${facilityId} order by id`.execute(db),
-    sql<Ticket>`
-      select id, price, "allowedClassTypeIds" from "passTypes"
-      where "facilityId" = ${facilityId} and kind = 'oneTime' and "archivedAt" is null
-      order by price, id`.execute(db),
-  ]);
-  return { classTypes: classTypes.rows, instructors: instructors.rows, tickets: tickets.rows };
-}
+export type PackedTimetable = Record<keyof Timetable, string>;
 
-export type Occupant = Omit<Row<'sessions'>, 'facilityId' | 'seriesId' | 'createdAt' | 'cancelledAt'>;
-
-/** The sessions that take up time within `span`. None lasts longer than a day. */
-export async function listOccupants(
+/** One query. No session lasts longer than a day. */
+export async function readPackedTimetable(
   db: Db,
   facilityId: string,
   span: Span,
   now: Instant,
-): Promise<Occupant[]> {
-  const { rows } = await sql<Occupant>`
+): Promise<PackedTimetable> {
+  const here = sql`"facilityId" = ${facilityId}`;
+  const onSale = sql`
+    select * from "passTypes" where ${here} and kind = 'oneTime' and "archivedAt" is null`;
+  const sessions = sql`
     select id, "classTypeId", "instructorId", "spaceId", "startsAt", "endsAt", capacity, "onDemand",
       ${seatsTaken(now)} as "bookedCount"
     from sessions
-    where "facilityId" = ${facilityId} and "startsAt" > ${span.startsAt - DAY} and "startsAt" < ${span.endsAt}
-      and "endsAt" > ${span.startsAt} and "cancelledAt" is null
-    order by "startsAt", id`.execute(db);
-  return rows.filter((session) => !session.onDemand || session.bookedCount > 0);
+    where ${here} and "startsAt" > ${span.startsAt - DAY} and "startsAt" < ${span.endsAt}
+      and "endsAt" > ${span.startsAt} and "cancelledAt" is null`;
+  const { rows } = await sql<PackedTimetable>`
+    select ${classTypes.pack(db, sql`select * from "classTypes" where ${here}`)} as "classTypes",
+      ${teachers.pack(db, sql`select * from instructors where ${here}`)} as instructors,
+      ${tickets.pack(db, onSale)} as tickets,
+      ${occupants.pack(db, sessions)} as occupants`.execute(db);
+  return found(rows[0], 'facility');
 }
+
+const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
+
+export const unpackTimetable = (packed: PackedTimetable): Timetable => ({
+  classTypes: classTypes.unpack(packed.classTypes).sort(byId),
+  instructors: teachers.unpack(packed.instructors).sort(byId),
+  tickets: tickets.unpack(packed.tickets).sort((a, b) => a.price - b.price || byId(a, b)),
+  occupants: occupants
+    .unpack(packed.occupants)
+    .filter((session) => !session.onDemand || session.bookedCount > 0)
+    .sort((a, b) => a.startsAt - b.startsAt || byId(a, b)),
+});
+
+export const readTimetable = async (
+  db: Db,
+  facilityId: string,
+  span: Span,
+  now: Instant,
+): Promise<Timetable> => unpackTimetable(await readPackedTimetable(db, facilityId, span, now));
 
 export async function listSessionsWithLapsedHolds(
   db: Db,

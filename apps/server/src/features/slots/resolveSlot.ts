@@ -1,6 +1,8 @@
 import { sessionStarted } from '@facility/domain/booking';
+import { isDay } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { conflict, found } from '@facility/domain/refusal';
+import type { Refusal } from '@facility/domain/refusal';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
@@ -10,9 +12,12 @@ import { reclaimLapsedSeats } from '../bookings/seatRepository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { freeTimesOf, resourcesOf } from './freeTime';
-import { insertSession, listOccupants, listSessionsWithLapsedHolds, readCatalog } from './repository';
+import { insertSession, listSessionsWithLapsedHolds, readTimetable } from './repository';
 import type { Occupant } from './repository';
 import type { FreeChoice, SlotChoice } from './schemas';
+
+const slotNotOffered = (): Refusal =>
+  conflict('slotNotOffered', 'That time is not offered. Choose one of the free times.', 'slot');
 
 /** Booking a free slot creates a session, which nobody else may do at that facility meanwhile. */
 export const lockFacilityForSlot = (
@@ -29,25 +34,25 @@ export async function draftSession(
   now: Instant,
 ): Promise<Row<'sessions'>> {
   const { timeZone } = facility;
-  const catalog = await readCatalog(db, facility.id);
+  const startsAt = Date.parse(choice.startsAt);
+  if (startsAt <= now) throw sessionStarted();
+  const day = dayAt(startsAt, timeZone);
+  if (!isDay(day)) throw slotNotOffered();
+  const timetable = await readTimetable(db, facility.id, spanOfDays(day, day, timeZone), now);
   const classType = found(
-    catalog.classTypes.find(({ id }) => id === choice.classTypeId),
+    timetable.classTypes.find(({ id }) => id === choice.classTypeId),
     'class type',
     'slot.classTypeId',
   );
   const instructorId = choice.instructorId ?? null;
-  const resource = resourcesOf(facility, { ...catalog, classTypes: [classType] }).find(
+  const resource = resourcesOf(facility, { ...timetable, classTypes: [classType] }).find(
     ({ instructor }) => (instructor?.id ?? null) === instructorId,
   );
-  const startsAt = Date.parse(choice.startsAt);
-  if (startsAt <= now) throw sessionStarted();
-  const day = dayAt(startsAt, timeZone);
   const spanAmong = (occupants: Occupant[]): Span | undefined =>
     resource &&
     freeTimesOf(resource, { day, timeZone, occupants, now }).find((free) => free.startsAt === startsAt);
-  if (!spanAmong([]))
-    throw conflict('slotNotOffered', 'That time is not offered. Choose one of the free times.', 'slot');
-  const span = spanAmong(await listOccupants(db, facility.id, spanOfDays(day, day, timeZone), now));
+  if (!spanAmong([])) throw slotNotOffered();
+  const span = spanAmong(timetable.occupants);
   if (!span) throw slotTaken();
   return {
     id: newId(),

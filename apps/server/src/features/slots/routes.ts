@@ -5,12 +5,18 @@ import { z } from 'zod';
 import { day, id } from '../../http/fields';
 import { route } from '../../http/route';
 import { getFacility } from '../facilities/facility';
-import { listSlots } from './listSlots';
+import { answerFromSlots } from './rememberedSlots';
 import { publicDaySlots, slotDays } from './schemas';
+import type { DaySlots } from './schemas';
 
 const LONGEST_RANGE_DAYS = 42;
 
 const narrowing = { instructorId: id.optional(), classTypeId: id.optional() };
+
+function dotsOf({ day, sessions, free }: DaySlots): z.infer<typeof slotDays>['days'][number] {
+  const open = [...sessions.filter((session) => session.seatsLeft > 0), ...free];
+  return { day, colours: [...new Set(open.map((slot) => slot.classType.colour))] };
+}
 
 export const slotRoutes = [
   route({
@@ -22,19 +28,24 @@ export const slotRoutes = [
     response: publicDaySlots,
     async handle({ context: { database, clock, payments }, params, query }) {
       const facility = await getFacility(database.db, params.facilityId);
-      const today = dayAt(clock.now(), facility.timeZone);
-      const { day: from = today, instructorId, classTypeId } = query;
-      const filter = { from, to: from, instructorId, classTypeIds: classTypeId ? [classTypeId] : undefined };
-      const [slots] = await listSlots(database.db, facility, filter, clock.now());
-      return {
-        day: from,
+      const now = clock.now();
+      const today = dayAt(now, facility.timeZone);
+      const { day = today, instructorId, classTypeId } = query;
+      const filter = {
+        from: day,
+        to: day,
+        instructorId,
+        classTypeIds: classTypeId ? [classTypeId] : undefined,
+      };
+      const shop = { today, currency: facility.currency, canPayInApp: payments !== null };
+      const request = { facility, filter, now, name: `day ${shop.canPayInApp}` };
+      return answerFromSlots(database.db, request, ([slots]) => ({
+        day,
         sessions: [],
         free: [],
         ...slots,
-        today,
-        currency: facility.currency,
-        canPayInApp: payments !== null,
-      };
+        ...shop,
+      }));
     },
   }),
   route({
@@ -50,16 +61,11 @@ export const slotRoutes = [
         throw invalid('badRange', `Ask for 1 to ${LONGEST_RANGE_DAYS} days at a time.`, 'to');
       }
       const facility = await getFacility(database.db, params.facilityId);
-      const days = (await listSlots(database.db, facility, query, clock.now())).map(
-        ({ day, sessions, free }) => {
-          const open = [...sessions.filter((session) => session.seatsLeft > 0), ...free];
-          return { day, colours: [...new Set(open.map((slot) => slot.classType.colour))] };
-        },
-      );
-      return {
-        today: dayAt(clock.now(), facility.timeZone),
-        days: days.filter(({ colours }) => colours.length > 0),
-      };
+      const now = clock.now();
+      return answerFromSlots(database.db, { facility, filter: query, now, name: 'dots' }, (days) => ({
+        today: dayAt(now, facility.timeZone),
+        days: days.map(dotsOf).filter(({ colours }) => colours.length > 0),
+      }));
     },
   }),
 ];

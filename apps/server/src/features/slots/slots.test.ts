@@ -43,6 +43,24 @@ test('a day lists the sessions that have not started, with their seats and cheap
   );
 });
 
+test('a day that was listed a moment ago shows every change since, and the passing of time', async () => {
+  const { shop, slots, db, clock } = await given();
+  const session = await shop.session(shop.yoga);
+  const listed = async () => (await slots()).sessions;
+  expect(await listed()).toEqual(await listed());
+
+  await (await shop.holder()).book(session);
+  expect(await listed()).toMatchObject([{ seatsLeft: 9 }]);
+  await db.updateTable('passTypes').set({ price: 7000 }).execute();
+  expect(await listed()).toMatchObject([{ ticket: { price: 7000 } }]);
+  await db.updateTable('facilities').set({ timeZone: 'Asia/Bangkok' }).execute();
+  expect(await listed()).toMatchObject([{ startTime: '08:00' }]);
+  clock.set(session.startsAt - 1);
+  expect(await slots()).toMatchObject({ today: '2026-09-16', sessions: [{ sessionId: session.id }] });
+  clock.advance(1);
+  expect(await listed()).toEqual([]);
+});
+
 describe('free space', () => {
   test('is the opening hours less what occupies it; booking takes it and cancelling frees it', async () => {
     const { shop, starts, slots } = await given({ openHours: hours(WEDNESDAY, '09:15', '14:00') });
@@ -54,6 +72,8 @@ describe('free space', () => {
     const [member, rival] = [await shop.holder({}, {}, courtPass), await shop.holder({}, {}, courtPass)];
     for (const time of ['09:45', '13:30'])
       expect((await member.book(freeSlot(court, time))).body.code).toBe('slotNotOffered');
+    const farOff = { classTypeId: court.id, startsAt: '9999-12-31T23:30:00Z' };
+    expect((await member.book(farOff)).body.code).toBe('slotNotOffered');
     const { id, sessionId } = (await member.book(freeSlot(court, '12:00'))).body;
     expect(await starts()).toEqual(['09:30', '10:00', '13:00']);
     expect((await slots()).sessions).toHaveLength(1);
