@@ -1,18 +1,48 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { ExpensesScreen } from './month/ExpensesScreen';
+import { IncomeScreen } from './month/IncomeScreen';
+import { useHasMonthToLock } from './months';
+import { FindingsScreen } from './review/FindingsScreen';
+import { MonthReviewScreen } from './review/MonthReviewScreen';
+import { SettlementScreen, StatementScreen } from './SettlementScreen';
+import { AdjustmentScreen } from './statement/AdjustmentScreen';
+import { ChangesScreen } from './statement/ChangesScreen';
+import { LeftOutScreen, LineScreen } from './statement/LineScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    Settlement: { month?: string } | undefined;
+    /** `instructorId` is the statement beside the list, in a wide window. */
+    Settlement: { month?: string; instructorId?: string } | undefined;
+    Income: { month: string; group?: string };
+    Expenses: { month: string };
+    MonthReview: { month: string };
+    Findings: { month: string; kind: string };
     Statement: { month: string; instructorId: string };
+    StatementLine: { month: string; instructorId: string; lineId: string };
+    LeftOut: { month: string; instructorId: string };
+    StatementChanges: { month: string; instructorId: string };
+    /** `corrects` is a locked month. */
+    Adjustment: { month: string; instructorId: string; corrects?: string };
   }
 }
 
+const MONTH = 'settlement/:month';
+const STATEMENT = `${MONTH}/statements/:instructorId`;
+
 export const settlementRoutes = {
-  Settlement: { path: 'settlement', component: Placeholder, audience: 'staff' },
-  Statement: {
-    path: 'settlement/:month/statements/:instructorId',
-    component: Placeholder,
+  Settlement: {
+    path: 'settlement',
+    component: SettlementScreen,
     audience: 'staff',
+    useAttention: useHasMonthToLock,
   },
+  Income: { path: `${MONTH}/income`, component: IncomeScreen, audience: 'operator' },
+  Expenses: { path: `${MONTH}/expenses`, component: ExpensesScreen, audience: 'operator' },
+  MonthReview: { path: `${MONTH}/review`, component: MonthReviewScreen, audience: 'operator' },
+  Findings: { path: `${MONTH}/review/:kind`, component: FindingsScreen, audience: 'operator' },
+  Statement: { path: STATEMENT, component: StatementScreen, audience: 'staff' },
+  StatementLine: { path: `${STATEMENT}/lines/:lineId`, component: LineScreen, audience: 'staff' },
+  LeftOut: { path: `${STATEMENT}/left-out`, component: LeftOutScreen, audience: 'staff' },
+  StatementChanges: { path: `${STATEMENT}/changes`, component: ChangesScreen, audience: 'staff' },
+  Adjustment: { path: `${STATEMENT}/adjust`, component: AdjustmentScreen, audience: 'operator' },
 } satisfies AreaRoutes;

@@ -1,0 +1,89 @@
+import { formatMoney, sum } from '@facility/domain/money';
+import { t } from 'i18next';
+import { useState, type ReactNode } from 'react';
+import type { MonthOverview, PayrollEntry } from '../../../api/settlement';
+import { Avatar, Banner, Button, Empty, Money, Row, Section, type PillProps } from '../../../components';
+import { useNav } from '../../../navigation';
+import { PaidDialog } from '../PaidDialog';
+import { paidPill } from '../parts';
+
+function pillOf(entry: PayrollEntry, { state, currency }: MonthOverview): PillProps | undefined {
+  if (entry.carriedOut < 0) {
+    return {
+      label: t('settlement.owes', { amount: formatMoney(-entry.carriedOut, currency) }),
+      tone: 'danger',
+    };
+  }
+  if (state === 'locked') return entry.payable > 0 ? paidPill(entry.paidOn) : undefined;
+  return entry.hasRules ? undefined : { label: t('settlement.noRules'), tone: 'warning' };
+}
+
+function StillToPay({ overview }: { overview: MonthOverview }): ReactNode {
+  const [marking, setMarking] = useState<PayrollEntry[]>();
+  const owed = overview.instructors.filter(({ payable }) => payable > 0);
+  const unpaid = owed.filter(({ paidOn }) => !paidOn);
+  if (owed.length === 0) return null;
+  const amount = formatMoney(sum(unpaid.map(({ payable }) => payable)), overview.currency);
+  return (
+    <>
+      {unpaid.length === 0 ? (
+        <Banner tone="success" message={t('settlement.paid.allPaid')} />
+      ) : (
+        <Banner
+          icon="money"
+          message={t('settlement.paid.stillToPay', { amount })}
+          action={
+            <Button
+              compact
+              kind="quiet"
+              label={t('settlement.paid.markAll')}
+              onPress={() => setMarking(unpaid)}
+            />
+          }
+        />
+      )}
+      {marking && (
+        <PaidDialog month={overview.month} payees={marking} onClose={() => setMarking(undefined)} />
+      )}
+    </>
+  );
+}
+
+interface PayrollSectionProps {
+  overview: MonthOverview;
+  selectedId: string | undefined;
+  onOpen: (instructorId: string) => void;
+}
+
+export function PayrollSection({ overview, selectedId, onOpen }: PayrollSectionProps): ReactNode {
+  const nav = useNav();
+  const { month, currency, state, instructors } = overview;
+  const next = {
+    message: t('settlement.noInstructorsNext'),
+    action: { label: t('settlement.addInstructor'), onPress: () => nav.go('InstructorForm', { month }) },
+  };
+  return (
+    <Section title={t('settlement.instructors')}>
+      {state === 'locked' && <StillToPay overview={overview} />}
+      {instructors.map((entry) => (
+        <Row
+          key={entry.instructorId}
+          leading={<Avatar name={entry.instructorName} />}
+          title={entry.instructorName}
+          facts={[
+            t('settlement.classes', { count: entry.heldClasses }),
+            entry.payable !== entry.total &&
+              t('settlement.payableAmount', { amount: formatMoney(entry.payable, currency) }),
+          ]}
+          value={<Money amount={entry.total} currency={currency} />}
+          pill={pillOf(entry, overview)}
+          selected={entry.instructorId === selectedId}
+          onPress={() => onOpen(entry.instructorId)}
+        />
+      ))}
+      {instructors.length === 0 && (
+        <Empty icon="staff" title={t('settlement.noInstructors')} {...(state === 'draft' && next)} />
+      )}
+    </Section>
+  );
+}

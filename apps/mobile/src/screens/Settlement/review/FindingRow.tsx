@@ -1,0 +1,56 @@
+import type { Month } from '@facility/domain/calendar';
+import { formatMoney } from '@facility/domain/money';
+import { LEFT_OUT_WORDS } from '@facility/domain/settlement/wording';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Finding } from '../../../api/settlement';
+import { Avatar, Money, Row } from '../../../components';
+import { useNav } from '../../../navigation';
+import { useFacility } from '../../../session';
+import { ClassRow, PaymentRow } from '../rows';
+
+export const keyOfFinding = (finding: Finding): string =>
+  [finding.instructorId, finding.class?.sessionId, finding.payment?.paymentId, finding.lineId].join();
+
+/** Opens the screen where the finding is put right. */
+export function FindingRow({ finding, month }: { finding: Finding; month: Month }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { currency } = useFacility();
+  const { kind, payment, class: session, reason, count = 0, amount = 0, previousAmount } = finding;
+  const name = finding.instructorName ?? '';
+  const key = { month, instructorId: finding.instructorId ?? '' };
+  if (payment) return <PaymentRow payment={payment} />;
+
+  if (session) {
+    const { sessionId } = session;
+    const tally = kind === 'selfMarkedAttendance' ? 'settlement.review.marked' : 'settlement.line.noShows';
+    const fixes: Partial<Record<Finding['kind'], () => void>> = {
+      noInstructor: () => nav.go('SessionForm', { sessionId }),
+      unpaidClass: () => nav.go('InstructorPay', key),
+    };
+    return (
+      <ClassRow
+        session={session}
+        facts={[name, count > 0 && t(tally, { count })]}
+        remark={reason && LEFT_OUT_WORDS[reason]}
+        onPress={fixes[kind]}
+      />
+    );
+  }
+
+  const lostBonus = kind === 'bonusLostToRefund';
+  return (
+    <Row
+      leading={<Avatar name={name} />}
+      title={name}
+      facts={[
+        lostBonus && t('settlement.review.refunded', { amount: formatMoney(amount, currency) }),
+        previousAmount !== undefined &&
+          t('settlement.review.before', { amount: formatMoney(previousAmount, currency) }),
+      ]}
+      value={lostBonus ? undefined : <Money amount={amount} currency={currency} />}
+      onPress={() => nav.go(kind === 'leaverDebt' ? 'Adjustment' : 'Statement', key)}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+// A class and a payment look the same wherever a statement, the income or the review lists them.
+import { formatMonth, monthOf } from '@facility/domain/calendar';
+import { nameOrDeleted } from '@facility/domain/settlement/wording';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import type { MonthPayment } from '../../api/settlement';
+import type { LeftOutClass } from '../../api/statements';
+import { Money, Row, Text } from '../../components';
+import { formatDayWithWeekday, formatShortDay, formatTimeRange, type FactList } from '../../locales';
+import { useNav } from '../../navigation';
+import { useFacility } from '../../session';
+import { useIsOperator } from './months';
+
+interface ClassRowProps {
+  session: Omit<LeftOutClass, 'reason'>;
+  facts?: FactList;
+  /** Why it is listed. */
+  remark?: string;
+  value?: ReactNode;
+  /** Opens the session unless given. */
+  onPress?: () => void;
+}
+
+export function ClassRow({ session, facts = [], remark, value, onPress }: ClassRowProps): ReactNode {
+  const nav = useNav();
+  const { sessionId, className, colour, day, startTime, endTime } = session;
+  return (
+    <Row
+      title={className}
+      colour={colour}
+      facts={[formatDayWithWeekday(day), formatTimeRange(startTime, endTime), ...facts]}
+      value={value}
+      onPress={onPress ?? (() => nav.go('SessionDetail', { sessionId }))}
+    >
+      {!!remark && <Text variant="small">{remark}</Text>}
+    </Row>
+  );
+}
+
+function originOf({ saleMonth, day }: MonthPayment): string | false {
+  if (saleMonth === null) return t('settlement.income.carriedOver');
+  return saleMonth !== monthOf(day) && t('settlement.income.soldIn', { month: formatMonth(saleMonth) });
+}
+
+export function paymentWords(payment: MonthPayment, withCredit: boolean): { title: string; facts: FactList } {
+  const { type, day, passName, instructorName } = payment;
+  const name = nameOrDeleted(payment.memberName);
+  const credit = instructorName
+    ? t('settlement.income.creditedTo', { name: instructorName })
+    : t('settlement.income.uncredited');
+  return {
+    title: type === 'refund' ? t('settlement.income.refundTo', { name }) : name,
+    facts: [formatShortDay(day), passName, originOf(payment), withCredit && credit],
+  };
+}
+
+/** The refund of a carried-over pass has no sale, so it opens its member. */
+export function useOpenPayment(): (payment: MonthPayment) => void {
+  const nav = useNav();
+  return ({ saleId, memberId }) =>
+    saleId ? nav.go('SaleDetail', { paymentId: saleId }) : nav.go('MemberDetail', { memberId });
+}
+
+export function PaymentRow(props: { payment: MonthPayment; withCredit?: boolean }): ReactNode {
+  const { payment, withCredit = false } = props;
+  const { currency } = useFacility();
+  const open = useOpenPayment();
+  return (
+    <Row
+      {...paymentWords(payment, withCredit)}
+      value={<Money amount={payment.amount} currency={currency} />}
+      onPress={useIsOperator() ? () => open(payment) : undefined}
+    />
+  );
+}

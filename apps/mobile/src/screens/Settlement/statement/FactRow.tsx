@@ -1,0 +1,90 @@
+import { formatDuration, nameOrDeleted } from '@facility/domain/settlement/wording';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import type { LineFact, StatementLine } from '../../../api/statements';
+import { Money, Pill, Row } from '../../../components';
+import { formatDayRange, formatDayWithWeekday, nameOf } from '../../../locales';
+import { useNav } from '../../../navigation';
+import { useFacility } from '../../../session';
+import { useIsOperator } from '../months';
+import { ClassRow, PaymentRow } from '../rows';
+
+export function keyOfFact(fact: LineFact): string {
+  switch (fact.type) {
+    case 'class':
+      return fact.class.sessionId;
+    case 'member':
+      return fact.memberId;
+    case 'visit':
+      return fact.sessionId + fact.memberId;
+    case 'payment':
+      return fact.payment.paymentId;
+    default:
+      return fact.type;
+  }
+}
+
+/** What a class adds to its line, unless that is simply one class. */
+function shareOf(quantity: number, line: StatementLine): ReactNode {
+  if (line.unit === 'minutes') return formatDuration(quantity);
+  if (line.unit === 'heads') return t('settlement.line.heads', { count: quantity });
+  if (line.type !== 'rule' || line.rule.kind !== 'excessClass') return undefined;
+  return quantity > 0 ? (
+    <Pill tone="success" label={t('settlement.line.extra')} />
+  ) : (
+    <Pill label={t('settlement.line.withinThreshold')} />
+  );
+}
+
+export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine }): ReactNode {
+  const nav = useNav();
+  const { currency } = useFacility();
+  const isOperator = useIsOperator();
+  switch (fact.type) {
+    case 'days':
+      return (
+        <Row
+          title={formatDayRange(fact.from, fact.to)}
+          facts={[t('settlement.line.inForce')]}
+          value={t('settlement.line.days', { count: fact.quantity })}
+        />
+      );
+    case 'class': {
+      const { attended, noShows } = fact.class;
+      const facts = [
+        t('settlement.line.attended', { count: attended }),
+        noShows > 0 && t('settlement.line.noShows', { count: noShows }),
+      ];
+      return <ClassRow session={fact.class} facts={facts} value={shareOf(fact.quantity, line)} />;
+    }
+    case 'member': {
+      const { memberId, memberName } = fact;
+      return (
+        <Row
+          title={nameOrDeleted(memberName)}
+          facts={[t('settlement.line.visits', { count: fact.visits })]}
+          onPress={isOperator && memberName ? () => nav.go('MemberDetail', { memberId }) : undefined}
+        />
+      );
+    }
+    case 'visit':
+      return (
+        <Row
+          title={nameOrDeleted(fact.memberName)}
+          facts={[
+            formatDayWithWeekday(fact.day),
+            fact.startTime,
+            fact.className,
+            fact.noShow && nameOf('bookingStatus', 'noShow'),
+            fact.quantity === 0 && t('settlement.line.noVisitValue'),
+          ]}
+          value={<Money amount={fact.quantity} currency={currency} />}
+          onPress={() => nav.go('SessionDetail', { sessionId: fact.sessionId })}
+        />
+      );
+    case 'payment':
+      return <PaymentRow payment={fact.payment} />;
+    case 'adjustment':
+      return null;
+  }
+}

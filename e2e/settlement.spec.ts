@@ -1,0 +1,229 @@
+import { readFile } from 'node:fs/promises';
+import { readCsv, readPdf, readWorkbook } from '../apps/server/src/features/exports/testing/readers';
+import { lock, monthPath, statementPath } from '../apps/server/src/features/settlement/testing/months';
+import { expect, expectAccessible, LAPTOP, saveScreenshots, test } from './support';
+
+const AUGUST = '2026-08';
+const IN_AUGUST = Date.parse('2026-08-10T03:00:00Z');
+
+/** Hana has a base of 1,000,000 and 20,000 a group class, and held twelve in the month. */
+async function studioWithHana(studio, month: string, row = {}) {
+  const facility = await studio.facility();
+  const yoga = await facility.classType();
+  const hana = await facility.instructor({ name: 'Hana Seo', ...row });
+  const pay = (terms) => facility.payRule(hana, { startsOn: `${month}-01`, ...terms });
+  await pay({ kind: 'base', amount: 1_000_000 });
+  await pay({ kind: 'perGroupClass', amount: 20_000 });
+  const teach = (day: number, more = {}) =>
+    facility.session(yoga, {
+      day: `${month}-${String(day).padStart(2, '0')}`,
+      instructorId: hana.id,
+      ...more,
+    });
+  for (let day = 1; day <= 12; day += 1) await teach(day);
+  const passType = await facility.passType([yoga]);
+  const sell = async (name: string, sale = {}) =>
+    facility.pass(await facility.member({ name }), passType, { sale });
+  return { facility, hana, pay, teach, sell };
+}
+
+const button = (page, name: string | RegExp) => page.getByRole('button', { name });
+const figure = (page, name: string) => page.getByRole('group', { name, exact: true });
+
+async function download(page, name: string) {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
+
+test('acceptance 10: base pay and twelve group classes make 1,240,000', async ({ app, page, studio }) => {
+  const { facility, teach } = await studioWithHana(studio, '2026-09');
+  await teach(13, { cancelledAt: 1 });
+  await teach(20);
+  await app.open('/', facility.owner);
+  await page.getByRole('tab', { name: 'Settlement' }).click();
+  await expect(figure(page, 'Instructor pay')).toContainText('₩1,240,000');
+
+  await button(page, /Hana Seo.*12 classes.*₩1,240,000/).click();
+  await expect(figure(page, 'Total')).toContainText('₩1,240,000');
+  await expectAccessible(page);
+  await button(page, /Group classes.*₩240,000.*12 group classes × ₩20,000/).click();
+  await expect(button(page, /^Yoga/)).toHaveCount(12);
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Left out' }).click();
+  await expect(button(page, /^Yoga/)).toHaveText([/Sep 13.*Cancelled/, /Sep 20.*Not held yet/]);
+});
+
+test('acceptance 11: a refund leaves the locked month alone, and is a negative line now', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { facility, hana, pay, sell } = await studioWithHana(studio, AUGUST);
+  await pay({ kind: 'salesPct', basisPoints: 1000 });
+  const passes = [
+    await sell('Minji Kim', { paidAt: IN_AUGUST, instructorId: hana.id }),
+    await sell('Jun Park', { paidAt: IN_AUGUST, amount: 150_000 }),
+  ];
+  await lock(facility, AUGUST);
+  await app.open(`/app/settlement?month=${AUGUST}`, facility.owner);
+  await expect(button(page, /^August 2026: income ₩350,000/)).toBeVisible();
+  const lockedBefore = await page.getByRole('main').innerText();
+
+  for (const { id, value } of passes) {
+    await facility.owner.post(`${facility.path}/memberships/${id}/refunds`, {
+      amount: value,
+      endsPass: true,
+      idempotencyKey: crypto.randomUUID(),
+    });
+  }
+  await page.reload();
+  await expect(button(page, /^September 2026: income −₩350,000/)).toBeVisible();
+  expect(await page.getByRole('main').innerText()).toBe(lockedBefore);
+
+  await button(page, 'Next month').click();
+  await expect(
+    button(page, /Refund to Jun Park.*sold in August 2026.*credited to nobody.*−₩150,000/),
+  ).toBeVisible();
+  await expect(button(page, /Refund to Minji Kim.*credited to Hana Seo.*−₩200,000/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Hana Seo/).click();
+  await expect(
+    button(page, /Commission taken back.*−₩20,000.*Minji Kim’s 10 sessions, sold in August 2026/),
+  ).toBeVisible();
+  await expect(figure(page, 'Total')).toContainText('₩980,000');
+});
+
+test('an operator closes a month on a laptop', async ({ app, page, studio }) => {
+  const { facility, hana, sell } = await studioWithHana(studio, AUGUST, {
+    withholdingKind: 'koreanFreelancer',
+  });
+  const { owner } = facility;
+  const { purchaseId } = await sell('Minji Kim', { paidAt: IN_AUGUST, amount: 3_000_000 });
+  await owner.post(`${monthPath(facility, '2026-07')}/expenses`, { label: 'Rent', amount: 800_000 });
+  await lock(facility, '2026-07');
+  await page.setViewportSize(LAPTOP);
+  await app.open('/app/settlement', owner);
+  await button(page, 'Open August 2026').click();
+
+  await test.step('expenses', async () => {
+    await button(page, /^Expenses ₩1,240,000/).click();
+    await button(page, 'Copy last month’s').click();
+    await button(page, /^Rent/).click();
+    await page.getByRole('textbox', { name: 'Amount' }).fill('850,000');
+    await button(page, 'Save').click();
+    await button(page, 'Add expense').click();
+    await page.getByRole('textbox', { name: 'What it was for' }).fill('Towels');
+    await page.getByRole('textbox', { name: 'Amount' }).fill('50000.5');
+    await button(page, 'Save').click();
+    await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+    await page.getByRole('textbox', { name: 'Amount' }).fill('50000');
+    await button(page, 'Save').click();
+    await expect(figure(page, 'Expenses')).toContainText('₩2,140,000');
+    await expectAccessible(page);
+    await button(page, /^Back$/).click();
+  });
+
+  await test.step('an adjustment that names a month and a sale', async () => {
+    await button(page, 'Add adjustment').click();
+    await page.getByRole('radio', { name: 'Pay less' }).click();
+    await page.getByRole('textbox', { name: 'Amount' }).fill('40,000');
+    await page.getByRole('textbox', { name: 'Reason' }).fill('Paid twice for a class');
+    await button(page, /^Locked month that it corrects/).click();
+    await page.getByRole('radio', { name: 'July 2026' }).click();
+    await button(page, /^Member whose sale it corrects/).click();
+    await page.getByRole('radio', { name: /Minji Kim/ }).click();
+    await button(page, /^Sale:/).click();
+    await page.getByRole('radio', { name: /10 sessions/ }).click();
+    await saveScreenshots(page, 'adjustment');
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect(button(page, /Adjustment.*−₩40,000.*Paid twice.*to correct July 2026/)).toBeVisible();
+    await expect(figure(page, 'Income tax')).toContainText('−₩36,000');
+    const { lines } = await owner.get(statementPath(facility, AUGUST, hana));
+    expect(lines.at(-1).adjustment.saleId).toBe(purchaseId);
+    await expectAccessible(page);
+  });
+
+  await test.step('review, and a lock that a late entry stops once', async () => {
+    await button(page, 'Review and lock').click();
+    await expect(button(page, 'Show all 12: Empty group classes')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, /^Minji Kim/).click();
+    await expect(page).toHaveURL(new RegExp(`/sales/${purchaseId}`));
+    await button(page, /^Back$/).click();
+    await button(page, 'Lock August 2026').click();
+    await expect(page.getByRole('dialog')).toContainText('₩1,200,000');
+    await owner.post(`${monthPath(facility, AUGUST)}/expenses`, { label: 'Water', amount: 10_000 });
+    await button(page, 'Lock for good').click();
+    await expect(page.getByRole('alert')).toContainText('Other expenses: ₩900,000 → ₩910,000');
+    await saveScreenshots(page, 'draft-changed');
+    await button(page, 'Lock August 2026').click();
+    await button(page, 'Lock for good').click();
+    await expect(page.getByRole('status')).toHaveText('August 2026 is locked');
+  });
+
+  await test.step('download', async () => {
+    await button(page, 'Export month').click();
+    const workbook = await download(page, 'Excel workbook');
+    expect(workbook.name).toBe('settlement-2026-08.xlsx');
+    expect((await readWorkbook(workbook.bytes)).Summary).toContainEqual(['Result', 890_000]);
+    expect(readCsv((await download(page, 'CSV for payroll')).bytes)).toMatchObject([{ Payable: 1_160_400 }]);
+    await saveScreenshots(page, 'export');
+    await button(page, 'Close').click();
+    await expect(figure(page, 'Payable').first()).toContainText('₩1,160,400');
+    await expect(button(page, 'Add adjustment')).toBeHidden();
+  });
+
+  await test.step('mark as paid', async () => {
+    await button(page, 'Mark all as paid').click();
+    await page.getByRole('textbox', { name: 'Day of payment' }).fill('2026-09-10');
+    await button(page, 'Save').click();
+    await expect(page.getByText('Everyone is paid')).toBeVisible();
+    await expect(page.getByText('Paid on Sep 10, 2026', { exact: true })).toBeVisible();
+  });
+});
+
+test('an adjustment can be removed while its month is open', async ({ app, page, studio }) => {
+  const { facility, hana } = await studioWithHana(studio, '2026-09');
+  await facility.owner.post(`${statementPath(facility, '2026-09', hana)}/adjustments`, {
+    amount: 5_000,
+    reason: 'Workshop',
+  });
+  await app.open(`/app/settlement/2026-09/statements/${hana.id}`, facility.owner);
+  await button(page, /Adjustment.*Workshop/).click();
+  await button(page, 'Remove adjustment').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(figure(page, 'Total')).toContainText('₩1,240,000');
+});
+
+test('an instructor follows their own pay, and sees nothing else', async ({ app, page, studio }) => {
+  const { facility, hana, pay, teach, sell } = await studioWithHana(studio, AUGUST, { name: '서하나' });
+  const colleague = await facility.instructor({ name: 'Jun Park' });
+  await pay({ kind: 'excessClass', amount: 5_000, threshold: 4 });
+  await pay({ kind: 'excessSales', amount: 100_000, threshold: 500_000 });
+  await lock(facility, AUGUST);
+  await teach(1, { day: '2026-09-01' });
+  await sell('Minji Kim', { instructorId: hana.id });
+  await sell('Someone Else', { amount: 777_000 });
+
+  await app.open('/app/settlement', hana);
+  await expect(figure(page, 'Payable so far')).toContainText('₩1,020,000');
+  await expect(button(page, /1 class so far: 4 more to be above 4/)).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText(/Result|Expenses|Jun Park|777|Add adjustment/);
+  await expectAccessible(page);
+  await button(page, /₩300,001 more in net sales to be above ₩500,000/).click();
+  await expect(page.getByRole('main')).toContainText(/Minji Kim.*₩200,000/);
+  await button(page, /^Back$/).click();
+
+  await button(page, /^August 2026 Locked/).click();
+  await expect(button(page, 'Mark as paid')).toBeHidden();
+  await button(page, 'Export statement').click();
+  const pdf = await download(page, 'PDF statement');
+  expect(pdf.name).toBe('statement-2026-08-서하나.pdf');
+  expect(await readPdf(pdf.bytes)).toContain('서하나 Pay statement for August 2026 Payable ₩1,280,000');
+
+  await app.open(`/app/settlement/${AUGUST}/statements/${colleague.id}`);
+  await expect(
+    page.getByText('Instructors can see and change only their own classes and pay.'),
+  ).toBeVisible();
+});
