@@ -48,7 +48,9 @@ export function PaidDialog({ month, payees, onClose }: PaidDialogProps): ReactNo
         )
       }
     >
-      <Text color="muted">{t('settlement.paid.about', { count, amount, name: first?.instructorName })}</Text>
+      <Text color="muted">
+        {t('settlement.paid.about', { count, amount, name: first?.instructorName ?? '' })}
+      </Text>
       <DateField
         form={form}
         name="paidOn"
