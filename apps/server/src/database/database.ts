@@ -1,5 +1,6 @@
 import { Kysely } from 'kysely';
 import type { Transaction } from 'kysely';
+import { groupCommit } from './groupCommit';
 import type { Engine } from './migrations/statement';
 import type { Tables } from './tables';
 
@@ -25,6 +26,14 @@ const postgresTransactions = new WeakSet<Db>();
 
 export const isPostgres = (tx: Tx): boolean => postgresTransactions.has(tx);
 
+const postgresWrite =
+  (db: Db): Database['write'] =>
+  (work) =>
+    db.transaction().execute((tx) => {
+      postgresTransactions.add(tx);
+      return work(tx);
+    });
+
 export async function connect(address: DatabaseAddress): Promise<Database> {
   const dialect =
     address.engine === 'sqlite'
@@ -34,11 +43,7 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
   return {
     engine: address.engine,
     db,
-    write: (work) =>
-      db.transaction().execute((tx) => {
-        if (address.engine === 'postgres') postgresTransactions.add(tx);
-        return work(tx);
-      }),
+    write: address.engine === 'sqlite' ? groupCommit(db) : postgresWrite(db),
     snapshot: (work) =>
       db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work),
     close: () => db.destroy(),

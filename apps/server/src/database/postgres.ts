@@ -1,6 +1,26 @@
 import { PostgresDialect } from 'kysely';
-import type { Dialect } from 'kysely';
+import type { Dialect, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+
+const MAX_PREPARED = 500;
+const MAX_PREPARED_PARAMETERS = 16;
+
+const statementNames = new Map<string, string>();
+
+/** Naming a statement lets each connection parse and plan it once. Long lists vary too much to be worth it. */
+function nameOf(text: string, values: readonly unknown[]): string | undefined {
+  const worthKeeping = values.length > 0 && values.length <= MAX_PREPARED_PARAMETERS;
+  if (worthKeeping && !statementNames.has(text) && statementNames.size < MAX_PREPARED) {
+    statementNames.set(text, `statement ${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+const preparing = (client: pg.PoolClient): PostgresPoolClient =>
+  ({
+    query: (text: string, values: unknown[]) => client.query({ text, values, name: nameOf(text, values) }),
+    release: (discard?: boolean) => client.release(discard),
+  }) as unknown as PostgresPoolClient;
 
 export function postgresDialect(url: string): Dialect {
   // Amounts and instants stay below 2^53, and SQLite gives numbers for them too.
@@ -11,5 +31,7 @@ export function postgresDialect(url: string): Dialect {
   // A dropped connection fails its own query and leaves the pool. Unheard, its event would end the process.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool: { connect: async () => preparing(await pool.connect()), end: () => pool.end() },
+  });
 }
