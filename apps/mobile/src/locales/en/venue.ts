@@ -6,6 +6,7 @@ export const venue = {
   ticketFrom: 'Tickets from {{price}}',
   buyAtDesk: 'Buy tickets and passes at the desk. Send an inquiry to ask about a visit.',
   noTickets: 'This facility sells no one-time tickets. Send an inquiry to ask about a visit.',
+  slots: 'Open slots',
   passes: 'Passes',
   sessions_one: '{{count}} session',
   sessions_other: '{{count}} sessions',

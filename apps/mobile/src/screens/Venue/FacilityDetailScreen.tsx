@@ -15,6 +15,7 @@ import {
   WeeklyHours,
 } from '../../components';
 import { useNav, type ScreenProps } from '../../navigation';
+import { OpenSlotsPreview } from '../Booking/OpenSlotsPreview';
 import { FacilityNotices, Instructors, Passes } from './facilitySections';
 import { Introduction } from './Introduction';
 import { Photos } from './Photos';
@@ -74,6 +75,9 @@ export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail
                   sports={facility.sports}
                   about={facility.description}
                 />
+                <Section title={t('venue.slots')}>
+                  <OpenSlotsPreview facilityId={facilityId} />
+                </Section>
                 <FacilityNotices facilityId={facilityId} />
                 <Passes facility={facility} />
               </>

@@ -1,10 +1,12 @@
 import { MAX_REVIEW_LENGTH } from '@facility/domain/messageLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBooking } from '../../api/bookings';
 import { useWriteReview, type ReviewInput } from '../../api/reviews';
-import { Icon, Inline, Tappable, Text, toast } from '../../components';
+import { Icon, Inline, Row, Tappable, Text, toast } from '../../components';
 import { STAR_COUNTS } from '../../components/Stars';
 import { Field, FormPage, TextField, useField, useForm, type Form } from '../../forms';
+import { formatDay } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { space } from '../../theme';
 
@@ -46,6 +48,7 @@ function StarsField({ form }: { form: Form<ReviewInput> }): ReactNode {
 export function ReviewScreen({ bookingId }: ScreenProps<'Review'>): ReactNode {
   const { t } = useTranslation();
   const { back } = useNav();
+  const { session, facility } = useBooking(bookingId).data ?? {};
   const write = useWriteReview(bookingId);
   const form = useForm<ReviewInput>({
     defaults: { stars: null, text: '' },
@@ -57,6 +60,13 @@ export function ReviewScreen({ bookingId }: ScreenProps<'Review'>): ReactNode {
   });
   return (
     <FormPage title={t('venue.reviews.write')} form={form} submitLabel={t('venue.reviews.submit')}>
+      {session && (
+        <Row
+          colour={session.classType.colour}
+          title={session.classType.name}
+          facts={[formatDay(session.day), session.instructor?.name, facility?.name]}
+        />
+      )}
       <StarsField form={form} />
       <TextField
         form={form}
