@@ -1,5 +1,5 @@
 // What the month's page and the statement's have in common.
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { addMonths, formatMonth, type Month } from '@facility/domain/calendar';
 import { formatMoney, type Currency } from '@facility/domain/money';
 import { nameOrDeleted } from '@facility/domain/settlement/wording';
 import { t } from 'i18next';
@@ -26,11 +26,14 @@ export const monthTitle = (month: Month, running: Month): string =>
 export const lockSentence = (lock: NonNullable<MonthOverview['lock']>): string =>
   t('settlement.lockedBy', { day: formatDay(lock.day), name: nameOrDeleted(lock.byName) });
 
-export const changeSentence = (change: number, since: Month, currency: Currency): string =>
-  t(`settlement.change.${change === 0 ? 'same' : change > 0 ? 'more' : 'less'}`, {
+/** The change from the month before, which is a whole month even when this one is still running. */
+export function changeSentence(change: number, month: Month, running: Month, currency: Currency): string {
+  const before = formatMonth(addMonths(month, -1));
+  return t(`settlement.change.${change === 0 ? 'same' : change > 0 ? 'more' : 'less'}`, {
     amount: formatMoney(Math.abs(change), currency),
-    month: formatMonth(since),
+    month: month === running ? t('settlement.change.whole', { month: before }) : before,
   });
+}
 
 export interface Figure {
   label: string;

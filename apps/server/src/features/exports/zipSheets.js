@@ -9,9 +9,11 @@ export async function zipSheets(sheets) {
   const thread = new Worker(fileURLToPath(import.meta.url), {
     workerData: { sheetsToZip: sheets },
     execArgv: [],
-    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+    // Far above any month's need. Limits make V8 collect sooner, which keeps the process small.
+    resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 },
   });
   const [bytes] = await once(thread, 'message');
+  await thread.terminate();
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 

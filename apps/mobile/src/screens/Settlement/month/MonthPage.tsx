@@ -27,14 +27,14 @@ import { YearSection } from './YearSection';
 function ResultCard({ overview }: { overview: MonthOverview }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const { month, currency, income, expenses, result, previous } = overview;
+  const { month, currency, income, expenses, result, previous, currentMonth } = overview;
   const hasPrevious = previous.income !== 0 || previous.expenses !== 0;
   return (
     <SummaryCard
-      title={monthTitle(month, overview.currentMonth)}
+      title={monthTitle(month, currentMonth)}
       aside={<Pill {...statePill(overview.state)} />}
       figures={[{ label: t('settlement.result'), value: formatMoney(result, currency) }]}
-      note={hasPrevious ? changeSentence(result - previous.result, previous.month, currency) : undefined}
+      note={hasPrevious ? changeSentence(result - previous.result, month, currentMonth, currency) : undefined}
     >
       <Figures
         onCard
@@ -116,7 +116,8 @@ export function MonthPage({ month, onMonth, toolbar, chosenId }: MonthPageProps)
   const isWide = useIsWide();
   const query = useMonthOverview(month);
   const overview = usableData(query);
-  const besideId = chosenId ?? overview?.instructors[0]?.instructorId;
+  const entries = overview?.instructors ?? [];
+  const besideId = chosenId ?? (entries.find(({ total }) => total !== 0) ?? entries[0])?.instructorId;
   const openStatement = (instructorId: string): void =>
     isWide ? nav.setParams({ instructorId }) : nav.go('Statement', { month, instructorId });
 

@@ -2,7 +2,17 @@ import { formatMoney, sum } from '@facility/domain/money';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import type { MonthOverview, PayrollEntry } from '../../../api/settlement';
-import { Avatar, Banner, Button, Empty, Money, Row, Section, type PillProps } from '../../../components';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Empty,
+  Money,
+  Row,
+  Section,
+  Text,
+  type PillProps,
+} from '../../../components';
 import { useNav } from '../../../navigation';
 import { PaidDialog } from '../PaidDialog';
 import { paidPill } from '../parts';
@@ -70,16 +80,18 @@ export function PayrollSection({ overview, selectedId, onOpen }: PayrollSectionP
           key={entry.instructorId}
           leading={<Avatar name={entry.instructorName} />}
           title={entry.instructorName}
-          facts={[
-            t('settlement.classes', { count: entry.heldClasses }),
-            entry.payable !== entry.total &&
-              t('settlement.payableAmount', { amount: formatMoney(entry.payable, currency) }),
-          ]}
+          facts={[t('settlement.classes', { count: entry.heldClasses })]}
           value={<Money amount={entry.total} currency={currency} />}
           pill={pillOf(entry, overview)}
           selected={entry.instructorId === selectedId}
           onPress={() => onOpen(entry.instructorId)}
-        />
+        >
+          {entry.payable !== entry.total && (
+            <Text variant="small" color="muted">
+              {t('settlement.payableAmount', { amount: formatMoney(entry.payable, currency) })}
+            </Text>
+          )}
+        </Row>
       ))}
       {instructors.length === 0 && (
         <Empty icon="staff" title={t('settlement.noInstructors')} {...(state === 'draft' && next)} />

@@ -18,8 +18,12 @@ export function YearSection({
   const { t } = useTranslation();
   const { currency } = useFacility();
   const query = useYearChart(useChartEnd(month));
+  const tallest = Math.max(0, ...(query.data?.months.flatMap((bar) => [bar.income, bar.expenses]) ?? []));
   return (
-    <Section title={t('settlement.year')}>
+    <Section
+      title={t('settlement.year')}
+      aside={tallest > 0 && t('settlement.tallestBar', { amount: formatMoney(tallest, currency) })}
+    >
       <Panel padded>
         <Loaded quiet query={query}>
           {({ months }) => (

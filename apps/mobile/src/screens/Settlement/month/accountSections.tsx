@@ -5,10 +5,13 @@ import { useMonthPayments, type MonthOverview } from '../../../api/settlement';
 import { Fact, Money, Panel, PanelRow, Section } from '../../../components';
 import { joinFacts } from '../../../locales';
 import { useNav } from '../../../navigation';
+import { space } from '../../../theme';
 import { paymentWords, useOpenPayment } from '../rows';
 
 /** With more refunds of earlier sales than this, their lines are one tap away. */
 const MOST_IN_PLACE = 5;
+/** Lines an amount up with those that have a chevron after them. */
+const IN_COLUMN = { marginRight: space.lg + space.md };
 
 export function IncomeSection({ overview }: { overview: MonthOverview }): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ export function IncomeSection({ overview }: { overview: MonthOverview }): ReactN
         <Fact
           strong
           label={t('settlement.income.title')}
-          value={<Money amount={income} currency={currency} />}
+          value={<Money amount={income} currency={currency} style={IN_COLUMN} />}
         />
       </Panel>
     </Section>
@@ -65,7 +68,7 @@ export function ExpensesSection({ overview }: { overview: MonthOverview }): Reac
       <Panel>
         <PanelRow
           label={t('settlement.instructorPay')}
-          value={<Money amount={instructorPay} currency={currency} />}
+          value={<Money amount={instructorPay} currency={currency} style={IN_COLUMN} />}
         />
         <PanelRow
           label={t('settlement.expenses.other')}
@@ -76,7 +79,7 @@ export function ExpensesSection({ overview }: { overview: MonthOverview }): Reac
         <Fact
           strong
           label={t('settlement.expenses.title')}
-          value={<Money amount={expenses} currency={currency} />}
+          value={<Money amount={expenses} currency={currency} style={IN_COLUMN} />}
         />
       </Panel>
     </Section>

@@ -22,6 +22,7 @@ export function BehindSection({ statement }: { statement: Statement }): ReactNod
         <PanelRow
           icon="class"
           label={t('settlement.leftOut.row')}
+          detail={t('settlement.leftOut.detail')}
           value={formatCount(leftOutClasses)}
           onPress={() => nav.go('LeftOut', key)}
         />

@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useStatementHistory, type Statement } from '../../../api/statements';
 import { BarChart, Loaded, Money, Panel, PanelRow, Section } from '../../../components';
 import { formatDay, formatShortMonth, joinFacts } from '../../../locales';
-import { useChartEnd } from '../months';
+import { useChartEnd, useRunningMonth } from '../months';
 import { changeSentence, statePill } from '../parts';
 
 const useHistory = ({ month, instructorId }: Statement) =>
   useStatementHistory({ month: useChartEnd(month), instructorId });
 
 export function useChangeFromLastMonth(statement: Statement): string | undefined {
+  const running = useRunningMonth();
   const before = addMonths(statement.month, -1);
   const previous = useHistory(statement).data?.months.find(({ month }) => month === before);
   return previous?.total
-    ? changeSentence(statement.total - previous.total, before, statement.currency)
+    ? changeSentence(statement.total - previous.total, statement.month, running, statement.currency)
     : undefined;
 }
 
