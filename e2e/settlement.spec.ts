@@ -24,7 +24,13 @@ async function studioWithHana(studio, month: string, row = {}) {
   const passType = await facility.passType([yoga]);
   const sell = async (name: string, sale = {}) =>
     facility.pass(await facility.member({ name }), passType, { sale });
-  return { facility, hana, pay, teach, sell };
+  const refund = (pass, amount: number) =>
+    facility.owner.post(`${facility.path}/memberships/${pass.id}/refunds`, {
+      amount,
+      endsPass: true,
+      idempotencyKey: crypto.randomUUID(),
+    });
+  return { facility, hana, pay, teach, sell, refund };
 }
 
 const button = (page, name: string | RegExp) => page.getByRole('button', { name });
@@ -58,7 +64,7 @@ test('acceptance 11: a refund leaves the locked month alone, and is a negative l
   page,
   studio,
 }) => {
-  const { facility, hana, pay, sell } = await studioWithHana(studio, AUGUST);
+  const { facility, hana, pay, sell, refund } = await studioWithHana(studio, AUGUST);
   await pay({ kind: 'salesPct', basisPoints: 1000 });
   const passes = [
     await sell('Minji Kim', { paidAt: IN_AUGUST, instructorId: hana.id }),
@@ -69,13 +75,7 @@ test('acceptance 11: a refund leaves the locked month alone, and is a negative l
   await expect(button(page, /^August 2026: income ₩350,000/)).toBeVisible();
   const lockedBefore = await page.getByRole('main').innerText();
 
-  for (const { id, value } of passes) {
-    await facility.owner.post(`${facility.path}/memberships/${id}/refunds`, {
-      amount: value,
-      endsPass: true,
-      idempotencyKey: crypto.randomUUID(),
-    });
-  }
+  for (const pass of passes) await refund(pass, pass.value);
   await page.reload();
   await expect(button(page, /^September 2026: income −₩350,000/)).toBeVisible();
   expect(await page.getByRole('main').innerText()).toBe(lockedBefore);
@@ -226,4 +226,49 @@ test('an instructor follows their own pay, and sees nothing else', async ({ app,
   await expect(
     page.getByText('Instructors can see and change only their own classes and pay.'),
   ).toBeVisible();
+});
+
+test('the manual’s worked month is what the screens show', async ({ app, page, studio }) => {
+  studio.clock.set(IN_AUGUST);
+  const { facility, hana, pay, sell, refund } = await studioWithHana(studio, AUGUST, {
+    withholdingKind: 'koreanFreelancer',
+  });
+  await pay({ kind: 'excessClass', amount: 5_000, threshold: 10 });
+  await pay({ kind: 'excessSales', amount: 100_000, threshold: 1_800_000 });
+  await pay({ kind: 'salesPct', basisPoints: 800, startsOn: '2026-07-01', endsOn: '2026-07-31' });
+  await pay({ kind: 'salesPct', basisPoints: 1000 });
+  const july = await sell('Minji Kim', {
+    amount: 300_000,
+    instructorId: hana.id,
+    paidAt: Date.parse('2026-07-10'),
+  });
+  await lock(facility, '2026-07');
+  await refund(july, 300_000);
+  await refund(await sell('Jun Park', { amount: 2_200_000, instructorId: hana.id }), 200_000);
+  await sell('Yuna Lee', { amount: 1_500_000 });
+  await facility.owner.post(`${monthPath(facility, AUGUST)}/expenses`, { label: 'Rent', amount: 900_000 });
+  await facility.owner.post(`${statementPath(facility, AUGUST, hana)}/adjustments`, {
+    amount: 50_000,
+    reason: 'Weekend workshop',
+  });
+  studio.clock.set('2026-09-02T00:00:00Z');
+
+  await page.setViewportSize(LAPTOP);
+  await app.open(`/app/settlement?month=${AUGUST}`, facility.owner);
+  const [, workedMonth] = /## A worked month(.*?)\n## /s.exec(await readFile('docs/settlement.md', 'utf8'));
+  const rows = workedMonth.split('\n').filter((line) => /^\|.*₩/.test(line));
+  expect(rows).toHaveLength(20);
+  for (const row of rows) {
+    const [label, ...cells] = row
+      .split('|')
+      .map((cell) => cell.trim())
+      .filter(Boolean);
+    // The innermost element with the label and every cell is that row, and not the whole page.
+    let holders = page.locator('div, button').filter({ has: page.getByText(label, { exact: true }) });
+    for (const cell of cells) holders = holders.filter({ has: page.getByText(cell, { exact: true }) });
+    await expect(holders.last(), row).toBeVisible();
+    expect((await holders.last().innerText()).split('\n').length, row).toBeLessThan(7);
+  }
+  await button(page, 'Review and lock').click();
+  await expect(page.getByRole('heading', { name: 'Bonuses lost to a refund' })).toBeVisible();
 });

@@ -24,6 +24,8 @@ import type {
 
 export type TaughtClass = ClassOutcomeView & { instructorName: string | null };
 
+export type Pages<Item> = AsyncIterable<Item[]> | Item[][];
+
 export interface Contents {
   facilityName: string;
   month: Month;
@@ -32,36 +34,27 @@ export interface Contents {
   /** Absent from an instructor's own export. */
   accounts?: { totals: TotalsView; expenses: ExpenseView[] };
   /** The long lists, read only by the formats that print them. */
-  classes(): Promise<TaughtClass[]>;
-  payments(): Promise<PaymentView[]>;
+  classes(): Pages<TaughtClass>;
+  payments(): Pages<PaymentView>;
 }
 
 export interface StatementContents extends Contents {
   statements: [StatementView];
 }
 
-async function collect<T>(pages: AsyncIterable<T[]>): Promise<T[]> {
-  const items: T[] = [];
-  for await (const page of pages) items.push(...page);
-  return items;
-}
-
-const byDay = (a: PaymentView, b: PaymentView): number => a.day.localeCompare(b.day);
-
 type Teacher = { instructorId: string | null; instructorName: string | null };
 
-async function classesOf(
+async function* classesOf(
   db: Db,
   facility: Facility,
   month: Month,
   teachers: readonly Teacher[],
-): Promise<TaughtClass[]> {
-  const classes: TaughtClass[] = [];
+): AsyncGenerator<TaughtClass[]> {
   for (const { instructorId, instructorName } of teachers) {
-    const own = await collect(lockedClasses(db, facility, month, instructorId));
-    classes.push(...own.map((taught) => ({ ...taught, instructorName })));
+    for await (const page of lockedClasses(db, facility, month, instructorId)) {
+      yield page.map((taught) => ({ ...taught, instructorName }));
+    }
   }
-  return classes;
 }
 
 export async function monthContents(db: Db, facility: Facility, month: Month): Promise<Contents> {
@@ -75,11 +68,8 @@ export async function monthContents(db: Db, facility: Facility, month: Month): P
     statements,
     accounts: { totals: overview, expenses },
     classes: () => classesOf(db, facility, month, [...statements, nobody]),
-    async payments() {
-      const groups: PaymentView[][] = [];
-      for (const group of INCOME_GROUPS)
-        groups.push(await collect(lockedPayments(db, facility, month, group)));
-      return groups.reverse().flat().sort(byDay);
+    async *payments() {
+      for (const group of [...INCOME_GROUPS].reverse()) yield* lockedPayments(db, facility, month, group);
     },
   };
 }
@@ -102,14 +92,16 @@ export async function statementContents(
     currency: statement.currency,
     statements: [statement],
     classes: () => classesOf(db, facility, month, [statement]),
-    async payments() {
+    async *payments() {
       const payments = new Map<string, PaymentView>();
       for (const { id } of statement.lines.filter(countsPayments)) {
-        for (const fact of await collect(lockedFacts(db, facility, month, instructorId, id))) {
-          if (fact.type === 'payment') payments.set(fact.payment.paymentId, fact.payment);
+        for await (const facts of lockedFacts(db, facility, month, instructorId, id)) {
+          for (const fact of facts) {
+            if (fact.type === 'payment') payments.set(fact.payment.paymentId, fact.payment);
+          }
         }
       }
-      return [...payments.values()].sort(byDay);
+      yield [...payments.values()].sort((a, b) => a.day.localeCompare(b.day));
     },
   };
 }

@@ -7,7 +7,7 @@ import { lineWords, nameOrDeleted, payoutSteps } from '@facility/domain/settleme
 import PdfDocument from 'pdfkit';
 import { pdfFontFile } from '../../installation';
 import type { StatementView } from '../settlement/schemas';
-import type { StatementContents } from './contents';
+import type { Pages, StatementContents } from './contents';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
 import { CLASS_COLUMNS, PAYMENT_COLUMNS } from './tables';
@@ -97,9 +97,11 @@ async function drawList<Item>(
   pdf: Pdf,
   title: string,
   columns: Column<Item>[],
-  items: readonly Item[],
+  pages: Pages<Item>,
   currency: Currency,
 ): Promise<void> {
+  const items: Item[] = [];
+  for await (const page of pages) items.push(...page);
   if (items.length === 0) return;
   const blocks = (runOf: (column: Column<Item>) => Run): Block[] =>
     columns.map((column) => ({
@@ -133,8 +135,8 @@ export async function writeStatementPdf(contents: StatementContents): Promise<Bu
   });
   drawMasthead(pdf, facilityName, statement);
   drawPay(pdf, statement);
-  await drawList(pdf, 'Classes', CLASS_COLUMNS, await contents.classes(), currency);
-  await drawList(pdf, 'Sales and refunds', PAYMENT_COLUMNS, await contents.payments(), currency);
+  await drawList(pdf, 'Classes', CLASS_COLUMNS, contents.classes(), currency);
+  await drawList(pdf, 'Sales and refunds', PAYMENT_COLUMNS, contents.payments(), currency);
   drawFooters(pdf, title);
   pdf.end();
   return buffer(pdf);

@@ -1,8 +1,8 @@
 import { formatMonth } from '@facility/domain/calendar';
 import { CURRENCY_DECIMALS, toMajorUnits } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
-import type { Cell, Row, Sheet } from 'write-excel-file/node';
-import type { Contents } from './contents';
+import type { Cell, Row } from 'write-excel-file/node';
+import type { Contents, Pages } from './contents';
 import {
   accountEntries,
   BOOKKEEPING_COLUMNS,
@@ -16,6 +16,7 @@ import {
 } from './tables';
 import type { Column } from './tables';
 import { zipSheets } from './zipSheets.js';
+import type { PagedSheet } from './zipSheets.js';
 
 function cellOf<Item>(column: Column<Item>, item: Item, currency: Currency): Cell {
   switch (column.type) {
@@ -31,57 +32,69 @@ function cellOf<Item>(column: Column<Item>, item: Item, currency: Currency): Cel
   }
 }
 
-const rowsOf = <Item>(columns: Column<Item>[], items: readonly Item[], currency: Currency): Row[] => [
+const headerOf = <Item>(columns: Column<Item>[]): Row =>
   columns.map(({ title, type }) => ({
     value: title,
     fontWeight: 'bold',
     backgroundColor: '#EDEBF3',
     align: type === 'money' || type === 'count' ? 'right' : 'left',
-  })),
-  ...items.map((item) => columns.map((column) => cellOf(column, item, currency))),
-];
+  }));
+
+async function* tableOf<Item>(
+  columns: Column<Item>[],
+  pages: Pages<Item>,
+  currency: Currency,
+): AsyncGenerator<Row[]> {
+  yield [headerOf(columns)];
+  for await (const items of pages) {
+    yield items.map((item) => columns.map((column) => cellOf(column, item, currency)));
+  }
+}
 
 const widthsOf = (columns: { width: number }[]): { width: number }[] =>
   columns.map(({ width }) => ({ width }));
 
-function summarySheet({ facilityName, month, currency, statements, accounts }: Contents): Sheet<Buffer> {
-  return {
-    sheet: 'Summary',
-    columns: widthsOf(PAYOUT_COLUMNS),
-    data: [
-      [{ value: `${facilityName}: ${formatMonth(month)}`, fontWeight: 'bold' }],
-      [`Amounts in ${currency}`],
-      [],
-      ...(accounts
-        ? [...rowsOf(entryColumns('Facility'), accountEntries(accounts.totals), currency), []]
-        : []),
-      ...rowsOf(PAYOUT_COLUMNS, statements, currency),
-    ],
-  };
+async function* summaryOf({
+  facilityName,
+  month,
+  currency,
+  statements,
+  accounts,
+}: Contents): AsyncGenerator<Row[]> {
+  yield [
+    [{ value: `${facilityName}: ${formatMonth(month)}`, fontWeight: 'bold' }],
+    [`Amounts in ${currency}`],
+    [],
+  ];
+  if (accounts) {
+    yield* tableOf(entryColumns('Facility'), [accountEntries(accounts.totals)], currency);
+    yield [[]];
+  }
+  yield* tableOf(PAYOUT_COLUMNS, [statements], currency);
 }
 
-async function buildWorkbook(contents: Contents): Promise<Buffer> {
+function sheetsOf(contents: Contents): PagedSheet[] {
   const { statements, accounts, currency } = contents;
-  const list = <Item>(sheet: string, columns: Column<Item>[], items: readonly Item[]): Sheet<Buffer> => ({
+  const list = <Item>(sheet: string, columns: Column<Item>[], pages: Pages<Item>): PagedSheet => ({
     sheet,
     columns: widthsOf(columns),
     stickyRowsCount: 1,
-    data: rowsOf(columns, items, currency),
+    pages: tableOf(columns, pages, currency),
   });
-  return zipSheets([
-    summarySheet(contents),
-    list('Lines', LINE_COLUMNS, linesOf(statements)),
-    list('Classes', [TEACHER_COLUMN, ...CLASS_COLUMNS], await contents.classes()),
-    list('Payments', [...PAYMENT_COLUMNS, ...BOOKKEEPING_COLUMNS], await contents.payments()),
-    ...(accounts ? [list('Expenses', entryColumns('Expense'), accounts.expenses)] : []),
-  ]);
+  return [
+    { sheet: 'Summary', columns: widthsOf(PAYOUT_COLUMNS), pages: summaryOf(contents) },
+    list('Lines', LINE_COLUMNS, [linesOf(statements)]),
+    list('Classes', [TEACHER_COLUMN, ...CLASS_COLUMNS], contents.classes()),
+    list('Payments', [...PAYMENT_COLUMNS, ...BOOKKEEPING_COLUMNS], contents.payments()),
+    ...(accounts ? [list('Expenses', entryColumns('Expense'), [accounts.expenses])] : []),
+  ];
 }
 
 let lastInLine: Promise<unknown> = Promise.resolve();
 
 /** One at a time, so that many downloads at once take no more memory than one. */
 export function writeWorkbook(contents: Contents): Promise<Buffer> {
-  const written = lastInLine.then(() => buildWorkbook(contents));
+  const written = lastInLine.then(() => zipSheets(sheetsOf(contents)));
   lastInLine = written.then(
     () => undefined,
     () => undefined,

@@ -1,3 +1,8 @@
-import type { Sheet } from 'write-excel-file/node';
+import type { Row, SheetOptions } from 'write-excel-file/node';
+import type { Pages } from './contents';
 
-export function zipSheets(sheets: Sheet<Buffer>[]): Promise<Buffer>;
+export interface PagedSheet extends SheetOptions<Buffer> {
+  pages: Pages<Row>;
+}
+
+export function zipSheets(sheets: PagedSheet[]): Promise<Buffer>;
