@@ -15,6 +15,9 @@ export async function settle(page: Page): Promise<void> {
     });
     while (performance.now() - changed < 150 && performance.now() - started < 3000) {
       await new Promise(requestAnimationFrame);
+      // A CSS animation changes no element.
+      if (document.getAnimations().some(({ playState }) => playState === 'running'))
+        changed = performance.now();
     }
     observer.disconnect();
   });

@@ -34,7 +34,7 @@ export const settlement = {
     show: 'Payments to show',
     sales: 'Sales',
     refunds: 'Refunds',
-    earlierRefunds: 'Earlier sales',
+    earlierRefunds: 'Late refunds',
     sum: {
       sales: 'Sales',
       refunds: 'Refunds of this month’s sales',

@@ -1,6 +1,7 @@
 import { formatMoney, sum } from '@facility/domain/money';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { MonthOverview, PayrollEntry } from '../../../api/settlement';
 import {
   Avatar,
@@ -16,6 +17,8 @@ import {
 import { useNav } from '../../../navigation';
 import { PaidDialog } from '../PaidDialog';
 import { paidPill } from '../parts';
+
+const ROOM_FOR_AVATARS = 360;
 
 function pillOf(entry: PayrollEntry, { state, currency }: MonthOverview): PillProps | undefined {
   if (entry.carriedOut < 0) {
@@ -67,6 +70,7 @@ interface PayrollSectionProps {
 
 export function PayrollSection({ overview, selectedId, onOpen }: PayrollSectionProps): ReactNode {
   const nav = useNav();
+  const { width } = useWindowDimensions();
   const { month, currency, state, instructors } = overview;
   const next = {
     message: t('settlement.noInstructorsNext'),
@@ -78,7 +82,7 @@ export function PayrollSection({ overview, selectedId, onOpen }: PayrollSectionP
       {instructors.map((entry) => (
         <Row
           key={entry.instructorId}
-          leading={<Avatar name={entry.instructorName} />}
+          leading={width >= ROOM_FOR_AVATARS && <Avatar name={entry.instructorName} />}
           title={entry.instructorName}
           facts={[t('settlement.classes', { count: entry.heldClasses })]}
           value={<Money amount={entry.total} currency={currency} />}

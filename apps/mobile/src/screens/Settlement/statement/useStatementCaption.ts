@@ -2,6 +2,6 @@ import { formatMonth } from '@facility/domain/calendar';
 import { useStatement, type StatementKey } from '../../../api/statements';
 import { joinFacts } from '../../../locales';
 
-/** "Hana Seo · September 2026", under the title of a screen that belongs to a statement. */
+/** "September 2026 · Hana Seo", under the title of a screen that belongs to a statement. */
 export const useStatementCaption = (key: StatementKey): string =>
-  joinFacts([useStatement(key).data?.instructorName, formatMonth(key.month)]);
+  joinFacts([formatMonth(key.month), useStatement(key).data?.instructorName]);
