@@ -29,7 +29,7 @@ export function AttentionDot(): ReactNode {
   return (
     <View
       testID="attention-dot"
-      style={[styles.dot, { backgroundColor: colors.warning, borderColor: colors.card }]}
+      style={[styles.dot, { backgroundColor: colors.attention, borderColor: colors.card }]}
     />
   );
 }

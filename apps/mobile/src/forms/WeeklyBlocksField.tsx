@@ -69,6 +69,7 @@ export function WeeklyBlocksField<Values extends FieldValues>(props: FieldProps<
           inputMode={TIME_INPUT_MODE}
           maxLength={12}
           selectTextOnFocus
+          style={styles.digits}
           value={typing?.index === index && typing.edge === edge ? typing.text : block[edge]}
           onBlur={() => setTyping(undefined)}
           onChangeText={(text) => {
@@ -143,5 +144,7 @@ const styles = StyleSheet.create({
   day: { paddingVertical: 6, marginRight: -space.md },
   name: { minWidth: size.touch, paddingVertical: 14 },
   none: { paddingVertical: 11 },
+  // Takes back the box's padding, which would clip the last digit on a small phone.
+  digits: { marginHorizontal: -space.md, textAlign: 'center' },
   time: { maxWidth: 120 },
 });

@@ -59,7 +59,7 @@ function CalendarButton(props: CalendarProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
-    <View style={{ marginRight: -space.md, marginLeft: -space.sm }}>
+    <View style={{ marginRight: -space.md, marginLeft: -space.lg }}>
       <IconButton icon="calendar" label={t('forms.openCalendar')} onPress={() => setOpen(true)} />
       {open && <CalendarDialog {...props} onClose={() => setOpen(false)} />}
     </View>

@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AttentionDot, Icon, Tappable, Text } from '../components';
 import { BrandMark } from '../components/BrandMark';
@@ -15,6 +15,9 @@ interface TabsProps {
   active: string | undefined;
   onOpen: (tab: TabName) => void;
 }
+
+/** Below this, five labels fit only if they are set tighter and the bar is wider. */
+const useIsCramped = (): boolean => useWindowDimensions().width < 375;
 
 const useNoAttention = (): boolean => false;
 
@@ -49,7 +52,13 @@ function Tab({
           {needsAttention && <AttentionDot />}
         </View>
       </View>
-      <Text variant="tag" color={selected ? 'accent' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="tag"
+        color={selected ? 'accent' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={useIsCramped() && styles.tightLabel}
+      >
         {label}
       </Text>
     </Tappable>
@@ -64,7 +73,10 @@ export function FloatingTabs({ tabs, ...tab }: TabsProps): ReactNode {
   // Android blurs only a view that is named as the target, so there the bar is solid.
   const isGlass = Platform.OS !== 'android';
   return (
-    <View role="navigation" style={[styles.shelf, { bottom: useTabBarGap() }]}>
+    <View
+      role="navigation"
+      style={[styles.shelf, { bottom: useTabBarGap() }, useIsCramped() && styles.tightShelf]}
+    >
       <View style={[styles.bar, { boxShadow: shadow }]}>
         {isGlass && <BlurView intensity={60} tint={scheme} style={styles.glass} />}
         <View
@@ -119,6 +131,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  tightShelf: { left: space.sm, right: space.sm },
+  tightLabel: { fontSize: 10, letterSpacing: -0.3 },
   bar: { width: '100%', maxWidth: 480, height: size.tabBar, borderRadius: corner.card },
   glass: { position: 'absolute', inset: 0, borderRadius: corner.card, overflow: 'hidden' },
   barTabs: {

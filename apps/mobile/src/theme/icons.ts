@@ -6,7 +6,6 @@ import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftR
 import { BackspaceIcon } from 'phosphor-react-native/src/icons/Backspace';
 import { BarbellIcon } from 'phosphor-react-native/src/icons/Barbell';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
-import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
@@ -41,11 +40,9 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { MedalIcon } from 'phosphor-react-native/src/icons/Medal';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
-import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneRight';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PercentIcon } from 'phosphor-react-native/src/icons/Percent';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
@@ -63,7 +60,6 @@ import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { TrendDownIcon } from 'phosphor-react-native/src/icons/TrendDown';
 import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
@@ -78,7 +74,6 @@ export const ICONS = {
   back: ArrowLeftIcon,
   backspace: BackspaceIcon,
   bell: BellIcon,
-  bellOff: BellSlashIcon,
   booking: CalendarCheckIcon,
   calendar: CalendarBlankIcon,
   camera: CameraIcon,
@@ -118,7 +113,6 @@ export const ICONS = {
   members: UsersIcon,
   membership: IdentificationCardIcon,
   mileage: CoinsIcon,
-  minus: MinusIcon,
   money: MoneyIcon,
   more: DotsThreeIcon,
   navigate: NavigationArrowIcon,
@@ -135,7 +129,6 @@ export const ICONS = {
   refund: ArrowUUpLeftIcon,
   repeat: RepeatIcon,
   search: MagnifyingGlassIcon,
-  send: PaperPlaneRightIcon,
   settings: GearSixIcon,
   settlement: WalletIcon,
   shield: ShieldCheckIcon,
@@ -144,7 +137,6 @@ export const ICONS = {
   star: StarIcon,
   ticket: TicketIcon,
   transfer: ArrowsLeftRightIcon,
-  trendDown: TrendDownIcon,
   trendUp: TrendUpIcon,
   warning: WarningIcon,
 };

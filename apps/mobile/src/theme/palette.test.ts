@@ -39,7 +39,7 @@ describe.each(['light', 'dark'].flatMap((scheme) => ACCENTS.map((accent) => [sch
     });
 
     test('field edges, stars and class colours have a contrast of 3', () => {
-      const marks = [colors.outline, colors.star, ...Object.values(classColours)];
+      const marks = [colors.outline, colors.star, colors.attention, ...Object.values(classColours)];
       expect(pairsUnder(3, marks, [colors.page, colors.card])).toEqual([]);
     });
   },

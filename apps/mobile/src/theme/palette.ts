@@ -26,6 +26,8 @@ export interface Theme {
     warning: string;
     danger: string;
     star: string;
+    /** The dot on something that needs attention. */
+    attention: string;
     scrim: string;
     glass: string;
   };
@@ -48,6 +50,7 @@ const NEUTRALS = {
     warning: '#964800',
     danger: '#B92323',
     star: '#C77700',
+    attention: '#E25E00',
     scrim: '#1D192866',
     glass: '#FFFFFFD9',
   },
@@ -63,6 +66,7 @@ const NEUTRALS = {
     warning: '#FFAB57',
     danger: '#FF8585',
     star: '#FFC24D',
+    attention: '#FF9433',
     scrim: '#05040A99',
     glass: '#1F1B2BD9',
   },

@@ -75,15 +75,15 @@ export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail
                   sports={facility.sports}
                   about={facility.description}
                 />
+              </>
+            }
+            right={
+              <>
                 <Section title={t('venue.slots')}>
                   <OpenSlotsPreview facilityId={facilityId} />
                 </Section>
                 <FacilityNotices facilityId={facilityId} />
                 <Passes facility={facility} />
-              </>
-            }
-            right={
-              <>
                 <Instructors facility={facility} />
                 <Reviews of={{ facilityId }} />
                 <Section title={t('venue.hours')}>
