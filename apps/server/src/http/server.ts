@@ -1,4 +1,4 @@
-import { Refusal } from '@facility/domain/refusal';
+import { invalid, Refusal } from '@facility/domain/refusal';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -40,7 +40,8 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     trustProxy: options.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 60_000,
-    frameworkErrors: sendError,
+    frameworkErrors: (_error, request, reply) =>
+      sendError(invalid('badAddress', 'That address is malformed or too long.'), request, reply),
     // Requests that arrive during a shutdown are served, rather than refused in Fastify's own error shape.
     return503OnClosing: false,
   });

@@ -1,19 +1,9 @@
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { tablesOf } from '../../database/copy';
-import { MIGRATIONS } from '../../database/migrations';
+import { rowsMatching } from '../../testing/dump';
 import { studioForTest } from '../../testing/forTest';
 import { lock, monthPath, statementPath } from '../settlement/testing/months';
 
-/** The tables in which any of the text appears. */
-async function tablesHolding(studio, pattern) {
-  const holding = [];
-  for (const table of await tablesOf(MIGRATIONS)) {
-    const { rows } = await sql`select * from ${sql.table(table)}`.execute(studio.db);
-    if (pattern.test(JSON.stringify(rows))) holding.push(table);
-  }
-  return holding;
-}
+const tablesHolding = async ({ db }, pattern) => (await rowsMatching(db, pattern)).map(({ table }) => table);
 
 test('a deleted member is nowhere in the database, while payments and pay are unchanged', async () => {
   const studio = await studioForTest({ now: '2026-08-10T00:00:00Z' });

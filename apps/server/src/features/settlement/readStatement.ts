@@ -115,6 +115,7 @@ export async function readChanges(
   { month, instructorId }: StatementKey,
   request: PageRequest,
 ): Promise<Page<ChangeView>> {
+  await getInstructor(db, facility.id, instructorId);
   if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.changes(instructorId), request);
   const { items, nextCursor } = slicePage(
     await listChanges(db, scopeOf(facility, month, [instructorId])),

@@ -1,0 +1,101 @@
+import sharp from 'sharp';
+import { newId } from '../../database/ids';
+import type { Studio } from '../../testing/studio';
+
+const PHOTO = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+  .png()
+  .toBuffer();
+
+/** A facility that holds one of everything, with each id under the name that requests give it. */
+export async function fullFacility(studio: Studio) {
+  const facility = await studio.facility();
+  const { owner, path } = facility;
+  const add = async (url: string, body: object) => (await owner.post(path + url, body)).id;
+  const [manager, instructor, member, otherMember] = [
+    await facility.manager(),
+    await facility.instructor(),
+    await facility.member(),
+    await facility.member(),
+  ];
+  const [classType, space] = [
+    await facility.classType(),
+    await facility.classType({ name: 'Room', kind: 'space' }),
+  ];
+  const passType = await facility.passType([classType, space]);
+  const pass = await facility.pass(member, passType, { sale: { instructorId: instructor.id } });
+  const session = await facility.session(classType, { instructorId: instructor.id });
+  const booking = await facility.booking(pass, session);
+  const rule = await facility.payRule(instructor, { kind: 'base', amount: 900_000 });
+  const month = facility.today().slice(0, 7);
+  const statement = `/settlement/${month}/statements/${instructor.id}`;
+  const frozen = await owner.post(`${path}/memberships/${pass.id}/freezes`, {
+    startsOn: '2026-11-01',
+    endsOn: '2026-11-05',
+  });
+  const alertId = newId();
+  await studio.db
+    .insertInto('alerts')
+    .values({ id: alertId, memberId: member.id, bookingId: booking.id, kind: 'sessionMoved', createdAt: 0 })
+    .execute();
+  const base64 = (await PHOTO).toString('base64');
+
+  const ids = {
+    facilityId: facility.id,
+    managerId: manager.id,
+    instructorId: instructor.id,
+    memberId: member.id,
+    classTypeId: classType.id,
+    classTypeIds: classType.id,
+    allowedClassTypeIds: classType.id,
+    spaceId: space.id,
+    passTypeId: passType.id,
+    membershipId: pass.id,
+    paymentId: pass.purchaseId,
+    saleId: pass.purchaseId,
+    sessionId: session.id,
+    bookingId: booking.id,
+    ruleIds: rule.id,
+    freezeId: frozen.freezes[0].id,
+    throughId: alertId,
+    levelId: await add('/levels', { name: 'Gold', mileageRatePct: 2 }),
+    couponId: await add('/coupons', {
+      name: 'Welcome',
+      memberId: member.id,
+      discountPct: 5,
+      expiresOn: '2026-12-31',
+    }),
+    noticeId: await add('/notices', { title: 'Closed', body: 'On Monday' }),
+    photoId: await add('/photos', { base64 }),
+    expenseId: await add(`/settlement/${month}/expenses`, { label: 'Rent', amount: 1000 }),
+    adjustmentId: await add(`${statement}/adjustments`, { amount: 1000, reason: 'Bonus' }),
+    inquiryId: (await member.post(`/me/inquiries/${facility.id}`, { body: 'Hello' })).id,
+  };
+  const [{ id: lineId }] = (await owner.get(path + statement)).lines;
+
+  /** Good values for the other fields that a schema's own limits are not enough to make up. */
+  const values = {
+    ...ids,
+    month,
+    lineId,
+    base64,
+    amount: 1000,
+    timeZone: 'Asia/Seoul',
+    contact: 'someone@example.com',
+    startTime: '15:00',
+    startsOn: '2026-09-01',
+    rules: [{ kind: 'base', amount: 1000, startsOn: '2026-09-01' }],
+    start: '09:00',
+    end: '10:00',
+    startsAt: '2026-09-20T03:00:00.000Z',
+    idempotencyKey: newId(),
+    last4: member.contact.slice(-4),
+  };
+  const kiosk = async () => studio.clientWith((await (await facility.manager()).post(`${path}/kiosk`)).token);
+  return { facility, owner, manager, instructor, member, otherMember, kiosk, ids, values };
+}
+
+export type FullFacility = Awaited<ReturnType<typeof fullFacility>>;
+
+/** Someone whom the route's rule lets in. */
+export const rightfulCaller = async (place: FullFacility, access: string) =>
+  access === 'kiosk' ? place.kiosk() : ['public', 'signedIn'].includes(access) ? place.member : place.owner;
