@@ -2,8 +2,9 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, size, space, useTheme, type IconName } from '../theme';
 import { Icon, IconTile } from './Icon';
-import { Rule, Stack } from './layout';
+import { Rule } from './layout';
 import { AttentionDot } from './Pill';
+import { RowLabel } from './RowLabel';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -60,16 +61,7 @@ export function PanelRow({
           {dot && <AttentionDot />}
         </View>
       )}
-      <Stack gap="none" grow>
-        <Text variant="subheading" color={danger ? 'danger' : 'text'} style={styles.label}>
-          {label}
-        </Text>
-        {!!detail && (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Stack>
+      <RowLabel label={label} detail={detail} danger={danger} />
       {typeof value === 'string' ? (
         <Text color="muted" align="right" style={styles.value}>
           {value}
@@ -123,7 +115,6 @@ const styles = StyleSheet.create({
   panel: { borderRadius: corner.panel, borderWidth: StyleSheet.hairlineWidth, paddingHorizontal: space.lg },
   padded: { paddingVertical: space.lg, gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, paddingVertical: 10 },
-  label: { fontSize: 14 },
   value: { maxWidth: '50%' },
   fact: { minHeight: size.touch, justifyContent: 'space-between' },
   factLabel: { flexShrink: 1, maxWidth: '65%' },

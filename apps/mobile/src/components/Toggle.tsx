@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, size, space, useTheme } from '../theme';
-import { Stack } from './layout';
+import { RowLabel } from './RowLabel';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 interface ToggleProps {
   label: string;
@@ -25,16 +24,7 @@ export function Toggle({ label, detail, value, onChange, disabled }: ToggleProps
       onPress={() => onChange(!value)}
       style={styles.line}
     >
-      <Stack gap="none" grow>
-        <Text variant="subheading" style={styles.label}>
-          {label}
-        </Text>
-        {!!detail && (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Stack>
+      <RowLabel label={label} detail={detail} />
       <View
         style={[
           styles.track,
@@ -58,7 +48,6 @@ const styles = StyleSheet.create({
     minHeight: size.field,
     paddingVertical: space.sm,
   },
-  label: { fontSize: 14 },
   track: { width: 48, padding: 3, borderRadius: corner.round },
   thumb: { width: 22, height: 22, borderRadius: corner.round },
 });

@@ -18,3 +18,8 @@ jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return { getItem: (key) => secrets.get(key) ?? null, setItem: (key, value) => secrets.set(key, value) };
 });
+// jest-expo has no stand-ins for these two Android modules, which expo-notifications loads on import.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {},
+});
