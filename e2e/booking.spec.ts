@@ -240,3 +240,33 @@ test('offline, passes and bookings stay readable with their age, and nothing is 
   await expect(button(page, 'Send code')).toBeVisible();
   expect(await stored()).not.toContain(member.pass.id);
 });
+
+test('a seat that goes while Checkout is open is not charged for', async ({ app, page, studio }) => {
+  const shop = await givenShop(studio);
+  const session = await shop.session(shop.yoga, { capacity: 1, startsAt: studio.clock.now() + HOUR });
+  const address = `/app/facilities/${shop.id}/checkout?passTypeId=${shop.ticket.id}&sessionId=${session.id}`;
+  await app.open(address, await studio.person());
+  await expect(shown(page, /this cannot be cancelled/)).toBeVisible();
+  await saveScreenshots(page, 'checkout-final');
+
+  await (await shop.holder()).book(session);
+  await button(page, 'Pay ₩25,000').click();
+  await button(page, 'Choose another slot').click();
+  await expect(title(page, 'Choose a slot')).toBeVisible();
+  expect(studio.payments.taken).toBe(0);
+});
+
+test.describe('with no payment service', () => {
+  test.use({ studioOptions: { services: { payments: null } } });
+
+  test('slots send buyers to the desk, and a pass still books', async ({ app, page, studio }) => {
+    const shop = await givenShop(studio);
+    await shop.session(shop.yoga);
+    await app.open(`/app/facilities/${shop.id}/slots`, await shop.holder());
+    await expect(shown(page, /Buy at the desk/)).toBeVisible();
+    await expect(button(page, /^Yoga/)).toHaveCount(0);
+    await saveScreenshots(page, 'desk-only');
+    await button(page, 'Book with it').click();
+    await expect(button(page, /^Yoga/)).toBeVisible();
+  });
+});

@@ -3,7 +3,7 @@ export const memberships = {
   detailTitle: 'Membership',
   none: 'No memberships yet — find a facility',
   current: 'Current',
-  ended: 'Ended',
+  ended: 'Used up or ended',
   usedUp: 'Used up',
   refundPending: 'Refunding',
   notStarted: 'Not started',

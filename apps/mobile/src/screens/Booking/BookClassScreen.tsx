@@ -53,7 +53,7 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
     const booked = await book.mutateAsync({ membershipId: pass.id, slot: slot.choice });
     toast(t('booking.bookClass.reserved', { name }));
     // A class stays in the list, marked as booked, so that the next can be booked too.
-    const staysListed = 'sessionId' in slot.choice && pass.kind !== 'oneTime';
+    const staysListed = classType.kind === 'group' && pass.kind !== 'oneTime';
     if (!staysListed) nav.replace('BookingDetail', { bookingId: booked.id });
   }
 

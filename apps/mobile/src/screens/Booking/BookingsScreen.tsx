@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePastBookings, useUpcomingBookings, type Booking } from '../../api/bookings';
 import { useMemberships } from '../../api/memberships';
-import { IconButton, ListPage, Row, Segmented, SummaryCard } from '../../components';
+import { Button, ListPage, Row, Segmented, SummaryCard } from '../../components';
 import { bookingPill, formatRelativeDay, formatTimeRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { InboxButton } from '../../notifications';
@@ -22,30 +22,39 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
   function shortcut(): ReactNode {
     if (awaitsCheckIn(booking)) {
       return (
-        <IconButton
-          icon="qr"
-          label={t('booking.list.checkInTo', { name })}
+        <Button
+          compact
+          label={t('booking.detail.checkIn')}
+          spokenLabel={t('booking.list.checkInTo', { name })}
           onPress={() => nav.go('CheckInCode', { bookingId })}
         />
       );
     }
     if (status !== 'attended' || booking.reviewed) return undefined;
     return (
-      <IconButton
-        icon="star"
-        label={t('booking.list.reviewOf', { name })}
+      <Button
+        compact
+        label={t('booking.list.review')}
+        spokenLabel={t('booking.list.reviewOf', { name })}
         onPress={() => nav.go('Review', { bookingId })}
       />
     );
   }
 
+  // A phone has room for the button or the pill, so the status then joins the facts.
+  const action = shortcut();
+  const pill = bookingPill(status);
   return (
     <Row
       title={name}
       colour={colour}
-      facts={[formatTimeRange(session.startTime, session.endTime), facility.name, session.instructor?.name]}
-      pill={bookingPill(status)}
-      action={shortcut()}
+      facts={[
+        formatTimeRange(session.startTime, session.endTime),
+        facility.name,
+        action ? pill.label : session.instructor?.name,
+      ]}
+      pill={action ? undefined : pill}
+      action={action}
       onPress={() => nav.go('BookingDetail', { bookingId })}
     />
   );

@@ -87,6 +87,7 @@ export function CheckoutForm({ goods, quote, pay }: { goods: Goods; quote: Quote
   const bill = billOf(quote, couponId, mileage);
   const earned = mileageEarned(bill.total, quote.mileageRatePct);
   const mustUseDesk = bill.total > 0 && !quote.canPayInApp;
+  const isFinal = quote.slot?.canStillCancel === false;
   const usablePassId = quote.slot?.usablePassId;
 
   return (
@@ -104,8 +105,8 @@ export function CheckoutForm({ goods, quote, pay }: { goods: Goods; quote: Quote
         mustUseDesk ? (
           <BuyAtDeskNotice facilityId={facility.id} />
         ) : (
-          <Text variant="small" color="muted" align="center">
-            {t('booking.checkout.accepting')}
+          <Text variant="small" color={isFinal ? 'warning' : 'muted'} align="center">
+            {t(isFinal ? 'booking.checkout.acceptingFinal' : 'booking.checkout.accepting')}
           </Text>
         )
       }

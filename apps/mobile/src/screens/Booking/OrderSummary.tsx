@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Quote } from '../../api/checkout';
-import { Fact, IconTile, Panel, Row } from '../../components';
+import { Fact, IconTile, Panel, Row, Text } from '../../components';
 import { formatDayRange, formatRelativeDay, formatTimeRange, nameOf } from '../../locales';
 
 /** What is being bought: a slot, or a pass with what it gives. */
@@ -18,8 +18,11 @@ export function OrderSummary({ quote }: { quote: Quote }): ReactNode {
           formatTimeRange(slot.startTime, slot.endTime),
           slot.instructor?.name,
         ]}
-        pill={{ label: nameOf('passKind', 'oneTime'), tone: 'accent' }}
-      />
+      >
+        <Text variant="label" color="accent">
+          {nameOf('passKind', 'oneTime')}
+        </Text>
+      </Row>
     );
   }
   return (

@@ -15,8 +15,12 @@ export interface PickedSlot {
   endTime: ClockTime;
 }
 
+/** A full class is worth showing. Someone else's lesson or court is not. */
 export const entriesOf = ({ day, sessions, free }: DaySlots): SlotEntry[] =>
-  [...sessions, ...free].map((slot) => ({ ...slot, day }));
+  [
+    ...sessions.filter(({ seatsLeft, classType }) => seatsLeft > 0 || classType.kind === 'group'),
+    ...free,
+  ].map((slot) => ({ ...slot, day }));
 
 export const keyOfEntry = (entry: SlotEntry): string =>
   'sessionId' in entry ? entry.sessionId : `${entry.day} ${entry.classType.id} ${entry.instructor?.id}`;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useMembership, useMembershipHistory, type Membership } from '../../api/memberships';
 import { Button, Dialog, ListPage, Missing, Page, Panel, PanelRow } from '../../components';
 import { usableData } from '../../components/states';
-import { formatDayRange, formatRelativeDay } from '../../locales';
+import { formatDayRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { Terms } from '../Booking/Terms';
-import { HistoryRow } from './HistoryRow';
+import { historyList } from './historyList';
 import { canBookWith } from './passFacts';
 import { PassSummary } from './PassSummary';
 
@@ -68,30 +68,23 @@ export function MembershipDetailScreen({ membershipId }: ScreenProps<'Membership
         </>
       }
       query={history}
-      keyOf={(entry) => `${entry.type} ${entry.id}`}
-      sectionOf={(entry) => formatRelativeDay(entry.day, pass.today)}
-      renderItem={(entry) => (
-        <HistoryRow
-          entry={entry}
-          currency={pass.currency}
-          onPress={
-            entry.type === 'booking' ? () => nav.go('BookingDetail', { bookingId: entry.id }) : undefined
-          }
-        />
-      )}
-      empty={{
-        icon: 'history',
-        title: t('memberships.history.none'),
-        message: t('memberships.history.noneHint'),
-      }}
+      {...historyList(pass, 'booking', (bookingId) => nav.go('BookingDetail', { bookingId }))}
       footer={
-        canBookWith(pass) && (
+        canBookWith(pass) ? (
           <Button
             kind="main"
             icon="booking"
             label={t('memberships.bookClass')}
             onPress={() => nav.go('BookClass', { membershipId })}
           />
+        ) : (
+          pass.kind !== 'oneTime' && (
+            <Button
+              icon="membership"
+              label={t('booking.bookClass.buyAnother')}
+              onPress={() => nav.go('FacilityDetail', { facilityId: pass.facilityId })}
+            />
+          )
         )
       }
     />

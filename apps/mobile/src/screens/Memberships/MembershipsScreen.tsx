@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUpcomingBookings } from '../../api/bookings';
 import { useBenefits, useMemberships, type Membership } from '../../api/memberships';
 import { Button, ListPage, Progress, Row, Stack, Text } from '../../components';
 import { formatDay } from '../../locales';
@@ -59,10 +60,14 @@ export function MembershipsScreen(): ReactNode {
   const nav = useNav();
   const query = useMemberships();
   const benefits = useBenefits().data;
+  const upcoming = useUpcomingBookings().data;
+  const isCurrent = (pass: Membership): boolean =>
+    isValid(pass) &&
+    (pass.remainingSessions !== 0 || !!upcoming?.some((booking) => booking.pass.id === pass.id));
   // What can be booked with comes first, so that a used-up pass never hides a new one.
-  const passes =
-    query.data && [...query.data].sort((a, b) => Number(canBookWith(b)) - Number(canBookWith(a)));
-  const lastCurrent = passes?.filter(isValid).at(-1);
+  const rank = (pass: Membership): number => Number(canBookWith(pass)) + Number(isCurrent(pass));
+  const passes = query.data && [...query.data].sort((a, b) => rank(b) - rank(a));
+  const lastCurrent = passes?.filter(isCurrent).at(-1);
   const allBenefits = benefits?.map((held) => <BenefitsSection key={held.memberId} benefits={held} />);
 
   return (
@@ -70,10 +75,15 @@ export function MembershipsScreen(): ReactNode {
       quiet
       title={t('memberships.title')}
       actions={<InboxButton />}
-      top={<SavedCopyNotice query={query} />}
+      top={
+        <>
+          <SavedCopyNotice query={query} />
+          {!lastCurrent && allBenefits}
+        </>
+      }
       query={{ ...query, data: passes }}
       keyOf={(pass) => pass.id}
-      sectionOf={(pass) => t(isValid(pass) ? 'memberships.current' : 'memberships.ended')}
+      sectionOf={(pass) => t(isCurrent(pass) ? 'memberships.current' : 'memberships.ended')}
       renderItem={(pass) => (
         <>
           <MembershipCard pass={pass} />
@@ -90,8 +100,6 @@ export function MembershipsScreen(): ReactNode {
           onPress: () => nav.go('Discover'),
         },
       }}
-    >
-      {!lastCurrent && allBenefits}
-    </ListPage>
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { studioForTest } from '../../testing/forTest';
 import { freeSlot, givenShop, outcomes } from '../bookings/testing/shop';
+import { checkout } from './checkout';
 
 async function given(options?) {
   const studio = await studioForTest(options);
@@ -167,4 +168,12 @@ test('a key sent again gives the same receipt, and cannot buy something else', a
   expect((await shop.buy(buyer, freeSlot(court, '14:00'), order)).body).toEqual(first.body);
   expect(await codeOf(shop.buy(buyer, session, { idempotencyKey: 'the-same-key' }))).toBe('keyReused');
   expect(payments.taken).toBe(30_000);
+});
+
+test('a checkout that is overtaken by the account’s deletion writes no name back', async () => {
+  const { shop, buyer, context } = await given();
+  await buyer.delete('/me');
+  const order = { passTypeId: shop.tenPass.id, name: 'Ara Kim', idempotencyKey: 'already-on-its-way' };
+  await expect(checkout(context, buyer.userId, order)).rejects.toMatchObject({ code: 'signInRequired' });
+  expect(await shop.rows('members')).toEqual([]);
 });

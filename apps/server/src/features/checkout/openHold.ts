@@ -11,6 +11,8 @@ import { takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import { changeProfile } from '../account/profile';
+import { getUser } from '../account/repository';
+import { signInRequired } from '../auth/access';
 import { claimSeat } from '../bookings/claimSeat';
 import { findSession } from '../bookings/seatRepository';
 import type { Facility } from '../facilities/facility';
@@ -72,6 +74,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     const passType = await getPassTypeById(tx, passTypeId);
     const facility = await lockFacilityForSlot(tx, passType.facilityId, slot);
     await takeLocks(tx, { people: [userId] });
+    if ((await getUser(tx, userId)).deletedAt !== null) throw signInRequired();
     const repeated = await findRepeated(tx, userId, idempotencyKey, orderHash);
     if (repeated) return { paymentId: repeated, isRepeat: true };
     assertOnSale(facility, passType, slot);

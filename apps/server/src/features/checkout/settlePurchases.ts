@@ -13,13 +13,16 @@ export const FIRST_RECHECK_MS = 5000;
 /** A request that the payment service has not seen by then never reached it. */
 const LOST_AFTER = DAY;
 
+/** Attempts grow further apart, so this many take years. */
+const MOST_REFUND_ATTEMPTS = 100;
+
 /** A reference moves money once at most, so a new one is used only after the last has clearly failed. */
 async function giveMoneyBack(
   payments: PaymentService,
   timeoutMs: number,
   { id, amount }: Payment,
 ): Promise<boolean> {
-  for (let attempt = 1; ; attempt += 1) {
+  for (let attempt = 1; attempt <= MOST_REFUND_ATTEMPTS; attempt += 1) {
     const reference = `${id}-back-${attempt}`;
     const known = await outcomeWithin(timeoutMs, () => payments.lookup(reference));
     if (known?.status === 'failed') continue;
@@ -27,6 +30,7 @@ async function giveMoneyBack(
       known ?? (await outcomeWithin(timeoutMs, () => payments.refund(id, { reference, amount })));
     return outcome.status === 'paid';
   }
+  return false;
 }
 
 /** What to record about a purchase that issued nothing, or undefined while that is still in doubt. */
