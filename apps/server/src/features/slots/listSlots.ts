@@ -7,7 +7,7 @@ import { iso } from '../../http/fields';
 import type { Facility } from '../facilities/facility';
 import { freeTimesOf, resourcesOf } from './freeTime';
 import { readTimetable } from './repository';
-import type { ClassType, Timetable } from './repository';
+import type { ClassType, Occupant, Timetable } from './repository';
 import type { DaySlots } from './schemas';
 
 export interface SlotFilter {
@@ -45,6 +45,13 @@ function timeWriter(timeZone: string): (span: Span) => Time {
   };
 }
 
+export const occupantsDuring = ({ occupants }: Timetable, span: Span): Occupant[] =>
+  occupants.filter((session) => overlaps(session, span));
+
+/** A session is offered on the day that it starts, until it starts, unless it is someone's own slot. */
+export const isOffered = ({ onDemand, startsAt }: Occupant, day: Span, now: Instant): boolean =>
+  !onDemand && startsAt > now && startsAt >= day.startsAt;
+
 /** Each day's sessions that have not started, full ones too, and its free space and private lessons. */
 export function slotsIn(
   timetable: Timetable,
@@ -77,11 +84,10 @@ export function slotsIn(
 
   return days.map((day) => {
     const span = spanOfDays(day, day, timeZone);
-    const occupants = timetable.occupants.filter((session) => overlaps(session, span));
+    const occupants = occupantsDuring(timetable, span);
     const sessions = occupants.flatMap((session) => {
       const offered = offer(session.classTypeId, session.instructorId);
-      if (!offered || session.onDemand || session.startsAt <= now || session.startsAt < span.startsAt)
-        return [];
+      if (!offered || !isOffered(session, span, now)) return [];
       return {
         sessionId: session.id,
         seatsLeft: session.capacity - session.bookedCount,

@@ -5,18 +5,14 @@ import { z } from 'zod';
 import { day, id } from '../../http/fields';
 import { route } from '../../http/route';
 import { getFacility } from '../facilities/facility';
-import { answerFromSlots } from './rememberedSlots';
+import { slotsIn } from './listSlots';
+import { answerFromTimetable } from './rememberedSlots';
 import { publicDaySlots, slotDays } from './schemas';
-import type { DaySlots } from './schemas';
+import { slotDaysIn } from './slotDays';
 
 const LONGEST_RANGE_DAYS = 42;
 
 const narrowing = { instructorId: id.optional(), classTypeId: id.optional() };
-
-function dotsOf({ day, sessions, free }: DaySlots): z.infer<typeof slotDays>['days'][number] {
-  const open = [...sessions.filter((session) => session.seatsLeft > 0), ...free];
-  return { day, colours: [...new Set(open.map((slot) => slot.classType.colour))] };
-}
 
 export const slotRoutes = [
   route({
@@ -39,11 +35,11 @@ export const slotRoutes = [
       };
       const shop = { today, currency: facility.currency, canPayInApp: payments !== null };
       const request = { facility, filter, now, name: `day ${shop.canPayInApp}` };
-      return answerFromSlots(database.db, request, ([slots]) => ({
+      return answerFromTimetable(database.db, request, (timetable) => ({
         day,
         sessions: [],
         free: [],
-        ...slots,
+        ...slotsIn(timetable, facility, filter, now)[0],
         ...shop,
       }));
     },
@@ -62,10 +58,11 @@ export const slotRoutes = [
       }
       const facility = await getFacility(database.db, params.facilityId);
       const now = clock.now();
-      return answerFromSlots(database.db, { facility, filter: query, now, name: 'dots' }, (days) => ({
-        today: dayAt(now, facility.timeZone),
-        days: days.map(dotsOf).filter(({ colours }) => colours.length > 0),
-      }));
+      const today = dayAt(now, facility.timeZone);
+      const filter = { ...query, from: query.from < today ? today : query.from };
+      return answerFromTimetable(database.db, { facility, filter, now, name: 'dots' }, (timetable) =>
+        slotDaysIn(timetable, facility, filter, now),
+      );
     },
   }),
 ];

@@ -45,7 +45,7 @@ test('a day lists the sessions that have not started, with their seats and cheap
 
 test('a day that was listed a moment ago shows every change since, and the passing of time', async () => {
   const { shop, slots, db, clock } = await given();
-  const session = await shop.session(shop.yoga);
+  const session = await shop.session(shop.yoga, { time: '10:07' });
   const listed = async () => (await slots()).sessions;
   expect(await listed()).toEqual(await listed());
 
@@ -54,7 +54,7 @@ test('a day that was listed a moment ago shows every change since, and the passi
   await db.updateTable('passTypes').set({ price: 7000 }).execute();
   expect(await listed()).toMatchObject([{ ticket: { price: 7000 } }]);
   await db.updateTable('facilities').set({ timeZone: 'Asia/Bangkok' }).execute();
-  expect(await listed()).toMatchObject([{ startTime: '08:00' }]);
+  expect(await listed()).toMatchObject([{ startTime: '08:07' }]);
   clock.set(session.startsAt - 1);
   expect(await slots()).toMatchObject({ today: '2026-09-16', sessions: [{ sessionId: session.id }] });
   clock.advance(1);
@@ -119,6 +119,12 @@ describe('a private lesson', () => {
     expect((await member.book(freeSlot(lesson, '21:00'))).body.code).toBe('slotNotOffered');
     expect((await member.book(freeSlot(lesson, '21:00', mina))).status).toBe(201);
     expect(await starts()).toEqual(['19:00']);
+
+    const dots = async () =>
+      (await member.get(`${shop.path}/slot-days?from=2026-09-01&to=2026-09-20&instructorId=${mina.id}`)).days;
+    expect(await dots()).toEqual([{ day: '2026-09-16', colours: ['pink'] }]);
+    await member.book(freeSlot(lesson, '19:00', mina));
+    expect(await dots()).toEqual([]);
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { BOOK_CLASS_DAYS, whyPassCannotBook } from '@facility/domain/booking';
-import { addDays } from '@facility/domain/calendar';
+import { addDays, daysFrom } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
@@ -32,26 +32,14 @@ export async function listPassSlots(
   const classTypeIds = pass.allowedClassTypeIds;
   const days: DaySlots[] = [];
   let slots = 0;
-  // A few days at a time, so that a busy facility's first page does not read its whole fortnight.
-  for (
-    let from = after && after >= first ? addDays(after, 1) : first, step = 1;
-    from <= last;
-    from = addDays(from, step), step *= 3
-  ) {
-    const end = addDays(from, step - 1);
-    for (const listed of await listSlots(
-      db,
-      facility,
-      { from, to: end < last ? end : last, classTypeIds },
-      now,
-    )) {
-      const count = listed.sessions.length + listed.free.length;
-      if (count === 0 || whyPassCannotBook(pass, { classTypeId: classTypeIds[0] ?? '', day: listed.day }))
-        continue;
-      if (slots >= limit) return toPage([...days, listed], days.length, (shown) => shown.day);
-      days.push(listed);
-      slots += count;
-    }
+  // Day by day, so that a busy facility's first page does not read its whole fortnight.
+  for (const date of daysFrom(after && after >= first ? addDays(after, 1) : first, last)) {
+    if (!classTypeIds.some((classTypeId) => !whyPassCannotBook(pass, { classTypeId, day: date }))) continue;
+    const [listed] = await listSlots(db, facility, { from: date, to: date, classTypeIds }, now);
+    if (!listed || listed.sessions.length + listed.free.length === 0) continue;
+    if (slots >= limit) return toPage([...days, listed], days.length, (shown) => shown.day);
+    days.push(listed);
+    slots += listed.sessions.length + listed.free.length;
   }
   return { items: days, nextCursor: null };
 }
