@@ -21,7 +21,7 @@ export const booking = {
     seeAll: 'See all slots',
     buyAtDesk: 'This facility takes no payments in the app. Buy at the desk, or ask them.',
     inquire: 'Inquire',
-    holdsPass: 'You hold {{name}} here.',
+    holdsPass: 'You have a pass here: {{name}}.',
     usePass: 'Book with it',
   },
   checkout: {
