@@ -26,65 +26,37 @@ export const visibleAt = (facilityId: string): Expression<SqlBool> =>
 /** A condition on `members`. It agrees with `memberStatus`. */
 export function matchesFilter(filter: MemberFilter, facility: Place, now: Instant): Expression<SqlBool> {
   const today = dayAt(now, facility.timeZone);
-  const horizon = addDays(today, EXPIRING_WITHIN_DAYS);
-  const ownPasses = eb
-    .selectFrom('memberships')
-    .select('memberships.endsOn')
-    .whereRef('memberships.memberId', '=', 'members.id');
-  const ownValid = ownPasses
-    .where('memberships.state', '=', 'active')
-    .where('memberships.endsOn', '>=', today);
+  const livePasses = eb.selectFrom('memberships').where('memberships.state', '=', 'active');
+  const ownPasses = livePasses.select('memberships.id').whereRef('memberships.memberId', '=', 'members.id');
   const frozenToday = eb
     .selectFrom('freezes')
+    .select('freezes.membershipId')
     .where('freezes.endsOn', '>=', today)
     .where('freezes.startsOn', '<=', today);
-  const hasUsable = eb.exists(
-    ownValid.where('memberships.id', 'not in', frozenToday.select('freezes.membershipId')),
+  const holdsFrozen = eb(
+    'members.id',
+    'in',
+    livePasses.select('memberships.memberId').where('memberships.id', 'in', frozenToday),
   );
-  const hasHeld = eb.exists(ownPasses.where('memberships.state', '<>', 'voided'));
+  const holdsUnfrozen = eb.exists(
+    ownPasses.where('memberships.endsOn', '>=', today).where('memberships.id', 'not in', frozenToday),
+  );
+  // CASE fixes the order, so that only the few members with a frozen pass have their passes read.
+  const isFrozen = eb.case().when(holdsFrozen).then(eb.not(holdsUnfrozen)).else(eb.lit(false)).end();
 
   switch (filter) {
     case 'active':
-      return hasUsable;
+      return eb.and([eb('members.passesEndOn', '>=', today), eb.not(isFrozen)]);
     case 'frozen':
-      return eb.and([
-        eb(
-          'members.id',
-          'in',
-          frozenToday
-            .innerJoin('memberships', 'memberships.id', 'freezes.membershipId')
-            .select('memberships.memberId')
-            .where('memberships.state', '=', 'active'),
-        ),
-        eb.not(hasUsable),
-      ]);
+      return isFrozen;
     case 'expired':
-      return eb.and([eb.not(eb.exists(ownValid)), hasHeld]);
+      return eb('members.passesEndOn', '<', today);
     case 'noPass':
-      return eb.not(hasHeld);
+      return eb('members.passesEndOn', 'is', null);
     case 'new':
       return eb('members.joinedAt', '>=', now - NEW_FOR_DAYS * DAY);
     case 'expiring':
-      // Someone who has already renewed is not about to lapse, and a ticket is no membership to renew.
-      return eb.and([
-        eb(
-          'members.id',
-          'in',
-          eb
-            .selectFrom('memberships')
-            .select('memberships.memberId')
-            .where('memberships.facilityId', '=', facility.id)
-            .where('memberships.endsOn', '>=', today)
-            .where('memberships.endsOn', '<=', horizon)
-            .where('memberships.state', '=', 'active')
-            .where('memberships.kind', '<>', 'oneTime'),
-        ),
-        eb.not(
-          eb.exists(
-            ownValid.where('memberships.endsOn', '>', horizon).where('memberships.kind', '<>', 'oneTime'),
-          ),
-        ),
-      ]);
+      return eb.between('members.renewBy', today, addDays(today, EXPIRING_WITHIN_DAYS));
   }
 }
 

@@ -1,5 +1,24 @@
 import type { Statement } from '../statement';
 
+const REFRESH_PASSES_END = `update members set ("passesEndOn", "renewBy") = (
+    select max(case when state = 'active' then "endsOn" else '' end),
+      max(case when state = 'active' and kind <> 'oneTime' then "endsOn" end)
+    from memberships where "memberId" = new."memberId" and state <> 'voided'
+  ) where id = new."memberId"`;
+
+const keepPassesEndInStep: Statement = {
+  sqlite: [
+    `create trigger pass_added after insert on memberships begin ${REFRESH_PASSES_END}; end`,
+    `create trigger pass_altered after update of state, "endsOn" on memberships begin ${REFRESH_PASSES_END}; end`,
+  ],
+  postgres: [
+    `create function refresh_passes_end() returns trigger language plpgsql
+      as $$ begin ${REFRESH_PASSES_END}; return null; end $$`,
+    `create trigger pass_written after insert or update of state, "endsOn" on memberships
+      for each row execute function refresh_passes_end()`,
+  ],
+};
+
 export const members: Statement[] = [
   `create table levels (
     id text primary key,
@@ -25,12 +44,16 @@ export const members: Statement[] = [
     mileage bigint not null default 0,
     listed integer not null default 1,
     "joinedAt" bigint,
+    "passesEndOn" text,
+    "renewBy" text,
     "createdAt" bigint not null,
     "deletedAt" bigint,
     unique (contact, "facilityId")
   )`,
   `create index members_by_user on members ("userId", "facilityId")`,
-  `create index members_by_name on members ("facilityId", "searchName", id)`,
+  // Holds every column that the list searches or filters on, so that a scan reads no rows.
+  `create index members_by_name
+    on members ("facilityId", "searchName", id, listed, "deletedAt", phone, contact, "levelId", "passesEndOn", "renewBy")`,
   `create index members_by_last4 on members ("facilityId", "phoneLast4")`,
   `create index members_by_joining on members ("facilityId", "joinedAt")`,
   // "purchaseId" has no foreign key because payments point here, and a cycle would leave no order to insert in.
@@ -68,6 +91,7 @@ export const members: Statement[] = [
   `create index memberships_by_purchase on memberships ("purchaseId")`,
   `create unique index memberships_by_key on memberships ("facilityId", "idempotencyKey")
     where "idempotencyKey" is not null`,
+  keepPassesEndInStep,
   `create table freezes (
     id text primary key,
     "membershipId" text not null references memberships (id),
@@ -77,4 +101,5 @@ export const members: Statement[] = [
     check ("startsOn" <= "endsOn")
   )`,
   `create index freezes_by_membership on freezes ("membershipId")`,
+  `create index freezes_by_end on freezes ("endsOn", "startsOn", "membershipId")`,
 ];
