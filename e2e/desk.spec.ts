@@ -189,6 +189,11 @@ test('the desk sets up a level, gives its benefits and carries a pass over', asy
   await button('Save').click();
   await expect(text('₩5,000')).toBeVisible();
 
+  await button('Mileage history').click();
+  await expect(text('Birthday')).toBeVisible();
+  await check('mileage');
+  await button('Back').click();
+
   await button('Carry over a pass').click();
   await choose('Pass: Choose', 'Yoga 20');
   await field('Sessions left').fill('12');
@@ -198,4 +203,25 @@ test('the desk sets up a level, gives its benefits and carries a pass over', asy
   await button('Carry over').click();
   await expect(button(/Yoga 20.*12 of 20 sessions left/)).toBeVisible();
   expect(await income()).toBe(200_000);
+});
+
+test('the desk edits a member and their weekly availability', async ({ app, page, studio }) => {
+  const { owner, member } = await givenDesk(studio);
+  const { button, field, text, check } = controls(page);
+  await app.open(`/app/members/${member.id}`, owner);
+  await button('Edit member').click();
+  await field('Name').fill('김민정');
+  await field('Phone or e-mail').fill('Minjung@Example.com');
+  await expect(field('Phone for the kiosk')).toHaveValue('+82 10 1234 5678');
+  await check('edit');
+  await button('Save').click();
+  await expect(page.getByRole('heading', { name: '김민정' })).toBeVisible();
+  await expect(text('minjung@example.com')).toBeVisible();
+  await expect(text('+82 10 1234 5678')).toBeVisible();
+
+  await button('Weekly availability').click();
+  await button(/Add.*Monday/).click();
+  await check('availability');
+  await button('Save').click();
+  await expect(button(/Weekly availability.*1 time/)).toBeVisible();
 });

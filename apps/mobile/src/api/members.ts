@@ -36,8 +36,11 @@ export function useMemberNames(search: string): PagedQuery<MemberName> {
 
 export function useMember(memberId: string): Query<Member> {
   const { facilityId } = useFacility();
-  return useApiQuery(['member', facilityId, memberId], () =>
-    api.GET(MEMBER, { params: { path: { facilityId, memberId } } }),
+  return useApiQuery(
+    ['member', facilityId, memberId],
+    () => api.GET(MEMBER, { params: { path: { facilityId, memberId } } }),
+    // A member can book or cancel on their phone while the desk has them open.
+    { refetchInterval: 15_000 },
   );
 }
 

@@ -139,6 +139,7 @@ export const members = {
   },
   refund: {
     action: 'Refund',
+    more: 'Refund more',
     title: 'Refund pass',
     help: 'Future bookings count as unused. For a period pass, today counts as used and frozen days do not.\nThe fee is the one that the pass was sold with. A refund is dated today, even when its sale is in a locked month.',
     amount: 'Amount to refund',

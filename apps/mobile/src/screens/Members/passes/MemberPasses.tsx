@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Member } from '../../../api/members';
 import { Button, Panel, PanelRow, Pill, Section, Stack } from '../../../components';
-import { formatDayRange, joinFacts } from '../../../locales';
+import { formatDayRange } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { space } from '../../../theme';
 import { balanceOf, isValid, passPill } from '../../Memberships/passFacts';
@@ -12,10 +12,11 @@ const EARLIER_SHOWN = 3;
 
 function PassLine({ pass }: { pass: Member['memberships'][number] }): ReactNode {
   const nav = useNav();
+  const days = formatDayRange(pass.startsOn, pass.endsOn);
   return (
     <PanelRow
       label={pass.name}
-      detail={joinFacts([isValid(pass) && balanceOf(pass), formatDayRange(pass.startsOn, pass.endsOn)])}
+      detail={isValid(pass) ? `${balanceOf(pass)}\n${days}` : days}
       value={<Pill {...passPill(pass)} />}
       onPress={() => nav.go('PassDetail', { membershipId: pass.id })}
     />

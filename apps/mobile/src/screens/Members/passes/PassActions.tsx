@@ -46,9 +46,13 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
   const refundable = unended || (pass.status === 'refunded' && pass.refundedValue < pass.value);
   if (!refundable) return null;
   const button = (kind: 'freeze' | 'change' | 'transfer' | 'refund', icon: IconName, onPress: () => void) => {
-    const action = t(`members.${kind}.action`);
+    const action = t(unended ? `members.${kind}.action` : 'members.refund.more');
     const spokenLabel = t('members.pass.actionOn', { action, name });
-    return <Button grow icon={icon} label={action} spokenLabel={spokenLabel} onPress={onPress} />;
+    return (
+      <Stack grow>
+        <Button icon={icon} label={action} spokenLabel={spokenLabel} onPress={onPress} />
+      </Stack>
+    );
   };
   return (
     <Stack gap="sm">
