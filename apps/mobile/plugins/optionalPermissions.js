@@ -1,5 +1,5 @@
 // Declares the camera, foreground location and notifications, and strips what their plugins add besides.
-const { AndroidConfig, withPlugins } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
 
 const CAMERA_USE = 'The front-desk kiosk uses the camera to scan check-in codes. No picture is kept.';
 const LOCATION_USE =
@@ -15,6 +15,20 @@ const UNUSED_ON_ANDROID = [
   'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
+
+// Google Play takes these permissions to mean that the hardware is required, and hides the app without it.
+const OPTIONAL_HARDWARE = ['camera', 'camera.autofocus', 'location', 'location.gps', 'location.network'];
+
+const withOptionalHardware = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const names = OPTIONAL_HARDWARE.map((name) => `android.hardware.${name}`);
+    const { manifest } = mod.modResults;
+    manifest['uses-feature'] = [
+      ...(manifest['uses-feature'] ?? []).filter((feature) => !names.includes(feature.$['android:name'])),
+      ...names.map((name) => ({ $: { 'android:name': name, 'android:required': 'false' } })),
+    ];
+    return mod;
+  });
 
 /** @type {import('expo/config-plugins').ConfigPlugin} */
 module.exports = function withOptionalPermissions(config) {
@@ -42,5 +56,6 @@ module.exports = function withOptionalPermissions(config) {
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_ON_ANDROID],
+    withOptionalHardware,
   ]);
 };

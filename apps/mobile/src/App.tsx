@@ -13,6 +13,7 @@ import { queryClient } from './api/queryClient';
 import { PromptHost } from './components/dialogs/PromptHost';
 import { KeyboardProvider } from './components/keyboard';
 import { Entrance } from './navigation/Entrance';
+import { ReminderHost } from './notifications/ReminderHost';
 import { Themed } from './theme/Themed';
 
 void SplashScreen.preventAutoHideAsync();
@@ -32,7 +33,9 @@ export function App(): ReactNode {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <Themed>
-            <Entrance>{/* What floats above every signed-in screen goes here. */}</Entrance>
+            <Entrance>
+              <ReminderHost />
+            </Entrance>
             <PromptHost root />
           </Themed>
         </QueryClientProvider>

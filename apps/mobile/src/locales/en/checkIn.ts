@@ -26,6 +26,8 @@ export const checkIn = {
   },
   kiosk: {
     subtitle: 'Front-desk check-in',
+    greeting: 'Here for a class?',
+    window: 'Check in from 30 minutes before it starts.',
     prompt: 'Last 4 digits of your phone number',
     entered: 'Digits entered: {{digits}}',
     scannerInput: 'Keyboard or scanner',

@@ -25,6 +25,21 @@ function Verdict({ ok, title, detail }: { ok: boolean; title: string; detail?: s
   );
 }
 
+/** Holds the answer's place, so that the camera does not jump when one comes. */
+export function Greeting(): ReactNode {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  return (
+    <Inline gap="lg" style={[styles.verdict, { backgroundColor: tones.accent.ground }]}>
+      <Icon name="booking" size={44} color="accent" weight="duotone" />
+      <Stack gap="none" grow>
+        <Text variant="title">{t('checkIn.kiosk.greeting')}</Text>
+        <Text>{t('checkIn.kiosk.window')}</Text>
+      </Stack>
+    </Inline>
+  );
+}
+
 export function DeskAnswer({ answer, desk }: { answer: Answer; desk: Desk }): ReactNode {
   const { t } = useTranslation();
   if (answer.outcome === 'refused') return <Verdict ok={false} title={answer.message} />;

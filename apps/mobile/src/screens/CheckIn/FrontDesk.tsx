@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useIsOnline } from '../../api';
 import { Banner, Columns, IconButton, Page, Panel } from '../../components';
 import { useIsWide } from '../../theme';
 import { CameraPanel } from './CameraPanel';
-import { DeskAnswer } from './DeskAnswer';
+import { DeskAnswer, Greeting } from './DeskAnswer';
 import { KeyCatcher } from './KeyCatcher';
 import { Keypad } from './Keypad';
 import { useDesk } from './useDesk';
@@ -32,7 +33,7 @@ export function FrontDesk({
       subtitle={t('checkIn.kiosk.subtitle')}
       actions={<IconButton icon="lock" color="muted" label={t('checkIn.kiosk.staff')} onPress={onLeave} />}
       // Beside or under the keys and never above them, so that they do not move under the next person's finger.
-      footer={!isWide && answer}
+      footer={!isWide && answer && <ScrollView style={{ maxHeight: 280 }}>{answer}</ScrollView>}
     >
       <Columns
         left={
@@ -42,7 +43,7 @@ export function FrontDesk({
         }
         right={
           <>
-            {isWide && answer}
+            {isWide && (answer || <Greeting />)}
             <CameraPanel onCode={desk.scan} />
           </>
         }

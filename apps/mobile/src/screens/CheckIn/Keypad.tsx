@@ -18,7 +18,7 @@ function Key({
   children?: ReactNode;
 }): ReactNode {
   const { colors } = useTheme();
-  const minHeight = useIsWide() ? 72 : 52;
+  const minHeight = useIsWide() ? 88 : 52;
   return (
     <Tappable
       aria-label={label}

@@ -1,0 +1,191 @@
+import { addDays, DAY, HOUR, MINUTE } from '@facility/domain/calendar';
+import { act, screen } from '@testing-library/react-native';
+import { queryClient } from '../api';
+import { signOut } from '../api/account';
+import { deviceToday } from '../locales';
+import { DENIED, fakePhone, GRANTED } from '../permissions/testing/fakePhone';
+import {
+  answerWith,
+  elapse,
+  launch,
+  openApp,
+  press,
+  requestsTo,
+  see,
+  settle,
+} from '../permissions/testing/openApp';
+import { setSwitch } from '../permissions/switches';
+import { deriveReminders } from './deriveReminders';
+import { reconcile } from './reconcile';
+import { systemPush } from './systemPush';
+
+// What these screens show is tested with them. Here it matters only that they open.
+jest.mock('../screens/Booking/BookingDetailScreen', () => ({
+  BookingDetailScreen: ({ bookingId }) => {
+    const { Page } = require('../components');
+    return <Page title={`Booking ${bookingId}`} />;
+  },
+}));
+
+const NOW = new Date('2026-09-15T09:00:00').getTime();
+
+const booking = (id, startsIn, status = 'reserved') => ({
+  id,
+  status,
+  facility: { name: 'Han River', today: '2026-09-15' },
+  session: {
+    startsAt: new Date(NOW + startsIn).toISOString(),
+    day: '2026-09-15',
+    startTime: '18:30',
+    classType: { name: `Class ${id}` },
+  },
+});
+const pass = (daysLeft, more = {}) => ({
+  ...{ id: 'pass', name: '10 sessions', facilityName: 'Han River', kind: 'sessions', status: 'active' },
+  ...{ remainingSessions: 3, endsOn: addDays(deviceToday(), daysLeft), ...more },
+});
+const listOf = (...items) => ({ items, nextCursor: null });
+const minutesAhead = (phone) =>
+  [...phone.scheduled.values()].map(({ trigger }) => (trigger.timestamp - NOW) / MINUTE);
+
+async function refetch() {
+  await act(() => queryClient.invalidateQueries());
+  await settle();
+}
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+
+test('reminders are for reserved classes, and for passes with something left seven days before their end', () => {
+  const bookings = ['reserved', 'cancelled', 'attended', 'noShow'].map((status) =>
+    booking(status, DAY, status),
+  );
+  const spent = [
+    { kind: 'oneTime' },
+    { remainingSessions: 0 },
+    { status: 'refunded' },
+    { status: 'expired' },
+  ];
+  expect(deriveReminders(bookings, [pass(9), ...spent.map((more) => pass(9, more))], 30)).toMatchObject([
+    { title: 'Class reserved at 18:30', dueAt: NOW + DAY - 30 * MINUTE, target: { bookingId: 'reserved' } },
+    { title: '10 sessions ends on Sep 24', body: '3 sessions left · Han River', dueAt: NOW + 2 * DAY + HOUR },
+  ]);
+});
+
+test('the system’s list follows a grant, a booking, a change, the lead time, a cancellation and sign-out', async () => {
+  const phone = fakePhone();
+  phone.replies.notifications = GRANTED;
+  const server = answerWith({ '/me/bookings': listOf(booking('a', 3 * HOUR)) });
+  await openApp('/app/reminders');
+  expect([minutesAhead(phone), phone.requests()]).toEqual([[], []]);
+
+  await press('Remind me');
+  expect(minutesAhead(phone)).toEqual([120]);
+  server['/me/bookings'] = listOf(booking('a', 4 * HOUR), booking('b', 6 * HOUR));
+  await refetch();
+  expect(minutesAhead(phone)).toEqual([180, 300]);
+  await press('15 min', 'radio');
+  expect(minutesAhead(phone)).toEqual([225, 345]);
+
+  phone.schedule.mockClear();
+  server['/me/bookings'] = listOf(booking('b', 6 * HOUR));
+  await refetch();
+  expect(minutesAhead(phone)).toEqual([345]);
+  expect(phone.schedule).not.toHaveBeenCalled();
+
+  phone.dismissAll.mockClear();
+  await act(signOut);
+  await settle();
+  expect(minutesAhead(phone)).toEqual([]);
+  expect(phone.dismissAll).toHaveBeenCalled();
+});
+
+test('our own switch takes the notifications back, and leaves the reminder in the app', async () => {
+  const phone = fakePhone({ notifications: GRANTED });
+  answerWith({ '/me/bookings': listOf(booking('a', HOUR + MINUTE)) });
+  await openApp('/app/discover');
+  expect(minutesAhead(phone)).toEqual([1]);
+  await act(async () => setSwitch('notifications', false));
+  await elapse(MINUTE + 15_000);
+  expect(minutesAhead(phone)).toEqual([]);
+  await see('Class a at 18:30');
+});
+
+test('only the soonest 60 are scheduled, and the return to the foreground refills them', async () => {
+  const phone = fakePhone({ notifications: GRANTED });
+  const hours = Array.from({ length: 80 }, (_, index) => 81 - index);
+  answerWith({ '/me/bookings': listOf(...hours.map((hour) => booking(`h${hour}`, hour * HOUR))) });
+  await openApp('/app/discover');
+  expect([phone.scheduled.size, Math.max(...minutesAhead(phone)) / 60]).toEqual([60, 60]);
+
+  await phone.visitSettings(() => jest.setSystemTime(NOW + 10.5 * HOUR));
+  await settle();
+  expect([phone.scheduled.size, Math.max(...minutesAhead(phone)) / 60]).toEqual([60, 70]);
+});
+
+test('a reminder whose time has passed is left out, and shown in the app', async () => {
+  const phone = fakePhone({ notifications: GRANTED });
+  answerWith({ '/me/bookings': listOf(booking('soon', 20 * MINUTE)) });
+  await openApp('/app/discover');
+  await press(/Class soon at 18:30/);
+  expect(phone.schedule).not.toHaveBeenCalled();
+  await see('Booking soon');
+});
+
+test('one notification that the system rejects does not cost the others', async () => {
+  const phone = fakePhone();
+  await reconcile(systemPush, deriveReminders([booking('past', 0), booking('b', 2 * HOUR)], [], 60));
+  expect(minutesAhead(phone)).toEqual([60]);
+});
+
+test('denied and offline: a banner when due, then an unread dot until the inbox is opened', async () => {
+  const phone = fakePhone({ notifications: DENIED });
+  answerWith({ '/me/bookings': listOf(booking('a', HOUR + MINUTE)) });
+  await openApp('/app/discover');
+  fetch.mockRejectedValue(new TypeError('Network request failed'));
+  await refetch();
+  expect(screen.queryByText('Class a at 18:30')).toBeNull();
+
+  await elapse(MINUTE + 15_000);
+  await press('Dismiss reminder');
+  expect(screen.queryByText('Class a at 18:30')).toBeNull();
+  await press('Inbox, with unread messages');
+  expect(screen.getByRole('button', { name: /Class a at 18:30.*New/ })).toBeOnTheScreen();
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
+  expect(phone.requests()).toEqual([]);
+});
+
+test('what the system holds is left alone while the bookings are unknown', async () => {
+  const phone = fakePhone({ notifications: GRANTED });
+  answerWith({ '/me/bookings': listOf(booking('a', 3 * HOUR)) });
+  await openApp('/app/discover');
+  screen.unmount();
+  queryClient.clear();
+  fetch.mockRejectedValue(new TypeError('Network request failed'));
+  await launch();
+  expect(minutesAhead(phone)).toEqual([120]);
+});
+
+test('the tap that launched the app opens its booking, once', async () => {
+  const phone = fakePhone({ notifications: GRANTED });
+  answerWith({ '/me/bookings': listOf(booking('a', 3 * HOUR)) });
+  await openApp('/app/discover');
+  screen.unmount();
+  [phone.launchedBy] = phone.scheduled.values();
+  await launch();
+  await see('Booking a');
+  expect(phone.launchedBy).toBeNull();
+});
+
+test('a facility’s alert lights the dot, and is marked as read in the inbox', async () => {
+  fakePhone();
+  const alert = { id: 'alert', kind: 'sessionCancelled', className: 'Yoga', day: '2026-09-16', unread: true };
+  answerWith({ '/me/alerts': listOf(alert) });
+  await openApp('/app/discover');
+  expect(requestsTo('/me/alerts/read')).toEqual([]);
+  await press('Inbox, with unread messages');
+  await see('Yoga was cancelled');
+  expect(requestsTo('/me/alerts/read')).toMatchObject([
+    [expect.anything(), { body: '{"throughId":"alert"}' }],
+  ]);
+});
