@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import ImagePicker from 'expo-image-picker/build/ExponentImagePicker';
+import ImagePicker from 'expo-image-picker/src/ExponentImagePicker';
 import { Platform } from 'react-native';
 import { useForm } from '../forms';
 import { Themed } from '../theme/Themed';
