@@ -8,6 +8,7 @@ const INSTRUCTOR = '/facilities/{facilityId}/instructors/{instructorId}';
 const LATER_SESSIONS = '/facilities/{facilityId}/instructors/{instructorId}/later-sessions';
 const SHARED_TIMES = '/facilities/{facilityId}/instructors/{instructorId}/shared-times';
 const MANAGERS = '/facilities/{facilityId}/managers';
+const SLOT_BOOKINGS = '/facilities/{facilityId}/slot-bookings';
 
 export type Instructor = Reply<typeof INSTRUCTOR>;
 export type ListedInstructor = ItemOf<typeof INSTRUCTORS>;
@@ -82,4 +83,9 @@ export function useRemoveManager(): Write<string> {
   return useApiMutation((managerId) =>
     api.DELETE(`${MANAGERS}/{managerId}`, { params: { path: { facilityId, managerId } } }),
   );
+}
+
+export function useBookForMember(): Write<Body<typeof SLOT_BOOKINGS>> {
+  const { facilityId } = useFacility();
+  return useApiMutation((body) => api.POST(SLOT_BOOKINGS, { params: { path: { facilityId } }, body }));
 }

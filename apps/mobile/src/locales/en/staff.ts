@@ -31,7 +31,7 @@ export const staff = {
     isYou: 'I teach here myself',
     isYouHint: 'Makes this your own instructor record.',
     hiredOn: 'Hire date',
-    hiredOnHint: 'Pay starts on {{day}}.',
+    hiredOnHint: 'Pay starts on {{day}}. Leave this blank for someone who already works here.',
     hiredOnEdit: 'Private lessons can be booked from this day. Changing it moves no pay rule.',
     pay: 'Pay',
     profile: 'Shown to members',

@@ -6,13 +6,13 @@ import {
   useStaffInstructor,
   type Instructor,
 } from '../../api/staff';
-import { Button, confirm, Missing, Page, toast, toastError } from '../../components';
-import { usableData } from '../../components/states';
+import { Button, confirm, toast, toastError } from '../../components';
 import { ContactField, DateField, FormPage, TextField, useForm } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useViewer } from '../../session';
 import { NewInstructorForm } from './NewInstructorForm';
 import { ProfileFields, type InstructorValues } from './ProfileFields';
+import { WhenLoaded } from './WhenLoaded';
 
 function EditForm({ instructor }: { instructor: Instructor }): ReactNode {
   const { t } = useTranslation();
@@ -74,15 +74,7 @@ function EditForm({ instructor }: { instructor: Instructor }): ReactNode {
 
 function LoadedEditForm({ instructorId }: { instructorId: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useStaffInstructor(instructorId);
-  const instructor = usableData(query);
-  return instructor ? (
-    <EditForm instructor={instructor} />
-  ) : (
-    <Page title={t('staff.form.editTitle')}>
-      <Missing query={query} />
-    </Page>
-  );
+  return <WhenLoaded title={t('staff.form.editTitle')} query={useStaffInstructor(instructorId)}>{(instructor) => <EditForm instructor={instructor} />}</WhenLoaded>;
 }
 
 /** With no id, an operator adds an instructor, and an instructor gets their own profile. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayHistory } from '../../api/payRules';
-import { Button, Loaded, Panel, Section, Stack, Text } from '../../components';
+import { Loaded, Panel, Section, ShowMore, Stack, Text } from '../../components';
 import { formatDay, joinFacts } from '../../locales';
 import { space } from '../../theme';
 
@@ -28,14 +28,7 @@ export function PayHistory({ instructorId }: { instructorId: string }): ReactNod
           )
         }
       </Loaded>
-      {history.hasNextPage && (
-        <Button
-          kind="quiet"
-          label={t('common.showMore')}
-          busy={history.isFetchingNextPage}
-          onPress={history.fetchNextPage}
-        />
-      )}
+      <ShowMore query={history} />
     </Section>
   );
 }

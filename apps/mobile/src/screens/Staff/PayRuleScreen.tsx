@@ -5,7 +5,7 @@ import { isInForce } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEditPayRules, type PayTerms } from '../../api/payRules';
+import { useEditPayRules, usePayTerms, type PayTerms } from '../../api/payRules';
 import { Banner, Columns, Empty, Page, Panel, SectionTitle, Text, toast } from '../../components';
 import { FormPage, useForm } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
@@ -17,7 +17,7 @@ import { RateFields } from './editor/RateFields';
 import { showOn } from './editor/refusals';
 import { formFieldOf, readRuleValues, valuesOf, type RuleValues } from './editor/ruleValues';
 import { idsOf, periodOf, useSentence, useUsualStart, viewedMonth, type SavedStack } from './stacks';
-import { WithPayTerms } from './WithPayTerms';
+import { WhenLoaded } from './WhenLoaded';
 
 type Mode = 'add' | 'change' | 'correct';
 
@@ -136,7 +136,7 @@ export function PayRuleScreen({ instructorId, change, correct, month }: ScreenPr
   const mode: Mode = change ? 'change' : correct ? 'correct' : 'add';
   const title = t(`staff.rule.titles.${mode}`);
   return (
-    <WithPayTerms instructorId={instructorId} title={title}>
+    <WhenLoaded query={usePayTerms(instructorId)} title={title}>
       {(terms) => {
         const stack = readBands(terms.rules).find((each) => idsOf(each).includes(change ?? correct ?? ''));
         return stack || mode === 'add' ? (
@@ -147,6 +147,6 @@ export function PayRuleScreen({ instructorId, change, correct, month }: ScreenPr
           </Page>
         );
       }}
-    </WithPayTerms>
+    </WhenLoaded>
   );
 }

@@ -4,7 +4,7 @@ import type { PayRuleTerms } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEditPayRules, type PayTerms } from '../../api/payRules';
+import { useEditPayRules, usePayTerms, type PayTerms } from '../../api/payRules';
 import { Banner, Panel, toast } from '../../components';
 import { DateField, FormPage, useForm, type Form } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
@@ -13,7 +13,7 @@ import { showOn } from './editor/refusals';
 import { formFieldOf } from './editor/ruleValues';
 import { BLANK_STARTER, StarterFields, useStarterRules, type StarterValues } from './editor/starter';
 import { useUsualStart, viewedMonth } from './stacks';
-import { WithPayTerms } from './WithPayTerms';
+import { WhenLoaded } from './WhenLoaded';
 
 interface TemplateValues extends StarterValues {
   startsOn: Day;
@@ -72,8 +72,8 @@ function TemplateForm({ terms, month }: { terms: PayTerms; month?: string }): Re
 export function PayTemplateScreen({ instructorId, month }: ScreenProps<'PayTemplate'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <WithPayTerms instructorId={instructorId} title={t('staff.starter.title')}>
+    <WhenLoaded query={usePayTerms(instructorId)} title={t('staff.starter.title')}>
       {(terms) => <TemplateForm terms={terms} month={month} />}
-    </WithPayTerms>
+    </WhenLoaded>
   );
 }

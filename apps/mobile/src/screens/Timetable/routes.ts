@@ -1,12 +1,15 @@
 import type { AreaRoutes } from '../../navigation/types';
-import { Placeholder } from '../Placeholder';
+import { AvailabilityScreen } from './AvailabilityScreen';
+import { TimetableScreen } from './TimetableScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Timetable: { instructorId?: string } | undefined;
+    InstructorAvailability: { instructorId: string };
   }
 }
 
 export const timetableRoutes = {
-  Timetable: { path: 'timetable', component: Placeholder, audience: 'staff' },
+  Timetable: { path: 'timetable', component: TimetableScreen, audience: 'staff' },
+  InstructorAvailability: { path: 'staff/:instructorId/availability', component: AvailabilityScreen, audience: 'staff' },
 } satisfies AreaRoutes;

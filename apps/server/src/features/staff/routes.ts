@@ -126,7 +126,7 @@ export const staffRoutes = [
     method: 'GET',
     path: `${INSTRUCTORS}/:instructorId/shared-times`,
     access: 'staff',
-    summary: 'Two weeks of the times at which both an instructor and a member are free',
+    summary: 'A week of the times at which both an instructor and a member are free',
     query: z.object({ memberId: id, from: day.optional() }),
     response: sharedTimesView,
     handle: ({ context, actor, params, query }) =>

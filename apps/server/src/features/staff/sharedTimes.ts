@@ -13,7 +13,7 @@ import { daySlots } from '../slots/schemas';
 import { reachInstructor } from './instructors';
 import { listBookedSpans } from './repository';
 
-const DAYS_SHOWN = 14;
+const DAYS_SHOWN = 7;
 
 export const sharedTimesView = z.object({
   /** A member who has stated none is offered all of the instructor's open times. */

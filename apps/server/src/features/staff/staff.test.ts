@@ -113,6 +113,16 @@ describe('a last day', () => {
   });
 });
 
+it('an instructor added by mistake can be deleted, and one on a session cannot', async () => {
+  const { facility, owner, instructors } = await givenStudio();
+  const mistake = await owner.post(instructors, { name: 'Typo', rules });
+  const hana = await facility.instructor();
+  await facility.session(await facility.classType(), { instructorId: hana.id });
+  await owner.delete(`${instructors}/${mistake.id}`);
+  expect((await owner.try.delete(`${instructors}/${hana.id}`)).body.code).toBe('instructorInUse');
+  expect((await owner.get(instructors)).items).toMatchObject([{ id: hana.id }]);
+});
+
 it('only the owner adds and removes managers, and removal works at once', async () => {
   const { studio, facility, owner, instructors } = await givenStudio();
   const managers = `${facility.path}/managers`;
@@ -144,13 +154,13 @@ it('shared times fit both weeks, less what either has booked anywhere, and can b
   );
   await elsewhere.booking(pass, await elsewhere.session(boxing, { time: '13:30' }));
 
-  const read = () => owner.get(`${instructors}/${hana.id}/shared-times?memberId=${member.id}`);
+  const read = (from = '2026-09-15') => owner.get(`${instructors}/${hana.id}/shared-times?memberId=${member.id}&from=${from}`);
   const startsOf = ({ lessons }) => lessons[0].times.map((time) => time.startTime);
   const { sharedHours, days } = await read();
   expect(sharedHours).toEqual([{ weekday: 3, start: '10:00', end: '15:00' }]);
-  expect(days.map(({ day }) => day)).toEqual(['2026-09-16', '2026-09-23']);
+  expect(days.map(({ day }) => day)).toEqual(['2026-09-16']);
   expect(startsOf(days[0])).toEqual(['10:00', '12:00', '12:30']);
-  expect(startsOf(days[1])).toHaveLength(9);
+  expect(startsOf((await read('2026-09-21')).days[0])).toHaveLength(9);
 
   const { startsAt } = days[0].lessons[0].times[1];
   await owner.post(`${facility.path}/slot-bookings`, {
