@@ -61,9 +61,13 @@ test('acceptance 2: a new operator follows the checklist, and the session shows 
   await type(page, 'Capacity', '2');
   await press(page, 'Add to schedule');
 
-  for (const view of ['Day', 'Week', 'Month']) {
+  for (const [view, landmark] of [
+    ['Day', page.getByRole('button', { name: 'Sunday, September 20, 2026' })],
+    ['Week', page.getByText('Sep 14 – Sep 20, 2026')],
+    ['Month', page.getByRole('button', { name: 'Wednesday, September 30, 2026' })],
+  ]) {
     await page.getByRole('radio', { name: view }).click();
-    await expect(page.getByRole('radio', { name: view })).toBeChecked();
+    await expect(landmark).toBeVisible();
     await expect(
       page.getByRole('button', { name: /Morning Flow.*19:00–20:00.*Mina Park.*0\/2 booked/ }),
     ).toBeVisible();
@@ -220,6 +224,15 @@ test('an owner adds a photo, changes the terms, archives a pass and hands the fa
     page.getByRole('button', { name: /Cancel until 12 h before · 7.5% refund fee/ }),
   ).toBeVisible();
 
+  await press(page, /^Details/);
+  await type(page, 'Area or address', 'Yeonnam-dong, Seoul');
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: /Yeonnam-dong, Seoul · Asia\/Seoul · KRW/ })).toBeVisible();
+  await press(page, /^Opening hours/);
+  await press(page, /Remove.*Sunday/);
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: /Open 6 days a week/ })).toBeVisible();
+
   await press(page, /Passes and classes/);
   await page.getByRole('radio', { name: 'Passes' }).click();
   await press(page, /10 sessions/);
@@ -250,4 +263,30 @@ test('an owner adds a photo, changes the terms, archives a pass and hands the fa
   await press(page, 'Create facility');
   await expect(title(page, 'Dashboard')).toBeVisible();
   await expect(page.getByRole('main')).toContainText('Second Studio');
+});
+
+test('each count on the dashboard opens its list', async ({ app, page, studio }) => {
+  const facility = await studio.facility();
+  const passType = await facility.passType([await facility.classType()]);
+  await facility.pass(await facility.member({ name: 'Ana Souza', joinedAt: studio.clock.now() }), passType);
+  await facility.pass(await facility.member({ name: 'Bo Chen' }), passType, { endsOn: '2026-09-20' });
+  await app.open('/app/dashboard', facility.owner);
+
+  for (const [count, member] of [
+    [/^1 New members/, /Ana Souza/],
+    [/^1 Expiring/, /Bo Chen/],
+  ]) {
+    await press(page, count);
+    await expect(page.getByRole('button', { name: /Ana Souza|Bo Chen/ })).toHaveText([member]);
+    await page.getByRole('tab', { name: 'Dashboard' }).click();
+  }
+  for (const [count, list] of [
+    [/^Open inquiries/, 'Inquiries'],
+    [/^Unread notices/, 'Notices'],
+  ]) {
+    await press(page, count);
+    await expect(title(page, list)).toBeVisible();
+    await press(page, 'Back');
+  }
+  await expectAccessible(page);
 });

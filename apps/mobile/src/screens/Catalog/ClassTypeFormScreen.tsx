@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useClassTypes, useSaveClassType, type ClassTypeInput } from '../../api/catalog';
 import { useFacilitySetup } from '../../api/facility';
-import { Missing, Page, toast } from '../../components';
 import {
   ChoiceField,
   FieldRow,
@@ -16,8 +15,8 @@ import {
   useForm,
 } from '../../forms';
 import { choicesOf } from '../../locales';
-import { useNav, type ScreenProps } from '../../navigation';
-import { NotInCatalog } from './NotInCatalog';
+import type { ScreenProps } from '../../navigation';
+import { CatalogEntry, useBackWhenSaved } from './CatalogEntry';
 
 function ClassTypeForm(props: {
   title: string;
@@ -26,15 +25,11 @@ function ClassTypeForm(props: {
 }): ReactNode {
   const { title, classTypeId, defaults } = props;
   const { t } = useTranslation();
-  const nav = useNav();
   const save = useSaveClassType(classTypeId);
   const form = useForm<ClassTypeInput>({
     defaults: { capacity: null, ...defaults },
     onSubmit: (values) => save.mutateAsync(values),
-    onSaved: () => {
-      toast(t('common.saved'));
-      nav.back();
-    },
+    onSaved: useBackWhenSaved(),
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (
@@ -91,22 +86,12 @@ export function ClassTypeFormScreen({ classTypeId }: ScreenProps<'ClassTypeForm'
   const classTypes = useClassTypes();
   const setup = useFacilitySetup();
   const title = t(classTypeId ? 'catalog.classType.edit' : 'catalog.classType.add');
-  if (!classTypes.data || !setup.data) {
-    return (
-      <Page title={title}>
-        <Missing query={classTypes.data ? setup : classTypes} />
-      </Page>
-    );
-  }
-  const { items } = classTypes.data;
-  const saved = items.find(({ id }) => id === classTypeId);
-  if (classTypeId && !saved) return <NotInCatalog />;
-  const colour = CLASS_COLOURS[items.length % CLASS_COLOURS.length];
+  const colour = CLASS_COLOURS[(classTypes.data?.items.length ?? 0) % CLASS_COLOURS.length];
   return (
-    <ClassTypeForm
-      title={title}
-      classTypeId={classTypeId}
-      defaults={saved ?? { name: '', kind: 'group', sport: setup.data.sports[0], minutes: 60, colour }}
-    />
+    <CatalogEntry title={title} id={classTypeId} entries={classTypes} context={setup}>
+      {(saved, { sports }) => (
+        <ClassTypeForm title={title} classTypeId={classTypeId} defaults={saved ?? { name: '', kind: 'group', sport: sports[0], minutes: 60, colour }} />
+      )}
+    </CatalogEntry>
   );
 }

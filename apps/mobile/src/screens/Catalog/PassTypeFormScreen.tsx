@@ -9,7 +9,7 @@ import {
   type PassType,
   type PassTypeInput,
 } from '../../api/catalog';
-import { Banner, Button, Missing, Page, toast } from '../../components';
+import { Banner, Button } from '../../components';
 import {
   ChoiceField,
   FieldRow,
@@ -23,8 +23,8 @@ import {
 } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
+import { CatalogEntry, useBackWhenSaved } from './CatalogEntry';
 import { classTypeOptions } from './classTypeOptions';
-import { NotInCatalog } from './NotInCatalog';
 
 const KINDS = ['oneTime', 'sessions', 'period'] as const;
 
@@ -45,10 +45,7 @@ function PassTypeForm(props: { title: string; saved?: PassType; classTypes: Clas
       allowedClassTypeIds: options.length === 1 ? options.map(({ value }) => value) : [],
     },
     onSubmit: (values) => save.mutateAsync(values),
-    onSaved: () => {
-      toast(t('common.saved'));
-      nav.back();
-    },
+    onSaved: useBackWhenSaved(),
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (
@@ -115,14 +112,9 @@ export function PassTypeFormScreen({ passTypeId }: ScreenProps<'PassTypeForm'>):
   const classTypes = useClassTypes();
   const passTypes = usePassTypes();
   const title = t(passTypeId ? 'catalog.passType.edit' : 'catalog.passType.add');
-  if (!classTypes.data || !passTypes.data) {
-    return (
-      <Page title={title}>
-        <Missing query={classTypes.data ? passTypes : classTypes} />
-      </Page>
-    );
-  }
-  const saved = passTypes.data.items.find(({ id }) => id === passTypeId);
-  if (passTypeId && !saved) return <NotInCatalog />;
-  return <PassTypeForm title={title} saved={saved} classTypes={classTypes.data.items} />;
+  return (
+    <CatalogEntry title={title} id={passTypeId} entries={passTypes} context={classTypes}>
+      {(saved, { items }) => <PassTypeForm title={title} saved={saved} classTypes={items} />}
+    </CatalogEntry>
+  );
 }
