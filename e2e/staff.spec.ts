@@ -14,7 +14,11 @@ async function look(page, name: string) {
   await saveScreenshots(page, name);
 }
 
-test('a newcomer adds an instructor with pay on one form, copies it, and adds a manager', async ({ app, page, studio }) => {
+test('a newcomer adds an instructor with pay on one form, copies it, and adds a manager', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { box, press, choose, alert, rule } = controlsOf(page);
   const { owner, path } = await studio.facility();
   await app.open('/app/staff', owner);
@@ -40,7 +44,9 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   await press('Add instructor');
   await expect(page.getByRole('button', { name: /José.*₩1,000,000/ })).toBeVisible();
   const { items } = await owner.get(`${path}/instructors`);
-  const totals = items.map(async ({ id }) => (await owner.get(`${path}/settlement/2026-09/statements/${id}`)).total);
+  const totals = items.map(
+    async ({ id }) => (await owner.get(`${path}/settlement/2026-09/statements/${id}`)).total,
+  );
   expect(await Promise.all(totals)).toEqual([500_000, 1_000_000]);
 
   await press('Add manager');
@@ -54,7 +60,11 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   await expect(page.getByText('Nobody but the owner runs this facility.')).toBeVisible();
 });
 
-test('a raise is typed as bands, tried on a locked month, and saved from a date', async ({ app, page, studio }) => {
+test('a raise is typed as bands, tried on a locked month, and saved from a date', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { box, press, choose, alert, rule } = controlsOf(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
@@ -66,7 +76,9 @@ test('a raise is typed as bands, tried on a locked month, and saved from a date'
   await teach('2026-08-17');
   const passType = await facility.passType([yoga]);
   for (let heads = 0; heads < 2; heads++) {
-    await facility.booking(await facility.pass(await facility.member(), passType), busy, { status: 'attended' });
+    await facility.booking(await facility.pass(await facility.member(), passType), busy, {
+      status: 'attended',
+    });
   }
   await lock(facility, '2026-08');
 
@@ -93,15 +105,23 @@ test('a raise is typed as bands, tried on a locked month, and saved from a date'
   await expect(alert('August 2026 is locked')).toBeVisible();
   await choose('Today');
   await press('Save rule');
-  await expect(rule('₩20,000 for each group class, rising to ₩25,000 from 2 heads')).toContainText('From Sep 15, 2026');
+  await expect(rule('₩20,000 for each group class, rising to ₩25,000 from 2 heads')).toContainText(
+    'From Sep 15, 2026',
+  );
   await expect(page.getByText(/^Changed “₩20,000 for each group class” to/)).toBeVisible();
   await press('Show 1 ended');
   await expect(rule('Aug 1 – Sep 14, 2026')).toBeVisible();
   await look(page, 'pay');
-  expect((await facility.owner.get(`${facility.path}/settlement/2026-08/statements/${hana.id}`)).total).toBe(1_040_000);
+  expect((await facility.owner.get(`${facility.path}/settlement/2026-08/statements/${hana.id}`)).total).toBe(
+    1_040_000,
+  );
 });
 
-test('bad input is refused on its field, and the form keeps what was typed', async ({ app, page, studio }) => {
+test('bad input is refused on its field, and the form keeps what was typed', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { box, press, choose, alert, rule } = controlsOf(page);
   const facility = await studio.facility({ currency: 'USD' });
   const hana = await facility.instructor({ name: 'Hana Kim' });
@@ -148,7 +168,11 @@ test('bad input is refused on its field, and the form keeps what was typed', asy
   await saveScreenshots(page, 'pay-empty');
 });
 
-test('a template, withholding and a last day, which lists the sessions to reassign', async ({ app, page, studio }) => {
+test('a template, withholding and a last day, which lists the sessions to reassign', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { box, press, choose, rule } = controlsOf(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
@@ -177,13 +201,23 @@ test('a template, withholding and a last day, which lists the sessions to reassi
   await look(page, 'reassign');
 });
 
-test('an instructor sets their hours, books a shared time, and only reads their pay', async ({ app, page, studio }) => {
+test('an instructor sets their hours, books a shared time, and only reads their pay', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { box, press, choose } = controlsOf(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
   await facility.payRule(hana, { kind: 'perPrivateClass', amount: 35_000 });
-  const member = await facility.member({ name: 'Yuna Park', availability: '[{"weekday":3,"start":"10:00","end":"13:00"}]' });
-  await facility.pass(member, await facility.passType([await facility.classType({ kind: 'private', name: 'PT', capacity: 1 })]));
+  const member = await facility.member({
+    name: 'Yuna Park',
+    availability: '[{"weekday":3,"start":"10:00","end":"13:00"}]',
+  });
+  await facility.pass(
+    member,
+    await facility.passType([await facility.classType({ kind: 'private', name: 'PT', capacity: 1 })]),
+  );
 
   await app.open('/app/timetable', hana);
   await press('Edit availability');
@@ -200,7 +234,9 @@ test('an instructor sets their hours, books a shared time, and only reads their 
   await press('Book PT at 10:00');
   await press('Book lesson');
   await expect(times).toHaveText(['11:00']);
-  expect((await member.get('/me/bookings?when=upcoming')).items).toMatchObject([{ session: { day: '2026-09-16', startTime: '10:00' } }]);
+  expect((await member.get('/me/bookings?when=upcoming')).items).toMatchObject([
+    { session: { day: '2026-09-16', startTime: '10:00' } },
+  ]);
 
   await press('My sports and bio');
   await box('Bio').fill('Ten years of strength coaching.');
@@ -208,5 +244,7 @@ test('an instructor sets their hours, books a shared time, and only reads their 
   await press('My pay rules');
   await expect(page.getByText('₩35,000 for each private class')).toBeVisible();
   await expect(page.getByRole('button', { name: /Add rule|₩35,000|Withholding/ })).toHaveCount(0);
-  expect((await hana.get(`${facility.path}/instructors/${hana.id}`)).bio).toBe('Ten years of strength coaching.');
+  expect((await hana.get(`${facility.path}/instructors/${hana.id}`)).bio).toBe(
+    'Ten years of strength coaching.',
+  );
 });

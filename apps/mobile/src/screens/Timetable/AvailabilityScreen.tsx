@@ -16,7 +16,13 @@ function AvailabilityForm({ instructor }: { instructor: Instructor }): ReactNode
   });
   return (
     <FormPage form={form} title={t('timetable.editAvailability')} subtitle={instructor.name}>
-      <WeeklyBlocksField optional form={form} name="availability" label={t('timetable.availability')} hint={t('timetable.availabilityHint')} />
+      <WeeklyBlocksField
+        optional
+        form={form}
+        name="availability"
+        label={t('timetable.availability')}
+        hint={t('timetable.availabilityHint')}
+      />
     </FormPage>
   );
 }

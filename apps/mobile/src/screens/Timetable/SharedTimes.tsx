@@ -4,8 +4,26 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClassTypes } from '../../api/catalog';
 import type { MemberName } from '../../api/members';
-import { useBookForMember, useSharedTimes, type Instructor, type SharedTimes as Times } from '../../api/staff';
-import { Banner, Button, confirm, Inline, Loaded, Section, Stack, Text, toast, toastError, WeeklyHours, WeekStrip } from '../../components';
+import {
+  useBookForMember,
+  useSharedTimes,
+  type Instructor,
+  type SharedTimes as Times,
+} from '../../api/staff';
+import {
+  Banner,
+  Button,
+  confirm,
+  Inline,
+  Loaded,
+  Section,
+  Stack,
+  Text,
+  toast,
+  toastError,
+  WeeklyHours,
+  WeekStrip,
+} from '../../components';
 import { formatDayWithWeekday, formatTimeRange, joinFacts, weekOf } from '../../locales';
 import { useFacility } from '../../session';
 
@@ -25,17 +43,25 @@ function LessonTimes({ instructor, member, day, lesson }: Pairing & { day: Day; 
     const when = { day: formatDayWithWeekday(day), time: formatTimeRange(startTime, endTime) };
     const agreed = await confirm({
       title: t('timetable.match.confirmTitle', { name }),
-      message: t('timetable.match.confirmMessage', { ...when, lesson: lesson.classType.name, instructor: instructor.name }),
+      message: t('timetable.match.confirmMessage', {
+        ...when,
+        lesson: lesson.classType.name,
+        instructor: instructor.name,
+      }),
       confirmLabel: t('timetable.match.confirm'),
     });
     if (!agreed) return;
     const slot = { classTypeId: lesson.classType.id, instructorId: instructor.id, startsAt };
-    await book.mutateAsync({ memberId: member.id, slot }).then(() => toast(t('timetable.match.booked', { name })), toastError);
+    await book
+      .mutateAsync({ memberId: member.id, slot })
+      .then(() => toast(t('timetable.match.booked', { name })), toastError);
   }
 
   return (
     <Stack gap="sm">
-      <Text variant="label">{joinFacts([lesson.classType.name, t('common.minutes', { count: lesson.minutes })])}</Text>
+      <Text variant="label">
+        {joinFacts([lesson.classType.name, t('common.minutes', { count: lesson.minutes })])}
+      </Text>
       <Inline wrap>
         {lesson.times.map((time) => (
           <Button
@@ -60,7 +86,8 @@ export function SharedTimes({ instructor, member }: Pairing): ReactNode {
   const days = query.data?.days ?? [];
   const day = chosen ?? days[0]?.day ?? today;
   const lessons = days.find((each) => each.day === day)?.lessons ?? [];
-  const offersLessons = useClassTypes().data?.items.some(({ kind, archived }) => kind === 'private' && !archived) ?? true;
+  const offersLessons =
+    useClassTypes().data?.items.some(({ kind, archived }) => kind === 'private' && !archived) ?? true;
   const { name } = member;
   return (
     <>
@@ -70,7 +97,9 @@ export function SharedTimes({ instructor, member }: Pairing): ReactNode {
         today={today}
         min={today}
         max={addDays(today, FREE_SLOT_DAYS_AHEAD)}
-        marks={Object.fromEntries(days.map((each) => [each.day, each.lessons.map(({ classType }) => classType.colour)]))}
+        dots={Object.fromEntries(
+          days.map((each) => [each.day, each.lessons.map(({ classType }) => classType.colour)]),
+        )}
         onChange={setChosen}
       />
       <Loaded query={query}>
@@ -80,13 +109,19 @@ export function SharedTimes({ instructor, member }: Pairing): ReactNode {
               <LessonTimes key={lesson.classType.id} {...{ instructor, member, day, lesson }} />
             ))}
             {lessons.length === 0 && (
-              <Text color="muted">{t(`timetable.match.${!offersLessons ? 'noLessons' : days.length > 0 ? 'noTimes' : 'noTimesInWeek'}`)}</Text>
+              <Text color="muted">
+                {t(
+                  `timetable.match.${!offersLessons ? 'noLessons' : days.length > 0 ? 'noTimes' : 'noTimesInWeek'}`,
+                )}
+              </Text>
             )}
             {memberAvailability.length === 0 ? (
               <Banner tone="neutral" message={t('timetable.match.unstated', { name })} />
             ) : (
               <Section title={t('timetable.match.stated', { name })}>
-                {sharedHours.length === 0 && <Banner tone="warning" message={t('timetable.match.nothingShared', { name })} />}
+                {sharedHours.length === 0 && (
+                  <Banner tone="warning" message={t('timetable.match.nothingShared', { name })} />
+                )}
                 <WeeklyHours blocks={memberAvailability} none="—" />
               </Section>
             )}

@@ -2,7 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberName } from '../../api/members';
 import { useInstructors, type Instructor } from '../../api/staff';
-import { Banner, Button, Chips, Columns, Empty, Loaded, Page, Panel, PanelRow, Section, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Chips,
+  Columns,
+  Empty,
+  Loaded,
+  Page,
+  Panel,
+  PanelRow,
+  Section,
+  Text,
+} from '../../components';
 import { PickerButton } from '../../forms';
 import { formatDay } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
@@ -18,7 +30,12 @@ function Matching({ instructor }: { instructor: Instructor }): ReactNode {
   return (
     <>
       <Section title={t('timetable.match.title')}>
-        <PickerButton label={t('timetable.match.member')} text={member?.name} placeholder={t('timetable.match.choose')} onPress={() => setPicking(true)} />
+        <PickerButton
+          label={t('timetable.match.member')}
+          text={member?.name}
+          placeholder={t('timetable.match.choose')}
+          onPress={() => setPicking(true)}
+        />
       </Section>
       {member && <SharedTimes instructor={instructor} member={member} />}
       {picking && (
@@ -42,8 +59,18 @@ function Week({ instructor, isOwn }: { instructor: Instructor; isOwn: boolean })
   const { id: instructorId, availability, hasLeft, lastDay } = instructor;
   const ownLinks = isOwn && (
     <Panel>
-      <PanelRow icon="money" label={t('timetable.ownPay')} onPress={() => nav.go('InstructorPay', { instructorId })} />
-      {!hasLeft && <PanelRow icon="person" label={t('timetable.ownProfile')} onPress={() => nav.go('InstructorForm', { instructorId })} />}
+      <PanelRow
+        icon="money"
+        label={t('timetable.ownPay')}
+        onPress={() => nav.go('InstructorPay', { instructorId })}
+      />
+      {!hasLeft && (
+        <PanelRow
+          icon="person"
+          label={t('timetable.ownProfile')}
+          onPress={() => nav.go('InstructorForm', { instructorId })}
+        />
+      )}
     </Panel>
   );
   if (hasLeft && lastDay) {
@@ -58,8 +85,16 @@ function Week({ instructor, isOwn }: { instructor: Instructor; isOwn: boolean })
     <Columns
       left={
         <Section title={t('timetable.availability')}>
-          {availability.length > 0 ? <WeekBars blocks={availability} /> : <Text color="muted">{t('timetable.noAvailability')}</Text>}
-          <Button icon="edit" label={t('timetable.editAvailability')} onPress={() => nav.go('InstructorAvailability', { instructorId })} />
+          {availability.length > 0 ? (
+            <WeekBars blocks={availability} />
+          ) : (
+            <Text color="muted">{t('timetable.noAvailability')}</Text>
+          )}
+          <Button
+            icon="edit"
+            label={t('timetable.editAvailability')}
+            onPress={() => nav.go('InstructorAvailability', { instructorId })}
+          />
         </Section>
       }
       right={
@@ -79,7 +114,8 @@ export function TimetableScreen({ instructorId }: ScreenProps<'Timetable'>): Rea
   const isOwn = useViewer().role === 'instructor';
   const query = useInstructors();
   const wantedId = isOwn ? facility.instructorId : instructorId;
-  const offered = query.data?.items.filter(({ id, hasLeft }) => id === wantedId || (!isOwn && !hasLeft)) ?? [];
+  const offered =
+    query.data?.items.filter(({ id, hasLeft }) => id === wantedId || (!isOwn && !hasLeft)) ?? [];
   const shown = offered.find(({ id }) => id === wantedId) ?? offered[0];
   return (
     <Page

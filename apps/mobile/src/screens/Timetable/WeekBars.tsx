@@ -31,7 +31,15 @@ export function WeekBars({ blocks }: { blocks: readonly WeeklyBlock[] }): ReactN
               {hours.map(({ start, end }) => (
                 <View
                   key={start}
-                  style={[styles.track, styles.bar, { backgroundColor: colors.accent, left: share(minutesOf(start) - first), width: share(minutesOf(end) - minutesOf(start)) }]}
+                  style={[
+                    styles.track,
+                    styles.bar,
+                    {
+                      backgroundColor: colors.accent,
+                      left: share(minutesOf(start) - first),
+                      width: share(minutesOf(end) - minutesOf(start)),
+                    },
+                  ]}
                 />
               ))}
             </View>

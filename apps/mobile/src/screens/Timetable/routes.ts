@@ -11,5 +11,9 @@ declare module '../../navigation/types' {
 
 export const timetableRoutes = {
   Timetable: { path: 'timetable', component: TimetableScreen, audience: 'staff' },
-  InstructorAvailability: { path: 'staff/:instructorId/availability', component: AvailabilityScreen, audience: 'staff' },
+  InstructorAvailability: {
+    path: 'staff/:instructorId/availability',
+    component: AvailabilityScreen,
+    audience: 'staff',
+  },
 } satisfies AreaRoutes;
