@@ -2,25 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import ImagePicker from 'expo-image-picker/src/ExponentImagePicker';
 import { Platform } from 'react-native';
+import MapView from 'react-native-maps';
 import { useForm } from '../forms';
 import { Themed } from '../theme/Themed';
 import { pickPhotos, PositionField } from '.';
 import { DENIED, DENIED_ONCE, fakePhone, fixAt, GRANTED, UNDETERMINED } from './testing/fakePhone';
 import { answerWith, elapse, openApp, press, see, settle } from './testing/openApp';
-
-jest.mock('react-native-maps', () => {
-  const { View } = require('react-native');
-  class MapView extends require('react').Component {
-    animateToRegion() {}
-    animateCamera() {}
-    render() {
-      if (MapView.isBroken) throw new Error('The map broke');
-      return <View testID="map" {...this.props} />;
-    }
-  }
-  return { __esModule: true, default: MapView, Marker: (props) => <View testID="marker" {...props} /> };
-});
-const MapView = require('react-native-maps').default;
 
 const isIos = Platform.OS === 'ios';
 const HERE = { lat: 37.49791, lng: 127.02763 };

@@ -23,3 +23,4 @@ Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelManager: {},
   ExpoNotificationChannelGroupManager: {},
 });
+jest.mock('react-native-maps', () => require('../permissions/testing/fakeMap'));
