@@ -47,3 +47,6 @@ export const lastFourDigits = (phone: string): string => phone.slice(-4);
 /** "+82 10 1234 5678". */
 export const formatPhone = (phone: string): string =>
   parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+
+/** A contact as people read it. Typed back in, it is the same contact. */
+export const formatContact = (value: string): string => (value.includes('@') ? value : formatPhone(value));

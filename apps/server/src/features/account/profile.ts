@@ -1,5 +1,5 @@
 import type { WeeklyBlock } from '@facility/domain/calendar';
-import { lastFourDigits, parsePhone } from '@facility/domain/contact';
+import { formatPhone, lastFourDigits, parsePhone } from '@facility/domain/contact';
 import type { Contact } from '@facility/domain/contact';
 import { CURRENCIES } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
@@ -48,6 +48,8 @@ export async function readProfile(
   const phone = user.phone ?? user.kioskPhone;
   return {
     ...user,
+    phone: user.phone && formatPhone(user.phone),
+    kioskPhone: user.kioskPhone && formatPhone(user.kioskPhone),
     phoneLast4: phone && lastFourDigits(phone),
     availability: fromJson(user.availability),
     workplaces: (await listWorkplaces(database.db, userId)).map((place) => ({

@@ -32,7 +32,7 @@ describe('signing in', () => {
     expect(await ids(phones.map((typed) => ({ contact: typed, country: 'KR' })))).toBe(1);
     expect(await ids([{ contact: ' Ana@Example.COM ' }, { contact: 'ana@example.com' }])).toBe(1);
     expect((await signInByCode(studio, { contact: '(212) 555-0123', country: 'us' })).me).toMatchObject({
-      phone: '+12125550123',
+      phone: '+1 212 555 0123',
       phoneLast4: '0123',
     });
   });

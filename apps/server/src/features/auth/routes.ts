@@ -1,4 +1,4 @@
-import { parseContact } from '@facility/domain/contact';
+import { formatContact, parseContact } from '@facility/domain/contact';
 import { ROLES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { contactFields, DONE, done, line } from '../../http/fields';
@@ -20,7 +20,7 @@ export const authRoutes = [
     handle: async ({ context, body, address }) => {
       const contact = parseContact(body.contact, body.country);
       await requestCode(context, contact, address);
-      return { sentTo: contact.value, expiresInSeconds: CODE_LIFETIME / 1000 };
+      return { sentTo: formatContact(contact.value), expiresInSeconds: CODE_LIFETIME / 1000 };
     },
   }),
   route({

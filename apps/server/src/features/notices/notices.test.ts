@@ -25,7 +25,7 @@ test('a notice is posted, reworded and taken down, by its own facility only', as
   expect((await facility.owner.try.post(`/me/notices/${id}/read`)).status).toBe(404);
 });
 
-test('readers are counted once each, among active members only', async () => {
+test('readers are counted once each, among active members who have an account', async () => {
   const studio = await studioForTest();
   const facility = await studio.facility();
   const passType = await facility.passType([await facility.classType()]);
@@ -33,6 +33,8 @@ test('readers are counted once each, among active members only', async () => {
   await facility.pass(reader, passType);
   await facility.pass(idle, passType);
   await facility.pass(lapsed, passType, { startsOn: '2026-01-01' });
+  const walkIn = await facility.owner.post(`${facility.path}/members`, { name: 'No account' });
+  await facility.pass(walkIn, passType);
   const stranger = await studio.person();
   const { id } = await facility.owner.post(`${facility.path}/notices`, CLOSED);
 

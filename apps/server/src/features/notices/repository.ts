@@ -52,7 +52,7 @@ export const listNoticesFor = (
     )
     .execute();
 
-/** How many active members there are, and how many of them have opened each notice. */
+/** How many active members have an account to read notices with, and how many of them have opened each. */
 export async function countReaders(
   db: Db,
   facility: Facility,
@@ -63,6 +63,7 @@ export async function countReaders(
   const active = db
     .selectFrom('members')
     .where(visibleAt(facility.id))
+    .where('members.userId', 'is not', null)
     .where(matchesFilter('active', facility, now));
   const count = db.fn.countAll<number>().as('count');
   const audience = await active.select(count).executeTakeFirstOrThrow();

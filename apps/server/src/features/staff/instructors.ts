@@ -1,3 +1,4 @@
+import { formatContact } from '@facility/domain/contact';
 import { readBands } from '@facility/domain/payRules/bands';
 import { bandedSentence, classTypeNamesOf } from '@facility/domain/payRules/sentence';
 import { SPORTS } from '@facility/domain/vocabulary';
@@ -39,7 +40,7 @@ export const toInstructorView = (
 ): InstructorView => ({
   id: row.id,
   name: row.name,
-  contact: row.contact,
+  contact: row.contact && formatContact(row.contact),
   hasSignedIn: row.userId !== null,
   isYou: row.userId === actor.userId,
   sports: fromJson(row.sports),

@@ -1,3 +1,4 @@
+import { formatContact } from '@facility/domain/contact';
 import { conflict, found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -22,7 +23,7 @@ type ManagerView = z.infer<typeof managerView>;
 const toManagerView = (actor: StaffActor, { id, name, contact, userId }: Row<'managers'>): ManagerView => ({
   id,
   name,
-  contact,
+  contact: contact && formatContact(contact),
   hasSignedIn: userId !== null,
   isYou: userId === actor.userId,
 });
