@@ -20,16 +20,16 @@ export async function playStory(stage: Stage): Promise<void> {
   const chores = choresOf(stage, studio, MONTHS_BACK);
 
   for (const day of daysFrom(openingDay, stage.today)) {
-    const isToday = day === stage.today;
     goTo(stage, day, '06:30');
     stage.clock.set(Math.min(stage.clock.now(), now));
     const morning = stage.clock.now();
     for (const [due, run] of chores) if (due === day) await run();
-    await renewPasses(stage, studio, regulars, day);
+    // Today the sample member is kept free for the class that starts soon.
+    const coming = regulars.slice(day === stage.today ? 1 : 0);
+    await renewPasses(stage, studio, coming, day);
     for (const session of await sessionsOn(stage, studio.owner.facility.id, day)) {
       stage.clock.set(morning);
-      // Today the sample member is kept free for the class that starts soon.
-      const seats = await fill(stage, regulars.slice(isToday ? 1 : 0), session, 0.5);
+      const seats = await fill(stage, coming, session, 0.5);
       if (Date.parse(session.endsAt) <= now) await holdClass(stage, session, seats);
     }
   }

@@ -39,7 +39,9 @@ async function addClassSoon(
     day,
     startTime: clockTimeAt(startsAt, ZONE),
   });
-  await renewPasses(stage, studio, [member], day);
+  // A new pass, so that whoever tries the app has sessions to book with.
+  member.pass = undefined;
+  await renewPasses(stage, studio, [member], stage.today);
   await book(stage, member, sessionId);
   await checkout(stage, consumerId, {
     passTypeId: studio.passes.ticket.id,
@@ -52,11 +54,11 @@ async function addClassSoon(
 export async function fillThisWeek(stage: Stage, studio: Studio, regulars: Regular[]): Promise<void> {
   const facilityId = studio.owner.facility.id;
   const userId = await signUp(stage, CONSUMER);
-  await addClassSoon(stage, studio, found(regulars[0], 'member'), userId);
+  const [member, ...others] = regulars;
+  await addClassSoon(stage, studio, found(member, 'member'), userId);
   for (let ahead = 1; ahead <= 7; ahead += 1) {
-    const keen = regulars.slice(ahead === 1 ? 1 : 0);
     for (const session of await sessionsOn(stage, facilityId, addDays(stage.today, ahead))) {
-      await fill(stage, keen, session, 0.3);
+      await fill(stage, others, session, 0.3);
     }
   }
   await inquire(stage, { userId }, { facilityId, body: 'Do you lend mats, or should I bring my own?' });
