@@ -7,6 +7,9 @@ export async function expectAccessible(page: Page): Promise<void> {
   // Text that is still fading in would fail the contrast rule.
   await settle(page);
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe needs no second page to gather its results in.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   const problems = violations.flatMap(({ id, nodes }) =>

@@ -88,7 +88,7 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
           ListEmptyComponent={items ? <Empty {...empty} /> : <Missing query={query} />}
           ListFooterComponent={
             <Stack gap="lg">
-              {query.hasNextPage && !query.error && <Loading />}
+              {query.hasNextPage && query.isFetching && <Loading />}
               {children}
             </Stack>
           }
