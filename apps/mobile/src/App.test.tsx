@@ -3,7 +3,6 @@ import { queryClient } from './api';
 import { App } from './App';
 import { endSession, startSession } from './session/store';
 
-jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 const PROFILE = {

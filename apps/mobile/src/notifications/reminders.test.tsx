@@ -149,7 +149,7 @@ test('denied and offline: a banner when due, then an unread dot until the inbox 
   await press('Dismiss reminder');
   expect(screen.queryByText('Class a at 18:30')).toBeNull();
   await press('Inbox, with unread messages');
-  expect(screen.getByRole('button', { name: /Class a at 18:30.*New/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Class a at 18:30' })).toHaveTextContent(/New$/);
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
   expect(phone.requests()).toEqual([]);

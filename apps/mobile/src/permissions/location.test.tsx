@@ -9,6 +9,12 @@ import { pickPhotos, PositionField } from '.';
 import { DENIED, DENIED_ONCE, fakePhone, fixAt, GRANTED, UNDETERMINED } from './testing/fakePhone';
 import { answerWith, elapse, openApp, press, see, settle } from './testing/openApp';
 
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {},
+}));
+
 const isIos = Platform.OS === 'ios';
 const HERE = { lat: 37.49791, lng: 127.02763 };
 const facility = (name, lat) => ({
@@ -22,7 +28,7 @@ const buttonNamed = (name) => screen.queryByRole('button', { name });
 
 function setMapKey(hasKey) {
   const expoConfig = { extra: { hasMapKey: { [Platform.OS]: hasKey, [isIos ? 'android' : 'ios']: true } } };
-  Object.defineProperty(Constants, 'expoConfig', { value: expoConfig, configurable: true });
+  Constants.expoConfig = expoConfig;
 }
 
 function phoneAt(location) {

@@ -6,7 +6,6 @@ import { endSession, startSession } from '../../session/store';
 import { aged } from './bookingAt';
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('react-native-maps', () => ({}));
 
 /** Read at 09:00 in Seoul, two hours before it starts. */
 const BOOKING = {
