@@ -101,6 +101,8 @@ test('a facility’s position is pasted without location, and filled in with it'
   await change({ geolocation: 'denied' });
   await app.open('/', await studio.person({ role: 'operator' }));
   const position = page.getByRole('textbox', { name: 'Position' });
+  await position.pressSequentially('35.1, 129.04');
+  await expect(position).toHaveValue('35.1, 129.04');
   await position.fill('https://maps.example/maps/place/Han+River+Yoga/@35.1796,129.0756,17z');
   await position.blur();
   await expect(position).toHaveValue('35.17960, 129.07560');

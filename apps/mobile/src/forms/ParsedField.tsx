@@ -42,7 +42,9 @@ export function ParsedField<Values extends FieldValues, Value>(
     current === null ? (reading?.problem ?? (!optional && t('forms.required'))) : check?.(current),
   );
   // The typed text gives way when something else, such as a template, sets the value.
-  const text = typed !== undefined && reading?.value === value ? typed : value === null ? '' : print(value);
+  // They are compared as printed, since a value may be an object.
+  const printed = (shown: Value | null): string => (shown === null ? '' : print(shown));
+  const text = reading && printed(reading.value) === printed(value) ? typed : printed(value);
 
   return (
     <Field label={label} hint={hint} optional={optional} bare={bare} error={error}>
