@@ -103,6 +103,17 @@ it('filters by status and level, in step with each row’s own status and the da
   expect(await names({ levelId: (await giveLevel(1)).id })).toEqual(['Minji']);
 });
 
+it('takes no ticket for a renewal, and no voided pass for a pass', async () => {
+  const { names, sell, owner, path, facility, yoga } = await deskWithList();
+  const { id: passTypeId } = await facility.passType([yoga], { kind: 'oneTime' });
+  const sales = [await sell({ passTypeId, startsOn: '2026-09-16' })];
+  expect(await names({ status: 'expiring' })).toEqual([]);
+  sales.push(await sell({ startsOn: '2026-06-20' }), await sell({ passTypeId, startsOn: '2026-12-01' }));
+  expect(await names({ status: 'expiring' })).toEqual(['Minji']);
+  for (const { id } of sales) await owner.post(`${path}/sales/${id}/void`, { reason: 'Mistake' });
+  expect([await names({ status: 'expiring' }), await names({ status: 'noPass' })]).toEqual([[], ['Minji']]);
+});
+
 describe('a walk-in’s record', () => {
   it('becomes theirs when they sign in, and leaves a stranger when the number is corrected', async () => {
     const { add, sell, person, owner, path } = await deskWithList();

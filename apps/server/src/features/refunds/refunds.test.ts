@@ -84,6 +84,20 @@ describe('a refund at the desk', () => {
   });
 });
 
+it('gives a ticket’s coupon back when the facility cancels its session', async () => {
+  const { owner, path, member, facility, yoga, buyInApp, payments } = await deskForTest();
+  const coupon = { name: 'Gift', memberId: member.id, discountPct: 20, expiresOn: '2026-09-30' };
+  const { id: couponId } = await owner.post(`${path}/coupons`, coupon);
+  const { id: passTypeId } = await facility.passType([yoga], { kind: 'oneTime' });
+  const { id: sessionId } = await facility.session(yoga);
+  await buyInApp({ passTypeId, couponId, slot: { sessionId } });
+  const coupons = async () => (await owner.get(`${path}/coupons?memberId=${member.id}`)).items;
+  expect([payments.taken, await coupons()]).toMatchObject([20_000, [{ used: true }]]);
+
+  await owner.post(`${path}/sessions/${sessionId}/cancel`, { scope: 'one' });
+  expect([payments.taken, await coupons()]).toMatchObject([0, [{ used: false }]]);
+});
+
 describe('mileage', () => {
   it('is taken back and returned in proportion', async () => {
     const { owner, path, member, buyInApp, giveLevel, refund, readMember } = await deskForTest();

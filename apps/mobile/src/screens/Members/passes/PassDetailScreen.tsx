@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskPass, useDeskPassHistory, useVoidCarriedOver, type DeskPass } from '../../../api/passes';
 import { confirm, Fact, ListPage, Panel, PanelRow, toast, toastError } from '../../../components';
-import { formatRelativeDay } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
-import { HistoryRow } from '../../Memberships/HistoryRow';
+import { historyList } from '../../Memberships/historyList';
 import { isValid } from '../../Memberships/passFacts';
 import { PassSummary } from '../../Memberships/PassSummary';
 import { WhenLoaded } from '../WhenLoaded';
@@ -65,22 +64,7 @@ export function PassDetailScreen({ membershipId }: ScreenProps<'PassDetail'>): R
             </>
           }
           query={history}
-          keyOf={(entry) => `${entry.type} ${entry.id}`}
-          sectionOf={(entry) => formatRelativeDay(entry.day, pass.today)}
-          renderItem={(entry) => (
-            <HistoryRow
-              entry={entry}
-              currency={pass.currency}
-              onPress={
-                entry.type === 'purchase' ? () => nav.go('SaleDetail', { paymentId: entry.id }) : undefined
-              }
-            />
-          )}
-          empty={{
-            icon: 'history',
-            title: t('memberships.history.none'),
-            message: t('memberships.history.noneHint'),
-          }}
+          {...historyList(pass, 'purchase', (paymentId) => nav.go('SaleDetail', { paymentId }))}
         />
       )}
     </WhenLoaded>
