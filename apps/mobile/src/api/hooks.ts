@@ -21,7 +21,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 export type Write<Input = void, Output = unknown> = UseMutationResult<Output, Error, Input>;
 
 /** True outside any screen too, which the navigation library's own hook does not allow. */
-function useIsInSight(): boolean {
+export function useIsInSight(): boolean {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {

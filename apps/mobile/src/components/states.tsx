@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { isOffline, isRefusal, messageOf } from '../api/errors';
+import { useIsInSight } from '../api/hooks';
 import { space, type IconName, type Tone } from '../theme';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
@@ -40,7 +41,9 @@ export function Empty({ icon, title, message, action, tone }: EmptyProps): React
 
 export function Loading(): ReactNode {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('common.loading')} style={styles.centre} />;
+  // A covered screen loads nothing, so its spinner would turn for ever.
+  const animating = useIsInSight();
+  return <ActivityIndicator animating={animating} aria-label={t('common.loading')} style={styles.centre} />;
 }
 
 export interface QueryLike<Data> {
