@@ -1,5 +1,5 @@
 import { addMonths, firstDayOf, formatMonth, monthOf, type Month } from '@facility/domain/calendar';
-import { formatMoney } from '@facility/domain/money';
+import { formatMoney, sum } from '@facility/domain/money';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
 import { rulesToPreview, type RulesToPreview } from '@facility/domain/payRules/preview';
 import { ruleSentence } from '@facility/domain/payRules/sentence';
@@ -25,10 +25,13 @@ import { useFacility } from '../../../session';
 function ChangedLines({ before, after }: PayPreview): ReactNode {
   const { t } = useTranslation();
   const { currency } = before;
-  const amountIn = ({ lines }: PayPreview['after'], id: string): number =>
-    lines.find((line) => line.id === id)?.amount ?? 0;
-  const changed = [...new Map([...before.lines, ...after.lines].map((line) => [line.id, line])).values()]
-    .map((line) => ({ line, was: amountIn(before, line.id), now: amountIn(after, line.id) }))
+  // By wording and not by id, so that a band which the edit leaves alone cancels out.
+  const wordsFor = (line: PayPreview['after']['lines'][number]): string =>
+    line.type === 'rule' ? ruleSentence(line.rule, currency) : t('staff.preview.refund');
+  const amountIn = ({ lines }: PayPreview['after'], words: string): number =>
+    sum(lines.filter((line) => wordsFor(line) === words).map((line) => line.amount));
+  const changed = [...new Set([...before.lines, ...after.lines].map(wordsFor))]
+    .map((words) => ({ words, was: amountIn(before, words), now: amountIn(after, words) }))
     .filter(({ was, now }) => was !== now);
   if (changed.length === 0)
     return (
@@ -36,10 +39,10 @@ function ChangedLines({ before, after }: PayPreview): ReactNode {
         {t('staff.preview.same')}
       </Text>
     );
-  return changed.map(({ line, was, now }) => (
-    <Stack key={line.id} gap="none">
+  return changed.map(({ words, was, now }) => (
+    <Stack key={words} gap="none">
       <Text variant="small" color="muted">
-        {line.type === 'rule' ? ruleSentence(line.rule, currency) : t('staff.preview.refund')}
+        {words}
       </Text>
       <Inline spread wrap>
         <Text variant="small">{`${formatMoney(was, currency)} → ${formatMoney(now, currency)}`}</Text>
