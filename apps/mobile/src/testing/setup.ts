@@ -18,9 +18,11 @@ jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return { getItem: (key) => secrets.get(key) ?? null, setItem: (key, value) => secrets.set(key, value) };
 });
-// jest-expo has no stand-ins for these two Android modules, which expo-notifications loads on import.
+// jest-expo lacks the first two of expo-notifications' modules, and gives the others the wrong answers.
 Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelManager: {},
   ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
+  ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
 });
 jest.mock('react-native-maps', () => require('../permissions/testing/fakeMap'));
