@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { blend, corner, size, space, useTheme, type IconName } from '../theme';
+import { blend, corner, size, space, useIsWide, useTheme, type IconName } from '../theme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { AttentionDot } from './Pill';
@@ -92,13 +92,18 @@ export interface AddAction {
   onPress: () => unknown;
 }
 
-/** Placed by `Page`, through its `add` prop. */
+/** Placed by `Page`, through its `add` prop. A wide window has room to say what it adds. */
 export function AddButton({ label, onPress }: AddAction): ReactNode {
   const { shadow } = useTheme();
   return (
     <Tappable aria-label={label} onPress={() => void onPress()} style={[styles.add, { boxShadow: shadow }]}>
       <Gradient kind="action" radius={corner.panel} />
       <Icon name="add" size={24} color="onFill" weight="bold" />
+      {useIsWide() && (
+        <Text variant="subheading" color="onFill">
+          {label}
+        </Text>
+      )}
     </Tappable>
   );
 }
@@ -119,5 +124,12 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
   iconButton: { ...centred, width: size.touch, height: size.touch, borderRadius: corner.control },
-  add: { ...centred, width: 56, height: 56, borderRadius: corner.panel },
+  add: {
+    ...centred,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    height: 56,
+    borderRadius: corner.panel,
+  },
 });

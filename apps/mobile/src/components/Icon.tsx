@@ -21,6 +21,9 @@ export function Icon({ name, size = 20, color = 'muted', weight = 'regular' }: I
   );
 }
 
+// These enclose nothing, so their duotone form is a stray square behind the strokes.
+const STROKES_ONLY: IconName[] = ['add', 'close', 'check'];
+
 export function IconTile(props: { name: IconName; tone?: Tone; size?: number }): ReactNode {
   const { name, tone = 'accent', size = 36 } = props;
   const { tones } = useTheme();
@@ -39,7 +42,7 @@ export function IconTile(props: { name: IconName; tone?: Tone; size?: number }):
         name={name}
         size={Math.round(size * 0.55)}
         color={tone === 'neutral' ? 'muted' : tone}
-        weight="duotone"
+        weight={STROKES_ONLY.includes(name) ? 'bold' : 'duotone'}
       />
     </View>
   );

@@ -56,9 +56,12 @@ interface ChipProps {
   icon?: IconName;
   role?: 'radio' | 'checkbox';
   disabled?: boolean;
+  /** Shares its line equally with the chips beside it. */
+  grow?: boolean;
 }
 
-export function Chip({ label, selected, onPress, icon, role = 'checkbox', disabled }: ChipProps): ReactNode {
+export function Chip(props: ChipProps): ReactNode {
+  const { label, selected, onPress, icon, role = 'checkbox', disabled, grow } = props;
   const { colors } = useTheme();
   const ink = selected ? 'onFill' : 'text';
   return (
@@ -67,12 +70,13 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox', disabl
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
-      style={styles.chipTarget}
+      style={[styles.chipTarget, grow && styles.grownTarget]}
     >
       <Inline
         gap="xs"
         style={[
           styles.chip,
+          grow && styles.grownChip,
           selected
             ? { backgroundColor: colors.fill, borderColor: colors.fill }
             : { backgroundColor: colors.card, borderColor: colors.border },
@@ -93,7 +97,7 @@ export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): Re
   // A mouse cannot scroll sideways, so a wide window always wraps.
   const wrap = useIsWide() || props.wrap;
   const group = (
-    <Inline role="radiogroup" aria-label={label} wrap={wrap} style={styles.chips}>
+    <Inline role="radiogroup" aria-label={label} gap="none" wrap={wrap} style={styles.chips}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -140,7 +144,10 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     borderWidth: 1,
   },
-  chips: { rowGap: 0 },
+  grownTarget: { flexGrow: 1 },
+  grownChip: { paddingHorizontal: space.xs },
+  // A chip's target is taller than it looks, which already parts the rows.
+  chips: { columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   scrolled: { paddingHorizontal: space.lg },
 });

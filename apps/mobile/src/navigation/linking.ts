@@ -1,4 +1,4 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import type { Viewer } from '../session';
 import { LINK_PREFIX, startingAddress } from './address';
 import { ROUTES } from './routes';
@@ -26,6 +26,17 @@ export function linkingFor(viewer: Standing): LinkingOptions<ParamListBase> {
   return {
     prefixes: [LINK_PREFIX],
     getInitialURL: startingAddress,
+    // A screen opened from its address gets the tab that the address starts with beneath it, for Back.
+    getStateFromPath: (path, config) => {
+      const state = getStateFromPath(path, config);
+      const [, area] = path.split(/[/?]/).filter(Boolean);
+      const tab = tabsFor(viewer).find((name) => ROUTES[name].path === area);
+      if (!state || !tab || state.routes.length < 2) return state;
+      return {
+        ...state,
+        routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, ...state.routes.slice(1)],
+      };
+    },
     config: {
       path: 'app',
       initialRouteName: 'Tabs',

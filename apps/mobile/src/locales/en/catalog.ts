@@ -4,7 +4,6 @@ export const catalog = {
   show: 'Show',
   classes: 'Classes',
   passes: 'Passes',
-  levels: 'Levels and coupons',
   archived: 'Archived',
   name: 'Name',
   kind: 'Kind',

@@ -38,7 +38,6 @@ export const facility = {
   houseRules: 'House rules',
   running: 'Selling and staff',
   catalog: 'Passes and classes',
-  staff: 'Instructors and managers',
   photos: {
     title: 'Photos',
     count: '{{number}} of {{limit}}',

@@ -1,5 +1,5 @@
 export const loyalty = {
-  levels: 'Levels',
+  levels: 'Levels and coupons',
   level: 'Level',
   help: 'A member earns their level’s share of every payment as mileage, which they can spend at checkout in the app.\nEach member of a level can use its coupon once.',
   none: 'No levels yet',

@@ -1,7 +1,6 @@
 export const settlement = {
   title: 'Settlement',
   help: 'A month is a draft until you lock it: its figures follow every class, sale and refund.\nOnce it has ended, review it and lock it. Then you can export it and mark each instructor as paid.\nA locked month never changes. A later refund or correction goes into an open month, as a line of its own.',
-  staffAndPay: 'Staff and pay',
   draft: 'Draft',
   locked: 'Locked',
   soFar: '{{month}} so far',

@@ -1,5 +1,5 @@
 export const staff = {
-  title: 'Staff',
+  title: 'Staff and pay',
   help: 'Instructors see only their own timetable, rosters and pay.\nManagers can do everything that the owner can, except add or remove managers, and hand over or close the facility.\nEach person signs in with the phone number or e-mail address that you enter here.',
   instructors: 'Instructors',
   former: 'Former instructors',
@@ -123,7 +123,6 @@ export const staff = {
     add: 'Add rule',
     template: 'Use a template or copy',
     from: 'From {{day}}',
-    hasLockedDays: 'Has locked days',
     terms: 'Terms',
     statement: 'Statement',
     profile: 'Profile',

@@ -35,8 +35,8 @@ function OperatorLinks(): ReactNode {
             onPress={() => go('FacilitySetup')}
           />
           <PanelRow icon="ticket" label={t('account.settings.catalog')} onPress={() => go('Catalog')} />
-          <PanelRow icon="level" label={t('account.settings.levels')} onPress={() => go('Levels')} />
-          <PanelRow icon="staff" label={t('account.settings.staff')} onPress={() => go('Staff')} />
+          <PanelRow icon="level" label={t('loyalty.levels')} onPress={() => go('Levels')} />
+          <PanelRow icon="staff" label={t('staff.title')} onPress={() => go('Staff')} />
           <PanelRow icon="clock" label={t('account.settings.timetables')} onPress={() => go('Timetable')} />
         </Panel>
       </Section>
@@ -44,7 +44,7 @@ function OperatorLinks(): ReactNode {
         <Panel>
           <PanelRow icon="notice" label={t('messages.notices.title')} onPress={() => go('Notices')} />
           <PanelRow icon="inquiry" label={t('messages.inquiries.title')} onPress={() => go('Inquiries')} />
-          <PanelRow icon="kiosk" label={t('account.settings.kiosk')} onPress={() => go('Kiosk')} />
+          <PanelRow icon="kiosk" label={t('dashboard.kiosk')} onPress={() => go('Kiosk')} />
         </Panel>
       </Section>
     </>

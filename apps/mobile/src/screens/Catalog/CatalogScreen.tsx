@@ -109,7 +109,7 @@ export function CatalogScreen({ show }: ScreenProps<'Catalog'>): ReactNode {
     <List
       title={t('catalog.title')}
       help={t('catalog.help')}
-      actions={<IconButton icon="level" label={t('catalog.levels')} onPress={() => nav.go('Levels')} />}
+      actions={<IconButton icon="level" label={t('loyalty.levels')} onPress={() => nav.go('Levels')} />}
       toolbar={
         <Segmented
           label={t('catalog.show')}

@@ -49,8 +49,8 @@ function Overview(): ReactNode {
             <Section title={t('facility.running')}>
               <Panel>
                 <PanelRow icon="class" label={t('facility.catalog')} onPress={() => nav.go('Catalog')} />
-                <PanelRow icon="level" label={t('catalog.levels')} onPress={() => nav.go('Levels')} />
-                <PanelRow icon="staff" label={t('facility.staff')} onPress={() => nav.go('Staff')} />
+                <PanelRow icon="level" label={t('loyalty.levels')} onPress={() => nav.go('Levels')} />
+                <PanelRow icon="staff" label={t('staff.title')} onPress={() => nav.go('Staff')} />
               </Panel>
             </Section>
             <Ownership />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeMember, useMember, type Member } from '../../api/members';
+import { WhenLoaded } from '../../components';
 import { FormPage, useForm, WeeklyBlocksField } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
-import { WhenLoaded } from './WhenLoaded';
 
 export function MemberAvailabilityScreen({ memberId }: ScreenProps<'MemberAvailability'>): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function MemberAvailabilityScreen({ memberId }: ScreenProps<'MemberAvaila
           <WeeklyBlocksField
             form={form}
             name="availability"
-            label={title}
+            label={t('members.detail.availabilityLabel')}
             hint={t('members.detail.availabilityHint')}
             optional
           />

@@ -20,19 +20,19 @@ import { formatDay, nameOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
 import { MemberBenefits } from '../Loyalty/MemberBenefits';
-import { isValid } from '../Memberships/passFacts';
 import { memberPill } from './memberPill';
-import { MemberPasses } from './passes/MemberPasses';
+import { hasBalance, MemberPasses } from './passes/MemberPasses';
 
 function Summary({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const { currency } = useFacility();
+  const count = member.memberships.filter(hasBalance).length;
   return (
     <SummaryCard
       title={member.level?.name ?? t('members.detail.title')}
       aside={<Pill {...memberPill(member.status)} />}
       figures={[
-        { label: t('members.detail.currentPasses'), value: member.memberships.filter(isValid).length },
+        { label: t('members.detail.passCount', { count }), value: count },
         { label: t('loyalty.mileage.title'), value: formatMoney(member.mileage, currency) },
       ]}
       note={member.joinedOn ? t('members.detail.joined', { day: formatDay(member.joinedOn) }) : undefined}

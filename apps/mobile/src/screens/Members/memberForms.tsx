@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAddMember, useChangeMember, useMember, type Member } from '../../api/members';
+import { WhenLoaded } from '../../components';
 import { ChoiceField, ContactField, FormPage, SelectField, TextField, useForm } from '../../forms';
 import { choicesOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useLevelOptions } from '../Loyalty/useLevelOptions';
-import { WhenLoaded } from './WhenLoaded';
 
 interface MemberValues {
   name: string;

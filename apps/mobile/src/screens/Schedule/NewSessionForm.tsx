@@ -34,9 +34,10 @@ function RepeatFields({ form }: { form: Form<SessionValues> }): ReactNode {
   return (
     <>
       <Field label={label} error={error}>
-        <Inline wrap role="group" aria-label={label}>
+        <Inline wrap gap="xs" role="group" aria-label={label}>
           {WEEKDAYS.map((weekday) => (
             <Chip
+              grow
               key={weekday}
               label={formatWeekday(weekday, 'short')}
               selected={chosen.includes(weekday)}

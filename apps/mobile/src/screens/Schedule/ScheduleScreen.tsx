@@ -84,8 +84,9 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
   const isWide = useIsWide();
   const facility = useFacility();
   const isOperator = useViewer().role === 'operator';
-  const [view, setView] = useState<View>('day');
-  const [filter, setFilter] = useState<string>();
+  // Held here as well as in the address, so that being sent to another day keeps them.
+  const [view, setView] = useState<View>(VIEWS.find((name) => name === params.view) ?? 'day');
+  const [filter, setFilter] = useState(params.instructorId);
   const title = t('schedule.title');
   if (!isOperator && facility.lastDay && facility.lastDay < facility.today) {
     return (
@@ -122,12 +123,22 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
             label={t('schedule.view')}
             options={VIEWS.map((value) => ({ value, label: t(`schedule.views.${value}`) }))}
             value={view}
-            onChange={setView}
+            onChange={(chosen) => {
+              setView(chosen);
+              nav.setParams({ view: chosen });
+            }}
           />
         </Stack>
         {isOperator && (
           <Stack grow={isWide}>
-            <InstructorFilter from={range.from} value={filter} onChange={setFilter} />
+            <InstructorFilter
+              from={range.from}
+              value={filter}
+              onChange={(chosen) => {
+                setFilter(chosen);
+                nav.setParams({ instructorId: chosen });
+              }}
+            />
           </Stack>
         )}
       </Controls>

@@ -5,7 +5,7 @@ import { SessionFormScreen } from './SessionFormScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    Schedule: { day?: string } | undefined;
+    Schedule: { day?: string; view?: string; instructorId?: string } | undefined;
     SessionForm: { sessionId?: string; day?: string; instructorId?: string } | undefined;
     SessionDetail: { sessionId: string };
   }

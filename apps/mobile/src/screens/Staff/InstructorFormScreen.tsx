@@ -6,13 +6,12 @@ import {
   useStaffInstructor,
   type Instructor,
 } from '../../api/staff';
-import { Button, confirm, toast, toastError } from '../../components';
+import { Button, confirm, toast, toastError, WhenLoaded } from '../../components';
 import { ContactField, DateField, FormPage, TextField, useForm } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useViewer } from '../../session';
 import { NewInstructorForm } from './NewInstructorForm';
 import { ProfileFields, type InstructorValues } from './ProfileFields';
-import { WhenLoaded } from './WhenLoaded';
 
 function EditForm({ instructor }: { instructor: Instructor }): ReactNode {
   const { t } = useTranslation();
@@ -74,7 +73,11 @@ function EditForm({ instructor }: { instructor: Instructor }): ReactNode {
 
 function LoadedEditForm({ instructorId }: { instructorId: string }): ReactNode {
   const { t } = useTranslation();
-  return <WhenLoaded title={t('staff.form.editTitle')} query={useStaffInstructor(instructorId)}>{(instructor) => <EditForm instructor={instructor} />}</WhenLoaded>;
+  return (
+    <WhenLoaded title={t('staff.form.editTitle')} query={useStaffInstructor(instructorId)}>
+      {(instructor) => <EditForm instructor={instructor} />}
+    </WhenLoaded>
+  );
 }
 
 /** With no id, an operator adds an instructor, and an instructor gets their own profile. */

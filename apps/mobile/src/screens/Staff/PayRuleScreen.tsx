@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditPayRules, usePayTerms, type PayTerms } from '../../api/payRules';
-import { Banner, Columns, Empty, Page, Panel, SectionTitle, Text, toast } from '../../components';
+import { Banner, Columns, Empty, Page, Panel, SectionTitle, Text, toast, WhenLoaded } from '../../components';
 import { FormPage, useForm } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
@@ -17,7 +17,6 @@ import { RateFields } from './editor/RateFields';
 import { showOn } from './editor/refusals';
 import { formFieldOf, readRuleValues, valuesOf, type RuleValues } from './editor/ruleValues';
 import { idsOf, periodOf, useSentence, useUsualStart, viewedMonth, type SavedStack } from './stacks';
-import { WhenLoaded } from './WhenLoaded';
 
 type Mode = 'add' | 'change' | 'correct';
 

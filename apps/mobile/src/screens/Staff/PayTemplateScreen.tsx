@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditPayRules, usePayTerms, type PayTerms } from '../../api/payRules';
-import { Banner, Panel, toast } from '../../components';
+import { Banner, Panel, toast, WhenLoaded } from '../../components';
 import { DateField, FormPage, useForm, type Form } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
 import { EditPreview, usePreviewMonth } from './editor/EditPreview';
@@ -13,7 +13,6 @@ import { showOn } from './editor/refusals';
 import { formFieldOf } from './editor/ruleValues';
 import { BLANK_STARTER, StarterFields, useStarterRules, type StarterValues } from './editor/starter';
 import { useUsualStart, viewedMonth } from './stacks';
-import { WhenLoaded } from './WhenLoaded';
 
 interface TemplateValues extends StarterValues {
   startsOn: Day;

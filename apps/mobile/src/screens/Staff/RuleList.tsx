@@ -1,4 +1,3 @@
-import { isLocked } from '@facility/domain/openMonth';
 import { readBands } from '@facility/domain/payRules/bands';
 import { isInForce, type PayRuleKind } from '@facility/domain/settlement/payRule';
 import { useState, type ReactNode } from 'react';
@@ -61,11 +60,7 @@ export function RuleList({
           />
         }
         title={sentenceOf(stack)}
-        facts={[
-          t(`staff.kinds.${stack.terms.kind}.name`),
-          periodOf(stack.terms),
-          isLocked(terms, stack.terms.startsOn) && t('staff.pay.hasLockedDays'),
-        ]}
+        facts={[t(`staff.kinds.${stack.terms.kind}.name`), periodOf(stack.terms)]}
         onPress={canEdit ? () => setOpenId(id) : undefined}
       />
     );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstructors, type ListedInstructor } from '../../api/staff';
-import { Avatar, ListPage, Row } from '../../components';
+import { Avatar, ListPage, Row, Text } from '../../components';
 import { formatShortDay } from '../../locales';
 import { useNav } from '../../navigation';
 import { Managers } from './Managers';
+
+const RULES_SHOWN = 2;
 
 function InstructorRow({ instructor }: { instructor: ListedInstructor }): ReactNode {
   const { t } = useTranslation();
@@ -15,15 +17,21 @@ function InstructorRow({ instructor }: { instructor: ListedInstructor }): ReactN
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      facts={[
-        isYou && t('staff.you'),
-        ...pay.slice(0, 2),
-        pay.length > 2 && t('staff.moreRules', { count: pay.length - 2 }),
-        contact && !hasSignedIn && t('staff.notSignedIn'),
-      ]}
+      facts={[isYou && t('staff.you'), contact && !hasSignedIn && t('staff.notSignedIn')]}
       pill={pay.length === 0 && !hasLeft ? { label: t('staff.noPay'), tone: 'warning' } : leaves}
       onPress={() => nav.go('InstructorPay', { instructorId: id })}
-    />
+    >
+      {pay.slice(0, RULES_SHOWN).map((sentence, index) => (
+        <Text key={index} variant="small" numberOfLines={2}>
+          {sentence}
+        </Text>
+      ))}
+      {pay.length > RULES_SHOWN && (
+        <Text variant="small" color="muted">
+          {t('staff.moreRules', { count: pay.length - RULES_SHOWN })}
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -2,9 +2,9 @@ import type { WeeklyBlock } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeInstructor, useStaffInstructor, type Instructor } from '../../api/staff';
+import { WhenLoaded } from '../../components';
 import { FormPage, useForm, WeeklyBlocksField } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
-import { WhenLoaded } from '../Staff/WhenLoaded';
 
 function AvailabilityForm({ instructor }: { instructor: Instructor }): ReactNode {
   const { t } = useTranslation();

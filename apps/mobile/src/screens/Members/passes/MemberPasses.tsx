@@ -8,15 +8,20 @@ import { space } from '../../../theme';
 import { balanceOf, isValid, passPill } from '../../Memberships/passFacts';
 import { PassActions } from './PassActions';
 
+type Pass = Member['memberships'][number];
+
 const EARLIER_SHOWN = 3;
 
-function PassLine({ pass }: { pass: Member['memberships'][number] }): ReactNode {
+/** A used-up pass stays valid until its last day, but there is seldom anything left to do with it. */
+export const hasBalance = (pass: Pass): boolean => isValid(pass) && pass.remainingSessions !== 0;
+
+function PassLine({ pass }: { pass: Pass }): ReactNode {
   const nav = useNav();
   const days = formatDayRange(pass.startsOn, pass.endsOn);
   return (
     <PanelRow
       label={pass.name}
-      detail={isValid(pass) ? `${balanceOf(pass)}\n${days}` : days}
+      detail={hasBalance(pass) ? `${balanceOf(pass)}\n${days}` : days}
       value={<Pill {...passPill(pass)} />}
       onPress={() => nav.go('PassDetail', { membershipId: pass.id })}
     />
@@ -27,8 +32,8 @@ export function MemberPasses({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const [showingAll, setShowingAll] = useState(false);
-  const current = member.memberships.filter(isValid);
-  const earlier = member.memberships.filter((pass) => !isValid(pass));
+  const current = member.memberships.filter(hasBalance);
+  const earlier = member.memberships.filter((pass) => !hasBalance(pass));
   return (
     <>
       <Section title={t('members.detail.currentPasses')}>

@@ -2,12 +2,11 @@ import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskPass, useDeskPassHistory, useVoidCarriedOver, type DeskPass } from '../../../api/passes';
-import { confirm, Fact, ListPage, Panel, PanelRow, toast, toastError } from '../../../components';
+import { confirm, Fact, ListPage, Panel, PanelRow, toast, toastError, WhenLoaded } from '../../../components';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { historyList } from '../../Memberships/historyList';
 import { isValid } from '../../Memberships/passFacts';
 import { PassSummary } from '../../Memberships/PassSummary';
-import { WhenLoaded } from '../WhenLoaded';
 import { PassActions } from './PassActions';
 
 function PassFacts({ pass }: { pass: DeskPass }): ReactNode {

@@ -125,9 +125,7 @@ export function MonthPage({ month, onMonth, toolbar, chosenId }: MonthPageProps)
     <Page
       title={t('settlement.title')}
       help={t('settlement.help')}
-      actions={
-        <IconButton icon="staff" label={t('settlement.staffAndPay')} onPress={() => nav.go('Staff')} />
-      }
+      actions={<IconButton icon="staff" label={t('staff.title')} onPress={() => nav.go('Staff')} />}
       toolbar={toolbar}
       footer={overview && <MonthFooter overview={overview} />}
     >

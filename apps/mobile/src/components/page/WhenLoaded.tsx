@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Missing, Page, type QueryLike } from '../../components';
+import { Missing, type QueryLike } from '../states';
+import { Page } from './Page';
 
 interface WhenLoadedProps<Data> {
   title: string;
