@@ -1,4 +1,4 @@
-import { expect, expectAccessible, saveScreenshots, test } from './support';
+import { controls, expect, saveScreenshots, test } from './support';
 
 /** Minji holds ten sessions bought on 1 September and credited to Hana, has used two, and has one booked. */
 async function givenDesk(studio) {
@@ -19,56 +19,37 @@ async function givenDesk(studio) {
   return { owner: facility.owner, member, pass, booking, income };
 }
 
-function controls(page) {
-  const dialog = page.getByRole('dialog').last();
-  return {
-    dialog,
-    button: (name) => page.getByRole('button', { name }),
-    field: (name) => page.getByRole('textbox', { name }),
-    /** Opens a picker and chooses from it. */
-    async choose(picker, option) {
-      await page.getByRole('button', { name: picker }).click();
-      await dialog.getByRole('radio', { name: option }).click();
-    },
-    text: (words) => page.getByText(words).filter({ visible: true }),
-    async check(name) {
-      await expectAccessible(page);
-      await saveScreenshots(page, `desk-${name}`);
-    },
-  };
-}
-
 test('the desk finds members, adds a walk-in and sells them a pass', async ({ app, page, studio }) => {
+  const { button, press, field, choose, pick, look } = controls(page);
   const { owner, income } = await givenDesk(studio);
-  const { button, field, choose, check } = controls(page);
   await app.open('/app/members', owner);
   await expect(button(/Zoë Müller/)).toBeVisible();
-  await check('members');
+  await look('desk-members');
   await page.getByRole('searchbox').fill('zoe mull');
   await expect(button(/김민지/)).toBeHidden();
   await expect(button(/Zoë Müller/)).toBeVisible();
   await page.getByRole('searchbox').fill('010 1234 5678');
   await expect(button(/김민지.*7 left/)).toBeVisible();
 
-  await button('Add member').click();
+  await press('Add member');
   await field('Name').fill('박서준');
   await field('Phone or e-mail').fill('+82 10-1234-5678');
-  await page.getByRole('radio', { name: 'Referral' }).click();
-  await button('Add member').click();
+  await choose('Referral');
+  await press('Add member');
   await expect(page.getByRole('alert')).toHaveText('That person is already a member here, as 김민지.');
   await expect(field('Name')).toHaveValue('박서준');
   await expect(field('Phone or e-mail')).toHaveValue('+82 10-1234-5678');
-  await check('add-member');
+  await look('desk-add-member');
   await field('Phone or e-mail').fill('+82 10-8765-4321');
-  await button('Add member').click();
+  await press('Add member');
 
-  await button('Assign pass').click();
-  await choose('Pass: Choose', 'Yoga 20');
+  await press('Assign pass');
+  await pick('Pass:', 'Yoga 20');
   await expect(field('Amount paid')).toHaveValue('360,000');
   await field('Amount paid').fill('330,000');
-  await choose('Credited to: Nobody', 'Hana');
-  await check('assign');
-  await button('Record sale').click();
+  await pick('Credited to:', 'Hana');
+  await look('desk-assign');
+  await press('Record sale');
   await expect(button(/Yoga 20.*20 of 20 sessions left/)).toBeVisible();
   expect(await income()).toBe(530_000);
 });
@@ -78,84 +59,84 @@ test('the desk sees a member’s cancellation, and refunds with the working show
   page,
   studio,
 }) => {
+  const { button, press, field, text, inDialog, look } = controls(page);
   const { owner, member, booking, income } = await givenDesk(studio);
-  const { button, field, dialog, text, check } = controls(page);
   await app.open('/app/members', owner);
-  await button(/김민지/).click();
+  await press(/김민지/);
   await expect(button(/7 of 10 sessions left/)).toBeVisible();
-  await check('member');
-  await button('Back').click();
+  await look('desk-member');
+  await press('Back');
   await member.post(`/bookings/${booking.id}/cancel`);
-  await button(/김민지/).click();
+  await press(/김민지/);
   await expect(button(/8 of 10 sessions left/)).toBeVisible();
 
-  await button('Refund: Yoga 10').click();
+  await press('Refund: Yoga 10');
   await expect(field('Amount to refund')).toHaveValue('140,000');
   await expect(text('Comes off Hana’s sales')).toBeVisible();
-  await check('refund');
+  await look('desk-refund');
   await field('Amount to refund').fill('200,001');
-  await button('Refund ₩200,001').click();
+  await press('Refund ₩200,001');
   await expect(page.getByRole('alert')).toContainText('₩200,000');
   await field('Amount to refund').fill('150 000');
-  await button('Refund ₩150,000').click();
-  await dialog.getByRole('button', { name: 'Refund ₩150,000' }).click();
-  await button(/Yoga 10.*Refunded/).click();
+  await press('Refund ₩150,000');
+  await inDialog.press('Refund ₩150,000');
+  await press(/Yoga 10.*Refunded/);
   await expect(text('−₩150,000').first()).toBeVisible();
-  await check('pass');
+  await look('desk-pass');
   expect(await income()).toBe(50_000);
 });
 
 test('the desk freezes, changes and transfers a pass', async ({ app, page, studio }) => {
+  const { button, press, field, pick, text, dialog, inDialog, look } = controls(page);
   const { owner, member, income } = await givenDesk(studio);
-  const { button, field, dialog, choose, text, check } = controls(page);
   await app.open(`/app/members/${member.id}`, owner);
-  await button('Freeze: Yoga 10').click();
+  await press('Freeze: Yoga 10');
   await field('Last day').fill('2026. 9. 24');
   await expect(dialog).toContainText('10 days. The pass will end on Dec 9, 2026');
-  await check('freeze');
-  await button('Freeze pass').click();
+  await look('desk-freeze');
+  await press('Freeze pass');
   await expect(button(/8 of 10 sessions left.*Dec 9.*Frozen/)).toBeVisible();
   await saveScreenshots(page, 'desk-frozen');
-  await button('End freeze').click();
-  await dialog.getByRole('button', { name: 'End freeze' }).click();
+  await press('End freeze');
+  await inDialog.press('End freeze');
   await expect(button(/Nov 29.*Active/)).toBeVisible();
 
-  await button('Change: Yoga 10').click();
-  await choose('New pass: Choose', 'Yoga 20');
+  await press('Change: Yoga 10');
+  await pick('New pass:', 'Yoga 20');
   await expect(text('Member pays')).toBeVisible();
-  await check('change');
-  await button('Change pass').click();
+  await look('desk-change');
+  await press('Change pass');
   await expect(dialog).toContainText('Member pays ₩200,000.');
-  await dialog.getByRole('button', { name: 'Change pass' }).click();
+  await inDialog.press('Change pass');
 
-  await button('Transfer: Yoga 20').click();
-  await choose('New holder: Choose', 'Zoë Müller');
+  await press('Transfer: Yoga 20');
+  await pick('New holder:', 'Zoë Müller');
   await expect(dialog).toContainText('₩360,000');
-  await check('transfer');
-  await button('Transfer pass').click();
+  await look('desk-transfer');
+  await press('Transfer pass');
   await expect(button(/Yoga 20.*Transferred/)).toBeVisible();
   expect(await income()).toBe(400_000);
 });
 
 test('the desk re-credits and corrects a sale, and cannot void a used one', async ({ app, page, studio }) => {
+  const { press, field, pick, text, dialog, inDialog, look } = controls(page);
   const { owner, pass, income } = await givenDesk(studio);
-  const { button, field, dialog, choose, text, check } = controls(page);
   await app.open(`/app/sales/${pass.purchaseId}`, owner);
-  await choose(/Credited to.*Hana/, 'Nobody');
+  await pick('Credited to', 'Nobody');
   await expect(text('Moved the credit for Yoga 10 from Hana to nobody.')).toBeVisible();
 
-  await button('Correct sale').click();
+  await press('Correct sale');
   await field('Amount paid').fill('180000');
   await field('Reason').fill('Agreed discount');
-  await check('correct');
-  await button('Save').click();
+  await look('desk-correct');
+  await press('Save');
   await expect(text('₩200,000 to ₩180,000. Reason: Agreed discount')).toBeVisible();
-  await check('sale');
+  await look('desk-sale');
   expect(await income()).toBe(180_000);
 
-  await button('Void sale').click();
+  await press('Void sale');
   await field('Reason').fill('Entered twice');
-  await dialog.getByRole('button', { name: 'Void sale' }).click();
+  await inDialog.press('Void sale');
   await expect(dialog.getByRole('alert')).toContainText('This pass has been used');
   await expect(field('Reason')).toHaveValue('Entered twice');
 });
@@ -165,63 +146,101 @@ test('the desk sets up a level, gives its benefits and carries a pass over', asy
   page,
   studio,
 }) => {
+  const { button, press, field, pick, text, inDialog, look } = controls(page);
   const { owner, member, income } = await givenDesk(studio);
-  const { button, field, dialog, choose, text, check } = controls(page);
   await app.open('/app/levels', owner);
-  await button('Add level').click();
+  await press('Add level');
   await field('Name').fill('Gold');
   await field('Mileage rate').fill('2.5');
-  await button('Save').click();
-  await button('Issue coupon for Gold').click();
+  await press('Save');
+  await press('Issue coupon for Gold');
   await field('Name').fill('Autumn');
   await field('Percentage off').fill('10');
-  await check('coupon');
-  await dialog.getByRole('button', { name: 'Issue coupon' }).click();
+  await look('desk-coupon');
+  await inDialog.press('Issue coupon');
   await expect(button('Withdraw Autumn')).toBeVisible();
-  await check('levels');
+  await look('desk-levels');
 
   await app.open(`/app/members/${member.id}`);
-  await choose(/Level.*No level/, 'Gold');
+  await pick('Level', 'Gold');
   await expect(text('From their level')).toBeVisible();
-  await button('Adjust mileage').click();
+  await press('Adjust mileage');
   await field('Amount').fill('5,000');
   await field('Reason').fill('Birthday');
-  await button('Save').click();
+  await press('Save');
   await expect(text('₩5,000')).toBeVisible();
 
-  await button('Mileage history').click();
+  await press('Mileage history');
   await expect(text('Birthday')).toBeVisible();
-  await check('mileage');
-  await button('Back').click();
+  await look('desk-mileage');
+  await press('Back');
 
-  await button('Carry over a pass').click();
-  await choose('Pass: Choose', 'Yoga 20');
+  await press(/Carry over a pass/);
+  await pick('Pass:', 'Yoga 20');
   await field('Sessions left').fill('12');
   await field('First day').fill('2026-06-01');
   await field('Last day').fill('2026/12/31');
-  await check('carry-over');
-  await button('Carry over').click();
+  await look('desk-carry-over');
+  await press('Carry over');
   await expect(button(/Yoga 20.*12 of 20 sessions left/)).toBeVisible();
   expect(await income()).toBe(200_000);
 });
 
 test('the desk edits a member and their weekly availability', async ({ app, page, studio }) => {
+  const { button, press, field, text, title, look } = controls(page);
   const { owner, member } = await givenDesk(studio);
-  const { button, field, text, check } = controls(page);
   await app.open(`/app/members/${member.id}`, owner);
-  await button('Edit member').click();
+  await press('Edit member');
   await field('Name').fill('김민정');
   await field('Phone or e-mail').fill('Minjung@Example.com');
   await expect(field('Phone for the kiosk')).toHaveValue('+82 10 1234 5678');
-  await check('edit');
-  await button('Save').click();
+  await look('desk-edit');
+  await press('Save');
   await expect(page.getByRole('heading', { name: '김민정' })).toBeVisible();
   await expect(text('minjung@example.com')).toBeVisible();
   await expect(text('+82 10 1234 5678')).toBeVisible();
 
-  await button('Weekly availability').click();
-  await button(/Add.*Monday/).click();
-  await check('availability');
-  await button('Save').click();
+  await press(/Weekly availability/);
+  await press(/Add.*Monday/);
+  await look('desk-availability');
+  await press('Save');
   await expect(button(/Weekly availability.*1 time/)).toBeVisible();
+  await page.reload();
+  await press('Back');
+  await expect(title('Members')).toBeVisible();
+});
+
+test('a new owner carries a member over, adding the pass and its class on the way', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { button, press, field, title } = controls(page);
+  const facility = await studio.facility();
+  const member = await facility.member();
+  await app.open(`/app/members/${member.id}/carry-over`, facility.owner);
+  await field('Last day').fill('2026-12-31');
+  await press('Add a pass');
+  await field('Name').fill('Old 30');
+  await field('Number of sessions').fill('30');
+  await field('Valid for').fill('180');
+  await field('Price').fill('600,000');
+
+  await press(/^Classes it allows/);
+  await page.getByRole('searchbox').fill('Barre');
+  await press('Add “Barre”');
+  await field('Capacity').fill('8');
+  await press('Save');
+  await expect(button('Classes it allows: Barre')).toBeVisible();
+  await expect(title('New class type')).toBeHidden();
+  await press('Save');
+
+  await expect(button('Pass: Old 30')).toBeVisible();
+  await expect(field('Original price')).toHaveValue('600,000');
+  await field('Sessions left').fill('11');
+  await field('First day').fill('2026-07-05');
+  await press('Carry over');
+  await expect
+    .poll(async () => (await member.get('/me/memberships')).items)
+    .toMatchObject([{ name: 'Old 30', remainingSessions: 11, endsOn: '2026-12-31' }]);
 });

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { readCsv, readPdf, readWorkbook } from '../apps/server/src/features/exports/testing/readers';
 import { lock, monthPath, statementPath } from '../apps/server/src/features/settlement/testing/months';
-import { expect, expectAccessible, LAPTOP, saveScreenshots, test } from './support';
+import { controls, expect, expectAccessible, LAPTOP, saveScreenshots, test } from './support';
 
 const AUGUST = '2026-08';
 const IN_AUGUST = Date.parse('2026-08-10T03:00:00Z');
@@ -33,15 +33,15 @@ async function studioWithHana(studio, month: string, row = {}) {
   return { facility, hana, pay, teach, sell, refund };
 }
 
-const button = (page, name: string | RegExp) => page.getByRole('button', { name });
 const figure = (page, name: string) => page.getByRole('group', { name, exact: true });
 
-async function download(page, name: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+async function download(page, name: RegExp) {
+  const [file] = await Promise.all([page.waitForEvent('download'), controls(page).press(name)]);
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 test('acceptance 10: base pay and twelve group classes make 1,240,000', async ({ app, page, studio }) => {
+  const { button, press, choose } = controls(page);
   const { facility, teach } = await studioWithHana(studio, '2026-09');
   await teach(13, { cancelledAt: 1 });
   await teach(20);
@@ -49,14 +49,14 @@ test('acceptance 10: base pay and twelve group classes make 1,240,000', async ({
   await page.getByRole('tab', { name: 'Settlement' }).click();
   await expect(figure(page, 'Instructor pay')).toContainText('₩1,240,000');
 
-  await button(page, /Hana Seo.*12 classes.*₩1,240,000/).click();
+  await press(/Hana Seo.*12 classes.*₩1,240,000/);
   await expect(figure(page, 'Total')).toContainText('₩1,240,000');
   await expectAccessible(page);
-  await button(page, /Group classes.*₩240,000.*12 group classes × ₩20,000/).click();
-  await expect(button(page, /^Yoga/)).toHaveCount(12);
+  await press(/Group classes.*₩240,000.*12 group classes × ₩20,000/);
+  await expect(button(/^Yoga/)).toHaveCount(12);
   await expectAccessible(page);
-  await page.getByRole('radio', { name: 'Left out' }).click();
-  await expect(button(page, /^Yoga/)).toHaveText([/Sep 13.*Cancelled/, /Sep 20.*Not held yet/]);
+  await choose('Left out');
+  await expect(button(/^Yoga/)).toHaveText([/Sep 13.*Cancelled/, /Sep 20.*Not held yet/]);
 });
 
 test('acceptance 11: a refund leaves the locked month alone, and is a negative line now', async ({
@@ -64,6 +64,7 @@ test('acceptance 11: a refund leaves the locked month alone, and is a negative l
   page,
   studio,
 }) => {
+  const { button, press } = controls(page);
   const { facility, hana, pay, sell, refund } = await studioWithHana(studio, AUGUST);
   await pay({ kind: 'salesPct', basisPoints: 1000 });
   const passes = [
@@ -72,28 +73,29 @@ test('acceptance 11: a refund leaves the locked month alone, and is a negative l
   ];
   await lock(facility, AUGUST);
   await app.open(`/app/settlement?month=${AUGUST}`, facility.owner);
-  await expect(button(page, /^August 2026: income ₩350,000/)).toBeVisible();
+  await expect(button(/^August 2026: income ₩350,000/)).toBeVisible();
   const lockedBefore = await page.getByRole('main').innerText();
 
   for (const pass of passes) await refund(pass, pass.value);
   await page.reload();
-  await expect(button(page, /^September 2026: income −₩350,000/)).toBeVisible();
+  await expect(button(/^September 2026: income −₩350,000/)).toBeVisible();
   expect(await page.getByRole('main').innerText()).toBe(lockedBefore);
 
-  await button(page, 'Next month').click();
+  await press('Next month');
   await expect(
-    button(page, /Refund to Jun Park.*sold in August 2026.*credited to nobody.*−₩150,000/),
+    button(/Refund to Jun Park.*sold in August 2026.*credited to nobody.*−₩150,000/),
   ).toBeVisible();
-  await expect(button(page, /Refund to Minji Kim.*credited to Hana Seo.*−₩200,000/)).toBeVisible();
+  await expect(button(/Refund to Minji Kim.*credited to Hana Seo.*−₩200,000/)).toBeVisible();
   await expectAccessible(page);
-  await button(page, /^Hana Seo/).click();
+  await press(/^Hana Seo/);
   await expect(
-    button(page, /Commission taken back.*−₩20,000.*Minji Kim’s 10 sessions, sold in August 2026/),
+    button(/Commission taken back.*−₩20,000.*Minji Kim’s 10 sessions, sold in August 2026/),
   ).toBeVisible();
   await expect(figure(page, 'Total')).toContainText('₩980,000');
 });
 
 test('an operator closes a month on a laptop', async ({ app, page, studio }) => {
+  const { button, press, choose } = controls(page);
   const { facility, hana, sell } = await studioWithHana(studio, AUGUST, {
     withholdingKind: 'koreanFreelancer',
   });
@@ -103,41 +105,41 @@ test('an operator closes a month on a laptop', async ({ app, page, studio }) => 
   await lock(facility, '2026-07');
   await page.setViewportSize(LAPTOP);
   await app.open('/app/settlement', owner);
-  await button(page, 'Open August 2026').click();
+  await press('Open August 2026');
 
   await test.step('expenses', async () => {
-    await button(page, /^Expenses ₩1,240,000/).click();
-    await button(page, 'Copy last month’s').click();
-    await button(page, /^Rent/).click();
+    await press(/^Expenses ₩1,240,000/);
+    await press('Copy last month’s');
+    await press(/^Rent/);
     await page.getByRole('textbox', { name: 'Amount' }).fill('850,000');
-    await button(page, 'Save').click();
-    await button(page, 'Add expense').click();
+    await press('Save');
+    await press('Add expense');
     await page.getByRole('textbox', { name: 'What it was for' }).fill('Towels');
     await page.getByRole('textbox', { name: 'Amount' }).fill('50000.5');
-    await button(page, 'Save').click();
+    await press('Save');
     await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
     await page.getByRole('textbox', { name: 'Amount' }).fill('50000');
-    await button(page, 'Save').click();
+    await press('Save');
     await expect(figure(page, 'Expenses')).toContainText('₩2,140,000');
     await expectAccessible(page);
-    await button(page, /^Back$/).click();
+    await press(/^Back$/);
   });
 
   await test.step('an adjustment that names a month and a sale', async () => {
-    await button(page, 'Add adjustment').click();
-    await page.getByRole('radio', { name: 'Pay less' }).click();
+    await press('Add adjustment');
+    await choose('Pay less');
     await page.getByRole('textbox', { name: 'Amount' }).fill('40,000');
     await page.getByRole('textbox', { name: 'Reason' }).fill('Paid twice for a class');
-    await button(page, /^Locked month that it corrects/).click();
-    await page.getByRole('radio', { name: 'July 2026' }).click();
-    await button(page, /^Member whose sale it corrects/).click();
+    await press(/^Locked month that it corrects/);
+    await choose('July 2026');
+    await press(/^Member whose sale it corrects/);
     await page.getByRole('radio', { name: /Minji Kim/ }).click();
-    await button(page, /^Sale:/).click();
+    await press(/^Sale:/);
     await page.getByRole('radio', { name: /10 sessions/ }).click();
     await saveScreenshots(page, 'adjustment');
     await expectAccessible(page);
-    await button(page, 'Save').click();
-    await expect(button(page, /Adjustment.*−₩40,000.*Paid twice.*to correct July 2026/)).toBeVisible();
+    await press('Save');
+    await expect(button(/Adjustment.*−₩40,000.*Paid twice.*to correct July 2026/)).toBeVisible();
     await expect(figure(page, 'Income tax')).toContainText('−₩36,000');
     const { lines } = await owner.get(statementPath(facility, AUGUST, hana));
     expect(lines.at(-1).adjustment.saleId).toBe(purchaseId);
@@ -145,58 +147,60 @@ test('an operator closes a month on a laptop', async ({ app, page, studio }) => 
   });
 
   await test.step('review, and a lock that a late entry stops once', async () => {
-    await button(page, 'Review and lock').click();
-    await expect(button(page, 'Show all 12: Empty group classes')).toBeVisible();
+    await press('Review and lock');
+    await expect(button('Show all 12: Empty group classes')).toBeVisible();
     await expectAccessible(page);
-    await button(page, /^Minji Kim/).click();
+    await press(/^Minji Kim/);
     await expect(page).toHaveURL(new RegExp(`/sales/${purchaseId}`));
-    await button(page, /^Back$/).click();
-    await button(page, 'Lock August 2026').click();
+    await press(/^Back$/);
+    await press('Lock August 2026');
     await expect(page.getByRole('dialog')).toContainText('₩1,200,000');
     await owner.post(`${monthPath(facility, AUGUST)}/expenses`, { label: 'Water', amount: 10_000 });
-    await button(page, 'Lock for good').click();
+    await press('Lock for good');
     await expect(page.getByRole('alert')).toContainText('Other expenses: ₩900,000 → ₩910,000');
     await saveScreenshots(page, 'draft-changed');
-    await button(page, 'Lock August 2026').click();
-    await button(page, 'Lock for good').click();
+    await press('Lock August 2026');
+    await press('Lock for good');
     await expect(page.getByRole('status')).toHaveText('August 2026 is locked');
   });
 
   await test.step('download', async () => {
-    await button(page, 'Export month').click();
-    const workbook = await download(page, 'Excel workbook');
+    await press('Export month');
+    const workbook = await download(page, /^Excel workbook/);
     expect(workbook.name).toBe('settlement-2026-08.xlsx');
     expect((await readWorkbook(workbook.bytes)).Summary).toContainEqual(['Result', 890_000]);
-    expect(readCsv((await download(page, 'CSV for payroll')).bytes)).toMatchObject([{ Payable: 1_160_400 }]);
+    expect(readCsv((await download(page, /^CSV for payroll/)).bytes)).toMatchObject([{ Payable: 1_160_400 }]);
     await saveScreenshots(page, 'export');
-    await button(page, 'Close').click();
+    await press('Close');
     await expect(figure(page, 'Payable').first()).toContainText('₩1,160,400');
-    await expect(button(page, 'Add adjustment')).toBeHidden();
+    await expect(button('Add adjustment')).toBeHidden();
   });
 
   await test.step('mark as paid', async () => {
-    await button(page, 'Mark all as paid').click();
+    await press('Mark all as paid');
     await page.getByRole('textbox', { name: 'Day of payment' }).fill('2026-09-10');
-    await button(page, 'Save').click();
+    await press('Save');
     await expect(page.getByText('Everyone is paid')).toBeVisible();
     await expect(page.getByText('Paid on Sep 10, 2026', { exact: true })).toBeVisible();
   });
 });
 
 test('an adjustment can be removed while its month is open', async ({ app, page, studio }) => {
+  const { press } = controls(page);
   const { facility, hana } = await studioWithHana(studio, '2026-09');
   await facility.owner.post(`${statementPath(facility, '2026-09', hana)}/adjustments`, {
     amount: 5_000,
     reason: 'Workshop',
   });
   await app.open(`/app/settlement/2026-09/statements/${hana.id}`, facility.owner);
-  await button(page, /Adjustment.*Workshop/).click();
-  await button(page, 'Remove adjustment').click();
+  await press(/Adjustment.*Workshop/);
+  await press('Remove adjustment');
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await expect(figure(page, 'Total')).toContainText('₩1,240,000');
 });
 
 test('an instructor follows their own pay, and sees nothing else', async ({ app, page, studio }) => {
+  const { button, press } = controls(page);
   const { facility, hana, pay, teach, sell } = await studioWithHana(studio, AUGUST, { name: '서하나' });
   const colleague = await facility.instructor({ name: 'Jun Park' });
   await pay({ kind: 'excessClass', amount: 5_000, threshold: 4 });
@@ -208,17 +212,17 @@ test('an instructor follows their own pay, and sees nothing else', async ({ app,
 
   await app.open('/app/settlement', hana);
   await expect(figure(page, 'Payable so far')).toContainText('₩1,020,000');
-  await expect(button(page, /1 class so far: 4 more to be above 4/)).toBeVisible();
+  await expect(button(/1 class so far: 4 more to be above 4/)).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText(/Result|Expenses|Jun Park|777|Add adjustment/);
   await expectAccessible(page);
-  await button(page, /₩300,001 more in net sales to be above ₩500,000/).click();
+  await press(/₩300,001 more in net sales to be above ₩500,000/);
   await expect(page.getByRole('main')).toContainText(/Minji Kim.*₩200,000/);
-  await button(page, /^Back$/).click();
+  await press(/^Back$/);
 
-  await button(page, /^August 2026 Locked/).click();
-  await expect(button(page, 'Mark as paid')).toBeHidden();
-  await button(page, 'Export statement').click();
-  const pdf = await download(page, 'PDF statement');
+  await press(/^August 2026 Locked/);
+  await expect(button('Mark as paid')).toBeHidden();
+  await press('Export statement');
+  const pdf = await download(page, /^PDF statement/);
   expect(pdf.name).toBe('statement-2026-08-서하나.pdf');
   expect(await readPdf(pdf.bytes)).toContain('서하나 Pay statement for August 2026 Payable ₩1,280,000');
 
@@ -229,6 +233,7 @@ test('an instructor follows their own pay, and sees nothing else', async ({ app,
 });
 
 test('the manual’s worked month is what the screens show', async ({ app, page, studio }) => {
+  const { press } = controls(page);
   studio.clock.set(IN_AUGUST);
   const { facility, hana, pay, sell, refund } = await studioWithHana(studio, AUGUST, {
     withholdingKind: 'koreanFreelancer',
@@ -269,6 +274,6 @@ test('the manual’s worked month is what the screens show', async ({ app, page,
     await expect(holders.last(), row).toBeVisible();
     expect((await holders.last().innerText()).split('\n').length, row).toBeLessThan(7);
   }
-  await button(page, 'Review and lock').click();
+  await press('Review and lock');
   await expect(page.getByRole('heading', { name: 'Bonuses lost to a refund' })).toBeVisible();
 });

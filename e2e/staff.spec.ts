@@ -1,48 +1,35 @@
 import { lock } from '../apps/server/src/features/settlement/testing/months';
-import { expect, expectAccessible, saveScreenshots, test } from './support';
-
-const controlsOf = (page) => ({
-  box: (name: string) => page.getByRole('textbox', { name, exact: true }),
-  press: (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click(),
-  choose: (name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click(),
-  alert: (text: string) => page.getByRole('alert').filter({ hasText: text }),
-  rule: (text: string) => page.getByRole('button', { name: text }),
-});
-
-async function look(page, name: string) {
-  await expectAccessible(page);
-  await saveScreenshots(page, name);
-}
+import { controls, expect, saveScreenshots, test } from './support';
 
 test('a newcomer adds an instructor with pay on one form, copies it, and adds a manager', async ({
   app,
   page,
   studio,
 }) => {
-  const { box, press, choose, alert, rule } = controlsOf(page);
+  const { button, press, field, choose, alert, look } = controls(page);
   const { owner, path } = await studio.facility();
   await app.open('/app/staff', owner);
   await press('Add instructor');
-  await box('Name').fill('김하나');
-  await box('Phone or e-mail').fill('hana@');
-  await box('Base pay a month').fill('1,000,000');
-  await box('Pay per group class').fill('20 000');
+  await field('Name').fill('김하나');
+  await field('Phone or e-mail').fill('hana@');
+  await field('Base pay a month').fill('1,000,000');
+  await field('Pay per group class').fill('20 000');
   await press('Add instructor');
   await expect(alert('e-mail address')).toBeVisible();
-  await box('Phone or e-mail').fill('Hana@example.com');
-  await look(page, 'new-instructor');
+  await field('Phone or e-mail').fill('Hana@example.com');
+  await look('new-instructor');
   await press('Add instructor');
-  await expect(rule('₩1,000,000 a month · ₩20,000 for each group class')).toBeVisible();
+  await expect(button(/₩1,000,000 a month.*₩20,000 for each group class/)).toBeVisible();
 
   await press('Add instructor');
-  await box('Name').fill('José');
+  await field('Name').fill('José');
   await choose('Copy from someone');
   await press(/^Instructor to copy/);
   await choose(/김하나/);
   await expect(page.getByRole('main').getByText('₩1,000,000 a month', { exact: true })).toBeVisible();
-  await box('Hire date').fill('2026.9.16');
+  await field('Hire date').fill('2026.9.16');
   await press('Add instructor');
-  await expect(page.getByRole('button', { name: /José.*₩1,000,000/ })).toBeVisible();
+  await expect(button(/José.*₩1,000,000/)).toBeVisible();
   const { items } = await owner.get(`${path}/instructors`);
   const totals = items.map(
     async ({ id }) => (await owner.get(`${path}/settlement/2026-09/statements/${id}`)).total,
@@ -50,11 +37,11 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   expect(await Promise.all(totals)).toEqual([500_000, 1_000_000]);
 
   await press('Add manager');
-  await box('Name').fill('Mina');
-  await box('Phone or e-mail').fill('+82 10 5555 1234');
+  await field('Name').fill('Mina');
+  await field('Phone or e-mail').fill('+82 10 5555 1234');
   await press('Save');
-  await expect(page.getByRole('button', { name: 'Remove Mina' })).toBeVisible();
-  await look(page, 'staff');
+  await expect(button('Remove Mina')).toBeVisible();
+  await look('staff');
   await press('Remove Mina');
   await press('Remove manager');
   await expect(page.getByText('Nobody but the owner runs this facility.')).toBeVisible();
@@ -65,7 +52,7 @@ test('a raise is typed as bands, tried on a locked month, and saved from a date'
   page,
   studio,
 }) => {
-  const { box, press, choose, alert, rule } = controlsOf(page);
+  const { button, press, field, choose, alert, look } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
   const yoga = await facility.classType();
@@ -83,35 +70,35 @@ test('a raise is typed as bands, tried on a locked month, and saved from a date'
   await lock(facility, '2026-08');
 
   await app.open(`/app/staff/${hana.id}/pay`, facility.owner);
-  await rule('₩20,000 for each group class').click();
-  await expect(page.getByRole('button', { name: 'Correct a mistake' })).toBeDisabled();
-  await look(page, 'rule-actions');
+  await press(/₩20,000 for each group class/);
+  await expect(button(/^Correct a mistake/)).toBeDisabled();
+  await look('rule-actions');
   await press(/Change from a date/);
   await choose('By heads');
-  await box('Band 2 from').fill('2');
-  await box('Band 2 rate').fill('15,000');
+  await field('Band 2 from').fill('2');
+  await field('Band 2 rate').fill('15,000');
   await press('Add band');
   await press('Save rule');
   await expect(alert('Pay more than the band before.')).toBeVisible();
-  await box('Band 2 rate').fill('25,000');
+  await field('Band 2 rate').fill('25,000');
   const preview = page.getByRole('group', { name: 'Try it on a month' });
   await expect(preview).toHaveText('Before₩1,040,000After₩1,045,000Difference+₩5,000');
-  await look(page, 'rule-editor');
+  await look('rule-editor');
   await preview.scrollIntoViewIfNeeded();
   await saveScreenshots(page, 'rule-preview');
 
-  await box('New terms from').fill('2026-08-20');
+  await field('New terms from').fill('2026-08-20');
   await press('Save rule');
   await expect(alert('August 2026 is locked')).toBeVisible();
   await choose('Today');
   await press('Save rule');
-  await expect(rule('₩20,000 for each group class, rising to ₩25,000 from 2 heads')).toContainText(
+  await expect(button(/₩20,000 for each group class, rising to ₩25,000 from 2 heads/)).toContainText(
     'From Sep 15, 2026',
   );
   await expect(page.getByText(/^Changed “₩20,000 for each group class” to/)).toBeVisible();
   await press('Show 1 ended');
-  await expect(rule('Aug 1 – Sep 14, 2026')).toBeVisible();
-  await look(page, 'pay');
+  await expect(button(/Aug 1 – Sep 14, 2026/)).toBeVisible();
+  await look('pay');
   expect((await facility.owner.get(`${facility.path}/settlement/2026-08/statements/${hana.id}`)).total).toBe(
     1_040_000,
   );
@@ -122,44 +109,44 @@ test('bad input is refused on its field, and the form keeps what was typed', asy
   page,
   studio,
 }) => {
-  const { box, press, choose, alert, rule } = controlsOf(page);
+  const { press, field, choose, alert, look } = controls(page);
   const facility = await studio.facility({ currency: 'USD' });
   const hana = await facility.instructor({ name: 'Hana Kim' });
   await facility.classType();
   await app.open(`/app/staff/${hana.id}/pay`, facility.owner);
   await press('Add rule');
-  const refused = async (field: string, typed: string, message: string) => {
+  const refused = async (label: string, typed: string, message: string) => {
     await press('Save rule');
     await expect(alert(message)).toBeVisible();
-    await expect(box(field)).toHaveAttribute('aria-invalid', 'true');
-    await expect(box(field)).toHaveValue(typed);
+    await expect(field(label)).toHaveAttribute('aria-invalid', 'true');
+    await expect(field(label)).toHaveValue(typed);
   };
 
   await press(/^Kind of pay/);
   await saveScreenshots(page, 'rule-kinds');
   await choose(/Sales commission/);
-  await box('Share of net sales').fill('120');
+  await field('Share of net sales').fill('120');
   await refused('Share of net sales', '120', '100');
 
   await press(/^Kind of pay/);
   await choose(/Extra-class bonus/);
-  await box('Pay per extra class').fill('12.5050');
+  await field('Pay per extra class').fill('12.5050');
   await refused('Pay per extra class', '12.5050', 'decimals');
-  await box('Pay per extra class').fill('12.50');
+  await field('Pay per extra class').fill('12.50');
   await refused('Classes a month before it pays', '', 'Fill this in.');
-  await box('Classes a month before it pays').fill('40');
-  await box('Last day').fill('2026-08-31');
+  await field('Classes a month before it pays').fill('40');
+  await field('Last day').fill('2026-08-31');
   await refused('Last day', '2026-08-31', 'The last day cannot be before the first day.');
-  await box('Last day').fill('');
+  await field('Last day').fill('');
 
   await press('Add conditions');
   await press(/^Class types/);
   await page.getByRole('checkbox', { name: 'Yoga' }).click();
   await press('Done');
-  await box('Minimum heads').fill('1');
-  await look(page, 'rule-conditions');
+  await field('Minimum heads').fill('1');
+  await look('rule-conditions');
   await press('Save rule');
-  await rule('$12.50 for each class of Yoga with at least 1 head after the first 40 in a month').click();
+  await press(/\$12.50 for each class of Yoga with at least 1 head after the first 40 in a month/);
   await press(/Delete this rule/);
   await expect(page.getByRole('group', { name: 'Try it on a month' })).toBeVisible();
   await saveScreenshots(page, 'rule-delete');
@@ -173,32 +160,32 @@ test('a template, withholding and a last day, which lists the sessions to reassi
   page,
   studio,
 }) => {
-  const { box, press, choose, rule } = controlsOf(page);
+  const { button, press, field, choose, look } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
   await facility.session(await facility.classType(), { day: '2026-09-28', instructorId: hana.id });
   await app.open(`/app/staff/${hana.id}/pay?month=2026-08`, facility.owner);
   await press('Use a template or copy');
   await choose('PT share');
-  await box('Share of lesson value').fill('40');
+  await field('Share of lesson value').fill('40');
   await saveScreenshots(page, 'template');
   await press('Add rules');
-  await expect(rule('40% of the lesson value taught')).toContainText('From Aug 1, 2026');
+  await expect(button(/40% of the lesson value taught/)).toContainText('From Aug 1, 2026');
 
   await press(/^Withholding/);
   await choose('Korean 3.3%');
   await saveScreenshots(page, 'withholding');
   await press('Save');
-  await expect(rule('3.3% withheld as a Korean freelancer')).toBeVisible();
+  await expect(button(/3.3% withheld as a Korean freelancer/)).toBeVisible();
 
   await press(/^Last day/);
-  await box('Last working day').fill('2026-09-20');
+  await field('Last working day').fill('2026-09-20');
   await press('Save last day');
-  await expect(rule('40% of the lesson value taught')).toContainText('Aug 1 – Sep 20, 2026');
+  await expect(button(/40% of the lesson value taught/)).toContainText('Aug 1 – Sep 20, 2026');
   await saveScreenshots(page, 'leaving');
   await press('Reassign');
-  await expect(page.getByRole('button', { name: /Yoga.*10:00–11:00/ })).toBeVisible();
-  await look(page, 'reassign');
+  await expect(button(/Yoga.*10:00–11:00/)).toBeVisible();
+  await look('reassign');
 });
 
 test('an instructor sets their hours, books a shared time, and only reads their pay', async ({
@@ -206,7 +193,7 @@ test('an instructor sets their hours, books a shared time, and only reads their 
   page,
   studio,
 }) => {
-  const { box, press, choose } = controlsOf(page);
+  const { button, press, field, choose, look } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
   await facility.payRule(hana, { kind: 'perPrivateClass', amount: 35_000 });
@@ -222,15 +209,15 @@ test('an instructor sets their hours, books a shared time, and only reads their 
   await app.open('/app/timetable', hana);
   await press('Edit availability');
   await press('Add hours on Wednesday');
-  await box('Wednesday from').fill('9');
-  await box('Wednesday until').fill('12:00');
+  await field('Wednesday from').fill('9');
+  await field('Wednesday until').fill('12:00');
   await press('Save');
   await press(/^Member:/);
   await page.getByRole('searchbox').fill('yuna');
   await choose(/Yuna Park/);
-  const times = page.getByRole('button', { name: /^Book PT at/ });
+  const times = button(/^Book PT at/);
   await expect(times).toHaveText(['10:00', '10:30', '11:00']);
-  await look(page, 'timetable');
+  await look('timetable');
   await press('Book PT at 10:00');
   await press('Book lesson');
   await expect(times).toHaveText(['11:00']);
@@ -239,11 +226,11 @@ test('an instructor sets their hours, books a shared time, and only reads their 
   ]);
 
   await press('My sports and bio');
-  await box('Bio').fill('Ten years of strength coaching.');
+  await field('Bio').fill('Ten years of strength coaching.');
   await press('Save');
   await press('My pay rules');
   await expect(page.getByText('₩35,000 for each private class')).toBeVisible();
-  await expect(page.getByRole('button', { name: /Add rule|₩35,000|Withholding/ })).toHaveCount(0);
+  await expect(button(/Add rule|₩35,000|Withholding/)).toHaveCount(0);
   expect((await hana.get(`${facility.path}/instructors/${hana.id}`)).bio).toBe(
     'Ten years of strength coaching.',
   );

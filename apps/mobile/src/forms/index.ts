@@ -3,6 +3,7 @@ export { ContactField, startingCountry } from './ContactField';
 export { FormDialog, FormPage, SubmitButton } from './containers';
 export { DateField, TimeField } from './dateFields';
 export { Field, FieldRow } from './Field';
+export { createHandBack, type HandBack } from './handBack';
 export { useLeaveGuard } from './leaving';
 export { MoneyField, NumberField, PercentField } from './numberFields';
 export { ParsedField } from './ParsedField';

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Missing, Page, toast, type QueryLike } from '../../components';
+import type { HandBack } from '../../forms';
 import { useNav } from '../../navigation';
 
 interface CatalogEntryProps<Entry, Context> {
@@ -15,7 +16,9 @@ interface CatalogEntryProps<Entry, Context> {
 }
 
 /** Opens a form once its entry has loaded. */
-export function CatalogEntry<Entry extends { id: string }, Context>(props: CatalogEntryProps<Entry, Context>): ReactNode {
+export function CatalogEntry<Entry extends { id: string }, Context>(
+  props: CatalogEntryProps<Entry, Context>,
+): ReactNode {
   const { title, id, entries, context, children } = props;
   const { t } = useTranslation();
   const saved = entries.data?.items.find((entry) => entry.id === id);
@@ -31,10 +34,12 @@ export function CatalogEntry<Entry extends { id: string }, Context>(props: Catal
   );
 }
 
-export function useBackWhenSaved(): () => void {
+export function useBackWhenSaved<Entry>({ useGive }: HandBack<Entry>): (saved: Entry) => void {
+  const give = useGive();
   const { t } = useTranslation();
   const nav = useNav();
-  return () => {
+  return (saved) => {
+    give(saved);
     toast(t('common.saved'));
     nav.back();
   };

@@ -2,7 +2,7 @@ import { CLASS_COLOURS, CLASS_KINDS, SPORTS } from '@facility/domain/vocabulary'
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useClassTypes, useSaveClassType, type ClassTypeInput } from '../../api/catalog';
+import { useClassTypes, useSaveClassType, type ClassType, type ClassTypeInput } from '../../api/catalog';
 import { useFacilitySetup } from '../../api/facility';
 import {
   ChoiceField,
@@ -16,6 +16,7 @@ import {
 } from '../../forms';
 import { choicesOf } from '../../locales';
 import type { ScreenProps } from '../../navigation';
+import { newClassType } from './addInPlace';
 import { CatalogEntry, useBackWhenSaved } from './CatalogEntry';
 
 function ClassTypeForm(props: {
@@ -26,10 +27,10 @@ function ClassTypeForm(props: {
   const { title, classTypeId, defaults } = props;
   const { t } = useTranslation();
   const save = useSaveClassType(classTypeId);
-  const form = useForm<ClassTypeInput>({
+  const form = useForm<ClassTypeInput, ClassType>({
     defaults: { capacity: null, ...defaults },
     onSubmit: (values) => save.mutateAsync(values),
-    onSaved: useBackWhenSaved(),
+    onSaved: useBackWhenSaved(newClassType),
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (
@@ -81,7 +82,7 @@ function ClassTypeForm(props: {
   );
 }
 
-export function ClassTypeFormScreen({ classTypeId }: ScreenProps<'ClassTypeForm'>): ReactNode {
+export function ClassTypeFormScreen({ classTypeId, name = '' }: ScreenProps<'ClassTypeForm'>): ReactNode {
   const { t } = useTranslation();
   const classTypes = useClassTypes();
   const setup = useFacilitySetup();
@@ -90,7 +91,11 @@ export function ClassTypeFormScreen({ classTypeId }: ScreenProps<'ClassTypeForm'
   return (
     <CatalogEntry title={title} id={classTypeId} entries={classTypes} context={setup}>
       {(saved, { sports }) => (
-        <ClassTypeForm title={title} classTypeId={classTypeId} defaults={saved ?? { name: '', kind: 'group', sport: sports[0], minutes: 60, colour }} />
+        <ClassTypeForm
+          title={title}
+          classTypeId={classTypeId}
+          defaults={saved ?? { name, kind: 'group', sport: sports[0], minutes: 60, colour }}
+        />
       )}
     </CatalogEntry>
   );

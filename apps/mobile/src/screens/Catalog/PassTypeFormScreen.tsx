@@ -21,31 +21,39 @@ import {
   TextField,
   useForm,
 } from '../../forms';
-import { useNav, type ScreenProps } from '../../navigation';
+import type { ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
+import { newPassType, useAddClassTypeInPlace } from './addInPlace';
 import { CatalogEntry, useBackWhenSaved } from './CatalogEntry';
 import { classTypeOptions } from './classTypeOptions';
 
 const KINDS = ['oneTime', 'sessions', 'period'] as const;
 
-function PassTypeForm(props: { title: string; saved?: PassType; classTypes: ClassType[] }): ReactNode {
-  const { title, saved, classTypes } = props;
+interface PassTypeFormProps {
+  title: string;
+  saved?: PassType;
+  /** What a new one starts as. */
+  start: Pick<PassTypeInput, 'name' | 'kind'>;
+  classTypes: ClassType[];
+}
+
+function PassTypeForm(props: PassTypeFormProps): ReactNode {
+  const { title, saved, start, classTypes } = props;
   const { t } = useTranslation();
-  const nav = useNav();
+  const addClassType = useAddClassTypeInPlace();
   const { currency } = useFacility();
   const save = useSavePassType(saved?.id);
   const options = classTypeOptions(classTypes, saved?.allowedClassTypeIds);
-  const form = useForm<PassTypeInput>({
+  const form = useForm<PassTypeInput, PassType>({
     defaults: saved ?? {
-      name: '',
-      kind: 'oneTime',
+      ...start,
       price: null,
       sessions: null,
       days: null,
       allowedClassTypeIds: options.length === 1 ? options.map(({ value }) => value) : [],
     },
     onSubmit: (values) => save.mutateAsync(values),
-    onSaved: useBackWhenSaved(),
+    onSaved: useBackWhenSaved(newPassType),
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (
@@ -55,7 +63,14 @@ function PassTypeForm(props: { title: string; saved?: PassType; classTypes: Clas
         <Banner
           message={t('catalog.passType.needsClassType')}
           action={
-            <Button compact kind="quiet" label={t('common.add')} onPress={() => nav.go('ClassTypeForm')} />
+            <Button
+              compact
+              kind="quiet"
+              label={t('common.add')}
+              onPress={async () =>
+                form.setValue('allowedClassTypeIds', [await addClassType('')], { shouldValidate: true })
+              }
+            />
           }
         />
       )}
@@ -94,6 +109,7 @@ function PassTypeForm(props: { title: string; saved?: PassType; classTypes: Clas
         label={t('catalog.passType.allowed')}
         hint={t('catalog.passType.allowedHint')}
         options={options}
+        onAdd={addClassType}
       />
       {saved && (
         <SwitchField
@@ -107,14 +123,15 @@ function PassTypeForm(props: { title: string; saved?: PassType; classTypes: Clas
   );
 }
 
-export function PassTypeFormScreen({ passTypeId }: ScreenProps<'PassTypeForm'>): ReactNode {
+export function PassTypeFormScreen({ passTypeId, name = '', kind }: ScreenProps<'PassTypeForm'>): ReactNode {
   const { t } = useTranslation();
   const classTypes = useClassTypes();
   const passTypes = usePassTypes();
   const title = t(passTypeId ? 'catalog.passType.edit' : 'catalog.passType.add');
+  const start = { name, kind: KINDS.find((known) => known === kind) ?? 'oneTime' };
   return (
     <CatalogEntry title={title} id={passTypeId} entries={passTypes} context={classTypes}>
-      {(saved, { items }) => <PassTypeForm title={title} saved={saved} classTypes={items} />}
+      {(saved, { items }) => <PassTypeForm title={title} saved={saved} start={start} classTypes={items} />}
     </CatalogEntry>
   );
 }

@@ -6,8 +6,8 @@ import { PassTypeFormScreen } from './PassTypeFormScreen';
 declare module '../../navigation/types' {
   interface ScreenParams {
     Catalog: { show?: string } | undefined;
-    ClassTypeForm: { classTypeId?: string } | undefined;
-    PassTypeForm: { passTypeId?: string } | undefined;
+    ClassTypeForm: { classTypeId?: string; name?: string } | undefined;
+    PassTypeForm: { passTypeId?: string; name?: string; kind?: string } | undefined;
   }
 }
 

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { ClassType } from '../../api/catalog';
 import type { SeriesScope } from '../../api/schedule';
 import { DateField, FieldRow, NumberField, SelectField, TimeField, type Form } from '../../forms';
+import { useAddClassTypeInPlace } from '../Catalog/addInPlace';
 import { classTypeOptions } from '../Catalog/classTypeOptions';
+import { useAddInstructorInPlace } from '../Staff/addInPlace';
 import { useInstructorOptions } from './useInstructorOptions';
 
 export interface SessionTerms {
@@ -41,20 +43,23 @@ export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): 
     name: ['classTypeId', 'day', 'instructorId'],
   });
   const instructors = useInstructorOptions(day, instructorId);
+  const addClassType = useAddClassTypeInPlace();
+  const addInstructor = useAddInstructorInPlace();
   const spaces = classTypeOptions(
     classTypes.filter(({ kind }) => kind === 'space'),
     [saved?.spaceId],
   );
 
+  // A class that was just added is chosen a moment before the list has it.
+  const chosen = classTypes.find(({ id }) => id === classTypeId);
   const followClass = useEffectEvent(() => {
-    const chosen = classTypes.find(({ id }) => id === classTypeId);
     if (!chosen || saved) return;
     for (const name of ['minutes', 'capacity'] as const) {
       form.setValue(name, chosen[name]);
       form.clearErrors(name);
     }
   });
-  useEffect(() => followClass(), [classTypeId]);
+  useEffect(() => followClass(), [chosen?.id]);
 
   return (
     <>
@@ -63,6 +68,7 @@ export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): 
         name="classTypeId"
         label={t('schedule.form.classType')}
         options={classTypeOptions(classTypes, [saved?.classTypeId])}
+        onAdd={addClassType}
       />
       <FieldRow>
         <DateField form={form} name="day" label={t('schedule.form.day')} />
@@ -85,6 +91,7 @@ export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): 
             label={t('schedule.instructor')}
             placeholder={t('schedule.noInstructor')}
             options={instructors}
+            onAdd={addInstructor}
             optional
           />
           {spaces.length > 0 && (

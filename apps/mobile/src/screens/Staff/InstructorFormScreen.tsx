@@ -81,8 +81,8 @@ function LoadedEditForm({ instructorId }: { instructorId: string }): ReactNode {
 }
 
 /** With no id, an operator adds an instructor, and an instructor gets their own profile. */
-export function InstructorFormScreen({ instructorId, month }: ScreenProps<'InstructorForm'>): ReactNode {
+export function InstructorFormScreen({ instructorId, ...start }: ScreenProps<'InstructorForm'>): ReactNode {
   const { role, facility } = useViewer();
   const id = instructorId ?? (role === 'instructor' ? facility?.instructorId : undefined);
-  return id ? <LoadedEditForm instructorId={id} /> : <NewInstructorForm month={month} />;
+  return id ? <LoadedEditForm instructorId={id} /> : <NewInstructorForm {...start} />;
 }

@@ -8,6 +8,7 @@ import { ContactField, DateField, FormPage, SwitchField, TextField, useForm, typ
 import { formatDay } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
+import { newInstructorId } from './addInPlace';
 import { showOn } from './editor/refusals';
 import { BLANK_STARTER, StarterFields, useStarterRules, type StarterValues } from './editor/starter';
 import { ProfileFields, type InstructorValues } from './ProfileFields';
@@ -17,14 +18,23 @@ interface NewValues extends InstructorValues, StarterValues {
   isYou: boolean;
 }
 
-export function NewInstructorForm({ month }: { month?: string }): ReactNode {
+export function NewInstructorForm(props: { month?: string; name?: string }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const facility = useFacility();
   const add = useAddInstructor();
-  const usualStart = useUsualStart(month);
-  const form: Form<NewValues> = useForm<NewValues>({
-    defaults: { ...BLANK_STARTER, name: '', contact: '', isYou: false, hiredOn: null, sports: [], bio: '' },
+  const usualStart = useUsualStart(props.month);
+  const give = newInstructorId.useGive();
+  const form: Form<NewValues> = useForm<NewValues, { id: string }>({
+    defaults: {
+      ...BLANK_STARTER,
+      name: props.name ?? '',
+      contact: '',
+      isYou: false,
+      hiredOn: null,
+      sports: [],
+      bio: '',
+    },
     onSubmit: ({ name, contact, country, isYou, hiredOn, sports, bio }) =>
       add
         .mutateAsync({
@@ -38,7 +48,8 @@ export function NewInstructorForm({ month }: { month?: string }): ReactNode {
           rules: rulesFrom(start),
         })
         .catch(showOn((field) => (field.endsWith('startsOn') ? 'hiredOn' : field))),
-    onSaved: (_added, { name }) => {
+    onSaved: ({ id }, { name }) => {
+      give(id);
       toast(t('staff.form.added', { name }));
       nav.back();
     },

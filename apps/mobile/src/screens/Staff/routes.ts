@@ -10,7 +10,7 @@ import { StaffScreen } from './StaffScreen';
 declare module '../../navigation/types' {
   interface ScreenParams {
     Staff: undefined;
-    InstructorForm: { instructorId?: string; month?: string } | undefined;
+    InstructorForm: { instructorId?: string; month?: string; name?: string } | undefined;
     InstructorPay: { instructorId: string; month?: string };
     /** `change` or `correct` names a rule. With neither, a rule is added. */
     PayRule: { instructorId: string; month?: string; change?: string; correct?: string };

@@ -6,8 +6,8 @@ import { usePassTypes, type PassType } from '../../../api/catalog';
 import { Banner, Button, Loaded } from '../../../components';
 import { Field, PickerButton, PickerDialog, useField, type FieldProps } from '../../../forms';
 import { joinFacts } from '../../../locales';
-import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
+import { useAddPassTypeInPlace } from '../../Catalog/addInPlace';
 
 interface PassTypeFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   offers: (passType: PassType) => boolean;
@@ -23,7 +23,7 @@ export const usePassType = (passTypeId: string | null): PassType | undefined =>
 export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldProps<Values>): ReactNode {
   const { label, offers, onChoose } = props;
   const { t } = useTranslation();
-  const nav = useNav();
+  const addPassType = useAddPassTypeInPlace();
   const { currency } = useFacility();
   const query = usePassTypes();
   const [open, setOpen] = useState(false);
@@ -43,6 +43,12 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
     setOpen(false);
   }
 
+  async function add(name: string): Promise<void> {
+    setOpen(false);
+    const added = await addPassType(name);
+    if (offers(added)) choose(added);
+  }
+
   return (
     <Field label={label} hint={chosen && describe(chosen)} error={error}>
       <Loaded quiet query={query}>
@@ -52,9 +58,7 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
           ) : (
             <Banner
               message={t('members.pass.none')}
-              action={
-                <Button compact label={t('members.pass.create')} onPress={() => nav.go('PassTypeForm')} />
-              }
+              action={<Button compact label={t('members.pass.create')} onPress={() => add('')} />}
             />
           )
         }
@@ -69,6 +73,7 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
           }))}
           chosen={[value]}
           onPick={(picked) => passTypes.filter(({ id }) => id === picked).forEach(choose)}
+          onAdd={add}
           onClose={() => setOpen(false)}
         />
       )}
