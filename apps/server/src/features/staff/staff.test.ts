@@ -154,7 +154,8 @@ it('shared times fit both weeks, less what either has booked anywhere, and can b
   );
   await elsewhere.booking(pass, await elsewhere.session(boxing, { time: '13:30' }));
 
-  const read = (from = '2026-09-15') => owner.get(`${instructors}/${hana.id}/shared-times?memberId=${member.id}&from=${from}`);
+  const read = (from = '2026-09-15') =>
+    owner.get(`${instructors}/${hana.id}/shared-times?memberId=${member.id}&from=${from}`);
   const startsOf = ({ lessons }) => lessons[0].times.map((time) => time.startTime);
   const { sharedHours, days } = await read();
   expect(sharedHours).toEqual([{ weekday: 3, start: '10:00', end: '15:00' }]);
