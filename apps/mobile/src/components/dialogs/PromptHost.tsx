@@ -12,6 +12,8 @@ import { DialogFrame } from './DialogFrame';
 import { usePrompts } from './prompts';
 
 const TOAST_MS = { success: 3500, danger: 7000 };
+/** Clears the tab bar, and a footer or add button above it. */
+const ABOVE_CONTROLS = 168;
 
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -30,7 +32,7 @@ export function PromptHost({ root }: { root?: boolean }): ReactNode {
   return (
     isOnTop && (
       <>
-        <Toast />
+        <Toast overDialog={!root} />
         <OpenQuestion />
       </>
     )
@@ -58,9 +60,9 @@ function OpenQuestion(): ReactNode {
   );
 }
 
-function Toast(): ReactNode {
+function Toast({ overDialog }: { overDialog: boolean }): ReactNode {
   const { colors, shadow } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const toast = usePrompts((prompts) => prompts.toast);
   useEffect(() => {
     if (!toast) return;
@@ -69,8 +71,10 @@ function Toast(): ReactNode {
   }, [toast]);
   if (!toast) return null;
   const failed = toast.tone === 'danger';
+  // Good news keeps clear of the title. A failure must show with the keyboard open too.
+  const place = failed || overDialog ? { top: top + space.sm } : { bottom: bottom + ABOVE_CONTROLS };
   return (
-    <View style={[styles.shelf, { top: top + space.sm }]}>
+    <View style={[styles.shelf, place]}>
       <Inline
         role={failed ? 'alert' : 'status'}
         style={[

@@ -12,7 +12,10 @@ export const schedule = {
     week: 'No sessions this week',
     month: 'No sessions from this day to the month’s end',
   },
-  emptyHint: { operator: 'Add one with the + button.', instructor: 'Classes that you are given show here.' },
+  emptyHint: {
+    operator: 'Add one with the + button, once or weekly.',
+    instructor: 'Classes that you are given show here.',
+  },
   left: 'Your last day here has passed',
   leftHint: 'Your statements are still in Settlement.',
   seats: '{{bookedCount}}/{{capacity}} booked',

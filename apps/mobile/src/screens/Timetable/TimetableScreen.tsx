@@ -116,7 +116,10 @@ export function TimetableScreen({ instructorId }: ScreenProps<'Timetable'>): Rea
   const wantedId = isOwn ? facility.instructorId : instructorId;
   const offered =
     query.data?.items.filter(({ id, hasLeft }) => id === wantedId || (!isOwn && !hasLeft)) ?? [];
-  const shown = offered.find(({ id }) => id === wantedId) ?? offered[0];
+  const shown =
+    offered.find(({ id }) => id === wantedId) ??
+    offered.find(({ availability }) => availability.length > 0) ??
+    offered[0];
   return (
     <Page
       wide
