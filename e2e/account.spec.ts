@@ -31,7 +31,7 @@ test('sign-in explains bad input, then opens the address that was asked for', as
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByRole('button', { name: /Sol Han/ })).toContainText(
-    '+821012345678 · sol@example.com',
+    '+82 10 1234 5678 · sol@example.com',
   );
 });
 

@@ -90,7 +90,7 @@ test('an operator creates a weekly class, moves the rest of it, names a substitu
   await press('Save');
   await expect(dialog).toContainText('Ana Souza');
   await press('Save and cancel them');
-  await expect(page.getByRole('status').filter({ hasText: '2 sessions changed.' })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: '2 sessions changed' })).toBeVisible();
 
   await press(/Change instructor/);
   await choose('Joon Kim');
