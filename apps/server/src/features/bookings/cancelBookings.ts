@@ -5,7 +5,7 @@ import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { alertMembers } from '../alerts/repository';
-import { addToBalance } from './passRepository';
+import { addToBalance, presentPassId } from './passRepository';
 import { listLiveBookings, markCancelled } from './repository';
 import type { BookingSelection, LiveBooking } from './repository';
 import { giveSeatsBack } from './seatRepository';
@@ -13,6 +13,7 @@ import { giveSeatsBack } from './seatRepository';
 /**
  * Gives each booking's seat and session back, once, whatever the cancel window. Returns those it cancelled, as
  * they were. The caller holds the facility's lock, and has taken no session or pass lock that leaves one out.
+ * A past booking's pass may since have been transferred, so cancelling one takes the exclusive lock.
  */
 export async function cancelBookings(
   tx: Tx,
@@ -32,7 +33,7 @@ export async function cancelBookings(
     assertMonthOpen(booking, dayAt(booking.startsAt, booking.timeZone));
     if (!(await markCancelled(tx, booking.id, now))) continue;
     await giveSeatsBack(tx, booking.sessionId, 1, now);
-    await addToBalance(tx, booking.membershipId, 1);
+    await addToBalance(tx, await presentPassId(tx, booking.membershipId), 1);
     cancelled.push(booking);
   }
   if (alert) await alertMembers(tx, alert, cancelled, now);

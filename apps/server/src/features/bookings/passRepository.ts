@@ -49,6 +49,17 @@ export async function addToBalance(tx: Tx, membershipId: string, sessions: numbe
     where id = ${membershipId} and "remainingSessions" is not null`.execute(tx);
 }
 
+/** The pass itself or, once it has been transferred, the one that carries it on for its present holder. */
+export async function presentPassId(db: Db, membershipId: string): Promise<string> {
+  const next = await db
+    .selectFrom('memberships')
+    .select('id')
+    .where('previousId', '=', membershipId)
+    .where('origin', '=', 'transfer')
+    .executeTakeFirst();
+  return next ? presentPassId(db, next.id) : membershipId;
+}
+
 export async function findOwnPass(
   db: Db,
   userId: string,

@@ -35,6 +35,15 @@ export async function hasPayments(db: Db, facilityId: string): Promise<boolean> 
   return payment !== undefined;
 }
 
+export const findKoreanWithholder = (db: Db, facilityId: string): Promise<{ name: string } | undefined> =>
+  db
+    .selectFrom('instructors')
+    .select('name')
+    .where('facilityId', '=', facilityId)
+    .where('withholdingKind', '=', 'koreanFreelancer')
+    .orderBy('id')
+    .executeTakeFirst();
+
 export async function listPhotoIds(db: Db, facilityId: string): Promise<string[]> {
   const photos = await db
     .selectFrom('photos')

@@ -87,3 +87,12 @@ describe('setting up a facility', () => {
     expect((await owner.try.patch(`${path}/setup`, { currency: 'USD' })).body.code).toBe('currencyFixed');
   });
 });
+
+it('keeps the won while an instructor has Korean withholding', async () => {
+  const facility = await (await studioForTest()).facility();
+  const { owner, path } = facility;
+  const { id } = await facility.instructor({ name: 'Hana' });
+  await owner.put(`${path}/instructors/${id}/pay/withholding`, { withholding: { kind: 'koreanFreelancer' } });
+  const refused = await owner.try.patch(`${path}/setup`, { currency: 'USD' });
+  expect(refused.body).toMatchObject({ field: 'currency', message: expect.stringContaining('Hana') });
+});

@@ -1,26 +1,15 @@
-import { CURRENCY_DECIMALS, toBasisPoints } from '@facility/domain/money';
-import type { Currency } from '@facility/domain/money';
+import { toBasisPoints } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
-import { clockTimeAt, dayAt, instantOf } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import type { Db, Tx } from '../../database/database';
+import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { RowChanges } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../auth/access';
+import { changeCurrency, changeTimeZone, isCurrencyFixed } from './corrections';
 import { getFacility, lockFacility } from './facility';
-import type { Facility } from './facility';
-import {
-  countOwnedFacilities,
-  hasPayments,
-  insertFacility,
-  listPhotoIds,
-  listSessionTimes,
-  shiftAmounts,
-  shiftSessions,
-  updateFacility,
-} from './repository';
+import { countOwnedFacilities, insertFacility, listPhotoIds, updateFacility } from './repository';
 import type { FacilityChanges, NewFacility, SetupView } from './schemas';
 
 const MAX_OWNED_FACILITIES = 50;
@@ -42,9 +31,6 @@ function toColumns(changes: FacilityChanges): RowChanges<'facilities'> {
     ...(refundFeePct !== undefined && { refundFeeBasisPoints: toBasisPoints(refundFeePct) }),
   };
 }
-
-const isCurrencyFixed = async (db: Db, facility: Facility): Promise<boolean> =>
-  facility.lockedThrough !== null || (await hasPayments(db, facility.id));
 
 export async function readSetup(db: Db, facilityId: string): Promise<SetupView> {
   const facility = await getFacility(db, facilityId);
@@ -79,37 +65,8 @@ export function createFacility(
   });
 }
 
-/** Someone who picked the wrong currency meant the figures that they typed, so those stay. */
-async function changeCurrency(tx: Tx, facility: Facility, currency: Currency): Promise<void> {
-  if (await isCurrencyFixed(tx, facility)) {
-    throw conflict(
-      'currencyFixed',
-      'The currency cannot change once a payment exists or a month is locked.',
-      'currency',
-    );
-  }
-  const places = CURRENCY_DECIMALS[currency] - CURRENCY_DECIMALS[facility.currency];
-  if (places !== 0) await shiftAmounts(tx, facility.id, places);
-}
-
-/** Sessions keep their day and wall-clock time, so tickets, passes and opening hours still fit them. */
-async function changeTimeZone(tx: Tx, facility: Facility, timeZone: string): Promise<void> {
-  if (facility.lockedThrough !== null) {
-    throw conflict('timeZoneFixed', 'The time zone cannot change once a month is locked.', 'timeZone');
-  }
-  const idsByShift = new Map<number, string[]>();
-  for (const { id, startsAt } of await listSessionTimes(tx, facility.id)) {
-    const [day, time] = [dayAt(startsAt, facility.timeZone), clockTimeAt(startsAt, facility.timeZone)];
-    const shift = instantOf(day, time, timeZone) - startsAt;
-    const ids = idsByShift.get(shift) ?? [];
-    ids.push(id);
-    idsByShift.set(shift, ids);
-  }
-  for (const [shift, ids] of idsByShift) await shiftSessions(tx, ids, shift);
-}
-
 export function changeFacility(
-  { database }: Context,
+  { database, clock }: Context,
   actor: StaffActor,
   changes: FacilityChanges,
 ): Promise<SetupView> {
@@ -117,7 +74,7 @@ export function changeFacility(
     const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
     const { currency = facility.currency, timeZone = facility.timeZone } = changes;
     if (currency !== facility.currency) await changeCurrency(tx, facility, currency);
-    if (timeZone !== facility.timeZone) await changeTimeZone(tx, facility, timeZone);
+    if (timeZone !== facility.timeZone) await changeTimeZone(tx, facility, timeZone, clock.now());
     await updateFacility(tx, facility.id, toColumns(changes));
     return readSetup(tx, facility.id);
   });

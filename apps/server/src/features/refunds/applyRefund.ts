@@ -10,7 +10,7 @@ import { addMileage } from '../loyalty/mileage';
 import { endPass, usageOf } from '../passes/lockPass';
 import type { PassInHand } from '../passes/lockPass';
 import { replacePass } from '../passes/replacePass';
-import { getPayment, updatePayment } from '../passes/repository';
+import { getPayment, listLineage, updatePayment } from '../passes/repository';
 import type { Payment } from '../passes/repository';
 import { giveCouponBack, listRefundParts } from './repository';
 
@@ -36,7 +36,8 @@ export async function endAsRefunded(tx: Tx, held: PassInHand): Promise<void> {
   const purchase = await getPayment(tx, pass.purchaseId);
   const { unused, total } = remainingValueOf(pass, usageOf(held));
   // With no money paid there is no refunded share to follow, so mileage follows what is unused.
-  if (purchase.amount === 0 && pass.origin !== 'change') {
+  // After a change of pass, that no longer says how much of the purchase was used.
+  if (purchase.amount === 0 && !(await listLineage(tx, pass)).some(({ origin }) => origin === 'change')) {
     const entry = { paymentId: purchase.id, at: now };
     await reverseMileage(tx, purchase, (mileage) => mileageShare(mileage, unused, total), entry);
   }

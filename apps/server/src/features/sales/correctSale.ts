@@ -14,8 +14,8 @@ import { assertNoRefundPending, readPassInHand } from '../passes/lockPass';
 import { updatePass, updatePayment } from '../passes/repository';
 import { assertDeskSale, editSale } from './editSale';
 import type { SaleEdit } from './editSale';
-import { paymentInstant } from './recordSale';
 import { listPassesOfSale, listRefundsOf } from './repository';
+import { paymentInstant } from './saleDay';
 import type { SaleCorrection, SaleView } from './schemas';
 
 const METHOD_NAMES: Record<PaymentMethod, string> = {

@@ -1,12 +1,10 @@
 import { monthOf } from '@facility/domain/calendar';
-import type { Day, Instant } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
 import { formatMoney, toBasisPoints } from '@facility/domain/money';
-import { assertMonthOpen } from '@facility/domain/openMonth';
 import { mileageEarned } from '@facility/domain/passes/mileage';
-import { conflict, invalid } from '@facility/domain/refusal';
+import { conflict } from '@facility/domain/refusal';
 import type { Refusal } from '@facility/domain/refusal';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
-import { dayAt, instantOf } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { recordChange } from '../changes/recordChange';
 import type { Facility } from '../facilities/facility';
@@ -14,20 +12,13 @@ import { addMileage, mileageRateOf } from '../loyalty/mileage';
 import type { Pass } from '../passes/issuePass';
 import { getInstructor } from '../staff/repository';
 import { insertSale } from './repository';
+import { paymentInstant } from './saleDay';
 
 export const keyReused = (): Refusal =>
   conflict(
     'keyReused',
     'This form was already saved with other details. Go back and check what was recorded.',
   );
-
-/** An earlier day's payment is placed at noon, which is that day in whatever way the clocks changed. */
-export function paymentInstant(facility: Facility, paidOn: Day, now: Instant): Instant {
-  const today = dayAt(now, facility.timeZone);
-  if (paidOn > today) throw invalid('futureSale', 'A sale cannot be dated in the future.', 'paidOn');
-  assertMonthOpen(facility, paidOn, 'paidOn');
-  return paidOn === today ? now : instantOf(paidOn, '12:00', facility.timeZone);
-}
 
 export interface DeskPayment {
   id: string;

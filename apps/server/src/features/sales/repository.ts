@@ -31,6 +31,20 @@ export async function insertSale(tx: Tx, sale: Omit<NewRow<'payments'>, 'type' |
     .execute();
 }
 
+export const listDeskSaleTimes = (
+  db: Db,
+  facilityId: string,
+): Promise<Pick<Sale, 'id' | 'paidAt' | 'createdAt'>[]> =>
+  db
+    .selectFrom('payments')
+    .select(['id', 'paidAt', 'createdAt'])
+    .where('facilityId', '=', facilityId)
+    .where('type', '=', 'purchase')
+    .where('status', '=', 'paid')
+    .where('method', '<>', 'app')
+    .$narrowType<{ paidAt: Instant }>()
+    .execute();
+
 /** Paid and pending, earliest first. */
 export const listRefundsOf = (db: Db, saleId: string): Promise<Payment[]> =>
   db

@@ -153,3 +153,10 @@ it('refuses every edit of a locked month’s sale', async () => {
   expect(answers.map(({ body }) => body.code)).toEqual(['monthLocked', 'monthLocked', 'monthLocked']);
   expect((await owner.get(sale)).locked).toBe(true);
 });
+
+it('keeps a back-dated sale in its month when the time zone is corrected', async () => {
+  const { owner, path, sell, figures } = await deskForTest();
+  await sell({ paidOn: '2026-09-01' });
+  await owner.patch(`${path}/setup`, { timeZone: 'America/Los_Angeles' });
+  expect([(await figures('2026-08')).income, (await figures()).income]).toEqual([0, 200_000]);
+});

@@ -42,9 +42,10 @@ function withRoster<T>(
   actor: StaffActor,
   sessionId: string,
   work: (roster: OpenRoster) => Promise<T>,
+  mode: 'shared' | 'exclusive' = 'shared',
 ): Promise<T> {
   return database.write(async (tx) => {
-    const facility = await lockFacility(tx, actor.facility.id);
+    const facility = await lockFacility(tx, actor.facility.id, mode);
     const session = await getOwnSession(tx, actor, sessionId);
     assertChangeable(facility, session);
     return work({ tx, facility, session, userId: actor.userId, now: clock.now() });
@@ -136,11 +137,12 @@ export function removeFromRoster(
   actor: StaffActor,
   { sessionId, bookingId }: { sessionId: string; bookingId: string },
 ): Promise<void> {
-  return withRoster(context, actor, sessionId, async (roster) => {
+  const remove = async (roster: OpenRoster): Promise<void> => {
     const { tx, session, now } = roster;
     const entry = await lockEntry(roster, bookingId);
     const alert = now < session.endsAt ? 'bookingCancelled' : undefined;
     await cancelBookings(tx, { ids: [bookingId] }, { now, alert });
     await record(roster, entry, `removed from the roster (was ${STATUS_WORDS[bookingStatusAt(entry, now)]})`);
-  });
+  };
+  return withRoster(context, actor, sessionId, remove, 'exclusive');
 }

@@ -1,0 +1,59 @@
+// Putting right a currency or a time zone that was chosen by mistake.
+import type { Instant } from '@facility/domain/calendar';
+import { CURRENCY_DECIMALS } from '@facility/domain/money';
+import type { Currency } from '@facility/domain/money';
+import { conflict } from '@facility/domain/refusal';
+import { clockTimeAt, dayAt, instantOf } from '@facility/domain/zones';
+import type { Db, Tx } from '../../database/database';
+import { keepTypedSaleDays } from '../sales/saleDay';
+import type { Facility } from './facility';
+import {
+  findKoreanWithholder,
+  hasPayments,
+  listSessionTimes,
+  shiftAmounts,
+  shiftSessions,
+} from './repository';
+
+export const isCurrencyFixed = async (db: Db, facility: Facility): Promise<boolean> =>
+  facility.lockedThrough !== null || (await hasPayments(db, facility.id));
+
+/** Someone who picked the wrong currency meant the figures that they typed, so those stay. */
+export async function changeCurrency(tx: Tx, facility: Facility, currency: Currency): Promise<void> {
+  if (await isCurrencyFixed(tx, facility)) {
+    throw conflict(
+      'currencyFixed',
+      'The currency cannot change once a payment exists or a month is locked.',
+      'currency',
+    );
+  }
+  const taxed = await findKoreanWithholder(tx, facility.id);
+  if (taxed && currency !== 'KRW') {
+    const message = `${taxed.name} has Korean freelancer withholding, which works only in won. Change that first.`;
+    throw conflict('withholdingNeedsWon', message, 'currency');
+  }
+  const places = CURRENCY_DECIMALS[currency] - CURRENCY_DECIMALS[facility.currency];
+  if (places !== 0) await shiftAmounts(tx, facility.id, places);
+}
+
+/** Sessions keep their day and wall-clock time, so tickets, passes and opening hours still fit them. */
+export async function changeTimeZone(
+  tx: Tx,
+  facility: Facility,
+  timeZone: string,
+  now: Instant,
+): Promise<void> {
+  if (facility.lockedThrough !== null) {
+    throw conflict('timeZoneFixed', 'The time zone cannot change once a month is locked.', 'timeZone');
+  }
+  const idsByShift = new Map<number, string[]>();
+  for (const { id, startsAt } of await listSessionTimes(tx, facility.id)) {
+    const [day, time] = [dayAt(startsAt, facility.timeZone), clockTimeAt(startsAt, facility.timeZone)];
+    const shift = instantOf(day, time, timeZone) - startsAt;
+    const ids = idsByShift.get(shift) ?? [];
+    ids.push(id);
+    idsByShift.set(shift, ids);
+  }
+  for (const [shift, ids] of idsByShift) await shiftSessions(tx, ids, shift);
+  await keepTypedSaleDays(tx, facility, timeZone, now);
+}
