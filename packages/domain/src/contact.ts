@@ -8,7 +8,7 @@ export interface Contact {
 }
 
 /** How a number with no country code is read when the caller names no country. The app always names one. */
-export const DEFAULT_COUNTRY = 'KR';
+const DEFAULT_COUNTRY = 'KR';
 
 const EMAIL = /^[^\s@<>(),;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 

@@ -6,7 +6,7 @@ import type { PassKind } from '../vocabulary';
 import { lengthOf, sharedDays } from './status';
 import type { DayRange } from './status';
 
-export const MAX_FREEZE_DAYS = 366;
+const MAX_FREEZE_DAYS = 366;
 
 /** The pass's last day with the freeze added. */
 export function endAfterFreezing(

@@ -8,7 +8,7 @@ import { assertValidPayRule, judgesWholeMonth } from '../settlement/payRule';
 import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
 import { termsOf } from './bands';
 
-export const MAX_RULES = 1000;
+const MAX_RULES = 1000;
 
 /** A rule with no id is new. */
 export interface EditableRule extends PayRuleTerms {

@@ -41,7 +41,7 @@ export interface PayRule extends PayRuleTerms {
   instructorId: string;
 }
 
-export const PAY_RULE_FIELDS = [
+const PAY_RULE_FIELDS = [
   'amount',
   'pct',
   'threshold',
@@ -88,7 +88,7 @@ export const judgesWholeMonth = (kind: PayRuleKind): boolean =>
 export const isInForce = (rule: PayRuleTerms, first: Day, last: Day = first): boolean =>
   rule.startsOn <= last && (rule.endsOn === undefined || rule.endsOn >= first);
 
-export const MAX_COUNT = 10_000;
+const MAX_COUNT = 10_000;
 
 const FIELD_NAMES: Record<PayRuleField, string> = {
   amount: 'amount',

@@ -12,7 +12,7 @@ import { insertBooking } from '../bookings/repository';
 import { findSession, giveSeatsBack } from '../bookings/seatRepository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { addMileage, mileageRateOf } from '../loyalty/mileage';
+import { addMileage, mileageRateOf } from '../loyalty/mileageRepository';
 import { issuePass } from '../passes/issuePass';
 import { getPayment, updatePayment } from '../passes/repository';
 import type { Payment } from '../passes/repository';

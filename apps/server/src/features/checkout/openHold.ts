@@ -16,7 +16,7 @@ import { signInRequired } from '../auth/access';
 import { claimSeat } from '../bookings/claimSeat';
 import { findSession } from '../bookings/seatRepository';
 import type { Facility } from '../facilities/facility';
-import { addMileage } from '../loyalty/mileage';
+import { addMileage } from '../loyalty/mileageRepository';
 import { ensureMemberRecord } from '../members/memberRecord';
 import type { Member } from '../members/memberRecord';
 import { findPaymentByKey, updatePayment } from '../passes/repository';

@@ -11,7 +11,7 @@ import { assertNoClash } from '../bookings/claimSeat';
 import { listBookablePasses } from '../bookings/passRepository';
 import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { mileageRateOf } from '../loyalty/mileage';
+import { mileageRateOf } from '../loyalty/mileageRepository';
 import { findMemberRecord } from '../members/memberRecord';
 import { lastValidDay } from '../passes/issuePass';
 import { readTimetable } from '../slots/repository';

@@ -34,7 +34,7 @@ interface RowOptions {
 
 type Pdf = PDFKit.PDFDocument;
 
-export const innerWidth = (pdf: Pdf): number => pdf.page.width - 2 * MARGIN;
+const innerWidth = (pdf: Pdf): number => pdf.page.width - 2 * MARGIN;
 
 /** Starts a new page unless this much room is left. Says whether it did. */
 export function makeRoom(pdf: Pdf, height: number): boolean {

@@ -8,7 +8,7 @@ import type { Page, PageRequest } from '../../http/paging';
 import type { StaffActor } from '../auth/access';
 import { getMember } from '../members/memberRecord';
 import { lockMember } from '../passes/assignable';
-import { addMileage } from './mileage';
+import { addMileage } from './mileageRepository';
 import { listMileageEntries } from './repository';
 import type { MileageAdjustment, MileageEntryView } from './schemas';
 

@@ -70,8 +70,5 @@ async function countMembers(db: Db, filter: MemberFilter, facility: Place, now: 
   return count;
 }
 
-export const countNewMembers = (db: Db, facility: Place, now: Instant): Promise<number> =>
-  countMembers(db, 'new', facility, now);
-
 export const countExpiringMembers = (db: Db, facility: Place, now: Instant): Promise<number> =>
   countMembers(db, 'expiring', facility, now);

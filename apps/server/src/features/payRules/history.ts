@@ -9,7 +9,7 @@ import { day, id, instant, iso } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { StaffActor } from '../auth/access';
-import { recordChange } from '../changes/recordChange';
+import { recordChange } from '../changes/repository';
 import type { Facility } from '../facilities/facility';
 import { reachInstructor } from '../staff/instructors';
 import { listRuleHistory } from './repository';

@@ -1,15 +1,12 @@
 import { createHash } from 'node:crypto';
-import { fromBasisPoints } from '@facility/domain/money';
-import type { Withholding } from '@facility/domain/settlement/withholding';
 import { CLASS_KINDS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
-import type { Row } from '../../database/tables';
 import { day, month } from '../../http/fields';
 import type { StaffActor } from '../auth/access';
 import { payRuleTerms, withholding } from '../settlement/schemas';
 import { reachInstructor } from '../staff/instructors';
-import { listClassTypeNames, listPayRules } from './repository';
+import { listClassTypeNames, listPayRules, withholdingOf } from './repository';
 import type { StoredRule } from './repository';
 
 export const payTermsView = z.object({
@@ -31,12 +28,6 @@ export type PayTermsView = z.infer<typeof payTermsView>;
 
 export const versionOf = (rules: readonly StoredRule[]): string =>
   createHash('sha256').update(JSON.stringify(rules)).digest('hex').slice(0, 16);
-
-export const withholdingOf = ({
-  withholdingKind: kind,
-  withholdingBasisPoints,
-}: Pick<Row<'instructors'>, 'withholdingKind' | 'withholdingBasisPoints'>): Withholding =>
-  kind === 'percent' ? { kind, pct: fromBasisPoints(withholdingBasisPoints ?? 0) } : { kind };
 
 export async function readPayTerms(db: Db, actor: StaffActor, instructorId: string): Promise<PayTermsView> {
   const instructor = await reachInstructor(db, actor, instructorId);

@@ -2,6 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
 import type { EditableRule } from '@facility/domain/payRules/edits';
 import type { PayRule } from '@facility/domain/settlement/payRule';
+import type { Withholding } from '@facility/domain/settlement/withholding';
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
@@ -11,7 +12,7 @@ import { fromJson, toFlag, toJson } from '../../database/tables/columns';
 
 export type StoredRule = PayRule & Pick<EditableRule, 'plannedEnd'>;
 
-export const toPayRule = (row: Row<'payRules'>): StoredRule => ({
+const toPayRule = (row: Row<'payRules'>): StoredRule => ({
   id: row.id,
   instructorId: row.instructorId,
   kind: row.kind,
@@ -27,6 +28,12 @@ export const toPayRule = (row: Row<'payRules'>): StoredRule => ({
   countNoShows: row.countNoShows === 1 || undefined,
   aboveNetSales: row.aboveNetSales ?? undefined,
 });
+
+export const withholdingOf = ({
+  withholdingKind: kind,
+  withholdingBasisPoints,
+}: Pick<Row<'instructors'>, 'withholdingKind' | 'withholdingBasisPoints'>): Withholding =>
+  kind === 'percent' ? { kind, pct: fromBasisPoints(withholdingBasisPoints ?? 0) } : { kind };
 
 /** In the order they were made: one instructor's, or the whole facility's. */
 export async function listPayRules(db: Db, facilityId: string, instructorId?: string): Promise<StoredRule[]> {

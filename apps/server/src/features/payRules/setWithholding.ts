@@ -11,8 +11,9 @@ import { getInstructor, updateInstructor } from '../staff/repository';
 import { writeStaff } from './editRules';
 import { recordPayChange } from './history';
 import type { PayWrite } from './history';
-import { readPayTerms, withholdingOf } from './payTerms';
+import { readPayTerms } from './payTerms';
 import type { PayTermsView } from './payTerms';
+import { withholdingOf } from './repository';
 
 /** It applies to every open month. A locked one keeps the setting that it was locked with. */
 export async function saveWithholding(

@@ -5,8 +5,8 @@ import { mileageForRefund, mileageShare } from '@facility/domain/passes/mileage'
 import { remainingValueOf } from '@facility/domain/passes/value';
 import type { Tx } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
-import { recordChange } from '../changes/recordChange';
-import { addMileage } from '../loyalty/mileage';
+import { recordChange } from '../changes/repository';
+import { addMileage } from '../loyalty/mileageRepository';
 import { endPass, usageOf } from '../passes/lockPass';
 import type { PassInHand } from '../passes/lockPass';
 import { replacePass } from '../passes/replacePass';

@@ -9,7 +9,7 @@ import type { PaymentMethod } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { StaffActor } from '../auth/access';
-import { addMileage } from '../loyalty/mileage';
+import { addMileage } from '../loyalty/mileageRepository';
 import { assertNoRefundPending, readPassInHand } from '../passes/lockPass';
 import { updatePass, updatePayment } from '../passes/repository';
 import { assertDeskSale, editSale } from './editSale';

@@ -3,7 +3,7 @@ import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import type { StaffActor } from '../auth/access';
-import { addMileage } from '../loyalty/mileage';
+import { addMileage } from '../loyalty/mileageRepository';
 import { assertAlterable, endPass, readPassInHand } from '../passes/lockPass';
 import type { PassInHand } from '../passes/lockPass';
 import { updatePass, updatePayment } from '../passes/repository';

@@ -12,7 +12,7 @@ import type { Session } from './repository';
 import type { NewSessions, SavedSessions } from './schemas';
 import { recordSessionChanges } from './sessionChanges';
 
-export function toSaved(sessions: Session[], timeZone: string): SavedSessions {
+function toSaved(sessions: Session[], timeZone: string): SavedSessions {
   const { id, startsAt } = found(sessions[0], 'session');
   return { id, day: dayAt(startsAt, timeZone), sessionIds: sessions.map((session) => session.id) };
 }

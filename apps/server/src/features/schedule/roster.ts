@@ -11,7 +11,7 @@ import type { Row } from '../../database/tables';
 import type { StaffActor } from '../auth/access';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { placeBooking } from '../bookings/placeBooking';
-import { recordChange } from '../changes/recordChange';
+import { recordChange } from '../changes/repository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { findSessionRow } from './calendarRepository';

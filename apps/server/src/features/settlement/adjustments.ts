@@ -5,7 +5,7 @@ import { conflict, found } from '@facility/domain/refusal';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
-import { getInstructor } from './books';
+import { getInstructor } from '../staff/repository';
 import { deleteAdjustment, insertAdjustment } from './repository/entries';
 import type { StatementKey } from './repository/entries';
 import { findSale } from './repository/payments';

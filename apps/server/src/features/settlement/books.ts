@@ -1,6 +1,6 @@
 import { addMonths, formatMonth } from '@facility/domain/calendar';
 import type { Instant, Month } from '@facility/domain/calendar';
-import { found, invalid } from '@facility/domain/refusal';
+import { invalid } from '@facility/domain/refusal';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
@@ -8,6 +8,7 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
+import { getInstructor } from '../staff/repository';
 import { listInstructors, listRules } from './repository/rules';
 
 /** One moment's view of a facility. */
@@ -45,11 +46,6 @@ export const reading = <T>(
     assertWithinReach(view, month);
     return read(view);
   });
-
-export async function getInstructor(db: Db, facilityId: string, id: string): Promise<Row<'instructors'>> {
-  const [instructor] = await listInstructors(db, facilityId, id);
-  return found(instructor, 'instructor');
-}
 
 export async function openBooks(view: Reading, instructorId?: string): Promise<Books> {
   const { db, facility } = view;

@@ -8,9 +8,10 @@ import type { PayRule } from '@facility/domain/settlement/payRule';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
 import { iso } from '../../http/fields';
+import { listClassTypeRows } from '../catalog/repository';
 import type { Draft } from './draft';
 import { findPaymentDetails } from './repository/payments';
-import { listClassTypes, listInstructors } from './repository/rules';
+import { listInstructors } from './repository/rules';
 import type {
   AdjustmentView,
   ChangeView,
@@ -53,7 +54,7 @@ export async function describerOf(
 ): Promise<Describer> {
   const { db, facility, now } = books;
   const byId = <T extends { id: string }>(rows: readonly T[]) => new Map(rows.map((row) => [row.id, row]));
-  const classTypes = byId(await listClassTypes(db, facility.id));
+  const classTypes = byId(await listClassTypeRows(db, facility.id));
   const instructors = byId(await listInstructors(db, facility.id));
   const adjustments = byId(inputs.adjustments);
   const details = await findPaymentDetails(db, [...new Set(payments.map(({ id }) => id))]);

@@ -13,7 +13,7 @@ import { iso } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { Facility } from '../facilities/facility';
-import { getInstructor } from './books';
+import { getInstructor } from '../staff/repository';
 import { withNames } from './names';
 import { listPaidDays } from './repository/entries';
 import { findLock, findSummary, listStatements, PART_SIZE, readList } from './repository/locked';

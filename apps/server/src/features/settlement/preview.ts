@@ -2,11 +2,12 @@ import { toBasisPoints } from '@facility/domain/money';
 import { found } from '@facility/domain/refusal';
 import { assertValidPayRule } from '@facility/domain/settlement/payRule';
 import type { PayRule, PayRuleTerms } from '@facility/domain/settlement/payRule';
+import { listClassTypeRows } from '../catalog/repository';
 import { openBooks } from './books';
 import type { Reading } from './books';
 import { draftBody, readStatement } from './readStatement';
 import type { StatementKey } from './repository/entries';
-import { inStatementOrder, listClassTypes } from './repository/rules';
+import { inStatementOrder } from './repository/rules';
 import type { PreviewView } from './schemas';
 
 /** What a month would pay if `terms` were the instructor's whole list of rules. Nothing is saved. */
@@ -16,7 +17,7 @@ export async function previewRules(
   terms: readonly (PayRuleTerms & { id?: string })[],
 ): Promise<PreviewView> {
   const { instructorId, month } = key;
-  const classTypes = await listClassTypes(view.db, key.facilityId);
+  const classTypes = await listClassTypeRows(view.db, key.facilityId);
   const rules = terms.map((rule, index): PayRule => {
     assertValidPayRule(rule, `rules.${index}`);
     for (const classTypeId of rule.classTypeIds ?? []) {

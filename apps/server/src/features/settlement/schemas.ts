@@ -81,7 +81,7 @@ const adjustmentView = z.object({
 
 const working = { id: text, quantity: number, unit: z.enum(LINE_UNITS), amount: number };
 
-export const lineView = z.discriminatedUnion('type', [
+const lineView = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('rule'),
     ...working,
@@ -169,7 +169,7 @@ const payout = z.object({
   carriedOut: number,
 });
 
-export const statementRow = payout.extend({
+const statementRow = payout.extend({
   instructorId: text,
   instructorName: text,
   lastDay: text.nullable(),
@@ -180,13 +180,13 @@ export const statementRow = payout.extend({
   hasRules: z.boolean(),
 });
 
-export const statementBody = statementRow.extend({ withholding, lines: z.array(lineView) });
+const statementBody = statementRow.extend({ withholding, lines: z.array(lineView) });
 
 export const statementView = statementBody.extend({ ...period, paidOn: text.nullable() });
 
 const incomeGroup = z.object({ count: number, amount: number });
 
-export const totalsView = z.object({
+const totalsView = z.object({
   income: number,
   /** Refund amounts are negative. `earlierRefunds` undo sales of earlier months. */
   incomeGroups: z.object({ sales: incomeGroup, refunds: incomeGroup, earlierRefunds: incomeGroup }),

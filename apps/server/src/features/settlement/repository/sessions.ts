@@ -4,7 +4,7 @@ import type { SessionRecord, Tally, Visit, VisitStatus } from '@facility/domain/
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../../../database/database';
-import { listClassTypes } from './rules';
+import { listClassTypeRows } from '../../catalog/repository';
 import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
 
@@ -32,7 +32,7 @@ export async function listSessions(db: Db, scope: Scope): Promise<SessionRecord[
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
-  const kinds = new Map((await listClassTypes(db, scope.facilityId)).map(({ id, kind }) => [id, kind]));
+  const kinds = new Map((await listClassTypeRows(db, scope.facilityId)).map(({ id, kind }) => [id, kind]));
   const dayOf = dayFinder(scope);
   return rows.map((row) => ({
     id: row.id,
