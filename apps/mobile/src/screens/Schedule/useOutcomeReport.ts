@@ -18,7 +18,7 @@ export function useOutcomeReport(): (outcome: ScheduleOutcome, done: string) => 
     if (toFinish.length === 0) return toast(done);
     void confirm({
       title: t('schedule.refunds.title'),
-      message: [done, ...toFinish].join(' '),
+      message: [done, ...toFinish].join('\n\n'),
       confirmLabel: t(notRefunded > 0 ? 'schedule.refunds.seeMembers' : 'schedule.refunds.seeRefunds'),
       cancelLabel: t('common.done'),
     }).then((wanted) => wanted && nav.go(notRefunded > 0 ? 'Members' : 'Settlement'));
