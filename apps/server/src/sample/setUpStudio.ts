@@ -111,8 +111,9 @@ async function hireInstructors(stage: Stage, owner: StaffActor): Promise<Studio[
     hana: await hire({
       name: INSTRUCTOR.name,
       contact: INSTRUCTOR.contact,
-      sports: ['yoga'],
+      sports: ['yoga', 'fitness'],
       bio: 'Teaches steady, breath-led vinyasa for every level.',
+      availability: weekly([2, 4, 6], '13:00', '18:00'),
       withholding: { kind: 'koreanFreelancer' },
       rules: [
         { kind: 'base', amount: 1_000_000 },
