@@ -27,7 +27,9 @@ export async function previewDeletion(
   userId: string,
 ): Promise<z.infer<typeof deletionPreview>> {
   return {
-    passes: (await readMemberships(db, { userId }, clock.now())).filter(isCurrent),
+    passes: (await readMemberships(db, { userId }, clock.now())).filter(
+      (pass) => isCurrent(pass) && pass.remainingSessions !== 0,
+    ),
     upcomingBookings: (await listUpcomingBookingIds(db, userId, clock.now())).length,
     ownedFacilities: await listOpenFacilitiesOwnedBy(db, userId),
   };
