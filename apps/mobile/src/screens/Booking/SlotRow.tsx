@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chips, Dialog, Row, Text, type PillProps } from '../../components';
 import { formatDayWithWeekday, formatTimeRange, joinFacts } from '../../locales';
 import type { FreeEntry, PickedSlot, SlotEntry } from './slotEntries';
+import { seatsPill } from './wording';
 
 interface SlotRowProps {
   entry: SlotEntry;
@@ -15,8 +16,6 @@ interface SlotRowProps {
   onOpenBooking?: () => unknown;
   disabled?: boolean;
 }
-
-const FEW_SEATS = 2;
 
 function FreeTimeDialog(props: {
   entry: FreeEntry;
@@ -93,16 +92,16 @@ export function SlotRow({ entry, value, note, onPick, onOpenBooking, disabled }:
     const pill: PillProps = { label: t('booking.slot.booked'), tone: 'accent', icon: 'check' };
     return <Row {...row} value={undefined} facts={facts} pill={pill} onPress={onOpenBooking} />;
   }
-  if (seatsLeft === 0) return <Row {...row} facts={facts} pill={{ label: t('booking.slot.full') }} />;
   return (
     <Row
       {...row}
       facts={facts}
-      pill={{
-        label: t('booking.slot.seatsLeft', { count: seatsLeft }),
-        tone: seatsLeft > FEW_SEATS ? 'success' : 'warning',
-      }}
-      onPress={onPick && (() => onPick({ entry, choice: { sessionId }, startsAt, startTime, endTime }))}
+      pill={seatsPill(seatsLeft)}
+      onPress={
+        onPick && seatsLeft > 0
+          ? () => onPick({ entry, choice: { sessionId }, startsAt, startTime, endTime })
+          : undefined
+      }
     />
   );
 }

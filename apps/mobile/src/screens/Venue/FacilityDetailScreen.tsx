@@ -15,6 +15,7 @@ import {
   WeeklyHours,
 } from '../../components';
 import { useNav, type ScreenProps } from '../../navigation';
+import { useIsWide } from '../../theme';
 import { OpenSlotsPreview } from '../Booking/OpenSlotsPreview';
 import { FacilityNotices, Instructors, Passes } from './facilitySections';
 import { Introduction } from './Introduction';
@@ -53,9 +54,30 @@ function Actions({ facility }: { facility: FacilityPage }): ReactNode {
   );
 }
 
+/** What there is to read. A phone shows it after what there is to book, and a laptop beside that. */
+function Background({ facility: { id, openHours, terms } }: { facility: FacilityPage }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Reviews of={{ facilityId: id }} />
+      <Section title={t('venue.hours')}>
+        <WeeklyHours blocks={openHours} none={t('venue.closed')} />
+      </Section>
+      {!!terms.houseRules && (
+        <Section title={t('venue.houseRules')}>
+          <Panel padded>
+            <Text>{terms.houseRules}</Text>
+          </Panel>
+        </Section>
+      )}
+    </>
+  );
+}
+
 export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail'>): ReactNode {
   const { t } = useTranslation();
   const query = useFacilityPage(facilityId);
+  const isWide = useIsWide();
   return (
     <Page
       wide
@@ -75,6 +97,7 @@ export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail
                   sports={facility.sports}
                   about={facility.description}
                 />
+                {isWide && <Background facility={facility} />}
               </>
             }
             right={
@@ -85,17 +108,7 @@ export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail
                 <FacilityNotices facilityId={facilityId} />
                 <Passes facility={facility} />
                 <Instructors facility={facility} />
-                <Reviews of={{ facilityId }} />
-                <Section title={t('venue.hours')}>
-                  <WeeklyHours blocks={facility.openHours} none={t('venue.closed')} />
-                </Section>
-                {!!facility.terms.houseRules && (
-                  <Section title={t('venue.houseRules')}>
-                    <Panel padded>
-                      <Text>{facility.terms.houseRules}</Text>
-                    </Panel>
-                  </Section>
-                )}
+                {!isWide && <Background facility={facility} />}
               </>
             }
           />

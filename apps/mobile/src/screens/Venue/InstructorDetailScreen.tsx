@@ -15,11 +15,15 @@ import {
 } from '../../components';
 import { formatRelativeDay, formatTimeRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
+import { useIsWide } from '../../theme';
+import { seatsPill } from '../Booking/wording';
 import { Introduction } from './Introduction';
 import { Reviews } from './Reviews';
 
-function Classes({ instructor: { classes, today } }: { instructor: InstructorPage }): ReactNode {
+function Classes({ instructor }: { instructor: InstructorPage }): ReactNode {
+  const { id: instructorId, facilityId, classes, today } = instructor;
   const { t } = useTranslation();
+  const { go } = useNav();
   return (
     <Section title={t('venue.thisWeek')}>
       {classes.length === 0 && <Text color="muted">{t('venue.noClasses')}</Text>}
@@ -29,11 +33,8 @@ function Classes({ instructor: { classes, today } }: { instructor: InstructorPag
           colour={colour}
           title={className}
           facts={[formatRelativeDay(day, today), formatTimeRange(startTime, endTime)]}
-          pill={
-            seatsLeft > 0
-              ? { label: t('venue.seatsLeft', { count: seatsLeft }), tone: 'accent' }
-              : { label: t('venue.full') }
-          }
+          pill={seatsPill(seatsLeft)}
+          onPress={() => go('SlotPicker', { facilityId, instructorId, day })}
         />
       ))}
     </Section>
@@ -45,6 +46,8 @@ export function InstructorDetailScreen({ instructorId }: ScreenProps<'Instructor
   const { go } = useNav();
   const query = useInstructorPage(instructorId);
   const facilityId = query.data?.facilityId;
+  const isWide = useIsWide();
+  const reviews = <Reviews of={{ instructorId }} />;
   return (
     <Page
       wide
@@ -77,17 +80,18 @@ export function InstructorDetailScreen({ instructorId }: ScreenProps<'Instructor
                   facts={[instructor.areaText]}
                   onPress={() => go('FacilityDetail', { facilityId: instructor.facilityId })}
                 />
-                <Classes instructor={instructor} />
+                {isWide && reviews}
               </>
             }
             right={
               <>
+                <Classes instructor={instructor} />
                 {instructor.availability.length > 0 && (
                   <Section title={t('venue.timetable')}>
                     <WeeklyHours blocks={instructor.availability} none={t('venue.unavailable')} />
                   </Section>
                 )}
-                <Reviews of={{ instructorId }} />
+                {!isWide && reviews}
               </>
             }
           />
