@@ -3,9 +3,9 @@ import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelBooking, useRefundTicket, type Booking } from '../../api/bookings';
-import { Banner, Button, confirm, Inline, toast, toastError } from '../../components';
+import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../../components';
 import { useNav } from '../../navigation';
-import { awaitsCheckIn, type CurrentBooking } from './bookingAt';
+import type { CurrentBooking } from './bookingAt';
 
 const CANCEL_MESSAGES = {
   sessions: 'booking.detail.cancelSession',
@@ -13,7 +13,7 @@ const CANCEL_MESSAGES = {
   oneTime: 'booking.detail.cancelTicket',
 } as const;
 
-export function ReservedActions({ booking }: { booking: CurrentBooking }): ReactNode {
+export function ChangeOrCancel({ booking }: { booking: CurrentBooking }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { id: bookingId, pass, session, now } = booking;
@@ -32,15 +32,7 @@ export function ReservedActions({ booking }: { booking: CurrentBooking }): React
   }
 
   return (
-    <>
-      {awaitsCheckIn(booking) && (
-        <Button
-          kind="main"
-          icon="qr"
-          label={t('booking.detail.checkIn')}
-          onPress={() => nav.go('CheckInCode', { bookingId })}
-        />
-      )}
+    <Stack gap="sm">
       {closed && <Banner tone="warning" icon="lock" message={closed.message} />}
       <Inline>
         <Button
@@ -59,7 +51,7 @@ export function ReservedActions({ booking }: { booking: CurrentBooking }): React
           onPress={askToCancel}
         />
       </Inline>
-    </>
+    </Stack>
   );
 }
 

@@ -9,8 +9,8 @@ import { bookingPill, formatShortDay, formatWeekday, joinFacts, nameOf } from '.
 import { useNav, type ScreenProps } from '../../navigation';
 import { RemindMe } from '../../notifications';
 import { useViewer } from '../../session';
-import { ReservedActions, UnusedTicketActions } from './BookingActions';
-import { aged, useAgeOf } from './bookingAt';
+import { ChangeOrCancel, UnusedTicketActions } from './BookingActions';
+import { aged, awaitsCheckIn, useAgeOf } from './bookingAt';
 import { SavedCopyNotice } from './SavedCopyNotice';
 import { formatLocalMoment } from './wording';
 
@@ -117,7 +117,17 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
   const { status, session, facility, ticketRefund } = booking;
 
   function actions(): ReactNode {
-    if (status === 'reserved') return <ReservedActions booking={booking} />;
+    if (awaitsCheckIn(booking)) {
+      return (
+        <Button
+          kind="main"
+          icon="qr"
+          label={t('booking.detail.checkIn')}
+          onPress={() => nav.go('CheckInCode', { bookingId })}
+        />
+      );
+    }
+    if (status === 'reserved') return <ChangeOrCancel booking={booking} />;
     if (status === 'attended' && !booking.reviewed) {
       return (
         <Button
@@ -149,8 +159,10 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
         ]}
       />
       <Notices booking={booking} />
-      <Particulars booking={booking} />
       {status === 'reserved' && <RemindMe />}
+      <Particulars booking={booking} />
+      {/* On the day, the footer is for checking in alone. */}
+      {awaitsCheckIn(booking) && <ChangeOrCancel booking={booking} />}
     </Page>
   );
 }

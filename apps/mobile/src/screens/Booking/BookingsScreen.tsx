@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePastBookings, useUpcomingBookings, type Booking } from '../../api/bookings';
 import { useMemberships } from '../../api/memberships';
-import { Button, ListPage, Row, Segmented, SummaryCard } from '../../components';
+import { Button, ListPage, Row, Segmented, SummaryCard, Text } from '../../components';
 import { bookingPill, formatRelativeDay, formatTimeRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { InboxButton } from '../../notifications';
@@ -41,22 +41,21 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
     );
   }
 
-  // A phone has room for the button or the pill, so the status then joins the facts.
+  // A phone has room for the button or the pill, and the button implies the status.
   const action = shortcut();
-  const pill = bookingPill(status);
   return (
     <Row
       title={name}
       colour={colour}
-      facts={[
-        formatTimeRange(session.startTime, session.endTime),
-        facility.name,
-        action ? pill.label : session.instructor?.name,
-      ]}
-      pill={action ? undefined : pill}
+      facts={[formatTimeRange(session.startTime, session.endTime), session.instructor?.name]}
+      pill={action ? undefined : bookingPill(status)}
       action={action}
       onPress={() => nav.go('BookingDetail', { bookingId })}
-    />
+    >
+      <Text variant="small" color="muted" numberOfLines={1}>
+        {facility.name}
+      </Text>
+    </Row>
   );
 }
 
@@ -119,7 +118,7 @@ export function BookingsScreen({ when }: ScreenProps<'Bookings'>): ReactNode {
       keyOf={(booking) => booking.id}
       sectionOf={({ session, facility }) => formatRelativeDay(session.day, facility.today)}
       renderItem={(booking) => <BookingRow booking={booking} />}
-      add={bookings?.length ? book : undefined}
+      add={!isPast && bookings?.length ? book : undefined}
       empty={
         isPast
           ? { icon: 'history', title: t('booking.list.noPast'), message: t('booking.list.noPastHint') }

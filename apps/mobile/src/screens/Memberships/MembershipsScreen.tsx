@@ -11,7 +11,7 @@ import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { BenefitsSection } from './BenefitsSection';
 import { balanceOf, canBookWith, isValid, passPill } from './passFacts';
 
-function MembershipCard({ pass }: { pass: Membership }): ReactNode {
+function MembershipCard({ pass, isCurrent }: { pass: Membership; isCurrent: boolean }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { id: membershipId, name } = pass;
@@ -20,12 +20,7 @@ function MembershipCard({ pass }: { pass: Membership }): ReactNode {
   return (
     <Row
       title={name}
-      colour={isValid(pass) ? pass.classTypes[0]?.colour : 'slate'}
-      facts={[
-        pass.facilityName,
-        isValid(pass) && t('memberships.ends', { day }),
-        pass.status === 'expired' && t('memberships.expired', { day }),
-      ]}
+      facts={[pass.facilityName]}
       pill={bookable && pass.status === 'active' && pass.startsOn <= pass.today ? undefined : passPill(pass)}
       action={
         bookable && (
@@ -39,7 +34,12 @@ function MembershipCard({ pass }: { pass: Membership }): ReactNode {
       }
       onPress={() => nav.go('MembershipDetail', { membershipId })}
     >
-      {isValid(pass) && pass.kind !== 'oneTime' && (
+      {(isCurrent || pass.status === 'expired') && (
+        <Text variant="small" color="muted">
+          {t(isCurrent ? 'memberships.ends' : 'memberships.expired', { day })}
+        </Text>
+      )}
+      {isCurrent && pass.kind !== 'oneTime' && (
         <Stack gap="xs" style={{ paddingTop: space.sm }}>
           <Text variant="label">{balanceOf(pass)}</Text>
           <Stack aria-hidden>
@@ -64,9 +64,14 @@ export function MembershipsScreen(): ReactNode {
   const isCurrent = (pass: Membership): boolean =>
     isValid(pass) &&
     (pass.remainingSessions !== 0 || !!upcoming?.some((booking) => booking.pass.id === pass.id));
-  // What can be booked with comes first, so that a used-up pass never hides a new one.
+  // What can be booked with comes first, so that a used-up pass never hides a new one, and of those
+  // the one that lapses soonest.
   const rank = (pass: Membership): number => Number(canBookWith(pass)) + Number(isCurrent(pass));
-  const passes = query.data && [...query.data].sort((a, b) => rank(b) - rank(a));
+  const passes =
+    query.data &&
+    [...query.data].sort(
+      (a, b) => rank(b) - rank(a) || (canBookWith(a) ? a.endsOn.localeCompare(b.endsOn) : 0),
+    );
   const lastCurrent = passes?.filter(isCurrent).at(-1);
   const allBenefits = benefits?.map((held) => <BenefitsSection key={held.memberId} benefits={held} />);
 
@@ -86,7 +91,7 @@ export function MembershipsScreen(): ReactNode {
       sectionOf={(pass) => t(isCurrent(pass) ? 'memberships.current' : 'memberships.ended')}
       renderItem={(pass) => (
         <>
-          <MembershipCard pass={pass} />
+          <MembershipCard pass={pass} isCurrent={isCurrent(pass)} />
           {pass === lastCurrent && allBenefits}
         </>
       )}
