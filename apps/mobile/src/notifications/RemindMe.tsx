@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Icon, Inline, Panel, Stack, Text } from '../components';
 import { useNav } from '../navigation';
 import { describeState, FeatureControl, FeatureLine, useFeature } from '../permissions';
-import { useLeadMinutes } from './leadTime';
+import { formatLeadTime, useLeadMinutes } from './leadTime';
 
 /** Offers notifications, or says how reminders arrive as things stand. */
 export function NotificationControl(): ReactNode {
@@ -19,14 +19,14 @@ export function NotificationControl(): ReactNode {
 export function RemindMe(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const count = useLeadMinutes();
+  const leadTime = formatLeadTime(useLeadMinutes());
   return (
     <Panel padded>
       <Stack gap="xs">
         <Inline>
           <Icon name="bell" color="accent" weight="duotone" />
           <Stack grow>
-            <Text variant="subheading">{t('permissions.reminders.inApp', { count })}</Text>
+            <Text variant="subheading">{t('permissions.reminders.inApp', { leadTime })}</Text>
           </Stack>
           <Button
             compact

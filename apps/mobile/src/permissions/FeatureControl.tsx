@@ -20,7 +20,7 @@ export function FeatureLine({ words, children }: { words: string; children?: Rea
           {words}
         </Text>
       </Stack>
-      <Stack style={{ maxWidth: '55%' }}>{children}</Stack>
+      <Stack style={{ maxWidth: '62%' }}>{children}</Stack>
     </Inline>
   );
 }

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Inline, Stack, Tappable, Text } from '../../components';
-import { corner, useIsWide, useTheme } from '../../theme';
+import { corner, useTheme } from '../../theme';
 import type { Desk } from './useDesk';
 
 const ROWS = ['123', '456', '789'];
 const PLACES = [0, 1, 2, 3];
+/** The header, the digits and the button. The keys share what is left, so they grow on a tablet held either way. */
+const AROUND_THE_KEYS = 440;
 
 function Key({
   label,
@@ -18,7 +20,8 @@ function Key({
   children?: ReactNode;
 }): ReactNode {
   const { colors } = useTheme();
-  const minHeight = useIsWide() ? 88 : 52;
+  const { width, height } = useWindowDimensions();
+  const minHeight = Math.max(52, Math.min(96, width / 7, (height - AROUND_THE_KEYS) / 4));
   return (
     <Tappable
       aria-label={label}

@@ -55,7 +55,7 @@ export const ListingRow = memo(function ListingRow(props: { listing: RankedListi
       ]}
       onPress={() => openListing(nav, 'facilityId' in listing ? 'instructors' : 'facilities', listing.id)}
     >
-      <Inline wrap gap="none" style={{ columnGap: space.md }}>
+      <Inline wrap gap="none" style={{ columnGap: space.sm }}>
         <Rating average={listing.rating?.average ?? null} count={listing.rating?.count ?? 0} />
         {price && (
           <Text variant="label" color="accent">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListPage, Panel, Row, Segmented, Text } from '../../components';
-import { LEAD_MINUTES, setLeadMinutes, useLeadMinutes } from '../../notifications/leadTime';
+import { formatLeadTime, LEAD_MINUTES, setLeadMinutes, useLeadMinutes } from '../../notifications/leadTime';
 import { NotificationControl } from '../../notifications/RemindMe';
 import { useInbox } from './useInbox';
 
@@ -29,7 +29,7 @@ export function RemindersScreen(): ReactNode {
           <Text variant="subheading">{t('permissions.reminders.leadTime')}</Text>
           <Segmented
             label={t('permissions.reminders.leadTime')}
-            options={LEAD_MINUTES.map((count) => ({ value: count, label: t('common.minutes', { count }) }))}
+            options={LEAD_MINUTES.map((count) => ({ value: count, label: formatLeadTime(count) }))}
             value={leadMinutes}
             onChange={setLeadMinutes}
           />
