@@ -1,5 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
 import '../locales/i18n';
+
+// react-query frees an unused answer after five minutes, and jest would wait for that before it exits.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // mmkv keeps its values in memory under jest, once its native bridge is out of the way.
 jest.mock('react-native-nitro-modules', () => ({}));
