@@ -87,7 +87,7 @@ test('acceptance 5: two hours ahead with a three-hour window, Cancel is disabled
 
   await expect(button(page, 'Check in to Yoga')).toBeVisible();
   await look(page, 'bookings');
-  await button(page, /^Yoga.*Reserved/).click();
+  await button(page, /^Yoga.*11:00/).click();
   await expect(button(page, 'Cancel booking')).toBeDisabled();
   await expect(button(page, 'Change')).toBeDisabled();
   await expect(shown(page, 'Cancelling and changing closed 3 hours before the start.')).toBeVisible();
