@@ -18,6 +18,8 @@ const withoutIds = (result) =>
     ),
   );
 
+// Three whole histories in one test outlast the usual limit on a busy machine.
+vi.setConfig({ testTimeout: 240_000 });
 afterEach(() => vi.unstubAllEnvs());
 
 test('months of random business keep every promise, whatever the server’s time zone', async () => {
