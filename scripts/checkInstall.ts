@@ -4,7 +4,7 @@ import { clockTimeAt, dayAt, monthAt } from '@facility/domain/zones';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -14,8 +14,8 @@ import { runCommand, startServerProcess } from '../apps/server/src/testing/comma
 
 const ZONE = 'Asia/Seoul';
 
-const npm = (...args: string[]): string =>
-  execFileSync('npm', args, { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
+const npm = (args: string[], cwd?: string): string =>
+  execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 
 async function runMainJob(url: string): Promise<void> {
   const page = String(await clientAt(url).get('/'));
@@ -77,10 +77,12 @@ async function exportSampleMonth(url: string): Promise<void> {
   assert.match(String(await owner.get(`${month}/export?format=xlsx`)), /^PK/);
 }
 
-async function check(source: string): Promise<void> {
+/** npm cannot install globally from git a package that has to be built, so that one goes into a project. */
+async function check(source: string, { global }: { global: boolean }): Promise<void> {
   const prefix = mkdtempSync(join(folder, 'prefix-'));
-  npm('install', '--global', '--prefix', prefix, source);
-  const command = [join(prefix, 'bin/facility-booking')];
+  writeFileSync(join(prefix, 'package.json'), '{}');
+  npm(['install', ...(global ? ['--global', '--prefix', prefix] : []), source], prefix);
+  const command = [join(prefix, global ? 'bin' : 'node_modules/.bin', 'facility-booking')];
   const variables = { DATA_DIR: join(prefix, 'data') };
   assert.match((await runCommand(['--help'], {}, command)).output, /go-live/);
   const server = await startServerProcess([], variables, command);
@@ -99,10 +101,10 @@ async function check(source: string): Promise<void> {
 
 const folder = mkdtempSync(join(tmpdir(), 'facility-booking-install-'));
 try {
-  const [{ filename }] = JSON.parse(npm('pack', '--json', '--pack-destination', folder));
-  await check(join(folder, filename));
+  const [{ filename }] = JSON.parse(npm(['pack', '--json', '--pack-destination', folder]));
+  await check(join(folder, filename), { global: true });
   const commit = execFileSync('git', ['rev-parse', 'HEAD'], { encoding: 'utf8' }).trim();
-  await check(`git+${pathToFileURL(process.cwd()).href}#${commit}`);
+  await check(`git+${pathToFileURL(process.cwd()).href}#${commit}`, { global: false });
 } finally {
   rmSync(folder, { recursive: true });
 }
