@@ -1,9 +1,9 @@
-import { addDays, addMonths, monthOf } from '@facility/domain/calendar';
+import { addMonths, monthOf } from '@facility/domain/calendar';
 import type { Client } from './client';
 
 /** One of each thing that an address can name, in a studio that has been running: found through the API. */
 export async function findLandmarks(owner: Client, member: Client) {
-  const [{ facilityId, today, lockedThrough }] = (await owner.get('/me')).workplaces;
+  const [{ facilityId, today }] = (await owner.get('/me')).workplaces;
   const path = `/facilities/${facilityId}`;
   const first = async (client: Client, url: string) => (await client.get(url)).items[0];
   const booking = await first(member, '/me/bookings?when=past');
@@ -11,14 +11,15 @@ export async function findLandmarks(owner: Client, member: Client) {
     .items;
   const passTypes: { id: string; kind: string }[] = (await owner.get(`${path}/pass-types`)).items;
   const month = addMonths(monthOf(today), -1);
+  const [{ instructorId }] = (await owner.get(`${path}/settlement/${month}`)).instructors;
   const inquiry = await member.post(`/me/inquiries/${facilityId}`, { body: 'Is there parking?' });
   return {
     facilityId,
     today,
-    tomorrow: addDays(today, 1),
     month,
-    lockedMonth: lockedThrough,
-    instructorId: (await owner.get(`${path}/settlement/${month}`)).instructors[0].instructorId,
+    instructorId,
+    lineId: (await owner.get(`${path}/settlement/${month}/statements/${instructorId}`)).lines[0].id,
+    kind: 'uncreditedSale',
     memberId: passes[0]?.memberId,
     membershipId: passes[0]?.id,
     bookingId: booking.id,

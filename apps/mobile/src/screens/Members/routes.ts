@@ -26,22 +26,28 @@ declare module '../../navigation/types' {
   }
 }
 
-const audience = 'operator';
-
 export const membersRoutes = {
-  Members: { path: 'members', component: MembersScreen, audience },
-  AddMember: { path: 'new-member', component: AddMemberScreen, audience },
-  MemberDetail: { path: 'members/:memberId', component: MemberDetailScreen, audience },
-  EditMember: { path: 'members/:memberId/edit', component: EditMemberScreen, audience },
+  Members: { path: 'members', component: MembersScreen, audience: 'operator' },
+  AddMember: { path: 'new-member', component: AddMemberScreen, audience: 'operator' },
+  MemberDetail: { path: 'members/:memberId', component: MemberDetailScreen, audience: 'operator' },
+  EditMember: { path: 'members/:memberId/edit', component: EditMemberScreen, audience: 'operator' },
   MemberAvailability: {
     path: 'members/:memberId/availability',
     component: MemberAvailabilityScreen,
-    audience,
+    audience: 'operator',
   },
-  AssignPass: { path: 'members/:memberId/assign', component: AssignPassScreen, audience },
-  CarryOver: { path: 'members/:memberId/carry-over', component: CarryOverScreen, audience },
-  PassDetail: { path: 'member-passes/:membershipId', component: PassDetailScreen, audience },
-  RefundPass: { path: 'member-passes/:membershipId/refund', component: RefundPassScreen, audience },
-  ChangePass: { path: 'member-passes/:membershipId/change', component: ChangePassScreen, audience },
-  SaleDetail: { path: 'sales/:paymentId', component: SaleDetailScreen, audience },
+  AssignPass: { path: 'members/:memberId/assign', component: AssignPassScreen, audience: 'operator' },
+  CarryOver: { path: 'members/:memberId/carry-over', component: CarryOverScreen, audience: 'operator' },
+  PassDetail: { path: 'member-passes/:membershipId', component: PassDetailScreen, audience: 'operator' },
+  RefundPass: {
+    path: 'member-passes/:membershipId/refund',
+    component: RefundPassScreen,
+    audience: 'operator',
+  },
+  ChangePass: {
+    path: 'member-passes/:membershipId/change',
+    component: ChangePassScreen,
+    audience: 'operator',
+  },
+  SaleDetail: { path: 'sales/:paymentId', component: SaleDetailScreen, audience: 'operator' },
 } satisfies AreaRoutes;

@@ -26,9 +26,6 @@ declare module '../../navigation/types' {
   }
 }
 
-const MONTH = 'settlement/:month';
-const STATEMENT = `${MONTH}/statements/:instructorId`;
-
 export const settlementRoutes = {
   Settlement: {
     path: 'settlement',
@@ -36,13 +33,33 @@ export const settlementRoutes = {
     audience: 'staff',
     useAttention: useHasMonthToLock,
   },
-  Income: { path: `${MONTH}/income`, component: IncomeScreen, audience: 'operator' },
-  Expenses: { path: `${MONTH}/expenses`, component: ExpensesScreen, audience: 'operator' },
-  MonthReview: { path: `${MONTH}/review`, component: MonthReviewScreen, audience: 'operator' },
-  Findings: { path: `${MONTH}/review/:kind`, component: FindingsScreen, audience: 'operator' },
-  Statement: { path: STATEMENT, component: StatementScreen, audience: 'staff' },
-  StatementLine: { path: `${STATEMENT}/lines/:lineId`, component: LineScreen, audience: 'staff' },
-  LeftOut: { path: `${STATEMENT}/left-out`, component: LeftOutScreen, audience: 'staff' },
-  StatementChanges: { path: `${STATEMENT}/changes`, component: ChangesScreen, audience: 'staff' },
-  Adjustment: { path: `${STATEMENT}/adjust`, component: AdjustmentScreen, audience: 'operator' },
+  Income: { path: 'settlement/:month/income', component: IncomeScreen, audience: 'operator' },
+  Expenses: { path: 'settlement/:month/expenses', component: ExpensesScreen, audience: 'operator' },
+  MonthReview: { path: 'settlement/:month/review', component: MonthReviewScreen, audience: 'operator' },
+  Findings: { path: 'settlement/:month/review/:kind', component: FindingsScreen, audience: 'operator' },
+  Statement: {
+    path: 'settlement/:month/statements/:instructorId',
+    component: StatementScreen,
+    audience: 'staff',
+  },
+  StatementLine: {
+    path: 'settlement/:month/statements/:instructorId/lines/:lineId',
+    component: LineScreen,
+    audience: 'staff',
+  },
+  LeftOut: {
+    path: 'settlement/:month/statements/:instructorId/left-out',
+    component: LeftOutScreen,
+    audience: 'staff',
+  },
+  StatementChanges: {
+    path: 'settlement/:month/statements/:instructorId/changes',
+    component: ChangesScreen,
+    audience: 'staff',
+  },
+  Adjustment: {
+    path: 'settlement/:month/statements/:instructorId/adjust',
+    component: AdjustmentScreen,
+    audience: 'operator',
+  },
 } satisfies AreaRoutes;
