@@ -28,6 +28,9 @@ export function sqliteDialect(file: string, readonly = false): Dialect {
   if (!readonly) connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // A page that many commits touch is then copied out of the log once, and savepoints need no file.
+  connection.pragma('wal_autocheckpoint = 8000');
+  connection.pragma('temp_store = MEMORY');
   // Erased names must not linger in free pages.
   connection.pragma('secure_delete = ON');
   const statements = new LRUCache<string, Sqlite.Statement>({

@@ -44,9 +44,20 @@ export function toPage<T>(rows: T[], limit: number, sortKey: (row: T) => unknown
   return { items: rows.slice(0, limit), nextCursor: last === undefined ? null : encode(sortKey(last)) };
 }
 
+const startOf = (cursor?: string): number => readCursor(cursor, z.int().min(0)) ?? 0;
+
+/** Makes a page by position, with the same cursors as `slicePage`. */
+export async function readPage<T>(
+  { cursor, limit }: PageRequest,
+  read: (part: { skip: number; take: number }) => Promise<T[]>,
+): Promise<Page<T>> {
+  const skip = startOf(cursor);
+  return toPage(await read({ skip, take: limit + 1 }), limit, () => skip + limit);
+}
+
 /** Makes a page from a list that is already whole in memory. */
 export function slicePage<T>(all: readonly T[], { cursor, limit }: PageRequest): Page<T> {
-  const start = readCursor(cursor, z.int().min(0)) ?? 0;
+  const start = startOf(cursor);
   const end = start + limit;
   return { items: all.slice(start, end), nextCursor: end < all.length ? encode(end) : null };
 }

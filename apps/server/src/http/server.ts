@@ -1,10 +1,10 @@
 import { invalid, Refusal } from '@facility/domain/refusal';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { tooManyAttempts } from '../features/auth/attempts';
@@ -68,7 +68,8 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     // Ahead of every route's own hook, so that requests with a bad token are counted too.
     app.addHook('onRequest', app.rateLimit());
   }
-  await app.register(helmet, {
+  // Made once here, where Fastify's plugin would make it again for each request.
+  const addSecurityHeaders = helmet({
     hsts: live,
     contentSecurityPolicy: {
       directives: {
@@ -81,6 +82,9 @@ export async function buildServer(context: Context, options: ServerOptions = {})
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -49,7 +49,7 @@ export function describeChange(row: Row<'changes'>, timeZone: string): ChangeVie
 
 /** `payments` are the only ones that it will be asked to describe. */
 export async function describerOf(
-  { books, inputs }: Pick<Draft, 'books' | 'inputs'>,
+  { books, inputs }: { books: Draft['books']; inputs: Pick<Draft['inputs'], 'adjustments'> },
   payments: readonly { id: string }[],
 ): Promise<Describer> {
   const { db, facility, now } = books;

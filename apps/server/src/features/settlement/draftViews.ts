@@ -66,7 +66,10 @@ export const outcomeView = (
   describe: Describer,
 ): ClassOutcomeView => ({ ...describe.session(session), ...outcome });
 
-export const paymentsIn = (inputs: MonthInputs, group: IncomeGroup): readonly (Sale | Refund)[] =>
+export const paymentsIn = (
+  inputs: Pick<MonthInputs, 'sales' | 'refunds'>,
+  group: IncomeGroup,
+): readonly (Sale | Refund)[] =>
   group === 'sales'
     ? inputs.sales
     : inputs.refunds.filter((refund) => refundsEarlierSale(refund) === (group === 'earlierRefunds'));

@@ -4,7 +4,7 @@ import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import type { IncomeGroup, MonthTotals } from '@facility/domain/settlement/settle';
 import { monthAt } from '@facility/domain/zones';
-import { slicePage } from '../../http/paging';
+import { readPage, slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { openBooks } from './books';
 import type { Books, Reading } from './books';
@@ -12,12 +12,13 @@ import { describerOf } from './describe';
 import { draftOf, draftsOf, nextDraft } from './draft';
 import type { Draft } from './draft';
 import { paymentsIn, summaryOf } from './draftViews';
-import { loadInputs } from './loadInputs';
 import { LISTS, lockedOverview, lockedPage } from './lockedRecord';
 import { whyNotLockable } from './lockMonth';
 import { withNames } from './names';
 import { listLockedTotals } from './repository/locked';
 import { currentNames } from './repository/names';
+import { listRefunds, listSales } from './repository/payments';
+import { scopeOf } from './repository/scope';
 import type { ChartMonth, Overview, PaymentView } from './schemas';
 
 /** The twelve months that end with this one. */
@@ -92,9 +93,11 @@ export async function readIncome(
 ): Promise<Page<PaymentView>> {
   const { db, facility } = view;
   if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.income(group), request);
-  const books = await openBooks(view);
-  const inputs = await loadInputs(books, month, new Map(), []);
-  const { items, nextCursor } = slicePage(paymentsIn(inputs, group), request);
-  const describe = await describerOf({ books, inputs }, items);
+  const scope = scopeOf(facility, month);
+  const { items, nextCursor } =
+    group === 'sales'
+      ? await readPage(request, (part) => listSales(db, scope, part))
+      : slicePage(paymentsIn({ sales: [], refunds: await listRefunds(db, scope) }, group), request);
+  const describe = await describerOf({ books: await openBooks(view), inputs: { adjustments: [] } }, items);
   return withNames({ items: items.map(describe.payment), nextCursor }, currentNames(db));
 }

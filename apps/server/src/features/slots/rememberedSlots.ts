@@ -15,8 +15,8 @@ interface Remembered {
   answer: object;
 }
 
-/** Sized by the length of their timetables, which keeps the whole to some 20 MB. */
-const answers = new LRUCache<string, Remembered>({ max: 2000, maxSize: 4_000_000 });
+/** Sized by the length of their timetables, which keeps the whole to some 10 MB. */
+const answers = new LRUCache<string, Remembered>({ max: 2000, maxSize: 2_000_000 });
 
 /** In every zone, free slots start and days turn on a quarter of an hour. */
 const QUARTER = 15 * MINUTE;

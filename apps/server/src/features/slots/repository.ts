@@ -1,10 +1,11 @@
-import { DAY } from '@facility/domain/calendar';
+import { MINUTE } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { packedRows } from '../../database/packedRows';
 import type { Row } from '../../database/tables';
+import { MAX_SESSION_MINUTES } from '../catalog/schemas';
 import { seatsTaken } from './sessionView';
 
 const CLASS_TYPE = ['id', 'name', 'sport', 'kind', 'colour', 'capacity', 'minutes', 'archivedAt'] as const;
@@ -44,7 +45,7 @@ export interface Timetable {
 
 export type PackedTimetable = Record<keyof Timetable, string>;
 
-/** One query. No session lasts longer than a day. */
+/** One query. */
 export async function readPackedTimetable(
   db: Db,
   facilityId: string,
@@ -58,7 +59,7 @@ export async function readPackedTimetable(
     select id, "classTypeId", "instructorId", "spaceId", "startsAt", "endsAt", capacity, "onDemand",
       ${seatsTaken(now)} as "bookedCount"
     from sessions
-    where ${here} and "startsAt" > ${span.startsAt - DAY} and "startsAt" < ${span.endsAt}
+    where ${here} and "startsAt" > ${span.startsAt - MAX_SESSION_MINUTES * MINUTE} and "startsAt" < ${span.endsAt}
       and "endsAt" > ${span.startsAt} and "cancelledAt" is null`;
   const { rows } = await sql<PackedTimetable>`
     select ${classTypes.pack(db, sql`select * from "classTypes" where ${here}`)} as "classTypes",

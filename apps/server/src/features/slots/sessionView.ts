@@ -64,9 +64,10 @@ export interface SessionRow
   instructorName: string | null;
 }
 
-/** A lapsed hold counts as no seat, though nobody has released it yet. */
+/** A lapsed hold counts as no seat, though nobody has released it yet. Mostly there is none to look for. */
 export const seatsTaken = (now: Instant): RawBuilder<number> =>
-  sql`sessions."bookedCount" - (select count(*) from holds where "sessionId" = sessions.id and "expiresAt" <= ${now})`;
+  sql`sessions."bookedCount" - case when exists (select 1 from holds where "expiresAt" <= ${now})
+    then (select count(*) from holds where "sessionId" = sessions.id and "expiresAt" <= ${now}) else 0 end`;
 
 type SessionQuery = SelectQueryBuilder<Tables, 'sessions' | 'classTypes', SessionRow>;
 

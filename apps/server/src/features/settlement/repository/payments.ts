@@ -14,11 +14,16 @@ const salesIn = (db: Db, scope: Scope) =>
     .where(isPaid('payments', 'purchase'))
     .where(namesInstructor(scope, 'payments'));
 
-export async function listSales(db: Db, scope: Scope): Promise<Sale[]> {
+export async function listSales(
+  db: Db,
+  scope: Scope,
+  part?: { skip: number; take: number },
+): Promise<Sale[]> {
   const rows = await salesIn(db, scope)
     .select(['id', 'instructorId', 'amount', 'paidAt'])
     .orderBy('paidAt')
     .orderBy('id')
+    .$call((all) => (part ? all.limit(part.take).offset(part.skip) : all))
     .$narrowType<{ paidAt: NotNull }>()
     .execute();
   const dayOf = dayFinder(scope);
