@@ -1,5 +1,6 @@
 import { MAX_PHOTOS } from '@facility/domain/photos';
 import { conflict, found, invalid } from '@facility/domain/refusal';
+import type Sharp from 'sharp';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
@@ -10,13 +11,20 @@ import { deletePhoto, insertPhoto, listPhotoIds } from './repository';
 const MAX_MEGAPIXELS = 64;
 const LONGEST_SIDE = 1600;
 
-/** Draws the picture afresh, upright and no larger than a screen. Nothing of its metadata survives that. */
-async function redraw(bytes: Buffer): Promise<Buffer> {
-  // Loaded late: it is slow to load, and most runs never see a photo.
+// Loaded late, since most runs never see a photo, and once, since blocking again would fail a photo being read.
+let imageLibrary: Promise<typeof Sharp> | undefined;
+
+async function loadImageLibrary(): Promise<typeof Sharp> {
   const { default: sharp } = await import('sharp');
   // Other formats, SVG among them, never reach a decoder.
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
+  return sharp;
+}
+
+/** Draws the picture afresh, upright and no larger than a screen. Nothing of its metadata survives that. */
+async function redraw(bytes: Buffer): Promise<Buffer> {
+  const sharp = await (imageLibrary ??= loadImageLibrary());
   try {
     return await sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, autoOrient: true })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
