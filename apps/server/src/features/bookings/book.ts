@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Row } from '../../database/tables';
 import { assertOwnOrOperator } from '../auth/access';
 import type { StaffActor } from '../auth/access';
-import { getMember } from '../members/memberRecord';
+import { getMember } from '../members/repository';
 import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
 import type { FreeChoice, SlotChoice } from '../slots/schemas';
 import { findOwnPass } from './passRepository';

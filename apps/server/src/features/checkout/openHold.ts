@@ -18,7 +18,7 @@ import { findSession } from '../bookings/seatRepository';
 import type { Facility } from '../facilities/facility';
 import { addMileage } from '../loyalty/mileageRepository';
 import { ensureMemberRecord } from '../members/memberRecord';
-import type { Member } from '../members/memberRecord';
+import type { Member } from '../members/repository';
 import { findPaymentByKey, updatePayment } from '../passes/repository';
 import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
 import { assertOnSale, digest, offerFor, termsVersionOf } from './offer';

@@ -12,7 +12,7 @@ import { listBookablePasses } from '../bookings/passRepository';
 import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { mileageRateOf } from '../loyalty/mileageRepository';
-import { findMemberRecord } from '../members/memberRecord';
+import { findMemberRecord } from '../members/repository';
 import { lastValidDay } from '../passes/issuePass';
 import { readTimetable } from '../slots/repository';
 import { draftSession } from '../slots/resolveSlot';

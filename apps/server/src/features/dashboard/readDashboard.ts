@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { StaffActor } from '../auth/access';
 import { listClassTypeRows, listPassTypeRows } from '../catalog/repository';
-import { countExpiringMembers } from '../members/conditions';
+import { countExpiringMembers } from '../members/groupRepository';
 import { countNewBySource, countOpenInquiries, countUnreadNotices, hasAny } from './repository';
 
 const setupStep = z.object({

@@ -3,7 +3,7 @@ import type { Instant } from '@facility/domain/calendar';
 import type { InflowSource } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
 import type { Facility } from '../facilities/facility';
-import { matchesFilter, visibleAt } from '../members/conditions';
+import { matchesFilter, visibleAt } from '../members/groupRepository';
 
 const RECENT_NOTICE_DAYS = 30;
 

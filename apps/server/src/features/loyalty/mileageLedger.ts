@@ -6,7 +6,7 @@ import { id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { StaffActor } from '../auth/access';
-import { getMember } from '../members/memberRecord';
+import { getMember } from '../members/repository';
 import { lockMember } from '../passes/assignable';
 import { addMileage } from './mileageRepository';
 import { listMileageEntries } from './repository';

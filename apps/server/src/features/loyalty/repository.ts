@@ -2,7 +2,7 @@ import type { Day, Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
-import type { Member } from '../members/memberRecord';
+import type { Member } from '../members/repository';
 
 export type Level = Row<'levels'>;
 export type Coupon = Row<'coupons'>;

@@ -13,7 +13,7 @@ import type { Page, PageRequest } from '../../http/paging';
 import type { StaffActor } from '../auth/access';
 import { listLevels } from '../loyalty/repository';
 import { listFreezes } from '../passes/repository';
-import { matchesFilter, visibleAt } from './conditions';
+import { matchesFilter, visibleAt } from './groupRepository';
 import { hasLevel, listMembers, listPassSummaries, matchesSearch } from './repository';
 import type { ListedMember } from './repository';
 import type { MemberName, MemberQuery, MemberRow, SearchQuery } from './schemas';

@@ -7,7 +7,7 @@ import { fromJson } from '../../database/tables/columns';
 import type { Facility } from '../facilities/facility';
 import { getLevel } from '../loyalty/repository';
 import { readMemberships } from '../passes/membershipView';
-import { getMember } from './memberRecord';
+import { getMember } from './repository';
 import type { MemberView } from './schemas';
 
 export async function readMember(

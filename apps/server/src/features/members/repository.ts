@@ -1,14 +1,45 @@
 import { lastFourDigits } from '@facility/domain/contact';
 import type { MemberSearch } from '@facility/domain/passes/memberSearch';
+import { found } from '@facility/domain/refusal';
 import { expressionBuilder, sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { contains } from '../../database/expressions';
-import type { NewRow, RowChanges, Tables } from '../../database/tables';
-import type { Pass } from '../passes/issuePass';
-import type { Member } from './memberRecord';
+import type { NewRow, Row, RowChanges, Tables } from '../../database/tables';
+import type { Pass } from '../passes/repository';
+
+export type Member = Row<'members'>;
 
 const eb = expressionBuilder<Tables, 'members'>();
+
+/** A member whom this facility's staff can see. */
+export async function getMember(
+  db: Db,
+  facilityId: string,
+  memberId: string,
+  field?: string,
+): Promise<Member> {
+  const member = await db
+    .selectFrom('members')
+    .selectAll()
+    .where('id', '=', memberId)
+    .where('facilityId', '=', facilityId)
+    .where('listed', '=', 1)
+    .executeTakeFirst();
+  return found(member, 'member', field);
+}
+
+/** Of several records that one user has claimed, the oldest that staff can see. */
+export const findMemberRecord = (db: Db, facilityId: string, userId: string): Promise<Member | undefined> =>
+  db
+    .selectFrom('members')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('facilityId', '=', facilityId)
+    .orderBy('listed', 'desc')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirst();
 
 // Korean names are written with and without a space, so the stored name's spaces are ignored.
 const nameWithoutSpaces = sql<string>`replace(members."searchName", ' ', '')`;
@@ -78,9 +109,8 @@ export async function findTwin(
   );
 }
 
-export async function insertMember(tx: Tx, member: NewRow<'members'>): Promise<void> {
-  await tx.insertInto('members').values(member).execute();
-}
+export const insertMember = (tx: Tx, member: NewRow<'members'>): Promise<Member> =>
+  tx.insertInto('members').values(member).returningAll().executeTakeFirstOrThrow();
 
 export async function updateMember(tx: Tx, id: string, changes: RowChanges<'members'>): Promise<void> {
   await tx

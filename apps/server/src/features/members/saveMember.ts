@@ -10,10 +10,10 @@ import { findUserIdByContact } from '../auth/repository';
 import { getLevelInUse } from '../loyalty/levels';
 import { lockMember } from '../passes/assignable';
 import { assertNotClosed, lockFacility } from '../facilities/facility';
-import { getMember, nameColumns, phoneColumns } from './memberRecord';
-import type { Member } from './memberRecord';
+import { nameColumns, phoneColumns } from './memberRecord';
+import type { Member } from './repository';
 import { readMember } from './readMember';
-import { findTwin, insertMember, updateMember } from './repository';
+import { findTwin, getMember, insertMember, updateMember } from './repository';
 import type { MemberChanges, MemberView, NewMember } from './schemas';
 
 /** The record belongs to whoever has verified its contact, now or later. */

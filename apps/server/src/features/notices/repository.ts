@@ -2,7 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import type { Facility } from '../facilities/facility';
-import { matchesFilter, visibleAt } from '../members/conditions';
+import { matchesFilter, visibleAt } from '../members/groupRepository';
 
 export type NoticeRow = Row<'notices'> & { facilityName: string; timeZone: string };
 export type NoticePosition = [postedAt: Instant, id: string];

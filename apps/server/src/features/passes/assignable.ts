@@ -6,7 +6,8 @@ import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { assertNotClosed, lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { assertNotDeleted, getMember } from '../members/memberRecord';
+import { assertNotDeleted } from '../members/memberRecord';
+import { getMember } from '../members/repository';
 import { lastValidDay } from './issuePass';
 import { getPassType } from './repository';
 

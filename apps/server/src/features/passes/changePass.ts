@@ -7,17 +7,17 @@ import { newId } from '../../database/ids';
 import type { PassChange } from '../../database/tables/payments';
 import type { StaffActor } from '../auth/access';
 import { assertNotClosed } from '../facilities/facility';
-import { assertNotDeleted, getMember } from '../members/memberRecord';
+import { assertNotDeleted } from '../members/memberRecord';
+import { getMember } from '../members/repository';
 import { completeRefundOrRefuse } from '../refunds/completeRefund';
 import { reserveRefund } from '../refunds/reserveRefund';
 import { recordSale } from '../sales/recordSale';
-import { findSuccessor } from '../wallet/repository';
 import { getPassTypeOnSale } from './assignable';
 import { assertAlterable, lockPass, usageOf } from './lockPass';
 import type { PassInHand } from './lockPass';
 import { readMembership } from './membershipView';
 import { replacePass } from './replacePass';
-import { getPass, getPayment } from './repository';
+import { findSuccessor, getPass, getPayment } from './repository';
 import type { PassChangeInput, PassChangeResult } from './schemas';
 
 async function planChange(tx: Tx, held: PassInHand, input: PassChangeInput): Promise<PassChange> {

@@ -2,13 +2,13 @@ import { addDays } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
 import { visitValueOf } from '@facility/domain/passes/value';
 import type { Tx } from '../../database/database';
-import { newId } from '../../database/ids';
 import type { NewRow, Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import type { PassTerms } from '../../database/tables/members';
 import type { Facility } from '../facilities/facility';
+import { insertPass } from './repository';
+import type { Pass } from './repository';
 
-export type Pass = Row<'memberships'>;
 export type PassOffer = Pick<
   Row<'passTypes'>,
   'id' | 'name' | 'kind' | 'sessions' | 'days' | 'allowedClassTypeIds'
@@ -65,27 +65,4 @@ export function issuePass(
     createdAt: order.now,
     ...extras,
   });
-}
-
-/** Holding a pass is what shows someone to staff, and their first makes them a new member. */
-export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>): Promise<Pass> {
-  const earlier = await tx
-    .selectFrom('memberships')
-    .select('id')
-    .where('memberId', '=', pass.memberId)
-    .where('state', '<>', 'voided')
-    .limit(1)
-    .executeTakeFirst();
-  if (!earlier) {
-    await tx
-      .updateTable('members')
-      .set({ listed: 1, joinedAt: pass.origin === 'carriedOver' ? null : pass.createdAt })
-      .where('id', '=', pass.memberId)
-      .execute();
-  }
-  return tx
-    .insertInto('memberships')
-    .values({ ...pass, id: newId() })
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }

@@ -8,10 +8,9 @@ import type { Clock } from '../../services/clock';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { getMember } from '../members/memberRecord';
-import type { Pass } from './issuePass';
+import { getMember } from '../members/repository';
 import { getPass, listFreezes, listPassBookings, listPendingRefunds, updatePass } from './repository';
-import type { Freeze, PassBooking } from './repository';
+import type { Freeze, Pass, PassBooking } from './repository';
 
 /** A pass at one moment, with what its value depends on. */
 export interface PassInHand {

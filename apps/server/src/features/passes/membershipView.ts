@@ -9,6 +9,8 @@ import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import { day } from '../../http/fields';
 import { listFreezes } from './repository';
+import { listClassLabels, listShownPasses } from './viewRepository';
+import type { MembershipSelection } from './viewRepository';
 
 /** A pass as its holder and the desk both see it. */
 export const membershipView = z
@@ -50,62 +52,22 @@ export const deskMembershipView = membershipView
 
 export type DeskMembershipView = z.infer<typeof deskMembershipView>;
 
-/** Every part that is given must hold. */
-export type MembershipSelection = { membershipId?: string; facilityId?: string } & (
-  | { userId: string; memberId?: undefined }
-  | { memberId: string; userId?: undefined }
-  | { membershipId: string; userId?: undefined; memberId?: undefined }
-);
-
 export const isCurrent = ({ status }: MembershipView): boolean => status === 'active' || status === 'frozen';
 
 /** Current passes first, and within each group the one that ends last. */
 export async function readMemberships(
   db: Db,
-  { userId, memberId, membershipId, facilityId }: MembershipSelection,
+  selection: MembershipSelection,
   now: Instant,
 ): Promise<DeskMembershipView[]> {
-  let query = db
-    .selectFrom('memberships')
-    .innerJoin('members', 'members.id', 'memberships.memberId')
-    .innerJoin('facilities', 'facilities.id', 'memberships.facilityId')
-    .selectAll('memberships')
-    .select([
-      'facilities.name as facilityName',
-      'facilities.currency',
-      'facilities.timeZone',
-      'members.name as memberName',
-    ])
-    .select((eb) =>
-      eb
-        .selectFrom('payments')
-        .select('payments.id')
-        .whereRef('payments.memberId', '=', 'memberships.memberId')
-        .whereRef('payments.membershipId', '=', 'memberships.id')
-        .where('payments.type', '=', 'refund')
-        .where('payments.status', '=', 'pending')
-        .limit(1)
-        .as('pendingRefundId'),
-    )
-    .orderBy('memberships.endsOn', 'desc')
-    .orderBy('memberships.id', 'desc');
-  if (userId) query = query.where('members.userId', '=', userId);
-  if (memberId) query = query.where('memberships.memberId', '=', memberId);
-  if (membershipId) query = query.where('memberships.id', '=', membershipId);
-  if (facilityId) query = query.where('members.facilityId', '=', facilityId);
-  const passes = await query.execute();
+  const passes = await listShownPasses(db, selection);
   if (passes.length === 0) return [];
 
   const allFreezes = await listFreezes(
     db,
     passes.map((pass) => pass.id),
   );
-  const classTypes = await db
-    .selectFrom('classTypes')
-    .select(['id', 'name', 'colour'])
-    .where('facilityId', 'in', [...new Set(passes.map((pass) => pass.facilityId))])
-    .orderBy('name')
-    .execute();
+  const classTypes = await listClassLabels(db, [...new Set(passes.map((pass) => pass.facilityId))]);
 
   return passes
     .map((pass): DeskMembershipView => {

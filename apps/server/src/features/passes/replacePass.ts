@@ -5,7 +5,7 @@ import { fromJson } from '../../database/tables/columns';
 import type { PassChange } from '../../database/tables/payments';
 import { addToBalance } from '../bookings/passRepository';
 import { issuePass } from './issuePass';
-import type { Pass } from './issuePass';
+import type { Pass } from './repository';
 import { endPass } from './lockPass';
 import type { PassInHand } from './lockPass';
 import { getPassType, moveBooking } from './repository';

@@ -1,8 +1,9 @@
 import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
-import type { Row, RowChanges } from '../../database/tables';
-import type { Pass } from './issuePass';
+import { newId } from '../../database/ids';
+import type { NewRow, Row, RowChanges } from '../../database/tables';
 
+export type Pass = Row<'memberships'>;
 export type Freeze = Row<'freezes'>;
 export type Payment = Row<'payments'>;
 export type PassBooking = Row<'bookings'> & { classTypeId: string };
@@ -15,6 +16,29 @@ export async function getPass(db: Db, facilityId: string, membershipId: string):
     .where('facilityId', '=', facilityId)
     .executeTakeFirst();
   return found(pass, 'pass');
+}
+
+/** Holding a pass is what shows someone to staff, and their first makes them a new member. */
+export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>): Promise<Pass> {
+  const earlier = await tx
+    .selectFrom('memberships')
+    .select('id')
+    .where('memberId', '=', pass.memberId)
+    .where('state', '<>', 'voided')
+    .limit(1)
+    .executeTakeFirst();
+  if (!earlier) {
+    await tx
+      .updateTable('members')
+      .set({ listed: 1, joinedAt: pass.origin === 'carriedOver' ? null : pass.createdAt })
+      .where('id', '=', pass.memberId)
+      .execute();
+  }
+  return tx
+    .insertInto('memberships')
+    .values({ ...pass, id: newId() })
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export async function updatePass(
@@ -30,6 +54,17 @@ export async function listLineage(db: Db, pass: Pass): Promise<Pass[]> {
   if (!pass.previousId) return [pass];
   return [pass, ...(await listLineage(db, await getPass(db, pass.facilityId, pass.previousId)))];
 }
+
+/** The pass that this one was transferred or changed into. */
+export const findSuccessor = async (db: Db, pass: Pass): Promise<Pass | undefined> =>
+  pass.state === 'transferred' || pass.state === 'changed'
+    ? db
+        .selectFrom('memberships')
+        .selectAll()
+        .where('previousId', '=', pass.id)
+        .where('state', '<>', 'voided')
+        .executeTakeFirst()
+    : undefined;
 
 export const listFreezes = (db: Db, membershipIds: string[]): Promise<Freeze[]> =>
   membershipIds.length === 0

@@ -6,12 +6,12 @@ import { newId } from '../../database/ids';
 import { personKey } from '../../database/locks';
 import type { StaffActor } from '../auth/access';
 import { assertNotClosed } from '../facilities/facility';
-import { assertNotDeleted, getMember } from '../members/memberRecord';
-import { insertPass } from './issuePass';
+import { assertNotDeleted } from '../members/memberRecord';
+import { getMember } from '../members/repository';
 import { assertAlterable, endPass, lockPass, usageOf } from './lockPass';
 import { readMembership } from './membershipView';
 import type { DeskMembershipView } from './membershipView';
-import { replaceFreezes } from './repository';
+import { insertPass, replaceFreezes } from './repository';
 
 /**
  * The new holder's pass is the old one carried on: the same size, value, refunds, terms and end date. No payment

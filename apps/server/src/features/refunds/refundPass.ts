@@ -2,7 +2,7 @@ import { formatMoney, sum } from '@facility/domain/money';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../auth/access';
-import type { Pass } from '../passes/issuePass';
+import type { Pass } from '../passes/repository';
 import { assertNoRefundPending, lockPass } from '../passes/lockPass';
 import { readMembership } from '../passes/membershipView';
 import { findPaymentByKey } from '../passes/repository';

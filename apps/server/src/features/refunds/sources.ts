@@ -1,7 +1,6 @@
 import type { Db } from '../../database/database';
-import type { Pass } from '../passes/issuePass';
 import { getPayment, listLineage } from '../passes/repository';
-import type { Payment } from '../passes/repository';
+import type { Pass, Payment } from '../passes/repository';
 
 export interface RefundSource extends Payment {
   /** Whether its money goes back through the payment service, and not over the desk. */

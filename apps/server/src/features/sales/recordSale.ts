@@ -9,7 +9,7 @@ import type { Tx } from '../../database/database';
 import { recordChange } from '../changes/repository';
 import type { Facility } from '../facilities/facility';
 import { addMileage, mileageRateOf } from '../loyalty/mileageRepository';
-import type { Pass } from '../passes/issuePass';
+import type { Pass } from '../passes/repository';
 import { getInstructor } from '../staff/repository';
 import { insertSale } from './repository';
 import { paymentInstant } from './saleDay';

@@ -2,8 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import type { NewRow } from '../../database/tables';
-import type { Pass } from '../passes/issuePass';
-import type { Payment } from '../passes/repository';
+import type { Pass, Payment } from '../passes/repository';
 
 export interface Sale extends Payment {
   membershipId: string;

@@ -2,7 +2,7 @@ import { isLocked } from '@facility/domain/openMonth';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import type { Facility } from '../facilities/facility';
-import { getMember } from '../members/memberRecord';
+import { getMember } from '../members/repository';
 import { getInstructor } from '../staff/repository';
 import { getSale, listRefundsOf, listSaleChanges } from './repository';
 import type { SaleView } from './schemas';

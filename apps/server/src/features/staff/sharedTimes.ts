@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { fromJson } from '../../database/tables/columns';
 import { day, weeklyBlocks } from '../../http/fields';
 import type { StaffActor } from '../auth/access';
-import { getMember } from '../members/memberRecord';
+import { getMember } from '../members/repository';
 import { listSlots } from '../slots/listSlots';
 import { daySlots } from '../slots/schemas';
 import { reachInstructor } from './instructors';

@@ -6,9 +6,9 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { day } from '../../http/fields';
 import { getFacility } from '../facilities/facility';
-import { listFreezes } from '../passes/repository';
+import { findSuccessor, listFreezes } from '../passes/repository';
 import { localMoment, toLocalMoment } from '../slots/sessionView';
-import { findSuccessor, listPassPayments, listVisits } from './repository';
+import { listPassPayments, listVisits } from './repository';
 
 const entry = localMoment.extend({ id: z.string() });
 

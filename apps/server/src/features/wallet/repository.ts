@@ -1,7 +1,6 @@
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
-
-type Pass = Row<'memberships'>;
+import type { Pass } from '../passes/repository';
 
 export type Visit = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt'> &
   Pick<Row<'classTypes'>, 'colour'> & { className: string; instructorName: string | null };
@@ -27,17 +26,6 @@ export const listPassPayments = (db: Db, pass: Pass): Promise<Row<'payments'>[]>
     .where('membershipId', '=', pass.id)
     .orderBy('id')
     .execute();
-
-/** The pass that this one was transferred or changed into. */
-export const findSuccessor = async (db: Db, pass: Pass): Promise<Pass | undefined> =>
-  pass.state === 'transferred' || pass.state === 'changed'
-    ? db
-        .selectFrom('memberships')
-        .selectAll()
-        .where('previousId', '=', pass.id)
-        .where('state', '<>', 'voided')
-        .executeTakeFirst()
-    : undefined;
 
 export type Standing = Pick<Row<'members'>, 'id' | 'facilityId' | 'levelId' | 'mileage'> &
   Pick<Row<'facilities'>, 'currency' | 'timeZone'> & {
