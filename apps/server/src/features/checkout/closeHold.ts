@@ -14,8 +14,8 @@ import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { addMileage, mileageRateOf } from '../loyalty/mileageRepository';
 import { issuePass } from '../passes/issuePass';
-import { getPayment, updatePayment } from '../passes/repository';
-import type { Payment } from '../passes/repository';
+import { getPayment, updatePayment } from '../sales/paymentRepository';
+import type { Payment } from '../sales/paymentRepository';
 import type { Offer } from './offer';
 import { findHold, getBuyer, removeHold, removeUnbookedSlot, returnCoupon } from './repository';
 

@@ -19,7 +19,7 @@ import type { Facility } from '../facilities/facility';
 import { addMileage } from '../loyalty/mileageRepository';
 import { ensureMemberRecord } from '../members/memberRecord';
 import type { Member } from '../members/repository';
-import { findPaymentByKey, updatePayment } from '../passes/repository';
+import { findPaymentByKey, updatePayment } from '../sales/paymentRepository';
 import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
 import { assertOnSale, digest, offerFor, termsVersionOf } from './offer';
 import { getPassTypeById, insertCheckout, listUsableCoupons } from './repository';

@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import type { RowChanges } from '../../database/tables';
 import { outcomeWithin } from '../../services/paymentService';
 import type { PaymentService } from '../../services/paymentService';
-import { getPayment, updatePayment } from '../passes/repository';
-import type { Payment } from '../passes/repository';
+import { getPayment, updatePayment } from '../sales/paymentRepository';
+import type { Payment } from '../sales/paymentRepository';
 import { releaseHold } from './closeHold';
 import { claimRecheck, listPurchasesDue } from './repository';
 

@@ -7,9 +7,8 @@ import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { StaffActor } from '../auth/access';
 import { getMember } from '../members/repository';
-import { lockMember } from '../passes/assignable';
-import { addMileage } from './mileageRepository';
-import { listMileageEntries } from './repository';
+import { lockMember } from '../members/memberRecord';
+import { addMileage, listMileageEntries } from './mileageRepository';
 import type { MileageAdjustment, MileageEntryView } from './schemas';
 
 export async function readMileageEntries(

@@ -1,7 +1,7 @@
 import { fromBasisPoints } from '@facility/domain/money';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
-import type { NewRow } from '../../database/tables';
+import type { NewRow, Row } from '../../database/tables';
 
 /** The only way that a balance changes. Whoever spends mileage checks the balance under the person's lock. */
 export async function addMileage(tx: Tx, entry: Omit<NewRow<'mileageEntries'>, 'id'>): Promise<void> {
@@ -28,3 +28,19 @@ export async function mileageRateOf(db: Db, memberId: string): Promise<number> {
     .executeTakeFirst();
   return fromBasisPoints(level?.mileageBasisPoints ?? 0);
 }
+
+/** Latest first. */
+export const listMileageEntries = (
+  db: Db,
+  memberId: string,
+  beforeId: string | undefined,
+  limit: number,
+): Promise<Row<'mileageEntries'>[]> =>
+  db
+    .selectFrom('mileageEntries')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .$if(beforeId !== undefined, (query) => query.where('id', '<', beforeId ?? ''))
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();

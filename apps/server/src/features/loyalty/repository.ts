@@ -82,19 +82,3 @@ export const listCoupons = (
     .orderBy('coupons.expiresOn')
     .orderBy('coupons.id')
     .execute();
-
-/** Latest first. */
-export const listMileageEntries = (
-  db: Db,
-  memberId: string,
-  beforeId: string | undefined,
-  limit: number,
-): Promise<Row<'mileageEntries'>[]> =>
-  db
-    .selectFrom('mileageEntries')
-    .selectAll()
-    .where('memberId', '=', memberId)
-    .$if(beforeId !== undefined, (query) => query.where('id', '<', beforeId ?? ''))
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();

@@ -4,9 +4,11 @@ import { conflict } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
-import { takeLocks } from '../../database/locks';
+import { personKey, takeLocks } from '../../database/locks';
 import { getUser } from '../account/repository';
-import { findMemberRecord, insertMember, updateMember } from './repository';
+import { assertNotClosed, lockFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { findMemberRecord, getMember, insertMember, updateMember } from './repository';
 import type { Member } from './repository';
 
 export const nameColumns = (name: string): Pick<Member, 'name' | 'searchName'> => ({
@@ -54,4 +56,13 @@ export async function ensureMemberRecord(
 export function assertNotDeleted(member: Member, field?: string): void {
   if (member.deletedAt !== null)
     throw conflict('memberDeleted', 'This member has deleted their account.', field);
+}
+
+/** How a write to a member's record, or giving them a pass, begins. */
+export async function lockMember(tx: Tx, facilityId: string, memberId: string): Promise<Facility> {
+  const facility = await lockFacility(tx, facilityId);
+  assertNotClosed(facility);
+  await takeLocks(tx, { people: [personKey(await getMember(tx, facilityId, memberId, 'memberId'))] });
+  assertNotDeleted(await getMember(tx, facilityId, memberId), 'memberId');
+  return facility;
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { StaffActor } from '../auth/access';
 import { keyReused } from '../sales/recordSale';
 import { voidUnusedPass } from '../sales/voidSale';
-import { lockMember } from './assignable';
+import { lockMember } from '../members/memberRecord';
 import { issuePass } from './issuePass';
 import type { PassOffer } from './issuePass';
 import { lockPass } from './lockPass';

@@ -17,7 +17,8 @@ import { assertAlterable, lockPass, usageOf } from './lockPass';
 import type { PassInHand } from './lockPass';
 import { readMembership } from './membershipView';
 import { replacePass } from './replacePass';
-import { findSuccessor, getPass, getPayment } from './repository';
+import { findSuccessor, getPass } from './repository';
+import { getPayment } from '../sales/paymentRepository';
 import type { PassChangeInput, PassChangeResult } from './schemas';
 
 async function planChange(tx: Tx, held: PassInHand, input: PassChangeInput): Promise<PassChange> {

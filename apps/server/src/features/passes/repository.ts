@@ -2,10 +2,10 @@ import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
+import type { Payment } from '../sales/paymentRepository';
 
 export type Pass = Row<'memberships'>;
 export type Freeze = Row<'freezes'>;
-export type Payment = Row<'payments'>;
 export type PassBooking = Row<'bookings'> & { classTypeId: string };
 
 export async function getPass(db: Db, facilityId: string, membershipId: string): Promise<Pass> {
@@ -98,29 +98,6 @@ export async function getPassType(db: Db, facilityId: string, passTypeId: string
     .executeTakeFirst();
   return found(passType, 'pass type', 'passTypeId');
 }
-
-export const getPayment = (db: Db, paymentId: string): Promise<Payment> =>
-  db.selectFrom('payments').selectAll().where('id', '=', paymentId).executeTakeFirstOrThrow();
-
-export async function updatePayment(
-  tx: Tx,
-  paymentId: string,
-  changes: RowChanges<'payments'>,
-): Promise<void> {
-  await tx.updateTable('payments').set(changes).where('id', '=', paymentId).execute();
-}
-
-export const findPaymentByKey = (
-  db: Db,
-  userId: string,
-  idempotencyKey: string,
-): Promise<Payment | undefined> =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('createdBy', '=', userId)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();
 
 /** A refund's rows are pending together, and a pass has one such refund at a time. */
 export const listPendingRefunds = (db: Db, pass: Pass): Promise<Payment[]> =>

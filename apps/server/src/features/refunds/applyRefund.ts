@@ -10,8 +10,9 @@ import { addMileage } from '../loyalty/mileageRepository';
 import { endPass, usageOf } from '../passes/lockPass';
 import type { PassInHand } from '../passes/lockPass';
 import { replacePass } from '../passes/replacePass';
-import { getPayment, listLineage, updatePayment } from '../passes/repository';
-import type { Payment } from '../passes/repository';
+import { listLineage } from '../passes/repository';
+import { getPayment, updatePayment } from '../sales/paymentRepository';
+import type { Payment } from '../sales/paymentRepository';
 import { giveCouponBack, listRefundParts } from './repository';
 
 /** Mileage moves on the buyer's balance, whoever holds the pass now. */

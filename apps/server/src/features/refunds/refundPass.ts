@@ -5,7 +5,7 @@ import type { StaffActor } from '../auth/access';
 import type { Pass } from '../passes/repository';
 import { assertNoRefundPending, lockPass } from '../passes/lockPass';
 import { readMembership } from '../passes/membershipView';
-import { findPaymentByKey } from '../passes/repository';
+import { findPaymentByKey } from '../sales/paymentRepository';
 import { keyReused } from '../sales/recordSale';
 import { completeRefundOrRefuse } from './completeRefund';
 import { listRefundParts } from './repository';

@@ -1,7 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { NewRow } from '../../database/tables';
-import type { Payment } from '../passes/repository';
+import type { Payment } from '../sales/paymentRepository';
 
 type RefundRow = Pick<Payment, 'refundOf' | 'membershipId' | 'amount'>;
 

@@ -5,7 +5,7 @@ import { newId } from '../../database/ids';
 import { toFlag, toJson } from '../../database/tables/columns';
 import type { PassChange } from '../../database/tables/payments';
 import type { PassInHand } from '../passes/lockPass';
-import type { Payment } from '../passes/repository';
+import type { Payment } from '../sales/paymentRepository';
 import { applyRefund, endAsRefunded } from './applyRefund';
 import { countRefund, insertRefund } from './repository';
 import { listRefundSources } from './sources';

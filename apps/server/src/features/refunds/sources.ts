@@ -1,6 +1,8 @@
 import type { Db } from '../../database/database';
-import { getPayment, listLineage } from '../passes/repository';
-import type { Pass, Payment } from '../passes/repository';
+import { listLineage } from '../passes/repository';
+import { getPayment } from '../sales/paymentRepository';
+import type { Pass } from '../passes/repository';
+import type { Payment } from '../sales/paymentRepository';
 
 export interface RefundSource extends Payment {
   /** Whether its money goes back through the payment service, and not over the desk. */

@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import type { StaffActor } from '../auth/access';
-import { updatePayment } from '../passes/repository';
+import { updatePayment } from './paymentRepository';
 import { getInstructor } from '../staff/repository';
 import { editSale } from './editSale';
 import type { SaleView } from './schemas';

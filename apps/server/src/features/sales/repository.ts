@@ -2,7 +2,8 @@ import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import type { NewRow } from '../../database/tables';
-import type { Pass, Payment } from '../passes/repository';
+import type { Pass } from '../passes/repository';
+import type { Payment } from './paymentRepository';
 
 export interface Sale extends Payment {
   membershipId: string;

@@ -4,7 +4,7 @@ import { invalid } from '@facility/domain/refusal';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import type { Facility } from '../facilities/facility';
-import { updatePayment } from '../passes/repository';
+import { updatePayment } from './paymentRepository';
 import { listDeskSaleTimes, listRefundsOf } from './repository';
 
 /** A back-dated sale has a day and no time, so it is put at noon. */

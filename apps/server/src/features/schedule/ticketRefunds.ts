@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import type { Facility } from '../facilities/facility';
-import { getPayment } from '../passes/repository';
+import { getPayment } from '../sales/paymentRepository';
 import { completeRefund } from '../refunds/completeRefund';
 import { reserveTicketRefund } from '../refunds/ticketRefund';
 import type { RosterEntry } from './rosterRepository';

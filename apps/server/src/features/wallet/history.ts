@@ -52,7 +52,7 @@ export async function readPassHistory(
   if (pass.origin === 'carriedOver')
     entries.push({ ...on(pass.id, pass.createdAt), type: 'carriedOver', value: pass.value });
   if (pass.origin === 'transfer' || pass.origin === 'change') {
-    entries.push({ ...on(pass.id, pass.createdAt), type: `${pass.origin}In`, value: pass.movedValue ?? 0 });
+    entries.push({ ...on(pass.id, pass.createdAt), type: `${pass.origin}In`, value: pass.movedValue });
   }
   for (const { status, ...payment } of await listPassPayments(db, pass)) {
     if (status === 'failed' || status === 'reversed') continue;
@@ -73,7 +73,7 @@ export async function readPassHistory(
   const next = await findSuccessor(db, pass);
   if (next) {
     const type = next.origin === 'transfer' ? 'transferOut' : 'changeOut';
-    entries.push({ ...on(next.id, next.createdAt), type, value: next.movedValue ?? 0 });
+    entries.push({ ...on(next.id, next.createdAt), type, value: next.movedValue });
   }
   return entries.reverse().sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
 }
