@@ -32,8 +32,8 @@ const passTypeFields = z.object({
 
 export const newPassType = passTypeFields.partial({ sessions: true, days: true });
 export const passTypeChanges = passTypeFields.extend({ archived: z.boolean() }).partial();
-// A change of currency can carry a price past the limit, and it must still be shown to be corrected.
-export const passTypeView = passTypeFields.extend({ id: z.string(), archived: z.boolean(), price: z.int() });
+
+export const passTypeView = passTypeFields.extend({ id: z.string(), archived: z.boolean() });
 
 export type NewClassType = z.infer<typeof newClassType>;
 export type ClassTypeChanges = z.infer<typeof classTypeChanges>;

@@ -1,19 +1,20 @@
 // Putting right a currency or a time zone that was chosen by mistake.
 import type { Instant } from '@facility/domain/calendar';
-import { CURRENCY_DECIMALS } from '@facility/domain/money';
+import { CURRENCY_DECIMALS, formatMoney, MAX_AMOUNT } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
 import { clockTimeAt, dayAt, instantOf } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import { keepTypedSaleDays } from '../sales/saleDay';
-import type { Facility } from './facility';
 import {
   findKoreanWithholder,
+  findLargestAmount,
   hasPayments,
   listSessionTimes,
   shiftAmounts,
   shiftSessions,
-} from './repository';
+} from './correctionRepository';
+import type { Facility } from './facility';
 
 export const isCurrencyFixed = async (db: Db, facility: Facility): Promise<boolean> =>
   facility.lockedThrough !== null || (await hasPayments(db, facility.id));
@@ -33,6 +34,11 @@ export async function changeCurrency(tx: Tx, facility: Facility, currency: Curre
     throw conflict('withholdingNeedsWon', message, 'currency');
   }
   const places = CURRENCY_DECIMALS[currency] - CURRENCY_DECIMALS[facility.currency];
+  const largest = await findLargestAmount(tx, facility.id);
+  if (largest * 10 ** places > MAX_AMOUNT) {
+    const message = `One amount here, ${formatMoney(largest, facility.currency)}, would be too large in ${currency}. Lower it first.`;
+    throw conflict('amountTooLarge', message, 'currency');
+  }
   if (places !== 0) await shiftAmounts(tx, facility.id, places);
 }
 

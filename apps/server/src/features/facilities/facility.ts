@@ -6,6 +6,7 @@ import type { Db, Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
+import { findFacilityRow } from './repository';
 
 export interface Facility extends Omit<Row<'facilities'>, 'sports' | 'openHours'> {
   sports: Sport[];
@@ -21,8 +22,7 @@ export const toFacility = (row: Row<'facilities'>): Facility => ({
 });
 
 export async function getFacility(db: Db, facilityId: string): Promise<Facility> {
-  const row = await db.selectFrom('facilities').selectAll().where('id', '=', facilityId).executeTakeFirst();
-  return toFacility(found(row, 'facility'));
+  return toFacility(found(await findFacilityRow(db, facilityId), 'facility'));
 }
 
 /**

@@ -7,9 +7,10 @@ import type { StaffActor } from '../auth/access';
 import { cancelChosen } from '../schedule/cancelSessions';
 import { listUpcoming } from '../schedule/repository';
 import type { ScheduleOutcome } from '../schedule/schemas';
+import { keepAsManager, takeManager } from '../staff/managerRepository';
 import { assertNotClosed, lockFacility } from './facility';
 import type { Facility } from './facility';
-import { countUsablePasses, keepAsManager, takeManager, updateFacility } from './repository';
+import { countUsablePasses, updateFacility } from './repository';
 import type { ClosingView } from './schemas';
 
 /** Access was checked before the lock was taken, and a hand-over may have come between. */

@@ -6,7 +6,7 @@ import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../auth/access';
 import { lockFacility } from './facility';
-import { deletePhoto, insertPhoto, listPhotoIds } from './repository';
+import { deletePhoto, insertPhoto, listPhotoIds } from './photoRepository';
 
 const MAX_MEGAPIXELS = 64;
 const LONGEST_SIDE = 1600;

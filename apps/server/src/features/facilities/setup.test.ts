@@ -68,6 +68,28 @@ describe('setting up a facility', () => {
     });
   });
 
+  it('corrects mileage along with the currency', async () => {
+    const facility = await (await studioForTest()).facility({ currency: 'USD' });
+    const { owner, path } = facility;
+    const member = `${path}/members/${(await facility.member()).id}`;
+    for (const delta of [1050, 250]) await owner.post(`${member}/mileage`, { delta, reason: 'Welcome' });
+    await owner.patch(`${path}/setup`, { currency: 'JPY' });
+    expect((await owner.get(`${member}/mileage`)).items).toMatchObject([{ delta: 3 }, { delta: 11 }]);
+    expect((await owner.get(member)).mileage).toBe(14);
+  });
+
+  it('refuses a currency in which an amount would pass the limit', async () => {
+    const studio = await studioForTest();
+    const facility = await studio.facility();
+    await facility.passType([await facility.classType()], { kind: 'oneTime', price: 20_000_000_000 });
+    const answer = await facility.owner.try.patch(`${facility.path}/setup`, { currency: 'USD' });
+    expect((await studio.nobody.get('/facilities')).items).toMatchObject([{ currency: 'KRW' }]);
+    expect(answer.body).toMatchObject({
+      field: 'currency',
+      message: expect.stringContaining('₩20,000,000,000'),
+    });
+  });
+
   it('keeps wall-clock times when the time zone is corrected, until a month is locked', async () => {
     const studio = await studioForTest();
     const facility = await studio.facility();

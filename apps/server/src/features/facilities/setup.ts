@@ -9,7 +9,8 @@ import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../auth/access';
 import { changeCurrency, changeTimeZone, isCurrencyFixed } from './corrections';
 import { getFacility, lockFacility } from './facility';
-import { countOwnedFacilities, insertFacility, listPhotoIds, updateFacility } from './repository';
+import { listPhotoIds } from './photoRepository';
+import { countOwnedFacilities, insertFacility, updateFacility } from './repository';
 import type { FacilityChanges, NewFacility, SetupView } from './schemas';
 
 const MAX_OWNED_FACILITIES = 50;

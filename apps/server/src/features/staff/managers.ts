@@ -6,7 +6,7 @@ import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import type { StaffActor } from '../auth/access';
 import { writeStaff } from '../payRules/editRules';
-import { dropManagerRecord, insertManager, listManagers } from './repository';
+import { insertManager, listManagers, takeManager } from './managerRepository';
 import { assertNotAmong, readStaffContact } from './staffContact';
 
 const MAX_MANAGERS = 100;
@@ -59,6 +59,6 @@ export const removeManager = (context: Context, actor: StaffActor, managerId: st
     // Someone added by phone and by e-mail holds two records, and either would keep their access.
     for (const manager of managers) {
       if (manager.id === managerId || (userId && manager.userId === userId))
-        await dropManagerRecord(tx, manager.id);
+        await takeManager(tx, facility.id, manager.id);
     }
   });

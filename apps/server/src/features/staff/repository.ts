@@ -37,16 +37,6 @@ export const updateInstructor = (
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export const listManagers = (db: Db, facilityId: string): Promise<Row<'managers'>[]> =>
-  db.selectFrom('managers').selectAll().where('facilityId', '=', facilityId).orderBy('id').execute();
-
-export const insertManager = (db: Db, row: NewRow<'managers'>): Promise<Row<'managers'>> =>
-  db.insertInto('managers').values(row).returningAll().executeTakeFirstOrThrow();
-
-export async function dropManagerRecord(db: Db, managerId: string): Promise<void> {
-  await db.deleteFrom('managers').where('id', '=', managerId).execute();
-}
-
 export interface TaughtSession extends Span {
   id: string;
   seriesId: string | null;
