@@ -10,7 +10,7 @@ export interface PassTerms {
 }
 
 export interface MemberTables {
-  /** A facility's own record of a person. A user can claim more than one, by phone and by e-mail. */
+  /** A facility's own record of a person. A user has at most one there: see `mergeMembers`. */
   members: {
     id: string;
     facilityId: string;
@@ -41,6 +41,8 @@ export interface MemberTables {
     renewBy: Day | null;
     createdAt: Instant;
     deletedAt: Instant | null;
+    /** The record that took this one's place. Only locked months still name this one. */
+    mergedInto: string | null;
   };
   /** A pass as it was sold: later edits to its type change nothing here. */
   memberships: {

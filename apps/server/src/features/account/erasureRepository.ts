@@ -3,11 +3,17 @@ import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { nameColumns, phoneColumns } from '../members/memberRecord';
 
+/** The user's member records, and those that were merged into them. */
+function recordsOf(db: Db, userId: string) {
+  const own = db.selectFrom('members').select('id').where('userId', '=', userId);
+  return own.unionAll(db.selectFrom('members').select('id').where('mergedInto', 'in', own));
+}
+
 export const listMemberRecords = (
   db: Db,
   userId: string,
 ): Promise<Pick<Row<'members'>, 'id' | 'facilityId'>[]> =>
-  db.selectFrom('members').select(['id', 'facilityId']).where('userId', '=', userId).execute();
+  db.selectFrom('members').select(['id', 'facilityId']).where('id', 'in', recordsOf(db, userId)).execute();
 
 export async function listUpcomingBookingIds(db: Db, userId: string, now: Instant): Promise<string[]> {
   const bookings = await db
@@ -34,7 +40,7 @@ export const listOpenFacilitiesOwnedBy = (
 
 /** The rows that payments, bookings and statements point to stay, with nothing left that tells who they were. */
 export async function erasePerson(tx: Tx, userId: string, now: Instant): Promise<void> {
-  const records = tx.selectFrom('members').select('id').where('userId', '=', userId);
+  const records = recordsOf(tx, userId);
   await tx.updateTable('reviews').set({ body: '' }).where('memberId', 'in', records).execute();
   await tx.deleteFrom('alerts').where('memberId', 'in', records).execute();
   for (const table of ['inquiries', 'noticeReads', 'managers', 'tokens'] as const) {
@@ -44,7 +50,7 @@ export async function erasePerson(tx: Tx, userId: string, now: Instant): Promise
   await tx
     .updateTable('members')
     .set({ ...unlinked, ...nameColumns('Deleted account'), ...phoneColumns(null), deletedAt: now })
-    .where('userId', '=', userId)
+    .where('id', 'in', records)
     .execute();
   // An instructor's name stays: it is on the facility's pay statements.
   await tx

@@ -11,7 +11,8 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { fromJson, toJson } from '../../database/tables/columns';
 import { day, month, weeklyBlocks } from '../../http/fields';
-import { claimRecords, findUserIdByContact } from '../auth/repository';
+import { findUserIdByContact } from '../auth/repository';
+import { claimRecords } from './claimRecords';
 import { getUser, listWorkplaces, replaceMemberPhone, shareAvailability, updateUser } from './repository';
 
 export const profileSchema = z.object({
@@ -82,7 +83,7 @@ export async function changeProfile(tx: Tx, userId: string, changes: ProfileChan
 }
 
 /** For a contact that has just been proved. */
-export function changeContact({ database }: Context, userId: string, contact: Contact): Promise<void> {
+export function changeContact({ database, clock }: Context, userId: string, contact: Contact): Promise<void> {
   return database.write(async (tx) => {
     const holder = await findUserIdByContact(tx, contact);
     if (holder !== null && holder !== userId) {
@@ -92,13 +93,13 @@ export function changeContact({ database }: Context, userId: string, contact: Co
         'contact',
       );
     }
+    await claimRecords(tx, userId, contact, clock.now());
     const user = await getUser(tx, userId);
     await updateUser(
       tx,
       userId,
       contact.kind === 'phone' ? { phone: contact.value, kioskPhone: null } : { email: contact.value },
     );
-    await claimRecords(tx, userId, contact);
     if (contact.kind === 'phone')
       await replaceMemberPhone(tx, userId, user.phone ?? user.kioskPhone, contact.value);
   });

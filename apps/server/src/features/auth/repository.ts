@@ -127,26 +127,3 @@ export const upsertUser = (db: Db, contact: Contact, role: Role, now: Instant): 
     .onConflict((on) => on.column(contact.kind).doUpdateSet({ role }))
     .returningAll()
     .executeTakeFirstOrThrow();
-
-/** Gives the user the records that staff made for a contact that the user has just verified. */
-export async function claimRecords(db: Db, userId: string, contact: Contact): Promise<void> {
-  for (const table of ['members', 'managers'] as const) {
-    await db
-      .updateTable(table)
-      .set({ userId })
-      .where('contact', '=', contact.value)
-      .where('userId', 'is', null)
-      .execute();
-  }
-  await db
-    .updateTable('instructors')
-    .set({ userId })
-    .where('contact', '=', contact.value)
-    .where('userId', 'is', null)
-    .where(
-      'facilityId',
-      'not in',
-      db.selectFrom('instructors').select('facilityId').where('userId', '=', userId),
-    )
-    .execute();
-}

@@ -2,8 +2,10 @@ import type { Contact } from '@facility/domain/contact';
 import type { Role } from '@facility/domain/vocabulary';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
+import { claimRecords } from '../account/claimRecords';
+import { updateUser } from '../account/repository';
 import { signInRequired } from './access';
-import { claimRecords, shortenRefreshToken, upsertUser } from './repository';
+import { findUserIdByContact, shortenRefreshToken, upsertUser } from './repository';
 import { hashToken, issueTokenPair } from './tokens';
 import type { TokenPair } from './tokens';
 
@@ -18,8 +20,9 @@ export function signIn(
 ): Promise<TokenPair & { userId: string }> {
   const now = context.clock.now();
   return context.database.write(async (tx) => {
-    const { id: userId } = await upsertUser(tx, contact, role, now);
-    await claimRecords(tx, userId, contact);
+    const userId = (await findUserIdByContact(tx, contact)) ?? (await upsertUser(tx, contact, role, now)).id;
+    await claimRecords(tx, userId, contact, now);
+    await updateUser(tx, userId, { role });
     return { userId, ...(await issueTokenPair(tx, { userId, signInId: newId() }, now)) };
   });
 }

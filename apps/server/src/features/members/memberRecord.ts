@@ -21,6 +21,9 @@ export const phoneColumns = (phone: string | null): Pick<Member, 'phone' | 'phon
   phoneLast4: phone && lastFourDigits(phone),
 });
 
+/** Their contact is their own, and staff never see it. */
+export const joinedInApp = ({ userId, contact }: Member): boolean => userId !== null && contact === null;
+
 /** A new record stays hidden from staff until `issuePass` gives it a pass. Takes the person's lock. */
 export async function ensureMemberRecord(
   tx: Tx,

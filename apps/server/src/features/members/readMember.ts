@@ -7,15 +7,18 @@ import { fromJson } from '../../database/tables/columns';
 import type { Facility } from '../facilities/facility';
 import { getLevel } from '../loyalty/repository';
 import { readMemberships } from '../passes/membershipView';
+import { findMergedInto } from './mergeRepository';
 import { getMember } from './repository';
 import type { MemberView } from './schemas';
 
+/** A locked month may name a record that has since been merged, so that one's id finds the member too. */
 export async function readMember(
   db: Db,
   facility: Facility,
-  memberId: string,
+  anyId: string,
   now: Instant,
 ): Promise<MemberView> {
+  const memberId = (await findMergedInto(db, anyId)) ?? anyId;
   const member = await getMember(db, facility.id, memberId);
   const memberships = await readMemberships(db, { memberId }, now);
   return {

@@ -1,4 +1,3 @@
-import { lastFourDigits } from '@facility/domain/contact';
 import type { MemberSearch } from '@facility/domain/passes/memberSearch';
 import { found } from '@facility/domain/refusal';
 import { expressionBuilder, sql } from 'kysely';
@@ -29,8 +28,8 @@ export async function getMember(
   return found(member, 'member', field);
 }
 
-/** Of several records that one user has claimed, the oldest that staff can see. */
-export const findMemberRecord = (db: Db, facilityId: string, userId: string): Promise<Member | undefined> =>
+/** More than one only until they are merged. The oldest that staff can see comes first. */
+export const listMemberRecordsAt = (db: Db, facilityId: string, userId: string): Promise<Member[]> =>
   db
     .selectFrom('members')
     .selectAll()
@@ -38,8 +37,13 @@ export const findMemberRecord = (db: Db, facilityId: string, userId: string): Pr
     .where('facilityId', '=', facilityId)
     .orderBy('listed', 'desc')
     .orderBy('id')
-    .limit(1)
-    .executeTakeFirst();
+    .execute();
+
+export const findMemberRecord = async (
+  db: Db,
+  facilityId: string,
+  userId: string,
+): Promise<Member | undefined> => (await listMemberRecordsAt(db, facilityId, userId))[0];
 
 // Korean names are written with and without a space, so the stored name's spaces are ignored.
 const nameWithoutSpaces = sql<string>`replace(members."searchName", ' ', '')`;
@@ -86,27 +90,20 @@ export const listPassSummaries = (db: Db, memberIds: string[]): Promise<PassSumm
         .orderBy('endsOn', 'desc')
         .execute();
 
-/** Another record that was added with this contact, or whose holder signs in with the number that it shows. */
-export async function findTwin(
+/** The facility's other records, hidden ones too, with the same contact or the same user. */
+export async function listTwins(
   db: Db,
-  { id, facilityId }: Pick<Member, 'id' | 'facilityId'>,
-  contact: string,
-): Promise<Pick<Member, 'name'> | undefined> {
+  member: Pick<Member, 'id' | 'facilityId' | 'contact' | 'userId'>,
+): Promise<Member[]> {
   const others = db
     .selectFrom('members')
-    .select('members.name')
-    .where('members.facilityId', '=', facilityId)
-    .where('members.id', '<>', id)
-    .where('members.listed', '=', 1);
-  return (
-    (await others.where('members.contact', '=', contact).executeTakeFirst()) ??
-    others
-      .innerJoin('users', 'users.id', 'members.userId')
-      .where('members.phoneLast4', '=', lastFourDigits(contact))
-      .where('members.phone', '=', contact)
-      .where('users.phone', '=', contact)
-      .executeTakeFirst()
-  );
+    .selectAll()
+    .where('facilityId', '=', member.facilityId)
+    .where('id', '<>', member.id);
+  return others
+    .where('contact', '=', member.contact)
+    .union(others.where('userId', '=', member.userId))
+    .execute();
 }
 
 export const insertMember = (tx: Tx, member: NewRow<'members'>): Promise<Member> =>

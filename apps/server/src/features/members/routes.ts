@@ -55,7 +55,7 @@ export const memberRoutes = [
     method: 'PATCH',
     path: '/facilities/:facilityId/members/:memberId',
     access: 'operator',
-    summary: 'Change a member’s details, level or weekly availability',
+    summary: 'Change a member’s details, level or weekly availability, or merge another record into theirs',
     body: memberChanges,
     response: memberView,
     handle: ({ context, actor, params, body }) => changeMember(context, actor, params.memberId, body),

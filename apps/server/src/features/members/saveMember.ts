@@ -3,35 +3,32 @@ import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
-import type { RowChanges } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../auth/access';
 import { findUserIdByContact } from '../auth/repository';
 import { getLevelInUse } from '../loyalty/levels';
 import { assertNotClosed, lockFacility } from '../facilities/facility';
-import { lockMember, nameColumns, phoneColumns } from './memberRecord';
+import { assertNotDeleted, joinedInApp, nameColumns, phoneColumns } from './memberRecord';
+import { mergeMembers } from './mergeMembers';
+import type { Merge } from './mergeMembers';
 import type { Member } from './repository';
 import { readMember } from './readMember';
-import { findTwin, getMember, insertMember, updateMember } from './repository';
+import { getMember, insertMember, listTwins, updateMember } from './repository';
 import type { MemberChanges, MemberView, NewMember } from './schemas';
 
 /** The record belongs to whoever has verified its contact, now or later. */
-async function contactChanges(tx: Tx, member: Member, input: MemberChanges): Promise<RowChanges<'members'>> {
+async function contactChanges(tx: Tx, member: Member, input: MemberChanges): Promise<Partial<Member>> {
   if (input.contact === undefined) return {};
   const contact = input.contact ? parseContact(input.contact, input.country) : null;
   if ((contact?.value ?? null) === member.contact) return {};
   // A contact that staff typed stays correctable, since a mistyped one can link a stranger.
-  if (member.userId && member.contact === null) {
+  if (joinedInApp(member)) {
     throw conflict(
       'contactIsTheirs',
       'This member joined through the app, and keeps their own contact.',
       'contact',
     );
   }
-  const twin = contact && (await findTwin(tx, member, contact.value));
-  if (twin)
-    throw conflict('alreadyMember', `That person is already a member here, as ${twin.name}.`, 'contact');
-
   const phoneFollows = member.phone === null || member.phone === member.contact;
   return {
     contact: contact?.value ?? null,
@@ -40,43 +37,66 @@ async function contactChanges(tx: Tx, member: Member, input: MemberChanges): Pro
   };
 }
 
-async function applyChanges(tx: Tx, member: Member, input: MemberChanges): Promise<void> {
+/** A slip of the finger must not merge two people, so only the record of a failed checkout merges unasked. */
+function assertMergeable(member: Member, twins: Member[], asked: boolean | undefined): void {
+  const shown = twins.find(({ listed }) => listed);
+  const users = new Set([member, ...twins].flatMap(({ userId }) => userId ?? []));
+  if (shown && (!asked || users.size > 1)) {
+    throw conflict('alreadyMember', `That person is already a member here, as ${shown.name}.`, 'contact');
+  }
+}
+
+async function applyChanges(tx: Tx, member: Member, input: MemberChanges, merge: Merge): Promise<MemberView> {
   const { name, phone, country, inflowSource, levelId, availability } = input;
-  if (levelId) await getLevelInUse(tx, member.facilityId, levelId);
+  const { facility, now } = merge;
+  if (levelId) await getLevelInUse(tx, facility.id, levelId);
+  const link = await contactChanges(tx, member, input);
+  const twins = link.contact ? await listTwins(tx, { ...member, ...link }) : [];
+  assertMergeable({ ...member, ...link }, twins, input.merge);
+  // Two records cannot share a contact, even for a moment.
+  for (const { id } of twins) await updateMember(tx, id, { contact: null });
   await updateMember(tx, member.id, {
     inflowSource,
     levelId,
     availability: availability && toJson(availability),
     ...(name !== undefined && nameColumns(name)),
     ...(phone === '' && phoneColumns(null)),
-    ...(await contactChanges(tx, member, input)),
+    ...link,
     ...(phone && phoneColumns(parsePhone(phone, country))),
   });
+  if (twins.length > 0) await mergeMembers(tx, await getMember(tx, facility.id, member.id), twins, merge);
+  return readMember(tx, facility, member.id, now);
 }
 
-export const addMember = (
-  { database, clock }: Context,
-  actor: StaffActor,
-  input: NewMember,
-): Promise<MemberView> =>
-  database.write(async (tx) => {
-    const facility = await lockFacility(tx, actor.facility.id);
-    assertNotClosed(facility);
-    const [id, now] = [newId(), clock.now()];
-    const name = nameColumns(input.name);
-    await insertMember(tx, { ...name, id, facilityId: facility.id, inflowSource: 'walkIn', createdAt: now });
-    await applyChanges(tx, await getMember(tx, facility.id, id), input);
-    return readMember(tx, facility, id, now);
+/** The lock is exclusive because a new contact can merge records. */
+async function beginSaving(tx: Tx, { clock }: Context, actor: StaffActor): Promise<Merge> {
+  const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
+  assertNotClosed(facility);
+  return { facility, userId: actor.userId, now: clock.now() };
+}
+
+export const addMember = (context: Context, actor: StaffActor, input: NewMember): Promise<MemberView> =>
+  context.database.write(async (tx) => {
+    const saving = await beginSaving(tx, context, actor);
+    const member = await insertMember(tx, {
+      ...nameColumns(input.name),
+      id: newId(),
+      facilityId: actor.facility.id,
+      inflowSource: 'walkIn',
+      createdAt: saving.now,
+    });
+    return applyChanges(tx, member, input, saving);
   });
 
 export const changeMember = (
-  { database, clock }: Context,
+  context: Context,
   actor: StaffActor,
   memberId: string,
   input: MemberChanges,
 ): Promise<MemberView> =>
-  database.write(async (tx) => {
-    const facility = await lockMember(tx, actor.facility.id, memberId);
-    await applyChanges(tx, await getMember(tx, facility.id, memberId), input);
-    return readMember(tx, facility, memberId, clock.now());
+  context.database.write(async (tx) => {
+    const saving = await beginSaving(tx, context, actor);
+    const member = await getMember(tx, actor.facility.id, memberId);
+    assertNotDeleted(member);
+    return applyChanges(tx, member, input, saving);
   });

@@ -12,7 +12,7 @@ export const memberQuery = searchQuery.extend({
   levelId: id.optional(),
 });
 
-export const memberChanges = z
+const memberDetails = z
   .object({
     name: line(),
     /** A phone number or e-mail address as typed, or empty. */
@@ -26,7 +26,12 @@ export const memberChanges = z
   })
   .partial();
 
-export const newMember = memberChanges.required({ name: true });
+export const newMember = memberDetails.required({ name: true });
+
+export const memberChanges = memberDetails.extend({
+  /** Where `contact` is another member's, takes everything of theirs into this record. It cannot be undone. */
+  merge: z.boolean().optional(),
+});
 
 const memberFields = z.object({
   id: z.string(),

@@ -48,12 +48,14 @@ export const members: Statement[] = [
     "renewBy" text,
     "createdAt" bigint not null,
     "deletedAt" bigint,
+    "mergedInto" text references members (id) deferrable initially deferred,
     unique (contact, "facilityId")
   )`,
   `create index members_by_user on members ("userId", "facilityId")`,
   // Holds every column that the list searches or filters on, so that a scan reads no rows.
   `create index members_by_name
     on members ("facilityId", "searchName", id, listed, "deletedAt", phone, contact, "levelId", "passesEndOn", "renewBy")`,
+  `create index members_by_merger on members ("mergedInto") where "mergedInto" is not null`,
   `create index members_by_last4 on members ("facilityId", "phoneLast4")`,
   `create index members_by_joining on members ("facilityId", "joinedAt")`,
   // "purchaseId" has no foreign key because payments point here, and a cycle would leave no order to insert in.

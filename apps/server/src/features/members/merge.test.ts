@@ -1,0 +1,126 @@
+import { expect, it } from 'vitest';
+import { deskForTest } from '../../testing/desk';
+import { rowsMatching } from '../../testing/dump';
+import { monthPath, statementPath, wholeMonth } from '../settlement/testing/months';
+
+const EMAIL = 'zelda@example.com';
+
+/** Minji signs in by phone, and the desk has added her a second time by e-mail. Each record holds a pass. */
+async function addedTwice() {
+  const desk = await deskForTest({ now: '2026-08-10T00:00:00Z' });
+  const { owner, path, member, nobody, facility } = desk;
+  await facility.payRule(desk.coach, { kind: 'perMember', amount: 5000 });
+  const second = await owner.post(`${path}/members`, { name: 'Zelda Quixote', contact: EMAIL });
+  const passes = [];
+  for (const { id: memberId } of [member, second])
+    passes.push((await desk.sell({ memberId, paidOn: '2026-08-01' })).membershipId);
+  return {
+    ...desk,
+    second,
+    passes,
+    listed: async () => (await owner.get(`${path}/members`)).items.map(({ id }) => id),
+    async attendTwice(day) {
+      const session = await facility.session(desk.yoga, { day, instructorId: desk.coach.id });
+      for (const memberId of [second.id, member.id])
+        await owner.post(`${path}/sessions/${session.id}/roster`, { memberId });
+      return `${path}/sessions/${session.id}`;
+    },
+    async verify() {
+      await nobody.post('/auth/otp/request', { contact: EMAIL });
+      await member.put('/me/contact', { contact: EMAIL, code: '000000' });
+    },
+  };
+}
+
+it('makes one member of someone who verifies the contact of a second record', async () => {
+  const desk = await addedTwice();
+  const { owner, path, member, second, passes } = desk;
+  await desk.giveLevel(1);
+  const gold = await owner.post(`${path}/levels`, { name: 'Gold', mileageRatePct: 0 });
+  await owner.patch(`${path}/members/${second.id}`, { levelId: gold.id });
+  await owner.post(`${path}/members/${member.id}/mileage`, { delta: 1000, reason: 'Prize' });
+  await owner.post(`${path}/members/${second.id}/mileage`, { delta: 2000, reason: 'Prize' });
+  const offer = { name: 'Welcome', memberId: second.id, discountAmount: 500, expiresOn: '2026-12-31' };
+  const coupon = await owner.post(`${path}/coupons`, offer);
+  await desk.visit(passes[0], '2026-08-03', { status: 'attended' });
+  await desk.visit(passes[1], '2026-08-04', { status: 'attended' });
+  expect((await desk.figures('2026-08')).pay).toBe(10_000);
+
+  await desk.verify();
+  expect((await desk.figures('2026-08')).pay).toBe(5000);
+  expect(await desk.listed()).toEqual([member.id]);
+  expect(await owner.get(`${path}/dashboard`)).toMatchObject({ newMembers: 1 });
+  expect(await desk.readMember(second.id)).toMatchObject({
+    id: member.id,
+    name: 'Minji',
+    contact: EMAIL,
+    phone: member.contact,
+    level: { name: 'Gold' },
+    mileage: 3000,
+    memberships: [{ remainingSessions: 9 }, { remainingSessions: 9 }],
+  });
+  const sale = await desk.buyInApp({ couponId: coupon.id, mileage: 3000 });
+  expect((await owner.get(`${path}/sales/${sale.id}`)).amount).toBe(196_500);
+});
+
+it('keeps one seat where both records had one, and gives the other session back', async () => {
+  const desk = await addedTwice();
+  const sessions = [await desk.attendTwice('2026-08-03'), await desk.attendTwice('2026-08-20')];
+  await desk.verify();
+  for (const session of sessions)
+    expect(await desk.owner.get(session)).toMatchObject({ bookedCount: 1, roster: [{ name: 'Minji' }] });
+  expect((await desk.readMember()).memberships.map((pass) => pass.remainingSessions)).toEqual([8, 10]);
+  const { items } = await desk.owner.get(`${statementPath(desk.facility, '2026-08', desk.coach)}/changes`);
+  expect(items.filter(({ summary }) => summary.includes('merged'))).toHaveLength(2);
+});
+
+it('leaves a locked month as it was, and still erases both names with the account', async () => {
+  const desk = await addedTwice();
+  const { owner, facility } = desk;
+  await desk.attendTwice('2026-08-03');
+  await desk.visit(desk.passes[1], '2026-08-04', { status: 'attended' });
+  desk.clock.set('2026-09-02T00:00:00Z');
+  await desk.lock('2026-08');
+  const august = async () => [
+    await wholeMonth(facility, '2026-08'),
+    await owner.get(`${monthPath(facility, '2026-08')}/export?format=csv`),
+  ];
+  const before = await august();
+
+  await desk.verify();
+  expect(await desk.listed()).toHaveLength(1);
+  expect(await august()).toEqual(before);
+  await desk.member.delete('/me');
+  expect(await rowsMatching(desk.db, /zelda|minji/i)).toEqual([]);
+  expect((await desk.figures('2026-08')).pay).toBe(10_000);
+});
+
+it('lets the desk merge a walk-in with the same person’s other record, but only on purpose', async () => {
+  const { owner, path, person, ten, sell, readMember, member } = await deskForTest();
+  const buyer = await person({ contact: EMAIL, name: 'Buyer' });
+  await buyer.post('/checkout', { passTypeId: ten.id, idempotencyKey: 'first-purchase' });
+  const again = await owner.try.post(`${path}/members`, { name: 'Again', contact: EMAIL });
+  expect(again.body.code).toBe('alreadyMember');
+
+  const { id } = await owner.post(`${path}/members`, { name: 'Walk-in' });
+  await sell({ memberId: id });
+  expect((await owner.try.patch(`${path}/members/${id}`, { contact: EMAIL })).body.code).toBe(
+    'alreadyMember',
+  );
+  expect((await readMember(id)).memberships).toHaveLength(1);
+  await owner.patch(`${path}/members/${id}`, { contact: EMAIL, merge: true });
+  expect((await buyer.get('/me/memberships')).items).toMatchObject([{ memberId: id }, { memberId: id }]);
+  expect((await owner.get(`${path}/members`)).items.map((row) => row.id)).toEqual([member.id, id]);
+});
+
+it('adds someone whose checkout failed as one member, with only what the desk typed', async () => {
+  const { owner, path, person, ten, payments, db } = await deskForTest();
+  const buyer = await person({ contact: EMAIL, name: 'Buyer' });
+  payments.outcome = 'failed';
+  const order = { passTypeId: ten.id, idempotencyKey: 'first-purchase', kioskPhone: '+821055556666' };
+  expect((await buyer.try.post('/checkout', order)).body.code).toBe('paymentFailed');
+  const added = await owner.post(`${path}/members`, { name: 'Typed', contact: EMAIL });
+  expect(added).toMatchObject({ name: 'Typed', phone: null });
+  const records = await db.selectFrom('members').select('id').where('userId', '=', buyer.userId).execute();
+  expect(records).toEqual([{ id: added.id }]);
+});
