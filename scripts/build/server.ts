@@ -2,11 +2,12 @@ import { cp, readdir, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { build } from 'esbuild';
+import { PDF_FONTS } from '../../apps/server/src/installation';
 import manifest from '../../package.json';
 
 const fromServer = createRequire(resolve('apps/server/package.json'));
 
-/** Writes dist/cli.js, its lazily loaded chunks, and the font that PDFs embed. */
+/** Writes dist/cli.js, its lazily loaded chunks, and the fonts that PDFs embed. */
 export async function bundleServer(): Promise<void> {
   const previous = await readdir('dist').catch(() => []);
   for (const name of previous) if (name !== 'web') await rm(`dist/${name}`, { recursive: true });
@@ -28,7 +29,8 @@ export async function bundleServer(): Promise<void> {
     logLevel: 'warning',
   });
 
-  const font = fromServer.resolve('pretendard/dist/public/static/alternative/Pretendard-Regular.ttf');
-  await cp(font, 'dist/fonts/Pretendard-Regular.ttf');
-  await cp(fromServer.resolve('pretendard/dist/LICENSE.txt'), 'dist/fonts/LICENSE.txt');
+  for (const [name, { file, licence }] of Object.entries(PDF_FONTS)) {
+    await cp(fromServer.resolve(file), `dist/fonts/${name}.ttf`);
+    await cp(fromServer.resolve(licence), `dist/fonts/${name}-LICENSE.txt`);
+  }
 }

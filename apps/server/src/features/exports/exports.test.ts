@@ -130,6 +130,31 @@ describe('the PDF', () => {
       '@SUM(A1)’s 10 sessions, sold in July 2026, refunded on Aug 20, 2026 −₩15,005',
     );
   });
+
+  it('prints Han, kana, Thai and Arabic names, and marks what it cannot print', async () => {
+    const studio = await studioForTest({ now: at('2026-09-02') });
+    const facility = await studio.facility({ name: '漢江 요가' });
+    const statementOf = async (who) =>
+      readPdf(await facility.owner.get(`${statementPath(facility, MONTH, who)}/export?format=pdf`));
+    const names = [
+      '김민지 (金敏智)',
+      '张伟',
+      '髙橋さくら',
+      'สมชาย ใจดี',
+      'محمد سالم',
+      'Nguyễn Thị'.normalize('NFD'),
+    ];
+    const printable = [];
+    for (const name of names) printable.push(await facility.instructor({ name }));
+    const unprintable = await facility.instructor({ name: 'Priya राम 🧘' });
+    await lock(facility, MONTH);
+    for (const [index, instructor] of printable.entries()) {
+      const text = await statementOf(instructor);
+      expect(text).toContain(`漢江 요가 ${names[index].normalize()} Pay statement`);
+      expect(text).not.toContain('□');
+    }
+    expect(await statementOf(unprintable)).toMatch(/Priya □□□ □ Pay statement.*□ marks a character/);
+  });
 });
 
 describe('every export', () => {

@@ -1,5 +1,6 @@
 // Rows of text on A4 pages.
 import { sum } from '@facility/domain/money';
+import type { TextBox, Typesetter } from './pdfText';
 
 export const INK = {
   text: '#1D1928',
@@ -43,44 +44,50 @@ export function makeRoom(pdf: Pdf, height: number): boolean {
   return full;
 }
 
-export function drawRow(pdf: Pdf, blocks: Block[], options: RowOptions = {}): void {
+export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions = {}): void {
+  const { pdf } = setter;
   const { padding = 7, rule = 'rule', onNewPage } = options;
   const unit = (innerWidth(pdf) - GUTTER * (blocks.length - 1)) / sum(blocks.map(({ share }) => share));
-  const layoutOf = ({ share, right }: Block): PDFKit.Mixins.TextOptions => ({
+  const layoutOf = ({ share, right }: Block): TextBox => ({
     width: share * unit,
     align: right ? 'right' : 'left',
     lineGap: 1.5,
   });
   const heightOf = (block: Block): number =>
-    sum(block.runs.map(({ text, size }) => pdf.fontSize(size).heightOfString(text, layoutOf(block))));
+    sum(block.runs.map(({ text, size }) => setter.heightOf(text, size, layoutOf(block))));
   const height = Math.max(...blocks.map(heightOf)) + 2 * padding;
   if (makeRoom(pdf, height)) onNewPage?.();
 
   const top = pdf.y;
   let left = MARGIN;
+  let bottom = top;
   for (const block of blocks) {
     pdf.y = top + padding;
     for (const { text, size, ink = 'text' } of block.runs) {
-      pdf.fontSize(size).fillColor(INK[ink]).text(text, left, pdf.y, layoutOf(block));
+      pdf.fillColor(INK[ink]).x = left;
+      setter.write(text, size, layoutOf(block));
     }
+    bottom = Math.max(bottom, pdf.y + padding);
     left += block.share * unit + GUTTER;
   }
-  pdf.y = top + height;
+  pdf.y = bottom;
   if (rule) {
     pdf.moveTo(MARGIN, pdf.y).lineTo(MARGIN + innerWidth(pdf), pdf.y);
     pdf.lineWidth(0.5).stroke(INK[rule]);
   }
 }
 
-export function drawFooters(pdf: Pdf, text: string): void {
+export function drawFooters(setter: Typesetter, text: string): void {
+  const { pdf } = setter;
   const { count } = pdf.bufferedPageRange();
+  const write = (words: string, box: Partial<TextBox>): void => {
+    pdf.fillColor(INK.muted).x = MARGIN;
+    pdf.y = pdf.page.height - MARGIN + 12;
+    setter.write(words, 8, { lineGap: 0, ...box });
+  };
   for (let index = 0; index < count; index += 1) {
     pdf.switchToPage(index);
-    const place = [MARGIN, pdf.page.height - MARGIN + 12] as const;
-    // With a height of its own, text below the margin does not start another page.
-    const box = { width: innerWidth(pdf), height: 10 };
-    pdf.fontSize(8).fillColor(INK.muted);
-    pdf.text(text, ...place, { ...box, width: box.width - 70, ellipsis: true });
-    pdf.text(`Page ${index + 1} of ${count}`, ...place, { ...box, align: 'right' });
+    write(text, { width: innerWidth(pdf) - 70 });
+    write(`Page ${index + 1} of ${count}`, { width: innerWidth(pdf), align: 'right' });
   }
 }

@@ -5,15 +5,15 @@ import { formatMoney } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import { lineWords, nameOrDeleted, payoutSteps } from '@facility/domain/settlement/wording';
 import PdfDocument from 'pdfkit';
-import { pdfFontFile } from '../../installation';
 import type { StatementView } from '../settlement/schemas';
 import type { Pages, StatementContents } from './contents';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
+import { MISSING, Typesetter } from './pdfText';
 import { CLASS_COLUMNS, PAYMENT_COLUMNS } from './tables';
 import type { Column } from './tables';
 
-type Pdf = PDFKit.PDFDocument;
+const MISSING_NOTE = `${MISSING} marks a character that this PDF cannot print. The app and the Excel workbook have the whole text.`;
 
 const note = (text: string): Run => ({ text, size: 8.5, ink: 'muted' });
 
@@ -23,17 +23,17 @@ const amountBlock = (amount: number, currency: Currency, size: number): Block =>
   right: true,
 });
 
-function drawHeading(pdf: Pdf, title: string): void {
-  if (!makeRoom(pdf, 110)) pdf.y += 18;
-  drawRow(pdf, [{ runs: [{ text: title, size: 11, ink: 'accent' }], share: 1 }], {
+function drawHeading(setter: Typesetter, title: string): void {
+  if (!makeRoom(setter.pdf, 110)) setter.pdf.y += 18;
+  drawRow(setter, [{ runs: [{ text: title, size: 11, ink: 'accent' }], share: 1 }], {
     padding: 4,
     rule: 'accent',
   });
 }
 
-function drawMasthead(pdf: Pdf, facilityName: string, statement: StatementView): void {
+function drawMasthead(setter: Typesetter, facilityName: string, statement: StatementView): void {
   const { instructorName, month, currency, payable, heldClasses, netSales, lock } = statement;
-  pdf.rect(0, 0, pdf.page.width, 8).fill(INK.accent);
+  setter.pdf.rect(0, 0, setter.pdf.page.width, 8).fill(INK.accent);
   const who: Run[] = [
     { text: facilityName, size: 11, ink: 'muted' },
     { text: instructorName, size: 22 },
@@ -43,7 +43,7 @@ function drawMasthead(pdf: Pdf, facilityName: string, statement: StatementView):
     { text: 'Payable', size: 11, ink: 'muted' },
     { text: formatMoney(payable, currency), size: 22, ink: 'accent' },
   ];
-  drawRow(pdf, [
+  drawRow(setter, [
     { runs: who, share: 1.1 },
     { runs: pay, share: 1, right: true },
   ]);
@@ -53,7 +53,7 @@ function drawMasthead(pdf: Pdf, facilityName: string, statement: StatementView):
   });
   const locked = lock ? `${formatDate(lock.day)} by ${nameOrDeleted(lock.byName)}` : '';
   drawRow(
-    pdf,
+    setter,
     [
       figure('Classes held', String(heldClasses)),
       figure('Net sales', formatMoney(netSales, currency)),
@@ -63,24 +63,24 @@ function drawMasthead(pdf: Pdf, facilityName: string, statement: StatementView):
   );
 }
 
-function drawPay(pdf: Pdf, statement: StatementView): void {
+function drawPay(setter: Typesetter, statement: StatementView): void {
   const { lines, currency } = statement;
-  drawHeading(pdf, 'Lines');
+  drawHeading(setter, 'Lines');
   for (const line of lines) {
     const { title, working, basis } = lineWords(line, statement);
-    drawRow(pdf, [
+    drawRow(setter, [
       { runs: [{ text: title, size: 10 }], share: 1.1 },
       { runs: [{ text: working, size: 10 }, note(basis)], share: 2.9 },
       amountBlock(line.amount, currency, 10),
     ]);
   }
   if (lines.length === 0)
-    drawRow(pdf, [{ runs: [note('No pay rule or adjustment in this month.')], share: 1 }]);
+    drawRow(setter, [{ runs: [note('No pay rule or adjustment in this month.')], share: 1 }]);
 
-  drawHeading(pdf, 'Payout');
+  drawHeading(setter, 'Payout');
   for (const { label, working = '', amount, isSum } of payoutSteps(statement, currency)) {
     const size = isSum ? 11.5 : 10;
-    drawRow(pdf, [
+    drawRow(setter, [
       { runs: [{ text: label, size }], share: 1.1 },
       { runs: [{ text: working, size: 10, ink: 'muted' }], share: 2.9 },
       amountBlock(amount, currency, size),
@@ -94,7 +94,7 @@ function textOf<Item>(column: Column<Item>, item: Item, currency: Currency): str
 }
 
 async function drawList<Item>(
-  pdf: Pdf,
+  setter: Typesetter,
   title: string,
   columns: Column<Item>[],
   pages: Pages<Item>,
@@ -110,12 +110,12 @@ async function drawList<Item>(
       right: column.type === 'money' || column.type === 'count',
     }));
   const header = blocks((column) => ({ ...note(column.title), size: 8 }));
-  const drawHeader = (): void => drawRow(pdf, header, { padding: 4 });
-  drawHeading(pdf, title);
+  const drawHeader = (): void => drawRow(setter, header, { padding: 4 });
+  drawHeading(setter, title);
   drawHeader();
   for (const item of items) {
     const row = blocks((column) => ({ text: textOf(column, item, currency), size: 8 }));
-    drawRow(pdf, row, { padding: 3, onNewPage: drawHeader });
+    drawRow(setter, row, { padding: 3, onNewPage: drawHeader });
     await yieldToOthers();
   }
 }
@@ -128,16 +128,17 @@ export async function writeStatementPdf(contents: StatementContents): Promise<Bu
   const pdf = new PdfDocument({
     size: 'A4',
     margin: MARGIN,
-    font: pdfFontFile(),
     lang: 'en',
     bufferPages: true,
     info: { Title: title, CreationDate: new Date(statement.lock?.at ?? 0) },
   });
-  drawMasthead(pdf, facilityName, statement);
-  drawPay(pdf, statement);
-  await drawList(pdf, 'Classes', CLASS_COLUMNS, contents.classes(), currency);
-  await drawList(pdf, 'Sales and refunds', PAYMENT_COLUMNS, contents.payments(), currency);
-  drawFooters(pdf, title);
+  const setter = new Typesetter(pdf);
+  drawMasthead(setter, facilityName, statement);
+  drawPay(setter, statement);
+  await drawList(setter, 'Classes', CLASS_COLUMNS, contents.classes(), currency);
+  await drawList(setter, 'Sales and refunds', PAYMENT_COLUMNS, contents.payments(), currency);
+  if (setter.hasMissed) drawRow(setter, [{ runs: [note(MISSING_NOTE)], share: 1 }], { rule: null });
+  drawFooters(setter, title);
   pdf.end();
   return buffer(pdf);
 }
