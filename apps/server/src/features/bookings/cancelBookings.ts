@@ -1,5 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
+import { groupBy } from '@facility/domain/settlement/inputs';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
@@ -10,17 +11,10 @@ import { listLiveBookings, markCancelled } from './repository';
 import type { BookingSelection, LiveBooking } from './repository';
 import { giveSeatsBack } from './seatRepository';
 
-/**
- * Gives each booking's seat and session back, once, whatever the cancel window. Returns those it cancelled, as
- * they were. The caller holds the facility's lock, and has taken no session or pass lock that leaves one out.
- * A past booking's pass may since have been transferred, so cancelling one takes the exclusive lock.
- */
-export async function cancelBookings(
-  tx: Tx,
-  which: BookingSelection,
-  { now, alert }: { now: Instant; alert?: Row<'alerts'>['kind'] },
-): Promise<LiveBooking[]> {
+async function lockAndRead(tx: Tx, which: BookingSelection): Promise<LiveBooking[]> {
   const holders = await listLiveBookings(tx, which);
+  // The exclusive lock covers them all, and PostgreSQL has no room for a lock on each of a facility's members.
+  if ('sessionIds' in which) return holders;
   await takeLocks(tx, { people: holders.map(({ memberId, userId }) => personKey({ id: memberId, userId })) });
   // Until its holder was locked, a booking could still move to another session.
   const chosen = await listLiveBookings(tx, which);
@@ -28,13 +22,34 @@ export async function cancelBookings(
     sessions: chosen.map((booking) => booking.sessionId),
     passes: chosen.map((booking) => booking.membershipId),
   });
-  const cancelled: LiveBooking[] = [];
-  for (const booking of chosen) {
-    assertMonthOpen(booking, dayAt(booking.startsAt, booking.timeZone));
-    if (!(await markCancelled(tx, booking.id, now))) continue;
-    await giveSeatsBack(tx, booking.sessionId, 1, now);
-    await addToBalance(tx, await presentPassId(tx, booking.membershipId), 1);
-    cancelled.push(booking);
+  return chosen;
+}
+
+/**
+ * Gives each booking's seat and session back, once, whatever the cancel window. Returns those it cancelled.
+ * The caller holds the facility's lock, and has taken no session or pass lock that leaves one out. Cancelling by
+ * session takes the exclusive lock, and so does cancelling a past booking, whose pass may have been transferred.
+ */
+export async function cancelBookings(
+  tx: Tx,
+  which: BookingSelection,
+  { now, alert }: { now: Instant; alert?: Row<'alerts'>['kind'] },
+): Promise<LiveBooking[]> {
+  const chosen = await lockAndRead(tx, which);
+  for (const booking of chosen) assertMonthOpen(booking, dayAt(booking.startsAt, booking.timeZone));
+  const marked = await markCancelled(
+    tx,
+    chosen.map(({ id }) => id),
+    now,
+  );
+  const cancelled = chosen.filter(({ id }) => marked.has(id));
+
+  for (const [sessionId, seats] of groupBy(cancelled, (booking) => booking.sessionId)) {
+    await giveSeatsBack(tx, sessionId, seats.length, now);
+  }
+  for (const [passId, visits] of groupBy(cancelled, (booking) => booking.membershipId)) {
+    const presentId = visits[0]?.passState === 'active' ? passId : await presentPassId(tx, passId);
+    await addToBalance(tx, presentId, visits.length);
   }
   if (alert) await alertMembers(tx, alert, cancelled, now);
   return cancelled;

@@ -26,51 +26,49 @@ export async function insertBooking(
   return { ...row, checkInAt: null, checkInMethod: null, markedBy: null, cancelledAt: null };
 }
 
-/** By id; by session; or a pass's reserved bookings that start from `from` and before `until`. */
-export type BookingSelection =
-  | { ids: readonly string[] }
-  | { sessionIds: readonly string[] }
-  | { memberId: string; membershipId: string; from: Instant; until?: Instant };
+export type BookingSelection = { ids: readonly string[] } | { sessionIds: readonly string[] };
 
-export interface LiveBooking extends Row<'bookings'>, Pick<Row<'facilities'>, 'timeZone' | 'lockedThrough'> {
+export interface LiveBooking
+  extends
+    Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId' | 'membershipId' | 'startsAt'>,
+    Pick<Row<'facilities'>, 'timeZone' | 'lockedThrough'> {
   userId: string | null;
+  passKind: Row<'memberships'>['kind'];
+  passState: Row<'memberships'>['state'];
 }
 
 export async function listLiveBookings(db: Db, which: BookingSelection): Promise<LiveBooking[]> {
   const live = db
     .selectFrom('bookings')
     .innerJoin('members', 'members.id', 'bookings.memberId')
+    .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
     .innerJoin('facilities', 'facilities.id', 'bookings.facilityId')
-    .selectAll('bookings')
-    .select(['members.userId', 'facilities.timeZone', 'facilities.lockedThrough'])
+    .select(['bookings.id', 'sessionId', 'bookings.memberId', 'membershipId', 'startsAt'])
+    .select(['members.userId', 'kind as passKind', 'state as passState', 'timeZone', 'lockedThrough'])
     .where('bookings.status', '<>', 'cancelled');
-  if ('membershipId' in which) {
-    return live
-      .where('bookings.memberId', '=', which.memberId)
-      .where('bookings.membershipId', '=', which.membershipId)
-      .where('bookings.status', '=', 'reserved')
-      .where('bookings.startsAt', '>=', which.from)
-      .where('bookings.startsAt', '<', which.until ?? Number.MAX_SAFE_INTEGER)
-      .execute();
-  }
   const [column, values] =
     'ids' in which
       ? (['bookings.id', which.ids] as const)
       : (['bookings.sessionId', which.sessionIds] as const);
-  const bookings: LiveBooking[] = [];
-  for (const batch of inBatches(values)) bookings.push(...(await live.where(column, 'in', batch).execute()));
-  return bookings;
+  const batches: LiveBooking[][] = [];
+  for (const batch of inBatches(values)) batches.push(await live.where(column, 'in', batch).execute());
+  return batches.flat();
 }
 
-/** False if it was cancelled already. */
-export async function markCancelled(tx: Tx, bookingId: string, now: Instant): Promise<boolean> {
-  const { numUpdatedRows } = await tx
-    .updateTable('bookings')
-    .set({ status: 'cancelled', cancelledAt: now, checkInAt: null, checkInMethod: null })
-    .where('id', '=', bookingId)
-    .where('status', '<>', 'cancelled')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows === 1n;
+/** Returns those of them that were not cancelled already. */
+export async function markCancelled(tx: Tx, bookingIds: string[], now: Instant): Promise<Set<string>> {
+  const marked = new Set<string>();
+  for (const batch of inBatches(bookingIds)) {
+    const rows = await tx
+      .updateTable('bookings')
+      .set({ status: 'cancelled', cancelledAt: now, checkInAt: null, checkInMethod: null })
+      .where('id', 'in', batch)
+      .where('status', '<>', 'cancelled')
+      .returning('id')
+      .execute();
+    for (const { id } of rows) marked.add(id);
+  }
+  return marked;
 }
 
 export async function reseatBooking(

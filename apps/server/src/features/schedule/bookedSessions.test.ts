@@ -1,5 +1,9 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { POSTGRES_URL } from '../../testing/database';
 import { studioForTest } from '../../testing/forTest';
+import { cancelBookings } from '../bookings/cancelBookings';
+import { lockFacility } from '../facilities/facility';
 
 /** Tomorrow's 10:00 class, booked on a session pass that ends on 20 September and on a ticket paid in the app. */
 async function given() {
@@ -162,6 +166,24 @@ describe('a session that someone is paying for', () => {
 });
 
 describe('closing the facility', () => {
+  it('gives a pass back each of its sessions', async () => {
+    const { facility, owner, pass, yoga, all } = await given();
+    await facility.booking(pass, await facility.session(yoga, { day: '2026-09-17' }));
+    expect((await owner.post(`${facility.path}/close`)).cancelledBookings).toBe(3);
+    expect((await all('memberships'))[0].remainingSessions).toBe(10);
+    expect(await all('sessions')).toMatchObject([{ bookedCount: 0 }, { bookedCount: 0 }]);
+  });
+
+  it.runIf(POSTGRES_URL)('takes one lock, however many members have booked', async () => {
+    const { studio, facility, session } = await given();
+    const locks = await studio.context.database.write(async (tx) => {
+      await lockFacility(tx, facility.id, 'exclusive');
+      await cancelBookings(tx, { sessionIds: [session.id] }, { now: studio.clock.now() });
+      return sql`select 1 from pg_locks where locktype = 'advisory' and pid = pg_backend_pid()`.execute(tx);
+    });
+    expect(locks.rows).toHaveLength(1);
+  });
+
   it('cancels what is to come, keeps what was held, and can be undone', async () => {
     const { facility, owner, url, yoga, refunds } = await given();
     const { path } = facility;

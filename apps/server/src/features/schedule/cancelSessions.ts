@@ -8,7 +8,6 @@ import { assertChangeable, getOwnSession, sessionsInScope } from './chosenSessio
 import { loadResources } from './placement';
 import { updateSessions } from './repository';
 import type { Session } from './repository';
-import { listRoster } from './rosterRepository';
 import type { ScheduleOutcome, Scope } from './schemas';
 import { recordSessionChanges } from './sessionChanges';
 import { reserveTicketRefunds, sendTicketRefunds } from './ticketRefunds';
@@ -27,17 +26,16 @@ export async function cancelChosen(
     const now = context.clock.now();
     const sessions = await choose(tx, facility);
     const sessionIds = sessions.map((session) => session.id);
-    const roster = await listRoster(tx, sessionIds);
     await updateSessions(tx, sessionIds, { cancelledAt: now });
-    await cancelBookings(tx, { sessionIds }, { now, alert: 'sessionCancelled' });
+    const cancelled = await cancelBookings(tx, { sessionIds }, { now, alert: 'sessionCancelled' });
 
     const by = { userId: actor.userId, at: now };
     const placements = sessions.map((before) => ({ before, after: { ...before, cancelledAt: now } }));
     await recordSessionChanges(tx, await loadResources(tx, facility), placements, by);
     return {
       sessions: sessions.length,
-      cancelledBookings: roster.length,
-      refunds: await reserveTicketRefunds(tx, facility, roster, by),
+      cancelledBookings: cancelled.length,
+      refunds: await reserveTicketRefunds(tx, facility, cancelled, by),
     };
   });
   return { ...outcome, tickets: await sendTicketRefunds(context, refunds) };

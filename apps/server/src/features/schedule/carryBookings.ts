@@ -10,6 +10,7 @@ import { personKey, takeLocks } from '../../database/locks';
 import { alertMembers } from '../alerts/repository';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { listBookablePasses } from '../bookings/passRepository';
+import type { LiveBooking } from '../bookings/repository';
 import { findClash } from '../bookings/seatRepository';
 import type { Facility } from '../facilities/facility';
 import { isMoved } from './placement';
@@ -60,7 +61,7 @@ export async function carryBookings(
   facility: Facility,
   placements: Placement[],
   { now, cancelUncovered }: { now: Instant; cancelUncovered: boolean },
-): Promise<RosterEntry[]> {
+): Promise<LiveBooking[]> {
   const bySession = new Map(placements.map((placement) => [placement.after.id, placement]));
   const entries = await listRoster(tx, [...bySession.keys()]);
   await takeLocks(tx, { people: entries.map(({ memberId, userId }) => personKey({ id: memberId, userId })) });
@@ -90,6 +91,5 @@ export async function carryBookings(
     if (Math.max(before.endsAt, after.endsAt) > now) await alertMembers(tx, 'sessionMoved', [entry], now);
   }
   if (uncovered.length > 0 && !cancelUncovered) throw uncoveredRefusal(uncovered);
-  await cancelBookings(tx, { ids: uncovered.map(({ id }) => id) }, { now, alert: 'bookingCancelled' });
-  return uncovered;
+  return cancelBookings(tx, { ids: uncovered.map(({ id }) => id) }, { now, alert: 'bookingCancelled' });
 }

@@ -2,11 +2,11 @@ import type { Instant } from '@facility/domain/calendar';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
+import type { LiveBooking } from '../bookings/repository';
 import type { Facility } from '../facilities/facility';
 import { getPayment } from '../sales/paymentRepository';
 import { completeRefund } from '../refunds/completeRefund';
 import { reserveTicketRefund } from '../refunds/ticketRefund';
-import type { RosterEntry } from './rosterRepository';
 import type { TicketRefunds } from './schemas';
 
 const REFUNDS_AT_ONCE = 10;
@@ -15,11 +15,11 @@ const REFUNDS_AT_ONCE = 10;
 export async function reserveTicketRefunds(
   tx: Tx,
   facility: Facility,
-  cancelled: RosterEntry[],
+  cancelled: LiveBooking[],
   { userId, at: now }: { userId: string; at: Instant },
 ): Promise<string[]> {
   const refundIds: string[] = [];
-  for (const { membershipId } of cancelled.filter((entry) => entry.kind === 'oneTime')) {
+  for (const { membershipId } of cancelled.filter(({ passKind }) => passKind === 'oneTime')) {
     const reason = 'The facility cancelled the booking';
     const refundId = await reserveTicketRefund(tx, { facility, membershipId, userId, reason, now });
     if (refundId) refundIds.push(refundId);
