@@ -178,14 +178,28 @@ test('a template, withholding and a last day, which lists the sessions to reassi
   await press('Save');
   await expect(button(/3.3% withheld as a Korean freelancer/)).toBeVisible();
 
+  await facility.payRule(hana, { kind: 'base', amount: 500_000, startsOn: '2026-10-01' });
   await press(/^Last day/);
   await field('Last working day').fill('2026-09-20');
   await press('Save last day');
   await expect(button(/40% of the lesson value taught/)).toContainText('Aug 1 – Sep 20, 2026');
+  await expect(page.getByRole('heading', { name: 'On hold' })).toBeVisible();
   await saveScreenshots(page, 'leaving');
   await press('Reassign');
   await expect(button(/Yoga.*10:00–11:00/)).toBeVisible();
   await look('reassign');
+
+  await press('Back');
+  await press(/40% of the lesson value taught/);
+  await press(/Correct a mistake/);
+  await field('Share of lesson value').fill('42,5 %');
+  await press('Save rule');
+  await expect(button(/42.5% of the lesson value taught/)).toContainText('Aug 1 – Sep 20, 2026');
+  await press(/^Last day/);
+  await field('Last working day').fill('');
+  await press('Save last day');
+  await expect(button(/42.5% of the lesson value taught/)).toContainText('From Aug 1, 2026');
+  await expect(button(/₩500,000 a month/)).toContainText('From Oct 1, 2026');
 });
 
 test('an instructor sets their hours, books a shared time, and only reads their pay', async ({

@@ -127,8 +127,8 @@ export function applyEdit(
 }
 
 /**
- * The whole list once the last day is set, moved or cleared. A rule that an earlier last day cut short runs on
- * again, unless the gap has been locked: someone who comes back after that gets new rules.
+ * The rules that apply once the last day is set, moved or cleared. A rule that an earlier last day cut short runs
+ * on again, unless the gap has been locked: someone who comes back after that gets new rules.
  */
 export function applyLastDay(
   rules: readonly EditableRule[],

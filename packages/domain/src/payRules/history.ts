@@ -1,11 +1,13 @@
 import { formatDate } from '../calendar';
 import type { Day } from '../calendar';
 import type { Currency } from '../money';
+import { groupBy } from '../settlement/inputs';
 import type { PayRuleTerms } from '../settlement/payRule';
 import { readBands } from './bands';
+import type { BandedRule } from './bands';
 import { firstDayBetweenEnds, firstStart } from './edits';
 import type { EditableRule, RuleEdit } from './edits';
-import { bandedSentence, classTypeNamesOf, rulePeriod } from './sentence';
+import { bandedSentence, classTypeNamesOf, listOf, rulePeriod } from './sentence';
 
 export interface RuleDifference {
   added: EditableRule[];
@@ -36,13 +38,13 @@ export interface Wording {
   classTypes: readonly { id: string; name: string }[];
 }
 
-export const quoteRules = (rules: readonly PayRuleTerms[], wording: Wording, dated = false): string =>
-  readBands(rules)
-    .map((stack) => {
-      const names = classTypeNamesOf(stack.terms, wording.classTypes);
-      return `“${bandedSentence(stack, wording.currency, names)}”${dated ? ` ${rulePeriod(stack.terms)}` : ''}`;
-    })
-    .join(' and ');
+/** Rules that share their days name them once. */
+export function quoteRules(rules: readonly PayRuleTerms[], wording: Wording, dated = false): string {
+  const periods = groupBy(readBands(rules), ({ terms }) => (dated ? ` ${rulePeriod(terms)}` : ''));
+  const quote = (stack: BandedRule): string =>
+    `“${bandedSentence(stack, wording.currency, classTypeNamesOf(stack.terms, wording.classTypes))}”`;
+  return [...periods].map(([period, group]) => listOf(group.map(quote), 'and') + period).join(', and ');
+}
 
 /** The entry that an edit leaves in the history. `named` are its rules as they were. */
 export function editSentence(edit: RuleEdit, named: readonly PayRuleTerms[], wording: Wording): string {

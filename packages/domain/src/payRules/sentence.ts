@@ -6,7 +6,7 @@ import type { Withholding } from '../settlement/withholding';
 import { rateField, rateOf } from './bands';
 import type { BandedRule } from './bands';
 
-const listOf = (items: readonly string[], joiner: 'and' | 'or'): string =>
+export const listOf = (items: readonly string[], joiner: 'and' | 'or'): string =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} ${joiner} ${items.at(-1)}` : items.join('');
 
 const heads = (count: number): string => `${count} ${count === 1 ? 'head' : 'heads'}`;

@@ -115,6 +115,8 @@ export const staff = {
     current: 'In force today',
     upcoming: 'Starting later',
     ended: 'Ended',
+    onHold: 'On hold',
+    onHoldHint: 'These would start after the last day. Move or clear that day to bring them back.',
     showEnded: 'Show {{count}} ended',
     none: 'No pay rules yet',
     noneHint: 'Without a rule, their classes and sales earn nothing.',
@@ -228,8 +230,9 @@ export const staff = {
     field: 'Last working day',
     unset: 'Not set',
     effects:
-      'Their pay rules end on this day, and whole-month rules with its month. Rules that would start later are deleted. Afterwards they cannot be booked or open rosters, but can still read their statements.',
-    clearHint: 'Clear it if they are staying. Rules that it cut short then run on, unless the gap is locked.',
+      'Their pay rules end on this day, and whole-month rules with its month. Rules that would start later are put on hold. Afterwards they cannot be booked or open rosters, but can still read their statements.',
+    clearHint:
+      'Clear it if they are staying. Their rules then go on as planned, except those that would reach into a month locked since.',
     submit: 'Save last day',
     later: 'Sessions to reassign',
     laterNotice: 'Sessions after the last day still name {{name}}.',

@@ -10,7 +10,7 @@ import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
 import { PayHistory } from './PayHistory';
 import { RuleList } from './RuleList';
-import { viewedMonth } from './stacks';
+import { viewedMonth, type TermsProps } from './stacks';
 import { LastDayDialog, WithholdingDialog } from './TermsDialogs';
 
 function LaterSessionsNotice({ terms: { instructorId, name } }: { terms: PayTerms }): ReactNode {
@@ -33,15 +33,7 @@ function LaterSessionsNotice({ terms: { instructorId, name } }: { terms: PayTerm
   );
 }
 
-function OtherTerms({
-  terms,
-  month,
-  canEdit,
-}: {
-  terms: PayTerms;
-  month?: string;
-  canEdit: boolean;
-}): ReactNode {
+function OtherTerms({ terms, month, canEdit }: TermsProps): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { today } = useFacility();

@@ -1,6 +1,6 @@
 import { addMonths, firstDayOf, monthOf, type Day } from '@facility/domain/calendar';
 import { readBands, stackBands, type BandedRule } from '@facility/domain/payRules/bands';
-import { startFor, type RuleEdit } from '@facility/domain/payRules/edits';
+import { endFor, startFor, type RuleEdit } from '@facility/domain/payRules/edits';
 import { isInForce } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -40,6 +40,13 @@ function successorOf(stack: SavedStack, today: Day): BandedRule {
   };
 }
 
+/** An end that only the last day put there is left to the server, so that moving that day moves it too. */
+function withPlannedEnd(rule: BandedRule, stack: SavedStack, { lastDay }: PayTerms): BandedRule {
+  const plannedEnd = stack.rules[0]?.plannedEnd;
+  if (!plannedEnd || !lastDay || rule.terms.endsOn !== endFor(rule.terms.kind, lastDay)) return rule;
+  return { ...rule, terms: { ...rule.terms, endsOn: plannedEnd === 'open' ? undefined : plannedEnd } };
+}
+
 function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
@@ -58,7 +65,9 @@ function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
       : { type: 'add', rules: stackBands(rule) };
 
   const form = useForm<RuleValues>({
-    defaults: valuesOf(stack && mode === 'change' ? successorOf(stack, today) : (stack ?? blank)),
+    defaults: valuesOf(
+      stack ? withPlannedEnd(mode === 'change' ? successorOf(stack, today) : stack, stack, terms) : blank,
+    ),
     onSubmit: (submitted) => {
       const { rule, problems } = readRuleValues(submitted);
       if (problems[0]) throw problems[0];

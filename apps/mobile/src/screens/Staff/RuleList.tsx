@@ -1,14 +1,14 @@
 import { readBands } from '@facility/domain/payRules/bands';
-import { isInForce, type PayRuleKind } from '@facility/domain/settlement/payRule';
+import { isInForce, PAY_RULE_KINDS, type PayRuleKind } from '@facility/domain/settlement/payRule';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PayTerms } from '../../api/payRules';
-import { Banner, Button, Empty, IconTile, Row, Section } from '../../components';
+import type { SavedRule } from '../../api/payRules';
+import { Banner, Button, Empty, IconTile, Row, Section, Text } from '../../components';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import type { IconName } from '../../theme';
 import { RuleActionsDialog } from './RuleDialogs';
-import { idsOf, periodOf, useSentence, type SavedStack } from './stacks';
+import { idsOf, periodOf, useSentence, type SavedStack, type TermsProps } from './stacks';
 
 const ICONS: Record<PayRuleKind, IconName> = {
   base: 'money',
@@ -23,26 +23,24 @@ const ICONS: Record<PayRuleKind, IconName> = {
   excessSales: 'trendUp',
 };
 
-export function RuleList({
-  terms,
-  month,
-  canEdit,
-}: {
-  terms: PayTerms;
-  month?: string;
-  canEdit: boolean;
-}): ReactNode {
+/** The same order as a statement's lines, so that a raise does not move its rule to the end. */
+const stacksOf = (rules: readonly SavedRule[]): SavedStack[] =>
+  PAY_RULE_KINDS.flatMap((kind) => readBands(rules.filter((rule) => rule.kind === kind)));
+
+export function RuleList({ terms, month, canEdit }: TermsProps): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { today } = useFacility();
   const sentenceOf = useSentence(terms.classTypes);
   const [openId, setOpenId] = useState('');
   const [showsEnded, setShowsEnded] = useState(false);
-  const stacks = readBands(terms.rules);
+  const stacks = stacksOf(terms.rules);
   const groups = {
     current: stacks.filter((stack) => isInForce(stack.terms, today)),
     upcoming: stacks.filter((stack) => stack.terms.startsOn > today),
-    ended: stacks.filter(({ terms: { endsOn = today } }) => endsOn < today).reverse(),
+    ended: stacks
+      .filter(({ terms: { endsOn = today } }) => endsOn < today)
+      .sort((a, b) => b.terms.startsOn.localeCompare(a.terms.startsOn)),
   };
   const opened = stacks.find((stack) => idsOf(stack).includes(openId));
   const foldsEnded = !showsEnded && groups.ended.length > 0 && groups.ended.length < stacks.length;
@@ -50,18 +48,19 @@ export function RuleList({
 
   const rowOf = (stack: SavedStack): ReactNode => {
     const [id = ''] = idsOf(stack);
+    const applies = stacks.includes(stack);
     return (
       <Row
         key={id}
         leading={
           <IconTile
             name={ICONS[stack.terms.kind]}
-            tone={groups.ended.includes(stack) ? 'neutral' : 'accent'}
+            tone={applies && !groups.ended.includes(stack) ? 'accent' : 'neutral'}
           />
         }
         title={sentenceOf(stack)}
         facts={[t(`staff.kinds.${stack.terms.kind}.name`), periodOf(stack.terms)]}
-        onPress={canEdit ? () => setOpenId(id) : undefined}
+        onPress={canEdit && applies ? () => setOpenId(id) : undefined}
       />
     );
   };
@@ -85,6 +84,14 @@ export function RuleList({
             {groups[group].map(rowOf)}
           </Section>
         ))}
+      {terms.onHold.length > 0 && (
+        <Section title={t('staff.pay.onHold')}>
+          <Text variant="small" color="muted">
+            {t('staff.pay.onHoldHint')}
+          </Text>
+          {stacksOf(terms.onHold).map(rowOf)}
+        </Section>
+      )}
       {foldsEnded && (
         <Button
           kind="quiet"

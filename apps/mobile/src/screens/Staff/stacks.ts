@@ -11,6 +11,13 @@ import { useFacility } from '../../session';
 /** A rule as the screens show it: with its bands, which are saved as rules of their own. */
 export type SavedStack = RuleStack<SavedRule>;
 
+/** What the parts of an instructor's pay screen are given. `month` is the one being viewed in Settlement. */
+export interface TermsProps {
+  terms: PayTerms;
+  month?: string;
+  canEdit: boolean;
+}
+
 export const idsOf = ({ rules }: SavedStack): string[] => rules.map(({ id }) => id);
 
 export function useSentence(classTypes: PayTerms['classTypes']): (rule: BandedRule) => string {

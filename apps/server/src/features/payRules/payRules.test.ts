@@ -1,6 +1,7 @@
 import { HOUR } from '@facility/domain/calendar';
 import { describe, expect, it } from 'vitest';
 import { studioForTest } from '../../testing/forTest';
+import { lock, statementPath } from '../settlement/testing/months';
 
 const perClass = { kind: 'perGroupClass', amount: 20_000, startsOn: '2026-08-01' };
 
@@ -126,6 +127,48 @@ describe('pay rules', () => {
     ]);
     const viaColleague = `${facility.path}/instructors/${colleague.id}/pay/edits`;
     expect((await facility.owner.try.post(viaColleague, { type: 'remove', ruleIds })).status).toBe(404);
+  });
+});
+
+describe('a raise that starts after the last day', () => {
+  async function givenLeaver() {
+    const given = await givenInstructor();
+    const { facility, instructor, edit, path } = given;
+    const { owner } = facility;
+    const base = { kind: 'base', amount: 300_000, startsOn: '2026-08-01' };
+    const { rules } = (await edit({ type: 'add', rules: [base] })).body;
+    const raise = { ...base, amount: 600_000, startsOn: '2026-09-16' };
+    await edit({ type: 'change', ruleIds: [rules[1].id], rules: [raise] });
+    const planned = await owner.get(path);
+    const leave = (lastDay) =>
+      owner.put(`${facility.path}/instructors/${instructor.id}/last-day`, { lastDay });
+    await leave('2026-09-10');
+    const total = async () => (await owner.get(statementPath(facility, '2026-09', instructor))).total;
+    const lastChange = async () => (await owner.get(`${path}/history`)).items[0].summary;
+    return { ...given, owner, raise, planned, leave, total, lastChange };
+  }
+
+  it('pays nothing while on hold, and comes back as the day is moved and taken back', async () => {
+    const { owner, path, raise, planned, leave, total, lastChange } = await givenLeaver();
+    expect(await total()).toBe(100_000);
+    expect(await owner.get(path)).toMatchObject({ rules: { length: 2 }, onHold: [raise] });
+    expect(await lastChange()).toContain('Put on hold: “₩600,000 a month” from Sep 16, 2026.');
+    await leave('2026-09-20');
+    expect(await total()).toBe(150_000 + 100_000);
+    expect(await lastChange()).toContain('Brought back: “₩600,000 a month”');
+    await leave('2026-09-05');
+    await leave(null);
+    expect(await owner.get(path)).toEqual(planned);
+  });
+
+  it('never comes back into a month that was locked meanwhile', async () => {
+    const { studio, facility, owner, path, leave, lastChange } = await givenLeaver();
+    studio.clock.set('2026-10-02T00:00:00Z');
+    for (const month of ['2026-08', '2026-09']) await lock(facility, month);
+    expect((await owner.get(path)).onHold).toEqual([]);
+    await leave(null);
+    expect((await owner.get(path)).rules.map((rule) => rule.endsOn)).toEqual(['2026-09-10', '2026-09-10']);
+    expect(await lastChange()).toContain('Deleted, as the first day is now locked: “₩600,000 a month”');
   });
 });
 

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { isLocked } from '@facility/domain/openMonth';
 import { CLASS_KINDS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
@@ -6,7 +7,7 @@ import { day, month } from '../../http/fields';
 import type { StaffActor } from '../auth/access';
 import { payRuleTerms, withholding } from '../settlement/schemas';
 import { reachInstructor } from '../staff/instructors';
-import { listClassTypeNames, listPayRules, withholdingOf } from './repository';
+import { listClassTypeNames, listPayRules, listRulesOnHold, withholdingOf } from './repository';
 import type { StoredRule } from './repository';
 
 export const payTermsView = z.object({
@@ -17,6 +18,8 @@ export const payTermsView = z.object({
   lockedThrough: month.nullable(),
   withholding,
   rules: z.array(payRuleTerms.extend({ id: z.string(), plannedEnd: z.string().optional() })),
+  /** Rules that start after the last day, and come back if it is moved past them or cleared. */
+  onHold: z.array(payRuleTerms.extend({ id: z.string() })),
   /** For the rules' sentences, archived ones too. */
   classTypes: z.array(
     z.object({ id: z.string(), name: z.string(), kind: z.enum(CLASS_KINDS), archived: z.boolean() }),
@@ -32,6 +35,7 @@ export const versionOf = (rules: readonly StoredRule[]): string =>
 export async function readPayTerms(db: Db, actor: StaffActor, instructorId: string): Promise<PayTermsView> {
   const instructor = await reachInstructor(db, actor, instructorId);
   const rules = await listPayRules(db, actor.facility.id, instructorId);
+  const onHold = await listRulesOnHold(db, instructor);
   const classTypes = await listClassTypeNames(db, actor.facility.id);
   return {
     instructorId,
@@ -41,6 +45,7 @@ export async function readPayTerms(db: Db, actor: StaffActor, instructorId: stri
     lockedThrough: actor.facility.lockedThrough,
     withholding: withholdingOf(instructor),
     rules,
+    onHold: onHold.filter(({ startsOn }) => !isLocked(actor.facility, startsOn)),
     classTypes: classTypes.map((classType) => ({ ...classType, archived: classType.archivedAt !== null })),
     version: versionOf(rules),
   };

@@ -35,10 +35,23 @@ export const withholdingOf = ({
 }: Pick<Row<'instructors'>, 'withholdingKind' | 'withholdingBasisPoints'>): Withholding =>
   kind === 'percent' ? { kind, pct: fromBasisPoints(withholdingBasisPoints ?? 0) } : { kind };
 
-/** In the order they were made: one instructor's, or the whole facility's. */
+const rulesOf = (db: Db, facilityId: string) =>
+  db.selectFrom('payRules').selectAll().where('facilityId', '=', facilityId).orderBy('id');
+
+/** A rule that starts after its instructor's last day is kept, in case that day moves, and pays nothing. */
+export const IS_ON_HOLD = sql<boolean>`exists (select 1 from instructors
+  where instructors.id = "payRules"."instructorId" and instructors."lastDay" < "payRules"."startsOn")`;
+
+/** In the order they were made, without those on hold: one instructor's, or the whole facility's. */
 export async function listPayRules(db: Db, facilityId: string, instructorId?: string): Promise<StoredRule[]> {
-  const all = db.selectFrom('payRules').selectAll().where('facilityId', '=', facilityId).orderBy('id');
+  const all = rulesOf(db, facilityId).where((eb) => eb.not(IS_ON_HOLD));
   return (await (instructorId ? all.where('instructorId', '=', instructorId) : all).execute()).map(toPayRule);
+}
+
+export async function listRulesOnHold(db: Db, { id, facilityId }: Row<'instructors'>): Promise<StoredRule[]> {
+  return (await rulesOf(db, facilityId).where('instructorId', '=', id).where(IS_ON_HOLD).execute()).map(
+    toPayRule,
+  );
 }
 
 export async function insertPayRules(

@@ -1,7 +1,5 @@
 import { addDays, formatDate } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
-import { applyLastDay } from '@facility/domain/payRules/edits';
-import { quoteRules } from '@facility/domain/payRules/history';
 import { invalid } from '@facility/domain/refusal';
 import { CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { clockTimeAt, dayAt, instantOf } from '@facility/domain/zones';
@@ -11,9 +9,8 @@ import { day } from '../../http/fields';
 import { slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { StaffActor } from '../auth/access';
-import { saveRules, writeStaff } from '../payRules/editRules';
-import { recordPayChange } from '../payRules/history';
-import { listClassTypeNames, listPayRules } from '../payRules/repository';
+import { writeStaff } from '../payRules/editRules';
+import { followLastDay } from '../payRules/followLastDay';
 import { toInstructorView } from './instructors';
 import type { InstructorView } from './instructors';
 import { getInstructor, listSessionsFrom, updateInstructor } from './repository';
@@ -26,25 +23,14 @@ export const setLastDay = (
   lastDay: Day | null,
 ): Promise<InstructorView> =>
   writeStaff(context, actor, async (write) => {
-    const { tx, facility, now } = write;
+    const { tx, facility } = write;
     const instructor = await getInstructor(tx, facility.id, instructorId);
     if (lastDay === instructor.lastDay) return toInstructorView(context, actor, instructor);
     if (lastDay && instructor.hiredOn && lastDay < instructor.hiredOn) {
       const message = `The last day cannot be before the hire date, ${formatDate(instructor.hiredOn)}.`;
       throw invalid('datesReversed', message, 'lastDay');
     }
-    const rules = await listPayRules(tx, facility.id, instructorId);
-    const { removed, from } = await saveRules(
-      write,
-      instructor,
-      rules,
-      applyLastDay(rules, lastDay, facility),
-    );
-    const wording = { ...facility, classTypes: await listClassTypeNames(tx, facility.id) };
-    const summary =
-      (lastDay ? `Set the last day to ${formatDate(lastDay)}.` : 'Took back the last day.') +
-      (removed.length > 0 ? ` That deleted ${quoteRules(removed, wording, true)}.` : '');
-    await recordPayChange(write, instructorId, from ?? dayAt(now, facility.timeZone), summary);
+    await followLastDay(write, instructor, lastDay);
     return toInstructorView(context, actor, await updateInstructor(tx, instructorId, { lastDay }));
   });
 

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../database/database';
 import type { Row } from '../../../database/tables';
 import type { Facility } from '../../facilities/facility';
+import { IS_ON_HOLD } from '../../payRules/repository';
 import { namesInstructor } from './scope';
 import type { Scope } from './scope';
 
@@ -29,7 +30,7 @@ export async function firstBusyMonth(db: Db, facility: Facility): Promise<Month 
     (select min(month) from adjustments where "facilityId" = ${id} and month >= ${from}) as adjustment,
     (select min(month) from expenses where "facilityId" = ${id} and month >= ${from}) as expense,
     (select min("startsOn") from "payRules" where "facilityId" = ${id} and kind = 'base' and amount > 0
-      and ("endsOn" is null or "endsOn" >= ${firstDayOf(from)})) as salary`.execute(db);
+      and not ${IS_ON_HOLD} and ("endsOn" is null or "endsOn" >= ${firstDayOf(from)})) as salary`.execute(db);
   const [first] = rows
     .flatMap((row) => Object.values(row) as Firsts[keyof Firsts][])
     .filter((moment) => moment !== null)
