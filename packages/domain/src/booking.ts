@@ -1,8 +1,10 @@
-import { HOUR, MINUTE } from './calendar';
+import { formatDate, HOUR, MINUTE } from './calendar';
 import type { Day, Instant } from './calendar';
+import { isFrozenOn } from './passes/status';
+import type { DayRange, PassState } from './passes/status';
 import { conflict } from './refusal';
 import type { Refusal } from './refusal';
-import type { BookingStatus, MembershipStatus } from './vocabulary';
+import type { BookingStatus } from './vocabulary';
 
 export const NO_SHOW_AFTER = 15 * MINUTE;
 
@@ -34,13 +36,13 @@ export const sessionFull = (): Refusal => conflict('sessionFull', 'Session full'
 export const sessionStarted = (): Refusal => conflict('sessionStarted', 'That time has already passed.');
 
 export interface BookablePass {
-  state: Exclude<MembershipStatus, 'frozen' | 'expired'>;
+  state: PassState;
   allowedClassTypeIds: readonly string[];
   startsOn: Day;
   endsOn: Day;
   /** Null on a period pass. */
   remainingSessions: number | null;
-  freezes: readonly { startsOn: Day; endsOn: Day }[];
+  freezes: readonly DayRange[];
   refundPending: boolean;
 }
 
@@ -56,9 +58,11 @@ export function whyPassCannotBook(pass: BookablePass, { classTypeId, day }: Visi
   if (!pass.allowedClassTypeIds.includes(classTypeId)) {
     return conflict('classNotAllowed', 'This pass does not cover that class.');
   }
-  if (day < pass.startsOn) return conflict('passNotStarted', `This pass starts on ${pass.startsOn}.`);
-  if (day > pass.endsOn) return conflict('passExpired', `This pass’s last valid day is ${pass.endsOn}.`);
-  if (pass.freezes.some((freeze) => freeze.startsOn <= day && day <= freeze.endsOn)) {
+  if (day < pass.startsOn)
+    return conflict('passNotStarted', `This pass starts on ${formatDate(pass.startsOn)}.`);
+  if (day > pass.endsOn)
+    return conflict('passExpired', `This pass’s last valid day is ${formatDate(pass.endsOn)}.`);
+  if (isFrozenOn(pass.freezes, day)) {
     return conflict('passFrozen', 'This pass is frozen on that day.');
   }
   return pass.remainingSessions === 0 ? conflict('passUsedUp', 'This pass has no sessions left.') : undefined;

@@ -1,5 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { invalid } from './refusal';
+import { tidy } from './typed/tidy';
 
 /** `value` is an E.164 number or a lower-case address, so equal contacts are equal strings. */
 export interface Contact {
@@ -11,13 +12,6 @@ export interface Contact {
 const DEFAULT_COUNTRY = 'KR';
 
 const EMAIL = /^[^\s@<>(),;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
-
-// Phones wrap a copied number in invisible direction marks.
-const tidy = (typed: string): string =>
-  typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim();
 
 export function parsePhone(typed: string, country: string = DEFAULT_COUNTRY, field = 'phone'): string {
   const defaultCountry = country.toUpperCase();
@@ -39,7 +33,7 @@ export function parseContact(typed: string, country?: string, field = 'contact')
   if (!EMAIL.test(text)) {
     throw invalid('badEmail', 'Enter a phone number, or an e-mail address such as name@example.com.', field);
   }
-  return { kind: 'email', value: text.toLowerCase() };
+  return { kind: 'email', value: text };
 }
 
 export const lastFourDigits = (phone: string): string => phone.slice(-4);

@@ -1,5 +1,5 @@
 // Where an instructor's first rules come from, and when they start.
-import { addMonths, firstDayOf } from '../calendar';
+import { addMonths, firstDayOf, monthOf } from '../calendar';
 import type { Day } from '../calendar';
 import { isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
@@ -31,8 +31,8 @@ export function currentRules<Rule extends PayRuleTerms>(
   const ahead = rules.filter((rule) => rule.startsOn > latest);
   if (started.length > 0 || ahead.length === 0) return started;
   // Whole-month rules start on the 1st, ahead of a mid-month hire's others.
-  const month = firstStart(ahead).slice(0, 7);
-  return ahead.filter((rule) => rule.startsOn.startsWith(month));
+  const month = monthOf(firstStart(ahead));
+  return ahead.filter((rule) => monthOf(rule.startsOn) === month);
 }
 
 /** The same terms for someone else, from `start` and with no end. */

@@ -1,4 +1,5 @@
 import { forbidden, Refusal } from '@facility/domain/refusal';
+import { hasLeft } from '@facility/domain/staff';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { ID_PATTERN } from '../../http/fields';
@@ -67,9 +68,9 @@ export async function staffActor(
   const { managerId, instructorId, lastDay, ...row } = standing;
   const isOwner = row.ownerId === userId;
   const isOperator = isOwner || managerId !== null;
-  const hasLeft = lastDay !== null && lastDay < dayAt(clock.now(), row.timeZone);
+  const left = hasLeft(lastDay, dayAt(clock.now(), row.timeZone));
   const payee = isOperator || instructorId !== null;
-  const allowed = { owner: isOwner, operator: isOperator, payee, staff: isOperator || (payee && !hasLeft) };
+  const allowed = { owner: isOwner, operator: isOperator, payee, staff: isOperator || (payee && !left) };
   return allowed[rule] ? { userId, facility: toFacility(row), isOwner, isOperator, instructorId } : undefined;
 }
 

@@ -1,3 +1,4 @@
+import { formatDate } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { checkInClosesAt, checkInOpensAt, checkInWindow, maskName } from '@facility/domain/checkIn';
 import { isLocked } from '@facility/domain/openMonth';
@@ -29,7 +30,7 @@ function assertCanCheckIn({ status, startsAt }: Visit, facility: Facility, now: 
   const zone = facility.timeZone;
   const when = (instant: Instant): string => {
     const day = dayAt(instant, zone);
-    return `at ${clockTimeAt(instant, zone)}${day === dayAt(now, zone) ? '' : ` on ${day}`}`;
+    return `at ${clockTimeAt(instant, zone)}${day === dayAt(now, zone) ? '' : ` on ${formatDate(day)}`}`;
   };
   if (status === 'cancelled') throw conflict('bookingCancelled', 'This booking was cancelled.');
   if (status === 'attended') throw conflict('alreadyCheckedIn', 'You’re already checked in.');

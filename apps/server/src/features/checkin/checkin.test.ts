@@ -219,7 +219,7 @@ describe('by QR code', () => {
 
     const minsu = await member();
     const code = await codeOf(minsu, await book(minsu, 24 * 60));
-    expect((await send({ code })).message).toBe('Check-in opens at 08:30 on 2026-09-16.');
+    expect((await send({ code })).message).toBe('Check-in opens at 08:30 on Sep 16, 2026.');
     await db.updateTable('bookings').set({ status: 'cancelled' }).execute();
     expect((await send({ code })).code).toBe('bookingCancelled');
   });

@@ -1,12 +1,11 @@
 import { invalid } from '@facility/domain/refusal';
 import { z } from 'zod';
-import { newId } from '../../database/ids';
 import { clockTime, done, DONE, id } from '../../http/fields';
 import { route } from '../../http/route';
 import { deleteSignIn } from '../auth/repository';
-import { issueToken } from '../auth/tokens';
 import { checkInByCode, issueCode, memberCode } from './byCode';
 import { checkInByLast4 } from './byLast4';
+import { openKiosk } from './openKiosk';
 
 const arrival = z.object({ maskedName: z.string(), className: z.string(), startTime: clockTime });
 
@@ -18,13 +17,7 @@ export const checkInRoutes = [
     summary: 'End this sign-in, in exchange for a token that can only check people in here',
     response: z.object({ token: z.string(), facilityId: id, facilityName: z.string() }),
     status: 201,
-    handle: ({ context, actor: { userId, signInId, facility } }) =>
-      context.database.write(async (tx) => {
-        await deleteSignIn(tx, userId, signInId);
-        const holder = { userId, signInId: newId(), facilityId: facility.id };
-        const token = await issueToken(tx, 'kiosk', holder, context.clock.now());
-        return { token, facilityId: facility.id, facilityName: facility.name };
-      }),
+    handle: ({ context, actor }) => openKiosk(context, actor),
   }),
   route({
     method: 'DELETE',

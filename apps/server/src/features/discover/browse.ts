@@ -1,7 +1,8 @@
 import { addDays } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
-import { clockTimeAt, dayAt, spanOfDays } from '@facility/domain/zones';
+import { hasLeft } from '@facility/domain/staff';
+import { dayAt, spanOfDays } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { fromJson } from '../../database/tables/columns';
@@ -9,6 +10,9 @@ import { id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page } from '../../http/paging';
 import { getFacility } from '../facilities/facility';
+import { listPhotoIds } from '../facilities/photoRepository';
+import { termsOf } from '../passes/issuePass';
+import { toLocalSpan } from '../slots/sessionView';
 import { listFacilities, listGroupClasses, listInstructors, readOffering } from './repository';
 import type { FacilityRow, Filter, InstructorRow, Stars } from './repository';
 import type { FacilityCard, FacilityPage, InstructorCard, InstructorPage, Search } from './schemas';
@@ -23,7 +27,7 @@ const toCard = <Listed extends FacilityRow | InstructorRow>(row: Listed) => ({
 });
 
 const stillTeaches = ({ lastDay, timeZone }: InstructorRow, now: Instant): boolean =>
-  lastDay === null || lastDay >= dayAt(now, timeZone);
+  !hasLeft(lastDay, dayAt(now, timeZone));
 
 const cursorShape = z.tuple([z.string().refine((name) => !name.includes('\0')), id]);
 
@@ -53,8 +57,9 @@ export async function readFacilityPage(context: Context, facilityId: string): Pr
   const now = context.clock.now();
   const [listed] = await listFacilities(db, { facilityId });
   const card = toCard(found(listed, 'facility'));
-  const { description, timeZone, openHours, ...facility } = await getFacility(db, facilityId);
-  const { cancelWindowHours, refundFeePct, houseRules } = facility;
+  const facility = await getFacility(db, facilityId);
+  const { description, timeZone, openHours } = facility;
+
   const { passTypes, ...offering } = await readOffering(db, facilityId);
   const instructors = await listInstructors(db, { facilityId });
   return {
@@ -64,7 +69,8 @@ export async function readFacilityPage(context: Context, facilityId: string): Pr
     timeZone,
     openHours,
     today: dayAt(now, timeZone),
-    terms: { cancelWindowHours, refundFeePct, houseRules },
+    terms: termsOf(facility),
+    photoIds: await listPhotoIds(db, facilityId),
     sellsInApp: context.payments !== null,
     instructors: instructors.filter((row) => stillTeaches(row, now)).map(toCard),
     passTypes: passTypes.map((row) => ({ ...row, allowedClassTypeIds: fromJson(row.allowedClassTypeIds) })),
@@ -86,16 +92,11 @@ export async function readInstructorPage(context: Context, instructorId: string)
     ...toCard(instructor),
     today,
     availability: fromJson(instructor.availability),
-    classes: sessions.map(
-      ({ id: sessionId, className, colour, startsAt, endsAt, capacity, bookedCount }) => ({
-        sessionId,
-        className,
-        colour,
-        day: dayAt(startsAt, zone),
-        startTime: clockTimeAt(startsAt, zone),
-        endTime: clockTimeAt(endsAt, zone),
-        seatsLeft: capacity - bookedCount,
-      }),
-    ),
+    classes: sessions.map((session) => ({
+      ...session,
+      ...toLocalSpan(session, zone),
+      sessionId: session.id,
+      seatsLeft: session.capacity - session.bookedCount,
+    })),
   };
 }

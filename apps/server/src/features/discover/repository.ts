@@ -109,17 +109,14 @@ export function listInstructors(db: Db, filter: Filter): Promise<InstructorRow[]
 }
 
 export interface Offering {
-  photoIds: string[];
   classTypes: Row<'classTypes'>[];
   passTypes: Row<'passTypes'>[];
 }
 
 export async function readOffering(db: Db, facilityId: string): Promise<Offering> {
-  const photos = db.selectFrom('photos').select('id').where('facilityId', '=', facilityId).orderBy('id');
   const classTypes = db.selectFrom('classTypes').selectAll().where('facilityId', '=', facilityId);
   const passTypes = db.selectFrom('passTypes').selectAll().where('facilityId', '=', facilityId);
   return {
-    photoIds: (await photos.execute()).map(({ id }) => id),
     classTypes: await classTypes.where('archivedAt', 'is', null).orderBy('name').execute(),
     passTypes: await passTypes.where('archivedAt', 'is', null).orderBy('price').orderBy('id').execute(),
   };

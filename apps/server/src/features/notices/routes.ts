@@ -1,33 +1,15 @@
 import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/messageLimits';
 import { found } from '@facility/domain/refusal';
-import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import { newId } from '../../database/ids';
 import { day, done, DONE, id, line, text } from '../../http/fields';
-import { pageFields, pageOf, readCursor, toPage } from '../../http/paging';
+import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
-import {
-  countReaders,
-  deleteNotice,
-  findNotice,
-  insertNotice,
-  insertRead,
-  listNotices,
-  listNoticesFor,
-  updateNotice,
-} from './repository';
-import type { NoticeRow } from './repository';
+import { readNoticeBoard, readNotices, readOwnNotices } from './readNotices';
+import { deleteNotice, findNotice, insertNotice, insertRead, updateNotice } from './repository';
 
 const wording = z.object({ title: line(MAX_NOTICE_TITLE_LENGTH), body: text(MAX_NOTICE_LENGTH).min(1) });
 const notice = z.object({ id, title: z.string(), body: z.string(), day, facilityName: z.string() });
-const position = z.tuple([z.int(), id]);
-
-const pageOfNotices = <Notice extends NoticeRow>(rows: Notice[], limit: number) =>
-  toPage(
-    rows.map((row) => ({ ...row, day: dayAt(row.postedAt, row.timeZone) })),
-    limit,
-    (last) => [last.postedAt, last.id],
-  );
 
 export const noticeRoutes = [
   route({
@@ -37,11 +19,7 @@ export const noticeRoutes = [
     summary: 'A facility’s notices, newest first',
     query: z.object(pageFields),
     response: pageOf(notice),
-    handle: async ({ context, params, query: { cursor, limit } }) =>
-      pageOfNotices(
-        await listNotices(context.database.db, params.facilityId, readCursor(cursor, position), limit + 1),
-        limit,
-      ),
+    handle: ({ context, params, query }) => readNotices(context, params.facilityId, query),
   }),
   route({
     method: 'GET',
@@ -50,19 +28,7 @@ export const noticeRoutes = [
     summary: 'The notices, each with how many of the active members have opened it',
     query: z.object(pageFields),
     response: pageOf(notice.extend({ readers: z.int(), audience: z.int() })),
-    handle: async ({ context: { database, clock }, actor: { facility }, query: { cursor, limit } }) => {
-      const rows = await listNotices(database.db, facility.id, readCursor(cursor, position), limit + 1);
-      const { audience, readers } = await countReaders(
-        database.db,
-        facility,
-        rows.map((row) => row.id),
-        clock.now(),
-      );
-      return pageOfNotices(
-        rows.map((row) => ({ ...row, audience, readers: readers.get(row.id) ?? 0 })),
-        limit,
-      );
-    },
+    handle: ({ context, actor, query }) => readNoticeBoard(context, actor, query),
   }),
   route({
     method: 'POST',
@@ -112,18 +78,7 @@ export const noticeRoutes = [
     summary: 'The notices of the facilities where the user has held a pass, newest first',
     query: z.object(pageFields),
     response: pageOf(notice.extend({ unread: z.boolean() })),
-    handle: async ({ context, actor, query: { cursor, limit } }) => {
-      const rows = await listNoticesFor(
-        context.database.db,
-        actor.userId,
-        readCursor(cursor, position),
-        limit + 1,
-      );
-      return pageOfNotices(
-        rows.map((row) => ({ ...row, unread: row.readBy === null })),
-        limit,
-      );
-    },
+    handle: ({ context, actor, query }) => readOwnNotices(context, actor.userId, query),
   }),
   route({
     method: 'POST',

@@ -6,6 +6,7 @@ import { remainingValueOf } from '@facility/domain/passes/value';
 import type { Tx } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import { recordChange } from '../changes/repository';
+import { returnCoupon } from '../checkout/repository';
 import { addMileage } from '../loyalty/mileageRepository';
 import { endPass, usageOf } from '../passes/lockPass';
 import type { PassInHand } from '../passes/lockPass';
@@ -13,7 +14,7 @@ import { replacePass } from '../passes/replacePass';
 import { listLineage } from '../passes/repository';
 import { getPayment, updatePayment } from '../sales/paymentRepository';
 import type { Payment } from '../sales/paymentRepository';
-import { giveCouponBack, listRefundParts } from './repository';
+import { listRefundParts } from './repository';
 
 /** Mileage moves on the buyer's balance, whoever holds the pass now. */
 async function reverseMileage(
@@ -43,7 +44,7 @@ export async function endAsRefunded(tx: Tx, held: PassInHand): Promise<void> {
     await reverseMileage(tx, purchase, (mileage) => mileageShare(mileage, unused, total), entry);
   }
   if (pass.kind === 'oneTime' && unused === total && purchase.refundedAmount === purchase.amount) {
-    await giveCouponBack(tx, purchase.id);
+    await returnCoupon(tx, purchase.id);
   }
 }
 

@@ -44,7 +44,3 @@ export const claimRefundsInDoubt = (db: Db, now: Instant, recheckAt: Instant): P
     .where('type', '=', 'refund')
     .returningAll()
     .execute();
-
-export async function giveCouponBack(tx: Tx, purchaseId: string): Promise<void> {
-  await tx.deleteFrom('couponUses').where('paymentId', '=', purchaseId).execute();
-}

@@ -1,42 +1,10 @@
-import { maskName } from '@facility/domain/checkIn';
 import { MAX_REVIEW_LENGTH } from '@facility/domain/messageLimits';
-import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { day, id, text } from '../../http/fields';
-import { pageFields, pageOf, readCursor, toPage } from '../../http/paging';
-import type { PageRequest } from '../../http/paging';
+import { id, text } from '../../http/fields';
+import { pageFields } from '../../http/paging';
 import { route } from '../../http/route';
-import { listReviews } from './repository';
+import { readReviews, reviewPage } from './readReviews';
 import { writeReview } from './writeReview';
-
-const reviewPage = pageOf(
-  z.object({
-    id,
-    stars: z.int(),
-    text: z.string(),
-    /** Masked, since anyone can read it. Null once the account is deleted. */
-    author: z.string().nullable(),
-    className: z.string(),
-    instructorName: z.string().nullable(),
-    day,
-  }),
-);
-
-async function readReviews(
-  { database }: Context,
-  subject: Parameters<typeof listReviews>[1],
-  { cursor, limit }: PageRequest,
-): Promise<z.infer<typeof reviewPage>> {
-  const rows = await listReviews(database.db, subject, readCursor(cursor, z.tuple([z.int(), id])), limit + 1);
-  const reviews = rows.map((row) => ({
-    ...row,
-    text: row.body,
-    author: row.authorDeletedAt === null && row.authorName ? maskName(row.authorName) : null,
-    day: dayAt(row.createdAt, row.timeZone),
-  }));
-  return toPage(reviews, limit, (last) => [last.createdAt, last.id]);
-}
 
 export const reviewRoutes = [
   route({

@@ -2,12 +2,14 @@
 import { overlaps } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict, found, invalid } from '@facility/domain/refusal';
+import { hasLeft } from '@facility/domain/staff';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { listClassTypeRows } from '../catalog/repository';
 import type { Facility } from '../facilities/facility';
-import { listInstructorTerms, listOccupying } from './repository';
+import { listInstructors } from '../staff/repository';
+import { listOccupying } from './repository';
 import type { Session } from './repository';
 import { whenIs } from './wording';
 
@@ -20,7 +22,7 @@ export interface Resources {
 /** Looks ids up within the facility, so another facility's are not found. */
 export async function loadResources(db: Db, facility: Facility): Promise<Resources> {
   const classTypes = new Map((await listClassTypeRows(db, facility.id)).map((row) => [row.id, row]));
-  const instructors = new Map((await listInstructorTerms(db, facility.id)).map((row) => [row.id, row]));
+  const instructors = new Map((await listInstructors(db, facility.id)).map((row) => [row.id, row]));
   return {
     facility,
     classType: (id, field = 'classTypeId') => found(classTypes.get(id), 'class type', field),
@@ -51,7 +53,7 @@ function assertUsable(resources: Resources, placement: Placement): void {
   }
   if (after.instructorId !== null && (isMoved(placement) || after.instructorId !== before?.instructorId)) {
     const { name, lastDay } = resources.instructor(after.instructorId);
-    if (lastDay !== null && day > lastDay) {
+    if (hasLeft(lastDay, day)) {
       const when = whenIs(after, facility);
       throw conflict('instructorLeft', `${name}’s last day comes before ${when}.`, 'instructorId');
     }

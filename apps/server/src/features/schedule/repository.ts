@@ -11,16 +11,6 @@ export async function insertSessions(db: Db, sessions: Session[]): Promise<void>
   for (const batch of inBatches(sessions)) await db.insertInto('sessions').values(batch).execute();
 }
 
-export const listInstructorTerms = (
-  db: Db,
-  facilityId: string,
-): Promise<Pick<Row<'instructors'>, 'id' | 'name' | 'lastDay'>[]> =>
-  db
-    .selectFrom('instructors')
-    .select(['id', 'name', 'lastDay'])
-    .where('facilityId', '=', facilityId)
-    .execute();
-
 /** The sessions that take up any of these instructors or spaces during `span`. */
 export const listOccupying = (
   db: Db,

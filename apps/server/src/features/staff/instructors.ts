@@ -1,6 +1,7 @@
 import { formatContact } from '@facility/domain/contact';
 import { readBands } from '@facility/domain/payRules/bands';
 import { bandedSentence, classTypeNamesOf } from '@facility/domain/payRules/sentence';
+import { hasLeft } from '@facility/domain/staff';
 import { SPORTS } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
@@ -48,7 +49,7 @@ export const toInstructorView = (
   availability: fromJson(row.availability),
   hiredOn: row.hiredOn,
   lastDay: row.lastDay,
-  hasLeft: row.lastDay !== null && row.lastDay < dayAt(clock.now(), actor.facility.timeZone),
+  hasLeft: hasLeft(row.lastDay, dayAt(clock.now(), actor.facility.timeZone)),
 });
 
 /** An instructor of the actor's facility whom the actor may see: anyone for an operator, else themselves. */

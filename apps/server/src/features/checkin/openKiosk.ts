@@ -1,0 +1,17 @@
+import type { Context } from '../../context';
+import { newId } from '../../database/ids';
+import type { StaffActor, UserActor } from '../auth/access';
+import { deleteSignIn } from '../auth/repository';
+import { issueToken } from '../auth/tokens';
+
+/** The operator's own sign-in ends, so nothing left on the device can reach more than check-in. */
+export const openKiosk = (
+  { database, clock }: Context,
+  { userId, signInId, facility }: StaffActor & UserActor,
+): Promise<{ token: string; facilityId: string; facilityName: string }> =>
+  database.write(async (tx) => {
+    await deleteSignIn(tx, userId, signInId);
+    const holder = { userId, signInId: newId(), facilityId: facility.id };
+    const token = await issueToken(tx, 'kiosk', holder, clock.now());
+    return { token, facilityId: facility.id, facilityName: facility.name };
+  });
