@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { Kysely, SqliteAdapter } from 'kysely';
 import type { Transaction } from 'kysely';
 import { groupCommit } from './groupCommit';
 import type { Engine } from './migrations/statement';
@@ -22,17 +22,8 @@ export interface Database {
   close(): Promise<void>;
 }
 
-const postgresTransactions = new WeakSet<Db>();
-
-export const isPostgres = (tx: Tx): boolean => postgresTransactions.has(tx);
-
-const postgresWrite =
-  (db: Db): Database['write'] =>
-  (work) =>
-    db.transaction().execute((tx) => {
-      postgresTransactions.add(tx);
-      return work(tx);
-    });
+export const engineOf = (db: Db): Engine =>
+  db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres';
 
 export async function connect(address: DatabaseAddress): Promise<Database> {
   const dialect =
@@ -43,7 +34,7 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
   return {
     engine: address.engine,
     db,
-    write: address.engine === 'sqlite' ? groupCommit(db) : postgresWrite(db),
+    write: address.engine === 'sqlite' ? groupCommit(db) : (work) => db.transaction().execute(work),
     snapshot: (work) =>
       db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work),
     close: () => db.destroy(),

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isPostgres } from './database';
+import { engineOf } from './database';
 import type { Tx } from './database';
 
 export interface Locks {
@@ -50,7 +50,7 @@ export async function takeLocks(tx: Tx, locks: Locks): Promise<void> {
       return { key, shared };
     });
   });
-  if (calls.length === 0 || !isPostgres(tx)) return;
+  if (calls.length === 0 || engineOf(tx) === 'sqlite') return;
 
   await sql`
     select case when shared then pg_advisory_xact_lock_shared(hashtextextended(key, 0))

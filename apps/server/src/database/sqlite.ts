@@ -1,7 +1,15 @@
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
-import type { DatabaseConnection, Dialect, Driver, SqliteDialectConfig, TransactionSettings } from 'kysely';
+import type {
+  DatabaseConnection,
+  Dialect,
+  Driver,
+  SqliteDialectConfig,
+  SqliteStatement,
+  TransactionSettings,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { toRows } from './rows';
 
 class ImmediateDriver extends SqliteDriver {
   override async beginTransaction(
@@ -23,6 +31,22 @@ class ImmediateDialect extends SqliteDialect {
   }
 }
 
+/** better-sqlite3 takes twice as long to make a row's object as it takes to hand over its values. */
+function withQuickRows(statement: Sqlite.Statement<[readonly unknown[]], unknown[]>): SqliteStatement {
+  if (!statement.reader) return statement;
+  const columns = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const all = (parameters: readonly unknown[]): unknown[] => toRows(columns, statement.all(parameters));
+  return {
+    reader: true,
+    all,
+    iterate: (parameters) => all(parameters).values(),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 export function sqliteDialect(file: string, readonly = false): Dialect {
   const connection = new Sqlite(file, { readonly });
   if (!readonly) connection.pragma('journal_mode = WAL');
@@ -33,9 +57,9 @@ export function sqliteDialect(file: string, readonly = false): Dialect {
   connection.pragma('temp_store = MEMORY');
   // Erased names must not linger in free pages.
   connection.pragma('secure_delete = ON');
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => withQuickRows(connection.prepare(text)),
   });
   return new ImmediateDialect({
     database: {

@@ -1,6 +1,7 @@
 import type { Day } from '@facility/domain/calendar';
 import { spanOfDays } from '@facility/domain/zones';
-import { selectSessions, toSessionView } from '../features/slots/sessionView';
+import { selectSessions } from '../features/slots/sessionRepository';
+import { toSessionView } from '../features/slots/sessionView';
 import type { SessionView } from '../features/slots/sessionView';
 import { ZONE } from './stage';
 import type { Stage } from './stage';

@@ -4,15 +4,12 @@ import type { Role } from '@facility/domain/vocabulary';
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
+import { preparedRow } from '../../database/prepared';
 import type { NewRow, Row } from '../../database/tables';
 
-export const findToken = (db: Db, hash: string, now: Instant): Promise<Row<'tokens'> | undefined> =>
-  db
-    .selectFrom('tokens')
-    .selectAll()
-    .where('hash', '=', hash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+export const findToken = preparedRow((db, hash: string, now: Instant) =>
+  db.selectFrom('tokens').selectAll().where('hash', '=', hash).where('expiresAt', '>', now),
+);
 
 export async function insertToken(db: Db, token: NewRow<'tokens'>): Promise<void> {
   await db.insertInto('tokens').values(token).execute();
@@ -49,7 +46,7 @@ export type Standing = Row<'facilities'> & {
   lastDay: string | null;
 };
 
-export const findStanding = (db: Db, userId: string, facilityId: string): Promise<Standing | undefined> =>
+export const findStanding = preparedRow((db, userId: string, facilityId: string) =>
   db
     .selectFrom('facilities')
     .leftJoin('managers', (on) =>
@@ -60,8 +57,8 @@ export const findStanding = (db: Db, userId: string, facilityId: string): Promis
     )
     .selectAll('facilities')
     .select(['managers.id as managerId', 'instructors.id as instructorId', 'instructors.lastDay'])
-    .where('facilities.id', '=', facilityId)
-    .executeTakeFirst();
+    .where('facilities.id', '=', facilityId),
+);
 
 export async function saveCode(db: Db, code: NewRow<'signInCodes'>, now: Instant): Promise<void> {
   await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();

@@ -1,6 +1,5 @@
 import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { Row } from '../../database/tables';
 import { assertOwnOrOperator } from '../auth/access';
 import type { StaffActor } from '../auth/access';
 import { getMember } from '../members/repository';
@@ -8,12 +7,13 @@ import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
 import type { FreeChoice, SlotChoice } from '../slots/schemas';
 import { findOwnPass } from './passRepository';
 import { placeBooking } from './placeBooking';
+import type { PlacedBooking } from './repository';
 
 export function bookWithPass(
   { database, clock }: Context,
   userId: string,
   { membershipId, slot }: { membershipId: string; slot: SlotChoice },
-): Promise<Row<'bookings'>> {
+): Promise<PlacedBooking> {
   return database.write(async (tx) => {
     const pass = found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
     const facility = await lockFacilityForSlot(tx, pass.facilityId, slot);
@@ -33,7 +33,7 @@ export function bookSlotForMember(
   { database, clock }: Context,
   actor: StaffActor,
   { memberId, membershipId, slot }: { memberId: string; membershipId?: string; slot: FreeChoice },
-): Promise<Row<'bookings'>> {
+): Promise<PlacedBooking> {
   assertOwnOrOperator(actor, slot.instructorId ?? null);
   return database.write(async (tx) => {
     const facility = await lockFacilityForSlot(tx, actor.facility.id, slot);

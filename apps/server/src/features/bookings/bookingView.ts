@@ -1,21 +1,18 @@
-import { bookingStatusAt, cancelDeadline, NO_SHOW_AFTER } from '@facility/domain/booking';
+import { bookingStatusAt, cancelDeadline } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
 import { CURRENCIES } from '@facility/domain/money';
 import { found } from '@facility/domain/refusal';
 import { BOOKING_STATUSES, CHECK_IN_METHODS, PASS_KINDS } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
-import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
-import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import { day, id, instant, iso } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
-import { localMoment, seatsTaken, sessionView, toLocalMoment, toSessionView } from '../slots/sessionView';
-import type { SessionRow } from '../slots/sessionView';
-import { PENDING_REFUNDS } from './passRepository';
+import { localMoment, sessionView, toLocalMoment, toSessionView } from '../slots/sessionView';
+import { findBookingRow, listBookingRows } from './viewRepository';
+import type { BookingRow } from './viewRepository';
 
 export const bookingView = z
   .object({
@@ -49,47 +46,6 @@ export const bookingView = z
   .meta({ id: 'Booking' });
 
 export type BookingView = z.infer<typeof bookingView>;
-
-interface BookingRow
-  extends
-    SessionRow,
-    Pick<Row<'bookings'>, 'status' | 'membershipId' | 'checkInAt' | 'checkInMethod'>,
-    Pick<Row<'facilities'>, 'areaText' | 'currency' | 'timeZone'>,
-    Pick<Row<'memberships'>, 'terms' | 'remainingSessions' | 'state' | 'origin' | 'value' | 'refundedValue'> {
-  bookingId: string;
-  facilityName: string;
-  passName: string;
-  passKind: Row<'memberships'>['kind'];
-  reviews: number;
-  pendingRefunds: number;
-}
-
-async function queryBookings(
-  db: Db,
-  userId: string,
-  now: Instant,
-  rest: RawBuilder<unknown>,
-): Promise<BookingRow[]> {
-  const { rows } = await sql<BookingRow>`
-    select sessions.id, sessions."facilityId", sessions."classTypeId", sessions."instructorId", sessions."spaceId",
-      sessions."seriesId", sessions."startsAt", sessions."endsAt", sessions.capacity, sessions."onDemand",
-      sessions."cancelledAt", ${seatsTaken(now)} as "bookedCount",
-      c.name as "className", c.sport, c.kind, c.colour, i.name as "instructorName",
-      b.id as "bookingId", b.status, b."membershipId", b."checkInAt", b."checkInMethod",
-      f.name as "facilityName", f."areaText", f.currency, f."timeZone",
-      p.name as "passName", p.kind as "passKind", p.terms, p."remainingSessions", p.state, p.origin, p.value,
-      p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",
-      (select count(*) from reviews where "bookingId" = b.id) as reviews
-    from members m
-    join bookings b on b."memberId" = m.id
-    join sessions on sessions.id = b."sessionId"
-    join "classTypes" c on c.id = sessions."classTypeId"
-    join facilities f on f.id = b."facilityId"
-    join memberships p on p.id = b."membershipId"
-    left join instructors i on i.id = sessions."instructorId"
-    where m."userId" = ${userId} ${rest}`.execute(db);
-  return rows;
-}
 
 function ticketRefundOf(row: BookingRow): BookingView['ticketRefund'] {
   if (row.status !== 'cancelled' || row.passKind !== 'oneTime') return null;
@@ -131,29 +87,17 @@ export async function readBooking(
   bookingId: string,
   now: Instant,
 ): Promise<BookingView> {
-  const [row] = await queryBookings(db, userId, now, sql`and b.id = ${bookingId}`);
-  return toBookingView(found(row, 'booking'), now);
+  return toBookingView(found(await findBookingRow(db, userId, bookingId, now), 'booking'), now);
 }
 
-/** Upcoming, soonest first, is what is neither over nor cancelled. Past is all the rest, latest first. */
 export async function listBookings(
   db: Db,
   userId: string,
   { when, cursor, limit }: PageRequest & { when: 'upcoming' | 'past' },
   now: Instant,
 ): Promise<Page<BookingView>> {
-  const upcoming = sql`(b."endsAt" > ${now - NO_SHOW_AFTER} and
-    (b.status = 'reserved' or b.status = 'attended' and b."endsAt" > ${now}))`;
-  const [wanted, beyond, order] =
-    when === 'upcoming' ? [upcoming, sql`>`, sql`asc`] : [sql`not ${upcoming}`, sql`<`, sql`desc`];
   const after = readCursor(cursor, z.tuple([z.int(), id]));
-  const rows = await queryBookings(
-    db,
-    userId,
-    now,
-    sql`and ${wanted} ${after ? sql`and (b."endsAt", b.id) ${beyond} (${after[0]}, ${after[1]})` : sql``}
-      order by b."endsAt" ${order}, b.id ${order} limit ${limit + 1}`,
-  );
+  const rows = await listBookingRows(db, userId, { when, after, take: limit + 1 }, now);
   const page = toPage(rows, limit, (row) => [row.endsAt, row.bookingId]);
   return { ...page, items: page.items.map((row) => toBookingView(row, now)) };
 }

@@ -1,6 +1,8 @@
 import type { BookablePass } from '@facility/domain/booking';
 import { sql } from 'kysely';
-import type { Db, Tx } from '../../database/database';
+import type { RawBuilder } from 'kysely';
+import type { Db } from '../../database/database';
+import { prepared, preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 
@@ -9,13 +11,22 @@ export interface HeldPass extends BookablePass {
 }
 
 /** How many refunds of the pass `p` are under way. */
-export const PENDING_REFUNDS = sql<number>`(select count(*) from payments r where r."memberId" = p."memberId"
-  and r."membershipId" = p.id and r.type = 'refund' and r.status = 'pending')`;
+export const PENDING_REFUNDS = sql<number>`(select count(*) from payments r
+  where r."membershipId" = p.id and r.type = 'refund' and r.status = 'pending')`;
 
 type PassRow = Pick<
   Row<'memberships'>,
   'id' | 'state' | 'allowedClassTypeIds' | 'startsOn' | 'endsOn' | 'remainingSessions'
 > & { pendingRefunds: number; frozenFrom: string | null; frozenTo: string | null };
+
+const passesWhere = (memberId: string, condition: RawBuilder<unknown>): RawBuilder<PassRow> => sql`
+  select p.id, p.state, p."allowedClassTypeIds", p."startsOn", p."endsOn", p."remainingSessions",
+    ${PENDING_REFUNDS} as "pendingRefunds", f."startsOn" as "frozenFrom", f."endsOn" as "frozenTo"
+  from memberships p left join freezes f on f."membershipId" = p.id
+  where p."memberId" = ${memberId} and ${condition}`;
+
+const onePass = prepared((_db, memberId: string, id: string) => passesWhere(memberId, sql`p.id = ${id}`));
+const activePasses = prepared((_db, memberId: string) => passesWhere(memberId, sql`p.state = 'active'`));
 
 /** One of a member's passes, or all that have not been ended, as the booking rules need them. */
 export async function listBookablePasses(
@@ -23,12 +34,7 @@ export async function listBookablePasses(
   memberId: string,
   membershipId?: string,
 ): Promise<HeldPass[]> {
-  const { rows } = await sql<PassRow>`
-    select p.id, p.state, p."allowedClassTypeIds", p."startsOn", p."endsOn", p."remainingSessions",
-      ${PENDING_REFUNDS} as "pendingRefunds", f."startsOn" as "frozenFrom", f."endsOn" as "frozenTo"
-    from memberships p left join freezes f on f."membershipId" = p.id
-    where p."memberId" = ${memberId} and ${membershipId ? sql`p.id = ${membershipId}` : sql`p.state = 'active'`}
-  `.execute(db);
+  const { rows } = await (membershipId ? onePass(db, memberId, membershipId) : activePasses(db, memberId));
   const passes = new Map<string, HeldPass>();
   for (const { frozenFrom, frozenTo, pendingRefunds, ...row } of rows) {
     const earlier = passes.get(row.id)?.freezes ?? [];
@@ -43,11 +49,11 @@ export async function listBookablePasses(
 }
 
 /** A period pass has no balance, and stays as it is. */
-export async function addToBalance(tx: Tx, membershipId: string, sessions: number): Promise<void> {
-  await sql`
+export const addToBalance = prepared(
+  (_db, membershipId: string, sessions: number) => sql`
     update memberships set "remainingSessions" = "remainingSessions" + ${sessions}
-    where id = ${membershipId} and "remainingSessions" is not null`.execute(tx);
-}
+    where id = ${membershipId} and "remainingSessions" is not null`,
+);
 
 /** The pass itself or, once it has been transferred, the one that carries it on for its present holder. */
 export async function presentPassId(db: Db, membershipId: string): Promise<string> {
@@ -60,13 +66,11 @@ export async function presentPassId(db: Db, membershipId: string): Promise<strin
   return next ? presentPassId(db, next.id) : membershipId;
 }
 
-export async function findOwnPass(
-  db: Db,
-  userId: string,
-  membershipId: string,
-): Promise<Pick<Row<'memberships'>, 'facilityId' | 'memberId'> | undefined> {
-  const { rows } = await sql<{ facilityId: string; memberId: string }>`
-    select p."facilityId", p."memberId" from memberships p join members m on m.id = p."memberId"
-    where p.id = ${membershipId} and m."userId" = ${userId}`.execute(db);
-  return rows[0];
-}
+export const findOwnPass = preparedRow((db, userId: string, membershipId: string) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('members', 'members.id', 'memberships.memberId')
+    .select(['memberships.facilityId', 'memberships.memberId'])
+    .where('memberships.id', '=', membershipId)
+    .where('members.userId', '=', userId),
+);

@@ -10,6 +10,7 @@ import { assertSessionBookable, claimSeat } from './claimSeat';
 import type { SeatRequest } from './claimSeat';
 import { addToBalance, listBookablePasses } from './passRepository';
 import { insertBooking } from './repository';
+import type { PlacedBooking } from './repository';
 import { findSession } from './seatRepository';
 
 export interface BookingRequest extends SeatRequest {
@@ -53,7 +54,7 @@ export async function placeBooking(
   tx: Tx,
   facility: Facility,
   request: BookingRequest,
-): Promise<Row<'bookings'>> {
+): Promise<PlacedBooking> {
   const { session, membershipId } = await spendPassOnSeat(tx, facility, request);
   return insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.now });
 }

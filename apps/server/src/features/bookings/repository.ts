@@ -3,27 +3,26 @@ import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
+import { prepared } from '../../database/prepared';
 import type { Row } from '../../database/tables';
+
+const insertReserved = prepared(
+  (_db, id: string, sessionId: string, memberId: string, membershipId: string, createdAt: Instant) => sql`
+    insert into bookings (id, "memberId", "membershipId", "createdAt", status, "sessionId", "facilityId", "startsAt", "endsAt")
+    select ${id}, ${memberId}, ${membershipId}, ${createdAt}, 'reserved', id, "facilityId", "startsAt", "endsAt"
+    from sessions where id = ${sessionId}`,
+);
+
+export type PlacedBooking = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId'>;
 
 export async function insertBooking(
   tx: Tx,
-  { id: sessionId, facilityId, startsAt, endsAt }: Row<'sessions'>,
-  holder: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'createdAt'>,
-): Promise<Row<'bookings'>> {
-  const row = {
-    id: newId(),
-    facilityId,
-    sessionId,
-    startsAt,
-    endsAt,
-    status: 'reserved' as const,
-    ...holder,
-  };
-  await sql`
-    insert into bookings (id, "facilityId", "sessionId", "startsAt", "endsAt", status, "memberId", "membershipId", "createdAt")
-    values (${row.id}, ${facilityId}, ${sessionId}, ${startsAt}, ${endsAt}, ${row.status}, ${row.memberId},
-      ${row.membershipId}, ${row.createdAt})`.execute(tx);
-  return { ...row, checkInAt: null, checkInMethod: null, markedBy: null, cancelledAt: null };
+  { id: sessionId }: Row<'sessions'>,
+  { memberId, membershipId, createdAt }: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'createdAt'>,
+): Promise<PlacedBooking> {
+  const id = newId();
+  await insertReserved(tx, id, sessionId, memberId, membershipId, createdAt);
+  return { id, sessionId, memberId };
 }
 
 export type BookingSelection = { ids: readonly string[] } | { sessionIds: readonly string[] };

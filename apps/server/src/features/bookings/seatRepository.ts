@@ -1,23 +1,32 @@
 import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
-import type { Row } from '../../database/tables';
+import { prepared, preparedRow } from '../../database/prepared';
 
 export interface Booker {
   id: string;
   userId: string | null;
 }
 
-// Plain SQL on the path of a booking: building these queries would cost more than running them.
-export async function findSession(
-  db: Db,
-  facilityId: string,
-  sessionId: string,
-): Promise<Row<'sessions'> | undefined> {
-  const { rows } = await sql<Row<'sessions'>>`
-    select * from sessions where id = ${sessionId} and "facilityId" = ${facilityId}`.execute(db);
-  return rows[0];
-}
+export const findSession = preparedRow((db, facilityId: string, sessionId: string) =>
+  db.selectFrom('sessions').selectAll().where('id', '=', sessionId).where('facilityId', '=', facilityId),
+);
+
+const clashBy = (column: 'm.id' | 'm.userId') =>
+  preparedRow((_db, id: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string) => {
+    const records = sql`${sql.ref(column)} = ${id}`;
+    return sql<{ sessionId: string }>`
+      select b."sessionId" from members m join bookings b on b."memberId" = m.id
+      where ${records} and b."endsAt" > ${from} and b."startsAt" < ${until}
+        and b.status <> 'cancelled' and b."sessionId" <> ${exceptSessionId}
+      union all
+      select s.id from holds h join members m on m.id = h."memberId" join sessions s on s.id = h."sessionId"
+      where ${records} and s."endsAt" > ${from} and s."startsAt" < ${until}
+        and h."expiresAt" > ${now} and s."cancelledAt" is null and s.id <> ${exceptSessionId}
+      limit 1`;
+  });
+
+const [clashOfMember, clashOfUser] = [clashBy('m.id'), clashBy('m.userId')];
 
 /**
  * A session that the person has booked, or is paying for, during `span`: at any facility, through any of their
@@ -26,29 +35,21 @@ export async function findSession(
 export async function findClash(
   db: Db,
   member: Booker,
-  span: Span,
+  { startsAt, endsAt }: Span,
   now: Instant,
   exceptSessionId = '',
 ): Promise<string | undefined> {
-  const records = member.userId === null ? sql`m.id = ${member.id}` : sql`m."userId" = ${member.userId}`;
-  const { rows } = await sql<{ sessionId: string }>`
-    select b."sessionId" from members m join bookings b on b."memberId" = m.id
-    where ${records} and b."endsAt" > ${span.startsAt} and b."startsAt" < ${span.endsAt}
-      and b.status <> 'cancelled' and b."sessionId" <> ${exceptSessionId}
-    union all
-    select s.id from holds h join members m on m.id = h."memberId" join sessions s on s.id = h."sessionId"
-    where ${records} and s."endsAt" > ${span.startsAt} and s."startsAt" < ${span.endsAt}
-      and h."expiresAt" > ${now} and s."cancelledAt" is null and s.id <> ${exceptSessionId}
-    limit 1`.execute(db);
-  return rows[0]?.sessionId;
+  const find = member.userId === null ? clashOfMember : clashOfUser;
+  return (await find(db, member.userId ?? member.id, startsAt, endsAt, now, exceptSessionId))?.sessionId;
 }
 
-export async function takeSeatIfFree(tx: Tx, sessionId: string): Promise<boolean> {
-  const { numAffectedRows } = await sql`
-    update sessions set "bookedCount" = "bookedCount" + 1
-    where id = ${sessionId} and "bookedCount" < capacity`.execute(tx);
-  return numAffectedRows === 1n;
-}
+const takeSeat = prepared(
+  (_db, sessionId: string) => sql`
+    update sessions set "bookedCount" = "bookedCount" + 1 where id = ${sessionId} and "bookedCount" < capacity`,
+);
+
+export const takeSeatIfFree = async (tx: Tx, sessionId: string): Promise<boolean> =>
+  (await takeSeat(tx, sessionId)).numAffectedRows === 1n;
 
 /** A session made for a free slot gives its time back with its last seat. */
 export async function giveSeatsBack(tx: Tx, sessionId: string, seats: number, now: Instant): Promise<void> {

@@ -121,10 +121,10 @@ describe('while someone is paying', () => {
     const { shop, session, slowCheckout, clock, payments, nobody, expectNothingKept, statuses } =
       await given(LONG);
     const finish = await slowCheckout();
+    const listed = async () => (await nobody.get(`${shop.path}/slots?day=2026-09-16`)).sessions;
+    expect(await listed()).toMatchObject([{ seatsLeft: 0 }]);
     clock.advance(MINUTE);
-    expect((await nobody.get(`${shop.path}/slots?day=2026-09-16`)).sessions).toMatchObject([
-      { seatsLeft: 1 },
-    ]);
+    expect(await listed()).toMatchObject([{ seatsLeft: 1 }]);
     expect((await (await shop.holder()).book(session)).status).toBe(201);
     expect((await finish()).body.code).toBe('offerGone');
     await expectNothingKept();

@@ -17,7 +17,8 @@ import { lastValidDay } from '../passes/issuePass';
 import { readTimetable } from '../slots/repository';
 import { draftSession } from '../slots/resolveSlot';
 import type { SlotChoice } from '../slots/schemas';
-import { selectSessions, toLocalMoment, toLocalSpan } from '../slots/sessionView';
+import { findSessionRow } from '../slots/sessionRepository';
+import { toLocalMoment, toLocalSpan } from '../slots/sessionView';
 import { assertOnSale, offerFor, termsVersionOf } from './offer';
 import { getPassTypeById, listUsableCoupons } from './repository';
 import type { Goods, Quote } from './schemas';
@@ -29,11 +30,7 @@ async function previewSession(
   now: Instant,
 ): Promise<Omit<Row<'sessions'>, 'createdAt'>> {
   if (!('sessionId' in slot)) return draftSession(db, facility, slot, now);
-  const session = await selectSessions(db, now)
-    .where('sessions.id', '=', slot.sessionId)
-    .where('sessions.facilityId', '=', facility.id)
-    .executeTakeFirst();
-  return found(session, 'session', 'sessionId');
+  return found(await findSessionRow(db, facility.id, slot.sessionId, now), 'session', 'sessionId');
 }
 
 /** Everything that Checkout shows. It holds nothing, and refuses what the checkout would. */

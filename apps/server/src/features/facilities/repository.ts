@@ -1,9 +1,11 @@
 import type { Day } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
+import { preparedRow } from '../../database/prepared';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
 
-export const findFacilityRow = (db: Db, id: string): Promise<Row<'facilities'> | undefined> =>
-  db.selectFrom('facilities').selectAll().where('id', '=', id).executeTakeFirst();
+export const findFacilityRow = preparedRow((db, id: string) =>
+  db.selectFrom('facilities').selectAll().where('id', '=', id),
+);
 
 export async function insertFacility(db: Db, facility: NewRow<'facilities'>): Promise<void> {
   await db.insertInto('facilities').values(facility).execute();

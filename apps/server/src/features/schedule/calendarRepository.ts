@@ -2,8 +2,8 @@ import type { Instant, Span } from '@facility/domain/calendar';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Tables } from '../../database/tables';
-import { selectSessions } from '../slots/sessionView';
-import type { SessionRow } from '../slots/sessionView';
+import { selectSessions } from '../slots/sessionRepository';
+import type { SessionRow } from '../slots/sessionRepository';
 
 export interface CalendarFilter extends Span {
   facilityId: string;
@@ -48,6 +48,3 @@ export const listStarts = (
     .where('cancelledAt', 'is', null)
     .orderBy('startsAt')
     .execute();
-
-export const findSessionRow = (db: Db, sessionId: string, now: Instant): Promise<SessionRow | undefined> =>
-  selectSessions(db, now).where('sessions.id', '=', sessionId).executeTakeFirst();

@@ -14,7 +14,7 @@ import { placeBooking } from '../bookings/placeBooking';
 import { recordChange } from '../changes/repository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { findSessionRow } from './calendarRepository';
+import { findSessionRow } from '../slots/sessionRepository';
 import { assertChangeable, getOwnSession } from './chosenSessions';
 import type { Session } from './repository';
 import { findRosterCandidate, listRoster, updateBooking } from './rosterRepository';
@@ -67,9 +67,13 @@ async function lockEntry({ tx, session }: OpenRoster, bookingId: string): Promis
   return read();
 }
 
-async function record(roster: OpenRoster, booking: Row<'bookings'>, what: string): Promise<void> {
+async function record(
+  roster: OpenRoster,
+  booking: Pick<Row<'bookings'>, 'id' | 'memberId'>,
+  what: string,
+): Promise<void> {
   const { tx, facility, session, userId, now } = roster;
-  const { className } = found(await findSessionRow(tx, session.id, now), 'session');
+  const { className } = found(await findSessionRow(tx, session.facilityId, session.id, now), 'session');
   await recordChange(tx, {
     facilityId: facility.id,
     instructorIds: [session.instructorId],

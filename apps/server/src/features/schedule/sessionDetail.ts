@@ -6,8 +6,8 @@ import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../auth/access';
 import { listClassTypeRows } from '../catalog/repository';
+import { findSessionRow } from '../slots/sessionRepository';
 import { toSessionView } from '../slots/sessionView';
-import { findSessionRow } from './calendarRepository';
 import { getOwnSession } from './chosenSessions';
 import { listFollowing } from './repository';
 import { listRoster } from './rosterRepository';
@@ -22,7 +22,10 @@ export function readSessionDetail(
   const now = clock.now();
   return database.snapshot(async (db) => {
     const session = await getOwnSession(db, actor, sessionId);
-    const view = toSessionView(found(await findSessionRow(db, sessionId, now), 'session'), facility.timeZone);
+    const view = toSessionView(
+      found(await findSessionRow(db, facility.id, sessionId, now), 'session'),
+      facility.timeZone,
+    );
     const classTypes = session.spaceId === null ? [] : await listClassTypeRows(db, facility.id);
     return {
       ...view,

@@ -2,53 +2,91 @@ import { MINUTE } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { spanOfDays } from '@facility/domain/zones';
 import { LRUCache } from 'lru-cache';
-import { isDeepStrictEqual } from 'node:util';
-import type { Db } from '../../database/database';
+import type { Context } from '../../context';
+import { dataVersion } from '../../database/dataVersion';
+import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import type { SlotFilter } from './listSlots';
 import { readPackedTimetable, unpackTimetable } from './repository';
 import type { Timetable } from './repository';
 
-interface Remembered {
-  inputs: unknown;
-  validDuring: Span;
-  answer: object;
+export interface Question<Answer> {
+  facilityId: string;
+  /** Tells it from every other question about that facility. */
+  key: string;
+  filterOf(facility: Facility, now: Instant): SlotFilter;
+  answer(timetable: Timetable, facility: Facility, filter: SlotFilter, now: Instant): Answer;
 }
 
-/** Sized by the length of their timetables, which keeps the whole to some 10 MB. */
-const answers = new LRUCache<string, Remembered>({ max: 2000, maxSize: 2_000_000 });
+interface Remembered {
+  answer: object;
+  /** All that it was made from, and how long the passing of time leaves it as it is. */
+  inputs: string[];
+  during: Span;
+  /** The database's version when the inputs were last read, and when a lapsed hold would next change them. */
+  version: string;
+  nextLapse: Instant;
+}
+
+const memories = new WeakMap<Context, LRUCache<string, Remembered>>();
+
+function memoryOf(context: Context): LRUCache<string, Remembered> {
+  // Sized by the length of the inputs, which keeps the whole to some 10 MB.
+  const memory =
+    memories.get(context) ??
+    new LRUCache<string, Remembered>({
+      max: 2000,
+      maxSize: 2_000_000,
+      sizeCalculation: ({ inputs }) => inputs.reduce((length, text) => length + text.length, 0),
+    });
+  memories.set(context, memory);
+  return memory;
+}
 
 /** In every zone, free slots start and days turn on a quarter of an hour. */
 const QUARTER = 15 * MINUTE;
 
-/** The first moment at which slots can change with nothing written. */
+/** The first moment at which the same timetable can give other slots. */
 function nextChange({ occupants }: Timetable, now: Instant): Instant {
   const nextStart = occupants.find(({ startsAt }) => startsAt > now)?.startsAt ?? Infinity;
   return Math.min(nextStart, (Math.floor(now / QUARTER) + 1) * QUARTER);
 }
 
 /**
- * An answer made from a facility's timetable. The database is read every time, and the last answer is used again only
- * if what was read is the same, so it is never out of date, whichever process wrote. `name` tells the `present`
- * functions apart, and must cover whatever else they use.
+ * An answer made from a facility's timetable. The last one is used again only if the database says that nothing has
+ * been written since, or else gives the same timetable. So it is never out of date, whichever process wrote.
  */
 export async function answerFromTimetable<Answer extends object>(
-  db: Db,
-  { facility, filter, now, name }: { facility: Facility; filter: SlotFilter; now: Instant; name: string },
-  present: (timetable: Timetable) => Answer,
+  context: Context,
+  question: Question<Answer>,
 ): Promise<Answer> {
-  const { id, timeZone } = facility;
-  const packed = await readPackedTimetable(db, id, spanOfDays(filter.from, filter.to, timeZone), now);
-  const inputs = [packed, facility];
-  const key = JSON.stringify([name, id, filter]);
-  const last = answers.get(key);
-  const isCurrent = last && last.validDuring.startsAt <= now && now < last.validDuring.endsAt;
-  if (isCurrent && isDeepStrictEqual(last.inputs, inputs)) return last.answer as Answer;
+  const { db } = context.database;
+  const memory = memoryOf(context);
+  const key = `${question.facilityId} ${question.key}`;
+  // Read first, so that a write which the timetable misses cannot be counted in it.
+  const version = await dataVersion(db);
+  const now = context.clock.now();
+  const kept = memory.get(key);
+  const last = kept && kept.during.startsAt <= now && now < kept.during.endsAt ? kept : undefined;
+  if (last?.version === version && now < last.nextLapse) return last.answer as Answer;
+
+  const facility = await getFacility(db, question.facilityId);
+  const filter = question.filterOf(facility, now);
+  const span = spanOfDays(filter.from, filter.to, facility.timeZone);
+  const { nextLapse, ...packed } = await readPackedTimetable(db, facility.id, span, now);
+  const inputs = [JSON.stringify(facility), ...Object.values(packed)];
+  const checked = { version, nextLapse: nextLapse ?? Infinity };
+  if (last?.inputs.every((text, index) => text === inputs[index])) {
+    return Object.assign(last, checked).answer as Answer;
+  }
 
   const timetable = unpackTimetable(packed);
-  const answer = Object.freeze(present(timetable));
-  const validDuring = { startsAt: now, endsAt: nextChange(timetable, now) };
-  const size = Object.values(packed).reduce((length, text) => length + text.length, 0);
-  answers.set(key, { inputs, validDuring, answer }, { size });
+  const answer = Object.freeze(question.answer(timetable, facility, filter, now));
+  memory.set(key, {
+    ...checked,
+    answer,
+    inputs,
+    during: { startsAt: now, endsAt: nextChange(timetable, now) },
+  });
   return answer;
 }

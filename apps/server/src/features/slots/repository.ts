@@ -4,9 +4,10 @@ import { found } from '@facility/domain/refusal';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { packedRows } from '../../database/packedRows';
+import { preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { MAX_SESSION_MINUTES } from '../catalog/schemas';
-import { seatsTaken } from './sessionView';
+import { seatsTaken } from './sessionRepository';
 
 const CLASS_TYPE = ['id', 'name', 'sport', 'kind', 'colour', 'capacity', 'minutes', 'archivedAt'] as const;
 const TEACHER = ['id', 'name', 'sports', 'availability', 'hiredOn', 'lastDay'] as const;
@@ -43,35 +44,44 @@ export interface Timetable {
   occupants: Occupant[];
 }
 
-export type PackedTimetable = Record<keyof Timetable, string>;
+export interface PackedTimetable extends Record<keyof Timetable, string> {
+  /** When the next checkout's hold lapses, which frees its seat with nothing written. */
+  nextLapse: Instant | null;
+}
 
-/** One query. */
-export async function readPackedTimetable(
-  db: Db,
-  facilityId: string,
-  span: Span,
-  now: Instant,
-): Promise<PackedTimetable> {
-  const here = sql`"facilityId" = ${facilityId}`;
-  const onSale = sql`
+const packTimetable = preparedRow(
+  (db, facilityId: string, earliestStart: Instant, from: Instant, until: Instant, now: Instant) => {
+    const here = sql`"facilityId" = ${facilityId}`;
+    const onSale = sql`
     select * from "passTypes" where ${here} and kind = 'oneTime' and "archivedAt" is null`;
-  const sessions = sql`
+    const sessions = sql`
     select id, "classTypeId", "instructorId", "spaceId", "startsAt", "endsAt", capacity, "onDemand",
       ${seatsTaken(now)} as "bookedCount"
     from sessions
-    where ${here} and "startsAt" > ${span.startsAt - MAX_SESSION_MINUTES * MINUTE} and "startsAt" < ${span.endsAt}
-      and "endsAt" > ${span.startsAt} and "cancelledAt" is null`;
-  const { rows } = await sql<PackedTimetable>`
+    where ${here} and "startsAt" > ${earliestStart} and "startsAt" < ${until}
+      and "endsAt" > ${from} and "cancelledAt" is null`;
+    return sql<PackedTimetable>`
     select ${classTypes.pack(db, sql`select * from "classTypes" where ${here}`)} as "classTypes",
       ${teachers.pack(db, sql`select * from instructors where ${here}`)} as instructors,
       ${tickets.pack(db, onSale)} as tickets,
-      ${occupants.pack(db, sessions)} as occupants`.execute(db);
-  return found(rows[0], 'facility');
+      ${occupants.pack(db, sessions)} as occupants,
+      (select min("expiresAt") from holds where "expiresAt" > ${now}) as "nextLapse"`;
+  },
+);
+
+export async function readPackedTimetable(
+  db: Db,
+  facilityId: string,
+  { startsAt, endsAt }: Span,
+  now: Instant,
+): Promise<PackedTimetable> {
+  const earliestStart = startsAt - MAX_SESSION_MINUTES * MINUTE;
+  return found(await packTimetable(db, facilityId, earliestStart, startsAt, endsAt, now), 'facility');
 }
 
 const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
 
-export const unpackTimetable = (packed: PackedTimetable): Timetable => ({
+export const unpackTimetable = (packed: Record<keyof Timetable, string>): Timetable => ({
   classTypes: classTypes.unpack(packed.classTypes).sort(byId),
   instructors: teachers.unpack(packed.instructors).sort(byId),
   tickets: tickets.unpack(packed.tickets).sort((a, b) => a.price - b.price || byId(a, b)),

@@ -36,6 +36,7 @@ export const payments: Statement[] = [
   `create index payments_by_time on payments ("facilityId", "paidAt")`,
   `create index payments_by_member on payments ("memberId")`,
   `create index payments_by_purchase on payments ("refundOf") where "refundOf" is not null`,
+  `create index pending_refunds on payments ("membershipId") where type = 'refund' and status = 'pending'`,
   `create index payments_in_doubt on payments ("recheckAt") where "recheckAt" is not null`,
   `create table holds (
     "paymentId" text primary key references payments (id),

@@ -2,14 +2,19 @@ import { found } from '@facility/domain/refusal';
 import { groupBy } from '@facility/domain/settlement/inputs';
 import type { SessionRecord, Tally, Visit, VisitStatus } from '@facility/domain/settlement/inputs';
 import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
 import type { Db } from '../../../database/database';
 import { listClassTypeRows } from '../../catalog/repository';
 import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
 
-const countOf = (status: VisitStatus): RawBuilder<number> =>
-  sql`(select count(*) from bookings where "sessionId" = sessions.id and status = ${sql.lit(status)})`;
+// Finding a session's bookings costs more than counting them, so the three counts are digits of one sum.
+const BASE = 2 ** 16;
+const HEAD_COUNTS = sql<number | null>`(
+  select sum(case status when 'attended' then 1 when 'noShow' then ${sql.lit(BASE)}
+    when 'reserved' then ${sql.lit(BASE ** 2)} end)
+  from bookings where "sessionId" = sessions.id)`;
+const digitOf = (counts: number | null, place: number): number =>
+  Math.floor((counts ?? 0) / BASE ** place) % BASE;
 
 const NOBODY: readonly string[] = [];
 const tallyOf = (count: number): Tally => ({ count, value: 0, memberIds: NOBODY });
@@ -24,11 +29,7 @@ const sessionsIn = (db: Db, scope: Scope) =>
 export async function listSessions(db: Db, scope: Scope): Promise<SessionRecord[]> {
   const rows = await sessionsIn(db, scope)
     .select(['id', 'classTypeId', 'instructorId', 'startsAt', 'endsAt', 'cancelledAt'])
-    .select([
-      countOf('attended').as('attended'),
-      countOf('noShow').as('noShow'),
-      countOf('reserved').as('reserved'),
-    ])
+    .select(HEAD_COUNTS.as('counts'))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
@@ -43,9 +44,9 @@ export async function listSessions(db: Db, scope: Scope): Promise<SessionRecord[
     endsAt: row.endsAt,
     day: dayOf(row.startsAt),
     cancelled: row.cancelledAt !== null,
-    attended: tallyOf(row.attended),
-    noShow: tallyOf(row.noShow),
-    reserved: tallyOf(row.reserved),
+    attended: tallyOf(digitOf(row.counts, 0)),
+    noShow: tallyOf(digitOf(row.counts, 1)),
+    reserved: tallyOf(digitOf(row.counts, 2)),
   }));
 }
 

@@ -1,0 +1,32 @@
+import type { CompiledQuery, Compilable, QueryResult, RawBuilder } from 'kysely';
+import { engineOf } from './database';
+import type { Db } from './database';
+import type { Engine } from './migrations/statement';
+
+type Argument = string | number | null;
+
+/**
+ * A query that is built once, for paths where building it would cost more than running it. `build` is handed a
+ * symbol for each argument, so it may only pass them on as values: it cannot compute with them or branch on them.
+ */
+export function prepared<Args extends Argument[], Row>(
+  build: (db: Db, ...args: Args) => Compilable<Row> | RawBuilder<Row>,
+): (db: Db, ...args: Args) => Promise<QueryResult<Row>> {
+  const places: unknown[] = Array.from({ length: build.length - 1 }, () => Symbol('argument'));
+  const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {};
+  return (db, ...args) => {
+    const query = (compiled[engineOf(db)] ??= build(db, ...(places as Args)).compile(db));
+    const parameters = query.parameters.map((value) =>
+      typeof value === 'symbol' ? args[places.indexOf(value)] : value,
+    );
+    return db.executeQuery({ ...query, parameters });
+  };
+}
+
+/** The same, for a query that finds one row or none. */
+export function preparedRow<Args extends Argument[], Row>(
+  build: (db: Db, ...args: Args) => Compilable<Row> | RawBuilder<Row>,
+): (db: Db, ...args: Args) => Promise<Row | undefined> {
+  const run = prepared(build);
+  return async (db, ...args) => (await run(db, ...args)).rows[0];
+}
