@@ -2,7 +2,7 @@ import type { Day } from '@facility/domain/calendar';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { day, id } from '../../http/fields';
+import { id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { StaffActor } from '../auth/access';
