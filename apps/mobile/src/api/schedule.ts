@@ -80,7 +80,10 @@ export function useSetAttendance(sessionId: string, bookingId: string): Write<At
   return useApiMutation((status) => api.PUT(ROSTER_ENTRY, { params: { path }, body: { status } }));
 }
 
-export function useRemoveFromRoster(sessionId: string, bookingId: string): Write {
+export function useRemoveFromRoster(
+  sessionId: string,
+  bookingId: string,
+): Write<void, Reply<typeof ROSTER_ENTRY, 'delete'>> {
   const path = { ...usePath(sessionId), bookingId };
   return useApiMutation(() => api.DELETE(ROSTER_ENTRY, { params: { path } }));
 }

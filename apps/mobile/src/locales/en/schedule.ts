@@ -95,6 +95,13 @@ export const schedule = {
     openMember: 'Open member',
     remove: 'Remove from roster',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'The seat is freed, and the session goes back on their pass.',
+    removeMessage: 'The seat is freed, and the session goes back on their pass if that can still take it.',
+    removed: {
+      toPass: 'Removed. The session is back on their pass.',
+      toSuccessor: 'Removed. The session went to the pass that theirs was changed or transferred to.',
+      nothing:
+        'Removed, but nothing was given back: their pass was refunded, or changed for one that takes no sessions.',
+      notCounted: 'Removed from the roster',
+    },
   },
 } as const;

@@ -18,6 +18,7 @@ import {
   Row,
   Segmented,
   Text,
+  toast,
   toastError,
 } from '../../components';
 import { bookingPill, choicesOf, nameOf } from '../../locales';
@@ -41,7 +42,6 @@ function EntryDialog({
   const marking = useSetAttendance(session.id, entry.bookingId);
   const removal = useRemoveFromRoster(session.id, entry.bookingId);
   const statuses: Attendance[] = ['attended', session.started ? 'noShow' : 'reserved'];
-  const error = marking.error ?? removal.error;
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -50,7 +50,12 @@ function EntryDialog({
       confirmLabel: t('common.remove'),
       danger: true,
     });
-    if (isSure) removal.mutate(undefined, { onSuccess: onClose });
+    if (!isSure) return;
+    // Awaited, because the row and this dialog are gone once the roster has been fetched again.
+    await removal.mutateAsync().then(({ givenBack }) => {
+      onClose();
+      toast(t(`schedule.roster.removed.${givenBack}`), givenBack === 'nothing' ? 'danger' : 'success');
+    }, toastError);
   }
 
   function openMember(): void {
@@ -86,7 +91,7 @@ function EntryDialog({
       ) : (
         <Text color="muted">{t('schedule.roster.tooEarly')}</Text>
       )}
-      {error && <Banner tone="danger" message={messageOf(error)} />}
+      {marking.error && <Banner tone="danger" message={messageOf(marking.error)} />}
     </Dialog>
   );
 }

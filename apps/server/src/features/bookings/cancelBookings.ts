@@ -6,7 +6,8 @@ import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { alertMembers } from '../alerts/repository';
-import { addToBalance, presentPassId } from './passRepository';
+import { giveSessionsBack } from '../passes/giveBack';
+import { addToBalance } from './passRepository';
 import { listLiveBookings, markCancelled } from './repository';
 import type { BookingSelection, LiveBooking } from './repository';
 import { giveSeatsBack } from './seatRepository';
@@ -28,7 +29,7 @@ async function lockAndRead(tx: Tx, which: BookingSelection): Promise<LiveBooking
 /**
  * Gives each booking's seat and session back, once, whatever the cancel window. Returns those it cancelled.
  * The caller holds the facility's lock, and has taken no session or pass lock that leaves one out. Cancelling by
- * session takes the exclusive lock, and so does cancelling a past booking, whose pass may have been transferred.
+ * session takes the exclusive lock, and so does cancelling a past booking, whose pass may have moved on.
  */
 export async function cancelBookings(
   tx: Tx,
@@ -48,8 +49,8 @@ export async function cancelBookings(
     await giveSeatsBack(tx, sessionId, seats.length, now);
   }
   for (const [passId, visits] of groupBy(cancelled, (booking) => booking.membershipId)) {
-    const presentId = visits[0]?.passState === 'active' ? passId : await presentPassId(tx, passId);
-    await addToBalance(tx, presentId, visits.length);
+    const ended = visits.find(({ passState }) => passState !== 'active');
+    await (ended ? giveSessionsBack(tx, ended, visits.length) : addToBalance(tx, passId, visits.length));
   }
   if (alert) await alertMembers(tx, alert, cancelled, now);
   return cancelled;

@@ -55,17 +55,6 @@ export const addToBalance = prepared(
     where id = ${membershipId} and "remainingSessions" is not null`,
 );
 
-/** The pass itself or, once it has been transferred, the one that carries it on for its present holder. */
-export async function presentPassId(db: Db, membershipId: string): Promise<string> {
-  const next = await db
-    .selectFrom('memberships')
-    .select('id')
-    .where('previousId', '=', membershipId)
-    .where('origin', '=', 'transfer')
-    .executeTakeFirst();
-  return next ? presentPassId(db, next.id) : membershipId;
-}
-
 export const findOwnPass = preparedRow((db, userId: string, membershipId: string) =>
   db
     .selectFrom('memberships')

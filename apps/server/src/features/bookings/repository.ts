@@ -29,7 +29,7 @@ export type BookingSelection = { ids: readonly string[] } | { sessionIds: readon
 
 export interface LiveBooking
   extends
-    Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId' | 'membershipId' | 'startsAt'>,
+    Pick<Row<'bookings'>, 'id' | 'facilityId' | 'sessionId' | 'memberId' | 'membershipId' | 'startsAt'>,
     Pick<Row<'facilities'>, 'timeZone' | 'lockedThrough'> {
   userId: string | null;
   passKind: Row<'memberships'>['kind'];
@@ -42,7 +42,14 @@ export async function listLiveBookings(db: Db, which: BookingSelection): Promise
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
     .innerJoin('facilities', 'facilities.id', 'bookings.facilityId')
-    .select(['bookings.id', 'sessionId', 'bookings.memberId', 'membershipId', 'startsAt'])
+    .select([
+      'bookings.id',
+      'bookings.facilityId',
+      'sessionId',
+      'bookings.memberId',
+      'membershipId',
+      'startsAt',
+    ])
     .select(['members.userId', 'kind as passKind', 'state as passState', 'timeZone', 'lockedThrough'])
     .where('bookings.status', '<>', 'cancelled');
   const [column, values] =

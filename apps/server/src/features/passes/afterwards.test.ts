@@ -16,7 +16,7 @@ async function transferredTwiceAfterVisit() {
 
 it('gives a visit that is taken off the roster to whoever holds the pass now', async () => {
   const { owner, sessionPath, visit, current, readPass } = await transferredTwiceAfterVisit();
-  await owner.delete(`${sessionPath}/roster/${visit.id}`);
+  expect(await owner.delete(`${sessionPath}/roster/${visit.id}`)).toEqual({ givenBack: 'toSuccessor' });
   expect((await readPass(current.id)).remainingSessions).toBe(10);
 });
 
@@ -24,6 +24,66 @@ it('gives a cancelled past session to whoever holds the pass now', async () => {
   const { owner, sessionPath, current, passPath } = await transferredTwiceAfterVisit();
   await owner.post(`${sessionPath}/cancel`, {});
   expect((await owner.get(`${passPath(current.id)}/refund-quote`)).remainingValue).toBe(200_000);
+});
+
+async function visitedTwice() {
+  const desk = await deskForTest();
+  const { owner, path, facility, yoga } = desk;
+  const { membershipId } = await desk.sell({ paidOn: '2026-09-01' });
+  const visits = [];
+  for (const day of ['2026-09-02', '2026-09-03'])
+    visits.push(await desk.visit(membershipId, day, { status: 'attended' }));
+  return {
+    ...desk,
+    membershipId,
+    async changeTo(passType) {
+      const { id: passTypeId } = await facility.passType([yoga], passType);
+      return (await owner.post(`${desk.passPath(membershipId)}/change`, { passTypeId })).membership;
+    },
+    async removeVisit() {
+      const { id, sessionId } = visits.pop();
+      return (await owner.delete(`${path}/sessions/${sessionId}/roster/${id}`)).givenBack;
+    },
+  };
+}
+
+it('adds a removed visit to the pass that it was changed for, and to the old one if the change is voided', async () => {
+  const { owner, path, membershipId, changeTo, removeVisit, readPass } = await visitedTwice();
+  const twenty = await changeTo({ sessions: 20, price: 360_000 });
+  expect(await removeVisit()).toBe('toSuccessor');
+  expect(await readPass(twenty.id)).toMatchObject({
+    totalSessions: 21,
+    remainingSessions: 21,
+    value: 360_000,
+  });
+
+  await owner.post(`${path}/sales/${twenty.purchaseId}/void`, { reason: 'Mistake' });
+  expect(await removeVisit()).toBe('toPass');
+  expect(await readPass(membershipId)).toMatchObject({
+    status: 'active',
+    totalSessions: 10,
+    remainingSessions: 10,
+  });
+});
+
+it('follows a change of pass and then a transfer', async () => {
+  const { owner, passPath, facility, changeTo, removeVisit, readPass } = await visitedTwice();
+  const twenty = await changeTo({ sessions: 20, price: 360_000 });
+  const moved = await owner.post(`${passPath(twenty.id)}/transfer`, {
+    memberId: (await facility.member()).id,
+  });
+  await removeVisit();
+  expect(await readPass(moved.id)).toMatchObject({ totalSessions: 21, remainingSessions: 21 });
+});
+
+it('says that nothing was given back once the pass is refunded, or changed for one without sessions', async () => {
+  const refunded = await visitedTwice();
+  await refunded.refund(refunded.membershipId, 100_000);
+  expect(await refunded.removeVisit()).toBe('nothing');
+
+  const changed = await visitedTwice();
+  await changed.changeTo({ kind: 'period' });
+  expect(await changed.removeVisit()).toBe('nothing');
 });
 
 it('returns no mileage for used sessions through a change of pass, a transfer and a refund', async () => {

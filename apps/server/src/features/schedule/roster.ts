@@ -14,6 +14,8 @@ import { placeBooking } from '../bookings/placeBooking';
 import { recordChange } from '../changes/repository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
+import { whatIsGivenBack } from '../passes/giveBack';
+import type { GivenBack } from '../passes/giveBack';
 import { findSessionRow } from '../slots/sessionRepository';
 import { assertChangeable, getOwnSession } from './chosenSessions';
 import type { Session } from './repository';
@@ -140,13 +142,14 @@ export function removeFromRoster(
   context: Context,
   actor: StaffActor,
   { sessionId, bookingId }: { sessionId: string; bookingId: string },
-): Promise<void> {
-  const remove = async (roster: OpenRoster): Promise<void> => {
+): Promise<GivenBack> {
+  const remove = async (roster: OpenRoster): Promise<GivenBack> => {
     const { tx, session, now } = roster;
     const entry = await lockEntry(roster, bookingId);
     const alert = now < session.endsAt ? 'bookingCancelled' : undefined;
     await cancelBookings(tx, { ids: [bookingId] }, { now, alert });
     await record(roster, entry, `removed from the roster (was ${STATUS_WORDS[bookingStatusAt(entry, now)]})`);
+    return whatIsGivenBack(tx, entry);
   };
   return withRoster(context, actor, sessionId, remove, 'exclusive');
 }

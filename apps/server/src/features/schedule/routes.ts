@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DONE, done, id } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
+import { GIVEN_BACK } from '../passes/giveBack';
 import { sessionView } from '../slots/sessionView';
 import { listDayMarks, listSchedule } from './calendar';
 import { cancelSessions } from './cancelSessions';
@@ -104,10 +105,9 @@ export const scheduleRoutes = [
     path: '/facilities/:facilityId/sessions/:sessionId/roster/:bookingId',
     access: 'staff',
     summary: 'Take a member off a roster, and give the session back to their pass',
-    response: done,
-    handle: async ({ context, actor, params }) => {
-      await removeFromRoster(context, actor, params);
-      return DONE;
-    },
+    response: z.object({ givenBack: z.enum(GIVEN_BACK) }),
+    handle: async ({ context, actor, params }) => ({
+      givenBack: await removeFromRoster(context, actor, params),
+    }),
   }),
 ];

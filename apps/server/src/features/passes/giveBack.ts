@@ -1,0 +1,48 @@
+// Where a session goes when its booking is cancelled, which may be long after its pass has moved on.
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { findSuccessor, getPass, updatePass } from './repository';
+import type { Pass } from './repository';
+
+type Paid = Pick<Row<'bookings'>, 'facilityId' | 'membershipId'>;
+
+/** `notCounted` is for a period pass, which spends no sessions. */
+export const GIVEN_BACK = ['toPass', 'toSuccessor', 'nothing', 'notCounted'] as const;
+export type GivenBack = (typeof GIVEN_BACK)[number];
+
+/** The pass, and those that it was transferred or changed into, up to one that cannot take a session. */
+async function withSuccessors(db: Db, pass: Pass): Promise<Pass[]> {
+  const next = await findSuccessor(db, pass);
+  const takesSessions = next?.origin === 'transfer' || next?.kind === 'sessions';
+  return [pass, ...(takesSessions ? await withSuccessors(db, next) : [])];
+}
+
+export async function whatIsGivenBack(db: Db, { facilityId, membershipId }: Paid): Promise<GivenBack> {
+  const pass = await getPass(db, facilityId, membershipId);
+  if (pass.totalSessions === null) return 'notCounted';
+  if (pass.state === 'active') return 'toPass';
+  return (await withSuccessors(db, pass)).at(-1)?.state === 'active' ? 'toSuccessor' : 'nothing';
+}
+
+/**
+ * A pass that was bought in a change grows by the sessions, at no charge. The pass that it replaced gets them
+ * too, since voiding the change brings that one back.
+ */
+export async function giveSessionsBack(
+  tx: Tx,
+  { facilityId, membershipId }: Paid,
+  count: number,
+): Promise<void> {
+  let growth = 0;
+  for (const pass of await withSuccessors(tx, await getPass(tx, facilityId, membershipId))) {
+    const { id, state, totalSessions, remainingSessions } = pass;
+    if (totalSessions === null || remainingSessions === null) return;
+    if (state !== 'transferred') {
+      await updatePass(tx, id, {
+        totalSessions: totalSessions + growth,
+        remainingSessions: remainingSessions + count,
+      });
+    }
+    if (state === 'changed') growth = count;
+  }
+}
