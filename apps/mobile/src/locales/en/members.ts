@@ -31,6 +31,10 @@ export const members = {
     phone: 'Phone for the kiosk',
     phoneHint: 'They check in with its last four digits.',
     inflowSource: 'How they found you',
+    merge: 'Merge',
+    mergeTitle: 'Merge the two records?',
+    mergeMessage:
+      '{{reason}} Their passes, visits, payments, mileage and coupons would move to {{name}}. Locked months stay as they are. This cannot be undone.',
   },
   detail: {
     title: 'Member',
@@ -45,9 +49,6 @@ export const members = {
     details: 'Details',
     phone: 'Phone',
     email: 'E-mail',
-    account: 'App account',
-    hasAccount: 'Linked',
-    noAccount: 'Not signed in yet',
     availability: 'Weekly availability',
     availabilityLabel: 'When they can come',
     availabilityHint: 'Timetables match these times with an instructor’s.',

@@ -9,7 +9,6 @@ export const staff = {
   you: 'You',
   moreRules: '{{count}} more',
   noPay: 'No pay rules',
-  notSignedIn: 'Not signed in yet',
   leaves: 'Last day {{day}}',
   managers: {
     title: 'Managers',

@@ -23,7 +23,7 @@ function HandOverPicker({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const managers = useManagers();
   const handOver = useHandOver();
-  const candidates = managers.data?.items.filter(({ hasSignedIn }) => hasSignedIn) ?? [];
+  const candidates = managers.data?.items ?? [];
 
   async function choose(managerId: string): Promise<void> {
     const name = candidates.find(({ id }) => id === managerId)?.name ?? '';

@@ -49,10 +49,6 @@ function Details({ member }: { member: Member }): ReactNode {
       <Panel>
         <Fact label={t('members.detail.phone')} value={member.phoneText ?? t('members.detail.notSet')} />
         {member.contact?.includes('@') && <Fact label={t('members.detail.email')} value={member.contact} />}
-        <Fact
-          label={t('members.detail.account')}
-          value={t(member.hasAccount ? 'members.detail.hasAccount' : 'members.detail.noAccount')}
-        />
         <Fact label={t('members.form.inflowSource')} value={nameOf('inflowSource', member.inflowSource)} />
         <PanelRow
           icon="clock"
@@ -65,10 +61,12 @@ function Details({ member }: { member: Member }): ReactNode {
   );
 }
 
-export function MemberDetailScreen({ memberId }: ScreenProps<'MemberDetail'>): ReactNode {
+export function MemberDetailScreen(params: ScreenProps<'MemberDetail'>): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const query = useMember(memberId);
+  const query = useMember(params.memberId);
+  // A locked month's link may name a record that has since been merged into another.
+  const memberId = query.data?.id ?? params.memberId;
   const editable = query.data?.deleted === false;
   return (
     <Page

@@ -2,8 +2,9 @@ import { INFLOW_SOURCES, type InflowSource } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { hasCode } from '../../api';
 import { useAddMember, useChangeMember, useMember, type Member } from '../../api/members';
-import { WhenLoaded } from '../../components';
+import { confirm, WhenLoaded } from '../../components';
 import { ChoiceField, ContactField, FormPage, SelectField, TextField, useForm } from '../../forms';
 import { choicesOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
@@ -29,7 +30,7 @@ function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNod
   const { t } = useTranslation();
   const levels = useLevelOptions();
   // Someone who joined through the app keeps their own contact, which staff never see.
-  const ownsContact = member?.hasAccount && member.contact === null;
+  const ownsContact = member?.joinedInApp;
   const phoneIsContact = member?.phone === member?.contact;
   const asksPhone = (contact: string): boolean => ownsContact || !phoneIsContact || contact.includes('@');
   const form = useForm<MemberValues, Member>({
@@ -104,9 +105,23 @@ export function EditMemberScreen({ memberId }: ScreenProps<'EditMember'>): React
   const nav = useNav();
   const change = useChangeMember(memberId);
   const title = t('members.form.edit');
+
+  const saveOrMerge: MemberFormProps['save'] = (values) =>
+    change.mutateAsync(values).catch(async (error: unknown) => {
+      if (!hasCode(error, 'alreadyMember')) throw error;
+      const isSure = await confirm({
+        title: t('members.form.mergeTitle'),
+        message: t('members.form.mergeMessage', { reason: error.message, name: values.name }),
+        confirmLabel: t('members.form.merge'),
+        danger: true,
+      });
+      if (!isSure) throw error;
+      return change.mutateAsync({ ...values, merge: true });
+    });
+
   return (
     <WhenLoaded title={title} query={useMember(memberId)}>
-      {(member) => <MemberForm title={title} member={member} save={change.mutateAsync} onSaved={nav.back} />}
+      {(member) => <MemberForm title={title} member={member} save={saveOrMerge} onSaved={nav.back} />}
     </WhenLoaded>
   );
 }

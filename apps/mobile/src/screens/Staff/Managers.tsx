@@ -59,11 +59,7 @@ export function Managers(): ReactNode {
                 key={manager.id}
                 leading={<Avatar name={manager.name} />}
                 title={manager.name}
-                facts={[
-                  manager.isYou && t('staff.you'),
-                  manager.contact,
-                  !manager.hasSignedIn && t('staff.notSignedIn'),
-                ]}
+                facts={[manager.isYou && t('staff.you'), manager.contact]}
                 action={
                   isOwner && (
                     <IconButton

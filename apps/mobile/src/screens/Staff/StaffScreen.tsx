@@ -11,13 +11,13 @@ const RULES_SHOWN = 2;
 function InstructorRow({ instructor }: { instructor: ListedInstructor }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const { id, name, pay, lastDay, hasLeft, isYou, contact, hasSignedIn } = instructor;
+  const { id, name, pay, lastDay, hasLeft, isYou } = instructor;
   const leaves = lastDay ? { label: t('staff.leaves', { day: formatShortDay(lastDay) }) } : undefined;
   return (
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      facts={[isYou && t('staff.you'), contact && !hasSignedIn && t('staff.notSignedIn')]}
+      facts={[isYou && t('staff.you')]}
       pill={pay.length === 0 && !hasLeft ? { label: t('staff.noPay'), tone: 'warning' } : leaves}
       onPress={() => nav.go('InstructorPay', { instructorId: id })}
     >

@@ -3,7 +3,7 @@ import type { Instant } from '@facility/domain/calendar';
 import type { InflowSource } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
 import type { Facility } from '../facilities/facility';
-import { matchesFilter, visibleAt } from '../members/groupRepository';
+import { canSignIn, matchesFilter, visibleAt } from '../members/groupRepository';
 
 const RECENT_NOTICE_DAYS = 30;
 
@@ -30,7 +30,7 @@ export async function countOpenInquiries(db: Db, facilityId: string): Promise<nu
   return count;
 }
 
-/** Recent notices that some active member has not opened. Someone with no account cannot, and is left out. */
+/** Recent notices that some active member has not opened. Someone with no contact cannot, and is left out. */
 export async function countUnreadNotices(db: Db, facility: Facility, now: Instant): Promise<number> {
   const { count } = await db
     .selectFrom('notices')
@@ -45,7 +45,7 @@ export async function countUnreadNotices(db: Db, facility: Facility, now: Instan
           )
           .select('members.id')
           .where(visibleAt(facility.id))
-          .where('members.userId', 'is not', null)
+          .where(canSignIn())
           .where('noticeId', 'is', null)
           .where(matchesFilter('active', facility, now)),
       ),

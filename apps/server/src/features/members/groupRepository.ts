@@ -23,6 +23,10 @@ export const visibleAt = (facilityId: string): Expression<SqlBool> =>
     eb('members.deletedAt', 'is', null),
   ]);
 
+/** Those who could sign in. Counting only those who have would tell staff which contacts have an account. */
+export const canSignIn = (): Expression<SqlBool> =>
+  eb.or([eb('members.contact', 'is not', null), eb('members.userId', 'is not', null)]);
+
 /** A condition on `members`. It agrees with `memberStatus`. */
 export function matchesFilter(filter: MemberFilter, facility: Place, now: Instant): Expression<SqlBool> {
   const today = dayAt(now, facility.timeZone);

@@ -7,6 +7,7 @@ import { fromJson } from '../../database/tables/columns';
 import type { Facility } from '../facilities/facility';
 import { getLevel } from '../loyalty/repository';
 import { readMemberships } from '../passes/membershipView';
+import { joinedInApp } from './memberRecord';
 import { findMergedInto } from './mergeRepository';
 import { getMember } from './repository';
 import type { MemberView } from './schemas';
@@ -26,7 +27,7 @@ export async function readMember(
     phoneText: member.phone && formatPhone(member.phone),
     level: member.levelId ? await getLevel(db, facility.id, member.levelId) : null,
     status: memberStatus(memberships.map((pass) => pass.status)),
-    hasAccount: member.userId !== null,
+    joinedInApp: joinedInApp(member),
     deleted: member.deletedAt !== null,
     availability: fromJson(member.availability),
     joinedOn: member.joinedAt === null ? null : dayAt(member.joinedAt, facility.timeZone),

@@ -62,7 +62,8 @@ export const memberName = z
 export const memberView = memberFields
   .extend({
     contact: z.string().nullable(),
-    hasAccount: z.boolean(),
+    /** Whether a typed contact has an account is never told, since anyone can list a facility and type one. */
+    joinedInApp: z.boolean(),
     deleted: z.boolean(),
     inflowSource: z.enum(INFLOW_SOURCES),
     availability: weeklyBlocks,

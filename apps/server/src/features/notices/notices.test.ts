@@ -25,7 +25,7 @@ test('a notice is posted, reworded and taken down, by its own facility only', as
   expect((await facility.owner.try.post(`/me/notices/${id}/read`)).status).toBe(404);
 });
 
-test('readers are counted once each, among active members who have an account', async () => {
+test('readers are counted once each, among active members who can sign in', async () => {
   const studio = await studioForTest();
   const facility = await studio.facility();
   const passType = await facility.passType([await facility.classType()]);

@@ -2,7 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import type { Facility } from '../facilities/facility';
-import { matchesFilter, visibleAt } from '../members/groupRepository';
+import { canSignIn, matchesFilter, visibleAt } from '../members/groupRepository';
 
 export type NoticeRow = Row<'notices'> & { facilityName: string; timeZone: string };
 export type NoticePosition = [postedAt: Instant, id: string];
@@ -52,7 +52,7 @@ export const listNoticesFor = (
     )
     .execute();
 
-/** How many active members have an account to read notices with, and how many of them have opened each. */
+/** How many active members can sign in to read notices, and how many of them have opened each. */
 export async function countReaders(
   db: Db,
   facility: Facility,
@@ -63,7 +63,7 @@ export async function countReaders(
   const active = db
     .selectFrom('members')
     .where(visibleAt(facility.id))
-    .where('members.userId', 'is not', null)
+    .where(canSignIn())
     .where(matchesFilter('active', facility, now));
   const count = db.fn.countAll<number>().as('count');
   const audience = await active.select(count).executeTakeFirstOrThrow();

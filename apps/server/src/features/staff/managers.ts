@@ -15,7 +15,6 @@ export const managerView = z.object({
   id: z.string(),
   name: z.string(),
   contact: z.string().nullable(),
-  hasSignedIn: z.boolean(),
   isYou: z.boolean(),
 });
 type ManagerView = z.infer<typeof managerView>;
@@ -24,7 +23,6 @@ const toManagerView = (actor: StaffActor, { id, name, contact, userId }: Row<'ma
   id,
   name,
   contact: contact && formatContact(contact),
-  hasSignedIn: userId !== null,
   isYou: userId === actor.userId,
 });
 

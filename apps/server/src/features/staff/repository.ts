@@ -64,17 +64,12 @@ export const listSessionsFrom = (
     .orderBy('sessions.id')
     .execute();
 
-/** When the person is booked, at any facility. */
-export const listBookedSpans = (
-  db: Db,
-  member: { id: string; userId: string | null },
-  within: Span,
-): Promise<Span[]> =>
+/** At this facility only: where else a member trains, and when, is not for its staff to see. */
+export const listBookedSpans = (db: Db, memberId: string, within: Span): Promise<Span[]> =>
   db
-    .selectFrom('members')
-    .innerJoin('bookings', 'bookings.memberId', 'members.id')
+    .selectFrom('bookings')
     .select(['startsAt', 'endsAt'])
-    .where(member.userId ? 'members.userId' : 'members.id', '=', member.userId ?? member.id)
+    .where('memberId', '=', memberId)
     .where('endsAt', '>', within.startsAt)
     .where('startsAt', '<', within.endsAt)
     .where('status', '<>', 'cancelled')

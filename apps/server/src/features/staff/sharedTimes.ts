@@ -24,7 +24,7 @@ export const sharedTimesView = z.object({
   days: z.array(z.object({ day, lessons: daySlots.shape.free })),
 });
 
-/** The instructor's free private lessons that fit the member's week and clash with none of their bookings. */
+/** The instructor's free private lessons that fit the member's week and clash with none of their bookings here. */
 export async function readSharedTimes(
   { database: { db }, clock }: Context,
   actor: StaffActor,
@@ -38,7 +38,7 @@ export async function readSharedTimes(
   const from = query.from ?? dayAt(now, facility.timeZone);
   const to = addDays(from, DAYS_SHOWN - 1);
   const stated = mergeBlocks(fromJson(member.availability));
-  const booked = await listBookedSpans(db, member, spanOfDays(from, to, facility.timeZone));
+  const booked = await listBookedSpans(db, member.id, spanOfDays(from, to, facility.timeZone));
 
   const suits = (date: Day, time: { startsAt: string; startTime: string }, minutes: number): boolean => {
     const startsAt = Date.parse(time.startsAt);

@@ -138,21 +138,17 @@ it('only the owner adds and removes managers, and removal works at once', async 
   expect((await mina.try.get(instructors)).status).toBe(403);
 });
 
-it('shared times fit both weeks, less what either has booked anywhere, and can be booked', async () => {
-  const { studio, facility, owner, instructors } = await givenStudio();
+it('shared times fit both weeks, less what either has booked here, and can be booked', async () => {
+  const { facility, owner, instructors } = await givenStudio();
   const wednesdays = (start, end) => JSON.stringify([{ weekday: 3, start, end }]);
   const hana = await facility.instructor({ availability: wednesdays('09:00', '15:00') });
   const member = await facility.member({ availability: wednesdays('10:00', '18:00') });
   const lesson = await facility.classType({ kind: 'private', name: 'PT', capacity: 1 });
   await facility.pass(member, await facility.passType([lesson]));
   await facility.session(await facility.classType(), { time: '11:00', instructorId: hana.id });
-  const elsewhere = await studio.facility();
-  const boxing = await elsewhere.classType();
-  const pass = await elsewhere.pass(
-    await elsewhere.member({ contact: member.contact }),
-    await elsewhere.passType([boxing]),
-  );
-  await elsewhere.booking(pass, await elsewhere.session(boxing, { time: '13:30' }));
+  const boxing = await facility.classType({ name: 'Boxing' });
+  const pass = await facility.pass(member, await facility.passType([boxing]));
+  await facility.booking(pass, await facility.session(boxing, { time: '13:30' }));
 
   const read = (from = '2026-09-15') =>
     owner.get(`${instructors}/${hana.id}/shared-times?memberId=${member.id}&from=${from}`);
