@@ -40,6 +40,14 @@ async function download(page, name: RegExp) {
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
+/** Keeps requests to an address waiting, until the function that it gives is called. */
+async function holdRequest(page, url: string) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()));
+  return release;
+}
+
 test('acceptance 10: base pay and twelve group classes make 1,240,000', async ({ app, page, studio }) => {
   const { button, press, choose } = controls(page);
   const { facility, teach } = await studioWithHana(studio, '2026-09');
@@ -95,7 +103,7 @@ test('acceptance 11: a refund leaves the locked month alone, and is a negative l
 });
 
 test('an operator closes a month on a laptop', async ({ app, page, studio }) => {
-  const { button, press, choose } = controls(page);
+  const { button, press, choose, text } = controls(page);
   const { facility, hana, sell } = await studioWithHana(studio, AUGUST, {
     withholdingKind: 'koreanFreelancer',
   });
@@ -160,13 +168,22 @@ test('an operator closes a month on a laptop', async ({ app, page, studio }) => 
     await expect(page.getByRole('alert')).toContainText('Other expenses: ₩900,000 → ₩910,000');
     await saveScreenshots(page, 'draft-changed');
     await press('Lock August 2026');
+    const letLockThrough = await holdRequest(page, '**/lock');
     await press('Lock for good');
+    await expect(text(/storing 1 statement, 12 classes and 1 payment\./)).toBeVisible();
+    await saveScreenshots(page, 'locking');
+    letLockThrough();
     await expect(page.getByRole('status')).toHaveText('August 2026 is locked');
   });
 
   await test.step('download', async () => {
     await press('Export month');
-    const workbook = await download(page, /^Excel workbook/);
+    const letExportThrough = await holdRequest(page, '**/export?format=xlsx');
+    const downloading = download(page, /^Excel workbook/);
+    await expect(text('Step 1 of 2: writing every line, class and payment…')).toBeVisible();
+    letExportThrough();
+    const workbook = await downloading;
+    await expect(text('Downloaded settlement-2026-08.xlsx')).toBeVisible();
     expect(workbook.name).toBe('settlement-2026-08.xlsx');
     expect((await readWorkbook(workbook.bytes)).Summary).toContainEqual(['Result', 890_000]);
     expect(readCsv((await download(page, /^CSV for payroll/)).bytes)).toMatchObject([{ Payable: 1_160_400 }]);
@@ -217,6 +234,11 @@ test('an instructor follows their own pay, and sees nothing else', async ({ app,
   await expectAccessible(page);
   await press(/₩300,001 more in net sales to be above ₩500,000/);
   await expect(page.getByRole('main')).toContainText(/Minji Kim.*₩200,000/);
+  await press(/^Back$/);
+  await press(/^Net sales ₩200,000/);
+  await expect(figure(page, 'Net sales')).toContainText('₩200,000');
+  await expect(page.getByRole('main')).toContainText(/Minji Kim.*₩200,000/);
+  await expect(page.getByRole('main')).not.toContainText('Someone Else');
   await press(/^Back$/);
 
   await press(/^August 2026 Locked/);

@@ -1,5 +1,6 @@
 export { apiUrl } from './address';
-export { api, dataOf, fetchFile, type DownloadedFile } from './client';
+export { api, dataOf } from './client';
+export { fetchFile, type DownloadedFile, type DownloadProgress } from './download';
 export { ApiError, hasCode, isOffline, messageOf } from './errors';
 export {
   useApiMutation,

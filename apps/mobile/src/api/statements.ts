@@ -1,13 +1,15 @@
 import type { Day, Month } from '@facility/domain/calendar';
 import { useMutation } from '@tanstack/react-query';
 import { useFacility } from '../session';
-import { api, fetchFile, type DownloadedFile } from './client';
+import { api } from './client';
+import { fetchFile, type DownloadedFile, type OnProgress } from './download';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
 import { queryClient } from './queryClient';
 import type { Body, ItemOf, Reply } from './types';
 
 const STATEMENT = '/facilities/{facilityId}/settlement/{month}/statements/{instructorId}';
 const FACTS = `${STATEMENT}/facts`;
+const NET_SALES = `${STATEMENT}/net-sales`;
 const LEFT_OUT = `${STATEMENT}/left-out`;
 const CHANGES = `${STATEMENT}/changes`;
 const HISTORY = `${STATEMENT}/history`;
@@ -41,6 +43,13 @@ export function useLineFacts(key: StatementKey, lineId: string): PagedQuery<Line
   const path = useStatementPath(key);
   return usePagedQuery(['lineFacts', path, lineId], (cursor) =>
     api.GET(FACTS, { params: { path, query: { lineId, cursor } } }),
+  );
+}
+
+export function useNetSales(key: StatementKey): PagedQuery<ItemOf<typeof NET_SALES>> {
+  const path = useStatementPath(key);
+  return usePagedQuery(['netSales', path], (cursor) =>
+    api.GET(NET_SALES, { params: { path, query: { cursor } } }),
   );
 }
 
@@ -103,8 +112,9 @@ export function useMarkPaid(month: Month): Write<PaidMarks> {
 export function useFetchExport(
   month: Month,
   instructorId?: string,
-): (format: ExportFormat) => Promise<DownloadedFile> {
+): (format: ExportFormat, onProgress: OnProgress) => Promise<DownloadedFile> {
   const { facilityId } = useFacility();
   const own = instructorId ? `/statements/${instructorId}` : '';
-  return (format) => fetchFile(`/facilities/${facilityId}/settlement/${month}${own}/export?format=${format}`);
+  return (format, onProgress) =>
+    fetchFile(`/facilities/${facilityId}/settlement/${month}${own}/export?format=${format}`, onProgress);
 }

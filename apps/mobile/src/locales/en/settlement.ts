@@ -24,7 +24,7 @@ export const settlement = {
   noInstructorsNext: 'Add an instructor with their pay, and their statement appears here.',
   addInstructor: 'Add instructor',
   classes_one: '{{count}} class',
-  classes_other: '{{count}} classes',
+  classes_other: '{{count, number}} classes',
   payableAmount: '{{amount}} payable',
   noRules: 'No pay rules',
   owes: 'Owes {{amount}}',
@@ -40,7 +40,7 @@ export const settlement = {
       earlierRefunds: 'Refunds of earlier sales',
     },
     payments_one: '{{count}} payment',
-    payments_other: '{{count}} payments',
+    payments_other: '{{count, number}} payments',
     refundTo: 'Refund to {{name}}',
     soldIn: 'sold in {{month}}',
     carriedOver: 'carried-over pass',
@@ -84,6 +84,11 @@ export const settlement = {
     history: 'History',
     historyBar: '{{month}}: {{total}}',
     choose: 'Statements appear here',
+  },
+  netSales: {
+    none: 'No sale is credited in this month',
+    noneNext:
+      'The desk chooses who is credited with a pass. A one-time ticket goes to its class’s instructor.',
   },
   threshold: {
     classes: {
@@ -180,9 +185,9 @@ export const settlement = {
     title: 'Review',
     nothing: 'Nothing looks wrong',
     found_one: '{{count}} thing to check',
-    found_other: '{{count}} things to check',
+    found_other: '{{count, number}} things to check',
     informs: 'Open one to put it right. None of them stops the lock.',
-    showAll: 'Show all {{count}}',
+    showAll: 'Show all {{count, number}}',
     allFixed: 'Nothing left to check here',
     marked_one: '{{count}} visit marked',
     marked_other: '{{count}} visits marked',
@@ -234,7 +239,11 @@ export const settlement = {
     warning:
       'Instructor pay of {{amount}} becomes final. The month’s classes, sales and expenses can then no longer be changed, and there is no unlock.',
     confirm: 'Lock for good',
-    working: 'Storing every statement with the classes and payments behind it…',
+    locking: 'Locking {{month}}…',
+    working_one:
+      'Checking that nothing has changed, then storing {{count}} statement, {{classes}} and {{payments}}.',
+    working_other:
+      'Checking that nothing has changed, then storing {{count}} statements, {{classes}} and {{payments}}.',
     done: '{{month}} is locked',
     changed: 'The draft changed, so nothing was locked',
     moved: '{{name}}: {{before}} → {{after}}',
@@ -245,13 +254,29 @@ export const settlement = {
     month: 'Export month',
     statement: 'Export statement',
     title: 'Export {{month}}',
-    preparing: 'Preparing the file…',
+    preparing: 'Preparing the file',
+    downloading: 'Step 2 of 2: downloading…',
+    received: '{{received}} KB so far',
+    receivedOf: '{{received}} of {{total}} KB',
+    done: 'Downloaded {{name}}',
     failed: 'The file could not be saved. Try again.',
     pdfHint: 'For a PDF, open an instructor’s statement.',
     formats: {
-      pdf: { name: 'PDF statement', about: 'Lines, payout, classes and sales, to print or send' },
-      xlsx: { name: 'Excel workbook', about: 'Every line, class and payment, on sheets of their own' },
-      csv: { name: 'CSV for payroll', about: 'Total, gross, each tax and payable, a row per instructor' },
+      pdf: {
+        name: 'PDF statement',
+        about: 'Lines, payout, classes and sales, to print or send',
+        making: 'Step 1 of 2: laying out the pages…',
+      },
+      xlsx: {
+        name: 'Excel workbook',
+        about: 'Every line, class and payment, on sheets of their own',
+        making: 'Step 1 of 2: writing every line, class and payment…',
+      },
+      csv: {
+        name: 'CSV for payroll',
+        about: 'Total, gross, each tax and payable, a row per instructor',
+        making: 'Step 1 of 2: writing the rows…',
+      },
     },
   },
 } as const;

@@ -8,6 +8,7 @@ import { SettlementScreen, StatementScreen } from './SettlementScreen';
 import { AdjustmentScreen } from './statement/AdjustmentScreen';
 import { ChangesScreen } from './statement/ChangesScreen';
 import { LeftOutScreen, LineScreen } from './statement/LineScreen';
+import { NetSalesScreen } from './statement/NetSalesScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -19,6 +20,7 @@ declare module '../../navigation/types' {
     Findings: { month: string; kind: string };
     Statement: { month: string; instructorId: string };
     StatementLine: { month: string; instructorId: string; lineId: string };
+    NetSales: { month: string; instructorId: string };
     LeftOut: { month: string; instructorId: string };
     StatementChanges: { month: string; instructorId: string };
     /** `corrects` is a locked month. */
@@ -45,6 +47,11 @@ export const settlementRoutes = {
   StatementLine: {
     path: 'settlement/:month/statements/:instructorId/lines/:lineId',
     component: LineScreen,
+    audience: 'staff',
+  },
+  NetSales: {
+    path: 'settlement/:month/statements/:instructorId/net-sales',
+    component: NetSalesScreen,
     audience: 'staff',
   },
   LeftOut: {

@@ -7,16 +7,15 @@ import type { Db } from '../../database/database';
 import type { Facility } from '../facilities/facility';
 import {
   lockedClasses,
-  lockedFacts,
   lockedPayments,
   lockedStatement,
   lockedSummary,
   readLockedMonth,
 } from '../settlement/lockedRecord';
+import { lockedNetSales } from '../settlement/readNetSales';
 import type {
   ClassOutcomeView,
   ExpenseView,
-  LineView,
   PaymentView,
   StatementView,
   TotalsView,
@@ -74,10 +73,7 @@ export async function monthContents(db: Db, facility: Facility, month: Month): P
   };
 }
 
-const countsPayments = (line: LineView): boolean =>
-  line.type === 'rule' ? ['salesPct', 'excessSales'].includes(line.rule.kind) : line.type !== 'adjustment';
-
-/** Only what the instructor can also open on screen: their classes, and the payments behind their lines. */
+/** Only what the instructor can also open on screen: their classes, their net sales, and refunds that reverse an adjustment. */
 export async function statementContents(
   db: Db,
   facility: Facility,
@@ -93,14 +89,9 @@ export async function statementContents(
     statements: [statement],
     classes: () => classesOf(db, facility, month, [statement]),
     async *payments() {
-      const payments = new Map<string, PaymentView>();
-      for (const { id } of statement.lines.filter(countsPayments)) {
-        for await (const facts of lockedFacts(db, facility, month, instructorId, id)) {
-          for (const fact of facts) {
-            if (fact.type === 'payment') payments.set(fact.payment.paymentId, fact.payment);
-          }
-        }
-      }
+      const credited = await lockedNetSales(db, facility, month, instructorId);
+      const reversing = statement.lines.flatMap((line) => (line.type === 'reversal' ? [line.refund] : []));
+      const payments = new Map([...credited, ...reversing].map((payment) => [payment.paymentId, payment]));
       yield [...payments.values()].sort((a, b) => a.day.localeCompare(b.day));
     },
   };

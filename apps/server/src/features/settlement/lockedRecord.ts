@@ -22,7 +22,6 @@ import { namesAtLock } from './repository/names';
 import type {
   ClassOutcomeView,
   ExpenseView,
-  FactView,
   LockView,
   Overview,
   PaymentView,
@@ -181,11 +180,3 @@ export const lockedPayments = (
   month: Month,
   group: IncomeGroup,
 ): AsyncGenerator<PaymentView[]> => pagesOf(db, facility, month, LISTS.income(group));
-
-export const lockedFacts = (
-  db: Db,
-  facility: Facility,
-  month: Month,
-  instructorId: string,
-  lineId: string,
-): AsyncGenerator<FactView[]> => pagesOf(db, facility, month, LISTS.facts(instructorId, lineId));

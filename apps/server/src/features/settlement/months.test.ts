@@ -46,7 +46,7 @@ test('the chart joins locked months and drafts', async () => {
 });
 
 test('the review names what to fix, and does not block the lock', async () => {
-  const { facility, owner, ana, mina, yoga, pass, passType, month } = await september();
+  const { studio, facility, owner, ana, mina, yoga, pass, passType, month } = await september();
   const orphan = await facility.session(yoga, { day: '2026-09-12' });
   const own = await facility.session(yoga, { day: '2026-09-13', instructorId: ana.id });
   await facility.booking(pass, own, { status: 'attended', markedBy: ana.userId });
@@ -64,6 +64,8 @@ test('the review names what to fix, and does not block the lock', async () => {
   ]);
   expect(await allPages(owner, `${month()}/review/items?kind=uncreditedSale`, 3)).toHaveLength(7);
   expect((await lock(facility, SEPTEMBER)).state).toBe('locked');
+  expect((await owner.get(`${month(OCTOBER)}/review`)).groups).toEqual([]);
+  studio.clock.set('2026-11-01T00:00:00Z');
   expect((await owner.get(`${month(OCTOBER)}/review`)).groups).toMatchObject([
     { kind: 'unusualTotal', items: [{ amount: 0, previousAmount: 60_000 }] },
   ]);

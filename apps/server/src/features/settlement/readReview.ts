@@ -3,6 +3,7 @@ import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import { REVIEW_KINDS, reviewMonth } from '@facility/domain/settlement/review';
 import type { Finding, ReviewKind } from '@facility/domain/settlement/review';
+import { monthAt } from '@facility/domain/zones';
 import { slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { openBooks } from './books';
@@ -31,7 +32,8 @@ async function review(view: Reading, month: Month): Promise<{ draft: Draft; find
   const findings = reviewMonth(draft.inputs, draft.statements, {
     selfMarked: await countSelfMarked(db, scopeOf(facility, month)),
     lastDays: new Map(books.instructors.map(({ id, lastDay }) => [id, lastDay])),
-    previousTotals: new Map(previousTotals),
+    // Part of a month is always far from a whole one.
+    previousTotals: new Map(month < monthAt(view.now, facility.timeZone) ? previousTotals : []),
   });
   return { draft, findings };
 }

@@ -10,6 +10,7 @@ import { reading } from './books';
 import type { Reading } from './books';
 import { markPaid } from './markPaid';
 import { previewRules } from './preview';
+import { readNetSales } from './readNetSales';
 import { readChanges, readFacts, readHistory, readLeftOut, readStatement } from './readStatement';
 import type { StatementKey } from './repository/entries';
 import {
@@ -17,6 +18,7 @@ import {
   factView,
   historyMonth,
   leftOutView,
+  paymentView,
   payRuleTerms,
   previewView,
   statementView,
@@ -52,6 +54,15 @@ export const statementRoutes = [
     query: z.object({ lineId, ...pageFields }),
     response: pageOf(factView),
     handle: (request) => readingOwn(request, (view, key) => readFacts(view, key, request.query)),
+  }),
+  route({
+    method: 'GET',
+    path: `${STATEMENT}/net-sales`,
+    access: 'payee',
+    summary: 'The refunds and sales credited to the instructor, which add up to their net sales',
+    query: z.object(pageFields),
+    response: pageOf(paymentView),
+    handle: (request) => readingOwn(request, (view, key) => readNetSales(view, key, request.query)),
   }),
   route({
     method: 'GET',

@@ -58,7 +58,7 @@ describe('a statement', () => {
     const { facility, ana, month, statement, commission } = await september();
     const ben = await facility.instructor({ lastDay: '2026-09-30' });
     await facility.payRule(ben, { kind: 'base', amount: 300, startsOn: '2026-09-01', endsOn: '2026-09-30' });
-    const parts = ['', `/facts?lineId=${commission.id}`, '/left-out', '/changes', '/history'];
+    const parts = ['', `/facts?lineId=${commission.id}`, '/net-sales', '/left-out', '/changes', '/history'];
     const totals = [
       '',
       '/chart',

@@ -2,9 +2,19 @@ import { formatMonth, type Month } from '@facility/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
-import { ApiError } from '../../../api';
+import { ApiError, type DownloadProgress } from '../../../api';
 import { useFetchExport, type ExportFormat } from '../../../api/statements';
-import { Banner, Button, Dialog, PanelRow, Stack, Text, type ButtonProps } from '../../../components';
+import {
+  Banner,
+  Button,
+  Dialog,
+  PanelRow,
+  Progress,
+  Stack,
+  Text,
+  type ButtonProps,
+} from '../../../components';
+import { formatCount } from '../../../locales';
 import { saveFile } from './saveFile';
 
 const FORMAT_ICONS = { pdf: 'file', xlsx: 'chart', csv: 'list' } as const;
@@ -15,21 +25,55 @@ interface ExportProps {
   payee?: { instructorId: string; instructorName: string };
 }
 
+/** How long the server needs is unknown, so only the download has a bar. */
+function ExportProgress({
+  format,
+  progress,
+}: {
+  format: ExportFormat;
+  progress?: DownloadProgress;
+}): ReactNode {
+  const { t } = useTranslation();
+  const inKb = (bytes: number): string => formatCount(Math.ceil(bytes / 1000));
+  const step = t(progress ? 'settlement.exports.downloading' : `settlement.exports.formats.${format}.making`);
+  return (
+    <Stack gap="xs">
+      <Text variant="small" aria-live="polite">
+        {step}
+      </Text>
+      {!!progress?.total && <Progress label={step} value={progress.received} max={progress.total} />}
+      {progress && (
+        <Text variant="small" color="muted">
+          {t(progress.total ? 'settlement.exports.receivedOf' : 'settlement.exports.received', {
+            received: inKb(progress.received),
+            total: inKb(progress.total),
+          })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
 function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const fetchExport = useFetchExport(month, payee?.instructorId);
   const [preparing, setPreparing] = useState<ExportFormat>();
-  const [failure, setFailure] = useState<string>();
+  const [progress, setProgress] = useState<DownloadProgress>();
+  const [outcome, setOutcome] = useState<{ tone: 'success' | 'danger'; message: string }>();
   const formats: ExportFormat[] = payee ? ['pdf', 'xlsx', 'csv'] : ['xlsx', 'csv'];
 
   // The dialog stays open: iOS cannot show the share sheet over one that is closing.
   async function download(format: ExportFormat): Promise<void> {
     setPreparing(format);
-    setFailure(undefined);
+    setProgress(undefined);
+    setOutcome(undefined);
     try {
-      await saveFile(await fetchExport(format));
+      const file = await fetchExport(format, setProgress);
+      await saveFile(file);
+      setOutcome({ tone: 'success', message: t('settlement.exports.done', { name: file.fileName }) });
     } catch (error) {
-      setFailure(error instanceof ApiError ? error.message : t('settlement.exports.failed'));
+      const message = error instanceof ApiError ? error.message : t('settlement.exports.failed');
+      setOutcome({ tone: 'danger', message });
     } finally {
       setPreparing(undefined);
     }
@@ -44,11 +88,7 @@ function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => 
             key={format}
             icon={FORMAT_ICONS[format]}
             label={t(`settlement.exports.formats.${format}.name`)}
-            detail={t(
-              format === preparing
-                ? 'settlement.exports.preparing'
-                : `settlement.exports.formats.${format}.about`,
-            )}
+            detail={t(`settlement.exports.formats.${format}.about`)}
             value={
               format === preparing && <ActivityIndicator aria-label={t('settlement.exports.preparing')} />
             }
@@ -57,7 +97,8 @@ function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => 
           />
         ))}
       </Stack>
-      {!!failure && <Banner tone="danger" message={failure} />}
+      {preparing && <ExportProgress format={preparing} progress={progress} />}
+      {outcome && <Banner {...outcome} />}
     </Dialog>
   );
 }

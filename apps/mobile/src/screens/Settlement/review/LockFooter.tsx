@@ -1,10 +1,10 @@
 import { formatMonth } from '@facility/domain/calendar';
-import { formatMoney } from '@facility/domain/money';
+import { formatMoney, sum } from '@facility/domain/money';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { hasCode, messageOf } from '../../../api';
 import { useLockMonth, type MonthOverview } from '../../../api/settlement';
-import { Banner, Button, confirm, Text, toast } from '../../../components';
+import { Banner, Button, confirm, Stack, toast } from '../../../components';
 import { useNav } from '../../../navigation';
 
 const MOST_MOVES_SHOWN = 4;
@@ -43,6 +43,25 @@ function DraftChanged({ seen, now }: { seen: MonthOverview; now: MonthOverview }
     t('settlement.lock.checkAgain'),
   ];
   return <Banner tone="danger" title={t('settlement.lock.changed')} message={lines.join('\n')} />;
+}
+
+/** The lock is one transaction, so it has a size to tell but no percentage. */
+function Locking({ overview: { month, instructors, incomeGroups } }: { overview: MonthOverview }): ReactNode {
+  return (
+    <Stack aria-live="polite">
+      <Banner
+        icon="lock"
+        title={t('settlement.lock.locking', { month: formatMonth(month) })}
+        message={t('settlement.lock.working', {
+          count: instructors.length,
+          classes: t('settlement.classes', { count: sum(instructors.map(({ heldClasses }) => heldClasses)) }),
+          payments: t('settlement.income.payments', {
+            count: sum(Object.values(incomeGroups).map(({ count }) => count)),
+          }),
+        })}
+      />
+    </Stack>
+  );
 }
 
 export function LockFooter({ overview }: { overview: MonthOverview }): ReactNode {
@@ -93,11 +112,7 @@ export function LockFooter({ overview }: { overview: MonthOverview }): ReactNode
           }
         />
       )}
-      {lock.isPending && (
-        <Text variant="small" color="muted" align="center" aria-live="polite">
-          {t('settlement.lock.working')}
-        </Text>
-      )}
+      {lock.isPending && <Locking overview={seen} />}
       <Button
         kind="main"
         icon="lock"

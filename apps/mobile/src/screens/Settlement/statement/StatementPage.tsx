@@ -6,6 +6,7 @@ import { useStatement, type Statement } from '../../../api/statements';
 import { Columns, Loaded, Page, Panel, Pill, SummaryCard } from '../../../components';
 import { usableData } from '../../../components/states';
 import { formatCount, joinFacts } from '../../../locales';
+import { useNav } from '../../../navigation';
 import { ExportButton } from '../export/ExportButton';
 import { useRunningMonth } from '../months';
 import { Figures, monthTitle, PinnedTotal, statePill } from '../parts';
@@ -16,13 +17,18 @@ import { PayoutSection } from './PayoutSection';
 
 function Headline({ statement, beside }: { statement: Statement; beside?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const nav = useNav();
   const running = useRunningMonth();
   const change = useChangeFromLastMonth(statement);
-  const { month, currency, heldClasses, netSales, state } = statement;
+  const { month, instructorId, currency, heldClasses, netSales, state } = statement;
   const total = { label: t('settlement.statement.total'), value: formatMoney(statement.total, currency) };
   const figures = [
     { label: t('settlement.statement.classesHeld'), value: formatCount(heldClasses) },
-    { label: t('settlement.statement.netSales'), value: formatMoney(netSales, currency) },
+    {
+      label: t('settlement.statement.netSales'),
+      value: formatMoney(netSales, currency),
+      onPress: () => nav.go('NetSales', { month, instructorId }),
+    },
   ];
   return beside ? (
     <Panel padded>

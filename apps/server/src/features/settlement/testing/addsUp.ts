@@ -14,9 +14,10 @@ export function expectToAddUp({ overview, statements, payments, expenses }) {
     expect(statement.payable + total(statement.taxes) + statement.carriedOut).toBe(
       statement.total + statement.carriedIn,
     );
-    expect(total(payments.filter(({ instructorId }) => instructorId === statement.instructorId))).toBe(
-      statement.netSales,
+    expect(statement.credited).toEqual(
+      payments.filter(({ instructorId }) => instructorId === statement.instructorId),
     );
+    expect(total(statement.credited)).toBe(statement.netSales);
     expect(statement.leftOut).toHaveLength(statement.leftOutClasses);
     for (const line of statement.lines) {
       expect(total(statement.facts[line.id], 'quantity'), line.rule?.kind).toBe(line.quantity);

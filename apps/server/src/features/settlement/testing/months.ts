@@ -43,6 +43,7 @@ export async function wholeMonth(facility: Place, month: string) {
     statements.push({
       ...figures(statement),
       facts,
+      credited: await allPages(owner, `${own}/net-sales`),
       leftOut: await allPages(owner, `${own}/left-out`),
       changes: await allPages(owner, `${own}/changes`),
     });
