@@ -149,6 +149,7 @@ export const settlement = {
     raise: 'Pay more',
     deduct: 'Pay less',
     amount: 'Amount',
+    amountHint: 'Before tax, and with no minus sign: “Pay less” takes it off.',
     reason: 'Reason',
     reasonHint: 'The instructor sees the reason and your name.',
     correctsMonth: 'Locked month that it corrects',

@@ -23,8 +23,8 @@ declare module '../../navigation/types' {
     NetSales: { month: string; instructorId: string };
     LeftOut: { month: string; instructorId: string };
     StatementChanges: { month: string; instructorId: string };
-    /** `corrects` is a locked month. */
-    Adjustment: { month: string; instructorId: string; corrects?: string };
+    /** `corrects` is a locked month. `clears` is a debt, in minor units, to start the amount from. */
+    Adjustment: { month: string; instructorId: string; corrects?: string; clears?: string };
   }
 }
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useInstructors, type ListedInstructor } from '../../api/staff';
 import { Avatar, ListPage, Row, Text } from '../../components';
 import { formatShortDay } from '../../locales';
-import { useNav } from '../../navigation';
+import { useNav, type ScreenProps } from '../../navigation';
 import { Managers } from './Managers';
 
 const RULES_SHOWN = 2;
 
-function InstructorRow({ instructor }: { instructor: ListedInstructor }): ReactNode {
+function InstructorRow({ instructor, month }: { instructor: ListedInstructor; month?: string }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { id, name, pay, lastDay, hasLeft, isYou } = instructor;
@@ -19,7 +19,7 @@ function InstructorRow({ instructor }: { instructor: ListedInstructor }): ReactN
       title={name}
       facts={[isYou && t('staff.you')]}
       pill={pay.length === 0 && !hasLeft ? { label: t('staff.noPay'), tone: 'warning' } : leaves}
-      onPress={() => nav.go('InstructorPay', { instructorId: id })}
+      onPress={() => nav.go('InstructorPay', { instructorId: id, month })}
     >
       {pay.slice(0, RULES_SHOWN).map((sentence, index) => (
         <Text key={index} variant="small" numberOfLines={2}>
@@ -35,7 +35,7 @@ function InstructorRow({ instructor }: { instructor: ListedInstructor }): ReactN
   );
 }
 
-export function StaffScreen(): ReactNode {
+export function StaffScreen({ month }: ScreenProps<'Staff'>): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const query = useInstructors();
@@ -48,9 +48,9 @@ export function StaffScreen(): ReactNode {
       query={{ data: leaversLast, error: query.error, refetch: query.refetch }}
       keyOf={(instructor) => instructor.id}
       sectionOf={(instructor) => t(instructor.hasLeft ? 'staff.former' : 'staff.instructors')}
-      renderItem={(instructor) => <InstructorRow instructor={instructor} />}
+      renderItem={(instructor) => <InstructorRow instructor={instructor} month={month} />}
       empty={{ icon: 'staff', title: t('staff.noInstructors'), message: t('staff.noInstructorsHint') }}
-      add={{ label: t('staff.addInstructor'), onPress: () => nav.go('InstructorForm') }}
+      add={{ label: t('staff.addInstructor'), onPress: () => nav.go('InstructorForm', { month }) }}
     >
       <Managers />
     </ListPage>

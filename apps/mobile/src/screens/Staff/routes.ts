@@ -9,7 +9,7 @@ import { StaffScreen } from './StaffScreen';
 // `month` is the month being viewed in Settlement: new rules start on its 1st, and are previewed against it.
 declare module '../../navigation/types' {
   interface ScreenParams {
-    Staff: undefined;
+    Staff: { month?: string } | undefined;
     InstructorForm: { instructorId?: string; month?: string; name?: string } | undefined;
     InstructorPay: { instructorId: string; month?: string };
     /** `change` or `correct` names a rule. With neither, a rule is added. */

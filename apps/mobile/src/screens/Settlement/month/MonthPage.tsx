@@ -125,7 +125,13 @@ export function MonthPage({ month, onMonth, toolbar, chosenId }: MonthPageProps)
     <Page
       title={t('settlement.title')}
       help={t('settlement.help')}
-      actions={<IconButton icon="staff" label={t('staff.title')} onPress={() => nav.go('Staff')} />}
+      actions={
+        <IconButton
+          icon="staff"
+          label={t('staff.title')}
+          onPress={() => nav.go('Staff', overview?.state === 'draft' ? { month } : undefined)}
+        />
+      }
       toolbar={toolbar}
       footer={overview && <MonthFooter overview={overview} />}
     >

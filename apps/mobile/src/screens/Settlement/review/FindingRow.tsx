@@ -50,7 +50,11 @@ export function FindingRow({ finding, month }: { finding: Finding; month: Month 
           t('settlement.review.before', { amount: formatMoney(previousAmount, currency) }),
       ]}
       value={lostBonus ? undefined : <Money amount={amount} currency={currency} />}
-      onPress={() => nav.go(kind === 'leaverDebt' ? 'Adjustment' : 'Statement', key)}
+      onPress={() =>
+        kind === 'leaverDebt'
+          ? nav.go('Adjustment', { ...key, clears: String(-amount) })
+          : nav.go('Statement', key)
+      }
     />
   );
 }

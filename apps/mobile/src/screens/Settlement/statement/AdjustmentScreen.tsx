@@ -93,7 +93,12 @@ function SaleFields({ form }: { form: Form<Values> }): ReactNode {
   );
 }
 
-export function AdjustmentScreen({ month, instructorId, corrects }: ScreenProps<'Adjustment'>): ReactNode {
+export function AdjustmentScreen({
+  month,
+  instructorId,
+  corrects,
+  clears = '',
+}: ScreenProps<'Adjustment'>): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { currency, lockedThrough } = useFacility();
@@ -105,7 +110,7 @@ export function AdjustmentScreen({ month, instructorId, corrects }: ScreenProps<
   const form = useForm<Values>({
     defaults: {
       sign: 1,
-      amount: null,
+      amount: /^\d{1,12}$/.test(clears) ? Number(clears) : null,
       reason: '',
       correctsMonth: lockedMonths.find((locked) => locked === corrects) ?? null,
       saleId: null,
@@ -131,6 +136,7 @@ export function AdjustmentScreen({ month, instructorId, corrects }: ScreenProps<
         form={form}
         name="amount"
         label={t('settlement.adjustment.amount')}
+        hint={t('settlement.adjustment.amountHint')}
         currency={currency}
         min={1}
       />
@@ -139,6 +145,7 @@ export function AdjustmentScreen({ month, instructorId, corrects }: ScreenProps<
         name="reason"
         label={t('settlement.adjustment.reason')}
         hint={t('settlement.adjustment.reasonHint')}
+        maxLength={300}
       />
       {lockedMonths.length > 0 && (
         <SelectField

@@ -141,8 +141,9 @@ function AdjustmentPage(props: LineProps<Extract<StatementLine, { type: 'adjustm
 
 export function LineScreen({ month, instructorId, lineId }: ScreenProps<'StatementLine'>): ReactNode {
   const { t } = useTranslation();
-  const query = useStatement({ month, instructorId });
-  const subtitle = useStatementCaption({ month: useMonthParam(month), instructorId });
+  const key = { month: useMonthParam(month), instructorId };
+  const query = useStatement(key);
+  const subtitle = useStatementCaption(key);
   const statement = usableData(query);
   const line = statement?.lines.find(({ id }) => id === lineId);
   if (!statement || !line) {
