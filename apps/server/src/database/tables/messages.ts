@@ -22,6 +22,8 @@ export interface MessageTables {
     name: string;
     status: 'open' | 'answered';
     updatedAt: Instant;
+    /** The person has not yet seen the facility's last reply. */
+    replyUnread: Flag;
   };
   inquiryMessages: { id: string; inquiryId: string; fromStaff: Flag; body: string; sentAt: Instant };
   /** Tells a member what the facility did to their booking. */

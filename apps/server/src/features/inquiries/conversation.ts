@@ -9,14 +9,14 @@ import { getUser } from '../account/repository';
 import type { StaffActor, UserActor } from '../auth/access';
 import { countAttempt } from '../auth/attempts';
 import { assertNotClosed, getFacility } from '../facilities/facility';
-import { findInquiry, insertMessage, saveInquiry } from './repository';
+import { clearReplyUnread, findInquiry, insertMessage, listMessages, saveInquiry } from './repository';
 import type { Inquiry } from './repository';
 
 const MESSAGES_PER_PERSON = { name: 'inquiry', allowed: 30, windowMs: HOUR };
 
-async function append(tx: Tx, inquiry: Inquiry, body: string): Promise<{ id: string }> {
-  await saveInquiry(tx, inquiry);
+async function append(tx: Tx, inquiry: Omit<Inquiry, 'replyUnread'>, body: string): Promise<{ id: string }> {
   const fromStaff = inquiry.status === 'answered' ? 1 : 0;
+  await saveInquiry(tx, { ...inquiry, replyUnread: fromStaff });
   await insertMessage(tx, { id: newId(), inquiryId: inquiry.id, fromStaff, body, sentAt: inquiry.updatedAt });
   return { id: inquiry.id };
 }
@@ -53,5 +53,20 @@ export function answerInquiry(
       found(await findInquiry(tx, { id: inquiryId, facilityId: facility.id }), 'inquiry');
     await takeLocks(tx, { people: [(await read()).userId] });
     return append(tx, { ...(await read()), status: 'answered', updatedAt: clock.now() }, body);
+  });
+}
+
+/** A reply that came after the message which the person saw stays unread. */
+export function markThreadRead(
+  { database }: Context,
+  { userId }: Pick<UserActor, 'userId'>,
+  { facilityId, throughId }: { facilityId: string; throughId: string },
+): Promise<void> {
+  return database.write(async (tx) => {
+    await takeLocks(tx, { people: [userId] });
+    const thread = await findInquiry(tx, { facilityId, userId });
+    if (!thread) return;
+    const [newest] = await listMessages(tx, thread.id, undefined, 1);
+    if (newest?.id === throughId) await clearReplyUnread(tx, thread.id);
   });
 }

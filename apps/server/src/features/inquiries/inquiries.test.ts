@@ -35,6 +35,24 @@ test('a thread is open until answered, and opens again when the person writes ba
   ]);
 });
 
+test('a reply is unread until the person has seen the newest one', async () => {
+  const { studio, facility, asker, own } = await setUp();
+  const { id } = await asker.post(own, { body: 'Is there parking?' });
+  const isUnread = async () => (await asker.get('/me/inquiries')).items[0].replyUnread;
+  async function reply(body: string) {
+    await facility.owner.post(`${facility.path}/inquiries/${id}/messages`, { body });
+    return { throughId: (await asker.get(own)).items[0].id };
+  }
+  expect(await isUnread()).toBe(false);
+
+  const [first, second] = [await reply('Yes.'), await reply('Two hours free.')];
+  await asker.post(`${own}/read`, first);
+  await (await studio.person()).post(`${own}/read`, second);
+  expect(await isUnread()).toBe(true);
+  await asker.post(`${own}/read`, second);
+  expect(await isUnread()).toBe(false);
+});
+
 test('two first messages at once make one thread', async () => {
   const { asker, threads, own } = await setUp();
   await Promise.all([asker.post(own, { body: 'Hello' }), asker.post(own, { body: 'Hello?' })]);

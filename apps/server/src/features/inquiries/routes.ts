@@ -2,11 +2,11 @@ import { MAX_INQUIRY_LENGTH } from '@facility/domain/messageLimits';
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
-import { id, instant, iso, line, text } from '../../http/fields';
+import { done, DONE, id, instant, iso, line, text } from '../../http/fields';
 import { pageFields, pageOf, readCursor, toPage } from '../../http/paging';
 import type { PageRequest } from '../../http/paging';
 import { route } from '../../http/route';
-import { answerInquiry, inquire } from './conversation';
+import { answerInquiry, inquire, markThreadRead } from './conversation';
 import { findInquiry, listInquiries, listMessages } from './repository';
 import type { InquiryFilter } from './repository';
 
@@ -20,6 +20,7 @@ const threadPage = pageOf(
     facilityName: z.string(),
     name: z.string(),
     status,
+    replyUnread: z.boolean(),
     lastMessage: z.string(),
     updatedAt: instant,
   }),
@@ -35,6 +36,7 @@ async function readThreads(
   return {
     items: items.map((row) => ({
       ...row,
+      replyUnread: row.replyUnread === 1,
       lastMessage: row.lastMessage ?? '',
       updatedAt: iso(row.updatedAt),
     })),
@@ -83,6 +85,18 @@ export const inquiryRoutes = [
     response: z.object({ id }),
     status: 201,
     handle: ({ context, actor, params, body }) => inquire(context, actor, { ...params, ...body }),
+  }),
+  route({
+    method: 'POST',
+    path: '/me/inquiries/:facilityId/read',
+    access: 'signedIn',
+    summary: 'Mark the facility’s replies as read, naming the newest message that was seen',
+    body: z.object({ throughId: id }),
+    response: done,
+    handle: async ({ context, actor, params, body }) => {
+      await markThreadRead(context, actor, { ...params, ...body });
+      return DONE;
+    },
   }),
   route({
     method: 'GET',

@@ -32,7 +32,8 @@ export const messages: Statement[] = [
     "userId" text not null references users (id),
     name text not null,
     status text not null,
-    "updatedAt" bigint not null
+    "updatedAt" bigint not null,
+    "replyUnread" integer not null default 0
   )`,
   `create index inquiries_by_facility on inquiries ("facilityId", status, "updatedAt")`,
   `create index inquiries_by_user on inquiries ("userId")`,
