@@ -7,7 +7,8 @@ import { MonthReviewScreen } from './review/MonthReviewScreen';
 import { SettlementScreen, StatementScreen } from './SettlementScreen';
 import { AdjustmentScreen } from './statement/AdjustmentScreen';
 import { ChangesScreen } from './statement/ChangesScreen';
-import { LeftOutScreen, LineScreen } from './statement/LineScreen';
+import { LeftOutScreen } from './statement/LeftOutScreen';
+import { LineScreen } from './statement/LineScreen';
 import { NetSalesScreen } from './statement/NetSalesScreen';
 
 declare module '../../navigation/types' {

@@ -4,7 +4,7 @@ import { LEFT_OUT_WORDS } from '@facility/domain/settlement/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Finding } from '../../../api/settlement';
-import { Avatar, Money, Row } from '../../../components';
+import { Money, Row } from '../../../components';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { ClassRow, PaymentRow } from '../rows';
@@ -42,7 +42,6 @@ export function FindingRow({ finding, month }: { finding: Finding; month: Month 
   const lostBonus = kind === 'bonusLostToRefund';
   return (
     <Row
-      leading={<Avatar name={name} />}
       title={name}
       facts={[
         lostBonus && t('settlement.review.refunded', { amount: formatMoney(amount, currency) }),

@@ -127,6 +127,7 @@ export function AdjustmentScreen({
         form={form}
         name="sign"
         label={t('settlement.adjustment.direction')}
+        hint={t('settlement.adjustment.directionHint')}
         options={[
           { value: 1, label: t('settlement.adjustment.raise') },
           { value: -1, label: t('settlement.adjustment.deduct') },
@@ -136,7 +137,6 @@ export function AdjustmentScreen({
         form={form}
         name="amount"
         label={t('settlement.adjustment.amount')}
-        hint={t('settlement.adjustment.amountHint')}
         currency={currency}
         min={1}
       />

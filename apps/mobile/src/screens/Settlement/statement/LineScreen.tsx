@@ -1,15 +1,13 @@
 import { formatMoney } from '@facility/domain/money';
 import { countsClasses } from '@facility/domain/settlement/payRule';
-import { LEFT_OUT_WORDS, lineWords } from '@facility/domain/settlement/wording';
+import { lineWords } from '@facility/domain/settlement/wording';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  useLeftOutClasses,
   useLineFacts,
   useRemoveAdjustment,
   useStatement,
   type Statement,
-  type StatementKey,
   type StatementLine,
 } from '../../../api/statements';
 import {
@@ -27,34 +25,15 @@ import {
 import { usableData } from '../../../components/states';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useIsOperator, useMonthParam } from '../months';
-import { ClassRow } from '../rows';
 import { FactRow, keyOfFact } from './FactRow';
+import { LeftOutPage, type Frame } from './LeftOutScreen';
 import { LineSummary } from './LineSummary';
 import { useStatementCaption } from './useStatementCaption';
-
-interface Frame {
-  title: string;
-  subtitle: string;
-  top?: ReactNode;
-}
 
 interface LineProps<Line = StatementLine> {
   statement: Statement;
   line: Line;
   frame: Frame;
-}
-
-function LeftOutPage({ of, lineId, frame }: { of: StatementKey; lineId?: string; frame: Frame }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ListPage
-      {...frame}
-      query={useLeftOutClasses(of, lineId)}
-      keyOf={({ sessionId }) => sessionId}
-      renderItem={(session) => <ClassRow session={session} remark={LEFT_OUT_WORDS[session.reason]} />}
-      empty={{ icon: 'checkCircle', tone: 'success', title: t('settlement.leftOut.none') }}
-    />
-  );
 }
 
 function FactsPage({ statement, line, frame }: LineProps): ReactNode {
@@ -165,15 +144,4 @@ export function LineScreen({ month, instructorId, lineId }: ScreenProps<'Stateme
   if (line.type === 'adjustment') return <AdjustmentPage {...{ statement, line, frame }} />;
   const Body = line.type === 'rule' && countsClasses(line.rule.kind) ? ClassLinePage : FactsPage;
   return <Body {...{ statement, line, frame }} />;
-}
-
-export function LeftOutScreen(params: ScreenProps<'LeftOut'>): ReactNode {
-  const { t } = useTranslation();
-  const key = { ...params, month: useMonthParam(params.month) };
-  return (
-    <LeftOutPage
-      of={key}
-      frame={{ title: t('settlement.leftOut.row'), subtitle: useStatementCaption(key) }}
-    />
-  );
 }
