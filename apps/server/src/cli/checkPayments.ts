@@ -5,7 +5,7 @@ import { StartupError } from '../startupError';
 import type { Environment } from './environment';
 
 export async function checkPayments(
-  { PAYMENT_MODULE }: Environment,
+  { PAYMENT_MODULE, PAYMENT_TIMEOUT_MS }: Environment,
   typedAmount: string,
   typedCurrency: string,
 ): Promise<string> {
@@ -13,11 +13,14 @@ export async function checkPayments(
   const currency = CURRENCIES.find((code) => code === typedCurrency.toUpperCase());
   if (!PAYMENT_MODULE) throw new StartupError('Set PAYMENT_MODULE to the file to check.');
   if (!/^\d+$/.test(typedAmount) || amount < 2 || amount > MAX_AMOUNT) {
-    throw new StartupError('The amount must be a whole number of minor units, 2 or more.');
+    throw new StartupError('Give the amount in minor units, as digits alone, such as 1000. The least is 2.');
   }
   if (!currency) throw new StartupError(`The currency must be one of ${CURRENCIES.join(', ')}.`);
 
-  const clauses = await checkPaymentContract(await loadPaymentModule(PAYMENT_MODULE), amount, currency);
+  const service = await loadPaymentModule(PAYMENT_MODULE, { timeoutMs: PAYMENT_TIMEOUT_MS });
+  const clauses = await checkPaymentContract(service, amount, currency).catch(({ message }: Error) => {
+    throw new StartupError(message);
+  });
   for (const { promise, kept } of clauses) console.log(`${kept ? 'ok    ' : 'FAILED'}  ${promise}`);
   if (clauses.some(({ kept }) => !kept)) throw new StartupError('The module breaks the contract.');
   return 'The module keeps the contract.';

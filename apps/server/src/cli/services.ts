@@ -3,11 +3,15 @@ import { systemClock } from '../services/clock';
 import { standInSender } from '../services/codeSender';
 import { LocalPayments } from '../services/localPayments';
 import { loadPaymentModule } from '../services/paymentModule';
+import type { ModuleOptions } from '../services/paymentModule';
 import { StartupError } from '../startupError';
 import type { Environment } from './environment';
 
 /** Local mode gets the stand-ins, and live mode never does. */
-export async function servicesFor(environment: Environment): Promise<Omit<Services, 'database'>> {
+export async function servicesFor(
+  environment: Environment,
+  onTrouble?: ModuleOptions['onTrouble'],
+): Promise<Omit<Services, 'database'>> {
   const { PUBLIC_URL, SMTP_URL, SMS_GATEWAY_URL, PAYMENT_MODULE } = environment;
   const common = { clock: systemClock, paymentTimeoutMs: environment.PAYMENT_TIMEOUT_MS };
   if (!PUBLIC_URL) {
@@ -36,6 +40,8 @@ export async function servicesFor(environment: Environment): Promise<Omit<Servic
       mail: SMTP_URL ? { url: SMTP_URL, from } : undefined,
       sms: SMS_GATEWAY_URL ? { url: SMS_GATEWAY_URL, token: environment.SMS_GATEWAY_TOKEN } : undefined,
     }),
-    payments: PAYMENT_MODULE ? await loadPaymentModule(PAYMENT_MODULE) : null,
+    payments: PAYMENT_MODULE
+      ? await loadPaymentModule(PAYMENT_MODULE, { timeoutMs: common.paymentTimeoutMs, onTrouble })
+      : null,
   };
 }

@@ -10,7 +10,7 @@ export interface Clause {
 const isPaid = (result: PaymentResult | null): boolean =>
   result?.status === 'paid' && Boolean(result.providerRef);
 const isSame = (first: PaymentResult, again: PaymentResult | null): boolean =>
-  again?.status === first.status && again.providerRef === first.providerRef;
+  isPaid(again) && again?.providerRef === first.providerRef;
 
 /** Makes one purchase and refunds all of it, checking each thing that checkout and refunds rely on. */
 export async function checkPaymentContract(

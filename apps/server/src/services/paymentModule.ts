@@ -1,12 +1,59 @@
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { z } from 'zod';
 import { StartupError } from '../startupError';
-import type { PaymentService } from './paymentService';
+import { outcomeWithin, UNKNOWN_OUTCOME } from './paymentService';
+import type { PaymentResult, PaymentService } from './paymentService';
 
 const METHODS = ['purchase', 'refund', 'lookup'] as const;
 
+const result = z.object({
+  status: z.enum(['paid', 'failed', 'pending']),
+  providerRef: z
+    .unknown()
+    .optional()
+    .transform((given) => String(given ?? '')),
+});
+
+export interface ModuleOptions {
+  timeoutMs: number;
+  /** Told why a call gave no usable answer, which the buyer is never shown. */
+  onTrouble?: (sentence: string) => void;
+}
+
+/** An answer outside the contract may hide money that moved, so it throws, and counts as an unknown outcome. */
+function guarded(service: PaymentService, { timeoutMs, onTrouble }: ModuleOptions): PaymentService {
+  async function ask<Answer>(
+    method: (typeof METHODS)[number],
+    shape: z.ZodType<Answer>,
+    call: () => Promise<unknown>,
+  ): Promise<Answer | PaymentResult> {
+    let trouble = `gave no answer within ${timeoutMs} ms`;
+    const outcome = await outcomeWithin(timeoutMs, async () => {
+      try {
+        const answer = shape.safeParse(await call());
+        if (answer.success) return answer.data;
+        trouble = 'answered with no status of paid, failed or pending';
+      } catch (error) {
+        trouble = `threw “${String(error)}”`;
+      }
+      return UNKNOWN_OUTCOME;
+    });
+    if (outcome !== UNKNOWN_OUTCOME) return outcome;
+    const sentence = `PAYMENT_MODULE’s ${method} ${trouble}.`;
+    onTrouble?.(sentence);
+    throw new Error(sentence);
+  }
+
+  return {
+    purchase: (...given) => ask('purchase', result, () => service.purchase(...given)),
+    refund: (...given) => ask('refund', result, () => service.refund(...given)),
+    lookup: (reference) => ask('lookup', result.nullable(), () => service.lookup(reference)),
+  };
+}
+
 /** Loads the operator's own `PaymentService`: the default export of a JavaScript file. */
-export async function loadPaymentModule(file: string): Promise<PaymentService> {
+export async function loadPaymentModule(file: string, options: ModuleOptions): Promise<PaymentService> {
   const loaded = (await import(pathToFileURL(resolve(file)).href).catch((error: Error) => {
     throw new StartupError(`PAYMENT_MODULE could not be loaded: ${error.message}`);
   })) as { default?: Partial<PaymentService> };
@@ -14,5 +61,5 @@ export async function loadPaymentModule(file: string): Promise<PaymentService> {
   if (missing.length > 0) {
     throw new StartupError(`PAYMENT_MODULE’s default export has no function named ${missing.join(' or ')}.`);
   }
-  return loaded.default as PaymentService;
+  return guarded(loaded.default as PaymentService, options);
 }

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
 import { fromBasisPoints } from '@facility/domain/money';
 import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
@@ -113,25 +113,4 @@ export async function findTicketBookingId(
     .limit(1)
     .executeTakeFirst();
   return booking?.id ?? null;
-}
-
-export const listPurchasesDue = (db: Db, now: Instant): Promise<Row<'payments'>[]> =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('recheckAt', '<=', now)
-    .where('type', '=', 'purchase')
-    .orderBy('recheckAt')
-    .limit(20)
-    .execute();
-
-/** True for the one process that gets to ask the payment service this time round. */
-export async function claimRecheck(tx: Tx, paymentId: string, now: Instant, next: Instant): Promise<boolean> {
-  const { numUpdatedRows } = await tx
-    .updateTable('payments')
-    .set({ recheckAt: next })
-    .where('id', '=', paymentId)
-    .where('recheckAt', '<=', now)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows === 1n;
 }

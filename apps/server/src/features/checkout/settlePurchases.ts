@@ -3,10 +3,11 @@ import type { Context } from '../../context';
 import type { RowChanges } from '../../database/tables';
 import { outcomeWithin } from '../../services/paymentService';
 import type { PaymentService } from '../../services/paymentService';
+import { claimRecheck } from '../rechecks/repository';
+import { settleDue } from '../rechecks/settleDue';
 import { getPayment, updatePayment } from '../sales/paymentRepository';
 import type { Payment } from '../sales/paymentRepository';
 import { releaseHold } from './closeHold';
-import { claimRecheck, listPurchasesDue } from './repository';
 
 export const FIRST_RECHECK_MS = 5000;
 
@@ -64,9 +65,5 @@ export async function settlePurchase(context: Context, { id, createdAt }: Paymen
 }
 
 /** Safe to run at any time, from any number of processes. */
-export async function settlePurchasesInDoubt(context: Context): Promise<void> {
-  const due = await listPurchasesDue(context.database.db, context.clock.now());
-  const results = await Promise.allSettled(due.map((payment) => settlePurchase(context, payment)));
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
-}
+export const settlePurchasesInDoubt = (context: Context): Promise<void> =>
+  settleDue(context, 'purchase', settlePurchase);

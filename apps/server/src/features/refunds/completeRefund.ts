@@ -3,10 +3,12 @@ import type { Context } from '../../context';
 import { outcomeWithin } from '../../services/paymentService';
 import type { PaymentResult, PaymentService } from '../../services/paymentService';
 import { lockPass } from '../passes/lockPass';
+import { claimRecheck } from '../rechecks/repository';
+import { settleDue } from '../rechecks/settleDue';
 import { getPayment, updatePayment } from '../sales/paymentRepository';
 import type { Payment } from '../sales/paymentRepository';
 import { applyRefund } from './applyRefund';
-import { claimRefundsInDoubt, countRefund, listRefundParts } from './repository';
+import { countRefund, listRefundParts } from './repository';
 import { RECHECK_AFTER_MS } from './reserveRefund';
 
 export type RefundOutcome = PaymentResult['status'];
@@ -69,14 +71,16 @@ export async function completeRefundOrRefuse(
   );
 }
 
-/** Asks again about every refund whose outcome is still unknown. Safe to run in several processes at once. */
-export async function settleRefundsInDoubt(context: Context): Promise<void> {
+async function settleRefund(context: Context, refund: Payment): Promise<void> {
   const { database, clock, payments, paymentTimeoutMs } = context;
-  if (!payments) return;
   const now = clock.now();
-  for (const refund of await claimRefundsInDoubt(database.db, now, now + RECHECK_AFTER_MS)) {
-    const ask = async (): Promise<PaymentResult> =>
-      (await payments.lookup(refund.id)) ?? send(payments, refund);
-    await record(context, refund, await outcomeWithin(paymentTimeoutMs, ask));
-  }
+  if (!payments || !(await database.write((tx) => claimRecheck(tx, refund.id, now, now + RECHECK_AFTER_MS))))
+    return;
+  const ask = async (): Promise<PaymentResult> =>
+    (await payments.lookup(refund.id)) ?? send(payments, refund);
+  await record(context, refund, await outcomeWithin(paymentTimeoutMs, ask));
 }
+
+/** Asks again about refunds whose outcome is still unknown. Safe to run in several processes at once. */
+export const settleRefundsInDoubt = (context: Context): Promise<void> =>
+  settleDue(context, 'refund', settleRefund);

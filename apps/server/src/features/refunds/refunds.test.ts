@@ -170,3 +170,22 @@ describe('a refund through the payment service', () => {
     expect([payments.taken, (await figures()).income]).toEqual([80_000, 80_000]);
   });
 });
+
+it('asks about refunds in doubt side by side, so a silent service holds up none behind the first', async () => {
+  const { payments, clock, context, buyInApp, refund } = await deskForTest();
+  const passes = [await buyInApp(), await buyInApp()];
+  payments.outcome = 'timeout';
+  await Promise.all(passes.map(({ membershipId }) => refund(membershipId, 1000)));
+
+  // It answers nobody until it has been asked about both.
+  const waiting = [];
+  payments.lookup = (providerRef) =>
+    new Promise((resolve) => {
+      if (waiting.push(() => resolve({ providerRef, status: 'paid' })) === 2)
+        waiting.forEach((answer) => answer());
+    });
+  clock.advance(MINUTE);
+  await settleRefundsInDoubt(context);
+  const refunds = context.database.db.selectFrom('payments').select('status').where('type', '=', 'refund');
+  expect(await refunds.execute()).toEqual([{ status: 'paid' }, { status: 'paid' }]);
+});

@@ -1,4 +1,3 @@
-import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { NewRow } from '../../database/tables';
 import type { Payment } from '../sales/paymentRepository';
@@ -33,14 +32,4 @@ export const listRefundParts = (db: Db, first: Payment): Promise<Payment[]> =>
     .selectAll()
     .where('memberId', '=', first.memberId)
     .where((eb) => eb.or([eb('id', '=', first.id), eb('partOf', '=', first.id)]))
-    .execute();
-
-/** Moves their next check on, so that of several processes one asks. */
-export const claimRefundsInDoubt = (db: Db, now: Instant, recheckAt: Instant): Promise<Payment[]> =>
-  db
-    .updateTable('payments')
-    .set({ recheckAt })
-    .where('recheckAt', '<=', now)
-    .where('type', '=', 'refund')
-    .returningAll()
     .execute();
