@@ -1,6 +1,9 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import manifest from '../../../package.json' with { type: 'json' };
+
+export const VERSION: string = manifest.version;
 
 const thisFile = fileURLToPath(import.meta.url);
 const here = dirname(thisFile);

@@ -1,4 +1,4 @@
-import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { installSample } from '../sample/install';
@@ -55,9 +55,34 @@ test('a missing, foreign or empty file is refused, and the target can still be r
   const environment = readEnvironment(await storageForTest());
   const file = join(folderForTest(), 'notes.txt');
   await expect(restore(environment, file)).rejects.toThrow('There is no database at');
+  await expect(restore(environment, folderForTest())).rejects.toThrow('is a folder');
   writeFileSync(file, 'Not a database, but long enough to be read as one.'.repeat(10));
   await expect(restore(environment, file)).rejects.toThrow('file is not a database');
   writeFileSync(file, '');
   await expect(restore(environment, file)).rejects.toThrow('not a Facility Booking database');
   expect((await (await serve(environment)).nobody.get('/health')).status).toBe('ok');
+});
+
+test('a damaged backup is refused whole', async () => {
+  const original = readEnvironment({ DATA_DIR: folderForTest() });
+  await (await serve(original)).facility();
+  const file = join(folderForTest(), 'backup.sqlite');
+  await backup(original, file);
+  const bytes = readFileSync(file);
+  const PAGE = 4096;
+  const page = Math.floor(bytes.indexOf('Test Studio') / PAGE) * PAGE;
+  writeFileSync(file, bytes.fill(0, page, page + PAGE));
+
+  const target = readEnvironment(await storageForTest());
+  await expect(restore(target, file)).rejects.toThrow(
+    'Nothing was copied: database disk image is malformed.',
+  );
+  expect(await (await serve(target)).db.selectFrom('users').select('id').execute()).toEqual([]);
+});
+
+test('a database is not moved from under its server, whose later writes would be lost', async () => {
+  const DATA_DIR = folderForTest();
+  await serve(readEnvironment({ DATA_DIR }));
+  const DATABASE_URL = 'postgres:///never-called?host=' + DATA_DIR;
+  await expect(copyToPostgres(readEnvironment({ DATA_DIR, DATABASE_URL }))).rejects.toThrow('still using');
 });

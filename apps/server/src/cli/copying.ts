@@ -1,10 +1,11 @@
 // Backup, restore and the move to PostgreSQL are one copy between different places.
-import { sql } from 'kysely';
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { copyDatabase } from '../database/copy';
 import type { Progress } from '../database/copy';
 import type { Database, DatabaseAddress } from '../database/database';
+import { assertNoServerRunning } from '../database/soleUse';
+import { makeSingleFile } from '../database/sqliteFile';
 import { StartupError } from '../startupError';
 import { databaseAddressOf, sqliteFileOf } from './environment';
 import type { Environment } from './environment';
@@ -19,18 +20,24 @@ function printProgress(): Progress {
   };
 }
 
-function copy(
-  from: DatabaseAddress,
-  to: DatabaseAddress,
-  finish?: (target: Database) => Promise<unknown>,
-): Promise<string> {
-  return withDatabase(from, {}, (source) =>
-    withDatabase(to, { create: true }, async (target) => {
-      const rows = await copyDatabase(source, target, printProgress());
-      await finish?.(target);
+interface Steps {
+  before?: (source: Database) => Promise<void>;
+  after?: (target: Database) => Promise<void>;
+}
+
+function copy(from: DatabaseAddress, to: DatabaseAddress, { before, after }: Steps = {}): Promise<string> {
+  return withDatabase(from, {}, async (source) => {
+    await before?.(source);
+    return withDatabase(to, { create: true }, async (target) => {
+      const rows = await copyDatabase(source, target, printProgress()).catch((error: Error) => {
+        throw error instanceof StartupError
+          ? error
+          : new StartupError(`Nothing was copied: ${error.message}.`);
+      });
+      await after?.(target);
       return `${rows.toLocaleString('en')} rows`;
-    }),
-  );
+    });
+  });
 }
 
 /** A backup is a SQLite file, whichever database it came from. It takes its name only once it is whole. */
@@ -39,14 +46,15 @@ export async function backup(environment: Environment, name: string): Promise<st
   if (existsSync(file)) throw new StartupError(`${file} already exists. Name a new file.`);
   const partial = `${file}.${process.pid}.partial`;
   try {
-    // Out of WAL mode it is one file, which opens on read-only storage too.
-    const rows = await copy(databaseAddressOf(environment), { engine: 'sqlite', file: partial }, ({ db }) =>
-      sql`pragma journal_mode = delete`.execute(db),
+    const rows = await copy(
+      databaseAddressOf(environment),
+      { engine: 'sqlite', file: partial },
+      { after: makeSingleFile },
     );
     renameSync(partial, file);
     return `Backed up ${rows} to ${file}.`;
   } finally {
-    rmSync(partial, { force: true });
+    if (existsSync(partial)) rmSync(partial);
   }
 }
 
@@ -64,6 +72,7 @@ export async function copyToPostgres(environment: Environment): Promise<string> 
   const rows = await copy(
     { engine: 'sqlite', file: sqliteFileOf(environment) },
     databaseAddressOf(environment),
+    { before: assertNoServerRunning },
   );
   return `Copied ${rows}. Start the server with the same DATABASE_URL.`;
 }

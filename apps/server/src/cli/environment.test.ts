@@ -17,6 +17,8 @@ test.each([
   [{ ...LIVE, PUBLIC_URL: 'http://localhost.studio.example' }, /^PUBLIC_URL must use https/],
   [{ ...LIVE, SMS_GATEWAY_URL: 'http://sms.example/send' }, /^SMS_GATEWAY_URL must use https/],
   [{ ...LIVE, TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
+  [{ ...LIVE, TRUST_PROXY: '10.0.0.0/99' }, /^TRUST_PROXY must list/],
+  [{ ...LIVE, TRUST_PROXY: '0.0.0.0/0' }, /^TRUST_PROXY must list/],
   [{ ...LIVE, PAYMENT_MODULE: 'missing.mjs' }, /^PAYMENT_MODULE could not be loaded/],
   [{ PUBLIC_URL: LIVE.PUBLIC_URL }, /Set SMTP_URL, SMS_GATEWAY_URL or both/],
   [{ SMTP_URL: LIVE.SMTP_URL }, /^SMTP_URL is for live mode/],

@@ -1,4 +1,3 @@
-import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import type { DatabaseAddress } from '../database/database';
@@ -26,8 +25,10 @@ const secureUrl = z
     'must use https://',
   );
 
-const isProxy = (entry: string): boolean =>
-  entry === 'loopback' || isIP(entry.replace(/\/\d{1,3}$/, '')) !== 0;
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+/** A range of /0 would believe anyone. */
+const isProxy = (entry: string): boolean => proxy.safeParse(entry).success && !entry.endsWith('/0');
 
 const variables = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),

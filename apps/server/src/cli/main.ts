@@ -1,6 +1,8 @@
 #!/usr/bin/env node
 import { Command, Option } from 'commander';
+import { assertNoServerRunning } from '../database/soleUse';
 import { goLive } from '../features/system/goLive';
+import { VERSION } from '../installation';
 import { StartupError } from '../startupError';
 import { checkPayments } from './checkPayments';
 import { backup, copyToPostgres, restore } from './copying';
@@ -14,6 +16,7 @@ const environment = (): Environment => readEnvironment(process.env);
 
 const program = new Command('facility-booking')
   .description('Booking, memberships and instructor settlement for fitness studios.')
+  .version(VERSION)
   .showHelpAfterError('Run facility-booking --help for the commands.')
   .addHelpText(
     'after',
@@ -32,7 +35,10 @@ program
   .addOption(
     new Option('--lan', 'open a throw-away sample studio to phones on this network').conflicts('empty'),
   )
-  .action((flags: ServeFlags) => serve(environment(), flags));
+  .allowExcessArguments()
+  .action((flags: ServeFlags, { args: [mistyped] }: Command) =>
+    mistyped ? program.error(`error: unknown command '${mistyped}'`) : serve(environment(), flags),
+  );
 
 program
   .command('backup <file>')
@@ -48,7 +54,11 @@ program
   .command('go-live')
   .description('turn a local database into a live one; stop the server first')
   .action(async () => {
-    await withDatabase(databaseAddressOf(environment()), {}, goLive);
+    await withDatabase(databaseAddressOf(environment()), {}, async (database) => {
+      // It would go on signing people in with the stand-in code.
+      await assertNoServerRunning(database);
+      await goLive(database);
+    });
     console.log('The database is live, and everyone is signed out. Start the server with PUBLIC_URL.');
   });
 

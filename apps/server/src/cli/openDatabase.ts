@@ -1,4 +1,4 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { connect } from '../database/database';
 import type { Database, DatabaseAddress } from '../database/database';
@@ -20,6 +20,8 @@ export async function openDatabase(address: DatabaseAddress, { create = false } 
       if (!create) throw new StartupError(`There is no database at ${name}.`);
       createPrivately(address.file);
     }
+    if (address.engine === 'sqlite' && statSync(address.file).isDirectory())
+      throw new StartupError(`${name} is a folder. Name the database file in it.`);
     database = await connect(address);
     await versionOf(database.db, database.engine);
     return database;

@@ -26,6 +26,10 @@ test('data and sign-ins survive a restart, and going live keeps the data but not
     exitCode: 1,
     output: expect.stringMatching(/Port \d+ is in use\. Set PORT to another\.\n$/),
   });
+  expect(await runCommand(['go-live'], storage)).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('still using this database'),
+  });
   expect((await second.stop()).exitCode).toBe(0);
 
   expect(await runCommand([], { ...storage, ...LIVE })).toMatchObject({

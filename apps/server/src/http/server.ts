@@ -9,6 +9,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import { tooManyAttempts } from '../features/auth/attempts';
 import { ROUTES } from '../features/routes';
+import { VERSION } from '../installation';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
 import { mountRoute } from './mountRoute';
@@ -88,7 +89,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Facility Booking', version: '0.1.0' },
+      info: { title: 'Facility Booking', version: VERSION },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,

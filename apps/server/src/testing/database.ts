@@ -22,6 +22,7 @@ export async function throwAwayDatabase({ withoutLocks = false } = {}) {
     .join('');
   await runOnPostgres(`create schema ${schema}; ${withoutLocks ? shadows : ''}`);
   const url = new URL(POSTGRES_URL);
+  url.searchParams.set('application_name', schema);
   url.searchParams.set('options', `-c search_path=${schema},pg_catalog`);
   return {
     address: { engine: 'postgres', url: url.href } as DatabaseAddress,
