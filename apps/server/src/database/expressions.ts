@@ -11,3 +11,10 @@ export function inBatches<T>(items: readonly T[], size = 500): T[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/**
+ * An update must set something, and setting the id to itself is no way round that: SQLite then reads every table
+ * that points to the row.
+ */
+export const isEmpty = (changes: object): boolean =>
+  Object.values(changes).every((value) => value === undefined);

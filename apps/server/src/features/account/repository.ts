@@ -1,5 +1,6 @@
 import { lastFourDigits } from '@facility/domain/contact';
 import type { Db } from '../../database/database';
+import { isEmpty } from '../../database/expressions';
 import type { Row, RowChanges } from '../../database/tables';
 import type { Standing } from '../auth/repository';
 
@@ -7,11 +8,8 @@ export const getUser = (db: Db, userId: string): Promise<Row<'users'>> =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
 
 export async function updateUser(db: Db, userId: string, changes: RowChanges<'users'>): Promise<void> {
-  await db
-    .updateTable('users')
-    .set({ id: userId, ...changes })
-    .where('id', '=', userId)
-    .execute();
+  if (isEmpty(changes)) return;
+  await db.updateTable('users').set(changes).where('id', '=', userId).execute();
 }
 
 /** Every facility that the user owns, manages or has taught at. */

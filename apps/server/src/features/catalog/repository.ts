@@ -16,7 +16,7 @@ export async function saveRow<Table extends 'classTypes' | 'passTypes'>(
   await db
     .insertInto<'classTypes' | 'passTypes'>(table)
     .values(values)
-    .onConflict((on) => on.column('id').doUpdateSet(values))
+    .onConflict((on) => on.column('id').doUpdateSet({ ...values, id: undefined }))
     .execute();
 }
 

@@ -1,5 +1,6 @@
 import type { Day } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
+import { isEmpty } from '../../database/expressions';
 import { preparedRow } from '../../database/prepared';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
 
@@ -12,7 +13,7 @@ export async function insertFacility(db: Db, facility: NewRow<'facilities'>): Pr
 }
 
 export async function updateFacility(db: Db, id: string, changes: RowChanges<'facilities'>): Promise<void> {
-  if (Object.values(changes).every((value) => value === undefined)) return;
+  if (isEmpty(changes)) return;
   await db.updateTable('facilities').set(changes).where('id', '=', id).execute();
 }
 

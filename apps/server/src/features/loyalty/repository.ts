@@ -26,7 +26,7 @@ export async function saveLevel(tx: Tx, level: Level): Promise<void> {
   await tx
     .insertInto('levels')
     .values(level)
-    .onConflict((clash) => clash.column('id').doUpdateSet(level))
+    .onConflict((clash) => clash.column('id').doUpdateSet({ ...level, id: undefined }))
     .execute();
 }
 

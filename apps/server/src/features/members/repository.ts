@@ -3,7 +3,7 @@ import { found } from '@facility/domain/refusal';
 import { expressionBuilder, sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';
 import type { Db, Tx } from '../../database/database';
-import { contains } from '../../database/expressions';
+import { contains, isEmpty } from '../../database/expressions';
 import type { NewRow, Row, RowChanges, Tables } from '../../database/tables';
 import type { Pass } from '../passes/repository';
 
@@ -110,9 +110,6 @@ export const insertMember = (tx: Tx, member: NewRow<'members'>): Promise<Member>
   tx.insertInto('members').values(member).returningAll().executeTakeFirstOrThrow();
 
 export async function updateMember(tx: Tx, id: string, changes: RowChanges<'members'>): Promise<void> {
-  await tx
-    .updateTable('members')
-    .set({ ...changes, id })
-    .where('id', '=', id)
-    .execute();
+  if (isEmpty(changes)) return;
+  await tx.updateTable('members').set(changes).where('id', '=', id).execute();
 }

@@ -2,6 +2,7 @@ import type { Instant, Span } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
+import { isEmpty } from '../../database/expressions';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
 
 export const listInstructors = (db: Db, facilityId: string): Promise<Row<'instructors'>[]> =>
@@ -25,17 +26,15 @@ export async function getInstructor(
 export const insertInstructor = (db: Db, row: NewRow<'instructors'>): Promise<Row<'instructors'>> =>
   db.insertInto('instructors').values(row).returningAll().executeTakeFirstOrThrow();
 
-export const updateInstructor = (
+export async function updateInstructor(
   db: Db,
   instructorId: string,
   changes: RowChanges<'instructors'>,
-): Promise<Row<'instructors'>> =>
-  db
-    .updateTable('instructors')
-    .set({ id: instructorId, ...changes })
-    .where('id', '=', instructorId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+): Promise<Row<'instructors'>> {
+  if (!isEmpty(changes))
+    await db.updateTable('instructors').set(changes).where('id', '=', instructorId).execute();
+  return db.selectFrom('instructors').selectAll().where('id', '=', instructorId).executeTakeFirstOrThrow();
+}
 
 export interface TaughtSession extends Span {
   id: string;
