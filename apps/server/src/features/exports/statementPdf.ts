@@ -23,8 +23,9 @@ const amountBlock = (amount: number, currency: Currency, size: number): Block =>
   right: true,
 });
 
-function drawHeading(setter: Typesetter, title: string): void {
-  if (!makeRoom(setter.pdf, 110)) setter.pdf.y += 18;
+/** Starts a new page unless `rows` short rows fit under it. */
+function drawHeading(setter: Typesetter, title: string, rows = 2): void {
+  if (!makeRoom(setter.pdf, 50 + 30 * rows)) setter.pdf.y += 18;
   drawRow(setter, [{ runs: [{ text: title, size: 11, ink: 'accent' }], share: 1 }], {
     padding: 4,
     rule: 'accent',
@@ -77,8 +78,9 @@ function drawPay(setter: Typesetter, statement: StatementView): void {
   if (lines.length === 0)
     drawRow(setter, [{ runs: [note('No pay rule or adjustment in this month.')], share: 1 }]);
 
-  drawHeading(setter, 'Payout');
-  for (const { label, working = '', amount, isSum } of payoutSteps(statement, currency)) {
+  const steps = payoutSteps(statement, currency);
+  drawHeading(setter, 'Payout', steps.length);
+  for (const { label, working = '', amount, isSum } of steps) {
     const size = isSum ? 11.5 : 10;
     drawRow(setter, [
       { runs: [{ text: label, size }], share: 1.1 },

@@ -245,6 +245,11 @@ const setWithholding: Action = (world) =>
     withholding: { kind: 'percent', pct: world.dice.below(2_000) / 100 },
   });
 
+const moveLastDay: Action = (world) =>
+  desk(world).put(world.at(`instructors/${world.instructors[1].id}/last-day`), {
+    lastDay: world.dice.pick([world.dayWithin(-25, 10), null]),
+  });
+
 /** Each with how often it is tried. A sale comes first, so the others always have a pass to act on. */
 export const ACTIONS: Record<string, [weight: number, action: Action]> = {
   sell: [5, sell],
@@ -265,6 +270,7 @@ export const ACTIONS: Record<string, [weight: number, action: Action]> = {
   correctRoster: [2, correctRoster],
   changeRule: [2, changeRule],
   setWithholding: [1, setWithholding],
+  moveLastDay: [1, moveLastDay],
   adjust: [2, adjust],
   adjustThenRefund: [1, adjustThenRefund],
   spend: [1, spend],

@@ -23,12 +23,16 @@ function nextAction({ dice }: World, done: Set<string>): string {
   return dice.pick(untried.length > 0 && dice.below(3) === 0 ? untried : DECK);
 }
 
+/** What each page repeats. A deleted account's name has another length, which can move a page break. */
+const PAGE_FURNITURE = / Ana · [^·]+· Test Studio Page \d+ of \d+| Day (Time .*? Pay|Payment .*? Amount)\b/g;
+
 async function exportsOf({ facility, instructors }: World, month: string) {
   const download = (path: string, format: string) => facility.owner.get(`${path}/export?format=${format}`);
+  const pdf = await readPdf(await download(statementPath(facility, month, instructors[0]), 'pdf'));
   return {
     csv: readCsv(await download(monthPath(facility, month), 'csv')),
     workbook: await readWorkbook(await download(monthPath(facility, month), 'xlsx')),
-    pdf: await readPdf(await download(statementPath(facility, month, instructors[0]), 'pdf')),
+    pdf: pdf.replace(PAGE_FURNITURE, ''),
   };
 }
 
