@@ -43,6 +43,7 @@ for (const geolocation of ['granted', 'denied'] as const) {
       await expect(page.getByText('Reminders appear in the app')).toBeVisible();
 
       const banner = page.getByRole('region', { name: 'Reminder' });
+      await page.getByRole('button', { name: 'Back' }).click();
       await expect(banner).toBeHidden();
       await app.setTime(startsAt - 20 * MINUTE);
       await page.clock.fastForward(15_000);

@@ -70,8 +70,16 @@ test('an inquiry is answered, and one sent offline is kept and never replayed', 
   await desk.getByRole('button', { name: 'Back' }).click();
   await expect(desk.getByText('No open inquiries')).toBeVisible();
 
-  await page.reload();
-  await expect(page.getByText('Yes, two hours free.')).toBeVisible();
+  await app.open('/app/discover');
+  await page.getByRole('tab', { name: 'Settings, needs attention' }).click();
+  await page.getByRole('button', { name: 'Inquiries, needs attention' }).click();
+  await saveScreenshots(page, 'new-reply');
+  await page.getByRole('button', { name: /New reply/ }).click();
+  await expect(page.getByText('Yes, two hours free.').last()).toBeVisible();
   await saveScreenshots(page, 'thread');
   await expectAccessible(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /Answered/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Settings', exact: true })).toBeVisible();
 });

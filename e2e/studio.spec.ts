@@ -42,6 +42,10 @@ test('an instructor corrects yesterday’s roster, and sees nobody else’s sess
   await expect(button(/김지수.*9 left.*Attended/)).toBeVisible();
   const passes = await studio.db.selectFrom('memberships').selectAll().orderBy('id').execute();
   expect(passes.map((pass) => pass.remainingSessions)).toEqual([9, 10, 9]);
+
+  await app.open(`/app/sessions/${session.id}`, facility.owner);
+  await press('Back');
+  await expect(page).toHaveURL(/schedule$/);
 });
 
 test('an operator creates a weekly class, moves the rest of it, names a substitute and cancels', async ({

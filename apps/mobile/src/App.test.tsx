@@ -1,58 +1,34 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { queryClient } from './api';
-import { App } from './App';
-import { endSession, startSession } from './session/store';
-
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-
-const PROFILE = {
-  id: 'u',
-  role: 'instructor',
-  name: 'Hana Seo',
-  phone: '+821012345678',
-  email: null,
-  availability: [],
-  workplaces: [],
-};
-const ANSWERS = {
-  '/config': { mode: 'live', signInChannels: ['phone', 'email'], standInCode: null, sampleAccounts: [] },
-  '/auth/otp/request': { sentTo: PROFILE.phone },
-  '/auth/otp/verify': { token: 'token', refreshToken: 'refresh' },
-  '/me': PROFILE,
-};
-
-const user = userEvent.setup();
-const press = async (role, name) => user.press(await screen.findByRole(role, { name }, { timeout: 10_000 }));
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { answerWith, launch, openApp, press, PROFILE, requestsTo, see } from './testing/openApp';
 
 beforeEach(() => {
-  globalThis.fetch = jest.fn(async (url) =>
-    Response.json(ANSWERS[new URL(url).pathname] ?? { items: [], nextCursor: null }),
-  );
-  endSession({ byChoice: true });
+  jest.useFakeTimers();
+  answerWith({
+    '/config': { signInChannels: ['phone', 'email'], sampleAccounts: [] },
+    '/auth/otp/request': { sentTo: PROFILE.phone },
+    '/auth/otp/verify': { token: 'token', refreshToken: 'refresh' },
+    '/me': { ...PROFILE, role: 'instructor' },
+  });
 });
 
-afterEach(() => queryClient.clear());
-
 test('signing in sends what was typed, and opens the role’s tabs', async () => {
-  render(<App />);
-  await user.paste(screen.getByLabelText('Phone or e-mail'), '+82 10 1234 5678');
-  await press('radio', 'Instructor');
-  await press('button', 'Send code');
-  await user.paste(await screen.findByLabelText('Code'), '481516');
-  await press('button', 'Sign in');
+  await launch();
+  await userEvent.paste(screen.getByLabelText('Phone or e-mail'), '+82 10 1234 5678');
+  await press('Instructor', 'radio');
+  await press('Send code');
+  await userEvent.paste(await screen.findByLabelText('Code'), '481516');
+  await press('Sign in');
 
-  expect(await screen.findByText('No facility has added you yet', {}, { timeout: 10_000 })).toBeOnTheScreen();
-  const [, { body }] = fetch.mock.calls.find(([url]) => url.endsWith('/verify'));
+  await see('No facility has added you yet');
+  const [[, { body }]] = requestsTo('/auth/otp/verify');
   expect(JSON.parse(body)).toMatchObject({ contact: '+82 10 1234 5678', code: '481516', role: 'instructor' });
 });
 
 test('the app reopens on the screen where the system killed it', async () => {
-  startSession(ANSWERS['/auth/otp/verify']);
-  render(<App />);
-  await press('tab', 'Settings');
-  await press('button', /Appearance/);
+  await openApp('/app/settings');
+  await press(/Appearance/);
   await act(async () => screen.unmount());
 
-  render(<App />);
-  expect(await screen.findByRole('heading', { name: 'Appearance' }, { timeout: 10_000 })).toBeOnTheScreen();
+  await launch();
+  expect(screen.getByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
 });

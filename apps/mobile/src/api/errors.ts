@@ -5,14 +5,12 @@ interface ErrorBody {
   code: string;
   message: string;
   field?: string;
-  retryAfterSeconds?: number;
 }
 
 /** A request that failed. Its message is fit to show. Status 0 means that no answer came. */
 export class ApiError extends Error {
   readonly code: string;
   readonly field?: string;
-  readonly retryAfterSeconds?: number;
 
   constructor(
     readonly status: number,
@@ -21,7 +19,6 @@ export class ApiError extends Error {
     super(body.message);
     this.code = body.code;
     this.field = body.field;
-    this.retryAfterSeconds = body.retryAfterSeconds;
   }
 }
 

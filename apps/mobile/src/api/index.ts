@@ -1,4 +1,3 @@
-export { apiUrl } from './address';
 export { api, dataOf } from './client';
 export { fetchFile, type DownloadedFile, type DownloadProgress } from './download';
 export { ApiError, hasCode, isOffline, messageOf } from './errors';

@@ -10,16 +10,27 @@ export type Inquiry = ItemOf<'/me/inquiries'>;
 export type InquiryMessage = ItemOf<typeof OWN_THREAD>;
 export type MessageInput = Body<typeof OWN_THREAD>;
 
-export const useMyInquiries = (): PagedQuery<Inquiry> =>
-  usePagedQuery(['myInquiries'], (cursor) => api.GET('/me/inquiries', { params: { query: { cursor } } }));
+const OWN_THREADS = ['myInquiries'];
+
+export const useMyInquiries = (enabled = true): PagedQuery<Inquiry> =>
+  usePagedQuery(OWN_THREADS, (cursor) => api.GET('/me/inquiries', { params: { query: { cursor } } }), {
+    enabled,
+  });
 
 export const useMyMessages = (facilityId: string): PagedQuery<InquiryMessage> =>
-  usePagedQuery(['myInquiries', facilityId], (cursor) =>
+  usePagedQuery(['myMessages', facilityId], (cursor) =>
     api.GET(OWN_THREAD, { params: { path: { facilityId }, query: { cursor } } }),
   );
 
 export const useInquire = (facilityId: string): Write<MessageInput> =>
   useApiMutation((body) => api.POST(OWN_THREAD, { params: { path: { facilityId } }, body }));
+
+/** Takes the newest message that was seen. */
+export const useMarkThreadRead = (facilityId: string): Write<string> =>
+  useApiMutation(
+    (throughId) => api.POST(`${OWN_THREAD}/read`, { params: { path: { facilityId } }, body: { throughId } }),
+    { invalidates: [OWN_THREADS] },
+  );
 
 export const useInquiries = (facilityId: string, status: Inquiry['status']): PagedQuery<Inquiry> =>
   usePagedQuery(['inquiries', facilityId, status], (cursor) =>

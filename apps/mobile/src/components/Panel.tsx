@@ -1,4 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corner, size, space, useTheme, type IconName } from '../theme';
 import { Icon, IconTile } from './Icon';
@@ -53,6 +54,7 @@ export function PanelRow({
   disabled,
   onPress,
 }: PanelRowProps): ReactNode {
+  const { t } = useTranslation();
   const content = (
     <>
       {icon && (
@@ -73,7 +75,12 @@ export function PanelRow({
     </>
   );
   return onPress ? (
-    <Tappable disabled={disabled} onPress={() => void onPress()} style={styles.row}>
+    <Tappable
+      aria-label={dot ? t('common.needsAttention', { name: label }) : undefined}
+      disabled={disabled}
+      onPress={() => void onPress()}
+      style={styles.row}
+    >
       {content}
     </Tappable>
   ) : (

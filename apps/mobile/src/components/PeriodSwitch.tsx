@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 interface PeriodSwitchProps {
   title: string;
-  unit: 'day' | 'week' | 'month';
+  unit: 'week' | 'month';
   onStep: (step: -1 | 1) => void;
   atStart?: boolean;
   atEnd?: boolean;

@@ -26,12 +26,7 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
 /** Sits on the top right corner of its parent. */
 export function AttentionDot(): ReactNode {
   const { colors } = useTheme();
-  return (
-    <View
-      testID="attention-dot"
-      style={[styles.dot, { backgroundColor: colors.attention, borderColor: colors.card }]}
-    />
-  );
+  return <View style={[styles.dot, { backgroundColor: colors.attention, borderColor: colors.card }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,10 +11,9 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChange: (text: string) => void;
-  onSubmit?: () => void;
 }
 
-export function SearchBox({ label, value, onChange, onSubmit }: SearchBoxProps): ReactNode {
+export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Input
@@ -23,7 +22,6 @@ export function SearchBox({ label, value, onChange, onSubmit }: SearchBoxProps):
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      onSubmitEditing={onSubmit}
       maxLength={100}
       autoCorrect={false}
       autoCapitalize="none"

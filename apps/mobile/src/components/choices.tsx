@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { corner, size, space, useIsWide, useTheme, type IconName } from '../theme';
-import { Icon } from './Icon';
+import { corner, size, space, useIsWide, useTheme } from '../theme';
 import { Inline } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -9,7 +8,6 @@ import { Text } from './Text';
 export interface Choice<Value> {
   value: Value;
   label: string;
-  icon?: IconName;
 }
 
 interface ChoiceProps<Value> {
@@ -36,8 +34,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <Inline gap="xs" style={[styles.thumb, chosen && { backgroundColor: colors.fill }]}>
-              {option.icon && <Icon name={option.icon} size={16} color={ink} />}
+            <Inline style={[styles.thumb, chosen && { backgroundColor: colors.fill }]}>
               <Text variant="label" color={ink} align="center" style={styles.shrink}>
                 {option.label}
               </Text>
@@ -53,27 +50,23 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  icon?: IconName;
   role?: 'radio' | 'checkbox';
-  disabled?: boolean;
   /** Shares its line equally with the chips beside it. */
   grow?: boolean;
 }
 
 export function Chip(props: ChipProps): ReactNode {
-  const { label, selected, onPress, icon, role = 'checkbox', disabled, grow } = props;
+  const { label, selected, onPress, role = 'checkbox', grow } = props;
   const { colors } = useTheme();
   const ink = selected ? 'onFill' : 'text';
   return (
     <Tappable
       role={role}
       aria-checked={selected}
-      disabled={disabled}
       onPress={onPress}
       style={[styles.chipTarget, grow && styles.grownTarget]}
     >
       <Inline
-        gap="xs"
         style={[
           styles.chip,
           grow && styles.grownChip,
@@ -82,7 +75,6 @@ export function Chip(props: ChipProps): ReactNode {
             : { backgroundColor: colors.card, borderColor: colors.border },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={ink} />}
         <Text variant="label" color={ink}>
           {label}
         </Text>
@@ -103,7 +95,6 @@ export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): Re
           key={String(option.value)}
           role="radio"
           label={option.label}
-          icon={option.icon}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -14,7 +14,7 @@ export { Money } from './Money';
 export { ListPage, type ListQuery } from './page/ListPage';
 export { Page, type PageProps } from './page/Page';
 export { Columns, TwoPane } from './page/TwoPane';
-export { WhenLoaded } from './page/WhenLoaded';
+export { MissingPage, WhenLoaded } from './page/WhenLoaded';
 export { Fact, Panel, PanelRow } from './Panel';
 export { MonthSwitch, PeriodSwitch } from './PeriodSwitch';
 export { AttentionDot, Pill, type PillProps } from './Pill';

@@ -8,7 +8,8 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: Gap | 'none'): number => (gap === 'none' ? 0 : space[gap]);
+// Not 0, which on the web would win over a `columnGap` from a style sheet.
+const gapOf = (gap: Gap | 'none'): number | undefined => (gap === 'none' ? undefined : space[gap]);
 
 export function Stack({ gap = 'md', grow, style, ...rest }: StackProps): ReactNode {
   return <View {...rest} style={[{ gap: gapOf(gap) }, grow && styles.grow, style]} />;

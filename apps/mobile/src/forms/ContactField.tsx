@@ -26,14 +26,13 @@ export const startingCountry = (): string =>
 
 interface ContactFieldProps<Values extends FieldValues> extends Omit<TextFieldProps<Values>, 'label'> {
   label?: string;
-  /** The form value that holds the country; `country` unless given. The field fills it in itself. */
-  countryName?: FieldPath<Values>;
   phoneOnly?: boolean;
 }
 
-/** The text goes to the server as typed, with the country in which to read a number that has no code. */
+/** The text goes to the server as typed, with the form's `country`, in which a number with no code is read. */
 export function ContactField<Values extends FieldValues>(props: ContactFieldProps<Values>): ReactNode {
-  const { countryName = 'country' as FieldPath<Values>, phoneOnly, label, ...field } = props;
+  const { phoneOnly, label, ...field } = props;
+  const countryName = 'country' as FieldPath<Values>;
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { value: country, change } = useField<string, Values>({ form: field.form, name: countryName });

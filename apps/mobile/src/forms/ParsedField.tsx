@@ -7,9 +7,7 @@ import { Field } from './Field';
 import { useField, type FieldProps } from './useField';
 
 interface ParsedFieldProps<Values extends FieldValues, Value>
-  extends
-    FieldProps<Values>,
-    Pick<InputProps, 'before' | 'inputMode' | 'placeholder' | 'autoFocus' | 'maxLength'> {
+  extends FieldProps<Values>, Pick<InputProps, 'before' | 'inputMode' | 'placeholder' | 'maxLength'> {
   /** Throws a `Refusal` that says what is wrong. */
   parse: (text: string) => Value;
   print: (value: Value) => string;

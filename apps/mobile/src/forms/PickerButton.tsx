@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Tappable, Text } from '../components';
-import { inputBox } from '../components/Input';
+import { Input, inputBox } from '../components/Input';
 import { space, useTheme } from '../theme';
 
 interface PickerButtonProps {
@@ -26,10 +26,10 @@ export function PickerButton({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const shown = text || (placeholder ?? t('forms.choose'));
+  if (disabled) return <Input readOnly label={label} value={shown} />;
   return (
     <Tappable
       aria-label={`${label}: ${shown}`}
-      disabled={disabled}
       onPress={onPress}
       style={[
         inputBox,

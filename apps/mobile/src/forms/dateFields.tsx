@@ -95,18 +95,14 @@ export function DateField<Values extends FieldValues>({
 /** A phone's number pad has no colon, but "930" is read as 09:30. */
 export const TIME_INPUT_MODE = Platform.OS === 'web' ? 'text' : 'numeric';
 
-/** With `end`, midnight is 24:00. */
-export function TimeField<Values extends FieldValues>({
-  end,
-  ...field
-}: FieldProps<Values> & { end?: boolean }): ReactNode {
+export function TimeField<Values extends FieldValues>(field: FieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   return (
     <ParsedField
       {...field}
       inputMode={TIME_INPUT_MODE}
       placeholder={t('forms.timeFormat')}
-      parse={(text) => parseClockTime(text, end ? 'end' : 'start')}
+      parse={(text) => parseClockTime(text, 'start')}
       print={String}
     />
   );

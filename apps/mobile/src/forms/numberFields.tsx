@@ -19,7 +19,6 @@ interface NumericProps<Values extends FieldValues> extends FieldProps<Values> {
   min?: number;
   max?: number;
   placeholder?: string;
-  autoFocus?: boolean;
 }
 
 const within = (min: number, max: number, print: (limit: number) => string) => (value: number) =>

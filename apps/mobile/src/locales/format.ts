@@ -51,6 +51,10 @@ export const formatDayRange = (first: Day, last: Day): string =>
     ? formatDay(first)
     : `${first.slice(0, 4) === last.slice(0, 4) ? formatShortDay(first) : formatDay(first)} – ${formatDay(last)}`;
 
+/** "Fri, Sep 25, 07:00", at the facility. */
+export const formatLocalMoment = ({ day, time }: { day: Day; time: ClockTime }): string =>
+  `${formatDayWithWeekday(day)}, ${time}`;
+
 /** Times are shown on the 24-hour clock, as they come. */
 export const formatTimeRange = (start: ClockTime, end: ClockTime): string => `${start}–${end}`;
 

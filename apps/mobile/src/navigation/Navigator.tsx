@@ -76,11 +76,12 @@ function TabScreens(): ReactNode {
 interface RailLayoutProps {
   state: { routes: Parameters<typeof getFocusedRouteNameFromRoute>[0][] };
   navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch'>;
+  above: ReactNode;
   children: ReactNode;
 }
 
 /** The rail stands beside the whole stack, so that it stays while a detail screen is open. */
-function RailLayout({ state, navigation, children }: RailLayoutProps): ReactNode {
+function RailLayout({ state, navigation, above, children }: RailLayoutProps): ReactNode {
   const tabs = tabsFor(useViewer());
   return (
     <View style={styles.beside}>
@@ -93,7 +94,10 @@ function RailLayout({ state, navigation, children }: RailLayoutProps): ReactNode
           }
         />
       )}
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.fill}>
+        {above}
+        {children}
+      </View>
     </View>
   );
 }
@@ -107,8 +111,10 @@ export function Navigator({ children }: { children?: ReactNode }): ReactNode {
       linking={linking}
       onStateChange={(state) => state && rememberAddress(getPathFromState(state, linking.config))}
     >
-      {children}
-      <Stack.Navigator screenOptions={STACK_OPTIONS} layout={(layout) => <RailLayout {...layout} />}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        layout={(layout) => <RailLayout {...layout} above={children} />}
+      >
         <Stack.Screen name="Tabs" component={TabScreens} />
         {stackedScreensFor(viewer).map((name) => (
           <Stack.Screen key={name} name={name}>

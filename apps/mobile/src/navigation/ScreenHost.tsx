@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Component, useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Empty, Page } from '../components';
+import { CrashGuard } from '../components/CrashGuard';
 import { PlacementContext } from '../components/page/frame';
 import { size, useIsWide } from '../theme';
 import { ROUTES } from './routes';
@@ -10,6 +11,7 @@ import { useTabBarGap } from './TabBar';
 import type { ScreenName } from './types';
 import { useNav } from './useNav';
 
+/** A screen that fails to draw leaves Back and the tabs working. */
 function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -22,23 +24,6 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
       />
     </Page>
   );
-}
-
-/** A screen that fails to draw leaves Back and the tabs working. */
-class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
-  override state = { crashed: false };
-
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
-  }
-
-  override render(): ReactNode {
-    return this.state.crashed ? (
-      <Crashed onRetry={() => this.setState({ crashed: false })} />
-    ) : (
-      this.props.children
-    );
-  }
 }
 
 interface ScreenHostProps {
@@ -64,7 +49,7 @@ export function ScreenHost({ route, place }: ScreenHostProps): ReactNode {
   return (
     <View style={[{ flex: 1 }, isCovered && ({ visibility: 'hidden' } as object)]}>
       <PlacementContext value={placement}>
-        <CrashGuard>
+        <CrashGuard fallback={(retry) => <Crashed onRetry={retry} />}>
           <Screen {...route.params} />
         </CrashGuard>
       </PlacementContext>

@@ -1,6 +1,7 @@
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import type { Viewer } from '../session';
 import { LINK_PREFIX, startingAddress } from './address';
+import { ancestorsOf } from './ancestors';
 import { ROUTES } from './routes';
 import { tabsFor } from './tabs';
 import type { ScreenName } from './types';
@@ -20,23 +21,27 @@ export function stackedScreensFor(viewer: Standing): ScreenName[] {
 const pathsOf = (names: ScreenName[]): Record<string, string> =>
   Object.fromEntries(names.map((name) => [name, ROUTES[name].path]));
 
+type LinkedState = ReturnType<typeof getStateFromPath>;
+
+/** Puts beneath a screen that was opened by its address the screens that Back should lead through. */
+function withAncestors(state: LinkedState, viewer: Standing): LinkedState {
+  const opened = state?.routes[1];
+  if (!opened) return state;
+  const tabs = tabsFor(viewer);
+  const ancestors = ancestorsOf(opened, [...tabs, ...stackedScreensFor(viewer)]);
+  const tabAt = ancestors.findLastIndex(({ name }) => tabs.some((tab) => tab === name));
+  const tab = ancestors[tabAt] ?? { name: tabs[0] };
+  const routes = [{ name: 'Tabs', state: { routes: [tab] } }, ...ancestors.slice(tabAt + 1), opened];
+  return { index: routes.length - 1, routes };
+}
+
 /** An address that this viewer has no screen for opens their home. */
 export function linkingFor(viewer: Standing): LinkingOptions<ParamListBase> {
   const tabs: object = { screens: pathsOf(tabsFor(viewer)) };
   return {
     prefixes: [LINK_PREFIX],
     getInitialURL: startingAddress,
-    // A screen opened from its address gets the tab that the address starts with beneath it, for Back.
-    getStateFromPath: (path, config) => {
-      const state = getStateFromPath(path, config);
-      const [, area] = path.split(/[/?]/).filter(Boolean);
-      const tab = tabsFor(viewer).find((name) => ROUTES[name].path === area);
-      if (!state || !tab || state.routes.length < 2) return state;
-      return {
-        ...state,
-        routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, ...state.routes.slice(1)],
-      };
-    },
+    getStateFromPath: (path, config) => withAncestors(getStateFromPath(path, config), viewer),
     config: {
       path: 'app',
       initialRouteName: 'Tabs',

@@ -18,6 +18,13 @@ export interface ScreenRoute<Name extends ScreenName> {
   component: ComponentType<ScreenProps<Name>>;
   /** Who is offered the screen. `staff` and `operator` screens can count on `useFacility()`. */
   audience: 'anyone' | 'staff' | 'operator';
+  /**
+   * What Back opens when the screen was reached by its address: the first of these that the viewer has.
+   * By default, the screen with the longest path that this one's starts with.
+   */
+  parents?: ScreenName[];
+  /** Query parameters that it takes from a screen which it is the parent of. */
+  inherits?: string[];
   /** For a tab: whether it shows the attention dot. */
   useAttention?: () => boolean;
 }

@@ -1,7 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useOpenParams } from '../navigation';
 import { useDueReminders } from './inAppPush';
 import { useMarks } from './marks';
+import type { Reminder } from './reminder';
 import { ReminderBanner } from './ReminderBanner';
 import { onReminderTapped } from './systemPush';
 import { useOpenReminder } from './useOpenReminder';
@@ -23,11 +25,17 @@ function useNotificationTaps(): void {
   }, [root]);
 }
 
-/** Mounted once for whoever is signed in: schedules their reminders, and shows the most pressing one. */
+/**
+ * Mounted once for whoever is signed in: schedules their reminders, and shows the most pressing one,
+ * except on a screen about its own booking or pass.
+ */
 export function ReminderHost(): ReactNode {
   useReminderSync();
   useNotificationTaps();
   const marks = useMarks();
-  const reminder = useDueReminders().find(({ id }) => !marks[id]);
+  const params = useOpenParams();
+  const isInSight = ({ target }: Reminder): boolean =>
+    Object.entries(target).every(([name, id]) => params?.[name] === id);
+  const reminder = useDueReminders().find((due) => !marks[due.id] && !isInSight(due));
   return reminder && <ReminderBanner reminder={reminder} />;
 }

@@ -34,7 +34,7 @@ function passReminder({ id, name, endsOn, facilityName, remainingSessions: count
     dueAt: onDevice(addDays(endsOn, -PASS_NOTICE_DAYS), PASS_NOTICE_TIME),
     staleAt: onDevice(addDays(endsOn, 1), '00:00'),
     title: t('permissions.reminders.passTitle', { passName: name, day: formatShortDay(endsOn) }),
-    body: joinFacts([count !== null && t('permissions.reminders.passSessions', { count }), facilityName]),
+    body: joinFacts([count !== null && t('common.sessionsLeft', { count }), facilityName]),
     target: { membershipId: id },
   };
 }

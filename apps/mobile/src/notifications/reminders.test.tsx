@@ -3,17 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { queryClient } from '../api';
 import { signOut } from '../api/account';
 import { deviceToday } from '../locales';
-import { DENIED, fakePhone, GRANTED } from '../permissions/testing/fakePhone';
-import {
-  answerWith,
-  elapse,
-  launch,
-  openApp,
-  press,
-  requestsTo,
-  see,
-  settle,
-} from '../permissions/testing/openApp';
+import { DENIED, fakePhone, GRANTED } from '../testing/fakePhone';
+import { answerWith, elapse, launch, openApp, press, requestsTo, see, settle } from '../testing/openApp';
 import { setSwitch } from '../permissions/switches';
 import { deriveReminders } from './deriveReminders';
 import { reconcile } from './reconcile';
@@ -129,6 +120,18 @@ test('a reminder whose time has passed is left out, and shown in the app', async
   await press(/Class soon at 18:30/);
   expect(phone.schedule).not.toHaveBeenCalled();
   await see('Booking soon');
+});
+
+test('the banner keeps off its own booking’s screen, and no other', async () => {
+  fakePhone();
+  answerWith({ '/me/bookings': listOf(booking('a', 20 * MINUTE)) });
+  await openApp('/app/bookings/a');
+  await see('Booking a');
+  expect(screen.queryByText('Class a at 18:30')).toBeNull();
+  screen.unmount();
+
+  await openApp('/app/bookings/b');
+  await see('Class a at 18:30');
 });
 
 test('one notification that the system rejects does not cost the others', async () => {

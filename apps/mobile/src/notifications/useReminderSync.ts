@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 import { useUpcomingBookings } from '../api/bookings';
 import { useMemberships } from '../api/memberships';
+import { onForeground } from '../onForeground';
 import { useFeature } from '../permissions';
 import { onSignOut } from '../session';
 import { deriveReminders } from './deriveReminders';
@@ -39,7 +39,6 @@ export function useReminderSync(): void {
       if (isKnown) void reconcile(systemPush, isOn ? fitForSystem(reminders, Date.now()) : []);
     }
     sync();
-    const foreground = AppState.addEventListener('change', (status) => status === 'active' && sync());
-    return () => foreground.remove();
+    return onForeground(sync);
   }, [reminders, isOn, isKnown]);
 }

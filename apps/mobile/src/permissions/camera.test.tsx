@@ -1,7 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setSwitch } from './switches';
-import { DENIED, fakePhone, GRANTED } from './testing/fakePhone';
-import { answerWith, elapse, launch, openKiosk, press, requestsTo, see, showCamera } from './testing/openApp';
+import { DENIED, fakePhone, GRANTED } from '../testing/fakePhone';
+import {
+  answerWith,
+  elapse,
+  launch,
+  openKiosk,
+  press,
+  requestsTo,
+  see,
+  showCamera,
+} from '../testing/openApp';
 
 const WELCOME = { outcome: 'checkedIn', maskedName: '김*수', className: 'Yoga', startTime: '09:20' };
 const sent = () => requestsTo('/checkin').map(([, { body }]) => JSON.parse(body));

@@ -6,8 +6,8 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { DENIED, fakePhone, fixAt, GRANTED } from './testing/fakePhone';
-import { openApp, PATIENCE, press, see, showCamera } from './testing/openApp';
+import { DENIED, fakePhone, fixAt, GRANTED } from '../testing/fakePhone';
+import { openApp, PATIENCE, press, see, showCamera } from '../testing/openApp';
 
 const SERVER = join(__dirname, '../../../server/src/testing/serveForAppTests.ts');
 const COMBINATIONS = [0, 1, 2, 3, 4, 5, 6, 7].map((bits) => [1, 2, 4].map((bit) => (bits & bit) > 0));
@@ -54,10 +54,11 @@ test.each(COMBINATIONS)(
     await press(/09:25–10:25/);
     await press(/^Pay /);
 
-    await see('Morning Flow at 09:25');
+    await see('Reminder 1 hour before');
     expect(phone.requests()).toEqual(['location']);
     await press('Remind me');
     await press('Adjust the reminder time');
+    await see('Morning Flow at 09:25');
     await press('15 min', 'radio');
     expect(phone.scheduled.size).toBe(notifications ? 1 : 0);
     await press('Back');

@@ -1,6 +1,5 @@
 import type { Position } from '@facility/domain/geo';
-import { currentFix, lastKnownFix } from './adapters/position';
-import type { Fix } from './adapters/position';
+import { currentFix, lastKnownFix, type Fix } from './adapters/position';
 import { POSITION_TIMEOUT } from './positionTimeout';
 import { refresh } from './store';
 

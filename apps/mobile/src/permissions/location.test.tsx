@@ -6,8 +6,8 @@ import MapView from 'react-native-maps';
 import { useForm } from '../forms';
 import { Themed } from '../theme/Themed';
 import { pickPhotos, PositionField } from '.';
-import { DENIED, DENIED_ONCE, fakePhone, fixAt, GRANTED, UNDETERMINED } from './testing/fakePhone';
-import { answerWith, elapse, openApp, press, see, settle } from './testing/openApp';
+import { DENIED, DENIED_ONCE, fakePhone, fixAt, GRANTED, UNDETERMINED } from '../testing/fakePhone';
+import { answerWith, elapse, openApp, press, see, settle } from '../testing/openApp';
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

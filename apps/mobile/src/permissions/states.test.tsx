@@ -7,8 +7,8 @@ import { Themed } from '../theme/Themed';
 import { FEATURES } from './features';
 import { refresh, useSystemStates } from './store';
 import { setSwitch } from './switches';
-import { DENIED, DENIED_ONCE, fakePhone, GRANTED, UNDETERMINED } from './testing/fakePhone';
-import { answerWith, launch, openApp, press, see, settle } from './testing/openApp';
+import { DENIED, DENIED_ONCE, fakePhone, GRANTED, UNDETERMINED } from '../testing/fakePhone';
+import { answerWith, openApp, press, see, settle } from '../testing/openApp';
 
 async function showPanel(feature) {
   render(<PermissionPanel feature={feature} />, { wrapper: Themed });
@@ -53,6 +53,8 @@ const CASES = {
   ],
 };
 
+beforeEach(() => jest.useFakeTimers());
+
 describe.each(Object.keys(CASES))('the permission behind %s', (feature) => {
   test.each(CASES[feature])('%j says "%s" and offers %j', async (state, words, offered) => {
     const { permission } = FEATURES[feature];
@@ -83,7 +85,6 @@ test('Settings asks only on a switch, and a switch that is off outlasts a restar
   await press('Use location', 'switch');
   screen.unmount();
   phone.currentPosition.mockClear();
-  await launch();
   await openApp('/app/discover');
   await press('Sort by distance');
   await see('switched off');

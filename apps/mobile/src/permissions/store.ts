@@ -1,5 +1,6 @@
 import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
+import { onForeground } from '../onForeground';
 import { adapters } from './adapters';
 import type { Permission, PermissionState, SystemState } from './states';
 
@@ -48,12 +49,12 @@ export function request(permission: Permission): Promise<SystemState> {
 export function keepFresh(permission: Permission): () => void {
   const read = (): void => void refresh(permission);
   read();
-  const foreground = AppState.addEventListener('change', (status) => status === 'active' && read());
+  const stopForeground = onForeground(read);
   // Android's quick settings can turn location off without the app leaving the foreground.
   const focus = Platform.OS === 'android' ? AppState.addEventListener('focus', read) : undefined;
   const stopWatching = adapters[permission].watch?.(read);
   return () => {
-    foreground.remove();
+    stopForeground();
     focus?.remove();
     stopWatching?.();
   };

@@ -1,6 +1,6 @@
 import type { Position } from '@facility/domain/geo';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../onForeground';
 import { locate } from './locate';
 import type { Feature } from './useFeature';
 
@@ -24,10 +24,10 @@ export function usePosition({ isOn, state }: Feature): Whereabouts {
     }
     const read = (): void => void locate({ precise: false, onEstimate: show }).then(show);
     read();
-    const foreground = AppState.addEventListener('change', (status) => status === 'active' && read());
+    const stopForeground = onForeground(read);
     return () => {
       isCurrent = false;
-      foreground.remove();
+      stopForeground();
       setReading(undefined);
     };
   }, [isOn, attempt]);

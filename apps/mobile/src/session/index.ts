@@ -24,6 +24,11 @@ export function useViewer(): Viewer {
   return viewer;
 }
 
+export function useIsCustomer(): boolean {
+  const { role } = useViewer();
+  return role === 'consumer' || role === 'member';
+}
+
 /** For staff screens, which the navigator offers only to someone with a facility. */
 export function useFacility(): Workplace {
   const { facility } = useViewer();

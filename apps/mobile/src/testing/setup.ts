@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+import { version } from 'react-native/package.json';
 import '../locales/i18n';
 
 // react-query frees an unused answer after five minutes, and jest would wait for that before it exits.
@@ -9,6 +11,14 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// The presets claim to be React Native 1000 inside Expo Go, for which libraries take paths that no build of ours does.
+const [major, minor, patch] = version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
 
 // mmkv keeps its values in memory under jest, once its native bridge is out of the way.
 jest.mock('react-native-nitro-modules', () => ({}));
@@ -22,6 +32,7 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: (count) => require('node:crypto').randomBytes(count) }));
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
@@ -31,7 +42,10 @@ jest.mock('expo-secure-store', () => {
 Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelManager: {},
   ExpoNotificationChannelGroupManager: {},
-  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
+  ExpoNotificationsEmitter: {
+    __expo_module_name__: 'ExpoNotificationsEmitter',
+    getLastNotificationResponse: () => null,
+  },
   ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
 });
-jest.mock('react-native-maps', () => require('../permissions/testing/fakeMap'));
+jest.mock('react-native-maps', () => require('./fakeMap'));

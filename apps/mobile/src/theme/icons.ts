@@ -25,7 +25,6 @@ import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { DeviceTabletIcon } from 'phosphor-react-native/src/icons/DeviceTablet';
-import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
@@ -114,7 +113,6 @@ export const ICONS = {
   membership: IdentificationCardIcon,
   mileage: CoinsIcon,
   money: MoneyIcon,
-  more: DotsThreeIcon,
   navigate: NavigationArrowIcon,
   notice: MegaphoneIcon,
   offline: WifiSlashIcon,

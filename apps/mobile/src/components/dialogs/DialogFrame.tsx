@@ -32,7 +32,8 @@ export function DialogFrame(props: DialogProps & { above?: ReactNode }): ReactNo
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      // iOS cannot present a dialog while the last one is still fading out, and one often follows another.
+      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >

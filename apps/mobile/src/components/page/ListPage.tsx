@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { FadeUp } from '../FadeUp';
 import { Stack } from '../layout';
@@ -73,7 +73,8 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
           initialNumToRender={20}
           contentContainerStyle={content}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="none"
+          // In a browser, any scroll would take the focus from the search box.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           refreshing={pulled}
           onRefresh={() => void refresh()}
           onEndReached={() => loadMore(query)}

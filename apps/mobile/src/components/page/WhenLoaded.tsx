@@ -2,6 +2,15 @@ import type { ReactNode } from 'react';
 import { Missing, type QueryLike } from '../states';
 import { Page } from './Page';
 
+/** A whole screen whose data is not here. */
+export function MissingPage({ title, query }: { title: string; query: QueryLike<unknown> }): ReactNode {
+  return (
+    <Page title={title}>
+      <Missing query={query} />
+    </Page>
+  );
+}
+
 interface WhenLoadedProps<Data> {
   title: string;
   query: QueryLike<Data>;
@@ -10,10 +19,5 @@ interface WhenLoadedProps<Data> {
 
 /** For a form that starts from server data. A later failed refetch leaves it, and what was typed, in place. */
 export function WhenLoaded<Data>({ title, query, children }: WhenLoadedProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
-  return (
-    <Page title={title}>
-      <Missing query={query} />
-    </Page>
-  );
+  return query.data === undefined ? <MissingPage title={title} query={query} /> : children(query.data);
 }

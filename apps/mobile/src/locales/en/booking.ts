@@ -62,7 +62,7 @@ export const booking = {
     standIn: 'This server’s payments are a stand-in: no money moves.',
     pay: 'Pay {{amount}}',
     confirmFree: 'Confirm',
-    booked: 'Paid and booked',
+    booked: 'Your ticket is booked',
     bought: '{{name}} is yours',
     chooseAnother: 'Choose another slot',
     seeBookings: 'See my bookings',
@@ -84,8 +84,6 @@ export const booking = {
   },
   detail: {
     title: 'Booking',
-    sessionsLeft_one: '{{count}} session left',
-    sessionsLeft_other: '{{count}} sessions left',
     until: 'Until {{time}}',
     instructor: 'Instructor',
     checkedIn: 'Checked in',

@@ -37,7 +37,6 @@ export const facility = {
     'A share of the amount paid, kept when a pass is refunded. Korea’s consumer standard allows up to 10%.',
   houseRules: 'House rules',
   running: 'Selling and staff',
-  catalog: 'Passes and classes',
   photos: {
     title: 'Photos',
     count: '{{number}} of {{limit}}',

@@ -26,7 +26,7 @@ export const messages = {
     noneHint: 'Questions sent from your facility’s page arrive here.',
     noneOfMine: 'No inquiries yet',
     noneOfMineHint: 'Open a facility and tap Inquire to ask it anything.',
-    findFacility: 'Find a facility',
+    newReply: 'New reply',
     inquire: 'Inquire',
     start: 'Ask a question',
     startHint: 'The reply appears here, and under Inquiries in Settings.',

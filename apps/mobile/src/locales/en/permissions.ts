@@ -108,8 +108,6 @@ export const permissions = {
     channel: 'Reminders',
     classTitle: '{{className}} at {{time}}',
     passTitle: '{{passName}} ends on {{day}}',
-    passSessions_one: '{{count}} session left',
-    passSessions_other: '{{count}} sessions left',
     dismiss: 'Dismiss reminder',
     banner: 'Reminder',
     new: 'New',

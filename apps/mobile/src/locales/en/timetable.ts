@@ -16,6 +16,7 @@ export const timetable = {
     title: 'Find a time with a member',
     member: 'Member',
     choose: 'Choose a member',
+    hint: 'The open times that suit both appear here, ready to book.',
     unstated: '{{name}} has stated no availability, so every open time is shown.',
     nothingShared: 'The hours that {{name}} has stated do not meet these.',
     stated: 'When {{name}} can come',

@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
-import { Component, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import { CrashGuard } from '../../components/CrashGuard';
 import { corner, useTheme } from '../../theme';
 import { useFeature } from '../useFeature';
 import { placesToMark, regionAround, type PlacesMapProps, type Region } from './places';
@@ -80,20 +81,14 @@ function GoogleMap({ places, centre, onOpen, onPick, onFailed }: PlacesMapProps)
 }
 
 /** Check `mapObstacle()` first, to say why there is no map. `onFailed` is the cue to show something else. */
-export class PlacesMap extends Component<PlacesMapProps, { crashed: boolean }> {
-  override state = { crashed: false };
-
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
-  }
-
-  override componentDidCatch(): void {
-    this.props.onFailed();
-  }
-
-  override render(): ReactNode {
-    return !this.state.crashed && !mapObstacle() && <GoogleMap {...this.props} />;
-  }
+export function PlacesMap(props: PlacesMapProps): ReactNode {
+  return (
+    !mapObstacle() && (
+      <CrashGuard onCrash={props.onFailed}>
+        <GoogleMap {...props} />
+      </CrashGuard>
+    )
+  );
 }
 
 const styles = StyleSheet.create({ frame: { flex: 1, borderRadius: corner.panel, overflow: 'hidden' } });

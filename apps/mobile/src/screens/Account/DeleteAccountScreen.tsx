@@ -69,8 +69,7 @@ export function DeleteAccountScreen(): ReactNode {
                       label={name}
                       detail={joinFacts([
                         facilityName,
-                        remainingSessions !== null &&
-                          t('account.deletion.sessionsLeft', { count: remainingSessions }),
+                        remainingSessions !== null && t('common.sessionsLeft', { count: remainingSessions }),
                         t('account.deletion.until', { day: formatDay(endsOn) }),
                       ])}
                     />

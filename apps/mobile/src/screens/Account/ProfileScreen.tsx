@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeProfile, useServerConfig } from '../../api/account';
-import { Panel, PanelRow, Section, toast } from '../../components';
+import { Panel, PanelRow, Section } from '../../components';
 import { ContactField, FormPage, TextField, useForm } from '../../forms';
-import { useNav } from '../../navigation';
+import { useBackWhenSaved } from '../../navigation';
 import { useViewer } from '../../session';
 import { ChangeContactDialog, type Channel } from './ChangeContactDialog';
 
@@ -11,7 +11,6 @@ const CHANNEL_ICONS = { phone: 'phone', email: 'mail' } as const;
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const { back } = useNav();
   const { profile } = useViewer();
   const channels = useServerConfig().data?.signInChannels ?? [];
   const changeProfile = useChangeProfile();
@@ -20,10 +19,7 @@ export function ProfileScreen(): ReactNode {
     defaults: { name: profile.name, kioskPhone: profile.kioskPhone ?? '' },
     onSubmit: ({ kioskPhone, ...rest }) =>
       changeProfile.mutateAsync({ ...rest, kioskPhone: (!profile.phone && kioskPhone.trim()) || undefined }),
-    onSaved: () => {
-      toast(t('common.saved'));
-      back();
-    },
+    onSaved: useBackWhenSaved(),
   });
   return (
     <FormPage title={t('account.profile.title')} form={form}>

@@ -1,10 +1,11 @@
 import type { AreaRoutes } from '../../navigation/types';
+import { useHasUnread } from '../Messages/useUnread';
 import { AppearanceScreen } from './AppearanceScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { MyAvailabilityScreen } from './MyAvailabilityScreen';
 import { NoFacilityScreen } from './NoFacilityScreen';
 import { ProfileScreen } from './ProfileScreen';
-import { SettingsScreen, useHasUnreadNotices } from './SettingsScreen';
+import { SettingsScreen } from './SettingsScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -21,7 +22,7 @@ export const accountRoutes = {
   Settings: {
     path: 'settings',
     component: SettingsScreen,
-    useAttention: useHasUnreadNotices,
+    useAttention: useHasUnread,
     audience: 'anyone',
   },
   Profile: { path: 'settings/profile', component: ProfileScreen, audience: 'anyone' },

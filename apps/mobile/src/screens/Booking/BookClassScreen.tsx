@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useBookWithPass, useChangeBooking, useUpcomingBookings } from '../../api/bookings';
 import { useMembership, type Membership } from '../../api/memberships';
 import { usePassSlots } from '../../api/slots';
-import { Banner, Button, confirm, ListPage, Missing, Page, toast, toastError } from '../../components';
+import { Banner, Button, confirm, ListPage, MissingPage, toast, toastError } from '../../components';
 import { usableData } from '../../components/states';
-import { formatRelativeDay, formatTimeRange, joinFacts } from '../../locales';
+import { formatLocalMoment, formatRelativeDay, formatTimeRange, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { balanceOf } from '../Memberships/passFacts';
 import { entriesOf, keyOfEntry, type PickedSlot } from './slotEntries';
 import { SlotRow } from './SlotRow';
 import { useOpenBooking } from './useOpenBooking';
-import { formatLocalMoment } from './wording';
 
 const isTooLateToCancel = (slot: PickedSlot, pass: Membership): boolean =>
   Date.now() > cancelDeadline(Date.parse(slot.startsAt), pass.terms.cancelWindowHours);
@@ -112,9 +111,5 @@ export function BookClassScreen({ membershipId, bookingId }: ScreenProps<'BookCl
   const query = useMembership(membershipId);
   const pass = usableData(query);
   if (pass) return <PassSlots pass={pass} bookingId={bookingId} />;
-  return (
-    <Page title={t('booking.bookClass.title')}>
-      <Missing query={query} />
-    </Page>
-  );
+  return <MissingPage title={t('booking.bookClass.title')} query={query} />;
 }

@@ -3,16 +3,22 @@ import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking, type Booking } from '../../api/bookings';
-import { Banner, Button, Missing, Page, Panel, PanelRow, Pill, SummaryCard } from '../../components';
+import { Banner, Button, MissingPage, Page, Panel, PanelRow, Pill, SummaryCard } from '../../components';
 import { usableData } from '../../components/states';
-import { bookingPill, formatShortDay, formatWeekday, joinFacts, nameOf } from '../../locales';
+import {
+  bookingPill,
+  formatLocalMoment,
+  formatShortDay,
+  formatWeekday,
+  joinFacts,
+  nameOf,
+} from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { RemindMe } from '../../notifications';
 import { useViewer } from '../../session';
 import { ChangeOrCancel, UnusedTicketActions } from './BookingActions';
 import { aged, awaitsCheckIn, useAgeOf } from './bookingAt';
 import { SavedCopyNotice } from './SavedCopyNotice';
-import { formatLocalMoment } from './wording';
 
 function Notices({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
@@ -55,8 +61,7 @@ function Particulars({ booking }: { booking: Booking }): ReactNode {
     pass,
     checkIn,
   } = booking;
-  const left =
-    pass.kind === 'sessions' && t('booking.detail.sessionsLeft', { count: pass.remainingSessions ?? 0 });
+  const left = pass.kind === 'sessions' && t('common.sessionsLeft', { count: pass.remainingSessions ?? 0 });
   return (
     <Panel>
       <PanelRow
@@ -106,13 +111,7 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
   const query = useBooking(bookingId);
   const age = useAgeOf(query);
   const read = usableData(query);
-  if (!read) {
-    return (
-      <Page title={t('booking.detail.title')}>
-        <Missing query={query} />
-      </Page>
-    );
-  }
+  if (!read) return <MissingPage title={t('booking.detail.title')} query={query} />;
   const booking = aged(read, age);
   const { status, session, facility, ticketRefund } = booking;
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberships } from '../../api/memberships';
 import { useDaySlots, useSlotDays } from '../../api/slots';
-import { Banner, Button, daysAround, ListPage, Missing, Page, WeekStrip } from '../../components';
+import { Banner, Button, daysAround, ListPage, MissingPage, WeekStrip } from '../../components';
 import { formatDayWithWeekday, formatRelativeDay } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { canBookWith } from '../Memberships/passFacts';
@@ -95,13 +95,7 @@ function SlotCalendar({
 export function SlotPickerScreen(params: ScreenProps<'SlotPicker'>): ReactNode {
   const { t } = useTranslation();
   const start = useFirstOpenDay(params.facilityId, params.instructorId);
-  if (!start.data) {
-    return (
-      <Page title={t('booking.slot.title')}>
-        <Missing query={start} />
-      </Page>
-    );
-  }
+  if (!start.data) return <MissingPage title={t('booking.slot.title')} query={start} />;
   const { today, firstOpen = today } = start.data;
   const day = params.day && isDay(params.day) && params.day >= today ? params.day : firstOpen;
   return <SlotCalendar {...params} day={day} today={today} />;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chips, Dialog, Row, Text, type PillProps } from '../../components';
 import { formatDayWithWeekday, formatTimeRange, joinFacts } from '../../locales';
 import type { FreeEntry, PickedSlot, SlotEntry } from './slotEntries';
-import { seatsPill } from './wording';
+import { seatsPill } from './seatsPill';
 
 interface SlotRowProps {
   entry: SlotEntry;

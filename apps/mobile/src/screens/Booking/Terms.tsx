@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Quote } from '../../api/checkout';
 import { Panel, PanelRow } from '../../components';
-import { formatLocalMoment } from './wording';
+import { formatLocalMoment } from '../../locales';
 
 interface TermsProps {
   kind: PassKind;

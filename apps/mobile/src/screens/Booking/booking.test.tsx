@@ -1,11 +1,7 @@
 import { HOUR } from '@facility/domain/calendar';
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { queryClient } from '../../api';
-import { App } from '../../App';
-import { endSession, startSession } from '../../session/store';
+import { screen } from '@testing-library/react-native';
+import { answerWith, openApp, press, see } from '../../testing/openApp';
 import { aged } from './bookingAt';
-
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 /** Read at 09:00 in Seoul, two hours before it starts. */
 const BOOKING = {
@@ -40,28 +36,15 @@ test('a kept booking follows the clock: it becomes a no-show, and its day become
 });
 
 test('with the network gone, a booking still opens, and says why it cannot be cancelled', async () => {
-  const answers = {
-    '/config': { mode: 'live', signInChannels: ['phone'], standInCode: null, sampleAccounts: [] },
-    '/me': { id: 'u', role: 'member', name: 'Ara', phoneLast4: '1234', availability: [], workplaces: [] },
-    '/me/bookings': { items: [BOOKING], nextCursor: null },
-  };
-  globalThis.fetch = jest.fn(async (url) =>
-    Response.json(answers[new URL(url).pathname] ?? { items: [], nextCursor: null }),
-  );
-  const user = userEvent.setup();
-  const find = (role, name) => screen.findByRole(role, { name }, { timeout: 10_000 });
-  startSession({ token: 'token', refreshToken: 'refresh' });
-  render(<App />);
+  jest.useFakeTimers();
+  answerWith({ '/me/bookings': { items: [BOOKING], nextCursor: null } });
+  await openApp('/app/bookings');
+  await see('Vinyasa');
 
-  await user.press(await find('tab', /^Bookings/));
-  const row = await find('button', /^Vinyasa/);
   fetch.mockRejectedValue(new TypeError('Network request failed'));
-  await user.press(row);
+  await press(/^Vinyasa/);
 
-  expect(await find('button', 'Cancel booking')).toBeDisabled();
-  expect(screen.getByText('Cancelling and changing closed 3 hours before the start.')).toBeOnTheScreen();
-  expect(await screen.findByText(/^You're offline. Last updated: Today/)).toBeOnTheScreen();
-  screen.unmount();
-  endSession({ byChoice: true });
-  queryClient.clear();
+  expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeDisabled();
+  await see('Cancelling and changing closed 3 hours before the start.');
+  await see(/^You're offline. Last updated: Today/);
 });

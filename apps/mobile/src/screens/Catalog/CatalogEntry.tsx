@@ -1,9 +1,6 @@
-// What the class type form and the pass form share.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Missing, Page, toast, type QueryLike } from '../../components';
-import type { HandBack } from '../../forms';
-import { useNav } from '../../navigation';
+import { Empty, Missing, Page, type QueryLike } from '../../components';
 
 interface CatalogEntryProps<Entry, Context> {
   title: string;
@@ -32,15 +29,4 @@ export function CatalogEntry<Entry extends { id: string }, Context>(
       )}
     </Page>
   );
-}
-
-export function useBackWhenSaved<Entry>({ useGive }: HandBack<Entry>): (saved: Entry) => void {
-  const give = useGive();
-  const { t } = useTranslation();
-  const nav = useNav();
-  return (saved) => {
-    give(saved);
-    toast(t('common.saved'));
-    nav.back();
-  };
 }

@@ -16,6 +16,7 @@ import {
 import { nameOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
+import { allowedClassNames } from './allowedClassNames';
 
 /** What is on offer first, and what is archived after it. */
 const asList = <Item extends { archived: boolean }>({
@@ -80,17 +81,15 @@ function PassTypes(frame: PageProps): ReactNode {
             />
           }
           facts={[
-            kind === 'sessions' ? t('catalog.sessions', { count: sessions ?? 0 }) : nameOf('passKind', kind),
-            days !== null && t('catalog.days', { count: days }),
+            kind === 'sessions' ? t('common.sessions', { count: sessions ?? 0 }) : nameOf('passKind', kind),
+            days !== null && t('common.days', { count: days }),
           ]}
           value={<Money amount={price} currency={currency} />}
           pill={archived ? { label: t('catalog.archived') } : undefined}
           onPress={() => nav.go('PassTypeForm', { passTypeId: id })}
         >
           <Text variant="small" color="muted" numberOfLines={2}>
-            {classTypes
-              .flatMap((classType) => (allowedClassTypeIds.includes(classType.id) ? classType.name : []))
-              .join(', ')}
+            {allowedClassNames(allowedClassTypeIds, classTypes)}
           </Text>
         </Row>
       )}

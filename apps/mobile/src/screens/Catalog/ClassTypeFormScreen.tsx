@@ -16,8 +16,8 @@ import {
 } from '../../forms';
 import { choicesOf } from '../../locales';
 import type { ScreenProps } from '../../navigation';
-import { newClassType } from './addInPlace';
-import { CatalogEntry, useBackWhenSaved } from './CatalogEntry';
+import { newClassType, useReturnWith } from './addInPlace';
+import { CatalogEntry } from './CatalogEntry';
 
 function ClassTypeForm(props: {
   title: string;
@@ -30,7 +30,7 @@ function ClassTypeForm(props: {
   const form = useForm<ClassTypeInput, ClassType>({
     defaults: { capacity: null, ...defaults },
     onSubmit: (values) => save.mutateAsync(values),
-    onSaved: useBackWhenSaved(newClassType),
+    onSaved: useReturnWith(newClassType),
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (

@@ -23,8 +23,8 @@ import {
 } from '../../forms';
 import type { ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
-import { newPassType, useAddClassTypeInPlace } from './addInPlace';
-import { CatalogEntry, useBackWhenSaved } from './CatalogEntry';
+import { newPassType, useAddClassTypeInPlace, useReturnWith } from './addInPlace';
+import { CatalogEntry } from './CatalogEntry';
 import { classTypeOptions } from './classTypeOptions';
 
 const KINDS = ['oneTime', 'sessions', 'period'] as const;
@@ -53,7 +53,7 @@ function PassTypeForm(props: PassTypeFormProps): ReactNode {
       allowedClassTypeIds: options.length === 1 ? options.map(({ value }) => value) : [],
     },
     onSubmit: (values) => save.mutateAsync(values),
-    onSaved: useBackWhenSaved(newPassType),
+    onSaved: useReturnWith(newPassType),
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (

@@ -1,6 +1,6 @@
 import type { ClassType, PassType } from '../../api/catalog';
-import { createHandBack } from '../../forms';
-import { useNav } from '../../navigation';
+import { createHandBack, type HandBack } from '../../forms';
+import { useBackWhenSaved, useNav } from '../../navigation';
 
 export const newClassType = createHandBack<ClassType>();
 export const newPassType = createHandBack<PassType>();
@@ -22,5 +22,15 @@ export function useAddPassTypeInPlace(): (name: string) => Promise<PassType> {
     const added = newPassType.next();
     nav.go('PassTypeForm', { name: name || undefined, kind: 'sessions' });
     return added;
+  };
+}
+
+/** A catalog form's `onSaved`: a picker that opened the form gets the entry. */
+export function useReturnWith<Entry>({ useGive }: HandBack<Entry>): (saved: Entry) => void {
+  const give = useGive();
+  const leave = useBackWhenSaved();
+  return (saved) => {
+    give(saved);
+    leave();
   };
 }

@@ -12,7 +12,7 @@ declare module '../../navigation/types' {
 }
 
 export const catalogRoutes = {
-  Catalog: { path: 'catalog', component: CatalogScreen, audience: 'operator' },
+  Catalog: { path: 'catalog', component: CatalogScreen, audience: 'operator', parents: ['Settings'] },
   ClassTypeForm: { path: 'catalog/class', component: ClassTypeFormScreen, audience: 'operator' },
   PassTypeForm: { path: 'catalog/pass', component: PassTypeFormScreen, audience: 'operator' },
 } satisfies AreaRoutes;

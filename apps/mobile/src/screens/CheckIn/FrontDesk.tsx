@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -18,6 +19,8 @@ export function FrontDesk({
   onLeave: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  // A kiosk that has gone to its lock screen checks nobody in. A browser may refuse, which leaves nothing to release.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const desk = useDesk();
   const isWide = useIsWide();
   const isOnline = useIsOnline();

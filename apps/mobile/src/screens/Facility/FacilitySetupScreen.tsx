@@ -48,7 +48,7 @@ function Overview(): ReactNode {
             <Photos photoIds={setup.photoIds} />
             <Section title={t('facility.running')}>
               <Panel>
-                <PanelRow icon="class" label={t('facility.catalog')} onPress={() => nav.go('Catalog')} />
+                <PanelRow icon="class" label={t('catalog.title')} onPress={() => nav.go('Catalog')} />
                 <PanelRow icon="level" label={t('loyalty.levels')} onPress={() => nav.go('Levels')} />
                 <PanelRow icon="staff" label={t('staff.title')} onPress={() => nav.go('Staff')} />
               </Panel>

@@ -3,7 +3,8 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { apiUrl, messageOf } from '../../api';
+import { messageOf } from '../../api';
+import { photoUrl } from '../../api/address';
 import { useAddPhoto, useRemovePhoto } from '../../api/facility';
 import { Banner, Button, confirm, IconButton, Inline, Section, Text, toastError } from '../../components';
 import { pickPhotos } from '../../permissions';
@@ -27,7 +28,7 @@ function Photo({ photoId, number }: { photoId: string; number: number }): ReactN
   return (
     <View style={[styles.tile, { backgroundColor: colors.sunken }]}>
       <Image
-        source={apiUrl(`/photos/${photoId}`)}
+        source={photoUrl(photoId)}
         accessibilityLabel={t('facility.photos.photo', { number })}
         style={StyleSheet.absoluteFill}
       />

@@ -14,7 +14,12 @@ declare module '../../navigation/types' {
 }
 
 export const facilityRoutes = {
-  FacilitySetup: { path: 'facility-setup', component: FacilitySetupScreen, audience: 'anyone' },
+  FacilitySetup: {
+    path: 'facility-setup',
+    component: FacilitySetupScreen,
+    audience: 'anyone',
+    parents: ['Settings'],
+  },
   NewFacility: { path: 'facility-setup/new', component: NewFacilityScreen, audience: 'operator' },
   FacilityProfile: { path: 'facility-setup/details', component: FacilityProfileScreen, audience: 'operator' },
   OpeningHours: { path: 'facility-setup/hours', component: OpeningHoursScreen, audience: 'operator' },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangeFacility, useFacilitySetup, type FacilitySetup } from '../../api/facility';
-import { Loaded, Text, toast } from '../../components';
+import { Loaded, Text } from '../../components';
 import {
   FormPage,
   NumberField,
@@ -13,7 +13,7 @@ import {
   WeeklyBlocksField,
   type Form,
 } from '../../forms';
-import { useNav } from '../../navigation';
+import { useBackWhenSaved } from '../../navigation';
 import { ProfileFields, type ProfileValues } from './ProfileFields';
 
 interface SettingsFormProps<Values extends FieldValues> {
@@ -28,17 +28,12 @@ function SettingsForm<Values extends Partial<FacilitySetup>>({
   pick,
   children,
 }: SettingsFormProps<Values>): ReactNode {
-  const { t } = useTranslation();
-  const nav = useNav();
   const setup = useFacilitySetup();
   const change = useChangeFacility();
   const form = useForm<Values>({
     defaults: setup.data ? pick(setup.data) : {},
     onSubmit: (values) => change.mutateAsync(values),
-    onSaved: () => {
-      toast(t('common.saved'));
-      nav.back();
-    },
+    onSaved: useBackWhenSaved(),
   });
   return (
     <FormPage title={title} form={form} submitDisabled={!setup.data}>

@@ -10,6 +10,6 @@ declare module '../../navigation/types' {
 }
 
 export const loyaltyRoutes = {
-  Levels: { path: 'levels', component: LevelsScreen, audience: 'operator' },
+  Levels: { path: 'levels', component: LevelsScreen, audience: 'operator', parents: ['Settings'] },
   Mileage: { path: 'members/:memberId/mileage', component: MileageScreen, audience: 'operator' },
 } satisfies AreaRoutes;

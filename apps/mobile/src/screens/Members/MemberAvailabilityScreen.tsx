@@ -1,32 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChangeMember, useMember, type Member } from '../../api/members';
+import { useChangeMember, useMember } from '../../api/members';
 import { WhenLoaded } from '../../components';
-import { FormPage, useForm, WeeklyBlocksField } from '../../forms';
-import { useNav, type ScreenProps } from '../../navigation';
+import type { ScreenProps } from '../../navigation';
+import { AvailabilityForm } from '../Timetable/AvailabilityForm';
 
 export function MemberAvailabilityScreen({ memberId }: ScreenProps<'MemberAvailability'>): ReactNode {
   const { t } = useTranslation();
-  const query = useMember(memberId);
   const change = useChangeMember(memberId);
-  const form = useForm<Pick<Member, 'availability'>>({
-    defaults: { availability: query.data?.availability ?? [] },
-    onSubmit: (values) => change.mutateAsync(values),
-    onSaved: useNav().back,
-  });
   const title = t('members.detail.availability');
   return (
-    <WhenLoaded title={title} query={query}>
+    <WhenLoaded title={title} query={useMember(memberId)}>
       {(member) => (
-        <FormPage title={title} subtitle={member.name} form={form}>
-          <WeeklyBlocksField
-            form={form}
-            name="availability"
-            label={t('members.detail.availabilityLabel')}
-            hint={t('members.detail.availabilityHint')}
-            optional
-          />
-        </FormPage>
+        <AvailabilityForm
+          title={title}
+          subtitle={member.name}
+          label={t('members.detail.availabilityLabel')}
+          hint={t('members.detail.availabilityHint')}
+          saved={member.availability}
+          save={change.mutateAsync}
+        />
       )}
     </WhenLoaded>
   );

@@ -28,7 +28,7 @@ declare module '../../navigation/types' {
 
 export const membersRoutes = {
   Members: { path: 'members', component: MembersScreen, audience: 'operator' },
-  AddMember: { path: 'new-member', component: AddMemberScreen, audience: 'operator' },
+  AddMember: { path: 'new-member', component: AddMemberScreen, audience: 'operator', parents: ['Members'] },
   MemberDetail: { path: 'members/:memberId', component: MemberDetailScreen, audience: 'operator' },
   EditMember: { path: 'members/:memberId/edit', component: EditMemberScreen, audience: 'operator' },
   MemberAvailability: {
@@ -38,7 +38,12 @@ export const membersRoutes = {
   },
   AssignPass: { path: 'members/:memberId/assign', component: AssignPassScreen, audience: 'operator' },
   CarryOver: { path: 'members/:memberId/carry-over', component: CarryOverScreen, audience: 'operator' },
-  PassDetail: { path: 'member-passes/:membershipId', component: PassDetailScreen, audience: 'operator' },
+  PassDetail: {
+    path: 'member-passes/:membershipId',
+    component: PassDetailScreen,
+    audience: 'operator',
+    parents: ['Members'],
+  },
   RefundPass: {
     path: 'member-passes/:membershipId/refund',
     component: RefundPassScreen,
@@ -49,5 +54,10 @@ export const membersRoutes = {
     component: ChangePassScreen,
     audience: 'operator',
   },
-  SaleDetail: { path: 'sales/:paymentId', component: SaleDetailScreen, audience: 'operator' },
+  SaleDetail: {
+    path: 'sales/:paymentId',
+    component: SaleDetailScreen,
+    audience: 'operator',
+    parents: ['Members'],
+  },
 } satisfies AreaRoutes;

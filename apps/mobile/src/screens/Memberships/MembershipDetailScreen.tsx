@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership, useMembershipHistory, type Membership } from '../../api/memberships';
-import { Button, Dialog, ListPage, Missing, Page, Panel, PanelRow } from '../../components';
+import { Button, Dialog, ListPage, MissingPage, Panel, PanelRow } from '../../components';
 import { usableData } from '../../components/states';
 import { formatDayRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
@@ -50,13 +50,7 @@ export function MembershipDetailScreen({ membershipId }: ScreenProps<'Membership
   const query = useMembership(membershipId);
   const history = useMembershipHistory(membershipId);
   const pass = usableData(query);
-  if (!pass) {
-    return (
-      <Page title={t('memberships.detailTitle')}>
-        <Missing query={query} />
-      </Page>
-    );
-  }
+  if (!pass) return <MissingPage title={t('memberships.detailTitle')} query={query} />;
   return (
     <ListPage
       quiet

@@ -1,10 +1,11 @@
 import { MAX_INQUIRY_LENGTH } from '@facility/domain/messageLimits';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { PagedQuery, Write } from '../../api';
 import type { InquiryMessage, MessageInput } from '../../api/inquiries';
 import { Empty, Loaded, ShowMore, Stack, Text } from '../../components';
+import { ThreadScroller, type ThreadScrollView } from '../../components/keyboard';
 import { PageFrame } from '../../components/page/Page';
 import { SubmitButton, TextField, useForm, useLeaveGuard } from '../../forms';
 import { formatMoment, joinFacts } from '../../locales';
@@ -50,7 +51,7 @@ interface ThreadPageProps {
 /** One conversation, from either side, with the newest message just above the box. */
 export function ThreadPage({ title, other, asStaff, messages, send, asksName }: ThreadPageProps): ReactNode {
   const { t } = useTranslation();
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ThreadScrollView>(null);
   const scrolledTo = useRef<string>(undefined);
   const form = useForm<MessageInput>({
     defaults: { body: '' },
@@ -85,7 +86,7 @@ export function ThreadPage({ title, other, asStaff, messages, send, asksName }: 
   return (
     <PageFrame title={title} subtitle={other} footer={composer}>
       {(content) => (
-        <ScrollView
+        <ThreadScroller
           ref={scroller}
           tabIndex={0}
           onContentSizeChange={followNewest}
@@ -111,7 +112,7 @@ export function ThreadPage({ title, other, asStaff, messages, send, asksName }: 
               </>
             )}
           </Loaded>
-        </ScrollView>
+        </ThreadScroller>
       )}
     </PageFrame>
   );

@@ -11,10 +11,12 @@ const STATUSES = ['open', 'answered'] as const;
 function InquiryRow({
   inquiry,
   title,
+  isNew,
   onPress,
 }: {
   inquiry: Inquiry;
   title: string;
+  isNew?: boolean;
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -24,10 +26,14 @@ function InquiryRow({
       leading={<Avatar name={title} />}
       title={title}
       facts={[formatMoment(updatedAt)]}
-      pill={{
-        label: t(`messages.inquiries.status.${status}`),
-        tone: status === 'open' ? 'warning' : 'success',
-      }}
+      pill={
+        isNew
+          ? { label: t('messages.inquiries.newReply'), tone: 'accent' }
+          : {
+              label: t(`messages.inquiries.status.${status}`),
+              tone: status === 'open' ? 'warning' : 'success',
+            }
+      }
       onPress={onPress}
     >
       <Text variant="small" numberOfLines={2}>
@@ -82,6 +88,7 @@ export function MyInquiriesScreen(): ReactNode {
         <InquiryRow
           inquiry={inquiry}
           title={inquiry.facilityName}
+          isNew={inquiry.replyUnread}
           onPress={() => go('Inquire', { facilityId: inquiry.facilityId })}
         />
       )}
@@ -89,7 +96,7 @@ export function MyInquiriesScreen(): ReactNode {
         icon: 'inquiry',
         title: t('messages.inquiries.noneOfMine'),
         message: t('messages.inquiries.noneOfMineHint'),
-        action: { label: t('messages.inquiries.findFacility'), onPress: () => go('Discover') },
+        action: { label: t('booking.findFacility'), onPress: () => go('Discover') },
       }}
     />
   );

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useAnswerInquiry,
   useInquire,
   useInquiry,
   useInquiryMessages,
+  useMarkThreadRead,
   useMyMessages,
 } from '../../api/inquiries';
 import { useFacilityPage } from '../../api/venues';
@@ -15,6 +16,13 @@ import { ThreadPage } from './ThreadPage';
 export function InquireScreen({ facilityId }: ScreenProps<'Inquire'>): ReactNode {
   const { t } = useTranslation();
   const messages = useMyMessages(facilityId);
+  const { mutate: markRead } = useMarkThreadRead(facilityId);
+  const newest = messages.data?.[0];
+  const replyId = newest?.fromStaff ? newest.id : undefined;
+  useEffect(() => {
+    if (replyId) markRead(replyId);
+  }, [replyId, markRead]);
+
   return (
     <ThreadPage
       title={t('messages.inquiries.inquire')}

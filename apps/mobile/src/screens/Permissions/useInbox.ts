@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts, useMarkAlertsRead } from '../../api/alerts';
 import type { ListQuery } from '../../components';
-import { formatDayWithWeekday, joinFacts } from '../../locales';
+import { formatLocalMoment, joinFacts } from '../../locales';
 import { useNav } from '../../navigation';
 import { useDueReminders } from '../../notifications/inAppPush';
 import { markReminders, useMarks } from '../../notifications/marks';
@@ -57,7 +57,7 @@ export function useInbox(): ListQuery<InboxItem> {
     })),
     ...alerts.map(
       ({ id, kind, bookingId, className, facilityName, day, startTime }): Omit<InboxItem, 'isNew'> => {
-        const when = `${formatDayWithWeekday(day)}, ${startTime}`;
+        const when = formatLocalMoment({ day, time: startTime });
         return {
           id,
           title: t(`permissions.reminders.alerts.${kind}`, { className }),

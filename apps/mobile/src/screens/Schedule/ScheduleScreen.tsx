@@ -1,4 +1,5 @@
 import { addDays, isDay, lastDayOf, monthOf, type Day } from '@facility/domain/calendar';
+import { hasLeft } from '@facility/domain/staff';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDayMarks, useSchedule, type ScheduleRange } from '../../api/schedule';
@@ -88,7 +89,7 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
   const [view, setView] = useState<View>(VIEWS.find((name) => name === params.view) ?? 'day');
   const [filter, setFilter] = useState(params.instructorId);
   const title = t('schedule.title');
-  if (!isOperator && facility.lastDay && facility.lastDay < facility.today) {
+  if (!isOperator && hasLeft(facility.lastDay, facility.today)) {
     return (
       <Page title={title}>
         <Empty icon="calendar" title={t('schedule.left')} message={t('schedule.leftHint')} />

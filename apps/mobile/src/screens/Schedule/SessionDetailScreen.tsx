@@ -8,7 +8,7 @@ import { useNav, type ScreenProps } from '../../navigation';
 import { useViewer } from '../../session';
 import { Roster } from './Roster';
 import { SessionActions } from './SessionActions';
-import { teacherOf } from './SessionRow';
+import { teacherOf } from './sessionFacts';
 
 function Facts({ session }: { session: SessionDetail }): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClassTypes } from '../../api/catalog';
 import { useSessionDetail } from '../../api/schedule';
-import { Empty, Missing, Page } from '../../components';
+import { Empty, Missing, MissingPage, Page } from '../../components';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
 import { EditSessionForm } from './EditSessionForm';
@@ -15,11 +15,7 @@ function Editing({ sessionId }: { sessionId: string }): ReactNode {
   const classTypes = useClassTypes();
   if (session.data && classTypes.data)
     return <EditSessionForm session={session.data} classTypes={classTypes.data.items} />;
-  return (
-    <Page title={t('schedule.form.edit')}>
-      <Missing query={session.data ? classTypes : session} />
-    </Page>
-  );
+  return <MissingPage title={t('schedule.form.edit')} query={session.data ? classTypes : session} />;
 }
 
 function Adding({ day, instructorId }: ScreenProps<'SessionForm'>): ReactNode {

@@ -1,22 +1,9 @@
-import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { ScheduledSession } from '../../api/schedule';
-import { Row, type PillProps } from '../../components';
+import { Row } from '../../components';
 import { formatTimeRange } from '../../locales';
 import { useNav } from '../../navigation';
-
-export function seatsPill({ status, bookedCount, capacity }: ScheduledSession): PillProps {
-  if (status === 'cancelled') return { label: t('schedule.cancelled'), tone: 'danger' };
-  if (status === 'full') return { label: t('schedule.full'), tone: 'success' };
-  return {
-    label: t('schedule.seats', { bookedCount, capacity }),
-    tone: bookedCount > 0 ? 'accent' : 'neutral',
-  };
-}
-
-/** A space needs no instructor, so it is not said to lack one. */
-export const teacherOf = ({ instructor, classType }: ScheduledSession): string | undefined =>
-  instructor?.name ?? (classType.kind === 'space' ? undefined : t('schedule.noInstructor'));
+import { occupancyPill, teacherOf } from './sessionFacts';
 
 export function SessionRow({ session }: { session: ScheduledSession }): ReactNode {
   const nav = useNav();
@@ -25,7 +12,7 @@ export function SessionRow({ session }: { session: ScheduledSession }): ReactNod
       title={session.classType.name}
       colour={session.classType.colour}
       facts={[formatTimeRange(session.startTime, session.endTime), teacherOf(session)]}
-      pill={seatsPill(session)}
+      pill={occupancyPill(session)}
       onPress={() => nav.go('SessionDetail', { sessionId: session.id })}
     />
   );

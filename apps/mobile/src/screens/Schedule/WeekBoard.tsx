@@ -8,7 +8,7 @@ import { formatDayWithWeekday, formatTimeRange } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import { corner, space, useTheme } from '../../theme';
-import { seatsPill, teacherOf } from './SessionRow';
+import { occupancyPill, teacherOf } from './sessionFacts';
 
 const TILES_A_PAGE = 20;
 
@@ -38,7 +38,7 @@ function Tile({ session }: { session: ScheduledSession }): ReactNode {
         </Text>
       )}
       <Inline>
-        <Pill {...seatsPill(session)} />
+        <Pill {...occupancyPill(session)} />
       </Inline>
     </Tappable>
   );

@@ -14,5 +14,10 @@ declare module '../../navigation/types' {
 export const scheduleRoutes = {
   Schedule: { path: 'schedule', component: ScheduleScreen, audience: 'staff' },
   SessionForm: { path: 'schedule/edit', component: SessionFormScreen, audience: 'operator' },
-  SessionDetail: { path: 'sessions/:sessionId', component: SessionDetailScreen, audience: 'staff' },
+  SessionDetail: {
+    path: 'sessions/:sessionId',
+    component: SessionDetailScreen,
+    audience: 'staff',
+    parents: ['Schedule'],
+  },
 } satisfies AreaRoutes;

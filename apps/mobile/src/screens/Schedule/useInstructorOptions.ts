@@ -1,3 +1,4 @@
+import { hasLeft } from '@facility/domain/staff';
 import { useInstructors } from '../../api/staff';
 import type { PickerOption } from '../../forms';
 
@@ -7,6 +8,6 @@ export function useInstructorOptions(
   alreadyChosen?: string | null,
 ): PickerOption<string>[] {
   return (useInstructors().data?.items ?? [])
-    .filter(({ id, lastDay }) => id === alreadyChosen || !lastDay || !day || day <= lastDay)
+    .filter(({ id, lastDay }) => id === alreadyChosen || !day || !hasLeft(lastDay, day))
     .map(({ id, name }) => ({ value: id, label: name }));
 }

@@ -34,6 +34,7 @@ export const settlementRoutes = {
     path: 'settlement',
     component: SettlementScreen,
     audience: 'staff',
+    inherits: ['month'],
     useAttention: useHasMonthToLock,
   },
   Income: { path: 'settlement/:month/income', component: IncomeScreen, audience: 'operator' },

@@ -20,9 +20,19 @@ declare module '../../navigation/types' {
 }
 
 export const staffRoutes = {
-  Staff: { path: 'staff', component: StaffScreen, audience: 'operator' },
-  InstructorForm: { path: 'staff/instructor', component: InstructorFormScreen, audience: 'staff' },
-  InstructorPay: { path: 'staff/:instructorId/pay', component: InstructorPayScreen, audience: 'staff' },
+  Staff: { path: 'staff', component: StaffScreen, audience: 'operator', parents: ['Settings'] },
+  InstructorForm: {
+    path: 'staff/instructor',
+    component: InstructorFormScreen,
+    audience: 'staff',
+    parents: ['Staff', 'Timetable'],
+  },
+  InstructorPay: {
+    path: 'staff/:instructorId/pay',
+    component: InstructorPayScreen,
+    audience: 'staff',
+    parents: ['Staff', 'Timetable'],
+  },
   PayRule: { path: 'staff/:instructorId/pay/rule', component: PayRuleScreen, audience: 'operator' },
   PayTemplate: {
     path: 'staff/:instructorId/pay/template',
@@ -33,5 +43,6 @@ export const staffRoutes = {
     path: 'staff/:instructorId/reassign',
     component: LaterSessionsScreen,
     audience: 'operator',
+    parents: ['InstructorPay'],
   },
 } satisfies AreaRoutes;

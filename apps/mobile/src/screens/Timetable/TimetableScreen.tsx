@@ -36,6 +36,11 @@ function Matching({ instructor }: { instructor: Instructor }): ReactNode {
           placeholder={t('timetable.match.choose')}
           onPress={() => setPicking(true)}
         />
+        {!member && (
+          <Text variant="small" color="muted">
+            {t('timetable.match.hint')}
+          </Text>
+        )}
       </Section>
       {member && <SharedTimes instructor={instructor} member={member} />}
       {picking && (

@@ -10,10 +10,17 @@ declare module '../../navigation/types' {
 }
 
 export const timetableRoutes = {
-  Timetable: { path: 'timetable', component: TimetableScreen, audience: 'staff' },
+  Timetable: {
+    path: 'timetable',
+    component: TimetableScreen,
+    audience: 'staff',
+    parents: ['Settings'],
+    inherits: ['instructorId'],
+  },
   InstructorAvailability: {
     path: 'staff/:instructorId/availability',
     component: AvailabilityScreen,
     audience: 'staff',
+    parents: ['Timetable'],
   },
 } satisfies AreaRoutes;

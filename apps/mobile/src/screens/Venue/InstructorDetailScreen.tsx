@@ -16,7 +16,7 @@ import {
 import { formatRelativeDay, formatTimeRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useIsWide } from '../../theme';
-import { seatsPill } from '../Booking/wording';
+import { seatsPill } from '../Booking/seatsPill';
 import { Introduction } from './Introduction';
 import { Reviews } from './Reviews';
 

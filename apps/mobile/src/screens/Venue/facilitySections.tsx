@@ -5,6 +5,7 @@ import type { FacilityPage } from '../../api/venues';
 import { Avatar, Loaded, Money, Panel, PanelRow, Rating, Row, Section, ShowMore } from '../../components';
 import { joinFacts, nameOf } from '../../locales';
 import { useNav } from '../../navigation';
+import { allowedClassNames } from '../Catalog/allowedClassNames';
 import { ReadableNotice } from '../Messages/NoticeRow';
 
 const NOTICES_AT_A_TIME = 3;
@@ -36,11 +37,9 @@ export function Passes({ facility }: { facility: FacilityPage }): ReactNode {
             key={id}
             label={name}
             detail={joinFacts([
-              sessions !== null && t('venue.sessions', { count: sessions }),
-              days !== null && t('venue.days', { count: days }),
-              facility.classTypes
-                .flatMap((type) => (allowedClassTypeIds.includes(type.id) ? type.name : []))
-                .join(', '),
+              sessions !== null && t('common.sessions', { count: sessions }),
+              days !== null && t('common.days', { count: days }),
+              allowedClassNames(allowedClassTypeIds, facility.classTypes),
             ])}
             value={<Money amount={price} currency={facility.currency} />}
             onPress={

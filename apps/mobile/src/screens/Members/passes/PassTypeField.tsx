@@ -32,8 +32,8 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
   const chosen = usePassType(value);
   const describe = ({ sessions, days, price }: PassType): string =>
     joinFacts([
-      sessions !== null && t('members.pass.sessions', { count: sessions }),
-      days !== null && t('members.pass.days', { count: days }),
+      sessions !== null && t('common.sessions', { count: sessions }),
+      days !== null && t('common.days', { count: days }),
       formatMoney(price, currency),
     ]);
 

@@ -1,16 +1,14 @@
 // Runs the whole app on a fake phone. Importing this resets both between tests.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { queryClient } from '../../api';
-import { App } from '../../App';
-import { rememberAddress } from '../../navigation/address';
-import { setLeadMinutes } from '../../notifications/leadTime';
-import { endSession, enterKiosk, startSession } from '../../session/store';
-import { PERMISSIONS } from '../states';
-import { refresh, useSystemStates } from '../store';
-import { setSwitch } from '../switches';
+import { queryClient } from '../api';
+import { App } from '../App';
+import { rememberAddress } from '../navigation/address';
+import { setLeadMinutes } from '../notifications/leadTime';
+import { endSession, enterKiosk, startSession } from '../session/store';
+import { PERMISSIONS } from '../permissions/states';
+import { refresh, useSystemStates } from '../permissions/store';
+import { setSwitch } from '../permissions/switches';
 import { fakePhone, GRANTED } from './fakePhone';
-
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 export const PATIENCE = { timeout: 10_000 };
 const NOTHING_YET = { items: [], nextCursor: null };
