@@ -30,6 +30,11 @@ const WALL_CLOCK = [
   "CallExpression[callee.object.name='DateTime'][callee.property.name=/^(now|local|utc)$/][arguments.length=0]",
 ].map((selector) => ({ selector, message: 'Take the time from the injected clock.' }));
 
+const SQL = [
+  'CallExpression[callee.property.name=/^(selectFrom|insertInto|updateTable|deleteFrom|where|execute.*)$/]',
+  "TaggedTemplateExpression[tag.name='sql']",
+].map((selector) => ({ selector, message: "Put SQL in the area's repository file." }));
+
 // Words only: punctuation between two translated parts is fine.
 const UNTRANSLATED_TEXT = [
   'JSXText[value=/[A-Za-z]{2}/]',
@@ -101,6 +106,11 @@ export default defineConfig(
     files: ['packages/domain/src/**/*.ts', 'apps/server/src/features/**/*.ts'],
     ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', ...WALL_CLOCK] },
+  },
+  {
+    files: ['apps/server/src/features/**/*.ts'],
+    ignores: [...TESTS, '**/*{r,R}epository.ts', '**/repository/**'],
+    rules: { 'no-restricted-syntax': ['error', ...WALL_CLOCK, ...SQL] },
   },
   {
     files: ['apps/mobile/**/*.{ts,tsx}'],

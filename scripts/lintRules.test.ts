@@ -1,4 +1,5 @@
 import { ESLint } from 'eslint';
+import typescript from 'typescript-eslint';
 import { expect, test } from 'vitest';
 
 const eslint = new ESLint();
@@ -22,4 +23,16 @@ test.each([
 ])('%s: %s reports %j', async (filePath, code, rules) => {
   const [result] = await eslint.lintText(code, { filePath });
   expect(result.messages.map(({ ruleId }) => ruleId?.replace('@typescript-eslint/', ''))).toEqual(rules);
+});
+
+test.each([
+  ['notices/routes.ts', true],
+  ['notices/repository.ts', false],
+  ['facilities/photoRepository.ts', false],
+])('SQL in %s is refused: %s', async (file, refused) => {
+  // Without type information, which takes long to gather and which this rule does not need.
+  const untyped = new ESLint({ overrideConfig: typescript.configs.disableTypeChecked });
+  const code = "db.selectFrom('notices');\nvoid sql`select 1`;";
+  const [{ messages }] = await untyped.lintText(code, { filePath: `apps/server/src/features/${file}` });
+  expect(messages.map(({ ruleId }) => ruleId)).toEqual(Array(refused ? 2 : 0).fill('no-restricted-syntax'));
 });

@@ -38,11 +38,14 @@ function withQuickRows(statement: Sqlite.Statement<[readonly unknown[]], unknown
     .raw()
     .columns()
     .map(({ name }) => name);
-  const all = (parameters: readonly unknown[]): unknown[] => toRows(columns, statement.all(parameters));
+
   return {
     reader: true,
-    all,
-    iterate: (parameters) => all(parameters).values(),
+    all: (parameters) => toRows(columns, statement.all(parameters)),
+    // A backup streams whole tables through this.
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield* toRows(columns, [values]);
+    },
     run: (parameters) => statement.run(parameters),
   };
 }

@@ -2,7 +2,7 @@ import type { Day } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import { isEmpty } from '../../database/expressions';
 import { preparedRow } from '../../database/prepared';
-import type { NewRow, Row, RowChanges } from '../../database/tables';
+import type { NewRow, RowChanges } from '../../database/tables';
 
 export const findFacilityRow = preparedRow((db, id: string) =>
   db.selectFrom('facilities').selectAll().where('id', '=', id),

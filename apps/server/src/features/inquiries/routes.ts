@@ -1,58 +1,14 @@
 import { MAX_INQUIRY_LENGTH } from '@facility/domain/messageLimits';
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
-import type { Db } from '../../database/database';
-import { done, DONE, id, instant, iso, line, text } from '../../http/fields';
-import { pageFields, pageOf, readCursor, toPage } from '../../http/paging';
-import type { PageRequest } from '../../http/paging';
+import { done, DONE, id, line, text } from '../../http/fields';
+import { pageFields } from '../../http/paging';
 import { route } from '../../http/route';
 import { answerInquiry, inquire, markThreadRead } from './conversation';
-import { findInquiry, listInquiries, listMessages } from './repository';
-import type { InquiryFilter } from './repository';
+import { messagePage, readMessages, readThreads, status, threadPage } from './readThreads';
+import { findInquiry } from './repository';
 
-const status = z.enum(['open', 'answered']);
 const messageBody = text(MAX_INQUIRY_LENGTH).min(1);
-const messagePage = pageOf(z.object({ id, fromStaff: z.boolean(), body: z.string(), sentAt: instant }));
-const threadPage = pageOf(
-  z.object({
-    id,
-    facilityId: id,
-    facilityName: z.string(),
-    name: z.string(),
-    status,
-    replyUnread: z.boolean(),
-    lastMessage: z.string(),
-    updatedAt: instant,
-  }),
-);
-
-async function readThreads(
-  db: Db,
-  filter: InquiryFilter,
-  { cursor, limit }: PageRequest,
-): Promise<z.infer<typeof threadPage>> {
-  const rows = await listInquiries(db, filter, readCursor(cursor, z.tuple([z.int(), id])), limit + 1);
-  const { items, nextCursor } = toPage(rows, limit, (last) => [last.updatedAt, last.id]);
-  return {
-    items: items.map((row) => ({
-      ...row,
-      replyUnread: row.replyUnread === 1,
-      lastMessage: row.lastMessage ?? '',
-      updatedAt: iso(row.updatedAt),
-    })),
-    nextCursor,
-  };
-}
-
-async function readMessages(
-  db: Db,
-  inquiryId: string,
-  { cursor, limit }: PageRequest,
-): Promise<z.infer<typeof messagePage>> {
-  const rows = await listMessages(db, inquiryId, readCursor(cursor, id), limit + 1);
-  const messages = rows.map((row) => ({ ...row, fromStaff: row.fromStaff === 1, sentAt: iso(row.sentAt) }));
-  return toPage(messages, limit, (last) => last.id);
-}
 
 export const inquiryRoutes = [
   route({

@@ -25,7 +25,8 @@ import {
   readInstructors,
   toInstructorView,
 } from './instructors';
-import { laterSessionView, readLaterSessions, setLastDay } from './lastDay';
+import { setLastDay } from './lastDay';
+import { laterSessionView, readLaterSessions } from './laterSessions';
 import { addManager, managerView, readManagers, removeManager } from './managers';
 import { readSharedTimes, sharedTimesView } from './sharedTimes';
 
