@@ -7,6 +7,7 @@ import { lineWords, nameOrDeleted, payoutSteps } from '@facility/domain/settleme
 import PdfDocument from 'pdfkit';
 import type { StatementView } from '../settlement/schemas';
 import type { Pages, StatementContents } from './contents';
+import { inTurn } from './inTurn';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
 import { MISSING, Typesetter } from './pdfText';
@@ -123,7 +124,7 @@ async function drawList<Item>(
 }
 
 /** Dated at the lock, so that every download has the same bytes. */
-export async function writeStatementPdf(contents: StatementContents): Promise<Buffer> {
+async function drawStatement(contents: StatementContents): Promise<Buffer> {
   const { facilityName, month, currency, statements } = contents;
   const [statement] = statements;
   const title = `${statement.instructorName} · ${formatMonth(month)} · ${facilityName}`;
@@ -144,3 +145,6 @@ export async function writeStatementPdf(contents: StatementContents): Promise<Bu
   pdf.end();
   return buffer(pdf);
 }
+
+export const writeStatementPdf = (contents: StatementContents): Promise<Buffer> =>
+  inTurn(() => drawStatement(contents));

@@ -3,6 +3,7 @@ import { CURRENCY_DECIMALS, toMajorUnits } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import type { Cell, Row } from 'write-excel-file/node';
 import type { Contents, Pages } from './contents';
+import { inTurn } from './inTurn';
 import {
   accountEntries,
   BOOKKEEPING_COLUMNS,
@@ -90,14 +91,5 @@ function sheetsOf(contents: Contents): PagedSheet[] {
   ];
 }
 
-let lastInLine: Promise<unknown> = Promise.resolve();
-
-/** One at a time, so that many downloads at once take no more memory than one. */
-export function writeWorkbook(contents: Contents): Promise<Buffer> {
-  const written = lastInLine.then(() => zipSheets(sheetsOf(contents)));
-  lastInLine = written.then(
-    () => undefined,
-    () => undefined,
-  );
-  return written;
-}
+export const writeWorkbook = (contents: Contents): Promise<Buffer> =>
+  inTurn(() => zipSheets(sheetsOf(contents)));
