@@ -65,3 +65,9 @@ describe('a booking at 10:00 to 11:00', () => {
     expect(bookingStatusAt({ ...booking, status: 'attended' }, deadline)).toBe('attended');
   });
 });
+
+test('a refusal names its date as people read it', () => {
+  const why = (day) => whyPassCannotBook(pass(), { classTypeId: 'yoga', day })?.message;
+  expect(why('2026-09-09')).toBe('This pass starts on Sep 10, 2026.');
+  expect(why('2026-10-01')).toBe('This pass’s last valid day is Sep 30, 2026.');
+});

@@ -38,6 +38,15 @@ it('serves a photo upright, scaled down and without its location, until it is re
   expect((await studio.nobody.try.get(`/photos/${id}`)).status).toBe(404);
 });
 
+it('takes a JPEG with stray bytes between its parts, but not one that is cut short', async () => {
+  const { upload } = await given();
+  const jpeg = await picture(800, 800).jpeg().toBuffer();
+  const tables = jpeg.indexOf(Buffer.from([0xff, 0xdb]));
+  const padded = Buffer.concat([jpeg.subarray(0, tables), Buffer.from([1, 2, 3]), jpeg.subarray(tables)]);
+  expect((await upload(padded)).status).toBe(201);
+  expect((await upload(jpeg.subarray(0, jpeg.length / 2))).body.code).toBe('unreadablePhoto');
+});
+
 it('refuses other formats, damaged files and files over the limit', async () => {
   const { owner, path, upload } = await given();
   const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>');

@@ -26,7 +26,12 @@ async function loadImageLibrary(): Promise<typeof Sharp> {
 async function redraw(bytes: Buffer): Promise<Buffer> {
   const sharp = await (imageLibrary ??= loadImageLibrary());
   try {
-    return await sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, autoOrient: true })
+    // Cameras and editors write JPEGs that draw a decoder's warning, yet show whole.
+    return await sharp(bytes, {
+      failOn: 'error',
+      limitInputPixels: MAX_MEGAPIXELS * 1_000_000,
+      autoOrient: true,
+    })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .webp()
       .toBuffer();
