@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@facility/domain/textLimits';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +23,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      maxLength={100}
+      maxLength={MAX_SEARCH_LENGTH}
       autoCorrect={false}
       autoCapitalize="none"
       returnKeyType="search"

@@ -1,6 +1,7 @@
 // The kinds of input that routes share, each with its limit.
 import { isDay, isMonth } from '@facility/domain/calendar';
 import { MAX_AMOUNT, toBasisPoints } from '@facility/domain/money';
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
 
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -41,7 +42,7 @@ export const text = (maxLength: number): z.ZodString =>
     .refine((value) => !UNSTORABLE.test(value), 'Remove the control characters from this text.');
 
 /** A name or a title: required, and on one line. */
-export const line = (maxLength = 80): z.ZodString =>
+export const line = (maxLength = MAX_NAME_LENGTH): z.ZodString =>
   text(maxLength)
     .overwrite((value) => value.replace(/\s+/g, ' '))
     .min(1);

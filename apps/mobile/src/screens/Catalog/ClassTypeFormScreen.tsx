@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { CLASS_COLOURS, CLASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -40,7 +41,7 @@ function ClassTypeForm(props: {
         name="name"
         label={t('catalog.name')}
         placeholder={t('catalog.classType.example')}
-        maxLength={80}
+        maxLength={MAX_NAME_LENGTH}
       />
       <ChoiceField
         form={form}

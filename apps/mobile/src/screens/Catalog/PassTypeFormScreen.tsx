@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -86,7 +87,7 @@ function PassTypeForm(props: PassTypeFormProps): ReactNode {
         name="name"
         label={t('catalog.name')}
         placeholder={t(`catalog.passType.example.${kind}`)}
-        maxLength={80}
+        maxLength={MAX_NAME_LENGTH}
       />
       {kind !== 'oneTime' && (
         <FieldRow>

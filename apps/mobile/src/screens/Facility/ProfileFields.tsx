@@ -1,4 +1,5 @@
 import { CURRENCIES } from '@facility/domain/money';
+import { MAX_AREA_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { currencySymbol } from '@facility/domain/typed/numbers';
 import { SPORTS } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
@@ -55,13 +56,19 @@ export function ProfileFields({
   const hintFor = (isFixed: boolean | undefined) => (isFixed ? 'Fixed' : saved ? 'Keeps' : 'Hint');
   return (
     <>
-      <TextField form={form} name="name" label={t('facility.name')} maxLength={80} autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('facility.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+      />
       <TextField
         form={form}
         name="areaText"
         label={t('facility.area')}
         hint={t('facility.areaHint')}
-        maxLength={160}
+        maxLength={MAX_AREA_LENGTH}
       />
       <MultiSelectField
         form={form}
@@ -88,7 +95,7 @@ export function ProfileFields({
         label={t('facility.description')}
         optional
         multiline
-        maxLength={2000}
+        maxLength={MAX_DESCRIPTION_LENGTH}
       />
       <PositionField form={form} name="position" />
     </>

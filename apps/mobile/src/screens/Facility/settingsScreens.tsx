@@ -1,4 +1,5 @@
 // The three forms that each change one part of a facility's settings.
+import { MAX_HOUSE_RULES_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -111,7 +112,7 @@ export function FacilityPoliciesScreen(): ReactNode {
             label={t('facility.houseRules')}
             optional
             multiline
-            maxLength={4000}
+            maxLength={MAX_HOUSE_RULES_LENGTH}
           />
         </>
       )}

@@ -1,4 +1,5 @@
 import { addDays } from '@facility/domain/calendar';
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +57,13 @@ export function CouponDialog({ holder, holderName, onClose }: CouponDialogProps)
       form={form}
       onClose={onClose}
     >
-      <TextField form={form} name="name" label={t('loyalty.coupon.name')} maxLength={80} autoFocus />
+      <TextField
+        form={form}
+        name="name"
+        label={t('loyalty.coupon.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus
+      />
       <ChoiceField
         form={form}
         name="byPct"

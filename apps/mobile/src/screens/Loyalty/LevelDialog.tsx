@@ -1,3 +1,4 @@
+import { MAX_LEVEL_NAME_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLevels, useSaveLevel, type Level, type LevelInput } from '../../api/loyalty';
@@ -40,7 +41,13 @@ export function LevelDialog({ level, onClose }: { level?: Level; onClose: () => 
         )
       }
     >
-      <TextField form={form} name="name" label={t('loyalty.name')} maxLength={40} autoFocus={!level} />
+      <TextField
+        form={form}
+        name="name"
+        label={t('loyalty.name')}
+        maxLength={MAX_LEVEL_NAME_LENGTH}
+        autoFocus={!level}
+      />
       <FieldRow>
         <PercentField
           form={form}

@@ -1,3 +1,4 @@
+import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdjustMileage } from '../../api/loyalty';
@@ -29,7 +30,13 @@ export function MileageDialog({ memberId, onClose }: { memberId: string; onClose
         ]}
       />
       <MoneyField form={form} name="delta" label={t('loyalty.mileage.amount')} currency={currency} min={1} />
-      <TextField form={form} name="reason" label={t('loyalty.mileage.reason')} maxLength={200} submits />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('loyalty.mileage.reason')}
+        maxLength={MAX_REASON_LENGTH}
+        submits
+      />
     </FormDialog>
   );
 }

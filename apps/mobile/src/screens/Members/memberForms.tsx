@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { INFLOW_SOURCES, type InflowSource } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -52,7 +53,7 @@ function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNod
         form={form}
         name="name"
         label={t('members.form.name')}
-        maxLength={80}
+        maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
       />
       {!ownsContact && (

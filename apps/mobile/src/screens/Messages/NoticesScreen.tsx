@@ -1,4 +1,4 @@
-import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/messageLimits';
+import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/textLimits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

@@ -1,4 +1,4 @@
-import { MAX_INQUIRY_LENGTH } from '@facility/domain/messageLimits';
+import { MAX_INQUIRY_LENGTH } from '@facility/domain/textLimits';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -44,7 +45,7 @@ function EditForm({ instructor }: { instructor: Instructor }): ReactNode {
             form={form}
             name="name"
             label={t('staff.form.name')}
-            maxLength={80}
+            maxLength={MAX_NAME_LENGTH}
             autoCapitalize="words"
           />
           <ContactField optional form={form} name="contact" hint={t('staff.form.contactChange')} />

@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddManager, useManagers, useRemoveManager, type Manager } from '../../api/staff';
@@ -26,7 +27,13 @@ function AddManagerDialog({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <FormDialog form={form} title={t('staff.managers.add')} onClose={onClose}>
       <Text color="muted">{t('staff.managers.hint')}</Text>
-      <TextField form={form} name="name" label={t('staff.form.name')} maxLength={80} autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('staff.form.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+      />
       <ContactField submits form={form} name="contact" />
     </FormDialog>
   );

@@ -1,4 +1,5 @@
 import { defaultStart } from '@facility/domain/payRules/templates';
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +60,13 @@ export function NewInstructorForm(props: { month?: string; name?: string }): Rea
   const start = hiredOn ? defaultStart(facility, hiredOn) : usualStart;
   return (
     <FormPage form={form} title={t('staff.form.newTitle')} submitLabel={t('staff.addInstructor')}>
-      <TextField form={form} name="name" label={t('staff.form.name')} maxLength={80} autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('staff.form.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+      />
       {!isYou && <ContactField optional form={form} name="contact" hint={t('staff.form.contactHint')} />}
       {facility.instructorId === null && (
         <SwitchField

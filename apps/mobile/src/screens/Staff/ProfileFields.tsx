@@ -1,3 +1,4 @@
+import { MAX_BIO_LENGTH } from '@facility/domain/textLimits';
 import { SPORTS, type Sport } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
 import type { FieldPath } from 'react-hook-form';
@@ -36,7 +37,7 @@ export function ProfileFields<Values extends InstructorValues>({ form }: { form:
         form={form}
         name={'bio' as FieldPath<Values>}
         label={t('staff.form.bio')}
-        maxLength={1000}
+        maxLength={MAX_BIO_LENGTH}
       />
     </>
   );

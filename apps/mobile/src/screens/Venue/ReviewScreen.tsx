@@ -1,4 +1,4 @@
-import { MAX_REVIEW_LENGTH } from '@facility/domain/messageLimits';
+import { MAX_REVIEW_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../api/bookings';

@@ -1,4 +1,5 @@
 import { CURRENCIES } from '@facility/domain/money';
+import { MAX_SEARCH_LENGTH } from '@facility/domain/textLimits';
 import { CLASS_COLOURS, CLASS_KINDS, PASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, clockTime, day, id, text, weeklyBlocks } from '../../http/fields';
@@ -7,7 +8,7 @@ import { pageFields } from '../../http/paging';
 /** It takes no position: the app loads every match and sorts by distance itself, hence the long pages. */
 export const searchQuery = z.object({
   sport: z.enum(SPORTS).optional(),
-  area: text(100).optional(),
+  area: text(MAX_SEARCH_LENGTH).optional(),
   cursor: pageFields.cursor,
   limit: z.coerce.number().int().min(1).max(500).default(50),
 });

@@ -1,4 +1,5 @@
 import { CURRENCIES } from '@facility/domain/money';
+import { MAX_AREA_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_HOUSE_RULES_LENGTH } from '@facility/domain/textLimits';
 import { SPORTS } from '@facility/domain/vocabulary';
 import { isTimeZone } from '@facility/domain/zones';
 import { z } from 'zod';
@@ -8,16 +9,16 @@ const position = z.object({ lat: z.number().min(-90).max(90), lng: z.number().mi
 
 const settings = z.object({
   name: line(),
-  areaText: line(160),
+  areaText: line(MAX_AREA_LENGTH),
   sports: z.array(z.enum(SPORTS)).min(1, 'Choose at least one sport.').max(SPORTS.length),
   timeZone: z.string().trim().max(64).refine(isTimeZone, 'Choose a time zone such as Asia/Seoul.'),
   currency: z.enum(CURRENCIES),
-  description: text(2000),
+  description: text(MAX_DESCRIPTION_LENGTH),
   position: position.nullable(),
   openHours: weeklyBlocks,
   cancelWindowHours: z.int().min(0).max(336),
   refundFeePct: percent,
-  houseRules: text(4000),
+  houseRules: text(MAX_HOUSE_RULES_LENGTH),
 });
 
 export const facilityChanges = settings.partial();

@@ -1,4 +1,4 @@
-import { MAX_INQUIRY_LENGTH } from '@facility/domain/messageLimits';
+import { MAX_INQUIRY_LENGTH } from '@facility/domain/textLimits';
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import { done, DONE, id, line, text } from '../../http/fields';

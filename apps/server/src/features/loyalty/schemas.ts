@@ -1,7 +1,12 @@
+import { MAX_LEVEL_NAME_LENGTH, MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
 import { amount, day, id, line, percent, signedAmount } from '../../http/fields';
 
-const levelFields = z.object({ name: line(40), rank: z.int().min(1).max(1000), mileageRatePct: percent });
+const levelFields = z.object({
+  name: line(MAX_LEVEL_NAME_LENGTH),
+  rank: z.int().min(1).max(1000),
+  mileageRatePct: percent,
+});
 
 /** With no rank, it goes above the others. */
 export const newLevel = levelFields.partial({ rank: true });
@@ -33,7 +38,7 @@ export const couponView = z
 
 export const mileageAdjustment = z.object({
   delta: signedAmount.refine((delta) => delta !== 0, 'Enter an amount other than zero.'),
-  reason: line(200),
+  reason: line(MAX_REASON_LENGTH),
 });
 
 export const mileageEntryView = z.object({ id: z.string(), delta: z.int(), reason: z.string(), day });

@@ -1,11 +1,12 @@
 import { MEMBER_FILTERS, MEMBER_STATUSES } from '@facility/domain/passes/memberStatus';
+import { MAX_SEARCH_LENGTH } from '@facility/domain/textLimits';
 import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { country, day, id, line, text, weeklyBlocks } from '../../http/fields';
 import { pageFields } from '../../http/paging';
 import { deskMembershipView } from '../passes/membershipView';
 
-export const searchQuery = z.object({ ...pageFields, search: text(100).default('') });
+export const searchQuery = z.object({ ...pageFields, search: text(MAX_SEARCH_LENGTH).default('') });
 
 export const memberQuery = searchQuery.extend({
   status: z.enum(MEMBER_FILTERS).optional(),

@@ -1,4 +1,4 @@
-import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/messageLimits';
+import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/textLimits';
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import { newId } from '../../database/ids';

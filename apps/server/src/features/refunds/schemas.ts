@@ -1,3 +1,4 @@
+import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, day, idempotencyKey, text } from '../../http/fields';
@@ -38,7 +39,7 @@ export const newRefund = z.object({
   /** False for a goodwill refund, after which the pass is still usable. */
   endsPass: z.boolean(),
   method: deskMethod.optional(),
-  reason: text(200).optional(),
+  reason: text(MAX_REASON_LENGTH).optional(),
   idempotencyKey,
 });
 

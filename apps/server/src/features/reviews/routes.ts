@@ -1,4 +1,4 @@
-import { MAX_REVIEW_LENGTH } from '@facility/domain/messageLimits';
+import { MAX_REVIEW_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
 import { id, text } from '../../http/fields';
 import { pageFields } from '../../http/paging';

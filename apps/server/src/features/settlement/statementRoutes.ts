@@ -1,3 +1,4 @@
+import { MAX_ADJUSTMENT_REASON_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { day, done, DONE, id, line, month, signedAmount } from '../../http/fields';
@@ -106,7 +107,7 @@ export const statementRoutes = [
     summary: 'Add a signed amount, with its reason, to an open month',
     body: z.object({
       amount: signedAmount.refine((value) => value !== 0, 'Enter an amount other than 0.'),
-      reason: line(300),
+      reason: line(MAX_ADJUSTMENT_REASON_LENGTH),
       correctsMonth: month.nullish(),
       saleId: id.nullish(),
     }),

@@ -1,3 +1,4 @@
+import { MAX_BIO_LENGTH } from '@facility/domain/textLimits';
 import { SPORTS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import {
@@ -38,7 +39,7 @@ const instructorFields = z.object({
   contact: text(254),
   country,
   sports: z.array(z.enum(SPORTS)).max(SPORTS.length),
-  bio: text(1000),
+  bio: text(MAX_BIO_LENGTH),
   availability: weeklyBlocks,
 });
 

@@ -1,4 +1,5 @@
 import { formatMoney } from '@facility/domain/money';
+import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -77,7 +78,13 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
         <MethodField form={form} name="method" label={t('members.refund.method')} />
       )}
       <RefundRoute amount={amount} quote={quote} />
-      <TextField form={form} name="reason" label={t('members.sale.reason')} maxLength={200} optional />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('members.sale.reason')}
+        maxLength={MAX_REASON_LENGTH}
+        optional
+      />
     </FormPage>
   );
 }

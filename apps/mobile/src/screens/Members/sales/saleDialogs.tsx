@@ -1,3 +1,4 @@
+import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCorrectSale, useVoidSale, type Sale, type SaleCorrection } from '../../../api/sales';
@@ -28,7 +29,13 @@ export function CorrectSaleDialog({ sale, onClose }: SaleDialogProps): ReactNode
       <MoneyField form={form} name="amount" label={t('members.assign.amount')} currency={sale.currency} />
       <PaidOnField form={form} name="paidOn" />
       <MethodField form={form} name="method" label={t('members.sale.method')} />
-      <TextField form={form} name="reason" label={t('members.sale.reason')} maxLength={200} submits />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('members.sale.reason')}
+        maxLength={MAX_REASON_LENGTH}
+        submits
+      />
     </FormDialog>
   );
 }
@@ -48,7 +55,13 @@ export function VoidSaleDialog({ sale, onClose }: SaleDialogProps): ReactNode {
   return (
     <FormDialog danger title={title} submitLabel={title} form={form} onClose={onClose}>
       <Text color="muted">{t('members.sale.voidNote')}</Text>
-      <TextField form={form} name="reason" label={t('members.sale.reason')} maxLength={200} autoFocus />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('members.sale.reason')}
+        maxLength={MAX_REASON_LENGTH}
+        autoFocus
+      />
     </FormDialog>
   );
 }

@@ -1,5 +1,6 @@
 import { addMonths, formatMonth, type Month } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
+import { MAX_ADJUSTMENT_REASON_LENGTH } from '@facility/domain/textLimits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember, type MemberName } from '../../../api/members';
@@ -145,7 +146,7 @@ export function AdjustmentScreen({
         name="reason"
         label={t('settlement.adjustment.reason')}
         hint={t('settlement.adjustment.reasonHint')}
-        maxLength={300}
+        maxLength={MAX_ADJUSTMENT_REASON_LENGTH}
       />
       {lockedMonths.length > 0 && (
         <SelectField
