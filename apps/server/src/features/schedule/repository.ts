@@ -54,15 +54,3 @@ export async function updateSessions(db: Db, ids: string[], changes: RowChanges<
     await db.updateTable('sessions').set(changes).where('id', 'in', batch).execute();
   }
 }
-
-/** The seats that checkouts hold at the facility. */
-export const listHeldSeats = (
-  db: Db,
-  facilityId: string,
-): Promise<{ sessionId: string; expiresAt: Instant }[]> =>
-  db
-    .selectFrom('holds')
-    .innerJoin('sessions', 'sessions.id', 'holds.sessionId')
-    .select(['sessions.id as sessionId', 'holds.expiresAt'])
-    .where('sessions.facilityId', '=', facilityId)
-    .execute();

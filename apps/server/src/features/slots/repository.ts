@@ -98,20 +98,21 @@ export const readTimetable = async (
   now: Instant,
 ): Promise<Timetable> => unpackTimetable(await readPackedTimetable(db, facilityId, span, now));
 
-export async function listSessionsWithLapsedHolds(
+/** The seats that checkouts hold at the facility. With a join, SQLite would read all of its sessions. */
+export const listHeldSeats = (
   db: Db,
   facilityId: string,
-  now: Instant,
-): Promise<string[]> {
-  const rows = await db
+): Promise<{ sessionId: string; expiresAt: Instant }[]> =>
+  db
     .selectFrom('holds')
-    .innerJoin('sessions', 'sessions.id', 'holds.sessionId')
-    .select('sessions.id')
-    .where('holds.expiresAt', '<=', now)
-    .where('sessions.facilityId', '=', facilityId)
+    .select(['sessionId', 'expiresAt'])
+    .where(
+      (eb) => eb.selectFrom('sessions').select('facilityId').whereRef('sessions.id', '=', 'holds.sessionId'),
+      '=',
+      facilityId,
+    )
+    .$narrowType<{ sessionId: string }>()
     .execute();
-  return rows.map((row) => row.id);
-}
 
 export async function insertSession(tx: Tx, session: Row<'sessions'>): Promise<void> {
   await tx.insertInto('sessions').values(session).execute();

@@ -12,7 +12,7 @@ import { reclaimLapsedSeats } from '../bookings/seatRepository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { freeTimesOf, resourcesOf } from './freeTime';
-import { insertSession, listSessionsWithLapsedHolds, readTimetable } from './repository';
+import { insertSession, listHeldSeats, readTimetable } from './repository';
 import type { Occupant } from './repository';
 import type { FreeChoice, SlotChoice } from './schemas';
 
@@ -78,8 +78,8 @@ export async function resolveSlot(
   now: Instant,
 ): Promise<string> {
   if ('sessionId' in slot) return slot.sessionId;
-  for (const sessionId of await listSessionsWithLapsedHolds(tx, facility.id, now)) {
-    await reclaimLapsedSeats(tx, sessionId, now);
+  for (const { sessionId, expiresAt } of await listHeldSeats(tx, facility.id)) {
+    if (expiresAt <= now) await reclaimLapsedSeats(tx, sessionId, now);
   }
   const session = await draftSession(tx, facility, slot, now);
   await insertSession(tx, session);
