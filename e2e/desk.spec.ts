@@ -210,6 +210,29 @@ test('the desk edits a member and their weekly availability', async ({ app, page
   await expect(title('Members')).toBeVisible();
 });
 
+test('the desk merges a second record of the same person', async ({ app, page, studio }) => {
+  const { button, press, field, alert, title, look } = controls(page);
+  const { owner, member, pass } = await givenDesk(studio);
+  const { id } = await owner.post(`/facilities/${pass.facilityId}/members`, { name: 'Minji Kim' });
+  await app.open(`/app/members/${id}/edit`, owner);
+  await field('Phone or e-mail').fill('+82 10-1234-5678');
+  await press('Save');
+  await expect(button('Merge')).toBeVisible();
+  await look('desk-merge');
+  await press('Cancel');
+  await expect(alert('already a member here, as 김민지')).toBeVisible();
+  await press('Save');
+  await press('Merge');
+  await expect(title('Edit member')).toBeHidden();
+
+  await app.open(`/app/members/${member.id}`);
+  await expect(title('Minji Kim')).toBeVisible();
+  await expect(button('Refund: Yoga 10')).toBeVisible();
+  await look('desk-merged');
+  await press('Edit member');
+  await expect(page).toHaveURL(new RegExp(id));
+});
+
 test('a new owner carries a member over, adding the pass and its class on the way', async ({
   app,
   page,
