@@ -32,10 +32,11 @@ export function classOutcomes({ work, lines }: Statement): ClassOutcome[] {
   return work.sessions.map((session): ClassOutcome => {
     const notHeld = whyNotHeld(session, work.now);
     if (notHeld) return { session, held: false, reason: notHeld, missedBy: [] };
-    const missedBy = classLines.flatMap(({ id, rule, conditionMet }): ClassOutcome['missedBy'] => {
+    const missedBy: ClassOutcome['missedBy'] = [];
+    for (const { id, rule, conditionMet } of classLines) {
       const reason = whyRuleMisses(rule, session, work.now) ?? (conditionMet ? undefined : 'salesCondition');
-      return reason ? [{ lineId: id, reason }] : [];
-    });
+      if (reason) missedBy.push({ lineId: id, reason });
+    }
     if (missedBy.length < classLines.length) return { session, held: true, reason: null, missedBy };
     if (salaried(session)) return { session, held: true, reason: 'coveredByBase', missedBy };
     const nearest = LINE_MISSES.filter((miss) => missedBy.some(({ reason }) => reason === miss)).pop();

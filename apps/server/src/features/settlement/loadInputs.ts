@@ -12,7 +12,8 @@ import type { StoredAdjustment } from './repository/entries';
 import { listCommissionRules } from './repository/locked';
 import { listRefunds, listSales, netSalesIn } from './repository/payments';
 import { scopeOf } from './repository/scope';
-import { completeTallies, listSessions } from './repository/sessions';
+import { listSessions } from './repository/sessions';
+import type { Detail } from './repository/tallies';
 import type { ExpenseView } from './schemas';
 
 /** By instructor. Those who owe nothing are left out. */
@@ -28,21 +29,15 @@ const TALLY_PARTS = [
   ['perMember', 'memberIds'],
 ] as const;
 
-/** Looks into bookings one by one only for sessions that have begun, and whose instructor's rules need it. */
-export async function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
-  const { db, facility, now } = books;
-  const sessions = await listSessions(db, scopeOf(facility, month, books.instructorIds));
-  const byId = new Map(sessions.map((session) => [session.id, session]));
+export function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
   const inForce = rulesInForce(books.rules, month);
-  for (const [kind, part] of TALLY_PARTS) {
+  const details = TALLY_PARTS.flatMap(([kind, part]): Detail[] => {
     const rules = inForce.filter((rule) => rule.kind === kind);
-    if (rules.length === 0) continue;
-    const whole = scopeOf(facility, month, [...new Set(rules.map((rule) => rule.instructorId))]);
-    const scope = { ...whole, endsAt: Math.min(whole.endsAt, now) };
+    const instructorIds = [...new Set(rules.map((rule) => rule.instructorId))];
     const statuses = rules.some((rule) => rule.countNoShows) ? VISIT_STATUSES : (['attended'] as const);
-    await completeTallies(db, scope, byId, part, statuses);
-  }
-  return sessions;
+    return rules.length > 0 ? [{ part, instructorIds, statuses }] : [];
+  });
+  return listSessions(books.db, scopeOf(books.facility, month, books.instructorIds), details, books.now);
 }
 
 /** A locked month's rates come from its record; an open one's follow from its rules and net sales. */

@@ -1,4 +1,4 @@
-import { daysFrom, firstDayOf, lastDayOf } from '@facility/domain/calendar';
+import { DAY, daysFrom, firstDayOf, lastDayOf } from '@facility/domain/calendar';
 import type { Day, Instant, Month, Span } from '@facility/domain/calendar';
 import { instantOf, spanOfMonth } from '@facility/domain/zones';
 import { sql } from 'kysely';
@@ -39,8 +39,13 @@ export const isPaid = (table: string, type: 'purchase' | 'refund'): RawBuilder<S
   sql`${sql.ref(`${table}.type`)} = ${sql.lit(type)} and ${sql.ref(`${table}.status`)} = 'paid'`;
 
 /** `dayAt` for instants within the month, quick enough to ask of every session and payment. */
-export function dayFinder({ month, timeZone }: Scope): (instant: Instant) => Day {
+export function dayFinder({ month, timeZone, startsAt }: Scope): (instant: Instant) => Day {
   const days = daysFrom(firstDayOf(month), lastDayOf(month));
   const starts = days.map((day) => instantOf(day, '00:00', timeZone));
-  return (instant) => days[starts.findLastIndex((start) => start <= instant)] ?? firstDayOf(month);
+  return (instant) => {
+    // Daylight saving puts the estimate at most a day out.
+    let index = Math.floor((instant - startsAt) / DAY) + 1;
+    while (index > 0 && instant < (starts[index] ?? Infinity)) index -= 1;
+    return days[index] ?? firstDayOf(month);
+  };
 }

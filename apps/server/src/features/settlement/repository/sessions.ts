@@ -1,23 +1,13 @@
+import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import { groupBy } from '@facility/domain/settlement/inputs';
-import type { SessionRecord, Tally, Visit, VisitStatus } from '@facility/domain/settlement/inputs';
-import { sql } from 'kysely';
+import type { SessionRecord, Visit, VisitStatus } from '@facility/domain/settlement/inputs';
 import type { Db } from '../../../database/database';
 import { listClassTypeRows } from '../../catalog/repository';
 import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
-
-// Finding a session's bookings costs more than counting them, so the three counts are digits of one sum.
-const BASE = 2 ** 16;
-const HEAD_COUNTS = sql<number | null>`(
-  select sum(case status when 'attended' then 1 when 'noShow' then ${sql.lit(BASE)}
-    when 'reserved' then ${sql.lit(BASE ** 2)} end)
-  from bookings where "sessionId" = sessions.id)`;
-const digitOf = (counts: number | null, place: number): number =>
-  Math.floor((counts ?? 0) / BASE ** place) % BASE;
-
-const NOBODY: readonly string[] = [];
-const tallyOf = (count: number): Tally => ({ count, value: 0, memberIds: NOBODY });
+import { readTallies, selectTallies } from './tallies';
+import type { Detail } from './tallies';
 
 const sessionsIn = (db: Db, scope: Scope) =>
   db
@@ -25,63 +15,36 @@ const sessionsIn = (db: Db, scope: Scope) =>
     .where(datedIn(scope, 'sessions', 'startsAt'))
     .where(namesInstructor(scope, 'sessions'));
 
-/** With head counts only: `completeTallies` fills in the rest where a rule needs it. */
-export async function listSessions(db: Db, scope: Scope): Promise<SessionRecord[]> {
+export async function listSessions(
+  db: Db,
+  scope: Scope,
+  details: readonly Detail[],
+  now: Instant,
+): Promise<SessionRecord[]> {
   const rows = await sessionsIn(db, scope)
     .select(['id', 'classTypeId', 'instructorId', 'startsAt', 'endsAt', 'cancelledAt'])
-    .select(HEAD_COUNTS.as('counts'))
+    .select(selectTallies(details, now).as('tallies'))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
   const kinds = new Map((await listClassTypeRows(db, scope.facilityId)).map(({ id, kind }) => [id, kind]));
   const dayOf = dayFinder(scope);
-  return rows.map((row) => ({
-    id: row.id,
-    classTypeId: row.classTypeId,
-    kind: found(kinds.get(row.classTypeId), 'class type'),
-    instructorId: row.instructorId,
-    startsAt: row.startsAt,
-    endsAt: row.endsAt,
-    day: dayOf(row.startsAt),
-    cancelled: row.cancelledAt !== null,
-    attended: tallyOf(digitOf(row.counts, 0)),
-    noShow: tallyOf(digitOf(row.counts, 1)),
-    reserved: tallyOf(digitOf(row.counts, 2)),
-  }));
-}
-
-// A range, because for `=` SQLite goes to the table, at twice the cost of the index that holds the value.
-const VISIT_VALUE = sql`(select "visitValue" from memberships where id >= bookings."membershipId" order by id limit 1)`;
-
-const VISITS = {
-  value: (status: VisitStatus) => sql`(
-    select sum(${VISIT_VALUE}) from bookings
-    where "sessionId" = sessions.id and status = ${sql.lit(status)})`,
-  memberIds: (status: VisitStatus) => sql`(
-    select string_agg("memberId", ',') from bookings
-    where "sessionId" = sessions.id and status = ${sql.lit(status)})`,
-};
-
-/** Fills in one part of the tallies of these statuses, for the sessions of the scope's instructors. */
-export async function completeTallies(
-  db: Db,
-  scope: Scope,
-  sessions: ReadonlyMap<string, SessionRecord>,
-  part: keyof typeof VISITS,
-  statuses: readonly VisitStatus[],
-): Promise<void> {
-  const rows = await sessionsIn(db, scope)
-    .select(['sessions.id', ...statuses.map((status) => VISITS[part](status).as(status))])
-    .execute();
-  for (const row of rows) {
-    const session = sessions.get(row.id);
-    for (const status of statuses) {
-      const tallied = row[status];
-      if (!session || tallied === null) continue;
-      if (part === 'value') session[status].value = Number(tallied);
-      else session[status].memberIds = String(tallied).split(',');
-    }
-  }
+  return rows.map((row) => {
+    const { attended, noShow, reserved } = readTallies(row.tallies, details);
+    return {
+      id: row.id,
+      classTypeId: row.classTypeId,
+      kind: found(kinds.get(row.classTypeId), 'class type'),
+      instructorId: row.instructorId,
+      startsAt: row.startsAt,
+      endsAt: row.endsAt,
+      day: dayOf(row.startsAt),
+      cancelled: row.cancelledAt !== null,
+      attended,
+      noShow,
+      reserved,
+    };
+  });
 }
 
 /** By session. */
