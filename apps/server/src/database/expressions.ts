@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 
 /** Whether a column holds `needle` as plain text. Fold both first: the databases differ on letter case. */
-export const contains = (column: string | RawBuilder<string>, needle: string): RawBuilder<SqlBool> =>
-  sql`${typeof column === 'string' ? sql.ref(column) : column} like ${`%${needle.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+export const contains = (column: string, needle: string): RawBuilder<SqlBool> =>
+  sql`${sql.ref(column)} like ${`%${needle.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
 
 /** Splits rows or ids so that one statement stays under both databases' limit on parameters. */
 export function inBatches<T>(items: readonly T[], size = 500): T[][] {

@@ -5,6 +5,9 @@ import pg from 'pg';
 const MAX_PREPARED = 500;
 const MAX_PREPARED_PARAMETERS = 16;
 
+// Every query here is short and has its index. Left alone, the planner compiles some and scans whole tables for others.
+const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
+
 const statementNames = new Map<string, string>();
 
 /** Naming a statement lets each connection parse and plan it once. Long lists vary too much to be worth it. */
@@ -32,6 +35,7 @@ export function postgresDialect(url: string): Dialect {
     application_name: 'facility-booking',
     types,
     connectionTimeoutMillis: 10_000,
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // A dropped connection fails its own query and leaves the pool. Unheard, its event would end the process.
   const ignore = (): void => {};

@@ -2,6 +2,7 @@
 import { addDays, MINUTE } from '@facility/domain/calendar';
 import { lastFourDigits } from '@facility/domain/contact';
 import { scale } from '@facility/domain/money';
+import { searchNameOf } from '@facility/domain/passes/memberSearch';
 import { foldForSearch } from '@facility/domain/search';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import type { Db } from '../database/database';
@@ -71,7 +72,7 @@ export async function givenFacility(
       record('instructors', 'instructor', row, () => ({ sports: '["yoga"]' })),
     member: (row: Who & Given<'members'> = {}) =>
       record('members', 'member', row, ({ name, contact }) => ({
-        searchName: foldForSearch(name),
+        searchName: searchNameOf(name),
         inflowSource: 'walkIn',
         ...(contact.startsWith('+') && { phone: contact, phoneLast4: lastFourDigits(contact) }),
       })),

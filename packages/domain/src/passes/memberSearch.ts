@@ -1,5 +1,8 @@
 import { foldForSearch } from '../search';
 
+/** The form in which a member's name is stored for searching. Korean names are written with and without a space. */
+export const searchNameOf = (name: string): string => foldForSearch(name).replaceAll(' ', '');
+
 export interface MemberSearch {
   /** The name holds all of these, in any order. */
   words: string[];

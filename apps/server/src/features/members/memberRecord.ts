@@ -1,7 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import { lastFourDigits } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
-import { foldForSearch } from '@facility/domain/search';
+import { searchNameOf } from '@facility/domain/passes/memberSearch';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
@@ -13,7 +13,7 @@ import type { Member } from './repository';
 
 export const nameColumns = (name: string): Pick<Member, 'name' | 'searchName'> => ({
   name,
-  searchName: foldForSearch(name),
+  searchName: searchNameOf(name),
 });
 
 export const phoneColumns = (phone: string | null): Pick<Member, 'phone' | 'phoneLast4'> => ({

@@ -45,12 +45,9 @@ export const findMemberRecord = async (
   userId: string,
 ): Promise<Member | undefined> => (await listMemberRecordsAt(db, facilityId, userId))[0];
 
-// Korean names are written with and without a space, so the stored name's spaces are ignored.
-const nameWithoutSpaces = sql<string>`replace(members."searchName", ' ', '')`;
-
 export const matchesSearch = ({ words, digits, email }: MemberSearch): Expression<SqlBool> =>
   eb.or([
-    eb.and(words.map((word) => contains(nameWithoutSpaces, word))),
+    eb.and(words.map((word) => contains('members.searchName', word))),
     ...digits.map((needle) => contains('members.phone', needle)),
     ...(email ? [contains('members.contact', email)] : []),
   ]);

@@ -16,7 +16,9 @@ export function fingerprintOf({ books, inputs, statements }: Draft): string {
   const isNobodys = ({ instructorId }: { instructorId: string | null }): boolean => instructorId === null;
   const byInstructor = [
     ['', { sessions: inputs.sessions.filter(isNobodys), sales: inputs.sales.filter(isNobodys) }] as const,
-    ...statements.filter((statement) => !isBlank(statement)).map(({ work }) => [work.payee.id, work] as const),
+    ...statements
+      .filter((statement) => !isBlank(statement))
+      .map(({ work }) => [work.payee.id, work] as const),
   ];
   const hash = createHash('sha256');
   hash.update(JSON.stringify([inputs.month, facility.currency, pay, inputs.expenses, inputs.refunds]));
