@@ -7,9 +7,9 @@ import {
   useStaffInstructor,
   type Instructor,
 } from '../../api/staff';
-import { Button, confirm, toast, toastError, WhenLoaded } from '../../components';
+import { Button, confirm, toastError, WhenLoaded } from '../../components';
 import { ContactField, DateField, FormPage, TextField, useForm } from '../../forms';
-import { useNav, type ScreenProps } from '../../navigation';
+import { useBackWhenSaved, useNav, type ScreenProps } from '../../navigation';
 import { useViewer } from '../../session';
 import { NewInstructorForm } from './NewInstructorForm';
 import { ProfileFields, type InstructorValues } from './ProfileFields';
@@ -25,10 +25,7 @@ function EditForm({ instructor }: { instructor: Instructor }): ReactNode {
     defaults: { name, contact: contact ?? '', hiredOn, sports, bio },
     onSubmit: (values) =>
       change.mutateAsync(isOperator ? values : { sports: values.sports, bio: values.bio }),
-    onSaved: () => {
-      toast(t('common.saved'));
-      nav.back();
-    },
+    onSaved: useBackWhenSaved(),
   });
 
   async function askToDiscard(): Promise<void> {

@@ -1,5 +1,6 @@
 import { readBands } from '@facility/domain/payRules/bands';
 import { isInForce, PAY_RULE_KINDS, type PayRuleKind } from '@facility/domain/settlement/payRule';
+import { hasLeft } from '@facility/domain/staff';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SavedRule } from '../../api/payRules';
@@ -44,7 +45,6 @@ export function RuleList({ terms, month, canEdit }: TermsProps): ReactNode {
   };
   const opened = stacks.find((stack) => idsOf(stack).includes(openId));
   const foldsEnded = !showsEnded && groups.ended.length > 0 && groups.ended.length < stacks.length;
-  const hasLeft = terms.lastDay !== null && terms.lastDay < today;
 
   const rowOf = (stack: SavedStack): ReactNode => {
     const [id = ''] = idsOf(stack);
@@ -74,7 +74,7 @@ export function RuleList({ terms, month, canEdit }: TermsProps): ReactNode {
           message={t(canEdit ? 'staff.pay.noneHint' : 'staff.pay.noneOwn')}
         />
       )}
-      {groups.ended.length > 0 && groups.current.length === 0 && !hasLeft && (
+      {groups.ended.length > 0 && groups.current.length === 0 && !hasLeft(terms.lastDay, today) && (
         <Banner tone="warning" message={t('staff.pay.noneRunning')} />
       )}
       {(['current', 'upcoming', 'ended'] as const)

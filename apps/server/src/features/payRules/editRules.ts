@@ -6,13 +6,14 @@ import { conflict, found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Row } from '../../database/tables';
 import type { StaffActor } from '../auth/access';
+import { listClassTypeRows } from '../catalog/repository';
 import { lockFacility } from '../facilities/facility';
 import { getInstructor } from '../staff/repository';
 import { recordPayChange } from './history';
 import type { PayWrite } from './history';
 import { readPayTerms, versionOf } from './payTerms';
 import type { PayTermsView } from './payTerms';
-import { deletePayRule, insertPayRules, listClassTypeNames, listPayRules, updateRuleEnd } from './repository';
+import { deletePayRule, insertPayRules, listPayRules, updateRuleEnd } from './repository';
 import type { StoredRule } from './repository';
 
 /** The lock is exclusive because each of these reads a list, and then writes what follows from it. */
@@ -54,7 +55,7 @@ export async function saveEdit(
     throw conflict('rulesChanged', 'These pay rules have just been changed. Check them, then save again.');
   }
   const after = applyEdit(before, edit, { ...facility, lastDay: instructor.lastDay });
-  const classTypes = await listClassTypeNames(tx, facility.id);
+  const classTypes = await listClassTypeRows(tx, facility.id);
   for (const [index, rule] of ('rules' in edit ? edit.rules : []).entries()) {
     for (const wanted of rule.classTypeIds ?? []) {
       const classType = classTypes.find(({ id }) => id === wanted);

@@ -6,10 +6,11 @@ import type { EditableRule } from '@facility/domain/payRules/edits';
 import { differenceOf, quoteRules } from '@facility/domain/payRules/history';
 import { dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
+import { listClassTypeRows } from '../catalog/repository';
 import { saveRules } from './editRules';
 import { recordPayChange } from './history';
 import type { PayWrite } from './history';
-import { listClassTypeNames, listPayRules, listRulesOnHold } from './repository';
+import { listPayRules, listRulesOnHold } from './repository';
 
 /**
  * Fits an instructor's rules to a new last day, before that is saved. Rules that start after it stay stored, on
@@ -36,7 +37,7 @@ export async function followLastDay(
 
   const { removed: putOnHold, from } = differenceOf(before, after);
   const broughtBack = onHold.filter(applies);
-  const wording = { ...facility, classTypes: await listClassTypeNames(tx, facility.id) };
+  const wording = { ...facility, classTypes: await listClassTypeRows(tx, facility.id) };
   const effect = (words: string, rules: EditableRule[]): string =>
     rules.length > 0 ? ` ${words}: ${quoteRules(rules, wording, true)}.` : '';
   const summary =

@@ -5,9 +5,10 @@ import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { day, month } from '../../http/fields';
 import type { StaffActor } from '../auth/access';
+import { listClassTypeRows } from '../catalog/repository';
 import { payRuleTerms, withholding } from '../settlement/schemas';
 import { reachInstructor } from '../staff/instructors';
-import { listClassTypeNames, listPayRules, listRulesOnHold, withholdingOf } from './repository';
+import { listPayRules, listRulesOnHold, withholdingOf } from './repository';
 import type { StoredRule } from './repository';
 
 export const payTermsView = z.object({
@@ -36,7 +37,7 @@ export async function readPayTerms(db: Db, actor: StaffActor, instructorId: stri
   const instructor = await reachInstructor(db, actor, instructorId);
   const rules = await listPayRules(db, actor.facility.id, instructorId);
   const onHold = await listRulesOnHold(db, instructor);
-  const classTypes = await listClassTypeNames(db, actor.facility.id);
+  const classTypes = await listClassTypeRows(db, actor.facility.id);
   return {
     instructorId,
     name: instructor.name,

@@ -85,17 +85,6 @@ export async function deletePayRule(db: Db, ruleId: string): Promise<void> {
   await db.deleteFrom('payRules').where('id', '=', ruleId).execute();
 }
 
-export const listClassTypeNames = (
-  db: Db,
-  facilityId: string,
-): Promise<Pick<Row<'classTypes'>, 'id' | 'name' | 'kind' | 'archivedAt'>[]> =>
-  db
-    .selectFrom('classTypes')
-    .select(['id', 'name', 'kind', 'archivedAt'])
-    .where('facilityId', '=', facilityId)
-    .orderBy('id')
-    .execute();
-
 export interface HistoryRow {
   id: string;
   summary: string;

@@ -12,7 +12,8 @@ import { fromJson } from '../../database/tables/columns';
 import { day, weeklyBlocks } from '../../http/fields';
 import { assertOwnOrOperator } from '../auth/access';
 import type { StaffActor } from '../auth/access';
-import { listClassTypeNames, listPayRules } from '../payRules/repository';
+import { listClassTypeRows } from '../catalog/repository';
+import { listPayRules } from '../payRules/repository';
 import { getInstructor, listInstructors } from './repository';
 
 export const instructorView = z.object({
@@ -71,7 +72,7 @@ export async function readInstructors(
   const today = dayAt(context.clock.now(), timeZone);
   const rows = await listInstructors(db, facilityId);
   const notEnded = (await listPayRules(db, facilityId)).filter(({ endsOn = today }) => endsOn >= today);
-  const classTypes = await listClassTypeNames(db, facilityId);
+  const classTypes = await listClassTypeRows(db, facilityId);
   return rows
     .filter((row) => actor.isOperator || row.id === actor.instructorId)
     .sort((a, b) => byName(a.name, b.name))
