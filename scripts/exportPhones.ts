@@ -1,3 +1,6 @@
 import { runAppScript } from './run';
 
-process.exitCode = await runAppScript('export:phones', process.argv.slice(2));
+// React Native ships the Hermes compiler for Linux on x64 only.
+const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
+process.exitCode = await runAppScript('export:phones', [...flags, ...process.argv.slice(2)]);
