@@ -22,7 +22,8 @@ import type { Member } from '../members/repository';
 import { findPaymentByKey, updatePayment } from '../sales/paymentRepository';
 import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
 import { assertOnSale, digest, offerFor, termsVersionOf } from './offer';
-import { getPassTypeById, insertCheckout, listUsableCoupons } from './repository';
+import { getPassTypeById, insertCheckout } from './repository';
+import { listUsableCoupons } from '../loyalty/coupons';
 import type { Order } from './schemas';
 
 /** How long a hold outlives the wait for the payment service, so that a busy server can still confirm it. */

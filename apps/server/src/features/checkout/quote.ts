@@ -20,7 +20,8 @@ import type { SlotChoice } from '../slots/schemas';
 import { findSessionRow } from '../slots/sessionRepository';
 import { toLocalMoment, toLocalSpan } from '../slots/sessionView';
 import { assertOnSale, offerFor, termsVersionOf } from './offer';
-import { getPassTypeById, listUsableCoupons } from './repository';
+import { getPassTypeById } from './repository';
+import { listUsableCoupons } from '../loyalty/coupons';
 import type { Goods, Quote } from './schemas';
 
 async function previewSession(

@@ -1,44 +1,11 @@
 import type { Day } from '@facility/domain/calendar';
-import { fromBasisPoints } from '@facility/domain/money';
 import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import type { NewRow, Row } from '../../database/tables';
-import type { UsableCoupon } from './schemas';
 
 export async function getPassTypeById(db: Db, passTypeId: string): Promise<Row<'passTypes'>> {
   const row = await db.selectFrom('passTypes').selectAll().where('id', '=', passTypeId).executeTakeFirst();
   return found(row, 'pass type', 'passTypeId');
-}
-
-/** The member's own coupons and their level's, which they have neither used nor put into a checkout. */
-export async function listUsableCoupons(
-  db: Db,
-  member: Pick<Row<'members'>, 'id' | 'levelId'>,
-  today: Day,
-): Promise<UsableCoupon[]> {
-  const rows = await db
-    .selectFrom('coupons')
-    .select(['id', 'name', 'discountBasisPoints', 'discountAmount', 'expiresOn'])
-    .where((eb) => eb.or([eb('memberId', '=', member.id), eb('levelId', '=', member.levelId)]))
-    .where('archivedAt', 'is', null)
-    .where('expiresOn', '>=', today)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('couponUses')
-            .select('couponId')
-            .whereRef('couponId', '=', 'coupons.id')
-            .where('couponUses.memberId', '=', member.id),
-        ),
-      ),
-    )
-    .orderBy('expiresOn')
-    .orderBy('id')
-    .execute();
-  return rows.map(({ discountBasisPoints: points, ...coupon }) => ({
-    ...coupon,
-    discountPct: points === null ? null : fromBasisPoints(points),
-  }));
 }
 
 export async function findLastDayHeld(db: Db, memberId: string, passTypeId: string): Promise<Day | null> {

@@ -75,6 +75,5 @@ export const receipt = z.object({
 
 export type Goods = z.infer<typeof goods>;
 export type Order = z.infer<typeof order>;
-export type UsableCoupon = z.infer<typeof usableCoupon>;
 export type Quote = z.infer<typeof quote>;
 export type Receipt = z.infer<typeof receipt>;

@@ -1,12 +1,14 @@
-import type { Instant } from '@facility/domain/calendar';
+import type { Day, Instant } from '@facility/domain/calendar';
 import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
 import { found, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
+import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../auth/access';
 import { assertNotDeleted } from '../members/memberRecord';
 import { getMember } from '../members/repository';
+import type { Member } from '../members/repository';
 import { getLevelInUse } from './levels';
 import { archiveCoupon, insertCoupon, listCoupons, listLevels } from './repository';
 import type { Coupon } from './repository';
@@ -29,6 +31,16 @@ export async function readCoupons(
     .map((level) => level.id)
     .filter((levelId) => !member || member.levelId === levelId);
   return (await listCoupons(db, levelIds, member, dayAt(clock.now(), facility.timeZone))).map(toCouponView);
+}
+
+/** The member's own coupons and their level's, which they have neither used nor put into a checkout. */
+export async function listUsableCoupons(
+  db: Db,
+  member: Pick<Member, 'id' | 'levelId'>,
+  today: Day,
+): Promise<CouponView[]> {
+  const coupons = await listCoupons(db, member.levelId ? [member.levelId] : [], member, today);
+  return coupons.map(toCouponView).filter(({ used }) => !used);
 }
 
 export function issueCoupon(

@@ -95,6 +95,20 @@ it('leaves a locked month as it was, and still erases both names with the accoun
   expect((await desk.figures('2026-08')).pay).toBe(10_000);
 });
 
+it('leaves nothing behind on the merged record when the desk is using it at that moment', async () => {
+  const desk = await addedTwice();
+  const { owner, path, second, saleOf, db } = desk;
+  const selling = async () => {
+    for (let count = 0; count < 6; count++) {
+      const { status } = await owner.try.post(`${path}/sales`, saleOf({ memberId: second.id }));
+      expect([201, 404]).toContain(status);
+    }
+  };
+  await Promise.all([selling(), selling(), desk.verify()]);
+  const holders = await db.selectFrom('memberships').select('memberId').distinct().execute();
+  expect(holders).toEqual([{ memberId: desk.member.id }]);
+});
+
 it('lets the desk merge a walk-in with the same person’s other record, but only on purpose', async () => {
   const { owner, path, person, ten, sell, readMember, member } = await deskForTest();
   const buyer = await person({ contact: EMAIL, name: 'Buyer' });
