@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { corner, space, useTheme } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { corner, space, textStyles, useTheme } from '../theme';
 import { Gradient } from './Gradient';
 import { Inline } from './layout';
 import { Tappable } from './Tappable';
@@ -24,15 +24,26 @@ interface SummaryCardProps {
   children?: ReactNode;
 }
 
-/** Long amounts are set smaller, so that they stay on one line of a small phone. */
-function figureSize(figures: Figure[]): number {
+const PADDING = 20;
+const MOST_FONT_SCALE = 1.2;
+/** A card in a column of a wide window is no wider than on a phone of this width. */
+const PHONE_WIDTH = 390;
+/** The width of a digit, as a share of the font size. */
+const DIGIT_WIDTH = 0.67;
+
+/** Long amounts are set smaller, so that each stays on one line. */
+function useFigureSize(figures: Figure[]): number {
+  const { width, fontScale } = useWindowDimensions();
+  const margins = 2 * PADDING + 2 * space.lg * figures.length;
+  const room = (Math.min(width, PHONE_WIDTH) - margins) / figures.length;
   const longest = Math.max(...figures.map(({ value }) => String(value).length));
-  return Math.max(15, Math.min(34, Math.floor(420 / figures.length / longest)));
+  const fitting = room / (longest * DIGIT_WIDTH * Math.min(fontScale, MOST_FONT_SCALE));
+  return Math.min(textStyles.figure.fontSize, Math.floor(fitting));
 }
 
 export function SummaryCard({ title, figures, note, aside, children }: SummaryCardProps): ReactNode {
   const { gradients } = useTheme();
-  const fontSize = figureSize(figures);
+  const fontSize = useFigureSize(figures);
   return (
     <View style={[styles.card, { backgroundColor: gradients.summary[0] }]}>
       <Gradient kind="summary" radius={corner.card} />
@@ -52,7 +63,7 @@ export function SummaryCard({ title, figures, note, aside, children }: SummaryCa
                 <Text
                   variant="figure"
                   color="onFill"
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={MOST_FONT_SCALE}
                   style={{ fontSize, lineHeight: fontSize * 1.3 }}
                 >
                   {value}
@@ -76,7 +87,7 @@ export function SummaryCard({ title, figures, note, aside, children }: SummaryCa
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.card, padding: 20, gap: space.md },
+  card: { borderRadius: corner.card, padding: PADDING, gap: space.md },
   title: { flexShrink: 1 },
   figure: { flex: 1 },
   rule: { width: 1, alignSelf: 'stretch', backgroundColor: 'rgba(255, 255, 255, 0.25)' },

@@ -75,7 +75,7 @@ export function Chip(props: ChipProps): ReactNode {
             : { backgroundColor: colors.card, borderColor: colors.border },
         ]}
       >
-        <Text variant="label" color={ink}>
+        <Text variant="label" color={ink} style={styles.evenDigits}>
           {label}
         </Text>
       </Inline>
@@ -135,6 +135,8 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     borderWidth: 1,
   },
+  // So that a table of times keeps its columns.
+  evenDigits: { fontVariant: ['tabular-nums'] },
   grownTarget: { flexGrow: 1 },
   grownChip: { paddingHorizontal: space.xs },
   // A chip's target is taller than it looks, which already parts the rows.

@@ -14,7 +14,8 @@ type PassedOn =
   | 'autoCapitalize'
   | 'autoCorrect'
   | 'inputMode'
-  | 'after';
+  | 'after'
+  | 'style';
 
 export interface TextFieldProps<Values extends FieldValues>
   extends FieldProps<Values>, Pick<InputProps, PassedOn> {

@@ -26,7 +26,8 @@ export function NewFacilityScreen(): ReactNode {
       currency:
         current?.currency ?? CURRENCIES.find((code) => code === getLocales()[0]?.currencyCode) ?? null,
     },
-    onSubmit: (values) => create.mutateAsync(values),
+    // If it was made and only the step after failed, trying again must not make a second.
+    onSubmit: (values) => create.data ?? create.mutateAsync(values),
     onSaved: async ({ id }) => {
       if (current) nav.go('Dashboard');
       chooseFacility(id);

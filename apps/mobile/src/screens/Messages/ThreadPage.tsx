@@ -77,6 +77,7 @@ export function ThreadPage({ title, other, asStaff, messages, send, asksName }: 
         name="body"
         label={t(asStaff ? 'messages.inquiries.reply' : 'messages.inquiries.message')}
         multiline
+        style={styles.box}
         maxLength={MAX_INQUIRY_LENGTH}
       />
       <SubmitButton form={form} submitLabel={t('messages.inquiries.send')} />
@@ -120,6 +121,8 @@ export function ThreadPage({ title, other, asStaff, messages, send, asksName }: 
 
 const styles = StyleSheet.create({
   thread: { gap: space.md },
+  // It rides on the keyboard, and on a phone it grows with its text.
+  box: { minHeight: 68, maxHeight: 132 },
   bubble: {
     maxWidth: '85%',
     paddingVertical: 10,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSchedule, type ScheduledSession, type ScheduleRange } from '../../api/schedule';
-import { Button, Inline, Loading, Missing, Pill, Stack, Tappable, Text } from '../../components';
+import { Button, Inline, Loading, Missing, Pill, ShowMore, Stack, Tappable, Text } from '../../components';
 import { formatDayWithWeekday, formatTimeRange } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
@@ -73,22 +73,13 @@ function DayColumn({ day, instructorId, onAdd }: DayColumnProps): ReactNode {
       {sessions.data?.map((session) => (
         <Tile key={session.id} session={session} />
       ))}
-      {sessions.hasNextPage && (
-        <Button
-          compact
-          kind="quiet"
-          label={t('common.showMore')}
-          busy={sessions.isFetchingNextPage}
-          onPress={sessions.fetchNextPage}
-        />
-      )}
+      <ShowMore query={sessions} />
       {sessions.isError && (
         <Button compact icon="refresh" label={t('common.retry')} onPress={sessions.refetch} />
       )}
       {onAdd && sessions.isSuccess && (
         <Button
           kind="quiet"
-          compact
           icon="add"
           label={t('common.add')}
           spokenLabel={t('schedule.addOn', { day: name })}
