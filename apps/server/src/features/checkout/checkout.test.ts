@@ -177,3 +177,12 @@ test('a checkout that is overtaken by the account’s deletion writes no name ba
   await expect(checkout(context, buyer.userId, order)).rejects.toMatchObject({ code: 'signInRequired' });
   expect(await shop.rows('members')).toEqual([]);
 });
+
+test('a renewal that would end after 2099 is refused, and the buyer’s passes stay readable', async () => {
+  const { shop } = await given();
+  const [member, period] = [await shop.member(), await shop.passType([shop.yoga], { kind: 'period' })];
+  await shop.pass(member, period, { endsOn: '2099-12-20' });
+  const order = { passTypeId: period.id, idempotencyKey: 'renewal-1' };
+  expect((await member.try.post('/checkout', order)).body.code).toBe('endsTooLate');
+  expect((await member.get('/me/memberships')).items).toHaveLength(1);
+});

@@ -11,7 +11,8 @@ import type { PassTerms } from '../../database/tables/members';
 import { assertSessionBookable } from '../bookings/claimSeat';
 import { assertNotClosed } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { termsOf } from '../passes/issuePass';
+import { assertEndsInRange } from '../passes/assignable';
+import { lastValidDay, termsOf } from '../passes/issuePass';
 import type { SlotChoice } from '../slots/schemas';
 import { findLastDayHeld } from './repository';
 
@@ -72,5 +73,7 @@ export async function offerFor(
   const today = dayAt(now, facility.timeZone);
   const heldUntil =
     passType.kind === 'period' && memberId ? await findLastDayHeld(db, memberId, passType.id) : null;
-  return { ...offer, startsOn: heldUntil !== null && heldUntil >= today ? addDays(heldUntil, 1) : today };
+  const startsOn = heldUntil !== null && heldUntil >= today ? addDays(heldUntil, 1) : today;
+  assertEndsInRange(lastValidDay(passType, startsOn), 'passTypeId');
+  return { ...offer, startsOn };
 }

@@ -1,5 +1,5 @@
 // Whether sessions can stand where they are put. The caller holds the facility's exclusive lock.
-import { overlaps } from '@facility/domain/calendar';
+import { isDay, overlaps } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict, found, invalid } from '@facility/domain/refusal';
 import { hasLeft } from '@facility/domain/staff';
@@ -43,6 +43,7 @@ function assertUsable(resources: Resources, placement: Placement): void {
   const { before, after } = placement;
   const { facility } = resources;
   const day = dayAt(after.startsAt, facility.timeZone);
+  if (!isDay(day)) throw invalid('endsTooLate', 'That would move a later session past 2099.', 'day');
   assertMonthOpen(facility, day, 'day');
   for (const field of ['classTypeId', 'spaceId'] as const) {
     const id = after[field];

@@ -221,3 +221,9 @@ describe('the calendar', () => {
     );
   });
 });
+
+it('does not move the end of a series past 2099', async () => {
+  const { create, tryEdit } = await given();
+  const { id } = await create({ day: '2099-12-24', repeat: { until: '2099-12-31' } });
+  expect((await tryEdit(id, { day: '2099-12-25', scope: 'following' })).body.code).toBe('endsTooLate');
+});
