@@ -37,19 +37,20 @@ export async function takeLocks(tx: Tx, locks: Locks): Promise<void> {
     throw new Error('An exclusive lock must come first');
   held.exclusive ||= locks.exclusive ?? false;
 
-  const calls = ORDER.flatMap((kind, rank) => {
-    if (held.exclusive && (kind === 'sessions' || kind === 'passes')) return [];
-    const wanted = new Set(locks[kind]?.map((id) => `${kind} ${id}`));
-    const keys = [...wanted].filter((key) => !held.keys.has(key)).sort();
-    if (keys.length === 0) return [];
-    if (rank <= held.rank) throw new Error(`Locks on ${kind} asked for after ${ORDER[held.rank]}`);
-    held.rank = rank;
-    const shared = kind === 'facilities' && !held.exclusive;
-    return keys.map((key) => {
+  const calls: { key: string; shared: boolean }[] = [];
+  for (const [rank, kind] of ORDER.entries()) {
+    const ids = locks[kind];
+    if (!ids || (held.exclusive && (kind === 'sessions' || kind === 'passes'))) continue;
+    const earlierRank = held.rank;
+    for (const id of ids.toSorted()) {
+      const key = `${kind} ${id}`;
+      if (held.keys.has(key)) continue;
+      if (rank <= earlierRank) throw new Error(`Locks on ${kind} asked for after ${ORDER[earlierRank]}`);
+      held.rank = rank;
       held.keys.add(key);
-      return { key, shared };
-    });
-  });
+      calls.push({ key, shared: kind === 'facilities' && !held.exclusive });
+    }
+  }
   if (calls.length === 0 || engineOf(tx) === 'sqlite') return;
 
   await sql`

@@ -1,7 +1,9 @@
+import { MINUTE } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { prepared, preparedRow } from '../../database/prepared';
+import { MAX_SESSION_MINUTES } from '../catalog/schemas';
 
 export interface Booker {
   id: string;
@@ -18,6 +20,7 @@ const clashBy = (column: 'm.id' | 'm.userId') =>
     return sql<{ sessionId: string }>`
       select b."sessionId" from members m join bookings b on b."memberId" = m.id
       where ${records} and b."endsAt" > ${from} and b."startsAt" < ${until}
+        and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)}
         and b.status <> 'cancelled' and b."sessionId" <> ${exceptSessionId}
       union all
       select s.id from holds h join members m on m.id = h."memberId" join sessions s on s.id = h."sessionId"
