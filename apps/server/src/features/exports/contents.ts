@@ -7,12 +7,12 @@ import type { Db } from '../../database/database';
 import type { Facility } from '../facilities/facility';
 import {
   lockedClasses,
+  lockedNetSales,
   lockedPayments,
   lockedStatement,
   lockedSummary,
   readLockedMonth,
 } from '../settlement/lockedRecord';
-import { lockedNetSales } from '../settlement/readNetSales';
 import type {
   ClassOutcomeView,
   ExpenseView,
@@ -89,7 +89,8 @@ export async function statementContents(
     statements: [statement],
     classes: () => classesOf(db, facility, month, [statement]),
     async *payments() {
-      const credited = await lockedNetSales(db, facility, month, instructorId);
+      const credited: PaymentView[] = [];
+      for await (const page of lockedNetSales(db, facility, month, instructorId)) credited.push(...page);
       const reversing = statement.lines.flatMap((line) => (line.type === 'reversal' ? [line.refund] : []));
       const payments = new Map([...credited, ...reversing].map((payment) => [payment.paymentId, payment]));
       yield [...payments.values()].sort((a, b) => a.day.localeCompare(b.day));

@@ -14,7 +14,7 @@ import type { StaffActor } from '../auth/access';
 import { listLevels } from '../loyalty/repository';
 import { listFreezes } from '../passes/repository';
 import { matchesFilter, visibleAt } from './groupRepository';
-import { hasLevel, listMembers, listPassSummaries, matchesSearch } from './repository';
+import { hasLevel, listCurrentPasses, listMembers, matchesSearch } from './repository';
 import type { ListedMember } from './repository';
 import type { MemberName, MemberQuery, MemberRow, SearchQuery } from './schemas';
 
@@ -42,16 +42,16 @@ export async function findMembers(
   const { items, nextCursor } = await readPage(db, conditions, query);
 
   const levels = await listLevels(db, facility.id);
-  const passes = await listPassSummaries(
+  const current = await listCurrentPasses(
     db,
     items.map((member) => member.id),
+    today,
   );
-  const current = passes.filter((pass) => pass.state === 'active' && pass.endsOn >= today);
   const freezes = await listFreezes(
     db,
     current.map((pass) => pass.id),
   );
-  const statusOf = (pass: (typeof passes)[number]): ReturnType<typeof membershipStatus> =>
+  const statusOf = (pass: (typeof current)[number]): ReturnType<typeof membershipStatus> =>
     membershipStatus(
       pass,
       freezes.filter((freeze) => freeze.membershipId === pass.id),
@@ -59,13 +59,17 @@ export async function findMembers(
     );
   return {
     nextCursor,
-    items: items.map((member) => ({
-      ...member,
-      phoneText: member.phone && formatPhone(member.phone),
-      level: levels.find((level) => level.id === member.levelId) ?? null,
-      status: memberStatus(passes.filter((pass) => pass.memberId === member.id).map(statusOf)),
-      pass: current.find((pass) => pass.memberId === member.id) ?? null,
-    })),
+    items: items.map((member) => {
+      const passes = current.filter((pass) => pass.memberId === member.id);
+      const hasLapsed = passes.length === 0 && member.passesEndOn !== null;
+      return {
+        ...member,
+        phoneText: member.phone && formatPhone(member.phone),
+        level: levels.find((level) => level.id === member.levelId) ?? null,
+        status: hasLapsed ? 'expired' : memberStatus(passes.map(statusOf)),
+        pass: passes[0] ?? null,
+      };
+    }),
   };
 }
 

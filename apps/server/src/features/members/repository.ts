@@ -1,3 +1,4 @@
+import type { Day } from '@facility/domain/calendar';
 import type { MemberSearch } from '@facility/domain/passes/memberSearch';
 import { found } from '@facility/domain/refusal';
 import { expressionBuilder, sql } from 'kysely';
@@ -54,7 +55,10 @@ export const matchesSearch = ({ words, digits, email }: MemberSearch): Expressio
 
 export const hasLevel = (levelId: string): Expression<SqlBool> => eb('members.levelId', '=', levelId);
 
-export type ListedMember = Pick<Member, 'id' | 'name' | 'searchName' | 'phone' | 'phoneLast4' | 'levelId'>;
+export type ListedMember = Pick<
+  Member,
+  'id' | 'name' | 'searchName' | 'phone' | 'phoneLast4' | 'levelId' | 'passesEndOn'
+>;
 
 /** By name, from just after a name and id. */
 export const listMembers = (
@@ -65,7 +69,7 @@ export const listMembers = (
 ): Promise<ListedMember[]> =>
   db
     .selectFrom('members')
-    .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId'])
+    .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId', 'passesEndOn'])
     .where(eb.and(conditions))
     .$if(after !== undefined, (query) =>
       query.where(sql<SqlBool>`("searchName", id) > (${sql.join(after ?? [])})`),
@@ -77,13 +81,16 @@ export const listMembers = (
 
 export type PassSummary = Pick<Pass, 'id' | 'memberId' | 'name' | 'state' | 'remainingSessions' | 'endsOn'>;
 
-export const listPassSummaries = (db: Db, memberIds: string[]): Promise<PassSummary[]> =>
+/** Those that have not been ended and have not run out of days. */
+export const listCurrentPasses = (db: Db, memberIds: string[], today: Day): Promise<PassSummary[]> =>
   memberIds.length === 0
     ? Promise.resolve([])
     : db
         .selectFrom('memberships')
         .select(['id', 'memberId', 'name', 'state', 'remainingSessions', 'endsOn'])
         .where('memberId', 'in', memberIds)
+        .where('endsOn', '>=', today)
+        .where('state', '=', 'active')
         .orderBy('endsOn', 'desc')
         .execute();
 

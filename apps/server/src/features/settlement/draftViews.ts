@@ -5,7 +5,7 @@ import type { MonthInputs, Refund, Sale } from '@facility/domain/settlement/inpu
 import { classOutcomes } from '@facility/domain/settlement/leftOut';
 import type { ClassOutcome } from '@facility/domain/settlement/leftOut';
 import { refundsEarlierSale } from '@facility/domain/settlement/ruleLines';
-import { isBlank } from '@facility/domain/settlement/settle';
+import { INCOME_GROUPS, isBlank } from '@facility/domain/settlement/settle';
 import type { IncomeGroup, Statement } from '@facility/domain/settlement/settle';
 import { dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
@@ -73,3 +73,7 @@ export const paymentsIn = (
   group === 'sales'
     ? inputs.sales
     : inputs.refunds.filter((refund) => refundsEarlierSale(refund) === (group === 'earlierRefunds'));
+
+/** Refunds first, since they are what an instructor does not expect. */
+export const netSalesOf = (work: Statement['work']): (Sale | Refund)[] =>
+  INCOME_GROUPS.flatMap((group) => paymentsIn(work, group));

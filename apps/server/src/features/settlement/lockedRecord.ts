@@ -34,6 +34,7 @@ export const LISTS = {
   classes: (instructorId: string | null): string => `classes ${instructorId ?? 'unassigned'}`,
   facts: (instructorId: string, lineId: string): string => `facts ${instructorId} ${lineId}`,
   changes: (instructorId: string): string => `changes ${instructorId}`,
+  netSales: (instructorId: string): string => `net sales ${instructorId}`,
   income: (group: IncomeGroup): string => `income ${group}`,
 };
 
@@ -180,3 +181,10 @@ export const lockedPayments = (
   month: Month,
   group: IncomeGroup,
 ): AsyncGenerator<PaymentView[]> => pagesOf(db, facility, month, LISTS.income(group));
+
+export const lockedNetSales = (
+  db: Db,
+  facility: Facility,
+  month: Month,
+  instructorId: string,
+): AsyncGenerator<PaymentView[]> => pagesOf(db, facility, month, LISTS.netSales(instructorId));

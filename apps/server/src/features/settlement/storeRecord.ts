@@ -8,7 +8,7 @@ import type { Tx } from '../../database/database';
 import { toJson } from '../../database/tables/columns';
 import { describeChange, describerOf } from './describe';
 import type { Draft } from './draft';
-import { bodyOf, listedStatements, outcomeView, paymentsIn, summaryOf } from './draftViews';
+import { bodyOf, listedStatements, netSalesOf, outcomeView, paymentsIn, summaryOf } from './draftViews';
 import { LISTS } from './lockedRecord';
 import { collectPeople } from './names';
 import { listChanges } from './repository/activity';
@@ -44,6 +44,7 @@ export async function storeRecord(tx: Tx, draft: Draft, lockedBy: string): Promi
     }
     const outcomes = classOutcomes(statement).map((outcome) => outcomeView(outcome, describe));
     await store(LISTS.classes(instructorId), outcomes);
+    await store(LISTS.netSales(instructorId), netSalesOf(work).map(describe.payment));
     const own = (changes.get(instructorId) ?? []).map((row) => describeChange(row, facility.timeZone));
     await store(LISTS.changes(instructorId), own);
 
