@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import type { RawBuilder, SqlBool } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import type { Member } from './repository';
@@ -58,6 +60,11 @@ export async function moveBelongings(tx: Tx, { id, facilityId }: Member, keptId:
     .execute();
   await tx.updateTable('members').set({ mergedInto: keptId }).where('mergedInto', '=', id).execute();
 }
+
+/** A condition on `bookings`: the member's own, and the second seats that a merge left on their other records. */
+export const isBookedBy = (memberId: string): RawBuilder<SqlBool> =>
+  sql`bookings."memberId" in (
+    select id from members where id = ${memberId} union all select id from members where "mergedInto" = ${memberId})`;
 
 export async function findMergedInto(db: Db, memberId: string): Promise<string | undefined> {
   const member = await db

@@ -66,6 +66,16 @@ it('adds a removed visit to the pass that it was changed for, and to the old one
   });
 });
 
+it('does not turn a removed visit into a session that is worth more', async () => {
+  const { owner, path, membershipId, changeTo, removeVisit, readPass } = await visitedTwice();
+  const lessons = await changeTo({ sessions: 10, price: 1_000_000 });
+  expect(await removeVisit()).toBe('nothing');
+  expect(await readPass(lessons.id)).toMatchObject({ totalSessions: 10, remainingSessions: 10 });
+
+  await owner.post(`${path}/sales/${lessons.purchaseId}/void`, { reason: 'Mistake' });
+  expect((await readPass(membershipId)).remainingSessions).toBe(9);
+});
+
 it('follows a change of pass and then a transfer', async () => {
   const { owner, passPath, facility, changeTo, removeVisit, readPass } = await visitedTwice();
   const twenty = await changeTo({ sessions: 20, price: 360_000 });

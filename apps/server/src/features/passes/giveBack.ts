@@ -1,7 +1,7 @@
 // Where a session goes when its booking is cancelled, which may be long after its pass has moved on.
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { findSuccessor, getPass, updatePass } from './repository';
+import { addSessions, findSuccessor, getPass } from './repository';
 import type { Pass } from './repository';
 
 type Paid = Pick<Row<'bookings'>, 'facilityId' | 'membershipId'>;
@@ -10,11 +10,14 @@ type Paid = Pick<Row<'bookings'>, 'facilityId' | 'membershipId'>;
 export const GIVEN_BACK = ['toPass', 'toSuccessor', 'nothing', 'notCounted'] as const;
 export type GivenBack = (typeof GIVEN_BACK)[number];
 
-/** The pass, and those that it was transferred or changed into, up to one that cannot take a session. */
-async function withSuccessors(db: Db, pass: Pass): Promise<Pass[]> {
+/**
+ * The pass, and those that it was transferred or changed into, up to one that cannot take a session. A dearer
+ * session is not given for a cheaper one: nobody paid the difference, and an instructor would be paid a share of it.
+ */
+async function withSuccessors(db: Db, pass: Pass, worth = pass.visitValue): Promise<Pass[]> {
   const next = await findSuccessor(db, pass);
-  const takesSessions = next?.origin === 'transfer' || next?.kind === 'sessions';
-  return [pass, ...(takesSessions ? await withSuccessors(db, next) : [])];
+  const takesIt = next?.origin === 'transfer' || (next?.kind === 'sessions' && next.visitValue <= worth);
+  return [pass, ...(takesIt ? await withSuccessors(db, next, worth) : [])];
 }
 
 export async function whatIsGivenBack(db: Db, { facilityId, membershipId }: Paid): Promise<GivenBack> {
@@ -35,14 +38,9 @@ export async function giveSessionsBack(
 ): Promise<void> {
   let growth = 0;
   for (const pass of await withSuccessors(tx, await getPass(tx, facilityId, membershipId))) {
-    const { id, state, totalSessions, remainingSessions } = pass;
-    if (totalSessions === null || remainingSessions === null) return;
-    if (state !== 'transferred') {
-      await updatePass(tx, id, {
-        totalSessions: totalSessions + growth,
-        remainingSessions: remainingSessions + count,
-      });
-    }
+    const { id, state, totalSessions } = pass;
+    if (totalSessions === null) return;
+    if (state !== 'transferred') await addSessions(tx, id, { total: growth, remaining: count });
     if (state === 'changed') growth = count;
   }
 }

@@ -2,6 +2,7 @@ import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
+import { isBookedBy } from '../members/mergeRepository';
 import type { Payment } from '../sales/paymentRepository';
 
 export type Pass = Row<'memberships'>;
@@ -49,6 +50,22 @@ export async function updatePass(
   await tx.updateTable('memberships').set(changes).where('id', '=', membershipId).execute();
 }
 
+/** Adds to what is stored, since the pass's holder may be booking with it at this moment. */
+export async function addSessions(
+  tx: Tx,
+  membershipId: string,
+  { total, remaining }: { total: number; remaining: number },
+): Promise<void> {
+  await tx
+    .updateTable('memberships')
+    .set((eb) => ({
+      totalSessions: eb('totalSessions', '+', total),
+      remainingSessions: eb('remainingSessions', '+', remaining),
+    }))
+    .where('id', '=', membershipId)
+    .execute();
+}
+
 /** The pass and those it was transferred or changed from, latest first. */
 export async function listLineage(db: Db, pass: Pass): Promise<Pass[]> {
   if (!pass.previousId) return [pass];
@@ -83,7 +100,7 @@ export const listPassBookings = (db: Db, pass: Pass): Promise<PassBooking[]> =>
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .selectAll('bookings')
     .select('sessions.classTypeId')
-    .where('bookings.memberId', '=', pass.memberId)
+    .where(isBookedBy(pass.memberId))
     .where('bookings.membershipId', '=', pass.id)
     .where('bookings.status', '<>', 'cancelled')
     .orderBy('bookings.startsAt')
