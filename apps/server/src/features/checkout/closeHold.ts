@@ -9,7 +9,7 @@ import { fromJson } from '../../database/tables/columns';
 import type { Json } from '../../database/tables/columns';
 import { addToBalance } from '../bookings/passRepository';
 import { insertBooking } from '../bookings/repository';
-import { findSession, giveSeatsBack } from '../bookings/seatRepository';
+import { findClash, findSession, giveSeatsBack } from '../bookings/seatRepository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { addMileage, mileageRateOf } from '../loyalty/mileageRepository';
@@ -80,11 +80,14 @@ export function confirmHold(
     };
     if (!hold || hold.expiresAt <= now || facility.closedAt !== null) return refuse();
     const { memberId, amount: value } = payment;
-    if ((await getBuyer(tx, memberId)).deletedAt !== null) return refuse();
+    const buyer = await getBuyer(tx, memberId);
+    if (buyer.deletedAt !== null) return refuse();
     const { startsAt, ...offer } = fromJson(hold.offer as Json<Offer>);
     const session = hold.sessionId ? await findSession(tx, facility.id, hold.sessionId) : undefined;
     if (startsAt !== null && (session?.cancelledAt !== null || session.startsAt !== startsAt))
       return refuse();
+    // A merge of the buyer's records can have brought them a booking meanwhile.
+    if (session && (await findClash(tx, buyer, session, now))) return refuse();
 
     const pass = await issuePass(tx, {
       ...offer,

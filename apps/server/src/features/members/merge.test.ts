@@ -138,3 +138,56 @@ it('adds someone whose checkout failed as one member, with only what the desk ty
   const records = await db.selectFrom('members').select('id').where('userId', '=', buyer.userId).execute();
   expect(records).toEqual([{ id: added.id }]);
 });
+
+it('still counts a pass as used when its only visit was a second seat in a locked month', async () => {
+  const { owner, path, passPath, member, facility, yoga, ten, clock, lock } = await deskForTest({
+    now: '2026-08-10T00:00:00Z',
+  });
+  const second = await owner.post(`${path}/members`, { name: 'Twin', contact: EMAIL });
+  const session = await facility.session(yoga, { day: '2026-08-03' });
+  const carried = { passTypeId: ten.id, originalPrice: 200_000, remainingSessions: 5 };
+  const days = { startsOn: '2026-06-01', endsOn: '2026-12-31' };
+  let pass;
+  for (const { id: memberId } of [member, second]) {
+    pass = await owner.post(`${path}/carry-overs`, {
+      ...carried,
+      ...days,
+      memberId,
+      idempotencyKey: memberId,
+    });
+    await owner.post(`${path}/sessions/${session.id}/roster`, { memberId });
+  }
+  clock.set('2026-09-02T00:00:00Z');
+  await lock('2026-08');
+  await owner.patch(`${path}/members/${member.id}`, { contact: EMAIL, merge: true });
+
+  const { items } = await owner.get(`${passPath(pass.id)}/history`);
+  expect(items.map(({ day }) => day)).toContain('2026-08-03');
+  expect((await owner.try.post(`${passPath(pass.id)}/void`)).body.code).toBe('passUsed');
+});
+
+it('gives a ticket’s money back at once when a merge has given its buyer that seat meanwhile', async () => {
+  const desk = await addedTwice();
+  const { owner, path, facility, yoga, member, second, payments } = desk;
+  const session = await facility.session(yoga, { day: '2026-08-20' });
+  const ticket = await facility.passType([yoga], { kind: 'oneTime', sessions: 1, price: 20_000 });
+  await owner.post(`${path}/sessions/${session.id}/roster`, { memberId: second.id });
+  const purchase = payments.purchase.bind(payments);
+  payments.purchase = (...order) => desk.verify().then(() => purchase(...order));
+
+  const order = { passTypeId: ticket.id, slot: { sessionId: session.id }, idempotencyKey: 'one-ticket' };
+  expect((await member.try.post('/checkout', order)).body.code).toBe('offerGone');
+  expect(payments.taken).toBe(0);
+  expect((await owner.get(`${path}/sessions/${session.id}`)).bookedCount).toBe(1);
+});
+
+it('keeps no name of a stranger whose failed checkout a mistyped contact took in', async () => {
+  const { owner, path, person, ten, payments, db } = await deskForTest();
+  const stranger = await person({ contact: EMAIL, name: 'Zelda' });
+  payments.outcome = 'failed';
+  await stranger.try.post('/checkout', { passTypeId: ten.id, idempotencyKey: 'first-purchase' });
+  const { id } = await owner.post(`${path}/members`, { name: 'Typed', contact: EMAIL });
+  await owner.patch(`${path}/members/${id}`, { contact: 'typed@example.com' });
+  await stranger.delete('/me');
+  expect(await rowsMatching(db, /zelda/i)).toEqual([]);
+});

@@ -11,7 +11,7 @@ import { cancelBookings } from '../bookings/cancelBookings';
 import { recordChange } from '../changes/repository';
 import type { Facility } from '../facilities/facility';
 import { listLevels } from '../loyalty/repository';
-import { phoneColumns } from './memberRecord';
+import { nameColumns, phoneColumns } from './memberRecord';
 import { listSeats, moveBelongings } from './mergeRepository';
 import { updateMember } from './repository';
 import type { Member } from './repository';
@@ -94,7 +94,9 @@ export async function mergeMembers(tx: Tx, kept: Member, others: Member[], merge
   await cancelSecondSeats(tx, records, merge);
   for (const other of others) {
     await moveBelongings(tx, other, kept.id);
-    await updateMember(tx, other.id, { ...EMPTIED, mergedInto: kept.id });
+    // No month names a record that was never shown, and a mistyped contact may have taken it from a stranger.
+    const name = other.listed ? {} : nameColumns('');
+    await updateMember(tx, other.id, { ...EMPTIED, ...name, mergedInto: kept.id });
   }
   await updateMember(tx, kept.id, await mergedDetails(tx, merge.facility, records));
 }

@@ -1,5 +1,6 @@
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { isBookedBy } from '../members/mergeRepository';
 import type { Pass } from '../passes/repository';
 
 export type Visit = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt'> &
@@ -13,7 +14,7 @@ export const listVisits = (db: Db, pass: Pass): Promise<Visit[]> =>
     .leftJoin('instructors', 'instructors.id', 'sessions.instructorId')
     .select(['bookings.id', 'bookings.status', 'bookings.startsAt', 'bookings.endsAt', 'classTypes.colour'])
     .select(['classTypes.name as className', 'instructors.name as instructorName'])
-    .where('bookings.memberId', '=', pass.memberId)
+    .where(isBookedBy(pass.memberId))
     .where('bookings.membershipId', '=', pass.id)
     .orderBy('bookings.id')
     .execute();
