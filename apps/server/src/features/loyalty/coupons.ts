@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../auth/access';
+import { lockFacility } from '../facilities/facility';
 import { assertNotDeleted } from '../members/memberRecord';
 import { getMember } from '../members/repository';
 import type { Member } from '../members/repository';
@@ -49,6 +50,8 @@ export function issueCoupon(
   { name, memberId, levelId, discountPct, discountAmount, expiresOn }: NewCoupon,
 ): Promise<CouponView> {
   return database.write(async (tx) => {
+    // Otherwise a merge could leave the coupon behind on the record that it empties.
+    await lockFacility(tx, facility.id);
     if (memberId) assertNotDeleted(await getMember(tx, facility.id, memberId, 'memberId'), 'memberId');
     if (levelId) await getLevelInUse(tx, facility.id, levelId);
     if (!memberId === !levelId) {

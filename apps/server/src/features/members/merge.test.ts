@@ -1,4 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
+import { takeLocks } from '../../database/locks';
+import { POSTGRES_URL } from '../../testing/database';
 import { deskForTest } from '../../testing/desk';
 import { rowsMatching } from '../../testing/dump';
 import { monthPath, statementPath, wholeMonth } from '../settlement/testing/months';
@@ -108,6 +111,24 @@ it('leaves nothing behind on the merged record when the desk is using it at that
   const holders = await db.selectFrom('memberships').select('memberId').distinct().execute();
   expect(holders).toEqual([{ memberId: desk.member.id }]);
 });
+
+it.runIf(POSTGRES_URL)(
+  'waits for a person who is changing their phone, and makes a coupon wait for it',
+  async () => {
+    const { owner, path, member, second, context } = await addedTwice();
+    const coupon = { name: 'Late', memberId: member.id, discountAmount: 500, expiresOn: '2026-12-31' };
+    const answers = [];
+    await context.database.write(async (tx) => {
+      await takeLocks(tx, { people: [member.userId] });
+      answers.push(owner.try.patch(`${path}/members/${second.id}`, { contact: member.contact, merge: true }));
+      await sleep(300);
+      answers.push(owner.try.post(`${path}/coupons`, coupon));
+      await sleep(100);
+      await tx.updateTable('members').set({ phoneLast4: '0000' }).where('id', '=', member.id).execute();
+    });
+    expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([200, 404]);
+  },
+);
 
 it('lets the desk merge a walk-in with the same person’s other record, but only on purpose', async () => {
   const { owner, path, person, ten, sell, readMember, member } = await deskForTest();

@@ -3,6 +3,7 @@ import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
+import { personKey, takeLocks } from '../../database/locks';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../auth/access';
 import { findUserIdByContact } from '../auth/repository';
@@ -51,8 +52,11 @@ async function applyChanges(tx: Tx, member: Member, input: MemberChanges, merge:
   const { facility, now } = merge;
   if (levelId) await getLevelInUse(tx, facility.id, levelId);
   const link = await contactChanges(tx, member, input);
-  const twins = link.contact ? await listTwins(tx, { ...member, ...link }) : [];
-  assertMergeable({ ...member, ...link }, twins, input.merge);
+  const linked = { ...member, ...link };
+  const twins = link.contact ? await listTwins(tx, linked) : [];
+  assertMergeable(linked, twins, input.merge);
+  // Before their rows are written, since someone who is changing their phone number takes this lock and then those.
+  await takeLocks(tx, { people: [linked, ...twins].map(personKey) });
   // Two records cannot share a contact, even for a moment.
   for (const { id } of twins) await updateMember(tx, id, { contact: null });
   await updateMember(tx, member.id, {
