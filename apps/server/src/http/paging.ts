@@ -44,7 +44,7 @@ export function toPage<T>(rows: T[], limit: number, sortKey: (row: T) => unknown
   return { items: rows.slice(0, limit), nextCursor: last === undefined ? null : encode(sortKey(last)) };
 }
 
-const startOf = (cursor?: string): number => readCursor(cursor, z.int().min(0)) ?? 0;
+const startOf = (cursor?: string): number => readCursor(cursor, z.int().min(0).max(1e9)) ?? 0;
 
 /** Makes a page by position, with the same cursors as `slicePage`. */
 export async function readPage<T>(

@@ -73,3 +73,19 @@ export async function reclaimLapsedSeats(tx: Tx, sessionId: string, now: Instant
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0n) await giveSeatsBack(tx, sessionId, Number(numUpdatedRows), now);
 }
+
+/** The seats that checkouts hold at the facility. With a join, SQLite would read all of its sessions. */
+export const listHeldSeats = (
+  db: Db,
+  facilityId: string,
+): Promise<{ sessionId: string; expiresAt: Instant }[]> =>
+  db
+    .selectFrom('holds')
+    .select(['sessionId', 'expiresAt'])
+    .where(
+      (eb) => eb.selectFrom('sessions').select('facilityId').whereRef('sessions.id', '=', 'holds.sessionId'),
+      '=',
+      facilityId,
+    )
+    .$narrowType<{ sessionId: string }>()
+    .execute();

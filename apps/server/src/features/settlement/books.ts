@@ -8,8 +8,9 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { getInstructor } from '../staff/repository';
-import { listInstructors, listRules } from './repository/rules';
+import { inNameOrder } from '../staff/nameOrder';
+import { getInstructor, listInstructors } from '../staff/repository';
+import { listRules } from './statementRules';
 
 /** One moment's view of a facility. */
 export interface Reading {
@@ -50,7 +51,8 @@ export const reading = <T>(
 export async function openBooks(view: Reading, instructorId?: string): Promise<Books> {
   const { db, facility } = view;
   const rules = await listRules(db, facility.id, instructorId);
-  if (!instructorId) return { ...view, rules, instructors: await listInstructors(db, facility.id) };
+  if (!instructorId)
+    return { ...view, rules, instructors: inNameOrder(await listInstructors(db, facility.id)) };
   const instructor = await getInstructor(db, facility.id, instructorId);
   return { ...view, rules, instructors: [instructor], instructorIds: [instructorId] };
 }

@@ -9,9 +9,9 @@ import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
 import { iso } from '../../http/fields';
 import { listClassTypeRows } from '../catalog/repository';
+import { listInstructors } from '../staff/repository';
 import type { Draft } from './draft';
 import { findPaymentDetails } from './repository/payments';
-import { listInstructors } from './repository/rules';
 import type {
   AdjustmentView,
   ChangeView,

@@ -7,16 +7,15 @@ import { conflict } from '@facility/domain/refusal';
 import { payoutOf } from '@facility/domain/settlement/payout';
 import type { IncomeGroup } from '@facility/domain/settlement/settle';
 import { dayAt } from '@facility/domain/zones';
-import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { iso } from '../../http/fields';
-import { readCursor, toPage } from '../../http/paging';
+import { readPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { Facility } from '../facilities/facility';
 import { getInstructor } from '../staff/repository';
 import { withNames } from './names';
 import { listPaidDays } from './repository/entries';
-import { findLock, findSummary, listStatements, PART_SIZE, readList } from './repository/locked';
+import { findLock, findStatement, findSummary, PART_SIZE, readList } from './repository/locked';
 import type { MonthKey, MonthSummary } from './repository/locked';
 import { namesAtLock } from './repository/names';
 import type {
@@ -114,7 +113,7 @@ export async function lockedStatement(
   instructorId: string,
 ): Promise<StatementView> {
   assertLocked(facility, month);
-  const [stored] = await listStatements(db, { ...keyOf(facility, month), instructorId });
+  const stored = await findStatement(db, { ...keyOf(facility, month), instructorId });
   const body = stored ?? (await blankStatement(db, facility, instructorId));
   return {
     ...(await withNames(body, namesAtLock(db, facility.id, month))),
@@ -149,11 +148,10 @@ export async function lockedPage<T>(
   facility: Facility,
   month: Month,
   list: string,
-  { cursor, limit }: PageRequest,
+  request: PageRequest,
 ): Promise<Page<T>> {
-  const start = readCursor(cursor, z.int().min(0).max(1e9)) ?? 0;
-  const items = await readList<T>(db, keyOf(facility, month), list, start, limit + 1);
-  const page = toPage(items, limit, () => start + limit);
+  const key = keyOf(facility, month);
+  const page = await readPage(request, ({ skip, take }) => readList<T>(db, key, list, skip, take));
   return withNames(page, namesAtLock(db, facility.id, month));
 }
 

@@ -7,7 +7,7 @@ import { getFacility } from '../facilities/facility';
 import { assertLocked } from './lockedRecord';
 import { deletePayout, savePayout } from './repository/entries';
 import type { StatementKey } from './repository/entries';
-import { listStatements } from './repository/locked';
+import { findStatement } from './repository/locked';
 
 /** A record beside the locked statement, which it leaves untouched. Null takes the mark off. */
 export const markPaid = (
@@ -19,7 +19,7 @@ export const markPaid = (
   database.write(async (tx) => {
     const facility = await getFacility(tx, key.facilityId);
     assertLocked(facility, key.month);
-    found((await listStatements(tx, key))[0], 'statement');
+    found(await findStatement(tx, key), 'statement');
     if (paidOn === null) return deletePayout(tx, key);
     if (paidOn > dayAt(clock.now(), facility.timeZone)) {
       throw invalid('paidInFuture', 'The day of payment cannot be in the future.', 'paidOn');

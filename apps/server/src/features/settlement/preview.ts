@@ -7,8 +7,8 @@ import { openBooks } from './books';
 import type { Reading } from './books';
 import { draftBody, readStatement } from './readStatement';
 import type { StatementKey } from './repository/entries';
-import { inStatementOrder } from './repository/rules';
 import type { PreviewView } from './schemas';
+import { inStatementOrder } from './statementRules';
 
 /** What a month would pay if `terms` were the instructor's whole list of rules. Nothing is saved. */
 export async function previewRules(

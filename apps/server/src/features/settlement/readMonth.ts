@@ -15,7 +15,7 @@ import { paymentsIn, summaryOf } from './draftViews';
 import { LISTS, lockedOverview, lockedPage } from './lockedRecord';
 import { whyNotLockable } from './lockMonth';
 import { withNames } from './names';
-import { listLockedTotals } from './repository/locked';
+import { findLockedTotals } from './repository/locked';
 import { currentNames } from './repository/names';
 import { listRefunds, listSales } from './repository/payments';
 import { scopeOf } from './repository/scope';
@@ -32,8 +32,7 @@ const barOf = (
 ): ChartMonth => ({ month, state, income, expenses, result: income - expenses });
 
 async function lockedBar({ db, facility }: Reading, month: Month): Promise<ChartMonth> {
-  const [totals] = await listLockedTotals(db, facility.id, [month]);
-  return barOf(month, 'locked', totals);
+  return barOf(month, 'locked', await findLockedTotals(db, { facilityId: facility.id, month }));
 }
 
 /** A month's draft, and the month before's while that is open too. */

@@ -13,13 +13,13 @@ import type { Books, Reading } from './books';
 import { describeChange, describerOf } from './describe';
 import { draftOf, draftsOf } from './draft';
 import type { Draft } from './draft';
-import { bodyOf, outcomeView } from './draftViews';
+import { bodyOf, netSalesOf, outcomeView } from './draftViews';
 import { LISTS, lockedPage, lockedStatement } from './lockedRecord';
 import { withNames } from './names';
 import { yearTo } from './readMonth';
 import { listChanges } from './repository/activity';
 import type { StatementKey } from './repository/entries';
-import { listLockedPay, listStatements, readList } from './repository/locked';
+import { findStatement, listLockedPay, readList } from './repository/locked';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
 import { listVisits } from './repository/sessions';
@@ -29,6 +29,7 @@ import type {
   FactView,
   HistoryMonth,
   LeftOutView,
+  PaymentView,
   StatementBody,
   StatementView,
 } from './schemas';
@@ -69,7 +70,7 @@ export async function readFacts(
   const { db, facility } = view;
   const { month, instructorId } = key;
   if (isLocked(facility, month)) {
-    lineIn((await listStatements(db, key))[0]?.lines, lineId);
+    lineIn((await findStatement(db, key))?.lines, lineId);
     return lockedPage(db, facility, month, LISTS.facts(instructorId, lineId), request);
   }
   const draft = await ownDraft(view, key);
@@ -86,6 +87,23 @@ export async function readFacts(
   });
   const describe = await describerOf(draft, payments);
   return withNames({ items: items.map(describe.fact), nextCursor }, currentNames(db));
+}
+
+/** The sales and refunds credited to the instructor. They add up to the statement's net sales. */
+export async function readNetSales(
+  view: Reading,
+  key: StatementKey,
+  request: PageRequest,
+): Promise<Page<PaymentView>> {
+  const { db, facility } = view;
+  const { month, instructorId } = key;
+  await getInstructor(db, facility.id, instructorId);
+  if (isLocked(facility, month))
+    return lockedPage(db, facility, month, LISTS.netSales(instructorId), request);
+  const draft = await ownDraft(view, key);
+  const { items, nextCursor } = slicePage(netSalesOf(onlyStatement(draft).work), request);
+  const describe = await describerOf(draft, items);
+  return withNames({ items: items.map(describe.payment), nextCursor }, currentNames(db));
 }
 
 async function readClasses(view: Reading, key: StatementKey): Promise<ClassOutcomeView[]> {

@@ -11,8 +11,14 @@ import { reading } from './books';
 import type { Reading } from './books';
 import { markPaid } from './markPaid';
 import { previewRules } from './preview';
-import { readNetSales } from './readNetSales';
-import { readChanges, readFacts, readHistory, readLeftOut, readStatement } from './readStatement';
+import {
+  readChanges,
+  readFacts,
+  readHistory,
+  readLeftOut,
+  readNetSales,
+  readStatement,
+} from './readStatement';
 import type { StatementKey } from './repository/entries';
 import {
   changeView,

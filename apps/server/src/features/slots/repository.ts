@@ -2,7 +2,7 @@ import { MINUTE } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import { sql } from 'kysely';
-import type { Db, Tx } from '../../database/database';
+import type { Db } from '../../database/database';
 import { packedRows } from '../../database/packedRows';
 import { preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
@@ -97,23 +97,3 @@ export const readTimetable = async (
   span: Span,
   now: Instant,
 ): Promise<Timetable> => unpackTimetable(await readPackedTimetable(db, facilityId, span, now));
-
-/** The seats that checkouts hold at the facility. With a join, SQLite would read all of its sessions. */
-export const listHeldSeats = (
-  db: Db,
-  facilityId: string,
-): Promise<{ sessionId: string; expiresAt: Instant }[]> =>
-  db
-    .selectFrom('holds')
-    .select(['sessionId', 'expiresAt'])
-    .where(
-      (eb) => eb.selectFrom('sessions').select('facilityId').whereRef('sessions.id', '=', 'holds.sessionId'),
-      '=',
-      facilityId,
-    )
-    .$narrowType<{ sessionId: string }>()
-    .execute();
-
-export async function insertSession(tx: Tx, session: Row<'sessions'>): Promise<void> {
-  await tx.insertInto('sessions').values(session).execute();
-}

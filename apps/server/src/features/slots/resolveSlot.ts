@@ -8,11 +8,12 @@ import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import { slotTaken } from '../bookings/claimSeat';
-import { reclaimLapsedSeats } from '../bookings/seatRepository';
+import { listHeldSeats, reclaimLapsedSeats } from '../bookings/seatRepository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
+import { insertSessions } from '../schedule/repository';
 import { freeTimesOf, resourcesOf } from './freeTime';
-import { insertSession, listHeldSeats, readTimetable } from './repository';
+import { readTimetable } from './repository';
 import type { Occupant } from './repository';
 import type { FreeChoice, SlotChoice } from './schemas';
 
@@ -82,6 +83,6 @@ export async function resolveSlot(
     if (expiresAt <= now) await reclaimLapsedSeats(tx, sessionId, now);
   }
   const session = await draftSession(tx, facility, slot, now);
-  await insertSession(tx, session);
+  await insertSessions(tx, [session]);
   return session.id;
 }

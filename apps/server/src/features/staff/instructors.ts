@@ -14,6 +14,7 @@ import { assertOwnOrOperator } from '../auth/access';
 import type { StaffActor } from '../auth/access';
 import { listClassTypeRows } from '../catalog/repository';
 import { listPayRules } from '../payRules/repository';
+import { inNameOrder } from './nameOrder';
 import { getInstructor, listInstructors } from './repository';
 
 export const instructorView = z.object({
@@ -61,8 +62,6 @@ export function reachInstructor(
   return getInstructor(db, actor.facility.id, instructorId);
 }
 
-const byName = new Intl.Collator('en').compare;
-
 export async function readInstructors(
   context: Context,
   actor: StaffActor,
@@ -73,9 +72,8 @@ export async function readInstructors(
   const rows = await listInstructors(db, facilityId);
   const notEnded = (await listPayRules(db, facilityId)).filter(({ endsOn = today }) => endsOn >= today);
   const classTypes = await listClassTypeRows(db, facilityId);
-  return rows
+  return inNameOrder(rows)
     .filter((row) => actor.isOperator || row.id === actor.instructorId)
-    .sort((a, b) => byName(a.name, b.name))
     .map((row) => {
       const own = notEnded.filter((rule) => rule.instructorId === row.id);
       const started = own.filter((rule) => rule.startsOn <= today);

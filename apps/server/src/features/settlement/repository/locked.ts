@@ -67,25 +67,23 @@ export async function findSummary(db: Db, key: MonthKey): Promise<MonthSummary |
   return row && (fromJson(row.summary) as MonthSummary);
 }
 
-export const listLockedTotals = (
+export const findLockedTotals = (
   db: Db,
-  facilityId: string,
-  months: readonly Month[],
-): Promise<Pick<Row<'lockedMonths'>, 'month' | 'income' | 'expenses'>[]> =>
+  key: MonthKey,
+): Promise<Pick<Row<'lockedMonths'>, 'income' | 'expenses'> | undefined> =>
   db
     .selectFrom('lockedMonths')
-    .select(['month', 'income', 'expenses'])
-    .where('facilityId', '=', facilityId)
-    .where('month', 'in', months)
-    .execute();
+    .select(['income', 'expenses'])
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
 
-export async function listStatements(db: Db, key: MonthKey | StatementKey): Promise<StatementBody[]> {
-  const rows = await db
+export async function findStatement(db: Db, key: StatementKey): Promise<StatementBody | undefined> {
+  const row = await db
     .selectFrom('lockedStatements')
     .select('body')
     .where((eb) => eb.and(key))
-    .execute();
-  return rows.map(({ body }) => fromJson(body) as StatementBody);
+    .executeTakeFirst();
+  return row && (fromJson(row.body) as StatementBody);
 }
 
 export const listLockedPay = (

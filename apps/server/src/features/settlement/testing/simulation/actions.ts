@@ -4,7 +4,7 @@ import { ruleTerms } from '@facility/domain/settlement/testing/arbitraries';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import type { Answer } from '../../../../testing/client';
-import { listRules } from '../../repository/rules';
+import { listRules } from '../../statementRules';
 import { monthPath, statementPath } from '../months';
 import type { World } from './world';
 

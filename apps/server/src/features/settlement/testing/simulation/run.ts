@@ -4,7 +4,7 @@ import { nameOrDeleted } from '@facility/domain/settlement/wording';
 import { expect } from 'vitest';
 import { studioForTest } from '../../../../testing/forTest';
 import { readCsv, readPdf, readWorkbook } from '../../../exports/testing/readers';
-import { listRules } from '../../repository/rules';
+import { listRules } from '../../statementRules';
 import { expectToAddUp } from '../addsUp';
 import { lock, monthPath, statementPath, wholeMonth } from '../months';
 import { ACTIONS, rulesFrom } from './actions';

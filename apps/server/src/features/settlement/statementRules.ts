@@ -1,8 +1,7 @@
 import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
 import type { PayRule } from '@facility/domain/settlement/payRule';
-import type { Db } from '../../../database/database';
-import type { Row } from '../../../database/tables';
-import { listPayRules } from '../../payRules/repository';
+import type { Db } from '../../database/database';
+import { listPayRules } from '../payRules/repository';
 
 /** The order of a statement's lines. The sort is stable, so ties keep the order they came in. */
 export const inStatementOrder = (rules: readonly PayRule[]): PayRule[] =>
@@ -16,17 +15,3 @@ export async function listRules(db: Db, facilityId: string, instructorId?: strin
   // Where a rule would have ended is the editor's concern, and no part of a statement.
   return inStatementOrder(stored.map((rule) => ({ ...rule, plannedEnd: undefined })));
 }
-
-export const listInstructors = (
-  db: Db,
-  facilityId: string,
-  instructorId?: string,
-): Promise<Row<'instructors'>[]> =>
-  db
-    .selectFrom('instructors')
-    .selectAll()
-    .where('facilityId', '=', facilityId)
-    .$if(instructorId !== undefined, (query) => query.where('id', '=', instructorId ?? ''))
-    .orderBy('name')
-    .orderBy('id')
-    .execute();
