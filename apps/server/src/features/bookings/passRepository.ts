@@ -36,12 +36,17 @@ export async function listBookablePasses(
 ): Promise<HeldPass[]> {
   const { rows } = await (membershipId ? onePass(db, memberId, membershipId) : activePasses(db, memberId));
   const passes = new Map<string, HeldPass>();
-  for (const { frozenFrom, frozenTo, pendingRefunds, ...row } of rows) {
-    const earlier = passes.get(row.id)?.freezes ?? [];
-    passes.set(row.id, {
-      ...row,
+  for (const row of rows) {
+    const { id, state, startsOn, endsOn, remainingSessions, frozenFrom, frozenTo } = row;
+    const earlier = passes.get(id)?.freezes ?? [];
+    passes.set(id, {
+      id,
+      state,
+      startsOn,
+      endsOn,
+      remainingSessions,
       allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
-      refundPending: pendingRefunds > 0,
+      refundPending: row.pendingRefunds > 0,
       freezes: frozenFrom && frozenTo ? [...earlier, { startsOn: frozenFrom, endsOn: frozenTo }] : earlier,
     });
   }
