@@ -100,7 +100,7 @@ export const schedule = {
       toPass: 'Removed. The session is back on their pass.',
       toSuccessor: 'Removed. The session went to the pass that theirs was changed or transferred to.',
       nothing:
-        'Removed, but nothing was given back: their pass was refunded, or changed for one that takes no sessions.',
+        'Removed, but nothing was given back: their pass was refunded, or changed for one with dearer sessions or none.',
       notCounted: 'Removed from the roster',
     },
   },
