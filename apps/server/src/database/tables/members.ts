@@ -10,7 +10,7 @@ export interface PassTerms {
 }
 
 export interface MemberTables {
-  /** A facility's own record of a person. A user has at most one there: see `mergeMembers`. */
+  /** A facility's own record of a person. A user seldom has more than one there: see `claimRecords`. */
   members: {
     id: string;
     facilityId: string;

@@ -9,11 +9,11 @@ import { monthPath, statementPath, wholeMonth } from '../settlement/testing/mont
 const EMAIL = 'zelda@example.com';
 
 /** Minji signs in by phone, and the desk has added her a second time by e-mail. Each record holds a pass. */
-async function addedTwice() {
+async function addedTwice(name = 'MIN JI') {
   const desk = await deskForTest({ now: '2026-08-10T00:00:00Z' });
   const { owner, path, member, nobody, facility } = desk;
   await facility.payRule(desk.coach, { kind: 'perMember', amount: 5000 });
-  const second = await owner.post(`${path}/members`, { name: 'Zelda Quixote', contact: EMAIL });
+  const second = await owner.post(`${path}/members`, { name, contact: EMAIL });
   const passes = [];
   for (const { id: memberId } of [member, second])
     passes.push((await desk.sell({ memberId, paidOn: '2026-08-01' })).membershipId);
@@ -66,6 +66,21 @@ it('makes one member of someone who verifies the contact of a second record', as
   expect((await owner.get(`${path}/sales/${sale.id}`)).amount).toBe(196_500);
 });
 
+it('leaves records of different names apart until the desk merges them, as they may be parent and child', async () => {
+  const desk = await addedTwice('Minji’s son');
+  const { owner, path, member, second } = desk;
+  const session = await desk.attendTwice('2026-08-03');
+
+  await desk.verify();
+  expect((await owner.get(session)).roster.map(({ name }) => name)).toEqual(['Minji', 'Minji’s son']);
+  expect((await desk.figures('2026-08')).pay).toBe(10_000);
+  expect((await member.get('/me/memberships')).items).toHaveLength(2);
+
+  await owner.patch(`${path}/members/${second.id}`, { contact: member.contact, merge: true });
+  expect(await desk.listed()).toEqual([second.id]);
+  expect((await desk.figures('2026-08')).pay).toBe(5000);
+});
+
 it('keeps one seat where both records had one, and gives the other session back', async () => {
   const desk = await addedTwice();
   const sessions = [await desk.attendTwice('2026-08-03'), await desk.attendTwice('2026-08-20')];
@@ -94,7 +109,7 @@ it('leaves a locked month as it was, and still erases both names with the accoun
   expect(await desk.listed()).toHaveLength(1);
   expect(await august()).toEqual(before);
   await desk.member.delete('/me');
-  expect(await rowsMatching(desk.db, /zelda|minji/i)).toEqual([]);
+  expect(await rowsMatching(desk.db, /zelda|min ?ji/i)).toEqual([]);
   expect((await desk.figures('2026-08')).pay).toBe(10_000);
 });
 
