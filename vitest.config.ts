@@ -4,6 +4,9 @@ export default defineConfig({
   test: {
     // The default leaves one core free, which on two cores halves the speed.
     maxWorkers: '100%',
+    // Each test starts a server of its own, so files can share loaded modules, which halves the time.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
