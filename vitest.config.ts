@@ -6,7 +6,6 @@ export default defineConfig({
     maxWorkers: '100%',
     // Each test starts a server of its own, so files can share loaded modules, which halves the time.
     isolate: false,
-    unstubEnvs: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

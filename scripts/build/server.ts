@@ -21,6 +21,10 @@ export async function bundleServer(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    // V8 keeps the source in memory, at two bytes a character if a comment has one beyond Latin-1. Names are kept.
+    minifyWhitespace: true,
+    lineLimit: 160,
+    legalComments: 'linked',
     external: Object.keys(manifest.dependencies),
     // Bundled CommonJS packages still call `require` for Node's built-ins.
     banner: {

@@ -6,6 +6,6 @@ export const foldForSearch = (text: string): string =>
     .normalize('NFC')
     .toUpperCase()
     .toLowerCase()
-    .replace(/ς/g, 'σ')
+    .replaceAll('ς', 'σ')
     .replace(/\s+/g, ' ')
     .trim();

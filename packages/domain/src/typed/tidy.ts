@@ -3,7 +3,7 @@ export const tidy = (typed: string): string =>
   typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(/[−–—]/g, '-')
+    .replace(/[\u2212\u2013\u2014]/g, '-')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
