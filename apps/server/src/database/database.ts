@@ -2,6 +2,7 @@ import { Kysely, SqliteAdapter } from 'kysely';
 import type { Transaction } from 'kysely';
 import { groupCommit } from './groupCommit';
 import type { Engine } from './migrations/statement';
+import { pipelinedWrites } from './pipelinedWrites';
 import type { Tables } from './tables';
 
 /** What a repository function takes: the database itself, or a transaction. */
@@ -34,7 +35,7 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
   return {
     engine: address.engine,
     db,
-    write: address.engine === 'sqlite' ? groupCommit(db) : (work) => db.transaction().execute(work),
+    write: address.engine === 'sqlite' ? groupCommit(db) : pipelinedWrites(db, dialect),
     snapshot: (work) =>
       db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work),
     close: () => db.destroy(),

@@ -19,9 +19,21 @@ function nameOf(text: string, values: readonly unknown[]): string | undefined {
   return statementNames.get(text);
 }
 
-const preparing = (client: pg.PoolClient): PostgresPoolClient =>
+/** Statements started in the same turn leave in one packet: a write to the socket costs more than most of them. */
+function send(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return new Promise((resolve, reject) => {
+    // Named afterwards, because `pg` copies an options object in a way that is slower than the rest of the call.
+    const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
+    client.query(Object.assign(query, { name: nameOf(text, values) }));
+  });
+}
+
+const forKysely = (client: pg.PoolClient): PostgresPoolClient =>
   ({
-    query: (text: string, values: unknown[]) => client.query({ text, values, name: nameOf(text, values) }),
+    query: (text: string, values: unknown[]) => send(client, text, values),
     release: (discard?: boolean) => client.release(discard),
   }) as unknown as PostgresPoolClient;
 
@@ -34,6 +46,7 @@ export function postgresDialect(url: string): Dialect {
     connectionString: url,
     application_name: 'facility-booking',
     types,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
@@ -41,6 +54,6 @@ export function postgresDialect(url: string): Dialect {
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return new PostgresDialect({
-    pool: { connect: async () => preparing(await pool.connect()), end: () => pool.end() },
+    pool: { connect: async () => forKysely(await pool.connect()), end: () => pool.end() },
   });
 }

@@ -15,16 +15,14 @@ export function bookWithPass(
   { membershipId, slot }: { membershipId: string; slot: SlotChoice },
 ): Promise<PlacedBooking> {
   return database.write(async (tx) => {
-    const pass = found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
-    const facility = await lockFacilityForSlot(tx, pass.facilityId, slot);
+    const { facilityId, memberId } = found(
+      await findOwnPass(tx, userId, membershipId),
+      'pass',
+      'membershipId',
+    );
     const now = clock.now();
-    const sessionId = await resolveSlot(tx, facility, slot, now);
-    return placeBooking(tx, facility, {
-      member: { id: pass.memberId, userId },
-      membershipId,
-      sessionId,
-      now,
-    });
+    const sessionId = await resolveSlot(tx, facilityId, slot, now);
+    return placeBooking(tx, { facilityId, member: { id: memberId, userId }, membershipId, sessionId, now });
   });
 }
 
@@ -36,10 +34,10 @@ export function bookSlotForMember(
 ): Promise<PlacedBooking> {
   assertOwnOrOperator(actor, slot.instructorId ?? null);
   return database.write(async (tx) => {
-    const facility = await lockFacilityForSlot(tx, actor.facility.id, slot);
-    const member = await getMember(tx, facility.id, memberId, 'memberId');
+    const { id: facilityId } = await lockFacilityForSlot(tx, actor.facility.id, slot);
+    const member = await getMember(tx, facilityId, memberId, 'memberId');
     const now = clock.now();
-    const sessionId = await resolveSlot(tx, facility, slot, now);
-    return placeBooking(tx, facility, { member, membershipId, sessionId, now, byStaff: true });
+    const sessionId = await resolveSlot(tx, facilityId, slot, now);
+    return placeBooking(tx, { facilityId, member, membershipId, sessionId, now, byStaff: true });
   });
 }

@@ -5,6 +5,7 @@ import { conflict } from '@facility/domain/refusal';
 import type { Refusal } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
+import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
 import { assertNotClosed } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
@@ -48,8 +49,12 @@ export async function assertNoClash(
 
 /** Takes a seat, for a booking or for a checkout's hold. The caller holds the person's and the session's locks. */
 export async function claimSeat(tx: Tx, session: Row<'sessions'>, request: SeatRequest): Promise<void> {
-  await assertNoClash(tx, session, request);
-  if (await takeSeatIfFree(tx, session.id)) return;
+  const [, seated] = await inOneTrip(
+    tx,
+    () => assertNoClash(tx, session, request),
+    () => takeSeatIfFree(tx, session.id),
+  );
+  if (seated) return;
   if (!session.onDemand) await reclaimLapsedSeats(tx, session.id, request.now);
   if (!(await takeSeatIfFree(tx, session.id))) throw sessionFull();
 }

@@ -62,13 +62,14 @@ export function changeOwnBooking(
       await takeLocks(tx, { sessions: [booking.sessionId, slot.sessionId] });
     }
     await cancelInTime(tx, booking, now);
-    const { session } = await spendPassOnSeat(tx, facility, {
+    const request = {
+      facilityId: facility.id,
       member: { id: booking.memberId, userId },
       membershipId: booking.membershipId,
-      sessionId: await resolveSlot(tx, facility, slot, now),
+      sessionId: await resolveSlot(tx, facility.id, slot, now),
       now,
-    });
-    await reseatBooking(tx, booking.id, session);
+    };
+    await spendPassOnSeat(tx, request, (session) => reseatBooking(tx, booking.id, session));
   });
 }
 

@@ -1,11 +1,11 @@
 import { bestPassFor, whyPassCannotBook } from '@facility/domain/booking';
-import type { Visit } from '@facility/domain/booking';
 import { conflict, found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
+import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
-import type { Facility } from '../facilities/facility';
+import { getFacility } from '../facilities/facility';
 import { assertSessionBookable, claimSeat } from './claimSeat';
 import type { SeatRequest } from './claimSeat';
 import { addToBalance, listBookablePasses } from './passRepository';
@@ -14,47 +14,55 @@ import type { PlacedBooking } from './repository';
 import { findSession } from './seatRepository';
 
 export interface BookingRequest extends SeatRequest {
+  facilityId: string;
   sessionId: string;
   /** Left out, the member's best pass for the session is used. */
   membershipId?: string;
 }
 
-async function choosePass(tx: Tx, memberId: string, visit: Visit): Promise<string> {
-  const pass = bestPassFor(await listBookablePasses(tx, memberId), visit);
-  if (!pass) throw conflict('noUsablePass', 'This member has no pass that covers that class on that day.');
-  return pass.id;
-}
-
-/** Takes the seat and the pass's session, with the person's, the session's and the pass's locks. */
-export async function spendPassOnSeat(
+/** Takes the seat and the pass's session, with every lock that they need. `record` writes the booking. */
+export async function spendPassOnSeat<Booking>(
   tx: Tx,
-  facility: Facility,
   request: BookingRequest,
-): Promise<{ session: Row<'sessions'>; membershipId: string }> {
-  const { member, sessionId } = request;
-  const passes = request.membershipId ? [request.membershipId] : [];
-  await takeLocks(tx, { people: [personKey(member)], sessions: [sessionId], passes });
-  const session = found(await findSession(tx, facility.id, sessionId), 'session', 'sessionId');
+  record: (session: Row<'sessions'>, membershipId: string) => Promise<Booking>,
+): Promise<Booking> {
+  const { facilityId, member, sessionId, membershipId } = request;
+  const locks = {
+    facilities: [facilityId],
+    people: [personKey(member)],
+    sessions: [sessionId],
+    passes: membershipId ? [membershipId] : [],
+  };
+  const [, facility, sessionRow, passes] = await inOneTrip(
+    tx,
+    () => takeLocks(tx, locks),
+    () => getFacility(tx, facilityId),
+    () => findSession(tx, facilityId, sessionId),
+    () => listBookablePasses(tx, member.id, membershipId),
+  );
+  const session = found(sessionRow, 'session', 'sessionId');
   assertSessionBookable(facility, session, request);
 
   const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, facility.timeZone) };
-  const membershipId = request.membershipId ?? (await choosePass(tx, member.id, visit));
-  await takeLocks(tx, { passes: [membershipId] });
-  const [pass] = await listBookablePasses(tx, member.id, membershipId);
-  const refusal = whyPassCannotBook(found(pass, 'pass', 'membershipId'), visit);
+  if (!membershipId) {
+    const best = bestPassFor(passes, visit);
+    if (!best) throw conflict('noUsablePass', 'This member has no pass that covers that class on that day.');
+    // The chosen pass is read again, under its lock.
+    return spendPassOnSeat(tx, { ...request, membershipId: best.id }, record);
+  }
+  const refusal = whyPassCannotBook(found(passes[0], 'pass', 'membershipId'), visit);
   if (refusal) throw refusal;
 
-  await claimSeat(tx, session, request);
-  await addToBalance(tx, membershipId, -1);
-  return { session, membershipId };
+  const [, , booking] = await inOneTrip(
+    tx,
+    () => claimSeat(tx, session, request),
+    () => addToBalance(tx, membershipId, -1),
+    () => record(session, membershipId),
+  );
+  return booking;
 }
 
-/** `facility` comes from `lockFacility`. */
-export async function placeBooking(
-  tx: Tx,
-  facility: Facility,
-  request: BookingRequest,
-): Promise<PlacedBooking> {
-  const { session, membershipId } = await spendPassOnSeat(tx, facility, request);
-  return insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.now });
-}
+export const placeBooking = (tx: Tx, request: BookingRequest): Promise<PlacedBooking> =>
+  spendPassOnSeat(tx, request, (session, membershipId) =>
+    insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.now }),
+  );

@@ -4,6 +4,7 @@ import { conflict, found } from '@facility/domain/refusal';
 import type { Sport } from '@facility/domain/vocabulary';
 import type { Db, Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
+import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import { findFacilityRow } from './repository';
@@ -34,8 +35,12 @@ export async function lockFacility(
   facilityId: string,
   mode: 'shared' | 'exclusive' = 'shared',
 ): Promise<Facility> {
-  await takeLocks(tx, { facilities: [facilityId], exclusive: mode === 'exclusive' });
-  return getFacility(tx, facilityId);
+  const [, facility] = await inOneTrip(
+    tx,
+    () => takeLocks(tx, { facilities: [facilityId], exclusive: mode === 'exclusive' }),
+    () => getFacility(tx, facilityId),
+  );
+  return facility;
 }
 
 export function assertNotClosed(facility: Pick<Facility, 'closedAt'>): void {

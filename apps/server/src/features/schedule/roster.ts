@@ -107,7 +107,14 @@ export function addToRoster(
   return withRoster(context, actor, sessionId, async (roster) => {
     const { tx, facility, session, now } = roster;
     const member = found(await findRosterCandidate(tx, facility.id, memberId), 'member', 'memberId');
-    const booking = await placeBooking(tx, facility, { member, sessionId, membershipId, now, byStaff: true });
+    const booking = await placeBooking(tx, {
+      facilityId: facility.id,
+      member,
+      sessionId,
+      membershipId,
+      now,
+      byStaff: true,
+    });
     const started = now >= session.startsAt;
     if (started) await mark(roster, booking.id, 'attended');
     await record(roster, booking, started ? 'added as attended' : 'added to the roster');

@@ -71,15 +71,16 @@ export async function draftSession(
   };
 }
 
-/** The id of the chosen session, made now if the slot was free. `facility` comes from `lockFacilityForSlot`. */
+/** The id of the chosen session, made now if the slot was free. Any earlier lock starts with `lockFacilityForSlot`. */
 export async function resolveSlot(
   tx: Tx,
-  facility: Facility,
+  facilityId: string,
   slot: SlotChoice,
   now: Instant,
 ): Promise<string> {
   if ('sessionId' in slot) return slot.sessionId;
-  for (const { sessionId, expiresAt } of await listHeldSeats(tx, facility.id)) {
+  const facility = await lockFacilityForSlot(tx, facilityId, slot);
+  for (const { sessionId, expiresAt } of await listHeldSeats(tx, facilityId)) {
     if (expiresAt <= now) await reclaimLapsedSeats(tx, sessionId, now);
   }
   const session = await draftSession(tx, facility, slot, now);
