@@ -2,7 +2,7 @@ import { Kysely, SqliteAdapter } from 'kysely';
 import type { Transaction } from 'kysely';
 import { groupCommit } from './groupCommit';
 import type { Engine } from './migrations/statement';
-import { pipelinedWrites } from './pipelinedWrites';
+import { pipelined } from './pipelined';
 import type { Tables } from './tables';
 
 /** What a repository function takes: the database itself, or a transaction. */
@@ -32,12 +32,10 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
       ? (await import('./sqlite')).sqliteDialect(address.file, address.readOnly)
       : (await import('./postgres')).postgresDialect(address.url);
   const db = new Kysely<Tables>({ dialect });
-  return {
-    engine: address.engine,
-    db,
-    write: address.engine === 'sqlite' ? groupCommit(db) : pipelinedWrites(db, dialect),
-    snapshot: (work) =>
-      db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work),
-    close: () => db.destroy(),
-  };
+  const snapshots = db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read');
+  const transactions: Pick<Database, 'write' | 'snapshot'> =
+    address.engine === 'sqlite'
+      ? { write: groupCommit(db), snapshot: (work) => snapshots.execute(work) }
+      : { write: pipelined(db.transaction(), dialect), snapshot: pipelined(snapshots, dialect) };
+  return { engine: address.engine, db, ...transactions, close: () => db.destroy() };
 }

@@ -5,7 +5,7 @@ import { settleMonth } from '@facility/domain/settlement/settle';
 import type { Settlement } from '@facility/domain/settlement/settle';
 import { narrowBooks } from './books';
 import type { Books } from './books';
-import { loadInputs, loadSessions } from './loadInputs';
+import { loadInputs } from './loadInputs';
 import type { Debts, LoadedInputs } from './loadInputs';
 import { firstBusyMonth } from './repository/activity';
 import { listDebts } from './repository/locked';
@@ -23,13 +23,13 @@ const debtsAfter = ({ statements }: Settlement): Debts =>
   );
 
 async function calculate(books: Books, month: Month, debts: Debts): Promise<Draft> {
-  const inputs = await loadInputs(books, month, debts, await loadSessions(books, month));
+  const inputs = await loadInputs(books, month, debts);
   return { ...settleMonth(inputs), books, inputs };
 }
 
 /** Classes only ever add pay, so they are loaded only for those who would be in debt without them. */
 async function carryThrough(books: Books, month: Month, debts: Debts): Promise<Debts> {
-  const atMost = debtsAfter(settleMonth(await loadInputs(books, month, debts, [])));
+  const atMost = debtsAfter(settleMonth(await loadInputs(books, month, debts, { withClasses: false })));
   if (atMost.size === 0) return atMost;
   return debtsAfter(await calculate(narrowBooks(books, [...atMost.keys()]), month, debts));
 }

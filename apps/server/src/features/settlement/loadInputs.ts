@@ -5,6 +5,7 @@ import { groupBy, VISIT_STATUSES } from '@facility/domain/settlement/inputs';
 import type { MonthInputs, Refund, SessionRecord } from '@facility/domain/settlement/inputs';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { commissionRules, refundsEarlierSale, rulesInForce } from '@facility/domain/settlement/ruleLines';
+import { inOneTrip } from '../../database/oneTrip';
 import { withholdingOf } from '../payRules/repository';
 import type { Books } from './books';
 import { listAdjustments, listExpenses } from './repository/entries';
@@ -29,7 +30,7 @@ const TALLY_PARTS = [
   ['perMember', 'memberIds'],
 ] as const;
 
-export function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
+function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
   const inForce = rulesInForce(books.rules, month);
   const details = TALLY_PARTS.flatMap(([kind, part]): Detail[] => {
     const rules = inForce.filter((rule) => rule.kind === kind);
@@ -72,12 +73,19 @@ export async function loadInputs(
   books: Books,
   month: Month,
   debts: Debts,
-  sessions: SessionRecord[],
+  { withClasses } = { withClasses: true },
 ): Promise<LoadedInputs> {
   const { db, facility, now, rules } = books;
   const scope = scopeOf(facility, month, books.instructorIds);
-  const refunds = await listRefunds(db, scope);
-  const expenses = await listExpenses(db, facility.id, month);
+  // Sessions take the database longest, so they go last, and the rest is unpacked meanwhile.
+  const [refunds, sales, expenses, adjustments, sessions] = await inOneTrip(
+    db,
+    () => listRefunds(db, scope),
+    () => listSales(db, scope),
+    () => listExpenses(db, facility.id, month),
+    () => listAdjustments(db, scope),
+    async () => (withClasses ? loadSessions(books, month) : []),
+  );
   return {
     month,
     now,
@@ -86,8 +94,8 @@ export async function loadInputs(
     refunds,
     expenses,
     expenseEntries: expenses.map(({ amount }) => amount),
-    sales: await listSales(db, scope),
-    adjustments: await listAdjustments(db, scope),
+    sales,
+    adjustments,
     commissionsIn: await loadCommissions(books, refunds),
     payees: books.instructors.map((instructor) => ({
       id: instructor.id,
