@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { readCsv, readPdf, readWorkbook } from '../apps/server/src/features/exports/testing/readers';
+import { readCsv, readPdf, readWorkbook, readZip } from '../apps/server/src/features/exports/testing/readers';
 import { lock, monthPath, statementPath } from '../apps/server/src/features/settlement/testing/months';
 import { controls, expect, expectAccessible, LAPTOP, saveScreenshots, test } from './support';
 
@@ -187,6 +187,8 @@ test('an operator closes a month on a laptop', async ({ app, page, studio }) => 
     expect(workbook.name).toBe('settlement-2026-08.xlsx');
     expect((await readWorkbook(workbook.bytes)).Summary).toContainEqual(['Result', 890_000]);
     expect(readCsv((await download(page, /^CSV for payroll/)).bytes)).toMatchObject([{ Payable: 1_160_400 }]);
+    const statements = await readZip((await download(page, /^All PDF statements/)).bytes);
+    expect(await readPdf(statements['statement-2026-08-Hana-Seo.pdf'])).toContain('Payable ₩1,160,400');
     await saveScreenshots(page, 'export');
     await press('Close');
     await expect(figure(page, 'Payable').first()).toContainText('₩1,160,400');

@@ -8,7 +8,7 @@ export interface DownloadedFile {
   fileName: string;
 }
 
-/** In bytes. `total` is 0 if a proxy hides it. */
+/** In bytes. `total` is 0 if the file is still being written, or a proxy hides it. */
 export interface DownloadProgress {
   received: number;
   total: number;
@@ -32,7 +32,7 @@ async function readBody(response: Response, onProgress: OnProgress): Promise<Uin
   return whole;
 }
 
-/** Fetches a file that only the signed-in user may have. Progress starts once the server has made it. */
+/** Fetches a file that only the signed-in user may have. Progress starts with its first bytes. */
 export async function fetchFile(path: string, onProgress: OnProgress): Promise<DownloadedFile> {
   const response = await send(apiUrl(path));
   const disposition = response.headers.get('content-disposition') ?? '';

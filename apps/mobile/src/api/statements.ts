@@ -21,7 +21,7 @@ export type LineFact = ItemOf<typeof FACTS>;
 export type LeftOutClass = ItemOf<typeof LEFT_OUT>;
 export type RecordedChange = ItemOf<typeof CHANGES>;
 export type AdjustmentInput = Body<typeof ADJUSTMENTS>;
-export type ExportFormat = 'pdf' | 'xlsx' | 'csv';
+export type ExportFormat = 'pdf' | 'zip' | 'xlsx' | 'csv';
 
 export interface StatementKey {
   month: Month;

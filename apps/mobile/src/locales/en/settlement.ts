@@ -261,12 +261,16 @@ export const settlement = {
     receivedOf: '{{received}} of {{total}} KB',
     done: 'Downloaded {{name}}',
     failed: 'The file could not be saved. Try again.',
-    pdfHint: 'For a PDF, open an instructor’s statement.',
     formats: {
       pdf: {
         name: 'PDF statement',
         about: 'Lines, payout, classes and sales, to print or send',
         making: 'Step 1 of 2: laying out the pages…',
+      },
+      zip: {
+        name: 'All PDF statements',
+        about: 'A ZIP with a file for each instructor, to send on',
+        making: 'Writing the statements one by one…',
       },
       xlsx: {
         name: 'Excel workbook',

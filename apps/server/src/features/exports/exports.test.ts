@@ -1,8 +1,9 @@
+import { buffer } from 'node:stream/consumers';
 import { formatMoney, sum } from '@facility/domain/money';
 import { describe, expect, it } from 'vitest';
 import { studioForTest } from '../../testing/forTest';
 import { lock, monthPath, statementPath } from '../settlement/testing/months';
-import { readCsv, readPdf, readWorkbook, recordsOf } from './testing/readers';
+import { readCsv, readPdf, readWorkbook, readZip, recordsOf } from './testing/readers';
 
 const MONTH = '2026-08';
 const at = (day) => Date.parse(`${day}T03:00:00Z`);
@@ -157,6 +158,58 @@ describe('the PDF', () => {
   });
 });
 
+describe('the ZIP of statements', () => {
+  /** August, locked, with a base pay of 1,000 for the first name, 2,000 for the second and so on. */
+  async function lockedTeam(names: string[]) {
+    const studio = await studioForTest({ now: at('2026-09-02') });
+    const facility = await studio.facility();
+    for (const [index, name] of names.entries()) {
+      const terms = { kind: 'base', amount: 1000 * (index + 1), startsOn: `${MONTH}-01` };
+      await facility.payRule(await facility.instructor({ name }), terms);
+    }
+    await lock(facility, MONTH);
+    return { studio, facility, url: `${monthPath(facility, MONTH)}/export?format=zip` };
+  }
+
+  it('holds the PDF that each instructor downloads', async () => {
+    const { owner, minji, formula, monthFile, ownFile } = await lockedAugust();
+    const { headers, body } = await owner.try.get(monthFile('zip'));
+    expect(headers['content-type']).toBe('application/zip');
+    expect(headers['content-disposition']).toContain('statements-2026-08.zip');
+    expect(await readZip(body)).toEqual({
+      'statement-2026-08-김민지.pdf': await minji.get(ownFile(minji, 'pdf')),
+      'statement-2026-08-1-1.pdf': await formula.get(ownFile(formula, 'pdf')),
+    });
+  });
+
+  it('gives namesakes a file each, and no name a folder', async () => {
+    const { facility, url } = await lockedTeam(['Jo Kim', 'Jo Kim', 'JO KIM', 'Jo Kim 2', '../🧘']);
+    const files = await readZip(await facility.owner.get(url));
+    const names = Object.keys(files).map((name) => name.toLowerCase());
+    expect(new Set(names).size).toBe(5);
+    for (const name of names) expect(name).toMatch(/^statement-2026-08[a-z\d-]*\.pdf$/);
+    const texts = await Promise.all(Object.values(files).map(readPdf));
+    expect(texts.map((text) => /Payable ₩(\d),000/.exec(text)[1]).sort()).toEqual(['1', '2', '3', '4', '5']);
+  });
+
+  it('starts to arrive, and lets another export through, before it is all written', async () => {
+    const { studio, facility, url } = await lockedTeam([...'ABCDEFGH']);
+    const { owner } = facility;
+    const [{ instructorId }] = (await owner.get(monthPath(facility, MONTH))).instructors;
+    const headers = { authorization: `Bearer ${owner.token}` };
+    const started = await studio.app.inject({ url, headers, payloadAsStream: true });
+    const whole = buffer(started.stream());
+    const single = owner.get(`${statementPath(facility, MONTH, { id: instructorId })}/export`);
+    expect(await Promise.race([whole.then(() => 'all'), single.then(() => 'one')])).toBe('one');
+    expect(Object.keys(await readZip(await whole))).toHaveLength(8);
+  });
+
+  it('is empty, and still opens, for a month with nobody to pay', async () => {
+    const { facility, url } = await lockedTeam([]);
+    expect(await readZip(await facility.owner.get(url))).toEqual({});
+  });
+});
+
 describe('every export', () => {
   it('stays the same after renames, a new rate, a refund and the payout', async () => {
     const { studio, facility, owner, minji, member, yoga, monthFile, ownFile } = await lockedAugust();
@@ -165,6 +218,7 @@ describe('every export', () => {
       await readWorkbook(await owner.get(ownFile(minji, 'xlsx'))),
       (await owner.get(monthFile('csv'))).toString(),
       (await owner.get(ownFile(minji, 'pdf'))).toString('base64'),
+      (await owner.get(monthFile('zip'))).toString('base64'),
     ];
     const before = await files();
     const { path } = facility;
@@ -191,6 +245,7 @@ describe('every export', () => {
     for (const url of [
       monthFile('xlsx'),
       monthFile('csv'),
+      monthFile('zip'),
       ownFile(formula, 'pdf'),
       ownFile(formula, 'csv'),
     ]) {
@@ -205,8 +260,9 @@ describe('every export', () => {
 
   it('is refused for a draft', async () => {
     const { facility, owner, minji } = await lockedAugust();
-    for (const path of [monthPath(facility, '2026-09'), statementPath(facility, '2026-09', minji)]) {
-      expect((await owner.try.get(`${path}/export`)).body.code).toBe('monthNotLocked');
+    const month = `${monthPath(facility, '2026-09')}/export`;
+    for (const url of [month, `${month}?format=zip`, `${statementPath(facility, '2026-09', minji)}/export`]) {
+      expect((await owner.try.get(url)).body.code).toBe('monthNotLocked');
     }
   });
 });

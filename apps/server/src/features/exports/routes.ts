@@ -4,6 +4,7 @@ import type { FileReply } from '../../http/route';
 import { assertOwnOrOperator } from '../auth/access';
 import { monthContents, statementContents } from './contents';
 import type { Contents } from './contents';
+import { statementStem } from './fileName';
 
 const MONTH = '/facilities/:facilityId/settlement/:month';
 
@@ -11,14 +12,14 @@ const MEDIA_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   csv: 'text/csv; charset=utf-8',
   pdf: 'application/pdf',
+  zip: 'application/zip',
 };
 
-/** Letters and digits alone are safe in a file name on every system. */
-function fileReply(name: string, format: keyof typeof MEDIA_TYPES, bytes: Buffer): FileReply {
-  const words = name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  const stem = [...words.join('-')].slice(0, 60).join('');
-  return { mediaType: MEDIA_TYPES[format], fileName: `${stem}.${format}`, bytes };
-}
+const fileReply = (stem: string, format: keyof typeof MEDIA_TYPES, bytes: Buffer): FileReply => ({
+  mediaType: MEDIA_TYPES[format],
+  fileName: `${stem}.${format}`,
+  bytes,
+});
 
 // The writers are loaded on first use, to keep the server's start short.
 const writeTables = async (format: 'xlsx' | 'csv', contents: Contents): Promise<Buffer> =>
@@ -31,12 +32,19 @@ export const exportRoutes = [
     method: 'GET',
     path: `${MONTH}/export`,
     access: 'operator',
-    summary: 'A locked month as a workbook, or as a CSV with a row for each instructor',
-    query: z.object({ format: z.enum(['xlsx', 'csv']).default('xlsx') }),
+    summary: 'A locked month as a workbook, a CSV with a row for each instructor, or a ZIP of their PDFs',
+    query: z.object({ format: z.enum(['xlsx', 'csv', 'zip']).default('xlsx') }),
     response: 'file',
     handle: async ({ context, actor, params: { month }, query: { format } }) => {
-      const contents = await monthContents(context.database.db, actor.facility, month);
-      return fileReply(`settlement ${month}`, format, await writeTables(format, contents));
+      const { db } = context.database;
+      if (format === 'zip') {
+        const { streamStatementsZip } = await import('./statementsZip');
+        const stream = await streamStatementsZip(db, actor.facility, month);
+        // Fastify sends a stream too, which `FileReply` leaves out.
+        return fileReply(`statements-${month}`, format, stream as unknown as Buffer);
+      }
+      const contents = await monthContents(db, actor.facility, month);
+      return fileReply(`settlement-${month}`, format, await writeTables(format, contents));
     },
   }),
   route({
@@ -53,7 +61,7 @@ export const exportRoutes = [
         format === 'pdf'
           ? await (await import('./statementPdf')).writeStatementPdf(contents)
           : await writeTables(format, contents);
-      return fileReply(`statement ${month} ${contents.statements[0].instructorName}`, format, bytes);
+      return fileReply(statementStem(contents.statements[0]), format, bytes);
     },
   }),
 ];

@@ -17,7 +17,7 @@ import {
 import { formatCount } from '../../../locales';
 import { saveFile } from './saveFile';
 
-const FORMAT_ICONS = { pdf: 'file', xlsx: 'chart', csv: 'list' } as const;
+const FORMAT_ICONS = { pdf: 'file', zip: 'file', xlsx: 'chart', csv: 'list' } as const;
 
 interface ExportProps {
   month: Month;
@@ -35,7 +35,9 @@ function ExportProgress({
 }): ReactNode {
   const { t } = useTranslation();
   const inKb = (bytes: number): string => formatCount(Math.ceil(bytes / 1000));
-  const step = t(progress ? 'settlement.exports.downloading' : `settlement.exports.formats.${format}.making`);
+  // A ZIP arrives while it is being written, so it has one step.
+  const isMaking = !progress || format === 'zip';
+  const step = t(isMaking ? `settlement.exports.formats.${format}.making` : 'settlement.exports.downloading');
   return (
     <Stack gap="xs">
       <Text variant="small" aria-live="polite">
@@ -60,7 +62,7 @@ function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => 
   const [preparing, setPreparing] = useState<ExportFormat>();
   const [progress, setProgress] = useState<DownloadProgress>();
   const [outcome, setOutcome] = useState<{ tone: 'success' | 'danger'; message: string }>();
-  const formats: ExportFormat[] = payee ? ['pdf', 'xlsx', 'csv'] : ['xlsx', 'csv'];
+  const formats: ExportFormat[] = [payee ? 'pdf' : 'zip', 'xlsx', 'csv'];
 
   // The dialog stays open: iOS cannot show the share sheet over one that is closing.
   async function download(format: ExportFormat): Promise<void> {
@@ -81,7 +83,7 @@ function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => 
 
   return (
     <Dialog title={t('settlement.exports.title', { month: formatMonth(month) })} onClose={onClose}>
-      <Text color="muted">{payee?.instructorName ?? t('settlement.exports.pdfHint')}</Text>
+      {payee && <Text color="muted">{payee.instructorName}</Text>}
       <Stack gap="none">
         {formats.map((format) => (
           <PanelRow

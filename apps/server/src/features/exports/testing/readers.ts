@@ -1,6 +1,7 @@
 // Readers that share no code with the writers.
 import { parse } from 'csv-parse/sync';
 import ExcelJS from 'exceljs';
+import JSZip from 'jszip';
 import { extractText } from 'unpdf';
 
 /** Each sheet's rows by its name. Empty rows are left out, and a formula would come back as an object. */
@@ -22,6 +23,13 @@ export const recordsOf = ([titles, ...rows]) =>
   rows.map((row) => Object.fromEntries(titles.map((title, index) => [title, row[index]])));
 
 export const readCsv = (bytes) => parse(bytes, { bom: true, columns: true, cast: true });
+
+/** Each file's bytes by its name, with its checksum verified. */
+export async function readZip(bytes) {
+  const { files } = await JSZip.loadAsync(bytes, { checkCRC32: true });
+  const entries = Object.values(files).map(async (file) => [file.name, await file.async('nodebuffer')]);
+  return Object.fromEntries(await Promise.all(entries));
+}
 
 export const readPdf = async (bytes) =>
   (await extractText(new Uint8Array(bytes), { mergePages: true })).text.replace(/\s+/g, ' ');
