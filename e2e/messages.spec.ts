@@ -1,4 +1,4 @@
-import { expect, expectAccessible, saveScreenshots, test } from './support';
+import { controls, expect, expectAccessible, saveScreenshots, test } from './support';
 
 test('a notice reaches a member, and the operator sees that it was read', async ({
   app,
@@ -82,4 +82,33 @@ test('an inquiry is answered, and one sent offline is kept and never replayed', 
   await expect(page.getByRole('button', { name: /Answered/ })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('tab', { name: 'Settings', exact: true })).toBeVisible();
+});
+
+test('an open thread shows what the other side writes, and keeps a message half typed', async ({
+  app,
+  page,
+  studio,
+  anotherDevice,
+}) => {
+  const facility = await studio.facility();
+  const asker = await studio.person({ name: 'Sol Han' });
+  const ownThread = `/me/inquiries/${facility.id}`;
+  const { id } = await asker.post(ownThread, { body: 'Is there parking?' });
+  const desk = await anotherDevice();
+  await app.open(`/app/facilities/${facility.id}/inquire`, asker);
+  await desk.open(`/app/inquiries/${id}`, facility.owner);
+  const sides = [page, desk.page];
+  for (const side of sides) {
+    await expect(controls(side).text('Is there parking?')).toBeVisible();
+    await side.getByRole('textbox').fill('Half typed');
+  }
+
+  await asker.post(ownThread, { body: 'For a van, too?' });
+  await facility.owner.post(`${facility.path}/inquiries/${id}/messages`, { body: 'Yes, for both.' });
+  for (const side of sides) {
+    await side.clock.fastForward(10_000);
+    await expect(side.getByRole('main')).toContainText(/For a van, too\?.*Yes, for both\./);
+    await expect(side.getByRole('textbox')).toHaveValue('Half typed');
+  }
+  await expect.poll(async () => (await asker.get('/me/inquiries')).items[0].replyUnread).toBe(false);
 });

@@ -39,6 +39,10 @@ interface SharedOptions {
   keepPrevious?: boolean;
 }
 
+interface PagedOptions extends SharedOptions {
+  refetchInterval?: number;
+}
+
 type QueryOptions<Data, Selected> = SharedOptions &
   Omit<UseQueryOptions<Data, Error, Selected>, 'queryKey' | 'queryFn' | 'enabled'>;
 
@@ -61,7 +65,7 @@ export function useApiQuery<Data, Selected = Data>(
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   call: (cursor: string | undefined) => Call<{ items: Item[]; nextCursor: string | null }>,
-  { enabled, keepPrevious }: SharedOptions = {},
+  { keepPrevious, ...options }: PagedOptions = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
@@ -69,9 +73,9 @@ export function usePagedQuery<Item>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: itemsOf<Item>,
-    enabled,
     subscribed: useIsInSight(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...options,
   });
 }
 

@@ -12,14 +12,19 @@ export type MessageInput = Body<typeof OWN_THREAD>;
 
 const OWN_THREADS = ['myInquiries'];
 
+/** The other side may write while a thread is on screen. */
+const FOLLOWING = { refetchInterval: 10_000 };
+
 export const useMyInquiries = (enabled = true): PagedQuery<Inquiry> =>
   usePagedQuery(OWN_THREADS, (cursor) => api.GET('/me/inquiries', { params: { query: { cursor } } }), {
     enabled,
   });
 
 export const useMyMessages = (facilityId: string): PagedQuery<InquiryMessage> =>
-  usePagedQuery(['myMessages', facilityId], (cursor) =>
-    api.GET(OWN_THREAD, { params: { path: { facilityId }, query: { cursor } } }),
+  usePagedQuery(
+    ['myMessages', facilityId],
+    (cursor) => api.GET(OWN_THREAD, { params: { path: { facilityId }, query: { cursor } } }),
+    FOLLOWING,
   );
 
 export const useInquire = (facilityId: string): Write<MessageInput> =>
@@ -48,8 +53,10 @@ export const useInquiry = (path: ThreadPath): Query<Reply<typeof THREAD>> =>
   useApiQuery(['inquiry', path], () => api.GET(THREAD, { params: { path } }));
 
 export const useInquiryMessages = (path: ThreadPath): PagedQuery<InquiryMessage> =>
-  usePagedQuery(['inquiry', path, 'messages'], (cursor) =>
-    api.GET(MESSAGES, { params: { path, query: { cursor } } }),
+  usePagedQuery(
+    ['inquiry', path, 'messages'],
+    (cursor) => api.GET(MESSAGES, { params: { path, query: { cursor } } }),
+    FOLLOWING,
   );
 
 export const useAnswerInquiry = (path: ThreadPath): Write<MessageInput> =>
