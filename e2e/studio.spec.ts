@@ -177,16 +177,37 @@ test('an owner adds a photo, changes the terms, archives a pass and hands the fa
   await press('Hand over');
   await expect(page.getByRole('status').filter({ hasText: 'Sam Cho now owns' })).toBeVisible();
   await expect(button('Close facility')).toBeHidden();
+});
 
+test('a second facility is made once, however often a failed attempt is repeated', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { press, field, alert, title } = controls(page);
+  const { owner } = await studio.facility();
+  await app.open('/app/facility-setup', owner);
   await press('Add another facility');
   await field('Facility name').fill('Second Studio');
   await field('Area or address').fill('Busan');
   await press(/^Sports:/);
   await page.getByRole('checkbox', { name: 'Pilates' }).click();
   await press('Done');
+
+  // First the request itself is lost, and then only the reading of the new profile that follows it.
+  for (const lost of ['/facilities', '/me']) {
+    await page.route(lost, (route) => route.abort());
+    const failed = page.waitForEvent('requestfailed');
+    await press('Create facility');
+    await failed;
+    await expect(alert("You're offline — try again")).toBeVisible();
+    await expect(field('Facility name')).toHaveValue('Second Studio');
+    await page.unroute(lost);
+  }
   await press('Create facility');
   await expect(title('Dashboard')).toBeVisible();
   await expect(page.getByRole('main')).toContainText('Second Studio');
+  expect((await owner.get('/me')).workplaces).toHaveLength(2);
 });
 
 test('each count on the dashboard opens its list', async ({ app, page, studio }) => {

@@ -6,13 +6,11 @@ import { reloadProfile } from '../../api/account';
 import { useCreateFacility } from '../../api/facility';
 import { Text } from '../../components';
 import { FormPage, useForm } from '../../forms';
-import { useNav } from '../../navigation';
 import { chooseFacility, useViewer } from '../../session';
 import { ProfileFields, type ProfileValues } from './ProfileFields';
 
 export function NewFacilityScreen(): ReactNode {
   const { t } = useTranslation();
-  const nav = useNav();
   const { profile, facility: current } = useViewer();
   const create = useCreateFacility();
   const form = useForm<ProfileValues, { id: string }>({
@@ -29,9 +27,8 @@ export function NewFacilityScreen(): ReactNode {
     // If it was made and only the step after failed, trying again must not make a second.
     onSubmit: (values) => create.data ?? create.mutateAsync(values),
     onSaved: async ({ id }) => {
-      if (current) nav.go('Dashboard');
-      chooseFacility(id);
       await reloadProfile();
+      chooseFacility(id);
     },
   });
   return (
