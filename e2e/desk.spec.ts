@@ -267,3 +267,21 @@ test('a new owner carries a member over, adding the pass and its class on the wa
     .poll(async () => (await member.get('/me/memberships')).items)
     .toMatchObject([{ name: 'Old 30', remainingSessions: 11, endsOn: '2026-12-31' }]);
 });
+
+test('a date and its placeholder show whole on the smallest phones', async ({ app, page, studio }) => {
+  const { field } = controls(page);
+  const { owner, member } = await givenDesk(studio);
+  for (const [address, label] of [
+    [`/app/members/${member.id}/carry-over`, 'Last day'],
+    [`/app/members/${member.id}/assign`, 'First day'],
+    ['/app/schedule/edit', 'Date'],
+  ]) {
+    await app.open(address, owner);
+    await field(label).fill(await field(label).getAttribute('placeholder'));
+    for (const width of [320, 360, 375, 390]) {
+      await page.setViewportSize({ width, height: 640 });
+      const cutOff = () => field(label).evaluate((input) => input.scrollWidth - input.clientWidth);
+      await expect.poll(cutOff, `${label} at ${width}`).toBe(0);
+    }
+  }
+});

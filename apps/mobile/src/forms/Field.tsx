@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Inline, Stack, Text } from '../components';
 
 interface FrameProps {
@@ -51,11 +52,24 @@ export function FieldNote({ hint, error }: { hint?: string; error?: string }): R
   );
 }
 
-/** Short fields side by side. */
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+/** What a date needs beside its calendar button, at the usual text size. */
+const DATE_WIDTH = 168;
+
+/** Short fields side by side. With `hasDate` they go one under the other where a date would be cut off. */
+export function FieldRow({ hasDate, children }: { hasDate?: boolean; children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const style = hasDate && { flexBasis: DATE_WIDTH * fontScale };
   return (
-    <Inline gap="md" top>
-      {Children.map(children, (child) => child && <Stack grow>{child}</Stack>)}
+    <Inline gap="md" top wrap={hasDate}>
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <Stack grow style={style}>
+              {child}
+            </Stack>
+          ),
+      )}
     </Inline>
   );
 }

@@ -69,7 +69,7 @@ export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): 
         options={classTypeOptions(classTypes, [saved?.classTypeId])}
         onAdd={addClassType}
       />
-      <FieldRow>
+      <FieldRow hasDate>
         <DateField form={form} name="day" label={t('schedule.form.day')} />
         <TimeField form={form} name="startTime" label={t('schedule.form.startTime')} />
       </FieldRow>

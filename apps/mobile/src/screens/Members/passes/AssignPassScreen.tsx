@@ -46,7 +46,7 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
       />
       <MoneyField form={form} name="amount" label={t('members.assign.amount')} currency={currency} />
       <MethodField form={form} name="method" label={t('members.sale.method')} />
-      <FieldRow>
+      <FieldRow hasDate>
         <PaidOnField form={form} name="paidOn" />
         <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} />
       </FieldRow>

@@ -89,7 +89,7 @@ export function CarryOverScreen({ memberId }: ScreenProps<'CarryOver'>): ReactNo
           />
         </FieldRow>
       )}
-      <FieldRow>
+      <FieldRow hasDate>
         <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} />
         <DateField form={form} name="endsOn" label={t('members.pass.endsOn')} />
       </FieldRow>
