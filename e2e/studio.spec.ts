@@ -125,7 +125,7 @@ test('an owner adds a photo, changes the terms, archives a pass and hands the fa
   page,
   studio,
 }) => {
-  const { button, press, field, choose, title, dialog, inDialog, look } = controls(page);
+  const { button, press, field, choose, dialog, inDialog, look } = controls(page);
   const facility = await studio.facility();
   await facility.manager({ name: 'Sam Cho' });
   await facility.passType([await facility.classType()]);

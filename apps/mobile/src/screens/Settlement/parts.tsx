@@ -75,14 +75,14 @@ interface PinnedTotalProps {
 
 export function PinnedTotal({ label, amount, currency, children }: PinnedTotalProps): ReactNode {
   return (
-    <Inline spread wrap role="group" aria-label={label}>
-      <Stack gap="none">
+    <Inline wrap role="group" aria-label={label}>
+      <Stack gap="none" style={styles.total}>
         <Text variant="small" color="muted">
           {label}
         </Text>
         <Money amount={amount} currency={currency} variant="heading" />
       </Stack>
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </Inline>
   );
 }
@@ -90,4 +90,7 @@ export function PinnedTotal({ label, amount, currency, children }: PinnedTotalPr
 const styles = StyleSheet.create({
   onCard: { paddingTop: space.md, borderTopWidth: 1, borderColor: 'rgba(255, 255, 255, 0.25)' },
   figure: { flexGrow: 1, minWidth: '28%', minHeight: size.touch },
+  // Beside the total the button keeps its size. Wrapped under it, the button fills its line.
+  total: { flexGrow: 1000 },
+  action: { flexGrow: 1 },
 });
