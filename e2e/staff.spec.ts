@@ -6,7 +6,7 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   page,
   studio,
 }) => {
-  const { button, press, field, choose, alert, look } = controls(page);
+  const { button, press, field, choose, alert, dialog, look } = controls(page);
   const { owner, path } = await studio.facility();
   await app.open('/app/staff', owner);
   await press('Add instructor');
@@ -39,6 +39,8 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   await press('Add manager');
   await field('Name').fill('Mina');
   await field('Phone or e-mail').fill('+82 10 5555 1234');
+  await expect(dialog).toContainText('No invitation is sent.');
+  await look('add-manager');
   await press('Save');
   await expect(button('Remove Mina')).toBeVisible();
   await look('staff');
@@ -102,6 +104,42 @@ test('a raise is typed as bands, tried on a locked month, and saved from a date'
   expect((await facility.owner.get(`${facility.path}/settlement/2026-08/statements/${hana.id}`)).total).toBe(
     1_040_000,
   );
+});
+
+test('a rule is ended, though not within locked days, and then runs on again', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { button, press, field, alert, dialog, look } = controls(page);
+  const facility = await studio.facility();
+  const hana = await facility.instructor({ name: 'Hana Kim' });
+  await facility.payRule(hana, { kind: 'base', amount: 900_000, startsOn: '2026-07-10' });
+  await lock(facility, '2026-07');
+  await app.open(`/app/staff/${hana.id}/pay`, facility.owner);
+  await press(/₩900,000 a month/);
+  await press(/^End this rule/);
+  await expect(dialog).toContainText(/From Jul 10, 2026.*Saving will not change August 2026.*−₩900,000/);
+  await look('rule-end');
+  for (const [day, refusal] of [
+    ['2026-07-09', 'Jul 10, 2026'],
+    ['2026-07-20', 'July 2026 is locked'],
+  ]) {
+    await field('Last day').fill(day);
+    await press('Save end');
+    await expect(alert(refusal)).toBeVisible();
+  }
+
+  await field('Last day').fill('2026-09-20');
+  await press('Next month');
+  await expect(dialog).toContainText('Before₩900,000After₩600,000');
+  await expect(dialog).not.toContainText('Saving will not change');
+  await press('Save end');
+  await press(/₩900,000 a month.*Jul 10 – Sep 20, 2026/);
+  await press(/^Change its end/);
+  await field('Last day').fill('');
+  await press('Save end');
+  await expect(button(/₩900,000 a month.*From Jul 10, 2026/)).toBeVisible();
 });
 
 test('bad input is refused on its field, and the form keeps what was typed', async ({

@@ -34,7 +34,7 @@ function AddManagerDialog({ onClose }: { onClose: () => void }): ReactNode {
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
       />
-      <ContactField submits form={form} name="contact" />
+      <ContactField submits form={form} name="contact" hint={t('staff.managers.contactHint')} />
     </FormDialog>
   );
 }

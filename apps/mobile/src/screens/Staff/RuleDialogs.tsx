@@ -20,6 +20,17 @@ interface RuleDialogProps {
   onClose: () => void;
 }
 
+function RuleSummary({ terms, stack }: Pick<RuleDialogProps, 'terms' | 'stack'>): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Text variant="subheading">{useSentence(terms.classTypes)(stack)}</Text>
+      <Text variant="small" color="muted">
+        {periodOf(stack.terms)}
+      </Text>
+    </Stack>
+  );
+}
+
 function StopDialog({
   terms,
   stack,
@@ -53,12 +64,13 @@ function StopDialog({
       submitLabel={t(`staff.actions.${type}Submit`)}
       onClose={onClose}
     >
-      <Text variant="subheading">{useSentence(terms.classTypes)(stack)}</Text>
+      <RuleSummary terms={terms} stack={stack} />
       {type === 'end' ? (
         <DateField
           form={form}
           name="endsOn"
           optional={!!endsOn}
+          min={startsOn}
           label={t('staff.rule.endsOn')}
           hint={hints.filter(Boolean).join(' ')}
         />
@@ -75,7 +87,6 @@ export function RuleActionsDialog(props: RuleDialogProps): ReactNode {
   const { terms, stack, month, onClose } = props;
   const { t } = useTranslation();
   const nav = useNav();
-  const sentenceOf = useSentence(terms.classTypes);
   const [stopping, setStopping] = useState<'end' | 'remove'>();
   const { kind, startsOn, endsOn } = stack.terms;
   const locked = isLocked(terms, startsOn);
@@ -89,12 +100,7 @@ export function RuleActionsDialog(props: RuleDialogProps): ReactNode {
   if (stopping) return <StopDialog {...props} type={stopping} />;
   return (
     <Dialog title={t(`staff.kinds.${kind}.name`)} onClose={onClose}>
-      <Stack gap="xs">
-        <Text>{sentenceOf(stack)}</Text>
-        <Text variant="small" color="muted">
-          {periodOf(stack.terms)}
-        </Text>
-      </Stack>
+      <RuleSummary terms={terms} stack={stack} />
       <Stack gap="none">
         <PanelRow
           icon="trendUp"

@@ -64,6 +64,7 @@ function Figures({
     <Loaded query={usePayPreview(instructorId, month, rules)}>
       {(preview) => (
         <>
+          {asIf && <Text variant="small">{t('staff.preview.asIf', { month: formatMonth(month) })}</Text>}
           <Stack gap="none" role="group" aria-label={t('staff.preview.title')}>
             <Fact
               label={t('staff.preview.before')}
@@ -83,8 +84,7 @@ function Figures({
           <ChangedLines {...preview} />
           <Text variant="caption" color="muted">
             {[
-              asIf && t('staff.preview.asIf', { month: formatMonth(month) }),
-              preview.before.state === 'locked' && t('staff.preview.locked'),
+              !asIf && preview.before.state === 'locked' && t('staff.preview.locked'),
               month === monthOf(today) && t('staff.preview.running'),
               t('staff.preview.unsaved'),
             ]
