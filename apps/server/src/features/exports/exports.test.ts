@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { formatMoney, sum } from '@facility/domain/money';
+import JSZip from 'jszip';
 import { describe, expect, it } from 'vitest';
 import { studioForTest } from '../../testing/forTest';
 import { lock, monthPath, statementPath } from '../settlement/testing/months';
@@ -180,6 +181,8 @@ describe('the ZIP of statements', () => {
       'statement-2026-08-김민지.pdf': await minji.get(ownFile(minji, 'pdf')),
       'statement-2026-08-1-1.pdf': await formula.get(ownFile(formula, 'pdf')),
     });
+    const { files } = await JSZip.loadAsync(body);
+    expect(files['statement-2026-08-김민지.pdf'].unixPermissions).toBe(0o100644);
   });
 
   it('gives namesakes a file each, and no name a folder', async () => {

@@ -65,7 +65,7 @@ function drawMasthead(setter: Typesetter, facilityName: string, statement: State
   );
 }
 
-function drawPay(setter: Typesetter, statement: StatementView): void {
+async function drawPay(setter: Typesetter, statement: StatementView): Promise<void> {
   const { lines, currency } = statement;
   drawHeading(setter, 'Lines');
   for (const line of lines) {
@@ -75,6 +75,7 @@ function drawPay(setter: Typesetter, statement: StatementView): void {
       { runs: [{ text: working, size: 10 }, note(basis)], share: 2.9 },
       amountBlock(line.amount, currency, 10),
     ]);
+    await yieldToOthers();
   }
   if (lines.length === 0)
     drawRow(setter, [{ runs: [note('No pay rule or adjustment in this month.')], share: 1 }]);
@@ -137,7 +138,8 @@ async function drawStatement(contents: StatementContents): Promise<Buffer> {
   });
   const setter = new Typesetter(pdf);
   drawMasthead(setter, facilityName, statement);
-  drawPay(setter, statement);
+  await yieldToOthers();
+  await drawPay(setter, statement);
   await drawList(setter, 'Classes', CLASS_COLUMNS, contents.classes(), currency);
   await drawList(setter, 'Sales and refunds', PAYMENT_COLUMNS, contents.payments(), currency);
   if (setter.hasMissed) drawRow(setter, [{ runs: [note(MISSING_NOTE)], share: 1 }], { rule: null });

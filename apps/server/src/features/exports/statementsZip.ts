@@ -8,6 +8,9 @@ import { statementContents } from './contents';
 import { statementStem } from './fileName';
 import { writeStatementPdf } from './statementPdf';
 
+/** Unless a file is marked as from Unix, `unzip` reads its name in a DOS code page and garbles Korean. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
+
 interface NamedFile {
   name: string;
   bytes: Buffer;
@@ -28,7 +31,7 @@ async function* zipped(files: AsyncIterable<NamedFile>, day: Day): AsyncGenerato
     written.push(chunk);
   });
   for await (const { name, bytes } of files) {
-    const entry = new ZipDeflate(name);
+    const entry = Object.assign(new ZipDeflate(name), UNIX_FILE);
     // A ZIP's dates have no zone, so this one is the same on every server.
     entry.mtime = `${day}T12:00:00`;
     zip.add(entry);
