@@ -81,10 +81,11 @@ function statementFindings(statement: Statement, context: ReviewContext): Findin
     }
   }
 
-  if (payout.total < 0) findings.push({ kind: 'negativeTotal', instructorId, amount: payout.total });
   const lastDay = context.lastDays.get(instructorId);
   if (lastDay && lastDay <= lastDayOf(work.month) && payout.carriedOut < 0) {
     findings.push({ kind: 'leaverDebt', instructorId, amount: payout.carriedOut });
+  } else if (payout.total < 0) {
+    findings.push({ kind: 'negativeTotal', instructorId, amount: payout.total });
   }
 
   const previousAmount = context.previousTotals.get(instructorId) ?? 0;

@@ -181,7 +181,7 @@ describe('the review', () => {
     ],
     [[], { rules: bonus, payments: [sale('a', 1000, '2026-09-01'), refund('a', 1, '2026-09-02')] }, {}],
     [['negativeTotal'], debt, {}],
-    [['negativeTotal', 'leaverDebt'], debt, { lastDays: new Map([['ana', '2026-09-30']]) }],
+    [['leaverDebt'], debt, { lastDays: new Map([['ana', '2026-09-30']]) }],
   ])('finds %j', (kinds, parts, context) => {
     expect(review(parts, context)).toEqual(kinds);
   });
