@@ -1,10 +1,11 @@
+import type { Readable } from 'node:stream';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Access, ActorFor } from '../features/auth/access';
 
 export interface FileReply {
   mediaType: string;
-  bytes: Buffer;
+  bytes: Buffer | Readable;
   /** Makes it a download. */
   fileName?: string;
   /** Public, and the same for ever at this address. */

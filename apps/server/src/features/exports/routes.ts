@@ -15,7 +15,7 @@ const MEDIA_TYPES = {
   zip: 'application/zip',
 };
 
-const fileReply = (stem: string, format: keyof typeof MEDIA_TYPES, bytes: Buffer): FileReply => ({
+const fileReply = (stem: string, format: keyof typeof MEDIA_TYPES, bytes: FileReply['bytes']): FileReply => ({
   mediaType: MEDIA_TYPES[format],
   fileName: `${stem}.${format}`,
   bytes,
@@ -40,8 +40,7 @@ export const exportRoutes = [
       if (format === 'zip') {
         const { streamStatementsZip } = await import('./statementsZip');
         const stream = await streamStatementsZip(db, actor.facility, month);
-        // Fastify sends a stream too, which `FileReply` leaves out.
-        return fileReply(`statements-${month}`, format, stream as unknown as Buffer);
+        return fileReply(`statements-${month}`, format, stream);
       }
       const contents = await monthContents(db, actor.facility, month);
       return fileReply(`settlement-${month}`, format, await writeTables(format, contents));
