@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { tooManyAttempts } from '../features/auth/attempts';
 import { ROUTES } from '../features/routes';
 import { VERSION } from '../installation';
+import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
 import { mountRoute } from './mountRoute';
@@ -46,6 +47,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     // Requests that arrive during a shutdown are served, rather than refused in Fastify's own error shape.
     return503OnClosing: false,
   });
+  drainOnClose(app);
   app.setValidatorCompiler<z.ZodType>(
     ({ schema }) =>
       (input) =>

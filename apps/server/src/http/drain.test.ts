@@ -1,0 +1,44 @@
+import { EventEmitter, once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { expect, test, vi } from 'vitest';
+import { standInSender } from '../services/codeSender';
+import { studioForTest } from '../testing/forTest';
+
+/** A connection that only the server ends. */
+async function connectTo(app) {
+  app.server.keepAliveTimeout = 0;
+  await app.listen({ host: '127.0.0.1', port: 0 });
+  const socket = connect(app.server.address().port, '127.0.0.1');
+  await once(app.server, 'connection');
+  return socket;
+}
+
+test('a shutdown answers the request in hand, then hangs up on its client', async () => {
+  const sender = new EventEmitter();
+  const send = async () => {
+    sender.emit('sending');
+    await once(sender, 'sent');
+  };
+  const { app } = await studioForTest({ services: { codeSender: { ...standInSender, send } } });
+  const socket = await connectTo(app);
+  const body = JSON.stringify({ contact: 'ana@example.com' });
+  socket.write(
+    'POST /auth/otp/request HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\n' +
+      `content-length: ${body.length}\r\n\r\n${body}`,
+  );
+  await once(sender, 'sending');
+
+  const closed = app.close();
+  await vi.waitUntil(() => !app.server.listening);
+  sender.emit('sent');
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 200 [^]*"sentTo"/);
+  await closed;
+});
+
+test('a shutdown does not wait for a client that has asked nothing', async () => {
+  const { app } = await studioForTest();
+  const heard = text(await connectTo(app));
+  await app.close();
+  expect(await heard).toBe('');
+});
