@@ -11,9 +11,23 @@ function createPrivately(file: string): void {
   closeSync(openSync(file, 'a', 0o600));
 }
 
+const nameOf = (address: DatabaseAddress): string =>
+  address.engine === 'sqlite' ? address.file : 'DATABASE_URL';
+
+/** What the driver threw, as a sentence that names the setting to look at. */
+export function databaseFault(
+  address: DatabaseAddress,
+  step: 'opened' | 'set up',
+  error: unknown,
+): StartupError {
+  if (error instanceof StartupError) return error;
+  const { message, code } = error as NodeJS.ErrnoException;
+  return new StartupError(`The database at ${nameOf(address)} could not be ${step}: ${message || code}.`);
+}
+
 /** Connects, and says what to put right if that fails. A SQLite file is made if `create` allows. */
 export async function openDatabase(address: DatabaseAddress, { create = false } = {}): Promise<Database> {
-  const name = address.engine === 'sqlite' ? address.file : 'DATABASE_URL';
+  const name = nameOf(address);
   let database: Database | undefined;
   try {
     if (address.engine === 'sqlite' && !existsSync(address.file)) {
@@ -27,9 +41,7 @@ export async function openDatabase(address: DatabaseAddress, { create = false } 
     return database;
   } catch (error) {
     await database?.close();
-    if (error instanceof StartupError) throw error;
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new StartupError(`The database at ${name} could not be opened: ${message || code}.`);
+    throw databaseFault(address, 'opened', error);
   }
 }
 

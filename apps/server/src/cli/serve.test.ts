@@ -2,6 +2,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { clientAt, signInAt } from '../testing/client';
 import { runCommand, startServerProcess } from '../testing/command';
 import { storageForTest } from '../testing/forTest';
+import { databaseAddressOf, readEnvironment } from './environment';
+import { withDatabase } from './openDatabase';
 
 const LIVE = { PUBLIC_URL: 'https://studio.example', SMS_GATEWAY_URL: 'http://127.0.0.1:1/never-called' };
 
@@ -44,3 +46,14 @@ test('data and sign-ins survive a restart, and going live keeps the data but not
   const live = await serve({ ...storage, ...LIVE });
   expect((await clientAt(live.url, token).try.get('/me')).status).toBe(401);
 }, 120_000);
+
+test('a database that the tables cannot be made in stops the start with one sentence', async () => {
+  const storage = await storageForTest();
+  await withDatabase(databaseAddressOf(readEnvironment(storage)), { create: true }, ({ db }) =>
+    db.schema.createTable('users').addColumn('id', 'integer').execute(),
+  );
+  expect(await runCommand([], { ...storage, ...LIVE })).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^The database at .+ could not be set up: .+ already exists\.\n$/),
+  });
+});

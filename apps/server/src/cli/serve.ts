@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { setFlagsFromString } from 'node:v8';
 import { openContext } from '../context';
-import type { Context } from '../context';
+import type { Context, Services } from '../context';
 import { connect } from '../database/database';
+import type { DatabaseAddress } from '../database/database';
 import { versionOf } from '../database/migrate';
 import { readSampleAccounts } from '../features/system/sampleAccounts';
 import { watchPaymentsInDoubt } from '../features/system/watchPayments';
@@ -12,12 +13,22 @@ import { STAND_IN_CODE } from '../services/codeSender';
 import { StartupError } from '../startupError';
 import { databaseAddressOf } from './environment';
 import type { Environment } from './environment';
-import { openDatabase } from './openDatabase';
+import { databaseFault, openDatabase } from './openDatabase';
 import { servicesFor } from './services';
 
 export interface ServeFlags {
   empty?: boolean;
   lan?: boolean;
+}
+
+async function setUp(services: Services, { sample }: { sample: boolean }): Promise<Context> {
+  const { database, clock } = services;
+  if (sample && (await versionOf(database.db, database.engine)) === 0) {
+    console.log('Making the sample studio…');
+    const { installSample } = await import('../sample/install');
+    await installSample(database, clock.now());
+  }
+  return openContext(services);
 }
 
 async function listen(app: FastifyInstance, host: string, port: number): Promise<string[]> {
@@ -52,15 +63,15 @@ export async function serve(environment: Environment, { empty, lan }: ServeFlags
   if (lan && live) throw new StartupError('--lan is for local mode. In live mode, set HOST.');
 
   // With --lan anyone on the network can sign in as anyone, so it never touches stored data.
-  const database = lan
-    ? await connect({ engine: 'sqlite', file: ':memory:' })
-    : await openDatabase(databaseAddressOf(environment), { create: true });
-  if (!live && !empty && (await versionOf(database.db, database.engine)) === 0) {
-    console.log('Making the sample studio…');
-    const { installSample } = await import('../sample/install');
-    await installSample(database, services.clock.now());
-  }
-  const context = await openContext({ ...services, database });
+  const address: DatabaseAddress = lan
+    ? { engine: 'sqlite', file: ':memory:' }
+    : databaseAddressOf(environment);
+  const database = await (lan ? connect(address) : openDatabase(address, { create: true }));
+  const context = await setUp({ ...services, database }, { sample: !live && !empty }).catch(
+    (error: unknown) => {
+      throw databaseFault(address, 'set up', error);
+    },
+  );
   const app = await buildServer(context, {
     webRoot: WEB_ROOT,
     lan,
