@@ -16,6 +16,11 @@ test.each([
   [{ ...LIVE, PUBLIC_URL: 'studio.example' }, /^PUBLIC_URL must be an address/],
   [{ ...LIVE, PUBLIC_URL: 'http://localhost.studio.example' }, /^PUBLIC_URL must use https/],
   [{ ...LIVE, SMS_GATEWAY_URL: 'http://sms.example/send' }, /^SMS_GATEWAY_URL must use https/],
+  [{ ...LIVE, PUBLIC_URL: 'https://studio.example/booking' }, /^PUBLIC_URL must have no path/],
+  [{ ...LIVE, SMS_GATEWAY_URL: 'https://ana:secret@sms.example' }, /^SMS_GATEWAY_URL must hold no user/],
+  [{ ...LIVE, SMTP_URL: 'smtp:mail.example' }, /^SMTP_URL must be an address/],
+  [{ ...LIVE, SMTP_URL: 'smtps://ana:p#w@mail.example' }, /^SMTP_URL .* percent-encode/],
+  [{ ...LIVE, SMTP_URL: 'smtps://ana:12/w@mail.example' }, /^SMTP_URL .* percent-encode/],
   [{ ...LIVE, TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
   [{ ...LIVE, TRUST_PROXY: '10.0.0.0/99' }, /^TRUST_PROXY must list/],
   [{ ...LIVE, TRUST_PROXY: '0.0.0.0/0' }, /^TRUST_PROXY must list/],
@@ -39,6 +44,15 @@ test('blank settings count as unset, and spaces and letter case do not matter', 
     LOCAL_PAYMENT: 'failed',
     TRUST_PROXY: ['::1', '10.0.0.0/8'],
   });
+});
+
+test.each([
+  { PUBLIC_URL: 'https://studio.example/' },
+  { PUBLIC_URL: 'http://LOCALHOST:3000' },
+  { SMTP_URL: 'smtps://ana@studio.example:p%23w@mail.example:465' },
+  { SMS_GATEWAY_URL: 'http://[::1]:8080/send?from=studio' },
+])('%j is accepted', (variables) => {
+  expect(readEnvironment(variables)).toMatchObject(variables);
 });
 
 test('live mode takes no stand-in payments, and only a whole payment module', async () => {

@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import type { DatabaseAddress } from '../database/database';
+import { isLoopback } from '../loopback';
 import { LOCAL_OUTCOMES } from '../services/localPayments';
 import { StartupError } from '../startupError';
 
@@ -17,12 +18,37 @@ const oneOf = <const Value extends string>(values: readonly Value[]): z.ZodType<
     .toLowerCase()
     .pipe(z.enum(values, `must be one of ${values.join(', ')}`));
 
+const partsAre =
+  (acceptable: (parts: URL) => boolean) =>
+  (url: string): boolean =>
+    URL.canParse(url) && acceptable(new URL(url));
+
 /** Codes and tokens travel to these, so plain HTTP is for this computer only. */
 const secureUrl = z
   .url({ protocol: /^https?$/, error: 'must be an address that starts with https://', abort: true })
   .refine(
-    (url) => /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])([:/]|$))/i.test(url),
+    partsAre(({ protocol, hostname }) => protocol === 'https:' || isLoopback(hostname)),
     'must use https://',
+  );
+
+const publicUrl = secureUrl.refine(
+  partsAre(({ pathname }) => pathname === '/'),
+  'must have no path: the app is served from the root of its host',
+);
+
+// `fetch` refuses such an address, so no code would ever be sent.
+const gatewayUrl = secureUrl.refine(
+  partsAre(({ username, password }) => !username && !password),
+  'must hold no user name or password. Set SMS_GATEWAY_TOKEN instead',
+);
+
+// A bare # / or ? in a password ends the host early, and leaves the @ behind it.
+const mailUrl = z
+  .string()
+  .regex(/^smtps?:\/\/[^/?#]/i, 'must be an address that starts with smtp:// or smtps://')
+  .refine(
+    partsAre(({ pathname, search, hash }) => !(pathname + search + hash).includes('@')),
+    'could not be read. Check its port, and percent-encode the punctuation in its password',
   );
 
 const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
@@ -38,12 +64,10 @@ const variables = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  PUBLIC_URL: secureUrl.optional(),
-  SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: 'must be an address that starts with smtp:// or smtps://' })
-    .optional(),
+  PUBLIC_URL: publicUrl.optional(),
+  SMTP_URL: mailUrl.optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
-  SMS_GATEWAY_URL: secureUrl.optional(),
+  SMS_GATEWAY_URL: gatewayUrl.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   PAYMENT_MODULE: z.string().optional(),
   PAYMENT_TIMEOUT_MS: wholeNumber(100, 120_000).default(15_000),

@@ -2,6 +2,7 @@ import type { Contact } from '@facility/domain/contact';
 import { Refusal } from '@facility/domain/refusal';
 import { randomInt } from 'node:crypto';
 import { createTransport } from 'nodemailer';
+import { isLoopback } from '../loopback';
 import type { CodeSender } from './codeSender';
 
 export interface SenderSettings {
@@ -18,6 +19,8 @@ const messageFor = (code: string): string => `Your Facility Booking code is ${co
 function byMail({ url, from }: NonNullable<SenderSettings['mail']>): Deliver {
   const transport = createTransport({
     url,
+    // Otherwise a server that offers no STARTTLS is sent the password and the code in the clear.
+    requireTLS: !isLoopback(new URL(url).hostname),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
@@ -45,15 +48,21 @@ function byGateway({ url, token }: NonNullable<SenderSettings['sms']>): Deliver 
   };
 }
 
-/** Only the error's code is kept for the log: its message can quote the recipient. */
+/** For the log. What a mail server answers can quote the recipient, so only a socket's own message is kept. */
+function reasonOf(error: unknown): string {
+  const { code, name, message, cause } = error as NodeJS.ErrnoException;
+  if (code === 'ESOCKET') return message;
+  if (typeof code === 'string') return code;
+  return cause ? reasonOf(cause) : name;
+}
+
 function notSent(error: unknown): Refusal {
-  const { code, name } = error as NodeJS.ErrnoException;
   const refusal = new Refusal(
     'unavailable',
     'codeNotSent',
     'The code could not be sent. Try again in a moment.',
   );
-  return Object.assign(refusal, { cause: code ?? name });
+  return Object.assign(refusal, { cause: reasonOf(error) });
 }
 
 export function liveCodeSender({ mail, sms }: SenderSettings): CodeSender {

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
+import { freePort } from '../../../../scripts/freePort';
 import { studioForTest } from '../testing/forTest';
 import { liveCodeSender } from './liveCodeSender';
 
@@ -96,6 +97,24 @@ test('a sender that fails gives 503, and the log has the cause but not the conta
   expect(await studio.request('+821012345678')).toMatchObject({ status: 503, body: { code: 'codeNotSent' } });
   expect(studio.log.join()).toMatch(/EENVELOPE[^]*HTTP 500/);
   expect(studio.log.join()).not.toMatch(/bounce@|1012345678/);
+});
+
+test.each([
+  ['mail', 'smtp', 'ana@example.com'],
+  ['sms', 'http', '+821012345678'],
+])('the log says why the %s sender could not be reached', async (sender, scheme, contact) => {
+  const studio = await liveStudio({ [sender]: { url: `${scheme}://127.0.0.1:${await freePort()}` } });
+  expect((await studio.request(contact)).status).toBe(503);
+  expect(studio.log.join()).toContain('ECONNREFUSED');
+});
+
+test('a mail server elsewhere is sent nothing unless it can encrypt', async () => {
+  const mail = await startMailServer();
+  // The same server, by an address that does not count as this computer's.
+  const studio = await liveStudio({ mail: { ...mail, url: mail.url.replace('127.0.0.1', '0.0.0.0') } });
+  expect((await studio.request('ana@example.com')).status).toBe(503);
+  expect(studio.log.join()).toContain('ETLS');
+  expect(mail.inbox).toEqual([]);
 });
 
 test.each([
