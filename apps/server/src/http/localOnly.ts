@@ -5,11 +5,15 @@ import { isLoopback } from '../loopback';
 
 const FORWARDING_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|cf-connecting-ip)$/;
 
+/** A bare `proxy_pass` in nginx adds no header and names the server's own host. Its HTTP/1.0 gives it away. */
+const isForwarded = ({ headers, raw }: FastifyRequest): boolean =>
+  raw.httpVersion === '1.0' || Object.keys(headers).some((name) => FORWARDING_HEADER.test(name));
+
 /** In local mode anyone can sign in as anyone, so a proxy, a tunnel or a rebound DNS name must not reach it. */
 export function refuseRemote(request: FastifyRequest, lan: boolean): void {
-  const { hostname, headers } = request;
+  const { hostname } = request;
   const ownHost = isLoopback(hostname) || (lan && isIP(hostname) !== 0);
-  if (!ownHost || Object.keys(headers).some((name) => FORWARDING_HEADER.test(name))) {
+  if (!ownHost || isForwarded(request)) {
     throw forbidden(
       'localOnly',
       'This server is in local mode and answers this computer only. Set PUBLIC_URL to go live.',

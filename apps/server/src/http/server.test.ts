@@ -1,5 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { folderForTest, studioForTest } from '../testing/forTest';
 
@@ -18,6 +20,14 @@ test('local mode refuses a request that was forwarded or names another host', as
   ]) {
     expect(await statusWith(headers)).toBe(403);
   }
+});
+
+test('local mode refuses a request as nginx forwards it by default', async () => {
+  const { app } = await studioForTest();
+  const { host, port } = new URL(await app.listen({ host: '127.0.0.1', port: 0 }));
+  const socket = connect(Number(port), '127.0.0.1');
+  socket.write(`GET /config HTTP/1.0\r\nhost: ${host}\r\nconnection: close\r\n\r\n`);
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 403 [^]*localOnly/);
 });
 
 test('with --lan it answers to an address, and still not to a name', async () => {
