@@ -150,7 +150,7 @@ export async function fill(
   return seats;
 }
 
-export async function checkIn(stage: Stage, { bookingId }: Seat): Promise<void> {
+async function checkIn(stage: Stage, { bookingId }: Seat): Promise<void> {
   await admit(stage, found(await findVisit(stage.database.db, bookingId), 'booking'), 'last4');
 }
 

@@ -6,7 +6,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 type Variables = Record<string, string | undefined>;
 
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
-export const FROM_SOURCE = [
+const FROM_SOURCE = [
   process.execPath,
   '--import',
   TSX,
