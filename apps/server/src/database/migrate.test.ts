@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { POSTGRES_URL } from '../testing/database';
 import { studioForTest } from '../testing/forTest';
+import { connect } from './database';
 import { migrate, versionOf } from './migrate';
 import { MIGRATIONS } from './migrations';
 
@@ -24,4 +26,18 @@ test('a database from a newer version is refused, and keeps its version', async 
   await migrate(database, [...MIGRATIONS, [ADD_TABLE]]);
   await expect(migrate(database)).rejects.toThrow('from a newer version');
   expect(await versionOf(database.db, database.engine, Infinity)).toBe(MIGRATIONS.length + 1);
+});
+
+test.runIf(POSTGRES_URL)('a PostgreSQL database that cannot hold Korean is refused untouched', async () => {
+  const { db } = await studioForTest();
+  const name = `latin_${Date.now()}`;
+  await sql`create database ${sql.id(name)} encoding 'LATIN1' locale 'C' template template0`.execute(db);
+  const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
+  const latin = await connect({ engine: 'postgres', url });
+  onTestFinished(async () => {
+    await latin.close();
+    await sql`drop database ${sql.id(name)}`.execute(db);
+  });
+  await expect(migrate(latin)).rejects.toThrow('encoded in LATIN1');
+  expect(await versionOf(latin.db, 'postgres')).toBe(0);
 });

@@ -21,9 +21,20 @@ export async function versionOf(db: Db, engine: Engine, known = MIGRATIONS.lengt
   return version;
 }
 
+async function assertHoldsAnyScript(tx: Tx): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(tx);
+  const encoding = rows[0]?.server_encoding;
+  if (encoding !== 'UTF8') {
+    throw new StartupError(
+      `The database at DATABASE_URL is encoded in ${encoding}, which cannot hold every name. Create it with the encoding UTF8.`,
+    );
+  }
+}
+
 /** Runs those that are missing, and returns the version that it found. Other processes wait their turn. */
 export async function applyMigrations(tx: Tx, engine: Engine, migrations = MIGRATIONS): Promise<number> {
   if (engine === 'postgres') {
+    await assertHoldsAnyScript(tx);
     await sql`select pg_advisory_xact_lock(hashtextextended('migrate ' || current_schema(), 0))`.execute(tx);
   }
   const found = await versionOf(tx, engine, migrations.length);
