@@ -68,7 +68,6 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 export { expectAccessible } from './accessibility';
-export { launchOptions } from './chromium';
 export { controls } from './controls';
 export { saveScreenshots } from './screenshots';
-export { LAPTOP, PHONE } from './viewports';
+export { LAPTOP } from './viewports';

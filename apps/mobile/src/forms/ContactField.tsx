@@ -17,7 +17,7 @@ const isCountry = isOneOf(Object.keys(COUNTRIES));
 const lastChosen = deviceValue('contact.country', isCountry);
 
 /** The one last chosen on this device, or else the device's own. */
-export const startingCountry = (): string =>
+const startingCountry = (): string =>
   lastChosen.read() ??
   getLocales()
     .map((locale) => locale.regionCode)

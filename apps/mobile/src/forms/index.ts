@@ -1,5 +1,5 @@
 export { ChoiceField, SwitchField } from './choiceFields';
-export { ContactField, startingCountry } from './ContactField';
+export { ContactField } from './ContactField';
 export { FormDialog, FormPage, SubmitButton } from './containers';
 export { DateField, TimeField } from './dateFields';
 export { Field, FieldRow } from './Field';

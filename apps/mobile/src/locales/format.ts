@@ -64,7 +64,7 @@ export function weekOf(day: Day): { from: Day; to: Day } {
 }
 
 /** An instant on this device's clock. A facility's own days and times come from the server. */
-export function onDeviceClock(instant: string | number): { day: Day; time: ClockTime } {
+function onDeviceClock(instant: string | number): { day: Day; time: ClockTime } {
   const date = new Date(instant);
   return {
     day: new Date(date.getTime() - date.getTimezoneOffset() * MINUTE).toISOString().slice(0, 10),

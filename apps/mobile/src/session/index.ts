@@ -4,7 +4,7 @@ import { createContext, useContext } from 'react';
 import { deviceToday } from '../locales/format';
 import type { Profile } from './store';
 
-export { chooseFacility, chooseRole, enterKiosk, onSignOut, useSession, type Profile } from './store';
+export { chooseFacility, chooseRole, onSignOut, useSession, type Profile } from './store';
 
 export type Workplace = Profile['workplaces'][number];
 
