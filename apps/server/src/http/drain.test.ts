@@ -5,6 +5,11 @@ import { expect, test, vi } from 'vitest';
 import { standInSender } from '../services/codeSender';
 import { studioForTest } from '../testing/forTest';
 
+const BODY = JSON.stringify({ contact: 'ana@example.com' });
+const CODE_REQUEST =
+  'POST /auth/otp/request HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\n' +
+  `content-length: ${BODY.length}\r\n\r\n${BODY}`;
+
 /** A connection that only the server ends. */
 async function connectTo(app) {
   app.server.keepAliveTimeout = 0;
@@ -22,11 +27,7 @@ test('a shutdown answers the request in hand, then hangs up on its client', asyn
   };
   const { app } = await studioForTest({ services: { codeSender: { ...standInSender, send } } });
   const socket = await connectTo(app);
-  const body = JSON.stringify({ contact: 'ana@example.com' });
-  socket.write(
-    'POST /auth/otp/request HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\n' +
-      `content-length: ${body.length}\r\n\r\n${body}`,
-  );
+  socket.write(CODE_REQUEST);
   await once(sender, 'sending');
 
   const closed = app.close();
@@ -39,6 +40,20 @@ test('a shutdown answers the request in hand, then hangs up on its client', asyn
 test('a shutdown does not wait for a client that has asked nothing', async () => {
   const { app } = await studioForTest();
   const heard = text(await connectTo(app));
+  await app.close();
+  expect(await heard).toBe('');
+});
+
+test('a shutdown does not wait for answers whose client has gone', async () => {
+  const sender = new EventEmitter();
+  const send = () => new Promise(() => sender.emit('sending'));
+  const { app } = await studioForTest({ services: { codeSender: { ...standInSender, send } } });
+  const leaver = await connectTo(app);
+  leaver.write(`${CODE_REQUEST}GET /nothing HTTP/1.1\r\nhost: localhost\r\n\r\n`);
+  await once(sender, 'sending');
+  const heard = text(connect(app.server.address().port, '127.0.0.1'));
+  await once(app.server, 'connection');
+  leaver.destroy();
   await app.close();
   expect(await heard).toBe('');
 });

@@ -1,21 +1,26 @@
 import type { FastifyInstance } from 'fastify';
+import type { ServerResponse } from 'node:http';
+import type { Socket } from 'node:net';
 
 /**
  * Makes `app.close()` end with the last answer. Node alone also waits for the clients that keep their
  * connection after an answer, and for those that have opened one and sent nothing yet, as browsers do.
  */
 export function drainOnClose(app: FastifyInstance): void {
-  let requestsInHand = 0;
+  // By connection: an answer that waits behind another never closes if its connection goes first.
+  const lastAnswerDue = new Map<Socket, ServerResponse>();
   let closing = false;
   const hangUpIfDone = (): void => {
-    if (closing && requestsInHand === 0) app.server.closeAllConnections();
+    if (closing && lastAnswerDue.size === 0) app.server.closeAllConnections();
   };
-  app.server.on('request', (_request, response) => {
-    requestsInHand += 1;
-    response.once('close', () => {
-      requestsInHand -= 1;
-      hangUpIfDone();
-    });
+  const settle = (socket: Socket): void => {
+    lastAnswerDue.delete(socket);
+    hangUpIfDone();
+  };
+  app.server.on('connection', (socket) => socket.once('close', () => settle(socket)));
+  app.server.on('request', ({ socket }, response) => {
+    lastAnswerDue.set(socket, response);
+    response.once('close', () => lastAnswerDue.get(socket) === response && settle(socket));
   });
   app.addHook('preClose', async () => {
     closing = true;
