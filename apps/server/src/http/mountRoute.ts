@@ -36,6 +36,8 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
     method: route.method,
     url: route.path,
     bodyLimit: route.bodyLimit,
+    // Fastify would write the whole file to answer a HEAD.
+    exposeHeadRoute: route.response !== 'file',
     schema: {
       summary: route.summary,
       description: `Access: ${route.access}`,

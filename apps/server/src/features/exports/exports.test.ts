@@ -207,6 +207,12 @@ describe('the ZIP of statements', () => {
     expect(Object.keys(await readZip(await whole))).toHaveLength(8);
   });
 
+  it('is not written for a HEAD request', async () => {
+    const { studio, facility, url } = await lockedTeam(['Jo Kim']);
+    const headers = { authorization: `Bearer ${facility.owner.token}` };
+    expect((await studio.app.inject({ method: 'HEAD', url, headers })).statusCode).toBe(404);
+  });
+
   it('is empty, and still opens, for a month with nobody to pay', async () => {
     const { facility, url } = await lockedTeam([]);
     expect(await readZip(await facility.owner.get(url))).toEqual({});
