@@ -20,9 +20,8 @@ export function bookWithPass(
       'pass',
       'membershipId',
     );
-    const now = clock.now();
-    const sessionId = await resolveSlot(tx, facilityId, slot, now);
-    return placeBooking(tx, { facilityId, member: { id: memberId, userId }, membershipId, sessionId, now });
+    const sessionId = await resolveSlot(tx, facilityId, slot, clock);
+    return placeBooking(tx, { facilityId, member: { id: memberId, userId }, membershipId, sessionId, clock });
   });
 }
 
@@ -36,8 +35,7 @@ export function bookSlotForMember(
   return database.write(async (tx) => {
     const { id: facilityId } = await lockFacilityForSlot(tx, actor.facility.id, slot);
     const member = await getMember(tx, facilityId, memberId, 'memberId');
-    const now = clock.now();
-    const sessionId = await resolveSlot(tx, facilityId, slot, now);
-    return placeBooking(tx, { facilityId, member, membershipId, sessionId, now, byStaff: true });
+    const sessionId = await resolveSlot(tx, facilityId, slot, clock);
+    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, byStaff: true });
   });
 }

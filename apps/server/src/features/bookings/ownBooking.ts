@@ -66,8 +66,8 @@ export function changeOwnBooking(
       facilityId: facility.id,
       member: { id: booking.memberId, userId },
       membershipId: booking.membershipId,
-      sessionId: await resolveSlot(tx, facility.id, slot, now),
-      now,
+      sessionId: await resolveSlot(tx, facility.id, slot, clock),
+      clock,
     };
     await spendPassOnSeat(tx, request, (session) => reseatBooking(tx, booking.id, session));
   });

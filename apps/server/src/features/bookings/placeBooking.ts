@@ -5,6 +5,7 @@ import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
+import type { Clock } from '../../services/clock';
 import { getFacility } from '../facilities/facility';
 import { assertSessionBookable, claimSeat } from './claimSeat';
 import type { SeatRequest } from './claimSeat';
@@ -13,7 +14,9 @@ import { insertBooking } from './repository';
 import type { PlacedBooking } from './repository';
 import { findSession } from './seatRepository';
 
-export interface BookingRequest extends SeatRequest {
+export interface BookingRequest extends Omit<SeatRequest, 'now'> {
+  /** Read once the locks are held, which can take a while. */
+  clock: Clock;
   facilityId: string;
   sessionId: string;
   /** Left out, the member's best pass for the session is used. */
@@ -41,7 +44,8 @@ export async function spendPassOnSeat<Booking>(
     () => listBookablePasses(tx, member.id, membershipId),
   );
   const session = found(sessionRow, 'session', 'sessionId');
-  assertSessionBookable(facility, session, request);
+  const seat = { ...request, now: request.clock.now() };
+  assertSessionBookable(facility, session, seat);
 
   const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, facility.timeZone) };
   if (!membershipId) {
@@ -55,7 +59,7 @@ export async function spendPassOnSeat<Booking>(
 
   const [, , booking] = await inOneTrip(
     tx,
-    () => claimSeat(tx, session, request),
+    () => claimSeat(tx, session, seat),
     () => addToBalance(tx, membershipId, -1),
     () => record(session, membershipId),
   );
@@ -64,5 +68,5 @@ export async function spendPassOnSeat<Booking>(
 
 export const placeBooking = (tx: Tx, request: BookingRequest): Promise<PlacedBooking> =>
   spendPassOnSeat(tx, request, (session, membershipId) =>
-    insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.now }),
+    insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.clock.now() }),
   );

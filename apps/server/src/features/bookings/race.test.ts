@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { takeLocks } from '../../database/locks';
 import { POSTGRES_URL } from '../../testing/database';
 import { studioForTest } from '../../testing/forTest';
 import { freeSlot, givenShop, outcomes } from './testing/shop';
@@ -134,4 +135,20 @@ test.each([
   expect(await shop.seats(session)).toBe(1);
   expect(await shop.rows('bookings')).toHaveLength(1);
   expect(studio.payments.taken).toBe(by === 'pass' ? 0 : 25_000);
+});
+
+test.runIf(POSTGRES_URL)('a session that starts while its booking waits for a lock is refused', async () => {
+  const studio = await studioForTest();
+  const shop = await givenShop(studio);
+  const [member, session] = [await shop.holder(), await shop.session(shop.yoga)];
+  studio.clock.set(session.startsAt - 1);
+  let answer;
+  await studio.context.database.write(async (tx) => {
+    await takeLocks(tx, { facilities: [shop.id], exclusive: true });
+    answer = member.book(session);
+    const waiters = sql`select 1 from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await vi.waitUntil(async () => (await waiters.execute(tx)).rows.length > 0, 10_000);
+    studio.clock.set(session.startsAt);
+  });
+  expect(outcomes([await answer])).toEqual(['sessionStarted']);
 });

@@ -88,7 +88,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
 
     let session: Row<'sessions'> | undefined;
     if (slot) {
-      const sessionId = await resolveSlot(tx, facility.id, slot, now);
+      const sessionId = await resolveSlot(tx, facility.id, slot, context.clock);
       await takeLocks(tx, { sessions: [sessionId] });
       session = found(await findSession(tx, facility.id, sessionId), 'session', 'sessionId');
     }

@@ -112,7 +112,7 @@ export function addToRoster(
       member,
       sessionId,
       membershipId,
-      now,
+      clock: context.clock,
       byStaff: true,
     });
     const started = now >= session.startsAt;

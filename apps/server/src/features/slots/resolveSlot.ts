@@ -7,6 +7,7 @@ import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
+import type { Clock } from '../../services/clock';
 import { slotTaken } from '../bookings/claimSeat';
 import { listHeldSeats, reclaimLapsedSeats } from '../bookings/seatRepository';
 import { lockFacility } from '../facilities/facility';
@@ -76,10 +77,11 @@ export async function resolveSlot(
   tx: Tx,
   facilityId: string,
   slot: SlotChoice,
-  now: Instant,
+  clock: Clock,
 ): Promise<string> {
   if ('sessionId' in slot) return slot.sessionId;
   const facility = await lockFacilityForSlot(tx, facilityId, slot);
+  const now = clock.now();
   for (const { sessionId, expiresAt } of await listHeldSeats(tx, facilityId)) {
     if (expiresAt <= now) await reclaimLapsedSeats(tx, sessionId, now);
   }
