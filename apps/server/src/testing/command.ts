@@ -1,20 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 
 type Variables = Record<string, string | undefined>;
 
-const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
-const FROM_SOURCE = [
-  process.execPath,
-  '--import',
-  TSX,
-  fileURLToPath(new URL('../cli/main.ts', import.meta.url)),
-];
-export const BUILT = [process.execPath, fileURLToPath(new URL('../../../../dist/cli.js', import.meta.url))];
+const BUILT = [process.execPath, fileURLToPath(new URL('../../../../dist/cli.js', import.meta.url))];
 
-/** The command as a process of its own. It inherits none of the caller's settings. */
+/** The built command as a process of its own. It inherits none of the caller's settings. */
 function launch(args: string[], variables: Variables, [program = '', ...programArgs]: string[]) {
   const env = { PATH: process.env.PATH, PORT: '0', ...variables };
   const child = spawn(program, [...programArgs, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
@@ -27,10 +19,10 @@ function launch(args: string[], variables: Variables, [program = '', ...programA
   return { child, ended, output: () => printed };
 }
 
-export const runCommand = (args: string[], variables: Variables = {}, command = FROM_SOURCE) =>
+export const runCommand = (args: string[], variables: Variables = {}, command = BUILT) =>
   launch(args, variables, command).ended;
 
-export async function startServerProcess(args: string[], variables: Variables, command = FROM_SOURCE) {
+export async function startServerProcess(args: string[], variables: Variables, command = BUILT) {
   const { child, ended, output } = launch(args, variables, command);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', function look() {
