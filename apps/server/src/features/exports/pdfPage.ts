@@ -48,27 +48,27 @@ export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions
   const { pdf } = setter;
   const { padding = 7, rule = 'rule', onNewPage } = options;
   const unit = (innerWidth(pdf) - GUTTER * (blocks.length - 1)) / sum(blocks.map(({ share }) => share));
-  const layoutOf = ({ share, right }: Block): TextBox => ({
-    width: share * unit,
-    align: right ? 'right' : 'left',
-    lineGap: 1.5,
+  const cells = blocks.map(({ runs, share, right }) => {
+    const box: TextBox = { width: share * unit, align: right ? 'right' : 'left', lineGap: 1.5 };
+    return {
+      box,
+      texts: runs.map(({ text, size, ink = 'text' }) => ({ ink, ...setter.set(text, size, box) })),
+    };
   });
-  const heightOf = (block: Block): number =>
-    sum(block.runs.map(({ text, size }) => setter.heightOf(text, size, layoutOf(block))));
-  const height = Math.max(...blocks.map(heightOf)) + 2 * padding;
+  const height = Math.max(...cells.map(({ texts }) => sum(texts.map((text) => text.height)))) + 2 * padding;
   if (makeRoom(pdf, height)) onNewPage?.();
 
   const top = pdf.y;
   let left = MARGIN;
   let bottom = top;
-  for (const block of blocks) {
+  for (const { box, texts } of cells) {
     pdf.y = top + padding;
-    for (const { text, size, ink = 'text' } of block.runs) {
+    for (const { ink, draw } of texts) {
       pdf.fillColor(INK[ink]).x = left;
-      setter.write(text, size, layoutOf(block));
+      draw();
     }
     bottom = Math.max(bottom, pdf.y + padding);
-    left += block.share * unit + GUTTER;
+    left += box.width + GUTTER;
   }
   pdf.y = bottom;
   if (rule) {
@@ -80,14 +80,14 @@ export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions
 export function drawFooters(setter: Typesetter, text: string): void {
   const { pdf } = setter;
   const { count } = pdf.bufferedPageRange();
-  const write = (words: string, box: Partial<TextBox>): void => {
+  const write = (words: string, box: Omit<TextBox, 'lineGap'>): void => {
     pdf.fillColor(INK.muted).x = MARGIN;
     pdf.y = pdf.page.height - MARGIN + 12;
-    setter.write(words, 8, { lineGap: 0, ...box });
+    setter.set(words, 8, { lineGap: 0, ...box }).draw();
   };
   for (let index = 0; index < count; index += 1) {
     pdf.switchToPage(index);
-    write(text, { width: innerWidth(pdf) - 70 });
+    write(text, { width: innerWidth(pdf) - 70, align: 'left' });
     write(`Page ${index + 1} of ${count}`, { width: innerWidth(pdf), align: 'right' });
   }
 }

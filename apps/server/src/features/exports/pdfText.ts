@@ -1,9 +1,7 @@
 // pdfkit sets a text in one font, and a name can be in any script. This gives each character a font that has it.
-import { readFileSync } from 'node:fs';
-import { create as readFont } from 'fontkit';
 import type { Font } from 'fontkit';
-import { pdfFontFile } from '../../installation';
 import type { PdfFontName } from '../../installation';
+import { openFont } from './pdfFonts';
 
 /** Printed in place of a character that no font here has. */
 export const MISSING = '□';
@@ -15,14 +13,24 @@ const FALLBACKS: [PdfFontName, RegExp][] = [
   ['arabic', /\p{Script_Extensions=Arabic}/u],
 ];
 
-export type TextBox = PDFKit.Mixins.TextOptions & { lineGap: number };
+export interface TextBox {
+  width: number;
+  align: 'left' | 'right';
+  lineGap: number;
+}
+
+interface SetText {
+  height: number;
+  /** Draws at the document's position, and moves that to below the text. */
+  draw(): void;
+}
 
 interface Piece {
   font: PdfFontName;
   text: string;
 }
 
-/** Writes text into one document, and holds its fonts no longer than that. */
+/** Writes text into one document. */
 export class Typesetter {
   /** Whether `MISSING` has had to be printed. */
   hasMissed = false;
@@ -34,16 +42,27 @@ export class Typesetter {
   }
 
   /** Measured in the main font, so a line that wraps in another one may not be counted. */
-  heightOf(text: string, size: number, box: TextBox): number {
-    return this.pdf.fontSize(size).heightOfString(text, box);
+  set(text: string, size: number, box: TextBox): SetText {
+    const pdf = this.pdf.fontSize(size);
+    const pieces = this.piecesOf(text);
+    const printed = pieces.map((piece) => piece.text).join('');
+    const spare = box.width - pdf.widthOfString(printed);
+    if (spare < 0 || pieces.some(({ font }) => font !== 'main')) {
+      return { height: pdf.heightOfString(printed, box), draw: () => this.flow(pieces, size, box) };
+    }
+    // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
+    const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
+    const draw = (): void => {
+      const left = pdf.x + (box.align === 'right' ? spare : 0);
+      pdf.fontSize(size).text(printed, left, pdf.y, { lineBreak: false }).y += height;
+    };
+    return { height, draw };
   }
 
-  /** Draws at the document's position, and moves that to below the text. */
-  write(text: string, size: number, box: TextBox): void {
+  private flow(pieces: Piece[], size: number, box: TextBox): void {
     const pdf = this.pdf.fontSize(size);
     const { ascent, unitsPerEm } = this.open('main');
     const lineHeight = pdf.currentLineHeight(true) + box.lineGap;
-    const pieces = this.piecesOf(text);
     for (const [index, piece] of pieces.entries()) {
       pdf.font(piece.font).text(piece.text, {
         height: Infinity,
@@ -62,7 +81,7 @@ export class Typesetter {
   private open(name: PdfFontName): Font {
     let font = this.fonts.get(name);
     if (!font) {
-      font = readFont(readFileSync(pdfFontFile(name))) as Font;
+      font = openFont(name);
       this.fonts.set(name, font);
       // pdfkit takes an opened font too, which its types leave out.
       this.pdf.registerFont(name, font as unknown as Buffer);
