@@ -61,23 +61,26 @@ export type ListedMember = Pick<
 >;
 
 /** By name, from just after a name and id. */
-export const listMembers = (
+export function listMembers(
   db: Db,
   conditions: Expression<SqlBool>[],
   after: [string, string] | undefined,
   limit: number,
-): Promise<ListedMember[]> =>
-  db
-    .selectFrom('members')
-    .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId', 'passesEndOn'])
+): Promise<ListedMember[]> {
+  const byName = db.selectFrom('members').orderBy('searchName').orderBy('id');
+  // The page is found in the index alone. Asked for other columns too, PostgreSQL reads every row that it passes.
+  const page = byName
+    .select('id')
     .where(eb.and(conditions))
     .$if(after !== undefined, (query) =>
       query.where(sql<SqlBool>`("searchName", id) > (${sql.join(after ?? [])})`),
     )
-    .orderBy('searchName')
-    .orderBy('id')
-    .limit(limit)
+    .limit(limit);
+  return byName
+    .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId', 'passesEndOn'])
+    .where('id', 'in', page)
     .execute();
+}
 
 export type PassSummary = Pick<Pass, 'id' | 'memberId' | 'name' | 'state' | 'remainingSessions' | 'endsOn'>;
 
