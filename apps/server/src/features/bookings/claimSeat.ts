@@ -9,6 +9,7 @@ import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
 import { assertNotClosed } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
+import type { TimedSession } from './repository';
 import { findClash, reclaimLapsedSeats, takeSeatIfFree } from './seatRepository';
 import type { Booker } from './seatRepository';
 
@@ -22,7 +23,7 @@ export interface SeatRequest {
 export const slotTaken = (): Refusal => conflict('slotTaken', 'That time is no longer free. Choose another.');
 
 export function assertSessionBookable(
-  facility: Facility,
+  facility: Pick<Facility, 'timeZone' | 'lockedThrough' | 'closedAt'>,
   session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
   { now, byStaff }: Omit<SeatRequest, 'member'>,
 ): void {
@@ -48,7 +49,11 @@ export async function assertNoClash(
 }
 
 /** Takes a seat, for a booking or for a checkout's hold. The caller holds the person's and the session's locks. */
-export async function claimSeat(tx: Tx, session: Row<'sessions'>, request: SeatRequest): Promise<void> {
+export async function claimSeat(
+  tx: Tx,
+  session: TimedSession & Pick<Row<'sessions'>, 'onDemand'>,
+  request: SeatRequest,
+): Promise<void> {
   const [, seated] = await inOneTrip(
     tx,
     () => assertNoClash(tx, session, request),

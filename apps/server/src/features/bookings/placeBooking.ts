@@ -4,15 +4,13 @@ import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { inOneTrip } from '../../database/oneTrip';
-import type { Row } from '../../database/tables';
 import type { Clock } from '../../services/clock';
-import { getFacility } from '../facilities/facility';
 import { assertSessionBookable, claimSeat } from './claimSeat';
 import type { SeatRequest } from './claimSeat';
 import { addToBalance, listBookablePasses } from './passRepository';
 import { insertBooking } from './repository';
-import type { PlacedBooking } from './repository';
-import { findSession } from './seatRepository';
+import type { PlacedBooking, TimedSession } from './repository';
+import { findSessionToBook } from './seatRepository';
 
 export interface BookingRequest extends Omit<SeatRequest, 'now'> {
   /** Read once the locks are held, which can take a while. */
@@ -27,7 +25,7 @@ export interface BookingRequest extends Omit<SeatRequest, 'now'> {
 export async function spendPassOnSeat<Booking>(
   tx: Tx,
   request: BookingRequest,
-  record: (session: Row<'sessions'>, membershipId: string) => Promise<Booking>,
+  record: (session: TimedSession, membershipId: string) => Promise<Booking>,
 ): Promise<Booking> {
   const { facilityId, member, sessionId, membershipId } = request;
   const locks = {
@@ -36,18 +34,17 @@ export async function spendPassOnSeat<Booking>(
     sessions: [sessionId],
     passes: membershipId ? [membershipId] : [],
   };
-  const [, facility, sessionRow, passes] = await inOneTrip(
+  const [, sessionRow, passes] = await inOneTrip(
     tx,
     () => takeLocks(tx, locks),
-    () => getFacility(tx, facilityId),
-    () => findSession(tx, facilityId, sessionId),
+    () => findSessionToBook(tx, facilityId, sessionId),
     () => listBookablePasses(tx, member.id, membershipId),
   );
-  const session = found(sessionRow, 'session', 'sessionId');
+  const { timeZone, lockedThrough, closedAt, ...session } = found(sessionRow, 'session', 'sessionId');
   const seat = { ...request, now: request.clock.now() };
-  assertSessionBookable(facility, session, seat);
+  assertSessionBookable({ timeZone, lockedThrough, closedAt }, session, seat);
 
-  const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, facility.timeZone) };
+  const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, timeZone) };
   if (!membershipId) {
     const best = bestPassFor(passes, visit);
     if (!best) throw conflict('noUsablePass', 'This member has no pass that covers that class on that day.');

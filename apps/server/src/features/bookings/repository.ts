@@ -1,4 +1,4 @@
-import type { Instant } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
@@ -13,11 +13,12 @@ const insertReserved = prepared(
     from sessions where id = ${sessionId}`,
 );
 
+export type TimedSession = Span & { id: string };
 export type PlacedBooking = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId'>;
 
 export async function insertBooking(
   tx: Tx,
-  { id: sessionId }: Row<'sessions'>,
+  { id: sessionId }: TimedSession,
   { memberId, membershipId, createdAt }: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'createdAt'>,
 ): Promise<PlacedBooking> {
   const id = newId();
@@ -80,7 +81,7 @@ export async function markCancelled(tx: Tx, bookingIds: string[], now: Instant):
 export async function reseatBooking(
   tx: Tx,
   bookingId: string,
-  { id: sessionId, startsAt, endsAt }: Row<'sessions'>,
+  { id: sessionId, startsAt, endsAt }: TimedSession,
 ): Promise<void> {
   await tx
     .updateTable('bookings')

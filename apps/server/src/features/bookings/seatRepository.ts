@@ -14,6 +14,17 @@ export const findSession = preparedRow((db, facilityId: string, sessionId: strin
   db.selectFrom('sessions').selectAll().where('id', '=', sessionId).where('facilityId', '=', facilityId),
 );
 
+/** Only what the booking rules ask of a session and its facility, as each column slows PostgreSQL's driver. */
+export const findSessionToBook = preparedRow((db, facilityId: string, sessionId: string) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('facilities', 'facilities.id', 'sessions.facilityId')
+    .select(['sessions.id', 'classTypeId', 'startsAt', 'endsAt', 'cancelledAt', 'onDemand', 'bookedCount'])
+    .select(['timeZone', 'lockedThrough', 'closedAt'])
+    .where('sessions.id', '=', sessionId)
+    .where('facilityId', '=', facilityId),
+);
+
 const clashBy = (column: 'm.id' | 'm.userId') =>
   preparedRow((_db, id: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string) => {
     const records = sql`${sql.ref(column)} = ${id}`;
