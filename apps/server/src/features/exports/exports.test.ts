@@ -158,14 +158,16 @@ describe('the PDF', () => {
     expect(await statementOf(unprintable)).toMatch(/Priya □□□ □ Pay statement.*□ marks a character/);
   });
 
-  it('prints a name as it was typed, with no sign put in for a letter', async () => {
+  it('prints a name as it was typed, and the largest amount unbroken', async () => {
     const studio = await studioForTest({ now: at('2026-09-02') });
     // A reader gives one text for one shape, so each pair reads back only if its two halves are drawn differently.
     const facility = await studio.facility({ name: '4x4 4×4 A->B A→B' });
     const instructor = await facility.instructor();
+    const adjustment = { amount: -1_000_000_000_000, reason: 'Test' };
+    await facility.owner.post(`${statementPath(facility, MONTH, instructor)}/adjustments`, adjustment);
     await lock(facility, MONTH);
     const file = await facility.owner.get(`${statementPath(facility, MONTH, instructor)}/export?format=pdf`);
-    expect(await readPdf(file)).toContain('4x4 4×4 A->B A→B');
+    expect(await readPdf(file)).toMatch(/4x4 4×4 A->B A→B.* Total −₩1,000,000,000,000 /);
   });
 });
 

@@ -15,6 +15,7 @@ const FALLBACKS: [PdfFontName, RegExp][] = [
 
 export interface TextBox {
   width: number;
+  /** Figures go on the right, where one that is too wide is set smaller rather than broken. */
   align: 'left' | 'right';
   lineGap: number;
 }
@@ -46,15 +47,16 @@ export class Typesetter {
     const pdf = this.pdf.fontSize(size);
     const pieces = this.piecesOf(text);
     const printed = pieces.map((piece) => piece.text).join('');
-    const spare = box.width - pdf.widthOfString(printed);
-    if (spare < 0 || pieces.some(({ font }) => font !== 'main')) {
+    const width = pdf.widthOfString(printed);
+    if ((width > box.width && box.align === 'left') || pieces.some(({ font }) => font !== 'main')) {
       return { height: pdf.heightOfString(printed, box), draw: () => this.flow(pieces, size, box) };
     }
     // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
     const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
     const draw = (): void => {
-      const left = pdf.x + (box.align === 'right' ? spare : 0);
-      pdf.fontSize(size).text(printed, left, pdf.y, { lineBreak: false }).y += height;
+      const left = pdf.x + (box.align === 'right' ? Math.max(0, box.width - width) : 0);
+      pdf.fontSize(size * Math.min(1, box.width / width));
+      pdf.text(printed, left, pdf.y, { lineBreak: false }).y += height;
     };
     return { height, draw };
   }
