@@ -157,7 +157,6 @@ export const settlement = {
     buyerHint: 'If that sale is refunded later, the adjustment is reversed in proportion.',
     clearBuyer: 'Name no sale',
     sale: 'Sale',
-    saleDetail: 'From {{day}}',
     noSales: 'This member has no sale.',
     added: 'Adjustment added to {{month}}',
     remove: 'Remove adjustment',

@@ -37,8 +37,12 @@ const MONTHS_OFFERED = 36;
 function SaleChoice({ form, memberId }: { form: Form<Values>; memberId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useMember(memberId);
-  const sales = new Map(query.data?.memberships.map((pass) => [pass.purchaseId, pass]));
-  sales.delete(null);
+  const { currency } = useFacility();
+  const sales = new Map(
+    query.data?.memberships.flatMap(({ purchaseId, sale }) =>
+      purchaseId && sale ? [[purchaseId, sale]] : [],
+    ),
+  );
   return (
     <>
       <Loaded query={query}>{() => null}</Loaded>
@@ -47,13 +51,10 @@ function SaleChoice({ form, memberId }: { form: Form<Values>; memberId: string }
         name="saleId"
         label={t('settlement.adjustment.sale')}
         hint={query.data && sales.size === 0 ? t('settlement.adjustment.noSales') : undefined}
-        options={[...sales].map(([value, pass]) => ({
+        options={[...sales].map(([value, { passName, paidOn, amount }]) => ({
           value,
-          label: pass.name,
-          detail: joinFacts([
-            t('settlement.adjustment.saleDetail', { day: formatDay(pass.startsOn) }),
-            formatMoney(pass.value, pass.currency),
-          ]),
+          label: passName,
+          detail: joinFacts([formatDay(paidOn), formatMoney(amount, currency)]),
         }))}
       />
     </>
