@@ -108,6 +108,10 @@ it('leaves a locked month as it was, and still erases both names with the accoun
   await desk.verify();
   expect(await desk.listed()).toHaveLength(1);
   expect(await august()).toEqual(before);
+  const [{ instructorId }] = before[0].overview.instructors;
+  const { rules } = await owner.get(`${facility.path}/instructors/${instructorId}/pay`);
+  const preview = `${monthPath(facility, '2026-08')}/statements/${instructorId}/preview`;
+  expect((await owner.post(preview, { rules })).difference).toBe(0);
   await desk.member.delete('/me');
   expect(await rowsMatching(desk.db, /zelda|min ?ji/i)).toEqual([]);
   expect((await desk.figures('2026-08')).pay).toBe(10_000);

@@ -27,15 +27,20 @@ export async function previewRules(
     return { ...rule, id: rule.id ?? `unsaved${index}`, instructorId };
   });
 
-  const before = await readStatement(view, key);
+  const statement = await readStatement(view, key);
   const books = await openBooks(view, instructorId);
-  // A locked month keeps the withholding it was locked with, so that only the rules make the difference.
-  const { withholding } = before;
+  // A locked month keeps the withholding it was locked with.
+  const { withholding } = statement;
   const instructors = books.instructors.map((instructor) => ({
     ...instructor,
     withholdingKind: withholding.kind,
     withholdingBasisPoints: withholding.kind === 'percent' ? toBasisPoints(withholding.pct) : null,
   }));
+  // It is tried under the saved rules too, or members merged since the lock would pass for an effect of the edit.
+  const before =
+    statement.state === 'locked'
+      ? { ...statement, ...(await draftBody({ ...books, instructors }, month)) }
+      : statement;
   const after = await draftBody({ ...books, instructors, rules: inStatementOrder(rules) }, month);
   return { before, after, difference: after.total - before.total };
 }
