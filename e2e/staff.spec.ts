@@ -1,4 +1,4 @@
-import { lock } from '../apps/server/src/features/settlement/testing/months';
+import { lock, statementPath } from '../apps/server/src/features/settlement/testing/months';
 import { controls, expect, saveScreenshots, test } from './support';
 
 test('a newcomer adds an instructor with pay on one form, copies it, and adds a manager', async ({
@@ -238,6 +238,51 @@ test('a template, withholding and a last day, which lists the sessions to reassi
   await press('Save last day');
   await expect(button(/42.5% of the lesson value taught/)).toContainText('From Aug 1, 2026');
   await expect(button(/₩500,000 a month/)).toContainText('From Oct 1, 2026');
+});
+
+test('a raise is postponed and deleted with no gap in pay, and a leaver comes back', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { button, press, field, alert, text, dialog, look } = controls(page);
+  const facility = await studio.facility();
+  const hana = await facility.instructor({ name: 'Hana Kim' });
+  await facility.payRule(hana, { kind: 'base', amount: 3_000_000, startsOn: '2026-08-01' });
+  const totalIn = async (month: string) =>
+    (await facility.owner.get(statementPath(facility, month, hana))).total;
+  await app.open(`/app/staff/${hana.id}/pay`, facility.owner);
+  await press(/₩3,000,000 a month/);
+  await press(/^Change from a date/);
+  await field(/a month/).fill('3,300,000');
+  await press('Save rule');
+  await press(/₩3,300,000 a month.*From Oct 1, 2026/);
+  await press(/Correct a mistake/);
+  await field('First day').fill('2026-11-01');
+  await expect(text(/The earlier rule now pays.*Oct 31, 2026/)).toBeVisible();
+  await saveScreenshots(page, 'raise-postponed');
+  await press('Save rule');
+  await press(/₩3,300,000 a month.*From Nov 1, 2026/);
+  expect(await totalIn('2026-10')).toBe(3_000_000);
+  await press(/Delete this rule/);
+  await expect(dialog).toContainText('Difference₩0');
+  await saveScreenshots(page, 'raise-deleted');
+  await press('Delete rule');
+  await expect(button(/₩3,000,000 a month/)).toContainText('From Aug 1, 2026');
+
+  await press(/^Last day/);
+  await field('Last working day').fill('2026-08-31');
+  await press('Save last day');
+  await press(/^Last day.*Aug 31/);
+  await field('Last working day').fill('');
+  await press('Save last day');
+  await expect(alert('Fill this in.')).toBeVisible();
+  await field('Paid again from').fill('2026-09-21');
+  await look('coming-back');
+  await press('Save last day');
+  await expect(button(/₩3,000,000 a month.*From Sep 21, 2026/)).toBeVisible();
+  await saveScreenshots(page, 'came-back');
+  expect(await totalIn('2026-09')).toBe(1_000_000);
 });
 
 test('an instructor sets their hours, books a shared time, and only reads their pay', async ({

@@ -46,11 +46,9 @@ export function useDiscardInstructor(instructorId: string): Write {
   return useApiMutation(() => api.DELETE(INSTRUCTOR, { params: { path } }));
 }
 
-export function useSetLastDay(instructorId: string): Write<string | null> {
+export function useSetLastDay(instructorId: string): Write<{ lastDay: string | null; backOn?: string }> {
   const path = useInstructorPath(instructorId);
-  return useApiMutation((lastDay) =>
-    api.PUT(`${INSTRUCTOR}/last-day`, { params: { path }, body: { lastDay } }),
-  );
+  return useApiMutation((body) => api.PUT(`${INSTRUCTOR}/last-day`, { params: { path }, body }));
 }
 
 export function useLaterSessions(instructorId: string): PagedQuery<LaterSession> {

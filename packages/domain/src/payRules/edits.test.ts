@@ -5,8 +5,9 @@ import { Refusal } from '../refusal';
 import { isInForce, payRuleProblems } from '../settlement/payRule';
 import { ruleTerms } from '../settlement/testing/arbitraries';
 import { termsOf } from './bands';
-import { applyEdit, applyLastDay } from './edits';
+import { applyEdit } from './edits';
 import type { EditableRule, RuleEdit } from './edits';
+import { applyLastDay, applyReturn } from './lastDay';
 import { rulesToPreview } from './preview';
 import { copyRules, currentRules } from './templates';
 
@@ -45,6 +46,53 @@ describe('changing from a date', () => {
   });
 });
 
+describe('a raise', () => {
+  const edited = (rules, edit, lastDay = null) =>
+    applyEdit(rules, edit, { ...limits, lastDay }).map((rule) => ({ id: `${rule.amount}`, ...rule }));
+  const change = (id, ...rules) => ({ type: 'change', ruleIds: [id], rules });
+  const moveTo = (startsOn) => ({ type: 'correct', ruleIds: ['25000'], rules: [raised(startsOn)] });
+  const remove = { type: 'remove', ruleIds: ['25000'] };
+  const agreed = edited([perClass], change('class', raised('2026-10-01')));
+
+  it('that is moved takes the old rate’s end with it, each time', () => {
+    const postponed = edited(agreed, moveTo('2026-11-01'));
+    expect(postponed[0].endsOn).toBe('2026-10-31');
+    expect(edited(postponed, moveTo('2026-09-16'))[0].endsOn).toBe('2026-09-15');
+  });
+
+  it('that is deleted gives its days back, even to another kind of rule', () => {
+    expect(spans(edited(agreed, remove))).toEqual(spans([perClass]));
+    expect(spans(edited(edited([perMember], change('member', raised('2026-10-01'))), remove))).toEqual(
+      spans([perMember]),
+    );
+    const { rules } = rulesToPreview(agreed, remove, null, '2026-08');
+    expect(spans(rules.filter((rule) => isInForce(rule, '2026-08-15')))).toEqual([
+      [20_000, '2026-08-01', undefined],
+    ]);
+  });
+
+  it('gives back no day of the next raise, and none after a last day', () => {
+    const twice = edited(agreed, change('25000', { ...raised('2026-12-01'), amount: 30_000 }));
+    expect(edited(twice, remove)[0].endsOn).toBe('2026-11-30');
+    const leaving = edited(applyLastDay(agreed, '2026-10-10', limits), remove, '2026-10-10');
+    expect(spans(leaving)).toEqual([[20_000, '2026-07-01', '2026-10-10']]);
+    expect(spans(applyLastDay(leaving, null, limits))).toEqual(spans([perClass]));
+  });
+
+  it('revives no rule that had ended by itself, or that one of its bands still replaces', () => {
+    const summer = { ...perClass, endsOn: '2026-09-30' };
+    for (const edit of [
+      change('class', raised('2026-10-01')),
+      { type: 'add', rules: [raised('2026-10-01')] },
+    ]) {
+      expect(edited(edited([summer], edit), remove)).toEqual([summer]);
+    }
+    const band = { ...raised('2026-10-01'), amount: 5_000, minHeads: 6 };
+    const banded = edited([perClass], change('class', raised('2026-10-01'), band));
+    expect(edited(banded, { type: 'remove', ruleIds: ['5000'] })[0].endsOn).toBe('2026-09-30');
+  });
+});
+
 describe('a last day', () => {
   const bonus = { ...perMember, id: 'bonus', amount: 7, endsOn: '2026-09-30' };
   const later = { ...raised('2026-11-01'), id: 'later' };
@@ -67,6 +115,27 @@ describe('a last day', () => {
     expect(applyLastDay(left, null, { lockedThrough: '2026-10' })).toEqual(left);
   });
 
+  it('pays someone who comes back from that day, at the rate planned for it', () => {
+    const planned = [{ ...perClass, endsOn: '2026-10-31' }, perMember, bonus];
+    const away = [...applyLastDay(planned, '2026-09-10', limits), later];
+    const back = (backOn, lock = limits) => spans(applyReturn(away, { lastDay: '2026-09-10', backOn }, lock));
+    expect(back('2026-09-11')).toEqual(spans([...planned, later]));
+    expect(back('2026-10-02', { lockedThrough: '2026-09' })).toEqual([
+      [20_000, '2026-07-01', '2026-09-10'],
+      [20_000, '2026-10-02', '2026-10-31'],
+      ...spans([perMember, bonus, later]),
+    ]);
+    expect(back('2026-12-05', { lockedThrough: '2026-11' })).toEqual([
+      [20_000, '2026-07-01', '2026-09-10'],
+      [1_000, '2026-07-01', '2026-09-30'],
+      [1_000, '2026-12-01', undefined],
+      ...spans([bonus]),
+      [25_000, '2026-12-05', undefined],
+    ]);
+    expect(() => back('2026-09-10')).toThrow(refusal('datesReversed', 'backOn'));
+    expect(() => back('2026-09-30', { lockedThrough: '2026-09' })).toThrow(refusal('monthLocked', 'backOn'));
+  });
+
   it('bounds rules added afterwards', () => {
     const add = (startsOn) =>
       applyEdit([], { type: 'add', rules: [raised(startsOn)] }, { ...limits, lastDay: '2026-09-10' });
@@ -79,7 +148,9 @@ it('no run of edits and last days changes a locked day or leaves an invalid rule
   const lock = { lockedThrough: '2026-09', lastDay: null };
   const lockedDays = (rules) =>
     daysFrom('2026-08-25', '2026-09-30').map((day) =>
-      rules.filter((rule) => isInForce(rule, day)).map((rule) => ({ ...rule, endsOn: 0, plannedEnd: 0 })),
+      rules
+        .filter((rule) => isInForce(rule, day))
+        .map((rule) => ({ ...rule, endsOn: 0, plannedEnd: 0, chainId: 0 })),
     );
   const day = fc.oneof(
     fc.constantFrom('2026-09-30', '2026-10-01', '2026-10-31'),

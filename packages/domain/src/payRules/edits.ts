@@ -1,7 +1,7 @@
 // Every way to change an instructor's rules. The server saves the result, and the editor previews it.
 import { addDays, firstDayOf, formatDate, lastDayOf, monthOf } from '../calendar';
 import type { Day } from '../calendar';
-import { assertMonthOpen, isLocked } from '../openMonth';
+import { assertMonthOpen } from '../openMonth';
 import type { LockState } from '../openMonth';
 import { conflict, found, invalid } from '../refusal';
 import { assertValidPayRule, judgesWholeMonth } from '../settlement/payRule';
@@ -15,6 +15,8 @@ export interface EditableRule extends PayRuleTerms {
   id?: string;
   /** Where it would have ended but for the instructor's last day, so that moving that day restores it. */
   plannedEnd?: Day | 'open';
+  /** Shared by a rule and those that took over from it, so that moving or deleting a raise leaves no gap. */
+  chainId?: string;
 }
 
 export type RuleEdit =
@@ -42,7 +44,8 @@ export const endFor = (kind: PayRuleKind, day: Day): Day =>
 export const firstStart = (rules: readonly PayRuleTerms[]): Day =>
   rules.map((rule) => rule.startsOn).reduce((a, b) => (a < b ? a : b));
 
-const runsPast = (rule: PayRuleTerms, day: Day): boolean => rule.endsOn === undefined || rule.endsOn > day;
+export const runsPast = (rule: PayRuleTerms, day: Day): boolean =>
+  rule.endsOn === undefined || rule.endsOn > day;
 
 /** The first day that one of two ends covers and the other does not. */
 export function firstDayBetweenEnds(a: Day | undefined, b: Day | undefined): Day | undefined {
@@ -56,10 +59,13 @@ export function endedBy(rule: EditableRule, day: Day): EditableRule[] {
   return [runsPast(rule, day) ? { ...rule, endsOn: day, plannedEnd: undefined } : rule];
 }
 
-function withinLastDay(rule: EditableRule, lastDay: Day | null): EditableRule {
+export function withinLastDay(rule: EditableRule, lastDay: Day | null): EditableRule {
   const end = lastDay && endFor(rule.kind, lastDay);
   return end && runsPast(rule, end) ? { ...rule, endsOn: end, plannedEnd: rule.endsOn ?? 'open' } : rule;
 }
+
+export const asPlanned = ({ plannedEnd, ...rule }: EditableRule): EditableRule =>
+  plannedEnd ? { ...rule, endsOn: plannedEnd === 'open' ? undefined : plannedEnd } : rule;
 
 function admit(rules: readonly PayRuleTerms[], limits: EditLimits): EditableRule[] {
   return rules.map((rule, index) => {
@@ -73,18 +79,23 @@ function admit(rules: readonly PayRuleTerms[], limits: EditLimits): EditableRule
   });
 }
 
-function assertEndCanMove(before: PayRuleTerms, after: PayRuleTerms, lock: LockState, field: string): void {
+export function assertEndCanMove(
+  before: PayRuleTerms,
+  after: PayRuleTerms,
+  lock: LockState,
+  field: string,
+): void {
   const day = firstDayBetweenEnds(before.endsOn, after.endsOn);
   if (day) assertMonthOpen(lock, day, field);
 }
 
 function makeWay(rule: EditableRule, from: Day): EditableRule[] {
   if (from !== startFor(rule.kind, from)) {
-    const message = 'This rule judges a whole month, so it changes on a 1st.';
+    const message = 'The rule that this replaces judges a whole month, so it changes on a 1st.';
     throw invalid('wholeMonthRule', message, 'rules.0.startsOn');
   }
   if (from < rule.startsOn) {
-    const message = `This rule only starts on ${formatDate(rule.startsOn)}. Choose that day or a later one.`;
+    const message = `The rule that this replaces only starts on ${formatDate(rule.startsOn)}. Choose that day or a later one.`;
     throw invalid('changeBeforeStart', message, 'rules.0.startsOn');
   }
   return endedBy(rule, addDays(from, -1));
@@ -104,6 +115,38 @@ function remainderOf(rule: EditableRule, edit: RuleEdit, limits: EditLimits): Ed
   return [ended];
 }
 
+/** The named rule that took over from this one, unless part of that change is staying. */
+function successorAmong(
+  named: readonly EditableRule[],
+  rules: readonly EditableRule[],
+  { chainId, endsOn }: EditableRule,
+): EditableRule | undefined {
+  if (!chainId || !endsOn) return undefined;
+  const from = addDays(endsOn, 1);
+  const successors = rules.filter((rule) => rule.chainId === chainId && rule.startsOn === from);
+  return successors.every((rule) => named.includes(rule)) ? successors[0] : undefined;
+}
+
+/** A rule takes back the days of a successor that is deleted, and gives way again to one that is corrected. */
+function takeBackDays(
+  rule: EditableRule,
+  successor: EditableRule,
+  edit: RuleEdit,
+  { lastDay }: EditLimits,
+): EditableRule[] {
+  const end = asPlanned(successor).endsOn;
+  const whole = withinLastDay({ ...rule, endsOn: end && endFor(rule.kind, end) }, lastDay);
+  if (edit.type === 'correct') return makeWay(whole, firstStart(edit.rules));
+  return [edit.type === 'remove' ? whole : rule];
+}
+
+/** The chain that an edit's new rules join. A change joins none if it cuts no rule short. */
+function chainOf(edit: RuleEdit, named: readonly EditableRule[]): string | undefined {
+  if (edit.type !== 'change') return named[0]?.chainId;
+  const cut = named.find((rule) => runsPast(rule, addDays(firstStart(edit.rules), -1)));
+  return cut?.chainId ?? cut?.id;
+}
+
 export const namedIds = (edit: RuleEdit): string[] => (edit.type === 'add' ? [] : edit.ruleIds);
 
 /** The whole list after the edit. Refuses one that would edit, add to or delete a locked day. */
@@ -118,35 +161,16 @@ export function applyEdit(
       'pay rule',
     ),
   );
-  const added = 'rules' in edit ? admit(edit.rules, limits) : [];
-  const kept = rules.flatMap((rule) => (named.includes(rule) ? remainderOf(rule, edit, limits) : [rule]));
+  const chainId = chainOf(edit, named);
+  const chained = (rule: EditableRule): EditableRule => (chainId ? { ...rule, chainId } : rule);
+  const added = 'rules' in edit ? admit(edit.rules, limits).map(chained) : [];
+  const kept = rules.flatMap((rule) => {
+    if (named.includes(rule)) return remainderOf(edit.type === 'change' ? chained(rule) : rule, edit, limits);
+    const successor = successorAmong(named, rules, rule);
+    return successor ? takeBackDays(rule, successor, edit, limits) : [rule];
+  });
   if (added.length > 0 && kept.length + added.length > MAX_RULES) {
     throw conflict('tooManyRules', 'An instructor can have at most 1,000 pay rules, past ones included.');
   }
   return [...kept, ...added];
-}
-
-/**
- * The rules that apply once the last day is set, moved or cleared. A rule that an earlier last day cut short runs
- * on again, unless the gap has been locked: someone who comes back after that gets new rules.
- */
-export function applyLastDay(
-  rules: readonly EditableRule[],
-  lastDay: Day | null,
-  lock: LockState,
-): EditableRule[] {
-  return rules.flatMap((rule) => {
-    if (lastDay && rule.startsOn > lastDay) {
-      assertMonthOpen(lock, rule.startsOn, 'lastDay');
-      return [];
-    }
-    const { plannedEnd, endsOn } = rule;
-    const resumes = plannedEnd && endsOn && !isLocked(lock, addDays(endsOn, 1));
-    const planned = resumes
-      ? { ...rule, endsOn: plannedEnd === 'open' ? undefined : plannedEnd, plannedEnd: undefined }
-      : rule;
-    const ended = withinLastDay(planned, lastDay);
-    assertEndCanMove(rule, ended, lock, 'lastDay');
-    return [ended];
-  });
 }

@@ -5,7 +5,7 @@ import { groupBy } from '../settlement/inputs';
 import type { PayRuleTerms } from '../settlement/payRule';
 import { readBands } from './bands';
 import type { BandedRule } from './bands';
-import { firstDayBetweenEnds, firstStart } from './edits';
+import { firstDayBetweenEnds, firstStart, namedIds } from './edits';
 import type { EditableRule, RuleEdit } from './edits';
 import { bandedSentence, classTypeNamesOf, listOf, rulePeriod } from './sentence';
 
@@ -44,6 +44,28 @@ export function quoteRules(rules: readonly PayRuleTerms[], wording: Wording, dat
   const quote = (stack: BandedRule): string =>
     `“${bandedSentence(stack, wording.currency, classTypeNamesOf(stack.terms, wording.classTypes))}”`;
   return [...periods].map(([period, group]) => listOf(group.map(quote), 'and') + period).join(', and ');
+}
+
+/** A sentence for each opening that has any rules to quote. */
+export const effectSentences = (
+  wording: Wording,
+  effects: Record<string, readonly PayRuleTerms[]>,
+): string[] =>
+  Object.entries(effects)
+    .filter(([, rules]) => rules.length > 0)
+    .map(([opening, rules]) => `${opening} ${quoteRules(rules, wording, true)}.`);
+
+/** What an edit does to the rules that its own took over from. Empty if nothing. */
+export function forerunnerSentences(
+  edit: RuleEdit,
+  { ended, removed }: RuleDifference,
+  wording: Wording,
+): string[] {
+  const isUnnamed = ({ id = '' }: EditableRule): boolean => !namedIds(edit).includes(id);
+  return effectSentences(wording, {
+    'The earlier rule now pays': ended.filter(isUnnamed),
+    'This replaces all of': removed.filter(isUnnamed),
+  });
 }
 
 /** The entry that an edit leaves in the history. `named` are its rules as they were. */

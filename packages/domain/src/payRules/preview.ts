@@ -5,11 +5,14 @@ import { termsOf } from './bands';
 import { applyEdit, endedBy, namedIds } from './edits';
 import type { EditableRule, EditLimits, RuleEdit } from './edits';
 import { differenceOf } from './history';
+import type { RuleDifference } from './history';
 
 export interface RulesToPreview {
   rules: EditableRule[];
   /** The month is before the edit takes effect, so it is tried as if the edit had applied all that month. */
   asIf: boolean;
+  /** What saving would do. */
+  difference: RuleDifference;
 }
 
 const subjectOf = (rule: PayRuleTerms): string => JSON.stringify([rule.kind, termsOf(rule).classTypeIds]);
@@ -22,8 +25,9 @@ export function rulesToPreview(
   month: Month,
 ): RulesToPreview {
   const after = applyEdit(rules, edit, { lastDay, lockedThrough: null });
-  const { added, from } = differenceOf(rules, after);
-  if (!from || monthOf(from) <= month) return { rules: after, asIf: false };
+  const difference = differenceOf(rules, after);
+  const { added, ended, from } = difference;
+  if (!from || monthOf(from) <= month) return { rules: after, asIf: false, difference };
 
   const startsOn = firstDayOf(month);
   const named = rules.filter(({ id = '' }) => namedIds(edit).includes(id));
@@ -33,11 +37,10 @@ export function rulesToPreview(
       (one) =>
         one === rule || (subjectOf(one) === subjectOf(rule) && (rule.endsOn ?? one.startsOn) < one.startsOn),
     );
-  const runningOn = after.filter(
-    (rule) => edit.type === 'end' && edit.ruleIds.includes(rule.id ?? '') && (rule.endsOn ?? from) >= from,
-  );
+  const runningOn = added.length > 0 ? [] : ended.filter((rule) => (rule.endsOn ?? from) >= from);
   return {
     asIf: true,
+    difference,
     rules: [
       ...rules.flatMap((rule) => (givesWay(rule) ? endedBy(rule, addDays(startsOn, -1)) : [rule])),
       ...[...added, ...runningOn].map((rule) => ({ ...termsOf(rule), startsOn, endsOn: undefined })),

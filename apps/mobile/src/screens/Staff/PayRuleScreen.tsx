@@ -1,6 +1,7 @@
 import { addMonths, firstDayOf, monthOf, type Day } from '@facility/domain/calendar';
 import { readBands, stackBands, type BandedRule } from '@facility/domain/payRules/bands';
-import { endFor, startFor, type RuleEdit } from '@facility/domain/payRules/edits';
+import { asPlanned, startFor, type RuleEdit } from '@facility/domain/payRules/edits';
+import { isCutShortBy } from '@facility/domain/payRules/lastDay';
 import { isInForce } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -42,9 +43,8 @@ function successorOf(stack: SavedStack, today: Day): BandedRule {
 
 /** An end that only the last day put there is left to the server, so that moving that day moves it too. */
 function withPlannedEnd(rule: BandedRule, stack: SavedStack, { lastDay }: PayTerms): BandedRule {
-  const plannedEnd = stack.rules[0]?.plannedEnd;
-  if (!plannedEnd || !lastDay || rule.terms.endsOn !== endFor(rule.terms.kind, lastDay)) return rule;
-  return { ...rule, terms: { ...rule.terms, endsOn: plannedEnd === 'open' ? undefined : plannedEnd } };
+  const terms = { ...rule.terms, plannedEnd: stack.rules[0]?.plannedEnd };
+  return isCutShortBy(terms, lastDay) ? { ...rule, terms: asPlanned(terms) } : rule;
 }
 
 function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {

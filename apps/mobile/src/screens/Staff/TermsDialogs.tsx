@@ -1,5 +1,7 @@
-import type { Day } from '@facility/domain/calendar';
+import { addDays, type Day } from '@facility/domain/calendar';
+import { defaultStart } from '@facility/domain/payRules/templates';
 import { WITHHOLDING_KINDS, type Withholding } from '@facility/domain/settlement/withholding';
+import { hasLeft } from '@facility/domain/staff';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +9,7 @@ import { useSetWithholding, type PayTerms } from '../../api/payRules';
 import { useSetLastDay } from '../../api/staff';
 import { Text } from '../../components';
 import { ChoiceField, DateField, FormDialog, PercentField, useForm } from '../../forms';
+import { formatDay } from '../../locales';
 import { useFacility } from '../../session';
 
 interface TermsDialogProps {
@@ -50,11 +53,15 @@ export function LastDayDialog({ terms, onClose }: TermsDialogProps): ReactNode {
   const { t } = useTranslation();
   const save = useSetLastDay(terms.instructorId);
   const isSet = terms.lastDay !== null;
-  const form = useForm<{ lastDay: Day | null }>({
-    defaults: { lastDay: terms.lastDay },
-    onSubmit: ({ lastDay }) => save.mutateAsync(lastDay),
+  const { today } = useFacility();
+  const awayFrom = terms.lastDay && hasLeft(terms.lastDay, today) ? addDays(terms.lastDay, 1) : undefined;
+  const form = useForm<{ lastDay: Day | null; backOn: Day }>({
+    defaults: { lastDay: terms.lastDay, backOn: null },
+    onSubmit: ({ lastDay, backOn }) =>
+      save.mutateAsync(awayFrom && !lastDay ? { lastDay, backOn } : { lastDay }),
     onSaved: onClose,
   });
+  const isCleared = !useWatch({ control: form.control, name: 'lastDay' });
   return (
     <FormDialog
       form={form}
@@ -70,6 +77,14 @@ export function LastDayDialog({ terms, onClose }: TermsDialogProps): ReactNode {
         label={t('staff.lastDay.field')}
         hint={isSet ? t('staff.lastDay.clearHint') : undefined}
       />
+      {awayFrom && isCleared && (
+        <DateField
+          form={form}
+          name="backOn"
+          label={t('staff.lastDay.backOn')}
+          hint={t('staff.lastDay.backOnHint', { day: formatDay(defaultStart(terms, awayFrom)) })}
+        />
+      )}
     </FormDialog>
   );
 }

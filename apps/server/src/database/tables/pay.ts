@@ -30,6 +30,7 @@ export interface PayTables {
     endsOn: Day | null;
     /** Where it would have ended but for the instructor's last day: a day, or `open`. */
     plannedEnd: string | null;
+    chainId: string | null;
     createdAt: Instant;
   };
   adjustments: {

@@ -1,6 +1,6 @@
 import { applyEdit, namedIds } from '@facility/domain/payRules/edits';
 import type { EditableRule, RuleEdit } from '@facility/domain/payRules/edits';
-import { differenceOf, editSentence } from '@facility/domain/payRules/history';
+import { differenceOf, editSentence, forerunnerSentences } from '@facility/domain/payRules/history';
 import type { RuleDifference } from '@facility/domain/payRules/history';
 import { conflict, found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
@@ -62,10 +62,12 @@ export async function saveEdit(
       found(classType, 'class type', `rules.${index}.classTypeIds`);
     }
   }
-  const { from } = await saveRules(write, instructor, before, after);
-  if (!from) return;
+  const difference = await saveRules(write, instructor, before, after);
+  if (!difference.from) return;
   const named = before.filter(({ id }) => namedIds(edit).includes(id));
-  await recordPayChange(write, instructor.id, from, editSentence(edit, named, { ...facility, classTypes }));
+  const wording = { ...facility, classTypes };
+  const summary = [editSentence(edit, named, wording), ...forerunnerSentences(edit, difference, wording)];
+  await recordPayChange(write, instructor.id, difference.from, summary.join(' '));
 }
 
 export const editPayRules = (

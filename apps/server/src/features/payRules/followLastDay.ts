@@ -1,9 +1,9 @@
 import { formatDate } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
-import { applyLastDay } from '@facility/domain/payRules/edits';
 import type { EditableRule } from '@facility/domain/payRules/edits';
-import { differenceOf, quoteRules } from '@facility/domain/payRules/history';
+import { differenceOf, effectSentences } from '@facility/domain/payRules/history';
+import { applyLastDay, applyReturn, isCutShortBy } from '@facility/domain/payRules/lastDay';
 import { dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
 import { listClassTypeRows } from '../catalog/repository';
@@ -12,6 +12,12 @@ import { recordPayChange } from './history';
 import type { PayWrite } from './history';
 import { listPayRules, listRulesOnHold } from './repository';
 
+export interface Leaving {
+  lastDay: Day | null;
+  /** For a last day that is taken back: the day that they are paid again from. Left out, they never left. */
+  backOn?: Day;
+}
+
 /**
  * Fits an instructor's rules to a new last day, before that is saved. Rules that start after it stay stored, on
  * hold, and come back when it moves past them. One whose first day was locked meanwhile cannot, and is deleted.
@@ -19,32 +25,36 @@ import { listPayRules, listRulesOnHold } from './repository';
 export async function followLastDay(
   write: PayWrite,
   instructor: Row<'instructors'>,
-  lastDay: Day | null,
+  { lastDay, backOn }: Leaving,
 ): Promise<void> {
   const { tx, facility, now } = write;
   const before = await listPayRules(tx, facility.id, instructor.id);
   const onHold = await listRulesOnHold(tx, instructor);
   const lapsed = onHold.filter(({ startsOn }) => isLocked(facility, startsOn));
   const kept = [...before, ...onHold.filter((rule) => !lapsed.includes(rule))];
-  const after = applyLastDay(kept, lastDay, facility);
+  const after =
+    backOn && instructor.lastDay
+      ? applyReturn([...before, ...onHold], { lastDay: instructor.lastDay, backOn }, facility)
+      : applyLastDay(kept, lastDay, facility);
   const applies = (rule: EditableRule): boolean => after.some(({ id }) => id === rule.id);
-  await saveRules(
-    write,
-    instructor,
-    [...kept, ...lapsed],
-    [...after, ...kept.filter((rule) => !applies(rule))],
-  );
+  const held = lastDay ? kept.filter((rule) => !applies(rule)) : [];
+  const { added, removed } = await saveRules(write, instructor, [...before, ...onHold], [...after, ...held]);
 
   const { removed: putOnHold, from } = differenceOf(before, after);
   const broughtBack = onHold.filter(applies);
   const wording = { ...facility, classTypes: await listClassTypeRows(tx, facility.id) };
-  const effect = (words: string, rules: EditableRule[]): string =>
-    rules.length > 0 ? ` ${words}: ${quoteRules(rules, wording, true)}.` : '';
-  const summary =
-    (lastDay ? `Set the last day to ${formatDate(lastDay)}.` : 'Took back the last day.') +
-    effect('Put on hold', putOnHold) +
-    effect('Brought back', broughtBack) +
-    effect('Deleted, as the first day is now locked', lapsed);
+  const cleared = backOn ? `Came back on ${formatDate(backOn)}.` : 'Took back the last day.';
+  const summary = [
+    lastDay ? `Set the last day to ${formatDate(lastDay)}.` : cleared,
+    ...effectSentences(wording, {
+      'Put on hold:': putOnHold,
+      'Brought back:': [...broughtBack, ...added],
+      'Still ended, as the next day is now locked:': after.filter(
+        (rule) => isCutShortBy(rule, instructor.lastDay) && !isCutShortBy(rule, lastDay),
+      ),
+      'Deleted, as the first day is now locked:': backOn ? [] : removed,
+    }),
+  ];
   const [first = dayAt(now, facility.timeZone)] = [from, ...broughtBack.map((rule) => rule.startsOn)].sort();
-  await recordPayChange(write, instructor.id, first, summary);
+  await recordPayChange(write, instructor.id, first, summary.join(' '));
 }

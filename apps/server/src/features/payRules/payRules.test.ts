@@ -140,8 +140,8 @@ describe('a raise that starts after the last day', () => {
     const raise = { ...base, amount: 600_000, startsOn: '2026-09-16' };
     await edit({ type: 'change', ruleIds: [rules[1].id], rules: [raise] });
     const planned = await owner.get(path);
-    const leave = (lastDay) =>
-      owner.put(`${facility.path}/instructors/${instructor.id}/last-day`, { lastDay });
+    const leave = (lastDay, backOn?) =>
+      owner.put(`${facility.path}/instructors/${instructor.id}/last-day`, { lastDay, backOn });
     await leave('2026-09-10');
     const total = async () => (await owner.get(statementPath(facility, '2026-09', instructor))).total;
     const lastChange = async () => (await owner.get(`${path}/history`)).items[0].summary;
@@ -169,6 +169,20 @@ describe('a raise that starts after the last day', () => {
     await leave(null);
     expect((await owner.get(path)).rules.map((rule) => rule.endsOn)).toEqual(['2026-09-10', '2026-09-10']);
     expect(await lastChange()).toContain('Deleted, as the first day is now locked: “₩600,000 a month”');
+    expect(await lastChange()).toMatch(/Still ended, .*“₩300,000 a month”/);
+  });
+
+  it('is paid from the day of a return, and for no day away', async () => {
+    const { studio, facility, instructor, owner, leave, lastChange } = await givenLeaver();
+    studio.clock.set('2026-11-16T00:00:00Z');
+    for (const month of ['2026-08', '2026-09']) await lock(facility, month);
+    await expect(leave('2026-12-31', '2026-11-16')).rejects.toThrow('stillLeaving');
+    await leave(null, '2026-11-16');
+    const { months } = await owner.get(`${statementPath(facility, '2026-12', instructor)}/history`);
+    expect(months.slice(-4).map(({ total }) => total)).toEqual([100_000, 0, 300_000, 600_000]);
+    expect(await lastChange()).toMatch(
+      /^Came back on Nov 16, 2026\. Brought back: .*“₩600,000 a month” from Nov 16, 2026\.$/,
+    );
   });
 });
 

@@ -18,7 +18,13 @@ export const payTermsView = z.object({
   lastDay: day.nullable(),
   lockedThrough: month.nullable(),
   withholding,
-  rules: z.array(payRuleTerms.extend({ id: z.string(), plannedEnd: z.string().optional() })),
+  rules: z.array(
+    payRuleTerms.extend({
+      id: z.string(),
+      plannedEnd: z.string().optional(),
+      chainId: z.string().optional(),
+    }),
+  ),
   /** Rules that start after the last day, and come back if it is moved past them or cleared. */
   onHold: z.array(payRuleTerms.extend({ id: z.string() })),
   /** For the rules' sentences, archived ones too. */

@@ -10,7 +10,7 @@ import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import { fromJson, toFlag, toJson } from '../../database/tables/columns';
 
-export type StoredRule = PayRule & Pick<EditableRule, 'plannedEnd'>;
+export type StoredRule = PayRule & Pick<EditableRule, 'plannedEnd' | 'chainId'>;
 
 const toPayRule = (row: Row<'payRules'>): StoredRule => ({
   id: row.id,
@@ -19,6 +19,7 @@ const toPayRule = (row: Row<'payRules'>): StoredRule => ({
   startsOn: row.startsOn,
   endsOn: row.endsOn ?? undefined,
   plannedEnd: row.plannedEnd ?? undefined,
+  chainId: row.chainId ?? undefined,
   amount: row.amount ?? undefined,
   pct: row.basisPoints === null ? undefined : fromBasisPoints(row.basisPoints),
   threshold: row.threshold ?? undefined,
@@ -76,7 +77,7 @@ export async function insertPayRules(
 export async function updateRuleEnd(db: Db, ruleId: string, rule: EditableRule): Promise<void> {
   await db
     .updateTable('payRules')
-    .set({ endsOn: rule.endsOn ?? null, plannedEnd: rule.plannedEnd ?? null })
+    .set({ endsOn: rule.endsOn ?? null, plannedEnd: rule.plannedEnd ?? null, chainId: rule.chainId ?? null })
     .where('id', '=', ruleId)
     .execute();
 }

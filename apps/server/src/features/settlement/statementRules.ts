@@ -12,6 +12,6 @@ export const inStatementOrder = (rules: readonly PayRule[]): PayRule[] =>
 
 export async function listRules(db: Db, facilityId: string, instructorId?: string): Promise<PayRule[]> {
   const stored = await listPayRules(db, facilityId, instructorId);
-  // Where a rule would have ended is the editor's concern, and no part of a statement.
-  return inStatementOrder(stored.map((rule) => ({ ...rule, plannedEnd: undefined })));
+  // These two are the editor's concern, and no part of a statement.
+  return inStatementOrder(stored.map((rule) => ({ ...rule, plannedEnd: undefined, chainId: undefined })));
 }

@@ -1,10 +1,10 @@
 import { formatDate } from '@facility/domain/calendar';
-import type { Day } from '@facility/domain/calendar';
 import { invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../auth/access';
 import { writeStaff } from '../payRules/editRules';
 import { followLastDay } from '../payRules/followLastDay';
+import type { Leaving } from '../payRules/followLastDay';
 import { toInstructorView } from './instructors';
 import type { InstructorView } from './instructors';
 import { getInstructor, updateInstructor } from './repository';
@@ -14,16 +14,19 @@ export const setLastDay = (
   context: Context,
   actor: StaffActor,
   instructorId: string,
-  lastDay: Day | null,
+  { lastDay, backOn }: Leaving,
 ): Promise<InstructorView> =>
   writeStaff(context, actor, async (write) => {
     const { tx, facility } = write;
     const instructor = await getInstructor(tx, facility.id, instructorId);
+    if (lastDay && backOn) {
+      throw invalid('stillLeaving', 'A day of return goes with clearing the last day.', 'backOn');
+    }
     if (lastDay === instructor.lastDay) return toInstructorView(context, actor, instructor);
     if (lastDay && instructor.hiredOn && lastDay < instructor.hiredOn) {
       const message = `The last day cannot be before the hire date, ${formatDate(instructor.hiredOn)}.`;
       throw invalid('datesReversed', message, 'lastDay');
     }
-    await followLastDay(write, instructor, lastDay);
+    await followLastDay(write, instructor, { lastDay, backOn });
     return toInstructorView(context, actor, await updateInstructor(tx, instructorId, { lastDay }));
   });

@@ -108,11 +108,10 @@ export const staffRoutes = [
     method: 'PUT',
     path: `${INSTRUCTORS}/:instructorId/last-day`,
     access: 'operator',
-    summary: 'Set, move or take back an instructor’s last day',
-    body: z.object({ lastDay: day.nullable() }),
+    summary: 'Set, move or take back an instructor’s last day; with `backOn`, the days away stay unpaid',
+    body: z.object({ lastDay: day.nullable(), backOn: day.optional() }),
     response: instructorView,
-    handle: ({ context, actor, params, body }) =>
-      setLastDay(context, actor, params.instructorId, body.lastDay),
+    handle: ({ context, actor, params, body }) => setLastDay(context, actor, params.instructorId, body),
   }),
   route({
     method: 'GET',

@@ -1,6 +1,7 @@
 import { addMonths, firstDayOf, formatMonth, monthOf, type Month } from '@facility/domain/calendar';
 import { formatMoney, sum } from '@facility/domain/money';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
+import { forerunnerSentences } from '@facility/domain/payRules/history';
 import { rulesToPreview, type RulesToPreview } from '@facility/domain/payRules/preview';
 import { ruleSentence } from '@facility/domain/payRules/sentence';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { messageOf } from '../../../api';
 import { usePayPreview, type PayPreview, type PayTerms } from '../../../api/payRules';
 import {
+  Banner,
   Fact,
   Inline,
   Loaded,
@@ -118,6 +120,7 @@ export function usePreviewMonth(
 /** What a month's total would be with an unsaved edit. */
 export function EditPreview({ terms, edit, month, onMonth }: EditPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const { currency } = useFacility();
   const typed = JSON.stringify(edit);
   const settled = useSettled(typed);
   const trial = useMemo(() => {
@@ -127,18 +130,25 @@ export function EditPreview({ terms, edit, month, onMonth }: EditPreviewProps): 
       return messageOf(error);
     }
   }, [terms, settled, month]);
+  const notices =
+    typeof trial === 'string' ? [] : forerunnerSentences(edit, trial.difference, { ...terms, currency });
   return (
-    <Section title={t('staff.preview.title')}>
-      <MonthSwitch month={month} onChange={onMonth} />
-      {typed !== settled ? (
-        <Loading />
-      ) : typeof trial === 'string' ? (
-        <Text variant="small" color="muted">
-          {trial}
-        </Text>
-      ) : (
-        <Figures instructorId={terms.instructorId} month={month} {...trial} />
-      )}
-    </Section>
+    <>
+      {notices.map((message) => (
+        <Banner key={message} tone="neutral" icon="history" message={message} />
+      ))}
+      <Section title={t('staff.preview.title')}>
+        <MonthSwitch month={month} onChange={onMonth} />
+        {typed !== settled ? (
+          <Loading />
+        ) : typeof trial === 'string' ? (
+          <Text variant="small" color="muted">
+            {trial}
+          </Text>
+        ) : (
+          <Figures instructorId={terms.instructorId} month={month} {...trial} />
+        )}
+      </Section>
+    </>
   );
 }

@@ -18,6 +18,7 @@ export const pay: Statement[] = [
     "endsOn" text,
     "plannedEnd" text,
     "createdAt" bigint not null,
+    "chainId" text,
     check ("startsOn" <= "endsOn")
   )`,
   `create index pay_rules_by_facility on "payRules" ("facilityId", "instructorId")`,

@@ -246,9 +246,14 @@ const setWithholding: Action = (world) =>
   });
 
 const moveLastDay: Action = (world) =>
-  desk(world).put(world.at(`instructors/${world.instructors[1].id}/last-day`), {
-    lastDay: world.dice.pick([world.dayWithin(-25, 10), null]),
-  });
+  desk(world).put(
+    world.at(`instructors/${world.instructors[1].id}/last-day`),
+    world.dice.pick([
+      { lastDay: world.dayWithin(-25, 10) },
+      { lastDay: null },
+      { lastDay: null, backOn: world.dayWithin(-5, 15) },
+    ]),
+  );
 
 /** Each with how often it is tried. A sale comes first, so the others always have a pass to act on. */
 export const ACTIONS: Record<string, [weight: number, action: Action]> = {
