@@ -5,7 +5,7 @@ import { installSample } from '../sample/install';
 import { POSTGRES_URL } from '../testing/database';
 import { folderForTest, storageForTest, studioForTest } from '../testing/forTest';
 import { sampleBooks } from '../testing/sampleBooks';
-import { TEST_NOW } from '../testing/studio';
+import { startStudio, TEST_NOW } from '../testing/studio';
 import { backup, copyToPostgres, restore } from './copying';
 import { databaseAddressOf, readEnvironment } from './environment';
 import { withDatabase } from './openDatabase';
@@ -44,10 +44,12 @@ test.runIf(POSTGRES_URL)(
   async () => {
     const storage = await storageForTest();
     const onSqlite = await withSample({ DATA_DIR: storage.DATA_DIR });
+    const before = await startStudio({ address: databaseAddressOf(onSqlite) });
+    const books = await sampleBooks(before).finally(before.close);
     await copyToPostgres(readEnvironment(storage));
-    expect(await sampleBooks(await serve(readEnvironment(storage)))).toEqual(
-      await sampleBooks(await serve(onSqlite)),
-    );
+    expect(await sampleBooks(await serve(readEnvironment(storage)))).toEqual(books);
+    expect(readdirSync(storage.DATA_DIR)).toEqual([expect.stringContaining('.copied-')]);
+    await expect(backup(onSqlite, join(folderForTest(), 'stale'))).rejects.toThrow('There is no database at');
   },
 );
 
@@ -59,7 +61,7 @@ test('a missing, foreign or empty file is refused, and the target can still be r
   writeFileSync(file, 'Not a database, but long enough to be read as one.'.repeat(10));
   await expect(restore(environment, file)).rejects.toThrow('file is not a database');
   writeFileSync(file, '');
-  await expect(restore(environment, file)).rejects.toThrow('not a Facility Booking database');
+  await expect(restore(environment, file)).rejects.toThrow('was not made by `backup`');
   expect((await (await serve(environment)).nobody.get('/health')).status).toBe('ok');
 });
 
@@ -69,14 +71,13 @@ test('a damaged backup is refused whole', async () => {
   const file = join(folderForTest(), 'backup.sqlite');
   await backup(original, file);
   const bytes = readFileSync(file);
-  const PAGE = 4096;
-  const page = Math.floor(bytes.indexOf('Test Studio') / PAGE) * PAGE;
-  writeFileSync(file, bytes.fill(0, page, page + PAGE));
-
   const target = readEnvironment(await storageForTest());
-  await expect(restore(target, file)).rejects.toThrow(
-    'Nothing was copied: database disk image is malformed.',
-  );
+  const oneLetterOff = Buffer.from(bytes);
+  oneLetterOff.write('B', bytes.indexOf('Test Studio'));
+  for (const damaged of [oneLetterOff, bytes.subarray(0, -6)]) {
+    writeFileSync(file, damaged);
+    await expect(restore(target, file)).rejects.toThrow('is damaged');
+  }
   expect(await (await serve(target)).db.selectFrom('users').select('id').execute()).toEqual([]);
 });
 

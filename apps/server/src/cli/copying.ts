@@ -5,11 +5,11 @@ import { copyDatabase } from '../database/copy';
 import type { Progress } from '../database/copy';
 import type { Database, DatabaseAddress } from '../database/database';
 import { assertNoServerRunning } from '../database/soleUse';
-import { makeSingleFile } from '../database/sqliteFile';
+import { assertWholeBackup, sealBackup } from '../database/backupFile';
 import { StartupError } from '../startupError';
 import { databaseAddressOf, sqliteFileOf } from './environment';
 import type { Environment } from './environment';
-import { withDatabase } from './openDatabase';
+import { nameOf, withDatabase } from './openDatabase';
 
 function printProgress(): Progress {
   let printedAt = performance.now();
@@ -45,34 +45,39 @@ export async function backup(environment: Environment, name: string): Promise<st
   const file = resolve(name);
   if (existsSync(file)) throw new StartupError(`${file} already exists. Name a new file.`);
   const partial = `${file}.${process.pid}.partial`;
+  const source = databaseAddressOf(environment);
   try {
     const rows = await copy(
-      databaseAddressOf(environment),
+      source,
       { engine: 'sqlite', file: partial },
-      { after: makeSingleFile },
+      { after: (target) => sealBackup(target, partial) },
     );
     renameSync(partial, file);
-    return `Backed up ${rows} to ${file}.`;
+    return `Backed up ${rows} from ${nameOf(source)} to ${file}.`;
   } finally {
     if (existsSync(partial)) rmSync(partial);
   }
 }
 
 export async function restore(environment: Environment, name: string): Promise<string> {
-  const rows = await copy(
-    { engine: 'sqlite', file: resolve(name), readOnly: true },
-    databaseAddressOf(environment),
-  );
-  return `Restored ${rows}.`;
+  const file = resolve(name);
+  const rows = await copy({ engine: 'sqlite', file, readOnly: true }, databaseAddressOf(environment), {
+    before: (source) => assertWholeBackup(source, file),
+  });
+  return `Restored ${rows}.
+If this is a trial, start it without PAYMENT_MODULE, or it will refund purchases that were under way at the backup.`;
 }
 
 export async function copyToPostgres(environment: Environment): Promise<string> {
   if (!environment.DATABASE_URL)
     throw new StartupError('Set DATABASE_URL to the empty PostgreSQL database to copy into.');
-  const rows = await copy(
-    { engine: 'sqlite', file: sqliteFileOf(environment) },
-    databaseAddressOf(environment),
-    { before: assertNoServerRunning },
-  );
-  return `Copied ${rows}. Start the server with the same DATABASE_URL.`;
+  const file = sqliteFileOf(environment);
+  const rows = await copy({ engine: 'sqlite', file }, databaseAddressOf(environment), {
+    before: assertNoServerRunning,
+  });
+  // Under its own name, a nightly job that still names DATA_DIR would go on backing it up.
+  const retired = `${file}.copied-${Date.now()}`;
+  renameSync(file, retired);
+  return `Copied ${rows}. Use the same DATABASE_URL for the server and for backups.
+The old database is kept as ${retired}.`;
 }

@@ -11,7 +11,7 @@ function createPrivately(file: string): void {
   closeSync(openSync(file, 'a', 0o600));
 }
 
-const nameOf = (address: DatabaseAddress): string =>
+export const nameOf = (address: DatabaseAddress): string =>
   address.engine === 'sqlite' ? address.file : 'DATABASE_URL';
 
 /** What the driver threw, as a sentence that names the setting to look at. */
