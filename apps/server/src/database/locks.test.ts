@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { POSTGRES_URL } from '../testing/database';
 import { studioForTest } from '../testing/forTest';
+import { isOutage } from './failures';
 import { newId } from './ids';
 import { takeLocks } from './locks';
 
@@ -42,4 +43,16 @@ test.runIf(POSTGRES_URL).each([
   });
   await exclusive;
   expect(events).toEqual(expected);
+});
+
+test.runIf(POSTGRES_URL)('a transaction that goes silent loses its locks and its writes', async () => {
+  const { database } = (await studioForTest()).context;
+  const locks = { facilities: [newId()], exclusive: true };
+  const silent = database.write(async (tx) => {
+    await takeLocks(tx, locks);
+    await tx.deleteFrom('settings').execute();
+    await database.write((other) => takeLocks(other, locks));
+  });
+  await expect(silent).rejects.toSatisfy(isOutage);
+  expect(await database.db.selectFrom('settings').select('key').execute()).not.toEqual([]);
 });

@@ -8,6 +8,9 @@ const MAX_PREPARED_PARAMETERS = 16;
 // Every query here is short and has its index. Left alone, the planner compiles some and scans whole tables for others.
 const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
 
+// A server that freezes or loses its network would otherwise keep its locks, and the others would wait for ever.
+const LET_GO_IF_SILENT = `set idle_in_transaction_session_timeout = '10s'; set tcp_user_timeout = '10s'`;
+
 const statementNames = new Map<string, string>();
 
 /** Naming a statement lets each connection parse and plan it once. Long lists vary too much to be worth it. */
@@ -48,7 +51,7 @@ export function postgresDialect(url: string): Dialect {
     types,
     pipeline: true,
     connectionTimeoutMillis: 10_000,
-    onConnect: (client) => client.query(PLANNER_SETTINGS),
+    onConnect: (client) => client.query(`${PLANNER_SETTINGS}; ${LET_GO_IF_SILENT}`),
   });
   // A dropped connection fails its own query and leaves the pool. Unheard, its event would end the process.
   const ignore = (): void => {};
