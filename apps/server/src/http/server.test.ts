@@ -11,12 +11,13 @@ test('local mode refuses a request that was forwarded or names another host', as
   const { app } = await studioForTest();
   const statusWith = async (headers) => (await app.inject({ url: '/health', headers })).statusCode;
   for (const host of ['localhost:3000', '127.0.0.1', '[::1]:3000'])
-    expect(await statusWith({ host })).toBe(200);
+    expect(await statusWith({ host, origin: `http://${host}` })).toBe(200);
   for (const headers of [
     { host: 'studio.example' },
     { host: '192.0.2.1' },
     { 'x-forwarded-for': '192.0.2.1' },
     { forwarded: 'for=x' },
+    { origin: 'https://studio.example' },
   ]) {
     expect(await statusWith(headers)).toBe(403);
   }
