@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { standInSender } from '../services/codeSender';
 import { studioForTest } from '../testing/forTest';
 
@@ -57,3 +57,17 @@ test('a shutdown does not wait for answers whose client has gone', async () => {
   await app.close();
   expect(await heard).toBe('');
 });
+
+test('a shutdown gives up on a client that stops half way through its request', async () => {
+  const { app } = await studioForTest();
+  const socket = await connectTo(app);
+  socket.write(CODE_REQUEST.slice(0, -5));
+  await once(app.server, 'request');
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const closed = app.close();
+  while (app.server.listening) await new Promise(setImmediate);
+  vi.advanceTimersByTime(25_000);
+  expect(await text(socket)).toBe('');
+  await closed;
+}, 20_000);

@@ -2,6 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 
+/** A client that stops half way through its request, or through a download, is not waited for beyond this. */
+const LONGEST_WAIT_MS = 25_000;
+
 /**
  * Makes `app.close()` end with the last answer. Node alone also waits for the clients that keep their
  * connection after an answer, and for those that have opened one and sent nothing yet, as browsers do.
@@ -24,6 +27,7 @@ export function drainOnClose(app: FastifyInstance): void {
   });
   app.addHook('preClose', async () => {
     closing = true;
+    setTimeout(() => app.server.closeAllConnections(), LONGEST_WAIT_MS).unref();
     hangUpIfDone();
   });
 }
