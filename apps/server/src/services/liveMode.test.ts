@@ -102,11 +102,14 @@ test('a sender that fails gives 503, and the log has the cause but not the conta
 test.each([
   ['mail', 'smtp', 'ana@example.com'],
   ['sms', 'http', '+821012345678'],
-])('the log says why the %s sender could not be reached', async (sender, scheme, contact) => {
-  const studio = await liveStudio({ [sender]: { url: `${scheme}://127.0.0.1:${await freePort()}` } });
-  expect((await studio.request(contact)).status).toBe(503);
-  expect(studio.log.join()).toContain('ECONNREFUSED');
-});
+])(
+  'the log says why the %s sender could not be reached, and unsent codes shut nobody out',
+  async (sender, scheme, contact) => {
+    const studio = await liveStudio({ [sender]: { url: `${scheme}://127.0.0.1:${await freePort()}` } });
+    for (let tries = 0; tries < 7; tries += 1) expect((await studio.request(contact)).status).toBe(503);
+    expect(studio.log.join()).toContain('ECONNREFUSED');
+  },
+);
 
 test('a mail server elsewhere is sent nothing unless it can encrypt', async () => {
   const mail = await startMailServer();

@@ -2,7 +2,7 @@
 // Call these outside a transaction: a refusal must not undo its own count.
 import { Refusal } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import { addAttempt, deleteAttempts, findAttempts } from './repository';
+import { addAttempt, deleteAttempts, findAttempts, removeAttempt } from './repository';
 
 export interface AttemptLimit {
   name: string;
@@ -37,6 +37,9 @@ export async function assertAttemptsLeft(
   const attempts = await findAttempts(context.database.db, context.sign(limit.name, subject), now);
   if (attempts && attempts.count >= limit.allowed) throw tooManyAttempts(attempts.resetsAt - now);
 }
+
+export const uncountAttempt = (context: Context, limit: AttemptLimit, subject: string): Promise<void> =>
+  removeAttempt(context.database.db, context.sign(limit.name, subject));
 
 export const forgetAttempts = (context: Context, limit: AttemptLimit, subject: string): Promise<void> =>
   deleteAttempts(context.database.db, context.sign(limit.name, subject));

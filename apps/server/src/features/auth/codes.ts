@@ -2,7 +2,7 @@ import { MINUTE } from '@facility/domain/calendar';
 import type { Contact } from '@facility/domain/contact';
 import { invalid, Refusal } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import { countAttempt, forgetAttempts } from './attempts';
+import { countAttempt, forgetAttempts, uncountAttempt } from './attempts';
 import { saveCode, useUpCode } from './repository';
 
 export const CODE_LIFETIME = 5 * MINUTE;
@@ -36,7 +36,11 @@ export async function requestCode(context: Context, contact: Contact, address: s
     { ...hashes(context, contact, code), expiresAt: clock.now() + CODE_LIFETIME },
     clock.now(),
   );
-  await codeSender.send(contact, code);
+  await codeSender.send(contact, code).catch(async (error: unknown) => {
+    // Or whoever tried again, as they were told to, would still be shut out once the sender is back.
+    await uncountAttempt(context, REQUESTS_FOR_CONTACT, contact.value);
+    throw error;
+  });
 }
 
 /** Uses the code up. The try is counted first, so guesses sent all at once get no more than guesses in a row. */
