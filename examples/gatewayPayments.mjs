@@ -2,7 +2,7 @@
 // in its place. The contract is in docs/payments.md.
 
 async function call(path, body) {
-  const response = await fetch(new URL(path, process.env.PAYMENT_GATEWAY_URL), {
+  const response = await fetch(`${process.env.PAYMENT_GATEWAY_URL?.replace(/\/$/, '')}/${path}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(body),

@@ -18,9 +18,11 @@ export async function checkPayments(
   if (!currency) throw new StartupError(`The currency must be one of ${CURRENCIES.join(', ')}.`);
 
   const service = await loadPaymentModule(PAYMENT_MODULE, { timeoutMs: PAYMENT_TIMEOUT_MS });
-  const clauses = await checkPaymentContract(service, amount, currency).catch(({ message }: Error) => {
-    throw new StartupError(message);
-  });
+  const clauses = await checkPaymentContract(service, amount, currency, PAYMENT_TIMEOUT_MS).catch(
+    ({ message }: Error) => {
+      throw new StartupError(message);
+    },
+  );
   for (const { promise, kept } of clauses) console.log(`${kept ? 'ok    ' : 'FAILED'}  ${promise}`);
   if (clauses.some(({ kept }) => !kept)) throw new StartupError('The module breaks the contract.');
   return 'The module keeps the contract.';

@@ -70,9 +70,11 @@ program
 program
   .command('check-payments <amount> <currency>')
   .description('test PAYMENT_MODULE with one purchase, which it refunds; use your provider’s sandbox')
-  .action(async (amount: string, currency: string) =>
-    console.log(await checkPayments(environment(), amount, currency)),
-  );
+  .action(async (amount: string, currency: string) => {
+    console.log(await checkPayments(environment(), amount, currency));
+    // The module may keep connections open.
+    process.exit(0);
+  });
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);

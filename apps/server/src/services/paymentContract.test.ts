@@ -4,7 +4,7 @@ import { LocalPayments } from './localPayments';
 import { checkPaymentContract } from './paymentContract';
 
 const broken = async (service) =>
-  (await checkPaymentContract(service, 1001, 'KRW'))
+  (await checkPaymentContract(service, 1001, 'KRW', 300))
     .filter(({ kept }) => !kept)
     .map(({ promise }) => promise);
 
@@ -22,6 +22,20 @@ test('a service that charges a repeated reference again is caught', async () => 
     'a purchase repeated with its reference gives the first result',
     'lookup finds the purchase',
   ]);
+});
+
+test('a service that first answers pending keeps the contract, if lookup then decides', async () => {
+  const real = new LocalPayments('paid', 0);
+  const pending = { status: 'pending', providerRef: '' };
+  const unhurried = {
+    purchase: (...given) => real.purchase(...given).then(() => pending),
+    refund: (...given) => real.refund(...given).then(() => pending),
+    lookup: (reference) => real.lookup(reference),
+  };
+  expect(await broken(unhurried)).toEqual([]);
+  expect(await broken({ ...unhurried, lookup: async () => null })).toContain(
+    'purchase gives paid and a providerRef',
+  );
 });
 
 test('purchase and refund work with no options', async () => {

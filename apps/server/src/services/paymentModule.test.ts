@@ -9,6 +9,7 @@ test.each([
   ["async () => ({ providerRef: 'r', status: 'succeeded' })", 'answered with no status of paid'],
   ['async () => null', 'answered with no status of paid'],
   ["() => { throw new Error('Bad API key'); }", 'threw “Error: Bad API key”'],
+  ["() => { throw 'Bad https://key:secret@pay.example/'; }", 'threw “Bad https://pay.example/”'],
   ['() => new Promise(() => {})', 'gave no answer within 50 ms'],
 ])('a refund by %s stays reserved, and the operator is told why', async (refund, why) => {
   const file = join(folderForTest(), 'payments.mjs');

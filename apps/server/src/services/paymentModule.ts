@@ -7,6 +7,9 @@ import type { PaymentResult, PaymentService } from './paymentService';
 
 const METHODS = ['purchase', 'refund', 'lookup'] as const;
 
+/** `fetch` quotes an address that it refuses, password and all. */
+const SIGN_IN_OF_ADDRESS = /\/\/\S*@/g;
+
 const result = z.object({
   status: z.enum(['paid', 'failed', 'pending']),
   providerRef: z
@@ -35,7 +38,7 @@ function guarded(service: PaymentService, { timeoutMs, onTrouble }: ModuleOption
         if (answer.success) return answer.data;
         trouble = 'answered with no status of paid, failed or pending';
       } catch (error) {
-        trouble = `threw “${String(error)}”`;
+        trouble = `threw “${String(error).replace(SIGN_IN_OF_ADDRESS, '//')}”`;
       }
       return UNKNOWN_OUTCOME;
     });

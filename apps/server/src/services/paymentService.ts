@@ -1,4 +1,5 @@
 import type { Currency } from '@facility/domain/money';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 export interface PaymentResult {
   providerRef: string;
@@ -37,4 +38,20 @@ export async function outcomeWithin<T>(
   } finally {
     clearTimeout(timer);
   }
+}
+
+const POLLS_PER_TIMEOUT = 30;
+
+/** Asks again while the answer is `pending`, for about as long as one payment may take. */
+export async function untilDecided<Answer extends { status: string }>(
+  timeoutMs: number,
+  first: Answer,
+  askAgain: () => Promise<Answer | null>,
+): Promise<Answer> {
+  let answer = first;
+  for (let polls = 0; answer.status === 'pending' && polls < POLLS_PER_TIMEOUT; polls += 1) {
+    await sleep(timeoutMs / POLLS_PER_TIMEOUT);
+    answer = (await askAgain()) ?? answer;
+  }
+  return answer;
 }

@@ -1,8 +1,7 @@
 import type { Currency } from '@facility/domain/money';
 import { conflict, Refusal } from '@facility/domain/refusal';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
-import { outcomeWithin } from '../../services/paymentService';
+import { outcomeWithin, untilDecided } from '../../services/paymentService';
 import type { PaymentResult, PaymentService } from '../../services/paymentService';
 import { getPayment } from '../sales/paymentRepository';
 import type { Payment } from '../sales/paymentRepository';
@@ -11,22 +10,6 @@ import { openHold } from './openHold';
 import { findTicketBookingId } from './repository';
 import type { Order, Receipt } from './schemas';
 import { FIRST_RECHECK_MS, settlePurchase } from './settlePurchases';
-
-const POLLS_PER_TIMEOUT = 30;
-
-/** Asks again while the answer is `pending`, for about as long as one payment may take. */
-async function untilDecided<Answer extends { status: string }>(
-  timeoutMs: number,
-  first: Answer,
-  askAgain: () => Promise<Answer | null>,
-): Promise<Answer> {
-  let answer = first;
-  for (let polls = 0; answer.status === 'pending' && polls < POLLS_PER_TIMEOUT; polls += 1) {
-    await sleep(timeoutMs / POLLS_PER_TIMEOUT);
-    answer = (await askAgain()) ?? answer;
-  }
-  return answer;
-}
 
 const charge = (
   payments: PaymentService,
