@@ -12,6 +12,9 @@ test.each([
   [{ PORT: 'eighty' }, /^PORT must be a whole number/],
   [{ PORT: '70000' }, /^PORT must be a whole number/],
   [{ DATABASE_URL: 'mysql://user:secret@db.example/x' }, /^DATABASE_URL must start with postgres:\/\/\.$/],
+  [{ DATA_DIR: '~/studio' }, /^DATA_DIR must spell out/],
+  [{ ...LIVE, MAIL_FROM: '@' }, /^MAIL_FROM must be an e-mail address/],
+  [{ ...LIVE, SMS_GATEWAY_TOKEN: '“abc”' }, /^SMS_GATEWAY_TOKEN must be plain ASCII/],
   [{ LOCAL_PAYMENT: 'sometimes' }, /^LOCAL_PAYMENT must be one of paid, failed/],
   [{ ...LIVE, PUBLIC_URL: 'studio.example' }, /^PUBLIC_URL must be an address/],
   [{ ...LIVE, PUBLIC_URL: 'http://localhost.studio.example' }, /^PUBLIC_URL must use https/],
@@ -31,16 +34,18 @@ test.each([
   await expect(start(variables)).rejects.toThrow(sentence);
 });
 
-test('blank settings count as unset, and spaces and letter case do not matter', () => {
+test('blank settings count as unset, and spaces, quotes and letter case do not matter', () => {
   expect(
     readEnvironment({
       PORT: ' 8080 ',
       DATABASE_URL: '',
+      DATA_DIR: '"my studio"',
       LOCAL_PAYMENT: 'Failed',
       TRUST_PROXY: '::1, 10.0.0.0/8',
     }),
   ).toMatchObject({
     PORT: 8080,
+    DATA_DIR: 'my studio',
     LOCAL_PAYMENT: 'failed',
     TRUST_PROXY: ['::1', '10.0.0.0/8'],
   });

@@ -59,16 +59,19 @@ const isProxy = (entry: string): boolean => proxy.safeParse(entry).success && !e
 const variables = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().default('data'),
+  DATA_DIR: z.string().regex(/^[^~]/, 'must spell out the folder that ~ stands for').default('data'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   PUBLIC_URL: publicUrl.optional(),
   SMTP_URL: mailUrl.optional(),
-  MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must be an e-mail address').optional(),
   SMS_GATEWAY_URL: gatewayUrl.optional(),
-  SMS_GATEWAY_TOKEN: z.string().optional(),
+  SMS_GATEWAY_TOKEN: z
+    .string()
+    .regex(/^[ -~]+$/, 'must be plain ASCII. Look for curly quotes')
+    .optional(),
   PAYMENT_MODULE: z.string().optional(),
   PAYMENT_TIMEOUT_MS: wholeNumber(100, 120_000).default(15_000),
   LOCAL_PAYMENT: oneOf(LOCAL_OUTCOMES).default('paid'),
@@ -86,10 +89,13 @@ const variables = z.object({
 
 export type Environment = z.infer<typeof variables>;
 
+/** Docker's `--env-file` passes a value's quotes on. */
+const unquoted = (value = ''): string => value.trim().replace(/^(["'])(.*)\1$/, '$2');
+
 /** An empty variable counts as unset. A bad one is named, and its value never shown: it may hold a password. */
 export function readEnvironment(source: NodeJS.ProcessEnv): Environment {
   const given = Object.entries(source).flatMap(([name, value]) =>
-    value?.trim() ? [[name, value.trim()]] : [],
+    unquoted(value) ? [[name, unquoted(value)]] : [],
   );
   const result = variables.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;

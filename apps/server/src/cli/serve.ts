@@ -13,7 +13,7 @@ import { STAND_IN_CODE } from '../services/codeSender';
 import { StartupError } from '../startupError';
 import { databaseAddressOf } from './environment';
 import type { Environment } from './environment';
-import { databaseFault, openDatabase } from './openDatabase';
+import { databaseFault, nameOf, openDatabase } from './openDatabase';
 import { servicesFor } from './services';
 
 export interface ServeFlags {
@@ -92,4 +92,5 @@ export async function serve(environment: Environment, { empty, lan }: ServeFlags
   };
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
   await greet(context, addresses, environment.PUBLIC_URL);
+  if (!lan) console.log(`Its data is at ${nameOf(address)}`);
 }
