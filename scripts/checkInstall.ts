@@ -80,8 +80,11 @@ async function exportSampleMonth(url: string): Promise<void> {
 /** npm cannot install globally from git a package that has to be built, so that one goes into a project. */
 async function check(source: string, { global }: { global: boolean }): Promise<void> {
   const prefix = mkdtempSync(join(folder, 'prefix-'));
-  writeFileSync(join(prefix, 'package.json'), '{}');
-  npm(['install', ...(global ? ['--global', '--prefix', prefix] : []), source], prefix);
+  writeFileSync(join(prefix, 'package.json'), '{ "allowScripts": { "better-sqlite3": true } }');
+  const flags = global
+    ? ['--global', '--prefix', prefix, '--allow-scripts=better-sqlite3']
+    : ['--allow-git=root'];
+  npm(['install', ...flags, source], prefix);
   const command = [join(prefix, global ? 'bin' : 'node_modules/.bin', 'facility-booking')];
   const variables = { DATA_DIR: join(prefix, 'data') };
   assert.match((await runCommand(['--help'], {}, command)).output, /go-live/);
