@@ -4,7 +4,7 @@ import { clockTimeAt, dayAt, monthAt } from '@facility/domain/zones';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -104,7 +104,8 @@ async function check(source: string, { global }: { global: boolean }): Promise<v
 
 const folder = mkdtempSync(join(tmpdir(), 'facility-booking-install-'));
 try {
-  const [{ filename }] = JSON.parse(npm(['pack', '--json', '--pack-destination', folder]));
+  npm(['pack', '--pack-destination', folder]);
+  const [filename = ''] = readdirSync(folder);
   await check(join(folder, filename), { global: true });
   const commit = execFileSync('git', ['rev-parse', 'HEAD'], { encoding: 'utf8' }).trim();
   await check(`git+${pathToFileURL(process.cwd()).href}#${commit}`, { global: false });
