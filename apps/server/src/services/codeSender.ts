@@ -1,5 +1,10 @@
 import type { Contact } from '@facility/domain/contact';
 
+export interface SendFailure extends Error {
+  /** After a timeout the message may still arrive. */
+  mayHaveLeft: boolean;
+}
+
 export interface CodeSender {
   channels: Contact['kind'][];
   newCode(): string;

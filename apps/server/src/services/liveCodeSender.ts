@@ -3,7 +3,7 @@ import { Refusal } from '@facility/domain/refusal';
 import { randomInt } from 'node:crypto';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../loopback';
-import type { CodeSender } from './codeSender';
+import type { CodeSender, SendFailure } from './codeSender';
 
 export interface SenderSettings {
   mail?: { url: string; from: string };
@@ -56,13 +56,14 @@ function reasonOf(error: unknown): string {
   return cause ? reasonOf(cause) : name;
 }
 
-function notSent(error: unknown): Refusal {
+function notSent(error: unknown): SendFailure {
   const refusal = new Refusal(
     'unavailable',
     'codeNotSent',
     'The code could not be sent. Try again in a moment.',
   );
-  return Object.assign(refusal, { cause: reasonOf(error) });
+  const cause = reasonOf(error);
+  return Object.assign(refusal, { cause, mayHaveLeft: ['TimeoutError', 'ETIMEDOUT'].includes(cause) });
 }
 
 export function liveCodeSender({ mail, sms }: SenderSettings): CodeSender {

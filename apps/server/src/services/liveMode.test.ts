@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../../../scripts/freePort';
 import { studioForTest } from '../testing/forTest';
 import { liveCodeSender } from './liveCodeSender';
@@ -110,6 +110,16 @@ test.each([
     expect(studio.log.join()).toContain('ECONNREFUSED');
   },
 );
+
+test('a code that timed out may have been sent, so it counts', async () => {
+  const studio = await liveStudio({ sms: await startGateway() });
+  const expired = AbortSignal.timeout(0);
+  await once(expired, 'abort');
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(expired);
+  onTestFinished(() => timeout.mockRestore());
+  for (const status of [503, 503, 503, 503, 503, 429])
+    expect((await studio.request('+821012345678')).status).toBe(status);
+});
 
 test('a mail server elsewhere is sent nothing unless it can encrypt', async () => {
   const mail = await startMailServer();

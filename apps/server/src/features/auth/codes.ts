@@ -2,6 +2,7 @@ import { MINUTE } from '@facility/domain/calendar';
 import type { Contact } from '@facility/domain/contact';
 import { invalid, Refusal } from '@facility/domain/refusal';
 import type { Context } from '../../context';
+import type { SendFailure } from '../../services/codeSender';
 import { countAttempt, forgetAttempts, uncountAttempt } from './attempts';
 import { saveCode, useUpCode } from './repository';
 
@@ -36,9 +37,9 @@ export async function requestCode(context: Context, contact: Contact, address: s
     { ...hashes(context, contact, code), expiresAt: clock.now() + CODE_LIFETIME },
     clock.now(),
   );
-  await codeSender.send(contact, code).catch(async (error: unknown) => {
+  await codeSender.send(contact, code).catch(async (error: SendFailure) => {
     // Or whoever tried again, as they were told to, would still be shut out once the sender is back.
-    await uncountAttempt(context, REQUESTS_FOR_CONTACT, contact.value);
+    if (!error.mayHaveLeft) await uncountAttempt(context, REQUESTS_FOR_CONTACT, contact.value);
     throw error;
   });
 }
