@@ -1,5 +1,6 @@
 import type { Month } from '@facility/domain/calendar';
-import type { EditableRule, RuleEdit } from '@facility/domain/payRules/edits';
+import type { RuleEdit } from '@facility/domain/payRules/edits';
+import type { EditableRule } from '@facility/domain/payRules/spans';
 import type { Withholding } from '@facility/domain/settlement/withholding';
 import { api } from './client';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';

@@ -6,7 +6,8 @@ import { isInForce, payRuleProblems } from '../settlement/payRule';
 import { ruleTerms } from '../settlement/testing/arbitraries';
 import { termsOf } from './bands';
 import { applyEdit } from './edits';
-import type { EditableRule, RuleEdit } from './edits';
+import type { RuleEdit } from './edits';
+import type { EditableRule } from './spans';
 import { applyLastDay, applyReturn } from './lastDay';
 import { rulesToPreview } from './preview';
 import { copyRules, currentRules } from './templates';
@@ -79,6 +80,45 @@ describe('a raise', () => {
     expect(spans(applyLastDay(leaving, null, limits))).toEqual(spans([perClass]));
   });
 
+  it('leaves the old rate its own end, not the raise’s', () => {
+    const brief = edited([perClass], change('class', { ...raised('2026-10-01'), endsOn: '2026-10-15' }));
+    expect(spans(edited(brief, remove))).toEqual(spans([perClass]));
+    expect(edited(brief, moveTo('2026-12-01'))[0].endsOn).toBe('2026-11-30');
+    const ending = { ...perClass, endsOn: '2026-10-15' };
+    expect(spans(edited(edited([ending], change('class', raised('2026-10-01'))), remove))).toEqual(
+      spans([ending]),
+    );
+  });
+
+  it('gives a whole-month rule no month that another rule pays part of', () => {
+    const once = edited([perMember], change('member', raised('2026-10-01')));
+    const twice = edited(once, change('25000', { ...raised('2026-10-16'), amount: 30_000 }));
+    const thinned = edited(twice, remove);
+    expect(thinned[0].endsOn).toBe('2026-09-30');
+    expect(spans(edited(thinned, { type: 'remove', ruleIds: ['30000'] }))).toEqual(spans([perMember]));
+  });
+
+  it('that began with a return gives its days back, and not the days away', () => {
+    const away = [...applyLastDay(agreed, '2026-09-10', limits), agreed[1]];
+    const back = applyReturn(away, { lastDay: '2026-09-10', backOn: '2026-10-01' }, limits);
+    const before = [20_000, '2026-07-01', '2026-09-10'];
+    expect(spans(edited(back, remove))).toEqual([before, [20_000, '2026-10-01', undefined]]);
+    expect(spans(edited(back, moveTo('2026-11-01')))).toEqual([
+      before,
+      [20_000, '2026-10-01', '2026-10-31'],
+      [25_000, '2026-11-01', undefined],
+    ]);
+  });
+
+  it('of another kind is previewed with the old rate counted once, or not at all', () => {
+    const rules = edited([perMember], change('member', raised('2026-10-01')));
+    const inAugust = (edit) =>
+      rulesToPreview(rules, edit, null, '2026-08')
+        .rules.filter((rule) => isInForce(rule, '2026-08-15'))
+        .map((rule) => rule.amount);
+    expect([inAugust(remove), inAugust(moveTo('2026-11-01'))]).toEqual([[1_000], [25_000]]);
+  });
+
   it('revives no rule that had ended by itself, or that one of its bands still replaces', () => {
     const summer = { ...perClass, endsOn: '2026-09-30' };
     for (const edit of [
@@ -111,8 +151,10 @@ describe('a last day', () => {
     expect(applyLastDay(left, null, limits)).toEqual([perClass, perMember, bonus]);
   });
 
-  it('leaves a locked gap unpaid', () => {
-    expect(applyLastDay(left, null, { lockedThrough: '2026-10' })).toEqual(left);
+  it('is not taken back across a locked gap without a day of return', () => {
+    expect(() => applyLastDay(left, null, { lockedThrough: '2026-10' })).toThrow(
+      refusal('returnDayNeeded', 'lastDay'),
+    );
   });
 
   it('pays someone who comes back from that day, at the rate planned for it', () => {
@@ -136,6 +178,16 @@ describe('a last day', () => {
     expect(() => back('2026-09-30', { lockedThrough: '2026-09' })).toThrow(refusal('monthLocked', 'backOn'));
   });
 
+  it('takes a corrected day of return', () => {
+    const lastDay = '2026-09-10';
+    const back = applyReturn(
+      applyLastDay([perClass], lastDay, limits),
+      { lastDay, backOn: '2026-09-21' },
+      limits,
+    );
+    expect(applyReturn(back, { lastDay, backOn: '2026-09-11' }, limits)[1].startsOn).toBe('2026-09-11');
+  });
+
   it('bounds rules added afterwards', () => {
     const add = (startsOn) =>
       applyEdit([], { type: 'add', rules: [raised(startsOn)] }, { ...limits, lastDay: '2026-09-10' });
@@ -150,7 +202,7 @@ it('no run of edits and last days changes a locked day or leaves an invalid rule
     daysFrom('2026-08-25', '2026-09-30').map((day) =>
       rules
         .filter((rule) => isInForce(rule, day))
-        .map((rule) => ({ ...rule, endsOn: 0, plannedEnd: 0, chainId: 0 })),
+        .map((rule) => ({ ...rule, endsOn: 0, plannedEnd: 0, chainId: 0, ownEnd: 0 })),
     );
   const day = fc.oneof(
     fc.constantFrom('2026-09-30', '2026-10-01', '2026-10-31'),

@@ -1,23 +1,17 @@
 // Every way to change an instructor's rules. The server saves the result, and the editor previews it.
-import { addDays, firstDayOf, formatDate, lastDayOf, monthOf } from '../calendar';
+import { formatDate } from '../calendar';
 import type { Day } from '../calendar';
 import { assertMonthOpen } from '../openMonth';
 import type { LockState } from '../openMonth';
-import { conflict, found, invalid } from '../refusal';
-import { assertValidPayRule, judgesWholeMonth } from '../settlement/payRule';
-import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
+import { conflict, found } from '../refusal';
+import { assertValidPayRule } from '../settlement/payRule';
+import type { PayRuleTerms } from '../settlement/payRule';
 import { termsOf } from './bands';
+import { linkChange, linkTo, takeBackDays } from './chains';
+import { assertEndCanMove, firstStart, makeWay, withinLastDay } from './spans';
+import type { EditableRule } from './spans';
 
 const MAX_RULES = 1000;
-
-/** A rule with no id is new. */
-export interface EditableRule extends PayRuleTerms {
-  id?: string;
-  /** Where it would have ended but for the instructor's last day, so that moving that day restores it. */
-  plannedEnd?: Day | 'open';
-  /** Shared by a rule and those that took over from it, so that moving or deleting a raise leaves no gap. */
-  chainId?: string;
-}
 
 export type RuleEdit =
   | { type: 'add'; rules: PayRuleTerms[] }
@@ -33,40 +27,6 @@ export interface EditLimits extends LockState {
   lastDay: Day | null;
 }
 
-/** The first day on or before `day` on which a rule of this kind can start. */
-export const startFor = (kind: PayRuleKind, day: Day): Day =>
-  judgesWholeMonth(kind) ? firstDayOf(monthOf(day)) : day;
-
-/** The first day on or after `day` on which a rule of this kind can end. */
-export const endFor = (kind: PayRuleKind, day: Day): Day =>
-  judgesWholeMonth(kind) ? lastDayOf(monthOf(day)) : day;
-
-export const firstStart = (rules: readonly PayRuleTerms[]): Day =>
-  rules.map((rule) => rule.startsOn).reduce((a, b) => (a < b ? a : b));
-
-export const runsPast = (rule: PayRuleTerms, day: Day): boolean =>
-  rule.endsOn === undefined || rule.endsOn > day;
-
-/** The first day that one of two ends covers and the other does not. */
-export function firstDayBetweenEnds(a: Day | undefined, b: Day | undefined): Day | undefined {
-  const [earlier] = [a, b].filter((end) => end !== undefined).sort();
-  return a === b || !earlier ? undefined : addDays(earlier, 1);
-}
-
-/** The rule up to `day`, which is nothing if it starts later. */
-export function endedBy(rule: EditableRule, day: Day): EditableRule[] {
-  if (rule.startsOn > day) return [];
-  return [runsPast(rule, day) ? { ...rule, endsOn: day, plannedEnd: undefined } : rule];
-}
-
-export function withinLastDay(rule: EditableRule, lastDay: Day | null): EditableRule {
-  const end = lastDay && endFor(rule.kind, lastDay);
-  return end && runsPast(rule, end) ? { ...rule, endsOn: end, plannedEnd: rule.endsOn ?? 'open' } : rule;
-}
-
-export const asPlanned = ({ plannedEnd, ...rule }: EditableRule): EditableRule =>
-  plannedEnd ? { ...rule, endsOn: plannedEnd === 'open' ? undefined : plannedEnd } : rule;
-
 function admit(rules: readonly PayRuleTerms[], limits: EditLimits): EditableRule[] {
   return rules.map((rule, index) => {
     const field = `rules.${index}.startsOn`;
@@ -79,28 +39,6 @@ function admit(rules: readonly PayRuleTerms[], limits: EditLimits): EditableRule
   });
 }
 
-export function assertEndCanMove(
-  before: PayRuleTerms,
-  after: PayRuleTerms,
-  lock: LockState,
-  field: string,
-): void {
-  const day = firstDayBetweenEnds(before.endsOn, after.endsOn);
-  if (day) assertMonthOpen(lock, day, field);
-}
-
-function makeWay(rule: EditableRule, from: Day): EditableRule[] {
-  if (from !== startFor(rule.kind, from)) {
-    const message = 'The rule that this replaces judges a whole month, so it changes on a 1st.';
-    throw invalid('wholeMonthRule', message, 'rules.0.startsOn');
-  }
-  if (from < rule.startsOn) {
-    const message = `The rule that this replaces only starts on ${formatDate(rule.startsOn)}. Choose that day or a later one.`;
-    throw invalid('changeBeforeStart', message, 'rules.0.startsOn');
-  }
-  return endedBy(rule, addDays(from, -1));
-}
-
 /** What is left of a rule that the edit names. */
 function remainderOf(rule: EditableRule, edit: RuleEdit, limits: EditLimits): EditableRule[] {
   if (edit.type === 'change') return makeWay(rule, firstStart(edit.rules));
@@ -108,43 +46,11 @@ function remainderOf(rule: EditableRule, edit: RuleEdit, limits: EditLimits): Ed
     assertMonthOpen(limits, rule.startsOn);
     return [];
   }
-  const asked = { ...rule, endsOn: edit.endsOn, plannedEnd: undefined };
+  const asked = { ...rule, endsOn: edit.endsOn, plannedEnd: undefined, ownEnd: undefined };
   assertValidPayRule(asked);
   const ended = withinLastDay(asked, limits.lastDay);
   assertEndCanMove(rule, ended, limits, 'endsOn');
   return [ended];
-}
-
-/** The named rule that took over from this one, unless part of that change is staying. */
-function successorAmong(
-  named: readonly EditableRule[],
-  rules: readonly EditableRule[],
-  { chainId, endsOn }: EditableRule,
-): EditableRule | undefined {
-  if (!chainId || !endsOn) return undefined;
-  const from = addDays(endsOn, 1);
-  const successors = rules.filter((rule) => rule.chainId === chainId && rule.startsOn === from);
-  return successors.every((rule) => named.includes(rule)) ? successors[0] : undefined;
-}
-
-/** A rule takes back the days of a successor that is deleted, and gives way again to one that is corrected. */
-function takeBackDays(
-  rule: EditableRule,
-  successor: EditableRule,
-  edit: RuleEdit,
-  { lastDay }: EditLimits,
-): EditableRule[] {
-  const end = asPlanned(successor).endsOn;
-  const whole = withinLastDay({ ...rule, endsOn: end && endFor(rule.kind, end) }, lastDay);
-  if (edit.type === 'correct') return makeWay(whole, firstStart(edit.rules));
-  return [edit.type === 'remove' ? whole : rule];
-}
-
-/** The chain that an edit's new rules join. A change joins none if it cuts no rule short. */
-function chainOf(edit: RuleEdit, named: readonly EditableRule[]): string | undefined {
-  if (edit.type !== 'change') return named[0]?.chainId;
-  const cut = named.find((rule) => runsPast(rule, addDays(firstStart(edit.rules), -1)));
-  return cut?.chainId ?? cut?.id;
 }
 
 export const namedIds = (edit: RuleEdit): string[] => (edit.type === 'add' ? [] : edit.ruleIds);
@@ -161,14 +67,16 @@ export function applyEdit(
       'pay rule',
     ),
   );
-  const chainId = chainOf(edit, named);
-  const chained = (rule: EditableRule): EditableRule => (chainId ? { ...rule, chainId } : rule);
-  const added = 'rules' in edit ? admit(edit.rules, limits).map(chained) : [];
-  const kept = rules.flatMap((rule) => {
-    if (named.includes(rule)) return remainderOf(edit.type === 'change' ? chained(rule) : rule, edit, limits);
-    const successor = successorAmong(named, rules, rule);
-    return successor ? takeBackDays(rule, successor, edit, limits) : [rule];
-  });
+  const admitted = 'rules' in edit ? admit(edit.rules, limits) : [];
+  const from = 'rules' in edit ? firstStart(edit.rules) : undefined;
+  const linked = edit.type === 'change' ? linkChange(named, firstStart(edit.rules)) : named;
+  const added = admitted.map((rule) => linkTo(linked[0], rule));
+  const undone = edit.type === 'correct' || edit.type === 'remove' ? named : [];
+  const kept = rules.flatMap((rule) =>
+    named.includes(rule)
+      ? remainderOf(linked.find(({ id }) => id === rule.id) ?? rule, edit, limits)
+      : takeBackDays(rule, { rules, undone, from, lastDay: limits.lastDay }),
+  );
   if (added.length > 0 && kept.length + added.length > MAX_RULES) {
     throw conflict('tooManyRules', 'An instructor can have at most 1,000 pay rules, past ones included.');
   }

@@ -5,8 +5,10 @@ import { groupBy } from '../settlement/inputs';
 import type { PayRuleTerms } from '../settlement/payRule';
 import { readBands } from './bands';
 import type { BandedRule } from './bands';
-import { firstDayBetweenEnds, firstStart, namedIds } from './edits';
-import type { EditableRule, RuleEdit } from './edits';
+import { namedIds } from './edits';
+import { firstDayBetweenEnds, firstStart } from './spans';
+import type { RuleEdit } from './edits';
+import type { EditableRule } from './spans';
 import { bandedSentence, classTypeNamesOf, listOf, rulePeriod } from './sentence';
 
 export interface RuleDifference {
@@ -58,12 +60,13 @@ export const effectSentences = (
 /** What an edit does to the rules that its own took over from. Empty if nothing. */
 export function forerunnerSentences(
   edit: RuleEdit,
-  { ended, removed }: RuleDifference,
+  { added, ended, removed }: RuleDifference,
   wording: Wording,
 ): string[] {
   const isUnnamed = ({ id = '' }: EditableRule): boolean => !namedIds(edit).includes(id);
+  const revived = 'rules' in edit ? added.filter((rule) => rule.startsOn < firstStart(edit.rules)) : added;
   return effectSentences(wording, {
-    'The earlier rule now pays': ended.filter(isUnnamed),
+    'The earlier rule now pays': [...ended.filter(isUnnamed), ...revived],
     'This replaces all of': removed.filter(isUnnamed),
   });
 }

@@ -3,18 +3,12 @@ import { addDays, formatDate } from '../calendar';
 import type { Day } from '../calendar';
 import { assertMonthOpen, isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
-import { invalid } from '../refusal';
+import { conflict, invalid } from '../refusal';
 import { termsOf } from './bands';
-import { asPlanned, assertEndCanMove, endFor, runsPast, startFor, withinLastDay } from './edits';
-import type { EditableRule } from './edits';
+import { asPlanned, assertEndCanMove, endFor, restarted, runsPast, startFor, withinLastDay } from './spans';
+import type { EditableRule } from './spans';
 
-export const isCutShortBy = (rule: EditableRule, lastDay: Day | null): boolean =>
-  !!lastDay && !!rule.plannedEnd && rule.endsOn === endFor(rule.kind, lastDay);
-
-/**
- * The rules that apply once the last day is set, moved or cleared. A rule that an earlier last day cut short runs
- * on again, unless the gap has been locked.
- */
+/** The rules that apply once the last day is set, moved or cleared. Those that it had cut short run on again. */
 export function applyLastDay(
   rules: readonly EditableRule[],
   lastDay: Day | null,
@@ -25,12 +19,19 @@ export function applyLastDay(
       assertMonthOpen(lock, rule.startsOn, 'lastDay');
       return [];
     }
-    const resumes = rule.plannedEnd && rule.endsOn && !isLocked(lock, addDays(rule.endsOn, 1));
-    const ended = withinLastDay(resumes ? asPlanned(rule) : rule, lastDay);
+    const ended = withinLastDay(asPlanned(rule), lastDay);
+    const { endsOn } = rule;
+    if (endsOn && runsPast(ended, endsOn) && isLocked(lock, addDays(endsOn, 1))) {
+      const message = `Their pay stopped after ${formatDate(endsOn)}, and the next day is locked. Clear the last day, and give the day that they are paid again from.`;
+      throw conflict('returnDayNeeded', message, 'lastDay');
+    }
     assertEndCanMove(rule, ended, lock, 'lastDay');
     return [ended];
   });
 }
+
+const undated = (rule: EditableRule): string =>
+  JSON.stringify({ ...termsOf(rule), startsOn: '', endsOn: '' });
 
 /** The rules that a last day cut short or put on hold go on as planned from `backOn`. The days away stay unpaid. */
 export function applyReturn(
@@ -42,18 +43,20 @@ export function applyReturn(
     throw invalid('datesReversed', `Choose a day after their last one, ${formatDate(lastDay)}.`, 'backOn');
   }
   assertMonthOpen(lock, backOn, 'backOn');
+  const stoppedEarlier = rules.filter(
+    (rule) => !rule.plannedEnd && rule.endsOn === endFor(rule.kind, lastDay),
+  );
   return rules.flatMap((rule) => {
-    const isOnHold = rule.startsOn > lastDay;
-    if (!isOnHold && !isCutShortBy(rule, lastDay)) return [rule];
-    const planned = asPlanned(rule);
-    const startsOn = startFor(rule.kind, backOn);
-    const missesNothing = startsOn <= (isOnHold ? rule.startsOn : addDays(endFor(rule.kind, lastDay), 1));
-    if (missesNothing) return [planned];
-    return [
-      ...(isOnHold ? [] : [{ ...rule, plannedEnd: undefined }]),
-      ...(runsPast(planned, addDays(startsOn, -1))
-        ? [{ ...termsOf(planned), startsOn, chainId: rule.chainId }]
-        : []),
-    ];
+    const dayAfter = addDays(endFor(rule.kind, lastDay), 1);
+    const startsOn = startFor(rule.kind, backOn < dayAfter ? dayAfter : backOn);
+    if (rule.startsOn > lastDay) {
+      // One that an earlier return restarted follows the corrected day, in either direction.
+      const moves =
+        startsOn > rule.startsOn || stoppedEarlier.some((other) => undated(other) === undated(rule));
+      return moves ? restarted(asPlanned(rule), startsOn) : [asPlanned(rule)];
+    }
+    if (!rule.plannedEnd || startsOn === dayAfter) return [asPlanned(rule)];
+    const again = restarted(asPlanned(rule), startsOn);
+    return [{ ...rule, plannedEnd: undefined, ownEnd: again.length > 0 ? undefined : rule.ownEnd }, ...again];
   });
 }

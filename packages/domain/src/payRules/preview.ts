@@ -2,8 +2,10 @@ import { addDays, firstDayOf, monthOf } from '../calendar';
 import type { Month } from '../calendar';
 import type { PayRuleTerms } from '../settlement/payRule';
 import { termsOf } from './bands';
-import { applyEdit, endedBy, namedIds } from './edits';
-import type { EditableRule, EditLimits, RuleEdit } from './edits';
+import { applyEdit, namedIds } from './edits';
+import { endedBy } from './spans';
+import type { EditLimits, RuleEdit } from './edits';
+import type { EditableRule } from './spans';
 import { differenceOf } from './history';
 import type { RuleDifference } from './history';
 
@@ -16,6 +18,9 @@ export interface RulesToPreview {
 }
 
 const subjectOf = (rule: PayRuleTerms): string => JSON.stringify([rule.kind, termsOf(rule).classTypeIds]);
+
+const isRelated = (a: EditableRule, b: EditableRule): boolean =>
+  subjectOf(a) === subjectOf(b) || (!!a.chainId && a.chainId === b.chainId);
 
 /** The whole list to try against a month. Locks do not bind it, since nothing is saved. */
 export function rulesToPreview(
@@ -34,16 +39,16 @@ export function rulesToPreview(
   // In an earlier month the named rules' forerunners may have been paying, and must not pay as well.
   const givesWay = (rule: EditableRule): boolean =>
     named.some(
-      (one) =>
-        one === rule || (subjectOf(one) === subjectOf(rule) && (rule.endsOn ?? one.startsOn) < one.startsOn),
+      (one) => one === rule || (isRelated(one, rule) && (rule.endsOn ?? one.startsOn) < one.startsOn),
     );
-  const runningOn = added.length > 0 ? [] : ended.filter((rule) => (rule.endsOn ?? from) >= from);
+  const paying =
+    'rules' in edit ? edit.rules : [...added, ...ended].filter((rule) => (rule.endsOn ?? from) >= from);
   return {
     asIf: true,
     difference,
     rules: [
       ...rules.flatMap((rule) => (givesWay(rule) ? endedBy(rule, addDays(startsOn, -1)) : [rule])),
-      ...[...added, ...runningOn].map((rule) => ({ ...termsOf(rule), startsOn, endsOn: undefined })),
+      ...paying.map((rule) => ({ ...termsOf(rule), startsOn, endsOn: undefined })),
     ],
   };
 }

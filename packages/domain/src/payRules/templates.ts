@@ -6,7 +6,7 @@ import type { LockState } from '../openMonth';
 import { isInForce } from '../settlement/payRule';
 import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
 import { termsOf } from './bands';
-import { firstStart, startFor } from './edits';
+import { firstStart, startFor } from './spans';
 
 /** The kinds that each template asks a rate for. Rates differ too much from studio to studio to suggest any. */
 export const PAY_TEMPLATES = {

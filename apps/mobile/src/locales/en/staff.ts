@@ -231,8 +231,7 @@ export const staff = {
     unset: 'Not set',
     effects:
       'Their pay rules end on this day, and whole-month rules with its month. Rules that would start later are put on hold. Afterwards they cannot be booked or open rosters, but can still read their statements.',
-    clearHint:
-      'Clear it if they are staying or coming back. Moving it restarts no rule that has ended in a locked month.',
+    clearHint: 'Clear it if they are staying or coming back.',
     backOn: 'Paid again from',
     backOnHint:
       'Their rules go on from this day, and the days away stay unpaid. If they never left, choose {{day}}.',

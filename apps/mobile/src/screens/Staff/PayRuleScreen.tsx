@@ -1,12 +1,12 @@
 import { addMonths, firstDayOf, monthOf, type Day } from '@facility/domain/calendar';
 import { readBands, stackBands, type BandedRule } from '@facility/domain/payRules/bands';
-import { asPlanned, startFor, type RuleEdit } from '@facility/domain/payRules/edits';
-import { isCutShortBy } from '@facility/domain/payRules/lastDay';
+import type { RuleEdit } from '@facility/domain/payRules/edits';
+import { asPlanned, endFor, startFor } from '@facility/domain/payRules/spans';
 import { isInForce } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEditPayRules, usePayTerms, type PayTerms } from '../../api/payRules';
+import { useEditPayRules, usePayTerms, type PayTerms, type SavedRule } from '../../api/payRules';
 import { Banner, Columns, Empty, Page, Panel, SectionTitle, Text, toast, WhenLoaded } from '../../components';
 import { FormPage, useForm } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
@@ -44,7 +44,9 @@ function successorOf(stack: SavedStack, today: Day): BandedRule {
 /** An end that only the last day put there is left to the server, so that moving that day moves it too. */
 function withPlannedEnd(rule: BandedRule, stack: SavedStack, { lastDay }: PayTerms): BandedRule {
   const terms = { ...rule.terms, plannedEnd: stack.rules[0]?.plannedEnd };
-  return isCutShortBy(terms, lastDay) ? { ...rule, terms: asPlanned(terms) } : rule;
+  return lastDay && terms.endsOn === endFor(terms.kind, lastDay)
+    ? { ...rule, terms: asPlanned(terms) }
+    : rule;
 }
 
 function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
@@ -82,11 +84,13 @@ function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
   const { rule, problems } = readRuleValues(values);
   const unfinished = problems.some(({ code }) => code === 'ruleFieldMissing' || code === 'bandIncomplete');
   const { kind, startsOn, endsOn = '9999' } = rule.terms;
+  const edited = stack?.rules[0];
+  const givesWay = (other?: SavedRule): boolean =>
+    other === edited ||
+    (!!edited && !!other?.ownEnd && other.chainId === edited.chainId && other.startsOn < edited.startsOn);
   const overlapping = readBands(terms.rules).find(
     (other) =>
-      other.rules[0] !== stack?.rules[0] &&
-      other.terms.kind === kind &&
-      isInForce(other.terms, startsOn, endsOn),
+      !givesWay(other.rules[0]) && other.terms.kind === kind && isInForce(other.terms, startsOn, endsOn),
   );
 
   return (

@@ -31,6 +31,7 @@ export interface PayTables {
     /** Where it would have ended but for the instructor's last day: a day, or `open`. */
     plannedEnd: string | null;
     chainId: string | null;
+    ownEnd: string | null;
     createdAt: Instant;
   };
   adjustments: {

@@ -1,5 +1,6 @@
 import { applyEdit, namedIds } from '@facility/domain/payRules/edits';
-import type { EditableRule, RuleEdit } from '@facility/domain/payRules/edits';
+import type { RuleEdit } from '@facility/domain/payRules/edits';
+import type { EditableRule } from '@facility/domain/payRules/spans';
 import { differenceOf, editSentence, forerunnerSentences } from '@facility/domain/payRules/history';
 import type { RuleDifference } from '@facility/domain/payRules/history';
 import { conflict, found } from '@facility/domain/refusal';

@@ -1,9 +1,9 @@
 import { formatDate } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
-import type { EditableRule } from '@facility/domain/payRules/edits';
+import type { EditableRule } from '@facility/domain/payRules/spans';
 import { differenceOf, effectSentences } from '@facility/domain/payRules/history';
-import { applyLastDay, applyReturn, isCutShortBy } from '@facility/domain/payRules/lastDay';
+import { applyLastDay, applyReturn } from '@facility/domain/payRules/lastDay';
 import { dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
 import { listClassTypeRows } from '../catalog/repository';
@@ -49,9 +49,6 @@ export async function followLastDay(
     ...effectSentences(wording, {
       'Put on hold:': putOnHold,
       'Brought back:': [...broughtBack, ...added],
-      'Still ended, as the next day is now locked:': after.filter(
-        (rule) => isCutShortBy(rule, instructor.lastDay) && !isCutShortBy(rule, lastDay),
-      ),
       'Deleted, as the first day is now locked:': backOn ? [] : removed,
     }),
   ];

@@ -23,6 +23,7 @@ export const payTermsView = z.object({
       id: z.string(),
       plannedEnd: z.string().optional(),
       chainId: z.string().optional(),
+      ownEnd: z.string().optional(),
     }),
   ),
   /** Rules that start after the last day, and come back if it is moved past them or cleared. */

@@ -1,6 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
 import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
-import type { EditableRule } from '@facility/domain/payRules/edits';
+import type { EditableRule } from '@facility/domain/payRules/spans';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import type { Withholding } from '@facility/domain/settlement/withholding';
 import { sql } from 'kysely';
@@ -10,7 +10,7 @@ import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import { fromJson, toFlag, toJson } from '../../database/tables/columns';
 
-export type StoredRule = PayRule & Pick<EditableRule, 'plannedEnd' | 'chainId'>;
+export type StoredRule = PayRule & Pick<EditableRule, 'plannedEnd' | 'chainId' | 'ownEnd'>;
 
 const toPayRule = (row: Row<'payRules'>): StoredRule => ({
   id: row.id,
@@ -20,6 +20,7 @@ const toPayRule = (row: Row<'payRules'>): StoredRule => ({
   endsOn: row.endsOn ?? undefined,
   plannedEnd: row.plannedEnd ?? undefined,
   chainId: row.chainId ?? undefined,
+  ownEnd: row.ownEnd ?? undefined,
   amount: row.amount ?? undefined,
   pct: row.basisPoints === null ? undefined : fromBasisPoints(row.basisPoints),
   threshold: row.threshold ?? undefined,
@@ -75,9 +76,10 @@ export async function insertPayRules(
 }
 
 export async function updateRuleEnd(db: Db, ruleId: string, rule: EditableRule): Promise<void> {
+  const { endsOn = null, plannedEnd = null, chainId = null, ownEnd = null } = rule;
   await db
     .updateTable('payRules')
-    .set({ endsOn: rule.endsOn ?? null, plannedEnd: rule.plannedEnd ?? null, chainId: rule.chainId ?? null })
+    .set({ endsOn, plannedEnd, chainId, ownEnd })
     .where('id', '=', ruleId)
     .execute();
 }

@@ -12,6 +12,8 @@ export const inStatementOrder = (rules: readonly PayRule[]): PayRule[] =>
 
 export async function listRules(db: Db, facilityId: string, instructorId?: string): Promise<PayRule[]> {
   const stored = await listPayRules(db, facilityId, instructorId);
-  // These two are the editor's concern, and no part of a statement.
-  return inStatementOrder(stored.map((rule) => ({ ...rule, plannedEnd: undefined, chainId: undefined })));
+  // These are the editor's concern, and no part of a statement.
+  return inStatementOrder(
+    stored.map((rule) => ({ ...rule, plannedEnd: undefined, chainId: undefined, ownEnd: undefined })),
+  );
 }

@@ -1,6 +1,6 @@
 import { firstDayOf } from '@facility/domain/calendar';
 import type { Day, Month, WeeklyBlock } from '@facility/domain/calendar';
-import { startFor } from '@facility/domain/payRules/edits';
+import { startFor } from '@facility/domain/payRules/spans';
 import { defaultStart } from '@facility/domain/payRules/templates';
 import { conflict } from '@facility/domain/refusal';
 import type { PayRuleTerms } from '@facility/domain/settlement/payRule';

@@ -1,5 +1,5 @@
 import { addMonths, firstDayOf, monthOf } from '@facility/domain/calendar';
-import { startFor } from '@facility/domain/payRules/edits';
+import { startFor } from '@facility/domain/payRules/spans';
 import { judgesWholeMonth } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { measuresOf, rateField } from '@facility/domain/payRules/bands';
-import { endFor, startFor } from '@facility/domain/payRules/edits';
+import { endFor, startFor } from '@facility/domain/payRules/spans';
 import type { PayRuleKind } from '@facility/domain/settlement/payRule';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -19,6 +19,7 @@ export const pay: Statement[] = [
     "plannedEnd" text,
     "createdAt" bigint not null,
     "chainId" text,
+    "ownEnd" text,
     check ("startsOn" <= "endsOn")
   )`,
   `create index pay_rules_by_facility on "payRules" ("facilityId", "instructorId")`,

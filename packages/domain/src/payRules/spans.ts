@@ -1,0 +1,82 @@
+// The days that a rule covers, and what cuts them short.
+import { addDays, firstDayOf, formatDate, lastDayOf, monthOf } from '../calendar';
+import type { Day } from '../calendar';
+import { assertMonthOpen } from '../openMonth';
+import type { LockState } from '../openMonth';
+import { invalid } from '../refusal';
+import { judgesWholeMonth } from '../settlement/payRule';
+import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
+import { termsOf } from './bands';
+
+/** A rule with no id is new. */
+export interface EditableRule extends PayRuleTerms {
+  id?: string;
+  /** Where it would have ended but for the instructor's last day, so that moving that day restores it. */
+  plannedEnd?: Day | 'open';
+  /** Shared by a rule and those that took over from it, so that moving or deleting a raise leaves no gap. */
+  chainId?: string;
+  /** Where it would have ended had no other rule taken over. */
+  ownEnd?: Day | 'open';
+}
+
+/** The first day on or before `day` on which a rule of this kind can start. */
+export const startFor = (kind: PayRuleKind, day: Day): Day =>
+  judgesWholeMonth(kind) ? firstDayOf(monthOf(day)) : day;
+
+/** The first day on or after `day` on which a rule of this kind can end. */
+export const endFor = (kind: PayRuleKind, day: Day): Day =>
+  judgesWholeMonth(kind) ? lastDayOf(monthOf(day)) : day;
+
+export const firstStart = (rules: readonly PayRuleTerms[]): Day =>
+  rules.map((rule) => rule.startsOn).reduce((a, b) => (a < b ? a : b));
+
+export const runsPast = (rule: PayRuleTerms, day: Day): boolean =>
+  rule.endsOn === undefined || rule.endsOn > day;
+
+/** The first day that one of two ends covers and the other does not. */
+export function firstDayBetweenEnds(a: Day | undefined, b: Day | undefined): Day | undefined {
+  const [earlier] = [a, b].filter((end) => end !== undefined).sort();
+  return a === b || !earlier ? undefined : addDays(earlier, 1);
+}
+
+/** The rule up to `day`, which is nothing if it starts later. */
+export function endedBy(rule: EditableRule, day: Day): EditableRule[] {
+  if (rule.startsOn > day) return [];
+  return [runsPast(rule, day) ? { ...rule, endsOn: day, plannedEnd: undefined } : rule];
+}
+
+export function withinLastDay(rule: EditableRule, lastDay: Day | null): EditableRule {
+  const end = lastDay && endFor(rule.kind, lastDay);
+  return end && runsPast(rule, end) ? { ...rule, endsOn: end, plannedEnd: rule.endsOn ?? 'open' } : rule;
+}
+
+export const asPlanned = ({ plannedEnd, ...rule }: EditableRule): EditableRule =>
+  plannedEnd ? { ...rule, endsOn: plannedEnd === 'open' ? undefined : plannedEnd } : rule;
+
+export function assertEndCanMove(
+  before: PayRuleTerms,
+  after: PayRuleTerms,
+  lock: LockState,
+  field: string,
+): void {
+  const day = firstDayBetweenEnds(before.endsOn, after.endsOn);
+  if (day) assertMonthOpen(lock, day, field);
+}
+
+export function makeWay(rule: EditableRule, from: Day): EditableRule[] {
+  if (from !== startFor(rule.kind, from)) {
+    const message = 'The rule that this replaces judges a whole month, so it changes on a 1st.';
+    throw invalid('wholeMonthRule', message, 'rules.0.startsOn');
+  }
+  if (from < rule.startsOn) {
+    const message = `The rule that this replaces only starts on ${formatDate(rule.startsOn)}. Choose that day or a later one.`;
+    throw invalid('changeBeforeStart', message, 'rules.0.startsOn');
+  }
+  return endedBy(rule, addDays(from, -1));
+}
+
+/** A new rule for what is left of this one from `startsOn`, if anything is. */
+export const restarted = (rule: EditableRule, startsOn: Day): EditableRule[] =>
+  runsPast(rule, addDays(startsOn, -1))
+    ? [{ ...termsOf(rule), startsOn, chainId: rule.chainId, ownEnd: rule.ownEnd }]
+    : [];
