@@ -38,13 +38,9 @@ export function takeBackDays(rule: EditableRule, { rules, undone, from, lastDay 
   const next = later.find((other) => !undone.includes(other));
   if (!successor || next?.startsOn === successor.startsOn) return [rule];
 
-  // A successor's planned end stands for the rules on hold, which an edit is not given.
-  const stops = [
-    next?.startsOn,
-    successor.plannedEnd !== 'open' && successor.plannedEnd && addDays(successor.plannedEnd, 1),
-  ];
-  const [end] = [ownEnd, ...stops.flatMap((stop) => (stop ? addDays(startFor(kind, stop), -1) : []))].sort();
-  const whole = asPlanned({ ...rule, plannedEnd: end });
+  const room = next && addDays(startFor(kind, next.startsOn), -1);
+  const planned = asPlanned({ ...rule, plannedEnd: ownEnd });
+  const whole = room && runsPast(planned, room) ? { ...planned, endsOn: room } : planned;
   const fitted = (part: EditableRule): EditableRule[] =>
     (from ? makeWay(part, from) : [part]).map((each) => withinLastDay(each, lastDay));
 

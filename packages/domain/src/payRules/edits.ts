@@ -25,6 +25,8 @@ export type RuleEdit =
 
 export interface EditLimits extends LockState {
   lastDay: Day | null;
+  /** The rules that start after the last day. No edit names them, but none may run into them. */
+  onHold?: readonly EditableRule[];
 }
 
 function admit(rules: readonly PayRuleTerms[], limits: EditLimits): EditableRule[] {
@@ -72,10 +74,11 @@ export function applyEdit(
   const linked = edit.type === 'change' ? linkChange(named, firstStart(edit.rules)) : named;
   const added = admitted.map((rule) => linkTo(linked[0], rule));
   const undone = edit.type === 'correct' || edit.type === 'remove' ? named : [];
+  const undoing = { rules: [...rules, ...(limits.onHold ?? [])], undone, from, lastDay: limits.lastDay };
   const kept = rules.flatMap((rule) =>
     named.includes(rule)
       ? remainderOf(linked.find(({ id }) => id === rule.id) ?? rule, edit, limits)
-      : takeBackDays(rule, { rules, undone, from, lastDay: limits.lastDay }),
+      : takeBackDays(rule, undoing),
   );
   if (added.length > 0 && kept.length + added.length > MAX_RULES) {
     throw conflict('tooManyRules', 'An instructor can have at most 1,000 pay rules, past ones included.');

@@ -4,7 +4,6 @@ import type { Day } from '../calendar';
 import { assertMonthOpen, isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
 import { conflict, invalid } from '../refusal';
-import { termsOf } from './bands';
 import { asPlanned, assertEndCanMove, endFor, restarted, runsPast, startFor, withinLastDay } from './spans';
 import type { EditableRule } from './spans';
 
@@ -30,8 +29,13 @@ export function applyLastDay(
   });
 }
 
-const undated = (rule: EditableRule): string =>
-  JSON.stringify({ ...termsOf(rule), startsOn: '', endsOn: '' });
+/** Whether a return from this same last day, entered before, is what started the rule. */
+function cameWithReturn(rule: EditableRule, rules: readonly EditableRule[], lastDay: Day): boolean {
+  const [forerunner] = rules
+    .filter((other) => other.chainId && other.chainId === rule.chainId && other.startsOn < rule.startsOn)
+    .sort((a, b) => b.startsOn.localeCompare(a.startsOn));
+  return forerunner?.endsOn === endFor(rule.kind, lastDay) && !forerunner.plannedEnd && !forerunner.ownEnd;
+}
 
 /** The rules that a last day cut short or put on hold go on as planned from `backOn`. The days away stay unpaid. */
 export function applyReturn(
@@ -43,20 +47,17 @@ export function applyReturn(
     throw invalid('datesReversed', `Choose a day after their last one, ${formatDate(lastDay)}.`, 'backOn');
   }
   assertMonthOpen(lock, backOn, 'backOn');
-  const stoppedEarlier = rules.filter(
-    (rule) => !rule.plannedEnd && rule.endsOn === endFor(rule.kind, lastDay),
-  );
   return rules.flatMap((rule) => {
     const dayAfter = addDays(endFor(rule.kind, lastDay), 1);
     const startsOn = startFor(rule.kind, backOn < dayAfter ? dayAfter : backOn);
     if (rule.startsOn > lastDay) {
-      // One that an earlier return restarted follows the corrected day, in either direction.
-      const moves =
-        startsOn > rule.startsOn || stoppedEarlier.some((other) => undated(other) === undated(rule));
+      const moves = startsOn > rule.startsOn || cameWithReturn(rule, rules, lastDay);
       return moves ? restarted(asPlanned(rule), startsOn) : [asPlanned(rule)];
     }
     if (!rule.plannedEnd || startsOn === dayAfter) return [asPlanned(rule)];
-    const again = restarted(asPlanned(rule), startsOn);
-    return [{ ...rule, plannedEnd: undefined, ownEnd: again.length > 0 ? undefined : rule.ownEnd }, ...again];
+    const chainId = rule.chainId ?? rule.id;
+    const again = restarted({ ...asPlanned(rule), chainId }, startsOn);
+    const ownEnd = again.length > 0 ? undefined : rule.ownEnd;
+    return [{ ...rule, plannedEnd: undefined, chainId, ownEnd }, ...again];
   });
 }

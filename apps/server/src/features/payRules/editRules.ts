@@ -14,7 +14,7 @@ import { recordPayChange } from './history';
 import type { PayWrite } from './history';
 import { readPayTerms, versionOf } from './payTerms';
 import type { PayTermsView } from './payTerms';
-import { deletePayRule, insertPayRules, listPayRules, updateRuleEnd } from './repository';
+import { deletePayRule, insertPayRules, listPayRules, listRulesOnHold, updateRuleEnd } from './repository';
 import type { StoredRule } from './repository';
 
 /** The lock is exclusive because each of these reads a list, and then writes what follows from it. */
@@ -55,7 +55,8 @@ export async function saveEdit(
   if (version !== undefined && version !== versionOf(before)) {
     throw conflict('rulesChanged', 'These pay rules have just been changed. Check them, then save again.');
   }
-  const after = applyEdit(before, edit, { ...facility, lastDay: instructor.lastDay });
+  const onHold = await listRulesOnHold(tx, instructor);
+  const after = applyEdit(before, edit, { ...facility, lastDay: instructor.lastDay, onHold });
   const classTypes = await listClassTypeRows(tx, facility.id);
   for (const [index, rule] of ('rules' in edit ? edit.rules : []).entries()) {
     for (const wanted of rule.classTypeIds ?? []) {

@@ -161,6 +161,16 @@ describe('a raise that starts after the last day', () => {
     expect(await owner.get(path)).toEqual(planned);
   });
 
+  it('keeps its days when an earlier raise is deleted meanwhile', async () => {
+    const { owner, path, edit, raise, planned, leave } = await givenLeaver();
+    await leave('2026-09-15');
+    const brief = { ...raise, startsOn: '2026-09-05', endsOn: '2026-09-15' };
+    const { rules } = (await edit({ type: 'change', ruleIds: [planned.rules[1].id], rules: [brief] })).body;
+    await edit({ type: 'remove', ruleIds: [rules.at(-1).id] });
+    await leave(null);
+    expect(await owner.get(path)).toEqual(planned);
+  });
+
   it('never comes back into a month that was locked meanwhile', async () => {
     const { studio, facility, owner, path, edit, leave, lastChange } = await givenLeaver();
     studio.clock.set('2026-10-02T00:00:00Z');
