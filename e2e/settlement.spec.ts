@@ -143,6 +143,7 @@ test('an operator closes a month on a laptop', async ({ app, page, studio }) => 
     await press(/^Member whose sale it corrects/);
     await page.getByRole('radio', { name: /Minji Kim/ }).click();
     await press(/^Sale:/);
+    await saveScreenshots(page, 'adjustment-sale');
     await page.getByRole('radio', { name: /10 sessions/ }).click();
     await saveScreenshots(page, 'adjustment');
     await expectAccessible(page);

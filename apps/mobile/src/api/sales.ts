@@ -1,12 +1,13 @@
 import { useFacility } from '../session';
 import { api } from './client';
 import { useApiMutation, useApiQuery, type Query, type Write } from './hooks';
-import type { Body, Reply } from './types';
+import type { Body, ItemOf, Reply } from './types';
 
 const SALES = '/facilities/{facilityId}/sales';
 const SALE = `${SALES}/{paymentId}` as const;
 const VOID = `${SALE}/void` as const;
 const CREDIT = `${SALE}/credit` as const;
+const MEMBER_SALES = '/facilities/{facilityId}/members/{memberId}/sales';
 
 export type Sale = Reply<typeof SALE>;
 export type NewSale = Body<typeof SALES>;
@@ -21,6 +22,13 @@ function useSaleParams(paymentId: string): { path: { facilityId: string; payment
 export function useSale(paymentId: string): Query<Sale> {
   const params = useSaleParams(paymentId);
   return useApiQuery(['sale', params], () => api.GET(SALE, { params }));
+}
+
+export function useMemberSales(memberId: string): Query<ItemOf<typeof MEMBER_SALES>[]> {
+  const path = { facilityId: useFacility().facilityId, memberId };
+  return useApiQuery(['memberSales', path], () => api.GET(MEMBER_SALES, { params: { path } }), {
+    select: ({ items }) => items,
+  });
 }
 
 export function useSellPass(): Write<NewSale, Sale> {

@@ -26,7 +26,14 @@ it('sells only the difference, with no fee, and values visits at the new pass’
   );
   const { body } = await change(membershipId, twenty, { expectedDifference: 180_000 });
   expect(body).toMatchObject({ movedValue: 180_000, membership: { value: 360_000, remainingSessions: 20 } });
-  expect(body.membership.sale).toEqual({ passName: '20 sessions', amount: 180_000, paidOn: '2026-09-15' });
+  const sales = await facility.owner.get(`${facility.path}/members/${body.membership.memberId}/sales`);
+  expect(sales.items.map(({ amount }) => amount)).toEqual([180_000, 200_000]);
+  expect(sales.items[0]).toEqual({
+    id: body.membership.purchaseId,
+    passName: '20 sessions',
+    amount: 180_000,
+    paidOn: '2026-09-15',
+  });
   await visit(body.membership.id, '2026-09-15', { time: '07:00', status: 'attended' });
   expect(await figures()).toEqual({ income: 380_000, netSales: 380_000, pay: 20_000 + 18_000 });
   expect((await change(membershipId, twenty)).body.code).toBe('passEnded');

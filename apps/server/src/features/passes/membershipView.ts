@@ -47,12 +47,7 @@ export type MembershipView = z.infer<typeof membershipView>;
 
 /** The desk also sees the sale behind it, which after a transfer is someone else's. */
 export const deskMembershipView = membershipView
-  .extend({
-    purchaseId: z.string().nullable(),
-    /** Null for a voided one too. After a change of pass, its amount is not the pass's value. */
-    sale: z.object({ passName: z.string(), amount: z.int(), paidOn: day }).nullable(),
-    memberName: z.string(),
-  })
+  .extend({ purchaseId: z.string().nullable(), memberName: z.string() })
   .meta({ id: 'DeskMembership' });
 
 export type DeskMembershipView = z.infer<typeof deskMembershipView>;
@@ -75,17 +70,13 @@ export async function readMemberships(
   const classTypes = await listClassLabels(db, [...new Set(passes.map((pass) => pass.facilityId))]);
 
   return passes
-    .map(({ soldAs, soldFor, soldAt, ...pass }): DeskMembershipView => {
+    .map((pass): DeskMembershipView => {
       const today = dayAt(now, pass.timeZone);
       const freezes = allFreezes.filter((freeze) => freeze.membershipId === pass.id);
       const allowed = fromJson(pass.allowedClassTypeIds);
       return {
         ...pass,
         today,
-        sale:
-          soldAs === null || soldFor === null || soldAt === null
-            ? null
-            : { passName: soldAs, amount: soldFor, paidOn: dayAt(soldAt, pass.timeZone) },
         status: membershipStatus(pass, freezes, today),
         remainingDays: pass.state === 'active' ? usableDaysFrom(today, pass, freezes) : 0,
         freezes,

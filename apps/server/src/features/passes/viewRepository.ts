@@ -1,4 +1,3 @@
-import type { Instant } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import type { Pass } from './repository';
@@ -14,9 +13,6 @@ export interface ShownPass extends Pass, Pick<Row<'facilities'>, 'currency' | 't
   facilityName: string;
   memberName: string;
   pendingRefundId: string | null;
-  soldAs: string | null;
-  soldFor: number | null;
-  soldAt: Instant | null;
 }
 
 /** The one that ends last comes first. */
@@ -28,11 +24,7 @@ export function listShownPasses(
     .selectFrom('memberships')
     .innerJoin('members', 'members.id', 'memberships.memberId')
     .innerJoin('facilities', 'facilities.id', 'memberships.facilityId')
-    .leftJoin('payments as sale', (on) =>
-      on.onRef('sale.id', '=', 'memberships.purchaseId').on('sale.status', '=', 'paid'),
-    )
     .selectAll('memberships')
-    .select(['sale.passName as soldAs', 'sale.amount as soldFor', 'sale.paidAt as soldAt'])
     .select([
       'facilities.name as facilityName',
       'facilities.currency',

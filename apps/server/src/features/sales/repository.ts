@@ -45,6 +45,20 @@ export const listDeskSaleTimes = (
     .$narrowType<{ paidAt: Instant }>()
     .execute();
 
+/** Those behind the member's passes, latest first. After a transfer, that is someone else's purchase. */
+export const listSalesBehindPasses = (
+  db: Db,
+  memberId: string,
+): Promise<Pick<Sale, 'id' | 'passName' | 'amount' | 'paidAt'>[]> =>
+  db
+    .selectFrom('payments')
+    .select(['id', 'passName', 'amount', 'paidAt'])
+    .where('id', 'in', db.selectFrom('memberships').select('purchaseId').where('memberId', '=', memberId))
+    .where('status', '=', 'paid')
+    .orderBy('id', 'desc')
+    .$narrowType<{ paidAt: Instant }>()
+    .execute();
+
 /** Paid and pending, earliest first. */
 export const listRefundsOf = (db: Db, saleId: string): Promise<Payment[]> =>
   db

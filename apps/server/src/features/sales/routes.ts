@@ -3,8 +3,8 @@ import { id } from '../../http/fields';
 import { route } from '../../http/route';
 import { correctSale } from './correctSale';
 import { creditSale } from './creditSale';
-import { readSale } from './saleView';
-import { newSale, reason, saleCorrection, saleView } from './schemas';
+import { readMemberSales, readSale } from './saleView';
+import { listedSale, newSale, reason, saleCorrection, saleView } from './schemas';
 import { sellPass } from './sellPass';
 import { voidSale } from './voidSale';
 
@@ -26,6 +26,16 @@ export const saleRoutes = [
     summary: 'A sale with its refunds and changes, by its own id or a refund’s',
     response: saleView,
     handle: ({ context, actor, params }) => readSale(context.database.db, actor.facility, params.paymentId),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/members/:memberId/sales',
+    access: 'operator',
+    summary: 'The sales behind a member’s passes',
+    response: z.object({ items: z.array(listedSale) }),
+    handle: async ({ context, actor, params }) => ({
+      items: await readMemberSales(context.database.db, actor.facility, params.memberId),
+    }),
   }),
   route({
     method: 'PATCH',

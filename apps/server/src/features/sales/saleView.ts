@@ -4,8 +4,8 @@ import type { Db } from '../../database/database';
 import type { Facility } from '../facilities/facility';
 import { getMember } from '../members/repository';
 import { getInstructor } from '../staff/repository';
-import { getSale, listRefundsOf, listSaleChanges } from './repository';
-import type { SaleView } from './schemas';
+import { getSale, listRefundsOf, listSaleChanges, listSalesBehindPasses } from './repository';
+import type { ListedSale, SaleView } from './schemas';
 
 export async function readSale(db: Db, facility: Facility, paymentId: string): Promise<SaleView> {
   const { timeZone, currency } = facility;
@@ -30,4 +30,10 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
       time: clockTimeAt(change.at, timeZone),
     })),
   };
+}
+
+export async function readMemberSales(db: Db, facility: Facility, memberId: string): Promise<ListedSale[]> {
+  await getMember(db, facility.id, memberId);
+  const sales = await listSalesBehindPasses(db, memberId);
+  return sales.map((sale) => ({ ...sale, paidOn: dayAt(sale.paidAt, facility.timeZone) }));
 }

@@ -65,3 +65,6 @@ export const saleView = z
 export type NewSale = z.infer<typeof newSale>;
 export type SaleCorrection = z.infer<typeof saleCorrection>;
 export type SaleView = z.infer<typeof saleView>;
+
+export const listedSale = z.object({ id: z.string(), passName: z.string(), amount: z.int(), paidOn: day });
+export type ListedSale = z.infer<typeof listedSale>;

@@ -3,7 +3,8 @@ import { formatMoney } from '@facility/domain/money';
 import { MAX_ADJUSTMENT_REASON_LENGTH } from '@facility/domain/textLimits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMember, type MemberName } from '../../../api/members';
+import type { MemberName } from '../../../api/members';
+import { useMemberSales } from '../../../api/sales';
 import { useAddAdjustment } from '../../../api/statements';
 import { Button, Loaded, toast } from '../../../components';
 import {
@@ -36,13 +37,8 @@ const MONTHS_OFFERED = 36;
 
 function SaleChoice({ form, memberId }: { form: Form<Values>; memberId: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useMember(memberId);
+  const query = useMemberSales(memberId);
   const { currency } = useFacility();
-  const sales = new Map(
-    query.data?.memberships.flatMap(({ purchaseId, sale }) =>
-      purchaseId && sale ? [[purchaseId, sale]] : [],
-    ),
-  );
   return (
     <>
       <Loaded query={query}>{() => null}</Loaded>
@@ -50,9 +46,9 @@ function SaleChoice({ form, memberId }: { form: Form<Values>; memberId: string }
         form={form}
         name="saleId"
         label={t('settlement.adjustment.sale')}
-        hint={query.data && sales.size === 0 ? t('settlement.adjustment.noSales') : undefined}
-        options={[...sales].map(([value, { passName, paidOn, amount }]) => ({
-          value,
+        hint={query.data?.length === 0 ? t('settlement.adjustment.noSales') : undefined}
+        options={(query.data ?? []).map(({ id, passName, paidOn, amount }) => ({
+          value: id,
           label: passName,
           detail: joinFacts([formatDay(paidOn), formatMoney(amount, currency)]),
         }))}
