@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { sealBackup } from '../database/backupFile';
 import { installSample } from '../sample/install';
 import { POSTGRES_URL } from '../testing/database';
 import { folderForTest, storageForTest, studioForTest } from '../testing/forTest';
@@ -19,6 +20,8 @@ async function withSample(variables) {
 }
 
 const serve = (environment) => studioForTest({ address: databaseAddressOf(environment) });
+
+const seal = (file) => withDatabase({ engine: 'sqlite', file }, {}, (database) => sealBackup(database, file));
 
 test('a backup taken while the server runs restores to the same statements and exports', async () => {
   const original = await withSample(await storageForTest());
@@ -62,6 +65,8 @@ test('a missing, foreign or empty file is refused, and the target can still be r
   await expect(restore(environment, file)).rejects.toThrow('file is not a database');
   writeFileSync(file, '');
   await expect(restore(environment, file)).rejects.toThrow('was not made by `backup`');
+  await seal(file);
+  await expect(restore(environment, file)).rejects.toThrow('not a Facility Booking database');
   expect((await (await serve(environment)).nobody.get('/health')).status).toBe('ok');
 });
 
@@ -78,6 +83,14 @@ test('a damaged backup is refused whole', async () => {
     writeFileSync(file, damaged);
     await expect(restore(target, file)).rejects.toThrow('is damaged');
   }
+  // Sealed again, it fails part of the way through the copy.
+  const PAGE = 4096;
+  const page = Math.floor(bytes.indexOf('Test Studio') / PAGE) * PAGE;
+  writeFileSync(file, bytes.fill(0, page, page + PAGE));
+  await seal(file);
+  await expect(restore(target, file)).rejects.toThrow(
+    'Nothing was copied: database disk image is malformed.',
+  );
   expect(await (await serve(target)).db.selectFrom('users').select('id').execute()).toEqual([]);
 });
 

@@ -10,8 +10,10 @@ const ERROR_SHAPE = { code: expect.any(String), message: expect.stringMatching(/
 test('local mode refuses a request that was forwarded or names another host', async () => {
   const { app } = await studioForTest();
   const statusWith = async (headers) => (await app.inject({ url: '/health', headers })).statusCode;
-  for (const host of ['localhost:3000', '127.0.0.1', '[::1]:3000'])
+  for (const host of ['localhost:3000', '127.0.0.1', '[::1]:3000']) {
+    expect(await statusWith({ host })).toBe(200);
     expect(await statusWith({ host, origin: `http://${host}` })).toBe(200);
+  }
   for (const headers of [
     { host: 'studio.example' },
     { host: '192.0.2.1' },
