@@ -85,7 +85,9 @@ test('acceptance 2: a new operator’s first session shows by day, week and mont
     await press(/Front-desk check-in/);
     await press('Start kiosk');
     await enterDigits(page, '4321');
-    await expect(page.getByRole('status')).toContainText('Welcome, J***o H*n');
+    await expect(page.getByRole('status').filter({ hasText: 'Checked in' })).toContainText(
+      'Welcome, J***o H*n',
+    );
   });
 
   await test.step('Settlement shows the instructor’s lines and total', async () => {
