@@ -125,13 +125,14 @@ export function EditPreview({ terms, edit, month, onMonth }: EditPreviewProps): 
   const settled = useSettled(typed);
   const trial = useMemo(() => {
     try {
-      return rulesToPreview(terms.rules, JSON.parse(settled) as RuleEdit, terms.lastDay, month);
+      const tried = JSON.parse(settled) as RuleEdit;
+      const preview = rulesToPreview(terms.rules, tried, terms.lastDay, month);
+      return { ...preview, notices: forerunnerSentences(tried, preview.difference, { ...terms, currency }) };
     } catch (error) {
       return messageOf(error);
     }
-  }, [terms, settled, month]);
-  const notices =
-    typeof trial === 'string' ? [] : forerunnerSentences(edit, trial.difference, { ...terms, currency });
+  }, [terms, settled, month, currency]);
+  const notices = typeof trial === 'string' ? [] : trial.notices;
   return (
     <>
       {notices.map((message) => (
