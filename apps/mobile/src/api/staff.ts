@@ -46,7 +46,7 @@ export function useDiscardInstructor(instructorId: string): Write {
   return useApiMutation(() => api.DELETE(INSTRUCTOR, { params: { path } }));
 }
 
-export function useSetLastDay(instructorId: string): Write<{ lastDay: string | null; backOn?: string }> {
+export function useSetLastDay(instructorId: string): Write<Body<`${typeof INSTRUCTOR}/last-day`, 'put'>> {
   const path = useInstructorPath(instructorId);
   return useApiMutation((body) => api.PUT(`${INSTRUCTOR}/last-day`, { params: { path }, body }));
 }

@@ -94,9 +94,9 @@ const unquoted = (value = ''): string => value.trim().replace(/^(["'])(.*)\1$/, 
 
 /** An empty variable counts as unset. A bad one is named, and its value never shown: it may hold a password. */
 export function readEnvironment(source: NodeJS.ProcessEnv): Environment {
-  const given = Object.entries(source).flatMap(([name, value]) =>
-    unquoted(value) ? [[name, unquoted(value)]] : [],
-  );
+  const given = Object.entries(source)
+    .map(([name, value]) => [name, unquoted(value)])
+    .filter(([, value]) => value);
   const result = variables.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const [issue] = result.error.issues;

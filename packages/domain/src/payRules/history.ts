@@ -41,7 +41,7 @@ export interface Wording {
 }
 
 /** Rules that share their days name them once. */
-export function quoteRules(rules: readonly PayRuleTerms[], wording: Wording, dated = false): string {
+function quoteRules(rules: readonly PayRuleTerms[], wording: Wording, dated = false): string {
   const periods = groupBy(readBands(rules), ({ terms }) => (dated ? ` ${rulePeriod(terms)}` : ''));
   const quote = (stack: BandedRule): string =>
     `“${bandedSentence(stack, wording.currency, classTypeNamesOf(stack.terms, wording.classTypes))}”`;

@@ -20,7 +20,8 @@ export interface Leaving {
 
 /**
  * Fits an instructor's rules to a new last day, before that is saved. Rules that start after it stay stored, on
- * hold, and come back when it moves past them. One whose first day was locked meanwhile cannot, and is deleted.
+ * hold, and come back when it moves past them. One whose first day was locked meanwhile is deleted, unless
+ * `backOn` gives it another.
  */
 export async function followLastDay(
   write: PayWrite,
@@ -30,15 +31,15 @@ export async function followLastDay(
   const { tx, facility, now } = write;
   const before = await listPayRules(tx, facility.id, instructor.id);
   const onHold = await listRulesOnHold(tx, instructor);
-  const lapsed = onHold.filter(({ startsOn }) => isLocked(facility, startsOn));
+  const lapsed = backOn ? [] : onHold.filter(({ startsOn }) => isLocked(facility, startsOn));
   const kept = [...before, ...onHold.filter((rule) => !lapsed.includes(rule))];
   const after =
     backOn && instructor.lastDay
-      ? applyReturn([...before, ...onHold], { lastDay: instructor.lastDay, backOn }, facility)
+      ? applyReturn(kept, { lastDay: instructor.lastDay, backOn }, facility)
       : applyLastDay(kept, lastDay, facility);
   const applies = (rule: EditableRule): boolean => after.some(({ id }) => id === rule.id);
   const held = lastDay ? kept.filter((rule) => !applies(rule)) : [];
-  const { added, removed } = await saveRules(write, instructor, [...before, ...onHold], [...after, ...held]);
+  const { added } = await saveRules(write, instructor, [...kept, ...lapsed], [...after, ...held]);
 
   const { removed: putOnHold, from } = differenceOf(before, after);
   const broughtBack = onHold.filter(applies);
@@ -49,7 +50,7 @@ export async function followLastDay(
     ...effectSentences(wording, {
       'Put on hold:': putOnHold,
       'Brought back:': [...broughtBack, ...added],
-      'Deleted, as the first day is now locked:': backOn ? [] : removed,
+      'Deleted, as the first day is now locked:': lapsed,
     }),
   ];
   const [first = dayAt(now, facility.timeZone)] = [from, ...broughtBack.map((rule) => rule.startsOn)].sort();

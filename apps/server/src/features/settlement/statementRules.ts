@@ -1,3 +1,4 @@
+import { termsOf } from '@facility/domain/payRules/bands';
 import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import type { Db } from '../../database/database';
@@ -12,8 +13,8 @@ export const inStatementOrder = (rules: readonly PayRule[]): PayRule[] =>
 
 export async function listRules(db: Db, facilityId: string, instructorId?: string): Promise<PayRule[]> {
   const stored = await listPayRules(db, facilityId, instructorId);
-  // These are the editor's concern, and no part of a statement.
+  // Where a rule would have ended is the editor's concern, and no part of a statement.
   return inStatementOrder(
-    stored.map((rule) => ({ ...rule, plannedEnd: undefined, chainId: undefined, ownEnd: undefined })),
+    stored.map((rule) => ({ id: rule.id, instructorId: rule.instructorId, ...termsOf(rule) })),
   );
 }
