@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { newId } from '../../database/ids';
 import { allPages, lock } from './testing/months';
 import { OCTOBER, september, SEPTEMBER } from './testing/september';
 
@@ -72,11 +73,11 @@ test('the review names what to fix, and does not block the lock', async () => {
 });
 
 test('a long locked list reads the same in pages of any size', async () => {
-  const { studio, facility, owner, pass, month } = await september();
+  const { studio, facility, owner, month } = await september();
   const sale = await studio.db.selectFrom('payments').selectAll().executeTakeFirstOrThrow();
   const copies = Array.from({ length: 450 }, (_, index) => ({
     ...sale,
-    id: `${pass.purchaseId.slice(0, -4)}f${String(index).padStart(3, '0')}`,
+    id: newId(),
     amount: index,
   }));
   await studio.db.insertInto('payments').values(copies).execute();
