@@ -4,7 +4,7 @@ import { connect } from './database';
 import type { Database, Db } from './database';
 import { applyMigrations, migrate, versionOf } from './migrate';
 import { MIGRATIONS } from './migrations';
-import type { Engine, Statement } from './migrations/statement';
+import type { Engine, Step } from './migrations/statement';
 import type { Tables } from './tables';
 
 export type Progress = (copiedRows: number, allRows: number) => void;
@@ -21,7 +21,7 @@ type TableName = keyof Tables;
 const BULKY_TABLES: TableName[] = ['photos'];
 
 /** In the order of their creation, which puts each after those that it points to. */
-export async function tablesOf(migrations: Statement[][]): Promise<TableName[]> {
+export async function tablesOf(migrations: Step[][]): Promise<TableName[]> {
   const scratch = await connect({ engine: 'sqlite', file: ':memory:' });
   await migrate(scratch, migrations);
   const { rows } = await sql<{ name: TableName }>`

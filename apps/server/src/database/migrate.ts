@@ -39,9 +39,10 @@ export async function applyMigrations(tx: Tx, engine: Engine, migrations = MIGRA
   }
   const found = await versionOf(tx, engine, migrations.length);
   if (found === 0) await sql`create table migrations (version integer primary key)`.execute(tx);
-  for (const [index, statements] of migrations.slice(found).entries()) {
-    for (const text of statements.flatMap((statement) => sqlFor(engine, statement))) {
-      await sql.raw(text).execute(tx);
+  for (const [index, steps] of migrations.slice(found).entries()) {
+    for (const step of steps) {
+      if (typeof step === 'function') await step(tx);
+      else for (const text of sqlFor(engine, step)) await sql.raw(text).execute(tx);
     }
     await sql`insert into migrations (version) values (${found + index + 1})`.execute(tx);
   }

@@ -35,8 +35,10 @@ const figuresOf = ({ overview, payments }) => ({
   payable: overview.instructors.map(({ payable }) => payable),
 });
 
-test('the current format has its stored database', () => {
-  expect(readdirSync(FIXTURES)).toContain(`format-${MIGRATIONS.length}.sqlite.gz`);
+test('every format before the current one has its stored database', () => {
+  for (let format = 1; format < MIGRATIONS.length; format += 1) {
+    expect(readdirSync(FIXTURES)).toContain(`format-${format}.sqlite.gz`);
+  }
 });
 
 test.each(STORED)(

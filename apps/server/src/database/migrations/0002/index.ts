@@ -1,0 +1,3 @@
+import type { Step } from '../statement';
+
+export const format2: Step[] = [];
