@@ -23,6 +23,8 @@ export function checkInWindow(startsAt: Instant, now: Instant): CheckInWindow {
   return now > checkInClosesAt(startsAt) ? 'closed' : 'open';
 }
 
+const lettersOf = (name: string): string[] => [...name.normalize('NFC').trim().replace(/\s+/g, ' ')];
+
 function maskWord(word: string): string {
   const letters = [...word];
   const last = letters.length > 2 ? letters.length - 1 : 0;
@@ -30,5 +32,44 @@ function maskWord(word: string): string {
 }
 
 /** Enough to know one's own name on a public screen: "김*수", "M**a P**k". */
-export const maskName = (name: string): string =>
-  name.normalize('NFC').trim().split(/\s+/).map(maskWord).join(' ');
+export const maskName = (name: string): string => lettersOf(name).join('').split(' ').map(maskWord).join(' ');
+
+interface Named {
+  name: string;
+  phone: string | null;
+}
+
+export interface PublicLabel {
+  maskedName: string;
+  phoneEnding: string | null;
+}
+
+const LONGER_ENDING = 6;
+
+const firstDifference = (own: string[], other: string[]): number =>
+  own.findIndex((letter, index) => letter !== other[index]);
+
+const digitsFromEnd = ({ phone }: Named): string[] => [...(phone ?? '')].reverse();
+
+/**
+ * As little as tells a person from the others who share their four digits. 김민수 and 김철수 are both "김*수", so each
+ * shows six digits. If those match too, as on a family's phone, the first letter that differs is shown in their place.
+ * Only namesakes show more than six.
+ */
+export function publicLabel(person: Named, others: Named[]): PublicLabel {
+  const masked = maskName(person.name);
+  const letters = lettersOf(person.name);
+  const shownLetters = new Set<number>();
+  let shownDigits = 0;
+  for (const other of others.filter(({ name }) => maskName(name) === masked)) {
+    const digitsNeeded = firstDifference(digitsFromEnd(person), digitsFromEnd(other)) + 1;
+    const letter = firstDifference(letters, lettersOf(other.name));
+    if (digitsNeeded > 0 && (digitsNeeded <= LONGER_ENDING || letter < 0)) {
+      shownDigits = Math.max(shownDigits, digitsNeeded, LONGER_ENDING);
+    } else shownLetters.add(letter);
+  }
+  return {
+    maskedName: [...masked].map((mask, index) => (shownLetters.has(index) ? letters[index] : mask)).join(''),
+    phoneEnding: shownDigits > 0 ? (person.phone?.slice(-shownDigits) ?? null) : null,
+  };
+}

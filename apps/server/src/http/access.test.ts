@@ -16,8 +16,9 @@ const EXCEPTIONS = {
     ),
     ...['', '/slots', '/slot-days', '/notices', '/reviews'].map((path) => `GET ${F}${path}`),
     ...['', '/reviews'].map((path) => `GET /instructors/{instructorId}${path}`),
+    `POST ${F}/kiosk/sign-in`,
   ],
-  kiosk: ['POST /checkin', 'DELETE /kiosk'],
+  kiosk: ['POST /checkin', 'GET /kiosk', 'DELETE /kiosk'],
   payee: [
     `GET ${F}/class-types`,
     `GET ${F}/instructors`,

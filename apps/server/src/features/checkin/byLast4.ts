@@ -1,22 +1,22 @@
 import { MINUTE } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
-import { checkInWindow, startsOpenForCheckIn } from '@facility/domain/checkIn';
-import { Refusal } from '@facility/domain/refusal';
+import { checkInWindow, publicLabel, startsOpenForCheckIn } from '@facility/domain/checkIn';
+import { conflict, Refusal } from '@facility/domain/refusal';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { KioskActor } from '../auth/access';
 import { assertAttemptsLeft, countAttempt } from '../auth/attempts';
-import { admit, arrivalOf, personOf } from './admit';
+import { admit, arrivalOf } from './admit';
 import type { Arrival } from './admit';
-import { listVisitsByLast4 } from './repository';
-import type { Visit } from './repository';
+import { listCurrentByLast4, listVisitsByLast4 } from './repository';
+import type { Sharer, Visit } from './repository';
 
 /** Generous for a queue's typing slips, and slow for someone who tries numbers. QR codes are not held up. */
 const WRONG_ENTRIES = { name: 'kioskEntries', allowed: 15, windowMs: 5 * MINUTE };
 
 export interface Candidate extends Arrival {
   bookingId: string;
-  /** Two more digits of the phone number, given only where nothing else tells two people apart. */
+  /** More digits of the phone number, given only where the masked name could be someone else's. */
   phoneEnding: string | null;
 }
 
@@ -33,24 +33,26 @@ function startsToConsider(now: Instant, zone: string): Span {
   };
 }
 
-/** For each person, the booking that they most likely came for. */
-function likeliestPerPerson(visits: Visit[], now: Instant): Visit[] {
+/** For each member, the booking that they most likely came for. */
+function likeliestPerMember(visits: Visit[], now: Instant): Visit[] {
   const rank = ({ startsAt, status }: Visit): number =>
     ({ open: status === 'attended' ? 1 : 0, early: 2, closed: 3 })[checkInWindow(startsAt, now)];
   // Of classes still to come the first matters, and of those that are over the last.
   const order = (visit: Visit): number => (rank(visit) === 3 ? -visit.startsAt : visit.startsAt);
   return visits
     .toSorted((a, b) => rank(a) - rank(b) || order(a) - order(b))
-    .filter((visit, index, all) => all.findIndex((other) => personOf(other) === personOf(visit)) === index);
+    .filter((visit, index, all) => all.findIndex((other) => other.memberId === visit.memberId) === index);
 }
 
-function toCandidates(visits: Visit[], zone: string): Candidate[] {
-  const label = (visit: Visit): string => JSON.stringify(arrivalOf(visit, zone));
-  return visits.map((visit) => {
-    const hasTwin = visits.some((other) => other !== visit && label(other) === label(visit));
-    const phoneEnding = hasTwin ? (visit.phone?.slice(-6) ?? null) : null;
-    return { ...arrivalOf(visit, zone), bookingId: visit.id, phoneEnding };
-  });
+function toCandidates(visits: Visit[], sharers: Sharer[], zone: string): Candidate[] {
+  const rows = new Map<string, Candidate>();
+  for (const visit of visits) {
+    const others = sharers.filter(({ memberId }) => memberId !== visit.memberId);
+    const row = { ...arrivalOf(visit, zone), ...publicLabel(visit, others) };
+    // Two records with one name, one phone and one class are the same to whoever reads them.
+    rows.set(JSON.stringify(row), { ...row, bookingId: visit.id });
+  }
+  return [...rows.values()];
 }
 
 /** `chosenId` is a candidate from an earlier answer. It counts only together with that person's digits. */
@@ -62,15 +64,30 @@ export async function checkInByLast4(
 ): Promise<CheckInResult> {
   await assertAttemptsLeft(context, WRONG_ENTRIES, signInId);
   const now = context.clock.now();
-  const span = startsToConsider(now, facility.timeZone);
-  const visits = await listVisitsByLast4(context.database.db, facility.id, last4, span);
-  const matches = chosenId ? visits.filter(({ id }) => id === chosenId) : likeliestPerPerson(visits, now);
+  const { db } = context.database;
+  const zone = facility.timeZone;
+  const visits = await listVisitsByLast4(db, facility.id, last4, startsToConsider(now, zone));
+  const matches = chosenId ? visits.filter(({ id }) => id === chosenId) : likeliestPerMember(visits, now);
   const [first] = matches;
   if (!first) {
     await countAttempt(context, WRONG_ENTRIES, signInId);
     const message = 'No booking today matches those digits. Check them, or ask at the desk.';
     throw new Refusal('notFound', 'noBookingToday', message, { field: 'last4' });
   }
-  if (matches.length > 1) return { outcome: 'choose', candidates: toCandidates(matches, facility.timeZone) };
-  return { outcome: 'checkedIn', ...(await admit(context, first, 'last4')) };
+
+  // Whoever typed may be a member with no class today, so one matching booking does not show that it is theirs.
+  const sharers = chosenId
+    ? []
+    : [...matches, ...(await listCurrentByLast4(db, facility.id, last4, dayAt(now, zone)))];
+  if (sharers.every(({ memberId }) => memberId === first.memberId)) {
+    return { outcome: 'checkedIn', ...(await admit(context, first, 'last4')) };
+  }
+  const expected = matches.filter(
+    ({ status, startsAt }) => status === 'reserved' && checkInWindow(startsAt, now) === 'open',
+  );
+  if (expected.length === 0) {
+    const message = 'Nobody with those digits is due to check in now. If you are, please ask at the desk.';
+    throw conflict('nobodyDue', message, 'last4');
+  }
+  return { outcome: 'choose', candidates: toCandidates(expected, sharers, zone) };
 }

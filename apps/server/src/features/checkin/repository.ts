@@ -1,4 +1,4 @@
-import type { Instant, Span } from '@facility/domain/calendar';
+import type { Day, Instant, Span } from '@facility/domain/calendar';
 import type { CheckInMethod } from '@facility/domain/vocabulary';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
@@ -31,6 +31,25 @@ export const listVisitsByLast4 = (db: Db, facilityId: string, last4: string, spa
     .where('bookings.status', '<>', 'cancelled')
     .orderBy('bookings.startsAt')
     .orderBy('bookings.id')
+    .execute();
+
+export type Sharer = Pick<Visit, 'memberId' | 'name' | 'phone'>;
+
+/** Everyone on the books with these digits, but for those whose passes have all ended. */
+export const listCurrentByLast4 = (
+  db: Db,
+  facilityId: string,
+  last4: string,
+  today: Day,
+): Promise<Sharer[]> =>
+  db
+    .selectFrom('members')
+    .select(['id as memberId', 'name', 'phone'])
+    .where('facilityId', '=', facilityId)
+    .where('phoneLast4', '=', last4)
+    .where('listed', '=', 1)
+    .where('deletedAt', 'is', null)
+    .where((eb) => eb('passesEndOn', 'is', null).or('passesEndOn', '>=', today))
     .execute();
 
 export async function markAttended(

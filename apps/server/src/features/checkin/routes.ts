@@ -1,11 +1,14 @@
+import { parseContact } from '@facility/domain/contact';
 import { invalid } from '@facility/domain/refusal';
 import { z } from 'zod';
-import { clockTime, done, DONE, id } from '../../http/fields';
+import { clockTime, contactFields, done, DONE, id, line } from '../../http/fields';
 import { route } from '../../http/route';
+import { proveContact } from '../auth/codes';
 import { deleteSignIn } from '../auth/repository';
 import { checkInByCode, issueCode, memberCode } from './byCode';
 import { checkInByLast4 } from './byLast4';
 import { openKiosk } from './openKiosk';
+import { signInStaff, STAFF_ROLES } from './signInStaff';
 
 const arrival = z.object({ maskedName: z.string(), className: z.string(), startTime: clockTime });
 
@@ -18,6 +21,29 @@ export const checkInRoutes = [
     response: z.object({ token: z.string(), facilityId: id, facilityName: z.string() }),
     status: 201,
     handle: ({ context, actor }) => openKiosk(context, actor),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/kiosk/sign-in',
+    // The kiosk's own token may have stopped working, and staff must still be able to take the device back.
+    access: 'public',
+    summary: 'Exchange a code for tokens at a kiosk. Anyone but the facility’s current staff is refused',
+    body: z.object({ ...contactFields, code: line(20) }),
+    response: z.object({ token: z.string(), refreshToken: z.string(), role: z.enum(STAFF_ROLES) }),
+    handle: async ({ context, params, body }) => {
+      const contact = parseContact(body.contact, body.country);
+      await proveContact(context, contact, body.code);
+      return signInStaff(context, params.facilityId, contact);
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/kiosk',
+    access: 'kiosk',
+    summary: 'The facility that this kiosk serves, as it is named now',
+    response: z.object({ facilityId: id, facilityName: z.string() }),
+    handle: ({ actor: { facility } }) =>
+      Promise.resolve({ facilityId: facility.id, facilityName: facility.name }),
   }),
   route({
     method: 'DELETE',
@@ -34,7 +60,7 @@ export const checkInRoutes = [
     method: 'POST',
     path: '/checkin',
     access: 'kiosk',
-    summary: 'Check in by QR `code`, or by `last4` with the chosen `bookingId` if it matched several people',
+    summary: 'Check in by QR `code`, or by `last4` with the chosen `bookingId` if members share them',
     body: z
       .object({
         // As long as any QR code, so that a stray one is refused in plain words.
