@@ -5,7 +5,7 @@ import { folderForTest } from '../testing/forTest';
 import { readEnvironment } from './environment';
 import { servicesFor } from './services';
 
-const LIVE = { PUBLIC_URL: 'https://studio.example', SMTP_URL: 'smtp://127.0.0.1:2525' };
+const LIVE = { PUBLIC_URL: 'https://studio.example', SMTP_URL: 'smtp://127.0.0.1:2525', TRUST_PROXY: 'None' };
 const start = async (variables) => servicesFor(readEnvironment(variables));
 
 test.each([
@@ -24,6 +24,8 @@ test.each([
   [{ ...LIVE, SMTP_URL: 'smtp:mail.example' }, /^SMTP_URL must be an address/],
   [{ ...LIVE, SMTP_URL: 'smtps://ana:p#w@mail.example' }, /^SMTP_URL .* percent-encode/],
   [{ ...LIVE, SMTP_URL: 'smtps://ana:12/w@mail.example' }, /^SMTP_URL .* percent-encode/],
+  [{ ...LIVE, TRUST_PROXY: '' }, /^Live mode needs TRUST_PROXY/],
+  [{ ...LIVE, TRUST_PROXY: 'none, 127.0.0.1' }, /^TRUST_PROXY must list/],
   [{ ...LIVE, TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
   [{ ...LIVE, TRUST_PROXY: '10.0.0.0/99' }, /^TRUST_PROXY must list/],
   [{ ...LIVE, TRUST_PROXY: '0.0.0.0/0' }, /^TRUST_PROXY must list/],

@@ -77,10 +77,10 @@ const variables = z.object({
   LOCAL_PAYMENT: oneOf(LOCAL_OUTCOMES).default('paid'),
   TRUST_PROXY: z
     .string()
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .transform((list) => (/^none$/i.test(list) ? [] : list.split(/[\s,]+/).filter(Boolean)))
     .refine(
       (list) => list.every(isProxy),
-      'must list your proxies’ addresses, such as 127.0.0.1 or 10.0.0.0/8',
+      'must list your proxies’ addresses, such as 127.0.0.1 or 10.0.0.0/8, or be none',
     )
     .optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 100_000_000).default(3000),

@@ -25,7 +25,7 @@ Settings come from the environment (docs/configuration.md lists them all):
   PORT          3000 unless set
   DATA_DIR      the folder of the SQLite database, ./data unless set
   DATABASE_URL  use this PostgreSQL database instead
-  PUBLIC_URL    run in live mode, with SMTP_URL or SMS_GATEWAY_URL for sign-in codes`,
+  PUBLIC_URL    run in live mode, with TRUST_PROXY, and SMTP_URL or SMS_GATEWAY_URL for sign-in codes`,
   );
 
 program

@@ -5,7 +5,11 @@ import { storageForTest } from '../testing/forTest';
 import { databaseAddressOf, readEnvironment } from './environment';
 import { withDatabase } from './openDatabase';
 
-const LIVE = { PUBLIC_URL: 'https://studio.example', SMS_GATEWAY_URL: 'http://127.0.0.1:1/never-called' };
+const LIVE = {
+  PUBLIC_URL: 'https://studio.example',
+  SMS_GATEWAY_URL: 'http://127.0.0.1:1/never-called',
+  TRUST_PROXY: 'none',
+};
 
 async function serve(variables) {
   const server = await startServerProcess(['--empty'], variables);

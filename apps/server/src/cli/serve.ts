@@ -6,6 +6,7 @@ import { connect } from '../database/database';
 import type { DatabaseAddress } from '../database/database';
 import { versionOf } from '../database/migrate';
 import { readSampleAccounts } from '../features/system/sampleAccounts';
+import { watchClock } from '../features/system/watchClock';
 import { watchPaymentsInDoubt } from '../features/system/watchPayments';
 import { buildServer } from '../http/server';
 import { WEB_ROOT } from '../installation';
@@ -80,12 +81,14 @@ export async function serve(environment: Environment, { empty, lan }: ServeFlags
   });
   const localHost = lan ? '0.0.0.0' : '127.0.0.1';
   const addresses = await listen(app, live ? environment.HOST : localHost, environment.PORT);
+  const stopWatchingClock = watchClock(context, app.log);
   const stopWatching = watchPaymentsInDoubt(context, app.log);
 
   let stopping: Promise<void> | undefined;
   const stop = async (): Promise<void> => {
     await app.close();
     await stopWatching();
+    await stopWatchingClock();
     await database.close();
     // The operator's payment module may keep connections open.
     process.exit(0);

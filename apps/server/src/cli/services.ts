@@ -31,6 +31,12 @@ export async function servicesFor(
       'Live mode needs a way to send sign-in codes. Set SMTP_URL, SMS_GATEWAY_URL or both.',
     );
   }
+  if (!environment.TRUST_PROXY) {
+    // Behind a proxy that it does not know, every visitor would share one address and its limits.
+    throw new StartupError(
+      'Live mode needs TRUST_PROXY: the address of your proxy, such as 127.0.0.1, or none if visitors reach this server directly.',
+    );
+  }
   const { liveCodeSender } = await import('../services/liveCodeSender');
   const from = environment.MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`;
   return {

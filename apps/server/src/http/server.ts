@@ -14,6 +14,7 @@ import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
 import { mountRoute } from './mountRoute';
+import { RequestCounts } from './requestCounts';
 import { serialize } from './serialize';
 import { validate } from './validation';
 import { serveWebApp } from './webApp';
@@ -66,6 +67,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
       global: false,
       max: options.rateLimit,
       timeWindow: 60_000,
+      store: RequestCounts,
       errorResponseBuilder: (_request, { ttl }) => tooManyAttempts(ttl),
     });
     // Ahead of every route's own hook, so that requests with a bad token are counted too.

@@ -29,6 +29,6 @@ export interface AccountTables {
     facilityId: string | null;
     expiresAt: Instant;
   };
-  signInCodes: { contactHash: string; codeHash: string; expiresAt: Instant };
+  signInCodes: { contactHash: string; addressHash: string; codeHash: string; expiresAt: Instant };
   attempts: { key: string; count: number; resetsAt: Instant };
 }

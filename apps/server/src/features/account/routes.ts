@@ -43,9 +43,9 @@ export const accountRoutes = [
     summary: 'Add or replace the phone number or e-mail address, with a code from /auth/otp/request',
     body: z.object({ ...contactFields, code: line(20) }),
     response: profileSchema,
-    handle: async ({ context, actor, body }) => {
+    handle: async ({ context, actor, body, address }) => {
       const contact = parseContact(body.contact, body.country);
-      await proveContact(context, contact, body.code);
+      await proveContact(context, contact, body.code, address);
       await changeContact(context, actor.userId, contact);
       return readProfile(context, actor.userId);
     },

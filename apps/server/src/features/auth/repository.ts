@@ -60,62 +60,6 @@ export const findStanding = preparedRow((db, userId: string, facilityId: string)
     .where('facilities.id', '=', facilityId),
 );
 
-export async function saveCode(db: Db, code: NewRow<'signInCodes'>, now: Instant): Promise<void> {
-  await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
-  await db
-    .insertInto('signInCodes')
-    .values(code)
-    .onConflict((on) => on.column('contactHash').doUpdateSet(code))
-    .execute();
-}
-
-/** Whether the code was there to be used up. */
-export async function useUpCode(
-  db: Db,
-  contactHash: string,
-  codeHash: string,
-  now: Instant,
-): Promise<boolean> {
-  const { numDeletedRows } = await db
-    .deleteFrom('signInCodes')
-    .where('contactHash', '=', contactHash)
-    .where('codeHash', '=', codeHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0;
-}
-
-export const findAttempts = (db: Db, key: string, now: Instant): Promise<Row<'attempts'> | undefined> =>
-  db.selectFrom('attempts').selectAll().where('key', '=', key).where('resetsAt', '>', now).executeTakeFirst();
-
-export async function addAttempt(
-  db: Db,
-  key: string,
-  now: Instant,
-  resetsAt: Instant,
-): Promise<Row<'attempts'>> {
-  await db.deleteFrom('attempts').where('resetsAt', '<=', now).execute();
-  return db
-    .insertInto('attempts')
-    .values({ key, count: 1, resetsAt })
-    .onConflict((on) => on.column('key').doUpdateSet({ count: sql`attempts.count + 1` }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-export async function removeAttempt(db: Db, key: string): Promise<void> {
-  await db
-    .updateTable('attempts')
-    .set({ count: sql`attempts.count - 1` })
-    .where('key', '=', key)
-    .where('count', '>', 0)
-    .execute();
-}
-
-export async function deleteAttempts(db: Db, key: string): Promise<void> {
-  await db.deleteFrom('attempts').where('key', '=', key).execute();
-}
-
 /** The user who has verified this contact. A record that staff add for it is theirs from the start. */
 export async function findUserIdByContact(db: Db, contact: Contact): Promise<string | null> {
   const user = await db

@@ -30,9 +30,9 @@ export const authRoutes = [
     summary: 'Exchange a code for tokens. The role picks the screens and grants nothing',
     body: z.object({ ...contactFields, code: line(20), role: z.enum(ROLES) }),
     response: tokenPair,
-    handle: async ({ context, body }) => {
+    handle: async ({ context, body, address }) => {
       const contact = parseContact(body.contact, body.country);
-      await proveContact(context, contact, body.code);
+      await proveContact(context, contact, body.code, address);
       return signIn(context, contact, body.role);
     },
   }),

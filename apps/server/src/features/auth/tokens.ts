@@ -16,7 +16,7 @@ interface Holder {
   facilityId?: string;
 }
 
-const LIFETIME = { access: 12 * HOUR, refresh: 90 * DAY, kiosk: 365 * DAY };
+export const TOKEN_LIFETIME = { access: 12 * HOUR, refresh: 90 * DAY, kiosk: 365 * DAY };
 
 /** Only the hash is stored, so a copy of the database signs nobody in. */
 export const hashToken = (token: string): string => hash('sha256', token);
@@ -35,7 +35,7 @@ export async function issueToken(
     userId,
     signInId,
     facilityId,
-    expiresAt: now + LIFETIME[kind],
+    expiresAt: now + TOKEN_LIFETIME[kind],
   });
   return token;
 }

@@ -25,7 +25,8 @@ export function readCode(context: Context, code: string): string {
   if (!timingSafeEqual(Buffer.from(signature), Buffer.from(signatureOf(context, signed)))) {
     throw invalid('codeNotGenuine', 'This code is not genuine. Show the one in the app.', 'code');
   }
-  if (context.clock.now() - parseInt(time, 16) > CHECK_IN_CODE_LIFETIME) {
+  // A code from the future was made before the clock was put back.
+  if (Math.abs(context.clock.now() - parseInt(time, 16)) > CHECK_IN_CODE_LIFETIME) {
     throw conflict('codeExpired', 'This code has expired. Show a fresh one from the app.', 'code');
   }
   return id.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');

@@ -29,6 +29,8 @@ import type { Order } from './schemas';
 /** How long a hold outlives the wait for the payment service, so that a busy server can still confirm it. */
 const HOLD_GRACE_MS = 30_000;
 
+export const holdLifetime = ({ paymentTimeoutMs }: Context): number => paymentTimeoutMs + HOLD_GRACE_MS;
+
 export type OpenedCheckout =
   | { paymentId: string; isRepeat: true }
   | { paymentId: string; isRepeat: false; total: number; facility: Facility };
@@ -121,7 +123,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     }
 
     const paymentId = newId();
-    const expiresAt = now + context.paymentTimeoutMs + HOLD_GRACE_MS;
+    const expiresAt = now + holdLifetime(context);
     await insertCheckout(
       tx,
       {

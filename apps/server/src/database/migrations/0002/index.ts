@@ -1,3 +1,4 @@
 import type { Step } from '../statement';
+import { signInCodes } from './signInCodes';
 
-export const format2: Step[] = [];
+export const format2: Step[] = [...signInCodes];
