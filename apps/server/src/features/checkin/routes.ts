@@ -30,9 +30,9 @@ export const checkInRoutes = [
     summary: 'Exchange a code for tokens at a kiosk. Anyone but the facility’s current staff is refused',
     body: z.object({ ...contactFields, code: line(20) }),
     response: z.object({ token: z.string(), refreshToken: z.string(), role: z.enum(STAFF_ROLES) }),
-    handle: async ({ context, params, body }) => {
+    handle: async ({ context, params, body, address }) => {
       const contact = parseContact(body.contact, body.country);
-      await proveContact(context, contact, body.code);
+      await proveContact(context, contact, body.code, address);
       return signInStaff(context, params.facilityId, contact);
     },
   }),
