@@ -13,4 +13,5 @@ export const useAlerts = (): PagedQuery<MemberAlert> =>
 export const useMarkAlertsRead = (): Write<string> =>
   useApiMutation((throughId) => api.POST('/me/alerts/read', { body: { throughId } }), {
     invalidates: [ALERTS],
+    unprompted: true,
   });

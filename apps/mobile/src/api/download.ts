@@ -1,5 +1,4 @@
 import { apiUrl } from './address';
-import { offlineError } from './errors';
 import { send } from './transport';
 
 export interface DownloadedFile {
@@ -32,16 +31,24 @@ async function readBody(response: Response, onProgress: OnProgress): Promise<Uin
   return whole;
 }
 
-/** Fetches a file that only the signed-in user may have. Progress starts with its first bytes. */
-export async function fetchFile(path: string, onProgress: OnProgress): Promise<DownloadedFile> {
-  const response = await send(apiUrl(path));
+async function readFile(response: Response, onProgress: OnProgress): Promise<DownloadedFile> {
   const disposition = response.headers.get('content-disposition') ?? '';
   const encodedName = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
   return {
-    bytes: await readBody(response, onProgress).catch(() => Promise.reject(offlineError())),
+    bytes: await readBody(response, onProgress),
     mediaType: response.headers.get('content-type') ?? 'application/octet-stream',
     fileName: encodedName
       ? decodeURIComponent(encodedName)
       : (/filename="([^"]+)"/.exec(disposition)?.[1] ?? 'download'),
   };
 }
+
+/** Fetches a file that only the signed-in user may have. It may take any time, as long as bytes keep coming. */
+export const fetchFile = (path: string, onProgress: OnProgress): Promise<DownloadedFile> =>
+  send(apiUrl(path), {}, (response, keepWaiting) => {
+    keepWaiting();
+    return readFile(response, (progress) => {
+      keepWaiting();
+      onProgress(progress);
+    });
+  });

@@ -14,6 +14,7 @@ import {
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { dataOf, type Call } from './client';
 import { isOffline } from './errors';
+import { moveOn, useFollowUp } from './followUp';
 import { queryClient } from './queryClient';
 
 export type Query<Data> = UseQueryResult<Data>;
@@ -85,18 +86,25 @@ const itemsOf = <Item>({ pages }: { pages: { items: Item[] }[] }): Item[] =>
 interface WriteOptions<Input, Output> {
   /** The keys to refetch. By default all, since one sale moves members, pay and the dashboard alike. */
   invalidates?: QueryKey[];
+  /** The user did not ask for it, as with marking something read, and is told nothing of it. */
+  unprompted?: boolean;
   onSuccess?: (output: Output, input: Input) => unknown;
 }
 
 /** A write. A refusal refetches too: it often means that what is on screen is out of date. */
 export function useApiMutation<Input = void, Output = unknown>(
   call: (input: Input) => Call<Output>,
-  { invalidates = [[]], onSuccess }: WriteOptions<Input, Output> = {},
+  { invalidates = [[]], unprompted, onSuccess }: WriteOptions<Input, Output> = {},
 ): Write<Input, Output> {
+  const followUp = useFollowUp();
   return useMutation({
     mutationFn: (input: Input) => dataOf(call(input)),
     onSuccess,
     onSettled: (_output, error) => {
+      if (!unprompted) {
+        if (error) followUp(error);
+        else moveOn();
+      }
       if (isOffline(error)) return;
       for (const queryKey of invalidates) void queryClient.invalidateQueries({ queryKey });
     },

@@ -1,10 +1,6 @@
-import { getRandomBytes } from 'expo-crypto';
 import { useState } from 'react';
 import { isRefusal } from './errors';
-
-// Not randomUUID, which a browser withholds from a page served over plain HTTP on the local network.
-const newKey = (): string =>
-  Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+import { newKey } from './unanswered';
 
 type WithKey = <Result>(write: (idempotencyKey: string) => Result | Promise<Result>) => Promise<Result>;
 

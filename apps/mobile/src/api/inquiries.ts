@@ -34,7 +34,7 @@ export const useInquire = (facilityId: string): Write<MessageInput> =>
 export const useMarkThreadRead = (facilityId: string): Write<string> =>
   useApiMutation(
     (throughId) => api.POST(`${OWN_THREAD}/read`, { params: { path: { facilityId } }, body: { throughId } }),
-    { invalidates: [OWN_THREADS] },
+    { invalidates: [OWN_THREADS], unprompted: true },
   );
 
 export const useInquiries = (facilityId: string, status: Inquiry['status']): PagedQuery<Inquiry> =>

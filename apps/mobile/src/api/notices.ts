@@ -37,4 +37,5 @@ export const useDeleteNotice = (facilityId: string): Write<string> =>
 export const useMarkNoticeRead = (): Write<string> =>
   useApiMutation((noticeId) => api.POST('/me/notices/{noticeId}/read', { params: { path: { noticeId } } }), {
     invalidates: [['myNotices']],
+    unprompted: true,
   });

@@ -1,9 +1,10 @@
 import { endSession, enterKiosk, onSignOut, startSession, useSession } from '../session/store';
 import { readSecret } from '../storage/secrets';
-import { send } from './transport';
+import { api } from './client';
 
-const answer = (status, body) => ({ ok: status < 400, status, json: async () => body });
-const LAPSED = answer(401, { code: 'signInRequired', message: 'Sign in to continue.' });
+const answer = (status, body) => Response.json(body, { status });
+const lapsed = () => answer(401, { code: 'signInRequired', message: 'Sign in to continue.' });
+const send = async (path) => (await api.GET(path)).response;
 const RENEWED = { token: 'new', refreshToken: 'refresh-2' };
 
 /** A server that takes only the token "new", and answers a refresh with `onRefresh`. */
@@ -11,7 +12,7 @@ function serve(onRefresh) {
   const refresh = jest.fn(onRefresh);
   globalThis.fetch = jest.fn(async (url, { headers }) => {
     if (url.endsWith('/auth/refresh')) return refresh();
-    return headers.authorization === 'Bearer new' ? answer(200, {}) : LAPSED;
+    return headers.authorization === 'Bearer new' ? answer(200, {}) : lapsed();
   });
   return refresh;
 }
@@ -42,7 +43,7 @@ test.each([
 test('a refused refresh signs out and cleans up', async () => {
   const cleanUp = jest.fn();
   onSignOut(cleanUp);
-  serve(() => LAPSED);
+  serve(lapsed);
   await expect(send('/a')).rejects.toThrow('Sign in to continue.');
   expect(readSecret('session.credentials')).toBeNull();
   expect(cleanUp).toHaveBeenCalledTimes(1);
@@ -66,4 +67,14 @@ test.each([
   await expect(send('/a')).rejects.toThrow();
   expect(useSession.getState().tokens).toBeUndefined();
   expect(readSecret('session.credentials') ?? '').not.toContain('refresh');
+});
+
+test.each([200, 409])('a %i whose body never ends times out', async (status) => {
+  jest.useFakeTimers();
+  const never = () => new Promise(() => {});
+  globalThis.fetch = jest.fn(async () => ({ ok: status === 200, status, text: never, json: never }));
+  const failure = send('/a').catch((error) => error);
+  await jest.advanceTimersByTimeAsync(46_000);
+  expect(await failure).toMatchObject({ code: 'offline' });
+  jest.useRealTimers();
 });

@@ -8,6 +8,8 @@ import {
 } from 'react-hook-form';
 import { fieldOf, messageOf } from '../api/errors';
 import { useIdempotency } from '../api/idempotency';
+import { toastError } from '../components';
+import { useIsMounted } from '../useIsMounted';
 
 const FIELDS_IN_SIGHT = 4;
 
@@ -46,6 +48,7 @@ export function useForm<Values extends FieldValues, Result = unknown>(
   const form = useHookForm<Values>({ defaultValues: defaults, reValidateMode: 'onSubmit' });
   const { isDirty, isSubmitting, errors } = form.formState;
   const withKey = useIdempotency();
+  const isMounted = useIsMounted();
   const [failure, setFailure] = useState<string>();
   const [shown] = useState(() => new Set<string>());
   const submitting = useRef(false);
@@ -63,6 +66,7 @@ export function useForm<Values extends FieldValues, Result = unknown>(
   });
 
   function showFailure(error: unknown): void {
+    if (!isMounted()) return toastError(error);
     const path = fieldOf(error) ?? '';
     const name = shown.has(path) ? path : [...shown].find((field) => path.startsWith(`${field}.`));
     if (name) form.setError(name as FieldPath<Values>, { message: messageOf(error) }, { shouldFocus: true });

@@ -25,6 +25,11 @@ export const common = {
   staleOffline: "You're offline. This may be out of date.",
   serverTrouble: 'The server did not answer as expected. Try again in a moment.',
   unexpected: 'Something went wrong. Try again.',
+  unanswered: {
+    firstTrySaved:
+      'Your first try was saved after all, without what you changed since. Look at it before you send this, or you will have both.',
+    saved: 'What you sent earlier was saved after all',
+  },
   previous: { week: 'Previous week', month: 'Previous month' },
   next: { week: 'Next week', month: 'Next month' },
   showMonth: 'Show month',
