@@ -6,6 +6,7 @@ import { applyMigrations, migrate, versionOf } from './migrate';
 import { MIGRATIONS } from './migrations';
 import type { Engine, Step } from './migrations/statement';
 import type { Tables } from './tables';
+import { allowLongWork } from './waits';
 
 export type Progress = (copiedRows: number, allRows: number) => void;
 
@@ -63,24 +64,18 @@ async function countRows(db: Db, tables: TableName[]): Promise<number> {
   return total;
 }
 
-/** Each side waits for the other, at times for longer than a server's transaction may. */
-async function allowPauses(db: Db, engine: Engine): Promise<void> {
-  if (engine === 'postgres') await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
-}
-
 /**
  * Copies one moment of `source` into an unused `target`, whole or not at all, between any two engines.
  * The copy keeps the source's format version. Returns the number of rows.
  */
 export function copyDatabase(source: Database, target: Database, onProgress?: Progress): Promise<number> {
   return source.snapshot(async (db) => {
-    await allowPauses(db, source.engine);
+    await allowLongWork(db, source.engine);
     const migrations = MIGRATIONS.slice(0, await versionOf(db, source.engine));
     if (migrations.length === 0) throw new StartupError('The source is not a Facility Booking database.');
     const tables = await tablesOf(migrations);
     const allRows = await countRows(db, tables);
     return target.write(async (tx) => {
-      await allowPauses(tx, target.engine);
       if ((await applyMigrations(tx, target.engine, migrations)) > 0) throw new TargetInUse();
       let copied = 0;
       for (const table of tables) {

@@ -14,7 +14,7 @@ export type DatabaseAddress =
 
 export interface Database {
   engine: Engine;
-  /** For use outside transactions only: inside one it waits for ever on SQLite. */
+  /** For use outside transactions only: inside one it waits, in vain, for SQLite's one connection. */
   db: Db;
   /** One transaction. A throw undoes all of it. */
   write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;

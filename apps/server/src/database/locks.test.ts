@@ -5,6 +5,7 @@ import { studioForTest } from '../testing/forTest';
 import { isOutage } from './failures';
 import { newId } from './ids';
 import { takeLocks } from './locks';
+import { IDLE_TRANSACTION_MS } from './waits';
 
 test('locks asked for out of order are a bug on either database', async () => {
   const { database } = (await studioForTest()).context;
@@ -48,11 +49,15 @@ test.runIf(POSTGRES_URL).each([
 test.runIf(POSTGRES_URL)('a transaction that goes silent loses its locks and its writes', async () => {
   const { database } = (await studioForTest()).context;
   const locks = { facilities: [newId()], exclusive: true };
+  const events = [];
   const silent = database.write(async (tx) => {
     await takeLocks(tx, locks);
     await tx.deleteFrom('settings').execute();
+    await sleep(IDLE_TRANSACTION_MS - 1000);
     await database.write((other) => takeLocks(other, locks));
+    events.push('the other has the lock');
   });
   await expect(silent).rejects.toSatisfy(isOutage);
+  expect(events).toEqual(['the other has the lock']);
   expect(await database.db.selectFrom('settings').select('key').execute()).not.toEqual([]);
 });

@@ -4,6 +4,7 @@ import type { Database, Db, Tx } from './database';
 import { MIGRATIONS } from './migrations';
 import { sqlFor } from './migrations/statement';
 import type { Engine } from './migrations/statement';
+import { allowLongWork } from './waits';
 
 /** How many migrations the database has run: 0 for a new one. One from a newer release is refused. */
 export async function versionOf(db: Db, engine: Engine, known = MIGRATIONS.length): Promise<number> {
@@ -33,6 +34,7 @@ async function assertHoldsAnyScript(tx: Tx): Promise<void> {
 
 /** Runs those that are missing, and returns the version that it found. Other processes wait their turn. */
 export async function applyMigrations(tx: Tx, engine: Engine, migrations = MIGRATIONS): Promise<number> {
+  await allowLongWork(tx, engine);
   if (engine === 'postgres') {
     await assertHoldsAnyScript(tx);
     await sql`select pg_advisory_xact_lock(hashtextextended('migrate ' || current_schema(), 0))`.execute(tx);

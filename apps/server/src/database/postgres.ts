@@ -1,6 +1,15 @@
 import { PostgresDialect } from 'kysely';
 import type { Dialect, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import {
+  ALLOW_LONG_WORK,
+  CONNECTION_WAIT_MS,
+  IDLE_TRANSACTION_MS,
+  LOCK_WAIT_MS,
+  LONG_WORK_MS,
+  SILENCE_MS,
+  STATEMENT_MS,
+} from './waits';
 
 const MAX_PREPARED = 500;
 const MAX_PREPARED_PARAMETERS = 16;
@@ -8,8 +17,8 @@ const MAX_PREPARED_PARAMETERS = 16;
 // Every query here is short and has its index. Left alone, the planner compiles some and scans whole tables for others.
 const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
 
-// A server that freezes or loses its network would otherwise keep its locks, and the others would wait for ever.
-const LET_GO_IF_SILENT = `set idle_in_transaction_session_timeout = '10s'; set tcp_user_timeout = '10s'`;
+const TIME_LIMITS = `set lock_timeout = ${LOCK_WAIT_MS}; set statement_timeout = ${STATEMENT_MS};
+  set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_MS}; set tcp_user_timeout = ${IDLE_TRANSACTION_MS}`;
 
 const statementNames = new Map<string, string>();
 
@@ -23,22 +32,35 @@ function nameOf(text: string, values: readonly unknown[]): string | undefined {
 }
 
 /** Statements started in the same turn leave in one packet: a write to the socket costs more than most of them. */
-function send(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+function send(
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+  limitMs: number,
+): Promise<pg.QueryResult> {
   const { stream } = client.connection;
   stream.cork();
   process.nextTick(() => stream.uncork());
   return new Promise((resolve, reject) => {
     // Named afterwards, because `pg` copies an options object in a way that is slower than the rest of the call.
     const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
-    client.query(Object.assign(query, { name: nameOf(text, values) }));
+    client.query(Object.assign(query, { name: nameOf(text, values), query_timeout: limitMs + SILENCE_MS }));
   });
 }
 
-const forKysely = (client: pg.PoolClient): PostgresPoolClient =>
-  ({
-    query: (text: string, values: unknown[]) => send(client, text, values),
-    release: (discard?: boolean) => client.release(discard),
-  }) as unknown as PostgresPoolClient;
+/** One loan of a connection: a single statement, or a whole transaction. */
+function forKysely(client: pg.PoolClient): PostgresPoolClient {
+  let limitMs = STATEMENT_MS;
+  return {
+    query(text: string, values: unknown[]) {
+      const answer = send(client, text, values, limitMs);
+      if (text === ALLOW_LONG_WORK) limitMs = LONG_WORK_MS;
+      return answer;
+    },
+    // `pg` cuts a connection that timed out, but the pool would only notice after lending it again.
+    release: (discard?: boolean) => client.release(discard || client.connection.stream.destroyed),
+  } as unknown as PostgresPoolClient;
+}
 
 export function postgresDialect(url: string): Dialect {
   // Amounts and instants stay below 2^53, and SQLite gives numbers for them too.
@@ -50,8 +72,9 @@ export function postgresDialect(url: string): Dialect {
     application_name: 'facility-booking',
     types,
     pipeline: true,
-    connectionTimeoutMillis: 10_000,
-    onConnect: (client) => client.query(`${PLANNER_SETTINGS}; ${LET_GO_IF_SILENT}`),
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    query_timeout: STATEMENT_MS + SILENCE_MS,
+    onConnect: (client) => client.query(`${PLANNER_SETTINGS}; ${TIME_LIMITS}`),
   });
   // A dropped connection fails its own query and leaves the pool. Unheard, its event would end the process.
   const ignore = (): void => {};

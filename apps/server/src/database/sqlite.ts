@@ -9,9 +9,20 @@ import type {
   TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { timedOut, within } from '../within';
 import { toRows } from './rows';
+import { CONNECTION_WAIT_MS, LOCK_WAIT_MS } from './waits';
 
 class ImmediateDriver extends SqliteDriver {
+  /** There is one connection, and a transaction keeps it to its end. */
+  override acquireConnection(): Promise<DatabaseConnection> {
+    const turn = super.acquireConnection();
+    return within(CONNECTION_WAIT_MS, turn, () => {
+      void turn.then(() => this.releaseConnection());
+      return timedOut('SQLite’s connection was not free in time');
+    });
+  }
+
   override async beginTransaction(
     connection: DatabaseConnection,
     settings?: TransactionSettings,
@@ -51,7 +62,7 @@ function withQuickRows(statement: Sqlite.Statement<[readonly unknown[]], unknown
 }
 
 export function sqliteDialect(file: string, readonly = false): Dialect {
-  const connection = new Sqlite(file, { readonly });
+  const connection = new Sqlite(file, { readonly, timeout: LOCK_WAIT_MS });
   if (!readonly) connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');

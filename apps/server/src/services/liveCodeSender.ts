@@ -3,6 +3,7 @@ import { Refusal } from '@facility/domain/refusal';
 import { randomInt } from 'node:crypto';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../loopback';
+import { timedOut, within } from '../within';
 import type { CodeSender, SendFailure } from './codeSender';
 
 export interface SenderSettings {
@@ -13,6 +14,7 @@ export interface SenderSettings {
 type Deliver = (to: string, code: string) => Promise<unknown>;
 
 const TIMEOUT_MS = 10_000;
+const WHOLE_MAIL_MS = 15_000;
 
 const messageFor = (code: string): string => `Your Facility Booking code is ${code}. It works for 5 minutes.`;
 
@@ -25,13 +27,11 @@ function byMail({ url, from }: NonNullable<SenderSettings['mail']>): Deliver {
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
-  return (address, code) =>
-    transport.sendMail({
-      from,
-      to: { name: '', address },
-      subject: 'Your sign-in code',
-      text: messageFor(code),
-    });
+  return (address, code) => {
+    const mail = { from, to: { name: '', address }, subject: 'Your sign-in code', text: messageFor(code) };
+    // The limits above are each for one step, and a mail server can be slow at every step.
+    return within(WHOLE_MAIL_MS, transport.sendMail(mail), () => timedOut('The mail was not taken in time'));
+  };
 }
 
 function byGateway({ url, token }: NonNullable<SenderSettings['sms']>): Deliver {
