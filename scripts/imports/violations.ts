@@ -12,7 +12,7 @@ const LAYERS: IForbiddenRuleType[] = [
   {
     name: 'domain-has-no-io-or-framework',
     from: { path: DOMAIN, pathNot: TESTS },
-    to: { pathNot: [DOMAIN, 'node_modules/(luxon|libphonenumber-js)/'] },
+    to: { pathNot: [DOMAIN, 'node_modules/(moment-timezone|libphonenumber-js)/'] },
   },
 ];
 
@@ -22,7 +22,7 @@ const LOADING: IForbiddenRuleType[] = [
   {
     name: 'app-bundle-stays-small',
     from: { path: APP, pathNot: TESTS },
-    to: { path: 'node_modules/(luxon|zod|libphonenumber-js)/', reachable: true },
+    to: { path: 'node_modules/(moment-timezone|zod|libphonenumber-js)/', reachable: true },
   },
   {
     name: 'product-loads-no-test-code',

@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { invalid } from './refusal';
 import { tidy } from './typed/tidy';
 
@@ -13,6 +13,9 @@ const DEFAULT_COUNTRY = 'KR';
 
 const EMAIL = /^[^\s@<>(),;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 
+// The library allows seven digits after Korea's 010, as it must after 011, but every 010 number has eight.
+const KOREAN_MOBILE_CUT_SHORT = /^\+8210\d{7}$/;
+
 export function parsePhone(typed: string, country: string = DEFAULT_COUNTRY, field = 'phone'): string {
   const defaultCountry = country.toUpperCase();
   if (!isSupportedCountry(defaultCountry)) {
@@ -20,7 +23,7 @@ export function parsePhone(typed: string, country: string = DEFAULT_COUNTRY, fie
   }
   const text = tidy(typed).replace(/^\(\s*\+/, '+(');
   const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
-  if (!phone?.isValid()) {
+  if (!phone?.isValid() || KOREAN_MOBILE_CUT_SHORT.test(phone.number)) {
     const place = text.startsWith('+') ? '' : ` in ${defaultCountry}`;
     throw invalid('badPhone', `That is not a phone number${place}. Check the digits and the country.`, field);
   }

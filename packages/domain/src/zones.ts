@@ -1,47 +1,53 @@
-// For the server only: Hermes rejects some zone names, so the API sends the app local days and times.
-import { DateTime, IANAZone } from 'luxon';
-import { addDays, DAY, firstDayOf, lastDayOf, MINUTE, minutesOf } from './calendar';
+// For the server only: the API sends the app local days and times. The rules come from moment-timezone, since
+// Node's own are as old as its release: Node 20 is an hour off in Vancouver from November 2026.
+import moment from 'moment-timezone';
+import { addDays, firstDayOf, lastDayOf, MINUTE, minutesOf } from './calendar';
 import type { ClockTime, Day, Instant, Month, Span } from './calendar';
 
-export const isTimeZone = (name: string): boolean => /^[A-Za-z]/.test(name) && IANAZone.isValidZone(name);
+const NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
 
-// Asking Intl for an offset is slow enough to dominate a month's payroll, so it is asked once a day.
-const offsetsAtUtcMidnight = new Map<string, number>();
+export const isTimeZone = (name: string): boolean => NAMES.has(name.toLowerCase());
 
-function offsetAtUtcMidnight(dayNumber: number, zone: string): number {
-  const key = `${zone} ${dayNumber}`;
-  let offset = offsetsAtUtcMidnight.get(key);
-  if (offset === undefined) {
-    if (offsetsAtUtcMidnight.size > 100_000) offsetsAtUtcMidnight.clear();
-    offset = IANAZone.create(zone).offset(dayNumber * DAY) * MINUTE;
-    offsetsAtUtcMidnight.set(key, offset);
-  }
-  return offset;
+function rulesOf(zone: string): moment.MomentZone {
+  const rules = moment.tz.zone(zone);
+  if (!rules) throw new Error(`Unknown time zone ${zone}`);
+  return rules;
 }
 
-/** The zone's offset, unless it changes between the two instants' UTC days. */
-function steadyOffset(from: Instant, to: Instant, zone: string): number | undefined {
-  const offset = offsetAtUtcMidnight(Math.floor(from / DAY), zone);
-  return offset === offsetAtUtcMidnight(Math.floor(to / DAY) + 1, zone) ? offset : undefined;
+const toOffset = (minutesBehindUtc: number): number => 0 - Math.round(minutesBehindUtc * MINUTE);
+
+/** What is added to UTC to give the zone's clock, in milliseconds. */
+export const offsetAt = (instant: Instant, zone: string): number =>
+  toOffset(rulesOf(zone).utcOffset(instant));
+
+/** A zone's rules in a form that can be stored: each offset, and the instant at which it ends, if it does. */
+export type OffsetTable = [until: Instant | null, offset: number][];
+
+export function offsetTableOf(zone: string): OffsetTable {
+  const { untils, offsets } = rulesOf(zone);
+  return offsets.map((minutesBehind, index) => [
+    Number.isFinite(untils[index]) ? (untils[index] ?? null) : null,
+    toOffset(minutesBehind),
+  ]);
 }
 
-function wallClock(instant: Instant, zone: string): string {
-  const offset = steadyOffset(instant, instant, zone) ?? IANAZone.create(zone).offset(instant) * MINUTE;
-  return new Date(instant + offset).toISOString();
-}
+export const offsetIn = (table: OffsetTable, instant: Instant): number =>
+  table.find(([until]) => until === null || instant < until)?.[1] ?? 0;
+
+/** When the zone's clocks show what a clock on UTC shows at `reading`. A time that is skipped moves forward. */
+export const instantShowing = (reading: number, zone: string): Instant =>
+  reading - toOffset(rulesOf(zone).parse(reading));
+
+const wallClock = (instant: Instant, zone: string): string =>
+  new Date(instant + offsetAt(instant, zone)).toISOString();
 
 export const dayAt = (instant: Instant, zone: string): Day => wallClock(instant, zone).slice(0, 10);
 export const monthAt = (instant: Instant, zone: string): Month => wallClock(instant, zone).slice(0, 7);
 export const clockTimeAt = (instant: Instant, zone: string): ClockTime =>
   wallClock(instant, zone).slice(11, 16);
 
-/** A time that daylight saving skips moves forward with the clocks. */
-export function instantOf(day: Day, time: ClockTime, zone: string): Instant {
-  const asIfUtc = Date.parse(`${day}T00:00:00Z`) + minutesOf(time) * MINUTE;
-  const offset = steadyOffset(asIfUtc - DAY, asIfUtc + DAY, zone);
-  if (offset !== undefined) return asIfUtc - offset;
-  return DateTime.fromMillis(asIfUtc, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).toMillis();
-}
+export const instantOf = (day: Day, time: ClockTime, zone: string): Instant =>
+  instantShowing(Date.parse(`${day}T00:00:00Z`) + minutesOf(time) * MINUTE, zone);
 
 /** From the first day's start up to, and not including, the start of the day after the last. */
 export const spanOfDays = (first: Day, last: Day, zone: string): Span => ({

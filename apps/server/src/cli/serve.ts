@@ -5,6 +5,7 @@ import type { Context, Services } from '../context';
 import { connect } from '../database/database';
 import type { DatabaseAddress } from '../database/database';
 import { versionOf } from '../database/migrate';
+import { followZoneRules } from '../features/facilities/followZoneRules';
 import { readSampleAccounts } from '../features/system/sampleAccounts';
 import { watchClock } from '../features/system/watchClock';
 import { watchPaymentsInDoubt } from '../features/system/watchPayments';
@@ -29,7 +30,9 @@ async function setUp(services: Services, { sample }: { sample: boolean }): Promi
     const { installSample } = await import('../sample/install');
     await installSample(database, clock.now());
   }
-  return openContext(services);
+  const context = await openContext(services);
+  await followZoneRules(database);
+  return context;
 }
 
 async function listen(app: FastifyInstance, host: string, port: number): Promise<string[]> {

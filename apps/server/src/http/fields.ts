@@ -2,6 +2,7 @@
 import { isDay, isMonth } from '@facility/domain/calendar';
 import { MAX_AMOUNT, toBasisPoints } from '@facility/domain/money';
 import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
+import { isBlank } from '@facility/domain/typed/tidy';
 import { z } from 'zod';
 
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -39,7 +40,8 @@ export const text = (maxLength: number): z.ZodString =>
     .trim()
     .normalize()
     .max(maxLength)
-    .refine((value) => !UNSTORABLE.test(value), 'Remove the control characters from this text.');
+    .refine((value) => !UNSTORABLE.test(value), 'Remove the control characters from this text.')
+    .overwrite((value) => (isBlank(value) ? '' : value));
 
 /** A name or a title: required, and on one line. */
 export const line = (maxLength = MAX_NAME_LENGTH): z.ZodString =>

@@ -1,4 +1,5 @@
 import { foldForSearch } from '../search';
+import { withoutInvisible } from '../typed/tidy';
 
 /** The form in which a member's name is stored for searching. Korean names are written with and without a space. */
 export const searchNameOf = (name: string): string => foldForSearch(name).replaceAll(' ', '');
@@ -25,7 +26,7 @@ function phoneDigits(typed: string): string[] {
 
 /** Reads a search box that takes a name, a phone number or part of one, or an e-mail address. */
 export function readMemberSearch(typed: string): MemberSearch {
-  const folded = foldForSearch(typed.replace(/\p{Cf}/gu, ''));
+  const folded = foldForSearch(withoutInvisible(typed));
   return {
     words: folded.split(' ').filter((word) => word !== ''),
     digits: phoneDigits(folded),

@@ -1,6 +1,7 @@
 import type { Day, Instant, Month, WeeklyBlock } from '@facility/domain/calendar';
 import type { Currency } from '@facility/domain/money';
 import type { ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
+import type { OffsetTable } from '@facility/domain/zones';
 import type { Generated } from 'kysely';
 import type { Json } from './columns';
 
@@ -37,6 +38,8 @@ export interface FacilityTables {
     createdAt: Instant;
     closedAt: Instant | null;
   };
+  /** The time-zone rules by which a facility's sessions were timed. With no row, they were Node's own. */
+  zoneRules: { facilityId: string; offsets: Json<OffsetTable> };
   photos: { id: string; facilityId: string; mediaType: string; bytes: Buffer; createdAt: Instant };
   managers: StaffRecord;
   instructors: StaffRecord & {

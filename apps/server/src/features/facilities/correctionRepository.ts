@@ -1,4 +1,4 @@
-import type { Span } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
@@ -91,3 +91,16 @@ export async function shiftSessions(db: Db, sessionIds: string[], by: number): P
       .execute();
   }
 }
+
+export const listPaymentTimes = (
+  db: Db,
+  facilityId: string,
+  until: Instant,
+): Promise<{ id: string; paidAt: Instant }[]> =>
+  db
+    .selectFrom('payments')
+    .select(['id', 'paidAt'])
+    .where('facilityId', '=', facilityId)
+    .where('paidAt', '<', until)
+    .$narrowType<{ paidAt: Instant }>()
+    .execute();

@@ -3,8 +3,9 @@ import type { Instant } from '@facility/domain/calendar';
 import { CURRENCY_DECIMALS, formatMoney, MAX_AMOUNT } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
-import { clockTimeAt, dayAt, instantOf } from '@facility/domain/zones';
+import { instantShowing, offsetAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
+import { saveZoneRules } from '../../records/facilities/zoneRulesRepository';
 import { keepTypedSaleDays } from '../sales/saleDay';
 import {
   findKoreanWithholder,
@@ -42,7 +43,27 @@ export async function changeCurrency(tx: Tx, facility: Facility, currency: Curre
   if (places !== 0) await shiftAmounts(tx, facility.id, places);
 }
 
-/** Sessions keep their day and wall-clock time, so tickets, passes and opening hours still fit them. */
+export type OffsetAt = (instant: Instant) => number;
+
+/** Sessions keep the day and clock time that `earlier` gave them, so tickets, passes and opening hours still fit. */
+export async function keepClockTimes(
+  tx: Tx,
+  facilityId: string,
+  earlier: OffsetAt,
+  timeZone: string,
+): Promise<void> {
+  const idsByShift = new Map<number, string[]>();
+  for (const { id, startsAt } of await listSessionTimes(tx, facilityId)) {
+    const offset = earlier(startsAt);
+    if (offset === offsetAt(startsAt, timeZone)) continue;
+    const shift = instantShowing(startsAt + offset, timeZone) - startsAt;
+    const ids = idsByShift.get(shift) ?? [];
+    ids.push(id);
+    idsByShift.set(shift, ids);
+  }
+  for (const [shift, ids] of idsByShift) await shiftSessions(tx, ids, shift);
+}
+
 export async function changeTimeZone(
   tx: Tx,
   facility: Facility,
@@ -52,14 +73,7 @@ export async function changeTimeZone(
   if (facility.lockedThrough !== null) {
     throw conflict('timeZoneFixed', 'The time zone cannot change once a month is locked.', 'timeZone');
   }
-  const idsByShift = new Map<number, string[]>();
-  for (const { id, startsAt } of await listSessionTimes(tx, facility.id)) {
-    const [day, time] = [dayAt(startsAt, facility.timeZone), clockTimeAt(startsAt, facility.timeZone)];
-    const shift = instantOf(day, time, timeZone) - startsAt;
-    const ids = idsByShift.get(shift) ?? [];
-    ids.push(id);
-    idsByShift.set(shift, ids);
-  }
-  for (const [shift, ids] of idsByShift) await shiftSessions(tx, ids, shift);
+  await keepClockTimes(tx, facility.id, (instant) => offsetAt(instant, facility.timeZone), timeZone);
+  await saveZoneRules(tx, facility.id, timeZone);
   await keepTypedSaleDays(tx, facility, timeZone, now);
 }

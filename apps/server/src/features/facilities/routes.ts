@@ -18,7 +18,7 @@ export const facilityRoutes = [
     access: 'signedIn',
     summary: 'The time zones that a facility can be in',
     response: z.object({ items: z.array(timeZoneView) }),
-    handle: async ({ context }) => ({ items: listTimeZones(context.clock.now()) }),
+    handle: async ({ context }) => ({ items: await listTimeZones(context.clock.now()) }),
   }),
   route({
     method: 'POST',

@@ -6,6 +6,7 @@ import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { RowChanges } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
+import { saveZoneRules } from '../../records/facilities/zoneRulesRepository';
 import type { StaffActor } from '../auth/access';
 import { changeCurrency, changeTimeZone, isCurrencyFixed } from './corrections';
 import { getFacility, lockFacility } from './facility';
@@ -62,6 +63,7 @@ export function createFacility(
       ...toColumns(input),
       ...{ id, ownerId: userId, name, areaText, timeZone, currency, createdAt: clock.now() },
     });
+    await saveZoneRules(tx, id, timeZone);
     return readSetup(tx, id);
   });
 }

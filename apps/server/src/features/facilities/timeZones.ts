@@ -1,5 +1,7 @@
 import { MINUTE } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
+import { isTimeZone, offsetAt } from '@facility/domain/zones';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { z } from 'zod';
 
 export const timeZoneView = z.object({
@@ -20,46 +22,30 @@ const PRESENT_SPELLINGS: Record<string, string> = {
   'Europe/Kiev': 'Europe/Kyiv',
 };
 
-const TO_THE_MINUTE = {
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: 'numeric',
-  hourCycle: 'h23',
-} as const;
-
 function offsetText(minutes: number): string {
   const [hours, rest] = [Math.floor(Math.abs(minutes) / 60), Math.abs(minutes) % 60];
   return `GMT${minutes < 0 ? '-' : '+'}${hours}${rest > 0 ? `:${rest}` : ''}`;
 }
 
-/** One formatter gives both name and offset, since each takes 30 KB that the process is slow to get back. */
-function describeZone(id: string, now: Instant): TimeZoneView {
-  const parts = new Intl.DateTimeFormat('en', {
-    ...TO_THE_MINUTE,
-    timeZone: id,
-    timeZoneName: 'longGeneric',
-  }).formatToParts(now);
-  const text = (type: Intl.DateTimeFormatPartTypes): string =>
-    parts.find((part) => part.type === type)?.value ?? '';
-  const wallClock = Date.UTC(+text('year'), +text('month') - 1, +text('day'), +text('hour'), +text('minute'));
-  return {
-    id,
-    name: text('timeZoneName'),
-    offset: offsetText(wallClock / MINUTE - Math.floor(now / MINUTE)),
-  };
+type NamedZone = Omit<TimeZoneView, 'offset'>;
+
+/** Naming 400 zones takes a tenth of a second, so other requests are let in between. */
+async function nameZones(now: Instant): Promise<NamedZone[]> {
+  const ids = Intl.supportedValuesOf('timeZone').map((id) => PRESENT_SPELLINGS[id] ?? id);
+  const zones: NamedZone[] = [];
+  for (const id of [...new Set([...ids, 'UTC'])].filter(isTimeZone).sort()) {
+    const parts = new Intl.DateTimeFormat('en', { timeZone: id, timeZoneName: 'longGeneric' }).formatToParts(
+      now,
+    );
+    zones.push({ id, name: parts.find((part) => part.type === 'timeZoneName')?.value ?? '' });
+    await yieldToOthers();
+  }
+  return zones;
 }
 
-// Naming 400 zones takes a tenth of a second, so it is done once a day.
-let named: { on: string; zones: TimeZoneView[] } | undefined;
+let named: Promise<NamedZone[]> | undefined;
 
-export function listTimeZones(now: Instant): TimeZoneView[] {
-  const today = new Date(now).toDateString();
-  if (named?.on !== today) {
-    const ids = Intl.supportedValuesOf('timeZone').map((id) => PRESENT_SPELLINGS[id] ?? id);
-    const zones = [...new Set([...ids, 'UTC'])].sort().map((id) => describeZone(id, now));
-    named = { on: today, zones };
-  }
-  return named.zones;
+export async function listTimeZones(now: Instant): Promise<TimeZoneView[]> {
+  const zones = await (named ??= nameZones(now));
+  return zones.map((zone) => ({ ...zone, offset: offsetText(offsetAt(now, zone.id) / MINUTE) }));
 }

@@ -1,4 +1,9 @@
 import type { Step } from '../statement';
 import { signInCodes } from './signInCodes';
+import { zoneRules } from './zoneRules';
 
-export const format2: Step[] = [...signInCodes];
+export const format2: Step[] = [
+  // In order. Each may use what those above it made.
+  ...signInCodes,
+  ...zoneRules,
+];
