@@ -6,7 +6,7 @@ export interface Locks {
   facilities?: readonly string[];
   /** Shuts every other writer out of `facilities`, which makes session and pass locks needless. */
   exclusive?: boolean;
-  /** User ids, or the member id of someone with no account: see `personKey`. */
+  /** User ids, or the id of a member record that is no account's own: see `personKey`. */
   people?: readonly string[];
   sessions?: readonly string[];
   passes?: readonly string[];

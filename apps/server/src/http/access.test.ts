@@ -133,7 +133,7 @@ describe.each(operations.map((operation) => [operation.name, operation]))('%s', 
       // A member may name any facility's classes and passes, but not another member's own things.
       const names =
         access === 'signedIn'
-          ? ['membershipId', 'bookingId', 'couponId', 'throughId']
+          ? ['memberId', 'membershipId', 'bookingId', 'couponId', 'throughId']
           : Object.keys(theirs.ids);
       const secrets = names.map((name) => theirs.ids[name]);
       await expectKeptFrom(caller, operation, withTheirIds(own.values, names), secrets);

@@ -56,6 +56,10 @@ export const country = z
 
 /** A phone number or e-mail address as typed. Read it with `parseContact`. */
 export const contactFields = { contact: line(254), country };
+export const contactKind = z
+  .enum(['phone', 'email'])
+  .optional()
+  .describe('When given, the other kind is refused.');
 
 export const idempotencyKey = z
   .string()

@@ -7,6 +7,7 @@ import { bookWithPass } from '../features/bookings/book';
 import type { PassTypeView } from '../features/catalog/schemas';
 import { admit } from '../features/checkin/admit';
 import { findVisit } from '../features/checkin/repository';
+import { answerAboutRecord } from '../features/members/ownRecords';
 import { addMember } from '../features/members/saveMember';
 import { writeReview } from '../features/reviews/writeReview';
 import { sellPass } from '../features/sales/sellPass';
@@ -74,6 +75,7 @@ export async function enrol(
     inflowSource: INFLOW_SOURCES[Math.floor(stage.random() ** 2 * 4) + 1],
     availability: weekly([1, 3, 5], '14:00', '20:00'),
   });
+  await answerAboutRecord(stage, userId, memberId, true);
   return { userId, memberId };
 }
 

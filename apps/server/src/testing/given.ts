@@ -58,7 +58,20 @@ export async function givenFacility(
   ) {
     const who = await person({ role, name: row.name, contact: row.contact });
     const { userId, name, contact } = who;
-    const { id } = await add(table, { userId, createdAt: clock.now(), ...more(who), ...row, name, contact });
+    const { id } = await add(table, {
+      userId,
+      createdAt: clock.now(),
+      ...more(who),
+      ...row,
+      name,
+      contact: table === 'members' ? undefined : contact,
+    });
+    if (table === 'members') {
+      await db
+        .insertInto('memberContacts')
+        .values({ memberId: id, facilityId, position: 0, contact, opensWith: contact })
+        .execute();
+    }
     return { ...who, id };
   }
 

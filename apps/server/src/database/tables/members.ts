@@ -10,15 +10,16 @@ export interface PassTerms {
 }
 
 export interface MemberTables {
-  /** A facility's own record of a person. A user seldom has more than one there: see `claimRecords`. */
+  /** A facility's own record of a person. `seenBy` says which accounts see it. */
   members: {
     id: string;
     facilityId: string;
+    /** The account whose own it is: the one that made it by buying, or that said "This is me". */
     userId: string | null;
+    /** Made by that account's purchase, so that no change of contact takes it from them. */
+    joinedInApp: Generated<Flag>;
     name: string;
-    /** What staff typed: whoever verifies it claims the record. Null for someone who bought in the app. */
-    contact: string | null;
-    /** For the desk and the kiosk. It claims nothing. */
+    /** For the desk and the kiosk. It opens nothing. */
     phone: string | null;
     phoneLast4: string | null;
     /** The name through `foldForSearch`. */
@@ -44,6 +45,20 @@ export interface MemberTables {
     /** The record that took this one's place. Only locked months still name this one. */
     mergedInto: string | null;
   };
+  memberContacts: {
+    memberId: string;
+    position: number;
+    facilityId: string;
+    /** As staff see it. */
+    contact: string;
+    /**
+     * Whoever has verified this sees the record. It differs from `contact` once an account that sees the record,
+     * but whose own it is not, has changed that contact: staff are not to learn of it.
+     */
+    opensWith: string;
+  };
+  /** What an account said when asked whether a record that it sees is them. */
+  memberAnswers: { userId: string; memberId: string; isMe: Flag };
   /** A pass as it was sold: later edits to its type change nothing here. */
   memberships: {
     id: string;

@@ -37,6 +37,8 @@ export interface ScheduleTables {
     checkInMethod: CheckInMethod | null;
     /** The user who last set the attendance from a roster. */
     markedBy: string | null;
+    /** The account that made it. Null if staff did. */
+    bookedBy: string | null;
     createdAt: Instant;
     cancelledAt: Instant | null;
   };

@@ -1,7 +1,9 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { nameColumns, phoneColumns } from '../members/memberRecord';
+import { signInsOf } from '../../records/members/contactRepository';
+import { nameColumns, phoneColumns } from '../../records/members/ownRepository';
+import { getUser } from './repository';
 
 /** The user's member records, and those that were merged into them. */
 function recordsOf(db: Db, userId: string) {
@@ -43,10 +45,15 @@ export async function erasePerson(tx: Tx, userId: string, now: Instant): Promise
   const records = recordsOf(tx, userId);
   await tx.updateTable('reviews').set({ body: '' }).where('memberId', 'in', records).execute();
   await tx.deleteFrom('alerts').where('memberId', 'in', records).execute();
-  for (const table of ['inquiries', 'noticeReads', 'managers', 'tokens'] as const) {
+  for (const table of ['inquiries', 'noticeReads', 'managers', 'tokens', 'memberAnswers'] as const) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
-  const unlinked = { userId: null, contact: null, availability: '[]' };
+  await tx.deleteFrom('memberContacts').where('memberId', 'in', records).execute();
+  await tx
+    .deleteFrom('memberContacts')
+    .where('opensWith', 'in', signInsOf(await getUser(tx, userId)))
+    .execute();
+  const unlinked = { userId: null, availability: '[]' };
   await tx
     .updateTable('members')
     .set({ ...unlinked, ...nameColumns('Deleted account'), ...phoneColumns(null), deletedAt: now })
@@ -55,7 +62,7 @@ export async function erasePerson(tx: Tx, userId: string, now: Instant): Promise
   // An instructor's name stays: it is on the facility's pay statements.
   await tx
     .updateTable('instructors')
-    .set({ ...unlinked, bio: '' })
+    .set({ ...unlinked, contact: null, bio: '' })
     .where('userId', '=', userId)
     .execute();
   await tx

@@ -9,11 +9,15 @@ import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
+import { takeLocks } from '../../database/locks';
 import { fromJson, toJson } from '../../database/tables/columns';
 import { day, month, weeklyBlocks } from '../../http/fields';
+import { followSignIn, revealContacts } from '../../records/members/contactRepository';
+import { checkInNumberOf, followProfile } from '../../records/members/ownRepository';
+import { listSeenRecords } from '../../records/members/sightRepository';
 import { findUserIdByContact } from '../auth/repository';
-import { claimRecords } from './claimRecords';
-import { getUser, listWorkplaces, replaceMemberPhone, shareAvailability, updateUser } from './repository';
+import { claimStaffRecords } from './claimRepository';
+import { getUser, listWorkplaces, updateUser } from './repository';
 
 export const profileSchema = z.object({
   id: z.string(),
@@ -46,7 +50,7 @@ export async function readProfile(
   userId: string,
 ): Promise<z.infer<typeof profileSchema>> {
   const user = await getUser(database.db, userId);
-  const phone = user.phone ?? user.kioskPhone;
+  const phone = checkInNumberOf(user);
   return {
     ...user,
     phone: user.phone && formatPhone(user.phone),
@@ -68,23 +72,28 @@ export interface ProfileChanges {
   name?: string;
   role?: Role;
   availability?: WeeklyBlock[];
+  /** Empty removes it. */
   kioskPhone?: string;
   country?: string;
 }
 
 /** Takes a transaction, since checkout asks for a missing name or kiosk number too. */
 export async function changeProfile(tx: Tx, userId: string, changes: ProfileChanges): Promise<void> {
-  const user = await getUser(tx, userId);
-  const kioskPhone = changes.kioskPhone && parsePhone(changes.kioskPhone, changes.country, 'kioskPhone');
+  await takeLocks(tx, { people: [userId] });
+  const before = await getUser(tx, userId);
+  const typed = changes.kioskPhone;
+  const kioskPhone = typed === '' ? null : typed && parsePhone(typed, changes.country, 'kioskPhone');
   const availability = changes.availability && toJson(changes.availability);
   await updateUser(tx, userId, { name: changes.name, role: changes.role, kioskPhone, availability });
-  if (availability) await shareAvailability(tx, userId, availability);
-  if (kioskPhone && !user.phone) await replaceMemberPhone(tx, userId, user.kioskPhone, kioskPhone);
+  await followProfile(tx, before, await getUser(tx, userId));
 }
 
 /** For a contact that has just been proved. */
-export function changeContact({ database, clock }: Context, userId: string, contact: Contact): Promise<void> {
+export function changeContact({ database }: Context, userId: string, contact: Contact): Promise<void> {
   return database.write(async (tx) => {
+    // Staff rewrite a record's contacts under their facility's exclusive lock.
+    const facilities = (await listSeenRecords(tx, userId)).map(({ facilityId }) => facilityId);
+    await takeLocks(tx, { facilities, people: [userId] });
     const holder = await findUserIdByContact(tx, contact);
     if (holder !== null && holder !== userId) {
       throw conflict(
@@ -93,14 +102,17 @@ export function changeContact({ database, clock }: Context, userId: string, cont
         'contact',
       );
     }
-    await claimRecords(tx, userId, contact, clock.now());
-    const user = await getUser(tx, userId);
+    await claimStaffRecords(tx, userId, contact);
+    const before = await getUser(tx, userId);
     await updateUser(
       tx,
       userId,
       contact.kind === 'phone' ? { phone: contact.value, kioskPhone: null } : { email: contact.value },
     );
-    if (contact.kind === 'phone')
-      await replaceMemberPhone(tx, userId, user.phone ?? user.kioskPhone, contact.value);
+    const after = await getUser(tx, userId);
+    const replaced = before[contact.kind];
+    if (replaced) await followSignIn(tx, replaced, contact.value);
+    await revealContacts(tx, after);
+    await followProfile(tx, before, after);
   });
 }

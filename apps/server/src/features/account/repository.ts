@@ -1,4 +1,3 @@
-import { lastFourDigits } from '@facility/domain/contact';
 import type { Db } from '../../database/database';
 import { isEmpty } from '../../database/expressions';
 import type { Row, RowChanges } from '../../database/tables';
@@ -43,26 +42,3 @@ export const listWorkplaces = (db: Db, userId: string): Promise<Standing[]> =>
     )
     .orderBy('facilities.id')
     .execute();
-
-/** The kiosk finds people by the number on each facility's own record of them. */
-export async function replaceMemberPhone(
-  db: Db,
-  userId: string,
-  before: string | null,
-  phone: string,
-): Promise<void> {
-  await db
-    .updateTable('members')
-    .set({ phone, phoneLast4: lastFourDigits(phone) })
-    .where('userId', '=', userId)
-    .where((eb) => eb.or([eb('phone', 'is', null), eb('phone', '=', before)]))
-    .execute();
-}
-
-export async function shareAvailability(
-  db: Db,
-  userId: string,
-  availability: Row<'users'>['availability'],
-): Promise<void> {
-  await db.updateTable('members').set({ availability }).where('userId', '=', userId).execute();
-}

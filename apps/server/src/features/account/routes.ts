@@ -1,7 +1,7 @@
-import { parseContact } from '@facility/domain/contact';
+import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { ROLES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { contactFields, country, DONE, done, line, weeklyBlocks } from '../../http/fields';
+import { contactFields, contactKind, country, DONE, done, line, text, weeklyBlocks } from '../../http/fields';
 import { route } from '../../http/route';
 import { proveContact } from '../auth/codes';
 import { deleteAccount, deletionPreview, previewDeletion } from './deleteAccount';
@@ -26,7 +26,7 @@ export const accountRoutes = [
         name: line(),
         role: z.enum(ROLES),
         availability: weeklyBlocks,
-        kioskPhone: line(40),
+        kioskPhone: text(40).describe('Empty removes it.'),
         country,
       })
       .partial(),
@@ -41,10 +41,10 @@ export const accountRoutes = [
     path: '/me/contact',
     access: 'signedIn',
     summary: 'Add or replace the phone number or e-mail address, with a code from /auth/otp/request',
-    body: z.object({ ...contactFields, code: line(20) }),
+    body: z.object({ ...contactFields, kind: contactKind, code: line(20) }),
     response: profileSchema,
     handle: async ({ context, actor, body, address }) => {
-      const contact = parseContact(body.contact, body.country);
+      const contact = parseContactOfKind(body);
       await proveContact(context, contact, body.code, address);
       await changeContact(context, actor.userId, contact);
       return readProfile(context, actor.userId);

@@ -3,6 +3,7 @@ import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
+import { seenBy } from '../../records/members/sightRepository';
 
 /** Puts a message in the inbox of each booking's member. */
 export async function alertMembers(
@@ -45,7 +46,7 @@ export const listAlerts = (
       'timeZone',
       'bookings.startsAt',
     ])
-    .where('members.userId', '=', userId)
+    .where(seenBy(userId))
     .$if(beforeId !== undefined, (query) => query.where('alerts.id', '<', beforeId ?? ''))
     .orderBy('alerts.id', 'desc')
     .limit(limit)
@@ -55,7 +56,7 @@ export async function markAlertsRead(db: Db, userId: string, throughId: string, 
   await db
     .updateTable('alerts')
     .set({ readAt: now })
-    .where('memberId', 'in', db.selectFrom('members').select('id').where('userId', '=', userId))
+    .where(seenBy(userId, 'memberId'))
     .where('id', '<=', throughId)
     .where('readAt', 'is', null)
     .execute();

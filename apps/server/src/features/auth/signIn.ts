@@ -2,7 +2,8 @@ import type { Contact } from '@facility/domain/contact';
 import type { Role } from '@facility/domain/vocabulary';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
-import { claimRecords } from '../account/claimRecords';
+import { takeLocks } from '../../database/locks';
+import { claimStaffRecords } from '../account/claimRepository';
 import { updateUser } from '../account/repository';
 import { signInRequired } from './access';
 import { findUserIdByContact, shortenRefreshToken, upsertUser } from './repository';
@@ -21,7 +22,8 @@ export function signIn(
   const now = context.clock.now();
   return context.database.write(async (tx) => {
     const userId = (await findUserIdByContact(tx, contact)) ?? (await upsertUser(tx, contact, role, now)).id;
-    await claimRecords(tx, userId, contact, now);
+    await takeLocks(tx, { people: [userId] });
+    await claimStaffRecords(tx, userId, contact);
     await updateUser(tx, userId, { role });
     return { userId, ...(await issueTokenPair(tx, { userId, signInId: newId() }, now)) };
   });

@@ -15,13 +15,14 @@ export function bookWithPass(
   { membershipId, slot }: { membershipId: string; slot: SlotChoice },
 ): Promise<PlacedBooking> {
   return database.write(async (tx) => {
-    const { facilityId, memberId } = found(
+    const { facilityId, ...holder } = found(
       await findOwnPass(tx, userId, membershipId),
       'pass',
       'membershipId',
     );
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
-    return placeBooking(tx, { facilityId, member: { id: memberId, userId }, membershipId, sessionId, clock });
+    const member = { id: holder.memberId, userId: holder.userId };
+    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, bookedBy: userId });
   });
 }
 
@@ -36,6 +37,6 @@ export function bookSlotForMember(
     const { id: facilityId } = await lockFacilityForSlot(tx, actor.facility.id, slot);
     const member = await getMember(tx, facilityId, memberId, 'memberId');
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
-    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, byStaff: true });
+    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, bookedBy: null });
   });
 }

@@ -10,14 +10,18 @@ import type { Row } from '../../database/tables';
 import { assertNotClosed } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import type { TimedSession } from './repository';
-import { findClash, reclaimLapsedSeats, takeSeatIfFree } from './seatRepository';
+import { findClash, findOwnClash, reclaimLapsedSeats, takeSeatIfFree } from './seatRepository';
 import type { Booker } from './seatRepository';
 
 export interface SeatRequest {
+  facilityId: string;
   member: Booker;
   now: Instant;
-  /** Staff may also add someone to a session that has started or ended, or that is another member's slot. */
-  byStaff?: boolean;
+  /**
+   * The account that is booking. Null for staff, who may also add someone to a session that has started or ended,
+   * or that is another member's slot.
+   */
+  bookedBy: string | null;
 }
 
 export const slotTaken = (): Refusal => conflict('slotTaken', 'That time is no longer free. Choose another.');
@@ -25,7 +29,7 @@ export const slotTaken = (): Refusal => conflict('slotTaken', 'That time is no l
 export function assertSessionBookable(
   facility: Pick<Facility, 'timeZone' | 'lockedThrough' | 'closedAt'>,
   session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
-  { now, byStaff }: Omit<SeatRequest, 'member'>,
+  { now, byStaff }: { now: Instant; byStaff?: boolean },
 ): void {
   if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
   assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
@@ -38,11 +42,13 @@ export function assertSessionBookable(
 export async function assertNoClash(
   db: Db,
   session: { id?: string; startsAt: Instant; endsAt: Instant },
-  { member, now, byStaff }: SeatRequest,
+  { facilityId, member, now, bookedBy }: SeatRequest,
 ): Promise<void> {
-  const clash = await findClash(db, member, session, now);
+  const clash = await (bookedBy === null
+    ? findClash(db, member.id, session, now)
+    : findOwnClash(db, { userId: bookedBy, memberId: member.id, facilityId }, session, now));
   if (clash === undefined) return;
-  const who = byStaff ? 'This member already has' : 'You already have';
+  const who = bookedBy === null ? 'This member already has' : 'You already have';
   throw clash === session.id
     ? conflict('alreadyBooked', `${who} a seat in this session.`)
     : conflict('bookingOverlaps', `${who} a booking at that time.`);

@@ -4,7 +4,7 @@ import type { Instant } from '@facility/domain/calendar';
 import { conflict, found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
-import { takeLocks } from '../../database/locks';
+import { personKey, takeLocks } from '../../database/locks';
 import { fromJson } from '../../database/tables/columns';
 import type { Facility } from '../facilities/facility';
 import { getPass } from '../passes/repository';
@@ -25,7 +25,8 @@ async function lockOwnBooking(
 ): Promise<{ facility: Facility; booking: OwnBooking }> {
   const read = async (): Promise<OwnBooking> => found(await findOwnBooking(tx, userId, bookingId), 'booking');
   const facility = await lockFacilityForSlot(tx, (await read()).facilityId, nextSlot);
-  await takeLocks(tx, { people: [userId] });
+  const holder = await read();
+  await takeLocks(tx, { people: [userId, personKey({ id: holder.memberId, userId: holder.userId })] });
   return { facility, booking: await read() };
 }
 
@@ -64,12 +65,13 @@ export function changeOwnBooking(
     await cancelInTime(tx, booking, now);
     const request = {
       facilityId: facility.id,
-      member: { id: booking.memberId, userId },
+      member: { id: booking.memberId, userId: booking.userId },
+      bookedBy: userId,
       membershipId: booking.membershipId,
       sessionId: await resolveSlot(tx, facility.id, slot, clock),
       clock,
     };
-    await spendPassOnSeat(tx, request, (session) => reseatBooking(tx, booking.id, session));
+    await spendPassOnSeat(tx, request, (session) => reseatBooking(tx, booking.id, session, userId));
   });
 }
 

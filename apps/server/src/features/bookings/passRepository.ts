@@ -5,6 +5,7 @@ import type { Db } from '../../database/database';
 import { prepared, preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
+import { seenBy } from '../../records/members/sightRepository';
 
 export interface HeldPass extends BookablePass {
   id: string;
@@ -64,7 +65,7 @@ export const findOwnPass = preparedRow((db, userId: string, membershipId: string
   db
     .selectFrom('memberships')
     .innerJoin('members', 'members.id', 'memberships.memberId')
-    .select(['memberships.facilityId', 'memberships.memberId'])
+    .select(['memberships.facilityId', 'memberships.memberId', 'members.userId'])
     .where('memberships.id', '=', membershipId)
-    .where('members.userId', '=', userId),
+    .where(seenBy(userId)),
 );

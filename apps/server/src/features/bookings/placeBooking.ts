@@ -15,7 +15,6 @@ import { findSessionToBook } from './seatRepository';
 export interface BookingRequest extends Omit<SeatRequest, 'now'> {
   /** Read once the locks are held, which can take a while. */
   clock: Clock;
-  facilityId: string;
   sessionId: string;
   /** Left out, the member's best pass for the session is used. */
   membershipId?: string;
@@ -27,10 +26,10 @@ export async function spendPassOnSeat<Booking>(
   request: BookingRequest,
   record: (session: TimedSession, membershipId: string) => Promise<Booking>,
 ): Promise<Booking> {
-  const { facilityId, member, sessionId, membershipId } = request;
+  const { facilityId, member, sessionId, membershipId, bookedBy } = request;
   const locks = {
     facilities: [facilityId],
-    people: [personKey(member)],
+    people: [personKey(member), bookedBy ?? personKey(member)],
     sessions: [sessionId],
     passes: membershipId ? [membershipId] : [],
   };
@@ -42,7 +41,10 @@ export async function spendPassOnSeat<Booking>(
   );
   const { timeZone, lockedThrough, closedAt, ...session } = found(sessionRow, 'session', 'sessionId');
   const seat = { ...request, now: request.clock.now() };
-  assertSessionBookable({ timeZone, lockedThrough, closedAt }, session, seat);
+  assertSessionBookable({ timeZone, lockedThrough, closedAt }, session, {
+    now: seat.now,
+    byStaff: bookedBy === null,
+  });
 
   const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, timeZone) };
   if (!membershipId) {
@@ -65,5 +67,10 @@ export async function spendPassOnSeat<Booking>(
 
 export const placeBooking = (tx: Tx, request: BookingRequest): Promise<PlacedBooking> =>
   spendPassOnSeat(tx, request, (session, membershipId) =>
-    insertBooking(tx, session, { memberId: request.member.id, membershipId, createdAt: request.clock.now() }),
+    insertBooking(tx, session, {
+      memberId: request.member.id,
+      membershipId,
+      bookedBy: request.bookedBy,
+      createdAt: request.clock.now(),
+    }),
   );

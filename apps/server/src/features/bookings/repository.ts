@@ -5,11 +5,20 @@ import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
 import { prepared } from '../../database/prepared';
 import type { Row } from '../../database/tables';
+import { seenBy } from '../../records/members/sightRepository';
 
 const insertReserved = prepared(
-  (_db, id: string, sessionId: string, memberId: string, membershipId: string, createdAt: Instant) => sql`
-    insert into bookings (id, "memberId", "membershipId", "createdAt", status, "sessionId", "facilityId", "startsAt", "endsAt")
-    select ${id}, ${memberId}, ${membershipId}, ${createdAt}, 'reserved', id, "facilityId", "startsAt", "endsAt"
+  (
+    _db,
+    id: string,
+    sessionId: string,
+    memberId: string,
+    membershipId: string,
+    bookedBy: string | null,
+    createdAt: Instant,
+  ) => sql`
+    insert into bookings (id, "memberId", "membershipId", "bookedBy", "createdAt", status, "sessionId", "facilityId", "startsAt", "endsAt")
+    select ${id}, ${memberId}, ${membershipId}, ${bookedBy}, ${createdAt}, 'reserved', id, "facilityId", "startsAt", "endsAt"
     from sessions where id = ${sessionId}`,
 );
 
@@ -19,10 +28,15 @@ export type PlacedBooking = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId
 export async function insertBooking(
   tx: Tx,
   { id: sessionId }: TimedSession,
-  { memberId, membershipId, createdAt }: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'createdAt'>,
+  {
+    memberId,
+    membershipId,
+    bookedBy,
+    createdAt,
+  }: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'bookedBy' | 'createdAt'>,
 ): Promise<PlacedBooking> {
   const id = newId();
-  await insertReserved(tx, id, sessionId, memberId, membershipId, createdAt);
+  await insertReserved(tx, id, sessionId, memberId, membershipId, bookedBy, createdAt);
   return { id, sessionId, memberId };
 }
 
@@ -82,15 +96,16 @@ export async function reseatBooking(
   tx: Tx,
   bookingId: string,
   { id: sessionId, startsAt, endsAt }: TimedSession,
+  bookedBy: string,
 ): Promise<void> {
   await tx
     .updateTable('bookings')
-    .set({ sessionId, startsAt, endsAt, status: 'reserved', cancelledAt: null })
+    .set({ sessionId, startsAt, endsAt, bookedBy, status: 'reserved', cancelledAt: null })
     .where('id', '=', bookingId)
     .execute();
 }
 
-export type OwnBooking = Row<'bookings'> & Pick<Row<'memberships'>, 'terms'>;
+export type OwnBooking = Row<'bookings'> & Pick<Row<'memberships'>, 'terms'> & Pick<Row<'members'>, 'userId'>;
 
 export const findOwnBooking = (db: Db, userId: string, bookingId: string): Promise<OwnBooking | undefined> =>
   db
@@ -98,7 +113,7 @@ export const findOwnBooking = (db: Db, userId: string, bookingId: string): Promi
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
     .selectAll('bookings')
-    .select('memberships.terms')
+    .select(['memberships.terms', 'members.userId'])
     .where('bookings.id', '=', bookingId)
-    .where('members.userId', '=', userId)
+    .where(seenBy(userId))
     .executeTakeFirst();

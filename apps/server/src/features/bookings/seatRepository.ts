@@ -1,8 +1,10 @@
 import { MINUTE } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { prepared, preparedRow } from '../../database/prepared';
+import { mayBe, seenBy } from '../../records/members/sightRepository';
 import { MAX_SESSION_MINUTES } from '../catalog/schemas';
 
 export interface Booker {
@@ -25,37 +27,73 @@ export const findSessionToBook = preparedRow((db, facilityId: string, sessionId:
     .where('facilityId', '=', facilityId),
 );
 
-const clashBy = (column: 'm.id' | 'm.userId') =>
-  preparedRow((_db, id: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string) => {
-    const records = sql`${sql.ref(column)} = ${id}`;
-    return sql<{ sessionId: string }>`
-      select b."sessionId" from members m join bookings b on b."memberId" = m.id
-      where ${records} and b."endsAt" > ${from} and b."startsAt" < ${until}
-        and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)}
-        and b.status <> 'cancelled' and b."sessionId" <> ${exceptSessionId}
-      union all
-      select s.id from holds h join members m on m.id = h."memberId" join sessions s on s.id = h."sessionId"
-      where ${records} and s."endsAt" > ${from} and s."startsAt" < ${until}
-        and h."expiresAt" > ${now} and s."cancelledAt" is null and s.id <> ${exceptSessionId}
-      limit 1`;
-  });
+type Clash = RawBuilder<{ sessionId: string }>;
 
-const [clashOfMember, clashOfUser] = [clashBy('m.id'), clashBy('m.userId')];
+/** The overlapping bookings `b` and holds `h` of the records `m`. */
+const overlapping = (
+  { bookings, holds }: Record<'bookings' | 'holds', RawBuilder<unknown>>,
+  ...[from, until, now]: Instant[]
+): Clash => sql`
+  select b."sessionId" from members m join bookings b on b."memberId" = m.id
+  where ${bookings} and b."endsAt" > ${from} and b."startsAt" < ${until}
+    and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)} and b.status <> 'cancelled'
+  union all
+  select s.id from holds h join members m on m.id = h."memberId" join sessions s on s.id = h."sessionId"
+  where ${holds} and s."endsAt" > ${from} and s."startsAt" < ${until}
+    and h."expiresAt" > ${now} and s."cancelledAt" is null`;
 
-/**
- * A session that the person has booked, or is paying for, during `span`: at any facility, through any of their
- * member records. `exceptSessionId` leaves out a session that is being moved.
- */
-export async function findClash(
+const clashOfRecord = preparedRow(
+  (_db, memberId: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string): Clash => {
+    const here = {
+      bookings: sql`m.id = ${memberId} and b."sessionId" <> ${exceptSessionId}`,
+      holds: sql`m.id = ${memberId} and s.id <> ${exceptSessionId}`,
+    };
+    return sql`${overlapping(here, from, until, now)} limit 1`;
+  },
+);
+
+const clashOfPerson = preparedRow(
+  (
+    _db,
+    memberId: string,
+    from: Instant,
+    until: Instant,
+    now: Instant,
+    userId: string,
+    facilityId: string,
+  ): Clash => {
+    const here = { bookings: sql`m.id = ${memberId}`, holds: sql`m.id = ${memberId}` };
+    const theirs = sql`${seenBy(userId, 'm.id')} and m."facilityId" <> ${facilityId}
+      and ${mayBe(userId, sql`m.id`)} and ${mayBe(userId, sql`${memberId}`)}`;
+    const elsewhere = {
+      bookings: sql`${theirs} and b."bookedBy" = ${userId}`,
+      holds: sql`${theirs} and (select "createdBy" from payments where id = h."paymentId") = ${userId}`,
+    };
+    return sql`${overlapping(here, from, until, now)} union all ${overlapping(elsewhere, from, until, now)} limit 1`;
+  },
+);
+
+/** A session that the record has booked, or is paying for, during `span`. `exceptSessionId` is one being moved. */
+export const findClash = async (
   db: Db,
-  member: Booker,
+  memberId: string,
   { startsAt, endsAt }: Span,
   now: Instant,
   exceptSessionId = '',
-): Promise<string | undefined> {
-  const find = member.userId === null ? clashOfMember : clashOfUser;
-  return (await find(db, member.userId ?? member.id, startsAt, endsAt, now, exceptSessionId))?.sessionId;
-}
+): Promise<string | undefined> =>
+  (await clashOfRecord(db, memberId, startsAt, endsAt, now, exceptSessionId))?.sessionId;
+
+/**
+ * The same for someone who is booking, with what they booked for themself at other facilities. What staff booked
+ * there never counts, or any facility could fill a stranger's days.
+ */
+export const findOwnClash = async (
+  db: Db,
+  { userId, memberId, facilityId }: Record<'userId' | 'memberId' | 'facilityId', string>,
+  { startsAt, endsAt }: Span,
+  now: Instant,
+): Promise<string | undefined> =>
+  (await clashOfPerson(db, memberId, startsAt, endsAt, now, userId, facilityId))?.sessionId;
 
 const takeSeat = prepared(
   (_db, sessionId: string) => sql`

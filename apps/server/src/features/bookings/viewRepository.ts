@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { seenBy } from '../../records/members/sightRepository';
 import { seatsTaken } from '../slots/sessionRepository';
 import type { SessionRow } from '../slots/sessionRepository';
 import { PENDING_REFUNDS } from './passRepository';
@@ -16,6 +17,7 @@ export interface BookingRow
     Pick<Row<'memberships'>, 'terms' | 'remainingSessions' | 'state' | 'origin' | 'value' | 'refundedValue'> {
   bookingId: string;
   facilityName: string;
+  memberName: string;
   passName: string;
   passKind: Row<'memberships'>['kind'];
   reviews: number;
@@ -34,7 +36,7 @@ async function queryBookings(
       sessions."cancelledAt", ${seatsTaken(now)} as "bookedCount",
       c.name as "className", c.sport, c.kind, c.colour, i.name as "instructorName",
       b.id as "bookingId", b.status, b."membershipId", b."checkInAt", b."checkInMethod",
-      f.name as "facilityName", f."areaText", f.currency, f."timeZone",
+      m.name as "memberName", f.name as "facilityName", f."areaText", f.currency, f."timeZone",
       p.name as "passName", p.kind as "passKind", p.terms, p."remainingSessions", p.state, p.origin, p.value,
       p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",
       (select count(*) from reviews where "bookingId" = b.id) as reviews
@@ -45,7 +47,7 @@ async function queryBookings(
     join facilities f on f.id = b."facilityId"
     join memberships p on p.id = b."membershipId"
     left join instructors i on i.id = sessions."instructorId"
-    where m."userId" = ${userId} ${rest}`.execute(db);
+    where ${seenBy(userId, 'm.id')} ${rest}`.execute(db);
   return rows;
 }
 

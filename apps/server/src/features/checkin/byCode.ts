@@ -4,6 +4,7 @@ import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { clockTime, day } from '../../http/fields';
+import { seesRecord } from '../../records/members/sightRepository';
 import type { KioskActor } from '../auth/access';
 import { getFacility } from '../facilities/facility';
 import { admit } from './admit';
@@ -33,7 +34,10 @@ export async function issueCode(
 ): Promise<z.output<typeof memberCode>> {
   const { db } = context.database;
   const anyones = await findVisit(db, bookingId);
-  const visit = found(anyones?.userId === userId ? anyones : undefined, 'booking');
+  const visit = found(
+    anyones && (await seesRecord(db, userId, anyones.memberId)) ? anyones : undefined,
+    'booking',
+  );
   const { status, startsAt, className, phoneLast4 } = visit;
   const { name: facilityName, timeZone } = await getFacility(db, visit.facilityId);
   const now = context.clock.now();

@@ -87,7 +87,7 @@ export function confirmHold(
     if (startsAt !== null && (session?.cancelledAt !== null || session.startsAt !== startsAt))
       return refuse();
     // A merge of the buyer's records can have brought them a booking meanwhile.
-    if (session && (await findClash(tx, buyer, session, now))) return refuse();
+    if (session && (await findClash(tx, memberId, session, now))) return refuse();
 
     const pass = await issuePass(tx, {
       ...offer,
@@ -100,7 +100,12 @@ export function confirmHold(
     });
     if (session) {
       await addToBalance(tx, pass.id, -1);
-      await insertBooking(tx, session, { memberId, membershipId: pass.id, createdAt: now });
+      await insertBooking(tx, session, {
+        memberId,
+        membershipId: pass.id,
+        bookedBy: payment.createdBy,
+        createdAt: now,
+      });
     }
     const earned = mileageEarned(value, await mileageRateOf(tx, memberId));
     await addMileage(tx, { memberId, delta: earned, reason: `Earned on ${pass.name}`, paymentId, at: now });

@@ -7,9 +7,10 @@ import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
-import { takeLocks } from '../../database/locks';
+import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
+import { findBuyersRecord } from '../../records/members/sightRepository';
 import { changeProfile } from '../account/profile';
 import { getUser } from '../account/repository';
 import { signInRequired } from '../auth/access';
@@ -76,7 +77,8 @@ export function openHold(context: Context, userId: string, order: Order): Promis
   return context.database.write(async (tx): Promise<OpenedCheckout> => {
     const passType = await getPassTypeById(tx, passTypeId);
     const facility = await lockFacilityForSlot(tx, passType.facilityId, slot);
-    await takeLocks(tx, { people: [userId] });
+    const known = await findBuyersRecord(tx, facility.id, userId);
+    await takeLocks(tx, { people: [userId, known ? personKey(known) : userId] });
     if ((await getUser(tx, userId)).deletedAt !== null) throw signInRequired();
     const repeated = await findRepeated(tx, userId, idempotencyKey, orderHash);
     if (repeated) return { paymentId: repeated, isRepeat: true };
@@ -95,7 +97,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
       session = found(await findSession(tx, facility.id, sessionId), 'session', 'sessionId');
     }
     const offer = await offerFor(tx, facility, passType, { session, memberId: member.id, now });
-    if (session) await claimSeat(tx, session, { member, now });
+    if (session) await claimSeat(tx, session, { facilityId: facility.id, member, now, bookedBy: userId });
 
     const { total, couponDiscount, mileageUsed } = await billOf(
       tx,

@@ -6,13 +6,13 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
+import { findBuyersRecord } from '../../records/members/sightRepository';
 import { getUser } from '../account/repository';
 import { assertNoClash } from '../bookings/claimSeat';
 import { listBookablePasses } from '../bookings/passRepository';
 import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { mileageRateOf } from '../loyalty/mileageRepository';
-import { findMemberRecord } from '../members/repository';
 import { lastValidDay } from '../passes/issuePass';
 import { readTimetable } from '../slots/repository';
 import { draftSession } from '../slots/resolveSlot';
@@ -45,7 +45,7 @@ export async function quoteFor(
   const facility = await getFacility(db, passType.facilityId);
   assertOnSale(facility, passType, goods.slot);
   const user = await getUser(db, userId);
-  const member = await findMemberRecord(db, facility.id, userId);
+  const member = await findBuyersRecord(db, facility.id, userId);
   const session = goods.slot && (await previewSession(db, facility, goods.slot, now));
   const offer = await offerFor(db, facility, passType, { session, memberId: member?.id, now });
   const { classTypes, instructors } = await readTimetable(
@@ -58,7 +58,12 @@ export async function quoteFor(
 
   let slot: Quote['slot'] = null;
   if (session) {
-    await assertNoClash(db, session, { member: { id: member?.id ?? userId, userId }, now });
+    await assertNoClash(db, session, {
+      facilityId: facility.id,
+      member: member ?? { id: userId, userId },
+      now,
+      bookedBy: userId,
+    });
     if (sessionStatusOf(session) === 'full') throw sessionFull();
     const deadline = cancelDeadline(session.startsAt, offer.terms.cancelWindowHours);
     const passes = member ? await listBookablePasses(db, member.id) : [];
@@ -89,7 +94,7 @@ export async function quoteFor(
     terms: offer.terms,
     termsVersion: termsVersionOf(offer),
     needsName: !user.name && !member?.listed,
-    needsPhone: !user.phone && !user.kioskPhone && !member?.phone,
+    needsPhone: !user.phone && !user.kioskPhone && (!member || (member.userId === userId && !member.phone)),
     canPayInApp: payments !== null,
   };
 }

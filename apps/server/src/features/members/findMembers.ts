@@ -36,7 +36,7 @@ export async function findMembers(
 ): Promise<Page<MemberRow>> {
   const now = clock.now();
   const today = dayAt(now, facility.timeZone);
-  const conditions = [visibleAt(facility.id), matchesSearch(readMemberSearch(query.search))];
+  const conditions = [visibleAt(facility.id), matchesSearch(facility.id, readMemberSearch(query.search))];
   if (query.levelId) conditions.push(hasLevel(query.levelId));
   if (query.status) conditions.push(matchesFilter(query.status, facility, now));
   const { items, nextCursor } = await readPage(db, conditions, query);
@@ -80,9 +80,9 @@ export async function findMemberNames(
   query: SearchQuery,
 ): Promise<Page<MemberName>> {
   const search = readMemberSearch(query.search);
-  if (isOperator) return readPage(db, [visibleAt(facility.id), matchesSearch(search)], query);
+  if (isOperator) return readPage(db, [visibleAt(facility.id), matchesSearch(facility.id, search)], query);
   const { words } = search;
-  const conditions = [visibleAt(facility.id), matchesSearch({ words, digits: [] })];
+  const conditions = [visibleAt(facility.id), matchesSearch(facility.id, { words, digits: [] })];
   const members = words.length > 0 ? await listMembers(db, conditions, undefined, 20) : [];
   return { items: members.map((member) => ({ ...member, phoneLast4: null })), nextCursor: null };
 }

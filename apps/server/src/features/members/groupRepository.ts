@@ -25,7 +25,10 @@ export const visibleAt = (facilityId: string): Expression<SqlBool> =>
 
 /** Those who could sign in. Counting only those who have would tell staff which contacts have an account. */
 export const canSignIn = (): Expression<SqlBool> =>
-  eb.or([eb('members.contact', 'is not', null), eb('members.userId', 'is not', null)]);
+  eb.or([
+    eb('members.userId', 'is not', null),
+    eb.exists(eb.selectFrom('memberContacts').select('memberId').whereRef('memberId', '=', 'members.id')),
+  ]);
 
 /** A condition on `members`. It agrees with `memberStatus`. */
 export function matchesFilter(filter: MemberFilter, facility: Place, now: Instant): Expression<SqlBool> {

@@ -1,44 +1,30 @@
 import type { Instant } from '@facility/domain/calendar';
-import { lastFourDigits } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
-import { searchNameOf } from '@facility/domain/passes/memberSearch';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
+import { checkInNumberOf, nameColumns, phoneColumns } from '../../records/members/ownRepository';
+import { findBuyersRecord } from '../../records/members/sightRepository';
 import { getUser } from '../account/repository';
 import { assertNotClosed, lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
-import { findMemberRecord, getMember, insertMember, updateMember } from './repository';
+import { getMember, insertMember, updateMember } from './repository';
 import type { Member } from './repository';
 
-export const nameColumns = (name: string): Pick<Member, 'name' | 'searchName'> => ({
-  name,
-  searchName: searchNameOf(name),
-});
-
-export const phoneColumns = (phone: string | null): Pick<Member, 'phone' | 'phoneLast4'> => ({
-  phone,
-  phoneLast4: phone && lastFourDigits(phone),
-});
-
-/** Their contact is their own, and staff never see it. */
-export const joinedInApp = ({ userId, contact }: Member): boolean => userId !== null && contact === null;
-
-/** A new record stays hidden from staff until `issuePass` gives it a pass. Takes the person's lock. */
+/** A new record stays hidden from staff until `issuePass` gives it a pass. The caller holds the account's lock. */
 export async function ensureMemberRecord(
   tx: Tx,
   facilityId: string,
   userId: string,
   now: Instant,
 ): Promise<Member> {
-  await takeLocks(tx, { people: [userId] });
-  const existing = await findMemberRecord(tx, facilityId, userId);
+  const existing = await findBuyersRecord(tx, facilityId, userId);
   if (existing?.listed) return existing;
 
   const user = await getUser(tx, userId);
   const details = {
     ...nameColumns(user.name),
-    ...phoneColumns(user.phone ?? user.kioskPhone),
+    ...phoneColumns(checkInNumberOf(user)),
     availability: user.availability,
   };
   if (existing) {
@@ -50,6 +36,7 @@ export async function ensureMemberRecord(
     id: newId(),
     facilityId,
     userId,
+    joinedInApp: 1,
     inflowSource: 'app',
     listed: 0,
     createdAt: now,

@@ -6,14 +6,18 @@ import { dayAt, monthAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { RowChanges } from '../../database/tables';
-import { fromJson } from '../../database/tables/columns';
+import { fromJson, toFlag } from '../../database/tables/columns';
+import { listContacts, setContacts, signInsOf } from '../../records/members/contactRepository';
+import { phoneColumns } from '../../records/members/ownRepository';
+import { moveAnswers, saveAnswer } from '../../records/members/sightRepository';
+import { getUser } from '../account/repository';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { recordChange } from '../changes/repository';
 import type { Facility } from '../facilities/facility';
 import { listLevels } from '../loyalty/repository';
-import { nameColumns, phoneColumns } from './memberRecord';
+import { assertNotDeleted } from './memberRecord';
 import { listSeats, moveBelongings } from './mergeRepository';
-import { updateMember } from './repository';
+import { getMember, updateMember } from './repository';
 import type { Member } from './repository';
 
 export interface Merge {
@@ -26,7 +30,7 @@ export interface Merge {
 
 const EMPTIED = {
   userId: null,
-  contact: null,
+  joinedInApp: 0,
   ...phoneColumns(null),
   levelId: null,
   availability: '[]',
@@ -64,39 +68,57 @@ async function cancelSecondSeats(tx: Tx, records: Member[], { facility, userId, 
   }
 }
 
-/** Each detail comes from the first record that has it. What a hidden record holds was never given to staff. */
+/** Each detail comes from the first record that has it. */
 async function mergedDetails(tx: Tx, facility: Facility, records: Member[]): Promise<RowChanges<'members'>> {
-  const shown = records.filter(({ listed }) => listed);
-  const first = <Key extends 'userId' | 'contact' | 'phone'>(key: Key): string | null =>
-    shown.find((record) => record[key] !== null)?.[key] ?? null;
+  const userId = records.find((record) => record.userId !== null)?.userId ?? null;
   const levels = await listLevels(tx, facility.id);
   // Someone who has held a pass and has no `joinedAt` was carried over, and so joined before anyone.
-  const joinings = shown.filter(({ passesEndOn }) => passesEndOn !== null).map(({ joinedAt }) => joinedAt);
+  const joinings = records.filter(({ passesEndOn }) => passesEndOn !== null).map(({ joinedAt }) => joinedAt);
   return {
-    userId: first('userId'),
-    // A number has a column of its own, so this keeps both.
-    contact: shown.find(({ contact }) => contact?.includes('@'))?.contact ?? first('contact'),
-    ...phoneColumns(first('phone')),
-    levelId: levels.findLast(({ id }) => shown.some(({ levelId }) => levelId === id))?.id,
-    availability: shown.find(({ availability }) => fromJson(availability).length > 0)?.availability,
+    userId,
+    joinedInApp: toFlag(records.some((record) => record.joinedInApp && record.userId === userId)),
+    ...phoneColumns(records.find(({ phone }) => phone !== null)?.phone ?? null),
+    levelId: levels.findLast(({ id }) => records.some(({ levelId }) => levelId === id))?.id,
+    availability: records.find(({ availability }) => fromJson(availability).length > 0)?.availability,
     mileage: records.reduce((sum, { mileage }) => sum + mileage, 0),
     joinedAt: joinings.toSorted((a, b) => (a ?? 0) - (b ?? 0))[0],
   };
 }
 
-/**
- * Gives `kept` everything that the others hold, and the highest of their levels. Each of the others stays,
- * hidden and empty but for its name, because locked months name it.
- */
-export async function mergeMembers(tx: Tx, kept: Member, others: Member[], merge: Merge): Promise<void> {
-  const records = [kept, ...others];
-  await takeLocks(tx, { people: records.map(personKey) });
-  await cancelSecondSeats(tx, records, merge);
-  for (const other of others) {
-    await moveBelongings(tx, other, kept.id);
-    // No month names a record that was never shown, and a mistyped contact may have taken it from a stranger.
-    const name = other.listed ? {} : nameColumns('');
-    await updateMember(tx, other.id, { ...EMPTIED, ...name, mergedInto: kept.id });
+/** Whoever saw either record sees the merged one. It can be only one account's own, so a second sees it by a contact. */
+async function mergeContacts(tx: Tx, kept: Member, other: Member): Promise<void> {
+  const contacts = [...(await listContacts(tx, kept.id)), ...(await listContacts(tx, other.id))];
+  if (kept.userId !== null && other.userId !== null && other.userId !== kept.userId) {
+    const signIns = signInsOf(await getUser(tx, other.userId));
+    if (!contacts.some(({ opensWith }) => signIns.includes(opensWith))) {
+      contacts.push(...signIns.slice(0, 1).map((contact) => ({ contact, opensWith: contact })));
+    }
+    await saveAnswer(tx, { userId: other.userId, memberId: kept.id, isMe: 1 });
   }
-  await updateMember(tx, kept.id, await mergedDetails(tx, merge.facility, records));
+  await moveAnswers(tx, other.id, kept.id);
+  await setContacts(tx, other, []);
+  await setContacts(tx, kept, [
+    ...new Map(contacts.map((one) => [`${one.contact} ${one.opensWith}`, one])).values(),
+  ]);
+}
+
+/**
+ * Gives the kept record everything that the other holds, and the higher of their levels. The other stays, hidden and
+ * empty but for its name, because locked months name it.
+ */
+export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merge: Merge): Promise<void> {
+  const read = async (): Promise<[Member, Member]> => [
+    await getMember(tx, merge.facility.id, keptId),
+    await getMember(tx, merge.facility.id, otherId, 'otherId'),
+  ];
+  await takeLocks(tx, { people: (await read()).map(personKey) });
+  const records = await read();
+  const [kept, other] = records;
+  assertNotDeleted(kept);
+  assertNotDeleted(other, 'otherId');
+  await cancelSecondSeats(tx, records, merge);
+  await moveBelongings(tx, other, keptId);
+  await mergeContacts(tx, kept, other);
+  await updateMember(tx, otherId, { ...EMPTIED, mergedInto: keptId });
+  await updateMember(tx, keptId, await mergedDetails(tx, merge.facility, records));
 }

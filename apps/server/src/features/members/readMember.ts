@@ -1,13 +1,13 @@
 import type { Instant } from '@facility/domain/calendar';
-import { formatPhone } from '@facility/domain/contact';
+import { formatContact, formatPhone } from '@facility/domain/contact';
 import { memberStatus } from '@facility/domain/passes/memberStatus';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
+import { isPhone, listContacts } from '../../records/members/contactRepository';
 import type { Facility } from '../facilities/facility';
 import { getLevel } from '../loyalty/repository';
 import { readMemberships } from '../passes/membershipView';
-import { joinedInApp } from './memberRecord';
 import { findMergedInto } from './mergeRepository';
 import { getMember } from './repository';
 import type { MemberView } from './schemas';
@@ -22,12 +22,19 @@ export async function readMember(
   const memberId = (await findMergedInto(db, anyId)) ?? anyId;
   const member = await getMember(db, facility.id, memberId);
   const memberships = await readMemberships(db, { memberId }, now);
+  const contacts = [...new Set((await listContacts(db, memberId)).map(({ contact }) => contact))];
   return {
     ...member,
     phoneText: member.phone && formatPhone(member.phone),
     level: member.levelId ? await getLevel(db, facility.id, member.levelId) : null,
     status: memberStatus(memberships.map((pass) => pass.status)),
-    joinedInApp: joinedInApp(member),
+    contact: contacts[0] ?? null,
+    contacts: contacts.map((value) => ({
+      kind: isPhone(value) ? 'phone' : 'email',
+      value,
+      text: formatContact(value),
+    })),
+    joinedInApp: member.joinedInApp === 1,
     deleted: member.deletedAt !== null,
     availability: fromJson(member.availability),
     joinedOn: member.joinedAt === null ? null : dayAt(member.joinedAt, facility.timeZone),

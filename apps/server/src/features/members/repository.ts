@@ -29,29 +29,25 @@ export async function getMember(
   return found(member, 'member', field);
 }
 
-/** More than one only until they are merged. The oldest that staff can see comes first. */
-export const listMemberRecordsAt = (db: Db, facilityId: string, userId: string): Promise<Member[]> =>
-  db
-    .selectFrom('members')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('facilityId', '=', facilityId)
-    .orderBy('listed', 'desc')
-    .orderBy('id')
-    .execute();
-
-export const findMemberRecord = async (
-  db: Db,
+/** A record's other phone numbers are searched from four digits on, as fewer match most of them. */
+export function matchesSearch(
   facilityId: string,
-  userId: string,
-): Promise<Member | undefined> => (await listMemberRecordsAt(db, facilityId, userId))[0];
-
-export const matchesSearch = ({ words, digits, email }: MemberSearch): Expression<SqlBool> =>
-  eb.or([
+  { words, digits, email }: MemberSearch,
+): Expression<SqlBool> {
+  const typed = [
+    ...digits
+      .filter((needle) => needle.length >= 4)
+      .map((needle) => eb.and([contains('contact', needle), eb.not(contains('contact', '@'))])),
+    ...(email ? [contains('contact', email)] : []),
+  ];
+  const holders = sql<SqlBool>`members.id in (
+    select "memberId" from "memberContacts" where "facilityId" = ${facilityId} and ${eb.or(typed)})`;
+  return eb.or([
     eb.and(words.map((word) => contains('members.searchName', word))),
     ...digits.map((needle) => contains('members.phone', needle)),
-    ...(email ? [contains('members.contact', email)] : []),
+    ...(typed.length > 0 ? [holders] : []),
   ]);
+}
 
 export const hasLevel = (levelId: string): Expression<SqlBool> => eb('members.levelId', '=', levelId);
 
@@ -96,22 +92,6 @@ export const listCurrentPasses = (db: Db, memberIds: string[], today: Day): Prom
         .where('state', '=', 'active')
         .orderBy('endsOn', 'desc')
         .execute();
-
-/** The facility's other records, hidden ones too, with the same contact or the same user. */
-export async function listTwins(
-  db: Db,
-  member: Pick<Member, 'id' | 'facilityId' | 'contact' | 'userId'>,
-): Promise<Member[]> {
-  const others = db
-    .selectFrom('members')
-    .selectAll()
-    .where('facilityId', '=', member.facilityId)
-    .where('id', '<>', member.id);
-  return others
-    .where('contact', '=', member.contact)
-    .union(others.where('userId', '=', member.userId))
-    .execute();
-}
 
 export const insertMember = (tx: Tx, member: NewRow<'members'>): Promise<Member> =>
   tx.insertInto('members').values(member).returningAll().executeTakeFirstOrThrow();

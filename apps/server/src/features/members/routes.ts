@@ -1,8 +1,11 @@
-import { pageOf } from '../../http/paging';
+import { z } from 'zod';
+import { DONE, done, id } from '../../http/fields';
+import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
 import { findMemberNames, findMembers } from './findMembers';
+import { answerAboutRecord, readSeenRecords, seenRecord } from './ownRecords';
 import { readMember } from './readMember';
-import { addMember, changeMember } from './saveMember';
+import { addMember, changeMember, mergeIntoMember } from './saveMember';
 import {
   memberChanges,
   memberName,
@@ -55,9 +58,41 @@ export const memberRoutes = [
     method: 'PATCH',
     path: '/facilities/:facilityId/members/:memberId',
     access: 'operator',
-    summary: 'Change a member’s details, level or weekly availability, or merge another record into theirs',
+    summary: 'Change a member’s details, contacts, level or weekly availability',
     body: memberChanges,
     response: memberView,
     handle: ({ context, actor, params, body }) => changeMember(context, actor, params.memberId, body),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/members/:memberId/merge',
+    access: 'operator',
+    summary: 'Take everything of another record, its contacts too, into this one. It cannot be undone',
+    body: z.object({ otherId: id }),
+    response: memberView,
+    handle: ({ context, actor, params, body }) =>
+      mergeIntoMember(context, actor, params.memberId, body.otherId),
+  }),
+  route({
+    method: 'GET',
+    path: '/me/records',
+    access: 'signedIn',
+    summary: 'The member records that the user sees: their own, and those that hold one of their contacts',
+    query: z.object(pageFields),
+    response: pageOf(seenRecord),
+    handle: async ({ context, actor, query }) =>
+      slicePage(await readSeenRecords(context.database.db, actor.userId), query),
+  }),
+  route({
+    method: 'PUT',
+    path: '/me/records/:memberId',
+    access: 'signedIn',
+    summary: 'Say whether a record is the user. If so, its facility gets their name, phone and availability',
+    body: z.object({ isMe: z.boolean() }),
+    response: done,
+    handle: async ({ context, actor, params, body }) => {
+      await answerAboutRecord(context, actor.userId, params.memberId, body.isMe);
+      return DONE;
+    },
   }),
 ];

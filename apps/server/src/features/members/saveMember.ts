@@ -1,78 +1,67 @@
-import { parseContact, parsePhone } from '@facility/domain/contact';
+import { parsePhone } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import { toJson } from '../../database/tables/columns';
+import { listMembersReachedAt } from '../../records/members/contactRepository';
+import { nameColumns, phoneColumns } from '../../records/members/ownRepository';
 import type { StaffActor } from '../auth/access';
-import { findUserIdByContact } from '../auth/repository';
 import { getLevelInUse } from '../loyalty/levels';
 import { assertNotClosed, lockFacility } from '../facilities/facility';
-import { assertNotDeleted, joinedInApp, nameColumns, phoneColumns } from './memberRecord';
+import { changeContacts, typedContacts } from './changeContacts';
+import { assertNotDeleted } from './memberRecord';
+import { findMergedInto } from './mergeRepository';
 import { mergeMembers } from './mergeMembers';
 import type { Merge } from './mergeMembers';
 import type { Member } from './repository';
 import { readMember } from './readMember';
-import { getMember, insertMember, listTwins, updateMember } from './repository';
+import { getMember, insertMember, updateMember } from './repository';
 import type { MemberChanges, MemberView, NewMember } from './schemas';
 
-/** The record belongs to whoever has verified its contact, now or later. */
-async function contactChanges(tx: Tx, member: Member, input: MemberChanges): Promise<Partial<Member>> {
-  if (input.contact === undefined) return {};
-  const contact = input.contact ? parseContact(input.contact, input.country) : null;
-  if ((contact?.value ?? null) === member.contact) return {};
-  // A contact that staff typed stays correctable, since a mistyped one can link a stranger.
-  if (joinedInApp(member)) {
+/** The record that `merge: true` means: the one other member who has the typed contact. */
+async function findRecordToMerge(tx: Tx, member: Member, input: MemberChanges): Promise<Member | undefined> {
+  const [typed] = input.merge ? typedContacts(input) : [];
+  if (!typed) return undefined;
+  const reached = await listMembersReachedAt(tx, member.facilityId, typed.value);
+  const others = reached.filter(({ id }) => id !== member.id);
+  if (others.length > 1) {
     throw conflict(
-      'contactIsTheirs',
-      'This member joined through the app, and keeps their own contact.',
-      'contact',
+      'contactShared',
+      'Several members share that contact. Choose one with Merge.',
+      typed.field,
     );
   }
-  const phoneFollows = member.phone === null || member.phone === member.contact;
-  return {
-    contact: contact?.value ?? null,
-    userId: contact && (await findUserIdByContact(tx, contact)),
-    ...(phoneFollows && phoneColumns(contact?.kind === 'phone' ? contact.value : null)),
-  };
+  return others[0];
 }
 
-/** A slip of the finger must not merge two people, so only the record of a failed checkout merges unasked. */
-function assertMergeable(member: Member, twins: Member[], asked: boolean | undefined): void {
-  const shown = twins.find(({ listed }) => listed);
-  const users = new Set([member, ...twins].flatMap(({ userId }) => userId ?? []));
-  if (shown && (!asked || users.size > 1)) {
-    throw conflict('alreadyMember', `That person is already a member here, as ${shown.name}.`, 'contact');
-  }
-}
-
-async function applyChanges(tx: Tx, member: Member, input: MemberChanges, merge: Merge): Promise<MemberView> {
+async function applyChanges(
+  tx: Tx,
+  member: Member,
+  input: MemberChanges,
+  saving: Merge,
+): Promise<MemberView> {
   const { name, phone, country, inflowSource, levelId, availability } = input;
-  const { facility, now } = merge;
+  const { facility, now } = saving;
   if (levelId) await getLevelInUse(tx, facility.id, levelId);
-  const link = await contactChanges(tx, member, input);
-  const linked = { ...member, ...link };
-  const twins = link.contact ? await listTwins(tx, linked) : [];
-  assertMergeable(linked, twins, input.merge);
-  // Before their rows are written, since someone who is changing their phone number takes this lock and then those.
-  await takeLocks(tx, { people: [linked, ...twins].map(personKey) });
-  // Two records cannot share a contact, even for a moment.
-  for (const { id } of twins) await updateMember(tx, id, { contact: null });
+  const other = await findRecordToMerge(tx, member, input);
+  // Before their rows are written, since someone who is changing their profile takes this lock and then those.
+  await takeLocks(tx, { people: (other ? [member, other] : [member]).map(personKey) });
+  if (other) await mergeMembers(tx, member.id, other.id, saving);
   await updateMember(tx, member.id, {
     inflowSource,
     levelId,
     availability: availability && toJson(availability),
     ...(name !== undefined && nameColumns(name)),
     ...(phone === '' && phoneColumns(null)),
-    ...link,
-    ...(phone && phoneColumns(parsePhone(phone, country))),
   });
-  if (twins.length > 0) await mergeMembers(tx, await getMember(tx, facility.id, member.id), twins, merge);
+  await changeContacts(tx, await getMember(tx, facility.id, member.id), input);
+  if (phone) await updateMember(tx, member.id, phoneColumns(parsePhone(phone, country)));
   return readMember(tx, facility, member.id, now);
 }
 
-/** The lock is exclusive because a new contact can merge records. */
+/** The lock is exclusive because a contact or a merge changes whose a record is, and so which lock guards it. */
 async function beginSaving(tx: Tx, { clock }: Context, actor: StaffActor): Promise<Merge> {
   const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
   assertNotClosed(facility);
@@ -103,4 +92,17 @@ export const changeMember = (
     const member = await getMember(tx, actor.facility.id, memberId);
     assertNotDeleted(member);
     return applyChanges(tx, member, input, saving);
+  });
+
+export const mergeIntoMember = (
+  context: Context,
+  actor: StaffActor,
+  memberId: string,
+  otherId: string,
+): Promise<MemberView> =>
+  context.database.write(async (tx) => {
+    const saving = await beginSaving(tx, context, actor);
+    if (otherId === memberId) throw conflict('sameMember', 'Choose a different member to merge.', 'otherId');
+    if ((await findMergedInto(tx, otherId)) !== memberId) await mergeMembers(tx, memberId, otherId, saving);
+    return readMember(tx, saving.facility, memberId, saving.now);
   });

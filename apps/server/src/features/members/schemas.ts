@@ -13,13 +13,20 @@ export const memberQuery = searchQuery.extend({
   levelId: id.optional(),
 });
 
+export const MAX_CONTACTS = 10;
+
 const memberDetails = z
   .object({
     name: line(),
-    /** A phone number or e-mail address as typed, or empty. */
-    contact: text(254),
-    /** For the kiosk, where `contact` is not the number to use. */
-    phone: text(40),
+    contactPhone: text(40).describe('Whoever signs in with it sees the record. Empty removes it.'),
+    email: text(254).describe('Whoever signs in with it sees the record. Empty removes it.'),
+    contact: text(254).describe('Either of those two, told apart by its form. Empty removes every contact.'),
+    refuseShared: z
+      .boolean()
+      .describe('Refuse a contact that another member has. Otherwise they share it, as a family.'),
+    phone: text(40).describe(
+      'For the kiosk, where that is another number than `contactPhone`. It opens nothing.',
+    ),
     country,
     inflowSource: z.enum(INFLOW_SOURCES),
     levelId: id.nullable(),
@@ -30,8 +37,15 @@ const memberDetails = z
 export const newMember = memberDetails.required({ name: true });
 
 export const memberChanges = memberDetails.extend({
-  /** Where `contact` is another member's, takes everything of theirs into this record. It cannot be undone. */
-  merge: z.boolean().optional(),
+  removeContacts: z
+    .array(line(254))
+    .max(100)
+    .optional()
+    .describe('When given, just these are taken off, and a new contact replaces nothing.'),
+  merge: z
+    .boolean()
+    .optional()
+    .describe('Where `contact` is another member’s, merges their record into this one.'),
 });
 
 const memberFields = z.object({
@@ -62,7 +76,9 @@ export const memberName = z
 
 export const memberView = memberFields
   .extend({
+    /** The first of `contacts`. */
     contact: z.string().nullable(),
+    contacts: z.array(z.object({ kind: z.enum(['phone', 'email']), value: z.string(), text: z.string() })),
     /** Whether a typed contact has an account is never told, since anyone can list a facility and type one. */
     joinedInApp: z.boolean(),
     deleted: z.boolean(),

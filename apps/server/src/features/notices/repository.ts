@@ -1,6 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { seenBy } from '../../records/members/sightRepository';
 import type { Facility } from '../facilities/facility';
 import { canSignIn, matchesFilter, visibleAt } from '../members/groupRepository';
 
@@ -48,7 +49,7 @@ export const listNoticesFor = (
         .selectFrom('members')
         .innerJoin('memberships', 'memberships.memberId', 'members.id')
         .select('members.facilityId')
-        .where('members.userId', '=', userId),
+        .where(seenBy(userId)),
     )
     .execute();
 

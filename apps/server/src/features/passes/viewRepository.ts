@@ -1,5 +1,6 @@
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { seenBy } from '../../records/members/sightRepository';
 import type { Pass } from './repository';
 
 /** Every part that is given must hold. */
@@ -44,7 +45,7 @@ export function listShownPasses(
     )
     .orderBy('memberships.endsOn', 'desc')
     .orderBy('memberships.id', 'desc');
-  if (userId) query = query.where('members.userId', '=', userId);
+  if (userId) query = query.where(seenBy(userId));
   if (memberId) query = query.where('memberships.memberId', '=', memberId);
   if (membershipId) query = query.where('memberships.id', '=', membershipId);
   if (facilityId) query = query.where('members.facilityId', '=', facilityId);

@@ -1,5 +1,6 @@
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { seenBy } from '../../records/members/sightRepository';
 
 export type ReviewedBooking = Pick<Row<'bookings'>, 'status' | 'memberId' | 'facilityId'> & {
   instructorId: string | null;
@@ -16,7 +17,7 @@ export const findOwnBooking = (
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .select(['bookings.status', 'bookings.memberId', 'bookings.facilityId', 'sessions.instructorId'])
     .where('bookings.id', '=', bookingId)
-    .where('members.userId', '=', userId)
+    .where(seenBy(userId))
     .executeTakeFirst();
 
 /** False if the booking has a review already. */

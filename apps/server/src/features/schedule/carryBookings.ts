@@ -81,7 +81,7 @@ export async function carryBookings(
       uncovered.push(entry);
       continue;
     }
-    if (await findClash(tx, { id: entry.memberId, userId: entry.userId }, after, now, after.id)) {
+    if (await findClash(tx, entry.memberId, after, now, after.id)) {
       throw conflict(
         'memberBusy',
         `${entry.name} has another booking on ${whenIs(after, facility)}. Take them off this roster, or choose another time.`,

@@ -113,7 +113,7 @@ export function addToRoster(
       sessionId,
       membershipId,
       clock: context.clock,
-      byStaff: true,
+      bookedBy: null,
     });
     const started = now >= session.startsAt;
     if (started) await mark(roster, booking.id, 'attended');

@@ -1,5 +1,6 @@
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { seenBy } from '../../records/members/sightRepository';
 import { isBookedBy } from '../members/mergeRepository';
 import type { Pass } from '../passes/repository';
 
@@ -45,7 +46,7 @@ export const listStandings = (db: Db, userId: string): Promise<Standing[]> =>
     .select(['members.id', 'members.facilityId', 'members.levelId', 'members.mileage'])
     .select(['facilities.name as facilityName', 'facilities.currency', 'facilities.timeZone'])
     .select(['levels.name as levelName', 'levels.mileageBasisPoints'])
-    .where('members.userId', '=', userId)
+    .where(seenBy(userId))
     .where('members.listed', '=', 1)
     .orderBy('members.id')
     .execute();

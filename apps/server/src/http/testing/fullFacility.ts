@@ -44,6 +44,7 @@ export async function fullFacility(studio: Studio) {
     managerId: manager.id,
     instructorId: instructor.id,
     memberId: member.id,
+    otherId: await add('/members', { name: 'Duplicate' }),
     classTypeId: classType.id,
     classTypeIds: classType.id,
     allowedClassTypeIds: classType.id,

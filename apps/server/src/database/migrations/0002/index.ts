@@ -1,4 +1,5 @@
 import type { Step } from '../statement';
+import { memberContacts } from './memberContacts';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
@@ -6,4 +7,5 @@ export const format2: Step[] = [
   // In order. Each may use what those above it made.
   ...signInCodes,
   ...zoneRules,
+  ...memberContacts,
 ];

@@ -1,0 +1,114 @@
+import { parseContact } from '@facility/domain/contact';
+import { parseContactOfKind } from '@facility/domain/contactOfKind';
+import { conflict } from '@facility/domain/refusal';
+import type { Db, Tx } from '../../database/database';
+import type { RowChanges } from '../../database/tables';
+import {
+  isPhone,
+  listContacts,
+  listMembersReachedAt,
+  setContacts,
+  signInsOf,
+} from '../../records/members/contactRepository';
+import type { MemberContact } from '../../records/members/contactRepository';
+import { checkInNumberOf, phoneColumns } from '../../records/members/ownRepository';
+import { forgetClaims } from '../../records/members/sightRepository';
+import { getUser } from '../account/repository';
+import { updateMember } from './repository';
+import type { Member } from './repository';
+import { MAX_CONTACTS } from './schemas';
+import type { MemberChanges } from './schemas';
+
+export interface TypedContact {
+  value: string;
+  field: string;
+}
+
+const CONTACT_FIELDS = [['contact'], ['contactPhone', 'phone'], ['email', 'email']] as const;
+
+export const typedContacts = (input: MemberChanges): TypedContact[] =>
+  CONTACT_FIELDS.flatMap(([field, kind]) => {
+    const contact = input[field];
+    return contact ? { field, ...parseContactOfKind({ contact, kind, country: input.country }, field) } : [];
+  });
+
+/** A phone number replaces only a phone number, and an address only an address. */
+function contactsToRemove(held: string[], typed: string[], input: MemberChanges): string[] {
+  if (input.removeContacts) {
+    return input.removeContacts.map((contact) =>
+      held.includes(contact) ? contact : parseContact(contact, input.country, 'removeContacts').value,
+    );
+  }
+  if (input.merge) return [];
+  if (input.contact === '') return held;
+  const replaced = typed.filter((contact) => !held.includes(contact)).map(isPhone);
+  return [
+    ...(input.contactPhone === '' || replaced.includes(true) ? held.filter(isPhone).slice(0, 1) : []),
+    ...(input.email === '' || replaced.includes(false)
+      ? held.filter((one) => !isPhone(one)).slice(0, 1)
+      : []),
+  ];
+}
+
+/** The same contact under the same name is the same person. Under another name it is family. */
+async function assertNotListedAlready(
+  db: Db,
+  member: Member,
+  { value, field }: TypedContact,
+  { refuseShared }: MemberChanges,
+): Promise<void> {
+  const others = (await listMembersReachedAt(db, member.facilityId, value)).filter(
+    ({ id }) => id !== member.id,
+  );
+  const namesake = others.find(({ searchName }) => searchName === member.searchName);
+  if (namesake) {
+    throw conflict('alreadyMember', `That person is already a member here, as ${namesake.name}.`, field);
+  }
+  if (others[0] && refuseShared) {
+    throw conflict('contactShared', `${others[0].name} already has this contact.`, field);
+  }
+}
+
+/** A mistyped contact can give a stranger the record, so correcting it takes the record, and their details, back. */
+async function disowning(tx: Tx, member: Member, kept: MemberContact[]): Promise<RowChanges<'members'>> {
+  if (member.userId === null || member.joinedInApp) return {};
+  const account = await getUser(tx, member.userId);
+  if (kept.some(({ opensWith }) => signInsOf(account).includes(opensWith))) return {};
+  await forgetClaims(tx, member.id);
+  return {
+    userId: null,
+    ...(member.phone === checkInNumberOf(account) && phoneColumns(null)),
+    ...(member.availability === account.availability && { availability: '[]' }),
+  };
+}
+
+/** The caller holds the facility's exclusive lock, and the member's. */
+export async function changeContacts(tx: Tx, member: Member, input: MemberChanges): Promise<void> {
+  const typed = typedContacts(input);
+  const values = [...new Set(typed.map(({ value }) => value))];
+  const before = await listContacts(tx, member.id);
+  const held = before.map(({ contact }) => contact);
+  const removed = contactsToRemove(held, values, input).filter((contact) => !values.includes(contact));
+  const added = values.filter((contact) => !held.includes(contact));
+  const after = [
+    ...added.map((contact) => ({ contact, opensWith: contact })),
+    ...before.filter(({ contact }) => !removed.includes(contact)),
+  ];
+  if (added.length === 0 && after.length === before.length) return;
+
+  for (const contact of typed.filter(({ value }) => added.includes(value))) {
+    if (new Set(after.map((one) => one.contact)).size > Math.max(MAX_CONTACTS, held.length)) {
+      const message = `A member can have ${MAX_CONTACTS} contacts. Remove one first.`;
+      throw conflict('tooManyContacts', message, contact.field);
+    }
+    await assertNotListedAlready(tx, member, contact, input);
+  }
+  await setContacts(tx, member, after);
+  const disowned = await disowning(tx, member, after);
+  const { phone } = { ...member, ...disowned };
+  const phoneFollows = !phone || removed.includes(phone);
+  await updateMember(tx, member.id, {
+    ...disowned,
+    ...(phoneFollows && phoneColumns(after.map(({ contact }) => contact).find(isPhone) ?? null)),
+  });
+}

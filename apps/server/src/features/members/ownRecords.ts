@@ -1,0 +1,60 @@
+// A facility learns nothing of an account until its holder says "This is me".
+import { conflict, found } from '@facility/domain/refusal';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Db } from '../../database/database';
+import { takeLocks } from '../../database/locks';
+import { toFlag } from '../../database/tables/columns';
+import { revealContacts } from '../../records/members/contactRepository';
+import { profileColumns } from '../../records/members/ownRepository';
+import { listSeenRecords, saveAnswer } from '../../records/members/sightRepository';
+import type { SeenRecord } from '../../records/members/sightRepository';
+import { getUser } from '../account/repository';
+import { updateMember } from './repository';
+
+export const seenRecord = z
+  .object({
+    memberId: z.string(),
+    name: z.string(),
+    facilityId: z.string(),
+    facilityName: z.string(),
+    /** Null until they have answered. */
+    isMe: z.boolean().nullable(),
+    /** Whether its name and phone follow their profile. A record is at most one account's own. */
+    own: z.boolean(),
+  })
+  .meta({ id: 'SeenRecord' });
+
+export const readSeenRecords = async (db: Db, userId: string): Promise<z.infer<typeof seenRecord>[]> =>
+  (await listSeenRecords(db, userId))
+    .filter(({ listed }) => listed)
+    .map((record) => ({ ...record, memberId: record.id, own: record.userId === userId }));
+
+export function answerAboutRecord(
+  { database }: Context,
+  userId: string,
+  memberId: string,
+  isMe: boolean,
+): Promise<void> {
+  return database.write(async (tx) => {
+    const read = async (): Promise<SeenRecord> =>
+      found(
+        (await listSeenRecords(tx, userId)).find(({ id, listed }) => id === memberId && listed),
+        'member',
+      );
+    // Exclusive, because whose a record is decides which lock guards it.
+    await takeLocks(tx, { facilities: [(await read()).facilityId], exclusive: true, people: [userId] });
+    const record = await read();
+    if (record.userId === userId) {
+      if (isMe) return;
+      if (record.joinedInApp)
+        throw conflict('madeByBuying', 'You made this record yourself, by buying.', 'isMe');
+      await updateMember(tx, memberId, { userId: null });
+    }
+    await saveAnswer(tx, { userId, memberId, isMe: toFlag(isMe) });
+    if (!isMe || record.userId !== null) return;
+    const account = await getUser(tx, userId);
+    await updateMember(tx, memberId, { userId, ...profileColumns(account) });
+    await revealContacts(tx, account);
+  });
+}

@@ -1,0 +1,46 @@
+// What an account's own records take from its profile. Nothing here touches a record that the account only sees.
+import { lastFourDigits } from '@facility/domain/contact';
+import { searchNameOf } from '@facility/domain/passes/memberSearch';
+import type { Tx } from '../../database/database';
+import { isEmpty } from '../../database/expressions';
+import type { Row, RowChanges } from '../../database/tables';
+import { isPhone, listContacts } from './contactRepository';
+
+export const nameColumns = (name: string): Pick<Row<'members'>, 'name' | 'searchName'> => ({
+  name,
+  searchName: searchNameOf(name),
+});
+
+export const phoneColumns = (phone: string | null): Pick<Row<'members'>, 'phone' | 'phoneLast4'> => ({
+  phone,
+  phoneLast4: phone && lastFourDigits(phone),
+});
+
+export const checkInNumberOf = ({ phone, kioskPhone }: Row<'users'>): string | null => phone ?? kioskPhone;
+
+/** What a record takes on becoming the account's own. Where the profile is blank, what staff typed stays. */
+export const profileColumns = (account: Row<'users'>): RowChanges<'members'> => ({
+  ...(account.name !== '' && nameColumns(account.name)),
+  ...(checkInNumberOf(account) !== null && phoneColumns(checkInNumberOf(account))),
+  ...(account.availability !== '[]' && { availability: account.availability }),
+});
+
+/** Carries what changed in the profile to the account's own records. The caller holds the account's lock. */
+export async function followProfile(tx: Tx, before: Row<'users'>, after: Row<'users'>): Promise<void> {
+  const own = tx.updateTable('members').where('userId', '=', after.id);
+  const [oldNumber, number] = [checkInNumberOf(before), checkInNumberOf(after)];
+  const changes = {
+    ...(after.name !== before.name && nameColumns(after.name)),
+    ...(after.availability !== before.availability && { availability: after.availability }),
+    ...(number !== oldNumber && number !== null && phoneColumns(number)),
+  };
+  if (!isEmpty(changes)) await own.set(changes).execute();
+  if (number !== null || oldNumber === null) return;
+
+  // With the profile's number gone, the kiosk goes back to the one that staff hold.
+  const cleared = await own.set(phoneColumns(null)).where('phone', '=', oldNumber).returning('id').execute();
+  for (const { id } of cleared) {
+    const typed = (await listContacts(tx, id)).map(({ contact }) => contact).find(isPhone);
+    if (typed) await own.set(phoneColumns(typed)).where('id', '=', id).execute();
+  }
+}

@@ -1,0 +1,86 @@
+// Which member records an account sees. Every query for a signed-in member goes through here.
+import { sql } from 'kysely';
+import type { RawBuilder, SqlBool } from 'kysely';
+import type { Db, Tx } from '../../database/database';
+import type { Row } from '../../database/tables';
+
+/** The account's own records, and those that hold a contact which it has verified. `column` holds a member's id. */
+export const seenBy = (userId: string, column = 'members.id'): RawBuilder<SqlBool> =>
+  sql`${sql.ref(column)} in (
+    select id from members where "userId" = ${userId}
+    union all
+    select "memberId" from "memberContacts" where "opensWith" in (
+      (select phone from users where id = ${userId}), (select email from users where id = ${userId})))`;
+
+/** Whether the account has not said that the record is someone else's, such as their child's. */
+export const mayBe = (userId: string, memberId: RawBuilder<unknown>): RawBuilder<SqlBool> =>
+  sql`not exists (select 1 from "memberAnswers" a
+    where a."userId" = ${userId} and a."memberId" = ${memberId} and a."isMe" = 0)`;
+
+export interface SeenRecord extends Row<'members'> {
+  facilityName: string;
+  /** Null until they have been asked. */
+  isMe: boolean | null;
+}
+
+/** Oldest first, with the hidden record of an unfinished checkout. */
+export async function listSeenRecords(db: Db, userId: string): Promise<SeenRecord[]> {
+  const records = await db
+    .selectFrom('members')
+    .innerJoin('facilities', 'facilities.id', 'members.facilityId')
+    .leftJoin('memberAnswers as a', (on) =>
+      on.onRef('a.memberId', '=', 'members.id').on('a.userId', '=', userId),
+    )
+    .selectAll('members')
+    .select(['facilities.name as facilityName', 'a.isMe as answer'])
+    .where(seenBy(userId))
+    .orderBy('members.id')
+    .execute();
+  return records.map(({ answer, ...record }) => ({
+    ...record,
+    isMe: record.userId === userId || (answer === null ? null : answer === 1),
+  }));
+}
+
+export async function seesRecord(db: Db, userId: string, memberId: string): Promise<boolean> {
+  const record = db.selectFrom('members').select('id').where('id', '=', memberId).where(seenBy(userId));
+  return (await record.executeTakeFirst()) !== undefined;
+}
+
+/** Where the account's purchases go: the record that is them, else one not yet asked about, else a hidden one. */
+export async function findBuyersRecord(
+  db: Db,
+  facilityId: string,
+  userId: string,
+): Promise<Row<'members'> | undefined> {
+  const records = (await listSeenRecords(db, userId)).filter((record) => record.facilityId === facilityId);
+  const shown = records.filter(({ listed }) => listed);
+  return (
+    shown.find(({ isMe }) => isMe) ??
+    shown.find(({ isMe }) => isMe === null) ??
+    records.find(({ listed }) => !listed)
+  );
+}
+
+export async function saveAnswer(tx: Tx, answer: Row<'memberAnswers'>): Promise<void> {
+  await tx
+    .insertInto('memberAnswers')
+    .values(answer)
+    .onConflict((clash) => clash.columns(['userId', 'memberId']).doUpdateSet({ isMe: answer.isMe }))
+    .execute();
+}
+
+/** Those who said that the record is them are asked again. */
+export async function forgetClaims(tx: Tx, memberId: string): Promise<void> {
+  await tx.deleteFrom('memberAnswers').where('memberId', '=', memberId).where('isMe', '=', 1).execute();
+}
+
+/** For a merge. "This is me" about either record holds for both. */
+export async function moveAnswers(tx: Tx, fromId: string, memberId: string): Promise<void> {
+  const answers = await tx
+    .deleteFrom('memberAnswers')
+    .where('memberId', '=', fromId)
+    .returningAll()
+    .execute();
+  for (const answer of answers.filter(({ isMe }) => isMe)) await saveAnswer(tx, { ...answer, memberId });
+}
