@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { clockTimeOf, MINUTE, minutesOf } from './calendar';
-import { commonBlocks, freeSpans, mergeBlocks } from './slots';
+import { commonBlocks, freeWindows, mergeBlocks, spansIn } from './slots';
 
 const block = fc
   .record({ weekday: fc.constantFrom(1, 2), from: fc.nat(95), length: fc.integer({ min: 1, max: 40 }) })
@@ -25,15 +25,15 @@ test('free spans are the half hours from which every minute is open, available a
     fc.constantFrom(20, 50, 60, 90),
     (open, available, taken, minutes) => {
       const onMonday = (some) => some.filter(({ weekday }) => weekday === 1);
-      const spans = freeSpans({
+      const windows = freeWindows({
         blocks: onMonday(commonBlocks(open, available)),
         busy: onMonday(taken).map(({ start, end }) => ({
           startsAt: instantAt(start),
           endsAt: instantAt(end),
         })),
         instantAt,
-        minutes,
       });
+      const spans = spansIn(windows, minutes);
       const isFree = (minute) => covers(open, minute) && covers(available, minute) && !covers(taken, minute);
       const expected = Array.from({ length: 48 }, (_, index) => index * 30).filter((start) =>
         Array.from({ length: minutes }, (_, offset) => start + offset).every(isFree),

@@ -2,6 +2,7 @@ import { clockTimeOf, MINUTE, minutesOf, overlaps } from './calendar';
 import type { ClockTime, Instant, Span, WeeklyBlock } from './calendar';
 
 const STEP_MINUTES = 30;
+const STEP = STEP_MINUTES * MINUTE;
 
 /** How many days after today free space and private lessons can be booked. */
 export const FREE_SLOT_DAYS_AHEAD = 90;
@@ -38,19 +39,32 @@ export interface FreeTimeQuestion {
   blocks: readonly WeeklyBlock[];
   /** The instant of a wall-clock time on that day. */
   instantAt: (time: ClockTime) => Instant;
-  minutes: number;
   busy: readonly Span[];
 }
 
-/** Every span of `minutes` that starts on the hour or half hour, fits in a block and meets nothing busy. */
-export function freeSpans({ blocks, instantAt, minutes, busy }: FreeTimeQuestion): Span[] {
-  const spans: Span[] = [];
+/** The stretches of the blocks that meet nothing busy, each from its first hour or half hour. */
+export function freeWindows({ blocks, instantAt, busy }: FreeTimeQuestion): Span[] {
+  const inOrder = [...busy].sort((a, b) => a.startsAt - b.startsAt);
+  const windows: Span[] = [];
   for (const block of blocks) {
-    const first = instantAt(clockTimeOf(Math.ceil(minutesOf(block.start) / STEP_MINUTES) * STEP_MINUTES));
-    const last = instantAt(block.end) - minutes * MINUTE;
-    for (let startsAt = first; startsAt <= last; startsAt += STEP_MINUTES * MINUTE) {
-      const span = { startsAt, endsAt: startsAt + minutes * MINUTE };
-      if (!busy.some((taken) => overlaps(taken, span))) spans.push(span);
+    let startsAt = instantAt(clockTimeOf(Math.ceil(minutesOf(block.start) / STEP_MINUTES) * STEP_MINUTES));
+    const endsAt = instantAt(block.end);
+    for (const taken of inOrder) {
+      if (!overlaps(taken, { startsAt, endsAt })) continue;
+      if (taken.startsAt > startsAt) windows.push({ startsAt, endsAt: taken.startsAt });
+      startsAt += Math.ceil((taken.endsAt - startsAt) / STEP) * STEP;
+    }
+    if (startsAt < endsAt) windows.push({ startsAt, endsAt });
+  }
+  return windows;
+}
+
+/** Every span of `minutes` that fits in one of the windows, half an hour apart. */
+export function spansIn(windows: readonly Span[], minutes: number): Span[] {
+  const spans: Span[] = [];
+  for (const window of windows) {
+    for (let startsAt = window.startsAt; startsAt + minutes * MINUTE <= window.endsAt; startsAt += STEP) {
+      spans.push({ startsAt, endsAt: startsAt + minutes * MINUTE });
     }
   }
   return spans;

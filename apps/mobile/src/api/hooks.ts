@@ -62,18 +62,19 @@ export function useApiQuery<Data, Selected = Data>(
   });
 }
 
-/** A paged list, whose `data` is all the items loaded so far. */
-export function usePagedQuery<Item>(
+/** An answer that comes in pages. Its `data` is what `join` makes of those loaded so far. */
+export function useJoinedPages<Page extends { nextCursor: string | null }, Joined>(
   queryKey: QueryKey,
-  call: (cursor: string | undefined) => Call<{ items: Item[]; nextCursor: string | null }>,
+  call: (cursor: string | undefined) => Call<Page>,
+  join: (loaded: { pages: Page[] }) => Joined,
   { keepPrevious, ...options }: PagedOptions = {},
-): PagedQuery<Item> {
+): UseInfiniteQueryResult<Joined> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => dataOf(call(pageParam)),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: itemsOf<Item>,
+    select: join,
     subscribed: useIsInSight(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...options,
@@ -82,6 +83,13 @@ export function usePagedQuery<Item>(
 
 const itemsOf = <Item>({ pages }: { pages: { items: Item[] }[] }): Item[] =>
   pages.flatMap((page) => page.items);
+
+/** A paged list, whose `data` is all the items loaded so far. */
+export const usePagedQuery = <Item>(
+  queryKey: QueryKey,
+  call: (cursor: string | undefined) => Call<{ items: Item[]; nextCursor: string | null }>,
+  options?: PagedOptions,
+): PagedQuery<Item> => useJoinedPages(queryKey, call, itemsOf<Item>, options);
 
 interface WriteOptions<Input, Output> {
   /** The keys to refetch. By default all, since one sale moves members, pay and the dashboard alike. */

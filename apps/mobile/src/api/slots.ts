@@ -1,6 +1,7 @@
 import type { Day } from '@facility/domain/calendar';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { api } from './client';
-import { useApiQuery, usePagedQuery, type PagedQuery, type Query } from './hooks';
+import { useApiQuery, useJoinedPages, usePagedQuery, type PagedQuery, type Query } from './hooks';
 import type { ItemOf, Reply } from './types';
 
 const SLOTS = '/facilities/{facilityId}/slots';
@@ -10,13 +11,27 @@ const PASS_SLOTS = '/me/memberships/{membershipId}/slots';
 export type DaySlots = ItemOf<typeof PASS_SLOTS>;
 export type PublicDaySlots = Reply<typeof SLOTS>;
 
-/** With no day, the facility's today. */
+export interface SlotFilter {
+  instructorId?: string;
+  classTypeId?: string;
+}
+
+const asOneDay = ({ pages }: { pages: PublicDaySlots[] }): PublicDaySlots =>
+  pages.reduce((earlier, page) => ({
+    ...page,
+    sessions: [...earlier.sessions, ...page.sessions],
+    free: [...earlier.free, ...page.free],
+  }));
+
+/** Only a very large facility's day has more than one page. */
 export const useDaySlots = (
   facilityId: string,
-  query: { day?: Day; instructorId?: string },
-): Query<PublicDaySlots> =>
-  useApiQuery(['slots', facilityId, query], () =>
-    api.GET(SLOTS, { params: { path: { facilityId }, query } }),
+  query: SlotFilter & { day: Day },
+): UseInfiniteQueryResult<PublicDaySlots> =>
+  useJoinedPages(
+    ['slots', facilityId, query],
+    (cursor) => api.GET(SLOTS, { params: { path: { facilityId }, query: { ...query, cursor } } }),
+    asOneDay,
   );
 
 export const useSlotDays = (
@@ -29,7 +44,7 @@ export const useSlotDays = (
     { keepPrevious: true },
   );
 
-export const usePassSlots = (membershipId: string): PagedQuery<DaySlots> =>
-  usePagedQuery(['passSlots', membershipId], (cursor) =>
-    api.GET(PASS_SLOTS, { params: { path: { membershipId }, query: { cursor } } }),
+export const usePassSlots = (membershipId: string, filter: SlotFilter): PagedQuery<DaySlots> =>
+  usePagedQuery(['passSlots', membershipId, filter], (cursor) =>
+    api.GET(PASS_SLOTS, { params: { path: { membershipId }, query: { ...filter, cursor } } }),
   );

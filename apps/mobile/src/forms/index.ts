@@ -7,6 +7,7 @@ export { createHandBack, type HandBack } from './handBack';
 export { useLeaveGuard } from './leaving';
 export { MoneyField, NumberField, PercentField } from './numberFields';
 export { ParsedField } from './ParsedField';
+export { FilterPicker } from './FilterPicker';
 export { PickerButton } from './PickerButton';
 export { PickerDialog, type PickerOption } from './PickerDialog';
 export { MultiSelectField, SelectField } from './pickerFields';

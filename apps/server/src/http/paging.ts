@@ -22,7 +22,8 @@ export const pageOf = <Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
-const encode = (position: unknown): string => Buffer.from(JSON.stringify(position)).toString('base64url');
+export const writeCursor = (position: unknown): string =>
+  Buffer.from(JSON.stringify(position)).toString('base64url');
 
 /** The sort key of the last item of the page before. `shape` must refuse what the database would. */
 export function readCursor<T>(cursor: string | undefined, shape: z.ZodType<T>): T | undefined {
@@ -41,7 +42,7 @@ export function readCursor<T>(cursor: string | undefined, shape: z.ZodType<T>): 
 /** Makes a page from a query that asked for `limit + 1` rows. */
 export function toPage<T>(rows: T[], limit: number, sortKey: (row: T) => unknown): Page<T> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), nextCursor: last === undefined ? null : encode(sortKey(last)) };
+  return { items: rows.slice(0, limit), nextCursor: last === undefined ? null : writeCursor(sortKey(last)) };
 }
 
 const startOf = (cursor?: string): number => readCursor(cursor, z.int().min(0).max(1e9)) ?? 0;
@@ -59,5 +60,5 @@ export async function readPage<T>(
 export function slicePage<T>(all: readonly T[], { cursor, limit }: PageRequest): Page<T> {
   const start = startOf(cursor);
   const end = start + limit;
-  return { items: all.slice(start, end), nextCursor: end < all.length ? encode(end) : null };
+  return { items: all.slice(start, end), nextCursor: end < all.length ? writeCursor(end) : null };
 }

@@ -23,6 +23,8 @@ export const booking = {
     inquire: 'Inquire',
     holdsPass: 'You have a pass here: {{name}}.',
     usePass: 'Book with it',
+    classFilter: 'Class',
+    allClasses: 'All classes',
   },
   checkout: {
     title: 'Checkout',

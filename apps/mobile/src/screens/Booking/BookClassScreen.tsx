@@ -1,15 +1,16 @@
 import { cancelDeadline } from '@facility/domain/booking';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookWithPass, useChangeBooking, useUpcomingBookings } from '../../api/bookings';
 import { useMembership, type Membership } from '../../api/memberships';
-import { usePassSlots } from '../../api/slots';
+import { usePassSlots, type SlotFilter } from '../../api/slots';
 import { Banner, Button, confirm, ListPage, MissingPage, toast, toastError } from '../../components';
 import { usableData } from '../../components/states';
 import { formatLocalMoment, formatRelativeDay, formatTimeRange, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { balanceOf } from '../Memberships/passFacts';
 import { entriesOf, keyOfEntry, type PickedSlot } from './slotEntries';
+import { isCrowded, SlotFilters } from './SlotFilters';
 import { SlotRow } from './SlotRow';
 import { useOpenBooking } from './useOpenBooking';
 
@@ -19,7 +20,9 @@ const isTooLateToCancel = (slot: PickedSlot, pass: Membership): boolean =>
 function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const query = usePassSlots(pass.id);
+  const [filter, setFilter] = useState<SlotFilter>({});
+  const query = usePassSlots(pass.id, filter);
+  const entries = query.data?.flatMap(entriesOf);
   const book = useBookWithPass();
   const change = useChangeBooking();
   const openBooking = useOpenBooking();
@@ -60,6 +63,16 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
     <ListPage
       title={t(bookingId ? 'booking.bookClass.changeTitle' : 'booking.bookClass.title')}
       subtitle={joinFacts([pass.name, balanceOf(pass)])}
+      toolbar={
+        isCrowded(entries, filter) && (
+          <SlotFilters
+            facilityId={pass.facilityId}
+            classTypes={pass.classTypes}
+            value={filter}
+            onChange={setFilter}
+          />
+        )
+      }
       top={
         moving ? (
           <Banner
@@ -86,7 +99,7 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
           )
         )
       }
-      query={{ ...query, data: query.data?.flatMap(entriesOf) }}
+      query={{ ...query, data: entries }}
       keyOf={keyOfEntry}
       sectionOf={(entry) => formatRelativeDay(entry.day, pass.today)}
       renderItem={(entry) => (

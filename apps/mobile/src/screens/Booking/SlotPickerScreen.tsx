@@ -1,15 +1,16 @@
 import { isDay, type Day } from '@facility/domain/calendar';
 import { CLASS_KINDS } from '@facility/domain/vocabulary';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberships } from '../../api/memberships';
-import { useDaySlots, useSlotDays } from '../../api/slots';
+import { useDaySlots, useSlotDays, type SlotFilter } from '../../api/slots';
 import { Banner, Button, daysAround, ListPage, MissingPage, WeekStrip } from '../../components';
 import { formatDayWithWeekday, formatRelativeDay } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { canBookWith } from '../Memberships/passFacts';
 import { BuyAtDeskNotice } from './BuyAtDeskNotice';
 import { entriesOf, keyOfEntry } from './slotEntries';
+import { isCrowded, SlotFilters } from './SlotFilters';
 import { TicketRow } from './TicketRow';
 import { useFirstOpenDay } from './useFirstOpenDay';
 import { useOpenBooking } from './useOpenBooking';
@@ -44,8 +45,10 @@ function SlotCalendar({
   const { t } = useTranslation();
   const nav = useNav();
   const openBooking = useOpenBooking();
-  const query = useDaySlots(facilityId, { day, instructorId });
-  const openDays = useSlotDays(facilityId, { ...daysAround(day), instructorId }).data?.days ?? [];
+  const [filter, setFilter] = useState<SlotFilter>({});
+  const shown = { ...filter, instructorId: instructorId ?? filter.instructorId };
+  const query = useDaySlots(facilityId, { ...shown, day });
+  const openDays = useSlotDays(facilityId, { ...daysAround(day), ...shown }).data?.days ?? [];
   const slots = query.data;
   const entries =
     slots && CLASS_KINDS.flatMap((kind) => entriesOf(slots).filter((entry) => entry.classType.kind === kind));
@@ -73,6 +76,14 @@ function SlotCalendar({
             onChange={show}
             dots={Object.fromEntries(openDays.map((open) => [open.day, open.colours]))}
           />
+          {isCrowded(entries, filter) && (
+            <SlotFilters
+              facilityId={facilityId}
+              fixedInstructor={!!instructorId}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
           <HeldPassNotice facilityId={facilityId} />
           {slots?.canPayInApp === false && <BuyAtDeskNotice facilityId={facilityId} />}
         </>

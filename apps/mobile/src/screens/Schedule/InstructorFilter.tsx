@@ -1,7 +1,7 @@
 import type { Day } from '@facility/domain/calendar';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerButton, PickerDialog } from '../../forms';
+import { FilterPicker } from '../../forms';
 import { useInstructorOptions } from './useInstructorOptions';
 
 interface InstructorFilterProps {
@@ -13,31 +13,13 @@ interface InstructorFilterProps {
 
 export function InstructorFilter({ from, value, onChange }: InstructorFilterProps): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const options = [
-    { value: undefined, label: t('schedule.allInstructors') },
-    ...useInstructorOptions(from, value),
-  ];
-  const label = t('schedule.instructor');
   return (
-    <>
-      <PickerButton
-        label={label}
-        text={options.find((option) => option.value === value)?.label}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <PickerDialog
-          title={label}
-          options={options}
-          chosen={[value]}
-          onClose={() => setOpen(false)}
-          onPick={(picked) => {
-            onChange(picked);
-            setOpen(false);
-          }}
-        />
-      )}
-    </>
+    <FilterPicker
+      label={t('schedule.instructor')}
+      all={t('schedule.allInstructors')}
+      options={useInstructorOptions(from, value)}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

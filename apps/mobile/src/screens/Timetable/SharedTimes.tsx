@@ -82,7 +82,13 @@ export function SharedTimes({ instructor, member }: Pairing): ReactNode {
   const { t } = useTranslation();
   const { today } = useFacility();
   const [chosen, setChosen] = useState<Day>();
-  const query = useSharedTimes(instructor.id, { memberId: member.id, from: weekOf(chosen ?? today).from });
+  const week = { memberId: member.id, from: weekOf(chosen ?? today).from };
+  // A week with more times than one answer holds stops early, and a later day is asked for by itself.
+  const nextFrom = useSharedTimes(instructor.id, week).data?.nextFrom;
+  const query = useSharedTimes(
+    instructor.id,
+    chosen && nextFrom && chosen >= nextFrom ? { ...week, from: chosen } : week,
+  );
   const days = query.data?.days ?? [];
   const day = chosen ?? days[0]?.day ?? today;
   const lessons = days.find((each) => each.day === day)?.lessons ?? [];

@@ -1,57 +1,73 @@
-import { addDays, weekdayOf } from '@facility/domain/calendar';
-import type { Day, Instant, Span, WeeklyBlock } from '@facility/domain/calendar';
-import { commonBlocks, FREE_SLOT_DAYS_AHEAD, freeSpans, mergeBlocks } from '@facility/domain/slots';
+import { addDays, MINUTE, weekdayOf } from '@facility/domain/calendar';
+import type { ClockTime, Day, Instant, Span, WeeklyBlock } from '@facility/domain/calendar';
+import { commonBlocks, FREE_SLOT_DAYS_AHEAD, freeWindows, mergeBlocks } from '@facility/domain/slots';
+import type { Sport } from '@facility/domain/vocabulary';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import { fromJson } from '../../database/tables/columns';
+import { memoized } from '../../memoized';
 import type { Facility } from '../facilities/facility';
-import type { ClassType, Occupant, Teacher, Timetable } from './repository';
+import type { ClassType, Occupant, Teacher } from './repository';
 
-/** A space, or a private class type with one instructor who gives it. */
-export interface Resource {
-  classType: ClassType;
+/** Whose time a free slot takes: an instructor's, or a space's own. */
+export interface Provider {
+  id: string;
   instructor: Teacher | null;
-  hours: WeeklyBlock[];
 }
 
-function teaches(instructor: Teacher, { sport }: ClassType): boolean {
-  const sports = fromJson(instructor.sports);
-  return sports.length === 0 || sports.includes(sport);
-}
+export const longestMinutesIn = (windows: readonly Span[]): number =>
+  windows.reduce((longest, { startsAt, endsAt }) => Math.max(longest, (endsAt - startsAt) / MINUTE), 0);
 
-export const resourcesOf = ({ openHours }: Facility, { classTypes, instructors }: Timetable): Resource[] =>
-  classTypes.flatMap((classType): Resource[] => {
-    if (classType.archivedAt !== null || classType.kind === 'group') return [];
-    if (classType.kind === 'space') return [{ classType, instructor: null, hours: mergeBlocks(openHours) }];
-    return instructors
-      .filter((instructor) => teaches(instructor, classType))
-      .map((instructor) => ({
-        classType,
-        instructor,
-        hours: commonBlocks(openHours, fromJson(instructor.availability)),
-      }));
+/**
+ * A facility's free time, for one answer. Every instructor may give every private class type, so nothing here is
+ * worked out for each such pair: an instructor's day is the same whatever is taught in it.
+ */
+export class FreeTime {
+  constructor(
+    private readonly facility: Facility,
+    private readonly instructors: readonly Teacher[],
+    private readonly now: Instant,
+  ) {}
+
+  private readonly sportsOf = memoized((instructor: Teacher) => fromJson(instructor.sports));
+  private readonly availabilityOf = memoized((instructor: Teacher) => fromJson(instructor.availability));
+  private readonly providerFor = memoized((instructor: Teacher) => ({ id: instructor.id, instructor }));
+
+  private readonly teachersOf = memoized((sport: Sport) =>
+    this.instructors
+      .filter((one) => this.sportsOf(one).length === 0 || this.sportsOf(one).includes(sport))
+      .map(this.providerFor),
+  );
+
+  private readonly hoursOn = memoized((weekday: number) => {
+    const onThatDay = (block: WeeklyBlock): boolean => block.weekday === weekday;
+    const open = mergeBlocks(this.facility.openHours.filter(onThatDay));
+    return memoized((instructor: Teacher | null) =>
+      instructor ? commonBlocks(open, this.availabilityOf(instructor).filter(onThatDay)) : open,
+    );
   });
 
-/** What is still free of a resource on a day. `occupants` covers at least that day. */
-export function freeTimesOf(
-  { classType, instructor, hours }: Resource,
-  {
-    day,
-    timeZone,
-    occupants,
-    now,
-  }: { day: Day; timeZone: string; occupants: readonly Occupant[]; now: Instant },
-): Span[] {
-  const weekday = weekdayOf(day);
-  const blocks = hours.filter((block) => block.weekday === weekday);
-  if (blocks.length === 0 || day < (instructor?.hiredOn ?? day) || day > (instructor?.lastDay ?? day))
-    return [];
-  if (day > addDays(dayAt(now, timeZone), FREE_SLOT_DAYS_AHEAD)) return [];
-  return freeSpans({
-    blocks,
-    instantAt: (time) => instantOf(day, time, timeZone),
-    minutes: classType.minutes,
-    busy: occupants.filter((session) =>
-      instructor ? session.instructorId === instructor.id : session.spaceId === classType.id,
-    ),
-  }).filter((span) => span.startsAt > now);
+  /** In the order of the instructors. Private class types of one sport get the very same list. */
+  providersOf({ id, kind, sport, archivedAt }: ClassType): readonly Provider[] {
+    if (archivedAt !== null || kind === 'group') return [];
+    return kind === 'space' ? [{ id, instructor: null }] : this.teachersOf(sport);
+  }
+
+  /** What is still free of each provider on a day. `occupants` covers at least that day. */
+  on(day: Day, occupants: readonly Occupant[]): (provider: Provider) => Span[] {
+    const { timeZone } = this.facility;
+    if (day > addDays(dayAt(this.now, timeZone), FREE_SLOT_DAYS_AHEAD)) return () => [];
+    const hoursOf = this.hoursOn(weekdayOf(day));
+    const instantAt = memoized((time: ClockTime) => instantOf(day, time, timeZone));
+    const past = { startsAt: -Infinity, endsAt: this.now + 1 };
+    const busyOf = memoized((_providerId: string | null): Span[] => [past]);
+    for (const session of occupants) {
+      busyOf(session.instructorId).push(session);
+      busyOf(session.spaceId).push(session);
+    }
+    return memoized(({ id, instructor }: Provider) =>
+      day < (instructor?.hiredOn ?? day) || day > (instructor?.lastDay ?? day)
+        ? []
+        : freeWindows({ blocks: hoursOf(instructor), instantAt, busy: busyOf(id) }),
+    );
+  }
 }

@@ -30,15 +30,17 @@ interface Remembered {
 
 const memories = new WeakMap<Context, LRUCache<string, Remembered>>();
 
+const MEGABYTE = 1024 * 1024;
+
+/** In bytes, at most: a character takes two, and an answer is held both as objects and as it was sent. */
+const sizeOf = ({ inputs, answer }: Remembered, key: string): number =>
+  [key, ...inputs].reduce((bytes, text) => bytes + 2 * text.length, 0) +
+  3 * Buffer.byteLength(JSON.stringify(answer));
+
 function memoryOf(context: Context): LRUCache<string, Remembered> {
-  // Sized by the length of the inputs, which keeps the whole to some 10 MB.
   const memory =
     memories.get(context) ??
-    new LRUCache<string, Remembered>({
-      max: 2000,
-      maxSize: 2_000_000,
-      sizeCalculation: ({ inputs }) => inputs.reduce((length, text) => length + text.length, 0),
-    });
+    new LRUCache<string, Remembered>({ max: 2000, maxSize: 24 * MEGABYTE, sizeCalculation: sizeOf });
   memories.set(context, memory);
   return memory;
 }

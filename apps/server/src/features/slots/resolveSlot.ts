@@ -3,6 +3,7 @@ import { isDay } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { conflict, found } from '@facility/domain/refusal';
 import type { Refusal } from '@facility/domain/refusal';
+import { spansIn } from '@facility/domain/slots';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
@@ -13,7 +14,7 @@ import { listHeldSeats, reclaimLapsedSeats } from '../bookings/seatRepository';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { insertSessions } from '../schedule/repository';
-import { freeTimesOf, resourcesOf } from './freeTime';
+import { FreeTime } from './freeTime';
 import { readTimetable } from './repository';
 import type { Occupant } from './repository';
 import type { FreeChoice, SlotChoice } from './schemas';
@@ -47,12 +48,15 @@ export async function draftSession(
     'slot.classTypeId',
   );
   const instructorId = choice.instructorId ?? null;
-  const resource = resourcesOf(facility, { ...timetable, classTypes: [classType] }).find(
-    ({ instructor }) => (instructor?.id ?? null) === instructorId,
-  );
+  const freeTime = new FreeTime(facility, timetable.instructors, now);
+  const provider = freeTime
+    .providersOf(classType)
+    .find(({ instructor }) => (instructor?.id ?? null) === instructorId);
   const spanAmong = (occupants: Occupant[]): Span | undefined =>
-    resource &&
-    freeTimesOf(resource, { day, timeZone, occupants, now }).find((free) => free.startsAt === startsAt);
+    provider &&
+    spansIn(freeTime.on(day, occupants)(provider), classType.minutes).find(
+      (free) => free.startsAt === startsAt,
+    );
   if (!spanAmong([])) throw slotNotOffered();
   const span = spanAmong(timetable.occupants);
   if (!span) throw slotTaken();

@@ -2,16 +2,16 @@ import { daysBetween } from '@facility/domain/calendar';
 import { invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
-import { day, id } from '../../http/fields';
+import { day } from '../../http/fields';
+import { pageFields, readCursor, writeCursor } from '../../http/paging';
 import { route } from '../../http/route';
+import { slotPosition } from './daySlots';
 import { slotsIn } from './listSlots';
 import { answerFromTimetable } from './rememberedSlots';
-import { publicDaySlots, slotDays } from './schemas';
+import { narrowing, publicDaySlots, slotDays } from './schemas';
 import { slotDaysIn } from './slotDays';
 
 const LONGEST_RANGE_DAYS = 42;
-
-const narrowing = { instructorId: id.optional(), classTypeId: id.optional() };
 
 export const slotRoutes = [
   route({
@@ -19,25 +19,30 @@ export const slotRoutes = [
     path: '/facilities/:facilityId/slots',
     access: 'public',
     summary: 'One day’s sessions, free space and free private lessons',
-    query: z.object({ day: day.optional(), ...narrowing }),
+    query: z.object({ day: day.optional(), ...narrowing, cursor: pageFields.cursor }),
     response: publicDaySlots,
-    handle: ({ context, params: { facilityId }, query: { day, instructorId, classTypeId } }) =>
+    handle: ({ context, params: { facilityId }, query: { day, instructorId, classTypeId, cursor } }) =>
       answerFromTimetable(context, {
         facilityId,
-        key: `slots ${day} ${instructorId} ${classTypeId}`,
+        key: `slots ${day} ${instructorId} ${classTypeId} ${cursor}`,
         filterOf({ timeZone }, now) {
           const from = day ?? dayAt(now, timeZone);
-          return { from, to: from, instructorId, classTypeIds: classTypeId ? [classTypeId] : undefined };
+          return { from, to: from, instructorId, classTypeId };
         },
-        answer: (timetable, facility, filter, now) => ({
-          day: filter.from,
-          sessions: [],
-          free: [],
-          ...slotsIn(timetable, facility, filter, now)[0],
-          today: dayAt(now, facility.timeZone),
-          currency: facility.currency,
-          canPayInApp: context.payments !== null,
-        }),
+        answer(timetable, facility, filter, now) {
+          const start = readCursor(cursor, slotPosition);
+          const { days, next } = slotsIn(timetable, facility, filter, now, { start });
+          return {
+            day: filter.from,
+            sessions: [],
+            free: [],
+            ...days[0],
+            nextCursor: next && writeCursor(next),
+            today: dayAt(now, facility.timeZone),
+            currency: facility.currency,
+            canPayInApp: context.payments !== null,
+          };
+        },
       }),
   }),
   route({
@@ -45,19 +50,19 @@ export const slotRoutes = [
     path: '/facilities/:facilityId/slot-days',
     access: 'public',
     summary: 'The days that have an open slot, with their class types’ colours',
-    query: z.object({ from: day, to: day, instructorId: id.optional() }),
+    query: z.object({ from: day, to: day, ...narrowing }),
     response: slotDays,
-    async handle({ context, params: { facilityId }, query: { from, to, instructorId } }) {
+    async handle({ context, params: { facilityId }, query: { from, to, instructorId, classTypeId } }) {
       const length = daysBetween(from, to) + 1;
       if (length < 1 || length > LONGEST_RANGE_DAYS) {
         throw invalid('badRange', `Ask for 1 to ${LONGEST_RANGE_DAYS} days at a time.`, 'to');
       }
       return answerFromTimetable(context, {
         facilityId,
-        key: `days ${from} ${to} ${instructorId}`,
+        key: `days ${from} ${to} ${instructorId} ${classTypeId}`,
         filterOf({ timeZone }, now) {
           const today = dayAt(now, timeZone);
-          return { from: from < today ? today : from, to, instructorId };
+          return { from: from < today ? today : from, to, instructorId, classTypeId };
         },
         answer: slotDaysIn,
       });

@@ -36,7 +36,12 @@ export const daySlots = z.object({
 
 export type DaySlots = z.infer<typeof daySlots>;
 
+/** Query fields that leave out other instructors' or class types' slots. */
+export const narrowing = { instructorId: id.optional(), classTypeId: id.optional() };
+
 export const publicDaySlots = daySlots.extend({
+  /** Null unless the day has more than one answer holds. */
+  nextCursor: z.string().nullable(),
   today: day,
   currency: z.enum(CURRENCIES),
   canPayInApp: z.boolean(),

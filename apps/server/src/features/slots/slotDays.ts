@@ -3,9 +3,11 @@ import type { Instant } from '@facility/domain/calendar';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { z } from 'zod';
+import { memoized } from '../../memoized';
 import type { Facility } from '../facilities/facility';
-import { freeTimesOf, resourcesOf } from './freeTime';
-import { isOffered, occupantsDuring } from './listSlots';
+import { isOffered, narrowed, occupantsDuring } from './daySlots';
+import { FreeTime, longestMinutesIn } from './freeTime';
+import type { Provider } from './freeTime';
 import type { SlotFilter } from './listSlots';
 import type { Timetable } from './repository';
 import type { slotDays } from './schemas';
@@ -14,14 +16,17 @@ import type { slotDays } from './schemas';
 export function slotDaysIn(
   timetable: Timetable,
   facility: Facility,
-  { from, to, instructorId }: Omit<SlotFilter, 'classTypeIds'>,
+  filter: SlotFilter,
   now: Instant,
 ): z.infer<typeof slotDays> {
   const { timeZone, closedAt } = facility;
+  const { from, to, instructorId } = filter;
+  const { classTypes, instructors } = narrowed(timetable, filter);
   const isWanted = (id: string | null | undefined): boolean =>
     closedAt === null && (!instructorId || id === instructorId);
-  const colourOf = new Map(timetable.classTypes.map(({ id, colour }) => [id, colour]));
-  const resources = resourcesOf(facility, timetable).filter(({ instructor }) => isWanted(instructor?.id));
+  const colourOf = new Map(classTypes.map(({ id, colour }) => [id, colour]));
+  const freeTime = new FreeTime(facility, instructors, now);
+  const withFreeTime = classTypes.filter(({ kind }) => isWanted(kind === 'private' ? instructorId : null));
 
   const days = daysFrom(from, to).flatMap((day) => {
     const span = spanOfDays(day, day, timeZone);
@@ -32,9 +37,14 @@ export function slotDaysIn(
       const isOpen = session.bookedCount < session.capacity && isOffered(session, span, now);
       if (colour && isOpen && isWanted(session.instructorId)) colours.add(colour);
     }
-    for (const resource of resources) {
-      const { colour } = resource.classType;
-      if (!colours.has(colour) && freeTimesOf(resource, { day, timeZone, occupants, now }).length > 0)
+    const windowsOf = freeTime.on(day, occupants);
+    // Such a list, and so its longest free time, is shared by all the private class types of a sport.
+    const longestAmong = memoized((providers: readonly Provider[]) =>
+      longestMinutesIn(providers.flatMap(windowsOf)),
+    );
+    for (const classType of withFreeTime) {
+      const { colour, minutes } = classType;
+      if (!colours.has(colour) && longestAmong(freeTime.providersOf(classType)) >= minutes)
         colours.add(colour);
     }
     return colours.size > 0 ? { day, colours: [...colours] } : [];

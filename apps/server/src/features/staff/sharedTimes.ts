@@ -22,6 +22,8 @@ export const sharedTimesView = z.object({
   sharedHours: weeklyBlocks,
   /** Only the days with a time that can be booked. */
   days: z.array(z.object({ day, lessons: daySlots.shape.free })),
+  /** Null unless the week has more than one answer holds. Then it is the first day that was left out. */
+  nextFrom: day.nullable(),
 });
 
 /** The instructor's free private lessons that fit the member's week and clash with none of their bookings here. */
@@ -51,18 +53,23 @@ export async function readSharedTimes(
       stated.some((block) => block.weekday === weekday && block.start <= time.startTime && end <= block.end)
     );
   };
-  const days = (await listSlots(db, facility, { from, to, instructorId }, now)).map(({ day, free }) => ({
-    day,
-    lessons: free
-      .map((lesson) => ({
-        ...lesson,
-        times: lesson.times.filter((time) => suits(day, time, lesson.minutes)),
-      }))
-      .filter((lesson) => lesson.times.length > 0),
-  }));
+  const { days: listed, next } = await listSlots(db, facility, { from, to, instructorId }, now);
+  // One instructor's first day always fits.
+  const days = listed
+    .filter(({ day }) => day !== next?.day)
+    .map(({ day, free }) => ({
+      day,
+      lessons: free
+        .map((lesson) => ({
+          ...lesson,
+          times: lesson.times.filter((time) => suits(day, time, lesson.minutes)),
+        }))
+        .filter((lesson) => lesson.times.length > 0),
+    }));
   return {
     memberAvailability: stated,
     sharedHours: commonBlocks(stated, fromJson(instructor.availability)),
     days: days.filter(({ lessons }) => lessons.length > 0),
+    nextFrom: next?.day ?? null,
   };
 }

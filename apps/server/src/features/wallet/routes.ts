@@ -7,7 +7,7 @@ import { route } from '../../http/route';
 import { findOwnPass } from '../bookings/passRepository';
 import { membershipView, readMemberships } from '../passes/membershipView';
 import { getPass } from '../passes/repository';
-import { daySlots } from '../slots/schemas';
+import { daySlots, narrowing } from '../slots/schemas';
 import { benefits, readBenefits } from './benefits';
 import { historyEntry, readPassHistory } from './history';
 import { listPassSlots } from './passSlots';
@@ -56,7 +56,7 @@ export const walletRoutes = [
     path: '/me/memberships/:membershipId/slots',
     access: 'signedIn',
     summary: 'What a pass can book in the next 14 days, by day',
-    query: page,
+    query: page.extend(narrowing),
     response: pageOf(daySlots),
     async handle({ context: { database, clock }, actor, params, query }) {
       const pass = await getOwnPass(database.db, actor.userId, params.membershipId);
