@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { authorize } from '../features/auth/access';
 import { errorBody } from './errors';
 import { day, id, month } from './fields';
+import { handleOnce, keyHeader, readKey, takesKey } from './keyedWrite';
 import type { FileReply, Route } from './route';
 
 const PARAM_SCHEMAS: Record<string, z.ZodType> = { day, month };
@@ -32,6 +33,7 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
   const status = route.status ?? 200;
   const params = paramsOf(route.path);
   const actors = new WeakMap<FastifyRequest, unknown>();
+  const keys = new WeakMap<FastifyRequest, string | undefined>();
   app.route({
     method: route.method,
     url: route.path,
@@ -43,6 +45,7 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       description: `Access: ${route.access}`,
       security: route.access === 'public' ? [] : [{ bearer: [] }],
       ...(params && { params }),
+      ...(takesKey(route) && { headers: keyHeader }),
       ...(route.query && { querystring: route.query }),
       ...(route.body && { body: route.body }),
       response: { [status]: route.response === 'file' ? FILE_RESPONSE : route.response, default: errorBody },
@@ -53,16 +56,14 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       const { facilityId } = request.params as { facilityId?: string };
       actors.set(request, await authorize(context, route.access, request.headers.authorization, facilityId));
     },
+    preValidation: takesKey(route)
+      ? [async (request) => void keys.set(request, readKey(route, request))]
+      : [],
     handler: async (request, reply) => {
       const { params, query, body, ip } = request;
-      const result = await route.handle({
-        context,
-        actor: actors.get(request),
-        params,
-        query,
-        body,
-        address: ip,
-      });
+      const asked = { context, actor: actors.get(request), params, query, body, address: ip };
+      const key = keys.get(request);
+      const result = await (key ? handleOnce(route, asked, key) : route.handle(asked));
       return route.response === 'file'
         ? sendFile(reply, result as FileReply)
         : reply.code(status).send(result);

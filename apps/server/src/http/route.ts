@@ -20,6 +20,18 @@ type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${i
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
+interface Request<Path extends string, Rule extends Access, Query, Body> {
+  context: Context;
+  actor: ActorFor<Rule>;
+  params: Record<ParamNames<Path>, string>;
+  query: Parsed<Query>;
+  body: Parsed<Body>;
+  /** The client's network address. */
+  address: string;
+}
+
+type Answer<Response> = Promise<Response extends z.ZodType ? z.output<Response> : FileReply>;
+
 interface RouteSpec<Path extends string, Rule extends Access, Query, Body, Response> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** `:month` and `:day` are checked as such, and every other parameter as an id. */
@@ -32,29 +44,31 @@ interface RouteSpec<Path extends string, Rule extends Access, Query, Body, Respo
   response: Response;
   status?: 201;
   bodyLimit?: number;
-  handle(request: {
-    context: Context;
-    actor: ActorFor<Rule>;
-    params: Record<ParamNames<Path>, string>;
-    query: Parsed<Query>;
-    body: Parsed<Body>;
-    /** The client's network address. */
-    address: string;
-  }): Promise<Response extends z.ZodType ? z.output<Response> : FileReply>;
+  /** For a POST that changes nothing, such as a quote, and so needs no idempotency key. */
+  onlyReads?: true;
+  /** Its idempotency keys never expire. */
+  movesMoney?: true;
+  /** Runs for a repeat too, whose first `database.write` then only returns what it returned the first time. */
+  handle(request: Request<Path, Rule, Query, Body>): Answer<Response>;
+  /** Answers a repeat where `handle` has a step that cannot run twice. `written` is what its first write returned. */
+  onRepeat?(request: Request<Path, Rule, Query, Body>, written: unknown): Answer<Response>;
+}
+
+export interface RouteRequest {
+  context: Context;
+  actor: unknown;
+  params: unknown;
+  query: unknown;
+  body: unknown;
+  address: string;
 }
 
 export interface Route extends Omit<
   RouteSpec<string, Access, z.ZodType, z.ZodType, z.ZodType | 'file'>,
-  'handle'
+  'handle' | 'onRepeat'
 > {
-  handle(request: {
-    context: Context;
-    actor: unknown;
-    params: unknown;
-    query: unknown;
-    body: unknown;
-    address: string;
-  }): Promise<unknown>;
+  handle(request: RouteRequest): Promise<unknown>;
+  onRepeat?(request: RouteRequest, written: unknown): Promise<unknown>;
 }
 
 /** Declares a route. It does not compile without an access rule and a response schema. */

@@ -1,7 +1,6 @@
 import { addMonths, firstDayOf, monthOf } from '@facility/domain/calendar';
 import type { Day, Month } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
-import { newId } from '../database/ids';
 import { transferPass } from '../features/passes/transferPass';
 import { editPayRules } from '../features/payRules/editRules';
 import { listPayRules } from '../features/payRules/repository';
@@ -103,7 +102,6 @@ export function choresOf(stage: Stage, studio: Studio, monthsBack: number): Chor
           amount,
           endsPass: true,
           reason: 'Moving away',
-          idempotencyKey: newId(),
         });
       },
     ],

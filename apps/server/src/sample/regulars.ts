@@ -2,7 +2,6 @@ import { addDays, daysBetween, MINUTE } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
-import { newId } from '../database/ids';
 import { bookWithPass } from '../features/bookings/book';
 import type { PassTypeView } from '../features/catalog/schemas';
 import { admit } from '../features/checkin/admit';
@@ -91,7 +90,6 @@ export async function sell(
     passTypeId: passType.id,
     amount: passType.price,
     instructorId,
-    idempotencyKey: newId(),
   };
   return (await sellPass(stage, owner, { ...sale, method: stage.random() < 0.8 ? 'card' : 'bankTransfer' }))
     .membershipId;

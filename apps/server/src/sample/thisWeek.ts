@@ -46,7 +46,6 @@ async function addClassSoon(
   await checkout(stage, consumerId, {
     passTypeId: studio.passes.ticket.id,
     slot: { sessionId },
-    idempotencyKey: newId(),
   });
 }
 

@@ -4,7 +4,11 @@ import { request } from 'undici';
 const METHODS = ['get', 'post', 'put', 'patch', 'delete'] as const;
 // Response bodies are whatever the route sent, as `JSON.parse` types them.
 type Body = ReturnType<typeof JSON.parse>;
-type Calls<Result> = Record<(typeof METHODS)[number], (url: string, body?: unknown) => Promise<Result>>;
+type Headers = Record<string, string>;
+type Calls<Result> = Record<
+  (typeof METHODS)[number],
+  (url: string, body?: unknown, headers?: Headers) => Promise<Result>
+>;
 
 export interface Answer {
   status: number;
@@ -15,9 +19,16 @@ export interface Answer {
 /** `client.post(…)` gives the body and throws on a refusal; `client.try.post(…)` gives the whole answer. */
 export type Client = Calls<Body> & { try: Calls<Answer> };
 
-type Send = (method: (typeof METHODS)[number], url: string, body?: unknown) => Promise<Answer>;
+type Send = (
+  method: (typeof METHODS)[number],
+  url: string,
+  body?: unknown,
+  headers?: Headers,
+) => Promise<Answer>;
 
 const bearer = (token?: string) => (token ? { authorization: `Bearer ${token}` } : {});
+
+export const withKey = (key: string): Headers => ({ 'idempotency-key': key });
 
 const answerOf = (status: number, headers: Answer['headers'], bytes: Buffer): Answer => ({
   status,
@@ -27,18 +38,27 @@ const answerOf = (status: number, headers: Answer['headers'], bytes: Buffer): An
 
 /** Calls a server in this process. */
 export const clientOf = (app: FastifyInstance, token?: string): Client =>
-  clientFrom(async (method, url, body) => {
-    const response = await app.inject({ method, url, payload: body as object, headers: bearer(token) });
+  clientFrom(async (method, url, body, headers) => {
+    const response = await app.inject({
+      method,
+      url,
+      payload: body as object,
+      headers: { ...bearer(token), ...headers },
+    });
     return answerOf(response.statusCode, response.headers, response.rawPayload);
   });
 
 /** Calls a server over HTTP. */
 export const clientAt = (origin: string, token?: string): Client =>
-  clientFrom(async (method, url, body) => {
+  clientFrom(async (method, url, body, headers) => {
     const response = await request(origin + url, {
       method: method.toUpperCase() as 'GET',
       body: body === undefined ? undefined : JSON.stringify(body),
-      headers: { ...bearer(token), ...(body !== undefined && { 'content-type': 'application/json' }) },
+      headers: {
+        ...bearer(token),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
+      },
     });
     return answerOf(response.statusCode, response.headers, Buffer.from(await response.body.arrayBuffer()));
   });
@@ -50,15 +70,18 @@ export async function signInAt(origin: string, contact: string, role = 'consumer
 }
 
 function clientFrom(send: Send): Client {
-  const succeed: Send = async (method, url, body) => {
-    const answer = await send(method, url, body);
+  const succeed: Send = async (method, url, body, headers) => {
+    const answer = await send(method, url, body, headers);
     if (answer.status >= 400)
       throw new Error(`${method} ${url} gave ${answer.status}: ${JSON.stringify(answer.body)}`);
     return answer.body;
   };
   const calls = (call: Send) =>
     Object.fromEntries(
-      METHODS.map((method) => [method, (url: string, body?: unknown) => call(method, url, body)]),
+      METHODS.map((method) => [
+        method,
+        (url: string, body?: unknown, headers?: Headers) => call(method, url, body, headers),
+      ]),
     );
   return { ...calls(succeed), try: calls(send) } as Client;
 }

@@ -15,3 +15,10 @@ export async function rowsMatching(db: Db, pattern: RegExp) {
   }
   return matching;
 }
+
+export async function rowCounts(db: Db): Promise<Record<string, number>> {
+  const counts = (await (tables ??= tablesOf(MIGRATIONS))).map(
+    (table) => sql`(select count(*) from ${sql.table(table)}) as ${sql.id(table)}`,
+  );
+  return (await sql`select ${sql.join(counts)}`.execute(db)).rows[0];
+}

@@ -6,6 +6,7 @@ import type { MemberTables } from './members';
 import type { MessageTables } from './messages';
 import type { PayTables } from './pay';
 import type { PaymentTables } from './payments';
+import type { RepeatTables } from './repeats';
 import type { ScheduleTables } from './schedule';
 
 export interface Tables
@@ -17,6 +18,7 @@ export interface Tables
     PaymentTables,
     MessageTables,
     PayTables,
+    RepeatTables,
     LockedTables {}
 
 export type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;

@@ -88,8 +88,6 @@ export interface MemberTables {
     movedValue: Generated<number>;
     /** Pending and paid refunds out of `value`. A transfer carries it over. */
     refundedValue: Generated<number>;
-    /** For a carried-over pass, which has no payment to hold one. */
-    idempotencyKey: string | null;
     createdAt: Instant;
     endedAt: Instant | null;
   };

@@ -45,10 +45,6 @@ export interface PaymentTables {
     /** The rate that a desk sale earned at, for when its amount is corrected. */
     mileageBasisPoints: Generated<number>;
     reason: string | null;
-    /** Unique for each `createdBy`. */
-    idempotencyKey: string | null;
-    /** On a checkout: a hash of what was ordered, which a repeat of its key must match. */
-    orderHash: string | null;
     createdBy: string;
     createdAt: Instant;
     paidAt: Instant | null;

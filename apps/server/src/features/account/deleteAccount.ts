@@ -2,6 +2,7 @@ import { conflict } from '@facility/domain/refusal';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { takeLocks } from '../../database/locks';
+import { forgetInRepeats } from '../../records/repeats/repository';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { isCurrent, membershipView, readMemberships } from '../passes/membershipView';
 import { blankLockedNames } from '../settlement/repository/names';
@@ -53,6 +54,7 @@ export function deleteAccount({ database, clock }: Context, userId: string): Pro
     const now = clock.now();
     await cancelBookings(tx, { ids: await listUpcomingBookingIds(tx, userId, now) }, { now });
     await blankLockedNames(tx, [userId, ...(await listMemberRecords(tx, userId)).map(({ id }) => id)]);
+    await forgetInRepeats(tx, userId);
     await erasePerson(tx, userId, now);
   });
 }

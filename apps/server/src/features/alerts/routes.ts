@@ -45,7 +45,9 @@ export const alertRoutes = [
     body: z.object({ throughId: id }),
     response: done,
     handle: async ({ context, actor, body }) => {
-      await markAlertsRead(context.database.db, actor.userId, body.throughId, context.clock.now());
+      await context.database.write((tx) =>
+        markAlertsRead(tx, actor.userId, body.throughId, context.clock.now()),
+      );
       return DONE;
     },
   }),

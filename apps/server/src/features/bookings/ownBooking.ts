@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { fromJson } from '../../database/tables/columns';
+import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import type { Facility } from '../facilities/facility';
 import { getPass } from '../passes/repository';
 import { completeRefundOrRefuse } from '../refunds/completeRefund';
@@ -92,7 +93,10 @@ export async function refundOwnTicket(context: Context, userId: string, bookingI
       );
     }
     const reason = 'Ticket cancelled by its holder';
-    return reserveTicketRefund(tx, { facility, membershipId, userId, reason, now: context.clock.now() });
+    const now = context.clock.now();
+    const reserved = await reserveTicketRefund(tx, { facility, membershipId, userId, reason, now });
+    freeKeyIfItFails(tx, reserved);
+    return reserved;
   });
   await completeRefundOrRefuse(context, refundId);
 }

@@ -71,6 +71,7 @@ export const bookingRoutes = [
     access: 'signedIn',
     summary: 'Refund the one-time ticket of a cancelled booking in full',
     response: bookingView,
+    movesMoney: true,
     async handle({ context, actor, params }) {
       await refundOwnTicket(context, actor.userId, params.bookingId);
       return view(context, actor, params.bookingId);

@@ -58,5 +58,6 @@ export const admit = (context: Context, seen: Visit, method: 'last4' | 'qr'): Pr
     const now = context.clock.now();
     assertCanCheckIn(visit, facility, now);
     await markAttended(tx, visit.id, method, now);
-    return arrivalOf(visit, facility.timeZone);
+    // The id lets the answer that is kept for a repeat be erased with the member.
+    return { ...arrivalOf(visit, facility.timeZone), memberId: visit.memberId };
   });

@@ -5,6 +5,7 @@ import { clockTime, contactFields, done, DONE, id, line } from '../../http/field
 import { route } from '../../http/route';
 import { proveContact } from '../auth/codes';
 import { deleteSignIn } from '../auth/repository';
+import type { Arrival } from './admit';
 import { checkInByCode, issueCode, memberCode } from './byCode';
 import { checkInByLast4 } from './byLast4';
 import { openKiosk } from './openKiosk';
@@ -85,6 +86,7 @@ export const checkInRoutes = [
       if (last4 && !code) return checkInByLast4(context, actor, last4, bookingId);
       throw invalid('codeOrDigits', 'Give either a QR code or the last four digits of a phone number.');
     },
+    onRepeat: async (_request, admitted) => ({ outcome: 'checkedIn' as const, ...(admitted as Arrival) }),
   }),
   route({
     method: 'GET',

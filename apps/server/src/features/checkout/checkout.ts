@@ -3,6 +3,7 @@ import { conflict, Refusal } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import { outcomeWithin, untilDecided } from '../../services/paymentService';
 import type { PaymentResult, PaymentService } from '../../services/paymentService';
+import { getFacility } from '../facilities/facility';
 import { getPayment } from '../sales/paymentRepository';
 import type { Payment } from '../sales/paymentRepository';
 import { confirmHold, releaseHold } from './closeHold';
@@ -49,33 +50,31 @@ function refusalFor({ status, providerRef, recheckAt, amount }: Payment): Refusa
 
 export async function checkout(context: Context, userId: string, order: Order): Promise<Receipt> {
   const { database, payments, paymentTimeoutMs, clock } = context;
-  const opened = await openHold(context, userId, order);
-  const { paymentId } = opened;
-  const read = (): Promise<Payment> => getPayment(database.db, paymentId);
-
-  if (!opened.isRepeat) {
-    const { total, facility } = opened;
-    const result =
-      total > 0 && payments
-        ? await charge(payments, paymentTimeoutMs, {
-            passTypeId: order.passTypeId,
-            total,
-            reference: paymentId,
-            currency: facility.currency,
-          })
-        : { status: 'paid', providerRef: null };
-    if (result.status !== 'paid') {
-      await releaseHold(
-        context,
-        paymentId,
-        result.status === 'failed' ? null : clock.now() + FIRST_RECHECK_MS,
-      );
-    } else if (!(await confirmHold(context, paymentId, result.providerRef))) {
-      await settlePurchase(context, await read());
-    }
+  const paymentId = await openHold(context, userId, order);
+  const { amount: total, facilityId } = await getPayment(database.db, paymentId);
+  const result =
+    total > 0 && payments
+      ? await charge(payments, paymentTimeoutMs, {
+          passTypeId: order.passTypeId,
+          total,
+          reference: paymentId,
+          currency: (await getFacility(database.db, facilityId)).currency,
+        })
+      : { status: 'paid', providerRef: null };
+  if (result.status !== 'paid') {
+    await releaseHold(context, paymentId, result.status === 'failed' ? null : clock.now() + FIRST_RECHECK_MS);
+  } else if (!(await confirmHold(context, paymentId, result.providerRef))) {
+    await settlePurchase(context, await getPayment(database.db, paymentId));
   }
+  return awaitReceipt(context, paymentId);
+}
 
-  // A second tap waits here for the first one's outcome.
+/** A second tap waits here for the first one's outcome. */
+export async function awaitReceipt(
+  { database, paymentTimeoutMs }: Context,
+  paymentId: string,
+): Promise<Receipt> {
+  const read = (): Promise<Payment> => getPayment(database.db, paymentId);
   const payment = await untilDecided(paymentTimeoutMs, await read(), read);
   const { membershipId } = payment;
   if (membershipId === null) throw refusalFor(payment);

@@ -25,7 +25,7 @@ export interface Offer {
   startsAt: Instant | null;
 }
 
-export const digest = (value: unknown): string =>
+const digest = (value: unknown): string =>
   createHash('sha256').update(JSON.stringify(value)).digest('base64url');
 
 export const termsVersionOf = ({ passType, terms }: Offer): string =>

@@ -5,24 +5,23 @@ import type { Bill } from '@facility/domain/pricing';
 import { conflict, found, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import type { Db, Tx } from '../../database/database';
+import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import { findBuyersRecord } from '../../records/members/sightRepository';
+import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import { changeProfile } from '../account/profile';
 import { getUser } from '../account/repository';
 import { signInRequired } from '../auth/access';
 import { claimSeat } from '../bookings/claimSeat';
 import { findSession } from '../bookings/seatRepository';
-import type { Facility } from '../facilities/facility';
 import { addMileage } from '../loyalty/mileageRepository';
 import { ensureMemberRecord } from '../members/memberRecord';
 import type { Member } from '../members/repository';
-import { findPaymentByKey, updatePayment } from '../sales/paymentRepository';
 import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
-import { assertOnSale, digest, offerFor, termsVersionOf } from './offer';
+import { assertOnSale, offerFor, termsVersionOf } from './offer';
 import { getPassTypeById, insertCheckout } from './repository';
 import { listUsableCoupons } from '../loyalty/coupons';
 import type { Order } from './schemas';
@@ -31,10 +30,6 @@ import type { Order } from './schemas';
 const HOLD_GRACE_MS = 30_000;
 
 export const holdLifetime = ({ paymentTimeoutMs }: Context): number => paymentTimeoutMs + HOLD_GRACE_MS;
-
-export type OpenedCheckout =
-  | { paymentId: string; isRepeat: true }
-  | { paymentId: string; isRepeat: false; total: number; facility: Facility };
 
 async function billOf(db: Db, member: Member, price: number, order: Order, today: Day): Promise<Bill> {
   const coupons = order.couponId ? await listUsableCoupons(db, member, today) : [];
@@ -49,39 +44,15 @@ async function billOf(db: Db, member: Member, price: number, order: Order, today
   return bill;
 }
 
-/** The earlier checkout with this key, unless it failed: the key then passes to the new attempt. */
-async function findRepeated(
-  tx: Tx,
-  userId: string,
-  key: string,
-  orderHash: string,
-): Promise<string | undefined> {
-  const earlier = await findPaymentByKey(tx, userId, key);
-  if (!earlier) return undefined;
-  if (earlier.orderHash !== null && (earlier.status === 'failed' || earlier.status === 'reversed')) {
-    await updatePayment(tx, earlier.id, { idempotencyKey: null });
-    return undefined;
-  }
-  if (earlier.orderHash === orderHash) return earlier.id;
-  throw conflict(
-    'keyReused',
-    'A different order was already placed with this key. Check your bookings and passes.',
-    'idempotencyKey',
-  );
-}
-
-/** Commits a pending payment that holds the seat, the coupon and the mileage. */
-export function openHold(context: Context, userId: string, order: Order): Promise<OpenedCheckout> {
-  const { passTypeId, slot, couponId, idempotencyKey, name, kioskPhone, country } = order;
-  const orderHash = digest([passTypeId, slot, couponId, order.mileage ?? 0]);
-  return context.database.write(async (tx): Promise<OpenedCheckout> => {
+/** Commits a pending payment that holds the seat, the coupon and the mileage. Returns its id. */
+export function openHold(context: Context, userId: string, order: Order): Promise<string> {
+  const { passTypeId, slot, couponId, name, kioskPhone, country } = order;
+  return context.database.write(async (tx) => {
     const passType = await getPassTypeById(tx, passTypeId);
     const facility = await lockFacilityForSlot(tx, passType.facilityId, slot);
     const known = await findBuyersRecord(tx, facility.id, userId);
     await takeLocks(tx, { people: [userId, known ? personKey(known) : userId] });
     if ((await getUser(tx, userId)).deletedAt !== null) throw signInRequired();
-    const repeated = await findRepeated(tx, userId, idempotencyKey, orderHash);
-    if (repeated) return { paymentId: repeated, isRepeat: true };
     assertOnSale(facility, passType, slot);
 
     const now = context.clock.now();
@@ -139,8 +110,6 @@ export function openHold(context: Context, userId: string, order: Order): Promis
         method: 'app',
         couponDiscount,
         mileageUsed,
-        idempotencyKey,
-        orderHash,
         createdBy: userId,
         createdAt: now,
         recheckAt: expiresAt,
@@ -155,6 +124,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
       paymentId,
       at: now,
     });
-    return { paymentId, isRepeat: false, total, facility };
+    freeKeyIfItFails(tx, paymentId);
+    return paymentId;
   });
 }

@@ -1,5 +1,5 @@
 import { route } from '../../http/route';
-import { checkout } from './checkout';
+import { awaitReceipt, checkout } from './checkout';
 import { quoteFor } from './quote';
 import { goods, order, quote, receipt } from './schemas';
 
@@ -11,6 +11,7 @@ export const checkoutRoutes = [
     summary: 'The price, terms, coupons and mileage for a ticket or a pass',
     body: goods,
     response: quote,
+    onlyReads: true,
     handle: ({ context, actor, body }) => quoteFor(context, actor.userId, body),
   }),
   route({
@@ -21,6 +22,8 @@ export const checkoutRoutes = [
     body: order,
     response: receipt,
     status: 201,
+    movesMoney: true,
     handle: ({ context, actor, body }) => checkout(context, actor.userId, body),
+    onRepeat: ({ context }, paymentId) => awaitReceipt(context, paymentId as string),
   }),
 ];

@@ -19,7 +19,7 @@ export const order = goods.extend({
   name: line().optional(),
   kioskPhone: line(40).optional(),
   country,
-  idempotencyKey,
+  idempotencyKey: idempotencyKey.optional(),
 });
 
 export const usableCoupon = z.object({

@@ -73,5 +73,5 @@ export async function addPhoto(
 }
 
 export async function removePhoto({ database }: Context, actor: StaffActor, photoId: string): Promise<void> {
-  found(await deletePhoto(database.db, actor.facility.id, photoId), 'photo');
+  await database.write(async (tx) => found(await deletePhoto(tx, actor.facility.id, photoId), 'photo'));
 }

@@ -59,6 +59,7 @@ export const facilityRoutes = [
     response: z.object({ id: z.string() }),
     status: 201,
     handle: ({ context, actor, body }) => addPhoto(context, actor, Buffer.from(body.base64, 'base64')),
+    onRepeat: async (_request, photo) => photo as { id: string },
   }),
   route({
     method: 'DELETE',
@@ -108,6 +109,7 @@ export const facilityRoutes = [
     access: 'owner',
     summary: 'Close the facility, and cancel its upcoming sessions',
     response: scheduleOutcome,
+    movesMoney: true,
     handle: ({ context, actor }) => closeFacility(context, actor),
   }),
   route({

@@ -86,5 +86,7 @@ export async function withdrawCoupon(
   actor: StaffActor,
   couponId: string,
 ): Promise<void> {
-  found(await archiveCoupon(database.db, actor.facility.id, couponId, clock.now()), 'coupon');
+  await database.write(async (tx) =>
+    found(await archiveCoupon(tx, actor.facility.id, couponId, clock.now()), 'coupon'),
+  );
 }

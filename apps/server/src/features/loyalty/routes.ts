@@ -95,6 +95,7 @@ export const loyaltyRoutes = [
     body: mileageAdjustment,
     response: z.object({ mileage: z.int() }),
     status: 201,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) => adjustMileage(context, actor, params.memberId, body),
   }),
 ];

@@ -38,11 +38,12 @@ export const noticeRoutes = [
     body: wording,
     response: z.object({ id }),
     status: 201,
-    handle: async ({ context, actor, body }) => {
-      const posted = { id: newId(), facilityId: actor.facility.id, ...body, postedAt: context.clock.now() };
-      await context.database.write((tx) => insertNotice(tx, posted));
-      return posted;
-    },
+    handle: ({ context, actor, body }) =>
+      context.database.write(async (tx) => {
+        const posted = { id: newId(), facilityId: actor.facility.id, ...body, postedAt: context.clock.now() };
+        await insertNotice(tx, posted);
+        return { id: posted.id };
+      }),
   }),
   route({
     method: 'PUT',
@@ -51,10 +52,9 @@ export const noticeRoutes = [
     summary: 'Reword a notice. It keeps its date and its readers',
     body: wording,
     response: z.object({ id }),
-    handle: async ({ context, actor, params, body }) =>
-      found(
-        await context.database.write((tx) => updateNotice(tx, actor.facility.id, params.noticeId, body)),
-        'notice',
+    handle: ({ context, actor, params, body }) =>
+      context.database.write(async (tx) =>
+        found(await updateNotice(tx, actor.facility.id, params.noticeId, body), 'notice'),
       ),
   }),
   route({
@@ -63,13 +63,11 @@ export const noticeRoutes = [
     access: 'operator',
     summary: 'Take a notice down',
     response: done,
-    handle: async ({ context, actor, params }) => {
-      found(
-        await context.database.write((tx) => deleteNotice(tx, actor.facility.id, params.noticeId)),
-        'notice',
-      );
-      return DONE;
-    },
+    handle: ({ context, actor, params }) =>
+      context.database.write(async (tx) => {
+        found(await deleteNotice(tx, actor.facility.id, params.noticeId), 'notice');
+        return DONE;
+      }),
   }),
   route({
     method: 'GET',

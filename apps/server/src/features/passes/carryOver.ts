@@ -2,7 +2,6 @@ import { lengthOf } from '@facility/domain/passes/status';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../auth/access';
-import { keyReused } from '../sales/recordSale';
 import { voidUnusedPass } from '../sales/voidSale';
 import { lockMember } from '../members/memberRecord';
 import { issuePass } from './issuePass';
@@ -10,7 +9,7 @@ import type { PassOffer } from './issuePass';
 import { lockPass } from './lockPass';
 import { readMembership } from './membershipView';
 import type { DeskMembershipView } from './membershipView';
-import { findPassByKey, getPassType } from './repository';
+import { getPassType } from './repository';
 import type { CarriedOverPass } from './schemas';
 
 function originalSize(
@@ -40,32 +39,26 @@ function originalSize(
 }
 
 /** Brings a pass in from an earlier system. Its price gives it a visit value and a refund value, but it is no sale. */
-export function carryOverPass(
+export async function carryOverPass(
   { database, clock }: Context,
   actor: StaffActor,
   input: CarriedOverPass,
 ): Promise<DeskMembershipView> {
-  const { memberId, passTypeId, originalPrice: value, startsOn, endsOn, idempotencyKey } = input;
-  return database.write(async (tx) => {
+  const { memberId, passTypeId, originalPrice: value, startsOn, endsOn } = input;
+  const membershipId = await database.write(async (tx) => {
     const facility = await lockMember(tx, actor.facility.id, memberId);
     const now = clock.now();
-    const earlier = await findPassByKey(tx, facility.id, idempotencyKey);
-    if (earlier) {
-      if (earlier.memberId !== memberId || earlier.passTypeId !== passTypeId || earlier.value !== value) {
-        throw keyReused();
-      }
-      return readMembership(tx, earlier.id, now);
-    }
     const offer = await getPassType(tx, facility.id, passTypeId);
     const { remainingSessions, ...size } = originalSize(offer, input);
     const passType = { ...offer, ...size };
     const pass = await issuePass(
       tx,
       { facility, memberId, passType, origin: 'carriedOver', purchaseId: null, value, startsOn, now },
-      { remainingSessions, endsOn, idempotencyKey },
+      { remainingSessions, endsOn },
     );
-    return readMembership(tx, pass.id, now);
+    return pass.id;
   });
+  return readMembership(database.db, membershipId, clock.now());
 }
 
 /** For one that was entered by mistake. */

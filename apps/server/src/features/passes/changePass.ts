@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { PassChange } from '../../database/tables/payments';
+import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import type { StaffActor } from '../auth/access';
 import { assertNotClosed } from '../facilities/facility';
 import { assertNotDeleted } from '../members/memberRecord';
@@ -55,7 +56,9 @@ export async function changePass(
 
     if (difference < 0) {
       const refund = { amount: -difference, endsPass: false, reason: 'Change of pass', passChange: change };
-      return { ...result, refundId: await reserveRefund(tx, held, { ...refund, method, userId }) };
+      const reserved = await reserveRefund(tx, held, { ...refund, method, userId });
+      freeKeyIfItFails(tx, reserved);
+      return { ...result, refundId: reserved };
     }
     if (difference === 0) {
       await replacePass(tx, held, change, purchaseId);

@@ -127,18 +127,6 @@ export const listPendingRefunds = (db: Db, pass: Pass): Promise<Payment[]> =>
     .where('status', '=', 'pending')
     .execute();
 
-export const findPassByKey = (
-  db: Db,
-  facilityId: string,
-  idempotencyKey: string,
-): Promise<Pass | undefined> =>
-  db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('facilityId', '=', facilityId)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();
-
 export async function replaceFreezes(tx: Tx, membershipId: string, freezes: Freeze[]): Promise<void> {
   await tx.deleteFrom('freezes').where('membershipId', '=', membershipId).execute();
   if (freezes.length > 0) await tx.insertInto('freezes').values(freezes).execute();

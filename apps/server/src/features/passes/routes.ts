@@ -20,6 +20,7 @@ export const passRoutes = [
     body: carriedOverPass,
     response: deskMembershipView,
     status: 201,
+    movesMoney: true,
     handle: ({ context, actor, body }) => carryOverPass(context, actor, body),
   }),
   route({
@@ -51,6 +52,7 @@ export const passRoutes = [
     access: 'operator',
     summary: 'Void an unused pass that was carried over by mistake',
     response: deskMembershipView,
+    movesMoney: true,
     handle: ({ context, actor, params }) => voidCarriedOverPass(context, actor, params.membershipId),
   }),
   route({
@@ -77,6 +79,7 @@ export const passRoutes = [
     summary: 'Transfer what is left of a pass to another member',
     body: z.object({ memberId: id }),
     response: deskMembershipView,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) =>
       transferPass(context, actor, params.membershipId, body.memberId),
   }),
@@ -87,6 +90,7 @@ export const passRoutes = [
     summary: 'Move a pass’s remaining value to another pass',
     body: passChange,
     response: passChangeResult,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) => changePass(context, actor, params.membershipId, body),
   }),
 ];

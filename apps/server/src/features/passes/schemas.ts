@@ -14,7 +14,7 @@ export const carriedOverPass = z.object({
   totalDays: z.int().min(1).max(3660).optional(),
   startsOn: day,
   endsOn: day,
-  idempotencyKey,
+  idempotencyKey: idempotencyKey.optional(),
 });
 
 export const passChange = z.object({

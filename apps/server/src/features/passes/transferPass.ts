@@ -49,7 +49,6 @@ export const transferPass = (
       origin: 'transfer',
       previousId: pass.id,
       movedValue: remainingValue,
-      idempotencyKey: null,
       createdAt: now,
     });
     // The end date already includes the days still to be frozen, so they go with it.

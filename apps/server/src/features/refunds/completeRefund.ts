@@ -38,8 +38,7 @@ function record(
       return status;
     }
     for (const part of await listRefundParts(tx, refund)) {
-      // The key is freed too, so that sending the same form again is a new attempt.
-      await updatePayment(tx, part.id, { status: 'failed', recheckAt: null, idempotencyKey: null });
+      await updatePayment(tx, part.id, { status: 'failed', recheckAt: null });
       await countRefund(tx, part, -1);
     }
     return status;

@@ -1,14 +1,12 @@
-import { formatMoney, sum } from '@facility/domain/money';
+import { formatMoney } from '@facility/domain/money';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
+import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import type { StaffActor } from '../auth/access';
 import type { Pass } from '../passes/repository';
 import { assertNoRefundPending, lockPass } from '../passes/lockPass';
 import { readMembership } from '../passes/membershipView';
-import { findPaymentByKey } from '../sales/paymentRepository';
-import { keyReused } from '../sales/recordSale';
 import { completeRefundOrRefuse } from './completeRefund';
-import { listRefundParts } from './repository';
 import { reserveRefund } from './reserveRefund';
 import type { NewRefund, RefundResult } from './schemas';
 
@@ -36,14 +34,6 @@ export async function refundPass(
   }
   const id = await database.write(async (tx) => {
     const held = await lockPass(tx, clock, facility.id, membershipId);
-    const earlier = await findPaymentByKey(tx, userId, input.idempotencyKey);
-    if (earlier) {
-      const amount = sum((await listRefundParts(tx, earlier)).map((part) => part.amount));
-      const same =
-        earlier.type === 'refund' && earlier.membershipId === membershipId && amount === input.amount;
-      if (!same || Boolean(earlier.endsPass) !== input.endsPass) throw keyReused();
-      return earlier.id;
-    }
     assertRefundable(held.pass);
     assertNoRefundPending(held);
     const refundable = held.pass.value - held.pass.refundedValue;
@@ -52,7 +42,9 @@ export async function refundPass(
       const message = refundable > 0 ? `At most ${most} is left to refund.` : 'Nothing is left to refund.';
       throw conflict('refundTooLarge', message, 'amount');
     }
-    return reserveRefund(tx, held, { ...input, userId });
+    const refundId = await reserveRefund(tx, held, { ...input, userId });
+    freeKeyIfItFails(tx, refundId);
+    return refundId;
   });
   const status = await completeRefundOrRefuse(context, id);
   return { id, status, membership: await readMembership(database.db, membershipId, clock.now()) };

@@ -19,7 +19,6 @@ export interface RefundOrder {
   reason?: string;
   /** How the desk pays what does not go through the service. As it was paid, unless given. */
   method?: (typeof DESK_METHODS)[number];
-  idempotencyKey?: string;
   passChange?: PassChange;
 }
 
@@ -52,7 +51,6 @@ export async function reserveRefund(tx: Tx, held: PassInHand, order: RefundOrder
       ...(first
         ? { partOf: first.id }
         : {
-            idempotencyKey: order.idempotencyKey,
             passChange: order.passChange && toJson(order.passChange),
             recheckAt: now + RECHECK_AFTER_MS,
           }),

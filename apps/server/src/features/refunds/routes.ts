@@ -20,6 +20,7 @@ export const refundRoutes = [
     body: newRefund,
     response: refundResult,
     status: 201,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) => refundPass(context, actor, params.membershipId, body),
   }),
 ];

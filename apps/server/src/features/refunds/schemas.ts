@@ -40,7 +40,7 @@ export const newRefund = z.object({
   endsPass: z.boolean(),
   method: deskMethod.optional(),
   reason: text(MAX_REASON_LENGTH).optional(),
-  idempotencyKey,
+  idempotencyKey: idempotencyKey.optional(),
 });
 
 export const refundResult = z.object({

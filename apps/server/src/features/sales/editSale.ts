@@ -26,13 +26,13 @@ export interface SaleEdit {
 }
 
 /** The lock is exclusive because one sale can stand behind the passes and visits of several people. */
-export function editSale(
+export async function editSale(
   { database, clock }: Context,
   actor: StaffActor,
   paymentId: string,
   edit: (sale: SaleEdit) => Promise<void>,
 ): Promise<SaleView> {
-  return database.write(async (tx) => {
+  await database.write(async (tx) => {
     const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
     const sale = await getSale(tx, facility.id, paymentId);
     if (sale.id !== paymentId) throw conflict('notASale', 'That is a refund. It follows its sale.');
@@ -53,8 +53,8 @@ export function editSale(
         ...change,
       });
     await edit({ tx, facility, sale, paidOn, now, note });
-    return readSale(tx, facility, sale.id);
   });
+  return readSale(database.db, actor.facility, paymentId);
 }
 
 export function assertDeskSale(sale: Sale): void {

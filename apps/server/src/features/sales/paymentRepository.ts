@@ -14,15 +14,3 @@ export async function updatePayment(
 ): Promise<void> {
   await tx.updateTable('payments').set(changes).where('id', '=', paymentId).execute();
 }
-
-export const findPaymentByKey = (
-  db: Db,
-  userId: string,
-  idempotencyKey: string,
-): Promise<Payment | undefined> =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('createdBy', '=', userId)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();

@@ -2,8 +2,6 @@ import { monthOf } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { formatMoney, toBasisPoints } from '@facility/domain/money';
 import { mileageEarned } from '@facility/domain/passes/mileage';
-import { conflict } from '@facility/domain/refusal';
-import type { Refusal } from '@facility/domain/refusal';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
 import type { Tx } from '../../database/database';
 import { recordChange } from '../changes/repository';
@@ -14,12 +12,6 @@ import { getInstructor } from '../staff/repository';
 import { insertSale } from './repository';
 import { paymentInstant } from './saleDay';
 
-export const keyReused = (): Refusal =>
-  conflict(
-    'keyReused',
-    'This form was already saved with other details. Go back and check what was recorded.',
-  );
-
 export interface DeskPayment {
   id: string;
   amount: number;
@@ -27,7 +19,6 @@ export interface DeskPayment {
   paidOn: Day;
   instructorId: string | null;
   userId: string;
-  idempotencyKey?: string;
 }
 
 /** Money taken at the desk for a pass that has just been issued, and the mileage that it earns. */

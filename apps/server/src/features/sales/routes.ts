@@ -17,6 +17,7 @@ export const saleRoutes = [
     body: newSale,
     response: saleView,
     status: 201,
+    movesMoney: true,
     handle: ({ context, actor, body }) => sellPass(context, actor, body),
   }),
   route({
@@ -44,6 +45,7 @@ export const saleRoutes = [
     summary: 'Correct a desk sale’s amount, date or method',
     body: saleCorrection,
     response: saleView,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) => correctSale(context, actor, params.paymentId, body),
   }),
   route({
@@ -53,6 +55,7 @@ export const saleRoutes = [
     summary: 'Void a desk sale whose pass is unused',
     body: z.object({ reason }),
     response: saleView,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) => voidSale(context, actor, params.paymentId, body.reason),
   }),
   route({
@@ -62,6 +65,7 @@ export const saleRoutes = [
     summary: 'Credit a sale to an instructor, or to nobody',
     body: z.object({ instructorId: id.nullable() }),
     response: saleView,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) =>
       creditSale(context, actor, params.paymentId, body.instructorId),
   }),

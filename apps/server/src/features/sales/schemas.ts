@@ -17,7 +17,7 @@ export const newSale = z.object({
   /** The day of payment unless given. */
   startsOn: day.optional(),
   instructorId: id.nullish(),
-  idempotencyKey,
+  idempotencyKey: idempotencyKey.optional(),
 });
 
 export const saleCorrection = z.object({

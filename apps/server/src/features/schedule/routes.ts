@@ -66,6 +66,7 @@ export const scheduleRoutes = [
     summary: 'Change a session, or it and the rest of its series',
     body: sessionEdit,
     response: scheduleOutcome,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) => editSessions(context, actor, params.sessionId, body),
   }),
   route({
@@ -75,6 +76,7 @@ export const scheduleRoutes = [
     summary: 'Cancel a session, or it and the rest of its series, and give its bookings back',
     body: z.object({ scope: scope.optional() }),
     response: scheduleOutcome,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) =>
       cancelSessions(context, actor, params.sessionId, body.scope),
   }),
@@ -106,6 +108,7 @@ export const scheduleRoutes = [
     access: 'staff',
     summary: 'Take a member off a roster, and give the session back to their pass',
     response: z.object({ givenBack: z.enum(GIVEN_BACK) }),
+    movesMoney: true,
     handle: async ({ context, actor, params }) => ({
       givenBack: await removeFromRoster(context, actor, params),
     }),

@@ -91,6 +91,7 @@ export const monthRoutes = [
     body: expenseEntry,
     response: expenseView,
     status: 201,
+    movesMoney: true,
     handle: ({ context, params, body }) => addExpense(context, params, body),
   }),
   route({
@@ -99,6 +100,7 @@ export const monthRoutes = [
     access: 'operator',
     summary: 'Copy last month’s expenses, but for labels that this month already has',
     response: expenseList,
+    movesMoney: true,
     handle: async ({ context, params }) => ({ items: await copyExpenses(context, params) }),
   }),
   route({
@@ -108,6 +110,7 @@ export const monthRoutes = [
     summary: 'Change an expense of an open month',
     body: expenseEntry,
     response: expenseView,
+    movesMoney: true,
     handle: ({ context, params: { expenseId, ...key }, body }) =>
       changeExpense(context, { ...key, id: expenseId }, body),
   }),
@@ -117,6 +120,7 @@ export const monthRoutes = [
     access: 'operator',
     summary: 'Remove an expense from an open month',
     response: done,
+    movesMoney: true,
     handle: async ({ context, params: { expenseId, ...key } }) => {
       await removeExpense(context, { ...key, id: expenseId });
       return DONE;

@@ -104,6 +104,7 @@ export const statementRoutes = [
     summary: 'What the month, even a locked one, would pay under this whole list of rules; saves nothing',
     body: z.object({ rules: z.array(payRuleTerms.extend({ id: lineId.optional() })).max(1000) }),
     response: previewView,
+    onlyReads: true,
     handle: (request) => readingOwn(request, (view, key) => previewRules(view, key, request.body.rules)),
   }),
   route({
@@ -119,6 +120,7 @@ export const statementRoutes = [
     }),
     response: z.object({ id }),
     status: 201,
+    movesMoney: true,
     handle: ({ context, actor, params, body }) => addAdjustment(context, params, body, actor.userId),
   }),
   route({
@@ -127,6 +129,7 @@ export const statementRoutes = [
     access: 'operator',
     summary: 'Remove an adjustment from an open month',
     response: done,
+    movesMoney: true,
     handle: async ({ context, params: { adjustmentId, ...key } }) => {
       await removeAdjustment(context, { ...key, id: adjustmentId });
       return DONE;
@@ -139,6 +142,7 @@ export const statementRoutes = [
     summary: 'Mark a locked statement as paid on a day, or with null as unpaid',
     body: z.object({ paidOn: day.nullable() }),
     response: done,
+    movesMoney: true,
     handle: async ({ context, actor, params, body }) => {
       await markPaid(context, params, body.paidOn, actor.userId);
       return DONE;

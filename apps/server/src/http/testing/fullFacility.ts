@@ -88,11 +88,27 @@ export async function fullFacility(studio: Studio) {
     start: '09:00',
     end: '10:00',
     startsAt: '2026-09-20T03:00:00.000Z',
-    idempotencyKey: newId(),
     last4: member.contact.slice(-4),
   };
-  const kiosk = async () => studio.clientWith((await (await facility.manager()).post(`${path}/kiosk`)).token);
-  return { facility, owner, manager, instructor, member, otherMember, kiosk, ids, values };
+  const kiosk = async () => {
+    const issuer = await facility.manager();
+    const { token } = await issuer.post(`${path}/kiosk`);
+    return { ...studio.clientWith(token), token, userId: issuer.userId };
+  };
+  return {
+    facility,
+    owner,
+    manager,
+    instructor,
+    member,
+    otherMember,
+    kiosk,
+    classType,
+    passType,
+    pass,
+    ids,
+    values,
+  };
 }
 
 export type FullFacility = Awaited<ReturnType<typeof fullFacility>>;

@@ -1,5 +1,7 @@
 // Requests made up from the OpenAPI document, so that a new route is tried without being listed anywhere.
+import { withKey } from '../../testing/client';
 import type { Client } from '../../testing/client';
+import { newId } from '../../database/ids';
 import { startStudio } from '../../testing/studio';
 import { ID_PATTERN } from '../fields';
 
@@ -27,6 +29,7 @@ export async function readOperations() {
         name: `${method.toUpperCase()} ${template}`,
         method,
         template,
+        takesKey: parameters.some(({ name }) => name === 'Idempotency-Key'),
         access: description.replace('Access: ', ''),
         schema: inline({ type: 'object', properties, required: Object.keys(properties) }),
       };
@@ -70,8 +73,8 @@ export function example(schema, values, target = undefined, name = '') {
 
 const asText = (value) => (typeof value === 'string' ? value : (JSON.stringify(value) ?? '')).toWellFormed();
 
-export function send(client: Client, { method, template }, { path, query, body }) {
+export function send(client: Client, { method, template }, { path, query, body }, key = newId()) {
   const url = template.replace(/\{(\w+)\}/g, (_match, name) => encodeURIComponent(asText(path[name])));
   const search = new URLSearchParams(Object.entries(query).map(([key, value]) => [key, asText(value)]));
-  return client.try[method](`${url}?${search}`, body);
+  return client.try[method](`${url}?${search}`, body, withKey(key));
 }

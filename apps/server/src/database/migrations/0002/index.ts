@@ -1,10 +1,12 @@
 import type { Step } from '../statement';
+import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
 export const format2: Step[] = [
   // In order. Each may use what those above it made.
+  ...repeats,
   ...signInCodes,
   ...zoneRules,
   ...memberContacts,

@@ -1,0 +1,93 @@
+// A request that succeeds, for every write. Most need nothing here: `example` makes them from `fullFacility`.
+import { newId } from '../../database/ids';
+import { STAND_IN_CODE } from '../../services/codeSender';
+import type { Studio } from '../../testing/studio';
+import { fullFacility, rightfulCaller } from './fullFacility';
+import { example } from './requests';
+
+let contacts = 0;
+const newContact = () => `newcomer.${(contacts += 1)}@example.com`;
+
+const PASS = '~/memberships/{membershipId}';
+const MONTH = '~/settlement/{month}';
+
+const unusedPass = async ({ facility, member, passType }) => {
+  const { id, purchaseId } = await facility.pass(member, passType);
+  return { membershipId: id, paymentId: purchaseId };
+};
+const emptySession = async ({ facility, classType }) => ({
+  sessionId: (await facility.session(classType, { time: '15:00' })).id,
+});
+async function august({ facility, owner, instructor }) {
+  await facility.payRule(instructor, {
+    kind: 'base',
+    amount: 1000,
+    startsOn: '2026-08-01',
+    endsOn: '2026-08-31',
+  });
+  const address = `${facility.path}/settlement/2026-08`;
+  await owner.post(`${address}/expenses`, { label: 'Water', amount: 1000 });
+  return { month: '2026-08', fingerprint: (await owner.get(address)).fingerprint };
+}
+
+/** Each returns values to use in place of the usual ones, optional fields as `body`, or another `caller`. `~` is a facility. */
+const SET_UP = {
+  async 'PUT /me/contact'({ studio }) {
+    const contact = newContact();
+    await studio.nobody.post('/auth/otp/request', { contact });
+    return { contact, code: STAND_IN_CODE };
+  },
+  'POST /bookings': emptySession,
+  'POST /bookings/{bookingId}/change': emptySession,
+  async 'POST /bookings/{bookingId}/refund'(place) {
+    const { facility, member, classType } = place;
+    const ticket = await facility.passType([classType], { kind: 'oneTime' });
+    const order = { passTypeId: ticket.id, slot: await emptySession(place), idempotencyKey: newId() };
+    const { bookingId } = await member.post('/checkout', order);
+    await member.post(`/bookings/${bookingId}/cancel`);
+    return { bookingId };
+  },
+  async 'POST /bookings/{bookingId}/review'({ facility, classType, pass }) {
+    const session = await facility.session(classType, { time: '07:00', day: facility.today() });
+    return { bookingId: (await facility.booking(pass, session, { status: 'attended' })).id };
+  },
+  async 'POST /checkin'({ facility, classType, pass, values }) {
+    await facility.booking(pass, await facility.session(classType, { time: '09:10', day: facility.today() }));
+    return { body: { last4: values.last4 } };
+  },
+  'POST ~/slot-bookings': ({ ids }) => ({ classTypeId: ids.spaceId }),
+  'POST ~/pass-types': () => ({ body: { sessions: 5, days: 30 } }),
+  'POST ~/sessions/{sessionId}/roster': emptySession,
+  'DELETE ~/instructors/{instructorId}': async ({ facility }) => ({
+    instructorId: (await facility.instructor()).id,
+  }),
+  [`POST ${MONTH}/lock`]: august,
+  [`POST ${MONTH}/expenses/copy`]: async (place) => ({ ...(await august(place)), month: '2026-09' }),
+  async [`PUT ${MONTH}/statements/{instructorId}/paid`](place) {
+    const { month, fingerprint } = await august(place);
+    await place.owner.post(`${place.facility.path}/settlement/${month}/lock`, { fingerprint });
+    return { month, paidOn: place.facility.today() };
+  },
+  'POST ~/coupons': ({ member }) => ({ body: { memberId: member.id, discountPct: 5 } }),
+  'PATCH ~/sales/{paymentId}': () => ({ body: { amount: 150_000 } }),
+  'POST ~/sales/{paymentId}/void': unusedPass,
+  'POST ~/carry-overs': () => ({ body: { remainingSessions: 5 } }),
+  [`POST ${PASS}/void`]: async ({ facility, member, passType }) => ({
+    membershipId: (await facility.pass(member, passType, { origin: 'carriedOver' })).id,
+  }),
+  [`POST ${PASS}/freezes`]: () => ({ startsOn: '2026-09-18' }),
+  [`POST ${PASS}/transfer`]: ({ otherMember }) => ({ memberId: otherMember.id }),
+};
+
+export async function workingRequest(studio: Studio, operation) {
+  const place = await fullFacility(studio);
+  const name = operation.name.replace('/facilities/{facilityId}/', '~/');
+  const { body, caller, ...values } = (await SET_UP[name]?.({ ...place, studio })) ?? {};
+  const request = example(operation.schema, { ...place.values, contact: newContact(), ...values });
+  const { token, userId } = caller ?? (await rightfulCaller(place, operation.access));
+  return {
+    token,
+    userId,
+    request: body ? { ...request, body: { ...request.body, ...body } } : request,
+  };
+}
