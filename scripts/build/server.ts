@@ -7,13 +7,16 @@ import manifest from '../../package.json';
 
 const fromServer = createRequire(resolve('apps/server/package.json'));
 
-/** Writes dist/cli.js, its lazily loaded chunks, and the fonts that PDFs embed. */
+/** Writes dist/cli.js, its lazily loaded chunks, the program that reads photos, and the fonts that PDFs embed. */
 export async function bundleServer(): Promise<void> {
   const previous = await readdir('dist').catch(() => []);
   for (const name of previous) if (name !== 'web') await rm(`dist/${name}`, { recursive: true });
 
   await build({
-    entryPoints: { cli: 'apps/server/src/cli/main.ts' },
+    entryPoints: {
+      cli: 'apps/server/src/cli/main.ts',
+      photoProcess: 'apps/server/src/features/facilities/photoProcess.js',
+    },
     // Chunks sit beside cli.js, so `import.meta.url` leads to the same folder from all of them.
     outdir: 'dist',
     bundle: true,

@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { tooManyAttempts } from '../features/auth/attempts';
 import { ROUTES } from '../features/routes';
 import { VERSION } from '../installation';
+import { BODY_LIMIT, limitBodies } from './bodies';
 import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
@@ -29,8 +30,6 @@ export interface ServerOptions {
   logger?: { level: string; stream?: { write(line: string): void } };
 }
 
-const BODY_LIMIT = 256 * 1024;
-
 // The route's pattern, not the address: a search's query string holds names and phone numbers.
 const describeRequest = (request: FastifyRequest): { method: string; url?: string } => ({
   method: request.method,
@@ -49,6 +48,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     return503OnClosing: false,
   });
   drainOnClose(app);
+  limitBodies(app);
   app.setValidatorCompiler<z.ZodType>(
     ({ schema }) =>
       (input) =>

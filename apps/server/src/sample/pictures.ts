@@ -13,7 +13,6 @@ function shadeAt(x: number, y: number): 0 | 1 | 2 | 3 {
   return inArch && !onFrame ? 1 : 0;
 }
 
-// Drawn point by point because the server's image reader takes no SVG.
 export function drawPicture(palette: Palette): Promise<Buffer> {
   const colours = palette.map((colour) => parseInt(colour.slice(1), 16));
   const pixels = Buffer.alloc(WIDTH * HEIGHT * 3);
@@ -22,6 +21,6 @@ export function drawPicture(palette: Palette): Promise<Buffer> {
   }
   return sharp(pixels, { raw: { width: WIDTH, height: HEIGHT, channels: 3 } })
     .blur(0.8)
-    .png()
+    .webp()
     .toBuffer();
 }

@@ -9,7 +9,7 @@ import { staffActor } from '../features/auth/access';
 import type { StaffActor } from '../features/auth/access';
 import { signIn } from '../features/auth/signIn';
 import type { NewFacility } from '../features/facilities/schemas';
-import { addPhoto } from '../features/facilities/photos';
+import { keepPhoto } from '../features/facilities/photos';
 import { createFacility } from '../features/facilities/setup';
 import type { ManualClock } from '../services/clock';
 import { drawPicture } from './pictures';
@@ -57,6 +57,6 @@ export async function openFacility(
   const userId = await signUp(stage, owner);
   const { id } = await createFacility(stage, { userId }, { ...details, timeZone: ZONE, currency: 'KRW' });
   const actor = found(await staffActor(stage, 'owner', userId, id), 'facility');
-  await addPhoto(stage, actor, await drawPicture(palette));
+  await keepPhoto(stage, actor, await drawPicture(palette));
   return actor;
 }

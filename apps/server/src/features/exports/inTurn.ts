@@ -1,11 +1,6 @@
-let lastInLine: Promise<unknown> = Promise.resolve();
+import { takingTurns } from '../../turns';
+
+const files = takingTurns(1);
 
 /** Writes one file at a time, so that many downloads at once take no more memory than one. */
-export function inTurn(write: () => Promise<Buffer>): Promise<Buffer> {
-  const written = lastInLine.then(write);
-  lastInLine = written.then(
-    () => undefined,
-    () => undefined,
-  );
-  return written;
-}
+export const inTurn = (write: () => Promise<Buffer>): Promise<Buffer> => files.runExclusive(write);

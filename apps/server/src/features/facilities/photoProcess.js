@@ -1,0 +1,31 @@
+// Reads a picture from standard input, and writes it afresh as WebP: upright, no larger than a screen, and with
+// nothing of its metadata. It is JavaScript because Node 20 starts a process from nothing else.
+import { buffer } from 'node:stream/consumers';
+import sharp from 'sharp';
+
+const { megapixels, longestSide, megabytes, unreadableExitCode } = JSON.parse(process.argv[2]);
+
+// The decoder works in other threads and cannot be interrupted, so this ends the process with it.
+setInterval(() => {
+  if (process.memoryUsage.rss() > megabytes * 1024 * 1024) process.kill(process.pid, 'SIGKILL');
+}, 2).unref();
+
+sharp.cache(false);
+sharp.concurrency(1);
+// Other formats, SVG among them, never reach a decoder.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
+
+const original = await buffer(process.stdin);
+try {
+  // Cameras and editors write JPEGs that draw a decoder's warning, yet show whole.
+  const picture = sharp(original, {
+    failOn: 'error',
+    limitInputPixels: megapixels * 1_000_000,
+    autoOrient: true,
+  });
+  const small = picture.resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true });
+  process.stdout.write(await small.webp().toBuffer());
+} catch {
+  process.exitCode = unreadableExitCode;
+}

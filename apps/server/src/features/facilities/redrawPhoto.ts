@@ -1,0 +1,42 @@
+import { invalid } from '@facility/domain/refusal';
+import { execFile } from 'node:child_process';
+import type { ExecFileException } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { takingTurns } from '../../turns';
+
+// The build puts it beside the bundle.
+const PROGRAM = fileURLToPath(new URL('photoProcess.js', import.meta.url));
+
+const SETTINGS = { megapixels: 64, longestSide: 1600, megabytes: 250, unreadableExitCode: 65 };
+const LONGEST_MS = 15_000;
+
+function explain(error: ExecFileException): Error {
+  if (error.code === SETTINGS.unreadableExitCode) {
+    const advice = `Choose an undamaged JPEG, PNG or WebP photo of at most ${SETTINGS.megapixels} megapixels.`;
+    return invalid('unreadablePhoto', advice, 'base64');
+  }
+  if (error.signal !== 'SIGKILL') return error;
+  const advice =
+    'That photo takes too much memory or time to read. Save it smaller, or as a JPEG that is not progressive.';
+  return invalid('photoTooDemanding', advice, 'base64');
+}
+
+const run = (original: Buffer): Promise<Buffer> =>
+  new Promise((resolve, reject) => {
+    const child = execFile(
+      process.execPath,
+      [PROGRAM, JSON.stringify(SETTINGS)],
+      { encoding: 'buffer', maxBuffer: Infinity, timeout: LONGEST_MS, killSignal: 'SIGKILL' },
+      (error, webp) => (error ? reject(explain(error)) : resolve(webp)),
+    );
+    // If it ends before it has read everything, its exit says why.
+    child.stdin?.on('error', () => {}).end(original);
+  });
+
+const photos = takingTurns(1);
+
+/**
+ * Gives the photo as a small WebP. What a picture costs to decode cannot be told from its size: an interlaced PNG of
+ * 3 MB can take over a gigabyte. So each gets a process of its own, which is ended if it takes too much.
+ */
+export const redrawPhoto = (original: Buffer): Promise<Buffer> => photos.runExclusive(() => run(original));
