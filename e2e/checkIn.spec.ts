@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@facility/domain/calendar';
 import { expect, expectAccessible, LAPTOP, saveScreenshots } from './support';
 import { testWithCamera as test } from './support/camera';
-import { enterDigits, photographCode, startKiosk } from './support/kiosk';
+import { enterDigits, photographCode, signInAtKiosk, startKiosk } from './support/kiosk';
 import { recordAsks, siteSettings } from './support/permissions';
 
 /** A class in 20 minutes, with Mina booked on it. */
@@ -41,29 +41,42 @@ test('acceptance 8: the last four digits check a member in', async ({ app, page,
   await page.clock.fastForward(5000);
   await expect(page.getByText('M**a P**k')).toBeHidden();
   expect(asks).toEqual([]);
+
+  await signInAtKiosk(page, facility.owner.contact);
+  await expect
+    .poll(() => studio.db.selectFrom('tokens').selectAll().where('kind', '=', 'kiosk').execute())
+    .toEqual([]);
 });
 
-test('the kiosk holds no staff token, outlasts a reload, and ends with a sign-in', async ({
+test('the kiosk holds no staff token, outlasts a reload, and only its staff can end it', async ({
   app,
   page,
   studio,
 }) => {
   const { facility } = await classSoon(studio);
-  await startKiosk(app, facility.owner);
+  const manager = await facility.manager();
+  await startKiosk(app, manager);
   const stored = await page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage }));
-  for (const secret of [facility.owner.token, facility.owner.refreshToken])
-    expect(stored).not.toContain(secret);
+  for (const secret of [manager.token, manager.refreshToken]) expect(stored).not.toContain(secret);
 
   await page.goto('/app/members');
-  await page.getByRole('button', { name: 'Staff sign-in' }).click();
+  await signInAtKiosk(page, '+821099990000');
+  await expect(page.getByRole('alert')).toContainText('Only this facility’s staff');
+  await expectAccessible(page);
   await saveScreenshots(page, 'kiosk-leaving');
   await page.getByRole('button', { name: 'Back to kiosk' }).click();
-  await page.getByRole('button', { name: 'Staff sign-in' }).click();
-  await app.signIn(facility.owner);
+
+  await studio.db.updateTable('facilities').set({ name: 'Riverside Yoga' }).execute();
+  await page.clock.fastForward(MINUTE);
+  await expect(page.getByRole('heading', { name: 'Riverside Yoga' })).toBeVisible();
+  await facility.owner.delete(`${facility.path}/managers/${manager.id}`);
+  await enterDigits(page, '5678');
+  await expect(page.getByText('This kiosk has stopped')).toBeVisible();
+  await saveScreenshots(page, 'kiosk-stopped');
+
+  await studio.db.updateTable('users').set({ role: 'consumer' }).execute();
+  await signInAtKiosk(page, facility.owner.contact);
   await expect(page.getByRole('tab', { name: 'Settlement' })).toBeVisible();
-  await expect
-    .poll(() => studio.db.selectFrom('tokens').selectAll().where('kind', '=', 'kiosk').execute())
-    .toEqual([]);
 });
 
 test('shared digits, a keyboard scanner, bad codes and no network', async ({ app, page, studio }) => {

@@ -1,5 +1,5 @@
 import { controls, expect, test } from './support';
-import { enterDigits } from './support/kiosk';
+import { enterDigits, signInAtKiosk } from './support/kiosk';
 
 const OWNER = { contact: 'owner@example.com', role: 'operator' };
 
@@ -92,8 +92,7 @@ test('acceptance 2: a new operator’s first session shows by day, week and mont
 
   await test.step('Settlement shows the instructor’s lines and total', async () => {
     await app.setTime('2026-09-15T02:00:00Z');
-    await press('Staff sign-in');
-    await app.signIn(OWNER);
+    await signInAtKiosk(page, OWNER.contact);
     await page.getByRole('tab', { name: 'Settlement' }).click();
     await press(/Mina Park.*₩1,020,000/);
     await expect(button(/Base pay.*₩1,000,000/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { STAND_IN_CODE } from '../../apps/server/src/services/codeSender';
 
 export async function startKiosk(app, operator) {
   await app.open('/app/kiosk', operator);
@@ -14,3 +15,11 @@ export async function enterDigits(page, digits: string) {
 /** The code exactly as the member's screen draws it. */
 export const photographCode = (page): Promise<Buffer> =>
   page.getByRole('img', { name: 'Your check-in QR code' }).screenshot();
+
+export async function signInAtKiosk(page, contact: string) {
+  await page.getByRole('button', { name: 'Staff sign-in' }).click();
+  await page.getByRole('textbox', { name: /phone|e-mail/i }).fill(contact);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('textbox', { name: 'Code' }).fill(STAND_IN_CODE);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}

@@ -1,5 +1,14 @@
+import { MINUTE } from '@facility/domain/calendar';
+import { useEffect } from 'react';
 import { forgetAddress } from '../navigation/address';
-import { enterKiosk, useSession } from '../session/store';
+import {
+  chooseFacility,
+  chooseRole,
+  enterKiosk,
+  startSession,
+  updateKiosk,
+  useSession,
+} from '../session/store';
 import { apiUrl } from './address';
 import { api, dataOf } from './client';
 import { useApiMutation, useApiQuery, type Query, type Write } from './hooks';
@@ -29,6 +38,26 @@ export const useStartKiosk = (facilityId: string): Write =>
       enterKiosk(kiosk);
     },
   });
+
+/** Keeps the facility's name current, and finds out that the kiosk has stopped before a member does. */
+export function useKioskSync(): void {
+  const { data, dataUpdatedAt } = useApiQuery(['kiosk'], () => api.GET('/kiosk'), {
+    refetchInterval: MINUTE,
+  });
+  useEffect(() => data && updateKiosk({ ...data, hasStopped: false }), [data, dataUpdatedAt]);
+}
+
+const STAFF_SIGN_IN = '/facilities/{facilityId}/kiosk/sign-in';
+
+/** Ends kiosk mode, and opens this facility's screens whatever role the person last used. */
+export async function signInAtKiosk(facilityId: string, body: Body<typeof STAFF_SIGN_IN>): Promise<void> {
+  const { role, ...tokens } = await dataOf(
+    api.POST(STAFF_SIGN_IN, { params: { path: { facilityId } }, body }),
+  );
+  startSession(tokens);
+  chooseRole(role);
+  chooseFacility(facilityId);
+}
 
 // A sign-in has replaced the kiosk's token on this device, so the server should forget it too.
 useSession.subscribe((now, { kiosk }) => {

@@ -1,4 +1,4 @@
-import { endSession, renewTokens, useSession, type Tokens } from '../session/store';
+import { endSession, renewTokens, updateKiosk, useSession, type Tokens } from '../session/store';
 import { apiUrl } from './address';
 import { ApiError, errorFrom, hasCode, offlineError } from './errors';
 import { withKey } from './unanswered';
@@ -79,7 +79,7 @@ async function sendSignedIn<Result>(url: string, outgoing: Outgoing, read: Reade
   } catch (error) {
     const now = useSession.getState();
     if (!needsSignIn(error) || now.epoch !== before.epoch) throw error;
-    if (now.kiosk) endSession();
+    if (now.kiosk) updateKiosk({ hasStopped: true });
     if (!now.tokens) throw error;
     if (now.tokens.token === before.tokens?.token) {
       refreshing ??= refresh(now.tokens).finally(() => (refreshing = undefined));

@@ -16,6 +16,8 @@ export interface KioskSession {
   token: string;
   facilityId: string;
   facilityName: string;
+  /** The server no longer takes the token. The device stays locked until staff sign in. */
+  hasStopped?: boolean;
 }
 
 interface Credentials {
@@ -89,6 +91,15 @@ export function endSession({ byChoice = false } = {}): void {
 
 /** Erases the staff tokens. From then on the app shows only the kiosk, across restarts. */
 export const enterKiosk = (kiosk: KioskSession): void => replaceSession({ kiosk });
+
+export function updateKiosk(changes: Partial<KioskSession>): void {
+  const known = useSession.getState().kiosk;
+  if (!known) return;
+  const kiosk = { ...known, ...changes };
+  if (JSON.stringify(kiosk) === JSON.stringify(known)) return;
+  writeSecret(CREDENTIALS, JSON.stringify({ kiosk }));
+  useSession.setState({ kiosk });
+}
 
 export function renewTokens(tokens: Tokens): void {
   writeSecret(CREDENTIALS, JSON.stringify({ tokens }));

@@ -4,7 +4,8 @@ export const checkIn = {
     picture: 'Your check-in QR code',
     show: 'Show this code at the front desk. It renews itself.',
     opens: 'Check-in opens at {{time}}.',
-    keypad: 'No scanner? Enter {{digits}} on the front desk’s keypad.',
+    keypad: 'No code or no scanner? Enter {{digits}} on the front desk’s keypad.',
+    noKeypad: 'No code or no scanner? The front desk can check you in by name.',
     attended: 'You’re checked in',
     attendedHint: 'Enjoy your class.',
     closed: 'Check-in has closed',
@@ -21,7 +22,7 @@ export const checkIn = {
     camera: 'The camera is optional',
     cameraDetail: 'The keypad is always there, and a USB or Bluetooth scanner works too.',
     signOut: 'You are signed out here',
-    signOutDetail: 'The kiosk cannot see members or pay. Leaving it takes a sign-in.',
+    signOutDetail: 'The kiosk cannot see members or pay. Only staff can end it, by signing in.',
     action: 'Start kiosk',
   },
   kiosk: {
@@ -39,6 +40,7 @@ export const checkIn = {
     checkedIn: 'Checked in to {{className}} at {{time}}',
     choose: 'Which one is you?',
     noneOfThese: 'None of these',
+    notListed: 'Nobody else with those digits is due to check in now. Please ask at the desk.',
     phoneEnding: 'phone ends in {{digits}}',
     qrTitle: 'Or show your QR code',
     qrHint: 'It is under today’s booking in the app.',
@@ -46,7 +48,15 @@ export const checkIn = {
     stopCamera: 'Stop camera',
     flipCamera: 'Use the other camera',
     staff: 'Staff sign-in',
-    leaving: 'Signing in ends kiosk mode on this device.',
+    leaving: 'Only this facility’s staff can sign in here. It ends kiosk mode on this device.',
     back: 'Back to kiosk',
+  },
+  stopped: {
+    title: 'This kiosk has stopped',
+    forMembers: 'Please check in with the staff.',
+    forStaff:
+      'For staff: whoever started it no longer runs this facility, or it has run for a year. The owner or a manager can sign in and start it again.',
+    gone: 'Its facility is closed, or is no longer on this server.',
+    leave: 'Leave kiosk mode',
   },
 } as const;

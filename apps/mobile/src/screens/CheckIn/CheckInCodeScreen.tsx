@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useMemberCode, type MemberCode } from '../../api/checkIn';
+import { isRefusal } from '../../api/errors';
 import { Banner, Empty, Loaded, Missing, Page, Panel, Stack, Text, type QueryLike } from '../../components';
 import { formatRelativeDay, joinFacts } from '../../locales';
 import type { ScreenProps } from '../../navigation';
-import { useToday } from '../../session';
+import { useToday, useViewer } from '../../session';
 import { corner, space } from '../../theme';
 import { useIsOlderThan } from './useIsOlderThan';
 
@@ -31,7 +32,7 @@ function CodePicture({ code }: { code: string }): ReactNode {
 
 function CodeCard(props: { pass: MemberCode; receivedAt: number; query: QueryLike<unknown> }): ReactNode {
   const { pass, receivedAt, query } = props;
-  const { state, code, phoneLast4 } = pass;
+  const { state, code } = pass;
   const { t } = useTranslation();
   const today = useToday();
   const hasLapsed = useIsOlderThan(receivedAt, pass.validForMs - SAFETY_MARGIN);
@@ -67,9 +68,6 @@ function CodeCard(props: { pass: MemberCode; receivedAt: number; query: QueryLik
       {state === 'early' && (
         <Banner icon="clock" message={t('checkIn.code.opens', { time: pass.opensTime })} />
       )}
-      {!isOver && phoneLast4 && (
-        <Banner tone="neutral" icon="kiosk" message={t('checkIn.code.keypad', { digits: phoneLast4 })} />
-      )}
     </>
   );
 }
@@ -77,11 +75,22 @@ function CodeCard(props: { pass: MemberCode; receivedAt: number; query: QueryLik
 export function CheckInCodeScreen({ bookingId }: ScreenProps<'CheckInCode'>): ReactNode {
   const { t } = useTranslation();
   const query = useMemberCode(bookingId);
+  const { profile } = useViewer();
+  // With no network there is no code, and the keypad is the only way in. The profile is kept on the device.
+  const digits = query.data ? query.data.phoneLast4 : profile.phoneLast4;
+  const canCheckIn = query.data ? query.data.code !== null : !!query.error && !isRefusal(query.error);
   return (
     <Page title={t('checkIn.code.title')}>
       <Loaded quiet query={query}>
         {(pass) => <CodeCard pass={pass} receivedAt={query.dataUpdatedAt} query={query} />}
       </Loaded>
+      {canCheckIn && (
+        <Banner
+          tone="neutral"
+          icon="kiosk"
+          message={digits ? t('checkIn.code.keypad', { digits }) : t('checkIn.code.noKeypad')}
+        />
+      )}
     </Page>
   );
 }

@@ -63,10 +63,10 @@ export function DeskAnswer({ answer, desk }: { answer: Answer; desk: Desk }): Re
             startTime,
             phoneEnding && t('checkIn.kiosk.phoneEnding', { digits: phoneEnding }),
           ]}
-          onPress={() => desk.choose(bookingId)}
+          onPress={() => desk.choose(answer, bookingId)}
         />
       ))}
-      <Button kind="quiet" label={t('checkIn.kiosk.noneOfThese')} onPress={desk.reset} />
+      <Button kind="quiet" label={t('checkIn.kiosk.noneOfThese')} onPress={() => desk.choose(answer)} />
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useIsOnline } from '../../api';
-import { Banner, Columns, IconButton, Page, Panel } from '../../components';
+import { Banner, Columns, IconButton, Page, Panel, Stack } from '../../components';
 import { useIsWide } from '../../theme';
 import { CameraPanel } from './CameraPanel';
 import { DeskAnswer, Greeting } from './DeskAnswer';
@@ -24,11 +24,16 @@ export function FrontDesk({
   const desk = useDesk();
   const isWide = useIsWide();
   const isOnline = useIsOnline();
-  const answer = desk.answer ? (
-    <DeskAnswer answer={desk.answer} desk={desk} />
-  ) : (
-    !isOnline && <Banner tone="warning" icon="offline" message={t('common.offline')} />
-  );
+  const answer =
+    desk.answers.length > 0 ? (
+      <Stack gap="sm">
+        {desk.answers.map((each) => (
+          <DeskAnswer key={each.id} answer={each} desk={desk} />
+        ))}
+      </Stack>
+    ) : (
+      !isOnline && <Banner tone="warning" icon="offline" message={t('common.offline')} />
+    );
   return (
     <Page
       wide={isWide}
@@ -36,7 +41,14 @@ export function FrontDesk({
       subtitle={t('checkIn.kiosk.subtitle')}
       actions={<IconButton icon="lock" color="muted" label={t('checkIn.kiosk.staff')} onPress={onLeave} />}
       // Beside or under the keys and never above them, so that they do not move under the next person's finger.
-      footer={!isWide && answer && <ScrollView style={{ maxHeight: 280 }}>{answer}</ScrollView>}
+      footer={
+        !isWide &&
+        answer && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: 280 }}>
+            {answer}
+          </ScrollView>
+        )
+      }
     >
       <Columns
         left={

@@ -78,7 +78,12 @@ export function Keypad({ desk: { digits, isBusy, setEntry, submit, reset } }: { 
           </Key>
         </Inline>
       </Stack>
-      <Button kind="main" label={t('checkIn.kiosk.submit')} busy={isBusy} onPress={() => submit(digits)} />
+      <Button
+        kind="main"
+        label={t('checkIn.kiosk.submit')}
+        busy={isBusy && !digits}
+        onPress={() => submit(digits)}
+      />
     </Stack>
   );
 }
