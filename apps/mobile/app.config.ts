@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   // The paths in tsconfig.json point at type declarations, which Metro must not follow.
   experiments: { tsconfigPaths: false },
   plugins: [
+    './plugins/buildProperties.js',
     './plugins/optionalPermissions.js',
     'expo-font',
     'expo-localization',
