@@ -20,7 +20,14 @@ const APP_IMPORTS = [
 ];
 
 const PERMISSION_MODULES = {
-  group: ['expo-location', 'expo-camera', 'expo-notifications', 'expo-image-picker', 'react-native-maps'],
+  group: [
+    'expo-location',
+    'expo-camera',
+    'expo-notifications',
+    'expo-image-picker',
+    'react-native-maps',
+    'react-native-permissions',
+  ],
   message: 'Go through src/permissions or src/notifications, which keep the feature working when refused.',
 };
 

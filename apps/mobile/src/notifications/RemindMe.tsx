@@ -9,10 +9,16 @@ import { formatLeadTime, useLeadMinutes } from './leadTime';
 export function NotificationControl(): ReactNode {
   const { t } = useTranslation();
   const feature = useFeature('reminders');
+  const punctual = useFeature('punctualReminders');
   const { state } = feature;
   const isQuiet = state.kind === 'granted' && state.limit === 'quiet';
   const words = isQuiet ? describeState('notifications', state).words : t('permissions.reminders.notified');
-  return <FeatureControl feature={feature} whileOn={<FeatureLine words={words} />} />;
+  return (
+    <>
+      <FeatureControl feature={feature} whileOn={<FeatureLine words={words} />} />
+      {feature.isOn && <FeatureControl feature={punctual} whileOn={null} />}
+    </>
+  );
 }
 
 /** For an upcoming booking. Its reminder exists in the app already; the tap adds a notification. */

@@ -1,13 +1,15 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useOpenParams } from '../navigation';
+import { AlertStrip } from './AlertStrip';
 import { useDueReminders } from './inAppPush';
-import { useMarks } from './marks';
+import { markReminders, useMarks } from './marks';
 import type { Reminder } from './reminder';
-import { ReminderBanner } from './ReminderBanner';
+import { Strip } from './Strip';
 import { onReminderTapped } from './systemPush';
 import { useOpenReminder } from './useOpenReminder';
 import { useReminderSync } from './useReminderSync';
+import { useUnreadAlerts } from './useUnreadAlerts';
 
 function useNotificationTaps(): void {
   const root = useContext(NavigationContainerRefContext);
@@ -25,17 +27,30 @@ function useNotificationTaps(): void {
   }, [root]);
 }
 
-/**
- * Mounted once for whoever is signed in: schedules their reminders, and shows the most pressing one,
- * except on a screen about its own booking or pass.
- */
-export function ReminderHost(): ReactNode {
-  useReminderSync();
-  useNotificationTaps();
+/** The most pressing reminder, except on a screen about its own booking or pass. */
+function ReminderStrip(): ReactNode {
   const marks = useMarks();
   const params = useOpenParams();
+  const open = useOpenReminder();
   const isInSight = ({ target }: Reminder): boolean =>
     Object.entries(target).every(([name, id]) => params?.[name] === id);
   const reminder = useDueReminders().find((due) => !marks[due.id] && !isInSight(due));
-  return reminder && <ReminderBanner reminder={reminder} />;
+  if (!reminder) return null;
+  const { id, title, body, target } = reminder;
+  return (
+    <Strip
+      kind="reminder"
+      title={title}
+      body={body}
+      onOpen={() => open(id, target)}
+      onDismiss={() => markReminders([id], 'dismissed')}
+    />
+  );
+}
+
+/** Mounted once for whoever is signed in: schedules their reminders, and shows one banner, an alert's first. */
+export function ReminderHost(): ReactNode {
+  useReminderSync();
+  useNotificationTaps();
+  return <AlertStrip unread={useUnreadAlerts()} otherwise={<ReminderStrip />} />;
 }

@@ -18,7 +18,7 @@ function classReminder({ id, session, facility }: Booking, leadMinutes: number):
     id: `class-${id}-${startsAt}`,
     dueAt: startsAt - leadMinutes * MINUTE,
     staleAt: checkInClosesAt(startsAt),
-    // The clock time and not "in an hour", since Android may deliver late.
+    // The clock time and not "in an hour", since on Android its own time may be approximate.
     title: t('permissions.reminders.classTitle', {
       className: session.classType.name,
       time: session.startTime,

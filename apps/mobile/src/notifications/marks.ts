@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { onSignOut } from '../session';
 import { deviceValue, isRecord } from '../storage/deviceValue';
 
-/** By reminder id. A dismissed reminder has lost its banner, but is still unread in the inbox. */
+/** By the id of a reminder or an alert. A dismissed one has lost its banner, but is still unread in the inbox. */
 type Marks = Record<string, 'dismissed' | 'read'>;
 
 const MOST_MARKS = 200;

@@ -14,12 +14,21 @@ export const fitForSystem = (reminders: readonly Reminder[], now: Instant): Remi
 const fingerprint = ({ id, dueAt, title, body }: PendingReminder): string =>
   JSON.stringify([id, dueAt, title, body]);
 
-async function applyDifference(service: PushService, wanted: readonly Reminder[]): Promise<void> {
+interface Options {
+  /** Also schedules again those that the service lists as pending. */
+  afresh?: boolean;
+}
+
+async function applyDifference(
+  service: PushService,
+  wanted: readonly Reminder[],
+  { afresh }: Options,
+): Promise<void> {
   const pending = await service.pending();
   const have = new Set(pending.map(fingerprint));
   const want = new Set(wanted.map(fingerprint));
   const unwanted = pending.filter((reminder) => !want.has(fingerprint(reminder)));
-  const missing = wanted.filter((reminder) => !have.has(fingerprint(reminder)));
+  const missing = wanted.filter((reminder) => afresh || !have.has(fingerprint(reminder)));
 
   await Promise.allSettled(unwanted.map(({ id }) => service.cancel(id)));
   if (missing.length > 0) await service.register();
@@ -30,9 +39,13 @@ async function applyDifference(service: PushService, wanted: readonly Reminder[]
 let lastRun = Promise.resolve();
 
 /** Makes the service's pending reminders equal `wanted`. Runs take turns, so the latest list wins. */
-export function reconcile(service: PushService, wanted: readonly Reminder[]): Promise<void> {
+export function reconcile(
+  service: PushService,
+  wanted: readonly Reminder[],
+  options: Options = {},
+): Promise<void> {
   lastRun = lastRun
-    .then(() => applyDifference(service, wanted))
+    .then(() => applyDifference(service, wanted, options))
     .catch((error: unknown) => console.warn('Reminders could not be scheduled', error));
   return lastRun;
 }

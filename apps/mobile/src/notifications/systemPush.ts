@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { createReminderChannel, REMINDER_CHANNEL } from './channel';
-import type { PushService, ReminderTarget } from './reminder';
+import type { PushService, Reminder, ReminderTarget } from './reminder';
 
 /** Local notifications, scheduled on the phone. No push token is made and no push server is involved. */
 export const systemPush: PushService = {
@@ -29,7 +29,14 @@ export const systemPush: PushService = {
   },
 };
 
-export const clearDelivered = (): Promise<void> => Notifications.dismissAllNotificationsAsync();
+/** Takes delivered notifications off the phone's screen, but for those whose reminders still stand. */
+export async function clearDelivered(standing: readonly Reminder[]): Promise<void> {
+  const delivered = await Notifications.getPresentedNotificationsAsync();
+  const outdated = delivered
+    .map(({ request }) => request.identifier)
+    .filter((identifier) => !standing.some(({ id }) => id === identifier));
+  await Promise.all(outdated.map((identifier) => Notifications.dismissNotificationAsync(identifier)));
+}
 
 /** Reports each tapped reminder once, the one that launched the app included. Returns how to stop. */
 export function onReminderTapped(open: (id: string, target: ReminderTarget) => void): () => void {

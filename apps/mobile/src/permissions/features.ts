@@ -43,6 +43,13 @@ export const FEATURES = {
     reason: 'permissions.features.reminders.reason',
     fallback: 'permissions.features.reminders.fallback',
   },
+  punctualReminders: {
+    permission: 'alarms',
+    icon: 'clock',
+    control: 'permissions.features.punctualReminders.control',
+    reason: 'permissions.features.punctualReminders.reason',
+    fallback: 'permissions.features.punctualReminders.fallback',
+  },
 } as const satisfies Record<string, FeatureEntry>;
 
 export type FeatureName = keyof typeof FEATURES;

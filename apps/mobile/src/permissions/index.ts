@@ -1,3 +1,4 @@
+export { hasAlarmPermission } from './adapters/alarms';
 export { FeatureControl, FeatureLine, StateAction } from './FeatureControl';
 export { FEATURES, type FeatureName } from './features';
 export { mapObstacle, PlacesMap } from './map/PlacesMap';

@@ -1,4 +1,4 @@
-export const PERMISSIONS = ['location', 'camera', 'notifications'] as const;
+export const PERMISSIONS = ['location', 'camera', 'notifications', 'alarms'] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
 export type UnavailableCause = 'noCamera' | 'cameraBusy' | 'insecureOrigin' | 'unsupported' | 'failed';
@@ -19,6 +19,8 @@ export interface PermissionAdapter {
   read(): Promise<SystemState>;
   /** Shows at most one prompt. */
   request(): Promise<SystemState>;
+  /** For a permission that the app cannot leave unused: our switch then leads to the system's. */
+  withdraw?(): Promise<void>;
   /** For platforms that announce a change while the app stays in front. Returns how to stop. */
   watch?(onChange: () => void): () => void;
 }

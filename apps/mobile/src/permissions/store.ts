@@ -11,9 +11,10 @@ export const useSystemStates = create<Record<Permission, PermissionState>>(() =>
   location: CHECKING,
   camera: CHECKING,
   notifications: CHECKING,
+  alarms: CHECKING,
 }));
 
-const latestTurn: Record<Permission, number> = { location: 0, camera: 0, notifications: 0 };
+const latestTurn: Record<Permission, number> = { location: 0, camera: 0, notifications: 0, alarms: 0 };
 const requests = new Map<Permission, Promise<SystemState>>();
 
 const orFailed = (answer: Promise<SystemState>): Promise<SystemState> =>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { adapters } from './adapters';
 import { FEATURES, type FeatureName } from './features';
 import { canOpenSettings, openSettings } from './openSettings';
 import { actionFor, type PermissionAction, type PermissionState } from './states';
@@ -29,6 +30,8 @@ export function useFeature(name: FeatureName): Feature {
   const kind = actionFor(state, canOpenSettings);
 
   function setOn(on: boolean): void {
+    const { withdraw } = adapters[permission];
+    if (!on && withdraw) return void withdraw();
     setSwitch(permission, on);
     if (on) void request(permission);
   }

@@ -1,5 +1,6 @@
-// Stands in for the native side of expo-location, expo-camera and expo-notifications. The packages' own
-// JavaScript still runs. Its answers follow their Swift and Kotlin sources; they were not recorded on a device.
+// Stands in for the native side of expo-location, expo-camera, expo-notifications and react-native-permissions.
+// The packages' own JavaScript still runs. Its answers follow their Swift and Kotlin sources; they were not
+// recorded on a device.
 import { act } from '@testing-library/react-native';
 import CameraModule from 'expo-camera/build/ExpoCameraManager';
 import LocationModule from 'expo-location/build/ExpoLocation';
@@ -8,7 +9,7 @@ import NotificationPermissions from 'expo-notifications/build/NotificationPermis
 import Presenter from 'expo-notifications/build/NotificationPresenterModule';
 import Scheduler from 'expo-notifications/build/NotificationScheduler';
 import Emitter from 'expo-notifications/build/NotificationsEmitterModule';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, NativeModules, Platform } from 'react-native';
 
 export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 export const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
@@ -34,7 +35,9 @@ export function fakePhone(answers = {}) {
     channel: null,
     scheduled: new Map(),
     launchedBy: null,
-    dismissAll: jest.fn(async () => {}),
+    /** The ids of the notifications on the phone's screen. */
+    delivered: new Set(),
+    exactAlarms: true,
     openSettings: jest.spyOn(Linking, 'openSettings').mockReset().mockResolvedValue(),
     sendIntent: jest.spyOn(Linking, 'sendIntent').mockReset().mockResolvedValue(),
     requests: () => phone.calls.filter((call) => call !== 'channel'),
@@ -98,7 +101,16 @@ export function fakePhone(answers = {}) {
     getAllScheduledNotificationsAsync: async () => [...phone.scheduled.values()],
   });
   phone.schedule = Scheduler.scheduleNotificationAsync;
-  Object.assign(Presenter, { dismissAllNotificationsAsync: phone.dismissAll });
+  Object.assign(Presenter, {
+    getPresentedNotificationsAsync: async () =>
+      [...phone.delivered].map((identifier) => ({ request: { identifier, content: {} } })),
+    dismissNotificationAsync: async (identifier) => void phone.delivered.delete(identifier),
+  });
+  Object.assign(NativeModules.RNPermissions, {
+    canScheduleExactAlarms: async () => phone.exactAlarms,
+    // It answers as soon as the page is open, not when the user comes back.
+    openSettings: async (page) => void phone.calls.push(page),
+  });
   Object.assign(Emitter, {
     getLastNotificationResponse: () => phone.launchedBy && { notification: { request: phone.launchedBy } },
     clearLastNotificationResponse: () => void (phone.launchedBy = null),

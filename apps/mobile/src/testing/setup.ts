@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { version } from 'react-native/package.json';
 import '../locales/i18n';
 
@@ -46,6 +46,8 @@ Object.assign(globalThis.expo.modules, {
     __expo_module_name__: 'ExpoNotificationsEmitter',
     getLastNotificationResponse: () => null,
   },
+  ExpoNotificationPresenter: { getPresentedNotificationsAsync: async () => [] },
   ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
 });
+NativeModules.RNPermissions = { canScheduleExactAlarms: async () => true };
 jest.mock('react-native-maps', () => require('./fakeMap'));

@@ -3,6 +3,7 @@ export const permissions = {
   noneRequired: 'No permission is required',
   promise:
     'Each one below is optional. Without it only its own feature is off, and you can still do everything.',
+  privacyPolicy: 'Privacy policy',
   purposeLabel: 'What it is for',
   without: 'Without it',
   withdraw: 'To withdraw it',
@@ -11,18 +12,31 @@ export const permissions = {
   photosDetail: 'The system’s picker hands over only the photos that you choose.',
   ownCode: 'Your check-in code',
   ownCodeDetail: 'It is drawn on your screen.',
-  name: { location: 'Location', camera: 'Camera', notifications: 'Notifications' },
-  use: { location: 'Use location', camera: 'Use the camera', notifications: 'Use notifications' },
+  name: {
+    location: 'Location',
+    camera: 'Camera',
+    notifications: 'Notifications',
+    alarms: 'Alarms & reminders',
+  },
+  use: {
+    location: 'Use location',
+    camera: 'Use the camera',
+    notifications: 'Use notifications',
+    alarms: 'Use exact times',
+  },
   purpose: {
     location:
       'Sorts facilities by distance, on this device. It is sent only if you save it as your own facility’s position.',
     camera: 'Scans members’ QR codes at a front-desk kiosk. No picture is kept.',
     notifications: 'Reminds you of a class, or of a pass that is ending, while the app is closed.',
+    alarms: 'Lets a class’s notification come at the very time that you chose.',
   },
   withdrawal: {
     ios: 'Switch it off here, or go to Settings › Apps › Facility Booking › {{name}}.',
     android: 'Switch it off here, or go to Settings › Apps › Facility Booking › Permissions › {{name}}.',
     web: 'Switch it off here, or change {{name}} under the icon beside the browser’s address bar.',
+    alarms:
+      'The switch here opens Android’s own. When you turn that off, Android closes the app and drops its notifications. Open the app again to bring them back.',
   },
   features: {
     sortByDistance: {
@@ -44,6 +58,11 @@ export const permissions = {
       control: 'Remind me',
       reason: 'Sends a notification, even when the app is closed.',
       fallback: 'Reminders appear in the app, as a banner and in your inbox.',
+    },
+    punctualReminders: {
+      control: 'Remind me on time',
+      reason: 'The time is approximate, up to an hour early, unless you allow “Alarms & reminders”.',
+      fallback: 'The time is approximate: a reminder comes up to an hour early, so that it is not late.',
     },
   },
   states: {
@@ -110,6 +129,10 @@ export const permissions = {
     passTitle: '{{passName}} ends on {{day}}',
     dismiss: 'Dismiss reminder',
     banner: 'Reminder',
+    dismissAlert: 'Dismiss',
+    alertBanner: 'Change to a booking',
+    moreAlerts_one: 'And {{count}} more change',
+    moreAlerts_other: 'And {{count}} more changes',
     new: 'New',
     empty: 'Nothing here yet',
     emptyHint: 'Book a class and its reminder will appear here, as will any change that the facility makes.',

@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { createReminderChannel, isReminderChannelBlocked } from '../../notifications/channel';
 import type { Permission, PermissionAdapter } from '../states';
+import { alarms } from './alarms';
 import { phoneAdapter } from './phoneAdapter';
 
 const location = phoneAdapter({
@@ -39,4 +40,4 @@ const notifications = phoneAdapter({
   },
 });
 
-export const adapters: Record<Permission, PermissionAdapter> = { location, camera, notifications };
+export const adapters: Record<Permission, PermissionAdapter> = { location, camera, notifications, alarms };

@@ -1,6 +1,7 @@
 // The Expo packages' web builds fold every failure into "denied", so the browser is asked directly.
 import { POSITION_TIMEOUT } from '../positionTimeout';
 import type { Permission, PermissionAdapter, SystemState } from '../states';
+import { alarms } from './alarms';
 import { browserAdapter } from './browserAdapter';
 
 const location = browserAdapter({
@@ -47,4 +48,5 @@ export const adapters: Record<Permission, PermissionAdapter> = {
   location,
   camera,
   notifications: { read: inAppOnly, request: inAppOnly },
+  alarms,
 };

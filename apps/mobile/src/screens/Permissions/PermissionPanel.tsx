@@ -12,7 +12,7 @@ import {
 } from '../../permissions';
 import { space } from '../../theme';
 
-const ICONS = { location: 'location', camera: 'camera', notifications: 'bell' } as const;
+const ICONS = { location: 'location', camera: 'camera', notifications: 'bell', alarms: 'clock' } as const;
 const PLATFORM = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
 
 function Note({ label, words }: { label: string; words: string }): ReactNode {
@@ -68,7 +68,7 @@ export function PermissionPanel({ feature: featureName }: { feature: FeatureName
           {canBeUsed && (
             <Note
               label={t('permissions.withdraw')}
-              words={t(`permissions.withdrawal.${PLATFORM}`, { name })}
+              words={t(`permissions.withdrawal.${permission === 'alarms' ? permission : PLATFORM}`, { name })}
             />
           )}
         </Stack>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Page, Panel, PanelRow, Section } from '../../components';
+import { hasAlarmPermission } from '../../permissions';
 import { PermissionPanel } from './PermissionPanel';
 
 export function PermissionsScreen(): ReactNode {
@@ -11,6 +12,7 @@ export function PermissionsScreen(): ReactNode {
       <PermissionPanel feature="sortByDistance" />
       <PermissionPanel feature="scanCode" />
       <PermissionPanel feature="reminders" />
+      {hasAlarmPermission() && <PermissionPanel feature="punctualReminders" />}
       <Section title={t('permissions.neverAsked')}>
         <Panel>
           <PanelRow icon="image" label={t('permissions.photos')} detail={t('permissions.photosDetail')} />

@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAlerts, useMarkAlertsRead } from '../../api/alerts';
 import type { ListQuery } from '../../components';
-import { formatLocalMoment, joinFacts } from '../../locales';
 import { useNav } from '../../navigation';
+import { alertWords } from '../../notifications/alertWords';
 import { useDueReminders } from '../../notifications/inAppPush';
 import { markReminders, useMarks } from '../../notifications/marks';
 import { useOpenReminder } from '../../notifications/useOpenReminder';
@@ -22,7 +21,6 @@ interface InboxItem {
 
 /** Due reminders, then the facilities' alerts. Seeing them reads them; they stay marked as new for this visit. */
 export function useInbox(): ListQuery<InboxItem> {
-  const { t } = useTranslation();
   const nav = useNav();
   const openReminder = useOpenReminder();
   const reminders = useDueReminders();
@@ -55,22 +53,13 @@ export function useInbox(): ListQuery<InboxItem> {
       tone: 'accent',
       open: () => openReminder(id, target),
     })),
-    ...alerts.map(
-      ({ id, kind, bookingId, className, facilityName, day, startTime }): Omit<InboxItem, 'isNew'> => {
-        const when = formatLocalMoment({ day, time: startTime });
-        return {
-          id,
-          title: t(`permissions.reminders.alerts.${kind}`, { className }),
-          body: joinFacts([
-            kind === 'sessionMoved' ? t('permissions.reminders.movedTo', { when }) : when,
-            facilityName,
-          ]),
-          icon: 'calendar',
-          tone: 'warning',
-          open: () => nav.go('BookingDetail', { bookingId }),
-        };
-      },
-    ),
+    ...alerts.map((alert): Omit<InboxItem, 'isNew'> => ({
+      id: alert.id,
+      ...alertWords(alert),
+      icon: 'calendar',
+      tone: 'warning',
+      open: () => nav.go('BookingDetail', { bookingId: alert.bookingId }),
+    })),
   ].map((item) => ({ ...item, isNew: newIds.includes(item.id) }));
 
   // Reminders need no network, so they do not wait for the alerts.

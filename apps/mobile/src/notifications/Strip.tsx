@@ -4,29 +4,39 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, IconButton, Inline, Stack, Tappable, Text } from '../components';
 import { size, space, useTheme } from '../theme';
-import { markReminders } from './marks';
-import type { Reminder } from './reminder';
-import { useOpenReminder } from './useOpenReminder';
 
-/** A strip above the screen. It pushes the screen down, so it never hides a control. */
-export function ReminderBanner({ reminder: { id, title, body, target } }: { reminder: Reminder }): ReactNode {
+const KINDS = {
+  reminder: { icon: 'bell', tone: 'accent', name: 'banner', dismiss: 'dismiss' },
+  alert: { icon: 'calendar', tone: 'warning', name: 'alertBanner', dismiss: 'dismissAlert' },
+} as const;
+
+interface StripProps {
+  kind: keyof typeof KINDS;
+  title: string;
+  body: string;
+  onOpen: () => void;
+  onDismiss: () => void;
+}
+
+/** A banner above the screen. It pushes the screen down, so it never hides a control. */
+export function Strip({ kind, title, body, onOpen, onDismiss }: StripProps): ReactNode {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
-  const open = useOpenReminder();
+  const { icon, tone, name, dismiss } = KINDS[kind];
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   // The screen leaves room for the status bar too, and that room slides under the strip.
   const edges = { paddingTop: top, marginBottom: -top, paddingLeft: left, paddingRight: right };
   return (
     <View
       role="region"
-      aria-label={t('permissions.reminders.banner')}
+      aria-label={t(`permissions.reminders.${name}`)}
       aria-live="polite"
-      style={[{ backgroundColor: tones.accent.ground, zIndex: 1 }, edges]}
+      style={[{ backgroundColor: tones[tone].ground, zIndex: 1 }, edges]}
     >
       <Inline gap="none" style={styles.line}>
-        <Tappable onPress={() => open(id, target)} style={styles.reminder}>
-          <Icon name="bell" size={24} color="accent" weight="duotone" />
+        <Tappable onPress={onOpen} style={styles.words}>
+          <Icon name={icon} size={24} color={tone} weight="duotone" />
           <Stack gap="none" grow>
             <Text variant="label" numberOfLines={2}>
               {title}
@@ -36,11 +46,7 @@ export function ReminderBanner({ reminder: { id, title, body, target } }: { remi
             </Text>
           </Stack>
         </Tappable>
-        <IconButton
-          icon="close"
-          label={t('permissions.reminders.dismiss')}
-          onPress={() => markReminders([id], 'dismissed')}
-        />
+        <IconButton icon="close" label={t(`permissions.reminders.${dismiss}`)} onPress={onDismiss} />
       </Inline>
     </View>
   );
@@ -54,5 +60,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
-  reminder: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
 });
