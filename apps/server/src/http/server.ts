@@ -16,12 +16,15 @@ import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
 import { mountRoute } from './mountRoute';
 import { RequestCounts } from './requestCounts';
+import { servePrivacyPage } from './privacyPage';
 import { serialize } from './serialize';
 import { validate } from './validation';
 import { serveWebApp } from './webApp';
 
 export interface ServerOptions {
   webRoot?: string;
+  /** The host's own privacy policy, in place of the page that ships. */
+  privacyUrl?: string;
   /** Local mode only: also answer to this computer's network addresses. */
   lan?: boolean;
   trustProxy?: FastifyServerOptions['trustProxy'];
@@ -102,6 +105,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
 
   for (const route of ROUTES) mountRoute(app, context, route);
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  servePrivacyPage(app, options.privacyUrl);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   await app.ready();
   return app;

@@ -7,6 +7,7 @@ import { PickerDialog } from '../../forms';
 import { nameOf } from '../../locales';
 import { useNav } from '../../navigation';
 import { chooseFacility, chooseRole, useViewer, workplacesFor } from '../../session';
+import { openPrivacyPolicy } from './privacyPolicy';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function AccountSection(): ReactNode {
             onPress={() => setChoosing('facility')}
           />
         )}
+        <PanelRow icon="lock" label={t('permissions.privacyPolicy')} onPress={openPrivacyPolicy} />
         <PanelRow icon="signOut" label={t('account.signOut')} onPress={askToSignOut} />
         <PanelRow
           danger

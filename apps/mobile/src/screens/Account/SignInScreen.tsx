@@ -11,6 +11,7 @@ import { FieldScroller } from '../../components/keyboard';
 import { ContactField, SubmitButton, useForm } from '../../forms';
 import { corner, space, useIsWide, useTheme } from '../../theme';
 import { CodeField } from './CodeField';
+import { openPrivacyPolicy } from './privacyPolicy';
 import { RoleField } from './RoleField';
 import { SampleAccounts } from './SampleAccounts';
 
@@ -62,6 +63,7 @@ function ContactStep({
       <RoleField form={form} />
       <SubmitButton form={form} submitLabel={t('account.signIn.sendCode')} />
       <SampleAccounts />
+      <Button kind="quiet" label={t('permissions.privacyPolicy')} onPress={openPrivacyPolicy} />
     </>
   );
 }

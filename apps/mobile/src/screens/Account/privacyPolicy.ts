@@ -1,0 +1,6 @@
+import { Linking } from 'react-native';
+import { apiUrl } from '../../api/address';
+import { toastError } from '../../components';
+
+/** The server shows the page that ships with it, or leads on to its host's own. */
+export const openPrivacyPolicy = (): void => void Linking.openURL(apiUrl('/privacy')).catch(toastError);
