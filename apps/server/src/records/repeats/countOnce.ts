@@ -14,7 +14,7 @@ import type { Repeat } from './repository';
 export const KEY_LIFETIME = 3 * DAY;
 
 /** One request in this many clears expired keys, up to twice as many as those requests can have added. */
-const SWEEP_EVERY = 200;
+export const SWEEP_EVERY = 200;
 let untilSweep = 0;
 
 export interface KeyedRequest {
