@@ -6,9 +6,11 @@ import type { Body, ItemOf, Reply } from './types';
 
 const MEMBERS = '/facilities/{facilityId}/members';
 const MEMBER = '/facilities/{facilityId}/members/{memberId}';
+const MERGE = '/facilities/{facilityId}/members/{memberId}/merge';
 const NAMES = '/facilities/{facilityId}/member-names';
 
 export type Member = Reply<typeof MEMBER>;
+export type MemberChanges = Body<typeof MEMBER, 'patch'>;
 export type MemberRow = ItemOf<typeof MEMBERS>;
 export type MemberName = ItemOf<typeof NAMES>;
 
@@ -49,7 +51,12 @@ export function useAddMember(): Write<Body<typeof MEMBERS>, Member> {
   return useApiMutation((body) => api.POST(MEMBERS, { params: { path: { facilityId } }, body }));
 }
 
-export function useChangeMember(memberId: string): Write<Body<typeof MEMBER, 'patch'>, Member> {
+export function useChangeMember(memberId: string): Write<MemberChanges, Member> {
   const { facilityId } = useFacility();
   return useApiMutation((body) => api.PATCH(MEMBER, { params: { path: { facilityId, memberId } }, body }));
+}
+
+export function useMergeMembers(memberId: string): Write<Body<typeof MERGE>, Member> {
+  const { facilityId } = useFacility();
+  return useApiMutation((body) => api.POST(MERGE, { params: { path: { facilityId, memberId } }, body }));
 }

@@ -2,6 +2,7 @@ export { ChoiceField, SwitchField } from './choiceFields';
 export { ContactField } from './ContactField';
 export { FormDialog, FormPage, SubmitButton } from './containers';
 export { DateField, TimeField } from './dateFields';
+export { EmailField } from './EmailField';
 export { Field, FieldRow } from './Field';
 export { createHandBack, type HandBack } from './handBack';
 export { useLeaveGuard } from './leaving';

@@ -50,6 +50,17 @@ export const account = {
     notSet: 'Not set',
     change: { phone: 'Change phone number', email: 'Change e-mail' },
     verify: 'Verify',
+    useAnother: { phone: 'Use another number', email: 'Use another address' },
+  },
+  records: {
+    question: 'Are you {{name}}?',
+    added:
+      '{{facilityName}} added this member with your phone number or e-mail. If it’s you, they get the name, phone number and availability in your profile. Either way you see the passes and can book.',
+    me: 'This is me',
+    notMe: 'Someone else',
+    title: 'Which members are you?',
+    hint: 'A facility gets your name, phone number and availability only for a member who is you.',
+    at: '{{name}} at {{facilityName}}',
   },
   availability: {
     title: 'My availability',

@@ -1,56 +1,87 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestCode, useChangeContact } from '../../api/account';
-import { toast } from '../../components';
-import { ContactField, FormDialog, TextField, useForm } from '../../forms';
+import { Button, toast } from '../../components';
+import { ContactField, EmailField, FormDialog, useForm } from '../../forms';
 import { CodeField } from './CodeField';
 
 export type Channel = 'phone' | 'email';
 
-/** A new contact counts only once its code has been entered. */
-export function ChangeContactDialog({
-  channel,
-  onClose,
-}: {
+interface StepProps {
   channel: Channel;
+  /** Where the last code went. */
+  contact: string;
   onClose: () => void;
-}): ReactNode {
+}
+
+function ContactStep({
+  channel,
+  contact,
+  onClose,
+  onSent,
+}: StepProps & { onSent: (to: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const changeContact = useChangeContact();
-  const [sentTo, setSentTo] = useState('');
-  const contactForm = useForm<{ contact: string; country?: string }>({
-    defaults: { contact: '' },
-    onSubmit: async (contact) => setSentTo((await requestCode(contact)).sentTo),
-  });
-  const codeForm = useForm<{ code: string }>({
-    defaults: { code: '' },
-    onSubmit: ({ code }) => changeContact.mutateAsync({ contact: sentTo, code }),
-    onSaved: () => {
-      toast(t('common.saved'));
-      onClose();
-    },
+  const form = useForm<{ contact: string; country?: string }, string>({
+    defaults: { contact },
+    onSubmit: async (typed) => (await requestCode({ ...typed, kind: channel })).sentTo,
+    onSaved: onSent,
   });
   const field = {
-    form: contactForm,
+    form,
     name: 'contact',
     label: t(`account.signIn.${channel}`),
     autoFocus: true,
     submits: true,
   } as const;
-  const contactField =
-    channel === 'phone' ? (
-      <ContactField {...field} phoneOnly />
-    ) : (
-      <TextField {...field} inputMode="email" autoCapitalize="none" autoCorrect={false} />
-    );
   return (
     <FormDialog
       title={t(`account.profile.change.${channel}`)}
       onClose={onClose}
-      form={sentTo ? codeForm : contactForm}
-      submitLabel={t(sentTo ? 'account.profile.verify' : 'account.signIn.sendCode')}
+      form={form}
+      submitLabel={t('account.signIn.sendCode')}
     >
-      {sentTo ? <CodeField form={codeForm} sentTo={sentTo} /> : contactField}
+      {channel === 'phone' ? <ContactField {...field} phoneOnly /> : <EmailField {...field} />}
     </FormDialog>
+  );
+}
+
+function CodeStep({ channel, contact, onClose, onBack }: StepProps & { onBack: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const changeContact = useChangeContact();
+  const form = useForm<{ code: string }>({
+    defaults: { code: '' },
+    onSubmit: ({ code }) => changeContact.mutateAsync({ contact, kind: channel, code }),
+    onSaved: () => {
+      toast(t('common.saved'));
+      onClose();
+    },
+  });
+  return (
+    <FormDialog
+      title={t(`account.profile.change.${channel}`)}
+      onClose={onClose}
+      form={form}
+      submitLabel={t('account.profile.verify')}
+      footer={
+        <Button
+          kind="quiet"
+          label={t(`account.profile.useAnother.${channel}`)}
+          disabled={form.busy}
+          onPress={onBack}
+        />
+      }
+    >
+      <CodeField form={form} sentTo={contact} />
+    </FormDialog>
+  );
+}
+
+/** A new contact counts only once its code has been entered. */
+export function ChangeContactDialog(props: Omit<StepProps, 'contact'>): ReactNode {
+  const [{ contact, isSent }, setStep] = useState({ contact: '', isSent: false });
+  return isSent ? (
+    <CodeStep {...props} contact={contact} onBack={() => setStep({ contact, isSent: false })} />
+  ) : (
+    <ContactStep {...props} contact={contact} onSent={(to) => setStep({ contact: to, isSent: true })} />
   );
 }

@@ -6,6 +6,7 @@ import { ContactField, FormPage, TextField, useForm } from '../../forms';
 import { useBackWhenSaved } from '../../navigation';
 import { useViewer } from '../../session';
 import { ChangeContactDialog, type Channel } from './ChangeContactDialog';
+import { RecordAnswers } from './WhoIsThis';
 
 const CHANNEL_ICONS = { phone: 'phone', email: 'mail' } as const;
 
@@ -17,19 +18,29 @@ export function ProfileScreen(): ReactNode {
   const [changing, setChanging] = useState<Channel>();
   const form = useForm<{ name: string; kioskPhone: string; country: string }>({
     defaults: { name: profile.name, kioskPhone: profile.kioskPhone ?? '' },
-    onSubmit: ({ kioskPhone, ...rest }) =>
-      changeProfile.mutateAsync({ ...rest, kioskPhone: (!profile.phone && kioskPhone.trim()) || undefined }),
+    onSubmit: ({ name, kioskPhone, country }) =>
+      changeProfile.mutateAsync({
+        name: name.trim() || undefined,
+        kioskPhone: profile.phone ? undefined : kioskPhone,
+        country,
+      }),
     onSaved: useBackWhenSaved(),
   });
   return (
     <FormPage title={t('account.profile.title')} form={form}>
-      <TextField form={form} name="name" label={t('account.profile.name')} autoComplete="name" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('account.profile.name')}
+        autoComplete="name"
+        optional={!profile.name}
+      />
       {!profile.phone && (
         <ContactField
           form={form}
           name="kioskPhone"
           phoneOnly
-          optional={!profile.kioskPhone}
+          optional
           label={t('account.profile.kioskPhone')}
           hint={t('account.profile.kioskPhoneHint')}
         />
@@ -47,6 +58,7 @@ export function ProfileScreen(): ReactNode {
           ))}
         </Panel>
       </Section>
+      <RecordAnswers />
       {changing && <ChangeContactDialog channel={changing} onClose={() => setChanging(undefined)} />}
     </FormPage>
   );

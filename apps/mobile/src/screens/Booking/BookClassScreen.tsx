@@ -25,7 +25,7 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
   const entries = query.data?.flatMap(entriesOf);
   const book = useBookWithPass();
   const change = useChangeBooking();
-  const openBooking = useOpenBooking();
+  const openBooking = useOpenBooking(pass.memberId);
   const moving = useUpcomingBookings().data?.find(({ id }) => id === bookingId)?.session;
   const usedUp = !bookingId && pass.remainingSessions === 0;
 

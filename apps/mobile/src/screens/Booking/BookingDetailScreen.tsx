@@ -3,6 +3,7 @@ import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking, type Booking } from '../../api/bookings';
+import { useHolderName } from '../../api/ownRecords';
 import { Banner, Button, MissingPage, Page, Panel, PanelRow, Pill, SummaryCard } from '../../components';
 import { usableData } from '../../components/states';
 import {
@@ -61,6 +62,7 @@ function Particulars({ booking }: { booking: Booking }): ReactNode {
     pass,
     checkIn,
   } = booking;
+  const holder = useHolderName(booking.memberId);
   const left = pass.kind === 'sessions' && t('common.sessionsLeft', { count: pass.remainingSessions ?? 0 });
   return (
     <Panel>
@@ -81,7 +83,7 @@ function Particulars({ booking }: { booking: Booking }): ReactNode {
       <PanelRow
         icon={pass.kind === 'oneTime' ? 'ticket' : 'membership'}
         label={pass.name}
-        detail={joinFacts([nameOf('passKind', pass.kind), left])}
+        detail={joinFacts([holder, nameOf('passKind', pass.kind), left])}
         onPress={() => nav.go('MembershipDetail', { membershipId: pass.id })}
       />
       {booking.status === 'reserved' && (

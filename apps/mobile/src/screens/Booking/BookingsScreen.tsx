@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePastBookings, useUpcomingBookings, type Booking } from '../../api/bookings';
 import { useMemberships } from '../../api/memberships';
+import { useHolderName } from '../../api/ownRecords';
 import { Button, ListPage, Row, Segmented, SummaryCard, Text } from '../../components';
-import { bookingPill, formatRelativeDay, formatTimeRange } from '../../locales';
+import { bookingPill, formatRelativeDay, formatTimeRange, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { InboxButton } from '../../notifications';
 import { useViewer } from '../../session';
+import { WhoIsThis } from '../Account/WhoIsThis';
 import { canBookWith } from '../Memberships/passFacts';
 import { aged, awaitsCheckIn, useAgeOf } from './bookingAt';
 import { SavedCopyNotice } from './SavedCopyNotice';
@@ -18,6 +20,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
   const nav = useNav();
   const { id: bookingId, status, session, facility } = booking;
   const { name, colour } = session.classType;
+  const holder = useHolderName(booking.memberId);
 
   function shortcut(): ReactNode {
     if (awaitsCheckIn(booking)) {
@@ -53,7 +56,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
       onPress={() => nav.go('BookingDetail', { bookingId })}
     >
       <Text variant="small" color="muted" numberOfLines={1}>
-        {facility.name}
+        {joinFacts([holder, facility.name])}
       </Text>
     </Row>
   );
@@ -111,6 +114,7 @@ export function BookingsScreen({ when }: ScreenProps<'Bookings'>): ReactNode {
       top={
         <>
           <SavedCopyNotice query={query} />
+          <WhoIsThis />
           {!isPast && <Greeting upcoming={bookings ?? []} />}
         </>
       }

@@ -47,14 +47,24 @@ function Details({ member }: { member: Member }): ReactNode {
   return (
     <Section title={t('members.detail.details')}>
       <Panel>
-        <Fact label={t('members.detail.phone')} value={member.phoneText ?? t('members.detail.notSet')} />
-        {member.contact?.includes('@') && <Fact label={t('members.detail.email')} value={member.contact} />}
+        {member.contacts.map(({ kind, value, text }) => (
+          <Fact key={value} label={t(`members.detail.${kind}`)} value={text} />
+        ))}
+        {!member.contacts.some(({ value }) => value === member.phone) && (
+          <Fact label={t('members.form.phone')} value={member.phoneText ?? t('members.detail.notSet')} />
+        )}
         <Fact label={t('members.form.inflowSource')} value={nameOf('inflowSource', member.inflowSource)} />
         <PanelRow
           icon="clock"
           label={t('members.detail.availability')}
           value={count > 0 ? t('members.detail.times', { count }) : t('members.detail.notSet')}
           onPress={() => nav.go('MemberAvailability', { memberId: member.id })}
+        />
+        <PanelRow
+          icon="members"
+          label={t('members.merge.title')}
+          detail={t('members.merge.rowHint')}
+          onPress={() => nav.go('MergeMembers', { memberId: member.id })}
         />
       </Panel>
     </Section>

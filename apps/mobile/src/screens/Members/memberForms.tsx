@@ -1,54 +1,104 @@
 import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
-import { INFLOW_SOURCES, type InflowSource } from '@facility/domain/vocabulary';
+import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '../../api';
-import { useAddMember, useChangeMember, useMember, type Member } from '../../api/members';
-import { confirm, WhenLoaded } from '../../components';
-import { ChoiceField, ContactField, FormPage, SelectField, TextField, useForm } from '../../forms';
+import { useAddMember, useChangeMember, useMember, type Member, type MemberChanges } from '../../api/members';
+import { confirm, IconButton, Panel, PanelRow, Section, WhenLoaded } from '../../components';
+import {
+  ChoiceField,
+  ContactField,
+  EmailField,
+  FormPage,
+  SelectField,
+  TextField,
+  useField,
+  useForm,
+  type Form,
+} from '../../forms';
 import { choicesOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useLevelOptions } from '../Loyalty/useLevelOptions';
+import { changesIn, removedContacts, valuesOf, type MemberValues } from './memberValues';
 
-interface MemberValues {
-  name: string;
-  contact: string;
-  phone: string;
-  country: string;
-  inflowSource: InflowSource;
-  levelId: string | null;
+function OtherContacts({ form }: { form: Form<MemberValues> }): ReactNode {
+  const { t } = useTranslation();
+  const { value, change } = useField<string[], MemberValues>({ form, name: 'otherContacts' });
+  if (!value?.length) return null;
+  return (
+    <Section title={t('members.form.otherContacts')}>
+      <Panel>
+        {value.map((contact) => (
+          <PanelRow
+            key={contact}
+            label={contact}
+            value={
+              <IconButton
+                icon="delete"
+                label={t('members.form.remove', { contact })}
+                onPress={() => change(value.filter((other) => other !== contact))}
+              />
+            }
+          />
+        ))}
+      </Panel>
+    </Section>
+  );
 }
 
 interface MemberFormProps {
   title: string;
   member?: Member;
-  save: (values: Partial<MemberValues> & { name: string }) => Promise<Member>;
+  save: (changes: MemberChanges, name: string) => Promise<Member>;
   onSaved: (member: Member) => void;
 }
 
 function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNode {
   const { t } = useTranslation();
   const levels = useLevelOptions();
-  // Someone who joined through the app keeps their own contact, which staff never see.
-  const ownsContact = member?.joinedInApp;
-  const phoneIsContact = member?.phone === member?.contact;
-  const asksPhone = (contact: string): boolean => ownsContact || !phoneIsContact || contact.includes('@');
-  const form = useForm<MemberValues, Member>({
-    defaults: {
-      name: member?.name ?? '',
-      contact: (phoneIsContact ? member?.phoneText : member?.contact) ?? '',
-      phone: member?.phoneText ?? '',
-      inflowSource: member?.inflowSource ?? 'walkIn',
-      levelId: member?.level?.id ?? null,
-    },
-    onSubmit: ({ phone, ...values }) =>
-      save({ ...values, phone: asksPhone(values.contact) ? phone : undefined }),
+
+  /** A slip of the finger would show this member's passes to another, so sharing a contact is asked about. */
+  const saveOrShare = (changes: MemberChanges, name: string): Promise<Member> =>
+    save({ ...changes, refuseShared: true }, name).catch(async (error: unknown) => {
+      if (!hasCode(error, 'contactShared')) throw error;
+      const isFamily = await confirm({
+        title: t('members.form.shareTitle'),
+        message: t('members.form.shareMessage', { reason: error.message }),
+        confirmLabel: t('members.form.share'),
+      });
+      if (!isFamily) throw error;
+      return save(changes, name);
+    });
+
+  const form: Form<MemberValues> = useForm<MemberValues, Member>({
+    defaults: valuesOf(member),
+    onSubmit: (values) => saveOrShare(changesIn(opened, values), values.name),
     onSaved,
   });
-  const contact = useWatch({ control: form.control, name: 'contact' });
+  const opened = form.formState.defaultValues as MemberValues;
+  const [contactPhone, email, phone] = useWatch({
+    control: form.control,
+    name: ['contactPhone', 'email', 'phone'],
+  });
+
+  async function warnAndSubmit(): Promise<void> {
+    const removed = removedContacts(opened, form.getValues());
+    const warning = {
+      title: t('members.form.removeTitle', { count: removed.length }),
+      message: t('members.form.removeMessage', { contacts: removed.join(', '), name: opened.name }),
+      confirmLabel: t('members.form.removeAndSave'),
+      danger: true,
+    };
+    if (removed.length === 0 || (await confirm(warning))) await form.submit();
+  }
+
   return (
-    <FormPage title={title} form={form} submitLabel={member ? undefined : title}>
+    <FormPage
+      title={title}
+      form={{ ...form, submit: warnAndSubmit }}
+      submitLabel={member ? undefined : title}
+    >
       <TextField
         form={form}
         name="name"
@@ -56,10 +106,16 @@ function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNod
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
       />
-      {!ownsContact && (
-        <ContactField form={form} name="contact" hint={t('members.form.contactHint')} optional />
-      )}
-      {asksPhone(contact) && (
+      <ContactField form={form} name="contactPhone" label={t('members.detail.phone')} phoneOnly optional />
+      <EmailField
+        form={form}
+        name="email"
+        label={t('members.detail.email')}
+        hint={t('members.form.contactHint')}
+        optional
+      />
+      <OtherContacts form={form} />
+      {!!(opened.phone || phone || (email && !contactPhone)) && (
         <ContactField
           form={form}
           name="phone"
@@ -92,10 +148,11 @@ function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNod
 export function AddMemberScreen(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const add = useAddMember();
   return (
     <MemberForm
       title={t('members.add')}
-      save={useAddMember().mutateAsync}
+      save={({ removeContacts: _none, ...details }, name) => add.mutateAsync({ ...details, name })}
       onSaved={({ id }) => nav.replace('MemberDetail', { memberId: id })}
     />
   );
@@ -106,23 +163,16 @@ export function EditMemberScreen({ memberId }: ScreenProps<'EditMember'>): React
   const nav = useNav();
   const change = useChangeMember(memberId);
   const title = t('members.form.edit');
-
-  const saveOrMerge: MemberFormProps['save'] = (values) =>
-    change.mutateAsync(values).catch(async (error: unknown) => {
-      if (!hasCode(error, 'alreadyMember')) throw error;
-      const isSure = await confirm({
-        title: t('members.form.mergeTitle'),
-        message: t('members.form.mergeMessage', { reason: error.message, name: values.name }),
-        confirmLabel: t('members.form.merge'),
-        danger: true,
-      });
-      if (!isSure) throw error;
-      return change.mutateAsync({ ...values, merge: true });
-    });
-
   return (
     <WhenLoaded title={title} query={useMember(memberId)}>
-      {(member) => <MemberForm title={title} member={member} save={saveOrMerge} onSaved={nav.back} />}
+      {(member) => (
+        <MemberForm
+          title={title}
+          member={member}
+          save={(changes) => change.mutateAsync(changes)}
+          onSaved={nav.back}
+        />
+      )}
     </WhenLoaded>
   );
 }

@@ -3,6 +3,7 @@ import { MemberAvailabilityScreen } from './MemberAvailabilityScreen';
 import { MemberDetailScreen } from './MemberDetailScreen';
 import { AddMemberScreen, EditMemberScreen } from './memberForms';
 import { MembersScreen } from './MembersScreen';
+import { MergeMembersScreen } from './MergeMembersScreen';
 import { AssignPassScreen } from './passes/AssignPassScreen';
 import { CarryOverScreen } from './passes/CarryOverScreen';
 import { ChangePassScreen } from './passes/ChangePassScreen';
@@ -16,6 +17,7 @@ declare module '../../navigation/types' {
     AddMember: undefined;
     MemberDetail: { memberId: string };
     EditMember: { memberId: string };
+    MergeMembers: { memberId: string };
     MemberAvailability: { memberId: string };
     AssignPass: { memberId: string };
     CarryOver: { memberId: string };
@@ -31,6 +33,7 @@ export const membersRoutes = {
   AddMember: { path: 'new-member', component: AddMemberScreen, audience: 'operator', parents: ['Members'] },
   MemberDetail: { path: 'members/:memberId', component: MemberDetailScreen, audience: 'operator' },
   EditMember: { path: 'members/:memberId/edit', component: EditMemberScreen, audience: 'operator' },
+  MergeMembers: { path: 'members/:memberId/merge', component: MergeMembersScreen, audience: 'operator' },
   MemberAvailability: {
     path: 'members/:memberId/availability',
     component: MemberAvailabilityScreen,

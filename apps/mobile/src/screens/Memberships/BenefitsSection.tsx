@@ -2,16 +2,19 @@ import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Benefits } from '../../api/memberships';
+import { useHolderName } from '../../api/ownRecords';
 import { Panel, PanelRow, Section } from '../../components';
+import { joinFacts } from '../../locales';
 import { couponFacts } from './passFacts';
 
 /** The user's level, mileage and coupons at one facility, if they have any. */
 export function BenefitsSection({ benefits }: { benefits: Benefits }): ReactNode {
   const { t } = useTranslation();
   const { facilityName, levelName, mileageRatePct, mileage, coupons, currency } = benefits;
+  const holder = useHolderName(benefits.memberId);
   if (levelName === null && mileage === 0 && coupons.length === 0) return null;
   return (
-    <Section title={t('memberships.benefitsAt', { name: facilityName })}>
+    <Section title={joinFacts([t('memberships.benefitsAt', { name: facilityName }), holder])}>
       <Panel>
         {levelName !== null && (
           <PanelRow

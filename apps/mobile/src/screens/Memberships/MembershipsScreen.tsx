@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpcomingBookings } from '../../api/bookings';
 import { useBenefits, useMemberships, type Membership } from '../../api/memberships';
+import { useHolderName } from '../../api/ownRecords';
 import { Button, ListPage, Progress, Row, Stack, Text } from '../../components';
 import { formatDay } from '../../locales';
 import { useNav } from '../../navigation';
 import { InboxButton } from '../../notifications';
 import { space } from '../../theme';
+import { WhoIsThis } from '../Account/WhoIsThis';
 import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { BenefitsSection } from './BenefitsSection';
 import { balanceOf, canBookWith, isValid, passPill } from './passFacts';
@@ -16,11 +18,12 @@ function MembershipCard({ pass, isCurrent }: { pass: Membership; isCurrent: bool
   const nav = useNav();
   const { id: membershipId, name } = pass;
   const day = formatDay(pass.endsOn);
+  const holder = useHolderName(pass.memberId);
   const bookable = canBookWith(pass);
   return (
     <Row
       title={name}
-      facts={[pass.facilityName]}
+      facts={[holder, pass.facilityName]}
       pill={bookable && pass.status === 'active' && pass.startsOn <= pass.today ? undefined : passPill(pass)}
       action={
         bookable && (
@@ -83,6 +86,7 @@ export function MembershipsScreen(): ReactNode {
       top={
         <>
           <SavedCopyNotice query={query} />
+          <WhoIsThis />
           {!lastCurrent && allBenefits}
         </>
       }

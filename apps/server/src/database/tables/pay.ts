@@ -61,6 +61,8 @@ export interface PayTables {
     /** A sentence. It never holds a member's name, which must stay erasable. */
     summary: string;
     userId: string;
+    /** The member did it. Staff are then shown the record's name, since the account's may not be theirs to know. */
+    byMember: Generated<Flag>;
     at: Instant;
   };
 }

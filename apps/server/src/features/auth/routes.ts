@@ -1,7 +1,8 @@
 import { formatContact, parseContact } from '@facility/domain/contact';
+import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { ROLES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { contactFields, DONE, done, line } from '../../http/fields';
+import { contactFields, contactKind, DONE, done, line } from '../../http/fields';
 import { route } from '../../http/route';
 import { CODE_LIFETIME, proveContact, requestCode } from './codes';
 import { deleteSignIn } from './repository';
@@ -15,10 +16,10 @@ export const authRoutes = [
     path: '/auth/otp/request',
     access: 'public',
     summary: 'Send a sign-in code to a phone number or e-mail address',
-    body: z.object(contactFields),
+    body: z.object({ ...contactFields, kind: contactKind }),
     response: z.object({ sentTo: z.string(), expiresInSeconds: z.number() }),
     handle: async ({ context, body, address }) => {
-      const contact = parseContact(body.contact, body.country);
+      const contact = parseContactOfKind(body);
       await requestCode(context, contact, address);
       return { sentTo: formatContact(contact.value), expiresInSeconds: CODE_LIFETIME / 1000 };
     },

@@ -17,6 +17,7 @@ import type { BookingRow } from './viewRepository';
 export const bookingView = z
   .object({
     id: z.string(),
+    memberId: z.string(),
     status: z.enum(BOOKING_STATUSES),
     /** When this was read, so that the app can follow the deadlines without trusting the phone's clock. */
     asOf: instant,
@@ -60,6 +61,7 @@ function toBookingView(row: BookingRow, now: Instant): BookingView {
   const { cancelWindowHours } = fromJson(row.terms);
   return {
     id: row.bookingId,
+    memberId: row.memberId,
     status: bookingStatusAt(row, now),
     asOf: iso(now),
     facility: { id: row.facilityId, name: row.facilityName, areaText, currency, today: dayAt(now, timeZone) },

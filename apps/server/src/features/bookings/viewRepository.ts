@@ -12,12 +12,11 @@ import { PENDING_REFUNDS } from './passRepository';
 export interface BookingRow
   extends
     SessionRow,
-    Pick<Row<'bookings'>, 'status' | 'membershipId' | 'checkInAt' | 'checkInMethod'>,
+    Pick<Row<'bookings'>, 'status' | 'memberId' | 'membershipId' | 'checkInAt' | 'checkInMethod'>,
     Pick<Row<'facilities'>, 'areaText' | 'currency' | 'timeZone'>,
     Pick<Row<'memberships'>, 'terms' | 'remainingSessions' | 'state' | 'origin' | 'value' | 'refundedValue'> {
   bookingId: string;
   facilityName: string;
-  memberName: string;
   passName: string;
   passKind: Row<'memberships'>['kind'];
   reviews: number;
@@ -35,8 +34,8 @@ async function queryBookings(
       sessions."seriesId", sessions."startsAt", sessions."endsAt", sessions.capacity, sessions."onDemand",
       sessions."cancelledAt", ${seatsTaken(now)} as "bookedCount",
       c.name as "className", c.sport, c.kind, c.colour, i.name as "instructorName",
-      b.id as "bookingId", b.status, b."membershipId", b."checkInAt", b."checkInMethod",
-      m.name as "memberName", f.name as "facilityName", f."areaText", f.currency, f."timeZone",
+      b.id as "bookingId", b.status, b."memberId", b."membershipId", b."checkInAt", b."checkInMethod",
+      f.name as "facilityName", f."areaText", f.currency, f."timeZone",
       p.name as "passName", p.kind as "passKind", p.terms, p."remainingSessions", p.state, p.origin, p.value,
       p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",
       (select count(*) from reviews where "bookingId" = b.id) as reviews

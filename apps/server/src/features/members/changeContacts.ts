@@ -1,9 +1,10 @@
-import { parseContact } from '@facility/domain/contact';
+import { formatContact, parseContact } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { conflict } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import type { RowChanges } from '../../database/tables';
 import {
+  firstPhoneOf,
   isPhone,
   listContacts,
   listMembersReachedAt,
@@ -35,8 +36,11 @@ export const typedContacts = (input: MemberChanges): TypedContact[] =>
 /** A phone number replaces only a phone number, and an address only an address. */
 function contactsToRemove(held: string[], typed: string[], input: MemberChanges): string[] {
   if (input.removeContacts) {
-    return input.removeContacts.map((contact) =>
-      held.includes(contact) ? contact : parseContact(contact, input.country, 'removeContacts').value,
+    // One that is held is not parsed: it may have been saved when numbers were checked less strictly.
+    return input.removeContacts.map(
+      (contact) =>
+        held.find((one) => [one, formatContact(one)].includes(contact)) ??
+        parseContact(contact, input.country, 'removeContacts').value,
     );
   }
   if (input.merge) return [];
@@ -109,6 +113,6 @@ export async function changeContacts(tx: Tx, member: Member, input: MemberChange
   const phoneFollows = !phone || removed.includes(phone);
   await updateMember(tx, member.id, {
     ...disowned,
-    ...(phoneFollows && phoneColumns(after.map(({ contact }) => contact).find(isPhone) ?? null)),
+    ...(phoneFollows && phoneColumns(firstPhoneOf(after))),
   });
 }

@@ -20,15 +20,19 @@ export const seenRecord = z
     facilityName: z.string(),
     /** Null until they have answered. */
     isMe: z.boolean().nullable(),
-    /** Whether its name and phone follow their profile. A record is at most one account's own. */
-    own: z.boolean(),
+    /** They made it by buying, so it stays theirs. */
+    joinedInApp: z.boolean(),
   })
   .meta({ id: 'SeenRecord' });
 
 export const readSeenRecords = async (db: Db, userId: string): Promise<z.infer<typeof seenRecord>[]> =>
   (await listSeenRecords(db, userId))
     .filter(({ listed }) => listed)
-    .map((record) => ({ ...record, memberId: record.id, own: record.userId === userId }));
+    .map((record) => ({
+      ...record,
+      memberId: record.id,
+      joinedInApp: record.userId === userId && record.joinedInApp === 1,
+    }));
 
 export function answerAboutRecord(
   { database }: Context,

@@ -5,7 +5,7 @@ import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import { toJson } from '../../database/tables/columns';
-import { listMembersReachedAt } from '../../records/members/contactRepository';
+import { firstPhoneOf, listContacts, listMembersReachedAt } from '../../records/members/contactRepository';
 import { nameColumns, phoneColumns } from '../../records/members/ownRepository';
 import type { StaffActor } from '../auth/access';
 import { getLevelInUse } from '../loyalty/levels';
@@ -54,10 +54,12 @@ async function applyChanges(
     levelId,
     availability: availability && toJson(availability),
     ...(name !== undefined && nameColumns(name)),
-    ...(phone === '' && phoneColumns(null)),
   });
   await changeContacts(tx, await getMember(tx, facility.id, member.id), input);
-  if (phone) await updateMember(tx, member.id, phoneColumns(parsePhone(phone, country)));
+  if (phone !== undefined) {
+    const number = phone ? parsePhone(phone, country) : firstPhoneOf(await listContacts(tx, member.id));
+    await updateMember(tx, member.id, phoneColumns(number));
+  }
   return readMember(tx, facility, member.id, now);
 }
 

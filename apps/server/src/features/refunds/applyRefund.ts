@@ -4,7 +4,8 @@ import { assertMonthOpen } from '@facility/domain/openMonth';
 import { mileageForRefund, mileageShare } from '@facility/domain/passes/mileage';
 import { remainingValueOf } from '@facility/domain/passes/value';
 import type { Tx } from '../../database/database';
-import { fromJson } from '../../database/tables/columns';
+import { fromJson, toFlag } from '../../database/tables/columns';
+import { seesRecord } from '../../records/members/sightRepository';
 import { recordChange } from '../changes/repository';
 import { returnCoupon } from '../checkout/repository';
 import { addMileage } from '../loyalty/mileageRepository';
@@ -70,6 +71,7 @@ export async function applyRefund(tx: Tx, held: PassInHand, first: Payment): Pro
       memberId,
       summary: `Refunded ${formatMoney(amount, facility.currency)} of the sale of ${purchase.passName}.`,
       userId: createdBy,
+      byMember: toFlag(await seesRecord(tx, createdBy, memberId)),
       at: now,
     });
   }

@@ -100,7 +100,11 @@ export async function listSaleChanges(db: Db, saleId: string): Promise<SaleChang
   const rows = await db
     .selectFrom('changes')
     .innerJoin('users', 'users.id', 'changes.userId')
-    .select(['changes.id', 'changes.summary', 'changes.at', 'users.name as authorName'])
+    .leftJoin('members', (on) =>
+      on.onRef('members.id', '=', 'changes.memberId').on('changes.byMember', '=', 1),
+    )
+    .select(['changes.id', 'changes.summary', 'changes.at'])
+    .select((eb) => eb.fn.coalesce('members.name', 'users.name').as('authorName'))
     .where('changes.subjectId', '=', saleId)
     .orderBy('changes.id', 'desc')
     .execute();

@@ -32,7 +32,7 @@ export interface Describer {
 }
 
 export function describeChange(row: Row<'changes'>, timeZone: string): ChangeView {
-  const { id, subject, subjectId, summary, memberId, userId, at } = row;
+  const { id, subject, subjectId, summary, memberId, userId, byMember, at } = row;
   const when = { at: iso(at), day: dayAt(at, timeZone), time: clockTimeAt(at, timeZone) };
   return {
     id,
@@ -41,7 +41,7 @@ export function describeChange(row: Row<'changes'>, timeZone: string): ChangeVie
     summary,
     memberId,
     memberName: null,
-    authorId: userId,
+    authorId: (byMember && memberId) || userId,
     authorName: null,
     ...when,
   };

@@ -8,6 +8,9 @@ export const signInsOf = ({ phone, email }: Row<'users'>): string[] =>
 
 export const isPhone = (contact: string): boolean => !contact.includes('@');
 
+export const firstPhoneOf = (contacts: MemberContact[]): string | null =>
+  contacts.map(({ contact }) => contact).find(isPhone) ?? null;
+
 /** The one added last comes first. */
 export const listContacts = (db: Db, memberId: string): Promise<MemberContact[]> =>
   db

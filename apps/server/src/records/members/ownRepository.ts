@@ -4,7 +4,7 @@ import { searchNameOf } from '@facility/domain/passes/memberSearch';
 import type { Tx } from '../../database/database';
 import { isEmpty } from '../../database/expressions';
 import type { Row, RowChanges } from '../../database/tables';
-import { isPhone, listContacts } from './contactRepository';
+import { firstPhoneOf, listContacts } from './contactRepository';
 
 export const nameColumns = (name: string): Pick<Row<'members'>, 'name' | 'searchName'> => ({
   name,
@@ -40,7 +40,7 @@ export async function followProfile(tx: Tx, before: Row<'users'>, after: Row<'us
   // With the profile's number gone, the kiosk goes back to the one that staff hold.
   const cleared = await own.set(phoneColumns(null)).where('phone', '=', oldNumber).returning('id').execute();
   for (const { id } of cleared) {
-    const typed = (await listContacts(tx, id)).map(({ contact }) => contact).find(isPhone);
+    const typed = firstPhoneOf(await listContacts(tx, id));
     if (typed) await own.set(phoneColumns(typed)).where('id', '=', id).execute();
   }
 }
