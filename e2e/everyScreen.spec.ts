@@ -3,7 +3,11 @@ import { MEMBER, OPERATOR } from '../apps/server/src/sample/people';
 import { expect, expectAccessible, saveScreenshots, test } from './support';
 import { allScreens } from './support/screens';
 
-test.use({ sample: true, contextOptions: { reducedMotion: 'reduce' } });
+test.use({
+  sample: true,
+  studioOptions: { services: { adminContacts: [OPERATOR.contact] } },
+  contextOptions: { reducedMotion: 'reduce' },
+});
 
 for (const [who, account] of [
   ['owner', OPERATOR],

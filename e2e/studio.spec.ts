@@ -174,9 +174,9 @@ test('an owner adds a photo, changes the terms, archives a pass and hands the fa
 
   await press('Hand over to a manager');
   await choose(/Sam Cho/);
-  await press('Hand over');
-  await expect(page.getByRole('status').filter({ hasText: 'Sam Cho now owns' })).toBeVisible();
-  await expect(button('Close facility')).toBeHidden();
+  await press('Make the offer');
+  await press(/^Withdraw the offer.*Waiting for Sam Cho/);
+  await expect(button('Hand over to a manager')).toBeVisible();
 });
 
 test('a second facility is made once, however often a failed attempt is repeated', async ({

@@ -18,6 +18,8 @@ export interface Services {
   payments: PaymentService | null;
   /** How long one call to the payment service is waited for. */
   paymentTimeoutMs: number;
+  /** Whoever has verified one of these is an administrator. */
+  adminContacts?: readonly string[];
 }
 
 /** What every use case is given. */

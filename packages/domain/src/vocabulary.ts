@@ -56,3 +56,10 @@ export type InflowSource = (typeof INFLOW_SOURCES)[number];
 export const DESK_METHODS = ['cash', 'card', 'bankTransfer'] as const;
 export const PAYMENT_METHODS = ['app', ...DESK_METHODS] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+/** Only an approved facility is public. */
+export const APPROVALS = ['waiting', 'approved', 'suspended'] as const;
+export type Approval = (typeof APPROVALS)[number];
+
+export const REPORT_KINDS = ['facility', 'review', 'photo'] as const;
+export type ReportKind = (typeof REPORT_KINDS)[number];

@@ -53,6 +53,11 @@ export function useHandOver(): Write<string> {
   );
 }
 
+export function useWithdrawHandOver(): Write {
+  const params = useParams();
+  return useApiMutation(() => api.DELETE('/facilities/{facilityId}/hand-over', { params }));
+}
+
 export function useClosingPreview(): Query<Reply<typeof CLOSE>> {
   const params = useParams();
   return useApiQuery(['closing', params], () => api.GET(CLOSE, { params }), { gcTime: 0 });

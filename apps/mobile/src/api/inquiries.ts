@@ -61,3 +61,6 @@ export const useInquiryMessages = (path: ThreadPath): PagedQuery<InquiryMessage>
 
 export const useAnswerInquiry = (path: ThreadPath): Write<MessageInput> =>
   useApiMutation(({ body }) => api.POST(MESSAGES, { params: { path }, body: { body } }));
+
+export const useSetBlocked = (path: ThreadPath): Write<boolean> =>
+  useApiMutation((blocked) => api.PUT(`${THREAD}/blocked`, { params: { path }, body: { blocked } }));

@@ -6,13 +6,18 @@ import { ROUTES } from './routes';
 import { tabsFor } from './tabs';
 import type { ScreenName } from './types';
 
-type Standing = Pick<Viewer, 'role' | 'facility'>;
+type Standing = Pick<Viewer, 'role' | 'facility'> & Partial<Pick<Viewer, 'profile'>>;
 
 /** The screens that open above this viewer's tabs. */
 export function stackedScreensFor(viewer: Standing): ScreenName[] {
   const tabs: string[] = tabsFor(viewer);
   const isStaff = viewer.facility !== undefined;
-  const offered = { anyone: true, staff: isStaff, operator: isStaff && viewer.role === 'operator' };
+  const offered = {
+    anyone: true,
+    staff: isStaff,
+    operator: isStaff && viewer.role === 'operator',
+    administrator: viewer.profile?.isAdministrator,
+  };
   return (Object.keys(ROUTES) as ScreenName[]).filter(
     (name) => offered[ROUTES[name].audience] && !tabs.includes(name),
   );

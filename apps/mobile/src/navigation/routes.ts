@@ -1,4 +1,5 @@
 import { accountRoutes } from '../screens/Account/routes';
+import { administrationRoutes } from '../screens/Administration/routes';
 import { bookingRoutes } from '../screens/Booking/routes';
 import { catalogRoutes } from '../screens/Catalog/routes';
 import { checkInRoutes } from '../screens/CheckIn/routes';
@@ -19,6 +20,7 @@ import type { AreaRoutes } from './types';
 
 export const ROUTES: Required<AreaRoutes> = {
   ...accountRoutes,
+  ...administrationRoutes,
   ...bookingRoutes,
   ...catalogRoutes,
   ...checkInRoutes,

@@ -17,7 +17,7 @@ export interface ScreenRoute<Name extends ScreenName> {
   /** Gets the parameters as its props. */
   component: ComponentType<ScreenProps<Name>>;
   /** Who is offered the screen. `staff` and `operator` screens can count on `useFacility()`. */
-  audience: 'anyone' | 'staff' | 'operator';
+  audience: 'anyone' | 'staff' | 'operator' | 'administrator';
   /**
    * What Back opens when the screen was reached by its address: the first of these that the viewer has.
    * By default, the screen with the longest path that this one's starts with.

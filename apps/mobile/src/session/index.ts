@@ -39,11 +39,13 @@ export function useFacility(): Workplace {
 /** The facility's day for its staff, and otherwise the device's. */
 export const useToday = (): Day => useContext(ViewerContext)?.facility?.today ?? deviceToday();
 
-/** The facilities that a role can work in, open ones first. */
+/** The facilities that a role can work in, open ones first. An invitation is none until it is joined. */
 export function workplacesFor({ workplaces }: Profile, role: Role): Workplace[] {
   return workplaces
-    .filter((place) =>
-      role === 'operator' ? place.isOperator : role === 'instructor' && place.instructorId !== null,
+    .filter(({ isOperator, instructorId, invitedAs }) =>
+      role === 'operator'
+        ? isOperator && !invitedAs.includes('manager')
+        : role === 'instructor' && instructorId !== null && !invitedAs.includes('instructor'),
     )
     .sort((a, b) => Number(a.closed) - Number(b.closed));
 }

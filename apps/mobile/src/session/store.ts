@@ -41,6 +41,7 @@ const isProfile = (stored: unknown): stored is Profile =>
   isString(stored.id) &&
   isString(stored.name) &&
   Array.isArray(stored.workplaces) &&
+  stored.workplaces.every((place) => isRecord(place) && Array.isArray(place.invitedAs)) &&
   Array.isArray(stored.availability);
 
 const storedProfile = deviceValue('session.profile', isProfile);

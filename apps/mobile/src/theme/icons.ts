@@ -27,6 +27,8 @@ import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { DeviceTabletIcon } from 'phosphor-react-native/src/icons/DeviceTablet';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
@@ -98,6 +100,7 @@ export const ICONS = {
   file: FileTextIcon,
   freeze: SnowflakeIcon,
   help: QuestionIcon,
+  hide: EyeSlashIcon,
   history: ClockCounterClockwiseIcon,
   image: ImageIcon,
   info: InfoIcon,
@@ -126,6 +129,7 @@ export const ICONS = {
   refresh: ArrowClockwiseIcon,
   refund: ArrowUUpLeftIcon,
   repeat: RepeatIcon,
+  report: FlagIcon,
   search: MagnifyingGlassIcon,
   settings: GearSixIcon,
   settlement: WalletIcon,

@@ -1,3 +1,4 @@
+import { parseContact } from '@facility/domain/contact';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import type { DatabaseAddress } from '../database/database';
@@ -56,6 +57,21 @@ const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.
 /** A range of /0 would believe anyone. */
 const isProxy = (entry: string): boolean => proxy.safeParse(entry).success && !entry.endsWith('/0');
 
+/** A number read in the wrong country would make a stranger an administrator, so each needs its country code. */
+const contactList = z.string().transform((list, context) => {
+  try {
+    const entries = list.split(/[,;\n]/).filter((entry) => entry.trim());
+    if (entries.length > 0 && entries.every((entry) => /[@+]/.test(entry)))
+      return entries.map((entry) => parseContact(entry).value);
+  } catch {
+    // The sentence below says what is wanted.
+  }
+  context.addIssue(
+    'must list e-mail addresses, or phone numbers that start with +, with commas between them',
+  );
+  return z.NEVER;
+});
+
 const variables = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -83,6 +99,7 @@ const variables = z.object({
       'must list your proxies’ addresses, such as 127.0.0.1 or 10.0.0.0/8, or be none',
     )
     .optional(),
+  ADMIN_CONTACTS: contactList.optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 100_000_000).default(3000),
   LOG_LEVEL: oneOf(LOG_LEVELS).optional(),
 });

@@ -1,5 +1,7 @@
 #!/usr/bin/env node
-import { Command, Option } from 'commander';
+import { APPROVALS } from '@facility/domain/vocabulary';
+import type { Approval } from '@facility/domain/vocabulary';
+import { Argument, Command, Option } from 'commander';
 import { assertNoServerRunning } from '../database/soleUse';
 import { goLive } from '../features/system/goLive';
 import { VERSION } from '../installation';
@@ -8,6 +10,7 @@ import { checkPayments } from './checkPayments';
 import { backup, copyToPostgres, restore } from './copying';
 import { databaseAddressOf, readEnvironment } from './environment';
 import type { Environment } from './environment';
+import { approve, listFacilities, suspend } from './facilities';
 import { withDatabase } from './openDatabase';
 import { serve } from './serve';
 import type { ServeFlags } from './serve';
@@ -61,6 +64,24 @@ program
     });
     console.log('The database is live, and everyone is signed out. Start the server with PUBLIC_URL.');
   });
+
+program
+  .command('facilities')
+  .description('list the facilities with their ids and owners, newest first')
+  .addArgument(new Argument('[approval]', 'only these').choices(APPROVALS))
+  .action(async (approval?: Approval) => console.log(await listFacilities(environment(), approval)));
+
+program
+  .command('approve <id>')
+  .description('approve a waiting facility, or lift its suspension')
+  .action(async (id: string) => console.log(await approve(environment(), id)));
+
+program
+  .command('suspend <id> <reason...>')
+  .description('suspend a facility; its operators see the reason')
+  .action(async (id: string, words: string[]) =>
+    console.log(await suspend(environment(), id, words.join(' '))),
+  );
 
 program
   .command('copy-to-postgres')

@@ -13,7 +13,11 @@ export async function servicesFor(
   onTrouble?: ModuleOptions['onTrouble'],
 ): Promise<Omit<Services, 'database'>> {
   const { PUBLIC_URL, SMTP_URL, SMS_GATEWAY_URL, PAYMENT_MODULE } = environment;
-  const common = { clock: systemClock, paymentTimeoutMs: environment.PAYMENT_TIMEOUT_MS };
+  const common = {
+    clock: systemClock,
+    paymentTimeoutMs: environment.PAYMENT_TIMEOUT_MS,
+    adminContacts: environment.ADMIN_CONTACTS,
+  };
   if (!PUBLIC_URL) {
     const stray = (['SMTP_URL', 'SMS_GATEWAY_URL', 'PAYMENT_MODULE'] as const).find(
       (name) => environment[name],

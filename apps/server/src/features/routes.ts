@@ -1,5 +1,6 @@
 import type { Route } from '../http/route';
 import { accountRoutes } from './account/routes';
+import { administrationRoutes } from './administration/routes';
 import { alertRoutes } from './alerts/routes';
 import { bookingRoutes } from './bookings/routes';
 import { checkoutRoutes } from './checkout/routes';
@@ -28,6 +29,7 @@ import { systemRoutes } from './system/routes';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
+  ...administrationRoutes,
   ...alertRoutes,
   ...authRoutes,
   ...bookingRoutes,

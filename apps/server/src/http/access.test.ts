@@ -7,7 +7,7 @@ import { example, fieldsOf, readOperations, send } from './testing/requests';
 const F = '/facilities/{facilityId}';
 const STATEMENT = `${F}/settlement/{month}/statements/{instructorId}`;
 
-/** A route under a facility is for its operators, and any other for whoever is signed in, unless it is listed. */
+/** A route under a facility is for its operators, one under /admin for administrators, and any other for whoever is signed in, unless it is listed. */
 const EXCEPTIONS = {
   public: [
     ...['/auth/otp/request', '/auth/otp/verify', '/auth/refresh'].map((path) => `POST ${path}`),
@@ -40,19 +40,21 @@ const EXCEPTIONS = {
   owner: [
     ...['/hand-over', '/close', '/reopen', '/managers'].map((path) => `POST ${F}${path}`),
     `GET ${F}/close`,
+    `DELETE ${F}/hand-over`,
     `DELETE ${F}/managers/{managerId}`,
   ],
 };
 
 const ruleFor = ({ name, template }) =>
   Object.keys(EXCEPTIONS).find((rule) => EXCEPTIONS[rule].includes(name)) ??
-  (template.startsWith(F) ? 'operator' : 'signedIn');
+  (template.startsWith(F) ? 'operator' : template.startsWith('/admin/') ? 'administrator' : 'signedIn');
 
 const OUTSIDERS = ['nobody', 'kiosk', 'consumer', 'member', 'otherOperator', 'removedManager'];
 const SHUT_OUT = {
   public: [],
   signedIn: ['nobody', 'kiosk'],
   kiosk: [...OUTSIDERS.filter((who) => who !== 'kiosk'), 'instructor', 'manager', 'removedManagersKiosk'],
+  administrator: [...OUTSIDERS, 'instructor', 'manager', 'owner'],
   payee: OUTSIDERS,
   staff: [...OUTSIDERS, 'formerInstructor'],
   operator: [...OUTSIDERS, 'formerInstructor', 'instructor'],
@@ -123,7 +125,7 @@ describe.each(operations.map((operation) => [operation.name, operation]))('%s', 
     }
   });
 
-  if (access !== 'public' && idFields.some(({ name }) => name !== 'facilityId'))
+  if (!['public', 'administrator'].includes(access) && idFields.some(({ name }) => name !== 'facilityId'))
     test('keeps other people’s records from a rightful caller', async () => {
       expect(Object.keys(theirs.ids), 'fullFacility has one of everything').toEqual(
         expect.arrayContaining(idFields.map(({ name }) => name)),

@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { authorize } from '../features/auth/access';
+import { assertApprovalAllows } from '../features/auth/unapproved';
 import { errorBody } from './errors';
 import { day, id, month } from './fields';
 import { handleOnce, keyHeader, readKey, takesKey } from './keyedWrite';
@@ -53,8 +54,10 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
     // Before the body is read, so a stranger learns nothing from validation and cannot make us parse.
     onRequest: async (request, reply) => {
       reply.header('cache-control', 'no-store');
-      const { facilityId } = request.params as { facilityId?: string };
-      actors.set(request, await authorize(context, route.access, request.headers.authorization, facilityId));
+      const ids = request.params as Partial<Record<string, string>>;
+      const actor = await authorize(context, route.access, request.headers.authorization, ids.facilityId);
+      await assertApprovalAllows(context.database.db, route, ids, actor);
+      actors.set(request, actor);
     },
     preValidation: takesKey(route)
       ? [async (request) => void keys.set(request, readKey(route, request))]

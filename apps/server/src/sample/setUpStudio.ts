@@ -10,6 +10,7 @@ import { createSessions } from '../features/schedule/createSessions';
 import { addInstructor } from '../features/staff/addInstructor';
 import type { NewInstructor } from '../features/staff/addInstructor';
 import { addManager } from '../features/staff/managers';
+import { joinFacility } from '../records/staff/invitations';
 import { INSTRUCTOR, OPERATOR } from './people';
 import { openFacility, signUp, weekly } from './stage';
 import type { Stage } from './stage';
@@ -106,8 +107,7 @@ async function addCatalog(stage: Stage, owner: StaffActor): Promise<Pick<Studio,
 
 async function hireInstructors(stage: Stage, owner: StaffActor): Promise<Studio['instructors']> {
   const hire = async (input: NewInstructor): Promise<string> => (await addInstructor(stage, owner, input)).id;
-  await signUp(stage, INSTRUCTOR);
-  return {
+  const hired = {
     hana: await hire({
       name: INSTRUCTOR.name,
       contact: INSTRUCTOR.contact,
@@ -147,6 +147,9 @@ async function hireInstructors(stage: Stage, owner: StaffActor): Promise<Studio[
       ],
     }),
   };
+  const userId = await signUp(stage, INSTRUCTOR);
+  await stage.database.write((tx) => joinFacility(tx, userId, owner.facility.id));
+  return hired;
 }
 
 export async function setUpStudio(stage: Stage, openingDay: Day): Promise<Studio> {

@@ -17,6 +17,9 @@ import { givenFacility } from './given';
 /** Tuesday 15 September 2026, 09:00 in Seoul. */
 export const TEST_NOW = '2026-09-15T00:00:00.000Z';
 
+/** Whoever signs in with this is the server's administrator. */
+export const ADMINISTRATOR = { contact: 'admin@example.com' };
+
 export interface StudioOptions extends ServerOptions {
   now?: string | number;
   services?: Partial<Services>;
@@ -42,6 +45,7 @@ export async function startStudio(options: StudioOptions = {}) {
     payments,
     paymentTimeoutMs: 300,
     codeSender: standInSender,
+    adminContacts: [ADMINISTRATOR.contact],
     ...options.services,
   });
   const app = await buildServer(context, { logger: { level: 'error' }, ...options });

@@ -54,12 +54,16 @@ export const facility = {
   another: 'Add another facility',
   handOver: {
     title: 'Hand over to a manager',
-    nobody: 'Add a manager first. Once they have signed in, you can hand over to them.',
-    question: 'Make {{name}} the owner?',
+    nobody: 'Add a manager first. You can then offer the facility to them.',
+    question: 'Offer the facility to {{name}}?',
     message:
-      'You stay on as a manager. Only {{name}} can then hand the facility back, close it or change its managers.',
-    confirm: 'Hand over',
-    done: '{{name}} now owns this facility.',
+      'Nothing changes until they accept. You then stay on as a manager, and only {{name}} can hand the facility back, close it or change its managers.',
+    confirm: 'Make the offer',
+    done: 'Offered. Ask {{name}} to sign in and accept.',
+    offered: 'Offered the facility',
+    withdraw: 'Withdraw the offer',
+    pending: 'Waiting for {{name}} to accept',
+    withdrawn: 'The offer is withdrawn.',
   },
   close: {
     title: 'Close facility',

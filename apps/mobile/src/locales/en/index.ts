@@ -1,4 +1,5 @@
 export { account } from './account';
+export { administration } from './administration';
 export { booking } from './booking';
 export { catalog } from './catalog';
 export { checkIn } from './checkIn';
@@ -7,6 +8,7 @@ export { dashboard } from './dashboard';
 export { discover } from './discover';
 export { facility } from './facility';
 export { forms } from './forms';
+export { invitations } from './invitations';
 export { loyalty } from './loyalty';
 export { members } from './members';
 export { memberships } from './memberships';

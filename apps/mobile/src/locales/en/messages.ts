@@ -21,8 +21,8 @@ export const messages = {
     title: 'Inquiries',
     one: 'Inquiry',
     filter: 'Status',
-    status: { open: 'Open', answered: 'Answered' },
-    none: { open: 'No open inquiries', answered: 'Nothing answered yet' },
+    status: { open: 'Open', answered: 'Answered', blocked: 'Blocked' },
+    none: { open: 'No open inquiries', answered: 'Nothing answered yet', blocked: 'Nobody is blocked' },
     noneHint: 'Questions sent from your facility’s page arrive here.',
     noneOfMine: 'No inquiries yet',
     noneOfMineHint: 'Open a facility and tap Inquire to ask it anything.',
@@ -37,5 +37,11 @@ export const messages = {
     earlier: 'Show earlier messages',
     you: 'You',
     staff: 'Staff',
+    block: 'Block',
+    blockTitle: 'Block {{name}}?',
+    blockMessage:
+      'They can no longer write to this facility, and are told so. Their passes and bookings stay.',
+    isBlocked: '{{name}} is blocked, and cannot write to you.',
+    unblock: 'Unblock',
   },
 } as const;

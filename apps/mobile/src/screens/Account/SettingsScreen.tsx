@@ -4,7 +4,9 @@ import { Avatar, Page, Panel, PanelRow, Row, Section } from '../../components';
 import { useNav } from '../../navigation';
 import { useIsCustomer, useViewer } from '../../session';
 import { useAppearance } from '../../theme/appearance';
+import { AdministrationLink } from '../Administration/AdministrationLink';
 import { useUnread } from '../Messages/useUnread';
+import { Invitations } from '../Staff/Invitations';
 import { AccountSection } from './AccountSection';
 
 function OperatorLinks(): ReactNode {
@@ -75,8 +77,10 @@ export function SettingsScreen(): ReactNode {
         facts={[profile.phone, profile.email]}
         onPress={() => go('Profile')}
       />
+      {profile.isAdministrator && <AdministrationLink />}
       {role === 'operator' && facility && <OperatorLinks />}
       {useIsCustomer() && <CustomerLinks />}
+      <Invitations />
       <Section title={t('account.settings.app')}>
         <Panel>
           <PanelRow

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDashboard, type Dashboard } from '../../api/facility';
 import {
-  Banner,
   BarChart,
   Columns,
   IconButton,
@@ -19,6 +18,7 @@ import { formatCount, formatDayWithWeekday, nameOf } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
 import { useIsWide } from '../../theme';
+import { Standing } from '../Facility/Standing';
 import { Checklist } from './Checklist';
 import { TodaysSessions } from './TodaysSessions';
 
@@ -114,7 +114,7 @@ export function DashboardScreen(): ReactNode {
         <IconButton icon="facility" label={t('facility.title')} onPress={() => nav.go('FacilitySetup')} />
       }
     >
-      {closed && <Banner tone="warning" message={t('facility.close.closed')} />}
+      <Standing />
       <Loaded query={useDashboard()}>
         {(dashboard) => (
           <Columns

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFacilitySetup } from '../../api/facility';
-import { Banner, Loaded, Page, Panel, PanelRow, Section } from '../../components';
+import { Loaded, Page, Panel, PanelRow, Section } from '../../components';
 import { joinFacts } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
 import { NewFacilityScreen } from './NewFacilityScreen';
 import { Ownership } from './Ownership';
 import { Photos } from './Photos';
+import { Standing } from './Standing';
 
 function Overview(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ function Overview(): ReactNode {
       <Loaded query={useFacilitySetup()}>
         {(setup) => (
           <>
-            {setup.closed && <Banner tone="warning" message={t('facility.close.closed')} />}
+            <Standing />
             <Section title={t('facility.about')}>
               <Panel>
                 <PanelRow

@@ -7,6 +7,7 @@ import { useCreateFacility } from '../../api/facility';
 import { Text } from '../../components';
 import { FormPage, useForm } from '../../forms';
 import { chooseFacility, useViewer } from '../../session';
+import { Invitations } from '../Staff/Invitations';
 import { ProfileFields, type ProfileValues } from './ProfileFields';
 
 export function NewFacilityScreen(): ReactNode {
@@ -33,6 +34,7 @@ export function NewFacilityScreen(): ReactNode {
   });
   return (
     <FormPage title={t('facility.newTitle')} form={form} submitLabel={t('facility.create')}>
+      {!current && <Invitations />}
       <Text color="muted">{t('facility.newIntro')}</Text>
       <ProfileFields form={form} />
       {!current && (

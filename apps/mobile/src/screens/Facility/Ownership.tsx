@@ -1,6 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseFacility, useClosingPreview, useHandOver, useReopenFacility } from '../../api/facility';
+import {
+  useCloseFacility,
+  useClosingPreview,
+  useHandOver,
+  useReopenFacility,
+  useWithdrawHandOver,
+} from '../../api/facility';
 import { useManagers } from '../../api/staff';
 import {
   confirm,
@@ -62,6 +68,21 @@ function HandOverPicker({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
+function HandOverRow({ onOffer }: { onOffer: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const withdrawal = useWithdrawHandOver();
+  const heir = useManagers().data?.items.find(({ offered }) => offered);
+  if (!heir) return <PanelRow icon="transfer" label={t('facility.handOver.title')} onPress={onOffer} />;
+  return (
+    <PanelRow
+      icon="transfer"
+      label={t('facility.handOver.withdraw')}
+      detail={t('facility.handOver.pending', { name: heir.name })}
+      onPress={() => withdrawal.mutateAsync().then(() => toast(t('facility.handOver.withdrawn')), toastError)}
+    />
+  );
+}
+
 function ClosingDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const preview = useClosingPreview();
@@ -112,13 +133,7 @@ export function Ownership(): ReactNode {
     <Section title={t('facility.ownership')}>
       <Panel>
         <PanelRow icon="add" label={t('facility.another')} onPress={() => nav.go('NewFacility')} />
-        {isOwner && (
-          <PanelRow
-            icon="transfer"
-            label={t('facility.handOver.title')}
-            onPress={() => setDialog('handOver')}
-          />
-        )}
+        {isOwner && <HandOverRow onOffer={() => setDialog('handOver')} />}
         {isOwner &&
           (closed ? (
             <PanelRow icon="refresh" label={t('facility.close.reopen')} onPress={reopen} />

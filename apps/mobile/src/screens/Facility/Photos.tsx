@@ -8,6 +8,7 @@ import { photoUrl } from '../../api/address';
 import { useAddPhoto, useRemovePhoto } from '../../api/facility';
 import { Banner, Button, confirm, IconButton, Inline, Section, Text, toastError } from '../../components';
 import { pickPhotos } from '../../permissions';
+import { useFacility } from '../../session';
 import { corner, useTheme } from '../../theme';
 
 function Photo({ photoId, number }: { photoId: string; number: number }): ReactNode {
@@ -51,6 +52,8 @@ export function Photos({ photoIds }: { photoIds: string[] }): ReactNode {
   const [problem, setProblem] = useState<string>();
   const room = MAX_PHOTOS - photoIds.length;
   const limit = MAX_PHOTO_MEGABYTES;
+  const isApproved = useFacility().approval === 'approved';
+  const hint = room > 0 ? t('facility.photos.hint', { limit }) : t('facility.photos.full');
 
   /** One photo that is refused does not hold back the others. */
   async function add(): Promise<void> {
@@ -67,7 +70,7 @@ export function Photos({ photoIds }: { photoIds: string[] }): ReactNode {
       title={t('facility.photos.title')}
       aside={t('facility.photos.count', { number: photoIds.length, limit: MAX_PHOTOS })}
     >
-      {photoIds.length > 0 && (
+      {isApproved && photoIds.length > 0 && (
         <Inline wrap>
           {photoIds.map((photoId, index) => (
             <Photo key={photoId} photoId={photoId} number={index + 1} />
@@ -79,11 +82,11 @@ export function Photos({ photoIds }: { photoIds: string[] }): ReactNode {
         icon="image"
         label={t('facility.photos.add')}
         busy={upload.isPending}
-        disabled={room <= 0}
+        disabled={!isApproved || room <= 0}
         onPress={add}
       />
       <Text variant="small" color="muted">
-        {room > 0 ? t('facility.photos.hint', { limit }) : t('facility.photos.full')}
+        {isApproved ? hint : t('administration.standing.needsApproval')}
       </Text>
     </Section>
   );

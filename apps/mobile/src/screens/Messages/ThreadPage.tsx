@@ -46,10 +46,22 @@ interface ThreadPageProps {
   messages: PagedQuery<InquiryMessage>;
   send: Write<MessageInput>;
   asksName?: boolean;
+  actions?: ReactNode;
+  /** Shown in place of the box, when nothing can be sent. */
+  notice?: ReactNode;
 }
 
 /** One conversation, from either side, with the newest message just above the box. */
-export function ThreadPage({ title, other, asStaff, messages, send, asksName }: ThreadPageProps): ReactNode {
+export function ThreadPage({
+  title,
+  other,
+  asStaff,
+  messages,
+  send,
+  asksName,
+  actions,
+  notice,
+}: ThreadPageProps): ReactNode {
   const { t } = useTranslation();
   const scroller = useRef<ThreadScrollView>(null);
   const scrolledTo = useRef<string>(undefined);
@@ -85,7 +97,7 @@ export function ThreadPage({ title, other, asStaff, messages, send, asksName }: 
   );
 
   return (
-    <PageFrame title={title} subtitle={other} footer={composer}>
+    <PageFrame title={title} subtitle={other} actions={actions} footer={notice || composer}>
       {(content) => (
         <ThreadScroller
           ref={scroller}

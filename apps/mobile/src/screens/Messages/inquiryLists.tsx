@@ -6,7 +6,8 @@ import { formatMoment } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 
-const STATUSES = ['open', 'answered'] as const;
+const STATUSES = ['open', 'answered', 'blocked'] as const;
+const TONES = { open: 'warning', answered: 'success', blocked: 'neutral' } as const;
 
 function InquiryRow({
   inquiry,
@@ -31,7 +32,7 @@ function InquiryRow({
           ? { label: t('messages.inquiries.newReply'), tone: 'accent' }
           : {
               label: t(`messages.inquiries.status.${status}`),
-              tone: status === 'open' ? 'warning' : 'success',
+              tone: TONES[status],
             }
       }
       onPress={onPress}

@@ -41,7 +41,7 @@ function AddManagerDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 export function Managers(): ReactNode {
   const { t } = useTranslation();
-  const { isOwner } = useFacility();
+  const { isOwner, approval } = useFacility();
   const remove = useRemoveManager();
   const [adding, setAdding] = useState(false);
 
@@ -66,7 +66,11 @@ export function Managers(): ReactNode {
                 key={manager.id}
                 leading={<Avatar name={manager.name} />}
                 title={manager.name}
-                facts={[manager.isYou && t('staff.you'), manager.contact]}
+                facts={[
+                  manager.isYou && t('staff.you'),
+                  manager.contact,
+                  manager.offered && t('facility.handOver.offered'),
+                ]}
                 action={
                   isOwner && (
                     <IconButton
@@ -82,11 +86,11 @@ export function Managers(): ReactNode {
           )
         }
       </Loaded>
-      {isOwner ? (
+      {isOwner && approval === 'approved' ? (
         <Button compact icon="personAdd" label={t('staff.managers.add')} onPress={() => setAdding(true)} />
       ) : (
         <Text variant="small" color="muted">
-          {t('staff.managers.ownerOnly')}
+          {t(isOwner ? 'administration.standing.needsApproval' : 'staff.managers.ownerOnly')}
         </Text>
       )}
       {adding && <AddManagerDialog onClose={() => setAdding(false)} />}

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useIsWide } from '../../theme';
+import { ReportButton } from '../Administration/actions';
 import { OpenSlotsPreview } from '../Booking/OpenSlotsPreview';
 import { FacilityNotices, Instructors, Passes } from './facilitySections';
 import { Introduction } from './Introduction';
@@ -82,6 +83,7 @@ export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail
     <Page
       wide
       title={query.data?.name ?? t('venue.facility')}
+      actions={query.data && <ReportButton kind="facility" subjectId={facilityId} />}
       footer={query.data && <Actions facility={query.data} />}
     >
       <Loaded query={query}>

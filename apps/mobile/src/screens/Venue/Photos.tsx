@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { photoUrl } from '../../api/address';
 import { Inline, Stack, Tappable } from '../../components';
-import { corner, useTheme } from '../../theme';
+import { corner, space, useTheme } from '../../theme';
+import { ReportButton } from '../Administration/actions';
 
 /** One large picture, and the others under it to choose from. */
 export function Photos({ photoIds, name }: { photoIds: string[]; name: string }): ReactNode {
@@ -22,6 +23,9 @@ export function Photos({ photoIds, name }: { photoIds: string[]; name: string })
         accessibilityLabel={labelOf(shown)}
         style={[styles.large, { backgroundColor: colors.sunken }]}
       />
+      <View style={[styles.report, { backgroundColor: colors.card }]}>
+        <ReportButton kind="photo" subjectId={shown} />
+      </View>
       {photoIds.length > 1 && (
         <Inline wrap>
           {photoIds.map((photoId) => (
@@ -42,6 +46,7 @@ export function Photos({ photoIds, name }: { photoIds: string[]; name: string })
 
 const styles = StyleSheet.create({
   large: { width: '100%', aspectRatio: 16 / 9, borderRadius: corner.card },
+  report: { position: 'absolute', top: space.sm, right: space.sm, borderRadius: corner.control },
   frame: { padding: 2, borderWidth: 2, borderRadius: corner.control },
   small: { width: 56, height: 44, borderRadius: corner.control - 4 },
 });

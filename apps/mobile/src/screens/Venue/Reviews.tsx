@@ -4,6 +4,7 @@ import { useReviews, type ReviewSubject } from '../../api/reviews';
 import { Inline, Loaded, Panel, Section, ShowMore, Stack, Stars, Text } from '../../components';
 import { formatDay, joinFacts } from '../../locales';
 import { space } from '../../theme';
+import { ReportButton } from '../Administration/actions';
 
 export function Reviews({ of }: { of: ReviewSubject }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function Reviews({ of }: { of: ReviewSubject }): ReactNode {
           ) : (
             <Panel>
               {reviews.map((review) => (
-                <Stack key={review.id} gap="xs" style={{ paddingVertical: space.md }}>
+                <Stack key={review.id} gap="xs" style={{ paddingTop: space.md }}>
                   <Inline spread>
                     <Text variant="label" style={{ flexShrink: 1 }}>
                       {review.author ?? t('venue.reviews.formerMember')}
@@ -25,13 +26,16 @@ export function Reviews({ of }: { of: ReviewSubject }): ReactNode {
                     <Stars stars={review.stars} />
                   </Inline>
                   {!!review.text && <Text>{review.text}</Text>}
-                  <Text variant="small" color="muted">
-                    {joinFacts([
-                      review.className,
-                      'facilityId' in of && review.instructorName,
-                      formatDay(review.day),
-                    ])}
-                  </Text>
+                  <Inline spread>
+                    <Text variant="small" color="muted" style={{ flexShrink: 1 }}>
+                      {joinFacts([
+                        review.className,
+                        'facilityId' in of && review.instructorName,
+                        formatDay(review.day),
+                      ])}
+                    </Text>
+                    <ReportButton kind="review" subjectId={review.id} />
+                  </Inline>
                 </Stack>
               ))}
             </Panel>

@@ -1,6 +1,6 @@
 import type { Day, Instant, Month, WeeklyBlock } from '@facility/domain/calendar';
 import type { Currency } from '@facility/domain/money';
-import type { ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
+import type { Approval, ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
 import type { OffsetTable } from '@facility/domain/zones';
 import type { Generated } from 'kysely';
 import type { Json } from './columns';
@@ -8,10 +8,12 @@ import type { Json } from './columns';
 interface StaffRecord {
   id: string;
   facilityId: string;
-  /** Set once someone has verified `contact`. */
+  /** Set once someone who has verified `contact` joins. */
   userId: string | null;
   name: string;
   contact: string | null;
+  /** Whoever has `contact` said no. The facility is never shown this. */
+  declinedAt: Instant | null;
   createdAt: Instant;
 }
 
@@ -37,11 +39,23 @@ export interface FacilityTables {
     lockedThrough: Month | null;
     createdAt: Instant;
     closedAt: Instant | null;
+    approval: Generated<Approval>;
+    suspensionReason: string | null;
+  };
+  photos: {
+    id: string;
+    facilityId: string;
+    mediaType: string;
+    bytes: Buffer;
+    createdAt: Instant;
+    hiddenAt: Instant | null;
+  };
+  managers: StaffRecord & {
+    /** The owner has offered them the facility. */
+    offeredAt: Instant | null;
   };
   /** The time-zone rules by which a facility's sessions were timed. With no row, they were Node's own. */
   zoneRules: { facilityId: string; offsets: Json<OffsetTable> };
-  photos: { id: string; facilityId: string; mediaType: string; bytes: Buffer; createdAt: Instant };
-  managers: StaffRecord;
   instructors: StaffRecord & {
     sports: Generated<Json<Sport[]>>;
     bio: Generated<string>;

@@ -1,4 +1,5 @@
 import type { Instant } from '@facility/domain/calendar';
+import type { ReportKind } from '@facility/domain/vocabulary';
 import type { Flag } from './columns';
 
 export interface MessageTables {
@@ -11,6 +12,17 @@ export interface MessageTables {
     stars: number;
     body: string;
     createdAt: Instant;
+    hiddenAt: Instant | null;
+  };
+  /** Awaits an administrator, and is deleted once judged. */
+  reports: {
+    id: string;
+    userId: string;
+    kind: ReportKind;
+    subjectId: string;
+    facilityId: string;
+    reason: string;
+    createdAt: Instant;
   };
   notices: { id: string; facilityId: string; title: string; body: string; postedAt: Instant };
   noticeReads: { noticeId: string; userId: string };
@@ -20,7 +32,7 @@ export interface MessageTables {
     userId: string;
     /** The name that the person gave with it. */
     name: string;
-    status: 'open' | 'answered';
+    status: 'open' | 'answered' | 'blocked';
     updatedAt: Instant;
     /** The person has not yet seen the facility's last reply. */
     replyUnread: Flag;

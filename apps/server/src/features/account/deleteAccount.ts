@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { takeLocks } from '../../database/locks';
 import { forgetInRepeats } from '../../records/repeats/repository';
+import { joinEveryFacility } from '../../records/staff/invitations';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { isCurrent, membershipView, readMemberships } from '../passes/membershipView';
 import { blankLockedNames } from '../settlement/repository/names';
@@ -55,6 +56,7 @@ export function deleteAccount({ database, clock }: Context, userId: string): Pro
     await cancelBookings(tx, { ids: await listUpcomingBookingIds(tx, userId, now) }, { now });
     await blankLockedNames(tx, [userId, ...(await listMemberRecords(tx, userId)).map(({ id }) => id)]);
     await forgetInRepeats(tx, userId);
+    await joinEveryFacility(tx, userId);
     await erasePerson(tx, userId, now);
   });
 }

@@ -45,7 +45,14 @@ export async function erasePerson(tx: Tx, userId: string, now: Instant): Promise
   const records = recordsOf(tx, userId);
   await tx.updateTable('reviews').set({ body: '' }).where('memberId', 'in', records).execute();
   await tx.deleteFrom('alerts').where('memberId', 'in', records).execute();
-  for (const table of ['inquiries', 'noticeReads', 'managers', 'tokens', 'memberAnswers'] as const) {
+  for (const table of [
+    'inquiries',
+    'noticeReads',
+    'reports',
+    'managers',
+    'tokens',
+    'memberAnswers',
+  ] as const) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
   await tx.deleteFrom('memberContacts').where('memberId', 'in', records).execute();

@@ -1,23 +1,22 @@
 import type { WeeklyBlock } from '@facility/domain/calendar';
 import { formatPhone, lastFourDigits, parsePhone } from '@facility/domain/contact';
 import type { Contact } from '@facility/domain/contact';
-import { CURRENCIES } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
 import { ROLES } from '@facility/domain/vocabulary';
 import type { Role } from '@facility/domain/vocabulary';
-import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import { fromJson, toJson } from '../../database/tables/columns';
-import { day, month, weeklyBlocks } from '../../http/fields';
+import { weeklyBlocks } from '../../http/fields';
+import { isAdministrator } from '../../records/accounts/administrators';
 import { followSignIn, revealContacts } from '../../records/members/contactRepository';
 import { checkInNumberOf, followProfile } from '../../records/members/ownRepository';
 import { listSeenRecords } from '../../records/members/sightRepository';
 import { findUserIdByContact } from '../auth/repository';
-import { claimStaffRecords } from './claimRepository';
-import { getUser, listWorkplaces, updateUser } from './repository';
+import { getUser, updateUser } from './repository';
+import { readWorkplaces, workplaceView } from './workplaces';
 
 export const profileSchema = z.object({
   id: z.string(),
@@ -28,28 +27,12 @@ export const profileSchema = z.object({
   kioskPhone: z.string().nullable(),
   phoneLast4: z.string().nullable(),
   availability: weeklyBlocks,
-  workplaces: z.array(
-    z.object({
-      facilityId: z.string(),
-      name: z.string(),
-      currency: z.enum(CURRENCIES),
-      timeZone: z.string(),
-      today: day,
-      lockedThrough: month.nullable(),
-      closed: z.boolean(),
-      isOwner: z.boolean(),
-      isOperator: z.boolean(),
-      instructorId: z.string().nullable(),
-      lastDay: day.nullable(),
-    }),
-  ),
+  isAdministrator: z.boolean(),
+  workplaces: z.array(workplaceView),
 });
 
-export async function readProfile(
-  { database, clock }: Context,
-  userId: string,
-): Promise<z.infer<typeof profileSchema>> {
-  const user = await getUser(database.db, userId);
+export async function readProfile(context: Context, userId: string): Promise<z.infer<typeof profileSchema>> {
+  const user = await getUser(context.database.db, userId);
   const phone = checkInNumberOf(user);
   return {
     ...user,
@@ -57,14 +40,8 @@ export async function readProfile(
     kioskPhone: user.kioskPhone && formatPhone(user.kioskPhone),
     phoneLast4: phone && lastFourDigits(phone),
     availability: fromJson(user.availability),
-    workplaces: (await listWorkplaces(database.db, userId)).map((place) => ({
-      ...place,
-      facilityId: place.id,
-      today: dayAt(clock.now(), place.timeZone),
-      closed: place.closedAt !== null,
-      isOwner: place.ownerId === userId,
-      isOperator: place.ownerId === userId || place.managerId !== null,
-    })),
+    isAdministrator: isAdministrator(context, user),
+    workplaces: await readWorkplaces(context, userId),
   };
 }
 
@@ -102,7 +79,6 @@ export function changeContact({ database }: Context, userId: string, contact: Co
         'contact',
       );
     }
-    await claimStaffRecords(tx, userId, contact);
     const before = await getUser(tx, userId);
     await updateUser(
       tx,

@@ -11,8 +11,8 @@ export async function updateUser(db: Db, userId: string, changes: RowChanges<'us
   await db.updateTable('users').set(changes).where('id', '=', userId).execute();
 }
 
-/** Every facility that the user owns, manages or has taught at. */
-export const listWorkplaces = (db: Db, userId: string): Promise<Standing[]> =>
+/** Every facility that the user owns, manages or has taught at, and those in `invitedTo`. */
+export const listWorkplaces = (db: Db, userId: string, invitedTo: string[] = []): Promise<Standing[]> =>
   db
     .selectFrom('facilities')
     .leftJoin('instructors', (on) =>
@@ -36,7 +36,7 @@ export const listWorkplaces = (db: Db, userId: string): Promise<Standing[]> =>
       db
         .selectFrom('facilities')
         .select('id')
-        .where('ownerId', '=', userId)
+        .where((eb) => eb.or([eb('ownerId', '=', userId), ...invitedTo.map((id) => eb('id', '=', id))]))
         .union(db.selectFrom('managers').select('facilityId as id').where('userId', '=', userId))
         .union(db.selectFrom('instructors').select('facilityId as id').where('userId', '=', userId)),
     )

@@ -3,6 +3,10 @@ import { hasLeft } from '@facility/domain/staff';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { ID_PATTERN } from '../../http/fields';
+import { isAdministrator } from '../../records/accounts/administrators';
+import { listInvitations } from '../../records/staff/invitationRepository';
+import { withInvitations } from '../../records/staff/invitations';
+import { getUser } from '../account/repository';
 import { toFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { findStanding, findToken } from './repository';
@@ -13,7 +17,8 @@ import { hashToken } from './tokens';
  * `payee` is its operators and anyone who ever taught there, `staff` leaves out instructors past their last
  * day, and `operator` is its owner and managers.
  */
-export type Access = 'public' | 'signedIn' | 'kiosk' | 'payee' | 'staff' | 'operator' | 'owner';
+export type Access =
+  'public' | 'signedIn' | 'administrator' | 'kiosk' | 'payee' | 'staff' | 'operator' | 'owner';
 
 export interface UserActor {
   userId: string;
@@ -26,7 +31,8 @@ export interface StaffActor {
   facility: Facility;
   isOwner: boolean;
   isOperator: boolean;
-  /** Their own instructor record there, if they have one. */
+  /** Their own records there, if they have any. */
+  managerId: string | null;
   instructorId: string | null;
 }
 
@@ -36,7 +42,7 @@ export interface KioskActor extends UserActor {
 
 export type ActorFor<Rule extends Access> = Rule extends 'public'
   ? null
-  : Rule extends 'signedIn'
+  : Rule extends 'signedIn' | 'administrator'
     ? UserActor
     : Rule extends 'kiosk'
       ? KioskActor
@@ -65,13 +71,17 @@ export async function staffActor(
     ? await findStanding(database.db, userId, facilityId)
     : undefined;
   if (!standing) return undefined;
-  const { managerId, instructorId, lastDay, ...row } = standing;
-  const isOwner = row.ownerId === userId;
+  const isOwner = standing.ownerId === userId;
+  const invitations =
+    isOwner || standing.managerId ? [] : await listInvitations(database.db, userId, facilityId);
+  const { managerId, instructorId, lastDay, ...row } = withInvitations(standing, invitations);
   const isOperator = isOwner || managerId !== null;
   const left = hasLeft(lastDay, dayAt(clock.now(), row.timeZone));
   const payee = isOperator || instructorId !== null;
   const allowed = { owner: isOwner, operator: isOperator, payee, staff: isOperator || (payee && !left) };
-  return allowed[rule] ? { userId, facility: toFacility(row), isOwner, isOperator, instructorId } : undefined;
+  return allowed[rule]
+    ? { userId, facility: toFacility(row), isOwner, isOperator, managerId, instructorId }
+    : undefined;
 }
 
 /** Tokens and roles are read from the database on every request, so taking either away works at once. */
@@ -97,6 +107,10 @@ export async function authorize(
   }
   if (rule === 'kiosk') throw forbidden('kioskRequired', 'Only a front-desk kiosk can do that.');
   if (rule === 'signedIn') return { userId, signInId };
+  if (rule === 'administrator') {
+    if (isAdministrator(context, await getUser(context.database.db, userId))) return { userId, signInId };
+    throw forbidden('notAllowed', 'Only this server’s administrators can do that.');
+  }
 
   const actor = await staffActor(context, rule, userId, facilityId);
   if (!actor) throw forbidden('notAllowed', REFUSALS[rule]);

@@ -3,7 +3,6 @@ import type { Role } from '@facility/domain/vocabulary';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import { takeLocks } from '../../database/locks';
-import { claimStaffRecords } from '../account/claimRepository';
 import { updateUser } from '../account/repository';
 import { signInRequired } from './access';
 import { findUserIdByContact, shortenRefreshToken, upsertUser } from './repository';
@@ -23,7 +22,6 @@ export function signIn(
   return context.database.write(async (tx) => {
     const userId = (await findUserIdByContact(tx, contact)) ?? (await upsertUser(tx, contact, role, now)).id;
     await takeLocks(tx, { people: [userId] });
-    await claimStaffRecords(tx, userId, contact);
     await updateUser(tx, userId, { role });
     return { userId, ...(await issueTokenPair(tx, { userId, signInId: newId() }, now)) };
   });

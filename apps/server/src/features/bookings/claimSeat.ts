@@ -7,7 +7,7 @@ import { dayAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
-import { assertNotClosed } from '../facilities/facility';
+import { assertOpenToPublic } from '../../records/facilities/approval';
 import type { Facility } from '../facilities/facility';
 import type { TimedSession } from './repository';
 import { findClash, findOwnClash, reclaimLapsedSeats, takeSeatIfFree } from './seatRepository';
@@ -27,14 +27,14 @@ export interface SeatRequest {
 export const slotTaken = (): Refusal => conflict('slotTaken', 'That time is no longer free. Choose another.');
 
 export function assertSessionBookable(
-  facility: Pick<Facility, 'timeZone' | 'lockedThrough' | 'closedAt'>,
+  facility: Pick<Facility, 'timeZone' | 'lockedThrough' | 'closedAt' | 'approval'>,
   session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
   { now, byStaff }: { now: Instant; byStaff?: boolean },
 ): void {
   if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
   assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
   if (byStaff) return;
-  assertNotClosed(facility);
+  assertOpenToPublic(facility);
   if (session.startsAt <= now) throw sessionStarted();
   if (session.onDemand && session.bookedCount > 0) throw slotTaken();
 }

@@ -39,9 +39,13 @@ export async function spendPassOnSeat<Booking>(
     () => findSessionToBook(tx, facilityId, sessionId),
     () => listBookablePasses(tx, member.id, membershipId),
   );
-  const { timeZone, lockedThrough, closedAt, ...session } = found(sessionRow, 'session', 'sessionId');
+  const { timeZone, lockedThrough, closedAt, approval, ...session } = found(
+    sessionRow,
+    'session',
+    'sessionId',
+  );
   const seat = { ...request, now: request.clock.now() };
-  assertSessionBookable({ timeZone, lockedThrough, closedAt }, session, {
+  assertSessionBookable({ timeZone, lockedThrough, closedAt, approval }, session, {
     now: seat.now,
     byStaff: bookedBy === null,
   });

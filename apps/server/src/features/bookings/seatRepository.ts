@@ -22,7 +22,7 @@ export const findSessionToBook = preparedRow((db, facilityId: string, sessionId:
     .selectFrom('sessions')
     .innerJoin('facilities', 'facilities.id', 'sessions.facilityId')
     .select(['sessions.id', 'classTypeId', 'startsAt', 'endsAt', 'cancelledAt', 'onDemand', 'bookedCount'])
-    .select(['timeZone', 'lockedThrough', 'closedAt'])
+    .select(['timeZone', 'lockedThrough', 'closedAt', 'approval'])
     .where('sessions.id', '=', sessionId)
     .where('facilityId', '=', facilityId),
 );

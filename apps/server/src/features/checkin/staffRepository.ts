@@ -5,14 +5,14 @@ import type { Row } from '../../database/tables';
 const usersWith = (db: Db, { kind, value }: Contact) =>
   db.selectFrom('users').select('users.id').where(kind, '=', value);
 
-/** Records that are this contact's already, or that its first sign-in will claim. */
+/** Records that are this contact's already, or that it is invited to. */
 const recordsOf = (db: Db, table: 'managers' | 'instructors', facilityId: string, contact: Contact) =>
   db
     .selectFrom(table)
     .where('facilityId', '=', facilityId)
     .where((eb) =>
       eb('userId', 'in', usersWith(db, contact)).or(
-        eb('userId', 'is', null).and('contact', '=', contact.value),
+        eb('userId', 'is', null).and('contact', '=', contact.value).and('declinedAt', 'is', null),
       ),
     );
 

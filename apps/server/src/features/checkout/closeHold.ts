@@ -7,6 +7,7 @@ import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { Json } from '../../database/tables/columns';
+import { isOpenToPublic } from '../../records/facilities/approval';
 import { addToBalance } from '../bookings/passRepository';
 import { insertBooking } from '../bookings/repository';
 import { findClash, findSession, giveSeatsBack } from '../bookings/seatRepository';
@@ -78,7 +79,7 @@ export function confirmHold(
         await updatePayment(tx, paymentId, { status: 'failed', providerRef, recheckAt: now });
       return false;
     };
-    if (!hold || hold.expiresAt <= now || facility.closedAt !== null) return refuse();
+    if (!hold || hold.expiresAt <= now || !isOpenToPublic(facility)) return refuse();
     const { memberId, amount: value } = payment;
     const buyer = await getBuyer(tx, memberId);
     if (buyer.deletedAt !== null) return refuse();

@@ -9,7 +9,7 @@ import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { PassTerms } from '../../database/tables/members';
 import { assertSessionBookable } from '../bookings/claimSeat';
-import { assertNotClosed } from '../facilities/facility';
+import { assertOpenToPublic } from '../../records/facilities/approval';
 import type { Facility } from '../facilities/facility';
 import { assertEndsInRange } from '../passes/assignable';
 import { lastValidDay, termsOf } from '../passes/issuePass';
@@ -36,7 +36,7 @@ export function assertOnSale(
   passType: Row<'passTypes'>,
   slot: SlotChoice | undefined,
 ): void {
-  assertNotClosed(facility);
+  assertOpenToPublic(facility);
   if (passType.archivedAt !== null)
     throw conflict('notOnSale', 'That pass is no longer on sale.', 'passTypeId');
   if (passType.kind === 'oneTime' && !slot)

@@ -6,6 +6,7 @@ import type { RawBuilder, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import { contains } from '../../database/expressions';
 import type { Row } from '../../database/tables';
+import { facilityIsPublic, isNotHidden } from '../../records/facilities/publicRepository';
 
 export interface Filter {
   sport?: Sport;
@@ -50,6 +51,7 @@ function conditions(
 ): RawBuilder<SqlBool> {
   const id = sql.ref(`${table}.id`);
   const all = [
+    facilityIsPublic,
     sql`facilities."closedAt" is null`,
     ...inArea(area),
     sport && contains(`${table}.sports`, `"${sport}"`),
@@ -61,7 +63,7 @@ function conditions(
 }
 
 const starsOf = (table: 'facilities' | 'instructors') => {
-  const reviews = sql`reviews where ${sql.ref(table === 'facilities' ? 'reviews.facilityId' : 'reviews.instructorId')} = ${sql.ref(`${table}.id`)}`;
+  const reviews = sql`reviews where ${isNotHidden('reviews')} and ${sql.ref(table === 'facilities' ? 'reviews.facilityId' : 'reviews.instructorId')} = ${sql.ref(`${table}.id`)}`;
   return [
     sql<number>`(select count(*) from ${reviews})`.as('reviewCount'),
     sql<number | null>`(select sum(stars) from ${reviews})`.as('starTotal'),
@@ -84,6 +86,7 @@ export function listFacilities(db: Db, filter: Filter): Promise<FacilityRow[]> {
       selectFrom('photos')
         .select(({ fn }) => fn.min('photos.id').as('id'))
         .whereRef('facilityId', '=', 'facilities.id')
+        .where(isNotHidden('photos'))
         .as('coverPhotoId'),
     ])
     .where(conditions('facilities', sortName, filter))

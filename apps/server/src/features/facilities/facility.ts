@@ -1,6 +1,6 @@
 import type { WeeklyBlock } from '@facility/domain/calendar';
 import { fromBasisPoints } from '@facility/domain/money';
-import { conflict, found } from '@facility/domain/refusal';
+import { found } from '@facility/domain/refusal';
 import type { Sport } from '@facility/domain/vocabulary';
 import type { Db, Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
@@ -43,6 +43,4 @@ export async function lockFacility(
   return facility;
 }
 
-export function assertNotClosed(facility: Pick<Facility, 'closedAt'>): void {
-  if (facility.closedAt !== null) throw conflict('facilityClosed', 'This facility has closed.');
-}
+export { assertNotClosed } from '../../records/facilities/approval';

@@ -1,11 +1,13 @@
 import type { Db } from '../../database/database';
 import type { NewRow, Row } from '../../database/tables';
+import { isNotHidden } from '../../records/facilities/publicRepository';
 
 export async function listPhotoIds(db: Db, facilityId: string): Promise<string[]> {
   const photos = await db
     .selectFrom('photos')
     .select('id')
     .where('facilityId', '=', facilityId)
+    .where(isNotHidden('photos'))
     .orderBy('id')
     .execute();
   return photos.map((photo) => photo.id);

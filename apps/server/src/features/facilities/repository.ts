@@ -17,6 +17,9 @@ export async function updateFacility(db: Db, id: string, changes: RowChanges<'fa
   await db.updateTable('facilities').set(changes).where('id', '=', id).execute();
 }
 
+export const hasAnyFacility = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('facilities').select('id').limit(1).executeTakeFirst()) !== undefined;
+
 export async function countOwnedFacilities(db: Db, ownerId: string): Promise<number> {
   const owned = await db
     .selectFrom('facilities')

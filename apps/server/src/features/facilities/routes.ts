@@ -1,10 +1,11 @@
 import { MAX_PHOTO_CHARACTERS, MAX_PHOTO_MEGABYTES } from '@facility/domain/photos';
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
-import { DONE, done, id } from '../../http/fields';
+import { DONE, done } from '../../http/fields';
 import { route } from '../../http/route';
 import { scheduleOutcome } from '../schedule/schemas';
-import { closeFacility, handOver, previewClosing, reopenFacility } from './ownership';
+import { handOverRoutes } from './handOverRoutes';
+import { closeFacility, previewClosing, reopenFacility } from './ownership';
 import { findPhoto } from './photoRepository';
 import { addPhoto, removePhoto } from './photos';
 import { closingView, facilityChanges, newFacility, setupView } from './schemas';
@@ -83,18 +84,7 @@ export const facilityRoutes = [
       immutable: true,
     }),
   }),
-  route({
-    method: 'POST',
-    path: '/facilities/:facilityId/hand-over',
-    access: 'owner',
-    summary: 'Make a manager the owner. The caller stays on as a manager',
-    body: z.object({ managerId: id }),
-    response: done,
-    handle: async ({ context, actor, body }) => {
-      await handOver(context, actor, body.managerId);
-      return DONE;
-    },
-  }),
+  ...handOverRoutes,
   route({
     method: 'GET',
     path: '/facilities/:facilityId/close',

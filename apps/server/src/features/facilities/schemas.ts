@@ -1,6 +1,6 @@
 import { CURRENCIES } from '@facility/domain/money';
 import { MAX_AREA_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_HOUSE_RULES_LENGTH } from '@facility/domain/textLimits';
-import { SPORTS } from '@facility/domain/vocabulary';
+import { APPROVALS, SPORTS } from '@facility/domain/vocabulary';
 import { isTimeZone } from '@facility/domain/zones';
 import { z } from 'zod';
 import { line, percent, text, weeklyBlocks } from '../../http/fields';
@@ -35,6 +35,8 @@ export const setupView = settings.extend({
   currencyFixed: z.boolean(),
   timeZoneFixed: z.boolean(),
   closed: z.boolean(),
+  approval: z.enum(APPROVALS),
+  suspensionReason: z.string().nullable(),
 });
 export type SetupView = z.infer<typeof setupView>;
 

@@ -1,5 +1,4 @@
 import { toBasisPoints } from '@facility/domain/money';
-import { conflict } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
@@ -10,11 +9,12 @@ import { saveZoneRules } from '../../records/facilities/zoneRulesRepository';
 import type { StaffActor } from '../auth/access';
 import { changeCurrency, changeTimeZone, isCurrencyFixed } from './corrections';
 import { getFacility, lockFacility } from './facility';
+import { approvalOfNew } from './newApproval';
+import { assertRoomToOwn } from './ownership';
 import { listPhotoIds } from './photoRepository';
-import { countOwnedFacilities, insertFacility, updateFacility } from './repository';
+import { insertFacility, updateFacility } from './repository';
 import type { FacilityChanges, NewFacility, SetupView } from './schemas';
 
-const MAX_OWNED_FACILITIES = 50;
 const FIRST_OPENING_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
   weekday,
   start: '06:00',
@@ -48,20 +48,28 @@ export async function readSetup(db: Db, facilityId: string): Promise<SetupView> 
 }
 
 export function createFacility(
-  { database, clock }: Context,
+  context: Context,
   { userId }: { userId: string },
   input: NewFacility,
 ): Promise<SetupView> {
-  return database.write(async (tx) => {
-    if ((await countOwnedFacilities(tx, userId)) >= MAX_OWNED_FACILITIES) {
-      throw conflict('tooManyFacilities', `One account can own at most ${MAX_OWNED_FACILITIES} facilities.`);
-    }
+  return context.database.write(async (tx) => {
+    const approval = await approvalOfNew(context, tx, userId);
+    await assertRoomToOwn(tx, userId);
     const id = newId();
     const { name, areaText, timeZone, currency } = input;
     await insertFacility(tx, {
       ...{ searchName: '', searchArea: '', sports: toJson([]), openHours: toJson(FIRST_OPENING_HOURS) },
       ...toColumns(input),
-      ...{ id, ownerId: userId, name, areaText, timeZone, currency, createdAt: clock.now() },
+      ...{
+        id,
+        ownerId: userId,
+        name,
+        areaText,
+        timeZone,
+        currency,
+        approval,
+        createdAt: context.clock.now(),
+      },
     });
     await saveZoneRules(tx, id, timeZone);
     return readSetup(tx, id);

@@ -1,6 +1,6 @@
-// A person has one thread with each facility. It is open while the last word is theirs.
+// A person has one thread with each facility. It is open while the last word is theirs, unless they are blocked.
 import { HOUR } from '@facility/domain/calendar';
-import { found, invalid } from '@facility/domain/refusal';
+import { conflict, forbidden, found, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
@@ -8,7 +8,8 @@ import { takeLocks } from '../../database/locks';
 import { getUser } from '../account/repository';
 import type { StaffActor, UserActor } from '../auth/access';
 import { countAttempt } from '../auth/attempts';
-import { assertNotClosed, getFacility } from '../facilities/facility';
+import { assertOpenToPublic } from '../../records/facilities/approval';
+import { getFacility } from '../facilities/facility';
 import { clearReplyUnread, findInquiry, insertMessage, listMessages, saveInquiry } from './repository';
 import type { Inquiry } from './repository';
 
@@ -29,8 +30,10 @@ export async function inquire(
   await countAttempt(context, MESSAGES_PER_PERSON, userId);
   return context.database.write(async (tx) => {
     await takeLocks(tx, { people: [userId] });
-    assertNotClosed(await getFacility(tx, facilityId));
+    assertOpenToPublic(await getFacility(tx, facilityId));
     const thread = await findInquiry(tx, { facilityId, userId });
+    if (thread?.status === 'blocked')
+      throw forbidden('blocked', 'This facility is not taking messages from you.');
     const name = given ?? thread?.name ?? (await getUser(tx, userId)).name;
     if (!name)
       throw invalid('nameRequired', 'Give a name, so that the facility knows who is asking.', 'name');
@@ -43,16 +46,35 @@ export async function inquire(
   });
 }
 
+async function lockThread(tx: Tx, facilityId: string, id: string): Promise<Inquiry> {
+  const read = async (): Promise<Inquiry> => found(await findInquiry(tx, { id, facilityId }), 'inquiry');
+  await takeLocks(tx, { people: [(await read()).userId] });
+  return read();
+}
+
 export function answerInquiry(
   { database, clock }: Context,
   { facility }: Pick<StaffActor, 'facility'>,
   { inquiryId, body }: { inquiryId: string; body: string },
 ): Promise<{ id: string }> {
   return database.write(async (tx) => {
-    const read = async (): Promise<Inquiry> =>
-      found(await findInquiry(tx, { id: inquiryId, facilityId: facility.id }), 'inquiry');
-    await takeLocks(tx, { people: [(await read()).userId] });
-    return append(tx, { ...(await read()), status: 'answered', updatedAt: clock.now() }, body);
+    const thread = await lockThread(tx, facility.id, inquiryId);
+    if (thread.status === 'blocked') throw conflict('blocked', `Unblock ${thread.name} before you reply.`);
+    return append(tx, { ...thread, status: 'answered', updatedAt: clock.now() }, body);
+  });
+}
+
+/** Only their messages are stopped. Their passes and bookings are not touched. */
+export function setBlocked(
+  { database }: Context,
+  { facility }: Pick<StaffActor, 'facility'>,
+  { inquiryId, blocked }: { inquiryId: string; blocked: boolean },
+): Promise<void> {
+  return database.write(async (tx) => {
+    const thread = await lockThread(tx, facility.id, inquiryId);
+    const [newest] = await listMessages(tx, thread.id, undefined, 1);
+    const byLastWord = newest?.fromStaff ? 'answered' : 'open';
+    await saveInquiry(tx, { ...thread, status: blocked ? 'blocked' : byLastWord });
   });
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { done, DONE, id, line, text } from '../../http/fields';
 import { pageFields } from '../../http/paging';
 import { route } from '../../http/route';
-import { answerInquiry, inquire, markThreadRead } from './conversation';
+import { answerInquiry, inquire, markThreadRead, setBlocked } from './conversation';
 import { messagePage, readMessages, readThreads, status, threadPage } from './readThreads';
 import { findInquiry } from './repository';
 
@@ -101,5 +101,15 @@ export const inquiryRoutes = [
     response: z.object({ id }),
     status: 201,
     handle: ({ context, actor, params, body }) => answerInquiry(context, actor, { ...params, ...body }),
+  }),
+  route({
+    method: 'PUT',
+    path: '/facilities/:facilityId/inquiries/:inquiryId/blocked',
+    access: 'operator',
+    summary: 'Stop the person from writing to the facility, or let them again',
+    body: z.object({ blocked: z.boolean() }),
+    response: done,
+    handle: ({ context, actor, params, body }) =>
+      setBlocked(context, actor, { ...params, ...body }).then(() => DONE),
   }),
 ];

@@ -2,6 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { seenBy } from '../../records/members/sightRepository';
+import { facilityIsPublic } from '../../records/facilities/publicRepository';
 import type { Facility } from '../facilities/facility';
 import { canSignIn, matchesFilter, visibleAt } from '../members/groupRepository';
 
@@ -42,6 +43,7 @@ export const listNoticesFor = (
       join.onRef('noticeReads.noticeId', '=', 'notices.id').on('noticeReads.userId', '=', userId),
     )
     .select('noticeReads.userId as readBy')
+    .where(facilityIsPublic)
     .where(
       'notices.facilityId',
       'in',

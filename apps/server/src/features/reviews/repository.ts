@@ -1,5 +1,6 @@
 import type { Db, Tx } from '../../database/database';
-import type { Row } from '../../database/tables';
+import type { NewRow, Row } from '../../database/tables';
+import { isNotHidden } from '../../records/facilities/publicRepository';
 import { seenBy } from '../../records/members/sightRepository';
 
 export type ReviewedBooking = Pick<Row<'bookings'>, 'status' | 'memberId' | 'facilityId'> & {
@@ -21,7 +22,7 @@ export const findOwnBooking = (
     .executeTakeFirst();
 
 /** False if the booking has a review already. */
-export async function insertReview(tx: Tx, review: Row<'reviews'>): Promise<boolean> {
+export async function insertReview(tx: Tx, review: NewRow<'reviews'>): Promise<boolean> {
   const inserted = await tx
     .insertInto('reviews')
     .values(review)
@@ -56,6 +57,7 @@ export const listReviews = (
     .select(['members.name as authorName', 'members.deletedAt as authorDeletedAt'])
     .select(['classTypes.name as className', 'instructors.name as instructorName'])
     .where(`reviews.${subject.column}`, '=', subject.id)
+    .where(isNotHidden('reviews'))
     .where((eb) =>
       before ? eb(eb.refTuple('reviews.createdAt', 'reviews.id'), '<', eb.tuple(...before)) : eb.and([]),
     )

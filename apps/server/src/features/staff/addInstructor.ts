@@ -8,10 +8,8 @@ import type { Withholding } from '@facility/domain/settlement/withholding';
 import type { Sport } from '@facility/domain/vocabulary';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import { toJson } from '../../database/tables/columns';
-import { getUser } from '../account/repository';
 import type { StaffActor } from '../auth/access';
 import { saveEdit, writeStaff } from '../payRules/editRules';
 import { saveWithholding } from '../payRules/setWithholding';
@@ -19,7 +17,6 @@ import { toInstructorView } from './instructors';
 import type { InstructorView } from './instructors';
 import { insertInstructor, listInstructors } from './repository';
 import { assertNotAmong, readStaffContact } from './staffContact';
-import type { StaffContact } from './staffContact';
 
 const MAX_INSTRUCTORS = 1000;
 
@@ -40,11 +37,6 @@ export interface NewInstructor {
   withholding?: Withholding;
 }
 
-async function ownContact(db: Db, userId: string): Promise<StaffContact> {
-  const { phone, email } = await getUser(db, userId);
-  return { userId, contact: phone ?? email };
-}
-
 export const addInstructor = (
   context: Context,
   actor: StaffActor,
@@ -57,8 +49,8 @@ export const addInstructor = (
       throw conflict('tooManyInstructors', 'A facility can have at most 1,000 instructors.');
     }
     const who = input.isYou
-      ? await ownContact(tx, actor.userId)
-      : await readStaffContact(tx, input.contact ?? '', input.country);
+      ? { userId: actor.userId, contact: null }
+      : await readStaffContact(write, input.contact ?? '', input.country);
     assertNotAmong(who, others, 'an instructor');
     const instructor = await insertInstructor(tx, {
       ...who,

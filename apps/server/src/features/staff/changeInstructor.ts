@@ -1,34 +1,36 @@
+import { parseContact } from '@facility/domain/contact';
 import { forbidden, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { Db } from '../../database/database';
-import type { Row } from '../../database/tables';
+import type { Row, RowChanges } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../auth/access';
 import { writeStaff } from '../payRules/editRules';
+import type { PayWrite } from '../payRules/history';
 import type { NewInstructor } from './addInstructor';
 import { reachInstructor, toInstructorView } from './instructors';
 import type { InstructorView } from './instructors';
 import { listInstructors, updateInstructor } from './repository';
 import { assertNotAmong, readStaffContact } from './staffContact';
-import type { StaffContact } from './staffContact';
 
 export type InstructorChanges = Partial<
   Pick<NewInstructor, 'name' | 'contact' | 'country' | 'sports' | 'bio' | 'availability'> &
     Pick<Row<'instructors'>, 'hiredOn'>
 >;
 
-/** A new contact hands the record to whoever verifies it. The same one again leaves it with its holder. */
+/** A new contact invites whoever verifies it. The same one again leaves the record with its holder. */
 async function newContact(
-  db: Db,
+  write: PayWrite,
   instructor: Row<'instructors'>,
   { contact, country }: InstructorChanges,
-): Promise<StaffContact | undefined> {
-  if (contact === undefined) return undefined;
-  const who = await readStaffContact(db, contact, country);
-  if (who.contact === instructor.contact) return undefined;
-  const others = (await listInstructors(db, instructor.facilityId)).filter(({ id }) => id !== instructor.id);
+): Promise<RowChanges<'instructors'>> {
+  if (contact === undefined) return {};
+  if ((contact ? parseContact(contact, country).value : null) === instructor.contact) return {};
+  const who = await readStaffContact(write, contact, country);
+  const others = (await listInstructors(write.tx, instructor.facilityId)).filter(
+    ({ id }) => id !== instructor.id,
+  );
   assertNotAmong(who, others, 'an instructor');
-  return who;
+  return { ...who, declinedAt: null };
 }
 
 export const changeInstructor = (
@@ -37,7 +39,8 @@ export const changeInstructor = (
   instructorId: string,
   changes: InstructorChanges,
 ): Promise<InstructorView> =>
-  writeStaff(context, actor, async ({ tx }) => {
+  writeStaff(context, actor, async (write) => {
+    const { tx } = write;
     const instructor = await reachInstructor(tx, actor, instructorId);
     if (
       !actor.isOperator &&
@@ -52,7 +55,7 @@ export const changeInstructor = (
       throw invalid('datesReversed', 'The hire date cannot be after their last day.', 'hiredOn');
     }
     const changed = await updateInstructor(tx, instructorId, {
-      ...(await newContact(tx, instructor, changes)),
+      ...(await newContact(write, instructor, changes)),
       name: changes.name,
       hiredOn: changes.hiredOn,
       bio: changes.bio,

@@ -43,7 +43,7 @@ export const toInstructorView = (
   id: row.id,
   name: row.name,
   contact: row.contact && formatContact(row.contact),
-  isYou: row.userId === actor.userId,
+  isYou: row.id === actor.instructorId || row.userId === actor.userId,
   sports: fromJson(row.sports),
   bio: row.bio,
   availability: fromJson(row.availability),

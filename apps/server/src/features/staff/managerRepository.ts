@@ -7,15 +7,6 @@ export const listManagers = (db: Db, facilityId: string): Promise<Row<'managers'
 export const insertManager = (db: Db, row: NewRow<'managers'>): Promise<Row<'managers'>> =>
   db.insertInto('managers').values(row).returningAll().executeTakeFirstOrThrow();
 
-/** Leaves a record that they already have as it is. */
-export async function keepAsManager(db: Db, manager: NewRow<'managers'>): Promise<void> {
-  await db
-    .insertInto('managers')
-    .values(manager)
-    .onConflict((on) => on.doNothing())
-    .execute();
-}
-
 /** Removes the manager's record and returns it. */
 export const takeManager = (db: Db, facilityId: string, id: string): Promise<Row<'managers'> | undefined> =>
   db

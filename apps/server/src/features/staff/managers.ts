@@ -16,14 +16,20 @@ export const managerView = z.object({
   name: z.string(),
   contact: z.string().nullable(),
   isYou: z.boolean(),
+  /** The owner has offered them the facility. */
+  offered: z.boolean(),
 });
 type ManagerView = z.infer<typeof managerView>;
 
-const toManagerView = (actor: StaffActor, { id, name, contact, userId }: Row<'managers'>): ManagerView => ({
+const toManagerView = (
+  actor: StaffActor,
+  { id, name, contact, userId, offeredAt }: Row<'managers'>,
+): ManagerView => ({
   id,
   name,
   contact: contact && formatContact(contact),
-  isYou: userId === actor.userId,
+  isYou: id === actor.managerId || userId === actor.userId,
+  offered: offeredAt !== null,
 });
 
 export const readManagers = async ({ database }: Context, actor: StaffActor): Promise<ManagerView[]> =>
@@ -34,8 +40,9 @@ export const addManager = (
   actor: StaffActor,
   input: { name: string; contact: string; country?: string },
 ): Promise<ManagerView> =>
-  writeStaff(context, actor, async ({ tx, facility, now }) => {
-    const who = await readStaffContact(tx, input.contact, input.country);
+  writeStaff(context, actor, async (write) => {
+    const { tx, facility, now } = write;
+    const who = await readStaffContact(write, input.contact, input.country);
     if (who.userId === facility.ownerId) {
       throw conflict('alreadyOwner', 'You own this facility, so you can already manage it.', 'contact');
     }
@@ -54,7 +61,7 @@ export const removeManager = (context: Context, actor: StaffActor, managerId: st
       managers.find(({ id }) => id === managerId),
       'manager',
     );
-    // Someone added by phone and by e-mail holds two records, and either would keep their access.
+    // Someone who joined by phone and by e-mail holds two records, and either would keep their access.
     for (const manager of managers) {
       if (manager.id === managerId || (userId && manager.userId === userId))
         await takeManager(tx, facility.id, manager.id);

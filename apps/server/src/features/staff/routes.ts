@@ -26,6 +26,7 @@ import {
   readInstructors,
   toInstructorView,
 } from './instructors';
+import { invitationRoutes } from './invitationRoutes';
 import { setLastDay } from './lastDay';
 import { laterSessionView, readLaterSessions } from './laterSessions';
 import { addManager, managerView, readManagers, removeManager } from './managers';
@@ -44,6 +45,7 @@ const instructorFields = z.object({
 });
 
 export const staffRoutes = [
+  ...invitationRoutes,
   route({
     method: 'GET',
     path: INSTRUCTORS,

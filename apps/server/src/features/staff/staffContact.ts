@@ -1,18 +1,25 @@
 import { parseContact } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
-import type { Db } from '../../database/database';
-import { findUserIdByContact } from '../auth/repository';
+import { assertApproved } from '../../records/facilities/approval';
+import { getUser } from '../account/repository';
+import type { PayWrite } from '../payRules/history';
 
-/** Whoever verifies `contact` gets the record, and `userId` is set if someone already has. */
 export interface StaffContact {
   contact: string | null;
   userId: string | null;
 }
 
-export async function readStaffContact(db: Db, typed: string, country?: string): Promise<StaffContact> {
+/** No account is looked up but the caller's own, so no answer can depend on who is behind a contact. */
+export async function readStaffContact(
+  { tx, facility, userId }: PayWrite,
+  typed: string,
+  country?: string,
+): Promise<StaffContact> {
   if (!typed) return { contact: null, userId: null };
-  const contact = parseContact(typed, country);
-  return { contact: contact.value, userId: await findUserIdByContact(db, contact) };
+  const { kind, value } = parseContact(typed, country);
+  if ((await getUser(tx, userId))[kind] === value) return { contact: value, userId };
+  assertApproved(facility);
+  return { contact: value, userId: null };
 }
 
 export function assertNotAmong(

@@ -8,6 +8,7 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { readCursor, writeCursor } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
+import { assertNotSuspended } from '../../records/facilities/approval';
 import { listBookablePasses } from '../bookings/passRepository';
 import { getFacility } from '../facilities/facility';
 import { slotPosition } from '../slots/daySlots';
@@ -27,6 +28,7 @@ export async function listPassSlots(
   now: Instant,
 ): Promise<Page<DaySlots>> {
   const facility = await getFacility(db, facilityId);
+  assertNotSuspended(facility);
   const pass = { ...found((await listBookablePasses(db, memberId, id))[0], 'pass'), remainingSessions: null };
   const today = dayAt(now, facility.timeZone);
   const first = pass.startsOn > today ? pass.startsOn : today;

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { newId } from '../../database/ids';
+import { ADMINISTRATOR } from '../../testing/studio';
 import type { Studio } from '../../testing/studio';
 
 const PHOTO = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
@@ -37,6 +38,17 @@ export async function fullFacility(studio: Studio) {
     .insertInto('alerts')
     .values({ id: alertId, memberId: member.id, bookingId: booking.id, kind: 'sessionMoved', createdAt: 0 })
     .execute();
+  const reviewId = newId();
+  const about = {
+    facilityId: facility.id,
+    instructorId: instructor.id,
+    memberId: member.id,
+    bookingId: booking.id,
+  };
+  await studio.db
+    .insertInto('reviews')
+    .values({ id: reviewId, ...about, stars: 4, body: 'Good', createdAt: studio.clock.now() })
+    .execute();
   const base64 = (await PHOTO).toString('base64');
 
   const ids = {
@@ -58,6 +70,7 @@ export async function fullFacility(studio: Studio) {
     ruleIds: rule.id,
     freezeId: frozen.freezes[0].id,
     throughId: alertId,
+    reviewId,
     levelId: await add('/levels', { name: 'Gold', mileageRatePct: 2 }),
     couponId: await add('/coupons', {
       name: 'Welcome',
@@ -78,6 +91,7 @@ export async function fullFacility(studio: Studio) {
     ...ids,
     month,
     lineId,
+    reportId: newId(),
     base64,
     amount: 1000,
     timeZone: 'Asia/Seoul',
@@ -103,6 +117,7 @@ export async function fullFacility(studio: Studio) {
     member,
     otherMember,
     kiosk,
+    administrator: () => studio.person(ADMINISTRATOR),
     classType,
     passType,
     pass,
@@ -115,4 +130,8 @@ export type FullFacility = Awaited<ReturnType<typeof fullFacility>>;
 
 /** Someone whom the route's rule lets in. */
 export const rightfulCaller = async (place: FullFacility, access: string) =>
-  access === 'kiosk' ? place.kiosk() : ['public', 'signedIn'].includes(access) ? place.member : place.owner;
+  access === 'kiosk' || access === 'administrator'
+    ? place[access]()
+    : ['public', 'signedIn'].includes(access)
+      ? place.member
+      : place.owner;

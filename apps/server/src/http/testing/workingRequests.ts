@@ -18,6 +18,10 @@ const unusedPass = async ({ facility, member, passType }) => {
 const emptySession = async ({ facility, classType }) => ({
   sessionId: (await facility.session(classType, { time: '15:00' })).id,
 });
+async function offeredToManager({ facility, owner, manager }) {
+  await owner.post(`${facility.path}/hand-over`, { managerId: manager.id });
+  return { caller: manager };
+}
 async function august({ facility, owner, instructor }) {
   await facility.payRule(instructor, {
     kind: 'base',
@@ -55,6 +59,8 @@ const SET_UP = {
     await facility.booking(pass, await facility.session(classType, { time: '09:10', day: facility.today() }));
     return { body: { last4: values.last4 } };
   },
+  'POST ~/hand-over/accept': offeredToManager,
+  'POST ~/hand-over/decline': offeredToManager,
   'POST ~/slot-bookings': ({ ids }) => ({ classTypeId: ids.spaceId }),
   'POST ~/pass-types': () => ({ body: { sessions: 5, days: 30 } }),
   'POST ~/sessions/{sessionId}/roster': emptySession,

@@ -1,6 +1,7 @@
 import type { Step } from '../statement';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
+import { approval } from './approval';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
@@ -10,4 +11,5 @@ export const format2: Step[] = [
   ...signInCodes,
   ...zoneRules,
   ...memberContacts,
+  ...approval,
 ];

@@ -1,0 +1,61 @@
+export const administration = {
+  title: 'Administration',
+  help: 'A new facility is not public until you approve it. Check first that its owner really runs it.\nTo hide a review or photo that nobody has reported, open its facility in Discover.',
+  show: 'Show',
+  lists: { waiting: 'Waiting', reports: 'Reports', facilities: 'Facilities', hidden: 'Hidden' },
+  none: {
+    waiting: 'No facility is waiting',
+    reports: 'No reports',
+    facilities: 'No facilities found',
+    hidden: 'Nothing is hidden',
+  },
+  noneHint: {
+    waiting: 'New facilities appear here for you to approve.',
+    reports: 'Reports about a facility, a review or a photo appear here.',
+    facilities: 'Try another part of the name.',
+    hidden: 'Reviews and photos that you hide appear here, and can be shown again.',
+  },
+  search: 'Search by name',
+  approval: { waiting: 'Waiting', approved: 'Approved', suspended: 'Suspended' },
+  closed: 'Closed',
+  owner: 'Owner: {{owner}}',
+  kinds: { facility: 'Facility', review: 'Review', photo: 'Photo' },
+  approve: 'Approve',
+  approved: '{{name}} is approved.',
+  suspend: 'Suspend',
+  turnDown: 'Turn down',
+  suspendTitle: 'Suspend {{name}}?',
+  suspendMessage:
+    'It will not be public, and can take no members, bookings or payments. Members keep their passes and bookings, and can be refunded. Approving it undoes this.',
+  suspended: '{{name}} is suspended.',
+  reason: 'Reason',
+  reasonHint: 'Its owner and managers see this.',
+  because: 'Reason: {{reason}}',
+  open: 'Open facility',
+  dismiss: 'Dismiss',
+  hide: { review: 'Hide review', photo: 'Hide photo' },
+  hideMessage: 'Nobody will see it. You can show it again under Administration in Settings.',
+  showAgain: 'Show again',
+  report: {
+    facility: 'Report facility',
+    review: 'Report review',
+    photo: 'Report photo',
+    message: 'It goes to this app’s administrators, without your name. The facility is not told.',
+    reason: 'What is wrong?',
+    send: 'Send report',
+    sent: 'Thank you. Your report was sent.',
+  },
+  standing: {
+    waiting: {
+      title: 'Waiting for approval',
+      message:
+        'You can set up classes, passes and the schedule now. Once an administrator approves it, your facility appears in Discover, and can add people and photos, send messages and take payments.',
+    },
+    suspended: {
+      title: 'Suspended by an administrator',
+      message:
+        'It is not public, and takes no new members, bookings or payments. You can still check in those who are booked, refund passes and settle pay.',
+    },
+    needsApproval: 'You can do this once the facility is approved.',
+  },
+} as const;
