@@ -22,7 +22,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
       'Whoever signs in with a phone number or e-mail address on a record sees that record’s passes and bookings.',
       'Instructors see who is booked into their classes. A front-desk kiosk shows a partly hidden name.',
       'Anyone can read reviews, which carry a partly hidden name, and the pages of facilities and instructors.',
-      'Administrators see what is reported to them. Whoever runs the server can reach all that it stores.',
+      'Administrators see what is reported to them, but not by whom, and the name and contacts of each facility’s owner. Whoever runs the server can reach all that it stores.',
     ],
   },
   {

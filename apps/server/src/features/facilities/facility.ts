@@ -42,5 +42,3 @@ export async function lockFacility(
   );
   return facility;
 }
-
-export { assertNotClosed } from '../../records/facilities/approval';
