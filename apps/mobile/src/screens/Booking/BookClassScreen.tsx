@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookWithPass, useChangeBooking, useUpcomingBookings } from '../../api/bookings';
 import { useMembership, type Membership } from '../../api/memberships';
+import { useHolderName } from '../../api/ownRecords';
 import { usePassSlots, type SlotFilter } from '../../api/slots';
 import { Banner, Button, confirm, ListPage, MissingPage, toast, toastError } from '../../components';
 import { usableData } from '../../components/states';
@@ -27,6 +28,7 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
   const change = useChangeBooking();
   const openBooking = useOpenBooking(pass.memberId);
   const moving = useUpcomingBookings().data?.find(({ id }) => id === bookingId)?.session;
+  const holder = useHolderName(pass.memberId);
   const usedUp = !bookingId && pass.remainingSessions === 0;
 
   async function take(slot: PickedSlot): Promise<void> {
@@ -62,7 +64,7 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
   return (
     <ListPage
       title={t(bookingId ? 'booking.bookClass.changeTitle' : 'booking.bookClass.title')}
-      subtitle={joinFacts([pass.name, balanceOf(pass)])}
+      subtitle={joinFacts([holder, pass.name, balanceOf(pass)])}
       toolbar={
         isCrowded(entries, filter) && (
           <SlotFilters
