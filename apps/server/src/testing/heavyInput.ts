@@ -39,6 +39,9 @@ export async function phoneJpeg(): Promise<Buffer> {
   return Buffer.concat([jpeg], 10 * 1024 * 1024);
 }
 
+export const asPhotoBody = (picture: Buffer): Buffer =>
+  Buffer.from(JSON.stringify({ base64: picture.toString('base64') }));
+
 function readProc(path: string): string {
   try {
     return readFileSync(`/proc/${path}`, 'utf8');

@@ -1,9 +1,9 @@
 // Reads a picture from standard input, and writes it afresh as WebP: upright, no larger than a screen, and with
 // nothing of its metadata. It is JavaScript because Node 20 starts a process from nothing else.
-import { buffer } from 'node:stream/consumers';
+import { readSync } from 'node:fs';
 import sharp from 'sharp';
 
-const { megapixels, longestSide, megabytes, unreadableExitCode } = JSON.parse(process.argv[2]);
+const { bytes, megapixels, longestSide, megabytes, unreadableExitCode } = JSON.parse(process.argv[2]);
 
 // The decoder works in other threads and cannot be interrupted, so this ends the process with it.
 setInterval(() => {
@@ -16,7 +16,11 @@ sharp.concurrency(1);
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 
-const original = await buffer(process.stdin);
+// Read in place: a stream's copies would take 20 MB of what the decoder may use.
+const original = Buffer.alloc(bytes);
+for (let filled = 0, read = 1; filled < bytes && read > 0; filled += read) {
+  read = readSync(0, original, { offset: filled });
+}
 try {
   // Cameras and editors write JPEGs that draw a decoder's warning, yet show whole.
   const picture = sharp(original, {

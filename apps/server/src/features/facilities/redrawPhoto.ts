@@ -7,7 +7,7 @@ import { takingTurns } from '../../turns';
 // The build puts it beside the bundle.
 const PROGRAM = fileURLToPath(new URL('photoProcess.js', import.meta.url));
 
-const SETTINGS = { megapixels: 64, longestSide: 1600, megabytes: 250, unreadableExitCode: 65 };
+const SETTINGS = { megapixels: 64, longestSide: 1600, megabytes: 260, unreadableExitCode: 65 };
 const LONGEST_MS = 15_000;
 
 function explain(error: ExecFileException): Error {
@@ -25,7 +25,7 @@ const run = (original: Buffer): Promise<Buffer> =>
   new Promise((resolve, reject) => {
     const child = execFile(
       process.execPath,
-      [PROGRAM, JSON.stringify(SETTINGS)],
+      [PROGRAM, JSON.stringify({ ...SETTINGS, bytes: original.length })],
       { encoding: 'buffer', maxBuffer: Infinity, timeout: LONGEST_MS, killSignal: 'SIGKILL' },
       (error, webp) => (error ? reject(explain(error)) : resolve(webp)),
     );

@@ -1,6 +1,6 @@
 import type { Day, Instant } from '@facility/domain/calendar';
 import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
-import { found, invalid } from '@facility/domain/refusal';
+import { conflict, found, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
@@ -14,6 +14,9 @@ import { getLevelInUse } from './levels';
 import { archiveCoupon, insertCoupon, listCoupons, listLevels } from './repository';
 import type { Coupon } from './repository';
 import type { CouponView, NewCoupon } from './schemas';
+
+/** For one member, or for all of a facility's levels together, so that no list of them needs pages. */
+const MAX_COUPONS = 200;
 
 const toCouponView = (coupon: Coupon & { usedAt?: Instant | null }): CouponView => ({
   ...coupon,
@@ -63,6 +66,20 @@ export function issueCoupon(
     const now = clock.now();
     if (expiresOn < dayAt(now, facility.timeZone)) {
       throw invalid('couponExpired', 'That day has already passed.', 'expiresOn');
+    }
+    const levelIds = memberId ? [] : (await listLevels(tx, facility.id)).map((level) => level.id);
+    const issued = await listCoupons(
+      tx,
+      levelIds,
+      memberId ? { id: memberId } : null,
+      dayAt(now, facility.timeZone),
+    );
+    if (issued.length >= MAX_COUPONS) {
+      const holder = memberId ? 'A member' : 'The levels together';
+      throw conflict(
+        'tooManyCoupons',
+        `${holder} can have ${MAX_COUPONS} coupons that have not expired. Withdraw one first.`,
+      );
     }
     const coupon = {
       id: newId(),

@@ -14,8 +14,18 @@ import { recordPayChange } from './history';
 import type { PayWrite } from './history';
 import { readPayTerms, versionOf } from './payTerms';
 import type { PayTermsView } from './payTerms';
-import { deletePayRule, insertPayRules, listPayRules, listRulesOnHold, updateRuleEnd } from './repository';
+import {
+  countRuleParts,
+  deletePayRule,
+  insertPayRules,
+  listPayRules,
+  listRulesOnHold,
+  updateRuleEnd,
+} from './repository';
 import type { StoredRule } from './repository';
+
+/** A settlement and the list of instructors read all of a facility's rules at once. */
+const MAX_RULE_PARTS = 50_000;
 
 /** The lock is exclusive because each of these reads a list, and then writes what follows from it. */
 export const writeStaff = <T>(
@@ -65,6 +75,13 @@ export async function saveEdit(
     }
   }
   const difference = await saveRules(write, instructor, before, after);
+  if (difference.added.length > 0 && (await countRuleParts(tx, facility.id)) > MAX_RULE_PARTS) {
+    const limit = MAX_RULE_PARTS.toLocaleString('en');
+    throw conflict(
+      'tooManyRules',
+      `A facility can have ${limit} pay rules, with each class that a rule names counted as one more.`,
+    );
+  }
   if (!difference.from) return;
   const named = before.filter(({ id }) => namedIds(edit).includes(id));
   const wording = { ...facility, classTypes };

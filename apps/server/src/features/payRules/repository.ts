@@ -50,6 +50,18 @@ export async function listPayRules(db: Db, facilityId: string, instructorId?: st
   return (await (instructorId ? all.where('instructorId', '=', instructorId) : all).execute()).map(toPayRule);
 }
 
+/** The facility's rules, and the class types that they name, counted together. */
+export async function countRuleParts(db: Db, facilityId: string): Promise<number> {
+  // In a JSON list an id takes 39 characters, with its quotes and comma.
+  const parts = sql<number | null>`sum(1 + coalesce(length("classTypeIds"), 0) / 39)`.as('parts');
+  const counted = await db
+    .selectFrom('payRules')
+    .select(parts)
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirst();
+  return counted?.parts ?? 0;
+}
+
 export async function listRulesOnHold(db: Db, { id, facilityId }: Row<'instructors'>): Promise<StoredRule[]> {
   return (await rulesOf(db, facilityId).where('instructorId', '=', id).where(IS_ON_HOLD).execute()).map(
     toPayRule,

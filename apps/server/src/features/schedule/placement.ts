@@ -1,17 +1,21 @@
 // Whether sessions can stand where they are put. The caller holds the facility's exclusive lock.
-import { isDay, overlaps } from '@facility/domain/calendar';
+import { formatDate, isDay, overlaps } from '@facility/domain/calendar';
+import type { Day, Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict, found, invalid } from '@facility/domain/refusal';
 import { hasLeft } from '@facility/domain/staff';
-import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import { clockTimeAt, dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { listClassTypeRows } from '../catalog/repository';
 import type { Facility } from '../facilities/facility';
 import { listInstructors } from '../staff/repository';
-import { listOccupying } from './repository';
+import { countStarts, listOccupying } from './repository';
 import type { Session } from './repository';
 import { whenIs } from './wording';
+
+/** Slots and calendars read whole days of sessions. */
+const MAX_SESSIONS_A_DAY = 1000;
 
 export interface Resources {
   facility: Facility;
@@ -90,9 +94,37 @@ async function assertFree(
   }
 }
 
+async function assertRoomInDays(db: Db, facility: Facility, placements: Placement[]): Promise<void> {
+  const { timeZone } = facility;
+  const counts = new Map<Day, number>();
+  const add = (startsAt: Instant, count: number): void => {
+    const day = dayAt(startsAt, timeZone);
+    counts.set(day, (counts.get(day) ?? 0) + count);
+  };
+  for (const { before, after } of placements) {
+    if (before) add(before.startsAt, -1);
+    add(after.startsAt, 1);
+  }
+  const growing = [...counts].flatMap(([day, count]) => (count > 0 ? day : [])).sort();
+  const [first, last] = [growing[0], growing.at(-1)];
+  if (!first || !last) return;
+  for (const { startsAt, count } of await countStarts(db, facility.id, spanOfDays(first, last, timeZone)))
+    add(startsAt, count);
+  const full = growing.find((day) => (counts.get(day) ?? 0) > MAX_SESSIONS_A_DAY);
+  if (full) {
+    const limit = MAX_SESSIONS_A_DAY.toLocaleString('en');
+    throw conflict(
+      'dayFull',
+      `A day can have ${limit} sessions, and ${formatDate(full)} would have more.`,
+      'day',
+    );
+  }
+}
+
 export async function assertPlaceable(db: Db, resources: Resources, placements: Placement[]): Promise<void> {
   for (const placement of placements) assertUsable(resources, placement);
   const sessions = placements.map(({ after }) => after);
   await assertFree(db, resources, 'instructorId', sessions);
   await assertFree(db, resources, 'spaceId', sessions);
+  await assertRoomInDays(db, resources.facility, placements);
 }

@@ -29,6 +29,22 @@ export const listOccupying = (
     .where('cancelledAt', 'is', null)
     .execute();
 
+/** How many of the facility's sessions start at each instant within `span`. */
+export const countStarts = (
+  db: Db,
+  facilityId: string,
+  span: Span,
+): Promise<{ startsAt: Instant; count: number }[]> =>
+  db
+    .selectFrom('sessions')
+    .select((eb) => ['startsAt', eb.fn.countAll<number>().as('count')])
+    .where('facilityId', '=', facilityId)
+    .where('startsAt', '>=', span.startsAt)
+    .where('startsAt', '<', span.endsAt)
+    .where('cancelledAt', 'is', null)
+    .groupBy('startsAt')
+    .execute();
+
 /** The session and the later ones of its series, leaving out those that are cancelled. */
 export const listFollowing = (db: Db, session: Session): Promise<Session[]> =>
   db
