@@ -11,6 +11,7 @@ test('among 1,000 instructors and 199 class types, the last free time can be fou
   const shop = await givenShop(studio);
   const { lessons } = await crowd(studio.db, shop.id);
   const member = await shop.holder({}, {}, await shop.passType(lessons));
+  await shop.passType(lessons, { kind: 'oneTime' });
   async function narrowToTheLast() {
     for (const [filter, name] of [
       ['Instructor: All instructors', 'Teacher 1000'],

@@ -7,8 +7,12 @@ import { takingTurns } from '../../turns';
 // The build puts it beside the bundle.
 const PROGRAM = fileURLToPath(new URL('photoProcess.js', import.meta.url));
 
-const SETTINGS = { megapixels: 64, longestSide: 1600, megabytes: 260, unreadableExitCode: 65 };
+const SETTINGS = { megapixels: 64, longestSide: 1600, unreadableExitCode: 65 };
 const LONGEST_MS = 15_000;
+
+/** Of 500 MB in all, what the server leaves, less a margin. The least is enough for any photo from a phone. */
+const megabytesAllowed = (): number =>
+  Math.max(190, Math.min(260, 450 - process.memoryUsage.rss() / 1024 / 1024));
 
 function explain(error: ExecFileException): Error {
   if (error.code === SETTINGS.unreadableExitCode) {
@@ -25,7 +29,7 @@ const run = (original: Buffer): Promise<Buffer> =>
   new Promise((resolve, reject) => {
     const child = execFile(
       process.execPath,
-      [PROGRAM, JSON.stringify({ ...SETTINGS, bytes: original.length })],
+      [PROGRAM, JSON.stringify({ ...SETTINGS, bytes: original.length, megabytes: megabytesAllowed() })],
       { encoding: 'buffer', maxBuffer: Infinity, timeout: LONGEST_MS, killSignal: 'SIGKILL' },
       (error, webp) => (error ? reject(explain(error)) : resolve(webp)),
     );

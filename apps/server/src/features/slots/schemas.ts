@@ -1,7 +1,7 @@
 import { CURRENCIES } from '@facility/domain/money';
 import { CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { clockTime, day, id, instant } from '../../http/fields';
+import { day, id, instant } from '../../http/fields';
 import { classTypeLabel, instructorLabel } from './sessionView';
 
 export const freeChoice = z.object({
@@ -25,6 +25,9 @@ const offering = {
   /** The cheapest one-time ticket that covers it. */
   ticket: z.object({ passTypeId: z.string(), price: z.int() }).nullable(),
 };
+
+// An answer can have 30,000 of these, and matching each with a pattern would take longer than working them out.
+const clockTime = z.string().meta({ examples: ['19:30'] });
 
 const time = { startsAt: instant, startTime: clockTime, endTime: clockTime };
 

@@ -1,9 +1,8 @@
 import { daysFrom } from '@facility/domain/calendar';
-import type { Instant } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { z } from 'zod';
-import { memoized } from '../../memoized';
 import type { Facility } from '../facilities/facility';
 import { isOffered, narrowed, occupantsDuring } from './daySlots';
 import { FreeTime, longestMinutesIn } from './freeTime';
@@ -11,6 +10,23 @@ import type { Provider } from './freeTime';
 import type { SlotFilter } from './listSlots';
 import type { Timetable } from './repository';
 import type { slotDays } from './schemas';
+
+/** Stops at the first provider who is free. The private class types of a sport share a list, which fails only once. */
+function freeTimeFinder(
+  windowsOf: (provider: Provider) => Span[],
+): (providers: readonly Provider[], minutes: number) => boolean {
+  const longestAmong = new Map<readonly Provider[], number>();
+  return (providers, minutes) => {
+    if (minutes > (longestAmong.get(providers) ?? Infinity)) return false;
+    let longest = 0;
+    for (const provider of providers) {
+      longest = Math.max(longest, longestMinutesIn(windowsOf(provider)));
+      if (longest >= minutes) return true;
+    }
+    longestAmong.set(providers, longest);
+    return false;
+  };
+}
 
 /** The days with an open slot. A colour that a day already has is not looked for again, which skips most work. */
 export function slotDaysIn(
@@ -37,15 +53,10 @@ export function slotDaysIn(
       const isOpen = session.bookedCount < session.capacity && isOffered(session, span, now);
       if (colour && isOpen && isWanted(session.instructorId)) colours.add(colour);
     }
-    const windowsOf = freeTime.on(day, occupants);
-    // Such a list, and so its longest free time, is shared by all the private class types of a sport.
-    const longestAmong = memoized((providers: readonly Provider[]) =>
-      longestMinutesIn(providers.flatMap(windowsOf)),
-    );
+    const isAnyFree = freeTimeFinder(freeTime.on(day, occupants));
     for (const classType of withFreeTime) {
       const { colour, minutes } = classType;
-      if (!colours.has(colour) && longestAmong(freeTime.providersOf(classType)) >= minutes)
-        colours.add(colour);
+      if (!colours.has(colour) && isAnyFree(freeTime.providersOf(classType), minutes)) colours.add(colour);
     }
     return colours.size > 0 ? { day, colours: [...colours] } : [];
   });
