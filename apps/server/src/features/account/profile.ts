@@ -66,29 +66,27 @@ export async function changeProfile(tx: Tx, userId: string, changes: ProfileChan
 }
 
 /** For a contact that has just been proved. */
-export function changeContact({ database }: Context, userId: string, contact: Contact): Promise<void> {
-  return database.write(async (tx) => {
-    // Staff rewrite a record's contacts under their facility's exclusive lock.
-    const facilities = (await listSeenRecords(tx, userId)).map(({ facilityId }) => facilityId);
-    await takeLocks(tx, { facilities, people: [userId] });
-    const holder = await findUserIdByContact(tx, contact);
-    if (holder !== null && holder !== userId) {
-      throw conflict(
-        'contactTaken',
-        'Another account signs in with that. Delete that account first.',
-        'contact',
-      );
-    }
-    const before = await getUser(tx, userId);
-    await updateUser(
-      tx,
-      userId,
-      contact.kind === 'phone' ? { phone: contact.value, kioskPhone: null } : { email: contact.value },
+export async function changeContact(tx: Tx, userId: string, contact: Contact): Promise<void> {
+  // Staff rewrite a record's contacts under their facility's exclusive lock.
+  const facilities = (await listSeenRecords(tx, userId)).map(({ facilityId }) => facilityId);
+  await takeLocks(tx, { facilities, people: [userId] });
+  const holder = await findUserIdByContact(tx, contact);
+  if (holder !== null && holder !== userId) {
+    throw conflict(
+      'contactTaken',
+      'Another account signs in with that. Delete that account first.',
+      'contact',
     );
-    const after = await getUser(tx, userId);
-    const replaced = before[contact.kind];
-    if (replaced) await followSignIn(tx, replaced, contact.value);
-    await revealContacts(tx, after);
-    await followProfile(tx, before, after);
-  });
+  }
+  const before = await getUser(tx, userId);
+  await updateUser(
+    tx,
+    userId,
+    contact.kind === 'phone' ? { phone: contact.value, kioskPhone: null } : { email: contact.value },
+  );
+  const after = await getUser(tx, userId);
+  const replaced = before[contact.kind];
+  if (replaced) await followSignIn(tx, replaced, contact.value);
+  await revealContacts(tx, after);
+  await followProfile(tx, before, after);
 }

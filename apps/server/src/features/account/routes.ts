@@ -45,10 +45,12 @@ export const accountRoutes = [
     response: profileSchema,
     handle: async ({ context, actor, body, address }) => {
       const contact = parseContactOfKind(body);
-      await proveContact(context, contact, body.code, address);
-      await changeContact(context, actor.userId, contact);
+      await proveContact(context, contact, body.code, address, (tx) =>
+        changeContact(tx, actor.userId, contact),
+      );
       return readProfile(context, actor.userId);
     },
+    onRepeat: ({ context, actor }) => readProfile(context, actor.userId),
   }),
   route({
     method: 'GET',

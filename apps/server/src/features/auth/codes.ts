@@ -4,6 +4,7 @@ import type { Contact } from '@facility/domain/contact';
 import { invalid, Refusal } from '@facility/domain/refusal';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { saveCode, useUpCode } from '../../records/accounts/codeRepository';
 import type { SendFailure } from '../../services/codeSender';
@@ -71,21 +72,28 @@ export async function requestCode(context: Context, contact: Contact, address: s
   });
 }
 
-/** Uses the code up. A guess counts as wrong until it proves right, so guesses sent all at once get no more tries. */
+/**
+ * Uses the code up, in one transaction with what it `allows`. A guess counts as wrong until that is done, so guesses
+ * sent all at once get no more tries.
+ */
 export async function proveContact(
   context: Context,
   contact: Contact,
   typedCode: string,
   address: string,
+  allows?: (tx: Tx) => Promise<void>,
 ): Promise<void> {
   const { guessesInARow, wrongGuesses, requestsForContact } = allowancesOf(contact, address);
   await countAgainstAll(context, [guessesInARow, ...wrongGuesses]);
   const guess = hashesOf(context, contact, address, typedCode.normalize('NFKC').replace(/[\s-]/g, ''));
-  if (!(await useUpCode(context.database.db, guess, context.clock.now()))) {
-    throw new Refusal('unauthenticated', 'wrongCode', 'That code is wrong or has expired.', {
-      field: 'code',
-    });
-  }
+  await context.database.write(async (tx) => {
+    if (!(await useUpCode(tx, guess, context.clock.now()))) {
+      throw new Refusal('unauthenticated', 'wrongCode', 'That code is wrong or has expired.', {
+        field: 'code',
+      });
+    }
+    await allows?.(tx);
+  });
   await uncountAttempt(context, wrongGuesses);
   await forgetAttempts(context, [guessesInARow, ...requestsForContact]);
 }
