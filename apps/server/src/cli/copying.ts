@@ -2,7 +2,7 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { copyDatabase } from '../database/copy';
-import type { Progress } from '../database/copy';
+import type { CopyOptions, Progress } from '../database/copy';
 import type { Database, DatabaseAddress } from '../database/database';
 import { assertNoServerRunning } from '../database/soleUse';
 import { assertWholeBackup, sealBackup } from '../database/backupFile';
@@ -10,6 +10,7 @@ import { StartupError } from '../startupError';
 import { databaseAddressOf, sqliteFileOf } from './environment';
 import type { Environment } from './environment';
 import { nameOf, withDatabase } from './openDatabase';
+import { describeStoppedWork, stopWorkUnderWay } from './restored';
 
 function printProgress(): Progress {
   let printedAt = performance.now();
@@ -20,20 +21,26 @@ function printProgress(): Progress {
   };
 }
 
-interface Steps {
+interface Steps extends Pick<CopyOptions, 'beforeCommit'> {
   before?: (source: Database) => Promise<void>;
   after?: (target: Database) => Promise<void>;
 }
 
-function copy(from: DatabaseAddress, to: DatabaseAddress, { before, after }: Steps = {}): Promise<string> {
+function copy(
+  from: DatabaseAddress,
+  to: DatabaseAddress,
+  { before, beforeCommit, after }: Steps = {},
+): Promise<string> {
   return withDatabase(from, {}, async (source) => {
     await before?.(source);
     return withDatabase(to, { create: true }, async (target) => {
-      const rows = await copyDatabase(source, target, printProgress()).catch((error: Error) => {
-        throw error instanceof StartupError
-          ? error
-          : new StartupError(`Nothing was copied: ${error.message}.`);
-      });
+      const rows = await copyDatabase(source, target, { onProgress: printProgress(), beforeCommit }).catch(
+        (error: Error) => {
+          throw error instanceof StartupError
+            ? error
+            : new StartupError(`Nothing was copied: ${error.message}.`);
+        },
+      );
       await after?.(target);
       return `${rows.toLocaleString('en')} rows`;
     });
@@ -63,9 +70,10 @@ export async function restore(environment: Environment, name: string): Promise<s
   const file = resolve(name);
   const rows = await copy({ engine: 'sqlite', file, readOnly: true }, databaseAddressOf(environment), {
     before: (source) => assertWholeBackup(source, file),
+    beforeCommit: stopWorkUnderWay,
   });
-  return `Restored ${rows}.
-If this is a trial, start it without PAYMENT_MODULE, or it will refund purchases that were under way at the backup.`;
+  const stopped = await withDatabase(databaseAddressOf(environment), {}, ({ db }) => describeStoppedWork(db));
+  return `Restored ${rows}.\n${stopped}`;
 }
 
 export async function copyToPostgres(environment: Environment): Promise<string> {

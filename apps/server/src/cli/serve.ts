@@ -6,16 +6,18 @@ import { connect } from '../database/database';
 import type { DatabaseAddress } from '../database/database';
 import { versionOf } from '../database/migrate';
 import { followZoneRules } from '../features/facilities/followZoneRules';
+import { JOB_HANDLERS } from '../features/jobHandlers';
 import { readSampleAccounts } from '../features/system/sampleAccounts';
 import { watchClock } from '../features/system/watchClock';
-import { watchPaymentsInDoubt } from '../features/system/watchPayments';
 import { buildServer } from '../http/server';
 import { WEB_ROOT } from '../installation';
+import { watchJobs } from '../records/jobs/runner';
 import { STAND_IN_CODE } from '../services/codeSender';
 import { StartupError } from '../startupError';
 import { databaseAddressOf } from './environment';
 import type { Environment } from './environment';
 import { databaseFault, nameOf, openDatabase } from './openDatabase';
+import { stopWorkIfBackup } from './restored';
 import { servicesFor } from './services';
 
 export interface ServeFlags {
@@ -31,6 +33,8 @@ async function setUp(services: Services, { sample }: { sample: boolean }): Promi
     await installSample(database, clock.now());
   }
   const context = await openContext(services);
+  const stopped = await stopWorkIfBackup(database);
+  if (stopped) console.log(stopped);
   await followZoneRules(database);
   return context;
 }
@@ -85,7 +89,11 @@ export async function serve(environment: Environment, { empty, lan }: ServeFlags
   const localHost = lan ? '0.0.0.0' : '127.0.0.1';
   const addresses = await listen(app, live ? environment.HOST : localHost, environment.PORT);
   const stopWatchingClock = watchClock(context, app.log);
-  const stopWatching = watchPaymentsInDoubt(context, app.log);
+  const stopWatching = watchJobs({
+    context,
+    handlers: JOB_HANDLERS,
+    report: (error) => app.log.error({ stack: (error as Error).stack }, 'a job failed'),
+  });
 
   let stopping: Promise<void> | undefined;
   const stop = async (): Promise<void> => {

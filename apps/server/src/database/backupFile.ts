@@ -4,7 +4,8 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { StartupError } from '../startupError';
-import type { Database } from './database';
+import { engineOf } from './database';
+import type { Database, Db, Tx } from './database';
 
 /** The header holds `user_version`, where the checksum is kept. */
 const HEADER_BYTES = 100;
@@ -21,8 +22,17 @@ export async function sealBackup({ db }: Database, file: string): Promise<void> 
   await sql`pragma user_version = ${sql.lit(await checksumOf(file))}`.execute(db);
 }
 
+const sealOf = async (db: Db): Promise<number | undefined> =>
+  (await sql<{ user_version: number }>`pragma user_version`.execute(db)).rows[0]?.user_version;
+
+/** Makes a backup an ordinary database. False if it was one already. */
+export async function unsealBackup(tx: Tx): Promise<boolean> {
+  if (engineOf(tx) !== 'sqlite' || (await sealOf(tx)) === 0) return false;
+  await sql`pragma user_version = 0`.execute(tx);
+  return true;
+}
+
 export async function assertWholeBackup({ db }: Database, file: string): Promise<void> {
-  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
-  if (rows[0]?.user_version === (await checksumOf(file))) return;
+  if ((await sealOf(db)) === (await checksumOf(file))) return;
   throw new StartupError(`Nothing was restored: ${file} is damaged, or was not made by \`backup\`.`);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { StartupError } from '../startupError';
 import { connect } from './database';
-import type { Database, Db } from './database';
+import type { Database, Db, Tx } from './database';
 import { applyMigrations, migrate, versionOf } from './migrate';
 import { MIGRATIONS } from './migrations';
 import type { Engine, Step } from './migrations/statement';
@@ -64,11 +64,21 @@ async function countRows(db: Db, tables: TableName[]): Promise<number> {
   return total;
 }
 
+export interface CopyOptions {
+  onProgress?: Progress;
+  /** Runs in the transaction that fills the target, so that the target never exists without it. */
+  beforeCommit?: (tx: Tx) => Promise<void>;
+}
+
 /**
  * Copies one moment of `source` into an unused `target`, whole or not at all, between any two engines.
  * The copy keeps the source's format version. Returns the number of rows.
  */
-export function copyDatabase(source: Database, target: Database, onProgress?: Progress): Promise<number> {
+export function copyDatabase(
+  source: Database,
+  target: Database,
+  { onProgress, beforeCommit }: CopyOptions = {},
+): Promise<number> {
   return source.snapshot(async (db) => {
     await allowLongWork(db, source.engine);
     const migrations = MIGRATIONS.slice(0, await versionOf(db, source.engine));
@@ -85,6 +95,9 @@ export function copyDatabase(source: Database, target: Database, onProgress?: Pr
           onProgress?.(copied, allRows);
         }
       }
+      // PostgreSQL alters no table that has checks outstanding.
+      if (target.engine === 'postgres') await sql`set constraints all immediate`.execute(tx);
+      await beforeCommit?.(tx);
       return copied;
     });
   });

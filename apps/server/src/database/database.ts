@@ -1,5 +1,6 @@
 import { Kysely, SqliteAdapter } from 'kysely';
 import type { Transaction } from 'kysely';
+import { withAfterCommit } from './afterCommit';
 import { groupCommit } from './groupCommit';
 import type { Engine } from './migrations/statement';
 import { pipelined } from './pipelined';
@@ -37,5 +38,11 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
     address.engine === 'sqlite'
       ? { write: groupCommit(db), snapshot: (work) => snapshots.execute(work) }
       : { write: pipelined(db.transaction(), dialect), snapshot: pipelined(snapshots, dialect) };
-  return { engine: address.engine, db, ...transactions, close: () => db.destroy() };
+  return {
+    engine: address.engine,
+    db,
+    ...transactions,
+    write: withAfterCommit(transactions.write),
+    close: () => db.destroy(),
+  };
 }

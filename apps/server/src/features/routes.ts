@@ -17,6 +17,8 @@ import { payRuleRoutes } from './payRules/routes';
 import { staffRoutes } from './staff/routes';
 import { settlementRoutes } from './settlement/routes';
 import { inquiryRoutes } from './inquiries/routes';
+import { JOB_HANDLERS } from './jobHandlers';
+import { jobRoutes } from './jobs/routes';
 import { noticeRoutes } from './notices/routes';
 import { reviewRoutes } from './reviews/routes';
 import { dashboardRoutes } from './dashboard/routes';
@@ -24,6 +26,7 @@ import { loyaltyRoutes } from './loyalty/routes';
 import { memberRoutes } from './members/routes';
 import { passRoutes } from './passes/routes';
 import { refundRoutes } from './refunds/routes';
+import { repeatRoutes } from './repeats/routes';
 import { saleRoutes } from './sales/routes';
 import { systemRoutes } from './system/routes';
 
@@ -54,5 +57,7 @@ export const ROUTES: Route[] = [
   ...saleRoutes,
   ...passRoutes,
   ...refundRoutes,
+  ...repeatRoutes,
+  ...jobRoutes(JOB_HANDLERS),
   ...systemRoutes,
 ];

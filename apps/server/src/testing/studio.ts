@@ -5,8 +5,10 @@ import type { Services } from '../context';
 import { connect } from '../database/database';
 import type { DatabaseAddress } from '../database/database';
 import { signIn } from '../features/auth/signIn';
+import { JOB_HANDLERS } from '../features/jobHandlers';
 import { buildServer } from '../http/server';
 import type { ServerOptions } from '../http/server';
+import { runDueJobs } from '../records/jobs/runner';
 import { ManualClock } from '../services/clock';
 import { standInSender } from '../services/codeSender';
 import { LocalPayments } from '../services/localPayments';
@@ -74,6 +76,15 @@ export async function startStudio(options: StudioOptions = {}) {
   return {
     ...base,
     address: store.address,
+    /** Runs the jobs that are due, once. Nothing else runs them here, and one that throws fails the test. */
+    runJobs: () =>
+      runDueJobs({
+        context,
+        handlers: JOB_HANDLERS,
+        report(error) {
+          throw error;
+        },
+      }),
     nobody: clientOf(app),
     clientWith: (token: string) => clientOf(app, token),
     /** A facility with a signed-in owner, and builders for what it holds. */

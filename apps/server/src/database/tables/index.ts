@@ -1,6 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { AccountTables } from './accounts';
 import type { FacilityTables } from './facilities';
+import type { JobTables } from './jobs';
 import type { LockedTables } from './locked';
 import type { MemberTables } from './members';
 import type { MessageTables } from './messages';
@@ -18,6 +19,7 @@ export interface Tables
     PaymentTables,
     MessageTables,
     PayTables,
+    JobTables,
     RepeatTables,
     LockedTables {}
 

@@ -48,8 +48,6 @@ export interface PaymentTables {
     createdBy: string;
     createdAt: Instant;
     paidAt: Instant | null;
-    /** While the outcome is in doubt: when any process may next ask the payment service. */
-    recheckAt: Instant | null;
   };
   /** What a pending checkout will issue. Its ticket and booking exist only once it is paid. */
   holds: {

@@ -29,6 +29,7 @@ const HOUSEKEEPING = [
 
 /** A suspended facility still honours the bookings that stand, gives back what it owes, and takes things down. */
 const WINDING_DOWN = [
+  ...['POST /stopped-jobs/:jobId/resume', 'DELETE /stopped-jobs/:jobId'],
   ...[
     'POST /kiosk',
     'POST /kiosk/sign-in',

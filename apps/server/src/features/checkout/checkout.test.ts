@@ -24,7 +24,6 @@ describe('a one-time ticket', () => {
         amount: 25_000,
         instructorId: instructor.id,
         membershipId: body.membershipId,
-        recheckAt: null,
       },
     ]);
     expect((await buyer.get('/me/memberships')).items).toMatchObject([

@@ -8,6 +8,8 @@ import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { Json } from '../../database/tables/columns';
 import { isOpenToPublic } from '../../records/facilities/approval';
+import { SHORTEST_WAIT_MS } from '../../records/jobs/runner';
+import { endFollowUp, planFollowUp } from '../../records/payments/followUp';
 import { addToBalance } from '../bookings/passRepository';
 import { insertBooking } from '../bookings/repository';
 import { findClash, findSession, giveSeatsBack } from '../bookings/seatRepository';
@@ -27,8 +29,9 @@ interface Taken {
 }
 
 async function takeHold(tx: Tx, paymentId: string): Promise<Taken> {
-  const { facilityId, memberId, createdBy } = await getPayment(tx, paymentId);
-  const facility = await lockFacility(tx, facilityId);
+  const facility = await lockFacility(tx, (await getPayment(tx, paymentId)).facilityId);
+  // Read again under the lock: a merge moves a payment to another member.
+  const { memberId, createdBy } = await getPayment(tx, paymentId);
   await takeLocks(tx, { people: [createdBy, personKey(await getBuyer(tx, memberId))] });
   const sessionId = (await findHold(tx, paymentId))?.sessionId;
   if (sessionId) await takeLocks(tx, { sessions: [sessionId] });
@@ -50,17 +53,28 @@ async function giveEverythingBack(tx: Tx, payment: Payment, hold: Row<'holds'>, 
   });
 }
 
-/** `recheckAt` is null only when the payment service has said that it took no money. */
-export function releaseHold(
+/** Returns the failed payment, or undefined if its hold had ended already. */
+export async function releaseHold(tx: Tx, paymentId: string, now: Instant): Promise<Payment | undefined> {
+  const { payment, hold } = await takeHold(tx, paymentId);
+  if (!hold) return undefined;
+  await giveEverythingBack(tx, payment, hold, now);
+  await updatePayment(tx, paymentId, { status: 'failed' });
+  return payment;
+}
+
+/** Unless the payment service has said that it took no money, it is asked again soon. */
+export function failCheckout(
   { database, clock }: Context,
   paymentId: string,
-  recheckAt: Instant | null,
+  tookNothing: boolean,
 ): Promise<void> {
   return database.write(async (tx) => {
-    const { payment, hold } = await takeHold(tx, paymentId);
-    if (!hold) return;
-    await giveEverythingBack(tx, payment, hold, clock.now());
-    await updatePayment(tx, paymentId, { status: 'failed', recheckAt });
+    const now = clock.now();
+    const payment = await releaseHold(tx, paymentId, now);
+    if (!payment) return;
+    await (tookNothing
+      ? endFollowUp(tx, payment)
+      : planFollowUp(tx, payment, { now, runAt: now + SHORTEST_WAIT_MS }));
   });
 }
 
@@ -75,8 +89,9 @@ export function confirmHold(
     const now = clock.now();
     const refuse = async (): Promise<false> => {
       if (hold) await giveEverythingBack(tx, payment, hold, now);
-      if (payment.status !== 'reversed')
-        await updatePayment(tx, paymentId, { status: 'failed', providerRef, recheckAt: now });
+      if (payment.status === 'reversed') return false;
+      await updatePayment(tx, paymentId, { status: 'failed', providerRef });
+      await planFollowUp(tx, payment, { now, runAt: now + SHORTEST_WAIT_MS });
       return false;
     };
     if (!hold || hold.expiresAt <= now || !isOpenToPublic(facility)) return refuse();
@@ -117,8 +132,8 @@ export function confirmHold(
       membershipId: pass.id,
       instructorId: session?.instructorId ?? null,
       mileageEarned: earned,
-      recheckAt: null,
     });
+    await endFollowUp(tx, payment);
     return true;
   });
 }

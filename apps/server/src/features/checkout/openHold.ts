@@ -11,6 +11,7 @@ import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import { findBuyersRecord } from '../../records/members/sightRepository';
+import { planFollowUp } from '../../records/payments/followUp';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import { changeProfile } from '../account/profile';
 import { getUser } from '../account/repository';
@@ -48,8 +49,8 @@ async function billOf(db: Db, member: Member, price: number, order: Order, today
 export function openHold(context: Context, userId: string, order: Order): Promise<string> {
   const { passTypeId, slot, couponId, name, kioskPhone, country } = order;
   return context.database.write(async (tx) => {
+    const facility = await lockFacilityForSlot(tx, (await getPassTypeById(tx, passTypeId)).facilityId, slot);
     const passType = await getPassTypeById(tx, passTypeId);
-    const facility = await lockFacilityForSlot(tx, passType.facilityId, slot);
     const known = await findBuyersRecord(tx, facility.id, userId);
     await takeLocks(tx, { people: [userId, known ? personKey(known) : userId] });
     if ((await getUser(tx, userId)).deletedAt !== null) throw signInRequired();
@@ -112,7 +113,6 @@ export function openHold(context: Context, userId: string, order: Order): Promis
         mileageUsed,
         createdBy: userId,
         createdAt: now,
-        recheckAt: expiresAt,
       },
       { sessionId: session?.id ?? null, offer: toJson(offer), expiresAt },
       couponDiscount > 0 ? couponId : undefined,
@@ -124,6 +124,8 @@ export function openHold(context: Context, userId: string, order: Order): Promis
       paymentId,
       at: now,
     });
+    const payment = { id: paymentId, type: 'purchase', facilityId: facility.id } as const;
+    await planFollowUp(tx, payment, { now, runAt: expiresAt });
     freeKeyIfItFails(tx, paymentId);
     return paymentId;
   });

@@ -1,7 +1,10 @@
+import { z } from 'zod';
+import { idempotencyKey } from '../../http/fields';
 import { route } from '../../http/route';
-import { awaitReceipt, checkout } from './checkout';
+import { checkout } from './checkout';
+import { awaitReceipt, readOutcome } from './outcome';
 import { quoteFor } from './quote';
-import { goods, order, quote, receipt } from './schemas';
+import { goods, order, outcome, quote, receipt } from './schemas';
 
 export const checkoutRoutes = [
   route({
@@ -25,5 +28,15 @@ export const checkoutRoutes = [
     movesMoney: true,
     handle: ({ context, actor, body }) => checkout(context, actor.userId, body),
     onRepeat: ({ context }, paymentId) => awaitReceipt(context, paymentId as string),
+  }),
+  route({
+    method: 'GET',
+    path: '/checkout',
+    access: 'signedIn',
+    summary: 'What became of the checkout that was sent with an idempotency key',
+    query: z.object({ key: idempotencyKey }),
+    response: outcome,
+    handle: ({ context, actor, query }) =>
+      context.database.snapshot((db) => readOutcome(db, actor.userId, query.key)),
   }),
 ];

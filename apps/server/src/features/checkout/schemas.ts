@@ -73,6 +73,14 @@ export const receipt = z.object({
   mileageEarned: z.int(),
 });
 
+export const outcome = z.object({
+  /** `notMade`: the order was refused, or has not arrived. */
+  status: z.enum(['notMade', 'pending', 'paid', 'failed']),
+  receipt: receipt.nullable(),
+  failure: z.object({ code: z.string(), message: z.string() }).nullable(),
+});
+
+export type Outcome = z.infer<typeof outcome>;
 export type Goods = z.infer<typeof goods>;
 export type Order = z.infer<typeof order>;
 export type Quote = z.infer<typeof quote>;

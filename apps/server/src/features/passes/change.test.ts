@@ -1,7 +1,6 @@
 import { MINUTE } from '@facility/domain/calendar';
 import { expect, it } from 'vitest';
 import { deskForTest } from '../../testing/desk';
-import { settleRefundsInDoubt } from '../refunds/completeRefund';
 
 async function deskWithChange(options?) {
   const desk = await deskForTest(options);
@@ -96,7 +95,7 @@ it('waits for the payment service before it changes anything', async () => {
   expect(await passes()).toEqual(['10 sessions active']);
 
   desk.clock.advance(MINUTE);
-  await settleRefundsInDoubt(desk.context);
+  await desk.runJobs();
   expect(await passes()).toEqual(['2 sessions active', '10 sessions changed']);
   expect(payments.taken).toBe(50_000);
 });

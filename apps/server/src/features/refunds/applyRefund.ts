@@ -54,7 +54,7 @@ export async function applyRefund(tx: Tx, held: PassInHand, first: Payment): Pro
   const { facility, now, today } = held;
   assertMonthOpen(facility, today);
   for (const { id, amount, refundOf, memberId, createdBy } of await listRefundParts(tx, first)) {
-    await updatePayment(tx, id, { status: 'paid', paidAt: now, recheckAt: null });
+    await updatePayment(tx, id, { status: 'paid', paidAt: now });
     if (!refundOf) continue;
     const purchase = await getPayment(tx, refundOf);
     const share = { amountPaid: purchase.amount, before: purchase.refundedAmount - amount, amount };

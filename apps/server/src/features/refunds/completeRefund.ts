@@ -1,57 +1,68 @@
 import { Refusal } from '@facility/domain/refusal';
 import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
+import { endFollowUp, findFollowUp } from '../../records/payments/followUp';
+import type { Clock } from '../../services/clock';
 import { outcomeWithin } from '../../services/paymentService';
 import type { PaymentResult, PaymentService } from '../../services/paymentService';
 import { lockPass } from '../passes/lockPass';
-import { claimRecheck } from '../rechecks/repository';
-import { settleDue } from '../rechecks/settleDue';
 import { getPayment, updatePayment } from '../sales/paymentRepository';
 import type { Payment } from '../sales/paymentRepository';
 import { applyRefund } from './applyRefund';
 import { countRefund, listRefundParts } from './repository';
-import { RECHECK_AFTER_MS } from './reserveRefund';
 
 export type RefundOutcome = PaymentResult['status'];
 
 const outcomeOf = ({ status }: Payment): RefundOutcome =>
   status === 'paid' || status === 'pending' ? status : 'failed';
 
-const NO_SERVICE: PaymentResult = { providerRef: '', status: 'failed' };
+export const NOT_REFUNDED: PaymentResult = { providerRef: '', status: 'failed' };
 
 /** The refund's id is the reference, so asking again never moves the money twice. */
-const send = (payments: PaymentService, refund: Payment): Promise<PaymentResult> =>
+export const sendRefund = (payments: PaymentService, refund: Payment): Promise<PaymentResult> =>
   payments.refund(refund.refundOf ?? '', { reference: refund.id, amount: refund.amount });
 
-function record(
-  { database, clock }: Context,
+/** For a result that is not `pending`. The first one to be recorded stands. */
+export async function recordOutcome(
+  tx: Tx,
+  clock: Clock,
   { id, facilityId, membershipId }: Payment,
   { status, providerRef }: PaymentResult,
 ): Promise<RefundOutcome> {
-  if (status === 'pending') return Promise.resolve(status);
-  return database.write(async (tx) => {
-    const held = await lockPass(tx, clock, facilityId, membershipId ?? '');
-    const refund = await getPayment(tx, id);
-    if (refund.status !== 'pending') return outcomeOf(refund);
-    await updatePayment(tx, id, { providerRef: providerRef || null });
-    if (status === 'paid') {
-      await applyRefund(tx, held, refund);
-      return status;
-    }
-    for (const part of await listRefundParts(tx, refund)) {
-      await updatePayment(tx, part.id, { status: 'failed', recheckAt: null });
-      await countRefund(tx, part, -1);
-    }
+  const held = await lockPass(tx, clock, facilityId, membershipId ?? '');
+  const refund = await getPayment(tx, id);
+  if (refund.status !== 'pending') return outcomeOf(refund);
+  await updatePayment(tx, id, { providerRef: providerRef || null });
+  if (status === 'paid') {
+    await applyRefund(tx, held, refund);
     return status;
-  });
+  }
+  for (const part of await listRefundParts(tx, refund)) {
+    await updatePayment(tx, part.id, { status: 'failed' });
+    await countRefund(tx, part, -1);
+  }
+  return status;
 }
 
-/** Call after the transaction that reserved the refund has committed. `pending` is settled later, unprompted. */
+/** Call after the transaction that reserved the refund has committed. `pending` is left to its job. */
 export async function completeRefund(context: Context, refundId: string): Promise<RefundOutcome> {
-  const { database, payments, paymentTimeoutMs } = context;
-  const refund = await getPayment(database.db, refundId);
+  const { database, clock, payments, paymentTimeoutMs } = context;
+  const { refund, job } = await database.snapshot(async (db) => {
+    const payment = await getPayment(db, refundId);
+    return { refund: payment, job: await findFollowUp(db, payment) };
+  });
   if (refund.status !== 'pending') return outcomeOf(refund);
-  const result = payments ? await outcomeWithin(paymentTimeoutMs, () => send(payments, refund)) : NO_SERVICE;
-  return record(context, refund, result);
+  // A repeated request comes here too, and must not send what waits for a person's decision.
+  if (job?.stopped) return 'pending';
+  const result = payments
+    ? await outcomeWithin(paymentTimeoutMs, () => sendRefund(payments, refund))
+    : NOT_REFUNDED;
+  if (result.status === 'pending') return 'pending';
+  return database.write(async (tx) => {
+    const outcome = await recordOutcome(tx, clock, refund, result);
+    await endFollowUp(tx, refund);
+    return outcome;
+  });
 }
 
 /** For a caller with someone waiting on the answer. */
@@ -69,17 +80,3 @@ export async function completeRefundOrRefuse(
       : 'This was paid in the app, and no payment service is set up to refund it. Nothing was changed.',
   );
 }
-
-async function settleRefund(context: Context, refund: Payment): Promise<void> {
-  const { database, clock, payments, paymentTimeoutMs } = context;
-  const now = clock.now();
-  if (!payments || !(await database.write((tx) => claimRecheck(tx, refund.id, now, now + RECHECK_AFTER_MS))))
-    return;
-  const ask = async (): Promise<PaymentResult> =>
-    (await payments.lookup(refund.id)) ?? send(payments, refund);
-  await record(context, refund, await outcomeWithin(paymentTimeoutMs, ask));
-}
-
-/** Asks again about refunds whose outcome is still unknown. Safe to run in several processes at once. */
-export const settleRefundsInDoubt = (context: Context): Promise<void> =>
-  settleDue(context, 'refund', settleRefund);

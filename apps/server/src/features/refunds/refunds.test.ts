@@ -1,7 +1,6 @@
 import { MINUTE } from '@facility/domain/calendar';
 import { describe, expect, it } from 'vitest';
 import { deskForTest } from '../../testing/desk';
-import { settleRefundsInDoubt } from './completeRefund';
 
 describe('a refund at the desk', () => {
   it('shows its working, with the fee that the pass was sold with', async () => {
@@ -165,14 +164,14 @@ describe('a refund through the payment service', () => {
 
     payments.outcome = 'paid';
     desk.clock.advance(MINUTE);
-    await Promise.all([settleRefundsInDoubt(desk.context), settleRefundsInDoubt(desk.context)]);
+    await Promise.all([desk.runJobs(), desk.runJobs()]);
     expect(await desk.readPass(membershipId)).toMatchObject({ status: 'refunded', refundPending: false });
     expect([payments.taken, (await figures()).income]).toEqual([80_000, 80_000]);
   });
 });
 
 it('asks about refunds in doubt side by side, so a silent service holds up none behind the first', async () => {
-  const { payments, clock, context, buyInApp, refund } = await deskForTest();
+  const { payments, clock, context, runJobs, buyInApp, refund } = await deskForTest();
   const passes = [await buyInApp(), await buyInApp()];
   payments.outcome = 'timeout';
   await Promise.all(passes.map(({ membershipId }) => refund(membershipId, 1000)));
@@ -185,7 +184,7 @@ it('asks about refunds in doubt side by side, so a silent service holds up none 
         waiting.forEach((answer) => answer());
     });
   clock.advance(MINUTE);
-  await settleRefundsInDoubt(context);
+  await runJobs();
   const refunds = context.database.db.selectFrom('payments').select('status').where('type', '=', 'refund');
   expect(await refunds.execute()).toEqual([{ status: 'paid' }, { status: 'paid' }]);
 });

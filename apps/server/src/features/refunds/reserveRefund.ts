@@ -4,13 +4,15 @@ import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { toFlag, toJson } from '../../database/tables/columns';
 import type { PassChange } from '../../database/tables/payments';
+import { planFollowUp } from '../../records/payments/followUp';
 import type { PassInHand } from '../passes/lockPass';
 import type { Payment } from '../sales/paymentRepository';
 import { applyRefund, endAsRefunded } from './applyRefund';
 import { countRefund, insertRefund } from './repository';
 import { listRefundSources } from './sources';
 
-export const RECHECK_AFTER_MS = 30_000;
+/** The request that reserves a refund sends it. Its job is for when that ends in doubt, or never ends. */
+const FOLLOW_UP_AFTER_MS = 30_000;
 
 export interface RefundOrder {
   amount: number;
@@ -48,12 +50,7 @@ export async function reserveRefund(tx: Tx, held: PassInHand, order: RefundOrder
       reason: order.reason || null,
       createdBy: order.userId,
       createdAt: now,
-      ...(first
-        ? { partOf: first.id }
-        : {
-            passChange: order.passChange && toJson(order.passChange),
-            recheckAt: now + RECHECK_AFTER_MS,
-          }),
+      ...(first ? { partOf: first.id } : { passChange: order.passChange && toJson(order.passChange) }),
     });
     await countRefund(tx, refund, 1);
     first ??= refund;
@@ -61,5 +58,6 @@ export async function reserveRefund(tx: Tx, held: PassInHand, order: RefundOrder
 
   if (!first && order.endsPass) await endAsRefunded(tx, held);
   if (first && !viaService) await applyRefund(tx, held, first);
+  if (first && viaService) await planFollowUp(tx, first, { now, runAt: now + FOLLOW_UP_AFTER_MS });
   return first?.id ?? null;
 }

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@facility/domain/calendar';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { addJob } from '../../records/jobs/repository';
 import { studioForTest } from '../../testing/forTest';
 import { givenShop } from '../bookings/testing/shop';
 import { readCode, signCode } from '../checkin/code';
@@ -16,7 +17,8 @@ async function givenDeadlines() {
   const { db, clock, nobody } = studio;
   const expiresAt = clock.now() + 30_000;
   await db.insertInto('holds').values({ paymentId, memberId, sessionId, offer: '{}', expiresAt }).execute();
-  await db.updateTable('payments').set({ recheckAt: expiresAt }).execute();
+  const job = { kind: 'purchase', subjectId: paymentId, facilityId: shop.id, details: null };
+  await studio.context.database.write((tx) => addJob(tx, job, { now: clock.now(), runAt: expiresAt }));
   await db.deleteFrom('tokens').execute();
   await nobody.post('/auth/otp/request', { contact });
   await nobody.post('/auth/otp/verify', { contact, code: '000000', role: 'consumer' });
@@ -28,12 +30,12 @@ async function givenDeadlines() {
     codes: await from('signInCodes'),
     tokens: await from('tokens'),
     holds: await from('holds'),
-    rechecks: await from('payments', 'recheckAt'),
+    jobs: await from('jobs', 'runAt'),
   });
   return { studio, left };
 }
 
-const AS_NEW = { codes: [5 * MINUTE], tokens: [12 * HOUR, 90 * DAY], holds: [30_300], rechecks: [30_300] };
+const AS_NEW = { codes: [5 * MINUTE], tokens: [12 * HOUR, 90 * DAY], holds: [30_300], jobs: [30_300] };
 
 test('deadlines come back with a clock that is put back while the server is stopped, or while it runs', async () => {
   const { studio, left } = await givenDeadlines();

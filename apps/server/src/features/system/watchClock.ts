@@ -3,7 +3,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
 import { endCodesBy, endTokensBy } from '../../records/accounts/deadlineRepository';
-import { endPaymentWaitsBy } from '../../records/payments/deadlineRepository';
+import { endJobWaitsBy } from '../../records/jobs/repository';
+import { endHoldsBy } from '../../records/payments/deadlineRepository';
 import { CODE_LIFETIME } from '../auth/codes';
 import { TOKEN_LIFETIME } from '../auth/tokens';
 import { holdLifetime } from '../checkout/openHold';
@@ -21,7 +22,8 @@ export async function pullInDeadlines(context: Context): Promise<void> {
   for (const kind of ['access', 'refresh', 'kiosk'] as const) {
     await endTokensBy(db, kind, now + TOKEN_LIFETIME[kind]);
   }
-  await endPaymentWaitsBy(db, now + holdLifetime(context));
+  await endHoldsBy(db, now + holdLifetime(context));
+  await endJobWaitsBy(db, now, now + holdLifetime(context));
 }
 
 /** Pulls deadlines in at the start, and whenever the clock goes back. Returns a function that stops it. */

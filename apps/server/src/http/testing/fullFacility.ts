@@ -49,6 +49,14 @@ export async function fullFacility(studio: Studio) {
     .insertInto('reviews')
     .values({ id: reviewId, ...about, stars: 4, body: 'Good', createdAt: studio.clock.now() })
     .execute();
+  const jobId = newId();
+  await studio.db
+    .insertInto('jobs')
+    .values({
+      ...{ id: jobId, kind: 'purchase', subjectId: pass.purchaseId, facilityId: facility.id },
+      ...{ details: 'null', stopped: 'gaveUp', dueSince: 0, createdAt: studio.clock.now() },
+    })
+    .execute();
   const base64 = (await PHOTO).toString('base64');
 
   const ids = {
@@ -70,6 +78,7 @@ export async function fullFacility(studio: Studio) {
     ruleIds: rule.id,
     freezeId: frozen.freezes[0].id,
     throughId: alertId,
+    jobId,
     reviewId,
     levelId: await add('/levels', { name: 'Gold', mileageRatePct: 2 }),
     couponId: await add('/coupons', {

@@ -1,4 +1,5 @@
 import type { Step } from '../statement';
+import { jobs } from './jobs';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
 import { approval } from './approval';
@@ -12,4 +13,5 @@ export const format2: Step[] = [
   ...zoneRules,
   ...memberContacts,
   ...approval,
+  ...jobs,
 ];

@@ -1,0 +1,34 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Json } from './columns';
+
+/** Each kind of job, and what it needs to know besides its subject. They name people by id only. */
+export interface JobDetails {
+  /** Its subject is a purchase that has issued nothing yet. */
+  purchase: null;
+  /** Its subject is a refund that the payment service has not confirmed. */
+  refund: null;
+}
+
+export type JobKind = keyof JobDetails;
+
+export interface JobTables {
+  /** Work still to do. A job that is done is deleted. */
+  jobs: {
+    id: string;
+    kind: JobKind;
+    /** What it is about. A subject has one job of a kind at most. */
+    subjectId: string;
+    /** Whose operators are shown it if it stops. */
+    facilityId: string;
+    details: Json<unknown>;
+    /** When it was first due. Its waits grow, and its patience runs out, from then. */
+    dueSince: Instant;
+    /** When any process may take it: after a wait, or once a lease has lapsed. Null while it is stopped. */
+    runAt: Instant | null;
+    /** Names its latest run. An earlier run can no longer end it or put it off. */
+    lease: string | null;
+    /** Why it waits for a person. */
+    stopped: 'gaveUp' | 'restored' | null;
+    createdAt: Instant;
+  };
+}

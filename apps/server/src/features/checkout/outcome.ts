@@ -1,0 +1,67 @@
+import { conflict, Refusal } from '@facility/domain/refusal';
+import type { Context } from '../../context';
+import type { Db } from '../../database/database';
+import { findFollowUp } from '../../records/payments/followUp';
+import { findRepeat } from '../../records/repeats/repository';
+import { untilDecided } from '../../services/paymentService';
+import { getPayment } from '../sales/paymentRepository';
+import type { Payment } from '../sales/paymentRepository';
+import { findTicketBookingId } from './repository';
+import type { Outcome, Receipt } from './schemas';
+
+async function refusalFor(db: Db, payment: Payment): Promise<Refusal> {
+  const { status, providerRef, amount } = payment;
+  if (status === 'pending')
+    return new Refusal(
+      'unavailable',
+      'paymentInProgress',
+      'This payment is still going through. Try again in a moment.',
+    );
+  if (status === 'reversed' || providerRef !== null || amount === 0) {
+    const money =
+      status === 'reversed' ? 'Your payment was given back.' : 'Anything you paid is being given back.';
+    return conflict('offerGone', `That was no longer available when the payment went through. ${money}`);
+  }
+  return (await findFollowUp(db, payment)) === undefined
+    ? new Refusal('paymentFailed', 'paymentFailed', 'The payment failed, and nothing was charged. Try again.')
+    : new Refusal(
+        'paymentFailed',
+        'paymentTimedOut',
+        'The payment timed out, and nothing was bought. If you were charged, it is refunded automatically. Try again.',
+      );
+}
+
+async function receiptOf(db: Db, payment: Payment): Promise<Receipt | null> {
+  const { id: paymentId, memberId, membershipId } = payment;
+  if (membershipId === null) return null;
+  return {
+    ...payment,
+    paymentId,
+    membershipId,
+    bookingId: await findTicketBookingId(db, memberId, membershipId),
+  };
+}
+
+/** A second tap waits here for the first one's outcome. */
+export async function awaitReceipt(
+  { database: { db }, paymentTimeoutMs }: Context,
+  paymentId: string,
+): Promise<Receipt> {
+  const read = (): Promise<Payment> => getPayment(db, paymentId);
+  const payment = await untilDecided(paymentTimeoutMs, await read(), read);
+  const receipt = await receiptOf(db, payment);
+  if (!receipt) throw await refusalFor(db, payment);
+  return receipt;
+}
+
+/** What became of the user's latest checkout with this key. */
+export async function readOutcome(db: Db, userId: string, key: string): Promise<Outcome> {
+  const paymentId = (await findRepeat(db, userId, key))?.paymentId;
+  const payment = paymentId ? await getPayment(db, paymentId) : undefined;
+  if (payment?.type !== 'purchase') return { status: 'notMade', receipt: null, failure: null };
+  if (payment.status === 'pending') return { status: 'pending', receipt: null, failure: null };
+  const receipt = await receiptOf(db, payment);
+  if (receipt) return { status: 'paid', receipt, failure: null };
+  const { code, message } = await refusalFor(db, payment);
+  return { status: 'failed', receipt: null, failure: { code, message } };
+}

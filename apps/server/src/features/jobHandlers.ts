@@ -1,0 +1,8 @@
+import type { JobHandlers } from '../records/jobs/handler';
+import { purchaseFollowUp } from './checkout/followUpPurchase';
+import { refundFollowUp } from './refunds/followUpRefund';
+
+export const JOB_HANDLERS: JobHandlers = {
+  purchase: purchaseFollowUp,
+  refund: refundFollowUp,
+};
