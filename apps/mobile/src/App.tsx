@@ -14,6 +14,7 @@ import { PromptHost } from './components/dialogs/PromptHost';
 import { KeyboardProvider } from './components/keyboard';
 import { Entrance } from './navigation/Entrance';
 import { ReminderHost } from './notifications/ReminderHost';
+import { PaymentStrip } from './screens/Booking/PaymentStrip';
 import { Themed } from './theme/Themed';
 
 void SplashScreen.preventAutoHideAsync();
@@ -34,6 +35,7 @@ export function App(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <Themed>
             <Entrance>
+              <PaymentStrip />
               <ReminderHost />
             </Entrance>
             <PromptHost root />

@@ -44,6 +44,10 @@ export const isOffline = (error: unknown): boolean => hasCode(error, 'offline');
 export const isRefusal = (error: unknown): boolean =>
   error instanceof ApiError && error.status >= 400 && error.status < 500;
 
+/** An earlier request with the same key was saved. */
+export const isKeyTaken = (error: unknown): error is ApiError =>
+  hasCode(error, 'keyReused') || hasCode(error, 'alreadySaved');
+
 export const messageOf = (error: unknown): string =>
   error instanceof ApiError || error instanceof Refusal ? error.message : t('common.unexpected');
 

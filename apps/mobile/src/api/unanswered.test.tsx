@@ -1,5 +1,6 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
+import { usePrompts } from '../components/dialogs/prompts';
 import { startSession } from '../session/store';
 import { api } from './client';
 import { useApiMutation } from './hooks';
@@ -9,7 +10,8 @@ import { queryClient } from './queryClient';
 function serve() {
   const byKey = new Map();
   const server = { next: 'answer', saved: () => [...byKey.values()].map((body) => JSON.parse(body).text) };
-  globalThis.fetch = jest.fn(async (_url, { body, headers }) => {
+  globalThis.fetch = jest.fn(async (url, { method, body, headers }) => {
+    if (method === 'GET') return Response.json({ saved: byKey.has(new URL(url).searchParams.get('key')) });
     const key = headers['idempotency-key'];
     const { next } = server;
     server.next = 'answer';
@@ -50,6 +52,8 @@ beforeEach(() => {
   jest.useFakeTimers();
   startSession({ token: 'token', refreshToken: 'refresh' });
   server = serve();
+  onlineManager.setOnline(true);
+  usePrompts.setState({ toast: undefined });
 });
 afterEach(() => jest.useRealTimers());
 
@@ -75,11 +79,23 @@ test.each([
   expect(server.saved()).toEqual(saved);
 });
 
-test('a form that is left and filled in again counts once, and another entry is its own', async () => {
+test('a form that is left offline and filled in again counts once, and another entry is its own', async () => {
   const first = openForm();
   await first.save('rent', 'lose the answer');
+  onlineManager.setOnline(false);
   first.leave();
   const { save } = openForm();
   expect([await save('towels'), await save('rent')]).toEqual(['saved', 'saved']);
   expect(server.saved()).toEqual(['rent', 'towels']);
+});
+
+test.each([
+  ['lose the answer', 'What you sent earlier was saved after all', ['rent']],
+  ['lose the request', undefined, []],
+])('a form that is left after we %s is asked about, and never sent again', async (trouble, told, saved) => {
+  const { save, leave } = openForm();
+  await save('rent', trouble);
+  leave();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect([usePrompts.getState().toast?.message, server.saved()]).toEqual([told, saved]);
 });

@@ -3,7 +3,7 @@ import { MINUTE } from '@facility/domain/calendar';
 import { getRandomBytes } from 'expo-crypto';
 import { t } from 'i18next';
 import { onSignOut } from '../session/store';
-import { ApiError, hasCode, isRefusal } from './errors';
+import { hasCode, isKeyTaken, isRefusal } from './errors';
 
 /** After this, the same request is meant as a new one: a check-in with the same digits, for the next class. */
 const RETRY_WITHIN_MS = 5 * MINUTE;
@@ -58,12 +58,9 @@ export async function withKey<Result>(
     unanswered.delete(write);
     return result;
   } catch (error) {
-    if (hasCode(error, 'keyReused')) {
-      unanswered.delete(write);
-      throw new ApiError(error.status, { code: error.code, message: t('common.unanswered.firstTrySaved') });
-    }
+    if (hasCode(error, 'keyReused')) error.message = t('common.unanswered.firstTrySaved');
     // A refusal of this try, such as "too many requests", says nothing of an earlier one.
-    if (isRefusal(error) && !earlier) unanswered.delete(write);
+    if (isKeyTaken(error) || (isRefusal(error) && !earlier)) unanswered.delete(write);
     else behindError.set(error as Error, write);
     throw error;
   }
@@ -71,3 +68,10 @@ export async function withKey<Result>(
 
 /** The write that this failure left in doubt, if any. */
 export const unansweredBy = (error: Error): Unanswered | undefined => behindError.get(error);
+
+export const isUnanswered = (write: Unanswered): boolean => unanswered.has(write);
+
+export const writesInSight = (): Unanswered[] => [...unanswered].filter(({ inSight }) => inSight);
+
+/** False if its outcome was known already. */
+export const forgetWrite = (write: Unanswered): boolean => unanswered.delete(write);

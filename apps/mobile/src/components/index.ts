@@ -24,6 +24,7 @@ export { SearchBox, useSettled } from './SearchBox';
 export { Section, SectionTitle } from './SectionTitle';
 export { Rating, Stars } from './Stars';
 export { Empty, Loaded, Loading, Missing, type QueryLike } from './states';
+export { Strip } from './Strip';
 export { SummaryCard } from './SummaryCard';
 export { Tappable } from './Tappable';
 export { Text } from './Text';

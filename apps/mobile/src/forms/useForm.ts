@@ -7,7 +7,6 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { fieldOf, messageOf } from '../api/errors';
-import { useIdempotency } from '../api/idempotency';
 import { toastError } from '../components';
 import { useIsMounted } from '../useIsMounted';
 
@@ -20,7 +19,7 @@ interface FormOptions<Values, Result> {
   /** When these change, as after a refetch, an untouched form follows them. */
   defaults: Draft<Values>;
   /** Gets parsed values. Throw a `Refusal` with a field, or let an `ApiError` through, to show it there. */
-  onSubmit: (values: Values, idempotencyKey: string) => Result | Promise<Result>;
+  onSubmit: (values: Values) => Result | Promise<Result>;
   onSaved?: (result: Result, values: Values) => unknown;
 }
 
@@ -47,7 +46,6 @@ export function useForm<Values extends FieldValues, Result = unknown>(
   const defaults = options.defaults as DefaultValues<Values>;
   const form = useHookForm<Values>({ defaultValues: defaults, reValidateMode: 'onSubmit' });
   const { isDirty, isSubmitting, errors } = form.formState;
-  const withKey = useIdempotency();
   const isMounted = useIsMounted();
   const [failure, setFailure] = useState<string>();
   const [shown] = useState(() => new Set<string>());
@@ -75,7 +73,7 @@ export function useForm<Values extends FieldValues, Result = unknown>(
 
   async function save(values: Values): Promise<void> {
     try {
-      const result = await withKey((key) => onSubmit(values, key));
+      const result = await onSubmit(values);
       justSaved.current = true;
       form.reset(values);
       await onSaved?.(result, values);

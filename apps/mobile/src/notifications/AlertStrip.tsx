@@ -4,7 +4,7 @@ import { useMarkAlertsRead, type MemberAlert } from '../api/alerts';
 import { useNav } from '../navigation';
 import { alertWords } from './alertWords';
 import { markReminders, useMarks } from './marks';
-import { Strip } from './Strip';
+import { NotificationStrip } from './NotificationStrip';
 
 interface AlertStripProps {
   /** Newest first. */
@@ -31,7 +31,7 @@ export function AlertStrip({ unread, otherwise }: AlertStripProps): ReactNode {
     nav.go('BookingDetail', { bookingId });
   }
   return (
-    <Strip
+    <NotificationStrip
       kind="alert"
       title={title}
       body={earlier.length > 0 ? t('permissions.reminders.moreAlerts', { count: earlier.length }) : body}

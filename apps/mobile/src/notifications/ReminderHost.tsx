@@ -5,7 +5,7 @@ import { AlertStrip } from './AlertStrip';
 import { useDueReminders } from './inAppPush';
 import { markReminders, useMarks } from './marks';
 import type { Reminder } from './reminder';
-import { Strip } from './Strip';
+import { NotificationStrip } from './NotificationStrip';
 import { onReminderTapped } from './systemPush';
 import { useOpenReminder } from './useOpenReminder';
 import { useReminderSync } from './useReminderSync';
@@ -38,7 +38,7 @@ function ReminderStrip(): ReactNode {
   if (!reminder) return null;
   const { id, title, body, target } = reminder;
   return (
-    <Strip
+    <NotificationStrip
       kind="reminder"
       title={title}
       body={body}

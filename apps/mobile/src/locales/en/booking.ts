@@ -64,8 +64,6 @@ export const booking = {
     standIn: 'This server’s payments are a stand-in: no money moves.',
     pay: 'Pay {{amount}}',
     confirmFree: 'Confirm',
-    booked: 'Your ticket is booked',
-    bought: '{{name}} is yours',
     chooseAnother: 'Choose another slot',
     seeBookings: 'See my bookings',
   },

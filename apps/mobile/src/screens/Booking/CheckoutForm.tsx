@@ -6,13 +6,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../api/account';
 import { useBookWithPass, type SlotChoice } from '../../api/bookings';
-import type { Goods, Pay, Quote, Receipt } from '../../api/checkout';
-import { Banner, Button, Fact, Panel, Section, Stack, Text, toast, toastError } from '../../components';
+import type { Goods, Quote } from '../../api/checkout';
+import { isFor, isUnsettled, pay, usePayment } from '../../api/payment';
+import { Banner, Button, Fact, Panel, Section, Stack, Text, toastError } from '../../components';
 import { ContactField, FormPage, MoneyField, SelectField, TextField, useForm } from '../../forms';
 import { useNav } from '../../navigation';
 import { couponFacts } from '../Memberships/passFacts';
 import { BuyAtDeskNotice } from './BuyAtDeskNotice';
 import { OrderSummary } from './OrderSummary';
+import { useWaitingMessage } from './paymentParts';
 import { Terms } from './Terms';
 
 interface Choices {
@@ -54,18 +56,21 @@ function UsePassOffer({ membershipId, slot }: { membershipId: string; slot: Slot
   );
 }
 
-export function CheckoutForm({ goods, quote, pay }: { goods: Goods; quote: Quote; pay: Pay }): ReactNode {
+export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): ReactNode {
   const { t } = useTranslation();
-  const nav = useNav();
+  const latest = usePayment();
+  const payment = isFor(latest, goods) ? latest : null;
+  const waitsForAnother = !payment && isUnsettled(latest);
+  const waiting = useWaitingMessage(payment?.name);
   const isStandIn = useServerConfig().data?.mode === 'local';
   const { facility, passType, coupons, mileageBalance, termsVersion } = quote;
   const money = (amount: number): string => formatMoney(amount, facility.currency);
 
-  const form = useForm<Choices, Receipt>({
+  const form = useForm<Choices>({
     defaults: { couponId: null, mileage: null, name: '', kioskPhone: '', country: null },
-    onSubmit(choices, idempotencyKey) {
+    onSubmit(choices) {
       const { total, mileageUsed } = billOf(quote, choices.couponId, choices.mileage);
-      return pay.mutateAsync({
+      const order = {
         ...goods,
         couponId: coupons.find(({ id }) => id === choices.couponId)?.id,
         mileage: mileageUsed,
@@ -74,13 +79,8 @@ export function CheckoutForm({ goods, quote, pay }: { goods: Goods; quote: Quote
         name: choices.name || undefined,
         kioskPhone: choices.kioskPhone || undefined,
         country: choices.country ?? undefined,
-        idempotencyKey,
-      });
-    },
-    onSaved({ bookingId, membershipId }) {
-      toast(bookingId ? t('booking.checkout.booked') : t('booking.checkout.bought', { name: passType.name }));
-      if (bookingId) nav.finishAt('BookingDetail', { bookingId });
-      else nav.finishAt('MembershipDetail', { membershipId });
+      };
+      return pay(order, quote.slot?.classType.name ?? passType.name);
     },
   });
   const { couponId, mileage } = useWatch({ control: form.control });
@@ -90,26 +90,35 @@ export function CheckoutForm({ goods, quote, pay }: { goods: Goods; quote: Quote
   const isFinal = quote.slot?.canStillCancel === false;
   const usablePassId = quote.slot?.usablePassId;
 
+  function noteAbovePay(): ReactNode {
+    if (payment?.status === 'unknown')
+      return <Banner icon="card" title={t('payment.inProgress')} message={waiting} />;
+    if (latest && waitsForAnother)
+      return <Banner message={t('payment.anotherFirst', { name: latest.name })} />;
+    if (mustUseDesk) return <BuyAtDeskNotice facilityId={facility.id} />;
+    return (
+      <Text variant="small" color={isFinal ? 'warning' : 'muted'} align="center">
+        {t(isFinal ? 'booking.checkout.acceptingFinal' : 'booking.checkout.accepting')}
+      </Text>
+    );
+  }
+
   return (
     <FormPage
       title={t('booking.checkout.title')}
       subtitle={facility.name}
-      form={form}
+      form={{
+        ...form,
+        busy: form.busy || isUnsettled(payment),
+        problem: payment?.status === 'failed' ? payment.message : form.problem,
+      }}
       submitLabel={
         bill.total > 0
           ? t('booking.checkout.pay', { amount: money(bill.total) })
           : t('booking.checkout.confirmFree')
       }
-      submitDisabled={mustUseDesk}
-      footer={
-        mustUseDesk ? (
-          <BuyAtDeskNotice facilityId={facility.id} />
-        ) : (
-          <Text variant="small" color={isFinal ? 'warning' : 'muted'} align="center">
-            {t(isFinal ? 'booking.checkout.acceptingFinal' : 'booking.checkout.accepting')}
-          </Text>
-        )
-      }
+      submitDisabled={mustUseDesk || waitsForAnother}
+      footer={noteAbovePay()}
     >
       <OrderSummary quote={quote} />
       {usablePassId && goods.slot && <UsePassOffer membershipId={usablePassId} slot={goods.slot} />}

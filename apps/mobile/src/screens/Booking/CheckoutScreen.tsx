@@ -1,34 +1,46 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode, messageOf } from '../../api';
-import type { SlotChoice } from '../../api/bookings';
-import { usePay, useQuote } from '../../api/checkout';
+import { useQuote } from '../../api/checkout';
 import { isRefusal } from '../../api/errors';
-import { Empty, Missing, Page } from '../../components';
+import { useIsInSight } from '../../api/hooks';
+import { forgetEndedPayment, isFor, isUnsettled, usePayment, type Payment } from '../../api/payment';
+import { Banner, Empty, Missing, Page, toast } from '../../components';
 import { useNav, type ScreenProps } from '../../navigation';
 import { CheckoutForm } from './CheckoutForm';
+import { goodsOf, receiptTitle, useOpenReceipt, useWaitingMessage } from './paymentParts';
 
-function slotOf({
-  sessionId,
-  classTypeId,
-  instructorId,
-  startsAt,
-}: ScreenProps<'Checkout'>): SlotChoice | undefined {
-  if (sessionId) return { sessionId };
-  return classTypeId && startsAt ? { classTypeId, instructorId, startsAt } : undefined;
+/** Opens a paid payment's receipt, and forgets a failure once the user leaves the screen that showed it. */
+function useEnding(payment: Payment | null): void {
+  const openReceipt = useOpenReceipt();
+  const status = useIsInSight() && payment?.status;
+  const finish = useEffectEvent(() => {
+    if (payment?.status !== 'paid') return;
+    toast(receiptTitle(payment.receipt, payment.name));
+    openReceipt(payment.receipt);
+  });
+  useEffect(() => {
+    if (status === 'paid') finish();
+    return status === 'failed' ? forgetEndedPayment : undefined;
+  }, [status]);
 }
 
 export function CheckoutScreen(params: ScreenProps<'Checkout'>): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const { facilityId, passTypeId } = params;
-  const goods = { passTypeId, slot: slotOf(params) };
-  const pay = usePay();
-  // While the user pays, their own hold would make the slot look taken.
-  const quote = useQuote(goods, !pay.isPending && !pay.isSuccess);
+  const { facilityId } = params;
+  const goods = goodsOf(params);
+  const payment = usePayment((latest) => (isFor(latest, goods) ? latest : null));
+  const waiting = useWaitingMessage(payment?.name);
+  useEnding(payment);
+  const [isBought, setIsBought] = useState(false);
+  if (payment?.status === 'paid' && !isBought) setIsBought(true);
+  // The user's own hold, and then their booking, would make the slot look taken and the coupon used.
+  const quote = useQuote(goods, !isUnsettled(payment) && !isBought);
   const refused = isRefusal(quote.error);
-  if (quote.data && !refused) return <CheckoutForm goods={goods} quote={quote.data} pay={pay} />;
+  if (quote.data && !refused) return <CheckoutForm goods={goods} quote={quote.data} />;
 
+  const failure = payment?.status === 'failed' ? payment.message : undefined;
   const ownClash = hasCode(quote.error, 'alreadyBooked') || hasCode(quote.error, 'bookingOverlaps');
   const action = ownClash
     ? { label: t('booking.checkout.seeBookings'), onPress: () => nav.go('Bookings') }
@@ -38,18 +50,11 @@ export function CheckoutScreen(params: ScreenProps<'Checkout'>): ReactNode {
       };
   return (
     <Page title={t('booking.checkout.title')}>
-      {refused ? (
-        <Empty
-          icon="warning"
-          tone="warning"
-          title={messageOf(quote.error)}
-          message={
-            hasCode(pay.error, 'offerGone') || hasCode(pay.error, 'paymentTimedOut')
-              ? messageOf(pay.error)
-              : undefined
-          }
-          action={action}
-        />
+      {!!failure && failure !== quote.error?.message && <Banner tone="danger" message={failure} />}
+      {isUnsettled(payment) ? (
+        <Empty icon="card" title={t('payment.inProgress')} message={waiting} />
+      ) : refused ? (
+        <Empty icon="warning" tone="warning" title={messageOf(quote.error)} action={action} />
       ) : (
         <Missing query={quote} />
       )}

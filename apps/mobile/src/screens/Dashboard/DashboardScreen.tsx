@@ -20,6 +20,7 @@ import { useFacility, useViewer } from '../../session';
 import { useIsWide } from '../../theme';
 import { Standing } from '../Facility/Standing';
 import { Checklist } from './Checklist';
+import { StoppedJobsNotice } from './StoppedJobsScreen';
 import { TodaysSessions } from './TodaysSessions';
 
 export function useHasOpenInquiries(): boolean {
@@ -115,6 +116,7 @@ export function DashboardScreen(): ReactNode {
       }
     >
       <Standing />
+      <StoppedJobsNotice />
       <Loaded query={useDashboard()}>
         {(dashboard) => (
           <Columns

@@ -1,9 +1,11 @@
 import type { AreaRoutes } from '../../navigation/types';
 import { DashboardScreen, useHasOpenInquiries } from './DashboardScreen';
+import { StoppedJobsScreen } from './StoppedJobsScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Dashboard: undefined;
+    StoppedJobs: undefined;
   }
 }
 
@@ -14,4 +16,5 @@ export const dashboardRoutes = {
     audience: 'operator',
     useAttention: useHasOpenInquiries,
   },
+  StoppedJobs: { path: 'dashboard/unfinished', component: StoppedJobsScreen, audience: 'operator' },
 } satisfies AreaRoutes;

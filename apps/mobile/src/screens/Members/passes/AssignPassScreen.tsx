@@ -14,7 +14,7 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
   const nav = useNav();
   const { currency, today } = useFacility();
   const sell = useSellPass();
-  const form = useForm<Omit<NewSale, 'memberId' | 'idempotencyKey'>>({
+  const form = useForm<Omit<NewSale, 'memberId'>>({
     defaults: {
       passTypeId: null,
       amount: null,
@@ -23,7 +23,7 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
       startsOn: today,
       instructorId: null,
     },
-    onSubmit: (values, idempotencyKey) => sell.mutateAsync({ ...values, memberId, idempotencyKey }),
+    onSubmit: (values) => sell.mutateAsync({ ...values, memberId }),
     onSaved() {
       toast(t('members.assign.done'));
       nav.back();

@@ -26,14 +26,13 @@ export function CarryOverScreen({ memberId }: ScreenProps<'CarryOver'>): ReactNo
   const carryOver = useCarryOver();
   const form = useForm<CarryOverValues>({
     defaults: {},
-    onSubmit: ({ totalSessions, remainingSessions, totalDays, ...values }, idempotencyKey) =>
+    onSubmit: ({ totalSessions, remainingSessions, totalDays, ...values }) =>
       carryOver.mutateAsync({
         ...values,
         totalSessions: totalSessions ?? undefined,
         remainingSessions: remainingSessions ?? undefined,
         totalDays: totalDays ?? undefined,
         memberId,
-        idempotencyKey,
       }),
     onSaved() {
       toast(t('members.carryOver.done'));

@@ -29,7 +29,7 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const refund = useRefundPass(membershipId);
   const form = useForm<RefundValues, RefundResult>({
     defaults: { amount: quote.suggested, endsPass: true, method: usualMethod(quote), reason: '' },
-    onSubmit: (values, idempotencyKey) => refund.mutateAsync({ ...values, idempotencyKey }),
+    onSubmit: (values) => refund.mutateAsync(values),
     onSaved({ status }) {
       toast(t(status === 'paid' ? 'members.refund.done' : 'members.refund.pending'));
       nav.back();

@@ -1,0 +1,30 @@
+export const jobs = {
+  title: 'Unfinished tasks',
+  waiting: 'Some tasks could not be finished, and wait for your decision.',
+  review: 'Review',
+  none: 'Nothing waits for you',
+  noneHint: 'A task that cannot be finished, such as a refund, shows here.',
+  gaveUp: 'Gave up',
+  restored: 'Restored',
+  gaveUpWhy: 'This was tried again and again, without success.',
+  restoredWhy: 'This was under way when the backup was taken, and may have been finished since.',
+  reference: 'Reference: {{subjectId}}',
+  resumed: 'The task goes on',
+  dropped: 'The task was dropped',
+  kinds: {
+    purchase: {
+      title: 'Purchase of {{name}}',
+      choice:
+        'The buyer has no pass or ticket for it. Give back whatever the payment service took, or leave the money as it is. If you leave it and they did pay, assign their pass at the desk.',
+      resume: 'Give back any money',
+      drop: 'Leave the money',
+    },
+    refund: {
+      title: 'Refund of {{name}}',
+      choice:
+        'If the payment service confirms that it was paid, either choice records that. If not, send it, or cancel it and free the pass. Check with your provider before you cancel.',
+      resume: 'Send the refund',
+      drop: 'Cancel the refund',
+    },
+  },
+} as const;
