@@ -1,5 +1,6 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import type { Database } from './database/database';
+import { emptyLog } from './database/emptyLog';
 import { migrate } from './database/migrate';
 import { settleSetting } from './database/settings';
 import type { Clock } from './services/clock';
@@ -41,6 +42,8 @@ export async function openContext(services: Services): Promise<Context> {
         : 'This database was made in local mode. Run `facility-booking go-live` first, or name another database.',
     );
   }
+  // In case a crash came between an account's deletion and this.
+  await emptyLog(services.database);
   const key = await settleSetting(db, 'signingKey', newSigningKey());
   return {
     ...services,

@@ -48,8 +48,13 @@ export const useChangeProfile = (): Write<Body<'/me', 'patch'>, Profile> =>
 export const useChangeContact = (): Write<Body<'/me/contact', 'put'>, Profile> =>
   useApiMutation((body) => api.PUT('/me/contact', { body }), { onSuccess: setProfile });
 
-export const useDeletionPreview = (): Query<Reply<'/me/deletion'>> =>
+export type DeletionPreview = Reply<'/me/deletion'>;
+
+export const useDeletionPreview = (): Query<DeletionPreview> =>
   useApiQuery(['deletion'], () => api.GET('/me/deletion'));
 
-export const useDeleteAccount = (): Write =>
-  useApiMutation(() => api.DELETE('/me'), { onSuccess: () => endSession({ byChoice: true }) });
+/** Takes the member records, besides its own, that are to be erased with it. */
+export const useDeleteAccount = (): Write<string[]> =>
+  useApiMutation((memberId) => api.DELETE('/me', { params: { query: { memberId } } }), {
+    onSuccess: () => endSession({ byChoice: true }),
+  });

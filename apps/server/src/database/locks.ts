@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { engineOf } from './database';
 import type { Tx } from './database';
+import { prepared } from './prepared';
 
 export interface Locks {
   facilities?: readonly string[];
@@ -26,7 +27,7 @@ export const personKey = (member: { id: string; userId: string | null }): string
   member.userId ?? member.id;
 
 /**
- * The only place that takes locks. Each kind is taken in one call and in `ORDER`, so no two transactions can
+ * Takes every lock but the account's. Each kind is taken in one call and in `ORDER`, so no two transactions can
  * wait for each other. Asking again for a held lock is free. Read what a lock guards only after taking it.
  * SQLite has one writer and needs no locks, but the order is checked there too, so every test run checks it.
  */
@@ -58,4 +59,16 @@ export async function takeLocks(tx: Tx, locks: Locks): Promise<void> {
       else pg_advisory_xact_lock(hashtextextended(key, 0)) end
     from unnest(${calls.map((call) => call.key)}::text[], ${calls.map((call) => call.shared)}::boolean[])
       as wanted (key, shared)`.execute(tx);
+}
+
+const sharedAccountLock = prepared(
+  (_db, key: string) => sql`select pg_advisory_xact_lock_shared(hashtextextended(${key}, 0))`,
+);
+
+/** Comes before all others. An account's requests share it, and its deletion waits for them and keeps out the rest. */
+export async function lockAccount(tx: Tx, userId: string, mode: 'shared' | 'exclusive'): Promise<void> {
+  if (engineOf(tx) === 'sqlite') return;
+  const key = `accounts ${userId}`;
+  if (mode === 'shared') await sharedAccountLock(tx, key);
+  else await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(tx);
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { authorize } from '../features/auth/access';
 import { assertApprovalAllows } from '../features/auth/unapproved';
+import { guardAccount } from './accountGuard';
 import { errorBody } from './errors';
 import { day, id, month } from './fields';
 import { handleOnce, keyHeader, readKey, takesKey } from './keyedWrite';
@@ -64,7 +65,8 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       : [],
     handler: async (request, reply) => {
       const { params, query, body, ip } = request;
-      const asked = { context, actor: actors.get(request), params, query, body, address: ip };
+      const actor = actors.get(request);
+      const asked = { context: guardAccount(context, route, actor), actor, params, query, body, address: ip };
       const key = keys.get(request);
       const result = await (key ? handleOnce(route, asked, key) : route.handle(asked));
       return route.response === 'file'

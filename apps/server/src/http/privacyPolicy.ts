@@ -47,7 +47,9 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
     points: [
       'Your data is kept until you delete your account, under Settings › Delete account, in the app or on this site.',
       'That removes your name and contacts from the account and from the records that are your own. It also removes your inquiries, your reports and the text of your reviews, and cancels your future bookings.',
-      'Payments, past visits and star ratings stay, without your name. An instructor’s name stays on their pay statements. Backups and exports made before then are not changed.',
+      'The deletion screen asks about any other record that holds your phone number or e-mail address. One that is not you loses just those contacts.',
+      'Payments, past visits and star ratings stay, without your name. An instructor’s name stays on their pay statements, and leaves the public pages. Backups and exports made before then are not changed.',
+      'To stop hearing from one facility, leave it under Settings › My facilities. It keeps its record of you, and gets no later change to your profile.',
       'To correct a facility’s record of you, or to ask about it, write to the facility with Inquire on its page.',
     ],
   },

@@ -48,6 +48,8 @@ interface RouteSpec<Path extends string, Rule extends Access, Query, Body, Respo
   onlyReads?: true;
   /** Its idempotency keys never expire. */
   movesMoney?: true;
+  /** It waits for the account's other writes, and keeps out any more. */
+  deletesAccount?: true;
   /** Runs for a repeat too, whose first `database.write` then only returns what it returned the first time. */
   handle(request: Request<Path, Rule, Query, Body>): Answer<Response>;
   /** Answers a repeat where `handle` has a step that cannot run twice. `written` is what its first write returned. */

@@ -87,6 +87,12 @@ export const account = {
     warning: 'This cannot be undone.',
     erased: 'Your name, phone number, e-mail address, inquiries and the text of your reviews are erased.',
     kept: 'Facilities keep payments for their accounts, without your name. An instructor’s name stays on their pay statements.',
+    others: 'Are these you too?',
+    othersHint:
+      'These member records hold your phone number or e-mail address. Switch on any that is you, and it is erased too. The rest, such as a child’s, only lose your contacts.',
+    otherAt: '{{name}} at {{facility}}',
+    otherErased: 'This is me: erase it',
+    otherKept: 'Stays, with its passes and bookings',
     lost: 'What you will lose',
     noRefund: 'Deleting your account refunds nothing. Ask the facility first if you want a refund.',
     until: 'until {{day}}',

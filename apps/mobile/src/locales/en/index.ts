@@ -10,6 +10,7 @@ export { facility } from './facility';
 export { forms } from './forms';
 export { invitations } from './invitations';
 export { jobs } from './jobs';
+export { leaving } from './leaving';
 export { loyalty } from './loyalty';
 export { members } from './members';
 export { memberships } from './memberships';

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteAccount, useDeletionPreview } from '../../api/account';
+import { useDeleteAccount, useDeletionPreview, type DeletionPreview } from '../../api/account';
 import {
   Banner,
   Button,
@@ -13,13 +13,34 @@ import {
   Text,
   toast,
   toastError,
+  Toggle,
 } from '../../components';
-import { formatDay, joinFacts } from '../../locales';
+import { HeldPassRow } from './HeldPassRow';
+
+function Losses({ of }: { of: Pick<DeletionPreview, 'passes' | 'upcomingBookings'>[] }): ReactNode {
+  const { t } = useTranslation();
+  const passes = of.flatMap((record) => record.passes);
+  const count = of.reduce((sum, record) => sum + record.upcomingBookings, 0);
+  if (passes.length + count === 0) return null;
+  return (
+    <Section title={t('account.deletion.lost')}>
+      <Panel>
+        {passes.map((pass, index) => (
+          <HeldPassRow key={index} pass={pass} withFacility />
+        ))}
+        {count > 0 && <PanelRow icon="booking" label={t('account.deletion.bookings', { count })} />}
+      </Panel>
+      <Banner tone="warning" message={t('account.deletion.noRefund')} />
+    </Section>
+  );
+}
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const preview = useDeletionPreview();
   const deletion = useDeleteAccount();
+  const [isMine, setIsMine] = useState<Record<string, boolean>>({});
+  const alsoMine = preview.data?.otherRecords.filter(({ memberId }) => isMine[memberId]) ?? [];
   const owned = preview.data?.ownedFacilities.map(({ name }) => name).join(', ');
 
   async function askToDelete(): Promise<void> {
@@ -30,7 +51,9 @@ export function DeleteAccountScreen(): ReactNode {
       danger: true,
     };
     if (await confirm(question))
-      await deletion.mutateAsync().then(() => toast(t('account.deletion.done')), toastError);
+      await deletion
+        .mutateAsync(alsoMine.map(({ memberId }) => memberId))
+        .then(() => toast(t('account.deletion.done')), toastError);
   }
 
   return (
@@ -52,38 +75,32 @@ export function DeleteAccountScreen(): ReactNode {
       }
     >
       <Loaded query={preview}>
-        {({ passes, upcomingBookings }) => (
+        {({ otherRecords, ...own }) => (
           <>
             <Panel padded>
               <Text variant="subheading">{t('account.deletion.warning')}</Text>
               <Text>{t('account.deletion.erased')}</Text>
               <Text color="muted">{t('account.deletion.kept')}</Text>
             </Panel>
-            {passes.length + upcomingBookings > 0 && (
-              <Section title={t('account.deletion.lost')}>
+            {otherRecords.length > 0 && (
+              <Section title={t('account.deletion.others')}>
+                <Text color="muted">{t('account.deletion.othersHint')}</Text>
                 <Panel>
-                  {passes.map(({ name, facilityName, remainingSessions, endsOn }, index) => (
-                    <PanelRow
-                      key={index}
-                      icon="membership"
-                      label={name}
-                      detail={joinFacts([
-                        facilityName,
-                        remainingSessions !== null && t('common.sessionsLeft', { count: remainingSessions }),
-                        t('account.deletion.until', { day: formatDay(endsOn) }),
-                      ])}
+                  {otherRecords.map(({ memberId, name, facilityName }) => (
+                    <Toggle
+                      key={memberId}
+                      label={t('account.deletion.otherAt', { name, facility: facilityName })}
+                      detail={t(
+                        isMine[memberId] ? 'account.deletion.otherErased' : 'account.deletion.otherKept',
+                      )}
+                      value={isMine[memberId] ?? false}
+                      onChange={(value) => setIsMine({ ...isMine, [memberId]: value })}
                     />
                   ))}
-                  {upcomingBookings > 0 && (
-                    <PanelRow
-                      icon="booking"
-                      label={t('account.deletion.bookings', { count: upcomingBookings })}
-                    />
-                  )}
                 </Panel>
-                <Banner tone="warning" message={t('account.deletion.noRefund')} />
               </Section>
             )}
+            <Losses of={[own, ...alsoMine]} />
           </>
         )}
       </Loaded>

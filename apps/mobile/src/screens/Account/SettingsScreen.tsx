@@ -57,6 +57,7 @@ function CustomerLinks(): ReactNode {
           dot={unread.reply}
           onPress={() => go('MyInquiries')}
         />
+        <PanelRow icon="facility" label={t('leaving.title')} onPress={() => go('MyFacilities')} />
         <PanelRow icon="bell" label={t('account.settings.reminders')} onPress={() => go('Reminders')} />
         <PanelRow icon="clock" label={t('account.availability.title')} onPress={() => go('MyAvailability')} />
       </Panel>

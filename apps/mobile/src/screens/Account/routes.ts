@@ -3,6 +3,8 @@ import { useHasUnread } from '../Messages/useUnread';
 import { AppearanceScreen } from './AppearanceScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { MyAvailabilityScreen } from './MyAvailabilityScreen';
+import { MyFacilitiesScreen } from './MyFacilitiesScreen';
+import { MyFacilityScreen } from './MyFacilityScreen';
 import { NoFacilityScreen } from './NoFacilityScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -12,6 +14,8 @@ declare module '../../navigation/types' {
     Settings: undefined;
     Profile: undefined;
     MyAvailability: undefined;
+    MyFacilities: undefined;
+    MyFacility: { facilityId: string };
     Appearance: undefined;
     DeleteAccount: undefined;
     NoFacility: undefined;
@@ -27,6 +31,8 @@ export const accountRoutes = {
   },
   Profile: { path: 'settings/profile', component: ProfileScreen, audience: 'anyone' },
   MyAvailability: { path: 'settings/availability', component: MyAvailabilityScreen, audience: 'anyone' },
+  MyFacilities: { path: 'settings/facilities', component: MyFacilitiesScreen, audience: 'anyone' },
+  MyFacility: { path: 'settings/facilities/:facilityId', component: MyFacilityScreen, audience: 'anyone' },
   Appearance: { path: 'settings/appearance', component: AppearanceScreen, audience: 'anyone' },
   DeleteAccount: { path: 'settings/delete-account', component: DeleteAccountScreen, audience: 'anyone' },
   NoFacility: { path: 'welcome', component: NoFacilityScreen, audience: 'anyone' },

@@ -64,6 +64,8 @@ export interface FacilityTables {
     withholdingBasisPoints: number | null;
     hiredOn: Day | null;
     lastDay: Day | null;
+    /** When the account behind them was deleted: see `INSTRUCTOR_IS_PUBLIC`. */
+    accountDeletedAt: Instant | null;
   };
   classTypes: {
     id: string;

@@ -59,6 +59,8 @@ export interface MemberTables {
   };
   /** What an account said when asked whether a record that it sees is them. */
   memberAnswers: { userId: string; memberId: string; isMe: Flag };
+  /** A facility that the account has left. */
+  departures: { userId: string; facilityId: string; leftAt: Instant };
   /** A pass as it was sold: later edits to its type change nothing here. */
   memberships: {
     id: string;

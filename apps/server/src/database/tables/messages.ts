@@ -7,6 +7,8 @@ export interface MessageTables {
     id: string;
     bookingId: string;
     memberId: string;
+    /** The account that wrote it, which may be a parent's. */
+    authorId: string | null;
     facilityId: string;
     instructorId: string | null;
     stars: number;

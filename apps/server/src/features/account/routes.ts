@@ -1,10 +1,21 @@
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { ROLES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { contactFields, contactKind, country, DONE, done, line, text, weeklyBlocks } from '../../http/fields';
+import {
+  contactFields,
+  contactKind,
+  country,
+  DONE,
+  done,
+  id,
+  line,
+  text,
+  weeklyBlocks,
+} from '../../http/fields';
 import { route } from '../../http/route';
 import { proveContact } from '../auth/codes';
 import { deleteAccount, deletionPreview, previewDeletion } from './deleteAccount';
+import { leavingRoutes } from './leavingRoutes';
 import { changeContact, changeProfile, profileSchema, readProfile } from './profile';
 
 export const accountRoutes = [
@@ -65,10 +76,20 @@ export const accountRoutes = [
     path: '/me',
     access: 'signedIn',
     summary: 'Delete the account. Payments stay, without a person',
+    deletesAccount: true,
+    query: z.object({
+      memberId: z
+        .union([id, z.array(id).max(200)])
+        .optional()
+        .describe(
+          'One of `otherRecords` in /me/deletion that is the user’s too, and is to be erased. Repeat it for more.',
+        ),
+    }),
     response: done,
-    handle: async ({ context, actor }) => {
-      await deleteAccount(context, actor.userId);
+    handle: async ({ context, actor, query }) => {
+      await deleteAccount(context, actor.userId, [query.memberId ?? []].flat());
       return DONE;
     },
   }),
+  ...leavingRoutes,
 ];

@@ -5,8 +5,7 @@ import { z } from 'zod';
 import { contactFields, contactKind, DONE, done, line } from '../../http/fields';
 import { route } from '../../http/route';
 import { CODE_LIFETIME, proveContact, requestCode } from './codes';
-import { deleteSignIn } from './repository';
-import { refreshSignIn, signIn } from './signIn';
+import { endSignIn, refreshSignIn, signIn } from './signIn';
 
 const tokenPair = z.object({ token: z.string(), refreshToken: z.string() });
 
@@ -53,7 +52,7 @@ export const authRoutes = [
     summary: 'Revoke this device’s tokens',
     response: done,
     handle: async ({ context, actor }) => {
-      await deleteSignIn(context.database.db, actor.userId, actor.signInId);
+      await context.database.write((tx) => endSignIn(tx, actor));
       return DONE;
     },
   }),

@@ -1,11 +1,12 @@
 import type { Contact } from '@facility/domain/contact';
 import type { Role } from '@facility/domain/vocabulary';
 import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { takeLocks } from '../../database/locks';
-import { updateUser } from '../account/repository';
 import { signInRequired } from './access';
-import { findUserIdByContact, shortenRefreshToken, upsertUser } from './repository';
+import type { UserActor } from './access';
+import { deleteSignIn, findToken, shortenRefreshToken, upsertUser } from './repository';
 import { hashToken, issueTokenPair } from './tokens';
 import type { TokenPair } from './tokens';
 
@@ -20,9 +21,8 @@ export function signIn(
 ): Promise<TokenPair & { userId: string }> {
   const now = context.clock.now();
   return context.database.write(async (tx) => {
-    const userId = (await findUserIdByContact(tx, contact)) ?? (await upsertUser(tx, contact, role, now)).id;
-    await takeLocks(tx, { people: [userId] });
-    await updateUser(tx, userId, { role });
+    // One statement, so that an account which is deleted meanwhile is not signed in to.
+    const { id: userId } = await upsertUser(tx, contact, role, now);
     return { userId, ...(await issueTokenPair(tx, { userId, signInId: newId() }, now)) };
   });
 }
@@ -30,8 +30,17 @@ export function signIn(
 export function refreshSignIn(context: Context, refreshToken: string): Promise<TokenPair> {
   const now = context.clock.now();
   return context.database.write(async (tx) => {
-    const previous = await shortenRefreshToken(tx, hashToken(refreshToken), now, now + ROTATION_GRACE_MS);
+    const hash = hashToken(refreshToken);
+    const holder = await findToken(tx, hash, now);
+    if (holder) await takeLocks(tx, { people: [holder.userId] });
+    const previous = await shortenRefreshToken(tx, hash, now, now + ROTATION_GRACE_MS);
     if (!previous) throw signInRequired();
     return issueTokenPair(tx, { userId: previous.userId, signInId: previous.signInId }, now);
   });
+}
+
+/** The lock keeps a refresh at the same moment from leaving new tokens behind. */
+export async function endSignIn(tx: Tx, { userId, signInId }: UserActor): Promise<void> {
+  await takeLocks(tx, { people: [userId] });
+  await deleteSignIn(tx, userId, signInId);
 }

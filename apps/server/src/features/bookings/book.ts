@@ -1,7 +1,9 @@
 import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
+import { inOneTrip } from '../../database/oneTrip';
 import { assertOwnOrOperator } from '../auth/access';
 import type { StaffActor } from '../auth/access';
+import { assertNotDeleted } from '../members/memberRecord';
 import { getMember } from '../members/repository';
 import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
 import type { FreeChoice, SlotChoice } from '../slots/schemas';
@@ -15,11 +17,10 @@ export function bookWithPass(
   { membershipId, slot }: { membershipId: string; slot: SlotChoice },
 ): Promise<PlacedBooking> {
   return database.write(async (tx) => {
-    const { facilityId, ...holder } = found(
-      await findOwnPass(tx, userId, membershipId),
-      'pass',
-      'membershipId',
-    );
+    const read = async () => found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
+    const { facilityId } = await read();
+    // Until the facility is locked, a merge or a deletion can still change whose the pass is.
+    const [, holder] = await inOneTrip(tx, () => lockFacilityForSlot(tx, facilityId, slot), read);
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
     const member = { id: holder.memberId, userId: holder.userId };
     return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, bookedBy: userId });
@@ -36,6 +37,7 @@ export function bookSlotForMember(
   return database.write(async (tx) => {
     const { id: facilityId } = await lockFacilityForSlot(tx, actor.facility.id, slot);
     const member = await getMember(tx, facilityId, memberId, 'memberId');
+    assertNotDeleted(member, 'memberId');
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
     return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, bookedBy: null });
   });

@@ -53,8 +53,9 @@ function assertCanCheckIn({ status, startsAt }: Visit, facility: Facility, now: 
 export const admit = (context: Context, seen: Visit, method: 'last4' | 'qr'): Promise<Arrival> =>
   context.database.write(async (tx) => {
     const facility = await lockFacility(tx, seen.facilityId);
-    await takeLocks(tx, { people: [personOf(seen)] });
-    const visit = found(await findVisit(tx, seen.id), 'booking');
+    const read = async (): Promise<Visit> => found(await findVisit(tx, seen.id), 'booking');
+    await takeLocks(tx, { people: [personOf(await read())] });
+    const visit = await read();
     const now = context.clock.now();
     assertCanCheckIn(visit, facility, now);
     await markAttended(tx, visit.id, method, now);

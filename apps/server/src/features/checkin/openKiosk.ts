@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import type { StaffActor, UserActor } from '../auth/access';
-import { deleteSignIn } from '../auth/repository';
+import { endSignIn } from '../auth/signIn';
 import { issueToken } from '../auth/tokens';
 
 /** The operator's own sign-in ends, so nothing left on the device can reach more than check-in. */
@@ -10,7 +10,7 @@ export const openKiosk = (
   { userId, signInId, facility }: StaffActor & UserActor,
 ): Promise<{ token: string; facilityId: string; facilityName: string }> =>
   database.write(async (tx) => {
-    await deleteSignIn(tx, userId, signInId);
+    await endSignIn(tx, { userId, signInId });
     const holder = { userId, signInId: newId(), facilityId: facility.id };
     const token = await issueToken(tx, 'kiosk', holder, clock.now());
     return { token, facilityId: facility.id, facilityName: facility.name };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { clockTime, contactFields, done, DONE, id, line } from '../../http/fields';
 import { route } from '../../http/route';
 import { proveContact } from '../auth/codes';
-import { deleteSignIn } from '../auth/repository';
+import { endSignIn } from '../auth/signIn';
 import type { Arrival } from './admit';
 import { checkInByCode, issueCode, memberCode } from './byCode';
 import { checkInByLast4 } from './byLast4';
@@ -53,7 +53,7 @@ export const checkInRoutes = [
     summary: 'Revoke this kiosk’s token',
     response: done,
     handle: async ({ context, actor }) => {
-      await deleteSignIn(context.database.db, actor.userId, actor.signInId);
+      await context.database.write((tx) => endSignIn(tx, actor));
       return DONE;
     },
   }),

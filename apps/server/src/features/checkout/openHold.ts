@@ -14,8 +14,6 @@ import { findBuyersRecord } from '../../records/members/sightRepository';
 import { planFollowUp } from '../../records/payments/followUp';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import { changeProfile } from '../account/profile';
-import { getUser } from '../account/repository';
-import { signInRequired } from '../auth/access';
 import { claimSeat } from '../bookings/claimSeat';
 import { findSession } from '../bookings/seatRepository';
 import { addMileage } from '../loyalty/mileageRepository';
@@ -53,7 +51,6 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     const passType = await getPassTypeById(tx, passTypeId);
     const known = await findBuyersRecord(tx, facility.id, userId);
     await takeLocks(tx, { people: [userId, known ? personKey(known) : userId] });
-    if ((await getUser(tx, userId)).deletedAt !== null) throw signInRequired();
     assertOnSale(facility, passType, slot);
 
     const now = context.clock.now();

@@ -7,6 +7,7 @@ import type { Db } from '../../database/database';
 import { contains } from '../../database/expressions';
 import type { Row } from '../../database/tables';
 import { facilityIsPublic, isNotHidden } from '../../records/facilities/publicRepository';
+import { INSTRUCTOR_IS_PUBLIC } from '../../records/staff/publicRepository';
 
 export interface Filter {
   sport?: Sport;
@@ -105,6 +106,7 @@ export function listInstructors(db: Db, filter: Filter): Promise<InstructorRow[]
     .select(['instructors.id', 'instructors.name', 'instructors.sports', 'bio', 'availability', 'lastDay'])
     .select(['facilityId', 'facilities.name as facilityName', 'areaText', 'lat', 'lng', 'timeZone'])
     .select([sortName.as('sortName'), ...starsOf('instructors')])
+    .where(INSTRUCTOR_IS_PUBLIC)
     .where(conditions('instructors', sortName, filter))
     .orderBy(sortName)
     .orderBy('instructors.id');

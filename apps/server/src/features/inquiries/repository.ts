@@ -1,6 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { notLeftBy } from '../../records/members/departureRepository';
 
 export type Inquiry = Row<'inquiries'>;
 export type InquiryRow = Inquiry & { facilityName: string; lastMessage: string | null };
@@ -15,7 +16,7 @@ export const findInquiry = (db: Db, filter: InquiryFilter): Promise<Inquiry | un
     .where((eb) => eb.and(filter))
     .executeTakeFirst();
 
-/** The most recently written in first. */
+/** The most recently written in first. A person's list leaves out the facilities that they have left. */
 export const listInquiries = (
   db: Db,
   filter: Omit<InquiryFilter, 'id'>,
@@ -42,6 +43,7 @@ export const listInquiries = (
         .as('lastMessage'),
     ])
     .where((eb) => eb.and(filter))
+    .where((eb) => (filter.userId ? notLeftBy(filter.userId, 'inquiries.facilityId') : eb.and([])))
     .where((eb) => (before ? eb(eb.refTuple('updatedAt', 'id'), '<', eb.tuple(...before)) : eb.and([])))
     .orderBy('updatedAt', 'desc')
     .orderBy('id', 'desc')

@@ -4,6 +4,7 @@ import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import { assertNotClosed } from '../../records/facilities/approval';
+import { comeBackTo } from '../../records/members/comeBack';
 import { checkInNumberOf, nameColumns, phoneColumns } from '../../records/members/ownRepository';
 import { findBuyersRecord } from '../../records/members/sightRepository';
 import { getUser } from '../account/repository';
@@ -19,10 +20,12 @@ export async function ensureMemberRecord(
   userId: string,
   now: Instant,
 ): Promise<Member> {
+  const user = await getUser(tx, userId);
+  // Or what they buy would be hidden from them.
+  await comeBackTo(tx, user, facilityId);
   const existing = await findBuyersRecord(tx, facilityId, userId);
   if (existing?.listed) return existing;
 
-  const user = await getUser(tx, userId);
   const details = {
     ...nameColumns(user.name),
     ...phoneColumns(checkInNumberOf(user)),

@@ -27,7 +27,7 @@ export const seenRecord = z
 
 export const readSeenRecords = async (db: Db, userId: string): Promise<z.infer<typeof seenRecord>[]> =>
   (await listSeenRecords(db, userId))
-    .filter(({ listed }) => listed)
+    .filter(({ listed, left }) => listed && !left)
     .map((record) => ({
       ...record,
       memberId: record.id,
@@ -43,7 +43,9 @@ export function answerAboutRecord(
   return database.write(async (tx) => {
     const read = async (): Promise<SeenRecord> =>
       found(
-        (await listSeenRecords(tx, userId)).find(({ id, listed }) => id === memberId && listed),
+        (await listSeenRecords(tx, userId)).find(
+          ({ id, listed, left }) => id === memberId && listed && !left,
+        ),
         'member',
       );
     // Exclusive, because whose a record is decides which lock guards it.

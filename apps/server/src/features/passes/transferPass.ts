@@ -6,6 +6,7 @@ import { newId } from '../../database/ids';
 import { personKey } from '../../database/locks';
 import { assertNotClosed } from '../../records/facilities/approval';
 import type { StaffActor } from '../auth/access';
+import { lockFacility } from '../facilities/facility';
 import { assertNotDeleted } from '../members/memberRecord';
 import { getMember } from '../members/repository';
 import { assertAlterable, endPass, lockPass, usageOf } from './lockPass';
@@ -24,7 +25,7 @@ export const transferPass = (
   memberId: string,
 ): Promise<DeskMembershipView> =>
   database.write(async (tx) => {
-    const facilityId = actor.facility.id;
+    const { id: facilityId } = await lockFacility(tx, actor.facility.id);
     const recipientKey = personKey(await getMember(tx, facilityId, memberId, 'memberId'));
     const held = await lockPass(tx, clock, facilityId, membershipId, [recipientKey]);
     const { pass, now, today } = held;

@@ -2,6 +2,7 @@ import type { Db, Tx } from '../../database/database';
 import type { NewRow, Row } from '../../database/tables';
 import { isNotHidden } from '../../records/facilities/publicRepository';
 import { seenBy } from '../../records/members/sightRepository';
+import { INSTRUCTOR_IS_PUBLIC } from '../../records/staff/publicRepository';
 
 export type ReviewedBooking = Pick<Row<'bookings'>, 'status' | 'memberId' | 'facilityId'> & {
   instructorId: string | null;
@@ -52,12 +53,15 @@ export const listReviews = (
     .innerJoin('bookings', 'bookings.id', 'reviews.bookingId')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
-    .leftJoin('instructors', 'instructors.id', 'reviews.instructorId')
+    .leftJoin('instructors', (on) =>
+      on.onRef('instructors.id', '=', 'reviews.instructorId').on(INSTRUCTOR_IS_PUBLIC),
+    )
     .select(['reviews.id', 'reviews.stars', 'reviews.body', 'reviews.createdAt', 'facilities.timeZone'])
     .select(['members.name as authorName', 'members.deletedAt as authorDeletedAt'])
     .select(['classTypes.name as className', 'instructors.name as instructorName'])
     .where(`reviews.${subject.column}`, '=', subject.id)
     .where(isNotHidden('reviews'))
+    .$if(subject.column === 'instructorId', (query) => query.where('instructors.id', 'is not', null))
     .where((eb) =>
       before ? eb(eb.refTuple('reviews.createdAt', 'reviews.id'), '<', eb.tuple(...before)) : eb.and([]),
     )

@@ -11,12 +11,21 @@ export function writeReview(
   { bookingId, stars, text }: { bookingId: string; stars: number; text: string },
 ): Promise<{ id: string }> {
   return database.write(async (tx) => {
-    // Deleting the account, which erases review text, takes the same lock.
-    await takeLocks(tx, { people: [userId] });
-    const { status, ...about } = found(await findOwnBooking(tx, userId, bookingId), 'booking');
+    const read = async () => found(await findOwnBooking(tx, userId, bookingId), 'booking');
+    // A merge moves a record's reviews, and a deletion erases them.
+    await takeLocks(tx, { facilities: [(await read()).facilityId] });
+    const { status, ...about } = await read();
     if (status !== 'attended')
       throw conflict('notAttended', 'You can review a class once you have attended it.');
-    const review = { id: newId(), bookingId, ...about, stars, body: text, createdAt: clock.now() };
+    const review = {
+      id: newId(),
+      bookingId,
+      ...about,
+      authorId: userId,
+      stars,
+      body: text,
+      createdAt: clock.now(),
+    };
     if (!(await insertReview(tx, review)))
       throw conflict('alreadyReviewed', 'You have already reviewed this booking.');
     return { id: review.id };

@@ -6,6 +6,7 @@ import type { Db } from '../../database/database';
 import { packedRows } from '../../database/packedRows';
 import { preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
+import { INSTRUCTOR_IS_PUBLIC } from '../../records/staff/publicRepository';
 import { MAX_SESSION_MINUTES } from '../catalog/schemas';
 import { seatsTaken } from './sessionRepository';
 
@@ -62,7 +63,7 @@ const packTimetable = preparedRow(
       and "endsAt" > ${from} and "cancelledAt" is null`;
     return sql<PackedTimetable>`
     select ${classTypes.pack(db, sql`select * from "classTypes" where ${here}`)} as "classTypes",
-      ${teachers.pack(db, sql`select * from instructors where ${here}`)} as instructors,
+      ${teachers.pack(db, sql`select * from instructors where ${here} and ${INSTRUCTOR_IS_PUBLIC}`)} as instructors,
       ${tickets.pack(db, onSale)} as tickets,
       ${occupants.pack(db, sessions)} as occupants,
       (select min("expiresAt") from holds where "expiresAt" > ${now}) as "nextLapse"`;

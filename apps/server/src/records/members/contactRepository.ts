@@ -1,5 +1,6 @@
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { notLeftBy } from './departureRepository';
 
 export type MemberContact = Pick<Row<'memberContacts'>, 'contact' | 'opensWith'>;
 
@@ -65,12 +66,13 @@ export async function followSignIn(tx: Tx, before: string, after: string): Promi
   await tx.updateTable('memberContacts').set({ opensWith: after }).where('opensWith', '=', before).execute();
 }
 
-/** Staff see a changed contact only on a record that is the account's own. */
+/** Staff see a changed contact only on a record that is the account's own, at a facility that it has not left. */
 export async function revealContacts(tx: Tx, account: Row<'users'>): Promise<void> {
   await tx
     .updateTable('memberContacts')
     .set((eb) => ({ contact: eb.ref('opensWith') }))
     .where('opensWith', 'in', signInsOf(account))
     .where('memberId', 'in', tx.selectFrom('members').select('id').where('userId', '=', account.id))
+    .where(notLeftBy(account.id, 'memberContacts.facilityId'))
     .execute();
 }

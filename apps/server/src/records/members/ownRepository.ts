@@ -5,6 +5,7 @@ import type { Tx } from '../../database/database';
 import { isEmpty } from '../../database/expressions';
 import type { Row, RowChanges } from '../../database/tables';
 import { firstPhoneOf, listContacts } from './contactRepository';
+import { notLeftBy } from './departureRepository';
 
 export const nameColumns = (name: string): Pick<Row<'members'>, 'name' | 'searchName'> => ({
   name,
@@ -25,9 +26,22 @@ export const profileColumns = (account: Row<'users'>): RowChanges<'members'> => 
   ...(account.availability !== '[]' && { availability: account.availability }),
 });
 
-/** Carries what changed in the profile to the account's own records. The caller holds the account's lock. */
+export async function catchUpWithProfile(tx: Tx, account: Row<'users'>, facilityId: string): Promise<void> {
+  const changes = profileColumns(account);
+  if (isEmpty(changes)) return;
+  const own = tx.updateTable('members').where('userId', '=', account.id).where('facilityId', '=', facilityId);
+  await own.set(changes).execute();
+}
+
+/**
+ * Carries what changed in the profile to the account's own records, except where it has left. The caller holds the
+ * account's lock.
+ */
 export async function followProfile(tx: Tx, before: Row<'users'>, after: Row<'users'>): Promise<void> {
-  const own = tx.updateTable('members').where('userId', '=', after.id);
+  const own = tx
+    .updateTable('members')
+    .where('userId', '=', after.id)
+    .where(notLeftBy(after.id, 'facilityId'));
   const [oldNumber, number] = [checkInNumberOf(before), checkInNumberOf(after)];
   const changes = {
     ...(after.name !== before.name && nameColumns(after.name)),

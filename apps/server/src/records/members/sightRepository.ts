@@ -3,14 +3,18 @@ import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { notLeftBy } from './departureRepository';
 
-/** The account's own records, and those that hold a contact which it has verified. `column` holds a member's id. */
+/** The account's own records, and those that hold a contact which it has verified. */
+const linkedTo = (userId: string): RawBuilder<{ id: string }> => sql`(
+  select id, "facilityId" from members where "userId" = ${userId}
+  union all
+  select "memberId", "facilityId" from "memberContacts" where "opensWith" in (
+    (select phone from users where id = ${userId}), (select email from users where id = ${userId}))) as linked`;
+
+/** The records linked to the account, but for those at a facility that it has left. `column` holds a member's id. */
 export const seenBy = (userId: string, column = 'members.id'): RawBuilder<SqlBool> =>
-  sql`${sql.ref(column)} in (
-    select id from members where "userId" = ${userId}
-    union all
-    select "memberId" from "memberContacts" where "opensWith" in (
-      (select phone from users where id = ${userId}), (select email from users where id = ${userId})))`;
+  sql`${sql.ref(column)} in (select linked.id from ${linkedTo(userId)} where ${notLeftBy(userId, 'linked.facilityId')})`;
 
 /** Whether the account has not said that the record is someone else's, such as their child's. */
 export const mayBe = (userId: string, memberId: RawBuilder<unknown>): RawBuilder<SqlBool> =>
@@ -21,9 +25,11 @@ export interface SeenRecord extends Row<'members'> {
   facilityName: string;
   /** Null until they have been asked. */
   isMe: boolean | null;
+  /** The account has left its facility. */
+  left: boolean;
 }
 
-/** Oldest first, with the hidden record of an unfinished checkout. */
+/** Oldest first, with the hidden record of an unfinished checkout, and those at facilities that it has left. */
 export async function listSeenRecords(db: Db, userId: string): Promise<SeenRecord[]> {
   const records = await db
     .selectFrom('members')
@@ -33,11 +39,13 @@ export async function listSeenRecords(db: Db, userId: string): Promise<SeenRecor
     )
     .selectAll('members')
     .select(['facilities.name as facilityName', 'a.isMe as answer'])
-    .where(seenBy(userId))
+    .select(notLeftBy(userId, 'members.facilityId').as('stays'))
+    .where(sql<SqlBool>`members.id in (select linked.id from ${linkedTo(userId)})`)
     .orderBy('members.id')
     .execute();
-  return records.map(({ answer, ...record }) => ({
+  return records.map(({ answer, stays, ...record }) => ({
     ...record,
+    left: !stays,
     isMe: record.userId === userId || (answer === null ? null : answer === 1),
   }));
 }

@@ -3,6 +3,7 @@ import { jobs } from './jobs';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
 import { approval } from './approval';
+import { partings } from './partings';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
@@ -11,6 +12,7 @@ export const format2: Step[] = [
   ...repeats,
   ...signInCodes,
   ...zoneRules,
+  ...partings,
   ...memberContacts,
   ...approval,
   ...jobs,

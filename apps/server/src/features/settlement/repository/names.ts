@@ -34,21 +34,3 @@ export async function storeNames(tx: Tx, facilityId: string, month: Month, ids: 
       select ${facilityId}, ${month}, id, name from ${living(tx, batch)} as people`.execute(tx);
   }
 }
-
-/** Erases these members' and users' names from every locked month. No amount is touched. */
-export async function blankLockedNames(tx: Tx, personIds: readonly string[]): Promise<void> {
-  if (personIds.length === 0) return;
-  await tx
-    .updateTable('lockedNames')
-    .set({ name: null })
-    .where('personId', 'in', personIds)
-    // Naming the months lets the key find the rows, which spares each lock a second index to write.
-    .where(({ eb, refTuple, selectFrom }) =>
-      eb(
-        refTuple('facilityId', 'month'),
-        'in',
-        selectFrom('lockedMonths').select(['facilityId', 'month']).$asTuple('facilityId', 'month'),
-      ),
-    )
-    .execute();
-}

@@ -1,0 +1,34 @@
+import type { Context } from '../context';
+import type { Database } from '../database/database';
+import { lockAccount } from '../database/locks';
+import { inOneTrip } from '../database/oneTrip';
+import { signInRequired } from '../features/auth/access';
+import type { UserActor } from '../features/auth/access';
+import { findDeletedAccount } from '../records/accounts/erasureRepository';
+import type { Route } from './route';
+
+/**
+ * A token is checked before the body is read, and its account may be deleted in between. So a request's first write
+ * comes wholly before the deletion, or is refused. Later ones go ahead: they finish a payment that the first began.
+ */
+export function guardAccount(context: Context, route: Route, actor: unknown): Context {
+  if (route.method === 'GET' || route.access === 'public') return context;
+  const { userId } = actor as UserActor;
+  let hasWritten = false;
+  const write: Database['write'] = async (work) => {
+    if (hasWritten) return context.database.write(work);
+    const [, , result] = await context.database.write((tx) =>
+      inOneTrip(
+        tx,
+        () => lockAccount(tx, userId, route.deletesAccount ? 'exclusive' : 'shared'),
+        async () => {
+          if (await findDeletedAccount(tx, userId)) throw signInRequired();
+        },
+        () => work(tx),
+      ),
+    );
+    hasWritten = true;
+    return result;
+  };
+  return { ...context, database: { ...context.database, write } };
+}

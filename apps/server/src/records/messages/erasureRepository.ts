@@ -1,0 +1,14 @@
+import type { Tx } from '../../database/database';
+
+/** What the account wrote or was told. A review keeps its stars, and an inquiry takes its messages and any block with it. */
+export async function eraseMessages(tx: Tx, userId: string, ownRecordIds: string[]): Promise<void> {
+  const blanking = tx.updateTable('reviews').set({ body: '', authorId: null });
+  await blanking.where('authorId', '=', userId).execute();
+  for (const memberId of ownRecordIds) {
+    await blanking.where('memberId', '=', memberId).execute();
+    await tx.deleteFrom('alerts').where('memberId', '=', memberId).execute();
+  }
+  for (const table of ['inquiries', 'noticeReads', 'reports'] as const) {
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}

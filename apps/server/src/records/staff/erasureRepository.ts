@@ -1,0 +1,12 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Tx } from '../../database/database';
+
+/** An instructor's name stays, because it is on the facility's pay statements. */
+export async function eraseFromStaff(tx: Tx, userId: string, now: Instant): Promise<void> {
+  await tx.deleteFrom('managers').where('userId', '=', userId).execute();
+  await tx
+    .updateTable('instructors')
+    .set({ userId: null, contact: null, bio: '', availability: '[]', accountDeletedAt: now })
+    .where('userId', '=', userId)
+    .execute();
+}
