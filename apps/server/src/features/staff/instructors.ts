@@ -1,6 +1,7 @@
 import { formatContact } from '@facility/domain/contact';
 import { readBands } from '@facility/domain/payRules/bands';
 import { bandedSentence, classTypeNamesOf } from '@facility/domain/payRules/sentence';
+import { groupBy } from '@facility/domain/settlement/inputs';
 import { hasLeft } from '@facility/domain/staff';
 import { SPORTS } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
@@ -71,11 +72,12 @@ export async function readInstructors(
   const today = dayAt(context.clock.now(), timeZone);
   const rows = await listInstructors(db, facilityId);
   const notEnded = (await listPayRules(db, facilityId)).filter(({ endsOn = today }) => endsOn >= today);
+  const rulesOf = groupBy(notEnded, (rule) => rule.instructorId);
   const classTypes = await listClassTypeRows(db, facilityId);
   return inNameOrder(rows)
     .filter((row) => actor.isOperator || row.id === actor.instructorId)
     .map((row) => {
-      const own = notEnded.filter((rule) => rule.instructorId === row.id);
+      const own = rulesOf.get(row.id) ?? [];
       const started = own.filter((rule) => rule.startsOn <= today);
       const pay = readBands(started.length > 0 ? started : own).map((stack) =>
         bandedSentence(stack, currency, classTypeNamesOf(stack.terms, classTypes)),
