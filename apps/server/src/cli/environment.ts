@@ -81,6 +81,7 @@ const variables = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   PUBLIC_URL: publicUrl.optional(),
+  PRIVACY_URL: secureUrl.optional(),
   SMTP_URL: mailUrl.optional(),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must be an e-mail address').optional(),
   SMS_GATEWAY_URL: gatewayUrl.optional(),

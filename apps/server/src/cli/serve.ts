@@ -82,6 +82,7 @@ export async function serve(environment: Environment, { empty, lan }: ServeFlags
   );
   const app = await buildServer(context, {
     webRoot: WEB_ROOT,
+    privacyUrl: environment.PRIVACY_URL,
     lan,
     logger: { level: environment.LOG_LEVEL ?? (live ? 'info' : 'warn') },
     ...(live && { trustProxy: environment.TRUST_PROXY, rateLimit: environment.RATE_LIMIT_PER_MINUTE }),

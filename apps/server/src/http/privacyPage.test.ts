@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { readEnvironment } from '../cli/environment';
 import { studioForTest } from '../testing/forTest';
 
 async function openPolicy(privacyUrl) {
@@ -16,6 +17,8 @@ test.each([undefined, 'http://localhost:3000/privacy'])(
 );
 
 test('a host’s own policy takes its place, and must be a secure web address', async () => {
-  const { statusCode, headers } = await openPolicy('https://studio.example/개인정보');
+  const { PRIVACY_URL } = readEnvironment({ PRIVACY_URL: 'https://studio.example/개인정보' });
+  const { statusCode, headers } = await openPolicy(PRIVACY_URL);
   expect([statusCode, headers.location]).toEqual([302, encodeURI('https://studio.example/개인정보')]);
+  expect(() => readEnvironment({ PRIVACY_URL: 'studio.example/privacy' })).toThrow(/^PRIVACY_URL must/);
 });
