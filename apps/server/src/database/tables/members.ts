@@ -58,7 +58,13 @@ export interface MemberTables {
     opensWith: string;
   };
   /** What an account said when asked whether a record that it sees is them. */
-  memberAnswers: { userId: string; memberId: string; isMe: Flag };
+  memberAnswers: {
+    userId: string;
+    memberId: string;
+    isMe: Flag;
+    /** What the record held before it became this account's own. */
+    overwritten: Json<{ name: string; phone: string | null; availability: Json<WeeklyBlock[]> }> | null;
+  };
   /** A facility that the account has left. */
   departures: { userId: string; facilityId: string; leftAt: Instant };
   /** A pass as it was sold: later edits to its type change nothing here. */

@@ -29,27 +29,23 @@ export const findSessionToBook = preparedRow((db, facilityId: string, sessionId:
 
 type Clash = RawBuilder<{ sessionId: string }>;
 
-/** The overlapping bookings `b` and holds `h` of the records `m`. */
-const overlapping = (
-  { bookings, holds }: Record<'bookings' | 'holds', RawBuilder<unknown>>,
-  ...[from, until, now]: Instant[]
-): Clash => sql`
-  select b."sessionId" from members m join bookings b on b."memberId" = m.id
-  where ${bookings} and b."endsAt" > ${from} and b."startsAt" < ${until}
-    and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)} and b.status <> 'cancelled'
-  union all
-  select s.id from holds h join members m on m.id = h."memberId" join sessions s on s.id = h."sessionId"
-  where ${holds} and s."endsAt" > ${from} and s."startsAt" < ${until}
-    and h."expiresAt" > ${now} and s."cancelledAt" is null`;
+const bookingsDuring = (from: Instant, until: Instant): Clash => sql`
+  select b."sessionId" from bookings b
+  where b."endsAt" > ${from} and b."startsAt" < ${until}
+    and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)} and b.status <> 'cancelled'`;
+
+// Holds are few. With a join, the planners would start from the sessions.
+const holdsDuring = (from: Instant, until: Instant, now: Instant): Clash => sql`
+  select h."sessionId" from holds h
+  where h."expiresAt" > ${now} and (select s."endsAt" > ${from} and s."startsAt" < ${until} and s."cancelledAt" is null
+    from sessions s where s.id = h."sessionId")`;
 
 const clashOfRecord = preparedRow(
-  (_db, memberId: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string): Clash => {
-    const here = {
-      bookings: sql`m.id = ${memberId} and b."sessionId" <> ${exceptSessionId}`,
-      holds: sql`m.id = ${memberId} and s.id <> ${exceptSessionId}`,
-    };
-    return sql`${overlapping(here, from, until, now)} limit 1`;
-  },
+  (_db, memberId: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string): Clash => sql`
+    ${bookingsDuring(from, until)} and b."memberId" = ${memberId} and b."sessionId" <> ${exceptSessionId}
+    union all
+    ${holdsDuring(from, until, now)} and h."memberId" = ${memberId} and h."sessionId" <> ${exceptSessionId}
+    limit 1`,
 );
 
 const clashOfPerson = preparedRow(
@@ -62,14 +58,19 @@ const clashOfPerson = preparedRow(
     userId: string,
     facilityId: string,
   ): Clash => {
-    const here = { bookings: sql`m.id = ${memberId}`, holds: sql`m.id = ${memberId}` };
-    const theirs = sql`${seenBy(userId, 'm.id')} and m."facilityId" <> ${facilityId}
-      and ${mayBe(userId, sql`m.id`)} and ${mayBe(userId, sql`${memberId}`)}`;
-    const elsewhere = {
-      bookings: sql`${theirs} and b."bookedBy" = ${userId}`,
-      holds: sql`${theirs} and (select "createdBy" from payments where id = h."paymentId") = ${userId}`,
-    };
-    return sql`${overlapping(here, from, until, now)} union all ${overlapping(elsewhere, from, until, now)} limit 1`;
+    const bothAreThem = (otherId: string) =>
+      sql`${mayBe(userId, sql.ref(otherId))} and ${mayBe(userId, sql`${memberId}`)}`;
+    // The inner select keeps these rare checks out of the join, which PostgreSQL would plan anew for every booking.
+    return sql`
+      ${bookingsDuring(from, until)} and b."memberId" = ${memberId}
+      union all
+      ${bookingsDuring(from, until)} and b."bookedBy" = ${userId} and b."facilityId" <> ${facilityId}
+        and (select ${seenBy(userId, 'b.memberId')} and ${bothAreThem('b.memberId')})
+      union all
+      ${holdsDuring(from, until, now)} and (h."memberId" = ${memberId} or (
+        select "createdBy" = ${userId} and "facilityId" <> ${facilityId} and ${bothAreThem('h.memberId')}
+        from payments where id = h."paymentId"))
+      limit 1`;
   },
 );
 

@@ -2,7 +2,7 @@ import { formatContact, parseContact } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { conflict } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
-import type { RowChanges } from '../../database/tables';
+import { releaseRecord } from '../../records/members/claimRepository';
 import {
   firstPhoneOf,
   isPhone,
@@ -12,10 +12,9 @@ import {
   signInsOf,
 } from '../../records/members/contactRepository';
 import type { MemberContact } from '../../records/members/contactRepository';
-import { checkInNumberOf, phoneColumns } from '../../records/members/ownRepository';
-import { forgetClaims } from '../../records/members/sightRepository';
+import { phoneColumns } from '../../records/members/ownRepository';
 import { getUser } from '../account/repository';
-import { updateMember } from './repository';
+import { getMember, updateMember } from './repository';
 import type { Member } from './repository';
 import { MAX_CONTACTS } from './schemas';
 import type { MemberChanges } from './schemas';
@@ -74,16 +73,11 @@ async function assertNotListedAlready(
 }
 
 /** A mistyped contact can give a stranger the record, so correcting it takes the record, and their details, back. */
-async function disowning(tx: Tx, member: Member, kept: MemberContact[]): Promise<RowChanges<'members'>> {
-  if (member.userId === null || member.joinedInApp) return {};
+async function releaseIfCutOff(tx: Tx, member: Member, kept: MemberContact[]): Promise<void> {
+  if (member.userId === null || member.joinedInApp) return;
   const account = await getUser(tx, member.userId);
-  if (kept.some(({ opensWith }) => signInsOf(account).includes(opensWith))) return {};
-  await forgetClaims(tx, member.id);
-  return {
-    userId: null,
-    ...(member.phone === checkInNumberOf(account) && phoneColumns(null)),
-    ...(member.availability === account.availability && { availability: '[]' }),
-  };
+  if (!kept.some(({ opensWith }) => signInsOf(account).includes(opensWith)))
+    await releaseRecord(tx, member, account);
 }
 
 /** The caller holds the facility's exclusive lock, and the member's. */
@@ -108,11 +102,7 @@ export async function changeContacts(tx: Tx, member: Member, input: MemberChange
     await assertNotListedAlready(tx, member, contact, input);
   }
   await setContacts(tx, member, after);
-  const disowned = await disowning(tx, member, after);
-  const { phone } = { ...member, ...disowned };
-  const phoneFollows = !phone || removed.includes(phone);
-  await updateMember(tx, member.id, {
-    ...disowned,
-    ...(phoneFollows && phoneColumns(firstPhoneOf(after))),
-  });
+  await releaseIfCutOff(tx, member, after);
+  const { phone } = await getMember(tx, member.facilityId, member.id);
+  if (!phone || removed.includes(phone)) await updateMember(tx, member.id, phoneColumns(firstPhoneOf(after)));
 }

@@ -79,7 +79,7 @@ describe('a record’s contacts', () => {
     const stranger = await person('typo@example.com', 'Stranger');
     await stranger.patch('/me', { kioskPhone: NEW_PHONE });
     await answer(stranger, member, true);
-    await edit(member, { name: 'Mina', email: EMAIL });
+    await edit(member, { email: EMAIL });
     await stranger.patch('/me', { name: 'Still a stranger' });
     expect(await passesOf(stranger)).toBe(0);
     expect(await read(member)).toMatchObject({ name: 'Mina', phone: null });
@@ -143,6 +143,7 @@ describe('a family on one contact', () => {
     const { add, person, shop, read } = await given();
     const child = await add('Jun', { contact: PHONE });
     const parent = await person(PHONE);
+    await answer(parent, child, true);
     await answer(parent, child, false);
     await shop.buy(parent, undefined, { passTypeId: shop.tenPass.id });
     await parent.patch('/me', { name: 'Mina Park' });

@@ -6,11 +6,10 @@ import type { Db } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import { toFlag } from '../../database/tables/columns';
 import { revealContacts } from '../../records/members/contactRepository';
-import { profileColumns } from '../../records/members/ownRepository';
+import { claimRecord, releaseRecord } from '../../records/members/claimRepository';
 import { listSeenRecords, saveAnswer } from '../../records/members/sightRepository';
 import type { SeenRecord } from '../../records/members/sightRepository';
 import { getUser } from '../account/repository';
-import { updateMember } from './repository';
 
 export const seenRecord = z
   .object({
@@ -55,12 +54,12 @@ export function answerAboutRecord(
       if (isMe) return;
       if (record.joinedInApp)
         throw conflict('madeByBuying', 'You made this record yourself, by buying.', 'isMe');
-      await updateMember(tx, memberId, { userId: null });
+      await releaseRecord(tx, record, await getUser(tx, userId));
     }
     await saveAnswer(tx, { userId, memberId, isMe: toFlag(isMe) });
     if (!isMe || record.userId !== null) return;
     const account = await getUser(tx, userId);
-    await updateMember(tx, memberId, { userId, ...profileColumns(account) });
+    await claimRecord(tx, record, account);
     await revealContacts(tx, account);
   });
 }

@@ -70,17 +70,12 @@ export async function findBuyersRecord(
   );
 }
 
-export async function saveAnswer(tx: Tx, answer: Row<'memberAnswers'>): Promise<void> {
+export async function saveAnswer(tx: Tx, answer: Omit<Row<'memberAnswers'>, 'overwritten'>): Promise<void> {
   await tx
     .insertInto('memberAnswers')
     .values(answer)
     .onConflict((clash) => clash.columns(['userId', 'memberId']).doUpdateSet({ isMe: answer.isMe }))
     .execute();
-}
-
-/** Those who said that the record is them are asked again. */
-export async function forgetClaims(tx: Tx, memberId: string): Promise<void> {
-  await tx.deleteFrom('memberAnswers').where('memberId', '=', memberId).where('isMe', '=', 1).execute();
 }
 
 /** For a merge. "This is me" about either record holds for both. */
@@ -90,5 +85,5 @@ export async function moveAnswers(tx: Tx, fromId: string, memberId: string): Pro
     .where('memberId', '=', fromId)
     .returningAll()
     .execute();
-  for (const answer of answers.filter(({ isMe }) => isMe)) await saveAnswer(tx, { ...answer, memberId });
+  for (const { userId, isMe } of answers) if (isMe) await saveAnswer(tx, { userId, memberId, isMe });
 }

@@ -19,6 +19,7 @@ export const memberContacts: Step[] = [
     "userId" text not null references users (id),
     "memberId" text not null references members (id),
     "isMe" integer not null,
+    overwritten text,
     primary key ("userId", "memberId")
   )`,
   `create index member_answers_by_member on "memberAnswers" ("memberId")`,
@@ -46,4 +47,5 @@ export const memberContacts: Step[] = [
       select b.id from bookings b join sessions s on s.id = b."sessionId"
       where b.status = 'reserved' and s."onDemand" = 0
       except select "subjectId" from changes where subject = 'attendance')`,
+  `create index bookings_by_booker on bookings ("bookedBy", "endsAt") where "bookedBy" is not null`,
 ];
