@@ -17,6 +17,16 @@ const APP_IMPORTS = [
     importNames: ['Alert'],
     message: "Alert does nothing on the web. Use the app's own dialog.",
   },
+  {
+    name: 'react-native',
+    importNames: ['Modal'],
+    message: "iOS freezes when two native modals open or close together. Use the app's own Dialog.",
+  },
+  {
+    name: 'react-native',
+    importNames: ['Text'],
+    message: "Use the app's own Text, which is Paper's under our theme.",
+  },
 ];
 
 const PERMISSION_MODULES = {
@@ -48,6 +58,12 @@ const UNTRANSLATED_TEXT = [
   ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=/[A-Za-z]{2}/]',
   'JSXAttribute[name.name=/^(label|title|placeholder|accessibilityLabel|accessibilityHint|aria-label)$/] > Literal[value=/[A-Za-z]{2}/]',
 ].map((selector) => ({ selector, message: 'Put the text in src/locales and show it with t().' }));
+
+const SCROLLER_THAT_TAKES_TAPS = {
+  selector:
+    "JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList|FieldScroller)$/]:not(:has(> JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+  message: 'Set keyboardShouldPersistTaps="handled", or a tap only takes the focus from a field.',
+};
 
 export default defineConfig(
   globalIgnores([
@@ -123,7 +139,7 @@ export default defineConfig(
     files: ['apps/mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
-      'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT],
+      'no-restricted-syntax': ['error', SCROLLER_THAT_TAKES_TAPS, ...UNTRANSLATED_TEXT],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { paths: APP_IMPORTS, patterns: [PERMISSION_MODULES] },

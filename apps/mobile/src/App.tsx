@@ -10,7 +10,7 @@ import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { watchConnectivity } from './api/connectivity';
 import { queryClient } from './api/queryClient';
-import { PromptHost } from './components/dialogs/PromptHost';
+import { DialogHost } from './components/dialogs/DialogHost';
 import { KeyboardProvider } from './components/keyboard';
 import { Entrance } from './navigation/Entrance';
 import { ReminderHost } from './notifications/ReminderHost';
@@ -34,11 +34,12 @@ export function App(): ReactNode {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <Themed>
-            <Entrance>
-              <PaymentStrip />
-              <ReminderHost />
-            </Entrance>
-            <PromptHost root />
+            <DialogHost>
+              <Entrance>
+                <PaymentStrip />
+                <ReminderHost />
+              </Entrance>
+            </DialogHost>
           </Themed>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -1,7 +1,8 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { ApiError, offlineError } from '../api/errors';
 import { Button } from '../components';
 import { usePrompts } from '../components/dialogs/prompts';
+import { renderPart } from '../testing/renderPart';
 import { ContactField, DateField, FormDialog, MoneyField, SelectField, TextField, useForm } from '.';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'DE' }] }));
@@ -32,7 +33,7 @@ const press = (name, role = 'button') => user.press(screen.getByRole(role, { nam
 
 test('typed text reaches the submit handler parsed', async () => {
   const onSubmit = jest.fn();
-  render(<Sale onSubmit={onSubmit} />);
+  renderPart(<Sale onSubmit={onSubmit} />);
   await enter('Price', '$1,240.5');
   await enter('Day', '25 Sep 2026');
   await press('Method: Cash');
@@ -50,7 +51,7 @@ test('typed text reaches the submit handler parsed', async () => {
 
 test('unreadable text in an optional field is kept and refused, not saved as blank', async () => {
   const onSubmit = jest.fn();
-  render(<Sale onSubmit={onSubmit} />);
+  renderPart(<Sale onSubmit={onSubmit} />);
   await enter('Day', '3/4/2026');
   await press('Save');
   expect(onSubmit).not.toHaveBeenCalled();
@@ -63,7 +64,7 @@ test('unreadable text in an optional field is kept and refused, not saved as bla
 });
 
 test('a day is picked from the calendar, and a value set in code replaces the typed text', async () => {
-  render(<Sale />);
+  renderPart(<Sale />);
   await press('Open calendar');
   await press('Next month');
   await press('Friday, October 2, 2026');
@@ -76,7 +77,7 @@ test('a day is picked from the calendar, and a value set in code replaces the ty
 test('the server’s refusal shows beside its field, or above the button if there is none', async () => {
   const refuse = (field) => new ApiError(400, { code: 'bad', message: `Bad ${field}.`, field });
   const onSubmit = jest.fn().mockRejectedValueOnce(refuse('price')).mockRejectedValueOnce(refuse('memberId'));
-  render(<Sale onSubmit={onSubmit} />);
+  renderPart(<Sale onSubmit={onSubmit} />);
   await press('Save');
   expect(screen.getByText('Bad price.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Price')).toHaveProp('aria-invalid', true);
@@ -88,7 +89,7 @@ test('the server’s refusal shows beside its field, or above the button if ther
 test('a double tap submits once, and a failure that comes after the form has gone is still told', async () => {
   let lose;
   const onSubmit = jest.fn().mockImplementationOnce(() => new Promise((_resolve, reject) => (lose = reject)));
-  render(<Sale onSubmit={onSubmit} />);
+  renderPart(<Sale onSubmit={onSubmit} />);
   await press('Save');
   await press('Save');
   expect(onSubmit).toHaveBeenCalledTimes(1);
@@ -99,7 +100,7 @@ test('a double tap submits once, and a failure that comes after the form has gon
 
 test('closing asks only once something has been changed', async () => {
   const onClose = jest.fn();
-  render(<Sale onClose={onClose} />);
+  renderPart(<Sale onClose={onClose} />);
   await press('Close');
   expect(onClose).toHaveBeenCalledTimes(1);
   await enter('Note', 'Towel');
@@ -113,7 +114,7 @@ test('closing asks only once something has been changed', async () => {
 
 test('fresh data fills an untouched form, and never overwrites typing', async () => {
   const onSubmit = jest.fn();
-  render(<Sale onSubmit={onSubmit} />);
+  renderPart(<Sale onSubmit={onSubmit} />);
   screen.rerender(<Sale onSubmit={onSubmit} defaults={{ ...FILLED, price: 2000 }} />);
   await enter('Note', 'Towel');
   screen.rerender(<Sale onSubmit={onSubmit} defaults={{ ...FILLED, price: 3000 }} />);

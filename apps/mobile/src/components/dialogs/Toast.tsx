@@ -1,66 +1,18 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { corner, space, useTheme } from '../../theme';
-import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Inline } from '../layout';
 import { Text } from '../Text';
-import { DialogFrame } from './DialogFrame';
 import { usePrompts } from './prompts';
 
 const TOAST_MS = { success: 3500, danger: 7000 };
 /** Clears the tab bar, and a footer or add button above it. */
 const ABOVE_CONTROLS = 168;
 
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
-
-/**
- * Draws `confirm` and `toast`. The app has one and so has each dialog, and the newest draws, because iOS
- * presents a modal only from inside the one on top.
- */
-export function PromptHost({ root }: { root?: boolean }): ReactNode {
-  const id = useId();
-  const isOnTop = useHosts(({ ids }) => ids.at(-1) === (root ? undefined : id));
-  useEffect(() => {
-    if (root) return;
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id, root]);
-  return (
-    isOnTop && (
-      <>
-        <Toast overDialog={!root} />
-        <OpenQuestion />
-      </>
-    )
-  );
-}
-
-function OpenQuestion(): ReactNode {
-  const { t } = useTranslation();
-  const question = usePrompts((prompts) => prompts.question);
-  if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel, danger, answer } = question;
-  return (
-    <DialogFrame
-      title={title}
-      onClose={() => answer(false)}
-      footer={
-        <Inline wrap>
-          <Button grow kind="quiet" label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
-          <Button grow kind={danger ? 'danger' : 'main'} label={confirmLabel} onPress={() => answer(true)} />
-        </Inline>
-      }
-    >
-      <Text color="muted">{message}</Text>
-    </DialogFrame>
-  );
-}
-
-function Toast({ overDialog }: { overDialog: boolean }): ReactNode {
+/** Drawn by the top dialog, or by the app when none is open. */
+export function Toast({ overDialog }: { overDialog?: boolean }): ReactNode {
   const { colors, shadow } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const toast = usePrompts((prompts) => prompts.toast);
