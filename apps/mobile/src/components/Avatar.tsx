@@ -1,31 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useTheme } from '../theme';
+import { Avatar as PaperAvatar } from 'react-native-paper';
+import { fonts, PAPER_VARIANTS, useTheme } from '../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactNode {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const initials = (name.match(/(?<=^|\s)\p{L}/gu) ?? []).slice(0, 2).join('').toUpperCase();
-  return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor: tones.accent.ground,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
-      {initials ? (
-        <Text variant={size > 48 ? 'heading' : 'label'} color="accent" allowFontScaling={false}>
-          {initials}
-        </Text>
-      ) : (
-        <Icon name="person" color="accent" size={size / 2} />
-      )}
-    </View>
+  const disc = { 'aria-hidden': true, size, style: { backgroundColor: tones.accent.ground } };
+  return initials ? (
+    <PaperAvatar.Text
+      {...disc}
+      label={initials}
+      color={colors.accent}
+      labelStyle={fonts[PAPER_VARIANTS[size > 48 ? 'heading' : 'label']]}
+      maxFontSizeMultiplier={1}
+    />
+  ) : (
+    <PaperAvatar.Icon {...disc} icon={() => <Icon name="person" color="accent" size={size / 2} />} />
   );
 }

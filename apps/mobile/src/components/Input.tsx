@@ -1,57 +1,54 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { corner, font, size, space, useTheme } from '../theme';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput as NativeInput, View, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { corner, size, space, useTheme } from '../theme';
 
-export interface InputProps extends TextInputProps {
+export interface InputProps extends Omit<TextInputProps, 'selectionColor' | 'cursorColor'> {
   label: string;
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
-  ref?: Ref<TextInput>;
+  ref?: Ref<NativeInput>;
 }
 
 /** The bare box. Forms use the fields in `forms/`, which add the visible label and the error. */
-export function Input({
-  label,
-  invalid,
-  before,
-  after,
-  onFocus,
-  onBlur,
-  style,
-  ...rest
-}: InputProps): ReactNode {
+export function Input(props: InputProps): ReactNode {
+  const { label, invalid, before, after, placeholder, value, onChangeText, style, ...rest } = props;
   const { colors, scheme } = useTheme();
-  const [focused, setFocused] = useState(false);
-  const edge = invalid ? colors.danger : focused ? colors.accent : colors.outline;
+  // A value from outside a dialog crosses its portal one render late. Shown meanwhile, the old text would move
+  // the cursor, and break a Korean syllable that is being composed.
+  const [justTyped, setJustTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it stands in for that one render
+  useEffect(() => setJustTyped(undefined), [justTyped]);
   return (
-    <View
-      style={[
-        inputBox,
-        { backgroundColor: rest.readOnly ? colors.sunken : colors.card, borderColor: edge },
-        focused && { boxShadow: `0 0 0 1px ${edge}` },
-      ]}
-    >
-      {before}
-      <TextInput
-        aria-label={label}
-        aria-invalid={invalid}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
-        {...rest}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, { color: colors.text }, rest.multiline && styles.multiline, style]}
-      />
-      {after}
-    </View>
+    <TextInput
+      mode="outlined"
+      dense
+      aria-label={label}
+      aria-invalid={invalid}
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={2}
+      {...rest}
+      value={justTyped ?? value}
+      onChangeText={(text) => {
+        setJustTyped(text);
+        onChangeText?.(text);
+      }}
+      // Not `error`, whose thick outline would hide where the focus is.
+      outlineColor={invalid ? colors.danger : undefined}
+      activeOutlineColor={invalid ? colors.danger : undefined}
+      outlineStyle={styles.outline}
+      style={{ backgroundColor: rest.readOnly ? colors.sunken : colors.card }}
+      contentStyle={[styles.text, rest.multiline && styles.multiline, style]}
+      // Paper's own sides take only its icons and affixes, and its placeholder waits for a floating label.
+      render={(native) => (
+        <View style={[inputBox, styles.line]}>
+          {before}
+          <NativeInput {...native} placeholder={placeholder} placeholderTextColor={colors.muted} />
+          {after}
+        </View>
+      )}
+    />
   );
 }
 
@@ -66,15 +63,18 @@ export const inputBox = {
 } as const;
 
 const styles = StyleSheet.create({
-  // Safari zooms in on a field set smaller than 16. The box draws the focus ring.
-  input: {
+  outline: { borderRadius: corner.control },
+  line: { borderColor: 'transparent' },
+  // Paper fixes the height, which large text would outgrow.
+  text: {
     flex: 1,
     minWidth: 0,
+    height: 'auto',
     minHeight: size.field - 2,
-    fontFamily: font.body,
-    fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    paddingHorizontal: 0,
+    paddingTop: 0,
+    paddingBottom: 0,
+    ...Platform.select({ web: { lineHeight: 20 } }),
   },
-  multiline: { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 112, paddingTop: space.md, paddingBottom: space.md },
 });

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { corner, space, textStyles, useTheme } from '../theme';
+import { corner, fonts, PAPER_VARIANTS, space, useTheme } from '../theme';
 import { Gradient } from './Gradient';
 import { Inline } from './layout';
 import { Tappable } from './Tappable';
@@ -38,7 +38,7 @@ function useFigureSize(figures: Figure[]): number {
   const room = (Math.min(width, PHONE_WIDTH) - margins) / figures.length;
   const longest = Math.max(...figures.map(({ value }) => String(value).length));
   const fitting = room / (longest * DIGIT_WIDTH * Math.min(fontScale, MOST_FONT_SCALE));
-  return Math.min(textStyles.figure.fontSize, Math.floor(fitting));
+  return Math.min(fonts[PAPER_VARIANTS.figure].fontSize, Math.floor(fitting));
 }
 
 export function SummaryCard({ title, figures, note, aside, children }: SummaryCardProps): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { textStyles, useTheme, type TextVariant } from '../theme';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import { PAPER_VARIANTS, useTheme, type TextVariant } from '../theme';
 
 export type Ink = 'text' | 'muted' | 'accent' | 'success' | 'warning' | 'danger' | 'onFill';
 
@@ -10,13 +11,23 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...rest }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  children,
+  ...rest
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
-    />
+      variant={PAPER_VARIANTS[variant]}
+      style={[{ color: colors[color] }, align && { textAlign: align }, style]}
+    >
+      {children}
+    </PaperText>
   );
 }

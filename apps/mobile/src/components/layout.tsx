@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space, useTheme, type Gap } from '../theme';
+import { Divider } from 'react-native-paper';
+import { space, type Gap } from '../theme';
 
 interface StackProps extends ViewProps {
   gap?: Gap | 'none';
@@ -33,7 +34,7 @@ export function Inline({ gap = 'sm', wrap, spread, top, style, ...rest }: Inline
 }
 
 export function Rule(): ReactNode {
-  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: useTheme().colors.border }} />;
+  return <Divider />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 export { blend, type Theme, type Tone } from './palette';
+export { fonts, PAPER_VARIANTS, type TextVariant } from './paper';
 export { useTheme } from './Themed';
-export { corner, font, size, space, textStyles, type Gap, type TextVariant } from './tokens';
+export { corner, size, space, type Gap } from './tokens';
 export { useIsWide } from './useIsWide';
 export type { IconName } from './icons';
