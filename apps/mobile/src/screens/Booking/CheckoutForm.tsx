@@ -11,6 +11,7 @@ import { isFor, isUnsettled, pay, usePayment } from '../../api/payment';
 import { Banner, Button, Fact, Panel, Section, Stack, Text, toastError } from '../../components';
 import { ContactField, FormPage, MoneyField, SelectField, TextField, useForm } from '../../forms';
 import { useNav } from '../../navigation';
+import { WhoIsThis } from '../Account/WhoIsThis';
 import { couponFacts } from '../Memberships/passFacts';
 import { BuyAtDeskNotice } from './BuyAtDeskNotice';
 import { OrderSummary } from './OrderSummary';
@@ -121,6 +122,7 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
       footer={noteAbovePay()}
     >
       <OrderSummary quote={quote} />
+      <WhoIsThis facilityId={facility.id} />
       {usablePassId && goods.slot && <UsePassOffer membershipId={usablePassId} slot={goods.slot} />}
       {quote.needsName && (
         <TextField form={form} name="name" label={t('booking.checkout.name')} autoComplete="name" />
