@@ -9,7 +9,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
     points: [
       'Your account: your phone number or e-mail address, and the name, check-in number and free times that you give.',
       'Each facility’s record of you: your name and contacts, passes, bookings, attendance, payments, level, mileage and coupons. A facility can make such a record before you have an account.',
-      'Your reviews, inquiries and reports, and which notices and alerts you have read.',
+      'Your reviews, inquiries and reports, which notices and alerts you have read, which records you said are yours, and which facilities you left.',
       'If you work at a facility: your role and the sales that you entered. For an instructor, also a profile, a timetable, pay rules and statements.',
       'For a few days, the answer to each change that you make, so that a request sent twice counts once. A record that a payment was asked for is kept for good.',
       'Sign-in codes and counts of attempts, in scrambled form. The server’s own log holds no names, contacts or network addresses, but the web server in front of it may log your network address.',
@@ -20,7 +20,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
     points: [
       'A facility’s staff see its own record of you and what you write to it, and nothing from other facilities. Your account’s name, phone number and free times reach them only once you buy there or say that the record is yours.',
       'Whoever signs in with a phone number or e-mail address on a record sees that record’s passes and bookings.',
-      'Instructors see who is booked into their classes. A front-desk kiosk shows a partly hidden name.',
+      'Instructors see who is booked into their classes. A front-desk kiosk shows a partly hidden name, with two more digits of the phone number where names look alike.',
       'Anyone can read reviews, which carry a partly hidden name, and the pages of facilities and instructors.',
       'Administrators see what is reported to them, but not by whom, and the name and contacts of each facility’s owner. Whoever runs the server can reach all that it stores.',
     ],
