@@ -1,5 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { readCsv, readPdf, readWorkbook, readZip } from '../apps/server/src/features/exports/testing/readers';
+import {
+  readCsv,
+  readPdf,
+  readWorkbook,
+  readZip,
+} from '../apps/server/src/features/settlement/exports/testing/readers';
 import { lock, monthPath, statementPath } from '../apps/server/src/features/settlement/testing/months';
 import { controls, expect, expectAccessible, LAPTOP, saveScreenshots, test } from './support';
 

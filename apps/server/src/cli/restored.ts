@@ -4,8 +4,8 @@ import { unsealBackup } from '../database/backupFile';
 import { engineOf } from '../database/database';
 import type { Database, Db, Tx } from '../database/database';
 import { applyMigrations } from '../database/migrate';
-import { getFacility } from '../features/facilities/facility';
 import { JOB_HANDLERS } from '../features/jobHandlers';
+import { getFacility } from '../records/facilities/facility';
 import { handlerOf } from '../records/jobs/handler';
 import { listStoppedJobs, stopEveryJob } from '../records/jobs/repository';
 

@@ -16,3 +16,7 @@ export async function settleSetting(db: Db, key: Key, value: string): Promise<st
     .execute();
   return (await readSetting(db, key)) ?? value;
 }
+
+export async function changeSetting(db: Db, key: Key, value: string): Promise<void> {
+  await db.updateTable('settings').set({ value }).where('key', '=', key).execute();
+}

@@ -2,9 +2,9 @@ import type { Context } from '../context';
 import type { Database } from '../database/database';
 import { lockAccount } from '../database/locks';
 import { inOneTrip } from '../database/oneTrip';
-import { signInRequired } from '../features/auth/access';
-import type { UserActor } from '../features/auth/access';
 import { findDeletedAccount } from '../records/accounts/erasureRepository';
+import { signInRequired } from '../records/accounts/tokens';
+import type { UserActor } from '../records/accounts/tokens';
 import type { Route } from './route';
 
 /**

@@ -1,10 +1,10 @@
 // Made from the route list, so that a new route cannot show an unapproved facility or let it act.
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { STILL_ALLOWED } from '../features/auth/unapproved';
 import { startStudio } from '../testing/studio';
 import { fullFacility } from './testing/fullFacility';
 import { example, fieldsOf, readOperations, send } from './testing/requests';
 import { workingRequest } from './testing/workingRequests';
+import { STILL_ALLOWED } from './unapproved';
 
 const F = '/facilities/{facilityId}';
 const operations = await readOperations();

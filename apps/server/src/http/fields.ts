@@ -3,6 +3,7 @@ import { isDay, isMonth } from '@facility/domain/calendar';
 import { MAX_AMOUNT, toBasisPoints } from '@facility/domain/money';
 import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { isBlank } from '@facility/domain/typed/tidy';
+import { DESK_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -79,3 +80,5 @@ export const weeklyBlocks = z
 /** The response of a request that has nothing to tell. */
 export const done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
+
+export const deskMethod = z.enum(DESK_METHODS);

@@ -1,7 +1,7 @@
 import { invalid } from '@facility/domain/refusal';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { UserActor } from '../features/auth/access';
+import type { UserActor } from '../records/accounts/tokens';
 import { countOnce } from '../records/repeats/countOnce';
 import { idempotencyKey } from './fields';
 import type { Route, RouteRequest } from './route';

@@ -1,13 +1,13 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { authorize } from '../features/auth/access';
-import { assertApprovalAllows } from '../features/auth/unapproved';
+import { authorize } from './access';
 import { guardAccount } from './accountGuard';
 import { errorBody } from './errors';
 import { day, id, month } from './fields';
 import { handleOnce, keyHeader, readKey, takesKey } from './keyedWrite';
 import type { FileReply, Route } from './route';
+import { assertApprovalAllows } from './unapproved';
 
 const PARAM_SCHEMAS: Record<string, z.ZodType> = { day, month };
 

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { z } from 'zod';
 import type { Context } from '../context';
-import type { Access, ActorFor } from '../features/auth/access';
+import type { Access, ActorFor } from './access';
 
 export interface FileReply {
   mediaType: string;

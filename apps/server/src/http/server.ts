@@ -7,16 +7,16 @@ import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-pro
 import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../context';
-import { tooManyAttempts } from '../features/auth/attempts';
 import { ROUTES } from '../features/routes';
 import { VERSION } from '../installation';
+import { tooManyAttempts } from '../records/accounts/attempts';
 import { BODY_LIMIT, limitBodies } from './bodies';
 import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
 import { mountRoute } from './mountRoute';
-import { RequestCounts } from './requestCounts';
 import { servePrivacyPage } from './privacyPage';
+import { RequestCounts } from './requestCounts';
 import { serialize } from './serialize';
 import { validate } from './validation';
 import { serveWebApp } from './webApp';

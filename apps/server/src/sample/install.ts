@@ -5,6 +5,7 @@ import { copyDatabase, TargetInUse } from '../database/copy';
 import { connect } from '../database/database';
 import type { Database } from '../database/database';
 import { settleSetting } from '../database/settings';
+import { deleteAllCredentials } from '../records/accounts/tokenRepository';
 import { seededRandom } from '../seededRandom';
 import { ManualClock } from '../services/clock';
 import { standInSender } from '../services/codeSender';
@@ -27,7 +28,7 @@ export async function installSample(target: Database, now: Instant): Promise<voi
   });
   await playStory({ ...context, clock, today: dayAt(now, ZONE), random: seededRandom('sample') });
   await settleSetting(database.db, 'sampleAccounts', JSON.stringify(ACCOUNTS));
-  await database.db.deleteFrom('tokens').execute();
+  await deleteAllCredentials(database.db);
   await copyDatabase(database, target).catch((error: unknown) => {
     // Another server on the same database got there first.
     if (!(error instanceof TargetInUse)) throw error;

@@ -10,7 +10,7 @@ import { answerAboutRecord } from '../features/members/ownRecords';
 import { addMember } from '../features/members/saveMember';
 import { writeReview } from '../features/reviews/writeReview';
 import { sellPass } from '../features/sales/sellPass';
-import type { SessionView } from '../features/slots/sessionView';
+import type { SessionView } from '../records/sessions/sessionView';
 import { MEMBER, REGULARS } from './people';
 import type { Studio } from './setUpStudio';
 import { signUp, weekly } from './stage';

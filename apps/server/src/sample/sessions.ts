@@ -1,8 +1,8 @@
 import type { Day } from '@facility/domain/calendar';
 import { spanOfDays } from '@facility/domain/zones';
 import { listCalendarRows } from '../features/schedule/calendarRepository';
-import { toSessionView } from '../features/slots/sessionView';
-import type { SessionView } from '../features/slots/sessionView';
+import { toSessionView } from '../records/sessions/sessionView';
+import type { SessionView } from '../records/sessions/sessionView';
 import { ZONE } from './stage';
 import type { Stage } from './stage';
 

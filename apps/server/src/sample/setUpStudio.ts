@@ -1,6 +1,5 @@
 import { addDays } from '@facility/domain/calendar';
 import type { ClockTime, Day } from '@facility/domain/calendar';
-import type { StaffActor } from '../features/auth/access';
 import { createClassType } from '../features/catalog/classTypes';
 import { createPassType } from '../features/catalog/passTypes';
 import type { NewClassType, NewPassType, PassTypeView } from '../features/catalog/schemas';
@@ -10,6 +9,7 @@ import { createSessions } from '../features/schedule/createSessions';
 import { addInstructor } from '../features/staff/addInstructor';
 import type { NewInstructor } from '../features/staff/addInstructor';
 import { addManager } from '../features/staff/managers';
+import type { StaffActor } from '../http/access';
 import { joinFacility } from '../records/staff/invitations';
 import { INSTRUCTOR, OPERATOR } from './people';
 import { openFacility, signUp, weekly } from './stage';

@@ -1,5 +1,5 @@
 import { addMonths } from '@facility/domain/calendar';
-import { readWorkbook } from '../features/exports/testing/readers';
+import { readWorkbook } from '../features/settlement/exports/testing/readers';
 import { monthPath, statementPath, wholeMonth } from '../features/settlement/testing/months';
 import { OPERATOR } from '../sample/people';
 import type { Studio } from './studio';

@@ -5,7 +5,10 @@ import type { Db, Tx } from '../../database/database';
 import { emptyLog } from '../../database/emptyLog';
 import { takeLocks } from '../../database/locks';
 import { eraseAccount } from '../../records/accounts/erasureRepository';
+import { getUser } from '../../records/accounts/repository';
+import { cancelBookings } from '../../records/bookings/cancelBookings';
 import { eraseLinks, eraseRecords, listOwnRecordIds } from '../../records/members/erasureRepository';
+import { updateMember } from '../../records/members/repository';
 import { listSeenRecords } from '../../records/members/sightRepository';
 import type { SeenRecord } from '../../records/members/sightRepository';
 import { eraseMessages } from '../../records/messages/erasureRepository';
@@ -14,11 +17,9 @@ import { forgetInRepeats } from '../../records/repeats/repository';
 import { eraseFromStaff } from '../../records/staff/erasureRepository';
 import { listInvitations } from '../../records/staff/invitationRepository';
 import { joinEveryFacility } from '../../records/staff/invitations';
-import { cancelBookings } from '../bookings/cancelBookings';
-import { updateMember } from '../members/repository';
+import { listWorkplaces } from '../../records/staff/standingRepository';
 import { heldPass, readHeldPasses } from './holdings';
 import { listOpenFacilitiesOwnedBy, listUpcomingBookings } from './holdingsRepository';
-import { getUser, listWorkplaces } from './repository';
 
 const loss = z.object({ passes: z.array(heldPass), upcomingBookings: z.int() });
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import type { SeenRecord } from '../../records/members/sightRepository';
-import { isCurrent, membershipView, readMemberships } from '../passes/membershipView';
+import { isCurrent, membershipView, readMemberships } from '../../records/passes/membershipView';
 import type { UpcomingBooking } from './holdingsRepository';
 
 export const heldPass = membershipView.pick({

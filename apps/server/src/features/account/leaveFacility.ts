@@ -5,16 +5,16 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
+import { getUser } from '../../records/accounts/repository';
+import { cancelBookings } from '../../records/bookings/cancelBookings';
+import { getFacility, lockFacility } from '../../records/facilities/facility';
 import { comeBackTo } from '../../records/members/comeBack';
 import { saveDeparture } from '../../records/members/departureRepository';
 import { listSeenRecords } from '../../records/members/sightRepository';
 import type { SeenRecord } from '../../records/members/sightRepository';
-import { cancelBookings } from '../bookings/cancelBookings';
-import { getFacility, lockFacility } from '../facilities/facility';
-import { localMoment, toLocalMoment } from '../slots/sessionView';
+import { localMoment, toLocalMoment } from '../../records/sessions/sessionView';
 import { bookingFate, fateOnLeaving, heldPass, readHeldPasses } from './holdings';
 import { isPayingAt, listUpcomingBookings } from './holdingsRepository';
-import { getUser } from './repository';
 
 export const myFacility = z.object({ facilityId: z.string(), name: z.string(), left: z.boolean() });
 

@@ -1,21 +1,18 @@
-import type { WeeklyBlock } from '@facility/domain/calendar';
-import { formatPhone, lastFourDigits, parsePhone } from '@facility/domain/contact';
+import { formatPhone, lastFourDigits } from '@facility/domain/contact';
 import type { Contact } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
 import { ROLES } from '@facility/domain/vocabulary';
-import type { Role } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
-import { fromJson, toJson } from '../../database/tables/columns';
+import { fromJson } from '../../database/tables/columns';
 import { weeklyBlocks } from '../../http/fields';
 import { isAdministrator } from '../../records/accounts/administrators';
+import { findUserIdByContact, getUser, updateUser } from '../../records/accounts/repository';
 import { followSignIn, revealContacts } from '../../records/members/contactRepository';
 import { checkInNumberOf, followProfile } from '../../records/members/ownRepository';
 import { listSeenRecords } from '../../records/members/sightRepository';
-import { findUserIdByContact } from '../auth/repository';
-import { getUser, updateUser } from './repository';
 import { readWorkplaces, workplaceView } from './workplaces';
 
 export const profileSchema = z.object({
@@ -43,26 +40,6 @@ export async function readProfile(context: Context, userId: string): Promise<z.i
     isAdministrator: isAdministrator(context, user),
     workplaces: await readWorkplaces(context, userId),
   };
-}
-
-export interface ProfileChanges {
-  name?: string;
-  role?: Role;
-  availability?: WeeklyBlock[];
-  /** Empty removes it. */
-  kioskPhone?: string;
-  country?: string;
-}
-
-/** Takes a transaction, since checkout asks for a missing name or kiosk number too. */
-export async function changeProfile(tx: Tx, userId: string, changes: ProfileChanges): Promise<void> {
-  await takeLocks(tx, { people: [userId] });
-  const before = await getUser(tx, userId);
-  const typed = changes.kioskPhone;
-  const kioskPhone = typed === '' ? null : typed && parsePhone(typed, changes.country, 'kioskPhone');
-  const availability = changes.availability && toJson(changes.availability);
-  await updateUser(tx, userId, { name: changes.name, role: changes.role, kioskPhone, availability });
-  await followProfile(tx, before, await getUser(tx, userId));
 }
 
 /** For a contact that has just been proved. */

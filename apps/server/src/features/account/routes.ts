@@ -5,18 +5,19 @@ import {
   contactFields,
   contactKind,
   country,
-  DONE,
   done,
+  DONE,
   id,
   line,
   text,
   weeklyBlocks,
 } from '../../http/fields';
 import { route } from '../../http/route';
-import { proveContact } from '../auth/codes';
+import { proveContact } from '../../records/accounts/codes';
+import { changeProfile } from '../../records/members/changeProfile';
 import { deleteAccount, deletionPreview, previewDeletion } from './deleteAccount';
 import { leavingRoutes } from './leavingRoutes';
-import { changeContact, changeProfile, profileSchema, readProfile } from './profile';
+import { changeContact, profileSchema, readProfile } from './profile';
 
 export const accountRoutes = [
   route({

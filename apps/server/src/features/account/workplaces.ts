@@ -7,7 +7,7 @@ import { day, month } from '../../http/fields';
 import { listFacilitiesOffered } from '../../records/staff/handOverRepository';
 import { listInvitations } from '../../records/staff/invitationRepository';
 import { withInvitations } from '../../records/staff/invitations';
-import { listWorkplaces } from './repository';
+import { listWorkplaces } from '../../records/staff/standingRepository';
 
 const ROLES_AT_WORK = ['manager', 'instructor'] as const;
 

@@ -8,10 +8,10 @@ import { takeLocks } from '../../database/locks';
 import { iso } from '../../http/fields';
 import { readPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
+import { countAttempt } from '../../records/accounts/attempts';
 import { savePhotoHidden } from '../../records/facilities/moderationRepository';
 import { FIND_PUBLIC } from '../../records/facilities/publicRepository';
 import { deleteReports, saveReport, saveReviewHidden } from '../../records/messages/moderationRepository';
-import { countAttempt } from '../auth/attempts';
 import { listReports } from './repository';
 import type { ReportView } from './schemas';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { alertMembers } from '../../records/messages/alertRepository';
 import { studioForTest } from '../../testing/forTest';
-import { alertMembers } from './repository';
 
 test('a member reads their own alerts, and marks only those that they have seen', async () => {
   const studio = await studioForTest();

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { clockTime, day, done, DONE, id, instant, iso } from '../../http/fields';
 import { pageFields, pageOf, readCursor, toPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { listAlerts, markAlertsRead } from './repository';
+import { markAlertsRead } from '../../records/messages/alertRepository';
+import { listAlerts } from './repository';
 
 const alert = z.object({
   id,

@@ -2,10 +2,10 @@ import { formatContact, parseContact } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { ROLES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { contactFields, contactKind, DONE, done, line } from '../../http/fields';
+import { contactFields, contactKind, done, DONE, line } from '../../http/fields';
 import { route } from '../../http/route';
-import { CODE_LIFETIME, proveContact, requestCode } from './codes';
-import { endSignIn, refreshSignIn, signIn } from './signIn';
+import { CODE_LIFETIME, proveContact, requestCode } from '../../records/accounts/codes';
+import { endSignIn, refreshSignIn, signIn } from '../../records/accounts/signIn';
 
 const tokenPair = z.object({ token: z.string(), refreshToken: z.string() });
 

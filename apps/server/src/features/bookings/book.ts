@@ -1,15 +1,15 @@
 import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import { inOneTrip } from '../../database/oneTrip';
-import { assertOwnOrOperator } from '../auth/access';
-import type { StaffActor } from '../auth/access';
-import { assertNotDeleted } from '../members/memberRecord';
-import { getMember } from '../members/repository';
-import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
-import type { FreeChoice, SlotChoice } from '../slots/schemas';
-import { findOwnPass } from './passRepository';
-import { placeBooking } from './placeBooking';
-import type { PlacedBooking } from './repository';
+import { assertOwnOrOperator } from '../../http/access';
+import type { StaffActor } from '../../http/access';
+import { placeBooking } from '../../records/bookings/placeBooking';
+import type { PlacedBooking } from '../../records/bookings/repository';
+import { assertNotDeleted } from '../../records/members/memberRecord';
+import { getMember } from '../../records/members/repository';
+import { findOwnPass } from '../../records/passes/balanceRepository';
+import { lockFacilityForSlot, resolveSlot } from '../../records/slots/resolveSlot';
+import type { FreeChoice, SlotChoice } from '../../records/slots/schemas';
 
 export function bookWithPass(
   { database, clock }: Context,

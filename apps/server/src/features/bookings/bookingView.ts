@@ -10,7 +10,7 @@ import { fromJson } from '../../database/tables/columns';
 import { day, id, instant, iso } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
-import { localMoment, sessionView, toLocalMoment, toSessionView } from '../slots/sessionView';
+import { localMoment, sessionView, toLocalMoment, toSessionView } from '../../records/sessions/sessionView';
 import { findBookingRow, listBookingRows } from './viewRepository';
 import type { BookingRow } from './viewRepository';
 

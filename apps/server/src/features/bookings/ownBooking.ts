@@ -6,17 +6,17 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { fromJson } from '../../database/tables/columns';
+import { cancelBookings } from '../../records/bookings/cancelBookings';
+import { spendPassOnSeat } from '../../records/bookings/placeBooking';
+import { findOwnBooking, reseatBooking } from '../../records/bookings/repository';
+import type { OwnBooking } from '../../records/bookings/repository';
+import type { Facility } from '../../records/facilities/facility';
+import { getPass } from '../../records/passes/repository';
+import { completeRefundOrRefuse } from '../../records/refunds/completeRefund';
+import { reserveTicketRefund } from '../../records/refunds/ticketRefund';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
-import type { Facility } from '../facilities/facility';
-import { getPass } from '../passes/repository';
-import { completeRefundOrRefuse } from '../refunds/completeRefund';
-import { reserveTicketRefund } from '../refunds/ticketRefund';
-import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
-import type { SlotChoice } from '../slots/schemas';
-import { cancelBookings } from './cancelBookings';
-import { spendPassOnSeat } from './placeBooking';
-import { findOwnBooking, reseatBooking } from './repository';
-import type { OwnBooking } from './repository';
+import { lockFacilityForSlot, resolveSlot } from '../../records/slots/resolveSlot';
+import type { SlotChoice } from '../../records/slots/schemas';
 
 async function lockOwnBooking(
   tx: Tx,

@@ -5,9 +5,9 @@ import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { seenBy } from '../../records/members/sightRepository';
-import { seatsTaken } from '../slots/sessionRepository';
-import type { SessionRow } from '../slots/sessionRepository';
-import { PENDING_REFUNDS } from './passRepository';
+import { PENDING_REFUNDS } from '../../records/passes/balanceRepository';
+import { seatsTaken } from '../../records/sessions/viewRepository';
+import type { SessionRow } from '../../records/sessions/viewRepository';
 
 export interface BookingRow
   extends

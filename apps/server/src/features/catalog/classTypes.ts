@@ -5,12 +5,12 @@ import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
-import type { StaffActor } from '../auth/access';
-import { lockFacility } from '../facilities/facility';
-import type { Facility } from '../facilities/facility';
-import { updateFacility } from '../facilities/repository';
-import { archivedAt, assertFitsAmong } from './entries';
-import { hasSessions, listClassTypeRows, saveRow } from './repository';
+import type { StaffActor } from '../../http/access';
+import { archivedAt, assertFitsAmong } from '../../records/catalog/entries';
+import { hasSessions, listClassTypeRows, saveClassType } from '../../records/catalog/repository';
+import { lockFacility } from '../../records/facilities/facility';
+import type { Facility } from '../../records/facilities/facility';
+import { updateFacility } from '../../records/facilities/repository';
 import type { ClassTypeChanges, ClassTypeView, NewClassType } from './schemas';
 
 type ClassType = Row<'classTypes'>;
@@ -22,7 +22,7 @@ export const listClassTypes = async (db: Db, facilityId: string): Promise<ClassT
 
 async function save(tx: Tx, facility: Facility, row: ClassType, all: ClassType[]): Promise<ClassTypeView> {
   assertFitsAmong(row, all, 'class type');
-  await saveRow(tx, 'classTypes', row);
+  await saveClassType(tx, row);
   // Otherwise Discover's sport filter would hide a facility that teaches it.
   if (row.archivedAt === null && !facility.sports.includes(row.sport)) {
     await updateFacility(tx, facility.id, { sports: toJson([...facility.sports, row.sport]) });

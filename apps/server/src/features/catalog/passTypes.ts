@@ -4,10 +4,10 @@ import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import { fromJson, toJson } from '../../database/tables/columns';
-import type { StaffActor } from '../auth/access';
-import { lockFacility } from '../facilities/facility';
-import { archivedAt, assertFitsAmong } from './entries';
-import { listClassTypeRows, listPassTypeRows, saveRow } from './repository';
+import type { StaffActor } from '../../http/access';
+import { archivedAt, assertFitsAmong } from '../../records/catalog/entries';
+import { listClassTypeRows, listPassTypeRows, savePassType } from '../../records/catalog/repository';
+import { lockFacility } from '../../records/facilities/facility';
 import type { NewPassType, PassTypeChanges, PassTypeView } from './schemas';
 
 type PassType = Row<'passTypes'>;
@@ -48,7 +48,7 @@ async function save(
   const { name, kind, price } = terms;
   const row = { ...entry, name, kind, price, ...sizeOf(terms), allowedClassTypeIds: toJson(allowed) };
   assertFitsAmong(row, all, 'pass');
-  await saveRow(tx, 'passTypes', row);
+  await savePassType(tx, row);
   return toView(row);
 }
 

@@ -1,12 +1,7 @@
 import { CLASS_COLOURS, CLASS_KINDS, PASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, id, line } from '../../http/fields';
-
-export const MAX_SESSION_MINUTES = 720;
-export const MAX_CATALOG_ITEMS = 200;
-
-export const capacity = z.int().min(1).max(1000);
-export const minutes = z.int().min(5).max(MAX_SESSION_MINUTES);
+import { capacity, MAX_CATALOG_ITEMS, minutes } from '../../records/catalog/limits';
 
 const classTypeFields = z.object({
   name: line(),

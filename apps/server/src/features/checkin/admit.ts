@@ -6,9 +6,10 @@ import { conflict, found } from '@facility/domain/refusal';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { personKey, takeLocks } from '../../database/locks';
-import { lockFacility } from '../facilities/facility';
-import type { Facility } from '../facilities/facility';
-import { findVisit, markAttended } from './repository';
+import { markAttended } from '../../records/bookings/repository';
+import { lockFacility } from '../../records/facilities/facility';
+import type { Facility } from '../../records/facilities/facility';
+import { findVisit } from './repository';
 import type { Visit } from './repository';
 
 /** All that a public screen is told about a booking. */

@@ -4,8 +4,8 @@ import { checkInWindow, publicLabel, startsOpenForCheckIn } from '@facility/doma
 import { conflict, Refusal } from '@facility/domain/refusal';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import type { KioskActor } from '../auth/access';
-import { assertAttemptsLeft, countAttempt } from '../auth/attempts';
+import type { KioskActor } from '../../http/access';
+import { assertAttemptsLeft, countAttempt } from '../../records/accounts/attempts';
 import { admit, arrivalOf } from './admit';
 import type { Arrival } from './admit';
 import { listCurrentByLast4, listVisitsByLast4 } from './repository';

@@ -1,8 +1,9 @@
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
-import type { StaffActor, UserActor } from '../auth/access';
-import { endSignIn } from '../auth/signIn';
-import { issueToken } from '../auth/tokens';
+import type { StaffActor } from '../../http/access';
+import { endSignIn } from '../../records/accounts/signIn';
+import { issueToken } from '../../records/accounts/tokens';
+import type { UserActor } from '../../records/accounts/tokens';
 
 /** The operator's own sign-in ends, so nothing left on the device can reach more than check-in. */
 export const openKiosk = (

@@ -1,6 +1,5 @@
-import type { Day, Instant, Span } from '@facility/domain/calendar';
-import type { CheckInMethod } from '@facility/domain/vocabulary';
-import type { Db, Tx } from '../../database/database';
+import type { Day, Span } from '@facility/domain/calendar';
+import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 
 /** A booking, with the person and the class that it is for. */
@@ -51,16 +50,3 @@ export const listCurrentByLast4 = (
     .where('deletedAt', 'is', null)
     .where((eb) => eb('passesEndOn', 'is', null).or('passesEndOn', '>=', today))
     .execute();
-
-export async function markAttended(
-  tx: Tx,
-  bookingId: string,
-  checkInMethod: CheckInMethod,
-  checkInAt: Instant,
-): Promise<void> {
-  await tx
-    .updateTable('bookings')
-    .set({ status: 'attended', checkInMethod, checkInAt, markedBy: null })
-    .where('id', '=', bookingId)
-    .execute();
-}

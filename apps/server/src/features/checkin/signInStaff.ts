@@ -3,9 +3,9 @@ import { forbidden } from '@facility/domain/refusal';
 import { hasLeft } from '@facility/domain/staff';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import { signIn } from '../auth/signIn';
-import type { TokenPair } from '../auth/tokens';
-import { getFacility } from '../facilities/facility';
+import { signIn } from '../../records/accounts/signIn';
+import type { TokenPair } from '../../records/accounts/tokens';
+import { getFacility } from '../../records/facilities/facility';
 import { findInstructorByContact, isOperatorContact } from './staffRepository';
 
 export const STAFF_ROLES = ['operator', 'instructor'] as const;

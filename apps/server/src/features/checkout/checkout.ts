@@ -1,9 +1,9 @@
 import type { Currency } from '@facility/domain/money';
 import type { Context } from '../../context';
+import { getFacility } from '../../records/facilities/facility';
+import { getPayment } from '../../records/payments/repository';
 import { outcomeWithin, untilDecided } from '../../services/paymentService';
 import type { PaymentResult, PaymentService } from '../../services/paymentService';
-import { getFacility } from '../facilities/facility';
-import { getPayment } from '../sales/paymentRepository';
 import { confirmHold, failCheckout } from './closeHold';
 import { followUpPurchase } from './followUpPurchase';
 import { openHold } from './openHold';

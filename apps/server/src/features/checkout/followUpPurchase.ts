@@ -3,10 +3,10 @@ import type { Context } from '../../context';
 import type { JobHandler } from '../../records/jobs/handler';
 import { describePayment } from '../../records/payments/describeRepository';
 import { endFollowUp, FOLLOW_UP_PATIENCE } from '../../records/payments/followUp';
+import { getPayment, updatePayment } from '../../records/payments/repository';
+import type { Payment } from '../../records/payments/repository';
 import { outcomeWithin } from '../../services/paymentService';
 import type { PaymentService } from '../../services/paymentService';
-import { getPayment, updatePayment } from '../sales/paymentRepository';
-import type { Payment } from '../sales/paymentRepository';
 import { releaseHold } from './closeHold';
 
 /** A request that the payment service has not seen by then never reached it. */

@@ -8,12 +8,12 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { PassTerms } from '../../database/tables/members';
-import { assertSessionBookable } from '../bookings/claimSeat';
+import { assertSessionBookable } from '../../records/bookings/claimSeat';
 import { assertOpenToPublic } from '../../records/facilities/approval';
-import type { Facility } from '../facilities/facility';
-import { assertEndsInRange } from '../passes/assignable';
-import { lastValidDay, termsOf } from '../passes/issuePass';
-import type { SlotChoice } from '../slots/schemas';
+import type { Facility } from '../../records/facilities/facility';
+import { assertEndsInRange } from '../../records/passes/assignable';
+import { lastValidDay, termsOf } from '../../records/passes/issuePass';
+import type { SlotChoice } from '../../records/slots/schemas';
 import { findLastDayHeld } from './repository';
 
 /** Kept with the hold, so that the buyer gets what they accepted whatever is edited while they pay. */

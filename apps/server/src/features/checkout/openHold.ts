@@ -10,25 +10,23 @@ import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
+import { claimSeat } from '../../records/bookings/claimSeat';
+import { listUsableCoupons } from '../../records/loyalty/coupons';
+import { addMileage } from '../../records/loyalty/mileageRepository';
+import { spendCoupon } from '../../records/loyalty/repository';
+import { changeProfile } from '../../records/members/changeProfile';
+import { ensureMemberRecord } from '../../records/members/memberRecord';
+import type { Member } from '../../records/members/repository';
 import { findBuyersRecord } from '../../records/members/sightRepository';
 import { planFollowUp } from '../../records/payments/followUp';
+import { holdLifetime } from '../../records/payments/holdLifetime';
+import { insertCheckout } from '../../records/payments/holdRepository';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
-import { changeProfile } from '../account/profile';
-import { claimSeat } from '../bookings/claimSeat';
-import { findSession } from '../bookings/seatRepository';
-import { addMileage } from '../loyalty/mileageRepository';
-import { ensureMemberRecord } from '../members/memberRecord';
-import type { Member } from '../members/repository';
-import { lockFacilityForSlot, resolveSlot } from '../slots/resolveSlot';
+import { findSession } from '../../records/sessions/seatRepository';
+import { lockFacilityForSlot, resolveSlot } from '../../records/slots/resolveSlot';
 import { assertOnSale, offerFor, termsVersionOf } from './offer';
-import { getPassTypeById, insertCheckout } from './repository';
-import { listUsableCoupons } from '../loyalty/coupons';
+import { getPassTypeById } from './repository';
 import type { Order } from './schemas';
-
-/** How long a hold outlives the wait for the payment service, so that a busy server can still confirm it. */
-const HOLD_GRACE_MS = 30_000;
-
-export const holdLifetime = ({ paymentTimeoutMs }: Context): number => paymentTimeoutMs + HOLD_GRACE_MS;
 
 async function billOf(db: Db, member: Member, price: number, order: Order, today: Day): Promise<Bill> {
   const coupons = order.couponId ? await listUsableCoupons(db, member, today) : [];
@@ -112,8 +110,9 @@ export function openHold(context: Context, userId: string, order: Order): Promis
         createdAt: now,
       },
       { sessionId: session?.id ?? null, offer: toJson(offer), expiresAt },
-      couponDiscount > 0 ? couponId : undefined,
     );
+    if (couponId && couponDiscount > 0)
+      await spendCoupon(tx, { couponId, memberId: member.id, paymentId, usedAt: now });
     await addMileage(tx, {
       memberId: member.id,
       delta: -mileageUsed,

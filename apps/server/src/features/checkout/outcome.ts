@@ -2,10 +2,10 @@ import { conflict, Refusal } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { findFollowUp } from '../../records/payments/followUp';
+import { getPayment } from '../../records/payments/repository';
+import type { Payment } from '../../records/payments/repository';
 import { findRepeat } from '../../records/repeats/repository';
 import { untilDecided } from '../../services/paymentService';
-import { getPayment } from '../sales/paymentRepository';
-import type { Payment } from '../sales/paymentRepository';
 import { findTicketBookingId } from './repository';
 import type { Outcome, Receipt } from './schemas';
 

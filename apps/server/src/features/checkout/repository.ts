@@ -1,7 +1,7 @@
 import type { Day } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
-import type { Db, Tx } from '../../database/database';
-import type { NewRow, Row } from '../../database/tables';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
 
 export async function getPassTypeById(db: Db, passTypeId: string): Promise<Row<'passTypes'>> {
   const row = await db.selectFrom('passTypes').selectAll().where('id', '=', passTypeId).executeTakeFirst();
@@ -17,48 +17,6 @@ export async function findLastDayHeld(db: Db, memberId: string, passTypeId: stri
     .where('state', '=', 'active')
     .executeTakeFirstOrThrow();
   return lastDay;
-}
-
-export async function insertCheckout(
-  tx: Tx,
-  payment: NewRow<'payments'>,
-  hold: Pick<Row<'holds'>, 'sessionId' | 'offer' | 'expiresAt'>,
-  couponId: string | undefined,
-): Promise<void> {
-  const owner = { paymentId: payment.id, memberId: payment.memberId };
-  await tx.insertInto('payments').values(payment).execute();
-  await tx
-    .insertInto('holds')
-    .values({ ...owner, ...hold })
-    .execute();
-  if (couponId)
-    await tx
-      .insertInto('couponUses')
-      .values({ ...owner, couponId, usedAt: payment.createdAt })
-      .execute();
-}
-
-export const findHold = (db: Db, paymentId: string): Promise<Row<'holds'> | undefined> =>
-  db.selectFrom('holds').selectAll().where('paymentId', '=', paymentId).executeTakeFirst();
-
-export const removeHold = (tx: Tx, paymentId: string): Promise<Row<'holds'> | undefined> =>
-  tx.deleteFrom('holds').where('paymentId', '=', paymentId).returningAll().executeTakeFirst();
-
-export async function returnCoupon(tx: Tx, paymentId: string): Promise<void> {
-  await tx.deleteFrom('couponUses').where('paymentId', '=', paymentId).execute();
-}
-
-/** A free slot that was never paid for leaves no trace in the schedule or on a statement. */
-export async function removeUnbookedSlot(tx: Tx, sessionId: string): Promise<void> {
-  await tx
-    .deleteFrom('sessions')
-    .where('id', '=', sessionId)
-    .where('onDemand', '=', 1)
-    .where('bookedCount', '=', 0)
-    .where((eb) =>
-      eb.not(eb.exists(eb.selectFrom('bookings').select('id').where('sessionId', '=', sessionId))),
-    )
-    .execute();
 }
 
 export const getBuyer = (db: Db, memberId: string): Promise<Row<'members'>> =>

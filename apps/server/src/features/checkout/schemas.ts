@@ -2,8 +2,9 @@ import { CURRENCIES } from '@facility/domain/money';
 import { PASS_KINDS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, country, day, id, idempotencyKey, line } from '../../http/fields';
-import { slotChoice } from '../slots/schemas';
-import { classTypeLabel, instructorLabel, localMoment, localSpan } from '../slots/sessionView';
+import { usableCoupon } from '../../records/loyalty/coupons';
+import { classTypeLabel, instructorLabel, localMoment, localSpan } from '../../records/sessions/sessionView';
+import { slotChoice } from '../../records/slots/schemas';
 
 /** A one-time ticket needs a slot, and a pass takes none. */
 export const goods = z.object({ passTypeId: id, slot: slotChoice.optional() });
@@ -20,14 +21,6 @@ export const order = goods.extend({
   kioskPhone: line(40).optional(),
   country,
   idempotencyKey: idempotencyKey.optional(),
-});
-
-export const usableCoupon = z.object({
-  id: z.string(),
-  name: z.string(),
-  discountPct: z.number().nullable(),
-  discountAmount: z.int().nullable(),
-  expiresOn: day,
 });
 
 export const quote = z.object({

@@ -3,9 +3,9 @@ import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
-import type { StaffActor } from '../auth/access';
-import { listClassTypeRows, listPassTypeRows } from '../catalog/repository';
-import { countExpiringMembers } from '../members/groupRepository';
+import type { StaffActor } from '../../http/access';
+import { listClassTypeRows, listPassTypeRows } from '../../records/catalog/repository';
+import { countExpiringMembers } from '../../records/members/groupRepository';
 import { countNewBySource, countOpenInquiries, countUnreadNotices, hasAny } from './repository';
 
 const setupStep = z.object({

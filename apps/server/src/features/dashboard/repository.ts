@@ -2,8 +2,8 @@ import { DAY } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import type { InflowSource } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
-import type { Facility } from '../facilities/facility';
-import { canSignIn, matchesFilter, visibleAt } from '../members/groupRepository';
+import type { Facility } from '../../records/facilities/facility';
+import { canSignIn, matchesFilter, visibleAt } from '../../records/members/groupRepository';
 
 const RECENT_NOTICE_DAYS = 30;
 

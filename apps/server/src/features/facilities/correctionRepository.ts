@@ -1,8 +1,6 @@
 import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
-import { inBatches } from '../../database/expressions';
 
 /** A failed payment moved no money, so it does not count. */
 export async function hasPayments(db: Db, facilityId: string): Promise<boolean> {
@@ -25,7 +23,7 @@ export const findKoreanWithholder = (db: Db, facilityId: string): Promise<{ name
     .orderBy('id')
     .executeTakeFirst();
 
-/** Every amount that can exist before a facility's first payment. */
+/** Every amount that can exist before a facility's first payment. Each area shifts its own in `currencyRepository`. */
 const AMOUNT_COLUMNS = [
   { table: 'passTypes', column: 'price' },
   { table: 'payRules', column: 'amount' },
@@ -51,46 +49,12 @@ export async function findLargestAmount(db: Db, facilityId: string): Promise<num
   return rows[0]?.largest ?? 0;
 }
 
-function shifted(column: string, places: number): RawBuilder<number> {
-  const [amount, factor] = [sql.ref(column), sql.lit(10 ** Math.abs(places))];
-  return places > 0
-    ? sql`${amount} * ${factor}`
-    : sql`(${amount} + (case when ${amount} < 0 then -1 else 1 end) * ${factor} / 2) / ${factor}`;
-}
-
-/** Moves the decimal point of the facility's amounts `places` to the right, rounding half away from zero. */
-export async function shiftAmounts(db: Db, facilityId: string, places: number): Promise<void> {
-  for (const { table, column, only = sql`1 = 1` } of AMOUNT_COLUMNS) {
-    await sql`update ${sql.table(table)} set ${sql.ref(column)} = ${shifted(column, places)}
-      where "facilityId" = ${facilityId} and ${only}`.execute(db);
-  }
-  // Each entry is rounded on its own, so the balances are added up again.
-  await db
-    .updateTable('mileageEntries')
-    .set({ delta: shifted('delta', places) })
-    .where('memberId', 'in', db.selectFrom('members').select('id').where('facilityId', '=', facilityId))
-    .execute();
-  await sql`update members
-    set mileage = (select coalesce(sum(delta), 0) from "mileageEntries" where "memberId" = members.id)
-    where "facilityId" = ${facilityId}`.execute(db);
-}
-
 export const listSessionTimes = (db: Db, facilityId: string): Promise<(Span & { id: string })[]> =>
   db
     .selectFrom('sessions')
     .select(['id', 'startsAt', 'endsAt'])
     .where('facilityId', '=', facilityId)
     .execute();
-
-export async function shiftSessions(db: Db, sessionIds: string[], by: number): Promise<void> {
-  for (const ids of inBatches(sessionIds)) {
-    await db
-      .updateTable('sessions')
-      .set((eb) => ({ startsAt: eb('startsAt', '+', by), endsAt: eb('endsAt', '+', by) }))
-      .where('id', 'in', ids)
-      .execute();
-  }
-}
 
 export const listPaymentTimes = (
   db: Db,

@@ -5,17 +5,20 @@ import type { Currency } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
 import { instantShowing, offsetAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
+import { shiftPrices } from '../../records/catalog/currencyRepository';
+import type { Facility } from '../../records/facilities/facility';
 import { saveZoneRules } from '../../records/facilities/zoneRulesRepository';
-import { keepTypedSaleDays } from '../sales/saleDay';
+import { shiftBenefits } from '../../records/loyalty/currencyRepository';
+import { shiftPassValues } from '../../records/passes/currencyRepository';
+import { shiftPay } from '../../records/pay/currencyRepository';
+import { keepTypedSaleDays } from '../../records/sales/saleDay';
+import { shiftSessions } from '../../records/sessions/repository';
 import {
   findKoreanWithholder,
   findLargestAmount,
   hasPayments,
   listSessionTimes,
-  shiftAmounts,
-  shiftSessions,
 } from './correctionRepository';
-import type { Facility } from './facility';
 
 export const isCurrencyFixed = async (db: Db, facility: Facility): Promise<boolean> =>
   facility.lockedThrough !== null || (await hasPayments(db, facility.id));
@@ -40,7 +43,9 @@ export async function changeCurrency(tx: Tx, facility: Facility, currency: Curre
     const message = `One amount here, ${formatMoney(largest, facility.currency)}, would be too large in ${currency}. Lower it first.`;
     throw conflict('amountTooLarge', message, 'currency');
   }
-  if (places !== 0) await shiftAmounts(tx, facility.id, places);
+  if (places === 0) return;
+  for (const shift of [shiftPrices, shiftPay, shiftPassValues, shiftBenefits])
+    await shift(tx, facility.id, places);
 }
 
 export type OffsetAt = (instant: Instant) => number;

@@ -12,14 +12,14 @@ import {
 } from '@facility/domain/zones';
 import type { Database, Tx } from '../../database/database';
 import { fromJson, toJson } from '../../database/tables/columns';
+import { lockFacility } from '../../records/facilities/facility';
+import type { Facility } from '../../records/facilities/facility';
 import { listZonesInUse, saveZoneRules } from '../../records/facilities/zoneRulesRepository';
 import type { ZoneInUse } from '../../records/facilities/zoneRulesRepository';
-import { updatePayment } from '../sales/paymentRepository';
+import { updatePayment } from '../../records/payments/repository';
 import { listPaymentTimes } from './correctionRepository';
 import { keepClockTimes } from './corrections';
 import type { OffsetAt } from './corrections';
-import { lockFacility } from './facility';
-import type { Facility } from './facility';
 
 function offsetsOfNode(timeZone: string): OffsetAt {
   const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });

@@ -5,7 +5,11 @@ import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
+import type { StaffActor } from '../../http/access';
+import { getUser } from '../../records/accounts/repository';
 import { assertApproved } from '../../records/facilities/approval';
+import { assertStillOwner, lockFacility } from '../../records/facilities/facility';
+import { updateFacility } from '../../records/facilities/repository';
 import {
   clearOffer,
   deleteManagerRecords,
@@ -14,12 +18,8 @@ import {
 } from '../../records/staff/handOverRepository';
 import { listInvitations } from '../../records/staff/invitationRepository';
 import { declineInvitations, joinFacility } from '../../records/staff/invitations';
-import { getUser } from '../account/repository';
-import type { StaffActor } from '../auth/access';
-import { insertManager } from '../staff/managerRepository';
-import { lockFacility } from './facility';
-import { assertRoomToOwn, assertStillOwner } from './ownership';
-import { updateFacility } from './repository';
+import { insertManager } from '../../records/staff/managerRepository';
+import { assertRoomToOwn } from './ownership';
 
 /** A facility is on offer to one manager at a time. With no `managerId`, the offer is withdrawn. */
 export const offerFacility = (

@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import { isAdministrator } from '../../records/accounts/administrators';
-import { getUser } from '../account/repository';
-import { hasAnyFacility } from './repository';
+import { getUser } from '../../records/accounts/repository';
+import { hasAnyFacility } from '../../records/facilities/repository';
 
 /** How a facility that this user is about to make starts. Call it before any other lock is taken. */
 export async function approvalOfNew(context: Context, tx: Tx, userId: string): Promise<Approval> {

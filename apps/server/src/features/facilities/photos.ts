@@ -3,9 +3,9 @@ import { conflict, found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
-import type { StaffActor } from '../auth/access';
-import { lockFacility } from './facility';
-import { deletePhoto, insertPhoto, listPhotoIds } from './photoRepository';
+import type { StaffActor } from '../../http/access';
+import { lockFacility } from '../../records/facilities/facility';
+import { deletePhoto, insertPhoto, listPhotoIds } from '../../records/facilities/photoRepository';
 import { redrawPhoto } from './redrawPhoto';
 
 async function assertRoomForPhoto(db: Db, facilityId: string): Promise<void> {

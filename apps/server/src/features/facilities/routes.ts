@@ -1,14 +1,13 @@
 import { MAX_PHOTO_CHARACTERS, MAX_PHOTO_MEGABYTES } from '@facility/domain/photos';
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
-import { DONE, done } from '../../http/fields';
+import { done, DONE } from '../../http/fields';
 import { route } from '../../http/route';
-import { scheduleOutcome } from '../schedule/schemas';
+import { findPhoto } from '../../records/facilities/photoRepository';
 import { handOverRoutes } from './handOverRoutes';
-import { closeFacility, previewClosing, reopenFacility } from './ownership';
-import { findPhoto } from './photoRepository';
+import { reopenFacility } from './ownership';
 import { addPhoto, removePhoto } from './photos';
-import { closingView, facilityChanges, newFacility, setupView } from './schemas';
+import { facilityChanges, newFacility, setupView } from './schemas';
 import { changeFacility, createFacility, readSetup } from './setup';
 import { listTimeZones, timeZoneView } from './timeZones';
 
@@ -85,23 +84,6 @@ export const facilityRoutes = [
     }),
   }),
   ...handOverRoutes,
-  route({
-    method: 'GET',
-    path: '/facilities/:facilityId/close',
-    access: 'owner',
-    summary: 'What closing the facility would cancel',
-    response: closingView,
-    handle: ({ context, actor }) => previewClosing(context, actor),
-  }),
-  route({
-    method: 'POST',
-    path: '/facilities/:facilityId/close',
-    access: 'owner',
-    summary: 'Close the facility, and cancel its upcoming sessions',
-    response: scheduleOutcome,
-    movesMoney: true,
-    handle: ({ context, actor }) => closeFacility(context, actor),
-  }),
   route({
     method: 'POST',
     path: '/facilities/:facilityId/reopen',

@@ -39,7 +39,3 @@ export const setupView = settings.extend({
   suspensionReason: z.string().nullable(),
 });
 export type SetupView = z.infer<typeof setupView>;
-
-/** What closing would cancel, and the passes that it would leave to refund. */
-export const closingView = z.object({ sessions: z.int(), bookings: z.int(), passes: z.int() });
-export type ClosingView = z.infer<typeof closingView>;

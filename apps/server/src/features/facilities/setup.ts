@@ -5,14 +5,14 @@ import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { RowChanges } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
+import type { StaffActor } from '../../http/access';
+import { getFacility, lockFacility } from '../../records/facilities/facility';
+import { listPhotoIds } from '../../records/facilities/photoRepository';
+import { insertFacility, updateFacility } from '../../records/facilities/repository';
 import { saveZoneRules } from '../../records/facilities/zoneRulesRepository';
-import type { StaffActor } from '../auth/access';
 import { changeCurrency, changeTimeZone, isCurrencyFixed } from './corrections';
-import { getFacility, lockFacility } from './facility';
 import { approvalOfNew } from './newApproval';
 import { assertRoomToOwn } from './ownership';
-import { listPhotoIds } from './photoRepository';
-import { insertFacility, updateFacility } from './repository';
 import type { FacilityChanges, NewFacility, SetupView } from './schemas';
 
 const FIRST_OPENING_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({

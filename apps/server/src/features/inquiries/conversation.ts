@@ -5,13 +5,15 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { takeLocks } from '../../database/locks';
-import { getUser } from '../account/repository';
-import type { StaffActor, UserActor } from '../auth/access';
-import { countAttempt } from '../auth/attempts';
+import type { StaffActor } from '../../http/access';
+import { countAttempt } from '../../records/accounts/attempts';
+import { getUser } from '../../records/accounts/repository';
+import type { UserActor } from '../../records/accounts/tokens';
 import { assertOpenToPublic } from '../../records/facilities/approval';
-import { getFacility } from '../facilities/facility';
-import { clearReplyUnread, findInquiry, insertMessage, listMessages, saveInquiry } from './repository';
-import type { Inquiry } from './repository';
+import { getFacility } from '../../records/facilities/facility';
+import { clearReplyUnread, insertMessage, saveInquiry } from '../../records/messages/inquiryRepository';
+import type { Inquiry } from '../../records/messages/inquiryRepository';
+import { findInquiry, listMessages } from './repository';
 
 const MESSAGES_PER_PERSON = { name: 'inquiry', allowed: 30, windowMs: HOUR };
 

@@ -1,9 +1,9 @@
 import type { Instant } from '@facility/domain/calendar';
-import type { Db, Tx } from '../../database/database';
+import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { notLeftBy } from '../../records/members/departureRepository';
+import type { Inquiry } from '../../records/messages/inquiryRepository';
 
-export type Inquiry = Row<'inquiries'>;
 export type InquiryRow = Inquiry & { facilityName: string; lastMessage: string | null };
 
 /** Every key that is given must match. */
@@ -65,20 +65,3 @@ export const listMessages = (
     .orderBy('id', 'desc')
     .limit(limit)
     .execute();
-
-export async function saveInquiry(tx: Tx, inquiry: Inquiry): Promise<void> {
-  const { name, status, updatedAt, replyUnread } = inquiry;
-  await tx
-    .insertInto('inquiries')
-    .values(inquiry)
-    .onConflict((clash) => clash.column('id').doUpdateSet({ name, status, updatedAt, replyUnread }))
-    .execute();
-}
-
-export async function insertMessage(tx: Tx, message: Row<'inquiryMessages'>): Promise<void> {
-  await tx.insertInto('inquiryMessages').values(message).execute();
-}
-
-export async function clearReplyUnread(tx: Tx, inquiryId: string): Promise<void> {
-  await tx.updateTable('inquiries').set({ replyUnread: 0 }).where('id', '=', inquiryId).execute();
-}

@@ -1,28 +1,25 @@
-import type { Day, Instant } from '@facility/domain/calendar';
-import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
+import { toBasisPoints } from '@facility/domain/money';
 import { conflict, found, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
-import type { StaffActor } from '../auth/access';
-import { lockFacility } from '../facilities/facility';
-import { assertNotDeleted } from '../members/memberRecord';
-import { getMember } from '../members/repository';
-import type { Member } from '../members/repository';
-import { getLevelInUse } from './levels';
-import { archiveCoupon, insertCoupon, listCoupons, listLevels } from './repository';
-import type { Coupon } from './repository';
-import type { CouponView, NewCoupon } from './schemas';
+import type { StaffActor } from '../../http/access';
+import { lockFacility } from '../../records/facilities/facility';
+import { toCouponView } from '../../records/loyalty/coupons';
+import type { CouponView } from '../../records/loyalty/coupons';
+import {
+  archiveCoupon,
+  getLevelInUse,
+  insertCoupon,
+  listCoupons,
+  listLevels,
+} from '../../records/loyalty/repository';
+import { assertNotDeleted } from '../../records/members/memberRecord';
+import { getMember } from '../../records/members/repository';
+import type { NewCoupon } from './schemas';
 
 /** For one member, or for all of a facility's levels together, so that no list of them needs pages. */
 const MAX_COUPONS = 200;
-
-const toCouponView = (coupon: Coupon & { usedAt?: Instant | null }): CouponView => ({
-  ...coupon,
-  discountPct: coupon.discountBasisPoints === null ? null : fromBasisPoints(coupon.discountBasisPoints),
-  used: typeof coupon.usedAt === 'number',
-});
 
 /** A member's coupons, their level's included, or with no member every level's. */
 export async function readCoupons(
@@ -35,16 +32,6 @@ export async function readCoupons(
     .map((level) => level.id)
     .filter((levelId) => !member || member.levelId === levelId);
   return (await listCoupons(db, levelIds, member, dayAt(clock.now(), facility.timeZone))).map(toCouponView);
-}
-
-/** The member's own coupons and their level's, which they have neither used nor put into a checkout. */
-export async function listUsableCoupons(
-  db: Db,
-  member: Pick<Member, 'id' | 'levelId'>,
-  today: Day,
-): Promise<CouponView[]> {
-  const coupons = await listCoupons(db, member.levelId ? [member.levelId] : [], member, today);
-  return coupons.map(toCouponView).filter(({ used }) => !used);
 }
 
 export function issueCoupon(

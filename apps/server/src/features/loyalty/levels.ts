@@ -1,13 +1,13 @@
 import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
-import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { Db, Tx } from '../../database/database';
+import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
-import type { StaffActor } from '../auth/access';
-import { archivedAt, assertFitsAmong } from '../catalog/entries';
-import { lockFacility } from '../facilities/facility';
-import { clearLevel, getLevel, listLevels, saveLevel } from './repository';
-import type { Level } from './repository';
+import type { StaffActor } from '../../http/access';
+import { archivedAt, assertFitsAmong } from '../../records/catalog/entries';
+import { lockFacility } from '../../records/facilities/facility';
+import { getLevel, listLevels, saveLevel } from '../../records/loyalty/repository';
+import type { Level } from '../../records/loyalty/repository';
+import { clearLevel } from '../../records/members/repository';
 import type { LevelChanges, LevelView, NewLevel } from './schemas';
 
 export const toLevelView = (level: Level): LevelView => ({
@@ -15,12 +15,6 @@ export const toLevelView = (level: Level): LevelView => ({
   mileageRatePct: fromBasisPoints(level.mileageBasisPoints),
   archived: level.archivedAt !== null,
 });
-
-export async function getLevelInUse(db: Db, facilityId: string, levelId: string): Promise<Level> {
-  const level = await getLevel(db, facilityId, levelId);
-  if (level.archivedAt !== null) throw conflict('levelArchived', `${level.name} is archived.`, 'levelId');
-  return level;
-}
 
 async function save(tx: Tx, level: Level): Promise<LevelView> {
   assertFitsAmong(level, await listLevels(tx, level.facilityId), 'level');

@@ -2,13 +2,13 @@ import { formatMoney, MAX_AMOUNT } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
+import type { StaffActor } from '../../http/access';
 import { id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
-import type { StaffActor } from '../auth/access';
-import { getMember } from '../members/repository';
-import { lockMember } from '../members/memberRecord';
-import { addMileage, listMileageEntries } from './mileageRepository';
+import { addMileage, listMileageEntries } from '../../records/loyalty/mileageRepository';
+import { lockMember } from '../../records/members/memberRecord';
+import { getMember } from '../../records/members/repository';
 import type { MileageAdjustment, MileageEntryView } from './schemas';
 
 export async function readMileageEntries(

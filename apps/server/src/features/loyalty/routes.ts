@@ -1,20 +1,13 @@
 import { z } from 'zod';
-import { DONE, done, id } from '../../http/fields';
+import { done, DONE, id } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
+import { couponView } from '../../records/loyalty/coupons';
+import { listLevels } from '../../records/loyalty/repository';
 import { issueCoupon, readCoupons, withdrawCoupon } from './coupons';
 import { changeLevel, createLevel, toLevelView } from './levels';
 import { adjustMileage, readMileageEntries } from './mileageLedger';
-import { listLevels } from './repository';
-import {
-  couponView,
-  levelChanges,
-  levelView,
-  mileageAdjustment,
-  mileageEntryView,
-  newCoupon,
-  newLevel,
-} from './schemas';
+import { levelChanges, levelView, mileageAdjustment, mileageEntryView, newCoupon, newLevel } from './schemas';
 
 export const loyaltyRoutes = [
   route({

@@ -23,19 +23,6 @@ export const newCoupon = z.object({
   expiresOn: day,
 });
 
-export const couponView = z
-  .object({
-    id: z.string(),
-    name: z.string(),
-    levelId: z.string().nullable(),
-    discountPct: z.number().nullable(),
-    discountAmount: z.int().nullable(),
-    expiresOn: day,
-    /** Whether the member asked about has used it. */
-    used: z.boolean(),
-  })
-  .meta({ id: 'DeskCoupon' });
-
 export const mileageAdjustment = z.object({
   delta: signedAmount.refine((delta) => delta !== 0, 'Enter an amount other than zero.'),
   reason: line(MAX_REASON_LENGTH),
@@ -47,6 +34,6 @@ export type NewLevel = z.infer<typeof newLevel>;
 export type LevelChanges = z.infer<typeof levelChanges>;
 export type LevelView = z.infer<typeof levelView>;
 export type NewCoupon = z.infer<typeof newCoupon>;
-export type CouponView = z.infer<typeof couponView>;
+
 export type MileageAdjustment = z.infer<typeof mileageAdjustment>;
 export type MileageEntryView = z.infer<typeof mileageEntryView>;

@@ -2,6 +2,7 @@ import { formatContact, parseContact } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { conflict } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
+import { getUser } from '../../records/accounts/repository';
 import { releaseRecord } from '../../records/members/claimRepository';
 import {
   firstPhoneOf,
@@ -13,9 +14,8 @@ import {
 } from '../../records/members/contactRepository';
 import type { MemberContact } from '../../records/members/contactRepository';
 import { phoneColumns } from '../../records/members/ownRepository';
-import { getUser } from '../account/repository';
-import { getMember, updateMember } from './repository';
-import type { Member } from './repository';
+import { getMember, updateMember } from '../../records/members/repository';
+import type { Member } from '../../records/members/repository';
 import { MAX_CONTACTS } from './schemas';
 import type { MemberChanges } from './schemas';
 

@@ -7,18 +7,25 @@ import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { RowChanges } from '../../database/tables';
 import { fromJson, toFlag } from '../../database/tables/columns';
+import { getUser } from '../../records/accounts/repository';
+import { moveChanges } from '../../records/activity/mergeRepository';
+import { recordChange } from '../../records/activity/repository';
+import { cancelBookings } from '../../records/bookings/cancelBookings';
+import { moveBookings } from '../../records/bookings/mergeRepository';
+import type { Facility } from '../../records/facilities/facility';
+import { moveBenefits } from '../../records/loyalty/mergeRepository';
+import { listLevels } from '../../records/loyalty/repository';
 import { listContacts, setContacts, signInsOf } from '../../records/members/contactRepository';
+import { assertNotDeleted } from '../../records/members/memberRecord';
+import { moveEarlierMerges } from '../../records/members/mergeRepository';
 import { phoneColumns } from '../../records/members/ownRepository';
+import { getMember, updateMember } from '../../records/members/repository';
+import type { Member } from '../../records/members/repository';
 import { moveAnswers, saveAnswer } from '../../records/members/sightRepository';
-import { getUser } from '../account/repository';
-import { cancelBookings } from '../bookings/cancelBookings';
-import { recordChange } from '../changes/repository';
-import type { Facility } from '../facilities/facility';
-import { listLevels } from '../loyalty/repository';
-import { assertNotDeleted } from './memberRecord';
-import { listSeats, moveBelongings } from './mergeRepository';
-import { getMember, updateMember } from './repository';
-import type { Member } from './repository';
+import { moveMessages } from '../../records/messages/mergeRepository';
+import { movePasses } from '../../records/passes/mergeRepository';
+import { movePayments } from '../../records/payments/mergeRepository';
+import { listSeats } from './mergeRepository';
 
 export interface Merge {
   /** From `lockFacility`, exclusive. */
@@ -117,7 +124,9 @@ export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merg
   assertNotDeleted(kept);
   assertNotDeleted(other, 'otherId');
   await cancelSecondSeats(tx, records, merge);
-  await moveBelongings(tx, other, keptId);
+  for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveEarlierMerges])
+    await move(tx, otherId, keptId);
+  for (const move of [moveMessages, moveChanges]) await move(tx, other, keptId);
   await mergeContacts(tx, kept, other);
   await updateMember(tx, otherId, { ...EMPTIED, mergedInto: keptId });
   await updateMember(tx, keptId, await mergedDetails(tx, merge.facility, records));

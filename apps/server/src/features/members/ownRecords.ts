@@ -5,11 +5,11 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import { toFlag } from '../../database/tables/columns';
-import { revealContacts } from '../../records/members/contactRepository';
+import { getUser } from '../../records/accounts/repository';
 import { claimRecord, releaseRecord } from '../../records/members/claimRepository';
+import { revealContacts } from '../../records/members/contactRepository';
 import { listSeenRecords, saveAnswer } from '../../records/members/sightRepository';
 import type { SeenRecord } from '../../records/members/sightRepository';
-import { getUser } from '../account/repository';
 
 export const seenRecord = z
   .object({

@@ -4,12 +4,12 @@ import { memberStatus } from '@facility/domain/passes/memberStatus';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
+import type { Facility } from '../../records/facilities/facility';
+import { getLevel } from '../../records/loyalty/repository';
 import { isPhone, listContacts } from '../../records/members/contactRepository';
-import type { Facility } from '../facilities/facility';
-import { getLevel } from '../loyalty/repository';
-import { readMemberships } from '../passes/membershipView';
-import { findMergedInto } from './mergeRepository';
-import { getMember } from './repository';
+import { findMergedInto } from '../../records/members/mergeRepository';
+import { getMember } from '../../records/members/repository';
+import { readMemberships } from '../../records/passes/membershipView';
 import type { MemberView } from './schemas';
 
 /** A locked month may name a record that has since been merged, so that one's id finds the member too. */

@@ -1,33 +1,14 @@
 import type { Day } from '@facility/domain/calendar';
 import type { MemberSearch } from '@facility/domain/passes/memberSearch';
-import { found } from '@facility/domain/refusal';
 import { expressionBuilder, sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';
-import type { Db, Tx } from '../../database/database';
-import { contains, isEmpty } from '../../database/expressions';
-import type { NewRow, Row, RowChanges, Tables } from '../../database/tables';
-import type { Pass } from '../passes/repository';
-
-export type Member = Row<'members'>;
+import type { Db } from '../../database/database';
+import { contains } from '../../database/expressions';
+import type { Tables } from '../../database/tables';
+import type { Member } from '../../records/members/repository';
+import type { Pass } from '../../records/passes/repository';
 
 const eb = expressionBuilder<Tables, 'members'>();
-
-/** A member whom this facility's staff can see. */
-export async function getMember(
-  db: Db,
-  facilityId: string,
-  memberId: string,
-  field?: string,
-): Promise<Member> {
-  const member = await db
-    .selectFrom('members')
-    .selectAll()
-    .where('id', '=', memberId)
-    .where('facilityId', '=', facilityId)
-    .where('listed', '=', 1)
-    .executeTakeFirst();
-  return found(member, 'member', field);
-}
 
 /** A record's other phone numbers are searched from four digits on, as fewer match most of them. */
 export function matchesSearch(
@@ -92,11 +73,3 @@ export const listCurrentPasses = (db: Db, memberIds: string[], today: Day): Prom
         .where('state', '=', 'active')
         .orderBy('endsOn', 'desc')
         .execute();
-
-export const insertMember = (tx: Tx, member: NewRow<'members'>): Promise<Member> =>
-  tx.insertInto('members').values(member).returningAll().executeTakeFirstOrThrow();
-
-export async function updateMember(tx: Tx, id: string, changes: RowChanges<'members'>): Promise<void> {
-  if (isEmpty(changes)) return;
-  await tx.updateTable('members').set(changes).where('id', '=', id).execute();
-}

@@ -5,20 +5,20 @@ import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import { toJson } from '../../database/tables/columns';
+import type { StaffActor } from '../../http/access';
 import { assertNotClosed } from '../../records/facilities/approval';
+import { lockFacility } from '../../records/facilities/facility';
+import { getLevelInUse } from '../../records/loyalty/repository';
 import { firstPhoneOf, listContacts, listMembersReachedAt } from '../../records/members/contactRepository';
+import { assertNotDeleted } from '../../records/members/memberRecord';
+import { findMergedInto } from '../../records/members/mergeRepository';
 import { nameColumns, phoneColumns } from '../../records/members/ownRepository';
-import type { StaffActor } from '../auth/access';
-import { getLevelInUse } from '../loyalty/levels';
-import { lockFacility } from '../facilities/facility';
+import { getMember, insertMember, updateMember } from '../../records/members/repository';
+import type { Member } from '../../records/members/repository';
 import { changeContacts, typedContacts } from './changeContacts';
-import { assertNotDeleted } from './memberRecord';
-import { findMergedInto } from './mergeRepository';
 import { mergeMembers } from './mergeMembers';
 import type { Merge } from './mergeMembers';
-import type { Member } from './repository';
 import { readMember } from './readMember';
-import { getMember, insertMember, updateMember } from './repository';
 import type { MemberChanges, MemberView, NewMember } from './schemas';
 
 /** The record that `merge: true` means: the one other member who has the typed contact. */

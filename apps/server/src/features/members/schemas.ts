@@ -4,7 +4,7 @@ import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { country, day, id, line, text, weeklyBlocks } from '../../http/fields';
 import { pageFields } from '../../http/paging';
-import { deskMembershipView } from '../passes/membershipView';
+import { deskMembershipView } from '../../records/passes/membershipView';
 
 export const searchQuery = z.object({ ...pageFields, search: text(MAX_SEARCH_LENGTH).default('') });
 

@@ -2,10 +2,10 @@ import type { Day } from '@facility/domain/calendar';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import type { StaffActor } from '../../http/access';
 import { id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
-import type { StaffActor } from '../auth/access';
 import { countReaders, listNotices, listNoticesFor } from './repository';
 import type { NoticeRow } from './repository';
 

@@ -1,14 +1,13 @@
 import type { Instant } from '@facility/domain/calendar';
-import type { Db, Tx } from '../../database/database';
+import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { seenBy } from '../../records/members/sightRepository';
+import type { Facility } from '../../records/facilities/facility';
 import { facilityIsPublic } from '../../records/facilities/publicRepository';
-import type { Facility } from '../facilities/facility';
-import { canSignIn, matchesFilter, visibleAt } from '../members/groupRepository';
+import { canSignIn, matchesFilter, visibleAt } from '../../records/members/groupRepository';
+import { seenBy } from '../../records/members/sightRepository';
 
 export type NoticeRow = Row<'notices'> & { facilityName: string; timeZone: string };
 export type NoticePosition = [postedAt: Instant, id: string];
-type Wording = Pick<Row<'notices'>, 'title' | 'body'>;
 
 const newestFirst = (db: Db, before: NoticePosition | undefined, limit: number) =>
   db
@@ -79,43 +78,5 @@ export async function countReaders(
   return { audience: audience.count, readers: new Map(reads.map((read) => [read.noticeId, read.count])) };
 }
 
-export async function insertNotice(tx: Tx, notice: Row<'notices'>): Promise<void> {
-  await tx.insertInto('notices').values(notice).execute();
-}
-
-export const updateNotice = (
-  tx: Tx,
-  facilityId: string,
-  noticeId: string,
-  wording: Wording,
-): Promise<{ id: string } | undefined> =>
-  tx
-    .updateTable('notices')
-    .set(wording)
-    .where('id', '=', noticeId)
-    .where('facilityId', '=', facilityId)
-    .returning('id')
-    .executeTakeFirst();
-
-export const deleteNotice = (
-  tx: Tx,
-  facilityId: string,
-  noticeId: string,
-): Promise<{ id: string } | undefined> =>
-  tx
-    .deleteFrom('notices')
-    .where('id', '=', noticeId)
-    .where('facilityId', '=', facilityId)
-    .returning('id')
-    .executeTakeFirst();
-
 export const findNotice = (db: Db, noticeId: string): Promise<{ id: string } | undefined> =>
   db.selectFrom('notices').select('id').where('id', '=', noticeId).executeTakeFirst();
-
-export async function insertRead(tx: Tx, read: Row<'noticeReads'>): Promise<void> {
-  await tx
-    .insertInto('noticeReads')
-    .values(read)
-    .onConflict((clash) => clash.doNothing())
-    .execute();
-}

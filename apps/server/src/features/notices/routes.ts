@@ -1,12 +1,18 @@
-import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/textLimits';
 import { found } from '@facility/domain/refusal';
+import { MAX_NOTICE_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
 import { newId } from '../../database/ids';
 import { day, done, DONE, id, line, text } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
+import {
+  deleteNotice,
+  insertNotice,
+  insertRead,
+  updateNotice,
+} from '../../records/messages/noticeRepository';
 import { readNoticeBoard, readNotices, readOwnNotices } from './readNotices';
-import { deleteNotice, findNotice, insertNotice, insertRead, updateNotice } from './repository';
+import { findNotice } from './repository';
 
 const wording = z.object({ title: line(MAX_NOTICE_TITLE_LENGTH), body: text(MAX_NOTICE_LENGTH).min(1) });
 const notice = z.object({ id, title: z.string(), body: z.string(), day, facilityName: z.string() });

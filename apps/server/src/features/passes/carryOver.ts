@@ -1,15 +1,15 @@
 import { lengthOf } from '@facility/domain/passes/status';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { StaffActor } from '../auth/access';
-import { voidUnusedPass } from '../sales/voidSale';
-import { lockMember } from '../members/memberRecord';
-import { issuePass } from './issuePass';
-import type { PassOffer } from './issuePass';
-import { lockPass } from './lockPass';
-import { readMembership } from './membershipView';
-import type { DeskMembershipView } from './membershipView';
-import { getPassType } from './repository';
+import type { StaffActor } from '../../http/access';
+import { getPassType } from '../../records/catalog/repository';
+import { lockMember } from '../../records/members/memberRecord';
+import { lockPass } from '../../records/passChanges/lockPass';
+import { voidUnusedPass } from '../../records/passChanges/voidPass';
+import { issuePass } from '../../records/passes/issuePass';
+import type { PassOffer } from '../../records/passes/issuePass';
+import { readMembership } from '../../records/passes/membershipView';
+import type { DeskMembershipView } from '../../records/passes/membershipView';
 import type { CarriedOverPass } from './schemas';
 
 function originalSize(

@@ -7,14 +7,14 @@ import { conflict, found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
-import type { StaffActor } from '../auth/access';
-import { assertEndsInRange } from './assignable';
-import { assertAlterable, dropBookings, lockPass } from './lockPass';
-import type { PassInHand } from './lockPass';
-import { readMembership } from './membershipView';
-import type { DeskMembershipView } from './membershipView';
-import { replaceFreezes, updatePass } from './repository';
-import type { PassBooking } from './repository';
+import type { StaffActor } from '../../http/access';
+import { assertAlterable, dropBookings, lockPass } from '../../records/passChanges/lockPass';
+import type { PassInHand } from '../../records/passChanges/lockPass';
+import { assertEndsInRange } from '../../records/passes/assignable';
+import { readMembership } from '../../records/passes/membershipView';
+import type { DeskMembershipView } from '../../records/passes/membershipView';
+import { replaceFreezes, updatePass } from '../../records/passes/repository';
+import type { PassBooking } from '../../records/passes/repository';
 
 const dayOf = (booking: PassBooking, { facility }: PassInHand): Day =>
   dayAt(booking.startsAt, facility.timeZone);

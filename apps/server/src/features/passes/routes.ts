@@ -2,12 +2,12 @@ import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import { day, id } from '../../http/fields';
 import { route } from '../../http/route';
-import { historyEntry, readPassHistory } from '../wallet/history';
+import { historyEntry, readPassHistory } from '../../records/passChanges/history';
+import { deskMembershipView, readMemberships } from '../../records/passes/membershipView';
+import { getPass } from '../../records/passes/repository';
 import { carryOverPass, voidCarriedOverPass } from './carryOver';
 import { changePass } from './changePass';
 import { endFreeze, freezePass } from './freezePass';
-import { deskMembershipView, readMemberships } from './membershipView';
-import { getPass } from './repository';
 import { carriedOverPass, passChange, passChangeResult } from './schemas';
 import { transferPass } from './transferPass';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { amount, day, id, idempotencyKey, signedAmount } from '../../http/fields';
-import { deskMethod } from '../sales/schemas';
-import { deskMembershipView } from './membershipView';
+import { amount, day, deskMethod, id, idempotencyKey, signedAmount } from '../../http/fields';
+import { deskMembershipView } from '../../records/passes/membershipView';
 
 export const carriedOverPass = z.object({
   memberId: id,

@@ -4,15 +4,15 @@ import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import { personKey } from '../../database/locks';
+import type { StaffActor } from '../../http/access';
 import { assertNotClosed } from '../../records/facilities/approval';
-import type { StaffActor } from '../auth/access';
-import { lockFacility } from '../facilities/facility';
-import { assertNotDeleted } from '../members/memberRecord';
-import { getMember } from '../members/repository';
-import { assertAlterable, endPass, lockPass, usageOf } from './lockPass';
-import { readMembership } from './membershipView';
-import type { DeskMembershipView } from './membershipView';
-import { insertPass, replaceFreezes } from './repository';
+import { lockFacility } from '../../records/facilities/facility';
+import { assertNotDeleted } from '../../records/members/memberRecord';
+import { getMember } from '../../records/members/repository';
+import { assertAlterable, endPass, lockPass, usageOf } from '../../records/passChanges/lockPass';
+import { readMembership } from '../../records/passes/membershipView';
+import type { DeskMembershipView } from '../../records/passes/membershipView';
+import { insertPass, replaceFreezes } from '../../records/passes/repository';
 
 /**
  * The new holder's pass is the old one carried on: the same size, value, refunds, terms and end date. No payment

@@ -1,9 +1,9 @@
 import type { JobHandler } from '../../records/jobs/handler';
 import { describePayment } from '../../records/payments/describeRepository';
 import { FOLLOW_UP_PATIENCE } from '../../records/payments/followUp';
+import { getPayment } from '../../records/payments/repository';
+import { NOT_REFUNDED, recordOutcome, sendRefund } from '../../records/refunds/completeRefund';
 import { outcomeWithin } from '../../services/paymentService';
-import { getPayment } from '../sales/paymentRepository';
-import { NOT_REFUNDED, recordOutcome, sendRefund } from './completeRefund';
 
 /** Asks what became of a refund, and sends it if the payment service never had it. */
 export const refundFollowUp: JobHandler<'refund'> = {

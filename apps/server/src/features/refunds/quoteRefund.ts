@@ -2,12 +2,12 @@ import { refundWorkingOf } from '@facility/domain/passes/value';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { fromJson } from '../../database/tables/columns';
-import type { StaffActor } from '../auth/access';
-import { readPassInHand, usageOf } from '../passes/lockPass';
-import { listInstructors } from '../staff/repository';
+import type { StaffActor } from '../../http/access';
+import { readPassInHand, usageOf } from '../../records/passChanges/lockPass';
+import { listRefundSources } from '../../records/refunds/sources';
+import { listInstructors } from '../../records/staff/instructorRepository';
 import { assertRefundable } from './refundPass';
 import type { RefundQuote } from './schemas';
-import { listRefundSources } from './sources';
 
 /** The fee is the one in the terms that the pass was sold with. */
 export const quoteRefund = (

@@ -1,13 +1,13 @@
 import { formatMoney } from '@facility/domain/money';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
+import type { StaffActor } from '../../http/access';
+import { assertNoRefundPending, lockPass } from '../../records/passChanges/lockPass';
+import { readMembership } from '../../records/passes/membershipView';
+import type { Pass } from '../../records/passes/repository';
+import { completeRefundOrRefuse } from '../../records/refunds/completeRefund';
+import { reserveRefund } from '../../records/refunds/reserveRefund';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
-import type { StaffActor } from '../auth/access';
-import type { Pass } from '../passes/repository';
-import { assertNoRefundPending, lockPass } from '../passes/lockPass';
-import { readMembership } from '../passes/membershipView';
-import { completeRefundOrRefuse } from './completeRefund';
-import { reserveRefund } from './reserveRefund';
 import type { NewRefund, RefundResult } from './schemas';
 
 const NOT_REFUNDABLE: Partial<Record<Pass['state'], string>> = {

@@ -1,9 +1,8 @@
 import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { amount, day, idempotencyKey, text } from '../../http/fields';
-import { deskMembershipView } from '../passes/membershipView';
-import { deskMethod } from '../sales/schemas';
+import { amount, day, deskMethod, idempotencyKey, text } from '../../http/fields';
+import { deskMembershipView } from '../../records/passes/membershipView';
 
 export const refundQuote = z
   .object({

@@ -1,5 +1,5 @@
-import type { Db, Tx } from '../../database/database';
-import type { NewRow, Row } from '../../database/tables';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
 import { isNotHidden } from '../../records/facilities/publicRepository';
 import { seenBy } from '../../records/members/sightRepository';
 import { INSTRUCTOR_IS_PUBLIC } from '../../records/staff/publicRepository';
@@ -21,17 +21,6 @@ export const findOwnBooking = (
     .where('bookings.id', '=', bookingId)
     .where(seenBy(userId))
     .executeTakeFirst();
-
-/** False if the booking has a review already. */
-export async function insertReview(tx: Tx, review: NewRow<'reviews'>): Promise<boolean> {
-  const inserted = await tx
-    .insertInto('reviews')
-    .values(review)
-    .onConflict((clash) => clash.column('bookingId').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return inserted !== undefined;
-}
 
 export type ReviewRow = Pick<Row<'reviews'>, 'id' | 'stars' | 'body' | 'createdAt'> &
   Record<'authorName' | 'className' | 'timeZone', string> & {

@@ -2,8 +2,9 @@ import { conflict, found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import { takeLocks } from '../../database/locks';
-import type { UserActor } from '../auth/access';
-import { findOwnBooking, insertReview } from './repository';
+import type { UserActor } from '../../records/accounts/tokens';
+import { insertReview } from '../../records/messages/reviewRepository';
+import { findOwnBooking } from './repository';
 
 export function writeReview(
   { database, clock }: Context,

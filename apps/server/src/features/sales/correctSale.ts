@@ -8,15 +8,16 @@ import { conflict, invalid } from '@facility/domain/refusal';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import type { StaffActor } from '../auth/access';
-import { addMileage } from '../loyalty/mileageRepository';
-import { assertNoRefundPending, readPassInHand } from '../passes/lockPass';
-import { updatePass } from '../passes/repository';
-import { updatePayment } from './paymentRepository';
+import type { StaffActor } from '../../http/access';
+import { addMileage } from '../../records/loyalty/mileageRepository';
+import { assertNoRefundPending, readPassInHand } from '../../records/passChanges/lockPass';
+import { updatePass } from '../../records/passes/repository';
+import { updatePayment } from '../../records/payments/repository';
+import { listRefundsOf } from '../../records/payments/saleRepository';
+import { paymentInstant } from '../../records/sales/saleDay';
 import { assertDeskSale, editSale } from './editSale';
 import type { SaleEdit } from './editSale';
-import { listPassesOfSale, listRefundsOf } from './repository';
-import { paymentInstant } from './saleDay';
+import { listPassesOfSale } from './repository';
 import type { SaleCorrection, SaleView } from './schemas';
 
 const METHOD_NAMES: Record<PaymentMethod, string> = {

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
-import type { StaffActor } from '../auth/access';
-import { updatePayment } from './paymentRepository';
-import { getInstructor } from '../staff/repository';
+import type { StaffActor } from '../../http/access';
+import { updatePayment } from '../../records/payments/repository';
+import { getInstructor } from '../../records/staff/instructorRepository';
 import { editSale } from './editSale';
 import type { SaleView } from './schemas';
 

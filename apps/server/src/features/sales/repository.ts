@@ -1,14 +1,8 @@
 import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
-import type { Db, Tx } from '../../database/database';
-import type { NewRow } from '../../database/tables';
-import type { Pass } from '../passes/repository';
-import type { Payment } from './paymentRepository';
-
-export interface Sale extends Payment {
-  membershipId: string;
-  paidAt: Instant;
-}
+import type { Db } from '../../database/database';
+import type { Pass } from '../../records/passes/repository';
+import type { Sale } from '../../records/payments/saleRepository';
 
 /** A purchase that went through. A refund's id finds the purchase that it belongs to. */
 export async function getSale(db: Db, facilityId: string, paymentId: string): Promise<Sale> {
@@ -24,27 +18,6 @@ export async function getSale(db: Db, facilityId: string, paymentId: string): Pr
   return found(payment?.type === 'purchase' ? payment : undefined, 'sale');
 }
 
-export async function insertSale(tx: Tx, sale: Omit<NewRow<'payments'>, 'type' | 'status'>): Promise<void> {
-  await tx
-    .insertInto('payments')
-    .values({ ...sale, type: 'purchase', status: 'paid' })
-    .execute();
-}
-
-export const listDeskSaleTimes = (
-  db: Db,
-  facilityId: string,
-): Promise<Pick<Sale, 'id' | 'paidAt' | 'createdAt'>[]> =>
-  db
-    .selectFrom('payments')
-    .select(['id', 'paidAt', 'createdAt'])
-    .where('facilityId', '=', facilityId)
-    .where('type', '=', 'purchase')
-    .where('status', '=', 'paid')
-    .where('method', '<>', 'app')
-    .$narrowType<{ paidAt: Instant }>()
-    .execute();
-
 /** Those behind the member's passes, latest first. After a transfer, that is someone else's purchase. */
 export const listSalesBehindPasses = (
   db: Db,
@@ -59,34 +32,9 @@ export const listSalesBehindPasses = (
     .$narrowType<{ paidAt: Instant }>()
     .execute();
 
-/** Paid and pending, earliest first. */
-export const listRefundsOf = (db: Db, saleId: string): Promise<Payment[]> =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('refundOf', '=', saleId)
-    .where('status', 'in', ['paid', 'pending'])
-    .orderBy('id')
-    .execute();
-
 /** The pass that was sold, and then each that it was transferred to. */
 export const listPassesOfSale = (db: Db, saleId: string): Promise<Pass[]> =>
   db.selectFrom('memberships').selectAll().where('purchaseId', '=', saleId).orderBy('id').execute();
-
-/** Someone whose only pass was voided never joined. */
-export async function forgetJoining(tx: Tx, memberId: string): Promise<void> {
-  const held = tx
-    .selectFrom('memberships')
-    .select('id')
-    .where('memberId', '=', memberId)
-    .where('state', '<>', 'voided');
-  await tx
-    .updateTable('members')
-    .set({ joinedAt: null })
-    .where('id', '=', memberId)
-    .where((eb) => eb.not(eb.exists(held)))
-    .execute();
-}
 
 export interface SaleChange {
   id: string;

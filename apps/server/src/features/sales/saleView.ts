@@ -1,10 +1,11 @@
 import { isLocked } from '@facility/domain/openMonth';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
-import type { Facility } from '../facilities/facility';
-import { getMember } from '../members/repository';
-import { getInstructor } from '../staff/repository';
-import { getSale, listRefundsOf, listSaleChanges, listSalesBehindPasses } from './repository';
+import type { Facility } from '../../records/facilities/facility';
+import { getMember } from '../../records/members/repository';
+import { listRefundsOf } from '../../records/payments/saleRepository';
+import { getInstructor } from '../../records/staff/instructorRepository';
+import { getSale, listSaleChanges, listSalesBehindPasses } from './repository';
 import type { ListedSale, SaleView } from './schemas';
 
 export async function readSale(db: Db, facility: Facility, paymentId: string): Promise<SaleView> {

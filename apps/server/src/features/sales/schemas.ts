@@ -1,10 +1,9 @@
 import { CURRENCIES } from '@facility/domain/money';
 import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
-import { DESK_METHODS, PAYMENT_METHODS } from '@facility/domain/vocabulary';
+import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { amount, day, id, idempotencyKey, line } from '../../http/fields';
+import { amount, day, deskMethod, id, idempotencyKey, line } from '../../http/fields';
 
-export const deskMethod = z.enum(DESK_METHODS);
 export const reason = line(MAX_REASON_LENGTH);
 
 export const newSale = z.object({

@@ -1,11 +1,11 @@
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
-import type { StaffActor } from '../auth/access';
-import { getPassTypeOnSale } from '../passes/assignable';
-import { lockMember } from '../members/memberRecord';
-import { issuePass } from '../passes/issuePass';
-import { recordSale } from './recordSale';
+import type { StaffActor } from '../../http/access';
+import { lockMember } from '../../records/members/memberRecord';
+import { getPassTypeOnSale } from '../../records/passes/assignable';
+import { issuePass } from '../../records/passes/issuePass';
+import { recordSale } from '../../records/sales/recordSale';
 import { readSale } from './saleView';
 import type { NewSale, SaleView } from './schemas';
 

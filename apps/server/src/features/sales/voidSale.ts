@@ -1,31 +1,13 @@
 import { formatMoney } from '@facility/domain/money';
-import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { Tx } from '../../database/database';
-import type { StaffActor } from '../auth/access';
-import { addMileage } from '../loyalty/mileageRepository';
-import { assertAlterable, endPass, readPassInHand } from '../passes/lockPass';
-import type { PassInHand } from '../passes/lockPass';
-import { updatePass } from '../passes/repository';
-import { updatePayment } from './paymentRepository';
+import type { StaffActor } from '../../http/access';
+import { addMileage } from '../../records/loyalty/mileageRepository';
+import { readPassInHand } from '../../records/passChanges/lockPass';
+import { voidUnusedPass } from '../../records/passChanges/voidPass';
+import { updatePass } from '../../records/passes/repository';
+import { updatePayment } from '../../records/payments/repository';
 import { assertDeskSale, editSale } from './editSale';
-import { forgetJoining } from './repository';
 import type { SaleView } from './schemas';
-
-export async function voidUnusedPass(tx: Tx, held: PassInHand): Promise<void> {
-  assertAlterable(held);
-  if (held.pass.refundedValue > 0) {
-    throw conflict('passRefunded', 'Part of this pass was refunded, so it cannot be voided.');
-  }
-  if (held.bookings.length > held.future.length) {
-    throw conflict('passUsed', 'This pass has been used, so it cannot be voided. Refund it instead.');
-  }
-  if (held.future.length > 0) {
-    throw conflict('passBooked', 'This pass has bookings. Take the member off those rosters, then void it.');
-  }
-  await endPass(tx, held, 'voided');
-  await forgetJoining(tx, held.pass.memberId);
-}
 
 /** For a sale that never happened. Voiding the difference paid for a change of pass brings the old pass back. */
 export const voidSale = (

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { cancelBookings } from '../../records/bookings/cancelBookings';
+import { lockFacility } from '../../records/facilities/facility';
 import { POSTGRES_URL } from '../../testing/database';
 import { studioForTest } from '../../testing/forTest';
-import { cancelBookings } from '../bookings/cancelBookings';
-import { lockFacility } from '../facilities/facility';
 
 /** Tomorrow's 10:00 class, booked on a session pass that ends on 20 September and on a ticket paid in the app. */
 async function given() {

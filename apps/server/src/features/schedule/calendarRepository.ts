@@ -2,8 +2,8 @@ import type { Instant, Span } from '@facility/domain/calendar';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Tables } from '../../database/tables';
-import { selectSessions } from '../slots/sessionRepository';
-import type { SessionRow } from '../slots/sessionRepository';
+import { selectSessions } from '../../records/sessions/viewRepository';
+import type { SessionRow } from '../../records/sessions/viewRepository';
 
 export interface CalendarFilter extends Span {
   facilityId: string;

@@ -2,12 +2,12 @@ import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict, found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
-import { assertOwnOrOperator } from '../auth/access';
-import type { StaffActor } from '../auth/access';
-import { findSession } from '../bookings/seatRepository';
-import type { Facility } from '../facilities/facility';
-import { listFollowing } from './repository';
-import type { Session } from './repository';
+import { assertOwnOrOperator } from '../../http/access';
+import type { StaffActor } from '../../http/access';
+import type { Facility } from '../../records/facilities/facility';
+import { listFollowing } from '../../records/sessions/repository';
+import type { Session } from '../../records/sessions/repository';
+import { findSession } from '../../records/sessions/seatRepository';
 import type { Scope } from './schemas';
 
 export async function getOwnSession(db: Db, actor: StaffActor, sessionId: string): Promise<Session> {

@@ -4,12 +4,12 @@ import { seriesDays } from '@facility/domain/series';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
+import type { StaffActor } from '../../http/access';
 import { assertNotClosed } from '../../records/facilities/approval';
-import type { StaffActor } from '../auth/access';
-import { lockFacility } from '../facilities/facility';
+import { lockFacility } from '../../records/facilities/facility';
+import { insertSessions } from '../../records/sessions/repository';
+import type { Session } from '../../records/sessions/repository';
 import { assertPlaceable, loadResources } from './placement';
-import { insertSessions } from './repository';
-import type { Session } from './repository';
 import type { NewSessions, SavedSessions } from './schemas';
 import { recordSessionChanges } from './sessionChanges';
 

@@ -7,11 +7,11 @@ import { hasLeft } from '@facility/domain/staff';
 import { clockTimeAt, dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { listClassTypeRows } from '../catalog/repository';
-import type { Facility } from '../facilities/facility';
-import { listInstructors } from '../staff/repository';
-import { countStarts, listOccupying } from './repository';
-import type { Session } from './repository';
+import { listClassTypeRows } from '../../records/catalog/repository';
+import type { Facility } from '../../records/facilities/facility';
+import { countStarts, listOccupying } from '../../records/sessions/repository';
+import type { Session } from '../../records/sessions/repository';
+import { listInstructors } from '../../records/staff/instructorRepository';
 import { whenIs } from './wording';
 
 /** Slots and calendars read whole days of sessions. */

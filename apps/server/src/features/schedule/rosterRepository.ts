@@ -1,7 +1,6 @@
-import type { Day } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import type { Row, RowChanges } from '../../database/tables';
+import type { Row } from '../../database/tables';
 
 export interface RosterEntry
   extends
@@ -44,15 +43,3 @@ export const findRosterCandidate = (
     .where('facilityId', '=', facilityId)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
-
-export async function updateBooking(db: Db, id: string, changes: RowChanges<'bookings'>): Promise<void> {
-  await db.updateTable('bookings').set(changes).where('id', '=', id).execute();
-}
-
-export async function redateTicket(db: Db, membershipId: string, day: Day): Promise<void> {
-  await db
-    .updateTable('memberships')
-    .set({ startsOn: day, endsOn: day })
-    .where('id', '=', membershipId)
-    .execute();
-}

@@ -1,16 +1,18 @@
 import { z } from 'zod';
-import { DONE, done, id } from '../../http/fields';
+import { done, DONE, id } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
-import { GIVEN_BACK } from '../passes/giveBack';
-import { sessionView } from '../slots/sessionView';
+import { GIVEN_BACK } from '../../records/passes/giveBack';
+import { sessionView } from '../../records/sessions/sessionView';
 import { listDayMarks, listSchedule } from './calendar';
 import { cancelSessions } from './cancelSessions';
+import { closeFacility, previewClosing } from './closeFacility';
 import { createSessions } from './createSessions';
 import { editSessions } from './editSessions';
 import { addToRoster, removeFromRoster, setAttendance } from './roster';
 import {
   attendance,
+  closingView,
   dayMarks,
   newSessions,
   savedSessions,
@@ -112,5 +114,22 @@ export const scheduleRoutes = [
     handle: async ({ context, actor, params }) => ({
       givenBack: await removeFromRoster(context, actor, params),
     }),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/close',
+    access: 'owner',
+    summary: 'What closing the facility would cancel',
+    response: closingView,
+    handle: ({ context, actor }) => previewClosing(context, actor),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/close',
+    access: 'owner',
+    summary: 'Close the facility, and cancel its upcoming sessions',
+    response: scheduleOutcome,
+    movesMoney: true,
+    handle: ({ context, actor }) => closeFacility(context, actor),
   }),
 ];

@@ -1,8 +1,8 @@
 import { BOOKING_STATUSES, CHECK_IN_METHODS, CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { clockTime, day, id } from '../../http/fields';
-import { capacity, minutes } from '../catalog/schemas';
-import { sessionView } from '../slots/sessionView';
+import { capacity, minutes } from '../../records/catalog/limits';
+import { sessionView } from '../../records/sessions/sessionView';
 
 const sessionFields = z.object({
   classTypeId: id,
@@ -84,3 +84,7 @@ export const sessionDetail = sessionView.extend({
   ),
 });
 export type SessionDetail = z.infer<typeof sessionDetail>;
+
+/** What closing would cancel, and the passes that it would leave to refund. */
+export const closingView = z.object({ sessions: z.int(), bookings: z.int(), passes: z.int() });
+export type ClosingView = z.infer<typeof closingView>;

@@ -1,7 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import { monthAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
-import { recordChange } from '../changes/repository';
+import { recordChange } from '../../records/activity/repository';
 import { isMoved } from './placement';
 import type { Placement, Resources } from './placement';
 import { whenIs } from './wording';

@@ -4,12 +4,12 @@ import { checkInOpensAt } from '@facility/domain/checkIn';
 import { isLocked } from '@facility/domain/openMonth';
 import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { StaffActor } from '../auth/access';
-import { listClassTypeRows } from '../catalog/repository';
-import { findSessionRow } from '../slots/sessionRepository';
-import { toSessionView } from '../slots/sessionView';
+import type { StaffActor } from '../../http/access';
+import { listClassTypeRows } from '../../records/catalog/repository';
+import { listFollowing } from '../../records/sessions/repository';
+import { toSessionView } from '../../records/sessions/sessionView';
+import { findSessionRow } from '../../records/sessions/viewRepository';
 import { getOwnSession } from './chosenSessions';
-import { listFollowing } from './repository';
 import { listRoster } from './rosterRepository';
 import type { SessionDetail } from './schemas';
 

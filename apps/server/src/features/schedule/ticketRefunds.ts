@@ -2,11 +2,11 @@ import type { Instant } from '@facility/domain/calendar';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import type { LiveBooking } from '../bookings/repository';
-import type { Facility } from '../facilities/facility';
-import { getPayment } from '../sales/paymentRepository';
-import { completeRefund } from '../refunds/completeRefund';
-import { reserveTicketRefund } from '../refunds/ticketRefund';
+import type { LiveBooking } from '../../records/bookings/repository';
+import type { Facility } from '../../records/facilities/facility';
+import { getPayment } from '../../records/payments/repository';
+import { completeRefund } from '../../records/refunds/completeRefund';
+import { reserveTicketRefund } from '../../records/refunds/ticketRefund';
 import type { TicketRefunds } from './schemas';
 
 const REFUNDS_AT_ONCE = 10;

@@ -5,9 +5,9 @@ import { conflict, found } from '@facility/domain/refusal';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
-import { getInstructor } from '../staff/repository';
-import { deleteAdjustment, insertAdjustment } from './repository/entries';
-import type { StatementKey } from './repository/entries';
+import { deleteAdjustment, insertAdjustment } from '../../records/pay/entryRepository';
+import type { StatementKey } from '../../records/pay/entryRepository';
+import { getInstructor } from '../../records/staff/instructorRepository';
 import { findSale } from './repository/payments';
 import { writeInMonth } from './writeInMonth';
 

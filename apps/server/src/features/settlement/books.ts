@@ -6,10 +6,10 @@ import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { getFacility } from '../facilities/facility';
-import type { Facility } from '../facilities/facility';
-import { inNameOrder } from '../staff/nameOrder';
-import { getInstructor, listInstructors } from '../staff/repository';
+import { getFacility } from '../../records/facilities/facility';
+import type { Facility } from '../../records/facilities/facility';
+import { getInstructor, listInstructors } from '../../records/staff/instructorRepository';
+import { inNameOrder } from '../../records/staff/nameOrder';
 import { listRules } from './statementRules';
 
 /** One moment's view of a facility. */

@@ -8,8 +8,8 @@ import type { PayRule } from '@facility/domain/settlement/payRule';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
 import { iso } from '../../http/fields';
-import { listClassTypeRows } from '../catalog/repository';
-import { listInstructors } from '../staff/repository';
+import { listClassTypeRows } from '../../records/catalog/repository';
+import { listInstructors } from '../../records/staff/instructorRepository';
 import type { Draft } from './draft';
 import { findPaymentDetails } from './repository/payments';
 import type {

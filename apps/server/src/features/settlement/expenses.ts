@@ -6,11 +6,12 @@ import { foldForSearch } from '@facility/domain/search';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
+import { deleteExpense, insertExpenses, updateExpense } from '../../records/pay/entryRepository';
+import type { ExpenseKey } from '../../records/pay/entryRepository';
+import type { MonthKey } from '../../records/pay/lockedRepository';
 import type { Reading } from './books';
 import { lockedSummary } from './lockedRecord';
-import { deleteExpense, insertExpenses, listExpenses, updateExpense } from './repository/entries';
-import type { ExpenseKey } from './repository/entries';
-import type { MonthKey } from './repository/locked';
+import { listExpenses } from './repository/entries';
 import type { ExpenseView } from './schemas';
 import { writeInMonth } from './writeInMonth';
 

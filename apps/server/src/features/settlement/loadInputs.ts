@@ -6,7 +6,7 @@ import type { MonthInputs, Refund, SessionRecord } from '@facility/domain/settle
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { commissionRules, refundsEarlierSale, rulesInForce } from '@facility/domain/settlement/ruleLines';
 import { inOneTrip } from '../../database/oneTrip';
-import { withholdingOf } from '../payRules/repository';
+import { withholdingOf } from '../../records/pay/ruleRepository';
 import type { Books } from './books';
 import { listAdjustments, listExpenses } from './repository/entries';
 import type { StoredAdjustment } from './repository/entries';

@@ -5,7 +5,7 @@ import { isLocked } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import { lockFacility } from '../facilities/facility';
+import { lockFacility } from '../../records/facilities/facility';
 import { assertWithinReach, openBooks } from './books';
 import { draftOf, draftsOf } from './draft';
 import type { Draft } from './draft';

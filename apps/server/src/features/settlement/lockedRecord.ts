@@ -1,5 +1,4 @@
 // Reading a locked month. Nothing here calculates: it all comes from what the lock stored.
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { formatMonth } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
@@ -7,16 +6,19 @@ import { conflict } from '@facility/domain/refusal';
 import { payoutOf } from '@facility/domain/settlement/payout';
 import type { IncomeGroup } from '@facility/domain/settlement/settle';
 import { dayAt } from '@facility/domain/zones';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Db } from '../../database/database';
 import { iso } from '../../http/fields';
 import { readPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
-import type { Facility } from '../facilities/facility';
-import { getInstructor } from '../staff/repository';
+import type { Facility } from '../../records/facilities/facility';
+import { PART_SIZE } from '../../records/pay/lockedRepository';
+import type { MonthKey } from '../../records/pay/lockedRepository';
+import { getInstructor } from '../../records/staff/instructorRepository';
 import { withNames } from './names';
 import { listPaidDays } from './repository/entries';
-import { findLock, findStatement, findSummary, PART_SIZE, readList } from './repository/locked';
-import type { MonthKey, MonthSummary } from './repository/locked';
+import { findLock, findStatement, findSummary, readList } from './repository/locked';
+import type { MonthSummary } from './repository/locked';
 import { namesAtLock } from './repository/names';
 import type {
   ClassOutcomeView,

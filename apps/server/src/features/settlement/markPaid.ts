@@ -3,10 +3,10 @@ import type { Day } from '@facility/domain/calendar';
 import { found, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import { getFacility } from '../facilities/facility';
+import { getFacility } from '../../records/facilities/facility';
+import { deletePayout, savePayout } from '../../records/pay/entryRepository';
+import type { StatementKey } from '../../records/pay/entryRepository';
 import { assertLocked } from './lockedRecord';
-import { deletePayout, savePayout } from './repository/entries';
-import type { StatementKey } from './repository/entries';
 import { findStatement } from './repository/locked';
 
 /** A record beside the locked statement, which it leaves untouched. Null takes the mark off. */

@@ -2,11 +2,11 @@ import { toBasisPoints } from '@facility/domain/money';
 import { found } from '@facility/domain/refusal';
 import { assertValidPayRule } from '@facility/domain/settlement/payRule';
 import type { PayRule, PayRuleTerms } from '@facility/domain/settlement/payRule';
-import { listClassTypeRows } from '../catalog/repository';
+import { listClassTypeRows } from '../../records/catalog/repository';
+import type { StatementKey } from '../../records/pay/entryRepository';
 import { openBooks } from './books';
 import type { Reading } from './books';
 import { draftBody, readStatement } from './readStatement';
-import type { StatementKey } from './repository/entries';
 import type { PreviewView } from './schemas';
 import { inStatementOrder } from './statementRules';
 

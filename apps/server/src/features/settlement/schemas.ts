@@ -1,38 +1,16 @@
-import { z } from 'zod';
 import { CURRENCIES } from '@facility/domain/money';
 import { LEFT_OUT_REASONS } from '@facility/domain/settlement/leftOut';
 import { LINE_UNITS } from '@facility/domain/settlement/lines';
-import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
 import { REVIEW_KINDS } from '@facility/domain/settlement/review';
 import { TAX_KINDS } from '@facility/domain/settlement/withholding';
 import { CLASS_COLOURS, CLASS_KINDS, PAYMENT_METHODS } from '@facility/domain/vocabulary';
-import { id } from '../../http/fields';
+import { z } from 'zod';
+import { payRuleTerms, withholding } from '../../records/pay/schemas';
 
 const text = z.string();
 const number = z.number();
 /** Null once the person has deleted their account. */
 const personName = text.nullable();
-
-/** The shape alone: `assertValidPayRule` judges the values, so that each refusal has its own sentence. */
-export const payRuleTerms = z.object({
-  kind: z.enum(PAY_RULE_KINDS),
-  startsOn: text.max(10),
-  endsOn: text.max(10).optional(),
-  amount: number.optional(),
-  pct: number.optional(),
-  threshold: number.optional(),
-  maxHeads: number.optional(),
-  classTypeIds: z.array(id).max(200).optional(),
-  minHeads: number.optional(),
-  countNoShows: z.boolean().optional(),
-  aboveNetSales: number.optional(),
-});
-
-export const withholding = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('none') }),
-  z.object({ kind: z.literal('percent'), pct: number }),
-  z.object({ kind: z.literal('koreanFreelancer') }),
-]);
 
 const ruleView = payRuleTerms.extend({ id: text, classTypeNames: z.array(text).optional() });
 

@@ -1,11 +1,13 @@
 import { MAX_ADJUSTMENT_REASON_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { assertOwnOrOperator } from '../../http/access';
+import type { StaffActor } from '../../http/access';
 import { day, done, DONE, id, line, month, signedAmount } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
-import { assertOwnOrOperator } from '../auth/access';
-import type { StaffActor } from '../auth/access';
+import type { StatementKey } from '../../records/pay/entryRepository';
+import { payRuleTerms } from '../../records/pay/schemas';
 import { addAdjustment, removeAdjustment } from './adjustments';
 import { reading } from './books';
 import type { Reading } from './books';
@@ -19,14 +21,12 @@ import {
   readNetSales,
   readStatement,
 } from './readStatement';
-import type { StatementKey } from './repository/entries';
 import {
   changeView,
   factView,
   historyMonth,
   leftOutView,
   paymentView,
-  payRuleTerms,
   previewView,
   statementView,
 } from './schemas';

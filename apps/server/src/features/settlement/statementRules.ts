@@ -2,7 +2,7 @@ import { termsOf } from '@facility/domain/payRules/bands';
 import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import type { Db } from '../../database/database';
-import { listPayRules } from '../payRules/repository';
+import { listPayRules } from '../../records/pay/ruleRepository';
 
 /** The order of a statement's lines. The sort is stable, so ties keep the order they came in. */
 export const inStatementOrder = (rules: readonly PayRule[]): PayRule[] =>

@@ -6,14 +6,13 @@ import { commissionRules } from '@facility/domain/settlement/ruleLines';
 import { INCOME_GROUPS } from '@facility/domain/settlement/settle';
 import type { Tx } from '../../database/database';
 import { toJson } from '../../database/tables/columns';
+import { insertList, insertStatement, sealMonth, storeNames } from '../../records/pay/lockedRepository';
 import { describeChange, describerOf } from './describe';
 import type { Draft } from './draft';
 import { bodyOf, listedStatements, netSalesOf, outcomeView, paymentsIn, summaryOf } from './draftViews';
 import { LISTS } from './lockedRecord';
 import { collectPeople } from './names';
 import { listChanges } from './repository/activity';
-import { insertList, insertStatement, sealMonth } from './repository/locked';
-import { storeNames } from './repository/names';
 import { scopeOf } from './repository/scope';
 import { listVisits } from './repository/sessions';
 

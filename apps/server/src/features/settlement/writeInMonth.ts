@@ -1,10 +1,10 @@
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
-import { lockFacility } from '../facilities/facility';
-import type { Facility } from '../facilities/facility';
+import { lockFacility } from '../../records/facilities/facility';
+import type { Facility } from '../../records/facilities/facility';
+import type { MonthKey } from '../../records/pay/lockedRepository';
 import { assertWithinReach } from './books';
-import type { MonthKey } from './repository/locked';
 
 /** One transaction in a month that is open, and stays open until it commits. */
 export const writeInMonth = <T>(

@@ -5,11 +5,11 @@ import { z } from 'zod';
 import { day } from '../../http/fields';
 import { pageFields, readCursor, writeCursor } from '../../http/paging';
 import { route } from '../../http/route';
-import { slotPosition } from './daySlots';
-import { slotsIn } from './listSlots';
-import { answerFromTimetable } from './rememberedSlots';
-import { narrowing, publicDaySlots, slotDays } from './schemas';
-import { slotDaysIn } from './slotDays';
+import { slotPosition } from '../../records/slots/daySlots';
+import { slotsIn } from '../../records/slots/listSlots';
+import { answerFromTimetable } from '../../records/slots/rememberedSlots';
+import { narrowing, publicDaySlots, slotDays } from '../../records/slots/schemas';
+import { slotDaysIn } from '../../records/slots/slotDays';
 
 const LONGEST_RANGE_DAYS = 42;
 

@@ -10,12 +10,12 @@ import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import { toJson } from '../../database/tables/columns';
-import type { StaffActor } from '../auth/access';
-import { saveEdit, writeStaff } from '../payRules/editRules';
-import { saveWithholding } from '../payRules/setWithholding';
+import type { StaffActor } from '../../http/access';
+import { insertInstructor, listInstructors } from '../../records/staff/instructorRepository';
 import { toInstructorView } from './instructors';
 import type { InstructorView } from './instructors';
-import { insertInstructor, listInstructors } from './repository';
+import { saveEdit, writeStaff } from './payRules/editRules';
+import { saveWithholding } from './payRules/setWithholding';
 import { assertNotAmong, readStaffContact } from './staffContact';
 
 const MAX_INSTRUCTORS = 1000;

@@ -3,13 +3,13 @@ import { forbidden, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Row, RowChanges } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
-import type { StaffActor } from '../auth/access';
-import { writeStaff } from '../payRules/editRules';
-import type { PayWrite } from '../payRules/history';
+import type { StaffActor } from '../../http/access';
+import { listInstructors, updateInstructor } from '../../records/staff/instructorRepository';
 import type { NewInstructor } from './addInstructor';
 import { reachInstructor, toInstructorView } from './instructors';
 import type { InstructorView } from './instructors';
-import { listInstructors, updateInstructor } from './repository';
+import { writeStaff } from './payRules/editRules';
+import type { PayWrite } from './payRules/history';
 import { assertNotAmong, readStaffContact } from './staffContact';
 
 export type InstructorChanges = Partial<

@@ -1,8 +1,11 @@
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { StaffActor } from '../auth/access';
-import { writeStaff } from '../payRules/editRules';
-import { eraseInstructor, getInstructor, isOnRecord } from './repository';
+import type { StaffActor } from '../../http/access';
+import { forgetChangesOf } from '../../records/activity/repository';
+import { deleteRulesOf } from '../../records/pay/ruleRepository';
+import { deleteInstructor, getInstructor } from '../../records/staff/instructorRepository';
+import { writeStaff } from './payRules/editRules';
+import { isOnRecord } from './repository';
 
 /** For a record made by mistake. Anyone on a session, a sale or a statement gets a last day instead. */
 export const discardInstructor = (context: Context, actor: StaffActor, instructorId: string): Promise<void> =>
@@ -12,5 +15,7 @@ export const discardInstructor = (context: Context, actor: StaffActor, instructo
       const message = `${instructor.name} has sessions, sales or statements, which must be kept. Set a last day instead.`;
       throw conflict('instructorInUse', message);
     }
-    await eraseInstructor(tx, instructor);
+    await deleteRulesOf(tx, facility.id, instructorId);
+    await forgetChangesOf(tx, facility.id, instructorId);
+    await deleteInstructor(tx, instructorId);
   });

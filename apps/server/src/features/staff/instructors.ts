@@ -10,13 +10,13 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
+import { assertOwnOrOperator } from '../../http/access';
+import type { StaffActor } from '../../http/access';
 import { day, weeklyBlocks } from '../../http/fields';
-import { assertOwnOrOperator } from '../auth/access';
-import type { StaffActor } from '../auth/access';
-import { listClassTypeRows } from '../catalog/repository';
-import { listPayRules } from '../payRules/repository';
-import { inNameOrder } from './nameOrder';
-import { getInstructor, listInstructors } from './repository';
+import { listClassTypeRows } from '../../records/catalog/repository';
+import { listPayRules } from '../../records/pay/ruleRepository';
+import { getInstructor, listInstructors } from '../../records/staff/instructorRepository';
+import { inNameOrder } from '../../records/staff/nameOrder';
 
 export const instructorView = z.object({
   id: z.string(),

@@ -1,13 +1,13 @@
 import { formatDate } from '@facility/domain/calendar';
 import { invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import type { StaffActor } from '../auth/access';
-import { writeStaff } from '../payRules/editRules';
-import { followLastDay } from '../payRules/followLastDay';
-import type { Leaving } from '../payRules/followLastDay';
+import type { StaffActor } from '../../http/access';
+import { getInstructor, updateInstructor } from '../../records/staff/instructorRepository';
 import { toInstructorView } from './instructors';
 import type { InstructorView } from './instructors';
-import { getInstructor, updateInstructor } from './repository';
+import { writeStaff } from './payRules/editRules';
+import { followLastDay } from './payRules/followLastDay';
+import type { Leaving } from './payRules/followLastDay';
 
 /** Ends their rules. Their availability and their access to rosters end by `lastDay` itself. Null takes it back. */
 export const setLastDay = (

@@ -3,12 +3,13 @@ import { CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { instantOf } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import type { StaffActor } from '../../http/access';
 import { day } from '../../http/fields';
 import { slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
-import type { StaffActor } from '../auth/access';
-import { toLocalSpan } from '../slots/sessionView';
-import { getInstructor, listSessionsFrom } from './repository';
+import { toLocalSpan } from '../../records/sessions/sessionView';
+import { getInstructor } from '../../records/staff/instructorRepository';
+import { listSessionsFrom } from './repository';
 
 export const laterSessionView = z.object({
   id: z.string(),

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
-import type { StaffActor } from '../auth/access';
-import { writeStaff } from '../payRules/editRules';
-import { insertManager, listManagers, takeManager } from './managerRepository';
+import type { StaffActor } from '../../http/access';
+import { insertManager, listManagers, takeManager } from '../../records/staff/managerRepository';
+import { writeStaff } from './payRules/editRules';
 import { assertNotAmong, readStaffContact } from './staffContact';
 
 const MAX_MANAGERS = 100;

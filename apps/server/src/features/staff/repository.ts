@@ -1,40 +1,7 @@
 import type { Instant, Span } from '@facility/domain/calendar';
-import { found } from '@facility/domain/refusal';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
-import { isEmpty } from '../../database/expressions';
-import type { NewRow, Row, RowChanges } from '../../database/tables';
-
-export const listInstructors = (db: Db, facilityId: string): Promise<Row<'instructors'>[]> =>
-  db.selectFrom('instructors').selectAll().where('facilityId', '=', facilityId).orderBy('id').execute();
-
-export async function getInstructor(
-  db: Db,
-  facilityId: string,
-  instructorId: string,
-  field?: string,
-): Promise<Row<'instructors'>> {
-  const instructor = await db
-    .selectFrom('instructors')
-    .selectAll()
-    .where('id', '=', instructorId)
-    .where('facilityId', '=', facilityId)
-    .executeTakeFirst();
-  return found(instructor, 'instructor', field);
-}
-
-export const insertInstructor = (db: Db, row: NewRow<'instructors'>): Promise<Row<'instructors'>> =>
-  db.insertInto('instructors').values(row).returningAll().executeTakeFirstOrThrow();
-
-export async function updateInstructor(
-  db: Db,
-  instructorId: string,
-  changes: RowChanges<'instructors'>,
-): Promise<Row<'instructors'>> {
-  if (!isEmpty(changes))
-    await db.updateTable('instructors').set(changes).where('id', '=', instructorId).execute();
-  return db.selectFrom('instructors').selectAll().where('id', '=', instructorId).executeTakeFirstOrThrow();
-}
+import type { Row } from '../../database/tables';
 
 export interface TaughtSession extends Span {
   id: string;
@@ -88,19 +55,4 @@ export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Pro
     if (row) return true;
   }
   return false;
-}
-
-export async function eraseInstructor(db: Db, { id, facilityId }: InstructorKey): Promise<void> {
-  const own = (table: 'payRules' | 'changes') =>
-    db.deleteFrom(table).where('facilityId', '=', facilityId).where('instructorId', '=', id);
-  await own('payRules').execute();
-  await own('changes').where('subject', '=', 'rule').execute();
-  // A session or sale that was once theirs keeps its own history.
-  await db
-    .updateTable('changes')
-    .set({ instructorId: null })
-    .where('facilityId', '=', facilityId)
-    .where('instructorId', '=', id)
-    .execute();
-  await db.deleteFrom('instructors').where('id', '=', id).execute();
 }

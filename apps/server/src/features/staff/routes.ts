@@ -15,7 +15,7 @@ import {
 } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
-import { payRuleTerms, withholding } from '../settlement/schemas';
+import { payRuleTerms, withholding } from '../../records/pay/schemas';
 import { addInstructor } from './addInstructor';
 import { changeInstructor } from './changeInstructor';
 import { discardInstructor } from './discardInstructor';

@@ -5,11 +5,11 @@ import { dayAt, spanOfDays } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { fromJson } from '../../database/tables/columns';
+import type { StaffActor } from '../../http/access';
 import { day, weeklyBlocks } from '../../http/fields';
-import type { StaffActor } from '../auth/access';
-import { getMember } from '../members/repository';
-import { listSlots } from '../slots/listSlots';
-import { daySlots } from '../slots/schemas';
+import { getMember } from '../../records/members/repository';
+import { listSlots } from '../../records/slots/listSlots';
+import { daySlots } from '../../records/slots/schemas';
 import { reachInstructor } from './instructors';
 import { listBookedSpans } from './repository';
 

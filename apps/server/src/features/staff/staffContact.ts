@@ -1,8 +1,8 @@
 import { parseContact } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
+import { getUser } from '../../records/accounts/repository';
 import { assertApproved } from '../../records/facilities/approval';
-import { getUser } from '../account/repository';
-import type { PayWrite } from '../payRules/history';
+import type { PayWrite } from './payRules/history';
 
 export interface StaffContact {
   contact: string | null;

@@ -1,9 +1,10 @@
 import { newSigningKey } from '../../context';
 import type { Database } from '../../database/database';
 import { applyMigrations } from '../../database/migrate';
-import { readSetting } from '../../database/settings';
+import { changeSetting, readSetting } from '../../database/settings';
+import { deleteAllCredentials } from '../../records/accounts/tokenRepository';
 import { StartupError } from '../../startupError';
-import { hasStandInPayments, revokeLocalCredentials } from './repository';
+import { hasStandInPayments } from './repository';
 
 /** Turns a database that was set up in local mode into a live one. */
 export function goLive(database: Database): Promise<void> {
@@ -21,6 +22,9 @@ export function goLive(database: Database): Promise<void> {
         'This database holds stand-in payments, which would count as real income. Start a new one.',
       );
     }
-    await revokeLocalCredentials(tx, newSigningKey());
+    // Anyone could sign in as anyone in local mode, so nothing that it issued may work afterwards.
+    await deleteAllCredentials(tx);
+    await changeSetting(tx, 'signingKey', newSigningKey());
+    await changeSetting(tx, 'mode', 'live');
   });
 }

@@ -2,12 +2,12 @@ import type { Instant } from '@facility/domain/calendar';
 import type { FastifyBaseLogger } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
+import { CODE_LIFETIME } from '../../records/accounts/codes';
 import { endCodesBy, endTokensBy } from '../../records/accounts/deadlineRepository';
+import { TOKEN_LIFETIME } from '../../records/accounts/tokens';
 import { endJobWaitsBy } from '../../records/jobs/repository';
 import { endHoldsBy } from '../../records/payments/deadlineRepository';
-import { CODE_LIFETIME } from '../auth/codes';
-import { TOKEN_LIFETIME } from '../auth/tokens';
-import { holdLifetime } from '../checkout/openHold';
+import { holdLifetime } from '../../records/payments/holdLifetime';
 
 const INTERVAL_MS = 1000;
 

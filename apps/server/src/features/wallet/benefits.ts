@@ -3,8 +3,7 @@ import { CURRENCIES, fromBasisPoints } from '@facility/domain/money';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
-import { listUsableCoupons } from '../loyalty/coupons';
-import { usableCoupon } from '../checkout/schemas';
+import { listUsableCoupons, usableCoupon } from '../../records/loyalty/coupons';
 import { listStandings } from './repository';
 
 export const benefits = z.object({

@@ -9,12 +9,12 @@ import type { Row } from '../../database/tables';
 import { readCursor, writeCursor } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { assertNotSuspended } from '../../records/facilities/approval';
-import { listBookablePasses } from '../bookings/passRepository';
-import { getFacility } from '../facilities/facility';
-import { slotPosition } from '../slots/daySlots';
-import type { Narrowing } from '../slots/daySlots';
-import { ANSWER_BYTES, listSlots } from '../slots/listSlots';
-import type { DaySlots } from '../slots/schemas';
+import { getFacility } from '../../records/facilities/facility';
+import { listBookablePasses } from '../../records/passes/balanceRepository';
+import { slotPosition } from '../../records/slots/daySlots';
+import type { Narrowing } from '../../records/slots/daySlots';
+import { ANSWER_BYTES, listSlots } from '../../records/slots/listSlots';
+import type { DaySlots } from '../../records/slots/schemas';
 
 /**
  * What the pass covers in the next 14 days, or in its first 14 if it starts later. A page ends with the day on

@@ -1,33 +1,6 @@
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { seenBy } from '../../records/members/sightRepository';
-import { isBookedBy } from '../members/mergeRepository';
-import type { Pass } from '../passes/repository';
-
-export type Visit = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt'> &
-  Pick<Row<'classTypes'>, 'colour'> & { className: string; instructorName: string | null };
-
-export const listVisits = (db: Db, pass: Pass): Promise<Visit[]> =>
-  db
-    .selectFrom('bookings')
-    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
-    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
-    .leftJoin('instructors', 'instructors.id', 'sessions.instructorId')
-    .select(['bookings.id', 'bookings.status', 'bookings.startsAt', 'bookings.endsAt', 'classTypes.colour'])
-    .select(['classTypes.name as className', 'instructors.name as instructorName'])
-    .where(isBookedBy(pass.memberId))
-    .where('bookings.membershipId', '=', pass.id)
-    .orderBy('bookings.id')
-    .execute();
-
-export const listPassPayments = (db: Db, pass: Pass): Promise<Row<'payments'>[]> =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('memberId', '=', pass.memberId)
-    .where('membershipId', '=', pass.id)
-    .orderBy('id')
-    .execute();
 
 export type Standing = Pick<Row<'members'>, 'id' | 'facilityId' | 'levelId' | 'mileage'> &
   Pick<Row<'facilities'>, 'currency' | 'timeZone'> & {

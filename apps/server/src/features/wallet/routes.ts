@@ -4,12 +4,12 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
-import { findOwnPass } from '../bookings/passRepository';
-import { membershipView, readMemberships } from '../passes/membershipView';
-import { getPass } from '../passes/repository';
-import { daySlots, narrowing } from '../slots/schemas';
+import { historyEntry, readPassHistory } from '../../records/passChanges/history';
+import { findOwnPass } from '../../records/passes/balanceRepository';
+import { membershipView, readMemberships } from '../../records/passes/membershipView';
+import { getPass } from '../../records/passes/repository';
+import { daySlots, narrowing } from '../../records/slots/schemas';
 import { benefits, readBenefits } from './benefits';
-import { historyEntry, readPassHistory } from './history';
 import { listPassSlots } from './passSlots';
 
 async function getOwnPass(db: Db, userId: string, membershipId: string): Promise<Row<'memberships'>> {

@@ -40,9 +40,8 @@ async function dropKioskNumber(tx: Tx, memberId: string, number: string): Promis
 
 /** Takes the account's contacts off the records of others, such as its family's, and leaves those as they are. */
 export async function eraseLinks(tx: Tx, account: Row<'users'>): Promise<void> {
-  for (const table of ['memberAnswers', 'departures'] as const) {
-    await tx.deleteFrom(table).where('userId', '=', account.id).execute();
-  }
+  await tx.deleteFrom('memberAnswers').where('userId', '=', account.id).execute();
+  await tx.deleteFrom('departures').where('userId', '=', account.id).execute();
   const removed = await tx
     .deleteFrom('memberContacts')
     .where('opensWith', 'in', signInsOf(account))

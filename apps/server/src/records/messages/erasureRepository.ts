@@ -8,7 +8,7 @@ export async function eraseMessages(tx: Tx, userId: string, ownRecordIds: string
     await blanking.where('memberId', '=', memberId).execute();
     await tx.deleteFrom('alerts').where('memberId', '=', memberId).execute();
   }
-  for (const table of ['inquiries', 'noticeReads', 'reports'] as const) {
-    await tx.deleteFrom(table).where('userId', '=', userId).execute();
-  }
+  await tx.deleteFrom('inquiries').where('userId', '=', userId).execute();
+  await tx.deleteFrom('noticeReads').where('userId', '=', userId).execute();
+  await tx.deleteFrom('reports').where('userId', '=', userId).execute();
 }

@@ -37,5 +37,9 @@ export async function answerInvitation(
   { id, role }: Invitation,
   answer: { userId: string } | { declinedAt: Instant },
 ): Promise<void> {
-  await db.updateTable(`${role}s`).set(answer).where('id', '=', id).execute();
+  await (
+    role === 'manager'
+      ? db.updateTable('managers').set(answer).where('id', '=', id)
+      : db.updateTable('instructors').set(answer).where('id', '=', id)
+  ).execute();
 }

@@ -4,8 +4,8 @@ import { monthAt, spanOfMonth } from '@facility/domain/zones';
 import { sql } from 'kysely';
 import type { Db } from '../../../database/database';
 import type { Row } from '../../../database/tables';
-import type { Facility } from '../../facilities/facility';
-import { IS_ON_HOLD } from '../../payRules/repository';
+import type { Facility } from '../../../records/facilities/facility';
+import { IS_ON_HOLD } from '../../../records/pay/ruleRepository';
 import { namesInstructor } from './scope';
 import type { Scope } from './scope';
 

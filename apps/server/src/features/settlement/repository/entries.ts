@@ -2,8 +2,8 @@
 import type { Day, Month } from '@facility/domain/calendar';
 import type { Adjustment } from '@facility/domain/settlement/inputs';
 import { sql } from 'kysely';
-import type { Db, Tx } from '../../../database/database';
-import type { NewRow, Row } from '../../../database/tables';
+import type { Db } from '../../../database/database';
+import type { Row } from '../../../database/tables';
 import type { ExpenseView } from '../schemas';
 import { datedIn, isPaid, namesInstructor } from './scope';
 import type { Scope } from './scope';
@@ -45,20 +45,6 @@ export async function listAdjustments(db: Db, scope: Scope): Promise<StoredAdjus
   }));
 }
 
-export async function insertAdjustment(tx: Tx, row: NewRow<'adjustments'>): Promise<void> {
-  await tx.insertInto('adjustments').values(row).execute();
-}
-
-export const deleteAdjustment = (
-  tx: Tx,
-  key: Pick<Row<'adjustments'>, 'id' | 'facilityId' | 'instructorId' | 'month'>,
-): Promise<{ id: string } | undefined> =>
-  tx
-    .deleteFrom('adjustments')
-    .where((eb) => eb.and(key))
-    .returning('id')
-    .executeTakeFirst();
-
 export const listExpenses = (db: Db, facilityId: string, month: Month): Promise<ExpenseView[]> =>
   db
     .selectFrom('expenses')
@@ -67,31 +53,6 @@ export const listExpenses = (db: Db, facilityId: string, month: Month): Promise<
     .where('month', '=', month)
     .orderBy('id')
     .execute();
-
-export async function insertExpenses(tx: Tx, rows: NewRow<'expenses'>[]): Promise<void> {
-  if (rows.length > 0) await tx.insertInto('expenses').values(rows).execute();
-}
-
-export type ExpenseKey = Pick<Row<'expenses'>, 'id' | 'facilityId' | 'month'>;
-
-export const updateExpense = (
-  tx: Tx,
-  key: ExpenseKey,
-  entry: Pick<ExpenseView, 'label' | 'amount'>,
-): Promise<ExpenseView | undefined> =>
-  tx
-    .updateTable('expenses')
-    .set(entry)
-    .where((eb) => eb.and(key))
-    .returningAll()
-    .executeTakeFirst();
-
-export const deleteExpense = (tx: Tx, key: ExpenseKey): Promise<{ id: string } | undefined> =>
-  tx
-    .deleteFrom('expenses')
-    .where((eb) => eb.and(key))
-    .returning('id')
-    .executeTakeFirst();
 
 /** By instructor. */
 export async function listPaidDays(db: Db, facilityId: string, month: Month): Promise<Map<string, Day>> {
@@ -102,24 +63,4 @@ export async function listPaidDays(db: Db, facilityId: string, month: Month): Pr
     .where('month', '=', month)
     .execute();
   return new Map(rows.map(({ instructorId, paidOn }) => [instructorId, paidOn]));
-}
-
-export type StatementKey = Pick<Row<'payouts'>, 'facilityId' | 'month' | 'instructorId'>;
-
-export async function savePayout(tx: Tx, row: NewRow<'payouts'>): Promise<void> {
-  const { paidOn, markedBy, markedAt } = row;
-  await tx
-    .insertInto('payouts')
-    .values(row)
-    .onConflict((clash) =>
-      clash.columns(['facilityId', 'month', 'instructorId']).doUpdateSet({ paidOn, markedBy, markedAt }),
-    )
-    .execute();
-}
-
-export async function deletePayout(tx: Tx, key: StatementKey): Promise<void> {
-  await tx
-    .deleteFrom('payouts')
-    .where((eb) => eb.and(key))
-    .execute();
 }

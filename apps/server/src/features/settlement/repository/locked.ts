@@ -1,16 +1,13 @@
 import type { Day, Month } from '@facility/domain/calendar';
 import type { Currency } from '@facility/domain/money';
 import type { PayRule } from '@facility/domain/settlement/payRule';
-import type { Db, Tx } from '../../../database/database';
-import { inBatches } from '../../../database/expressions';
-import type { NewRow, Row } from '../../../database/tables';
-import { fromJson, toJson } from '../../../database/tables/columns';
+import type { Db } from '../../../database/database';
+import type { Row } from '../../../database/tables';
+import { fromJson } from '../../../database/tables/columns';
+import type { StatementKey } from '../../../records/pay/entryRepository';
+import { PART_SIZE } from '../../../records/pay/lockedRepository';
+import type { MonthKey } from '../../../records/pay/lockedRepository';
 import type { ExpenseView, StatementBody, StatementRow, TotalsView } from '../schemas';
-import type { StatementKey } from './entries';
-
-export const PART_SIZE = 200;
-
-export type MonthKey = Pick<StatementKey, 'facilityId' | 'month'>;
 
 export interface MonthSummary {
   facilityName: string;
@@ -19,29 +16,6 @@ export interface MonthSummary {
   instructors: StatementRow[];
   expenses: ExpenseView[];
   fingerprint: string;
-}
-
-export async function insertList(tx: Tx, key: MonthKey, list: string, items: unknown[]): Promise<void> {
-  const parts = inBatches(items, PART_SIZE).map((part, index) => ({
-    ...key,
-    list,
-    part: index,
-    items: toJson(part),
-  }));
-  for (const rows of inBatches(parts, 20)) await tx.insertInto('lockedLists').values(rows).execute();
-}
-
-export async function insertStatement(tx: Tx, row: NewRow<'lockedStatements'>): Promise<void> {
-  await tx.insertInto('lockedStatements').values(row).execute();
-}
-
-export async function sealMonth(tx: Tx, row: NewRow<'lockedMonths'>): Promise<void> {
-  await tx.insertInto('lockedMonths').values(row).execute();
-  await tx
-    .updateTable('facilities')
-    .set({ lockedThrough: row.month })
-    .where('id', '=', row.facilityId)
-    .execute();
 }
 
 /** The lock that covers a month: its own, or for the empty months before the first lock, that one. */

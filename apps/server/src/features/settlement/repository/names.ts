@@ -1,16 +1,9 @@
 import type { Month } from '@facility/domain/calendar';
-import { sql } from 'kysely';
-import type { Db, Tx } from '../../../database/database';
-import { inBatches } from '../../../database/expressions';
+import type { Db } from '../../../database/database';
+import { living } from '../../../records/pay/lockedRepository';
 
 /** Looks up members and users by id. Whoever has deleted their account is left out. */
 export type NameSource = (ids: readonly string[]) => Promise<{ id: string; name: string | null }[]>;
-
-const living = (db: Db, ids: readonly string[]) => {
-  const from = (table: 'members' | 'users') =>
-    db.selectFrom(table).select(['id', 'name']).where('id', 'in', ids).where('deletedAt', 'is', null);
-  return from('members').unionAll(from('users'));
-};
 
 export const currentNames =
   (db: Db): NameSource =>
@@ -27,10 +20,3 @@ export const namesAtLock =
       .where('month', '=', month)
       .where('personId', 'in', ids)
       .execute();
-
-export async function storeNames(tx: Tx, facilityId: string, month: Month, ids: Set<string>): Promise<void> {
-  for (const batch of inBatches([...ids].sort())) {
-    await sql`insert into "lockedNames" ("facilityId", month, "personId", name)
-      select ${facilityId}, ${month}, id, name from ${living(tx, batch)} as people`.execute(tx);
-  }
-}

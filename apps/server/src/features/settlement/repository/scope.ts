@@ -3,7 +3,7 @@ import type { Day, Instant, Month, Span } from '@facility/domain/calendar';
 import { instantOf, spanOfMonth } from '@facility/domain/zones';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
-import type { Facility } from '../../facilities/facility';
+import type { Facility } from '../../../records/facilities/facility';
 
 /** A facility's month, for every instructor or for some. */
 export interface Scope extends Span {

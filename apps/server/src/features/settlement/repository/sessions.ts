@@ -3,7 +3,7 @@ import { found } from '@facility/domain/refusal';
 import { groupBy } from '@facility/domain/settlement/inputs';
 import type { SessionRecord, Visit, VisitStatus } from '@facility/domain/settlement/inputs';
 import type { Db } from '../../../database/database';
-import { listClassTypeRows } from '../../catalog/repository';
+import { listClassTypeRows } from '../../../records/catalog/repository';
 import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
 import { readTallies, selectTallies } from './tallies';

@@ -3,7 +3,7 @@ import { sum } from '@facility/domain/money';
 import { nameOrDeleted } from '@facility/domain/settlement/wording';
 import { expect } from 'vitest';
 import { studioForTest } from '../../../../testing/forTest';
-import { readCsv, readPdf, readWorkbook } from '../../../exports/testing/readers';
+import { readCsv, readPdf, readWorkbook } from '../../exports/testing/readers';
 import { listRules } from '../../statementRules';
 import { expectToAddUp } from '../addsUp';
 import { lock, monthPath, statementPath, wholeMonth } from '../months';

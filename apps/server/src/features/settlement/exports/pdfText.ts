@@ -1,0 +1,120 @@
+// pdfkit sets a text in one font, and a name can be in any script. This gives each character a font that has it.
+import type { Font } from 'fontkit';
+import type { PdfFontName } from '../../../installation';
+import { openFont } from './pdfFonts';
+
+/** Printed in place of a character that no font here has. */
+export const MISSING = '□';
+
+/** The main font has Latin, Greek, Cyrillic, Hangul and kana. The others are opened only for their own script. */
+const FALLBACKS: [PdfFontName, RegExp][] = [
+  ['han', /[\p{Script_Extensions=Han}\p{Script_Extensions=Katakana}]/u],
+  ['thai', /\p{Script_Extensions=Thai}/u],
+  ['arabic', /\p{Script_Extensions=Arabic}/u],
+];
+
+export interface TextBox {
+  width: number;
+  /** Figures go on the right, where one that is too wide is set smaller rather than broken. */
+  align: 'left' | 'right';
+  lineGap: number;
+}
+
+interface SetText {
+  height: number;
+  /** Draws at the document's position, and moves that to below the text. */
+  draw(): void;
+}
+
+interface Piece {
+  font: PdfFontName;
+  text: string;
+}
+
+/** Writes text into one document. */
+export class Typesetter {
+  /** Whether `MISSING` has had to be printed. */
+  hasMissed = false;
+  private readonly fonts = new Map<PdfFontName, Font>();
+
+  constructor(readonly pdf: PDFKit.PDFDocument) {
+    this.open('main');
+    pdf.font('main');
+  }
+
+  /** Measured in the main font, so a line that wraps in another one may not be counted. */
+  set(text: string, size: number, box: TextBox): SetText {
+    const pdf = this.pdf.fontSize(size);
+    const pieces = this.piecesOf(text);
+    const printed = pieces.map((piece) => piece.text).join('');
+    const width = pdf.widthOfString(printed);
+    if ((width > box.width && box.align === 'left') || pieces.some(({ font }) => font !== 'main')) {
+      return { height: pdf.heightOfString(printed, box), draw: () => this.flow(pieces, size, box) };
+    }
+    // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
+    const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
+    const draw = (): void => {
+      const left = pdf.x + (box.align === 'right' ? Math.max(0, box.width - width) : 0);
+      pdf.fontSize(size * Math.min(1, box.width / width));
+      pdf.text(printed, left, pdf.y, { lineBreak: false }).y += height;
+    };
+    return { height, draw };
+  }
+
+  private flow(pieces: Piece[], size: number, box: TextBox): void {
+    const pdf = this.pdf.fontSize(size);
+    const { ascent, unitsPerEm } = this.open('main');
+    const lineHeight = pdf.currentLineHeight(true) + box.lineGap;
+    for (const [index, piece] of pieces.entries()) {
+      pdf.font(piece.font).text(piece.text, {
+        height: Infinity,
+        ...box,
+        // Every font keeps to the main one's baseline and line height.
+        baseline: (-size * ascent) / unitsPerEm,
+        lineGap: lineHeight - pdf.currentLineHeight(true),
+        // With features, pdfkit shapes a line whole, which puts its words right to left.
+        features: piece.font === 'arabic' ? [] : undefined,
+        continued: index < pieces.length - 1,
+      });
+    }
+    pdf.font('main');
+  }
+
+  private open(name: PdfFontName): Font {
+    let font = this.fonts.get(name);
+    if (!font) {
+      font = openFont(name);
+      this.fonts.set(name, font);
+      // pdfkit takes an opened font too, which its types leave out.
+      this.pdf.registerFont(name, font as unknown as Buffer);
+    }
+    return font;
+  }
+
+  private fontFor(character: string): PdfFontName | undefined {
+    const has = (name: PdfFontName): boolean =>
+      this.open(name).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+    return has('main')
+      ? 'main'
+      : FALLBACKS.find(([name, script]) => script.test(character) && has(name))?.[0];
+  }
+
+  private piecesOf(text: string): Piece[] {
+    const visible = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').replace(/\s/g, ' ');
+    const pieces: Piece[] = [];
+    const add = (font: PdfFontName, more: string): void => {
+      const last = pieces.at(-1);
+      if (last?.font === font) last.text += more;
+      else pieces.push({ font, text: more });
+    };
+    // Spaces within one script stay in its piece, so that an Arabic name of several words is shaped as one.
+    for (const [, spaces = '', character = ''] of visible.normalize().matchAll(/( *)(\S)/gu)) {
+      const found = this.fontFor(character);
+      this.hasMissed ||= !found;
+      const font = found ?? 'main';
+      if (spaces) add(pieces.at(-1)?.font === font ? font : 'main', spaces);
+      add(font, found ? character : MISSING);
+    }
+    return pieces;
+  }
+}

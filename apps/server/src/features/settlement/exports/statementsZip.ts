@@ -1,0 +1,61 @@
+import type { Day, Month } from '@facility/domain/calendar';
+import { Zip, ZipDeflate } from 'fflate';
+import { Readable } from 'node:stream';
+import type { Db } from '../../../database/database';
+import type { Facility } from '../../../records/facilities/facility';
+import { assertLocked, lockedOverview } from '../lockedRecord';
+import { statementContents } from './contents';
+import { statementStem } from './fileName';
+import { writeStatementPdf } from './statementPdf';
+
+/** Unless a file is marked as from Unix, `unzip` reads its name in a DOS code page and garbles Korean. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
+
+interface NamedFile {
+  name: string;
+  bytes: Buffer;
+}
+
+/** Numbers namesakes. Case is ignored, as it is by most systems that will unpack the files. */
+function claimStem(wanted: string, taken: Set<string>): string {
+  let stem = wanted;
+  for (let copy = 2; taken.has(stem.toLowerCase()); copy += 1) stem = `${wanted}-${copy}`;
+  taken.add(stem.toLowerCase());
+  return stem;
+}
+
+async function* zipped(files: AsyncIterable<NamedFile>, day: Day): AsyncGenerator<Uint8Array> {
+  const written: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    written.push(chunk);
+  });
+  for await (const { name, bytes } of files) {
+    const entry = Object.assign(new ZipDeflate(name), UNIX_FILE);
+    // A ZIP's dates have no zone, so this one is the same on every server.
+    entry.mtime = `${day}T12:00:00`;
+    zip.add(entry);
+    entry.push(bytes, true);
+    yield* written.splice(0);
+  }
+  zip.end();
+  yield* written;
+}
+
+/**
+ * Each instructor's PDF, sent as it is written: a large team takes longer than a client or a proxy waits for
+ * an answer to start. Only one PDF is held at a time, and the work stops if the download does.
+ */
+export async function streamStatementsZip(db: Db, facility: Facility, month: Month): Promise<Readable> {
+  assertLocked(facility, month);
+  const { instructors, lock } = await lockedOverview(db, facility, month);
+  async function* statements(): AsyncGenerator<NamedFile> {
+    const taken = new Set<string>();
+    for (const { instructorId } of instructors) {
+      const contents = await statementContents(db, facility, month, instructorId);
+      const stem = claimStem(statementStem(contents.statements[0]), taken);
+      yield { name: `${stem}.pdf`, bytes: await writeStatementPdf(contents) };
+    }
+  }
+  return Readable.from(zipped(statements(), lock.day), { objectMode: false });
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { id } from '../../../http/fields';
+import { pageFields, pageOf } from '../../../http/paging';
+import { route } from '../../../http/route';
+import { payRuleTerms, withholding } from '../../../records/pay/schemas';
+import { editPayRules } from './editRules';
+import { payChangeView, readPayHistory } from './history';
+import { payTermsView, readPayTerms } from './payTerms';
+import { setWithholding } from './setWithholding';
+
+const PAY = '/facilities/:facilityId/instructors/:instructorId/pay';
+
+const rules = z.array(payRuleTerms).min(1).max(100);
+const ruleIds = z.array(id).min(1).max(100);
+const edit = z.object({ version: z.string().max(64).optional() });
+
+export const payRuleRoutes = [
+  route({
+    method: 'GET',
+    path: PAY,
+    access: 'payee',
+    summary: 'An instructor’s pay rules, past ones too, and their withholding',
+    response: payTermsView,
+    handle: ({ context, actor, params }) => readPayTerms(context.database.db, actor, params.instructorId),
+  }),
+  route({
+    method: 'POST',
+    path: `${PAY}/edits`,
+    access: 'operator',
+    summary: 'Add rules, change them from a date, correct, end or delete them',
+    body: z.discriminatedUnion('type', [
+      edit.extend({ type: z.literal('add'), rules }),
+      edit.extend({ type: z.literal('change'), ruleIds, rules }),
+      edit.extend({ type: z.literal('correct'), ruleIds, rules }),
+      edit.extend({ type: z.literal('end'), ruleIds, endsOn: payRuleTerms.shape.endsOn }),
+      edit.extend({ type: z.literal('remove'), ruleIds }),
+    ]),
+    response: payTermsView,
+    handle: ({ context, actor, params, body }) => editPayRules(context, actor, params.instructorId, body),
+  }),
+  route({
+    method: 'PUT',
+    path: `${PAY}/withholding`,
+    access: 'operator',
+    summary: 'Set what is withheld from an instructor’s pay in every open month',
+    body: z.object({ withholding }),
+    response: payTermsView,
+    handle: ({ context, actor, params, body }) =>
+      setWithholding(context, actor, params.instructorId, body.withholding),
+  }),
+  route({
+    method: 'GET',
+    path: `${PAY}/history`,
+    access: 'payee',
+    summary: 'Who changed an instructor’s pay terms and when, newest first',
+    query: z.object(pageFields),
+    response: pageOf(payChangeView),
+    handle: ({ context, actor, params, query }) => readPayHistory(context, actor, params.instructorId, query),
+  }),
+];

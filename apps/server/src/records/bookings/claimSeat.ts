@@ -1,0 +1,70 @@
+import { sessionFull, sessionStarted } from '@facility/domain/booking';
+import type { Instant } from '@facility/domain/calendar';
+import { assertMonthOpen } from '@facility/domain/openMonth';
+import { conflict } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Db, Tx } from '../../database/database';
+import { inOneTrip } from '../../database/oneTrip';
+import type { Row } from '../../database/tables';
+import { assertOpenToPublic } from '../facilities/approval';
+import type { Facility } from '../facilities/facility';
+import { reclaimLapsedSeats, takeSeatIfFree } from '../sessions/seatRepository';
+import { slotTaken } from '../slots/resolveSlot';
+import { findClash, findOwnClash } from './clashRepository';
+import type { Booker } from './clashRepository';
+import type { TimedSession } from './repository';
+
+export interface SeatRequest {
+  facilityId: string;
+  member: Booker;
+  now: Instant;
+  /**
+   * The account that is booking. Null for staff, who may also add someone to a session that has started or ended,
+   * or that is another member's slot.
+   */
+  bookedBy: string | null;
+}
+
+export function assertSessionBookable(
+  facility: Pick<Facility, 'timeZone' | 'lockedThrough' | 'closedAt' | 'approval'>,
+  session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
+  { now, byStaff }: { now: Instant; byStaff?: boolean },
+): void {
+  if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
+  assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
+  if (byStaff) return;
+  assertOpenToPublic(facility);
+  if (session.startsAt <= now) throw sessionStarted();
+  if (session.onDemand && session.bookedCount > 0) throw slotTaken();
+}
+
+export async function assertNoClash(
+  db: Db,
+  session: { id?: string; startsAt: Instant; endsAt: Instant },
+  { facilityId, member, now, bookedBy }: SeatRequest,
+): Promise<void> {
+  const clash = await (bookedBy === null
+    ? findClash(db, member.id, session, now)
+    : findOwnClash(db, { userId: bookedBy, memberId: member.id, facilityId }, session, now));
+  if (clash === undefined) return;
+  const who = bookedBy === null ? 'This member already has' : 'You already have';
+  throw clash === session.id
+    ? conflict('alreadyBooked', `${who} a seat in this session.`)
+    : conflict('bookingOverlaps', `${who} a booking at that time.`);
+}
+
+/** Takes a seat, for a booking or for a checkout's hold. The caller holds the person's and the session's locks. */
+export async function claimSeat(
+  tx: Tx,
+  session: TimedSession & Pick<Row<'sessions'>, 'onDemand'>,
+  request: SeatRequest,
+): Promise<void> {
+  const [, seated] = await inOneTrip(
+    tx,
+    () => assertNoClash(tx, session, request),
+    () => takeSeatIfFree(tx, session.id),
+  );
+  if (seated) return;
+  if (!session.onDemand) await reclaimLapsedSeats(tx, session.id, request.now);
+  if (!(await takeSeatIfFree(tx, session.id))) throw sessionFull();
+}

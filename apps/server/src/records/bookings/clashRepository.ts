@@ -1,0 +1,82 @@
+import { MINUTE } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
+import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import type { Db } from '../../database/database';
+import { preparedRow } from '../../database/prepared';
+import { MAX_SESSION_MINUTES } from '../catalog/limits';
+import { mayBe, seenBy } from '../members/sightRepository';
+
+export interface Booker {
+  id: string;
+  userId: string | null;
+}
+
+type Clash = RawBuilder<{ sessionId: string }>;
+
+const bookingsDuring = (from: Instant, until: Instant): Clash => sql`
+  select b."sessionId" from bookings b
+  where b."endsAt" > ${from} and b."startsAt" < ${until}
+    and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)} and b.status <> 'cancelled'`;
+
+// Holds are few. With a join, the planners would start from the sessions.
+const holdsDuring = (from: Instant, until: Instant, now: Instant): Clash => sql`
+  select h."sessionId" from holds h
+  where h."expiresAt" > ${now} and (select s."endsAt" > ${from} and s."startsAt" < ${until} and s."cancelledAt" is null
+    from sessions s where s.id = h."sessionId")`;
+
+const clashOfRecord = preparedRow(
+  (_db, memberId: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string): Clash => sql`
+    ${bookingsDuring(from, until)} and b."memberId" = ${memberId} and b."sessionId" <> ${exceptSessionId}
+    union all
+    ${holdsDuring(from, until, now)} and h."memberId" = ${memberId} and h."sessionId" <> ${exceptSessionId}
+    limit 1`,
+);
+
+const clashOfPerson = preparedRow(
+  (
+    _db,
+    memberId: string,
+    from: Instant,
+    until: Instant,
+    now: Instant,
+    userId: string,
+    facilityId: string,
+  ): Clash => {
+    const bothAreThem = (otherId: string) =>
+      sql`${mayBe(userId, sql.ref(otherId))} and ${mayBe(userId, sql`${memberId}`)}`;
+    // The inner select keeps these rare checks out of the join, which PostgreSQL would plan anew for every booking.
+    return sql`
+      ${bookingsDuring(from, until)} and b."memberId" = ${memberId}
+      union all
+      ${bookingsDuring(from, until)} and b."bookedBy" = ${userId} and b."facilityId" <> ${facilityId}
+        and (select ${seenBy(userId, 'b.memberId')} and ${bothAreThem('b.memberId')})
+      union all
+      ${holdsDuring(from, until, now)} and (h."memberId" = ${memberId} or (
+        select "createdBy" = ${userId} and "facilityId" <> ${facilityId} and ${bothAreThem('h.memberId')}
+        from payments where id = h."paymentId"))
+      limit 1`;
+  },
+);
+
+/** A session that the record has booked, or is paying for, during `span`. `exceptSessionId` is one being moved. */
+export const findClash = async (
+  db: Db,
+  memberId: string,
+  { startsAt, endsAt }: Span,
+  now: Instant,
+  exceptSessionId = '',
+): Promise<string | undefined> =>
+  (await clashOfRecord(db, memberId, startsAt, endsAt, now, exceptSessionId))?.sessionId;
+
+/**
+ * The same for someone who is booking, with what they booked for themself at other facilities. What staff booked
+ * there never counts, or any facility could fill a stranger's days.
+ */
+export const findOwnClash = async (
+  db: Db,
+  { userId, memberId, facilityId }: Record<'userId' | 'memberId' | 'facilityId', string>,
+  { startsAt, endsAt }: Span,
+  now: Instant,
+): Promise<string | undefined> =>
+  (await clashOfPerson(db, memberId, startsAt, endsAt, now, userId, facilityId))?.sessionId;

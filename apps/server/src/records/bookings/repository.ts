@@ -1,0 +1,141 @@
+import type { Instant, Span } from '@facility/domain/calendar';
+import type { CheckInMethod } from '@facility/domain/vocabulary';
+import { sql } from 'kysely';
+import type { Db, Tx } from '../../database/database';
+import { inBatches } from '../../database/expressions';
+import { newId } from '../../database/ids';
+import { prepared } from '../../database/prepared';
+import type { Row, RowChanges } from '../../database/tables';
+import { seenBy } from '../members/sightRepository';
+
+const insertReserved = prepared(
+  (
+    _db,
+    id: string,
+    sessionId: string,
+    memberId: string,
+    membershipId: string,
+    bookedBy: string | null,
+    createdAt: Instant,
+  ) => sql`
+    insert into bookings (id, "memberId", "membershipId", "bookedBy", "createdAt", status, "sessionId", "facilityId", "startsAt", "endsAt")
+    select ${id}, ${memberId}, ${membershipId}, ${bookedBy}, ${createdAt}, 'reserved', id, "facilityId", "startsAt", "endsAt"
+    from sessions where id = ${sessionId}`,
+);
+
+export type TimedSession = Span & { id: string };
+export type PlacedBooking = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId'>;
+
+export async function insertBooking(
+  tx: Tx,
+  { id: sessionId }: TimedSession,
+  {
+    memberId,
+    membershipId,
+    bookedBy,
+    createdAt,
+  }: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'bookedBy' | 'createdAt'>,
+): Promise<PlacedBooking> {
+  const id = newId();
+  await insertReserved(tx, id, sessionId, memberId, membershipId, bookedBy, createdAt);
+  return { id, sessionId, memberId };
+}
+
+export type BookingSelection = { ids: readonly string[] } | { sessionIds: readonly string[] };
+
+export interface LiveBooking
+  extends
+    Pick<Row<'bookings'>, 'id' | 'facilityId' | 'sessionId' | 'memberId' | 'membershipId' | 'startsAt'>,
+    Pick<Row<'facilities'>, 'timeZone' | 'lockedThrough'> {
+  userId: string | null;
+  passKind: Row<'memberships'>['kind'];
+  passState: Row<'memberships'>['state'];
+}
+
+export async function listLiveBookings(db: Db, which: BookingSelection): Promise<LiveBooking[]> {
+  const live = db
+    .selectFrom('bookings')
+    .innerJoin('members', 'members.id', 'bookings.memberId')
+    .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
+    .innerJoin('facilities', 'facilities.id', 'bookings.facilityId')
+    .select([
+      'bookings.id',
+      'bookings.facilityId',
+      'sessionId',
+      'bookings.memberId',
+      'membershipId',
+      'startsAt',
+    ])
+    .select(['members.userId', 'kind as passKind', 'state as passState', 'timeZone', 'lockedThrough'])
+    .where('bookings.status', '<>', 'cancelled');
+  const [column, values] =
+    'ids' in which
+      ? (['bookings.id', which.ids] as const)
+      : (['bookings.sessionId', which.sessionIds] as const);
+  const batches: LiveBooking[][] = [];
+  for (const batch of inBatches(values)) batches.push(await live.where(column, 'in', batch).execute());
+  return batches.flat();
+}
+
+/** Returns those of them that were not cancelled already. */
+export async function markCancelled(tx: Tx, bookingIds: string[], now: Instant): Promise<Set<string>> {
+  const marked = new Set<string>();
+  for (const batch of inBatches(bookingIds)) {
+    const rows = await tx
+      .updateTable('bookings')
+      .set({ status: 'cancelled', cancelledAt: now, checkInAt: null, checkInMethod: null })
+      .where('id', 'in', batch)
+      .where('status', '<>', 'cancelled')
+      .returning('id')
+      .execute();
+    for (const { id } of rows) marked.add(id);
+  }
+  return marked;
+}
+
+export async function reseatBooking(
+  tx: Tx,
+  bookingId: string,
+  { id: sessionId, startsAt, endsAt }: TimedSession,
+  bookedBy: string,
+): Promise<void> {
+  await tx
+    .updateTable('bookings')
+    .set({ sessionId, startsAt, endsAt, bookedBy, status: 'reserved', cancelledAt: null })
+    .where('id', '=', bookingId)
+    .execute();
+}
+
+export type OwnBooking = Row<'bookings'> & Pick<Row<'memberships'>, 'terms'> & Pick<Row<'members'>, 'userId'>;
+
+export const findOwnBooking = (db: Db, userId: string, bookingId: string): Promise<OwnBooking | undefined> =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('members', 'members.id', 'bookings.memberId')
+    .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
+    .selectAll('bookings')
+    .select(['memberships.terms', 'members.userId'])
+    .where('bookings.id', '=', bookingId)
+    .where(seenBy(userId))
+    .executeTakeFirst();
+
+export async function markAttended(
+  tx: Tx,
+  bookingId: string,
+  checkInMethod: CheckInMethod,
+  checkInAt: Instant,
+): Promise<void> {
+  await tx
+    .updateTable('bookings')
+    .set({ status: 'attended', checkInMethod, checkInAt, markedBy: null })
+    .where('id', '=', bookingId)
+    .execute();
+}
+
+export async function moveBooking(tx: Tx, bookingId: string, membershipId: string): Promise<void> {
+  await tx.updateTable('bookings').set({ membershipId }).where('id', '=', bookingId).execute();
+}
+
+export async function updateBooking(db: Db, id: string, changes: RowChanges<'bookings'>): Promise<void> {
+  await db.updateTable('bookings').set(changes).where('id', '=', id).execute();
+}

@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+export const MAX_SESSION_MINUTES = 720;
+export const MAX_CATALOG_ITEMS = 200;
+
+export const capacity = z.int().min(1).max(1000);
+export const minutes = z.int().min(5).max(MAX_SESSION_MINUTES);

@@ -1,0 +1,71 @@
+import { found } from '@facility/domain/refusal';
+import { sql } from 'kysely';
+import type { Db, Tx } from '../../database/database';
+import { isEmpty } from '../../database/expressions';
+import type { NewRow, Row, RowChanges } from '../../database/tables';
+
+/** Only `addMileage` calls this, with the entry that explains it. */
+export async function addToMileage(tx: Tx, memberId: string, delta: number): Promise<void> {
+  await tx
+    .updateTable('members')
+    .set((eb) => ({ mileage: eb('mileage', '+', delta) }))
+    .where('id', '=', memberId)
+    .execute();
+}
+
+export async function recountMileage(tx: Tx, facilityId: string): Promise<void> {
+  await sql`update members
+    set mileage = (select coalesce(sum(delta), 0) from "mileageEntries" where "memberId" = members.id)
+    where "facilityId" = ${facilityId}`.execute(tx);
+}
+
+export async function clearLevel(tx: Tx, facilityId: string, levelId: string): Promise<void> {
+  await tx
+    .updateTable('members')
+    .set({ levelId: null })
+    .where('facilityId', '=', facilityId)
+    .where('levelId', '=', levelId)
+    .execute();
+}
+
+export type Member = Row<'members'>;
+
+/** A member whom this facility's staff can see. */
+export async function getMember(
+  db: Db,
+  facilityId: string,
+  memberId: string,
+  field?: string,
+): Promise<Member> {
+  const member = await db
+    .selectFrom('members')
+    .selectAll()
+    .where('id', '=', memberId)
+    .where('facilityId', '=', facilityId)
+    .where('listed', '=', 1)
+    .executeTakeFirst();
+  return found(member, 'member', field);
+}
+
+export const insertMember = (tx: Tx, member: NewRow<'members'>): Promise<Member> =>
+  tx.insertInto('members').values(member).returningAll().executeTakeFirstOrThrow();
+
+export async function updateMember(tx: Tx, id: string, changes: RowChanges<'members'>): Promise<void> {
+  if (isEmpty(changes)) return;
+  await tx.updateTable('members').set(changes).where('id', '=', id).execute();
+}
+
+/** Someone whose only pass was voided never joined. */
+export async function forgetJoining(tx: Tx, memberId: string): Promise<void> {
+  const held = tx
+    .selectFrom('memberships')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where('state', '<>', 'voided');
+  await tx
+    .updateTable('members')
+    .set({ joinedAt: null })
+    .where('id', '=', memberId)
+    .where((eb) => eb.not(eb.exists(held)))
+    .execute();
+}

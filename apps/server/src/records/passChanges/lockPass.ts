@@ -1,0 +1,104 @@
+import type { Day, Instant } from '@facility/domain/calendar';
+import type { PassUse } from '@facility/domain/passes/value';
+import { conflict } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
+import type { Db, Tx } from '../../database/database';
+import { personKey, takeLocks } from '../../database/locks';
+import type { Clock } from '../../services/clock';
+import { cancelBookings } from '../bookings/cancelBookings';
+import { lockFacility } from '../facilities/facility';
+import type { Facility } from '../facilities/facility';
+import { getMember } from '../members/repository';
+import { getPass, listFreezes, listPassBookings, listPendingRefunds, updatePass } from '../passes/repository';
+import type { Freeze, Pass, PassBooking } from '../passes/repository';
+
+/** A pass at one moment, with what its value depends on. */
+export interface PassInHand {
+  facility: Facility;
+  pass: Pass;
+  now: Instant;
+  today: Day;
+  freezes: Freeze[];
+  /** Those that are not cancelled, and the ones among them that are still to come. */
+  bookings: PassBooking[];
+  future: PassBooking[];
+  refundPending: boolean;
+}
+
+const isToCome = (booking: PassBooking, now: Instant): boolean =>
+  booking.status === 'reserved' && booking.startsAt >= now;
+
+export async function readPassInHand(
+  db: Db,
+  facility: Facility,
+  membershipId: string,
+  now: Instant,
+): Promise<PassInHand> {
+  const pass = await getPass(db, facility.id, membershipId);
+  const bookings = await listPassBookings(db, pass);
+  return {
+    facility,
+    pass,
+    now,
+    today: dayAt(now, facility.timeZone),
+    freezes: await listFreezes(db, [pass.id]),
+    bookings,
+    future: bookings.filter((booking) => isToCome(booking, now)),
+    refundPending: (await listPendingRefunds(db, pass)).length > 0,
+  };
+}
+
+/** Takes every lock that altering the pass and cancelling its future bookings need, and then reads it. */
+export async function lockPass(
+  tx: Tx,
+  clock: Clock,
+  facilityId: string,
+  membershipId: string,
+  otherPeople: string[] = [],
+): Promise<PassInHand> {
+  const facility = await lockFacility(tx, facilityId);
+  const pass = await getPass(tx, facilityId, membershipId);
+  const holder = await getMember(tx, facilityId, pass.memberId);
+  await takeLocks(tx, { people: [personKey(holder), ...otherPeople] });
+  const now = clock.now();
+  const future = (await listPassBookings(tx, pass)).filter((booking) => isToCome(booking, now));
+  await takeLocks(tx, { sessions: future.map((booking) => booking.sessionId), passes: [pass.id] });
+  return readPassInHand(tx, facility, membershipId, now);
+}
+
+export const usageOf = ({ today, freezes, future }: PassInHand): PassUse => ({
+  today,
+  freezes,
+  futureBookings: future.length,
+});
+
+export function assertNoRefundPending({ refundPending }: PassInHand): void {
+  if (refundPending) {
+    throw conflict(
+      'refundPending',
+      'A refund of this pass is still with the payment service. Try again shortly.',
+    );
+  }
+}
+
+export function assertAlterable(held: PassInHand): void {
+  if (held.pass.state !== 'active') {
+    throw conflict('passEnded', `This pass was ${held.pass.state}, so it cannot be altered.`);
+  }
+  assertNoRefundPending(held);
+}
+
+/** Gives their sessions back, and tells the member. */
+export async function dropBookings(tx: Tx, bookings: PassBooking[], now: Instant): Promise<void> {
+  await cancelBookings(tx, { ids: bookings.map(({ id }) => id) }, { now, alert: 'bookingCancelled' });
+}
+
+/** The ended pass keeps its last balance, with its future bookings given back, as a record. */
+export async function endPass(
+  tx: Tx,
+  { pass, future, now }: PassInHand,
+  state: Pass['state'],
+): Promise<void> {
+  await dropBookings(tx, future, now);
+  await updatePass(tx, pass.id, { state, endedAt: now });
+}

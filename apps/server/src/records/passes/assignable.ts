@@ -1,0 +1,25 @@
+import { isDay } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
+import { conflict, invalid } from '@facility/domain/refusal';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { getPassType } from '../catalog/repository';
+import { lastValidDay } from './issuePass';
+
+export function assertEndsInRange(endsOn: Day, field: string): void {
+  if (!isDay(endsOn)) throw invalid('endsTooLate', 'The pass would end after 2099. Check the year.', field);
+}
+
+export async function getPassTypeOnSale(
+  db: Db,
+  facilityId: string,
+  passTypeId: string,
+  startsOn: Day,
+): Promise<Row<'passTypes'>> {
+  const passType = await getPassType(db, facilityId, passTypeId);
+  if (passType.archivedAt !== null) {
+    throw conflict('passArchived', `${passType.name} is archived. Restore it to sell it.`, 'passTypeId');
+  }
+  assertEndsInRange(lastValidDay(passType, startsOn), 'startsOn');
+  return passType;
+}

@@ -1,0 +1,98 @@
+import type { Instant } from '@facility/domain/calendar';
+import { CURRENCIES } from '@facility/domain/money';
+import { membershipStatus, usableDaysFrom } from '@facility/domain/passes/status';
+import { found } from '@facility/domain/refusal';
+import { CLASS_COLOURS, MEMBERSHIP_STATUSES, PASS_KINDS } from '@facility/domain/vocabulary';
+import { dayAt } from '@facility/domain/zones';
+import { z } from 'zod';
+import type { Db } from '../../database/database';
+import { fromJson } from '../../database/tables/columns';
+import { day } from '../../http/fields';
+import { listFreezes } from './repository';
+import { listClassLabels, listShownPasses } from './viewRepository';
+import type { MembershipSelection } from './viewRepository';
+
+/** A pass as its holder and the desk both see it. */
+export const membershipView = z
+  .object({
+    id: z.string(),
+    facilityId: z.string(),
+    facilityName: z.string(),
+    currency: z.enum(CURRENCIES),
+    /** The facility's day on which `status` and `remainingDays` were worked out. */
+    today: day,
+    memberId: z.string(),
+    passTypeId: z.string(),
+    name: z.string(),
+    kind: z.enum(PASS_KINDS),
+    status: z.enum(MEMBERSHIP_STATUSES),
+    origin: z.enum(['app', 'desk', 'carriedOver', 'transfer', 'change']),
+    totalSessions: z.int().nullable(),
+    remainingSessions: z.int().nullable(),
+    totalDays: z.int().nullable(),
+    /** Today included, frozen days left out. */
+    remainingDays: z.int(),
+    startsOn: day,
+    endsOn: day,
+    freezes: z.array(z.object({ id: z.string(), startsOn: day, endsOn: day })),
+    classTypes: z.array(z.object({ id: z.string(), name: z.string(), colour: z.enum(CLASS_COLOURS) })),
+    terms: z.object({ cancelWindowHours: z.number(), refundFeePct: z.number(), houseRules: z.string() }),
+    value: z.int(),
+    refundedValue: z.int(),
+    refundPending: z.boolean(),
+  })
+  .meta({ id: 'Membership' });
+
+export type MembershipView = z.infer<typeof membershipView>;
+
+/** The desk also sees the sale behind it, which after a transfer is someone else's. */
+export const deskMembershipView = membershipView
+  .extend({ purchaseId: z.string().nullable(), memberName: z.string() })
+  .meta({ id: 'DeskMembership' });
+
+export type DeskMembershipView = z.infer<typeof deskMembershipView>;
+
+export const isCurrent = ({ status }: MembershipView): boolean => status === 'active' || status === 'frozen';
+
+/** Current passes first, and within each group the one that ends last. */
+export async function readMemberships(
+  db: Db,
+  selection: MembershipSelection,
+  now: Instant,
+): Promise<DeskMembershipView[]> {
+  const passes = await listShownPasses(db, selection);
+  if (passes.length === 0) return [];
+
+  const allFreezes = await listFreezes(
+    db,
+    passes.map((pass) => pass.id),
+  );
+  const classTypes = await listClassLabels(db, [...new Set(passes.map((pass) => pass.facilityId))]);
+
+  return passes
+    .map((pass): DeskMembershipView => {
+      const today = dayAt(now, pass.timeZone);
+      const freezes = allFreezes.filter((freeze) => freeze.membershipId === pass.id);
+      const allowed = fromJson(pass.allowedClassTypeIds);
+      return {
+        ...pass,
+        today,
+        status: membershipStatus(pass, freezes, today),
+        remainingDays: pass.state === 'active' ? usableDaysFrom(today, pass, freezes) : 0,
+        freezes,
+        classTypes: classTypes.filter((classType) => allowed.includes(classType.id)),
+        terms: fromJson(pass.terms),
+        refundPending: pass.pendingRefundId !== null,
+      };
+    })
+    .sort((a, b) => Number(isCurrent(b)) - Number(isCurrent(a)));
+}
+
+export async function readMembership(
+  db: Db,
+  membershipId: string,
+  now: Instant,
+): Promise<DeskMembershipView> {
+  const [view] = await readMemberships(db, { membershipId }, now);
+  return found(view, 'pass');
+}

@@ -1,0 +1,44 @@
+import type { Month } from '@facility/domain/calendar';
+import { sql } from 'kysely';
+import type { Db, Tx } from '../../database/database';
+import { inBatches } from '../../database/expressions';
+import type { NewRow } from '../../database/tables';
+import { toJson } from '../../database/tables/columns';
+import { updateFacility } from '../facilities/repository';
+import type { StatementKey } from './entryRepository';
+
+export const PART_SIZE = 200;
+
+export type MonthKey = Pick<StatementKey, 'facilityId' | 'month'>;
+
+export async function insertList(tx: Tx, key: MonthKey, list: string, items: unknown[]): Promise<void> {
+  const parts = inBatches(items, PART_SIZE).map((part, index) => ({
+    ...key,
+    list,
+    part: index,
+    items: toJson(part),
+  }));
+  for (const rows of inBatches(parts, 20)) await tx.insertInto('lockedLists').values(rows).execute();
+}
+
+export async function insertStatement(tx: Tx, row: NewRow<'lockedStatements'>): Promise<void> {
+  await tx.insertInto('lockedStatements').values(row).execute();
+}
+
+export async function sealMonth(tx: Tx, row: NewRow<'lockedMonths'>): Promise<void> {
+  await tx.insertInto('lockedMonths').values(row).execute();
+  await updateFacility(tx, row.facilityId, { lockedThrough: row.month });
+}
+
+export const living = (db: Db, ids: readonly string[]) => {
+  const from = (table: 'members' | 'users') =>
+    db.selectFrom(table).select(['id', 'name']).where('id', 'in', ids).where('deletedAt', 'is', null);
+  return from('members').unionAll(from('users'));
+};
+
+export async function storeNames(tx: Tx, facilityId: string, month: Month, ids: Set<string>): Promise<void> {
+  for (const batch of inBatches([...ids].sort())) {
+    await sql`insert into "lockedNames" ("facilityId", month, "personId", name)
+      select ${facilityId}, ${month}, id, name from ${living(tx, batch)} as people`.execute(tx);
+  }
+}

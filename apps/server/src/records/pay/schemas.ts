@@ -1,0 +1,24 @@
+import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
+import { z } from 'zod';
+import { id } from '../../http/fields';
+
+/** The shape alone: `assertValidPayRule` judges the values, so that each refusal has its own sentence. */
+export const payRuleTerms = z.object({
+  kind: z.enum(PAY_RULE_KINDS),
+  startsOn: z.string().max(10),
+  endsOn: z.string().max(10).optional(),
+  amount: z.number().optional(),
+  pct: z.number().optional(),
+  threshold: z.number().optional(),
+  maxHeads: z.number().optional(),
+  classTypeIds: z.array(id).max(200).optional(),
+  minHeads: z.number().optional(),
+  countNoShows: z.boolean().optional(),
+  aboveNetSales: z.number().optional(),
+});
+
+export const withholding = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('none') }),
+  z.object({ kind: z.literal('percent'), pct: z.number() }),
+  z.object({ kind: z.literal('koreanFreelancer') }),
+]);

@@ -1,0 +1,40 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Db, Tx } from '../../database/database';
+import type { NewRow } from '../../database/tables';
+import type { Payment } from './repository';
+
+export interface Sale extends Payment {
+  membershipId: string;
+  paidAt: Instant;
+}
+
+export async function insertSale(tx: Tx, sale: Omit<NewRow<'payments'>, 'type' | 'status'>): Promise<void> {
+  await tx
+    .insertInto('payments')
+    .values({ ...sale, type: 'purchase', status: 'paid' })
+    .execute();
+}
+
+export const listDeskSaleTimes = (
+  db: Db,
+  facilityId: string,
+): Promise<Pick<Sale, 'id' | 'paidAt' | 'createdAt'>[]> =>
+  db
+    .selectFrom('payments')
+    .select(['id', 'paidAt', 'createdAt'])
+    .where('facilityId', '=', facilityId)
+    .where('type', '=', 'purchase')
+    .where('status', '=', 'paid')
+    .where('method', '<>', 'app')
+    .$narrowType<{ paidAt: Instant }>()
+    .execute();
+
+/** Paid and pending, earliest first. */
+export const listRefundsOf = (db: Db, saleId: string): Promise<Payment[]> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('refundOf', '=', saleId)
+    .where('status', 'in', ['paid', 'pending'])
+    .orderBy('id')
+    .execute();

@@ -1,0 +1,30 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { Tx } from '../../database/database';
+import { takeLocks } from '../../database/locks';
+import type { Facility } from '../facilities/facility';
+import { readPassInHand } from '../passChanges/lockPass';
+import { reserveRefund } from './reserveRefund';
+
+export interface TicketRefund {
+  /** From `lockFacility`. */
+  facility: Facility;
+  membershipId: string;
+  userId: string;
+  reason: string;
+  now: Instant;
+}
+
+/**
+ * Refunds a one-time ticket in full, once its booking is cancelled. Any other pass is left alone. Give the id that
+ * it returns, if any, to `completeRefund` after the commit.
+ */
+export async function reserveTicketRefund(
+  tx: Tx,
+  { facility, membershipId, userId, reason, now }: TicketRefund,
+): Promise<string | null> {
+  await takeLocks(tx, { passes: [membershipId] });
+  const held = await readPassInHand(tx, facility, membershipId, now);
+  const { kind, state, value, refundedValue } = held.pass;
+  if (kind !== 'oneTime' || state !== 'active' || held.refundPending || held.bookings.length > 0) return null;
+  return reserveRefund(tx, held, { amount: value - refundedValue, endsPass: true, userId, reason });
+}

@@ -1,0 +1,100 @@
+import { MINUTE } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
+import { found } from '@facility/domain/refusal';
+import { sql } from 'kysely';
+import type { Db } from '../../database/database';
+import { packedRows } from '../../database/packedRows';
+import { preparedRow } from '../../database/prepared';
+import type { Row } from '../../database/tables';
+import { MAX_SESSION_MINUTES } from '../catalog/limits';
+import { seatsTaken } from '../sessions/viewRepository';
+import { INSTRUCTOR_IS_PUBLIC } from '../staff/publicRepository';
+
+const CLASS_TYPE = ['id', 'name', 'sport', 'kind', 'colour', 'capacity', 'minutes', 'archivedAt'] as const;
+const TEACHER = ['id', 'name', 'sports', 'availability', 'hiredOn', 'lastDay'] as const;
+const TICKET = ['id', 'price', 'allowedClassTypeIds'] as const;
+const OCCUPANT = [
+  'id',
+  'classTypeId',
+  'instructorId',
+  'spaceId',
+  'startsAt',
+  'endsAt',
+  'capacity',
+  'onDemand',
+  'bookedCount',
+] as const;
+
+export type ClassType = Pick<Row<'classTypes'>, (typeof CLASS_TYPE)[number]>;
+export type Teacher = Pick<Row<'instructors'>, (typeof TEACHER)[number]>;
+type Ticket = Pick<Row<'passTypes'>, (typeof TICKET)[number]>;
+export type Occupant = Pick<Row<'sessions'>, (typeof OCCUPANT)[number]>;
+
+const classTypes = packedRows<ClassType>(CLASS_TYPE);
+const teachers = packedRows<Teacher>(TEACHER);
+const tickets = packedRows<Ticket>(TICKET);
+const occupants = packedRows<Occupant>(OCCUPANT);
+
+/** All that a facility's slots are worked out from, besides the facility itself and the time. */
+export interface Timetable {
+  classTypes: ClassType[];
+  instructors: Teacher[];
+  /** Cheapest first. */
+  tickets: Ticket[];
+  /** The sessions that take up time within the span that was read, in order. */
+  occupants: Occupant[];
+}
+
+export interface PackedTimetable extends Record<keyof Timetable, string> {
+  /** When the next checkout's hold lapses, which frees its seat with nothing written. */
+  nextLapse: Instant | null;
+}
+
+const packTimetable = preparedRow(
+  (db, facilityId: string, earliestStart: Instant, from: Instant, until: Instant, now: Instant) => {
+    const here = sql`"facilityId" = ${facilityId}`;
+    const onSale = sql`
+    select * from "passTypes" where ${here} and kind = 'oneTime' and "archivedAt" is null`;
+    const sessions = sql`
+    select id, "classTypeId", "instructorId", "spaceId", "startsAt", "endsAt", capacity, "onDemand",
+      ${seatsTaken(now)} as "bookedCount"
+    from sessions
+    where ${here} and "startsAt" > ${earliestStart} and "startsAt" < ${until}
+      and "endsAt" > ${from} and "cancelledAt" is null`;
+    return sql<PackedTimetable>`
+    select ${classTypes.pack(db, sql`select * from "classTypes" where ${here}`)} as "classTypes",
+      ${teachers.pack(db, sql`select * from instructors where ${here} and ${INSTRUCTOR_IS_PUBLIC}`)} as instructors,
+      ${tickets.pack(db, onSale)} as tickets,
+      ${occupants.pack(db, sessions)} as occupants,
+      (select min("expiresAt") from holds where "expiresAt" > ${now}) as "nextLapse"`;
+  },
+);
+
+export async function readPackedTimetable(
+  db: Db,
+  facilityId: string,
+  { startsAt, endsAt }: Span,
+  now: Instant,
+): Promise<PackedTimetable> {
+  const earliestStart = startsAt - MAX_SESSION_MINUTES * MINUTE;
+  return found(await packTimetable(db, facilityId, earliestStart, startsAt, endsAt, now), 'facility');
+}
+
+const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
+
+export const unpackTimetable = (packed: Record<keyof Timetable, string>): Timetable => ({
+  classTypes: classTypes.unpack(packed.classTypes).sort(byId),
+  instructors: teachers.unpack(packed.instructors).sort(byId),
+  tickets: tickets.unpack(packed.tickets).sort((a, b) => a.price - b.price || byId(a, b)),
+  occupants: occupants
+    .unpack(packed.occupants)
+    .filter((session) => !session.onDemand || session.bookedCount > 0)
+    .sort((a, b) => a.startsAt - b.startsAt || byId(a, b)),
+});
+
+export const readTimetable = async (
+  db: Db,
+  facilityId: string,
+  span: Span,
+  now: Instant,
+): Promise<Timetable> => unpackTimetable(await readPackedTimetable(db, facilityId, span, now));
