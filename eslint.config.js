@@ -126,12 +126,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
   {
-    files: ['packages/domain/src/**/*.ts', 'apps/server/src/features/**/*.ts'],
+    files: ['packages/domain/src/**/*.ts', 'apps/server/src/{features,records}/**/*.ts'],
     ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', ...WALL_CLOCK] },
   },
   {
-    files: ['apps/server/src/features/**/*.ts'],
+    files: ['apps/server/src/{features,records}/**/*.ts'],
     ignores: [...TESTS, '**/*{r,R}epository.ts', '**/repository/**'],
     rules: { 'no-restricted-syntax': ['error', ...WALL_CLOCK, ...SQL] },
   },

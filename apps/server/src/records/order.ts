@@ -1,0 +1,36 @@
+import type { Tables } from '../database/tables';
+
+/**
+ * The records, bottom first, each with the tables that it alone writes. One imports only those listed before it.
+ * Those with no table hold steps that several features share. The lint step enforces both.
+ */
+export const RECORDS = {
+  repeats: ['repeats'],
+  jobs: ['jobs'],
+  activity: ['changes'],
+  accounts: ['users', 'tokens', 'signInCodes', 'attempts'],
+  facilities: ['facilities', 'photos', 'zoneRules'],
+  catalog: ['classTypes', 'passTypes'],
+  staff: ['managers', 'instructors'],
+  members: ['members', 'memberContacts', 'memberAnswers', 'departures'],
+  loyalty: ['levels', 'coupons', 'couponUses', 'mileageEntries'],
+  messages: ['alerts', 'notices', 'noticeReads', 'inquiries', 'inquiryMessages', 'reviews', 'reports'],
+  payments: ['payments', 'holds'],
+  passes: ['memberships', 'freezes'],
+  sessions: ['sessions'],
+  slots: [],
+  bookings: ['bookings'],
+  passChanges: [],
+  sales: [],
+  refunds: [],
+  pay: [
+    'payRules',
+    'adjustments',
+    'expenses',
+    'lockedMonths',
+    'lockedStatements',
+    'lockedLists',
+    'lockedNames',
+    'payouts',
+  ],
+} satisfies Record<string, (keyof Tables)[]>;
