@@ -9,7 +9,7 @@ export const takingTurns = (room: number): SemaphoreInterface =>
   withTimeout(
     new Semaphore(room),
     LONGEST_WAIT_MS,
-    new Refusal('unavailable', 'busy', 'The server is busy with other files. Try again in a moment.', {
+    new Refusal('unavailable', 'busy', {
       retryAfterSeconds: 10,
     }),
   );

@@ -1,4 +1,4 @@
-import { formatDate, HOUR, MINUTE } from './calendar';
+import { HOUR, MINUTE } from './calendar';
 import type { Day, Instant } from './calendar';
 import { isFrozenOn } from './passes/status';
 import type { DayRange, PassState } from './passes/status';
@@ -31,9 +31,9 @@ export function sessionStatusOf(session: {
   return session.bookedCount < session.capacity ? 'open' : 'full';
 }
 
-export const sessionFull = (): Refusal => conflict('sessionFull', 'Session full');
+export const sessionFull = (): Refusal => conflict('sessionFull');
 
-export const sessionStarted = (): Refusal => conflict('sessionStarted', 'That time has already passed.');
+export const sessionStarted = (): Refusal => conflict('sessionStarted');
 
 export interface BookablePass {
   state: PassState;
@@ -52,20 +52,17 @@ export interface Visit {
 }
 
 export function whyPassCannotBook(pass: BookablePass, { classTypeId, day }: Visit): Refusal | undefined {
-  if (pass.state !== 'active')
-    return conflict('passEnded', `This pass was ${pass.state}, so it cannot book.`);
-  if (pass.refundPending) return conflict('refundPending', 'This pass is being refunded, so it cannot book.');
+  if (pass.state !== 'active') return conflict({ code: 'passEnded.booking', state: pass.state });
+  if (pass.refundPending) return conflict('refundPending.booking');
   if (!pass.allowedClassTypeIds.includes(classTypeId)) {
-    return conflict('classNotAllowed', 'This pass does not cover that class.');
+    return conflict('classNotAllowed');
   }
-  if (day < pass.startsOn)
-    return conflict('passNotStarted', `This pass starts on ${formatDate(pass.startsOn)}.`);
-  if (day > pass.endsOn)
-    return conflict('passExpired', `This pass’s last valid day is ${formatDate(pass.endsOn)}.`);
+  if (day < pass.startsOn) return conflict({ code: 'passNotStarted', day: pass.startsOn });
+  if (day > pass.endsOn) return conflict({ code: 'passExpired', day: pass.endsOn });
   if (isFrozenOn(pass.freezes, day)) {
-    return conflict('passFrozen', 'This pass is frozen on that day.');
+    return conflict('passFrozen');
   }
-  return pass.remainingSessions === 0 ? conflict('passUsedUp', 'This pass has no sessions left.') : undefined;
+  return pass.remainingSessions === 0 ? conflict('passUsedUp') : undefined;
 }
 
 /** Of the passes that can book the visit: a period pass, which loses nothing by it, or else the first to end. */
@@ -90,10 +87,8 @@ export function whyCannotCancel(
   now: Instant,
 ): Refusal | undefined {
   const { status, startsAt, cancelWindowHours: hours } = booking;
-  if (status === 'cancelled') return conflict('alreadyCancelled', 'This booking is already cancelled.');
-  if (status === 'attended')
-    return conflict('alreadyAttended', 'You have already checked in to this booking.');
+  if (status === 'cancelled') return conflict('alreadyCancelled');
+  if (status === 'attended') return conflict('alreadyAttended');
   if (status === 'reserved' && now <= cancelDeadline(startsAt, hours)) return undefined;
-  const limit = hours === 0 ? 'at the start' : `${hours} ${hours === 1 ? 'hour' : 'hours'} before the start`;
-  return conflict('cancelWindowClosed', `Cancelling and changing closed ${limit}.`);
+  return conflict({ code: 'cancelWindowClosed', hours });
 }

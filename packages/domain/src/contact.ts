@@ -19,13 +19,12 @@ const KOREAN_MOBILE_CUT_SHORT = /^\+8210\d{7}$/;
 export function parsePhone(typed: string, country: string = DEFAULT_COUNTRY, field = 'phone'): string {
   const defaultCountry = country.toUpperCase();
   if (!isSupportedCountry(defaultCountry)) {
-    throw invalid('unknownCountry', `“${country}” is not a two-letter country code.`, 'country');
+    throw invalid({ code: 'unknownCountry', country }, 'country');
   }
   const text = tidy(typed).replace(/^\(\s*\+/, '+(');
   const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
   if (!phone?.isValid() || KOREAN_MOBILE_CUT_SHORT.test(phone.number)) {
-    const place = text.startsWith('+') ? '' : ` in ${defaultCountry}`;
-    throw invalid('badPhone', `That is not a phone number${place}. Check the digits and the country.`, field);
+    throw invalid({ code: 'badPhone', country: text.startsWith('+') ? null : defaultCountry }, field);
   }
   return phone.number;
 }
@@ -34,7 +33,7 @@ export function parseContact(typed: string, country?: string, field = 'contact')
   const text = tidy(typed);
   if (!/[@\p{L}]/u.test(text)) return { kind: 'phone', value: parsePhone(text, country, field) };
   if (!EMAIL.test(text)) {
-    throw invalid('badEmail', 'Enter a phone number, or an e-mail address such as name@example.com.', field);
+    throw invalid('badEmail', field);
   }
   return { kind: 'email', value: text };
 }

@@ -11,7 +11,7 @@ export function parseContactOfKind(
   const { contact, kind, country } = typed;
   if (kind === 'phone') return { kind, value: parsePhone(contact, country, field) };
   if (kind === 'email' && !tidy(contact).includes('@')) {
-    throw invalid('badEmail', 'Enter an e-mail address, such as name@example.com.', field);
+    throw invalid('badEmail.emailOnly', field);
   }
   return parseContact(contact, country, field);
 }

@@ -49,8 +49,7 @@ function degreesOf([sign, degrees, minutes, seconds, hemisphere]: (string | unde
   return (negative ? -1 : 1) * (whole + sixtieths / 60 + rest / 3600);
 }
 
-const unreadable = (): Error =>
-  invalid('unreadable', 'Give the latitude, then the longitude, such as 37.5665, 126.9780.');
+const unreadable = (): Error => invalid('unreadable');
 
 /** Reads latitude then longitude as map apps copy them: decimals, degrees and minutes, or a link. */
 export function parsePosition(typed: string): Position {
@@ -69,8 +68,8 @@ export function parsePosition(typed: string): Position {
   const position = { lat: degreesOf(parts.slice(1, 6)), lng: degreesOf(parts.slice(6)) };
   if (Number.isNaN(position.lat + position.lng)) throw unreadable();
   if (Math.abs(position.lat) > 90) {
-    throw invalid('latitudeRange', 'The latitude comes first, and lies between −90 and 90.');
+    throw invalid('latitudeRange');
   }
-  if (Math.abs(position.lng) > 180) throw invalid('longitudeRange', 'A longitude lies between −180 and 180.');
+  if (Math.abs(position.lng) > 180) throw invalid('longitudeRange');
   return position;
 }

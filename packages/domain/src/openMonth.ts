@@ -1,4 +1,4 @@
-import { formatMonth, monthOf } from './calendar';
+import { monthOf } from './calendar';
 import type { Day, Month } from './calendar';
 import { conflict } from './refusal';
 
@@ -12,10 +12,6 @@ export const isLocked = ({ lockedThrough }: LockState, date: Day | Month): boole
 
 export function assertMonthOpen(facility: LockState, date: Day | Month, field?: string): void {
   if (isLocked(facility, date)) {
-    throw conflict(
-      'monthLocked',
-      `${formatMonth(monthOf(date))} is locked. To correct pay, add an adjustment to an open month.`,
-      field,
-    );
+    throw conflict({ code: 'monthLocked', month: monthOf(date) }, field);
   }
 }

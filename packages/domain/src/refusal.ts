@@ -1,3 +1,7 @@
+import { codeOf, ENGLISH, say } from './words';
+import type { Saying, Words } from './words';
+import type { Thing } from './words/values';
+
 export type RefusalKind =
   | 'invalid'
   | 'unauthenticated'
@@ -6,6 +10,7 @@ export type RefusalKind =
   | 'notFound'
   | 'conflict'
   | 'tooMany'
+  | 'failed'
   | 'unavailable';
 
 export interface RefusalExtras {
@@ -14,32 +19,42 @@ export interface RefusalExtras {
   retryAfterSeconds?: number;
 }
 
-/** A request that the rules turn down, with a stable code and a sentence fit to show to the user. */
+/**
+ * Why a request is turned down: a key of the catalogue in `words/en/refusals`, with the values of its sentence. A key
+ * such as `passEnded.voided` is a variant, and programs see only the part before the dot.
+ */
+export type Reason = Saying<Words['refusals']>;
+
+/** A request that the rules turn down. Its `message` is in English. */
 export class Refusal extends Error {
+  readonly code: string;
+
   constructor(
     readonly kind: RefusalKind,
-    readonly code: string,
-    message: string,
+    readonly reason: Reason,
     readonly extras: RefusalExtras = {},
   ) {
-    super(message);
+    super(say(ENGLISH.refusals, reason));
+    this.code = codeOf(reason).replace(/\..*/, '');
+  }
+
+  wordedIn(words: Words): string {
+    return say(words.refusals, this.reason);
   }
 }
 
 /** The input is wrong whatever the state of the data. */
-export const invalid = (code: string, message: string, field?: string): Refusal =>
-  new Refusal('invalid', code, message, { field });
+export const invalid = (reason: Reason, field?: string): Refusal => new Refusal('invalid', reason, { field });
 
 /** The input is well formed, but the data as it stands does not allow it. */
-export const conflict = (code: string, message: string, field?: string): Refusal =>
-  new Refusal('conflict', code, message, { field });
+export const conflict = (reason: Reason, field?: string): Refusal =>
+  new Refusal('conflict', reason, { field });
 
-export const forbidden = (code: string, message: string): Refusal => new Refusal('forbidden', code, message);
+export const forbidden = (reason: Reason): Refusal => new Refusal('forbidden', reason);
 
 /** Other people's records are reported as missing too, so that an id reveals nothing. */
-export function found<T>(record: T | undefined | null, noun: string, field?: string): T {
-  if (record === undefined || record === null) {
-    throw new Refusal('notFound', 'notFound', `That ${noun} was not found.`, { field });
-  }
+export function found<T>(record: T | undefined | null, thing: Thing, field?: string): T {
+  if (record === undefined || record === null)
+    throw new Refusal('notFound', { code: 'notFound', thing }, { field });
   return record;
 }

@@ -14,14 +14,14 @@ export interface WeeklyRepeat {
 /** The days of a weekly series. Each is given its time separately, so daylight saving cannot shift it. */
 export function seriesDays(first: Day, { until, weekdays = [weekdayOf(first)] }: WeeklyRepeat): Day[] {
   if (until < first) {
-    throw invalid('repeatEndsEarly', 'The repeat cannot end before the first session.', 'repeat.until');
+    throw invalid('repeatEndsEarly', 'repeat.until');
   }
   if (daysBetween(first, until) > MAX_SERIES_DAYS) {
-    throw invalid('repeatTooLong', 'A session can repeat for at most two years.', 'repeat.until');
+    throw invalid('repeatTooLong', 'repeat.until');
   }
   const days = daysFrom(first, until).filter((day) => weekdays.includes(weekdayOf(day)));
   if (days.length === 0) {
-    throw invalid('repeatEmpty', 'None of those weekdays falls between the two dates.', 'repeat.weekdays');
+    throw invalid('repeatEmpty', 'repeat.weekdays');
   }
   return days;
 }

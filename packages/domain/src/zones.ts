@@ -3,6 +3,7 @@
 import moment from 'moment-timezone';
 import { addDays, firstDayOf, lastDayOf, MINUTE, minutesOf } from './calendar';
 import type { ClockTime, Day, Instant, Month, Span } from './calendar';
+import type { LocalTime } from './words/values';
 
 const NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
 
@@ -45,6 +46,11 @@ export const dayAt = (instant: Instant, zone: string): Day => wallClock(instant,
 export const monthAt = (instant: Instant, zone: string): Month => wallClock(instant, zone).slice(0, 7);
 export const clockTimeAt = (instant: Instant, zone: string): ClockTime =>
   wallClock(instant, zone).slice(11, 16);
+
+export const localTimeAt = (instant: Instant, zone: string): LocalTime => ({
+  day: dayAt(instant, zone),
+  time: clockTimeAt(instant, zone),
+});
 
 export const instantOf = (day: Day, time: ClockTime, zone: string): Instant =>
   instantShowing(Date.parse(`${day}T00:00:00Z`) + minutesOf(time) * MINUTE, zone);

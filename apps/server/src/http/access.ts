@@ -45,14 +45,7 @@ export type ActorFor<Rule extends Access> = Rule extends 'public'
       ? KioskActor
       : StaffActor & UserActor;
 
-const REFUSALS = {
-  payee: 'Only this facility’s staff can do that.',
-  staff: 'Only this facility’s current staff can do that.',
-  operator: 'Only this facility’s owner or a manager can do that.',
-  owner: 'Only this facility’s owner can do that.',
-};
-
-type StaffRule = keyof typeof REFUSALS;
+type StaffRule = 'payee' | 'staff' | 'operator' | 'owner';
 
 /** The user's place at a facility, if it meets the rule. */
 export async function staffActor(
@@ -93,27 +86,27 @@ export async function authorize(
   const { userId, signInId } = token;
 
   if (token.kind === 'kiosk') {
-    if (rule !== 'kiosk') throw forbidden('kioskOnly', 'A kiosk can only check people in.');
+    if (rule !== 'kiosk') throw forbidden('kioskOnly');
     // A kiosk lasts only as long as whoever set it up runs the facility.
     const issuer = await staffActor(context, 'operator', userId, token.facilityId ?? '');
     if (!issuer) throw signInRequired();
     return { userId, signInId, facility: issuer.facility };
   }
-  if (rule === 'kiosk') throw forbidden('kioskRequired', 'Only a front-desk kiosk can do that.');
+  if (rule === 'kiosk') throw forbidden('kioskRequired');
   if (rule === 'signedIn') return { userId, signInId };
   if (rule === 'administrator') {
     if (isAdministrator(context, await getUser(context.database.db, userId))) return { userId, signInId };
-    throw forbidden('notAllowed', 'Only this server’s administrators can do that.');
+    throw forbidden('notAllowed');
   }
 
   const actor = await staffActor(context, rule, userId, facilityId);
-  if (!actor) throw forbidden('notAllowed', REFUSALS[rule]);
+  if (!actor) throw forbidden(`notAllowed.${rule}`);
   return { ...actor, signInId };
 }
 
 /** Operators reach every instructor's data, and an instructor only their own. */
 export function assertOwnOrOperator(actor: StaffActor, instructorId: string | null): void {
   if (!actor.isOperator && (instructorId === null || instructorId !== actor.instructorId)) {
-    throw forbidden('notYours', 'Instructors can see and change only their own classes and pay.');
+    throw forbidden('notYours');
   }
 }

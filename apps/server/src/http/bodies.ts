@@ -20,13 +20,8 @@ function refusalOfShape(json: string): Refusal | undefined {
     else if (character === '[' || character === '{' || character === ',') {
       depth += character === ',' ? 0 : 1;
       values += 1;
-      if (depth > MAX_DEPTH)
-        return invalid('tooDeep', `The request is nested more than ${MAX_DEPTH} levels deep.`);
-      if (values > MAX_VALUES)
-        return invalid(
-          'tooManyValues',
-          `The request has more than ${MAX_VALUES.toLocaleString('en')} values.`,
-        );
+      if (depth > MAX_DEPTH) return invalid({ code: 'tooDeep', limit: MAX_DEPTH });
+      if (values > MAX_VALUES) return invalid({ code: 'tooManyValues', limit: MAX_VALUES });
     }
   }
   return undefined;
@@ -57,7 +52,7 @@ function readLargeBodiesInTurn(app: FastifyInstance): void {
       const [, release] = await room.acquire(Math.min(bytes, LARGE_BODIES_BYTES));
       releases.set(request, release);
       // Its body would be waited for in vain.
-      if (request.raw.destroyed) throw invalid('unreadableRequest', 'The request was broken off.');
+      if (request.raw.destroyed) throw invalid('unreadableRequest.brokenOff');
     };
     route.preParsing = [route.preParsing ?? [], waitForRoom].flat();
     route.onSend = [route.onSend ?? [], async (request: FastifyRequest) => releases.get(request)?.()].flat();

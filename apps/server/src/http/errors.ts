@@ -1,5 +1,6 @@
-import { Refusal } from '@facility/domain/refusal';
+import { conflict, invalid, Refusal } from '@facility/domain/refusal';
 import type { RefusalKind } from '@facility/domain/refusal';
+import { ENGLISH } from '@facility/domain/words/index';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isOutage, isUniqueViolation } from '../database/failures';
@@ -21,44 +22,37 @@ const STATUS: Record<RefusalKind, number> = {
   notFound: 404,
   conflict: 409,
   tooMany: 429,
+  failed: 500,
   unavailable: 503,
 };
 
-function describe(
-  error: FastifyError | Refusal,
-  request: FastifyRequest,
-): [number, z.infer<typeof errorBody>] {
+/** Fastify's own refusals, which keep their status. */
+const isClientError = (error: FastifyError | Refusal): error is FastifyError & { statusCode: number } =>
+  'statusCode' in error && error.statusCode !== undefined && error.statusCode < 500;
+
+function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     if (error.kind === 'unavailable')
       request.log.error({ code: error.code, cause: error.cause }, error.message);
-    return [STATUS[error.kind], { code: error.code, message: error.message, ...error.extras }];
+    return error;
   }
   if (error.statusCode === 413) {
-    const limit = Math.round(request.routeOptions.bodyLimit / 1024);
-    return [413, { code: 'tooLarge', message: `The request is larger than the limit of ${limit} KB.` }];
+    return invalid({ code: 'tooLarge', kilobytes: Math.round(request.routeOptions.bodyLimit / 1024) });
   }
-  if (error.statusCode && error.statusCode < 500) {
-    return [
-      error.statusCode,
-      { code: 'unreadableRequest', message: `The request could not be read: ${error.message}.` },
-    ];
-  }
-  if (isUniqueViolation(error)) {
-    return [
-      409,
-      { code: 'alreadySaved', message: 'The same thing was saved a moment ago. Refresh to see it.' },
-    ];
-  }
+  if (isClientError(error)) return invalid({ code: 'unreadableRequest', detail: error.message });
+  if (isUniqueViolation(error)) return conflict('alreadySaved.atOnce');
   // Only these parts: a database error's other fields quote the row, phone numbers included.
   request.log.error({ code: error.code, stack: error.stack }, 'request failed');
   return isOutage(error)
-    ? [503, { code: 'storageUnavailable', message: 'The database is unavailable. Try again in a moment.' }]
-    : [500, { code: 'internal', message: 'Something went wrong on our side. Try again.' }];
+    ? new Refusal('unavailable', 'storageUnavailable')
+    : new Refusal('failed', 'internal');
 }
 
 /** Every failure leaves in one shape. */
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
-  const [status, body] = describe(error, request);
+  const refusal = toRefusal(error, request);
+  const status = isClientError(error) ? error.statusCode : STATUS[refusal.kind];
+  const body = { code: refusal.code, message: refusal.wordedIn(ENGLISH), ...refusal.extras };
   if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
   void reply.code(status).type('application/json').send(body);
 }

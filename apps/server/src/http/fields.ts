@@ -1,23 +1,24 @@
 // The kinds of input that routes share, each with its limit.
 import { isDay, isMonth } from '@facility/domain/calendar';
 import { MAX_AMOUNT, toBasisPoints } from '@facility/domain/money';
+import type { Reason } from '@facility/domain/refusal';
 import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { isBlank } from '@facility/domain/typed/tidy';
 import { DESK_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 
+/** The message of a check. Zod takes only text there, so the reason travels as JSON, and `validate` reads it back. */
+export const because = (reason: Reason): string => JSON.stringify(reason);
+
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-export const id = z.string().regex(ID_PATTERN, 'That is not a valid id.');
-export const day = z
-  .string()
-  .refine(isDay, 'Give a real date from 2000 to 2099, as YYYY-MM-DD.')
-  .meta({ format: 'date' });
+export const id = z.string().regex(ID_PATTERN, because('invalidInput.id'));
+export const day = z.string().refine(isDay, because('invalidInput.day')).meta({ format: 'date' });
 export const month = z
   .string()
-  .refine(isMonth, 'Give a month from 2000 to 2099, as YYYY-MM.')
+  .refine(isMonth, because('invalidInput.month'))
   .meta({ examples: ['2026-09'] });
-export const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time as HH:mm.');
+export const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, because('invalidInput.time'));
 
 /** An instant in a response, written by `iso`. */
 export const instant = z.string().meta({ format: 'date-time' });
@@ -29,7 +30,7 @@ export const percent = z
   .number()
   .min(0)
   .max(100)
-  .refine((pct) => toBasisPoints(pct) / 100 === pct, 'A percentage has at most two decimals.');
+  .refine((pct) => toBasisPoints(pct) / 100 === pct, because('invalidInput.percentage'));
 
 // PostgreSQL cannot store NUL, nor a spreadsheet the other control characters or half a surrogate pair.
 const UNSTORABLE = /(?![\t\n\r])\p{Cc}|\p{Cs}|[\uFFFE\uFFFF]/u;
@@ -41,7 +42,7 @@ export const text = (maxLength: number): z.ZodString =>
     .trim()
     .normalize()
     .max(maxLength)
-    .refine((value) => !UNSTORABLE.test(value), 'Remove the control characters from this text.')
+    .refine((value) => !UNSTORABLE.test(value), because('invalidInput.controlCharacters'))
     .overwrite((value) => (isBlank(value) ? '' : value));
 
 /** A name or a title: required, and on one line. */
@@ -52,7 +53,7 @@ export const line = (maxLength = MAX_NAME_LENGTH): z.ZodString =>
 
 export const country = z
   .string()
-  .regex(/^[A-Za-z]{2}$/, 'Give the country as two letters, such as KR.')
+  .regex(/^[A-Za-z]{2}$/, because('invalidInput.country'))
   .optional();
 
 /** A phone number or e-mail address as typed. Read it with `parseContact`. */
@@ -62,16 +63,14 @@ export const contactKind = z
   .optional()
   .describe('When given, the other kind is refused.');
 
-export const idempotencyKey = z
-  .string()
-  .regex(/^[\w-]{8,64}$/, 'An idempotency key is 8 to 64 letters, digits or dashes.');
+export const idempotencyKey = z.string().regex(/^[\w-]{8,64}$/, because('invalidInput.key'));
 
 export const weeklyBlocks = z
   .array(
     z
       .object({ weekday: z.int().min(0).max(6), start: clockTime, end: clockTime })
       .refine((block) => block.start < block.end, {
-        message: 'The end must be after the start.',
+        message: because('invalidInput.endBeforeStart'),
         path: ['end'],
       }),
   )

@@ -31,7 +31,7 @@ export function readKey(route: Route, { headers, body }: FastifyRequest): string
   if ('error' in checked) throw checked.error;
   const key = (checked.value as z.infer<typeof givenKey>).idempotencyKey;
   if (!key && route.body instanceof z.ZodObject && 'idempotencyKey' in route.body.shape) {
-    throw invalid('invalidInput', `Send an ${HEADER} header with this request.`, 'idempotencyKey');
+    throw invalid('invalidInput.noKey', 'idempotencyKey');
   }
   return key;
 }

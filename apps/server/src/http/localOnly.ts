@@ -17,9 +17,6 @@ const hostsNamedBy = ({ hostname, headers: { origin } }: FastifyRequest): string
 export function refuseRemote(request: FastifyRequest, lan: boolean): void {
   const ownHost = hostsNamedBy(request).every((host) => isLoopback(host) || (lan && isIP(host) !== 0));
   if (!ownHost || isForwarded(request)) {
-    throw forbidden(
-      'localOnly',
-      'This server is in local mode and answers this computer only. Set PUBLIC_URL to go live.',
-    );
+    throw forbidden('localOnly');
   }
 }

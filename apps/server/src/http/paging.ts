@@ -31,11 +31,7 @@ export function readCursor<T>(cursor: string | undefined, shape: z.ZodType<T>): 
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalid(
-      'badCursor',
-      'That cursor did not come from this list. Start again from the first page.',
-      'cursor',
-    );
+    throw invalid('badCursor', 'cursor');
   }
 }
 

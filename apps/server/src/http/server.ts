@@ -45,8 +45,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     trustProxy: options.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 60_000,
-    frameworkErrors: (_error, request, reply) =>
-      sendError(invalid('badAddress', 'That address is malformed or too long.'), request, reply),
+    frameworkErrors: (_error, request, reply) => sendError(invalid('badAddress'), request, reply),
     // Requests that arrive during a shutdown are served, rather than refused in Fastify's own error shape.
     return503OnClosing: false,
   });
@@ -60,7 +59,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
   app.setSerializerCompiler(serialize);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
-    throw new Refusal('notFound', 'noSuchPath', 'There is nothing at this address.');
+    throw new Refusal('notFound', 'noSuchPath');
   });
 
   const live = context.mode === 'live';

@@ -50,9 +50,9 @@ export const STILL_ALLOWED: Record<Exclude<Approval, 'approved'>, string[]> = {
 
 /** A public route finds nothing by an id in its path that the public may not see. */
 async function assertPublic(db: Db, params: Partial<Record<string, string>>): Promise<void> {
-  for (const [noun, find] of Object.entries(FIND_PUBLIC)) {
+  for (const noun of Object.keys(FIND_PUBLIC) as (keyof typeof FIND_PUBLIC)[]) {
     const id = params[`${noun}Id`];
-    if (id && ID_PATTERN.test(id)) found(await find(db, id), noun);
+    if (id && ID_PATTERN.test(id)) found(await FIND_PUBLIC[noun](db, id), noun);
   }
 }
 

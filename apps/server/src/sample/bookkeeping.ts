@@ -30,7 +30,7 @@ async function enterExpenses(stage: Stage, facilityId: string, month: Month): Pr
 async function lockAndPay(stage: Stage, { owner }: Studio, month: Month, day: Day): Promise<void> {
   const key = { facilityId: owner.facility.id, month };
   const { fingerprint, instructors } = await reading(stage, key, (view) => readOverview(view, month));
-  await lockMonth(stage, { ...key, userId: owner.userId, fingerprint: found(fingerprint, 'draft') });
+  await lockMonth(stage, { ...key, userId: owner.userId, fingerprint: found(fingerprint, 'statement') });
   for (const { instructorId } of instructors)
     await markPaid(stage, { ...key, instructorId }, day, owner.userId);
 }

@@ -49,7 +49,7 @@ export function castRegulars(
   const everyone = [MEMBER, ...REGULARS];
   const [founders, days] = [16, daysBetween(openingDay, today)];
   return everyone.map((person, index) => ({
-    ...found(habits[index % habits.length], 'habit'),
+    ...found(habits[index % habits.length], 'session'),
     person,
     levelId: levelIds[index % 3],
     joinsOn: addDays(

@@ -57,11 +57,7 @@ function reasonOf(error: unknown): string {
 }
 
 function notSent(error: unknown): SendFailure {
-  const refusal = new Refusal(
-    'unavailable',
-    'codeNotSent',
-    'The code could not be sent. Try again in a moment.',
-  );
+  const refusal = new Refusal('unavailable', 'codeNotSent');
   const cause = reasonOf(error);
   return Object.assign(refusal, { cause, mayHaveLeft: ['TimeoutError', 'ETIMEDOUT'].includes(cause) });
 }

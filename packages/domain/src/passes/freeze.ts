@@ -1,4 +1,4 @@
-import { addDays, formatDate } from '../calendar';
+import { addDays } from '../calendar';
 import type { Day } from '../calendar';
 import { sum } from '../money';
 import { conflict, invalid } from '../refusal';
@@ -15,26 +15,18 @@ export function endAfterFreezing(
   freeze: DayRange,
 ): Day {
   if (freeze.endsOn < freeze.startsOn) {
-    throw invalid('datesReversed', 'The last day of the freeze is before its first.', 'endsOn');
+    throw invalid({ code: 'datesReversed', first: freeze.startsOn, last: freeze.endsOn }, 'endsOn');
   }
   if (lengthOf(freeze) > MAX_FREEZE_DAYS) {
-    throw invalid('freezeTooLong', `A freeze lasts at most ${MAX_FREEZE_DAYS} days.`, 'endsOn');
+    throw invalid({ code: 'freezeTooLong', limit: MAX_FREEZE_DAYS }, 'endsOn');
   }
-  if (pass.kind === 'oneTime') throw conflict('ticketNotFreezable', 'A one-time ticket cannot be frozen.');
+  if (pass.kind === 'oneTime') throw conflict('ticketNotFreezable');
   if (freeze.startsOn < pass.startsOn || freeze.startsOn > pass.endsOn) {
-    throw conflict(
-      'freezeOutsidePass',
-      `Start the freeze while the pass is valid: ${formatDate(pass.startsOn)} to ${formatDate(pass.endsOn)}.`,
-      'startsOn',
-    );
+    throw conflict({ code: 'freezeOutsidePass', first: pass.startsOn, last: pass.endsOn }, 'startsOn');
   }
   const clash = freezes.find((other) => lengthOf(sharedDays(other, freeze)) > 0);
   if (clash) {
-    throw conflict(
-      'alreadyFrozen',
-      `The pass is already frozen from ${formatDate(clash.startsOn)} to ${formatDate(clash.endsOn)}.`,
-      'startsOn',
-    );
+    throw conflict({ code: 'alreadyFrozen', first: clash.startsOn, last: clash.endsOn }, 'startsOn');
   }
   return addDays(pass.endsOn, lengthOf(freeze));
 }
@@ -49,7 +41,7 @@ export function afterThawing<Freeze extends DayRange>(
   ending: Freeze,
   today: Day,
 ): { endsOn: Day; freezes: Freeze[] } {
-  if (ending.endsOn < today) throw conflict('freezeOver', 'That freeze has already ended.');
+  if (ending.endsOn < today) throw conflict('freezeOver');
   let endsOn = addDays(pass.endsOn, -sum(freezes.map(lengthOf)));
   const kept = freezes
     .map((freeze) => (freeze === ending ? { ...freeze, endsOn: addDays(today, -1) } : freeze))

@@ -1,7 +1,7 @@
 // Bands are stored as rules that add up. People think of them as one rule with a table of rates.
 import { fromBasisPoints, toBasisPoints } from '../money';
 import { invalid } from '../refusal';
-import type { Refusal } from '../refusal';
+import type { Reason, Refusal } from '../refusal';
 import { payRuleProblems, takesField } from '../settlement/payRule';
 import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
 
@@ -72,14 +72,14 @@ export function bandedRuleProblems({ terms, measure, higherBands }: BandedRule):
   higherBands.forEach((band, index) => {
     const below = higherBands[index - 1] ?? { from: edgeOf(terms, measure), rate: rateOf(terms) };
     const asRule = payRuleProblems({ ...terms, [edge]: band.from, [rate]: band.rate });
-    const check = (column: keyof Band, field: string, notRising: string): void => {
-      const message =
-        asRule.find((problem) => problem.extras.field === field)?.message ??
+    const check = (column: keyof Band, field: string, notRising: Reason): void => {
+      const reason =
+        asRule.find((problem) => problem.extras.field === field)?.reason ??
         (band[column] > below[column] ? undefined : notRising);
-      if (message) problems.push(invalid('bandInvalid', message, `higherBands.${index}.${column}`));
+      if (reason) problems.push(invalid(reason, `higherBands.${index}.${column}`));
     };
-    check('from', edge, 'Start above the band before.');
-    check('rate', rate, 'Pay more than the band before.');
+    check('from', edge, 'bandInvalid.edge');
+    check('rate', rate, 'bandInvalid.rate');
   });
   return problems;
 }

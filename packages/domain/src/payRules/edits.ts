@@ -1,5 +1,4 @@
 // Every way to change an instructor's rules. The server saves the result, and the editor previews it.
-import { formatDate } from '../calendar';
 import type { Day } from '../calendar';
 import { assertMonthOpen } from '../openMonth';
 import type { LockState } from '../openMonth';
@@ -35,7 +34,7 @@ function admit(rules: readonly PayRuleTerms[], limits: EditLimits): EditableRule
     assertValidPayRule(rule, `rules.${index}`);
     assertMonthOpen(limits, rule.startsOn, field);
     if (limits.lastDay && rule.startsOn > limits.lastDay) {
-      throw conflict('afterLastDay', `That is after their last day, ${formatDate(limits.lastDay)}.`, field);
+      throw conflict({ code: 'afterLastDay', day: limits.lastDay }, field);
     }
     return withinLastDay(termsOf(rule), limits.lastDay);
   });
@@ -81,7 +80,7 @@ export function applyEdit(
       : takeBackDays(rule, undoing),
   );
   if (added.length > 0 && kept.length + added.length > MAX_RULES) {
-    throw conflict('tooManyRules', 'An instructor can have at most 1,000 pay rules, past ones included.');
+    throw conflict('tooManyRules.instructor');
   }
   return [...kept, ...added];
 }

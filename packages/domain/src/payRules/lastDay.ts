@@ -1,5 +1,5 @@
 // What an instructor's leaving, and coming back, do to their rules.
-import { addDays, formatDate } from '../calendar';
+import { addDays } from '../calendar';
 import type { Day } from '../calendar';
 import { assertMonthOpen, isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
@@ -21,8 +21,7 @@ export function applyLastDay(
     const ended = withinLastDay(asPlanned(rule), lastDay);
     const { endsOn } = rule;
     if (endsOn && runsPast(ended, endsOn) && isLocked(lock, addDays(endsOn, 1))) {
-      const message = `Their pay stopped after ${formatDate(endsOn)}, and the next day is locked. Clear the last day, and give the day that they are paid again from.`;
-      throw conflict('returnDayNeeded', message, 'lastDay');
+      throw conflict({ code: 'returnDayNeeded', day: endsOn }, 'lastDay');
     }
     assertEndCanMove(rule, ended, lock, 'lastDay');
     return [ended];
@@ -44,7 +43,7 @@ export function applyReturn(
   lock: LockState,
 ): EditableRule[] {
   if (backOn <= lastDay) {
-    throw invalid('datesReversed', `Choose a day after their last one, ${formatDate(lastDay)}.`, 'backOn');
+    throw invalid({ code: 'datesReversed.return', day: lastDay }, 'backOn');
   }
   assertMonthOpen(lock, backOn, 'backOn');
   return rules.flatMap((rule) => {

@@ -1,5 +1,5 @@
 // The days that a rule covers, and what cuts them short.
-import { addDays, firstDayOf, formatDate, lastDayOf, monthOf } from '../calendar';
+import { addDays, firstDayOf, lastDayOf, monthOf } from '../calendar';
 import type { Day } from '../calendar';
 import { assertMonthOpen } from '../openMonth';
 import type { LockState } from '../openMonth';
@@ -65,12 +65,10 @@ export function assertEndCanMove(
 
 export function makeWay(rule: EditableRule, from: Day): EditableRule[] {
   if (from !== startFor(rule.kind, from)) {
-    const message = 'The rule that this replaces judges a whole month, so it changes on a 1st.';
-    throw invalid('wholeMonthRule', message, 'rules.0.startsOn');
+    throw invalid('wholeMonthRule', 'rules.0.startsOn');
   }
   if (from < rule.startsOn) {
-    const message = `The rule that this replaces only starts on ${formatDate(rule.startsOn)}. Choose that day or a later one.`;
-    throw invalid('changeBeforeStart', message, 'rules.0.startsOn');
+    throw invalid({ code: 'changeBeforeStart', day: rule.startsOn }, 'rules.0.startsOn');
   }
   return endedBy(rule, addDays(from, -1));
 }

@@ -2,7 +2,7 @@ import { firstDayOf, isDay, lastDayOf, monthOf } from '../calendar';
 import type { Day } from '../calendar';
 import { fromBasisPoints, MAX_AMOUNT, toBasisPoints } from '../money';
 import { invalid } from '../refusal';
-import type { Refusal } from '../refusal';
+import type { Reason, Refusal } from '../refusal';
 
 export const PAY_RULE_KINDS = [
   'base',
@@ -90,39 +90,28 @@ export const isInForce = (rule: PayRuleTerms, first: Day, last: Day = first): bo
 
 const MAX_COUNT = 10_000;
 
-const FIELD_NAMES: Record<PayRuleField, string> = {
-  amount: 'amount',
-  pct: 'percentage',
-  threshold: 'threshold',
-  maxHeads: 'most heads paid',
-  classTypeIds: 'class types',
-  minHeads: 'minimum heads',
-  countNoShows: 'no-show option',
-  aboveNetSales: 'net sales condition',
-};
+type Problem = [field: string, reason: Reason];
 
-type Problem = [field: string, code: string, message: string];
-
-export function percentageProblem(pct: number): string | undefined {
-  if (!(pct >= 0 && pct <= 100)) return 'Enter a percentage from 0 to 100.';
-  return fromBasisPoints(toBasisPoints(pct)) === pct ? undefined : 'Use at most two decimals.';
+export function percentageProblem(pct: number): Reason | undefined {
+  if (!(pct >= 0 && pct <= 100)) return 'ruleFieldInvalid.percentage';
+  return fromBasisPoints(toBasisPoints(pct)) === pct ? undefined : 'ruleFieldInvalid.twoDecimals';
 }
 
-function amountProblem(amount: number): string | undefined {
-  if (amount < 0) return 'Enter an amount of 0 or more.';
-  if (amount > MAX_AMOUNT) return 'That amount is too large.';
-  return Number.isInteger(amount) ? undefined : 'That amount has too many decimals for the currency.';
+function amountProblem(amount: number): Reason | undefined {
+  if (amount < 0) return 'ruleFieldInvalid.negative';
+  if (amount > MAX_AMOUNT) return 'ruleFieldInvalid.tooLarge';
+  return Number.isInteger(amount) ? undefined : 'ruleFieldInvalid.fraction';
 }
 
-const countProblem = (count: number, least: number): string | undefined =>
+const countProblem = (count: number, least: number): Reason | undefined =>
   Number.isInteger(count) && count >= least && count <= MAX_COUNT
     ? undefined
-    : `Enter a whole number from ${least} to 10,000.`;
+    : { code: 'ruleFieldInvalid.count', least, most: MAX_COUNT };
 
-function valueProblem(rule: PayRuleTerms, field: PayRuleField): string | undefined {
+function valueProblem(rule: PayRuleTerms, field: PayRuleField): Reason | undefined {
   if (field === 'countNoShows') return undefined;
   if (field === 'classTypeIds') {
-    return rule.classTypeIds?.length === 0 ? 'Choose at least one class type.' : undefined;
+    return rule.classTypeIds?.length === 0 ? 'ruleFieldInvalid.noClassTypes' : undefined;
   }
   const value = rule[field] ?? 0;
   switch (field) {
@@ -137,8 +126,7 @@ function valueProblem(rule: PayRuleTerms, field: PayRuleField): string | undefin
       return countProblem(value, 0);
     case 'maxHeads':
       return (
-        countProblem(value, 1) ??
-        (value <= (rule.threshold ?? 0) ? 'The most heads paid must be above the threshold.' : undefined)
+        countProblem(value, 1) ?? (value <= (rule.threshold ?? 0) ? 'ruleFieldInvalid.maxHeads' : undefined)
       );
   }
 }
@@ -147,42 +135,38 @@ function fieldProblems(rule: PayRuleTerms): Problem[] {
   return PAY_RULE_FIELDS.flatMap((field): Problem[] => {
     if (rule[field] === undefined) {
       const required = FIELDS[rule.kind].required.includes(field);
-      return required ? [[field, 'ruleFieldMissing', `Enter the ${FIELD_NAMES[field]}.`]] : [];
+      return required ? [[field, { code: 'ruleFieldMissing', field }]] : [];
     }
     if (!takesField(rule.kind, field)) {
       if (rule[field] === false) return [];
-      return [[field, 'ruleFieldNotTaken', `This kind of rule takes no ${FIELD_NAMES[field]}.`]];
+      return [[field, { code: 'ruleFieldNotTaken', field }]];
     }
-    const message = valueProblem(rule, field);
-    return message ? [[field, 'ruleFieldInvalid', message]] : [];
+    const reason = valueProblem(rule, field);
+    return reason ? [[field, reason]] : [];
   });
 }
 
 function dateProblems({ kind, startsOn, endsOn }: PayRuleTerms): Problem[] {
-  if (!isDay(startsOn)) return [['startsOn', 'invalidDay', 'Enter a real date.']];
-  if (endsOn !== undefined && !isDay(endsOn)) return [['endsOn', 'invalidDay', 'Enter a real date.']];
+  if (!isDay(startsOn)) return [['startsOn', 'invalidDay']];
+  if (endsOn !== undefined && !isDay(endsOn)) return [['endsOn', 'invalidDay']];
   if (endsOn !== undefined && endsOn < startsOn) {
-    return [['endsOn', 'datesReversed', 'The last day cannot be before the first day.']];
+    return [['endsOn', { code: 'datesReversed', first: startsOn, last: endsOn }]];
   }
   if (!judgesWholeMonth(kind)) return [];
   const problems: Problem[] = [];
   if (startsOn !== firstDayOf(monthOf(startsOn))) {
-    problems.push(['startsOn', 'wholeMonthRule', 'This rule judges a whole month, so it starts on a 1st.']);
+    problems.push(['startsOn', 'wholeMonthRule.start']);
   }
   if (endsOn !== undefined && endsOn !== lastDayOf(monthOf(endsOn))) {
-    problems.push([
-      'endsOn',
-      'wholeMonthRule',
-      'This rule judges a whole month, so it ends on the last day of one.',
-    ]);
+    problems.push(['endsOn', 'wholeMonthRule.end']);
   }
   return problems;
 }
 
 /** Everything wrong with a rule, each on its field. `path` prefixes the fields, as in `rules.0`. */
 export function payRuleProblems(rule: PayRuleTerms, path?: string): Refusal[] {
-  return [...fieldProblems(rule), ...dateProblems(rule)].map(([field, code, message]) =>
-    invalid(code, message, path ? `${path}.${field}` : field),
+  return [...fieldProblems(rule), ...dateProblems(rule)].map(([field, reason]) =>
+    invalid(reason, path ? `${path}.${field}` : field),
   );
 }
 

@@ -24,10 +24,11 @@ export function assertValidWithholding(
   path = 'withholding',
 ): void {
   if (withholding.kind === 'koreanFreelancer' && currency !== 'KRW') {
-    throw invalid('withholdingNeedsWon', 'The Korean freelancer rule needs pay in won.', `${path}.kind`);
+    throw invalid('withholdingNeedsWon', `${path}.kind`);
   }
-  const problem = withholding.kind === 'percent' && percentageProblem(withholding.pct);
-  if (problem) throw invalid('withholdingInvalid', problem, `${path}.pct`);
+  if (withholding.kind === 'percent' && percentageProblem(withholding.pct)) {
+    throw invalid('withholdingInvalid', `${path}.pct`);
+  }
 }
 
 function koreanTax(kind: TaxKind, base: number, pct: number): Tax {

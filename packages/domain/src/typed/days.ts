@@ -6,14 +6,13 @@ const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(' ');
 const WEEKDAY_NAME = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*\b/;
 
-const unreadable = (): Refusal =>
-  invalid('badDate', 'Enter a date with its year, such as 2026-09-25 or 25 Sep 2026.');
+const unreadable = (): Refusal => invalid('badDate');
 
 function dayOf(year: string, month: string, date: string): Day {
-  if (year.length !== 4) throw invalid('shortYear', 'Write the year with four digits.');
+  if (year.length !== 4) throw invalid('shortYear');
   const day = `${year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
-  if (!year.startsWith('20')) throw invalid('yearOutOfRange', 'Enter a year from 2000 to 2099.');
-  if (!isDay(day)) throw invalid('noSuchDate', 'That day is not in the calendar.');
+  if (!year.startsWith('20')) throw invalid('yearOutOfRange');
+  if (!isDay(day)) throw invalid('noSuchDate');
   return day;
 }
 
@@ -42,8 +41,5 @@ export function parseDay(typed: string): Day {
   if (Number(second) > 12) return dayOf(third, first, second);
   const dayFirst = dayOf(third, second, first);
   if (Number(first) > 12 || Number(first) === Number(second)) return dayFirst;
-  throw invalid(
-    'ambiguousDate',
-    `That could be ${dayFirst} or ${dayOf(third, first, second)}. Put the year first, or name the month.`,
-  );
+  throw invalid({ code: 'ambiguousDate', dayFirst, monthFirst: dayOf(third, first, second) });
 }

@@ -1,5 +1,5 @@
 import { CURRENCY_DECIMALS, fromBasisPoints, MAX_AMOUNT, type Currency } from '../money';
-import { invalid } from '../refusal';
+import { invalid, type Reason } from '../refusal';
 import { tidy } from './tidy';
 
 const GROUPED = /^[1-9]\d{0,2}(?:([,. '’])\d{3})(?:\1\d{3})*$|^[1-9]\d?(?:,\d\d)+,\d{3}$/;
@@ -23,26 +23,23 @@ function splitDigits(text: string, decimals: number): Digits | undefined {
   const asGrouped = { whole: text.replace(/\D/g, ''), fraction: '' };
   if (!asDecimal || decimals === 0 || isMisgrouped) return asGrouped;
   if (mark === '.' && decimals >= fraction.length) return asDecimal;
-  throw invalid(
-    'ambiguousNumber',
-    `“${text}” could be thousands or decimals. Write ${asGrouped.whole}, or use a point and at most ${decimals} decimals.`,
-  );
+  throw invalid({ code: 'ambiguousNumber', text, whole: asGrouped.whole, decimals });
 }
 
 /** The number times 10^decimals, worked out on the digits so that nothing is rounded. */
-function parseScaled(typed: string, decimals: number, tooPrecise: string): number {
+function parseScaled(typed: string, decimals: number, tooPrecise: Reason): number {
   const [, sign, text = ''] = /^([-+]?) ?(.*)$/.exec(typed.trim()) ?? [];
   const digits = splitDigits(text, decimals);
-  if (!digits) throw invalid('badNumber', 'Enter a number in digits, such as 25 or 1,250.');
+  if (!digits) throw invalid('badNumber');
   const fraction = digits.fraction.replace(/0+$/, '');
-  if (fraction.length > decimals) throw invalid('tooManyDecimals', tooPrecise);
+  if (fraction.length > decimals) throw invalid(tooPrecise);
   const size = Number(digits.whole + fraction.padEnd(decimals, '0'));
-  if (size > MAX_AMOUNT) throw invalid('numberTooLarge', 'That number is too large.');
+  if (size > MAX_AMOUNT) throw invalid('numberTooLarge');
   return sign === '-' && size > 0 ? -size : size;
 }
 
 export const parseWholeNumber = (typed: string): number =>
-  parseScaled(tidy(typed), 0, 'Enter a whole number.');
+  parseScaled(tidy(typed), 0, 'tooManyDecimals.count');
 
 const LOCAL_SYMBOLS: Partial<Record<Currency, string[]>> = {
   KRW: ['원', 'won'],
@@ -60,10 +57,9 @@ export function parseAmount(typed: string, currency: Currency): number {
   const symbol = currencySymbol(currency);
   const marks = [currency, symbol, symbol.replace(/[A-Z]/g, ''), ...(LOCAL_SYMBOLS[currency] ?? [])];
   const bare = marks.reduce((text, mark) => text.replace(mark.toLowerCase(), ''), tidy(typed));
-  if (/\p{Sc}/u.test(bare)) throw invalid('otherCurrency', `Enter the amount in ${currency}.`);
+  if (/\p{Sc}/u.test(bare)) throw invalid({ code: 'otherCurrency', currency });
   const decimals = CURRENCY_DECIMALS[currency];
-  const limit = decimals === 0 ? 'no decimals' : `at most ${decimals} decimals`;
-  return parseScaled(bare, decimals, `An amount in ${currency} has ${limit}.`);
+  return parseScaled(bare, decimals, { code: 'tooManyDecimals.amount', currency, decimals });
 }
 
 /** An amount as a field shows it, which `parseAmount` reads back exactly. */
@@ -77,9 +73,9 @@ export function amountText(amount: number, currency: Currency): string {
 /** "3.3", "3,3 %": from 0 to 100, with at most two decimals. */
 export function parsePercent(typed: string): number {
   const text = tidy(typed).replace(/^%|%$/, '');
-  const tooPrecise = 'A percentage has at most two decimals.';
-  if (/[.,]\d\d0*[1-9]/.test(text)) throw invalid('tooManyDecimals', tooPrecise);
+  const tooPrecise = 'tooManyDecimals.percentage';
+  if (/[.,]\d\d0*[1-9]/.test(text)) throw invalid(tooPrecise);
   const pct = fromBasisPoints(parseScaled(text, 2, tooPrecise));
-  if (pct < 0 || pct > 100) throw invalid('badPercent', 'Enter a percentage from 0 to 100.');
+  if (pct < 0 || pct > 100) throw invalid('badPercent');
   return pct;
 }

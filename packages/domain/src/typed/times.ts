@@ -16,13 +16,13 @@ const END_OF_DAY = 24 * 60;
 export function parseClockTime(typed: string, edge: 'start' | 'end' = 'start'): ClockTime {
   const text = tidy(typed);
   const [, hourText, minuteText = '0', half] = TIME.exec(WORDS.get(text) ?? text) ?? [];
-  if (!hourText) throw invalid('badTime', 'Enter a time such as 9:30, 18:00 or 6pm.');
+  if (!hourText) throw invalid('badTime');
   const hour = Number(hourText);
-  if (half && (hour < 1 || hour > 12)) throw invalid('badHour', 'With am or pm, the hour is from 1 to 12.');
+  if (half && (hour < 1 || hour > 12)) throw invalid('badHour');
   const hourOfDay = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
   const minutes = hourOfDay * 60 + Number(minuteText);
   if (Number(minuteText) > 59 || minutes > END_OF_DAY || (minutes === END_OF_DAY && edge === 'start')) {
-    throw invalid('noSuchTime', 'Enter a time from 00:00 to 23:59.');
+    throw invalid('noSuchTime');
   }
   return clockTimeOf(edge === 'end' && minutes === 0 ? END_OF_DAY : minutes);
 }

@@ -27,7 +27,7 @@ function TemplateForm({ terms, month }: { terms: PayTerms; month?: string }): Re
     defaults: { ...BLANK_STARTER, startsOn: useUsualStart(month, terms) },
     onSubmit: ({ startsOn }) => {
       const rules = rulesFrom(startsOn);
-      if (rules.length === 0) throw invalid('noRates', t('staff.starter.needsRate'));
+      if (rules.length === 0) throw invalid('noRates');
       return save.mutateAsync({ type: 'add', rules }).catch(showOn(formFieldOf));
     },
     onSaved: () => {

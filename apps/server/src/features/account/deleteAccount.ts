@@ -69,16 +69,12 @@ async function lockEverywhere(tx: Tx, userId: string): Promise<SeenRecord[]> {
 async function assertOwnsNothing(db: Db, userId: string): Promise<void> {
   const [owned] = await listOpenFacilitiesOwnedBy(db, userId);
   if (!owned) return;
-  throw conflict(
-    'ownsFacility',
-    `Hand ${owned.name} to a manager, or close it, before you delete your account.`,
-  );
+  throw conflict({ code: 'ownsFacility', name: owned.name });
 }
 
 async function makeOwn(tx: Tx, userId: string, record: SeenRecord): Promise<void> {
   if (record.userId !== null && record.userId !== userId) {
-    const message = `The record of ${record.name} belongs to another account, so only that one can erase it.`;
-    throw conflict('notYourRecord', message, 'memberId');
+    throw conflict({ code: 'notYourRecord', name: record.name }, 'memberId');
   }
   await updateMember(tx, record.id, { userId });
 }

@@ -90,10 +90,7 @@ export const leaveFacility = (
     await takeLocks(tx, { people: [userId, ...records.map(personKey)] });
     const now = clock.now();
     if (await isPayingAt(tx, userId, facilityId, now)) {
-      throw conflict(
-        'paymentUnderWay',
-        'A payment to this facility is under way. Leave once it has finished.',
-      );
+      throw conflict('paymentUnderWay');
     }
     const ids: string[] = [];
     for (const record of records) {

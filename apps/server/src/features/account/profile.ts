@@ -49,11 +49,7 @@ export async function changeContact(tx: Tx, userId: string, contact: Contact): P
   await takeLocks(tx, { facilities, people: [userId] });
   const holder = await findUserIdByContact(tx, contact);
   if (holder !== null && holder !== userId) {
-    throw conflict(
-      'contactTaken',
-      'Another account signs in with that. Delete that account first.',
-      'contact',
-    );
+    throw conflict('contactTaken', 'contact');
   }
   const before = await getUser(tx, userId);
   await updateUser(

@@ -59,8 +59,7 @@ export function changeOwnBooking(
     const { facility, booking } = await lockOwnBooking(tx, userId, bookingId, slot);
     const now = clock.now();
     if ('sessionId' in slot) {
-      if (slot.sessionId === booking.sessionId)
-        throw conflict('sameSession', 'Choose a different session to change to.', 'slot');
+      if (slot.sessionId === booking.sessionId) throw conflict('sameSession', 'slot');
       await takeLocks(tx, { sessions: [booking.sessionId, slot.sessionId] });
     }
     await cancelInTime(tx, booking, now);
@@ -84,13 +83,10 @@ export async function refundOwnTicket(context: Context, userId: string, bookingI
     const ticket = await getPass(tx, facility.id, membershipId);
     if (ticket.state === 'refunded') return null;
     if (ticket.kind !== 'oneTime' || ticket.origin !== 'app' || ticket.state !== 'active') {
-      throw conflict('refundAtDesk', 'Only a ticket bought in the app is refunded here. Ask at the desk.');
+      throw conflict('refundAtDesk');
     }
     if (booking.status !== 'cancelled' || ticket.remainingSessions === 0) {
-      throw conflict(
-        'ticketInUse',
-        'This ticket is booked or used. Only a cancelled ticket can be refunded.',
-      );
+      throw conflict('ticketInUse');
     }
     const reason = 'Ticket cancelled by its holder';
     const now = context.clock.now();

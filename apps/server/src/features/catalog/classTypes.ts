@@ -60,11 +60,7 @@ export function changeClassType(
     );
     const row = { ...before, ...changes, archivedAt: archivedAt(before, archived, clock.now()) };
     if (row.kind !== before.kind && (await hasSessions(tx, before))) {
-      throw conflict(
-        'kindFixed',
-        'The kind decides pay, so it cannot change once there are sessions. Archive this one and add another.',
-        'kind',
-      );
+      throw conflict('kindFixed', 'kind');
     }
     return save(tx, facility, row, all);
   });

@@ -24,9 +24,9 @@ export const listPassTypes = async (db: Db, facilityId: string): Promise<PassTyp
 function sizeOf({ kind, sessions = null, days = null }: NewPassType): Pick<PassType, 'sessions' | 'days'> {
   if (kind === 'oneTime') return { sessions: 1, days: null };
   if (kind === 'sessions' && sessions === null) {
-    throw invalid('sessionsRequired', 'Say how many sessions the pass holds.', 'sessions');
+    throw invalid('sessionsRequired', 'sessions');
   }
-  if (days === null) throw invalid('daysRequired', 'Say for how many days the pass is valid.', 'days');
+  if (days === null) throw invalid('daysRequired', 'days');
   return { sessions: kind === 'sessions' ? sessions : null, days };
 }
 

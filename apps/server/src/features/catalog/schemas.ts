@@ -1,6 +1,6 @@
 import { CLASS_COLOURS, CLASS_KINDS, PASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { amount, id, line } from '../../http/fields';
+import { amount, because, id, line } from '../../http/fields';
 import { capacity, MAX_CATALOG_ITEMS, minutes } from '../../records/catalog/limits';
 
 const classTypeFields = z.object({
@@ -22,7 +22,7 @@ const passTypeFields = z.object({
   sessions: z.int().min(1).max(1000).nullable(),
   days: z.int().min(1).max(3660).nullable(),
   price: amount,
-  allowedClassTypeIds: z.array(id).min(1, 'Choose at least one class.').max(MAX_CATALOG_ITEMS),
+  allowedClassTypeIds: z.array(id).min(1, because('invalidInput.noClass')).max(MAX_CATALOG_ITEMS),
 });
 
 export const newPassType = passTypeFields.partial({ sessions: true, days: true });

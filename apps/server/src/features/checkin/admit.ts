@@ -1,9 +1,8 @@
-import { formatDate } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { checkInClosesAt, checkInOpensAt, checkInWindow, maskName } from '@facility/domain/checkIn';
 import { isLocked } from '@facility/domain/openMonth';
 import { conflict, found } from '@facility/domain/refusal';
-import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import { clockTimeAt, dayAt, localTimeAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { personKey, takeLocks } from '../../database/locks';
 import { markAttended } from '../../records/bookings/repository';
@@ -29,24 +28,25 @@ export const personOf = (visit: Visit): string => personKey({ id: visit.memberId
 
 function assertCanCheckIn({ status, startsAt }: Visit, facility: Facility, now: Instant): void {
   const zone = facility.timeZone;
-  const when = (instant: Instant): string => {
-    const day = dayAt(instant, zone);
-    return `at ${clockTimeAt(instant, zone)}${day === dayAt(now, zone) ? '' : ` on ${formatDate(day)}`}`;
-  };
-  if (status === 'cancelled') throw conflict('bookingCancelled', 'This booking was cancelled.');
-  if (status === 'attended') throw conflict('alreadyCheckedIn', 'You’re already checked in.');
+  if (status === 'cancelled') throw conflict('bookingCancelled');
+  if (status === 'attended') throw conflict('alreadyCheckedIn');
   const window = checkInWindow(startsAt, now);
   if (window === 'early') {
-    throw conflict('checkInNotOpen', `Check-in opens ${when(checkInOpensAt(startsAt))}.`);
+    throw conflict({
+      code: 'checkInNotOpen',
+      ...localTimeAt(checkInOpensAt(startsAt), zone),
+      today: dayAt(now, zone),
+    });
   }
   if (window === 'closed') {
-    throw conflict(
-      'checkInClosed',
-      `Check-in closed ${when(checkInClosesAt(startsAt))}. Please ask at the desk.`,
-    );
+    throw conflict({
+      code: 'checkInClosed',
+      ...localTimeAt(checkInClosesAt(startsAt), zone),
+      today: dayAt(now, zone),
+    });
   }
   if (isLocked(facility, dayAt(startsAt, zone))) {
-    throw conflict('monthLocked', 'Attendance for this class is closed. Please ask at the desk.');
+    throw conflict('monthLocked.attendance');
   }
 }
 

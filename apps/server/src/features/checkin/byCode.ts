@@ -62,7 +62,7 @@ export async function checkInByCode(
 ): Promise<CheckInResult> {
   const visit = found(await findVisit(context.database.db, readCode(context, code)), 'booking');
   if (visit.facilityId !== kiosk.facility.id) {
-    throw conflict('otherFacility', 'This code is for a booking at another facility.', 'code');
+    throw conflict('otherFacility', 'code');
   }
   return { outcome: 'checkedIn', ...(await admit(context, visit, 'qr')) };
 }

@@ -71,8 +71,7 @@ export async function checkInByLast4(
   const [first] = matches;
   if (!first) {
     await countAttempt(context, WRONG_ENTRIES, signInId);
-    const message = 'No booking today matches those digits. Check them, or ask at the desk.';
-    throw new Refusal('notFound', 'noBookingToday', message, { field: 'last4' });
+    throw new Refusal('notFound', 'noBookingToday', { field: 'last4' });
   }
 
   // Whoever typed may be a member with no class today, so one matching booking does not show that it is theirs.
@@ -86,8 +85,7 @@ export async function checkInByLast4(
     ({ status, startsAt }) => status === 'reserved' && checkInWindow(startsAt, now) === 'open',
   );
   if (expected.length === 0) {
-    const message = 'Nobody with those digits is due to check in now. If you are, please ask at the desk.';
-    throw conflict('nobodyDue', message, 'last4');
+    throw conflict('nobodyDue', 'last4');
   }
   return { outcome: 'choose', candidates: toCandidates(expected, sharers, zone) };
 }

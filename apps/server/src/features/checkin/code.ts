@@ -20,14 +20,14 @@ export function signCode(context: Context, bookingId: string, now: Instant): str
 export function readCode(context: Context, code: string): string {
   const { signed = '', id = '', time = '', signature } = CODE.exec(code.toLowerCase())?.groups ?? {};
   if (!signature) {
-    throw invalid('notACheckInCode', 'That is not a check-in code. Open today’s booking in the app.', 'code');
+    throw invalid('notACheckInCode', 'code');
   }
   if (!timingSafeEqual(Buffer.from(signature), Buffer.from(signatureOf(context, signed)))) {
-    throw invalid('codeNotGenuine', 'This code is not genuine. Show the one in the app.', 'code');
+    throw invalid('codeNotGenuine', 'code');
   }
   // A code from the future was made before the clock was put back.
   if (Math.abs(context.clock.now() - parseInt(time, 16)) > CHECK_IN_CODE_LIFETIME) {
-    throw conflict('codeExpired', 'This code has expired. Show a fresh one from the app.', 'code');
+    throw conflict('codeExpired', 'code');
   }
   return id.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }

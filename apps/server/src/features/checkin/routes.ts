@@ -1,7 +1,7 @@
 import { parseContact } from '@facility/domain/contact';
 import { invalid } from '@facility/domain/refusal';
 import { z } from 'zod';
-import { clockTime, contactFields, done, DONE, id, line } from '../../http/fields';
+import { because, clockTime, contactFields, done, DONE, id, line } from '../../http/fields';
 import { route } from '../../http/route';
 import { proveContact } from '../../records/accounts/codes';
 import { endSignIn } from '../../records/accounts/signIn';
@@ -70,7 +70,7 @@ export const checkInRoutes = [
           .string()
           .trim()
           .normalize('NFKC')
-          .regex(/^\d{4}$/, 'Enter the last four digits of your phone number.'),
+          .regex(/^\d{4}$/, because('invalidInput.last4')),
         bookingId: id,
       })
       .partial(),
@@ -84,7 +84,7 @@ export const checkInRoutes = [
     handle: async ({ context, actor, body: { code, last4, bookingId } }) => {
       if (code && !last4) return checkInByCode(context, actor, code);
       if (last4 && !code) return checkInByLast4(context, actor, last4, bookingId);
-      throw invalid('codeOrDigits', 'Give either a QR code or the last four digits of a phone number.');
+      throw invalid('codeOrDigits');
     },
     onRepeat: async (_request, admitted) => ({ outcome: 'checkedIn' as const, ...(admitted as Arrival) }),
   }),

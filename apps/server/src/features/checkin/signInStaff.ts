@@ -20,10 +20,7 @@ async function roleAt(
   if (await isOperatorContact(db, facilityId, contact)) return 'operator';
   const instructor = await findInstructorByContact(db, facilityId, contact);
   if (instructor && !hasLeft(instructor.lastDay, dayAt(clock.now(), timeZone))) return 'instructor';
-  throw forbidden(
-    'notStaff',
-    'Only this facility’s staff can sign in on its kiosk. Please use your own phone.',
-  );
+  throw forbidden('notStaff');
 }
 
 /** For a contact that has just been proved, so that the refusal tells a stranger nothing about who works there. */

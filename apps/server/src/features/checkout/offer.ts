@@ -37,12 +37,10 @@ export function assertOnSale(
   slot: SlotChoice | undefined,
 ): void {
   assertOpenToPublic(facility);
-  if (passType.archivedAt !== null)
-    throw conflict('notOnSale', 'That pass is no longer on sale.', 'passTypeId');
-  if (passType.kind === 'oneTime' && !slot)
-    throw invalid('slotRequired', 'Choose a slot for this ticket.', 'slot');
+  if (passType.archivedAt !== null) throw conflict('notOnSale', 'passTypeId');
+  if (passType.kind === 'oneTime' && !slot) throw invalid('slotRequired', 'slot');
   if (passType.kind !== 'oneTime' && slot) {
-    throw invalid('slotNotWanted', 'Buy this pass without a slot, then book with it.', 'slot');
+    throw invalid('slotNotWanted', 'slot');
   }
 }
 
@@ -65,7 +63,7 @@ export async function offerFor(
   if (session) {
     assertSessionBookable(facility, session, { now });
     if (!fromJson(passType.allowedClassTypeIds).includes(session.classTypeId)) {
-      throw conflict('classNotAllowed', 'This ticket does not cover that class.', 'passTypeId');
+      throw conflict('classNotAllowed.ticket', 'passTypeId');
     }
     return { ...offer, startsOn: dayAt(session.startsAt, facility.timeZone) };
   }

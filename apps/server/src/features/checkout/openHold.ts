@@ -1,5 +1,4 @@
 import type { Day } from '@facility/domain/calendar';
-import { formatMoney } from '@facility/domain/money';
 import { billFor } from '@facility/domain/pricing';
 import type { Bill } from '@facility/domain/pricing';
 import { conflict, found, invalid } from '@facility/domain/refusal';
@@ -32,11 +31,11 @@ async function billOf(db: Db, member: Member, price: number, order: Order, today
   const coupons = order.couponId ? await listUsableCoupons(db, member, today) : [];
   const coupon = coupons.find(({ id }) => id === order.couponId);
   if (order.couponId && !coupon) {
-    throw conflict('couponUnavailable', 'That coupon is used, has expired or is not yours.', 'couponId');
+    throw conflict('couponUnavailable', 'couponId');
   }
   const bill = billFor(price, coupon, order.mileage ?? 0);
   if (bill.mileageUsed > Math.max(0, member.mileage)) {
-    throw conflict('notEnoughMileage', 'You do not have that much mileage.', 'mileage');
+    throw conflict('notEnoughMileage', 'mileage');
   }
   return bill;
 }
@@ -54,8 +53,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     const now = context.clock.now();
     if (name || kioskPhone) await changeProfile(tx, userId, { name, kioskPhone, country });
     const member = await ensureMemberRecord(tx, facility.id, userId, now);
-    if (!member.name)
-      throw invalid('nameRequired', 'Enter your name, so that the facility knows who is coming.', 'name');
+    if (!member.name) throw invalid('nameRequired', 'name');
 
     let session: Row<'sessions'> | undefined;
     if (slot) {
@@ -74,21 +72,13 @@ export function openHold(context: Context, userId: string, order: Order): Promis
       dayAt(now, facility.timeZone),
     );
     if ((order.expectedTotal ?? total) !== total) {
-      throw conflict(
-        'priceChanged',
-        `The total is now ${formatMoney(total, facility.currency)}. Nothing was charged.`,
-        'expectedTotal',
-      );
+      throw conflict({ code: 'priceChanged', amount: total, currency: facility.currency }, 'expectedTotal');
     }
     if (order.termsVersion !== undefined && order.termsVersion !== termsVersionOf(offer)) {
-      throw conflict(
-        'termsChanged',
-        'The terms have changed. Read them again before you pay.',
-        'termsVersion',
-      );
+      throw conflict('termsChanged', 'termsVersion');
     }
     if (total > 0 && !context.payments) {
-      throw conflict('noPaymentService', 'This facility takes no payments in the app. Buy at the desk.');
+      throw conflict('noPaymentService');
     }
 
     const paymentId = newId();

@@ -11,24 +11,13 @@ import type { Outcome, Receipt } from './schemas';
 
 async function refusalFor(db: Db, payment: Payment): Promise<Refusal> {
   const { status, providerRef, amount } = payment;
-  if (status === 'pending')
-    return new Refusal(
-      'unavailable',
-      'paymentInProgress',
-      'This payment is still going through. Try again in a moment.',
-    );
+  if (status === 'pending') return new Refusal('unavailable', 'paymentInProgress');
   if (status === 'reversed' || providerRef !== null || amount === 0) {
-    const money =
-      status === 'reversed' ? 'Your payment was given back.' : 'Anything you paid is being given back.';
-    return conflict('offerGone', `That was no longer available when the payment went through. ${money}`);
+    return conflict(status === 'reversed' ? 'offerGone.givenBack' : 'offerGone.beingGivenBack');
   }
   return (await findFollowUp(db, payment)) === undefined
-    ? new Refusal('paymentFailed', 'paymentFailed', 'The payment failed, and nothing was charged. Try again.')
-    : new Refusal(
-        'paymentFailed',
-        'paymentTimedOut',
-        'The payment timed out, and nothing was bought. If you were charged, it is refunded automatically. Try again.',
-      );
+    ? new Refusal('paymentFailed', 'paymentFailed')
+    : new Refusal('paymentFailed', 'paymentTimedOut');
 }
 
 async function receiptOf(db: Db, payment: Payment): Promise<Receipt | null> {

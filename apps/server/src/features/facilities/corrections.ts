@@ -1,6 +1,6 @@
 // Putting right a currency or a time zone that was chosen by mistake.
 import type { Instant } from '@facility/domain/calendar';
-import { CURRENCY_DECIMALS, formatMoney, MAX_AMOUNT } from '@facility/domain/money';
+import { CURRENCY_DECIMALS, MAX_AMOUNT } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
 import { instantShowing, offsetAt } from '@facility/domain/zones';
@@ -26,22 +26,19 @@ export const isCurrencyFixed = async (db: Db, facility: Facility): Promise<boole
 /** Someone who picked the wrong currency meant the figures that they typed, so those stay. */
 export async function changeCurrency(tx: Tx, facility: Facility, currency: Currency): Promise<void> {
   if (await isCurrencyFixed(tx, facility)) {
-    throw conflict(
-      'currencyFixed',
-      'The currency cannot change once a payment exists or a month is locked.',
-      'currency',
-    );
+    throw conflict('currencyFixed', 'currency');
   }
   const taxed = await findKoreanWithholder(tx, facility.id);
   if (taxed && currency !== 'KRW') {
-    const message = `${taxed.name} has Korean freelancer withholding, which works only in won. Change that first.`;
-    throw conflict('withholdingNeedsWon', message, 'currency');
+    throw conflict({ code: 'withholdingNeedsWon.currency', name: taxed.name }, 'currency');
   }
   const places = CURRENCY_DECIMALS[currency] - CURRENCY_DECIMALS[facility.currency];
   const largest = await findLargestAmount(tx, facility.id);
   if (largest * 10 ** places > MAX_AMOUNT) {
-    const message = `One amount here, ${formatMoney(largest, facility.currency)}, would be too large in ${currency}. Lower it first.`;
-    throw conflict('amountTooLarge', message, 'currency');
+    throw conflict(
+      { code: 'amountTooLarge', amount: largest, currency: facility.currency, wanted: currency },
+      'currency',
+    );
   }
   if (places === 0) return;
   for (const shift of [shiftPrices, shiftPay, shiftPassValues, shiftBenefits])
@@ -76,7 +73,7 @@ export async function changeTimeZone(
   now: Instant,
 ): Promise<void> {
   if (facility.lockedThrough !== null) {
-    throw conflict('timeZoneFixed', 'The time zone cannot change once a month is locked.', 'timeZone');
+    throw conflict('timeZoneFixed', 'timeZone');
   }
   await keepClockTimes(tx, facility.id, (instant) => offsetAt(instant, facility.timeZone), timeZone);
   await saveZoneRules(tx, facility.id, timeZone);

@@ -33,14 +33,14 @@ export const offerFacility = (
     await clearOffer(tx, facility.id);
     if (!managerId) return;
     const manager = found(await saveOffer(tx, facility.id, managerId, clock.now()), 'manager', 'managerId');
-    if (manager.userId === actor.userId) throw conflict('alreadyOwner', 'You own it already.', 'managerId');
+    if (manager.userId === actor.userId) throw conflict('alreadyOwner', 'managerId');
   });
 
 async function getOwnOffer(tx: Tx, { userId, facility }: StaffActor): Promise<Row<'managers'>> {
   const offer = await findOffer(tx, facility.id);
   const invitations = await listInvitations(tx, userId, facility.id);
   if (offer && (offer.userId === userId || invitations.some(({ id }) => id === offer.id))) return offer;
-  throw conflict('noOffer', 'This facility is not on offer to you. Its owner may have withdrawn the offer.');
+  throw conflict('noOffer');
 }
 
 /** The two change places: the owner stays on as a manager until the new owner removes them. */

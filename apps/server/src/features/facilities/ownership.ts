@@ -9,7 +9,7 @@ const MAX_OWNED_FACILITIES = 50;
 
 export async function assertRoomToOwn(db: Db, userId: string): Promise<void> {
   if ((await countOwnedFacilities(db, userId)) >= MAX_OWNED_FACILITIES) {
-    throw conflict('tooManyFacilities', `One account can own at most ${MAX_OWNED_FACILITIES} facilities.`);
+    throw conflict({ code: 'tooManyFacilities', limit: MAX_OWNED_FACILITIES });
   }
 }
 

@@ -10,7 +10,7 @@ import { redrawPhoto } from './redrawPhoto';
 
 async function assertRoomForPhoto(db: Db, facilityId: string): Promise<void> {
   if ((await listPhotoIds(db, facilityId)).length >= MAX_PHOTOS) {
-    throw conflict('tooManyPhotos', `A facility can have ${MAX_PHOTOS} photos. Remove one first.`);
+    throw conflict({ code: 'tooManyPhotos', limit: MAX_PHOTOS });
   }
 }
 

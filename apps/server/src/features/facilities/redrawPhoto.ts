@@ -16,13 +16,10 @@ const megabytesAllowed = (): number =>
 
 function explain(error: ExecFileException): Error {
   if (error.code === SETTINGS.unreadableExitCode) {
-    const advice = `Choose an undamaged JPEG, PNG or WebP photo of at most ${SETTINGS.megapixels} megapixels.`;
-    return invalid('unreadablePhoto', advice, 'base64');
+    return invalid({ code: 'unreadablePhoto', megapixels: SETTINGS.megapixels }, 'base64');
   }
   if (error.signal !== 'SIGKILL') return error;
-  const advice =
-    'That photo takes too much memory or time to read. Save it smaller, or as a JPEG that is not progressive.';
-  return invalid('photoTooDemanding', advice, 'base64');
+  return invalid('photoTooDemanding', 'base64');
 }
 
 const run = (original: Buffer): Promise<Buffer> =>

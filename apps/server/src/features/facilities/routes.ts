@@ -1,7 +1,7 @@
 import { MAX_PHOTO_CHARACTERS, MAX_PHOTO_MEGABYTES } from '@facility/domain/photos';
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
-import { done, DONE } from '../../http/fields';
+import { because, done, DONE } from '../../http/fields';
 import { route } from '../../http/route';
 import { findPhoto } from '../../records/facilities/photoRepository';
 import { handOverRoutes } from './handOverRoutes';
@@ -53,7 +53,12 @@ export const facilityRoutes = [
     access: 'operator',
     summary: 'Add a JPEG, PNG or WebP photo. It is scaled down, and its metadata removed',
     body: z.object({
-      base64: z.string().max(MAX_PHOTO_CHARACTERS, `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB.`),
+      base64: z
+        .string()
+        .max(
+          MAX_PHOTO_CHARACTERS,
+          because({ code: 'invalidInput.photoSize', megabytes: MAX_PHOTO_MEGABYTES }),
+        ),
     }),
     bodyLimit: MAX_PHOTO_CHARACTERS + 1024,
     response: z.object({ id: z.string() }),

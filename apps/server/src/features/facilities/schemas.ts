@@ -3,15 +3,15 @@ import { MAX_AREA_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_HOUSE_RULES_LENGTH } from 
 import { APPROVALS, SPORTS } from '@facility/domain/vocabulary';
 import { isTimeZone } from '@facility/domain/zones';
 import { z } from 'zod';
-import { line, percent, text, weeklyBlocks } from '../../http/fields';
+import { because, line, percent, text, weeklyBlocks } from '../../http/fields';
 
 const position = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 
 const settings = z.object({
   name: line(),
   areaText: line(MAX_AREA_LENGTH),
-  sports: z.array(z.enum(SPORTS)).min(1, 'Choose at least one sport.').max(SPORTS.length),
-  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Choose a time zone such as Asia/Seoul.'),
+  sports: z.array(z.enum(SPORTS)).min(1, because('invalidInput.noSport')).max(SPORTS.length),
+  timeZone: z.string().trim().max(64).refine(isTimeZone, because('invalidInput.timeZone')),
   currency: z.enum(CURRENCIES),
   description: text(MAX_DESCRIPTION_LENGTH),
   position: position.nullable(),

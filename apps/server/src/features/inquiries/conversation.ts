@@ -34,11 +34,9 @@ export async function inquire(
     await takeLocks(tx, { people: [userId] });
     assertOpenToPublic(await getFacility(tx, facilityId));
     const thread = await findInquiry(tx, { facilityId, userId });
-    if (thread?.status === 'blocked')
-      throw forbidden('blocked', 'This facility is not taking messages from you.');
+    if (thread?.status === 'blocked') throw forbidden('blocked');
     const name = given ?? thread?.name ?? (await getUser(tx, userId)).name;
-    if (!name)
-      throw invalid('nameRequired', 'Give a name, so that the facility knows who is asking.', 'name');
+    if (!name) throw invalid('nameRequired.inquiry', 'name');
     const updatedAt = context.clock.now();
     return append(
       tx,
@@ -61,7 +59,7 @@ export function answerInquiry(
 ): Promise<{ id: string }> {
   return database.write(async (tx) => {
     const thread = await lockThread(tx, facility.id, inquiryId);
-    if (thread.status === 'blocked') throw conflict('blocked', `Unblock ${thread.name} before you reply.`);
+    if (thread.status === 'blocked') throw conflict({ code: 'blocked.reply', name: thread.name });
     return append(tx, { ...thread, status: 'answered', updatedAt: clock.now() }, body);
   });
 }

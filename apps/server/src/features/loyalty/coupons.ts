@@ -45,14 +45,14 @@ export function issueCoupon(
     if (memberId) assertNotDeleted(await getMember(tx, facility.id, memberId, 'memberId'), 'memberId');
     if (levelId) await getLevelInUse(tx, facility.id, levelId);
     if (!memberId === !levelId) {
-      throw invalid('couponHolder', 'A coupon is for one member or for one level.', 'memberId');
+      throw invalid('couponHolder', 'memberId');
     }
     if (!discountPct === !discountAmount) {
-      throw invalid('couponDiscount', 'Give either a percentage or an amount off.', 'discountPct');
+      throw invalid('couponDiscount', 'discountPct');
     }
     const now = clock.now();
     if (expiresOn < dayAt(now, facility.timeZone)) {
-      throw invalid('couponExpired', 'That day has already passed.', 'expiresOn');
+      throw invalid('couponExpired', 'expiresOn');
     }
     const levelIds = memberId ? [] : (await listLevels(tx, facility.id)).map((level) => level.id);
     const issued = await listCoupons(
@@ -62,11 +62,7 @@ export function issueCoupon(
       dayAt(now, facility.timeZone),
     );
     if (issued.length >= MAX_COUPONS) {
-      const holder = memberId ? 'A member' : 'The levels together';
-      throw conflict(
-        'tooManyCoupons',
-        `${holder} can have ${MAX_COUPONS} coupons that have not expired. Withdraw one first.`,
-      );
+      throw conflict({ code: 'tooManyCoupons', holder: memberId ? 'member' : 'levels', limit: MAX_COUPONS });
     }
     const coupon = {
       id: newId(),

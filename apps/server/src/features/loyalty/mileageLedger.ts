@@ -1,4 +1,4 @@
-import { formatMoney, MAX_AMOUNT } from '@facility/domain/money';
+import { MAX_AMOUNT } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
@@ -34,12 +34,13 @@ export const adjustMileage = (
     const { mileage: before } = await getMember(tx, facility.id, memberId);
     const mileage = before + delta;
     if (delta < 0 && mileage < 0) {
-      const message = `The member has only ${formatMoney(Math.max(before, 0), facility.currency)} of mileage.`;
-      throw conflict('notEnoughMileage', message, 'delta');
+      throw conflict(
+        { code: 'notEnoughMileage.member', amount: Math.max(before, 0), currency: facility.currency },
+        'delta',
+      );
     }
     if (mileage > MAX_AMOUNT) {
-      const message = `A balance is at most ${formatMoney(MAX_AMOUNT, facility.currency)}.`;
-      throw conflict('tooMuchMileage', message, 'delta');
+      throw conflict({ code: 'tooMuchMileage', amount: MAX_AMOUNT, currency: facility.currency }, 'delta');
     }
     await addMileage(tx, { memberId, delta, reason, at: clock.now() });
     return { mileage };

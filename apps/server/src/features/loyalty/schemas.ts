@@ -1,6 +1,6 @@
 import { MAX_LEVEL_NAME_LENGTH, MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
-import { amount, day, id, line, percent, signedAmount } from '../../http/fields';
+import { amount, because, day, id, line, percent, signedAmount } from '../../http/fields';
 
 const levelFields = z.object({
   name: line(MAX_LEVEL_NAME_LENGTH),
@@ -24,7 +24,7 @@ export const newCoupon = z.object({
 });
 
 export const mileageAdjustment = z.object({
-  delta: signedAmount.refine((delta) => delta !== 0, 'Enter an amount other than zero.'),
+  delta: signedAmount.refine((delta) => delta !== 0, because('invalidInput.zero')),
   reason: line(MAX_REASON_LENGTH),
 });
 

@@ -65,10 +65,10 @@ async function assertNotListedAlready(
   );
   const namesake = others.find(({ searchName }) => searchName === member.searchName);
   if (namesake) {
-    throw conflict('alreadyMember', `That person is already a member here, as ${namesake.name}.`, field);
+    throw conflict({ code: 'alreadyMember', name: namesake.name }, field);
   }
   if (others[0] && refuseShared) {
-    throw conflict('contactShared', `${others[0].name} already has this contact.`, field);
+    throw conflict({ code: 'contactShared', name: others[0].name }, field);
   }
 }
 
@@ -96,8 +96,7 @@ export async function changeContacts(tx: Tx, member: Member, input: MemberChange
 
   for (const contact of typed.filter(({ value }) => added.includes(value))) {
     if (new Set(after.map((one) => one.contact)).size > Math.max(MAX_CONTACTS, held.length)) {
-      const message = `A member can have ${MAX_CONTACTS} contacts. Remove one first.`;
-      throw conflict('tooManyContacts', message, contact.field);
+      throw conflict({ code: 'tooManyContacts', limit: MAX_CONTACTS }, contact.field);
     }
     await assertNotListedAlready(tx, member, contact, input);
   }

@@ -52,8 +52,7 @@ export function answerAboutRecord(
     const record = await read();
     if (record.userId === userId) {
       if (isMe) return;
-      if (record.joinedInApp)
-        throw conflict('madeByBuying', 'You made this record yourself, by buying.', 'isMe');
+      if (record.joinedInApp) throw conflict('madeByBuying', 'isMe');
       await releaseRecord(tx, record, await getUser(tx, userId));
     }
     await saveAnswer(tx, { userId, memberId, isMe: toFlag(isMe) });

@@ -28,11 +28,7 @@ async function findRecordToMerge(tx: Tx, member: Member, input: MemberChanges): 
   const reached = await listMembersReachedAt(tx, member.facilityId, typed.value);
   const others = reached.filter(({ id }) => id !== member.id);
   if (others.length > 1) {
-    throw conflict(
-      'contactShared',
-      'Several members share that contact. Choose one with Merge.',
-      typed.field,
-    );
+    throw conflict('contactShared.several', typed.field);
   }
   return others[0];
 }
@@ -105,7 +101,7 @@ export const mergeIntoMember = (
 ): Promise<MemberView> =>
   context.database.write(async (tx) => {
     const saving = await beginSaving(tx, context, actor);
-    if (otherId === memberId) throw conflict('sameMember', 'Choose a different member to merge.', 'otherId');
+    if (otherId === memberId) throw conflict('sameMember', 'otherId');
     if ((await findMergedInto(tx, otherId)) !== memberId) await mergeMembers(tx, memberId, otherId, saving);
     return readMember(tx, saving.facility, memberId, saving.now);
   });

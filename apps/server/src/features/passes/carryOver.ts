@@ -17,23 +17,19 @@ function originalSize(
   input: CarriedOverPass,
 ): { sessions: number | null; days: number | null; remainingSessions: number | null } {
   if (passType.kind === 'oneTime') {
-    throw invalid('ticketNotCarried', 'Only session and period passes are carried over.', 'passTypeId');
+    throw invalid('ticketNotCarried', 'passTypeId');
   }
   if (input.endsOn < input.startsOn)
-    throw invalid('datesReversed', 'The last day is before the first.', 'endsOn');
+    throw invalid({ code: 'datesReversed', first: input.startsOn, last: input.endsOn }, 'endsOn');
   if (passType.sessions === null) {
     return { sessions: null, remainingSessions: null, days: input.totalDays ?? lengthOf(input) };
   }
   const { totalSessions: sessions = passType.sessions, remainingSessions } = input;
   if (remainingSessions === undefined) {
-    throw invalid('balanceMissing', 'Enter the sessions that are left.', 'remainingSessions');
+    throw invalid('balanceMissing', 'remainingSessions');
   }
   if (remainingSessions > sessions) {
-    throw invalid(
-      'balanceTooLarge',
-      `The pass had only ${sessions} sessions to begin with.`,
-      'remainingSessions',
-    );
+    throw invalid({ code: 'balanceTooLarge', sessions }, 'remainingSessions');
   }
   return { sessions, remainingSessions, days: lengthOf(input) };
 }
@@ -70,7 +66,7 @@ export const voidCarriedOverPass = (
   database.write(async (tx) => {
     const held = await lockPass(tx, clock, actor.facility.id, membershipId);
     if (held.pass.origin !== 'carriedOver') {
-      throw conflict('notCarriedOver', 'This pass was not carried over. Void its sale, or refund it.');
+      throw conflict('notCarriedOver');
     }
     await voidUnusedPass(tx, held);
     return readMembership(tx, membershipId, held.now);

@@ -1,4 +1,3 @@
-import { formatMoney } from '@facility/domain/money';
 import { remainingValueOf } from '@facility/domain/passes/value';
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
@@ -32,8 +31,7 @@ async function planChange(tx: Tx, held: PassInHand, input: PassChangeInput): Pro
   const value = input.price ?? passType.price;
   const movedValue = remainingValueOf(pass, usageOf(held)).remainingValue;
   if (expectedDifference !== undefined && expectedDifference !== value - movedValue) {
-    const worth = formatMoney(movedValue, facility.currency);
-    throw conflict('valueChanged', `The pass is now worth ${worth}. Check the difference again.`);
+    throw conflict({ code: 'valueChanged', amount: movedValue, currency: facility.currency });
   }
   return { passTypeId, startsOn, value, movedValue };
 }

@@ -1,4 +1,3 @@
-import { formatDate } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { afterThawing, endAfterFreezing } from '@facility/domain/passes/freeze';
 import { isFrozenOn } from '@facility/domain/passes/status';
@@ -35,8 +34,7 @@ export const freezePass = (
     const inside = held.bookings.filter((booking) => isFrozenOn([range], dayOf(booking, held)));
     const lastVisit = inside.filter((booking) => !held.future.includes(booking)).at(-1);
     if (lastVisit) {
-      const message = `The pass was used on ${formatDate(dayOf(lastVisit, held))}. Start the freeze after that.`;
-      throw conflict('usedInFreeze', message, 'startsOn');
+      throw conflict({ code: 'usedInFreeze', day: dayOf(lastVisit, held) }, 'startsOn');
     }
     await dropBookings(tx, inside, now);
     await replaceFreezes(tx, pass.id, [...freezes, { ...range, id: newId(), membershipId, createdAt: now }]);

@@ -33,12 +33,11 @@ export const transferPass = (
     assertAlterable(held);
     assertNotDeleted(await getMember(tx, facilityId, memberId), 'memberId');
     if (memberId === pass.memberId) {
-      throw conflict('sameHolder', 'That member already holds this pass.', 'memberId');
+      throw conflict('sameHolder', 'memberId');
     }
-    if (pass.endsOn < today)
-      throw conflict('passExpired', 'This pass has expired, so it cannot be transferred.');
+    if (pass.endsOn < today) throw conflict('passExpired.transfer');
     const { unit, unused, remainingValue } = remainingValueOf(pass, usageOf(held));
-    if (unused === 0) throw conflict('passUsedUp', `This pass has no ${unit} left to transfer.`);
+    if (unused === 0) throw conflict({ code: 'passUsedUp.transfer', unit });
 
     await endPass(tx, held, 'transferred');
     const rest = sharedDays(pass, { startsOn: today, endsOn: pass.endsOn });

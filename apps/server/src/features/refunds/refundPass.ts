@@ -1,4 +1,3 @@
-import { formatMoney } from '@facility/domain/money';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
@@ -10,16 +9,9 @@ import { reserveRefund } from '../../records/refunds/reserveRefund';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import type { NewRefund, RefundResult } from './schemas';
 
-const NOT_REFUNDABLE: Partial<Record<Pass['state'], string>> = {
-  transferred: 'This pass was transferred. Only its present holder’s pass can be refunded.',
-  changed: 'This pass was changed for another. Refund the new one.',
-  voided: 'This pass was voided, so there is nothing to refund.',
-};
-
 /** A pass that a refund has ended can still have the rest of its price returned, such as the fee. */
 export function assertRefundable({ state }: Pass): void {
-  const message = NOT_REFUNDABLE[state];
-  if (message) throw conflict('passEnded', message);
+  if (state !== 'active' && state !== 'refunded') throw conflict(`passEnded.${state}`);
 }
 
 export async function refundPass(
@@ -30,7 +22,7 @@ export async function refundPass(
 ): Promise<RefundResult> {
   const { database, clock } = context;
   if (input.amount === 0 && !input.endsPass) {
-    throw invalid('nothingToRefund', 'Enter an amount to refund, or end the pass.', 'amount');
+    throw invalid('nothingToRefund', 'amount');
   }
   const id = await database.write(async (tx) => {
     const held = await lockPass(tx, clock, facility.id, membershipId);
@@ -38,9 +30,7 @@ export async function refundPass(
     assertNoRefundPending(held);
     const refundable = held.pass.value - held.pass.refundedValue;
     if (input.amount > refundable) {
-      const most = formatMoney(refundable, facility.currency);
-      const message = refundable > 0 ? `At most ${most} is left to refund.` : 'Nothing is left to refund.';
-      throw conflict('refundTooLarge', message, 'amount');
+      throw conflict({ code: 'refundTooLarge', amount: refundable, currency: facility.currency }, 'amount');
     }
     const refundId = await reserveRefund(tx, held, { ...input, userId });
     freeKeyIfItFails(tx, refundId);

@@ -16,8 +16,7 @@ export function writeReview(
     // A merge moves a record's reviews, and a deletion erases them.
     await takeLocks(tx, { facilities: [(await read()).facilityId] });
     const { status, ...about } = await read();
-    if (status !== 'attended')
-      throw conflict('notAttended', 'You can review a class once you have attended it.');
+    if (status !== 'attended') throw conflict('notAttended');
     const review = {
       id: newId(),
       bookingId,
@@ -27,8 +26,7 @@ export function writeReview(
       body: text,
       createdAt: clock.now(),
     };
-    if (!(await insertReview(tx, review)))
-      throw conflict('alreadyReviewed', 'You have already reviewed this booking.');
+    if (!(await insertReview(tx, review))) throw conflict('alreadyReviewed');
     return { id: review.id };
   });
 }

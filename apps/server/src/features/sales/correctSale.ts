@@ -1,4 +1,4 @@
-import { formatDate, formatMonth, monthOf } from '@facility/domain/calendar';
+import { formatDate, monthOf } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { formatMoney, fromBasisPoints } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
@@ -35,21 +35,13 @@ async function revaluePasses({ tx, facility, sale, now }: SaleEdit, difference: 
     const { pass, freezes } = held;
     assertNoRefundPending(held);
     if (pass.state === 'changed') {
-      throw conflict(
-        'passChangedSince',
-        'This pass was changed for another, whose price rests on this amount, so the amount cannot be corrected.',
-        'amount',
-      );
+      throw conflict('passChangedSince', 'amount');
     }
     const value = pass.value + difference;
     const visitValue = visitValueOf(value, pass.totalSessions);
     const firstVisit = held.bookings[0] && dayAt(held.bookings[0].startsAt, facility.timeZone);
     if (visitValue !== pass.visitValue && firstVisit && isLocked(facility, firstVisit)) {
-      throw conflict(
-        'visitValueLocked',
-        `This pass was used in ${formatMonth(monthOf(firstVisit))}, which is locked, so its value cannot change. To correct pay, add an adjustment to an open month.`,
-        'amount',
-      );
+      throw conflict({ code: 'visitValueLocked', month: monthOf(firstVisit) }, 'amount');
     }
     await updatePass(tx, id, { value, visitValue, movedValue });
     const use = { today: dayAt(pass.endedAt ?? now, facility.timeZone), freezes, futureBookings: 0 };
@@ -60,8 +52,10 @@ async function revaluePasses({ tx, facility, sale, now }: SaleEdit, difference: 
 async function correctAmount(edit: SaleEdit, amount: number): Promise<void> {
   const { tx, facility, sale, now } = edit;
   if (amount < sale.refundedAmount) {
-    const refunded = formatMoney(sale.refundedAmount, facility.currency);
-    throw conflict('belowRefunds', `${refunded} of this sale was refunded, so it cannot be less.`, 'amount');
+    throw conflict(
+      { code: 'belowRefunds', amount: sale.refundedAmount, currency: facility.currency },
+      'amount',
+    );
   }
   await revaluePasses(edit, amount - sale.amount);
   const earned = mileageEarned(amount, fromBasisPoints(sale.mileageBasisPoints));
@@ -83,8 +77,7 @@ async function correctDate({ tx, facility, sale, now }: SaleEdit, paidOn: Day): 
   const refundedAt = refund?.createdAt ?? now;
   const refundedOn = dayAt(refundedAt, facility.timeZone);
   if (paidOn > refundedOn) {
-    const message = `This sale was refunded on ${formatDate(refundedOn)}, so it cannot be dated later.`;
-    throw conflict('afterRefund', message, 'paidOn');
+    throw conflict({ code: 'afterRefund', day: refundedOn }, 'paidOn');
   }
   await updatePayment(tx, sale.id, { paidAt: Math.min(paidAt, refundedAt) });
 }
@@ -115,7 +108,7 @@ export const correctSale = (
       differences.push(`${METHOD_NAMES[sale.method]} to ${METHOD_NAMES[method]}`);
     }
     if (differences.length === 0) {
-      throw invalid('nothingToCorrect', 'Change the amount, the date or the method.', 'amount');
+      throw invalid('nothingToCorrect', 'amount');
     }
     const summary = `Corrected the sale of ${sale.passName}: ${differences.join(', ')}. Reason: ${input.reason}`;
     for (const month of new Set([edit.paidOn, paidOn].map(monthOf))) await edit.note({ summary, month });

@@ -35,8 +35,8 @@ export async function editSale(
   await database.write(async (tx) => {
     const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
     const sale = await getSale(tx, facility.id, paymentId);
-    if (sale.id !== paymentId) throw conflict('notASale', 'That is a refund. It follows its sale.');
-    if (sale.status === 'voided') throw conflict('saleVoided', 'This sale was voided.');
+    if (sale.id !== paymentId) throw conflict('notASale');
+    if (sale.status === 'voided') throw conflict('saleVoided');
     const paidOn = dayAt(sale.paidAt, facility.timeZone);
     assertMonthOpen(facility, paidOn);
     const now = clock.now();
@@ -59,9 +59,6 @@ export async function editSale(
 
 export function assertDeskSale(sale: Sale): void {
   if (sale.method === 'app') {
-    throw conflict(
-      'paidInApp',
-      'This was paid in the app, so it can be refunded but not corrected or voided.',
-    );
+    throw conflict('paidInApp');
   }
 }

@@ -20,7 +20,7 @@ const MAX_RANGE_DAYS = 62;
 function filterFor(actor: StaffActor, range: ScheduleRange): CalendarFilter {
   const days = daysBetween(range.from, range.to) + 1;
   if (days < 1 || days > MAX_RANGE_DAYS) {
-    throw invalid('badRange', `Ask for 1 to ${MAX_RANGE_DAYS} days, with the first day first.`, 'to');
+    throw invalid({ code: 'badRange', limit: MAX_RANGE_DAYS }, 'to');
   }
   const instructorId = range.instructorId ?? (actor.isOperator ? null : actor.instructorId);
   assertOwnOrOperator(actor, instructorId);

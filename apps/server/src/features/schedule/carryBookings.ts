@@ -4,7 +4,7 @@ import type { Instant } from '@facility/domain/calendar';
 import { checkInOpensAt } from '@facility/domain/checkIn';
 import { conflict, found } from '@facility/domain/refusal';
 import type { Refusal } from '@facility/domain/refusal';
-import { dayAt } from '@facility/domain/zones';
+import { dayAt, localTimeAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
@@ -18,7 +18,6 @@ import { isMoved } from './placement';
 import type { Placement } from './placement';
 import { listRoster } from './rosterRepository';
 import type { RosterEntry } from './rosterRepository';
-import { whenIs } from './wording';
 
 export const affectsBookings = (placement: Placement): boolean =>
   isMoved(placement) || placement.before?.classTypeId !== placement.after.classTypeId;
@@ -48,12 +47,7 @@ async function stillCovers(
 
 function uncoveredRefusal(entries: RosterEntry[]): Refusal {
   const names = [...new Set(entries.map((entry) => entry.name))];
-  const who = names.slice(0, 3).join(', ') + (names.length > 3 ? ` and ${names.length - 3} more` : '');
-  const what = entries.length === 1 ? 'That booking' : `Those ${entries.length} bookings`;
-  return conflict(
-    'passesDoNotCover',
-    `This change is not covered by the pass held by ${who}. ${what} would be cancelled and given back.`,
-  );
+  return conflict({ code: 'passesDoNotCover', names, bookings: entries.length });
 }
 
 /** Runs once the sessions are saved, so that a series is judged as it now stands. Returns what it cancelled. */
@@ -72,11 +66,7 @@ export async function carryBookings(
     const placement = found(bySession.get(entry.sessionId), 'session');
     const { after, before = after } = placement;
     if (entry.status !== 'reserved' && now < checkInOpensAt(after.startsAt)) {
-      throw conflict(
-        'attendanceTaken',
-        `${entry.name}’s attendance is already marked, so this session cannot move to the future.`,
-        'day',
-      );
+      throw conflict({ code: 'attendanceTaken', name: entry.name }, 'day');
     }
     if (!(await stillCovers(tx, facility, entry, placement))) {
       uncovered.push(entry);
@@ -84,8 +74,7 @@ export async function carryBookings(
     }
     if (await findClash(tx, entry.memberId, after, now, after.id)) {
       throw conflict(
-        'memberBusy',
-        `${entry.name} has another booking on ${whenIs(after, facility)}. Take them off this roster, or choose another time.`,
+        { code: 'memberBusy', name: entry.name, ...localTimeAt(after.startsAt, facility.timeZone) },
         'startTime',
       );
     }

@@ -19,7 +19,7 @@ export async function getOwnSession(db: Db, actor: StaffActor, sessionId: string
 /** `facility` comes from `lockFacility`. */
 export function assertChangeable(facility: Facility, session: Session): void {
   assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
-  if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
+  if (session.cancelledAt !== null) throw conflict('sessionCancelled');
 }
 
 export const sessionsInScope = async (db: Db, session: Session, scope: Scope = 'one'): Promise<Session[]> =>

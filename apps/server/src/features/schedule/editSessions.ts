@@ -1,7 +1,7 @@
 import { addDays, daysBetween, MINUTE, weekdayOf } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { conflict } from '@facility/domain/refusal';
-import { clockTimeAt, dayAt, instantOf } from '@facility/domain/zones';
+import { clockTimeAt, dayAt, instantOf, localTimeAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import type { StaffActor } from '../../http/access';
@@ -17,7 +17,6 @@ import type { Resources } from './placement';
 import type { ScheduleOutcome, SessionEdit } from './schemas';
 import { recordSessionChanges } from './sessionChanges';
 import { reserveTicketRefunds, sendTicketRefunds } from './ticketRefunds';
-import { whenIs } from './wording';
 
 /**
  * Only what the edit names changes, so a later week keeps its substitute when the capacity goes up. A new day
@@ -76,14 +75,17 @@ export async function editSessions(
 
     for (const { before, after } of placements) {
       if (after.capacity < after.bookedCount) {
-        const seats = `${after.bookedCount} seats are booked on ${whenIs(before, facility)}`;
-        throw conflict('capacityBelowBooked', `${seats}, so the capacity cannot be lower.`, 'capacity');
+        throw conflict(
+          {
+            code: 'capacityBelowBooked',
+            seats: after.bookedCount,
+            ...localTimeAt(before.startsAt, facility.timeZone),
+          },
+          'capacity',
+        );
       }
       if (beingPaidFor.has(after.id) && affectsBookings({ before, after })) {
-        throw conflict(
-          'checkoutUnderWay',
-          'Someone is paying for this session right now. Try again in a minute.',
-        );
+        throw conflict('checkoutUnderWay');
       }
       const { classTypeId, instructorId, spaceId, capacity, startsAt, endsAt } = after;
       await updateSessions(tx, [after.id], {

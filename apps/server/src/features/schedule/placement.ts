@@ -1,10 +1,10 @@
 // Whether sessions can stand where they are put. The caller holds the facility's exclusive lock.
-import { formatDate, isDay, overlaps } from '@facility/domain/calendar';
+import { isDay, overlaps } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict, found, invalid } from '@facility/domain/refusal';
 import { hasLeft } from '@facility/domain/staff';
-import { clockTimeAt, dayAt, spanOfDays } from '@facility/domain/zones';
+import { clockTimeAt, dayAt, localTimeAt, spanOfDays } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { listClassTypeRows } from '../../records/catalog/repository';
@@ -12,7 +12,6 @@ import type { Facility } from '../../records/facilities/facility';
 import { countStarts, listOccupying } from '../../records/sessions/repository';
 import type { Session } from '../../records/sessions/repository';
 import { listInstructors } from '../../records/staff/instructorRepository';
-import { whenIs } from './wording';
 
 /** Slots and calendars read whole days of sessions. */
 const MAX_SESSIONS_A_DAY = 1000;
@@ -47,20 +46,22 @@ function assertUsable(resources: Resources, placement: Placement): void {
   const { before, after } = placement;
   const { facility } = resources;
   const day = dayAt(after.startsAt, facility.timeZone);
-  if (!isDay(day)) throw invalid('endsTooLate', 'That would move a later session past 2099.', 'day');
+  if (!isDay(day)) throw invalid('endsTooLate.series', 'day');
   assertMonthOpen(facility, day, 'day');
   for (const field of ['classTypeId', 'spaceId'] as const) {
     const id = after[field];
     if (id === null || id === before?.[field]) continue;
     const { name, kind, archivedAt } = resources.classType(id, field);
-    if (archivedAt !== null) throw conflict('archived', `${name} is archived. Restore it first.`, field);
-    if (field === 'spaceId' && kind !== 'space') throw invalid('notASpace', `${name} is not a space.`, field);
+    if (archivedAt !== null) throw conflict({ code: 'archived', name }, field);
+    if (field === 'spaceId' && kind !== 'space') throw invalid({ code: 'notASpace', name }, field);
   }
   if (after.instructorId !== null && (isMoved(placement) || after.instructorId !== before?.instructorId)) {
     const { name, lastDay } = resources.instructor(after.instructorId);
     if (hasLeft(lastDay, day)) {
-      const when = whenIs(after, facility);
-      throw conflict('instructorLeft', `${name}’s last day comes before ${when}.`, 'instructorId');
+      throw conflict(
+        { code: 'instructorLeft', name, ...localTimeAt(after.startsAt, facility.timeZone) },
+        'instructorId',
+      );
     }
   }
 }
@@ -86,11 +87,14 @@ async function assertFree(
       (other) => overlaps(other, session) && other[column] === id && other.id !== session.id,
     );
     if (id === null || !clash) continue;
-    const when = `${whenIs(clash, facility)}–${clockTimeAt(clash.endsAt, facility.timeZone)}`;
-    const what = `${resources.classType(clash.classTypeId).name} on ${when}`;
+    const other = {
+      className: resources.classType(clash.classTypeId).name,
+      ...localTimeAt(clash.startsAt, facility.timeZone),
+      endTime: clockTimeAt(clash.endsAt, facility.timeZone),
+    };
     throw column === 'instructorId'
-      ? conflict('instructorBusy', `${resources.instructor(id).name} already teaches ${what}.`, column)
-      : conflict('spaceTaken', `${resources.classType(id).name} is taken by ${what}.`, column);
+      ? conflict({ code: 'instructorBusy', name: resources.instructor(id).name, ...other }, column)
+      : conflict({ code: 'spaceTaken', name: resources.classType(id).name, ...other }, column);
   }
 }
 
@@ -112,12 +116,7 @@ async function assertRoomInDays(db: Db, facility: Facility, placements: Placemen
     add(startsAt, count);
   const full = growing.find((day) => (counts.get(day) ?? 0) > MAX_SESSIONS_A_DAY);
   if (full) {
-    const limit = MAX_SESSIONS_A_DAY.toLocaleString('en');
-    throw conflict(
-      'dayFull',
-      `A day can have ${limit} sessions, and ${formatDate(full)} would have more.`,
-      'day',
-    );
+    throw conflict({ code: 'dayFull', day: full, limit: MAX_SESSIONS_A_DAY }, 'day');
   }
 }
 

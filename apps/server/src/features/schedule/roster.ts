@@ -135,10 +135,10 @@ export function setAttendance(
     // Saying again what the kiosk recorded must not turn it into staff's word.
     if (entry.status === status) return;
     if (status === 'attended' && now < checkInOpensAt(session.startsAt)) {
-      throw conflict('tooEarly', 'Attendance can be marked from 30 minutes before the start.', 'status');
+      throw conflict('tooEarly', 'status');
     }
     if (status === 'noShow' && now < session.startsAt) {
-      throw conflict('tooEarly', 'A no-show can be marked once the session has started.', 'status');
+      throw conflict('tooEarly.noShow', 'status');
     }
     await mark(roster, bookingId, status);
     const [was, is] = [bookingStatusAt(entry, now), bookingStatusAt({ ...entry, status }, now)];

@@ -1,6 +1,6 @@
 import { BOOKING_STATUSES, CHECK_IN_METHODS, CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { clockTime, day, id } from '../../http/fields';
+import { because, clockTime, day, id } from '../../http/fields';
 import { capacity, minutes } from '../../records/catalog/limits';
 import { sessionView } from '../../records/sessions/sessionView';
 
@@ -9,7 +9,7 @@ const sessionFields = z.object({
   instructorId: id.nullable(),
   spaceId: id.nullable(),
   day,
-  startTime: clockTime.refine((time) => time !== '24:00', 'A session starts by 23:59.'),
+  startTime: clockTime.refine((time) => time !== '24:00', because('invalidInput.midnight')),
   minutes,
   capacity,
 });

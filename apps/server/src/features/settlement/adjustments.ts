@@ -1,4 +1,3 @@
-import { formatMonth } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import { conflict, found } from '@facility/domain/refusal';
@@ -28,15 +27,13 @@ export const addAdjustment = (
     const now = context.clock.now();
     await getInstructor(tx, facility.id, key.instructorId);
     if (correctsMonth && !isLocked(facility, correctsMonth)) {
-      const message = `${formatMonth(correctsMonth)} is still open, so it can be corrected directly.`;
-      throw conflict('monthStillOpen', message, 'correctsMonth');
+      throw conflict({ code: 'monthStillOpen', month: correctsMonth }, 'correctsMonth');
     }
     if (saleId) {
       found(await findSale(tx, facility.id, saleId), 'sale', 'saleId');
       // Otherwise a refund could reverse it in a month before its own.
       if (key.month > monthAt(now, facility.timeZone)) {
-        const message = 'An adjustment that names a sale cannot be put in a future month.';
-        throw conflict('adjustmentInFuture', message, 'saleId');
+        throw conflict('adjustmentInFuture', 'saleId');
       }
     }
     const id = newId();

@@ -1,4 +1,4 @@
-import { addMonths, formatMonth } from '@facility/domain/calendar';
+import { addMonths } from '@facility/domain/calendar';
 import type { Instant, Month } from '@facility/domain/calendar';
 import { invalid } from '@facility/domain/refusal';
 import type { PayRule } from '@facility/domain/settlement/payRule';
@@ -32,7 +32,7 @@ const MONTHS_AHEAD = 12;
 export function assertWithinReach({ facility, now }: Omit<Reading, 'db'>, month: Month): void {
   const last = addMonths(monthAt(now, facility.timeZone), MONTHS_AHEAD);
   if (month > last) {
-    throw invalid('monthTooFar', `Settlement looks no further ahead than ${formatMonth(last)}.`, 'month');
+    throw invalid({ code: 'monthTooFar', month: last }, 'month');
   }
 }
 

@@ -1,4 +1,4 @@
-import { addMonths, formatMonth } from '@facility/domain/calendar';
+import { addMonths } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import { conflict, found } from '@facility/domain/refusal';
@@ -26,10 +26,7 @@ export const readExpenses = async ({ db, facility }: Reading, month: Month): Pro
 
 async function append(tx: Tx, { facilityId, month }: MonthKey, entries: ExpenseView[]): Promise<void> {
   if ((await listExpenses(tx, facilityId, month)).length + entries.length > MOST_A_MONTH) {
-    throw conflict(
-      'tooManyExpenses',
-      `A month holds at most ${MOST_A_MONTH} expenses. Combine some of them.`,
-    );
+    throw conflict({ code: 'tooManyExpenses', limit: MOST_A_MONTH });
   }
   await insertExpenses(
     tx,
@@ -60,7 +57,7 @@ export const copyExpenses = (context: Context, key: MonthKey): Promise<ExpenseVi
       const before = addMonths(month, -1);
       const source = await listExpenses(tx, facilityId, before);
       if (source.length === 0) {
-        throw conflict('nothingToCopy', `${formatMonth(before)} has no expenses to copy.`);
+        throw conflict({ code: 'nothingToCopy', month: before });
       }
       const existing = await listExpenses(tx, facilityId, month);
       const labels = new Set(existing.map(({ label }) => foldForSearch(label)));

@@ -1,8 +1,9 @@
 import { noShowAt } from '@facility/domain/booking';
-import { addMonths, formatMonth } from '@facility/domain/calendar';
+import { addMonths } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
+import type { Reason } from '@facility/domain/refusal';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { lockFacility } from '../../records/facilities/facility';
@@ -14,22 +15,22 @@ import { firstBusyMonth } from './repository/activity';
 import type { LockBlocker } from './schemas';
 import { storeRecord } from './storeRecord';
 
-export async function whyNotLockable({ books, inputs }: Draft): Promise<LockBlocker | null> {
+type Blocker = Extract<Reason, { code: LockBlocker['code'] }>;
+
+async function findBlocker({ books, inputs: { month, sessions } }: Draft): Promise<Blocker | undefined> {
   const { db, facility, now } = books;
-  const name = formatMonth(inputs.month);
-  if (monthAt(now, facility.timeZone) <= inputs.month) {
-    return { code: 'monthNotEnded', message: `${name} can be locked once it has ended.` };
-  }
+  if (monthAt(now, facility.timeZone) <= month) return { code: 'monthNotEnded', month };
   const first = await firstBusyMonth(db, facility);
-  if (first !== undefined && first < inputs.month) {
-    const message = `Months lock in order. Lock ${formatMonth(first)} first.`;
-    return { code: 'earlierMonthOpen', message, month: first };
-  }
-  if (inputs.sessions.some(({ cancelled, endsAt }) => !cancelled && now < noShowAt(endsAt))) {
-    const message = `${name} can be locked 15 minutes after its last session ends, when no-shows are known.`;
-    return { code: 'noShowsPending', message };
-  }
-  return null;
+  if (first !== undefined && first < month) return { code: 'earlierMonthOpen', month: first };
+  const isPending = sessions.some(({ cancelled, endsAt }) => !cancelled && now < noShowAt(endsAt));
+  return isPending ? { code: 'noShowsPending', month } : undefined;
+}
+
+export async function whyNotLockable(draft: Draft): Promise<LockBlocker | null> {
+  const blocker = await findBlocker(draft);
+  if (!blocker) return null;
+  const { code, month } = blocker;
+  return { code, message: conflict(blocker).message, ...(code === 'earlierMonthOpen' && { month }) };
 }
 
 export interface LockRequest {
@@ -45,19 +46,15 @@ export const lockMonth = ({ database, clock }: Context, request: LockRequest): P
     const { month, userId } = request;
     // Exclusive, and before any read: a write that races this is either counted or finds the month locked.
     const facility = await lockFacility(tx, request.facilityId, 'exclusive');
-    if (isLocked(facility, month))
-      throw conflict('alreadyLocked', `${formatMonth(month)} is already locked.`);
+    if (isLocked(facility, month)) throw conflict({ code: 'alreadyLocked', month });
     const view = { db: tx, facility, now: clock.now() };
     assertWithinReach(view, month);
     const books = await openBooks(view);
     const draft = await draftOf(books, month);
-    const blocker = await whyNotLockable(draft);
-    if (blocker) throw conflict(blocker.code, blocker.message);
+    const blocker = await findBlocker(draft);
+    if (blocker) throw conflict(blocker);
     if (fingerprintOf(draft) !== request.fingerprint) {
-      throw conflict(
-        'draftChanged',
-        'The draft has changed since you opened it. Check the new figures, then lock.',
-      );
+      throw conflict('draftChanged');
     }
 
     // Empty months since the last lock get records too, because debts pass through them.

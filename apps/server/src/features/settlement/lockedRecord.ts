@@ -1,5 +1,4 @@
 // Reading a locked month. Nothing here calculates: it all comes from what the lock stored.
-import { formatMonth } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
@@ -41,7 +40,7 @@ export const LISTS = {
 
 export function assertLocked(facility: Facility, month: Month): void {
   if (!isLocked(facility, month)) {
-    throw conflict('monthNotLocked', `${formatMonth(month)} is still a draft. Lock it first.`);
+    throw conflict({ code: 'monthNotLocked', month });
   }
 }
 

@@ -1,4 +1,4 @@
-import { firstDayOf, formatMonth } from '@facility/domain/calendar';
+import { firstDayOf } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { found, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
@@ -22,14 +22,10 @@ export const markPaid = (
     found(await findStatement(tx, key), 'statement');
     if (paidOn === null) return deletePayout(tx, key);
     if (paidOn > dayAt(clock.now(), facility.timeZone)) {
-      throw invalid('paidInFuture', 'The day of payment cannot be in the future.', 'paidOn');
+      throw invalid('paidInFuture', 'paidOn');
     }
     if (paidOn < firstDayOf(key.month)) {
-      throw invalid(
-        'paidTooEarly',
-        `The day of payment cannot be before ${formatMonth(key.month)}.`,
-        'paidOn',
-      );
+      throw invalid({ code: 'paidTooEarly', month: key.month }, 'paidOn');
     }
     return savePayout(tx, { ...key, paidOn, markedBy: userId, markedAt: clock.now() });
   });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
-import { day, done, DONE, id, line, month, signedAmount } from '../../http/fields';
+import { because, day, done, DONE, id, line, month, signedAmount } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
 import type { StatementKey } from '../../records/pay/entryRepository';
@@ -33,7 +33,7 @@ import {
 
 const STATEMENT = '/facilities/:facilityId/settlement/:month/statements/:instructorId';
 
-const lineId = z.string().regex(/^[\w-]{1,80}$/, 'That is not the id of a line.');
+const lineId = z.string().regex(/^[\w-]{1,80}$/, because('invalidInput.lineId'));
 
 /** Operators read anyone's statement, and an instructor their own. */
 function readingOwn<T>(
@@ -113,7 +113,7 @@ export const statementRoutes = [
     access: 'operator',
     summary: 'Add a signed amount, with its reason, to an open month',
     body: z.object({
-      amount: signedAmount.refine((value) => value !== 0, 'Enter an amount other than 0.'),
+      amount: signedAmount.refine((value) => value !== 0, because('invalidInput.zero')),
       reason: line(MAX_ADJUSTMENT_REASON_LENGTH),
       correctsMonth: month.nullish(),
       saleId: id.nullish(),

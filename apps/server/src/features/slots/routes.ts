@@ -55,7 +55,7 @@ export const slotRoutes = [
     async handle({ context, params: { facilityId }, query: { from, to, instructorId, classTypeId } }) {
       const length = daysBetween(from, to) + 1;
       if (length < 1 || length > LONGEST_RANGE_DAYS) {
-        throw invalid('badRange', `Ask for 1 to ${LONGEST_RANGE_DAYS} days at a time.`, 'to');
+        throw invalid({ code: 'badRange', limit: LONGEST_RANGE_DAYS }, 'to');
       }
       return answerFromTimetable(context, {
         facilityId,

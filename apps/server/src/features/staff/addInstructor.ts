@@ -46,12 +46,12 @@ export const addInstructor = (
     const { tx, facility, now } = write;
     const others = await listInstructors(tx, facility.id);
     if (others.length >= MAX_INSTRUCTORS) {
-      throw conflict('tooManyInstructors', 'A facility can have at most 1,000 instructors.');
+      throw conflict('tooManyInstructors');
     }
     const who = input.isYou
       ? { userId: actor.userId, contact: null }
       : await readStaffContact(write, input.contact ?? '', input.country);
-    assertNotAmong(who, others, 'an instructor');
+    assertNotAmong(who, others, 'instructor');
     const instructor = await insertInstructor(tx, {
       ...who,
       id: newId(),

@@ -29,7 +29,7 @@ async function newContact(
   const others = (await listInstructors(write.tx, instructor.facilityId)).filter(
     ({ id }) => id !== instructor.id,
   );
-  assertNotAmong(who, others, 'an instructor');
+  assertNotAmong(who, others, 'instructor');
   return { ...who, declinedAt: null };
 }
 
@@ -46,13 +46,10 @@ export const changeInstructor = (
       !actor.isOperator &&
       [changes.name, changes.contact, changes.hiredOn].some((value) => value !== undefined)
     ) {
-      throw forbidden(
-        'operatorOnly',
-        'Ask the owner or a manager to change your name, contact or hire date.',
-      );
+      throw forbidden('operatorOnly');
     }
     if (changes.hiredOn && instructor.lastDay && changes.hiredOn > instructor.lastDay) {
-      throw invalid('datesReversed', 'The hire date cannot be after their last day.', 'hiredOn');
+      throw invalid({ code: 'datesReversed', first: changes.hiredOn, last: instructor.lastDay }, 'hiredOn');
     }
     const changed = await updateInstructor(tx, instructorId, {
       ...(await newContact(write, instructor, changes)),

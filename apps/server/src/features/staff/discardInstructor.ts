@@ -12,8 +12,7 @@ export const discardInstructor = (context: Context, actor: StaffActor, instructo
   writeStaff(context, actor, async ({ tx, facility }) => {
     const instructor = await getInstructor(tx, facility.id, instructorId);
     if (await isOnRecord(tx, instructor)) {
-      const message = `${instructor.name} has sessions, sales or statements, which must be kept. Set a last day instead.`;
-      throw conflict('instructorInUse', message);
+      throw conflict({ code: 'instructorInUse', name: instructor.name });
     }
     await deleteRulesOf(tx, facility.id, instructorId);
     await forgetChangesOf(tx, facility.id, instructorId);

@@ -1,4 +1,3 @@
-import { formatDate } from '@facility/domain/calendar';
 import { invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
@@ -20,12 +19,11 @@ export const setLastDay = (
     const { tx, facility } = write;
     const instructor = await getInstructor(tx, facility.id, instructorId);
     if (lastDay && backOn) {
-      throw invalid('stillLeaving', 'A day of return goes with clearing the last day.', 'backOn');
+      throw invalid('stillLeaving', 'backOn');
     }
     if (lastDay === instructor.lastDay) return toInstructorView(context, actor, instructor);
     if (lastDay && instructor.hiredOn && lastDay < instructor.hiredOn) {
-      const message = `The last day cannot be before the hire date, ${formatDate(instructor.hiredOn)}.`;
-      throw invalid('datesReversed', message, 'lastDay');
+      throw invalid({ code: 'datesReversed', first: instructor.hiredOn, last: lastDay }, 'lastDay');
     }
     await followLastDay(write, instructor, { lastDay, backOn });
     return toInstructorView(context, actor, await updateInstructor(tx, instructorId, { lastDay }));

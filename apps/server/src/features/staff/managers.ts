@@ -44,12 +44,11 @@ export const addManager = (
     const { tx, facility, now } = write;
     const who = await readStaffContact(write, input.contact, input.country);
     if (who.userId === facility.ownerId) {
-      throw conflict('alreadyOwner', 'You own this facility, so you can already manage it.', 'contact');
+      throw conflict('alreadyOwner.manager', 'contact');
     }
     const others = await listManagers(tx, facility.id);
-    assertNotAmong(who, others, 'a manager');
-    if (others.length >= MAX_MANAGERS)
-      throw conflict('tooManyManagers', 'A facility can have at most 100 managers.');
+    assertNotAmong(who, others, 'manager');
+    if (others.length >= MAX_MANAGERS) throw conflict('tooManyManagers');
     const row = { ...who, id: newId(), facilityId: facility.id, name: input.name, createdAt: now };
     return toManagerView(actor, await insertManager(tx, row));
   });

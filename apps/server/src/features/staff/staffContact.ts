@@ -25,11 +25,10 @@ export async function readStaffContact(
 export function assertNotAmong(
   { contact, userId }: StaffContact,
   others: readonly (StaffContact & { name: string })[],
-  role: 'an instructor' | 'a manager',
+  role: 'instructor' | 'manager',
 ): void {
   const same = others.find(
     (other) => (contact && other.contact === contact) || (userId && other.userId === userId),
   );
-  if (same)
-    throw conflict('alreadyStaff', `That person is already ${role} here, as ${same.name}.`, 'contact');
+  if (same) throw conflict({ code: 'alreadyStaff', role, name: same.name }, 'contact');
 }

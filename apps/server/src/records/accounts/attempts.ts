@@ -20,16 +20,13 @@ export interface AttemptLimit {
 /** A limit, and whose attempts it counts. */
 export type Allowance = [limit: AttemptLimit, subject: string];
 
-function inWords(seconds: number): string {
-  const minutes = Math.ceil(seconds / 60);
-  if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`;
-  return minutes === 1 ? 'a minute' : `${minutes} minutes`;
-}
-
 export function tooManyAttempts(waitMs: number): Refusal {
   const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
-  const message = `Too many attempts. Try again in ${inWords(retryAfterSeconds)}.`;
-  return new Refusal('tooMany', 'tooManyAttempts', message, { retryAfterSeconds });
+  return new Refusal(
+    'tooMany',
+    { code: 'tooManyAttempts', seconds: retryAfterSeconds },
+    { retryAfterSeconds },
+  );
 }
 
 const keyOf = (context: Context, [limit, subject]: Allowance): string => context.sign(limit.name, subject);

@@ -54,8 +54,7 @@ const hashesOf = (
 export async function requestCode(context: Context, contact: Contact, address: string): Promise<void> {
   const { codeSender, database, clock } = context;
   if (!codeSender.channels.includes(contact.kind)) {
-    const other = contact.kind === 'phone' ? 'an e-mail address' : 'a phone number';
-    throw invalid('channelUnavailable', `This server cannot send codes there. Use ${other}.`, 'contact');
+    throw invalid({ code: 'channelUnavailable', kind: contact.kind }, 'contact');
   }
   const { requestsFromAddress, requestsForContact } = allowancesOf(contact, address);
   await countAgainstAll(context, [requestsFromAddress, ...requestsForContact]);
@@ -88,7 +87,7 @@ export async function proveContact(
   const guess = hashesOf(context, contact, address, typedCode.normalize('NFKC').replace(/[\s-]/g, ''));
   await context.database.write(async (tx) => {
     if (!(await useUpCode(tx, guess, context.clock.now()))) {
-      throw new Refusal('unauthenticated', 'wrongCode', 'That code is wrong or has expired.', {
+      throw new Refusal('unauthenticated', 'wrongCode', {
         field: 'code',
       });
     }

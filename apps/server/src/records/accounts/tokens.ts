@@ -54,5 +54,4 @@ export interface UserActor {
   signInId: string;
 }
 
-export const signInRequired = (): Refusal =>
-  new Refusal('unauthenticated', 'signInRequired', 'Sign in to continue.');
+export const signInRequired = (): Refusal => new Refusal('unauthenticated', 'signInRequired');

@@ -30,7 +30,7 @@ export function assertSessionBookable(
   session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
   { now, byStaff }: { now: Instant; byStaff?: boolean },
 ): void {
-  if (session.cancelledAt !== null) throw conflict('sessionCancelled', 'That session was cancelled.');
+  if (session.cancelledAt !== null) throw conflict('sessionCancelled');
   assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
   if (byStaff) return;
   assertOpenToPublic(facility);
@@ -47,10 +47,9 @@ export async function assertNoClash(
     ? findClash(db, member.id, session, now)
     : findOwnClash(db, { userId: bookedBy, memberId: member.id, facilityId }, session, now));
   if (clash === undefined) return;
-  const who = bookedBy === null ? 'This member already has' : 'You already have';
   throw clash === session.id
-    ? conflict('alreadyBooked', `${who} a seat in this session.`)
-    : conflict('bookingOverlaps', `${who} a booking at that time.`);
+    ? conflict(bookedBy === null ? 'alreadyBooked.member' : 'alreadyBooked')
+    : conflict(bookedBy === null ? 'bookingOverlaps.member' : 'bookingOverlaps');
 }
 
 /** Takes a seat, for a booking or for a checkout's hold. The caller holds the person's and the session's locks. */

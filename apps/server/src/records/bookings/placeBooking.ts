@@ -53,7 +53,7 @@ export async function spendPassOnSeat<Booking>(
   const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, timeZone) };
   if (!membershipId) {
     const best = bestPassFor(passes, visit);
-    if (!best) throw conflict('noUsablePass', 'This member has no pass that covers that class on that day.');
+    if (!best) throw conflict('noUsablePass');
     // The chosen pass is read again, under its lock.
     return spendPassOnSeat(tx, { ...request, membershipId: best.id }, record);
   }

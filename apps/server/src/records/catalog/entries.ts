@@ -2,6 +2,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import { conflict } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
+import type { Thing } from '@facility/domain/words/values';
 import { MAX_CATALOG_ITEMS } from './limits';
 
 interface Entry {
@@ -10,14 +11,14 @@ interface Entry {
   archivedAt: Instant | null;
 }
 
-export function assertFitsAmong(entry: Entry, all: Entry[], noun: string): void {
+export function assertFitsAmong(entry: Entry, all: Entry[], thing: Thing): void {
   if (entry.archivedAt !== null) return;
   const others = all.filter((other) => other.id !== entry.id && other.archivedAt === null);
   if (others.some((other) => foldForSearch(other.name) === foldForSearch(entry.name))) {
-    throw conflict('nameTaken', `Another ${noun} is already called “${entry.name}”.`, 'name');
+    throw conflict({ code: 'nameTaken', thing, name: entry.name }, 'name');
   }
   if (others.length >= MAX_CATALOG_ITEMS) {
-    throw conflict('catalogFull', `The limit is ${MAX_CATALOG_ITEMS}. Archive a ${noun} first.`);
+    throw conflict({ code: 'catalogFull', thing, limit: MAX_CATALOG_ITEMS });
   }
 }
 

@@ -6,16 +6,10 @@ type Standing = Pick<Row<'facilities'>, 'approval' | 'closedAt'>;
 /** For what a facility's staff do that reaches other people or moves money. */
 export function assertApproved({ approval }: Pick<Standing, 'approval'>): void {
   if (approval === 'waiting') {
-    throw forbidden(
-      'facilityWaiting',
-      'This facility is waiting for approval. Until then it cannot add people, store photos, send messages or take payments.',
-    );
+    throw forbidden('facilityWaiting');
   }
   if (approval === 'suspended') {
-    throw forbidden(
-      'facilitySuspended',
-      'An administrator has suspended this facility, so it cannot do that.',
-    );
+    throw forbidden('facilitySuspended');
   }
 }
 
@@ -24,15 +18,12 @@ export const isOpenToPublic = ({ approval, closedAt }: Standing): boolean =>
 
 export function assertNotSuspended({ approval }: Pick<Standing, 'approval'>): void {
   if (approval === 'suspended') {
-    throw conflict(
-      'facilitySuspended',
-      'This facility is suspended, and takes no bookings, payments or messages. You keep your passes, and can still cancel a booking.',
-    );
+    throw conflict('facilitySuspended.member');
   }
 }
 
 export function assertNotClosed({ closedAt }: Pick<Standing, 'closedAt'>): void {
-  if (closedAt !== null) throw conflict('facilityClosed', 'This facility has closed.');
+  if (closedAt !== null) throw conflict('facilityClosed');
 }
 
 /** Before someone buys from a facility, books there or writes to it. To them a waiting one does not exist. */

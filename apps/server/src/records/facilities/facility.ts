@@ -45,5 +45,5 @@ export async function lockFacility(
 
 /** Access was checked before the lock was taken, and a hand-over may have come between. */
 export function assertStillOwner(facility: Facility, { userId }: { userId: string }): void {
-  if (facility.ownerId !== userId) throw forbidden('notAllowed', 'This facility has a new owner.');
+  if (facility.ownerId !== userId) throw forbidden('notAllowed.newOwner');
 }

@@ -84,6 +84,6 @@ export async function returnCoupon(tx: Tx, paymentId: string): Promise<void> {
 
 export async function getLevelInUse(db: Db, facilityId: string, levelId: string): Promise<Level> {
   const level = await getLevel(db, facilityId, levelId);
-  if (level.archivedAt !== null) throw conflict('levelArchived', `${level.name} is archived.`, 'levelId');
+  if (level.archivedAt !== null) throw conflict({ code: 'levelArchived', name: level.name }, 'levelId');
   return level;
 }

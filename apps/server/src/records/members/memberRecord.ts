@@ -48,8 +48,7 @@ export async function ensureMemberRecord(
 }
 
 export function assertNotDeleted(member: Member, field?: string): void {
-  if (member.deletedAt !== null)
-    throw conflict('memberDeleted', 'This member has deleted their account.', field);
+  if (member.deletedAt !== null) throw conflict('memberDeleted', field);
 }
 
 /** How a write to a member's record, or giving them a pass, begins. */

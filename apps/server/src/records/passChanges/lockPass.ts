@@ -74,16 +74,13 @@ export const usageOf = ({ today, freezes, future }: PassInHand): PassUse => ({
 
 export function assertNoRefundPending({ refundPending }: PassInHand): void {
   if (refundPending) {
-    throw conflict(
-      'refundPending',
-      'A refund of this pass is still with the payment service. Try again shortly.',
-    );
+    throw conflict('refundPending');
   }
 }
 
 export function assertAlterable(held: PassInHand): void {
   if (held.pass.state !== 'active') {
-    throw conflict('passEnded', `This pass was ${held.pass.state}, so it cannot be altered.`);
+    throw conflict({ code: 'passEnded', state: held.pass.state });
   }
   assertNoRefundPending(held);
 }

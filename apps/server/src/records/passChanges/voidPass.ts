@@ -7,13 +7,13 @@ import type { PassInHand } from './lockPass';
 export async function voidUnusedPass(tx: Tx, held: PassInHand): Promise<void> {
   assertAlterable(held);
   if (held.pass.refundedValue > 0) {
-    throw conflict('passRefunded', 'Part of this pass was refunded, so it cannot be voided.');
+    throw conflict('passRefunded');
   }
   if (held.bookings.length > held.future.length) {
-    throw conflict('passUsed', 'This pass has been used, so it cannot be voided. Refund it instead.');
+    throw conflict('passUsed');
   }
   if (held.future.length > 0) {
-    throw conflict('passBooked', 'This pass has bookings. Take the member off those rosters, then void it.');
+    throw conflict('passBooked');
   }
   await endPass(tx, held, 'voided');
   await forgetJoining(tx, held.pass.memberId);

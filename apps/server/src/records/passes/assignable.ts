@@ -7,7 +7,7 @@ import { getPassType } from '../catalog/repository';
 import { lastValidDay } from './issuePass';
 
 export function assertEndsInRange(endsOn: Day, field: string): void {
-  if (!isDay(endsOn)) throw invalid('endsTooLate', 'The pass would end after 2099. Check the year.', field);
+  if (!isDay(endsOn)) throw invalid('endsTooLate', field);
 }
 
 export async function getPassTypeOnSale(
@@ -18,7 +18,7 @@ export async function getPassTypeOnSale(
 ): Promise<Row<'passTypes'>> {
   const passType = await getPassType(db, facilityId, passTypeId);
   if (passType.archivedAt !== null) {
-    throw conflict('passArchived', `${passType.name} is archived. Restore it to sell it.`, 'passTypeId');
+    throw conflict({ code: 'passArchived', name: passType.name }, 'passTypeId');
   }
   assertEndsInRange(lastValidDay(passType, startsOn), 'startsOn');
   return passType;

@@ -73,11 +73,5 @@ export async function completeRefundOrRefuse(
 ): Promise<'paid' | 'pending'> {
   const outcome = refundId ? await completeRefund(context, refundId) : 'paid';
   if (outcome !== 'failed') return outcome;
-  throw new Refusal(
-    'paymentFailed',
-    'refundFailed',
-    context.payments
-      ? 'The payment service refused the refund. Nothing was changed.'
-      : 'This was paid in the app, and no payment service is set up to refund it. Nothing was changed.',
-  );
+  throw new Refusal('paymentFailed', context.payments ? 'refundFailed' : 'refundFailed.noService');
 }

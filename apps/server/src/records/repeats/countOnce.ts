@@ -72,9 +72,9 @@ function isSameRequest({ requestHash, knownFields }: Repeat, request: KeyedReque
 
 function answerAgain(context: Context, request: KeyedRequest, earlier: Repeat): Promise<unknown> {
   if (!isSameRequest(earlier, request)) {
-    throw conflict('keyReused', 'This was already saved with other details. Check what was recorded.');
+    throw conflict('keyReused');
   }
-  if (earlier.written === null) throw conflict('alreadySaved', 'This was already saved. Refresh to see it.');
+  if (earlier.written === null) throw conflict('alreadySaved');
   const { result } = fromJson(earlier.written);
   if (request.onRepeat) return request.onRepeat(result);
   return request.handle(withFirstWrite(context, <T>() => Promise.resolve(result as T)));

@@ -12,7 +12,7 @@ const noonOf = (day: Day, timeZone: string): Instant => instantOf(day, '12:00', 
 
 export function paymentInstant(facility: Facility, paidOn: Day, now: Instant): Instant {
   const today = dayAt(now, facility.timeZone);
-  if (paidOn > today) throw invalid('futureSale', 'A sale cannot be dated in the future.', 'paidOn');
+  if (paidOn > today) throw invalid('futureSale', 'paidOn');
   assertMonthOpen(facility, paidOn, 'paidOn');
   return paidOn === today ? now : noonOf(paidOn, facility.timeZone);
 }

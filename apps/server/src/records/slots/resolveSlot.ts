@@ -19,8 +19,7 @@ import { readTimetable } from './repository';
 import type { Occupant } from './repository';
 import type { FreeChoice, SlotChoice } from './schemas';
 
-const slotNotOffered = (): Refusal =>
-  conflict('slotNotOffered', 'That time is not offered. Choose one of the free times.', 'slot');
+const slotNotOffered = (): Refusal => conflict('slotNotOffered', 'slot');
 
 /** Booking a free slot creates a session, which nobody else may do at that facility meanwhile. */
 export const lockFacilityForSlot = (
@@ -29,7 +28,7 @@ export const lockFacilityForSlot = (
   slot: SlotChoice | undefined,
 ): Promise<Facility> => lockFacility(tx, facilityId, slot && !('sessionId' in slot) ? 'exclusive' : 'shared');
 
-export const slotTaken = (): Refusal => conflict('slotTaken', 'That time is no longer free. Choose another.');
+export const slotTaken = (): Refusal => conflict('slotTaken');
 
 /** The session that booking a free slot would create. */
 export async function draftSession(

@@ -1,7 +1,7 @@
 import { CURRENCIES } from '@facility/domain/money';
 import { CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { day, id, instant } from '../../http/fields';
+import { because, day, id, instant } from '../../http/fields';
 import { classTypeLabel, instructorLabel } from '../sessions/sessionView';
 
 export const freeChoice = z.object({
@@ -11,10 +11,7 @@ export const freeChoice = z.object({
 });
 
 /** A scheduled session, or a free time of a space or of an instructor. */
-export const slotChoice = z.union(
-  [z.object({ sessionId: id }), freeChoice],
-  'Name a sessionId, or a classTypeId with the startsAt of one of its free slots.',
-);
+export const slotChoice = z.union([z.object({ sessionId: id }), freeChoice], because('invalidInput.slot'));
 
 export type SlotChoice = z.infer<typeof slotChoice>;
 export type FreeChoice = z.infer<typeof freeChoice>;

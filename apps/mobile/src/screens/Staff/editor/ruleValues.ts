@@ -5,7 +5,6 @@ import type { BandedRule, BandMeasure } from '@facility/domain/payRules/bands';
 import { invalid, type Refusal } from '@facility/domain/refusal';
 import { takesField } from '@facility/domain/settlement/payRule';
 import type { PayRuleKind, PayRuleTerms } from '@facility/domain/settlement/payRule';
-import { t } from 'i18next';
 
 export interface BandValues {
   from: number | null;
@@ -83,17 +82,16 @@ export function readRuleValues(values: RuleValues): { rule: BandedRule; problems
   const halfFilled = rows
     .filter(({ from, rate }) => (from === null) !== (rate === null))
     .map(({ from, row }) =>
-      invalid('bandIncomplete', t('forms.required'), `higherBands.${row}.${from === null ? 'from' : 'rate'}`),
+      invalid('bandIncomplete', `higherBands.${row}.${from === null ? 'from' : 'rate'}`),
     );
   const rule = {
     terms: termsFrom(values),
     measure,
     higherBands: whole.map(({ from, rate }) => ({ from, rate })),
   };
-  const problems = bandedRuleProblems(rule).map(({ code, message, extras: { field = '' } }) =>
+  const problems = bandedRuleProblems(rule).map(({ reason, extras: { field = '' } }) =>
     invalid(
-      code,
-      message,
+      reason,
       formFieldOf(field).replace(/\d+/, (band) => String(whole[Number(band)]?.row)),
     ),
   );

@@ -49,11 +49,7 @@ export function useStarterRules<Values extends StarterValues>(
     }
     const rules = colleague && currentRules(colleague, today);
     if (rules?.length) return copyRules(rules, start);
-    throw invalid(
-      'nothingToCopy',
-      t(rules ? 'staff.starter.nothingToCopy' : 'staff.starter.notLoaded'),
-      'copyFrom',
-    );
+    throw invalid(rules ? 'nothingToCopy.rules' : 'nothingToCopy.notLoaded', 'copyFrom');
   };
 }
 

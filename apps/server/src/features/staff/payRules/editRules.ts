@@ -63,7 +63,7 @@ export async function saveEdit(
   const { tx, facility } = write;
   const before = await listPayRules(tx, facility.id, instructor.id);
   if (version !== undefined && version !== versionOf(before)) {
-    throw conflict('rulesChanged', 'These pay rules have just been changed. Check them, then save again.');
+    throw conflict('rulesChanged');
   }
   const onHold = await listRulesOnHold(tx, instructor);
   const after = applyEdit(before, edit, { ...facility, lastDay: instructor.lastDay, onHold });
@@ -76,11 +76,7 @@ export async function saveEdit(
   }
   const difference = await saveRules(write, instructor, before, after);
   if (difference.added.length > 0 && (await countRuleParts(tx, facility.id)) > MAX_RULE_PARTS) {
-    const limit = MAX_RULE_PARTS.toLocaleString('en');
-    throw conflict(
-      'tooManyRules',
-      `A facility can have ${limit} pay rules, with each class that a rule names counted as one more.`,
-    );
+    throw conflict({ code: 'tooManyRules', limit: MAX_RULE_PARTS });
   }
   if (!difference.from) return;
   const named = before.filter(({ id }) => namedIds(edit).includes(id));

@@ -1,0 +1,52 @@
+// Parts that several English sentences share.
+import { formatDate } from '../../calendar';
+import type { Day } from '../../calendar';
+import type { PayRuleField } from '../../settlement/payRule';
+import type { LocalTime } from '../values';
+
+/** "Sep 15, 2026 at 10:00". */
+export const when = ({ day, time }: LocalTime): string => `${formatDate(day)} at ${time}`;
+
+/** "at 10:00", with the day unless it is today. */
+export const atTime = ({ day, time }: LocalTime, today: Day): string =>
+  day === today ? `at ${time}` : `at ${time} on ${formatDate(day)}`;
+
+/** A wait, rounded up. */
+export function inWords(seconds: number): string {
+  const minutes = Math.ceil(seconds / 60);
+  if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`;
+  return minutes === 1 ? 'a minute' : `${minutes} minutes`;
+}
+
+/** The field `classTypeIds` reads "Class type". */
+export function fieldLabel(field: string | null): string {
+  if (!field) return 'The request';
+  const words = field.replace(/Ids?$/, '').replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  return words.replace(/^pct$/, 'percentage').replace(/^./, (letter) => letter.toUpperCase());
+}
+
+export const TYPE_NAMES: Record<string, string> = {
+  int: 'a whole number',
+  number: 'a number',
+  string: 'text',
+  boolean: 'true or false',
+  array: 'a list',
+  object: 'a JSON object',
+};
+
+const UNITS: Record<string, string> = { string: ' characters', array: ' items' };
+
+/** A bound on a value of this type: "80 characters". */
+export const countOf = (limit: number, type: string): string =>
+  limit.toLocaleString('en') + (UNITS[type] ?? '');
+
+export const RULE_FIELD_NAMES: Record<PayRuleField, string> = {
+  amount: 'amount',
+  pct: 'percentage',
+  threshold: 'threshold',
+  maxHeads: 'most heads paid',
+  classTypeIds: 'class types',
+  minHeads: 'minimum heads',
+  countNoShows: 'no-show option',
+  aboveNetSales: 'net sales condition',
+};

@@ -1,0 +1,33 @@
+import { accounts } from './accounts';
+import { bookings } from './bookings';
+import { facilities } from './facilities';
+import { input } from './input';
+import { passes } from './passes';
+import { pay } from './pay';
+import { payments } from './payments';
+import { requests } from './requests';
+import { schedule } from './schedule';
+
+export const REFUSAL_AREAS = {
+  accounts,
+  bookings,
+  facilities,
+  input,
+  passes,
+  pay,
+  payments,
+  requests,
+  schedule,
+};
+
+export const refusals = {
+  ...accounts,
+  ...bookings,
+  ...facilities,
+  ...input,
+  ...passes,
+  ...pay,
+  ...payments,
+  ...requests,
+  ...schedule,
+};

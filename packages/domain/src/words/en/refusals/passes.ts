@@ -1,0 +1,48 @@
+import { formatDate } from '../../../calendar';
+import type { Day } from '../../../calendar';
+import { formatMoney } from '../../../money';
+import type { PassState } from '../../../passes/status';
+import type { Money, Named } from '../../values';
+
+export const passes = {
+  alreadyFrozen: ({ first, last }: { first: Day; last: Day }): string =>
+    `The pass is already frozen from ${formatDate(first)} to ${formatDate(last)}.`,
+  alreadyMember: ({ name }: Named): string => `That person is already a member here, as ${name}.`,
+  balanceMissing: 'Enter the sessions that are left.',
+  balanceTooLarge: ({ sessions }: { sessions: number }): string =>
+    `The pass had only ${sessions} sessions to begin with.`,
+  contactShared: ({ name }: Named): string => `${name} already has this contact.`,
+  'contactShared.several': 'Several members share that contact. Choose one with Merge.',
+  datesReversed: ({ first, last }: { first: Day; last: Day }): string =>
+    `The last day, ${formatDate(last)}, cannot be before the first day, ${formatDate(first)}.`,
+  endsTooLate: 'The pass would end after 2099. Check the year.',
+  freezeOutsidePass: ({ first, last }: { first: Day; last: Day }): string =>
+    `Start the freeze while the pass is valid: ${formatDate(first)} to ${formatDate(last)}.`,
+  freezeOver: 'That freeze has already ended.',
+  freezeTooLong: ({ limit }: { limit: number }): string => `A freeze lasts at most ${limit} days.`,
+  madeByBuying: 'You made this record yourself, by buying.',
+  memberDeleted: 'This member has deleted their account.',
+  notCarriedOver: 'This pass was not carried over. Void its sale, or refund it.',
+  passArchived: ({ name }: Named): string => `${name} is archived. Restore it to sell it.`,
+  passBooked: 'This pass has bookings. Take the member off those rosters, then void it.',
+  passEnded: ({ state }: { state: PassState }): string => `This pass was ${state}, so it cannot be altered.`,
+  'passEnded.changed': 'This pass was changed for another. Refund the new one.',
+  'passEnded.transferred': 'This pass was transferred. Only its present holder’s pass can be refunded.',
+  'passEnded.voided': 'This pass was voided, so there is nothing to refund.',
+  'passExpired.transfer': 'This pass has expired, so it cannot be transferred.',
+  passRefunded: 'Part of this pass was refunded, so it cannot be voided.',
+  passUsed: 'This pass has been used, so it cannot be voided. Refund it instead.',
+  'passUsedUp.transfer': ({ unit }: { unit: 'sessions' | 'days' }): string =>
+    `This pass has no ${unit} left to transfer.`,
+  refundPending: 'A refund of this pass is still with the payment service. Try again shortly.',
+  sameHolder: 'That member already holds this pass.',
+  sameMember: 'Choose a different member to merge.',
+  ticketNotCarried: 'Only session and period passes are carried over.',
+  ticketNotFreezable: 'A one-time ticket cannot be frozen.',
+  tooManyContacts: ({ limit }: { limit: number }): string =>
+    `A member can have ${limit} contacts. Remove one first.`,
+  usedInFreeze: ({ day }: { day: Day }): string =>
+    `The pass was used on ${formatDate(day)}. Start the freeze after that.`,
+  valueChanged: ({ amount, currency }: Money): string =>
+    `The pass is now worth ${formatMoney(amount, currency)}. Check the difference again.`,
+};

@@ -1,0 +1,55 @@
+import { formatDate, formatMonth } from '../../../calendar';
+import type { Day, Month } from '../../../calendar';
+import { formatMoney } from '../../../money';
+import type { Money, Named } from '../../values';
+
+export const payments = {
+  afterRefund: ({ day }: { day: Day }): string =>
+    `This sale was refunded on ${formatDate(day)}, so it cannot be dated later.`,
+  belowRefunds: ({ amount, currency }: Money): string =>
+    `${formatMoney(amount, currency)} of this sale was refunded, so it cannot be less.`,
+  'classNotAllowed.ticket': 'This ticket does not cover that class.',
+  couponDiscount: 'Give either a percentage or an amount off.',
+  couponExpired: 'That day has already passed.',
+  couponHolder: 'A coupon is for one member or for one level.',
+  couponUnavailable: 'That coupon is used, has expired or is not yours.',
+  futureSale: 'A sale cannot be dated in the future.',
+  levelArchived: ({ name }: Named): string => `${name} is archived.`,
+  nameRequired: 'Enter your name, so that the facility knows who is coming.',
+  noPaymentService: 'This facility takes no payments in the app. Buy at the desk.',
+  notASale: 'That is a refund. It follows its sale.',
+  notEnoughMileage: 'You do not have that much mileage.',
+  'notEnoughMileage.member': ({ amount, currency }: Money): string =>
+    `The member has only ${formatMoney(amount, currency)} of mileage.`,
+  notOnSale: 'That pass is no longer on sale.',
+  nothingToCorrect: 'Change the amount, the date or the method.',
+  nothingToRefund: 'Enter an amount to refund, or end the pass.',
+  'offerGone.beingGivenBack':
+    'That was no longer available when the payment went through. Anything you paid is being given back.',
+  'offerGone.givenBack':
+    'That was no longer available when the payment went through. Your payment was given back.',
+  paidInApp: 'This was paid in the app, so it can be refunded but not corrected or voided.',
+  passChangedSince:
+    'This pass was changed for another, whose price rests on this amount, so the amount cannot be corrected.',
+  paymentFailed: 'The payment failed, and nothing was charged. Try again.',
+  paymentInProgress: 'This payment is still going through. Try again in a moment.',
+  paymentTimedOut:
+    'The payment timed out, and nothing was bought. If you were charged, it is refunded automatically. Try again.',
+  priceChanged: ({ amount, currency }: Money): string =>
+    `The total is now ${formatMoney(amount, currency)}. Nothing was charged.`,
+  refundFailed: 'The payment service refused the refund. Nothing was changed.',
+  'refundFailed.noService':
+    'This was paid in the app, and no payment service is set up to refund it. Nothing was changed.',
+  refundTooLarge: ({ amount, currency }: Money): string =>
+    amount > 0 ? `At most ${formatMoney(amount, currency)} is left to refund.` : 'Nothing is left to refund.',
+  saleVoided: 'This sale was voided.',
+  slotNotWanted: 'Buy this pass without a slot, then book with it.',
+  slotRequired: 'Choose a slot for this ticket.',
+  termsChanged: 'The terms have changed. Read them again before you pay.',
+  tooManyCoupons: ({ holder, limit }: { holder: 'member' | 'levels'; limit: number }): string =>
+    `${holder === 'member' ? 'A member' : 'The levels together'} can have ${limit} coupons that have not expired. Withdraw one first.`,
+  tooMuchMileage: ({ amount, currency }: Money): string =>
+    `A balance is at most ${formatMoney(amount, currency)}.`,
+  visitValueLocked: ({ month }: { month: Month }): string =>
+    `This pass was used in ${formatMonth(month)}, which is locked, so its value cannot change. To correct pay, add an adjustment to an open month.`,
+};

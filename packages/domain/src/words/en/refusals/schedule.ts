@@ -1,0 +1,37 @@
+import { formatDate } from '../../../calendar';
+import type { Day } from '../../../calendar';
+import type { Clash, LocalTime, Named } from '../../values';
+import { when } from '../phrases';
+
+export const schedule = {
+  archived: ({ name }: Named): string => `${name} is archived. Restore it first.`,
+  attendanceTaken: ({ name }: Named): string =>
+    `${name}’s attendance is already marked, so this session cannot move to the future.`,
+  badRange: ({ limit }: { limit: number }): string => `Ask for 1 to ${limit} days, with the first day first.`,
+  capacityBelowBooked: ({ seats, ...time }: { seats: number } & LocalTime): string =>
+    `${seats} seats are booked on ${when(time)}, so the capacity cannot be lower.`,
+  checkoutUnderWay: 'Someone is paying for this session right now. Try again in a minute.',
+  dayFull: ({ day, limit }: { day: Day; limit: number }): string =>
+    `A day can have ${limit.toLocaleString('en')} sessions, and ${formatDate(day)} would have more.`,
+  'endsTooLate.series': 'That would move a later session past 2099.',
+  instructorBusy: ({ name, className, endTime, ...time }: Named & Clash): string =>
+    `${name} already teaches ${className} on ${when(time)}–${endTime}.`,
+  instructorLeft: ({ name, ...time }: Named & LocalTime): string =>
+    `${name}’s last day comes before ${when(time)}.`,
+  memberBusy: ({ name, ...time }: Named & LocalTime): string =>
+    `${name} has another booking on ${when(time)}. Take them off this roster, or choose another time.`,
+  notASpace: ({ name }: Named): string => `${name} is not a space.`,
+  passesDoNotCover: ({ names, bookings }: { names: string[]; bookings: number }): string => {
+    const who = names.slice(0, 3).join(', ') + (names.length > 3 ? ` and ${names.length - 3} more` : '');
+    const what = bookings === 1 ? 'That booking' : `Those ${bookings} bookings`;
+    return `This change is not covered by the pass held by ${who}. ${what} would be cancelled and given back.`;
+  },
+  repeatEmpty: 'None of those weekdays falls between the two dates.',
+  repeatEndsEarly: 'The repeat cannot end before the first session.',
+  repeatTooLong: 'A session can repeat for at most two years.',
+  sessionCancelled: 'That session was cancelled.',
+  spaceTaken: ({ name, className, endTime, ...time }: Named & Clash): string =>
+    `${name} is taken by ${className} on ${when(time)}–${endTime}.`,
+  tooEarly: 'Attendance can be marked from 30 minutes before the start.',
+  'tooEarly.noShow': 'A no-show can be marked once the session has started.',
+};

@@ -1,0 +1,24 @@
+// Every sentence that the server or a rule can say. A second language is another object of the type `Words`.
+import { refusals } from './en/refusals';
+
+export const ENGLISH = { refusals };
+
+export type Words = typeof ENGLISH;
+
+/** Sentences by their code: text, or a function of the values that it names. */
+type Catalogue = Record<string, string | ((values: never) => string)>;
+
+/** What to say, in no language: a code alone, or a code with the values that its sentence needs. */
+export type Saying<Sentences extends Catalogue> = {
+  [Code in keyof Sentences]: Sentences[Code] extends (values: infer Values) => string
+    ? { code: Code } & Values
+    : Code;
+}[keyof Sentences & string];
+
+export const codeOf = (saying: string | { code: string }): string =>
+  typeof saying === 'string' ? saying : saying.code;
+
+export function say<Sentences extends Catalogue>(sentences: Sentences, saying: Saying<Sentences>): string {
+  const sentence = sentences[codeOf(saying as string | { code: string })];
+  return typeof sentence === 'function' ? sentence(saying as never) : (sentence ?? '');
+}
