@@ -53,6 +53,7 @@ export const staff = {
     ptShare: 'PT share',
     copy: 'Copy from someone',
     copyFrom: 'Instructor to copy',
+    nothingToCopy: 'That instructor has no current pay rules.',
     addsUp: 'These rules are paid on top of the ones that {{name}} already has.',
     submit: 'Add rules',
   },
