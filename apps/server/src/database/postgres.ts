@@ -22,9 +22,9 @@ const TIME_LIMITS = `set lock_timeout = ${LOCK_WAIT_MS}; set statement_timeout =
 
 const statementNames = new Map<string, string>();
 
-/** Naming a statement lets each connection parse and plan it once. Long lists vary too much to be worth it. */
+/** Naming a statement lets each connection parse and plan it once. Long lists, of many different values, vary too much. */
 function nameOf(text: string, values: readonly unknown[]): string | undefined {
-  const worthKeeping = values.length > 0 && values.length <= MAX_PREPARED_PARAMETERS;
+  const worthKeeping = values.length > 0 && new Set(values).size <= MAX_PREPARED_PARAMETERS;
   if (worthKeeping && !statementNames.has(text) && statementNames.size < MAX_PREPARED) {
     statementNames.set(text, `statement ${statementNames.size}`);
   }
