@@ -102,6 +102,7 @@ export async function fullFacility(studio: Studio) {
     lineId,
     reportId: newId(),
     base64,
+    key: 'a-key-never-sent',
     amount: 1000,
     timeZone: 'Asia/Seoul',
     contact: 'someone@example.com',
