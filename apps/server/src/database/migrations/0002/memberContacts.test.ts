@@ -1,6 +1,6 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { throwAwayDatabase } from '../../../testing/database';
-import { studioForTest } from '../../../testing/forTest';
+import { expect, test } from 'vitest';
+import { databaseAddressOf, readEnvironment } from '../../../cli/environment';
+import { storageForTest, studioForTest } from '../../../testing/forTest';
 import { connect } from '../../database';
 import { newId } from '../../ids';
 import { migrate } from '../../migrate';
@@ -10,8 +10,7 @@ const phone = (last) => `+82109999000${last}`;
 
 /** Writes rows as format 1 stored them, and then starts today's server on them. */
 async function formatOne() {
-  const { address, drop } = await throwAwayDatabase();
-  onTestFinished(drop);
+  const address = databaseAddressOf(readEnvironment(await storageForTest()));
   const database = await connect(address);
   await migrate(database, MIGRATIONS.slice(0, 1));
   async function add(table, row) {

@@ -3,8 +3,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { restore } from '../../../cli/copying';
 import { databaseAddressOf, readEnvironment } from '../../../cli/environment';
+import { withDatabase } from '../../../cli/openDatabase';
+import { copyDatabase } from '../../copy';
 import { newId } from '../../ids';
 import { rowCounts } from '../../../testing/dump';
 import { folderForTest, storageForTest, studioForTest } from '../../../testing/forTest';
@@ -54,9 +55,9 @@ test('a retry with a key from format 1 gets its first result, and moves no money
     gunzipSync(readFileSync(new URL('../../fixtures/format-1.sqlite.gz', import.meta.url))),
   );
   const environment = readEnvironment(await storageForTest());
-  await restore(environment, file);
   const address = databaseAddressOf(environment);
   const stored = await connect(address);
+  await withDatabase({ engine: 'sqlite', file }, {}, (source) => copyDatabase(source, stored));
   const { sale, refund, checkout } = await keysIn(stored.db).finally(() => stored.close());
 
   const studio = await studioForTest({ address, now: NOW });
