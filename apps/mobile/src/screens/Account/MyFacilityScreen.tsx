@@ -62,6 +62,12 @@ function BeforeLeaving({ records, currency }: Holdings): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      <Section title={t('leaving.whatItDoes')}>
+        <Panel padded>
+          <Text>{t('leaving.hides')}</Text>
+          <Text color="muted">{t('leaving.keeps')}</Text>
+        </Panel>
+      </Section>
       {records.map(({ memberId, name, passes, bookings, mileage }) => (
         <Section key={memberId} title={name}>
           <Panel>
@@ -91,12 +97,6 @@ function BeforeLeaving({ records, currency }: Holdings): ReactNode {
           </Panel>
         </Section>
       ))}
-      <Section title={t('leaving.whatItDoes')}>
-        <Panel padded>
-          <Text>{t('leaving.hides')}</Text>
-          <Text color="muted">{t('leaving.keeps')}</Text>
-        </Panel>
-      </Section>
     </>
   );
 }
