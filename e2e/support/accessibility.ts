@@ -1,11 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { settle } from './settle';
+import { waitForScreen } from './waitForScreen';
 
 /** Fails, naming each element at fault, if the current screen breaks WCAG 2.1 A or AA. */
 export async function expectAccessible(page: Page): Promise<void> {
   // Text that is still fading in would fail the contrast rule.
-  await settle(page);
+  await waitForScreen(page);
   const { violations } = await new AxeBuilder({ page })
     // The app has no frames, so axe needs no second page to gather its results in.
     .setLegacyMode()

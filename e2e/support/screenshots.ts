@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { settle } from './settle';
+import { waitForScreen } from './waitForScreen';
 import { LAPTOP, PHONE } from './viewports';
 
 const GAP = 16;
@@ -29,7 +29,7 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
       ['dark', PHONE.height + GAP],
     ] as const) {
       await page.emulateMedia({ colorScheme });
-      await settle(page);
+      await waitForScreen(page);
       const input = await page.screenshot({ scale: 'css' });
       await writeFile(join(folder, `${name}-${device}-${colorScheme}.png`), input);
       tiles.push({ input, left, top });
@@ -42,5 +42,5 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
 
   await page.setViewportSize(viewportBefore);
   await page.emulateMedia({ colorScheme: wasDark ? 'dark' : 'light' });
-  await settle(page);
+  await waitForScreen(page);
 }

@@ -2,7 +2,7 @@ import { createHmac, randomBytes } from 'node:crypto';
 import type { Database } from './database/database';
 import { emptyLog } from './database/emptyLog';
 import { migrate } from './database/migrate';
-import { settleSetting } from './database/settings';
+import { setOnce } from './database/settings';
 import type { Clock } from './services/clock';
 import type { CodeSender } from './services/codeSender';
 import type { PaymentService } from './services/paymentService';
@@ -34,7 +34,7 @@ export const newSigningKey = (): string => randomBytes(32).toString('hex');
 export async function openContext(services: Services): Promise<Context> {
   const { db } = services.database;
   await migrate(services.database);
-  const storedMode = await settleSetting(db, 'mode', services.mode);
+  const storedMode = await setOnce(db, 'mode', services.mode);
   if (storedMode !== services.mode) {
     throw new StartupError(
       storedMode === 'live'
@@ -44,7 +44,7 @@ export async function openContext(services: Services): Promise<Context> {
   }
   // In case a crash came between an account's deletion and this.
   await emptyLog(services.database);
-  const key = await settleSetting(db, 'signingKey', newSigningKey());
+  const key = await setOnce(db, 'signingKey', newSigningKey());
   return {
     ...services,
     sign: (purpose, text) => createHmac('sha256', key).update(`${purpose}\n${text}`).digest('hex'),

@@ -46,12 +46,12 @@ export interface BookablePass {
   refundPending: boolean;
 }
 
-export interface Visit {
+export interface ClassOnDay {
   classTypeId: string;
   day: Day;
 }
 
-export function whyPassCannotBook(pass: BookablePass, { classTypeId, day }: Visit): Refusal | undefined {
+export function whyPassCannotBook(pass: BookablePass, { classTypeId, day }: ClassOnDay): Refusal | undefined {
   if (pass.state !== 'active') return conflict({ code: 'passEnded.booking', state: pass.state });
   if (pass.refundPending) return conflict('refundPending.booking');
   if (!pass.allowedClassTypeIds.includes(classTypeId)) {
@@ -68,7 +68,7 @@ export function whyPassCannotBook(pass: BookablePass, { classTypeId, day }: Visi
 /** Of the passes that can book the visit: a period pass, which loses nothing by it, or else the first to end. */
 export const bestPassFor = <Pass extends BookablePass>(
   passes: readonly Pass[],
-  visit: Visit,
+  visit: ClassOnDay,
 ): Pass | undefined =>
   passes
     .filter((pass) => !whyPassCannotBook(pass, visit))

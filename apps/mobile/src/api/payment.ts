@@ -29,21 +29,21 @@ export type Payment = Sent & Outcome;
 /** A request that the server has not seen may still be on its way. */
 const ASKS_BEFORE_NOT_MADE = 3;
 
-const unsettled = deviceValue(
-  'payment.unsettled',
+const unfinished = deviceValue(
+  'payment.unfinished',
   (stored): stored is Sent => isRecord(stored) && [stored.key, stored.name, stored.goods].every(isString),
 );
 
 /** An ended payment stays until the user has seen how it ended. */
 export const usePayment = create<Payment | null>(() => {
-  const sent = unsettled.read();
+  const sent = unfinished.read();
   return sent ? { ...sent, status: 'unknown' } : null;
 });
 
 /** Of a payment that the server never saw. The next one takes it, so that only one of the two can ever be made. */
 let unusedKey: string | undefined;
 
-export const isUnsettled = (payment: Payment | null): boolean =>
+export const isUnfinished = (payment: Payment | null): boolean =>
   payment?.status === 'sending' || payment?.status === 'unknown';
 
 const textOf = ({ passTypeId, slot }: Goods): string => JSON.stringify({ passTypeId, slot });
@@ -51,11 +51,11 @@ const textOf = ({ passTypeId, slot }: Goods): string => JSON.stringify({ passTyp
 export const isFor = (payment: Payment | null, goods: Goods): boolean => payment?.goods === textOf(goods);
 
 export function forgetEndedPayment(): void {
-  if (!isUnsettled(usePayment.getState())) usePayment.setState(null, true);
+  if (!isUnfinished(usePayment.getState())) usePayment.setState(null, true);
 }
 
 onSignOut(() => {
-  unsettled.clear();
+  unfinished.clear();
   usePayment.setState(null, true);
 });
 
@@ -64,7 +64,7 @@ const isCurrent = ({ key }: Sent): boolean => usePayment.getState()?.key === key
 
 function end(sent: Sent, outcome: Outcome): void {
   if (!isCurrent(sent)) return;
-  unsettled.clear();
+  unfinished.clear();
   usePayment.setState({ ...sent, ...outcome }, true);
   void queryClient.invalidateQueries();
 }
@@ -89,23 +89,23 @@ async function findOut(sent: Sent): Promise<void> {
 
 /** Takes up a payment from before a restart, or from another browser tab. */
 export function resumePayment(): void {
-  const sent = unsettled.read();
+  const sent = unfinished.read();
   if (sent && usePayment.getState()?.status !== 'sending') void findOut(sent);
 }
 
 /**
- * Pays, unless another payment is unsettled. `usePayment` tells how it ends. It throws only what the form
+ * Pays, unless another payment is unfinished. `usePayment` tells how it ends. It throws only what the form
  * shows itself: being offline, or a refusal of one of its fields.
  */
 export async function pay(order: Body<'/checkout'>, name: string): Promise<void> {
   resumePayment();
-  if (isUnsettled(usePayment.getState())) return;
+  if (isUnfinished(usePayment.getState())) return;
   forgetEndedPayment();
   if (!onlineManager.isOnline()) throw offlineError();
 
   const sent = { key: unusedKey ?? newKey(), name, goods: textOf(order) };
   unusedKey = undefined;
-  unsettled.write(sent);
+  unfinished.write(sent);
   usePayment.setState({ ...sent, status: 'sending' }, true);
   try {
     const headers = { 'idempotency-key': sent.key };

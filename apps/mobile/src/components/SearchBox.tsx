@@ -40,11 +40,11 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode
 }
 
 /** The value once it has stopped changing, so that typing does not send a request for each key. */
-export function useSettled<Value>(value: Value, delay = 250): Value {
-  const [settled, setSettled] = useState(value);
+export function useDebounced<Value>(value: Value, delay = 250): Value {
+  const [debounced, setDebounced] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), delay);
+    const timer = setTimeout(() => setDebounced(value), delay);
     return () => clearTimeout(timer);
   }, [value, delay]);
-  return settled;
+  return debounced;
 }

@@ -20,7 +20,7 @@ export { MonthSwitch, PeriodSwitch } from './PeriodSwitch';
 export { AttentionDot, Pill, type PillProps } from './Pill';
 export { Progress } from './Progress';
 export { Row } from './Row';
-export { SearchBox, useSettled } from './SearchBox';
+export { SearchBox, useDebounced } from './SearchBox';
 export { Section, SectionTitle } from './SectionTitle';
 export { Rating, Stars } from './Stars';
 export { Empty, Loaded, Loading, Missing, type QueryLike } from './states';

@@ -5,7 +5,16 @@ import { queryClient } from '../api';
 import { signOut } from '../api/account';
 import { deviceToday } from '../locales';
 import { DENIED, fakePhone, GRANTED } from '../testing/fakePhone';
-import { answerWith, elapse, launch, openApp, press, requestsTo, see, settle } from '../testing/openApp';
+import {
+  answerWith,
+  elapse,
+  launch,
+  openApp,
+  press,
+  requestsTo,
+  see,
+  waitForScreen,
+} from '../testing/openApp';
 import { useSystemStates } from '../permissions/store';
 import { setSwitch } from '../permissions/switches';
 import { deriveReminders } from './deriveReminders';
@@ -43,7 +52,7 @@ const minutesAhead = (phone) =>
 
 async function refetch() {
   await act(() => queryClient.invalidateQueries());
-  await settle();
+  await waitForScreen();
 }
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
@@ -87,7 +96,7 @@ test('the system’s list follows a grant, a booking, a change, the lead time, a
 
   phone.delivered.add([...phone.scheduled.keys()][0]);
   await act(signOut);
-  await settle();
+  await waitForScreen();
   expect(minutesAhead(phone)).toEqual([]);
   expect(phone.delivered.size).toBe(0);
 });
@@ -111,7 +120,7 @@ test('only the soonest 60 are scheduled, and the return to the foreground refill
   expect([phone.scheduled.size, Math.max(...minutesAhead(phone)) / 60]).toEqual([60, 60]);
 
   await phone.visitSettings(() => jest.setSystemTime(NOW + 10.5 * HOUR));
-  await settle();
+  await waitForScreen();
   expect([phone.scheduled.size, Math.max(...minutesAhead(phone)) / 60]).toEqual([60, 70]);
 });
 
@@ -205,7 +214,7 @@ describe('an alert that arrives with the app open', () => {
 
     Object.assign(server, { '/me/bookings': listOf(kept), '/me/alerts': listOf(alert('b'), alert('a')) });
     await elapse(20_000);
-    await settle();
+    await waitForScreen();
     expect(screen.getByRole('button', { name: /Class b was cancelled/ })).toHaveTextContent(
       /And 1 more change/,
     );
@@ -235,7 +244,7 @@ describe('an alert that arrives with the app open', () => {
 
     fetch.mockImplementation(answer);
     await elapse(20_000);
-    await settle();
+    await waitForScreen();
     expect(minutesAhead(phone)).toEqual([240]);
   });
 
@@ -291,7 +300,7 @@ describe('Alarms & reminders', () => {
     expect([minutesAhead(phone), phone.requests()]).toEqual([[105], ['notifications', 'alarms']]);
 
     await phone.visitSettings(() => (phone.exactAlarms = true));
-    await settle();
+    await waitForScreen();
     expect(minutesAhead(phone)).toEqual([55, 165]);
     expect(screen.queryByText(/approximate/)).toBeNull();
   });

@@ -7,7 +7,7 @@ import { useForm } from '../forms';
 import { Themed } from '../theme/Themed';
 import { pickPhotos, PositionField } from '.';
 import { DENIED, DENIED_ONCE, fakePhone, fixAt, GRANTED, UNDETERMINED } from '../testing/fakePhone';
-import { answerWith, elapse, openApp, press, see, settle } from '../testing/openApp';
+import { answerWith, elapse, openApp, press, see, waitForScreen } from '../testing/openApp';
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
@@ -259,7 +259,7 @@ describe('a facility’s position', () => {
   const field = () => screen.getByLabelText('Position');
   const open = () => {
     render(<Form />, { wrapper: Themed });
-    return settle();
+    return waitForScreen();
   };
 
   test('is read only on the tap, and never from an old fix', async () => {
@@ -278,7 +278,7 @@ describe('a facility’s position', () => {
     await press('Use my location');
     await see('can be typed or pasted');
     await phone.visitSettings(() => (phone.answers.location = GRANTED));
-    await settle();
+    await waitForScreen();
     expect(field()).toHaveDisplayValue('37.49791, 127.02763');
   });
 
@@ -288,7 +288,7 @@ describe('a facility’s position', () => {
     await press('Use my location');
     fireEvent.changeText(field(), '35.1, 129.0');
     await phone.visitSettings(() => (phone.answers.location = GRANTED));
-    await settle();
+    await waitForScreen();
     expect(field()).toHaveDisplayValue('35.1, 129.0');
   });
 
@@ -299,7 +299,7 @@ describe('a facility’s position', () => {
     fireEvent.press(screen.getByTestId('map'), {
       nativeEvent: { coordinate: { latitude: 35.1, longitude: 129 } },
     });
-    await settle();
+    await waitForScreen();
     expect(field()).toHaveDisplayValue('35.10000, 129.00000');
     expect(phone.requests()).toEqual([]);
   });

@@ -8,11 +8,11 @@ import { FEATURES } from './features';
 import { refresh, useSystemStates } from './store';
 import { setSwitch } from './switches';
 import { DENIED, DENIED_ONCE, fakePhone, GRANTED, UNDETERMINED } from '../testing/fakePhone';
-import { answerWith, openApp, press, see, settle } from '../testing/openApp';
+import { answerWith, openApp, press, see, waitForScreen } from '../testing/openApp';
 
 async function showPanel(feature) {
   render(<PermissionPanel feature={feature} />, { wrapper: Themed });
-  await settle();
+  await waitForScreen();
 }
 
 const actions = () => [

@@ -53,7 +53,7 @@ export const requestsTo = (path) => fetch.mock.calls.filter(([url]) => new URL(u
 export async function launch() {
   render(<App />);
   await screen.findAllByRole('heading', {}, PATIENCE);
-  await settle();
+  await waitForScreen();
 }
 
 export function openApp(path, tokens = { token: 'token', refreshToken: 'refresh' }) {
@@ -68,7 +68,7 @@ export function openKiosk() {
 }
 
 /** Lets promises and zero-length timers run, before asserting that something did not happen. */
-export const settle = () => elapse(20);
+export const waitForScreen = () => elapse(20);
 
 export const elapse = (ms) =>
   act(() =>
@@ -79,7 +79,7 @@ export const see = (text) => screen.findByText(text, { exact: false }, PATIENCE)
 
 export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }, PATIENCE));
-  await settle();
+  await waitForScreen();
 }
 
 /** The camera's native view reports a code. */

@@ -8,7 +8,7 @@ export async function readSetting(db: Db, key: Key): Promise<string | undefined>
 }
 
 /** Stores `value` unless the key has one, and returns whichever stands. */
-export async function settleSetting(db: Db, key: Key, value: string): Promise<string> {
+export async function setOnce(db: Db, key: Key, value: string): Promise<string> {
   await db
     .insertInto('settings')
     .values({ key, value })

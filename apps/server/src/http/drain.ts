@@ -16,14 +16,14 @@ export function drainOnClose(app: FastifyInstance): void {
   const hangUpIfDone = (): void => {
     if (closing && lastAnswerDue.size === 0) app.server.closeAllConnections();
   };
-  const settle = (socket: Socket): void => {
+  const noteAnswered = (socket: Socket): void => {
     lastAnswerDue.delete(socket);
     hangUpIfDone();
   };
-  app.server.on('connection', (socket) => socket.once('close', () => settle(socket)));
+  app.server.on('connection', (socket) => socket.once('close', () => noteAnswered(socket)));
   app.server.on('request', ({ socket }, response) => {
     lastAnswerDue.set(socket, response);
-    response.once('close', () => lastAnswerDue.get(socket) === response && settle(socket));
+    response.once('close', () => lastAnswerDue.get(socket) === response && noteAnswered(socket));
   });
   app.addHook('preClose', async () => {
     closing = true;

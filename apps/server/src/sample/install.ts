@@ -4,7 +4,7 @@ import { openContext } from '../context';
 import { copyDatabase, TargetInUse } from '../database/copy';
 import { connect } from '../database/database';
 import type { Database } from '../database/database';
-import { settleSetting } from '../database/settings';
+import { setOnce } from '../database/settings';
 import { deleteAllCredentials } from '../records/accounts/tokenRepository';
 import { seededRandom } from '../seededRandom';
 import { ManualClock } from '../services/clock';
@@ -27,7 +27,7 @@ export async function installSample(target: Database, now: Instant): Promise<voi
     paymentTimeoutMs: 10_000,
   });
   await playStory({ ...context, clock, today: dayAt(now, ZONE), random: seededRandom('sample') });
-  await settleSetting(database.db, 'sampleAccounts', JSON.stringify(ACCOUNTS));
+  await setOnce(database.db, 'sampleAccounts', JSON.stringify(ACCOUNTS));
   await deleteAllCredentials(database.db);
   await copyDatabase(database, target).catch((error: unknown) => {
     // Another server on the same database got there first.

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { payRuleProblems } from '../settlement/payRule';
 import { ruleTerms } from '../settlement/testing/arbitraries';
-import { bandedRuleProblems, readBands, stackBands, termsOf } from './bands';
+import { bandedRuleProblems, readBands, stackBands, ruleTermsOf } from './bands';
 import type { BandedRule } from './bands';
 
 const startsOn = '2026-09-01';
@@ -74,7 +74,7 @@ describe('reading rules back as tables', () => {
   });
 
   it('loses and invents nothing', () => {
-    const spelled = (rules) => rules.map((rule) => JSON.stringify(termsOf(rule))).sort();
+    const spelled = (rules) => rules.map((rule) => JSON.stringify(ruleTermsOf(rule))).sort();
     const variants = fc.array(
       fc.record({ minHeads: fc.nat(3), aboveNetSales: fc.nat(2) }, { requiredKeys: [] }),
     );

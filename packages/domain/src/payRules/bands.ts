@@ -85,7 +85,7 @@ export function bandedRuleProblems({ terms, measure, higherBands }: BandedRule):
 }
 
 /** The terms alone, without a stored rule's ids. */
-export const termsOf = (rule: PayRuleTerms): PayRuleTerms => ({
+export const ruleTermsOf = (rule: PayRuleTerms): PayRuleTerms => ({
   kind: rule.kind,
   startsOn: rule.startsOn,
   endsOn: rule.endsOn,
@@ -100,7 +100,7 @@ export const termsOf = (rule: PayRuleTerms): PayRuleTerms => ({
 });
 
 const sharedTerms = (rule: PayRuleTerms, measure: BandMeasure): string =>
-  JSON.stringify({ ...termsOf(rule), [rateField(rule.kind)]: 0, [edgeField(rule.kind, measure)]: 0 });
+  JSON.stringify({ ...ruleTermsOf(rule), [rateField(rule.kind)]: 0, [edgeField(rule.kind, measure)]: 0 });
 
 function stackAround<Rule extends PayRuleTerms>(first: Rule, others: Rule[]): RuleStack<Rule> {
   for (const measure of measuresOf(first.kind)) {
@@ -117,9 +117,9 @@ function stackAround<Rule extends PayRuleTerms>(first: Rule, others: Rule[]): Ru
       rate = addRates(first.kind, rate, rateOf(rule));
       return { from: edgeOf(rule, measure), rate };
     });
-    return { terms: termsOf(lowest), measure, higherBands, rules };
+    return { terms: ruleTermsOf(lowest), measure, higherBands, rules };
   }
-  return { terms: termsOf(first), higherBands: [], rules: [first] };
+  return { terms: ruleTermsOf(first), higherBands: [], rules: [first] };
 }
 
 /** Reads rules back as tables: those that differ only in rate and in where they start form one. */

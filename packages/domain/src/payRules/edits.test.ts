@@ -4,7 +4,7 @@ import { addDays, daysFrom } from '../calendar';
 import { Refusal } from '../refusal';
 import { isInForce, payRuleProblems } from '../settlement/payRule';
 import { ruleTerms } from '../settlement/testing/arbitraries';
-import { termsOf } from './bands';
+import { ruleTermsOf } from './bands';
 import { applyEdit } from './edits';
 import type { RuleEdit } from './edits';
 import type { EditableRule } from './spans';
@@ -14,7 +14,7 @@ import { copyRules, currentRules } from './templates';
 
 const perClass: EditableRule = { id: 'class', kind: 'perGroupClass', amount: 20_000, startsOn: '2026-07-01' };
 const perMember: EditableRule = { id: 'member', kind: 'perMember', amount: 1_000, startsOn: '2026-07-01' };
-const raised = (startsOn: string) => ({ ...termsOf(perClass), amount: 25_000, startsOn });
+const raised = (startsOn: string) => ({ ...ruleTermsOf(perClass), amount: 25_000, startsOn });
 const limits = { lockedThrough: '2026-08', lastDay: null };
 const spans = (rules: EditableRule[]) =>
   rules.map(({ amount, startsOn, endsOn }) => [amount, startsOn, endsOn]);

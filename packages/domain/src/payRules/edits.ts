@@ -5,7 +5,7 @@ import type { LockState } from '../openMonth';
 import { conflict, found } from '../refusal';
 import { assertValidPayRule } from '../settlement/payRule';
 import type { PayRuleTerms } from '../settlement/payRule';
-import { termsOf } from './bands';
+import { ruleTermsOf } from './bands';
 import { linkChange, linkTo, takeBackDays } from './chains';
 import { assertEndCanMove, firstStart, makeWay, withinLastDay } from './spans';
 import type { EditableRule } from './spans';
@@ -36,7 +36,7 @@ function admit(rules: readonly PayRuleTerms[], limits: EditLimits): EditableRule
     if (limits.lastDay && rule.startsOn > limits.lastDay) {
       throw conflict({ code: 'afterLastDay', day: limits.lastDay }, field);
     }
-    return withinLastDay(termsOf(rule), limits.lastDay);
+    return withinLastDay(ruleTermsOf(rule), limits.lastDay);
   });
 }
 

@@ -1,7 +1,7 @@
 import { addDays, firstDayOf, monthOf } from '../calendar';
 import type { Month } from '../calendar';
 import type { PayRuleTerms } from '../settlement/payRule';
-import { termsOf } from './bands';
+import { ruleTermsOf } from './bands';
 import { applyEdit, namedIds } from './edits';
 import { endedBy } from './spans';
 import type { EditLimits, RuleEdit } from './edits';
@@ -17,7 +17,7 @@ export interface RulesToPreview {
   difference: RuleDifference;
 }
 
-const subjectOf = (rule: PayRuleTerms): string => JSON.stringify([rule.kind, termsOf(rule).classTypeIds]);
+const subjectOf = (rule: PayRuleTerms): string => JSON.stringify([rule.kind, ruleTermsOf(rule).classTypeIds]);
 
 const isRelated = (a: EditableRule, b: EditableRule): boolean =>
   subjectOf(a) === subjectOf(b) || (!!a.chainId && a.chainId === b.chainId);
@@ -48,7 +48,7 @@ export function rulesToPreview(
     difference,
     rules: [
       ...rules.flatMap((rule) => (givesWay(rule) ? endedBy(rule, addDays(startsOn, -1)) : [rule])),
-      ...paying.map((rule) => ({ ...termsOf(rule), startsOn, endsOn: undefined })),
+      ...paying.map((rule) => ({ ...ruleTermsOf(rule), startsOn, endsOn: undefined })),
     ],
   };
 }

@@ -6,7 +6,7 @@ import type { LockState } from '../openMonth';
 import { invalid } from '../refusal';
 import { judgesWholeMonth } from '../settlement/payRule';
 import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
-import { termsOf } from './bands';
+import { ruleTermsOf } from './bands';
 
 /** A rule with no id is new. */
 export interface EditableRule extends PayRuleTerms {
@@ -76,5 +76,5 @@ export function makeWay(rule: EditableRule, from: Day): EditableRule[] {
 /** A new rule for what is left of this one from `startsOn`, if anything is. */
 export const restarted = (rule: EditableRule, startsOn: Day): EditableRule[] =>
   runsPast(rule, addDays(startsOn, -1))
-    ? [{ ...termsOf(rule), startsOn, chainId: rule.chainId, ownEnd: rule.ownEnd }]
+    ? [{ ...ruleTermsOf(rule), startsOn, chainId: rule.chainId, ownEnd: rule.ownEnd }]
     : [];

@@ -5,7 +5,7 @@ import { isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
 import { isInForce } from '../settlement/payRule';
 import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
-import { termsOf } from './bands';
+import { ruleTermsOf } from './bands';
 import { firstStart, startFor } from './spans';
 
 /** The kinds that each template asks a rate for. Rates differ too much from studio to studio to suggest any. */
@@ -37,4 +37,4 @@ export function currentRules<Rule extends PayRuleTerms>(
 
 /** The same terms for someone else, from `start` and with no end. */
 export const copyRules = (rules: readonly PayRuleTerms[], start: Day): PayRuleTerms[] =>
-  rules.map((rule) => ({ ...termsOf(rule), startsOn: startFor(rule.kind, start), endsOn: undefined }));
+  rules.map((rule) => ({ ...ruleTermsOf(rule), startsOn: startFor(rule.kind, start), endsOn: undefined }));

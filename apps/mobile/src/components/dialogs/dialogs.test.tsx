@@ -33,21 +33,21 @@ function Screen({ children }) {
   );
 }
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+const waitForScreen = () => act(() => jest.advanceTimersByTimeAsync(100));
 const headingsInReach = () =>
   screen.queryAllByRole('heading').map((heading) => heading.findByType(Text).props.children);
 const backHandlers = new Set();
 
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
+  await waitForScreen();
   expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
 }
 
 async function pressBack() {
   let isTaken;
   await act(async () => (isTaken = [...backHandlers].reverse().some((handler) => handler())));
-  await settle();
+  await waitForScreen();
   return isTaken;
 }
 
@@ -93,7 +93,7 @@ test('only the top dialog is in reach, and Back and the escape gesture close onl
   expect(headingsInReach()).toEqual(['Note']);
   fireEvent.changeText(screen.getByLabelText('Text'), '');
   fireEvent(screen.getByTestId('dialog'), 'accessibilityEscape');
-  await settle();
+  await waitForScreen();
   expect(screen.getByLabelText('Open note')).toHaveProp('focusable', true);
   expect(await pressBack()).toBe(false);
 });
@@ -152,6 +152,6 @@ test('a field never falls back to its old text while its owner’s update crosse
     screen.UNSAFE_getByType(TextInput).instance.forceUpdate();
     screen.getByLabelText('Name').props.onChangeText('하');
   });
-  await settle();
+  await waitForScreen();
   expect(new Set(drawn)).toEqual(new Set(['하']));
 });

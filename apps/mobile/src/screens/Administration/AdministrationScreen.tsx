@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ADMIN_LISTS, useAdminList, type AdminList } from '../../api/administration';
-import { ListPage, SearchBox, Segmented, useSettled } from '../../components';
+import { ListPage, SearchBox, Segmented, useDebounced } from '../../components';
 import { FacilityRow } from './FacilityRow';
 import { SubjectRow } from './SubjectRow';
 
@@ -26,7 +26,7 @@ export function AdministrationScreen(): ReactNode {
           )}
         </>
       }
-      query={useAdminList(list, useSettled(search))}
+      query={useAdminList(list, useDebounced(search))}
       keyOf={(entry) => ('id' in entry ? entry.id : entry.subjectId)}
       renderItem={(entry) =>
         'kind' in entry ? <SubjectRow entry={entry} /> : <FacilityRow facility={entry} />

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../api/account';
 import { useBookWithPass, type SlotChoice } from '../../api/bookings';
 import type { Goods, Quote } from '../../api/checkout';
-import { isFor, isUnsettled, pay, usePayment } from '../../api/payment';
+import { isFor, isUnfinished, pay, usePayment } from '../../api/payment';
 import { Banner, Button, Fact, Panel, Section, Stack, Text, toastError } from '../../components';
 import { ContactField, FormPage, MoneyField, SelectField, TextField, useForm } from '../../forms';
 import { useNav } from '../../navigation';
@@ -61,7 +61,7 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
   const { t } = useTranslation();
   const latest = usePayment();
   const payment = isFor(latest, goods) ? latest : null;
-  const waitsForAnother = !payment && isUnsettled(latest);
+  const waitsForAnother = !payment && isUnfinished(latest);
   const waiting = useWaitingMessage(payment?.name);
   const isStandIn = useServerConfig().data?.mode === 'local';
   const { facility, passType, coupons, mileageBalance, termsVersion } = quote;
@@ -110,7 +110,7 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
       subtitle={facility.name}
       form={{
         ...form,
-        busy: form.busy || isUnsettled(payment),
+        busy: form.busy || isUnfinished(payment),
         problem: payment?.status === 'failed' ? payment.message : form.problem,
       }}
       submitLabel={

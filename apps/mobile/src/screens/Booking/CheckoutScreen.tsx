@@ -4,7 +4,7 @@ import { hasCode, messageOf } from '../../api';
 import { useQuote } from '../../api/checkout';
 import { isRefusal } from '../../api/errors';
 import { useIsInSight } from '../../api/hooks';
-import { forgetEndedPayment, isFor, isUnsettled, usePayment, type Payment } from '../../api/payment';
+import { forgetEndedPayment, isFor, isUnfinished, usePayment, type Payment } from '../../api/payment';
 import { Banner, Empty, Missing, Page, toast } from '../../components';
 import { useNav, type ScreenProps } from '../../navigation';
 import { CheckoutForm } from './CheckoutForm';
@@ -36,7 +36,7 @@ export function CheckoutScreen(params: ScreenProps<'Checkout'>): ReactNode {
   const [isBought, setIsBought] = useState(false);
   if (payment?.status === 'paid' && !isBought) setIsBought(true);
   // The user's own hold, and then their booking, would make the slot look taken and the coupon used.
-  const quote = useQuote(goods, !isUnsettled(payment) && !isBought);
+  const quote = useQuote(goods, !isUnfinished(payment) && !isBought);
   const refused = isRefusal(quote.error);
   if (quote.data && !refused) return <CheckoutForm goods={goods} quote={quote.data} />;
 
@@ -51,7 +51,7 @@ export function CheckoutScreen(params: ScreenProps<'Checkout'>): ReactNode {
   return (
     <Page title={t('booking.checkout.title')}>
       {!!failure && failure !== quote.error?.message && <Banner tone="danger" message={failure} />}
-      {isUnsettled(payment) ? (
+      {isUnfinished(payment) ? (
         <Empty icon="card" title={t('payment.inProgress')} message={waiting} />
       ) : refused ? (
         <Empty icon="warning" tone="warning" title={messageOf(quote.error)} action={action} />

@@ -10,7 +10,7 @@ import {
   PROFILE,
   requestsTo,
   see,
-  settle,
+  waitForScreen,
 } from '../../testing/openApp';
 
 const SIGN_IN = '/facilities/facility/kiosk/sign-in';
@@ -46,7 +46,7 @@ async function scan(code) {
   const field = () => screen.getByLabelText('Keyboard or scanner');
   for (const key of code) fireEvent.changeText(field(), field().props.value + key);
   fireEvent(field(), 'submitEditing', { nativeEvent: { text: field().props.value } });
-  await settle();
+  await waitForScreen();
 }
 
 async function signIn() {

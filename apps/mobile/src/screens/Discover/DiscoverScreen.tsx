@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListings } from '../../api/discover';
-import { Banner, IconButton, ListPage, Page, useSettled } from '../../components';
+import { Banner, IconButton, ListPage, Page, useDebounced } from '../../components';
 import { loadMore } from '../../components/page/ListPage';
 import { StaleNotice } from '../../components/states';
 import { useNav } from '../../navigation';
@@ -17,7 +17,7 @@ export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const [search, change] = useSearch();
-  const area = useSettled(search.area.trim());
+  const area = useDebounced(search.area.trim());
   const query = useListings({ ...search, area });
   const feature = useFeature('sortByDistance');
   const whereabouts = usePosition(feature);

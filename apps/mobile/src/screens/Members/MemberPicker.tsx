@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberNames, type MemberName } from '../../api/members';
-import { Missing, Text, useSettled } from '../../components';
+import { Missing, Text, useDebounced } from '../../components';
 import { loadMore } from '../../components/page/ListPage';
 import { PickerDialog } from '../../forms';
 
@@ -18,7 +18,7 @@ interface MemberPickerProps {
 export function MemberPicker({ title, chosenId, exceptIds, onPick, onClose }: MemberPickerProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim());
+  const search = useDebounced(typed.trim());
   const query = useMemberNames(search);
   const members = query.data?.filter((member) => !exceptIds?.includes(member.id)) ?? [];
   return (

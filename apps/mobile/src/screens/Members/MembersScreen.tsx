@@ -11,7 +11,7 @@ import {
   SearchBox,
   Stack,
   Text,
-  useSettled,
+  useDebounced,
 } from '../../components';
 import { formatDay, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
@@ -52,7 +52,7 @@ export function MembersScreen(params: ScreenProps<'Members'>): ReactNode {
   const levels = useLevelOptions();
   const [typed, setTyped] = useState('');
   const [chosenLevel, setChosenLevel] = useState<string>();
-  const search = useSettled(typed.trim());
+  const search = useDebounced(typed.trim());
   const status = MEMBER_FILTERS.find((filter) => filter === params.status);
   const levelId = levels.find((level) => level.value === chosenLevel)?.value;
 

@@ -15,7 +15,7 @@ import { useNav } from '../../navigation';
 import { isSpace, SessionFields, type SessionTerms, type SessionValues } from './SessionFields';
 import { useOutcomeReport } from './useOutcomeReport';
 
-function termsOf(session: SessionDetail): SessionTerms {
+function sessionTermsOf(session: SessionDetail): SessionTerms {
   const { classType, instructor, spaceId, day, startTime, minutes, capacity } = session;
   return {
     classTypeId: classType.id,
@@ -46,7 +46,7 @@ export function EditSessionForm({
   const edit = useEditSession(session.id);
   const report = useOutcomeReport();
   // As it was when the form opened: what a colleague saves meanwhile is not this user's change.
-  const [saved] = useState(() => termsOf(session));
+  const [saved] = useState(() => sessionTermsOf(session));
 
   async function save({ scope, ...terms }: SessionValues): Promise<ScheduleOutcome> {
     const instructorId = isSpace(classTypes, terms.classTypeId) ? null : terms.instructorId;

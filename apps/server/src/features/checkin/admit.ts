@@ -9,7 +9,7 @@ import { markAttended } from '../../records/bookings/repository';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import { findVisit } from './repository';
-import type { Visit } from './repository';
+import type { CheckInBooking } from './repository';
 
 /** All that a public screen is told about a booking. */
 export interface Arrival {
@@ -18,15 +18,16 @@ export interface Arrival {
   startTime: string;
 }
 
-export const arrivalOf = (visit: Visit, zone: string): Arrival => ({
+export const arrivalOf = (visit: CheckInBooking, zone: string): Arrival => ({
   maskedName: maskName(visit.name),
   className: visit.className,
   startTime: clockTimeAt(visit.startsAt, zone),
 });
 
-export const personOf = (visit: Visit): string => personKey({ id: visit.memberId, userId: visit.userId });
+export const personOf = (visit: CheckInBooking): string =>
+  personKey({ id: visit.memberId, userId: visit.userId });
 
-function assertCanCheckIn({ status, startsAt }: Visit, facility: Facility, now: Instant): void {
+function assertCanCheckIn({ status, startsAt }: CheckInBooking, facility: Facility, now: Instant): void {
   const zone = facility.timeZone;
   if (status === 'cancelled') throw conflict('bookingCancelled');
   if (status === 'attended') throw conflict('alreadyCheckedIn');
@@ -51,10 +52,10 @@ function assertCanCheckIn({ status, startsAt }: Visit, facility: Facility, now: 
 }
 
 /** Marks the booking as attended, if its window is open. */
-export const admit = (context: Context, seen: Visit, method: 'last4' | 'qr'): Promise<Arrival> =>
+export const admit = (context: Context, seen: CheckInBooking, method: 'last4' | 'qr'): Promise<Arrival> =>
   context.database.write(async (tx) => {
     const facility = await lockFacility(tx, seen.facilityId);
-    const read = async (): Promise<Visit> => found(await findVisit(tx, seen.id), 'booking');
+    const read = async (): Promise<CheckInBooking> => found(await findVisit(tx, seen.id), 'booking');
     await takeLocks(tx, { people: [personOf(await read())] });
     const visit = await read();
     const now = context.clock.now();

@@ -9,7 +9,7 @@ import { assertAttemptsLeft, countAttempt } from '../../records/accounts/attempt
 import { admit, arrivalOf } from './admit';
 import type { Arrival } from './admit';
 import { listCurrentByLast4, listVisitsByLast4 } from './repository';
-import type { Sharer, Visit } from './repository';
+import type { Sharer, CheckInBooking } from './repository';
 
 /** Generous for a queue's typing slips, and slow for someone who tries numbers. QR codes are not held up. */
 const WRONG_ENTRIES = { name: 'kioskEntries', allowed: 15, windowMs: 5 * MINUTE };
@@ -34,17 +34,17 @@ function startsToConsider(now: Instant, zone: string): Span {
 }
 
 /** For each member, the booking that they most likely came for. */
-function likeliestPerMember(visits: Visit[], now: Instant): Visit[] {
-  const rank = ({ startsAt, status }: Visit): number =>
+function likeliestPerMember(visits: CheckInBooking[], now: Instant): CheckInBooking[] {
+  const rank = ({ startsAt, status }: CheckInBooking): number =>
     ({ open: status === 'attended' ? 1 : 0, early: 2, closed: 3 })[checkInWindow(startsAt, now)];
   // Of classes still to come the first matters, and of those that are over the last.
-  const order = (visit: Visit): number => (rank(visit) === 3 ? -visit.startsAt : visit.startsAt);
+  const order = (visit: CheckInBooking): number => (rank(visit) === 3 ? -visit.startsAt : visit.startsAt);
   return visits
     .toSorted((a, b) => rank(a) - rank(b) || order(a) - order(b))
     .filter((visit, index, all) => all.findIndex((other) => other.memberId === visit.memberId) === index);
 }
 
-function toCandidates(visits: Visit[], sharers: Sharer[], zone: string): Candidate[] {
+function toCandidates(visits: CheckInBooking[], sharers: Sharer[], zone: string): Candidate[] {
   const rows = new Map<string, Candidate>();
   for (const visit of visits) {
     const others = sharers.filter(({ memberId }) => memberId !== visit.memberId);

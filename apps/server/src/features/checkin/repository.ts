@@ -3,7 +3,7 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 
 /** A booking, with the person and the class that it is for. */
-export type Visit = Pick<Row<'bookings'>, 'id' | 'facilityId' | 'memberId' | 'startsAt' | 'status'> &
+export type CheckInBooking = Pick<Row<'bookings'>, 'id' | 'facilityId' | 'memberId' | 'startsAt' | 'status'> &
   Pick<Row<'members'>, 'userId' | 'name' | 'phone' | 'phoneLast4'> & { className: string };
 
 const visits = (db: Db) =>
@@ -15,11 +15,16 @@ const visits = (db: Db) =>
     .select(['bookings.id', 'bookings.facilityId', 'memberId', 'bookings.startsAt', 'bookings.status'])
     .select(['members.userId', 'members.name', 'phone', 'phoneLast4', 'classTypes.name as className']);
 
-export const findVisit = (db: Db, bookingId: string): Promise<Visit | undefined> =>
+export const findVisit = (db: Db, bookingId: string): Promise<CheckInBooking | undefined> =>
   visits(db).where('bookings.id', '=', bookingId).executeTakeFirst();
 
 /** Earliest first, without the cancelled. */
-export const listVisitsByLast4 = (db: Db, facilityId: string, last4: string, span: Span): Promise<Visit[]> =>
+export const listVisitsByLast4 = (
+  db: Db,
+  facilityId: string,
+  last4: string,
+  span: Span,
+): Promise<CheckInBooking[]> =>
   visits(db)
     .where('members.facilityId', '=', facilityId)
     .where('phoneLast4', '=', last4)
@@ -32,7 +37,7 @@ export const listVisitsByLast4 = (db: Db, facilityId: string, last4: string, spa
     .orderBy('bookings.id')
     .execute();
 
-export type Sharer = Pick<Visit, 'memberId' | 'name' | 'phone'>;
+export type Sharer = Pick<CheckInBooking, 'memberId' | 'name' | 'phone'>;
 
 /** Everyone on the books with these digits, but for those whose passes have all ended. */
 export const listCurrentByLast4 = (

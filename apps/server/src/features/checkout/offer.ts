@@ -12,7 +12,7 @@ import { assertSessionBookable } from '../../records/bookings/claimSeat';
 import { assertOpenToPublic } from '../../records/facilities/approval';
 import type { Facility } from '../../records/facilities/facility';
 import { assertEndsInRange } from '../../records/passes/assignable';
-import { lastValidDay, termsOf } from '../../records/passes/issuePass';
+import { lastValidDay, passTermsOf } from '../../records/passes/issuePass';
 import type { SlotChoice } from '../../records/slots/schemas';
 import { findLastDayHeld } from './repository';
 
@@ -59,7 +59,7 @@ export async function offerFor(
     now,
   }: { session: OfferedSession | undefined; memberId: string | undefined; now: Instant },
 ): Promise<Offer> {
-  const offer = { passType, terms: termsOf(facility), startsAt: session?.startsAt ?? null };
+  const offer = { passType, terms: passTermsOf(facility), startsAt: session?.startsAt ?? null };
   if (session) {
     assertSessionBookable(facility, session, { now });
     if (!fromJson(passType.allowedClassTypeIds).includes(session.classTypeId)) {

@@ -25,7 +25,7 @@ async function given(paymentTimeoutMs = 60) {
         .filter(({ method }) => method === 'app')
         .map(({ status }) => status)
         .sort(),
-    async settleAfter(milliseconds) {
+    async followUpAfter(milliseconds) {
       clock.advance(milliseconds);
       await Promise.all([runJobs(), runJobs()]);
     },
@@ -62,7 +62,7 @@ test.each([
 ])(
   'a %s payment leaves no ticket, booking or held seat, and a retry pays once',
   async (outcome, code, ending) => {
-    const { shop, session, buy, payments, expectNothingKept, settleAfter, statuses } = await given();
+    const { shop, session, buy, payments, expectNothingKept, followUpAfter, statuses } = await given();
     payments.outcome = outcome;
     expect(await buy()).toMatchObject({ status: 402, body: { code } });
     await expectNothingKept();
@@ -70,27 +70,27 @@ test.each([
 
     payments.outcome = 'paid';
     expect((await buy()).status).toBe(201);
-    await settleAfter(MINUTE);
+    await followUpAfter(MINUTE);
     expect(payments.taken).toBe(18_000);
     expect(await statuses()).toEqual([ending, 'paid'].sort());
     expect((await shop.owner.get(`${shop.path}/settlement/2026-09`)).income).toBe(18_000);
-    await settleAfter(DAY);
+    await followUpAfter(DAY);
     expect(await shop.rows('jobs')).toEqual([]);
   },
 );
 
 test('money taken late is given back once, even if the first refunds fail or go unanswered', async () => {
-  const { buy, payments, settleAfter, statuses } = await given();
+  const { buy, payments, followUpAfter, statuses } = await given();
   payments.outcome = 'late';
   await buy();
   for (const outcome of ['failed', 'timeout']) {
     payments.outcome = outcome;
-    await settleAfter(MINUTE);
+    await followUpAfter(MINUTE);
     expect(payments.taken).toBe(18_000);
   }
   for (const outcome of ['late', 'paid']) {
     payments.outcome = outcome;
-    await settleAfter(MINUTE);
+    await followUpAfter(MINUTE);
     expect(payments.taken).toBe(0);
   }
   expect(await statuses()).toEqual(['reversed']);
@@ -162,11 +162,11 @@ describe('while someone is paying', () => {
   });
 
   test('a hold left by a crash is released and refunded by any process', async () => {
-    const { shop, session, slowCheckout, payments, settleAfter, expectNothingKept } = await given(LONG);
+    const { shop, session, slowCheckout, payments, followUpAfter, expectNothingKept } = await given(LONG);
     const finish = await slowCheckout();
-    await settleAfter(LONG);
+    await followUpAfter(LONG);
     expect(await shop.seats(session)).toBe(1);
-    await settleAfter(MINUTE);
+    await followUpAfter(MINUTE);
     await expectNothingKept();
     expect([payments.taken, await shop.seats(session)]).toEqual([0, 0]);
     expect((await finish()).body.code).toBe('offerGone');

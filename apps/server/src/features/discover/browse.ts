@@ -11,7 +11,7 @@ import { readCursor, toPage } from '../../http/paging';
 import type { Page } from '../../http/paging';
 import { getFacility } from '../../records/facilities/facility';
 import { listPhotoIds } from '../../records/facilities/photoRepository';
-import { termsOf } from '../../records/passes/issuePass';
+import { passTermsOf } from '../../records/passes/issuePass';
 import { toLocalSpan } from '../../records/sessions/sessionView';
 import { listFacilities, listGroupClasses, listInstructors, readOffering } from './repository';
 import type { FacilityRow, Filter, InstructorRow, Stars } from './repository';
@@ -69,7 +69,7 @@ export async function readFacilityPage(context: Context, facilityId: string): Pr
     timeZone,
     openHours,
     today: dayAt(now, timeZone),
-    terms: termsOf(facility),
+    terms: passTermsOf(facility),
     photoIds: await listPhotoIds(db, facilityId),
     sellsInApp: context.payments !== null,
     instructors: instructors.filter((row) => stillTeaches(row, now)).map(toCard),

@@ -9,7 +9,7 @@ import { assertNotClosed } from '../../records/facilities/approval';
 import { assertNotDeleted } from '../../records/members/memberRecord';
 import { getMember } from '../../records/members/repository';
 import { assertAlterable, lockPass, usageOf } from '../../records/passChanges/lockPass';
-import type { PassInHand } from '../../records/passChanges/lockPass';
+import type { PassSnapshot } from '../../records/passChanges/lockPass';
 import { replacePass } from '../../records/passChanges/replacePass';
 import { getPassTypeOnSale } from '../../records/passes/assignable';
 import { readMembership } from '../../records/passes/membershipView';
@@ -21,7 +21,7 @@ import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import { recordSale } from '../../records/sales/recordSale';
 import type { PassChangeInput, PassChangeResult } from './schemas';
 
-async function planChange(tx: Tx, held: PassInHand, input: PassChangeInput): Promise<PassChange> {
+async function planChange(tx: Tx, held: PassSnapshot, input: PassChangeInput): Promise<PassChange> {
   const { facility, pass } = held;
   assertNotClosed(facility);
   assertAlterable(held);

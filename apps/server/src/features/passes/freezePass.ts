@@ -8,14 +8,14 @@ import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
 import { assertAlterable, dropBookings, lockPass } from '../../records/passChanges/lockPass';
-import type { PassInHand } from '../../records/passChanges/lockPass';
+import type { PassSnapshot } from '../../records/passChanges/lockPass';
 import { assertEndsInRange } from '../../records/passes/assignable';
 import { readMembership } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
 import { replaceFreezes, updatePass } from '../../records/passes/repository';
 import type { PassBooking } from '../../records/passes/repository';
 
-const dayOf = (booking: PassBooking, { facility }: PassInHand): Day =>
+const dayOf = (booking: PassBooking, { facility }: PassSnapshot): Day =>
   dayAt(booking.startsAt, facility.timeZone);
 
 /** A freeze may start in the past, as long as the pass was not used on any of its days. */

@@ -3,7 +3,7 @@ import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { fromJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
-import { readPassInHand, usageOf } from '../../records/passChanges/lockPass';
+import { readPassSnapshot, usageOf } from '../../records/passChanges/lockPass';
 import { listRefundSources } from '../../records/refunds/sources';
 import { listInstructors } from '../../records/staff/instructorRepository';
 import { assertRefundable } from './refundPass';
@@ -16,7 +16,7 @@ export const quoteRefund = (
   membershipId: string,
 ): Promise<RefundQuote> =>
   database.snapshot(async (db) => {
-    const held = await readPassInHand(db, facility, membershipId, clock.now());
+    const held = await readPassSnapshot(db, facility, membershipId, clock.now());
     const { pass } = held;
     assertRefundable(pass);
     const instructors = await listInstructors(db, facility.id);

@@ -10,7 +10,7 @@ import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
 import { addMileage } from '../../records/loyalty/mileageRepository';
-import { assertNoRefundPending, readPassInHand } from '../../records/passChanges/lockPass';
+import { assertNoRefundPending, readPassSnapshot } from '../../records/passChanges/lockPass';
 import { updatePass } from '../../records/passes/repository';
 import { updatePayment } from '../../records/payments/repository';
 import { listRefundsOf } from '../../records/payments/saleRepository';
@@ -31,7 +31,7 @@ const METHOD_NAMES: Record<PaymentMethod, string> = {
 async function revaluePasses({ tx, facility, sale, now }: SaleEdit, difference: number): Promise<void> {
   let movedValue: number | undefined;
   for (const { id } of await listPassesOfSale(tx, sale.id)) {
-    const held = await readPassInHand(tx, facility, id, now);
+    const held = await readPassSnapshot(tx, facility, id, now);
     const { pass, freezes } = held;
     assertNoRefundPending(held);
     if (pass.state === 'changed') {

@@ -2,7 +2,7 @@ import { formatMoney } from '@facility/domain/money';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
 import { addMileage } from '../../records/loyalty/mileageRepository';
-import { readPassInHand } from '../../records/passChanges/lockPass';
+import { readPassSnapshot } from '../../records/passChanges/lockPass';
 import { voidUnusedPass } from '../../records/passChanges/voidPass';
 import { updatePass } from '../../records/passes/repository';
 import { updatePayment } from '../../records/payments/repository';
@@ -18,7 +18,7 @@ export const voidSale = (
 ): Promise<SaleView> =>
   editSale(context, actor, paymentId, async ({ tx, facility, sale, now, note }) => {
     assertDeskSale(sale);
-    const held = await readPassInHand(tx, facility, sale.membershipId, now);
+    const held = await readPassSnapshot(tx, facility, sale.membershipId, now);
     await voidUnusedPass(tx, held);
     if (held.pass.previousId) await updatePass(tx, held.pass.previousId, { state: 'active', endedAt: null });
     await updatePayment(tx, sale.id, { status: 'voided', reason });

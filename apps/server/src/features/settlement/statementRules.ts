@@ -1,4 +1,4 @@
-import { termsOf } from '@facility/domain/payRules/bands';
+import { ruleTermsOf } from '@facility/domain/payRules/bands';
 import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import type { Db } from '../../database/database';
@@ -15,6 +15,6 @@ export async function listRules(db: Db, facilityId: string, instructorId?: strin
   const stored = await listPayRules(db, facilityId, instructorId);
   // Where a rule would have ended is the editor's concern, and no part of a statement.
   return inStatementOrder(
-    stored.map((rule) => ({ id: rule.id, instructorId: rule.instructorId, ...termsOf(rule) })),
+    stored.map((rule) => ({ id: rule.id, instructorId: rule.instructorId, ...ruleTermsOf(rule) })),
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSetting, settleSetting } from '../../database/settings';
+import { readSetting, setOnce } from '../../database/settings';
 import { studioForTest } from '../../testing/forTest';
 import { goLive } from './goLive';
 
@@ -25,7 +25,7 @@ test('a stand-in payment, or the sample studio, keeps a database local', async (
   const studio = await localStudio();
   await studio.member.post('/checkout', { passTypeId: studio.passType.id, idempotencyKey: 'order-0001' });
   await expect(studio.goLive()).rejects.toThrow('stand-in payments');
-  await settleSetting(studio.db, 'sampleAccounts', '[]');
+  await setOnce(studio.db, 'sampleAccounts', '[]');
   await expect(studio.goLive()).rejects.toThrow('sample studio');
   expect(await readSetting(studio.db, 'mode')).toBe('local');
 });

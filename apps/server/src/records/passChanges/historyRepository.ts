@@ -3,10 +3,10 @@ import type { Row } from '../../database/tables';
 import { isBookedBy } from '../members/mergeRepository';
 import type { Pass } from '../passes/repository';
 
-export type Visit = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt'> &
+export type BookedClass = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt'> &
   Pick<Row<'classTypes'>, 'colour'> & { className: string; instructorName: string | null };
 
-export const listVisits = (db: Db, pass: Pass): Promise<Visit[]> =>
+export const listVisits = (db: Db, pass: Pass): Promise<BookedClass[]> =>
   db
     .selectFrom('bookings')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')

@@ -13,7 +13,7 @@ import { getPass, listFreezes, listPassBookings, listPendingRefunds, updatePass 
 import type { Freeze, Pass, PassBooking } from '../passes/repository';
 
 /** A pass at one moment, with what its value depends on. */
-export interface PassInHand {
+export interface PassSnapshot {
   facility: Facility;
   pass: Pass;
   now: Instant;
@@ -28,12 +28,12 @@ export interface PassInHand {
 const isToCome = (booking: PassBooking, now: Instant): boolean =>
   booking.status === 'reserved' && booking.startsAt >= now;
 
-export async function readPassInHand(
+export async function readPassSnapshot(
   db: Db,
   facility: Facility,
   membershipId: string,
   now: Instant,
-): Promise<PassInHand> {
+): Promise<PassSnapshot> {
   const pass = await getPass(db, facility.id, membershipId);
   const bookings = await listPassBookings(db, pass);
   return {
@@ -55,7 +55,7 @@ export async function lockPass(
   facilityId: string,
   membershipId: string,
   otherPeople: string[] = [],
-): Promise<PassInHand> {
+): Promise<PassSnapshot> {
   const facility = await lockFacility(tx, facilityId);
   const pass = await getPass(tx, facilityId, membershipId);
   const holder = await getMember(tx, facilityId, pass.memberId);
@@ -63,22 +63,22 @@ export async function lockPass(
   const now = clock.now();
   const future = (await listPassBookings(tx, pass)).filter((booking) => isToCome(booking, now));
   await takeLocks(tx, { sessions: future.map((booking) => booking.sessionId), passes: [pass.id] });
-  return readPassInHand(tx, facility, membershipId, now);
+  return readPassSnapshot(tx, facility, membershipId, now);
 }
 
-export const usageOf = ({ today, freezes, future }: PassInHand): PassUse => ({
+export const usageOf = ({ today, freezes, future }: PassSnapshot): PassUse => ({
   today,
   freezes,
   futureBookings: future.length,
 });
 
-export function assertNoRefundPending({ refundPending }: PassInHand): void {
+export function assertNoRefundPending({ refundPending }: PassSnapshot): void {
   if (refundPending) {
     throw conflict('refundPending');
   }
 }
 
-export function assertAlterable(held: PassInHand): void {
+export function assertAlterable(held: PassSnapshot): void {
   if (held.pass.state !== 'active') {
     throw conflict({ code: 'passEnded', state: held.pass.state });
   }
@@ -93,7 +93,7 @@ export async function dropBookings(tx: Tx, bookings: PassBooking[], now: Instant
 /** The ended pass keeps its last balance, with its future bookings given back, as a record. */
 export async function endPass(
   tx: Tx,
-  { pass, future, now }: PassInHand,
+  { pass, future, now }: PassSnapshot,
   state: Pass['state'],
 ): Promise<void> {
   await dropBookings(tx, future, now);

@@ -9,12 +9,12 @@ import { addToBalance } from '../passes/balanceRepository';
 import { issuePass } from '../passes/issuePass';
 import type { Pass } from '../passes/repository';
 import { endPass } from './lockPass';
-import type { PassInHand } from './lockPass';
+import type { PassSnapshot } from './lockPass';
 
 /** Issues the new pass and ends the old. The future bookings that the new one allows move, earliest first. */
 export async function replacePass(
   tx: Tx,
-  held: PassInHand,
+  held: PassSnapshot,
   { passTypeId, startsOn, value, movedValue }: PassChange,
   purchaseId: string | null,
 ): Promise<Pass> {

@@ -2,9 +2,9 @@ import { conflict } from '@facility/domain/refusal';
 import type { Tx } from '../../database/database';
 import { forgetJoining } from '../members/repository';
 import { assertAlterable, endPass } from './lockPass';
-import type { PassInHand } from './lockPass';
+import type { PassSnapshot } from './lockPass';
 
-export async function voidUnusedPass(tx: Tx, held: PassInHand): Promise<void> {
+export async function voidUnusedPass(tx: Tx, held: PassSnapshot): Promise<void> {
   assertAlterable(held);
   if (held.pass.refundedValue > 0) {
     throw conflict('passRefunded');

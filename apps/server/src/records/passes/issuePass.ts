@@ -29,7 +29,7 @@ export interface PassOrder {
   terms?: PassTerms;
 }
 
-export const termsOf = ({ cancelWindowHours, refundFeePct, houseRules }: Facility): PassTerms => ({
+export const passTermsOf = ({ cancelWindowHours, refundFeePct, houseRules }: Facility): PassTerms => ({
   cancelWindowHours,
   refundFeePct,
   houseRules,
@@ -52,7 +52,7 @@ export function issuePass(
     name: passType.name,
     kind: passType.kind,
     allowedClassTypeIds: passType.allowedClassTypeIds,
-    terms: toJson(order.terms ?? termsOf(facility)),
+    terms: toJson(order.terms ?? passTermsOf(facility)),
     totalSessions: passType.sessions,
     remainingSessions: passType.sessions,
     totalDays: passType.days,

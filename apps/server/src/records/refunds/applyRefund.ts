@@ -10,7 +10,7 @@ import { addMileage } from '../loyalty/mileageRepository';
 import { returnCoupon } from '../loyalty/repository';
 import { seesRecord } from '../members/sightRepository';
 import { endPass, usageOf } from '../passChanges/lockPass';
-import type { PassInHand } from '../passChanges/lockPass';
+import type { PassSnapshot } from '../passChanges/lockPass';
 import { replacePass } from '../passChanges/replacePass';
 import { listLineage } from '../passes/repository';
 import { listRefundParts } from '../payments/refundRepository';
@@ -30,7 +30,7 @@ async function reverseMileage(
   await addMileage(tx, { ...entry, memberId, ...used });
 }
 
-export async function endAsRefunded(tx: Tx, held: PassInHand): Promise<void> {
+export async function endAsRefunded(tx: Tx, held: PassSnapshot): Promise<void> {
   const { pass, now } = held;
   if (pass.state !== 'active') return;
   await endPass(tx, held, 'refunded');
@@ -50,7 +50,7 @@ export async function endAsRefunded(tx: Tx, held: PassInHand): Promise<void> {
 }
 
 /** Everything that follows once the money has gone back. Until then a refund only reserves and blocks. */
-export async function applyRefund(tx: Tx, held: PassInHand, first: Payment): Promise<void> {
+export async function applyRefund(tx: Tx, held: PassSnapshot, first: Payment): Promise<void> {
   const { facility, now, today } = held;
   assertMonthOpen(facility, today);
   for (const { id, amount, refundOf, memberId, createdBy } of await listRefundParts(tx, first)) {

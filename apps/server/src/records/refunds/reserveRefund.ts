@@ -4,7 +4,7 @@ import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { toFlag, toJson } from '../../database/tables/columns';
 import type { PassChange } from '../../database/tables/payments';
-import type { PassInHand } from '../passChanges/lockPass';
+import type { PassSnapshot } from '../passChanges/lockPass';
 import { addToRefundedValue } from '../passes/repository';
 import { planFollowUp } from '../payments/followUp';
 import { addToRefundedAmount, insertRefund } from '../payments/refundRepository';
@@ -38,7 +38,7 @@ export async function countRefund(tx: Tx, refund: RefundRow, sign: 1 | -1): Prom
  * Writes a refund's rows. One paid over the desk is complete at once; one that needs the payment service is left
  * pending, for `completeRefund` after the commit. Returns its id, or null when there is no money to return.
  */
-export async function reserveRefund(tx: Tx, held: PassInHand, order: RefundOrder): Promise<string | null> {
+export async function reserveRefund(tx: Tx, held: PassSnapshot, order: RefundOrder): Promise<string | null> {
   const { pass, now } = held;
   const parts = splitRefund(order.amount, await listRefundSources(tx, pass));
   const viaService = parts.find(({ purchase }) => purchase?.throughService);

@@ -2,7 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import type { Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import type { Facility } from '../facilities/facility';
-import { readPassInHand } from '../passChanges/lockPass';
+import { readPassSnapshot } from '../passChanges/lockPass';
 import { reserveRefund } from './reserveRefund';
 
 export interface TicketRefund {
@@ -23,7 +23,7 @@ export async function reserveTicketRefund(
   { facility, membershipId, userId, reason, now }: TicketRefund,
 ): Promise<string | null> {
   await takeLocks(tx, { passes: [membershipId] });
-  const held = await readPassInHand(tx, facility, membershipId, now);
+  const held = await readPassSnapshot(tx, facility, membershipId, now);
   const { kind, state, value, refundedValue } = held.pass;
   if (kind !== 'oneTime' || state !== 'active' || held.refundPending || held.bookings.length > 0) return null;
   return reserveRefund(tx, held, { amount: value - refundedValue, endsPass: true, userId, reason });

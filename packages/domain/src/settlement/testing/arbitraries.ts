@@ -30,7 +30,7 @@ const month = fc.constantFrom(...SCENARIO_MONTHS);
 const moment = upTo(88 * 96).map((quarters) => FIRST_MOMENT + quarters * QUARTER_HOUR);
 const pct = upTo(10_000).map((basisPoints) => basisPoints / 100);
 
-function termsOf(kind: PayRuleKind): fc.Arbitrary<PayRuleTerms> {
+function arbitraryTerms(kind: PayRuleKind): fc.Arbitrary<PayRuleTerms> {
   const values: Record<PayRuleField, fc.Arbitrary<unknown>> = {
     amount: upTo(100_000),
     pct,
@@ -55,7 +55,7 @@ function termsOf(kind: PayRuleKind): fc.Arbitrary<PayRuleTerms> {
   });
 }
 
-export const ruleTerms: fc.Arbitrary<PayRuleTerms> = fc.constantFrom(...PAY_RULE_KINDS).chain(termsOf);
+export const ruleTerms: fc.Arbitrary<PayRuleTerms> = fc.constantFrom(...PAY_RULE_KINDS).chain(arbitraryTerms);
 
 const withholding = fc.oneof<fc.Arbitrary<Withholding>[]>(
   fc.constant({ kind: 'none' }),

@@ -20,7 +20,7 @@ import {
   Section,
   Stack,
   Text,
-  useSettled,
+  useDebounced,
 } from '../../../components';
 import { useFacility } from '../../../session';
 
@@ -122,16 +122,16 @@ export function EditPreview({ terms, edit, month, onMonth }: EditPreviewProps): 
   const { t } = useTranslation();
   const { currency } = useFacility();
   const typed = JSON.stringify(edit);
-  const settled = useSettled(typed);
+  const debounced = useDebounced(typed);
   const trial = useMemo(() => {
     try {
-      const tried = JSON.parse(settled) as RuleEdit;
+      const tried = JSON.parse(debounced) as RuleEdit;
       const preview = rulesToPreview(terms.rules, tried, terms.lastDay, month);
       return { ...preview, notices: forerunnerSentences(tried, preview.difference, { ...terms, currency }) };
     } catch (error) {
       return messageOf(error);
     }
-  }, [terms, settled, month, currency]);
+  }, [terms, debounced, month, currency]);
   const notices = typeof trial === 'string' ? [] : trial.notices;
   return (
     <>
@@ -140,7 +140,7 @@ export function EditPreview({ terms, edit, month, onMonth }: EditPreviewProps): 
       ))}
       <Section title={t('staff.preview.title')}>
         <MonthSwitch month={month} onChange={onMonth} />
-        {typed !== settled ? (
+        {typed !== debounced ? (
           <Loading />
         ) : typeof trial === 'string' ? (
           <Text variant="small" color="muted">

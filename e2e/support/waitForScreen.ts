@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** Waits until the page stops changing, or three seconds if it never does (a spinner, a countdown). */
-export async function settle(page: Page): Promise<void> {
+export async function waitForScreen(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
     const started = performance.now();
