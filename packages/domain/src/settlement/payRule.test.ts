@@ -20,6 +20,12 @@ describe('a pay rule', () => {
     [{ kind: 'excessSales', amount: 1, threshold: 5e6, endsOn: '2026-10-30' }, 'endsOn', /last day/],
     [{ kind: 'perHour', amount: 1, classTypeIds: [] }, 'classTypeIds', /at least one/],
     [{ kind: 'perAttendee', amount: 1, threshold: 5, maxHeads: 5 }, 'maxHeads', /above the threshold/],
+    [{ kind: 'perAttendee', amount: 1, minAmount: 30, maxAmount: 29 }, 'maxAmount', /below the least/],
+    [{ kind: 'perAttendee', amount: 1, minAmount: -1 }, 'minAmount', /0 or more/],
+    [{ kind: 'perHour', amount: 1, minAmount: 30 }, 'minAmount', /takes no least/],
+    [{ kind: 'salesPct', pct: 5, role: 'assistant' }, 'role', /takes no role/],
+    [{ kind: 'excessSales', amount: 1, threshold: 1, saleKind: 'new' }, 'saleKind', /takes no kind of sale/],
+    [{ kind: 'salesPct', pct: 5, salesOf: [] }, 'salesOf', /at least one instructor/],
   ])('%j is refused on %s', (terms, field, message) => {
     const problems = payRuleProblems({ startsOn: '2026-09-01', ...terms }, 'rules.2');
     expect(problems.map((problem) => problem.extras.field)).toEqual([`rules.2.${field}`]);

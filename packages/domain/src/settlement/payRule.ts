@@ -18,6 +18,9 @@ export const PAY_RULE_KINDS = [
 ] as const;
 export type PayRuleKind = (typeof PAY_RULE_KINDS)[number];
 
+export const SALE_KINDS = ['new', 'renewal'] as const;
+export type SaleKind = (typeof SALE_KINDS)[number];
+
 /** What an operator sets. `fieldsOf` says which of the optional fields a kind takes. */
 export interface PayRuleTerms {
   kind: PayRuleKind;
@@ -34,6 +37,15 @@ export interface PayRuleTerms {
   countNoShows?: boolean;
   /** The rule earns only in a month whose net sales are strictly above this. */
   aboveNetSales?: number;
+  /** Counts the classes that they assisted, in place of those that they led. */
+  role?: 'assistant';
+  /** The least and the most that each counted class pays. */
+  minAmount?: number;
+  maxAmount?: number;
+  /** Only such sales, and their refunds, earn commission. `aboveNetSales` still looks at both kinds. */
+  saleKind?: SaleKind;
+  /** The instructors whose sales it looks at, in place of its owner's. */
+  salesOf?: string[];
 }
 
 export interface PayRule extends PayRuleTerms {
@@ -41,7 +53,7 @@ export interface PayRule extends PayRuleTerms {
   instructorId: string;
 }
 
-const PAY_RULE_FIELDS = [
+export const PAY_RULE_FIELDS = [
   'amount',
   'pct',
   'threshold',
@@ -50,6 +62,11 @@ const PAY_RULE_FIELDS = [
   'minHeads',
   'countNoShows',
   'aboveNetSales',
+  'role',
+  'minAmount',
+  'maxAmount',
+  'saleKind',
+  'salesOf',
 ] as const;
 export type PayRuleField = (typeof PAY_RULE_FIELDS)[number];
 
@@ -58,8 +75,8 @@ export interface KindFields {
   optional: readonly PayRuleField[];
 }
 
-const SALES_OPTIONS = ['aboveNetSales'] as const;
-const CLASS_OPTIONS = ['classTypeIds', 'minHeads', 'countNoShows', 'aboveNetSales'] as const;
+const SALES_OPTIONS = ['aboveNetSales', 'salesOf'] as const;
+const CLASS_OPTIONS = ['classTypeIds', 'minHeads', 'countNoShows', 'role', ...SALES_OPTIONS] as const;
 
 const FIELDS: Record<PayRuleKind, KindFields> = {
   base: { required: ['amount'], optional: SALES_OPTIONS },
@@ -67,10 +84,13 @@ const FIELDS: Record<PayRuleKind, KindFields> = {
   perGroupClass: { required: ['amount'], optional: CLASS_OPTIONS },
   excessClass: { required: ['amount', 'threshold'], optional: CLASS_OPTIONS },
   excessSales: { required: ['amount', 'threshold'], optional: SALES_OPTIONS },
-  salesPct: { required: ['pct'], optional: SALES_OPTIONS },
+  salesPct: { required: ['pct'], optional: ['saleKind', ...SALES_OPTIONS] },
   perPrivateClass: { required: ['amount'], optional: CLASS_OPTIONS },
   perHour: { required: ['amount'], optional: CLASS_OPTIONS },
-  perAttendee: { required: ['amount'], optional: ['threshold', 'maxHeads', ...CLASS_OPTIONS] },
+  perAttendee: {
+    required: ['amount'],
+    optional: ['threshold', 'maxHeads', 'minAmount', 'maxAmount', ...CLASS_OPTIONS],
+  },
   lessonValuePct: { required: ['pct'], optional: CLASS_OPTIONS },
 };
 
@@ -80,6 +100,13 @@ export const takesField = (kind: PayRuleKind, field: PayRuleField): boolean =>
   FIELDS[kind].required.includes(field) || FIELDS[kind].optional.includes(field);
 
 export const countsClasses = (kind: PayRuleKind): boolean => takesField(kind, 'classTypeIds');
+
+export const looksAtSales = ({ kind, aboveNetSales }: PayRuleTerms): boolean =>
+  kind === 'salesPct' || kind === 'excessSales' || aboveNetSales !== undefined;
+
+/** Such a rule takes no bands: they add up, so each would pay the least, and the most, over again. */
+export const limitsEachClass = (rule: Pick<PayRuleTerms, 'minAmount' | 'maxAmount'>): boolean =>
+  rule.minAmount !== undefined || rule.maxAmount !== undefined;
 
 /** Such a rule starts on a 1st and ends on a month's last day. */
 export const judgesWholeMonth = (kind: PayRuleKind): boolean =>
@@ -109,7 +136,8 @@ const countProblem = (count: number, least: number): Reason | undefined =>
     : { code: 'ruleFieldInvalid.count', least, most: MAX_COUNT };
 
 function valueProblem(rule: PayRuleTerms, field: PayRuleField): Reason | undefined {
-  if (field === 'countNoShows') return undefined;
+  if (field === 'countNoShows' || field === 'role' || field === 'saleKind') return undefined;
+  if (field === 'salesOf') return rule.salesOf?.length === 0 ? 'ruleFieldInvalid.noTeam' : undefined;
   if (field === 'classTypeIds') {
     return rule.classTypeIds?.length === 0 ? 'ruleFieldInvalid.noClassTypes' : undefined;
   }
@@ -119,7 +147,12 @@ function valueProblem(rule: PayRuleTerms, field: PayRuleField): Reason | undefin
       return percentageProblem(value);
     case 'amount':
     case 'aboveNetSales':
+    case 'minAmount':
       return amountProblem(value);
+    case 'maxAmount':
+      return (
+        amountProblem(value) ?? (value < (rule.minAmount ?? 0) ? 'ruleFieldInvalid.maxAmount' : undefined)
+      );
     case 'threshold':
       return rule.kind === 'excessSales' ? amountProblem(value) : countProblem(value, 0);
     case 'minHeads':

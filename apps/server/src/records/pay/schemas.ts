@@ -1,4 +1,4 @@
-import { PAY_RULE_KINDS } from '@facility/domain/settlement/payRule';
+import { PAY_RULE_KINDS, SALE_KINDS } from '@facility/domain/settlement/payRule';
 import { z } from 'zod';
 import { id } from '../../http/fields';
 
@@ -15,6 +15,11 @@ export const payRuleTerms = z.object({
   minHeads: z.number().optional(),
   countNoShows: z.boolean().optional(),
   aboveNetSales: z.number().optional(),
+  role: z.literal('assistant').optional(),
+  minAmount: z.number().optional(),
+  maxAmount: z.number().optional(),
+  saleKind: z.enum(SALE_KINDS).optional(),
+  salesOf: z.array(id).max(200).optional(),
 });
 
 export const withholding = z.discriminatedUnion('kind', [

@@ -49,4 +49,9 @@ export const RULE_FIELD_NAMES: Record<PayRuleField, string> = {
   minHeads: 'minimum heads',
   countNoShows: 'no-show option',
   aboveNetSales: 'net sales condition',
+  role: 'role',
+  minAmount: 'least for a class',
+  maxAmount: 'most for a class',
+  saleKind: 'kind of sale',
+  salesOf: 'team',
 };

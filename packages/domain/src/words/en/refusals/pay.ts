@@ -9,6 +9,8 @@ export const pay = {
   alreadyLocked: ({ month }: { month: Month }): string => `${formatMonth(month)} is already locked.`,
   bandIncomplete: 'Fill this in.',
   'bandInvalid.edge': 'Start above the band before.',
+  'bandInvalid.limited':
+    'A rule with a least or a most for a class has one rate. Remove those, or the bands.',
   'bandInvalid.rate': 'Pay more than the band before.',
   changeBeforeStart: ({ day }: { day: Day }): string =>
     `The rule that this replaces only starts on ${formatDate(day)}. Choose that day or a later one.`,
@@ -42,9 +44,11 @@ export const pay = {
   'ruleFieldInvalid.count': ({ least, most }: { least: number; most: number }): string =>
     `Enter a whole number from ${least} to ${most.toLocaleString('en')}.`,
   'ruleFieldInvalid.fraction': 'That amount has too many decimals for the currency.',
+  'ruleFieldInvalid.maxAmount': 'The most for a class cannot be below the least.',
   'ruleFieldInvalid.maxHeads': 'The most heads paid must be above the threshold.',
   'ruleFieldInvalid.negative': 'Enter an amount of 0 or more.',
   'ruleFieldInvalid.noClassTypes': 'Choose at least one class type.',
+  'ruleFieldInvalid.noTeam': 'Choose at least one instructor.',
   'ruleFieldInvalid.percentage': 'Enter a percentage from 0 to 100.',
   'ruleFieldInvalid.tooLarge': 'That amount is too large.',
   'ruleFieldInvalid.twoDecimals': 'Use at most two decimals.',
