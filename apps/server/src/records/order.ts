@@ -15,7 +15,7 @@ export const RECORDS = {
   members: ['members', 'memberContacts', 'memberAnswers', 'departures'],
   loyalty: ['levels', 'coupons', 'couponUses', 'mileageEntries'],
   messages: ['alerts', 'notices', 'noticeReads', 'inquiries', 'inquiryMessages', 'reviews', 'reports'],
-  payments: ['payments', 'holds'],
+  payments: ['payments', 'holds', 'writeOffs'],
   passes: ['memberships', 'freezes'],
   sessions: ['sessions'],
   slots: [],

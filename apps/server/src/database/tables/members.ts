@@ -89,8 +89,11 @@ export interface MemberTables {
     previousId: string | null;
     /** The latest sale behind it. Null when carried over. */
     purchaseId: string | null;
-    /** What was paid for the whole pass. */
+    /** The agreed price of the whole pass. */
     value: number;
+    /** The parts of `value` that are still to pay, and that never will be. The rest was paid. */
+    owed: Generated<number>;
+    writtenOff: Generated<number>;
     visitValue: number;
     /** The remaining value that came from `previousId`. */
     movedValue: Generated<number>;

@@ -1,4 +1,5 @@
 import type { Day, Instant } from '@facility/domain/calendar';
+import type { Credit } from '@facility/domain/credits';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from './columns';
@@ -27,8 +28,15 @@ export interface PaymentTables {
     amount: number;
     method: PaymentMethod;
     providerRef: string | null;
-    /** Who a purchase is credited to. Null on a refund, which follows its purchase. */
+    /** A sale is its first payment. Each later one names it here, and repeats its credit and kind. */
+    saleId: string | null;
+    /** Who a purchase is credited to, or the first named. Null on a refund, which follows its purchase. */
     instructorId: string | null;
+    /** Only when several share the credit. Read both with `creditsOf`. */
+    shares: Json<Credit[]> | null;
+    renewal: Generated<Flag>;
+    /** An operator said which kind it is, so it no longer follows the member's earlier passes. */
+    renewalStated: Generated<Flag>;
     /** Null on the refund of a pass that was carried over, since no sale is behind it. */
     refundOf: string | null;
     /** A refund that draws on several purchases has a row for each. The others name the first. */
@@ -48,6 +56,16 @@ export interface PaymentTables {
     createdBy: string;
     createdAt: Instant;
     paidAt: Instant | null;
+  };
+  /** Part of a sale's price that will not be paid. */
+  writeOffs: {
+    id: string;
+    saleId: string;
+    amount: number;
+    /** Null when a refund that ended the pass cleared the balance. */
+    reason: string | null;
+    createdBy: string;
+    createdAt: Instant;
   };
   /** What a pending checkout will issue. Its ticket and booking exist only once it is paid. */
   holds: {

@@ -3,6 +3,7 @@ import { jobs } from './jobs';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
 import { approval } from './approval';
+import { partPayments } from './partPayments';
 import { partings } from './partings';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
@@ -16,4 +17,5 @@ export const format2: Step[] = [
   ...memberContacts,
   ...approval,
   ...jobs,
+  ...partPayments,
 ];

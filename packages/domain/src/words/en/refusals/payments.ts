@@ -13,6 +13,7 @@ export const payments = {
   couponExpired: 'That day has already passed.',
   couponHolder: 'A coupon is for one member or for one level.',
   couponUnavailable: 'That coupon is used, has expired or is not yours.',
+  creditedTwice: 'Name each instructor once.',
   futureSale: 'A sale cannot be dated in the future.',
   levelArchived: ({ name }: Named): string => `${name} is archived.`,
   nameRequired: 'Enter your name, so that the facility knows who is coming.',
@@ -43,6 +44,7 @@ export const payments = {
   refundTooLarge: ({ amount, currency }: Money): string =>
     amount > 0 ? `At most ${formatMoney(amount, currency)} is left to refund.` : 'Nothing is left to refund.',
   saleVoided: 'This sale was voided.',
+  sharesNotWhole: ({ total }: { total: number }): string => `The shares add up to ${total}%. Make them 100%.`,
   slotNotWanted: 'Buy this pass without a slot, then book with it.',
   slotRequired: 'Choose a slot for this ticket.',
   termsChanged: 'The terms have changed. Read them again before you pay.',
