@@ -3,15 +3,14 @@ import { addMonths, daysFrom, formatDate, formatMonth, isDay } from '@facility/d
 import { maskName } from '@facility/domain/checkIn';
 import { formatPosition, metresBetween, parsePosition } from '@facility/domain/geo';
 import { CURRENCIES, formatMoney, MAX_AMOUNT, percentOf, scale } from '@facility/domain/money';
-import { ruleSentence } from '@facility/domain/payRules/sentence';
 import { foldForSearch } from '@facility/domain/search';
-import { formatDuration, lineWords } from '@facility/domain/settlement/wording';
 import { parseDay } from '@facility/domain/typed/days';
 import { amountText, parseAmount, parsePercent } from '@facility/domain/typed/numbers';
 import { parseClockTime } from '@facility/domain/typed/times';
 import cases from '../../../../packages/domain/src/settlement/testing/cases.json';
 import * as format from '../locales/format';
 import '../locales/i18n';
+import { words } from '../locales/words';
 
 const DAYS = [...daysFrom('2027-12-26', '2028-01-03'), '2028-02-29', '2027-03-14'];
 const AMOUNTS = [0, 5, -1250, 1_240_000, MAX_AMOUNT];
@@ -54,10 +53,13 @@ probe('share', AMOUNTS, (amount) => [
   percentOf(amount, 3.3),
   format.formatCount(amount),
 ]);
-probe('duration', [1, 59, 60, 135, 100_000], formatDuration);
+probe('duration', [1, 59, 60, 135, 100_000], words.pay.formatDuration);
 probe('rule', RULES, (rule) => [
-  ruleSentence(rule, 'KRW'),
-  lineWords({ type: 'rule', rule, quantity: 12, conditionMet: true }, { month: '2028-02', currency: 'USD' }),
+  words.payRules.ruleSentence(rule, 'KRW'),
+  words.pay.lineWords(
+    { type: 'rule', rule, quantity: 12, conditionMet: true },
+    { month: '2028-02', currency: 'USD' },
+  ),
 ]);
 probe('name', NAMES, (name) => [maskName(name), foldForSearch(name)]);
 probe('distance', [0.001, 1, 170], (lng) =>

@@ -9,7 +9,8 @@ import { namedIds } from './edits';
 import { firstDayBetweenEnds, firstStart } from './spans';
 import type { RuleEdit } from './edits';
 import type { EditableRule } from './spans';
-import { bandedSentence, classTypeNamesOf, listOf, rulePeriod } from './sentence';
+import { bandedSentence, listOf, rulePeriod } from '../words/en/payRules';
+import { classTypeNamesOf } from './classTypeNames';
 
 export interface RuleDifference {
   added: EditableRule[];

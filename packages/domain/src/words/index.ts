@@ -1,7 +1,9 @@
 // Every sentence that the server or a rule can say. A second language is another object of the type `Words`.
+import { pay } from './en/pay';
+import { payRules } from './en/payRules';
 import { refusals } from './en/refusals';
 
-export const ENGLISH = { refusals };
+export const ENGLISH = { refusals, pay, payRules };
 
 export type Words = typeof ENGLISH;
 

@@ -1,13 +1,12 @@
 // What the month's page and the statement's have in common.
 import { addMonths, formatMonth, type Month } from '@facility/domain/calendar';
 import { formatMoney, type Currency } from '@facility/domain/money';
-import { nameOrDeleted } from '@facility/domain/settlement/wording';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MonthOverview } from '../../api/settlement';
 import { Icon, Inline, Money, Stack, Tappable, Text, type PillProps } from '../../components';
-import { formatDay } from '../../locales';
+import { formatDay, words } from '../../locales';
 import { size, space } from '../../theme';
 
 export const statePill = (state: MonthOverview['state']): PillProps =>
@@ -24,7 +23,7 @@ export const monthTitle = (month: Month, running: Month): string =>
   month === running ? t('settlement.soFar', { month: formatMonth(month) }) : formatMonth(month);
 
 export const lockSentence = (lock: NonNullable<MonthOverview['lock']>): string =>
-  t('settlement.lockedBy', { day: formatDay(lock.day), name: nameOrDeleted(lock.byName) });
+  t('settlement.lockedBy', { day: formatDay(lock.day), name: words.pay.person(lock.byName) });
 
 /** The change from the month before, which is a whole month even when this one is still running. */
 export function changeSentence(change: number, month: Month, running: Month, currency: Currency): string {

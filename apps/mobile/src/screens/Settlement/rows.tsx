@@ -1,12 +1,11 @@
 // A class and a payment look the same wherever a statement, the income or the review lists them.
 import { formatMonth, monthOf } from '@facility/domain/calendar';
-import { nameOrDeleted } from '@facility/domain/settlement/wording';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { MonthPayment } from '../../api/settlement';
 import type { LeftOutClass } from '../../api/statements';
 import { Money, Row, Text } from '../../components';
-import { formatDayWithWeekday, formatShortDay, formatTimeRange, type FactList } from '../../locales';
+import { formatDayWithWeekday, formatShortDay, formatTimeRange, type FactList, words } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import { useIsOperator } from './months';
@@ -44,7 +43,7 @@ function originOf({ saleMonth, day }: MonthPayment): string | false {
 
 export function paymentWords(payment: MonthPayment, withCredit: boolean): { title: string; facts: FactList } {
   const { type, day, passName, instructorName } = payment;
-  const name = nameOrDeleted(payment.memberName);
+  const name = words.pay.person(payment.memberName);
   const credit = instructorName
     ? t('settlement.income.creditedTo', { name: instructorName })
     : t('settlement.income.uncredited');

@@ -1,11 +1,10 @@
 import { formatMonth, monthOf } from '@facility/domain/calendar';
-import { withholdingSentence } from '@facility/domain/payRules/sentence';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayTerms, type PayTerms } from '../../api/payRules';
 import { useLaterSessions } from '../../api/staff';
 import { Banner, Button, Columns, Loaded, Page, Panel, PanelRow, Section } from '../../components';
-import { formatDay } from '../../locales';
+import { formatDay, words } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
 import { PayHistory } from './PayHistory';
@@ -48,7 +47,7 @@ function OtherTerms({ terms, month, canEdit }: TermsProps): ReactNode {
         <PanelRow
           icon="percent"
           label={t('staff.withholding.title')}
-          detail={withholdingSentence(terms.withholding)}
+          detail={words.payRules.withholdingSentence(terms.withholding)}
           onPress={opening('withholding')}
         />
         <PanelRow

@@ -1,11 +1,11 @@
 import { firstDayOf, isMonth, monthOf, type Day, type Month } from '@facility/domain/calendar';
 import type { BandedRule, RuleStack } from '@facility/domain/payRules/bands';
-import { bandedSentence, classTypeNamesOf } from '@facility/domain/payRules/sentence';
+import { classTypeNamesOf } from '@facility/domain/payRules/classTypeNames';
 import { defaultStart } from '@facility/domain/payRules/templates';
 import type { PayRuleTerms } from '@facility/domain/settlement/payRule';
 import { t } from 'i18next';
 import type { PayTerms, SavedRule } from '../../api/payRules';
-import { formatDay, formatDayRange } from '../../locales';
+import { formatDay, formatDayRange, words } from '../../locales';
 import { useFacility } from '../../session';
 
 /** A rule as the screens show it: with its bands, which are saved as rules of their own. */
@@ -22,7 +22,7 @@ export const idsOf = ({ rules }: SavedStack): string[] => rules.map(({ id }) => 
 
 export function useSentence(classTypes: PayTerms['classTypes']): (rule: BandedRule) => string {
   const { currency } = useFacility();
-  return (rule) => bandedSentence(rule, currency, classTypeNamesOf(rule.terms, classTypes));
+  return (rule) => words.payRules.bandedSentence(rule, currency, classTypeNamesOf(rule.terms, classTypes));
 }
 
 export const periodOf = ({ startsOn, endsOn }: PayRuleTerms): string =>

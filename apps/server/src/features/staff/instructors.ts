@@ -1,9 +1,10 @@
 import { formatContact } from '@facility/domain/contact';
 import { readBands } from '@facility/domain/payRules/bands';
-import { bandedSentence, classTypeNamesOf } from '@facility/domain/payRules/sentence';
+import { classTypeNamesOf } from '@facility/domain/payRules/classTypeNames';
 import { groupBy } from '@facility/domain/settlement/inputs';
 import { hasLeft } from '@facility/domain/staff';
 import { SPORTS } from '@facility/domain/vocabulary';
+import { ENGLISH } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -80,7 +81,7 @@ export async function readInstructors(
       const own = rulesOf.get(row.id) ?? [];
       const started = own.filter((rule) => rule.startsOn <= today);
       const pay = readBands(started.length > 0 ? started : own).map((stack) =>
-        bandedSentence(stack, currency, classTypeNamesOf(stack.terms, classTypes)),
+        ENGLISH.payRules.bandedSentence(stack, currency, classTypeNamesOf(stack.terms, classTypes)),
       );
       return { ...toInstructorView(context, actor, row), pay };
     });

@@ -1,10 +1,10 @@
 import type { Month } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
-import { LEFT_OUT_WORDS } from '@facility/domain/settlement/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Finding } from '../../../api/settlement';
 import { Money, Row } from '../../../components';
+import { words } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { ClassRow, PaymentRow } from '../rows';
@@ -33,7 +33,7 @@ export function FindingRow({ finding, month }: { finding: Finding; month: Month 
       <ClassRow
         session={session}
         facts={[name, count > 0 && t(tally, { count })]}
-        remark={reason && LEFT_OUT_WORDS[reason]}
+        remark={reason && words.pay.leftOut[reason]}
         onPress={fixes[kind]}
       />
     );

@@ -1,10 +1,9 @@
 import { addMonths, formatMonth } from '@facility/domain/calendar';
-import { withholdingSentence } from '@facility/domain/payRules/sentence';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Statement } from '../../../api/statements';
 import { Panel, PanelRow, Section } from '../../../components';
-import { formatCount } from '../../../locales';
+import { formatCount, words } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { useIsOperator } from '../months';
@@ -35,7 +34,7 @@ export function BehindSection({ statement }: { statement: Statement }): ReactNod
         <PanelRow
           icon="percent"
           label={t('settlement.statement.payRules')}
-          detail={withholdingSentence(withholding)}
+          detail={words.payRules.withholdingSentence(withholding)}
           onPress={() => nav.go('InstructorPay', key)}
         />
         {isOperator && state === 'locked' && (

@@ -1,9 +1,8 @@
-import { nameOrDeleted } from '@facility/domain/settlement/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordedChanges } from '../../../api/statements';
 import { ListPage, Row, Text } from '../../../components';
-import { formatDay, joinFacts } from '../../../locales';
+import { formatDay, joinFacts, words } from '../../../locales';
 import type { ScreenProps } from '../../../navigation';
 import { useMonthParam } from '../months';
 import { useStatementCaption } from './useStatementCaption';
@@ -22,12 +21,12 @@ export function ChangesScreen(params: ScreenProps<'StatementChanges'>): ReactNod
         <Row
           title={joinFacts([
             t(`settlement.changes.subject.${subject}`),
-            memberId && nameOrDeleted(memberName),
+            memberId && words.pay.person(memberName),
           ])}
         >
           <Text>{summary}</Text>
           <Text variant="small" color="muted">
-            {t('settlement.changes.by', { time, name: nameOrDeleted(authorName) })}
+            {t('settlement.changes.by', { time, name: words.pay.person(authorName) })}
           </Text>
         </Row>
       )}

@@ -1,9 +1,8 @@
-import { formatDuration, nameOrDeleted } from '@facility/domain/settlement/wording';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { LineFact, StatementLine } from '../../../api/statements';
 import { Money, Pill, Row } from '../../../components';
-import { formatDayRange, formatDayWithWeekday, nameOf } from '../../../locales';
+import { formatDayRange, formatDayWithWeekday, nameOf, words } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { useIsOperator } from '../months';
@@ -26,7 +25,7 @@ export function keyOfFact(fact: LineFact): string {
 
 /** What a class adds to its line, unless that is simply one class. */
 function shareOf(quantity: number, line: StatementLine): ReactNode {
-  if (line.unit === 'minutes') return formatDuration(quantity);
+  if (line.unit === 'minutes') return words.pay.formatDuration(quantity);
   if (line.unit === 'heads') return t('settlement.line.heads', { count: quantity });
   if (line.type !== 'rule' || line.rule.kind !== 'excessClass') return undefined;
   return quantity > 0 ? (
@@ -61,7 +60,7 @@ export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine })
       const { memberId, memberName } = fact;
       return (
         <Row
-          title={nameOrDeleted(memberName)}
+          title={words.pay.person(memberName)}
           facts={[t('settlement.line.visits', { count: fact.visits })]}
           onPress={isOperator && memberName ? () => nav.go('MemberDetail', { memberId }) : undefined}
         />
@@ -70,7 +69,7 @@ export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine })
     case 'visit':
       return (
         <Row
-          title={nameOrDeleted(fact.memberName)}
+          title={words.pay.person(fact.memberName)}
           facts={[
             formatDayWithWeekday(fact.day),
             fact.startTime,

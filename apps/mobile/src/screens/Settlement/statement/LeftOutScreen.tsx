@@ -1,8 +1,8 @@
-import { LEFT_OUT_WORDS } from '@facility/domain/settlement/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeftOutClasses, type StatementKey } from '../../../api/statements';
 import { ListPage } from '../../../components';
+import { words } from '../../../locales';
 import type { ScreenProps } from '../../../navigation';
 import { useMonthParam } from '../months';
 import { ClassRow } from '../rows';
@@ -29,7 +29,7 @@ export function LeftOutPage({
       {...frame}
       query={useLeftOutClasses(of, lineId)}
       keyOf={({ sessionId }) => sessionId}
-      renderItem={(session) => <ClassRow session={session} remark={LEFT_OUT_WORDS[session.reason]} />}
+      renderItem={(session) => <ClassRow session={session} remark={words.pay.leftOut[session.reason]} />}
       empty={{ icon: 'checkCircle', tone: 'success', title: t('settlement.leftOut.none') }}
     />
   );

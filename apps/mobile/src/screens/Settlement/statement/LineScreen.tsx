@@ -1,6 +1,5 @@
 import { formatMoney } from '@facility/domain/money';
 import { countsClasses } from '@facility/domain/settlement/payRule';
-import { lineWords } from '@facility/domain/settlement/wording';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -23,6 +22,7 @@ import {
   toastError,
 } from '../../../components';
 import { usableData } from '../../../components/states';
+import { words } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useIsOperator, useMonthParam } from '../months';
 import { FactRow, keyOfFact } from './FactRow';
@@ -133,7 +133,7 @@ export function LineScreen({ month, instructorId, lineId }: ScreenProps<'Stateme
     );
   }
   const frame = {
-    title: lineWords(line, statement).title,
+    title: words.pay.lineWords(line, statement).title,
     subtitle,
     top: (
       <Panel padded>

@@ -1,11 +1,10 @@
 import { formatMoney } from '@facility/domain/money';
 import type { ThresholdProgress } from '@facility/domain/settlement/lines';
-import { lineWords } from '@facility/domain/settlement/wording';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Statement, StatementLine } from '../../../api/statements';
 import { Icon, Inline, Money, Progress, Stack, Text } from '../../../components';
-import { formatCount } from '../../../locales';
+import { formatCount, words } from '../../../locales';
 import { space } from '../../../theme';
 import { useRunningMonth } from '../months';
 
@@ -44,7 +43,7 @@ interface LineSummaryProps {
 
 /** A line's amount, its working, its rule, and how far it is from each threshold. */
 export function LineSummary({ line, statement, opens }: LineSummaryProps): ReactNode {
-  const { title, working, basis } = lineWords(line, statement);
+  const { title, working, basis } = words.pay.lineWords(line, statement);
   return (
     <Stack gap="none" style={{ gap: 2 }}>
       <Inline>

@@ -1,9 +1,9 @@
-import { payoutSteps } from '@facility/domain/settlement/wording';
+import { payoutSteps } from '@facility/domain/settlement/payout';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Statement } from '../../../api/statements';
 import { Banner, Button, Inline, Money, Panel, Section, Stack, Text } from '../../../components';
-import { formatDay } from '../../../locales';
+import { formatDay, words } from '../../../locales';
 import { size, space } from '../../../theme';
 import { useIsOperator } from '../months';
 import { PaidDialog } from '../PaidDialog';
@@ -36,24 +36,26 @@ export function PayoutSection({ statement }: { statement: Statement }): ReactNod
   return (
     <Section title={t('settlement.statement.payout')}>
       <Panel>
-        {payoutSteps(statement, currency).map(({ label, working, amount, isSum }) => (
-          <Inline
-            key={label}
-            role="group"
-            aria-label={label}
-            style={{ minHeight: size.touch, paddingVertical: space.sm }}
-          >
-            <Stack gap="none" grow>
-              <Text variant={isSum ? 'subheading' : 'body'}>{label}</Text>
-              {!!working && (
-                <Text variant="small" color="muted">
-                  {working}
-                </Text>
-              )}
-            </Stack>
-            <Money amount={amount} currency={currency} variant={isSum ? 'subheading' : 'body'} />
-          </Inline>
-        ))}
+        {payoutSteps(statement)
+          .map((step) => ({ ...step, ...words.pay.stepWords(step, currency) }))
+          .map(({ label, working, amount, isSum }) => (
+            <Inline
+              key={label}
+              role="group"
+              aria-label={label}
+              style={{ minHeight: size.touch, paddingVertical: space.sm }}
+            >
+              <Stack gap="none" grow>
+                <Text variant={isSum ? 'subheading' : 'body'}>{label}</Text>
+                {!!working && (
+                  <Text variant="small" color="muted">
+                    {working}
+                  </Text>
+                )}
+              </Stack>
+              <Money amount={amount} currency={currency} variant={isSum ? 'subheading' : 'body'} />
+            </Inline>
+          ))}
       </Panel>
       {lock && payable > 0 && <PaidStatus statement={statement} />}
       {lock && (

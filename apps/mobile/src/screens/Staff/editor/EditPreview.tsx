@@ -3,7 +3,6 @@ import { formatMoney, sum } from '@facility/domain/money';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
 import { forerunnerSentences } from '@facility/domain/payRules/history';
 import { rulesToPreview, type RulesToPreview } from '@facility/domain/payRules/preview';
-import { ruleSentence } from '@facility/domain/payRules/sentence';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '../../../api';
@@ -22,6 +21,7 @@ import {
   Text,
   useDebounced,
 } from '../../../components';
+import { words } from '../../../locales';
 import { useFacility } from '../../../session';
 
 function ChangedLines({ before, after }: PayPreview): ReactNode {
@@ -29,7 +29,7 @@ function ChangedLines({ before, after }: PayPreview): ReactNode {
   const { currency } = before;
   // By wording and not by id, so that a band which the edit leaves alone cancels out.
   const wordsFor = (line: PayPreview['after']['lines'][number]): string =>
-    line.type === 'rule' ? ruleSentence(line.rule, currency) : t('staff.preview.refund');
+    line.type === 'rule' ? words.payRules.ruleSentence(line.rule, currency) : t('staff.preview.refund');
   const amountIn = ({ lines }: PayPreview['after'], words: string): number =>
     sum(lines.filter((line) => wordsFor(line) === words).map((line) => line.amount));
   const changed = [...new Set([...before.lines, ...after.lines].map(wordsFor))]

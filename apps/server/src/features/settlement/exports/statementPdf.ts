@@ -1,7 +1,8 @@
 import { formatDate, formatMonth } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
-import { lineWords, nameOrDeleted, payoutSteps } from '@facility/domain/settlement/wording';
+import { payoutSteps } from '@facility/domain/settlement/payout';
+import { ENGLISH } from '@facility/domain/words/index';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import PdfDocument from 'pdfkit';
@@ -53,7 +54,7 @@ function drawMasthead(setter: Typesetter, facilityName: string, statement: State
     runs: [note(label), { text, size: 10 }],
     share,
   });
-  const locked = lock ? `${formatDate(lock.day)} by ${nameOrDeleted(lock.byName)}` : '';
+  const locked = lock ? `${formatDate(lock.day)} by ${ENGLISH.pay.person(lock.byName)}` : '';
   drawRow(
     setter,
     [
@@ -69,7 +70,7 @@ async function drawPay(setter: Typesetter, statement: StatementView): Promise<vo
   const { lines, currency } = statement;
   drawHeading(setter, 'Lines');
   for (const line of lines) {
-    const { title, working, basis } = lineWords(line, statement);
+    const { title, working, basis } = ENGLISH.pay.lineWords(line, statement);
     drawRow(setter, [
       { runs: [{ text: title, size: 10 }], share: 1.1 },
       { runs: [{ text: working, size: 10 }, note(basis)], share: 2.9 },
@@ -80,7 +81,7 @@ async function drawPay(setter: Typesetter, statement: StatementView): Promise<vo
   if (lines.length === 0)
     drawRow(setter, [{ runs: [note('No pay rule or adjustment in this month.')], share: 1 }]);
 
-  const steps = payoutSteps(statement, currency);
+  const steps = payoutSteps(statement).map((step) => ({ ...step, ...ENGLISH.pay.stepWords(step, currency) }));
   drawHeading(setter, 'Payout', steps.length);
   for (const { label, working = '', amount, isSum } of steps) {
     const size = isSum ? 11.5 : 10;

@@ -3,8 +3,8 @@ import { formatMonth } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
 import { TAX_KINDS } from '@facility/domain/settlement/withholding';
-import { LEFT_OUT_WORDS, lineWords, nameOrDeleted, TAX_NAMES } from '@facility/domain/settlement/wording';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
+import { ENGLISH } from '@facility/domain/words/index';
 import type { ExpenseView, LineView, PaymentView, StatementView, TotalsView } from '../schemas';
 import type { TaughtClass } from './contents';
 
@@ -42,7 +42,7 @@ export const PAYOUT_COLUMNS: Column<StatementView>[] = [
   money('Carried in', (row) => row.carriedIn),
   money('Gross', (row) => row.gross),
   ...TAX_KINDS.map((kind) =>
-    money<StatementView>(TAX_NAMES[kind], ({ taxes }) =>
+    money<StatementView>(ENGLISH.pay.taxNames[kind], ({ taxes }) =>
       sum(taxes.filter((tax) => tax.kind === kind).map((tax) => tax.amount)),
     ),
   ),
@@ -57,10 +57,10 @@ export const linesOf = (statements: readonly StatementView[]): StatementLine[] =
 
 export const LINE_COLUMNS: Column<StatementLine>[] = [
   text('Instructor', 22, ({ statement }) => statement.instructorName),
-  text('Line', 22, ({ statement, line }) => lineWords(line, statement).title),
-  text('Working', 48, ({ statement, line }) => lineWords(line, statement).working),
+  text('Line', 22, ({ statement, line }) => ENGLISH.pay.lineWords(line, statement).title),
+  text('Working', 48, ({ statement, line }) => ENGLISH.pay.lineWords(line, statement).working),
   money('Amount', ({ line }) => line.amount),
-  text('Basis', 70, ({ statement, line }) => lineWords(line, statement).basis),
+  text('Basis', 70, ({ statement, line }) => ENGLISH.pay.lineWords(line, statement).basis),
 ];
 
 export const CLASS_COLUMNS: Column<TaughtClass>[] = [
@@ -70,7 +70,7 @@ export const CLASS_COLUMNS: Column<TaughtClass>[] = [
   count('Minutes', (row) => row.minutes),
   count('Attended', (row) => row.attended),
   count('No-shows', (row) => row.noShows),
-  text('Pay', 34, ({ reason }) => (reason ? LEFT_OUT_WORDS[reason] : 'Counted')),
+  text('Pay', 34, ({ reason }) => (reason ? ENGLISH.pay.leftOut[reason] : 'Counted')),
 ];
 
 export const TEACHER_COLUMN: Column<TaughtClass> = text('Instructor', 22, (row) => row.instructorName);
@@ -90,7 +90,7 @@ function paymentKind({ type, saleMonth }: PaymentView): string {
 export const PAYMENT_COLUMNS: Column<PaymentView>[] = [
   day,
   text('Payment', 32, paymentKind),
-  text('Member', 22, (row) => nameOrDeleted(row.memberName)),
+  text('Member', 22, (row) => ENGLISH.pay.person(row.memberName)),
   text('Pass', 24, (row) => row.passName),
   money('Amount', (row) => row.amount),
 ];

@@ -1,8 +1,8 @@
 import { addMonths, firstDayOf } from '@facility/domain/calendar';
 import { toBasisPoints } from '@facility/domain/money';
-import { withholdingSentence } from '@facility/domain/payRules/sentence';
 import { assertValidWithholding } from '@facility/domain/settlement/withholding';
 import type { Withholding } from '@facility/domain/settlement/withholding';
+import { ENGLISH } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../../context';
 import type { Row } from '../../../database/tables';
@@ -23,7 +23,10 @@ export async function saveWithholding(
 ): Promise<void> {
   const { tx, facility, now } = write;
   assertValidWithholding(withholding, facility.currency);
-  const [was, is] = [withholdingSentence(withholdingOf(instructor)), withholdingSentence(withholding)];
+  const [was, is] = [
+    ENGLISH.payRules.withholdingSentence(withholdingOf(instructor)),
+    ENGLISH.payRules.withholdingSentence(withholding),
+  ];
   if (was === is) return;
   await updateInstructor(tx, instructor.id, {
     withholdingKind: withholding.kind,

@@ -1,6 +1,6 @@
 import { addMonths, firstDayOf, HOUR, monthOf } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
-import { nameOrDeleted } from '@facility/domain/settlement/wording';
+import { ENGLISH } from '@facility/domain/words/index';
 import { expect } from 'vitest';
 import { studioForTest } from '../../../../testing/forTest';
 import { readCsv, readPdf, readWorkbook } from '../../exports/testing/readers';
@@ -53,7 +53,7 @@ function afterDeletions({ deletedNames }: World, { shown, files }) {
     JSON.parse(deletedNames.reduce(swap, JSON.stringify(record)));
   return {
     shown: replaced(shown, (text, name) => text.replaceAll(`"${name}"`, 'null')),
-    files: replaced(files, (text, name) => text.replaceAll(name, nameOrDeleted(null))),
+    files: replaced(files, (text, name) => text.replaceAll(name, ENGLISH.pay.person(null))),
   };
 }
 

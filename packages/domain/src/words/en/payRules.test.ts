@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import type { PayRuleTerms } from '../settlement/payRule';
-import { bandedSentence, rulePeriod, ruleSentence } from './sentence';
+import type { PayRuleTerms } from '../../settlement/payRule';
+import { bandedSentence, rulePeriod, ruleSentence } from './payRules';
 
 const startsOn = '2026-09-01';
 

@@ -1,51 +1,14 @@
 // A statement in words. The screens and the exported files all take them from here, so they cannot disagree.
-import { formatDate, formatMonth, lastDayOf } from '../calendar';
-import type { Day, Month } from '../calendar';
-import { formatMoney } from '../money';
-import type { Currency } from '../money';
-import { ruleSentence } from '../payRules/sentence';
-import type { LeftOutReason } from './leftOut';
-import type { Payout } from './payout';
-import type { PayRuleKind, PayRuleTerms } from './payRule';
-import type { TaxKind } from './withholding';
-
-interface Period {
-  month: Month;
-  currency: Currency;
-}
-
-type NamedRule = PayRuleTerms & { classTypeNames?: readonly string[] };
-
-interface NamedRefund {
-  day: Day;
-  memberName: string | null;
-  passName: string;
-  saleMonth: Month | null;
-}
-
-interface NamedAdjustment {
-  day: Day;
-  amount: number;
-  reason: string;
-  authorName: string | null;
-  correctsMonth: Month | null;
-}
-
-/** A line as the API gives it, with names in place of ids. */
-export type NamedLine = { quantity: number } & (
-  | { type: 'rule'; rule: NamedRule; conditionMet: boolean }
-  | { type: 'refund'; rule: NamedRule; refund: NamedRefund }
-  | { type: 'adjustment'; adjustment: NamedAdjustment }
-  | { type: 'reversal'; adjustment: NamedAdjustment; refund: NamedRefund; saleAmount: number }
-);
-
-export interface LineWords {
-  title: string;
-  /** How the amount comes about: "12 group classes × ₩20,000". */
-  working: string;
-  /** Why the line is there: its rule, its refund or its author. */
-  basis: string;
-}
+import { formatDate, formatMonth, lastDayOf } from '../../calendar';
+import type { Month } from '../../calendar';
+import { formatMoney } from '../../money';
+import type { Currency } from '../../money';
+import type { LeftOutReason } from '../../settlement/leftOut';
+import type { LineWords, NamedLine, NamedRefund, Period } from '../../settlement/namedLines';
+import type { PayoutStep } from '../../settlement/payout';
+import type { PayRuleKind, PayRuleTerms } from '../../settlement/payRule';
+import type { TaxKind } from '../../settlement/withholding';
+import { ruleSentence } from './payRules';
 
 const RULE_TITLES: Record<PayRuleKind, string> = {
   base: 'Base pay',
@@ -60,13 +23,13 @@ const RULE_TITLES: Record<PayRuleKind, string> = {
   lessonValuePct: 'Lesson share',
 };
 
-export const TAX_NAMES: Record<TaxKind, string> = {
+const taxNames: Record<TaxKind, string> = {
   withholding: 'Withholding',
   incomeTax: 'Income tax',
   localIncomeTax: 'Local income tax',
 };
 
-export const LEFT_OUT_WORDS: Record<LeftOutReason, string> = {
+const leftOut: Record<LeftOutReason, string> = {
   space: 'A space booking, not a class',
   cancelled: 'Cancelled',
   notEnded: 'Not held yet',
@@ -80,13 +43,14 @@ export const LEFT_OUT_WORDS: Record<LeftOutReason, string> = {
   noRule: 'No pay rule counts it',
 };
 
-export const nameOrDeleted = (name: string | null): string => name ?? 'Deleted account';
+/** Null is someone who has deleted their account, and blank an operator who had given no name. */
+const person = (name: string | null): string => (name === null ? 'Deleted account' : name || 'an operator');
 
 const counted = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
 /** "12 h 30 min". */
-export function formatDuration(minutes: number): string {
+function formatDuration(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
   if (rest === 0) return `${hours} h`;
   return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
@@ -130,10 +94,10 @@ function partOfMonth({ startsOn, endsOn }: PayRuleTerms, month: Month): string {
 
 function refundBasis({ memberName, passName, saleMonth, day }: NamedRefund): string {
   const sold = saleMonth ? `, sold in ${formatMonth(saleMonth)}` : '';
-  return `${nameOrDeleted(memberName)}’s ${passName}${sold}, refunded on ${formatDate(day)}`;
+  return `${person(memberName)}’s ${passName}${sold}, refunded on ${formatDate(day)}`;
 }
 
-export function lineWords(line: NamedLine, period: Period): LineWords {
+function lineWords(line: NamedLine, period: Period): LineWords {
   const money = (amount = 0): string => formatMoney(amount, period.currency);
   switch (line.type) {
     case 'rule': {
@@ -157,7 +121,7 @@ export function lineWords(line: NamedLine, period: Period): LineWords {
       return {
         title: 'Adjustment',
         working: reason,
-        basis: `Added by ${nameOrDeleted(authorName)} on ${formatDate(day)}${corrects}`,
+        basis: `Added by ${person(authorName)} on ${formatDate(day)}${corrects}`,
       };
     }
     case 'reversal':
@@ -169,30 +133,19 @@ export function lineWords(line: NamedLine, period: Period): LineWords {
   }
 }
 
-export interface PayoutStep {
-  label: string;
-  working?: string;
-  amount: number;
-  /** A sum of the steps above it. */
-  isSum?: boolean;
+const STEPS: Record<Exclude<PayoutStep['code'], 'tax'>, { label: string; working?: string }> = {
+  total: { label: 'Total' },
+  carriedIn: { label: 'Carried in', working: 'Still owed after the month before' },
+  carriedOut: { label: 'Carried to next month', working: 'Owed, and taken from later pay' },
+  gross: { label: 'Gross' },
+  payable: { label: 'Payable' },
+};
+
+function stepWords(step: PayoutStep, currency: Currency): { label: string; working?: string } {
+  if (step.code !== 'tax') return STEPS[step.code];
+  const { kind, pct, base } = step.tax;
+  const rounding = kind === 'withholding' ? '' : ', rounded down to ₩10';
+  return { label: taxNames[kind], working: `${pct}% of ${formatMoney(base, currency)}${rounding}` };
 }
 
-/** From the total of the lines down to what is paid, without the steps that change nothing. */
-export function payoutSteps(payout: Payout, currency: Currency): PayoutStep[] {
-  const { total, carriedIn, carriedOut, gross, taxes, payable } = payout;
-  const debts: PayoutStep[] = [
-    { label: 'Carried in', working: 'Still owed after the month before', amount: carriedIn },
-    { label: 'Carried to next month', working: 'Owed, and taken from later pay', amount: 0 - carriedOut },
-  ].filter(({ amount }) => amount !== 0);
-  return [
-    { label: 'Total', amount: total, isSum: true },
-    ...debts,
-    ...(debts.length + taxes.length > 0 ? [{ label: 'Gross', amount: gross, isSum: true }] : []),
-    ...taxes.map(({ kind, pct, base, amount }) => ({
-      label: TAX_NAMES[kind],
-      working: `${pct}% of ${formatMoney(base, currency)}${kind === 'withholding' ? '' : ', rounded down to ₩10'}`,
-      amount: 0 - amount,
-    })),
-    { label: 'Payable', amount: payable, isSum: true },
-  ];
-}
+export const pay = { lineWords, stepWords, leftOut, taxNames, person, formatDuration };

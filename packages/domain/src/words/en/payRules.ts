@@ -1,10 +1,9 @@
-import { formatDate } from '../calendar';
-import { formatMoney } from '../money';
-import type { Currency } from '../money';
-import type { PayRuleTerms } from '../settlement/payRule';
-import type { Withholding } from '../settlement/withholding';
-import { rateField, rateOf } from './bands';
-import type { BandedRule } from './bands';
+import { formatDate } from '../../calendar';
+import { formatMoney } from '../../money';
+import type { Currency } from '../../money';
+import type { PayRuleTerms } from '../../settlement/payRule';
+import type { Withholding } from '../../settlement/withholding';
+import type { BandedRule } from '../../payRules/bands';
 
 export const listOf = (items: readonly string[], joiner: 'and' | 'or'): string =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} ${joiner} ${items.at(-1)}` : items.join('');
@@ -16,8 +15,8 @@ const afterTheFirst = (count = 0): string => {
   return count === 1 ? ' after the first' : ` after the first ${count}`;
 };
 
-const formatRate = ({ kind }: PayRuleTerms, rate: number, currency: Currency): string =>
-  rateField(kind) === 'pct' ? `${rate}%` : formatMoney(rate, currency);
+const formatRate = ({ pct }: PayRuleTerms, rate: number, currency: Currency): string =>
+  pct === undefined ? formatMoney(rate, currency) : `${rate}%`;
 
 function whatItPaysFor(rule: PayRuleTerms, currency: Currency, classTypeNames: readonly string[]): string {
   const ofTypes = rule.classTypeIds ? ` of ${listOf(classTypeNames, 'or') || 'the chosen types'}` : '';
@@ -61,7 +60,7 @@ export function bandedSentence(
     return `${formatRate(terms, rate, currency)} ${edge}`;
   });
   return [
-    `${formatRate(terms, rateOf(terms), currency)} ${whatItPaysFor(terms, currency, classTypeNames)}`,
+    `${formatRate(terms, terms.pct ?? terms.amount ?? 0, currency)} ${whatItPaysFor(terms, currency, classTypeNames)}`,
     terms.aboveNetSales !== undefined &&
       `only when the month’s net sales are above ${formatMoney(terms.aboveNetSales, currency)}`,
     steps.length > 0 && `rising to ${listOf(steps, 'and')}${measure === 'sales' ? ' of net sales' : ''}`,
@@ -77,11 +76,6 @@ export const ruleSentence = (
   currency: Currency,
 ): string => bandedSentence({ terms: rule, higherBands: [] }, currency, rule.classTypeNames);
 
-export const classTypeNamesOf = (
-  rule: PayRuleTerms,
-  classTypes: readonly { id: string; name: string }[],
-): string[] => classTypes.filter(({ id }) => rule.classTypeIds?.includes(id)).map(({ name }) => name);
-
 /** "from Sep 1, 2026", "from Sep 1, 2026 to Sep 30, 2026". */
 export const rulePeriod = ({ startsOn, endsOn }: PayRuleTerms): string =>
   `from ${formatDate(startsOn)}${endsOn ? ` to ${formatDate(endsOn)}` : ''}`;
@@ -96,3 +90,5 @@ export function withholdingSentence(withholding: Withholding): string {
       return '3.3% withheld as a Korean freelancer';
   }
 }
+
+export const payRules = { bandedSentence, ruleSentence, rulePeriod, withholdingSentence };

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { payoutOf } from './payout';
-import { lineWords, payoutSteps } from './wording';
+import { payoutOf, payoutSteps } from '../../settlement/payout';
+import { pay } from './pay';
+
+const { lineWords, stepWords } = pay;
 
 const SEPTEMBER = { month: '2026-09', currency: 'KRW' };
 const ruleLine = (rule, quantity, conditionMet = true) =>
@@ -59,7 +61,7 @@ describe('the payout', () => {
     [-5_000, 0, { kind: 'koreanFreelancer' }],
   ])('adds up from top to bottom: %i with %i carried in', (total, carriedIn, withholding) => {
     const payout = payoutOf(total, carriedIn, withholding);
-    const steps = payoutSteps(payout, 'KRW');
+    const steps = payoutSteps(payout).map((step) => ({ ...step, ...stepWords(step, 'KRW') }));
     let running = total;
     for (const { amount, isSum } of steps) {
       if (isSum) expect(amount).toBe(running);
