@@ -1,7 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { BookingStatus, CheckInMethod } from '@facility/domain/vocabulary';
 import type { Generated } from 'kysely';
-import type { Flag } from './columns';
+import type { Flag, Json } from './columns';
 
 export interface ScheduleTables {
   sessions: {
@@ -9,6 +9,8 @@ export interface ScheduleTables {
     facilityId: string;
     classTypeId: string;
     instructorId: string | null;
+    /** Other instructors who help with it. In the row, so that a month's pay reads them with no join. */
+    assistantIds: Json<string[]> | null;
     /** The class type, of kind `space`, that it occupies. A session of a space names itself. */
     spaceId: string | null;
     seriesId: string | null;

@@ -31,7 +31,7 @@ async function queryBookings(
 ): Promise<BookingRow[]> {
   const { rows } = await sql<BookingRow>`
     select sessions.id, sessions."facilityId", sessions."classTypeId", sessions."instructorId", sessions."spaceId",
-      sessions."seriesId", sessions."startsAt", sessions."endsAt", sessions.capacity, sessions."onDemand",
+      sessions."assistantIds", sessions."seriesId", sessions."startsAt", sessions."endsAt", sessions.capacity, sessions."onDemand",
       sessions."cancelledAt", ${seatsTaken(now)} as "bookedCount",
       c.name as "className", c.sport, c.kind, c.colour, i.name as "instructorName",
       b.id as "bookingId", b.status, b."memberId", b."membershipId", b."checkInAt", b."checkInMethod",

@@ -41,6 +41,7 @@ export function createSessions(
         facilityId: facility.id,
         classTypeId: classType.id,
         instructorId,
+        assistantIds: null,
         spaceId: classType.kind === 'space' ? classType.id : (input.spaceId ?? null),
         seriesId,
         startsAt,

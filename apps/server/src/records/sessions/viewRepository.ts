@@ -27,6 +27,7 @@ export const selectSessions = (db: Db, now: Instant): SessionQuery =>
       'sessions.facilityId',
       'sessions.classTypeId',
       'sessions.instructorId',
+      'sessions.assistantIds',
       'sessions.spaceId',
       'sessions.seriesId',
       'sessions.startsAt',

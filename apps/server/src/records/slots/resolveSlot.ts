@@ -66,6 +66,7 @@ export async function draftSession(
     facilityId: facility.id,
     classTypeId: classType.id,
     instructorId,
+    assistantIds: null,
     spaceId: classType.kind === 'space' ? classType.id : null,
     seriesId: null,
     ...span,

@@ -1,4 +1,5 @@
 import type { Step } from '../statement';
+import { assistants } from './assistants';
 import { jobs } from './jobs';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
@@ -18,4 +19,5 @@ export const format2: Step[] = [
   ...approval,
   ...jobs,
   ...partPayments,
+  ...assistants,
 ];
