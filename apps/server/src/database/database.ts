@@ -3,7 +3,6 @@ import type { Transaction } from 'kysely';
 import { withAfterCommit } from './afterCommit';
 import { groupCommit } from './groupCommit';
 import type { Engine } from './migrations/statement';
-import { pipelined } from './pipelined';
 import type { Tables } from './tables';
 
 /** What a repository function takes: the database itself, or a transaction. */
@@ -34,15 +33,13 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
       : (await import('./postgres')).postgresDialect(address.url);
   const db = new Kysely<Tables>({ dialect });
   const snapshots = db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read');
-  const transactions: Pick<Database, 'write' | 'snapshot'> =
-    address.engine === 'sqlite'
-      ? { write: groupCommit(db), snapshot: (work) => snapshots.execute(work) }
-      : { write: pipelined(db.transaction(), dialect), snapshot: pipelined(snapshots, dialect) };
+  const write: Database['write'] =
+    address.engine === 'sqlite' ? groupCommit(db) : (work) => db.transaction().execute(work);
   return {
     engine: address.engine,
     db,
-    ...transactions,
-    write: withAfterCommit(transactions.write),
+    write: withAfterCommit(write),
+    snapshot: (work) => snapshots.execute(work),
     close: () => db.destroy(),
   };
 }

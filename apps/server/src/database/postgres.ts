@@ -31,16 +31,12 @@ function nameOf(text: string, values: readonly unknown[]): string | undefined {
   return statementNames.get(text);
 }
 
-/** Statements started in the same turn leave in one packet: a write to the socket costs more than most of them. */
 function send(
   client: pg.PoolClient,
   text: string,
   values: unknown[],
   limitMs: number,
 ): Promise<pg.QueryResult> {
-  const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
   return new Promise((resolve, reject) => {
     // Named afterwards, because `pg` copies an options object in a way that is slower than the rest of the call.
     const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
@@ -71,6 +67,7 @@ export function postgresDialect(url: string): Dialect {
     connectionString: url,
     application_name: 'facility-booking',
     types,
+    // Only in this mode does `pg` cut a connection whose statement timed out.
     pipeline: true,
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     query_timeout: STATEMENT_MS + SILENCE_MS,

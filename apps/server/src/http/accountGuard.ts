@@ -1,7 +1,6 @@
 import type { Context } from '../context';
 import type { Database } from '../database/database';
 import { lockAccount } from '../database/locks';
-import { inOneTrip } from '../database/oneTrip';
 import { findDeletedAccount } from '../records/accounts/erasureRepository';
 import { signInRequired } from '../records/accounts/tokens';
 import type { UserActor } from '../records/accounts/tokens';
@@ -17,16 +16,11 @@ export function guardAccount(context: Context, route: Route, actor: unknown): Co
   let hasWritten = false;
   const write: Database['write'] = async (work) => {
     if (hasWritten) return context.database.write(work);
-    const [, , result] = await context.database.write((tx) =>
-      inOneTrip(
-        tx,
-        () => lockAccount(tx, userId, route.deletesAccount ? 'exclusive' : 'shared'),
-        async () => {
-          if (await findDeletedAccount(tx, userId)) throw signInRequired();
-        },
-        () => work(tx),
-      ),
-    );
+    const result = await context.database.write(async (tx) => {
+      await lockAccount(tx, userId, route.deletesAccount ? 'exclusive' : 'shared');
+      if (await findDeletedAccount(tx, userId)) throw signInRequired();
+      return work(tx);
+    });
     hasWritten = true;
     return result;
   };

@@ -1,6 +1,5 @@
 import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import { inOneTrip } from '../../database/oneTrip';
 import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
 import { placeBooking } from '../../records/bookings/placeBooking';
@@ -20,7 +19,8 @@ export function bookWithPass(
     const read = async () => found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
     const { facilityId } = await read();
     // Until the facility is locked, a merge or a deletion can still change whose the pass is.
-    const [, holder] = await inOneTrip(tx, () => lockFacilityForSlot(tx, facilityId, slot), read);
+    await lockFacilityForSlot(tx, facilityId, slot);
+    const holder = await read();
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
     const member = { id: holder.memberId, userId: holder.userId };
     return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, bookedBy: userId });

@@ -5,7 +5,6 @@ import { groupBy, VISIT_STATUSES } from '@facility/domain/settlement/inputs';
 import type { MonthInputs, Refund, SessionRecord } from '@facility/domain/settlement/inputs';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { commissionRules, refundsEarlierSale, rulesInForce } from '@facility/domain/settlement/ruleLines';
-import { inOneTrip } from '../../database/oneTrip';
 import { withholdingOf } from '../../records/pay/ruleRepository';
 import type { Books } from './books';
 import { listAdjustments, listExpenses } from './repository/entries';
@@ -77,15 +76,11 @@ export async function loadInputs(
 ): Promise<LoadedInputs> {
   const { db, facility, now, rules } = books;
   const scope = scopeOf(facility, month, books.instructorIds);
-  // Sessions take the database longest, so they go last, and the rest is unpacked meanwhile.
-  const [refunds, sales, expenses, adjustments, sessions] = await inOneTrip(
-    db,
-    () => listRefunds(db, scope),
-    () => listSales(db, scope),
-    () => listExpenses(db, facility.id, month),
-    () => listAdjustments(db, scope),
-    async () => (withClasses ? loadSessions(books, month) : []),
-  );
+  const refunds = await listRefunds(db, scope);
+  const sales = await listSales(db, scope);
+  const expenses = await listExpenses(db, facility.id, month);
+  const adjustments = await listAdjustments(db, scope);
+  const sessions = withClasses ? await loadSessions(books, month) : [];
   return {
     month,
     now,

@@ -4,7 +4,6 @@ import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
-import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
 import { assertOpenToPublic } from '../facilities/approval';
 import type { Facility } from '../facilities/facility';
@@ -58,12 +57,8 @@ export async function claimSeat(
   session: TimedSession & Pick<Row<'sessions'>, 'onDemand'>,
   request: SeatRequest,
 ): Promise<void> {
-  const [, seated] = await inOneTrip(
-    tx,
-    () => assertNoClash(tx, session, request),
-    () => takeSeatIfFree(tx, session.id),
-  );
-  if (seated) return;
+  await assertNoClash(tx, session, request);
+  if (await takeSeatIfFree(tx, session.id)) return;
   if (!session.onDemand) await reclaimLapsedSeats(tx, session.id, request.now);
   if (!(await takeSeatIfFree(tx, session.id))) throw sessionFull();
 }

@@ -45,7 +45,6 @@ const clashOfPerson = preparedRow(
   ): Clash => {
     const bothAreThem = (otherId: string) =>
       sql`${mayBe(userId, sql.ref(otherId))} and ${mayBe(userId, sql`${memberId}`)}`;
-    // The inner select keeps these rare checks out of the join, which PostgreSQL would plan anew for every booking.
     return sql`
       ${bookingsDuring(from, until)} and b."memberId" = ${memberId}
       union all

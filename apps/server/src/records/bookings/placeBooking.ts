@@ -3,7 +3,6 @@ import { conflict, found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
-import { inOneTrip } from '../../database/oneTrip';
 import type { Clock } from '../../services/clock';
 import { addToBalance, listBookablePasses } from '../passes/balanceRepository';
 import { findSessionToBook } from '../sessions/seatRepository';
@@ -33,12 +32,9 @@ export async function spendPassOnSeat<Booking>(
     sessions: [sessionId],
     passes: membershipId ? [membershipId] : [],
   };
-  const [, sessionRow, passes] = await inOneTrip(
-    tx,
-    () => takeLocks(tx, locks),
-    () => findSessionToBook(tx, facilityId, sessionId),
-    () => listBookablePasses(tx, member.id, membershipId),
-  );
+  await takeLocks(tx, locks);
+  const sessionRow = await findSessionToBook(tx, facilityId, sessionId);
+  const passes = await listBookablePasses(tx, member.id, membershipId);
   const { timeZone, lockedThrough, closedAt, approval, ...session } = found(
     sessionRow,
     'session',
@@ -60,13 +56,9 @@ export async function spendPassOnSeat<Booking>(
   const refusal = whyPassCannotBook(found(passes[0], 'pass', 'membershipId'), visit);
   if (refusal) throw refusal;
 
-  const [, , booking] = await inOneTrip(
-    tx,
-    () => claimSeat(tx, session, seat),
-    () => addToBalance(tx, membershipId, -1),
-    () => record(session, membershipId),
-  );
-  return booking;
+  await claimSeat(tx, session, seat);
+  await addToBalance(tx, membershipId, -1);
+  return record(session, membershipId);
 }
 
 export const placeBooking = (tx: Tx, request: BookingRequest): Promise<PlacedBooking> =>

@@ -4,7 +4,6 @@ import { forbidden, found } from '@facility/domain/refusal';
 import type { Sport } from '@facility/domain/vocabulary';
 import type { Db, Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
-import { inOneTrip } from '../../database/oneTrip';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import { findFacilityRow } from './repository';
@@ -35,12 +34,8 @@ export async function lockFacility(
   facilityId: string,
   mode: 'shared' | 'exclusive' = 'shared',
 ): Promise<Facility> {
-  const [, facility] = await inOneTrip(
-    tx,
-    () => takeLocks(tx, { facilities: [facilityId], exclusive: mode === 'exclusive' }),
-    () => getFacility(tx, facilityId),
-  );
-  return facility;
+  await takeLocks(tx, { facilities: [facilityId], exclusive: mode === 'exclusive' });
+  return getFacility(tx, facilityId);
 }
 
 /** Access was checked before the lock was taken, and a hand-over may have come between. */

@@ -23,14 +23,14 @@ export async function listSessions(
 ): Promise<SessionRecord[]> {
   const rows = await sessionsIn(db, scope)
     .select(['id', 'classTypeId', 'instructorId', 'startsAt', 'endsAt', 'cancelledAt'])
-    .select(selectTallies(details, now).as('tallies'))
+    .select(selectTallies(details, now))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
   const kinds = new Map((await listClassTypeRows(db, scope.facilityId)).map(({ id, kind }) => [id, kind]));
   const dayOf = dayFinder(scope);
   return rows.map((row) => {
-    const { attended, noShow, reserved } = readTallies(row.tallies, details);
+    const { attended, noShow, reserved } = readTallies(row);
     return {
       id: row.id,
       classTypeId: row.classTypeId,
