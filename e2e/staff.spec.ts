@@ -174,7 +174,7 @@ test('bad input is refused on its field, and the form keeps what was typed', asy
   await refused('Classes a month before it pays', '', 'Fill this in.');
   await field('Classes a month before it pays').fill('40');
   await field('Last day').fill('2026-08-31');
-  await refused('Last day', '2026-08-31', 'The last day cannot be before the first day.');
+  await refused('Last day', '2026-08-31', 'The last day, Aug 31, 2026, cannot be before the first day');
   await field('Last day').fill('');
 
   await press('Add conditions');

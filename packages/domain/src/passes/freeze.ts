@@ -2,25 +2,19 @@ import { addDays } from '../calendar';
 import type { Day } from '../calendar';
 import { sum } from '../money';
 import { conflict, invalid } from '../refusal';
-import type { PassKind } from '../vocabulary';
 import { lengthOf, sharedDays } from './status';
 import type { DayRange } from './status';
 
 const MAX_FREEZE_DAYS = 366;
 
 /** The pass's last day with the freeze added. */
-export function endAfterFreezing(
-  pass: DayRange & { kind: PassKind },
-  freezes: readonly DayRange[],
-  freeze: DayRange,
-): Day {
+export function endAfterFreezing(pass: DayRange, freezes: readonly DayRange[], freeze: DayRange): Day {
   if (freeze.endsOn < freeze.startsOn) {
     throw invalid({ code: 'datesReversed', first: freeze.startsOn, last: freeze.endsOn }, 'endsOn');
   }
   if (lengthOf(freeze) > MAX_FREEZE_DAYS) {
     throw invalid({ code: 'freezeTooLong', limit: MAX_FREEZE_DAYS }, 'endsOn');
   }
-  if (pass.kind === 'oneTime') throw conflict('ticketNotFreezable');
   if (freeze.startsOn < pass.startsOn || freeze.startsOn > pass.endsOn) {
     throw conflict({ code: 'freezeOutsidePass', first: pass.startsOn, last: pass.endsOn }, 'startsOn');
   }

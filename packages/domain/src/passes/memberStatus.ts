@@ -1,5 +1,3 @@
-import type { MembershipStatus } from '../vocabulary';
-
 export const NEW_FOR_DAYS = 30;
 export const EXPIRING_WITHIN_DAYS = 14;
 
@@ -8,10 +6,3 @@ export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
 export const MEMBER_FILTERS = ['new', 'expiring', ...MEMBER_STATUSES] as const;
 export type MemberFilter = (typeof MEMBER_FILTERS)[number];
-
-/** A member stands as well as their best pass. One that was refunded or given away counts as expired. */
-export function memberStatus(passes: readonly MembershipStatus[]): MemberStatus {
-  if (passes.includes('active')) return 'active';
-  if (passes.includes('frozen')) return 'frozen';
-  return passes.some((status) => status !== 'voided') ? 'expired' : 'noPass';
-}

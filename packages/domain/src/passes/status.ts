@@ -1,4 +1,4 @@
-import { daysBetween } from '../calendar';
+import { addDays, daysBetween } from '../calendar';
 import type { Day } from '../calendar';
 import { sum } from '../money';
 import type { MembershipStatus } from '../vocabulary';
@@ -27,6 +27,19 @@ export function membershipStatus(
   if (pass.endsOn < today) return 'expired';
   return isFrozenOn(freezes, today) ? 'frozen' : 'active';
 }
+
+/** Its last session may be booked and still to come, and until then the pass is in use. */
+export const isUsedUp = (pass: { remainingSessions: number | null }, futureBookings: number): boolean =>
+  pass.remainingSessions === 0 && futureBookings === 0;
+
+/** Not ended, not expired and not used up. A frozen pass is current, and so is one that has yet to start. */
+export const isCurrentPass = (
+  pass: { state: PassState; endsOn: Day; remainingSessions: number | null },
+  { today, futureBookings }: { today: Day; futureBookings: number },
+): boolean => pass.state === 'active' && pass.endsOn >= today && !isUsedUp(pass, futureBookings);
+
+export const lastValidDay = (passType: { days: number | null }, startsOn: Day): Day =>
+  addDays(startsOn, (passType.days ?? 1) - 1);
 
 export const sharedDays = (a: DayRange, b: DayRange): DayRange => ({
   startsOn: a.startsOn > b.startsOn ? a.startsOn : b.startsOn,

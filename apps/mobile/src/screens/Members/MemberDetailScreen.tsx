@@ -21,12 +21,12 @@ import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
 import { MemberBenefits } from '../Loyalty/MemberBenefits';
 import { memberPill } from './memberPill';
-import { hasBalance, MemberPasses } from './passes/MemberPasses';
+import { MemberPasses } from './passes/MemberPasses';
 
 function Summary({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const { currency } = useFacility();
-  const count = member.memberships.filter(hasBalance).length;
+  const count = member.memberships.filter((pass) => pass.current).length;
   return (
     <SummaryCard
       title={member.level?.name ?? t('members.detail.title')}

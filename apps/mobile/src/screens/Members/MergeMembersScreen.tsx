@@ -23,7 +23,6 @@ import { useFacility } from '../../session';
 import { space } from '../../theme';
 import { balanceOf } from '../Memberships/passFacts';
 import { MemberPicker } from './MemberPicker';
-import { hasBalance } from './passes/MemberPasses';
 
 function SideBySide({ kept, other }: Record<'kept' | 'other', Member>): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ function SideBySide({ kept, other }: Record<'kept' | 'other', Member>): ReactNod
     {
       label: t('members.detail.currentPasses'),
       value: member.memberships
-        .filter(hasBalance)
+        .filter((pass) => pass.current)
         .map((pass) => `${pass.name}: ${balanceOf(pass)}`)
         .join('\n'),
     },

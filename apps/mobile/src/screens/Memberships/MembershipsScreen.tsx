@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpcomingBookings } from '../../api/bookings';
 import { useBenefits, useMemberships, type Membership } from '../../api/memberships';
 import { useHolderName } from '../../api/ownRecords';
 import { Button, ListPage, Progress, Row, Stack, Text } from '../../components';
@@ -11,9 +10,9 @@ import { space } from '../../theme';
 import { WhoIsThis } from '../Account/WhoIsThis';
 import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { BenefitsSection } from './BenefitsSection';
-import { balanceOf, canBookWith, isValid, passPill } from './passFacts';
+import { balanceOf, canBookWith, passPill } from './passFacts';
 
-function MembershipCard({ pass, isCurrent }: { pass: Membership; isCurrent: boolean }): ReactNode {
+function MembershipCard({ pass }: { pass: Membership }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { id: membershipId, name } = pass;
@@ -37,12 +36,12 @@ function MembershipCard({ pass, isCurrent }: { pass: Membership; isCurrent: bool
       }
       onPress={() => nav.go('MembershipDetail', { membershipId })}
     >
-      {(isCurrent || pass.status === 'expired') && (
+      {(pass.current || pass.status === 'expired') && (
         <Text variant="small" color="muted">
-          {t(isCurrent ? 'memberships.ends' : 'memberships.expired', { day })}
+          {t(pass.current ? 'memberships.ends' : 'memberships.expired', { day })}
         </Text>
       )}
-      {isCurrent && pass.kind !== 'oneTime' && (
+      {pass.current && pass.kind !== 'oneTime' && (
         <Stack gap="xs" style={{ paddingTop: space.sm }}>
           <Text variant="label">{balanceOf(pass)}</Text>
           <Stack aria-hidden>
@@ -63,19 +62,15 @@ export function MembershipsScreen(): ReactNode {
   const nav = useNav();
   const query = useMemberships();
   const benefits = useBenefits().data;
-  const upcoming = useUpcomingBookings().data;
-  const isCurrent = (pass: Membership): boolean =>
-    isValid(pass) &&
-    (pass.remainingSessions !== 0 || !!upcoming?.some((booking) => booking.pass.id === pass.id));
   // What can be booked with comes first, so that a used-up pass never hides a new one, and of those
   // the one that lapses soonest.
-  const rank = (pass: Membership): number => Number(canBookWith(pass)) + Number(isCurrent(pass));
+  const rank = (pass: Membership): number => Number(canBookWith(pass)) + Number(pass.current);
   const passes =
     query.data &&
     [...query.data].sort(
       (a, b) => rank(b) - rank(a) || (canBookWith(a) ? a.endsOn.localeCompare(b.endsOn) : 0),
     );
-  const lastCurrent = passes?.filter(isCurrent).at(-1);
+  const lastCurrent = passes?.filter((pass) => pass.current).at(-1);
   const allBenefits = benefits?.map((held) => <BenefitsSection key={held.memberId} benefits={held} />);
 
   return (
@@ -92,10 +87,10 @@ export function MembershipsScreen(): ReactNode {
       }
       query={{ ...query, data: passes }}
       keyOf={(pass) => pass.id}
-      sectionOf={(pass) => t(isCurrent(pass) ? 'memberships.current' : 'memberships.ended')}
+      sectionOf={(pass) => t(pass.current ? 'memberships.current' : 'memberships.ended')}
       renderItem={(pass) => (
         <>
-          <MembershipCard pass={pass} isCurrent={isCurrent(pass)} />
+          <MembershipCard pass={pass} />
           {pass === lastCurrent && allBenefits}
         </>
       )}

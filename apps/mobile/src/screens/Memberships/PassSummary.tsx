@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Membership } from '../../api/memberships';
 import { Pill, SummaryCard } from '../../components';
 import { formatDayRange, formatShortDay, nameOf } from '../../locales';
-import { isValid, passPill } from './passFacts';
+import { passPill } from './passFacts';
 
 export function PassSummary({ pass }: { pass: Membership }): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function PassSummary({ pass }: { pass: Membership }): ReactNode {
       ? { label: t('memberships.figures.days'), value: pass.remainingDays }
       : {
           label: t('memberships.figures.sessions'),
-          value: `${isValid(pass) ? pass.remainingSessions : 0} / ${pass.totalSessions}`,
+          value: `${pass.current ? pass.remainingSessions : 0} / ${pass.totalSessions}`,
         };
   return (
     <SummaryCard

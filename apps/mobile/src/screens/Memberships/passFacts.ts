@@ -4,11 +4,13 @@ import type { Membership, OwnCoupon } from '../../api/memberships';
 import type { PillProps } from '../../components';
 import { formatDay, joinFacts, membershipPill } from '../../locales';
 
-export const isValid = ({ status }: Membership): boolean => status === 'active' || status === 'frozen';
+/** It was not refunded, transferred, changed or voided. */
+export const isUnended = ({ status }: Membership): boolean =>
+  ['active', 'frozen', 'expired'].includes(status);
 
 /** A frozen pass can still book the days after its freeze. */
 export const canBookWith = (pass: Membership): boolean =>
-  isValid(pass) && pass.remainingSessions !== 0 && !pass.refundPending;
+  pass.current && pass.remainingSessions !== 0 && !pass.refundPending;
 
 /** "9 of 10 sessions left", "12 days left". */
 export const balanceOf = ({ remainingSessions, totalSessions, remainingDays }: Membership): string =>

@@ -33,13 +33,6 @@ export interface MemberTables {
     listed: Generated<Flag>;
     /** When their first pass was assigned, unless it was carried over. */
     joinedAt: Instant | null;
-    /**
-     * The last day of their longest-lasting pass: '' if every pass was ended early, null if they never held one.
-     * Triggers keep it, so that filtering by status need not read every member's passes.
-     */
-    passesEndOn: Day | null;
-    /** The same without one-time tickets, which are no membership to renew. */
-    renewBy: Day | null;
     createdAt: Instant;
     deletedAt: Instant | null;
     /** The record that took this one's place. Only locked months still name this one. */

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import type { SeenRecord } from '../../records/members/sightRepository';
-import { isCurrent, membershipView, readMemberships } from '../../records/passes/membershipView';
+import { membershipView, readMemberships } from '../../records/passes/membershipView';
 import type { UpcomingBooking } from './holdingsRepository';
 
 export const heldPass = membershipView.pick({
@@ -21,7 +21,7 @@ export const readHeldPasses = async (
   now: Instant,
 ): Promise<z.infer<typeof heldPass>[]> =>
   (await readMemberships(db, { memberId }, now)).filter(
-    (pass) => isCurrent(pass) && pass.remainingSessions !== 0,
+    (pass) => pass.current && pass.remainingSessions !== 0,
   );
 
 export const bookingFate = z.enum(['cancelled', 'tooLate', 'notYours']);

@@ -75,9 +75,7 @@ export async function checkInByLast4(
   }
 
   // Whoever typed may be a member with no class today, so one matching booking does not show that it is theirs.
-  const sharers = chosenId
-    ? []
-    : [...matches, ...(await listCurrentByLast4(db, facility.id, last4, dayAt(now, zone)))];
+  const sharers = chosenId ? [] : [...matches, ...(await listCurrentByLast4(db, facility, last4, now))];
   if (sharers.every(({ memberId }) => memberId === first.memberId)) {
     return { outcome: 'checkedIn', ...(await admit(context, first, 'last4')) };
   }

@@ -1,6 +1,8 @@
-import type { Day, Span } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { statusAt, visibleAt } from '../../records/members/groupRepository';
+import type { Place } from '../../records/members/groupRepository';
 
 /** A booking, with the person and the class that it is for. */
 export type CheckInBooking = Pick<Row<'bookings'>, 'id' | 'facilityId' | 'memberId' | 'startsAt' | 'status'> &
@@ -40,18 +42,11 @@ export const listVisitsByLast4 = (
 export type Sharer = Pick<CheckInBooking, 'memberId' | 'name' | 'phone'>;
 
 /** Everyone on the books with these digits, but for those whose passes have all ended. */
-export const listCurrentByLast4 = (
-  db: Db,
-  facilityId: string,
-  last4: string,
-  today: Day,
-): Promise<Sharer[]> =>
+export const listCurrentByLast4 = (db: Db, facility: Place, last4: string, now: Instant): Promise<Sharer[]> =>
   db
     .selectFrom('members')
     .select(['id as memberId', 'name', 'phone'])
-    .where('facilityId', '=', facilityId)
+    .where(visibleAt(facility.id))
     .where('phoneLast4', '=', last4)
-    .where('listed', '=', 1)
-    .where('deletedAt', 'is', null)
-    .where((eb) => eb('passesEndOn', 'is', null).or('passesEndOn', '>=', today))
+    .where(statusAt(facility, now), '<>', 'expired')
     .execute();

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { guardAccount } from '../../http/accountGuard';
 import { studioForTest } from '../../testing/forTest';
 import { freeSlot, givenShop, outcomes } from '../bookings/testing/shop';
 import { checkout } from './checkout';
@@ -173,7 +174,8 @@ test('a checkout that is overtaken by the account’s deletion writes no name ba
   const { shop, buyer, context } = await given();
   await buyer.delete('/me');
   const order = { passTypeId: shop.tenPass.id, name: 'Ara Kim', idempotencyKey: 'already-on-its-way' };
-  await expect(checkout(context, buyer.userId, order)).rejects.toMatchObject({ code: 'signInRequired' });
+  const guarded = guardAccount(context, { method: 'POST', access: 'signedIn' }, buyer);
+  await expect(checkout(guarded, buyer.userId, order)).rejects.toMatchObject({ code: 'signInRequired' });
   expect(await shop.rows('members')).toEqual([]);
 });
 

@@ -1,6 +1,7 @@
 // What a quote shows and a checkout enforces, worked out in one place.
 import { addDays } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
+import { lastValidDay } from '@facility/domain/passes/status';
 import { conflict, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import { createHash } from 'node:crypto';
@@ -12,7 +13,7 @@ import { assertSessionBookable } from '../../records/bookings/claimSeat';
 import { assertOpenToPublic } from '../../records/facilities/approval';
 import type { Facility } from '../../records/facilities/facility';
 import { assertEndsInRange } from '../../records/passes/assignable';
-import { lastValidDay, passTermsOf } from '../../records/passes/issuePass';
+import { passTermsOf } from '../../records/passes/issuePass';
 import type { SlotChoice } from '../../records/slots/schemas';
 import { findLastDayHeld } from './repository';
 

@@ -1,5 +1,6 @@
 import { bestPassFor, cancelDeadline, sessionFull, sessionStatusOf } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
+import { lastValidDay } from '@facility/domain/passes/status';
 import { found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
@@ -14,7 +15,6 @@ import { listUsableCoupons } from '../../records/loyalty/coupons';
 import { mileageRateOf } from '../../records/loyalty/mileageRepository';
 import { findBuyersRecord } from '../../records/members/sightRepository';
 import { listBookablePasses } from '../../records/passes/balanceRepository';
-import { lastValidDay } from '../../records/passes/issuePass';
 import { toLocalMoment, toLocalSpan } from '../../records/sessions/sessionView';
 import { findSessionRow } from '../../records/sessions/viewRepository';
 import { readTimetable } from '../../records/slots/repository';

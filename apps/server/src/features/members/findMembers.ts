@@ -1,8 +1,5 @@
 import { formatPhone } from '@facility/domain/contact';
 import { readMemberSearch } from '@facility/domain/passes/memberSearch';
-import { memberStatus } from '@facility/domain/passes/memberStatus';
-import { membershipStatus } from '@facility/domain/passes/status';
-import { dayAt } from '@facility/domain/zones';
 import type { Expression, SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -12,8 +9,7 @@ import { id, text } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { listLevels } from '../../records/loyalty/repository';
-import { matchesFilter, visibleAt } from '../../records/members/groupRepository';
-import { listFreezes } from '../../records/passes/repository';
+import { matchesFilter, readStatuses, visibleAt } from '../../records/members/groupRepository';
 import { hasLevel, listCurrentPasses, listMembers, matchesSearch } from './repository';
 import type { ListedMember } from './repository';
 import type { MemberName, MemberQuery, MemberRow, SearchQuery } from './schemas';
@@ -35,41 +31,24 @@ export async function findMembers(
   query: MemberQuery,
 ): Promise<Page<MemberRow>> {
   const now = clock.now();
-  const today = dayAt(now, facility.timeZone);
   const conditions = [visibleAt(facility.id), matchesSearch(facility.id, readMemberSearch(query.search))];
   if (query.levelId) conditions.push(hasLevel(query.levelId));
   if (query.status) conditions.push(matchesFilter(query.status, facility, now));
   const { items, nextCursor } = await readPage(db, conditions, query);
 
   const levels = await listLevels(db, facility.id);
-  const current = await listCurrentPasses(
-    db,
-    items.map((member) => member.id),
-    today,
-  );
-  const freezes = await listFreezes(
-    db,
-    current.map((pass) => pass.id),
-  );
-  const statusOf = (pass: (typeof current)[number]): ReturnType<typeof membershipStatus> =>
-    membershipStatus(
-      pass,
-      freezes.filter((freeze) => freeze.membershipId === pass.id),
-      today,
-    );
+  const ids = items.map((member) => member.id);
+  const statuses = await readStatuses(db, facility, ids, now);
+  const current = await listCurrentPasses(db, facility, ids, now);
   return {
     nextCursor,
-    items: items.map((member) => {
-      const passes = current.filter((pass) => pass.memberId === member.id);
-      const hasLapsed = passes.length === 0 && member.passesEndOn !== null;
-      return {
-        ...member,
-        phoneText: member.phone && formatPhone(member.phone),
-        level: levels.find((level) => level.id === member.levelId) ?? null,
-        status: hasLapsed ? 'expired' : memberStatus(passes.map(statusOf)),
-        pass: passes[0] ?? null,
-      };
-    }),
+    items: items.map((member) => ({
+      ...member,
+      phoneText: member.phone && formatPhone(member.phone),
+      level: levels.find((level) => level.id === member.levelId) ?? null,
+      status: statuses.get(member.id) ?? 'noPass',
+      pass: current.find((pass) => pass.memberId === member.id) ?? null,
+    })),
   };
 }
 

@@ -16,6 +16,7 @@ import type { Facility } from '../../records/facilities/facility';
 import { moveBenefits } from '../../records/loyalty/mergeRepository';
 import { listLevels } from '../../records/loyalty/repository';
 import { listContacts, setContacts, signInsOf } from '../../records/members/contactRepository';
+import { readStatuses } from '../../records/members/groupRepository';
 import { assertNotDeleted } from '../../records/members/memberRecord';
 import { moveEarlierMerges } from '../../records/members/mergeRepository';
 import { phoneColumns } from '../../records/members/ownRepository';
@@ -44,8 +45,6 @@ const EMPTIED = {
   mileage: 0,
   listed: 0,
   joinedAt: null,
-  passesEndOn: null,
-  renewBy: null,
 } satisfies RowChanges<'members'>;
 
 /** Of several seats in one session of an open month, the one that was attended stays, or else the first. */
@@ -75,12 +74,22 @@ async function cancelSecondSeats(tx: Tx, records: Member[], { facility, userId, 
   }
 }
 
-/** Each detail comes from the first record that has it. */
-async function mergedDetails(tx: Tx, facility: Facility, records: Member[]): Promise<RowChanges<'members'>> {
+/** Each detail comes from the first record that has it. Call it while each still holds its own passes. */
+async function mergedDetails(
+  tx: Tx,
+  { facility, now }: Merge,
+  records: Member[],
+): Promise<RowChanges<'members'>> {
   const userId = records.find((record) => record.userId !== null)?.userId ?? null;
   const levels = await listLevels(tx, facility.id);
   // Someone who has held a pass and has no `joinedAt` was carried over, and so joined before anyone.
-  const joinings = records.filter(({ passesEndOn }) => passesEndOn !== null).map(({ joinedAt }) => joinedAt);
+  const statuses = await readStatuses(
+    tx,
+    facility,
+    records.map(({ id }) => id),
+    now,
+  );
+  const joinings = records.filter(({ id }) => statuses.get(id) !== 'noPass').map(({ joinedAt }) => joinedAt);
   return {
     userId,
     joinedInApp: toFlag(records.some((record) => record.joinedInApp && record.userId === userId)),
@@ -123,11 +132,12 @@ export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merg
   const [kept, other] = records;
   assertNotDeleted(kept);
   assertNotDeleted(other, 'otherId');
+  const details = await mergedDetails(tx, merge, records);
   await cancelSecondSeats(tx, records, merge);
   for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveEarlierMerges])
     await move(tx, otherId, keptId);
   for (const move of [moveMessages, moveChanges]) await move(tx, other, keptId);
   await mergeContacts(tx, kept, other);
   await updateMember(tx, otherId, { ...EMPTIED, mergedInto: keptId });
-  await updateMember(tx, keptId, await mergedDetails(tx, merge.facility, records));
+  await updateMember(tx, keptId, details);
 }

@@ -1,12 +1,12 @@
 import type { Instant } from '@facility/domain/calendar';
 import { formatContact, formatPhone } from '@facility/domain/contact';
-import { memberStatus } from '@facility/domain/passes/memberStatus';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import type { Facility } from '../../records/facilities/facility';
 import { getLevel } from '../../records/loyalty/repository';
 import { isPhone, listContacts } from '../../records/members/contactRepository';
+import { readStatuses } from '../../records/members/groupRepository';
 import { findMergedInto } from '../../records/members/mergeRepository';
 import { getMember } from '../../records/members/repository';
 import { readMemberships } from '../../records/passes/membershipView';
@@ -27,7 +27,7 @@ export async function readMember(
     ...member,
     phoneText: member.phone && formatPhone(member.phone),
     level: member.levelId ? await getLevel(db, facility.id, member.levelId) : null,
-    status: memberStatus(memberships.map((pass) => pass.status)),
+    status: (await readStatuses(db, facility, [memberId], now)).get(memberId) ?? 'noPass',
     contact: contacts[0] ?? null,
     contacts: contacts.map((value) => ({
       kind: isPhone(value) ? 'phone' : 'email',

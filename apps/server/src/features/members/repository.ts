@@ -1,10 +1,12 @@
-import type { Day } from '@facility/domain/calendar';
+import type { Instant } from '@facility/domain/calendar';
 import type { MemberSearch } from '@facility/domain/passes/memberSearch';
 import { expressionBuilder, sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import { contains } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
+import { isCurrentAt } from '../../records/members/groupRepository';
+import type { Place } from '../../records/members/groupRepository';
 import type { Member } from '../../records/members/repository';
 import type { Pass } from '../../records/passes/repository';
 
@@ -32,10 +34,7 @@ export function matchesSearch(
 
 export const hasLevel = (levelId: string): Expression<SqlBool> => eb('members.levelId', '=', levelId);
 
-export type ListedMember = Pick<
-  Member,
-  'id' | 'name' | 'searchName' | 'phone' | 'phoneLast4' | 'levelId' | 'passesEndOn'
->;
+export type ListedMember = Pick<Member, 'id' | 'name' | 'searchName' | 'phone' | 'phoneLast4' | 'levelId'>;
 
 /** By name, from just after a name and id. */
 export function listMembers(
@@ -54,22 +53,26 @@ export function listMembers(
     )
     .limit(limit);
   return byName
-    .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId', 'passesEndOn'])
+    .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId'])
     .where('id', 'in', page)
     .execute();
 }
 
-export type PassSummary = Pick<Pass, 'id' | 'memberId' | 'name' | 'state' | 'remainingSessions' | 'endsOn'>;
+export type PassSummary = Pick<Pass, 'id' | 'memberId' | 'name' | 'remainingSessions' | 'endsOn'>;
 
-/** Those that have not been ended and have not run out of days. */
-export const listCurrentPasses = (db: Db, memberIds: string[], today: Day): Promise<PassSummary[]> =>
+/** The one that ends last comes first. */
+export const listCurrentPasses = (
+  db: Db,
+  facility: Place,
+  memberIds: string[],
+  now: Instant,
+): Promise<PassSummary[]> =>
   memberIds.length === 0
     ? Promise.resolve([])
     : db
-        .selectFrom('memberships')
-        .select(['id', 'memberId', 'name', 'state', 'remainingSessions', 'endsOn'])
+        .selectFrom('memberships as p')
+        .select(['id', 'memberId', 'name', 'remainingSessions', 'endsOn'])
         .where('memberId', 'in', memberIds)
-        .where('endsOn', '>=', today)
-        .where('state', '=', 'active')
+        .where(isCurrentAt(facility, now))
         .orderBy('endsOn', 'desc')
         .execute();

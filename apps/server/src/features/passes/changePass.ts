@@ -24,7 +24,7 @@ import type { PassChangeInput, PassChangeResult } from './schemas';
 async function planChange(tx: Tx, held: PassSnapshot, input: PassChangeInput): Promise<PassChange> {
   const { facility, pass } = held;
   assertNotClosed(facility);
-  assertAlterable(held);
+  assertAlterable(held, 'change');
   assertNotDeleted(await getMember(tx, facility.id, pass.memberId));
   const { passTypeId, startsOn = held.today, expectedDifference } = input;
   const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, startsOn);

@@ -28,7 +28,7 @@ export const freezePass = (
   database.write(async (tx) => {
     const held = await lockPass(tx, clock, actor.facility.id, membershipId);
     const { pass, freezes, now } = held;
-    assertAlterable(held);
+    assertAlterable(held, 'freeze');
     const endsOn = endAfterFreezing(pass, freezes, range);
     assertEndsInRange(endsOn, 'endsOn');
     const inside = held.bookings.filter((booking) => isFrozenOn([range], dayOf(booking, held)));

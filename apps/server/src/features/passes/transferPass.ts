@@ -30,14 +30,12 @@ export const transferPass = (
     const held = await lockPass(tx, clock, facilityId, membershipId, [recipientKey]);
     const { pass, now, today } = held;
     assertNotClosed(held.facility);
-    assertAlterable(held);
+    assertAlterable(held, 'transfer');
     assertNotDeleted(await getMember(tx, facilityId, memberId), 'memberId');
     if (memberId === pass.memberId) {
       throw conflict('sameHolder', 'memberId');
     }
-    if (pass.endsOn < today) throw conflict('passExpired.transfer');
     const { unit, unused, remainingValue } = remainingValueOf(pass, usageOf(held));
-    if (unused === 0) throw conflict({ code: 'passUsedUp.transfer', unit });
 
     await endPass(tx, held, 'transferred');
     const rest = sharedDays(pass, { startsOn: today, endsOn: pass.endsOn });

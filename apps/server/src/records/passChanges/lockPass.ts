@@ -1,4 +1,6 @@
 import type { Day, Instant } from '@facility/domain/calendar';
+import { whyCannot, whyUnalterable } from '@facility/domain/passes/actions';
+import type { PassAction } from '@facility/domain/passes/actions';
 import type { PassUse } from '@facility/domain/passes/value';
 import { conflict } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
@@ -9,7 +11,8 @@ import { cancelBookings } from '../bookings/cancelBookings';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { getMember } from '../members/repository';
-import { getPass, listFreezes, listPassBookings, listPendingRefunds, updatePass } from '../passes/repository';
+import { isRefundPending } from '../passes/balanceRepository';
+import { getPass, listFreezes, listPassBookings, updatePass } from '../passes/repository';
 import type { Freeze, Pass, PassBooking } from '../passes/repository';
 
 /** A pass at one moment, with what its value depends on. */
@@ -44,7 +47,7 @@ export async function readPassSnapshot(
     freezes: await listFreezes(db, [pass.id]),
     bookings,
     future: bookings.filter((booking) => isToCome(booking, now)),
-    refundPending: (await listPendingRefunds(db, pass)).length > 0,
+    refundPending: await isRefundPending(db, pass.id),
   };
 }
 
@@ -78,11 +81,11 @@ export function assertNoRefundPending({ refundPending }: PassSnapshot): void {
   }
 }
 
-export function assertAlterable(held: PassSnapshot): void {
-  if (held.pass.state !== 'active') {
-    throw conflict({ code: 'passEnded', state: held.pass.state });
-  }
-  assertNoRefundPending(held);
+/** With an action, that action's own rules are checked too. */
+export function assertAlterable(held: PassSnapshot, action?: PassAction): void {
+  const use = { ...usageOf(held), refundPending: held.refundPending };
+  const reason = action ? whyCannot(action, held.pass, use) : whyUnalterable(held.pass, use);
+  if (reason) throw conflict(reason);
 }
 
 /** Gives their sessions back, and tells the member. */

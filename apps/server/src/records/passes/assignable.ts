@@ -1,10 +1,10 @@
 import { isDay } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
+import { lastValidDay } from '@facility/domain/passes/status';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { getPassType } from '../catalog/repository';
-import { lastValidDay } from './issuePass';
 
 export function assertEndsInRange(endsOn: Day, field: string): void {
   if (!isDay(endsOn)) throw invalid('endsTooLate', field);

@@ -69,3 +69,12 @@ export const findOwnPass = preparedRow((db, userId: string, membershipId: string
     .where('memberships.id', '=', membershipId)
     .where(seenBy(userId)),
 );
+
+export async function isRefundPending(db: Db, membershipId: string): Promise<boolean> {
+  const pass = await db
+    .selectFrom('memberships as p')
+    .select(PENDING_REFUNDS.as('refunds'))
+    .where('id', '=', membershipId)
+    .executeTakeFirstOrThrow();
+  return pass.refunds > 0;
+}

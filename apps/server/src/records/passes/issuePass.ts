@@ -1,5 +1,5 @@
-import { addDays } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
+import { lastValidDay } from '@facility/domain/passes/status';
 import { visitValueOf } from '@facility/domain/passes/value';
 import type { Tx } from '../../database/database';
 import type { NewRow, Row } from '../../database/tables';
@@ -34,9 +34,6 @@ export const passTermsOf = ({ cancelWindowHours, refundFeePct, houseRules }: Fac
   refundFeePct,
   houseRules,
 });
-
-export const lastValidDay = (passType: Pick<PassOffer, 'days'>, startsOn: Day): Day =>
-  addDays(startsOn, (passType.days ?? 1) - 1);
 
 /** Gives a member a whole new pass. `extras` are the columns in which a carried-over or changed one differs. */
 export function issuePass(

@@ -1,6 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import { CURRENCIES } from '@facility/domain/money';
-import { membershipStatus, usableDaysFrom } from '@facility/domain/passes/status';
+import { PASS_ACTIONS, whyCannot } from '@facility/domain/passes/actions';
+import { isCurrentPass, membershipStatus, usableDaysFrom } from '@facility/domain/passes/status';
 import { found } from '@facility/domain/refusal';
 import { CLASS_COLOURS, MEMBERSHIP_STATUSES, PASS_KINDS } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
@@ -26,6 +27,8 @@ export const membershipView = z
     name: z.string(),
     kind: z.enum(PASS_KINDS),
     status: z.enum(MEMBERSHIP_STATUSES),
+    /** Not ended, not expired and not used up: a session is left, or a booking is still to come. */
+    current: z.boolean(),
     origin: z.enum(['app', 'desk', 'carriedOver', 'transfer', 'change']),
     totalSessions: z.int().nullable(),
     remainingSessions: z.int().nullable(),
@@ -47,12 +50,14 @@ export type MembershipView = z.infer<typeof membershipView>;
 
 /** The desk also sees the sale behind it, which after a transfer is someone else's. */
 export const deskMembershipView = membershipView
-  .extend({ purchaseId: z.string().nullable(), memberName: z.string() })
+  .extend({
+    purchaseId: z.string().nullable(),
+    actions: z.array(z.enum(PASS_ACTIONS)),
+    memberName: z.string(),
+  })
   .meta({ id: 'DeskMembership' });
 
 export type DeskMembershipView = z.infer<typeof deskMembershipView>;
-
-export const isCurrent = ({ status }: MembershipView): boolean => status === 'active' || status === 'frozen';
 
 /** Current passes first, and within each group the one that ends last. */
 export async function readMemberships(
@@ -60,7 +65,7 @@ export async function readMemberships(
   selection: MembershipSelection,
   now: Instant,
 ): Promise<DeskMembershipView[]> {
-  const passes = await listShownPasses(db, selection);
+  const passes = await listShownPasses(db, selection, now);
   if (passes.length === 0) return [];
 
   const allFreezes = await listFreezes(
@@ -74,6 +79,12 @@ export async function readMemberships(
       const today = dayAt(now, pass.timeZone);
       const freezes = allFreezes.filter((freeze) => freeze.membershipId === pass.id);
       const allowed = fromJson(pass.allowedClassTypeIds);
+      const use = {
+        today,
+        freezes,
+        futureBookings: pass.futureBookings,
+        refundPending: pass.pendingRefunds > 0,
+      };
       return {
         ...pass,
         today,
@@ -82,10 +93,12 @@ export async function readMemberships(
         freezes,
         classTypes: classTypes.filter((classType) => allowed.includes(classType.id)),
         terms: fromJson(pass.terms),
-        refundPending: pass.pendingRefundId !== null,
+        refundPending: use.refundPending,
+        current: isCurrentPass(pass, use),
+        actions: PASS_ACTIONS.filter((action) => !whyCannot(action, pass, use)),
       };
     })
-    .sort((a, b) => Number(isCurrent(b)) - Number(isCurrent(a)));
+    .sort((a, b) => Number(b.current) - Number(a.current));
 }
 
 export async function readMembership(

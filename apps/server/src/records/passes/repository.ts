@@ -5,7 +5,6 @@ import { newId } from '../../database/ids';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
 import { isBookedBy } from '../members/mergeRepository';
 import { updateMember } from '../members/repository';
-import type { Payment } from '../payments/repository';
 
 export type Pass = Row<'memberships'>;
 export type Freeze = Row<'freezes'>;
@@ -105,17 +104,6 @@ export const listPassBookings = (db: Db, pass: Pass): Promise<PassBooking[]> =>
     .where('bookings.membershipId', '=', pass.id)
     .where('bookings.status', '<>', 'cancelled')
     .orderBy('bookings.startsAt')
-    .execute();
-
-/** A refund's rows are pending together, and a pass has one such refund at a time. */
-export const listPendingRefunds = (db: Db, pass: Pass): Promise<Payment[]> =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('memberId', '=', pass.memberId)
-    .where('membershipId', '=', pass.id)
-    .where('type', '=', 'refund')
-    .where('status', '=', 'pending')
     .execute();
 
 export async function replaceFreezes(tx: Tx, membershipId: string, freezes: Freeze[]): Promise<void> {

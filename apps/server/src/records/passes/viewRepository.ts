@@ -1,6 +1,9 @@
+import type { Instant } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { futureBookingsAt } from '../members/groupRepository';
 import { seenBy } from '../members/sightRepository';
+import { PENDING_REFUNDS } from './balanceRepository';
 import type { Pass } from './repository';
 
 /** Every part that is given must hold. */
@@ -13,41 +16,33 @@ export type MembershipSelection = { membershipId?: string; facilityId?: string }
 export interface ShownPass extends Pass, Pick<Row<'facilities'>, 'currency' | 'timeZone'> {
   facilityName: string;
   memberName: string;
-  pendingRefundId: string | null;
+  pendingRefunds: number;
+  futureBookings: number;
 }
 
 /** The one that ends last comes first. */
 export function listShownPasses(
   db: Db,
   { userId, memberId, membershipId, facilityId }: MembershipSelection,
+  now: Instant,
 ): Promise<ShownPass[]> {
   let query = db
-    .selectFrom('memberships')
-    .innerJoin('members', 'members.id', 'memberships.memberId')
-    .innerJoin('facilities', 'facilities.id', 'memberships.facilityId')
-    .selectAll('memberships')
+    .selectFrom('memberships as p')
+    .innerJoin('members', 'members.id', 'p.memberId')
+    .innerJoin('facilities', 'facilities.id', 'p.facilityId')
+    .selectAll('p')
     .select([
       'facilities.name as facilityName',
       'facilities.currency',
       'facilities.timeZone',
       'members.name as memberName',
     ])
-    .select((eb) =>
-      eb
-        .selectFrom('payments')
-        .select('payments.id')
-        .whereRef('payments.memberId', '=', 'memberships.memberId')
-        .whereRef('payments.membershipId', '=', 'memberships.id')
-        .where('payments.type', '=', 'refund')
-        .where('payments.status', '=', 'pending')
-        .limit(1)
-        .as('pendingRefundId'),
-    )
-    .orderBy('memberships.endsOn', 'desc')
-    .orderBy('memberships.id', 'desc');
+    .select([PENDING_REFUNDS.as('pendingRefunds'), futureBookingsAt(now).as('futureBookings')])
+    .orderBy('p.endsOn', 'desc')
+    .orderBy('p.id', 'desc');
   if (userId) query = query.where(seenBy(userId));
-  if (memberId) query = query.where('memberships.memberId', '=', memberId);
-  if (membershipId) query = query.where('memberships.id', '=', membershipId);
+  if (memberId) query = query.where('p.memberId', '=', memberId);
+  if (membershipId) query = query.where('p.id', '=', membershipId);
   if (facilityId) query = query.where('members.facilityId', '=', facilityId);
   return query.execute();
 }

@@ -1,15 +1,24 @@
-import { addDays } from '@facility/domain/calendar';
+import { endAfterFreezing } from '@facility/domain/passes/freeze';
 import { lengthOf, type DayRange } from '@facility/domain/passes/status';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { messageOf } from '../../../api/errors';
 import { useFreezePass, type DeskPass } from '../../../api/passes';
 import { Banner, toast } from '../../../components';
 import { DateField, FormDialog, useForm } from '../../../forms';
 import { formatDay } from '../../../locales';
 
+function effectOf(pass: DeskPass, range: DayRange): string {
+  try {
+    const day = formatDay(endAfterFreezing(pass, pass.freezes, range));
+    return t('members.freeze.effect', { count: lengthOf(range), day });
+  } catch (error) {
+    return messageOf(error);
+  }
+}
+
 export function FreezeDialog({ pass, onClose }: { pass: DeskPass; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const freeze = useFreezePass(pass.id);
   const form = useForm<DayRange>({
     defaults: { startsOn: pass.startsOn > pass.today ? pass.startsOn : pass.today, endsOn: null },
@@ -20,7 +29,6 @@ export function FreezeDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
     },
   });
   const [startsOn, endsOn] = useWatch({ control: form.control, name: ['startsOn', 'endsOn'] });
-  const count = startsOn && endsOn ? lengthOf({ startsOn, endsOn }) : 0;
   const title = t('members.freeze.title');
   return (
     <FormDialog title={title} submitLabel={title} form={form} onClose={onClose}>
@@ -34,11 +42,7 @@ export function FreezeDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
       <DateField form={form} name="endsOn" label={t('members.pass.endsOn')} min={startsOn} />
       <Banner
         icon="freeze"
-        message={
-          count > 0
-            ? t('members.freeze.effect', { count, day: formatDay(addDays(pass.endsOn, count)) })
-            : t('members.freeze.prompt')
-        }
+        message={startsOn && endsOn ? effectOf(pass, { startsOn, endsOn }) : t('members.freeze.prompt')}
       />
     </FormDialog>
   );

@@ -5,7 +5,7 @@ import { Button, Panel, PanelRow, Pill, Section, Stack } from '../../../componen
 import { formatDayRange } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { space } from '../../../theme';
-import { balanceOf, isValid, passPill } from '../../Memberships/passFacts';
+import { balanceOf, passPill } from '../../Memberships/passFacts';
 import { PassActions } from './PassActions';
 
 type Pass = Member['memberships'][number];
@@ -13,7 +13,6 @@ type Pass = Member['memberships'][number];
 const EARLIER_SHOWN = 3;
 
 /** A used-up pass stays valid until its last day, but there is seldom anything left to do with it. */
-export const hasBalance = (pass: Pass): boolean => isValid(pass) && pass.remainingSessions !== 0;
 
 function PassLine({ pass }: { pass: Pass }): ReactNode {
   const nav = useNav();
@@ -21,7 +20,7 @@ function PassLine({ pass }: { pass: Pass }): ReactNode {
   return (
     <PanelRow
       label={pass.name}
-      detail={hasBalance(pass) ? `${balanceOf(pass)}\n${days}` : days}
+      detail={pass.current ? `${balanceOf(pass)}\n${days}` : days}
       value={<Pill {...passPill(pass)} />}
       onPress={() => nav.go('PassDetail', { membershipId: pass.id })}
     />
@@ -32,8 +31,8 @@ export function MemberPasses({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const [showingAll, setShowingAll] = useState(false);
-  const current = member.memberships.filter(hasBalance);
-  const earlier = member.memberships.filter((pass) => !hasBalance(pass));
+  const current = member.memberships.filter((pass) => pass.current);
+  const earlier = member.memberships.filter((pass) => !pass.current);
   return (
     <>
       <Section title={t('members.detail.currentPasses')}>

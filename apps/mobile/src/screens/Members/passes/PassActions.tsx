@@ -6,7 +6,7 @@ import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../..
 import { formatDay, formatDayRange } from '../../../locales';
 import { useNav } from '../../../navigation';
 import type { IconName } from '../../../theme';
-import { isValid } from '../../Memberships/passFacts';
+import { isUnended } from '../../Memberships/passFacts';
 import { FreezeDialog } from './FreezeDialog';
 import { TransferDialog } from './TransferDialog';
 
@@ -42,7 +42,7 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
   const { id: membershipId, name } = pass;
   if (pass.refundPending) return <Banner tone="warning" message={t('members.pass.refundPending')} />;
 
-  const unended = isValid(pass) || pass.status === 'expired';
+  const unended = isUnended(pass);
   const refundable = unended || (pass.status === 'refunded' && pass.refundedValue < pass.value);
   if (!refundable) return null;
   const button = (kind: 'freeze' | 'change' | 'transfer' | 'refund', icon: IconName, onPress: () => void) => {
@@ -62,12 +62,13 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
           .map((freeze) => <FreezeNotice key={freeze.id} pass={pass} freeze={freeze} />)}
       {unended && (
         <Inline>
-          {pass.kind !== 'oneTime' && button('freeze', 'freeze', () => setOpen('freeze'))}
-          {button('change', 'repeat', () => nav.go('ChangePass', { membershipId }))}
+          {pass.actions.includes('freeze') && button('freeze', 'freeze', () => setOpen('freeze'))}
+          {pass.actions.includes('change') &&
+            button('change', 'repeat', () => nav.go('ChangePass', { membershipId }))}
         </Inline>
       )}
       <Inline>
-        {isValid(pass) && button('transfer', 'transfer', () => setOpen('transfer'))}
+        {pass.actions.includes('transfer') && button('transfer', 'transfer', () => setOpen('transfer'))}
         {button('refund', 'refund', () => nav.go('RefundPass', { membershipId }))}
       </Inline>
       {open === 'freeze' && <FreezeDialog pass={pass} onClose={close} />}

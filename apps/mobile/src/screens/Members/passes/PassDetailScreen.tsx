@@ -5,7 +5,7 @@ import { useDeskPass, useDeskPassHistory, useVoidCarriedOver, type DeskPass } fr
 import { confirm, Fact, ListPage, Panel, PanelRow, toast, toastError, WhenLoaded } from '../../../components';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { historyList } from '../../Memberships/historyList';
-import { isValid } from '../../Memberships/passFacts';
+import { isUnended } from '../../Memberships/passFacts';
 import { PassSummary } from '../../Memberships/PassSummary';
 import { PassActions } from './PassActions';
 
@@ -38,7 +38,7 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
           onPress={() => nav.go('SaleDetail', { paymentId: purchaseId })}
         />
       )}
-      {pass.origin === 'carriedOver' && (isValid(pass) || pass.status === 'expired') && (
+      {pass.origin === 'carriedOver' && isUnended(pass) && (
         <PanelRow danger icon="delete" label={voidLabel} onPress={voidPass} />
       )}
     </Panel>

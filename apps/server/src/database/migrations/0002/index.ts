@@ -1,6 +1,7 @@
 import type { Step } from '../statement';
 import { assistants } from './assistants';
 import { jobs } from './jobs';
+import { memberStatus } from './memberStatus';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
 import { approval } from './approval';
@@ -20,4 +21,5 @@ export const format2: Step[] = [
   ...jobs,
   ...partPayments,
   ...assistants,
+  ...memberStatus,
 ];

@@ -43,7 +43,11 @@ describe('pay rules', () => {
     const cases = [
       [{ kind: 'salesPct', amount: undefined, pct: 100.01 }, 'pct', 'Enter a percentage from 0 to 100.'],
       [{ kind: 'excessClass' }, 'threshold', 'Enter the threshold.'],
-      [{ endsOn: '2026-07-31' }, 'endsOn', 'The last day cannot be before the first day.'],
+      [
+        { endsOn: '2026-07-31' },
+        'endsOn',
+        'The last day, Jul 31, 2026, cannot be before the first day, Aug 1, 2026.',
+      ],
       [{ amount: 20_000.5 }, 'amount', 'That amount has too many decimals for the currency.'],
       [{ classTypeIds: [foreign.id] }, 'classTypeIds', 'That class type was not found.'],
     ] as const;

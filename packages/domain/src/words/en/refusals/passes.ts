@@ -29,6 +29,7 @@ export const passes = {
   'passEnded.changed': 'This pass was changed for another. Refund the new one.',
   'passEnded.transferred': 'This pass was transferred. Only its present holder’s pass can be refunded.',
   'passEnded.voided': 'This pass was voided, so there is nothing to refund.',
+  'passExpired.freeze': 'This pass has expired, so it cannot be frozen.',
   'passExpired.transfer': 'This pass has expired, so it cannot be transferred.',
   passRefunded: 'Part of this pass was refunded, so it cannot be voided.',
   passUsed: 'This pass has been used, so it cannot be voided. Refund it instead.',
