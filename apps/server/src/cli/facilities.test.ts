@@ -1,10 +1,7 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { runCommand } from '../testing/command';
-import { folderForTest, storageForTest, studioForTest } from '../testing/forTest';
-import { restore } from './copying';
+import { storageForTest, studioForTest } from '../testing/forTest';
+import { restoredStudio, storedBackup } from '../testing/storedFormat';
 import { databaseAddressOf, readEnvironment } from './environment';
 
 test('whoever runs the server lists, approves and suspends facilities while it runs', async () => {
@@ -36,14 +33,7 @@ test('ADMIN_CONTACTS is read as people type it, and never guesses a country', ()
 });
 
 test('the facilities of format 1 are approved, and their staff have joined', async () => {
-  const file = join(folderForTest(), 'stored.sqlite');
-  writeFileSync(
-    file,
-    gunzipSync(readFileSync(new URL('../database/fixtures/format-1.sqlite.gz', import.meta.url))),
-  );
-  const environment = readEnvironment(await storageForTest());
-  await restore(environment, file);
-  const studio = await studioForTest({ address: databaseAddressOf(environment) });
+  const studio = await restoredStudio(storedBackup());
   const facilities = await studio.db.selectFrom('facilities').select('id').execute();
   expect((await studio.nobody.get('/facilities')).items).toHaveLength(facilities.length);
   const instructor = await studio.person({ contact: 'instructor@example.com' });

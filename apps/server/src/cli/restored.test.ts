@@ -1,13 +1,13 @@
 import { DAY, MINUTE } from '@facility/domain/calendar';
 import { sql } from 'kysely';
-import { copyFileSync, writeFileSync, readFileSync } from 'node:fs';
+import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { sealBackup } from '../database/backupFile';
 import { POSTGRES_URL } from '../testing/database';
 import { deskForTest } from '../testing/desk';
 import { folderForTest, storageForTest, studioForTest } from '../testing/forTest';
+import { storedBackup } from '../testing/storedFormat';
 import { backup, copyToPostgres, restore } from './copying';
 import { databaseAddressOf, readEnvironment, sqliteFileOf } from './environment';
 import { withDatabase } from './openDatabase';
@@ -109,10 +109,7 @@ test('a backup that is used as the database itself is stopped too, once', async 
 
 /** Format 1's stored database, with one payment in doubt. */
 async function writeFormat1(file, { sealed }) {
-  writeFileSync(
-    file,
-    gunzipSync(readFileSync(new URL('../database/fixtures/format-1.sqlite.gz', import.meta.url))),
-  );
+  storedBackup(1, file);
   return withDatabase({ engine: 'sqlite', file }, {}, async (database) => {
     const { rows } = await sql`update payments set "recheckAt" = 1234
       where id = (select min(id) from payments where type = 'purchase') returning id`.execute(database.db);

@@ -1,17 +1,11 @@
 // Each released format keeps a database here, which every later version must open whole. To add one: start a new
 // local server, run `facility-booking backup`, gzip the file, and write down what its screens show.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { restore } from '../cli/copying';
-import { databaseAddressOf, readEnvironment } from '../cli/environment';
 import { expectToAddUp } from '../features/settlement/testing/addsUp';
-import { folderForTest, storageForTest, studioForTest } from '../testing/forTest';
 import { sampleBooks } from '../testing/sampleBooks';
+import { FIXTURES, restoredStudio, storedBackup } from '../testing/storedFormat';
 import { MIGRATIONS } from './migrations';
-
-const FIXTURES = new URL('fixtures/', import.meta.url);
 
 const STORED = [
   {
@@ -44,14 +38,10 @@ test('every format before the current one has its stored database', () => {
 test.each(STORED)(
   'a database in format $format opens with its books intact',
   async ({ format, now, rows, ...months }) => {
-    const file = join(folderForTest(), 'stored.sqlite');
-    writeFileSync(file, gunzipSync(readFileSync(new URL(`format-${format}.sqlite.gz`, FIXTURES))));
-    const environment = readEnvironment(await storageForTest());
-    expect(await restore(environment, file)).toContain(`${rows} rows`);
+    const studio = await restoredStudio(storedBackup(format), { now });
+    expect(studio.printed).toContain(`${rows} rows`);
 
-    const { locked, open } = await sampleBooks(
-      await studioForTest({ address: databaseAddressOf(environment), now }),
-    );
+    const { locked, open } = await sampleBooks(studio);
     expect({ locked: figuresOf(locked), open: figuresOf(open) }).toEqual(months);
     for (const month of [locked, open]) expectToAddUp(month);
   },

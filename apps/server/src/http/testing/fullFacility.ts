@@ -57,7 +57,12 @@ export async function fullFacility(studio: Studio) {
       ...{ details: 'null', stopped: 'gaveUp', dueSince: 0, createdAt: studio.clock.now() },
     })
     .execute();
-  const base64 = (await PHOTO).toString('base64');
+  // Not uploaded, since that starts a process, and the tests make hundreds of these facilities.
+  const [photoId, bytes] = [newId(), await PHOTO];
+  await studio.db
+    .insertInto('photos')
+    .values({ id: photoId, facilityId: facility.id, mediaType: 'image/png', bytes, createdAt: 0 })
+    .execute();
 
   const ids = {
     facilityId: facility.id,
@@ -88,7 +93,7 @@ export async function fullFacility(studio: Studio) {
       expiresOn: '2026-12-31',
     }),
     noticeId: await add('/notices', { title: 'Closed', body: 'On Monday' }),
-    photoId: await add('/photos', { base64 }),
+    photoId,
     expenseId: await add(`/settlement/${month}/expenses`, { label: 'Rent', amount: 1000 }),
     adjustmentId: await add(`${statement}/adjustments`, { amount: 1000, reason: 'Bonus' }),
     inquiryId: (await member.post(`/me/inquiries/${facility.id}`, { body: 'Hello' })).id,
@@ -101,7 +106,7 @@ export async function fullFacility(studio: Studio) {
     month,
     lineId,
     reportId: newId(),
-    base64,
+    base64: bytes.toString('base64'),
     key: 'a-key-never-sent',
     amount: 1000,
     timeZone: 'Asia/Seoul',

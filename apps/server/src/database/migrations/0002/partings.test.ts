@@ -1,18 +1,9 @@
 import Sqlite from 'better-sqlite3';
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { restore } from '../../../cli/copying';
-import { databaseAddressOf, readEnvironment } from '../../../cli/environment';
-import { folderForTest, storageForTest, studioForTest } from '../../../testing/forTest';
+import { restoredStudio, storedBackup } from '../../../testing/storedFormat';
 
 test('a review from format 1 was written by the account that held its record', async () => {
-  const file = join(folderForTest(), 'stored.sqlite');
-  writeFileSync(
-    file,
-    gunzipSync(readFileSync(new URL('../../fixtures/format-1.sqlite.gz', import.meta.url))),
-  );
+  const file = storedBackup();
   const stored = new Sqlite(file, { readonly: true });
   const authors = stored
     .prepare(
@@ -22,8 +13,6 @@ test('a review from format 1 was written by the account that held its record', a
   stored.close();
   expect(authors).toContainEqual({ id: expect.any(String), authorId: expect.any(String) });
 
-  const environment = readEnvironment(await storageForTest());
-  await restore(environment, file);
-  const { db } = await studioForTest({ address: databaseAddressOf(environment) });
+  const { db } = await restoredStudio(file);
   expect(await db.selectFrom('reviews').select(['id', 'authorId']).orderBy('id').execute()).toEqual(authors);
 });

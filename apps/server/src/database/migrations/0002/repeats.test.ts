@@ -1,14 +1,12 @@
 import { sql } from 'kysely';
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { databaseAddressOf, readEnvironment } from '../../../cli/environment';
 import { withDatabase } from '../../../cli/openDatabase';
 import { copyDatabase } from '../../copy';
 import { newId } from '../../ids';
 import { rowCounts } from '../../../testing/dump';
-import { folderForTest, storageForTest, studioForTest } from '../../../testing/forTest';
+import { storageForTest, studioForTest } from '../../../testing/forTest';
+import { storedBackup } from '../../../testing/storedFormat';
 import { connect } from '../../database';
 
 const NOW = Date.parse('2027-01-06T10:33:00Z');
@@ -49,11 +47,7 @@ async function keysIn(db) {
 }
 
 test('a retry with a key from format 1 gets its first result, and moves no money', async () => {
-  const file = join(folderForTest(), 'stored.sqlite');
-  writeFileSync(
-    file,
-    gunzipSync(readFileSync(new URL('../../fixtures/format-1.sqlite.gz', import.meta.url))),
-  );
+  const file = storedBackup();
   const environment = readEnvironment(await storageForTest());
   const address = databaseAddressOf(environment);
   const stored = await connect(address);
