@@ -7,7 +7,7 @@ import type { Tables } from '../database/tables';
 export const RECORDS = {
   repeats: ['repeats'],
   jobs: ['jobs'],
-  activity: ['changes'],
+  activity: ['activity', 'statementActivity'],
   accounts: ['users', 'tokens', 'signInCodes', 'attempts'],
   facilities: ['facilities', 'photos', 'zoneRules'],
   catalog: ['classTypes', 'passTypes'],

@@ -1,9 +1,10 @@
 // Every sentence that the server or a rule can say. A second language is another object of the type `Words`.
+import { mileage } from './en/mileage';
 import { pay } from './en/pay';
 import { payRules } from './en/payRules';
 import { refusals } from './en/refusals';
 
-export const ENGLISH = { refusals, pay, payRules };
+export const ENGLISH = { refusals, pay, payRules, mileage };
 
 export type Words = typeof ENGLISH;
 

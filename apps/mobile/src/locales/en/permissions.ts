@@ -138,6 +138,7 @@ export const permissions = {
     emptyHint: 'Book a class and its reminder will appear here, as will any change that the facility makes.',
     alerts: {
       sessionCancelled: '{{className}} was cancelled',
+      sessionChanged: '{{className}} was changed',
       sessionMoved: '{{className}} was moved',
       bookingCancelled: 'Your booking for {{className}} was cancelled',
     },

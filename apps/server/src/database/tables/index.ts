@@ -1,5 +1,6 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { ActivityTables } from './activity';
 import type { FacilityTables } from './facilities';
 import type { JobTables } from './jobs';
 import type { LockedTables } from './locked';
@@ -13,6 +14,7 @@ import type { ScheduleTables } from './schedule';
 export interface Tables
   extends
     AccountTables,
+    ActivityTables,
     FacilityTables,
     MemberTables,
     ScheduleTables,

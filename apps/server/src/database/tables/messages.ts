@@ -1,5 +1,5 @@
 import type { Instant } from '@facility/domain/calendar';
-import type { ReportKind } from '@facility/domain/vocabulary';
+import type { AlertKind, ReportKind } from '@facility/domain/vocabulary';
 import type { Flag } from './columns';
 
 export interface MessageTables {
@@ -45,7 +45,9 @@ export interface MessageTables {
     id: string;
     memberId: string;
     bookingId: string;
-    kind: 'sessionCancelled' | 'sessionMoved' | 'bookingCancelled';
+    kind: AlertKind;
+    /** The entry that says what happened. */
+    activityId: string;
     createdAt: Instant;
     readAt: Instant | null;
   };

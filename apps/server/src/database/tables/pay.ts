@@ -47,22 +47,4 @@ export interface PayTables {
     createdAt: Instant;
   };
   expenses: { id: string; facilityId: string; month: Month; label: string; amount: number };
-  /** Who changed something that feeds pay, and when: a row for each instructor that it touches. */
-  changes: {
-    id: string;
-    facilityId: string;
-    instructorId: string | null;
-    /** The month whose statement shows it. */
-    month: Month;
-    subject: 'attendance' | 'session' | 'sale' | 'credit' | 'rule';
-    /** The booking, session, payment or rule. */
-    subjectId: string;
-    memberId: string | null;
-    /** A sentence. It never holds a member's name, which must stay erasable. */
-    summary: string;
-    userId: string;
-    /** The member did it. Staff are then shown the record's name, since the account's may not be theirs to know. */
-    byMember: Generated<Flag>;
-    at: Instant;
-  };
 }

@@ -1,6 +1,7 @@
 import type { Day, Instant } from '@facility/domain/calendar';
 import type { Credit } from '@facility/domain/credits';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
+import type { Words } from '@facility/domain/words/index';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from './columns';
 
@@ -52,6 +53,7 @@ export interface PaymentTables {
     mileageEarned: Generated<number>;
     /** The rate that a desk sale earned at, for when its amount is corrected. */
     mileageBasisPoints: Generated<number>;
+    /** As staff typed it. */
     reason: string | null;
     createdBy: string;
     createdAt: Instant;
@@ -103,7 +105,9 @@ export interface PaymentTables {
     id: string;
     memberId: string;
     delta: number;
+    /** As staff typed it, or as format 1 worded it. Empty where `cause` says why. */
     reason: string;
+    cause: keyof Words['mileage'] | null;
     paymentId: string | null;
     at: Instant;
   };

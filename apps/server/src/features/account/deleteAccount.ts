@@ -6,6 +6,7 @@ import { emptyLog } from '../../database/emptyLog';
 import { takeLocks } from '../../database/locks';
 import { eraseAccount } from '../../records/accounts/erasureRepository';
 import { getUser } from '../../records/accounts/repository';
+import { asMember } from '../../records/activity/repository';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
 import { eraseLinks, eraseRecords, listOwnRecordIds } from '../../records/members/erasureRepository';
 import { updateMember } from '../../records/members/repository';
@@ -104,7 +105,7 @@ export async function deleteAccount(
     const records = await listOwnRecordIds(tx, userId);
     for (const memberId of records) {
       const ids = (await listUpcomingBookings(tx, memberId, now)).map(({ id }) => id);
-      await cancelBookings(tx, { ids }, { now });
+      await cancelBookings(tx, { ids }, { by: asMember(userId), now, cause: 'member' });
     }
 
     // First, since it finds the person by the links that the others remove.

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { getUser } from '../../records/accounts/repository';
+import { asMember } from '../../records/activity/repository';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
 import { getFacility, lockFacility } from '../../records/facilities/facility';
 import { comeBackTo } from '../../records/members/comeBack';
@@ -100,7 +101,7 @@ export const leaveFacility = (
       );
       ids.push(...cancelled.map(({ id }) => id));
     }
-    await cancelBookings(tx, { ids }, { now });
+    await cancelBookings(tx, { ids }, { by: asMember(userId), now, cause: 'member' });
     await saveDeparture(tx, { userId, facilityId, leftAt: now });
     return { cancelledBookings: ids.length };
   });

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { alertMembers } from '../../records/messages/alertRepository';
 import { studioForTest } from '../../testing/forTest';
 
 test('a member reads their own alerts, and marks only those that they have seen', async () => {
@@ -12,10 +11,10 @@ test('a member reads their own alerts, and marks only those that they have seen'
     await facility.booking(await facility.pass(joon, passType), session),
     await facility.booking(await facility.pass(mina, passType), session),
   ];
-  const alert = (kind) => studio.context.database.write((tx) => alertMembers(tx, kind, bookings, 0));
-  await alert('sessionMoved');
+  const url = `${facility.path}/sessions/${session.id}`;
+  await facility.owner.patch(url, { startTime: '11:00' });
   const [seen] = (await mina.get('/me/alerts')).items;
-  await alert('sessionCancelled');
+  await facility.owner.post(`${url}/cancel`, {});
   await mina.post('/me/alerts/read', { throughId: seen.id });
 
   expect((await mina.get('/me/alerts')).items).toMatchObject([
@@ -24,7 +23,7 @@ test('a member reads their own alerts, and marks only those that they have seen'
       unread: true,
       bookingId: bookings[1].id,
       className: 'Yoga',
-      startTime: '10:00',
+      startTime: '11:00',
     },
     { kind: 'sessionMoved', unread: false },
   ]);

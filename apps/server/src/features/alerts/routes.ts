@@ -1,3 +1,4 @@
+import { ALERT_KINDS } from '@facility/domain/vocabulary';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import { clockTime, day, done, DONE, id, instant, iso } from '../../http/fields';
@@ -8,7 +9,7 @@ import { listAlerts } from './repository';
 
 const alert = z.object({
   id,
-  kind: z.enum(['sessionCancelled', 'sessionMoved', 'bookingCancelled']),
+  kind: z.enum(ALERT_KINDS),
   bookingId: id,
   className: z.string(),
   facilityName: z.string(),

@@ -2,6 +2,7 @@ import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
+import { asMember } from '../../records/activity/repository';
 import { placeBooking } from '../../records/bookings/placeBooking';
 import type { PlacedBooking } from '../../records/bookings/repository';
 import { assertNotDeleted } from '../../records/members/memberRecord';
@@ -23,7 +24,7 @@ export function bookWithPass(
     const holder = await read();
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
     const member = { id: holder.memberId, userId: holder.userId };
-    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, bookedBy: userId });
+    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, by: asMember(userId) });
   });
 }
 
@@ -39,6 +40,6 @@ export function bookSlotForMember(
     const member = await getMember(tx, facilityId, memberId, 'memberId');
     assertNotDeleted(member, 'memberId');
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
-    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, bookedBy: null });
+    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, by: actor });
   });
 }

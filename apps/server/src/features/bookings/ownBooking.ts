@@ -6,16 +6,17 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { fromJson } from '../../database/tables/columns';
+import { asMember } from '../../records/activity/repository';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
-import { spendPassOnSeat } from '../../records/bookings/placeBooking';
-import { findOwnBooking, reseatBooking } from '../../records/bookings/repository';
+import { changeBooking } from '../../records/bookings/changeBooking';
+import { findOwnBooking } from '../../records/bookings/repository';
 import type { OwnBooking } from '../../records/bookings/repository';
 import type { Facility } from '../../records/facilities/facility';
 import { getPass } from '../../records/passes/repository';
 import { completeRefundOrRefuse } from '../../records/refunds/completeRefund';
 import { reserveTicketRefund } from '../../records/refunds/ticketRefund';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
-import { lockFacilityForSlot, resolveSlot } from '../../records/slots/resolveSlot';
+import { lockFacilityForSlot } from '../../records/slots/resolveSlot';
 import type { SlotChoice } from '../../records/slots/schemas';
 
 async function lockOwnBooking(
@@ -31,10 +32,9 @@ async function lockOwnBooking(
   return { facility, booking: await read() };
 }
 
-async function cancelInTime(tx: Tx, booking: OwnBooking, now: Instant): Promise<void> {
+function assertInTime(booking: OwnBooking, now: Instant): void {
   const refusal = whyCannotCancel({ ...booking, ...fromJson(booking.terms) }, now);
   if (refusal) throw refusal;
-  await cancelBookings(tx, { ids: [booking.id] }, { now });
 }
 
 export function cancelOwnBooking(
@@ -44,11 +44,12 @@ export function cancelOwnBooking(
 ): Promise<void> {
   return database.write(async (tx) => {
     const { booking } = await lockOwnBooking(tx, userId, bookingId);
-    await cancelInTime(tx, booking, clock.now());
+    const now = clock.now();
+    assertInTime(booking, now);
+    await cancelBookings(tx, { ids: [booking.id] }, { by: asMember(userId), now, cause: 'member' });
   });
 }
 
-/** The old seat is given up first, so the new one may overlap it or need the pass's last session. */
 export function changeOwnBooking(
   { database, clock }: Context,
   userId: string,
@@ -62,16 +63,13 @@ export function changeOwnBooking(
       if (slot.sessionId === booking.sessionId) throw conflict('sameSession', 'slot');
       await takeLocks(tx, { sessions: [booking.sessionId, slot.sessionId] });
     }
-    await cancelInTime(tx, booking, now);
-    const request = {
+    assertInTime(booking, now);
+    await changeBooking(tx, booking.id, slot, {
       facilityId: facility.id,
       member: { id: booking.memberId, userId: booking.userId },
-      bookedBy: userId,
-      membershipId: booking.membershipId,
-      sessionId: await resolveSlot(tx, facility.id, slot, clock),
+      by: asMember(userId),
       clock,
-    };
-    await spendPassOnSeat(tx, request, (session) => reseatBooking(tx, booking.id, session, userId));
+    });
   });
 }
 
@@ -88,9 +86,8 @@ export async function refundOwnTicket(context: Context, userId: string, bookingI
     if (booking.status !== 'cancelled' || ticket.remainingSessions === 0) {
       throw conflict('ticketInUse');
     }
-    const reason = 'Ticket cancelled by its holder';
     const now = context.clock.now();
-    const reserved = await reserveTicketRefund(tx, { facility, membershipId, userId, reason, now });
+    const reserved = await reserveTicketRefund(tx, { facility, membershipId, by: asMember(userId), now });
     freeKeyIfItFails(tx, reserved);
     return reserved;
   });

@@ -5,7 +5,7 @@ import { conflict, found } from '@facility/domain/refusal';
 import { clockTimeAt, dayAt, localTimeAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { personKey, takeLocks } from '../../database/locks';
-import { markAttended } from '../../records/bookings/repository';
+import { checkIn } from '../../records/bookings/attendance';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import { findVisit } from './repository';
@@ -60,7 +60,7 @@ export const admit = (context: Context, seen: CheckInBooking, method: 'last4' | 
     const visit = await read();
     const now = context.clock.now();
     assertCanCheckIn(visit, facility, now);
-    await markAttended(tx, visit.id, method, now);
+    await checkIn(tx, visit, method, now);
     // The id lets the answer that is kept for a repeat be erased with the member.
     return { ...arrivalOf(visit, facility.timeZone), memberId: visit.memberId };
   });

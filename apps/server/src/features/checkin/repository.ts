@@ -5,7 +5,10 @@ import { statusAt, visibleAt } from '../../records/members/groupRepository';
 import type { Place } from '../../records/members/groupRepository';
 
 /** A booking, with the person and the class that it is for. */
-export type CheckInBooking = Pick<Row<'bookings'>, 'id' | 'facilityId' | 'memberId' | 'startsAt' | 'status'> &
+export type CheckInBooking = Pick<
+  Row<'bookings'>,
+  'id' | 'facilityId' | 'memberId' | 'membershipId' | 'sessionId' | 'startsAt' | 'status'
+> &
   Pick<Row<'members'>, 'userId' | 'name' | 'phone' | 'phoneLast4'> & { className: string };
 
 const visits = (db: Db) =>
@@ -15,6 +18,7 @@ const visits = (db: Db) =>
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
     .select(['bookings.id', 'bookings.facilityId', 'memberId', 'bookings.startsAt', 'bookings.status'])
+    .select(['bookings.membershipId', 'bookings.sessionId'])
     .select(['members.userId', 'members.name', 'phone', 'phoneLast4', 'classTypes.name as className']);
 
 export const findVisit = (db: Db, bookingId: string): Promise<CheckInBooking | undefined> =>

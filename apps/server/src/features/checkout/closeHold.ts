@@ -7,8 +7,9 @@ import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { Json } from '../../database/tables/columns';
+import { asMember, recordActivity } from '../../records/activity/repository';
 import { findClash } from '../../records/bookings/clashRepository';
-import { insertBooking } from '../../records/bookings/repository';
+import { addBooking } from '../../records/bookings/placeBooking';
 import { isOpenToPublic } from '../../records/facilities/approval';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
@@ -19,8 +20,10 @@ import { addToBalance } from '../../records/passes/balanceRepository';
 import { issuePass } from '../../records/passes/issuePass';
 import { endFollowUp, planFollowUp } from '../../records/payments/followUp';
 import { findHold, removeHold } from '../../records/payments/holdRepository';
+import { aboutPayment, saleThen } from '../../records/payments/paymentEntry';
 import { getPayment, updatePayment } from '../../records/payments/repository';
 import type { Payment } from '../../records/payments/repository';
+import { getClass } from '../../records/sessions/classRepository';
 import { findSession, giveSeatsBack, removeUnbookedSlot } from '../../records/sessions/seatRepository';
 import type { Offer } from './offer';
 import { getBuyer } from './repository';
@@ -50,7 +53,7 @@ async function giveEverythingBack(tx: Tx, payment: Payment, hold: Row<'holds'>, 
   await addMileage(tx, {
     memberId: payment.memberId,
     delta: payment.mileageUsed,
-    reason: `Returned: ${payment.passName} was not bought`,
+    cause: 'notBought',
     paymentId: payment.id,
     at: now,
   });
@@ -108,6 +111,7 @@ export function confirmHold(
     // A merge of the buyer's records can have brought them a booking meanwhile.
     if (session && (await findClash(tx, memberId, session, now))) return refuse();
 
+    const by = asMember(payment.createdBy);
     const pass = await issuePass(tx, {
       ...offer,
       facility,
@@ -115,19 +119,22 @@ export function confirmHold(
       origin: 'app',
       purchaseId: paymentId,
       value,
+      by,
       now,
+    });
+    await recordActivity(tx, {
+      ...aboutPayment({ ...payment, membershipId: pass.id }),
+      what: { code: 'sale.paidInApp', ...saleThen(payment, facility) },
+      by,
+      at: now,
     });
     if (session) {
       await addToBalance(tx, pass.id, -1);
-      await insertBooking(tx, session, {
-        memberId,
-        membershipId: pass.id,
-        bookedBy: payment.createdBy,
-        createdAt: now,
-      });
+      const seat = { session: await getClass(tx, session.id), membershipId: pass.id, tookSession: true };
+      await addBooking(tx, seat, { memberId, by, now });
     }
     const earned = mileageEarned(value, await mileageRateOf(tx, memberId));
-    await addMileage(tx, { memberId, delta: earned, reason: `Earned on ${pass.name}`, paymentId, at: now });
+    await addMileage(tx, { memberId, delta: earned, cause: 'earned', paymentId, at: now });
     await updatePayment(tx, paymentId, {
       status: 'paid',
       paidAt: now,

@@ -106,7 +106,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     await addMileage(tx, {
       memberId: member.id,
       delta: -mileageUsed,
-      reason: `Spent on ${passType.name}`,
+      cause: 'spent',
       paymentId,
       at: now,
     });

@@ -1,5 +1,6 @@
 import { MAX_AMOUNT } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
+import { ENGLISH } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
@@ -19,7 +20,11 @@ export async function readMileageEntries(
 ): Promise<Page<MileageEntryView>> {
   await getMember(db, facility.id, memberId);
   const entries = await listMileageEntries(db, memberId, readCursor(cursor, id), limit + 1);
-  const views = entries.map((entry) => ({ ...entry, day: dayAt(entry.at, facility.timeZone) }));
+  const views = entries.map((entry) => ({
+    ...entry,
+    reason: entry.cause ? ENGLISH.mileage[entry.cause](entry.passName ?? '') : entry.reason,
+    day: dayAt(entry.at, facility.timeZone),
+  }));
   return toPage(views, limit, (entry) => entry.id);
 }
 

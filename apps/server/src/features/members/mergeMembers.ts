@@ -1,15 +1,12 @@
 // One person is one member of a facility, or per-member pay would count them twice.
-import { formatDate } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
-import { dayAt, monthAt } from '@facility/domain/zones';
+import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { RowChanges } from '../../database/tables';
 import { fromJson, toFlag } from '../../database/tables/columns';
 import { getUser } from '../../records/accounts/repository';
-import { moveChanges } from '../../records/activity/mergeRepository';
-import { recordChange } from '../../records/activity/repository';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
 import { moveBookings } from '../../records/bookings/mergeRepository';
 import type { Facility } from '../../records/facilities/facility';
@@ -58,20 +55,7 @@ async function cancelSecondSeats(tx: Tx, records: Member[], { facility, userId, 
   const seconds = seats.filter(
     (seat) => seat !== seats.find(({ sessionId }) => sessionId === seat.sessionId),
   );
-  await cancelBookings(tx, { ids: seconds.map(({ id }) => id) }, { now });
-  for (const { id, memberId, instructorId, startsAt } of seconds) {
-    await recordChange(tx, {
-      facilityId: facility.id,
-      instructorIds: [instructorId],
-      month: monthAt(startsAt, facility.timeZone),
-      subject: 'attendance',
-      subjectId: id,
-      memberId,
-      summary: `A second seat on ${formatDate(dayAt(startsAt, facility.timeZone))} was removed when two records of this member were merged.`,
-      userId,
-      at: now,
-    });
-  }
+  await cancelBookings(tx, { ids: seconds.map(({ id }) => id) }, { by: { userId }, now, cause: 'merged' });
 }
 
 /** Each detail comes from the first record that has it. Call it while each still holds its own passes. */
@@ -136,7 +120,7 @@ export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merg
   await cancelSecondSeats(tx, records, merge);
   for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveEarlierMerges])
     await move(tx, otherId, keptId);
-  for (const move of [moveMessages, moveChanges]) await move(tx, other, keptId);
+  await moveMessages(tx, other, keptId);
   await mergeContacts(tx, kept, other);
   await updateMember(tx, otherId, { ...EMPTIED, mergedInto: keptId });
   await updateMember(tx, keptId, details);

@@ -49,7 +49,17 @@ export async function carryOverPass(
     const passType = { ...offer, ...size };
     const pass = await issuePass(
       tx,
-      { facility, memberId, passType, origin: 'carriedOver', purchaseId: null, value, startsOn, now },
+      {
+        facility,
+        memberId,
+        passType,
+        origin: 'carriedOver',
+        purchaseId: null,
+        value,
+        startsOn,
+        by: actor,
+        now,
+      },
       { remainingSessions, endsOn },
     );
     return pass.id;
@@ -68,6 +78,6 @@ export const voidCarriedOverPass = (
     if (held.pass.origin !== 'carriedOver') {
       throw conflict('notCarriedOver');
     }
-    await voidUnusedPass(tx, held);
+    await voidUnusedPass(tx, held, actor);
     return readMembership(tx, membershipId, held.now);
   });

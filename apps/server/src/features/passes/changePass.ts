@@ -53,18 +53,18 @@ export async function changePass(
     const result = { movedValue: change.movedValue, difference, refundId: null };
 
     if (difference < 0) {
-      const refund = { amount: -difference, endsPass: false, reason: 'Change of pass', passChange: change };
-      const reserved = await reserveRefund(tx, held, { ...refund, method, userId });
+      const refund = { amount: -difference, endsPass: false, passChange: change };
+      const reserved = await reserveRefund(tx, held, { ...refund, method, by: { userId } });
       freeKeyIfItFails(tx, reserved);
       return { ...result, refundId: reserved };
     }
     if (difference === 0) {
-      await replacePass(tx, held, change, purchaseId);
+      await replacePass(tx, held, change, purchaseId, { userId });
       return result;
     }
     const id = newId();
     const { instructorId = purchaseId && (await getPayment(tx, purchaseId)).instructorId } = input;
-    const successor = await replacePass(tx, held, change, id);
+    const successor = await replacePass(tx, held, change, id, { userId });
     const payment = { id, amount: difference, method, paidOn: held.today, instructorId, userId };
     await recordSale(tx, held.facility, successor, payment);
     return result;

@@ -9,10 +9,10 @@ import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
 import { assertAlterable, dropBookings, lockPass } from '../../records/passChanges/lockPass';
 import type { PassSnapshot } from '../../records/passChanges/lockPass';
+import { saveFreezes } from '../../records/passChanges/saveFreezes';
 import { assertEndsInRange } from '../../records/passes/assignable';
 import { readMembership } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
-import { replaceFreezes, updatePass } from '../../records/passes/repository';
 import type { PassBooking } from '../../records/passes/repository';
 
 const dayOf = (booking: PassBooking, { facility }: PassSnapshot): Day =>
@@ -36,9 +36,9 @@ export const freezePass = (
     if (lastVisit) {
       throw conflict({ code: 'usedInFreeze', day: dayOf(lastVisit, held) }, 'startsOn');
     }
-    await dropBookings(tx, inside, now);
-    await replaceFreezes(tx, pass.id, [...freezes, { ...range, id: newId(), membershipId, createdAt: now }]);
-    await updatePass(tx, pass.id, { endsOn });
+    await dropBookings(tx, inside, { by: actor, now, cause: 'passFrozen' });
+    const added = { ...range, id: newId(), membershipId, createdAt: now };
+    await saveFreezes(tx, held, { code: 'pass.frozen', range, freezes: [...freezes, added], endsOn }, actor);
     return readMembership(tx, pass.id, now);
   });
 
@@ -52,11 +52,13 @@ export const endFreeze = (
   database.write(async (tx) => {
     const held = await lockPass(tx, clock, actor.facility.id, membershipId);
     assertAlterable(held);
-    const ending = held.freezes.find(({ id }) => id === freezeId);
-    const { endsOn, freezes } = afterThawing(held.pass, held.freezes, found(ending, 'freeze'), held.today);
+    const ending = found(
+      held.freezes.find(({ id }) => id === freezeId),
+      'freeze',
+    );
+    const { endsOn, freezes } = afterThawing(held.pass, held.freezes, ending, held.today);
     const beyond = held.future.filter((booking) => dayOf(booking, held) > endsOn);
-    await dropBookings(tx, beyond, held.now);
-    await replaceFreezes(tx, membershipId, freezes);
-    await updatePass(tx, membershipId, { endsOn });
+    await dropBookings(tx, beyond, { by: actor, now: held.now, cause: 'passShortened' });
+    await saveFreezes(tx, held, { code: 'pass.thawed', range: ending, freezes, endsOn }, actor);
     return readMembership(tx, membershipId, held.now);
   });

@@ -37,18 +37,22 @@ export const transferPass = (
     }
     const { unit, unused, remainingValue } = remainingValueOf(pass, usageOf(held));
 
-    await endPass(tx, held, 'transferred');
+    await endPass(tx, held, 'transferred', actor);
     const rest = sharedDays(pass, { startsOn: today, endsOn: pass.endsOn });
-    const successor = await insertPass(tx, {
-      ...pass,
-      ...rest,
-      memberId,
-      remainingSessions: unit === 'sessions' ? unused : null,
-      origin: 'transfer',
-      previousId: pass.id,
-      movedValue: remainingValue,
-      createdAt: now,
-    });
+    const successor = await insertPass(
+      tx,
+      {
+        ...pass,
+        ...rest,
+        memberId,
+        remainingSessions: unit === 'sessions' ? unused : null,
+        origin: 'transfer',
+        previousId: pass.id,
+        movedValue: remainingValue,
+        createdAt: now,
+      },
+      actor,
+    );
     // The end date already includes the days still to be frozen, so they go with it.
     const freezes = held.freezes
       .map((freeze) => ({

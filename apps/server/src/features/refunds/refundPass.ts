@@ -32,7 +32,7 @@ export async function refundPass(
     if (input.amount > refundable) {
       throw conflict({ code: 'refundTooLarge', amount: refundable, currency: facility.currency }, 'amount');
     }
-    const refundId = await reserveRefund(tx, held, { ...input, userId });
+    const refundId = await reserveRefund(tx, held, { ...input, by: { userId } });
     freeKeyIfItFails(tx, refundId);
     return refundId;
   });

@@ -1,11 +1,10 @@
-import { formatDate, monthOf } from '@facility/domain/calendar';
+import { monthOf } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
-import { formatMoney, fromBasisPoints } from '@facility/domain/money';
+import { fromBasisPoints } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
 import { mileageEarned, mileageShare } from '@facility/domain/passes/mileage';
 import { remainingValueOf, visitValueOf } from '@facility/domain/passes/value';
 import { conflict, invalid } from '@facility/domain/refusal';
-import type { PaymentMethod } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
@@ -19,13 +18,6 @@ import { assertDeskSale, editSale } from './editSale';
 import type { SaleEdit } from './editSale';
 import { listPassesOfSale } from './repository';
 import type { SaleCorrection, SaleView } from './schemas';
-
-const METHOD_NAMES: Record<PaymentMethod, string> = {
-  app: 'the app',
-  cash: 'cash',
-  card: 'card',
-  bankTransfer: 'bank transfer',
-};
 
 /** The pass that was sold, and each that it was transferred to, are worth what was really paid. */
 async function revaluePasses({ tx, facility, sale, now }: SaleEdit, difference: number): Promise<void> {
@@ -65,7 +57,7 @@ async function correctAmount(edit: SaleEdit, amount: number): Promise<void> {
   await addMileage(tx, {
     memberId: sale.memberId,
     delta: kept(earned, amount) - kept(sale.mileageEarned, sale.amount),
-    reason: `Corrected with the sale of ${sale.passName}`,
+    cause: 'corrected',
     paymentId: sale.id,
     at: now,
   });
@@ -93,23 +85,23 @@ export const correctSale = (
     const { tx, facility, sale } = edit;
     assertDeskSale(sale);
     const { amount = sale.amount, method = sale.method, paidOn = edit.paidOn } = input;
-    const money = (value: number): string => formatMoney(value, facility.currency);
-    const differences: string[] = [];
-    if (amount !== sale.amount) {
-      await correctAmount(edit, amount);
-      differences.push(`${money(sale.amount)} to ${money(amount)}`);
-    }
-    if (paidOn !== edit.paidOn) {
-      await correctDate(edit, paidOn);
-      differences.push(`${formatDate(edit.paidOn)} to ${formatDate(paidOn)}`);
-    }
-    if (method !== sale.method) {
-      await updatePayment(tx, sale.id, { method });
-      differences.push(`${METHOD_NAMES[sale.method]} to ${METHOD_NAMES[method]}`);
-    }
-    if (differences.length === 0) {
+    const from = { amount: sale.amount, method: sale.method, paidOn: edit.paidOn };
+    if (amount === from.amount && method === from.method && paidOn === from.paidOn) {
       throw invalid('nothingToCorrect', 'amount');
     }
-    const summary = `Corrected the sale of ${sale.passName}: ${differences.join(', ')}. Reason: ${input.reason}`;
-    for (const month of new Set([edit.paidOn, paidOn].map(monthOf))) await edit.note({ summary, month });
+    if (amount !== from.amount) await correctAmount(edit, amount);
+    if (paidOn !== from.paidOn) await correctDate(edit, paidOn);
+    if (method !== from.method) await updatePayment(tx, sale.id, { method });
+    const [{ passName }, { currency }] = [sale, facility];
+    await edit.note(
+      {
+        code: 'sale.corrected',
+        passName,
+        currency,
+        from,
+        to: { amount, method, paidOn },
+        reason: input.reason,
+      },
+      { statements: { instructorIds: [sale.instructorId], months: [from.paidOn, paidOn].map(monthOf) } },
+    );
   });

@@ -1,3 +1,4 @@
+import { monthOf } from '@facility/domain/calendar';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
 import { updatePayment } from '../../records/payments/repository';
@@ -12,15 +13,16 @@ export const creditSale = (
   paymentId: string,
   instructorId: string | null,
 ): Promise<SaleView> =>
-  editSale(context, actor, paymentId, async ({ tx, facility, sale, note }) => {
+  editSale(context, actor, paymentId, async ({ tx, facility, sale, paidOn, note }) => {
     if (instructorId === sale.instructorId) return;
-    const nameOf = async (id: string | null): Promise<string> =>
-      id ? (await getInstructor(tx, facility.id, id, 'instructorId')).name : 'nobody';
-    const [from, to] = [await nameOf(sale.instructorId), await nameOf(instructorId)];
+    if (instructorId) await getInstructor(tx, facility.id, instructorId, 'instructorId');
     await updatePayment(tx, sale.id, { instructorId });
-    await note({
-      subject: 'credit',
-      instructorIds: [sale.instructorId, instructorId],
-      summary: `Moved the credit for ${sale.passName} from ${from} to ${to}.`,
-    });
+    // Who is paid for a sale is no part of the member's history.
+    await note(
+      { code: 'sale.credited', passName: sale.passName, from: sale.instructorId, to: instructorId },
+      {
+        membershipId: null,
+        statements: { instructorIds: [sale.instructorId, instructorId], months: [monthOf(paidOn)] },
+      },
+    );
   });

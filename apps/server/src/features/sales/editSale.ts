@@ -2,14 +2,16 @@ import { monthOf } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
+import type { Activity } from '@facility/domain/words/activity';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import type { StaffActor } from '../../http/access';
-import { recordChange } from '../../records/activity/repository';
-import type { Change } from '../../records/activity/repository';
+import { recordActivity } from '../../records/activity/repository';
+import type { NewEntry } from '../../records/activity/repository';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
+import { aboutPayment } from '../../records/payments/paymentEntry';
 import type { Sale } from '../../records/payments/saleRepository';
 import { getSale } from './repository';
 import { readSale } from './saleView';
@@ -21,8 +23,8 @@ export interface SaleEdit {
   sale: Sale;
   paidOn: Day;
   now: Instant;
-  /** Records the change, on the statement of the sale's month and credit unless told otherwise. */
-  note(change: Pick<Change, 'summary'> & Partial<Change>): Promise<void>;
+  /** Records it on the statement of the sale's month and credit, and in the pass's history, unless told otherwise. */
+  note(what: Activity, differing?: Partial<NewEntry>): Promise<unknown>;
 }
 
 /** The lock is exclusive because one sale can stand behind the passes and visits of several people. */
@@ -40,17 +42,14 @@ export async function editSale(
     const paidOn = dayAt(sale.paidAt, facility.timeZone);
     assertMonthOpen(facility, paidOn);
     const now = clock.now();
-    const note: SaleEdit['note'] = (change) =>
-      recordChange(tx, {
-        facilityId: facility.id,
-        instructorIds: [sale.instructorId],
-        month: monthOf(paidOn),
-        subject: 'sale',
-        subjectId: sale.id,
-        memberId: sale.memberId,
-        userId: actor.userId,
+    const note: SaleEdit['note'] = (what, differing) =>
+      recordActivity(tx, {
+        ...aboutPayment(sale),
+        what,
+        statements: { instructorIds: [sale.instructorId], months: [monthOf(paidOn)] },
+        by: actor,
         at: now,
-        ...change,
+        ...differing,
       });
     await edit({ tx, facility, sale, paidOn, now, note });
   });

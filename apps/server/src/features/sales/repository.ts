@@ -35,28 +35,3 @@ export const listSalesBehindPasses = (
 /** The pass that was sold, and then each that it was transferred to. */
 export const listPassesOfSale = (db: Db, saleId: string): Promise<Pass[]> =>
   db.selectFrom('memberships').selectAll().where('purchaseId', '=', saleId).orderBy('id').execute();
-
-export interface SaleChange {
-  id: string;
-  summary: string;
-  at: Instant;
-  authorName: string;
-}
-
-/** Latest first. One change has a row for each statement that it touches. */
-export async function listSaleChanges(db: Db, saleId: string): Promise<SaleChange[]> {
-  const rows = await db
-    .selectFrom('changes')
-    .innerJoin('users', 'users.id', 'changes.userId')
-    .leftJoin('members', (on) =>
-      on.onRef('members.id', '=', 'changes.memberId').on('changes.byMember', '=', 1),
-    )
-    .select(['changes.id', 'changes.summary', 'changes.at'])
-    .select((eb) => eb.fn.coalesce('members.name', 'users.name').as('authorName'))
-    .where('changes.subjectId', '=', saleId)
-    .orderBy('changes.id', 'desc')
-    .execute();
-  return rows.filter(
-    (row, index) => row.at !== rows[index - 1]?.at || row.summary !== rows[index - 1]?.summary,
-  );
-}

@@ -1,17 +1,23 @@
 import { isLocked } from '@facility/domain/openMonth';
-import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
+import { wordEntries } from '../../records/activity/entryView';
+import { listActivity } from '../../records/activity/readRepository';
 import type { Facility } from '../../records/facilities/facility';
 import { getMember } from '../../records/members/repository';
 import { listRefundsOf } from '../../records/payments/saleRepository';
 import { getInstructor } from '../../records/staff/instructorRepository';
-import { getSale, listSaleChanges, listSalesBehindPasses } from './repository';
+import { getSale, listSalesBehindPasses } from './repository';
 import type { ListedSale, SaleView } from './schemas';
 
 export async function readSale(db: Db, facility: Facility, paymentId: string): Promise<SaleView> {
   const { timeZone, currency } = facility;
   const sale = await getSale(db, facility.id, paymentId);
   const paidOn = dayAt(sale.paidAt, timeZone);
+  const changes = await wordEntries(db, await listActivity(db, { subjectId: sale.id }), {
+    facility,
+    isStaff: true,
+  });
   return {
     ...sale,
     status: sale.status === 'voided' ? 'voided' : 'paid',
@@ -25,11 +31,7 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
       status: refund.status === 'paid' ? 'paid' : 'pending',
       day: dayAt(refund.paidAt ?? refund.createdAt, timeZone),
     })),
-    changes: (await listSaleChanges(db, sale.id)).map((change) => ({
-      ...change,
-      day: dayAt(change.at, timeZone),
-      time: clockTimeAt(change.at, timeZone),
-    })),
+    changes: changes.map((change) => ({ ...change, authorName: change.authorName ?? '' })),
   };
 }
 

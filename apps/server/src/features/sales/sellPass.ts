@@ -28,6 +28,7 @@ export async function sellPass(
       purchaseId: id,
       value: amount,
       startsOn,
+      by: actor,
       now,
     });
     const payment = { id, amount, method, paidOn, instructorId, userId: actor.userId };

@@ -96,6 +96,7 @@ describe('changing a booked session', () => {
     expect((await all('alerts')).map(({ kind }) => kind).sort()).toEqual([
       'bookingCancelled',
       'sessionMoved',
+      'sessionMoved',
     ]);
   });
 
@@ -174,7 +175,11 @@ describe('closing the facility', () => {
     const { studio, facility, session } = await given();
     const locks = await studio.context.database.write(async (tx) => {
       await lockFacility(tx, facility.id, 'exclusive');
-      await cancelBookings(tx, { sessionIds: [session.id] }, { now: studio.clock.now() });
+      await cancelBookings(
+        tx,
+        { sessionIds: [session.id] },
+        { by: { userId: null }, now: studio.clock.now(), cause: 'sessionCancelled' },
+      );
       return sql`select 1 from pg_locks where locktype = 'advisory' and pid = pg_backend_pid()`.execute(tx);
     });
     expect(locks.rows).toHaveLength(1);

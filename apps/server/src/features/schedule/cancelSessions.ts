@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import type { StaffActor } from '../../http/access';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
+import { recordSessionChanges } from '../../records/bookings/sessionChanges';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import { updateSessions } from '../../records/sessions/repository';
@@ -9,7 +10,6 @@ import type { Session } from '../../records/sessions/repository';
 import { assertChangeable, getOwnSession, sessionsInScope } from './chosenSessions';
 import { loadResources } from './placement';
 import type { ScheduleOutcome, Scope } from './schemas';
-import { recordSessionChanges } from './sessionChanges';
 import { reserveTicketRefunds, sendTicketRefunds } from './ticketRefunds';
 
 /**
@@ -27,7 +27,7 @@ export async function cancelChosen(
     const sessions = await choose(tx, facility);
     const sessionIds = sessions.map((session) => session.id);
     await updateSessions(tx, sessionIds, { cancelledAt: now });
-    const cancelled = await cancelBookings(tx, { sessionIds }, { now, alert: 'sessionCancelled' });
+    const cancelled = await cancelBookings(tx, { sessionIds }, { by: actor, now, cause: 'sessionCancelled' });
 
     const by = { userId: actor.userId, at: now };
     const placements = sessions.map((before) => ({ before, after: { ...before, cancelledAt: now } }));

@@ -7,11 +7,11 @@ import type { Refusal } from '@facility/domain/refusal';
 import { dayAt, localTimeAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
+import type { Author } from '../../records/activity/repository';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
 import { findClash } from '../../records/bookings/clashRepository';
 import type { LiveBooking } from '../../records/bookings/repository';
 import type { Facility } from '../../records/facilities/facility';
-import { alertMembers } from '../../records/messages/alertRepository';
 import { listBookablePasses } from '../../records/passes/balanceRepository';
 import { redateTicket } from '../../records/passes/repository';
 import { isMoved } from './placement';
@@ -55,7 +55,7 @@ export async function carryBookings(
   tx: Tx,
   facility: Facility,
   placements: Placement[],
-  { now, cancelUncovered }: { now: Instant; cancelUncovered: boolean },
+  { by, now, cancelUncovered }: { by: Author; now: Instant; cancelUncovered: boolean },
 ): Promise<LiveBooking[]> {
   const bySession = new Map(placements.map((placement) => [placement.after.id, placement]));
   const entries = await listRoster(tx, [...bySession.keys()]);
@@ -64,7 +64,7 @@ export async function carryBookings(
   const uncovered: RosterEntry[] = [];
   for (const entry of entries) {
     const placement = found(bySession.get(entry.sessionId), 'session');
-    const { after, before = after } = placement;
+    const { after } = placement;
     if (entry.status !== 'reserved' && now < checkInOpensAt(after.startsAt)) {
       throw conflict({ code: 'attendanceTaken', name: entry.name }, 'day');
     }
@@ -78,8 +78,7 @@ export async function carryBookings(
         'startTime',
       );
     }
-    if (Math.max(before.endsAt, after.endsAt) > now) await alertMembers(tx, 'sessionMoved', [entry], now);
   }
   if (uncovered.length > 0 && !cancelUncovered) throw uncoveredRefusal(uncovered);
-  return cancelBookings(tx, { ids: uncovered.map(({ id }) => id) }, { now, alert: 'bookingCancelled' });
+  return cancelBookings(tx, { ids: uncovered.map(({ id }) => id) }, { by, now, cause: 'notCovered' });
 }

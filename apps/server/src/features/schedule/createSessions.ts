@@ -5,13 +5,13 @@ import { dayAt, instantOf } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
+import { recordSessionChanges } from '../../records/bookings/sessionChanges';
 import { assertNotClosed } from '../../records/facilities/approval';
 import { lockFacility } from '../../records/facilities/facility';
 import { insertSessions } from '../../records/sessions/repository';
 import type { Session } from '../../records/sessions/repository';
 import { assertPlaceable, loadResources } from './placement';
 import type { NewSessions, SavedSessions } from './schemas';
-import { recordSessionChanges } from './sessionChanges';
 
 function toSaved(sessions: Session[], timeZone: string): SavedSessions {
   const { id, startsAt } = found(sessions[0], 'session');

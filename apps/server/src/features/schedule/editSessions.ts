@@ -5,6 +5,7 @@ import { clockTimeAt, dayAt, instantOf, localTimeAt } from '@facility/domain/zon
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import type { StaffActor } from '../../http/access';
+import { recordSessionChanges } from '../../records/bookings/sessionChanges';
 import { lockFacility } from '../../records/facilities/facility';
 import { listHeldSeats } from '../../records/payments/holdRepository';
 import { updateSessions } from '../../records/sessions/repository';
@@ -15,7 +16,6 @@ import { assertChangeable, getOwnSession, sessionsInScope } from './chosenSessio
 import { assertPlaceable, loadResources } from './placement';
 import type { Resources } from './placement';
 import type { ScheduleOutcome, SessionEdit } from './schemas';
-import { recordSessionChanges } from './sessionChanges';
 import { reserveTicketRefunds, sendTicketRefunds } from './ticketRefunds';
 
 /**
@@ -97,12 +97,13 @@ export async function editSessions(
         endsAt,
       });
     }
+    const by = { userId: actor.userId, at: now };
+    await recordSessionChanges(tx, resources, placements, by);
     const cancelled = await carryBookings(tx, facility, placements.filter(affectsBookings), {
+      by,
       now,
       cancelUncovered: edit.cancelUncovered ?? false,
     });
-    const by = { userId: actor.userId, at: now };
-    await recordSessionChanges(tx, resources, placements, by);
     return {
       sessions: placements.length,
       cancelledBookings: cancelled.length,

@@ -172,13 +172,14 @@ describe('placing sessions', () => {
   });
 
   it('records a substitute on both instructors’ statements', async () => {
-    const { create, tryEdit, mina, instructor, studio, owner } = await given();
+    const { create, tryEdit, mina, instructor, path, owner } = await given();
     const joon = await instructor({ name: 'Joon' });
     await tryEdit((await create({ instructorId: mina.id })).id, { instructorId: joon.id });
     const summary = 'Yoga on Oct 19, 2026 at 10:00: instructor changed from Mina to Joon.';
-    expect(await studio.db.selectFrom('changes').selectAll().orderBy('id').execute()).toMatchObject(
-      [mina, joon].map(({ id }) => ({ instructorId: id, month: '2026-10', userId: owner.userId, summary })),
-    );
+    for (const { id } of [mina, joon]) {
+      const { items } = await owner.get(`${path}/settlement/2026-10/statements/${id}/changes`);
+      expect(items).toMatchObject([{ subject: 'session', authorId: owner.userId, summary }]);
+    }
   });
 });
 

@@ -20,8 +20,7 @@ export async function reserveTicketRefunds(
 ): Promise<string[]> {
   const refundIds: string[] = [];
   for (const { membershipId } of cancelled.filter(({ passKind }) => passKind === 'oneTime')) {
-    const reason = 'The facility cancelled the booking';
-    const refundId = await reserveTicketRefund(tx, { facility, membershipId, userId, reason, now });
+    const refundId = await reserveTicketRefund(tx, { facility, membershipId, by: { userId }, now });
     if (refundId) refundIds.push(refundId);
   }
   return refundIds;

@@ -6,21 +6,12 @@ import type { Adjustment, Refund, Sale, SessionRecord } from '@facility/domain/s
 import type { Line } from '@facility/domain/settlement/lines';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
-import type { Row } from '../../database/tables';
 import { iso } from '../../http/fields';
 import { listClassTypeRows } from '../../records/catalog/repository';
 import { listInstructors } from '../../records/staff/instructorRepository';
 import type { Draft } from './draft';
 import { findPaymentDetails } from './repository/payments';
-import type {
-  AdjustmentView,
-  ChangeView,
-  ClassView,
-  FactView,
-  LineView,
-  PaymentView,
-  RuleView,
-} from './schemas';
+import type { AdjustmentView, ClassView, FactView, LineView, PaymentView, RuleView } from './schemas';
 
 /** Puts a draft's records into words and local times. People's names come later: see `withNames`. */
 export interface Describer {
@@ -29,22 +20,6 @@ export interface Describer {
   payment(payment: Sale | Refund): PaymentView;
   line(line: Line): LineView;
   fact(fact: Fact): FactView;
-}
-
-export function describeChange(row: Row<'changes'>, timeZone: string): ChangeView {
-  const { id, subject, subjectId, summary, memberId, userId, byMember, at } = row;
-  const when = { at: iso(at), day: dayAt(at, timeZone), time: clockTimeAt(at, timeZone) };
-  return {
-    id,
-    subject,
-    subjectId,
-    summary,
-    memberId,
-    memberName: null,
-    authorId: (byMember && memberId) || userId,
-    authorName: null,
-    ...when,
-  };
 }
 
 /** `payments` are the only ones that it will be asked to describe. */

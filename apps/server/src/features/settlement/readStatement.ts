@@ -11,14 +11,14 @@ import type { StatementKey } from '../../records/pay/entryRepository';
 import { getInstructor } from '../../records/staff/instructorRepository';
 import { openBooks } from './books';
 import type { Books, Reading } from './books';
-import { describeChange, describerOf } from './describe';
+import { listChanges } from './changes';
+import { describerOf } from './describe';
 import { draftOf, draftsOf } from './draft';
 import type { Draft } from './draft';
 import { bodyOf, netSalesOf, outcomeView } from './draftViews';
 import { LISTS, lockedPage, lockedStatement } from './lockedRecord';
 import { withNames } from './names';
 import { yearTo } from './readMonth';
-import { listChanges } from './repository/activity';
 import { findStatement, listLockedPay, readList } from './repository/locked';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
@@ -136,11 +136,8 @@ export async function readChanges(
 ): Promise<Page<ChangeView>> {
   await getInstructor(db, facility.id, instructorId);
   if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.changes(instructorId), request);
-  const { items, nextCursor } = slicePage(
-    await listChanges(db, scopeOf(facility, month, [instructorId])),
-    request,
-  );
-  const changes = items.map((row) => describeChange(row, facility.timeZone));
+  const { items, nextCursor } = slicePage(await listChanges(db, facility, month, instructorId), request);
+  const changes = items.map(({ change }) => change);
   return withNames({ items: changes, nextCursor }, currentNames(db));
 }
 

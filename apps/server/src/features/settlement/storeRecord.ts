@@ -7,12 +7,12 @@ import { INCOME_GROUPS } from '@facility/domain/settlement/settle';
 import type { Tx } from '../../database/database';
 import { toJson } from '../../database/tables/columns';
 import { insertList, insertStatement, sealMonth, storeNames } from '../../records/pay/lockedRepository';
-import { describeChange, describerOf } from './describe';
+import { listChanges } from './changes';
+import { describerOf } from './describe';
 import type { Draft } from './draft';
 import { bodyOf, listedStatements, netSalesOf, outcomeView, paymentsIn, summaryOf } from './draftViews';
 import { LISTS } from './lockedRecord';
 import { collectPeople } from './names';
-import { listChanges } from './repository/activity';
 import { scopeOf } from './repository/scope';
 import { listVisits } from './repository/sessions';
 
@@ -23,7 +23,7 @@ export async function storeRecord(tx: Tx, draft: Draft, lockedBy: string): Promi
   const { month } = inputs;
   const key = { facilityId: facility.id, month };
   const describe = await describerOf(draft, [...inputs.sales, ...inputs.refunds]);
-  const changes = groupBy(await listChanges(tx, scopeOf(facility, month)), (row) => row.instructorId);
+  const changes = groupBy(await listChanges(tx, facility, month), (row) => row.instructorId);
   const people = new Set([lockedBy]);
 
   async function store(list: string, items: unknown[]): Promise<void> {
@@ -44,7 +44,7 @@ export async function storeRecord(tx: Tx, draft: Draft, lockedBy: string): Promi
     const outcomes = classOutcomes(statement).map((outcome) => outcomeView(outcome, describe));
     await store(LISTS.classes(instructorId), outcomes);
     await store(LISTS.netSales(instructorId), netSalesOf(work).map(describe.payment));
-    const own = (changes.get(instructorId) ?? []).map((row) => describeChange(row, facility.timeZone));
+    const own = (changes.get(instructorId) ?? []).map(({ change }) => change);
     await store(LISTS.changes(instructorId), own);
 
     const body = bodyOf(draft, statement, describe);

@@ -1,7 +1,6 @@
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
-import { forgetChangesOf } from '../../records/activity/repository';
 import { deleteRulesOf } from '../../records/pay/ruleRepository';
 import { deleteInstructor, getInstructor } from '../../records/staff/instructorRepository';
 import { writeStaff } from './payRules/editRules';
@@ -15,6 +14,5 @@ export const discardInstructor = (context: Context, actor: StaffActor, instructo
       throw conflict({ code: 'instructorInUse', name: instructor.name });
     }
     await deleteRulesOf(tx, facility.id, instructorId);
-    await forgetChangesOf(tx, facility.id, instructorId);
     await deleteInstructor(tx, instructorId);
   });

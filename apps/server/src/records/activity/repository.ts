@@ -1,34 +1,71 @@
+import type { Instant, Month } from '@facility/domain/calendar';
+import type { Activity } from '@facility/domain/words/activity';
 import type { Tx } from '../../database/database';
+import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
-import type { NewRow } from '../../database/tables';
+import type { Row } from '../../database/tables';
+import { toFlag, toJson } from '../../database/tables/columns';
 
-export interface Change extends Omit<NewRow<'changes'>, 'id' | 'instructorId'> {
-  /** Whose statements it touches: before and after, for a substitute or a new credit. */
-  instructorIds: (string | null)[];
+/** Who does something. A request's staff actor is one. */
+export interface Author {
+  userId: string | null;
+  byMember?: boolean;
 }
 
-export async function recordChange(tx: Tx, { instructorIds, ...change }: Change): Promise<void> {
-  const named = [...new Set(instructorIds)].filter((instructorId) => instructorId !== null);
-  const rows = (named.length > 0 ? named : [null]).map((instructorId) => ({
-    ...change,
-    id: newId(),
-    instructorId,
-  }));
-  await tx.insertInto('changes').values(rows).execute();
+export const asMember = <Id extends string | null>(userId: Id): Author & { userId: Id } => ({
+  userId,
+  byMember: true,
+});
+
+/** See the table `activity` for what each field means. */
+export interface NewEntry {
+  facilityId: string;
+  what: Activity;
+  subjectId: string;
+  memberId?: string | null;
+  membershipId?: string | null;
+  sessions?: number;
+  by: Author;
+  at: Instant;
+  /** Each of these instructors' statements for each of these months lists it. */
+  statements?: { instructorIds: readonly (string | null)[]; months: readonly Month[] };
 }
 
-/** For an instructor who is deleted. A session or sale that was once theirs keeps its own history. */
-export async function forgetChangesOf(tx: Tx, facilityId: string, instructorId: string): Promise<void> {
-  await tx
-    .deleteFrom('changes')
-    .where('facilityId', '=', facilityId)
-    .where('instructorId', '=', instructorId)
-    .where('subject', '=', 'rule')
-    .execute();
-  await tx
-    .updateTable('changes')
-    .set({ instructorId: null })
-    .where('facilityId', '=', facilityId)
-    .where('instructorId', '=', instructorId)
-    .execute();
+function toRow({ what: { code, ...values }, by, ...entry }: NewEntry, id: string): Row<'activity'> {
+  const { facilityId, subjectId, memberId = null, membershipId = null, sessions = 0, at } = entry;
+  return {
+    id,
+    facilityId,
+    kind: code,
+    details: toJson(values),
+    subjectId,
+    memberId,
+    membershipId,
+    sessions,
+    userId: by.userId,
+    byMember: toFlag(by.byMember ?? false),
+    at,
+  };
+}
+
+const linksOf = ({ facilityId, statements }: NewEntry, activityId: string): Row<'statementActivity'>[] =>
+  [...new Set(statements?.instructorIds)]
+    .filter((instructorId) => instructorId !== null)
+    .flatMap((instructorId) =>
+      [...new Set(statements?.months)].map((month) => ({ facilityId, month, instructorId, activityId })),
+    );
+
+/** Returns the entries, each with its id. */
+export async function recordActivity<Entry extends NewEntry>(
+  tx: Tx,
+  entries: Entry | Entry[],
+): Promise<(Entry & { id: string })[]> {
+  const named = (Array.isArray(entries) ? entries : [entries]).map((entry) => ({ ...entry, id: newId() }));
+  for (const batch of inBatches(named.map((entry) => toRow(entry, entry.id)))) {
+    await tx.insertInto('activity').values(batch).execute();
+  }
+  for (const batch of inBatches(named.flatMap((entry) => linksOf(entry, entry.id)))) {
+    await tx.insertInto('statementActivity').values(batch).execute();
+  }
+  return named;
 }

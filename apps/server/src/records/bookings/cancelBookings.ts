@@ -1,14 +1,20 @@
+import { bookingStatusAt } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { groupBy } from '@facility/domain/settlement/inputs';
+import type { AlertKind } from '@facility/domain/vocabulary';
+import type { CancelCause } from '@facility/domain/words/activityValues';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
-import type { Row } from '../../database/tables';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
 import { alertMembers } from '../messages/alertRepository';
 import { addToBalance } from '../passes/balanceRepository';
 import { giveSessionsBack } from '../passes/giveBack';
+import { classThen } from '../sessions/classRepository';
 import { giveSeatsBack } from '../sessions/seatRepository';
+import { aboutBooking, statementsOf } from './bookingEntry';
 import { listLiveBookings, markCancelled } from './repository';
 import type { BookingSelection, LiveBooking } from './repository';
 
@@ -26,15 +32,11 @@ async function lockAndRead(tx: Tx, which: BookingSelection): Promise<LiveBooking
   return chosen;
 }
 
-/**
- * Gives each booking's seat and session back, once, whatever the cancel window. Returns those it cancelled.
- * The caller holds the facility's lock, and has taken no session or pass lock that leaves one out. Cancelling by
- * session takes the exclusive lock, and so does cancelling a past booking, whose pass may have moved on.
- */
-export async function cancelBookings(
+/** Gives each booking's seat and session back, and records nothing of the booking: see `cancelBookings`. */
+export async function releaseBookings(
   tx: Tx,
   which: BookingSelection,
-  { now, alert }: { now: Instant; alert?: Row<'alerts'>['kind'] },
+  { by, now }: { by: Author; now: Instant },
 ): Promise<LiveBooking[]> {
   const chosen = await lockAndRead(tx, which);
   for (const booking of chosen) assertMonthOpen(booking, dayAt(booking.startsAt, booking.timeZone));
@@ -50,8 +52,48 @@ export async function cancelBookings(
   }
   for (const [passId, visits] of groupBy(cancelled, (booking) => booking.membershipId)) {
     const ended = visits.find(({ passState }) => passState !== 'active');
-    await (ended ? giveSessionsBack(tx, ended, visits.length) : addToBalance(tx, passId, visits.length));
+    await (ended
+      ? giveSessionsBack(tx, ended, visits.length, { by, now })
+      : addToBalance(tx, passId, visits.length));
   }
-  if (alert) await alertMembers(tx, alert, cancelled, now);
+  return cancelled;
+}
+
+/** The member is told of what the facility did. */
+function alertFor(cause: CancelCause, booking: LiveBooking, now: Instant): AlertKind | undefined {
+  if (cause === 'sessionCancelled') return cause;
+  if (cause === 'member' || cause === 'merged') return undefined;
+  return cause === 'removed' && booking.endsAt <= now ? undefined : 'bookingCancelled';
+}
+
+/**
+ * Gives each booking's seat and session back, once, whatever the cancel window. Returns those it cancelled.
+ * The caller holds the facility's lock, and has taken no session or pass lock that leaves one out. Cancelling by
+ * session takes the exclusive lock, and so does cancelling a past booking, whose pass may have moved on.
+ */
+export async function cancelBookings(
+  tx: Tx,
+  which: BookingSelection,
+  { by, now, cause }: { by: Author; now: Instant; cause: CancelCause },
+): Promise<LiveBooking[]> {
+  const cancelled = await releaseBookings(tx, which, { by, now });
+  const entries = cancelled.map((booking) => {
+    const status = bookingStatusAt(booking, now);
+    const was = status === 'reserved' ? undefined : status;
+    return {
+      ...aboutBooking(booking, booking),
+      what: { code: 'booking.cancelled', cause, was, ...classThen(booking) },
+      sessions: booking.totalSessions !== null && booking.passState === 'active' ? 1 : 0,
+      statements: cause === 'removed' || cause === 'merged' ? statementsOf(booking) : undefined,
+      by,
+      at: now,
+      alert: alertFor(cause, booking, now),
+    } as const;
+  });
+  const recorded = await recordActivity(tx, entries);
+  await alertMembers(
+    tx,
+    recorded.flatMap(({ alert, ...entry }) => (alert ? { ...entry, alert } : [])),
+  );
   return cancelled;
 }

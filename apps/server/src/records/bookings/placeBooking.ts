@@ -1,17 +1,24 @@
 import { bestPassFor, whyPassCannotBook } from '@facility/domain/booking';
+import type { Instant } from '@facility/domain/calendar';
 import { conflict, found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Clock } from '../../services/clock';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
 import { addToBalance, listBookablePasses } from '../passes/balanceRepository';
+import { classThen } from '../sessions/classRepository';
+import type { ClassRow } from '../sessions/classRepository';
 import { findSessionToBook } from '../sessions/seatRepository';
+import { aboutBooking, statementsOf } from './bookingEntry';
 import { assertSessionBookable, claimSeat } from './claimSeat';
 import type { SeatRequest } from './claimSeat';
 import { insertBooking } from './repository';
 import type { PlacedBooking, TimedSession } from './repository';
 
-export interface BookingRequest extends Omit<SeatRequest, 'now'> {
+export interface BookingRequest extends Omit<SeatRequest, 'now' | 'bookedBy'> {
+  by: Author;
   /** Read once the locks are held, which can take a while. */
   clock: Clock;
   sessionId: string;
@@ -19,13 +26,19 @@ export interface BookingRequest extends Omit<SeatRequest, 'now'> {
   membershipId?: string;
 }
 
-/** Takes the seat and the pass's session, with every lock that they need. `record` writes the booking. */
-export async function spendPassOnSeat<Booking>(
-  tx: Tx,
-  request: BookingRequest,
-  record: (session: TimedSession, membershipId: string) => Promise<Booking>,
-): Promise<Booking> {
-  const { facilityId, member, sessionId, membershipId, bookedBy } = request;
+export const bookerOf = ({ userId, byMember }: Author): string | null => (byMember ? userId : null);
+
+interface PaidSeat {
+  session: TimedSession & ClassRow;
+  membershipId: string;
+  /** False for a period pass. */
+  tookSession: boolean;
+}
+
+/** Takes the seat and the pass's session, with every lock that they need. */
+export async function spendPassOnSeat(tx: Tx, request: BookingRequest): Promise<PaidSeat> {
+  const { facilityId, member, sessionId, membershipId } = request;
+  const bookedBy = bookerOf(request.by);
   const locks = {
     facilities: [facilityId],
     people: [personKey(member), bookedBy ?? personKey(member)],
@@ -40,7 +53,7 @@ export async function spendPassOnSeat<Booking>(
     'session',
     'sessionId',
   );
-  const seat = { ...request, now: request.clock.now() };
+  const seat = { ...request, bookedBy, now: request.clock.now() };
   assertSessionBookable({ timeZone, lockedThrough, closedAt, approval }, session, {
     now: seat.now,
     byStaff: bookedBy === null,
@@ -51,22 +64,41 @@ export async function spendPassOnSeat<Booking>(
     const best = bestPassFor(passes, visit);
     if (!best) throw conflict('noUsablePass');
     // The chosen pass is read again, under its lock.
-    return spendPassOnSeat(tx, { ...request, membershipId: best.id }, record);
+    return spendPassOnSeat(tx, { ...request, membershipId: best.id });
   }
-  const refusal = whyPassCannotBook(found(passes[0], 'pass', 'membershipId'), visit);
+  const pass = found(passes[0], 'pass', 'membershipId');
+  const refusal = whyPassCannotBook(pass, visit);
   if (refusal) throw refusal;
 
   await claimSeat(tx, session, seat);
   await addToBalance(tx, membershipId, -1);
-  return record(session, membershipId);
+  return { session: { ...session, timeZone }, membershipId, tookSession: pass.remainingSessions !== null };
 }
 
-export const placeBooking = (tx: Tx, request: BookingRequest): Promise<PlacedBooking> =>
-  spendPassOnSeat(tx, request, (session, membershipId) =>
-    insertBooking(tx, session, {
-      memberId: request.member.id,
-      membershipId,
-      bookedBy: request.bookedBy,
-      createdAt: request.clock.now(),
-    }),
-  );
+/** Writes the booking for a seat that has been taken and paid for. */
+export async function addBooking(
+  tx: Tx,
+  { session, membershipId, tookSession }: PaidSeat,
+  { memberId, by, now }: { memberId: string; by: Author; now: Instant },
+): Promise<PlacedBooking> {
+  const booking = await insertBooking(tx, session, {
+    memberId,
+    membershipId,
+    bookedBy: bookerOf(by),
+    createdAt: now,
+  });
+  await recordActivity(tx, {
+    ...aboutBooking(booking, session),
+    what: { code: 'booking.made', ...classThen(session) },
+    sessions: tookSession ? -1 : 0,
+    statements: by.byMember ? undefined : statementsOf(session),
+    by,
+    at: now,
+  });
+  return booking;
+}
+
+export async function placeBooking(tx: Tx, request: BookingRequest): Promise<PlacedBooking> {
+  const seat = await spendPassOnSeat(tx, request);
+  return addBooking(tx, seat, { memberId: request.member.id, by: request.by, now: request.clock.now() });
+}

@@ -1,5 +1,4 @@
 import type { Instant, Span } from '@facility/domain/calendar';
-import type { CheckInMethod } from '@facility/domain/vocabulary';
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
@@ -7,6 +6,7 @@ import { newId } from '../../database/ids';
 import { prepared } from '../../database/prepared';
 import type { Row, RowChanges } from '../../database/tables';
 import { seenBy } from '../members/sightRepository';
+import type { ClassRow } from '../sessions/classRepository';
 
 const insertReserved = prepared(
   (
@@ -24,7 +24,7 @@ const insertReserved = prepared(
 );
 
 export type TimedSession = Span & { id: string };
-export type PlacedBooking = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId'>;
+export type PlacedBooking = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId' | 'membershipId'>;
 
 export async function insertBooking(
   tx: Tx,
@@ -38,15 +38,17 @@ export async function insertBooking(
 ): Promise<PlacedBooking> {
   const id = newId();
   await insertReserved(tx, id, sessionId, memberId, membershipId, bookedBy, createdAt);
-  return { id, sessionId, memberId };
+  return { id, sessionId, memberId, membershipId };
 }
 
 export type BookingSelection = { ids: readonly string[] } | { sessionIds: readonly string[] };
 
 export interface LiveBooking
   extends
-    Pick<Row<'bookings'>, 'id' | 'facilityId' | 'sessionId' | 'memberId' | 'membershipId' | 'startsAt'>,
-    Pick<Row<'facilities'>, 'timeZone' | 'lockedThrough'> {
+    ClassRow,
+    Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId' | 'membershipId' | 'status'>,
+    Pick<Row<'memberships'>, 'totalSessions'>,
+    Pick<Row<'facilities'>, 'lockedThrough'> {
   userId: string | null;
   passKind: Row<'memberships'>['kind'];
   passState: Row<'memberships'>['state'];
@@ -58,15 +60,19 @@ export async function listLiveBookings(db: Db, which: BookingSelection): Promise
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
     .innerJoin('facilities', 'facilities.id', 'bookings.facilityId')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
     .select([
       'bookings.id',
       'bookings.facilityId',
       'sessionId',
       'bookings.memberId',
       'membershipId',
-      'startsAt',
+      'status',
     ])
-    .select(['members.userId', 'kind as passKind', 'state as passState', 'timeZone', 'lockedThrough'])
+    .select(['bookings.startsAt', 'bookings.endsAt', 'instructorId', 'classTypes.name as className'])
+    .select(['memberships.kind as passKind', 'state as passState', 'totalSessions'])
+    .select(['members.userId', 'timeZone', 'lockedThrough'])
     .where('bookings.status', '<>', 'cancelled');
   const [column, values] =
     'ids' in which
@@ -97,7 +103,7 @@ export async function reseatBooking(
   tx: Tx,
   bookingId: string,
   { id: sessionId, startsAt, endsAt }: TimedSession,
-  bookedBy: string,
+  bookedBy: string | null,
 ): Promise<void> {
   await tx
     .updateTable('bookings')
@@ -118,23 +124,6 @@ export const findOwnBooking = (db: Db, userId: string, bookingId: string): Promi
     .where('bookings.id', '=', bookingId)
     .where(seenBy(userId))
     .executeTakeFirst();
-
-export async function markAttended(
-  tx: Tx,
-  bookingId: string,
-  checkInMethod: CheckInMethod,
-  checkInAt: Instant,
-): Promise<void> {
-  await tx
-    .updateTable('bookings')
-    .set({ status: 'attended', checkInMethod, checkInAt, markedBy: null })
-    .where('id', '=', bookingId)
-    .execute();
-}
-
-export async function moveBooking(tx: Tx, bookingId: string, membershipId: string): Promise<void> {
-  await tx.updateTable('bookings').set({ membershipId }).where('id', '=', bookingId).execute();
-}
 
 export async function updateBooking(db: Db, id: string, changes: RowChanges<'bookings'>): Promise<void> {
   await db.updateTable('bookings').set(changes).where('id', '=', id).execute();

@@ -1,15 +1,18 @@
 import { fromBasisPoints } from '@facility/domain/money';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
-import type { NewRow, Row } from '../../database/tables';
+import type { Row } from '../../database/tables';
 import { addToMileage } from '../members/repository';
 
+type MileageEntry = Pick<Row<'mileageEntries'>, 'memberId' | 'delta' | 'at'> &
+  ({ reason: string } | { cause: NonNullable<Row<'mileageEntries'>['cause']>; paymentId: string });
+
 /** The only way that a balance changes. Whoever spends mileage checks the balance under the person's lock. */
-export async function addMileage(tx: Tx, entry: Omit<NewRow<'mileageEntries'>, 'id'>): Promise<void> {
+export async function addMileage(tx: Tx, entry: MileageEntry): Promise<void> {
   if (entry.delta === 0) return;
   await tx
     .insertInto('mileageEntries')
-    .values({ ...entry, id: newId() })
+    .values({ reason: '', ...entry, id: newId() })
     .execute();
   await addToMileage(tx, entry.memberId, entry.delta);
 }
@@ -32,12 +35,14 @@ export const listMileageEntries = (
   memberId: string,
   beforeId: string | undefined,
   limit: number,
-): Promise<Row<'mileageEntries'>[]> =>
+): Promise<(Row<'mileageEntries'> & { passName: string | null })[]> =>
   db
     .selectFrom('mileageEntries')
-    .selectAll()
-    .where('memberId', '=', memberId)
-    .$if(beforeId !== undefined, (query) => query.where('id', '<', beforeId ?? ''))
-    .orderBy('id', 'desc')
+    .leftJoin('payments', 'payments.id', 'mileageEntries.paymentId')
+    .selectAll('mileageEntries')
+    .select('payments.passName')
+    .where('mileageEntries.memberId', '=', memberId)
+    .$if(beforeId !== undefined, (query) => query.where('mileageEntries.id', '<', beforeId ?? ''))
+    .orderBy('mileageEntries.id', 'desc')
     .limit(limit)
     .execute();

@@ -5,19 +5,21 @@ import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
 import { seenBy } from '../members/sightRepository';
 
-/** Puts a message in the inbox of each booking's member. */
-export async function alertMembers(
-  tx: Tx,
-  kind: Row<'alerts'>['kind'],
-  bookings: readonly Pick<Row<'bookings'>, 'id' | 'memberId'>[],
-  now: Instant,
-): Promise<void> {
-  const rows = bookings.map(({ id, memberId }) => ({
+/** An entry of activity about a booking. */
+interface Told extends Pick<Row<'activity'>, 'id' | 'subjectId' | 'at'> {
+  memberId: string;
+  alert: Row<'alerts'>['kind'];
+}
+
+/** Puts each entry in its member's inbox. */
+export async function alertMembers(tx: Tx, entries: readonly Told[]): Promise<void> {
+  const rows = entries.map(({ id, subjectId, memberId, alert, at }) => ({
     id: newId(),
-    bookingId: id,
+    activityId: id,
+    bookingId: subjectId,
     memberId,
-    kind,
-    createdAt: now,
+    kind: alert,
+    createdAt: at,
   }));
   for (const batch of inBatches(rows)) await tx.insertInto('alerts').values(batch).execute();
 }

@@ -3,15 +3,19 @@ import { whyCannot, whyUnalterable } from '@facility/domain/passes/actions';
 import type { PassAction } from '@facility/domain/passes/actions';
 import type { PassUse } from '@facility/domain/passes/value';
 import { conflict } from '@facility/domain/refusal';
+import type { CancelCause } from '@facility/domain/words/activityValues';
 import { dayAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Clock } from '../../services/clock';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { getMember } from '../members/repository';
 import { isRefundPending } from '../passes/balanceRepository';
+import { aboutPass } from '../passes/passEntry';
 import { getPass, listFreezes, listPassBookings, updatePass } from '../passes/repository';
 import type { Freeze, Pass, PassBooking } from '../passes/repository';
 
@@ -89,16 +93,27 @@ export function assertAlterable(held: PassSnapshot, action?: PassAction): void {
 }
 
 /** Gives their sessions back, and tells the member. */
-export async function dropBookings(tx: Tx, bookings: PassBooking[], now: Instant): Promise<void> {
-  await cancelBookings(tx, { ids: bookings.map(({ id }) => id) }, { now, alert: 'bookingCancelled' });
+export async function dropBookings(
+  tx: Tx,
+  bookings: PassBooking[],
+  why: { by: Author; now: Instant; cause: CancelCause },
+): Promise<void> {
+  await cancelBookings(tx, { ids: bookings.map(({ id }) => id) }, why);
 }
 
 /** The ended pass keeps its last balance, with its future bookings given back, as a record. */
 export async function endPass(
   tx: Tx,
   { pass, future, now }: PassSnapshot,
-  state: Pass['state'],
+  state: Exclude<Pass['state'], 'active'>,
+  by: Author,
 ): Promise<void> {
-  await dropBookings(tx, future, now);
+  await dropBookings(tx, future, { by, now, cause: 'passEnded' });
   await updatePass(tx, pass.id, { state, endedAt: now });
+  await recordActivity(tx, {
+    ...aboutPass(pass),
+    what: { code: 'pass.ended', passName: pass.name, state },
+    by,
+    at: now,
+  });
 }

@@ -3,9 +3,9 @@ import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import type { PassChange } from '../../database/tables/payments';
-import { moveBooking } from '../bookings/repository';
+import type { Author } from '../activity/repository';
+import { moveToPass } from '../bookings/changeBooking';
 import { getPassType } from '../catalog/repository';
-import { addToBalance } from '../passes/balanceRepository';
 import { issuePass } from '../passes/issuePass';
 import type { Pass } from '../passes/repository';
 import { endPass } from './lockPass';
@@ -17,12 +17,13 @@ export async function replacePass(
   held: PassSnapshot,
   { passTypeId, startsOn, value, movedValue }: PassChange,
   purchaseId: string | null,
+  by: Author,
 ): Promise<Pass> {
   const { facility, pass, now } = held;
   const passType = await getPassType(tx, facility.id, passTypeId);
   const successor = await issuePass(
     tx,
-    { facility, memberId: pass.memberId, passType, origin: 'change', purchaseId, value, startsOn, now },
+    { facility, memberId: pass.memberId, passType, origin: 'change', purchaseId, value, startsOn, by, now },
     { previousId: pass.id, movedValue },
   );
 
@@ -38,14 +39,13 @@ export async function replacePass(
         !whyPassCannotBook(bookable, { classTypeId, day: dayAt(startsAt, facility.timeZone) }),
     )
     .slice(0, successor.totalSessions ?? undefined);
-  for (const booking of moving) await moveBooking(tx, booking.id, successor.id);
-  await addToBalance(tx, pass.id, moving.length);
-  await addToBalance(tx, successor.id, -moving.length);
+  for (const booking of moving) await moveToPass(tx, booking, { from: pass, to: successor }, { by, now });
 
   await endPass(
     tx,
     { ...held, future: held.future.filter((booking) => !moving.includes(booking)) },
     'changed',
+    by,
   );
   return successor;
 }

@@ -1,6 +1,10 @@
 // Where a session goes when its booking is cancelled, which may be long after its pass has moved on.
+import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
+import { aboutPass } from './passEntry';
 import { addSessions, findSuccessor, getPass } from './repository';
 import type { Pass } from './repository';
 
@@ -35,12 +39,17 @@ export async function giveSessionsBack(
   tx: Tx,
   { facilityId, membershipId }: Paid,
   count: number,
+  { by, now }: { by: Author; now: Instant },
 ): Promise<void> {
   let growth = 0;
   for (const pass of await withSuccessors(tx, await getPass(tx, facilityId, membershipId))) {
     const { id, state, totalSessions } = pass;
     if (totalSessions === null) return;
     if (state !== 'transferred') await addSessions(tx, id, { total: growth, remaining: count });
+    if (state === 'active') {
+      const what = { code: 'pass.sessionsReturned', passName: pass.name } as const;
+      await recordActivity(tx, { ...aboutPass(pass), what, sessions: count, by, at: now });
+    }
     if (state === 'changed') growth = count;
   }
 }

@@ -5,6 +5,7 @@ import type { Tx } from '../../database/database';
 import type { NewRow, Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import type { PassTerms } from '../../database/tables/members';
+import type { Author } from '../activity/repository';
 import type { Facility } from '../facilities/facility';
 import { insertPass } from './repository';
 import type { Pass } from './repository';
@@ -24,6 +25,7 @@ export interface PassOrder {
   value: number;
   /** For a one-time ticket, the day of its slot. */
   startsOn: Day;
+  by: Author;
   now: Instant;
   /** The terms that the buyer accepted. The facility's present ones unless given. */
   terms?: PassTerms;
@@ -42,24 +44,28 @@ export function issuePass(
   extras: Partial<NewRow<'memberships'>> = {},
 ): Promise<Pass> {
   const { facility, passType, value, startsOn } = order;
-  return insertPass(tx, {
-    facilityId: facility.id,
-    memberId: order.memberId,
-    passTypeId: passType.id,
-    name: passType.name,
-    kind: passType.kind,
-    allowedClassTypeIds: passType.allowedClassTypeIds,
-    terms: toJson(order.terms ?? passTermsOf(facility)),
-    totalSessions: passType.sessions,
-    remainingSessions: passType.sessions,
-    totalDays: passType.days,
-    startsOn,
-    endsOn: lastValidDay(passType, startsOn),
-    origin: order.origin,
-    purchaseId: order.purchaseId,
-    value,
-    visitValue: visitValueOf(value, passType.sessions),
-    createdAt: order.now,
-    ...extras,
-  });
+  return insertPass(
+    tx,
+    {
+      facilityId: facility.id,
+      memberId: order.memberId,
+      passTypeId: passType.id,
+      name: passType.name,
+      kind: passType.kind,
+      allowedClassTypeIds: passType.allowedClassTypeIds,
+      terms: toJson(order.terms ?? passTermsOf(facility)),
+      totalSessions: passType.sessions,
+      remainingSessions: passType.sessions,
+      totalDays: passType.days,
+      startsOn,
+      endsOn: lastValidDay(passType, startsOn),
+      origin: order.origin,
+      purchaseId: order.purchaseId,
+      value,
+      visitValue: visitValueOf(value, passType.sessions),
+      createdAt: order.now,
+      ...extras,
+    },
+    order.by,
+  );
 }

@@ -3,8 +3,11 @@ import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
 import { isBookedBy } from '../members/mergeRepository';
 import { updateMember } from '../members/repository';
+import { aboutPass } from './passEntry';
 
 export type Pass = Row<'memberships'>;
 export type Freeze = Row<'freezes'>;
@@ -21,7 +24,7 @@ export async function getPass(db: Db, facilityId: string, membershipId: string):
 }
 
 /** Holding a pass is what shows someone to staff, and their first makes them a new member. */
-export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>): Promise<Pass> {
+export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>, by: Author): Promise<Pass> {
   const earlier = await tx
     .selectFrom('memberships')
     .select('id')
@@ -35,11 +38,20 @@ export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>
       joinedAt: pass.origin === 'carriedOver' ? null : pass.createdAt,
     });
   }
-  return tx
+  const issued = await tx
     .insertInto('memberships')
     .values({ ...pass, id: newId() })
     .returningAll()
     .executeTakeFirstOrThrow();
+  const { name: passName, origin, startsOn, endsOn } = issued;
+  await recordActivity(tx, {
+    ...aboutPass(issued),
+    what: { code: 'pass.issued', passName, origin, valid: { startsOn, endsOn } },
+    sessions: issued.remainingSessions ?? 0,
+    by,
+    at: issued.createdAt,
+  });
+  return issued;
 }
 
 export async function updatePass(

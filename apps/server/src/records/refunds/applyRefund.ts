@@ -1,18 +1,18 @@
 import { monthOf } from '@facility/domain/calendar';
-import { formatMoney } from '@facility/domain/money';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { mileageForRefund, mileageShare } from '@facility/domain/passes/mileage';
 import { remainingValueOf } from '@facility/domain/passes/value';
 import type { Tx } from '../../database/database';
-import { fromJson, toFlag } from '../../database/tables/columns';
-import { recordChange } from '../activity/repository';
+import { fromJson } from '../../database/tables/columns';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
 import { addMileage } from '../loyalty/mileageRepository';
 import { returnCoupon } from '../loyalty/repository';
-import { seesRecord } from '../members/sightRepository';
 import { endPass, usageOf } from '../passChanges/lockPass';
 import type { PassSnapshot } from '../passChanges/lockPass';
 import { replacePass } from '../passChanges/replacePass';
 import { listLineage } from '../passes/repository';
+import { aboutPayment, saleThen } from '../payments/paymentEntry';
 import { listRefundParts } from '../payments/refundRepository';
 import { getPayment, updatePayment } from '../payments/repository';
 import type { Payment } from '../payments/repository';
@@ -20,20 +20,18 @@ import type { Payment } from '../payments/repository';
 /** Mileage moves on the buyer's balance, whoever holds the pass now. */
 async function reverseMileage(
   tx: Tx,
-  { memberId, passName, mileageEarned, mileageUsed }: Payment,
+  { memberId, mileageEarned, mileageUsed }: Payment,
   shareOf: (mileage: number) => number,
   entry: { paymentId: string; at: number },
 ): Promise<void> {
-  const earned = { delta: -shareOf(mileageEarned), reason: `Taken back for the refund of ${passName}` };
-  const used = { delta: shareOf(mileageUsed), reason: `Returned with the refund of ${passName}` };
-  await addMileage(tx, { ...entry, memberId, ...earned });
-  await addMileage(tx, { ...entry, memberId, ...used });
+  await addMileage(tx, { ...entry, memberId, delta: -shareOf(mileageEarned), cause: 'takenBack' });
+  await addMileage(tx, { ...entry, memberId, delta: shareOf(mileageUsed), cause: 'returned' });
 }
 
-export async function endAsRefunded(tx: Tx, held: PassSnapshot): Promise<void> {
+export async function endAsRefunded(tx: Tx, held: PassSnapshot, by: Author): Promise<void> {
   const { pass, now } = held;
   if (pass.state !== 'active') return;
-  await endPass(tx, held, 'refunded');
+  await endPass(tx, held, 'refunded', by);
   if (!pass.purchaseId) return;
 
   const purchase = await getPayment(tx, pass.purchaseId);
@@ -50,31 +48,27 @@ export async function endAsRefunded(tx: Tx, held: PassSnapshot): Promise<void> {
 }
 
 /** Everything that follows once the money has gone back. Until then a refund only reserves and blocks. */
-export async function applyRefund(tx: Tx, held: PassSnapshot, first: Payment): Promise<void> {
+export async function applyRefund(tx: Tx, held: PassSnapshot, first: Payment, by: Author): Promise<void> {
   const { facility, now, today } = held;
   assertMonthOpen(facility, today);
-  for (const { id, amount, refundOf, memberId, createdBy } of await listRefundParts(tx, first)) {
+  for (const refund of await listRefundParts(tx, first)) {
+    const { id, amount, refundOf } = refund;
     await updatePayment(tx, id, { status: 'paid', paidAt: now });
-    if (!refundOf) continue;
-    const purchase = await getPayment(tx, refundOf);
+    const purchase = refundOf ? await getPayment(tx, refundOf) : undefined;
+    await recordActivity(tx, {
+      ...aboutPayment(refund),
+      what: { code: 'sale.refunded', ...saleThen(refund, facility) },
+      statements: purchase && { instructorIds: [purchase.instructorId], months: [monthOf(today)] },
+      by,
+      at: now,
+    });
+    if (!purchase) continue;
     const share = { amountPaid: purchase.amount, before: purchase.refundedAmount - amount, amount };
     await reverseMileage(tx, purchase, (mileage) => mileageForRefund(mileage, share), {
       paymentId: id,
       at: now,
     });
-    await recordChange(tx, {
-      facilityId: facility.id,
-      instructorIds: [purchase.instructorId],
-      month: monthOf(today),
-      subject: 'sale',
-      subjectId: purchase.id,
-      memberId,
-      summary: `Refunded ${formatMoney(amount, facility.currency)} of the sale of ${purchase.passName}.`,
-      userId: createdBy,
-      byMember: toFlag(await seesRecord(tx, createdBy, memberId)),
-      at: now,
-    });
   }
-  if (first.passChange) await replacePass(tx, held, fromJson(first.passChange), held.pass.purchaseId);
-  else if (first.endsPass) await endAsRefunded(tx, held);
+  if (first.passChange) await replacePass(tx, held, fromJson(first.passChange), held.pass.purchaseId, by);
+  else if (first.endsPass) await endAsRefunded(tx, held, by);
 }

@@ -4,8 +4,11 @@ import type { Tx } from '../../database/database';
 import type { Clock } from '../../services/clock';
 import { outcomeWithin } from '../../services/paymentService';
 import type { PaymentResult, PaymentService } from '../../services/paymentService';
+import { recordActivity } from '../activity/repository';
+import { seesRecord } from '../members/sightRepository';
 import { lockPass } from '../passChanges/lockPass';
 import { endFollowUp, findFollowUp } from '../payments/followUp';
+import { aboutPayment, saleThen } from '../payments/paymentEntry';
 import { listRefundParts } from '../payments/refundRepository';
 import { getPayment, updatePayment } from '../payments/repository';
 import type { Payment } from '../payments/repository';
@@ -34,14 +37,17 @@ export async function recordOutcome(
   const refund = await getPayment(tx, id);
   if (refund.status !== 'pending') return outcomeOf(refund);
   await updatePayment(tx, id, { providerRef: providerRef || null });
+  const by = { userId: refund.createdBy, byMember: await seesRecord(tx, refund.createdBy, refund.memberId) };
   if (status === 'paid') {
-    await applyRefund(tx, held, refund);
+    await applyRefund(tx, held, refund, by);
     return status;
   }
   for (const part of await listRefundParts(tx, refund)) {
     await updatePayment(tx, part.id, { status: 'failed' });
     await countRefund(tx, part, -1);
   }
+  const what = { code: 'sale.refundFailed', ...saleThen(refund, held.facility) } as const;
+  await recordActivity(tx, { ...aboutPayment(refund), what, by, at: held.now });
   return status;
 }
 

@@ -4,9 +4,12 @@ import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { toFlag, toJson } from '../../database/tables/columns';
 import type { PassChange } from '../../database/tables/payments';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
 import type { PassSnapshot } from '../passChanges/lockPass';
 import { addToRefundedValue } from '../passes/repository';
 import { planFollowUp } from '../payments/followUp';
+import { aboutPayment, saleThen } from '../payments/paymentEntry';
 import { addToRefundedAmount, insertRefund } from '../payments/refundRepository';
 import type { Payment } from '../payments/repository';
 import { applyRefund, endAsRefunded } from './applyRefund';
@@ -18,7 +21,8 @@ const FOLLOW_UP_AFTER_MS = 30_000;
 export interface RefundOrder {
   amount: number;
   endsPass: boolean;
-  userId: string;
+  by: Author & { userId: string };
+  /** As staff typed it. */
   reason?: string;
   /** How the desk pays what does not go through the service. As it was paid, unless given. */
   method?: (typeof DESK_METHODS)[number];
@@ -58,7 +62,7 @@ export async function reserveRefund(tx: Tx, held: PassSnapshot, order: RefundOrd
       refundOf: part.purchase?.id,
       endsPass: toFlag(order.endsPass),
       reason: order.reason || null,
-      createdBy: order.userId,
+      createdBy: order.by.userId,
       createdAt: now,
       ...(first ? { partOf: first.id } : { passChange: order.passChange && toJson(order.passChange) }),
     });
@@ -66,8 +70,12 @@ export async function reserveRefund(tx: Tx, held: PassSnapshot, order: RefundOrd
     first ??= refund;
   }
 
-  if (!first && order.endsPass) await endAsRefunded(tx, held);
-  if (first && !viaService) await applyRefund(tx, held, first);
-  if (first && viaService) await planFollowUp(tx, first, { now, runAt: now + FOLLOW_UP_AFTER_MS });
+  if (!first && order.endsPass) await endAsRefunded(tx, held, order.by);
+  if (first && !viaService) await applyRefund(tx, held, first, order.by);
+  if (first && viaService) {
+    await planFollowUp(tx, first, { now, runAt: now + FOLLOW_UP_AFTER_MS });
+    const what = { code: 'sale.refundAsked', ...saleThen(first, held.facility) } as const;
+    await recordActivity(tx, { ...aboutPayment(first), what, by: order.by, at: now });
+  }
   return first?.id ?? null;
 }

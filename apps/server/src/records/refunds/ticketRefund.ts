@@ -4,13 +4,13 @@ import { takeLocks } from '../../database/locks';
 import type { Facility } from '../facilities/facility';
 import { readPassSnapshot } from '../passChanges/lockPass';
 import { reserveRefund } from './reserveRefund';
+import type { RefundOrder } from './reserveRefund';
 
 export interface TicketRefund {
   /** From `lockFacility`. */
   facility: Facility;
   membershipId: string;
-  userId: string;
-  reason: string;
+  by: RefundOrder['by'];
   now: Instant;
 }
 
@@ -20,11 +20,11 @@ export interface TicketRefund {
  */
 export async function reserveTicketRefund(
   tx: Tx,
-  { facility, membershipId, userId, reason, now }: TicketRefund,
+  { facility, membershipId, by, now }: TicketRefund,
 ): Promise<string | null> {
   await takeLocks(tx, { passes: [membershipId] });
   const held = await readPassSnapshot(tx, facility, membershipId, now);
   const { kind, state, value, refundedValue } = held.pass;
   if (kind !== 'oneTime' || state !== 'active' || held.refundPending || held.bookings.length > 0) return null;
-  return reserveRefund(tx, held, { amount: value - refundedValue, endsPass: true, userId, reason });
+  return reserveRefund(tx, held, { amount: value - refundedValue, endsPass: true, by });
 }

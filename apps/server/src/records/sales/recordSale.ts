@@ -1,12 +1,13 @@
 import { monthOf } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
-import { formatMoney, toBasisPoints } from '@facility/domain/money';
+import { toBasisPoints } from '@facility/domain/money';
 import { mileageEarned } from '@facility/domain/passes/mileage';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
 import type { Tx } from '../../database/database';
-import { recordChange } from '../activity/repository';
+import { recordActivity } from '../activity/repository';
 import type { Facility } from '../facilities/facility';
 import { addMileage, mileageRateOf } from '../loyalty/mileageRepository';
+import { aboutPass } from '../passes/passEntry';
 import type { Pass } from '../passes/repository';
 import { insertSale } from '../payments/saleRepository';
 import { getInstructor } from '../staff/instructorRepository';
@@ -48,19 +49,16 @@ export async function recordSale(
   await addMileage(tx, {
     memberId,
     delta: earned,
-    reason: `Earned on ${pass.name}`,
+    cause: 'earned',
     paymentId: sale.id,
     at: now,
   });
-  await recordChange(tx, {
-    facilityId: facility.id,
-    instructorIds: [sale.instructorId],
-    month: monthOf(paidOn),
-    subject: 'sale',
+  await recordActivity(tx, {
+    ...aboutPass(pass),
     subjectId: sale.id,
-    memberId,
-    summary: `Recorded the sale of ${pass.name} for ${formatMoney(sale.amount, facility.currency)}.`,
-    userId,
+    what: { code: 'sale.recorded', passName: pass.name, amount: sale.amount, currency: facility.currency },
+    statements: { instructorIds: [sale.instructorId], months: [monthOf(paidOn)] },
+    by: { userId },
     at: now,
   });
 }

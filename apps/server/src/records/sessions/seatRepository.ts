@@ -13,10 +13,12 @@ export const findSessionToBook = preparedRow((db, facilityId: string, sessionId:
   db
     .selectFrom('sessions')
     .innerJoin('facilities', 'facilities.id', 'sessions.facilityId')
+    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+    .select(['sessions.facilityId', 'instructorId', 'classTypes.name as className'])
     .select(['sessions.id', 'classTypeId', 'startsAt', 'endsAt', 'cancelledAt', 'onDemand', 'bookedCount'])
     .select(['timeZone', 'lockedThrough', 'closedAt', 'approval'])
     .where('sessions.id', '=', sessionId)
-    .where('facilityId', '=', facilityId),
+    .where('sessions.facilityId', '=', facilityId),
 );
 
 const takeSeat = prepared(

@@ -1,5 +1,6 @@
 import type { Step } from '../statement';
 import { assistants } from './assistants';
+import { activity } from './activity';
 import { jobs } from './jobs';
 import { memberStatus } from './memberStatus';
 import { repeats } from './repeats';
@@ -19,6 +20,7 @@ export const format2: Step[] = [
   ...memberContacts,
   ...approval,
   ...jobs,
+  ...activity,
   ...partPayments,
   ...assistants,
   ...memberStatus,

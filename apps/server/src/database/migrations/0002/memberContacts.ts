@@ -39,7 +39,6 @@ export const memberContacts: Step[] = [
   // SQLite cannot drop a column that is part of a constraint, so this one stays, empty.
   `update members set contact = null where contact is not null`,
 
-  `alter table changes add column "byMember" integer not null default 0`,
   `alter table bookings add column "bookedBy" text references users (id)`,
   // Staff left a change behind when they added someone to a roster, and nothing when they booked a free slot.
   `update bookings set "bookedBy" = (select "userId" from members where members.id = bookings."memberId")

@@ -3,11 +3,8 @@ import type { Month } from '@facility/domain/calendar';
 import { monthAt, spanOfMonth } from '@facility/domain/zones';
 import { sql } from 'kysely';
 import type { Db } from '../../../database/database';
-import type { Row } from '../../../database/tables';
 import type { Facility } from '../../../records/facilities/facility';
 import { IS_ON_HOLD } from '../../../records/pay/ruleRepository';
-import { namesInstructor } from './scope';
-import type { Scope } from './scope';
 
 interface Firsts {
   session: number | null;
@@ -38,14 +35,3 @@ export async function firstBusyMonth(db: Db, facility: Facility): Promise<Month 
     .sort();
   return first !== undefined && first < from ? from : first;
 }
-
-/** Newest first. */
-export const listChanges = (db: Db, scope: Scope): Promise<Row<'changes'>[]> =>
-  db
-    .selectFrom('changes')
-    .selectAll()
-    .where('facilityId', '=', scope.facilityId)
-    .where('month', '=', scope.month)
-    .where(namesInstructor(scope, 'changes'))
-    .orderBy('id', 'desc')
-    .execute();

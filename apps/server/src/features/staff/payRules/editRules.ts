@@ -1,6 +1,6 @@
 import { applyEdit, namedIds } from '@facility/domain/payRules/edits';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
-import { differenceOf, editSentence, forerunnerSentences } from '@facility/domain/payRules/history';
+import { differenceOf } from '@facility/domain/payRules/history';
 import type { RuleDifference } from '@facility/domain/payRules/history';
 import type { EditableRule } from '@facility/domain/payRules/spans';
 import { conflict, found } from '@facility/domain/refusal';
@@ -19,7 +19,7 @@ import {
 } from '../../../records/pay/ruleRepository';
 import type { StoredRule } from '../../../records/pay/ruleRepository';
 import { getInstructor } from '../../../records/staff/instructorRepository';
-import { recordPayChange } from './history';
+import { recordPayChange, wordingOf } from './history';
 import type { PayWrite } from './history';
 import { readPayTerms, versionOf } from './payTerms';
 import type { PayTermsView } from './payTerms';
@@ -80,9 +80,14 @@ export async function saveEdit(
   }
   if (!difference.from) return;
   const named = before.filter(({ id }) => namedIds(edit).includes(id));
-  const wording = { ...facility, classTypes };
-  const summary = [editSentence(edit, named, wording), ...forerunnerSentences(edit, difference, wording)];
-  await recordPayChange(write, instructor.id, difference.from, summary.join(' '));
+  const wording = wordingOf(facility, classTypes);
+  await recordPayChange(write, instructor.id, difference.from, {
+    code: 'pay.rulesEdited',
+    edit,
+    named,
+    difference,
+    ...wording,
+  });
 }
 
 export const editPayRules = (

@@ -1,7 +1,6 @@
-import { formatDate } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
-import { differenceOf, effectSentences } from '@facility/domain/payRules/history';
+import { differenceOf } from '@facility/domain/payRules/history';
 import { applyLastDay, applyReturn } from '@facility/domain/payRules/lastDay';
 import type { EditableRule } from '@facility/domain/payRules/spans';
 import { dayAt } from '@facility/domain/zones';
@@ -9,7 +8,7 @@ import type { Row } from '../../../database/tables';
 import { listClassTypeRows } from '../../../records/catalog/repository';
 import { listPayRules, listRulesOnHold } from '../../../records/pay/ruleRepository';
 import { saveRules } from './editRules';
-import { recordPayChange } from './history';
+import { recordPayChange, wordingOf } from './history';
 import type { PayWrite } from './history';
 
 export interface Leaving {
@@ -43,16 +42,14 @@ export async function followLastDay(
 
   const { removed: putOnHold, from } = differenceOf(before, after);
   const broughtBack = onHold.filter(applies);
-  const wording = { ...facility, classTypes: await listClassTypeRows(tx, facility.id) };
-  const cleared = backOn ? `Came back on ${formatDate(backOn)}.` : 'Took back the last day.';
-  const summary = [
-    lastDay ? `Set the last day to ${formatDate(lastDay)}.` : cleared,
-    ...effectSentences(wording, {
-      'Put on hold:': putOnHold,
-      'Brought back:': [...broughtBack, ...added],
-      'Deleted, as the first day is now locked:': lapsed,
-    }),
-  ];
   const [first = dayAt(now, facility.timeZone)] = [from, ...broughtBack.map((rule) => rule.startsOn)].sort();
-  await recordPayChange(write, instructor.id, first, summary.join(' '));
+  await recordPayChange(write, instructor.id, first, {
+    code: 'pay.lastDaySet',
+    lastDay,
+    backOn,
+    putOnHold,
+    broughtBack: [...broughtBack, ...added],
+    lapsed,
+    ...wordingOf(facility, await listClassTypeRows(tx, facility.id)),
+  });
 }

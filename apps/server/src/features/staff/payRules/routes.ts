@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { id } from '../../../http/fields';
 import { pageFields, pageOf } from '../../../http/paging';
 import { route } from '../../../http/route';
+import { entryView } from '../../../records/activity/entryView';
 import { payRuleTerms, withholding } from '../../../records/pay/schemas';
 import { editPayRules } from './editRules';
-import { payChangeView, readPayHistory } from './history';
+import { readPayHistory } from './history';
 import { payTermsView, readPayTerms } from './payTerms';
 import { setWithholding } from './setWithholding';
 
@@ -54,7 +55,7 @@ export const payRuleRoutes = [
     access: 'payee',
     summary: 'Who changed an instructor’s pay terms and when, newest first',
     query: z.object(pageFields),
-    response: pageOf(payChangeView),
+    response: pageOf(entryView),
     handle: ({ context, actor, params, query }) => readPayHistory(context, actor, params.instructorId, query),
   }),
 ];

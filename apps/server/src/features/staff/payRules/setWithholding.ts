@@ -1,8 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { addMonths, firstDayOf } from '@facility/domain/calendar';
 import { toBasisPoints } from '@facility/domain/money';
 import { assertValidWithholding } from '@facility/domain/settlement/withholding';
 import type { Withholding } from '@facility/domain/settlement/withholding';
-import { ENGLISH } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../../context';
 import type { Row } from '../../../database/tables';
@@ -23,11 +23,8 @@ export async function saveWithholding(
 ): Promise<void> {
   const { tx, facility, now } = write;
   assertValidWithholding(withholding, facility.currency);
-  const [was, is] = [
-    ENGLISH.payRules.withholdingSentence(withholdingOf(instructor)),
-    ENGLISH.payRules.withholdingSentence(withholding),
-  ];
-  if (was === is) return;
+  const was = withholdingOf(instructor);
+  if (isDeepStrictEqual(was, withholding)) return;
   await updateInstructor(tx, instructor.id, {
     withholdingKind: withholding.kind,
     withholdingBasisPoints: withholding.kind === 'percent' ? toBasisPoints(withholding.pct) : null,
@@ -35,7 +32,11 @@ export async function saveWithholding(
   const from = facility.lockedThrough
     ? firstDayOf(addMonths(facility.lockedThrough, 1))
     : dayAt(Math.min(instructor.createdAt, now), facility.timeZone);
-  await recordPayChange(write, instructor.id, from, `Changed “${was}” to “${is}”.`);
+  await recordPayChange(write, instructor.id, from, {
+    code: 'pay.withholdingSet',
+    from: was,
+    to: withholding,
+  });
 }
 
 export const setWithholding = (

@@ -1,0 +1,72 @@
+import { ACTIVITY_SUBJECTS, subjectOf, wordActivity } from '@facility/domain/words/activity';
+import { localTimeAt } from '@facility/domain/zones';
+import { z } from 'zod';
+import type { Db } from '../../database/database';
+import { clockTime, day, instant, iso } from '../../http/fields';
+import { readCursor, toPage } from '../../http/paging';
+import type { Page, PageRequest } from '../../http/paging';
+import { instructorNamesAt, listActivity } from './readRepository';
+import type { AuthoredEntry, EntrySelection } from './readRepository';
+
+export const entryView = z
+  .object({
+    id: z.string(),
+    subject: z.enum(ACTIVITY_SUBJECTS),
+    subjectId: z.string(),
+    /** Such as `booking.cancelled`. More kinds will be added. */
+    kind: z.string(),
+    summary: z.string(),
+    membershipId: z.string().nullable(),
+    /** What it added to the pass's balance: -1 for a session taken, 1 for one returned. */
+    sessions: z.int(),
+    /** Null where that was not recorded. */
+    by: z.enum(['member', 'staff']).nullable(),
+    /** Null for someone who gave no name or has deleted their account. */
+    authorName: z.string().nullable(),
+    at: instant,
+    day,
+    time: clockTime,
+  })
+  .meta({ id: 'ActivityEntry' });
+
+export type EntryView = z.infer<typeof entryView>;
+
+export interface Audience {
+  facility: { id: string; timeZone: string };
+  isStaff: boolean;
+}
+
+export async function wordEntries(
+  db: Db,
+  entries: AuthoredEntry[],
+  { facility, isStaff }: Audience,
+): Promise<EntryView[]> {
+  const nameOf = await instructorNamesAt(db, [facility.id]);
+  return entries.map(({ id, what, subjectId, membershipId, sessions, byMember, userId, authorName, at }) => ({
+    id,
+    subject: subjectOf(what),
+    subjectId,
+    kind: what.code,
+    summary: wordActivity(what, { nameOf, isStaff }),
+    membershipId,
+    sessions,
+    by: byMember ? 'member' : userId === null ? null : 'staff',
+    authorName,
+    at: iso(at),
+    ...localTimeAt(at, facility.timeZone),
+  }));
+}
+
+const position = z.tuple([z.int().min(0), z.string().regex(/^[\w-]{1,80}$/)]);
+
+/** Latest first. */
+export async function readActivity(
+  db: Db,
+  which: EntrySelection,
+  audience: Audience,
+  { cursor, limit }: PageRequest,
+): Promise<Page<EntryView>> {
+  const entries = await listActivity(db, which, { before: readCursor(cursor, position), limit: limit + 1 });
+  const { items, nextCursor } = toPage(entries, limit, ({ at, id }) => [at, id]);
+  return { items: await wordEntries(db, items, audience), nextCursor };
+}

@@ -1,0 +1,89 @@
+import type { Instant, Month } from '@facility/domain/calendar';
+import type { Activity } from '@facility/domain/words/activity';
+import type { NameOf } from '@facility/domain/words/activityValues';
+import { sql } from 'kysely';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { fromJson } from '../../database/tables/columns';
+
+export interface Entry extends Omit<Row<'activity'>, 'kind' | 'details'> {
+  what: Activity;
+}
+
+export const whatOf = ({ kind, details }: Pick<Row<'activity'>, 'kind' | 'details'>): Activity =>
+  ({ ...fromJson(details), code: kind }) as Activity;
+
+const toEntry = <More>(row: Row<'activity'> & More): Entry & More => ({ ...row, what: whatOf(row) });
+
+/** Written as a literal, which is how SQLite knows that the index by subject applies. */
+export const IS_INDEXED_BY_SUBJECT = sql<boolean>`activity.kind <> 'booking.made'`;
+
+/** Staff go by the name that the facility gave them, and a member by their record's. Null once it is erased. */
+const AUTHOR_NAME = sql<string | null>`nullif(case when activity."byMember" = 1
+  then (select name from members where id = activity."memberId" and "deletedAt" is null)
+  else coalesce(
+    (select min(name) from managers where "userId" = activity."userId" and "facilityId" = activity."facilityId"),
+    (select min(name) from instructors where "userId" = activity."userId" and "facilityId" = activity."facilityId"),
+    (select name from users where id = activity."userId")) end, '')`;
+
+export type AuthoredEntry = Entry & { authorName: string | null };
+
+/** The last entry of the page before. */
+export type Position = [at: Instant, id: string];
+
+export type EntrySelection =
+  | { subjectId: string }
+  /** Those of records that were merged into this one too. */
+  | { memberId: string; membershipId?: string };
+
+/** Latest first. */
+export async function listActivity(
+  db: Db,
+  which: EntrySelection,
+  { before, limit }: { before?: Position; limit?: number } = {},
+): Promise<AuthoredEntry[]> {
+  let query = db.selectFrom('activity').selectAll().select(AUTHOR_NAME.as('authorName'));
+  if ('subjectId' in which) {
+    query = query.where('subjectId', '=', which.subjectId).where(IS_INDEXED_BY_SUBJECT);
+  } else {
+    const merged = await db
+      .selectFrom('members')
+      .select('id')
+      .where('mergedInto', '=', which.memberId)
+      .execute();
+    query = query.where('memberId', 'in', [which.memberId, ...merged.map(({ id }) => id)]);
+    if (which.membershipId) query = query.where('membershipId', '=', which.membershipId);
+  }
+  if (before) query = query.where(sql<boolean>`(at, id) < (${before[0]}, ${before[1]})`);
+  if (limit) query = query.limit(limit);
+  return (await query.orderBy('at', 'desc').orderBy('id', 'desc').execute()).map(toEntry);
+}
+
+/** Latest first, once for each statement that lists it. */
+export async function listStatementActivity(
+  db: Db,
+  { facilityId, month, instructorId }: { facilityId: string; month: Month; instructorId?: string },
+): Promise<(Entry & { instructorId: string })[]> {
+  const rows = await db
+    .selectFrom('statementActivity as link')
+    .innerJoin('activity', 'activity.id', 'link.activityId')
+    .selectAll('activity')
+    .select('link.instructorId')
+    .where('link.facilityId', '=', facilityId)
+    .where('link.month', '=', month)
+    .$if(instructorId !== undefined, (query) => query.where('link.instructorId', '=', instructorId ?? ''))
+    .orderBy('link.activityId', 'desc')
+    .execute();
+  return rows.map(toEntry);
+}
+
+export async function instructorNamesAt(db: Db, facilityIds: readonly string[]): Promise<NameOf> {
+  if (facilityIds.length === 0) return () => null;
+  const rows = await db
+    .selectFrom('instructors')
+    .select(['id', 'name'])
+    .where('facilityId', 'in', [...new Set(facilityIds)])
+    .execute();
+  const names = new Map(rows.map(({ id, name }) => [id, name]));
+  return (id) => names.get(id) ?? null;
+}

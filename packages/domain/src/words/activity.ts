@@ -1,0 +1,42 @@
+import type { NameOf } from './activityValues';
+import { activity, withReason } from './en/activity';
+
+export const ENGLISH_ACTIVITY = { activity, withReason };
+
+type Sentences = typeof activity;
+
+export type ActivityKind = keyof Sentences;
+
+/** What was done, in no language: a kind with the values that its sentence needs. */
+export type Activity<Kind extends ActivityKind = ActivityKind> = {
+  [Code in Kind]: { code: Code; /** As staff typed it. */ reason?: string } & Parameters<Sentences[Code]>[0];
+}[Kind];
+
+export interface Reader {
+  nameOf: NameOf;
+  isStaff: boolean;
+}
+
+export function wordActivity(what: Activity, { nameOf, isStaff }: Reader, words = ENGLISH_ACTIVITY): string {
+  const sentence: (values: never, names: NameOf) => string = words.activity[what.code];
+  const said = sentence(what as never, nameOf);
+  return isStaff && what.reason ? words.withReason(said, what.reason) : said;
+}
+
+export const ACTIVITY_SUBJECTS = ['booking', 'pass', 'sale', 'session', 'pay'] as const;
+export type ActivitySubject = (typeof ACTIVITY_SUBJECTS)[number];
+
+const EARLIER_SUBJECTS = {
+  attendance: 'booking',
+  session: 'session',
+  sale: 'sale',
+  credit: 'sale',
+  rule: 'pay',
+} as const;
+
+/** A kind is named after what it is done to: `sale.voided`. */
+export function subjectOf(what: Activity): ActivitySubject {
+  if (what.code === 'sentence') return EARLIER_SUBJECTS[what.subject];
+  const named: `${ActivitySubject}.${string}` = what.code;
+  return named.slice(0, named.indexOf('.')) as ActivitySubject;
+}

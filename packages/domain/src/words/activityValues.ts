@@ -1,0 +1,35 @@
+// What entries of activity hold. They are stored, so a field is only ever added, and as an optional one.
+import type { Currency } from '../money';
+import type { LocalTime } from './values';
+
+/** A session as it stood at the time. */
+export interface ClassThen extends LocalTime {
+  className: string;
+  minutes: number;
+  instructorId: string | null;
+}
+
+export interface ClassChange<Class = ClassThen> {
+  from: Class;
+  to: Class;
+}
+
+export interface SaleThen {
+  passName: string;
+  amount: number;
+  currency: Currency;
+}
+
+/** Why a booking was cancelled. */
+export type CancelCause =
+  | 'member'
+  | 'removed'
+  | 'sessionCancelled'
+  | 'notCovered'
+  | 'passEnded'
+  | 'passFrozen'
+  | 'passShortened'
+  | 'merged';
+
+/** Entries name people by id. This finds today's name, or null for someone who is no longer on record. */
+export type NameOf = (instructorId: string) => string | null;

@@ -1,0 +1,54 @@
+import type { BookingStatus, CheckInMethod } from '../../../vocabulary';
+import type { CancelCause, ClassChange, ClassThen, NameOf } from '../../activityValues';
+import { classAt, classDifferences } from './phrases';
+
+const STATUSES: Record<BookingStatus, string> = {
+  reserved: 'reserved',
+  attended: 'attended',
+  noShow: 'no-show',
+  cancelled: 'cancelled',
+};
+
+const CHECK_INS: Record<CheckInMethod, string> = {
+  last4: 'by phone number',
+  qr: 'by QR code',
+  staff: 'at the desk',
+};
+
+const CANCELLATIONS: Record<CancelCause, (session: string) => string> = {
+  member: (session) => `Cancelled ${session}`,
+  removed: (session) => `Taken off the roster of ${session}`,
+  sessionCancelled: (session) => `${session} was called off`,
+  notCovered: (session) => `Cancelled ${session}, which the pass does not cover`,
+  passEnded: (session) => `Cancelled ${session}, as the pass was ended`,
+  passFrozen: (session) => `Cancelled ${session}, as the pass is frozen then`,
+  passShortened: (session) => `Cancelled ${session}, as the pass now ends before it`,
+  merged: (session) => `Cancelled a second seat in ${session}, as two records were merged`,
+};
+
+interface Cancellation extends ClassThen {
+  /** Unknown for some bookings from format 1. */
+  cause?: CancelCause;
+  /** Given if attendance had been taken. */
+  was?: BookingStatus;
+}
+
+export const bookings = {
+  'booking.made': (session: ClassThen): string => `Booked ${classAt(session)}.`,
+  'booking.changed': ({ from, to }: ClassChange): string => `Changed ${classAt(from)} to ${classAt(to)}.`,
+  'booking.cancelled': ({ cause = 'member', was, ...session }: Cancellation): string =>
+    `${CANCELLATIONS[cause](classAt(session))}${was ? ` (was ${STATUSES[was]})` : ''}.`,
+  'booking.checkedIn': ({ method, ...session }: ClassThen & { method: CheckInMethod }): string =>
+    `Checked in ${CHECK_INS[method]} for ${classAt(session)}.`,
+  'booking.marked': ({ was, is, ...session }: ClassThen & Record<'was' | 'is', BookingStatus>): string =>
+    `${classAt(session)}: changed from ${STATUSES[was]} to ${STATUSES[is]}.`,
+  'booking.sessionChanged': (change: ClassChange, nameOf: NameOf): string =>
+    `${classAt(change.from)}: ${classDifferences(change, nameOf).join(', ')}.`,
+  'booking.leftPass': (session: ClassThen): string => `${classAt(session)} went over to the new pass.`,
+  'booking.joinedPass': (session: ClassThen): string => `${classAt(session)} came over from the old pass.`,
+
+  // Format 1 kept only a booking's last class, which need not be the one that was booked or changed.
+  'booking.madeEarlier': (last: ClassThen): string => `Made a booking, on record as ${classAt(last)}.`,
+  'booking.sessionChangedEarlier': (last: ClassThen): string =>
+    `The class or its time changed. The booking is on record as ${classAt(last)}.`,
+};
