@@ -1,5 +1,4 @@
 import { scale } from '../money';
-import type { Refund } from './inputs';
 import type { AdjustmentLine, ReversalLine } from './lines';
 import type { Workload } from './workload';
 
@@ -16,14 +15,14 @@ export const adjustmentLines = ({ adjustments, month }: Workload): AdjustmentLin
     }));
 
 /**
- * `refunds` are the whole facility's, because an adjustment often names a sale credited to someone else.
+ * It looks at everyone's refunds, because an adjustment often names a sale credited to someone else.
  * The share is taken of what was still refundable, so refunding all of that undoes the whole adjustment.
  */
-export const reversalLines = ({ adjustments }: Workload, refunds: readonly Refund[]): ReversalLine[] =>
+export const reversalLines = ({ adjustments, everyone }: Workload): ReversalLine[] =>
   adjustments.flatMap((adjustment) => {
     const { sale } = adjustment;
     if (!sale || sale.unrefunded <= 0) return [];
-    return refunds
+    return everyone.refunds
       .filter((refund) => refund.sale?.id === sale.id && refund.paidAt >= adjustment.createdAt)
       .map((refund) => ({
         type: 'reversal',

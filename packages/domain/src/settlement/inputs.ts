@@ -1,6 +1,7 @@
 import type { Day, Instant, Month, Span } from '../calendar';
+import type { Credit } from '../credits';
 import type { ClassKind } from '../vocabulary';
-import type { PayRule } from './payRule';
+import type { PayRule, SaleKind } from './payRule';
 import type { Withholding } from './withholding';
 
 export const VISIT_STATUSES = ['attended', 'noShow', 'reserved'] as const;
@@ -28,26 +29,36 @@ export interface SessionRecord extends Span, Record<VisitStatus, Tally> {
   classTypeId: string;
   kind: ClassKind;
   instructorId: string | null;
+  assistantIds: readonly string[];
   day: Day;
   cancelled: boolean;
 }
 
-/** A paid purchase. */
-export interface Sale {
+interface Payment {
   id: string;
-  instructorId: string | null;
   day: Day;
   amount: number;
+  /** Set where `amount` is only a part of a shared payment: the whole amount, and the credits in the part. */
+  share?: { of: number; credits: readonly Credit[] };
+}
+
+/** A paid purchase. Each payment of a sale in parts is one, with the sale's credit and kind. */
+export interface Sale extends Payment {
+  /** Empty if it is credited to nobody. */
+  credits: readonly Credit[];
+  kind: SaleKind;
 }
 
 /** A paid refund. Its amount is positive, and its credit is its sale's. */
-export interface Refund {
-  id: string;
-  day: Day;
+export interface Refund extends Payment {
   paidAt: Instant;
-  amount: number;
   /** Null for a pass carried over from an earlier system: its refund is nobody's. */
   sale: Sale | null;
+}
+
+export interface Payments {
+  sales: readonly Sale[];
+  refunds: readonly Refund[];
 }
 
 export interface Adjustment {
@@ -68,14 +79,12 @@ export interface Payee {
 }
 
 /** Everything that decides a month. Sessions, sales and refunds are those dated in it, oldest first. */
-export interface MonthInputs {
+export interface MonthInputs extends Payments {
   month: Month;
   now: Instant;
   payees: readonly Payee[];
   rules: readonly PayRule[];
   sessions: readonly SessionRecord[];
-  sales: readonly Sale[];
-  refunds: readonly Refund[];
   /** The month's own, and earlier ones that name a sale refunded in it. */
   adjustments: readonly Adjustment[];
   expenseEntries: readonly number[];
@@ -83,13 +92,14 @@ export interface MonthInputs {
   commissionsIn: (instructorId: string, month: Month) => readonly PayRule[];
 }
 
+export function addTo<T, K>(groups: Map<K, T[]>, key: K, item: T): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addTo(groups, keyOf(item), item);
   return groups;
 }

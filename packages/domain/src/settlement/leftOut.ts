@@ -1,4 +1,4 @@
-import { NOT_HELD_REASONS, RULE_MISSES, whyNotHeld, whyRuleMisses } from './classes';
+import { assists, NOT_HELD_REASONS, RULE_MISSES, whyNotHeld, whyRuleMisses } from './classes';
 import type { SessionRecord } from './inputs';
 import type { RuleLine } from './lines';
 import { countsClasses, isInForce } from './payRule';
@@ -7,13 +7,15 @@ import type { Statement } from './settle';
 /** From the widest miss to the nearest. */
 const LINE_MISSES = [...RULE_MISSES, 'salesCondition'] as const;
 
-/** `coveredByBase`: the instructor is salaried, with no rule that counts classes. */
+/** `coveredByBase`: the instructor is salaried, and not paid by the class. */
 export const LEFT_OUT_REASONS = [...NOT_HELD_REASONS, ...LINE_MISSES, 'coveredByBase', 'noRule'] as const;
 export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
 
 export interface ClassOutcome {
   session: SessionRecord;
   held: boolean;
+  /** They were its assistant, not its instructor. */
+  assisted?: true;
   /** Why no line counts the class; null when one does. */
   reason: LeftOutReason | null;
   /** The lines that pass over this held class, even if another counts it. */
@@ -24,22 +26,28 @@ export interface ClassOutcome {
 export function classOutcomes({ work, lines }: Statement): ClassOutcome[] {
   const ruleLines = lines.filter((line): line is RuleLine => line.type === 'rule');
   const classLines = ruleLines.filter(({ rule }) => countsClasses(rule.kind));
+  // Someone paid for the classes that they lead expects pay for assisting too. The reverse does not hold.
+  const paidByClass = (session: SessionRecord): boolean =>
+    classLines.some(
+      ({ rule }) => isInForce(rule, session.day) && (!rule.role || assists(rule.instructorId, session)),
+    );
   const salaried = (session: SessionRecord): boolean =>
     ruleLines.some(
       ({ rule, amount }) => rule.kind === 'base' && amount > 0 && isInForce(rule, session.day),
-    ) && !classLines.some(({ rule }) => isInForce(rule, session.day));
+    ) && !paidByClass(session);
 
   return work.sessions.map((session): ClassOutcome => {
+    const about = assists(work.payee.id, session) ? { session, assisted: true as const } : { session };
     const notHeld = whyNotHeld(session, work.now);
-    if (notHeld) return { session, held: false, reason: notHeld, missedBy: [] };
+    if (notHeld) return { ...about, held: false, reason: notHeld, missedBy: [] };
     const missedBy: ClassOutcome['missedBy'] = [];
     for (const { id, rule, conditionMet } of classLines) {
       const reason = whyRuleMisses(rule, session, work.now) ?? (conditionMet ? undefined : 'salesCondition');
       if (reason) missedBy.push({ lineId: id, reason });
     }
-    if (missedBy.length < classLines.length) return { session, held: true, reason: null, missedBy };
-    if (salaried(session)) return { session, held: true, reason: 'coveredByBase', missedBy };
+    if (missedBy.length < classLines.length) return { ...about, held: true, reason: null, missedBy };
+    if (salaried(session)) return { ...about, held: true, reason: 'coveredByBase', missedBy };
     const nearest = LINE_MISSES.filter((miss) => missedBy.some(({ reason }) => reason === miss)).pop();
-    return { session, held: true, reason: nearest ?? 'noRule', missedBy };
+    return { ...about, held: true, reason: nearest ?? 'noRule', missedBy };
   });
 }

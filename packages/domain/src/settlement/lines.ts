@@ -13,6 +13,13 @@ export interface ThresholdProgress {
   toGo: number;
 }
 
+/** How many classes pay the rule's least and its most, and the heads that the others pay for. */
+export interface LimitedClasses {
+  atLeast: number;
+  atMost: number;
+  heads: number;
+}
+
 interface Working {
   /** Unique in its statement, and the same from one draft to the next. */
   id: string;
@@ -28,9 +35,11 @@ export interface RuleLine extends Working {
   /** False when net sales are not above the rule's `aboveNetSales`: the quantity then earns nothing. */
   conditionMet: boolean;
   thresholds: ThresholdProgress[];
+  /** Set on a rule with a least or a most for a class. */
+  limited?: LimitedClasses;
 }
 
-/** Takes back the commission on a refund of an earlier month's sale. */
+/** Takes back the commission on a refund of an earlier month's sale, or on the part of it that the rule paid on. */
 export interface RefundLine extends Working {
   type: 'refund';
   rule: PayRule;

@@ -1,6 +1,7 @@
 // What a statement's sentences are made from. They are in `words`.
 import type { Day, Month } from '../calendar';
 import type { Currency } from '../money';
+import type { LimitedClasses } from './lines';
 import type { PayRuleTerms } from './payRule';
 
 export interface Period {
@@ -8,7 +9,7 @@ export interface Period {
   currency: Currency;
 }
 
-export type NamedRule = PayRuleTerms & { classTypeNames?: readonly string[] };
+export type NamedRule = PayRuleTerms & { classTypeNames?: readonly string[]; teamNames?: readonly string[] };
 
 export interface NamedRefund {
   day: Day;
@@ -27,8 +28,9 @@ interface NamedAdjustment {
 
 /** A line as the API gives it, with names in place of ids. */
 export type NamedLine = { quantity: number } & (
-  | { type: 'rule'; rule: NamedRule; conditionMet: boolean }
+  | { type: 'rule'; rule: NamedRule; conditionMet: boolean; limited?: LimitedClasses }
   | { type: 'refund'; rule: NamedRule; refund: NamedRefund }
+  | { type: 'teamRefund'; rule: NamedRule; saleMonth: Month }
   | { type: 'adjustment'; adjustment: NamedAdjustment }
   | { type: 'reversal'; adjustment: NamedAdjustment; refund: NamedRefund; saleAmount: number }
 );

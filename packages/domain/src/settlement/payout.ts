@@ -1,6 +1,6 @@
+import { totalOf } from './credited';
 import { taxesOn } from './withholding';
 import type { Tax, Withholding } from './withholding';
-import { totalOf } from './workload';
 
 export interface Payout {
   /** The sum of the lines. It can be negative. */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../calendar';
 import { sum } from '../money';
+import { creditsFor, netOf } from './credited';
 import { factsBehind } from './facts';
 import { classOutcomes } from './leftOut';
 import { countsClasses, payRuleProblems } from './payRule';
@@ -102,6 +103,74 @@ describe('for any studio', () => {
         payments: [...sales, ...refunds],
       }).flatMap((statement) => statement.lines);
       expect(Math.abs(sum(lines.map((line) => line.amount)))).toBeLessThanOrEqual(lines.length / 2);
+    });
+  });
+
+  test('the instructors’ net sales add up to the credited payments, however they are shared', () => {
+    forAnyStudio((scenario) => {
+      for (const { statements } of settle(scenario)) {
+        const { sales, refunds } = statements[0].work.everyone;
+        const isCredited = (payment) => creditsFor(payment).length > 0;
+        expect(sum(statements.map(({ work }) => work.netSales))).toBe(
+          netOf({ sales: sales.filter(isCredited), refunds: refunds.filter(isCredited) }),
+        );
+      }
+    });
+  });
+
+  test('a team’s sales are its members’ own, and new sales and renewals make up all sales', () => {
+    const commission = (instructorId, terms) => ({
+      id: JSON.stringify([instructorId, terms]),
+      instructorId,
+      kind: 'salesPct',
+      pct: 100,
+      startsOn: '2026-01-01',
+      ...terms,
+    });
+    const rules = [
+      commission('ana', { salesOf: ['ben', 'cho'] }),
+      commission('ben'),
+      commission('cho', { saleKind: 'new' }),
+      commission('cho', { saleKind: 'renewal' }),
+    ];
+    forAnyStudio((scenario) => {
+      for (const { statements } of settle({ ...scenario, rules, adjustments: [] })) {
+        const [, ben, cho] = statements.map(({ work }) => work.netSales);
+        expect(statements.map(({ payout }) => payout.total)).toEqual([ben + cho, ben, cho]);
+      }
+    });
+  });
+
+  test('an assistant is paid as if they had led the class, and takes nothing from whoever did', () => {
+    forAnyStudio((scenario) => {
+      const pay = (changes) =>
+        statementsOf({ ...scenario, ...changes }).map(({ work, payout }) => [work.payee.id, payout.total]);
+      const anas = (changes) => pay(changes).filter(([id]) => id === 'ana');
+      const withRole = (role) =>
+        scenario.rules.map((rule) => (countsClasses(rule.kind) ? { ...rule, role } : rule));
+      const alone = scenario.sessions.map((session) => ({ ...session, assistantIds: [] }));
+      const takenOver = scenario.sessions.map(({ assistantIds, ...session }) => ({
+        ...session,
+        instructorId: assistantIds.find((id) => id === 'ana'),
+      }));
+      const rules = withRole(undefined);
+      expect(anas({ rules: withRole('assistant') })).toEqual(anas({ rules, sessions: takenOver }));
+      expect(pay({ rules })).toEqual(pay({ rules, sessions: alone }));
+    });
+  });
+
+  test('each class pays between the least and the most, and the classes add up to the line', () => {
+    forAnyStudio((scenario) => {
+      for (const { lines, work } of statementsOf(scenario)) {
+        for (const line of lines.filter(({ limited, conditionMet }) => limited && conditionMet)) {
+          const { amount, minAmount = 0, maxAmount = 1e12 } = line.rule;
+          const { heads, atLeast, atMost } = line.limited;
+          const pays = factsBehind(line, work, visitsOf(scenario)).map(({ pay }) => pay);
+          expect(pays.filter((pay) => pay < minAmount || pay > maxAmount)).toEqual([]);
+          expect(sum(pays)).toBe(line.amount);
+          expect(heads * amount + atLeast * minAmount + atMost * maxAmount).toBe(line.amount);
+        }
+      }
     });
   });
 

@@ -1,11 +1,14 @@
 import { lastDayOf } from '../calendar';
 import type { Day } from '../calendar';
 import { isHeld, noShowsOf } from './classes';
+import { totalOf } from './credited';
 import type { MonthInputs, Sale, SessionRecord } from './inputs';
 import { classOutcomes } from './leftOut';
 import type { LeftOutReason } from './leftOut';
+import { looksAtSales } from './payRule';
+import { rulesInForce } from './ruleLines';
 import type { Statement } from './settle';
-import { totalOf } from './workload';
+import { paymentsSeenBy } from './workload';
 
 export const REVIEW_KINDS = [
   'noInstructor',
@@ -61,6 +64,14 @@ function sessionFindings({ sessions, now }: MonthInputs, { selfMarked }: ReviewC
     });
 }
 
+/** A sale's credit matters only in a month in which some rule looks at sales. */
+function saleFindings({ rules, month, sales }: MonthInputs): Finding[] {
+  if (!rulesInForce(rules, month).some(looksAtSales)) return [];
+  return sales
+    .filter((sale) => sale.credits.length === 0 && sale.amount > 0)
+    .map((sale) => ({ kind: 'uncreditedSale', instructorId: null, sale, amount: sale.amount }));
+}
+
 function statementFindings(statement: Statement, context: ReviewContext): Finding[] {
   const { work, lines, payout } = statement;
   const instructorId = work.payee.id;
@@ -72,9 +83,9 @@ function statementFindings(statement: Statement, context: ReviewContext): Findin
     }
   }
 
-  const refunded = totalOf(work.refunds);
   for (const line of lines) {
     if (line.type !== 'rule') continue;
+    const refunded = totalOf(paymentsSeenBy(line.rule, work).refunds);
     const short = line.thresholds.filter(({ toGo }) => toGo > 0);
     if (short.length > 0 && short.every(({ measure, toGo }) => measure === 'netSales' && toGo <= refunded)) {
       findings.push({ kind: 'bonusLostToRefund', instructorId, lineId: line.id, amount: refunded });
@@ -103,9 +114,7 @@ export function reviewMonth(
 ): Finding[] {
   return [
     ...sessionFindings(inputs, context),
-    ...inputs.sales
-      .filter((sale) => sale.instructorId === null && sale.amount > 0)
-      .map((sale): Finding => ({ kind: 'uncreditedSale', instructorId: null, sale, amount: sale.amount })),
+    ...saleFindings(inputs),
     ...statements.flatMap((statement) => statementFindings(statement, context)),
   ];
 }

@@ -147,6 +147,29 @@ describe('a class that is left out', () => {
     ['coveredByBase', [{ kind: 'base', amount: 1 }], {}],
     ['noRule', [], {}],
     [null, [perClass, { ...perClass, minHeads: 6 }], {}],
+    ['assisted', [{ kind: 'perHour', amount: 1 }], { instructorId: 'ben', assistantIds: ['ana'] }],
+    [
+      'assisted',
+      [
+        { kind: 'base', amount: 1 },
+        { kind: 'perHour', amount: 1 },
+      ],
+      { instructorId: 'ben', assistantIds: ['ana'] },
+    ],
+    ['led', [{ kind: 'perHour', amount: 1, role: 'assistant' }], {}],
+    [
+      'coveredByBase',
+      [
+        { kind: 'base', amount: 1 },
+        { kind: 'perHour', amount: 1, role: 'assistant' },
+      ],
+      {},
+    ],
+    [
+      null,
+      [{ kind: 'perHour', amount: 1, role: 'assistant' }],
+      { instructorId: null, assistantIds: ['ana'] },
+    ],
   ])('has the reason %s', (reason, rules, session) => {
     expect(classOutcomes(anas({ rules, sessions: [session] }))[0].reason).toBe(reason);
   });
@@ -164,6 +187,7 @@ describe('the review', () => {
   };
   const rules = [{ kind: 'perGroupClass', amount: 100 }];
   const bonus = [{ kind: 'excessSales', amount: 1, threshold: 1000 }];
+  const uncredited = [sale('a', 1, '2026-09-01', null)];
   const debt = { adjustments: [{ instructorId: 'ana', month: '2026-09', amount: -1 }] };
 
   test.each([
@@ -173,7 +197,18 @@ describe('the review', () => {
     [['unpaidClass'], { sessions: [{}] }, {}],
     [['emptyGroupClass'], { rules, sessions: [{ statuses: ['noShow'] }] }, {}],
     [['selfMarkedAttendance'], { rules, sessions: [{}] }, { selfMarked: new Map([['s0', 1]]) }],
-    [['uncreditedSale'], { payments: [sale('a', 1, '2026-09-01', null)] }, {}],
+    [['uncreditedSale'], { rules: bonus, payments: uncredited }, {}],
+    [['uncreditedSale'], { rules: [{ ...rules[0], aboveNetSales: 5 }], payments: uncredited }, {}],
+    [[], { rules: [...rules, { ...bonus[0], endsOn: '2026-08-31' }], payments: uncredited }, {}],
+    [['unpaidClass'], { rules, sessions: [{ assistantIds: ['ben'] }] }, {}],
+    [
+      ['bonusLostToRefund'],
+      {
+        rules: [{ ...bonus[0], salesOf: ['ben'] }],
+        payments: [sale('a', 1001, '2026-09-01', 'ben'), refund('a', 1, '2026-09-02')],
+      },
+      {},
+    ],
     [
       ['bonusLostToRefund'],
       { rules: bonus, payments: [sale('a', 1001, '2026-09-01'), refund('a', 1, '2026-09-02')] },

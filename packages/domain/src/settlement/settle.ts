@@ -1,11 +1,12 @@
 import { sum } from '../money';
 import { adjustmentLines, reversalLines } from './adjustmentLines';
+import { totalOf } from './credited';
 import type { MonthInputs, Refund } from './inputs';
 import type { Line } from './lines';
 import { payoutOf } from './payout';
 import type { Payout } from './payout';
 import { refundLines, refundsEarlierSale, ruleLines } from './ruleLines';
-import { totalOf, workloadsOf } from './workload';
+import { workloadsOf } from './workload';
 import type { Workload } from './workload';
 
 export interface Statement {
@@ -33,13 +34,8 @@ export interface Settlement {
   totals: MonthTotals;
 }
 
-function statementOf(work: Workload, allRefunds: readonly Refund[]): Statement {
-  const lines = [
-    ...ruleLines(work),
-    ...refundLines(work),
-    ...adjustmentLines(work),
-    ...reversalLines(work, allRefunds),
-  ];
+function statementOf(work: Workload): Statement {
+  const lines = [...ruleLines(work), ...refundLines(work), ...adjustmentLines(work), ...reversalLines(work)];
   return { work, lines, payout: payoutOf(totalOf(lines), work.payee.carriedIn, work.payee.withholding) };
 }
 
@@ -58,7 +54,7 @@ function totalsOf(inputs: MonthInputs, statements: readonly Statement[]): MonthT
 }
 
 export function settleMonth(inputs: MonthInputs): Settlement {
-  const statements = workloadsOf(inputs).map((work) => statementOf(work, inputs.refunds));
+  const statements = workloadsOf(inputs).map(statementOf);
   return { statements, totals: totalsOf(inputs, statements) };
 }
 

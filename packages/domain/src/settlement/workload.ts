@@ -1,35 +1,46 @@
 import type { Instant, Month } from '../calendar';
-import { sum } from '../money';
 import { isHeld } from './classes';
-import { groupBy } from './inputs';
-import type { Adjustment, MonthInputs, Payee, Refund, Sale, SessionRecord } from './inputs';
+import { byInstructor, creditedTo, netOf } from './credited';
+import { addTo, groupBy } from './inputs';
+import type { Adjustment, MonthInputs, Payee, Payments, SessionRecord } from './inputs';
 import type { PayRule } from './payRule';
 
-/** One instructor's share of a month's inputs. */
-export interface Workload {
+/** One instructor's share of a month's inputs. Of a shared payment it holds their part. */
+export interface Workload extends Payments {
   month: Month;
   now: Instant;
   payee: Payee;
   rules: readonly PayRule[];
+  /** Those that they led, and those that they assisted. */
   sessions: readonly SessionRecord[];
   held: readonly SessionRecord[];
-  sales: readonly Sale[];
-  refunds: readonly Refund[];
   netSales: number;
+  /** The month's payments, whole and whoever's they are, from which a team's are taken. */
+  everyone: Payments;
   /** Those of the month, and earlier ones that a refund may reverse. */
   adjustments: readonly Adjustment[];
   commissionsIn: (month: Month) => readonly PayRule[];
 }
 
-export const totalOf = (entries: readonly { amount: number }[]): number =>
-  sum(entries.map((entry) => entry.amount));
+/** The sales that a rule looks at: its team's, or else its owner's. */
+export const paymentsSeenBy = (rule: PayRule, work: Workload): Payments =>
+  rule.salesOf ? creditedTo(work.everyone, rule.salesOf) : work;
+
+function sessionsByInstructor(sessions: readonly SessionRecord[]): Map<string | null, SessionRecord[]> {
+  const groups = new Map<string | null, SessionRecord[]>();
+  for (const session of sessions) {
+    addTo(groups, session.instructorId, session);
+    for (const assistantId of session.assistantIds) addTo(groups, assistantId, session);
+  }
+  return groups;
+}
 
 export function workloadsOf(inputs: MonthInputs): Workload[] {
   const { month, now } = inputs;
   const rulesOf = groupBy(inputs.rules, (rule) => rule.instructorId);
-  const sessionsOf = groupBy(inputs.sessions, (session) => session.instructorId);
-  const salesOf = groupBy(inputs.sales, (sale) => sale.instructorId);
-  const refundsOf = groupBy(inputs.refunds, (refund) => refund.sale?.instructorId);
+  const sessionsOf = sessionsByInstructor(inputs.sessions);
+  const salesOf = byInstructor(inputs.sales);
+  const refundsOf = byInstructor(inputs.refunds);
   const adjustmentsOf = groupBy(inputs.adjustments, (adjustment) => adjustment.instructorId);
   return inputs.payees.map((payee) => {
     const sessions = sessionsOf.get(payee.id) ?? [];
@@ -44,7 +55,8 @@ export function workloadsOf(inputs: MonthInputs): Workload[] {
       held: sessions.filter((session) => isHeld(session, now)),
       sales,
       refunds,
-      netSales: totalOf(sales) - totalOf(refunds),
+      netSales: netOf({ sales, refunds }),
+      everyone: { sales: inputs.sales, refunds: inputs.refunds },
       adjustments: adjustmentsOf.get(payee.id) ?? [],
       commissionsIn: (earlier) => inputs.commissionsIn(payee.id, earlier),
     };

@@ -25,6 +25,7 @@ export const settlement = {
   addInstructor: 'Add instructor',
   classes_one: '{{count}} class',
   classes_other: '{{count, number}} classes',
+  assisted: '{{count, number}} assisted',
   payableAmount: '{{amount}} payable',
   noRules: 'No pay rules',
   owes: 'Owes {{amount}}',
@@ -45,6 +46,9 @@ export const settlement = {
     soldIn: 'sold in {{month}}',
     carriedOver: 'carried-over pass',
     creditedTo: 'credited to {{name}}',
+    share: '{{name}} {{pct}}%',
+    shareOf: '{{pct}}% of {{amount}}',
+    renewal: 'renewal',
     uncredited: 'credited to nobody',
     none: 'None in this month',
     noneNext: 'Passes are sold and refunded from a member’s page.',
@@ -74,6 +78,7 @@ export const settlement = {
     payable: 'Payable',
     payableSoFar: 'Payable so far',
     classesHeld: 'Classes held',
+    classesAssisted: 'Assisted',
     netSales: 'Net sales',
     lines: 'Lines',
     noLines: 'No pay rule or adjustment in this month.',
@@ -101,6 +106,11 @@ export const settlement = {
       missed: '{{toGo}} short of being above {{threshold}}',
       passed: 'Net sales of {{current}}: above {{threshold}}',
     },
+    teamSales: {
+      toGo: '{{toGo}} more in the team’s net sales to be above {{threshold}}',
+      missed: 'The team was {{toGo}} short of being above {{threshold}}',
+      passed: 'The team’s net sales of {{current}}: above {{threshold}}',
+    },
   },
   line: {
     title: 'Line',
@@ -120,6 +130,10 @@ export const settlement = {
     noShows_other: '{{count}} no-shows',
     extra: 'Extra',
     withinThreshold: 'Not extra',
+    limit: { least: 'raised to the least', most: 'capped at the most' },
+    assisted: 'assisted',
+    teamTotal: 'The team’s total',
+    teamTotalDetail: 'Only the owner and managers see each sale',
     noVisitValue: 'period or free pass',
   },
   leftOut: {
@@ -196,7 +210,7 @@ export const settlement = {
     kinds: {
       noInstructor: {
         title: 'Classes with no instructor',
-        advice: 'Nobody is paid for these. Name who taught each.',
+        advice: 'Nobody is paid for leading these. Name who taught each.',
       },
       unpaidClass: {
         title: 'Classes that no rule pays',

@@ -1,5 +1,7 @@
 // A class and a payment look the same wherever a statement, the income or the review lists them.
 import { formatMonth, monthOf } from '@facility/domain/calendar';
+import { formatMoney } from '@facility/domain/money';
+import { totalPct } from '@facility/domain/settlement/credited';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { MonthPayment } from '../../api/settlement';
@@ -41,15 +43,26 @@ function originOf({ saleMonth, day }: MonthPayment): string | false {
   return saleMonth !== monthOf(day) && t('settlement.income.soldIn', { month: formatMonth(saleMonth) });
 }
 
+function creditOf({ credits, instructorName }: MonthPayment): string {
+  const name =
+    credits
+      ?.map(({ instructorName: name, pct }) => t('settlement.income.share', { name: name ?? '', pct }))
+      .join(', ') ?? instructorName;
+  return name ? t('settlement.income.creditedTo', { name }) : t('settlement.income.uncredited');
+}
+
 export function paymentWords(payment: MonthPayment, withCredit: boolean): { title: string; facts: FactList } {
-  const { type, day, passName, instructorName } = payment;
+  const { type, day, passName, saleKind } = payment;
   const name = words.pay.person(payment.memberName);
-  const credit = instructorName
-    ? t('settlement.income.creditedTo', { name: instructorName })
-    : t('settlement.income.uncredited');
   return {
     title: type === 'refund' ? t('settlement.income.refundTo', { name }) : name,
-    facts: [formatShortDay(day), passName, originOf(payment), withCredit && credit],
+    facts: [
+      formatShortDay(day),
+      passName,
+      saleKind === 'renewal' && t('settlement.income.renewal'),
+      originOf(payment),
+      withCredit && creditOf(payment),
+    ],
   };
 }
 
@@ -64,9 +77,18 @@ export function PaymentRow(props: { payment: MonthPayment; withCredit?: boolean 
   const { payment, withCredit = false } = props;
   const { currency } = useFacility();
   const open = useOpenPayment();
+  const { title, facts } = paymentWords(payment, withCredit);
+  const { credits = [], wholeAmount } = payment;
+  const share =
+    wholeAmount !== undefined &&
+    t('settlement.income.shareOf', {
+      pct: totalPct(credits),
+      amount: formatMoney(Math.abs(wholeAmount), currency),
+    });
   return (
     <Row
-      {...paymentWords(payment, withCredit)}
+      title={title}
+      facts={[...facts, share]}
       value={<Money amount={payment.amount} currency={currency} />}
       onPress={useIsOperator() ? () => open(payment) : undefined}
     />

@@ -1,6 +1,8 @@
 import { MINUTE, monthOf } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import { noShowsOf } from '@facility/domain/settlement/classes';
+import { creditsFor } from '@facility/domain/settlement/credited';
+import { restsOnTeam } from '@facility/domain/settlement/facts';
 import type { Fact } from '@facility/domain/settlement/facts';
 import type { Adjustment, Refund, Sale, SessionRecord } from '@facility/domain/settlement/inputs';
 import type { Line } from '@facility/domain/settlement/lines';
@@ -60,21 +62,32 @@ export async function describerOf(
   function payment(record: Sale | Refund): PaymentView {
     const isRefund = 'sale' in record;
     const sale = isRefund ? record.sale : record;
-    const instructorId = sale?.instructorId ?? null;
+    const signed = (amount: number): number => (isRefund ? 0 - amount : amount);
+    const { share } = record;
+    const credits = share?.credits ?? creditsFor(record);
+    const instructorId = credits[0]?.instructorId ?? null;
     const { memberId, passName, method } = found(details.get(record.id), 'payment');
     return {
       paymentId: record.id,
       type: isRefund ? 'refund' : 'purchase',
       day: record.day,
-      amount: isRefund ? 0 - record.amount : record.amount,
+      amount: signed(record.amount),
       method,
       memberId,
       memberName: null,
       passName,
       saleId: sale?.id ?? null,
       saleMonth: sale && monthOf(sale.day),
+      saleKind: sale?.kind,
       instructorId,
       instructorName: instructorName(instructorId),
+      ...(creditsFor(record).length > 1 && {
+        credits: credits.map((credit) => ({
+          ...credit,
+          instructorName: instructorName(credit.instructorId),
+        })),
+        wholeAmount: share && signed(share.of),
+      }),
     };
   }
 
@@ -97,14 +110,24 @@ export async function describerOf(
   const rule = ({ instructorId, ...terms }: PayRule): RuleView => ({
     ...terms,
     classTypeNames: terms.classTypeIds?.map((id) => found(classTypes.get(id), 'class type').name),
+    teamNames: terms.salesOf?.flatMap((id) => instructorName(id) ?? []).sort(),
   });
 
   function line(record: Line): LineView {
     switch (record.type) {
       case 'rule':
         return { ...record, rule: rule(record.rule) };
-      case 'refund':
-        return { ...record, rule: rule(record.rule), refund: payment(record.refund) };
+      case 'refund': {
+        const { refund, ...working } = record;
+        const terms = rule(record.rule);
+        if (!restsOnTeam(record)) return { ...working, rule: terms, refund: payment(refund) };
+        return {
+          ...working,
+          type: 'teamRefund',
+          rule: terms,
+          saleMonth: monthOf(found(refund.sale, 'sale').day),
+        };
+      }
       case 'adjustment':
         return { ...record, adjustment: adjustment(record.adjustment) };
       case 'reversal':
@@ -122,8 +145,10 @@ export async function describerOf(
     switch (record.type) {
       case 'days':
         return record;
-      case 'class':
-        return { type: 'class', quantity, class: session(record.session), heads: record.heads };
+      case 'class': {
+        const { heads, pay, limit } = record;
+        return { type: 'class', quantity, class: session(record.session), heads, pay, limit };
+      }
       case 'member':
         return { ...record, memberName: null };
       case 'visit': {

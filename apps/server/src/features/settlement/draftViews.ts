@@ -1,7 +1,8 @@
 // What a draft shows. The lock stores exactly these, so a month reads the same before and after it.
 import { firstDayOf, lastDayOf } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
-import type { MonthInputs, Refund, Sale } from '@facility/domain/settlement/inputs';
+import { assists } from '@facility/domain/settlement/classes';
+import type { Payments, Refund, Sale } from '@facility/domain/settlement/inputs';
 import { classOutcomes } from '@facility/domain/settlement/leftOut';
 import type { ClassOutcome } from '@facility/domain/settlement/leftOut';
 import { refundsEarlierSale } from '@facility/domain/settlement/ruleLines';
@@ -34,13 +35,15 @@ export const listedStatements = (draft: Draft): Statement[] =>
 function rowOf(draft: Draft, statement: Statement): StatementRow {
   const { id, name, lastDay } = instructorOf(draft, statement);
   const { work, lines, payout } = statement;
+  const assistedClasses = work.held.filter((session) => assists(id, session)).length;
   return {
     ...payout,
     instructorId: id,
     instructorName: name,
     lastDay,
     netSales: work.netSales,
-    heldClasses: work.held.length,
+    heldClasses: work.held.length - assistedClasses,
+    assistedClasses,
     leftOutClasses: classOutcomes(statement).filter(({ reason }) => reason !== null).length,
     hasRules: lines.some(({ type }) => type === 'rule'),
   };
@@ -66,10 +69,7 @@ export const outcomeView = (
   describe: Describer,
 ): ClassOutcomeView => ({ ...describe.session(session), ...outcome });
 
-export const paymentsIn = (
-  inputs: Pick<MonthInputs, 'sales' | 'refunds'>,
-  group: IncomeGroup,
-): readonly (Sale | Refund)[] =>
+export const paymentsIn = (inputs: Payments, group: IncomeGroup): readonly (Sale | Refund)[] =>
   group === 'sales'
     ? inputs.sales
     : inputs.refunds.filter((refund) => refundsEarlierSale(refund) === (group === 'earlierRefunds'));

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { noShowsOf } from '@facility/domain/settlement/classes';
+import { assists, noShowsOf } from '@facility/domain/settlement/classes';
 import { isBlank } from '@facility/domain/settlement/settle';
 import type { Draft } from './draft';
 
@@ -13,9 +13,12 @@ export function fingerprintOf({ books, inputs, statements }: Draft): string {
       payout,
       lines.map((line) => [line.id, line.quantity, line.amount, line.type === 'rule' && line.rule]),
     ]);
-  const isNobodys = ({ instructorId }: { instructorId: string | null }): boolean => instructorId === null;
+  const nobodys = {
+    sessions: inputs.sessions.filter(({ instructorId }) => instructorId === null),
+    sales: inputs.sales.filter(({ credits }) => credits.length === 0),
+  };
   const byInstructor = [
-    ['', { sessions: inputs.sessions.filter(isNobodys), sales: inputs.sales.filter(isNobodys) }] as const,
+    ['', nobodys] as const,
     ...statements
       .filter((statement) => !isBlank(statement))
       .map(({ work }) => [work.payee.id, work] as const),
@@ -30,10 +33,11 @@ export function fingerprintOf({ books, inputs, statements }: Draft): string {
       const { startsAt, endsAt, cancelled, attended } = session;
       ids.push(session.id, session.classTypeId);
       figures.push(startsAt, endsAt, Number(cancelled), attended.count, noShowsOf(session, now));
+      figures.push(Number(assists(instructorId, session)));
     }
-    for (const { id, day, amount } of sales) {
+    for (const { id, day, amount, kind } of sales) {
       ids.push(id, day);
-      figures.push(amount);
+      figures.push(amount, Number(kind === 'renewal'));
     }
     hash.update(ids.join(), 'latin1').update(new Float64Array(figures));
   }

@@ -1,6 +1,8 @@
 import { monthOf } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
+import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
+import { sellersOf } from '@facility/domain/settlement/credited';
 import { groupBy, VISIT_STATUSES } from '@facility/domain/settlement/inputs';
 import type { MonthInputs, Refund, SessionRecord } from '@facility/domain/settlement/inputs';
 import type { PayRule } from '@facility/domain/settlement/payRule';
@@ -34,35 +36,45 @@ function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
   const details = TALLY_PARTS.flatMap(([kind, part]): Detail[] => {
     const rules = inForce.filter((rule) => rule.kind === kind);
     const instructorIds = [...new Set(rules.map((rule) => rule.instructorId))];
+    const ofAssisted = rules.some((rule) => rule.role === 'assistant');
     const statuses = rules.some((rule) => rule.countNoShows) ? VISIT_STATUSES : (['attended'] as const);
-    return rules.length > 0 ? [{ part, instructorIds, statuses }] : [];
+    return rules.length > 0 ? [{ part, instructorIds, ofAssisted, statuses }] : [];
   });
   return listSessions(books.db, scopeOf(books.facility, month, books.instructorIds), details, books.now);
 }
 
 /** A locked month's rates come from its record; an open one's follow from its rules and net sales. */
-async function commissionsPaid(books: Books, month: Month, instructorIds: string[]): Promise<PayRule[]> {
+async function commissionsPaid(books: Books, month: Month): Promise<PayRule[]> {
   const { db, facility } = books;
   if (isLocked(facility, month)) {
-    return listCommissionRules(db, { facilityId: facility.id, month }, instructorIds);
+    return listCommissionRules(
+      db,
+      { facilityId: facility.id, month },
+      books.instructors.map(({ id }) => id),
+    );
   }
-  const rules = books.rules.filter(({ kind }) => kind === 'salesPct');
-  const conditional = rules.some(({ aboveNetSales }) => aboveNetSales !== undefined);
-  const netSales = conditional ? await netSalesIn(db, scopeOf(facility, month, instructorIds)) : undefined;
-  return rules.flatMap((rule) => commissionRules([rule], month, netSales?.get(rule.instructorId) ?? 0));
+  const rules = rulesInForce(books.rules, month).filter(({ kind }) => kind === 'salesPct');
+  const sellers = new Set(
+    rules.filter(({ aboveNetSales }) => aboveNetSales !== undefined).flatMap(sellersOf),
+  );
+  const net = sellers.size > 0 ? await netSalesIn(db, scopeOf(facility, month, [...sellers])) : undefined;
+  return commissionRules(rules, month, (rule) => sum(sellersOf(rule).map((id) => net?.get(id) ?? 0)));
 }
 
-async function loadCommissions(books: Books, refunds: Refund[]): Promise<MonthInputs['commissionsIn']> {
+async function loadCommissions(
+  books: Books,
+  refunds: Refund[],
+  sellers: ReadonlySet<string>,
+): Promise<MonthInputs['commissionsIn']> {
   const paid = new Map<Month, Map<string, PayRule[]>>();
-  const refunded = refunds.filter(refundsEarlierSale).flatMap(({ sale }) => sale ?? []);
-  for (const [month, sales] of groupBy(refunded, ({ day }) => monthOf(day))) {
-    const credited = new Set(sales.map((sale) => sale.instructorId));
-    const instructorIds = books.instructors.map(({ id }) => id).filter((id) => credited.has(id));
-    if (instructorIds.length === 0) continue;
-    const rules = await commissionsPaid(books, month, instructorIds);
+  const refunded = refunds
+    .filter(refundsEarlierSale)
+    .flatMap(({ sale }) => sale ?? [])
+    .filter(({ credits }) => credits.some(({ instructorId }) => sellers.has(instructorId)));
+  for (const month of new Set(refunded.map(({ day }) => monthOf(day)))) {
     paid.set(
       month,
-      groupBy(rules, (rule) => rule.instructorId),
+      groupBy(await commissionsPaid(books, month), (rule) => rule.instructorId),
     );
   }
   return (instructorId, month) => paid.get(month)?.get(instructorId) ?? [];
@@ -77,7 +89,9 @@ export async function loadInputs(
   const { db, facility, now, rules } = books;
   const scope = scopeOf(facility, month, books.instructorIds);
   const refunds = await listRefunds(db, scope);
-  const sales = await listSales(db, scope);
+  // Past rules count too: a refund is taken back from whoever earned on its sale.
+  const sellers = new Set([...books.instructors.map(({ id }) => id), ...rules.flatMap(sellersOf)]);
+  const sales = await listSales(db, { ...scope, instructorIds: books.instructorIds && [...sellers] });
   const expenses = await listExpenses(db, facility.id, month);
   const adjustments = await listAdjustments(db, scope);
   const sessions = withClasses ? await loadSessions(books, month) : [];
@@ -91,7 +105,7 @@ export async function loadInputs(
     expenseEntries: expenses.map(({ amount }) => amount),
     sales,
     adjustments,
-    commissionsIn: await loadCommissions(books, refunds),
+    commissionsIn: await loadCommissions(books, refunds, sellers),
     payees: books.instructors.map((instructor) => ({
       id: instructor.id,
       withholding: withholdingOf(instructor),

@@ -2,7 +2,7 @@
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import { found } from '@facility/domain/refusal';
-import { factsBehind, listsVisits } from '@facility/domain/settlement/facts';
+import { factsBehind, listsVisits, restsOnTeam } from '@facility/domain/settlement/facts';
 import { classOutcomes } from '@facility/domain/settlement/leftOut';
 import type { Statement } from '@facility/domain/settlement/settle';
 import { slicePage } from '../../http/paging';
@@ -62,20 +62,28 @@ const lineIn = <T extends { id: string }>(lines: readonly T[] | undefined, lineI
     'lineId',
   );
 
+const teamTotal = ({ quantity }: { quantity: number }): Page<FactView> => ({
+  items: [{ type: 'teamTotal', quantity }],
+  nextCursor: null,
+});
+
+/** Only a reader who `seesEveryone` is shown the payments of a team. */
 export async function readFacts(
   view: Reading,
   key: StatementKey,
-  { lineId, ...request }: PageRequest & { lineId: string },
+  { lineId, seesEveryone, ...request }: PageRequest & { lineId: string; seesEveryone: boolean },
 ): Promise<Page<FactView>> {
   const { db, facility } = view;
   const { month, instructorId } = key;
   if (isLocked(facility, month)) {
-    lineIn((await findStatement(db, key))?.lines, lineId);
+    const stored = lineIn((await findStatement(db, key))?.lines, lineId);
+    if (!seesEveryone && restsOnTeam(stored)) return teamTotal(stored);
     return lockedPage(db, facility, month, LISTS.facts(instructorId, lineId), request);
   }
   const draft = await ownDraft(view, key);
   const { work, lines } = onlyStatement(draft);
   const line = lineIn(lines, lineId);
+  if (!seesEveryone && restsOnTeam(line)) return teamTotal(line);
   const visits = listsVisits(line)
     ? await listVisits(db, scopeOf(facility, month, [instructorId]))
     : undefined;

@@ -1,6 +1,8 @@
 import { CURRENCIES } from '@facility/domain/money';
+import { CLASS_LIMITS } from '@facility/domain/settlement/classes';
 import { LEFT_OUT_REASONS } from '@facility/domain/settlement/leftOut';
 import { LINE_UNITS } from '@facility/domain/settlement/lines';
+import { SALE_KINDS } from '@facility/domain/settlement/payRule';
 import { REVIEW_KINDS } from '@facility/domain/settlement/review';
 import { TAX_KINDS } from '@facility/domain/settlement/withholding';
 import { CLASS_COLOURS, CLASS_KINDS, PAYMENT_METHODS } from '@facility/domain/vocabulary';
@@ -12,7 +14,11 @@ const number = z.number();
 /** Null once the person has deleted their account. */
 const personName = text.nullable();
 
-const ruleView = payRuleTerms.extend({ id: text, classTypeNames: z.array(text).optional() });
+const ruleView = payRuleTerms.extend({
+  id: text,
+  classTypeNames: z.array(text).optional(),
+  teamNames: z.array(text).optional(),
+});
 
 const classView = z.object({
   sessionId: text,
@@ -40,8 +46,14 @@ export const paymentView = z.object({
   /** The purchase itself, or the one that a refund undoes. Null for the refund of a carried-over pass. */
   saleId: text.nullable(),
   saleMonth: text.nullable(),
+  saleKind: z.enum(SALE_KINDS).optional(),
+  /** Of a shared payment, the first of `credits`. */
   instructorId: text.nullable(),
   instructorName: text.nullable(),
+  /** Set on a shared payment: whose shares `amount` is made of. */
+  credits: z.array(z.object({ instructorId: text, instructorName: text.nullable(), pct: number })).optional(),
+  /** Set where `amount` is only some of the shares. */
+  wholeAmount: number.optional(),
 });
 
 const adjustmentView = z.object({
@@ -73,8 +85,12 @@ const lineView = z.discriminatedUnion('type', [
         toGo: number,
       }),
     ),
+    /** How many classes pay the rule's least and its most, and the heads that the others pay for. */
+    limited: z.object({ atLeast: number, atMost: number, heads: number }).optional(),
   }),
   z.object({ type: z.literal('refund'), ...working, rule: ruleView, refund: paymentView }),
+  /** A refund line of a rule with `salesOf`. It names nobody. */
+  z.object({ type: z.literal('teamRefund'), ...working, rule: ruleView, saleMonth: text }),
   z.object({ type: z.literal('adjustment'), ...working, adjustment: adjustmentView }),
   z.object({
     type: z.literal('reversal'),
@@ -90,7 +106,15 @@ const member = { memberId: text, memberName: personName };
 
 export const factView = z.discriminatedUnion('type', [
   z.object({ type: z.literal('days'), quantity: number, from: text, to: text }),
-  z.object({ type: z.literal('class'), quantity: number, class: classView, heads: number }),
+  z.object({
+    type: z.literal('class'),
+    quantity: number,
+    class: classView,
+    heads: number,
+    /** What the class pays under a rule with a least or a most. */
+    pay: number.optional(),
+    limit: z.enum(CLASS_LIMITS).optional(),
+  }),
   z.object({ type: z.literal('member'), quantity: number, ...member, visits: number }),
   z.object({
     type: z.literal('visit'),
@@ -100,19 +124,24 @@ export const factView = z.discriminatedUnion('type', [
     noShow: z.boolean(),
   }),
   z.object({ type: z.literal('payment'), quantity: number, payment: paymentView }),
+  /** All that an instructor is shown of a team's payments. */
+  z.object({ type: z.literal('teamTotal'), quantity: number }),
   z.object({ type: z.literal('adjustment'), quantity: number, adjustment: adjustmentView }),
 ]);
 
 const leftOutReason = z.enum(LEFT_OUT_REASONS);
+/** Set if the instructor was the session's assistant. */
+const assisted = z.literal(true).optional();
 
 /** A session and what became of it. `reason` says why no line counts it. */
 export const classOutcomeView = classView.extend({
   held: z.boolean(),
+  assisted,
   reason: leftOutReason.nullable(),
   missedBy: z.array(z.object({ lineId: text, reason: leftOutReason })),
 });
 
-export const leftOutView = classView.extend({ reason: leftOutReason });
+export const leftOutView = classView.extend({ assisted, reason: leftOutReason });
 
 export const changeView = z.object({
   id: text,
@@ -152,7 +181,9 @@ const statementRow = payout.extend({
   instructorName: text,
   lastDay: text.nullable(),
   netSales: number,
+  /** Those that they led. */
   heldClasses: number,
+  assistedClasses: number.optional(),
   leftOutClasses: number,
   /** Whether any pay rule is in force in the month. */
   hasRules: z.boolean(),

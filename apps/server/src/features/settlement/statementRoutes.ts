@@ -60,7 +60,10 @@ export const statementRoutes = [
     summary: 'The classes, members, visits or payments behind a line',
     query: z.object({ lineId, ...pageFields }),
     response: pageOf(factView),
-    handle: (request) => readingOwn(request, (view, key) => readFacts(view, key, request.query)),
+    handle: (request) =>
+      readingOwn(request, (view, key) =>
+        readFacts(view, key, { ...request.query, seesEveryone: request.actor.isOperator }),
+      ),
   }),
   route({
     method: 'GET',

@@ -2,7 +2,7 @@ import { whyNotHeld } from '@facility/domain/settlement/classes';
 import { factsBehind, listsVisits } from '@facility/domain/settlement/facts';
 import { groupBy } from '@facility/domain/settlement/inputs';
 import { classOutcomes } from '@facility/domain/settlement/leftOut';
-import { commissionRules } from '@facility/domain/settlement/ruleLines';
+import { commissionRulesOf } from '@facility/domain/settlement/ruleLines';
 import { INCOME_GROUPS } from '@facility/domain/settlement/settle';
 import type { Tx } from '../../database/database';
 import { toJson } from '../../database/tables/columns';
@@ -55,7 +55,7 @@ export async function storeRecord(tx: Tx, draft: Draft, lockedBy: string): Promi
       total: payout.total,
       payable: payout.payable,
       carriedOut: payout.carriedOut,
-      commissionRules: toJson(commissionRules(work.rules, month, work.netSales)),
+      commissionRules: toJson(commissionRulesOf(work)),
       body: toJson(body),
     });
   }

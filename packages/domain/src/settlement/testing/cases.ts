@@ -2,16 +2,17 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { monthOf } from '../../calendar';
 import type { Month } from '../../calendar';
+import type { Credit } from '../../credits';
 import { scale, sum } from '../../money';
 import type { BookingStatus, ClassKind } from '../../vocabulary';
 import { dayAt } from '../../zones';
+import { creditedTo, netOf, sellersOf } from '../credited';
 import type { Adjustment, MonthInputs, Refund, Sale, SessionRecord, Tally, Visit } from '../inputs';
 import type { PayRule } from '../payRule';
 import { commissionRules } from '../ruleLines';
 import { settleMonth } from '../settle';
 import type { Settlement } from '../settle';
 import type { Withholding } from '../withholding';
-import { totalOf } from '../workload';
 
 export interface CasePayment {
   id: string;
@@ -20,8 +21,15 @@ export interface CasePayment {
   amount: number;
   paidAt: string;
   instructorId?: string;
+  /** In place of `instructorId`, for a shared sale. */
+  credits?: Credit[];
+  renewal?: boolean;
   /** Absent for a period pass. */
   sessions?: number;
+  /** The agreed price, where this is the first of a sale's payments and pays only part of it. */
+  price?: number;
+  /** On a later payment of a sale: its first one, whose credit and kind it takes. */
+  paymentOf?: string;
   refundOf?: string;
 }
 
@@ -29,6 +37,7 @@ export interface CaseSession {
   id: string;
   classTypeId: string;
   instructorId?: string;
+  assistantIds?: string[];
   startsAt: string;
   endsAt: string;
   cancelled: boolean;
@@ -97,7 +106,9 @@ export const comparable = (figures: ExpectedMonth): ExpectedMonth => ({
 
 export function visitValueOf(scenario: Scenario, paymentId: string | undefined): number {
   const purchase = scenario.payments.find(({ id }) => id === paymentId);
-  return purchase?.status === 'paid' && purchase.sessions ? scale(purchase.amount, 1, purchase.sessions) : 0;
+  return purchase?.status === 'paid' && purchase.sessions
+    ? scale(purchase.price ?? purchase.amount, 1, purchase.sessions)
+    : 0;
 }
 
 export const visitsIn = (scenario: Scenario, session: CaseSession): Visit[] =>
@@ -123,6 +134,7 @@ function sessionRecord(scenario: Scenario, session: CaseSession): SessionRecord 
     classTypeId: session.classTypeId,
     kind: required(classType, `class type ${session.classTypeId}`).kind,
     instructorId: session.instructorId ?? null,
+    assistantIds: session.assistantIds ?? [],
     day: dayAt(Date.parse(session.startsAt), scenario.timeZone),
     startsAt: Date.parse(session.startsAt),
     endsAt: Date.parse(session.endsAt),
@@ -144,12 +156,16 @@ export function inputsOf(
       scenario.payments.find((candidate) => candidate.id === id),
       `payment ${id}`,
     );
-  const saleOf = ({ id, instructorId, paidAt, amount }: CasePayment): Sale => ({
-    id,
-    instructorId: instructorId ?? null,
-    day: dayAt(Date.parse(paidAt), scenario.timeZone),
-    amount,
-  });
+  const saleOf = ({ id, paidAt, amount, paymentOf = id }: CasePayment): Sale => {
+    const { instructorId, credits, renewal } = payment(paymentOf);
+    return {
+      id,
+      credits: credits ?? (instructorId ? [{ instructorId, pct: 100 }] : []),
+      kind: renewal ? 'renewal' : 'new',
+      day: dayAt(Date.parse(paidAt), scenario.timeZone),
+      amount,
+    };
+  };
   const paid = scenario.payments.filter(({ status }) => status === 'paid');
   const sales = paid.filter(({ type }) => type === 'purchase').map(saleOf);
   const refunds = paid
@@ -187,8 +203,10 @@ export function inputsOf(
       commissionRules(
         scenario.rules.filter((rule) => rule.instructorId === instructorId),
         earlier,
-        totalOf(during(sales, earlier).filter((sale) => sale.instructorId === instructorId)) -
-          totalOf(during(refunds, earlier).filter(({ sale }) => sale?.instructorId === instructorId)),
+        (rule) =>
+          netOf(
+            creditedTo({ sales: during(sales, earlier), refunds: during(refunds, earlier) }, sellersOf(rule)),
+          ),
       ),
   };
 }

@@ -4,11 +4,12 @@ import type { Month } from '../../calendar';
 import { formatMoney } from '../../money';
 import type { Currency } from '../../money';
 import type { LeftOutReason } from '../../settlement/leftOut';
+import type { LimitedClasses } from '../../settlement/lines';
 import type { LineWords, NamedLine, NamedRefund, Period } from '../../settlement/namedLines';
 import type { PayoutStep } from '../../settlement/payout';
 import type { PayRuleKind, PayRuleTerms } from '../../settlement/payRule';
 import type { TaxKind } from '../../settlement/withholding';
-import { ruleSentence } from './payRules';
+import { ruleSentence, SALES_OF_KIND } from './payRules';
 
 const RULE_TITLES: Record<PayRuleKind, string> = {
   base: 'Base pay',
@@ -34,6 +35,8 @@ const leftOut: Record<LeftOutReason, string> = {
   cancelled: 'Cancelled',
   notEnded: 'Not held yet',
   noAttendance: 'A private class that nobody booked',
+  assisted: 'They assisted, and the pay rule is for classes that they lead',
+  led: 'They led it, and the pay rule is for classes that they assist',
   otherKind: 'The pay rule is for the other kind of class',
   otherClassType: 'The pay rule is for other class types',
   notInForce: 'The pay rule was not in force that day',
@@ -56,6 +59,27 @@ function formatDuration(minutes: number): string {
   return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
 }
 
+function ruleTitle({ kind, role, salesOf, saleKind }: PayRuleTerms): string {
+  if (role === 'assistant') return `${RULE_TITLES[kind]}, assisting`;
+  if (salesOf && kind === 'excessSales') return 'Team sales bonus';
+  const title = salesOf && kind === 'salesPct' ? 'Team commission' : RULE_TITLES[kind];
+  return saleKind ? `${title}, ${saleKind === 'new' ? 'new sales' : 'renewals'}` : title;
+}
+
+/** "9 heads × $5.00 + 1 class raised to $30.00". */
+function limitedWorking(rule: PayRuleTerms, limited: LimitedClasses, currency: Currency): string {
+  const money = (amount = 0): string => formatMoney(amount, currency);
+  const classes = (count: number): string => counted(count, 'class', 'classes');
+  const { heads, atLeast, atMost } = limited;
+  return [
+    (heads > 0 || atLeast + atMost === 0) && `${counted(heads, 'head')} × ${money(rule.amount)}`,
+    atLeast > 0 && `${classes(atLeast)} raised to ${money(rule.minAmount)}`,
+    atMost > 0 && `${classes(atMost)} capped at ${money(rule.maxAmount)}`,
+  ]
+    .filter(Boolean)
+    .join(' + ');
+}
+
 function ruleWorking(rule: PayRuleTerms, quantity: number, { month, currency }: Period): string {
   const money = (amount = 0): string => formatMoney(amount, currency);
   const each = `× ${money(rule.amount)}`;
@@ -72,10 +96,10 @@ function ruleWorking(rule: PayRuleTerms, quantity: number, { month, currency }: 
       return `${counted(quantity, 'class', 'classes')} over ${rule.threshold ?? 0} ${each}`;
     case 'excessSales': {
       const verdict = quantity > (rule.threshold ?? 0) ? 'above' : 'not above';
-      return `Net sales of ${money(quantity)} are ${verdict} ${money(rule.threshold)}`;
+      return `${rule.salesOf ? 'The team’s net' : 'Net'} sales of ${money(quantity)} are ${verdict} ${money(rule.threshold)}`;
     }
     case 'salesPct':
-      return `${rule.pct}% of ${money(quantity)} in sales`;
+      return `${rule.pct}% of ${money(quantity)} in ${rule.salesOf ? 'the team’s ' : ''}${SALES_OF_KIND[rule.saleKind ?? 'all']}`;
     case 'perHour':
       return `${formatDuration(quantity)} ${each} an hour`;
     case 'perAttendee':
@@ -101,11 +125,14 @@ function lineWords(line: NamedLine, period: Period): LineWords {
   const money = (amount = 0): string => formatMoney(amount, period.currency);
   switch (line.type) {
     case 'rule': {
-      const { rule } = line;
-      const unmet = `, not earned: net sales are not above ${money(rule.aboveNetSales)}`;
+      const { rule, limited } = line;
+      const working = limited
+        ? limitedWorking(rule, limited, period.currency)
+        : ruleWorking(rule, line.quantity, period);
+      const unmet = `, not earned: ${rule.salesOf ? 'the team’s ' : ''}net sales are not above ${money(rule.aboveNetSales)}`;
       return {
-        title: RULE_TITLES[rule.kind],
-        working: ruleWorking(rule, line.quantity, period) + (line.conditionMet ? '' : unmet),
+        title: ruleTitle(rule),
+        working: working + (line.conditionMet ? '' : unmet),
         basis: ruleSentence(rule, period.currency) + partOfMonth(rule, period.month),
       };
     }
@@ -114,6 +141,12 @@ function lineWords(line: NamedLine, period: Period): LineWords {
         title: 'Commission taken back',
         working: `${line.rule.pct}% of ${money(-line.quantity)} refunded`,
         basis: refundBasis(line.refund),
+      };
+    case 'teamRefund':
+      return {
+        title: 'Team commission taken back',
+        working: `${line.rule.pct}% of ${money(-line.quantity)} refunded`,
+        basis: `A refund of one of the team’s sales of ${formatMonth(line.saleMonth)}`,
       };
     case 'adjustment': {
       const { reason, authorName, day, correctsMonth } = line.adjustment;

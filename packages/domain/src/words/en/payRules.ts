@@ -1,7 +1,7 @@
 import { formatDate } from '../../calendar';
 import { formatMoney } from '../../money';
 import type { Currency } from '../../money';
-import type { PayRuleTerms } from '../../settlement/payRule';
+import type { PayRuleTerms, SaleKind } from '../../settlement/payRule';
 import type { Withholding } from '../../settlement/withholding';
 import type { BandedRule } from '../../payRules/bands';
 
@@ -18,7 +18,26 @@ const afterTheFirst = (count = 0): string => {
 const formatRate = ({ pct }: PayRuleTerms, rate: number, currency: Currency): string =>
   pct === undefined ? formatMoney(rate, currency) : `${rate}%`;
 
-function whatItPaysFor(rule: PayRuleTerms, currency: Currency, classTypeNames: readonly string[]): string {
+export const SALES_OF_KIND: Record<SaleKind | 'all', string> = {
+  all: 'sales',
+  new: 'new sales',
+  renewal: 'renewal sales',
+};
+
+function classLimits({ minAmount, maxAmount }: PayRuleTerms, currency: Currency): string | false {
+  const limits = [
+    ...(minAmount === undefined ? [] : [`at least ${formatMoney(minAmount, currency)}`]),
+    ...(maxAmount === undefined ? [] : [`at most ${formatMoney(maxAmount, currency)}`]),
+  ];
+  return limits.length > 0 && `${listOf(limits, 'and')} a class`;
+}
+
+function whatItPaysFor(
+  rule: PayRuleTerms,
+  currency: Currency,
+  classTypeNames: readonly string[],
+  byTeam: string,
+): string {
   const ofTypes = rule.classTypeIds ? ` of ${listOf(classTypeNames, 'or') || 'the chosen types'}` : '';
   const size = rule.minHeads ? ` with at least ${heads(rule.minHeads)}` : '';
   const which = ofTypes + size;
@@ -35,9 +54,9 @@ function whatItPaysFor(rule: PayRuleTerms, currency: Currency, classTypeNames: r
     case 'excessClass':
       return `for each class${which}${rule.threshold ? `${afterTheFirst(rule.threshold)} in a month` : ''}`;
     case 'excessSales':
-      return `bonus when a month’s net sales are above ${formatMoney(rule.threshold ?? 0, currency)}`;
+      return `bonus when a month’s net sales${byTeam} are above ${formatMoney(rule.threshold ?? 0, currency)}`;
     case 'salesPct':
-      return 'of net sales';
+      return `of net ${SALES_OF_KIND[rule.saleKind ?? 'all']}${byTeam}`;
     case 'perHour':
       return `for each hour taught${inClasses}`;
     case 'perAttendee': {
@@ -54,16 +73,21 @@ export function bandedSentence(
   { terms, measure, higherBands }: BandedRule,
   currency: Currency,
   classTypeNames: readonly string[] = [],
+  teamNames: readonly string[] = [],
 ): string {
+  const byTeam = terms.salesOf ? ` by ${listOf(teamNames, 'and') || 'the chosen team'}` : '';
   const steps = higherBands.map(({ from, rate }) => {
     const edge = measure === 'heads' ? `from ${heads(from)}` : `above ${formatMoney(from, currency)}`;
     return `${formatRate(terms, rate, currency)} ${edge}`;
   });
   return [
-    `${formatRate(terms, terms.pct ?? terms.amount ?? 0, currency)} ${whatItPaysFor(terms, currency, classTypeNames)}`,
+    terms.role === 'assistant' && 'As an assistant',
+    `${formatRate(terms, terms.pct ?? terms.amount ?? 0, currency)} ${whatItPaysFor(terms, currency, classTypeNames, byTeam)}`,
+    classLimits(terms, currency),
     terms.aboveNetSales !== undefined &&
-      `only when the month’s net sales are above ${formatMoney(terms.aboveNetSales, currency)}`,
-    steps.length > 0 && `rising to ${listOf(steps, 'and')}${measure === 'sales' ? ' of net sales' : ''}`,
+      `only when the month’s net sales${byTeam} are above ${formatMoney(terms.aboveNetSales, currency)}`,
+    steps.length > 0 &&
+      `rising to ${listOf(steps, 'and')}${measure === 'sales' ? ` of net sales${byTeam}` : ''}`,
     terms.countNoShows && 'counting no-shows',
   ]
     .filter(Boolean)
@@ -72,9 +96,9 @@ export function bandedSentence(
 
 /** One stored rule, as a statement's line shows it. */
 export const ruleSentence = (
-  rule: PayRuleTerms & { classTypeNames?: readonly string[] },
+  rule: PayRuleTerms & { classTypeNames?: readonly string[]; teamNames?: readonly string[] },
   currency: Currency,
-): string => bandedSentence({ terms: rule, higherBands: [] }, currency, rule.classTypeNames);
+): string => bandedSentence({ terms: rule, higherBands: [] }, currency, rule.classTypeNames, rule.teamNames);
 
 /** "from Sep 1, 2026", "from Sep 1, 2026 to Sep 30, 2026". */
 export const rulePeriod = ({ startsOn, endsOn }: PayRuleTerms): string =>

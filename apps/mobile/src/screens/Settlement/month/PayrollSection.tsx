@@ -84,7 +84,10 @@ export function PayrollSection({ overview, selectedId, onOpen }: PayrollSectionP
           key={entry.instructorId}
           leading={width >= ROOM_FOR_AVATARS && <Avatar name={entry.instructorName} />}
           title={entry.instructorName}
-          facts={[t('settlement.classes', { count: entry.heldClasses })]}
+          facts={[
+            t('settlement.classes', { count: entry.heldClasses }),
+            !!entry.assistedClasses && t('settlement.assisted', { count: entry.assistedClasses }),
+          ]}
           value={<Money amount={entry.total} currency={currency} />}
           pill={pillOf(entry, overview)}
           selected={entry.instructorId === selectedId}

@@ -1,3 +1,4 @@
+import { restsOnTeam } from '@facility/domain/settlement/facts';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { LineFact, StatementLine } from '../../../api/statements';
@@ -53,8 +54,15 @@ export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine })
       const facts = [
         t('settlement.line.attended', { count: attended }),
         noShows > 0 && t('settlement.line.noShows', { count: noShows }),
+        fact.limit && t(`settlement.line.limit.${fact.limit}`),
       ];
-      return <ClassRow session={fact.class} facts={facts} value={shareOf(fact.quantity, line)} />;
+      const value =
+        fact.pay === undefined ? (
+          shareOf(fact.quantity, line)
+        ) : (
+          <Money amount={fact.pay} currency={currency} />
+        );
+      return <ClassRow session={fact.class} facts={facts} value={value} />;
     }
     case 'member': {
       const { memberId, memberName } = fact;
@@ -82,7 +90,15 @@ export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine })
         />
       );
     case 'payment':
-      return <PaymentRow payment={fact.payment} />;
+      return <PaymentRow payment={fact.payment} withCredit={restsOnTeam(line)} />;
+    case 'teamTotal':
+      return (
+        <Row
+          title={t('settlement.line.teamTotal')}
+          facts={[t('settlement.line.teamTotalDetail')]}
+          value={<Money amount={fact.quantity} currency={currency} />}
+        />
+      );
     case 'adjustment':
       return null;
   }

@@ -29,7 +29,13 @@ export function LeftOutPage({
       {...frame}
       query={useLeftOutClasses(of, lineId)}
       keyOf={({ sessionId }) => sessionId}
-      renderItem={(session) => <ClassRow session={session} remark={words.pay.leftOut[session.reason]} />}
+      renderItem={(session) => (
+        <ClassRow
+          session={session}
+          facts={[session.assisted && t('settlement.line.assisted')]}
+          remark={words.pay.leftOut[session.reason]}
+        />
+      )}
       empty={{ icon: 'checkCircle', tone: 'success', title: t('settlement.leftOut.none') }}
     />
   );

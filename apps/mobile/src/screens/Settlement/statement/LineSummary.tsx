@@ -11,8 +11,10 @@ import { useRunningMonth } from '../months';
 function Threshold({
   progress,
   statement,
+  ofTeam,
 }: {
   progress: ThresholdProgress;
+  ofTeam: boolean;
   statement: Statement;
 }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ function Threshold({
   const ended = statement.month < useRunningMonth();
   const money = (amount: number): string => formatMoney(amount, statement.currency);
   const words = t(
-    `settlement.threshold.${measure}.${toGo === 0 ? 'passed' : ended ? 'missed' : 'toGo'}`,
+    `settlement.threshold.${measure === 'netSales' && ofTeam ? 'teamSales' : measure}.${toGo === 0 ? 'passed' : ended ? 'missed' : 'toGo'}`,
     measure === 'classes'
       ? { current: t('settlement.classes', { count: current }), toGo, threshold: formatCount(threshold) }
       : { current: money(current), toGo: money(toGo), threshold: money(threshold) },
@@ -63,7 +65,7 @@ export function LineSummary({ line, statement, opens }: LineSummaryProps): React
       </Text>
       {line.type === 'rule' &&
         line.thresholds.map((progress, index) => (
-          <Threshold key={index} progress={progress} statement={statement} />
+          <Threshold key={index} progress={progress} statement={statement} ofTeam={!!line.rule.salesOf} />
         ))}
     </Stack>
   );

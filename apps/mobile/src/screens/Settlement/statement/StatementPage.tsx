@@ -20,10 +20,13 @@ function Headline({ statement, beside }: { statement: Statement; beside?: boolea
   const nav = useNav();
   const running = useRunningMonth();
   const change = useChangeFromLastMonth(statement);
-  const { month, instructorId, currency, heldClasses, netSales, state } = statement;
+  const { month, instructorId, currency, heldClasses, assistedClasses, netSales, state } = statement;
   const total = { label: t('settlement.statement.total'), value: formatMoney(statement.total, currency) };
   const figures = [
     { label: t('settlement.statement.classesHeld'), value: formatCount(heldClasses) },
+    ...(assistedClasses
+      ? [{ label: t('settlement.statement.classesAssisted'), value: formatCount(assistedClasses) }]
+      : []),
     {
       label: t('settlement.statement.netSales'),
       value: formatMoney(netSales, currency),

@@ -1,38 +1,46 @@
+import { byInstructor, totalOf } from '@facility/domain/settlement/credited';
 import type { Refund, Sale } from '@facility/domain/settlement/inputs';
+import type { SaleKind } from '@facility/domain/settlement/payRule';
 import { dayAt } from '@facility/domain/zones';
 import type { NotNull } from 'kysely';
 import type { Db } from '../../../database/database';
 import { inBatches } from '../../../database/expressions';
 import type { Row } from '../../../database/tables';
+import type { Flag } from '../../../database/tables/columns';
+import { creditsOf } from '../../../records/payments/credits';
 import { datedIn, dayFinder, isPaid, namesInstructor } from './scope';
 import type { Scope } from './scope';
 
+/** For some instructors, their own sales and every shared one. */
 const salesIn = (db: Db, scope: Scope) =>
   db
     .selectFrom('payments')
     .where(datedIn(scope, 'payments', 'paidAt'))
     .where(isPaid('payments', 'purchase'))
-    .where(namesInstructor(scope, 'payments'));
+    .where((eb) => eb.or([namesInstructor(scope, 'payments'), eb('shares', 'is not', null)]));
 
-export async function listSales(
-  db: Db,
-  scope: Scope,
-  part?: { skip: number; take: number },
-): Promise<Sale[]> {
-  const rows = await salesIn(db, scope)
-    .select(['id', 'instructorId', 'amount', 'paidAt'])
+const kindOf = (renewal: Flag | null): SaleKind => (renewal === 1 ? 'renewal' : 'new');
+
+async function readSales(query: ReturnType<typeof salesIn>, scope: Scope): Promise<Sale[]> {
+  const rows = await query
+    .select(['id', 'instructorId', 'shares', 'renewal', 'amount', 'paidAt'])
     .orderBy('paidAt')
     .orderBy('id')
-    .$call((all) => (part ? all.limit(part.take).offset(part.skip) : all))
     .$narrowType<{ paidAt: NotNull }>()
     .execute();
   const dayOf = dayFinder(scope);
-  return rows.map(({ id, instructorId, amount, paidAt }) => ({
-    id,
-    instructorId,
-    amount,
-    day: dayOf(paidAt),
+  return rows.map((row) => ({
+    id: row.id,
+    credits: creditsOf(row),
+    kind: kindOf(row.renewal),
+    amount: row.amount,
+    day: dayOf(row.paidAt),
   }));
+}
+
+export function listSales(db: Db, scope: Scope, part?: { skip: number; take: number }): Promise<Sale[]> {
+  const all = salesIn(db, scope);
+  return readSales(part ? all.limit(part.take).offset(part.skip) : all, scope);
 }
 
 /** Always the whole facility's: an adjustment can name a sale that is credited to someone else. */
@@ -40,7 +48,14 @@ export async function listRefunds(db: Db, scope: Scope): Promise<Refund[]> {
   const rows = await db
     .selectFrom('payments as refund')
     .leftJoin('payments as sale', 'sale.id', 'refund.refundOf')
-    .select(['refund.id', 'refund.amount', 'refund.paidAt', 'sale.instructorId'])
+    .select([
+      'refund.id',
+      'refund.amount',
+      'refund.paidAt',
+      'sale.instructorId',
+      'sale.shares',
+      'sale.renewal',
+    ])
     .select(['sale.id as saleId', 'sale.amount as saleAmount', 'sale.paidAt as soldAt'])
     .where(datedIn(scope, 'refund', 'paidAt'))
     .where(isPaid('refund', 'refund'))
@@ -48,7 +63,7 @@ export async function listRefunds(db: Db, scope: Scope): Promise<Refund[]> {
     .orderBy('refund.id')
     .$narrowType<{ paidAt: NotNull }>()
     .execute();
-  return rows.map(({ id, amount, paidAt, instructorId, saleId, saleAmount, soldAt }) => ({
+  return rows.map(({ id, amount, paidAt, saleId, saleAmount, soldAt, ...sale }) => ({
     id,
     amount,
     paidAt,
@@ -56,20 +71,30 @@ export async function listRefunds(db: Db, scope: Scope): Promise<Refund[]> {
     sale:
       saleId === null || saleAmount === null || soldAt === null
         ? null
-        : { id: saleId, instructorId, amount: saleAmount, day: dayAt(soldAt, scope.timeZone) },
+        : {
+            id: saleId,
+            credits: creditsOf(sale),
+            kind: kindOf(sale.renewal),
+            amount: saleAmount,
+            day: dayAt(soldAt, scope.timeZone),
+          },
   }));
 }
 
-/** By instructor. */
+/** By instructor. The database adds up all but the shared sales, each of which is rounded on its own. */
 export async function netSalesIn(db: Db, scope: Scope): Promise<Map<string | null, number>> {
   const sums = await salesIn(db, scope)
     .select(({ fn }) => ['instructorId', fn.sum<number>('amount').as('amount')])
+    .where('shares', 'is', null)
     .groupBy('instructorId')
     .execute();
   const net = new Map(sums.map(({ instructorId, amount }) => [instructorId, amount]));
-  for (const { sale, amount } of await listRefunds(db, scope)) {
-    if (sale) net.set(sale.instructorId, (net.get(sale.instructorId) ?? 0) - amount);
-  }
+  const add = (instructorId: string, amount: number) =>
+    net.set(instructorId, (net.get(instructorId) ?? 0) + amount);
+  const shared = await readSales(salesIn(db, scope).where('shares', 'is not', null), scope);
+  for (const [instructorId, parts] of byInstructor(shared)) add(instructorId, totalOf(parts));
+  for (const [instructorId, parts] of byInstructor(await listRefunds(db, scope)))
+    add(instructorId, -totalOf(parts));
   return net;
 }
 

@@ -4,16 +4,21 @@ import { groupBy } from '@facility/domain/settlement/inputs';
 import type { SessionRecord, Visit, VisitStatus } from '@facility/domain/settlement/inputs';
 import type { Db } from '../../../database/database';
 import { listClassTypeRows } from '../../../records/catalog/repository';
+import { assistantsOf } from '../../../records/sessions/assistants';
+import { isAssistedBy } from '../../../records/sessions/staffRepository';
 import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
 import { readTallies, selectTallies } from './tallies';
 import type { Detail } from './tallies';
 
+/** For some instructors, those that they lead or assist. */
 const sessionsIn = (db: Db, scope: Scope) =>
   db
     .selectFrom('sessions')
     .where(datedIn(scope, 'sessions', 'startsAt'))
-    .where(namesInstructor(scope, 'sessions'));
+    .where((eb) =>
+      eb.or([namesInstructor(scope, 'sessions'), ...(scope.instructorIds ?? []).map(isAssistedBy)]),
+    );
 
 export async function listSessions(
   db: Db,
@@ -22,7 +27,7 @@ export async function listSessions(
   now: Instant,
 ): Promise<SessionRecord[]> {
   const rows = await sessionsIn(db, scope)
-    .select(['id', 'classTypeId', 'instructorId', 'startsAt', 'endsAt', 'cancelledAt'])
+    .select(['id', 'classTypeId', 'instructorId', 'assistantIds', 'startsAt', 'endsAt', 'cancelledAt'])
     .select(selectTallies(details, now))
     .orderBy('startsAt')
     .orderBy('id')
@@ -36,6 +41,7 @@ export async function listSessions(
       classTypeId: row.classTypeId,
       kind: found(kinds.get(row.classTypeId), 'class type'),
       instructorId: row.instructorId,
+      assistantIds: assistantsOf(row),
       startsAt: row.startsAt,
       endsAt: row.endsAt,
       day: dayOf(row.startsAt),

@@ -9,6 +9,8 @@ import type { AliasedRawBuilder, RawBuilder } from 'kysely';
 export interface Detail {
   part: 'value' | 'memberIds';
   instructorIds: readonly string[];
+  /** Whether sessions with assistants need it too, whoever leads them. */
+  ofAssisted: boolean;
   statuses: readonly VisitStatus[];
 }
 
@@ -29,8 +31,9 @@ export const selectTallies = (
   now: Instant,
 ): AliasedRawBuilder<unknown, `${VisitStatus}_${keyof Tally}`>[] => [
   ...VISIT_STATUSES.map((status) => tally('count', status).as(`${status}_count`)),
-  ...details.flatMap(({ part, instructorIds, statuses }) => {
-    const isWanted = sql`"startsAt" < ${now} and "instructorId" in (${sql.join(instructorIds)})`;
+  ...details.flatMap(({ part, instructorIds, ofAssisted, statuses }) => {
+    const orAssisted = ofAssisted ? sql`or "assistantIds" is not null` : sql``;
+    const isWanted = sql`"startsAt" < ${now} and ("instructorId" in (${sql.join(instructorIds)}) ${orAssisted})`;
     return statuses.map((status) =>
       sql`case when ${isWanted} then ${tally(part, status)} end`.as(`${status}_${part}`),
     );

@@ -1,7 +1,10 @@
+import { soleCredit } from '@facility/domain/credits';
 import { toBasisPoints } from '@facility/domain/money';
 import { visitValueOf } from '@facility/domain/settlement/testing/cases';
 import type { ExpectedMonth, Scenario } from '@facility/domain/settlement/testing/cases';
 import { newId } from '../../../database/ids';
+import { creditColumns } from '../../../records/payments/credits';
+import { toAssistantIds } from '../../../records/sessions/assistants';
 import type { Studio } from '../../../testing/studio';
 
 /** Writes a scenario in the cases format into a new facility, and reads its months back through the API. */
@@ -76,20 +79,26 @@ export async function givenScenario(studio: Studio, scenario: Scenario) {
   );
   await insert(
     'payments',
-    scenario.payments.map(({ id, type, status, amount, paidAt, instructorId, refundOf }) => ({
-      id: idOf(id),
-      memberId: idOf('buyer'),
-      passName: passType.name,
-      type,
-      status,
-      amount,
-      method: 'cash',
-      instructorId: idOf(instructorId),
-      refundOf: idOf(refundOf),
-      createdBy: owner.userId,
-      createdAt: 0,
-      paidAt: Date.parse(paidAt),
-    })),
+    scenario.payments.map(({ id, type, status, amount, paidAt, refundOf, paymentOf }) => {
+      const sale = scenario.payments.find((payment) => payment.id === (paymentOf ?? id));
+      const credits = sale.credits ?? soleCredit(sale.instructorId ?? null);
+      return {
+        id: idOf(id),
+        memberId: idOf('buyer'),
+        passName: passType.name,
+        type,
+        status,
+        amount,
+        method: 'cash',
+        ...creditColumns(credits.map((credit) => ({ ...credit, instructorId: idOf(credit.instructorId) }))),
+        renewal: sale.renewal ? 1 : 0,
+        saleId: idOf(paymentOf),
+        refundOf: idOf(refundOf),
+        createdBy: owner.userId,
+        createdAt: 0,
+        paidAt: Date.parse(paidAt),
+      };
+    }),
   );
   const spanOf = ({ startsAt, endsAt }) => ({ startsAt: Date.parse(startsAt), endsAt: Date.parse(endsAt) });
   await insert(
@@ -99,6 +108,7 @@ export async function givenScenario(studio: Studio, scenario: Scenario) {
       id: idOf(session.id),
       classTypeId: idOf(session.classTypeId),
       instructorId: idOf(session.instructorId),
+      assistantIds: toAssistantIds((session.assistantIds ?? []).map(idOf)),
       capacity: 100,
       createdAt: 0,
       cancelledAt: session.cancelled ? 1 : null,
@@ -141,9 +151,10 @@ export async function givenScenario(studio: Studio, scenario: Scenario) {
       const statement = await owner.get(`${path}/statements/${instructorId}`);
       const lines = statement.lines
         .filter(({ rule }) => rule)
-        .map(({ rule, refund, amount }) => ({
+        .map(({ id, rule, amount }) => ({
           ruleId: nameOf(rule.id),
-          refundId: nameOf(refund?.paymentId),
+          // A team's refund line names no payment, but its id is still the rule's and the refund's.
+          refundId: id === rule.id ? undefined : nameOf(id.slice(rule.id.length + 1)),
           amount,
         }));
       instructors[instructorName] = { netSales, lines, total, carriedIn, withheld, payable };

@@ -17,14 +17,16 @@ const someMonth = (world: World) => monthOf(world.dayWithin(-35, 0));
 const creditOf = ({ dice, instructors }: World) => dice.pick([...instructors, null])?.id ?? null;
 
 export function rulesFrom({ dice, classTypes }: World, startsOn: string, count: number) {
-  return fc.sample(ruleTerms, { seed: dice.below(1e9), numRuns: count }).map((terms) => ({
-    ...terms,
-    startsOn,
-    endsOn: undefined,
-    amount: terms.amount && Math.ceil(terms.amount / 50),
-    aboveNetSales: terms.aboveNetSales && Math.ceil(terms.aboveNetSales / 10),
-    classTypeIds: terms.classTypeIds && [dice.pick(classTypes).id],
-  }));
+  return fc
+    .sample(ruleTerms, { seed: dice.below(1e9), numRuns: count })
+    .map(({ role, minAmount, maxAmount, saleKind, salesOf, ...terms }) => ({
+      ...terms,
+      startsOn,
+      endsOn: undefined,
+      amount: terms.amount && Math.ceil(terms.amount / 50),
+      aboveNetSales: terms.aboveNetSales && Math.ceil(terms.aboveNetSales / 10),
+      classTypeIds: terms.classTypeIds && [dice.pick(classTypes).id],
+    }));
 }
 
 async function sell(world: World) {
