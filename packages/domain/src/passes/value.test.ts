@@ -9,6 +9,8 @@ const START = '2026-09-01';
 const base = {
   state: 'active',
   refundedValue: 0,
+  owed: 0,
+  writtenOff: 0,
   startsOn: START,
   endsOn: addDays(START, 89),
   totalDays: 90,
@@ -28,6 +30,17 @@ const onDay = (number, more = {}) => ({
 });
 
 describe('the suggested refund', () => {
+  it.each([
+    ['a deposit', { owed: 470_000 }, 0, 146_000, 300_000],
+    ['a deposit, with the fee on the money paid', { owed: 470_000 }, 10, 116_000, 300_000],
+    ['a write-off', { owed: 400_000, writtenOff: 70_000 }, 0, 146_000, 300_000],
+    ['an earlier refund', { owed: 470_000, refundedValue: 70_000 }, 0, 90_000, 230_000],
+    ['less paid than was used', { owed: 700_000 }, 0, 0, 70_000],
+  ])('gives back only what was paid: %s', (_case, money, feePct, suggested, refundable) => {
+    const pass = { ...sessions(770_000, 10, 2), ...money };
+    expect(refundWorkingOf(pass, onDay(1), feePct)).toMatchObject({ suggested, refundable });
+  });
+
   it.each([
     ['25 sessions, 16 used', sessions(1_650_000, 25, 16), 10, [594_000, 165_000, 429_000]],
     ['90 days, 16 used', period(320_000), 10, [263_111, 32_000, 231_111]],

@@ -4,11 +4,17 @@ import { percentOf, scale } from '../money';
 import { lengthOf, usableDaysFrom } from './status';
 import type { DayRange, PassState } from './status';
 
-export interface ValuedPass extends DayRange {
-  state: PassState;
-  /** What was paid for the whole pass, and how much of that has gone back. */
+export interface PassMoney {
+  /** The agreed price of the whole pass. */
   value: number;
+  /** The parts of the price that are still to pay, and that never will be. */
+  owed: number;
+  writtenOff: number;
   refundedValue: number;
+}
+
+export interface ValuedPass extends DayRange, PassMoney {
+  state: PassState;
   totalSessions: number | null;
   remainingSessions: number | null;
   totalDays: number | null;
@@ -22,12 +28,18 @@ export interface PassUse {
 }
 
 export interface RemainingValue {
+  price: number;
   paid: number;
+  owed: number;
+  writtenOff: number;
   refunded: number;
   unit: 'sessions' | 'days';
   total: number;
   unused: number;
+  /** Of the price, whether or not it was paid. */
   remainingValue: number;
+  /** The remaining value less what was not paid: what a refund starts from, and a change or transfer moves. */
+  paidValue: number;
 }
 
 export interface RefundWorking extends RemainingValue {
@@ -37,6 +49,10 @@ export interface RefundWorking extends RemainingValue {
   /** The most that an operator may enter. */
   refundable: number;
 }
+
+export const paidFor = ({ value, owed, writtenOff }: PassMoney): number => value - owed - writtenOff;
+
+export const refundableOf = (pass: PassMoney): number => paidFor(pass) - pass.refundedValue;
 
 export const visitValueOf = (value: number, totalSessions: number | null): number =>
   totalSessions === null ? 0 : scale(value, 1, totalSessions);
@@ -48,32 +64,38 @@ export function remainingValueOf(pass: ValuedPass, use: PassUse): RemainingValue
       ? usableDaysFrom(addDays(use.today, 1), pass, use.freezes)
       : pass.remainingSessions + use.futureBookings;
   const unused = pass.state === 'active' ? Math.min(left, total) : 0;
+  const { value: price, owed, writtenOff } = pass;
+  const remainingValue = scale(price - pass.refundedValue, unused, total);
   return {
-    paid: pass.value,
+    price,
+    paid: paidFor(pass),
+    owed,
+    writtenOff,
     refunded: pass.refundedValue,
     unit: pass.remainingSessions === null ? 'days' : 'sessions',
     total,
     unused,
-    remainingValue: scale(pass.value - pass.refundedValue, unused, total),
+    remainingValue,
+    paidValue: Math.max(0, remainingValue - owed - writtenOff),
   };
 }
 
 /** The fee is a share of what was paid, not of what remains. */
 export function refundWorkingOf(pass: ValuedPass, use: PassUse, feePct: number): RefundWorking {
   const remaining = remainingValueOf(pass, use);
-  const fee = percentOf(pass.value, feePct);
+  const fee = percentOf(remaining.paid, feePct);
   return {
     ...remaining,
     feePct,
     fee,
-    suggested: Math.max(0, remaining.remainingValue - fee),
-    refundable: pass.value - pass.refundedValue,
+    suggested: Math.max(0, remaining.paidValue - fee),
+    refundable: refundableOf(pass),
   };
 }
 
 /**
- * Draws a refund from the purchases behind a pass, given latest first, so a top-up goes back before the sale
- * that it topped up. What none of them covers was paid in an earlier system, and has no `purchase`.
+ * Draws a refund from the payments behind a pass, given latest first, so a balance or a top-up goes back before
+ * the deposit. What none of them covers was paid in an earlier system, and has no `purchase`.
  */
 export function splitRefund<Purchase extends { amount: number; refundedAmount: number }>(
   amount: number,

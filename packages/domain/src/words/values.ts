@@ -62,4 +62,5 @@ export type Thing =
   | 'sale'
   | 'session'
   | 'statement'
-  | 'unfinished task';
+  | 'unfinished task'
+  | 'write-off';

@@ -59,13 +59,12 @@ export interface PaymentTables {
     createdAt: Instant;
     paidAt: Instant | null;
   };
-  /** Part of a sale's price that will not be paid. */
+  /** Part of a sale's price that will not be paid. A balance that a refund cleared has no row. */
   writeOffs: {
     id: string;
     saleId: string;
     amount: number;
-    /** Null when a refund that ended the pass cleared the balance. */
-    reason: string | null;
+    reason: string;
     createdBy: string;
     createdAt: Instant;
   };

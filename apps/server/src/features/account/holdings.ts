@@ -13,6 +13,8 @@ export const heldPass = membershipView.pick({
   facilityName: true,
   remainingSessions: true,
   endsOn: true,
+  currency: true,
+  owed: true,
 });
 
 export const readHeldPasses = async (
@@ -21,7 +23,7 @@ export const readHeldPasses = async (
   now: Instant,
 ): Promise<z.infer<typeof heldPass>[]> =>
   (await readMemberships(db, { memberId }, now)).filter(
-    (pass) => pass.current && pass.remainingSessions !== 0,
+    (pass) => (pass.current && pass.remainingSessions !== 0) || pass.owed > 0,
   );
 
 export const bookingFate = z.enum(['cancelled', 'tooLate', 'notYours']);

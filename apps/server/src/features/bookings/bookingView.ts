@@ -4,6 +4,7 @@ import { CURRENCIES } from '@facility/domain/money';
 import { found } from '@facility/domain/refusal';
 import { BOOKING_STATUSES, CHECK_IN_METHODS, PASS_KINDS } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
+import { refundableOf } from '@facility/domain/passes/value';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
@@ -53,7 +54,7 @@ function ticketRefundOf(row: BookingRow): BookingView['ticketRefund'] {
   if (row.state === 'refunded') return { state: 'refunded', amount: row.refundedValue };
   if (row.state !== 'active' || row.remainingSessions === 0) return null;
   if (row.pendingRefunds > 0) return { state: 'pending', amount: row.value };
-  return { state: row.origin === 'app' ? 'available' : 'atDesk', amount: row.value - row.refundedValue };
+  return { state: row.origin === 'app' ? 'available' : 'atDesk', amount: refundableOf(row) };
 }
 
 function toBookingView(row: BookingRow, now: Instant): BookingView {

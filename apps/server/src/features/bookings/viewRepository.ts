@@ -1,5 +1,6 @@
 import { NO_SHOW_AFTER } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
+import type { PassMoney } from '@facility/domain/passes/value';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
@@ -14,7 +15,7 @@ export interface BookingRow
     SessionRow,
     Pick<Row<'bookings'>, 'status' | 'memberId' | 'membershipId' | 'checkInAt' | 'checkInMethod'>,
     Pick<Row<'facilities'>, 'areaText' | 'currency' | 'timeZone'>,
-    Pick<Row<'memberships'>, 'terms' | 'remainingSessions' | 'state' | 'origin' | 'value' | 'refundedValue'> {
+    Pick<Row<'memberships'>, 'terms' | 'remainingSessions' | 'state' | 'origin' | keyof PassMoney> {
   bookingId: string;
   facilityName: string;
   passName: string;
@@ -37,7 +38,7 @@ async function queryBookings(
       b.id as "bookingId", b.status, b."memberId", b."membershipId", b."checkInAt", b."checkInMethod",
       f.name as "facilityName", f."areaText", f.currency, f."timeZone",
       p.name as "passName", p.kind as "passKind", p.terms, p."remainingSessions", p.state, p.origin, p.value,
-      p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",
+      p.owed, p."writtenOff", p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",
       (select count(*) from reviews where "bookingId" = b.id) as reviews
     from members m
     join bookings b on b."memberId" = m.id

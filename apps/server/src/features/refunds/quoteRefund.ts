@@ -5,6 +5,7 @@ import { fromJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { readPassSnapshot, usageOf } from '../../records/passChanges/lockPass';
 import { listRefundSources } from '../../records/refunds/sources';
+import { showCredits } from '../../records/sales/credits';
 import { listInstructors } from '../../records/staff/instructorRepository';
 import { assertRefundable } from './refundPass';
 import type { RefundQuote } from './schemas';
@@ -26,7 +27,7 @@ export const quoteRefund = (
       sources: (await listRefundSources(db, pass)).map((source) => ({
         ...source,
         paidOn: dayAt(source.paidAt ?? source.createdAt, facility.timeZone),
-        instructor: instructors.find(({ id }) => id === source.instructorId) ?? null,
+        ...showCredits(source, instructors),
       })),
     };
   });

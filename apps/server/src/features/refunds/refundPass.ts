@@ -1,3 +1,4 @@
+import { refundableOf } from '@facility/domain/passes/value';
 import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
@@ -28,7 +29,7 @@ export async function refundPass(
     const held = await lockPass(tx, clock, facility.id, membershipId);
     assertRefundable(held.pass);
     assertNoRefundPending(held);
-    const refundable = held.pass.value - held.pass.refundedValue;
+    const refundable = refundableOf(held.pass);
     if (input.amount > refundable) {
       throw conflict({ code: 'refundTooLarge', amount: refundable, currency: facility.currency }, 'amount');
     }

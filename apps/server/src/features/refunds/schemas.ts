@@ -3,21 +3,27 @@ import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, day, deskMethod, idempotencyKey, text } from '../../http/fields';
 import { deskMembershipView } from '../../records/passes/membershipView';
+import { creditFields } from '../../records/sales/credits';
 
 export const refundQuote = z
   .object({
+    price: z.int(),
     paid: z.int(),
+    owed: z.int(),
+    writtenOff: z.int(),
     refunded: z.int(),
     unit: z.enum(['sessions', 'days']),
     total: z.int(),
     unused: z.int(),
     remainingValue: z.int(),
+    /** The remaining value less what is owed or written off. A change of pass moves this. */
+    paidValue: z.int(),
     feePct: z.number(),
     fee: z.int(),
     suggested: z.int(),
     refundable: z.int(),
     futureBookings: z.int(),
-    /** The purchases that a refund draws on, in the order that it does. */
+    /** The payments that a refund draws on, in the order that it does. */
     sources: z.array(
       z.object({
         id: z.string(),
@@ -27,7 +33,7 @@ export const refundQuote = z
         refundedAmount: z.int(),
         method: z.enum(PAYMENT_METHODS),
         throughService: z.boolean(),
-        instructor: z.object({ id: z.string(), name: z.string() }).nullable(),
+        ...creditFields,
       }),
     ),
   })

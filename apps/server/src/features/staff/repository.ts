@@ -1,7 +1,9 @@
 import type { Instant, Span } from '@facility/domain/calendar';
+import type { Credit } from '@facility/domain/credits';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import type { Json } from '../../database/tables/columns';
 
 export interface TaughtSession extends Span {
   id: string;
@@ -54,5 +56,12 @@ export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Pro
       .executeTakeFirst();
     if (row) return true;
   }
-  return false;
+  const shared = await db
+    .selectFrom('payments')
+    .select('id')
+    .where('facilityId', '=', facilityId)
+    .where('shares', 'like', `%"${id}"%` as Json<Credit[]>)
+    .limit(1)
+    .executeTakeFirst();
+  return shared !== undefined;
 }

@@ -40,7 +40,10 @@ export const membershipView = z
     freezes: z.array(z.object({ id: z.string(), startsOn: day, endsOn: day })),
     classTypes: z.array(z.object({ id: z.string(), name: z.string(), colour: z.enum(CLASS_COLOURS) })),
     terms: z.object({ cancelWindowHours: z.number(), refundFeePct: z.number(), houseRules: z.string() }),
+    /** The agreed price. Of that, `owed` is still to pay and `writtenOff` never will be. */
     value: z.int(),
+    owed: z.int(),
+    writtenOff: z.int(),
     refundedValue: z.int(),
     refundPending: z.boolean(),
   })

@@ -1,6 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
-import type { NewRow } from '../../database/tables';
+import type { NewRow, RowChanges } from '../../database/tables';
 import type { Payment } from './repository';
 
 export interface Sale extends Payment {
@@ -12,6 +12,32 @@ export async function insertSale(tx: Tx, sale: Omit<NewRow<'payments'>, 'type' |
   await tx
     .insertInto('payments')
     .values({ ...sale, type: 'purchase', status: 'paid' })
+    .execute();
+}
+
+export const isPaid = ({ status }: Payment): boolean => status === 'paid';
+
+/** A sale's payments, voided ones too, earliest first. */
+export const listPaymentsOf = (db: Db, saleId: string): Promise<Sale[]> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.or([eb('id', '=', saleId), eb('saleId', '=', saleId)]))
+    .orderBy('paidAt')
+    .orderBy('id')
+    .$narrowType<{ membershipId: string; paidAt: Instant }>()
+    .execute();
+
+/** For what each of its payments repeats. */
+export async function updateSale(
+  tx: Tx,
+  saleId: string,
+  changes: Pick<RowChanges<'payments'>, 'instructorId' | 'shares' | 'renewal' | 'renewalStated'>,
+): Promise<void> {
+  await tx
+    .updateTable('payments')
+    .set(changes)
+    .where((eb) => eb.or([eb('id', '=', saleId), eb('saleId', '=', saleId)]))
     .execute();
 }
 

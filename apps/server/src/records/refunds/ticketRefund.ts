@@ -1,4 +1,5 @@
 import type { Instant } from '@facility/domain/calendar';
+import { refundableOf } from '@facility/domain/passes/value';
 import type { Tx } from '../../database/database';
 import { takeLocks } from '../../database/locks';
 import type { Facility } from '../facilities/facility';
@@ -24,7 +25,7 @@ export async function reserveTicketRefund(
 ): Promise<string | null> {
   await takeLocks(tx, { passes: [membershipId] });
   const held = await readPassSnapshot(tx, facility, membershipId, now);
-  const { kind, state, value, refundedValue } = held.pass;
+  const { kind, state } = held.pass;
   if (kind !== 'oneTime' || state !== 'active' || held.refundPending || held.bookings.length > 0) return null;
-  return reserveRefund(tx, held, { amount: value - refundedValue, endsPass: true, by });
+  return reserveRefund(tx, held, { amount: refundableOf(held.pass), endsPass: true, by });
 }

@@ -15,7 +15,7 @@ export const partPayments: Step[] = [
     id text primary key,
     "saleId" text not null references payments (id),
     amount bigint not null check (amount > 0),
-    reason text,
+    reason text not null,
     "createdBy" text not null references users (id),
     "createdAt" bigint not null
   )`,
