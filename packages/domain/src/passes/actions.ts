@@ -21,8 +21,9 @@ const OWN_RULES: Record<PassAction, (pass: Pass, use: Use) => Reason | undefined
     if (pass.endsOn < today) return 'passExpired.freeze';
     return isUsedUp(pass, futureBookings) ? 'passUsedUp' : undefined;
   },
-  change: () => undefined,
+  change: ({ owed }) => (owed > 0 ? 'priceNotPaid' : undefined),
   transfer(pass, use) {
+    if (pass.owed > 0) return 'priceNotPaid';
     if (pass.endsOn < use.today) return 'passExpired.transfer';
     const { unit, unused } = remainingValueOf(pass, use);
     return unused === 0 ? { code: 'passUsedUp.transfer', unit } : undefined;

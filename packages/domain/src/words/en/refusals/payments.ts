@@ -52,6 +52,7 @@ export const payments = {
   paymentVoided: 'This payment was voided.',
   priceChanged: ({ amount, currency }: Money): string =>
     `The total is now ${formatMoney(amount, currency)}. Nothing was charged.`,
+  priceNotPaid: 'Part of this pass’s price is still to pay. Take the balance, or write it off, first.',
   refundFailed: 'The payment service refused the refund. Nothing was changed.',
   'refundFailed.noService':
     'This was paid in the app, and no payment service is set up to refund it. Nothing was changed.',
