@@ -3,6 +3,7 @@ import type { Instant, Month } from '@facility/domain/calendar';
 import { invalid } from '@facility/domain/refusal';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { monthAt } from '@facility/domain/zones';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
@@ -10,6 +11,8 @@ import { getFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import { getInstructor, listInstructors } from '../../records/staff/instructorRepository';
 import { inNameOrder } from '../../records/staff/nameOrder';
+import { keptResultsOf } from './keptResults';
+import type { KeptResults } from './keptResults';
 import { listRules } from './statementRules';
 
 /** One moment's view of a facility. */
@@ -17,6 +20,8 @@ export interface Reading {
   db: Db;
   facility: Facility;
   now: Instant;
+  /** Left out, as the lock leaves it, every month is worked out afresh. */
+  memory?: { results: KeptResults; onKept(): void };
 }
 
 /** What every month's draft starts from: the whole facility's, or some instructors' alone. */
@@ -36,17 +41,39 @@ export function assertWithinReach({ facility, now }: Omit<Reading, 'db'>, month:
   }
 }
 
-/** The facility is read again inside the snapshot, so a month is never seen half locked. */
-export const reading = <T>(
+const TURN_MS = 10;
+const PAUSE_MS = 3;
+const MAX_PAUSES = 100;
+
+class TurnOver extends Error {}
+
+/**
+ * The facility is read again inside the snapshot, so a month is never seen half locked. A reading that has many
+ * months to work out would hold everyone up, so once it has kept some it lets them in, and then starts again.
+ */
+export async function reading<T>(
   { database, clock }: Context,
   { facilityId, month }: { facilityId: string; month: Month },
   read: (view: Reading) => Promise<T>,
-): Promise<T> =>
-  database.snapshot(async (db) => {
-    const view = { db, facility: await getFacility(db, facilityId), now: clock.now() };
-    assertWithinReach(view, month);
-    return read(view);
-  });
+): Promise<T> {
+  const results = keptResultsOf(database.db);
+  for (let pauses = 0; ; pauses += 1) {
+    try {
+      return await database.snapshot(async (db) => {
+        const turnEnds = performance.now() + TURN_MS;
+        const onKept = (): void => {
+          if (pauses < MAX_PAUSES && performance.now() > turnEnds) throw new TurnOver();
+        };
+        const view = { db, facility: await getFacility(db, facilityId), now: clock.now() };
+        assertWithinReach(view, month);
+        return read({ ...view, memory: { results, onKept } });
+      });
+    } catch (error) {
+      if (!(error instanceof TurnOver)) throw error;
+      await sleep(PAUSE_MS);
+    }
+  }
+}
 
 export async function openBooks(view: Reading, instructorId?: string): Promise<Books> {
   const { db, facility } = view;

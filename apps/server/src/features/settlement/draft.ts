@@ -1,10 +1,12 @@
 import { addMonths } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
+import type { Payout } from '@facility/domain/settlement/payout';
 import { settleMonth } from '@facility/domain/settlement/settle';
-import type { Settlement } from '@facility/domain/settlement/settle';
+import type { MonthTotals, Settlement } from '@facility/domain/settlement/settle';
 import { narrowBooks } from './books';
 import type { Books } from './books';
+import { recall } from './keptResults';
 import { loadInputs } from './loadInputs';
 import type { Debts, LoadedInputs } from './loadInputs';
 import { firstBusyMonth } from './repository/activity';
@@ -13,6 +15,15 @@ import { listDebts } from './repository/locked';
 export interface Draft extends Settlement {
   books: Books;
   inputs: LoadedInputs;
+}
+
+/** What an open month comes to, without the lines and facts behind it. */
+export interface Outcome {
+  month: Month;
+  totals: MonthTotals;
+  /** By instructor. */
+  payouts: ReadonlyMap<string, Payout>;
+  debts: Debts;
 }
 
 const debtsAfter = ({ statements }: Settlement): Debts =>
@@ -34,30 +45,57 @@ async function carryThrough(books: Books, month: Month, debts: Debts): Promise<D
   return debtsAfter(await calculate(narrowBooks(books, [...atMost.keys()]), month, debts));
 }
 
-/** Debts start from the last locked record and pass through every open month since. */
-async function debtsBefore(books: Books, month: Month): Promise<Debts> {
+/** Debts start from the last locked record and pass through every open month since. An empty one changes none. */
+async function carryUpTo(books: Books, month: Month): Promise<Debts> {
   const { db, facility } = books;
-  const previous = addMonths(month, -1);
-  if (isLocked(facility, previous)) return listDebts(db, { facilityId: facility.id, month: previous });
   let debts: Debts = await listDebts(db, { facilityId: facility.id, month: facility.lockedThrough ?? '' });
-  for (let open = (await firstBusyMonth(db, facility)) ?? month; open < month; open = addMonths(open, 1)) {
-    debts = await carryThrough(books, open, debts);
+  let next = await firstBusyMonth(db, facility);
+  while (next !== undefined && next < month) {
+    const [busy, carriedIn] = [next, debts];
+    debts = await recall(books, 'debts', busy, (own) => carryThrough(own, busy, carriedIn));
+    next = await firstBusyMonth(db, facility, busy);
   }
   return debts;
 }
 
+function debtsBefore(books: Books, month: Month): Promise<Debts> {
+  const { db, facility } = books;
+  const previous = addMonths(month, -1);
+  if (isLocked(facility, previous)) return listDebts(db, { facilityId: facility.id, month: previous });
+  return recall(books, 'debts', previous, (own) => carryUpTo(own, month));
+}
+
 export const draftOf = async (books: Books, month: Month): Promise<Draft> =>
   calculate(books, month, await debtsBefore(books, month));
-
-export const nextDraft = (draft: Draft): Promise<Draft> =>
-  calculate(draft.books, addMonths(draft.inputs.month, 1), debtsAfter(draft));
 
 /** The drafts of consecutive months, one at a time so that only one is in memory. */
 export async function* draftsOf(books: Books, first: Month, last: Month): AsyncGenerator<Draft> {
   let draft = await draftOf(books, first);
   yield draft;
   while (draft.inputs.month < last) {
-    draft = await nextDraft(draft);
+    draft = await calculate(books, addMonths(draft.inputs.month, 1), debtsAfter(draft));
     yield draft;
   }
+}
+
+const outcomeOf = (books: Books, month: Month, before?: Outcome): Promise<Outcome> =>
+  recall(books, 'outcome', month, async (own) => {
+    const draft = await calculate(own, month, before?.debts ?? (await debtsBefore(own, month)));
+    const payouts = new Map(draft.statements.map(({ work, payout }) => [work.payee.id, payout]));
+    return { month, totals: draft.totals, payouts, debts: debtsAfter(draft) };
+  });
+
+/** `months` are open, and follow one another. */
+export async function outcomesOf(books: Books, months: readonly Month[]): Promise<Outcome[]> {
+  const outcomes: Outcome[] = [];
+  for (const month of months) outcomes.push(await outcomeOf(books, month, outcomes.at(-1)));
+  return outcomes;
+}
+
+/** A month's draft, and the outcome of the month before while that is open too. */
+export async function draftWithPrevious(books: Books, month: Month): Promise<[Draft, Outcome?]> {
+  const before = addMonths(month, -1);
+  if (isLocked(books.facility, before)) return [await draftOf(books, month)];
+  const previous = await outcomeOf(books, before);
+  return [await calculate(books, month, previous.debts), previous];
 }

@@ -7,10 +7,9 @@ import { monthAt } from '@facility/domain/zones';
 import { readPage, slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { openBooks } from './books';
-import type { Books, Reading } from './books';
+import type { Reading } from './books';
 import { describerOf } from './describe';
-import { draftOf, draftsOf, nextDraft } from './draft';
-import type { Draft } from './draft';
+import { draftWithPrevious, outcomesOf } from './draft';
 import { paymentsIn, summaryOf } from './draftViews';
 import { LISTS, lockedOverview, lockedPage } from './lockedRecord';
 import { whyNotLockable } from './lockMonth';
@@ -33,14 +32,6 @@ const barOf = (
 
 async function lockedBar({ db, facility }: Reading, month: Month): Promise<ChartMonth> {
   return barOf(month, 'locked', await findLockedTotals(db, { facilityId: facility.id, month }));
-}
-
-/** A month's draft, and the month before's while that is open too. */
-export async function draftWithPrevious(books: Books, month: Month): Promise<[Draft, Draft?]> {
-  const before = addMonths(month, -1);
-  if (isLocked(books.facility, before)) return [await draftOf(books, month)];
-  const previous = await draftOf(books, before);
-  return [await nextDraft(previous), previous];
 }
 
 export async function readOverview(view: Reading, month: Month): Promise<Overview> {
@@ -72,17 +63,10 @@ export async function readOverview(view: Reading, month: Month): Promise<Overvie
 
 export async function readChart(view: Reading, month: Month): Promise<ChartMonth[]> {
   const bars: ChartMonth[] = [];
-  for (const each of yearTo(month)) {
-    if (isLocked(view.facility, each)) {
-      bars.push(await lockedBar(view, each));
-      continue;
-    }
-    for await (const { inputs, totals } of draftsOf(await openBooks(view), each, month)) {
-      bars.push(barOf(inputs.month, 'draft', totals));
-    }
-    break;
-  }
-  return bars;
+  const year = yearTo(month);
+  for (const each of year) if (isLocked(view.facility, each)) bars.push(await lockedBar(view, each));
+  const open = await outcomesOf(await openBooks(view), year.slice(bars.length));
+  return [...bars, ...open.map((outcome) => barOf(outcome.month, 'draft', outcome.totals))];
 }
 
 export async function readIncome(

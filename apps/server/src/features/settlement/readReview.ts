@@ -9,10 +9,10 @@ import type { Page, PageRequest } from '../../http/paging';
 import { openBooks } from './books';
 import type { Reading } from './books';
 import { describerOf } from './describe';
+import { draftWithPrevious } from './draft';
 import type { Draft } from './draft';
 import { lockedSummary } from './lockedRecord';
 import { withNames } from './names';
-import { draftWithPrevious } from './readMonth';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
 import { countSelfMarked } from './repository/sessions';
@@ -25,7 +25,7 @@ async function review(view: Reading, month: Month): Promise<{ draft: Draft; find
   const books = await openBooks(view);
   const [draft, previous] = await draftWithPrevious(books, month);
   const previousTotals = previous
-    ? previous.statements.map(({ work, payout }) => [work.payee.id, payout.total] as const)
+    ? [...previous.payouts].map(([instructorId, { total }]) => [instructorId, total] as const)
     : (await lockedSummary(db, facility, addMonths(month, -1))).instructors.map(
         ({ instructorId, total }) => [instructorId, total] as const,
       );

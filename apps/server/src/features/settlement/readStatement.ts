@@ -13,7 +13,7 @@ import { openBooks } from './books';
 import type { Books, Reading } from './books';
 import { listChanges } from './changes';
 import { describerOf } from './describe';
-import { draftOf, draftsOf } from './draft';
+import { draftOf, outcomesOf } from './draft';
 import type { Draft } from './draft';
 import { bodyOf, netSalesOf, outcomeView } from './draftViews';
 import { LISTS, lockedPage, lockedStatement } from './lockedRecord';
@@ -163,11 +163,9 @@ export async function readHistory(
       const pay = stored.find((row) => row.month === each);
       return { month: each, state: 'locked', total: 0, payable: 0, paidOn: null, ...pay };
     });
-  const firstOpen = year[history.length];
-  if (firstOpen === undefined) return history;
-  for await (const draft of draftsOf(await openBooks(view, instructorId), firstOpen, month)) {
-    const { total, payable } = onlyStatement(draft).payout;
-    history.push({ month: draft.inputs.month, state: 'draft', total, payable, paidOn: null });
+  for (const open of await outcomesOf(await openBooks(view, instructorId), year.slice(history.length))) {
+    const { total, payable } = found(open.payouts.get(instructorId), 'instructor');
+    history.push({ month: open.month, state: 'draft', total, payable, paidOn: null });
   }
   return history;
 }

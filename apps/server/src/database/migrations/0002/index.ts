@@ -1,6 +1,7 @@
 import type { Step } from '../statement';
 import { assistants } from './assistants';
 import { activity } from './activity';
+import { changeMarks } from './changeMarks';
 import { jobs } from './jobs';
 import { memberStatus } from './memberStatus';
 import { repeats } from './repeats';
@@ -24,4 +25,5 @@ export const format2: Step[] = [
   ...partPayments,
   ...assistants,
   ...memberStatus,
+  ...changeMarks,
 ];

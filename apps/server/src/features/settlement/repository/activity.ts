@@ -14,10 +14,14 @@ interface Firsts {
   salary: string | null;
 }
 
-/** The first open month with a session, a payment, an entry or a salary. Those before it are empty. */
-export async function firstBusyMonth(db: Db, facility: Facility): Promise<Month | undefined> {
-  const { id, timeZone, lockedThrough } = facility;
-  const from = lockedThrough === null ? '2000-01' : addMonths(lockedThrough, 1);
+/** The first open month, or the first since `after`, with a session, a payment, an entry or a salary. Those before it are empty. */
+export async function firstBusyMonth(
+  db: Db,
+  facility: Facility,
+  after = facility.lockedThrough,
+): Promise<Month | undefined> {
+  const { id, timeZone } = facility;
+  const from = after === null ? '2000-01' : addMonths(after, 1);
   const { startsAt } = spanOfMonth(from, timeZone);
   const { rows } = await sql<Firsts>`select
     (select "startsAt" from sessions where "facilityId" = ${id} and "startsAt" >= ${startsAt}

@@ -1,0 +1,78 @@
+// Debts pass through every open month, and a chart shows twelve. So what an ended month came to is kept in memory,
+// under a key made of everything that it follows from. After a change it is not found, and so is never stale.
+import { noShowAt } from '@facility/domain/booking';
+import { MINUTE } from '@facility/domain/calendar';
+import type { Month } from '@facility/domain/calendar';
+import { spanOfMonth } from '@facility/domain/zones';
+import type { KyselyPlugin } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { createHash } from 'node:crypto';
+import { deserialize, serialize } from 'node:v8';
+import { changeMarksBefore, MARKED_TABLES } from '../../database/changeMarks';
+import type { Db } from '../../database/database';
+import { MAX_SESSION_MINUTES } from '../../records/catalog/limits';
+import { RECORDS } from '../../records/order';
+import type { Books } from './books';
+
+export type KeptResults = LRUCache<string, Buffer>;
+
+const kept = new WeakMap<Db, KeptResults>();
+
+export function keptResultsOf(db: Db): KeptResults {
+  const results: KeptResults =
+    kept.get(db) ??
+    new LRUCache({ max: 10_000, maxSize: 8_000_000, sizeCalculation: ({ length }) => length });
+  kept.set(db, results);
+  return results;
+}
+
+/** These are written only by a lock, which changes the facility, and with it the key. */
+const SEALED_TABLES = ['lockedMonths', 'lockedStatements', 'lockedLists'];
+const UNMARKED_TABLES = Object.values(RECORDS)
+  .flat()
+  .filter((table) => ![...MARKED_TABLES, ...SEALED_TABLES].includes(table));
+const NAMES_UNMARKED_TABLE = new RegExp(`\\b(${UNMARKED_TABLES.join('|')})\\b`);
+const READS_VISIT_VALUE = /select "visitValue" from memberships where id\b/g;
+
+/** Calls `notice` for each query that reads something whose changes leave no mark. */
+const noticingUnmarked = (db: Db, notice: () => void): KyselyPlugin => ({
+  transformQuery({ node, queryId }) {
+    const { sql } = db.getExecutor().compileQuery(node, queryId);
+    if (NAMES_UNMARKED_TABLE.test(sql.replace(READS_VISIT_VALUE, ''))) notice();
+    return node;
+  },
+  transformResult: async ({ result }) => result,
+});
+
+/**
+ * `calculate`'s result for a month. It may use the books that it is given, and rows dated up to that month's end.
+ * Nothing is kept if it reads an unmarked table, or while the passing of time can still turn a booking into a no-show.
+ */
+export async function recall<Result>(
+  books: Books,
+  what: string,
+  month: Month,
+  calculate: (books: Books) => Promise<Result>,
+): Promise<Result> {
+  const { db, now, memory, ...given } = books;
+  const { endsAt } = spanOfMonth(month, books.facility.timeZone);
+  if (!memory || now < noShowAt(endsAt + MAX_SESSION_MINUTES * MINUTE)) return calculate(books);
+
+  const key = createHash('sha256')
+    .update(JSON.stringify([what, month, given]))
+    .update(await changeMarksBefore(db, books.facility.id, endsAt))
+    .digest('base64');
+  const found = memory.results.get(key);
+  if (found) return deserialize(found) as Result;
+
+  let canKeep = true;
+  const result = await calculate({
+    ...books,
+    db: db.withPlugin(noticingUnmarked(db, () => (canKeep = false))),
+  });
+  if (canKeep) {
+    memory.results.set(key, serialize(result));
+    memory.onKept();
+  }
+  return result;
+}
