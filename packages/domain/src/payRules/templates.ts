@@ -4,17 +4,9 @@ import type { Day } from '../calendar';
 import { isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
 import { isInForce } from '../settlement/payRule';
-import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
+import type { PayRuleTerms } from '../settlement/payRule';
 import { ruleTermsOf } from './bands';
 import { firstStart, startFor } from './spans';
-
-/** The kinds that each template asks a rate for. Rates differ too much from studio to studio to suggest any. */
-export const PAY_TEMPLATES = {
-  salaried: ['base', 'perGroupClass'],
-  perClass: ['perGroupClass', 'perPrivateClass'],
-  ptShare: ['lessonValuePct', 'salesPct'],
-} as const satisfies Record<string, readonly PayRuleKind[]>;
-export type PayTemplate = keyof typeof PAY_TEMPLATES;
 
 /** `wanted`, or the first open day if that one is locked. */
 export const defaultStart = (lock: LockState, wanted: Day): Day =>

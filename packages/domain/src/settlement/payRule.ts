@@ -101,7 +101,10 @@ export const takesField = (kind: PayRuleKind, field: PayRuleField): boolean =>
 
 export const countsClasses = (kind: PayRuleKind): boolean => takesField(kind, 'classTypeIds');
 
-export const looksAtSales = ({ kind, aboveNetSales }: PayRuleTerms): boolean =>
+export const looksAtSales = ({
+  kind,
+  aboveNetSales,
+}: Pick<PayRuleTerms, 'kind' | 'aboveNetSales'>): boolean =>
   kind === 'salesPct' || kind === 'excessSales' || aboveNetSales !== undefined;
 
 /** Such a rule takes no bands: they add up, so each would pay the least, and the most, over again. */

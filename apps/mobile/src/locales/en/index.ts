@@ -20,6 +20,7 @@ export { permissions } from './permissions';
 export { schedule } from './schedule';
 export { settlement } from './settlement';
 export { staff } from './staff';
+export { teamPay } from './teamPay';
 export { timetable } from './timetable';
 export { venue } from './venue';
 export { vocabulary } from './vocabulary';

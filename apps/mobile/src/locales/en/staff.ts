@@ -48,10 +48,6 @@ export const staff = {
   starter: {
     title: 'Start from a template',
     label: 'Start from',
-    salaried: 'Salaried',
-    perClass: 'Per class',
-    ptShare: 'PT share',
-    copy: 'Copy from someone',
     copyFrom: 'Instructor to copy',
     nothingToCopy: 'That instructor has no current pay rules.',
     addsUp: 'These rules are paid on top of the ones that {{name}} already has.',

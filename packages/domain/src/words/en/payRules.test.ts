@@ -4,7 +4,7 @@ import { bandedSentence, rulePeriod, ruleSentence } from './payRules';
 
 const startsOn = '2026-09-01';
 
-it.each<[Omit<PayRuleTerms, 'startsOn'> & { classTypeNames?: string[] }, string]>([
+it.each<[Omit<PayRuleTerms, 'startsOn'> & { classTypeNames?: string[]; teamNames?: string[] }, string]>([
   [{ kind: 'base', amount: 1_000_000 }, '₩1,000,000 a month'],
   [{ kind: 'perMember', amount: 5_000 }, '₩5,000 for each different member taught in a month'],
   [{ kind: 'perGroupClass', amount: 20_000 }, '₩20,000 for each group class'],
@@ -38,6 +38,20 @@ it.each<[Omit<PayRuleTerms, 'startsOn'> & { classTypeNames?: string[] }, string]
       classTypeNames: ['PT', 'Yoga', 'Barre'],
     },
     '5% of the lesson value taught in classes of PT, Yoga or Barre, only when the month’s net sales are above ₩0',
+  ],
+  [{ kind: 'perHour', amount: 9_000, role: 'assistant' }, 'As an assistant, ₩9,000 for each hour taught'],
+  [
+    { kind: 'perAttendee', amount: 500, minAmount: 3_000, maxAmount: 8_000 },
+    '₩500 for each head in a class, at least ₩3,000 and at most ₩8,000 a class',
+  ],
+  [{ kind: 'salesPct', pct: 5, saleKind: 'renewal' }, '5% of net renewal sales'],
+  [
+    { kind: 'salesPct', pct: 2, salesOf: ['a', 'b'], teamNames: ['Ben', 'Cho'] },
+    '2% of net sales by Ben and Cho',
+  ],
+  [
+    { kind: 'base', amount: 1, aboveNetSales: 9, salesOf: ['a'], teamNames: ['Ben'] },
+    '₩1 a month, only when the month’s net sales by Ben are above ₩9',
   ],
 ])('words %j', (rule, sentence) => {
   expect(ruleSentence({ ...rule, startsOn }, 'KRW')).toBe(sentence);

@@ -1,13 +1,14 @@
-import { countsClasses, type PayRuleKind } from '@facility/domain/settlement/payRule';
+import { countsClasses, SALE_KINDS, takesField, type PayRuleKind } from '@facility/domain/settlement/payRule';
 import type { ClassKind } from '@facility/domain/vocabulary';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PayTerms } from '../../../api/payRules';
 import { Button, SectionTitle } from '../../../components';
-import { MoneyField, MultiSelectField, NumberField, SwitchField } from '../../../forms';
+import { ChoiceField, MoneyField, MultiSelectField, NumberField, SwitchField } from '../../../forms';
 import { useFacility } from '../../../session';
 import type { RuleFieldsProps } from './RateFields';
-import { fieldInTable } from './ruleValues';
+import { asksWhoseSales, fieldInTable } from './ruleValues';
+import { TeamField } from './teamFields';
 
 const ONLY: Partial<Record<PayRuleKind, ClassKind[]>> = {
   perGroupClass: ['group'],
@@ -27,13 +28,16 @@ export function ConditionFields({
   const ofClasses = countsClasses(kind);
   const asksHeads = ofClasses && fieldInTable(values) !== 'minHeads';
   const asksSales = fieldInTable(values) !== 'aboveNetSales';
+  const asksKind = takesField(kind, 'saleKind');
+  const asksTeam = asksWhoseSales(values);
   const anySet =
-    (ofClasses && (classTypeIds.length > 0 || values.countNoShows)) ||
+    (ofClasses && (classTypeIds.length > 0 || values.countNoShows || values.role !== 'lead')) ||
+    (asksKind && values.saleKind !== 'all') ||
+    (asksTeam && values.salesOf.length > 0) ||
     (asksHeads && values.minHeads !== null) ||
     (asksSales && values.aboveNetSales !== null);
   if (anySet && !open) setOpen(true);
 
-  if (!ofClasses && !asksSales) return null;
   if (!open)
     return <Button compact icon="add" label={t('staff.rule.addConditions')} onPress={() => setOpen(true)} />;
   const options = classTypes
@@ -46,6 +50,29 @@ export function ConditionFields({
   return (
     <>
       <SectionTitle title={t('staff.rule.conditions')} />
+      {ofClasses && (
+        <ChoiceField
+          form={form}
+          name="role"
+          label={t('teamPay.role.label')}
+          options={(['lead', 'assistant'] as const).map((value) => ({
+            value,
+            label: t(`teamPay.role.${value}`),
+          }))}
+        />
+      )}
+      {asksKind && (
+        <ChoiceField
+          form={form}
+          name="saleKind"
+          label={t('teamPay.saleKind.label')}
+          hint={t('teamPay.saleKind.hint')}
+          options={(['all', ...SALE_KINDS] as const).map((value) => ({
+            value,
+            label: t(`teamPay.saleKind.${value}`),
+          }))}
+        />
+      )}
       {ofClasses && (
         <MultiSelectField
           optional
@@ -74,6 +101,14 @@ export function ConditionFields({
           currency={currency}
           label={t('staff.rule.aboveNetSales')}
           hint={t('staff.rule.aboveNetSalesHint')}
+        />
+      )}
+      {asksTeam && (
+        <TeamField
+          optional
+          form={form}
+          label={t('teamPay.salesOf.label')}
+          placeholder={t('teamPay.salesOf.own')}
         />
       )}
     </>

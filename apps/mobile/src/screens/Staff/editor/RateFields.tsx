@@ -18,6 +18,7 @@ import { useFacility } from '../../../session';
 import { BandTable } from './BandTable';
 import { RateField } from './RateField';
 import { BLANK_BAND, fieldInTable, type RuleValues } from './ruleValues';
+import { ClassLimitFields } from './teamFields';
 
 /** The commonest first. */
 const KINDS = Object.keys(staff.kinds) as PayRuleKind[];
@@ -33,6 +34,8 @@ export function RateFields({ form, values }: RuleFieldsProps): ReactNode {
   const { currency } = useFacility();
   const [choosing, setChoosing] = useState(false);
   const { kind, measure } = values;
+  // Bands take no limits, but one that was typed stays in sight, with the reason.
+  const asksLimits = measure === 'flat' || values.minAmount !== null || values.maxAmount !== null;
 
   const rewrite = (changes: Partial<RuleValues>): void =>
     form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
@@ -120,6 +123,7 @@ export function RateFields({ form, values }: RuleFieldsProps): ReactNode {
           />
         </FieldRow>
       )}
+      {kind === 'perAttendee' && asksLimits && <ClassLimitFields form={form} />}
     </>
   );
 }

@@ -3,15 +3,16 @@ import type { Day } from '@facility/domain/calendar';
 import { bandedRuleProblems, edgeField, rateField, rateOf } from '@facility/domain/payRules/bands';
 import type { BandedRule, BandMeasure } from '@facility/domain/payRules/bands';
 import { invalid, type Refusal } from '@facility/domain/refusal';
-import { takesField } from '@facility/domain/settlement/payRule';
-import type { PayRuleKind, PayRuleTerms } from '@facility/domain/settlement/payRule';
+import { looksAtSales, takesField } from '@facility/domain/settlement/payRule';
+import type { PayRuleKind, PayRuleTerms, SaleKind } from '@facility/domain/settlement/payRule';
+import type { TeamValues } from './teamFields';
 
 export interface BandValues {
   from: number | null;
   rate: number | null;
 }
 
-export interface RuleValues {
+export interface RuleValues extends TeamValues {
   kind: PayRuleKind;
   rate: number | null;
   measure: BandMeasure | 'flat';
@@ -22,6 +23,8 @@ export interface RuleValues {
   minHeads: number | null;
   countNoShows: boolean;
   aboveNetSales: number | null;
+  role: 'lead' | 'assistant';
+  saleKind: SaleKind | 'all';
   startsOn: Day | null;
   endsOn: Day | null;
 }
@@ -39,6 +42,11 @@ export const valuesOf = ({ terms, measure, higherBands }: BandedRule): RuleValue
   minHeads: terms.minHeads ?? null,
   countNoShows: terms.countNoShows ?? false,
   aboveNetSales: terms.aboveNetSales ?? null,
+  role: terms.role ?? 'lead',
+  minAmount: terms.minAmount ?? null,
+  maxAmount: terms.maxAmount ?? null,
+  saleKind: terms.saleKind ?? 'all',
+  salesOf: terms.salesOf ?? [],
   startsOn: terms.startsOn,
   endsOn: terms.endsOn ?? null,
 });
@@ -50,9 +58,15 @@ export const fieldInTable = ({
 }: Pick<RuleValues, 'kind' | 'measure'>): ReturnType<typeof edgeField> | undefined =>
   measure === 'flat' ? undefined : edgeField(kind, measure);
 
+/** Whether anything in the form looks at sales, and so asks whose. */
+export const asksWhoseSales = ({ kind, measure, aboveNetSales }: RuleValues): boolean =>
+  measure === 'sales' || looksAtSales({ kind, aboveNetSales: aboveNetSales ?? undefined });
+
+type NumberField = 'threshold' | 'maxHeads' | 'minHeads' | 'aboveNetSales' | 'minAmount' | 'maxAmount';
+
 function termsFrom(values: RuleValues): PayRuleTerms {
-  const { kind, classTypeIds } = values;
-  const count = (field: 'threshold' | 'maxHeads' | 'minHeads' | 'aboveNetSales'): number | undefined =>
+  const { kind, classTypeIds, role, saleKind, salesOf } = values;
+  const count = (field: NumberField): number | undefined =>
     takesField(kind, field) ? (values[field] ?? undefined) : undefined;
   return {
     kind,
@@ -63,6 +77,11 @@ function termsFrom(values: RuleValues): PayRuleTerms {
     maxHeads: count('maxHeads'),
     minHeads: count('minHeads'),
     aboveNetSales: count('aboveNetSales'),
+    minAmount: count('minAmount'),
+    maxAmount: count('maxAmount'),
+    role: takesField(kind, 'role') && role === 'assistant' ? role : undefined,
+    saleKind: takesField(kind, 'saleKind') && saleKind !== 'all' ? saleKind : undefined,
+    salesOf: asksWhoseSales(values) && salesOf.length > 0 ? salesOf : undefined,
     classTypeIds: takesField(kind, 'classTypeIds') && classTypeIds.length > 0 ? classTypeIds : undefined,
     countNoShows: (takesField(kind, 'countNoShows') && values.countNoShows) || undefined,
   };

@@ -1,12 +1,9 @@
 // An instructor's first rules: a template's rates, or a copy of a colleague's rules.
 import type { Day } from '@facility/domain/calendar';
-import { rateField, readBands } from '@facility/domain/payRules/bands';
-import {
-  copyRules,
-  currentRules,
-  PAY_TEMPLATES,
-  type PayTemplate,
-} from '@facility/domain/payRules/templates';
+import { readBands } from '@facility/domain/payRules/bands';
+import { PAY_TEMPLATES, TEMPLATE_RATES, templateRules } from '@facility/domain/payRules/payTemplates';
+import type { PayTemplate, TemplateAnswers, TemplateRate } from '@facility/domain/payRules/payTemplates';
+import { copyRules, currentRules } from '@facility/domain/payRules/templates';
 import { invalid } from '@facility/domain/refusal';
 import type { PayRuleKind, PayRuleTerms } from '@facility/domain/settlement/payRule';
 import { t } from 'i18next';
@@ -19,18 +16,19 @@ import { ChoiceField, SelectField, type Form } from '../../../forms';
 import { useFacility } from '../../../session';
 import { useSentence } from '../stacks';
 import { RateField } from './RateField';
+import { ClassLimitFields, TeamField } from './teamFields';
 
-export interface StarterValues {
+export interface StarterValues extends TemplateAnswers {
   source: PayTemplate | 'copy';
-  rates: Partial<Record<PayRuleKind, number | null>>;
   copyFrom: string | null;
 }
 
 export const BLANK_STARTER: StarterValues = {
   source: 'salaried',
-  rates: Object.fromEntries(
-    Object.values(PAY_TEMPLATES).flatMap((kinds) => kinds.map((kind) => [kind, null])),
-  ),
+  rates: Object.fromEntries(Object.keys(TEMPLATE_RATES).map((name) => [name, null])),
+  minAmount: null,
+  maxAmount: null,
+  salesOf: [],
   copyFrom: null,
 };
 
@@ -39,14 +37,10 @@ export function useStarterRules<Values extends StarterValues>(
   form: Form<Values>,
 ): (start: Day) => PayRuleTerms[] {
   const { today } = useFacility();
-  const { source, rates, copyFrom } = useWatch({ control: form.control }) as StarterValues;
+  const { source, copyFrom, ...answers } = useWatch({ control: form.control }) as StarterValues;
   const colleague = usePayTerms(source === 'copy' ? copyFrom : null).data;
   return (start) => {
-    if (source !== 'copy') {
-      return PAY_TEMPLATES[source].flatMap((kind) =>
-        rates[kind] ? { kind, startsOn: start, [rateField(kind)]: rates[kind] } : [],
-      );
-    }
+    if (source !== 'copy') return templateRules(source, answers, start);
     const rules = colleague && currentRules(colleague, today);
     if (rules?.length) return copyRules(rules, start);
     throw invalid(rules ? 'nothingToCopy.rules' : 'nothingToCopy.notLoaded', 'copyFrom');
@@ -67,6 +61,11 @@ function CopiedRules({ colleague }: { colleague: PayTerms }): ReactNode {
   );
 }
 
+const isKind = (name: TemplateRate): name is TemplateRate & PayRuleKind => TEMPLATE_RATES[name].kind === name;
+
+const wordsFor = (name: TemplateRate, part: 'rate' | 'detail'): string =>
+  isKind(name) ? t(`staff.kinds.${name}.${part}`) : t(`teamPay.rates.${name}.${part}`);
+
 export function StarterFields<Values extends StarterValues>({
   form,
   forId,
@@ -74,20 +73,19 @@ export function StarterFields<Values extends StarterValues>({
   form: Form<Values>;
   forId?: string;
 }): ReactNode {
-  const { source, copyFrom } = useWatch({ control: form.control }) as StarterValues;
+  const { source, copyFrom, rates } = useWatch({ control: form.control }) as StarterValues;
   const colleagues = (useInstructors().data?.items ?? []).filter(({ id }) => id !== forId);
   const colleague = usePayTerms(source === 'copy' ? copyFrom : null);
-  const sources = [
-    ...(Object.keys(PAY_TEMPLATES) as PayTemplate[]),
-    ...(colleagues.length > 0 ? (['copy'] as const) : []),
-  ];
+  const sources = [...(Object.keys(PAY_TEMPLATES) as PayTemplate[]), 'copy' as const].filter(
+    (each) => colleagues.length > 0 || (each !== 'copy' && each !== 'teamLead'),
+  );
   const named = (name: FieldPath<StarterValues>) => ({ form, name: name as FieldPath<Values> });
   return (
     <>
       <ChoiceField
         {...named('source')}
         label={t('staff.starter.label')}
-        options={sources.map((value) => ({ value, label: t(`staff.starter.${value}`) }))}
+        options={sources.map((value) => ({ value, label: t(`teamPay.templates.${value}`) }))}
       />
       {source === 'copy' ? (
         <>
@@ -99,16 +97,20 @@ export function StarterFields<Values extends StarterValues>({
           {!!copyFrom && <Loaded query={colleague}>{(terms) => <CopiedRules colleague={terms} />}</Loaded>}
         </>
       ) : (
-        PAY_TEMPLATES[source].map((kind) => (
+        PAY_TEMPLATES[source].map((name) => (
           <RateField
             optional
-            key={kind}
-            {...named(`rates.${kind}`)}
-            kind={kind}
-            label={t(`staff.kinds.${kind}.rate`)}
-            hint={t(`staff.kinds.${kind}.detail`)}
+            key={name}
+            {...named(`rates.${name}`)}
+            kind={TEMPLATE_RATES[name].kind}
+            label={wordsFor(name, 'rate')}
+            hint={wordsFor(name, 'detail')}
           />
         ))
+      )}
+      {source === 'perHead' && <ClassLimitFields form={form} />}
+      {source === 'teamLead' && (
+        <TeamField form={form} label={t('teamPay.team')} optional={!rates.teamSales} />
       )}
     </>
   );
