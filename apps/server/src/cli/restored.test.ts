@@ -61,7 +61,7 @@ test('a restored copy moves no money by a timer, a repeated request or another p
   expect(printed).toContain('Test Studio: purchase, 10 sessions, Minji, ₩200,000');
 
   expect((await refundAgain(copy.operator)).body.status).toBe('pending');
-  expect((await buyAgain(copy.buyer)).body.code).toBe('paymentInProgress');
+  expect((await buyAgain(copy.buyer)).body.code).toBe('paymentInDoubt');
   expect((await buyAgain(copy.buyer, 'another-order')).status).toBe(201);
   for (const wait of [MINUTE, 30 * DAY]) {
     copy.clock.advance(wait);
@@ -72,6 +72,19 @@ test('a restored copy moves no money by a timer, a repeated request or another p
     { kind: 'refund', wasRestored: true },
     { kind: 'purchase', wasRestored: true },
   ]);
+});
+
+test('the buyer is not kept waiting, is never told that nothing was charged, and a repeat charges no more', async () => {
+  const { copy, path, payments, buyAgain } = await givenRestored();
+  const outcome = () => copy.buyer.get('/checkout?key=one-order');
+  const inDoubt = { status: 'failed', failure: { code: 'paymentInDoubt' } };
+  expect(await outcome()).toMatchObject(inDoubt);
+
+  const { id } = (await copy.listed()).find(({ kind }) => kind === 'purchase');
+  await copy.operator.delete(`${path}/stopped-jobs/${id}`);
+  expect(await outcome()).toMatchObject(inDoubt);
+  expect((await buyAgain(copy.buyer)).body.code).toBe('paymentInDoubt');
+  expect(payments.taken).toBe(400_000);
 });
 
 test.each([

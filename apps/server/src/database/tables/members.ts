@@ -59,7 +59,14 @@ export interface MemberTables {
     overwritten: Json<{ name: string; phone: string | null; availability: Json<WeeklyBlock[]> }> | null;
   };
   /** A facility that the account has left. */
-  departures: { userId: string; facilityId: string; leftAt: Instant };
+  departures: {
+    userId: string;
+    facilityId: string;
+    leftAt: Instant;
+    /** The account's contacts on leaving, which stay all that the facility can learn. */
+    phone: string | null;
+    email: string | null;
+  };
   /** A pass as it was sold: later edits to its type change nothing here. */
   memberships: {
     id: string;

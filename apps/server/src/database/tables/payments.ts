@@ -58,6 +58,8 @@ export interface PaymentTables {
     createdBy: string;
     createdAt: Instant;
     paidAt: Instant | null;
+    /** On a failed purchase: an operator ended its follow-up, so the buyer may have been charged. */
+    droppedAt: Instant | null;
   };
   /** Part of a sale's price that will not be paid. A balance that a refund cleared has no row. */
   writeOffs: {

@@ -228,3 +228,14 @@ describe('SQLite’s files', () => {
     await expect.poll(holding, { timeout: 10_000 }).toEqual([]);
   });
 });
+
+test('a contact that the account once had goes from the answers that are kept for repeats too', async () => {
+  const studio = await studioForTest();
+  const { owner, path } = await studio.facility();
+  const parent = await studio.person(ZELDA);
+  await keyed(owner)('post', `${path}/members`, { name: 'Milo', contact: ZELDA.contact });
+  await studio.nobody.post('/auth/otp/request', { contact: '+821055556666' });
+  await parent.put('/me/contact', { contact: '+821055556666', code: '000000' });
+  await parent.delete('/me');
+  expect(await rowsMatching(studio.db, TRACES)).toEqual([]);
+});

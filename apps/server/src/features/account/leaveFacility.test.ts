@@ -146,3 +146,25 @@ test('only a member can leave', async () => {
     404, 404,
   ]);
 });
+
+test('staff cannot try a leaver’s new contact, or bring it out by a merge, and the old one answers as before', async () => {
+  const studio = await studioForTest();
+  const shop = await givenShop(studio);
+  const [OLD, NEW] = ['ana@example.com', 'ana.new@example.com'];
+  const [ana, other] = [await studio.person({ name: 'Ana', contact: OLD }), await shop.member()];
+  await shop.buy(ana, undefined, { passTypeId: shop.tenPass.id });
+  const [{ memberId }] = (await ana.get('/me/records')).items;
+  await ana.post(`/me/facilities/${shop.id}/leave`);
+  await studio.nobody.post('/auth/otp/request', { contact: NEW });
+  await ana.put('/me/contact', { contact: NEW, code: '000000' });
+
+  const add = (email) =>
+    shop.owner.try.post(`${shop.path}/members`, { name: 'Try', email, refuseShared: true });
+  expect((await add(OLD)).body.code).toBe('contactShared');
+  expect((await add(NEW)).status).toBe(201);
+  const merged = await shop.owner.post(`${shop.path}/members/${other.id}/merge`, { otherId: memberId });
+  expect(JSON.stringify(merged)).not.toContain(NEW);
+
+  await ana.post(`/me/facilities/${shop.id}/come-back`);
+  expect((await ana.get('/me/memberships')).items).toMatchObject([{ memberId: other.id }]);
+});

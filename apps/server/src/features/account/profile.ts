@@ -13,6 +13,7 @@ import { findUserIdByContact, getUser, updateUser } from '../../records/accounts
 import { followSignIn, revealContacts } from '../../records/members/contactRepository';
 import { checkInNumberOf, followProfile } from '../../records/members/ownRepository';
 import { listSeenRecords } from '../../records/members/sightRepository';
+import { dropStaffContact } from '../../records/staff/erasureRepository';
 import { readWorkplaces, workplaceView } from './workplaces';
 
 export const profileSchema = z.object({
@@ -59,7 +60,10 @@ export async function changeContact(tx: Tx, userId: string, contact: Contact): P
   );
   const after = await getUser(tx, userId);
   const replaced = before[contact.kind];
-  if (replaced) await followSignIn(tx, replaced, contact.value);
+  if (replaced && replaced !== contact.value) {
+    await followSignIn(tx, replaced, contact.value);
+    await dropStaffContact(tx, userId, replaced);
+  }
   await revealContacts(tx, after);
   await followProfile(tx, before, after);
 }

@@ -12,10 +12,16 @@ async function givenScene(studio) {
   const over = await shop.session(shop.yoga, { day: '2026-09-14' });
   const visit = await shop.booking(member.pass, over, { status: 'attended' });
   const duplicate = await shop.owner.post(`${shop.path}/members`, { name: 'Duplicate' });
+  const giver = await shop.holder();
+  const due = await shop.booking(
+    member.pass,
+    await shop.session(shop.yoga, { day: '2026-09-15', time: '09:10' }),
+  );
+  const kiosk = studio.clientWith((await (await shop.manager()).post(`${shop.path}/kiosk`)).token);
   await studio.nobody.post('/auth/otp/request', { contact: member.contact });
   const count = async (table, matches) => (await shop.rows(table)).filter(matches).length;
   return {
-    ...{ shop, member, session, visit, count, nobody: studio.nobody },
+    ...{ shop, member, session, visit, giver, due, kiosk, count, nobody: studio.nobody },
     deletion: () => member.try.delete('/me'),
     booking: () => member.book(session),
     merge: () => shop.owner.try.post(`${shop.path}/members/${duplicate.id}/merge`, { otherId: member.id }),
@@ -51,6 +57,21 @@ const RACES = [
       shop.owner.try.post(`${shop.path}/sessions/${session.id}/roster`, { memberId: member.id }),
     status: 404,
     strays: (scene) => scene.seats(),
+  },
+  {
+    name: 'a transfer during a deletion',
+    ...DURING_DELETION,
+    second: ({ shop, member, giver }) =>
+      shop.owner.try.post(`${shop.path}/memberships/${giver.pass.id}/transfer`, { memberId: member.id }),
+    status: 409,
+    strays: ({ count }) => count('memberships', ({ origin }) => origin === 'transfer'),
+  },
+  {
+    name: 'a check-in during a deletion',
+    ...DURING_DELETION,
+    second: ({ kiosk, member }) => kiosk.try.post('/checkin', { last4: member.contact.slice(-4) }),
+    status: 409,
+    strays: ({ count, due }) => count('bookings', ({ id, status }) => id === due.id && status === 'attended'),
   },
   {
     name: 'an inquiry during a deletion',

@@ -58,5 +58,9 @@ export const purchaseFollowUp: JobHandler<'purchase'> = {
   patience: FOLLOW_UP_PATIENCE,
   describe: describePayment,
   run: (context, { subjectId }) => followUpPurchase(context, subjectId),
-  prepareDrop: ({ clock }, { subjectId }) => Promise.resolve((tx) => releaseHold(tx, subjectId, clock.now())),
+  prepareDrop: ({ clock }, { subjectId }) =>
+    Promise.resolve(async (tx) => {
+      await releaseHold(tx, subjectId, clock.now());
+      await updatePayment(tx, subjectId, { droppedAt: clock.now() });
+    }),
 };

@@ -11,13 +11,14 @@ import type { Outcome, Receipt } from './schemas';
 
 async function refusalFor(db: Db, payment: Payment): Promise<Refusal> {
   const { status, providerRef, amount } = payment;
+  const followUp = await findFollowUp(db, payment);
+  // Only a person can settle it now, which may take days.
+  if (followUp?.stopped || payment.droppedAt !== null) return conflict('paymentInDoubt');
   if (status === 'pending') return new Refusal('unavailable', 'paymentInProgress');
   if (status === 'reversed' || providerRef !== null || amount === 0) {
     return conflict(status === 'reversed' ? 'offerGone.givenBack' : 'offerGone.beingGivenBack');
   }
-  return (await findFollowUp(db, payment)) === undefined
-    ? new Refusal('paymentFailed', 'paymentFailed')
-    : new Refusal('paymentFailed', 'paymentTimedOut');
+  return new Refusal('paymentFailed', followUp ? 'paymentTimedOut' : 'paymentFailed');
 }
 
 async function receiptOf(db: Db, payment: Payment): Promise<Receipt | null> {
@@ -48,9 +49,9 @@ export async function readOutcome(db: Db, userId: string, key: string): Promise<
   const paymentId = (await findRepeat(db, userId, key))?.paymentId;
   const payment = paymentId ? await getPayment(db, paymentId) : undefined;
   if (payment?.type !== 'purchase') return { status: 'notMade', receipt: null, failure: null };
-  if (payment.status === 'pending') return { status: 'pending', receipt: null, failure: null };
   const receipt = await receiptOf(db, payment);
   if (receipt) return { status: 'paid', receipt, failure: null };
   const { code, message } = await refusalFor(db, payment);
+  if (code === 'paymentInProgress') return { status: 'pending', receipt: null, failure: null };
   return { status: 'failed', receipt: null, failure: { code, message } };
 }

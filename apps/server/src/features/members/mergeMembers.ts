@@ -12,7 +12,12 @@ import { moveBookings } from '../../records/bookings/mergeRepository';
 import type { Facility } from '../../records/facilities/facility';
 import { moveBenefits } from '../../records/loyalty/mergeRepository';
 import { listLevels } from '../../records/loyalty/repository';
-import { listContacts, setContacts, signInsOf } from '../../records/members/contactRepository';
+import {
+  knownContactOf,
+  listContacts,
+  setContacts,
+  signInsOf,
+} from '../../records/members/contactRepository';
 import { readStatuses } from '../../records/members/groupRepository';
 import { assertNotDeleted } from '../../records/members/memberRecord';
 import { moveEarlierMerges } from '../../records/members/mergeRepository';
@@ -89,9 +94,9 @@ async function mergedDetails(
 async function mergeContacts(tx: Tx, kept: Member, other: Member): Promise<void> {
   const contacts = [...(await listContacts(tx, kept.id)), ...(await listContacts(tx, other.id))];
   if (kept.userId !== null && other.userId !== null && other.userId !== kept.userId) {
-    const signIns = signInsOf(await getUser(tx, other.userId));
-    if (!contacts.some(({ opensWith }) => signIns.includes(opensWith))) {
-      contacts.push(...signIns.slice(0, 1).map((contact) => ({ contact, opensWith: contact })));
+    const account = await getUser(tx, other.userId);
+    if (!contacts.some(({ opensWith }) => signInsOf(account).includes(opensWith))) {
+      contacts.push(...(await knownContactOf(tx, account, kept.facilityId)));
     }
     await saveAnswer(tx, { userId: other.userId, memberId: kept.id, isMe: 1 });
   }

@@ -88,3 +88,18 @@ test('deleting an account takes its contact off the records that it was invited 
   expect((await owner.get(`${path}/managers`)).items).toEqual([]);
   expect((await owner.get(`${path}/instructors`)).items).toMatchObject([{ contact: null }]);
 });
+
+test('a changed contact comes off a joined record, and its next owner can be added', async () => {
+  const { ana, id, owner, path, workplaces } = await givenInvitations();
+  await ana.post(`/me/workplaces/${id}/join`);
+  await addContact(ana, 'ana.new@example.com');
+
+  for (const list of ['managers', 'instructors']) {
+    await owner.post(`${path}/${list}`, { name: 'Next', contact: EMAIL });
+    expect((await owner.get(`${path}/${list}`)).items).toMatchObject([
+      { name: 'Ana', contact: null },
+      { name: 'Next', contact: EMAIL },
+    ]);
+  }
+  expect(await workplaces()).toMatchObject([{ isOperator: true, instructorId: expect.any(String) }]);
+});

@@ -2,6 +2,7 @@
 import type { Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { fromJson, toJson } from '../../database/tables/columns';
+import { firstPhoneOf, listContacts } from './contactRepository';
 import { checkInNumberOf, nameColumns, phoneColumns, profileColumns } from './ownRepository';
 
 /** Makes a record that is nobody's own the account's, once its answer is saved. */
@@ -29,7 +30,9 @@ export async function releaseRecord(tx: Tx, member: Row<'members'>, account: Row
     .returningAll()
     .execute();
   const overwritten = claims.find(({ userId }) => userId === account.id)?.overwritten;
-  const typed = overwritten ? fromJson(overwritten) : { name: member.name, phone: null, availability: '[]' };
+  const typed = overwritten
+    ? fromJson(overwritten)
+    : { name: member.name, phone: firstPhoneOf(await listContacts(tx, member.id)), availability: '[]' };
   await tx
     .updateTable('members')
     .set({

@@ -1,6 +1,6 @@
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { notLeftBy } from './departureRepository';
+import { findDeparture, notLeftBy } from './departureRepository';
 
 export type MemberContact = Pick<Row<'memberContacts'>, 'contact' | 'opensWith'>;
 
@@ -31,35 +31,41 @@ export async function setContacts(
   if (rows.length > 0) await tx.insertInto('memberContacts').values(rows).execute();
 }
 
-/** The members whom staff know by this contact: it was typed for them, or the record is its account's own. */
-export const listMembersReachedAt = (
+/** A contact by which staff may know the account: today's, or after it has left, the one that it had then. */
+export async function knownContactOf(
   db: Db,
+  account: Row<'users'>,
   facilityId: string,
-  contact: string,
-): Promise<Row<'members'>[]> =>
-  db
-    .selectFrom('members')
-    .selectAll()
-    .where(
-      'id',
-      'in',
+): Promise<MemberContact[]> {
+  const known = (await findDeparture(db, account.id, facilityId)) ?? account;
+  const [contact, opensWith] = known.phone ? [known.phone, account.phone] : [known.email, account.email];
+  return contact && opensWith ? [{ contact, opensWith }] : [];
+}
+
+/** The members whom staff know by this contact: it was typed for them, or is that of the account whose own they are. */
+export function listMembersReachedAt(db: Db, facilityId: string, contact: string): Promise<Row<'members'>[]> {
+  const leavers = db.selectFrom('departures').select('userId').where('facilityId', '=', facilityId);
+  const accounts = db
+    .selectFrom('users')
+    .select('id as userId')
+    .where((eb) => eb('phone', '=', contact).or('email', '=', contact))
+    .where('id', 'not in', leavers)
+    .unionAll(leavers.where((eb) => eb('phone', '=', contact).or('email', '=', contact)));
+  const reached = db
+    .selectFrom('memberContacts')
+    .select('memberId as id')
+    .where('facilityId', '=', facilityId)
+    .where('contact', '=', contact)
+    .unionAll(
       db
-        .selectFrom('memberContacts')
-        .select('memberId as id')
-        .where('facilityId', '=', facilityId)
-        .where('contact', '=', contact)
-        .unionAll(
-          db
-            .selectFrom('users')
-            .innerJoin('members', 'members.userId', 'users.id')
-            .select('members.id')
-            .where((eb) => eb('users.phone', '=', contact).or('users.email', '=', contact))
-            .where('members.facilityId', '=', facilityId)
-            .where('members.listed', '=', 1),
-        ),
-    )
-    .orderBy('id')
-    .execute();
+        .selectFrom(accounts.as('accounts'))
+        .innerJoin('members', 'members.userId', 'accounts.userId')
+        .select('members.id')
+        .where('members.facilityId', '=', facilityId)
+        .where('members.listed', '=', 1),
+    );
+  return db.selectFrom('members').selectAll().where('id', 'in', reached).orderBy('id').execute();
+}
 
 /** An account keeps its records when it changes a contact, and the old contact's next owner gets none of them. */
 export async function followSignIn(tx: Tx, before: string, after: string): Promise<void> {

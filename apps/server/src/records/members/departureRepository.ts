@@ -1,17 +1,34 @@
-// A departure is the account's own business: no query for staff reads it.
+// A departure is the account's own business: no answer to staff shows it.
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
-import type { Tx } from '../../database/database';
+import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { getUser } from '../accounts/repository';
 
 /** `column` holds a facility's id. */
 export const notLeftBy = (userId: string, column: string): RawBuilder<SqlBool> =>
   sql`${sql.ref(column)} not in (select d."facilityId" from departures d where d."userId" = ${userId})`;
 
-export async function saveDeparture(tx: Tx, departure: Row<'departures'>): Promise<void> {
+export const findDeparture = (
+  db: Db,
+  userId: string,
+  facilityId: string,
+): Promise<Row<'departures'> | undefined> =>
+  db
+    .selectFrom('departures')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirst();
+
+export async function saveDeparture(
+  tx: Tx,
+  departure: Omit<Row<'departures'>, 'phone' | 'email'>,
+): Promise<void> {
+  const { phone, email } = await getUser(tx, departure.userId);
   await tx
     .insertInto('departures')
-    .values(departure)
+    .values({ ...departure, phone, email })
     .onConflict((clash) => clash.doNothing())
     .execute();
 }

@@ -14,7 +14,8 @@ export interface Repeat extends Row<'repeats'> {
 const idOf = (userId: string, key: string): string => hash('sha256', `${userId} ${key}`, 'base64url');
 
 const paymentFailed = sql<boolean>`exists (
-  select 1 from payments where payments.id = repeats."paymentId" and status in ('failed', 'reversed'))`;
+  select 1 from payments
+  where payments.id = repeats."paymentId" and status in ('failed', 'reversed') and "droppedAt" is null)`;
 
 const selectRepeat = preparedRow((db, id: string) =>
   db.selectFrom('repeats').selectAll().select(paymentFailed.as('isFreed')).where('id', '=', id),
@@ -68,8 +69,22 @@ async function tracesOf(db: Db, userId: string): Promise<string[]> {
     .unionAll(idsIn('instructors'))
     .unionAll(idsIn('managers'))
     .execute();
-  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
-  const contacts = [user.phone, user.email].flatMap((value) => (value ? [value, formatContact(value)] : []));
+  const { phone, email } = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const signIns = [phone, email].filter((value) => value !== null);
+  // Someone else's record, such as a child's, goes on showing a contact that the account has since changed.
+  const shown = await db
+    .selectFrom('memberContacts')
+    .select('contact')
+    .where('opensWith', 'in', signIns)
+    .execute();
+  const contacts = [...new Set([...signIns, ...shown.map(({ contact }) => contact)])].flatMap((value) => [
+    value,
+    formatContact(value),
+  ]);
   return [userId, ...records.map(({ id }) => id), ...contacts];
 }
 

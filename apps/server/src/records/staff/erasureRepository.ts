@@ -10,3 +10,18 @@ export async function eraseFromStaff(tx: Tx, userId: string, now: Instant): Prom
     .where('userId', '=', userId)
     .execute();
 }
+
+/** For a contact that the account has given up. Its records stay its own, and are not told the new one. */
+export async function dropStaffContact(tx: Tx, userId: string, contact: string): Promise<void> {
+  const given = { userId, contact };
+  await tx
+    .updateTable('managers')
+    .set({ contact: null })
+    .where((eb) => eb.and(given))
+    .execute();
+  await tx
+    .updateTable('instructors')
+    .set({ contact: null })
+    .where((eb) => eb.and(given))
+    .execute();
+}

@@ -22,4 +22,5 @@ export const jobs: Step[] = [
     from payments where "recheckAt" is not null`,
   `drop index payments_in_doubt`,
   `alter table payments drop column "recheckAt"`,
+  `alter table payments add column "droppedAt" bigint`,
 ];

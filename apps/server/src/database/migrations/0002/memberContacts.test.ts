@@ -125,3 +125,16 @@ test('a booking that staff made before the upgrade is not taken for the personâ€
     { id: slot, bookedBy: null },
   ]);
 });
+
+test('a childâ€™s only record keeps its kiosk number when the parent says that it is not them', async () => {
+  const { user, member, facilityId, upgrade } = await formatOne();
+  const number = { contact: phone(1), phone: phone(1), phoneLast4: '0001' };
+  const child = await member('Milo', { userId: await user({ phone: phone(1), name: 'Ana' }), ...number });
+  const studio = await upgrade();
+  await (await studio.person({ contact: phone(1) })).put(`/me/records/${child}`, { isMe: false });
+  const owner = await studio.person({ contact: 'owner@example.com' });
+  expect(await owner.get(`/facilities/${facilityId}/members/${child}`)).toMatchObject({
+    name: 'Milo',
+    phone: phone(1),
+  });
+});

@@ -6,8 +6,11 @@ export const partings: Step[] = [
     "userId" text not null references users (id),
     "facilityId" text not null references facilities (id),
     "leftAt" bigint not null,
-    primary key ("userId", "facilityId")
+    phone text,
+    email text,
+    primary key ("facilityId", "userId")
   )`,
+  `create index departures_by_user on departures ("userId", "facilityId")`,
   `alter table instructors add column "accountDeletedAt" bigint`,
   `alter table reviews add column "authorId" text references users (id)`,
   `update reviews set "authorId" = (select "userId" from members where members.id = reviews."memberId")`,

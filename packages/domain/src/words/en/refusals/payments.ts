@@ -46,6 +46,8 @@ export const payments = {
   passChangedSince:
     'This pass was changed for another, whose price rests on this amount, so the amount cannot be corrected.',
   paymentFailed: 'The payment failed, and nothing was charged. Try again.',
+  paymentInDoubt:
+    'This payment was not finished, and nothing was bought. You may have been charged, so ask the facility before you pay again.',
   paymentInProgress: 'This payment is still going through. Try again in a moment.',
   paymentTimedOut:
     'The payment timed out, and nothing was bought. If you were charged, it is refunded automatically. Try again.',
