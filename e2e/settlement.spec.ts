@@ -79,7 +79,7 @@ test('acceptance 11: a refund leaves the locked month alone, and is a negative l
 }) => {
   const { button, press } = controls(page);
   const { facility, hana, pay, sell, refund } = await studioWithHana(studio, AUGUST);
-  await pay({ kind: 'salesPct', basisPoints: 1000 });
+  await pay({ kind: 'salesPct', pct: 10 });
   const passes = [
     await sell('Minji Kim', { paidAt: IN_AUGUST, instructorId: hana.id }),
     await sell('Jun Park', { paidAt: IN_AUGUST, amount: 150_000 }),
@@ -270,8 +270,8 @@ test('the manual’s worked month is what the screens show', async ({ app, page,
   });
   await pay({ kind: 'excessClass', amount: 5_000, threshold: 10 });
   await pay({ kind: 'excessSales', amount: 100_000, threshold: 1_800_000 });
-  await pay({ kind: 'salesPct', basisPoints: 800, startsOn: '2026-07-01', endsOn: '2026-07-31' });
-  await pay({ kind: 'salesPct', basisPoints: 1000 });
+  await pay({ kind: 'salesPct', pct: 8, startsOn: '2026-07-01', endsOn: '2026-07-31' });
+  await pay({ kind: 'salesPct', pct: 10 });
   const july = await sell('Minji Kim', {
     amount: 300_000,
     instructorId: hana.id,

@@ -7,6 +7,9 @@ export interface LockState {
   lockedThrough: Month | null;
 }
 
+/** Settlement looks this many months past the running one. */
+export const MONTHS_AHEAD = 12;
+
 export const isLocked = ({ lockedThrough }: LockState, date: Day | Month): boolean =>
   lockedThrough !== null && monthOf(date) <= lockedThrough;
 

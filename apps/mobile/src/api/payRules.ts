@@ -1,6 +1,6 @@
 import type { Month } from '@facility/domain/calendar';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
-import type { EditableRule } from '@facility/domain/payRules/spans';
+import type { DatedRule } from '@facility/domain/payRules/timeline';
 import type { Withholding } from '@facility/domain/settlement/withholding';
 import { api } from './client';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
@@ -12,7 +12,6 @@ const HISTORY = '/facilities/{facilityId}/instructors/{instructorId}/pay/history
 const PREVIEW = '/facilities/{facilityId}/settlement/{month}/statements/{instructorId}/preview';
 
 export type PayTerms = Reply<typeof PAY>;
-export type SavedRule = PayTerms['rules'][number];
 export type PayChange = ItemOf<typeof HISTORY>;
 export type PayPreview = Reply<typeof PREVIEW, 'post'>;
 
@@ -44,7 +43,7 @@ export function useSetWithholding(instructorId: string): Write<Withholding> {
   );
 }
 
-export function usePayPreview(instructorId: string, month: Month, rules: EditableRule[]): Query<PayPreview> {
+export function usePayPreview(instructorId: string, month: Month, rules: DatedRule[]): Query<PayPreview> {
   const path = { ...useInstructorPath(instructorId), month };
   return useApiQuery(['payPreview', path, rules], () =>
     api.POST(PREVIEW, { params: { path }, body: { rules } }),

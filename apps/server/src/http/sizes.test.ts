@@ -45,11 +45,12 @@ test('a member holds 200 coupons, and the levels 200 between them', async () => 
 });
 
 test('a facility’s pay rules and the classes that they name come to 50,000', async () => {
-  const { shop, copy, outcome } = await given();
+  const { shop, outcome } = await given();
   const terms = { kind: 'perGroupClass', amount: 1000, startsOn: '2026-09-01' };
-  const classTypeIds = JSON.stringify(Array.from({ length: 172 }, newId));
+  const classTypeIds = Array.from({ length: 172 }, newId);
   // 289 × 173 = 49,997.
-  await copy('payRules', await shop.payRule(await shop.instructor(), { ...terms, classTypeIds }), 288);
+  const colleague = await shop.instructor();
+  for (let count = 0; count < 289; count += 1) await shop.payRule(colleague, { ...terms, classTypeIds });
   const path = `/instructors/${(await shop.instructor()).id}/pay/edits`;
   const add = (rule) => outcome('post', path, { type: 'add', rules: [{ ...terms, ...rule }] });
   expect(await add({ classTypeIds: [shop.yoga.id, shop.pilates.id] })).toBe('ok');

@@ -3,13 +3,16 @@ import { addDays, MINUTE } from '@facility/domain/calendar';
 import { lastFourDigits } from '@facility/domain/contact';
 import { scale } from '@facility/domain/money';
 import { searchNameOf } from '@facility/domain/passes/memberSearch';
+import type { DatedRule } from '@facility/domain/payRules/timeline';
 import { foldForSearch } from '@facility/domain/search';
+import type { PayRuleTerms } from '@facility/domain/settlement/payRule';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import type { Db } from '../database/database';
 import { newId } from '../database/ids';
 import type { NewRow, Row, Tables } from '../database/tables';
 import type { ManualClock } from '../services/clock';
 import type { Client } from './client';
+import { payRuleRow } from './payRuleRow';
 
 export type Person = Client &
   Record<'userId' | 'role' | 'name' | 'contact' | 'token' | 'refreshToken', string>;
@@ -211,12 +214,11 @@ export async function givenFacility(
       });
     },
 
-    payRule: (instructor: { id: string }, row: Given<'payRules'>) =>
-      add('payRules', {
-        instructorId: instructor.id,
-        startsOn: `${today().slice(0, 7)}-01`,
-        createdAt: clock.now(),
-        ...row,
-      }),
+    /** The answer's id is the rule's on statements and in edits. */
+    payRule: async (instructor: { id: string }, terms: Partial<PayRuleTerms>) => {
+      const rule = { id: newId(), startsOn: `${today().slice(0, 7)}-01`, ...terms } as DatedRule;
+      await add('payRules', { instructorId: instructor.id, ...payRuleRow(rule) });
+      return rule;
+    },
   };
 }

@@ -19,6 +19,7 @@ export async function findLandmarks(owner: Client, member: Client) {
     month,
     instructorId,
     lineId: (await owner.get(`${path}/settlement/${month}/statements/${instructorId}`)).lines[0].id,
+    ruleId: (await owner.get(`${path}/instructors/${instructorId}/pay`)).timelines[0].id,
     kind: 'uncreditedSale',
     memberId: passes[0]?.memberId,
     membershipId: passes[0]?.id,

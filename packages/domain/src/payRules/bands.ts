@@ -1,8 +1,8 @@
-// Bands are stored as rules that add up. People think of them as one rule with a table of rates.
+// A table of rates, and the rules that add up to it, which are what the calculation and the API take.
 import { fromBasisPoints, toBasisPoints } from '../money';
 import { invalid } from '../refusal';
 import type { Reason, Refusal } from '../refusal';
-import { payRuleProblems, takesField } from '../settlement/payRule';
+import { limitsEachClass, PAY_RULE_FIELDS, payRuleProblems, takesField } from '../settlement/payRule';
 import type { PayRuleKind, PayRuleTerms } from '../settlement/payRule';
 
 export type BandMeasure = 'heads' | 'sales';
@@ -68,6 +68,8 @@ export function stackBands({ terms, measure, higherBands }: BandedRule): PayRule
 export function bandedRuleProblems({ terms, measure, higherBands }: BandedRule): Refusal[] {
   const problems = payRuleProblems(terms);
   if (!measure) return problems;
+  if (higherBands.length > 0 && limitsEachClass(terms))
+    problems.push(invalid('bandInvalid.limited', 'minAmount'));
   const [edge, rate] = [edgeField(terms.kind, measure), rateField(terms.kind)];
   higherBands.forEach((band, index) => {
     const below = higherBands[index - 1] ?? { from: edgeOf(terms, measure), rate: rateOf(terms) };
@@ -84,26 +86,25 @@ export function bandedRuleProblems({ terms, measure, higherBands }: BandedRule):
   return problems;
 }
 
-/** The terms alone, without a stored rule's ids. */
+/** The terms alone, without a stored rule's ids, and written one way, so that equal terms give equal JSON. */
 export const ruleTermsOf = (rule: PayRuleTerms): PayRuleTerms => ({
   kind: rule.kind,
   startsOn: rule.startsOn,
   endsOn: rule.endsOn,
-  amount: rule.amount,
-  pct: rule.pct,
-  threshold: rule.threshold,
-  maxHeads: rule.maxHeads,
-  classTypeIds: rule.classTypeIds && [...new Set(rule.classTypeIds)].sort(),
-  minHeads: rule.minHeads,
-  countNoShows: rule.countNoShows || undefined,
-  aboveNetSales: rule.aboveNetSales,
+  ...Object.fromEntries(
+    PAY_RULE_FIELDS.flatMap((field) => {
+      const value = rule[field];
+      if (value === undefined || value === false) return [];
+      return [[field, Array.isArray(value) ? [...new Set(value)].sort() : value]];
+    }),
+  ),
 });
 
 const sharedTerms = (rule: PayRuleTerms, measure: BandMeasure): string =>
-  JSON.stringify({ ...ruleTermsOf(rule), [rateField(rule.kind)]: 0, [edgeField(rule.kind, measure)]: 0 });
+  JSON.stringify(ruleTermsOf({ ...rule, [rateField(rule.kind)]: 0, [edgeField(rule.kind, measure)]: 0 }));
 
 function stackAround<Rule extends PayRuleTerms>(first: Rule, others: Rule[]): RuleStack<Rule> {
-  for (const measure of measuresOf(first.kind)) {
+  for (const measure of limitsEachClass(first) ? [] : measuresOf(first.kind)) {
     const shared = sharedTerms(first, measure);
     const rules = [first];
     for (const other of others) {

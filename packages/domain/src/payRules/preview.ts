@@ -1,54 +1,61 @@
-import { addDays, firstDayOf, monthOf } from '../calendar';
+import { firstDayOf, monthOf } from '../calendar';
 import type { Month } from '../calendar';
-import type { PayRuleTerms } from '../settlement/payRule';
-import { ruleTermsOf } from './bands';
-import { applyEdit, namedIds } from './edits';
-import { endedBy } from './spans';
-import type { EditLimits, RuleEdit } from './edits';
-import type { EditableRule } from './spans';
-import { differenceOf } from './history';
-import type { RuleDifference } from './history';
+import type { LockState } from '../openMonth';
+import { stackBands } from './bands';
+import { changesBetween } from './difference';
+import type { RateChange } from './difference';
+import { applyEdit } from './edits';
+import type { RuleEdit } from './edits';
+import { rulesOf } from './timeline';
+import type { DatedRule, PayPlan } from './timeline';
 
-export interface RulesToPreview {
-  rules: EditableRule[];
-  /** The month is before the edit takes effect, so it is tried as if the edit had applied all that month. */
-  asIf: boolean;
-  /** What saving would do. */
-  difference: RuleDifference;
+/** What saving an edit would do. */
+export interface Trial {
+  before: PayPlan;
+  after: PayPlan;
+  /** As agreed, so those that bring back pay too. */
+  changes: RateChange[];
+  /** The first month whose rule lines change. */
+  firstMonth?: Month;
 }
 
-const subjectOf = (rule: PayRuleTerms): string => JSON.stringify([rule.kind, ruleTermsOf(rule).classTypeIds]);
-
-const isRelated = (a: EditableRule, b: EditableRule): boolean =>
-  subjectOf(a) === subjectOf(b) || (!!a.chainId && a.chainId === b.chainId);
-
-/** The whole list to try against a month. Locks do not bind it, since nothing is saved. */
-export function rulesToPreview(
-  rules: readonly EditableRule[],
-  edit: RuleEdit,
-  lastDay: EditLimits['lastDay'],
-  month: Month,
-): RulesToPreview {
-  const after = applyEdit(rules, edit, { lastDay, lockedThrough: null });
-  const difference = differenceOf(rules, after);
-  const { added, ended, from } = difference;
-  if (!from || monthOf(from) <= month) return { rules: after, asIf: false, difference };
-
-  const startsOn = firstDayOf(month);
-  const named = rules.filter(({ id = '' }) => namedIds(edit).includes(id));
-  // In an earlier month the named rules' forerunners may have been paying, and must not pay as well.
-  const givesWay = (rule: EditableRule): boolean =>
-    named.some(
-      (one) => one === rule || (isRelated(one, rule) && (rule.endsOn ?? one.startsOn) < one.startsOn),
-    );
-  const paying =
-    'rules' in edit ? edit.rules : [...added, ...ended].filter((rule) => (rule.endsOn ?? from) >= from);
+export function tryEdit(before: PayPlan, edit: RuleEdit, { lockedThrough }: LockState): Trial {
+  let made = 0;
+  const after = applyEdit(
+    before,
+    { ...edit, backPay: true },
+    { lockedThrough, newId: () => `unsaved${made++}` },
+  );
+  const [first] = changesBetween(before, after, 'paid');
   return {
-    asIf: true,
-    difference,
-    rules: [
-      ...rules.flatMap((rule) => (givesWay(rule) ? endedBy(rule, addDays(startsOn, -1)) : [rule])),
-      ...paying.map((rule) => ({ ...ruleTermsOf(rule), startsOn, endsOn: undefined })),
-    ],
+    before,
+    after,
+    changes: changesBetween(before, after, 'agreed'),
+    firstMonth: first && monthOf(first.startsOn),
   };
+}
+
+export interface RulesToPreview {
+  rules: DatedRule[];
+  /** The month is before the edit takes effect, so it is tried as if the edit had applied all that month. */
+  asIf: boolean;
+}
+
+/** The whole list to try against a month. */
+export function rulesToPreview({ before, after, firstMonth }: Trial, month: Month): RulesToPreview {
+  if (!firstMonth || firstMonth <= month) return { rules: rulesOf(after), asIf: false };
+  const changes = changesBetween(before, after, 'paid');
+  const firsts = changes.filter(
+    (change) => change === changes.find(({ timelineId }) => timelineId === change.timelineId),
+  );
+  const untouched = before.timelines.filter(({ id }) => !firsts.some(({ timelineId }) => timelineId === id));
+  const tried = firsts
+    .flatMap((change) => (change.after ? stackBands(change.after) : []))
+    .map((terms, index) => ({
+      ...terms,
+      id: `tried${index}`,
+      startsOn: firstDayOf(month),
+      endsOn: undefined,
+    }));
+  return { rules: [...rulesOf({ ...before, timelines: untouched }), ...tried], asIf: true };
 }

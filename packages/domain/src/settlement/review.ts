@@ -1,5 +1,6 @@
 import { lastDayOf } from '../calendar';
 import type { Day } from '../calendar';
+import type { DoubtInMonth } from '../payRules/upgradeDoubts';
 import { isHeld, noShowsOf } from './classes';
 import { totalOf } from './credited';
 import type { MonthInputs, Sale, SessionRecord } from './inputs';
@@ -11,6 +12,8 @@ import type { Statement } from './settle';
 import { paymentsSeenBy } from './workload';
 
 export const REVIEW_KINDS = [
+  'twoRates',
+  'noRate',
   'noInstructor',
   'unpaidClass',
   'emptyGroupClass',
@@ -30,6 +33,7 @@ export interface Finding {
   session?: SessionRecord;
   sale?: Sale;
   lineId?: string;
+  rule?: DoubtInMonth['rule'];
   reason?: LeftOutReason;
   /** Visits that the instructor marked. */
   count?: number;

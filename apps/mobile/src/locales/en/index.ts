@@ -19,6 +19,7 @@ export { payment } from './payment';
 export { permissions } from './permissions';
 export { schedule } from './schedule';
 export { settlement } from './settlement';
+export { payTimeline } from './payTimeline';
 export { staff } from './staff';
 export { teamPay } from './teamPay';
 export { timetable } from './timetable';

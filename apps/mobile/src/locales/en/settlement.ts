@@ -208,6 +208,14 @@ export const settlement = {
     refunded: '{{amount}} refunded in the month',
     before: '{{amount}} the month before',
     kinds: {
+      twoRates: {
+        title: 'Rules that pay two rates at once',
+        advice: 'An edit before the upgrade left both in force. End or delete the one that was not meant.',
+      },
+      noRate: {
+        title: 'Rules that stopped after a temporary rate',
+        advice: 'Before the upgrade, the earlier rate did not come back. If it should, clear the rule’s end.',
+      },
       noInstructor: {
         title: 'Classes with no instructor',
         advice: 'Nobody is paid for leading these. Name who taught each.',

@@ -103,7 +103,7 @@ export const staff = {
   },
   pay: {
     title: 'Pay rules',
-    help: 'Every rule in force is paid, and they add up.\nFor a raise, open the rule and choose “Change from a date”. Earlier days keep the old rate.\nDays in a locked month never change. Correct those with an adjustment on an open statement.',
+    help: 'Every rule in force is paid, and they add up.\nFor a raise, open the rule and choose “Change from a date”. Earlier days keep the old rate.\nDays in a locked month never change. A raise dated in one is paid as back pay.',
     ownHelp:
       'Every rule in force is paid, and they add up. Your statement shows what each one earned.\nOnly the owner or a manager can change them.',
     current: 'In force today',
@@ -129,24 +129,6 @@ export const staff = {
     noHistory: 'Nothing has been changed yet.',
     unnamed: 'An operator',
     gone: 'That rule has since been changed or deleted.',
-  },
-  actions: {
-    change: 'Change from a date',
-    changeHint: 'For a raise or new terms. Earlier days keep this rule.',
-    correct: 'Correct a mistake',
-    correctHint: 'Rewrites the rule from its first day.',
-    end: 'End this rule',
-    moveEnd: 'Change its end',
-    endHint: 'Stops it after a day that you choose.',
-    moveEndHint: 'Ends it on another day, or lets it run on.',
-    remove: 'Delete this rule',
-    removeHint: 'As if it had never been.',
-    locked:
-      'It has days in a locked month, so it cannot be corrected or deleted. To put locked pay right, add an adjustment.',
-    blankEnd: 'Leave it blank to let the rule run on.',
-    removeMessage: 'Every open month is worked out again without it.',
-    endSubmit: 'Save end',
-    removeSubmit: 'Delete rule',
   },
   rule: {
     titles: { add: 'New pay rule', change: 'Change from a date', correct: 'Correct a rule' },

@@ -10,6 +10,7 @@ import { formatDay } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import { newInstructorId } from './addInPlace';
+import { askIfLongAgo } from './askIfLongAgo';
 import { showOn } from './editor/refusals';
 import { BLANK_STARTER, StarterFields, useStarterRules, type StarterValues } from './editor/starter';
 import { ProfileFields, type InstructorValues } from './ProfileFields';
@@ -36,8 +37,10 @@ export function NewInstructorForm(props: { month?: string; name?: string }): Rea
       sports: [],
       bio: '',
     },
-    onSubmit: ({ name, contact, country, isYou, hiredOn, sports, bio }) =>
-      add
+    onSubmit: async ({ name, contact, country, isYou, hiredOn, sports, bio }) => {
+      const rules = rulesFrom(start);
+      if (hiredOn || rules.length > 0) await askIfLongAgo(start, facility.today, 'hiredOn');
+      return add
         .mutateAsync({
           name,
           contact,
@@ -46,9 +49,10 @@ export function NewInstructorForm(props: { month?: string; name?: string }): Rea
           sports,
           bio,
           hiredOn: hiredOn ?? undefined,
-          rules: rulesFrom(start),
+          rules,
         })
-        .catch(showOn((field) => (field.endsWith('startsOn') ? 'hiredOn' : field))),
+        .catch(showOn((field) => (field.endsWith('startsOn') ? 'hiredOn' : field)));
+    },
     onSaved: ({ id }, { name }) => {
       give(id);
       toast(t('staff.form.added', { name }));

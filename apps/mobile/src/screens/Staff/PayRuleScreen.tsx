@@ -1,79 +1,97 @@
 import { addMonths, firstDayOf, monthOf, type Day } from '@facility/domain/calendar';
-import { readBands, stackBands, type BandedRule } from '@facility/domain/payRules/bands';
+import { stackBands, type BandedRule } from '@facility/domain/payRules/bands';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
-import { asPlanned, endFor, startFor } from '@facility/domain/payRules/spans';
+import { startFor } from '@facility/domain/payRules/spans';
+import { standingOf } from '@facility/domain/payRules/story';
+import { periodsOf, type Rate, type Timeline } from '@facility/domain/payRules/timeline';
+import { endAfter, opensRule } from '@facility/domain/payRules/timelineSteps';
 import { isInForce } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEditPayRules, usePayTerms, type PayTerms, type SavedRule } from '../../api/payRules';
+import { usePayTerms, type PayTerms } from '../../api/payRules';
 import { Banner, Columns, Empty, Page, Panel, SectionTitle, Text, toast, WhenLoaded } from '../../components';
 import { FormPage, useForm } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
 import { ConditionFields } from './editor/ConditionFields';
 import { DayFields } from './editor/DayFields';
-import { EditPreview, usePreviewMonth } from './editor/EditPreview';
+import { EditPreview } from './editor/EditPreview';
 import { RateFields } from './editor/RateFields';
 import { showOn } from './editor/refusals';
 import { formFieldOf, readRuleValues, valuesOf, type RuleValues } from './editor/ruleValues';
-import { idsOf, periodOf, useSentence, useUsualStart, viewedMonth, type SavedStack } from './stacks';
+import { useEditing } from './editor/useEditing';
+import { periodOf, useSentence, useUsualStart } from './stacks';
 
 type Mode = 'add' | 'change' | 'correct';
+
+/** The rate being changed or corrected. */
+interface Edited {
+  timeline: Timeline;
+  rate: Rate;
+}
 
 interface RuleFormProps {
   terms: PayTerms;
   mode: Mode;
-  /** The rule being changed or corrected. */
-  stack?: SavedStack;
+  edited?: Edited;
   month?: string;
 }
 
-/** Next month, so that a change saved in haste reprices no class already taught. */
-function successorOf(stack: SavedStack, today: Day): BandedRule {
-  const { startsOn, endsOn } = stack.terms;
+/** Next month, so that a change saved in haste reprices no class already taught. Today, if pay stops before then. */
+function successorOf({ timeline, rate }: Edited, { lastDay }: PayTerms, today: Day): BandedRule {
+  const { kind, startsOn } = rate.terms;
   const nextMonth = firstDayOf(addMonths(monthOf(startsOn > today ? startsOn : today), 1));
-  const from =
-    endsOn && endsOn < nextMonth && endsOn >= today ? startFor(stack.terms.kind, today) : nextMonth;
+  const stopsSooner = [endAfter(timeline, startsOn), lastDay].some(
+    (end) => end && end < nextMonth && end >= today,
+  );
   return {
-    ...stack,
-    terms: { ...stack.terms, startsOn: from, endsOn: endsOn && endsOn >= from ? endsOn : undefined },
+    ...rate,
+    terms: { ...rate.terms, startsOn: stopsSooner ? startFor(kind, today) : nextMonth, endsOn: undefined },
   };
 }
 
-/** An end that only the last day put there is left to the server, so that moving that day moves it too. */
-function withPlannedEnd(rule: BandedRule, stack: SavedStack, { lastDay }: PayTerms): BandedRule {
-  const terms = { ...rule.terms, plannedEnd: stack.rules[0]?.plannedEnd };
-  return lastDay && terms.endsOn === endFor(terms.kind, lastDay)
-    ? { ...rule, terms: asPlanned(terms) }
-    : rule;
+/** A rule's only rate is shown with the rule's end. */
+function asEntered({ timeline, rate }: Edited): BandedRule {
+  const endsOn = rate.terms.endsOn ?? (timeline.rates.length === 1 ? timeline.ends[0] : undefined);
+  return { ...rate, terms: { ...rate.terms, endsOn } };
 }
 
-function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
+function findEdited(terms: PayTerms, id: string, today: Day): Edited | undefined {
+  for (const timeline of terms.timelines) {
+    const rate =
+      timeline.id === id
+        ? standingOf(timeline, terms, today)?.shown.rate
+        : timeline.rates.find(({ ids }) => ids.includes(id));
+    if (rate) return { timeline, rate };
+  }
+  return undefined;
+}
+
+function RuleForm({ terms, mode, edited, month }: RuleFormProps): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { today } = useFacility();
-  const sentenceOf = useSentence(terms.classTypes);
-  const save = useEditPayRules(terms);
-  const previewMonth = usePreviewMonth(terms, viewedMonth(month));
+  const sentenceOf = useSentence(terms);
+  const editing = useEditing(terms);
   const blank: BandedRule = {
     terms: { kind: 'perGroupClass', startsOn: useUsualStart(month, terms) },
     higherBands: [],
   };
 
   const editOf = (rule: BandedRule): RuleEdit =>
-    stack && mode !== 'add'
-      ? { type: mode, ruleIds: idsOf(stack), rules: stackBands(rule) }
+    edited && mode !== 'add'
+      ? { type: mode, ruleIds: edited.rate.ids, rules: stackBands(rule) }
       : { type: 'add', rules: stackBands(rule) };
 
   const form = useForm<RuleValues>({
     defaults: valuesOf(
-      stack ? withPlannedEnd(mode === 'change' ? successorOf(stack, today) : stack, stack, terms) : blank,
+      edited ? (mode === 'change' ? successorOf(edited, terms, today) : asEntered(edited)) : blank,
     ),
     onSubmit: (submitted) => {
       const { rule, problems } = readRuleValues(submitted);
       if (problems[0]) throw problems[0];
-      return save.mutateAsync(editOf(rule)).catch(showOn(formFieldOf));
+      return editing.save(editOf(rule)).catch(showOn(formFieldOf));
     },
     onSaved: () => {
       toast(t('staff.rule.saved'));
@@ -84,14 +102,13 @@ function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
   const { rule, problems } = readRuleValues(values);
   const unfinished = problems.some(({ code }) => code === 'ruleFieldMissing' || code === 'bandIncomplete');
   const { kind, startsOn, endsOn = '9999' } = rule.terms;
-  const edited = stack?.rules[0];
-  const givesWay = (other?: SavedRule): boolean =>
-    other === edited ||
-    (!!edited && !!other?.ownEnd && other.chainId === edited.chainId && other.startsOn < edited.startsOn);
-  const overlapping = readBands(terms.rules).find(
-    (other) =>
-      !givesWay(other.rules[0]) && other.terms.kind === kind && isInForce(other.terms, startsOn, endsOn),
-  );
+  const overlapping = terms.timelines
+    .filter((timeline) => timeline.id !== edited?.timeline.id)
+    .flatMap((timeline) => periodsOf(timeline, terms, 'paid'))
+    .find(
+      ({ rate, ...days }) =>
+        rate.terms.kind === kind && isInForce({ ...rate.terms, ...days }, startsOn, endsOn),
+    );
 
   return (
     <FormPage
@@ -105,17 +122,22 @@ function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
       <Columns
         left={
           <>
-            {stack && (
+            {edited && (
               <Banner
                 tone="neutral"
                 icon="history"
                 title={t('staff.rule.was')}
-                message={`${sentenceOf(stack)}. ${periodOf(stack.terms)}.`}
+                message={`${sentenceOf(edited.rate)}. ${periodOf(asEntered(edited).terms)}.`}
               />
             )}
             <RateFields form={form} values={values} />
             <ConditionFields form={form} values={values} classTypes={terms.classTypes} />
-            <DayFields form={form} values={values} isChange={mode === 'change'} />
+            <DayFields
+              form={form}
+              values={values}
+              isChange={mode === 'change'}
+              interrupts={!!edited && (mode === 'change' || !opensRule(edited.timeline, edited.rate))}
+            />
           </>
         }
         right={
@@ -126,14 +148,13 @@ function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
             ) : (
               <>
                 <Text variant="heading">{sentenceOf(rule)}</Text>
-                <Text color="muted">{periodOf(rule.terms)}</Text>
                 {overlapping && (
                   <Banner
                     tone="warning"
-                    message={t('staff.rule.alsoRunning', { rule: sentenceOf(overlapping) })}
+                    message={t('staff.rule.alsoRunning', { rule: sentenceOf(overlapping.rate) })}
                   />
                 )}
-                <EditPreview terms={terms} edit={editOf(rule)} {...previewMonth} />
+                <EditPreview edit={editOf(rule)} editing={editing} />
               </>
             )}
           </Panel>
@@ -145,14 +166,15 @@ function RuleForm({ terms, mode, stack, month }: RuleFormProps): ReactNode {
 
 export function PayRuleScreen({ instructorId, change, correct, month }: ScreenProps<'PayRule'>): ReactNode {
   const { t } = useTranslation();
+  const { today } = useFacility();
   const mode: Mode = change ? 'change' : correct ? 'correct' : 'add';
   const title = t(`staff.rule.titles.${mode}`);
   return (
     <WhenLoaded query={usePayTerms(instructorId)} title={title}>
       {(terms) => {
-        const stack = readBands(terms.rules).find((each) => idsOf(each).includes(change ?? correct ?? ''));
-        return stack || mode === 'add' ? (
-          <RuleForm terms={terms} mode={mode} stack={stack} month={month} />
+        const edited = findEdited(terms, change ?? correct ?? '', today);
+        return edited || mode === 'add' ? (
+          <RuleForm terms={terms} mode={mode} edited={edited} month={month} />
         ) : (
           <Page title={title}>
             <Empty icon="history" title={t('staff.pay.gone')} />

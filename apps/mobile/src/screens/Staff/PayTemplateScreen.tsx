@@ -4,15 +4,16 @@ import type { PayRuleTerms } from '@facility/domain/settlement/payRule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEditPayRules, usePayTerms, type PayTerms } from '../../api/payRules';
+import { usePayTerms, type PayTerms } from '../../api/payRules';
 import { Banner, Panel, toast, WhenLoaded } from '../../components';
 import { DateField, FormPage, useForm, type Form } from '../../forms';
 import { useNav, type ScreenProps } from '../../navigation';
-import { EditPreview, usePreviewMonth } from './editor/EditPreview';
+import { EditPreview } from './editor/EditPreview';
 import { showOn } from './editor/refusals';
 import { formFieldOf } from './editor/ruleValues';
 import { BLANK_STARTER, StarterFields, useStarterRules, type StarterValues } from './editor/starter';
-import { useUsualStart, viewedMonth } from './stacks';
+import { useEditing } from './editor/useEditing';
+import { useUsualStart } from './stacks';
 
 interface TemplateValues extends StarterValues {
   startsOn: Day;
@@ -21,14 +22,13 @@ interface TemplateValues extends StarterValues {
 function TemplateForm({ terms, month }: { terms: PayTerms; month?: string }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const save = useEditPayRules(terms);
-  const previewMonth = usePreviewMonth(terms, viewedMonth(month));
+  const editing = useEditing(terms);
   const form: Form<TemplateValues> = useForm<TemplateValues>({
     defaults: { ...BLANK_STARTER, startsOn: useUsualStart(month, terms) },
     onSubmit: ({ startsOn }) => {
       const rules = rulesFrom(startsOn);
       if (rules.length === 0) throw invalid('noRates');
-      return save.mutateAsync({ type: 'add', rules }).catch(showOn(formFieldOf));
+      return editing.save({ type: 'add', rules }).catch(showOn(formFieldOf));
     },
     onSaved: () => {
       toast(t('staff.rule.saved'));
@@ -61,7 +61,7 @@ function TemplateForm({ terms, month }: { terms: PayTerms; month?: string }): Re
       <DateField form={form} name="startsOn" label={t('staff.rule.startsOn')} />
       {rules.length > 0 && (
         <Panel padded>
-          <EditPreview terms={terms} edit={{ type: 'add', rules }} {...previewMonth} />
+          <EditPreview edit={{ type: 'add', rules }} editing={editing} />
         </Panel>
       )}
     </FormPage>

@@ -1,15 +1,14 @@
-import { readBands } from '@facility/domain/payRules/bands';
-import { isInForce, PAY_RULE_KINDS, type PayRuleKind } from '@facility/domain/settlement/payRule';
+import { standingOf, STANDINGS, type Standing } from '@facility/domain/payRules/story';
+import { PAY_RULE_KINDS, type PayRuleKind } from '@facility/domain/settlement/payRule';
 import { hasLeft } from '@facility/domain/staff';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SavedRule } from '../../api/payRules';
 import { Banner, Button, Empty, IconTile, Row, Section, Text } from '../../components';
+import { formatDay } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import type { IconName } from '../../theme';
-import { RuleActionsDialog } from './RuleDialogs';
-import { idsOf, periodOf, useSentence, type SavedStack, type TermsProps } from './stacks';
+import { periodOf, useSentence, type TermsProps } from './stacks';
 
 const ICONS: Record<PayRuleKind, IconName> = {
   base: 'money',
@@ -24,79 +23,77 @@ const ICONS: Record<PayRuleKind, IconName> = {
   excessSales: 'trendUp',
 };
 
-/** The same order as a statement's lines, so that a raise does not move its rule to the end. */
-const stacksOf = (rules: readonly SavedRule[]): SavedStack[] =>
-  PAY_RULE_KINDS.flatMap((kind) => readBands(rules.filter((rule) => rule.kind === kind)));
+/** The same order as a statement's lines. */
+const placeOf = ({ shown }: Standing): number => PAY_RULE_KINDS.indexOf(shown.rate.terms.kind);
 
 export function RuleList({ terms, month, canEdit }: TermsProps): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { today } = useFacility();
-  const sentenceOf = useSentence(terms.classTypes);
-  const [openId, setOpenId] = useState('');
+  const sentenceOf = useSentence(terms);
   const [showsEnded, setShowsEnded] = useState(false);
-  const stacks = stacksOf(terms.rules);
-  const groups = {
-    current: stacks.filter((stack) => isInForce(stack.terms, today)),
-    upcoming: stacks.filter((stack) => stack.terms.startsOn > today),
-    ended: stacks
-      .filter(({ terms: { endsOn = today } }) => endsOn < today)
-      .sort((a, b) => b.terms.startsOn.localeCompare(a.terms.startsOn)),
-  };
-  const opened = stacks.find((stack) => idsOf(stack).includes(openId));
-  const foldsEnded = !showsEnded && groups.ended.length > 0 && groups.ended.length < stacks.length;
+  const { instructorId } = terms;
+  const rules = terms.timelines
+    .flatMap((timeline) => {
+      const standing = standingOf(timeline, terms, today);
+      return standing ? { ...standing, ruleId: timeline.id } : [];
+    })
+    .sort((a, b) => placeOf(a) - placeOf(b));
+  const countOf = (wanted: Standing['standing']): number =>
+    rules.filter(({ standing }) => standing === wanted).length;
+  const foldsEnded = !showsEnded && countOf('ended') > 0 && countOf('ended') < rules.length;
 
-  const rowOf = (stack: SavedStack): ReactNode => {
-    const [id = ''] = idsOf(stack);
-    const applies = stacks.includes(stack);
+  const rowOf = ({ ruleId, standing, shown, next }: (typeof rules)[number]): ReactNode => {
+    const { kind } = shown.rate.terms;
     return (
       <Row
-        key={id}
+        key={ruleId}
         leading={
           <IconTile
-            name={ICONS[stack.terms.kind]}
-            tone={applies && !groups.ended.includes(stack) ? 'accent' : 'neutral'}
+            name={ICONS[kind]}
+            tone={standing === 'current' || standing === 'upcoming' ? 'accent' : 'neutral'}
           />
         }
-        title={sentenceOf(stack)}
-        facts={[t(`staff.kinds.${stack.terms.kind}.name`), periodOf(stack.terms)]}
-        onPress={canEdit && applies ? () => setOpenId(id) : undefined}
-      />
+        title={sentenceOf(shown.rate)}
+        facts={[t(`staff.kinds.${kind}.name`), periodOf(shown)]}
+        onPress={() => nav.go('PayTimeline', { instructorId, ruleId, month })}
+      >
+        {next && (
+          <Text variant="small" color="accent">
+            {t('payTimeline.next', { day: formatDay(next.startsOn), rule: sentenceOf(next.rate) })}
+          </Text>
+        )}
+      </Row>
     );
   };
 
   return (
     <>
-      {stacks.length === 0 && (
+      {rules.length === 0 && (
         <Empty
           icon="money"
           title={t('staff.pay.none')}
           message={t(canEdit ? 'staff.pay.noneHint' : 'staff.pay.noneOwn')}
         />
       )}
-      {groups.ended.length > 0 && groups.current.length === 0 && !hasLeft(terms.lastDay, today) && (
+      {countOf('ended') > 0 && countOf('current') === 0 && !hasLeft(terms.lastDay, today) && (
         <Banner tone="warning" message={t('staff.pay.noneRunning')} />
       )}
-      {(['current', 'upcoming', 'ended'] as const)
-        .filter((group) => groups[group].length > 0 && !(group === 'ended' && foldsEnded))
-        .map((group) => (
-          <Section key={group} title={t(`staff.pay.${group}`)}>
-            {groups[group].map(rowOf)}
-          </Section>
-        ))}
-      {terms.onHold.length > 0 && (
-        <Section title={t('staff.pay.onHold')}>
-          <Text variant="small" color="muted">
-            {t('staff.pay.onHoldHint')}
-          </Text>
-          {stacksOf(terms.onHold).map(rowOf)}
+      {STANDINGS.filter((group) => countOf(group) > 0 && !(group === 'ended' && foldsEnded)).map((group) => (
+        <Section key={group} title={t(`staff.pay.${group}`)}>
+          {group === 'onHold' && (
+            <Text variant="small" color="muted">
+              {t('staff.pay.onHoldHint')}
+            </Text>
+          )}
+          {rules.filter(({ standing }) => standing === group).map(rowOf)}
         </Section>
-      )}
+      ))}
       {foldsEnded && (
         <Button
           kind="quiet"
           icon="history"
-          label={t('staff.pay.showEnded', { count: groups.ended.length })}
+          label={t('staff.pay.showEnded', { count: countOf('ended') })}
           onPress={() => setShowsEnded(true)}
         />
       )}
@@ -106,17 +103,14 @@ export function RuleList({ terms, month, canEdit }: TermsProps): ReactNode {
             kind="main"
             icon="add"
             label={t('staff.pay.add')}
-            onPress={() => nav.go('PayRule', { instructorId: terms.instructorId, month })}
+            onPress={() => nav.go('PayRule', { instructorId, month })}
           />
           <Button
             icon="copy"
             label={t('staff.pay.template')}
-            onPress={() => nav.go('PayTemplate', { instructorId: terms.instructorId, month })}
+            onPress={() => nav.go('PayTemplate', { instructorId, month })}
           />
         </>
-      )}
-      {opened && (
-        <RuleActionsDialog terms={terms} stack={opened} month={month} onClose={() => setOpenId('')} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { LaterSessionsScreen } from './LaterSessionsScreen';
 import { PayRuleScreen } from './PayRuleScreen';
 import { PayTemplateScreen } from './PayTemplateScreen';
 import { StaffScreen } from './StaffScreen';
+import { PayTimelineScreen } from './timeline/PayTimelineScreen';
 
 // `month` is the month being viewed in Settlement: new rules start on its 1st, and are previewed against it.
 declare module '../../navigation/types' {
@@ -12,7 +13,8 @@ declare module '../../navigation/types' {
     Staff: { month?: string } | undefined;
     InstructorForm: { instructorId?: string; month?: string; name?: string } | undefined;
     InstructorPay: { instructorId: string; month?: string };
-    /** `change` or `correct` names a rule. With neither, a rule is added. */
+    PayTimeline: { instructorId: string; ruleId: string; month?: string };
+    /** `change` names a rule or a rate, and `correct` a rate. With neither, a rule is added. */
     PayRule: { instructorId: string; month?: string; change?: string; correct?: string };
     PayTemplate: { instructorId: string; month?: string };
     LaterSessions: { instructorId: string };
@@ -32,6 +34,11 @@ export const staffRoutes = {
     component: InstructorPayScreen,
     audience: 'staff',
     parents: ['Staff', 'Timetable'],
+  },
+  PayTimeline: {
+    path: 'staff/:instructorId/pay/rules/:ruleId',
+    component: PayTimelineScreen,
+    audience: 'staff',
   },
   PayRule: { path: 'staff/:instructorId/pay/rule', component: PayRuleScreen, audience: 'operator' },
   PayTemplate: {

@@ -1,15 +1,12 @@
 import { firstDayOf, isMonth, monthOf, type Day, type Month } from '@facility/domain/calendar';
-import type { BandedRule, RuleStack } from '@facility/domain/payRules/bands';
-import { classTypeNamesOf } from '@facility/domain/payRules/classTypeNames';
+import type { BandedRule } from '@facility/domain/payRules/bands';
+import { withRateNames, type NameLists } from '@facility/domain/payRules/names';
+import type { Days } from '@facility/domain/payRules/spans';
 import { defaultStart } from '@facility/domain/payRules/templates';
-import type { PayRuleTerms } from '@facility/domain/settlement/payRule';
 import { t } from 'i18next';
-import type { PayTerms, SavedRule } from '../../api/payRules';
+import type { PayTerms } from '../../api/payRules';
 import { formatDay, formatDayRange, words } from '../../locales';
 import { useFacility } from '../../session';
-
-/** A rule as the screens show it: with its bands, which are saved as rules of their own. */
-export type SavedStack = RuleStack<SavedRule>;
 
 /** What the parts of an instructor's pay screen are given. `month` is the one being viewed in Settlement. */
 export interface TermsProps {
@@ -18,14 +15,12 @@ export interface TermsProps {
   canEdit: boolean;
 }
 
-export const idsOf = ({ rules }: SavedStack): string[] => rules.map(({ id }) => id);
-
-export function useSentence(classTypes: PayTerms['classTypes']): (rule: BandedRule) => string {
+export function useSentence(lists: NameLists): (rule: BandedRule) => string {
   const { currency } = useFacility();
-  return (rule) => words.payRules.bandedSentence(rule, currency, classTypeNamesOf(rule.terms, classTypes));
+  return (rule) => words.payRules.rateSentence(withRateNames(rule, lists), currency);
 }
 
-export const periodOf = ({ startsOn, endsOn }: PayRuleTerms): string =>
+export const periodOf = ({ startsOn, endsOn }: Days): string =>
   endsOn ? formatDayRange(startsOn, endsOn) : t('staff.pay.from', { day: formatDay(startsOn) });
 
 /** A month comes from the address, where anything can be typed. */
@@ -39,6 +34,6 @@ export function useUsualStart(month: string | undefined, terms?: PayTerms): Day 
   const hiredOn = terms?.hiredOn;
   return defaultStart(
     terms ?? facility,
-    hiredOn && (terms.rules.length === 0 || hiredOn > first) ? hiredOn : first,
+    hiredOn && (terms.timelines.length === 0 || hiredOn > first) ? hiredOn : first,
   );
 }

@@ -1,4 +1,5 @@
 import type { Day, Instant, Month, WeeklyBlock } from '@facility/domain/calendar';
+import type { Absence } from '@facility/domain/payRules/timeline';
 import type { Currency } from '@facility/domain/money';
 import type { Approval, ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
 import type { OffsetTable } from '@facility/domain/zones';
@@ -64,6 +65,8 @@ export interface FacilityTables {
     withholdingBasisPoints: number | null;
     hiredOn: Day | null;
     lastDay: Day | null;
+    /** Earlier times away, each from a last day to a return. */
+    absences: Generated<Json<readonly Absence[]>>;
     /** When the account behind them was deleted: see `INSTRUCTOR_IS_PUBLIC`. */
     accountDeletedAt: Instant | null;
   };

@@ -1,38 +1,18 @@
 import type { Day, Instant, Month } from '@facility/domain/calendar';
-import type { Generated } from 'kysely';
-import type { Flag, Json } from './columns';
+import type { Rate } from '@facility/domain/payRules/timeline';
+import type { UpgradeDoubts } from '@facility/domain/payRules/upgradeDoubts';
+import type { Json } from './columns';
 
 export interface PayTables {
+  /** A rule with its changes. The days that each rate pays on are derived: see `domain/payRules/timeline`. */
   payRules: {
     id: string;
     facilityId: string;
     instructorId: string;
-    kind:
-      | 'base'
-      | 'perMember'
-      | 'perGroupClass'
-      | 'excessClass'
-      | 'excessSales'
-      | 'salesPct'
-      | 'perPrivateClass'
-      | 'perHour'
-      | 'perAttendee'
-      | 'lessonValuePct';
-    amount: number | null;
-    basisPoints: number | null;
-    threshold: number | null;
-    maxHeads: number | null;
-    minHeads: number | null;
-    countNoShows: Generated<Flag>;
-    classTypeIds: Json<string[]> | null;
-    aboveNetSales: number | null;
-    startsOn: Day;
-    endsOn: Day | null;
-    /** Where it would have ended but for the instructor's last day: a day, or `open`. */
-    plannedEnd: string | null;
-    chainId: string | null;
-    ownEnd: string | null;
-    createdAt: Instant;
+    rates: Json<Rate[]>;
+    ends: Json<Day[]>;
+    /** Set only by the upgrade from format 1. */
+    doubts: Json<UpgradeDoubts> | null;
   };
   adjustments: {
     id: string;

@@ -11,7 +11,7 @@ test('a deleted member is nowhere in the database, while payments and pay are un
   const yoga = await facility.classType();
   const instructor = await facility.instructor();
   await facility.payRule(instructor, { kind: 'perMember', amount: 5000 });
-  await facility.payRule(instructor, { kind: 'salesPct', basisPoints: 1000 });
+  await facility.payRule(instructor, { kind: 'salesPct', pct: 10 });
   const teach = (day) => facility.session(yoga, { day, instructorId: instructor.id });
 
   const leaver = await facility.member({ name: 'Zelda Quixote', contact: '+821077778888' });

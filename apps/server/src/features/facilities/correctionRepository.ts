@@ -1,6 +1,8 @@
 import type { Instant, Span } from '@facility/domain/calendar';
+import { amountsOf } from '@facility/domain/payRules/amounts';
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
+import { listRates } from '../../records/pay/ruleRepository';
 
 /** A failed payment moved no money, so it does not count. */
 export async function hasPayments(db: Db, facilityId: string): Promise<boolean> {
@@ -23,12 +25,9 @@ export const findKoreanWithholder = (db: Db, facilityId: string): Promise<{ name
     .orderBy('id')
     .executeTakeFirst();
 
-/** Every amount that can exist before a facility's first payment. Each area shifts its own in `currencyRepository`. */
+/** With the pay rules', every amount that can exist before a facility's first payment. Each area shifts its own in `currencyRepository`. */
 const AMOUNT_COLUMNS = [
   { table: 'passTypes', column: 'price' },
-  { table: 'payRules', column: 'amount' },
-  { table: 'payRules', column: 'aboveNetSales' },
-  { table: 'payRules', column: 'threshold', only: sql`kind = 'excessSales'` },
   { table: 'adjustments', column: 'amount' },
   { table: 'expenses', column: 'amount' },
   { table: 'coupons', column: 'discountAmount' },
@@ -41,12 +40,13 @@ const AMOUNT_COLUMNS = [
 /** The largest of the facility's amounts, whatever its sign. */
 export async function findLargestAmount(db: Db, facilityId: string): Promise<number> {
   const amounts = AMOUNT_COLUMNS.map(
-    ({ table, column, only = sql`1 = 1` }) =>
-      sql`select abs(${sql.ref(column)}) as size from ${sql.table(table)} where "facilityId" = ${facilityId} and ${only}`,
+    ({ table, column }) =>
+      sql`select abs(${sql.ref(column)}) as size from ${sql.table(table)} where "facilityId" = ${facilityId}`,
   );
   const { rows } = await sql<{ largest: number | null }>`
     select max(size) as largest from (${sql.join(amounts, sql` union all `)}) as amounts`.execute(db);
-  return rows[0]?.largest ?? 0;
+  const inRates = (await listRates(db, facilityId)).flatMap(amountsOf);
+  return inRates.reduce((largest, amount) => Math.max(largest, amount), rows[0]?.largest ?? 0);
 }
 
 export const listSessionTimes = (db: Db, facilityId: string): Promise<(Span & { id: string })[]> =>

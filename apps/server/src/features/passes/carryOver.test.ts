@@ -22,7 +22,7 @@ async function deskWithCarryOver() {
 it('has a visit value and a refund value, but is no sale and makes no new member', async () => {
   const { owner, passPath, carry, visit, figures, facility, coach, readMember, refund, sell } =
     await deskWithCarryOver();
-  await facility.payRule(coach, { kind: 'lessonValuePct', basisPoints: 10_000 });
+  await facility.payRule(coach, { kind: 'lessonValuePct', pct: 100 });
   const { id } = (await carry()).body;
   await visit(id, '2026-09-10', { status: 'attended' });
   expect(await figures()).toEqual({ income: 0, netSales: 0, pay: 66_000 });

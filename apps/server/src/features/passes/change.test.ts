@@ -16,7 +16,7 @@ async function deskWithChange(options?) {
 
 it('sells only the difference, with no fee, and values visits at the new pass’s whole price', async () => {
   const { sell, visit, change, twenty, figures, facility, coach } = await deskWithChange();
-  await facility.payRule(coach, { kind: 'lessonValuePct', basisPoints: 10_000 });
+  await facility.payRule(coach, { kind: 'lessonValuePct', pct: 100 });
   const { membershipId } = await sell({ paidOn: '2026-09-01' });
   await visit(membershipId, '2026-09-02', { status: 'attended' });
 

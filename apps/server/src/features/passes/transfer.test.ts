@@ -4,7 +4,7 @@ import { deskForTest } from '../../testing/desk';
 it('moves what is left with its end date and visit value, and changes nobody’s sales', async () => {
   const desk = await deskForTest();
   const { owner, passPath, visit, facility, figures } = desk;
-  await facility.payRule(desk.coach, { kind: 'lessonValuePct', basisPoints: 10_000 });
+  await facility.payRule(desk.coach, { kind: 'lessonValuePct', pct: 100 });
   const { membershipId } = await desk.sell({ paidOn: '2026-09-01' });
   await visit(membershipId, '2026-09-02', { status: 'attended' });
   const future = await visit(membershipId, '2026-09-20');

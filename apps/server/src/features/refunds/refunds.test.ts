@@ -21,7 +21,7 @@ describe('a refund at the desk', () => {
 
   it('ends the pass, frees its future seats and keeps past visits’ value', async () => {
     const { sell, visit, refund, statusOf, figures, facility, coach, payments, db } = await deskForTest();
-    await facility.payRule(coach, { kind: 'lessonValuePct', basisPoints: 5000 });
+    await facility.payRule(coach, { kind: 'lessonValuePct', pct: 50 });
     const { membershipId } = await sell({ paidOn: '2026-09-01' });
     const past = await visit(membershipId, '2026-09-02', { status: 'attended' });
     const future = await visit(membershipId, '2026-09-15', { time: '09:30' });
@@ -63,7 +63,7 @@ describe('a refund at the desk', () => {
 
   it('of a locked month’s sale lands in the current month', async () => {
     const { sell, refund, figures, lock, facility, coach } = await deskForTest();
-    await facility.payRule(coach, { kind: 'salesPct', basisPoints: 1000, startsOn: '2026-08-01' });
+    await facility.payRule(coach, { kind: 'salesPct', pct: 10, startsOn: '2026-08-01' });
     const { membershipId } = await sell({ paidOn: '2026-08-10' });
     await lock('2026-08');
     await refund(membershipId, 50_000);

@@ -7,7 +7,7 @@ describe('a desk sale', () => {
   it('issues the pass at the agreed amount, credits it, and earns mileage', async () => {
     const { sell, readMember, figures, giveLevel, facility, coach, visit } = await deskForTest();
     await giveLevel(2.5);
-    await facility.payRule(coach, { kind: 'lessonValuePct', basisPoints: 5000 });
+    await facility.payRule(coach, { kind: 'lessonValuePct', pct: 50 });
     const sale = await sell({ amount: 179_999, paidOn: '2026-09-01' });
     await visit(sale.membershipId, '2026-09-02', { status: 'attended' });
 
@@ -45,7 +45,7 @@ describe('a correction', () => {
   it('moves the sale, its visit value and its mileage, and is no refund', async () => {
     const { owner, path, sell, visit, figures, facility, coach, giveLevel, readMember } = await deskForTest();
     await giveLevel(1);
-    await facility.payRule(coach, { kind: 'lessonValuePct', basisPoints: 10_000 });
+    await facility.payRule(coach, { kind: 'lessonValuePct', pct: 100 });
     const sale = await sell({ paidOn: '2026-09-01' });
     await visit(sale.membershipId, '2026-09-02', { status: 'attended' });
     await giveLevel(5);

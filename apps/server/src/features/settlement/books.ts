@@ -1,5 +1,6 @@
 import { addMonths } from '@facility/domain/calendar';
 import type { Instant, Month } from '@facility/domain/calendar';
+import { MONTHS_AHEAD } from '@facility/domain/openMonth';
 import { invalid } from '@facility/domain/refusal';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { monthAt } from '@facility/domain/zones';
@@ -31,8 +32,6 @@ export interface Books extends Reading {
   /** Set when only these instructors' statements are wanted. The facility's totals then mean nothing. */
   instructorIds?: string[];
 }
-
-const MONTHS_AHEAD = 12;
 
 export function assertWithinReach({ facility, now }: Omit<Reading, 'db'>, month: Month): void {
   const last = addMonths(monthAt(now, facility.timeZone), MONTHS_AHEAD);

@@ -1,9 +1,8 @@
 import { toBasisPoints } from '@facility/domain/money';
-import { found } from '@facility/domain/refusal';
 import { assertValidPayRule } from '@facility/domain/settlement/payRule';
 import type { PayRule, PayRuleTerms } from '@facility/domain/settlement/payRule';
-import { listClassTypeRows } from '../../records/catalog/repository';
 import type { StatementKey } from '../../records/pay/entryRepository';
+import { assertNamedExist } from '../../records/pay/ruleSubjects';
 import { openBooks } from './books';
 import type { Reading } from './books';
 import { draftBody, readStatement } from './readStatement';
@@ -17,16 +16,12 @@ export async function previewRules(
   terms: readonly (PayRuleTerms & { id?: string })[],
 ): Promise<PreviewView> {
   const { instructorId, month } = key;
-  const classTypes = await listClassTypeRows(view.db, key.facilityId);
   const rules = terms.map((rule, index): PayRule => {
     assertValidPayRule(rule, `rules.${index}`);
-    for (const classTypeId of rule.classTypeIds ?? []) {
-      const classType = classTypes.find(({ id }) => id === classTypeId);
-      found(classType, 'class type', `rules.${index}.classTypeIds`);
-    }
     return { ...rule, id: rule.id ?? `unsaved${index}`, instructorId };
   });
 
+  await assertNamedExist(view.db, key.facilityId, terms);
   const statement = await readStatement(view, key);
   const books = await openBooks(view, instructorId);
   // A locked month keeps the withholding it was locked with.

@@ -1,11 +1,13 @@
 import { addMonths } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
+import { doubtsIn } from '@facility/domain/payRules/upgradeDoubts';
 import { REVIEW_KINDS, reviewMonth } from '@facility/domain/settlement/review';
 import type { Finding, ReviewKind } from '@facility/domain/settlement/review';
 import { monthAt } from '@facility/domain/zones';
 import { slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
+import { listPayPlans } from '../../records/pay/ruleRepository';
 import { openBooks } from './books';
 import type { Reading } from './books';
 import { describerOf } from './describe';
@@ -35,7 +37,8 @@ async function review(view: Reading, month: Month): Promise<{ draft: Draft; find
     // Part of a month is always far from a whole one.
     previousTotals: new Map(month < monthAt(view.now, facility.timeZone) ? previousTotals : []),
   });
-  return { draft, findings };
+  const doubts = (await listPayPlans(db, facility.id)).flatMap((plan) => doubtsIn(plan, month));
+  return { draft, findings: [...doubts, ...findings] };
 }
 
 async function describeFindings(draft: Draft, findings: Finding[]): Promise<FindingView[]> {

@@ -245,6 +245,8 @@ export const findingView = z.object({
   class: classView.optional(),
   payment: paymentView.optional(),
   lineId: text.optional(),
+  /** A pay rule, and its first day in the month with two rates or with none. */
+  rule: z.object({ id: text, kind: payRuleTerms.shape.kind, day: text }).optional(),
   reason: leftOutReason.optional(),
   /** Visits that the instructor marked, or an empty class's no-shows. */
   count: number.optional(),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { allPages, lock } from './testing/months';
 import { OCTOBER, september, SEPTEMBER } from './testing/september';
@@ -101,8 +102,7 @@ describe('a refund of a locked month’s sale', () => {
     const locked = await lock(facility, SEPTEMBER);
     await studio.db
       .updateTable('payRules')
-      .set({ basisPoints: 9_000 })
-      .where('kind', '=', 'salesPct')
+      .set({ rates: sql`replace(rates, '"pct":10', '"pct":90')` })
       .execute();
     await refund(50_000);
 

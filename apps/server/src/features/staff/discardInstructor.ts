@@ -1,7 +1,7 @@
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
-import { deleteRulesOf } from '../../records/pay/ruleRepository';
+import { deleteRulesOf, listRates } from '../../records/pay/ruleRepository';
 import { deleteInstructor, getInstructor } from '../../records/staff/instructorRepository';
 import { writeStaff } from './payRules/editRules';
 import { isOnRecord } from './repository';
@@ -13,6 +13,10 @@ export const discardInstructor = (context: Context, actor: StaffActor, instructo
     if (await isOnRecord(tx, instructor)) {
       throw conflict({ code: 'instructorInUse', name: instructor.name });
     }
+    const inTeam = (await listRates(tx, facility.id)).some(
+      (rate) => rate.instructorId !== instructorId && rate.terms.salesOf?.includes(instructorId),
+    );
+    if (inTeam) throw conflict({ code: 'instructorInUse.team', name: instructor.name });
     await deleteRulesOf(tx, facility.id, instructorId);
     await deleteInstructor(tx, instructorId);
   });

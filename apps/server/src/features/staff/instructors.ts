@@ -1,7 +1,6 @@
 import { formatContact } from '@facility/domain/contact';
-import { readBands } from '@facility/domain/payRules/bands';
-import { classTypeNamesOf } from '@facility/domain/payRules/classTypeNames';
-import { groupBy } from '@facility/domain/settlement/inputs';
+import { withRateNames } from '@facility/domain/payRules/names';
+import { standingOf } from '@facility/domain/payRules/story';
 import { hasLeft } from '@facility/domain/staff';
 import { SPORTS } from '@facility/domain/vocabulary';
 import { ENGLISH } from '@facility/domain/words/index';
@@ -15,7 +14,7 @@ import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
 import { day, weeklyBlocks } from '../../http/fields';
 import { listClassTypeRows } from '../../records/catalog/repository';
-import { listPayRules } from '../../records/pay/ruleRepository';
+import { listPayPlans } from '../../records/pay/ruleRepository';
 import { getInstructor, listInstructors } from '../../records/staff/instructorRepository';
 import { inNameOrder } from '../../records/staff/nameOrder';
 
@@ -72,16 +71,18 @@ export async function readInstructors(
   const { id: facilityId, currency, timeZone } = actor.facility;
   const today = dayAt(context.clock.now(), timeZone);
   const rows = await listInstructors(db, facilityId);
-  const notEnded = (await listPayRules(db, facilityId)).filter(({ endsOn = today }) => endsOn >= today);
-  const rulesOf = groupBy(notEnded, (rule) => rule.instructorId);
-  const classTypes = await listClassTypeRows(db, facilityId);
+  const plans = await listPayPlans(db, facilityId);
+  const lists = { classTypes: await listClassTypeRows(db, facilityId), instructors: rows };
   return inNameOrder(rows)
     .filter((row) => actor.isOperator || row.id === actor.instructorId)
     .map((row) => {
-      const own = rulesOf.get(row.id) ?? [];
-      const started = own.filter((rule) => rule.startsOn <= today);
-      const pay = readBands(started.length > 0 ? started : own).map((stack) =>
-        ENGLISH.payRules.bandedSentence(stack, currency, classTypeNamesOf(stack.terms, classTypes)),
+      const plan = plans.find(({ instructorId }) => instructorId === row.id);
+      const rules = plan?.timelines.flatMap((timeline) => standingOf(timeline, plan, today) ?? []) ?? [];
+      const [current = [], upcoming = []] = ['current', 'upcoming'].map((wanted) =>
+        rules.filter(({ standing }) => standing === wanted),
+      );
+      const pay = (current.length > 0 ? current : upcoming).map(({ shown }) =>
+        ENGLISH.payRules.rateSentence(withRateNames(shown.rate, lists), currency),
       );
       return { ...toInstructorView(context, actor, row), pay };
     });

@@ -1,19 +1,20 @@
+import { scale } from '@facility/domain/money';
+import { mapAmounts } from '@facility/domain/payRules/amounts';
 import type { Tx } from '../../database/database';
 import { shifted } from '../../database/decimalPoint';
+import { listPayPlans, saveTimelines } from './ruleRepository';
 
 /** For a correction of the facility's currency. */
 export async function shiftPay(tx: Tx, facilityId: string, places: number): Promise<void> {
-  await tx
-    .updateTable('payRules')
-    .set({ amount: shifted('amount', places), aboveNetSales: shifted('aboveNetSales', places) })
-    .where('facilityId', '=', facilityId)
-    .execute();
-  await tx
-    .updateTable('payRules')
-    .set({ threshold: shifted('threshold', places) })
-    .where('facilityId', '=', facilityId)
-    .where('kind', '=', 'excessSales')
-    .execute();
+  const shift = (amount: number): number =>
+    scale(amount, 10 ** Math.max(places, 0), 10 ** Math.max(-places, 0));
+  for (const { instructorId, timelines } of await listPayPlans(tx, facilityId)) {
+    const moved = timelines.map((timeline) => ({
+      ...timeline,
+      rates: timeline.rates.map((rate) => mapAmounts(rate, shift)),
+    }));
+    await saveTimelines(tx, { id: instructorId, facilityId }, timelines, moved);
+  }
   await tx
     .updateTable('adjustments')
     .set({ amount: shifted('amount', places) })

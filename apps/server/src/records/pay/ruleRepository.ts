@@ -1,35 +1,14 @@
-import type { Instant } from '@facility/domain/calendar';
-import { fromBasisPoints, toBasisPoints } from '@facility/domain/money';
-import type { EditableRule } from '@facility/domain/payRules/spans';
+import { fromBasisPoints } from '@facility/domain/money';
+import { rulesOf } from '@facility/domain/payRules/timeline';
+import type { Employment, PayPlan, Timeline } from '@facility/domain/payRules/timeline';
+import type { DoubtedPlan } from '@facility/domain/payRules/upgradeDoubts';
+import { groupBy } from '@facility/domain/settlement/inputs';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import type { Withholding } from '@facility/domain/settlement/withholding';
-import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
-import { fromJson, toFlag, toJson } from '../../database/tables/columns';
-
-export type StoredRule = PayRule & Pick<EditableRule, 'plannedEnd' | 'chainId' | 'ownEnd'>;
-
-const toPayRule = (row: Row<'payRules'>): StoredRule => ({
-  id: row.id,
-  instructorId: row.instructorId,
-  kind: row.kind,
-  startsOn: row.startsOn,
-  endsOn: row.endsOn ?? undefined,
-  plannedEnd: row.plannedEnd ?? undefined,
-  chainId: row.chainId ?? undefined,
-  ownEnd: row.ownEnd ?? undefined,
-  amount: row.amount ?? undefined,
-  pct: row.basisPoints === null ? undefined : fromBasisPoints(row.basisPoints),
-  threshold: row.threshold ?? undefined,
-  maxHeads: row.maxHeads ?? undefined,
-  classTypeIds: row.classTypeIds ? fromJson(row.classTypeIds) : undefined,
-  minHeads: row.minHeads ?? undefined,
-  countNoShows: row.countNoShows === 1 || undefined,
-  aboveNetSales: row.aboveNetSales ?? undefined,
-});
+import { fromJson, toJson } from '../../database/tables/columns';
 
 export const withholdingOf = ({
   withholdingKind: kind,
@@ -37,67 +16,84 @@ export const withholdingOf = ({
 }: Pick<Row<'instructors'>, 'withholdingKind' | 'withholdingBasisPoints'>): Withholding =>
   kind === 'percent' ? { kind, pct: fromBasisPoints(withholdingBasisPoints ?? 0) } : { kind };
 
-const rulesOf = (db: Db, facilityId: string) =>
-  db.selectFrom('payRules').selectAll().where('facilityId', '=', facilityId).orderBy('id');
+const employmentOf = ({
+  lastDay,
+  absences,
+}: Pick<Row<'instructors'>, 'lastDay' | 'absences'>): Employment => ({
+  lastDay,
+  absences: fromJson(absences),
+});
 
-/** A rule that starts after its instructor's last day is kept, in case that day moves, and pays nothing. */
-export const IS_ON_HOLD = sql<boolean>`exists (select 1 from instructors
-  where instructors.id = "payRules"."instructorId" and instructors."lastDay" < "payRules"."startsOn")`;
+const timelineOf = ({ id, rates, ends }: Row<'payRules'>): Timeline => ({
+  id,
+  rates: fromJson(rates),
+  ends: fromJson(ends),
+});
 
-/** In the order they were made, without those on hold: one instructor's, or the whole facility's. */
-export async function listPayRules(db: Db, facilityId: string, instructorId?: string): Promise<StoredRule[]> {
-  const all = rulesOf(db, facilityId).where((eb) => eb.not(IS_ON_HOLD));
-  return (await (instructorId ? all.where('instructorId', '=', instructorId) : all).execute()).map(toPayRule);
-}
-
-/** The facility's rules, and the class types that they name, counted together. */
-export async function countRuleParts(db: Db, facilityId: string): Promise<number> {
-  // In a JSON list an id takes 39 characters, with its quotes and comma.
-  const parts = sql<number | null>`sum(1 + coalesce(length("classTypeIds"), 0) / 39)`.as('parts');
-  const counted = await db
+/** Of those who have any rule: one instructor, or the whole facility. */
+export async function listPayPlans(
+  db: Db,
+  facilityId: string,
+  instructorId?: string,
+): Promise<DoubtedPlan[]> {
+  const all = db
     .selectFrom('payRules')
-    .select(parts)
-    .where('facilityId', '=', facilityId)
-    .executeTakeFirst();
-  return counted?.parts ?? 0;
-}
-
-export async function listRulesOnHold(db: Db, { id, facilityId }: Row<'instructors'>): Promise<StoredRule[]> {
-  return (await rulesOf(db, facilityId).where('instructorId', '=', id).where(IS_ON_HOLD).execute()).map(
-    toPayRule,
+    .innerJoin('instructors', 'instructors.id', 'payRules.instructorId')
+    .selectAll('payRules')
+    .select(['lastDay', 'absences'])
+    .where('payRules.facilityId', '=', facilityId)
+    .orderBy('payRules.id');
+  const rows = await (instructorId ? all.where('instructorId', '=', instructorId) : all).execute();
+  return [...groupBy(rows, (row) => row.instructorId).values()].flatMap((own) =>
+    own.slice(0, 1).map((first) => ({
+      ...employmentOf(first),
+      instructorId: first.instructorId,
+      timelines: own.map(timelineOf),
+      doubts: own.flatMap(({ id, doubts }) => (doubts ? { timelineId: id, ...fromJson(doubts) } : [])),
+    })),
   );
 }
 
-export async function insertPayRules(
+export async function getPayPlan(db: Db, instructor: Row<'instructors'>): Promise<PayPlan> {
+  const [stored] = await listPayPlans(db, instructor.facilityId, instructor.id);
+  return { ...employmentOf(instructor), timelines: stored?.timelines ?? [] };
+}
+
+/** The rules with their days, as the calculation takes them. */
+export const listPayRules = async (db: Db, facilityId: string, instructorId?: string): Promise<PayRule[]> =>
+  (await listPayPlans(db, facilityId, instructorId)).flatMap((plan) =>
+    rulesOf(plan).map((rule) => ({ ...rule, instructorId: plan.instructorId })),
+  );
+
+/** Writes the timelines that are not the ones in `before`, and deletes those that are gone. */
+export async function saveTimelines(
   db: Db,
-  instructor: { id: string; facilityId: string },
-  rules: readonly EditableRule[],
-  now: Instant,
+  { id: instructorId, facilityId }: { id: string; facilityId: string },
+  before: readonly Timeline[],
+  after: readonly Timeline[],
 ): Promise<void> {
-  const rows = rules.map(({ pct, classTypeIds, countNoShows = false, ...rule }) => ({
-    ...rule,
-    id: newId(),
-    facilityId: instructor.facilityId,
-    instructorId: instructor.id,
-    basisPoints: pct === undefined ? null : toBasisPoints(pct),
-    classTypeIds: classTypeIds ? toJson(classTypeIds) : null,
-    countNoShows: toFlag(countNoShows),
-    createdAt: now,
-  }));
-  for (const batch of inBatches(rows)) await db.insertInto('payRules').values(batch).execute();
-}
-
-export async function updateRuleEnd(db: Db, ruleId: string, rule: EditableRule): Promise<void> {
-  const { endsOn = null, plannedEnd = null, chainId = null, ownEnd = null } = rule;
-  await db
-    .updateTable('payRules')
-    .set({ endsOn, plannedEnd, chainId, ownEnd })
-    .where('id', '=', ruleId)
-    .execute();
-}
-
-export async function deletePayRule(db: Db, ruleId: string): Promise<void> {
-  await db.deleteFrom('payRules').where('id', '=', ruleId).execute();
+  const gone = before.map(({ id }) => id).filter((id) => !after.some((timeline) => timeline.id === id));
+  if (gone.length > 0) await db.deleteFrom('payRules').where('id', 'in', gone).execute();
+  const rows = after
+    .filter((timeline) => !before.includes(timeline))
+    .map(({ id, rates, ends }) => ({
+      id,
+      facilityId,
+      instructorId,
+      rates: toJson(rates),
+      ends: toJson(ends),
+    }));
+  for (const batch of inBatches(rows)) {
+    await db
+      .insertInto('payRules')
+      .values(batch)
+      .onConflict((clash) =>
+        clash
+          .column('id')
+          .doUpdateSet(({ ref }) => ({ rates: ref('excluded.rates'), ends: ref('excluded.ends') })),
+      )
+      .execute();
+  }
 }
 
 export async function deleteRulesOf(db: Db, facilityId: string, instructorId: string): Promise<void> {
@@ -107,3 +103,12 @@ export async function deleteRulesOf(db: Db, facilityId: string, instructorId: st
     .where('instructorId', '=', instructorId)
     .execute();
 }
+
+/** Every rate of the facility as it was entered, in force or not. */
+export const listRates = async (
+  db: Db,
+  facilityId: string,
+): Promise<(Timeline['rates'][number] & { instructorId: string })[]> =>
+  (await listPayPlans(db, facilityId)).flatMap(({ instructorId, timelines }) =>
+    timelines.flatMap(({ rates }) => rates.map((rate) => ({ ...rate, instructorId }))),
+  );

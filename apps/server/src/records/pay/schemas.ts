@@ -1,6 +1,6 @@
 import { PAY_RULE_KINDS, SALE_KINDS } from '@facility/domain/settlement/payRule';
 import { z } from 'zod';
-import { id } from '../../http/fields';
+import { because, id } from '../../http/fields';
 
 /** The shape alone: `assertValidPayRule` judges the values, so that each refusal has its own sentence. */
 export const payRuleTerms = z.object({
@@ -20,6 +20,15 @@ export const payRuleTerms = z.object({
   maxAmount: z.number().optional(),
   saleKind: z.enum(SALE_KINDS).optional(),
   salesOf: z.array(id).max(200).optional(),
+});
+
+/** An id, with the number of the period where a rate pays again after a break. */
+export const ruleId = z.string().regex(/^[0-9a-f-]{36}(_\d{1,4})?$/, because('invalidInput.id'));
+
+export const bandedRule = z.object({
+  terms: payRuleTerms,
+  measure: z.enum(['heads', 'sales']).optional(),
+  higherBands: z.array(z.object({ from: z.number(), rate: z.number() })),
 });
 
 export const withholding = z.discriminatedUnion('kind', [

@@ -4,6 +4,8 @@ import type { Currency } from '../../money';
 import type { PayRuleTerms, SaleKind } from '../../settlement/payRule';
 import type { Withholding } from '../../settlement/withholding';
 import type { BandedRule } from '../../payRules/bands';
+import type { NamedRate } from '../../payRules/names';
+import type { Days } from '../../payRules/spans';
 
 export const listOf = (items: readonly string[], joiner: 'and' | 'or'): string =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} ${joiner} ${items.at(-1)}` : items.join('');
@@ -94,6 +96,9 @@ export function bandedSentence(
     .join(', ');
 }
 
+export const rateSentence = (rate: NamedRate, currency: Currency): string =>
+  bandedSentence(rate, currency, rate.classTypeNames, rate.teamNames);
+
 /** One stored rule, as a statement's line shows it. */
 export const ruleSentence = (
   rule: PayRuleTerms & { classTypeNames?: readonly string[]; teamNames?: readonly string[] },
@@ -101,7 +106,7 @@ export const ruleSentence = (
 ): string => bandedSentence({ terms: rule, higherBands: [] }, currency, rule.classTypeNames, rule.teamNames);
 
 /** "from Sep 1, 2026", "from Sep 1, 2026 to Sep 30, 2026". */
-export const rulePeriod = ({ startsOn, endsOn }: PayRuleTerms): string =>
+export const rulePeriod = ({ startsOn, endsOn }: Days): string =>
   `from ${formatDate(startsOn)}${endsOn ? ` to ${formatDate(endsOn)}` : ''}`;
 
 export function withholdingSentence(withholding: Withholding): string {
@@ -115,4 +120,4 @@ export function withholdingSentence(withholding: Withholding): string {
   }
 }
 
-export const payRules = { bandedSentence, ruleSentence, rulePeriod, withholdingSentence };
+export const payRules = { bandedSentence, rateSentence, ruleSentence, rulePeriod, withholdingSentence };

@@ -4,23 +4,43 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Finding } from '../../../api/settlement';
 import { Money, Row } from '../../../components';
-import { words } from '../../../locales';
+import { formatDay, words } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { ClassRow, PaymentRow } from '../rows';
 
 export const keyOfFinding = (finding: Finding): string =>
-  [finding.instructorId, finding.class?.sessionId, finding.payment?.paymentId, finding.lineId].join();
+  [
+    finding.instructorId,
+    finding.class?.sessionId,
+    finding.payment?.paymentId,
+    finding.lineId,
+    finding.rule?.id,
+  ].join();
 
 /** Opens the screen where the finding is put right. */
 export function FindingRow({ finding, month }: { finding: Finding; month: Month }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { currency } = useFacility();
-  const { kind, payment, class: session, reason, count = 0, amount = 0, previousAmount } = finding;
+  const { kind, rule, payment, class: session, reason, count = 0, amount = 0, previousAmount } = finding;
   const name = finding.instructorName ?? '';
   const key = { month, instructorId: finding.instructorId ?? '' };
   if (payment) return <PaymentRow payment={payment} />;
+
+  if (rule) {
+    return (
+      <Row
+        title={name}
+        facts={[t(`staff.kinds.${rule.kind}.name`), t('staff.pay.from', { day: formatDay(rule.day) })]}
+        onPress={() =>
+          kind === 'noRate'
+            ? nav.go('PayTimeline', { ...key, ruleId: rule.id })
+            : nav.go('InstructorPay', key)
+        }
+      />
+    );
+  }
 
   if (session) {
     const { sessionId } = session;

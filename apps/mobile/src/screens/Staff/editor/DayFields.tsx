@@ -9,7 +9,13 @@ import { formatShortDay } from '../../../locales';
 import { useFacility } from '../../../session';
 import type { RuleFieldsProps } from './RateFields';
 
-export function DayFields({ form, values, isChange }: RuleFieldsProps & { isChange: boolean }): ReactNode {
+interface DayFieldsProps extends RuleFieldsProps {
+  isChange: boolean;
+  /** The rate interrupts another, which comes back after its last day. */
+  interrupts: boolean;
+}
+
+export function DayFields({ form, values, isChange, interrupts }: DayFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { today } = useFacility();
   const thisMonth = monthOf(today);
@@ -44,7 +50,7 @@ export function DayFields({ form, values, isChange }: RuleFieldsProps & { isChan
         form={form}
         name="endsOn"
         label={t('staff.rule.endsOn')}
-        hint={t('staff.rule.noEnd')}
+        hint={t(interrupts ? 'payTimeline.untilNextChange' : 'staff.rule.noEnd')}
       />
     </>
   );

@@ -1,14 +1,13 @@
-import { addMonths, firstDayOf, formatMonth, monthOf, type Month } from '@facility/domain/calendar';
+import { addMonths, formatMonth, monthOf, type Month } from '@facility/domain/calendar';
 import { formatMoney, sum } from '@facility/domain/money';
+import { MONTHS_AHEAD } from '@facility/domain/openMonth';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
-import { forerunnerSentences } from '@facility/domain/payRules/history';
-import { rulesToPreview, type RulesToPreview } from '@facility/domain/payRules/preview';
-import { useMemo, useState, type ReactNode } from 'react';
+import { rulesToPreview, tryEdit, type RulesToPreview, type Trial } from '@facility/domain/payRules/preview';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '../../../api';
-import { usePayPreview, type PayPreview, type PayTerms } from '../../../api/payRules';
+import { usePayPreview, type PayPreview } from '../../../api/payRules';
 import {
-  Banner,
   Fact,
   Inline,
   Loaded,
@@ -23,6 +22,8 @@ import {
 } from '../../../components';
 import { words } from '../../../locales';
 import { useFacility } from '../../../session';
+import { RateChanges } from './RateChanges';
+import type { Editing } from './useEditing';
 
 function ChangedLines({ before, after }: PayPreview): ReactNode {
   const { t } = useTranslation();
@@ -99,56 +100,36 @@ function Figures({
   );
 }
 
-interface EditPreviewProps {
-  terms: PayTerms;
-  edit: RuleEdit;
-  month: Month;
-  onMonth: (month: Month) => void;
+/** The first month that changes, as far ahead as Settlement looks. */
+function openingMonth({ firstMonth }: Trial, running: Month): Month {
+  const furthest = addMonths(running, MONTHS_AHEAD);
+  return firstMonth && firstMonth > furthest ? furthest : (firstMonth ?? running);
 }
 
-/** Last month, as the latest whole one, unless the instructor had no pay then. */
-export function usePreviewMonth(
-  terms: PayTerms,
-  viewed?: Month,
-): Pick<EditPreviewProps, 'month' | 'onMonth'> {
-  const running = monthOf(useFacility().today);
-  const wasPaidBefore = terms.rules.some((rule) => rule.startsOn < firstDayOf(running));
-  const [month, onMonth] = useState(viewed ?? (wasPaidBefore ? addMonths(running, -1) : running));
-  return { month, onMonth };
-}
-
-/** What a month's total would be with an unsaved edit. */
-export function EditPreview({ terms, edit, month, onMonth }: EditPreviewProps): ReactNode {
+/** What an unsaved edit changes, and what a month's total would be with it. */
+export function EditPreview({ edit, editing }: { edit: RuleEdit; editing: Editing }): ReactNode {
   const { t } = useTranslation();
-  const { currency } = useFacility();
+  const { today } = useFacility();
+  const { terms } = editing;
   const typed = JSON.stringify(edit);
-  const debounced = useDebounced(typed);
+  const settled = useDebounced(typed);
   const trial = useMemo(() => {
     try {
-      const tried = JSON.parse(debounced) as RuleEdit;
-      const preview = rulesToPreview(terms.rules, tried, terms.lastDay, month);
-      return { ...preview, notices: forerunnerSentences(tried, preview.difference, { ...terms, currency }) };
+      return tryEdit(terms, JSON.parse(settled) as RuleEdit, terms);
     } catch (error) {
       return messageOf(error);
     }
-  }, [terms, debounced, month, currency]);
-  const notices = typeof trial === 'string' ? [] : trial.notices;
+  }, [terms, settled]);
+
+  if (typed !== settled) return <Loading />;
+  if (typeof trial === 'string') return <Text color="muted">{trial}</Text>;
+  const month = editing.month ?? openingMonth(trial, monthOf(today));
   return (
     <>
-      {notices.map((message) => (
-        <Banner key={message} tone="neutral" icon="history" message={message} />
-      ))}
+      <RateChanges terms={terms} changes={trial.changes} />
       <Section title={t('staff.preview.title')}>
-        <MonthSwitch month={month} onChange={onMonth} />
-        {typed !== debounced ? (
-          <Loading />
-        ) : typeof trial === 'string' ? (
-          <Text variant="small" color="muted">
-            {trial}
-          </Text>
-        ) : (
-          <Figures instructorId={terms.instructorId} month={month} {...trial} />
-        )}
+        <MonthSwitch month={month} onChange={editing.onMonth} />
+        <Figures instructorId={terms.instructorId} month={month} {...rulesToPreview(trial, month)} />
       </Section>
     </>
   );

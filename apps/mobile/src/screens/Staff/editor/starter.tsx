@@ -49,7 +49,7 @@ export function useStarterRules<Values extends StarterValues>(
 
 function CopiedRules({ colleague }: { colleague: PayTerms }): ReactNode {
   const { today } = useFacility();
-  const sentenceOf = useSentence(colleague.classTypes);
+  const sentenceOf = useSentence(colleague);
   const stacks = readBands(currentRules(colleague, today));
   if (stacks.length === 0) return <Text color="muted">{t('staff.starter.nothingToCopy')}</Text>;
   return (

@@ -9,11 +9,13 @@ import { memberContacts } from './memberContacts';
 import { approval } from './approval';
 import { partPayments } from './partPayments';
 import { partings } from './partings';
+import { payTimelines } from './payTimelines';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
 export const format2: Step[] = [
   // In order. Each may use what those above it made.
+  ...payTimelines,
   ...repeats,
   ...signInCodes,
   ...zoneRules,

@@ -1,53 +1,7 @@
 import { expect, test } from 'vitest';
-import { databaseAddressOf, readEnvironment } from '../../../cli/environment';
-import { storageForTest, studioForTest } from '../../../testing/forTest';
-import { connect } from '../../database';
-import { newId } from '../../ids';
-import { migrate } from '../../migrate';
-import { MIGRATIONS } from '..';
+import { formatOne } from '../../../testing/formatOne';
 
 const phone = (last) => `+82109999000${last}`;
-
-/** Writes rows as format 1 stored them, and then starts today's server on them. */
-async function formatOne() {
-  const address = databaseAddressOf(readEnvironment(await storageForTest()));
-  const database = await connect(address);
-  await migrate(database, MIGRATIONS.slice(0, 1));
-  async function add(table, row) {
-    const id = newId();
-    await database.db
-      .insertInto(table)
-      .values({ id, ...row })
-      .execute();
-    return id;
-  }
-  const user = (row) => add('users', { role: 'member', createdAt: 0, ...row });
-  const ownerId = await user({ email: 'owner@example.com' });
-  const texts = {
-    name: 'Studio',
-    areaText: 'Seoul',
-    searchName: 'studio',
-    searchArea: 'seoul',
-    sports: '[]',
-    openHours: '[]',
-  };
-  const facilityId = await add('facilities', {
-    ...texts,
-    ownerId,
-    timeZone: 'Asia/Seoul',
-    currency: 'KRW',
-    createdAt: 0,
-  });
-  return {
-    add,
-    user,
-    ownerId,
-    facilityId,
-    member: (name, row) =>
-      add('members', { facilityId, name, searchName: name, inflowSource: 'walkIn', createdAt: 0, ...row }),
-    upgrade: () => database.close().then(() => studioForTest({ address })),
-  };
-}
 
 test('after the upgrade everyone sees the records that they saw, and nobody else does', async () => {
   const { user, member, upgrade, facilityId } = await formatOne();

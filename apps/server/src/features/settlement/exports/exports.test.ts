@@ -21,8 +21,8 @@ async function lockedAugust(currency = 'KRW') {
   const formula = await facility.instructor({ name: '=1+1' });
   await facility.payRule(minji, { kind: 'base', amount: 1_000_001 });
   await facility.payRule(minji, { kind: 'perGroupClass', amount: 20_000 });
-  await facility.payRule(minji, { kind: 'salesPct', basisPoints: 1000 });
-  await facility.payRule(formula, { kind: 'salesPct', basisPoints: 1000, startsOn: '2026-07-01' });
+  await facility.payRule(minji, { kind: 'salesPct', pct: 10 });
+  await facility.payRule(formula, { kind: 'salesPct', pct: 10, startsOn: '2026-07-01' });
 
   const yoga = await facility.classType({ name: '아침 요가' });
   const passType = await facility.passType([yoga]);

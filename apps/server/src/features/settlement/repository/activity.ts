@@ -4,14 +4,13 @@ import { monthAt, spanOfMonth } from '@facility/domain/zones';
 import { sql } from 'kysely';
 import type { Db } from '../../../database/database';
 import type { Facility } from '../../../records/facilities/facility';
-import { IS_ON_HOLD } from '../../../records/pay/ruleRepository';
+import { listPayRules } from '../../../records/pay/ruleRepository';
 
 interface Firsts {
   session: number | null;
   payment: number | null;
   adjustment: Month | null;
   expense: Month | null;
-  salary: string | null;
 }
 
 /** The first open month, or the first since `after`, with a session, a payment, an entry or a salary. Those before it are empty. */
@@ -29,11 +28,14 @@ export async function firstBusyMonth(
     (select "paidAt" from payments where "facilityId" = ${id} and "paidAt" >= ${startsAt}
       and status = 'paid' order by "paidAt" limit 1) as payment,
     (select min(month) from adjustments where "facilityId" = ${id} and month >= ${from}) as adjustment,
-    (select min(month) from expenses where "facilityId" = ${id} and month >= ${from}) as expense,
-    (select min("startsOn") from "payRules" where "facilityId" = ${id} and kind = 'base' and amount > 0
-      and not ${IS_ON_HOLD} and ("endsOn" is null or "endsOn" >= ${firstDayOf(from)})) as salary`.execute(db);
-  const [first] = rows
-    .flatMap((row) => Object.values(row) as Firsts[keyof Firsts][])
+    (select min(month) from expenses where "facilityId" = ${id} and month >= ${from}) as expense`.execute(db);
+  const salaries = (await listPayRules(db, id))
+    .filter(
+      ({ kind, amount, endsOn }) =>
+        kind === 'base' && amount !== 0 && (!endsOn || endsOn >= firstDayOf(from)),
+    )
+    .map(({ startsOn }) => startsOn);
+  const [first] = [...rows.flatMap((row) => Object.values(row) as Firsts[keyof Firsts][]), ...salaries]
     .filter((moment) => moment !== null)
     .map((moment) => (typeof moment === 'number' ? monthAt(moment, timeZone) : monthOf(moment)))
     .sort();

@@ -5,6 +5,7 @@ import type { ExpectedMonth, Scenario } from '@facility/domain/settlement/testin
 import { newId } from '../../../database/ids';
 import { creditColumns } from '../../../records/payments/credits';
 import { toAssistantIds } from '../../../records/sessions/assistants';
+import { payRuleRow } from '../../../testing/payRuleRow';
 import type { Studio } from '../../../testing/studio';
 
 /** Writes a scenario in the cases format into a new facility, and reads its months back through the API. */
@@ -36,14 +37,14 @@ export async function givenScenario(studio: Studio, scenario: Scenario) {
   for (const { id, kind } of scenario.classTypes) await facility.classType({ id: idOf(id), name: id, kind });
   await insert(
     'payRules',
-    scenario.rules.map(({ id, instructorId, pct, countNoShows, classTypeIds, ...terms }) => ({
-      ...terms,
-      id: idOf(id),
+    scenario.rules.map(({ id, instructorId, classTypeIds, salesOf, ...terms }) => ({
       instructorId: idOf(instructorId),
-      basisPoints: pct === undefined ? null : toBasisPoints(pct),
-      countNoShows: countNoShows ? 1 : 0,
-      classTypeIds: classTypeIds ? JSON.stringify(classTypeIds.map(idOf)) : null,
-      createdAt: 0,
+      ...payRuleRow({
+        ...terms,
+        id: idOf(id),
+        classTypeIds: classTypeIds?.map(idOf),
+        salesOf: salesOf?.map(idOf),
+      }),
     })),
   );
 

@@ -19,7 +19,7 @@ export async function september(options: StudioOptions = {}) {
   const passType = await facility.passType([yoga]);
   const startsOn = '2026-09-01';
   const perClass = await facility.payRule(ana, { kind: 'perGroupClass', amount: 20_000, startsOn });
-  const commission = await facility.payRule(ana, { kind: 'salesPct', basisPoints: 1_000, startsOn });
+  const commission = await facility.payRule(ana, { kind: 'salesPct', pct: 10, startsOn });
   const pass = await facility.pass(mina, passType, {
     sale: { instructorId: ana.id, paidAt: instantOf('2026-09-02', '12:00', facility.timeZone) },
   });

@@ -1,31 +1,27 @@
-import { applyEdit, namedIds } from '@facility/domain/payRules/edits';
+import { changesBetween } from '@facility/domain/payRules/difference';
+import { applyEdit } from '@facility/domain/payRules/edits';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
-import { differenceOf } from '@facility/domain/payRules/history';
-import type { RuleDifference } from '@facility/domain/payRules/history';
-import type { EditableRule } from '@facility/domain/payRules/spans';
-import { conflict, found } from '@facility/domain/refusal';
+import type { PayPlan } from '@facility/domain/payRules/timeline';
+import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../../context';
+import type { Db } from '../../../database/database';
+import { newId } from '../../../database/ids';
 import type { Row } from '../../../database/tables';
 import type { StaffActor } from '../../../http/access';
-import { listClassTypeRows } from '../../../records/catalog/repository';
 import { lockFacility } from '../../../records/facilities/facility';
-import {
-  countRuleParts,
-  deletePayRule,
-  insertPayRules,
-  listPayRules,
-  listRulesOnHold,
-  updateRuleEnd,
-} from '../../../records/pay/ruleRepository';
-import type { StoredRule } from '../../../records/pay/ruleRepository';
+import type { Facility } from '../../../records/facilities/facility';
+import { getPayPlan, listRates, saveTimelines } from '../../../records/pay/ruleRepository';
+import { assertNamedExist } from '../../../records/pay/ruleSubjects';
 import { getInstructor } from '../../../records/staff/instructorRepository';
-import { recordPayChange, wordingOf } from './history';
+import { recordRateChanges } from './history';
 import type { PayWrite } from './history';
 import { readPayTerms, versionOf } from './payTerms';
 import type { PayTermsView } from './payTerms';
 
 /** A settlement and the list of instructors read all of a facility's rules at once. */
 const MAX_RULE_PARTS = 50_000;
+
+export type VersionedEdit = RuleEdit & { version?: string };
 
 /** The lock is exclusive because each of these reads a list, and then writes what follows from it. */
 export const writeStaff = <T>(
@@ -38,65 +34,51 @@ export const writeStaff = <T>(
     return work({ tx, facility, userId: actor.userId, now: clock.now() });
   });
 
-export async function saveRules(
-  { tx, now }: PayWrite,
+/** The instructor's plan as it is, and as the edit would leave it. */
+export async function planEdit(
+  db: Db,
+  facility: Facility,
   instructor: Row<'instructors'>,
-  before: readonly StoredRule[],
-  after: readonly EditableRule[],
-): Promise<RuleDifference> {
-  for (const was of before) {
-    const rule = after.find(({ id }) => id === was.id);
-    if (!rule) await deletePayRule(tx, was.id);
-    else if (rule !== was) await updateRuleEnd(tx, was.id, rule);
-  }
-  const difference = differenceOf(before, after);
-  await insertPayRules(tx, instructor, difference.added, now);
-  return difference;
+  edit: VersionedEdit,
+): Promise<Record<'before' | 'after', PayPlan>> {
+  const before = await getPayPlan(db, instructor);
+  if (edit.version !== undefined && edit.version !== versionOf(before)) throw conflict('rulesChanged');
+  const after = applyEdit(before, edit, { ...facility, newId });
+  if ('rules' in edit) await assertNamedExist(db, facility.id, edit.rules);
+  return { before, after };
+}
+
+async function assertWithinLimit(db: Db, facilityId: string): Promise<void> {
+  const parts = (await listRates(db, facilityId)).reduce(
+    (count, { ids, terms: { classTypeIds = [], salesOf = [] } }) =>
+      count + ids.length * (1 + classTypeIds.length + salesOf.length),
+    0,
+  );
+  if (parts > MAX_RULE_PARTS) throw conflict({ code: 'tooManyRules', limit: MAX_RULE_PARTS });
 }
 
 export async function saveEdit(
   write: PayWrite,
   instructor: Row<'instructors'>,
-  edit: RuleEdit,
-  version?: string,
+  edit: VersionedEdit,
 ): Promise<void> {
   const { tx, facility } = write;
-  const before = await listPayRules(tx, facility.id, instructor.id);
-  if (version !== undefined && version !== versionOf(before)) {
-    throw conflict('rulesChanged');
-  }
-  const onHold = await listRulesOnHold(tx, instructor);
-  const after = applyEdit(before, edit, { ...facility, lastDay: instructor.lastDay, onHold });
-  const classTypes = await listClassTypeRows(tx, facility.id);
-  for (const [index, rule] of ('rules' in edit ? edit.rules : []).entries()) {
-    for (const wanted of rule.classTypeIds ?? []) {
-      const classType = classTypes.find(({ id }) => id === wanted);
-      found(classType, 'class type', `rules.${index}.classTypeIds`);
-    }
-  }
-  const difference = await saveRules(write, instructor, before, after);
-  if (difference.added.length > 0 && (await countRuleParts(tx, facility.id)) > MAX_RULE_PARTS) {
-    throw conflict({ code: 'tooManyRules', limit: MAX_RULE_PARTS });
-  }
-  if (!difference.from) return;
-  const named = before.filter(({ id }) => namedIds(edit).includes(id));
-  const wording = wordingOf(facility, classTypes);
-  await recordPayChange(write, instructor.id, difference.from, {
-    code: 'pay.rulesEdited',
-    edit,
-    named,
-    difference,
-    ...wording,
-  });
+  const { before, after } = await planEdit(tx, facility, instructor, edit);
+  await saveTimelines(tx, instructor, before.timelines, after.timelines);
+  if ('rules' in edit) await assertWithinLimit(tx, facility.id);
+  // The history tells what was agreed, which holds if the last day moves.
+  const staying = { lastDay: null, absences: [] };
+  const changes = changesBetween({ ...before, ...staying }, { ...after, ...staying }, 'agreed');
+  await recordRateChanges(write, instructor.id, changes);
 }
 
 export const editPayRules = (
   context: Context,
   actor: StaffActor,
   instructorId: string,
-  { version, ...edit }: RuleEdit & { version?: string },
+  edit: VersionedEdit,
 ): Promise<PayTermsView> =>
   writeStaff(context, actor, async (write) => {
-    await saveEdit(write, await getInstructor(write.tx, write.facility.id, instructorId), edit, version);
+    await saveEdit(write, await getInstructor(write.tx, write.facility.id, instructorId), edit);
     return readPayTerms(write.tx, actor, instructorId);
   });

@@ -1,6 +1,8 @@
 import { addMonths, monthOf } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
-import type { Wording } from '@facility/domain/payRules/history';
+import type { RateChange } from '@facility/domain/payRules/difference';
+import { withRateNames } from '@facility/domain/payRules/names';
+import { defaultStart } from '@facility/domain/payRules/templates';
 import type { Activity } from '@facility/domain/words/activity';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../../context';
@@ -11,6 +13,7 @@ import { readActivity } from '../../../records/activity/entryView';
 import type { EntryView } from '../../../records/activity/entryView';
 import { recordActivity } from '../../../records/activity/repository';
 import type { Facility } from '../../../records/facilities/facility';
+import { listNameable } from '../../../records/pay/ruleSubjects';
 import { reachInstructor } from '../instructors';
 
 export interface PayWrite {
@@ -20,12 +23,6 @@ export interface PayWrite {
   userId: string;
   now: Instant;
 }
-
-/** The names that an entry needs for its rules, as they are now. */
-export const wordingOf = ({ currency }: Facility, classTypes: Wording['classTypes']): Wording => ({
-  currency,
-  classTypes: classTypes.map(({ id, name }) => ({ id, name })),
-});
 
 /** Every statement from `from` to the running one shows the change, or just the first if that is still ahead. */
 export async function recordPayChange(
@@ -48,6 +45,27 @@ export async function recordPayChange(
     statements,
     by: { userId },
     at: now,
+  });
+}
+
+export async function recordRateChanges(
+  write: PayWrite,
+  instructorId: string,
+  changes: RateChange[],
+): Promise<void> {
+  const { tx, facility } = write;
+  if (!changes[0]) return;
+  const lists = await listNameable(tx, facility.id);
+  // A locked statement's recorded changes stay as they are.
+  await recordPayChange(write, instructorId, defaultStart(facility, changes[0].startsOn), {
+    code: 'pay.ratesChanged',
+    currency: facility.currency,
+    changes: changes.map(({ startsOn, endsOn, before, after }) => ({
+      startsOn,
+      endsOn,
+      before: before && withRateNames(before, lists),
+      after: after && withRateNames(after, lists),
+    })),
   });
 }
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { id } from '../../../http/fields';
 import { pageFields, pageOf } from '../../../http/paging';
 import { route } from '../../../http/route';
 import { entryView } from '../../../records/activity/entryView';
-import { payRuleTerms, withholding } from '../../../records/pay/schemas';
+import { payRuleTerms, ruleId, withholding } from '../../../records/pay/schemas';
 import { editPayRules } from './editRules';
 import { readPayHistory } from './history';
 import { payTermsView, readPayTerms } from './payTerms';
@@ -12,7 +11,7 @@ import { setWithholding } from './setWithholding';
 const PAY = '/facilities/:facilityId/instructors/:instructorId/pay';
 
 const rules = z.array(payRuleTerms).min(1).max(100);
-const ruleIds = z.array(id).min(1).max(100);
+const ruleIds = z.array(ruleId).min(1).max(100);
 const edit = z.object({ version: z.string().max(64).optional() });
 
 export const payRuleRoutes = [

@@ -1,41 +1,27 @@
 import { formatDate } from '../../../calendar';
-import type { Day } from '../../../calendar';
-import type { RuleEdit } from '../../../payRules/edits';
-import { editSentence, effectSentences, forerunnerSentences } from '../../../payRules/history';
-import type { RuleDifference, Wording } from '../../../payRules/history';
-import type { PayRuleTerms } from '../../../settlement/payRule';
+import type { Currency } from '../../../money';
+import type { Leaving } from '../../../payRules/lastDay';
+import type { NamedRate } from '../../../payRules/names';
+import type { Days } from '../../../payRules/spans';
 import type { Withholding } from '../../../settlement/withholding';
-import { withholdingSentence } from '../payRules';
+import { rateSentence, rulePeriod, withholdingSentence } from '../payRules';
 
-interface RulesEdited extends Wording {
-  edit: RuleEdit;
-  /** The rules that the edit names, as they were. */
-  named: PayRuleTerms[];
-  difference: RuleDifference;
-}
+/** On these days a rule paid `before`, and now pays `after`. */
+type Change = Days & { before?: NamedRate; after?: NamedRate };
 
-interface LastDaySet extends Wording, Record<'putOnHold' | 'broughtBack' | 'lapsed', PayRuleTerms[]> {
-  lastDay: Day | null;
-  backOn?: Day;
-}
-
-function lastDaySentence({ lastDay, backOn }: LastDaySet): string {
-  if (lastDay) return `Set the last day to ${formatDate(lastDay)}.`;
-  return backOn ? `Came back on ${formatDate(backOn)}.` : 'Took back the last day.';
+function changeSentence({ before, after, ...days }: Change, currency: Currency): string {
+  const [was, is] = [before, after].map((rate) => rate && `“${rateSentence(rate, currency)}”`);
+  if (was && is) return `Changed ${was} to ${is} ${rulePeriod(days)}.`;
+  return `${is ? `Added ${is}` : `Stopped ${was}`} ${rulePeriod(days)}.`;
 }
 
 export const pay = {
-  'pay.rulesEdited': ({ edit, named, difference, ...wording }: RulesEdited): string =>
-    [editSentence(edit, named, wording), ...forerunnerSentences(edit, difference, wording)].join(' '),
-  'pay.lastDaySet': (set: LastDaySet): string =>
-    [
-      lastDaySentence(set),
-      ...effectSentences(set, {
-        'Put on hold:': set.putOnHold,
-        'Brought back:': set.broughtBack,
-        'Deleted, as the first day is now locked:': set.lapsed,
-      }),
-    ].join(' '),
+  'pay.ratesChanged': ({ changes, currency }: { changes: Change[]; currency: Currency }): string =>
+    changes.map((change) => changeSentence(change, currency)).join(' '),
+  'pay.lastDaySet': ({ lastDay, backOn }: Leaving): string => {
+    if (lastDay) return `Set the last day to ${formatDate(lastDay)}.`;
+    return backOn ? `Came back on ${formatDate(backOn)}.` : 'Took back the last day.';
+  },
   'pay.withholdingSet': ({ from, to }: Record<'from' | 'to', Withholding>): string =>
     `Changed “${withholdingSentence(from)}” to “${withholdingSentence(to)}”.`,
 };

@@ -25,6 +25,8 @@ export const facilities = {
     'This facility is waiting for approval. Until then it cannot add people, store photos, send messages or take payments.',
   instructorInUse: ({ name }: Named): string =>
     `${name} has sessions, sales or statements, which must be kept. Set a last day instead.`,
+  'instructorInUse.team': ({ name }: Named): string =>
+    `A colleague’s pay rule counts ${name}’s sales. Correct that rule first, or set a last day instead.`,
   kindFixed:
     'The kind decides pay, so it cannot change once there are sessions. Archive this one and add another.',
   latitudeRange: 'The latitude comes first, and lies between −90 and 90.',

@@ -22,6 +22,8 @@ export const pay = {
   invalidDay: 'Enter a real date.',
   monthLocked: ({ month }: { month: Month }): string =>
     `${formatMonth(month)} is locked. To correct pay, add an adjustment to an open month.`,
+  'monthLocked.rate': ({ month }: { month: Month }): string =>
+    `${formatMonth(month)} is locked. Ask for back pay, which posts the difference as an adjustment, or choose an open day.`,
   monthNotEnded: ({ month }: { month: Month }): string =>
     `${formatMonth(month)} can be locked once it has ended.`,
   monthNotLocked: ({ month }: { month: Month }): string =>
@@ -39,6 +41,7 @@ export const pay = {
   paidInFuture: 'The day of payment cannot be in the future.',
   paidTooEarly: ({ month }: { month: Month }): string =>
     `The day of payment cannot be before ${formatMonth(month)}.`,
+  payStartsLongAgo: 'Enter the day from which this app should work out their pay.',
   returnDayNeeded: ({ day }: { day: Day }): string =>
     `Their pay stopped after ${formatDate(day)}, and the next day is locked. Clear the last day, and give the day that they are paid again from.`,
   'ruleFieldInvalid.count': ({ least, most }: { least: number; most: number }): string =>
