@@ -1,30 +1,34 @@
 import type { Day, Instant, Month } from '@facility/domain/calendar';
-import type { PayRule } from '@facility/domain/settlement/payRule';
 import type { Json } from './columns';
+import type * as V1 from './lockedRecord/version1';
+import type { RecordedRule, RecordedStatement, RecordedSummary } from './lockedRecord/version2';
 
 interface OfMonth {
   facilityId: string;
   month: Month;
 }
 
+/** The version says which of the types in `lockedRecord` a row's JSON has. */
+type Versioned = OfMonth & { version: 1 | 2 };
+
 /** A locked month's record. Triggers refuse any change to the first three tables. */
 export interface LockedTables {
-  lockedStatements: OfMonth & {
+  lockedStatements: Versioned & {
     instructorId: string;
     total: number;
     payable: number;
     carriedOut: number;
     /** The rates at which a later refund of one of the month's sales is taken back. */
-    commissionRules: Json<PayRule[]>;
-    body: Json<unknown>;
+    commissionRules: Json<(RecordedRule & { instructorId: string })[]>;
+    body: Json<V1.Statement | RecordedStatement>;
   };
-  /** Facts, classes, payments and changes, cut into parts so that a page is one short read. */
-  lockedLists: OfMonth & { list: string; part: number; items: Json<unknown[]> };
+  /** Cut into parts, so that a page is one short read. `LISTS` gives each list's type. */
+  lockedLists: Versioned & { list: string; part: number; items: Json<unknown[]> };
   /** Written last: it seals the month's statements and lists. */
-  lockedMonths: OfMonth & {
+  lockedMonths: Versioned & {
     income: number;
     expenses: number;
-    summary: Json<unknown>;
+    summary: Json<V1.Summary | RecordedSummary>;
     lockedBy: string;
     lockedAt: Instant;
   };

@@ -6,6 +6,7 @@ import type { Db } from '../../database/database';
 import { iso } from '../../http/fields';
 import { instructorNamesAt, listStatementActivity } from '../../records/activity/readRepository';
 import type { Facility } from '../../records/facilities/facility';
+import type { NameOf } from './names';
 import type { ChangeView } from './schemas';
 
 const SUBJECTS = {
@@ -21,28 +22,31 @@ function changeSubject(what: Activity): ChangeView['subject'] {
   return what.code === 'sale.credited' ? 'credit' : SUBJECTS[subjectOf(what)];
 }
 
-/** A month's recorded changes, newest first, for one instructor or all. People's names come later: see `withNames`. */
+type Change = Omit<ChangeView, 'memberName' | 'authorName'>;
+
+/** The recorded changes behind a statement, newest first. */
 export async function listChanges(
   db: Db,
   facility: Facility,
   month: Month,
-  instructorId?: string,
-): Promise<{ instructorId: string; change: ChangeView }[]> {
+  instructorId: string,
+): Promise<Change[]> {
   const nameOf = await instructorNamesAt(db, [facility.id]);
   const entries = await listStatementActivity(db, { facilityId: facility.id, month, instructorId });
-  return entries.map(({ id, what, subjectId, memberId, userId, byMember, at, ...entry }) => ({
-    instructorId: entry.instructorId,
-    change: {
-      id,
-      subject: changeSubject(what),
-      subjectId,
-      summary: wordActivity(what, { nameOf, isStaff: true }),
-      memberId,
-      memberName: null,
-      authorId: (byMember ? memberId : userId) ?? '',
-      authorName: null,
-      at: iso(at),
-      ...localTimeAt(at, facility.timeZone),
-    },
+  return entries.map(({ id, what, subjectId, memberId, userId, byMember, at }) => ({
+    id,
+    subject: changeSubject(what),
+    subjectId,
+    summary: wordActivity(what, { nameOf, isStaff: true }),
+    memberId,
+    authorId: (byMember ? memberId : userId) ?? '',
+    at: iso(at),
+    ...localTimeAt(at, facility.timeZone),
   }));
 }
+
+export const presentChange = (change: Change, nameOf: NameOf): ChangeView => ({
+  ...change,
+  memberName: change.memberId && nameOf(change.memberId),
+  authorName: nameOf(change.authorId),
+});

@@ -8,20 +8,26 @@ import type { Adjustment, Refund, Sale, SessionRecord } from '@facility/domain/s
 import type { Line } from '@facility/domain/settlement/lines';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
-import { iso } from '../../http/fields';
+import type {
+  RecordedAdjustment,
+  RecordedClass,
+  RecordedFact,
+  RecordedLine,
+  RecordedPayment,
+  RecordedRule,
+} from '../../database/tables/lockedRecord/version2';
 import { listClassTypeRows } from '../../records/catalog/repository';
 import { listInstructors } from '../../records/staff/instructorRepository';
 import type { Draft } from './draft';
 import { findPaymentDetails } from './repository/payments';
-import type { AdjustmentView, ClassView, FactView, LineView, PaymentView, RuleView } from './schemas';
 
-/** Puts a draft's records into words and local times. People's names come later: see `withNames`. */
+/** Turns a draft into what a lock would record, with the names of classes and passes, and local times. */
 export interface Describer {
   instructorName(id: string | null): string | null;
-  session(session: SessionRecord): ClassView;
-  payment(payment: Sale | Refund): PaymentView;
-  line(line: Line): LineView;
-  fact(fact: Fact): FactView;
+  session(session: SessionRecord): RecordedClass;
+  payment(payment: Sale | Refund): RecordedPayment;
+  line(line: Line): RecordedLine;
+  fact(fact: Fact): RecordedFact;
 }
 
 /** `payments` are the only ones that it will be asked to describe. */
@@ -35,11 +41,11 @@ export async function describerOf(
   const instructors = byId(await listInstructors(db, facility.id));
   const adjustments = byId(inputs.adjustments);
   const details = await findPaymentDetails(db, [...new Set(payments.map(({ id }) => id))]);
-  const classes = new Map<string, ClassView>();
+  const classes = new Map<string, RecordedClass>();
 
   const instructorName = (id: string | null): string | null => instructors.get(id ?? '')?.name ?? null;
 
-  function session(record: SessionRecord): ClassView {
+  function session(record: SessionRecord): RecordedClass {
     const known = classes.get(record.id);
     if (known) return known;
     const { name, kind, colour } = found(classTypes.get(record.classTypeId), 'class type');
@@ -59,7 +65,7 @@ export async function describerOf(
     return view;
   }
 
-  function payment(record: Sale | Refund): PaymentView {
+  function payment(record: Sale | Refund): RecordedPayment {
     const isRefund = 'sale' in record;
     const sale = isRefund ? record.sale : record;
     const signed = (amount: number): number => (isRefund ? 0 - amount : amount);
@@ -74,7 +80,6 @@ export async function describerOf(
       amount: signed(record.amount),
       method,
       memberId,
-      memberName: null,
       passName,
       saleId: sale?.id ?? null,
       saleMonth: sale && monthOf(sale.day),
@@ -91,7 +96,7 @@ export async function describerOf(
     };
   }
 
-  function adjustment({ id }: Adjustment): AdjustmentView {
+  function adjustment({ id }: Adjustment): RecordedAdjustment {
     const row = found(adjustments.get(id), 'adjustment');
     return {
       id,
@@ -101,19 +106,18 @@ export async function describerOf(
       correctsMonth: row.correctsMonth,
       saleId: row.correctsPaymentId,
       authorId: row.createdBy,
-      authorName: null,
-      createdAt: iso(row.createdAt),
+      createdAt: row.createdAt,
       day: dayAt(row.createdAt, facility.timeZone),
     };
   }
 
-  const rule = ({ instructorId, ...terms }: PayRule): RuleView => ({
+  const rule = ({ instructorId, ...terms }: PayRule): RecordedRule => ({
     ...terms,
     classTypeNames: terms.classTypeIds?.map((id) => found(classTypes.get(id), 'class type').name),
     teamNames: terms.salesOf?.flatMap((id) => instructorName(id) ?? []).sort(),
   });
 
-  function line(record: Line): LineView {
+  function line(record: Line): RecordedLine {
     switch (record.type) {
       case 'rule':
         return { ...record, rule: rule(record.rule) };
@@ -140,7 +144,7 @@ export async function describerOf(
     }
   }
 
-  function fact(record: Fact): FactView {
+  function fact(record: Fact): RecordedFact {
     const { quantity } = record;
     switch (record.type) {
       case 'days':
@@ -150,7 +154,7 @@ export async function describerOf(
         return { type: 'class', quantity, class: session(record.session), heads, pay, limit };
       }
       case 'member':
-        return { ...record, memberName: null };
+        return record;
       case 'visit': {
         const { memberId, noShow } = record;
         const { sessionId, className, day, startTime } = session(record.session);
@@ -158,7 +162,6 @@ export async function describerOf(
           type: 'visit',
           quantity,
           memberId,
-          memberName: null,
           sessionId,
           className,
           day,

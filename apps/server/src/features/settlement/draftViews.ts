@@ -10,11 +10,15 @@ import { INCOME_GROUPS, isBlank } from '@facility/domain/settlement/settle';
 import type { IncomeGroup, Statement } from '@facility/domain/settlement/settle';
 import { dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
+import type {
+  RecordedOutcome,
+  RecordedRow,
+  RecordedStatement,
+  RecordedSummary,
+} from '../../database/tables/lockedRecord/version2';
 import type { Describer } from './describe';
 import type { Draft } from './draft';
 import { fingerprintOf } from './fingerprint';
-import type { MonthSummary } from './repository/locked';
-import type { ClassOutcomeView, StatementBody, StatementRow } from './schemas';
 
 const instructorOf = ({ books }: Draft, { work }: Statement): Row<'instructors'> =>
   found(
@@ -32,7 +36,7 @@ export const listedStatements = (draft: Draft): Statement[] =>
     return joined <= lastDayOf(month) && (lastDay === null || lastDay >= firstDayOf(month));
   });
 
-function rowOf(draft: Draft, statement: Statement): StatementRow {
+function rowOf(draft: Draft, statement: Statement): RecordedRow {
   const { id, name, lastDay } = instructorOf(draft, statement);
   const { work, lines, payout } = statement;
   const assistedClasses = work.held.filter((session) => assists(id, session)).length;
@@ -49,13 +53,13 @@ function rowOf(draft: Draft, statement: Statement): StatementRow {
   };
 }
 
-export const bodyOf = (draft: Draft, statement: Statement, describe: Describer): StatementBody => ({
+export const bodyOf = (draft: Draft, statement: Statement, describe: Describer): RecordedStatement => ({
   ...rowOf(draft, statement),
   withholding: statement.work.payee.withholding,
   lines: statement.lines.map(describe.line),
 });
 
-export const summaryOf = (draft: Draft): MonthSummary => ({
+export const summaryOf = (draft: Draft): RecordedSummary => ({
   facilityName: draft.books.facility.name,
   currency: draft.books.facility.currency,
   totals: draft.totals,
@@ -64,10 +68,10 @@ export const summaryOf = (draft: Draft): MonthSummary => ({
   fingerprint: fingerprintOf(draft),
 });
 
-export const outcomeView = (
-  { session, ...outcome }: ClassOutcome,
-  describe: Describer,
-): ClassOutcomeView => ({ ...describe.session(session), ...outcome });
+export const outcomeView = ({ session, ...outcome }: ClassOutcome, describe: Describer): RecordedOutcome => ({
+  ...describe.session(session),
+  ...outcome,
+});
 
 export const paymentsIn = (inputs: Payments, group: IncomeGroup): readonly (Sale | Refund)[] =>
   group === 'sales'

@@ -155,7 +155,7 @@ describe('a locked month', () => {
       `delete from "lockedStatements"`,
       `delete from "lockedMonths"`,
       `delete from "lockedLists"`,
-      `insert into "lockedLists" select "facilityId", month, list, part + 1, items from "lockedLists"`,
+      `insert into "lockedLists" select "facilityId", month, list, part + 1, items, version from "lockedLists"`,
       `update facilities set "lockedThrough" = null`,
       `update facilities set "lockedThrough" = '2026-08'`,
     ]) {

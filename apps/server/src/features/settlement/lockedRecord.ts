@@ -7,17 +7,21 @@ import type { IncomeGroup } from '@facility/domain/settlement/settle';
 import { dayAt } from '@facility/domain/zones';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Db } from '../../database/database';
+import type { RecordedStatement, RecordedSummary } from '../../database/tables/lockedRecord/version2';
 import { iso } from '../../http/fields';
 import { readPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { Facility } from '../../records/facilities/facility';
+import { LISTS } from '../../records/pay/locked/lists';
+import type { LockedList } from '../../records/pay/locked/lists';
+import { findLock, findStatement, findSummary, readList } from '../../records/pay/locked/readingRepository';
 import { PART_SIZE } from '../../records/pay/lockedRepository';
 import type { MonthKey } from '../../records/pay/lockedRepository';
 import { getInstructor } from '../../records/staff/instructorRepository';
-import { withNames } from './names';
+import { presentAll, withNames } from './names';
+import type { Presenter } from './names';
+import { presentPayment, presentStatement } from './present';
 import { listPaidDays } from './repository/entries';
-import { findLock, findStatement, findSummary, readList } from './repository/locked';
-import type { MonthSummary } from './repository/locked';
 import { namesAtLock } from './repository/names';
 import type {
   ClassOutcomeView,
@@ -25,18 +29,8 @@ import type {
   LockView,
   Overview,
   PaymentView,
-  StatementBody,
   StatementView,
 } from './schemas';
-
-/** The names under which the lock stores its lists. */
-export const LISTS = {
-  classes: (instructorId: string | null): string => `classes ${instructorId ?? 'unassigned'}`,
-  facts: (instructorId: string, lineId: string): string => `facts ${instructorId} ${lineId}`,
-  changes: (instructorId: string): string => `changes ${instructorId}`,
-  netSales: (instructorId: string): string => `net sales ${instructorId}`,
-  income: (group: IncomeGroup): string => `income ${group}`,
-};
 
 export function assertLocked(facility: Facility, month: Month): void {
   if (!isLocked(facility, month)) {
@@ -48,14 +42,18 @@ const keyOf = (facility: Facility, month: Month): MonthKey => ({ facilityId: fac
 
 async function lockOf(db: Db, facility: Facility, month: Month): Promise<LockView> {
   const { lockedAt, lockedBy, month: recorded } = await findLock(db, keyOf(facility, month));
-  const lock = { at: iso(lockedAt), day: dayAt(lockedAt, facility.timeZone), byId: lockedBy, byName: null };
-  return withNames(lock, namesAtLock(db, facility.id, recorded));
+  return withNames(namesAtLock(db, facility.id, recorded), (nameOf) => ({
+    at: iso(lockedAt),
+    day: dayAt(lockedAt, facility.timeZone),
+    byId: lockedBy,
+    byName: nameOf(lockedBy),
+  }));
 }
 
 const NOTHING = { count: 0, amount: 0 };
 
 /** The months before a facility's first lock were empty, and have no record of their own. */
-export const lockedSummary = async (db: Db, facility: Facility, month: Month): Promise<MonthSummary> =>
+export const lockedSummary = async (db: Db, facility: Facility, month: Month): Promise<RecordedSummary> =>
   (await findSummary(db, keyOf(facility, month))) ?? {
     facilityName: facility.name,
     currency: facility.currency,
@@ -90,7 +88,7 @@ export async function lockedOverview(db: Db, facility: Facility, month: Month): 
 }
 
 /** For an instructor whom the month did not concern. */
-async function blankStatement(db: Db, facility: Facility, instructorId: string): Promise<StatementBody> {
+async function blankStatement(db: Db, facility: Facility, instructorId: string): Promise<RecordedStatement> {
   const { name } = await getInstructor(db, facility.id, instructorId);
   const withholding = { kind: 'none' } as const;
   return {
@@ -100,6 +98,7 @@ async function blankStatement(db: Db, facility: Facility, instructorId: string):
     lastDay: null,
     netSales: 0,
     heldClasses: 0,
+    assistedClasses: 0,
     leftOutClasses: 0,
     hasRules: false,
     withholding,
@@ -117,7 +116,7 @@ export async function lockedStatement(
   const stored = await findStatement(db, { ...keyOf(facility, month), instructorId });
   const body = stored ?? (await blankStatement(db, facility, instructorId));
   return {
-    ...(await withNames(body, namesAtLock(db, facility.id, month))),
+    ...(await withNames(namesAtLock(db, facility.id, month), (nameOf) => presentStatement(body, nameOf))),
     month,
     currency: facility.currency,
     state: 'locked',
@@ -144,23 +143,29 @@ export async function readLockedMonth(db: Db, facility: Facility, month: Month):
   return { overview, statements, expenses: (await lockedSummary(db, facility, month)).expenses };
 }
 
-export async function lockedPage<T>(
+export async function lockedPage<Item, View>(
   db: Db,
-  facility: Facility,
-  month: Month,
-  list: string,
+  { facilityId, month }: MonthKey,
+  list: LockedList<Item>,
+  present: Presenter<Item, View>,
   request: PageRequest,
-): Promise<Page<T>> {
-  const key = keyOf(facility, month);
-  const page = await readPage(request, ({ skip, take }) => readList<T>(db, key, list, skip, take));
-  return withNames(page, namesAtLock(db, facility.id, month));
+): Promise<Page<View>> {
+  const { items, nextCursor } = await readPage(request, ({ skip, take }) =>
+    readList(db, { facilityId, month }, list, skip, take),
+  );
+  return { items: await presentAll(namesAtLock(db, facilityId, month), items, present), nextCursor };
 }
 
 /** A whole list in pages, letting other requests in between them. */
-async function* pagesOf<T>(db: Db, facility: Facility, month: Month, list: string): AsyncGenerator<T[]> {
+async function* pagesOf<Item, View>(
+  db: Db,
+  key: MonthKey,
+  list: LockedList<Item>,
+  present: Presenter<Item, View>,
+): AsyncGenerator<View[]> {
   for (let start = 0; ; start += PART_SIZE) {
-    const items = await readList<T>(db, keyOf(facility, month), list, start, PART_SIZE);
-    if (items.length > 0) yield await withNames(items, namesAtLock(db, facility.id, month));
+    const items = await readList(db, key, list, start, PART_SIZE);
+    if (items.length > 0) yield await presentAll(namesAtLock(db, key.facilityId, key.month), items, present);
     await yieldToOthers();
     if (items.length < PART_SIZE) return;
   }
@@ -172,18 +177,20 @@ export const lockedClasses = (
   facility: Facility,
   month: Month,
   instructorId: string | null,
-): AsyncGenerator<ClassOutcomeView[]> => pagesOf(db, facility, month, LISTS.classes(instructorId));
+): AsyncGenerator<ClassOutcomeView[]> =>
+  pagesOf(db, keyOf(facility, month), LISTS.classes(instructorId), (outcome) => outcome);
 
 export const lockedPayments = (
   db: Db,
   facility: Facility,
   month: Month,
   group: IncomeGroup,
-): AsyncGenerator<PaymentView[]> => pagesOf(db, facility, month, LISTS.income(group));
+): AsyncGenerator<PaymentView[]> => pagesOf(db, keyOf(facility, month), LISTS.income(group), presentPayment);
 
 export const lockedNetSales = (
   db: Db,
   facility: Facility,
   month: Month,
   instructorId: string,
-): AsyncGenerator<PaymentView[]> => pagesOf(db, facility, month, LISTS.netSales(instructorId));
+): AsyncGenerator<PaymentView[]> =>
+  pagesOf(db, keyOf(facility, month), LISTS.netSales(instructorId), presentPayment);

@@ -6,8 +6,8 @@ import type { Context } from '../../context';
 import { getFacility } from '../../records/facilities/facility';
 import { deletePayout, savePayout } from '../../records/pay/entryRepository';
 import type { StatementKey } from '../../records/pay/entryRepository';
+import { findStatement } from '../../records/pay/locked/readingRepository';
 import { assertLocked } from './lockedRecord';
-import { findStatement } from './repository/locked';
 
 /** A record beside the locked statement, which it leaves untouched. Null takes the mark off. */
 export const markPaid = (

@@ -1,38 +1,31 @@
-// Views are built and stored without people's names, which are filled in on the way out.
+// Records hold members and authors by id. A view asks for each name where it shows one.
 import { inBatches } from '../../database/expressions';
 import type { NameSource } from './repository/names';
 
-type Holder = Record<string, unknown>;
+/** Null once the person has deleted their account. */
+export type NameOf = (personId: string) => string | null;
 
-const NAMED = [
-  ['memberId', 'memberName'],
-  ['authorId', 'authorName'],
-  ['byId', 'byName'],
-] as const;
-
-function visitPeople(view: unknown, visit: (id: string, holder: Holder, nameKey: string) => void): void {
-  if (typeof view !== 'object' || view === null) return;
-  const holder = view as Holder;
-  for (const [idKey, nameKey] of NAMED) {
-    const id = holder[idKey];
-    if (typeof id === 'string') visit(id, holder, nameKey);
-  }
-  for (const child of Object.values(holder)) visitPeople(child, visit);
+/** Makes the view once with no names, to learn whose it needs. */
+export function peopleIn(view: (nameOf: NameOf) => unknown, ids = new Set<string>()): Set<string> {
+  view((id) => {
+    ids.add(id);
+    return null;
+  });
+  return ids;
 }
 
-export function collectPeople(view: unknown, ids: Set<string>): void {
-  visitPeople(view, (id) => ids.add(id));
-}
-
-export async function withNames<T>(view: T, source: NameSource): Promise<T> {
-  const ids = new Set<string>();
-  collectPeople(view, ids);
+export async function withNames<View>(source: NameSource, view: (nameOf: NameOf) => View): Promise<View> {
   const names = new Map<string, string | null>();
-  for (const batch of inBatches([...ids])) {
+  for (const batch of inBatches([...peopleIn(view)])) {
     for (const { id, name } of await source(batch)) names.set(id, name);
   }
-  visitPeople(view, (id, holder, nameKey) => {
-    holder[nameKey] = names.get(id) ?? null;
-  });
-  return view;
+  return view((id) => names.get(id) ?? null);
 }
+
+export type Presenter<Item, View> = (item: Item, nameOf: NameOf) => View;
+
+export const presentAll = <Item, View>(
+  source: NameSource,
+  items: readonly Item[],
+  present: Presenter<Item, View>,
+): Promise<View[]> => withNames(source, (nameOf) => items.map((item) => present(item, nameOf)));

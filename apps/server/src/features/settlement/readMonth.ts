@@ -6,14 +6,16 @@ import type { IncomeGroup, MonthTotals } from '@facility/domain/settlement/settl
 import { monthAt } from '@facility/domain/zones';
 import { readPage, slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
+import { LISTS } from '../../records/pay/locked/lists';
 import { openBooks } from './books';
 import type { Reading } from './books';
 import { describerOf } from './describe';
 import { draftWithPrevious, outcomesOf } from './draft';
 import { paymentsIn, summaryOf } from './draftViews';
-import { LISTS, lockedOverview, lockedPage } from './lockedRecord';
+import { lockedOverview, lockedPage } from './lockedRecord';
 import { whyNotLockable } from './lockMonth';
-import { withNames } from './names';
+import { presentAll } from './names';
+import { presentPayment } from './present';
 import { findLockedTotals } from './repository/locked';
 import { currentNames } from './repository/names';
 import { listRefunds, listSales } from './repository/payments';
@@ -75,12 +77,17 @@ export async function readIncome(
   { group, ...request }: PageRequest & { group: IncomeGroup },
 ): Promise<Page<PaymentView>> {
   const { db, facility } = view;
-  if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.income(group), request);
+  if (isLocked(facility, month)) {
+    return lockedPage(db, { facilityId: facility.id, month }, LISTS.income(group), presentPayment, request);
+  }
   const scope = scopeOf(facility, month);
   const { items, nextCursor } =
     group === 'sales'
       ? await readPage(request, (part) => listSales(db, scope, part))
       : slicePage(paymentsIn({ sales: [], refunds: await listRefunds(db, scope) }, group), request);
   const describe = await describerOf({ books: await openBooks(view), inputs: { adjustments: [] } }, items);
-  return withNames({ items: items.map(describe.payment), nextCursor }, currentNames(db));
+  return {
+    items: await presentAll(currentNames(db), items.map(describe.payment), presentPayment),
+    nextCursor,
+  };
 }

@@ -14,7 +14,8 @@ import { describerOf } from './describe';
 import { draftWithPrevious } from './draft';
 import type { Draft } from './draft';
 import { lockedSummary } from './lockedRecord';
-import { withNames } from './names';
+import { presentAll } from './names';
+import { presentPayment } from './present';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
 import { countSelfMarked } from './repository/sessions';
@@ -46,13 +47,12 @@ async function describeFindings(draft: Draft, findings: Finding[]): Promise<Find
     draft,
     findings.flatMap(({ sale }) => sale ?? []),
   );
-  const views = findings.map(({ session, sale, ...finding }) => ({
+  return presentAll(currentNames(draft.books.db), findings, ({ session, sale, ...finding }, nameOf) => ({
     ...finding,
     instructorName: describe.instructorName(finding.instructorId),
     class: session && describe.session(session),
-    payment: sale && describe.payment(sale),
+    payment: sale && presentPayment(describe.payment(sale), nameOf),
   }));
-  return withNames(views, currentNames(draft.books.db));
 }
 
 /** A locked month has nothing left to fix. */

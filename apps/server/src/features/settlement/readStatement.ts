@@ -8,18 +8,21 @@ import type { Statement } from '@facility/domain/settlement/settle';
 import { slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import type { StatementKey } from '../../records/pay/entryRepository';
+import { LISTS } from '../../records/pay/locked/lists';
+import { findStatement, readList } from '../../records/pay/locked/readingRepository';
 import { getInstructor } from '../../records/staff/instructorRepository';
 import { openBooks } from './books';
 import type { Books, Reading } from './books';
-import { listChanges } from './changes';
+import { listChanges, presentChange } from './changes';
 import { describerOf } from './describe';
 import { draftOf, outcomesOf } from './draft';
 import type { Draft } from './draft';
 import { bodyOf, netSalesOf, outcomeView } from './draftViews';
-import { LISTS, lockedPage, lockedStatement } from './lockedRecord';
-import { withNames } from './names';
+import { lockedPage, lockedStatement } from './lockedRecord';
+import { presentAll, withNames } from './names';
+import { presentFact, presentPayment, presentStatement } from './present';
 import { yearTo } from './readMonth';
-import { findStatement, listLockedPay, readList } from './repository/locked';
+import { listLockedPay } from './repository/locked';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
 import { listVisits } from './repository/sessions';
@@ -44,7 +47,8 @@ export async function draftBody(books: Books, month: Month): Promise<StatementBo
   const draft = await draftOf(books, month);
   const statement = onlyStatement(draft);
   const refunds = statement.lines.flatMap((line) => ('refund' in line ? [line.refund] : []));
-  return withNames(bodyOf(draft, statement, await describerOf(draft, refunds)), currentNames(books.db));
+  const body = bodyOf(draft, statement, await describerOf(draft, refunds));
+  return withNames(currentNames(books.db), (nameOf) => presentStatement(body, nameOf));
 }
 
 export async function readStatement(view: Reading, key: StatementKey): Promise<StatementView> {
@@ -78,7 +82,7 @@ export async function readFacts(
   if (isLocked(facility, month)) {
     const stored = lineIn((await findStatement(db, key))?.lines, lineId);
     if (!seesEveryone && restsOnTeam(stored)) return teamTotal(stored);
-    return lockedPage(db, facility, month, LISTS.facts(instructorId, lineId), request);
+    return lockedPage(db, key, LISTS.facts(instructorId, lineId), presentFact, request);
   }
   const draft = await ownDraft(view, key);
   const { work, lines } = onlyStatement(draft);
@@ -94,7 +98,7 @@ export async function readFacts(
     return fact.type === 'refund' ? [{ id: fact.refund.id }] : [];
   });
   const describe = await describerOf(draft, payments);
-  return withNames({ items: items.map(describe.fact), nextCursor }, currentNames(db));
+  return { items: await presentAll(currentNames(db), items.map(describe.fact), presentFact), nextCursor };
 }
 
 /** The sales and refunds credited to the instructor. They add up to the statement's net sales. */
@@ -107,11 +111,14 @@ export async function readNetSales(
   const { month, instructorId } = key;
   await getInstructor(db, facility.id, instructorId);
   if (isLocked(facility, month))
-    return lockedPage(db, facility, month, LISTS.netSales(instructorId), request);
+    return lockedPage(db, key, LISTS.netSales(instructorId), presentPayment, request);
   const draft = await ownDraft(view, key);
   const { items, nextCursor } = slicePage(netSalesOf(onlyStatement(draft).work), request);
   const describe = await describerOf(draft, items);
-  return withNames({ items: items.map(describe.payment), nextCursor }, currentNames(db));
+  return {
+    items: await presentAll(currentNames(db), items.map(describe.payment), presentPayment),
+    nextCursor,
+  };
 }
 
 async function readClasses(view: Reading, key: StatementKey): Promise<ClassOutcomeView[]> {
@@ -137,16 +144,15 @@ export async function readLeftOut(
   return slicePage(leftOut, request);
 }
 
+/** Entries are never edited, so a locked month keeps no copy of them. */
 export async function readChanges(
   { db, facility }: Reading,
   { month, instructorId }: StatementKey,
   request: PageRequest,
 ): Promise<Page<ChangeView>> {
   await getInstructor(db, facility.id, instructorId);
-  if (isLocked(facility, month)) return lockedPage(db, facility, month, LISTS.changes(instructorId), request);
   const { items, nextCursor } = slicePage(await listChanges(db, facility, month, instructorId), request);
-  const changes = items.map(({ change }) => change);
-  return withNames({ items: changes, nextCursor }, currentNames(db));
+  return { items: await presentAll(currentNames(db), items, presentChange), nextCursor };
 }
 
 export async function readHistory(

@@ -6,27 +6,44 @@ import type { NewRow } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import { updateFacility } from '../facilities/repository';
 import type { StatementKey } from './entryRepository';
+import type { LockedList } from './locked/lists';
 
 export const PART_SIZE = 200;
 
+const version = 2;
+
+type Unversioned<Table extends 'lockedStatements' | 'lockedMonths'> = Omit<NewRow<Table>, 'version'>;
+
 export type MonthKey = Pick<StatementKey, 'facilityId' | 'month'>;
 
-export async function insertList(tx: Tx, key: MonthKey, list: string, items: unknown[]): Promise<void> {
-  const parts = inBatches(items, PART_SIZE).map((part, index) => ({
+export async function insertList<Item>(
+  tx: Tx,
+  key: MonthKey,
+  list: LockedList<Item>,
+  items: readonly Item[],
+): Promise<void> {
+  const parts = inBatches(items, PART_SIZE).map((part, index): NewRow<'lockedLists'> => ({
     ...key,
-    list,
+    version,
+    list: list.name,
     part: index,
     items: toJson(part),
   }));
   for (const rows of inBatches(parts, 20)) await tx.insertInto('lockedLists').values(rows).execute();
 }
 
-export async function insertStatement(tx: Tx, row: NewRow<'lockedStatements'>): Promise<void> {
-  await tx.insertInto('lockedStatements').values(row).execute();
+export async function insertStatement(tx: Tx, row: Unversioned<'lockedStatements'>): Promise<void> {
+  await tx
+    .insertInto('lockedStatements')
+    .values({ ...row, version })
+    .execute();
 }
 
-export async function sealMonth(tx: Tx, row: NewRow<'lockedMonths'>): Promise<void> {
-  await tx.insertInto('lockedMonths').values(row).execute();
+export async function sealMonth(tx: Tx, row: Unversioned<'lockedMonths'>): Promise<void> {
+  await tx
+    .insertInto('lockedMonths')
+    .values({ ...row, version })
+    .execute();
   await updateFacility(tx, row.facilityId, { lockedThrough: row.month });
 }
 

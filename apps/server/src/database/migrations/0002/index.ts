@@ -3,6 +3,7 @@ import { assistants } from './assistants';
 import { activity } from './activity';
 import { changeMarks } from './changeMarks';
 import { jobs } from './jobs';
+import { lockedVersions } from './lockedVersions';
 import { memberStatus } from './memberStatus';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
@@ -23,6 +24,7 @@ export const format2: Step[] = [
   ...memberContacts,
   ...approval,
   ...jobs,
+  ...lockedVersions,
   ...activity,
   ...partPayments,
   ...assistants,

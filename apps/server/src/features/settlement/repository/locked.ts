@@ -1,45 +1,9 @@
 import type { Day, Month } from '@facility/domain/calendar';
-import type { Currency } from '@facility/domain/money';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import type { Db } from '../../../database/database';
 import type { Row } from '../../../database/tables';
 import { fromJson } from '../../../database/tables/columns';
-import type { StatementKey } from '../../../records/pay/entryRepository';
-import { PART_SIZE } from '../../../records/pay/lockedRepository';
 import type { MonthKey } from '../../../records/pay/lockedRepository';
-import type { ExpenseView, StatementBody, StatementRow, TotalsView } from '../schemas';
-
-export interface MonthSummary {
-  facilityName: string;
-  currency: Currency;
-  totals: TotalsView;
-  instructors: StatementRow[];
-  expenses: ExpenseView[];
-  fingerprint: string;
-}
-
-/** The lock that covers a month: its own, or for the empty months before the first lock, that one. */
-export const findLock = (
-  db: Db,
-  { facilityId, month }: MonthKey,
-): Promise<Pick<Row<'lockedMonths'>, 'month' | 'lockedAt' | 'lockedBy'>> =>
-  db
-    .selectFrom('lockedMonths')
-    .select(['month', 'lockedAt', 'lockedBy'])
-    .where('facilityId', '=', facilityId)
-    .where('month', '>=', month)
-    .orderBy('month')
-    .limit(1)
-    .executeTakeFirstOrThrow();
-
-export async function findSummary(db: Db, key: MonthKey): Promise<MonthSummary | undefined> {
-  const row = await db
-    .selectFrom('lockedMonths')
-    .select('summary')
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
-  return row && (fromJson(row.summary) as MonthSummary);
-}
 
 export const findLockedTotals = (
   db: Db,
@@ -50,15 +14,6 @@ export const findLockedTotals = (
     .select(['income', 'expenses'])
     .where((eb) => eb.and(key))
     .executeTakeFirst();
-
-export async function findStatement(db: Db, key: StatementKey): Promise<StatementBody | undefined> {
-  const row = await db
-    .selectFrom('lockedStatements')
-    .select('body')
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
-  return row && (fromJson(row.body) as StatementBody);
-}
 
 export const listLockedPay = (
   db: Db,
@@ -103,18 +58,4 @@ export async function listCommissionRules(
     .where('instructorId', 'in', instructorIds)
     .execute();
   return rows.flatMap(({ commissionRules }) => fromJson(commissionRules));
-}
-
-/** Up to `count` items of a stored list, from position `start`. */
-export async function readList<T>(db: Db, key: MonthKey, list: string, start = 0, count = 1e9): Promise<T[]> {
-  const rows = await db
-    .selectFrom('lockedLists')
-    .select('items')
-    .where((eb) => eb.and({ ...key, list }))
-    .where('part', '>=', Math.floor(start / PART_SIZE))
-    .where('part', '<', Math.ceil((start + count) / PART_SIZE))
-    .orderBy('part')
-    .execute();
-  const skip = start % PART_SIZE;
-  return rows.flatMap(({ items }) => fromJson(items) as T[]).slice(skip, skip + count);
 }
