@@ -7,7 +7,7 @@ export const VERSION: string = manifest.version;
 
 const thisFile = fileURLToPath(import.meta.url);
 const here = dirname(thisFile);
-const fromSource = thisFile.endsWith('.ts');
+export const fromSource = thisFile.endsWith('.ts');
 
 /** The web build: beside the bundle, or where Expo exports it. */
 export const WEB_ROOT = fromSource ? join(here, '../../mobile/dist') : join(here, 'web');

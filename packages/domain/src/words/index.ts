@@ -1,10 +1,11 @@
 // Every sentence that the server or a rule can say. A second language is another object of the type `Words`.
 import { mileage } from './en/mileage';
+import { files } from './en/files';
 import { pay } from './en/pay';
 import { payRules } from './en/payRules';
 import { refusals } from './en/refusals';
 
-export const ENGLISH = { refusals, pay, payRules, mileage };
+export const ENGLISH = { refusals, pay, payRules, mileage, files };
 
 export type Words = typeof ENGLISH;
 

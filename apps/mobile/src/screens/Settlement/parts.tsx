@@ -23,7 +23,7 @@ export const monthTitle = (month: Month, running: Month): string =>
   month === running ? t('settlement.soFar', { month: formatMonth(month) }) : formatMonth(month);
 
 export const lockSentence = (lock: NonNullable<MonthOverview['lock']>): string =>
-  t('settlement.lockedBy', { day: formatDay(lock.day), name: words.pay.person(lock.byName) });
+  t('settlement.lockedBy', { day: formatDay(lock.day), name: words.pay.author(lock.byName) });
 
 /** The change from the month before, which is a whole month even when this one is still running. */
 export function changeSentence(change: number, month: Month, running: Month, currency: Currency): string {

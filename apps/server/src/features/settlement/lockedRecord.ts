@@ -111,7 +111,7 @@ export async function lockedStatement(
   facility: Facility,
   month: Month,
   instructorId: string,
-): Promise<StatementView> {
+): Promise<StatementView & { lock: LockView }> {
   assertLocked(facility, month);
   const stored = await findStatement(db, { ...keyOf(facility, month), instructorId });
   const body = stored ?? (await blankStatement(db, facility, instructorId));

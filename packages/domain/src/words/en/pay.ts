@@ -46,8 +46,11 @@ const leftOut: Record<LeftOutReason, string> = {
   noRule: 'No pay rule counts it',
 };
 
-/** Null is someone who has deleted their account, and blank an operator who had given no name. */
-const person = (name: string | null): string => (name === null ? 'Deleted account' : name || 'an operator');
+/** Null is someone who has deleted their account. */
+const person = (name: string | null): string => name ?? 'Deleted account';
+
+/** Who locked a month or made a change. Months locked before names were asked for can hold a blank one. */
+const author = (name: string | null): string => person(name) || 'a staff member';
 
 const counted = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
@@ -154,7 +157,7 @@ function lineWords(line: NamedLine, period: Period): LineWords {
       return {
         title: 'Adjustment',
         working: reason,
-        basis: `Added by ${person(authorName)} on ${formatDate(day)}${corrects}`,
+        basis: `Added by ${author(authorName)} on ${formatDate(day)}${corrects}`,
       };
     }
     case 'reversal':
@@ -181,4 +184,4 @@ function stepWords(step: PayoutStep, currency: Currency): { label: string; worki
   return { label: taxNames[kind], working: `${pct}% of ${formatMoney(base, currency)}${rounding}` };
 }
 
-export const pay = { lineWords, stepWords, leftOut, taxNames, person, formatDuration };
+export const pay = { lineWords, stepWords, leftOut, taxNames, person, author, formatDuration };

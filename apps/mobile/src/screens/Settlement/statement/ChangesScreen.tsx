@@ -26,7 +26,7 @@ export function ChangesScreen(params: ScreenProps<'StatementChanges'>): ReactNod
         >
           <Text>{summary}</Text>
           <Text variant="small" color="muted">
-            {t('settlement.changes.by', { time, name: words.pay.person(authorName) })}
+            {t('settlement.changes.by', { time, name: words.pay.author(authorName) })}
           </Text>
         </Row>
       )}

@@ -1,6 +1,6 @@
 // What the files hold. All of it comes from the locked record, so an export never changes. For the same
 // reason it leaves out the day of payment, which is marked after the lock.
-import type { Month } from '@facility/domain/calendar';
+import type { Day, Month } from '@facility/domain/calendar';
 import type { Currency } from '@facility/domain/money';
 import { INCOME_GROUPS } from '@facility/domain/settlement/settle';
 import type { Db } from '../../../database/database';
@@ -23,6 +23,7 @@ export interface Contents {
   facilityName: string;
   month: Month;
   currency: Currency;
+  lockedOn: Day;
   statements: StatementView[];
   /** Absent from an instructor's own export. */
   accounts?: { totals: TotalsView; expenses: ExpenseView[] };
@@ -58,6 +59,7 @@ export async function monthContents(db: Db, facility: Facility, month: Month): P
     facilityName,
     month,
     currency: overview.currency,
+    lockedOn: overview.lock.day,
     statements,
     accounts: { totals: overview, expenses },
     classes: () => classesOf(db, facility, month, [...statements, nobody]),
@@ -80,6 +82,7 @@ export async function statementContents(
     facilityName,
     month,
     currency: statement.currency,
+    lockedOn: statement.lock.day,
     statements: [statement],
     classes: () => classesOf(db, facility, month, [statement]),
     async *payments() {

@@ -1,19 +1,26 @@
-import { toMajorUnits } from '@facility/domain/money';
+import { CURRENCY_DECIMALS, toMajorUnits } from '@facility/domain/money';
+import type { Currency } from '@facility/domain/money';
 import { stringify } from 'csv-stringify/sync';
-import type { Contents } from './contents';
-import { PAYOUT_COLUMNS } from './tables';
+import type { Column } from './columns';
 
-/** A row for each instructor. The byte order mark makes a spreadsheet read Korean names as UTF-8. */
-export function writeCsv({ statements, month, currency }: Contents): Buffer {
-  const header = [...PAYOUT_COLUMNS.map(({ title }) => title), 'Currency', 'Month'];
-  const rows = statements.map((statement) => [
-    ...PAYOUT_COLUMNS.map((column) =>
-      column.type === 'money' ? toMajorUnits(column.of(statement), currency) : column.of(statement),
-    ),
-    currency,
-    month,
-  ]);
-  return Buffer.from(
-    stringify([header, ...rows], { bom: true, escape_formulas: true, record_delimiter: 'windows' }),
+/** The byte order mark makes a spreadsheet read Korean names as UTF-8. */
+export function writeCsv<Row>(columns: Column<Row>[], rows: readonly Row[], currency: Currency): Buffer {
+  const csv = stringify(
+    rows.map((row) => columns.map((column) => column.of(row))),
+    {
+      columns: columns.map(({ title }) => title),
+      header: true,
+      bom: true,
+      record_delimiter: 'windows',
+      escape_formulas: true,
+      // An amount stays a number until here, or its minus sign would be escaped as a formula's.
+      cast: {
+        number: (value, { index }) =>
+          columns[index]?.type === 'money'
+            ? toMajorUnits(value, currency).toFixed(CURRENCY_DECIMALS[currency])
+            : String(value),
+      },
+    },
   );
+  return Buffer.from(csv);
 }

@@ -1,6 +1,5 @@
 import { create as readFont } from 'fontkit';
 import type { Font } from 'fontkit';
-import { LRUCache } from 'lru-cache';
 import { readFileSync } from 'node:fs';
 import { pdfFontFile } from '../../../installation';
 import type { PdfFontName } from '../../../installation';
@@ -14,15 +13,13 @@ function asTyped(font: Font): Font {
   return font;
 }
 
-/** Kept only from one statement of a ZIP to the next, as they are large. */
-const opened = new LRUCache<PdfFontName, Font>({
-  ttl: 5000,
-  ttlAutopurge: true,
-  updateAgeOnGet: true,
-  memoMethod(name) {
-    const font = readFont(readFileSync(pdfFontFile(name))) as Font;
-    return name === 'main' ? asTyped(font) : font;
-  },
-});
+const opened = new Map<PdfFontName, Font>();
 
-export const openFont = (name: PdfFontName): Font => opened.memo(name);
+export function openFont(name: PdfFontName): Font {
+  let font = opened.get(name);
+  if (!font) {
+    font = readFont(readFileSync(pdfFontFile(name))) as Font;
+    opened.set(name, name === 'main' ? asTyped(font) : font);
+  }
+  return font;
+}

@@ -77,7 +77,11 @@ export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions
   }
 }
 
-export function drawFooters(setter: Typesetter, text: string): void {
+export function drawFooters(
+  setter: Typesetter,
+  text: string,
+  pageOf: (page: number, pages: number) => string,
+): void {
   const { pdf } = setter;
   const { count } = pdf.bufferedPageRange();
   const write = (words: string, box: Omit<TextBox, 'lineGap'>): void => {
@@ -88,6 +92,6 @@ export function drawFooters(setter: Typesetter, text: string): void {
   for (let index = 0; index < count; index += 1) {
     pdf.switchToPage(index);
     write(text, { width: innerWidth(pdf) - 70, align: 'left' });
-    write(`Page ${index + 1} of ${count}`, { width: innerWidth(pdf), align: 'right' });
+    write(pageOf(index + 1, count), { width: innerWidth(pdf), align: 'right' });
   }
 }

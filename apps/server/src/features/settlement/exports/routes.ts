@@ -1,31 +1,28 @@
+import { ENGLISH } from '@facility/domain/words/index';
 import { z } from 'zod';
 import { assertOwnOrOperator } from '../../../http/access';
 import { route } from '../../../http/route';
-import type { FileReply } from '../../../http/route';
 import { monthContents, statementContents } from './contents';
 import type { Contents } from './contents';
+import { writeCsv } from './csv';
 import { statementStem } from './fileName';
+import { fileReply } from './fileReply';
+import { writeSheets } from './sheets';
+import { payoutColumns, periodColumns } from './tables';
+import { monthSheets } from './workbook';
+import { writeStatementPdf } from './writeStatementPdf';
 
 const MONTH = '/facilities/:facilityId/settlement/:month';
 
-const MEDIA_TYPES = {
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  csv: 'text/csv; charset=utf-8',
-  pdf: 'application/pdf',
-  zip: 'application/zip',
-};
-
-const fileReply = (stem: string, format: keyof typeof MEDIA_TYPES, bytes: FileReply['bytes']): FileReply => ({
-  mediaType: MEDIA_TYPES[format],
-  fileName: `${stem}.${format}`,
-  bytes,
-});
-
-// The writers are loaded on first use, to keep the server's start short.
-const writeTables = async (format: 'xlsx' | 'csv', contents: Contents): Promise<Buffer> =>
-  format === 'csv'
-    ? (await import('./csv')).writeCsv(contents)
-    : (await import('./workbook')).writeWorkbook(contents);
+async function writeTables(format: 'xlsx' | 'csv', contents: Contents): Promise<Buffer> {
+  const { statements, currency, lockedOn } = contents;
+  if (format === 'xlsx') return writeSheets(monthSheets(ENGLISH, contents), lockedOn);
+  return writeCsv(
+    [...payoutColumns(ENGLISH, statements), ...periodColumns(ENGLISH, currency)],
+    statements,
+    currency,
+  );
+}
 
 export const exportRoutes = [
   route({
@@ -57,9 +54,7 @@ export const exportRoutes = [
       assertOwnOrOperator(actor, instructorId);
       const contents = await statementContents(context.database.db, actor.facility, month, instructorId);
       const bytes =
-        format === 'pdf'
-          ? await (await import('./statementPdf')).writeStatementPdf(contents)
-          : await writeTables(format, contents);
+        format === 'pdf' ? await writeStatementPdf(contents) : await writeTables(format, contents);
       return fileReply(statementStem(contents.statements[0]), format, bytes);
     },
   }),

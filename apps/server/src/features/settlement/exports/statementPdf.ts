@@ -1,21 +1,16 @@
-import { formatDate, formatMonth } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import { payoutSteps } from '@facility/domain/settlement/payout';
-import { ENGLISH } from '@facility/domain/words/index';
+import type { Words } from '@facility/domain/words/index';
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import PdfDocument from 'pdfkit';
 import type { StatementView } from '../schemas';
-import type { Pages, StatementContents } from './contents';
-import { inTurn } from './inTurn';
+import type { Column } from './columns';
+import type { PdfOrder, PdfPart } from './fileParts';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
 import { MISSING, Typesetter } from './pdfText';
-import { CLASS_COLUMNS, PAYMENT_COLUMNS } from './tables';
-import type { Column } from './tables';
-
-const MISSING_NOTE = `${MISSING} marks a character that this PDF cannot print. The app and the Excel workbook have the whole text.`;
+import { classColumns, paymentColumns } from './tables';
 
 const note = (text: string): Run => ({ text, size: 8.5, ink: 'muted' });
 
@@ -34,55 +29,57 @@ function drawHeading(setter: Typesetter, title: string, rows = 2): void {
   });
 }
 
-function drawMasthead(setter: Typesetter, facilityName: string, statement: StatementView): void {
+function drawMasthead(
+  setter: Typesetter,
+  { files, pay }: Words,
+  { facilityName, statement }: PdfOrder,
+): void {
   const { instructorName, month, currency, payable, heldClasses, netSales, lock } = statement;
   setter.pdf.rect(0, 0, setter.pdf.page.width, 8).fill(INK.accent);
   const who: Run[] = [
     { text: facilityName, size: 11, ink: 'muted' },
     { text: instructorName, size: 22 },
-    { text: `Pay statement for ${formatMonth(month)}`, size: 11 },
+    { text: files.pdf.heading(month), size: 11 },
   ];
-  const pay: Run[] = [
-    { text: 'Payable', size: 11, ink: 'muted' },
+  const amount: Run[] = [
+    { text: files.columns.payable, size: 11, ink: 'muted' },
     { text: formatMoney(payable, currency), size: 22, ink: 'accent' },
   ];
   drawRow(setter, [
     { runs: who, share: 1.1 },
-    { runs: pay, share: 1, right: true },
+    { runs: amount, share: 1, right: true },
   ]);
   const figure = (label: string, text: string, share = 1): Block => ({
     runs: [note(label), { text, size: 10 }],
     share,
   });
-  const locked = lock ? `${formatDate(lock.day)} by ${ENGLISH.pay.person(lock.byName)}` : '';
+  const locked = lock ? files.pdf.lockedBy(lock.day, pay.author(lock.byName)) : '';
   drawRow(
     setter,
     [
-      figure('Classes held', String(heldClasses)),
-      figure('Net sales', formatMoney(netSales, currency)),
-      figure('Locked', locked, 2),
+      figure(files.pdf.classesHeld, String(heldClasses)),
+      figure(files.pdf.netSales, formatMoney(netSales, currency)),
+      figure(files.pdf.locked, locked, 2),
     ],
     { rule: null },
   );
 }
 
-async function drawPay(setter: Typesetter, statement: StatementView): Promise<void> {
+function drawPay(setter: Typesetter, { files, pay }: Words, statement: StatementView): void {
   const { lines, currency } = statement;
-  drawHeading(setter, 'Lines');
+  drawHeading(setter, files.sheets.lines);
   for (const line of lines) {
-    const { title, working, basis } = ENGLISH.pay.lineWords(line, statement);
+    const { title, working, basis } = pay.lineWords(line, statement);
     drawRow(setter, [
       { runs: [{ text: title, size: 10 }], share: 1.1 },
       { runs: [{ text: working, size: 10 }, note(basis)], share: 2.9 },
       amountBlock(line.amount, currency, 10),
     ]);
-    await yieldToOthers();
   }
-  if (lines.length === 0)
-    drawRow(setter, [{ runs: [note('No pay rule or adjustment in this month.')], share: 1 }]);
+  if (lines.length === 0) drawRow(setter, [{ runs: [note(files.pdf.noLines)], share: 1 }]);
 
-  const steps = payoutSteps(statement).map((step) => ({ ...step, ...ENGLISH.pay.stepWords(step, currency) }));
-  drawHeading(setter, 'Payout', steps.length);
+  const steps = payoutSteps(statement).map((step) => ({ ...step, ...pay.stepWords(step, currency) }));
+  drawHeading(setter, files.pdf.payout, steps.length);
   for (const { label, working = '', amount, isSum } of steps) {
     const size = isSum ? 11.5 : 10;
     drawRow(setter, [
@@ -93,20 +90,24 @@ async function drawPay(setter: Typesetter, statement: StatementView): Promise<vo
   }
 }
 
-function textOf<Item>(column: Column<Item>, item: Item, currency: Currency): string {
-  if (column.type === 'money') return formatMoney(column.of(item), currency);
-  return column.type === 'day' ? formatDate(column.of(item)) : String(column.of(item) ?? '');
+interface Locale {
+  words: Words;
+  currency: Currency;
 }
 
-async function drawList<Item>(
+function textOf<Item>(column: Column<Item>, item: Item, { words, currency }: Locale): string {
+  if (column.type === 'day') return words.files.day(column.of(item));
+  const value = column.of(item) ?? '';
+  return column.type === 'money' && typeof value === 'number' ? formatMoney(value, currency) : String(value);
+}
+
+function drawList<Item>(
   setter: Typesetter,
   title: string,
   columns: Column<Item>[],
-  pages: Pages<Item>,
-  currency: Currency,
-): Promise<void> {
-  const items: Item[] = [];
-  for await (const page of pages) items.push(...page);
+  items: Item[],
+  locale: Locale,
+): void {
   if (items.length === 0) return;
   const blocks = (runOf: (column: Column<Item>) => Run): Block[] =>
     columns.map((column) => ({
@@ -119,35 +120,34 @@ async function drawList<Item>(
   drawHeading(setter, title);
   drawHeader();
   for (const item of items) {
-    const row = blocks((column) => ({ text: textOf(column, item, currency), size: 8 }));
+    const row = blocks((column) => ({ text: textOf(column, item, locale), size: 8 }));
     drawRow(setter, row, { padding: 3, onNewPage: drawHeader });
-    await yieldToOthers();
   }
 }
 
 /** Dated at the lock, so that every download has the same bytes. */
-async function drawStatement(contents: StatementContents): Promise<Buffer> {
-  const { facilityName, month, currency, statements } = contents;
-  const [statement] = statements;
-  const title = `${statement.instructorName} · ${formatMonth(month)} · ${facilityName}`;
+export function drawStatement(words: Words, order: PdfOrder, parts: PdfPart[]): Promise<Buffer> {
+  const { facilityName, statement } = order;
+  const { files } = words;
+  const title = files.pdf.title(statement.instructorName, statement.month, facilityName);
   const pdf = new PdfDocument({
     size: 'A4',
     margin: MARGIN,
-    lang: 'en',
+    lang: files.language,
     bufferPages: true,
     info: { Title: title, CreationDate: new Date(statement.lock?.at ?? 0) },
   });
   const setter = new Typesetter(pdf);
-  drawMasthead(setter, facilityName, statement);
-  await yieldToOthers();
-  await drawPay(setter, statement);
-  await drawList(setter, 'Classes', CLASS_COLUMNS, contents.classes(), currency);
-  await drawList(setter, 'Sales and refunds', PAYMENT_COLUMNS, contents.payments(), currency);
-  if (setter.hasMissed) drawRow(setter, [{ runs: [note(MISSING_NOTE)], share: 1 }], { rule: null });
-  drawFooters(setter, title);
+  const locale = { words, currency: statement.currency };
+  const classes = parts.flatMap((part) => ('classes' in part ? part.classes : []));
+  const payments = parts.flatMap((part) => ('payments' in part ? part.payments : []));
+  drawMasthead(setter, words, order);
+  drawPay(setter, words, statement);
+  drawList(setter, files.sheets.classes, classColumns(words), classes, locale);
+  drawList(setter, files.pdf.payments, paymentColumns(words), payments, locale);
+  if (setter.hasMissed)
+    drawRow(setter, [{ runs: [note(files.pdf.missing(MISSING))], share: 1 }], { rule: null });
+  drawFooters(setter, title, files.pdf.page);
   pdf.end();
   return buffer(pdf);
 }
-
-export const writeStatementPdf = (contents: StatementContents): Promise<Buffer> =>
-  inTurn(() => drawStatement(contents));

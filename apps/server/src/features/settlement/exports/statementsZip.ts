@@ -1,12 +1,13 @@
 import type { Day, Month } from '@facility/domain/calendar';
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 import { Readable } from 'node:stream';
 import type { Db } from '../../../database/database';
 import type { Facility } from '../../../records/facilities/facility';
 import { assertLocked, lockedOverview } from '../lockedRecord';
 import { statementContents } from './contents';
 import { statementStem } from './fileName';
-import { writeStatementPdf } from './statementPdf';
+import { writeStatementPdf } from './writeStatementPdf';
+import { zipDate } from './zipDate';
 
 /** Unless a file is marked as from Unix, `unzip` reads its name in a DOS code page and garbles Korean. */
 const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
@@ -31,9 +32,9 @@ async function* zipped(files: AsyncIterable<NamedFile>, day: Day): AsyncGenerato
     written.push(chunk);
   });
   for await (const { name, bytes } of files) {
-    const entry = Object.assign(new ZipDeflate(name), UNIX_FILE);
-    // A ZIP's dates have no zone, so this one is the same on every server.
-    entry.mtime = `${day}T12:00:00`;
+    // A PDF is compressed already.
+    const entry = Object.assign(new ZipPassThrough(name), UNIX_FILE);
+    entry.mtime = zipDate(day);
     zip.add(entry);
     entry.push(bytes, true);
     yield* written.splice(0);

@@ -1,95 +1,58 @@
-import { formatMonth } from '@facility/domain/calendar';
-import { CURRENCY_DECIMALS, toMajorUnits } from '@facility/domain/money';
-import type { Currency } from '@facility/domain/money';
-import type { Cell, Row } from 'write-excel-file/node';
-import type { Contents, Pages } from './contents';
-import { inTurn } from './inTurn';
+import type { Words } from '@facility/domain/words/index';
+import type { Row } from 'write-excel-file/node';
+import type { Contents } from './contents';
+import { listSheet, tableOf, widthsOf } from './sheets';
+import type { Sheet } from './sheets';
 import {
   accountEntries,
-  BOOKKEEPING_COLUMNS,
-  CLASS_COLUMNS,
+  bookkeepingColumns,
+  classColumns,
   entryColumns,
-  LINE_COLUMNS,
+  instructorColumn,
+  lineColumns,
   linesOf,
-  PAYMENT_COLUMNS,
-  PAYOUT_COLUMNS,
-  TEACHER_COLUMN,
+  paymentColumns,
+  payoutColumns,
 } from './tables';
-import type { Column } from './tables';
-import { zipSheets } from './zipSheets.js';
-import type { PagedSheet } from './zipSheets.js';
 
-function cellOf<Item>(column: Column<Item>, item: Item, currency: Currency): Cell {
-  switch (column.type) {
-    case 'money': {
-      const decimals = CURRENCY_DECIMALS[currency];
-      const format = decimals > 0 ? `#,##0.${'0'.repeat(decimals)}` : '#,##0';
-      return { value: toMajorUnits(column.of(item), currency), format };
-    }
-    case 'day':
-      return { value: new Date(`${column.of(item)}T00:00:00Z`), format: 'yyyy-mm-dd', align: 'left' };
-    default:
-      return column.of(item);
-  }
-}
-
-const headerOf = <Item>(columns: Column<Item>[]): Row =>
-  columns.map(({ title, type }) => ({
-    value: title,
-    fontWeight: 'bold',
-    backgroundColor: '#EDEBF3',
-    align: type === 'money' || type === 'count' ? 'right' : 'left',
-  }));
-
-async function* tableOf<Item>(
-  columns: Column<Item>[],
-  pages: Pages<Item>,
-  currency: Currency,
-): AsyncGenerator<Row[]> {
-  yield [headerOf(columns)];
-  for await (const items of pages) {
-    yield items.map((item) => columns.map((column) => cellOf(column, item, currency)));
-  }
-}
-
-const widthsOf = (columns: { width: number }[]): { width: number }[] =>
-  columns.map(({ width }) => ({ width }));
-
-async function* summaryOf({
-  facilityName,
-  month,
-  currency,
-  statements,
-  accounts,
-}: Contents): AsyncGenerator<Row[]> {
+async function* summaryOf(words: Words, contents: Contents): AsyncGenerator<Row[]> {
+  const { facilityName, month, currency, statements, accounts } = contents;
   yield [
-    [{ value: `${facilityName}: ${formatMonth(month)}`, fontWeight: 'bold' }],
-    [`Amounts in ${currency}`],
+    [{ value: words.files.workbookTitle(facilityName, month), fontWeight: 'bold' }],
+    [words.files.amountsIn(currency)],
     [],
   ];
   if (accounts) {
-    yield* tableOf(entryColumns('Facility'), [accountEntries(accounts.totals)], currency);
+    yield* tableOf(entryColumns(words, 'facility'), [accountEntries(words, accounts.totals)], currency);
     yield [[]];
   }
-  yield* tableOf(PAYOUT_COLUMNS, [statements], currency);
+  yield* tableOf(payoutColumns(words, statements), [statements], currency);
 }
 
-function sheetsOf(contents: Contents): PagedSheet[] {
+export function monthSheets(words: Words, contents: Contents): Sheet[] {
   const { statements, accounts, currency } = contents;
-  const list = <Item>(sheet: string, columns: Column<Item>[], pages: Pages<Item>): PagedSheet => ({
-    sheet,
-    columns: widthsOf(columns),
-    stickyRowsCount: 1,
-    pages: tableOf(columns, pages, currency),
-  });
+  const { sheets } = words.files;
   return [
-    { sheet: 'Summary', columns: widthsOf(PAYOUT_COLUMNS), pages: summaryOf(contents) },
-    list('Lines', LINE_COLUMNS, [linesOf(statements)]),
-    list('Classes', [TEACHER_COLUMN, ...CLASS_COLUMNS], contents.classes()),
-    list('Payments', [...PAYMENT_COLUMNS, ...BOOKKEEPING_COLUMNS], contents.payments()),
-    ...(accounts ? [list('Expenses', entryColumns('Expense'), [accounts.expenses])] : []),
+    {
+      sheet: sheets.summary,
+      columns: widthsOf(payoutColumns(words, statements)),
+      pages: summaryOf(words, contents),
+    },
+    listSheet(sheets.lines, lineColumns(words), [linesOf(statements)], currency),
+    listSheet(
+      sheets.classes,
+      [instructorColumn(words), ...classColumns(words)],
+      contents.classes(),
+      currency,
+    ),
+    listSheet(
+      sheets.payments,
+      [...paymentColumns(words), ...bookkeepingColumns(words)],
+      contents.payments(),
+      currency,
+    ),
+    ...(accounts
+      ? [listSheet(sheets.expenses, entryColumns(words, 'expense'), [accounts.expenses], currency)]
+      : []),
   ];
 }
-
-export const writeWorkbook = (contents: Contents): Promise<Buffer> =>
-  inTurn(() => zipSheets(sheetsOf(contents)));

@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { fromSource } from '../../../installation';
+import { takingTurns } from '../../../turns';
+import type { FileOrder, PartOf, ThreadMessage } from './fileParts';
+
+/** Long enough to get from one statement of a ZIP to the next. The thread's memory ends with it. */
+const IDLE_MS = 2000;
+
+/** One file at a time, so that many downloads at once take no more memory than one. */
+const files = takingTurns(1);
+
+let idle: { thread: Worker; timer: NodeJS.Timeout } | undefined;
+
+function startThread(): Worker {
+  // Far above any month's need. Limits make V8 collect sooner, which keeps the process small.
+  const resourceLimits = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 };
+  const options = { resourceLimits, execArgv: [] };
+  if (!fromSource) return new Worker(new URL('fileThread.js', import.meta.url), options);
+  const source = JSON.stringify(new URL('fileThread.ts', import.meta.url));
+  const viaTsx = `import('tsx/esm/api').then(({ register }) => (register(), import(${source})))`;
+  return new Worker(viaTsx, { ...options, eval: true });
+}
+
+function takeThread(): Worker {
+  clearTimeout(idle?.timer);
+  const thread = idle?.thread ?? startThread();
+  idle = undefined;
+  thread.ref();
+  return thread;
+}
+
+function keepForNext(thread: Worker): void {
+  thread.unref();
+  const timer = setTimeout(() => void takeThread().terminate(), IDLE_MS).unref();
+  idle = { thread, timer };
+}
+
+/** The parts go a page at a time, so that only the thread ever holds a whole month. */
+export const writeInThread = <Order extends FileOrder>(
+  order: Order,
+  parts: AsyncIterable<PartOf<Order>>,
+): Promise<Buffer> =>
+  files.runExclusive(async () => {
+    const thread = takeThread();
+    const send = (message: ThreadMessage): void => thread.postMessage(message);
+    async function sendAll(): Promise<void> {
+      for await (const part of parts) send({ part });
+      send({ order });
+    }
+    try {
+      const [[bytes]] = await Promise.all([once(thread, 'message') as Promise<[Uint8Array]>, sendAll()]);
+      keepForNext(thread);
+      return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+    } catch (error) {
+      await thread.terminate();
+      throw error;
+    }
+  });

@@ -1,0 +1,16 @@
+import { unzipSync, zipSync } from 'fflate';
+import writeExcelFile from 'write-excel-file/node';
+import type { Row, SheetOptions } from 'write-excel-file/node';
+import type { WorkbookOrder, WorkbookPart } from './fileParts';
+import { zipDate } from './zipDate';
+
+export async function zipWorkbook({ day }: WorkbookOrder, parts: WorkbookPart[]): Promise<Uint8Array> {
+  const sheets: (SheetOptions<Buffer> & { data: Row[] })[] = [];
+  for (const part of parts) {
+    if ('options' in part) sheets.push({ ...part.options, data: [] });
+    else sheets.at(-1)?.data.push(...part.rows);
+  }
+  // The library dates its files now. They are packed again, so that every download has the same bytes.
+  const written = await writeExcelFile(sheets.splice(0)).toBuffer();
+  return zipSync(unzipSync(written), { mtime: zipDate(day), level: 1 });
+}
