@@ -87,7 +87,7 @@ export async function readIncome(
       : slicePage(paymentsIn({ sales: [], refunds: await listRefunds(db, scope) }, group), request);
   const describe = await describerOf({ books: await openBooks(view), inputs: { adjustments: [] } }, items);
   return {
-    items: await presentAll(currentNames(db), items.map(describe.payment), presentPayment),
+    items: await presentAll(currentNames(view), items.map(describe.payment), presentPayment),
     nextCursor,
   };
 }

@@ -47,7 +47,7 @@ async function describeFindings(draft: Draft, findings: Finding[]): Promise<Find
     draft,
     findings.flatMap(({ sale }) => sale ?? []),
   );
-  return presentAll(currentNames(draft.books.db), findings, ({ session, sale, ...finding }, nameOf) => ({
+  return presentAll(currentNames(draft.books), findings, ({ session, sale, ...finding }, nameOf) => ({
     ...finding,
     instructorName: describe.instructorName(finding.instructorId),
     class: session && describe.session(session),

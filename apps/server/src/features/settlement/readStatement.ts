@@ -48,7 +48,7 @@ export async function draftBody(books: Books, month: Month): Promise<StatementBo
   const statement = onlyStatement(draft);
   const refunds = statement.lines.flatMap((line) => ('refund' in line ? [line.refund] : []));
   const body = bodyOf(draft, statement, await describerOf(draft, refunds));
-  return withNames(currentNames(books.db), (nameOf) => presentStatement(body, nameOf));
+  return withNames(currentNames(books), (nameOf) => presentStatement(body, nameOf));
 }
 
 export async function readStatement(view: Reading, key: StatementKey): Promise<StatementView> {
@@ -98,7 +98,7 @@ export async function readFacts(
     return fact.type === 'refund' ? [{ id: fact.refund.id }] : [];
   });
   const describe = await describerOf(draft, payments);
-  return { items: await presentAll(currentNames(db), items.map(describe.fact), presentFact), nextCursor };
+  return { items: await presentAll(currentNames(view), items.map(describe.fact), presentFact), nextCursor };
 }
 
 /** The sales and refunds credited to the instructor. They add up to the statement's net sales. */
@@ -116,7 +116,7 @@ export async function readNetSales(
   const { items, nextCursor } = slicePage(netSalesOf(onlyStatement(draft).work), request);
   const describe = await describerOf(draft, items);
   return {
-    items: await presentAll(currentNames(db), items.map(describe.payment), presentPayment),
+    items: await presentAll(currentNames(view), items.map(describe.payment), presentPayment),
     nextCursor,
   };
 }
@@ -146,13 +146,14 @@ export async function readLeftOut(
 
 /** Entries are never edited, so a locked month keeps no copy of them. */
 export async function readChanges(
-  { db, facility }: Reading,
+  view: Reading,
   { month, instructorId }: StatementKey,
   request: PageRequest,
 ): Promise<Page<ChangeView>> {
+  const { db, facility } = view;
   await getInstructor(db, facility.id, instructorId);
   const { items, nextCursor } = slicePage(await listChanges(db, facility, month, instructorId), request);
-  return { items: await presentAll(currentNames(db), items, presentChange), nextCursor };
+  return { items: await presentAll(currentNames(view), items, presentChange), nextCursor };
 }
 
 export async function readHistory(

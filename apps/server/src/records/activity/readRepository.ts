@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
+import { staffName } from './authorRepository';
 
 export interface Entry extends Omit<Row<'activity'>, 'kind' | 'details'> {
   what: Activity;
@@ -18,13 +19,10 @@ const toEntry = <More>(row: Row<'activity'> & More): Entry & More => ({ ...row, 
 /** Written as a literal, which is how SQLite knows that the index by subject applies. */
 export const IS_INDEXED_BY_SUBJECT = sql<boolean>`activity.kind <> 'booking.made'`;
 
-/** Staff go by the name that the facility gave them, and a member by their record's. Null once it is erased. */
+/** A member goes by their record's name. Null once it is erased. */
 const AUTHOR_NAME = sql<string | null>`nullif(case when activity."byMember" = 1
   then (select name from members where id = activity."memberId" and "deletedAt" is null)
-  else coalesce(
-    (select min(name) from managers where "userId" = activity."userId" and "facilityId" = activity."facilityId"),
-    (select min(name) from instructors where "userId" = activity."userId" and "facilityId" = activity."facilityId"),
-    (select name from users where id = activity."userId")) end, '')`;
+  else ${staffName(sql.ref('activity.userId'), sql.ref('activity.facilityId'))} end, '')`;
 
 export type AuthoredEntry = Entry & { authorName: string | null };
 

@@ -1,9 +1,11 @@
 import type { Month } from '@facility/domain/calendar';
 import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import type { NewRow } from '../../database/tables';
+import type { NewRow, Tables } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
+import { staffName } from '../activity/authorRepository';
 import { updateFacility } from '../facilities/repository';
 import type { StatementKey } from './entryRepository';
 import type { LockedList } from './locked/lists';
@@ -47,15 +49,23 @@ export async function sealMonth(tx: Tx, row: Unversioned<'lockedMonths'>): Promi
   await updateFacility(tx, row.facilityId, { lockedThrough: row.month });
 }
 
-export const living = (db: Db, ids: readonly string[]) => {
-  const from = (table: 'members' | 'users') =>
-    db.selectFrom(table).select(['id', 'name']).where('id', 'in', ids).where('deletedAt', 'is', null);
-  return from('members').unionAll(from('users'));
+/** The names that these members and authors go by at a facility. Whoever has deleted their account is left out. */
+export const namesOfLiving = (
+  db: Db,
+  facilityId: string,
+  ids: readonly string[],
+): SelectQueryBuilder<Tables, 'members', { id: string; name: string | null }> => {
+  const living = (table: 'members' | 'users') =>
+    db.selectFrom(table).select('id').where('id', 'in', ids).where('deletedAt', 'is', null);
+  const authors = living('users').select(staffName(sql.ref('users.id'), sql.val(facilityId)).as('name'));
+  return living('members').select('name').$castTo<{ id: string; name: string | null }>().unionAll(authors);
 };
 
 export async function storeNames(tx: Tx, facilityId: string, month: Month, ids: Set<string>): Promise<void> {
   for (const batch of inBatches([...ids].sort())) {
     await sql`insert into "lockedNames" ("facilityId", month, "personId", name)
-      select ${facilityId}, ${month}, id, name from ${living(tx, batch)} as people`.execute(tx);
+      select ${facilityId}, ${month}, id, name from ${namesOfLiving(tx, facilityId, batch)} as people`.execute(
+      tx,
+    );
   }
 }

@@ -1,14 +1,15 @@
 import type { Month } from '@facility/domain/calendar';
 import type { Db } from '../../../database/database';
-import { living } from '../../../records/pay/lockedRepository';
+import { namesOfLiving } from '../../../records/pay/lockedRepository';
+import type { Reading } from '../books';
 
 /** Looks up members and users by id. Whoever has deleted their account is left out. */
 export type NameSource = (ids: readonly string[]) => Promise<{ id: string; name: string | null }[]>;
 
 export const currentNames =
-  (db: Db): NameSource =>
+  ({ db, facility }: Reading): NameSource =>
   (ids) =>
-    living(db, ids).execute();
+    namesOfLiving(db, facility.id, ids).execute();
 
 export const namesAtLock =
   (db: Db, facilityId: string, month: Month): NameSource =>
