@@ -1,11 +1,14 @@
 import type { Day } from '@facility/domain/calendar';
+import type { SeriesScope } from '@facility/domain/sessions/edit';
 import { useFacility } from '../session';
 import { api } from './client';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
+import { queryClient } from './queryClient';
 import type { Body, ItemOf, Reply } from './types';
 
 const SCHEDULE = '/facilities/{facilityId}/schedule';
 const DAYS = '/facilities/{facilityId}/schedule/days';
+const CHANGES = '/facilities/{facilityId}/schedule/changes';
 const SESSIONS = '/facilities/{facilityId}/sessions';
 const SESSION = '/facilities/{facilityId}/sessions/{sessionId}';
 const ROSTER_ENTRY = '/facilities/{facilityId}/sessions/{sessionId}/roster/{bookingId}';
@@ -15,7 +18,7 @@ export type SessionDetail = Reply<typeof SESSION>;
 export type RosterEntry = SessionDetail['roster'][number];
 export type Attendance = Body<typeof ROSTER_ENTRY, 'put'>['status'];
 export type SessionEdit = Body<typeof SESSION, 'patch'>;
-export type SeriesScope = NonNullable<SessionEdit['scope']>;
+export type ScheduleChange = Reply<typeof CHANGES>['items'][number];
 export type ScheduleOutcome = Reply<typeof SESSION, 'patch'>;
 
 export interface ScheduleRange {
@@ -36,6 +39,25 @@ export function useDayMarks(query: ScheduleRange): Query<Reply<typeof DAYS>> {
   return useApiQuery(['dayMarks', facilityId, query], () =>
     api.GET(DAYS, { params: { path: { facilityId }, query } }),
   );
+}
+
+const PROGRESS_REFRESH_MS = 1000;
+
+export function useScheduleChanges(): Query<Reply<typeof CHANGES>> {
+  const { facilityId } = useFacility();
+  return useApiQuery(
+    ['scheduleChanges', facilityId],
+    () => api.GET(CHANGES, { params: { path: { facilityId } } }),
+    {
+      refetchInterval: (query) =>
+        query.state.data?.items.some(({ state }) => state === 'running') ? PROGRESS_REFRESH_MS : false,
+    },
+  );
+}
+
+export function refreshSchedule(): void {
+  for (const name of ['schedule', 'dayMarks', 'session'])
+    void queryClient.invalidateQueries({ queryKey: [name] });
 }
 
 export function useCreateSessions(): Write<Body<typeof SESSIONS>, Reply<typeof SESSIONS, 'post'>> {

@@ -1,8 +1,10 @@
 import type { JobHandlers } from '../records/jobs/handler';
 import { purchaseFollowUp } from './checkout/followUpPurchase';
 import { refundFollowUp } from './refunds/followUpRefund';
+import { scheduleChangeJob } from './schedule/runChange';
 
 export const JOB_HANDLERS: JobHandlers = {
   purchase: purchaseFollowUp,
   refund: refundFollowUp,
+  scheduleChange: scheduleChangeJob,
 };

@@ -17,7 +17,7 @@ export const RECORDS = {
   messages: ['alerts', 'notices', 'noticeReads', 'inquiries', 'inquiryMessages', 'reviews', 'reports'],
   payments: ['payments', 'holds', 'writeOffs'],
   passes: ['memberships', 'freezes'],
-  sessions: ['sessions'],
+  sessions: ['sessions', 'scheduleChanges', 'plannedSessions', 'cancelledTickets'],
   slots: [],
   bookings: ['bookings'],
   passChanges: [],

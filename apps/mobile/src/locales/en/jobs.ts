@@ -10,7 +10,7 @@ export const jobs = {
   restoredWhy: 'This was under way when the backup was taken, and may have been finished since.',
   reference: 'Reference: {{subjectId}}',
   resumed: 'The task goes on',
-  dropped: 'The task was dropped',
+  dropped: 'Done. No money will move',
   kinds: {
     purchase: {
       title: 'Purchase of {{name}}',
@@ -25,6 +25,13 @@ export const jobs = {
         'If the payment service confirms that it was paid, either choice records that. If not, send it, or cancel it and free the pass. Check with your provider before you cancel.',
       resume: 'Send the refund',
       drop: 'Cancel the refund',
+    },
+    scheduleChange: {
+      title: 'Schedule change: {{name}}',
+      choice:
+        'Some of its sessions are done, and the rest cannot be booked until it is finished. Choose whether it also refunds the one-time tickets that it cancels. If not, their holders keep them.',
+      resume: 'Finish, with refunds',
+      drop: 'Finish, without refunds',
     },
   },
 } as const;

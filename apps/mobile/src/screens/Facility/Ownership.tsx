@@ -23,6 +23,7 @@ import {
 import { FormDialog, PickerDialog, useForm } from '../../forms';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
+import { ChangesUnderWay } from '../Schedule/ChangesUnderWay';
 import { useOutcomeReport } from '../Schedule/useOutcomeReport';
 
 function HandOverPicker({ onClose }: { onClose: () => void }): ReactNode {
@@ -131,6 +132,7 @@ export function Ownership(): ReactNode {
     reopening.mutateAsync().then(() => toast(t('facility.close.reopened')), toastError);
   return (
     <Section title={t('facility.ownership')}>
+      {closed && <ChangesUnderWay />}
       <Panel>
         <PanelRow icon="add" label={t('facility.another')} onPress={() => nav.go('NewFacility')} />
         {isOwner && <HandOverRow onOffer={() => setDialog('handOver')} />}

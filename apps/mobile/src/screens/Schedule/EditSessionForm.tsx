@@ -1,7 +1,8 @@
+import { editFromForm, SERIES_SCOPES, type SessionTerms } from '@facility/domain/sessions/edit';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { hasCode } from '../../api';
+import { hasCode, messageOf } from '../../api';
 import type { ClassType } from '../../api/catalog';
 import {
   useEditSession,
@@ -12,14 +13,15 @@ import {
 import { Banner, confirm } from '../../components';
 import { ChoiceField, FormPage, useForm } from '../../forms';
 import { useNav } from '../../navigation';
-import { isSpace, SessionFields, type SessionTerms, type SessionValues } from './SessionFields';
+import { SessionFields, shownTerms, type SessionValues } from './SessionFields';
 import { useOutcomeReport } from './useOutcomeReport';
 
 function sessionTermsOf(session: SessionDetail): SessionTerms {
-  const { classType, instructor, spaceId, day, startTime, minutes, capacity } = session;
+  const { classType, instructor, assistants, spaceId, day, startTime, minutes, capacity } = session;
   return {
     classTypeId: classType.id,
     instructorId: instructor?.id ?? null,
+    assistantIds: assistants.map(({ id }) => id),
     spaceId,
     day,
     startTime,
@@ -28,11 +30,11 @@ function sessionTermsOf(session: SessionDetail): SessionTerms {
   };
 }
 
-/** Only what was changed is sent, so the later sessions of a series keep their own differences. */
-const changesFrom = (before: SessionTerms, after: SessionTerms): SessionEdit =>
-  Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => value !== before[name as keyof SessionTerms]),
-  );
+/** The refusals that the operator can overrule, each with the field that does so. */
+const QUESTIONS = [
+  { code: 'movesIntoPast', consent: 'intoPast' },
+  { code: 'passesDoNotCover', consent: 'cancelUncovered' },
+] as const;
 
 export function EditSessionForm({
   session,
@@ -48,28 +50,28 @@ export function EditSessionForm({
   // As it was when the form opened: what a colleague saves meanwhile is not this user's change.
   const [saved] = useState(() => sessionTermsOf(session));
 
-  async function save({ scope, ...terms }: SessionValues): Promise<ScheduleOutcome> {
-    const instructorId = isSpace(classTypes, terms.classTypeId) ? null : terms.instructorId;
-    const changes = { ...changesFrom(saved, { ...terms, instructorId }), scope };
+  async function save(changes: SessionEdit): Promise<ScheduleOutcome> {
     try {
       return await edit.mutateAsync(changes);
     } catch (error) {
-      if (!hasCode(error, 'passesDoNotCover')) throw error;
+      const question = QUESTIONS.find(({ code }) => hasCode(error, code));
+      if (!question) throw error;
       const isSure = await confirm({
-        title: t('schedule.form.uncoveredTitle'),
-        message: error.message,
-        confirmLabel: t('schedule.form.uncoveredConfirm'),
+        title: t(`schedule.form.${question.consent}.title`),
+        message: messageOf(error),
+        confirmLabel: t(`schedule.form.${question.consent}.confirm`),
         cancelLabel: t('common.back'),
         danger: true,
       });
       if (!isSure) throw error;
-      return edit.mutateAsync({ ...changes, cancelUncovered: true });
+      return save({ ...changes, [question.consent]: true });
     }
   }
 
   const form = useForm<SessionValues, ScheduleOutcome>({
     defaults: { ...saved, scope: 'one' },
-    onSubmit: save,
+    onSubmit: ({ scope = 'one', ...terms }) =>
+      save({ ...editFromForm(saved, shownTerms(classTypes, terms), scope), scope }),
     onSaved: (outcome) => {
       nav.back();
       report(outcome, t('schedule.form.changed', { count: outcome.sessions }));
@@ -83,7 +85,7 @@ export function EditSessionForm({
           form={form}
           name="scope"
           label={t('schedule.form.scope')}
-          options={(['one', 'following'] as const).map((value) => ({
+          options={SERIES_SCOPES.map((value) => ({
             value,
             label: t(`schedule.scope.${value}`),
           }))}

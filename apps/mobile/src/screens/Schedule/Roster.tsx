@@ -5,12 +5,14 @@ import { useAddToRoster, type SessionDetail } from '../../api/schedule';
 import { Banner, Button, Section, Text } from '../../components';
 import { MemberPicker } from '../Members/MemberPicker';
 import { RosterRow } from './RosterRow';
+import { canChangeRoster } from './sessionFacts';
 
 export function Roster({ session }: { session: SessionDetail }): ReactNode {
   const { t } = useTranslation();
   const adding = useAddToRoster(session.id);
   const [picking, setPicking] = useState(false);
-  const { roster, bookedCount, capacity, monthLocked } = session;
+  const { roster, bookedCount, capacity } = session;
+  const canChange = canChangeRoster(session);
   const isFull = session.status === 'full';
   return (
     <Section title={t('schedule.roster.title')} aside={t('schedule.seats', { bookedCount, capacity })}>
@@ -19,7 +21,7 @@ export function Roster({ session }: { session: SessionDetail }): ReactNode {
         <RosterRow key={entry.bookingId} session={session} entry={entry} />
       ))}
       {adding.error && <Banner tone="danger" message={messageOf(adding.error)} />}
-      {!monthLocked && (
+      {canChange && (
         <Button
           icon="personAdd"
           label={t('schedule.roster.add')}
@@ -28,7 +30,7 @@ export function Roster({ session }: { session: SessionDetail }): ReactNode {
           onPress={() => setPicking(true)}
         />
       )}
-      {!monthLocked && isFull && (
+      {canChange && isFull && (
         <Text variant="small" color="muted">
           {t('schedule.roster.fullHint')}
         </Text>

@@ -1,3 +1,4 @@
+import { whyCannotMark } from '@facility/domain/sessions/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '../../api';
@@ -24,6 +25,7 @@ import {
 import { bookingPill, choicesOf, nameOf } from '../../locales';
 import { useNav } from '../../navigation';
 import { useViewer } from '../../session';
+import { canChangeRoster } from './sessionFacts';
 
 interface EntryProps {
   session: SessionDetail;
@@ -41,7 +43,8 @@ function EntryDialog({
   const isOperator = useViewer().role === 'operator';
   const marking = useSetAttendance(session.id, entry.bookingId);
   const removal = useRemoveFromRoster(session.id, entry.bookingId);
-  const statuses: Attendance[] = ['attended', session.started ? 'noShow' : 'reserved'];
+  const statuses: Attendance[] = ['attended', whyCannotMark('noShow', session) ? 'reserved' : 'noShow'];
+  const tooEarly = whyCannotMark('attended', session);
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -81,7 +84,7 @@ function EntryDialog({
         </>
       }
     >
-      {session.checkInOpened ? (
+      {!tooEarly ? (
         <Segmented<RosterEntry['status']>
           label={t('schedule.roster.attendance')}
           options={choicesOf('bookingStatus', statuses)}
@@ -89,7 +92,7 @@ function EntryDialog({
           onChange={(status) => status !== 'cancelled' && marking.mutate(status, { onSuccess: onClose })}
         />
       ) : (
-        <Text color="muted">{t('schedule.roster.tooEarly')}</Text>
+        <Text color="muted">{tooEarly.message}</Text>
       )}
       {marking.error && <Banner tone="danger" message={messageOf(marking.error)} />}
     </Dialog>
@@ -102,7 +105,7 @@ export function RosterRow({ session, entry }: EntryProps): ReactNode {
   const [open, setOpen] = useState(false);
   const name = entry.name ?? t('schedule.roster.deleted');
   const { passName, oneTime, remainingSessions, checkInMethod, status } = entry;
-  const canTick = !session.monthLocked && session.checkInOpened && status !== 'attended';
+  const canTick = canChangeRoster(session) && !whyCannotMark('attended', session) && status !== 'attended';
   return (
     <>
       <Row
@@ -114,7 +117,7 @@ export function RosterRow({ session, entry }: EntryProps): ReactNode {
           checkInMethod && nameOf('checkInMethod', checkInMethod),
         ]}
         pill={bookingPill(status)}
-        onPress={session.monthLocked ? undefined : () => setOpen(true)}
+        onPress={canChangeRoster(session) ? () => setOpen(true) : undefined}
         action={
           canTick && (
             <IconButton

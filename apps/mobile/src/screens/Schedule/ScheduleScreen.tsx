@@ -1,5 +1,4 @@
 import { addDays, isDay, lastDayOf, monthOf, type Day } from '@facility/domain/calendar';
-import { hasLeft } from '@facility/domain/staff';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDayMarks, useSchedule, type ScheduleRange } from '../../api/schedule';
@@ -20,8 +19,10 @@ import { formatDayRange, formatRelativeDay, weekOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
 import { useIsWide } from '../../theme';
+import { ChangesUnderWay } from './ChangesUnderWay';
 import { InstructorFilter } from './InstructorFilter';
 import { SessionRow } from './SessionRow';
+import { useHasLeft } from './useOpenSession';
 import { WeekBoard } from './WeekBoard';
 
 const VIEWS = ['day', 'week', 'month'] as const;
@@ -85,11 +86,11 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
   const isWide = useIsWide();
   const facility = useFacility();
   const isOperator = useViewer().role === 'operator';
-  // Held here as well as in the address, so that being sent to another day keeps them.
+  // Held here as well as in the address, so that being sent to another day keeps it.
   const [view, setView] = useState<View>(VIEWS.find((name) => name === params.view) ?? 'day');
-  const [filter, setFilter] = useState(params.instructorId);
+  const isLeaver = useHasLeft();
   const title = t('schedule.title');
-  if (!isOperator && hasLeft(facility.lastDay, facility.today)) {
+  if (isLeaver) {
     return (
       <Page title={title}>
         <Empty icon="calendar" title={t('schedule.left')} message={t('schedule.leftHint')} />
@@ -98,7 +99,7 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
   }
 
   const day = params.day && isDay(params.day) ? params.day : facility.today;
-  const instructorId = isOperator ? filter : (facility.instructorId ?? undefined);
+  const instructorId = isOperator ? params.instructorId : (facility.instructorId ?? undefined);
   const range = { ...daysOf(view, day), instructorId };
   const calendar = { view, day, instructorId, onChange: (chosen: Day) => nav.setParams({ day: chosen }) };
   const addOn =
@@ -134,11 +135,8 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
           <Stack grow={isWide}>
             <InstructorFilter
               from={range.from}
-              value={filter}
-              onChange={(chosen) => {
-                setFilter(chosen);
-                nav.setParams({ instructorId: chosen });
-              }}
+              value={instructorId}
+              onChange={(chosen) => nav.setParams({ instructorId: chosen })}
             />
           </Stack>
         )}
@@ -146,7 +144,12 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
     ),
     add: addOn && { label: t('schedule.add'), onPress: () => addOn(day) },
   };
-  const top = view === 'week' ? <WeekSwitch {...calendar} /> : <MarkedCalendar {...calendar} />;
+  const top = (
+    <Stack>
+      {isOperator && <ChangesUnderWay />}
+      {view === 'week' ? <WeekSwitch {...calendar} /> : <MarkedCalendar {...calendar} />}
+    </Stack>
+  );
 
   return view === 'week' && isWide ? (
     <Page {...frame}>

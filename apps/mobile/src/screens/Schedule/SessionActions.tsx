@@ -1,7 +1,8 @@
+import type { SeriesScope } from '@facility/domain/sessions/edit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '../../api';
-import { useCancelSession, useEditSession, type SeriesScope, type SessionDetail } from '../../api/schedule';
+import { useCancelSession, useEditSession, type SessionDetail } from '../../api/schedule';
 import { Banner, Button, Dialog, Panel, PanelRow, Text, toast, toastError } from '../../components';
 import { PickerDialog } from '../../forms';
 import { useInstructorOptions } from './useInstructorOptions';

@@ -6,9 +6,10 @@ import { Banner, Fact, IconButton, Loaded, Page, Panel } from '../../components'
 import { formatFullDay, formatTimeRange, joinFacts, nameOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useViewer } from '../../session';
+import { ChangesUnderWay } from './ChangesUnderWay';
 import { Roster } from './Roster';
 import { SessionActions } from './SessionActions';
-import { teacherOf } from './sessionFacts';
+import { assistantNames, isFixed, teacherOf } from './sessionFacts';
 
 function Facts({ session }: { session: SessionDetail }): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +23,9 @@ function Facts({ session }: { session: SessionDetail }): ReactNode {
         value={joinFacts([formatTimeRange(startTime, endTime), t('common.minutes', { count: minutes })])}
       />
       {!!teacher && <Fact label={t('schedule.instructor')} value={teacher} />}
+      {session.assistants.length > 0 && (
+        <Fact label={t('schedule.assistants')} value={assistantNames(session)} />
+      )}
       {!!spaceName && classType.kind !== 'space' && (
         <Fact label={t('schedule.form.space')} value={spaceName} />
       )}
@@ -41,7 +45,8 @@ export function SessionDetailScreen({ sessionId }: ScreenProps<'SessionDetail'>)
   const query = useSessionDetail(sessionId);
   const { classType, status, monthLocked } = query.data ?? {};
   const isCancelled = status === 'cancelled';
-  const canChange = useViewer().role === 'operator' && monthLocked === false && !isCancelled;
+  const isOperator = useViewer().role === 'operator';
+  const canChange = isOperator && !!query.data && !isFixed(query.data);
   return (
     <Page
       title={classType?.name ?? t('schedule.detail.title')}
@@ -61,6 +66,10 @@ export function SessionDetailScreen({ sessionId }: ScreenProps<'SessionDetail'>)
       <Loaded query={query}>
         {(session) => (
           <>
+            {isOperator && <ChangesUnderWay runningOnly />}
+            {session.changing && !isCancelled && (
+              <Banner tone="neutral" message={t('schedule.detail.changing')} />
+            )}
             {isCancelled && <Banner tone="warning" message={t('schedule.detail.wasCancelled')} />}
             {monthLocked && (
               <Banner

@@ -1,23 +1,21 @@
+import { MAX_ASSISTANTS, type SeriesScope, type SessionTerms } from '@facility/domain/sessions/edit';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ClassType } from '../../api/catalog';
-import type { SeriesScope } from '../../api/schedule';
-import { DateField, FieldRow, NumberField, SelectField, TimeField, type Form } from '../../forms';
+import {
+  DateField,
+  FieldRow,
+  MultiSelectField,
+  NumberField,
+  SelectField,
+  TimeField,
+  type Form,
+} from '../../forms';
 import { useAddClassTypeInPlace } from '../Catalog/addInPlace';
 import { classTypeOptions } from '../Catalog/classTypeOptions';
 import { useAddInstructorInPlace } from '../Staff/addInPlace';
 import { useInstructorOptions } from './useInstructorOptions';
-
-export interface SessionTerms {
-  classTypeId: string;
-  instructorId: string | null;
-  spaceId: string | null;
-  day: string;
-  startTime: string;
-  minutes: number;
-  capacity: number;
-}
 
 export interface SessionValues extends SessionTerms {
   weekly?: boolean;
@@ -25,8 +23,12 @@ export interface SessionValues extends SessionTerms {
   scope?: SeriesScope;
 }
 
-export const isSpace = (classTypes: ClassType[], classTypeId: string): boolean =>
+const isSpace = (classTypes: ClassType[], classTypeId: string): boolean =>
   classTypes.some(({ id, kind }) => id === classTypeId && kind === 'space');
+
+/** A space has no staff, whatever the hidden fields still hold. */
+export const shownTerms = (classTypes: ClassType[], terms: SessionTerms): SessionTerms =>
+  isSpace(classTypes, terms.classTypeId) ? { ...terms, instructorId: null, assistantIds: [] } : terms;
 
 interface SessionFieldsProps {
   form: Form<SessionValues>;
@@ -37,11 +39,14 @@ interface SessionFieldsProps {
 
 export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const [classTypeId, day, instructorId] = useWatch({
+  const [classTypeId, day, instructorId, assistantIds] = useWatch({
     control: form.control,
-    name: ['classTypeId', 'day', 'instructorId'],
+    name: ['classTypeId', 'day', 'instructorId', 'assistantIds'],
   });
   const instructors = useInstructorOptions(day, instructorId);
+  const assistants = useInstructorOptions(day, ...(assistantIds ?? [])).filter(
+    ({ value }) => value !== instructorId,
+  );
   const addClassType = useAddClassTypeInPlace();
   const addInstructor = useAddInstructorInPlace();
   const spaces = classTypeOptions(
@@ -59,6 +64,15 @@ export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): 
     }
   });
   useEffect(() => followClass(), [chosen?.id]);
+
+  const followInstructor = useEffectEvent(() => {
+    if (!instructorId || !assistantIds?.includes(instructorId)) return;
+    form.setValue(
+      'assistantIds',
+      assistantIds.filter((id) => id !== instructorId),
+    );
+  });
+  useEffect(() => followInstructor(), [instructorId]);
 
   return (
     <>
@@ -93,6 +107,17 @@ export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): 
             onAdd={addInstructor}
             optional
           />
+          {assistants.length > 0 && (
+            <MultiSelectField
+              form={form}
+              name="assistantIds"
+              label={t('schedule.assistants')}
+              hint={t('schedule.form.assistantsHint', { count: MAX_ASSISTANTS })}
+              placeholder={t('schedule.noAssistants')}
+              options={assistants}
+              optional
+            />
+          )}
           {spaces.length > 0 && (
             <SelectField
               form={form}

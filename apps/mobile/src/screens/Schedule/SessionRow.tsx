@@ -3,7 +3,7 @@ import type { ScheduledSession } from '../../api/schedule';
 import { Row } from '../../components';
 import { formatTimeRange } from '../../locales';
 import { useNav } from '../../navigation';
-import { occupancyPill, teacherOf } from './sessionFacts';
+import { assistedBy, occupancyPill, teacherOf } from './sessionFacts';
 
 export function SessionRow({ session }: { session: ScheduledSession }): ReactNode {
   const nav = useNav();
@@ -11,7 +11,7 @@ export function SessionRow({ session }: { session: ScheduledSession }): ReactNod
     <Row
       title={session.classType.name}
       colour={session.classType.colour}
-      facts={[formatTimeRange(session.startTime, session.endTime), teacherOf(session)]}
+      facts={[formatTimeRange(session.startTime, session.endTime), teacherOf(session), assistedBy(session)]}
       pill={occupancyPill(session)}
       onPress={() => nav.go('SessionDetail', { sessionId: session.id })}
     />

@@ -8,14 +8,14 @@ import { formatDayWithWeekday, formatTimeRange } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import { corner, space, useTheme } from '../../theme';
-import { occupancyPill, teacherOf } from './sessionFacts';
+import { assistedBy, occupancyPill, teacherOf } from './sessionFacts';
 
 const TILES_A_PAGE = 20;
 
 function Tile({ session }: { session: ScheduledSession }): ReactNode {
   const nav = useNav();
   const { colors, classColours } = useTheme();
-  const teacher = teacherOf(session);
+  const staff = [teacherOf(session), assistedBy(session)].filter((line) => typeof line === 'string');
   return (
     <Tappable
       onPress={() => nav.go('SessionDetail', { sessionId: session.id })}
@@ -32,11 +32,11 @@ function Tile({ session }: { session: ScheduledSession }): ReactNode {
       <Text variant="caption" color="muted">
         {formatTimeRange(session.startTime, session.endTime)}
       </Text>
-      {!!teacher && (
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {teacher}
+      {staff.map((line) => (
+        <Text key={line} variant="caption" color="muted" numberOfLines={1}>
+          {line}
         </Text>
-      )}
+      ))}
       <Inline>
         <Pill {...occupancyPill(session)} />
       </Inline>

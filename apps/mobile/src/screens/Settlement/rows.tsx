@@ -10,6 +10,7 @@ import { Money, Row, Text } from '../../components';
 import { formatDayWithWeekday, formatShortDay, formatTimeRange, type FactList, words } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
+import { useOpenSession } from '../Schedule/useOpenSession';
 import { useIsOperator } from './months';
 
 interface ClassRowProps {
@@ -23,7 +24,7 @@ interface ClassRowProps {
 }
 
 export function ClassRow({ session, facts = [], remark, value, onPress }: ClassRowProps): ReactNode {
-  const nav = useNav();
+  const openSession = useOpenSession();
   const { sessionId, className, colour, day, startTime, endTime } = session;
   return (
     <Row
@@ -31,7 +32,7 @@ export function ClassRow({ session, facts = [], remark, value, onPress }: ClassR
       colour={colour}
       facts={[formatDayWithWeekday(day), formatTimeRange(startTime, endTime), ...facts]}
       value={value}
-      onPress={onPress ?? (() => nav.go('SessionDetail', { sessionId }))}
+      onPress={onPress ?? openSession(sessionId)}
     >
       {!!remark && <Text variant="small">{remark}</Text>}
     </Row>

@@ -24,6 +24,7 @@ export function LaterSessionsScreen({ instructorId }: ScreenProps<'LaterSessions
           title={session.className}
           facts={[
             formatTimeRange(session.startTime, session.endTime),
+            session.isAssisting && t('schedule.assisting'),
             t('staff.lastDay.booked', { count: session.bookedCount }),
             session.seriesId && t('staff.lastDay.weekly'),
           ]}

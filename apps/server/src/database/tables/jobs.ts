@@ -1,4 +1,4 @@
-import type { Instant } from '@facility/domain/calendar';
+import type { Instant, Month } from '@facility/domain/calendar';
 import type { Json } from './columns';
 
 /** Each kind of job, and what it needs to know besides its subject. They name people by id only. */
@@ -7,6 +7,8 @@ export interface JobDetails {
   purchase: null;
   /** Its subject is a refund that the payment service has not confirmed. */
   refund: null;
+  /** Its subject is a row of `scheduleChanges`. */
+  scheduleChange: null;
 }
 
 export type JobKind = keyof JobDetails;
@@ -21,6 +23,8 @@ export interface JobTables {
     /** Whose operators are shown it if it stops. */
     facilityId: string;
     details: Json<unknown>;
+    /** The first month whose statements it can change. Neither that one nor a later one locks until it is done. */
+    touchesFrom: Month | null;
     /** When it was first due. Its waits grow, and its patience runs out, from then. */
     dueSince: Instant;
     /** When any process may take it: after a wait, or once a lease has lapsed. Null while it is stopped. */

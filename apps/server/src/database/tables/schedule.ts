@@ -1,7 +1,9 @@
-import type { Instant } from '@facility/domain/calendar';
+import type { Instant, Month } from '@facility/domain/calendar';
 import type { BookingStatus, CheckInMethod } from '@facility/domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from './columns';
+
+export const CHANGE_KINDS = ['edit', 'cancel', 'close'] as const;
 
 export interface ScheduleTables {
   sessions: {
@@ -23,6 +25,48 @@ export interface ScheduleTables {
     onDemand: Generated<Flag>;
     createdAt: Instant;
     cancelledAt: Instant | null;
+    /** The change that has yet to reach it. Until then nothing else can book or change it. */
+    changeId: string | null;
+  };
+  /** One edit or cancellation of any number of sessions, and how far it has come. */
+  scheduleChanges: {
+    id: string;
+    facilityId: string;
+    kind: (typeof CHANGE_KINDS)[number];
+    /** Of the session that was chosen, if one was. */
+    classTypeId: string | null;
+    /** The earliest that it takes a session from or to. */
+    firstMonth: Month;
+    sessions: number;
+    done: Generated<number>;
+    cancelledBookings: Generated<number>;
+    refundsTickets: Generated<Flag>;
+    /** It outlasted its request, whose answer therefore did not have the whole outcome. */
+    inBackground: Generated<Flag>;
+    userId: string;
+    createdAt: Instant;
+    finishedAt: Instant | null;
+  };
+  /** What an unfinished edit will make of the session with this id. It keeps the new time, staff and space free. */
+  plannedSessions: { changeId: string } & Pick<
+    ScheduleTables['sessions'],
+    | 'id'
+    | 'facilityId'
+    | 'classTypeId'
+    | 'instructorId'
+    | 'assistantIds'
+    | 'spaceId'
+    | 'startsAt'
+    | 'endsAt'
+    | 'capacity'
+  >;
+  /** A one-time ticket whose booking a change cancelled. */
+  cancelledTickets: {
+    bookingId: string;
+    changeId: string;
+    membershipId: string;
+    /** Null until a batch has reserved it. */
+    refundId: string | null;
   };
   bookings: {
     id: string;

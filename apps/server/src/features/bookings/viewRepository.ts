@@ -33,7 +33,7 @@ async function queryBookings(
   const { rows } = await sql<BookingRow>`
     select sessions.id, sessions."facilityId", sessions."classTypeId", sessions."instructorId", sessions."spaceId",
       sessions."assistantIds", sessions."seriesId", sessions."startsAt", sessions."endsAt", sessions.capacity, sessions."onDemand",
-      sessions."cancelledAt", ${seatsTaken(now)} as "bookedCount",
+      sessions."cancelledAt", sessions."changeId", ${seatsTaken(now)} as "bookedCount",
       c.name as "className", c.sport, c.kind, c.colour, i.name as "instructorName",
       b.id as "bookingId", b.status, b."memberId", b."membershipId", b."checkInAt", b."checkInMethod",
       f.name as "facilityName", f."areaText", f.currency, f."timeZone",

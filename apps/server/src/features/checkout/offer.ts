@@ -47,7 +47,7 @@ export function assertOnSale(
 
 type OfferedSession = Pick<
   Row<'sessions'>,
-  'classTypeId' | 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'
+  'classTypeId' | 'startsAt' | 'cancelledAt' | 'changeId' | 'onDemand' | 'bookedCount'
 >;
 
 export async function offerFor(

@@ -63,7 +63,8 @@ export const jobRoutes = (handlers: JobHandlers): Route[] => [
     method: 'DELETE',
     path: `${STOPPED}/:jobId`,
     access: 'operator',
-    summary: 'Drop stopped work for good. No money moves',
+    summary:
+      'Drop stopped work for good. No money moves. A change of the schedule is finished without its refunds',
     response: done,
     onRepeat: () => Promise.resolve(DONE),
     handle: async ({ context, actor, params }) => {
@@ -73,11 +74,15 @@ export const jobRoutes = (handlers: JobHandlers): Route[] => [
         id: params.jobId,
       });
       const job = found(stopped, NOUN);
-      const tidyUp = await handlerOf(handlers, job).prepareDrop?.(context, job);
+      const handler = handlerOf(handlers, job);
+      const tidyUp = await handler.prepareDrop?.(context, job);
       return database.write(async (tx) => {
         await tidyUp?.(tx);
         // Undoes the tidying if another operator has let it go on meanwhile.
-        found(await removeStopped(tx, job.id), NOUN);
+        const decided = handler.goesOnWhenDropped
+          ? await resumeStopped(tx, job.facilityId, job.id, context.clock.now())
+          : await removeStopped(tx, job.id);
+        found(decided, NOUN);
         return DONE;
       });
     },

@@ -117,6 +117,22 @@ describe('changing a booked session', () => {
     expect((await owner.try.patch(url, { startTime: '11:00' })).status).toBe(200);
   });
 
+  it.each([{ startTime: '08:00' }, { day: '2026-09-06' }])(
+    'asks before it moves into the past by %j',
+    async (typo) => {
+      const { studio, owner, url } = await given();
+      studio.clock.set('2026-09-16T09:00+09:00');
+      const edit = { ...typo, cancelUncovered: true };
+      expect((await owner.try.patch(url, edit)).body).toMatchObject({
+        code: 'movesIntoPast',
+        message: expect.stringContaining('The 2 members who have booked become no-shows'),
+      });
+      expect(await owner.get(url)).toMatchObject({ day: '2026-09-16', startTime: '10:00' });
+      await owner.patch(url, { ...edit, intoPast: true });
+      expect(await owner.get(url)).toMatchObject(typo);
+    },
+  );
+
   it('keeps the capacity at or above the seats booked', async () => {
     const { owner, url, all } = await given();
     expect((await owner.try.patch(url, { capacity: 1 })).body).toMatchObject({

@@ -9,11 +9,10 @@ import { id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { listClassTypeRows } from '../../records/catalog/repository';
-import { toSessionView } from '../../records/sessions/sessionView';
-import type { SessionView } from '../../records/sessions/sessionView';
 import { listCalendarRows, listStarts } from './calendarRepository';
 import type { CalendarFilter } from './calendarRepository';
-import type { DayMarks, ScheduleRange } from './schemas';
+import type { DayMarks, ScheduleRange, StaffSessionView } from './schemas';
+import { toStaffViews } from './staffView';
 
 const MAX_RANGE_DAYS = 62;
 
@@ -35,14 +34,14 @@ export async function listSchedule(
   { database, clock }: Context,
   actor: StaffActor,
   request: ScheduleRange & PageRequest,
-): Promise<Page<SessionView>> {
+): Promise<Page<StaffSessionView>> {
   const rows = await listCalendarRows(database.db, filterFor(actor, request), {
     after: readCursor(request.cursor, z.tuple([z.int(), id])),
     limit: request.limit + 1,
     now: clock.now(),
   });
   const page = toPage(rows, request.limit, (row) => [row.startsAt, row.id]);
-  return { ...page, items: page.items.map((row) => toSessionView(row, actor.facility.timeZone)) };
+  return { ...page, items: await toStaffViews(database.db, actor.facility, page.items) };
 }
 
 /** What a calendar draws under each day, without the sessions themselves. */

@@ -2,6 +2,7 @@ import type { Instant, Span } from '@facility/domain/calendar';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Tables } from '../../database/tables';
+import { isTaughtBy } from '../../records/sessions/staffRepository';
 import { selectSessions } from '../../records/sessions/viewRepository';
 import type { SessionRow } from '../../records/sessions/viewRepository';
 
@@ -17,7 +18,7 @@ const matching =
       eb('sessions.facilityId', '=', facilityId),
       eb('sessions.startsAt', '>=', startsAt),
       eb('sessions.startsAt', '<', endsAt),
-      ...(instructorId ? [eb('sessions.instructorId', '=', instructorId)] : []),
+      ...(instructorId ? [isTaughtBy(instructorId)] : []),
     ]);
 
 /** A free slot that was booked and given up again was never on the timetable, so it is left out. */
@@ -48,3 +49,8 @@ export const listStarts = (
     .where('cancelledAt', 'is', null)
     .orderBy('startsAt')
     .execute();
+
+export const listInstructorNames = async (db: Db, ids: string[]): Promise<{ id: string; name: string }[]> =>
+  ids.length === 0
+    ? []
+    : db.selectFrom('instructors').select(['id', 'name']).where('id', 'in', ids).execute();

@@ -1,54 +1,62 @@
+import { conflict } from '@facility/domain/refusal';
+import type { SeriesScope } from '@facility/domain/sessions/edit';
+import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
+import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
-import { cancelBookings } from '../../records/bookings/cancelBookings';
-import { recordSessionChanges } from '../../records/bookings/sessionChanges';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
-import { updateSessions } from '../../records/sessions/repository';
-import type { Session } from '../../records/sessions/repository';
-import { assertChangeable, getOwnSession, sessionsInScope } from './chosenSessions';
-import { loadResources } from './placement';
-import type { ScheduleOutcome, Scope } from './schemas';
-import { reserveTicketRefunds, sendTicketRefunds } from './ticketRefunds';
+import { assertChangeable } from '../../records/sessions/changeable';
+import { insertChange, markCancelled } from '../../records/sessions/changeRepository';
+import type { ScheduleChange } from '../../records/sessions/changeRepository';
+import { countSelected } from '../../records/sessions/repository';
+import type { SessionSelection } from '../../records/sessions/repository';
+import { getOwnSession, inScope } from './chosenSessions';
+import { answerChange, beginChange } from './runChange';
+import type { ScheduleOutcome } from './schemas';
+
+interface Cancelling extends Pick<ScheduleChange, 'kind' | 'classTypeId'> {
+  selection: SessionSelection;
+}
 
 /**
- * Cancels the sessions that `choose` returns under the exclusive lock: every booking is given back, every member
- * told, and every one-time ticket refunded. The refunds are reserved with the rest, so a crash loses none.
+ * Cancels at once the sessions that `choose` selects under the exclusive lock. Batches then give every booking back,
+ * tell every member and refund every one-time ticket.
  */
 export async function cancelChosen(
   context: Context,
   actor: StaffActor,
-  choose: (tx: Tx, facility: Facility) => Promise<Session[]>,
+  choose: (tx: Tx, facility: Facility) => Promise<Cancelling>,
 ): Promise<ScheduleOutcome> {
-  const { refunds, ...outcome } = await context.database.write(async (tx) => {
+  const begun = await context.database.write(async (tx) => {
     const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
-    const now = context.clock.now();
-    const sessions = await choose(tx, facility);
-    const sessionIds = sessions.map((session) => session.id);
-    await updateSessions(tx, sessionIds, { cancelledAt: now });
-    const cancelled = await cancelBookings(tx, { sessionIds }, { by: actor, now, cause: 'sessionCancelled' });
-
-    const by = { userId: actor.userId, at: now };
-    const placements = sessions.map((before) => ({ before, after: { ...before, cancelledAt: now } }));
-    await recordSessionChanges(tx, await loadResources(tx, facility), placements, by);
-    return {
-      sessions: sessions.length,
-      cancelledBookings: cancelled.length,
-      refunds: await reserveTicketRefunds(tx, facility, cancelled, by),
-    };
+    const { selection, ...about } = await choose(tx, facility);
+    const { sessions, bookings, changing } = await countSelected(tx, selection);
+    if (changing > 0) throw conflict('sessionChanging.some');
+    const change = await insertChange(tx, {
+      ...about,
+      id: newId(),
+      facilityId: facility.id,
+      firstMonth: monthAt(selection.from, facility.timeZone),
+      sessions,
+      userId: actor.userId,
+      createdAt: context.clock.now(),
+    });
+    await markCancelled(tx, selection, change.id, change.createdAt);
+    return beginChange(tx, facility, change, bookings);
   });
-  return { ...outcome, tickets: await sendTicketRefunds(context, refunds) };
+  return answerChange(context, begun);
 }
 
 export const cancelSessions = (
   context: Context,
   actor: StaffActor,
   sessionId: string,
-  scope: Scope = 'one',
+  scope?: SeriesScope,
 ): Promise<ScheduleOutcome> =>
   cancelChosen(context, actor, async (tx, facility) => {
     const chosen = await getOwnSession(tx, actor, sessionId);
     assertChangeable(facility, chosen);
-    return sessionsInScope(tx, chosen, scope);
+    return { kind: 'cancel', classTypeId: chosen.classTypeId, selection: inScope(chosen, scope) };
   });

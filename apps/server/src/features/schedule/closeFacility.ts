@@ -1,22 +1,29 @@
+import type { Instant } from '@facility/domain/calendar';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
 import { assertNotClosed } from '../../records/facilities/approval';
 import { assertStillOwner } from '../../records/facilities/facility';
 import { countUsablePasses, updateFacility } from '../../records/facilities/repository';
-import { listUpcoming } from '../../records/sessions/repository';
+import { countSelected } from '../../records/sessions/repository';
+import type { SessionSelection } from '../../records/sessions/repository';
 import { cancelChosen } from './cancelSessions';
 import type { ClosingView, ScheduleOutcome } from './schemas';
+
+const upcoming = (facilityId: string, now: Instant): SessionSelection => ({
+  of: ['facilityId', facilityId],
+  from: now + 1,
+});
 
 export async function previewClosing(
   { database, clock }: Context,
   { facility }: StaffActor,
 ): Promise<ClosingView> {
   const now = clock.now();
-  const sessions = await listUpcoming(database.db, facility.id, now);
+  const { sessions, bookings } = await countSelected(database.db, upcoming(facility.id, now));
   return {
-    sessions: sessions.length,
-    bookings: sessions.reduce((total, session) => total + session.bookedCount, 0),
+    sessions,
+    bookings,
     passes: await countUsablePasses(database.db, facility.id, dayAt(now, facility.timeZone)),
   };
 }
@@ -28,5 +35,5 @@ export const closeFacility = (context: Context, actor: StaffActor): Promise<Sche
     assertNotClosed(facility);
     const now = context.clock.now();
     await updateFacility(tx, facility.id, { closedAt: now });
-    return listUpcoming(tx, facility.id, now);
+    return { kind: 'close', classTypeId: null, selection: upcoming(facility.id, now) };
   });

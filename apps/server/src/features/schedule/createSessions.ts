@@ -8,6 +8,7 @@ import type { StaffActor } from '../../http/access';
 import { recordSessionChanges } from '../../records/bookings/sessionChanges';
 import { assertNotClosed } from '../../records/facilities/approval';
 import { lockFacility } from '../../records/facilities/facility';
+import { toAssistantIds } from '../../records/sessions/assistants';
 import { insertSessions } from '../../records/sessions/repository';
 import type { Session } from '../../records/sessions/repository';
 import { assertPlaceable, loadResources } from './placement';
@@ -41,7 +42,7 @@ export function createSessions(
         facilityId: facility.id,
         classTypeId: classType.id,
         instructorId,
-        assistantIds: null,
+        assistantIds: toAssistantIds(input.assistantIds ?? []),
         spaceId: classType.kind === 'space' ? classType.id : (input.spaceId ?? null),
         seriesId,
         startsAt,
@@ -51,6 +52,7 @@ export function createSessions(
         onDemand: 0,
         createdAt: now,
         cancelledAt: null,
+        changeId: null,
       };
     });
     const placements = sessions.map((after) => ({ after }));

@@ -1,15 +1,21 @@
 // Whether sessions can stand where they are put. The caller holds the facility's exclusive lock.
-import { isDay, overlaps } from '@facility/domain/calendar';
+import { DAY, isDay, overlaps } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict, found, invalid } from '@facility/domain/refusal';
+import type { Refusal } from '@facility/domain/refusal';
+import { groupBy } from '@facility/domain/settlement/inputs';
 import { hasLeft } from '@facility/domain/staff';
+import type { Clash } from '@facility/domain/words/values';
 import { clockTimeAt, dayAt, localTimeAt, spanOfDays } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { listClassTypeRows } from '../../records/catalog/repository';
 import type { Facility } from '../../records/facilities/facility';
-import { countStarts, listOccupying } from '../../records/sessions/repository';
+import { assistantsOf, staffOf } from '../../records/sessions/assistants';
+import { listOccupying } from '../../records/sessions/occupancyRepository';
+import type { Occupying } from '../../records/sessions/occupancyRepository';
+import { countStarts } from '../../records/sessions/repository';
 import type { Session } from '../../records/sessions/repository';
 import { listInstructors } from '../../records/staff/instructorRepository';
 
@@ -19,7 +25,7 @@ const MAX_SESSIONS_A_DAY = 1000;
 export interface Resources {
   facility: Facility;
   classType(id: string, field?: string): Row<'classTypes'>;
-  instructor(id: string): Pick<Row<'instructors'>, 'name' | 'lastDay'>;
+  instructor(id: string, field?: string): Pick<Row<'instructors'>, 'name' | 'lastDay'>;
 }
 
 /** Looks ids up within the facility, so another facility's are not found. */
@@ -29,7 +35,7 @@ export async function loadResources(db: Db, facility: Facility): Promise<Resourc
   return {
     facility,
     classType: (id, field = 'classTypeId') => found(classTypes.get(id), 'class type', field),
-    instructor: (id) => found(instructors.get(id), 'instructor', 'instructorId'),
+    instructor: (id, field = 'instructorId') => found(instructors.get(id), 'instructor', field),
   };
 }
 
@@ -39,8 +45,30 @@ export interface Placement {
   after: Session;
 }
 
+export type Edited = Required<Placement>;
+
 export const isMoved = ({ before, after }: Placement): boolean =>
   before?.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
+
+export const clashWith = ({ facility, classType }: Resources, other: Occupying): Clash => ({
+  className: classType(other.classTypeId).name,
+  ...localTimeAt(other.startsAt, facility.timeZone),
+  endTime: clockTimeAt(other.endsAt, facility.timeZone),
+});
+
+const takenUpBy = (session: Occupying): string[] => [
+  ...staffOf(session),
+  ...(session.spaceId === null ? [] : [session.spaceId]),
+];
+
+/** The people and the space that a session takes up at a time when it did not before. */
+function newlyTakenUp(placement: Placement): string[] {
+  const kept = placement.before && !isMoved(placement) ? takenUpBy(placement.before) : [];
+  return takenUpBy(placement.after).filter((id) => !kept.includes(id));
+}
+
+const staffField = (session: Occupying, id: string): string =>
+  id === session.instructorId ? 'instructorId' : 'assistantIds';
 
 function assertUsable(resources: Resources, placement: Placement): void {
   const { before, after } = placement;
@@ -55,46 +83,62 @@ function assertUsable(resources: Resources, placement: Placement): void {
     if (archivedAt !== null) throw conflict({ code: 'archived', name }, field);
     if (field === 'spaceId' && kind !== 'space') throw invalid({ code: 'notASpace', name }, field);
   }
-  if (after.instructorId !== null && (isMoved(placement) || after.instructorId !== before?.instructorId)) {
-    const { name, lastDay } = resources.instructor(after.instructorId);
+  if (assistantsOf(after).some((id) => id === after.instructorId)) {
+    throw invalid('assistantIsInstructor', 'assistantIds');
+  }
+  const arriving = newlyTakenUp(placement);
+  for (const id of staffOf(after).filter((one) => arriving.includes(one))) {
+    const field = staffField(after, id);
+    const { name, lastDay } = resources.instructor(id, field);
     if (hasLeft(lastDay, day)) {
       throw conflict(
         { code: 'instructorLeft', name, ...localTimeAt(after.startsAt, facility.timeZone) },
-        'instructorId',
+        field,
       );
     }
   }
 }
 
-async function assertFree(
-  db: Db,
-  resources: Resources,
-  column: 'instructorId' | 'spaceId',
-  sessions: Session[],
-): Promise<void> {
-  const { facility } = resources;
-  const ids = [...new Set(sessions.flatMap((session) => session[column] ?? []))];
-  if (ids.length === 0) return;
-  const stored = await listOccupying(db, facility.id, column, ids, {
-    startsAt: Math.min(...sessions.map((session) => session.startsAt)),
-    endsAt: Math.max(...sessions.map((session) => session.endsAt)),
-  });
+function clashRefusal(resources: Resources, session: Session, id: string, other: Occupying): Refusal {
+  const clash = clashWith(resources, other);
+  if (id === session.spaceId) {
+    return conflict({ code: 'spaceTaken', name: resources.classType(id).name, ...clash }, 'spaceId');
+  }
+  const code = id === other.instructorId ? 'instructorBusy' : 'instructorBusy.assisting';
+  return conflict({ code, name: resources.instructor(id).name, ...clash }, staffField(session, id));
+}
+
+const utcDayOf = ({ startsAt }: Occupying): number => Math.floor(startsAt / DAY);
+
+async function assertFree(db: Db, resources: Resources, placements: Placement[]): Promise<void> {
+  const sessions = placements.map(({ after }) => after);
+  const wanted = [...new Set(placements.flatMap(newlyTakenUp))];
+  if (wanted.length === 0) return;
+  const spaces = new Set(sessions.map(({ spaceId }) => spaceId));
+  const stored = await listOccupying(
+    db,
+    resources.facility.id,
+    {
+      instructorIds: wanted.filter((id) => !spaces.has(id)),
+      spaceIds: wanted.filter((id) => spaces.has(id)),
+    },
+    {
+      startsAt: Math.min(...sessions.map((session) => session.startsAt)),
+      endsAt: Math.max(...sessions.map((session) => session.endsAt)),
+    },
+  );
   const placed = new Set(sessions.map((session) => session.id));
-  const everything = [...stored.filter((other) => !placed.has(other.id)), ...sessions];
-  for (const session of sessions) {
-    const id = session[column];
-    const clash = everything.find(
-      (other) => overlaps(other, session) && other[column] === id && other.id !== session.id,
-    );
-    if (id === null || !clash) continue;
-    const other = {
-      className: resources.classType(clash.classTypeId).name,
-      ...localTimeAt(clash.startsAt, facility.timeZone),
-      endTime: clockTimeAt(clash.endsAt, facility.timeZone),
-    };
-    throw column === 'instructorId'
-      ? conflict({ code: 'instructorBusy', name: resources.instructor(id).name, ...other }, column)
-      : conflict({ code: 'spaceTaken', name: resources.classType(id).name, ...other }, column);
+  const byDay = groupBy([...stored.filter((other) => !placed.has(other.id)), ...sessions], utcDayOf);
+  for (const placement of placements) {
+    const { after } = placement;
+    // No session lasts a day, so only those of the days on either side can reach it.
+    const overlapping = [-1, 0, 1]
+      .flatMap((step) => byDay.get(utcDayOf(after) + step) ?? [])
+      .filter((other) => overlaps(other, after) && other.id !== after.id);
+    for (const id of newlyTakenUp(placement)) {
+      const other = overlapping.find((one) => takenUpBy(one).includes(id));
+      if (other) throw clashRefusal(resources, after, id, other);
+    }
   }
 }
 
@@ -122,8 +166,6 @@ async function assertRoomInDays(db: Db, facility: Facility, placements: Placemen
 
 export async function assertPlaceable(db: Db, resources: Resources, placements: Placement[]): Promise<void> {
   for (const placement of placements) assertUsable(resources, placement);
-  const sessions = placements.map(({ after }) => after);
-  await assertFree(db, resources, 'instructorId', sessions);
-  await assertFree(db, resources, 'spaceId', sessions);
+  await assertFree(db, resources, placements);
   await assertRoomInDays(db, resources.facility, placements);
 }

@@ -1,7 +1,7 @@
 // Staff's changes to who is in a session. None is bound by the cancel window, and all by the month's lock.
 import type { Instant } from '@facility/domain/calendar';
-import { checkInOpensAt } from '@facility/domain/checkIn';
-import { conflict, found } from '@facility/domain/refusal';
+import { found } from '@facility/domain/refusal';
+import { rosterWindowsAt, whyCannotMark } from '@facility/domain/sessions/rules';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
@@ -13,8 +13,9 @@ import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import { whatIsGivenBack } from '../../records/passes/giveBack';
 import type { GivenBack } from '../../records/passes/giveBack';
+import { assertChangeable } from '../../records/sessions/changeable';
 import type { Session } from '../../records/sessions/repository';
-import { assertChangeable, getOwnSession } from './chosenSessions';
+import { getOwnSession } from './chosenSessions';
 import { findRosterCandidate, listRoster } from './rosterRepository';
 import type { RosterEntry } from './rosterRepository';
 import type { Attendance } from './schemas';
@@ -90,12 +91,8 @@ export function setAttendance(
     const entry = await lockEntry(roster, bookingId);
     // Saying again what the kiosk recorded must not turn it into staff's word.
     if (entry.status === status) return;
-    if (status === 'attended' && now < checkInOpensAt(session.startsAt)) {
-      throw conflict('tooEarly', 'status');
-    }
-    if (status === 'noShow' && now < session.startsAt) {
-      throw conflict('tooEarly.noShow', 'status');
-    }
+    const refusal = whyCannotMark(status, rosterWindowsAt(session.startsAt, now));
+    if (refusal) throw refusal;
     await markAttendance(tx, entry, status, { by: actor, now });
   });
 }

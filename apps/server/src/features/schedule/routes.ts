@@ -3,15 +3,16 @@ import { done, DONE, id } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
 import { GIVEN_BACK } from '../../records/passes/giveBack';
-import { sessionView } from '../../records/sessions/sessionView';
 import { listDayMarks, listSchedule } from './calendar';
 import { cancelSessions } from './cancelSessions';
+import { listChanges } from './changeProgress';
 import { closeFacility, previewClosing } from './closeFacility';
 import { createSessions } from './createSessions';
 import { editSessions } from './editSessions';
 import { addToRoster, removeFromRoster, setAttendance } from './roster';
 import {
   attendance,
+  changeView,
   closingView,
   dayMarks,
   newSessions,
@@ -21,6 +22,7 @@ import {
   scope,
   sessionDetail,
   sessionEdit,
+  staffSessionView,
 } from './schemas';
 import { readSessionDetail } from './sessionDetail';
 
@@ -29,9 +31,10 @@ export const scheduleRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/schedule',
     access: 'staff',
-    summary: 'Sessions from one day to another, in order. An instructor gets their own',
+    summary:
+      'Sessions from one day to another, in order. An instructor gets those that they lead or assist at',
     query: scheduleRange.extend(pageFields),
-    response: pageOf(sessionView),
+    response: pageOf(staffSessionView),
     handle: ({ context, actor, query }) => listSchedule(context, actor, query),
   }),
   route({
@@ -42,6 +45,14 @@ export const scheduleRoutes = [
     query: scheduleRange,
     response: dayMarks,
     handle: ({ context, actor, query }) => listDayMarks(context, actor, query),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/schedule/changes',
+    access: 'operator',
+    summary: 'The large edits and cancellations that are under way, or that a job finished in the last day',
+    response: z.object({ items: z.array(changeView) }),
+    handle: async ({ context, actor }) => ({ items: await listChanges(context, actor) }),
   }),
   route({
     method: 'POST',

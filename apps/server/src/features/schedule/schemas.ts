@@ -1,12 +1,15 @@
+import { MAX_ASSISTANTS, SERIES_SCOPES } from '@facility/domain/sessions/edit';
 import { BOOKING_STATUSES, CHECK_IN_METHODS, CLASS_COLOURS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
+import { CHANGE_KINDS } from '../../database/tables/schedule';
 import { because, clockTime, day, id } from '../../http/fields';
 import { capacity, minutes } from '../../records/catalog/limits';
-import { sessionView } from '../../records/sessions/sessionView';
+import { instructorLabel, sessionView } from '../../records/sessions/sessionView';
 
 const sessionFields = z.object({
   classTypeId: id,
   instructorId: id.nullable(),
+  assistantIds: z.array(id).max(MAX_ASSISTANTS),
   spaceId: id.nullable(),
   day,
   startTime: clockTime.refine((time) => time !== '24:00', because('invalidInput.midnight')),
@@ -15,7 +18,7 @@ const sessionFields = z.object({
 });
 
 export const newSessions = sessionFields
-  .partial({ instructorId: true, spaceId: true, minutes: true, capacity: true })
+  .partial({ instructorId: true, assistantIds: true, spaceId: true, minutes: true, capacity: true })
   .extend({
     repeat: z
       .object({ until: day, weekdays: z.array(z.int().min(0).max(6)).min(1).max(7).optional() })
@@ -28,13 +31,14 @@ export const savedSessions = z.object({ id: z.string(), day, sessionIds: z.array
 export type SavedSessions = z.infer<typeof savedSessions>;
 
 /** `following` is this session and the later ones of its series. */
-export const scope = z.enum(['one', 'following']);
-export type Scope = z.infer<typeof scope>;
+export const scope = z.enum(SERIES_SCOPES);
 
 export const sessionEdit = sessionFields.partial().extend({
   scope: scope.optional(),
   /** Confirms that bookings whose pass no longer covers the session are to be cancelled. */
   cancelUncovered: z.boolean().optional(),
+  /** Confirms that a booked session is to move to a time that has passed. */
+  intoPast: z.boolean().optional(),
 });
 export type SessionEdit = z.infer<typeof sessionEdit>;
 
@@ -43,11 +47,27 @@ export const ticketRefunds = z.object({ refunded: z.int(), notRefunded: z.int(),
 export type TicketRefunds = z.infer<typeof ticketRefunds>;
 
 export const scheduleOutcome = z.object({
+  /** Those that really change. */
   sessions: z.int(),
   cancelledBookings: z.int(),
   tickets: ticketRefunds,
+  /** Only while a job is doing the rest. Bookings and tickets are then counted so far. */
+  changeId: z.string().optional(),
 });
 export type ScheduleOutcome = z.infer<typeof scheduleOutcome>;
+
+export const changeView = scheduleOutcome.omit({ changeId: true }).extend({
+  id: z.string(),
+  kind: z.enum(CHANGE_KINDS),
+  className: z.string().nullable(),
+  /** How many of its sessions. */
+  done: z.int(),
+  state: z.enum(['running', 'stopped', 'finished']),
+});
+export type ChangeView = z.infer<typeof changeView>;
+
+export const staffSessionView = sessionView.extend({ assistants: z.array(instructorLabel) });
+export type StaffSessionView = z.infer<typeof staffSessionView>;
 
 export const scheduleRange = z.object({ from: day, to: day, instructorId: id.optional() });
 export type ScheduleRange = z.infer<typeof scheduleRange>;
@@ -61,12 +81,16 @@ export type DayMarks = z.infer<typeof dayMarks>;
 export const attendance = z.enum(BOOKING_STATUSES).exclude(['cancelled']);
 export type Attendance = z.infer<typeof attendance>;
 
-export const sessionDetail = sessionView.extend({
+export const sessionDetail = staffSessionView.extend({
   minutes: z.int(),
   spaceName: z.string().nullable(),
   /** Later sessions of its series that are not cancelled. */
   following: z.int(),
   monthLocked: z.boolean(),
+  /** A large edit has yet to reach it. */
+  changing: z.boolean(),
+  /** The caller assists at it, and so can only read the roster. */
+  onlyAssisting: z.boolean(),
   checkInOpened: z.boolean(),
   started: z.boolean(),
   roster: z.array(

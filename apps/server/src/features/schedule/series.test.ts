@@ -76,6 +76,17 @@ describe('a weekly series', () => {
     ]);
   });
 
+  it('counts only the sessions that really change', async () => {
+    const { create, tryEdit, list, mina, instructor } = await given();
+    const { id, sessionIds } = await create({ instructorId: mina.id, repeat: { until: '2026-11-02' } });
+    await tryEdit(sessionIds[2], { instructorId: (await instructor()).id });
+    const edit = { scope: 'following', instructorId: mina.id, startTime: '10:00' };
+    expect([(await tryEdit(id, edit)).body.sessions, (await tryEdit(id, edit)).body.sessions]).toEqual([
+      1, 0,
+    ]);
+    expect((await list()).map(({ instructor }) => instructor.name)).toEqual(Array(3).fill('Mina'));
+  });
+
   it('can move a whole week on, into its own old times', async () => {
     const { create, tryEdit, list, mina } = await given();
     const { id } = await create({ instructorId: mina.id, repeat: { until: '2026-10-26' } });

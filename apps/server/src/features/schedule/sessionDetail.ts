@@ -1,17 +1,19 @@
 import { bookingStatusAt } from '@facility/domain/booking';
 import { MINUTE } from '@facility/domain/calendar';
-import { checkInOpensAt } from '@facility/domain/checkIn';
 import { isLocked } from '@facility/domain/openMonth';
 import { found } from '@facility/domain/refusal';
+import { rosterWindowsAt } from '@facility/domain/sessions/rules';
 import type { Context } from '../../context';
+import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
 import { listClassTypeRows } from '../../records/catalog/repository';
-import { listFollowing } from '../../records/sessions/repository';
-import { toSessionView } from '../../records/sessions/sessionView';
+import { assistantsOf } from '../../records/sessions/assistants';
+import { countSelected } from '../../records/sessions/repository';
 import { findSessionRow } from '../../records/sessions/viewRepository';
-import { getOwnSession } from './chosenSessions';
+import { inScope } from './chosenSessions';
 import { listRoster } from './rosterRepository';
 import type { SessionDetail } from './schemas';
+import { toStaffViews } from './staffView';
 
 export function readSessionDetail(
   { database, clock }: Context,
@@ -21,20 +23,21 @@ export function readSessionDetail(
   const { facility } = actor;
   const now = clock.now();
   return database.snapshot(async (db) => {
-    const session = await getOwnSession(db, actor, sessionId);
-    const view = toSessionView(
-      found(await findSessionRow(db, facility.id, sessionId, now), 'session'),
-      facility.timeZone,
-    );
+    const session = found(await findSessionRow(db, facility.id, sessionId, now), 'session');
+    const onlyAssisting = !actor.isOperator && assistantsOf(session).some((id) => id === actor.instructorId);
+    if (!onlyAssisting) assertOwnOrOperator(actor, session.instructorId);
+    const view = found((await toStaffViews(db, facility, [session]))[0], 'session');
+    const { sessions } = await countSelected(db, inScope(session, 'following'));
     const classTypes = session.spaceId === null ? [] : await listClassTypeRows(db, facility.id);
     return {
       ...view,
       minutes: (session.endsAt - session.startsAt) / MINUTE,
       spaceName: classTypes.find(({ id }) => id === session.spaceId)?.name ?? null,
-      following: (await listFollowing(db, session)).filter(({ id }) => id !== sessionId).length,
+      following: session.cancelledAt === null ? sessions - 1 : sessions,
       monthLocked: isLocked(facility, view.day),
-      checkInOpened: now >= checkInOpensAt(session.startsAt),
-      started: now >= session.startsAt,
+      changing: session.changeId !== null,
+      onlyAssisting,
+      ...rosterWindowsAt(session.startsAt, now),
       roster: (await listRoster(db, [sessionId])).map((entry) => ({
         ...entry,
         bookingId: entry.id,

@@ -1,40 +1,47 @@
+// A refund costs as much as ten other bookings, so tickets wait in a table and each batch takes a few.
 import type { Instant } from '@facility/domain/calendar';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
-import { inBatches } from '../../database/expressions';
 import type { LiveBooking } from '../../records/bookings/repository';
 import type { Facility } from '../../records/facilities/facility';
-import { getPayment } from '../../records/payments/repository';
 import { completeRefund } from '../../records/refunds/completeRefund';
 import { reserveTicketRefund } from '../../records/refunds/ticketRefund';
-import type { TicketRefunds } from './schemas';
+import {
+  addCancelledTickets,
+  closeTicket,
+  listUnrefundedTickets,
+} from '../../records/sessions/changeRepository';
+import type { ScheduleChange } from '../../records/sessions/changeRepository';
 
-const REFUNDS_AT_ONCE = 10;
+const TICKETS_A_BATCH = 10;
 
-/** For the one-time tickets among bookings that the facility has just cancelled. */
+export const noteTickets = (tx: Tx, change: ScheduleChange, cancelled: LiveBooking[]): Promise<void> =>
+  addCancelledTickets(
+    tx,
+    cancelled
+      .filter(({ passKind }) => passKind === 'oneTime')
+      .map(({ id, membershipId }) => ({ bookingId: id, changeId: change.id, membershipId })),
+  );
+
 export async function reserveTicketRefunds(
   tx: Tx,
   facility: Facility,
-  cancelled: LiveBooking[],
-  { userId, at: now }: { userId: string; at: Instant },
+  { id, userId, refundsTickets }: ScheduleChange,
+  now: Instant,
 ): Promise<string[]> {
   const refundIds: string[] = [];
-  for (const { membershipId } of cancelled.filter(({ passKind }) => passKind === 'oneTime')) {
-    const refundId = await reserveTicketRefund(tx, { facility, membershipId, by: { userId }, now });
+  for (const ticket of await listUnrefundedTickets(tx, id, TICKETS_A_BATCH)) {
+    const { membershipId } = ticket;
+    const refundId = refundsTickets
+      ? await reserveTicketRefund(tx, { facility, membershipId, by: { userId }, now })
+      : null;
+    await closeTicket(tx, ticket, refundId);
     if (refundId) refundIds.push(refundId);
   }
   return refundIds;
 }
 
 /** After the commit. A ticket whose refund fails keeps its session, so its holder or the desk can try again. */
-export async function sendTicketRefunds(context: Context, refundIds: string[]): Promise<TicketRefunds> {
-  const tally = { refunded: 0, notRefunded: 0, owedAtDesk: 0 };
-  const send = async (refundId: string): Promise<void> => {
-    const outcome = await completeRefund(context, refundId);
-    const { method, amount } = await getPayment(context.database.db, refundId);
-    tally[outcome === 'failed' ? 'notRefunded' : 'refunded'] += 1;
-    if (method !== 'app') tally.owedAtDesk += amount;
-  };
-  for (const batch of inBatches(refundIds, REFUNDS_AT_ONCE)) await Promise.all(batch.map(send));
-  return tally;
+export async function sendTicketRefunds(context: Context, refundIds: string[]): Promise<void> {
+  await Promise.all(refundIds.map((refundId) => completeRefund(context, refundId)));
 }

@@ -7,6 +7,7 @@ import type { Reason } from '@facility/domain/refusal';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { lockFacility } from '../../records/facilities/facility';
+import { isTouchedByJob } from '../../records/jobs/repository';
 import { assertWithinReach, openBooks } from './books';
 import { draftOf, draftsOf } from './draft';
 import type { Draft } from './draft';
@@ -22,6 +23,7 @@ async function findBlocker({ books, inputs: { month, sessions } }: Draft): Promi
   if (monthAt(now, facility.timeZone) <= month) return { code: 'monthNotEnded', month };
   const first = await firstBusyMonth(db, facility);
   if (first !== undefined && first < month) return { code: 'earlierMonthOpen', month: first };
+  if (await isTouchedByJob(db, facility.id, month)) return { code: 'jobUnfinished', month };
   const isPending = sessions.some(({ cancelled, endsAt }) => !cancelled && now < noShowAt(endsAt));
   return isPending ? { code: 'noShowsPending', month } : undefined;
 }

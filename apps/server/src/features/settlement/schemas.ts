@@ -210,7 +210,7 @@ export const chartMonth = totalsView
   .extend({ month: text, state: period.state });
 
 export const lockBlocker = z.object({
-  code: z.enum(['monthNotEnded', 'noShowsPending', 'earlierMonthOpen']),
+  code: z.enum(['monthNotEnded', 'noShowsPending', 'jobUnfinished', 'earlierMonthOpen']),
   message: text,
   /** The month to lock first. */
   month: text.optional(),

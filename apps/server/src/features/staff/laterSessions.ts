@@ -17,6 +17,7 @@ export const laterSessionView = z.object({
   className: z.string(),
   colour: z.enum(CLASS_COLOURS),
   bookedCount: z.number(),
+  isAssisting: z.boolean(),
   day,
   startTime: z.string(),
   endTime: z.string(),
@@ -37,6 +38,10 @@ export async function readLaterSessions(
   return {
     total: sessions.length,
     nextCursor,
-    items: items.map((session) => ({ ...session, ...toLocalSpan(session, timeZone) })),
+    items: items.map((session) => ({
+      ...session,
+      ...toLocalSpan(session, timeZone),
+      isAssisting: session.instructorId !== instructorId,
+    })),
   };
 }

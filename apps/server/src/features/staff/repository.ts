@@ -4,16 +4,18 @@ import type { ClassColour } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import type { Json } from '../../database/tables/columns';
+import { isOnSchedule, isTaughtBy } from '../../records/sessions/staffRepository';
 
 export interface TaughtSession extends Span {
   id: string;
+  instructorId: string | null;
   seriesId: string | null;
   className: string;
   colour: ClassColour;
   bookedCount: number;
 }
 
-/** What the instructor is still named on from `from`, earliest first. */
+/** What the instructor is still named on, as an assistant too, from `from`, earliest first. */
 export const listSessionsFrom = (
   db: Db,
   instructor: { id: string; facilityId: string },
@@ -23,8 +25,9 @@ export const listSessionsFrom = (
     .selectFrom('sessions')
     .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
     .select(['sessions.id', 'seriesId', 'startsAt', 'endsAt', 'bookedCount', 'name as className', 'colour'])
+    .select('instructorId')
     .where('sessions.facilityId', '=', instructor.facilityId)
-    .where('instructorId', '=', instructor.id)
+    .where(isTaughtBy(instructor.id))
     .where('startsAt', '>=', from)
     .where('cancelledAt', 'is', null)
     .where((eb) => eb.or([eb('onDemand', '=', 0), eb('bookedCount', '>', 0)]))
@@ -46,7 +49,7 @@ export const listBookedSpans = (db: Db, memberId: string, within: Span): Promise
 type InstructorKey = Pick<Row<'instructors'>, 'id' | 'facilityId'>;
 
 export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Promise<boolean> {
-  for (const table of ['sessions', 'payments', 'adjustments', 'reviews', 'lockedStatements'] as const) {
+  for (const table of ['payments', 'adjustments', 'reviews', 'lockedStatements'] as const) {
     const row = await db
       .selectFrom(table)
       .select('instructorId')
@@ -63,5 +66,5 @@ export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Pro
     .where('shares', 'like', `%"${id}"%` as Json<Credit[]>)
     .limit(1)
     .executeTakeFirst();
-  return shared !== undefined;
+  return shared !== undefined || isOnSchedule(db, facilityId, id);
 }

@@ -1,6 +1,7 @@
 import { monthAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
 import type { NewEntry } from '../activity/repository';
+import { staffOf } from '../sessions/assistants';
 import type { ClassRow } from '../sessions/classRepository';
 
 export type BookingKey = Pick<Row<'bookings'>, 'id' | 'memberId' | 'membershipId'>;
@@ -18,6 +19,6 @@ export const aboutBooking = (
 
 /** The statements that these sessions feed. */
 export const statementsOf = (...sessions: ClassRow[]): NewEntry['statements'] => ({
-  instructorIds: sessions.map(({ instructorId }) => instructorId),
+  instructorIds: sessions.flatMap(staffOf),
   months: sessions.map(({ startsAt, timeZone }) => monthAt(startsAt, timeZone)),
 });

@@ -1,14 +1,13 @@
-import { sessionFull, sessionStarted } from '@facility/domain/booking';
+import { sessionFull } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
-import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
-import { dayAt } from '@facility/domain/zones';
+import { whyMemberCannotBook } from '@facility/domain/sessions/rules';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { assertOpenToPublic } from '../facilities/approval';
 import type { Facility } from '../facilities/facility';
+import { assertChangeable } from '../sessions/changeable';
 import { reclaimLapsedSeats, takeSeatIfFree } from '../sessions/seatRepository';
-import { slotTaken } from '../slots/resolveSlot';
 import { findClash, findOwnClash } from './clashRepository';
 import type { Booker } from './clashRepository';
 import type { TimedSession } from './repository';
@@ -26,15 +25,14 @@ export interface SeatRequest {
 
 export function assertSessionBookable(
   facility: Pick<Facility, 'timeZone' | 'lockedThrough' | 'closedAt' | 'approval'>,
-  session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'onDemand' | 'bookedCount'>,
+  session: Pick<Row<'sessions'>, 'startsAt' | 'cancelledAt' | 'changeId' | 'onDemand' | 'bookedCount'>,
   { now, byStaff }: { now: Instant; byStaff?: boolean },
 ): void {
-  if (session.cancelledAt !== null) throw conflict('sessionCancelled');
-  assertMonthOpen(facility, dayAt(session.startsAt, facility.timeZone));
+  assertChangeable(facility, session);
   if (byStaff) return;
   assertOpenToPublic(facility);
-  if (session.startsAt <= now) throw sessionStarted();
-  if (session.onDemand && session.bookedCount > 0) throw slotTaken();
+  const refusal = whyMemberCannotBook({ ...session, onDemand: session.onDemand === 1 }, now);
+  if (refusal) throw refusal;
 }
 
 export async function assertNoClash(

@@ -12,24 +12,25 @@ export interface Booker {
   userId: string | null;
 }
 
-type Clash = RawBuilder<{ sessionId: string }>;
+type Seat = Record<'sessionId' | 'memberId', string>;
+type Clash = RawBuilder<Seat>;
 
 const bookingsDuring = (from: Instant, until: Instant): Clash => sql`
-  select b."sessionId" from bookings b
+  select b."sessionId", b."memberId" from bookings b
   where b."endsAt" > ${from} and b."startsAt" < ${until}
     and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)} and b.status <> 'cancelled'`;
 
 // Holds are few. With a join, the planners would start from the sessions.
 const holdsDuring = (from: Instant, until: Instant, now: Instant): Clash => sql`
-  select h."sessionId" from holds h
+  select h."sessionId", h."memberId" from holds h
   where h."expiresAt" > ${now} and (select s."endsAt" > ${from} and s."startsAt" < ${until} and s."cancelledAt" is null
     from sessions s where s.id = h."sessionId")`;
 
 const clashOfRecord = preparedRow(
-  (_db, memberId: string, from: Instant, until: Instant, now: Instant, exceptSessionId: string): Clash => sql`
-    ${bookingsDuring(from, until)} and b."memberId" = ${memberId} and b."sessionId" <> ${exceptSessionId}
+  (_db, memberId: string, from: Instant, until: Instant, now: Instant): Clash => sql`
+    ${bookingsDuring(from, until)} and b."memberId" = ${memberId}
     union all
-    ${holdsDuring(from, until, now)} and h."memberId" = ${memberId} and h."sessionId" <> ${exceptSessionId}
+    ${holdsDuring(from, until, now)} and h."memberId" = ${memberId}
     limit 1`,
 );
 
@@ -58,15 +59,28 @@ const clashOfPerson = preparedRow(
   },
 );
 
-/** A session that the record has booked, or is paying for, during `span`. `exceptSessionId` is one being moved. */
+/** A session that the record has booked, or is paying for, during `span`. */
 export const findClash = async (
   db: Db,
   memberId: string,
   { startsAt, endsAt }: Span,
   now: Instant,
-  exceptSessionId = '',
-): Promise<string | undefined> =>
-  (await clashOfRecord(db, memberId, startsAt, endsAt, now, exceptSessionId))?.sessionId;
+): Promise<string | undefined> => (await clashOfRecord(db, memberId, startsAt, endsAt, now))?.sessionId;
+
+/** All such sessions, for the members of one roster. */
+export async function listClashes(
+  db: Db,
+  memberIds: string[],
+  { startsAt, endsAt }: Span,
+  now: Instant,
+): Promise<Seat[]> {
+  const members = sql.join(memberIds);
+  const { rows } = await sql<Seat>`
+    ${bookingsDuring(startsAt, endsAt)} and b."memberId" in (${members})
+    union all
+    ${holdsDuring(startsAt, endsAt, now)} and h."memberId" in (${members})`.execute(db);
+  return rows;
+}
 
 /**
  * The same for someone who is booking, with what they booked for themself at other facilities. What staff booked

@@ -70,7 +70,13 @@ export async function listLiveBookings(db: Db, which: BookingSelection): Promise
       'membershipId',
       'status',
     ])
-    .select(['bookings.startsAt', 'bookings.endsAt', 'instructorId', 'classTypes.name as className'])
+    .select([
+      'bookings.startsAt',
+      'bookings.endsAt',
+      'instructorId',
+      'assistantIds',
+      'classTypes.name as className',
+    ])
     .select(['memberships.kind as passKind', 'state as passState', 'totalSessions'])
     .select(['members.userId', 'timeZone', 'lockedThrough'])
     .where('bookings.status', '<>', 'cancelled');

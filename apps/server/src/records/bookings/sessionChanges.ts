@@ -4,6 +4,7 @@ import { recordActivity } from '../activity/repository';
 import type { Author, NewEntry } from '../activity/repository';
 import type { Facility } from '../facilities/facility';
 import { alertMembers } from '../messages/alertRepository';
+import { assistantsOf } from '../sessions/assistants';
 import { classThen } from '../sessions/classRepository';
 import type { ClassRow } from '../sessions/classRepository';
 import type { Session } from '../sessions/repository';
@@ -29,7 +30,7 @@ const NOTICED = ['startsAt', 'endsAt', 'classTypeId', 'instructorId'] as const;
 const differ = (before: Session, after: Session, fields: readonly (keyof Session)[]): boolean =>
   fields.some((field) => before[field] !== after[field]);
 
-/** A statement lists any substitute, and whatever changes the pay for a class that has already started. */
+/** A statement lists any change of instructor or assistants, and whatever changes the pay for a class that has already started. */
 function sessionEntries({ before, after }: SessionChange<Named>, by: Stamp): NewEntry[] {
   const late = Math.min(after.startsAt, before?.startsAt ?? Infinity) <= by.at;
   const entry = (what: NewEntry['what'], isListed: boolean): NewEntry[] => [
@@ -45,15 +46,16 @@ function sessionEntries({ before, after }: SessionChange<Named>, by: Stamp): New
   if (!before) return entry({ code: 'session.added', late, ...classThen(after) }, late);
   if (after.cancelledAt !== null)
     return entry({ code: 'session.cancelled', late, ...classThen(after) }, late);
-  if (!differ(before, after, [...NOTICED, 'capacity', 'spaceId'])) return [];
+  if (!differ(before, after, [...NOTICED, 'assistantIds', 'capacity', 'spaceId'])) return [];
   const whole = ({ capacity, spaceName, ...session }: Named) => ({
     ...classThen(session),
     capacity,
     spaceName,
+    assistantIds: assistantsOf(session),
   });
   return entry(
     { code: 'session.changed', from: whole(before), to: whole(after) },
-    differ(before, after, late ? NOTICED : ['instructorId']),
+    differ(before, after, ['instructorId', 'assistantIds']) || (late && differ(before, after, NOTICED)),
   );
 }
 

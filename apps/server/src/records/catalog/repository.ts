@@ -25,14 +25,17 @@ export async function savePassType(db: Db, row: Row<'passTypes'>): Promise<void>
 }
 
 export async function hasSessions(db: Db, { id, facilityId }: Row<'classTypes'>): Promise<boolean> {
-  const session = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where('facilityId', '=', facilityId)
-    .where((eb) => eb('classTypeId', '=', id).or('spaceId', '=', id))
-    .limit(1)
-    .executeTakeFirst();
-  return session !== undefined;
+  for (const table of ['sessions', 'plannedSessions'] as const) {
+    const session = await db
+      .selectFrom(table)
+      .select('id')
+      .where('facilityId', '=', facilityId)
+      .where((eb) => eb('classTypeId', '=', id).or('spaceId', '=', id))
+      .limit(1)
+      .executeTakeFirst();
+    if (session) return true;
+  }
+  return false;
 }
 
 export async function getPassType(db: Db, facilityId: string, passTypeId: string): Promise<Row<'passTypes'>> {

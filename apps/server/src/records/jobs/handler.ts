@@ -18,6 +18,8 @@ export interface JobHandler<Kind extends JobKind = JobKind> {
   describe(db: Db, job: Job<Kind>): Promise<JobSubject>;
   /** For work that leaves something half done if a person drops it. Gives the writes that tidy that up. */
   prepareDrop?(context: Context, job: Job<Kind>): Promise<(tx: Tx) => Promise<unknown>>;
+  /** For work that cannot be left half done. `prepareDrop` takes out the part that moves money, and the rest runs. */
+  goesOnWhenDropped?: boolean;
 }
 
 export type JobHandlers = { [Kind in JobKind]: JobHandler<Kind> };

@@ -1,4 +1,4 @@
-import type { Instant } from '@facility/domain/calendar';
+import type { Instant, Month } from '@facility/domain/calendar';
 import { EventEmitter } from 'node:events';
 import { afterCommit } from '../../database/afterCommit';
 import type { Db, Tx } from '../../database/database';
@@ -11,6 +11,9 @@ export interface Job<Kind extends JobKind = JobKind> extends Omit<Row<'jobs'>, '
   kind: Kind;
   details: JobDetails[Kind];
 }
+
+type NewJob<Kind extends JobKind> = Pick<Job<Kind>, 'kind' | 'subjectId' | 'facilityId' | 'details'> &
+  Partial<Pick<Job, 'touchesFrom'>>;
 
 type Subject = Pick<Job, 'kind' | 'subjectId'>;
 
@@ -26,10 +29,10 @@ const announce = (): void => void jobEvents.emit('due');
  */
 export async function addJob<Kind extends JobKind>(
   tx: Tx,
-  { details, ...job }: Pick<Job<Kind>, 'kind' | 'subjectId' | 'facilityId' | 'details'>,
+  { details, touchesFrom = null, ...job }: NewJob<Kind>,
   { now, runAt = now }: { now: Instant; runAt?: Instant },
 ): Promise<void> {
-  const fresh = { details: toJson<unknown>(details), dueSince: runAt, runAt, lease: null };
+  const fresh = { details: toJson<unknown>(details), touchesFrom, dueSince: runAt, runAt, lease: null };
   await tx
     .insertInto('jobs')
     .values({ id: newId(), ...job, ...fresh, createdAt: now })
@@ -53,6 +56,16 @@ export async function findJob(db: Db, { kind, subjectId }: Subject): Promise<Job
     .where('subjectId', '=', subjectId)
     .executeTakeFirst();
   return row && toJob(row);
+}
+
+export async function isTouchedByJob(db: Db, facilityId: string, month: Month): Promise<boolean> {
+  const job = await db
+    .selectFrom('jobs')
+    .select('id')
+    .where('facilityId', '=', facilityId)
+    .where('touchesFrom', '<=', month)
+    .executeTakeFirst();
+  return job !== undefined;
 }
 
 export const listDueJobs = (db: Db, now: Instant, limit: number): Promise<{ id: string }[]> =>

@@ -8,7 +8,7 @@ export const assistantsOf = ({ assistantIds }: Stored): string[] =>
 
 /** Sorted, so that the same people are always the same text. */
 export const toAssistantIds = (ids: readonly string[]): Stored['assistantIds'] =>
-  ids.length === 0 ? null : toJson(ids.toSorted());
+  ids.length === 0 ? null : toJson([...new Set(ids)].sort());
 
 /** Its instructor, if it has one, and then its assistants. */
 export const staffOf = (session: Stored & Pick<Row<'sessions'>, 'instructorId'>): string[] => [

@@ -8,7 +8,7 @@ import type { Row } from '../../database/tables';
 /** What an entry of activity needs to know of a session. */
 export interface ClassRow
   extends
-    Pick<Row<'sessions'>, 'facilityId' | 'instructorId' | 'startsAt' | 'endsAt'>,
+    Pick<Row<'sessions'>, 'facilityId' | 'instructorId' | 'assistantIds' | 'startsAt' | 'endsAt'>,
     Pick<Row<'facilities'>, 'timeZone'> {
   className: string;
 }
@@ -26,7 +26,7 @@ export async function getClass(db: Db, sessionId: string): Promise<ClassRow & { 
     .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
     .innerJoin('facilities', 'facilities.id', 'sessions.facilityId')
     .select(['sessions.id', 'sessions.facilityId', 'instructorId', 'startsAt', 'endsAt', 'timeZone'])
-    .select('classTypes.name as className')
+    .select(['assistantIds', 'classTypes.name as className'])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
   return found(row, 'session');

@@ -1,33 +1,15 @@
-import { MINUTE } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
+import { sql } from 'kysely';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import type { Row, RowChanges } from '../../database/tables';
-import { MAX_SESSION_MINUTES } from '../catalog/limits';
+import type { Row, RowChanges, Tables } from '../../database/tables';
 
 export type Session = Row<'sessions'>;
 
 export async function insertSessions(db: Db, sessions: Session[]): Promise<void> {
   for (const batch of inBatches(sessions)) await db.insertInto('sessions').values(batch).execute();
 }
-
-/** The sessions that take up any of these instructors or spaces during `span`. */
-export const listOccupying = (
-  db: Db,
-  facilityId: string,
-  column: 'instructorId' | 'spaceId',
-  ids: string[],
-  span: Span,
-): Promise<Session[]> =>
-  db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('facilityId', '=', facilityId)
-    .where(column, 'in', ids)
-    .where('startsAt', '>', span.startsAt - MAX_SESSION_MINUTES * MINUTE)
-    .where('startsAt', '<', span.endsAt)
-    .where('cancelledAt', 'is', null)
-    .execute();
 
 /** How many of the facility's sessions start at each instant within `span`. */
 export const countStarts = (
@@ -45,25 +27,33 @@ export const countStarts = (
     .groupBy('startsAt')
     .execute();
 
-/** The session and the later ones of its series, leaving out those that are cancelled. */
-export const listFollowing = (db: Db, session: Session): Promise<Session[]> =>
-  db
-    .selectFrom('sessions')
-    .selectAll()
-    .where((eb) => (session.seriesId ? eb('seriesId', '=', session.seriesId) : eb('id', '=', session.id)))
-    .where('startsAt', '>=', session.startsAt)
-    .where('cancelledAt', 'is', null)
-    .orderBy('startsAt')
-    .execute();
+/** The sessions that start from `from` on and are not cancelled: one, those of a series, or a facility's. */
+export interface SessionSelection {
+  of: ['id' | 'seriesId' | 'facilityId', string];
+  from: Instant;
+}
 
-export const listUpcoming = (db: Db, facilityId: string, now: Instant): Promise<Session[]> =>
+export const isSelected =
+  ({ of: [column, id], from }: SessionSelection) =>
+  (eb: ExpressionBuilder<Tables, 'sessions'>): ExpressionWrapper<Tables, 'sessions', SqlBool> =>
+    eb.and([eb(column, '=', id), eb('startsAt', '>=', from), eb('cancelledAt', 'is', null)]);
+
+export const listSelected = (db: Db, selection: SessionSelection): Promise<Session[]> =>
+  db.selectFrom('sessions').selectAll().where(isSelected(selection)).orderBy('startsAt').execute();
+
+export const countSelected = (
+  db: Db,
+  selection: SessionSelection,
+): Promise<Record<'sessions' | 'bookings' | 'changing', number>> =>
   db
     .selectFrom('sessions')
-    .selectAll()
-    .where('facilityId', '=', facilityId)
-    .where('startsAt', '>', now)
-    .where('cancelledAt', 'is', null)
-    .execute();
+    .select(({ fn }) => [
+      fn.countAll<number>().as('sessions'),
+      sql<number>`coalesce(sum("bookedCount"), 0)`.as('bookings'),
+      fn.count<number>('changeId').as('changing'),
+    ])
+    .where(isSelected(selection))
+    .executeTakeFirstOrThrow();
 
 export async function updateSessions(db: Db, ids: string[], changes: RowChanges<'sessions'>): Promise<void> {
   for (const batch of inBatches(ids)) {
@@ -73,10 +63,12 @@ export async function updateSessions(db: Db, ids: string[], changes: RowChanges<
 
 export async function shiftSessions(db: Db, sessionIds: string[], by: number): Promise<void> {
   for (const ids of inBatches(sessionIds)) {
-    await db
-      .updateTable('sessions')
-      .set((eb) => ({ startsAt: eb('startsAt', '+', by), endsAt: eb('endsAt', '+', by) }))
-      .where('id', 'in', ids)
-      .execute();
+    for (const table of ['sessions', 'plannedSessions'] as const) {
+      await db
+        .updateTable(table)
+        .set((eb) => ({ startsAt: eb('startsAt', '+', by), endsAt: eb('endsAt', '+', by) }))
+        .where('id', 'in', ids)
+        .execute();
+    }
   }
 }

@@ -16,7 +16,7 @@ export const findSessionToBook = preparedRow((db, facilityId: string, sessionId:
     .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
     .select(['sessions.facilityId', 'instructorId', 'classTypes.name as className'])
     .select(['sessions.id', 'classTypeId', 'startsAt', 'endsAt', 'cancelledAt', 'onDemand', 'bookedCount'])
-    .select(['timeZone', 'lockedThrough', 'closedAt', 'approval'])
+    .select(['assistantIds', 'changeId', 'timeZone', 'lockedThrough', 'closedAt', 'approval'])
     .where('sessions.id', '=', sessionId)
     .where('sessions.facilityId', '=', facilityId),
 );

@@ -1,6 +1,7 @@
-// Conditions on `sessions`. Use them beside the facility and a range of time.
+// Who works on which session. The conditions are on `sessions`, for use beside the facility and a range of time.
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
+import type { Db } from '../../database/database';
 import { contains } from '../../database/expressions';
 
 /** Saying that it is not null lets the database use the small index of assisted sessions. */
@@ -10,3 +11,13 @@ export const isAssistedBy = (instructorId: string): RawBuilder<SqlBool> =>
 /** As its instructor or as an assistant. */
 export const isTaughtBy = (instructorId: string): RawBuilder<SqlBool> =>
   sql`(sessions."instructorId" = ${instructorId} or ${isAssistedBy(instructorId)})`;
+
+/** Whether a session names them, or will once an edit has reached it. */
+export async function isOnSchedule(db: Db, facilityId: string, instructorId: string): Promise<boolean> {
+  for (const table of ['sessions', 'plannedSessions']) {
+    const { rows } = await sql`select 1 from ${sql.table(table)} as sessions
+      where "facilityId" = ${facilityId} and ${isTaughtBy(instructorId)} limit 1`.execute(db);
+    if (rows.length > 0) return true;
+  }
+  return false;
+}

@@ -35,6 +35,7 @@ export const selectSessions = (db: Db, now: Instant): SessionQuery =>
       'sessions.capacity',
       'sessions.onDemand',
       'sessions.cancelledAt',
+      'sessions.changeId',
       'classTypes.name as className',
       'classTypes.sport',
       'classTypes.kind',

@@ -6,6 +6,7 @@ import { dayAt, instantOf } from '@facility/domain/zones';
 import { fromJson } from '../../database/tables/columns';
 import { memoized } from '../../memoized';
 import type { Facility } from '../facilities/facility';
+import { staffOf } from '../sessions/assistants';
 import type { ClassType, Occupant, Teacher } from './repository';
 
 /** Whose time a free slot takes: an instructor's, or a space's own. */
@@ -61,8 +62,7 @@ export class FreeTime {
     const past = { startsAt: -Infinity, endsAt: this.now + 1 };
     const busyOf = memoized((_providerId: string | null): Span[] => [past]);
     for (const session of occupants) {
-      busyOf(session.instructorId).push(session);
-      busyOf(session.spaceId).push(session);
+      for (const id of [...staffOf(session), session.spaceId]) busyOf(id).push(session);
     }
     return memoized(({ id, instructor }: Provider) =>
       day < (instructor?.hiredOn ?? day) || day > (instructor?.lastDay ?? day)

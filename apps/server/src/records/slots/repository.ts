@@ -17,6 +17,7 @@ const OCCUPANT = [
   'id',
   'classTypeId',
   'instructorId',
+  'assistantIds',
   'spaceId',
   'startsAt',
   'endsAt',
@@ -55,12 +56,16 @@ const packTimetable = preparedRow(
     const here = sql`"facilityId" = ${facilityId}`;
     const onSale = sql`
     select * from "passTypes" where ${here} and kind = 'oneTime' and "archivedAt" is null`;
+    const during = sql`${here} and "startsAt" > ${earliestStart} and "startsAt" < ${until} and "endsAt" > ${from}`;
+    // Where an edit is taking a session counts as someone's own slot: taken up, and not offered.
     const sessions = sql`
-    select id, "classTypeId", "instructorId", "spaceId", "startsAt", "endsAt", capacity, "onDemand",
+    select id, "classTypeId", "instructorId", "assistantIds", "spaceId", "startsAt", "endsAt", capacity, "onDemand",
       ${seatsTaken(now)} as "bookedCount"
     from sessions
-    where ${here} and "startsAt" > ${earliestStart} and "startsAt" < ${until}
-      and "endsAt" > ${from} and "cancelledAt" is null`;
+    where ${during} and "cancelledAt" is null
+    union all
+    select id, "classTypeId", "instructorId", "assistantIds", "spaceId", "startsAt", "endsAt", capacity, 1, 1
+    from "plannedSessions" where ${during}`;
     return sql<PackedTimetable>`
     select ${classTypes.pack(db, sql`select * from "classTypes" where ${here}`)} as "classTypes",
       ${teachers.pack(db, sql`select * from instructors where ${here} and ${INSTRUCTOR_IS_PUBLIC}`)} as instructors,

@@ -28,8 +28,6 @@ export const lockFacilityForSlot = (
   slot: SlotChoice | undefined,
 ): Promise<Facility> => lockFacility(tx, facilityId, slot && !('sessionId' in slot) ? 'exclusive' : 'shared');
 
-export const slotTaken = (): Refusal => conflict('slotTaken');
-
 /** The session that booking a free slot would create. */
 export async function draftSession(
   db: Db,
@@ -60,7 +58,7 @@ export async function draftSession(
     );
   if (!spanAmong([])) throw slotNotOffered();
   const span = spanAmong(timetable.occupants);
-  if (!span) throw slotTaken();
+  if (!span) throw conflict('slotTaken');
   return {
     id: newId(),
     facilityId: facility.id,
@@ -75,6 +73,7 @@ export async function draftSession(
     onDemand: 1,
     createdAt: now,
     cancelledAt: null,
+    changeId: null,
   };
 }
 

@@ -6,6 +6,7 @@ import { Money, Pill, Row } from '../../../components';
 import { formatDayRange, formatDayWithWeekday, nameOf, words } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
+import { useOpenSession } from '../../Schedule/useOpenSession';
 import { useIsOperator } from '../months';
 import { ClassRow, PaymentRow } from '../rows';
 
@@ -40,6 +41,7 @@ export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine })
   const nav = useNav();
   const { currency } = useFacility();
   const isOperator = useIsOperator();
+  const openSession = useOpenSession();
   switch (fact.type) {
     case 'days':
       return (
@@ -86,7 +88,7 @@ export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine })
             fact.quantity === 0 && t('settlement.line.noVisitValue'),
           ]}
           value={<Money amount={fact.quantity} currency={currency} />}
-          onPress={() => nav.go('SessionDetail', { sessionId: fact.sessionId })}
+          onPress={openSession(fact.sessionId)}
         />
       );
     case 'payment':

@@ -11,6 +11,7 @@ import { approval } from './approval';
 import { partPayments } from './partPayments';
 import { partings } from './partings';
 import { payTimelines } from './payTimelines';
+import { scheduleChanges } from './scheduleChanges';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
@@ -28,6 +29,7 @@ export const format2: Step[] = [
   ...activity,
   ...partPayments,
   ...assistants,
+  ...scheduleChanges,
   ...memberStatus,
   ...changeMarks,
 ];

@@ -7,6 +7,7 @@ export const jobs: Step[] = [
     "subjectId" text not null,
     "facilityId" text not null references facilities (id),
     details text not null,
+    "touchesFrom" text,
     "dueSince" bigint not null,
     "runAt" bigint,
     lease text,

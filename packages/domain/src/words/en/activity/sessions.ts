@@ -1,13 +1,19 @@
 import type { ClassChange, ClassThen, NameOf } from '../../activityValues';
-import { classAt, classDifferences, fromTo } from './phrases';
+import { classAt, classDifferences, fromTo, instructor } from './phrases';
 
 interface SessionThen extends ClassThen {
   capacity: number;
   spaceName: string | null;
+  assistantIds?: string[];
 }
+
+const onlyIn = (one: SessionThen, other: SessionThen): string[] =>
+  (one.assistantIds ?? []).filter((id) => !other.assistantIds?.includes(id));
 
 const differences = ({ from, to }: ClassChange<SessionThen>, nameOf: NameOf): string[] => [
   ...classDifferences({ from, to }, nameOf),
+  ...onlyIn(from, to).map((id) => `${instructor(id, nameOf)} no longer assists`),
+  ...onlyIn(to, from).map((id) => `${instructor(id, nameOf)} added as an assistant`),
   ...fromTo('seats changed', from.capacity, to.capacity),
   ...fromTo('space changed', from.spaceName ?? 'none', to.spaceName ?? 'none'),
 ];

@@ -1,10 +1,11 @@
-import { formatDate } from '../../../calendar';
-import type { Day } from '../../../calendar';
+import { formatDate, formatMonth } from '../../../calendar';
+import type { Day, Month } from '../../../calendar';
 import type { Clash, LocalTime, Named } from '../../values';
 import { when } from '../phrases';
 
 export const schedule = {
   archived: ({ name }: Named): string => `${name} is archived. Restore it first.`,
+  assistantIsInstructor: 'The instructor cannot also be an assistant.',
   attendanceTaken: ({ name }: Named): string =>
     `${name}’s attendance is already marked, so this session cannot move to the future.`,
   badRange: ({ limit }: { limit: number }): string => `Ask for 1 to ${limit} days, with the first day first.`,
@@ -16,10 +17,16 @@ export const schedule = {
   'endsTooLate.series': 'That would move a later session past 2099.',
   instructorBusy: ({ name, className, endTime, ...time }: Named & Clash): string =>
     `${name} already teaches ${className} on ${when(time)}–${endTime}.`,
+  'instructorBusy.assisting': ({ name, className, endTime, ...time }: Named & Clash): string =>
+    `${name} already assists at ${className} on ${when(time)}–${endTime}.`,
   instructorLeft: ({ name, ...time }: Named & LocalTime): string =>
     `${name}’s last day comes before ${when(time)}.`,
-  memberBusy: ({ name, ...time }: Named & LocalTime): string =>
-    `${name} has another booking on ${when(time)}. Take them off this roster, or choose another time.`,
+  jobUnfinished: ({ month }: { month: Month }): string =>
+    `A large change that touches ${formatMonth(month)} is not finished yet. Lock the month once it is.`,
+  memberBusy: ({ name, className, endTime, ...time }: Named & Clash): string =>
+    `${name} has booked ${className} on ${when(time)}–${endTime}. Take them off this roster, or choose another time.`,
+  movesIntoPast: ({ seats, ...time }: { seats: number } & LocalTime): string =>
+    `${when(time)} has already passed. ${seats === 1 ? 'The member who has booked becomes a no-show' : `The ${seats} members who have booked become no-shows`} unless you mark them as attended.`,
   notASpace: ({ name }: Named): string => `${name} is not a space.`,
   passesDoNotCover: ({ names, bookings }: { names: string[]; bookings: number }): string => {
     const who = names.slice(0, 3).join(', ') + (names.length > 3 ? ` and ${names.length - 3} more` : '');
@@ -30,6 +37,8 @@ export const schedule = {
   repeatEndsEarly: 'The repeat cannot end before the first session.',
   repeatTooLong: 'A session can repeat for at most two years.',
   sessionCancelled: 'That session was cancelled.',
+  sessionChanging: 'That session is being changed. Try again in a moment.',
+  'sessionChanging.some': 'An earlier change to these sessions is not finished yet. Try again once it is.',
   spaceTaken: ({ name, className, endTime, ...time }: Named & Clash): string =>
     `${name} is taken by ${className} on ${when(time)}–${endTime}.`,
   tooEarly: 'Attendance can be marked from 30 minutes before the start.',
