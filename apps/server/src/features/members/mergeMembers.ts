@@ -28,6 +28,7 @@ import { moveAnswers, saveAnswer } from '../../records/members/sightRepository';
 import { moveMessages } from '../../records/messages/mergeRepository';
 import { movePasses } from '../../records/passes/mergeRepository';
 import { movePayments } from '../../records/payments/mergeRepository';
+import { deriveRenewals } from '../../records/sales/renewals';
 import { listSeats } from './mergeRepository';
 
 export interface Merge {
@@ -125,6 +126,7 @@ export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merg
   await cancelSecondSeats(tx, records, merge);
   for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveEarlierMerges])
     await move(tx, otherId, keptId);
+  await deriveRenewals(tx, merge.facility, keptId);
   await moveMessages(tx, other, keptId);
   await mergeContacts(tx, kept, other);
   await updateMember(tx, otherId, { ...EMPTIED, mergedInto: keptId });

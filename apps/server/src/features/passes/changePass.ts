@@ -14,10 +14,12 @@ import { replacePass } from '../../records/passChanges/replacePass';
 import { getPassTypeOnSale } from '../../records/passes/assignable';
 import { readMembership } from '../../records/passes/membershipView';
 import { findSuccessor, getPass } from '../../records/passes/repository';
+import { creditsOf } from '../../records/payments/credits';
 import { getPayment } from '../../records/payments/repository';
 import { completeRefundOrRefuse } from '../../records/refunds/completeRefund';
 import { reserveRefund } from '../../records/refunds/reserveRefund';
 import { freeKeyIfItFails } from '../../records/repeats/countOnce';
+import { readCredits } from '../../records/sales/credits';
 import { recordSale } from '../../records/sales/recordSale';
 import type { PassChangeInput, PassChangeResult } from './schemas';
 
@@ -29,7 +31,7 @@ async function planChange(tx: Tx, held: PassSnapshot, input: PassChangeInput): P
   const { passTypeId, startsOn = held.today, expectedDifference } = input;
   const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, startsOn);
   const value = input.price ?? passType.price;
-  const movedValue = remainingValueOf(pass, usageOf(held)).remainingValue;
+  const movedValue = remainingValueOf(pass, usageOf(held)).paidValue;
   if (expectedDifference !== undefined && expectedDifference !== value - movedValue) {
     throw conflict({ code: 'valueChanged', amount: movedValue, currency: facility.currency });
   }
@@ -63,10 +65,12 @@ export async function changePass(
       return result;
     }
     const id = newId();
-    const { instructorId = purchaseId && (await getPayment(tx, purchaseId)).instructorId } = input;
+    const credits =
+      (await readCredits(tx, facilityId, input)) ??
+      (purchaseId ? creditsOf(await getPayment(tx, purchaseId)) : []);
     const successor = await replacePass(tx, held, change, id, { userId });
-    const payment = { id, amount: difference, method, paidOn: held.today, instructorId, userId };
-    await recordSale(tx, held.facility, successor, payment);
+    const sale = { id, tenders: [{ amount: difference, method }], paidOn: held.today, credits, userId };
+    await recordSale(tx, held.facility, successor, sale);
     return result;
   });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amount, day, deskMethod, id, idempotencyKey, signedAmount } from '../../http/fields';
 import { deskMembershipView } from '../../records/passes/membershipView';
+import { creditInput } from '../../records/sales/credits';
 
 export const carriedOverPass = z.object({
   memberId: id,
@@ -24,7 +25,7 @@ export const passChange = z.object({
   /** How the difference is paid, either way. */
   method: deskMethod.default('cash'),
   /** Who a difference to pay is credited to. Whoever has the old pass's sale, unless given. */
-  instructorId: id.nullish(),
+  ...creditInput,
   /** The difference that the operator saw. The change is refused if it has moved since. */
   expectedDifference: signedAmount.optional(),
 });

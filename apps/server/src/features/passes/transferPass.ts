@@ -35,7 +35,7 @@ export const transferPass = (
     if (memberId === pass.memberId) {
       throw conflict('sameHolder', 'memberId');
     }
-    const { unit, unused, remainingValue } = remainingValueOf(pass, usageOf(held));
+    const { unit, unused, paidValue } = remainingValueOf(pass, usageOf(held));
 
     await endPass(tx, held, 'transferred', actor);
     const rest = sharedDays(pass, { startsOn: today, endsOn: pass.endsOn });
@@ -48,7 +48,7 @@ export const transferPass = (
         remainingSessions: unit === 'sessions' ? unused : null,
         origin: 'transfer',
         previousId: pass.id,
-        movedValue: remainingValue,
+        movedValue: paidValue,
         createdAt: now,
       },
       actor,

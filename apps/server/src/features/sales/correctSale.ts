@@ -1,80 +1,92 @@
-import { monthOf } from '@facility/domain/calendar';
-import type { Day } from '@facility/domain/calendar';
+// Corrections put right what was typed. They are no refunds: the sale reads as if it had been entered that way.
+import type { Day, Instant } from '@facility/domain/calendar';
 import { fromBasisPoints } from '@facility/domain/money';
-import { isLocked } from '@facility/domain/openMonth';
 import { mileageEarned, mileageShare } from '@facility/domain/passes/mileage';
-import { remainingValueOf, visitValueOf } from '@facility/domain/passes/value';
 import { conflict, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
 import { addMileage } from '../../records/loyalty/mileageRepository';
-import { assertNoRefundPending, readPassSnapshot } from '../../records/passChanges/lockPass';
-import { updatePass } from '../../records/passes/repository';
 import { updatePayment } from '../../records/payments/repository';
 import { listRefundsOf } from '../../records/payments/saleRepository';
-import { paymentInstant } from '../../records/sales/saleDay';
-import { assertDeskSale, editSale } from './editSale';
+import type { Sale } from '../../records/payments/saleRepository';
+import { deriveRenewals } from '../../records/sales/renewals';
+import { laterPaymentInstant, paymentInstant } from '../../records/sales/saleDay';
+import { assertDeskSale, assertStillOpen, editSale } from './editSale';
 import type { SaleEdit } from './editSale';
-import { listPassesOfSale } from './repository';
-import type { SaleCorrection, SaleView } from './schemas';
+import { restatePasses } from './restatePasses';
+import type { PaymentCorrection, SaleCorrection, SaleView } from './schemas';
 
-/** The pass that was sold, and each that it was transferred to, are worth what was really paid. */
-async function revaluePasses({ tx, facility, sale, now }: SaleEdit, difference: number): Promise<void> {
-  let movedValue: number | undefined;
-  for (const { id } of await listPassesOfSale(tx, sale.id)) {
-    const held = await readPassSnapshot(tx, facility, id, now);
-    const { pass, freezes } = held;
-    assertNoRefundPending(held);
-    if (pass.state === 'changed') {
-      throw conflict('passChangedSince', 'amount');
-    }
-    const value = pass.value + difference;
-    const visitValue = visitValueOf(value, pass.totalSessions);
-    const firstVisit = held.bookings[0] && dayAt(held.bookings[0].startsAt, facility.timeZone);
-    if (visitValue !== pass.visitValue && firstVisit && isLocked(facility, firstVisit)) {
-      throw conflict({ code: 'visitValueLocked', month: monthOf(firstVisit) }, 'amount');
-    }
-    await updatePass(tx, id, { value, visitValue, movedValue });
-    const use = { today: dayAt(pass.endedAt ?? now, facility.timeZone), freezes, futureBookings: 0 };
-    movedValue = remainingValueOf({ ...pass, value, state: 'active' }, use).remainingValue;
+async function correctAmount({ tx, facility, now }: SaleEdit, payment: Sale, amount: number): Promise<void> {
+  const { id, memberId, refundedAmount } = payment;
+  if (amount < refundedAmount) {
+    throw conflict({ code: 'belowRefunds', amount: refundedAmount, currency: facility.currency }, 'amount');
   }
-}
-
-async function correctAmount(edit: SaleEdit, amount: number): Promise<void> {
-  const { tx, facility, sale, now } = edit;
-  if (amount < sale.refundedAmount) {
-    throw conflict(
-      { code: 'belowRefunds', amount: sale.refundedAmount, currency: facility.currency },
-      'amount',
-    );
-  }
-  await revaluePasses(edit, amount - sale.amount);
-  const earned = mileageEarned(amount, fromBasisPoints(sale.mileageBasisPoints));
+  const earned = mileageEarned(amount, fromBasisPoints(payment.mileageBasisPoints));
   const kept = (mileage: number, paid: number): number =>
-    mileage - mileageShare(mileage, sale.refundedAmount, paid);
-  await updatePayment(tx, sale.id, { amount, mileageEarned: earned });
-  await addMileage(tx, {
-    memberId: sale.memberId,
-    delta: kept(earned, amount) - kept(sale.mileageEarned, sale.amount),
-    cause: 'corrected',
-    paymentId: sale.id,
-    at: now,
-  });
+    mileage - mileageShare(mileage, refundedAmount, paid);
+  await updatePayment(tx, id, { amount, mileageEarned: earned });
+  const delta = kept(earned, amount) - kept(payment.mileageEarned, payment.amount);
+  await addMileage(tx, { memberId, delta, cause: 'corrected', paymentId: id, at: now });
 }
 
-async function correctDate({ tx, facility, sale, now }: SaleEdit, paidOn: Day): Promise<void> {
-  const paidAt = paymentInstant(facility, paidOn, now);
-  const [refund] = await listRefundsOf(tx, sale.id);
-  const refundedAt = refund?.createdAt ?? now;
-  const refundedOn = dayAt(refundedAt, facility.timeZone);
-  if (paidOn > refundedOn) {
-    throw conflict({ code: 'afterRefund', day: refundedOn }, 'paidOn');
+/** What was paid together with the sale moves with it. Nothing comes before the sale, or after its own refund. */
+async function correctDate(edit: SaleEdit, payment: Sale, paidOn: Day): Promise<Instant> {
+  const { tx, facility, sale, payments, now } = edit;
+  const isFirst = payment.id === sale.id;
+  const moving = isFirst ? payments.filter(({ paidAt }) => paidAt === sale.paidAt) : [payment];
+  let paidAt = isFirst
+    ? paymentInstant(facility, paidOn, now)
+    : laterPaymentInstant(facility, sale, paidOn, now);
+  const keepBefore = (limit: Instant, code: 'afterRefund' | 'afterPayment'): void => {
+    const day = dayAt(limit, facility.timeZone);
+    if (paidOn > day) throw conflict({ code, day }, 'paidOn');
+    paidAt = Math.min(paidAt, limit);
+  };
+  const next = isFirst && payments.find((other) => !moving.includes(other));
+  if (next) keepBefore(next.paidAt, 'afterPayment');
+  for (const { id } of moving) {
+    const [refund] = await listRefundsOf(tx, id);
+    if (refund) keepBefore(refund.createdAt, 'afterRefund');
   }
-  await updatePayment(tx, sale.id, { paidAt: Math.min(paidAt, refundedAt) });
+  for (const { id } of moving) await updatePayment(tx, id, { paidAt });
+  if (isFirst) await deriveRenewals(tx, facility, sale.memberId);
+  return paidAt;
 }
 
-/** Puts right what was typed. It is no refund: the sale reads as if it had been entered this way. */
+async function correct(edit: SaleEdit, payment: Sale, input: SaleCorrection): Promise<void> {
+  const { tx, facility } = edit;
+  assertStillOpen(edit, [payment]);
+  assertDeskSale(payment);
+  const from = {
+    price: edit.price,
+    amount: payment.amount,
+    method: payment.method,
+    paidOn: dayAt(payment.paidAt, facility.timeZone),
+  };
+  const {
+    price = from.price,
+    amount = from.amount,
+    method = from.method,
+    paidOn = from.paidOn,
+    reason,
+  } = input;
+  const movesMoney = price !== from.price || amount !== from.amount;
+  if (!movesMoney && method === from.method && paidOn === from.paidOn)
+    throw invalid('nothingToCorrect', 'amount');
+
+  if (amount !== from.amount) await correctAmount(edit, payment, amount);
+  if (movesMoney) await restatePasses(edit, price);
+  const paidAt = paidOn === from.paidOn ? payment.paidAt : await correctDate(edit, payment, paidOn);
+  if (method !== from.method) await updatePayment(tx, payment.id, { method });
+  const to = { price, amount, method, paidOn };
+  await edit.note(
+    { code: 'sale.corrected', passName: payment.passName, currency: facility.currency, from, to, reason },
+    [payment, { paidAt }],
+  );
+}
+
+/** Where one payment met the price, the price follows a corrected amount unless it is given too. */
 export const correctSale = (
   context: Context,
   actor: StaffActor,
@@ -82,26 +94,17 @@ export const correctSale = (
   input: SaleCorrection,
 ): Promise<SaleView> =>
   editSale(context, actor, paymentId, async (edit) => {
-    const { tx, facility, sale } = edit;
-    assertDeskSale(sale);
-    const { amount = sale.amount, method = sale.method, paidOn = edit.paidOn } = input;
-    const from = { amount: sale.amount, method: sale.method, paidOn: edit.paidOn };
-    if (amount === from.amount && method === from.method && paidOn === from.paidOn) {
-      throw invalid('nothingToCorrect', 'amount');
-    }
-    if (amount !== from.amount) await correctAmount(edit, amount);
-    if (paidOn !== from.paidOn) await correctDate(edit, paidOn);
-    if (method !== from.method) await updatePayment(tx, sale.id, { method });
-    const [{ passName }, { currency }] = [sale, facility];
-    await edit.note(
-      {
-        code: 'sale.corrected',
-        passName,
-        currency,
-        from,
-        to: { amount, method, paidOn },
-        reason: input.reason,
-      },
-      { statements: { instructorIds: [sale.instructorId], months: [from.paidOn, paidOn].map(monthOf) } },
-    );
+    const { sale, payments } = edit;
+    const isSingle = payments.length === 1;
+    if (!isSingle && (input.amount !== undefined || input.method)) throw conflict('severalPayments');
+    const isPlain = isSingle && sale.amount === edit.price;
+    await correct(edit, sale, isPlain ? { ...input, price: input.price ?? input.amount } : input);
   });
+
+/** The price stays, so the balance takes up the difference. */
+export const correctPayment = (
+  context: Context,
+  actor: StaffActor,
+  paymentId: string,
+  input: PaymentCorrection,
+): Promise<SaleView> => editSale(context, actor, paymentId, (edit) => correct(edit, edit.payment, input));

@@ -1,28 +1,53 @@
-import { monthOf } from '@facility/domain/calendar';
+// Who earns from a sale, and as which kind. Neither is part of the member's history.
+import { invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
+import { toFlag } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
-import { updatePayment } from '../../records/payments/repository';
-import { getInstructor } from '../../records/staff/instructorRepository';
-import { editSale } from './editSale';
-import type { SaleView } from './schemas';
+import { creditColumns, creditedIds, creditsOf } from '../../records/payments/credits';
+import { updateSale } from '../../records/payments/saleRepository';
+import { readCredits } from '../../records/sales/credits';
+import { deriveRenewals } from '../../records/sales/renewals';
+import { assertStillOpen, editSale, statementsOf } from './editSale';
+import type { NewCredit, SaleView } from './schemas';
 
-/** Its refunds name the sale and not an instructor, so they follow. */
+/** Its refunds name a payment and not an instructor, so they follow. */
 export const creditSale = (
   context: Context,
   actor: StaffActor,
   paymentId: string,
-  instructorId: string | null,
+  input: NewCredit,
 ): Promise<SaleView> =>
-  editSale(context, actor, paymentId, async ({ tx, facility, sale, paidOn, note }) => {
-    if (instructorId === sale.instructorId) return;
-    if (instructorId) await getInstructor(tx, facility.id, instructorId, 'instructorId');
-    await updatePayment(tx, sale.id, { instructorId });
-    // Who is paid for a sale is no part of the member's history.
-    await note(
-      { code: 'sale.credited', passName: sale.passName, from: sale.instructorId, to: instructorId },
-      {
-        membershipId: null,
-        statements: { instructorIds: [sale.instructorId, instructorId], months: [monthOf(paidOn)] },
-      },
-    );
+  editSale(context, actor, paymentId, async (edit) => {
+    const { tx, facility, sale, payments } = edit;
+    assertStillOpen(edit, payments);
+    const to = await readCredits(tx, facility.id, input);
+    if (!to) throw invalid('creditMissing', 'instructorId');
+    const columns = creditColumns(to);
+    if (columns.instructorId === sale.instructorId && columns.shares === sale.shares) return;
+    await updateSale(tx, sale.id, columns);
+    await edit.note({ code: 'sale.credited', passName: sale.passName, from: creditsOf(sale), to }, payments, {
+      membershipId: null,
+      statements: statementsOf(facility, [sale, columns].flatMap(creditedIds), payments),
+    });
+  });
+
+/** With null it follows the member's earlier passes again. */
+export const stateRenewal = (
+  context: Context,
+  actor: StaffActor,
+  paymentId: string,
+  renewal: boolean | null,
+): Promise<SaleView> =>
+  editSale(context, actor, paymentId, async (edit) => {
+    const { tx, facility, sale, payments } = edit;
+    assertStillOpen(edit, payments);
+    if (renewal === (sale.renewalStated ? sale.renewal === 1 : null)) return;
+    await updateSale(tx, sale.id, {
+      renewal: toFlag(renewal ?? false),
+      renewalStated: toFlag(renewal !== null),
+    });
+    await deriveRenewals(tx, facility, sale.memberId);
+    await edit.note({ code: 'sale.kindStated', passName: sale.passName, renewal }, payments, {
+      membershipId: null,
+    });
   });

@@ -1,9 +1,8 @@
-import { monthOf } from '@facility/domain/calendar';
-import type { Day, Instant } from '@facility/domain/calendar';
+import type { Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
 import type { Activity } from '@facility/domain/words/activity';
-import { dayAt } from '@facility/domain/zones';
+import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import type { StaffActor } from '../../http/access';
@@ -11,21 +10,37 @@ import { recordActivity } from '../../records/activity/repository';
 import type { NewEntry } from '../../records/activity/repository';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
+import { creditedIds } from '../../records/payments/credits';
 import { aboutPayment } from '../../records/payments/paymentEntry';
+import { isPaid } from '../../records/payments/saleRepository';
 import type { Sale } from '../../records/payments/saleRepository';
-import { getSale } from './repository';
 import { readSale } from './saleView';
 import type { SaleView } from './schemas';
+import { readWholeSale } from './wholeSale';
+import type { WholeSale } from './wholeSale';
 
-export interface SaleEdit {
+export interface SaleEdit extends WholeSale {
   tx: Tx;
   facility: Facility;
-  sale: Sale;
-  paidOn: Day;
   now: Instant;
-  /** Records it on the statement of the sale's month and credit, and in the pass's history, unless told otherwise. */
-  note(what: Activity, differing?: Partial<NewEntry>): Promise<unknown>;
+  /** The one that the request names. */
+  payment: Sale;
+  /** Those that are not voided, earliest first. */
+  payments: Sale[];
+  /** Records it in the pass's history, and on the credited statements of the months in which these were paid. */
+  note(what: Activity, touched: readonly Dated[], differing?: Partial<NewEntry>): Promise<unknown>;
 }
+
+type Dated = Pick<Sale, 'paidAt'>;
+
+export const statementsOf = (
+  { timeZone }: Facility,
+  instructorIds: string[],
+  touched: readonly Dated[],
+): NewEntry['statements'] => ({
+  instructorIds,
+  months: touched.map(({ paidAt }) => monthAt(paidAt, timeZone)),
+});
 
 /** The lock is exclusive because one sale can stand behind the passes and visits of several people. */
 export async function editSale(
@@ -36,24 +51,29 @@ export async function editSale(
 ): Promise<SaleView> {
   await database.write(async (tx) => {
     const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
-    const sale = await getSale(tx, facility.id, paymentId);
-    if (sale.id !== paymentId) throw conflict('notASale');
-    if (sale.status === 'voided') throw conflict('saleVoided');
-    const paidOn = dayAt(sale.paidAt, facility.timeZone);
-    assertMonthOpen(facility, paidOn);
+    const whole = await readWholeSale(tx, facility.id, paymentId);
+    const { sale } = whole;
+    const payment = whole.payments.find(({ id }) => id === paymentId);
+    if (!payment) throw conflict('notASale');
+    if (!isPaid(sale)) throw conflict('saleVoided');
+    if (!isPaid(payment)) throw conflict('paymentVoided');
     const now = clock.now();
-    const note: SaleEdit['note'] = (what, differing) =>
+    const note: SaleEdit['note'] = (what, touched, differing) =>
       recordActivity(tx, {
         ...aboutPayment(sale),
         what,
-        statements: { instructorIds: [sale.instructorId], months: [monthOf(paidOn)] },
+        statements: statementsOf(facility, creditedIds(sale), touched),
         by: actor,
         at: now,
         ...differing,
       });
-    await edit({ tx, facility, sale, paidOn, now, note });
+    await edit({ ...whole, tx, facility, now, payment, payments: whole.payments.filter(isPaid), note });
   });
-  return readSale(database.db, actor.facility, paymentId);
+  return database.snapshot((db) => readSale(db, actor.facility, paymentId));
+}
+
+export function assertStillOpen({ facility }: SaleEdit, touched: readonly Dated[]): void {
+  for (const { paidAt } of touched) assertMonthOpen(facility, monthAt(paidAt, facility.timeZone));
 }
 
 export function assertDeskSale(sale: Sale): void {

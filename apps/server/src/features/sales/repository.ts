@@ -4,7 +4,7 @@ import type { Db } from '../../database/database';
 import type { Pass } from '../../records/passes/repository';
 import type { Sale } from '../../records/payments/saleRepository';
 
-/** A purchase that went through. A refund's id finds the purchase that it belongs to. */
+/** The first payment of a sale that went through. The id of a later payment or a refund finds it too. */
 export async function getSale(db: Db, facilityId: string, paymentId: string): Promise<Sale> {
   const payment = await db
     .selectFrom('payments')
@@ -14,11 +14,15 @@ export async function getSale(db: Db, facilityId: string, paymentId: string): Pr
     .where('status', 'in', ['paid', 'voided'])
     .$narrowType<{ membershipId: string; paidAt: Instant }>()
     .executeTakeFirst();
-  if (payment?.refundOf) return getSale(db, facilityId, payment.refundOf);
+  const earlierId = payment?.refundOf ?? payment?.saleId;
+  if (earlierId) return getSale(db, facilityId, earlierId);
   return found(payment?.type === 'purchase' ? payment : undefined, 'sale');
 }
 
-/** Those behind the member's passes, latest first. After a transfer, that is someone else's purchase. */
+const purchasesOf = (db: Db, memberId: string) =>
+  db.selectFrom('memberships').select('purchaseId').where('memberId', '=', memberId);
+
+/** The payments behind the member's passes, latest first. After a transfer, those are someone else's. */
 export const listSalesBehindPasses = (
   db: Db,
   memberId: string,
@@ -26,7 +30,9 @@ export const listSalesBehindPasses = (
   db
     .selectFrom('payments')
     .select(['id', 'passName', 'amount', 'paidAt'])
-    .where('id', 'in', db.selectFrom('memberships').select('purchaseId').where('memberId', '=', memberId))
+    .where((eb) =>
+      eb.or([eb('id', 'in', purchasesOf(db, memberId)), eb('saleId', 'in', purchasesOf(db, memberId))]),
+    )
     .where('status', '=', 'paid')
     .orderBy('id', 'desc')
     .$narrowType<{ paidAt: Instant }>()

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { id } from '../../http/fields';
 import { route } from '../../http/route';
+import { balanceRoutes } from './balanceRoutes';
 import { correctSale } from './correctSale';
-import { creditSale } from './creditSale';
+import { creditSale, stateRenewal } from './creditSale';
 import { readMemberSales, readSale } from './saleView';
-import { listedSale, newSale, reason, saleCorrection, saleView } from './schemas';
+import { listedSale, newCredit, newSale, reason, renewal, saleCorrection, saleView } from './schemas';
 import { sellPass } from './sellPass';
 import { voidSale } from './voidSale';
 
@@ -24,15 +24,16 @@ export const saleRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/sales/:paymentId',
     access: 'operator',
-    summary: 'A sale with its refunds and changes, by its own id or a refund’s',
+    summary: 'A sale with its payments, refunds and changes, by the id of any payment or refund',
     response: saleView,
-    handle: ({ context, actor, params }) => readSale(context.database.db, actor.facility, params.paymentId),
+    handle: ({ context, actor, params }) =>
+      context.database.snapshot((db) => readSale(db, actor.facility, params.paymentId)),
   }),
   route({
     method: 'GET',
     path: '/facilities/:facilityId/members/:memberId/sales',
     access: 'operator',
-    summary: 'The sales behind a member’s passes',
+    summary: 'The payments behind a member’s passes',
     response: z.object({ items: z.array(listedSale) }),
     handle: async ({ context, actor, params }) => ({
       items: await readMemberSales(context.database.db, actor.facility, params.memberId),
@@ -42,7 +43,7 @@ export const saleRoutes = [
     method: 'PATCH',
     path: '/facilities/:facilityId/sales/:paymentId',
     access: 'operator',
-    summary: 'Correct a desk sale’s amount, date or method',
+    summary: 'Correct a desk sale’s price, amount, date or method',
     body: saleCorrection,
     response: saleView,
     movesMoney: true,
@@ -62,11 +63,22 @@ export const saleRoutes = [
     method: 'PUT',
     path: '/facilities/:facilityId/sales/:paymentId/credit',
     access: 'operator',
-    summary: 'Credit a sale to an instructor, or to nobody',
-    body: z.object({ instructorId: id.nullable() }),
+    summary: 'Credit a sale to an instructor, to several in shares, or to nobody',
+    body: newCredit,
+    response: saleView,
+    movesMoney: true,
+    handle: ({ context, actor, params, body }) => creditSale(context, actor, params.paymentId, body),
+  }),
+  route({
+    method: 'PUT',
+    path: '/facilities/:facilityId/sales/:paymentId/renewal',
+    access: 'operator',
+    summary: 'Say whether a sale is new or a renewal',
+    body: z.object({ renewal }),
     response: saleView,
     movesMoney: true,
     handle: ({ context, actor, params, body }) =>
-      creditSale(context, actor, params.paymentId, body.instructorId),
+      stateRenewal(context, actor, params.paymentId, body.renewal),
   }),
+  ...balanceRoutes,
 ];

@@ -1,3 +1,4 @@
+import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
@@ -5,28 +6,48 @@ import { wordEntries } from '../../records/activity/entryView';
 import { listActivity } from '../../records/activity/readRepository';
 import type { Facility } from '../../records/facilities/facility';
 import { getMember } from '../../records/members/repository';
-import { listRefundsOf } from '../../records/payments/saleRepository';
-import { getInstructor } from '../../records/staff/instructorRepository';
-import { getSale, listSalesBehindPasses } from './repository';
+import { isPaid, listRefundsOf } from '../../records/payments/saleRepository';
+import type { Sale } from '../../records/payments/saleRepository';
+import { showCredits } from '../../records/sales/credits';
+import { listInstructors } from '../../records/staff/instructorRepository';
+import { listSalesBehindPasses } from './repository';
 import type { ListedSale, SaleView } from './schemas';
+import { readWholeSale } from './wholeSale';
+
+function showPayment(facility: Facility, payment: Sale): SaleView['payments'][number] {
+  const paidOn = dayAt(payment.paidAt, facility.timeZone);
+  return {
+    ...payment,
+    status: isPaid(payment) ? 'paid' : 'voided',
+    paidOn,
+    locked: isLocked(facility, paidOn),
+  };
+}
 
 export async function readSale(db: Db, facility: Facility, paymentId: string): Promise<SaleView> {
   const { timeZone, currency } = facility;
-  const sale = await getSale(db, facility.id, paymentId);
-  const paidOn = dayAt(sale.paidAt, timeZone);
+  const { sale, payments, writeOffs, pass, price } = await readWholeSale(db, facility.id, paymentId);
+  const { owed, writtenOff } = pass;
+  const standing = payments.filter(({ status }) => status === sale.status);
+  const refunds = await listRefundsOf(db, ...payments.map(({ id }) => id));
   const changes = await wordEntries(db, await listActivity(db, { subjectId: sale.id }), {
     facility,
     isStaff: true,
   });
   return {
     ...sale,
-    status: sale.status === 'voided' ? 'voided' : 'paid',
-    currency,
-    paidOn,
-    locked: isLocked(facility, paidOn),
+    ...showPayment(facility, sale),
+    ...showCredits(sale, await listInstructors(db, facility.id)),
+    ...{ currency, price, owed, writtenOff },
+    amount: price - owed - writtenOff,
+    mileageEarned: sum(standing.map(({ mileageEarned }) => mileageEarned)),
+    refundedAmount: sum(standing.map(({ refundedAmount }) => refundedAmount)),
+    renewal: sale.renewal === 1,
+    renewalStated: sale.renewalStated === 1,
     member: await getMember(db, facility.id, sale.memberId),
-    instructor: sale.instructorId ? await getInstructor(db, facility.id, sale.instructorId) : null,
-    refunds: (await listRefundsOf(db, sale.id)).map((refund) => ({
+    payments: payments.map((payment) => showPayment(facility, payment)),
+    writeOffs: writeOffs.map((writeOff) => ({ ...writeOff, day: dayAt(writeOff.createdAt, timeZone) })),
+    refunds: refunds.map((refund) => ({
       ...refund,
       status: refund.status === 'paid' ? 'paid' : 'pending',
       day: dayAt(refund.paidAt ?? refund.createdAt, timeZone),

@@ -1,3 +1,5 @@
+import { MAX_AMOUNT, sum } from '@facility/domain/money';
+import { invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
@@ -5,6 +7,7 @@ import type { StaffActor } from '../../http/access';
 import { lockMember } from '../../records/members/memberRecord';
 import { getPassTypeOnSale } from '../../records/passes/assignable';
 import { issuePass } from '../../records/passes/issuePass';
+import { readCredits } from '../../records/sales/credits';
 import { recordSale } from '../../records/sales/recordSale';
 import { readSale } from './saleView';
 import type { NewSale, SaleView } from './schemas';
@@ -14,25 +17,36 @@ export async function sellPass(
   actor: StaffActor,
   input: NewSale,
 ): Promise<SaleView> {
-  const { memberId, passTypeId, amount, method } = input;
+  const { memberId, passTypeId, amount, method, otherPayments = [], renewal } = input;
+  const tenders = [{ amount, method }, ...otherPayments];
+  const paid = sum(tenders.map((tender) => tender.amount));
+  const { price = Math.min(paid, MAX_AMOUNT) } = input;
+  if (paid > price) {
+    throw invalid({ code: 'abovePrice', amount: paid - price, currency: actor.facility.currency }, 'price');
+  }
   const saleId = await database.write(async (tx) => {
     const facility = await lockMember(tx, actor.facility.id, memberId);
     const now = clock.now();
-    const { paidOn = dayAt(now, facility.timeZone), startsOn = paidOn, instructorId = null } = input;
+    const { paidOn = dayAt(now, facility.timeZone), startsOn = paidOn } = input;
     const id = newId();
-    const pass = await issuePass(tx, {
-      facility,
-      memberId,
-      passType: await getPassTypeOnSale(tx, facility.id, passTypeId, startsOn),
-      origin: 'desk',
-      purchaseId: id,
-      value: amount,
-      startsOn,
-      by: actor,
-      now,
-    });
-    const payment = { id, amount, method, paidOn, instructorId, userId: actor.userId };
-    await recordSale(tx, facility, pass, payment);
+    const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, startsOn);
+    const pass = await issuePass(
+      tx,
+      {
+        facility,
+        memberId,
+        passType,
+        origin: 'desk',
+        purchaseId: id,
+        value: price,
+        startsOn,
+        by: actor,
+        now,
+      },
+      { owed: price - paid },
+    );
+    const credits = (await readCredits(tx, facility.id, input)) ?? [];
+    await recordSale(tx, facility, pass, { id, tenders, paidOn, credits, renewal, userId: actor.userId });
     return id;
   });
   return readSale(database.db, actor.facility, saleId);

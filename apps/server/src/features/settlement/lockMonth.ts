@@ -13,6 +13,7 @@ import { draftOf, draftsOf } from './draft';
 import type { Draft } from './draft';
 import { fingerprintOf } from './fingerprint';
 import { firstBusyMonth } from './repository/activity';
+import { findOpeningCause } from './repository/openingCause';
 import type { LockBlocker } from './schemas';
 import { storeRecord } from './storeRecord';
 
@@ -32,7 +33,9 @@ export async function whyNotLockable(draft: Draft): Promise<LockBlocker | null> 
   const blocker = await findBlocker(draft);
   if (!blocker) return null;
   const { code, month } = blocker;
-  return { code, message: conflict(blocker).message, ...(code === 'earlierMonthOpen' && { month }) };
+  const { message } = conflict(blocker);
+  if (code !== 'earlierMonthOpen') return { code, message };
+  return { code, message, month, cause: await findOpeningCause(draft.books.db, draft.books.facility, month) };
 }
 
 export interface LockRequest {

@@ -209,11 +209,21 @@ export const chartMonth = totalsView
   .pick({ income: true, expenses: true, result: true })
   .extend({ month: text, state: period.state });
 
+const openingCause = z.object({
+  kind: z.enum(['salary', 'sale', 'refund', 'session', 'adjustment', 'expense']),
+  id: text.describe('For a salary or an adjustment, the instructor’s. For a refund, the pass’s.'),
+  name: text,
+  day: text.nullable(),
+});
+
+export type OpeningCause = z.infer<typeof openingCause>;
+
 export const lockBlocker = z.object({
   code: z.enum(['monthNotEnded', 'noShowsPending', 'jobUnfinished', 'earlierMonthOpen']),
   message: text,
-  /** The month to lock first. */
+  /** The month to lock first, and something in it that makes that necessary. */
   month: text.optional(),
+  cause: openingCause.optional(),
 });
 
 export const overview = totalsView.extend({

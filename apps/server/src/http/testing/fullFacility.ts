@@ -23,7 +23,15 @@ export async function fullFacility(studio: Studio) {
     await facility.classType({ name: 'Room', kind: 'space' }),
   ];
   const passType = await facility.passType([classType, space]);
-  const pass = await facility.pass(member, passType, { sale: { instructorId: instructor.id } });
+  const pass = await facility.pass(member, passType, {
+    sale: { instructorId: instructor.id },
+    ...{ value: passType.price + 1, writtenOff: 1 },
+  });
+  const writeOff = { id: newId(), saleId: pass.purchaseId, amount: 1, reason: 'Odd' };
+  await studio.db
+    .insertInto('writeOffs')
+    .values({ ...writeOff, createdBy: owner.userId, createdAt: studio.clock.now() })
+    .execute();
   const session = await facility.session(classType, { instructorId: instructor.id });
   const booking = await facility.booking(pass, session);
   const rule = await facility.payRule(instructor, { kind: 'base', amount: 900_000 });
@@ -78,6 +86,7 @@ export async function fullFacility(studio: Studio) {
     membershipId: pass.id,
     paymentId: pass.purchaseId,
     saleId: pass.purchaseId,
+    writeOffId: writeOff.id,
     sessionId: session.id,
     bookingId: booking.id,
     ruleIds: rule.id,

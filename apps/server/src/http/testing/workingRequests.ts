@@ -15,6 +15,14 @@ const unusedPass = async ({ facility, member, passType }) => {
   const { id, purchaseId } = await facility.pass(member, passType);
   return { membershipId: id, paymentId: purchaseId };
 };
+async function withDeposit({ facility, owner, member, passType }) {
+  const sales = `${facility.path}/sales`;
+  const order = { memberId: member.id, passTypeId: passType.id, price: 200_000, method: 'card' };
+  const { id } = await owner.post(sales, { ...order, amount: 50_000, idempotencyKey: newId() });
+  await owner.post(`${sales}/${id}/payments`, { amount: 50_000, method: 'cash' });
+  const { payments, writeOffs } = await owner.post(`${sales}/${id}/write-offs`, { amount: 1, reason: 'Odd' });
+  return { paymentId: payments[1].id, writeOffId: writeOffs[0].id };
+}
 const emptySession = async ({ facility, classType }) => ({
   sessionId: (await facility.session(classType, { time: '15:00' })).id,
 });
@@ -77,6 +85,12 @@ const SET_UP = {
   'POST ~/coupons': ({ member }) => ({ body: { memberId: member.id, discountPct: 5 } }),
   'PATCH ~/sales/{paymentId}': () => ({ body: { amount: 150_000 } }),
   'POST ~/sales/{paymentId}/void': unusedPass,
+  'PUT ~/sales/{paymentId}/credit': () => ({ body: { instructorId: null } }),
+  'POST ~/sales/{paymentId}/payments': withDeposit,
+  'POST ~/sales/{paymentId}/write-offs': withDeposit,
+  'DELETE ~/sales/{paymentId}/write-offs/{writeOffId}': withDeposit,
+  'PATCH ~/payments/{paymentId}': () => ({ body: { amount: 150_000 } }),
+  'POST ~/payments/{paymentId}/void': withDeposit,
   'POST ~/carry-overs': () => ({ body: { remainingSessions: 5 } }),
   [`POST ${PASS}/void`]: async ({ facility, member, passType }) => ({
     membershipId: (await facility.pass(member, passType, { origin: 'carriedOver' })).id,

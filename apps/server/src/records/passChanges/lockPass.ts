@@ -101,7 +101,7 @@ export async function dropBookings(
   await cancelBookings(tx, { ids: bookings.map(({ id }) => id) }, why);
 }
 
-/** The ended pass keeps its last balance, with its future bookings given back, as a record. */
+/** The ended pass keeps its last balance, with its future bookings given back, as a record. Nothing more is owed on it. */
 export async function endPass(
   tx: Tx,
   { pass, future, now }: PassSnapshot,
@@ -109,7 +109,7 @@ export async function endPass(
   by: Author,
 ): Promise<void> {
   await dropBookings(tx, future, { by, now, cause: 'passEnded' });
-  await updatePass(tx, pass.id, { state, endedAt: now });
+  await updatePass(tx, pass.id, { state, endedAt: now, owed: 0, writtenOff: pass.writtenOff + pass.owed });
   await recordActivity(tx, {
     ...aboutPass(pass),
     what: { code: 'pass.ended', passName: pass.name, state },

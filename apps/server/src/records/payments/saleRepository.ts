@@ -56,11 +56,11 @@ export const listDeskSaleTimes = (
     .execute();
 
 /** Paid and pending, earliest first. */
-export const listRefundsOf = (db: Db, saleId: string): Promise<Payment[]> =>
+export const listRefundsOf = (db: Db, ...paymentIds: string[]): Promise<Payment[]> =>
   db
     .selectFrom('payments')
     .selectAll()
-    .where('refundOf', '=', saleId)
+    .where('refundOf', 'in', paymentIds)
     .where('status', 'in', ['paid', 'pending'])
     .orderBy('id')
     .execute();

@@ -12,6 +12,7 @@ import { endPass, usageOf } from '../passChanges/lockPass';
 import type { PassSnapshot } from '../passChanges/lockPass';
 import { replacePass } from '../passChanges/replacePass';
 import { listLineage } from '../passes/repository';
+import { creditedIds } from '../payments/credits';
 import { aboutPayment, saleThen } from '../payments/paymentEntry';
 import { listRefundParts } from '../payments/refundRepository';
 import { getPayment, updatePayment } from '../payments/repository';
@@ -56,9 +57,9 @@ export async function applyRefund(tx: Tx, held: PassSnapshot, first: Payment, by
     await updatePayment(tx, id, { status: 'paid', paidAt: now });
     const purchase = refundOf ? await getPayment(tx, refundOf) : undefined;
     await recordActivity(tx, {
-      ...aboutPayment(refund),
+      ...aboutPayment({ ...refund, refundOf: purchase?.saleId ?? refundOf }),
       what: { code: 'sale.refunded', ...saleThen(refund, facility) },
-      statements: purchase && { instructorIds: [purchase.instructorId], months: [monthOf(today)] },
+      statements: purchase && { instructorIds: creditedIds(purchase), months: [monthOf(today)] },
       by,
       at: now,
     });

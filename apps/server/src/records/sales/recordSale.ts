@@ -1,63 +1,98 @@
 import { monthOf } from '@facility/domain/calendar';
-import type { Day } from '@facility/domain/calendar';
-import { toBasisPoints } from '@facility/domain/money';
+import type { Day, Instant } from '@facility/domain/calendar';
+import type { Credit } from '@facility/domain/credits';
+import { sum, toBasisPoints } from '@facility/domain/money';
 import { mileageEarned } from '@facility/domain/passes/mileage';
 import type { PaymentMethod } from '@facility/domain/vocabulary';
+import type { Activity } from '@facility/domain/words/activity';
 import type { Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import { toFlag } from '../../database/tables/columns';
 import { recordActivity } from '../activity/repository';
 import type { Facility } from '../facilities/facility';
 import { addMileage, mileageRateOf } from '../loyalty/mileageRepository';
 import { aboutPass } from '../passes/passEntry';
 import type { Pass } from '../passes/repository';
+import { creditColumns, creditedIds } from '../payments/credits';
 import { insertSale } from '../payments/saleRepository';
-import { getInstructor } from '../staff/instructorRepository';
+import type { Sale } from '../payments/saleRepository';
+import { deriveRenewals } from './renewals';
 import { paymentInstant } from './saleDay';
 
-export interface DeskPayment {
-  id: string;
+export interface Tender {
   amount: number;
   method: PaymentMethod;
-  paidOn: Day;
-  instructorId: string | null;
-  userId: string;
 }
 
-/** Money taken at the desk for a pass that has just been issued, and the mileage that it earns. */
-export async function recordSale(
-  tx: Tx,
-  facility: Facility,
-  pass: Pass,
-  payment: DeskPayment,
-): Promise<void> {
-  const { paidOn, userId, ...sale } = payment;
-  const { memberId, createdAt: now } = pass;
-  if (sale.instructorId) await getInstructor(tx, facility.id, sale.instructorId, 'instructorId');
+/** What every payment of a sale repeats. */
+type SaleTerms = Pick<Sale, 'id' | 'facilityId' | 'memberId' | 'membershipId' | 'passName'> &
+  Pick<Sale, 'instructorId' | 'shares' | 'renewal' | 'renewalStated'>;
+
+interface DeskPayment extends Tender {
+  /** The sale's own for its first payment. */
+  id: string;
+  paidAt: Instant;
+  createdBy: string;
+  createdAt: Instant;
+}
+
+/** Money taken at the desk, and the mileage that it earns at the member's present level. */
+export async function addDeskPayment(tx: Tx, sale: SaleTerms, payment: DeskPayment): Promise<void> {
+  const { facilityId, memberId, membershipId, passName, instructorId, shares, renewal, renewalStated } = sale;
   const ratePct = await mileageRateOf(tx, memberId);
-  const earned = mileageEarned(sale.amount, ratePct);
+  const earned = mileageEarned(payment.amount, ratePct);
   await insertSale(tx, {
-    ...sale,
-    facilityId: facility.id,
-    memberId,
-    membershipId: pass.id,
-    passName: pass.name,
+    ...{ facilityId, memberId, membershipId, passName, instructorId, shares, renewal, renewalStated },
+    ...payment,
+    saleId: payment.id === sale.id ? null : sale.id,
     mileageEarned: earned,
     mileageBasisPoints: toBasisPoints(ratePct),
-    createdBy: userId,
-    createdAt: now,
-    paidAt: paymentInstant(facility, paidOn, now),
   });
   await addMileage(tx, {
     memberId,
     delta: earned,
     cause: 'earned',
-    paymentId: sale.id,
-    at: now,
+    paymentId: payment.id,
+    at: payment.createdAt,
   });
+}
+
+export interface DeskSale {
+  id: string;
+  tenders: readonly Tender[];
+  paidOn: Day;
+  credits: readonly Credit[];
+  /** From the member's earlier passes unless given. */
+  renewal?: boolean | null;
+  userId: string;
+}
+
+/** The sale of a pass that has just been issued. */
+export async function recordSale(tx: Tx, facility: Facility, pass: Pass, sale: DeskSale): Promise<void> {
+  const { id, tenders, paidOn, renewal = null, userId } = sale;
+  const { memberId, name: passName, createdAt: now } = pass;
+  const terms = {
+    ...{ id, facilityId: facility.id, memberId, membershipId: pass.id, passName },
+    ...creditColumns(sale.credits),
+    renewal: toFlag(renewal ?? false),
+    renewalStated: toFlag(renewal !== null),
+  };
+  const taken = { paidAt: paymentInstant(facility, paidOn, now), createdBy: userId, createdAt: now };
+  for (const [index, tender] of tenders.entries()) {
+    await addDeskPayment(tx, terms, { ...tender, ...taken, id: index === 0 ? id : newId() });
+  }
+  await deriveRenewals(tx, facility, memberId);
+
+  const paid = { passName, currency: facility.currency, amount: sum(tenders.map(({ amount }) => amount)) };
+  const what: Activity =
+    pass.owed > 0
+      ? { code: 'sale.recordedWithDeposit', ...paid, price: paid.amount + pass.owed }
+      : { code: 'sale.recorded', ...paid };
   await recordActivity(tx, {
     ...aboutPass(pass),
-    subjectId: sale.id,
-    what: { code: 'sale.recorded', passName: pass.name, amount: sale.amount, currency: facility.currency },
-    statements: { instructorIds: [sale.instructorId], months: [monthOf(paidOn)] },
+    subjectId: id,
+    what,
+    statements: { instructorIds: creditedIds(terms), months: [monthOf(paidOn)] },
     by: { userId },
     at: now,
   });

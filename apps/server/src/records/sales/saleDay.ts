@@ -17,6 +17,18 @@ export function paymentInstant(facility: Facility, paidOn: Day, now: Instant): I
   return paidOn === today ? now : noonOf(paidOn, facility.timeZone);
 }
 
+/** For a payment after a sale's first, which it never precedes. */
+export function laterPaymentInstant(
+  facility: Facility,
+  sale: { paidAt: Instant },
+  paidOn: Day,
+  now: Instant,
+): Instant {
+  const day = dayAt(sale.paidAt, facility.timeZone);
+  if (paidOn < day) throw invalid({ code: 'beforeSale', day }, 'paidOn');
+  return Math.max(paymentInstant(facility, paidOn, now), sale.paidAt);
+}
+
 /** In a new time zone, back-dated sales keep the day that was typed. Other payments keep their real moment. */
 export async function keepTypedSaleDays(
   tx: Tx,

@@ -1,5 +1,6 @@
 import { formatDate } from '../../../calendar';
 import type { Day } from '../../../calendar';
+import type { Credit } from '../../../credits';
 import type { Currency } from '../../../money';
 import type { PaymentMethod } from '../../../vocabulary';
 import type { NameOf, SaleThen } from '../../activityValues';
@@ -13,6 +14,7 @@ const METHODS: Record<PaymentMethod, string> = {
 };
 
 interface Typed {
+  price: number;
   amount: number;
   paidOn: Day;
   method: PaymentMethod;
@@ -31,20 +33,41 @@ function corrections({ currency, from, to }: Correction): string[] {
     ({ paidOn }) => formatDate(paidOn),
     ({ method }) => METHODS[method],
   ];
-  return fields.flatMap((show) => (show(from) === show(to) ? [] : `${show(from)} to ${show(to)}`));
+  const changed = (show: (typed: Typed) => string): string[] =>
+    show(from) === show(to) ? [] : [`${show(from)} to ${show(to)}`];
+  const isPlain = from.price === from.amount && to.price === to.amount;
+  const prices = isPlain ? [] : changed(({ price }) => money({ amount: price, currency }));
+  return [...prices.map((change) => `the price from ${change}`), ...fields.flatMap(changed)];
+}
+
+/** "Hana", or "Hana (60%) and Joon (40%)". */
+function credited(credits: readonly Credit[], nameOf: NameOf): string {
+  if (credits.length < 2) return instructor(credits[0]?.instructorId ?? null, nameOf);
+  const shares = credits.map(({ instructorId, pct }) => `${instructor(instructorId, nameOf)} (${pct}%)`);
+  return `${shares.slice(0, -1).join(', ')} and ${shares.at(-1)}`;
 }
 
 export const sales = {
   'sale.recorded': (sale: SaleThen): string => `Recorded the sale of ${sale.passName} for ${money(sale)}.`,
+  'sale.recordedWithDeposit': (sale: SaleThen & { price: number }): string =>
+    `Recorded the sale of ${sale.passName} for ${money({ ...sale, amount: sale.price })}, with ${money(sale)} paid.`,
   'sale.paidInApp': (sale: SaleThen): string => `Paid ${money(sale)} in the app for ${sale.passName}.`,
   'sale.corrected': (correction: Correction): string =>
     `Corrected the sale of ${correction.passName}: ${corrections(correction).join(', ')}.`,
   'sale.voided': (sale: SaleThen): string => `Voided the sale of ${sale.passName} for ${money(sale)}.`,
-  'sale.credited': (
-    credit: { passName: string; from: string | null; to: string | null },
-    nameOf: NameOf,
-  ): string =>
-    `Moved the credit for ${credit.passName} from ${instructor(credit.from, nameOf)} to ${instructor(credit.to, nameOf)}.`,
+  'sale.credited': (credit: { passName: string; from: Credit[]; to: Credit[] }, nameOf: NameOf): string =>
+    `Moved the credit for ${credit.passName} from ${credited(credit.from, nameOf)} to ${credited(credit.to, nameOf)}.`,
+  'sale.kindStated': ({ passName, renewal }: { passName: string; renewal: boolean | null }): string =>
+    renewal === null
+      ? `Let earlier passes decide whether the sale of ${passName} is a renewal.`
+      : `Marked the sale of ${passName} as ${renewal ? 'a renewal' : 'new'}.`,
+  'sale.paymentTaken': (payment: SaleThen): string =>
+    `Took ${money(payment)} of the balance of ${payment.passName}.`,
+  'sale.paymentVoided': (payment: SaleThen): string =>
+    `Voided a payment of ${money(payment)} for ${payment.passName}.`,
+  'sale.writtenOff': (part: SaleThen): string => `Wrote off ${money(part)} of the price of ${part.passName}.`,
+  'sale.writeOffUndone': (part: SaleThen): string =>
+    `Undid the write-off of ${money(part)} for ${part.passName}.`,
   'sale.refundAsked': (refund: SaleThen): string =>
     `Asked the payment service to refund ${money(refund)} for ${refund.passName}.`,
   'sale.refundFailed': (refund: SaleThen): string =>

@@ -7,7 +7,7 @@ export const payments = {
   aboveOwed: ({ amount, currency }: Money): string =>
     amount > 0 ? `Only ${formatMoney(amount, currency)} is still to pay.` : 'Nothing is left to pay.',
   abovePrice: ({ amount, currency }: Money): string =>
-    `That would be ${formatMoney(amount, currency)} more than the price.`,
+    `What is paid or written off would be ${formatMoney(amount, currency)} more than the price.`,
   afterPayment: ({ day }: { day: Day }): string =>
     `Part of this sale was paid on ${formatDate(day)}, so it cannot be dated later.`,
   afterRefund: ({ day }: { day: Day }): string =>
@@ -15,7 +15,7 @@ export const payments = {
   beforeSale: ({ day }: { day: Day }): string =>
     `The pass was sold on ${formatDate(day)}, so a payment cannot be dated earlier.`,
   belowRefunds: ({ amount, currency }: Money): string =>
-    `${formatMoney(amount, currency)} of this sale was refunded, so it cannot be less.`,
+    `${formatMoney(amount, currency)} of this payment was refunded, so it cannot be less.`,
   'classNotAllowed.ticket': 'This ticket does not cover that class.',
   couponDiscount: 'Give either a percentage or an amount off.',
   couponExpired: 'That day has already passed.',
@@ -51,6 +51,7 @@ export const payments = {
   paymentInProgress: 'This payment is still going through. Try again in a moment.',
   paymentTimedOut:
     'The payment timed out, and nothing was bought. If you were charged, it is refunded automatically. Try again.',
+  paymentRefunded: 'Part of this payment was refunded, so it cannot be voided.',
   paymentVoided: 'This payment was voided.',
   priceChanged: ({ amount, currency }: Money): string =>
     `The total is now ${formatMoney(amount, currency)}. Nothing was charged.`,
