@@ -67,7 +67,7 @@ export function example(schema, values, target = undefined, name = '') {
   if (schema.const ?? schema.enum) return schema.const ?? schema.enum[0];
   if (name in values) return values[name];
   if (schema.format === 'date') return '2026-09-20';
-  if (schema.type === 'boolean') return false;
+  if ([schema.type].flat().includes('boolean')) return false;
   return schema.type === 'string' ? 'Example' : Math.max(1, schema.minimum ?? 1);
 }
 
