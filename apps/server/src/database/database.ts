@@ -20,6 +20,8 @@ export interface Database {
   write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   /** Several reads that see one moment's data. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** The same for reads that can take long, such as a draft. Other requests go on meanwhile. */
+  longSnapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 
@@ -35,11 +37,21 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
   const snapshots = db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read');
   const write: Database['write'] =
     address.engine === 'sqlite' ? groupCommit(db) : (work) => db.transaction().execute(work);
+  const snapshot: Database['snapshot'] = (work) => snapshots.execute(work);
+  const readers =
+    address.engine === 'sqlite' && address.file !== ':memory:'
+      ? (await import('./sqliteReaders')).sqliteReaders(address.file)
+      : undefined;
   return {
     engine: address.engine,
     db,
     write: withAfterCommit(write),
-    snapshot: (work) => snapshots.execute(work),
-    close: () => db.destroy(),
+    snapshot,
+    longSnapshot: readers?.longSnapshot ?? snapshot,
+    async close() {
+      // The last connection to close folds the log into the file, which a reader cannot.
+      await readers?.close();
+      await db.destroy();
+    },
   };
 }

@@ -4,7 +4,6 @@ import { MONTHS_AHEAD } from '@facility/domain/openMonth';
 import { invalid } from '@facility/domain/refusal';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { monthAt } from '@facility/domain/zones';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
@@ -22,7 +21,7 @@ export interface Reading {
   facility: Facility;
   now: Instant;
   /** Left out, as the lock leaves it, every month is worked out afresh. */
-  memory?: { results: KeptResults; onKept(): void };
+  kept?: KeptResults;
 }
 
 /** What every month's draft starts from: the whole facility's, or some instructors' alone. */
@@ -40,39 +39,18 @@ export function assertWithinReach({ facility, now }: Omit<Reading, 'db'>, month:
   }
 }
 
-const TURN_MS = 10;
-const PAUSE_MS = 3;
-const MAX_PAUSES = 100;
-
-class TurnOver extends Error {}
-
-/**
- * The facility is read again inside the snapshot, so a month is never seen half locked. A reading that has many
- * months to work out would hold everyone up, so once it has kept some it lets them in, and then starts again.
- */
-export async function reading<T>(
+/** The facility is read again inside the snapshot, so a month is never seen half locked. */
+export const reading = <T>(
   { database, clock }: Context,
   { facilityId, month }: { facilityId: string; month: Month },
   read: (view: Reading) => Promise<T>,
-): Promise<T> {
-  const results = keptResultsOf(database.db);
-  for (let pauses = 0; ; pauses += 1) {
-    try {
-      return await database.snapshot(async (db) => {
-        const turnEnds = performance.now() + TURN_MS;
-        const onKept = (): void => {
-          if (pauses < MAX_PAUSES && performance.now() > turnEnds) throw new TurnOver();
-        };
-        const view = { db, facility: await getFacility(db, facilityId), now: clock.now() };
-        assertWithinReach(view, month);
-        return read({ ...view, memory: { results, onKept } });
-      });
-    } catch (error) {
-      if (!(error instanceof TurnOver)) throw error;
-      await sleep(PAUSE_MS);
-    }
-  }
-}
+): Promise<T> =>
+  database.longSnapshot(async (db) => {
+    const facility = await getFacility(db, facilityId);
+    const view = { db, facility, now: clock.now(), kept: keptResultsOf(database.db) };
+    assertWithinReach(view, month);
+    return read(view);
+  });
 
 export async function openBooks(view: Reading, instructorId?: string): Promise<Books> {
   const { db, facility } = view;

@@ -30,7 +30,7 @@ const figuresOf = async (books) => ({
 });
 
 async function expectFresh(world, step) {
-  const fresh = await readLater(world, (books) => figuresOf({ ...books, memory: undefined }));
+  const fresh = await readLater(world, (books) => figuresOf({ ...books, kept: undefined }));
   expect(await readLater(world, figuresOf), step).toEqual(fresh);
   return fresh;
 }

@@ -16,13 +16,13 @@ import type { Books } from './books';
 
 export type KeptResults = LRUCache<string, Buffer>;
 
-const kept = new WeakMap<Db, KeptResults>();
+const byDatabase = new WeakMap<Db, KeptResults>();
 
 export function keptResultsOf(db: Db): KeptResults {
   const results: KeptResults =
-    kept.get(db) ??
+    byDatabase.get(db) ??
     new LRUCache({ max: 10_000, maxSize: 8_000_000, sizeCalculation: ({ length }) => length });
-  kept.set(db, results);
+  byDatabase.set(db, results);
   return results;
 }
 
@@ -54,15 +54,15 @@ export async function recall<Result>(
   month: Month,
   calculate: (books: Books) => Promise<Result>,
 ): Promise<Result> {
-  const { db, now, memory, ...given } = books;
+  const { db, now, kept, ...given } = books;
   const { endsAt } = spanOfMonth(month, books.facility.timeZone);
-  if (!memory || now < noShowAt(endsAt + MAX_SESSION_MINUTES * MINUTE)) return calculate(books);
+  if (!kept || now < noShowAt(endsAt + MAX_SESSION_MINUTES * MINUTE)) return calculate(books);
 
   const key = createHash('sha256')
     .update(JSON.stringify([what, month, given]))
     .update(await changeMarksBefore(db, books.facility.id, endsAt))
     .digest('base64');
-  const found = memory.results.get(key);
+  const found = kept.get(key);
   if (found) return deserialize(found) as Result;
 
   let canKeep = true;
@@ -70,9 +70,6 @@ export async function recall<Result>(
     ...books,
     db: db.withPlugin(noticingUnmarked(db, () => (canKeep = false))),
   });
-  if (canKeep) {
-    memory.results.set(key, serialize(result));
-    memory.onKept();
-  }
+  if (canKeep) kept.set(key, serialize(result));
   return result;
 }
