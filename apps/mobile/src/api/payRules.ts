@@ -9,10 +9,12 @@ import type { ItemOf, Reply } from './types';
 
 const PAY = '/facilities/{facilityId}/instructors/{instructorId}/pay';
 const HISTORY = '/facilities/{facilityId}/instructors/{instructorId}/pay/history';
+const BACK_PAY = '/facilities/{facilityId}/instructors/{instructorId}/pay/back-pay';
 const PREVIEW = '/facilities/{facilityId}/settlement/{month}/statements/{instructorId}/preview';
 
 export type PayTerms = Reply<typeof PAY>;
 export type PayChange = ItemOf<typeof HISTORY>;
+export type BackPayMonth = Reply<typeof BACK_PAY, 'post'>['months'][number];
 export type PayPreview = Reply<typeof PREVIEW, 'post'>;
 
 /** Rests until there is an instructor to ask about. */
@@ -34,6 +36,16 @@ export function usePayHistory(instructorId: string): PagedQuery<PayChange> {
 export function useEditPayRules({ instructorId, version }: PayTerms): Write<RuleEdit, PayTerms> {
   const path = useInstructorPath(instructorId);
   return useApiMutation((edit) => api.POST(`${PAY}/edits`, { params: { path }, body: { ...edit, version } }));
+}
+
+export function useBackPayPreview(
+  { instructorId, version }: PayTerms,
+  edit: RuleEdit,
+): Query<Reply<typeof BACK_PAY, 'post'>> {
+  const path = useInstructorPath(instructorId);
+  return useApiQuery(['backPay', path, version, edit], () =>
+    api.POST(BACK_PAY, { params: { path }, body: edit }),
+  );
 }
 
 export function useSetWithholding(instructorId: string): Write<Withholding> {

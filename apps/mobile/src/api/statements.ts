@@ -12,6 +12,7 @@ const FACTS = `${STATEMENT}/facts`;
 const NET_SALES = `${STATEMENT}/net-sales`;
 const LEFT_OUT = `${STATEMENT}/left-out`;
 const CHANGES = `${STATEMENT}/changes`;
+const CORRECTIONS = `${STATEMENT}/corrections`;
 const HISTORY = `${STATEMENT}/history`;
 const ADJUSTMENTS = `${STATEMENT}/adjustments`;
 
@@ -37,6 +38,11 @@ const useStatementPath = ({ month, instructorId }: StatementKey) => ({
 export function useStatement(key: StatementKey): Query<Statement> {
   const path = useStatementPath(key);
   return useApiQuery(['statement', path], () => api.GET(STATEMENT, { params: { path } }));
+}
+
+export function useCorrections(key: StatementKey): Query<Reply<typeof CORRECTIONS>> {
+  const path = useStatementPath(key);
+  return useApiQuery(['corrections', path], () => api.GET(CORRECTIONS, { params: { path } }));
 }
 
 export function useLineFacts(key: StatementKey, lineId: string): PagedQuery<LineFact> {

@@ -23,7 +23,7 @@ const EXCEPTIONS = {
     `GET ${F}/class-types`,
     `GET ${F}/instructors`,
     ...['', '/pay', '/pay/history'].map((path) => `GET ${F}/instructors/{instructorId}${path}`),
-    ...['', '/facts', '/net-sales', '/left-out', '/changes', '/history', '/export'].map(
+    ...['', '/facts', '/net-sales', '/left-out', '/changes', '/corrections', '/history', '/export'].map(
       (path) => `GET ${STATEMENT}${path}`,
     ),
   ],

@@ -20,7 +20,7 @@ const HOUSEKEEPING = [
   ...['POST /levels', 'PATCH /levels/:levelId'],
   ...['POST /sessions', 'POST /sessions/:sessionId/cancel'],
   ...['POST /instructors', `PATCH ${INSTRUCTOR}`, `DELETE ${INSTRUCTOR}`, `PUT ${INSTRUCTOR}/last-day`],
-  ...[`POST ${INSTRUCTOR}/pay/edits`, `PUT ${INSTRUCTOR}/pay/withholding`],
+  ...[`POST ${INSTRUCTOR}/pay/edits`, `POST ${INSTRUCTOR}/pay/back-pay`, `PUT ${INSTRUCTOR}/pay/withholding`],
   ...[`POST ${STATEMENT}/preview`, `PUT ${STATEMENT}/paid`, `POST ${MONTH}/lock`],
   ...[`POST ${STATEMENT}/adjustments`, `DELETE ${STATEMENT}/adjustments/:adjustmentId`],
   ...[`POST ${MONTH}/expenses`, `POST ${MONTH}/expenses/copy`],

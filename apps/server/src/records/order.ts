@@ -26,6 +26,7 @@ export const RECORDS = {
   pay: [
     'payRules',
     'adjustments',
+    'correctedCommissions',
     'expenses',
     'lockedMonths',
     'lockedStatements',

@@ -1,5 +1,6 @@
 import { firstDayOf, monthOf } from '../calendar';
 import type { Month } from '../calendar';
+import { isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
 import { stackBands } from './bands';
 import { changesBetween } from './difference';
@@ -15,6 +16,7 @@ export interface Trial {
   after: PayPlan;
   /** As agreed, so those that bring back pay too. */
   changes: RateChange[];
+  reachesLocked: boolean;
   /** The first month whose rule lines change. */
   firstMonth?: Month;
 }
@@ -26,11 +28,13 @@ export function tryEdit(before: PayPlan, edit: RuleEdit, { lockedThrough }: Lock
     { ...edit, backPay: true },
     { lockedThrough, newId: () => `unsaved${made++}` },
   );
+  const changes = changesBetween(before, after, 'agreed');
   const [first] = changesBetween(before, after, 'paid');
   return {
     before,
     after,
-    changes: changesBetween(before, after, 'agreed'),
+    changes,
+    reachesLocked: changes.some(({ startsOn }) => isLocked({ lockedThrough }, startsOn)),
     firstMonth: first && monthOf(first.startsOn),
   };
 }

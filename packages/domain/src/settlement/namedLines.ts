@@ -1,6 +1,7 @@
 // What a statement's sentences are made from. They are in `words`.
 import type { Day, Month } from '../calendar';
 import type { Currency } from '../money';
+import type { BackPayWorking } from './backPay';
 import type { LimitedClasses } from './lines';
 import type { PayRuleTerms } from './payRule';
 
@@ -22,6 +23,7 @@ interface NamedAdjustment {
   day: Day;
   amount: number;
   reason: string;
+  backPay?: BackPayWorking;
   authorName: string | null;
   correctsMonth: Month | null;
 }

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { administration } from './administration';
+export { backPay } from './backPay';
 export { booking } from './booking';
 export { catalog } from './catalog';
 export { checkIn } from './checkIn';

@@ -51,4 +51,9 @@ export const addAdjustment = (
   });
 
 export const removeAdjustment = (context: Context, key: StatementKey & { id: string }): Promise<unknown> =>
-  writeInMonth(context, key, async (tx) => found(await deleteAdjustment(tx, key), 'adjustment'));
+  writeInMonth(context, key, async (tx) => {
+    const { id, backPay } = found(await deleteAdjustment(tx, key), 'adjustment');
+    // The rate would go on counting it as paid. Refusing undoes the deletion.
+    if (backPay) throw conflict('backPayStays');
+    return { id };
+  });

@@ -8,6 +8,7 @@ import type { Adjustment, Refund, Sale, SessionRecord } from '@facility/domain/s
 import type { Line } from '@facility/domain/settlement/lines';
 import type { PayRule } from '@facility/domain/settlement/payRule';
 import { clockTimeAt, dayAt } from '@facility/domain/zones';
+import { fromJson } from '../../database/tables/columns';
 import type {
   RecordedAdjustment,
   RecordedClass,
@@ -103,6 +104,7 @@ export async function describerOf(
       month: row.month,
       amount: row.amount,
       reason: row.reason,
+      backPay: row.backPay ? fromJson(row.backPay) : undefined,
       correctsMonth: row.correctsMonth,
       saleId: row.correctsPaymentId,
       authorId: row.createdBy,

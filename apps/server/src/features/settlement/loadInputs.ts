@@ -61,16 +61,12 @@ async function commissionsPaid(books: Books, month: Month): Promise<PayRule[]> {
   return commissionRules(rules, month, (rule) => sum(sellersOf(rule).map((id) => net?.get(id) ?? 0)));
 }
 
-async function loadCommissions(
-  books: Books,
-  refunds: Refund[],
-  sellers: ReadonlySet<string>,
-): Promise<MonthInputs['commissionsIn']> {
+async function loadCommissions(books: Books, refunds: Refund[]): Promise<MonthInputs['commissionsIn']> {
   const paid = new Map<Month, Map<string, PayRule[]>>();
   const refunded = refunds
     .filter(refundsEarlierSale)
     .flatMap(({ sale }) => sale ?? [])
-    .filter(({ credits }) => credits.some(({ instructorId }) => sellers.has(instructorId)));
+    .filter(({ credits }) => credits.length > 0 && books.instructors.length > 0);
   for (const month of new Set(refunded.map(({ day }) => monthOf(day)))) {
     paid.set(
       month,
@@ -89,7 +85,6 @@ export async function loadInputs(
   const { db, facility, now, rules } = books;
   const scope = scopeOf(facility, month, books.instructorIds);
   const refunds = await listRefunds(db, scope);
-  // Past rules count too: a refund is taken back from whoever earned on its sale.
   const sellers = new Set([...books.instructors.map(({ id }) => id), ...rules.flatMap(sellersOf)]);
   const sales = await listSales(db, { ...scope, instructorIds: books.instructorIds && [...sellers] });
   const expenses = await listExpenses(db, facility.id, month);
@@ -105,7 +100,7 @@ export async function loadInputs(
     expenseEntries: expenses.map(({ amount }) => amount),
     sales,
     adjustments,
-    commissionsIn: await loadCommissions(books, refunds, sellers),
+    commissionsIn: await loadCommissions(books, refunds),
     payees: books.instructors.map((instructor) => ({
       id: instructor.id,
       withholding: withholdingOf(instructor),

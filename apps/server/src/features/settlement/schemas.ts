@@ -7,7 +7,7 @@ import { REVIEW_KINDS } from '@facility/domain/settlement/review';
 import { TAX_KINDS } from '@facility/domain/settlement/withholding';
 import { CLASS_COLOURS, CLASS_KINDS, PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
-import { payRuleTerms, withholding } from '../../records/pay/schemas';
+import { backPayWorking, payRuleTerms, withholding } from '../../records/pay/schemas';
 
 const text = z.string();
 const number = z.number();
@@ -60,7 +60,9 @@ const adjustmentView = z.object({
   id: text,
   month: text,
   amount: number,
+  /** Empty for back pay, which has its working instead. */
   reason: text,
+  backPay: backPayWorking.optional(),
   correctsMonth: text.nullable(),
   saleId: text.nullable(),
   authorId: text,

@@ -6,8 +6,10 @@ import type { StaffActor } from '../../http/access';
 import { because, day, done, DONE, id, line, month, signedAmount } from '../../http/fields';
 import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
+import { listCorrections } from '../../records/pay/correctionRepository';
 import type { StatementKey } from '../../records/pay/entryRepository';
-import { payRuleTerms } from '../../records/pay/schemas';
+import { correctionView, payRuleTerms } from '../../records/pay/schemas';
+import { getInstructor } from '../../records/staff/instructorRepository';
 import { addAdjustment, removeAdjustment } from './adjustments';
 import { reading } from './books';
 import type { Reading } from './books';
@@ -99,6 +101,18 @@ export const statementRoutes = [
     summary: 'An instructor’s pay in the twelve months that end with this one',
     response: z.object({ months: z.array(historyMonth) }),
     handle: (request) => readingOwn(request, async (view, key) => ({ months: await readHistory(view, key) })),
+  }),
+  route({
+    method: 'GET',
+    path: `${STATEMENT}/corrections`,
+    access: 'payee',
+    summary: 'The adjustments on later statements that correct this locked one, back pay among them',
+    response: z.object({ items: z.array(correctionView) }),
+    handle: (request) =>
+      readingOwn(request, async ({ db, facility }, { instructorId, month }) => {
+        await getInstructor(db, facility.id, instructorId);
+        return { items: await listCorrections(db, facility, instructorId, [month]) };
+      }),
   }),
   route({
     method: 'POST',

@@ -8,11 +8,11 @@ export async function insertAdjustment(tx: Tx, row: NewRow<'adjustments'>): Prom
 export const deleteAdjustment = (
   tx: Tx,
   key: Pick<Row<'adjustments'>, 'id' | 'facilityId' | 'instructorId' | 'month'>,
-): Promise<{ id: string } | undefined> =>
+): Promise<Pick<Row<'adjustments'>, 'id' | 'backPay'> | undefined> =>
   tx
     .deleteFrom('adjustments')
     .where((eb) => eb.and(key))
-    .returning('id')
+    .returning(['id', 'backPay'])
     .executeTakeFirst();
 
 export async function insertExpenses(tx: Tx, rows: NewRow<'expenses'>[]): Promise<void> {

@@ -31,6 +31,31 @@ export const bandedRule = z.object({
   higherBands: z.array(z.object({ from: z.number(), rate: z.number() })),
 });
 
+const backPayLines = z.array(
+  z.object({
+    type: z.enum(['rule', 'refunds']),
+    rule: payRuleTerms,
+    quantity: z.number(),
+    amount: z.number(),
+    limited: z.object({ atLeast: z.number(), atMost: z.number(), heads: z.number() }).optional(),
+  }),
+);
+
+/** The locked month's lines that differ, at the rates before and after the change. */
+export const backPayWorking = z.object({ was: backPayLines, now: backPayLines });
+
+/** An adjustment on the statement of `month` that corrects a locked one. */
+export const correctionView = z.object({
+  id: z.string(),
+  month: z.string(),
+  correctsMonth: z.string(),
+  amount: z.number(),
+  reason: z.string(),
+  backPay: backPayWorking.optional(),
+  authorName: z.string().nullable(),
+  day: z.string(),
+});
+
 export const withholding = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('none') }),
   z.object({ kind: z.literal('percent'), pct: z.number() }),

@@ -3,6 +3,7 @@ import { formatDate, formatMonth, lastDayOf } from '../../calendar';
 import type { Month } from '../../calendar';
 import { formatMoney } from '../../money';
 import type { Currency } from '../../money';
+import type { BackPayLine, BackPayWorking } from '../../settlement/backPay';
 import type { LeftOutReason } from '../../settlement/leftOut';
 import type { LimitedClasses } from '../../settlement/lines';
 import type { LineWords, NamedLine, NamedRefund, Period } from '../../settlement/namedLines';
@@ -124,6 +125,20 @@ function refundBasis({ memberName, passName, saleMonth, day }: NamedRefund): str
   return `${person(memberName)}’s ${passName}${sold}, refunded on ${formatDate(day)}`;
 }
 
+const refundWorking = ({ pct }: PayRuleTerms, quantity: number, currency: Currency): string =>
+  `${pct}% of ${formatMoney(-quantity, currency)} refunded`;
+
+/** `period` is the month that is corrected. */
+function backPayWorking({ was, now }: BackPayWorking, period: Period): string {
+  const { currency } = period;
+  const workingOf = ({ type, rule, quantity, amount, limited }: BackPayLine): string => {
+    const earned = limited ? limitedWorking(rule, limited, currency) : ruleWorking(rule, quantity, period);
+    return `${formatMoney(amount, currency)} (${type === 'rule' ? earned : refundWorking(rule, quantity, currency)})`;
+  };
+  const [before, after] = [was, now].map((lines) => lines.map(workingOf).join(' + '));
+  return `${after || 'Nothing'}${before ? `, in place of ${before}` : ''}`;
+}
+
 function lineWords(line: NamedLine, period: Period): LineWords {
   const money = (amount = 0): string => formatMoney(amount, period.currency);
   switch (line.type) {
@@ -142,21 +157,22 @@ function lineWords(line: NamedLine, period: Period): LineWords {
     case 'refund':
       return {
         title: 'Commission taken back',
-        working: `${line.rule.pct}% of ${money(-line.quantity)} refunded`,
+        working: refundWorking(line.rule, line.quantity, period.currency),
         basis: refundBasis(line.refund),
       };
     case 'teamRefund':
       return {
         title: 'Team commission taken back',
-        working: `${line.rule.pct}% of ${money(-line.quantity)} refunded`,
+        working: refundWorking(line.rule, line.quantity, period.currency),
         basis: `A refund of one of the team’s sales of ${formatMonth(line.saleMonth)}`,
       };
     case 'adjustment': {
-      const { reason, authorName, day, correctsMonth } = line.adjustment;
+      const { reason, backPay, authorName, day, correctsMonth } = line.adjustment;
       const corrects = correctsMonth ? `, to correct ${formatMonth(correctsMonth)}` : '';
+      const month = correctsMonth ?? period.month;
       return {
-        title: 'Adjustment',
-        working: reason,
+        title: backPay ? `Back pay for ${formatMonth(month)}` : 'Adjustment',
+        working: backPay ? backPayWorking(backPay, { ...period, month }) : reason,
         basis: `Added by ${author(authorName)} on ${formatDate(day)}${corrects}`,
       };
     }
@@ -184,4 +200,13 @@ function stepWords(step: PayoutStep, currency: Currency): { label: string; worki
   return { label: taxNames[kind], working: `${pct}% of ${formatMoney(base, currency)}${rounding}` };
 }
 
-export const pay = { lineWords, stepWords, leftOut, taxNames, person, author, formatDuration };
+export const pay = {
+  lineWords,
+  backPayWorking,
+  stepWords,
+  leftOut,
+  taxNames,
+  person,
+  author,
+  formatDuration,
+};

@@ -1,3 +1,4 @@
+import { formatMonth } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import { countsClasses } from '@facility/domain/settlement/payRule';
 import { useState, type ReactNode } from 'react';
@@ -18,6 +19,7 @@ import {
   Page,
   Panel,
   Segmented,
+  Text,
   toast,
   toastError,
 } from '../../../components';
@@ -76,7 +78,7 @@ function ClassLinePage({ statement, line, frame }: LineProps): ReactNode {
 
 function AdjustmentPage(props: LineProps<Extract<StatementLine, { type: 'adjustment' }>>): ReactNode {
   const { statement, line, frame } = props;
-  const { id, amount, saleId } = line.adjustment;
+  const { id, amount, saleId, backPay, correctsMonth } = line.adjustment;
   const { t } = useTranslation();
   const nav = useNav();
   const isOperator = useIsOperator();
@@ -105,7 +107,15 @@ function AdjustmentPage(props: LineProps<Extract<StatementLine, { type: 'adjustm
           onPress={() => nav.go('SaleDetail', { paymentId: saleId })}
         />
       )}
-      {isOperator && statement.state === 'draft' && (
+      {!!correctsMonth && (
+        <Button
+          icon="settlement"
+          label={t('backPay.openCorrected', { month: formatMonth(correctsMonth) })}
+          onPress={() => nav.go('Statement', { month: correctsMonth, instructorId: statement.instructorId })}
+        />
+      )}
+      {isOperator && backPay && <Text color="muted">{t('backPay.undo')}</Text>}
+      {isOperator && statement.state === 'draft' && !backPay && (
         <Button
           kind="danger"
           icon="delete"

@@ -11,6 +11,7 @@ import { ExportButton } from '../export/ExportButton';
 import { useRunningMonth } from '../months';
 import { Figures, monthTitle, PinnedTotal, statePill } from '../parts';
 import { BehindSection } from './BehindSection';
+import { CorrectionsSection } from './CorrectionsSection';
 import { HistorySection, useChangeFromLastMonth } from './HistorySection';
 import { LinesSection } from './LinesSection';
 import { PayoutSection } from './PayoutSection';
@@ -84,6 +85,7 @@ export function StatementPage(props: StatementPageProps): ReactNode {
       <>
         <Headline statement={loaded} beside={beside} />
         <LinesSection statement={loaded} />
+        {loaded.state === 'locked' && <CorrectionsSection statement={loaded} />}
       </>
     );
     const rest = (

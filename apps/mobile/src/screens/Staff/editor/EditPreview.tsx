@@ -22,6 +22,7 @@ import {
 } from '../../../components';
 import { words } from '../../../locales';
 import { useFacility } from '../../../session';
+import { BackPayPreview } from './BackPayPreview';
 import { RateChanges } from './RateChanges';
 import type { Editing } from './useEditing';
 
@@ -127,6 +128,7 @@ export function EditPreview({ edit, editing }: { edit: RuleEdit; editing: Editin
   return (
     <>
       <RateChanges terms={terms} changes={trial.changes} />
+      {trial.reachesLocked && <BackPayPreview edit={edit} editing={editing} />}
       <Section title={t('staff.preview.title')}>
         <MonthSwitch month={month} onChange={editing.onMonth} />
         <Figures instructorId={terms.instructorId} month={month} {...rulesToPreview(trial, month)} />

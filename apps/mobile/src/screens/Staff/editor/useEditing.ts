@@ -13,6 +13,8 @@ export interface Editing {
   /** The month to try the edit on, once the user has chosen one. */
   month?: Month;
   onMonth: (month: Month) => void;
+  backPay: boolean;
+  onBackPay: (isAsked: boolean) => void;
   save: (edit: RuleEdit) => Promise<PayTerms>;
 }
 
@@ -20,13 +22,14 @@ export function useEditing(terms: PayTerms): Editing {
   const { today } = useFacility();
   const write = useEditPayRules(terms);
   const [month, onMonth] = useState<Month>();
+  const [backPay, onBackPay] = useState(false);
 
   async function save(edit: RuleEdit): Promise<PayTerms> {
     const start = 'rules' in edit && firstStart(edit.rules);
     const isFirst = start && !isLocked(terms, start) && terms.rules.every(({ startsOn }) => start < startsOn);
     if (isFirst) await askIfLongAgo(start, today, 'startsOn');
-    return write.mutateAsync(edit);
+    return write.mutateAsync({ ...edit, backPay });
   }
 
-  return { terms, month, onMonth, save };
+  return { terms, month, onMonth, backPay, onBackPay, save };
 }

@@ -22,6 +22,7 @@ const DATINGS = {
   classTypes: always,
   instructors: always,
   payRules: always,
+  correctedCommissions: midMonth,
 };
 
 /** Those marked whole. Of `memberships`, only a change of "visitValue" is. */

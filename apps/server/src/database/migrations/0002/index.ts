@@ -1,6 +1,7 @@
 import type { Step } from '../statement';
 import { assistants } from './assistants';
 import { activity } from './activity';
+import { backPay } from './backPay';
 import { changeMarks } from './changeMarks';
 import { jobs } from './jobs';
 import { lockedVersions } from './lockedVersions';
@@ -31,5 +32,6 @@ export const format2: Step[] = [
   ...assistants,
   ...scheduleChanges,
   ...memberStatus,
+  ...backPay,
   ...changeMarks,
 ];

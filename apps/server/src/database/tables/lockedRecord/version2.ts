@@ -27,7 +27,18 @@ export interface RecordedPayment extends V1.Payment {
   wholeAmount?: number;
 }
 
+interface RecordedBackPayLine {
+  type: 'rule' | 'refunds';
+  rule: Omit<RecordedRule, 'id'>;
+  quantity: number;
+  amount: number;
+  limited?: { atLeast: number; atMost: number; heads: number };
+}
+
+export type RecordedBackPay = Record<'was' | 'now', RecordedBackPayLine[]>;
+
 export interface RecordedAdjustment extends Omit<V1.Adjustment, 'createdAt'> {
+  backPay?: RecordedBackPay;
   createdAt: Instant;
 }
 

@@ -46,16 +46,21 @@ export async function listDebts(db: Db, key: MonthKey): Promise<Map<string, numb
   return new Map(rows.map(({ instructorId, carriedOut }) => [instructorId, carriedOut]));
 }
 
+/** As they were locked, or as back pay has corrected them. */
 export async function listCommissionRules(
   db: Db,
   key: MonthKey,
   instructorIds: readonly string[],
 ): Promise<PayRule[]> {
-  const rows = await db
-    .selectFrom('lockedStatements')
-    .select('commissionRules')
-    .where((eb) => eb.and(key))
-    .where('instructorId', 'in', instructorIds)
-    .execute();
-  return rows.flatMap(({ commissionRules }) => fromJson(commissionRules));
+  const byInstructor = new Map<string, PayRule[]>();
+  for (const table of ['lockedStatements', 'correctedCommissions'] as const) {
+    const rows = await db
+      .selectFrom(table)
+      .select(['instructorId', 'commissionRules'])
+      .where((eb) => eb.and(key))
+      .where('instructorId', 'in', instructorIds)
+      .execute();
+    for (const row of rows) byInstructor.set(row.instructorId, fromJson(row.commissionRules));
+  }
+  return [...byInstructor.values()].flat();
 }

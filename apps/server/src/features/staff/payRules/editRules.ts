@@ -1,7 +1,6 @@
 import { changesBetween } from '@facility/domain/payRules/difference';
 import { applyEdit } from '@facility/domain/payRules/edits';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
-import type { PayPlan } from '@facility/domain/payRules/timeline';
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../../context';
 import type { Db } from '../../../database/database';
@@ -13,6 +12,8 @@ import type { Facility } from '../../../records/facilities/facility';
 import { getPayPlan, listRates, saveTimelines } from '../../../records/pay/ruleRepository';
 import { assertNamedExist } from '../../../records/pay/ruleSubjects';
 import { getInstructor } from '../../../records/staff/instructorRepository';
+import { postBackPay } from './backPay';
+import type { PlanChange } from './backPay';
 import { recordRateChanges } from './history';
 import type { PayWrite } from './history';
 import { readPayTerms, versionOf } from './payTerms';
@@ -40,7 +41,7 @@ export async function planEdit(
   facility: Facility,
   instructor: Row<'instructors'>,
   edit: VersionedEdit,
-): Promise<Record<'before' | 'after', PayPlan>> {
+): Promise<PlanChange> {
   const before = await getPayPlan(db, instructor);
   if (edit.version !== undefined && edit.version !== versionOf(before)) throw conflict('rulesChanged');
   const after = applyEdit(before, edit, { ...facility, newId });
@@ -66,6 +67,7 @@ export async function saveEdit(
   const { before, after } = await planEdit(tx, facility, instructor, edit);
   await saveTimelines(tx, instructor, before.timelines, after.timelines);
   if ('rules' in edit) await assertWithinLimit(tx, facility.id);
+  await postBackPay(write, instructor.id, { before, after });
   // The history tells what was agreed, which holds if the last day moves.
   const staying = { lastDay: null, absences: [] };
   const changes = changesBetween({ ...before, ...staying }, { ...after, ...staying }, 'agreed');

@@ -6,13 +6,21 @@ import { payRuleTerms, ruleId, withholding } from '../../../records/pay/schemas'
 import { editPayRules } from './editRules';
 import { readPayHistory } from './history';
 import { payTermsView, readPayTerms } from './payTerms';
+import { backPayPreview, previewBackPay } from './previewBackPay';
 import { setWithholding } from './setWithholding';
 
 const PAY = '/facilities/:facilityId/instructors/:instructorId/pay';
 
 const rules = z.array(payRuleTerms).min(1).max(100);
 const ruleIds = z.array(ruleId).min(1).max(100);
-const edit = z.object({ version: z.string().max(64).optional() });
+const edit = z.object({ version: z.string().max(64).optional(), backPay: z.boolean().optional() });
+const ruleEdit = z.discriminatedUnion('type', [
+  edit.extend({ type: z.literal('add'), rules }),
+  edit.extend({ type: z.literal('change'), ruleIds, rules }),
+  edit.extend({ type: z.literal('correct'), ruleIds, rules }),
+  edit.extend({ type: z.literal('end'), ruleIds, endsOn: payRuleTerms.shape.endsOn }),
+  edit.extend({ type: z.literal('remove'), ruleIds }),
+]);
 
 export const payRuleRoutes = [
   route({
@@ -27,16 +35,22 @@ export const payRuleRoutes = [
     method: 'POST',
     path: `${PAY}/edits`,
     access: 'operator',
-    summary: 'Add rules, change them from a date, correct, end or delete them',
-    body: z.discriminatedUnion('type', [
-      edit.extend({ type: z.literal('add'), rules }),
-      edit.extend({ type: z.literal('change'), ruleIds, rules }),
-      edit.extend({ type: z.literal('correct'), ruleIds, rules }),
-      edit.extend({ type: z.literal('end'), ruleIds, endsOn: payRuleTerms.shape.endsOn }),
-      edit.extend({ type: z.literal('remove'), ruleIds }),
-    ]),
+    summary:
+      'Add rules, change them from a date, correct, end or delete them. A rate dated in a locked month needs `backPay`',
+    body: ruleEdit,
     response: payTermsView,
     handle: ({ context, actor, params, body }) => editPayRules(context, actor, params.instructorId, body),
+  }),
+  route({
+    method: 'POST',
+    path: `${PAY}/back-pay`,
+    access: 'operator',
+    summary:
+      'The back pay that an edit would post for each locked month, and the corrections already made; saves nothing',
+    body: ruleEdit,
+    response: backPayPreview,
+    onlyReads: true,
+    handle: ({ context, actor, params, body }) => previewBackPay(context, actor, params.instructorId, body),
   }),
   route({
     method: 'PUT',

@@ -7,6 +7,10 @@ export const pay = {
   adjustmentInFuture: 'An adjustment that names a sale cannot be put in a future month.',
   afterLastDay: ({ day }: { day: Day }): string => `That is after their last day, ${formatDate(day)}.`,
   alreadyLocked: ({ month }: { month: Month }): string => `${formatMonth(month)} is already locked.`,
+  backPayStays:
+    'Back pay follows its rate. To undo it, change the rate again from the same day, or delete the rate.',
+  backPayTooOld: ({ month }: { month: Month }): string =>
+    `Back pay reaches no further back than ${formatMonth(month)}. For earlier months, add an adjustment.`,
   bandIncomplete: 'Fill this in.',
   'bandInvalid.edge': 'Start above the band before.',
   'bandInvalid.limited':
