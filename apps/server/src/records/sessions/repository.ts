@@ -62,13 +62,9 @@ export async function updateSessions(db: Db, ids: string[], changes: RowChanges<
 }
 
 export async function shiftSessions(db: Db, sessionIds: string[], by: number): Promise<void> {
+  const shifted = { startsAt: sql<Instant>`"startsAt" + ${by}`, endsAt: sql<Instant>`"endsAt" + ${by}` };
   for (const ids of inBatches(sessionIds)) {
-    for (const table of ['sessions', 'plannedSessions'] as const) {
-      await db
-        .updateTable(table)
-        .set((eb) => ({ startsAt: eb('startsAt', '+', by), endsAt: eb('endsAt', '+', by) }))
-        .where('id', 'in', ids)
-        .execute();
-    }
+    await db.updateTable('sessions').set(shifted).where('id', 'in', ids).execute();
+    await db.updateTable('plannedSessions').set(shifted).where('id', 'in', ids).execute();
   }
 }
