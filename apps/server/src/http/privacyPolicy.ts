@@ -10,7 +10,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
       'Your account: your phone number or e-mail address, and the name, check-in number and free times that you give.',
       'Each facility’s record of you: your name and contacts, passes, bookings, attendance, payments, level, mileage and coupons. A facility can make such a record before you have an account.',
       'Your reviews, inquiries and reports, which notices and alerts you have read, which records you said are yours, and which facilities you left.',
-      'If you work at a facility: your role and the sales that you entered. For an instructor, also a profile, a timetable, pay rules and statements.',
+      'If you work at a facility: your role and the sales that you entered. For an instructor, also a profile, a timetable, pay rules, statements, and the bank account for their pay, which only they and the facility’s operators see.',
       'For a few days, the answer to each change that you make, so that a request sent twice counts once. A record that a payment was asked for is kept for good.',
       'Sign-in codes and counts of attempts, in scrambled form. The server’s own log holds no names, contacts or network addresses, but the web server in front of it may log your network address.',
     ],

@@ -23,6 +23,8 @@ const HOUSEKEEPING = [
   ...[`POST ${INSTRUCTOR}/pay/edits`, `POST ${INSTRUCTOR}/pay/back-pay`, `PUT ${INSTRUCTOR}/pay/withholding`],
   ...[`POST ${STATEMENT}/preview`, `PUT ${STATEMENT}/paid`, `POST ${MONTH}/lock`],
   ...[`POST ${STATEMENT}/adjustments`, `DELETE ${STATEMENT}/adjustments/:adjustmentId`],
+  ...[`POST ${STATEMENT}/advances`, `DELETE ${STATEMENT}/advances/:advanceId`],
+  ...[`PUT ${INSTRUCTOR}/bank-account`, `DELETE ${INSTRUCTOR}/bank-account`],
   ...[`POST ${MONTH}/expenses`, `POST ${MONTH}/expenses/copy`],
   ...[`PUT ${MONTH}/expenses/:expenseId`, `DELETE ${MONTH}/expenses/:expenseId`],
 ];

@@ -11,7 +11,7 @@ export const RECORDS = {
   accounts: ['users', 'tokens', 'signInCodes', 'attempts'],
   facilities: ['facilities', 'photos', 'zoneRules'],
   catalog: ['classTypes', 'passTypes'],
-  staff: ['managers', 'instructors'],
+  staff: ['managers', 'instructors', 'bankAccounts'],
   members: ['members', 'memberContacts', 'memberAnswers', 'departures'],
   loyalty: ['levels', 'coupons', 'couponUses', 'mileageEntries'],
   messages: ['alerts', 'notices', 'noticeReads', 'inquiries', 'inquiryMessages', 'reviews', 'reports'],
@@ -33,5 +33,6 @@ export const RECORDS = {
     'lockedLists',
     'lockedNames',
     'payouts',
+    'advances',
   ],
 } satisfies Record<string, (keyof Tables)[]>;

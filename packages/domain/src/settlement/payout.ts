@@ -1,3 +1,4 @@
+import type { Day } from '../calendar';
 import { totalOf } from './credited';
 import { taxesOn } from './withholding';
 import type { Tax, Withholding } from './withholding';
@@ -24,7 +25,10 @@ export function payoutOf(total: number, carriedIn: number, withholding: Withhold
 
 /** `isSum` marks a sum of the steps above it. */
 export type PayoutStep = { amount: number; isSum?: boolean } & (
-  { code: 'total' | 'carriedIn' | 'carriedOut' | 'gross' | 'payable' } | { code: 'tax'; tax: Tax }
+  | { code: 'total' | 'carriedIn' | 'carriedOut' | 'gross' | 'payable' }
+  | { code: 'tax'; tax: Tax }
+  | { code: 'advanceIn' | 'advanceOut' | 'toTransfer' }
+  | { code: 'advance'; advance: { id: string; paidOn: Day } }
 );
 
 /** From the total of the lines down to what is paid, without the steps that change nothing. */

@@ -39,6 +39,7 @@ export interface Bound {
 /** The kinds of record that a sentence can name. */
 export type Thing =
   | 'adjustment'
+  | 'advance'
   | 'booking'
   | 'class type'
   | 'coupon'

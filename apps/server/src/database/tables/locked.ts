@@ -11,7 +11,7 @@ interface OfMonth {
 /** The version says which of the types in `lockedRecord` a row's JSON has. */
 type Versioned = OfMonth & { version: 1 | 2 };
 
-/** A locked month's record. Triggers refuse any change to the first three tables. */
+/** A locked month's record, and how it is paid out. Triggers refuse any change to the first three tables. */
 export interface LockedTables {
   lockedStatements: Versioned & {
     instructorId: string;
@@ -35,4 +35,21 @@ export interface LockedTables {
   /** The record holds members and authors by id only, so a name can be erased without touching it. */
   lockedNames: OfMonth & { personId: string; name: string | null };
   payouts: OfMonth & { instructorId: string; paidOn: Day; markedBy: string; markedAt: Instant };
+  advances: OfMonth & {
+    id: string;
+    instructorId: string;
+    amount: number;
+    paidOn: Day;
+    createdBy: string;
+    createdAt: Instant;
+  };
+  /** No locked record holds an account, so that it can be erased. */
+  bankAccounts: {
+    instructorId: string;
+    facilityId: string;
+    bank: string;
+    number: string;
+    holder: string;
+    changedAt: Instant;
+  };
 }

@@ -1,6 +1,7 @@
 // What a draft shows. The lock stores exactly these, so a month reads the same before and after it.
 import { firstDayOf, lastDayOf } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
+import { transferOf } from '@facility/domain/settlement/advances';
 import { assists } from '@facility/domain/settlement/classes';
 import type { Payments, Refund, Sale } from '@facility/domain/settlement/inputs';
 import { classOutcomes } from '@facility/domain/settlement/leftOut';
@@ -17,31 +18,33 @@ import type {
   RecordedSummary,
 } from '../../database/tables/lockedRecord/version2';
 import type { Describer } from './describe';
-import type { Draft } from './draft';
 import { fingerprintOf } from './fingerprint';
+import type { DraftWithAdvances } from './payout/draftAdvances';
 
-const instructorOf = ({ books }: Draft, { work }: Statement): Row<'instructors'> =>
+const instructorOf = ({ books }: DraftWithAdvances, { work }: Statement): Row<'instructors'> =>
   found(
     books.instructors.find(({ id }) => id === work.payee.id),
     'instructor',
   );
 
 /** Everyone on the staff that month, and anyone else that it concerns. */
-export const listedStatements = (draft: Draft): Statement[] =>
+export const listedStatements = (draft: DraftWithAdvances): Statement[] =>
   draft.statements.filter((statement) => {
-    if (!isBlank(statement)) return true;
+    if (!isBlank(statement) || draft.advances.has(statement.work.payee.id)) return true;
     const { month } = draft.inputs;
     const { hiredOn, createdAt, lastDay } = instructorOf(draft, statement);
     const joined = hiredOn ?? dayAt(createdAt, draft.books.facility.timeZone);
     return joined <= lastDayOf(month) && (lastDay === null || lastDay >= firstDayOf(month));
   });
 
-function rowOf(draft: Draft, statement: Statement): RecordedRow {
+function rowOf(draft: DraftWithAdvances, statement: Statement): RecordedRow {
   const { id, name, lastDay } = instructorOf(draft, statement);
   const { work, lines, payout } = statement;
   const assistedClasses = work.held.filter((session) => assists(id, session)).length;
+  const held = draft.advances.get(id);
   return {
     ...payout,
+    ...transferOf(payout.payable, held?.advanceIn, held?.advances),
     instructorId: id,
     instructorName: name,
     lastDay,
@@ -53,13 +56,18 @@ function rowOf(draft: Draft, statement: Statement): RecordedRow {
   };
 }
 
-export const bodyOf = (draft: Draft, statement: Statement, describe: Describer): RecordedStatement => ({
+export const bodyOf = (
+  draft: DraftWithAdvances,
+  statement: Statement,
+  describe: Describer,
+): RecordedStatement => ({
   ...rowOf(draft, statement),
   withholding: statement.work.payee.withholding,
   lines: statement.lines.map(describe.line),
+  advances: draft.advances.get(statement.work.payee.id)?.advances ?? [],
 });
 
-export const summaryOf = (draft: Draft): RecordedSummary => ({
+export const summaryOf = (draft: DraftWithAdvances): RecordedSummary => ({
   facilityName: draft.books.facility.name,
   currency: draft.books.facility.currency,
   totals: draft.totals,

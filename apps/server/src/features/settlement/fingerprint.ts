@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { assists, noShowsOf } from '@facility/domain/settlement/classes';
 import { isBlank } from '@facility/domain/settlement/settle';
-import type { Draft } from './draft';
+import type { DraftWithAdvances } from './payout/draftAdvances';
 
 /** Changes with any amount on the draft, and with the classes, head counts and payments behind them. */
-export function fingerprintOf({ books, inputs, statements }: Draft): string {
+export function fingerprintOf({ books, inputs, statements, advances }: DraftWithAdvances): string {
   const { facility, now } = books;
   const pay = statements
     .filter((statement) => !isBlank(statement))
@@ -24,7 +24,9 @@ export function fingerprintOf({ books, inputs, statements }: Draft): string {
       .map(({ work }) => [work.payee.id, work] as const),
   ];
   const hash = createHash('sha256');
-  hash.update(JSON.stringify([inputs.month, facility.currency, pay, inputs.expenses, inputs.refunds]));
+  hash.update(
+    JSON.stringify([inputs.month, facility.currency, pay, [...advances], inputs.expenses, inputs.refunds]),
+  );
   // Figures go in as bytes: writing 13,000 records' numbers out as text took longer than hashing them.
   for (const [instructorId, { sessions, sales }] of byInstructor) {
     const ids = [instructorId];

@@ -12,6 +12,8 @@ import { assertWithinReach, openBooks } from './books';
 import { draftOf, draftsOf } from './draft';
 import type { Draft } from './draft';
 import { fingerprintOf } from './fingerprint';
+import { withAdvances } from './payout/draftAdvances';
+import { listAdvances } from './payout/repository';
 import { firstBusyMonth } from './repository/activity';
 import { findOpeningCause } from './repository/openingCause';
 import type { LockBlocker } from './schemas';
@@ -55,18 +57,21 @@ export const lockMonth = ({ database, clock }: Context, request: LockRequest): P
     const view = { db: tx, facility, now: clock.now() };
     assertWithinReach(view, month);
     const books = await openBooks(view);
-    const draft = await draftOf(books, month);
+    const draft = await withAdvances(await draftOf(books, month));
     const blocker = await findBlocker(draft);
     if (blocker) throw conflict(blocker);
     if (fingerprintOf(draft) !== request.fingerprint) {
       throw conflict('draftChanged');
     }
 
-    // Empty months since the last lock get records too, because debts pass through them.
+    // Empty months since the last lock get records too, because debts and advances pass through them.
     const previous = addMonths(month, -1);
-    if (facility.lockedThrough !== null && facility.lockedThrough < previous) {
-      for await (const empty of draftsOf(books, addMonths(facility.lockedThrough, 1), previous)) {
-        await storeRecord(tx, empty, userId);
+    const first = facility.lockedThrough
+      ? addMonths(facility.lockedThrough, 1)
+      : (await listAdvances(tx, facility.id, '', previous))[0]?.month;
+    if (first !== undefined && first <= previous) {
+      for await (const empty of draftsOf(books, first, previous)) {
+        await storeRecord(tx, await withAdvances(empty), userId);
       }
     }
     await storeRecord(tx, draft, userId);

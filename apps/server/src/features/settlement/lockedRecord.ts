@@ -2,6 +2,7 @@
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import { conflict } from '@facility/domain/refusal';
+import { transferOf } from '@facility/domain/settlement/advances';
 import { payoutOf } from '@facility/domain/settlement/payout';
 import type { IncomeGroup } from '@facility/domain/settlement/settle';
 import { dayAt } from '@facility/domain/zones';
@@ -93,6 +94,7 @@ async function blankStatement(db: Db, facility: Facility, instructorId: string):
   const withholding = { kind: 'none' } as const;
   return {
     ...payoutOf(0, 0, withholding),
+    ...transferOf(0),
     instructorId,
     instructorName: name,
     lastDay: null,
@@ -103,6 +105,7 @@ async function blankStatement(db: Db, facility: Facility, instructorId: string):
     hasRules: false,
     withholding,
     lines: [],
+    advances: [],
   };
 }
 

@@ -55,4 +55,5 @@ export function presentFact(fact: RecordedFact, nameOf: NameOf): FactView {
 export const presentStatement = (statement: RecordedStatement, nameOf: NameOf): StatementBody => ({
   ...statement,
   lines: statement.lines.map((line) => presentLine(line, nameOf)),
+  advances: statement.advances.map((advance) => ({ ...advance, authorName: nameOf(advance.authorId) })),
 });

@@ -15,6 +15,7 @@ import { paymentsIn, summaryOf } from './draftViews';
 import { lockedOverview, lockedPage } from './lockedRecord';
 import { whyNotLockable } from './lockMonth';
 import { presentAll } from './names';
+import { withAdvances } from './payout/draftAdvances';
 import { presentPayment } from './present';
 import { findLockedTotals } from './repository/locked';
 import { currentNames } from './repository/names';
@@ -48,7 +49,7 @@ export async function readOverview(view: Reading, month: Month): Promise<Overvie
     };
   }
   const [draft, previous] = await draftWithPrevious(await openBooks(view), month);
-  const { currency, totals, instructors, fingerprint } = summaryOf(draft);
+  const { currency, totals, instructors, fingerprint } = summaryOf(await withAdvances(draft));
   return {
     ...totals,
     month,

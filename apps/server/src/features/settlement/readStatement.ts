@@ -20,6 +20,7 @@ import type { Draft } from './draft';
 import { bodyOf, netSalesOf, outcomeView } from './draftViews';
 import { lockedPage, lockedStatement } from './lockedRecord';
 import { presentAll, withNames } from './names';
+import { withAdvances } from './payout/draftAdvances';
 import { presentFact, presentPayment, presentStatement } from './present';
 import { yearTo } from './readMonth';
 import { listLockedPay } from './repository/locked';
@@ -47,7 +48,7 @@ export async function draftBody(books: Books, month: Month): Promise<StatementBo
   const draft = await draftOf(books, month);
   const statement = onlyStatement(draft);
   const refunds = statement.lines.flatMap((line) => ('refund' in line ? [line.refund] : []));
-  const body = bodyOf(draft, statement, await describerOf(draft, refunds));
+  const body = bodyOf(await withAdvances(draft), statement, await describerOf(draft, refunds));
   return withNames(currentNames(books), (nameOf) => presentStatement(body, nameOf));
 }
 

@@ -1,4 +1,5 @@
 import { monthRoutes } from './monthRoutes';
+import { payoutRoutes } from './payout/routes';
 import { statementRoutes } from './statementRoutes';
 
-export const settlementRoutes = [...monthRoutes, ...statementRoutes];
+export const settlementRoutes = [...monthRoutes, ...statementRoutes, ...payoutRoutes];

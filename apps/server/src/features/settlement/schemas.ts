@@ -189,9 +189,22 @@ const statementRow = payout.extend({
   leftOutClasses: number,
   /** Whether any pay rule is in force in the month. */
   hasRules: z.boolean(),
+  /** What earlier months' advances were above their pay. */
+  advanceIn: number,
+  /** The sum of the month's own advances. */
+  advanced: number,
+  /** Payable less both. What would be below zero is `advanceOut`, next month's `advanceIn`. */
+  toTransfer: number,
+  advanceOut: number,
 });
 
-const statementBody = statementRow.extend({ withholding, lines: z.array(lineView) });
+const statementBody = statementRow.extend({
+  withholding,
+  lines: z.array(lineView),
+  advances: z.array(
+    z.object({ id: text, amount: number, paidOn: text, authorId: text, authorName: personName }),
+  ),
+});
 
 export const statementView = statementBody.extend({ ...period, paidOn: text.nullable() });
 

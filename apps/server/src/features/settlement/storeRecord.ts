@@ -13,10 +13,10 @@ import { LISTS } from '../../records/pay/locked/lists';
 import type { LockedList } from '../../records/pay/locked/lists';
 import { insertList, insertStatement, sealMonth, storeNames } from '../../records/pay/lockedRepository';
 import { describerOf } from './describe';
-import type { Draft } from './draft';
 import { bodyOf, listedStatements, netSalesOf, outcomeView, paymentsIn, summaryOf } from './draftViews';
 import { peopleIn } from './names';
 import type { Presenter } from './names';
+import type { DraftWithAdvances } from './payout/draftAdvances';
 import { presentFact, presentPayment, presentStatement } from './present';
 import { scopeOf } from './repository/scope';
 import { listVisits } from './repository/sessions';
@@ -46,7 +46,7 @@ const refundInput = ({ id, day, paidAt, amount, sale }: Refund): RefundInput => 
 });
 
 /** Writes a draft down whole, and seals it. */
-export async function storeRecord(tx: Tx, draft: Draft, lockedBy: string): Promise<void> {
+export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: string): Promise<void> {
   const { inputs, totals } = draft;
   const { facility, now } = draft.books;
   const { month } = inputs;

@@ -49,7 +49,7 @@ export const listBookedSpans = (db: Db, memberId: string, within: Span): Promise
 type InstructorKey = Pick<Row<'instructors'>, 'id' | 'facilityId'>;
 
 export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Promise<boolean> {
-  for (const table of ['payments', 'adjustments', 'reviews', 'lockedStatements'] as const) {
+  for (const table of ['payments', 'adjustments', 'advances', 'reviews', 'lockedStatements'] as const) {
     const row = await db
       .selectFrom(table)
       .select('instructorId')

@@ -104,6 +104,7 @@ export async function fullFacility(studio: Studio) {
     noticeId: await add('/notices', { title: 'Closed', body: 'On Monday' }),
     photoId,
     expenseId: await add(`/settlement/${month}/expenses`, { label: 'Rent', amount: 1000 }),
+    advanceId: await add(`${statement}/advances`, { amount: 1000, paidOn: facility.today() }),
     adjustmentId: await add(`${statement}/adjustments`, { amount: 1000, reason: 'Bonus' }),
     inquiryId: (await member.post(`/me/inquiries/${facility.id}`, { body: 'Hello' })).id,
   };

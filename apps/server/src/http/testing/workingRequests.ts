@@ -75,6 +75,8 @@ const SET_UP = {
   'DELETE ~/instructors/{instructorId}': async ({ facility }) => ({
     instructorId: (await facility.instructor()).id,
   }),
+  'PUT ~/instructors/{instructorId}/bank-account': () => ({ body: { number: '110-123-456789' } }),
+  [`POST ${MONTH}/statements/{instructorId}/advances`]: ({ facility }) => ({ paidOn: facility.today() }),
   [`POST ${MONTH}/lock`]: august,
   [`POST ${MONTH}/expenses/copy`]: async (place) => ({ ...(await august(place)), month: '2026-09' }),
   async [`PUT ${MONTH}/statements/{instructorId}/paid`](place) {

@@ -21,6 +21,11 @@ export async function shiftPay(tx: Tx, facilityId: string, places: number): Prom
     .where('facilityId', '=', facilityId)
     .execute();
   await tx
+    .updateTable('advances')
+    .set({ amount: shifted('amount', places) })
+    .where('facilityId', '=', facilityId)
+    .execute();
+  await tx
     .updateTable('expenses')
     .set({ amount: shifted('amount', places) })
     .where('facilityId', '=', facilityId)

@@ -15,6 +15,20 @@ export const deleteAdjustment = (
     .returning(['id', 'backPay'])
     .executeTakeFirst();
 
+export async function insertAdvance(tx: Tx, row: NewRow<'advances'>): Promise<void> {
+  await tx.insertInto('advances').values(row).execute();
+}
+
+export const deleteAdvance = (
+  tx: Tx,
+  key: StatementKey & { id: string },
+): Promise<{ id: string } | undefined> =>
+  tx
+    .deleteFrom('advances')
+    .where((eb) => eb.and(key))
+    .returning('id')
+    .executeTakeFirst();
+
 export async function insertExpenses(tx: Tx, rows: NewRow<'expenses'>[]): Promise<void> {
   if (rows.length > 0) await tx.insertInto('expenses').values(rows).execute();
 }

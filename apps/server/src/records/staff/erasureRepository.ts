@@ -4,6 +4,8 @@ import type { Tx } from '../../database/database';
 /** An instructor's name stays, because it is on the facility's pay statements. */
 export async function eraseFromStaff(tx: Tx, userId: string, now: Instant): Promise<void> {
   await tx.deleteFrom('managers').where('userId', '=', userId).execute();
+  const ownRecords = tx.selectFrom('instructors').select('id').where('userId', '=', userId);
+  await tx.deleteFrom('bankAccounts').where('instructorId', 'in', ownRecords).execute();
   await tx
     .updateTable('instructors')
     .set({ userId: null, contact: null, bio: '', availability: '[]', accountDeletedAt: now })
@@ -19,6 +21,8 @@ export async function dropStaffContact(tx: Tx, userId: string, contact: string):
     .set({ contact: null })
     .where((eb) => eb.and(given))
     .execute();
+  const ownRecords = tx.selectFrom('instructors').select('id').where('userId', '=', userId);
+  await tx.deleteFrom('bankAccounts').where('instructorId', 'in', ownRecords).execute();
   await tx
     .updateTable('instructors')
     .set({ contact: null })

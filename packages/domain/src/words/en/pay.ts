@@ -185,15 +185,21 @@ function lineWords(line: NamedLine, period: Period): LineWords {
   }
 }
 
-const STEPS: Record<Exclude<PayoutStep['code'], 'tax'>, { label: string; working?: string }> = {
+const STEPS: Record<Exclude<PayoutStep['code'], 'tax' | 'advance'>, { label: string; working?: string }> = {
   total: { label: 'Total' },
   carriedIn: { label: 'Carried in', working: 'Still owed after the month before' },
   carriedOut: { label: 'Carried to next month', working: 'Owed, and taken from later pay' },
   gross: { label: 'Gross' },
   payable: { label: 'Payable' },
+  advanceIn: { label: 'Earlier advance', working: 'Left over from the month before' },
+  advanceOut: { label: 'Advance carried on', working: 'Taken from next month’s transfer' },
+  toTransfer: { label: 'To transfer' },
 };
 
 function stepWords(step: PayoutStep, currency: Currency): { label: string; working?: string } {
+  if (step.code === 'advance') {
+    return { label: 'Advance', working: `Handed over on ${formatDate(step.advance.paidOn)}` };
+  }
   if (step.code !== 'tax') return STEPS[step.code];
   const { kind, pct, base } = step.tax;
   const rounding = kind === 'withholding' ? '' : ', rounded down to ₩10';

@@ -6,6 +6,7 @@ import { changeMarks } from './changeMarks';
 import { jobs } from './jobs';
 import { lockedVersions } from './lockedVersions';
 import { memberStatus } from './memberStatus';
+import { payout } from './payout';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
 import { approval } from './approval';
@@ -27,6 +28,7 @@ export const format2: Step[] = [
   ...approval,
   ...jobs,
   ...lockedVersions,
+  ...payout,
   ...activity,
   ...partPayments,
   ...assistants,

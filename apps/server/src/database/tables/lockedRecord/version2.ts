@@ -66,11 +66,23 @@ export type RecordedFact = { quantity: number } & (
 
 export interface RecordedRow extends V1.Row {
   assistedClasses: number;
+  advanceIn: number;
+  advanced: number;
+  toTransfer: number;
+  advanceOut: number;
+}
+
+export interface RecordedAdvance {
+  id: string;
+  amount: number;
+  paidOn: Day;
+  authorId: string;
 }
 
 export interface RecordedStatement extends RecordedRow {
   withholding: V1.Statement['withholding'];
   lines: RecordedLine[];
+  advances: RecordedAdvance[];
 }
 
 export interface RecordedSummary extends Omit<V1.Summary, 'instructors'> {

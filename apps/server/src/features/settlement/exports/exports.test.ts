@@ -68,8 +68,8 @@ describe('the workbook', () => {
         ['Income', overview.income],
         ['Expenses', overview.expenses],
         ['Result', overview.result],
-        ['김민지', 1_230_001, 0, 1_230_001, 36_900, 3_690, 1_189_411, 0],
-        ['=1+1', -15_005, 0, 0, undefined, undefined, 0, -15_005],
+        ['김민지', 1_230_001, 0, 1_230_001, 36_900, 3_690, 1_189_411, 0, 0, 1_189_411],
+        ['=1+1', -15_005, 0, 0, undefined, undefined, 0, -15_005, 0, 0],
       ]),
     );
     for (const { instructorId, instructorName } of overview.instructors) {

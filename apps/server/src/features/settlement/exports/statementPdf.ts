@@ -1,5 +1,6 @@
 import { formatMoney } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
+import { advanceSteps } from '@facility/domain/settlement/advances';
 import { payoutSteps } from '@facility/domain/settlement/payout';
 import type { Words } from '@facility/domain/words/index';
 import { buffer } from 'node:stream/consumers';
@@ -78,7 +79,10 @@ function drawPay(setter: Typesetter, { files, pay }: Words, statement: Statement
   }
   if (lines.length === 0) drawRow(setter, [{ runs: [note(files.pdf.noLines)], share: 1 }]);
 
-  const steps = payoutSteps(statement).map((step) => ({ ...step, ...pay.stepWords(step, currency) }));
+  const steps = [...payoutSteps(statement), ...advanceSteps(statement)].map((step) => ({
+    ...step,
+    ...pay.stepWords(step, currency),
+  }));
   drawHeading(setter, files.pdf.payout, steps.length);
   for (const { label, working = '', amount, isSum } of steps) {
     const size = isSum ? 11.5 : 10;

@@ -23,7 +23,7 @@ export const taxColumns = <Row extends { taxes: { kind: TaxKind; amount: number 
 
 export function payoutColumns(words: Words, statements: readonly StatementView[]): Column<StatementView>[] {
   const titles = words.files.columns;
-  const figure = (key: 'total' | 'carriedIn' | 'gross' | 'payable' | 'carriedOut') =>
+  const figure = (key: 'total' | 'carriedIn' | 'gross' | 'payable' | 'carriedOut' | 'toTransfer') =>
     money<StatementView>(titles[key], (row) => row[key]);
   return [
     instructorColumn(words, 32),
@@ -33,6 +33,8 @@ export function payoutColumns(words: Words, statements: readonly StatementView[]
     ...taxColumns(words, statements),
     figure('payable'),
     figure('carriedOut'),
+    money(titles.advances, (row) => row.advanceIn + row.advanced),
+    figure('toTransfer'),
   ];
 }
 

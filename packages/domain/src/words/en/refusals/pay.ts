@@ -5,6 +5,7 @@ import type { PayRuleField } from '../../../settlement/payRule';
 
 export const pay = {
   adjustmentInFuture: 'An adjustment that names a sale cannot be put in a future month.',
+  accountNumberInvalid: 'Enter 4 to 34 digits or letters. Spaces and hyphens may stand between them.',
   afterLastDay: ({ day }: { day: Day }): string => `That is after their last day, ${formatDate(day)}.`,
   alreadyLocked: ({ month }: { month: Month }): string => `${formatMonth(month)} is already locked.`,
   backPayStays:
