@@ -12,7 +12,7 @@ async function givenStudio(studio) {
     return member;
   }
   const read = ({ id }) => facility.owner.get(`${facility.path}/members/${id}`);
-  return { ...facility, yoga, add, read };
+  return { ...facility, yoga, ten, add, read };
 }
 
 test('the desk merges two records side by side, and is warned before a contact goes', async ({
@@ -68,21 +68,27 @@ test('a parent says which member they are, books for both, and keeps their profi
   studio,
 }) => {
   const { button, press, field, text, inDialog, look } = controls(page);
-  const { add, read, session, yoga } = await givenStudio(studio);
+  const { id, add, read, session, yoga, ten } = await givenStudio(studio);
   const [own, child] = [await add('Mina', { email: EMAIL }), await add('Jun', { email: EMAIL })];
   await session(yoga, { day: '2026-09-20' });
   await studio.person({ contact: 'taken@example.com' });
   await app.open('/app/memberships', await studio.person({ contact: EMAIL, name: '' }));
   await expect(text('Are you Mina?')).toBeVisible();
   await look('contacts-who');
+  await app.open(`/app/facilities/${id}/checkout?passTypeId=${ten.id}`);
+  await expect(text('What you buy here goes to Mina, unless you choose “Someone else”.')).toBeVisible();
+  await look('contacts-who-buys');
   await press('This is me');
   await expect(text('Are you Jun?')).toBeVisible();
+  await expect(text(/What you buy here/)).toBeHidden();
   await press('Someone else');
   await expect(button('This is me')).toBeHidden();
+  await app.open('/app/memberships');
   for (const index of [0, 1]) {
     await button(/^Book a class with/)
       .nth(index)
       .click();
+    if (index === 0) await look('contacts-book-for');
     await press(/^Yoga.*10:00/);
     await inDialog.press('Reserve');
     await expect(button(/^Yoga.*Booked/)).toBeVisible();

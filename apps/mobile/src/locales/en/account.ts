@@ -56,6 +56,7 @@ export const account = {
     question: 'Are you {{name}}?',
     added:
       '{{facilityName}} added this member with your phone number or e-mail. If it’s you, they get the name, phone number and availability in your profile. Either way you see the passes and can book.',
+    getsPurchase: 'What you buy here goes to {{name}}, unless you choose “Someone else”.',
     me: 'This is me',
     notMe: 'Someone else',
     title: 'Which members are you?',

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useAnswerAboutRecord, useSeenRecords } from '../../api/ownRecords';
 import { Button, Inline, Panel, Section, Stack, Text, toastError, Toggle } from '../../components';
 
-/** Asks about one record at a time, until each that a facility made with the user's contact has its answer. */
+/**
+ * Asks about one record at a time, until each that a facility made with the user's contact has its answer.
+ * Checkout gives the `facilityId` that is being bought from.
+ */
 export function WhoIsThis({ facilityId }: { facilityId?: string }): ReactNode {
   const { t } = useTranslation();
   const answer = useAnswerAboutRecord();
-  const record = useSeenRecords().data?.find(
-    (seen) => seen.isMe === null && seen.facilityId === (facilityId ?? seen.facilityId),
-  );
+  const records = useSeenRecords().data?.filter((seen) => !facilityId || seen.facilityId === facilityId) ?? [];
+  const record = records.find(({ isMe }) => isMe === null);
   if (!record) return null;
+  const getsPurchase = !!facilityId && !records.some(({ isMe }) => isMe);
   const { memberId, name, facilityName } = record;
   return (
     <Panel padded>
@@ -19,6 +22,7 @@ export function WhoIsThis({ facilityId }: { facilityId?: string }): ReactNode {
         <Text variant="small" color="muted">
           {t('account.records.added', { facilityName })}
         </Text>
+        {getsPurchase && <Text variant="small">{t('account.records.getsPurchase', { name })}</Text>}
       </Stack>
       <Inline wrap>
         {[true, false].map((isMe) => (
