@@ -10,7 +10,8 @@ import { Button, Inline, Panel, Section, Stack, Text, toastError, Toggle } from 
 export function WhoIsThis({ facilityId }: { facilityId?: string }): ReactNode {
   const { t } = useTranslation();
   const answer = useAnswerAboutRecord();
-  const records = useSeenRecords().data?.filter((seen) => !facilityId || seen.facilityId === facilityId) ?? [];
+  const records =
+    useSeenRecords().data?.filter((seen) => !facilityId || seen.facilityId === facilityId) ?? [];
   const record = records.find(({ isMe }) => isMe === null);
   if (!record) return null;
   const getsPurchase = !!facilityId && !records.some(({ isMe }) => isMe);

@@ -17,6 +17,7 @@ import { changeProfile } from '../../records/members/changeProfile';
 import { ensureMemberRecord } from '../../records/members/memberRecord';
 import type { Member } from '../../records/members/repository';
 import { findBuyersRecord } from '../../records/members/sightRepository';
+import { assertRoomForPass } from '../../records/passes/repository';
 import { planFollowUp } from '../../records/payments/followUp';
 import { holdLifetime } from '../../records/payments/holdLifetime';
 import { insertCheckout } from '../../records/payments/holdRepository';
@@ -54,6 +55,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     if (name || kioskPhone) await changeProfile(tx, userId, { name, kioskPhone, country });
     const member = await ensureMemberRecord(tx, facility.id, userId, now);
     if (!member.name) throw invalid('nameRequired', 'name');
+    await assertRoomForPass(tx, member.id);
 
     let session: Row<'sessions'> | undefined;
     if (slot) {

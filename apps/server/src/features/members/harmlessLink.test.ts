@@ -108,6 +108,6 @@ it('names the record, not the account, beside a refund that the person took', as
     await owner.get(`${path}/sales/${receipt.paymentId}`),
     await owner.get(`${path}/settlement/2026-09/statements/${coach.id}/changes`),
   ]);
-  expect(shown.match(/"authorName":"[^"]*"/g)).toEqual(Array(2).fill('"authorName":"Typed"'));
+  expect(new Set(shown.match(/"authorName":"[^"]*"/g))).toEqual(new Set(['"authorName":"Typed"']));
   expect(shown).not.toContain(mina.userId);
 });

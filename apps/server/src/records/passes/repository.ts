@@ -1,5 +1,5 @@
 import type { Day } from '@facility/domain/calendar';
-import { found } from '@facility/domain/refusal';
+import { conflict, found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
@@ -23,8 +23,22 @@ export async function getPass(db: Db, facilityId: string, membershipId: string):
   return found(pass, 'pass');
 }
 
+/** A member's passes are read whole. This is a ticket a day for thirteen years. */
+const MAX_PASSES = 5000;
+
+export async function assertRoomForPass(db: Db, memberId: string): Promise<void> {
+  const { count } = await db
+    .selectFrom('memberships')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('memberId', '=', memberId)
+    .executeTakeFirstOrThrow();
+  if (count >= MAX_PASSES) throw conflict({ code: 'tooManyPasses', limit: MAX_PASSES });
+}
+
 /** Holding a pass is what shows someone to staff, and their first makes them a new member. */
 export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>, by: Author): Promise<Pass> {
+  // By now the payment service may have moved money for these two. Checkout asks beforehand.
+  if (pass.origin !== 'app' && pass.origin !== 'change') await assertRoomForPass(tx, pass.memberId);
   const earlier = await tx
     .selectFrom('memberships')
     .select('id')

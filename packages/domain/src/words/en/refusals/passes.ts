@@ -42,6 +42,8 @@ export const passes = {
   ticketNotFreezable: 'A one-time ticket cannot be frozen.',
   tooManyContacts: ({ limit }: { limit: number }): string =>
     `A member can have ${limit} contacts. Remove one first.`,
+  tooManyPasses: ({ limit }: { limit: number }): string =>
+    `A member can have ${limit.toLocaleString('en')} passes and tickets, past ones included. The desk can add them as a new member.`,
   usedInFreeze: ({ day }: { day: Day }): string =>
     `The pass was used on ${formatDate(day)}. Start the freeze after that.`,
   valueChanged: ({ amount, currency }: Money): string =>
