@@ -43,8 +43,8 @@ export interface Finding {
 }
 
 export interface ReviewContext {
-  /** By session: the visits that its own instructor marked. */
-  selfMarked: ReadonlyMap<string, number>;
+  /** By session: how many of its visits each instructor marked. */
+  marked: ReadonlyMap<string, readonly { instructorId: string; count: number }[]>;
   /** By instructor. */
   lastDays: ReadonlyMap<string, Day | null>;
   previousTotals: ReadonlyMap<string, number>;
@@ -52,7 +52,7 @@ export interface ReviewContext {
 
 const UNUSUAL_CHANGE_PCT = 30;
 
-function sessionFindings({ sessions, now }: MonthInputs, { selfMarked }: ReviewContext): Finding[] {
+function sessionFindings({ sessions, now }: MonthInputs, { marked }: ReviewContext): Finding[] {
   return sessions
     .filter((session) => isHeld(session, now))
     .flatMap((session) => {
@@ -62,8 +62,10 @@ function sessionFindings({ sessions, now }: MonthInputs, { selfMarked }: ReviewC
       if (session.kind === 'group' && session.attended.count === 0) {
         findings.push({ kind: 'emptyGroupClass', ...about, count: noShowsOf(session, now) });
       }
-      const count = selfMarked.get(session.id);
-      if (count) findings.push({ kind: 'selfMarkedAttendance', ...about, count });
+      for (const { instructorId, count } of marked.get(session.id) ?? []) {
+        const isOwn = instructorId === session.instructorId || session.assistantIds.includes(instructorId);
+        if (isOwn) findings.push({ kind: 'selfMarkedAttendance', session, instructorId, count });
+      }
       return findings;
     });
 }

@@ -179,7 +179,7 @@ describe('the review', () => {
   const review = (parts, context = {}) => {
     const inputs = inputsOf(studio(parts), '2026-09');
     return reviewMonth(inputs, settleMonth(inputs).statements, {
-      selfMarked: new Map(),
+      marked: new Map(),
       lastDays: new Map(),
       previousTotals: new Map(),
       ...context,
@@ -188,6 +188,7 @@ describe('the review', () => {
   const rules = [{ kind: 'perGroupClass', amount: 100 }];
   const bonus = [{ kind: 'excessSales', amount: 1, threshold: 1000 }];
   const uncredited = [sale('a', 1, '2026-09-01', null)];
+  const markedBy = (instructorId) => ({ marked: new Map([['s0', [{ instructorId, count: 1 }]]]) });
   const debt = { adjustments: [{ instructorId: 'ana', month: '2026-09', amount: -1 }] };
 
   test.each([
@@ -196,7 +197,9 @@ describe('the review', () => {
     [['noInstructor'], { sessions: [{ instructorId: undefined }] }, {}],
     [['unpaidClass'], { sessions: [{}] }, {}],
     [['emptyGroupClass'], { rules, sessions: [{ statuses: ['noShow'] }] }, {}],
-    [['selfMarkedAttendance'], { rules, sessions: [{}] }, { selfMarked: new Map([['s0', 1]]) }],
+    [['selfMarkedAttendance'], { rules, sessions: [{}] }, markedBy('ana')],
+    [[], { rules, sessions: [{}] }, markedBy('ben')],
+    [['selfMarkedAttendance', 'unpaidClass'], { rules, sessions: [{ assistantIds: ['ben'] }] }, markedBy('ben')],
     [['uncreditedSale'], { rules: bonus, payments: uncredited }, {}],
     [['uncreditedSale'], { rules: [{ ...rules[0], aboveNetSales: 5 }], payments: uncredited }, {}],
     [[], { rules: [...rules, { ...bonus[0], endsOn: '2026-08-31' }], payments: uncredited }, {}],

@@ -18,7 +18,7 @@ import { presentAll } from './names';
 import { presentPayment } from './present';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
-import { countSelfMarked } from './repository/sessions';
+import { countMarked } from './repository/sessions';
 import type { FindingView, ReviewView } from './schemas';
 
 const FIRST_FEW = 5;
@@ -33,7 +33,7 @@ async function review(view: Reading, month: Month): Promise<{ draft: Draft; find
         ({ instructorId, total }) => [instructorId, total] as const,
       );
   const findings = reviewMonth(draft.inputs, draft.statements, {
-    selfMarked: await countSelfMarked(db, scopeOf(facility, month)),
+    marked: await countMarked(db, scopeOf(facility, month), books.instructors),
     lastDays: new Map(books.instructors.map(({ id, lastDay }) => [id, lastDay])),
     // Part of a month is always far from a whole one.
     previousTotals: new Map(month < monthAt(view.now, facility.timeZone) ? previousTotals : []),

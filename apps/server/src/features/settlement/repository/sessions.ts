@@ -2,6 +2,8 @@ import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import { groupBy } from '@facility/domain/settlement/inputs';
 import type { SessionRecord, Visit, VisitStatus } from '@facility/domain/settlement/inputs';
+import type { ReviewContext } from '@facility/domain/settlement/review';
+import type { NotNull } from 'kysely';
 import type { Db } from '../../../database/database';
 import { listClassTypeRows } from '../../../records/catalog/repository';
 import { assistantsOf } from '../../../records/sessions/assistants';
@@ -67,15 +69,22 @@ export async function listVisits(db: Db, scope: Scope): Promise<Map<string, Visi
   return bySession;
 }
 
-/** By session: how many of its visits its own instructor marked, as attended or as a no-show. */
-export async function countSelfMarked(db: Db, scope: Scope): Promise<Map<string, number>> {
+/** By session: how many of its visits each of these instructors marked, as attended or as a no-show. */
+export async function countMarked(
+  db: Db,
+  scope: Scope,
+  instructors: readonly { id: string; userId: string | null }[],
+): Promise<ReviewContext['marked']> {
+  const byUser = new Map(instructors.flatMap(({ id, userId }) => (userId === null ? [] : [[userId, id]])));
+  if (byUser.size === 0) return new Map();
   const rows = await sessionsIn(db, scope)
-    .innerJoin('instructors', 'instructors.id', 'sessions.instructorId')
     .innerJoin('bookings', 'bookings.sessionId', 'sessions.id')
-    .select(({ fn }) => ['sessions.id', fn.countAll<number>().as('count')])
-    .whereRef('bookings.markedBy', '=', 'instructors.userId')
+    .select(({ fn }) => ['sessions.id', 'bookings.markedBy', fn.countAll<number>().as('count')])
+    .where('bookings.markedBy', 'in', [...byUser.keys()])
     .where('bookings.status', 'in', ['attended', 'noShow'])
-    .groupBy('sessions.id')
+    .groupBy(['sessions.id', 'bookings.markedBy'])
+    .$narrowType<{ markedBy: NotNull }>()
     .execute();
-  return new Map(rows.map(({ id, count }) => [id, count]));
+  const counts = rows.map(({ id, markedBy, count }) => ({ id, count, instructorId: found(byUser.get(markedBy), 'instructor') }));
+  return groupBy(counts, ({ id }) => id);
 }
