@@ -109,9 +109,10 @@ test('acceptance 11: a refund leaves the locked month alone, and is a negative l
 
 test('an operator closes a month on a laptop', async ({ app, page, studio }) => {
   const { button, press, choose, text } = controls(page);
-  const { facility, hana, sell } = await studioWithHana(studio, AUGUST, {
+  const { facility, hana, pay, sell } = await studioWithHana(studio, AUGUST, {
     withholdingKind: 'koreanFreelancer',
   });
+  await pay({ kind: 'excessSales', amount: 100_000, threshold: 5_000_000 });
   const { owner } = facility;
   const { purchaseId } = await sell('Minji Kim', { paidAt: IN_AUGUST, amount: 3_000_000 });
   await owner.post(`${monthPath(facility, '2026-07')}/expenses`, { label: 'Rent', amount: 800_000 });
