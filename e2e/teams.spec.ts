@@ -22,7 +22,13 @@ async function teamInAugust(studio) {
     ['Yuna Choi', 1_000_001, { credits: [hana, joon].map(({ id }) => ({ instructorId: id, pct: 50 })) }],
   ]) {
     const member = await facility.member({ name });
-    const body = { memberId: member.id, passTypeId: passType.id, amount, method: 'card', paidOn: '2026-08-03' };
+    const body = {
+      memberId: member.id,
+      passTypeId: passType.id,
+      amount,
+      method: 'card',
+      paidOn: '2026-08-03',
+    };
     const sold = await owner.post(`${path}/sales`, { ...body, startsOn: body.paidOn, ...sale });
     passes.push({ id: sold.membershipId, memberId: member.id });
   }
@@ -94,7 +100,9 @@ test('a team’s pay is set up, reviewed, locked and exported, and its lead sees
   await test.step('the review leads to the assistant’s missing rule', async () => {
     await app.open(`/app/settlement?month=${AUGUST}`, owner);
     await press('Review and lock');
-    await button(/Yoga.*Joon Park.*No pay rule counts it/).first().click();
+    await button(/Yoga.*Joon Park.*No pay rule counts it/)
+      .first()
+      .click();
     await press('Add rule');
     await field('Pay per group class').fill('10,000');
     await press('Add conditions');
@@ -112,7 +120,9 @@ test('a team’s pay is set up, reviewed, locked and exported, and its lead sees
     await press('Export month');
     const [file] = await Promise.all([page.waitForEvent('download'), press(/^Excel workbook/)]);
     const { Lines } = await readWorkbook(await readFile(await file.path()));
-    expect(Lines.flat()).toEqual(expect.arrayContaining(['Team commission', 90_000, 120_000, 40_000, 20_000]));
+    expect(Lines.flat()).toEqual(
+      expect.arrayContaining(['Team commission', 90_000, 120_000, 40_000, 20_000]),
+    );
     await press('Close');
 
     await press(/^Joon Park.*2 assisted/);
@@ -129,7 +139,10 @@ test('a team’s pay is set up, reviewed, locked and exported, and its lead sees
   });
 
   await test.step('the lead’s own view', async () => {
-    await owner.post(`${facility.path}/memberships/${passes[1].id}/refunds`, { amount: 100_000, endsPass: false });
+    await owner.post(`${facility.path}/memberships/${passes[1].id}/refunds`, {
+      amount: 100_000,
+      endsPass: false,
+    });
     await app.open('/app/settlement', hana);
     await expect(button(/Team commission taken back.*−₩2,000/)).toBeVisible();
     await look('teams-own');

@@ -199,7 +199,11 @@ describe('the review', () => {
     [['emptyGroupClass'], { rules, sessions: [{ statuses: ['noShow'] }] }, {}],
     [['selfMarkedAttendance'], { rules, sessions: [{}] }, markedBy('ana')],
     [[], { rules, sessions: [{}] }, markedBy('ben')],
-    [['selfMarkedAttendance', 'unpaidClass'], { rules, sessions: [{ assistantIds: ['ben'] }] }, markedBy('ben')],
+    [
+      ['selfMarkedAttendance', 'unpaidClass'],
+      { rules, sessions: [{ assistantIds: ['ben'] }] },
+      markedBy('ben'),
+    ],
     [['uncreditedSale'], { rules: bonus, payments: uncredited }, {}],
     [['uncreditedSale'], { rules: [{ ...rules[0], aboveNetSales: 5 }], payments: uncredited }, {}],
     [[], { rules: [...rules, { ...bonus[0], endsOn: '2026-08-31' }], payments: uncredited }, {}],

@@ -24,10 +24,7 @@ describe('the worked cases, through the database and the API', () => {
 
 describe('generated studios', () => {
   const months = ['2026-08', ...SCENARIO_MONTHS];
-  const samples = fc.sample(scenarios, { seed: 7, numRuns: 8 }).map((scenario) => ({
-    ...scenario,
-    rules: scenario.rules.map(({ role, minAmount, maxAmount, saleKind, salesOf, ...rule }) => rule),
-  }));
+  const samples = fc.sample(scenarios, { seed: 7, numRuns: 8 });
 
   test.each(samples.map((scenario, index) => [index, scenario]))(
     'studio %i matches the pure calculation, and reads the same once locked',

@@ -36,8 +36,15 @@ test('months of random business keep every promise, whatever the server’s time
     expect(files.length).toBeGreaterThanOrEqual(3);
     const lines = months.flatMap(({ statements }) => statements.flatMap((statement) => statement.lines));
     expect(new Set(lines.map(({ type }) => type))).toEqual(
-      new Set(['rule', 'refund', 'adjustment', 'reversal']),
+      new Set(['rule', 'refund', 'teamRefund', 'adjustment', 'reversal']),
     );
+    for (const option of ['role', 'minAmount', 'saleKind', 'salesOf']) {
+      expect(
+        lines.some(({ rule, amount }) => rule?.[option] && amount > 0),
+        option,
+      ).toBe(true);
+    }
+    expect(months.flatMap(({ payments }) => payments).some(({ credits }) => credits)).toBe(true);
   }
   for (const result of results.slice(1)) expect(result).toEqual(results[0]);
 });

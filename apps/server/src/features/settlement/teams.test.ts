@@ -62,8 +62,16 @@ describe.each(['open', 'locked'])('with the months before %s', (state) => {
 
     expect(await statement(ana)).toMatchObject({ netSales: 50_000, total: 5_000 });
     expect(await statement(ben)).toMatchObject({ netSales: 50_001, total: 5_000 });
-    expect(await lines(ana, APRIL)).toContainEqual(['Commission taken back', '10% of ₩10,000 refunded', -1_000]);
-    expect(await lines(ben, APRIL)).toContainEqual(['Commission taken back', '10% of ₩10,001 refunded', -1_000]);
+    expect(await lines(ana, APRIL)).toContainEqual([
+      'Commission taken back',
+      '10% of ₩10,000 refunded',
+      -1_000,
+    ]);
+    expect(await lines(ben, APRIL)).toContainEqual([
+      'Commission taken back',
+      '10% of ₩10,001 refunded',
+      -1_000,
+    ]);
     const own = await allPages(ben, `${statementPath(facility, MARCH, ben)}/net-sales`);
     expect(own).toMatchObject([{ amount: 50_001, wholeAmount: 100_001, credits: [{ pct: 50 }] }]);
     expect(JSON.stringify(own)).not.toMatch(new RegExp(`Ana|${ana.id}`));
@@ -86,18 +94,21 @@ describe.each(['open', 'locked'])('with the months before %s', (state) => {
       ['Sales commission, new sales', '10% of ₩100,000 in new sales', 10_000],
       ['Sales commission, renewals', '4% of ₩200,000 in renewal sales', 8_000],
     ]);
-    expect((await lines(ana, APRIL)).slice(2)).toEqual([['Commission taken back', '4% of ₩50,000 refunded', -2_000]]);
+    expect((await lines(ana, APRIL)).slice(2)).toEqual([
+      ['Commission taken back', '4% of ₩50,000 refunded', -2_000],
+    ]);
   });
 
   test('a lead earns on her team’s sales and not her own, and is shown only their total', async () => {
     const studio = await team();
     const { facility, owner, ana, ben, cho, sell, addRules, refund, lines } = studio;
     const salesOf = [ben.id, cho.id];
-    await addRules(
-      ana,
-      commission(2, { salesOf, aboveNetSales: 4_000_000 }),
-      { kind: 'excessSales', amount: 7, threshold: 4_500_000, salesOf },
-    );
+    await addRules(ana, commission(2, { salesOf, aboveNetSales: 4_000_000 }), {
+      kind: 'excessSales',
+      amount: 7,
+      threshold: 4_500_000,
+      salesOf,
+    });
     const bens = await sell(3_000_000, { instructorId: ben.id });
     const chos = await sell(1_500_000, { instructorId: cho.id });
     await sell(900_000, { instructorId: ana.id });
@@ -109,7 +120,11 @@ describe.each(['open', 'locked'])('with the months before %s', (state) => {
       ['Team sales bonus', 'The team’s net sales of ₩4,500,000 are not above ₩4,500,000', 0],
       ['Team commission', '2% of ₩4,500,000 in the team’s sales', 90_000],
     ]);
-    expect(await lines(ana, APRIL)).toContainEqual(['Team commission taken back', '2% of ₩111,000 refunded', -2_220]);
+    expect(await lines(ana, APRIL)).toContainEqual([
+      'Team commission taken back',
+      '2% of ₩111,000 refunded',
+      -2_220,
+    ]);
 
     const march = statementPath(facility, MARCH, ana);
     const facts = `${march}/facts?lineId=${(await ana.get(march)).lines[1].id}`;
@@ -123,7 +138,12 @@ describe.each(['open', 'locked'])('with the months before %s', (state) => {
     for (const month of [MARCH, APRIL]) {
       const own = statementPath(facility, month, ana);
       const statement = await ana.get(own);
-      const lists = ['net-sales', 'left-out', 'changes', ...statement.lines.map(({ id }) => `facts?lineId=${id}`)];
+      const lists = [
+        'net-sales',
+        'left-out',
+        'changes',
+        ...statement.lines.map(({ id }) => `facts?lineId=${id}`),
+      ];
       seen.push(statement, await ana.get(`${own}/history`));
       for (const list of lists) seen.push(await allPages(ana, `${own}/${list}`));
       if (state === 'open') continue;
@@ -181,7 +201,9 @@ test('an assistant is paid by their own rules for assisting, even in a class tha
   goTo(APRIL);
 
   const { groups } = await owner.get(`${monthPath(facility, MARCH)}/review`);
-  expect(groups.flatMap(({ items }) => items.map((item) => [item.kind, item.instructorName, item.reason]))).toEqual([
+  expect(
+    groups.flatMap(({ items }) => items.map((item) => [item.kind, item.instructorName, item.reason])),
+  ).toEqual([
     ['noInstructor', null, undefined],
     ['unpaidClass', 'Ben Park', 'led'],
     ['unpaidClass', 'Cho Han', 'assisted'],
@@ -198,6 +220,29 @@ test('an assistant is paid by their own rules for assisting, even in a class tha
   ]);
 });
 
+test('the files name each class’s role, and each payment’s kind and shares', async () => {
+  const { facility, owner, ana, ben, sell, teach, goTo } = await team();
+  await sell(100_001, { ...shares([ana, 50], [ben, 50]), renewal: true });
+  await teach({ instructorId: ana.id, assistantIds: [ben.id] });
+  goTo(APRIL);
+  await lock(facility, MARCH);
+
+  const { Classes, Payments } = await readWorkbook(
+    await owner.get(`${monthPath(facility, MARCH)}/export?format=xlsx`),
+  );
+  expect(Classes.map((row) => [row[0], row.at(-1)]).slice(1)).toEqual([
+    ['Ana Lee', 'Instructor'],
+    ['Ben Park', 'Assistant'],
+  ]);
+  expect(Payments[1].slice(4)).toEqual([100_001, 'Card', 'Ana Lee 50%, Ben Park 50%', 'Renewal']);
+
+  const own = `${statementPath(facility, MARCH, ben)}/export`;
+  const workbook = await readWorkbook(await ben.get(`${own}?format=xlsx`));
+  expect(workbook.Payments[1].slice(4)).toEqual([50_001, 'Card', 'Ben Park 50%', 'Renewal', '50%', 100_001]);
+  const pdf = await readPdf(await ben.get(`${own}?format=pdf`));
+  expect(pdf).toMatch(/Assisted 1 .*No pay rule counts it Assistant .*₩50,001 50% ₩100,001 Renewal/);
+});
+
 test('the fingerprint follows assistants, shares and a sale’s kind, even where no pay does', async () => {
   const { facility, owner, path, ana, ben, sell, teach } = await team();
   const session = await teach({ instructorId: ana.id });
@@ -209,7 +254,7 @@ test('the fingerprint follows assistants, shares and a sale’s kind, even where
     () => owner.patch(`${path}/sessions/${session.id}`, { instructorId: ben.id, assistantIds: [ana.id] }),
     () => owner.put(`${path}/sales/${sale.id}/credit`, shares([ana, 60], [ben, 40])),
     () => owner.put(`${path}/sales/${sale.id}/credit`, shares([ana, 70], [ben, 30])),
-    () => owner.put(`${path}/sales/${sale.id}/kind`, { renewal: true }),
+    () => owner.put(`${path}/sales/${sale.id}/renewal`, { renewal: true }),
   ];
   for (const step of steps) {
     await step();

@@ -11,7 +11,7 @@ import type { PdfOrder, PdfPart } from './fileParts';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
 import { MISSING, Typesetter } from './pdfText';
-import { classColumns, paymentColumns } from './tables';
+import { classColumns, paymentColumns, roleColumn, saleKindColumn, shareColumns } from './tables';
 
 const note = (text: string): Run => ({ text, size: 8.5, ink: 'muted' });
 
@@ -35,7 +35,8 @@ function drawMasthead(
   { files, pay }: Words,
   { facilityName, statement }: PdfOrder,
 ): void {
-  const { instructorName, month, currency, payable, heldClasses, netSales, lock } = statement;
+  const { instructorName, month, currency, payable, heldClasses, assistedClasses, netSales, lock } =
+    statement;
   setter.pdf.rect(0, 0, setter.pdf.page.width, 8).fill(INK.accent);
   const who: Run[] = [
     { text: facilityName, size: 11, ink: 'muted' },
@@ -59,6 +60,7 @@ function drawMasthead(
     setter,
     [
       figure(files.pdf.classesHeld, String(heldClasses)),
+      ...(assistedClasses ? [figure(files.pdf.classesAssisted, String(assistedClasses))] : []),
       figure(files.pdf.netSales, formatMoney(netSales, currency)),
       figure(files.pdf.locked, locked, 2),
     ],
@@ -147,8 +149,13 @@ export function drawStatement(words: Words, order: PdfOrder, parts: PdfPart[]): 
   const payments = parts.flatMap((part) => ('payments' in part ? part.payments : []));
   drawMasthead(setter, words, order);
   drawPay(setter, words, statement);
-  drawList(setter, files.sheets.classes, classColumns(words), classes, locale);
-  drawList(setter, files.pdf.payments, paymentColumns(words), payments, locale);
+  // A page is narrow, so a column that would say the same of every row is left off.
+  const [ofClasses, ofPayments] = [classColumns(words), paymentColumns(words)];
+  if (classes.some(({ assisted }) => assisted)) ofClasses.push(roleColumn(words));
+  if (payments.some(({ wholeAmount }) => wholeAmount !== undefined)) ofPayments.push(...shareColumns(words));
+  if (payments.some(({ saleKind }) => saleKind === 'renewal')) ofPayments.push(saleKindColumn(words));
+  drawList(setter, files.sheets.classes, ofClasses, classes, locale);
+  drawList(setter, files.pdf.payments, ofPayments, payments, locale);
   if (setter.hasMissed)
     drawRow(setter, [{ runs: [note(files.pdf.missing(MISSING))], share: 1 }], { rule: null });
   drawFooters(setter, title, files.pdf.page);

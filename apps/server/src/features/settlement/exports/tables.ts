@@ -1,6 +1,7 @@
 // The tables of a month's files.
 import type { Month } from '@facility/domain/calendar';
 import type { Currency } from '@facility/domain/money';
+import { totalPct } from '@facility/domain/settlement/credited';
 import { TAX_KINDS } from '@facility/domain/settlement/withholding';
 import type { TaxKind } from '@facility/domain/settlement/withholding';
 import type { Words } from '@facility/domain/words/index';
@@ -67,6 +68,12 @@ export const classColumns = ({ files, pay }: Words): Column<TaughtClass>[] => [
   text(files.columns.pay, 34, ({ reason }) => (reason ? pay.leftOut[reason] : files.counted)),
 ];
 
+/** A class with assistants is listed once for each person. */
+export const roleColumn = ({ files }: Words): Column<TaughtClass> =>
+  text(files.columns.role, 12, ({ assisted, instructorName }) =>
+    instructorName === null ? null : files.roles[assisted ? 'assistant' : 'instructor'],
+  );
+
 export const paymentColumns = ({ files, pay }: Words): Column<PaymentView>[] => [
   day(files.columns.day),
   text(files.columns.payment, 32, (row) =>
@@ -77,9 +84,20 @@ export const paymentColumns = ({ files, pay }: Words): Column<PaymentView>[] => 
   money(files.columns.amount, (row) => row.amount),
 ];
 
+export const saleKindColumn = ({ files }: Words): Column<PaymentView> =>
+  text(files.columns.saleKind, 11, ({ saleKind }) => (saleKind ? files.saleKinds[saleKind] : null));
+
+/** Filled where the amount is an instructor's part of a shared payment. */
+export const shareColumns = ({ files }: Words): Column<PaymentView>[] => [
+  text(files.columns.share, 10, ({ credits = [], wholeAmount }) =>
+    wholeAmount === undefined ? null : files.percent(totalPct(credits)),
+  ),
+  money(files.columns.wholeAmount, ({ wholeAmount }) => wholeAmount ?? null),
+];
+
 export const bookkeepingColumns = ({ files }: Words): Column<PaymentView>[] => [
   text(files.columns.method, 14, (row) => files.methods[row.method]),
-  text(files.columns.creditedTo, 22, (row) => row.instructorName),
+  text(files.columns.creditedTo, 32, (row) => (row.credits ? files.shares(row.credits) : row.instructorName)),
 ];
 
 type Entry = Pick<ExpenseView, 'label' | 'amount'>;

@@ -13,6 +13,9 @@ import {
   linesOf,
   paymentColumns,
   payoutColumns,
+  roleColumn,
+  saleKindColumn,
+  shareColumns,
 } from './tables';
 
 async function* summaryOf(words: Words, contents: Contents): AsyncGenerator<Row[]> {
@@ -41,13 +44,18 @@ export function monthSheets(words: Words, contents: Contents): Sheet[] {
     listSheet(sheets.lines, lineColumns(words), [linesOf(statements)], currency),
     listSheet(
       sheets.classes,
-      [instructorColumn(words), ...classColumns(words)],
+      [instructorColumn(words), ...classColumns(words), roleColumn(words)],
       contents.classes(),
       currency,
     ),
     listSheet(
       sheets.payments,
-      [...paymentColumns(words), ...bookkeepingColumns(words)],
+      [
+        ...paymentColumns(words),
+        ...bookkeepingColumns(words),
+        saleKindColumn(words),
+        ...(accounts ? [] : shareColumns(words)),
+      ],
       contents.payments(),
       currency,
     ),

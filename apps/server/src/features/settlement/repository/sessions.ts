@@ -85,6 +85,10 @@ export async function countMarked(
     .groupBy(['sessions.id', 'bookings.markedBy'])
     .$narrowType<{ markedBy: NotNull }>()
     .execute();
-  const counts = rows.map(({ id, markedBy, count }) => ({ id, count, instructorId: found(byUser.get(markedBy), 'instructor') }));
+  const counts = rows.map(({ id, markedBy, count }) => ({
+    id,
+    count,
+    instructorId: found(byUser.get(markedBy), 'instructor'),
+  }));
   return groupBy(counts, ({ id }) => id);
 }

@@ -16,29 +16,54 @@ const desk = (world: World) => world.facility.owner.try;
 const someMonth = (world: World) => monthOf(world.dayWithin(-35, 0));
 const creditOf = ({ dice, instructors }: World) => dice.pick([...instructors, null])?.id ?? null;
 
-export function rulesFrom({ dice, classTypes }: World, startsOn: string, count: number) {
-  return fc
-    .sample(ruleTerms, { seed: dice.below(1e9), numRuns: count })
-    .map(({ role, minAmount, maxAmount, saleKind, salesOf, ...terms }) => ({
-      ...terms,
-      startsOn,
-      endsOn: undefined,
-      amount: terms.amount && Math.ceil(terms.amount / 50),
-      aboveNetSales: terms.aboveNetSales && Math.ceil(terms.aboveNetSales / 10),
-      classTypeIds: terms.classTypeIds && [dice.pick(classTypes).id],
-    }));
+const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
+
+/** One sale in three is shared, by two instructors or by all three. */
+function creditsOf(world: World) {
+  const { dice, instructors } = world;
+  if (dice.below(3) > 0) return { instructorId: creditOf(world) };
+  const percentages = dice.pick([
+    [50, 50],
+    [33.34, 33.33, 33.33],
+    [12.5, 87.5],
+  ]);
+  const sellers = idsOf(dice.some(instructors, percentages.length));
+  return { credits: sellers.map((instructorId, index) => ({ instructorId, pct: percentages[index] })) };
 }
 
-async function sell(world: World) {
+function staffOf(world: World) {
+  const instructorId = creditOf(world);
+  const others = world.instructors.filter(({ id }) => id !== instructorId);
+  return { instructorId, assistantIds: idsOf(world.dice.some(others, world.dice.pick([0, 0, 1, 2]))) };
+}
+
+export function rulesFrom({ dice, classTypes, instructors }: World, startsOn: string, count: number) {
+  return fc.sample(ruleTerms, { seed: dice.below(1e9), numRuns: count }).map((terms) => ({
+    ...terms,
+    startsOn,
+    endsOn: undefined,
+    amount: terms.amount && Math.ceil(terms.amount / 50),
+    minAmount: terms.minAmount && Math.ceil(terms.minAmount / 50),
+    maxAmount: terms.maxAmount && Math.ceil(terms.maxAmount / 50),
+    salesOf: terms.salesOf && idsOf(dice.some(instructors, terms.salesOf.length)),
+    aboveNetSales: terms.aboveNetSales && Math.ceil(terms.aboveNetSales / 10),
+    classTypeIds: terms.classTypeIds && [dice.pick(classTypes).id],
+  }));
+}
+
+async function sell(world: World, owed = 0) {
   const { dice } = world;
   const memberId = dice.pick(world.members).id;
+  const amount = dice.below(50_000);
   const answer = await desk(world).post(world.at('sales'), {
     memberId,
     passTypeId: dice.pick(world.passTypes).id,
-    amount: dice.below(50_000),
+    amount,
+    price: amount + owed,
     method: 'card',
     paidOn: world.dayWithin(-6, 0),
-    instructorId: creditOf(world),
+    ...creditsOf(world),
+    renewal: dice.pick([undefined, undefined, true, false]),
     idempotencyKey: world.idempotencyKey(),
   });
   if (went(answer)) {
@@ -48,11 +73,24 @@ async function sell(world: World) {
   return answer;
 }
 
+async function takeDeposit(world: World) {
+  const answer = await sell(world, 20_000);
+  if (went(answer)) world.deposits.push(answer.body);
+  return answer;
+}
+
+const onDeposit =
+  (path: string, body: (world: World) => object): Action =>
+  async (world) =>
+    world.deposits.length === 0
+      ? undefined
+      : desk(world).post(world.at(`sales/${world.dice.recent(world.deposits).id}${path}`), body(world));
+
 async function schedule(world: World, day: string) {
   const { dice } = world;
   const answer = await desk(world).post(world.at('sessions'), {
     classTypeId: dice.pick(world.classTypes).id,
-    instructorId: creditOf(world),
+    ...staffOf(world),
     day,
     startTime: clockTimeOf(dice.below(48) * 30),
   });
@@ -260,6 +298,12 @@ const moveLastDay: Action = (world) =>
 /** Each with how often it is tried. A sale comes first, so the others always have a pass to act on. */
 export const ACTIONS: Record<string, [weight: number, action: Action]> = {
   sell: [5, sell],
+  takeDeposit: [2, takeDeposit],
+  takePayment: [
+    3,
+    onDeposit('/payments', ({ dice }) => ({ amount: dice.pick([5_000, 10_000]), method: 'cash' })),
+  ],
+  writeOff: [1, onDeposit('/write-offs', () => ({ amount: 2_500, reason: 'Agreed' }))],
   teach: [8, teach],
   buyInApp: [2, buyInApp],
   bookInApp: [2, bookInApp],
@@ -270,8 +314,10 @@ export const ACTIONS: Record<string, [weight: number, action: Action]> = {
   correctSale: [1, onSale('patch', '', ({ dice }) => ({ amount: dice.below(50_000), reason: 'Typo' }))],
   redateSale: [1, onSale('patch', '', (world) => ({ paidOn: world.dayWithin(-12, 0), reason: 'Typo' }))],
   voidSale: [1, onSale('post', '/void', () => ({ reason: 'Mistake' }))],
-  recredit: [1, onSale('put', '/credit', (world) => ({ instructorId: creditOf(world) }))],
+  recredit: [1, onSale('put', '/credit', creditsOf)],
+  changeKind: [1, onSale('put', '/renewal', ({ dice }) => ({ renewal: dice.pick([true, false, null]) }))],
   substitute: [1, onSession('patch', '', (world) => ({ instructorId: creditOf(world) }))],
+  changeAssistants: [1, onSession('patch', '', staffOf)],
   moveSession: [1, onSession('patch', '', (world) => ({ day: world.dayWithin(-10, 3) }))],
   cancelSession: [1, onSession('post', '/cancel', () => ({}))],
   correctRoster: [2, correctRoster],

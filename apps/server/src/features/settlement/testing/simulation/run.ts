@@ -24,7 +24,8 @@ function nextAction({ dice }: World, done: Set<string>): string {
 }
 
 /** What each page repeats. A deleted account's name has another length, which can move a page break. */
-const PAGE_FURNITURE = / Ana · [^·]+· Test Studio Page \d+ of \d+| Day (Time .*? Pay|Payment .*? Amount)\b/g;
+const PAGE_FURNITURE =
+  / Ana · [^·]+· Test Studio Page \d+ of \d+| Day (Time .*? Pay( Role)?|Payment .*? Amount( Share Share of)?( Kind)?)\b/g;
 
 async function exportsOf({ facility, instructors }: World, month: string) {
   const download = (path: string, format: string) => facility.owner.get(`${path}/export?format=${format}`);
@@ -108,6 +109,15 @@ export async function simulate(seed: number) {
     const rules = [...shares, ...rulesFrom(world, startsOn, 3)];
     await facility.owner.post(world.at(`instructors/${id}/pay/edits`), { type: 'add', rules });
   }
+
+  const [lead, ...team] = world.instructors;
+  const teamRules = [
+    { kind: 'salesPct', pct: 2.5, salesOf: team.map(({ id }) => id) },
+    { kind: 'salesPct', pct: 3, saleKind: 'renewal' },
+    { kind: 'lessonValuePct', pct: 10, role: 'assistant' },
+    { kind: 'perAttendee', amount: 500, minAmount: 400, maxAmount: 800 },
+  ].map((rule) => ({ ...rule, startsOn }));
+  await facility.owner.post(world.at(`instructors/${lead.id}/pay/edits`), { type: 'add', rules: teamRules });
 
   const done = new Set<string>();
   const records = new Map();

@@ -9,6 +9,11 @@ function diceOf(seed: number) {
   return {
     below,
     pick: <T>(items: readonly T[]): T => items[below(items.length)],
+    /** This many different ones, in any order. */
+    some<T>(items: readonly T[], count: number): T[] {
+      const left = [...items];
+      return Array.from({ length: count }, () => left.splice(below(left.length), 1)[0]);
+    },
     /** One of the last few, which are the likeliest to still be usable. */
     recent: <T>(items: readonly T[]): T => items.at(-1 - below(Math.min(items.length, 8))),
   };
@@ -52,6 +57,8 @@ export async function worldOf(studio: Studio, seed: number) {
     newMember,
     deletedNames: [] as string[],
     sales: [] as { id: string }[],
+    /** The sales that began with a balance. */
+    deposits: [] as { id: string }[],
     passes: [] as { id: string; memberId: string }[],
     sessions: [] as { id: string }[],
     bookings: [] as { id: string; sessionId: string }[],
