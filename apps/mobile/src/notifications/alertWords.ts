@@ -2,13 +2,13 @@ import { t } from 'i18next';
 import type { MemberAlert } from '../api/alerts';
 import { formatLocalMoment, joinFacts } from '../locales';
 
+/** The title names the class as the member knew it. */
 export function alertWords(alert: MemberAlert): { title: string; body: string } {
-  const { kind, className, facilityName, day, startTime } = alert;
-  const when = formatLocalMoment({ day, time: startTime });
+  const { kind, before, summary, facilityName, day, startTime } = alert;
   return {
-    title: t(`permissions.reminders.alerts.${kind}`, { className }),
+    title: t(`permissions.reminders.alerts.${kind}`, { className: (before ?? alert).className }),
     body: joinFacts([
-      kind === 'sessionMoved' ? t('permissions.reminders.movedTo', { when }) : when,
+      kind === 'sessionCancelled' ? formatLocalMoment({ day, time: startTime }) : summary.replace(/\.$/, ''),
       facilityName,
     ]),
   };

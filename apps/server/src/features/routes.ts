@@ -1,5 +1,6 @@
 import type { Route } from '../http/route';
 import { accountRoutes } from './account/routes';
+import { activityRoutes } from './activity/routes';
 import { administrationRoutes } from './administration/routes';
 import { alertRoutes } from './alerts/routes';
 import { authRoutes } from './auth/routes';
@@ -21,6 +22,7 @@ import { refundRoutes } from './refunds/routes';
 import { repeatRoutes } from './repeats/routes';
 import { reviewRoutes } from './reviews/routes';
 import { saleRoutes } from './sales/routes';
+import { cancelledRosterRoute } from './schedule/cancelledRoster';
 import { scheduleRoutes } from './schedule/routes';
 import { exportRoutes } from './settlement/exports/routes';
 import { settlementRoutes } from './settlement/routes';
@@ -32,6 +34,7 @@ import { walletRoutes } from './wallet/routes';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
+  ...activityRoutes,
   ...administrationRoutes,
   ...alertRoutes,
   ...authRoutes,
@@ -44,6 +47,7 @@ export const ROUTES: Route[] = [
   ...facilityRoutes,
   ...catalogRoutes,
   ...scheduleRoutes,
+  cancelledRosterRoute,
   ...payRuleRoutes,
   ...staffRoutes,
   ...settlementRoutes,

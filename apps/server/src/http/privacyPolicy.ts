@@ -9,8 +9,9 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
     points: [
       'Your account: your phone number or e-mail address, and the name, check-in number and free times that you give.',
       'Each facility’s record of you: your name and contacts, passes, bookings, attendance, payments, level, mileage and coupons. A facility can make such a record before you have an account.',
+      'What was done to each of your bookings, passes and payments, when, and from which account.',
       'Your reviews, inquiries and reports, which notices and alerts you have read, which records you said are yours, and which facilities you left.',
-      'If you work at a facility: your role and the sales that you entered. For an instructor, also a profile, a timetable, pay rules, statements, and the bank account for their pay, which only they and the facility’s operators see.',
+      'If you work at a facility: your role, and what you did to its bookings, passes, sales, sessions and pay. A member’s history shows your name beside what you did for them. For an instructor, also a profile, a timetable, pay rules, statements, and the bank account for their pay, which only they and the facility’s operators see.',
       'For a few days, the answer to each change that you make, so that a request sent twice counts once. A record that a payment was asked for is kept for good.',
       'Sign-in codes and counts of attempts, in scrambled form. The server’s own log holds no names, contacts or network addresses, but the web server in front of it may log your network address.',
     ],
@@ -18,7 +19,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
   {
     title: 'Who sees it',
     points: [
-      'A facility’s staff see its own record of you and what you write to it, and nothing from other facilities. Your account’s name, phone number and free times reach them only once you buy there or say that the record is yours.',
+      'A facility’s staff see its own record of you and what you write to it, and nothing from other facilities. Your account’s name, phone number and free times reach them only once you buy there or say that the record is yours. From then on they also see whether you opened the alert about a cancelled class.',
       'Whoever signs in with a phone number or e-mail address on a record sees that record’s passes and bookings.',
       'Instructors see who is booked into their classes. A front-desk kiosk shows a partly hidden name, with two more digits of the phone number where names look alike.',
       'Anyone can read reviews, which carry a partly hidden name, and the pages of facilities and instructors.',
@@ -48,7 +49,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
       'Your data is kept until you delete your account, under Settings › Delete account, in the app or on this site.',
       'That removes your name and contacts from the account and from the records that are your own. It also removes your inquiries, your reports and the text of your reviews, and cancels your future bookings.',
       'The deletion screen asks about any other record that holds your phone number or e-mail address. One that is not you loses just those contacts.',
-      'Payments, past visits and star ratings stay, without your name. An instructor’s name stays on their pay statements, and leaves the public pages. Backups and exports made before then are not changed.',
+      'Payments, past visits, the record of what was done and star ratings stay, without your name. So does a reason that staff typed for a correction. An instructor’s name stays on their pay statements, and leaves the public pages. Backups and exports made before then are not changed.',
       'To stop hearing from one facility, leave it under Settings › My facilities. It keeps its record of you, and gets no later change to your profile.',
       'To correct a facility’s record of you, or to ask about it, write to the facility with Inquire on its page.',
     ],

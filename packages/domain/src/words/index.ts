@@ -1,11 +1,12 @@
 // Every sentence that the server or a rule can say. A second language is another object of the type `Words`.
-import { mileage } from './en/mileage';
 import { files } from './en/files';
+import { mileage } from './en/mileage';
 import { pay } from './en/pay';
 import { payRules } from './en/payRules';
+import { people } from './en/people';
 import { refusals } from './en/refusals';
 
-export const ENGLISH = { refusals, pay, payRules, mileage, files };
+export const ENGLISH = { refusals, pay, payRules, mileage, files, people };
 
 export type Words = typeof ENGLISH;
 

@@ -1,4 +1,5 @@
 export { account } from './account';
+export { activity } from './activity';
 export { administration } from './administration';
 export { backPay } from './backPay';
 export { booking } from './booking';

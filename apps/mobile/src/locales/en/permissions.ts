@@ -142,6 +142,5 @@ export const permissions = {
       sessionMoved: '{{className}} was moved',
       bookingCancelled: 'Your booking for {{className}} was cancelled',
     },
-    movedTo: 'Now {{when}}',
   },
 } as const;

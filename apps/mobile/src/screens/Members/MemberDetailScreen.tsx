@@ -21,6 +21,7 @@ import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility } from '../../session';
 import { MemberBenefits } from '../Loyalty/MemberBenefits';
 import { memberPill } from './memberPill';
+import { MemberTimeline } from './MemberTimeline';
 import { MemberPasses } from './passes/MemberPasses';
 
 function Summary({ member }: { member: Member }): ReactNode {
@@ -112,14 +113,17 @@ export function MemberDetailScreen(params: ScreenProps<'MemberDetail'>): ReactNo
               </>
             }
             right={
-              member.deleted ? (
-                <Banner tone="neutral" message={t('members.detail.deleted')} />
-              ) : (
-                <>
-                  <MemberBenefits member={member} />
-                  <Details member={member} />
-                </>
-              )
+              <>
+                {member.deleted ? (
+                  <Banner tone="neutral" message={t('members.detail.deleted')} />
+                ) : (
+                  <>
+                    <MemberBenefits member={member} />
+                    <Details member={member} />
+                  </>
+                )}
+                <MemberTimeline memberId={member.id} />
+              </>
             }
           />
         )}

@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOwnPassActivity } from '../../api/activity';
 import { useMembership, useMembershipHistory, type Membership } from '../../api/memberships';
-import { Button, Dialog, ListPage, MissingPage, Panel, PanelRow } from '../../components';
+import { Button, Dialog, MissingPage, Panel, PanelRow } from '../../components';
 import { usableData } from '../../components/states';
 import { formatDayRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { Terms } from '../Booking/Terms';
-import { historyList } from './historyList';
 import { canBookWith } from './passFacts';
+import { PassHistoryPage } from './PassHistoryPage';
 import { PassSummary } from './PassSummary';
 
 function Overview({ pass }: { pass: Membership }): ReactNode {
@@ -48,11 +49,12 @@ export function MembershipDetailScreen({ membershipId }: ScreenProps<'Membership
   const { t } = useTranslation();
   const nav = useNav();
   const query = useMembership(membershipId);
+  const steps = useOwnPassActivity(membershipId);
   const history = useMembershipHistory(membershipId);
   const pass = usableData(query);
   if (!pass) return <MissingPage title={t('memberships.detailTitle')} query={query} />;
   return (
-    <ListPage
+    <PassHistoryPage
       quiet
       title={pass.name}
       top={
@@ -61,8 +63,11 @@ export function MembershipDetailScreen({ membershipId }: ScreenProps<'Membership
           <Overview pass={pass} />
         </>
       }
-      query={history}
-      {...historyList(pass, 'booking', (bookingId) => nav.go('BookingDetail', { bookingId }))}
+      pass={pass}
+      steps={steps}
+      visits={history}
+      opens="booking"
+      onOpen={(bookingId) => nav.go('BookingDetail', { bookingId })}
       footer={
         canBookWith(pass) ? (
           <Button

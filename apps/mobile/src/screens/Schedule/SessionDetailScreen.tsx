@@ -6,6 +6,7 @@ import { Banner, Fact, IconButton, Loaded, Page, Panel } from '../../components'
 import { formatFullDay, formatTimeRange, joinFacts, nameOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useViewer } from '../../session';
+import { CancelledRoster } from './CancelledRoster';
 import { ChangesUnderWay } from './ChangesUnderWay';
 import { Roster } from './Roster';
 import { SessionActions } from './SessionActions';
@@ -80,6 +81,8 @@ export function SessionDetailScreen({ sessionId }: ScreenProps<'SessionDetail'>)
             )}
             <Facts session={session} />
             {!isCancelled && <Roster session={session} />}
+            {/* In a long series, its bookings are given back a moment after it is cancelled. */}
+            {isCancelled && session.roster.length === 0 && <CancelledRoster sessionId={sessionId} />}
             {canChange && <SessionActions session={session} />}
           </>
         )}

@@ -1,10 +1,11 @@
-import type { Instant } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { seenBy } from '../../records/members/sightRepository';
 
-export type AlertRow = Row<'alerts'> &
-  Record<'className' | 'facilityName' | 'timeZone', string> & { startsAt: Instant };
+export interface AlertRow extends Row<'alerts'>, Pick<Row<'activity'>, 'facilityId' | 'details'> {
+  entryKind: Row<'activity'>['kind'];
+  facilityName: string;
+}
 
 /** Newest first. */
 export const listAlerts = (
@@ -16,17 +17,11 @@ export const listAlerts = (
   db
     .selectFrom('members')
     .innerJoin('alerts', 'alerts.memberId', 'members.id')
-    .innerJoin('bookings', 'bookings.id', 'alerts.bookingId')
-    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
-    .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+    .innerJoin('activity', 'activity.id', 'alerts.activityId')
     .innerJoin('facilities', 'facilities.id', 'members.facilityId')
     .selectAll('alerts')
-    .select([
-      'classTypes.name as className',
-      'facilities.name as facilityName',
-      'timeZone',
-      'bookings.startsAt',
-    ])
+    .select(['members.facilityId', 'facilities.name as facilityName'])
+    .select(['activity.kind as entryKind', 'activity.details'])
     .where(seenBy(userId))
     .$if(beforeId !== undefined, (query) => query.where('alerts.id', '<', beforeId ?? ''))
     .orderBy('alerts.id', 'desc')

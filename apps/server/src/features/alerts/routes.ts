@@ -1,23 +1,9 @@
-import { ALERT_KINDS } from '@facility/domain/vocabulary';
-import { clockTimeAt, dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
-import { clockTime, day, done, DONE, id, instant, iso } from '../../http/fields';
-import { pageFields, pageOf, readCursor, toPage } from '../../http/paging';
+import { done, DONE, id } from '../../http/fields';
+import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
 import { markAlertsRead } from '../../records/messages/alertRepository';
-import { listAlerts } from './repository';
-
-const alert = z.object({
-  id,
-  kind: z.enum(ALERT_KINDS),
-  bookingId: id,
-  className: z.string(),
-  facilityName: z.string(),
-  day,
-  startTime: clockTime,
-  createdAt: instant,
-  unread: z.boolean(),
-});
+import { alertView, readAlerts } from './readAlerts';
 
 export const alertRoutes = [
   route({
@@ -26,18 +12,8 @@ export const alertRoutes = [
     access: 'signedIn',
     summary: 'What facilities did to the user’s bookings, newest first',
     query: z.object(pageFields),
-    response: pageOf(alert),
-    handle: async ({ context, actor, query: { cursor, limit } }) => {
-      const rows = await listAlerts(context.database.db, actor.userId, readCursor(cursor, id), limit + 1);
-      const alerts = rows.map((row) => ({
-        ...row,
-        day: dayAt(row.startsAt, row.timeZone),
-        startTime: clockTimeAt(row.startsAt, row.timeZone),
-        createdAt: iso(row.createdAt),
-        unread: row.readAt === null,
-      }));
-      return toPage(alerts, limit, (last) => last.id);
-    },
+    response: pageOf(alertView),
+    handle: ({ context, actor, query }) => readAlerts(context.database.db, actor.userId, query),
   }),
   route({
     method: 'POST',

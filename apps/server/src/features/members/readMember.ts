@@ -9,6 +9,7 @@ import { isPhone, listContacts } from '../../records/members/contactRepository';
 import { readStatuses } from '../../records/members/groupRepository';
 import { findMergedInto } from '../../records/members/mergeRepository';
 import { getMember } from '../../records/members/repository';
+import { shownName } from '../../records/members/shownName';
 import { readMemberships } from '../../records/passes/membershipView';
 import type { MemberView } from './schemas';
 
@@ -25,6 +26,7 @@ export async function readMember(
   const contacts = [...new Set((await listContacts(db, memberId)).map(({ contact }) => contact))];
   return {
     ...member,
+    name: shownName(member.name),
     phoneText: member.phone && formatPhone(member.phone),
     level: member.levelId ? await getLevel(db, facility.id, member.levelId) : null,
     status: (await readStatuses(db, facility, [memberId], now)).get(memberId) ?? 'noPass',

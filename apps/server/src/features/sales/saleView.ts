@@ -6,6 +6,7 @@ import { wordEntries } from '../../records/activity/entryView';
 import { listActivity } from '../../records/activity/readRepository';
 import type { Facility } from '../../records/facilities/facility';
 import { getMember } from '../../records/members/repository';
+import { shownName } from '../../records/members/shownName';
 import { isPaid, listRefundsOf } from '../../records/payments/saleRepository';
 import type { Sale } from '../../records/payments/saleRepository';
 import { showCredits } from '../../records/sales/credits';
@@ -44,7 +45,7 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
     refundedAmount: sum(standing.map(({ refundedAmount }) => refundedAmount)),
     renewal: sale.renewal === 1,
     renewalStated: sale.renewalStated === 1,
-    member: await getMember(db, facility.id, sale.memberId),
+    member: { id: sale.memberId, name: shownName((await getMember(db, facility.id, sale.memberId)).name) },
     payments: payments.map((payment) => showPayment(facility, payment)),
     writeOffs: writeOffs.map((writeOff) => ({ ...writeOff, day: dayAt(writeOff.createdAt, timeZone) })),
     refunds: refunds.map((refund) => ({

@@ -4,6 +4,8 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
+import { entryView, readActivity } from '../../records/activity/entryView';
+import { getFacility } from '../../records/facilities/facility';
 import { historyEntry, readPassHistory } from '../../records/passChanges/history';
 import { findOwnPass } from '../../records/passes/balanceRepository';
 import { membershipView, readMemberships } from '../../records/passes/membershipView';
@@ -49,6 +51,24 @@ export const walletRoutes = [
     async handle({ context: { database, clock }, actor, params, query }) {
       const pass = await getOwnPass(database.db, actor.userId, params.membershipId);
       return slicePage(await readPassHistory(database.db, pass, clock.now()), query);
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/me/memberships/:membershipId/activity',
+    access: 'signedIn',
+    summary: 'Each step of a pass, with who took it and the session taken or returned, latest first',
+    query: page,
+    response: pageOf(entryView),
+    async handle({ context: { database }, actor: { userId }, params: { membershipId }, query }) {
+      const { memberId, facilityId } = await getOwnPass(database.db, userId, membershipId);
+      const facility = await getFacility(database.db, facilityId);
+      return readActivity(
+        database.db,
+        { memberId, membershipId },
+        { facility, isStaff: false, userId },
+        query,
+      );
     },
   }),
   route({

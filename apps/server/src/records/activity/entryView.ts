@@ -19,8 +19,8 @@ export const entryView = z
     membershipId: z.string().nullable(),
     /** What it added to the pass's balance: -1 for a session taken, 1 for one returned. */
     sessions: z.int(),
-    /** Null where that was not recorded. */
-    by: z.enum(['member', 'staff']).nullable(),
+    /** `member` can be anyone who sees the record, and is `you` in one's own history. Null where it was not recorded. */
+    by: z.enum(['you', 'member', 'staff']).nullable(),
     /** Null for someone who gave no name or has deleted their account. */
     authorName: z.string().nullable(),
     at: instant,
@@ -34,27 +34,38 @@ export type EntryView = z.infer<typeof entryView>;
 export interface Audience {
   facility: { id: string; timeZone: string };
   isStaff: boolean;
+  /** A member who reads their own history. */
+  userId?: string;
+}
+
+function whoDidIt({ byMember, userId }: AuthoredEntry, reader: Audience): EntryView['by'] {
+  if (byMember) return userId === reader.userId ? 'you' : 'member';
+  return userId === null ? null : 'staff';
 }
 
 export async function wordEntries(
   db: Db,
   entries: AuthoredEntry[],
-  { facility, isStaff }: Audience,
+  audience: Audience,
 ): Promise<EntryView[]> {
+  const { facility, isStaff } = audience;
   const nameOf = await instructorNamesAt(db, [facility.id]);
-  return entries.map(({ id, what, subjectId, membershipId, sessions, byMember, userId, authorName, at }) => ({
-    id,
-    subject: subjectOf(what),
-    subjectId,
-    kind: what.code,
-    summary: wordActivity(what, { nameOf, isStaff }),
-    membershipId,
-    sessions,
-    by: byMember ? 'member' : userId === null ? null : 'staff',
-    authorName,
-    at: iso(at),
-    ...localTimeAt(at, facility.timeZone),
-  }));
+  return entries.map((entry) => {
+    const { id, what, subjectId, membershipId, sessions, authorName, at } = entry;
+    return {
+      id,
+      subject: subjectOf(what),
+      subjectId,
+      kind: what.code,
+      summary: wordActivity(what, { nameOf, isStaff }),
+      membershipId,
+      sessions,
+      by: whoDidIt(entry, audience),
+      authorName,
+      at: iso(at),
+      ...localTimeAt(at, facility.timeZone),
+    };
+  });
 }
 
 const position = z.tuple([z.int().min(0), z.string().regex(/^[\w-]{1,80}$/)]);

@@ -20,7 +20,7 @@ export async function eraseRecords(tx: Tx, memberIds: string[], now: Instant): P
     await tx.deleteFrom('memberAnswers').where('memberId', '=', memberId).execute();
     await tx
       .updateTable('members')
-      .set({ ...nameColumns('Deleted account'), ...phoneColumns(null) })
+      .set({ ...nameColumns(''), ...phoneColumns(null) })
       .set({ userId: null, availability: '[]', deletedAt: now })
       .where('id', '=', memberId)
       .execute();

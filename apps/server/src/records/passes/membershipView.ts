@@ -9,6 +9,7 @@ import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import { day } from '../../http/fields';
+import { shownName } from '../members/shownName';
 import { listFreezes } from './repository';
 import { listClassLabels, listShownPasses } from './viewRepository';
 import type { MembershipSelection } from './viewRepository';
@@ -90,6 +91,7 @@ export async function readMemberships(
       };
       return {
         ...pass,
+        memberName: shownName(pass.memberName),
         today,
         status: membershipStatus(pass, freezes, today),
         remainingDays: pass.state === 'active' ? usableDaysFrom(today, pass, freezes) : 0,

@@ -1,11 +1,12 @@
 import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeskPassActivity } from '../../../api/activity';
 import { useDeskPass, useDeskPassHistory, useVoidCarriedOver, type DeskPass } from '../../../api/passes';
-import { confirm, Fact, ListPage, Panel, PanelRow, toast, toastError, WhenLoaded } from '../../../components';
+import { confirm, Fact, Panel, PanelRow, toast, toastError, WhenLoaded } from '../../../components';
 import { useNav, type ScreenProps } from '../../../navigation';
-import { historyList } from '../../Memberships/historyList';
 import { isUnended } from '../../Memberships/passFacts';
+import { PassHistoryPage } from '../../Memberships/PassHistoryPage';
 import { PassSummary } from '../../Memberships/PassSummary';
 import { PassActions } from './PassActions';
 
@@ -48,11 +49,12 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
 export function PassDetailScreen({ membershipId }: ScreenProps<'PassDetail'>): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const steps = useDeskPassActivity(membershipId);
   const history = useDeskPassHistory(membershipId);
   return (
     <WhenLoaded title={t('members.pass.title')} query={useDeskPass(membershipId)}>
       {(pass) => (
-        <ListPage
+        <PassHistoryPage
           title={pass.name}
           subtitle={pass.memberName}
           top={
@@ -62,8 +64,11 @@ export function PassDetailScreen({ membershipId }: ScreenProps<'PassDetail'>): R
               <PassFacts pass={pass} />
             </>
           }
-          query={history}
-          {...historyList(pass, 'purchase', (paymentId) => nav.go('SaleDetail', { paymentId }))}
+          pass={pass}
+          steps={steps}
+          visits={history}
+          opens="purchase"
+          onOpen={(paymentId) => nav.go('SaleDetail', { paymentId })}
         />
       )}
     </WhenLoaded>

@@ -11,19 +11,23 @@ interface Days {
   endsOn: Day;
 }
 
-const ORIGINS = {
-  app: 'was issued',
-  desk: 'was issued',
-  carriedOver: 'was carried over from an earlier system',
-  transfer: 'was received by transfer',
-  change: 'took the place of an earlier pass',
-};
+type Naming = (passName: string) => string;
 
-const ENDINGS: Record<Exclude<PassState, 'active'>, string> = {
-  refunded: 'was ended by a refund',
-  transferred: 'was transferred to another member',
-  changed: 'was changed to another pass',
-  voided: 'was voided',
+const issued: Naming = (name) => `Issued ${name}`;
+
+const ORIGINS = {
+  app: issued,
+  desk: issued,
+  carriedOver: (name) => `Carried over ${name} from an earlier system`,
+  transfer: (name) => `Received ${name} by transfer`,
+  change: (name) => `Issued ${name} in place of an earlier pass`,
+} satisfies Record<string, Naming>;
+
+const ENDINGS: Record<Exclude<PassState, 'active'>, Naming> = {
+  refunded: (name) => `Ended ${name} with a refund`,
+  transferred: (name) => `Transferred ${name} to another member`,
+  changed: (name) => `Changed ${name} to another pass`,
+  voided: (name) => `Voided ${name}`,
 };
 
 const days = ({ startsOn, endsOn }: Days): string =>
@@ -35,10 +39,10 @@ const newEnd = (lastDay?: Day): string => (lastDay ? ` Its last day is now ${for
 
 export const passes = {
   'pass.issued': (pass: OfPass & { origin: keyof typeof ORIGINS; valid?: Days }): string =>
-    `${pass.passName} ${ORIGINS[pass.origin]}${pass.valid ? `, valid ${days(pass.valid)}` : ''}.`,
+    `${ORIGINS[pass.origin](pass.passName)}${pass.valid ? `, valid ${days(pass.valid)}` : ''}.`,
   'pass.ended': ({ passName, state }: OfPass & { state: keyof typeof ENDINGS }): string =>
-    `${passName} ${ENDINGS[state]}.`,
-  'pass.restored': ({ passName }: OfPass): string => `${passName} runs again, as its change was voided.`,
+    `${ENDINGS[state](passName)}.`,
+  'pass.restored': ({ passName }: OfPass): string => `Brought back ${passName}, as its change was voided.`,
   'pass.frozen': (freeze: OfPass & Days & { lastDay?: Day }): string =>
     `Froze ${freeze.passName} ${days(freeze)}.${newEnd(freeze.lastDay)}`,
   'pass.thawed': (freeze: OfPass & Days & { lastDay: Day }): string =>

@@ -1,0 +1,23 @@
+export const activity = {
+  title: 'Activity',
+  none: 'Bookings, passes and payments will appear here, with who made them.',
+  show: 'History',
+  views: { steps: 'Every step', visits: 'Visits, payments' },
+  by: { you: 'By you', member: 'By the member', staff: 'By staff', named: 'By {{name}}' },
+  taken_one: '−{{count}} session',
+  taken_other: '−{{count}} sessions',
+  given_one: '+{{count}} session',
+  given_other: '+{{count}} sessions',
+  cancelledRoster: {
+    title: 'Who had booked',
+    none: 'Nobody held a seat when it was cancelled.',
+    hint: 'The alert is only in the app. Phone those who may not have seen it.',
+    seen: 'Saw the alert',
+    notSeen: 'May not have seen the alert',
+    noPhone: 'No phone number',
+    returned: 'Session returned',
+    handBack: 'Hand back',
+    refund: { paid: 'Refunded', pending: 'Refund pending', failed: 'Refund failed' },
+    failedHint: 'The ticket is still valid. Refund it from the member’s page.',
+  },
+} as const;

@@ -1,0 +1,71 @@
+import { formatPhone } from '@facility/domain/contact';
+import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
+import { z } from 'zod';
+import type { Db } from '../../database/database';
+import { pageFields, pageOf, slicePage } from '../../http/paging';
+import { route } from '../../http/route';
+import { findTicketRefund, listLostSeats } from './cancelledRosterRepository';
+import type { LostSeat } from './cancelledRosterRepository';
+import { getOwnSession } from './chosenSessions';
+
+const lostSeat = z.object({
+  bookingId: z.string(),
+  memberId: z.string(),
+  /** Null once they have deleted their account. */
+  name: z.string().nullable(),
+  /** For operators only, as is `refund`. */
+  phone: z.string().nullable(),
+  passName: z.string(),
+  sessionReturned: z.boolean(),
+  /** They have opened the alert, in an account whose own this record is. */
+  seen: z.boolean(),
+  /** Of a one-time ticket. One whose method is not `app` is for the desk to hand back. */
+  refund: z
+    .object({
+      status: z.enum(['paid', 'pending', 'failed']),
+      amount: z.int(),
+      method: z.enum(PAYMENT_METHODS),
+    })
+    .nullable(),
+});
+
+type LostSeatView = z.infer<typeof lostSeat>;
+
+async function refundOf(db: Db, seat: LostSeat): Promise<LostSeatView['refund']> {
+  const refund = seat.passKind === 'oneTime' ? await findTicketRefund(db, seat) : undefined;
+  if (!refund) return null;
+  const { status } = refund;
+  return { ...refund, status: status === 'paid' || status === 'pending' ? status : 'failed' };
+}
+
+async function describeSeat(db: Db, seat: LostSeat, isOperator: boolean): Promise<LostSeatView> {
+  return {
+    bookingId: seat.id,
+    memberId: seat.memberId,
+    name: seat.deletedAt === null ? seat.name : null,
+    phone: isOperator && seat.phone !== null ? formatPhone(seat.phone) : null,
+    passName: seat.passName,
+    sessionReturned: seat.sessions > 0 && seat.passKind !== 'oneTime',
+    // Until someone makes a record their own, staff are not to learn that an account sees it.
+    seen: seat.readAt !== null && seat.userId !== null,
+    refund: isOperator ? await refundOf(db, seat) : null,
+  };
+}
+
+export const cancelledRosterRoute = route({
+  method: 'GET',
+  path: '/facilities/:facilityId/sessions/:sessionId/cancelled-roster',
+  access: 'staff',
+  summary:
+    'Who lost a seat when a session was cancelled, with each ticket’s refund and who has seen the alert',
+  query: z.object(pageFields),
+  response: pageOf(lostSeat),
+  handle: ({ context, actor, params, query }) =>
+    context.database.snapshot(async (db) => {
+      const session = await getOwnSession(db, actor, params.sessionId);
+      const { items: seats, nextCursor } = slicePage(await listLostSeats(db, session.id), query);
+      const items = [];
+      for (const seat of seats) items.push(await describeSeat(db, seat, actor.isOperator));
+      return { items, nextCursor };
+    }),
+});

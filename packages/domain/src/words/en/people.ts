@@ -1,0 +1,4 @@
+export const people = {
+  /** In place of a name that was erased. */
+  deletedAccount: 'Deleted account',
+};
