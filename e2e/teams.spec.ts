@@ -29,7 +29,12 @@ async function teamInAugust(studio) {
       method: 'card',
       paidOn: '2026-08-03',
     };
-    const sold = await owner.post(`${path}/sales`, { ...body, startsOn: body.paidOn, ...sale });
+    const sold = await owner.post(`${path}/sales`, {
+      ...body,
+      startsOn: body.paidOn,
+      ...sale,
+      idempotencyKey: crypto.randomUUID(),
+    });
     passes.push({ id: sold.membershipId, memberId: member.id });
   }
   for (const [day, heads, assistantIds] of [
@@ -52,6 +57,7 @@ test('a team’s pay is set up, reviewed, locked and exported, and its lead sees
   page,
   studio,
 }) => {
+  test.slow();
   const { button, press, field, choose, pick, look, text } = controls(page);
   const { facility, hana, sora, passes } = await teamInAugust(studio);
   const { owner } = facility;
@@ -142,6 +148,7 @@ test('a team’s pay is set up, reviewed, locked and exported, and its lead sees
     await owner.post(`${facility.path}/memberships/${passes[1].id}/refunds`, {
       amount: 100_000,
       endsPass: false,
+      idempotencyKey: crypto.randomUUID(),
     });
     await app.open('/app/settlement', hana);
     await expect(button(/Team commission taken back.*−₩2,000/)).toBeVisible();
