@@ -47,8 +47,8 @@ test('the desk finds members, adds a walk-in and sells them a pass', async ({ ap
 
   await press('Assign pass');
   await pick('Pass:', 'Yoga 20');
-  await expect(field('Amount paid')).toHaveValue('360,000');
-  await field('Amount paid').fill('330,000');
+  await expect(field('Price')).toHaveValue('360,000');
+  await field('Price').fill('330,000');
   await pick('Credited to:', 'Hana');
   await look('desk-assign');
   await press('Record sale');
@@ -128,7 +128,7 @@ test('the desk re-credits and corrects a sale, and cannot void a used one', asyn
   await expect(text('Moved the credit for Yoga 10 from Hana to nobody.')).toBeVisible();
 
   await press('Correct sale');
-  await field('Amount paid').fill('180000');
+  await field('Price').fill('180000');
   await field('Reason').fill('Agreed discount');
   await look('desk-correct');
   await press('Save');

@@ -19,6 +19,7 @@ export { memberships } from './memberships';
 export { messages } from './messages';
 export { payment } from './payment';
 export { permissions } from './permissions';
+export { sales } from './sales';
 export { schedule } from './schedule';
 export { settlement } from './settlement';
 export { payTimeline } from './payTimeline';

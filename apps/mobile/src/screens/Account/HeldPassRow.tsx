@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { HeldPass } from '../../api/myFacilities';
 import { PanelRow } from '../../components';
 import { formatDay, joinFacts } from '../../locales';
+import { stillToPay } from '../Memberships/passFacts';
 
 export function HeldPassRow({ pass, withFacility }: { pass: HeldPass; withFacility?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function HeldPassRow({ pass, withFacility }: { pass: HeldPass; withFacili
         withFacility && facilityName,
         remainingSessions !== null && t('common.sessionsLeft', { count: remainingSessions }),
         t('account.deletion.until', { day: formatDay(endsOn) }),
+        stillToPay(pass),
       ])}
     />
   );

@@ -9,6 +9,7 @@ import { CarryOverScreen } from './passes/CarryOverScreen';
 import { ChangePassScreen } from './passes/ChangePassScreen';
 import { PassDetailScreen } from './passes/PassDetailScreen';
 import { RefundPassScreen } from './passes/RefundPassScreen';
+import { BalancesScreen } from './sales/BalancesScreen';
 import { SaleDetailScreen } from './sales/SaleDetailScreen';
 
 declare module '../../navigation/types' {
@@ -25,6 +26,7 @@ declare module '../../navigation/types' {
     RefundPass: { membershipId: string };
     ChangePass: { membershipId: string };
     SaleDetail: { paymentId: string };
+    Balances: undefined;
   }
 }
 
@@ -63,4 +65,5 @@ export const membersRoutes = {
     audience: 'operator',
     parents: ['Members'],
   },
+  Balances: { path: 'balances', component: BalancesScreen, audience: 'operator', parents: ['Settlement'] },
 } satisfies AreaRoutes;

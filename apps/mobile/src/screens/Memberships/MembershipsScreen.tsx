@@ -10,7 +10,7 @@ import { space } from '../../theme';
 import { WhoIsThis } from '../Account/WhoIsThis';
 import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { BenefitsSection } from './BenefitsSection';
-import { balanceOf, canBookWith, passPill } from './passFacts';
+import { balanceOf, canBookWith, passPill, stillToPay } from './passFacts';
 
 function MembershipCard({ pass }: { pass: Membership }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ function MembershipCard({ pass }: { pass: Membership }): ReactNode {
   return (
     <Row
       title={name}
-      facts={[holder, pass.facilityName]}
+      facts={[holder, pass.facilityName, stillToPay(pass)]}
       pill={bookable && pass.status === 'active' && pass.startsOn <= pass.today ? undefined : passPill(pass)}
       action={
         bookable && (

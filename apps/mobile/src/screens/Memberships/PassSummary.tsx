@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Membership } from '../../api/memberships';
 import { Pill, SummaryCard } from '../../components';
-import { formatDayRange, formatShortDay, nameOf } from '../../locales';
-import { passPill } from './passFacts';
+import { formatDayRange, formatShortDay, joinFacts, nameOf } from '../../locales';
+import { passPill, stillToPay } from './passFacts';
 
 export function PassSummary({ pass }: { pass: Membership }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function PassSummary({ pass }: { pass: Membership }): ReactNode {
       title={nameOf('passKind', pass.kind)}
       aside={<Pill {...passPill(pass)} />}
       figures={[balance, { label: t('memberships.figures.lastDay'), value: formatShortDay(pass.endsOn) }]}
-      note={formatDayRange(pass.startsOn, pass.endsOn)}
+      note={joinFacts([formatDayRange(pass.startsOn, pass.endsOn), stillToPay(pass)])}
     />
   );
 }

@@ -18,6 +18,9 @@ export const balanceOf = ({ remainingSessions, totalSessions, remainingDays }: M
     ? t('memberships.daysLeft', { count: remainingDays })
     : t('memberships.sessionsLeft', { left: remainingSessions ?? 0, count: totalSessions });
 
+export const stillToPay = ({ owed, currency }: Pick<Membership, 'owed' | 'currency'>): string | false =>
+  owed > 0 && t('sales.toPay', { amount: formatMoney(owed, currency) });
+
 export function passPill(pass: Membership): PillProps {
   if (pass.refundPending) return { label: t('memberships.refundPending'), tone: 'warning' };
   if (pass.status !== 'active') return membershipPill(pass.status);

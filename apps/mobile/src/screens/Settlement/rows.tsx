@@ -60,6 +60,7 @@ export function paymentWords(payment: MonthPayment, withCredit: boolean): { titl
     facts: [
       formatShortDay(day),
       passName,
+      payment.isBalance && t('sales.payment.balance'),
       saleKind === 'renewal' && t('settlement.income.renewal'),
       originOf(payment),
       withCredit && creditOf(payment),

@@ -73,7 +73,7 @@ export async function describerOf(
     const { share } = record;
     const credits = share?.credits ?? creditsFor(record);
     const instructorId = credits[0]?.instructorId ?? null;
-    const { memberId, passName, method } = found(details.get(record.id), 'payment');
+    const { memberId, passName, method, isBalance } = found(details.get(record.id), 'payment');
     return {
       paymentId: record.id,
       type: isRefund ? 'refund' : 'purchase',
@@ -85,6 +85,7 @@ export async function describerOf(
       saleId: sale?.id ?? null,
       saleMonth: sale && monthOf(sale.day),
       saleKind: sale?.kind,
+      ...(isBalance && { isBalance }),
       instructorId,
       instructorName: instructorName(instructorId),
       ...(creditsFor(record).length > 1 && {

@@ -47,6 +47,7 @@ export const paymentView = z.object({
   saleId: text.nullable(),
   saleMonth: text.nullable(),
   saleKind: z.enum(SALE_KINDS).optional(),
+  isBalance: z.boolean().optional().describe('Paid later than its sale.'),
   /** Of a shared payment, the first of `credits`. */
   instructorId: text.nullable(),
   instructorName: text.nullable(),

@@ -1,3 +1,4 @@
+import type { Credit } from '@facility/domain/credits';
 import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,7 +9,8 @@ import { Banner, Inline, Money, Text, toast, WhenLoaded } from '../../../compone
 import { DateField, FormPage, MoneyField, useForm } from '../../../forms';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
-import { CreditField, MethodField } from '../sales/saleFields';
+import { CreditField } from '../sales/credit';
+import { MethodField } from '../sales/saleFields';
 import { askingFirst } from './askingFirst';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
@@ -20,7 +22,7 @@ interface ChangeValues {
   price: number;
   startsOn: string;
   method: DeskMethod;
-  instructorId: string | null;
+  credits: Credit[];
 }
 
 function ChangeForm({ membershipId, quote }: { membershipId: string; quote: RefundQuote }): ReactNode {
@@ -34,17 +36,17 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       price: null,
       startsOn: today,
       method: usualMethod(quote),
-      instructorId: quote.sources[0]?.instructor?.id ?? null,
+      credits: quote.sources[0]?.credits.map(({ instructorId, pct }) => ({ instructorId, pct })) ?? [],
     },
     onSubmit: (values) =>
-      change.mutateAsync({ ...values, expectedDifference: values.price - quote.remainingValue }),
+      change.mutateAsync({ ...values, expectedDifference: values.price - quote.paidValue }),
     onSaved({ status }) {
       toast(t(status === 'paid' ? 'members.change.done' : 'members.change.pending'));
       nav.back();
     },
   });
   const [passTypeId, price] = useWatch({ control: form.control, name: ['passTypeId', 'price'] });
-  const difference = price === null ? 0 : price - quote.remainingValue;
+  const difference = price === null ? 0 : price - quote.paidValue;
   const direction = t(difference < 0 ? 'members.change.toRefund' : 'members.change.toPay');
   const title = t('members.change.title');
   return (
@@ -80,7 +82,7 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       {difference > 0 && (
         <>
           <MethodField form={form} name="method" label={t('members.sale.method')} />
-          <CreditField form={form} name="instructorId" />
+          <CreditField form={form} name="credits" />
         </>
       )}
       {difference < 0 && isPaidAtDesk(-difference, quote) && (

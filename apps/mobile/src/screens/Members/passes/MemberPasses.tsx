@@ -12,7 +12,8 @@ type Pass = Member['memberships'][number];
 
 const EARLIER_SHOWN = 3;
 
-/** A used-up pass stays valid until its last day, but there is seldom anything left to do with it. */
+/** One that is not paid for stays in sight after it has run out. */
+const needsTheDesk = ({ current, owed }: Pass): boolean => current || owed > 0;
 
 function PassLine({ pass }: { pass: Pass }): ReactNode {
   const nav = useNav();
@@ -31,8 +32,8 @@ export function MemberPasses({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const [showingAll, setShowingAll] = useState(false);
-  const current = member.memberships.filter((pass) => pass.current);
-  const earlier = member.memberships.filter((pass) => !pass.current);
+  const current = member.memberships.filter(needsTheDesk);
+  const earlier = member.memberships.filter((pass) => !needsTheDesk(pass));
   return (
     <>
       <Section title={t('members.detail.currentPasses')}>

@@ -1,4 +1,5 @@
 import { afterThawing } from '@facility/domain/passes/freeze';
+import { refundableOf } from '@facility/domain/passes/value';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndFreeze, type DeskPass } from '../../../api/passes';
@@ -6,7 +7,8 @@ import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../..
 import { formatDay, formatDayRange } from '../../../locales';
 import { useNav } from '../../../navigation';
 import type { IconName } from '../../../theme';
-import { isUnended } from '../../Memberships/passFacts';
+import { isUnended, stillToPay } from '../../Memberships/passFacts';
+import { TakePaymentDialog } from '../sales/saleDialogs';
 import { FreezeDialog } from './FreezeDialog';
 import { TransferDialog } from './TransferDialog';
 
@@ -37,13 +39,13 @@ function FreezeNotice({ pass, freeze }: { pass: DeskPass; freeze: DeskPass['free
 export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const [open, setOpen] = useState<'freeze' | 'transfer'>();
+  const [open, setOpen] = useState<'freeze' | 'transfer' | 'pay'>();
   const close = (): void => setOpen(undefined);
-  const { id: membershipId, name } = pass;
+  const { id: membershipId, name, owed, purchaseId } = pass;
   if (pass.refundPending) return <Banner tone="warning" message={t('members.pass.refundPending')} />;
 
   const unended = isUnended(pass);
-  const refundable = unended || (pass.status === 'refunded' && pass.refundedValue < pass.value);
+  const refundable = unended || (pass.status === 'refunded' && refundableOf(pass) > 0);
   if (!refundable) return null;
   const button = (kind: 'freeze' | 'change' | 'transfer' | 'refund', icon: IconName, onPress: () => void) => {
     const action = t(unended ? `members.${kind}.action` : 'members.refund.more');
@@ -56,6 +58,22 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
   };
   return (
     <Stack gap="sm">
+      {owed > 0 && (
+        <Banner
+          tone="warning"
+          icon="money"
+          title={stillToPay(pass) || undefined}
+          message={t('sales.waits')}
+          action={
+            <Button
+              compact
+              label={t('sales.payment.take')}
+              spokenLabel={t('members.pass.actionOn', { action: t('sales.payment.take'), name })}
+              onPress={() => setOpen('pay')}
+            />
+          }
+        />
+      )}
       {unended &&
         pass.freezes
           .filter((freeze) => freeze.endsOn >= pass.today)
@@ -71,6 +89,7 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
         {pass.actions.includes('transfer') && button('transfer', 'transfer', () => setOpen('transfer'))}
         {button('refund', 'refund', () => nav.go('RefundPass', { membershipId }))}
       </Inline>
+      {open === 'pay' && purchaseId && <TakePaymentDialog saleId={purchaseId} owed={owed} onClose={close} />}
       {open === 'freeze' && <FreezeDialog pass={pass} onClose={close} />}
       {open === 'transfer' && <TransferDialog pass={pass} onClose={close} />}
     </Stack>

@@ -38,8 +38,11 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const [typed, endsPass] = useWatch({ control: form.control, name: ['amount', 'endsPass'] });
   const amount = typed ?? 0;
   const money = { amount: formatMoney(amount, currency) };
+  const clears =
+    quote.owed > 0 && t('members.refund.clearsMessage', { amount: formatMoney(quote.owed, currency) });
+  const onEnding = [cancelledBookings(quote), clears].filter(Boolean).join(' ');
   const outcome = endsPass
-    ? `${t('members.refund.endsMessage')} ${cancelledBookings(quote)}`.trim()
+    ? `${t('members.refund.endsMessage')} ${onEnding}`.trim()
     : t('members.refund.staysMessage');
   const submitLabel = t('members.refund.submit', money);
   return (
@@ -68,7 +71,7 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
         form={form}
         name="endsPass"
         label={t('members.refund.afterwards')}
-        hint={endsPass ? cancelledBookings(quote) : undefined}
+        hint={endsPass ? onEnding : undefined}
         options={[
           { value: true, label: t('members.refund.ends') },
           { value: false, label: t('members.refund.stays') },

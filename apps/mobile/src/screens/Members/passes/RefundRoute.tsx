@@ -1,12 +1,13 @@
 import { formatMoney } from '@facility/domain/money';
 import { splitRefund } from '@facility/domain/passes/value';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RefundQuote } from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
 import { Panel, PanelRow } from '../../../components';
 import { formatDay, joinFacts } from '../../../locales';
 import { useFacility } from '../../../session';
+import { creditNames } from '../sales/credit';
 
 export const isPaidAtDesk = (amount: number, { sources }: RefundQuote): boolean =>
   splitRefund(amount, sources).some(({ purchase }) => !purchase?.throughService);
@@ -16,9 +17,14 @@ export function usualMethod({ sources: [latest] }: RefundQuote): DeskMethod {
   return !latest || latest.method === 'app' ? 'cash' : latest.method;
 }
 
+function whoseSales(credits: RefundQuote['sources'][number]['credits']): string {
+  const names = creditNames(credits);
+  if (credits.length > 1) return t('sales.share.offSales', { names });
+  return names ? t('members.refund.offSales', { name: names }) : t('members.sale.uncredited');
+}
+
 /** Where each part of a refund goes, and whose sales it comes off. */
 export function RefundRoute({ amount, quote }: { amount: number; quote: RefundQuote }): ReactNode {
-  const { t } = useTranslation();
   const { currency } = useFacility();
   if (amount <= 0 || amount > quote.refundable) return null;
   return (
@@ -34,9 +40,7 @@ export function RefundRoute({ amount, quote }: { amount: number; quote: RefundQu
             purchase
               ? t('members.refund.ofSale', { day: formatDay(purchase.paidOn) })
               : t('members.refund.ofCarryOver'),
-            purchase?.instructor
-              ? t('members.refund.offSales', { name: purchase.instructor.name })
-              : t('members.sale.uncredited'),
+            whoseSales(purchase?.credits ?? []),
           ])}
         />
       ))}

@@ -2,7 +2,7 @@ import { formatMonth, monthOf } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCreditSale, useSale, type Sale } from '../../../api/sales';
+import { useCreditSale, useSale, useStateRenewal, useVoidSale, type Sale } from '../../../api/sales';
 import {
   Banner,
   Button,
@@ -24,17 +24,20 @@ import {
 import { PickerDialog } from '../../../forms';
 import { formatDay, joinFacts, membershipPill, nameOf } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
-import { CorrectSaleDialog, VoidSaleDialog } from './saleDialogs';
-import { useCreditOptions } from './saleFields';
+import { creditNames, CreditPicker } from './credit';
+import { CorrectSaleDialog, VoidDialog } from './saleDialogs';
+import { kindOptions } from './saleFields';
+import { SalePayments } from './SalePayments';
 
 const isOpen = (sale: Sale): boolean => sale.status === 'paid' && !sale.locked;
 
 function Summary({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
-  const refunded = {
-    label: t('members.sale.refunded'),
-    value: formatMoney(-sale.refundedAmount, sale.currency),
-  };
+  const figure = (label: string, amount: number) => ({ label, value: formatMoney(amount, sale.currency) });
+  const beside = [
+    ...(sale.owed > 0 ? [figure(t('sales.owed'), sale.owed)] : []),
+    ...(sale.refundedAmount > 0 ? [figure(t('members.sale.refunded'), -sale.refundedAmount)] : []),
+  ];
   return (
     <SummaryCard
       title={sale.passName}
@@ -45,11 +48,11 @@ function Summary({ sale }: { sale: Sale }): ReactNode {
           sale.locked && <Pill icon="lock" label={t('members.sale.locked')} />
         )
       }
-      figures={[
-        { label: t('members.sale.amount'), value: formatMoney(sale.amount, sale.currency) },
-        ...(sale.refundedAmount > 0 ? [refunded] : []),
-      ]}
-      note={joinFacts([formatDay(sale.paidOn), nameOf('paymentMethod', sale.method)])}
+      figures={[figure(t('sales.price'), sale.price), ...beside.slice(0, 1)]}
+      note={joinFacts([
+        formatDay(sale.paidOn),
+        sale.payments.length === 1 && nameOf('paymentMethod', sale.method),
+      ])}
     />
   );
 }
@@ -58,8 +61,9 @@ function Parties({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const credit = useCreditSale(sale.id);
-  const instructors = useCreditOptions();
-  const [picking, setPicking] = useState(false);
+  const renewal = useStateRenewal(sale.id);
+  const [picking, setPicking] = useState<'credit' | 'kind'>();
+  const close = (): void => setPicking(undefined);
   const extras = [
     ['coupon', -sale.couponDiscount],
     ['mileageUsed', -sale.mileageUsed],
@@ -71,8 +75,14 @@ function Parties({ sale }: { sale: Sale }): ReactNode {
         <PanelRow
           icon="staff"
           label={t('members.sale.credit')}
-          value={sale.instructor?.name ?? t('members.sale.nobody')}
-          onPress={isOpen(sale) ? () => setPicking(true) : undefined}
+          value={creditNames(sale.credits) || t('members.sale.nobody')}
+          onPress={isOpen(sale) ? () => setPicking('credit') : undefined}
+        />
+        <PanelRow
+          icon="repeat"
+          label={t('sales.kind.label')}
+          value={t(sale.renewal ? 'sales.kind.renewal' : 'sales.kind.new')}
+          onPress={isOpen(sale) ? () => setPicking('kind') : undefined}
         />
         <PanelRow
           icon="person"
@@ -93,15 +103,22 @@ function Parties({ sale }: { sale: Sale }): ReactNode {
             ),
         )}
       </Panel>
-      {picking && (
-        <PickerDialog<string | null>
-          title={t('members.sale.credit')}
-          options={[{ value: null, label: t('members.sale.nobody') }, ...instructors]}
-          chosen={[sale.instructor?.id ?? null]}
-          onClose={() => setPicking(false)}
-          onPick={(instructorId) => {
-            setPicking(false);
-            credit.mutateAsync(instructorId).then(() => toast(t('members.sale.credited')), toastError);
+      {picking === 'credit' && (
+        <CreditPicker
+          credits={sale.credits}
+          onSave={(credits) => credit.mutateAsync(credits).then(() => toast(t('members.sale.credited')))}
+          onClose={close}
+        />
+      )}
+      {picking === 'kind' && (
+        <PickerDialog<boolean | null>
+          title={t('sales.kind.label')}
+          options={[{ value: null, label: t('sales.kind.derived') }, ...kindOptions()]}
+          chosen={[sale.renewalStated ? sale.renewal : null]}
+          onClose={close}
+          onPick={(picked) => {
+            close();
+            renewal.mutateAsync(picked).then(() => toast(t('sales.kind.saved')), toastError);
           }}
         />
       )}
@@ -113,6 +130,7 @@ function Edits({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState<'correct' | 'void'>();
   const close = (): void => setOpen(undefined);
+  const voiding = useVoidSale(sale.id);
   if (sale.status === 'voided') return null;
   if (sale.locked) {
     const month = formatMonth(monthOf(sale.paidOn));
@@ -124,7 +142,7 @@ function Edits({ sale }: { sale: Sale }): ReactNode {
       <Button grow icon="edit" label={t('members.sale.correct')} onPress={() => setOpen('correct')} />
       <Button grow kind="danger" label={t('members.sale.void')} onPress={() => setOpen('void')} />
       {open === 'correct' && <CorrectSaleDialog sale={sale} onClose={close} />}
-      {open === 'void' && <VoidSaleDialog sale={sale} onClose={close} />}
+      {open === 'void' && <VoidDialog what="members.sale" voiding={voiding} onClose={close} />}
     </Inline>
   );
 }
@@ -178,6 +196,7 @@ export function SaleDetailScreen({ paymentId }: ScreenProps<'SaleDetail'>): Reac
         {(sale) => (
           <>
             <Summary sale={sale} />
+            <SalePayments sale={sale} />
             <Parties sale={sale} />
             <Edits sale={sale} />
             <Trail sale={sale} />

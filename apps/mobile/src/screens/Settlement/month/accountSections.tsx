@@ -1,6 +1,7 @@
 import type { IncomeGroup } from '@facility/domain/settlement/settle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOwedInAll } from '../../../api/sales';
 import { useMonthPayments, type MonthOverview } from '../../../api/settlement';
 import { Fact, Money, Panel, PanelRow, Section } from '../../../components';
 import { joinFacts } from '../../../locales';
@@ -22,6 +23,8 @@ export function IncomeSection({ overview }: { overview: MonthOverview }): ReactN
   const inPlace = count > 0 && count <= MOST_IN_PLACE;
   const loaded = useMonthPayments(month, 'earlierRefunds', inPlace).data;
   const earlierRefunds = inPlace && loaded?.length === count ? loaded : undefined;
+
+  const balances = useOwedInAll().data;
 
   const sumRow = (group: IncomeGroup): ReactNode => (
     <PanelRow
@@ -55,6 +58,16 @@ export function IncomeSection({ overview }: { overview: MonthOverview }): ReactN
           value={<Money amount={income} currency={currency} style={IN_COLUMN} />}
         />
       </Panel>
+      {!!balances?.count && (
+        <Panel>
+          <PanelRow
+            label={t('sales.balances.title')}
+            detail={t('sales.balances.detail', { count: balances.count })}
+            value={<Money amount={balances.owed} currency={currency} />}
+            onPress={() => nav.go('Balances')}
+          />
+        </Panel>
+      )}
     </Section>
   );
 }

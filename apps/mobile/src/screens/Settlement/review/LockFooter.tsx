@@ -6,6 +6,7 @@ import { hasCode, messageOf } from '../../../api';
 import { useLockMonth, type MonthOverview } from '../../../api/settlement';
 import { Banner, Button, confirm, Stack, toast } from '../../../components';
 import { useNav } from '../../../navigation';
+import { BlockerCause } from './BlockerCause';
 
 const MOST_MOVES_SHOWN = 4;
 
@@ -112,6 +113,7 @@ export function LockFooter({ overview }: { overview: MonthOverview }): ReactNode
           }
         />
       )}
+      {first && lockBlocker.cause && <BlockerCause cause={lockBlocker.cause} month={first} />}
       {lock.isPending && <Locking overview={seen} />}
       <Button
         kind="main"

@@ -9,6 +9,8 @@ export interface RecordedRule extends V1.Rule {
   minAmount?: number;
   maxAmount?: number;
   saleKind?: 'new' | 'renewal';
+  /** Set on a payment that was made after its sale. */
+  isBalance?: true;
   salesOf?: string[];
   teamNames?: string[];
 }

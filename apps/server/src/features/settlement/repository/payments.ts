@@ -98,7 +98,9 @@ export async function netSalesIn(db: Db, scope: Scope): Promise<Map<string | nul
   return net;
 }
 
-export type PaymentDetail = Pick<Row<'payments'>, 'id' | 'memberId' | 'passName' | 'method'>;
+export type PaymentDetail = Pick<Row<'payments'>, 'id' | 'memberId' | 'passName' | 'method'> & {
+  isBalance: boolean;
+};
 
 export async function findPaymentDetails(
   db: Db,
@@ -107,11 +109,14 @@ export async function findPaymentDetails(
   const details = new Map<string, PaymentDetail>();
   for (const batch of inBatches(ids)) {
     const rows = await db
-      .selectFrom('payments')
-      .select(['id', 'memberId', 'passName', 'method'])
-      .where('id', 'in', batch)
+      .selectFrom('payments as p')
+      .leftJoin('payments as sale', 'sale.id', 'p.saleId')
+      .select(['p.id', 'p.memberId', 'p.passName', 'p.method', 'p.paidAt', 'sale.paidAt as soldAt'])
+      .where('p.id', 'in', batch)
       .execute();
-    for (const row of rows) details.set(row.id, row);
+    for (const { paidAt, soldAt, ...row } of rows) {
+      details.set(row.id, { ...row, isBalance: soldAt !== null && soldAt !== paidAt });
+    }
   }
   return details;
 }

@@ -43,6 +43,7 @@ export const payments = {
     'That was no longer available when the payment went through. Your payment was given back.',
   owedAfterTransfer: 'This pass was transferred, so nothing can be left to pay on it.',
   paidInApp: 'This was paid in the app, so it can be refunded but not corrected or voided.',
+  paidLongAgo: 'That is more than two months back. Check the month and the year.',
   passChangedSince:
     'This pass was changed for another, whose price rests on this amount, so the amount cannot be corrected.',
   paymentFailed: 'The payment failed, and nothing was charged. Try again.',
