@@ -65,6 +65,20 @@ it('gives one pass for card and cash together, whose payments move and are voide
   expect((await readMember()).mileage).toBe(0);
 });
 
+it('reverses an adjustment with refunds of whatever had been paid for its sale when it was made', async () => {
+  const { owner, path, clock, coach, member, sale, pay, refund, figures } = await givenDeposit();
+  const [, second] = (await pay(200_000)).body.payments;
+  expect((await owner.get(`${path}/members/${member.id}/sales`)).items).toMatchObject([{ amount: 500_000 }]);
+  const adjustment = { amount: 50_000, reason: 'Wrong credit', saleId: second.id };
+  await owner.post(`${path}/settlement/2026-09/statements/${coach.id}/adjustments`, adjustment);
+  clock.set('2026-10-05T03:00:00Z');
+  await pay(270_000);
+  await refund(sale.membershipId, 270_000 + 100_000);
+  expect((await figures('2026-10')).pay).toBe(-10_000);
+  await refund(sale.membershipId, 400_000);
+  expect((await figures('2026-10')).pay).toBe(-50_000);
+});
+
 it('takes no more than the price, and nothing dated before the sale or after today', async () => {
   const { owner, path, saleOf, pay, writeOff, sale } = await givenDeposit();
   expect(await codeOf(owner.try.post(`${path}/sales`, saleOf({ price: 199_999 })))).toBe('abovePrice');

@@ -1,5 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
+import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Pass } from '../../records/passes/repository';
 import type { Sale } from '../../records/payments/saleRepository';
@@ -19,20 +20,19 @@ export async function getSale(db: Db, facilityId: string, paymentId: string): Pr
   return found(payment?.type === 'purchase' ? payment : undefined, 'sale');
 }
 
-const purchasesOf = (db: Db, memberId: string) =>
-  db.selectFrom('memberships').select('purchaseId').where('memberId', '=', memberId);
-
-/** The payments behind the member's passes, latest first. After a transfer, those are someone else's. */
+/** Those behind the member's passes, latest first, with all that was paid. After a transfer, that is someone else's. */
 export const listSalesBehindPasses = (
   db: Db,
   memberId: string,
 ): Promise<Pick<Sale, 'id' | 'passName' | 'amount' | 'paidAt'>[]> =>
   db
-    .selectFrom('payments')
-    .select(['id', 'passName', 'amount', 'paidAt'])
-    .where((eb) =>
-      eb.or([eb('id', 'in', purchasesOf(db, memberId)), eb('saleId', 'in', purchasesOf(db, memberId))]),
+    .selectFrom('payments as sale')
+    .select(['id', 'passName', 'paidAt'])
+    .select(
+      sql<number>`amount + (select coalesce(sum(amount), 0) from payments
+        where "saleId" = sale.id and status = 'paid')`.as('amount'),
     )
+    .where('id', 'in', db.selectFrom('memberships').select('purchaseId').where('memberId', '=', memberId))
     .where('status', '=', 'paid')
     .orderBy('id', 'desc')
     .$narrowType<{ paidAt: Instant }>()

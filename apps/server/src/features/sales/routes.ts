@@ -33,7 +33,7 @@ export const saleRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/members/:memberId/sales',
     access: 'operator',
-    summary: 'The payments behind a member’s passes',
+    summary: 'The sales behind a member’s passes',
     response: z.object({ items: z.array(listedSale) }),
     handle: async ({ context, actor, params }) => ({
       items: await readMemberSales(context.database.db, actor.facility, params.memberId),

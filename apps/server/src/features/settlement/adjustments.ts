@@ -29,13 +29,9 @@ export const addAdjustment = (
     if (correctsMonth && !isLocked(facility, correctsMonth)) {
       throw conflict({ code: 'monthStillOpen', month: correctsMonth }, 'correctsMonth');
     }
-    if (saleId) {
-      found(await findSale(tx, facility.id, saleId), 'sale', 'saleId');
-      // Otherwise a refund could reverse it in a month before its own.
-      if (key.month > monthAt(now, facility.timeZone)) {
-        throw conflict('adjustmentInFuture', 'saleId');
-      }
-    }
+    const sale = saleId ? found(await findSale(tx, facility.id, saleId), 'sale', 'saleId') : undefined;
+    // Otherwise a refund could reverse it in a month before its own.
+    if (sale && key.month > monthAt(now, facility.timeZone)) throw conflict('adjustmentInFuture', 'saleId');
     const id = newId();
     await insertAdjustment(tx, {
       ...key,
@@ -43,7 +39,7 @@ export const addAdjustment = (
       amount,
       reason,
       correctsMonth,
-      correctsPaymentId: saleId,
+      correctsPaymentId: sale?.id,
       createdBy: userId,
       createdAt: now,
     });

@@ -1,5 +1,6 @@
 // What an operator enters by hand: adjustments, expenses and payouts.
 import type { Day, Month } from '@facility/domain/calendar';
+import { sum } from '@facility/domain/money';
 import type { Adjustment } from '@facility/domain/settlement/inputs';
 import { sql } from 'kysely';
 import type { Db } from '../../../database/database';
@@ -10,19 +11,33 @@ import type { Scope } from './scope';
 
 export type StoredAdjustment = Adjustment & Row<'adjustments'>;
 
+/** An adjustment covers what had been paid for its sale, and not refunded, when it was made. */
+async function correctedSale(db: Db, { correctsPaymentId: id, createdAt }: Row<'adjustments'>): Promise<Adjustment['sale']> {
+  if (id === null) return undefined;
+  const payments = await db
+    .selectFrom('payments as paid')
+    .select('id')
+    .select(
+      sql<number>`amount - (select coalesce(sum(amount), 0) from payments
+        where "refundOf" = paid.id and status = 'paid' and "paidAt" < ${createdAt})`.as('unrefunded'),
+    )
+    .where((eb) =>
+      eb('id', '=', id).or(eb.and([eb('saleId', '=', id), eb('status', '=', 'paid'), eb('createdAt', '<=', createdAt)])),
+    )
+    .orderBy('id')
+    .execute();
+  return {
+    id,
+    laterIds: payments.map((payment) => payment.id).filter((other) => other !== id),
+    unrefunded: sum(payments.map(({ unrefunded }) => unrefunded)),
+  };
+}
+
 /** The month's own, and earlier ones whose sale is refunded in it. */
 export async function listAdjustments(db: Db, scope: Scope): Promise<StoredAdjustment[]> {
   const rows = await db
     .selectFrom('adjustments')
-    .leftJoin('payments as sale', 'sale.id', 'adjustments.correctsPaymentId')
     .selectAll('adjustments')
-    .select(
-      sql<number>`sale.amount - (
-        select coalesce(sum(amount), 0) from payments
-        where "refundOf" = sale.id and status = 'paid' and "paidAt" < adjustments."createdAt")`.as(
-        'unrefunded',
-      ),
-    )
     .where('adjustments.facilityId', '=', scope.facilityId)
     .where(namesInstructor(scope, 'adjustments'))
     .where('month', '<=', scope.month)
@@ -31,18 +46,18 @@ export async function listAdjustments(db: Db, scope: Scope): Promise<StoredAdjus
         'correctsPaymentId',
         'in',
         eb
-          .selectFrom('payments')
-          .select('refundOf')
-          .where(datedIn(scope, 'payments', 'paidAt'))
-          .where(isPaid('payments', 'refund')),
+          .selectFrom('payments as refund')
+          .innerJoin('payments as paid', 'paid.id', 'refund.refundOf')
+          .select(({ fn }) => fn.coalesce('paid.saleId', 'paid.id').as('id'))
+          .where(datedIn(scope, 'refund', 'paidAt'))
+          .where(isPaid('refund', 'refund')),
       ),
     )
     .orderBy('adjustments.id')
     .execute();
-  return rows.map(({ unrefunded, ...row }) => ({
-    ...row,
-    sale: row.correctsPaymentId === null ? undefined : { id: row.correctsPaymentId, unrefunded },
-  }));
+  const adjustments: StoredAdjustment[] = [];
+  for (const row of rows) adjustments.push({ ...row, sale: await correctedSale(db, row) });
+  return adjustments;
 }
 
 export const listExpenses = (db: Db, facilityId: string, month: Month): Promise<ExpenseView[]> =>

@@ -121,10 +121,11 @@ export async function findPaymentDetails(
   return details;
 }
 
+/** By the id of any of its payments. */
 export const findSale = (db: Db, facilityId: string, id: string): Promise<{ id: string } | undefined> =>
   db
     .selectFrom('payments')
-    .select('id')
+    .select(({ fn }) => fn.coalesce('saleId', 'id').as('id'))
     .where('id', '=', id)
     .where('facilityId', '=', facilityId)
     .where(isPaid('payments', 'purchase'))
