@@ -115,6 +115,7 @@ export const members = {
     voidMessage: 'For a pass that was entered by mistake and never used. This cannot be undone.',
     voided: 'Pass voided',
   },
+  pay: { action: 'Take payment' },
   freeze: {
     action: 'Freeze',
     title: 'Freeze pass',

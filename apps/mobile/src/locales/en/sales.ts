@@ -82,6 +82,6 @@ export const sales = {
     session: '{{name}} on {{day}}',
     adjustment: 'An adjustment for {{name}}',
     expense: 'The expense “{{name}}”',
-    hint: 'Open it if it does not belong in {{month}}.',
+    hint: 'Not meant for {{month}}? Put it right here.',
   },
 } as const;

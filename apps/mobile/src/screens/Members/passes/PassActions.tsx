@@ -47,7 +47,11 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
   const unended = isUnended(pass);
   const refundable = unended || (pass.status === 'refunded' && refundableOf(pass) > 0);
   if (!refundable) return null;
-  const button = (kind: 'freeze' | 'change' | 'transfer' | 'refund', icon: IconName, onPress: () => void) => {
+  const button = (
+    kind: 'pay' | 'freeze' | 'change' | 'transfer' | 'refund',
+    icon: IconName,
+    onPress: () => void,
+  ) => {
     const action = t(unended ? `members.${kind}.action` : 'members.refund.more');
     const spokenLabel = t('members.pass.actionOn', { action, name });
     return (
@@ -64,14 +68,6 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
           icon="money"
           title={stillToPay(pass) || undefined}
           message={t('sales.waits')}
-          action={
-            <Button
-              compact
-              label={t('sales.payment.take')}
-              spokenLabel={t('members.pass.actionOn', { action: t('sales.payment.take'), name })}
-              onPress={() => setOpen('pay')}
-            />
-          }
         />
       )}
       {unended &&
@@ -80,6 +76,7 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
           .map((freeze) => <FreezeNotice key={freeze.id} pass={pass} freeze={freeze} />)}
       {unended && (
         <Inline>
+          {owed > 0 && button('pay', 'money', () => setOpen('pay'))}
           {pass.actions.includes('freeze') && button('freeze', 'freeze', () => setOpen('freeze'))}
           {pass.actions.includes('change') &&
             button('change', 'repeat', () => nav.go('ChangePass', { membershipId }))}

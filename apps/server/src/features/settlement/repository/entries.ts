@@ -12,7 +12,10 @@ import type { Scope } from './scope';
 export type StoredAdjustment = Adjustment & Row<'adjustments'>;
 
 /** An adjustment covers what had been paid for its sale, and not refunded, when it was made. */
-async function correctedSale(db: Db, { correctsPaymentId: id, createdAt }: Row<'adjustments'>): Promise<Adjustment['sale']> {
+async function correctedSale(
+  db: Db,
+  { correctsPaymentId: id, createdAt }: Row<'adjustments'>,
+): Promise<Adjustment['sale']> {
   if (id === null) return undefined;
   const payments = await db
     .selectFrom('payments as paid')
@@ -22,7 +25,9 @@ async function correctedSale(db: Db, { correctsPaymentId: id, createdAt }: Row<'
         where "refundOf" = paid.id and status = 'paid' and "paidAt" < ${createdAt})`.as('unrefunded'),
     )
     .where((eb) =>
-      eb('id', '=', id).or(eb.and([eb('saleId', '=', id), eb('status', '=', 'paid'), eb('createdAt', '<=', createdAt)])),
+      eb('id', '=', id).or(
+        eb.and([eb('saleId', '=', id), eb('status', '=', 'paid'), eb('createdAt', '<=', createdAt)]),
+      ),
     )
     .orderBy('id')
     .execute();
