@@ -140,7 +140,7 @@ test('a team’s pay is set up, reviewed, locked and exported, and its lead sees
     await look('teams-classes');
     await press(/^Back$/);
     await press(/^Team commission/);
-    await expect(button(/Yuna Choi.*Joon Park 50%.*50% of ₩1,000,001.*₩500,001/)).toBeVisible();
+    await expect(button(/Yuna Choi.*Joon Park.*50% of ₩1,000,001.*₩500,001/)).toBeVisible();
     await look('teams-sales');
   });
 

@@ -139,7 +139,7 @@ export const staff = {
     incomplete: 'Fill in the rule to read it as a sentence and try it on a month.',
     classThreshold: 'Classes a month before it pays',
     salesThreshold: 'Net sales to beat',
-    headThreshold: 'Unpaid first heads',
+    headThreshold: 'Unpaid heads',
     maxHeads: 'Largest size paid',
     noLimit: 'No limit',
     when: 'When',

@@ -44,11 +44,11 @@ function originOf({ saleMonth, day }: MonthPayment): string | false {
   return saleMonth !== monthOf(day) && t('settlement.income.soldIn', { month: formatMonth(saleMonth) });
 }
 
-function creditOf({ credits, instructorName }: MonthPayment): string {
-  const name =
-    credits
-      ?.map(({ instructorName: name, pct }) => t('settlement.income.share', { name: name ?? '', pct }))
-      .join(', ') ?? instructorName;
+function creditOf({ credits = [], instructorName }: MonthPayment): string {
+  const shares = credits.map(({ instructorName: name, pct }) =>
+    t('settlement.income.share', { name: name ?? '', pct }),
+  );
+  const name = shares.length > 1 ? shares.join(', ') : instructorName;
   return name ? t('settlement.income.creditedTo', { name }) : t('settlement.income.uncredited');
 }
 
