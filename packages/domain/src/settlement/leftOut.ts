@@ -36,18 +36,21 @@ export function classOutcomes({ work, lines }: Statement): ClassOutcome[] {
       ({ rule, amount }) => rule.kind === 'base' && amount > 0 && isInForce(rule, session.day),
     ) && !paidByClass(session);
 
-  return work.sessions.map((session): ClassOutcome => {
-    const about = assists(work.payee.id, session) ? { session, assisted: true as const } : { session };
+  function outcomeOf(session: SessionRecord): ClassOutcome {
     const notHeld = whyNotHeld(session, work.now);
-    if (notHeld) return { ...about, held: false, reason: notHeld, missedBy: [] };
+    if (notHeld) return { session, held: false, reason: notHeld, missedBy: [] };
     const missedBy: ClassOutcome['missedBy'] = [];
     for (const { id, rule, conditionMet } of classLines) {
       const reason = whyRuleMisses(rule, session, work.now) ?? (conditionMet ? undefined : 'salesCondition');
       if (reason) missedBy.push({ lineId: id, reason });
     }
-    if (missedBy.length < classLines.length) return { ...about, held: true, reason: null, missedBy };
-    if (salaried(session)) return { ...about, held: true, reason: 'coveredByBase', missedBy };
+    if (missedBy.length < classLines.length) return { session, held: true, reason: null, missedBy };
+    if (salaried(session)) return { session, held: true, reason: 'coveredByBase', missedBy };
     const nearest = LINE_MISSES.filter((miss) => missedBy.some(({ reason }) => reason === miss)).pop();
-    return { ...about, held: true, reason: nearest ?? 'noRule', missedBy };
-  });
+    return { session, held: true, reason: nearest ?? 'noRule', missedBy };
+  }
+
+  return work.sessions.map((session) =>
+    assists(work.payee.id, session) ? { ...outcomeOf(session), assisted: true } : outcomeOf(session),
+  );
 }
