@@ -61,8 +61,9 @@ export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Pro
   }
   const shared = await db
     .selectFrom('payments')
-    .select('id')
+    .select('shares')
     .where('facilityId', '=', facilityId)
+    .where('shares', 'is not', null)
     .where('shares', 'like', `%"${id}"%` as Json<Credit[]>)
     .limit(1)
     .executeTakeFirst();

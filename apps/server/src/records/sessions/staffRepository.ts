@@ -15,8 +15,10 @@ export const isTaughtBy = (instructorId: string): RawBuilder<SqlBool> =>
 /** Whether a session names them, or will once an edit has reached it. */
 export async function isOnSchedule(db: Db, facilityId: string, instructorId: string): Promise<boolean> {
   for (const table of ['sessions', 'plannedSessions']) {
-    const { rows } = await sql`select 1 from ${sql.table(table)} as sessions
-      where "facilityId" = ${facilityId} and ${isTaughtBy(instructorId)} limit 1`.execute(db);
+    // Asked apart, since each question has an index of its own.
+    const named = sql`select 1 from ${sql.table(table)} as sessions where`;
+    const { rows } = await sql`${named} "instructorId" = ${instructorId}
+      union all ${named} "facilityId" = ${facilityId} and ${isAssistedBy(instructorId)} limit 1`.execute(db);
     if (rows.length > 0) return true;
   }
   return false;

@@ -14,6 +14,7 @@ import { partPayments } from './partPayments';
 import { partings } from './partings';
 import { payTimelines } from './payTimelines';
 import { scheduleChanges } from './scheduleChanges';
+import { saleCredits } from './saleCredits';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
@@ -35,5 +36,6 @@ export const format2: Step[] = [
   ...scheduleChanges,
   ...memberStatus,
   ...backPay,
+  ...saleCredits,
   ...changeMarks,
 ];

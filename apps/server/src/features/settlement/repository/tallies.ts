@@ -40,11 +40,13 @@ export const selectTallies = (
   }),
 ];
 
-const tallyOf = (count: unknown, value: unknown, memberIds: unknown): Tally => ({
-  count: Number(count),
-  value: Number(value ?? 0),
-  memberIds: typeof memberIds === 'string' ? memberIds.split(',') : [],
-});
+const NOBODY: Tally = { count: 0, value: 0, memberIds: [] };
+
+function tallyOf(count: unknown, value: unknown, memberIds: unknown): Tally {
+  if (count === 0) return NOBODY;
+  const ids = typeof memberIds === 'string' ? memberIds.split(',') : NOBODY.memberIds;
+  return { count: Number(count), value: Number(value ?? 0), memberIds: ids };
+}
 
 export const readTallies = (
   row: Record<`${VisitStatus}_${keyof Tally}`, unknown>,
