@@ -46,7 +46,11 @@ const holds = (pass: Condition): Condition =>
   sql`exists (select 1 from memberships p where p."memberId" = members.id and ${pass})`;
 
 /** A member stands as well as their best pass. One that was used up, refunded or given away counts as expired. */
-function statusConditions(facility: Place, now: Instant): Record<MemberStatus, Condition> {
+function statusConditions(
+  facility: Place,
+  now: Instant,
+  holdsCurrent = holds(isCurrentAt(facility, now)),
+): Record<MemberStatus, Condition> {
   const today = dayAt(now, facility.timeZone);
   const current = isCurrentAt(facility, now);
   const frozenIds = sql`(select "membershipId" from freezes where "endsOn" >= ${today} and "startsOn" <= ${today})`;
@@ -57,7 +61,7 @@ function statusConditions(facility: Place, now: Instant): Record<MemberStatus, C
     // CASE fixes the order, so that only the few members with a frozen pass have their passes read.
     frozen: sql`(case when members.id in (select "memberId" from memberships p where id in ${frozenIds} and ${current})
       then not ${active} else false end)`,
-    expired: sql`(not ${holds(current)} and ${hasHeld})`,
+    expired: sql`(not ${holdsCurrent} and ${hasHeld})`,
     noPass: sql`(not ${hasHeld})`,
   };
 }
@@ -81,7 +85,11 @@ function isExpiring(facility: Place, now: Instant): Condition {
 /** A condition on `members`. */
 export function matchesFilter(filter: MemberFilter, facility: Place, now: Instant): Expression<SqlBool> {
   if (filter === 'new') return eb('members.joinedAt', '>=', now - NEW_FOR_DAYS * DAY);
-  return filter === 'expiring' ? isExpiring(facility, now) : statusConditions(facility, now)[filter];
+  if (filter === 'expiring') return isExpiring(facility, now);
+  // A filter may go through every member, and then one list of the current passes costs a third of a look for each.
+  const holdsCurrent: Condition = sql`members.id in (
+    select "memberId" from memberships p where "facilityId" = ${facility.id} and ${isCurrentAt(facility, now)})`;
+  return statusConditions(facility, now, holdsCurrent)[filter];
 }
 
 export async function readStatuses(
