@@ -1,4 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
+import { sql } from 'kysely';
+import type { SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 
@@ -24,10 +26,11 @@ export const listUpcomingBookings = (db: Db, memberId: string, now: Instant): Pr
 export async function isPayingAt(db: Db, userId: string, facilityId: string, now: Instant): Promise<boolean> {
   const hold = await db
     .selectFrom('holds')
-    .innerJoin('payments', 'payments.id', 'holds.paymentId')
     .select('paymentId')
-    .where('payments.createdBy', '=', userId)
-    .where('payments.facilityId', '=', facilityId)
+    // Given a join, SQLite goes through all the facility's payments, and not through the few holds.
+    .where(
+      sql<SqlBool>`(select "createdBy" = ${userId} and "facilityId" = ${facilityId} from payments where id = holds."paymentId")`,
+    )
     .where('holds.expiresAt', '>', now)
     .executeTakeFirst();
   return hold !== undefined;
