@@ -34,6 +34,7 @@ const EXCEPTIONS = {
     `GET ${F}/instructors/{instructorId}/shared-times`,
     `PATCH ${F}/instructors/{instructorId}`,
     `POST ${F}/slot-bookings`,
+    `GET ${F}/sessions/{sessionId}/cancelled-roster`,
     `POST ${F}/sessions/{sessionId}/roster`,
     ...['PUT', 'DELETE'].map((method) => `${method} ${F}/sessions/{sessionId}/roster/{bookingId}`),
   ],
