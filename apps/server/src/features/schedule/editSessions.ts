@@ -29,10 +29,9 @@ import type { ScheduleOutcome, SessionEdit } from './schemas';
 function sessionTermsOf(session: Session, timeZone: string): SessionTerms {
   const { classTypeId, instructorId, spaceId, capacity, startsAt, endsAt } = session;
   const { day, time } = localTimeAt(startsAt, timeZone);
-  return {
-    ...{ classTypeId, instructorId, assistantIds: assistantsOf(session), spaceId, capacity },
-    ...{ day, startTime: time, minutes: (endsAt - startsAt) / MINUTE },
-  };
+  const assistantIds = assistantsOf(session);
+  const minutes = (endsAt - startsAt) / MINUTE;
+  return { classTypeId, instructorId, assistantIds, spaceId, day, startTime: time, minutes, capacity };
 }
 
 /** Only the sessions that the edit really changes. */

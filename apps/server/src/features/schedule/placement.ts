@@ -15,7 +15,7 @@ import type { Facility } from '../../records/facilities/facility';
 import { assistantsOf, staffOf } from '../../records/sessions/assistants';
 import { listOccupying } from '../../records/sessions/occupancyRepository';
 import type { Occupying } from '../../records/sessions/occupancyRepository';
-import { countStarts } from '../../records/sessions/repository';
+import { countBusiestDay, countStarts } from '../../records/sessions/repository';
 import type { Session } from '../../records/sessions/repository';
 import { listInstructors } from '../../records/staff/instructorRepository';
 
@@ -122,10 +122,7 @@ async function assertFree(db: Db, resources: Resources, placements: Placement[])
       instructorIds: wanted.filter((id) => !spaces.has(id)),
       spaceIds: wanted.filter((id) => spaces.has(id)),
     },
-    {
-      startsAt: Math.min(...sessions.map((session) => session.startsAt)),
-      endsAt: Math.max(...sessions.map((session) => session.endsAt)),
-    },
+    sessions,
   );
   const placed = new Set(sessions.map((session) => session.id));
   const byDay = groupBy([...stored.filter((other) => !placed.has(other.id)), ...sessions], utcDayOf);
@@ -156,8 +153,11 @@ async function assertRoomInDays(db: Db, facility: Facility, placements: Placemen
   const growing = [...counts].flatMap(([day, count]) => (count > 0 ? day : [])).sort();
   const [first, last] = [growing[0], growing.at(-1)];
   if (!first || !last) return;
-  for (const { startsAt, count } of await countStarts(db, facility.id, spanOfDays(first, last, timeZone)))
-    add(startsAt, count);
+  const span = spanOfDays(first, last, timeZone);
+  // A local day lies within three of UTC, so most facilities are known to have room without a count for each day.
+  const atMost = 3 * (await countBusiestDay(db, facility.id, span)) + Math.max(...counts.values());
+  if (atMost <= MAX_SESSIONS_A_DAY) return;
+  for (const { startsAt, count } of await countStarts(db, facility.id, span)) add(startsAt, count);
   const full = growing.find((day) => (counts.get(day) ?? 0) > MAX_SESSIONS_A_DAY);
   if (full) {
     throw conflict({ code: 'dayFull', day: full, limit: MAX_SESSIONS_A_DAY }, 'day');

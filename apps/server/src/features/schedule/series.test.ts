@@ -142,6 +142,16 @@ describe('placing sessions', () => {
     expect((await tryCreate({ spaceId: yoga.id })).body.code).toBe('notASpace');
   });
 
+  it('finds a clash that starts earlier, lies inside, or ends later, also across midnight in UTC', async () => {
+    const { create, tryCreate, mina } = await given();
+    const at = (startTime, minutes) => ({ instructorId: mina.id, startTime, minutes });
+    await create(at('08:30', 60));
+    for (const terms of [at('08:00', 31), at('08:50', 20), at('09:29', 720), at('00:00', 720)]) {
+      expect((await tryCreate(terms)).body.code).toBe('instructorBusy');
+    }
+    await create(at('08:00', 30));
+  });
+
   it('gives an instructor nothing after their last day', async () => {
     const { create, tryCreate, tryEdit, instructor } = await given();
     const { id: instructorId } = await instructor({ lastDay: '2026-10-19' });

@@ -37,14 +37,15 @@ export async function markCancelled(
   await tx.updateTable('sessions').set({ changeId, cancelledAt }).where(isSelected(selection)).execute();
 }
 
+/** Statements of one small size are prepared once, which takes longer than running them. */
+const ROWS_A_STATEMENT = 50;
+
 export async function markPlanned(tx: Tx, changeId: string, sessions: Session[]): Promise<void> {
-  for (const batch of inBatches(sessions)) {
-    const rows = batch.map(
-      ({ id, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity }) => ({
-        ...{ id, changeId, facilityId, classTypeId, instructorId, assistantIds },
-        ...{ spaceId, startsAt, endsAt, capacity },
-      }),
-    );
+  for (const batch of inBatches(sessions, ROWS_A_STATEMENT)) {
+    const rows = batch.map((session) => {
+      const { id, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity } = session;
+      return { id, changeId, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity };
+    });
     const ids = batch.map(({ id }) => id);
     await tx.insertInto('plannedSessions').values(rows).execute();
     await tx.updateTable('sessions').set({ changeId }).where('id', 'in', ids).execute();

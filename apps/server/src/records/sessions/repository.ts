@@ -1,3 +1,4 @@
+import { DAY } from '@facility/domain/calendar';
 import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
@@ -26,6 +27,21 @@ export const countStarts = (
     .where('cancelledAt', 'is', null)
     .groupBy('startsAt')
     .execute();
+
+/** The most sessions, cancelled ones too, that start within `span` on one day of UTC. */
+export async function countBusiestDay(db: Db, facilityId: string, span: Span): Promise<number> {
+  const busiest = await db
+    .selectFrom('sessions')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('facilityId', '=', facilityId)
+    .where('startsAt', '>=', span.startsAt)
+    .where('startsAt', '<', span.endsAt)
+    .groupBy(sql`"startsAt" / ${sql.lit(DAY)}`)
+    .orderBy('count', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return busiest?.count ?? 0;
+}
 
 /** The sessions that start from `from` on and are not cancelled: one, those of a series, or a facility's. */
 export interface SessionSelection {
