@@ -67,11 +67,12 @@ function newlyTakenUp(placement: Placement): string[] {
   return takenUpBy(placement.after).filter((id) => !kept.includes(id));
 }
 
+type Claim = Placement & { arriving: string[] };
+
 const staffField = (session: Occupying, id: string): string =>
   id === session.instructorId ? 'instructorId' : 'assistantIds';
 
-function assertUsable(resources: Resources, placement: Placement): void {
-  const { before, after } = placement;
+function assertUsable(resources: Resources, { before, after, arriving }: Claim): void {
   const { facility } = resources;
   const day = dayAt(after.startsAt, facility.timeZone);
   if (!isDay(day)) throw invalid('endsTooLate.series', 'day');
@@ -86,7 +87,6 @@ function assertUsable(resources: Resources, placement: Placement): void {
   if (assistantsOf(after).some((id) => id === after.instructorId)) {
     throw invalid('assistantIsInstructor', 'assistantIds');
   }
-  const arriving = newlyTakenUp(placement);
   for (const id of staffOf(after).filter((one) => arriving.includes(one))) {
     const field = staffField(after, id);
     const { name, lastDay } = resources.instructor(id, field);
@@ -110,9 +110,9 @@ function clashRefusal(resources: Resources, session: Session, id: string, other:
 
 const utcDayOf = ({ startsAt }: Occupying): number => Math.floor(startsAt / DAY);
 
-async function assertFree(db: Db, resources: Resources, placements: Placement[]): Promise<void> {
-  const sessions = placements.map(({ after }) => after);
-  const wanted = [...new Set(placements.flatMap(newlyTakenUp))];
+async function assertFree(db: Db, resources: Resources, claims: Claim[]): Promise<void> {
+  const sessions = claims.map(({ after }) => after);
+  const wanted = [...new Set(claims.flatMap(({ arriving }) => arriving))];
   if (wanted.length === 0) return;
   const spaces = new Set(sessions.map(({ spaceId }) => spaceId));
   const stored = await listOccupying(
@@ -126,13 +126,12 @@ async function assertFree(db: Db, resources: Resources, placements: Placement[])
   );
   const placed = new Set(sessions.map((session) => session.id));
   const byDay = groupBy([...stored.filter((other) => !placed.has(other.id)), ...sessions], utcDayOf);
-  for (const placement of placements) {
-    const { after } = placement;
+  for (const { after, arriving } of claims) {
     // No session lasts a day, so only those of the days on either side can reach it.
     const overlapping = [-1, 0, 1]
       .flatMap((step) => byDay.get(utcDayOf(after) + step) ?? [])
       .filter((other) => overlaps(other, after) && other.id !== after.id);
-    for (const id of newlyTakenUp(placement)) {
+    for (const id of arriving) {
       const other = overlapping.find((one) => takenUpBy(one).includes(id));
       if (other) throw clashRefusal(resources, after, id, other);
     }
@@ -165,7 +164,8 @@ async function assertRoomInDays(db: Db, facility: Facility, placements: Placemen
 }
 
 export async function assertPlaceable(db: Db, resources: Resources, placements: Placement[]): Promise<void> {
-  for (const placement of placements) assertUsable(resources, placement);
-  await assertFree(db, resources, placements);
+  const claims = placements.map(({ before, after }) => ({ before, after, arriving: newlyTakenUp({ before, after }) }));
+  for (const claim of claims) assertUsable(resources, claim);
+  await assertFree(db, resources, claims);
   await assertRoomInDays(db, resources.facility, placements);
 }
