@@ -32,7 +32,10 @@ test('an operator adds assistants, evens out a series, is asked about the past, 
   const [first, second] = await studio.db.selectFrom('sessions').selectAll().orderBy('startsAt').execute();
   await owner.patch(`${path}/sessions/${second.id}`, { instructorId: sora.id });
   const ana = await facility.member({ name: 'Ana Souza' });
-  await facility.booking(await facility.pass(ana, await facility.passType([yoga]), { startsOn: '2026-09-01' }), first);
+  await facility.booking(
+    await facility.pass(ana, await facility.passType([yoga]), { startsOn: '2026-09-01' }),
+    first,
+  );
   await press(/Morning Flow/);
   await press('Edit session');
   await field('Date').fill('2026-09-06');
@@ -61,4 +64,23 @@ test('an operator adds assistants, evens out a series, is asked about the past, 
   await look('schedule-progress');
   while ((await owner.get(`${path}/schedule/changes`)).items[0].state === 'running') await studio.runJobs();
   await expect(progress).toBeHidden();
+});
+
+test('a leaver’s statement lists their classes, and offers no session that would refuse them', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const facility = await studio.facility();
+  const yoga = await facility.classType({ name: 'Morning Flow' });
+  for (const [lastDay, buttons] of [
+    [null, 1],
+    ['2026-09-10', 0],
+  ]) {
+    const teacher = await facility.instructor({ lastDay });
+    await facility.session(yoga, { day: '2026-09-08', instructorId: teacher.id });
+    await app.open(`/app/settlement/2026-09/statements/${teacher.id}/left-out`, teacher);
+    await expect(page.getByRole('main')).toContainText('Morning Flow');
+    await expect(controls(page).button(/Morning Flow/)).toHaveCount(buttons);
+  }
 });

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshSchedule, useScheduleChanges, type ScheduleChange } from '../../api/schedule';
 import { Banner, Button, Progress, Stack } from '../../components';
+import { formatCount } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import { refundsToFinish } from './useOutcomeReport';
@@ -18,7 +19,10 @@ function ChangeNotice({ change }: { change: ScheduleChange }): ReactNode {
     const toFinish = refundsToFinish(change.tickets, currency);
     return toFinish.length > 0 && <Banner tone="warning" title={title} message={toFinish.join(' ')} />;
   }
-  const progress = t('schedule.changes.progress', { done, sessions });
+  const progress = t('schedule.changes.progress', {
+    done: formatCount(done),
+    sessions: formatCount(sessions),
+  });
   const review = (
     <Button compact kind="quiet" label={t('jobs.review')} onPress={() => nav.go('StoppedJobs')} />
   );

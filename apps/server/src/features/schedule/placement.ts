@@ -164,7 +164,11 @@ async function assertRoomInDays(db: Db, facility: Facility, placements: Placemen
 }
 
 export async function assertPlaceable(db: Db, resources: Resources, placements: Placement[]): Promise<void> {
-  const claims = placements.map(({ before, after }) => ({ before, after, arriving: newlyTakenUp({ before, after }) }));
+  const claims = placements.map(({ before, after }) => ({
+    before,
+    after,
+    arriving: newlyTakenUp({ before, after }),
+  }));
   for (const claim of claims) assertUsable(resources, claim);
   await assertFree(db, resources, claims);
   await assertRoomInDays(db, resources.facility, placements);

@@ -43,8 +43,20 @@ const ROWS_A_STATEMENT = 50;
 export async function markPlanned(tx: Tx, changeId: string, sessions: Session[]): Promise<void> {
   for (const batch of inBatches(sessions, ROWS_A_STATEMENT)) {
     const rows = batch.map((session) => {
-      const { id, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity } = session;
-      return { id, changeId, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity };
+      const { id, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity } =
+        session;
+      return {
+        id,
+        changeId,
+        facilityId,
+        classTypeId,
+        instructorId,
+        assistantIds,
+        spaceId,
+        startsAt,
+        endsAt,
+        capacity,
+      };
     });
     const ids = batch.map(({ id }) => id);
     await tx.insertInto('plannedSessions').values(rows).execute();

@@ -29,7 +29,8 @@ function atTheirTimesOfDay(spans: Span[]): RawBuilder<SqlBool> {
     longestFrom.set(startsAt % DAY, Math.max(endsAt - startsAt, longestFrom.get(startsAt % DAY) ?? 0));
   }
   const times = [...longestFrom].map(
-    ([time, length]) => sql`("endsAt" - ${sql.lit(time)}) % ${sql.lit(DAY)} <= "endsAt" - "startsAt" + ${sql.lit(length)}`,
+    ([time, length]) =>
+      sql`("endsAt" - ${sql.lit(time)}) % ${sql.lit(DAY)} <= "endsAt" - "startsAt" + ${sql.lit(length)}`,
   );
   return sql`(${sql.join(times, sql` or `)})`;
 }
@@ -52,7 +53,7 @@ export async function listOccupying(
     .where('startsAt', '>', earliestStart)
     .where('startsAt', '<', until)
     .where('cancelledAt', 'is', null)
-.where(atTheirTimesOfDay(spans));
+    .where(atTheirTimesOfDay(spans));
   const here = sessions.where('facilityId', '=', facilityId);
   // Apart, so that each has its own index.
   const queries = [
