@@ -64,6 +64,9 @@ describe('an assistant', () => {
     expect((await joon.try.delete(`${url}/roster/${bookingId}`)).status).toBe(403);
     expect((await sora.try.get(url)).status).toBe(403);
     expect((await sora.get(`${path}/schedule?${range}`)).items).toEqual([]);
+
+    await owner.post(`${url}/cancel`, {});
+    expect((await joon.get(`${url}/cancelled-roster`)).items).toMatchObject([{ name: 'Ana' }]);
   });
 
   it('cannot be deleted, and leaves the session to reassign', async () => {

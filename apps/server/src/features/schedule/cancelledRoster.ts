@@ -6,7 +6,7 @@ import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
 import { findTicketRefund, listLostSeats } from './cancelledRosterRepository';
 import type { LostSeat } from './cancelledRosterRepository';
-import { getOwnSession } from './chosenSessions';
+import { getVisibleSession } from './chosenSessions';
 
 const lostSeat = z.object({
   bookingId: z.string(),
@@ -62,7 +62,7 @@ export const cancelledRosterRoute = route({
   response: pageOf(lostSeat),
   handle: ({ context, actor, params, query }) =>
     context.database.snapshot(async (db) => {
-      const session = await getOwnSession(db, actor, params.sessionId);
+      const session = await getVisibleSession(db, actor, params.sessionId);
       const { items: seats, nextCursor } = slicePage(await listLostSeats(db, session.id), query);
       const items = [];
       for (const seat of seats) items.push(await describeSeat(db, seat, actor.isOperator));

@@ -4,13 +4,11 @@ import { isLocked } from '@facility/domain/openMonth';
 import { found } from '@facility/domain/refusal';
 import { rosterWindowsAt } from '@facility/domain/sessions/rules';
 import type { Context } from '../../context';
-import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
 import { listClassTypeRows } from '../../records/catalog/repository';
-import { assistantsOf } from '../../records/sessions/assistants';
 import { countSelected } from '../../records/sessions/repository';
 import { findSessionRow } from '../../records/sessions/viewRepository';
-import { inScope } from './chosenSessions';
+import { getVisibleSession, inScope, isOnlyAssisting } from './chosenSessions';
 import { listRoster } from './rosterRepository';
 import type { SessionDetail } from './schemas';
 import { toStaffViews } from './staffView';
@@ -23,10 +21,9 @@ export function readSessionDetail(
   const { facility } = actor;
   const now = clock.now();
   return database.snapshot(async (db) => {
-    const session = found(await findSessionRow(db, facility.id, sessionId, now), 'session');
-    const onlyAssisting = !actor.isOperator && assistantsOf(session).some((id) => id === actor.instructorId);
-    if (!onlyAssisting) assertOwnOrOperator(actor, session.instructorId);
-    const view = found((await toStaffViews(db, facility, [session]))[0], 'session');
+    const session = await getVisibleSession(db, actor, sessionId);
+    const row = found(await findSessionRow(db, facility.id, sessionId, now), 'session');
+    const view = found((await toStaffViews(db, facility, [row]))[0], 'session');
     const { sessions } = await countSelected(db, inScope(session, 'following'));
     const classTypes = session.spaceId === null ? [] : await listClassTypeRows(db, facility.id);
     return {
@@ -36,7 +33,7 @@ export function readSessionDetail(
       following: session.cancelledAt === null ? sessions - 1 : sessions,
       monthLocked: isLocked(facility, view.day),
       changing: session.changeId !== null,
-      onlyAssisting,
+      onlyAssisting: isOnlyAssisting(actor, session),
       ...rosterWindowsAt(session.startsAt, now),
       roster: (await listRoster(db, [sessionId])).map((entry) => ({
         ...entry,
