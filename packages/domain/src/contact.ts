@@ -40,6 +40,12 @@ export function parseContact(typed: string, country?: string, field = 'contact')
 
 export const lastFourDigits = (phone: string): string => phone.slice(-4);
 
+/** The digits of a number as it is written in its own country: 01012345678. An e-mail address has none. */
+export const localDigitsOf = (contact: string): string | null =>
+  contact.includes('@')
+    ? null
+    : (parsePhoneNumberFromString(contact)?.formatNational() ?? contact).replace(/\D/g, '');
+
 /** "+82 10 1234 5678". */
 export const formatPhone = (phone: string): string =>
   parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

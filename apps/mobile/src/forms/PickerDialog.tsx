@@ -1,4 +1,4 @@
-import { foldForSearch } from '@facility/domain/search';
+import { searchNameOf } from '@facility/domain/search';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,13 +36,13 @@ export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode 
   const { t } = useTranslation();
   const { colors, classColours } = useTheme();
   const [search, setSearch] = useState('');
-  const wanted = foldForSearch(search);
+  const wanted = searchNameOf(search);
   const matches = onSearch
     ? options
-    : options.filter(({ label, detail = '' }) => foldForSearch(`${label} ${detail}`).includes(wanted));
+    : options.filter(({ label, detail = '' }) => searchNameOf(`${label} ${detail}`).includes(wanted));
   const isLong = onSearch !== undefined || options.length >= SEARCH_FROM;
   const name = search.trim();
-  const canAdd = onAdd && !options.some(({ label }) => foldForSearch(label) === wanted);
+  const canAdd = onAdd && !options.some(({ label }) => searchNameOf(label) === wanted);
 
   return (
     <Dialog

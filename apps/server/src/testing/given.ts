@@ -1,15 +1,15 @@
 // Builders that write rows straight to the database, so a test can start from any state, the past included.
 import { addDays, MINUTE } from '@facility/domain/calendar';
-import { lastFourDigits } from '@facility/domain/contact';
+import { localDigitsOf } from '@facility/domain/contact';
 import { scale } from '@facility/domain/money';
-import { searchNameOf } from '@facility/domain/passes/memberSearch';
 import type { DatedRule } from '@facility/domain/payRules/timeline';
-import { foldForSearch } from '@facility/domain/search';
+import { foldForSearch, searchNameOf } from '@facility/domain/search';
 import type { PayRuleTerms } from '@facility/domain/settlement/payRule';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import type { Db } from '../database/database';
 import { newId } from '../database/ids';
 import type { NewRow, Row, Tables } from '../database/tables';
+import { phoneColumns } from '../records/members/ownRepository';
 import type { ManualClock } from '../services/clock';
 import type { Client } from './client';
 import { payRuleRow } from './payRuleRow';
@@ -72,7 +72,14 @@ export async function givenFacility(
     if (table === 'members') {
       await db
         .insertInto('memberContacts')
-        .values({ memberId: id, facilityId, position: 0, contact, opensWith: contact })
+        .values({
+          memberId: id,
+          facilityId,
+          position: 0,
+          contact,
+          opensWith: contact,
+          localDigits: localDigitsOf(contact),
+        })
         .execute();
     }
     return { ...who, id };
@@ -90,7 +97,7 @@ export async function givenFacility(
       record('members', 'member', row, ({ name, contact }) => ({
         searchName: searchNameOf(name),
         inflowSource: 'walkIn',
-        ...(contact.startsWith('+') && { phone: contact, phoneLast4: lastFourDigits(contact) }),
+        ...(contact.startsWith('+') && phoneColumns(contact)),
       })),
     classType: (row: Given<'classTypes'> = {}) =>
       add('classTypes', {

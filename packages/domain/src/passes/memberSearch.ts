@@ -1,35 +1,45 @@
-import { foldForSearch } from '../search';
-import { withoutInvisible } from '../typed/tidy';
-
-/** The form in which a member's name is stored for searching. Korean names are written with and without a space. */
-export const searchNameOf = (name: string): string => foldForSearch(name).replaceAll(' ', '');
+import { foldForSearch, searchNameOf } from '../search';
+import { tidy, withoutInvisible } from '../typed/tidy';
 
 export interface MemberSearch {
   /** The name holds all of these, in any order. */
   words: string[];
-  /** Or the stored E.164 number holds one of these. */
-  digits: string[];
+  /** Or a number, as it is written in its own country, holds these digits. */
+  localDigits?: string;
+  /** Or a number in E.164 begins with one of these. */
+  international?: string[];
   /** Or the stored contact holds this. */
   email?: string;
 }
 
 const PHONE_LIKE = /^[\d\s\p{Pd}().+/]+$/u;
 
-function phoneDigits(typed: string): string[] {
-  const digits = typed.replace(/\D/g, '');
-  if (!PHONE_LIKE.test(typed) || digits === '') return [];
-  // The last four digits may begin with a zero. Elsewhere a leading zero is a prefix that is not stored.
-  if (/^\d{4}$/.test(typed)) return [digits];
-  const withoutTrunk = typed.replace(/^(\(?\+\d{1,3}\D+)0/, '$1').replace(/\D/g, '');
-  return [...new Set([digits, withoutTrunk.replace(/^0+/, '')])].filter((needle) => needle !== '');
+/** With no plus sign, fewer digits than this are not read as beginning with a country code. */
+const MIN_INTERNATIONAL_DIGITS = 7;
+
+const digitsOf = (text: string): string => text.replace(/\D/g, '');
+
+function readNumber(typed: string): Pick<MemberSearch, 'localDigits' | 'international'> {
+  const digits = digitsOf(typed);
+  if (!PHONE_LIKE.test(typed) || digits === '') return {};
+  if (typed.includes('+')) {
+    // A zero after the country code is a trunk prefix in most countries, and part of the number in Italy.
+    const withoutTrunk = digitsOf(typed.replace(/^(\(?\+\d{1,3}\D+)0/, '$1'));
+    return { international: [...new Set([`+${digits}`, `+${withoutTrunk}`])] };
+  }
+  const isLong = digits.length >= MIN_INTERNATIONAL_DIGITS;
+  return { localDigits: digits, international: isLong ? [`+${digits.replace(/^00/, '')}`] : [] };
 }
 
 /** Reads a search box that takes a name, a phone number or part of one, or an e-mail address. */
 export function readMemberSearch(typed: string): MemberSearch {
   const folded = foldForSearch(withoutInvisible(typed));
   return {
-    words: folded.split(' ').filter((word) => word !== ''),
-    digits: phoneDigits(folded),
-    email: folded.includes('@') ? folded : undefined,
+    words: folded
+      .split(' ')
+      .map(searchNameOf)
+      .filter((word) => word !== ''),
+    ...readNumber(folded),
+    email: folded.includes('@') ? tidy(typed) : undefined,
   };
 }

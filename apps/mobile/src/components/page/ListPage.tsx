@@ -17,6 +17,8 @@ interface ListPageProps<Item> extends FrameProps {
   /** From `usePagedQuery`, or any query whose data is an array. */
   query: ListQuery<Item>;
   renderItem: (item: Item) => ReactNode;
+  /** When this changes, as with a new search, the list starts from its top. */
+  listKey?: string;
   keyOf: (item: Item) => string;
   /** Items in a run with the same title are grouped under it. */
   sectionOf?: (item: Item) => string;
@@ -37,7 +39,7 @@ export function loadMore({ hasNextPage, isFetching, error, fetchNextPage }: List
 
 /** A screen that is one virtualised list, with its paging, pull to refresh and every state. */
 export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
-  const { query, renderItem, keyOf, sectionOf, empty, top, children, quiet, ...frame } = props;
+  const { query, renderItem, listKey, keyOf, sectionOf, empty, top, children, quiet, ...frame } = props;
   const [pulled, setPulled] = useState(false);
   const items = usableData(query);
 
@@ -66,6 +68,7 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
     <PageFrame {...frame}>
       {(content) => (
         <FlatList
+          key={listKey}
           tabIndex={0}
           data={items}
           keyExtractor={keyOf}

@@ -9,6 +9,7 @@ export function AdministrationScreen(): ReactNode {
   const { t } = useTranslation();
   const [list, setList] = useState<AdminList>('waiting');
   const [search, setSearch] = useState('');
+  const wanted = useDebounced(search);
   return (
     <ListPage
       title={t('administration.title')}
@@ -26,7 +27,8 @@ export function AdministrationScreen(): ReactNode {
           )}
         </>
       }
-      query={useAdminList(list, useDebounced(search))}
+      query={useAdminList(list, wanted)}
+      listKey={`${list} ${wanted}`}
       keyOf={(entry) => ('id' in entry ? entry.id : entry.subjectId)}
       renderItem={(entry) =>
         'kind' in entry ? <SubjectRow entry={entry} /> : <FacilityRow facility={entry} />

@@ -1,5 +1,5 @@
 import { EXPIRING_WITHIN_DAYS, MEMBER_FILTERS, NEW_FOR_DAYS } from '@facility/domain/passes/memberStatus';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers, type MemberRow } from '../../api/members';
 import {
@@ -50,16 +50,20 @@ export function MembersScreen(params: ScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const levels = useLevelOptions();
-  const [typed, setTyped] = useState('');
-  const [chosenLevel, setChosenLevel] = useState<string>();
+  const [typed, setTyped] = useState(params.search ?? '');
   const search = useDebounced(typed.trim());
   const status = MEMBER_FILTERS.find((filter) => filter === params.status);
-  const levelId = levels.find((level) => level.value === chosenLevel)?.value;
+  const levelId = levels.find((level) => level.value === params.levelId)?.value;
+
+  // In the address, so that a reload keeps it.
+  const { setParams } = nav;
+  useEffect(() => {
+    if (search !== (params.search ?? '')) setParams({ search: search || undefined });
+  }, [search, params.search, setParams]);
 
   function clearFilters(): void {
     setTyped('');
-    setChosenLevel(undefined);
-    nav.setParams({ status: undefined });
+    setParams({ status: undefined, levelId: undefined });
   }
 
   return (
@@ -81,19 +85,20 @@ export function MembersScreen(params: ScreenProps<'Members'>): ReactNode {
               ...MEMBER_FILTERS.map((value) => ({ value, label: t(`members.status.${value}`) })),
             ]}
             value={status}
-            onChange={(chosen) => nav.setParams({ status: chosen })}
+            onChange={(chosen) => setParams({ status: chosen })}
           />
           {levels.length > 0 && (
             <Chips<string | undefined>
               label={t('loyalty.level')}
               options={[{ value: undefined, label: t('members.allLevels') }, ...levels]}
               value={levelId}
-              onChange={setChosenLevel}
+              onChange={(chosen) => setParams({ levelId: chosen })}
             />
           )}
         </Stack>
       }
       query={useMembers({ search, status, levelId })}
+      listKey={[search, status, levelId].join()}
       keyOf={(member) => member.id}
       renderItem={(member) => <MemberLine member={member} />}
       empty={

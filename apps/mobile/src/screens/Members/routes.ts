@@ -14,7 +14,7 @@ import { SaleDetailScreen } from './sales/SaleDetailScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    Members: { status?: string } | undefined;
+    Members: { status?: string; levelId?: string; search?: string } | undefined;
     AddMember: undefined;
     MemberDetail: { memberId: string };
     EditMember: { memberId: string };

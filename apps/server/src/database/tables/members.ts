@@ -22,7 +22,9 @@ export interface MemberTables {
     /** For the desk and the kiosk. It opens nothing. */
     phone: string | null;
     phoneLast4: string | null;
-    /** The name through `foldForSearch`. */
+    /** `phone` through `localDigitsOf`. */
+    localDigits: string | null;
+    /** The name through `searchNameOf`. */
     searchName: string;
     levelId: string | null;
     inflowSource: InflowSource;
@@ -31,7 +33,7 @@ export interface MemberTables {
     mileage: Generated<number>;
     /** 0 until a buyer's first payment goes through: staff do not see them. */
     listed: Generated<Flag>;
-    /** When their first pass was assigned, unless it was carried over. */
+    /** When their first pass was paid, unless one was carried over. `deriveJoining` keeps it. */
     joinedAt: Instant | null;
     createdAt: Instant;
     deletedAt: Instant | null;
@@ -44,6 +46,8 @@ export interface MemberTables {
     facilityId: string;
     /** As staff see it. */
     contact: string;
+    /** `contact` through `localDigitsOf`. */
+    localDigits: string | null;
     /**
      * Whoever has verified this sees the record. It differs from `contact` once an account that sees the record,
      * but whose own it is not, has changed that contact: staff are not to learn of it.

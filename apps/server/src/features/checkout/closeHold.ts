@@ -24,7 +24,7 @@ import { aboutPayment, saleThen } from '../../records/payments/paymentEntry';
 import { getPayment, updatePayment } from '../../records/payments/repository';
 import type { Payment } from '../../records/payments/repository';
 import { getClass } from '../../records/sessions/classRepository';
-import { deriveRenewals } from '../../records/sales/renewals';
+import { deriveFromPasses } from '../../records/sales/renewals';
 import { findSession, giveSeatsBack, removeUnbookedSlot } from '../../records/sessions/seatRepository';
 import type { Offer } from './offer';
 import { getBuyer } from './repository';
@@ -144,7 +144,7 @@ export function confirmHold(
       instructorId: session?.instructorId ?? null,
       mileageEarned: earned,
     });
-    await deriveRenewals(tx, facility, memberId);
+    await deriveFromPasses(tx, facility, memberId);
     await endFollowUp(tx, payment);
     return true;
   });

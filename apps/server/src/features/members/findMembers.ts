@@ -61,7 +61,7 @@ export async function findMemberNames(
   const search = readMemberSearch(query.search);
   if (isOperator) return readPage(db, [visibleAt(facility.id), matchesSearch(facility.id, search)], query);
   const { words } = search;
-  const conditions = [visibleAt(facility.id), matchesSearch(facility.id, { words, digits: [] })];
+  const conditions = [visibleAt(facility.id), matchesSearch(facility.id, { words })];
   const members = words.length > 0 ? await listMembers(db, conditions, undefined, 20) : [];
   return { items: members.map((member) => ({ ...member, phoneLast4: null })), nextCursor: null };
 }

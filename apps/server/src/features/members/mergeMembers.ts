@@ -18,7 +18,6 @@ import {
   setContacts,
   signInsOf,
 } from '../../records/members/contactRepository';
-import { readStatuses } from '../../records/members/groupRepository';
 import { assertNotDeleted } from '../../records/members/memberRecord';
 import { moveEarlierMerges } from '../../records/members/mergeRepository';
 import { phoneColumns } from '../../records/members/ownRepository';
@@ -28,7 +27,7 @@ import { moveAnswers, saveAnswer } from '../../records/members/sightRepository';
 import { moveMessages } from '../../records/messages/mergeRepository';
 import { movePasses } from '../../records/passes/mergeRepository';
 import { movePayments } from '../../records/payments/mergeRepository';
-import { deriveRenewals } from '../../records/sales/renewals';
+import { deriveFromPasses } from '../../records/sales/renewals';
 import { listSeats } from './mergeRepository';
 
 export interface Merge {
@@ -64,22 +63,10 @@ async function cancelSecondSeats(tx: Tx, records: Member[], { facility, userId, 
   await cancelBookings(tx, { ids: seconds.map(({ id }) => id) }, { by: { userId }, now, cause: 'merged' });
 }
 
-/** Each detail comes from the first record that has it. Call it while each still holds its own passes. */
-async function mergedDetails(
-  tx: Tx,
-  { facility, now }: Merge,
-  records: Member[],
-): Promise<RowChanges<'members'>> {
+/** Each detail comes from the first record that has it. */
+async function mergedDetails(tx: Tx, { facility }: Merge, records: Member[]): Promise<RowChanges<'members'>> {
   const userId = records.find((record) => record.userId !== null)?.userId ?? null;
   const levels = await listLevels(tx, facility.id);
-  // Someone who has held a pass and has no `joinedAt` was carried over, and so joined before anyone.
-  const statuses = await readStatuses(
-    tx,
-    facility,
-    records.map(({ id }) => id),
-    now,
-  );
-  const joinings = records.filter(({ id }) => statuses.get(id) !== 'noPass').map(({ joinedAt }) => joinedAt);
   return {
     userId,
     joinedInApp: toFlag(records.some((record) => record.joinedInApp && record.userId === userId)),
@@ -87,7 +74,6 @@ async function mergedDetails(
     levelId: levels.findLast(({ id }) => records.some(({ levelId }) => levelId === id))?.id,
     availability: records.find(({ availability }) => fromJson(availability).length > 0)?.availability,
     mileage: records.reduce((sum, { mileage }) => sum + mileage, 0),
-    joinedAt: joinings.toSorted((a, b) => (a ?? 0) - (b ?? 0))[0],
   };
 }
 
@@ -126,7 +112,7 @@ export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merg
   await cancelSecondSeats(tx, records, merge);
   for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveEarlierMerges])
     await move(tx, otherId, keptId);
-  await deriveRenewals(tx, merge.facility, keptId);
+  await deriveFromPasses(tx, merge.facility, keptId);
   await moveMessages(tx, other, keptId);
   await mergeContacts(tx, kept, other);
   await updateMember(tx, otherId, { ...EMPTIED, mergedInto: keptId });

@@ -15,19 +15,21 @@ const eb = expressionBuilder<Tables, 'members'>();
 /** A record's other phone numbers are searched from four digits on, as fewer match most of them. */
 export function matchesSearch(
   facilityId: string,
-  { words, digits, email }: MemberSearch,
+  { words, localDigits = '', international = [], email }: MemberSearch,
 ): Expression<SqlBool> {
   const typed = [
-    ...digits
-      .filter((needle) => needle.length >= 4)
-      .map((needle) => eb.and([contains('contact', needle), eb.not(contains('contact', '@'))])),
+    ...(localDigits.length >= 4 ? [contains('memberContacts.localDigits', localDigits)] : []),
+    ...international
+      .filter((start) => start.length > 4)
+      .map((start) => eb.and([contains('contact', start), eb.not(contains('contact', '@'))])),
     ...(email ? [contains('contact', email)] : []),
   ];
   const holders = sql<SqlBool>`members.id in (
     select "memberId" from "memberContacts" where "facilityId" = ${facilityId} and ${eb.or(typed)})`;
   return eb.or([
     eb.and(words.map((word) => contains('members.searchName', word))),
-    ...digits.map((needle) => contains('members.phone', needle)),
+    ...(localDigits ? [contains('members.localDigits', localDigits)] : []),
+    ...international.map((start) => contains('members.phone', start)),
     ...(typed.length > 0 ? [holders] : []),
   ]);
 }

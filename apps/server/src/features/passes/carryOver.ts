@@ -10,7 +10,7 @@ import { issuePass } from '../../records/passes/issuePass';
 import type { PassOffer } from '../../records/passes/issuePass';
 import { readMembership } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
-import { deriveRenewals } from '../../records/sales/renewals';
+import { deriveFromPasses } from '../../records/sales/renewals';
 import type { CarriedOverPass } from './schemas';
 
 function originalSize(
@@ -63,7 +63,7 @@ export async function carryOverPass(
       },
       { remainingSessions, endsOn },
     );
-    await deriveRenewals(tx, facility, memberId);
+    await deriveFromPasses(tx, facility, memberId);
     return pass.id;
   });
   return readMembership(database.db, membershipId, clock.now());
@@ -81,6 +81,6 @@ export const voidCarriedOverPass = (
       throw conflict('notCarriedOver');
     }
     await voidUnusedPass(tx, held, actor);
-    await deriveRenewals(tx, held.facility, held.pass.memberId);
+    await deriveFromPasses(tx, held.facility, held.pass.memberId);
     return readMembership(tx, membershipId, held.now);
   });

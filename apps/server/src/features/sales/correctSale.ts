@@ -10,7 +10,7 @@ import { addMileage } from '../../records/loyalty/mileageRepository';
 import { updatePayment } from '../../records/payments/repository';
 import { listRefundsOf } from '../../records/payments/saleRepository';
 import type { Sale } from '../../records/payments/saleRepository';
-import { deriveRenewals } from '../../records/sales/renewals';
+import { deriveFromPasses } from '../../records/sales/renewals';
 import { laterPaymentInstant, paymentInstant } from '../../records/sales/saleDay';
 import { assertDeskSale, assertStillOpen, editSale } from './editSale';
 import type { SaleEdit } from './editSale';
@@ -50,7 +50,7 @@ async function correctDate(edit: SaleEdit, payment: Sale, paidOn: Day): Promise<
     if (refund) keepBefore(refund.createdAt, 'afterRefund');
   }
   for (const { id } of moving) await updatePayment(tx, id, { paidAt });
-  if (isFirst) await deriveRenewals(tx, facility, sale.memberId);
+  if (isFirst) await deriveFromPasses(tx, facility, sale.memberId);
   return paidAt;
 }
 

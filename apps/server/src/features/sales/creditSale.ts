@@ -6,7 +6,7 @@ import type { StaffActor } from '../../http/access';
 import { creditColumns, creditedIds, creditsOf } from '../../records/payments/credits';
 import { updateSale } from '../../records/payments/saleRepository';
 import { readCredits } from '../../records/sales/credits';
-import { deriveRenewals } from '../../records/sales/renewals';
+import { deriveFromPasses } from '../../records/sales/renewals';
 import { assertStillOpen, editSale, statementsOf } from './editSale';
 import type { NewCredit, SaleView } from './schemas';
 
@@ -46,7 +46,7 @@ export const stateRenewal = (
       renewal: toFlag(renewal ?? false),
       renewalStated: toFlag(renewal !== null),
     });
-    await deriveRenewals(tx, facility, sale.memberId);
+    await deriveFromPasses(tx, facility, sale.memberId);
     await edit.note({ code: 'sale.kindStated', passName: sale.passName, renewal }, payments, {
       membershipId: null,
     });

@@ -8,7 +8,7 @@ import { voidUnusedPass } from '../../records/passChanges/voidPass';
 import { saleThen } from '../../records/payments/paymentEntry';
 import { updatePayment } from '../../records/payments/repository';
 import type { Sale } from '../../records/payments/saleRepository';
-import { deriveRenewals } from '../../records/sales/renewals';
+import { deriveFromPasses } from '../../records/sales/renewals';
 import { assertDeskSale, assertStillOpen, editSale } from './editSale';
 import type { SaleEdit } from './editSale';
 import { restatePasses } from './restatePasses';
@@ -34,7 +34,7 @@ export const voidSale = (
     assertDeskSale(sale);
     await voidUnusedPass(tx, await readPassSnapshot(tx, facility, sale.membershipId, now), actor);
     for (const payment of payments) await strikeOut(edit, payment, reason);
-    await deriveRenewals(tx, facility, sale.memberId);
+    await deriveFromPasses(tx, facility, sale.memberId);
     await edit.note(
       { code: 'sale.voided', ...saleThen({ ...sale, amount: price }, facility), reason },
       payments,

@@ -1,3 +1,4 @@
+import { localDigitsOf } from '@facility/domain/contact';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { findDeparture, notLeftBy } from './departureRepository';
@@ -27,7 +28,13 @@ export async function setContacts(
   contacts: MemberContact[],
 ): Promise<void> {
   await tx.deleteFrom('memberContacts').where('memberId', '=', memberId).execute();
-  const rows = contacts.map((contact, position) => ({ ...contact, memberId, facilityId, position }));
+  const rows = contacts.map((contact, position) => ({
+    ...contact,
+    localDigits: localDigitsOf(contact.contact),
+    memberId,
+    facilityId,
+    position,
+  }));
   if (rows.length > 0) await tx.insertInto('memberContacts').values(rows).execute();
 }
 
@@ -74,11 +81,13 @@ export async function followSignIn(tx: Tx, before: string, after: string): Promi
 
 /** Staff see a changed contact only on a record that is the account's own, at a facility that it has not left. */
 export async function revealContacts(tx: Tx, account: Row<'users'>): Promise<void> {
-  await tx
-    .updateTable('memberContacts')
-    .set((eb) => ({ contact: eb.ref('opensWith') }))
-    .where('opensWith', 'in', signInsOf(account))
-    .where('memberId', 'in', tx.selectFrom('members').select('id').where('userId', '=', account.id))
-    .where(notLeftBy(account.id, 'memberContacts.facilityId'))
-    .execute();
+  for (const contact of signInsOf(account)) {
+    await tx
+      .updateTable('memberContacts')
+      .set({ contact, localDigits: localDigitsOf(contact) })
+      .where('opensWith', '=', contact)
+      .where('memberId', 'in', tx.selectFrom('members').select('id').where('userId', '=', account.id))
+      .where(notLeftBy(account.id, 'memberContacts.facilityId'))
+      .execute();
+  }
 }

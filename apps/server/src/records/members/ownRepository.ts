@@ -1,6 +1,6 @@
 // What an account's own records take from its profile. Nothing here touches a record that the account only sees.
-import { lastFourDigits } from '@facility/domain/contact';
-import { searchNameOf } from '@facility/domain/passes/memberSearch';
+import { lastFourDigits, localDigitsOf } from '@facility/domain/contact';
+import { searchNameOf } from '@facility/domain/search';
 import type { Tx } from '../../database/database';
 import { isEmpty } from '../../database/expressions';
 import type { Row, RowChanges } from '../../database/tables';
@@ -12,9 +12,12 @@ export const nameColumns = (name: string): Pick<Row<'members'>, 'name' | 'search
   searchName: searchNameOf(name),
 });
 
-export const phoneColumns = (phone: string | null): Pick<Row<'members'>, 'phone' | 'phoneLast4'> => ({
+export const phoneColumns = (
+  phone: string | null,
+): Pick<Row<'members'>, 'phone' | 'phoneLast4' | 'localDigits'> => ({
   phone,
   phoneLast4: phone && lastFourDigits(phone),
+  localDigits: phone && localDigitsOf(phone),
 });
 
 export const checkInNumberOf = ({ phone, kioskPhone }: Row<'users'>): string | null => phone ?? kioskPhone;

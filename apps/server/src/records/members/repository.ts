@@ -55,17 +55,15 @@ export async function updateMember(tx: Tx, id: string, changes: RowChanges<'memb
   await tx.updateTable('members').set(changes).where('id', '=', id).execute();
 }
 
-/** Someone whose only pass was voided never joined. */
-export async function forgetJoining(tx: Tx, memberId: string): Promise<void> {
-  const held = tx
-    .selectFrom('memberships')
-    .select('id')
-    .where('memberId', '=', memberId)
-    .where('state', '<>', 'voided');
-  await tx
-    .updateTable('members')
-    .set({ joinedAt: null })
-    .where('id', '=', memberId)
-    .where((eb) => eb.not(eb.exists(held)))
-    .execute();
+/**
+ * They joined when their first pass was paid, or else when it came to them. Someone with a pass that was carried over
+ * joined before anyone, and a voided pass counts for nothing.
+ */
+export async function deriveJoining(tx: Tx, memberId: string): Promise<void> {
+  await sql`update members set "joinedAt" = (
+    select case when count(case when p.origin = 'carriedOver' then 1 end) = 0
+      then min(coalesce(sale."paidAt", p."createdAt")) end
+    from memberships p left join payments sale on sale.id = p."purchaseId" and sale."membershipId" = p.id
+    where p."memberId" = ${memberId} and p.state <> 'voided')
+  where id = ${memberId}`.execute(tx);
 }

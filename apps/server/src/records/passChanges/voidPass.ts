@@ -3,7 +3,6 @@ import { conflict } from '@facility/domain/refusal';
 import type { Tx } from '../../database/database';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
-import { forgetJoining } from '../members/repository';
 import { aboutPass } from '../passes/passEntry';
 import { getPass, updatePass } from '../passes/repository';
 import type { Pass } from '../passes/repository';
@@ -35,5 +34,4 @@ export async function voidUnusedPass(tx: Tx, held: PassSnapshot, by: Author): Pr
   await endPass(tx, held, 'voided', by);
   if (held.pass.previousId)
     await restorePass(tx, await getPass(tx, held.facility.id, held.pass.previousId), { by, now: held.now });
-  await forgetJoining(tx, held.pass.memberId);
 }

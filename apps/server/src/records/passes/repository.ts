@@ -6,7 +6,7 @@ import type { NewRow, Row, RowChanges } from '../../database/tables';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
 import { isBookedBy } from '../members/mergeRepository';
-import { updateMember } from '../members/repository';
+import { deriveJoining, updateMember } from '../members/repository';
 import { aboutPass } from './passEntry';
 
 export type Pass = Row<'memberships'>;
@@ -39,24 +39,13 @@ export async function assertRoomForPass(db: Db, memberId: string): Promise<void>
 export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>, by: Author): Promise<Pass> {
   // By now the payment service may have moved money for these two. Checkout asks beforehand.
   if (pass.origin !== 'app' && pass.origin !== 'change') await assertRoomForPass(tx, pass.memberId);
-  const earlier = await tx
-    .selectFrom('memberships')
-    .select('id')
-    .where('memberId', '=', pass.memberId)
-    .where('state', '<>', 'voided')
-    .limit(1)
-    .executeTakeFirst();
-  if (!earlier) {
-    await updateMember(tx, pass.memberId, {
-      listed: 1,
-      joinedAt: pass.origin === 'carriedOver' ? null : pass.createdAt,
-    });
-  }
   const issued = await tx
     .insertInto('memberships')
     .values({ ...pass, id: newId() })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await updateMember(tx, pass.memberId, { listed: 1 });
+  await deriveJoining(tx, pass.memberId);
   const { name: passName, origin, startsOn, endsOn } = issued;
   await recordActivity(tx, {
     ...aboutPass(issued),

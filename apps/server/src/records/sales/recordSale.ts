@@ -16,7 +16,7 @@ import type { Pass } from '../passes/repository';
 import { creditColumns, creditedIds } from '../payments/credits';
 import { insertSale } from '../payments/saleRepository';
 import type { Sale } from '../payments/saleRepository';
-import { deriveRenewals } from './renewals';
+import { deriveFromPasses } from './renewals';
 import { paymentInstant } from './saleDay';
 
 export interface Tender {
@@ -81,7 +81,7 @@ export async function recordSale(tx: Tx, facility: Facility, pass: Pass, sale: D
   for (const [index, tender] of tenders.entries()) {
     await addDeskPayment(tx, terms, { ...tender, ...taken, id: index === 0 ? id : newId() });
   }
-  await deriveRenewals(tx, facility, memberId);
+  await deriveFromPasses(tx, facility, memberId);
 
   const paid = { passName, currency: facility.currency, amount: sum(tenders.map(({ amount }) => amount)) };
   const what: Activity =

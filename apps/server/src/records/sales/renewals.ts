@@ -4,14 +4,16 @@ import { monthAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { toFlag } from '../../database/tables/columns';
 import type { Facility } from '../facilities/facility';
+import { deriveJoining } from '../members/repository';
 import { updateSale } from '../payments/saleRepository';
 import { listPassesWithSales } from './renewalRepository';
 
 /**
- * Works out which of a member's sales in open months are renewals, so that the order of typing decides nothing. Call it
- * under the member's lock whenever a pass is sold, carried over, voided, re-dated or merged in.
+ * Works out when a member joined, and which of their sales in open months are renewals, so that the order of typing
+ * decides nothing. Call it under the member's lock whenever a pass is sold, carried over, voided, re-dated or merged in.
  */
-export async function deriveRenewals(tx: Tx, facility: Facility, memberId: string): Promise<void> {
+export async function deriveFromPasses(tx: Tx, facility: Facility, memberId: string): Promise<void> {
+  await deriveJoining(tx, memberId);
   const held = (await listPassesWithSales(tx, memberId)).map((pass) => ({
     ...pass,
     carriedOver: pass.origin === 'carriedOver',

@@ -4,6 +4,7 @@ import { activity } from './activity';
 import { backPay } from './backPay';
 import { changeMarks } from './changeMarks';
 import { jobs } from './jobs';
+import { joining } from './joining';
 import { lockedVersions } from './lockedVersions';
 import { memberStatus } from './memberStatus';
 import { payout } from './payout';
@@ -15,6 +16,7 @@ import { partings } from './partings';
 import { payTimelines } from './payTimelines';
 import { scheduleChanges } from './scheduleChanges';
 import { saleCredits } from './saleCredits';
+import { search } from './search';
 import { signInCodes } from './signInCodes';
 import { zoneRules } from './zoneRules';
 
@@ -35,6 +37,8 @@ export const format2: Step[] = [
   ...assistants,
   ...scheduleChanges,
   ...memberStatus,
+  ...search,
+  ...joining,
   ...backPay,
   ...saleCredits,
   ...changeMarks,
