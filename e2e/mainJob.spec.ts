@@ -14,6 +14,7 @@ test('acceptance 2: a new operator’s first session shows by day, week and mont
 
   await test.step('the operator follows the checklist', async () => {
     await app.signIn(OWNER);
+    await field('Your name').fill('Rita Owner');
     await field('Facility name').fill('Riverside Yoga');
     await field('Area or address').fill('Mapo-gu, Seoul');
     await press(/^Sports:/);

@@ -114,13 +114,12 @@ export function useMarkPaid(month: Month): Write<PaidMarks> {
   });
 }
 
-/** Fetches one instructor's file or, with none named, the whole month's. */
+/** `part` is the address under the month's: nothing for the whole month, or `/transfers`. */
 export function useFetchExport(
   month: Month,
-  instructorId?: string,
+  part: string,
 ): (format: ExportFormat, onProgress: OnProgress) => Promise<DownloadedFile> {
   const { facilityId } = useFacility();
-  const own = instructorId ? `/statements/${instructorId}` : '';
   return (format, onProgress) =>
-    fetchFile(`/facilities/${facilityId}/settlement/${month}${own}/export?format=${format}`, onProgress);
+    fetchFile(`/facilities/${facilityId}/settlement/${month}${part}/export?format=${format}`, onProgress);
 }

@@ -4,6 +4,8 @@ export const facility = {
   newIntro: 'Start with the basics. A checklist then takes you to your first bookable class.',
   managerHint: 'Joining someone else’s facility? Ask its owner to add {{contact}} as a manager.',
   create: 'Create facility',
+  ownName: 'Your name',
+  ownNameHint: 'Your staff see it on what you lock and change.',
   name: 'Facility name',
   area: 'Area or address',
   areaHint: 'People search for this, so include the neighbourhood and the city.',

@@ -18,6 +18,7 @@ export { members } from './members';
 export { memberships } from './memberships';
 export { messages } from './messages';
 export { payment } from './payment';
+export { payout } from './payout';
 export { permissions } from './permissions';
 export { sales } from './sales';
 export { schedule } from './schedule';

@@ -1,11 +1,12 @@
 import { CURRENCIES } from '@facility/domain/money';
+import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { getCalendars, getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reloadProfile } from '../../api/account';
+import { reloadProfile, useChangeProfile } from '../../api/account';
 import { useCreateFacility } from '../../api/facility';
 import { Text } from '../../components';
-import { FormPage, useForm } from '../../forms';
+import { FormPage, TextField, useForm } from '../../forms';
 import { chooseFacility, useViewer } from '../../session';
 import { Invitations } from '../Staff/Invitations';
 import { ProfileFields, type ProfileValues } from './ProfileFields';
@@ -14,8 +15,10 @@ export function NewFacilityScreen(): ReactNode {
   const { t } = useTranslation();
   const { profile, facility: current } = useViewer();
   const create = useCreateFacility();
+  const changeProfile = useChangeProfile();
   const form = useForm<ProfileValues, { id: string }>({
     defaults: {
+      ownName: profile.name,
       name: '',
       areaText: '',
       sports: [],
@@ -25,8 +28,11 @@ export function NewFacilityScreen(): ReactNode {
       currency:
         current?.currency ?? CURRENCIES.find((code) => code === getLocales()[0]?.currencyCode) ?? null,
     },
-    // If it was made and only the step after failed, trying again must not make a second.
-    onSubmit: (values) => create.data ?? create.mutateAsync(values),
+    onSubmit: async ({ ownName, ...values }) => {
+      if (ownName && !profile.name) await changeProfile.mutateAsync({ name: ownName });
+      // If it was made and only the step after failed, trying again must not make a second.
+      return create.data ?? create.mutateAsync(values);
+    },
     onSaved: async ({ id }) => {
       await reloadProfile();
       chooseFacility(id);
@@ -36,6 +42,15 @@ export function NewFacilityScreen(): ReactNode {
     <FormPage title={t('facility.newTitle')} form={form} submitLabel={t('facility.create')}>
       {!current && <Invitations />}
       <Text color="muted">{t('facility.newIntro')}</Text>
+      {!profile.name && (
+        <TextField
+          form={form}
+          name="ownName"
+          label={t('facility.ownName')}
+          hint={t('facility.ownNameHint')}
+          maxLength={MAX_NAME_LENGTH}
+        />
+      )}
       <ProfileFields form={form} />
       {!current && (
         <Text variant="small" color="muted">

@@ -14,7 +14,10 @@ import { PositionField } from '../../permissions';
 export type ProfileValues = Pick<
   FacilitySetup,
   'name' | 'areaText' | 'sports' | 'timeZone' | 'currency' | 'description' | 'position'
->;
+> & {
+  /** Asked for with a new facility, of an owner who has given none. */
+  ownName?: string;
+};
 
 const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
   value,

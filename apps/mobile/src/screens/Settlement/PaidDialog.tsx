@@ -10,7 +10,7 @@ import { useFacility } from '../../session';
 
 interface PaidDialogProps {
   month: Month;
-  payees: Pick<PayrollEntry, 'instructorId' | 'instructorName' | 'payable' | 'paidOn'>[];
+  payees: Pick<PayrollEntry, 'instructorId' | 'instructorName' | 'toTransfer' | 'paidOn'>[];
   onClose: () => void;
 }
 
@@ -29,7 +29,7 @@ export function PaidDialog({ month, payees, onClose }: PaidDialogProps): ReactNo
   });
   const unmark = (): void =>
     mark.mutate({ instructorIds, paidOn: null }, { onSuccess: onClose, onError: toastError });
-  const amount = formatMoney(sum(payees.map(({ payable }) => payable)), currency);
+  const amount = formatMoney(sum(payees.map(({ toTransfer }) => toTransfer)), currency);
   const progress = t('settlement.paid.progress', { marked, count });
 
   return (

@@ -2,6 +2,8 @@ import type { AreaRoutes } from '../../navigation/types';
 import { ExpensesScreen } from './month/ExpensesScreen';
 import { IncomeScreen } from './month/IncomeScreen';
 import { useHasMonthToLock } from './months';
+import { TransfersScreen } from './payout/TransfersScreen';
+import { YearOfPayScreen } from './payout/YearOfPayScreen';
 import { FindingsScreen } from './review/FindingsScreen';
 import { MonthReviewScreen } from './review/MonthReviewScreen';
 import { SettlementScreen, StatementScreen } from './SettlementScreen';
@@ -17,6 +19,8 @@ declare module '../../navigation/types' {
     Settlement: { month?: string; instructorId?: string } | undefined;
     Income: { month: string; group?: string };
     Expenses: { month: string };
+    Transfers: { month: string };
+    YearOfPay: { month: string };
     MonthReview: { month: string };
     Findings: { month: string; kind: string };
     Statement: { month: string; instructorId: string };
@@ -39,6 +43,8 @@ export const settlementRoutes = {
   },
   Income: { path: 'settlement/:month/income', component: IncomeScreen, audience: 'operator' },
   Expenses: { path: 'settlement/:month/expenses', component: ExpensesScreen, audience: 'operator' },
+  Transfers: { path: 'settlement/:month/transfers', component: TransfersScreen, audience: 'operator' },
+  YearOfPay: { path: 'settlement/:month/year', component: YearOfPayScreen, audience: 'operator' },
   MonthReview: { path: 'settlement/:month/review', component: MonthReviewScreen, audience: 'operator' },
   Findings: { path: 'settlement/:month/review/:kind', component: FindingsScreen, audience: 'operator' },
   Statement: {

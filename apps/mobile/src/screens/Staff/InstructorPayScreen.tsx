@@ -7,6 +7,7 @@ import { Banner, Button, Columns, Loaded, Page, Panel, PanelRow, Section } from 
 import { formatDay, words } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
+import { BankAccountRow } from '../Settlement/payout/BankAccount';
 import { PayHistory } from './PayHistory';
 import { RuleList } from './RuleList';
 import { viewedMonth, type TermsProps } from './stacks';
@@ -50,6 +51,7 @@ function OtherTerms({ terms, month, canEdit }: TermsProps): ReactNode {
           detail={words.payRules.withholdingSentence(terms.withholding)}
           onPress={opening('withholding')}
         />
+        <BankAccountRow payee={{ instructorId, instructorName: terms.name }} />
         <PanelRow
           icon="signOut"
           label={t('staff.lastDay.title')}

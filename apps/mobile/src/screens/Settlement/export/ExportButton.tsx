@@ -1,6 +1,6 @@
 import { formatMonth, type Month } from '@facility/domain/calendar';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 import { ApiError, type DownloadProgress } from '../../../api';
 import { useFetchExport, type ExportFormat } from '../../../api/statements';
@@ -21,8 +21,34 @@ const FORMAT_ICONS = { pdf: 'file', zip: 'file', xlsx: 'chart', csv: 'list' } as
 
 interface ExportProps {
   month: Month;
-  /** Absent for the whole month. */
+  /** With neither of these, it is the whole month. */
   payee?: { instructorId: string; instructorName: string };
+  table?: 'transfers' | 'year';
+}
+
+function offerOf({ month, payee, table }: ExportProps): {
+  part: string;
+  label: string;
+  title: string;
+  formats: { format: ExportFormat; about: string }[];
+} {
+  if (table) {
+    const label = t(`payout.${table}.export`);
+    const formats = (['xlsx', 'csv'] as const).map((format) => ({
+      format,
+      about: t(`payout.${table}.${format}`),
+    }));
+    return { part: `/${table}`, label, title: label, formats };
+  }
+  return {
+    part: payee ? `/statements/${payee.instructorId}` : '',
+    label: t(payee ? 'settlement.exports.statement' : 'settlement.exports.month'),
+    title: t('settlement.exports.title', { month: formatMonth(month) }),
+    formats: ([payee ? 'pdf' : 'zip', 'xlsx', 'csv'] as const).map((format) => ({
+      format,
+      about: t(`settlement.exports.formats.${format}.about`),
+    })),
+  };
 }
 
 /** How long the server needs is unknown, so only the download has a bar. */
@@ -33,7 +59,6 @@ function ExportProgress({
   format: ExportFormat;
   progress?: DownloadProgress;
 }): ReactNode {
-  const { t } = useTranslation();
   const inKb = (bytes: number): string => formatCount(Math.ceil(bytes / 1000));
   // A ZIP arrives while it is being written, so it has one step.
   const isMaking = !progress || format === 'zip';
@@ -56,13 +81,13 @@ function ExportProgress({
   );
 }
 
-function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const fetchExport = useFetchExport(month, payee?.instructorId);
+function ExportDialog({ onClose, ...subject }: ExportProps & { onClose: () => void }): ReactNode {
+  const { month, payee } = subject;
+  const { part, title, formats } = offerOf(subject);
+  const fetchExport = useFetchExport(month, part);
   const [preparing, setPreparing] = useState<ExportFormat>();
   const [progress, setProgress] = useState<DownloadProgress>();
   const [outcome, setOutcome] = useState<{ tone: 'success' | 'danger'; message: string }>();
-  const formats: ExportFormat[] = [payee ? 'pdf' : 'zip', 'xlsx', 'csv'];
 
   // The dialog stays open: iOS cannot show the share sheet over one that is closing.
   async function download(format: ExportFormat): Promise<void> {
@@ -82,15 +107,15 @@ function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => 
   }
 
   return (
-    <Dialog title={t('settlement.exports.title', { month: formatMonth(month) })} onClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       {payee && <Text color="muted">{payee.instructorName}</Text>}
       <Stack gap="none">
-        {formats.map((format) => (
+        {formats.map(({ format, about }) => (
           <PanelRow
             key={format}
             icon={FORMAT_ICONS[format]}
             label={t(`settlement.exports.formats.${format}.name`)}
-            detail={t(`settlement.exports.formats.${format}.about`)}
+            detail={about}
             value={
               format === preparing && <ActivityIndicator aria-label={t('settlement.exports.preparing')} />
             }
@@ -106,16 +131,10 @@ function ExportDialog({ month, payee, onClose }: ExportProps & { onClose: () => 
 }
 
 export function ExportButton({ kind, ...subject }: ExportProps & Pick<ButtonProps, 'kind'>): ReactNode {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button
-        kind={kind}
-        icon="download"
-        label={t(subject.payee ? 'settlement.exports.statement' : 'settlement.exports.month')}
-        onPress={() => setOpen(true)}
-      />
+      <Button kind={kind} icon="download" label={offerOf(subject).label} onPress={() => setOpen(true)} />
       {open && <ExportDialog {...subject} onClose={() => setOpen(false)} />}
     </>
   );

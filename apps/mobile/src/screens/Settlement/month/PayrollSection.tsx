@@ -9,6 +9,8 @@ import {
   Button,
   Empty,
   Money,
+  Panel,
+  PanelRow,
   Row,
   Section,
   Text,
@@ -27,16 +29,16 @@ function pillOf(entry: PayrollEntry, { state, currency }: MonthOverview): PillPr
       tone: 'danger',
     };
   }
-  if (state === 'locked') return entry.payable > 0 ? paidPill(entry.paidOn) : undefined;
+  if (state === 'locked') return entry.toTransfer > 0 ? paidPill(entry.paidOn) : undefined;
   return entry.hasRules ? undefined : { label: t('settlement.noRules'), tone: 'warning' };
 }
 
 function StillToPay({ overview }: { overview: MonthOverview }): ReactNode {
   const [marking, setMarking] = useState<PayrollEntry[]>();
-  const owed = overview.instructors.filter(({ payable }) => payable > 0);
+  const owed = overview.instructors.filter(({ toTransfer }) => toTransfer > 0);
   const unpaid = owed.filter(({ paidOn }) => !paidOn);
   if (owed.length === 0) return null;
-  const amount = formatMoney(sum(unpaid.map(({ payable }) => payable)), overview.currency);
+  const amount = formatMoney(sum(unpaid.map(({ toTransfer }) => toTransfer)), overview.currency);
   return (
     <>
       {unpaid.length === 0 ? (
@@ -98,8 +100,29 @@ export function PayrollSection({ overview, selectedId, onOpen }: PayrollSectionP
               {t('settlement.payableAmount', { amount: formatMoney(entry.payable, currency) })}
             </Text>
           )}
+          {entry.toTransfer !== entry.payable && (
+            <Text variant="small" color="muted">
+              {t('payout.toTransferAmount', { amount: formatMoney(entry.toTransfer, currency) })}
+            </Text>
+          )}
         </Row>
       ))}
+      {state === 'locked' && (
+        <Panel>
+          <PanelRow
+            icon="transfer"
+            label={t('payout.transfers.title')}
+            detail={t('payout.transfers.detail')}
+            onPress={() => nav.go('Transfers', { month })}
+          />
+          <PanelRow
+            icon="calendar"
+            label={t('payout.year.title', { year: month.slice(0, 4) })}
+            detail={t('payout.year.detail')}
+            onPress={() => nav.go('YearOfPay', { month })}
+          />
+        </Panel>
+      )}
       {instructors.length === 0 && (
         <Empty icon="staff" title={t('settlement.noInstructors')} {...(state === 'draft' && next)} />
       )}

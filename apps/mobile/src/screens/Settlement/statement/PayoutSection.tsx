@@ -1,3 +1,4 @@
+import { advanceSteps } from '@facility/domain/settlement/advances';
 import { payoutSteps } from '@facility/domain/settlement/payout';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { size, space } from '../../../theme';
 import { useIsOperator } from '../months';
 import { PaidDialog } from '../PaidDialog';
 import { lockSentence } from '../parts';
+import { AddAdvanceButton, RemoveAdvanceButton } from '../payout/advances';
 
 function PaidStatus({ statement }: { statement: Statement }): ReactNode {
   const { t } = useTranslation();
@@ -32,15 +34,16 @@ function PaidStatus({ statement }: { statement: Statement }): ReactNode {
 
 export function PayoutSection({ statement }: { statement: Statement }): ReactNode {
   const { t } = useTranslation();
-  const { currency, lock, payable } = statement;
+  const { currency, lock, toTransfer } = statement;
+  const canEdit = useIsOperator() && !lock;
   return (
     <Section title={t('settlement.statement.payout')}>
       <Panel>
-        {payoutSteps(statement)
+        {[...payoutSteps(statement), ...advanceSteps(statement)]
           .map((step) => ({ ...step, ...words.pay.stepWords(step, currency) }))
-          .map(({ label, working, amount, isSum }) => (
+          .map(({ label, working, amount, isSum, ...step }, index) => (
             <Inline
-              key={label}
+              key={index}
               role="group"
               aria-label={label}
               style={{ minHeight: size.touch, paddingVertical: space.sm }}
@@ -53,11 +56,18 @@ export function PayoutSection({ statement }: { statement: Statement }): ReactNod
                   </Text>
                 )}
               </Stack>
+              {canEdit && step.code === 'advance' && (
+                <RemoveAdvanceButton
+                  statement={statement}
+                  advance={{ id: step.advance.id, amount: -amount }}
+                />
+              )}
               <Money amount={amount} currency={currency} variant={isSum ? 'subheading' : 'body'} />
             </Inline>
           ))}
       </Panel>
-      {lock && payable > 0 && <PaidStatus statement={statement} />}
+      {canEdit && <AddAdvanceButton statement={statement} />}
+      {lock && toTransfer > 0 && <PaidStatus statement={statement} />}
       {lock && (
         <Text variant="small" color="muted">
           {lockSentence(lock)}

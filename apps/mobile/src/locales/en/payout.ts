@@ -1,0 +1,52 @@
+export const payout = {
+  toTransferAmount: '{{amount}} to transfer',
+  advance: {
+    add: 'Add advance',
+    about:
+      'Money handed to {{name}} before {{month}} is locked. It comes off the transfer, and changes no total or tax.',
+    amount: 'Amount',
+    day: 'Day handed over',
+    remove: 'Remove advance',
+    removeQuestion: 'Remove this advance of {{amount}}?',
+  },
+  account: {
+    title: 'Bank account',
+    about: 'Only {{name}} and this facility’s operators can see it.',
+    bank: 'Bank',
+    number: 'Account number',
+    holder: 'Account holder',
+    none: 'No bank account',
+    changedOn: 'changed on {{day}}',
+    remove: 'Remove bank account',
+    removeQuestion: 'Remove the bank account of {{name}}?',
+  },
+  transfers: {
+    title: 'Bank transfers',
+    detail: 'Accounts, amounts and the file for the bank',
+    export: 'File for the bank',
+    total: 'To transfer',
+    missing_one:
+      '{{count}} instructor has no bank account. Add it, or their row in the file has only the amount.',
+    missing_other:
+      '{{count}} instructors have no bank account. Add them, or their rows in the file have only the amount.',
+    none: 'Nothing left to transfer',
+    noneNext: 'Whoever is marked as paid is left out here, and in the file.',
+    draft: '{{month}} is not locked yet',
+    draftNext: 'Review and lock it, and its transfers appear here.',
+    xlsx: 'Keeps the zeros that an account number starts with',
+    csv: 'To upload as it is: a spreadsheet drops an account’s first zeros',
+  },
+  year: {
+    title: 'Pay in {{year}}',
+    detail: 'The locked months, for the accountant',
+    through: 'Locked through {{month}}',
+    export: 'Export year',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    gross: 'Gross',
+    none: 'No locked pay in {{year}}',
+    noneNext: 'A month is counted here once it is locked.',
+    xlsx: 'Each instructor’s year, and their months on a second sheet',
+    csv: 'Gross, each tax and payable, a row per instructor and month',
+  },
+} as const;
