@@ -1,25 +1,38 @@
 import { create as readFont } from 'fontkit';
-import type { Font } from 'fontkit';
+import type { Font, Glyph, GlyphRun } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { pdfFontFile } from '../../../installation';
 import type { PdfFontName } from '../../../installation';
+import { memoized } from '../../../memoized';
 
-/** With these the main font prints "4x4" as "4×4" and "->" as an arrow, and takes several times as long. */
+/** With these the main font prints "4x4" as "4×4" and "->" as an arrow. */
 const SUBSTITUTIONS = ['calt', 'ccmp', 'clig', 'frac', 'numr', 'dnom'];
 
-function asTyped(font: Font): Font {
-  const layout = font.layout.bind(font);
-  font.layout = (text) => layout(text, Object.fromEntries(SUBSTITUTIONS.map((tag) => [tag, false])));
-  return font;
-}
+/** What pdfkit reads of a run. It scales the positions in place, and then asks for the width. */
+class PlainRun {
+  readonly positions: GlyphRun['positions'];
 
-const opened = new Map<PdfFontName, Font>();
-
-export function openFont(name: PdfFontName): Font {
-  let font = opened.get(name);
-  if (!font) {
-    font = readFont(readFileSync(pdfFontFile(name))) as Font;
-    opened.set(name, name === 'main' ? asTyped(font) : font);
+  constructor(readonly glyphs: Glyph[]) {
+    this.positions = glyphs.map(({ advanceWidth }) => ({ xAdvance: advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 }));
   }
+
+  get advanceWidth(): number {
+    return this.positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+  }
+}
+
+/** Sets one glyph after another, unless a word has a combining mark. Shaping every word takes half of a PDF's time. */
+function asTyped(font: Font): Font {
+  const shape = font.layout.bind(font);
+  const features = Object.fromEntries(SUBSTITUTIONS.map((tag) => [tag, false]));
+  const glyphOf = memoized((character: string) => font.glyphForCodePoint(character.codePointAt(0) ?? 0));
+  font.layout = (text) =>
+    /\p{M}/u.test(text) ? shape(text, features) : (new PlainRun([...text].map(glyphOf)) as GlyphRun);
   return font;
 }
+
+/** A font is kept as long as the thread that writes files, which ends when it is idle. */
+export const openFont = memoized((name: PdfFontName): Font => {
+  const font = readFont(readFileSync(pdfFontFile(name))) as Font;
+  return name === 'main' ? asTyped(font) : font;
+});

@@ -61,10 +61,13 @@ export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions
   const top = pdf.y;
   let left = MARGIN;
   let bottom = top;
+  let lastInk: Run['ink'];
   for (const { box, texts } of cells) {
     pdf.y = top + padding;
     for (const { ink, draw } of texts) {
-      pdf.fillColor(INK[ink]).x = left;
+      if (ink !== lastInk) pdf.fillColor(INK[ink]);
+      lastInk = ink;
+      pdf.x = left;
       draw();
     }
     bottom = Math.max(bottom, pdf.y + padding);

@@ -1,7 +1,9 @@
 // pdfkit sets a text in one font, and a name can be in any script. This gives each character a font that has it.
 import type { Font } from 'fontkit';
 import type { PdfFontName } from '../../../installation';
+import { memoized } from '../../../memoized';
 import { openFont } from './pdfFonts';
+import type { StampingDocument } from './pdfStamps';
 
 /** Printed in place of a character that no font here has. */
 export const MISSING = '□';
@@ -12,6 +14,11 @@ const FALLBACKS: [PdfFontName, RegExp][] = [
   ['thai', /\p{Script_Extensions=Thai}/u],
   ['arabic', /\p{Script_Extensions=Arabic}/u],
 ];
+
+const fontFor = memoized((character: string): PdfFontName | undefined => {
+  const has = (name: PdfFontName): boolean => openFont(name).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+  return has('main') ? 'main' : FALLBACKS.find(([name, script]) => script.test(character) && has(name))?.[0];
+});
 
 export interface TextBox {
   width: number;
@@ -37,17 +44,27 @@ export class Typesetter {
   hasMissed = false;
   private readonly fonts = new Map<PdfFontName, Font>();
 
-  constructor(readonly pdf: PDFKit.PDFDocument) {
+  private readonly measure = memoized((text: string) => {
+    const pieces = this.piecesOf(text);
+    const printed = pieces.map((piece) => piece.text).join('');
+    return { pieces, printed, widthPerPoint: this.pdf.fontSize(1).widthOfString(printed) };
+  });
+
+  /** One point high. */
+  private readonly stampOf = memoized((printed: string) =>
+    this.pdf.record(() => this.pdf.fontSize(1).text(printed, 0, 0, { lineBreak: false })),
+  );
+
+  constructor(readonly pdf: StampingDocument) {
     this.open('main');
     pdf.font('main');
   }
 
   /** Measured in the main font, so a line that wraps in another one may not be counted. */
   set(text: string, size: number, box: TextBox): SetText {
+    const { pieces, printed, widthPerPoint } = this.measure(text);
     const pdf = this.pdf.fontSize(size);
-    const pieces = this.piecesOf(text);
-    const printed = pieces.map((piece) => piece.text).join('');
-    const width = pdf.widthOfString(printed);
+    const width = widthPerPoint * size;
     if ((width > box.width && box.align === 'left') || pieces.some(({ font }) => font !== 'main')) {
       return { height: pdf.heightOfString(printed, box), draw: () => this.flow(pieces, size, box) };
     }
@@ -55,8 +72,8 @@ export class Typesetter {
     const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
     const draw = (): void => {
       const left = pdf.x + (box.align === 'right' ? Math.max(0, box.width - width) : 0);
-      pdf.fontSize(size * Math.min(1, box.width / width));
-      pdf.text(printed, left, pdf.y, { lineBreak: false }).y += height;
+      pdf.stamp(this.stampOf(printed), left, pdf.y, size * Math.min(1, box.width / width));
+      pdf.y += height;
     };
     return { height, draw };
   }
@@ -66,6 +83,7 @@ export class Typesetter {
     const { ascent, unitsPerEm } = this.open('main');
     const lineHeight = pdf.currentLineHeight(true) + box.lineGap;
     for (const [index, piece] of pieces.entries()) {
+      this.open(piece.font);
       pdf.font(piece.font).text(piece.text, {
         height: Infinity,
         ...box,
@@ -91,14 +109,6 @@ export class Typesetter {
     return font;
   }
 
-  private fontFor(character: string): PdfFontName | undefined {
-    const has = (name: PdfFontName): boolean =>
-      this.open(name).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
-    return has('main')
-      ? 'main'
-      : FALLBACKS.find(([name, script]) => script.test(character) && has(name))?.[0];
-  }
-
   private piecesOf(text: string): Piece[] {
     const visible = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').replace(/\s/g, ' ');
     const pieces: Piece[] = [];
@@ -109,7 +119,7 @@ export class Typesetter {
     };
     // Spaces within one script stay in its piece, so that an Arabic name of several words is shaped as one.
     for (const [, spaces = '', character = ''] of visible.normalize().matchAll(/( *)(\S)/gu)) {
-      const found = this.fontFor(character);
+      const found = fontFor(character);
       this.hasMissed ||= !found;
       const font = found ?? 'main';
       if (spaces) add(pieces.at(-1)?.font === font ? font : 'main', spaces);

@@ -1,15 +1,17 @@
+import type { Day } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import { advanceSteps } from '@facility/domain/settlement/advances';
 import { payoutSteps } from '@facility/domain/settlement/payout';
 import type { Words } from '@facility/domain/words/index';
 import { buffer } from 'node:stream/consumers';
-import PdfDocument from 'pdfkit';
+import { memoized } from '../../../memoized';
 import type { StatementView } from '../schemas';
 import type { Column } from './columns';
 import type { PdfOrder, PdfPart } from './fileParts';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
+import { StampingDocument } from './pdfStamps';
 import { MISSING, Typesetter } from './pdfText';
 import { classColumns, paymentColumns, roleColumn, saleKindColumn, shareColumns } from './tables';
 
@@ -97,12 +99,12 @@ function drawPay(setter: Typesetter, { files, pay }: Words, statement: Statement
 }
 
 interface Locale {
-  words: Words;
+  formatDay: (day: Day) => string;
   currency: Currency;
 }
 
-function textOf<Item>(column: Column<Item>, item: Item, { words, currency }: Locale): string {
-  if (column.type === 'day') return words.files.day(column.of(item));
+function textOf<Item>(column: Column<Item>, item: Item, { formatDay, currency }: Locale): string {
+  if (column.type === 'day') return formatDay(column.of(item));
   const value = column.of(item) ?? '';
   return column.type === 'money' && typeof value === 'number' ? formatMoney(value, currency) : String(value);
 }
@@ -136,7 +138,7 @@ export function drawStatement(words: Words, order: PdfOrder, parts: PdfPart[]): 
   const { facilityName, statement } = order;
   const { files } = words;
   const title = files.pdf.title(statement.instructorName, statement.month, facilityName);
-  const pdf = new PdfDocument({
+  const pdf = new StampingDocument({
     size: 'A4',
     margin: MARGIN,
     lang: files.language,
@@ -144,7 +146,7 @@ export function drawStatement(words: Words, order: PdfOrder, parts: PdfPart[]): 
     info: { Title: title, CreationDate: new Date(statement.lock?.at ?? 0) },
   });
   const setter = new Typesetter(pdf);
-  const locale = { words, currency: statement.currency };
+  const locale = { formatDay: memoized(files.day), currency: statement.currency };
   const classes = parts.flatMap((part) => ('classes' in part ? part.classes : []));
   const payments = parts.flatMap((part) => ('payments' in part ? part.payments : []));
   drawMasthead(setter, words, order);

@@ -13,7 +13,7 @@ import { zipDate } from './zipDate';
 const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 interface NamedFile {
-  name: string;
+  stem: string;
   bytes: Buffer;
 }
 
@@ -31,9 +31,10 @@ async function* zipped(files: AsyncIterable<NamedFile>, day: Day): AsyncGenerato
     if (error) throw error;
     written.push(chunk);
   });
-  for await (const { name, bytes } of files) {
+  const taken = new Set<string>();
+  for await (const { stem, bytes } of files) {
     // A PDF is compressed already.
-    const entry = Object.assign(new ZipPassThrough(name), UNIX_FILE);
+    const entry = Object.assign(new ZipPassThrough(`${claimStem(stem, taken)}.pdf`), UNIX_FILE);
     entry.mtime = zipDate(day);
     zip.add(entry);
     entry.push(bytes, true);
@@ -45,18 +46,15 @@ async function* zipped(files: AsyncIterable<NamedFile>, day: Day): AsyncGenerato
 
 /**
  * Each instructor's PDF, sent as it is written: a large team takes longer than a client or a proxy waits for
- * an answer to start. Only one PDF is held at a time, and the work stops if the download does.
+ * an answer to start. The next is read while one is drawn, and the work stops if the download does.
  */
 export async function streamStatementsZip(db: Db, facility: Facility, month: Month): Promise<Readable> {
   assertLocked(facility, month);
   const { instructors, lock } = await lockedOverview(db, facility, month);
-  async function* statements(): AsyncGenerator<NamedFile> {
-    const taken = new Set<string>();
-    for (const { instructorId } of instructors) {
-      const contents = await statementContents(db, facility, month, instructorId);
-      const stem = claimStem(statementStem(contents.statements[0]), taken);
-      yield { name: `${stem}.pdf`, bytes: await writeStatementPdf(contents) };
-    }
+  async function write({ instructorId }: { instructorId: string }): Promise<NamedFile> {
+    const contents = await statementContents(db, facility, month, instructorId);
+    return { stem: statementStem(contents.statements[0]), bytes: await writeStatementPdf(contents) };
   }
-  return Readable.from(zipped(statements(), lock.day), { objectMode: false });
+  const files: AsyncIterable<NamedFile> = Readable.from(instructors).map(write, { concurrency: 2 });
+  return Readable.from(zipped(files, lock.day), { objectMode: false });
 }

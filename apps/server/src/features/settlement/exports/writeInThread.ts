@@ -39,7 +39,7 @@ function keepForNext(thread: Worker): void {
 /** The parts go a page at a time, so that only the thread ever holds a whole month. */
 export const writeInThread = <Order extends FileOrder>(
   order: Order,
-  parts: AsyncIterable<PartOf<Order>>,
+  parts: AsyncIterable<PartOf<Order>> | PartOf<Order>[],
 ): Promise<Buffer> =>
   files.runExclusive(async () => {
     const thread = takeThread();

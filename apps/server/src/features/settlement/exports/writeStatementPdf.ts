@@ -2,13 +2,11 @@ import type { StatementContents } from './contents';
 import type { PdfPart } from './fileParts';
 import { writeInThread } from './writeInThread';
 
-async function* partsOf(contents: StatementContents): AsyncGenerator<PdfPart> {
-  for await (const classes of contents.classes()) yield { classes };
-  for await (const payments of contents.payments()) yield { payments };
+/** One instructor's lists are short, so they are read before the turn, while the thread draws another's. */
+export async function writeStatementPdf(contents: StatementContents): Promise<Buffer> {
+  const parts: PdfPart[] = [];
+  for await (const classes of contents.classes()) parts.push({ classes });
+  for await (const payments of contents.payments()) parts.push({ payments });
+  const [statement] = contents.statements;
+  return writeInThread({ format: 'pdf', facilityName: contents.facilityName, statement }, parts);
 }
-
-export const writeStatementPdf = (contents: StatementContents): Promise<Buffer> =>
-  writeInThread(
-    { format: 'pdf', facilityName: contents.facilityName, statement: contents.statements[0] },
-    partsOf(contents),
-  );
