@@ -32,6 +32,6 @@ export const count = <Row>(title: string, of: (row: Row) => number): Column<Row>
 export const day = (title: string): Column<{ day: Day }> => ({
   type: 'day',
   title,
-  width: 13,
+  width: 16,
   of: (row) => row.day,
 });

@@ -13,7 +13,12 @@ class PlainRun {
   readonly positions: GlyphRun['positions'];
 
   constructor(readonly glyphs: Glyph[]) {
-    this.positions = glyphs.map(({ advanceWidth }) => ({ xAdvance: advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 }));
+    this.positions = glyphs.map(({ advanceWidth }) => ({
+      xAdvance: advanceWidth,
+      yAdvance: 0,
+      xOffset: 0,
+      yOffset: 0,
+    }));
   }
 
   get advanceWidth(): number {

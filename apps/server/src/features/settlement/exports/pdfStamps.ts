@@ -8,8 +8,8 @@ export class StampingDocument extends PdfDocument {
   private recording: string[] | undefined;
 
   override addContent(operators: string): this {
-    if (!this.recording) return super.addContent(operators);
-    this.recording.push(operators);
+    if (this.recording) this.recording.push(operators);
+    else super.addContent(operators);
     return this;
   }
 

@@ -15,8 +15,12 @@ const FALLBACKS: [PdfFontName, RegExp][] = [
   ['arabic', /\p{Script_Extensions=Arabic}/u],
 ];
 
+/** A text that fits its box at this share of its size is set smaller rather than broken. */
+const LEAST_SCALE = 0.85;
+
 const fontFor = memoized((character: string): PdfFontName | undefined => {
-  const has = (name: PdfFontName): boolean => openFont(name).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+  const has = (name: PdfFontName): boolean =>
+    openFont(name).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
   return has('main') ? 'main' : FALLBACKS.find(([name, script]) => script.test(character) && has(name))?.[0];
 });
 
@@ -65,7 +69,7 @@ export class Typesetter {
     const { pieces, printed, widthPerPoint } = this.measure(text);
     const pdf = this.pdf.fontSize(size);
     const width = widthPerPoint * size;
-    if ((width > box.width && box.align === 'left') || pieces.some(({ font }) => font !== 'main')) {
+    if ((width * LEAST_SCALE > box.width && box.align === 'left') || pieces.some(({ font }) => font !== 'main')) {
       return { height: pdf.heightOfString(printed, box), draw: () => this.flow(pieces, size, box) };
     }
     // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.

@@ -60,7 +60,7 @@ export const lineColumns = ({ files: { columns }, pay }: Words): Column<Statemen
 
 export const classColumns = ({ files, pay }: Words): Column<TaughtClass>[] => [
   day(files.columns.day),
-  text(files.columns.time, 13, (row) => `${row.startTime}–${row.endTime}`),
+  text(files.columns.time, 15, (row) => `${row.startTime}–${row.endTime}`),
   text(files.columns.class, 22, (row) => row.className),
   count(files.columns.minutes, (row) => row.minutes),
   count(files.columns.attended, (row) => row.attended),
