@@ -21,6 +21,7 @@ const EXCEPTIONS = {
   kiosk: ['POST /checkin', 'GET /kiosk', 'DELETE /kiosk'],
   payee: [
     `GET ${F}/class-types`,
+    ...['GET', 'PUT', 'DELETE'].map((method) => `${method} ${F}/instructors/{instructorId}/bank-account`),
     `GET ${F}/instructors`,
     ...['', '/pay', '/pay/history'].map((path) => `GET ${F}/instructors/{instructorId}${path}`),
     ...['', '/facts', '/net-sales', '/left-out', '/changes', '/corrections', '/history', '/export'].map(

@@ -54,9 +54,10 @@ export class Typesetter {
     return { pieces, printed, widthPerPoint: this.pdf.fontSize(1).widthOfString(printed) };
   });
 
-  /** One point high. */
-  private readonly stampOf = memoized((printed: string) =>
-    this.pdf.record(() => this.pdf.fontSize(1).text(printed, 0, 0, { lineBreak: false })),
+  private readonly stampsIn = memoized((size: number) =>
+    memoized((printed: string) =>
+      this.pdf.record(() => this.pdf.fontSize(size).text(printed, 0, 0, { lineBreak: false })),
+    ),
   );
 
   constructor(readonly pdf: StampingDocument) {
@@ -69,14 +70,17 @@ export class Typesetter {
     const { pieces, printed, widthPerPoint } = this.measure(text);
     const pdf = this.pdf.fontSize(size);
     const width = widthPerPoint * size;
-    if ((width * LEAST_SCALE > box.width && box.align === 'left') || pieces.some(({ font }) => font !== 'main')) {
+    if (
+      (width * LEAST_SCALE > box.width && box.align === 'left') ||
+      pieces.some(({ font }) => font !== 'main')
+    ) {
       return { height: pdf.heightOfString(printed, box), draw: () => this.flow(pieces, size, box) };
     }
     // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
     const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
     const draw = (): void => {
       const left = pdf.x + (box.align === 'right' ? Math.max(0, box.width - width) : 0);
-      pdf.stamp(this.stampOf(printed), left, pdf.y, size * Math.min(1, box.width / width));
+      pdf.stamp(this.stampsIn(size)(printed), left, pdf.y, Math.min(1, box.width / width));
       pdf.y += height;
     };
     return { height, draw };
