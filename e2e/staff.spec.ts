@@ -1,6 +1,8 @@
 import { lock, statementPath } from '../apps/server/src/features/settlement/testing/months';
 import { controls, expect, saveScreenshots, test } from './support';
 
+const timelineOf = (page) => page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
+
 test('a newcomer adds an instructor with pay on one form, copies it, and adds a manager', async ({
   app,
   page,
@@ -27,6 +29,12 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   await press(/^Instructor to copy/);
   await choose(/김하나/);
   await expect(page.getByRole('main').getByText('₩1,000,000 a month', { exact: true })).toBeVisible();
+  await field('Hire date').fill('2021.9.16');
+  await press('Add instructor');
+  await expect(dialog).toContainText('Every month from September 2021 on');
+  await saveScreenshots(page, 'hired-long-ago');
+  await controls(page).inDialog.press('Cancel');
+  await expect(alert('Enter the day from which')).toBeVisible();
   await field('Hire date').fill('2026.9.16');
   await press('Add instructor');
   await expect(button(/José.*₩1,000,000/)).toBeVisible();
@@ -49,12 +57,12 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   await expect(page.getByText('Nobody but the owner runs this facility.')).toBeVisible();
 });
 
-test('a raise is typed as bands, tried on a locked month, and saved from a date', async ({
+test('a raise is typed as bands, tried on a locked month, and saved with back pay', async ({
   app,
   page,
   studio,
 }) => {
-  const { button, press, field, choose, alert, look } = controls(page);
+  const { button, press, field, choose, alert, text, look } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
   const yoga = await facility.classType();
@@ -70,6 +78,8 @@ test('a raise is typed as bands, tried on a locked month, and saved from a date'
     });
   }
   await lock(facility, '2026-08');
+  const taxi = { amount: 3_000, reason: 'Taxi fare', correctsMonth: '2026-08' };
+  await facility.owner.post(`${statementPath(facility, '2026-09', hana)}/adjustments`, taxi);
 
   await app.open(`/app/staff/${hana.id}/pay`, facility.owner);
   await press(/₩20,000 for each group class/);
@@ -84,26 +94,34 @@ test('a raise is typed as bands, tried on a locked month, and saved from a date'
   await expect(alert('Pay more than the band before.')).toBeVisible();
   await field('Band 2 rate').fill('25,000');
   const preview = page.getByRole('group', { name: 'Try it on a month' });
+  await expect(text('October 2026')).toBeVisible();
+  await press('Previous month');
+  await press('Previous month');
   await expect(preview).toHaveText('Before₩1,040,000After₩1,045,000Difference+₩5,000');
   await look('rule-editor');
   await preview.scrollIntoViewIfNeeded();
   await saveScreenshots(page, 'rule-preview');
 
-  await field('New terms from').fill('2026-08-20');
+  await field('New terms from').fill('2026-08-05');
   await press('Save rule');
-  await expect(alert('August 2026 is locked')).toBeVisible();
-  await choose('Today');
+  await expect(alert('August 2026 is locked. Ask for back pay')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Back pay' })).toContainText(/August 2026\+₩5,000.*Taxi fare/);
+  await page.getByRole('switch', { name: 'Post this as back pay' }).click();
+  await look('back-pay');
   await press('Save rule');
-  await expect(button(/₩20,000 for each group class, rising to ₩25,000 from 2 heads/)).toContainText(
-    'From Sep 15, 2026',
-  );
-  await expect(page.getByText(/^Changed “₩20,000 for each group class” to/)).toBeVisible();
-  await press('Show 1 ended');
-  await expect(button(/Aug 1 – Sep 14, 2026/)).toBeVisible();
+  await expect(button(/rising to ₩25,000 from 2 heads/)).toContainText('From Aug 5, 2026 · As back pay before Sep 1, 2026');
+  await press('Back');
+  await expect(text(/^Changed “₩20,000 for each group class” to/)).toBeVisible();
   await look('pay');
-  expect((await facility.owner.get(`${facility.path}/settlement/2026-08/statements/${hana.id}`)).total).toBe(
-    1_040_000,
-  );
+
+  await page.goto(`/app/settlement/2026-08/statements/${hana.id}`);
+  await expect(button(/Taxi fare/)).toBeVisible();
+  await button(/^Back pay/).scrollIntoViewIfNeeded();
+  await look('corrected-since');
+  await press(/^Back pay/);
+  await expect(text(/₩5,000 \(1 group class × ₩5,000\), in place of/)).toBeVisible();
+  await look('back-pay-line');
+  expect((await facility.owner.get(statementPath(facility, '2026-08', hana))).total).toBe(1_040_000);
 });
 
 test('a rule is ended, though not within locked days, and then runs on again', async ({
@@ -111,7 +129,7 @@ test('a rule is ended, though not within locked days, and then runs on again', a
   page,
   studio,
 }) => {
-  const { button, press, field, alert, dialog, look } = controls(page);
+  const { press, field, alert, dialog, look } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
   await facility.payRule(hana, { kind: 'base', amount: 900_000, startsOn: '2026-07-10' });
@@ -119,7 +137,7 @@ test('a rule is ended, though not within locked days, and then runs on again', a
   await app.open(`/app/staff/${hana.id}/pay`, facility.owner);
   await press(/₩900,000 a month/);
   await press(/^End this rule/);
-  await expect(dialog).toContainText(/From Jul 10, 2026.*Saving will not change August 2026.*−₩900,000/);
+  await expect(dialog).toContainText(/From Oct 1, 2026Nothing is paid.*October 2026.*−₩900,000/);
   await look('rule-end');
   for (const [day, refusal] of [
     ['2026-07-09', 'Jul 10, 2026'],
@@ -131,15 +149,14 @@ test('a rule is ended, though not within locked days, and then runs on again', a
   }
 
   await field('Last day').fill('2026-09-20');
-  await press('Next month');
   await expect(dialog).toContainText('Before₩900,000After₩600,000');
   await expect(dialog).not.toContainText('Saving will not change');
   await press('Save end');
-  await press(/₩900,000 a month.*Jul 10 – Sep 20, 2026/);
+  await expect(timelineOf(page)).toHaveText([/Jul 10 – Sep 20, 2026/, /The rule has ended/]);
   await press(/^Change its end/);
   await field('Last day').fill('');
   await press('Save end');
-  await expect(button(/₩900,000 a month.*From Jul 10, 2026/)).toBeVisible();
+  await expect(timelineOf(page)).toHaveText([/₩900,000 a month.*From Jul 10, 2026/]);
 });
 
 test('bad input is refused on its field, and the form keeps what was typed', async ({
@@ -232,6 +249,8 @@ test('a template, withholding and a last day, which lists the sessions to reassi
   await press(/Correct a mistake/);
   await field('Share of lesson value').fill('42,5 %');
   await press('Save rule');
+  await expect(timelineOf(page)).toHaveText([/42.5%/, /Not employed/]);
+  await press('Back');
   await expect(button(/42.5% of the lesson value taught/)).toContainText('Aug 1 – Sep 20, 2026');
   await press(/^Last day/);
   await field('Last working day').fill('');
@@ -240,12 +259,12 @@ test('a template, withholding and a last day, which lists the sessions to reassi
   await expect(button(/₩500,000 a month/)).toContainText('From Oct 1, 2026');
 });
 
-test('a raise is postponed and deleted with no gap in pay, and a leaver comes back', async ({
+test('a rule has one rate a day through a raise, a week at another rate, and time away', async ({
   app,
   page,
   studio,
 }) => {
-  const { button, press, field, alert, text, dialog, look } = controls(page);
+  const { button, press, field, alert, inDialog, dialog, look } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Kim' });
   await facility.payRule(hana, { kind: 'base', amount: 3_000_000, startsOn: '2026-08-01' });
@@ -257,18 +276,28 @@ test('a raise is postponed and deleted with no gap in pay, and a leaver comes ba
   await field(/a month/).fill('3,300,000');
   await press('Save rule');
   await press(/₩3,300,000 a month.*From Oct 1, 2026/);
-  await press(/Correct a mistake/);
+  await inDialog.press(/Correct a mistake/);
   await field('First day').fill('2026-11-01');
-  await expect(text(/The earlier rule now pays.*Oct 31, 2026/)).toBeVisible();
+  await expect(page.getByRole('group', { name: 'What changes' })).toContainText(
+    /Oct 1 – .*31, 2026₩3,000,000 a monthIn place of ₩3,300,000 a month/,
+  );
   await saveScreenshots(page, 'raise-postponed');
   await press('Save rule');
-  await press(/₩3,300,000 a month.*From Nov 1, 2026/);
-  expect(await totalIn('2026-10')).toBe(3_000_000);
-  await press(/Delete this rule/);
-  await expect(dialog).toContainText('Difference₩0');
+  await press(/^Change from a date/);
+  await field(/a month/).fill('6,100,000');
+  await field('New terms from').fill('2026-10-11');
+  await field('Last day').fill('2026-10-17');
+  await press('Save rule');
+  await expect(timelineOf(page)).toHaveText([/₩3,000,000.*Oct 10/, /₩6,100,000/, /₩3,000,000.*Oct 18/, /₩3,300,000.*From Nov 1/]);
+  expect(await totalIn('2026-10')).toBe(3_700_000);
+  await press(/₩3,300,000 a month/);
+  await look('rate-actions');
+  await press(/Delete this rate/);
+  await expect(dialog).toContainText(/November 2026.*Difference−₩300,000/);
   await saveScreenshots(page, 'raise-deleted');
-  await press('Delete rule');
-  await expect(button(/₩3,000,000 a month/)).toContainText('From Aug 1, 2026');
+  await press('Delete rate');
+  await expect(timelineOf(page).last()).toContainText('From Oct 18, 2026');
+  await press('Back');
 
   await press(/^Last day/);
   await field('Last working day').fill('2026-08-31');
@@ -280,8 +309,11 @@ test('a raise is postponed and deleted with no gap in pay, and a leaver comes ba
   await field('Paid again from').fill('2026-09-21');
   await look('coming-back');
   await press('Save last day');
-  await expect(button(/₩3,000,000 a month.*From Sep 21, 2026/)).toBeVisible();
+  await expect(button(/₩3,000,000 a month.*Sep 21 – Oct 10, 2026/)).toBeVisible();
   await saveScreenshots(page, 'came-back');
+  await press(/₩3,000,000 a month/);
+  await expect(timelineOf(page).nth(1)).toContainText(/Not employed.*Sep 1/);
+  await look('timeline');
   expect(await totalIn('2026-09')).toBe(1_000_000);
 });
 
@@ -326,8 +358,10 @@ test('an instructor sets their hours, books a shared time, and only reads their 
   await field('Bio').fill('Ten years of strength coaching.');
   await press('Save');
   await press('My pay rules');
-  await expect(page.getByText('₩35,000 for each private class')).toBeVisible();
-  await expect(button(/Add rule|₩35,000|Withholding/)).toHaveCount(0);
+  await expect(button(/Add rule|Withholding/)).toHaveCount(0);
+  await press(/₩35,000 for each private class/);
+  await expect(timelineOf(page)).toHaveCount(1);
+  await expect(button(/Change from a date|₩35,000/)).toHaveCount(0);
   expect((await hana.get(`${facility.path}/instructors/${hana.id}`)).bio).toBe(
     'Ten years of strength coaching.',
   );
