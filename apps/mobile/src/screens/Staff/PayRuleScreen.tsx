@@ -154,7 +154,7 @@ function RuleForm({ terms, mode, edited, month }: RuleFormProps): ReactNode {
                     message={t('staff.rule.alsoRunning', { rule: sentenceOf(overlapping.rate) })}
                   />
                 )}
-                <EditPreview edit={editOf(rule)} editing={editing} />
+                <EditPreview edit={editOf(rule)} editing={editing} clearRefusal={form.clearErrors} />
               </>
             )}
           </Panel>

@@ -61,7 +61,7 @@ function TemplateForm({ terms, month }: { terms: PayTerms; month?: string }): Re
       <DateField form={form} name="startsOn" label={t('staff.rule.startsOn')} />
       {rules.length > 0 && (
         <Panel padded>
-          <EditPreview edit={{ type: 'add', rules }} editing={editing} />
+          <EditPreview edit={{ type: 'add', rules }} editing={editing} clearRefusal={form.clearErrors} />
         </Panel>
       )}
     </FormPage>

@@ -35,6 +35,7 @@ test('months of random business keep every promise, whatever the server’s time
     expect([...done]).toEqual(expect.arrayContaining([...Object.keys(ACTIONS), 'monthLocked']));
     expect(files.length).toBeGreaterThanOrEqual(3);
     const lines = months.flatMap(({ statements }) => statements.flatMap((statement) => statement.lines));
+    expect(lines.some(({ adjustment }) => adjustment?.backPay)).toBe(true);
     expect(new Set(lines.map(({ type }) => type))).toEqual(
       new Set(['rule', 'refund', 'teamRefund', 'adjustment', 'reversal']),
     );

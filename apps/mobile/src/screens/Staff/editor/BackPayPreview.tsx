@@ -1,13 +1,12 @@
 import { formatMonth } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
-import type { RuleEdit } from '@facility/domain/payRules/edits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackPayPreview, type BackPayMonth } from '../../../api/payRules';
 import { Banner, Fact, Inline, Loaded, Money, Rule, Section, Stack, Text, Toggle } from '../../../components';
 import { formatDay, words } from '../../../locales';
 import { useFacility } from '../../../session';
-import type { Editing } from './useEditing';
+import type { PreviewProps } from './useEditing';
 
 function MonthOwed({ month, amount, working, corrections }: BackPayMonth): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ function MonthOwed({ month, amount, working, corrections }: BackPayMonth): React
 }
 
 /** What an edit that reaches locked months would post, and the switch that asks for it. */
-export function BackPayPreview({ edit, editing }: { edit: RuleEdit; editing: Editing }): ReactNode {
+export function BackPayPreview({ edit, editing, clearRefusal }: PreviewProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = useFacility();
   return (
@@ -66,7 +65,10 @@ export function BackPayPreview({ edit, editing }: { edit: RuleEdit; editing: Edi
                 label={t('backPay.ask')}
                 detail={t('backPay.askDetail', { month: postedIn ? formatMonth(postedIn) : '' })}
                 value={editing.backPay}
-                onChange={editing.onBackPay}
+                onChange={(isAsked) => {
+                  editing.onBackPay(isAsked);
+                  clearRefusal();
+                }}
               />
             </Stack>
           </Stack>

@@ -24,7 +24,7 @@ import { words } from '../../../locales';
 import { useFacility } from '../../../session';
 import { BackPayPreview } from './BackPayPreview';
 import { RateChanges } from './RateChanges';
-import type { Editing } from './useEditing';
+import type { PreviewProps } from './useEditing';
 
 function ChangedLines({ before, after }: PayPreview): ReactNode {
   const { t } = useTranslation();
@@ -108,7 +108,7 @@ function openingMonth({ firstMonth }: Trial, running: Month): Month {
 }
 
 /** What an unsaved edit changes, and what a month's total would be with it. */
-export function EditPreview({ edit, editing }: { edit: RuleEdit; editing: Editing }): ReactNode {
+export function EditPreview({ edit, editing, clearRefusal }: PreviewProps): ReactNode {
   const { t } = useTranslation();
   const { today } = useFacility();
   const { terms } = editing;
@@ -128,7 +128,7 @@ export function EditPreview({ edit, editing }: { edit: RuleEdit; editing: Editin
   return (
     <>
       <RateChanges terms={terms} changes={trial.changes} />
-      {trial.reachesLocked && <BackPayPreview edit={edit} editing={editing} />}
+      {trial.reachesLocked && <BackPayPreview {...{ edit, editing, clearRefusal }} />}
       <Section title={t('staff.preview.title')}>
         <MonthSwitch month={month} onChange={editing.onMonth} />
         <Figures instructorId={terms.instructorId} month={month} {...rulesToPreview(trial, month)} />

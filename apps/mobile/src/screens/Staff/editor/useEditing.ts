@@ -18,6 +18,13 @@ export interface Editing {
   save: (edit: RuleEdit) => Promise<PayTerms>;
 }
 
+export interface PreviewProps {
+  edit: RuleEdit;
+  editing: Editing;
+  /** The form's last refusal may have asked for back pay, so it goes when that is switched. */
+  clearRefusal: () => void;
+}
+
 export function useEditing(terms: PayTerms): Editing {
   const { today } = useFacility();
   const write = useEditPayRules(terms);

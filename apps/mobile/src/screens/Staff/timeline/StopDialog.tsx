@@ -69,7 +69,7 @@ export function StopDialog({ terms, timeline, rate, type, onClose, onSaved }: St
       ) : (
         <Text color="muted">{t('payTimeline.removeMessage')}</Text>
       )}
-      <EditPreview edit={editOf(typedEnd)} editing={editing} />
+      <EditPreview edit={editOf(typedEnd)} editing={editing} clearRefusal={form.clearErrors} />
     </FormDialog>
   );
 }

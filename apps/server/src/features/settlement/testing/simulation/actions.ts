@@ -1,9 +1,11 @@
 // What happens in a studio, all through the API. Many of these are refused, as they would be in life.
 import { addMonths, clockTimeOf, firstDayOf, monthOf } from '@facility/domain/calendar';
+import { isLocked } from '@facility/domain/openMonth';
 import { ruleTerms } from '@facility/domain/settlement/testing/arbitraries';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import type { Answer } from '../../../../testing/client';
+import { getFacility } from '../../../../records/facilities/facility';
 import { listRules } from '../../statementRules';
 import { monthPath, statementPath } from '../months';
 import type { World } from './world';
@@ -195,22 +197,43 @@ async function carryOver(world: World) {
   return answer;
 }
 
+const someRate = ({ dice }: World, rule: { pct?: number }) =>
+  rule.pct === undefined ? { amount: dice.below(3_000) } : { pct: dice.below(3_000) / 100 };
+
+const editRule = (world: World, rule: { id: string; instructorId: string }, edit: object) =>
+  desk(world).post(world.at(`instructors/${rule.instructorId}/pay/edits`), { ruleIds: [rule.id], ...edit });
+
 async function changeRule(world: World) {
   const { dice, facility, studio } = world;
   const rule = dice.pick(await listRules(studio.db, facility.id));
-  const edits = world.at(`instructors/${rule.instructorId}/pay/edits`);
   const first = firstDayOf(addMonths(someMonth(world), dice.below(2)));
   const startsOn = dice.pick([first, world.dayWithin(-20, 5)]);
-  const rate = rule.pct === undefined ? { amount: dice.below(3_000) } : { pct: dice.below(3_000) / 100 };
-  return desk(world).post(
-    edits,
+  const changed = { ...rule, ...someRate(world, rule) };
+  return editRule(
+    world,
+    rule,
     dice.pick([
-      { type: 'change', ruleIds: [rule.id], rules: [{ ...rule, ...rate, startsOn }] },
-      { type: 'correct', ruleIds: [rule.id], rules: [{ ...rule, ...rate }] },
+      { type: 'change', rules: [{ ...changed, startsOn, endsOn: undefined }] },
+      { type: 'change', rules: [{ ...changed, startsOn, endsOn: world.dayWithin(5, 20) }] },
+      { type: 'correct', rules: [changed] },
       { type: 'add', rules: rulesFrom(world, first, 1) },
-      { type: 'end', ruleIds: [rule.id], endsOn: startsOn },
+      { type: 'end', endsOn: dice.pick([startsOn, undefined]) },
+      { type: 'remove', backPay: true },
     ]),
   );
+}
+
+/** Half of the time a commission, which later refunds must follow. */
+async function payBack(world: World) {
+  const { dice, facility, studio } = world;
+  const { lockedThrough } = await getFacility(studio.db, facility.id);
+  const locked = (await listRules(studio.db, facility.id)).filter(({ startsOn }) =>
+    isLocked({ lockedThrough }, startsOn),
+  );
+  const rule = dice.pick(dice.pick([locked, locked.filter(({ kind }) => kind === 'salesPct')]));
+  if (!rule) return undefined;
+  const rules = [{ ...rule, ...someRate(world, rule), endsOn: dice.pick([undefined, rule.endsOn]) }];
+  return editRule(world, rule, { type: 'change', rules, backPay: true });
 }
 
 async function deleteAccount(world: World) {
@@ -322,6 +345,7 @@ export const ACTIONS: Record<string, [weight: number, action: Action]> = {
   cancelSession: [1, onSession('post', '/cancel', () => ({}))],
   correctRoster: [2, correctRoster],
   changeRule: [2, changeRule],
+  payBack: [2, payBack],
   setWithholding: [1, setWithholding],
   moveLastDay: [1, moveLastDay],
   adjust: [2, adjust],

@@ -1,5 +1,6 @@
 import { addMonths, firstDayOf, HOUR, monthOf } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
+import { rulesOf } from '@facility/domain/payRules/timeline';
 import { ENGLISH } from '@facility/domain/words/index';
 import { expect } from 'vitest';
 import { studioForTest } from '../../../../testing/forTest';
@@ -72,6 +73,23 @@ async function expectUnchanged(world: World, month: string, record) {
   }
 }
 
+/** What a locked month's rules paid, and all its back pay, come to what the rates now agreed earn on today's rows. */
+async function expectBackPayComplete({ facility, instructors }: World, month: string) {
+  const earned = (lines) => sum(lines.filter(({ type }) => type === 'rule').map(({ amount }) => amount));
+  for (const instructor of instructors) {
+    const statement = statementPath(facility, month, instructor);
+    const plan = await facility.owner.get(`${facility.path}/instructors/${instructor.id}/pay`);
+    const { before, after } = await facility.owner.post(`${statement}/preview`, {
+      rules: rulesOf(plan, 'agreed'),
+    });
+    const posted = (await facility.owner.get(`${statement}/corrections`)).items.flatMap(
+      ({ backPay }) => backPay ?? [],
+    );
+    const paidBack = sum(posted.map(({ was, now }) => earned(now) - earned(was)));
+    expect(earned(before.lines) + paidBack, `${month} with back pay`).toBe(earned(after.lines));
+  }
+}
+
 async function expectPaymentsAccountedFor({ studio }: World, months) {
   const payments = await studio.db.selectFrom('payments').selectAll().where('status', '=', 'paid').execute();
   const shown = months.flatMap((month) => month.payments);
@@ -106,7 +124,8 @@ export async function simulate(seed: number) {
       pct: dice.below(4_000) / 100,
       startsOn,
     }));
-    const rules = [...shares, ...rulesFrom(world, startsOn, 3)];
+    const assisting = { kind: 'perHour', amount: 700, role: 'assistant', startsOn };
+    const rules = [...shares, assisting, ...rulesFrom(world, startsOn, 3)];
     await facility.owner.post(world.at(`instructors/${id}/pay/edits`), { type: 'add', rules });
   }
 
@@ -138,6 +157,7 @@ export async function simulate(seed: number) {
   const months = [];
   for (const month of MONTHS) months.push(await wholeMonth(facility, month));
   for (const [month, record] of records) await expectUnchanged(world, month, record);
+  for (const month of records.keys()) await expectBackPayComplete(world, month);
   months.forEach(expectToAddUp);
   expectDebtsCarried(months);
   await expectPaymentsAccountedFor(world, months);
