@@ -90,6 +90,7 @@ export async function fullFacility(studio: Studio) {
     sessionId: session.id,
     bookingId: booking.id,
     ruleIds: rule.id,
+    salesOf: instructor.id,
     freezeId: frozen.freezes[0].id,
     throughId: alertId,
     jobId,

@@ -1,4 +1,5 @@
 // Requests made up from the OpenAPI document, so that a new route is tried without being listed anywhere.
+import { RULE_ID_PATTERN } from '../../records/pay/schemas';
 import { withKey } from '../../testing/client';
 import type { Client } from '../../testing/client';
 import { newId } from '../../database/ids';
@@ -46,7 +47,8 @@ export function fieldsOf(schema, way = [], name = '') {
   const inner = schema.items
     ? fieldsOf(schema.items, [...way, '[]'], name)
     : Object.entries(schema.properties ?? {}).flatMap(([key, child]) => fieldsOf(child, [...way, key], key));
-  return [{ way, name, schema, isId: schema.pattern === ID_PATTERN.source }, ...inner];
+  const isId = [ID_PATTERN, RULE_ID_PATTERN].some(({ source }) => source === schema.pattern);
+  return [{ way, name, schema, isId }, ...inner];
 }
 
 /** The required fields, filled from `values` by name. With `target`, that field is present and holds its value. */

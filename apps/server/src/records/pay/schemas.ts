@@ -23,7 +23,8 @@ export const payRuleTerms = z.object({
 });
 
 /** An id, with the number of the period where a rate pays again after a break. */
-export const ruleId = z.string().regex(/^[0-9a-f-]{36}(_\d{1,4})?$/, because('invalidInput.id'));
+export const RULE_ID_PATTERN = /^[0-9a-f-]{36}(_\d{1,4})?$/;
+export const ruleId = z.string().regex(RULE_ID_PATTERN, because('invalidInput.id'));
 
 export const bandedRule = z.object({
   terms: payRuleTerms,
