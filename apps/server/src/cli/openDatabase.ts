@@ -22,6 +22,8 @@ export function databaseFault(
 ): StartupError {
   if (error instanceof StartupError) return error;
   const { message, code } = error as NodeJS.ErrnoException;
+  if (code === 'SQLITE_CORRUPT')
+    return new StartupError(`The database at ${nameOf(address)} is damaged: ${message}.`);
   return new StartupError(`The database at ${nameOf(address)} could not be ${step}: ${message || code}.`);
 }
 

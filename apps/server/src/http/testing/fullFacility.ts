@@ -32,6 +32,7 @@ export async function fullFacility(studio: Studio) {
     .insertInto('writeOffs')
     .values({ ...writeOff, createdBy: owner.userId, createdAt: studio.clock.now() })
     .execute();
+  const assistant = await facility.instructor();
   const session = await facility.session(classType, { instructorId: instructor.id });
   const booking = await facility.booking(pass, session);
   const rule = await facility.payRule(instructor, { kind: 'base', amount: 900_000 });
@@ -91,6 +92,7 @@ export async function fullFacility(studio: Studio) {
     bookingId: booking.id,
     ruleIds: rule.id,
     salesOf: instructor.id,
+    assistantIds: assistant.id,
     freezeId: frozen.freezes[0].id,
     throughId: alertId,
     jobId,
