@@ -22,9 +22,10 @@ export const reversalLines = ({ adjustments, everyone }: Workload): ReversalLine
   adjustments.flatMap((adjustment) => {
     const { sale } = adjustment;
     if (!sale || sale.unrefunded <= 0) return [];
-    const covered = [sale.id, ...(sale.laterIds ?? [])];
     return everyone.refunds
-      .filter((refund) => covered.includes(refund.sale?.id ?? '') && refund.paidAt >= adjustment.createdAt)
+      .filter(
+        (refund) => sale.paymentIds.includes(refund.sale?.id ?? '') && refund.paidAt >= adjustment.createdAt,
+      )
       .map((refund) => ({
         type: 'reversal',
         id: `${adjustment.id}_${refund.id}`,

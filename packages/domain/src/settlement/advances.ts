@@ -2,7 +2,7 @@ import type { Day } from '../calendar';
 import { sum } from '../money';
 import type { PayoutStep } from './payout';
 
-/** Money handed over before the lock. It changes no total, tax or expense. */
+/** Money handed over before the lock or, if negative, paid back. It changes no total, tax or expense. */
 export interface Advance {
   id: string;
   amount: number;

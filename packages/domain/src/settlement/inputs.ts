@@ -67,8 +67,8 @@ export interface Adjustment {
   month: Month;
   amount: number;
   createdAt: Instant;
-  /** The sale that it corrects, and how much of that had not been refunded when it was made. `laterIds` are its further payments until then. */
-  sale?: { id: string; unrefunded: number; laterIds?: string[] };
+  /** The payments of a sale that it corrects, and how much of them had not been refunded when it was made. */
+  sale?: { paymentIds: string[]; unrefunded: number };
 }
 
 export interface Payee {

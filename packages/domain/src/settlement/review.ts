@@ -1,6 +1,8 @@
 import { lastDayOf } from '../calendar';
 import type { Day } from '../calendar';
 import type { DoubtInMonth } from '../payRules/upgradeDoubts';
+import { transferOf } from './advances';
+import type { Advance } from './advances';
 import { isHeld, noShowsOf } from './classes';
 import { totalOf } from './credited';
 import type { MonthInputs, Sale, SessionRecord } from './inputs';
@@ -22,6 +24,7 @@ export const REVIEW_KINDS = [
   'bonusLostToRefund',
   'negativeTotal',
   'leaverDebt',
+  'leaverAdvance',
   'unusualTotal',
 ] as const;
 export type ReviewKind = (typeof REVIEW_KINDS)[number];
@@ -37,7 +40,7 @@ export interface Finding {
   reason?: LeftOutReason;
   /** Visits that the instructor marked. */
   count?: number;
-  /** The sale, the month's refunds, the total or the debt. */
+  /** The sale, the month's refunds, the total, the debt or what is left of an advance. */
   amount?: number;
   previousAmount?: number;
 }
@@ -48,6 +51,7 @@ export interface ReviewContext {
   /** By instructor. */
   lastDays: ReadonlyMap<string, Day | null>;
   previousTotals: ReadonlyMap<string, number>;
+  advances?: ReadonlyMap<string, { advanceIn: number; advances: readonly Advance[] }>;
 }
 
 const UNUSUAL_CHANGE_PCT = 30;
@@ -99,7 +103,11 @@ function statementFindings(statement: Statement, context: ReviewContext): Findin
   }
 
   const lastDay = context.lastDays.get(instructorId);
-  if (lastDay && lastDay <= lastDayOf(work.month) && payout.carriedOut < 0) {
+  const hasLeft = !!lastDay && lastDay <= lastDayOf(work.month);
+  const held = context.advances?.get(instructorId);
+  const { advanceOut } = transferOf(payout.payable, held?.advanceIn, held?.advances);
+  if (hasLeft && advanceOut > 0) findings.push({ kind: 'leaverAdvance', instructorId, amount: advanceOut });
+  if (hasLeft && payout.carriedOut < 0) {
     findings.push({ kind: 'leaverDebt', instructorId, amount: payout.carriedOut });
   } else if (payout.total < 0) {
     findings.push({ kind: 'negativeTotal', instructorId, amount: payout.total });

@@ -4,6 +4,9 @@ export const payout = {
     add: 'Add advance',
     about:
       'Money handed to {{name}} before {{month}} is locked. It comes off the transfer, and changes no total or tax.',
+    direction: 'The money was',
+    given: 'Handed to them',
+    paidBack: 'Paid back',
     amount: 'Amount',
     day: 'Day handed over',
     remove: 'Remove advance',

@@ -249,6 +249,11 @@ export const settlement = {
         advice:
           'There is no later pay to take it from. Record it as repaid or written off with an adjustment.',
       },
+      leaverAdvance: {
+        title: 'Leavers with an advance above their pay',
+        advice:
+          'There is no later pay to take it from. On the statement, record it as paid back, or write it off with an adjustment.',
+      },
       unusualTotal: {
         title: 'Totals far from the month before',
         advice: 'Open the statement to see what moved.',

@@ -29,6 +29,7 @@ export const findKoreanWithholder = (db: Db, facilityId: string): Promise<{ name
 const AMOUNT_COLUMNS = [
   { table: 'passTypes', column: 'price' },
   { table: 'adjustments', column: 'amount' },
+  { table: 'advances', column: 'amount' },
   { table: 'expenses', column: 'amount' },
   { table: 'coupons', column: 'discountAmount' },
   { table: 'memberships', column: 'value' },

@@ -15,6 +15,7 @@ import { draftWithPrevious } from './draft';
 import type { Draft } from './draft';
 import { lockedSummary } from './lockedRecord';
 import { presentAll } from './names';
+import { withAdvances } from './payout/draftAdvances';
 import { presentPayment } from './present';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
@@ -35,6 +36,7 @@ async function review(view: Reading, month: Month): Promise<{ draft: Draft; find
   const findings = reviewMonth(draft.inputs, draft.statements, {
     marked: await countMarked(db, scopeOf(facility, month), books.instructors),
     lastDays: new Map(books.instructors.map(({ id, lastDay }) => [id, lastDay])),
+    advances: (await withAdvances(draft)).advances,
     // Part of a month is always far from a whole one.
     previousTotals: new Map(month < monthAt(view.now, facility.timeZone) ? previousTotals : []),
   });

@@ -21,6 +21,11 @@ export async function shiftPay(tx: Tx, facilityId: string, places: number): Prom
     .where('facilityId', '=', facilityId)
     .execute();
   await tx
+    .deleteFrom('advances')
+    .where('facilityId', '=', facilityId)
+    .where(shifted('amount', places), '=', 0)
+    .execute();
+  await tx
     .updateTable('advances')
     .set({ amount: shifted('amount', places) })
     .where('facilityId', '=', facilityId)

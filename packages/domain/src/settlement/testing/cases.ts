@@ -194,7 +194,9 @@ export function inputsOf(
     refunds: during(refunds, month),
     adjustments: scenario.adjustments
       .map(({ paymentId, ...adjustment }, index): Adjustment => {
-        const sale = paymentId ? { id: paymentId, unrefunded: payment(paymentId).amount } : undefined;
+        const sale = paymentId
+          ? { paymentIds: [paymentId], unrefunded: payment(paymentId).amount }
+          : undefined;
         return { ...adjustment, id: `adjustment${index}`, createdAt: 0, sale };
       })
       .filter((adjustment) => adjustment.month <= month),

@@ -198,7 +198,10 @@ const STEPS: Record<Exclude<PayoutStep['code'], 'tax' | 'advance'>, { label: str
 
 function stepWords(step: PayoutStep, currency: Currency): { label: string; working?: string } {
   if (step.code === 'advance') {
-    return { label: 'Advance', working: `Handed over on ${formatDate(step.advance.paidOn)}` };
+    const day = formatDate(step.advance.paidOn);
+    return step.amount < 0
+      ? { label: 'Advance', working: `Handed over on ${day}` }
+      : { label: 'Advance paid back', working: `Received on ${day}` };
   }
   if (step.code !== 'tax') return STEPS[step.code];
   const { kind, pct, base } = step.tax;

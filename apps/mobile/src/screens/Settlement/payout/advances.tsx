@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAddAdvance, useRemoveAdvance, type AdvanceInput } from '../../../api/payout';
 import type { Statement } from '../../../api/statements';
 import { Button, confirm, IconButton, Text, toastError } from '../../../components';
-import { DateField, FormDialog, MoneyField, useForm } from '../../../forms';
+import { ChoiceField, DateField, FormDialog, MoneyField, useForm } from '../../../forms';
 import { useFacility } from '../../../session';
 
 function AdvanceDialog({ statement, onClose }: { statement: Statement; onClose: () => void }): ReactNode {
@@ -13,9 +13,9 @@ function AdvanceDialog({ statement, onClose }: { statement: Statement; onClose: 
   const { today } = useFacility();
   const { month, instructorId, instructorName, currency } = statement;
   const add = useAddAdvance({ month, instructorId });
-  const form = useForm<AdvanceInput>({
-    defaults: { amount: null, paidOn: today },
-    onSubmit: (values) => add.mutateAsync(values),
+  const form = useForm<AdvanceInput & { sign: number }>({
+    defaults: { sign: 1, amount: null, paidOn: today },
+    onSubmit: ({ sign, amount, paidOn }) => add.mutateAsync({ amount: sign * amount, paidOn }),
     onSaved: onClose,
   });
   return (
@@ -23,6 +23,17 @@ function AdvanceDialog({ statement, onClose }: { statement: Statement; onClose: 
       <Text color="muted">
         {t('payout.advance.about', { name: instructorName, month: formatMonth(month) })}
       </Text>
+      {statement.advanceIn + statement.advanced > 0 && (
+        <ChoiceField
+          form={form}
+          name="sign"
+          label={t('payout.advance.direction')}
+          options={[
+            { value: 1, label: t('payout.advance.given') },
+            { value: -1, label: t('payout.advance.paidBack') },
+          ]}
+        />
+      )}
       <MoneyField form={form} name="amount" label={t('payout.advance.amount')} currency={currency} />
       <DateField form={form} name="paidOn" label={t('payout.advance.day')} max={today} />
     </FormDialog>
@@ -55,7 +66,9 @@ export function RemoveAdvanceButton({
   async function askToRemove(): Promise<void> {
     const confirmed = await confirm({
       title: t('payout.advance.remove'),
-      message: t('payout.advance.removeQuestion', { amount: formatMoney(advance.amount, currency) }),
+      message: t('payout.advance.removeQuestion', {
+        amount: formatMoney(Math.abs(advance.amount), currency),
+      }),
       confirmLabel: t('common.remove'),
       danger: true,
     });

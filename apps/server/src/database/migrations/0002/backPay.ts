@@ -5,7 +5,7 @@ export const backPay: Statement[] = [
   `create table "correctedCommissions" (
     "facilityId" text not null references facilities (id),
     month text not null,
-    "instructorId" text not null references instructors (id),
+    "instructorId" text not null references instructors (id) on delete cascade,
     "commissionRules" text not null,
     primary key ("facilityId", month, "instructorId")
   )`,

@@ -6,7 +6,7 @@ export const payout: Step[] = [
     "facilityId" text not null references facilities (id),
     "instructorId" text not null references instructors (id),
     month text not null,
-    amount bigint not null check (amount > 0),
+    amount bigint not null check (amount <> 0),
     "paidOn" text not null,
     "createdBy" text not null references users (id),
     "createdAt" bigint not null

@@ -1,7 +1,7 @@
 import { ENGLISH } from '@facility/domain/words/index';
 import { z } from 'zod';
 import { assertOwnOrOperator } from '../../../http/access';
-import { amount, because, day, done, DONE, id, line } from '../../../http/fields';
+import { because, day, done, DONE, id, line, signedAmount } from '../../../http/fields';
 import { route } from '../../../http/route';
 import { reading } from '../books';
 import { fileReply } from '../exports/fileReply';
@@ -23,9 +23,9 @@ export const payoutRoutes = [
     method: 'POST',
     path: ADVANCES,
     access: 'operator',
-    summary: 'Record money handed over before an open month is locked',
+    summary: 'Record money handed over before an open month is locked or, with a negative amount, paid back',
     body: z.object({
-      amount: amount.refine((value) => value !== 0, because('invalidInput.zero')),
+      amount: signedAmount.refine((value) => value !== 0, because('invalidInput.zero')),
       paidOn: day,
     }),
     response: z.object({ id }),

@@ -11,15 +11,16 @@ import type { Scope } from './scope';
 
 export type StoredAdjustment = Adjustment & Row<'adjustments'>;
 
-/** An adjustment covers what had been paid for its sale, and not refunded, when it was made. */
-async function correctedSale(
-  db: Db,
-  { correctsPaymentId: id, createdAt }: Row<'adjustments'>,
-): Promise<Adjustment['sale']> {
+/**
+ * An adjustment covers what had been paid for its sale, and not refunded, when it was made. One that follows a
+ * further payment leaves out the payments that the instructor's earlier adjustments cover.
+ */
+async function correctedSale(db: Db, adjustment: Row<'adjustments'>): Promise<Adjustment['sale']> {
+  const { correctsPaymentId: id, facilityId, instructorId, createdAt } = adjustment;
   if (id === null) return undefined;
   const payments = await db
     .selectFrom('payments as paid')
-    .select('id')
+    .select(['id', 'createdAt'])
     .select(
       sql<number>`amount - (select coalesce(sum(amount), 0) from payments
         where "refundOf" = paid.id and status = 'paid' and "paidAt" < ${createdAt})`.as('unrefunded'),
@@ -31,10 +32,19 @@ async function correctedSale(
     )
     .orderBy('id')
     .execute();
+  const earlier =
+    payments.length > 1
+      ? await db
+          .selectFrom('adjustments')
+          .select('createdAt')
+          .where((eb) => eb.and({ facilityId, instructorId, correctsPaymentId: id }))
+          .where('createdAt', '<', Math.max(...payments.map((payment) => payment.createdAt)))
+          .execute()
+      : [];
+  const covered = payments.filter((payment) => earlier.every((made) => made.createdAt < payment.createdAt));
   return {
-    id,
-    laterIds: payments.map((payment) => payment.id).filter((other) => other !== id),
-    unrefunded: sum(payments.map(({ unrefunded }) => unrefunded)),
+    paymentIds: covered.map((payment) => payment.id),
+    unrefunded: sum(covered.map(({ unrefunded }) => unrefunded)),
   };
 }
 

@@ -1,9 +1,15 @@
 import { formatDate, formatMonth } from '../../../calendar';
 import type { Day, Month } from '../../../calendar';
+import { formatMoney } from '../../../money';
+import type { Currency } from '../../../money';
 import { RULE_FIELD_NAMES } from '../phrases';
 import type { PayRuleField } from '../../../settlement/payRule';
 
 export const pay = {
+  aboveAdvanced: ({ amount, currency }: { amount: number; currency: Currency }): string =>
+    amount > 0
+      ? `Only ${formatMoney(amount, currency)} of advances is left to pay back.`
+      : 'No advance is left to pay back.',
   adjustmentInFuture: 'An adjustment that names a sale cannot be put in a future month.',
   accountNumberInvalid: 'Enter 4 to 34 digits or letters. Spaces and hyphens may stand between them.',
   afterLastDay: ({ day }: { day: Day }): string => `That is after their last day, ${formatDate(day)}.`,
