@@ -10,6 +10,7 @@ const QUOTE = `${PASS}/refund-quote` as const;
 const REFUNDS = `${PASS}/refunds` as const;
 const FREEZES = `${PASS}/freezes` as const;
 const FREEZE_END = `${FREEZES}/{freezeId}/end` as const;
+const ADJUSTMENTS = `${PASS}/adjustments` as const;
 const TRANSFER = `${PASS}/transfer` as const;
 const CHANGE = `${PASS}/change` as const;
 const VOID = `${PASS}/void` as const;
@@ -59,6 +60,11 @@ export function useFreezePass(membershipId: string): Write<Body<typeof FREEZES>>
 export function useEndFreeze(membershipId: string): Write<string> {
   const { path } = usePassParams(membershipId);
   return useApiMutation((freezeId) => api.POST(FREEZE_END, { params: { path: { ...path, freezeId } } }));
+}
+
+export function useAdjustPass(membershipId: string): Write<Body<typeof ADJUSTMENTS>> {
+  const params = usePassParams(membershipId);
+  return useApiMutation((body) => api.POST(ADJUSTMENTS, { params, body }));
 }
 
 export function useTransferPass(membershipId: string): Write<string> {

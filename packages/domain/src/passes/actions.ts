@@ -4,7 +4,7 @@ import { isUsedUp } from './status';
 import { remainingValueOf } from './value';
 import type { PassUse, ValuedPass } from './value';
 
-export const PASS_ACTIONS = ['freeze', 'change', 'transfer'] as const;
+export const PASS_ACTIONS = ['freeze', 'change', 'transfer', 'adjust'] as const;
 export type PassAction = (typeof PASS_ACTIONS)[number];
 
 type Pass = ValuedPass & { kind: PassKind };
@@ -22,6 +22,7 @@ const OWN_RULES: Record<PassAction, (pass: Pass, use: Use) => Reason | undefined
     return isUsedUp(pass, futureBookings) ? 'passUsedUp' : undefined;
   },
   change: ({ owed }) => (owed > 0 ? 'priceNotPaid' : undefined),
+  adjust: ({ kind }) => (kind === 'oneTime' ? 'ticketNotAdjustable' : undefined),
   transfer(pass, use) {
     if (pass.owed > 0) return 'priceNotPaid';
     if (pass.endsOn < use.today) return 'passExpired.transfer';

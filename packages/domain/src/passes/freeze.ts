@@ -25,25 +25,41 @@ export function endAfterFreezing(pass: DayRange, freezes: readonly DayRange[], f
   return addDays(pass.endsOn, lengthOf(freeze));
 }
 
-/**
- * Makes the pass usable from today: the freeze keeps only its days before today. A later freeze that the
- * shortened pass no longer reaches goes too.
- */
-export function afterThawing<Freeze extends DayRange>(
-  pass: DayRange,
+export type Validity<Freeze> = DayRange & { freezes: Freeze[] };
+
+/** How many days a pass can be used on, from its first to its last. */
+export const usableLengthOf = (pass: DayRange, freezes: readonly DayRange[]): number =>
+  lengthOf(pass) - sum(freezes.map(lengthOf));
+
+/** A pass of so many usable days. Freezes keep their dates, and what the pass does not reach of them goes. */
+export function validityFrom<Freeze extends DayRange>(
+  startsOn: Day,
+  usableDays: number,
   freezes: readonly Freeze[],
-  ending: Freeze,
-  today: Day,
-): { endsOn: Day; freezes: Freeze[] } {
-  if (ending.endsOn < today) throw conflict('freezeOver');
-  let endsOn = addDays(pass.endsOn, -sum(freezes.map(lengthOf)));
+): Validity<Freeze> {
+  let endsOn = addDays(startsOn, usableDays - 1);
   const kept = freezes
-    .map((freeze) => (freeze === ending ? { ...freeze, endsOn: addDays(today, -1) } : freeze))
+    .map((freeze) => (freeze.startsOn < startsOn ? { ...freeze, startsOn } : freeze))
     .sort((a, b) => (a.startsOn < b.startsOn ? -1 : 1))
     .filter((freeze) => {
       if (lengthOf(freeze) === 0 || freeze.startsOn > endsOn) return false;
       endsOn = addDays(endsOn, lengthOf(freeze));
       return true;
     });
-  return { endsOn, freezes: kept };
+  return { startsOn, endsOn, freezes: kept };
+}
+
+/** Makes the pass usable from today: the freeze keeps only its days before today. */
+export function afterThawing<Freeze extends DayRange>(
+  pass: DayRange,
+  freezes: readonly Freeze[],
+  ending: Freeze,
+  today: Day,
+): Omit<Validity<Freeze>, 'startsOn'> {
+  if (ending.endsOn < today) throw conflict('freezeOver');
+  const cut = freezes.map((freeze) =>
+    freeze === ending ? { ...freeze, endsOn: addDays(today, -1) } : freeze,
+  );
+  const thawed = validityFrom(pass.startsOn, usableLengthOf(pass, freezes), cut);
+  return { endsOn: thawed.endsOn, freezes: thawed.freezes };
 }

@@ -13,9 +13,14 @@ export interface PassMoney {
   refundedValue: number;
 }
 
-export interface ValuedPass extends DayRange, PassMoney {
-  state: PassState;
+export interface PassSize {
   totalSessions: number | null;
+  /** What staff added less what they took off. Above zero, it is part of `totalSessions`. */
+  adjustedSessions?: number;
+}
+
+export interface ValuedPass extends DayRange, PassMoney, PassSize {
+  state: PassState;
   remainingSessions: number | null;
   totalDays: number | null;
 }
@@ -36,6 +41,8 @@ export interface RemainingValue {
   unit: 'sessions' | 'days';
   total: number;
   unused: number;
+  /** The pass has expired, so what is unused is worth nothing. */
+  lapsed: boolean;
   /** Of the price, whether or not it was paid. */
   remainingValue: number;
   /** The remaining value less what was not paid: what a refund starts from, and a change or transfer moves. */
@@ -54,18 +61,23 @@ export const paidFor = ({ value, owed, writtenOff }: PassMoney): number => value
 
 export const refundableOf = (pass: PassMoney): number => paidFor(pass) - pass.refundedValue;
 
+/** The sessions that the price is spread over. */
+export const soldSessionsOf = ({ totalSessions, adjustedSessions = 0 }: PassSize): number | null =>
+  totalSessions === null ? null : totalSessions - Math.max(0, adjustedSessions);
+
 export const visitValueOf = (value: number, totalSessions: number | null): number =>
   totalSessions === null ? 0 : scale(value, 1, totalSessions);
 
 export function remainingValueOf(pass: ValuedPass, use: PassUse): RemainingValue {
-  const total = pass.totalSessions ?? pass.totalDays ?? lengthOf(pass);
+  const total = soldSessionsOf(pass) ?? pass.totalDays ?? lengthOf(pass);
   const left =
     pass.remainingSessions === null
       ? usableDaysFrom(addDays(use.today, 1), pass, use.freezes)
       : pass.remainingSessions + use.futureBookings;
   const unused = pass.state === 'active' ? Math.min(left, total) : 0;
   const { value: price, owed, writtenOff } = pass;
-  const remainingValue = scale(price - pass.refundedValue, unused, total);
+  const lapsed = pass.state === 'active' && pass.endsOn < use.today;
+  const remainingValue = lapsed ? 0 : scale(price - pass.refundedValue, unused, total);
   return {
     price,
     paid: paidFor(pass),
@@ -75,10 +87,25 @@ export function remainingValueOf(pass: ValuedPass, use: PassUse): RemainingValue
     unit: pass.remainingSessions === null ? 'days' : 'sessions',
     total,
     unused,
+    lapsed,
     remainingValue,
     paidValue: Math.max(0, remainingValue - owed - writtenOff),
   };
 }
+
+/** What a form that refunds or changes a pass was filled in from. */
+const QUOTED_FIGURES = ['paidValue', 'refundable', 'owed', 'futureBookings'] as const;
+export type QuotedFigures = Record<(typeof QUOTED_FIGURES)[number], number>;
+
+export const figuresOf = ({ paidValue, refundable, owed, futureBookings }: QuotedFigures): QuotedFigures => ({
+  paidValue,
+  refundable,
+  owed,
+  futureBookings,
+});
+
+export const isSameQuote = (a: QuotedFigures, b: QuotedFigures): boolean =>
+  QUOTED_FIGURES.every((figure) => a[figure] === b[figure]);
 
 /** The fee is a share of what was paid, not of what remains. */
 export function refundWorkingOf(pass: ValuedPass, use: PassUse, feePct: number): RefundWorking {

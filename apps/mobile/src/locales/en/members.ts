@@ -97,6 +97,8 @@ export const members = {
   assign: {
     title: 'Assign pass',
     help: 'This records a sale at the desk. The price sets what each lesson is worth, and money counts on the day that it is paid.\nFor a deposit, or card and cash together, choose “Deposit or split”.\nWhoever is credited gets each payment in their net sales.',
+    renews: 'The day after the pass that they hold.',
+    lastDay: 'Valid until {{day}}.',
     submit: 'Record sale',
     done: 'Sale recorded',
   },
@@ -116,6 +118,18 @@ export const members = {
     voided: 'Pass voided',
   },
   pay: { action: 'Take payment' },
+  adjust: {
+    title: 'Adjust pass',
+    hint: 'Correct its first day, or add or take off sessions and days',
+    startHint: 'The last day moves with it. Bookings that no longer fit are cancelled.',
+    direction: 'Sessions and days',
+    add: 'Add',
+    takeOff: 'Take off',
+    sessions: 'Sessions',
+    days: 'Days',
+    reasonHint: 'Only staff see this.',
+    done: 'Pass adjusted',
+  },
   freeze: {
     action: 'Freeze',
     title: 'Freeze pass',
@@ -161,6 +175,8 @@ export const members = {
     fee: 'Fee, {{pct}}% of the amount paid',
     feeOfPart: 'Fee, {{pct}}% of the {{paid}} paid',
     suggested: 'Suggested refund',
+    changed: 'These figures have changed since you opened this form.',
+    useNew: 'Use the new figures',
   },
   refund: {
     action: 'Refund',

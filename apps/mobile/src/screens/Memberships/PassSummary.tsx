@@ -7,12 +7,13 @@ import { passPill, stillToPay } from './passFacts';
 
 export function PassSummary({ pass }: { pass: Membership }): ReactNode {
   const { t } = useTranslation();
+  const hasLapsed = pass.status === 'expired' && pass.remainingSessions !== 0;
   const balance =
     pass.totalSessions === null
       ? { label: t('memberships.figures.days'), value: pass.remainingDays }
       : {
-          label: t('memberships.figures.sessions'),
-          value: `${pass.current ? pass.remainingSessions : 0} / ${pass.totalSessions}`,
+          label: t(hasLapsed ? 'memberships.figures.lapsed' : 'memberships.figures.sessions'),
+          value: `${pass.current || hasLapsed ? pass.remainingSessions : 0} / ${pass.totalSessions}`,
         };
   return (
     <SummaryCard

@@ -83,6 +83,8 @@ export interface MemberTables {
     terms: Json<PassTerms>;
     totalSessions: number | null;
     remainingSessions: number | null;
+    /** What staff added less what they took off. Above zero, it is part of `totalSessions`. */
+    adjustedSessions: Generated<number>;
     totalDays: number | null;
     startsOn: Day;
     endsOn: Day;

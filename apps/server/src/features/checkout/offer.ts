@@ -1,5 +1,4 @@
 // What a quote shows and a checkout enforces, worked out in one place.
-import { addDays } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
 import { lastValidDay } from '@facility/domain/passes/status';
 import { conflict, invalid } from '@facility/domain/refusal';
@@ -14,8 +13,8 @@ import { assertOpenToPublic } from '../../records/facilities/approval';
 import type { Facility } from '../../records/facilities/facility';
 import { assertEndsInRange } from '../../records/passes/assignable';
 import { passTermsOf } from '../../records/passes/issuePass';
+import { readFirstDay } from '../../records/passes/renewalDays';
 import type { SlotChoice } from '../../records/slots/schemas';
-import { findLastDayHeld } from './repository';
 
 /** Kept with the hold, so that the buyer gets what they accepted whatever is edited while they pay. */
 export interface Offer {
@@ -68,11 +67,8 @@ export async function offerFor(
     }
     return { ...offer, startsOn: dayAt(session.startsAt, facility.timeZone) };
   }
-  // Renewing a period pass early must not waste the days that are left of it.
   const today = dayAt(now, facility.timeZone);
-  const heldUntil =
-    passType.kind === 'period' && memberId ? await findLastDayHeld(db, memberId, passType.id) : null;
-  const startsOn = heldUntil !== null && heldUntil >= today ? addDays(heldUntil, 1) : today;
+  const startsOn = memberId ? await readFirstDay(db, memberId, passType, today) : today;
   assertEndsInRange(lastValidDay(passType, startsOn), 'passTypeId');
   return { ...offer, startsOn };
 }

@@ -1,4 +1,3 @@
-import type { Day } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
@@ -6,17 +5,6 @@ import type { Row } from '../../database/tables';
 export async function getPassTypeById(db: Db, passTypeId: string): Promise<Row<'passTypes'>> {
   const row = await db.selectFrom('passTypes').selectAll().where('id', '=', passTypeId).executeTakeFirst();
   return found(row, 'pass type', 'passTypeId');
-}
-
-export async function findLastDayHeld(db: Db, memberId: string, passTypeId: string): Promise<Day | null> {
-  const { lastDay } = await db
-    .selectFrom('memberships')
-    .select((eb) => eb.fn.max<Day | null>('endsOn').as('lastDay'))
-    .where('memberId', '=', memberId)
-    .where('passTypeId', '=', passTypeId)
-    .where('state', '=', 'active')
-    .executeTakeFirstOrThrow();
-  return lastDay;
 }
 
 export const getBuyer = (db: Db, memberId: string): Promise<Row<'members'>> =>

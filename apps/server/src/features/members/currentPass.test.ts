@@ -32,14 +32,14 @@ test('a pass whose last session is booked stays current until that class, everyw
   expect(await standing()).toEqual({
     status: 'active',
     current: true,
-    actions: ['freeze', 'change', 'transfer'],
+    actions: ['freeze', 'change', 'transfer', 'adjust'],
     listed: ['active'],
   });
   studio.clock.set(session.endsAt);
   expect(await standing()).toEqual({
     status: 'expired',
     current: false,
-    actions: ['change'],
+    actions: ['change', 'adjust'],
     listed: ['expired'],
   });
   expect(await listed('active')).toEqual([]);
@@ -63,13 +63,14 @@ test.each([
 ])('the desk is offered exactly what the server lets it do to %s', async (_, row) => {
   const { facility, member, ten, owner, path } = await given();
   const other = await facility.member();
-  for (const action of ['freeze', 'change', 'transfer']) {
+  for (const action of ['freeze', 'change', 'transfer', 'adjust']) {
     const pass = await facility.pass(member, ten, row);
     const at = `${path}/memberships/${pass.id}`;
     const { actions } = await owner.get(at);
     const [route, body] = {
       freeze: ['freezes', { startsOn: pass.endsOn, endsOn: pass.endsOn }],
       change: ['change', { passTypeId: ten.id }],
+      adjust: ['adjustments', { days: 90, reason: 'Closed' }],
       transfer: ['transfer', { memberId: other.id }],
     }[action];
     expect((await owner.try.post(`${at}/${route}`, body)).status, action).toBe(

@@ -32,7 +32,7 @@ it('dates a member from the day that their first pass was paid, whatever was typ
 });
 
 it('dates a member of format 1 from the day paid too', async () => {
-  const { add, member, upgrade, facilityId } = await formatOne();
+  const { add, member, upgrade, facilityId, ownerId } = await formatOne();
   const [paidAt, createdAt] = ['2026-07-20T03:00Z', '2026-09-14T03:00Z'].map(Date.parse);
   const memberId = await member('mina', { joinedAt: createdAt });
   const pass = { facilityId, name: 'Month', kind: 'period', allowedClassTypeIds: '[]' };
@@ -44,7 +44,7 @@ it('dates a member of format 1 from the day paid too', async () => {
   });
   await add('payments', {
     ...{ id: 'sale', facilityId, memberId, membershipId, passName: 'Month', paidAt, createdAt },
-    ...{ type: 'purchase', status: 'paid', method: 'cash', amount: 0 },
+    ...{ createdBy: ownerId, type: 'purchase', status: 'paid', method: 'cash', amount: 0 },
   });
   const owner = await (await upgrade()).person({ contact: 'owner@example.com' });
   expect((await owner.get(`/facilities/${facilityId}/members/${memberId}`)).joinedOn).toBe('2026-07-20');

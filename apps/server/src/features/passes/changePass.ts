@@ -10,8 +10,9 @@ import { assertNotDeleted } from '../../records/members/memberRecord';
 import { getMember } from '../../records/members/repository';
 import { assertAlterable, lockPass, usageOf } from '../../records/passChanges/lockPass';
 import type { PassSnapshot } from '../../records/passChanges/lockPass';
+import { assertAsQuoted } from '../../records/passChanges/quoted';
 import { replacePass } from '../../records/passChanges/replacePass';
-import { getPassTypeOnSale } from '../../records/passes/assignable';
+import { assertFirstDay, getPassTypeOnSale } from '../../records/passes/assignable';
 import { readMembership } from '../../records/passes/membershipView';
 import { findSuccessor, getPass } from '../../records/passes/repository';
 import { creditsOf } from '../../records/payments/credits';
@@ -29,12 +30,14 @@ async function planChange(tx: Tx, held: PassSnapshot, input: PassChangeInput): P
   assertAlterable(held, 'change');
   assertNotDeleted(await getMember(tx, facility.id, pass.memberId));
   const { passTypeId, startsOn = held.today, expectedDifference } = input;
-  const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, startsOn);
+  const passType = await getPassTypeOnSale(tx, facility.id, passTypeId);
+  assertFirstDay(passType, startsOn, held.today);
   const value = input.price ?? passType.price;
   const movedValue = remainingValueOf(pass, usageOf(held)).paidValue;
   if (expectedDifference !== undefined && expectedDifference !== value - movedValue) {
     throw conflict({ code: 'valueChanged', amount: movedValue, currency: facility.currency });
   }
+  assertAsQuoted(held, input.quoted);
   return { passTypeId, startsOn, value, movedValue };
 }
 

@@ -1,22 +1,14 @@
-import type { Day } from '@facility/domain/calendar';
 import { afterThawing, endAfterFreezing } from '@facility/domain/passes/freeze';
 import { isFrozenOn } from '@facility/domain/passes/status';
 import type { DayRange } from '@facility/domain/passes/status';
 import { conflict, found } from '@facility/domain/refusal';
-import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
-import { assertAlterable, dropBookings, lockPass } from '../../records/passChanges/lockPass';
-import type { PassSnapshot } from '../../records/passChanges/lockPass';
+import { assertAlterable, dayOf, lockPass } from '../../records/passChanges/lockPass';
 import { saveFreezes } from '../../records/passChanges/saveFreezes';
-import { assertEndsInRange } from '../../records/passes/assignable';
 import { readMembership } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
-import type { PassBooking } from '../../records/passes/repository';
-
-const dayOf = (booking: PassBooking, { facility }: PassSnapshot): Day =>
-  dayAt(booking.startsAt, facility.timeZone);
 
 /** A freeze may start in the past, as long as the pass was not used on any of its days. */
 export const freezePass = (
@@ -30,19 +22,17 @@ export const freezePass = (
     const { pass, freezes, now } = held;
     assertAlterable(held, 'freeze');
     const endsOn = endAfterFreezing(pass, freezes, range);
-    assertEndsInRange(endsOn, 'endsOn');
     const inside = held.bookings.filter((booking) => isFrozenOn([range], dayOf(booking, held)));
     const lastVisit = inside.filter((booking) => !held.future.includes(booking)).at(-1);
     if (lastVisit) {
       throw conflict({ code: 'usedInFreeze', day: dayOf(lastVisit, held) }, 'startsOn');
     }
-    await dropBookings(tx, inside, { by: actor, now, cause: 'passFrozen' });
     const added = { ...range, id: newId(), membershipId, createdAt: now };
     await saveFreezes(tx, held, { code: 'pass.frozen', range, freezes: [...freezes, added], endsOn }, actor);
     return readMembership(tx, pass.id, now);
   });
 
-/** The pass ends sooner again, so bookings after its new last day are cancelled. */
+/** The pass ends sooner again, so bookings after its new last day go to its renewal, or are cancelled. */
 export const endFreeze = (
   { database, clock }: Context,
   actor: StaffActor,
@@ -57,8 +47,6 @@ export const endFreeze = (
       'freeze',
     );
     const { endsOn, freezes } = afterThawing(held.pass, held.freezes, ending, held.today);
-    const beyond = held.future.filter((booking) => dayOf(booking, held) > endsOn);
-    await dropBookings(tx, beyond, { by: actor, now: held.now, cause: 'passShortened' });
     await saveFreezes(tx, held, { code: 'pass.thawed', range: ending, freezes, endsOn }, actor);
     return readMembership(tx, membershipId, held.now);
   });

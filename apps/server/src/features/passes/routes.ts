@@ -5,10 +5,11 @@ import { route } from '../../http/route';
 import { historyEntry, readPassHistory } from '../../records/passChanges/history';
 import { deskMembershipView, readMemberships } from '../../records/passes/membershipView';
 import { getPass } from '../../records/passes/repository';
+import { adjustPass } from './adjustPass';
 import { carryOverPass, voidCarriedOverPass } from './carryOver';
 import { changePass } from './changePass';
 import { endFreeze, freezePass } from './freezePass';
-import { carriedOverPass, passChange, passChangeResult } from './schemas';
+import { carriedOverPass, passAdjustment, passChange, passChangeResult } from './schemas';
 import { transferPass } from './transferPass';
 
 export const passRoutes = [
@@ -71,6 +72,15 @@ export const passRoutes = [
     summary: 'End a freeze early, or call off one that has not begun',
     response: deskMembershipView,
     handle: ({ context, actor, params }) => endFreeze(context, actor, params.membershipId, params.freezeId),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/memberships/:membershipId/adjustments',
+    access: 'operator',
+    summary: 'Correct a pass’s first day, or add or take off sessions and days',
+    body: passAdjustment,
+    response: deskMembershipView,
+    handle: ({ context, actor, params, body }) => adjustPass(context, actor, params.membershipId, body),
   }),
   route({
     method: 'POST',

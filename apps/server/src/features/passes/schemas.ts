@@ -1,5 +1,8 @@
+import { MAX_ADJUSTED_DAYS, MAX_ADJUSTED_SESSIONS } from '@facility/domain/passes/adjust';
+import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { z } from 'zod';
-import { amount, day, deskMethod, id, idempotencyKey, signedAmount } from '../../http/fields';
+import { amount, day, deskMethod, id, idempotencyKey, line, signedAmount } from '../../http/fields';
+import { quotedFigures } from '../../records/passChanges/quoted';
 import { deskMembershipView } from '../../records/passes/membershipView';
 import { creditInput } from '../../records/sales/credits';
 
@@ -28,6 +31,16 @@ export const passChange = z.object({
   ...creditInput,
   /** The difference that the operator saw. The change is refused if it has moved since. */
   expectedDifference: signedAmount.optional(),
+  quoted: quotedFigures.optional(),
+});
+
+export const passAdjustment = z.object({
+  /** The corrected first day. The last day moves with it. */
+  startsOn: day.optional(),
+  /** To add, or below zero to take off. */
+  sessions: z.int().min(-MAX_ADJUSTED_SESSIONS).max(MAX_ADJUSTED_SESSIONS).optional(),
+  days: z.int().min(-MAX_ADJUSTED_DAYS).max(MAX_ADJUSTED_DAYS).optional(),
+  reason: line(MAX_REASON_LENGTH),
 });
 
 export const passChangeResult = z.object({
@@ -40,5 +53,6 @@ export const passChangeResult = z.object({
 });
 
 export type CarriedOverPass = z.infer<typeof carriedOverPass>;
+export type PassAdjustment = z.infer<typeof passAdjustment>;
 export type PassChangeInput = z.infer<typeof passChange>;
 export type PassChangeResult = z.infer<typeof passChangeResult>;

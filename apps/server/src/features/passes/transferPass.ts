@@ -35,7 +35,7 @@ export const transferPass = (
     if (memberId === pass.memberId) {
       throw conflict('sameHolder', 'memberId');
     }
-    const { unit, unused, paidValue } = remainingValueOf(pass, usageOf(held));
+    const { paidValue } = remainingValueOf(pass, usageOf(held));
 
     await endPass(tx, held, 'transferred', actor);
     const rest = sharedDays(pass, { startsOn: today, endsOn: pass.endsOn });
@@ -45,7 +45,8 @@ export const transferPass = (
         ...pass,
         ...rest,
         memberId,
-        remainingSessions: unit === 'sessions' ? unused : null,
+        remainingSessions:
+          pass.remainingSessions === null ? null : pass.remainingSessions + held.future.length,
         origin: 'transfer',
         previousId: pass.id,
         movedValue: paidValue,

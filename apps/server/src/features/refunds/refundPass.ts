@@ -3,6 +3,7 @@ import { conflict, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
 import { assertNoRefundPending, lockPass } from '../../records/passChanges/lockPass';
+import { assertAsQuoted } from '../../records/passChanges/quoted';
 import { readMembership } from '../../records/passes/membershipView';
 import type { Pass } from '../../records/passes/repository';
 import { completeRefundOrRefuse } from '../../records/refunds/completeRefund';
@@ -19,7 +20,7 @@ export async function refundPass(
   context: Context,
   { facility, userId }: StaffActor,
   membershipId: string,
-  input: NewRefund,
+  { quoted, ...input }: NewRefund,
 ): Promise<RefundResult> {
   const { database, clock } = context;
   if (input.amount === 0 && !input.endsPass) {
@@ -29,6 +30,7 @@ export async function refundPass(
     const held = await lockPass(tx, clock, facility.id, membershipId);
     assertRefundable(held.pass);
     assertNoRefundPending(held);
+    assertAsQuoted(held, quoted);
     const refundable = refundableOf(held.pass);
     if (input.amount > refundable) {
       throw conflict({ code: 'refundTooLarge', amount: refundable, currency: facility.currency }, 'amount');

@@ -2,6 +2,7 @@ import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, day, deskMethod, idempotencyKey, text } from '../../http/fields';
+import { quotedFigures } from '../../records/passChanges/quoted';
 import { deskMembershipView } from '../../records/passes/membershipView';
 import { creditFields } from '../../records/sales/credits';
 
@@ -15,6 +16,8 @@ export const refundQuote = z
     unit: z.enum(['sessions', 'days']),
     total: z.int(),
     unused: z.int(),
+    /** The pass has expired, so what is unused is worth nothing. */
+    lapsed: z.boolean(),
     remainingValue: z.int(),
     /** The remaining value less what is owed or written off. A change of pass moves this. */
     paidValue: z.int(),
@@ -45,6 +48,7 @@ export const newRefund = z.object({
   endsPass: z.boolean(),
   method: deskMethod.optional(),
   reason: text(MAX_REASON_LENGTH).optional(),
+  quoted: quotedFigures.optional(),
   idempotencyKey: idempotencyKey.optional(),
 });
 

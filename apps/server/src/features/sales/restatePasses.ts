@@ -1,7 +1,7 @@
 import { monthOf } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
-import { remainingValueOf, visitValueOf } from '@facility/domain/passes/value';
+import { remainingValueOf, soldSessionsOf, visitValueOf } from '@facility/domain/passes/value';
 import { conflict } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import { assertNoRefundPending, readPassSnapshot } from '../../records/passChanges/lockPass';
@@ -34,7 +34,7 @@ export async function restatePasses(edit: SaleEdit, price = edit.price): Promise
     if (pass.state === 'changed') throw conflict('passChangedSince', 'amount');
     if (pass.state === 'transferred' && rest > 0) throw conflict('owedAfterTransfer', 'amount');
     const value = pass.value + price - edit.price;
-    const visitValue = value === pass.value ? pass.visitValue : visitValueOf(value, pass.totalSessions);
+    const visitValue = value === pass.value ? pass.visitValue : visitValueOf(value, soldSessionsOf(pass));
     const firstVisit = held.bookings[0] && dayAt(held.bookings[0].startsAt, facility.timeZone);
     if (visitValue !== pass.visitValue && firstVisit && isLocked(facility, firstVisit)) {
       throw conflict({ code: 'visitValueLocked', month: monthOf(firstVisit) }, 'amount');

@@ -13,7 +13,7 @@ describe('a desk sale', () => {
 
     expect(await readMember()).toMatchObject({
       mileage: 4499,
-      joinedOn: '2026-09-15',
+      joinedOn: '2026-09-01',
       memberships: [{ remainingSessions: 9, startsOn: '2026-09-01', endsOn: '2026-11-29', value: 179_999 }],
     });
     expect(await figures()).toEqual({ income: 179_999, netSales: 179_999, pay: 9000 });

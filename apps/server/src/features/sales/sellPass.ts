@@ -5,8 +5,9 @@ import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
 import { lockMember } from '../../records/members/memberRecord';
-import { getPassTypeOnSale } from '../../records/passes/assignable';
+import { assertFirstDay, getPassTypeOnSale } from '../../records/passes/assignable';
 import { issuePass } from '../../records/passes/issuePass';
+import { readFirstDay } from '../../records/passes/renewalDays';
 import { readCredits } from '../../records/sales/credits';
 import { recordSale } from '../../records/sales/recordSale';
 import { readSale } from './saleView';
@@ -27,9 +28,11 @@ export async function sellPass(
   const saleId = await database.write(async (tx) => {
     const facility = await lockMember(tx, actor.facility.id, memberId);
     const now = clock.now();
-    const { paidOn = dayAt(now, facility.timeZone), startsOn = paidOn } = input;
+    const { paidOn = dayAt(now, facility.timeZone) } = input;
     const id = newId();
-    const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, startsOn);
+    const passType = await getPassTypeOnSale(tx, facility.id, passTypeId);
+    const startsOn = input.startsOn ?? (await readFirstDay(tx, memberId, passType, paidOn));
+    assertFirstDay(passType, startsOn, paidOn);
     const pass = await issuePass(
       tx,
       {

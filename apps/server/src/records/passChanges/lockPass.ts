@@ -16,6 +16,7 @@ import type { Facility } from '../facilities/facility';
 import { getMember } from '../members/repository';
 import { isRefundPending } from '../passes/balanceRepository';
 import { aboutPass } from '../passes/passEntry';
+import { listRenewals } from '../passes/renewalDays';
 import { getPass, listFreezes, listPassBookings, updatePass } from '../passes/repository';
 import type { Freeze, Pass, PassBooking } from '../passes/repository';
 
@@ -55,7 +56,7 @@ export async function readPassSnapshot(
   };
 }
 
-/** Takes every lock that altering the pass and cancelling its future bookings need, and then reads it. */
+/** Takes every lock that altering the pass, its renewals and their future bookings needs, and then reads it. */
 export async function lockPass(
   tx: Tx,
   clock: Clock,
@@ -68,10 +69,20 @@ export async function lockPass(
   const holder = await getMember(tx, facilityId, pass.memberId);
   await takeLocks(tx, { people: [personKey(holder), ...otherPeople] });
   const now = clock.now();
-  const future = (await listPassBookings(tx, pass)).filter((booking) => isToCome(booking, now));
-  await takeLocks(tx, { sessions: future.map((booking) => booking.sessionId), passes: [pass.id] });
+  // Read again, as its last day may have moved while the person's lock was awaited.
+  const latest = await getPass(tx, facilityId, membershipId);
+  const passes = [latest, ...(await listRenewals(tx, latest, dayAt(now, facility.timeZone)))];
+  const sessions: string[] = [];
+  for (const one of passes) {
+    const future = (await listPassBookings(tx, one)).filter((booking) => isToCome(booking, now));
+    sessions.push(...future.map((booking) => booking.sessionId));
+  }
+  await takeLocks(tx, { sessions, passes: passes.map(({ id }) => id) });
   return readPassSnapshot(tx, facility, membershipId, now);
 }
+
+export const dayOf = (booking: PassBooking, { facility }: PassSnapshot): Day =>
+  dayAt(booking.startsAt, facility.timeZone);
 
 export const usageOf = ({ today, freezes, future }: PassSnapshot): PassUse => ({
   today,

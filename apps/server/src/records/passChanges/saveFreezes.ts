@@ -4,9 +4,9 @@ import type { Tx } from '../../database/database';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
 import { aboutPass } from '../passes/passEntry';
-import { replaceFreezes, updatePass } from '../passes/repository';
 import type { Freeze } from '../passes/repository';
 import type { PassSnapshot } from './lockPass';
+import { saveValidity } from './saveValidity';
 
 interface FreezeChange {
   code: 'pass.frozen' | 'pass.thawed';
@@ -19,16 +19,16 @@ interface FreezeChange {
 
 export async function saveFreezes(
   tx: Tx,
-  { pass, now }: PassSnapshot,
+  held: PassSnapshot,
   { code, range, freezes, endsOn }: FreezeChange,
   by: Author,
 ): Promise<void> {
-  await replaceFreezes(tx, pass.id, freezes);
-  await updatePass(tx, pass.id, { endsOn });
+  const { pass, now } = held;
   await recordActivity(tx, {
     ...aboutPass(pass),
     what: { code, passName: pass.name, startsOn: range.startsOn, endsOn: range.endsOn, lastDay: endsOn },
     by,
     at: now,
   });
+  await saveValidity(tx, held, { startsOn: pass.startsOn, endsOn, freezes }, by);
 }

@@ -81,6 +81,18 @@ export async function addSessions(
     .execute();
 }
 
+/** Those that have not been ended, and that last until `day` or longer. */
+export const listPeriodPasses = (db: Db, memberId: string, day: Day): Promise<Pass[]> =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('endsOn', '>=', day)
+    .where('state', '=', 'active')
+    .where('kind', '=', 'period')
+    .orderBy('id')
+    .execute();
+
 /** The pass and those it was transferred or changed from, latest first. */
 export async function listLineage(db: Db, pass: Pass): Promise<Pass[]> {
   if (!pass.previousId) return [pass];

@@ -2,8 +2,9 @@ import type { Day } from '@facility/domain/calendar';
 import type { Credit } from '@facility/domain/credits';
 import { sum } from '@facility/domain/money';
 import { MAX_PAYMENTS_AT_ONCE } from '@facility/domain/passes/sale';
+import { lastValidDay } from '@facility/domain/passes/status';
 import { DESK_METHODS } from '@facility/domain/vocabulary';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../api/members';
@@ -19,14 +20,15 @@ import {
   useForm,
   type Form,
 } from '../../../forms';
-import { choicesOf } from '../../../locales';
+import { choicesOf, formatDay } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { askIfDatedLongAgo } from '../sales/askIfDatedLongAgo';
 import { CreditField } from '../sales/credit';
 import { RemovableRow } from '../sales/RemovableRow';
 import { kindOptions, MethodField, PaidOnField } from '../sales/saleFields';
-import { isOnSale, PassTypeField } from './PassTypeField';
+import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
+import { useFirstDay } from './useFirstDay';
 
 interface SaleValues {
   passTypeId: string;
@@ -107,6 +109,28 @@ function Unpaid({ form }: { form: Form<SaleValues> }): ReactNode {
   );
 }
 
+/** Follows the chosen pass, until the operator types a day of their own. */
+function FirstDayField({ form, memberId }: { form: Form<SaleValues>; memberId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useFacility();
+  const { control, getValues, setValue } = form;
+  const [passTypeId, startsOn] = useWatch({ control, name: ['passTypeId', 'startsOn'] });
+  const passType = usePassType(passTypeId);
+  const suggested = useFirstDay(memberId, passType);
+  const filledIn = useRef(today);
+  useEffect(() => {
+    if (getValues('startsOn') === filledIn.current) setValue('startsOn', suggested);
+    filledIn.current = suggested;
+  }, [suggested, getValues, setValue]);
+
+  const notes = [
+    startsOn === suggested && suggested !== today && t('members.assign.renews'),
+    passType && startsOn && t('members.assign.lastDay', { day: formatDay(lastValidDay(passType, startsOn)) }),
+  ];
+  const hint = notes.filter(Boolean).join(' ') || undefined;
+  return <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} hint={hint} />;
+}
+
 export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
@@ -173,7 +197,7 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
       )}
       <FieldRow hasDate>
         <PaidOnField form={form} name="paidOn" />
-        <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} />
+        <FirstDayField form={form} memberId={memberId} />
       </FieldRow>
       <CreditField form={form} name="credits" />
       <SelectField

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useChangePass, useRefundQuote, type ChangeResult, type RefundQuote } from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
 import { Banner, Inline, Money, Text, toast, WhenLoaded } from '../../../components';
-import { DateField, FormPage, MoneyField, useForm } from '../../../forms';
+import { DateField, FormPage, MoneyField, useForm, type Form } from '../../../forms';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { CreditField } from '../sales/credit';
@@ -15,6 +15,7 @@ import { askingFirst } from './askingFirst';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
 import { usePassCaption } from './usePassCaption';
+import { useQuoted } from './useQuoted';
 import { Working } from './Working';
 
 interface ChangeValues {
@@ -30,7 +31,8 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const nav = useNav();
   const { currency, today } = useFacility();
   const change = useChangePass(membershipId);
-  const form = useForm<ChangeValues, ChangeResult>({
+  const { quoted, notice } = useQuoted(quote, () => form.clearErrors());
+  const form: Form<ChangeValues> = useForm<ChangeValues, ChangeResult>({
     defaults: {
       passTypeId: null,
       price: null,
@@ -39,7 +41,7 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       credits: quote.sources[0]?.credits.map(({ instructorId, pct }) => ({ instructorId, pct })) ?? [],
     },
     onSubmit: (values) =>
-      change.mutateAsync({ ...values, expectedDifference: values.price - quote.paidValue }),
+      change.mutateAsync({ ...values, quoted }),
     onSaved({ status }) {
       toast(t(status === 'paid' ? 'members.change.done' : 'members.change.pending'));
       nav.back();
@@ -69,6 +71,7 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
         )
       }
     >
+      {notice}
       <Working quote={quote} />
       <PassTypeField
         form={form}

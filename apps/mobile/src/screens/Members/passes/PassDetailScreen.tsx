@@ -1,5 +1,5 @@
 import { formatMoney } from '@facility/domain/money';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskPassActivity } from '../../../api/activity';
 import { useDeskPass, useDeskPassHistory, useVoidCarriedOver, type DeskPass } from '../../../api/passes';
@@ -8,12 +8,14 @@ import { useNav, type ScreenProps } from '../../../navigation';
 import { isUnended } from '../../Memberships/passFacts';
 import { PassHistoryPage } from '../../Memberships/PassHistoryPage';
 import { PassSummary } from '../../Memberships/PassSummary';
+import { AdjustDialog } from './AdjustDialog';
 import { PassActions } from './PassActions';
 
 function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const voiding = useVoidCarriedOver(pass.id);
+  const [adjusting, setAdjusting] = useState(false);
   const { purchaseId, currency } = pass;
   const voidLabel = t('members.carryOver.void');
 
@@ -25,11 +27,15 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
   }
 
   return (
-    <Panel>
+    <>
+<Panel>
       <Fact label={t('members.pass.classes')} value={pass.classTypes.map(({ name }) => name).join(', ')} />
       <Fact label={t('members.pass.value')} value={formatMoney(pass.value, currency)} />
       {pass.refundedValue > 0 && (
         <Fact label={t('members.sale.refunded')} value={formatMoney(-pass.refundedValue, currency)} />
+      )}
+      {pass.actions.includes('adjust') && (
+        <PanelRow icon="edit" label={t('members.adjust.title')} detail={t('members.adjust.hint')} onPress={() => setAdjusting(true)} />
       )}
       {purchaseId !== null && (
         <PanelRow
@@ -43,6 +49,8 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
         <PanelRow danger icon="delete" label={voidLabel} onPress={voidPass} />
       )}
     </Panel>
+{adjusting && <AdjustDialog pass={pass} onClose={() => setAdjusting(false)} />}
+</>
   );
 }
 

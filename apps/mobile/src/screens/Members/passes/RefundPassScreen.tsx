@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useRefundPass, useRefundQuote, type RefundQuote, type RefundResult } from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
 import { toast, WhenLoaded } from '../../../components';
-import { ChoiceField, FormPage, MoneyField, TextField, useForm } from '../../../forms';
+import { ChoiceField, FormPage, MoneyField, TextField, useForm, type Form } from '../../../forms';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { MethodField } from '../sales/saleFields';
 import { askingFirst } from './askingFirst';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
 import { usePassCaption } from './usePassCaption';
+import { useQuoted } from './useQuoted';
 import { cancelledBookings, Working } from './Working';
 
 interface RefundValues {
@@ -27,9 +28,10 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const nav = useNav();
   const { currency } = useFacility();
   const refund = useRefundPass(membershipId);
-  const form = useForm<RefundValues, RefundResult>({
+  const { quoted, notice } = useQuoted(quote, () => form.reset({ ...form.getValues(), amount: quote.suggested }));
+  const form: Form<RefundValues> = useForm<RefundValues, RefundResult>({
     defaults: { amount: quote.suggested, endsPass: true, method: usualMethod(quote), reason: '' },
-    onSubmit: (values) => refund.mutateAsync(values),
+    onSubmit: (values) => refund.mutateAsync({ ...values, quoted }),
     onSaved({ status }) {
       toast(t(status === 'paid' ? 'members.refund.done' : 'members.refund.pending'));
       nav.back();
@@ -58,6 +60,7 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
         danger: true,
       })}
     >
+      {notice}
       <Working quote={quote} withFee />
       <MoneyField
         form={form}

@@ -8,9 +8,9 @@ import { useFacility } from '../../../session';
 export const cancelledBookings = ({ futureBookings: count }: RefundQuote): string =>
   count > 0 ? t('members.pass.bookingsCancelled', { count }) : '';
 
-export function UnusedFact({ quote: { unit, unused, total } }: { quote: RefundQuote }): ReactNode {
+export function UnusedFact({ quote: { unit, unused, total, lapsed } }: { quote: RefundQuote }): ReactNode {
   return (
-    <Fact label={t(`members.working.unused.${unit}`)} value={t('members.working.share', { unused, total })} />
+    <Fact label={t(lapsed && unit === 'sessions' ? 'memberships.figures.lapsed' : `members.working.unused.${unit}`)} value={t('members.working.share', { unused, total })} />
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Step } from '../statement';
 import { assistants } from './assistants';
 import { activity } from './activity';
+import { adjustedPasses } from './adjustedPasses';
 import { backPay } from './backPay';
 import { changeMarks } from './changeMarks';
 import { jobs } from './jobs';
@@ -39,6 +40,7 @@ export const format2: Step[] = [
   ...memberStatus,
   ...search,
   ...joining,
+  ...adjustedPasses,
   ...backPay,
   ...saleCredits,
   ...changeMarks,

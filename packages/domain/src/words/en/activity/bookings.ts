@@ -22,7 +22,7 @@ const CANCELLATIONS: Record<CancelCause, (session: string) => string> = {
   notCovered: (session) => `Cancelled ${session}, which the pass does not cover`,
   passEnded: (session) => `Cancelled ${session}, as the pass was ended`,
   passFrozen: (session) => `Cancelled ${session}, as the pass is frozen then`,
-  passShortened: (session) => `Cancelled ${session}, as the pass now ends before it`,
+  passShortened: (session) => `Cancelled ${session}, as the pass is no longer valid on that day`,
   merged: (session) => `Cancelled a second seat in ${session}, as two records were merged`,
 };
 

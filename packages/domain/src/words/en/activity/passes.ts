@@ -37,6 +37,11 @@ const days = ({ startsOn, endsOn }: Days): string =>
 
 const newEnd = (lastDay?: Day): string => (lastDay ? ` Its last day is now ${formatDate(lastDay)}.` : '');
 
+function counted(count: number, unit: string): string {
+  const size = Math.abs(count);
+  return count === 0 ? '' : ` ${count > 0 ? 'Added' : 'Took off'} ${size} ${unit}${size === 1 ? '' : 's'}.`;
+}
+
 export const passes = {
   'pass.issued': (pass: OfPass & { origin: keyof typeof ORIGINS; valid?: Days }): string =>
     `${ORIGINS[pass.origin](pass.passName)}${pass.valid ? `, valid ${days(pass.valid)}` : ''}.`,
@@ -47,6 +52,10 @@ export const passes = {
     `Froze ${freeze.passName} ${days(freeze)}.${newEnd(freeze.lastDay)}`,
   'pass.thawed': (freeze: OfPass & Days & { lastDay: Day }): string =>
     `Ended the freeze of ${freeze.passName} ${days(freeze)}.${newEnd(freeze.lastDay)}`,
+  'pass.adjusted': (pass: OfPass & Days & { sessions: number; days: number; reason: string }): string =>
+    `Adjusted ${pass.passName}.${counted(pass.sessions, 'session')}${counted(pass.days, 'day')} It is valid ${days(pass)}.`,
+  'pass.moved': (pass: OfPass & Days): string =>
+    `${pass.passName} moved with the pass that it renews. It is valid ${days(pass)}.`,
   'pass.sessionsReturned': ({ passName }: OfPass): string =>
     `A booking on the pass before ${passName} was cancelled.`,
 };

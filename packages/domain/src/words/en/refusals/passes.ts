@@ -8,6 +8,8 @@ export const passes = {
   alreadyFrozen: ({ first, last }: { first: Day; last: Day }): string =>
     `The pass is already frozen from ${formatDate(first)} to ${formatDate(last)}.`,
   alreadyMember: ({ name }: Named): string => `That person is already a member here, as ${name}.`,
+  alreadyOver: ({ day }: { day: Day }): string =>
+    `The pass would be over already, with ${formatDate(day)} as its last day.`,
   balanceMissing: 'Enter the sessions that are left.',
   balanceTooLarge: ({ sessions }: { sessions: number }): string =>
     `The pass had only ${sessions} sessions to begin with.`,
@@ -16,6 +18,8 @@ export const passes = {
   datesReversed: ({ first, last }: { first: Day; last: Day }): string =>
     `The last day, ${formatDate(last)}, cannot be before the first day, ${formatDate(first)}.`,
   endsTooLate: 'The pass would end after 2099. Check the year.',
+  figuresChanged:
+    'The pass has been used, booked or altered since this form was opened. Check the new figures.',
   freezeOutsidePass: ({ first, last }: { first: Day; last: Day }): string =>
     `Start the freeze while the pass is valid: ${formatDate(first)} to ${formatDate(last)}.`,
   freezeOver: 'That freeze has already ended.',
@@ -23,6 +27,7 @@ export const passes = {
   madeByBuying: 'You made this record yourself, by buying.',
   memberDeleted: 'This member has deleted their account.',
   notCarriedOver: 'This pass was not carried over. Void its sale, or refund it.',
+  nothingToAdjust: 'Change the first day, or enter sessions or days to add or take off.',
   passArchived: ({ name }: Named): string => `${name} is archived. Restore it to sell it.`,
   passBooked: 'This pass has bookings. Take the member off those rosters, then void it.',
   passEnded: ({ state }: { state: PassState }): string => `This pass was ${state}, so it cannot be altered.`,
@@ -38,14 +43,22 @@ export const passes = {
   refundPending: 'A refund of this pass is still with the payment service. Try again shortly.',
   sameHolder: 'That member already holds this pass.',
   sameMember: 'Choose a different member to merge.',
+  sessionsNotCounted: 'A period pass counts no sessions.',
+  ticketNotAdjustable: 'A one-time ticket cannot be adjusted.',
   ticketNotCarried: 'Only session and period passes are carried over.',
   ticketNotFreezable: 'A one-time ticket cannot be frozen.',
+  tooFewDays: ({ days }: { days: number }): string =>
+    `Take off fewer days than the ${days} that the pass has.`,
+  tooFewSessionsLeft: ({ sessions }: { sessions: number }): string =>
+    `Take off no more sessions than the ${sessions} left. Those that are booked are not counted.`,
   tooManyContacts: ({ limit }: { limit: number }): string =>
     `A member can have ${limit} contacts. Remove one first.`,
   tooManyPasses: ({ limit }: { limit: number }): string =>
     `A member can have ${limit.toLocaleString('en')} passes and tickets, past ones included. The desk can add them as a new member.`,
   usedInFreeze: ({ day }: { day: Day }): string =>
     `The pass was used on ${formatDate(day)}. Start the freeze after that.`,
+  usedOutsidePass: ({ day }: { day: Day }): string =>
+    `The pass was used on ${formatDate(day)}, so it must still be valid on that day.`,
   valueChanged: ({ amount, currency }: Money): string =>
     `The pass is now worth ${formatMoney(amount, currency)}. Check the difference again.`,
 };

@@ -1,0 +1,73 @@
+import { bestPassFor } from '@facility/domain/booking';
+import { addDays } from '@facility/domain/calendar';
+import { usableLengthOf, validityFrom } from '@facility/domain/passes/freeze';
+import type { Validity } from '@facility/domain/passes/freeze';
+import { isFrozenOn } from '@facility/domain/passes/status';
+import type { Tx } from '../../database/database';
+import { fromJson } from '../../database/tables/columns';
+import { recordActivity } from '../activity/repository';
+import type { Author } from '../activity/repository';
+import { moveToPass } from '../bookings/changeBooking';
+import { assertEndsInRange } from '../passes/assignable';
+import { aboutPass } from '../passes/passEntry';
+import { listRenewals } from '../passes/renewalDays';
+import { replaceFreezes, updatePass } from '../passes/repository';
+import type { Freeze } from '../passes/repository';
+import { dayOf, dropBookings, readPassSnapshot } from './lockPass';
+import type { PassSnapshot } from './lockPass';
+
+async function store(
+  tx: Tx,
+  held: PassSnapshot,
+  { freezes, ...days }: Validity<Freeze>,
+): Promise<PassSnapshot> {
+  assertEndsInRange(days.endsOn, 'endsOn');
+  await replaceFreezes(tx, held.pass.id, freezes);
+  await updatePass(tx, held.pass.id, days);
+  return { ...held, freezes, pass: { ...held.pass, ...days } };
+}
+
+/** A booking that its own pass no longer covers goes to the one of these that does, or else is cancelled. */
+async function rehomeBookings(tx: Tx, chain: PassSnapshot[], by: Author): Promise<void> {
+  const homes = chain.map(({ pass, freezes, refundPending }) => ({
+    ...{ ...pass, freezes, refundPending, stored: pass },
+    allowedClassTypeIds: fromJson(pass.allowedClassTypeIds),
+  }));
+  for (const held of chain) {
+    const { pass, now } = held;
+    for (const booking of held.future) {
+      const day = dayOf(booking, held);
+      const isFrozen = isFrozenOn(held.freezes, day);
+      if (!isFrozen && pass.startsOn <= day && day <= pass.endsOn) continue;
+      const home = bestPassFor(homes, { classTypeId: booking.classTypeId, day });
+      if (home) await moveToPass(tx, booking, { from: pass, to: home.stored }, { by, now });
+      else await dropBookings(tx, [booking], { by, now, cause: isFrozen ? 'passFrozen' : 'passShortened' });
+    }
+  }
+}
+
+/** Every change to the days of a locked pass ends here, so that its renewals and its bookings follow. */
+export async function saveValidity(
+  tx: Tx,
+  held: PassSnapshot,
+  validity: Validity<Freeze>,
+  by: Author,
+): Promise<void> {
+  const { facility, now, today } = held;
+  const renewals = validity.endsOn === held.pass.endsOn ? [] : await listRenewals(tx, held.pass, today);
+  const chain = [await store(tx, held, validity)];
+  let lastDay = validity.endsOn;
+  for (const { id } of renewals) {
+    const next = await readPassSnapshot(tx, facility, id, now);
+    const moved = validityFrom(addDays(lastDay, 1), usableLengthOf(next.pass, next.freezes), next.freezes);
+    chain.push(await store(tx, next, moved));
+    lastDay = moved.endsOn;
+    await recordActivity(tx, {
+      ...aboutPass(next.pass),
+      what: { code: 'pass.moved', passName: next.pass.name, startsOn: moved.startsOn, endsOn: lastDay },
+      by,
+      at: now,
+    });
+  }
+  await rehomeBookings(tx, chain, by);
+}

@@ -1,0 +1,53 @@
+import { controls, expect, test } from './support';
+
+test('the desk finds a member, renews and adjusts a pass, and is stopped from a stale refund', async ({ app, page, studio }) => {
+  const { button, press, field, choose, pick, look } = controls(page);
+  const facility = await studio.facility();
+  const yoga = await facility.classType();
+  const month = await facility.passType([yoga], { name: 'Month', kind: 'period', sessions: null, days: 30 });
+  const member = await facility.member({ name: 'Orla O’Brien' });
+  await facility.member({ name: 'Zoe' });
+  await facility.pass(member, month, { startsOn: '2026-08-26', endsOn: '2026-09-24' });
+  const ten = await facility.passType([yoga], { name: 'Yoga 10' });
+  const pass = await facility.pass(member, ten, { sale: { method: 'card' } });
+  const lapsed = await facility.pass(member, ten, { startsOn: '2026-05-01', endsOn: '2026-07-29' });
+
+  await app.open('/app/members', facility.owner);
+  await page.getByRole('searchbox').fill("o'brien");
+  await expect(page).toHaveURL(/search=o/);
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue("o'brien");
+  await expect(button(/Orla/)).toBeVisible();
+  await expect(button(/Zoe/)).toBeHidden();
+
+  await button(/Orla/).click();
+  await press('Assign pass');
+  await pick('Pass:', 'Month');
+  await expect(page.getByText(/The day after the pass that they hold. Valid until .*Oct 24/)).toBeVisible();
+  await look('pass-renewal');
+  await press('Record sale');
+  await expect(button(/Month.*Sep 25/)).toBeVisible();
+
+  await page.goto(new URL(`/app/member-passes/${lapsed.id}`, page.url()).href);
+  await expect(page.getByText('Sessions lapsed')).toBeVisible();
+  await look('pass-lapsed');
+
+  await page.goto(new URL(`/app/member-passes/${pass.id}`, page.url()).href);
+  await button(/^Adjust pass/).click();
+  await choose('Take off');
+  await page.getByRole('textbox', { name: /^Sessions/ }).fill('2');
+  await field('Reason').fill('Came with a friend');
+  await look('pass-adjust');
+  await page.getByRole('dialog').getByRole('button', { name: 'Adjust pass' }).click();
+  await expect(page.getByText('8 / 10')).toBeVisible();
+
+  await page.goto(`${page.url()}/refund`);
+  await expect(field('Amount to refund')).toHaveValue('160,000');
+  await facility.booking(pass, await facility.session(yoga, { day: '2026-09-15' }), { status: 'attended' });
+  await button(/^Refund ₩160,000/).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Refund/ }).click();
+  await expect(button('Use the new figures')).toBeVisible();
+  await look('pass-stale-refund');
+  await press('Use the new figures');
+  await expect(field('Amount to refund')).toHaveValue('140,000');
+});
