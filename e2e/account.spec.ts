@@ -42,7 +42,9 @@ test('availability takes times as typed, and Back asks before losing them', asyn
   await page.getByRole('button', { name: 'Add hours on Tuesday' }).click();
   await page.getByRole('textbox', { name: 'Tuesday from' }).fill('6:30pm');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('The end must be after the start.')).toBeVisible();
+  await expect(page.getByText(/^The end must be after the start/)).toBeVisible();
+  await page.getByRole('textbox', { name: 'Tuesday until' }).fill('1am');
+  await expect(page.getByText('Ends the next morning.')).toBeVisible();
   await saveScreenshots(page, 'availability');
   await expectAccessible(page);
 

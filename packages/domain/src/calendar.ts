@@ -11,6 +11,7 @@ export type Instant = number;
 export interface WeeklyBlock {
   weekday: number;
   start: ClockTime;
+  /** On the next day if it is before `start`. */
   end: ClockTime;
 }
 

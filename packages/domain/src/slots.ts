@@ -7,10 +7,28 @@ const STEP = STEP_MINUTES * MINUTE;
 /** How many days after today free space and private lessons can be booked. */
 export const FREE_SLOT_DAYS_AHEAD = 90;
 
-/** In order, with blocks that touch or overlap joined into one. */
+const MIDNIGHT = '24:00';
+const NOON = '12:00';
+
+export const passesMidnight = ({ start, end }: WeeklyBlock): boolean => end < start;
+
+/** A block may end on the next morning. One that would end later than that was typed the wrong way round. */
+export const hasPossibleEnd = (block: WeeklyBlock): boolean =>
+  passesMidnight(block) ? block.end < NOON && block.start < MIDNIGHT : block.start < block.end;
+
+/** Its part of each day that it touches. */
+const splitAtMidnight = (block: WeeklyBlock): WeeklyBlock[] =>
+  passesMidnight(block)
+    ? [
+        { ...block, end: MIDNIGHT },
+        { weekday: (block.weekday + 1) % 7, start: '00:00', end: block.end },
+      ].filter(({ start, end }) => start < end)
+    : [block];
+
+/** In order and split at midnight, with blocks that touch or overlap joined into one. */
 export function mergeBlocks(blocks: readonly WeeklyBlock[]): WeeklyBlock[] {
   const merged: WeeklyBlock[] = [];
-  for (const block of [...blocks].sort(
+  for (const block of blocks.flatMap(splitAtMidnight).sort(
     (a, b) => a.weekday - b.weekday || minutesOf(a.start) - minutesOf(b.start),
   )) {
     const last = merged.at(-1);
@@ -34,36 +52,63 @@ export function commonBlocks(first: readonly WeeklyBlock[], second: readonly Wee
   );
 }
 
+/** A weekday's share of merged blocks. One that runs on past midnight ends at a time such as 26:00. */
+export function blocksOn(week: readonly WeeklyBlock[], weekday: number): WeeklyBlock[] {
+  const morning = week.find((block) => block.weekday === (weekday + 1) % 7 && block.start === '00:00');
+  return week
+    .filter((block) => block.weekday === weekday)
+    .map((block) =>
+      morning && block.end === MIDNIGHT
+        ? { ...block, end: clockTimeOf(minutesOf(MIDNIGHT) + minutesOf(morning.end)) }
+        : block,
+    );
+}
+
+/** The same, each from its first slot of the day: hours that opened the evening before keep to their half hours. */
+export function slotBlocksOn(week: readonly WeeklyBlock[], weekday: number): WeeklyBlock[] {
+  const evening = week.find((block) => block.weekday === (weekday + 6) % 7 && block.end === MIDNIGHT);
+  return blocksOn(week, weekday).map((block) =>
+    evening && block.start === '00:00'
+      ? { ...block, start: clockTimeOf(minutesOf(evening.start) % STEP_MINUTES) }
+      : block,
+  );
+}
+
 export interface FreeTimeQuestion {
-  /** One day's blocks, merged. */
+  /** From `slotBlocksOn`. */
   blocks: readonly WeeklyBlock[];
   /** The instant of a wall-clock time on that day. */
   instantAt: (time: ClockTime) => Instant;
   busy: readonly Span[];
 }
 
-/** The stretches of the blocks that meet nothing busy, each from its first hour or half hour. */
-export function freeWindows({ blocks, instantAt, busy }: FreeTimeQuestion): Span[] {
+/** It may end on the next day, but a slot that starts then is that day's. */
+export type FreeWindow = Span & { dayEndsAt: Instant };
+
+/** The stretches of the blocks that meet nothing busy, each from a whole number of half hours after its opening. */
+export function freeWindows({ blocks, instantAt, busy }: FreeTimeQuestion): FreeWindow[] {
   const inOrder = [...busy].sort((a, b) => a.startsAt - b.startsAt);
-  const windows: Span[] = [];
+  const dayEndsAt = instantAt(MIDNIGHT);
+  const windows: FreeWindow[] = [];
   for (const block of blocks) {
-    let startsAt = instantAt(clockTimeOf(Math.ceil(minutesOf(block.start) / STEP_MINUTES) * STEP_MINUTES));
+    let startsAt = instantAt(block.start);
     const endsAt = instantAt(block.end);
     for (const taken of inOrder) {
       if (!overlaps(taken, { startsAt, endsAt })) continue;
-      if (taken.startsAt > startsAt) windows.push({ startsAt, endsAt: taken.startsAt });
+      if (taken.startsAt > startsAt) windows.push({ startsAt, endsAt: taken.startsAt, dayEndsAt });
       startsAt += Math.ceil((taken.endsAt - startsAt) / STEP) * STEP;
     }
-    if (startsAt < endsAt) windows.push({ startsAt, endsAt });
+    if (startsAt < endsAt) windows.push({ startsAt, endsAt, dayEndsAt });
   }
-  return windows;
+  return windows.filter(({ startsAt }) => startsAt < dayEndsAt);
 }
 
 /** Every span of `minutes` that fits in one of the windows, half an hour apart. */
-export function spansIn(windows: readonly Span[], minutes: number): Span[] {
+export function spansIn(windows: readonly FreeWindow[], minutes: number): Span[] {
   const spans: Span[] = [];
   for (const window of windows) {
-    for (let startsAt = window.startsAt; startsAt + minutes * MINUTE <= window.endsAt; startsAt += STEP) {
+    const lastStart = Math.min(window.endsAt - minutes * MINUTE, window.dayEndsAt - 1);
+    for (let startsAt = window.startsAt; startsAt <= lastStart; startsAt += STEP) {
       spans.push({ startsAt, endsAt: startsAt + minutes * MINUTE });
     }
   }

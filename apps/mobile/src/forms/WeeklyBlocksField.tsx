@@ -1,4 +1,5 @@
 import { clockTimeOf, minutesOf, type WeeklyBlock } from '@facility/domain/calendar';
+import { commonBlocks, hasPossibleEnd, passesMidnight } from '@facility/domain/slots';
 import { parseClockTime } from '@facility/domain/typed/times';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -24,13 +25,15 @@ const tidied = (block: WeeklyBlock): WeeklyBlock => ({
   end: readTime(block, 'end').value ?? block.end,
 });
 
+const isWhole = (block: WeeklyBlock): boolean =>
+  readTime(block, 'start').value !== null && readTime(block, 'end').value !== null && hasPossibleEnd(block);
+
 function problemWith(block: WeeklyBlock, all: WeeklyBlock[]): string | undefined {
   const unread = [readTime(block, 'start'), readTime(block, 'end')].find(({ value }) => value === null);
   if (unread) return unread.problem ?? t('forms.required');
-  if (block.start >= block.end) return t('forms.blocks.backwards');
-  const clashes = (other: WeeklyBlock): boolean =>
-    other.weekday === block.weekday && other.start < block.end && block.start < other.end;
-  return all.slice(0, all.indexOf(block)).some(clashes) ? t('forms.blocks.overlap') : undefined;
+  if (!hasPossibleEnd(block)) return t('forms.blocks.backwards');
+  const earlier = all.slice(0, all.indexOf(block)).filter(isWhole);
+  return commonBlocks([block], earlier).length > 0 ? t('forms.blocks.overlap') : undefined;
 }
 
 /** An hour after the day's last block, or else the hours last entered for another day. */
@@ -111,7 +114,7 @@ export function WeeklyBlocksField<Values extends FieldValues>(props: FieldProps<
                         onPress={() => replace(blocks.filter((other) => other !== block))}
                       />
                     </Inline>
-                    <FieldNote error={error && problemWith(block, blocks)} />
+                    <FieldNote error={error && problemWith(block, blocks)} hint={isWhole(block) && passesMidnight(block) ? t('forms.blocks.nextDay') : undefined} />
                   </Stack>
                 ))}
               </Stack>

@@ -5,6 +5,7 @@ import type { Reason } from '@facility/domain/refusal';
 import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { isBlank } from '@facility/domain/typed/tidy';
 import { DESK_METHODS } from '@facility/domain/vocabulary';
+import { hasPossibleEnd } from '@facility/domain/slots';
 import { z } from 'zod';
 
 /** The message of a check. Zod takes only text there, so the reason travels as JSON, and `validate` reads it back. */
@@ -69,7 +70,7 @@ export const weeklyBlocks = z
   .array(
     z
       .object({ weekday: z.int().min(0).max(6), start: clockTime, end: clockTime })
-      .refine((block) => block.start < block.end, {
+      .refine(hasPossibleEnd, {
         message: because('invalidInput.endBeforeStart'),
         path: ['end'],
       }),

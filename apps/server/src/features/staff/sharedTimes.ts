@@ -1,6 +1,6 @@
 import { addDays, clockTimeOf, MINUTE, minutesOf, overlaps, weekdayOf } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
-import { commonBlocks, mergeBlocks } from '@facility/domain/slots';
+import { blocksOn, commonBlocks, mergeBlocks } from '@facility/domain/slots';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -47,10 +47,9 @@ export async function readSharedTimes(
     if (booked.some((span) => overlaps(span, { startsAt, endsAt: startsAt + minutes * MINUTE })))
       return false;
     const end = clockTimeOf(minutesOf(time.startTime) + minutes);
-    const weekday = weekdayOf(date);
     return (
       stated.length === 0 ||
-      stated.some((block) => block.weekday === weekday && block.start <= time.startTime && end <= block.end)
+      blocksOn(stated, weekdayOf(date)).some((block) => block.start <= time.startTime && end <= block.end)
     );
   };
   const { days: listed, next } = await listSlots(db, facility, { from, to, instructorId }, now);

@@ -10,6 +10,7 @@ import { memoized } from '../../memoized';
 import type { Facility } from '../facilities/facility';
 import { FreeTime, longestMinutesIn } from './freeTime';
 import type { Provider } from './freeTime';
+import { withOverrun } from './repository';
 import type { Occupant, Timetable } from './repository';
 import type { DaySlots } from './schemas';
 
@@ -36,11 +37,11 @@ export interface PlacedSlot {
 }
 
 export const occupantsDuring = ({ occupants }: Timetable, span: Span): Occupant[] =>
-  occupants.filter((session) => overlaps(session, span));
+  occupants.filter((session) => overlaps(session, withOverrun(span)));
 
 /** A session is offered on the day that it starts, until it starts, unless it is someone's own slot. */
 export const isOffered = ({ onDemand, startsAt }: Occupant, day: Span, now: Instant): boolean =>
-  !onDemand && startsAt > now && startsAt >= day.startsAt;
+  !onDemand && startsAt > now && startsAt >= day.startsAt && startsAt < day.endsAt;
 
 export const narrowed = (
   { classTypes, instructors }: Timetable,

@@ -1,6 +1,7 @@
 import { addDays, MINUTE, weekdayOf } from '@facility/domain/calendar';
-import type { ClockTime, Day, Instant, Span, WeeklyBlock } from '@facility/domain/calendar';
-import { commonBlocks, FREE_SLOT_DAYS_AHEAD, freeWindows, mergeBlocks } from '@facility/domain/slots';
+import type { ClockTime, Day, Instant, Span } from '@facility/domain/calendar';
+import { commonBlocks, FREE_SLOT_DAYS_AHEAD, freeWindows, mergeBlocks, slotBlocksOn } from '@facility/domain/slots';
+import type { FreeWindow } from '@facility/domain/slots';
 import type { Sport } from '@facility/domain/vocabulary';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import { fromJson } from '../../database/tables/columns';
@@ -30,7 +31,6 @@ export class FreeTime {
   ) {}
 
   private readonly sportsOf = memoized((instructor: Teacher) => fromJson(instructor.sports));
-  private readonly availabilityOf = memoized((instructor: Teacher) => fromJson(instructor.availability));
   private readonly providerFor = memoized((instructor: Teacher) => ({ id: instructor.id, instructor }));
 
   private readonly teachersOf = memoized((sport: Sport) =>
@@ -39,13 +39,15 @@ export class FreeTime {
       .map(this.providerFor),
   );
 
-  private readonly hoursOn = memoized((weekday: number) => {
-    const onThatDay = (block: WeeklyBlock): boolean => block.weekday === weekday;
-    const open = mergeBlocks(this.facility.openHours.filter(onThatDay));
-    return memoized((instructor: Teacher | null) =>
-      instructor ? commonBlocks(open, this.availabilityOf(instructor).filter(onThatDay)) : open,
-    );
-  });
+  private readonly weekOf = memoized((instructor: Teacher | null) =>
+    instructor
+      ? commonBlocks(this.facility.openHours, fromJson(instructor.availability))
+      : mergeBlocks(this.facility.openHours),
+  );
+
+  private readonly hoursOn = memoized((weekday: number) =>
+    memoized((instructor: Teacher | null) => slotBlocksOn(this.weekOf(instructor), weekday)),
+  );
 
   /** In the order of the instructors. Private class types of one sport get the very same list. */
   providersOf({ id, kind, sport, archivedAt }: ClassType): readonly Provider[] {
@@ -53,8 +55,8 @@ export class FreeTime {
     return kind === 'space' ? [{ id, instructor: null }] : this.teachersOf(sport);
   }
 
-  /** What is still free of each provider on a day. `occupants` covers at least that day. */
-  on(day: Day, occupants: readonly Occupant[]): (provider: Provider) => Span[] {
+  /** What is still free of each provider on a day. `occupants` covers at least `withOverrun` of that day. */
+  on(day: Day, occupants: readonly Occupant[]): (provider: Provider) => FreeWindow[] {
     const { timeZone } = this.facility;
     if (day > addDays(dayAt(this.now, timeZone), FREE_SLOT_DAYS_AHEAD)) return () => [];
     const hoursOf = this.hoursOn(weekdayOf(day));

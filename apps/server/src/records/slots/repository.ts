@@ -75,12 +75,19 @@ const packTimetable = preparedRow(
   },
 );
 
+/** The time that slots can take up if they start within `span`. */
+export const withOverrun = ({ startsAt, endsAt }: Span): Span => ({
+  startsAt,
+  endsAt: endsAt + MAX_SESSION_MINUTES * MINUTE,
+});
+
 export async function readPackedTimetable(
   db: Db,
   facilityId: string,
-  { startsAt, endsAt }: Span,
+  span: Span,
   now: Instant,
 ): Promise<PackedTimetable> {
+  const { startsAt, endsAt } = withOverrun(span);
   const earliestStart = startsAt - MAX_SESSION_MINUTES * MINUTE;
   return found(await packTimetable(db, facilityId, earliestStart, startsAt, endsAt, now), 'facility');
 }

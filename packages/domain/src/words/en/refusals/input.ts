@@ -8,7 +8,7 @@ export const input = {
   'invalidInput.controlCharacters': 'Remove the control characters from this text.',
   'invalidInput.country': 'Give the country as two letters, such as KR.',
   'invalidInput.day': 'Give a real date from 2000 to 2099, as YYYY-MM-DD.',
-  'invalidInput.endBeforeStart': 'The end must be after the start.',
+  'invalidInput.endBeforeStart': 'The end must be after the start, or before noon on the next day.',
   'invalidInput.id': 'That is not a valid id.',
   'invalidInput.key': 'An idempotency key is 8 to 64 letters, digits or dashes.',
   'invalidInput.last4': 'Enter the last four digits of your phone number.',
