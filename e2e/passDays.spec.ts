@@ -1,6 +1,10 @@
 import { controls, expect, test } from './support';
 
-test('the desk finds a member, renews and adjusts a pass, and is stopped from a stale refund', async ({ app, page, studio }) => {
+test('the desk finds a member, renews and adjusts a pass, and is stopped from a stale refund', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { button, press, field, choose, pick, look } = controls(page);
   const facility = await studio.facility();
   const yoga = await facility.classType();
@@ -45,7 +49,10 @@ test('the desk finds a member, renews and adjusts a pass, and is stopped from a 
   await expect(field('Amount to refund')).toHaveValue('160,000');
   await facility.booking(pass, await facility.session(yoga, { day: '2026-09-15' }), { status: 'attended' });
   await button(/^Refund ₩160,000/).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Refund/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Refund/ })
+    .click();
   await expect(button('Use the new figures')).toBeVisible();
   await look('pass-stale-refund');
   await press('Use the new figures');

@@ -28,9 +28,9 @@ const splitAtMidnight = (block: WeeklyBlock): WeeklyBlock[] =>
 /** In order and split at midnight, with blocks that touch or overlap joined into one. */
 export function mergeBlocks(blocks: readonly WeeklyBlock[]): WeeklyBlock[] {
   const merged: WeeklyBlock[] = [];
-  for (const block of blocks.flatMap(splitAtMidnight).sort(
-    (a, b) => a.weekday - b.weekday || minutesOf(a.start) - minutesOf(b.start),
-  )) {
+  for (const block of blocks
+    .flatMap(splitAtMidnight)
+    .sort((a, b) => a.weekday - b.weekday || minutesOf(a.start) - minutesOf(b.start))) {
     const last = merged.at(-1);
     if (last?.weekday !== block.weekday || last.end < block.start) merged.push({ ...block });
     else if (last.end < block.end) last.end = block.end;

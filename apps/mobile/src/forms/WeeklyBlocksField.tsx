@@ -114,7 +114,10 @@ export function WeeklyBlocksField<Values extends FieldValues>(props: FieldProps<
                         onPress={() => replace(blocks.filter((other) => other !== block))}
                       />
                     </Inline>
-                    <FieldNote error={error && problemWith(block, blocks)} hint={isWhole(block) && passesMidnight(block) ? t('forms.blocks.nextDay') : undefined} />
+                    <FieldNote
+                      error={error && problemWith(block, blocks)}
+                      hint={isWhole(block) && passesMidnight(block) ? t('forms.blocks.nextDay') : undefined}
+                    />
                   </Stack>
                 ))}
               </Stack>

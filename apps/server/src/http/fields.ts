@@ -68,12 +68,10 @@ export const idempotencyKey = z.string().regex(/^[\w-]{8,64}$/, because('invalid
 
 export const weeklyBlocks = z
   .array(
-    z
-      .object({ weekday: z.int().min(0).max(6), start: clockTime, end: clockTime })
-      .refine(hasPossibleEnd, {
-        message: because('invalidInput.endBeforeStart'),
-        path: ['end'],
-      }),
+    z.object({ weekday: z.int().min(0).max(6), start: clockTime, end: clockTime }).refine(hasPossibleEnd, {
+      message: because('invalidInput.endBeforeStart'),
+      path: ['end'],
+    }),
   )
   .max(70);
 

@@ -16,7 +16,12 @@ export const memberships = {
   book: 'Book',
   bookWith: 'Book a class with {{name}}',
   bookClass: 'Book a class',
-  figures: { sessions: 'Sessions left', lapsed: 'Sessions lapsed', days: 'Days left', lastDay: 'Last valid day' },
+  figures: {
+    sessions: 'Sessions left',
+    lapsed: 'Sessions lapsed',
+    days: 'Days left',
+    lastDay: 'Last valid day',
+  },
   frozen: 'Frozen',
   showTerms: 'Terms of this pass',
   benefitsAt: 'Benefits at {{name}}',

@@ -7,9 +7,9 @@ it('offers slots from the opening and past midnight, and lets none overlap acros
   const pass = await facility.pass(member, await facility.passType([court]));
   const friday = (start, end) => ({ weekday: 5, start, end });
   for (const hours of [friday('18:00', '17:00'), friday('09:00', '09:00')]) {
-    expect((await owner.try.patch(path, { openHours: [hours] })).status).toBe(400);
+    expect((await owner.try.patch(`${path}/setup`, { openHours: [hours] })).status).toBe(400);
   }
-  await owner.patch(path, { openHours: [friday('09:15', '10:15'), friday('22:45', '02:00')] });
+  await owner.patch(`${path}/setup`, { openHours: [friday('09:15', '10:15'), friday('22:45', '02:00')] });
   async function timesOn(day) {
     const { free } = await member.get(`${path}/slots?day=${day}`);
     return free.flatMap(({ times }) => times.map(({ startTime }) => startTime));

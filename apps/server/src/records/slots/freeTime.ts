@@ -1,6 +1,12 @@
 import { addDays, MINUTE, weekdayOf } from '@facility/domain/calendar';
 import type { ClockTime, Day, Instant, Span } from '@facility/domain/calendar';
-import { commonBlocks, FREE_SLOT_DAYS_AHEAD, freeWindows, mergeBlocks, slotBlocksOn } from '@facility/domain/slots';
+import {
+  commonBlocks,
+  FREE_SLOT_DAYS_AHEAD,
+  freeWindows,
+  mergeBlocks,
+  slotBlocksOn,
+} from '@facility/domain/slots';
 import type { FreeWindow } from '@facility/domain/slots';
 import type { Sport } from '@facility/domain/vocabulary';
 import { dayAt, instantOf } from '@facility/domain/zones';

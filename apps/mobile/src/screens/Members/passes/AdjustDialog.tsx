@@ -5,7 +5,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdjustPass, type DeskPass } from '../../../api/passes';
 import { toast } from '../../../components';
-import { ChoiceField, DateField, FieldRow, FormDialog, NumberField, TextField, useForm } from '../../../forms';
+import {
+  ChoiceField,
+  DateField,
+  FieldRow,
+  FormDialog,
+  NumberField,
+  TextField,
+  useForm,
+} from '../../../forms';
 
 interface AdjustValues {
   startsOn: Day;
@@ -22,7 +30,8 @@ export function AdjustDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
   const form = useForm<AdjustValues>({
     defaults: { startsOn: openedWith, adds: true, sessions: null, days: null, reason: '' },
     onSubmit({ startsOn, adds, sessions, days, reason }) {
-      const signed = (count: number | null): number | undefined => (count ? (adds ? count : -count) : undefined);
+      const signed = (count: number | null): number | undefined =>
+        count ? (adds ? count : -count) : undefined;
       return adjust.mutateAsync({
         startsOn: startsOn === openedWith ? undefined : startsOn,
         sessions: signed(sessions),
@@ -63,7 +72,13 @@ export function AdjustDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
             optional
           />
         )}
-        <NumberField form={form} name="days" label={t('members.adjust.days')} max={MAX_ADJUSTED_DAYS} optional />
+        <NumberField
+          form={form}
+          name="days"
+          label={t('members.adjust.days')}
+          max={MAX_ADJUSTED_DAYS}
+          optional
+        />
       </FieldRow>
       <TextField
         form={form}

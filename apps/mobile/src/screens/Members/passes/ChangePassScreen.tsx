@@ -1,21 +1,22 @@
 import type { Credit } from '@facility/domain/credits';
 import { formatMoney } from '@facility/domain/money';
-import type { ReactNode } from 'react';
+import { figuresOf } from '@facility/domain/passes/value';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangePass, useRefundQuote, type ChangeResult, type RefundQuote } from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
 import { Banner, Inline, Money, Text, toast, WhenLoaded } from '../../../components';
-import { DateField, FormPage, MoneyField, useForm, type Form } from '../../../forms';
+import { DateField, FormPage, MoneyField, useForm } from '../../../forms';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { CreditField } from '../sales/credit';
 import { MethodField } from '../sales/saleFields';
 import { askingFirst } from './askingFirst';
+import { NewFigures } from './NewFigures';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
 import { usePassCaption } from './usePassCaption';
-import { useQuoted } from './useQuoted';
 import { Working } from './Working';
 
 interface ChangeValues {
@@ -31,8 +32,8 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const nav = useNav();
   const { currency, today } = useFacility();
   const change = useChangePass(membershipId);
-  const { quoted, notice } = useQuoted(quote, () => form.clearErrors());
-  const form: Form<ChangeValues> = useForm<ChangeValues, ChangeResult>({
+  const [quoted, setQuoted] = useState(figuresOf(quote));
+  const form = useForm<ChangeValues, ChangeResult>({
     defaults: {
       passTypeId: null,
       price: null,
@@ -40,8 +41,7 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       method: usualMethod(quote),
       credits: quote.sources[0]?.credits.map(({ instructorId, pct }) => ({ instructorId, pct })) ?? [],
     },
-    onSubmit: (values) =>
-      change.mutateAsync({ ...values, quoted }),
+    onSubmit: (values) => change.mutateAsync({ ...values, quoted }),
     onSaved({ status }) {
       toast(t(status === 'paid' ? 'members.change.done' : 'members.change.pending'));
       nav.back();
@@ -71,7 +71,14 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
         )
       }
     >
-      {notice}
+      <NewFigures
+        quote={quote}
+        quoted={quoted}
+        onTake={(figures) => {
+          setQuoted(figures);
+          form.clearErrors();
+        }}
+      />
       <Working quote={quote} />
       <PassTypeField
         form={form}

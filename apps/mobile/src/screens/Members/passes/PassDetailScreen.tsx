@@ -28,29 +28,34 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
 
   return (
     <>
-<Panel>
-      <Fact label={t('members.pass.classes')} value={pass.classTypes.map(({ name }) => name).join(', ')} />
-      <Fact label={t('members.pass.value')} value={formatMoney(pass.value, currency)} />
-      {pass.refundedValue > 0 && (
-        <Fact label={t('members.sale.refunded')} value={formatMoney(-pass.refundedValue, currency)} />
-      )}
-      {pass.actions.includes('adjust') && (
-        <PanelRow icon="edit" label={t('members.adjust.title')} detail={t('members.adjust.hint')} onPress={() => setAdjusting(true)} />
-      )}
-      {purchaseId !== null && (
-        <PanelRow
-          icon="receipt"
-          label={t('members.pass.sale')}
-          detail={t('members.pass.saleHint')}
-          onPress={() => nav.go('SaleDetail', { paymentId: purchaseId })}
-        />
-      )}
-      {pass.origin === 'carriedOver' && isUnended(pass) && (
-        <PanelRow danger icon="delete" label={voidLabel} onPress={voidPass} />
-      )}
-    </Panel>
-{adjusting && <AdjustDialog pass={pass} onClose={() => setAdjusting(false)} />}
-</>
+      <Panel>
+        <Fact label={t('members.pass.classes')} value={pass.classTypes.map(({ name }) => name).join(', ')} />
+        <Fact label={t('members.pass.value')} value={formatMoney(pass.value, currency)} />
+        {pass.refundedValue > 0 && (
+          <Fact label={t('members.sale.refunded')} value={formatMoney(-pass.refundedValue, currency)} />
+        )}
+        {pass.actions.includes('adjust') && (
+          <PanelRow
+            icon="edit"
+            label={t('members.adjust.title')}
+            detail={t('members.adjust.hint')}
+            onPress={() => setAdjusting(true)}
+          />
+        )}
+        {purchaseId !== null && (
+          <PanelRow
+            icon="receipt"
+            label={t('members.pass.sale')}
+            detail={t('members.pass.saleHint')}
+            onPress={() => nav.go('SaleDetail', { paymentId: purchaseId })}
+          />
+        )}
+        {pass.origin === 'carriedOver' && isUnended(pass) && (
+          <PanelRow danger icon="delete" label={voidLabel} onPress={voidPass} />
+        )}
+      </Panel>
+      {adjusting && <AdjustDialog pass={pass} onClose={() => setAdjusting(false)} />}
+    </>
   );
 }
 

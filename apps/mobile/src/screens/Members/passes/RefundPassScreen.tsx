@@ -1,19 +1,20 @@
 import { formatMoney } from '@facility/domain/money';
+import { figuresOf } from '@facility/domain/passes/value';
 import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRefundPass, useRefundQuote, type RefundQuote, type RefundResult } from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
 import { toast, WhenLoaded } from '../../../components';
-import { ChoiceField, FormPage, MoneyField, TextField, useForm, type Form } from '../../../forms';
+import { ChoiceField, FormPage, MoneyField, TextField, useForm } from '../../../forms';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { MethodField } from '../sales/saleFields';
 import { askingFirst } from './askingFirst';
+import { NewFigures } from './NewFigures';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
 import { usePassCaption } from './usePassCaption';
-import { useQuoted } from './useQuoted';
 import { cancelledBookings, Working } from './Working';
 
 interface RefundValues {
@@ -28,8 +29,8 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const nav = useNav();
   const { currency } = useFacility();
   const refund = useRefundPass(membershipId);
-  const { quoted, notice } = useQuoted(quote, () => form.reset({ ...form.getValues(), amount: quote.suggested }));
-  const form: Form<RefundValues> = useForm<RefundValues, RefundResult>({
+  const [quoted, setQuoted] = useState(figuresOf(quote));
+  const form = useForm<RefundValues, RefundResult>({
     defaults: { amount: quote.suggested, endsPass: true, method: usualMethod(quote), reason: '' },
     onSubmit: (values) => refund.mutateAsync({ ...values, quoted }),
     onSaved({ status }) {
@@ -60,7 +61,15 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
         danger: true,
       })}
     >
-      {notice}
+      <NewFigures
+        quote={quote}
+        quoted={quoted}
+        onTake={(figures) => {
+          setQuoted(figures);
+          form.setValue('amount', quote.suggested);
+          form.clearErrors();
+        }}
+      />
       <Working quote={quote} withFee />
       <MoneyField
         form={form}

@@ -10,7 +10,12 @@ export const cancelledBookings = ({ futureBookings: count }: RefundQuote): strin
 
 export function UnusedFact({ quote: { unit, unused, total, lapsed } }: { quote: RefundQuote }): ReactNode {
   return (
-    <Fact label={t(lapsed && unit === 'sessions' ? 'memberships.figures.lapsed' : `members.working.unused.${unit}`)} value={t('members.working.share', { unused, total })} />
+    <Fact
+      label={t(
+        lapsed && unit === 'sessions' ? 'memberships.figures.lapsed' : `members.working.unused.${unit}`,
+      )}
+      value={t('members.working.share', { unused, total })}
+    />
   );
 }
 

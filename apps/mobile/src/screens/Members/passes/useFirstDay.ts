@@ -12,5 +12,9 @@ export function useFirstDay(memberId: string, passType: PassType | undefined): D
     .filter(isUnended)
     .map((pass) => ({ ...pass, classTypeIds: pass.classTypes.map(({ id }) => id) }));
   if (!passType) return today;
-  return firstDayFor({ ...passType, passTypeId: passType.id, classTypeIds: passType.allowedClassTypeIds }, held, today);
+  return firstDayFor(
+    { ...passType, passTypeId: passType.id, classTypeIds: passType.allowedClassTypeIds },
+    held,
+    today,
+  );
 }
