@@ -58,3 +58,18 @@ test('the desk finds a member, renews and adjusts a pass, and is stopped from a 
   await press('Use the new figures');
   await expect(field('Amount to refund')).toHaveValue('140,000');
 });
+
+test('saving a name keeps a level that was set meanwhile', async ({ app, page, studio }) => {
+  const { press, field } = controls(page);
+  const facility = await studio.facility();
+  const { owner, path } = facility;
+  const { id } = await facility.member({ name: 'Mina' });
+  const gold = await owner.post(`${path}/levels`, { name: 'Gold', mileageRatePct: 1 });
+  await app.open(`/app/members/${id}/edit`, owner);
+  await field('Name').fill('Mina Park');
+  await owner.patch(`${path}/members/${id}`, { levelId: gold.id });
+  await press('Save');
+  await expect
+    .poll(() => owner.get(`${path}/members/${id}`))
+    .toMatchObject({ name: 'Mina Park', level: { name: 'Gold' } });
+});

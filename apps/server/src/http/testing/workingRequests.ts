@@ -97,7 +97,7 @@ const SET_UP = {
   [`POST ${PASS}/void`]: async ({ facility, member, passType }) => ({
     membershipId: (await facility.pass(member, passType, { origin: 'carriedOver' })).id,
   }),
-  [`POST ${PASS}/adjustments`]: () => ({ startsOn: undefined, sessions: 1, days: 1 }),
+  [`POST ${PASS}/adjustments`]: () => ({ body: { sessions: 1, days: 1 } }),
   [`POST ${PASS}/freezes`]: () => ({ startsOn: '2026-09-18' }),
   [`POST ${PASS}/transfer`]: ({ otherMember }) => ({ memberId: otherMember.id }),
 };
