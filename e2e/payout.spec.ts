@@ -7,7 +7,7 @@ test('an advance comes off the bank’s file, and leaves the year’s pay as it 
   page,
   studio,
 }) => {
-  const { button, field, press } = controls(page);
+  const { button, choose, field, press } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Seo', withholdingKind: 'koreanFreelancer' });
   for (const instructor of [hana, await facility.instructor({ name: 'Jun Park' })]) {
@@ -33,6 +33,18 @@ test('an advance comes off the bank’s file, and leaves the year’s pay as it 
   await expect(page.getByRole('group', { name: 'Advance carried on' })).toContainText('₩2,333,000');
   await button('Add advance').scrollIntoViewIfNeeded();
   await look('advances');
+  await press('Add advance');
+  await choose('Paid back');
+  await field('Amount').fill('4,000,000');
+  await press('Save');
+  await expect(page.getByRole('dialog')).toContainText('Only ₩3,300,000 of advances');
+  await look('advance-paid-back');
+  await field('Amount').fill('100,000');
+  await press('Save');
+  await expect(page.getByRole('group', { name: 'Advance paid back' })).toContainText('₩100,000');
+  await button('Remove advance').last().click();
+  await press('Remove');
+  await expect(page.getByRole('group', { name: 'Advance paid back' })).toHaveCount(0);
   await button('Remove advance').first().click();
   await press('Remove');
   await expect(toTransfer).toContainText('₩667,000');

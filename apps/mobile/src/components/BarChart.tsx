@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { blend, space, useTheme } from '../theme';
 import { Inline, Stack } from './layout';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { MOST_TEXT_SCALE, Text } from './Text';
 
 export interface Bar {
   /** Short, under the bar. */
@@ -19,16 +19,53 @@ export interface Bar {
 }
 
 const PLOT_HEIGHT = 112;
+/** The room that a letter of a label takes, at the usual text size. */
+const LETTER_WIDTH = 8;
+
+/** Where the labels of a sequence do not fit, every second or third takes the room of its neighbours. Others wrap. */
+function Labels({ bars, sequence }: { bars: Bar[]; sequence?: boolean }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const column = width / bars.length;
+  const letters = Math.max(...bars.map(({ label }) => label.length));
+  const needed = letters * LETTER_WIDTH * Math.min(fontScale, MOST_TEXT_SCALE);
+  const every = sequence && column > 0 ? Math.ceil(needed / column) : 1;
+  const anchor = Math.max(
+    0,
+    bars.findIndex(({ selected }) => selected),
+  );
+  return (
+    <Inline top aria-hidden gap="none" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {bars.map(({ label, selected }, position) => (
+        <View key={position} style={styles.label}>
+          {(position - anchor) % every === 0 && (
+            <Text
+              variant="caption"
+              align="center"
+              color={selected ? 'accent' : 'muted'}
+              style={{ width: every > 1 ? every * column : '100%' }}
+            >
+              {label}
+            </Text>
+          )}
+        </View>
+      ))}
+    </Inline>
+  );
+}
 
 /** A negative value hangs below the base line. */
 export function BarChart({
   label,
   bars,
   series,
+  sequence,
 }: {
   label: string;
   bars: Bar[];
   series?: string[];
+  /** The bars follow one another, as months do. */
+  sequence?: boolean;
 }): ReactNode {
   const { colors, classColours } = useTheme();
   const values = bars.flatMap((bar) => bar.value);
@@ -39,7 +76,7 @@ export function BarChart({
   const colourOf = (index: number): string => (index === 0 ? colors.fill : classColours.amber);
 
   return (
-    <Stack gap="sm" role="group" aria-label={label}>
+    <Stack gap="xs" role="group" aria-label={label}>
       <Inline gap="none" style={styles.plot}>
         {bars.map(({ label: name, value, caption, spoken, selected, onPress }, position) => {
           const Column = onPress ? Tappable : View;
@@ -76,13 +113,11 @@ export function BarChart({
                   );
                 })}
               </View>
-              <Text variant="caption" color={selected ? 'accent' : 'muted'} numberOfLines={1}>
-                {name}
-              </Text>
             </Column>
           );
         })}
       </Inline>
+      <Labels bars={bars} sequence={sequence} />
       {series && (
         <Inline gap="lg" wrap style={styles.legend}>
           {series.map((name, index) => (
@@ -112,6 +147,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   bar: { flex: 1, maxWidth: 32, borderRadius: 5 },
-  legend: { justifyContent: 'center' },
+  label: { flex: 1, minWidth: 0, alignItems: 'center' },
+  legend: { justifyContent: 'center', marginTop: space.xs },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

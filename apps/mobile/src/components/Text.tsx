@@ -5,6 +5,8 @@ import { PAPER_VARIANTS, useTheme, type TextVariant } from '../theme';
 
 export type Ink = 'text' | 'muted' | 'accent' | 'success' | 'warning' | 'danger' | 'onFill';
 
+export const MOST_TEXT_SCALE = 2;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: Ink;
@@ -22,7 +24,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <PaperText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
       {...rest}
       variant={PAPER_VARIANTS[variant]}
       style={[{ color: colors[color] }, align && { textAlign: align }, style]}

@@ -117,7 +117,10 @@ export function MonthPage({ month, onMonth, toolbar, chosenId }: MonthPageProps)
   const query = useMonthOverview(month);
   const overview = usableData(query);
   const entries = overview?.instructors ?? [];
-  const besideId = chosenId ?? (entries.find(({ total }) => total !== 0) ?? entries[0])?.instructorId;
+  // The choice outlives its instructor in the address, so it holds only while the list has them.
+  const chosen = entries.find(({ instructorId }) => instructorId === chosenId);
+  const shown = chosen ?? entries.find(({ total }) => total !== 0) ?? entries[0];
+  const besideId = overview ? shown?.instructorId : chosenId;
   const openStatement = (instructorId: string): void =>
     isWide ? nav.setParams({ instructorId }) : nav.go('Statement', { month, instructorId });
 

@@ -28,6 +28,7 @@ export function YearSection({
         <Loaded quiet query={query}>
           {({ months }) => (
             <BarChart
+              sequence
               label={t('settlement.year')}
               series={[t('settlement.income.title'), t('settlement.expenses.title')]}
               bars={months.map((bar) => ({

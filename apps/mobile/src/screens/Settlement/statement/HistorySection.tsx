@@ -34,6 +34,7 @@ export function HistorySection(props: { statement: Statement; onMonth: (month: M
           <>
             <Panel padded>
               <BarChart
+                sequence
                 label={t('settlement.year')}
                 bars={months.map(({ month, total }) => ({
                   label: formatShortMonth(month),
