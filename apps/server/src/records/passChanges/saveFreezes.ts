@@ -24,11 +24,11 @@ export async function saveFreezes(
   by: Author,
 ): Promise<void> {
   const { pass, now } = held;
+  await saveValidity(tx, held, { startsOn: pass.startsOn, endsOn, freezes }, by);
   await recordActivity(tx, {
     ...aboutPass(pass),
     what: { code, passName: pass.name, startsOn: range.startsOn, endsOn: range.endsOn, lastDay: endsOn },
     by,
     at: now,
   });
-  await saveValidity(tx, held, { startsOn: pass.startsOn, endsOn, freezes }, by);
 }
