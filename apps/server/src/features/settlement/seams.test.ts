@@ -1,6 +1,9 @@
 // Where back pay, teams, part payments and advances meet. Each figure is worked out by hand.
+import { sum } from '@facility/domain/money';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { OPERATOR } from '../../sample/people';
+import { restoredStudio, storedBackup } from '../../testing/storedFormat';
 import { lock, monthPath, statementPath } from './testing/months';
 import { APRIL, MARCH, MAY, team } from './testing/team';
 
@@ -61,6 +64,73 @@ test('back pay twice on a shared deposit, a team and an assistant, and then a re
   await close(MAY, JUNE);
   // In all, Ana keeps 15% of her 60% of the 270,000 that was not refunded, and Cho 3% of it.
   expect(await totals(MAY)).toEqual([24_300 - 18_000 - 37_440, 0, 8_100 - 6_000 - 9_400]);
+});
+
+test('what was written off is neither moved by a transfer or a change, nor refunded', async () => {
+  const { facility, owner, path, ana, addRules, sell, teach, refund, keyed, total } = await given();
+  await addRules(ana, { kind: 'salesPct', pct: 10 });
+  const sale = await sell(300_000, { price: 770_000, instructorId: ana.id });
+  await teach({}, [sale]);
+  await teach({}, [sale]);
+  await keyed(`${path}/sales/${sale.id}/write-offs`, { amount: 470_000, reason: 'Agreed' });
+  const memberId = (await facility.member()).id;
+  const { id } = await keyed(`${path}/memberships/${sale.membershipId}/transfer`, { memberId });
+  const passTypeId = (await facility.passType([await facility.classType({ name: 'Spin' })])).id;
+  const change = await keyed(`${path}/memberships/${id}/change`, {
+    passTypeId,
+    price: 200_000,
+    method: 'cash',
+  });
+  expect(change).toMatchObject({ movedValue: 616_000 - 470_000, difference: 54_000 });
+
+  const changed = { membershipId: change.membership.id };
+  await expect(refund(changed, 200_001)).rejects.toThrow('refundTooLarge');
+  await refund(changed, 200_000);
+  expect((await owner.get(monthPath(facility, MARCH))).income).toBe(154_000);
+  expect(await total(ana, MARCH)).toBe(15_400);
+});
+
+test('back pay twice on a month locked in format 1, and then a refund of one of its sales', async () => {
+  const studio = await restoredStudio(storedBackup(), { now: '2027-01-06T10:33:00Z' });
+  const owner = await studio.person(OPERATOR);
+  const [{ facilityId, lockedThrough: month }] = (await owner.get('/me')).workplaces;
+  const path = `/facilities/${facilityId}`;
+  const { instructors } = await owner.get(`${path}/settlement/${month}`);
+  const { instructorId } = instructors.find(({ netSales }) => netSales > 0);
+  const statement = (of) => `${path}/settlement/${of}/statements/${instructorId}`;
+  const credited = (await owner.get(`${statement(month)}/net-sales?limit=100`)).items;
+  const sales = sum(credited.filter(({ saleMonth }) => saleMonth === month).map(({ amount }) => amount));
+
+  const edits = `${path}/instructors/${instructorId}/pay/edits`;
+  const rule = { kind: 'salesPct', startsOn: `${month}-01` };
+  const { timelines } = await owner.post(edits, {
+    type: 'add',
+    rules: [{ ...rule, pct: 20 }],
+    backPay: true,
+  });
+  const ruleIds = [timelines.at(-1).id];
+  await owner.post(edits, { type: 'change', ruleIds, rules: [{ ...rule, pct: 30 }], backPay: true });
+  const { items } = await owner.get(`${statement(month)}/corrections`);
+  expect(items.filter(({ backPay }) => backPay).map(({ amount }) => amount)).toEqual([sales / 5, sales / 10]);
+
+  const { id } = await studio.db
+    .selectFrom('memberships')
+    .select('id')
+    .where(
+      'purchaseId',
+      'in',
+      credited.map(({ paymentId }) => paymentId),
+    )
+    .where('state', '=', 'active')
+    .where('origin', '=', 'desk')
+    .executeTakeFirstOrThrow();
+  await owner.post(`${path}/memberships/${id}/refunds`, {
+    amount: 1_000,
+    endsPass: false,
+    idempotencyKey: randomUUID(),
+  });
+  const { lines } = await owner.get(statement('2027-01'));
+  expect(lines).toContainEqual(expect.objectContaining({ type: 'refund', quantity: -1_000, amount: -300 }));
 });
 
 test('a deposit and a balance that were moved by adjustments of their own are each reversed by their own refund', async () => {

@@ -36,6 +36,7 @@ test('months of random business keep every promise, whatever the server’s time
     expect(files.length).toBeGreaterThanOrEqual(3);
     const lines = months.flatMap(({ statements }) => statements.flatMap((statement) => statement.lines));
     expect(lines.some(({ adjustment }) => adjustment?.backPay)).toBe(true);
+    expect(months.some(({ statements }) => statements.some(({ advanceIn }) => advanceIn > 0))).toBe(true);
     expect(new Set(lines.map(({ type }) => type))).toEqual(
       new Set(['rule', 'refund', 'teamRefund', 'adjustment', 'reversal']),
     );

@@ -112,6 +112,26 @@ function expectDebtsCarried(months) {
   });
 }
 
+/** It follows the step and not the dice: an advance changes no pay, so the rest of a seed's history is the same without it. */
+function advance({ facility, instructors }: World, step: number) {
+  const paidOn = facility.today();
+  const statement = statementPath(facility, monthOf(paidOn), instructors[step % instructors.length]);
+  return facility.owner.post(`${statement}/advances`, { amount: 1 + step * 250, paidOn });
+}
+
+function expectAdvancesCarried(months) {
+  const figures = ({ statements }, key) =>
+    statements.filter((each) => each[key] > 0).map((each) => [each.instructorId, each[key]]);
+  months.slice(1).forEach((month, index) => {
+    expect(figures(month, 'advanceIn')).toEqual(figures(months[index], 'advanceOut'));
+  });
+  for (const { payable, advanceIn, advanced, toTransfer, advanceOut } of months.flatMap(
+    (month) => month.statements,
+  )) {
+    expect(advanceIn + advanced + toTransfer - advanceOut).toBe(payable);
+  }
+}
+
 /** Some hundred days of a studio's life. Gives every month as it reads at the end, and what was done. */
 export async function simulate(seed: number) {
   const studio = await studioForTest({ now: '2026-09-08T12:00:00Z' });
@@ -145,6 +165,7 @@ export async function simulate(seed: number) {
     const answer = await ACTIONS[name][1](world);
     expect(answer?.status ?? 0, `step ${step}, ${name}`).toBeLessThan(500);
     if (answer) done.add(answer.status < 400 ? name : answer.body.code);
+    if (step % 20 === 0) await advance(world, step);
     studio.clock.advance((1 + dice.below(20)) * HOUR);
 
     const next = MONTHS[records.size];
@@ -160,6 +181,7 @@ export async function simulate(seed: number) {
   for (const month of records.keys()) await expectBackPayComplete(world, month);
   months.forEach(expectToAddUp);
   expectDebtsCarried(months);
+  expectAdvancesCarried(months);
   await expectPaymentsAccountedFor(world, months);
   return { months, done, files: [...records.values()].map(({ files }) => files) };
 }
