@@ -1,5 +1,6 @@
 import type { Contact } from '@facility/domain/contact';
 import { Refusal } from '@facility/domain/refusal';
+import { ENGLISH } from '@facility/domain/words/index';
 import { randomInt } from 'node:crypto';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../loopback';
@@ -16,7 +17,7 @@ type Deliver = (to: string, code: string) => Promise<unknown>;
 const TIMEOUT_MS = 10_000;
 const WHOLE_MAIL_MS = 15_000;
 
-const messageFor = (code: string): string => `Your Facility Booking code is ${code}. It works for 5 minutes.`;
+const { subject, message } = ENGLISH.signIn;
 
 function byMail({ url, from }: NonNullable<SenderSettings['mail']>): Deliver {
   const transport = createTransport({
@@ -28,7 +29,7 @@ function byMail({ url, from }: NonNullable<SenderSettings['mail']>): Deliver {
     socketTimeout: TIMEOUT_MS,
   });
   return (address, code) => {
-    const mail = { from, to: { name: '', address }, subject: 'Your sign-in code', text: messageFor(code) };
+    const mail = { from, to: { name: '', address }, subject, text: message({ code }) };
     // The limits above are each for one step, and a mail server can be slow at every step.
     return within(WHOLE_MAIL_MS, transport.sendMail(mail), () => timedOut('The mail was not taken in time'));
   };
@@ -39,7 +40,7 @@ function byGateway({ url, token }: NonNullable<SenderSettings['sms']>): Deliver 
     const response = await fetch(url, {
       method: 'POST',
       headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-      body: JSON.stringify({ to, code, text: messageFor(code) }),
+      body: JSON.stringify({ to, code, text: message({ code }) }),
       redirect: 'error',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });

@@ -26,6 +26,7 @@ export type CancelCause =
   | 'removed'
   | 'sessionCancelled'
   | 'notCovered'
+  | 'leftBehind'
   | 'passEnded'
   | 'passFrozen'
   | 'passShortened'

@@ -5,8 +5,9 @@ import { pay } from './en/pay';
 import { payRules } from './en/payRules';
 import { people } from './en/people';
 import { refusals } from './en/refusals';
+import { signIn } from './en/signIn';
 
-export const ENGLISH = { refusals, pay, payRules, mileage, files, people };
+export const ENGLISH = { refusals, pay, payRules, mileage, files, people, signIn };
 
 export type Words = typeof ENGLISH;
 

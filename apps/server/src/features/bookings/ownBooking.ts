@@ -45,6 +45,9 @@ export function cancelOwnBooking(
   return database.write(async (tx) => {
     const { booking } = await lockOwnBooking(tx, userId, bookingId);
     const now = clock.now();
+    // A large cancellation is on its way here, and refunds only the tickets that it finds booked.
+    if (booking.sessionCancelledAt !== null && booking.status !== 'cancelled')
+      throw conflict('sessionCancelled');
     assertInTime(booking, now);
     await cancelBookings(tx, { ids: [booking.id] }, { by: asMember(userId), now, cause: 'member' });
   });

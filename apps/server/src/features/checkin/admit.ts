@@ -27,10 +27,15 @@ export const arrivalOf = (visit: CheckInBooking, zone: string): Arrival => ({
 export const personOf = (visit: CheckInBooking): string =>
   personKey({ id: visit.memberId, userId: visit.userId });
 
-function assertCanCheckIn({ status, startsAt }: CheckInBooking, facility: Facility, now: Instant): void {
+function assertCanCheckIn(
+  { status, startsAt, changeId }: CheckInBooking,
+  facility: Facility,
+  now: Instant,
+): void {
   const zone = facility.timeZone;
   if (status === 'cancelled') throw conflict('bookingCancelled');
   if (status === 'attended') throw conflict('alreadyCheckedIn');
+  if (changeId !== null) throw conflict('sessionChanging');
   const window = checkInWindow(startsAt, now);
   if (window === 'early') {
     throw conflict({

@@ -1,4 +1,5 @@
 import type { Instant, Span } from '@facility/domain/calendar';
+import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { statusAt, visibleAt } from '../../records/members/groupRepository';
@@ -9,7 +10,12 @@ export type CheckInBooking = Pick<
   Row<'bookings'>,
   'id' | 'facilityId' | 'memberId' | 'membershipId' | 'sessionId' | 'startsAt' | 'status'
 > &
-  Pick<Row<'members'>, 'userId' | 'name' | 'phone' | 'phoneLast4'> & { className: string };
+  Pick<Row<'members'>, 'userId' | 'name' | 'phone' | 'phoneLast4'> &
+  Pick<Row<'sessions'>, 'changeId'> & { className: string };
+
+/** A large cancellation takes a while to reach each booking. */
+const STATUS = sql<CheckInBooking['status']>`
+  case when sessions."cancelledAt" is null then bookings.status else 'cancelled' end`;
 
 const visits = (db: Db) =>
   db
@@ -17,8 +23,8 @@ const visits = (db: Db) =>
     .innerJoin('bookings', 'bookings.memberId', 'members.id')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
-    .select(['bookings.id', 'bookings.facilityId', 'memberId', 'bookings.startsAt', 'bookings.status'])
-    .select(['bookings.membershipId', 'bookings.sessionId'])
+    .select(['bookings.id', 'bookings.facilityId', 'memberId', 'bookings.startsAt', STATUS.as('status')])
+    .select(['bookings.membershipId', 'bookings.sessionId', 'sessions.changeId'])
     .select(['members.userId', 'members.name', 'phone', 'phoneLast4', 'classTypes.name as className']);
 
 export const findVisit = (db: Db, bookingId: string): Promise<CheckInBooking | undefined> =>
@@ -38,7 +44,7 @@ export const listVisitsByLast4 = (
     .where('bookings.endsAt', '>', span.startsAt)
     .where('bookings.startsAt', '>=', span.startsAt)
     .where('bookings.startsAt', '<=', span.endsAt)
-    .where('bookings.status', '<>', 'cancelled')
+    .where(STATUS, '<>', 'cancelled')
     .orderBy('bookings.startsAt')
     .orderBy('bookings.id')
     .execute();

@@ -29,6 +29,14 @@ it('takes effect when it is accepted, and keeps the old owner as a manager', asy
   expect((await owner.try.post(`${path}/close`)).status).toBe(403);
 });
 
+it('words a former owner who gave no name, and stores no name for them', async () => {
+  const { studio, path, manager } = await givenOffer();
+  await studio.db.updateTable('users').set({ name: '' }).execute();
+  await manager.post(`${path}/hand-over/accept`);
+  expect((await manager.get(`${path}/managers`)).items[1].name).toBe('Former owner');
+  expect(await studio.db.selectFrom('managers').select('name').execute()).toContainEqual({ name: '' });
+});
+
 it.each([
   ['withdrawn', ({ owner, path }) => owner.delete(`${path}/hand-over`)],
   ['declined', ({ manager, path }) => manager.post(`${path}/hand-over/decline`)],

@@ -58,7 +58,7 @@ export const acceptFacility = ({ database, clock }: Context, actor: StaffActor):
     await updateFacility(tx, facilityId, { ownerId: actor.userId });
     const { name, deletedAt } = await getUser(tx, ownerId);
     if (deletedAt !== null) return;
-    const former = { id: newId(), facilityId, userId: ownerId, name: name || 'Former owner' };
+    const former = { id: newId(), facilityId, userId: ownerId, name };
     await insertManager(tx, { ...former, createdAt: clock.now() });
   });
 

@@ -1,6 +1,7 @@
 // What one batch of a change does to its sessions. Each returns the bookings that it cancelled.
 import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
+import type { CancelCause } from '@facility/domain/words/activityValues';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
@@ -63,6 +64,7 @@ export async function carryOutEdit(
     }
   }
   await recordSessionChanges(tx, resources, placements, { userId, at: now });
-  const ids = verdicts.filter(({ problem }) => problem).map(({ entry }) => entry.id);
-  return cancelBookings(tx, { ids }, { by: { userId }, now, cause: 'notCovered' });
+  const problems = new Map(verdicts.flatMap(({ entry, problem }) => (problem ? [[entry.id, problem]] : [])));
+  const cause = (id: string): CancelCause => (problems.get(id) === 'uncovered' ? 'notCovered' : 'leftBehind');
+  return cancelBookings(tx, { ids: [...problems.keys()] }, { by: { userId }, now, cause });
 }

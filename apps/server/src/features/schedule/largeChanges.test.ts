@@ -1,10 +1,14 @@
 import { addDays } from '@facility/domain/calendar';
+import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { backup } from '../../cli/copying';
+import { databaseAddressOf, readEnvironment } from '../../cli/environment';
 import { newId } from '../../database/ids';
 import { stopEveryJob } from '../../records/jobs/repository';
 import { LEASE_MS } from '../../records/jobs/runner';
 import { withKey } from '../../testing/client';
-import { studioForTest } from '../../testing/forTest';
+import { folderForTest, storageForTest, studioForTest } from '../../testing/forTest';
+import { restoredStudio } from '../../testing/storedFormat';
 
 const FIRST = '2026-09-16';
 const SESSIONS = 200;
@@ -12,8 +16,8 @@ const MEMBERS = 9;
 const LAST = addDays(FIRST, SESSIONS - 1);
 
 /** Mina's daily class at 10:00, with nine passes in every session and a desk ticket in the last. */
-async function given() {
-  const studio = await studioForTest();
+async function given(options) {
+  const studio = await studioForTest(options);
   const { db } = studio;
   const facility = await studio.facility();
   const { owner, path } = facility;
@@ -43,8 +47,9 @@ async function given() {
   }
   await db.updateTable('sessions').set({ bookedCount: MEMBERS }).execute();
   const dropIn = await facility.passType([yoga], { kind: 'oneTime' });
-  await facility.booking(
-    await facility.pass(await facility.member(), dropIn, { startsOn: LAST }),
+  const ticketHolder = await facility.member({ contact: '+821011114321' });
+  const ticket = await facility.booking(
+    await facility.pass(ticketHolder, dropIn, { startsOn: LAST }),
     sessions.at(-1),
   );
 
@@ -55,7 +60,17 @@ async function given() {
   }
   const [first, last] = [sessionIds[0], sessionIds.at(-1)].map((id) => `${path}/sessions/${id}`);
   const lastId = sessionIds.at(-1);
-  return { ...facility, studio, yoga, mina, members, dropIn, all, changes, finish, first, last, lastId };
+  const people = { mina, members, ticketHolder };
+  return { ...facility, ...people, studio, yoga, dropIn, ticket, all, changes, finish, first, last, lastId };
+}
+
+/** To a time on the last day, with everyone still signed in. */
+async function comeTo(studio, time) {
+  await studio.db
+    .updateTable('tokens')
+    .set({ expiresAt: Date.parse('2028-01-01') })
+    .execute();
+  studio.clock.set(`${LAST}T${time}+09:00`);
 }
 
 const ALL_BOOKINGS = SESSIONS * MEMBERS + 1;
@@ -134,6 +149,36 @@ describe('a large cancellation', () => {
     await expectAllGivenBackOnce(world, { tickets: 0 });
   });
 
+  it('lets nobody check in, or cancel a ticket out of its refund, in a session that it has yet to reach', async () => {
+    const world = await given();
+    const { studio, owner, path, first, all, finish, manager, ticketHolder, ticket } = world;
+    await owner.post(`${first}/cancel`, { scope: 'following' });
+    const cancelling = await ticketHolder.try.post(`/bookings/${ticket.id}/cancel`);
+    expect(cancelling.body.code).toBe('sessionCancelled');
+
+    const kiosk = studio.clientWith((await (await manager()).post(`${path}/kiosk`)).token);
+    await comeTo(studio, '09:55');
+    expect(await ticketHolder.get(`/bookings/${ticket.id}/code`)).toMatchObject({ state: 'cancelled' });
+    expect((await kiosk.try.post('/checkin', { last4: '4321' })).body.code).toBe('noBookingToday');
+    await finish();
+    await expectAllGivenBackOnce({ all });
+  });
+
+  it('is whole in a backup that is taken halfway', async () => {
+    const environment = readEnvironment(await storageForTest());
+    const { owner, path, first } = await given({ address: databaseAddressOf(environment) });
+    await owner.post(`${first}/cancel`, { scope: 'following' });
+    const file = join(folderForTest(), 'backup.sqlite');
+    await backup(environment, file);
+
+    const copy = await restoredStudio(file);
+    const again = copy.clientWith(owner.token);
+    const [job] = (await again.get(`${path}/stopped-jobs`)).items;
+    await again.post(`${path}/stopped-jobs/${job.id}/resume`);
+    while ((await again.get(`${path}/schedule/changes`)).items[0].state === 'running') await copy.runJobs();
+    await expectAllGivenBackOnce({ all: (table) => copy.db.selectFrom(table).selectAll().execute() });
+  });
+
   it('keeps a month that it touches from being locked', async () => {
     const { studio, owner, path, first, finish } = await given();
     await owner.post(`${first}/cancel`, { scope: 'following' });
@@ -204,11 +249,7 @@ describe('a large edit', () => {
       expect((await owner.try.post(`${path}/sessions`, rival)).body.code).toBe('instructorBusy');
     }
     await classType({ kind: 'private', capacity: 1 });
-    await studio.db
-      .updateTable('tokens')
-      .set({ expiresAt: Date.parse('2028-01-01') })
-      .execute();
-    studio.clock.set(`${LAST}T06:00+09:00`);
+    await comeTo(studio, '06:00');
     const slots = await studio.nobody.get(`${path}/slots?day=${LAST}&instructorId=${mina.id}`);
     expect(slots.sessions).toMatchObject([{ startTime: '10:00' }]);
     expect(slots.free[0].times).toMatchObject([{ startTime: '19:00' }]);
@@ -220,17 +261,39 @@ describe('a large edit', () => {
     expect(await all('plannedSessions')).toEqual([]);
   });
 
-  it('gives back a booking that has stopped fitting since it was accepted', async () => {
-    const { owner, first, last, members, classType, session, booking, pass, passType, finish } =
-      await given();
-    await owner.patch(first, EVENING);
+  it('gives back the bookings that have stopped fitting since it was accepted, each with its cause', async () => {
+    const world = await given();
+    const { studio, owner, first, last, members, classType, session, booking, pass, passType, finish } =
+      world;
+    await owner.patch(first, { ...EVENING, day: addDays(FIRST, 7), instructorId: null });
     const boxing = await classType({ name: 'Boxing' });
+    const newDay = addDays(FIRST, Math.floor((SESSIONS - 1) / 7) * 7 + 7);
     await booking(
-      await pass(members[0], await passType([boxing])),
-      await session(boxing, { day: LAST, time: '18:00' }),
+      await pass(members[0], await passType([boxing], { days: 400 })),
+      await session(boxing, { day: newDay, time: '18:00' }),
     );
-    expect((await finish()).cancelledBookings).toBe(1);
-    expect((await owner.get(last)).roster.map(({ name }) => name)).not.toContain('Member 0');
+    await studio.db
+      .updateTable('memberships')
+      .set({ endsOn: addDays(newDay, -1) })
+      .where('id', '=', members[1].pass.id)
+      .execute();
+    expect((await finish()).cancelledBookings).toBe(2);
+    expect((await owner.get(last)).roster).toHaveLength(MEMBERS + 1);
+    const cancellationOf = async (member) =>
+      (await member.get(`/me/memberships/${member.pass.id}/activity`)).items.find(
+        ({ sessions }) => sessions > 0,
+      );
+    expect((await cancellationOf(members[0])).summary).toContain('could not follow');
+    expect((await cancellationOf(members[1])).summary).toContain('does not cover');
+  });
+
+  it('takes no check-in at the old time, which would cost the seat at the new one', async () => {
+    const { studio, owner, path, first, manager, finish } = await given();
+    await owner.patch(first, EVENING);
+    const kiosk = studio.clientWith((await (await manager()).post(`${path}/kiosk`)).token);
+    await comeTo(studio, '09:55');
+    expect((await kiosk.try.post('/checkin', { last4: '4321' })).body.code).toBe('sessionChanging');
+    expect((await finish()).cancelledBookings).toBe(0);
   });
 
   it('can move everyone a week on into their own old times, but not into two at once', async () => {

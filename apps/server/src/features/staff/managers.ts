@@ -1,5 +1,6 @@
 import { formatContact } from '@facility/domain/contact';
 import { conflict, found } from '@facility/domain/refusal';
+import { ENGLISH } from '@facility/domain/words/index';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
@@ -26,7 +27,7 @@ const toManagerView = (
   { id, name, contact, userId, offeredAt }: Row<'managers'>,
 ): ManagerView => ({
   id,
-  name,
+  name: name || ENGLISH.people.formerOwner,
   contact: contact && formatContact(contact),
   isYou: id === actor.managerId || userId === actor.userId,
   offered: offeredAt !== null,

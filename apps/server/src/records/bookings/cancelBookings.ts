@@ -74,10 +74,15 @@ function alertFor(cause: CancelCause, booking: LiveBooking, now: Instant): Alert
 export async function cancelBookings(
   tx: Tx,
   which: BookingSelection,
-  { by, now, cause }: { by: Author; now: Instant; cause: CancelCause },
+  {
+    by,
+    now,
+    cause: why,
+  }: { by: Author; now: Instant; cause: CancelCause | ((bookingId: string) => CancelCause) },
 ): Promise<LiveBooking[]> {
   const cancelled = await releaseBookings(tx, which, { by, now });
   const entries = cancelled.map((booking) => {
+    const cause = typeof why === 'function' ? why(booking.id) : why;
     const status = bookingStatusAt(booking, now);
     const was = status === 'reserved' ? undefined : status;
     return {

@@ -118,15 +118,18 @@ export async function reseatBooking(
     .execute();
 }
 
-export type OwnBooking = Row<'bookings'> & Pick<Row<'memberships'>, 'terms'> & Pick<Row<'members'>, 'userId'>;
+export type OwnBooking = Row<'bookings'> &
+  Pick<Row<'memberships'>, 'terms'> &
+  Pick<Row<'members'>, 'userId'> & { sessionCancelledAt: Instant | null };
 
 export const findOwnBooking = (db: Db, userId: string, bookingId: string): Promise<OwnBooking | undefined> =>
   db
     .selectFrom('bookings')
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .selectAll('bookings')
-    .select(['memberships.terms', 'members.userId'])
+    .select(['memberships.terms', 'members.userId', 'sessions.cancelledAt as sessionCancelledAt'])
     .where('bookings.id', '=', bookingId)
     .where(seenBy(userId))
     .executeTakeFirst();

@@ -20,6 +20,7 @@ const CANCELLATIONS: Record<CancelCause, (session: string) => string> = {
   removed: (session) => `Taken off the roster of ${session}`,
   sessionCancelled: (session) => `${session} was called off`,
   notCovered: (session) => `Cancelled ${session}, which the pass does not cover`,
+  leftBehind: (session) => `Cancelled ${session}, as the booking could not follow the class to its new time`,
   passEnded: (session) => `Cancelled ${session}, as the pass was ended`,
   passFrozen: (session) => `Cancelled ${session}, as the pass is frozen then`,
   passShortened: (session) => `Cancelled ${session}, as the pass is no longer valid on that day`,
