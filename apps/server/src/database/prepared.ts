@@ -11,8 +11,9 @@ type Argument = string | number | null;
  */
 export function prepared<Args extends Argument[], Row>(
   build: (db: Db, ...args: Args) => Compilable<Row> | RawBuilder<Row>,
+  argumentCount = build.length - 1,
 ): (db: Db, ...args: Args) => Promise<QueryResult<Row>> {
-  const places: unknown[] = Array.from({ length: build.length - 1 }, () => Symbol('argument'));
+  const places: unknown[] = Array.from({ length: argumentCount }, () => Symbol('argument'));
   const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {};
   return (db, ...args) => {
     const query = (compiled[engineOf(db)] ??= build(db, ...(places as Args)).compile(db));

@@ -1,5 +1,6 @@
 import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
+import { takeLocks } from '../../database/locks';
 import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
 import { asMember } from '../../records/activity/repository';
@@ -8,7 +9,7 @@ import type { PlacedBooking } from '../../records/bookings/repository';
 import { assertNotDeleted } from '../../records/members/memberRecord';
 import { getMember } from '../../records/members/repository';
 import { findOwnPass } from '../../records/passes/balanceRepository';
-import { lockFacilityForSlot, resolveSlot } from '../../records/slots/resolveSlot';
+import { lockFacilityForSlot, makesSession, resolveSlot } from '../../records/slots/resolveSlot';
 import type { FreeChoice, SlotChoice } from '../../records/slots/schemas';
 
 export function bookWithPass(
@@ -20,7 +21,7 @@ export function bookWithPass(
     const read = async () => found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
     const { facilityId } = await read();
     // Until the facility is locked, a merge or a deletion can still change whose the pass is.
-    await lockFacilityForSlot(tx, facilityId, slot);
+    await takeLocks(tx, { facilities: [facilityId], exclusive: makesSession(slot) });
     const holder = await read();
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
     const member = { id: holder.memberId, userId: holder.userId };

@@ -1,8 +1,10 @@
 import type { Instant, Month } from '@facility/domain/calendar';
 import type { Activity } from '@facility/domain/words/activity';
+import { sql } from 'kysely';
 import type { Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
+import { prepared } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { toFlag, toJson } from '../../database/tables/columns';
 
@@ -55,6 +57,27 @@ const linksOf = ({ facilityId, statements }: NewEntry, activityId: string): Row<
       [...new Set(statements?.months)].map((month) => ({ facilityId, month, instructorId, activityId })),
     );
 
+const COLUMNS = [
+  'id',
+  'facilityId',
+  'kind',
+  'details',
+  'subjectId',
+  'memberId',
+  'membershipId',
+  'sessions',
+  'userId',
+  'byMember',
+  'at',
+] as const;
+
+// Every booking adds one entry.
+const insertOne = prepared(
+  (_db, ...values: (string | number | null)[]) =>
+    sql`insert into activity (${sql.join(COLUMNS.map((column) => sql.ref(column)))}) values (${sql.join(values)})`,
+  COLUMNS.length,
+);
+
 /** Returns the entries, each with its id. */
 export async function recordActivity<Entry extends NewEntry>(
   tx: Tx,
@@ -62,7 +85,9 @@ export async function recordActivity<Entry extends NewEntry>(
 ): Promise<(Entry & { id: string })[]> {
   const named = (Array.isArray(entries) ? entries : [entries]).map((entry) => ({ ...entry, id: newId() }));
   for (const batch of inBatches(named.map((entry) => toRow(entry, entry.id)))) {
-    await tx.insertInto('activity').values(batch).execute();
+    const [only, ...more] = batch;
+    if (only && more.length === 0) await insertOne(tx, ...COLUMNS.map((column) => only[column]));
+    else await tx.insertInto('activity').values(batch).execute();
   }
   for (const batch of inBatches(named.flatMap((entry) => linksOf(entry, entry.id)))) {
     await tx.insertInto('statementActivity').values(batch).execute();

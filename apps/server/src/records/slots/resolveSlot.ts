@@ -26,7 +26,10 @@ export const lockFacilityForSlot = (
   tx: Tx,
   facilityId: string,
   slot: SlotChoice | undefined,
-): Promise<Facility> => lockFacility(tx, facilityId, slot && !('sessionId' in slot) ? 'exclusive' : 'shared');
+): Promise<Facility> => lockFacility(tx, facilityId, makesSession(slot) ? 'exclusive' : 'shared');
+
+export const makesSession = (slot: SlotChoice | undefined): boolean =>
+  slot !== undefined && !('sessionId' in slot);
 
 /** The session that booking a free slot would create. */
 export async function draftSession(
