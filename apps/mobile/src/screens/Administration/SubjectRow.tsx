@@ -52,7 +52,8 @@ function Verdicts({ report }: { report: Report }): ReactNode {
         <Image
           source={photoUrl(subjectId)}
           accessibilityLabel={t('administration.kinds.photo')}
-          contentFit="contain" contentPosition="left"
+          contentFit="contain"
+          contentPosition="left"
           style={styles.photo}
         />
       )}
