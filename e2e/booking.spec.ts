@@ -94,7 +94,7 @@ test('acceptance 6: booking leaves 9 sessions, and cancelling five hours ahead g
   page,
   studio,
 }) => {
-  const { button, press, text, inDialog, look } = controls(page);
+  const { button, press, choose, text, inDialog, look } = controls(page);
   const shop = await givenShop(studio);
   const member = await shop.holder();
   await shop.session(shop.yoga, { startsAt: studio.clock.now() + 5 * HOUR });
@@ -111,6 +111,8 @@ test('acceptance 6: booking leaves 9 sessions, and cancelling five hours ahead g
   await inDialog.press('Cancel booking');
   await press(/^10 sessions.*10 sessions left/);
   await expect(text('10 / 10')).toBeVisible();
+  await expect(text('+1 session')).toBeVisible();
+  await choose('Visits, payments');
   await expect(button(/^Yoga.*Cancelled/)).toBeVisible();
   await expect(text('₩200,000')).toBeVisible();
   await look('membership-detail');
@@ -193,6 +195,8 @@ test('a pass is bought through the same checkout', async ({ app, page, studio })
   await look('checkout-pass');
   await press('Pay ₩200,000');
   await expect(text('10 / 10')).toBeVisible();
+  await expect(text('+1 session')).toBeVisible();
+  await choose('Visits, payments');
   expect(await shop.rows('members')).toMatchObject([{ phoneLast4: '8765', inflowSource: 'app' }]);
 });
 

@@ -74,11 +74,12 @@ test('the desk sells a shared pass in parts, takes more, writes off the rest and
 });
 
 test('a member sees what they owe, also before leaving', async ({ app, page, studio }) => {
-  const { press, text, look } = controls(page);
+  const { press, choose, text, look } = controls(page);
   const { facility, ten, member } = await givenDesk(studio);
   await facility.pass(member, ten, { value: 770_000, owed: 470_000, sale: { amount: 300_000 } });
   await app.open('/app/memberships', member);
   await press(/PT 10.*₩470,000 still to pay/);
+  await choose('Visits, payments');
   await expect(text('₩300,000').first()).toBeVisible();
   await look('parts-own-pass');
   await app.open(`/app/settings/facilities/${facility.id}`, member);
