@@ -7,7 +7,7 @@ import type { Payments, Refund, Sale } from './inputs';
 import type { PayRule } from './payRule';
 
 export const totalOf = (entries: readonly { amount: number }[]): number =>
-  sum(entries.map((entry) => entry.amount));
+  entries.reduce((total, { amount }) => total + amount, 0);
 
 export const totalPct = (credits: readonly { pct: number }[]): number =>
   fromBasisPoints(sum(credits.map(({ pct }) => toBasisPoints(pct))));
@@ -32,8 +32,13 @@ export function partFor<T extends Sale | Refund>(payment: T, sellers: readonly s
 }
 
 export function creditedTo({ sales, refunds }: Payments, sellers: readonly string[]): Payments {
+  const team = new Set(sellers);
+  const inTeam = ({ instructorId }: Credit): boolean => team.has(instructorId);
   const partsOf = <T extends Sale | Refund>(payments: readonly T[]): T[] =>
-    payments.map((payment) => partFor(payment, sellers)).filter((part) => part !== undefined);
+    payments
+      .filter((payment) => creditsFor(payment).some(inTeam))
+      .map((payment) => partFor(payment, sellers))
+      .filter((part) => part !== undefined);
   return { sales: partsOf(sales), refunds: partsOf(refunds) };
 }
 

@@ -1,3 +1,4 @@
+import type { Instant } from '../calendar';
 import { assists, NOT_HELD_REASONS, RULE_MISSES, whyNotHeld, whyRuleMisses } from './classes';
 import type { SessionRecord } from './inputs';
 import type { RuleLine } from './lines';
@@ -22,10 +23,27 @@ export interface ClassOutcome {
   missedBy: { lineId: string; reason: (typeof LINE_MISSES)[number] }[];
 }
 
+const ruleLinesOf = ({ lines }: Statement): RuleLine[] => lines.filter((line) => line.type === 'rule');
+
+const classLinesOf = (statement: Statement): RuleLine[] =>
+  ruleLinesOf(statement).filter(({ rule }) => countsClasses(rule.kind));
+
+const whyLineMisses = ({ rule, conditionMet }: RuleLine, session: SessionRecord, now: Instant) =>
+  whyRuleMisses(rule, session, now) ?? (conditionMet ? undefined : 'salesCondition');
+
+/** How many of an instructor's sessions no line counts. */
+export function countLeftOut(statement: Statement): number {
+  const { sessions, held, now } = statement.work;
+  const classLines = classLinesOf(statement);
+  const counted = held.filter((session) => classLines.some((line) => !whyLineMisses(line, session, now)));
+  return sessions.length - counted.length;
+}
+
 /** What became of each of an instructor's sessions. */
-export function classOutcomes({ work, lines }: Statement): ClassOutcome[] {
-  const ruleLines = lines.filter((line): line is RuleLine => line.type === 'rule');
-  const classLines = ruleLines.filter(({ rule }) => countsClasses(rule.kind));
+export function classOutcomes(statement: Statement): ClassOutcome[] {
+  const { work } = statement;
+  const ruleLines = ruleLinesOf(statement);
+  const classLines = classLinesOf(statement);
   // Someone paid for the classes that they lead expects pay for assisting too. The reverse does not hold.
   const paidByClass = (session: SessionRecord): boolean =>
     classLines.some(
@@ -40,9 +58,9 @@ export function classOutcomes({ work, lines }: Statement): ClassOutcome[] {
     const notHeld = whyNotHeld(session, work.now);
     if (notHeld) return { session, held: false, reason: notHeld, missedBy: [] };
     const missedBy: ClassOutcome['missedBy'] = [];
-    for (const { id, rule, conditionMet } of classLines) {
-      const reason = whyRuleMisses(rule, session, work.now) ?? (conditionMet ? undefined : 'salesCondition');
-      if (reason) missedBy.push({ lineId: id, reason });
+    for (const line of classLines) {
+      const reason = whyLineMisses(line, session, work.now);
+      if (reason) missedBy.push({ lineId: line.id, reason });
     }
     if (missedBy.length < classLines.length) return { session, held: true, reason: null, missedBy };
     if (salaried(session)) return { session, held: true, reason: 'coveredByBase', missedBy };

@@ -4,7 +4,7 @@ import { addDays } from '../calendar';
 import { sum } from '../money';
 import { creditsFor, netOf } from './credited';
 import { factsBehind } from './facts';
-import { classOutcomes } from './leftOut';
+import { classOutcomes, countLeftOut } from './leftOut';
 import { countsClasses, payRuleProblems } from './payRule';
 import { ruleTerms, SCENARIO_MONTHS, scenarios } from './testing/arbitraries';
 import { comparable, figuresOf, settleInOrder, visitsIn } from './testing/cases';
@@ -178,6 +178,7 @@ describe('for any studio', () => {
     forAnyStudio((scenario) => {
       for (const statement of statementsOf(scenario)) {
         const outcomes = classOutcomes(statement);
+        expect(countLeftOut(statement)).toBe(outcomes.filter(({ reason }) => reason !== null).length);
         expect(outcomes).toHaveLength(statement.work.sessions.length);
         for (const line of statement.lines) {
           if (line.type !== 'rule' || !countsClasses(line.rule.kind) || !line.conditionMet) continue;

@@ -1,9 +1,9 @@
-import { daysBetween, firstDayOf, HOUR, lastDayOf, MINUTE, monthOf } from '../calendar';
+import { daysBetween, firstDayOf, HOUR, lastDayOf, MINUTE } from '../calendar';
 import type { Day, Month } from '../calendar';
 import { percentOf, scale, sum } from '../money';
 import { classesCounted, classPay, classQuantity, headStatuses } from './classes';
 import { netOf, partFor, sellersOf } from './credited';
-import type { Payments, Refund, Sale, Tally } from './inputs';
+import type { Payments, Sale, Tally } from './inputs';
 import type { LimitedClasses, LineUnit, RefundLine, RuleLine, ThresholdProgress } from './lines';
 import { isInForce, limitsEachClass } from './payRule';
 import type { PayRule, PayRuleKind } from './payRule';
@@ -155,18 +155,14 @@ export const ruleLines = (work: Workload): RuleLine[] =>
     };
   });
 
-export const refundsEarlierSale = ({ sale, day }: Refund): boolean =>
-  !sale || monthOf(sale.day) < monthOf(day);
-
 /** A refund is deducted at the rate that its sale earned, whatever has happened to the rule since. */
-export const refundLines = (work: Workload): RefundLine[] =>
-  work.everyone.refunds.flatMap((whole) => {
-    const { sale } = whole;
-    if (!sale || !refundsEarlierSale(whole)) return [];
-    return work.commissionsIn(monthOf(sale.day)).flatMap((rule): RefundLine | [] => {
+export function refundLines(work: Workload): RefundLine[] {
+  const lines: RefundLine[] = [];
+  for (const { whole, sale, soldIn } of work.lateRefunds) {
+    for (const rule of work.commissionsIn(soldIn)) {
       const refund = partFor(whole, sellersOf(rule));
-      if (!refund || !isInForce(rule, sale.day) || !takesKindOf(rule, sale)) return [];
-      return {
+      if (!refund || !isInForce(rule, sale.day) || !takesKindOf(rule, sale)) continue;
+      lines.push({
         type: 'refund',
         id: `${rule.id}_${refund.id}`,
         rule,
@@ -174,6 +170,8 @@ export const refundLines = (work: Workload): RefundLine[] =>
         quantity: 0 - refund.amount,
         unit: 'money',
         amount: percentOf(-refund.amount, rule.pct ?? 0),
-      };
-    });
-  });
+      });
+    }
+  }
+  return lines;
+}

@@ -5,8 +5,8 @@ import type { MonthInputs, Refund } from './inputs';
 import type { Line } from './lines';
 import { payoutOf } from './payout';
 import type { Payout } from './payout';
-import { refundLines, refundsEarlierSale, ruleLines } from './ruleLines';
-import { workloadsOf } from './workload';
+import { refundLines, ruleLines } from './ruleLines';
+import { refundsEarlierSale, workloadsOf } from './workload';
 import type { Workload } from './workload';
 
 export interface Statement {

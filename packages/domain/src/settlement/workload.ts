@@ -1,9 +1,17 @@
+import { monthOf } from '../calendar';
 import type { Instant, Month } from '../calendar';
 import { isHeld } from './classes';
 import { byInstructor, creditedTo, netOf } from './credited';
 import { addTo, groupBy } from './inputs';
-import type { Adjustment, MonthInputs, Payee, Payments, SessionRecord } from './inputs';
+import type { Adjustment, MonthInputs, Payee, Payments, Refund, Sale, SessionRecord } from './inputs';
 import type { PayRule } from './payRule';
+
+/** A refund of an earlier month's sale. */
+interface LateRefund {
+  whole: Refund;
+  sale: Sale;
+  soldIn: Month;
+}
 
 /** One instructor's share of a month's inputs. Of a shared payment it holds their part. */
 export interface Workload extends Payments {
@@ -17,6 +25,8 @@ export interface Workload extends Payments {
   netSales: number;
   /** The month's payments, whole and whoever's they are, from which a team's are taken. */
   everyone: Payments;
+  /** Everyone's. */
+  lateRefunds: readonly LateRefund[];
   /** Those of the month, and earlier ones that a refund may reverse. */
   adjustments: readonly Adjustment[];
   commissionsIn: (month: Month) => readonly PayRule[];
@@ -25,6 +35,14 @@ export interface Workload extends Payments {
 /** The sales that a rule looks at: its team's, or else its owner's. */
 export const paymentsSeenBy = (rule: PayRule, work: Workload): Payments =>
   rule.salesOf ? creditedTo(work.everyone, rule.salesOf) : work;
+
+export const refundsEarlierSale = ({ sale, day }: Refund): boolean =>
+  !sale || monthOf(sale.day) < monthOf(day);
+
+export const lateRefundsIn = (refunds: readonly Refund[]): LateRefund[] =>
+  refunds
+    .filter(refundsEarlierSale)
+    .flatMap((whole) => (whole.sale ? { whole, sale: whole.sale, soldIn: monthOf(whole.sale.day) } : []));
 
 function sessionsByInstructor(sessions: readonly SessionRecord[]): Map<string | null, SessionRecord[]> {
   const groups = new Map<string | null, SessionRecord[]>();
@@ -42,6 +60,7 @@ export function workloadsOf(inputs: MonthInputs): Workload[] {
   const salesOf = byInstructor(inputs.sales);
   const refundsOf = byInstructor(inputs.refunds);
   const adjustmentsOf = groupBy(inputs.adjustments, (adjustment) => adjustment.instructorId);
+  const lateRefunds = lateRefundsIn(inputs.refunds);
   return inputs.payees.map((payee) => {
     const sessions = sessionsOf.get(payee.id) ?? [];
     const sales = salesOf.get(payee.id) ?? [];
@@ -57,6 +76,7 @@ export function workloadsOf(inputs: MonthInputs): Workload[] {
       refunds,
       netSales: netOf({ sales, refunds }),
       everyone: { sales: inputs.sales, refunds: inputs.refunds },
+      lateRefunds,
       adjustments: adjustmentsOf.get(payee.id) ?? [],
       commissionsIn: (earlier) => inputs.commissionsIn(payee.id, earlier),
     };

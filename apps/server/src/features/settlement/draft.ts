@@ -49,11 +49,11 @@ async function carryThrough(books: Books, month: Month, debts: Debts): Promise<D
 async function carryUpTo(books: Books, month: Month): Promise<Debts> {
   const { db, facility } = books;
   let debts: Debts = await listDebts(db, { facilityId: facility.id, month: facility.lockedThrough ?? '' });
-  let next = await firstBusyMonth(db, facility);
+  let next = await firstBusyMonth(books);
   while (next !== undefined && next < month) {
     const [busy, carriedIn] = [next, debts];
     debts = await recall(books, 'debts', busy, (own) => carryThrough(own, busy, carriedIn));
-    next = await firstBusyMonth(db, facility, busy);
+    next = await firstBusyMonth(books, busy);
   }
   return debts;
 }

@@ -4,11 +4,11 @@ import { found } from '@facility/domain/refusal';
 import { transferOf } from '@facility/domain/settlement/advances';
 import { assists } from '@facility/domain/settlement/classes';
 import type { Payments, Refund, Sale } from '@facility/domain/settlement/inputs';
-import { classOutcomes } from '@facility/domain/settlement/leftOut';
+import { countLeftOut } from '@facility/domain/settlement/leftOut';
 import type { ClassOutcome } from '@facility/domain/settlement/leftOut';
-import { refundsEarlierSale } from '@facility/domain/settlement/ruleLines';
 import { INCOME_GROUPS, isBlank } from '@facility/domain/settlement/settle';
 import type { IncomeGroup, Statement } from '@facility/domain/settlement/settle';
+import { refundsEarlierSale } from '@facility/domain/settlement/workload';
 import { dayAt } from '@facility/domain/zones';
 import type { Row } from '../../database/tables';
 import type {
@@ -51,7 +51,7 @@ function rowOf(draft: DraftWithAdvances, statement: Statement): RecordedRow {
     netSales: work.netSales,
     heldClasses: work.held.length - assistedClasses,
     assistedClasses,
-    leftOutClasses: classOutcomes(statement).filter(({ reason }) => reason !== null).length,
+    leftOutClasses: countLeftOut(statement),
     hasRules: lines.some(({ type }) => type === 'rule'),
   };
 }

@@ -1,4 +1,3 @@
-import { monthOf } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
@@ -6,7 +5,8 @@ import { sellersOf } from '@facility/domain/settlement/credited';
 import { groupBy, VISIT_STATUSES } from '@facility/domain/settlement/inputs';
 import type { MonthInputs, Refund, SessionRecord } from '@facility/domain/settlement/inputs';
 import type { PayRule } from '@facility/domain/settlement/payRule';
-import { commissionRules, refundsEarlierSale, rulesInForce } from '@facility/domain/settlement/ruleLines';
+import { commissionRules, rulesInForce } from '@facility/domain/settlement/ruleLines';
+import { lateRefundsIn } from '@facility/domain/settlement/workload';
 import { withholdingOf } from '../../records/pay/ruleRepository';
 import type { Books } from './books';
 import { listAdjustments, listExpenses } from './repository/entries';
@@ -63,11 +63,10 @@ async function commissionsPaid(books: Books, month: Month): Promise<PayRule[]> {
 
 async function loadCommissions(books: Books, refunds: Refund[]): Promise<MonthInputs['commissionsIn']> {
   const paid = new Map<Month, Map<string, PayRule[]>>();
-  const refunded = refunds
-    .filter(refundsEarlierSale)
-    .flatMap(({ sale }) => sale ?? [])
-    .filter(({ credits }) => credits.length > 0 && books.instructors.length > 0);
-  for (const month of new Set(refunded.map(({ day }) => monthOf(day)))) {
+  const refunded = lateRefundsIn(refunds).filter(
+    ({ sale }) => sale.credits.length > 0 && books.instructors.length > 0,
+  );
+  for (const month of new Set(refunded.map(({ soldIn }) => soldIn))) {
     paid.set(
       month,
       groupBy(await commissionsPaid(books, month), (rule) => rule.instructorId),

@@ -24,7 +24,7 @@ type Blocker = Extract<Reason, { code: LockBlocker['code'] }>;
 async function findBlocker({ books, inputs: { month, sessions } }: Draft): Promise<Blocker | undefined> {
   const { db, facility, now } = books;
   if (monthAt(now, facility.timeZone) <= month) return { code: 'monthNotEnded', month };
-  const first = await firstBusyMonth(db, facility);
+  const first = await firstBusyMonth(books);
   if (first !== undefined && first < month) return { code: 'earlierMonthOpen', month: first };
   if (await isTouchedByJob(db, facility.id, month)) return { code: 'jobUnfinished', month };
   const isPending = sessions.some(({ cancelled, endsAt }) => !cancelled && now < noShowAt(endsAt));

@@ -2,9 +2,7 @@ import { addMonths, firstDayOf, monthOf } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { monthAt, spanOfMonth } from '@facility/domain/zones';
 import { sql } from 'kysely';
-import type { Db } from '../../../database/database';
-import type { Facility } from '../../../records/facilities/facility';
-import { listPayRules } from '../../../records/pay/ruleRepository';
+import type { Books } from '../books';
 
 interface Firsts {
   session: number | null;
@@ -13,10 +11,9 @@ interface Firsts {
   expense: Month | null;
 }
 
-/** The first open month, or the first since `after`, with a session, a payment, an entry or a salary. Those before it are empty. */
+/** The first open month, or the first since `after`, with a session, a payment, an entry or a salary in these books. Those before it are empty. */
 export async function firstBusyMonth(
-  db: Db,
-  facility: Facility,
+  { db, facility, rules }: Books,
   after = facility.lockedThrough,
 ): Promise<Month | undefined> {
   const { id, timeZone } = facility;
@@ -29,7 +26,7 @@ export async function firstBusyMonth(
       and status = 'paid' order by "paidAt" limit 1) as payment,
     (select min(month) from adjustments where "facilityId" = ${id} and month >= ${from}) as adjustment,
     (select min(month) from expenses where "facilityId" = ${id} and month >= ${from}) as expense`.execute(db);
-  const salaries = (await listPayRules(db, id))
+  const salaries = rules
     .filter(
       ({ kind, amount, endsOn }) =>
         kind === 'base' && amount !== 0 && (!endsOn || endsOn >= firstDayOf(from)),

@@ -8,6 +8,7 @@ import { inBatches } from '../../../database/expressions';
 import type { Row } from '../../../database/tables';
 import type { Flag } from '../../../database/tables/columns';
 import { creditsOf } from '../../../records/payments/credits';
+import type { CreditColumns } from '../../../records/payments/credits';
 import { datedIn, dayFinder, isPaid, namesInstructor } from './scope';
 import type { Scope } from './scope';
 
@@ -21,6 +22,19 @@ const salesIn = (db: Db, scope: Scope) =>
 
 const kindOf = (renewal: Flag | null): SaleKind => (renewal === 1 ? 'renewal' : 'new');
 
+/** Thousands of sales have a few credits between them, so each is read and held once. */
+function creditsReader(): (row: CreditColumns) => Sale['credits'] {
+  const known = new Map<string | null, Sale['credits']>();
+  return (row) => {
+    const key = row.shares ?? row.instructorId;
+    const credits = known.get(key);
+    if (credits) return credits;
+    const read = creditsOf(row);
+    known.set(key, read);
+    return read;
+  };
+}
+
 async function readSales(query: ReturnType<typeof salesIn>, scope: Scope): Promise<Sale[]> {
   const rows = await query
     .select(['id', 'instructorId', 'shares', 'renewal', 'amount', 'paidAt'])
@@ -29,9 +43,10 @@ async function readSales(query: ReturnType<typeof salesIn>, scope: Scope): Promi
     .$narrowType<{ paidAt: NotNull }>()
     .execute();
   const dayOf = dayFinder(scope);
+  const readCredits = creditsReader();
   return rows.map((row) => ({
     id: row.id,
-    credits: creditsOf(row),
+    credits: readCredits(row),
     kind: kindOf(row.renewal),
     amount: row.amount,
     day: dayOf(row.paidAt),

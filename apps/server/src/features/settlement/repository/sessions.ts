@@ -34,14 +34,15 @@ export async function listSessions(
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
-  const kinds = new Map((await listClassTypeRows(db, scope.facilityId)).map(({ id, kind }) => [id, kind]));
+  const classTypes = new Map((await listClassTypeRows(db, scope.facilityId)).map((type) => [type.id, type]));
   const dayOf = dayFinder(scope);
   return rows.map((row) => {
     const { attended, noShow, reserved } = readTallies(row);
+    const classType = found(classTypes.get(row.classTypeId), 'class type');
     return {
       id: row.id,
-      classTypeId: row.classTypeId,
-      kind: found(kinds.get(row.classTypeId), 'class type'),
+      classTypeId: classType.id,
+      kind: classType.kind,
       instructorId: row.instructorId,
       assistantIds: assistantsOf(row),
       startsAt: row.startsAt,

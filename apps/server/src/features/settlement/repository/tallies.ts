@@ -40,13 +40,23 @@ export const selectTallies = (
   }),
 ];
 
-const NOBODY: Tally = { count: 0, value: 0, memberIds: [] };
+/** Ids stay one text until they are read, or the collector would copy tens of thousands of them about. */
+class StoredTally implements Tally {
+  constructor(
+    readonly count: number,
+    readonly value: number,
+    private readonly joinedIds: unknown,
+  ) {}
 
-function tallyOf(count: unknown, value: unknown, memberIds: unknown): Tally {
-  if (count === 0) return NOBODY;
-  const ids = typeof memberIds === 'string' ? memberIds.split(',') : NOBODY.memberIds;
-  return { count: Number(count), value: Number(value ?? 0), memberIds: ids };
+  get memberIds(): string[] {
+    return typeof this.joinedIds === 'string' ? this.joinedIds.split(',') : [];
+  }
 }
+
+const NOBODY = new StoredTally(0, 0, null);
+
+const tallyOf = (count: unknown, value: unknown, memberIds: unknown): Tally =>
+  count === 0 ? NOBODY : new StoredTally(Number(count), Number(value ?? 0), memberIds);
 
 export const readTallies = (
   row: Record<`${VisitStatus}_${keyof Tally}`, unknown>,
