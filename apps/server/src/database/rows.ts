@@ -2,6 +2,7 @@
 export const toRows = <Row>(columns: readonly string[], lists: readonly unknown[][]): Row[] =>
   lists.map((values) => {
     const row: Record<string, unknown> = {};
-    columns.forEach((column, index) => (row[column] = values[index]));
+    let index = 0;
+    for (const column of columns) row[column] = values[index++];
     return row as Row;
   });
