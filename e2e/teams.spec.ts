@@ -74,7 +74,9 @@ test('a team’s pay is set up, reviewed, locked and exported, and its lead sees
     await choose('Team lead');
     await field('Share of the team’s sales').fill('2');
     await chooseTeam(/^The team/);
-    await expect(text('2% of net sales by Joon Park and Sora Han')).toBeVisible();
+    await expect(page.getByRole('group', { name: 'What changes' })).toContainText(
+      '2% of net sales by Joon Park and Sora Han',
+    );
     await look('teams-template');
     await press('Add rules');
 
