@@ -21,8 +21,6 @@ export async function dropStaffContact(tx: Tx, userId: string, contact: string):
     .set({ contact: null })
     .where((eb) => eb.and(given))
     .execute();
-  const ownRecords = tx.selectFrom('instructors').select('id').where('userId', '=', userId);
-  await tx.deleteFrom('bankAccounts').where('instructorId', 'in', ownRecords).execute();
   await tx
     .updateTable('instructors')
     .set({ contact: null })

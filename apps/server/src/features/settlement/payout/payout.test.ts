@@ -100,6 +100,15 @@ test('a bank account is its instructor’s and the operators’ alone, and goes 
   }
 });
 
+test('a bank account stays when its instructor changes their number', async () => {
+  const { studio, facility, owner, ana } = await september();
+  const url = `${facility.path}/instructors/${ana.id}/bank-account`;
+  await ana.put(url, ACCOUNT);
+  await studio.nobody.post('/auth/otp/request', { contact: '+821055556666' });
+  await ana.put('/me/contact', { contact: '+821055556666', code: '000000' });
+  expect((await owner.get(url)).account).toMatchObject({ holder: ACCOUNT.holder });
+});
+
 test('the bank’s file has what is still to transfer, and leaves out whoever is paid', async () => {
   const { facility, owner, ana, month, statement } = await september();
   const ben = await facility.instructor({ name: 'Ben' });
