@@ -139,6 +139,20 @@ describe('re-crediting', () => {
       expect(items[0]).toMatchObject({ summary, authorName: owner.name });
     }
   });
+
+  it('tells an instructor their own share, and no colleague’s', async () => {
+    const { owner, path, sell, facility, coach } = await deskForTest();
+    const other = await facility.instructor({ name: 'Other' });
+    const credits = [
+      { instructorId: coach.id, pct: 30 },
+      { instructorId: other.id, pct: 70 },
+    ];
+    await owner.put(`${path}/sales/${(await sell()).id}/credit`, { credits });
+    const latest = async (who) =>
+      (await who.get(`${path}/settlement/2026-09/statements/${who.id}/changes`)).items[0].summary;
+    expect(await latest(coach)).toBe('Changed your credit for 10 sessions from 100% to 30%.');
+    expect(await latest(other)).toBe('Changed your credit for 10 sessions from 0% to 70%.');
+  });
 });
 
 it('refuses every edit of a locked month’s sale', async () => {

@@ -1,4 +1,5 @@
 import type { Month } from '@facility/domain/calendar';
+import type { Credit } from '@facility/domain/credits';
 import { subjectOf, wordActivity } from '@facility/domain/words/activity';
 import type { Activity } from '@facility/domain/words/activity';
 import { localTimeAt } from '@facility/domain/zones';
@@ -22,6 +23,13 @@ function changeSubject(what: Activity): ChangeView['subject'] {
   return what.code === 'sale.credited' ? 'credit' : SUBJECTS[subjectOf(what)];
 }
 
+/** An instructor sees nothing of a colleague's sales, so of a credit they read their own share only. */
+function asReadBy(instructorId: string, what: Activity): Activity {
+  if (what.code !== 'sale.credited') return what;
+  const own = (credits: Credit[]): number => credits.find((it) => it.instructorId === instructorId)?.pct ?? 0;
+  return { code: 'sale.ownCredit', passName: what.passName, from: own(what.from), to: own(what.to) };
+}
+
 type Change = Omit<ChangeView, 'memberName' | 'authorName'>;
 
 /** The recorded changes behind a statement, newest first. */
@@ -30,6 +38,7 @@ export async function listChanges(
   facility: Facility,
   month: Month,
   instructorId: string,
+  isOperator: boolean,
 ): Promise<Change[]> {
   const nameOf = await instructorNamesAt(db, [facility.id]);
   const entries = await listStatementActivity(db, { facilityId: facility.id, month, instructorId });
@@ -37,7 +46,7 @@ export async function listChanges(
     id,
     subject: changeSubject(what),
     subjectId,
-    summary: wordActivity(what, { nameOf, isStaff: true }),
+    summary: wordActivity(isOperator ? what : asReadBy(instructorId, what), { nameOf, isStaff: true }),
     memberId,
     authorId: (byMember ? memberId : userId) ?? '',
     at: iso(at),

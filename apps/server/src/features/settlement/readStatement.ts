@@ -150,10 +150,12 @@ export async function readChanges(
   view: Reading,
   { month, instructorId }: StatementKey,
   request: PageRequest,
+  isOperator: boolean,
 ): Promise<Page<ChangeView>> {
   const { db, facility } = view;
   await getInstructor(db, facility.id, instructorId);
-  const { items, nextCursor } = slicePage(await listChanges(db, facility, month, instructorId), request);
+  const changes = await listChanges(db, facility, month, instructorId, isOperator);
+  const { items, nextCursor } = slicePage(changes, request);
   return { items: await presentAll(currentNames(view), items, presentChange), nextCursor };
 }
 

@@ -92,7 +92,8 @@ export const statementRoutes = [
     summary: 'Who changed the attendance, sessions, sales and rules behind a statement, newest first',
     query: z.object(pageFields),
     response: pageOf(changeView),
-    handle: (request) => readingOwn(request, (view, key) => readChanges(view, key, request.query)),
+    handle: (request) =>
+      readingOwn(request, (view, key) => readChanges(view, key, request.query, request.actor.isOperator)),
   }),
   route({
     method: 'GET',

@@ -57,6 +57,9 @@ export const sales = {
   'sale.voided': (sale: SaleThen): string => `Voided the sale of ${sale.passName} for ${money(sale)}.`,
   'sale.credited': (credit: { passName: string; from: Credit[]; to: Credit[] }, nameOf: NameOf): string =>
     `Moved the credit for ${credit.passName} from ${credited(credit.from, nameOf)} to ${credited(credit.to, nameOf)}.`,
+  /** Never stored: it is what an instructor reads of `sale.credited`. */
+  'sale.ownCredit': ({ passName, from, to }: { passName: string; from: number; to: number }): string =>
+    `Changed your credit for ${passName} from ${from}% to ${to}%.`,
   'sale.kindStated': ({ passName, renewal }: { passName: string; renewal: boolean | null }): string =>
     renewal === null
       ? `Let earlier passes decide whether the sale of ${passName} is a renewal.`
