@@ -4,7 +4,7 @@ import type { Currency } from '@facility/domain/money';
 import type { Approval, ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
 import type { OffsetTable } from '@facility/domain/zones';
 import type { Generated } from 'kysely';
-import type { Json } from './columns';
+import type { Flag, Json } from './columns';
 
 interface StaffRecord {
   id: string;
@@ -54,6 +54,8 @@ export interface FacilityTables {
   managers: StaffRecord & {
     /** The owner has offered them the facility. */
     offeredAt: Instant | null;
+    /** They work the front desk: only the routes that say `frontDesk` let them in. */
+    deskOnly: Generated<Flag>;
   };
   /** The time-zone rules by which a facility's sessions were timed. With no row, they were Node's own. */
   zoneRules: { facilityId: string; offsets: Json<OffsetTable> };
@@ -93,6 +95,8 @@ export interface FacilityTables {
     days: number | null;
     price: number;
     allowedClassTypeIds: Json<string[]>;
+    deskOnly: Generated<Flag>;
+    firstTimersOnly: Generated<Flag>;
     archivedAt: Instant | null;
   };
 }

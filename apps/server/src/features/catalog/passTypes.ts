@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
-import { fromJson, toJson } from '../../database/tables/columns';
+import { fromJson, toFlag, toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { archivedAt, assertFitsAmong } from '../../records/catalog/entries';
 import { listClassTypeRows, listPassTypeRows, savePassType } from '../../records/catalog/repository';
@@ -15,6 +15,8 @@ type PassType = Row<'passTypes'>;
 const toView = (row: PassType): PassTypeView => ({
   ...row,
   allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
+  deskOnly: row.deskOnly === 1,
+  firstTimersOnly: row.firstTimersOnly === 1,
   archived: row.archivedAt !== null,
 });
 
@@ -45,8 +47,17 @@ async function save(
       'allowedClassTypeIds',
     );
   }
-  const { name, kind, price } = terms;
-  const row = { ...entry, name, kind, price, ...sizeOf(terms), allowedClassTypeIds: toJson(allowed) };
+  const { name, kind, price, deskOnly = false, firstTimersOnly = false } = terms;
+  const row = {
+    ...entry,
+    name,
+    kind,
+    price,
+    ...sizeOf(terms),
+    allowedClassTypeIds: toJson(allowed),
+    deskOnly: toFlag(deskOnly),
+    firstTimersOnly: toFlag(firstTimersOnly),
+  };
   assertFitsAmong(row, all, 'pass');
   await savePassType(tx, row);
   return toView(row);

@@ -23,9 +23,16 @@ const passTypeFields = z.object({
   days: z.int().min(1).max(3660).nullable(),
   price: amount,
   allowedClassTypeIds: z.array(id).min(1, because('invalidInput.noClass')).max(MAX_CATALOG_ITEMS),
+  deskOnly: z.boolean().describe('Kept out of every public list and price, and not sold in the app.'),
+  firstTimersOnly: z.boolean().describe('Sold only to someone who has never held a pass here.'),
 });
 
-export const newPassType = passTypeFields.partial({ sessions: true, days: true });
+export const newPassType = passTypeFields.partial({
+  sessions: true,
+  days: true,
+  deskOnly: true,
+  firstTimersOnly: true,
+});
 export const passTypeChanges = passTypeFields.extend({ archived: z.boolean() }).partial();
 
 export const passTypeView = passTypeFields.extend({ id: z.string(), archived: z.boolean() });

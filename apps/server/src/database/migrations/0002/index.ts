@@ -4,6 +4,7 @@ import { activity } from './activity';
 import { adjustedPasses } from './adjustedPasses';
 import { backPay } from './backPay';
 import { changeMarks } from './changeMarks';
+import { frontDesk } from './frontDesk';
 import { jobs } from './jobs';
 import { joining } from './joining';
 import { lockedVersions } from './lockedVersions';
@@ -43,5 +44,6 @@ export const format2: Step[] = [
   ...adjustedPasses,
   ...backPay,
   ...saleCredits,
+  ...frontDesk,
   ...changeMarks,
 ];
