@@ -1,26 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import { lock } from '../apps/server/src/features/settlement/testing/months';
-import { controls, expect, expectAccessible, saveScreenshots, test } from './support';
+import { controls, expect, test } from './support';
 
 test('an advance comes off the bank’s file, and leaves the year’s pay as it is', async ({
   app,
   page,
   studio,
 }) => {
-  const { button, choose, field, press } = controls(page);
+  const { button, choose, field, press, look, download } = controls(page);
   const facility = await studio.facility();
   const hana = await facility.instructor({ name: 'Hana Seo', withholdingKind: 'koreanFreelancer' });
   for (const instructor of [hana, await facility.instructor({ name: 'Jun Park' })]) {
     await facility.payRule(instructor, { kind: 'base', amount: 1_000_000, startsOn: '2026-08-01' });
   }
-  async function look(name: string) {
-    await expectAccessible(page);
-    await saveScreenshots(page, name);
-  }
-  async function downloadCsv() {
-    const [file] = await Promise.all([page.waitForEvent('download'), press(/CSV/)]);
-    return readFile(await file.path(), 'utf8');
-  }
+  const downloadCsv = async () => String((await download(/CSV/)).bytes);
   const toTransfer = page.getByRole('group', { name: 'To transfer', exact: true });
 
   await app.open(`/app/settlement/2026-08/statements/${hana.id}`, facility.owner);

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   readCsv,
   readPdf,
@@ -39,11 +38,6 @@ async function studioWithHana(studio, month: string, row = {}) {
 }
 
 const figure = (page, name: string) => page.getByRole('group', { name, exact: true });
-
-async function download(page, name: RegExp) {
-  const [file] = await Promise.all([page.waitForEvent('download'), controls(page).press(name)]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
-}
 
 /** Keeps requests to an address waiting, until the function that it gives is called. */
 async function holdRequest(page, url: string) {
@@ -186,15 +180,17 @@ test('an operator closes a month on a laptop', async ({ app, page, studio }) => 
   await test.step('download', async () => {
     await press('Export month');
     const letExportThrough = await holdRequest(page, '**/export?format=xlsx');
-    const downloading = download(page, /^Excel workbook/);
+    const downloading = controls(page).download(/^Excel workbook/);
     await expect(text('Step 1 of 2: writing every line, class and payment…')).toBeVisible();
     letExportThrough();
     const workbook = await downloading;
     await expect(text('Downloaded settlement-2026-08.xlsx')).toBeVisible();
     expect(workbook.name).toBe('settlement-2026-08.xlsx');
     expect((await readWorkbook(workbook.bytes)).Summary).toContainEqual(['Result', 890_000]);
-    expect(readCsv((await download(page, /^CSV for payroll/)).bytes)).toMatchObject([{ Payable: 1_160_400 }]);
-    const statements = await readZip((await download(page, /^All PDF statements/)).bytes);
+    expect(readCsv((await controls(page).download(/^CSV for payroll/)).bytes)).toMatchObject([
+      { Payable: 1_160_400 },
+    ]);
+    const statements = await readZip((await controls(page).download(/^All PDF statements/)).bytes);
     expect(await readPdf(statements['statement-2026-08-Hana-Seo.pdf'])).toContain('Payable ₩1,160,400');
     await saveScreenshots(page, 'export');
     await press('Close');
@@ -253,7 +249,7 @@ test('an instructor follows their own pay, and sees nothing else', async ({ app,
   await press(/^August 2026 Locked/);
   await expect(button('Mark as paid')).toBeHidden();
   await press('Export statement');
-  const pdf = await download(page, /^PDF statement/);
+  const pdf = await controls(page).download(/^PDF statement/);
   expect(pdf.name).toBe('statement-2026-08-서하나.pdf');
   expect(await readPdf(pdf.bytes)).toContain('서하나 Pay statement for August 2026 Payable ₩1,280,000');
 

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { expectAccessible } from './accessibility';
 import { saveScreenshots } from './screenshots';
 
@@ -33,6 +34,12 @@ export function controls(page: Page) {
     async pick(label: string, option: Name) {
       await onPage.press(new RegExp(`^${label}`));
       await dialog.getByRole('radio', { name: option }).click();
+    },
+
+    /** Presses a button that saves a file. */
+    async download(name: Name) {
+      const [file] = await Promise.all([page.waitForEvent('download'), onPage.press(name)]);
+      return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
     },
 
     /** Checks the screen with axe, and saves its pictures if they are wanted. */
