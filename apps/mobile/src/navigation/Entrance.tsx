@@ -22,7 +22,7 @@ function SignedIn({ children }: { children?: ReactNode }): ReactNode {
   }, [profile, role, chosenFacilityId]);
 
   // Another role or facility starts at its home: the old navigator goes, then the address, then a new one comes.
-  const standing = viewer && `${viewer.role} ${viewer.facility?.facilityId}`;
+  const standing = viewer && `${viewer.role} ${viewer.facility?.facilityId} ${viewer.facility?.deskOnly}`;
   const [shownStanding, setShownStanding] = useState(standing);
   useLayoutEffect(() => {
     if (standing === shownStanding) return;

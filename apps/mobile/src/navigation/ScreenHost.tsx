@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useContext, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Empty, Page } from '../components';
 import { CrashGuard } from '../components/CrashGuard';
 import { PlacementContext } from '../components/page/frame';
+import { ViewerContext } from '../session';
 import { size, useIsWide } from '../theme';
+import { isKeptFromDesk } from './linking';
+import { NotForDesk } from './NotForDesk';
 import { ROUTES } from './routes';
 import { useTabBarGap } from './TabBar';
 import type { ScreenName } from './types';
@@ -33,7 +36,10 @@ interface ScreenHostProps {
 
 /** Gives a screen its parameters as props, and tells its `Page` where it stands. */
 export function ScreenHost({ route, place }: ScreenHostProps): ReactNode {
-  const Screen = ROUTES[route.name as ScreenName].component as ComponentType<object>;
+  const name = route.name as ScreenName;
+  const viewer = useContext(ViewerContext);
+  const Screen =
+    viewer && isKeptFromDesk(name, viewer) ? NotForDesk : (ROUTES[name].component as ComponentType<object>);
   const { back } = useNav();
   const isWide = useIsWide();
   const tabBarRoom = size.tabBar + useTabBarGap();

@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
-import type { Viewer } from '../session';
+import { isAtFrontDesk, type Viewer } from '../session';
 import { LINK_PREFIX, startingAddress } from './address';
 import { ancestorsOf } from './ancestors';
 import { ROUTES } from './routes';
@@ -23,6 +23,11 @@ export function stackedScreensFor(viewer: Standing): ScreenName[] {
   );
 }
 
+export function isKeptFromDesk(name: ScreenName, viewer: Standing): boolean {
+  const { audience, frontDesk } = ROUTES[name];
+  return isAtFrontDesk(viewer) && ['staff', 'operator'].includes(audience) && !frontDesk;
+}
+
 const pathsOf = (names: ScreenName[]): Record<string, string> =>
   Object.fromEntries(names.map((name) => [name, ROUTES[name].path]));
 
@@ -33,7 +38,8 @@ function withAncestors(state: LinkedState, viewer: Standing): LinkedState {
   const opened = state?.routes[1];
   if (!opened) return state;
   const tabs = tabsFor(viewer);
-  const ancestors = ancestorsOf(opened, [...tabs, ...stackedScreensFor(viewer)]);
+  const offered = [...tabs, ...stackedScreensFor(viewer)].filter((name) => !isKeptFromDesk(name, viewer));
+  const ancestors = ancestorsOf(opened, offered);
   const tabAt = ancestors.findLastIndex(({ name }) => tabs.some((tab) => tab === name));
   const tab = ancestors[tabAt] ?? { name: tabs[0] };
   const routes = [{ name: 'Tabs', state: { routes: [tab] } }, ...ancestors.slice(tabAt + 1), opened];

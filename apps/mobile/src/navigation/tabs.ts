@@ -1,4 +1,4 @@
-import type { Viewer } from '../session';
+import { isAtFrontDesk, type Viewer } from '../session';
 import type { IconName } from '../theme';
 
 export const TAB_ICONS = {
@@ -19,6 +19,7 @@ export type TabName = keyof typeof TAB_ICONS;
 
 /** The first is home. Any other screen, another role's tab included, opens on the stack above them. */
 export function tabsFor({ role, facility }: Pick<Viewer, 'role' | 'facility'>): [TabName, ...TabName[]] {
+  if (isAtFrontDesk({ role, facility })) return ['Dashboard', 'Schedule', 'Members', 'Settings'];
   if (role === 'operator') {
     return facility
       ? ['Dashboard', 'Schedule', 'Members', 'Settlement', 'Settings']

@@ -18,6 +18,8 @@ export interface ScreenRoute<Name extends ScreenName> {
   component: ComponentType<ScreenProps<Name>>;
   /** Who is offered the screen. `staff` and `operator` screens can count on `useFacility()`. */
   audience: 'anyone' | 'staff' | 'operator' | 'administrator';
+  /** Opens a `staff` or `operator` screen to the front desk, which is otherwise told that it is not theirs. */
+  frontDesk?: true;
   /**
    * What Back opens when the screen was reached by its address: the first of these that the viewer has.
    * By default, the screen with the longest path that this one's starts with.

@@ -29,6 +29,15 @@ export function useIsCustomer(): boolean {
   return role === 'consumer' || role === 'member';
 }
 
+/** True for the owner and managers. False for instructors, and for the front desk, which has an operator's role. */
+export function useManages(): boolean {
+  const { role, facility } = useViewer();
+  return role === 'operator' && !!facility && !facility.deskOnly;
+}
+
+export const isAtFrontDesk = ({ role, facility }: Pick<Viewer, 'role' | 'facility'>): boolean =>
+  role === 'operator' && !!facility?.deskOnly;
+
 /** For staff screens, which the navigator offers only to someone with a facility. */
 export function useFacility(): Workplace {
   const { facility } = useViewer();

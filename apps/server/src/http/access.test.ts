@@ -43,7 +43,7 @@ const EXCEPTIONS = {
     ...['/hand-over', '/close', '/reopen', '/managers'].map((path) => `POST ${F}${path}`),
     `GET ${F}/close`,
     `DELETE ${F}/hand-over`,
-    `DELETE ${F}/managers/{managerId}`,
+    ...['PATCH', 'DELETE'].map((method) => `${method} ${F}/managers/{managerId}`),
   ],
 };
 

@@ -17,7 +17,7 @@ import { ID_PATTERN } from './fields';
 /**
  * Who may call a route. The last four are about the facility in its path:
  * `payee` is its operators and anyone who ever taught there, `staff` leaves out instructors past their last
- * day, and `operator` is its owner and managers.
+ * day, and `operator` is its owner and managers. The front desk is none of these, unless the route says so.
  */
 export type Access =
   'public' | 'signedIn' | 'administrator' | 'kiosk' | 'payee' | 'staff' | 'operator' | 'owner';
@@ -27,7 +27,10 @@ export interface StaffActor {
   /** As it was when the request arrived. A write reads it again through `lockFacility`. */
   facility: Facility;
   isOwner: boolean;
+  /** They act for the whole facility: its owner, a manager, or the front desk on a route that lets it in. */
   isOperator: boolean;
+  /** An operator only for this route, and never to be shown anyone's pay. */
+  isFrontDesk: boolean;
   /** Their own records there, if they have any. */
   managerId: string | null;
   instructorId: string | null;
@@ -47,10 +50,15 @@ export type ActorFor<Rule extends Access> = Rule extends 'public'
 
 type StaffRule = 'payee' | 'staff' | 'operator' | 'owner';
 
+interface Gate<Rule> {
+  access: Rule;
+  frontDesk?: boolean;
+}
+
 /** The user's place at a facility, if it meets the rule. */
 export async function staffActor(
   { database, clock }: Context,
-  rule: StaffRule,
+  { access, frontDesk = false }: Gate<StaffRule>,
   userId: string,
   facilityId: string,
 ): Promise<StaffActor | undefined> {
@@ -61,20 +69,21 @@ export async function staffActor(
   const isOwner = standing.ownerId === userId;
   const invitations =
     isOwner || standing.managerId ? [] : await listInvitations(database.db, userId, facilityId);
-  const { managerId, instructorId, lastDay, ...row } = withInvitations(standing, invitations);
-  const isOperator = isOwner || managerId !== null;
+  const { managerId, deskOnly, instructorId, lastDay, ...row } = withInvitations(standing, invitations);
+  const isFrontDesk = frontDesk && !isOwner && deskOnly === 1;
+  const isOperator = isOwner || deskOnly === 0 || isFrontDesk;
   const left = hasLeft(lastDay, dayAt(clock.now(), row.timeZone));
   const payee = isOperator || instructorId !== null;
   const allowed = { owner: isOwner, operator: isOperator, payee, staff: isOperator || (payee && !left) };
-  return allowed[rule]
-    ? { userId, facility: toFacility(row), isOwner, isOperator, managerId, instructorId }
+  return allowed[access]
+    ? { userId, facility: toFacility(row), isOwner, isOperator, isFrontDesk, managerId, instructorId }
     : undefined;
 }
 
 /** Tokens and roles are read from the database on every request, so taking either away works at once. */
 export async function authorize(
   context: Context,
-  rule: Access,
+  { access: rule, frontDesk }: Gate<Access>,
   authorization: string | undefined,
   facilityId = '',
 ): Promise<ActorFor<Access>> {
@@ -87,8 +96,13 @@ export async function authorize(
 
   if (token.kind === 'kiosk') {
     if (rule !== 'kiosk') throw forbidden('kioskOnly');
-    // A kiosk lasts only as long as whoever set it up runs the facility.
-    const issuer = await staffActor(context, 'operator', userId, token.facilityId ?? '');
+    // A kiosk lasts only as long as whoever set it up works there.
+    const issuer = await staffActor(
+      context,
+      { access: 'operator', frontDesk: true },
+      userId,
+      token.facilityId ?? '',
+    );
     if (!issuer) throw signInRequired();
     return { userId, signInId, facility: issuer.facility };
   }
@@ -99,8 +113,8 @@ export async function authorize(
     throw forbidden('notAllowed');
   }
 
-  const actor = await staffActor(context, rule, userId, facilityId);
-  if (!actor) throw forbidden(`notAllowed.${rule}`);
+  const actor = await staffActor(context, { access: rule, frontDesk }, userId, facilityId);
+  if (!actor) throw forbidden(`notAllowed.${frontDesk && rule === 'operator' ? 'frontDesk' : rule}`);
   return { ...actor, signInId };
 }
 

@@ -44,7 +44,7 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
     exposeHeadRoute: route.response !== 'file',
     schema: {
       summary: route.summary,
-      description: `Access: ${route.access}`,
+      description: `Access: ${route.access}${route.frontDesk ? ', front desk' : ''}`,
       security: route.access === 'public' ? [] : [{ bearer: [] }],
       ...(params && { params }),
       ...(takesKey(route) && { headers: keyHeader }),
@@ -56,7 +56,7 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
     onRequest: async (request, reply) => {
       reply.header('cache-control', 'no-store');
       const ids = request.params as Partial<Record<string, string>>;
-      const actor = await authorize(context, route.access, request.headers.authorization, ids.facilityId);
+      const actor = await authorize(context, route, request.headers.authorization, ids.facilityId);
       await assertApprovalAllows(context.database.db, route, ids, actor);
       actors.set(request, actor);
     },

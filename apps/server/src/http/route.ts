@@ -37,6 +37,8 @@ interface RouteSpec<Path extends string, Rule extends Access, Query, Body, Respo
   /** `:month` and `:day` are checked as such, and every other parameter as an id. */
   path: Path;
   access: Rule;
+  /** Lets in the front desk too, as an operator. Its answer must then hold no pay: see `StaffActor.isFrontDesk`. */
+  frontDesk?: true;
   summary: string;
   query?: Query;
   body?: Body;

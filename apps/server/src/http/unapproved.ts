@@ -41,6 +41,7 @@ const WINDING_DOWN = [
   ...['POST /memberships/:membershipId/refunds', 'POST /memberships/:membershipId/freezes'],
   'POST /memberships/:membershipId/freezes/:freezeId/end',
   ...['DELETE /photos/:photoId', 'DELETE /notices/:noticeId', 'DELETE /managers/:managerId'],
+  'PATCH /managers/:managerId',
   ...['DELETE /hand-over', 'POST /hand-over/decline'],
 ];
 

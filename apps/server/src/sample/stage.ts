@@ -56,7 +56,7 @@ export async function openFacility(
 ): Promise<StaffActor> {
   const userId = await signUp(stage, owner);
   const { id } = await createFacility(stage, { userId }, { ...details, timeZone: ZONE, currency: 'KRW' });
-  const actor = found(await staffActor(stage, 'owner', userId, id), 'facility');
+  const actor = found(await staffActor(stage, { access: 'owner' }, userId, id), 'facility');
   await keepPhoto(stage, actor, await drawPicture(palette));
   return actor;
 }

@@ -91,6 +91,7 @@ export async function givenFacility(
     path: `/facilities/${facilityId}`,
     today,
     manager: (row: Who = {}) => record('managers', 'operator', row),
+    frontDesk: (row: Who = {}) => record('managers', 'operator', row, () => ({ deskOnly: 1 })),
     instructor: (row: Who & Given<'instructors'> = {}) =>
       record('instructors', 'instructor', row, () => ({ sports: '["yoga"]' })),
     member: (row: Who & Given<'members'> = {}) =>

@@ -10,6 +10,7 @@ export { dashboard } from './dashboard';
 export { discover } from './discover';
 export { facility } from './facility';
 export { forms } from './forms';
+export { frontDesk } from './frontDesk';
 export { invitations } from './invitations';
 export { jobs } from './jobs';
 export { leaving } from './leaving';

@@ -11,5 +11,5 @@ declare module '../../navigation/types' {
 
 export const checkInRoutes = {
   CheckInCode: { path: 'bookings/:bookingId/check-in', component: CheckInCodeScreen, audience: 'anyone' },
-  Kiosk: { path: 'kiosk', component: KioskScreen, audience: 'operator' },
+  Kiosk: { path: 'kiosk', component: KioskScreen, audience: 'operator', frontDesk: true },
 } satisfies AreaRoutes;

@@ -14,6 +14,7 @@ export const dashboardRoutes = {
     path: 'dashboard',
     component: DashboardScreen,
     audience: 'operator',
+    frontDesk: true,
     useAttention: useHasOpenInquiries,
   },
   StoppedJobs: { path: 'dashboard/unfinished', component: StoppedJobsScreen, audience: 'operator' },

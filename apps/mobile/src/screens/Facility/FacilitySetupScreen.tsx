@@ -4,7 +4,8 @@ import { useFacilitySetup } from '../../api/facility';
 import { Loaded, Page, Panel, PanelRow, Section } from '../../components';
 import { joinFacts } from '../../locales';
 import { useNav } from '../../navigation';
-import { useFacility, useViewer } from '../../session';
+import { NotForDesk } from '../../navigation/NotForDesk';
+import { isAtFrontDesk, useFacility, useViewer } from '../../session';
 import { NewFacilityScreen } from './NewFacilityScreen';
 import { Ownership } from './Ownership';
 import { Photos } from './Photos';
@@ -63,5 +64,7 @@ function Overview(): ReactNode {
 }
 
 export function FacilitySetupScreen(): ReactNode {
-  return useViewer().facility?.isOperator ? <Overview /> : <NewFacilityScreen />;
+  const viewer = useViewer();
+  if (isAtFrontDesk(viewer)) return <NotForDesk />;
+  return viewer.facility?.isOperator ? <Overview /> : <NewFacilityScreen />;
 }

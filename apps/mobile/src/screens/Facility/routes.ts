@@ -20,7 +20,12 @@ export const facilityRoutes = {
     audience: 'anyone',
     parents: ['Settings'],
   },
-  NewFacility: { path: 'facility-setup/new', component: NewFacilityScreen, audience: 'operator' },
+  NewFacility: {
+    path: 'facility-setup/new',
+    component: NewFacilityScreen,
+    audience: 'operator',
+    frontDesk: true,
+  },
   FacilityProfile: { path: 'facility-setup/details', component: FacilityProfileScreen, audience: 'operator' },
   OpeningHours: { path: 'facility-setup/hours', component: OpeningHoursScreen, audience: 'operator' },
   FacilityPolicies: {

@@ -11,5 +11,10 @@ declare module '../../navigation/types' {
 
 export const loyaltyRoutes = {
   Levels: { path: 'levels', component: LevelsScreen, audience: 'operator', parents: ['Settings'] },
-  Mileage: { path: 'members/:memberId/mileage', component: MileageScreen, audience: 'operator' },
+  Mileage: {
+    path: 'members/:memberId/mileage',
+    component: MileageScreen,
+    audience: 'operator',
+    frontDesk: true,
+  },
 } satisfies AreaRoutes;

@@ -31,22 +31,45 @@ declare module '../../navigation/types' {
 }
 
 export const membersRoutes = {
-  Members: { path: 'members', component: MembersScreen, audience: 'operator' },
-  AddMember: { path: 'new-member', component: AddMemberScreen, audience: 'operator', parents: ['Members'] },
-  MemberDetail: { path: 'members/:memberId', component: MemberDetailScreen, audience: 'operator' },
-  EditMember: { path: 'members/:memberId/edit', component: EditMemberScreen, audience: 'operator' },
+  Members: { path: 'members', component: MembersScreen, audience: 'operator', frontDesk: true },
+  AddMember: {
+    path: 'new-member',
+    component: AddMemberScreen,
+    audience: 'operator',
+    frontDesk: true,
+    parents: ['Members'],
+  },
+  MemberDetail: {
+    path: 'members/:memberId',
+    component: MemberDetailScreen,
+    audience: 'operator',
+    frontDesk: true,
+  },
+  EditMember: {
+    path: 'members/:memberId/edit',
+    component: EditMemberScreen,
+    audience: 'operator',
+    frontDesk: true,
+  },
   MergeMembers: { path: 'members/:memberId/merge', component: MergeMembersScreen, audience: 'operator' },
   MemberAvailability: {
     path: 'members/:memberId/availability',
     component: MemberAvailabilityScreen,
     audience: 'operator',
+    frontDesk: true,
   },
-  AssignPass: { path: 'members/:memberId/assign', component: AssignPassScreen, audience: 'operator' },
+  AssignPass: {
+    path: 'members/:memberId/assign',
+    component: AssignPassScreen,
+    audience: 'operator',
+    frontDesk: true,
+  },
   CarryOver: { path: 'members/:memberId/carry-over', component: CarryOverScreen, audience: 'operator' },
   PassDetail: {
     path: 'member-passes/:membershipId',
     component: PassDetailScreen,
     audience: 'operator',
+    frontDesk: true,
     parents: ['Members'],
   },
   RefundPass: {
@@ -63,7 +86,14 @@ export const membersRoutes = {
     path: 'sales/:paymentId',
     component: SaleDetailScreen,
     audience: 'operator',
+    frontDesk: true,
     parents: ['Members'],
   },
-  Balances: { path: 'balances', component: BalancesScreen, audience: 'operator', parents: ['Settlement'] },
+  Balances: {
+    path: 'balances',
+    component: BalancesScreen,
+    audience: 'operator',
+    frontDesk: true,
+    parents: ['Settlement'],
+  },
 } satisfies AreaRoutes;

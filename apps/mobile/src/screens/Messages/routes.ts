@@ -18,8 +18,13 @@ declare module '../../navigation/types' {
 export const messagesRoutes = {
   Notices: { path: 'notices', component: NoticesScreen, audience: 'operator' },
   MyNotices: { path: 'settings/notices', component: MyNoticesScreen, audience: 'anyone' },
-  Inquiries: { path: 'inquiries', component: InquiriesScreen, audience: 'operator' },
-  InquiryThread: { path: 'inquiries/:inquiryId', component: InquiryThreadScreen, audience: 'operator' },
+  Inquiries: { path: 'inquiries', component: InquiriesScreen, audience: 'operator', frontDesk: true },
+  InquiryThread: {
+    path: 'inquiries/:inquiryId',
+    component: InquiryThreadScreen,
+    audience: 'operator',
+    frontDesk: true,
+  },
   MyInquiries: { path: 'settings/inquiries', component: MyInquiriesScreen, audience: 'anyone' },
   Inquire: { path: 'facilities/:facilityId/inquire', component: InquireScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

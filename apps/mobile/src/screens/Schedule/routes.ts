@@ -12,12 +12,13 @@ declare module '../../navigation/types' {
 }
 
 export const scheduleRoutes = {
-  Schedule: { path: 'schedule', component: ScheduleScreen, audience: 'staff' },
+  Schedule: { path: 'schedule', component: ScheduleScreen, audience: 'staff', frontDesk: true },
   SessionForm: { path: 'schedule/edit', component: SessionFormScreen, audience: 'operator' },
   SessionDetail: {
     path: 'sessions/:sessionId',
     component: SessionDetailScreen,
     audience: 'staff',
+    frontDesk: true,
     parents: ['Schedule'],
   },
 } satisfies AreaRoutes;

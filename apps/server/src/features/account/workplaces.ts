@@ -23,6 +23,8 @@ export const workplaceView = z.object({
   approval: z.enum(APPROVALS),
   isOwner: z.boolean(),
   isOperator: z.boolean(),
+  /** An operator who works the front desk, and can call only the routes that say so. */
+  deskOnly: z.boolean(),
   instructorId: z.string().nullable(),
   lastDay: day.nullable(),
   /** The roles that the facility gave to the user's contact, and that they have not yet joined or declined. */
@@ -59,6 +61,7 @@ export async function readWorkplaces(
       closed: place.closedAt !== null,
       isOwner,
       isOperator: isOwner || place.managerId !== null,
+      deskOnly: !isOwner && place.deskOnly === 1,
       invitedAs: ROLES_AT_WORK.filter((role) => isNew[role]),
       offered: offered.includes(place.id),
     };

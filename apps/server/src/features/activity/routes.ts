@@ -12,6 +12,7 @@ export const activityRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/members/:memberId/activity',
     access: 'operator',
+    frontDesk: true,
     summary: 'What was done to a member’s bookings, passes and sales, and by whom, latest first',
     ...paged,
     async handle({ context: { database }, actor: { facility }, params, query }) {
@@ -23,6 +24,7 @@ export const activityRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/memberships/:membershipId/activity',
     access: 'operator',
+    frontDesk: true,
     summary: 'Each step of a pass, latest first',
     ...paged,
     async handle({ context: { database }, actor: { facility }, params, query }) {

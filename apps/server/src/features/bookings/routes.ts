@@ -81,6 +81,7 @@ export const bookingRoutes = [
     method: 'POST',
     path: '/facilities/:facilityId/slot-bookings',
     access: 'staff',
+    frontDesk: true,
     summary: 'Book free space or a private lesson for a member',
     body: z.object({ memberId: id, membershipId: id.optional(), slot: freeChoice }),
     response: z.object({ id: z.string(), sessionId: z.string() }),

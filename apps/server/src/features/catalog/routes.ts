@@ -16,6 +16,7 @@ export const catalogRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/class-types',
     access: 'payee',
+    frontDesk: true,
     summary: 'Class types and spaces, archived ones too',
     response: z.object({ items: z.array(classTypeView) }),
     handle: async ({ context, actor }) => ({
@@ -45,6 +46,7 @@ export const catalogRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/pass-types',
     access: 'operator',
+    frontDesk: true,
     summary: 'Pass types, archived ones too',
     response: z.object({ items: z.array(passTypeView) }),
     handle: async ({ context, actor }) => ({

@@ -18,6 +18,7 @@ export const checkInRoutes = [
     method: 'POST',
     path: '/facilities/:facilityId/kiosk',
     access: 'operator',
+    frontDesk: true,
     summary: 'End this sign-in, in exchange for a token that can only check people in here',
     response: z.object({ token: z.string(), facilityId: id, facilityName: z.string() }),
     status: 201,

@@ -6,6 +6,7 @@ export const dashboardRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/dashboard',
     access: 'operator',
+    frontDesk: true,
     summary: 'Counts to follow up, where new members came from, and the setup checklist',
     response: dashboardView,
     handle: ({ context, actor }) => readDashboard(context, actor),

@@ -34,6 +34,7 @@ export const offerFacility = (
     if (!managerId) return;
     const manager = found(await saveOffer(tx, facility.id, managerId, clock.now()), 'manager', 'managerId');
     if (manager.userId === actor.userId) throw conflict('alreadyOwner', 'managerId');
+    if (manager.deskOnly) throw conflict({ code: 'notManager', name: manager.name }, 'managerId');
   });
 
 async function getOwnOffer(tx: Tx, { userId, facility }: StaffActor): Promise<Row<'managers'>> {

@@ -14,6 +14,7 @@ export const loyaltyRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/levels',
     access: 'operator',
+    frontDesk: true,
     summary: 'Levels by rank, archived ones too',
     response: z.object({ items: z.array(levelView) }),
     handle: async ({ context, actor }) => ({
@@ -43,6 +44,7 @@ export const loyaltyRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/coupons',
     access: 'operator',
+    frontDesk: true,
     summary: 'The coupons in force for the levels, or for one member',
     query: z.object({ memberId: id.optional() }),
     response: z.object({ items: z.array(couponView) }),
@@ -75,6 +77,7 @@ export const loyaltyRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/members/:memberId/mileage',
     access: 'operator',
+    frontDesk: true,
     summary: 'A member’s mileage entries, latest first',
     query: z.object(pageFields),
     response: pageOf(mileageEntryView),

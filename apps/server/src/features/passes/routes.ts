@@ -28,6 +28,7 @@ export const passRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/memberships/:membershipId',
     access: 'operator',
+    frontDesk: true,
     summary: 'A member’s pass',
     response: deskMembershipView,
     async handle({ context, actor, params: { membershipId } }) {
@@ -40,6 +41,7 @@ export const passRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/memberships/:membershipId/history',
     access: 'operator',
+    frontDesk: true,
     summary: 'A pass’s visits and payments, as its holder sees them',
     response: z.object({ items: z.array(historyEntry) }),
     async handle({ context: { database, clock }, actor, params }) {
@@ -60,6 +62,7 @@ export const passRoutes = [
     method: 'POST',
     path: '/facilities/:facilityId/memberships/:membershipId/freezes',
     access: 'operator',
+    frontDesk: true,
     summary: 'Freeze a pass for a range of days',
     body: z.object({ startsOn: day, endsOn: day }),
     response: deskMembershipView,
@@ -69,6 +72,7 @@ export const passRoutes = [
     method: 'POST',
     path: '/facilities/:facilityId/memberships/:membershipId/freezes/:freezeId/end',
     access: 'operator',
+    frontDesk: true,
     summary: 'End a freeze early, or call off one that has not begun',
     response: deskMembershipView,
     handle: ({ context, actor, params }) => endFreeze(context, actor, params.membershipId, params.freezeId),

@@ -13,6 +13,7 @@ export const saleRoutes = [
     method: 'POST',
     path: '/facilities/:facilityId/sales',
     access: 'operator',
+    frontDesk: true,
     summary: 'Sell a pass at the desk',
     body: newSale,
     response: saleView,
@@ -24,6 +25,7 @@ export const saleRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/sales/:paymentId',
     access: 'operator',
+    frontDesk: true,
     summary: 'A sale with its payments, refunds and changes, by the id of any payment or refund',
     response: saleView,
     handle: ({ context, actor, params }) =>
@@ -33,6 +35,7 @@ export const saleRoutes = [
     method: 'GET',
     path: '/facilities/:facilityId/members/:memberId/sales',
     access: 'operator',
+    frontDesk: true,
     summary: 'The sales behind a member’s passes',
     response: z.object({ items: z.array(listedSale) }),
     handle: async ({ context, actor, params }) => ({

@@ -56,6 +56,7 @@ export const cancelledRosterRoute = route({
   method: 'GET',
   path: '/facilities/:facilityId/sessions/:sessionId/cancelled-roster',
   access: 'staff',
+  frontDesk: true,
   summary:
     'Who lost a seat when a session was cancelled, with each ticket’s refund and who has seen the alert',
   query: z.object(pageFields),

@@ -33,7 +33,7 @@ export const instructorView = z.object({
 });
 export type InstructorView = z.infer<typeof instructorView>;
 
-/** `pay` has a sentence for each rule in force today, or for those still to start if none is. */
+/** `pay` has a sentence for each rule in force today, or for those still to start if none is. The front desk gets none. */
 export const listedInstructorView = instructorView.extend({ pay: z.array(z.string()) });
 
 export const toInstructorView = (
@@ -43,7 +43,7 @@ export const toInstructorView = (
 ): InstructorView => ({
   id: row.id,
   name: row.name,
-  contact: row.contact && formatContact(row.contact),
+  contact: actor.isFrontDesk ? null : row.contact && formatContact(row.contact),
   isYou: row.id === actor.instructorId || row.userId === actor.userId,
   sports: fromJson(row.sports),
   bio: row.bio,
@@ -71,7 +71,7 @@ export async function readInstructors(
   const { id: facilityId, currency, timeZone } = actor.facility;
   const today = dayAt(context.clock.now(), timeZone);
   const rows = await listInstructors(db, facilityId);
-  const plans = await listPayPlans(db, facilityId);
+  const plans = actor.isFrontDesk ? [] : await listPayPlans(db, facilityId);
   const lists = { classTypes: await listClassTypeRows(db, facilityId), instructors: rows };
   return inNameOrder(rows)
     .filter((row) => actor.isOperator || row.id === actor.instructorId)

@@ -3,10 +3,12 @@ import { conflict, found } from '@facility/domain/refusal';
 import { ENGLISH } from '@facility/domain/words/index';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
+import { toFlag } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
-import { insertManager, listManagers, takeManager } from '../../records/staff/managerRepository';
+import { insertManager, listManagers, setDeskOnly, takeManager } from '../../records/staff/managerRepository';
 import { writeStaff } from './payRules/editRules';
 import { assertNotAmong, readStaffContact } from './staffContact';
 
@@ -17,6 +19,8 @@ export const managerView = z.object({
   name: z.string(),
   contact: z.string().nullable(),
   isYou: z.boolean(),
+  /** They work the front desk. */
+  deskOnly: z.boolean(),
   /** The owner has offered them the facility. */
   offered: z.boolean(),
 });
@@ -24,12 +28,13 @@ type ManagerView = z.infer<typeof managerView>;
 
 const toManagerView = (
   actor: StaffActor,
-  { id, name, contact, userId, offeredAt }: Row<'managers'>,
+  { id, name, contact, userId, deskOnly, offeredAt }: Row<'managers'>,
 ): ManagerView => ({
   id,
   name: name || ENGLISH.people.formerOwner,
   contact: contact && formatContact(contact),
   isYou: id === actor.managerId || userId === actor.userId,
+  deskOnly: deskOnly === 1,
   offered: offeredAt !== null,
 });
 
@@ -39,7 +44,7 @@ export const readManagers = async ({ database }: Context, actor: StaffActor): Pr
 export const addManager = (
   context: Context,
   actor: StaffActor,
-  input: { name: string; contact: string; country?: string },
+  input: { name: string; contact: string; country?: string; deskOnly?: boolean },
 ): Promise<ManagerView> =>
   writeStaff(context, actor, async (write) => {
     const { tx, facility, now } = write;
@@ -50,20 +55,41 @@ export const addManager = (
     const others = await listManagers(tx, facility.id);
     assertNotAmong(who, others, 'manager');
     if (others.length >= MAX_MANAGERS) throw conflict('tooManyManagers');
-    const row = { ...who, id: newId(), facilityId: facility.id, name: input.name, createdAt: now };
+    const row = {
+      ...who,
+      id: newId(),
+      facilityId: facility.id,
+      name: input.name,
+      deskOnly: toFlag(input.deskOnly ?? false),
+      createdAt: now,
+    };
     return toManagerView(actor, await insertManager(tx, row));
   });
 
+/** Someone who joined by phone and by e-mail holds two records, and either would keep their access. */
+async function recordsOfManager(tx: Tx, facilityId: string, managerId: string): Promise<string[]> {
+  const managers = await listManagers(tx, facilityId);
+  const { userId } = found(
+    managers.find(({ id }) => id === managerId),
+    'manager',
+  );
+  return managers
+    .filter((other) => other.id === managerId || (userId && other.userId === userId))
+    .map(({ id }) => id);
+}
+
+export const changeRole = (
+  context: Context,
+  actor: StaffActor,
+  managerId: string,
+  deskOnly: boolean,
+): Promise<void> =>
+  writeStaff(context, actor, async ({ tx, facility }) =>
+    setDeskOnly(tx, await recordsOfManager(tx, facility.id, managerId), deskOnly),
+  );
+
 export const removeManager = (context: Context, actor: StaffActor, managerId: string): Promise<void> =>
   writeStaff(context, actor, async ({ tx, facility }) => {
-    const managers = await listManagers(tx, facility.id);
-    const { userId } = found(
-      managers.find(({ id }) => id === managerId),
-      'manager',
-    );
-    // Someone who joined by phone and by e-mail holds two records, and either would keep their access.
-    for (const manager of managers) {
-      if (manager.id === managerId || (userId && manager.userId === userId))
-        await takeManager(tx, facility.id, manager.id);
-    }
+    for (const id of await recordsOfManager(tx, facility.id, managerId))
+      await takeManager(tx, facility.id, id);
   });

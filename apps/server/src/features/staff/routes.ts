@@ -29,7 +29,7 @@ import {
 import { invitationRoutes } from './invitationRoutes';
 import { setLastDay } from './lastDay';
 import { laterSessionView, readLaterSessions } from './laterSessions';
-import { addManager, managerView, readManagers, removeManager } from './managers';
+import { addManager, changeRole, managerView, readManagers, removeManager } from './managers';
 import { readSharedTimes, sharedTimesView } from './sharedTimes';
 
 const INSTRUCTORS = '/facilities/:facilityId/instructors';
@@ -50,6 +50,7 @@ export const staffRoutes = [
     method: 'GET',
     path: INSTRUCTORS,
     access: 'payee',
+    frontDesk: true,
     summary: 'Every instructor by name, leavers too. An instructor gets only their own record',
     response: z.object({ items: z.array(listedInstructorView) }),
     handle: async ({ context, actor }) => ({ items: await readInstructors(context, actor) }),
@@ -129,6 +130,7 @@ export const staffRoutes = [
     method: 'GET',
     path: `${INSTRUCTORS}/:instructorId/shared-times`,
     access: 'staff',
+    frontDesk: true,
     summary: 'A week of the times at which both an instructor and a member are free',
     query: z.object({ memberId: id, from: day.optional() }),
     response: sharedTimesView,
@@ -139,7 +141,7 @@ export const staffRoutes = [
     method: 'GET',
     path: MANAGERS,
     access: 'operator',
-    summary: 'The managers',
+    summary: 'The managers and the front desk',
     response: z.object({ items: z.array(managerView) }),
     handle: async ({ context, actor }) => ({ items: await readManagers(context, actor) }),
   }),
@@ -147,11 +149,21 @@ export const staffRoutes = [
     method: 'POST',
     path: MANAGERS,
     access: 'owner',
-    summary: 'Add a manager by phone number or e-mail address',
+    summary: 'Add a manager, or with `deskOnly` a front-desk worker, by phone number or e-mail address',
     status: 201,
-    body: z.object({ name: line(), ...contactFields }),
+    body: z.object({ name: line(), ...contactFields, deskOnly: z.boolean().optional() }),
     response: managerView,
     handle: ({ context, actor, body }) => addManager(context, actor, body),
+  }),
+  route({
+    method: 'PATCH',
+    path: `${MANAGERS}/:managerId`,
+    access: 'owner',
+    summary: 'Move someone between manager and front desk, at once',
+    body: z.object({ deskOnly: z.boolean() }),
+    response: done,
+    handle: ({ context, actor, params, body }) =>
+      changeRole(context, actor, params.managerId, body.deskOnly).then(() => DONE),
   }),
   route({
     method: 'DELETE',

@@ -31,7 +31,8 @@ export async function readOperations() {
         method,
         template,
         takesKey: parameters.some(({ name }) => name === 'Idempotency-Key'),
-        access: description.replace('Access: ', ''),
+        access: /^Access: (\w+)/.exec(description)[1],
+        frontDesk: description.endsWith('front desk'),
         schema: inline({ type: 'object', properties, required: Object.keys(properties) }),
       };
     }),

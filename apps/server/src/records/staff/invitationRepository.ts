@@ -4,6 +4,7 @@ import type { Instant } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import { prepared } from '../../database/prepared';
+import type { Flag } from '../../database/tables/columns';
 import { facilityIsPublic } from '../facilities/publicRepository';
 
 export interface Invitation {
@@ -11,6 +12,7 @@ export interface Invitation {
   facilityId: string;
   role: 'manager' | 'instructor';
   lastDay: string | null;
+  deskOnly: Flag;
 }
 
 const invitationsOf = prepared((_db, userId: string) => {
@@ -20,11 +22,11 @@ const invitationsOf = prepared((_db, userId: string) => {
     where users.id = ${userId} and record."userId" is null and record."declinedAt" is null and ${facilityIsPublic}`;
   // A person teaches at a facility under one record.
   return sql<Invitation>`
-    select record.id as id, "facilityId", 'instructor' as role, "lastDay" ${addressed('instructors')}
+    select record.id as id, "facilityId", 'instructor' as role, "lastDay", 0 as "deskOnly" ${addressed('instructors')}
       and not exists (select 1 from instructors where "userId" = ${userId} and "facilityId" = facilities.id)
     union all
-    select record.id, "facilityId", 'manager', null ${addressed('managers')}
-    order by id`;
+    select record.id, "facilityId", 'manager', null, "deskOnly" ${addressed('managers')}
+    order by "deskOnly", id`;
 });
 
 export async function listInvitations(db: Db, userId: string, facilityId?: string): Promise<Invitation[]> {

@@ -1,10 +1,12 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Tx } from '../../database/database';
+import type { Flag } from '../../database/tables/columns';
 import { answerInvitation, listInvitations } from './invitationRepository';
 import type { Invitation } from './invitationRepository';
 
 interface Place {
   managerId: string | null;
+  deskOnly: Flag | null;
   instructorId: string | null;
   lastDay: string | null;
 }
@@ -16,7 +18,7 @@ export function withInvitations<Joined extends Place>(place: Joined, invitations
   );
   return {
     ...place,
-    managerId: place.managerId ?? manager?.id ?? null,
+    ...(manager && !place.managerId && { managerId: manager.id, deskOnly: manager.deskOnly }),
     ...(instructor && { instructorId: instructor.id, lastDay: instructor.lastDay }),
   };
 }

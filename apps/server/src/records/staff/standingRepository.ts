@@ -1,9 +1,12 @@
 import type { Db } from '../../database/database';
 import { preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
+import type { Flag } from '../../database/tables/columns';
 
 export type Standing = Row<'facilities'> & {
   managerId: string | null;
+  /** Null with no manager's record. Of two, the one that allows more counts. */
+  deskOnly: Flag | null;
   instructorId: string | null;
   lastDay: string | null;
 };
@@ -16,17 +19,19 @@ export const listWorkplaces = (db: Db, userId: string, invitedTo: string[] = [])
       on.onRef('instructors.facilityId', '=', 'facilities.id').on('instructors.userId', '=', userId),
     )
     .selectAll('facilities')
-    .select((eb) => [
-      'instructors.id as instructorId',
-      'instructors.lastDay',
-      eb
+    .select((eb) => {
+      const record = eb
         .selectFrom('managers')
-        .select('managers.id')
         .whereRef('managers.facilityId', '=', 'facilities.id')
         .where('managers.userId', '=', userId)
-        .limit(1)
-        .as('managerId'),
-    ])
+        .orderBy('managers.deskOnly')
+        .limit(1);
+      return [
+        record.select('managers.id').as('managerId'),
+        record.select('managers.deskOnly').as('deskOnly'),
+      ];
+    })
+    .select(['instructors.id as instructorId', 'instructors.lastDay'])
     .where(
       'facilities.id',
       'in',
@@ -50,6 +55,12 @@ export const findStanding = preparedRow((db, userId: string, facilityId: string)
       on.onRef('instructors.facilityId', '=', 'facilities.id').on('instructors.userId', '=', userId),
     )
     .selectAll('facilities')
-    .select(['managers.id as managerId', 'instructors.id as instructorId', 'instructors.lastDay'])
-    .where('facilities.id', '=', facilityId),
+    .select([
+      'managers.id as managerId',
+      'managers.deskOnly',
+      'instructors.id as instructorId',
+      'instructors.lastDay',
+    ])
+    .where('facilities.id', '=', facilityId)
+    .orderBy('managers.deskOnly'),
 );

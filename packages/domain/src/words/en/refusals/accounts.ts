@@ -10,6 +10,7 @@ export const accounts = {
   kioskRequired: 'Only a front-desk kiosk can do that.',
   notAllowed: 'Only this server’s administrators can do that.',
   'notAllowed.operator': 'Only this facility’s owner or a manager can do that.',
+  'notAllowed.frontDesk': 'Only this facility’s owner, a manager or the front desk can do that.',
   'notAllowed.owner': 'Only this facility’s owner can do that.',
   'notAllowed.payee': 'Only this facility’s staff can do that.',
   'notAllowed.staff': 'Only this facility’s current staff can do that.',

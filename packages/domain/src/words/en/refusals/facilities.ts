@@ -6,7 +6,7 @@ export const facilities = {
   alreadyOwner: 'You own it already.',
   'alreadyOwner.manager': 'You own this facility, so you can already manage it.',
   alreadyStaff: ({ role, name }: Named & { role: 'instructor' | 'manager' }): string =>
-    `That person is already ${role === 'manager' ? 'a manager' : 'an instructor'} here, as ${name}.`,
+    `That person is already ${role === 'manager' ? 'a manager or at the front desk' : 'an instructor'} here, as ${name}.`,
   amountTooLarge: ({ amount, currency, wanted }: Money & { wanted: Currency }): string =>
     `One amount here, ${formatMoney(amount, currency)}, would be too large in ${wanted}. Lower it first.`,
   'badEmail.emailOnly': 'Enter an e-mail address, such as name@example.com.',
@@ -36,6 +36,7 @@ export const facilities = {
     `Another ${thing} is already called “${name}”.`,
   noOffer: 'This facility is not on offer to you. Its owner may have withdrawn the offer.',
   'notAllowed.newOwner': 'This facility has a new owner.',
+  notManager: ({ name }: Named): string => `${name} works the front desk. Make them a manager first.`,
   operatorOnly: 'Ask the owner or a manager to change your name, contact or hire date.',
   photoTooDemanding:
     'That photo takes too much memory or time to read. Save it smaller, or as a JPEG that is not progressive.',
@@ -45,7 +46,7 @@ export const facilities = {
   tooManyFacilities: ({ limit }: { limit: number }): string =>
     `One account can own at most ${limit} facilities.`,
   tooManyInstructors: 'A facility can have at most 1,000 instructors.',
-  tooManyManagers: 'A facility can have at most 100 managers.',
+  tooManyManagers: 'A facility can have at most 100 managers and front-desk workers.',
   tooManyPhotos: ({ limit }: { limit: number }): string =>
     `A facility can have ${limit} photos. Remove one first.`,
   unreadable: 'Give the latitude, then the longitude, such as 37.5665, 126.9780.',
