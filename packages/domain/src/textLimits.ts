@@ -5,6 +5,7 @@ export const MAX_SEARCH_LENGTH = 100;
 export const MAX_AREA_LENGTH = 160;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_HOUSE_RULES_LENGTH = 4000;
+export const MAX_MEMBER_NOTES_LENGTH = 2000;
 export const MAX_BIO_LENGTH = 1000;
 export const MAX_REASON_LENGTH = 200;
 export const MAX_ADJUSTMENT_REASON_LENGTH = 300;

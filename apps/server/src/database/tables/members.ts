@@ -29,6 +29,8 @@ export interface MemberTables {
     levelId: string | null;
     inflowSource: InflowSource;
     availability: Generated<Json<WeeklyBlock[]>>;
+    /** For the desk alone: no answer to a member or an instructor holds them. */
+    notes: Generated<string>;
     /** The sum of their mileage entries. Only taking mileage back for a refund can make it negative. */
     mileage: Generated<number>;
     /** 0 until a buyer's first payment goes through: staff do not see them. */

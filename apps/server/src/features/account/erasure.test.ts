@@ -35,7 +35,11 @@ test('someone who has used everything is in no table after deleting their accoun
 
   // A member, with a duplicate that was merged, a sale, a visit in a locked month, and a child on her number.
   const own = await desk('post', `${F}/members`, ZELDA);
-  const duplicate = await desk('post', `${F}/members`, { name: 'Z. Quixote', email: EMAIL });
+  const duplicate = await desk('post', `${F}/members`, {
+    name: 'Z. Quixote',
+    email: EMAIL,
+    notes: 'Zelda’s knee',
+  });
   const child = await desk('post', `${F}/members`, { name: 'Milo', contact: ZELDA.contact });
   await zelda('put', `/me/records/${own.id}`, { isMe: true });
   await zelda('put', `/me/records/${child.id}`, { isMe: false });

@@ -44,6 +44,7 @@ const EMPTIED = {
   ...phoneColumns(null),
   levelId: null,
   availability: '[]',
+  notes: '',
   mileage: 0,
   listed: 0,
   joinedAt: null,
@@ -63,7 +64,7 @@ async function cancelSecondSeats(tx: Tx, records: Member[], { facility, userId, 
   await cancelBookings(tx, { ids: seconds.map(({ id }) => id) }, { by: { userId }, now, cause: 'merged' });
 }
 
-/** Each detail comes from the first record that has it. */
+/** Each detail comes from the first record that has it, but the notes of both are kept. */
 async function mergedDetails(tx: Tx, { facility }: Merge, records: Member[]): Promise<RowChanges<'members'>> {
   const userId = records.find((record) => record.userId !== null)?.userId ?? null;
   const levels = await listLevels(tx, facility.id);
@@ -73,6 +74,7 @@ async function mergedDetails(tx: Tx, { facility }: Merge, records: Member[]): Pr
     ...phoneColumns(records.find(({ phone }) => phone !== null)?.phone ?? null),
     levelId: levels.findLast(({ id }) => records.some(({ levelId }) => levelId === id))?.id,
     availability: records.find(({ availability }) => fromJson(availability).length > 0)?.availability,
+    notes: [...new Set(records.map(({ notes }) => notes))].filter(Boolean).join('\n\n'),
     mileage: records.reduce((sum, { mileage }) => sum + mileage, 0),
   };
 }

@@ -39,12 +39,13 @@ async function applyChanges(
   input: MemberChanges,
   saving: Merge,
 ): Promise<MemberView> {
-  const { name, phone, country, inflowSource, levelId, availability } = input;
+  const { name, phone, country, inflowSource, levelId, availability, notes } = input;
   const { facility, now } = saving;
   if (levelId) await getLevelInUse(tx, facility.id, levelId);
   const other = await findRecordToMerge(tx, member, input);
   // Before their rows are written, since someone who is changing their profile takes this lock and then those.
   await takeLocks(tx, { people: (other ? [member, other] : [member]).map(personKey) });
+  await updateMember(tx, member.id, { notes });
   if (other) await mergeMembers(tx, member.id, other.id, saving);
   await updateMember(tx, member.id, {
     inflowSource,
@@ -90,6 +91,7 @@ export const changeMember = (
     const saving = await beginSaving(tx, context, actor);
     const member = await getMember(tx, actor.facility.id, memberId);
     assertNotDeleted(member);
+    if ((input.notesWere ?? member.notes) !== member.notes) throw conflict('notesChanged', 'notes');
     return applyChanges(tx, member, input, saving);
   });
 

@@ -1,5 +1,5 @@
 import { MEMBER_FILTERS, MEMBER_STATUSES } from '@facility/domain/passes/memberStatus';
-import { MAX_SEARCH_LENGTH } from '@facility/domain/textLimits';
+import { MAX_MEMBER_NOTES_LENGTH, MAX_SEARCH_LENGTH } from '@facility/domain/textLimits';
 import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { country, day, id, line, text, weeklyBlocks } from '../../http/fields';
@@ -31,6 +31,7 @@ const memberDetails = z
     inflowSource: z.enum(INFLOW_SOURCES),
     levelId: id.nullable(),
     availability: weeklyBlocks,
+    notes: text(MAX_MEMBER_NOTES_LENGTH).describe('For the desk alone. The member never sees them.'),
   })
   .partial();
 
@@ -42,6 +43,10 @@ export const memberChanges = memberDetails.extend({
     .max(100)
     .optional()
     .describe('When given, just these are taken off, and a new contact replaces nothing.'),
+  notesWere: z
+    .string()
+    .optional()
+    .describe('The notes as the form showed them. If they have changed since, the save is refused.'),
   merge: z
     .boolean()
     .optional()
@@ -84,6 +89,7 @@ export const memberView = memberFields
     deleted: z.boolean(),
     inflowSource: z.enum(INFLOW_SOURCES),
     availability: weeklyBlocks,
+    notes: z.string(),
     mileage: z.int(),
     joinedOn: day.nullable(),
     memberships: z.array(deskMembershipView),

@@ -21,7 +21,7 @@ export async function eraseRecords(tx: Tx, memberIds: string[], now: Instant): P
     await tx
       .updateTable('members')
       .set({ ...nameColumns(''), ...phoneColumns(null) })
-      .set({ userId: null, availability: '[]', deletedAt: now })
+      .set({ userId: null, availability: '[]', notes: '', deletedAt: now })
       .where('id', '=', memberId)
       .execute();
   }

@@ -8,6 +8,7 @@ import { frontDesk } from './frontDesk';
 import { jobs } from './jobs';
 import { joining } from './joining';
 import { lockedVersions } from './lockedVersions';
+import { memberNotes } from './memberNotes';
 import { memberStatus } from './memberStatus';
 import { payout } from './payout';
 import { repeats } from './repeats';
@@ -45,5 +46,6 @@ export const format2: Step[] = [
   ...backPay,
   ...saleCredits,
   ...frontDesk,
+  ...memberNotes,
   ...changeMarks,
 ];

@@ -27,6 +27,7 @@ export const passes = {
   madeByBuying: 'You made this record yourself, by buying.',
   memberDeleted: 'This member has deleted their account.',
   notCarriedOver: 'This pass was not carried over. Void its sale, or refund it.',
+  notesChanged: 'Someone else changed these notes meanwhile. Read theirs, then save again.',
   nothingToAdjust: 'Change the first day, or enter sessions or days to add or take off.',
   passArchived: ({ name }: Named): string => `${name} is archived. Restore it to sell it.`,
   passBooked: 'This pass has bookings. Take the member off those rosters, then void it.',

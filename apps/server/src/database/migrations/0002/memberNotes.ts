@@ -1,0 +1,3 @@
+import type { Statement } from '../statement';
+
+export const memberNotes: Statement[] = [`alter table members add column notes text not null default ''`];
