@@ -50,14 +50,17 @@ export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 export const CHECK_IN_METHODS = ['last4', 'qr', 'staff'] as const;
 export type CheckInMethod = (typeof CHECK_IN_METHODS)[number];
 
-/** `sessionChanged` is another class, length or instructor at the same start. */
-export const ALERT_KINDS = [
-  'sessionCancelled',
-  'sessionMoved',
-  'sessionChanged',
-  'bookingCancelled',
+/** What became of a message outside the app. `notSent` is for local mode, and a facility that is not approved. */
+export const DELIVERIES = [
+  'waiting',
+  'retrying',
+  'sent',
+  'refused',
+  'noContact',
+  'turnedOff',
+  'notSent',
 ] as const;
-export type AlertKind = (typeof ALERT_KINDS)[number];
+export type Delivery = (typeof DELIVERIES)[number];
 
 export const INFLOW_SOURCES = ['app', 'walkIn', 'referral', 'ad', 'other'] as const;
 export type InflowSource = (typeof INFLOW_SOURCES)[number];

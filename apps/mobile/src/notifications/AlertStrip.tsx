@@ -26,9 +26,9 @@ export function AlertStrip({ unread, otherwise }: AlertStripProps): ReactNode {
   const dismiss = (): void => markReminders([newest.id], 'dismissed');
   function open({ id, bookingId }: MemberAlert): void {
     dismiss();
-    if (earlier.length > 0) return nav.go('Reminders');
+    if (earlier.length > 0 || !bookingId) return nav.go('Reminders');
     markRead.mutate(id);
-    nav.go('BookingDetail', { bookingId });
+    if (bookingId) nav.go('BookingDetail', { bookingId });
   }
   return (
     <NotificationStrip

@@ -1,14 +1,13 @@
-import { t } from 'i18next';
 import type { MemberAlert } from '../api/alerts';
 import { formatLocalMoment, joinFacts } from '../locales';
 
-/** The title names the class as the member knew it. */
 export function alertWords(alert: MemberAlert): { title: string; body: string } {
-  const { kind, before, summary, facilityName, day, startTime } = alert;
+  const { kind, title, lines, summary, facilityName, day, startTime: time } = alert;
+  const isOneCancelled = kind === 'sessionCancelled' && lines.length === 1 && day && time;
   return {
-    title: t(`permissions.reminders.alerts.${kind}`, { className: (before ?? alert).className }),
+    title,
     body: joinFacts([
-      kind === 'sessionCancelled' ? formatLocalMoment({ day, time: startTime }) : summary.replace(/\.$/, ''),
+      isOneCancelled ? formatLocalMoment({ day, time }) : summary.replace(/\.$/, ''),
       facilityName,
     ]),
   };

@@ -195,6 +195,8 @@ describe('an alert that arrives with the app open', () => {
   const alert = (id, kind = 'sessionCancelled') => ({
     ...{ id: `alert-${id}`, kind, bookingId: id, className: `Class ${id}`, facilityName: 'Han River' },
     ...{ day: '2026-09-15', startTime: '18:30', summary: 'Moved to 18:30.', before: null, unread: true },
+    title: `Class ${id} was ${kind === 'sessionMoved' ? 'moved' : 'cancelled'}`,
+    lines: ['Moved to 18:30.'],
   });
   const markedAsRead = () => requestsTo('/me/alerts/read').map(([, { body }]) => JSON.parse(body).throughId);
 

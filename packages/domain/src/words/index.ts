@@ -1,5 +1,6 @@
 // Every sentence that the server or a rule can say. A second language is another object of the type `Words`.
 import { files } from './en/files';
+import { messages } from './en/messages';
 import { mileage } from './en/mileage';
 import { pay } from './en/pay';
 import { payRules } from './en/payRules';
@@ -7,7 +8,7 @@ import { people } from './en/people';
 import { refusals } from './en/refusals';
 import { signIn } from './en/signIn';
 
-export const ENGLISH = { refusals, pay, payRules, mileage, files, people, signIn };
+export const ENGLISH = { refusals, pay, payRules, mileage, files, people, signIn, messages };
 
 export type Words = typeof ENGLISH;
 

@@ -58,7 +58,8 @@ export function useInbox(): ListQuery<InboxItem> {
       ...alertWords(alert),
       icon: 'calendar',
       tone: 'warning',
-      open: () => nav.go('BookingDetail', { bookingId: alert.bookingId }),
+      open: () =>
+        alert.bookingId ? nav.go('BookingDetail', { bookingId: alert.bookingId }) : nav.go('Bookings'),
     })),
   ].map((item) => ({ ...item, isNew: newIds.includes(item.id) }));
 

@@ -1,7 +1,7 @@
 import type { Instant, WeeklyBlock } from '@facility/domain/calendar';
 import type { Role } from '@facility/domain/vocabulary';
 import type { Generated } from 'kysely';
-import type { Json } from './columns';
+import type { Flag, Json } from './columns';
 
 export interface AccountTables {
   settings: { key: 'mode' | 'signingKey' | 'sampleAccounts'; value: string };
@@ -16,6 +16,8 @@ export interface AccountTables {
     /** An unverified number for the kiosk. It claims nothing. */
     kioskPhone: string | null;
     availability: Generated<Json<WeeklyBlock[]>>;
+    /** Nothing but sign-in codes is sent to them. Their inbox still fills. */
+    messagesOff: Generated<Flag>;
     createdAt: Instant;
     deletedAt: Instant | null;
   };

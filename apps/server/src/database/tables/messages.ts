@@ -1,6 +1,8 @@
 import type { Instant } from '@facility/domain/calendar';
-import type { AlertKind, ReportKind } from '@facility/domain/vocabulary';
-import type { Flag } from './columns';
+import type { Delivery, ReportKind } from '@facility/domain/vocabulary';
+import type { AlertKind } from '@facility/domain/words/messages';
+import type { Generated } from 'kysely';
+import type { Flag, Json } from './columns';
 
 export interface MessageTables {
   reviews: {
@@ -40,15 +42,26 @@ export interface MessageTables {
     replyUnread: Flag;
   };
   inquiryMessages: { id: string; inquiryId: string; fromStaff: Flag; body: string; sentAt: Instant };
-  /** Tells a member what the facility did to their booking. */
+  /** Tells one person one thing. Those of one action to one person are one message. */
   alerts: {
     id: string;
-    memberId: string;
-    bookingId: string;
+    facilityId: string;
+    actionId: string;
+    /** Whether `recipientId` is a member record's, an instructor's or an account's. */
+    audience: 'member' | 'instructor' | 'account';
+    recipientId: string;
     kind: AlertKind;
-    /** The entry that says what happened. */
-    activityId: string;
+    /** The entry that says what happened. News has none, and keeps its values in `details`. */
+    activityId: string | null;
+    details: Json<object> | null;
+    bookingId: string | null;
     createdAt: Instant;
     readAt: Instant | null;
+    /** As staff may know it: see `features/alerts/chooseContact.ts`. */
+    delivery: Exclude<Delivery, 'retrying'>;
+    /** How often a sender has failed to take it. */
+    tries: Generated<number>;
   };
+  /** A contact that used the link in a facility's e-mail to turn its messages off. */
+  stoppedContacts: { contactHash: string; facilityId: string };
 }

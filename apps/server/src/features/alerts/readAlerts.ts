@@ -1,14 +1,16 @@
-import { ALERT_KINDS } from '@facility/domain/vocabulary';
-import { wordActivity } from '@facility/domain/words/activity';
-import type { Activity } from '@facility/domain/words/activity';
 import type { ClassThen, NameOf } from '@facility/domain/words/activityValues';
+import { ALERT_KINDS, leadOf, wordMessage } from '@facility/domain/words/messages';
+import type { Told } from '@facility/domain/words/messages';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { clockTime, day, id, instant, iso } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
-import { instructorNamesAt, whatOf } from '../../records/activity/readRepository';
-import { listAlerts } from './repository';
+import { instructorNamesAt } from '../../records/activity/readRepository';
+import { wordsFor } from './recipientWords';
+import { listInbox } from './repository';
+
+export const LINES_IN_A_LIST = 10;
 
 const classView = z.object({
   className: z.string(),
@@ -17,23 +19,36 @@ const classView = z.object({
   instructorName: z.string().nullable(),
 });
 
-/** The class is as it stood once the facility had acted, whatever has become of it or of the booking since. */
-export const alertView = classView.extend({
+/**
+ * One message. Its kind, class and ids are those of the first thing that it tells. The class is as it stood once the
+ * facility had acted, whatever has become of it or of the booking since.
+ */
+export const alertView = classView.partial().extend({
   id,
   kind: z.enum(ALERT_KINDS),
+  title: z.string(),
+  lines: z.array(z.string()),
+  /** The lines as one text. */
   summary: z.string(),
   /** The class until then, for a change. */
   before: classView.nullable(),
-  bookingId: id,
+  bookingId: id.nullable(),
+  membershipId: id.nullable(),
+  /** Of a class that the user teaches. */
+  sessionId: id.nullable(),
+  /** Of a statement. */
+  month: z.string().nullable(),
+  facilityId: id,
   facilityName: z.string(),
   createdAt: instant,
   unread: z.boolean(),
 });
 
-function classesIn(what: Activity): { from?: ClassThen; to: ClassThen } {
-  if (what.code === 'booking.sessionChanged') return what;
-  if ('className' in what) return { to: what };
-  throw new Error(`An alert cannot be about ${what.code}`);
+function classesIn(told: Told): { from?: ClassThen; to?: ClassThen } {
+  if (!('entry' in told)) return {};
+  const { entry } = told;
+  if (entry.code === 'booking.sessionChanged' || entry.code === 'session.changed') return entry;
+  return 'className' in entry ? { to: entry } : {};
 }
 
 const toClassView = (session: ClassThen, nameOf: NameOf): z.infer<typeof classView> => ({
@@ -48,22 +63,29 @@ export async function readAlerts(
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<z.infer<typeof alertView>>> {
-  const rows = await listAlerts(db, userId, readCursor(cursor, id), limit + 1);
+  const messages = await listInbox(db, userId, readCursor(cursor, id), limit + 1);
   const nameOf = await instructorNamesAt(
     db,
-    rows.map(({ facilityId }) => facilityId),
+    messages.map(([{ facilityId }]) => facilityId),
   );
-  const alerts = rows.map((row) => {
-    const what = whatOf({ kind: row.entryKind, details: row.details });
-    const { from, to } = classesIn(what);
+  const words = await wordsFor(db, { userId });
+  const views = messages.map((alerts) => {
+    const lead = leadOf(alerts);
+    const { from, to } = classesIn(lead.told);
+    const { title, lines } = wordMessage(alerts, { nameOf, words, mostLines: LINES_IN_A_LIST });
     return {
-      ...row,
-      ...toClassView(to, nameOf),
-      summary: wordActivity(what, { nameOf, isStaff: false }),
+      ...lead,
+      ...(to && toClassView(to, nameOf)),
+      id: (alerts.at(-1) ?? lead).id,
+      title,
+      lines,
+      summary: lines.join(' '),
       before: from ? toClassView(from, nameOf) : null,
-      createdAt: iso(row.createdAt),
-      unread: row.readAt === null,
+      sessionId: lead.audience === 'instructor' ? lead.subjectId : null,
+      month: lead.told.code === 'statementLocked' ? lead.told.month : null,
+      createdAt: iso(lead.createdAt),
+      unread: alerts.some(({ readAt }) => readAt === null),
     };
   });
-  return toPage(alerts, limit, (last) => last.id);
+  return toPage(views, limit, (last) => last.id);
 }

@@ -10,7 +10,7 @@ export const alertRoutes = [
     method: 'GET',
     path: '/me/alerts',
     access: 'signedIn',
-    summary: 'What facilities did to the user’s bookings, newest first',
+    summary: 'The inbox: one message for each thing that a facility did, newest first',
     query: z.object(pageFields),
     response: pageOf(alertView),
     handle: ({ context, actor, query }) => readAlerts(context.database.db, actor.userId, query),

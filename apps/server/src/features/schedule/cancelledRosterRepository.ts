@@ -22,7 +22,7 @@ export async function listLostSeats(db: Db, sessionId: string): Promise<LostSeat
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
     .leftJoin('alerts', (on) =>
-      on.onRef('alerts.memberId', '=', 'bookings.memberId').onRef('alerts.activityId', '=', 'activity.id'),
+      on.onRef('alerts.recipientId', '=', 'bookings.memberId').onRef('alerts.activityId', '=', 'activity.id'),
     )
     .select(['bookings.id', 'bookings.memberId', 'bookings.membershipId', 'alerts.readAt'])
     .select(['members.name', 'members.phone', 'members.userId', 'members.deletedAt'])

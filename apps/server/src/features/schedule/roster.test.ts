@@ -58,7 +58,7 @@ it('is not bound by the cancel window, but by the seats, the pass and the clock'
     expect((await owner.try.put(`${url}/roster/${bookingId}`, { status })).body.code).toBe('tooEarly');
   }
   await owner.delete(`${url}/roster/${bookingId}`);
-  expect(await all('alerts')).toMatchObject([{ kind: 'bookingCancelled', memberId: ana.id }]);
+  expect(await all('alerts')).toMatchObject([{ kind: 'bookingCancelled', recipientId: ana.id }]);
 });
 
 it('shows a missed booking as a no-show, and leaves the kiosk’s record as it is', async () => {

@@ -8,6 +8,7 @@ import type { Facility } from '../../records/facilities/facility';
 import type { JobHandler } from '../../records/jobs/handler';
 import { addJob, findJob, removeJob } from '../../records/jobs/repository';
 import { LEASE_MS } from '../../records/jobs/runner';
+import { continueAction } from '../../records/messages/tell';
 import {
   getChange,
   listMarked,
@@ -70,6 +71,7 @@ async function runBatch(
   change: ScheduleChange,
   { now, inRequest }: { now: Instant; inRequest: boolean },
 ): Promise<Progress> {
+  continueAction(tx, change.id);
   const ticketsWait = async (): Promise<boolean> =>
     (await listUnrefundedTickets(tx, change.id, 1)).length > 0;
   const { done, cancelledBookings } = (await ticketsWait())

@@ -45,7 +45,16 @@ export async function fullFacility(studio: Studio) {
   const alertId = newId();
   await studio.db
     .insertInto('alerts')
-    .values({ id: alertId, memberId: member.id, bookingId: booking.id, kind: 'sessionMoved', createdAt: 0 })
+    .values({
+      id: alertId,
+      actionId: alertId,
+      facilityId: facility.id,
+      audience: 'member',
+      recipientId: member.id,
+      kind: 'reply',
+      createdAt: 0,
+      delivery: 'notSent',
+    })
     .execute();
   const reviewId = newId();
   const about = {

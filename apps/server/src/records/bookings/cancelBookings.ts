@@ -2,14 +2,14 @@ import { bookingStatusAt } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { groupBy } from '@facility/domain/settlement/inputs';
-import type { AlertKind } from '@facility/domain/vocabulary';
 import type { CancelCause } from '@facility/domain/words/activityValues';
+import type { EntryAlertKind } from '@facility/domain/words/messages';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
-import { alertMembers } from '../messages/alertRepository';
+import { aboutEntry, tell } from '../messages/tell';
 import { addToBalance } from '../passes/balanceRepository';
 import { giveSessionsBack } from '../passes/giveBack';
 import { classThen } from '../sessions/classRepository';
@@ -60,7 +60,7 @@ export async function releaseBookings(
 }
 
 /** The member is told of what the facility did. */
-function alertFor(cause: CancelCause, booking: LiveBooking, now: Instant): AlertKind | undefined {
+function alertFor(cause: CancelCause, booking: LiveBooking, now: Instant): EntryAlertKind | undefined {
   if (cause === 'sessionCancelled') return cause;
   if (cause === 'member' || cause === 'merged') return undefined;
   return cause === 'removed' && booking.endsAt <= now ? undefined : 'bookingCancelled';
@@ -96,9 +96,9 @@ export async function cancelBookings(
     } as const;
   });
   const recorded = await recordActivity(tx, entries);
-  await alertMembers(
+  await tell(
     tx,
-    recorded.flatMap(({ alert, ...entry }) => (alert ? { ...entry, alert } : [])),
+    recorded.flatMap((entry) => (entry.alert ? aboutEntry(entry, entry.alert) : [])),
   );
   return cancelled;
 }

@@ -3,7 +3,7 @@ import type { Tx } from '../../database/database';
 import { recordActivity } from '../activity/repository';
 import type { Author, NewEntry } from '../activity/repository';
 import type { Facility } from '../facilities/facility';
-import { alertMembers } from '../messages/alertRepository';
+import { aboutEntry, tell } from '../messages/tell';
 import { assistantsOf } from '../sessions/assistants';
 import { classThen } from '../sessions/classRepository';
 import type { ClassRow } from '../sessions/classRepository';
@@ -81,9 +81,9 @@ async function tellThoseBooked(tx: Tx, changes: SessionChange<Named>[], by: Stam
     } as const;
   });
   const recorded = await recordActivity(tx, entries);
-  await alertMembers(
+  await tell(
     tx,
-    recorded.filter(({ isOver }) => !isOver),
+    recorded.filter(({ isOver }) => !isOver).map((entry) => aboutEntry(entry, entry.alert)),
   );
 }
 

@@ -1,34 +1,29 @@
 import type { Instant } from '@facility/domain/calendar';
+import { sql } from 'kysely';
+import type { Insertable, RawBuilder, SqlBool } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
-import { newId } from '../../database/ids';
-import type { Row } from '../../database/tables';
+import type { Row, Tables } from '../../database/tables';
 import { seenBy } from '../members/sightRepository';
 
-/** An entry of activity about a booking. */
-interface Told extends Pick<Row<'activity'>, 'id' | 'subjectId' | 'at'> {
-  memberId: string;
-  alert: Row<'alerts'>['kind'];
-}
+export type NewAlertRow = Insertable<Tables['alerts']>;
+export type Recipient = Pick<Row<'alerts'>, 'audience' | 'recipientId'>;
 
-/** Puts each entry in its member's inbox. */
-export async function alertMembers(tx: Tx, entries: readonly Told[]): Promise<void> {
-  const rows = entries.map(({ id, subjectId, memberId, alert, at }) => ({
-    id: newId(),
-    activityId: id,
-    bookingId: subjectId,
-    memberId,
-    kind: alert,
-    createdAt: at,
-  }));
+export async function insertAlerts(tx: Tx, rows: readonly NewAlertRow[]): Promise<void> {
   for (const batch of inBatches(rows)) await tx.insertInto('alerts').values(batch).execute();
 }
+
+/** Those to the member records that the account sees, to it as an instructor, and to the account itself. */
+export const inInboxOf = (userId: string): RawBuilder<SqlBool> => sql`alerts."recipientId" in (
+  select id from members where ${seenBy(userId)}
+  union all select id from instructors where "userId" = ${userId}
+  union all select id from users where id = ${userId})`;
 
 export async function markAlertsRead(db: Db, userId: string, throughId: string, now: Instant): Promise<void> {
   await db
     .updateTable('alerts')
     .set({ readAt: now })
-    .where(seenBy(userId, 'memberId'))
+    .where(inInboxOf(userId))
     .where('id', '<=', throughId)
     .where('readAt', 'is', null)
     .execute();

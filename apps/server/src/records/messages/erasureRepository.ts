@@ -6,8 +6,10 @@ export async function eraseMessages(tx: Tx, userId: string, ownRecordIds: string
   await blanking.where('authorId', '=', userId).execute();
   for (const memberId of ownRecordIds) {
     await blanking.where('memberId', '=', memberId).execute();
-    await tx.deleteFrom('alerts').where('memberId', '=', memberId).execute();
   }
+  const asInstructor = await tx.selectFrom('instructors').select('id').where('userId', '=', userId).execute();
+  const recipients = [userId, ...ownRecordIds, ...asInstructor.map(({ id }) => id)];
+  await tx.deleteFrom('alerts').where('recipientId', 'in', recipients).execute();
   await tx.deleteFrom('inquiries').where('userId', '=', userId).execute();
   await tx.deleteFrom('noticeReads').where('userId', '=', userId).execute();
   await tx.deleteFrom('reports').where('userId', '=', userId).execute();

@@ -6,7 +6,7 @@ export async function moveMessages(
   { id: memberId, facilityId }: { id: string; facilityId: string },
   keptId: string,
 ): Promise<void> {
-  await tx.updateTable('alerts').set({ memberId: keptId }).where('memberId', '=', memberId).execute();
+  await tx.updateTable('alerts').set({ recipientId: keptId }).where('recipientId', '=', memberId).execute();
   await tx
     .updateTable('reviews')
     .set({ memberId: keptId })

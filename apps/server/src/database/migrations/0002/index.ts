@@ -10,6 +10,7 @@ import { joining } from './joining';
 import { lockedVersions } from './lockedVersions';
 import { memberNotes } from './memberNotes';
 import { memberStatus } from './memberStatus';
+import { messages } from './messages';
 import { payout } from './payout';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
@@ -46,6 +47,7 @@ export const format2: Step[] = [
   ...backPay,
   ...saleCredits,
   ...frontDesk,
+  ...messages,
   ...memberNotes,
   ...changeMarks,
 ];

@@ -1,0 +1,38 @@
+import type { Step } from '../statement';
+
+export const messages: Step[] = [
+  // SQLite cannot make a column optional, so the table is made again.
+  `create table "earlierAlerts" as select * from alerts`,
+  `drop table alerts`,
+  `create table alerts (
+    id text primary key,
+    "facilityId" text not null references facilities (id),
+    "actionId" text not null,
+    audience text not null,
+    "recipientId" text not null,
+    kind text not null,
+    "activityId" text,
+    details text,
+    "bookingId" text,
+    "createdAt" bigint not null,
+    "readAt" bigint,
+    delivery text not null,
+    tries integer not null default 0
+  )`,
+  `insert into alerts (id, "facilityId", "actionId", audience, "recipientId", kind, "activityId", "bookingId",
+      "createdAt", "readAt", delivery)
+    select a.id, m."facilityId", a.id, 'member', a."memberId", a.kind, a."activityId", a."bookingId",
+      a."createdAt", a."readAt", 'notSent'
+    from "earlierAlerts" a join members m on m.id = a."memberId"`,
+  `drop table "earlierAlerts"`,
+  `create index alerts_by_recipient on alerts ("recipientId", "actionId")`,
+  `create index alerts_by_facility on alerts ("facilityId", id)`,
+  `create index alerts_waiting on alerts ("actionId", tries, id) where delivery = 'waiting'`,
+
+  `create table "stoppedContacts" (
+    "contactHash" text not null,
+    "facilityId" text not null references facilities (id),
+    primary key ("contactHash", "facilityId")
+  )`,
+  `alter table users add column "messagesOff" integer not null default 0`,
+];

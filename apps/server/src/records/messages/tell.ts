@@ -1,0 +1,73 @@
+import type { Instant } from '@facility/domain/calendar';
+import type { EntryAlertKind, News } from '@facility/domain/words/messages';
+import { currentWrite } from '../../database/afterCommit';
+import type { Tx } from '../../database/database';
+import { newId } from '../../database/ids';
+import { toJson } from '../../database/tables/columns';
+import { insertAlerts } from './alertRepository';
+import type { NewAlertRow, Recipient } from './alertRepository';
+
+type To = { memberId: string } | { instructorId: string } | { userId: string };
+
+export interface NewAlert {
+  facilityId: string;
+  to: To;
+  what: News | { code: EntryAlertKind; activityId: string };
+  /** The booking that it opens. */
+  bookingId?: string;
+  at: Instant;
+}
+
+const actions = new WeakMap<object, string>();
+
+/**
+ * For an action that takes several writes: call it first in each. Its messages go out once no other job has
+ * `actionId` as its subject. Any other write is an action of its own.
+ */
+export const continueAction = (tx: Tx, actionId: string): void => void actions.set(currentWrite(tx), actionId);
+
+function recipientOf(to: To): Recipient {
+  if ('memberId' in to) return { audience: 'member', recipientId: to.memberId };
+  if ('instructorId' in to) return { audience: 'instructor', recipientId: to.instructorId };
+  return { audience: 'account', recipientId: to.userId };
+}
+
+function toRow({ facilityId, to, what, bookingId, at }: NewAlert, actionId: string): NewAlertRow {
+  const { code, ...values } = what;
+  return {
+    ...{ id: newId(), facilityId, actionId, ...recipientOf(to), kind: code, bookingId, createdAt: at },
+    ...('activityId' in what ? { activityId: what.activityId } : { details: toJson<object>(values) }),
+    // Whoever paid knows that they did.
+    readAt: code === 'receipt' ? at : null,
+    delivery: 'notSent',
+  };
+}
+
+/** Puts each alert in its person's inbox, and has each person sent one message for the whole action. */
+export async function tell(tx: Tx, alerts: readonly NewAlert[]): Promise<void> {
+  if (alerts.length === 0) return;
+  const actionId = actions.get(currentWrite(tx)) ?? newId();
+  continueAction(tx, actionId);
+  await insertAlerts(
+    tx,
+    alerts.map((alert) => toRow(alert, actionId)),
+  );
+}
+
+interface MembersEntry {
+  id: string;
+  facilityId: string;
+  subjectId: string;
+  memberId: string;
+  at: Instant;
+  what: { code: string };
+}
+
+/** Tells an entry, as `recordActivity` returned it, to the member that it is about. */
+export const aboutEntry = (entry: MembersEntry, code: EntryAlertKind): NewAlert => ({
+  facilityId: entry.facilityId,
+  to: { memberId: entry.memberId },
+  what: { code, activityId: entry.id },
+  bookingId: entry.what.code.startsWith('booking.') ? entry.subjectId : undefined,
+  at: entry.at,
+});
