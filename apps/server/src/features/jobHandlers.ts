@@ -2,9 +2,11 @@ import type { JobHandlers } from '../records/jobs/handler';
 import { purchaseFollowUp } from './checkout/followUpPurchase';
 import { refundFollowUp } from './refunds/followUpRefund';
 import { scheduleChangeJob } from './schedule/runChange';
+import { promotionJob } from './waitlist/promote';
 
 export const JOB_HANDLERS: JobHandlers = {
   purchase: purchaseFollowUp,
   refund: refundFollowUp,
   scheduleChange: scheduleChangeJob,
+  waitlist: promotionJob,
 };

@@ -23,6 +23,7 @@ import { repeatRoutes } from './repeats/routes';
 import { reviewRoutes } from './reviews/routes';
 import { saleRoutes } from './sales/routes';
 import { cancelledRosterRoute } from './schedule/cancelledRoster';
+import { queueRoute } from './schedule/queue';
 import { scheduleRoutes } from './schedule/routes';
 import { exportRoutes } from './settlement/exports/routes';
 import { settlementRoutes } from './settlement/routes';
@@ -30,6 +31,7 @@ import { slotRoutes } from './slots/routes';
 import { payRuleRoutes } from './staff/payRules/routes';
 import { staffRoutes } from './staff/routes';
 import { systemRoutes } from './system/routes';
+import { waitlistRoutes } from './waitlist/routes';
 import { walletRoutes } from './wallet/routes';
 
 export const ROUTES: Route[] = [
@@ -39,6 +41,7 @@ export const ROUTES: Route[] = [
   ...alertRoutes,
   ...authRoutes,
   ...bookingRoutes,
+  ...waitlistRoutes,
   ...checkoutRoutes,
   ...slotRoutes,
   ...walletRoutes,
@@ -48,6 +51,7 @@ export const ROUTES: Route[] = [
   ...catalogRoutes,
   ...scheduleRoutes,
   cancelledRosterRoute,
+  queueRoute,
   ...payRuleRoutes,
   ...staffRoutes,
   ...settlementRoutes,

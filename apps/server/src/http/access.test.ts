@@ -36,6 +36,7 @@ const EXCEPTIONS = {
     `PATCH ${F}/instructors/{instructorId}`,
     `POST ${F}/slot-bookings`,
     `GET ${F}/sessions/{sessionId}/cancelled-roster`,
+    `GET ${F}/sessions/{sessionId}/waitlist`,
     `POST ${F}/sessions/{sessionId}/roster`,
     ...['PUT', 'DELETE'].map((method) => `${method} ${F}/sessions/{sessionId}/roster/{bookingId}`),
   ],
@@ -137,7 +138,7 @@ describe.each(operations.map((operation) => [operation.name, operation]))('%s', 
       // A member may name any facility's classes and passes, but not another member's own things.
       const names =
         access === 'signedIn'
-          ? ['memberId', 'membershipId', 'bookingId', 'couponId', 'throughId']
+          ? ['memberId', 'membershipId', 'bookingId', 'couponId', 'throughId', 'placeId']
           : Object.keys(theirs.ids);
       const secrets = names.map((name) => theirs.ids[name]);
       await expectKeptFrom(caller, operation, withTheirIds(own.values, names), secrets);

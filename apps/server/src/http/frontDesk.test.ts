@@ -25,6 +25,7 @@ const ALLOWED = [
   ...[`POST ${PASS}/freezes`, `POST ${PASS}/freezes/{freezeId}/end`],
 
   ...['GET /schedule', 'GET /schedule/days', `GET ${SESSION}`, `GET ${SESSION}/cancelled-roster`],
+  `GET ${SESSION}/waitlist`,
 
   ...['POST /slot-bookings', 'GET /instructors/{instructorId}/shared-times', `POST ${SESSION}/roster`],
   ...[`PUT ${SESSION}/roster/{bookingId}`, `DELETE ${SESSION}/roster/{bookingId}`],

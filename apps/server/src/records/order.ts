@@ -27,6 +27,7 @@ export const RECORDS = {
   payments: ['payments', 'holds', 'writeOffs'],
   passes: ['memberships', 'freezes'],
   sessions: ['sessions', 'scheduleChanges', 'plannedSessions', 'cancelledTickets'],
+  waitlist: ['waitlist'],
   slots: [],
   bookings: ['bookings'],
   passChanges: [],

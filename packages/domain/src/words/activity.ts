@@ -23,7 +23,7 @@ export function wordActivity(what: Activity, { nameOf, isStaff }: Reader, words 
   return isStaff && what.reason ? words.withReason(said, what.reason) : said;
 }
 
-export const ACTIVITY_SUBJECTS = ['booking', 'pass', 'sale', 'session', 'pay'] as const;
+export const ACTIVITY_SUBJECTS = ['booking', 'pass', 'sale', 'session', 'pay', 'waitlist'] as const;
 export type ActivitySubject = (typeof ACTIVITY_SUBJECTS)[number];
 
 const EARLIER_SUBJECTS = {

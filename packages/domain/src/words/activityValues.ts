@@ -23,6 +23,7 @@ export interface SaleThen {
 /** Why a booking was cancelled. */
 export type CancelCause =
   | 'member'
+  | 'declined'
   | 'removed'
   | 'sessionCancelled'
   | 'notCovered'

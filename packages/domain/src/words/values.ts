@@ -64,4 +64,5 @@ export type Thing =
   | 'session'
   | 'statement'
   | 'unfinished task'
+  | 'waitlist place'
   | 'write-off';

@@ -33,5 +33,12 @@ export const jobs = {
       resume: 'Finish, with refunds',
       drop: 'Finish, without refunds',
     },
+    waitlist: {
+      title: 'Waitlist of {{name}}',
+      choice:
+        'A seat may be free, and is being kept for those who wait. Give it to the first who can take it, or open it to everyone.',
+      resume: 'Give the seat',
+      drop: 'Open it to everyone',
+    },
   },
 } as const;

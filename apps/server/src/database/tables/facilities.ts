@@ -35,6 +35,9 @@ export interface FacilityTables {
     currency: Currency;
     openHours: Json<WeeklyBlock[]>;
     cancelWindowHours: Generated<number>;
+    /** See `BookingLimits`. */
+    bookAheadDays: number | null;
+    classesPerDay: number | null;
     refundFeeBasisPoints: Generated<number>;
     houseRules: Generated<string>;
     lockedThrough: Month | null;

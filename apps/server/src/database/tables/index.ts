@@ -10,6 +10,7 @@ import type { PayTables } from './pay';
 import type { PaymentTables } from './payments';
 import type { RepeatTables } from './repeats';
 import type { ScheduleTables } from './schedule';
+import type { WaitlistTables } from './waitlist';
 
 export interface Tables
   extends
@@ -18,6 +19,7 @@ export interface Tables
     FacilityTables,
     MemberTables,
     ScheduleTables,
+    WaitlistTables,
     PaymentTables,
     MessageTables,
     PayTables,

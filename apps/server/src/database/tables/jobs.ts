@@ -9,6 +9,8 @@ export interface JobDetails {
   refund: null;
   /** Its subject is a row of `scheduleChanges`. */
   scheduleChange: null;
+  /** Its subject is a session that may have a seat for its waitlist. */
+  waitlist: null;
 }
 
 export type JobKind = keyof JobDetails;

@@ -85,6 +85,10 @@ export interface ScheduleTables {
     markedBy: string | null;
     /** The account that made it. Null if staff did. */
     bookedBy: string | null;
+    /** Cancelled by "I can't come", so its session stays spent. */
+    forfeited: Generated<Flag>;
+    /** The facility has since changed its session in a way that the member may decline. */
+    declinable: Generated<Flag>;
     createdAt: Instant;
     cancelledAt: Instant | null;
   };

@@ -19,6 +19,7 @@ import { eraseFromStaff } from '../../records/staff/erasureRepository';
 import { listInvitations } from '../../records/staff/invitationRepository';
 import { joinEveryFacility } from '../../records/staff/invitations';
 import { listWorkplaces } from '../../records/staff/standingRepository';
+import { eraseWaiters } from '../../records/waitlist/erasureRepository';
 import { heldPass, readHeldPasses } from './holdings';
 import { listOpenFacilitiesOwnedBy, listUpcomingBookings } from './holdingsRepository';
 
@@ -112,6 +113,7 @@ export async function deleteAccount(
     await forgetInRepeats(tx, userId);
     await eraseLockedNames(tx, [userId, ...records]);
     await eraseMessages(tx, userId, records);
+    await eraseWaiters(tx, userId, records);
     await eraseRecords(tx, records, now);
     await eraseLinks(tx, await getUser(tx, userId));
     await eraseFromStaff(tx, userId, now);

@@ -28,6 +28,8 @@ export const readHeldPasses = async (
 
 export const bookingFate = z.enum(['cancelled', 'tooLate', 'notYours']);
 
+export const isSomeoneElses = (record: SeenRecord): boolean => !(record.isMe ?? record.userId === null);
+
 /**
  * What leaving does to a booking. On someone else's record it cancels only what the leaver booked: a stranger whose
  * number was typed by mistake must not empty the real member's week by leaving.
@@ -38,7 +40,6 @@ export function fateOnLeaving(
   userId: string,
   now: Instant,
 ): z.infer<typeof bookingFate> {
-  const isSomeoneElses = !(record.isMe ?? record.userId === null);
-  if (isSomeoneElses && booking.bookedBy !== userId) return 'notYours';
+  if (isSomeoneElses(record) && booking.bookedBy !== userId) return 'notYours';
   return whyCannotCancel({ ...booking, ...fromJson(booking.terms) }, now) ? 'tooLate' : 'cancelled';
 }

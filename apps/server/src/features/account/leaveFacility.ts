@@ -14,7 +14,8 @@ import { saveDeparture } from '../../records/members/departureRepository';
 import { listSeenRecords } from '../../records/members/sightRepository';
 import type { SeenRecord } from '../../records/members/sightRepository';
 import { localMoment, toLocalMoment } from '../../records/sessions/sessionView';
-import { bookingFate, fateOnLeaving, heldPass, readHeldPasses } from './holdings';
+import { eraseWaiters } from '../../records/waitlist/erasureRepository';
+import { bookingFate, fateOnLeaving, heldPass, isSomeoneElses, readHeldPasses } from './holdings';
 import { isPayingAt, listUpcomingBookings } from './holdingsRepository';
 
 export const myFacility = z.object({ facilityId: z.string(), name: z.string(), left: z.boolean() });
@@ -102,6 +103,8 @@ export const leaveFacility = (
       ids.push(...cancelled.map(({ id }) => id));
     }
     await cancelBookings(tx, { ids }, { by: asMember(userId), now, cause: 'member' });
+    const own = records.filter((record) => !isSomeoneElses(record)).map(({ id }) => id);
+    await eraseWaiters(tx, userId, own, facilityId);
     await saveDeparture(tx, { userId, facilityId, leftAt: now });
     return { cancelledBookings: ids.length };
   });

@@ -48,6 +48,7 @@ function classesIn(told: Told): { from?: ClassThen; to?: ClassThen } {
   if (!('entry' in told)) return {};
   const { entry } = told;
   if (entry.code === 'booking.sessionChanged' || entry.code === 'session.changed') return entry;
+  if (entry.code === 'waitlist.sessionChanged') return entry;
   return 'className' in entry ? { to: entry } : {};
 }
 

@@ -1,14 +1,12 @@
-import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
-import { takeLocks } from '../../database/locks';
 import { assertOwnOrOperator } from '../../http/access';
 import type { StaffActor } from '../../http/access';
 import { asMember } from '../../records/activity/repository';
+import { lockOwnPass } from '../../records/bookings/lockOwnPass';
 import { placeBooking } from '../../records/bookings/placeBooking';
 import type { PlacedBooking } from '../../records/bookings/repository';
 import { assertNotDeleted } from '../../records/members/memberRecord';
 import { getMember } from '../../records/members/repository';
-import { findOwnPass } from '../../records/passes/balanceRepository';
 import { lockFacilityForSlot, makesSession, resolveSlot } from '../../records/slots/resolveSlot';
 import type { FreeChoice, SlotChoice } from '../../records/slots/schemas';
 
@@ -18,13 +16,8 @@ export function bookWithPass(
   { membershipId, slot }: { membershipId: string; slot: SlotChoice },
 ): Promise<PlacedBooking> {
   return database.write(async (tx) => {
-    const read = async () => found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
-    const { facilityId } = await read();
-    // Until the facility is locked, a merge or a deletion can still change whose the pass is.
-    await takeLocks(tx, { facilities: [facilityId], exclusive: makesSession(slot) });
-    const holder = await read();
+    const { facilityId, member } = await lockOwnPass(tx, userId, membershipId, makesSession(slot));
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
-    const member = { id: holder.memberId, userId: holder.userId };
     return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, by: asMember(userId) });
   });
 }

@@ -38,6 +38,10 @@ export const bookingView = z
     }),
     cancelWindowHours: z.number(),
     cancelDeadline: localMoment,
+    /** It was cancelled by "I can't come", so its session stays spent. */
+    forfeited: z.boolean(),
+    /** The facility changed its session, so until the start it can be declined. */
+    declinable: z.boolean(),
     checkIn: localMoment.extend({ method: z.enum(CHECK_IN_METHODS).nullable() }).nullable(),
     reviewed: z.boolean(),
     /** On a cancelled booking whose one-time ticket is not booked again: what has become of the money. */
@@ -75,6 +79,8 @@ function toBookingView(row: BookingRow, now: Instant): BookingView {
     },
     cancelWindowHours,
     cancelDeadline: toLocalMoment(cancelDeadline(row.startsAt, cancelWindowHours), timeZone),
+    forfeited: row.forfeited === 1,
+    declinable: row.declinable === 1,
     checkIn:
       row.checkInAt === null
         ? null

@@ -19,7 +19,7 @@ import { freeKeyIfItFails } from '../../records/repeats/countOnce';
 import { lockFacilityForSlot } from '../../records/slots/resolveSlot';
 import type { SlotChoice } from '../../records/slots/schemas';
 
-async function lockOwnBooking(
+export async function lockOwnBooking(
   tx: Tx,
   userId: string,
   bookingId: string,

@@ -8,6 +8,7 @@ import { freeChoice, slotChoice } from '../../records/slots/schemas';
 import { bookSlotForMember, bookWithPass } from './book';
 import { bookingView, listBookings, readBooking } from './bookingView';
 import type { BookingView } from './bookingView';
+import { declineChange, forfeitOwnBooking } from './lateChanges';
 import { cancelOwnBooking, changeOwnBooking, refundOwnTicket } from './ownBooking';
 
 const view = ({ database, clock }: Context, { userId }: UserActor, bookingId: string): Promise<BookingView> =>
@@ -62,6 +63,30 @@ export const bookingRoutes = [
     response: bookingView,
     async handle({ context, actor, params }) {
       await cancelOwnBooking(context, actor.userId, params.bookingId);
+      return view(context, actor, params.bookingId);
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/bookings/:bookingId/cannot-come',
+    access: 'signedIn',
+    summary: 'Give up a seat in a group class after its cancel deadline; the session stays spent',
+    response: bookingView,
+    async handle({ context, actor, params }) {
+      await forfeitOwnBooking(context, actor.userId, params.bookingId);
+      return view(context, actor, params.bookingId);
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/bookings/:bookingId/decline',
+    access: 'signedIn',
+    summary:
+      'Decline the facility’s change to a booked session, and get the session or a ticket’s money back',
+    response: bookingView,
+    movesMoney: true,
+    async handle({ context, actor, params }) {
+      await declineChange(context, actor.userId, params.bookingId);
       return view(context, actor, params.bookingId);
     },
   }),

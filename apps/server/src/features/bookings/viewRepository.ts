@@ -14,6 +14,7 @@ export interface BookingRow
   extends
     SessionRow,
     Pick<Row<'bookings'>, 'status' | 'memberId' | 'membershipId' | 'checkInAt' | 'checkInMethod'>,
+    Pick<Row<'bookings'>, 'forfeited' | 'declinable'>,
     Pick<Row<'facilities'>, 'areaText' | 'currency' | 'timeZone'>,
     Pick<Row<'memberships'>, 'terms' | 'remainingSessions' | 'state' | 'origin' | keyof PassMoney> {
   bookingId: string;
@@ -36,6 +37,7 @@ async function queryBookings(
       sessions."cancelledAt", sessions."changeId", ${seatsTaken(now)} as "bookedCount",
       c.name as "className", c.sport, c.kind, c.colour, i.name as "instructorName",
       b.id as "bookingId", b.status, b."memberId", b."membershipId", b."checkInAt", b."checkInMethod",
+      b.forfeited, b.declinable,
       f.name as "facilityName", f."areaText", f.currency, f."timeZone",
       p.name as "passName", p.kind as "passKind", p.terms, p."remainingSessions", p.state, p.origin, p.value,
       p.owed, p."writtenOff", p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",

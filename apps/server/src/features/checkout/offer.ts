@@ -9,6 +9,7 @@ import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
 import type { PassTerms } from '../../database/tables/members';
 import { assertSessionBookable } from '../../records/bookings/claimSeat';
+import { assertWithinLimits } from '../../records/bookings/limits';
 import { assertOpenToPublic } from '../../records/facilities/approval';
 import type { Facility } from '../../records/facilities/facility';
 import { assertEndsInRange } from '../../records/passes/assignable';
@@ -46,7 +47,7 @@ export function assertOnSale(
 
 type OfferedSession = Pick<
   Row<'sessions'>,
-  'classTypeId' | 'startsAt' | 'cancelledAt' | 'changeId' | 'onDemand' | 'bookedCount'
+  'id' | 'classTypeId' | 'startsAt' | 'cancelledAt' | 'changeId' | 'onDemand' | 'bookedCount'
 >;
 
 export async function offerFor(
@@ -65,6 +66,7 @@ export async function offerFor(
     if (!fromJson(passType.allowedClassTypeIds).includes(session.classTypeId)) {
       throw conflict('classNotAllowed.ticket', 'passTypeId');
     }
+    await assertWithinLimits(db, facility, session, { memberId, now });
     return { ...offer, startsOn: dayAt(session.startsAt, facility.timeZone) };
   }
   const today = dayAt(now, facility.timeZone);

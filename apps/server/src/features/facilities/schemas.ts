@@ -1,3 +1,4 @@
+import { MAX_BOOK_AHEAD_DAYS, MAX_CLASSES_PER_DAY } from '@facility/domain/bookingLimits';
 import { CURRENCIES } from '@facility/domain/money';
 import { MAX_AREA_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_HOUSE_RULES_LENGTH } from '@facility/domain/textLimits';
 import { APPROVALS, SPORTS } from '@facility/domain/vocabulary';
@@ -17,6 +18,9 @@ const settings = z.object({
   position: position.nullable(),
   openHours: weeklyBlocks,
   cancelWindowHours: z.int().min(0).max(336),
+  /** What a member may book for themself. Null is no limit. */
+  bookAheadDays: z.int().min(1).max(MAX_BOOK_AHEAD_DAYS).nullable(),
+  classesPerDay: z.int().min(1).max(MAX_CLASSES_PER_DAY).nullable(),
   refundFeePct: percent,
   houseRules: text(MAX_HOUSE_RULES_LENGTH),
 });

@@ -28,6 +28,7 @@ import { moveMessages } from '../../records/messages/mergeRepository';
 import { movePasses } from '../../records/passes/mergeRepository';
 import { movePayments } from '../../records/payments/mergeRepository';
 import { deriveFromPasses } from '../../records/sales/renewals';
+import { moveWaiters } from '../../records/waitlist/mergeRepository';
 import { listSeats } from './mergeRepository';
 
 export interface Merge {
@@ -112,7 +113,7 @@ export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merg
   assertNotDeleted(other, 'otherId');
   const details = await mergedDetails(tx, merge, records);
   await cancelSecondSeats(tx, records, merge);
-  for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveEarlierMerges])
+  for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveWaiters, moveEarlierMerges])
     await move(tx, otherId, keptId);
   await deriveFromPasses(tx, merge.facility, keptId);
   await moveMessages(tx, other, keptId);

@@ -24,7 +24,7 @@ export async function carryOutCancelling(
 ): Promise<LiveBooking[]> {
   const cancelled = await cancelBookings(
     tx,
-    { sessionIds: sessions.map(({ id }) => id) },
+    { sessionIds: sessions.map(({ id }) => id), forfeitedToo: true },
     { by: { userId }, now, cause: 'sessionCancelled' },
   );
   const changes = sessions.map((after) => ({ before: { ...after, cancelledAt: null }, after }));

@@ -12,6 +12,7 @@ import type { ChangeView } from './schemas';
 
 const SUBJECTS = {
   booking: 'attendance',
+  waitlist: 'attendance',
   pass: 'sale',
   sale: 'sale',
   session: 'session',

@@ -67,6 +67,12 @@ export async function fullFacility(studio: Studio) {
     .insertInto('reviews')
     .values({ id: reviewId, ...about, stars: 4, body: 'Good', createdAt: studio.clock.now() })
     .execute();
+  const place = { id: newId(), facilityId: facility.id, memberId: member.id, membershipId: pass.id };
+  const awaited = await facility.session(classType, { day: '2026-09-25' });
+  await studio.db
+    .insertInto('waitlist')
+    .values({ ...place, sessionId: awaited.id, turn: 1, joinedBy: member.userId, createdAt: 0 })
+    .execute();
   const jobId = newId();
   await studio.db
     .insertInto('jobs')
@@ -105,6 +111,7 @@ export async function fullFacility(studio: Studio) {
     freezeId: frozen.freezes[0].id,
     throughId: alertId,
     jobId,
+    placeId: place.id,
     reviewId,
     levelId: await add('/levels', { name: 'Gold', mileageRatePct: 2 }),
     couponId: await add('/coupons', {

@@ -51,6 +51,18 @@ const SET_UP = {
   },
   'POST /bookings': emptySession,
   'POST /bookings/{bookingId}/change': emptySession,
+  async 'POST /waitlist'({ facility, classType, passType, otherMember }) {
+    const session = await facility.session(classType, { time: '15:00', capacity: 1 });
+    await facility.booking(await facility.pass(otherMember, passType), session);
+    return { sessionId: session.id };
+  },
+  async 'POST /bookings/{bookingId}/cannot-come'({ facility, classType, pass }) {
+    const session = await facility.session(classType, { time: '10:00', day: facility.today() });
+    return { bookingId: (await facility.booking(pass, session)).id };
+  },
+  async 'POST /bookings/{bookingId}/decline'({ facility, owner, ids }) {
+    await owner.patch(`${facility.path}/sessions/${ids.sessionId}`, { startTime: '12:00' });
+  },
   async 'POST /bookings/{bookingId}/refund'(place) {
     const { facility, member, classType } = place;
     const ticket = await facility.passType([classType], { kind: 'oneTime' });

@@ -47,7 +47,9 @@ export async function releaseBookings(
   );
   const cancelled = chosen.filter(({ id }) => marked.has(id));
 
-  for (const [sessionId, seats] of groupBy(cancelled, (booking) => booking.sessionId)) {
+  // A forfeited booking gave its seat up earlier.
+  const seated = cancelled.filter(({ status }) => status !== 'cancelled');
+  for (const [sessionId, seats] of groupBy(seated, (booking) => booking.sessionId)) {
     await giveSeatsBack(tx, sessionId, seats.length, now);
   }
   for (const [passId, visits] of groupBy(cancelled, (booking) => booking.membershipId)) {
@@ -62,7 +64,7 @@ export async function releaseBookings(
 /** The member is told of what the facility did. */
 function alertFor(cause: CancelCause, booking: LiveBooking, now: Instant): EntryAlertKind | undefined {
   if (cause === 'sessionCancelled') return cause;
-  if (cause === 'member' || cause === 'merged') return undefined;
+  if (cause === 'member' || cause === 'declined' || cause === 'merged') return undefined;
   return cause === 'removed' && booking.endsAt <= now ? undefined : 'bookingCancelled';
 }
 
@@ -84,7 +86,7 @@ export async function cancelBookings(
   const entries = cancelled.map((booking) => {
     const cause = typeof why === 'function' ? why(booking.id) : why;
     const status = bookingStatusAt(booking, now);
-    const was = status === 'reserved' ? undefined : status;
+    const was = status === 'reserved' || status === 'cancelled' ? undefined : status;
     return {
       ...aboutBooking(booking, booking),
       what: { code: 'booking.cancelled', cause, was, ...classThen(booking) },

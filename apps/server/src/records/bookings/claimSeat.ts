@@ -7,7 +7,9 @@ import type { Row } from '../../database/tables';
 import { assertOpenToPublic } from '../facilities/approval';
 import type { Facility } from '../facilities/facility';
 import { assertChangeable } from '../sessions/changeable';
-import { reclaimLapsedSeats, takeSeatIfFree } from '../sessions/seatRepository';
+import { takeSeat, takeSeatIfFree } from '../sessions/seatRepository';
+import { hasSeatFor, readSeating } from '../waitlist/openSeats';
+import { deleteWaiters, setToldOfSeat } from '../waitlist/repository';
 import { findClash, findOwnClash } from './clashRepository';
 import type { Booker } from './clashRepository';
 import type { TimedSession } from './repository';
@@ -21,6 +23,8 @@ export interface SeatRequest {
    * or that is another member's slot.
    */
   bookedBy: string | null;
+  /** The waitlist has come to them: those ahead have been passed over. */
+  hasTurn?: boolean;
 }
 
 export function assertSessionBookable(
@@ -49,6 +53,22 @@ export async function assertNoClash(
     : conflict(bookedBy === null ? 'bookingOverlaps.member' : 'bookingOverlaps');
 }
 
+/** For a session that looked full, or has a waitlist. Whoever gets a seat stops waiting for one. */
+async function claimContestedSeat(tx: Tx, sessionId: string, request: SeatRequest): Promise<void> {
+  const { facilityId, member, now, bookedBy, hasTurn } = request;
+  const seating = await readSeating(tx, facilityId, sessionId, now);
+  const queue = hasTurn ? [] : seating.queue;
+  if (!(await hasSeatFor(tx, { ...seating, queue }, member.id, now))) {
+    throw seating.free > 0 && bookedBy === null ? conflict('sessionFull.waitlist') : sessionFull();
+  }
+  await takeSeat(tx, sessionId);
+  await deleteWaiters(
+    tx,
+    seating.queue.filter(({ memberId }) => memberId === member.id),
+  );
+  if (seating.free === 1) await setToldOfSeat(tx, sessionId, 0);
+}
+
 /** Takes a seat, for a booking or for a checkout's hold. The caller holds the person's and the session's locks. */
 export async function claimSeat(
   tx: Tx,
@@ -57,6 +77,6 @@ export async function claimSeat(
 ): Promise<void> {
   await assertNoClash(tx, session, request);
   if (await takeSeatIfFree(tx, session.id)) return;
-  if (!session.onDemand) await reclaimLapsedSeats(tx, session.id, request.now);
-  if (!(await takeSeatIfFree(tx, session.id))) throw sessionFull();
+  if (session.onDemand) throw sessionFull();
+  await claimContestedSeat(tx, session.id, request);
 }

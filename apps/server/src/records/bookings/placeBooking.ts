@@ -4,6 +4,7 @@ import { conflict, found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
+import type { Row } from '../../database/tables';
 import type { Clock } from '../../services/clock';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
@@ -14,6 +15,7 @@ import { findSessionToBook } from '../sessions/seatRepository';
 import { aboutBooking, statementsOf } from './bookingEntry';
 import { assertSessionBookable, claimSeat } from './claimSeat';
 import type { SeatRequest } from './claimSeat';
+import { assertWithinLimits } from './limits';
 import { insertBooking } from './repository';
 import type { PlacedBooking, TimedSession } from './repository';
 
@@ -35,8 +37,13 @@ interface PaidSeat {
   tookSession: boolean;
 }
 
-/** Takes the seat and the pass's session, with every lock that they need. */
-export async function spendPassOnSeat(tx: Tx, request: BookingRequest): Promise<PaidSeat> {
+interface CheckedSeat extends PaidSeat {
+  session: PaidSeat['session'] & Pick<Row<'sessions'>, 'onDemand'>;
+  seat: SeatRequest;
+}
+
+/** Takes every lock that a booking needs, and refuses one that the session, the pass or the facility's limits forbid. */
+export async function checkPassForSeat(tx: Tx, request: BookingRequest): Promise<CheckedSeat> {
   const { facilityId, member, sessionId, membershipId } = request;
   const bookedBy = bookerOf(request.by);
   const locks = {
@@ -48,7 +55,7 @@ export async function spendPassOnSeat(tx: Tx, request: BookingRequest): Promise<
   await takeLocks(tx, locks);
   const sessionRow = await findSessionToBook(tx, facilityId, sessionId);
   const passes = await listBookablePasses(tx, member.id, membershipId);
-  const { timeZone, lockedThrough, closedAt, approval, ...session } = found(
+  const { timeZone, lockedThrough, closedAt, approval, bookAheadDays, classesPerDay, ...session } = found(
     sessionRow,
     'session',
     'sessionId',
@@ -64,15 +71,29 @@ export async function spendPassOnSeat(tx: Tx, request: BookingRequest): Promise<
     const best = bestPassFor(passes, visit);
     if (!best) throw conflict('noUsablePass');
     // The chosen pass is read again, under its lock.
-    return spendPassOnSeat(tx, { ...request, membershipId: best.id });
+    return checkPassForSeat(tx, { ...request, membershipId: best.id });
   }
   const pass = found(passes[0], 'pass', 'membershipId');
   const refusal = whyPassCannotBook(pass, visit);
   if (refusal) throw refusal;
+  if (bookedBy !== null) {
+    const limits = { bookAheadDays, classesPerDay, timeZone };
+    await assertWithinLimits(tx, limits, session, { memberId: member.id, now: seat.now });
+  }
+  return {
+    session: { ...session, timeZone },
+    seat,
+    membershipId,
+    tookSession: pass.remainingSessions !== null,
+  };
+}
 
-  await claimSeat(tx, session, seat);
-  await addToBalance(tx, membershipId, -1);
-  return { session: { ...session, timeZone }, membershipId, tookSession: pass.remainingSessions !== null };
+/** Takes the seat and the pass's session. */
+export async function spendPassOnSeat(tx: Tx, request: BookingRequest): Promise<PaidSeat> {
+  const checked = await checkPassForSeat(tx, request);
+  await claimSeat(tx, checked.session, checked.seat);
+  await addToBalance(tx, checked.membershipId, -1);
+  return checked;
 }
 
 /** Writes the booking for a seat that has been taken and paid for. */

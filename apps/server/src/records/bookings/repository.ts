@@ -41,7 +41,12 @@ export async function insertBooking(
   return { id, sessionId, memberId, membershipId };
 }
 
-export type BookingSelection = { ids: readonly string[] } | { sessionIds: readonly string[] };
+/** `forfeitedToo` takes in those whose holders could not come, and whose sessions are still spent. */
+export type BookingSelection =
+  { ids: readonly string[] } | { sessionIds: readonly string[]; forfeitedToo?: boolean };
+
+/** A booking that has cost its pass a session. */
+const IS_SPENT = sql<boolean>`(bookings.status <> 'cancelled' or bookings.forfeited = 1)`;
 
 export interface LiveBooking
   extends
@@ -79,7 +84,9 @@ export async function listLiveBookings(db: Db, which: BookingSelection): Promise
     ])
     .select(['memberships.kind as passKind', 'state as passState', 'totalSessions'])
     .select(['members.userId', 'timeZone', 'lockedThrough'])
-    .where('bookings.status', '<>', 'cancelled');
+    .where(
+      'forfeitedToo' in which && which.forfeitedToo ? IS_SPENT : sql<boolean>`bookings.status <> 'cancelled'`,
+    );
   const [column, values] =
     'ids' in which
       ? (['bookings.id', which.ids] as const)
@@ -89,15 +96,15 @@ export async function listLiveBookings(db: Db, which: BookingSelection): Promise
   return batches.flat();
 }
 
-/** Returns those of them that were not cancelled already. */
+/** Returns those of them that had not been given back already. */
 export async function markCancelled(tx: Tx, bookingIds: string[], now: Instant): Promise<Set<string>> {
   const marked = new Set<string>();
   for (const batch of inBatches(bookingIds)) {
     const rows = await tx
       .updateTable('bookings')
-      .set({ status: 'cancelled', cancelledAt: now, checkInAt: null, checkInMethod: null })
+      .set({ status: 'cancelled', cancelledAt: now, checkInAt: null, checkInMethod: null, forfeited: 0 })
       .where('id', 'in', batch)
-      .where('status', '<>', 'cancelled')
+      .where(IS_SPENT)
       .returning('id')
       .execute();
     for (const { id } of rows) marked.add(id);
@@ -113,9 +120,15 @@ export async function reseatBooking(
 ): Promise<void> {
   await tx
     .updateTable('bookings')
-    .set({ sessionId, startsAt, endsAt, bookedBy, status: 'reserved', cancelledAt: null })
+    .set({ sessionId, startsAt, endsAt, bookedBy, status: 'reserved', cancelledAt: null, declinable: 0 })
     .where('id', '=', bookingId)
     .execute();
+}
+
+export async function markDeclinable(tx: Tx, bookingIds: string[]): Promise<void> {
+  for (const batch of inBatches(bookingIds)) {
+    await tx.updateTable('bookings').set({ declinable: 1 }).where('id', 'in', batch).execute();
+  }
 }
 
 export type OwnBooking = Row<'bookings'> &

@@ -1,4 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
+import { canBeDeclined } from '@facility/domain/lateChanges';
+import type { ClassKind } from '@facility/domain/vocabulary';
 import type { Tx } from '../../database/database';
 import { recordActivity } from '../activity/repository';
 import type { Author, NewEntry } from '../activity/repository';
@@ -8,12 +10,13 @@ import { assistantsOf } from '../sessions/assistants';
 import { classThen } from '../sessions/classRepository';
 import type { ClassRow } from '../sessions/classRepository';
 import type { Session } from '../sessions/repository';
+import { followSessions } from '../waitlist/followSessions';
 import { aboutBooking, statementsOf } from './bookingEntry';
-import { listLiveBookings } from './repository';
+import { listLiveBookings, markDeclinable } from './repository';
 
 interface Names {
   facility: Facility;
-  classType(id: string): { name: string };
+  classType(id: string): { name: string; kind: ClassKind };
 }
 
 /** `before` is absent for a new session. */
@@ -22,7 +25,7 @@ interface SessionChange<Shape = Session> {
   after: Shape;
 }
 
-type Named = Session & ClassRow & { spaceName: string | null };
+type Named = Session & ClassRow & { spaceName: string | null; kind: ClassKind };
 type Stamp = Author & { at: Instant };
 
 const NOTICED = ['startsAt', 'endsAt', 'classTypeId', 'instructorId'] as const;
@@ -77,9 +80,14 @@ async function tellThoseBooked(tx: Tx, changes: SessionChange<Named>[], by: Stam
       by,
       at: by.at,
       alert: before.startsAt === after.startsAt ? 'sessionChanged' : 'sessionMoved',
+      isDeclinable: canBeDeclined(before, after, after.kind),
       isOver: Math.max(before.endsAt, after.endsAt) <= by.at,
     } as const;
   });
+  await markDeclinable(
+    tx,
+    entries.filter(({ isDeclinable }) => isDeclinable).map(({ subjectId }) => subjectId),
+  );
   const recorded = await recordActivity(tx, entries);
   await tell(
     tx,
@@ -98,6 +106,7 @@ export async function recordSessionChanges(
     ...session,
     timeZone: names.facility.timeZone,
     className: names.classType(session.classTypeId).name,
+    kind: names.classType(session.classTypeId).kind,
     spaceName: session.spaceId && names.classType(session.spaceId).name,
   });
   const withNames = changes.map(({ before, after }) => ({
@@ -109,4 +118,8 @@ export async function recordSessionChanges(
     withNames.flatMap((change) => sessionEntries(change, by)),
   );
   await tellThoseBooked(tx, withNames, by);
+  const earlier = withNames.flatMap(({ before, after }) =>
+    before ? { before, after, isNoticed: differ(before, after, NOTICED) } : [],
+  );
+  await followSessions(tx, earlier, by, by.at);
 }

@@ -120,7 +120,7 @@ export const listFreezes = (db: Db, membershipIds: string[]): Promise<Freeze[]> 
         .orderBy('startsOn')
         .execute();
 
-/** Those that are not cancelled, earliest first. */
+/** Those that it has paid for, earliest first. */
 export const listPassBookings = (db: Db, pass: Pass): Promise<PassBooking[]> =>
   db
     .selectFrom('bookings')
@@ -129,7 +129,7 @@ export const listPassBookings = (db: Db, pass: Pass): Promise<PassBooking[]> =>
     .select('sessions.classTypeId')
     .where(isBookedBy(pass.memberId))
     .where('bookings.membershipId', '=', pass.id)
-    .where('bookings.status', '<>', 'cancelled')
+    .where((eb) => eb('bookings.status', '<>', 'cancelled').or('bookings.forfeited', '=', 1))
     .orderBy('bookings.startsAt')
     .execute();
 

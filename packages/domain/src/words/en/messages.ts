@@ -13,6 +13,8 @@ const entryTitles = {
   /** Another class, length or instructor at the same start. */
   sessionChanged: ({ name }: Named): string => `${name} was changed`,
   bookingCancelled: ({ name }: Named): string => `Your booking for ${name} was cancelled`,
+  seatGiven: ({ name }: Named): string => `You have a seat in ${name}`,
+  seatFree: ({ name }: Named): string => `A seat is free in ${name}`,
   classGiven: ({ name }: Named): string => `You were put on ${name}`,
   classTaken: ({ name }: Named): string => `You were taken off ${name}`,
   receipt: ({ name }: Named): string => `Receipt for ${name}`,

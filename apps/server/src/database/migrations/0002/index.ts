@@ -22,6 +22,7 @@ import { scheduleChanges } from './scheduleChanges';
 import { saleCredits } from './saleCredits';
 import { search } from './search';
 import { signInCodes } from './signInCodes';
+import { waitlist } from './waitlist';
 import { zoneRules } from './zoneRules';
 
 export const format2: Step[] = [
@@ -50,4 +51,5 @@ export const format2: Step[] = [
   ...messages,
   ...memberNotes,
   ...changeMarks,
+  ...waitlist,
 ];

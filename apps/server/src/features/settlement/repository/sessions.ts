@@ -8,6 +8,7 @@ import type { Db } from '../../../database/database';
 import { listClassTypeRows } from '../../../records/catalog/repository';
 import { assistantsOf } from '../../../records/sessions/assistants';
 import { isAssistedBy } from '../../../records/sessions/staffRepository';
+import { listForfeits, withForfeits } from './forfeits';
 import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
 import { readTallies, selectTallies } from './tallies';
@@ -35,6 +36,7 @@ export async function listSessions(
     .orderBy('id')
     .execute();
   const classTypes = new Map((await listClassTypeRows(db, scope.facilityId)).map((type) => [type.id, type]));
+  const forfeits = await listForfeits(db, scope);
   const dayOf = dayFinder(scope);
   return rows.map((row) => {
     const { attended, noShow, reserved } = readTallies(row);
@@ -50,7 +52,7 @@ export async function listSessions(
       day: dayOf(row.startsAt),
       cancelled: row.cancelledAt !== null,
       attended,
-      noShow,
+      noShow: withForfeits(noShow, forfeits.get(row.id)),
       reserved,
     };
   });
@@ -65,7 +67,8 @@ export async function listVisits(db: Db, scope: Scope): Promise<Map<string, Visi
     .where('bookings.status', '<>', 'cancelled')
     .$narrowType<{ status: VisitStatus }>()
     .execute();
-  const bySession = groupBy(rows, (row) => row.sessionId);
+  const forfeits = [...(await listForfeits(db, scope)).values()].flat();
+  const bySession = groupBy([...rows, ...forfeits], (row) => row.sessionId);
   for (const visits of bySession.values()) visits.sort((a, b) => (a.memberId < b.memberId ? -1 : 1));
   return bySession;
 }

@@ -17,6 +17,7 @@ const CHECK_INS: Record<CheckInMethod, string> = {
 
 const CANCELLATIONS: Record<CancelCause, (session: string) => string> = {
   member: (session) => `Cancelled ${session}`,
+  declined: (session) => `Declined the change to ${session}`,
   removed: (session) => `Taken off the roster of ${session}`,
   sessionCancelled: (session) => `${session} was called off`,
   notCovered: (session) => `Cancelled ${session}, which the pass does not cover`,
@@ -39,6 +40,8 @@ export const bookings = {
   'booking.changed': ({ from, to }: ClassChange): string => `Changed ${classAt(from)} to ${classAt(to)}.`,
   'booking.cancelled': ({ cause = 'member', was, ...session }: Cancellation): string =>
     `${CANCELLATIONS[cause](classAt(session))}${was ? ` (was ${STATUSES[was]})` : ''}.`,
+  'booking.forfeited': (session: ClassThen): string =>
+    `Could not come to ${classAt(session)}, and gave up the seat.`,
   'booking.checkedIn': ({ method, ...session }: ClassThen & { method: CheckInMethod }): string =>
     `Checked in ${CHECK_INS[method]} for ${classAt(session)}.`,
   'booking.marked': ({ was, is, ...session }: ClassThen & Record<'was' | 'is', BookingStatus>): string =>

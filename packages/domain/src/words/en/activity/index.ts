@@ -4,6 +4,7 @@ import { passes } from './passes';
 import { pay } from './pay';
 import { sales } from './sales';
 import { sessions } from './sessions';
+import { waitlist } from './waitlist';
 
 export const activity = {
   ...bookings,
@@ -11,6 +12,7 @@ export const activity = {
   ...sales,
   ...sessions,
   ...pay,
+  ...waitlist,
   /** A sentence that format 1 stored. */
   sentence: ({
     text,

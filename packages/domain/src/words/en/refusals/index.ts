@@ -7,6 +7,7 @@ import { pay } from './pay';
 import { payments } from './payments';
 import { requests } from './requests';
 import { schedule } from './schedule';
+import { waitlist } from './waitlist';
 
 export const REFUSAL_AREAS = {
   accounts,
@@ -18,6 +19,7 @@ export const REFUSAL_AREAS = {
   payments,
   requests,
   schedule,
+  waitlist,
 };
 
 export const refusals = {
@@ -30,4 +32,5 @@ export const refusals = {
   ...payments,
   ...requests,
   ...schedule,
+  ...waitlist,
 };

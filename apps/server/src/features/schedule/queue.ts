@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { route } from '../../http/route';
+import { shownName } from '../../records/members/shownName';
+import { getVisibleSession } from './chosenSessions';
+import { listForfeited, listQueue } from './queueRepository';
+import type { Listed } from './queueRepository';
+
+const person = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  /** Null once they have deleted their account. */
+  name: z.string().nullable(),
+  passName: z.string(),
+});
+
+const toPerson = (row: Listed): z.infer<typeof person> => ({
+  ...row,
+  name: row.deletedAt === null ? shownName(row.name) : null,
+});
+
+export const queueRoute = route({
+  method: 'GET',
+  path: '/facilities/:facilityId/sessions/:sessionId/waitlist',
+  access: 'staff',
+  frontDesk: true,
+  summary: 'Who waits for a seat in a session, in turn, and who has said that they cannot come',
+  response: z.object({ waiting: z.array(person), cannotCome: z.array(person) }),
+  handle: ({ context, actor, params }) =>
+    context.database.snapshot(async (db) => {
+      const { id } = await getVisibleSession(db, actor, params.sessionId);
+      return {
+        waiting: (await listQueue(db, id)).map(toPerson),
+        cannotCome: (await listForfeited(db, id)).map(toPerson),
+      };
+    }),
+});
