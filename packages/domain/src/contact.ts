@@ -8,8 +8,10 @@ export interface Contact {
   value: string;
 }
 
-/** How a number with no country code is read when the caller names no country. The app always names one. */
-const DEFAULT_COUNTRY = 'KR';
+/** How a number with no country code is read when the caller names no country, and no facility gives one. */
+export const DEFAULT_COUNTRY = 'KR';
+
+export const isPhoneCountry = (country: string): boolean => isSupportedCountry(country);
 
 const EMAIL = /^[^\s@<>(),;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 

@@ -62,5 +62,9 @@ export const useInquiryMessages = (path: ThreadPath): PagedQuery<InquiryMessage>
 export const useAnswerInquiry = (path: ThreadPath): Write<MessageInput> =>
   useApiMutation(({ body }) => api.POST(MESSAGES, { params: { path }, body: { body } }));
 
+/** Takes the newest message that was seen. */
+export const useCloseInquiry = (path: ThreadPath): Write<string> =>
+  useApiMutation((throughId) => api.POST(`${THREAD}/close`, { params: { path }, body: { throughId } }));
+
 export const useSetBlocked = (path: ThreadPath): Write<boolean> =>
   useApiMutation((blocked) => api.PUT(`${THREAD}/blocked`, { params: { path }, body: { blocked } }));

@@ -31,8 +31,9 @@ const ALLOWED = [
   ...[`PUT ${SESSION}/roster/{bookingId}`, `DELETE ${SESSION}/roster/{bookingId}`],
 
   ...['GET /inquiries', `GET ${INQUIRY}`, `GET ${INQUIRY}/messages`, `POST ${INQUIRY}/messages`],
+  `POST ${INQUIRY}/close`,
 
-  ...['POST /kiosk', 'GET /dashboard'],
+  ...['POST /kiosk', 'GET /dashboard', 'GET /till'],
 ];
 
 const operations = (await readOperations()).filter(({ access }) =>

@@ -47,6 +47,8 @@ interface ThreadPageProps {
   send: Write<MessageInput>;
   asksName?: boolean;
   actions?: ReactNode;
+  /** Shown under the newest message. */
+  below?: ReactNode;
   /** Shown in place of the box, when nothing can be sent. */
   notice?: ReactNode;
 }
@@ -60,6 +62,7 @@ export function ThreadPage({
   send,
   asksName,
   actions,
+  below,
   notice,
 }: ThreadPageProps): ReactNode {
   const { t } = useTranslation();
@@ -122,6 +125,7 @@ export function ThreadPage({
                     <Bubble key={message.id} message={message} isOwn={isOwn} author={isOwn ? self : other} />
                   );
                 })}
+                {below}
               </>
             )}
           </Loaded>

@@ -6,8 +6,8 @@ import { formatMoment } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 
-const STATUSES = ['open', 'answered', 'blocked'] as const;
-const TONES = { open: 'warning', answered: 'success', blocked: 'neutral' } as const;
+const STATUSES = ['open', 'answered', 'closed', 'blocked'] as const;
+const TONES = { open: 'warning', answered: 'success', closed: 'neutral', blocked: 'neutral' } as const;
 
 function InquiryRow({
   inquiry,

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useAnswerInquiry,
+  useCloseInquiry,
   useInquire,
   useInquiry,
   useInquiryMessages,
@@ -10,9 +11,9 @@ import {
   useSetBlocked,
 } from '../../api/inquiries';
 import { useFacilityPage } from '../../api/venues';
-import { Banner, Button, confirm, toastError } from '../../components';
-import type { ScreenProps } from '../../navigation';
-import { useFacility, useViewer } from '../../session';
+import { Banner, Button, confirm, IconButton, toast, toastError } from '../../components';
+import { useNav, type ScreenProps } from '../../navigation';
+import { useFacility, useManages, useViewer } from '../../session';
 import { ThreadPage } from './ThreadPage';
 
 export function InquireScreen({ facilityId }: ScreenProps<'Inquire'>): ReactNode {
@@ -40,9 +41,20 @@ export function InquireScreen({ facilityId }: ScreenProps<'Inquire'>): ReactNode
 export function InquiryThreadScreen({ inquiryId }: ScreenProps<'InquiryThread'>): ReactNode {
   const { t } = useTranslation();
   const path = { facilityId: useFacility().facilityId, inquiryId };
-  const { name = '', status } = useInquiry(path).data ?? {};
+  const nav = useNav();
+  const manages = useManages();
+  const { name = '', status, memberId } = useInquiry(path).data ?? {};
+  const messages = useInquiryMessages(path);
+  const newest = messages.data?.[0];
+  const closing = useCloseInquiry(path);
   const blocking = useSetBlocked(path);
   const setBlocked = (blocked: boolean): void => blocking.mutate(blocked, { onError: toastError });
+
+  const close = (throughId: string): Promise<void> =>
+    closing.mutateAsync(throughId).then(() => {
+      toast(t('messages.inquiries.closed'));
+      nav.back();
+    }, toastError);
 
   async function askToBlock(): Promise<void> {
     const isSure = await confirm({
@@ -59,9 +71,29 @@ export function InquiryThreadScreen({ inquiryId }: ScreenProps<'InquiryThread'>)
       title={t('messages.inquiries.one')}
       other={name}
       actions={
-        status &&
-        status !== 'blocked' && (
-          <Button compact kind="quiet" label={t('messages.inquiries.block')} onPress={askToBlock} />
+        <>
+          {!!memberId && (
+            <IconButton
+              icon="person"
+              label={t('messages.inquiries.openMember')}
+              onPress={() => nav.go('MemberDetail', { memberId })}
+            />
+          )}
+          {manages && status && status !== 'blocked' && (
+            <Button compact kind="quiet" label={t('messages.inquiries.block')} onPress={askToBlock} />
+          )}
+        </>
+      }
+      below={
+        status === 'open' &&
+        newest && (
+          <Button
+            compact
+            icon="check"
+            label={t('messages.inquiries.close')}
+            busy={closing.isPending}
+            onPress={() => close(newest.id)}
+          />
         )
       }
       notice={
@@ -70,13 +102,15 @@ export function InquiryThreadScreen({ inquiryId }: ScreenProps<'InquiryThread'>)
             tone="neutral"
             message={t('messages.inquiries.isBlocked', { name })}
             action={
-              <Button compact label={t('messages.inquiries.unblock')} onPress={() => setBlocked(false)} />
+              manages && (
+                <Button compact label={t('messages.inquiries.unblock')} onPress={() => setBlocked(false)} />
+              )
             }
           />
         )
       }
       asStaff
-      messages={useInquiryMessages(path)}
+      messages={messages}
       send={useAnswerInquiry(path)}
     />
   );

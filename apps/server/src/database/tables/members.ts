@@ -27,6 +27,8 @@ export interface MemberTables {
     /** The name through `searchNameOf`. */
     searchName: string;
     levelId: string | null;
+    /** The level that they were on when it was archived. */
+    archivedLevelId: string | null;
     inflowSource: InflowSource;
     availability: Generated<Json<WeeklyBlock[]>>;
     /** For the desk alone: no answer to a member or an instructor holds them. */

@@ -36,7 +36,7 @@ export interface MessageTables {
     userId: string;
     /** The name that the person gave with it. */
     name: string;
-    status: 'open' | 'answered' | 'blocked';
+    status: 'open' | 'answered' | 'closed' | 'blocked';
     updatedAt: Instant;
     /** The person has not yet seen the facility's last reply. */
     replyUnread: Flag;

@@ -4,6 +4,7 @@ import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { day, month } from '../../http/fields';
+import { countryOf } from '../../records/facilities/country';
 import { listFacilitiesOffered } from '../../records/staff/handOverRepository';
 import { listInvitations } from '../../records/staff/invitationRepository';
 import { withInvitations } from '../../records/staff/invitations';
@@ -17,6 +18,8 @@ export const workplaceView = z.object({
   areaText: z.string(),
   currency: z.enum(CURRENCIES),
   timeZone: z.string(),
+  /** In which its staff's phone numbers are read. */
+  country: z.string(),
   today: day,
   lockedThrough: month.nullable(),
   closed: z.boolean(),
@@ -57,6 +60,7 @@ export async function readWorkplaces(
     return {
       ...place,
       facilityId: place.id,
+      country: countryOf(place),
       today: dayAt(clock.now(), place.timeZone),
       closed: place.closedAt !== null,
       isOwner,

@@ -6,22 +6,26 @@ import type { Row } from '../../database/tables';
 import { fromJson, toFlag, toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { archivedAt, assertFitsAmong } from '../../records/catalog/entries';
+import { availabilityOfRow } from '../../records/catalog/onSale';
 import { listClassTypeRows, listPassTypeRows, savePassType } from '../../records/catalog/repository';
 import { lockFacility } from '../../records/facilities/facility';
 import type { NewPassType, PassTypeChanges, PassTypeView } from './schemas';
 
 type PassType = Row<'passTypes'>;
 
-const toView = (row: PassType): PassTypeView => ({
+const toView = (row: PassType, classTypes: Row<'classTypes'>[]): PassTypeView => ({
   ...row,
   allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
   deskOnly: row.deskOnly === 1,
   firstTimersOnly: row.firstTimersOnly === 1,
   archived: row.archivedAt !== null,
+  availability: availabilityOfRow(row, classTypes),
 });
 
-export const listPassTypes = async (db: Db, facilityId: string): Promise<PassTypeView[]> =>
-  (await listPassTypeRows(db, facilityId)).map(toView);
+export async function listPassTypes(db: Db, facilityId: string): Promise<PassTypeView[]> {
+  const classTypes = await listClassTypeRows(db, facilityId);
+  return (await listPassTypeRows(db, facilityId)).map((row) => toView(row, classTypes));
+}
 
 function sizeOf({ kind, sessions = null, days = null }: NewPassType): Pick<PassType, 'sessions' | 'days'> {
   if (kind === 'oneTime') return { sessions: 1, days: null };
@@ -60,7 +64,7 @@ async function save(
   };
   assertFitsAmong(row, all, 'pass');
   await savePassType(tx, row);
-  return toView(row);
+  return toView(row, classTypes);
 }
 
 export function createPassType(
@@ -94,6 +98,6 @@ export function changePassType(
       facilityId,
       archivedAt: archivedAt(before, changes.archived, clock.now()),
     };
-    return save(tx, entry, { ...toView(before), ...changes }, all);
+    return save(tx, entry, { ...toView(before, []), ...changes }, all);
   });
 }

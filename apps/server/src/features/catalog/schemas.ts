@@ -1,3 +1,4 @@
+import { AVAILABILITIES } from '@facility/domain/passes/onSale';
 import { CLASS_COLOURS, CLASS_KINDS, PASS_KINDS, SPORTS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, because, id, line } from '../../http/fields';
@@ -35,7 +36,11 @@ export const newPassType = passTypeFields.partial({
 });
 export const passTypeChanges = passTypeFields.extend({ archived: z.boolean() }).partial();
 
-export const passTypeView = passTypeFields.extend({ id: z.string(), archived: z.boolean() });
+export const passTypeView = passTypeFields.extend({
+  id: z.string(),
+  archived: z.boolean(),
+  availability: z.enum(AVAILABILITIES).describe('Where it is on sale, or why it is not.'),
+});
 
 export type NewClassType = z.infer<typeof newClassType>;
 export type ClassTypeChanges = z.infer<typeof classTypeChanges>;

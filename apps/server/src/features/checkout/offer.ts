@@ -38,7 +38,6 @@ export function assertOnSale(
   slot: SlotChoice | undefined,
 ): void {
   assertOpenToPublic(facility);
-  if (passType.archivedAt !== null) throw conflict('notOnSale', 'passTypeId');
   if (passType.kind === 'oneTime' && !slot) throw invalid('slotRequired', 'slot');
   if (passType.kind !== 'oneTime' && slot) {
     throw invalid('slotNotWanted', 'slot');

@@ -17,6 +17,7 @@ import { changeProfile } from '../../records/members/changeProfile';
 import { ensureMemberRecord } from '../../records/members/memberRecord';
 import type { Member } from '../../records/members/repository';
 import { findBuyersRecord } from '../../records/members/sightRepository';
+import { assertSoldTo } from '../../records/passes/assignable';
 import { assertRoomForPass } from '../../records/passes/repository';
 import { planFollowUp } from '../../records/payments/followUp';
 import { holdLifetime } from '../../records/payments/holdLifetime';
@@ -49,9 +50,10 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     const passType = await getPassTypeById(tx, passTypeId);
     const known = await findBuyersRecord(tx, facility.id, userId);
     await takeLocks(tx, { people: [userId, known ? personKey(known) : userId] });
-    assertOnSale(facility, passType, slot);
-
     const now = context.clock.now();
+    assertOnSale(facility, passType, slot);
+    await assertSoldTo(tx, passType, 'app', { memberId: known?.id, now });
+
     if (name || kioskPhone) await changeProfile(tx, userId, { name, kioskPhone, country });
     const member = await ensureMemberRecord(tx, facility.id, userId, now);
     if (!member.name) throw invalid('nameRequired', 'name');

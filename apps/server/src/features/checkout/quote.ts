@@ -14,12 +14,14 @@ import type { Facility } from '../../records/facilities/facility';
 import { listUsableCoupons } from '../../records/loyalty/coupons';
 import { mileageRateOf } from '../../records/loyalty/mileageRepository';
 import { findBuyersRecord } from '../../records/members/sightRepository';
+import { assertSoldTo } from '../../records/passes/assignable';
 import { listBookablePasses } from '../../records/passes/balanceRepository';
 import { toLocalMoment, toLocalSpan } from '../../records/sessions/sessionView';
 import { findSessionRow } from '../../records/sessions/viewRepository';
 import { readTimetable } from '../../records/slots/repository';
 import { draftSession } from '../../records/slots/resolveSlot';
 import type { SlotChoice } from '../../records/slots/schemas';
+import { findFirstTimerTicket } from './firstTimerTicket';
 import { assertOnSale, offerFor, termsVersionOf } from './offer';
 import { getPassTypeById } from './repository';
 import type { Goods, Quote } from './schemas';
@@ -46,8 +48,10 @@ export async function quoteFor(
   assertOnSale(facility, passType, goods.slot);
   const user = await getUser(db, userId);
   const member = await findBuyersRecord(db, facility.id, userId);
+  const buyer = { memberId: member?.id, now };
+  await assertSoldTo(db, passType, 'app', buyer);
   const session = goods.slot && (await previewSession(db, facility, goods.slot, now));
-  const offer = await offerFor(db, facility, passType, { session, memberId: member?.id, now });
+  const offer = await offerFor(db, facility, passType, { session, ...buyer });
   const { classTypes, instructors } = await readTimetable(
     db,
     facility.id,
@@ -76,6 +80,10 @@ export async function quoteFor(
       instructor: instructors.find(({ id }) => id === session.instructorId) ?? null,
       cancelDeadline: toLocalMoment(deadline, facility.timeZone),
       canStillCancel: now <= deadline,
+      firstTimerTicket: await findFirstTimerTicket(db, passType, {
+        classTypeId: session.classTypeId,
+        ...buyer,
+      }),
       usablePassId:
         bestPassFor(passes, { classTypeId: session.classTypeId, day: offer.startsOn })?.id ?? null,
     };

@@ -43,6 +43,8 @@ export const quote = z.object({
       canStillCancel: z.boolean(),
       /** A pass that the buyer already holds and could book it with. */
       usablePassId: z.string().nullable(),
+      /** A cheaper ticket for it, which the buyer can have as a first-timer. */
+      firstTimerTicket: z.object({ id: z.string(), name: z.string(), price: z.int() }).nullable(),
     })
     .nullable(),
   coupons: z.array(usableCoupon),

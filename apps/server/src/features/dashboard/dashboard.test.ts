@@ -76,3 +76,10 @@ it('lists only the setup steps that the facility needs', async () => {
   await facility.session(yoga);
   expect(await left()).toEqual([]);
 });
+
+test('an owner who teaches for no pay finishes the instructor step', async () => {
+  const facility = await (await studioForTest()).facility();
+  const { owner, path } = facility;
+  await owner.post(`${path}/instructors`, { name: 'Me', isYou: true, sports: ['yoga'] });
+  expect((await owner.get(`${path}/dashboard`)).checklist).toContainEqual({ step: 'instructor', done: true });
+});

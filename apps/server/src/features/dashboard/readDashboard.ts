@@ -5,7 +5,9 @@ import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import type { StaffActor } from '../../http/access';
 import { listClassTypeRows, listPassTypeRows } from '../../records/catalog/repository';
+import type { Facility } from '../../records/facilities/facility';
 import { countExpiringMembers } from '../../records/members/groupRepository';
+import { listInstructors } from '../../records/staff/instructorRepository';
 import { countNewBySource, countOpenInquiries, countUnreadNotices, hasAny } from './repository';
 
 const setupStep = z.object({
@@ -24,7 +26,7 @@ export const dashboardView = z.object({
   checklist: z.array(setupStep),
 });
 
-async function readChecklist(db: Db, facilityId: string): Promise<SetupStep[]> {
+async function readChecklist(db: Db, { id: facilityId, ownerId }: Facility): Promise<SetupStep[]> {
   const classTypes = await listClassTypeRows(db, facilityId);
   const passTypes = await listPassTypeRows(db, facilityId);
   const steps: SetupStep[] = [
@@ -35,7 +37,9 @@ async function readChecklist(db: Db, facilityId: string): Promise<SetupStep[]> {
   // Spaces and private lessons are booked from free time, so not every facility needs the last two steps.
   const kinds = classTypes.length === 0 ? ['group'] : classTypes.map(({ kind }) => kind);
   if (kinds.some((kind) => kind !== 'space')) {
-    steps.push({ step: 'instructor', done: await hasAny(db, 'payRules', facilityId) });
+    // An owner who teaches may take no pay.
+    const ownerTeaches = (await listInstructors(db, facilityId)).some(({ userId }) => userId === ownerId);
+    steps.push({ step: 'instructor', done: ownerTeaches || (await hasAny(db, 'payRules', facilityId)) });
   }
   if (kinds.includes('group'))
     steps.push({ step: 'session', done: await hasAny(db, 'sessions', facilityId) });
@@ -44,7 +48,7 @@ async function readChecklist(db: Db, facilityId: string): Promise<SetupStep[]> {
 
 export async function readDashboard(
   { database: { db }, clock }: Context,
-  { facility }: StaffActor,
+  { facility, isFrontDesk }: StaffActor,
 ): Promise<z.infer<typeof dashboardView>> {
   const now = clock.now();
   const bySource = await countNewBySource(db, facility, now);
@@ -56,6 +60,6 @@ export async function readDashboard(
     inflow: INFLOW_SOURCES.map(
       (source) => bySource.find((row) => row.source === source) ?? { source, members: 0 },
     ),
-    checklist: await readChecklist(db, facility.id),
+    checklist: isFrontDesk ? [] : await readChecklist(db, facility),
   };
 }

@@ -5,6 +5,7 @@ import { hasLeft } from '@facility/domain/staff';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import { id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
@@ -13,7 +14,13 @@ import { getFacility } from '../../records/facilities/facility';
 import { listPhotoIds } from '../../records/facilities/photoRepository';
 import { passTermsOf } from '../../records/passes/issuePass';
 import { toLocalSpan } from '../../records/sessions/sessionView';
-import { listFacilities, listGroupClasses, listInstructors, readOffering } from './repository';
+import {
+  listFacilities,
+  listGroupClasses,
+  listInstructors,
+  readOffering,
+  readTicketPrices,
+} from './repository';
 import type { FacilityRow, Filter, InstructorRow, Stars } from './repository';
 import type { FacilityCard, FacilityPage, InstructorCard, InstructorPage, Search } from './schemas';
 
@@ -25,6 +32,14 @@ const toCard = <Listed extends FacilityRow | InstructorRow>(row: Listed) => ({
   sports: fromJson(row.sports) as FacilityCard['sports'],
   rating: ratingOf(row),
 });
+
+async function toFacilityCards(db: Db, rows: FacilityRow[]): Promise<FacilityCard[]> {
+  const prices = await readTicketPrices(
+    db,
+    rows.map((row) => row.id),
+  );
+  return rows.map((row) => ({ ...toCard(row), lowestTicketPrice: prices.get(row.id) ?? null }));
+}
 
 const stillTeaches = ({ lastDay, timeZone }: InstructorRow, now: Instant): boolean =>
   !hasLeft(lastDay, dayAt(now, timeZone));
@@ -41,7 +56,7 @@ async function pageByName<Listed extends FacilityRow | InstructorRow>(
 
 export async function searchFacilities({ database }: Context, search: Search): Promise<Page<FacilityCard>> {
   const page = await pageByName((filter) => listFacilities(database.db, filter), search);
-  return { ...page, items: page.items.map(toCard) };
+  return { ...page, items: await toFacilityCards(database.db, page.items) };
 }
 
 export async function searchInstructors(
@@ -55,8 +70,8 @@ export async function searchInstructors(
 export async function readFacilityPage(context: Context, facilityId: string): Promise<FacilityPage> {
   const { db } = context.database;
   const now = context.clock.now();
-  const [listed] = await listFacilities(db, { facilityId });
-  const card = toCard(found(listed, 'facility'));
+  const [listed] = await toFacilityCards(db, await listFacilities(db, { facilityId }));
+  const card = found(listed, 'facility');
   const facility = await getFacility(db, facilityId);
   const { description, timeZone, openHours } = facility;
 
@@ -73,7 +88,11 @@ export async function readFacilityPage(context: Context, facilityId: string): Pr
     photoIds: await listPhotoIds(db, facilityId),
     sellsInApp: context.payments !== null,
     instructors: instructors.filter((row) => stillTeaches(row, now)).map(toCard),
-    passTypes: passTypes.map((row) => ({ ...row, allowedClassTypeIds: fromJson(row.allowedClassTypeIds) })),
+    passTypes: passTypes.map((row) => ({
+      ...row,
+      firstTimersOnly: row.firstTimersOnly === 1,
+      allowedClassTypeIds: fromJson(row.allowedClassTypeIds),
+    })),
   };
 }
 

@@ -70,10 +70,11 @@ test('a card has the rating and the cheapest ticket on sale', async () => {
   await review(studio, facility, 5, mina.id);
   await review(studio, facility, 4, mina.id);
   await review(studio, facility, 4);
-  await facility.passType([], { kind: 'oneTime', price: 30_000 });
-  await facility.passType([], { kind: 'oneTime', price: 18_000 });
-  await facility.passType([], { kind: 'oneTime', price: 1000, archivedAt: 1 });
-  await facility.passType([], { kind: 'period', price: 500 });
+  const yoga = await facility.classType();
+  await facility.passType([yoga], { kind: 'oneTime', price: 30_000 });
+  await facility.passType([yoga], { kind: 'oneTime', price: 18_000 });
+  await facility.passType([yoga], { kind: 'oneTime', price: 1000, archivedAt: 1 });
+  await facility.passType([yoga], { kind: 'period', price: 500 });
 
   expect(await card()).toMatchObject({ rating: { average: 4.3, count: 3 }, lowestTicketPrice: 18_000 });
   expect((await studio.nobody.get(`/instructors/${mina.id}`)).rating).toEqual({ average: 4.5, count: 2 });

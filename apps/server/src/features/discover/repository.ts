@@ -6,6 +6,8 @@ import type { RawBuilder, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import { contains } from '../../database/expressions';
 import type { Row } from '../../database/tables';
+import { onPublicSale, SALE_COLUMNS } from '../../records/catalog/onSale';
+import { listPassTypeRows } from '../../records/catalog/repository';
 import { facilityIsPublic, isNotHidden } from '../../records/facilities/publicRepository';
 import { INSTRUCTOR_IS_PUBLIC } from '../../records/staff/publicRepository';
 
@@ -28,7 +30,6 @@ type Place = Pick<Row<'facilities'>, 'areaText' | 'lat' | 'lng'> & Stars & { sor
 
 export type FacilityRow = Place &
   Pick<Row<'facilities'>, 'id' | 'name' | 'sports' | 'currency'> & {
-    lowestTicketPrice: number | null;
     coverPhotoId: string | null;
   };
 
@@ -78,12 +79,6 @@ export function listFacilities(db: Db, filter: Filter): Promise<FacilityRow[]> {
     .select(['id', 'name', 'sports', 'areaText', 'lat', 'lng', 'currency', sortName.as('sortName')])
     .select(starsOf('facilities'))
     .select(({ selectFrom }) => [
-      selectFrom('passTypes')
-        .select(({ fn }) => fn.min('price').as('price'))
-        .whereRef('facilityId', '=', 'facilities.id')
-        .where('kind', '=', 'oneTime')
-        .where('archivedAt', 'is', null)
-        .as('lowestTicketPrice'),
       selectFrom('photos')
         .select(({ fn }) => fn.min('photos.id').as('id'))
         .whereRef('facilityId', '=', 'facilities.id')
@@ -119,12 +114,37 @@ export interface Offering {
 }
 
 export async function readOffering(db: Db, facilityId: string): Promise<Offering> {
-  const classTypes = db.selectFrom('classTypes').selectAll().where('facilityId', '=', facilityId);
-  const passTypes = db.selectFrom('passTypes').selectAll().where('facilityId', '=', facilityId);
-  return {
-    classTypes: await classTypes.where('archivedAt', 'is', null).orderBy('name').execute(),
-    passTypes: await passTypes.where('archivedAt', 'is', null).orderBy('price').orderBy('id').execute(),
-  };
+  const classTypes = await db
+    .selectFrom('classTypes')
+    .selectAll()
+    .where('facilityId', '=', facilityId)
+    .where('archivedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+  return { classTypes, passTypes: onPublicSale(await listPassTypeRows(db, facilityId), classTypes) };
+}
+
+/** The "Ticket from" price of each of these facilities that has one. */
+export async function readTicketPrices(db: Db, facilityIds: string[]): Promise<Map<string, number>> {
+  const prices = new Map<string, number>();
+  if (facilityIds.length === 0) return prices;
+  const tickets = await db
+    .selectFrom('passTypes')
+    .select(['facilityId', ...SALE_COLUMNS])
+    .where('facilityId', 'in', facilityIds)
+    .where('kind', '=', 'oneTime')
+    .execute();
+  const classTypes = await db
+    .selectFrom('classTypes')
+    .select(['id', 'facilityId', 'archivedAt'])
+    .where('facilityId', 'in', facilityIds)
+    .execute();
+  for (const id of facilityIds) {
+    const isHere = ({ facilityId }: { facilityId: string }): boolean => facilityId === id;
+    const [first] = onPublicSale(tickets.filter(isHere), classTypes.filter(isHere));
+    if (first) prices.set(id, first.price);
+  }
+  return prices;
 }
 
 type GroupClass = Row<'sessions'> & Pick<Row<'classTypes'>, 'colour'> & { className: string };

@@ -59,6 +59,7 @@ export const facilityPage = facilityCard.extend({
       sessions: z.int().nullable(),
       days: z.int().nullable(),
       price: amount,
+      firstTimersOnly: z.boolean(),
       allowedClassTypeIds: z.array(id),
     }),
   ),

@@ -1,4 +1,4 @@
-// A person has one thread with each facility. It is open while the last word is theirs, unless they are blocked.
+// A person has one thread with each facility. It is open while the last word is theirs, unless staff closed it or blocked them.
 import { HOUR } from '@facility/domain/calendar';
 import { conflict, forbidden, found, invalid } from '@facility/domain/refusal';
 import type { Context } from '../../context';
@@ -61,6 +61,21 @@ export function answerInquiry(
     const thread = await lockThread(tx, facility.id, inquiryId);
     if (thread.status === 'blocked') throw conflict({ code: 'blocked.reply', name: thread.name });
     return append(tx, { ...thread, status: 'answered', updatedAt: clock.now() }, body);
+  });
+}
+
+/** For one that needs no reply. `throughId` is the newest message that staff saw, so that none is closed unread. */
+export function closeInquiry(
+  { database }: Context,
+  { facility }: Pick<StaffActor, 'facility'>,
+  { inquiryId, throughId }: { inquiryId: string; throughId?: string },
+): Promise<void> {
+  return database.write(async (tx) => {
+    const thread = await lockThread(tx, facility.id, inquiryId);
+    if (thread.status !== 'open') return;
+    const [newest] = await listMessages(tx, thread.id, undefined, 1);
+    if (throughId && newest?.id !== throughId) throw conflict({ code: 'newMessage', name: thread.name });
+    await saveInquiry(tx, { ...thread, status: 'closed' });
   });
 }
 

@@ -86,3 +86,30 @@ test('a blank message, and the 31st in an hour, are refused', async () => {
   for (let sent = 0; sent < 30; sent++) await asker.post(own, { body: 'Hi' });
   expect((await asker.try.post(own, { body: 'Hi' })).status).toBe(429);
 });
+
+test('staff close a thread without a reply, unless the person has written again since they looked', async () => {
+  const { facility, asker, threads, own } = await setUp();
+  const { id } = await asker.post(own, { body: 'Thanks!' });
+  const thread = `${facility.path}/inquiries/${id}`;
+  const newest = async () => (await facility.owner.get(`${thread}/messages`)).items[0].id;
+  const close = (throughId) => facility.owner.try.post(`${thread}/close`, { throughId });
+  const seen = await newest();
+  await asker.post(own, { body: 'One more thing' });
+  expect((await close(seen)).body.code).toBe('newMessage');
+
+  await close(await newest());
+  expect(await threads()).toMatchObject([{ status: 'closed', replyUnread: false }]);
+  expect((await facility.owner.get(`${facility.path}/dashboard`)).openInquiries).toBe(0);
+  await asker.post(own, { body: 'Hello again' });
+  expect(await threads()).toMatchObject([{ status: 'open' }]);
+});
+
+test('a thread links to its writer’s record only once they have made it their own', async () => {
+  const { facility, asker, own } = await setUp();
+  const { owner, path } = facility;
+  const record = await owner.post(`${path}/members`, { name: 'Jun', contact: asker.contact });
+  const { id } = await asker.post(own, { body: 'Is there parking?' });
+  expect((await owner.get(`${path}/inquiries/${id}`)).memberId).toBeNull();
+  await asker.put(`/me/records/${record.id}`, { isMe: true });
+  expect((await owner.get(`${path}/inquiries/${id}`)).memberId).toBe(record.id);
+});

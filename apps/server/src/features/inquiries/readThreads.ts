@@ -6,7 +6,7 @@ import type { PageRequest } from '../../http/paging';
 import { listInquiries, listMessages } from './repository';
 import type { InquiryFilter } from './repository';
 
-export const status = z.enum(['open', 'answered', 'blocked']);
+export const status = z.enum(['open', 'answered', 'closed', 'blocked']);
 
 export const messagePage = pageOf(
   z.object({ id, fromStaff: z.boolean(), body: z.string(), sentAt: instant }),

@@ -2,6 +2,7 @@ import type { Instant } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { notLeftBy } from '../../records/members/departureRepository';
+import { visibleAt } from '../../records/members/groupRepository';
 import type { Inquiry } from '../../records/messages/inquiryRepository';
 
 export type InquiryRow = Inquiry & { facilityName: string; lastMessage: string | null };
@@ -49,6 +50,17 @@ export const listInquiries = (
     .orderBy('id', 'desc')
     .limit(limit)
     .execute();
+
+/** Only a record that the writer has made their own, since staff are not to learn who sees any other. */
+export async function findWritersRecord(db: Db, { facilityId, userId }: Inquiry): Promise<string | null> {
+  const member = await db
+    .selectFrom('members')
+    .select('members.id')
+    .where('members.userId', '=', userId)
+    .where(visibleAt(facilityId))
+    .executeTakeFirst();
+  return member?.id ?? null;
+}
 
 /** Newest first. */
 export const listMessages = (

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { done, DONE, id, line, text } from '../../http/fields';
 import { pageFields } from '../../http/paging';
 import { route } from '../../http/route';
-import { answerInquiry, inquire, markThreadRead, setBlocked } from './conversation';
+import { answerInquiry, closeInquiry, inquire, markThreadRead, setBlocked } from './conversation';
 import { messagePage, readMessages, readThreads, status, threadPage } from './readThreads';
-import { findInquiry } from './repository';
+import { findInquiry, findWritersRecord } from './repository';
 
 const messageBody = text(MAX_INQUIRY_LENGTH).min(1);
 
@@ -75,12 +75,14 @@ export const inquiryRoutes = [
     access: 'operator',
     frontDesk: true,
     summary: 'Who a thread is with',
-    response: z.object({ id, name: z.string(), status }),
-    handle: async ({ context, actor, params }) =>
-      found(
-        await findInquiry(context.database.db, { id: params.inquiryId, facilityId: actor.facility.id }),
+    response: z.object({ id, name: z.string(), status, memberId: id.nullable() }),
+    handle: async ({ context: { database }, actor, params }) => {
+      const thread = found(
+        await findInquiry(database.db, { id: params.inquiryId, facilityId: actor.facility.id }),
         'inquiry',
-      ),
+      );
+      return { ...thread, memberId: await findWritersRecord(database.db, thread) };
+    },
   }),
   route({
     method: 'GET',
@@ -105,6 +107,18 @@ export const inquiryRoutes = [
     response: z.object({ id }),
     status: 201,
     handle: ({ context, actor, params, body }) => answerInquiry(context, actor, { ...params, ...body }),
+  }),
+  route({
+    method: 'POST',
+    path: '/facilities/:facilityId/inquiries/:inquiryId/close',
+    access: 'operator',
+    frontDesk: true,
+    summary:
+      'Close an open thread without a reply. With `throughId`, only if that is still its newest message',
+    body: z.object({ throughId: id.optional() }),
+    response: done,
+    handle: ({ context, actor, params, body }) =>
+      closeInquiry(context, actor, { ...params, ...body }).then(() => DONE),
   }),
   route({
     method: 'PUT',

@@ -7,7 +7,7 @@ import { archivedAt, assertFitsAmong } from '../../records/catalog/entries';
 import { lockFacility } from '../../records/facilities/facility';
 import { getLevel, listLevels, saveLevel } from '../../records/loyalty/repository';
 import type { Level } from '../../records/loyalty/repository';
-import { clearLevel } from '../../records/members/repository';
+import { clearLevel, restoreLevel } from '../../records/members/repository';
 import type { LevelChanges, LevelView, NewLevel } from './schemas';
 
 export const toLevelView = (level: Level): LevelView => ({
@@ -36,7 +36,7 @@ export const createLevel = ({ database }: Context, actor: StaffActor, input: New
     });
   });
 
-/** Archiving a level takes its members off it, which ends its mileage and coupons for them. */
+/** Archiving a level takes its members off it, which ends its mileage and coupons for them, until it is restored. */
 export const changeLevel = (
   { database, clock }: Context,
   actor: StaffActor,
@@ -48,6 +48,7 @@ export const changeLevel = (
     const level = await getLevel(tx, facilityId, levelId);
     const { name, rank, mileageRatePct } = { ...toLevelView(level), ...changes };
     if (changes.archived) await clearLevel(tx, facilityId, levelId);
+    if (changes.archived === false) await restoreLevel(tx, facilityId, levelId);
     return save(tx, {
       ...level,
       name,

@@ -18,6 +18,26 @@ it('ranks levels, refuses a repeated name, and takes members off an archived one
   );
 });
 
+it('puts a restored level’s members back on it, but for those who were given another', async () => {
+  const { owner, path, member, giveLevel, facility } = await deskForTest();
+  const gold = await giveLevel(5);
+  const silver = await owner.post(`${path}/levels`, { name: 'Silver', mileageRatePct: 1 });
+  const [moved, never] = [await facility.member({ levelId: gold.id }), await facility.member()];
+  const archive = (archived) => owner.patch(`${path}/levels/${gold.id}`, { archived });
+  const setLevel = ({ id }, levelId) => owner.patch(`${path}/members/${id}`, { levelId });
+  const levelOf = async ({ id }) => (await owner.get(`${path}/members/${id}`)).level?.id;
+
+  await archive(true);
+  await archive(true);
+  await setLevel(moved, silver.id);
+  await archive(false);
+  expect(await Promise.all([member, moved, never].map(levelOf))).toEqual([gold.id, silver.id, undefined]);
+  await setLevel(member, null);
+  await archive(true);
+  await archive(false);
+  expect(await levelOf(member)).toBeUndefined();
+});
+
 it('lists a member’s coupons with their level’s, until they are withdrawn or expire', async () => {
   const { owner, path, member, giveLevel, buyInApp, clock, facility } = await deskForTest();
   const level = await giveLevel(0);

@@ -7,6 +7,7 @@ import { personKey, takeLocks } from '../../database/locks';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { assertNotClosed } from '../../records/facilities/approval';
+import { countryOf } from '../../records/facilities/country';
 import { lockFacility } from '../../records/facilities/facility';
 import { getLevelInUse } from '../../records/loyalty/repository';
 import { firstPhoneOf, listContacts, listMembersReachedAt } from '../../records/members/contactRepository';
@@ -36,9 +37,10 @@ async function findRecordToMerge(tx: Tx, member: Member, input: MemberChanges): 
 async function applyChanges(
   tx: Tx,
   member: Member,
-  input: MemberChanges,
+  typed: MemberChanges,
   saving: Merge,
 ): Promise<MemberView> {
+  const input = { ...typed, country: typed.country ?? countryOf(saving.facility) };
   const { name, phone, country, inflowSource, levelId, availability, notes } = input;
   const { facility, now } = saving;
   if (levelId) await getLevelInUse(tx, facility.id, levelId);

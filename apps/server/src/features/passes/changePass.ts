@@ -30,7 +30,10 @@ async function planChange(tx: Tx, held: PassSnapshot, input: PassChangeInput): P
   assertAlterable(held, 'change');
   assertNotDeleted(await getMember(tx, facility.id, pass.memberId));
   const { passTypeId, startsOn = held.today, expectedDifference } = input;
-  const passType = await getPassTypeOnSale(tx, facility.id, passTypeId);
+  const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, {
+    memberId: pass.memberId,
+    now: held.now,
+  });
   assertFirstDay(passType, startsOn, held.today);
   const value = input.price ?? passType.price;
   const movedValue = remainingValueOf(pass, usageOf(held)).paidValue;

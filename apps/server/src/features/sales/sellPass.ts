@@ -30,7 +30,7 @@ export async function sellPass(
     const now = clock.now();
     const { paidOn = dayAt(now, facility.timeZone) } = input;
     const id = newId();
-    const passType = await getPassTypeOnSale(tx, facility.id, passTypeId);
+    const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, { memberId, now });
     const startsOn = input.startsOn ?? (await readFirstDay(tx, memberId, passType, paidOn));
     assertFirstDay(passType, startsOn, paidOn);
     const pass = await issuePass(

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Row, RowChanges } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
+import { countryOf } from '../../records/facilities/country';
 import { listInstructors, updateInstructor } from '../../records/staff/instructorRepository';
 import type { NewInstructor } from './addInstructor';
 import { reachInstructor, toInstructorView } from './instructors';
@@ -21,7 +22,7 @@ export type InstructorChanges = Partial<
 async function newContact(
   write: PayWrite,
   instructor: Row<'instructors'>,
-  { contact, country }: InstructorChanges,
+  { contact, country = countryOf(write.facility) }: InstructorChanges,
 ): Promise<RowChanges<'instructors'>> {
   if (contact === undefined) return {};
   if ((contact ? parseContact(contact, country).value : null) === instructor.contact) return {};

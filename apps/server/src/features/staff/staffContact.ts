@@ -2,6 +2,7 @@ import { parseContact } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
 import { getUser } from '../../records/accounts/repository';
 import { assertApproved } from '../../records/facilities/approval';
+import { countryOf } from '../../records/facilities/country';
 import type { PayWrite } from './payRules/history';
 
 export interface StaffContact {
@@ -13,7 +14,7 @@ export interface StaffContact {
 export async function readStaffContact(
   { tx, facility, userId }: PayWrite,
   typed: string,
-  country?: string,
+  country = countryOf(facility),
 ): Promise<StaffContact> {
   if (!typed) return { contact: null, userId: null };
   const { kind, value } = parseContact(typed, country);

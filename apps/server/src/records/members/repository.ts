@@ -22,9 +22,19 @@ export async function recountMileage(tx: Tx, facilityId: string): Promise<void> 
 export async function clearLevel(tx: Tx, facilityId: string, levelId: string): Promise<void> {
   await tx
     .updateTable('members')
-    .set({ levelId: null })
+    .set({ levelId: null, archivedLevelId: levelId })
     .where('facilityId', '=', facilityId)
     .where('levelId', '=', levelId)
+    .execute();
+}
+
+/** Whoever was given another level meanwhile keeps that one. */
+export async function restoreLevel(tx: Tx, facilityId: string, levelId: string): Promise<void> {
+  await tx
+    .updateTable('members')
+    .set((eb) => ({ levelId: eb.fn.coalesce('levelId', 'archivedLevelId'), archivedLevelId: null }))
+    .where('facilityId', '=', facilityId)
+    .where('archivedLevelId', '=', levelId)
     .execute();
 }
 

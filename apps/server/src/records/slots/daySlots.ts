@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { fromJson } from '../../database/tables/columns';
 import { day, id, iso } from '../../http/fields';
 import { memoized } from '../../memoized';
+import { onPublicSale } from '../catalog/onSale';
 import type { Facility } from '../facilities/facility';
 import { FreeTime, longestMinutesIn } from './freeTime';
 import type { Provider } from './freeTime';
@@ -51,12 +52,14 @@ export const narrowed = (
   instructors: instructors.filter(({ id }) => id === (instructorId ?? id)),
 });
 
-function cheapestTickets({ tickets }: Timetable): Map<string, SessionSlot['ticket']> {
+function cheapestTickets({ tickets, classTypes }: Timetable): Map<string, SessionSlot['ticket']> {
   return new Map(
-    tickets.toReversed().flatMap(({ id: passTypeId, price, allowedClassTypeIds }) => {
-      const ticket = { passTypeId, price };
-      return fromJson(allowedClassTypeIds).map((classTypeId) => [classTypeId, ticket] as const);
-    }),
+    onPublicSale(tickets, classTypes)
+      .reverse()
+      .flatMap(({ id: passTypeId, price, allowedClassTypeIds }) => {
+        const ticket = { passTypeId, price };
+        return fromJson(allowedClassTypeIds).map((classTypeId) => [classTypeId, ticket] as const);
+      }),
   );
 }
 

@@ -7,12 +7,13 @@ import { packedRows } from '../../database/packedRows';
 import { preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { MAX_SESSION_MINUTES } from '../catalog/limits';
+import { SALE_COLUMNS } from '../catalog/onSale';
+import type { ForSale } from '../catalog/onSale';
 import { seatsTaken } from '../sessions/viewRepository';
 import { INSTRUCTOR_IS_PUBLIC } from '../staff/publicRepository';
 
 const CLASS_TYPE = ['id', 'name', 'sport', 'kind', 'colour', 'capacity', 'minutes', 'archivedAt'] as const;
 const TEACHER = ['id', 'name', 'sports', 'availability', 'hiredOn', 'lastDay'] as const;
-const TICKET = ['id', 'price', 'allowedClassTypeIds'] as const;
 const OCCUPANT = [
   'id',
   'classTypeId',
@@ -28,20 +29,18 @@ const OCCUPANT = [
 
 export type ClassType = Pick<Row<'classTypes'>, (typeof CLASS_TYPE)[number]>;
 export type Teacher = Pick<Row<'instructors'>, (typeof TEACHER)[number]>;
-type Ticket = Pick<Row<'passTypes'>, (typeof TICKET)[number]>;
 export type Occupant = Pick<Row<'sessions'>, (typeof OCCUPANT)[number]>;
 
 const classTypes = packedRows<ClassType>(CLASS_TYPE);
 const teachers = packedRows<Teacher>(TEACHER);
-const tickets = packedRows<Ticket>(TICKET);
+const tickets = packedRows<ForSale>(SALE_COLUMNS);
 const occupants = packedRows<Occupant>(OCCUPANT);
 
 /** All that a facility's slots are worked out from, besides the facility itself and the time. */
 export interface Timetable {
   classTypes: ClassType[];
   instructors: Teacher[];
-  /** Cheapest first. */
-  tickets: Ticket[];
+  tickets: ForSale[];
   /** The sessions that take up time within the span that was read, in order. */
   occupants: Occupant[];
 }
@@ -54,8 +53,7 @@ export interface PackedTimetable extends Record<keyof Timetable, string> {
 const packTimetable = preparedRow(
   (db, facilityId: string, earliestStart: Instant, from: Instant, until: Instant, now: Instant) => {
     const here = sql`"facilityId" = ${facilityId}`;
-    const onSale = sql`
-    select * from "passTypes" where ${here} and kind = 'oneTime' and "archivedAt" is null`;
+    const oneTime = sql`select * from "passTypes" where ${here} and kind = 'oneTime'`;
     const during = sql`${here} and "startsAt" > ${earliestStart} and "startsAt" < ${until} and "endsAt" > ${from}`;
     // Where an edit is taking a session counts as someone's own slot: taken up, and not offered.
     const sessions = sql`
@@ -69,7 +67,7 @@ const packTimetable = preparedRow(
     return sql<PackedTimetable>`
     select ${classTypes.pack(db, sql`select * from "classTypes" where ${here}`)} as "classTypes",
       ${teachers.pack(db, sql`select * from instructors where ${here} and ${INSTRUCTOR_IS_PUBLIC}`)} as instructors,
-      ${tickets.pack(db, onSale)} as tickets,
+      ${tickets.pack(db, oneTime)} as tickets,
       ${occupants.pack(db, sessions)} as occupants,
       (select min("expiresAt") from holds where "expiresAt" > ${now}) as "nextLapse"`;
   },
@@ -97,7 +95,7 @@ const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1
 export const unpackTimetable = (packed: Record<keyof Timetable, string>): Timetable => ({
   classTypes: classTypes.unpack(packed.classTypes).sort(byId),
   instructors: teachers.unpack(packed.instructors).sort(byId),
-  tickets: tickets.unpack(packed.tickets).sort((a, b) => a.price - b.price || byId(a, b)),
+  tickets: tickets.unpack(packed.tickets),
   occupants: occupants
     .unpack(packed.occupants)
     .filter((session) => !session.onDemand || session.bookedCount > 0)

@@ -19,7 +19,7 @@ export type FreeChoice = z.infer<typeof freeChoice>;
 const offering = {
   classType: classTypeLabel,
   instructor: instructorLabel.nullable(),
-  /** The cheapest one-time ticket that covers it. */
+  /** The cheapest one-time ticket on public sale that covers it. One for first-timers only if there is no other. */
   ticket: z.object({ passTypeId: z.string(), price: z.int() }).nullable(),
 };
 

@@ -37,6 +37,11 @@ export const facilities = {
   noOffer: 'This facility is not on offer to you. Its owner may have withdrawn the offer.',
   'notAllowed.newOwner': 'This facility has a new owner.',
   notManager: ({ name }: Named): string => `${name} works the front desk. Make them a manager first.`,
+  'notOnSale.noClass': ({ name }: Named): string =>
+    `${name} is not on sale, since every class that it allows is archived.`,
+  firstTimersOnly: ({ name }: Named): string => `${name} is only for someone’s first pass at this facility.`,
+  newMessage: ({ name }: Named): string =>
+    `${name} has written again. Read that before you close the inquiry.`,
   operatorOnly: 'Ask the owner or a manager to change your name, contact or hire date.',
   photoTooDemanding:
     'That photo takes too much memory or time to read. Save it smaller, or as a JPEG that is not progressive.',
