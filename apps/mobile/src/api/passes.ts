@@ -1,11 +1,13 @@
 import { useFacility } from '../session';
 import { api } from './client';
-import { useApiMutation, useApiQuery, type Query, type Write } from './hooks';
-import type { Body, Reply } from './types';
+import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
+import type { DaySlots, SlotFilter } from './slots';
+import type { Body, ItemOf, Reply } from './types';
 
 const CARRY_OVERS = '/facilities/{facilityId}/carry-overs';
 const PASS = '/facilities/{facilityId}/memberships/{membershipId}';
 const HISTORY = `${PASS}/history` as const;
+const SLOTS = `${PASS}/slots` as const;
 const QUOTE = `${PASS}/refund-quote` as const;
 const REFUNDS = `${PASS}/refunds` as const;
 const FREEZES = `${PASS}/freezes` as const;
@@ -29,11 +31,18 @@ export function useDeskPass(membershipId: string): Query<DeskPass> {
   return useApiQuery(['deskPass', params], () => api.GET(PASS, { params }));
 }
 
-export function useDeskPassHistory(membershipId: string): Query<Reply<typeof HISTORY>['items']> {
-  const params = usePassParams(membershipId);
-  return useApiQuery(['deskPassHistory', params], () => api.GET(HISTORY, { params }), {
-    select: ({ items }) => items,
-  });
+export function useDeskPassHistory(membershipId: string): PagedQuery<ItemOf<typeof HISTORY>> {
+  const { path } = usePassParams(membershipId);
+  return usePagedQuery(['deskPassHistory', path], (cursor) =>
+    api.GET(HISTORY, { params: { path, query: { cursor } } }),
+  );
+}
+
+export function useDeskPassSlots(membershipId: string, filter: SlotFilter): PagedQuery<DaySlots> {
+  const { path } = usePassParams(membershipId);
+  return usePagedQuery(['deskPassSlots', path, filter], (cursor) =>
+    api.GET(SLOTS, { params: { path, query: { ...filter, cursor } } }),
+  );
 }
 
 /** Never kept once its screen closes, since a form starts from these amounts. */

@@ -1,6 +1,7 @@
 import type { Credit } from '@facility/domain/credits';
 import { useFacility } from '../session';
 import { api } from './client';
+import { everyPage } from './everyPage';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
 import type { Body, ItemOf, Reply } from './types';
 
@@ -36,9 +37,9 @@ export function useSale(paymentId: string): Query<Sale> {
 
 export function useMemberSales(memberId: string): Query<ItemOf<typeof MEMBER_SALES>[]> {
   const path = { facilityId: useFacility().facilityId, memberId };
-  return useApiQuery(['memberSales', path], () => api.GET(MEMBER_SALES, { params: { path } }), {
-    select: ({ items }) => items,
-  });
+  return useApiQuery(['memberSales', path], () =>
+    everyPage((query) => api.GET(MEMBER_SALES, { params: { path, query } })),
+  );
 }
 
 export function useSellPass(): Write<NewSale, Sale> {

@@ -24,6 +24,7 @@ import { reviewRoutes } from './reviews/routes';
 import { saleRoutes } from './sales/routes';
 import { cancelledRosterRoute } from './schedule/cancelledRoster';
 import { queueRoute } from './schedule/queue';
+import { rosterRoutes } from './schedule/rosterRoutes';
 import { scheduleRoutes } from './schedule/routes';
 import { exportRoutes } from './settlement/exports/routes';
 import { settlementRoutes } from './settlement/routes';
@@ -50,6 +51,7 @@ export const ROUTES: Route[] = [
   ...facilityRoutes,
   ...catalogRoutes,
   ...scheduleRoutes,
+  ...rosterRoutes,
   cancelledRosterRoute,
   queueRoute,
   ...payRuleRoutes,

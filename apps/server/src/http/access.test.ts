@@ -38,6 +38,7 @@ const EXCEPTIONS = {
     `GET ${F}/sessions/{sessionId}/cancelled-roster`,
     `GET ${F}/sessions/{sessionId}/waitlist`,
     `POST ${F}/sessions/{sessionId}/roster`,
+    `POST ${F}/sessions/{sessionId}/attendance`,
     ...['PUT', 'DELETE'].map((method) => `${method} ${F}/sessions/{sessionId}/roster/{bookingId}`),
   ],
   owner: [

@@ -16,6 +16,9 @@ const ALLOWED = [
   ...['GET /members', 'GET /member-names', 'POST /members', `GET ${MEMBER}`, `PATCH ${MEMBER}`],
   ...[`GET ${MEMBER}/activity`, `GET ${MEMBER}/mileage`, `GET ${MEMBER}/sales`],
 
+  ...[`GET ${MEMBER}/memberships`, `GET ${PASS}/slots`, `POST ${SESSION}/walk-ins`],
+  ...[`POST ${SESSION}/attendance`, `POST ${SESSION}/roster/{bookingId}/move`],
+
   ...['GET /class-types', 'GET /pass-types', 'GET /levels', 'GET /coupons', 'GET /instructors'],
 
   ...['POST /sales', 'GET /sales/{paymentId}', 'POST /sales/{paymentId}/payments'],
@@ -76,8 +79,9 @@ test('every other route refuses it, and teaching there opens nobody else’s pay
 test('the listed routes let it in, and no answer holds anyone’s pay', async () => {
   const pay = /7,?654,?321|900,?000|"(visitValue|withholding|bankAccount|payroll|statements?)"/;
   expect(JSON.stringify(await place.owner.get(`${place.facility.path}/instructors`))).toMatch(pay);
-  const readsFirst = operations.toSorted((a, b) => Number(a.method !== 'get') - Number(b.method !== 'get'));
-  for (const operation of readsFirst.filter(({ frontDesk }) => frontDesk)) {
+  const turnOf = ({ method }) => ({ get: 0, delete: 2 })[method] ?? 1;
+  const inTurn = operations.toSorted((a, b) => turnOf(a) - turnOf(b));
+  for (const operation of inTurn.filter(({ frontDesk }) => frontDesk)) {
     // Starting a kiosk signs its caller out.
     const { status, body } = await ask(await place.facility.frontDesk(), operation);
     expect([200, 201, 400, 409], `${operation.name} ${body.message}`).toContain(status);

@@ -38,6 +38,7 @@ const WINDING_DOWN = [
     'PUT /sessions/:sessionId/roster/:bookingId',
     'DELETE /sessions/:sessionId/roster/:bookingId',
   ],
+  'POST /sessions/:sessionId/attendance',
   ...['POST /memberships/:membershipId/refunds', 'POST /memberships/:membershipId/freezes'],
   'POST /memberships/:membershipId/freezes/:freezeId/end',
   ...['DELETE /photos/:photoId', 'DELETE /notices/:noticeId', 'DELETE /managers/:managerId'],

@@ -1,7 +1,7 @@
 import { addDays } from '../calendar';
 import type { Day } from '../calendar';
 import type { PassKind } from '../vocabulary';
-import { lastValidDay, lengthOf, sharedDays } from './status';
+import { isFrozenOn, lastValidDay, lengthOf, sharedDays } from './status';
 import type { DayRange } from './status';
 
 interface Cover {
@@ -44,4 +44,25 @@ export function renewalsOf<Pass extends HeldCover>(
   const startsOn = addDays(pass.endsOn, 1);
   const next = startsOn > today && held.find((one) => one.startsOn === startsOn && renews(one, pass));
   return next ? [next, ...renewalsOf(next, held, today)] : [];
+}
+
+interface Ending {
+  pass: DayRange;
+  freezes: readonly DayRange[];
+  today: Day;
+  /** What the pass is changed for, or what comes back when a change is voided. */
+  replacement?: HeldCover;
+}
+
+/**
+ * Where a waiting renewal starts once the pass before it has ended early. It takes over on the next day that the
+ * member could have used, since today counts as used. After a change it follows the new pass, if it renews that too.
+ */
+export function renewalStartAfter({ pass, freezes, today, replacement }: Ending, renewal: HeldCover): Day {
+  if (replacement && (!renews(renewal, replacement) || replacement.startsOn > renewal.startsOn))
+    return renewal.startsOn;
+  const free = replacement ? addDays(replacement.endsOn, 1) : pass.startsOn;
+  let day = free > today ? free : addDays(today, 1);
+  while (!replacement && isFrozenOn(freezes, day)) day = addDays(day, 1);
+  return day;
 }

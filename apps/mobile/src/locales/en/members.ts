@@ -12,6 +12,7 @@ export const members = {
   status: {
     new: 'New',
     expiring: 'Expiring',
+    runningLow: 'Running low',
     active: 'Active',
     frozen: 'Frozen',
     expired: 'Expired',

@@ -39,6 +39,15 @@ export interface MemberTables {
     listed: Generated<Flag>;
     /** When their first pass was paid, unless one was carried over. `deriveJoining` keeps it. */
     joinedAt: Instant | null;
+    /**
+     * Triggers keep these three, and only `groupRepository` reads them. The last day of any pass that is not ended:
+     * empty if all are, and null for someone who never held one.
+     */
+    heldUntil: Day | null;
+    /** Of those, the last day of one that is no ticket and has a session left, or counts none. */
+    usableUntil: Day | null;
+    /** And of a session pass with two or fewer left. */
+    lowUntil: Day | null;
     createdAt: Instant;
     deletedAt: Instant | null;
     /** The record that took this one's place. Only locked months still name this one. */

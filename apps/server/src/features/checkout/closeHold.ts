@@ -14,8 +14,8 @@ import { isOpenToPublic } from '../../records/facilities/approval';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import { SHORTEST_WAIT_MS } from '../../records/jobs/runner';
+import { returnBenefits } from '../../records/loyalty/benefits';
 import { addMileage, mileageRateOf } from '../../records/loyalty/mileageRepository';
-import { returnCoupon } from '../../records/loyalty/repository';
 import { addToBalance } from '../../records/passes/balanceRepository';
 import { issuePass } from '../../records/passes/issuePass';
 import { endFollowUp, planFollowUp } from '../../records/payments/followUp';
@@ -50,14 +50,7 @@ async function giveEverythingBack(tx: Tx, payment: Payment, hold: Row<'holds'>, 
     await giveSeatsBack(tx, hold.sessionId, 1, now);
     await removeUnbookedSlot(tx, hold.sessionId);
   }
-  await returnCoupon(tx, payment.id);
-  await addMileage(tx, {
-    memberId: payment.memberId,
-    delta: payment.mileageUsed,
-    cause: 'notBought',
-    paymentId: payment.id,
-    at: now,
-  });
+  await returnBenefits(tx, payment, now);
 }
 
 /** Returns the failed payment, or undefined if its hold had ended already. */

@@ -1,21 +1,14 @@
-import type { Day } from '@facility/domain/calendar';
-import { billFor } from '@facility/domain/pricing';
-import type { Bill } from '@facility/domain/pricing';
 import { conflict, found, invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
-import type { Db } from '../../database/database';
 import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Row } from '../../database/tables';
 import { toJson } from '../../database/tables/columns';
 import { claimSeat } from '../../records/bookings/claimSeat';
-import { listUsableCoupons } from '../../records/loyalty/coupons';
-import { addMileage } from '../../records/loyalty/mileageRepository';
-import { spendCoupon } from '../../records/loyalty/repository';
+import { readBill, spendBenefits } from '../../records/loyalty/benefits';
 import { changeProfile } from '../../records/members/changeProfile';
 import { ensureMemberRecord } from '../../records/members/memberRecord';
-import type { Member } from '../../records/members/repository';
 import { findBuyersRecord } from '../../records/members/sightRepository';
 import { assertSoldTo } from '../../records/passes/assignable';
 import { assertRoomForPass } from '../../records/passes/repository';
@@ -28,19 +21,6 @@ import { lockFacilityForSlot, resolveSlot } from '../../records/slots/resolveSlo
 import { assertOnSale, offerFor, termsVersionOf } from './offer';
 import { getPassTypeById } from './repository';
 import type { Order } from './schemas';
-
-async function billOf(db: Db, member: Member, price: number, order: Order, today: Day): Promise<Bill> {
-  const coupons = order.couponId ? await listUsableCoupons(db, member, today) : [];
-  const coupon = coupons.find(({ id }) => id === order.couponId);
-  if (order.couponId && !coupon) {
-    throw conflict('couponUnavailable', 'couponId');
-  }
-  const bill = billFor(price, coupon, order.mileage ?? 0);
-  if (bill.mileageUsed > Math.max(0, member.mileage)) {
-    throw conflict('notEnoughMileage', 'mileage');
-  }
-  return bill;
-}
 
 /** Commits a pending payment that holds the seat, the coupon and the mileage. Returns its id. */
 export function openHold(context: Context, userId: string, order: Order): Promise<string> {
@@ -68,7 +48,7 @@ export function openHold(context: Context, userId: string, order: Order): Promis
     const offer = await offerFor(tx, facility, passType, { session, memberId: member.id, now });
     if (session) await claimSeat(tx, session, { facilityId: facility.id, member, now, bookedBy: userId });
 
-    const { total, couponDiscount, mileageUsed } = await billOf(
+    const { total, couponDiscount, mileageUsed } = await readBill(
       tx,
       member,
       passType.price,
@@ -105,15 +85,12 @@ export function openHold(context: Context, userId: string, order: Order): Promis
       },
       { sessionId: session?.id ?? null, offer: toJson(offer), expiresAt },
     );
-    if (couponId && couponDiscount > 0)
-      await spendCoupon(tx, { couponId, memberId: member.id, paymentId, usedAt: now });
-    await addMileage(tx, {
-      memberId: member.id,
-      delta: -mileageUsed,
-      cause: 'spent',
-      paymentId,
-      at: now,
-    });
+    await spendBenefits(
+      tx,
+      { id: paymentId, memberId: member.id, couponDiscount, mileageUsed },
+      couponId,
+      now,
+    );
     const payment = { id: paymentId, type: 'purchase', facilityId: facility.id } as const;
     await planFollowUp(tx, payment, { now, runAt: expiresAt });
     freeKeyIfItFails(tx, paymentId);

@@ -1,5 +1,7 @@
 import { formatPhone } from '@facility/domain/contact';
 import { readMemberSearch } from '@facility/domain/passes/memberSearch';
+import type { MemberSort } from '@facility/domain/passes/memberStatus';
+import { dayAt } from '@facility/domain/zones';
 import type { Expression, SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -9,32 +11,46 @@ import { id, text } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { listLevels } from '../../records/loyalty/repository';
-import { matchesFilter, readStatuses, visibleAt } from '../../records/members/groupRepository';
-import { hasLevel, listCurrentPasses, listMembers, matchesSearch } from './repository';
-import type { ListedMember } from './repository';
+import { countMembers, matchesFilter, readStatuses, visibleAt } from '../../records/members/groupRepository';
+import { listMembers, sortingBy } from './listRepository';
+import type { ListedMember, Sorting } from './listRepository';
+import { hasLevel, listCurrentPasses, matchesSearch } from './repository';
 import type { MemberName, MemberQuery, MemberRow, SearchQuery } from './schemas';
 
-const position = z.tuple([text(2000), id]);
+const byName = [text(2000), id] as const;
+
+const POSITIONS: Record<MemberSort, z.ZodType<(string | number)[]>> = {
+  name: z.tuple(byName),
+  lastDay: z.tuple([text(10), ...byName]),
+  joined: z.tuple([z.int(), ...byName]),
+};
+
+const ALPHABETICALLY: Sorting = { order: 'asc' };
 
 async function readPage(
   db: Db,
   conditions: Expression<SqlBool>[],
-  { cursor, limit }: PageRequest,
+  sorting: Sorting,
+  { cursor, limit, sort = 'name' }: PageRequest & { sort?: MemberSort },
 ): Promise<Page<ListedMember>> {
-  const rows = await listMembers(db, conditions, readCursor(cursor, position), limit + 1);
-  return toPage(rows, limit, (member) => [member.searchName, member.id]);
+  const after = readCursor(cursor, POSITIONS[sort]);
+  const rows = await listMembers(db, conditions, sorting, { after, limit: limit + 1 });
+  return toPage(rows, limit, ({ sortKey, searchName, id }) =>
+    sortKey === undefined ? [searchName, id] : [sortKey, searchName, id],
+  );
 }
 
 export async function findMembers(
   { database: { db }, clock }: Context,
   { facility }: StaffActor,
   query: MemberQuery,
-): Promise<Page<MemberRow>> {
+): Promise<Page<MemberRow> & { total: number }> {
   const now = clock.now();
   const conditions = [visibleAt(facility.id), matchesSearch(facility.id, readMemberSearch(query.search))];
   if (query.levelId) conditions.push(hasLevel(query.levelId));
   if (query.status) conditions.push(matchesFilter(query.status, facility, now));
-  const { items, nextCursor } = await readPage(db, conditions, query);
+  const sorting = sortingBy(query.sort, query.order, facility, now);
+  const { items, nextCursor } = await readPage(db, conditions, sorting, query);
 
   const levels = await listLevels(db, facility.id);
   const ids = items.map((member) => member.id);
@@ -42,11 +58,13 @@ export async function findMembers(
   const current = await listCurrentPasses(db, facility, ids, now);
   return {
     nextCursor,
+    total: query.cursor || nextCursor ? await countMembers(db, conditions) : items.length,
     items: items.map((member) => ({
       ...member,
       phoneText: member.phone && formatPhone(member.phone),
       level: levels.find((level) => level.id === member.levelId) ?? null,
       status: statuses.get(member.id) ?? 'noPass',
+      joinedOn: member.joinedAt === null ? null : dayAt(member.joinedAt, facility.timeZone),
       pass: current.find((pass) => pass.memberId === member.id) ?? null,
     })),
   };
@@ -59,9 +77,10 @@ export async function findMemberNames(
   query: SearchQuery,
 ): Promise<Page<MemberName>> {
   const search = readMemberSearch(query.search);
-  if (isOperator) return readPage(db, [visibleAt(facility.id), matchesSearch(facility.id, search)], query);
+  const visible = visibleAt(facility.id);
+  if (isOperator) return readPage(db, [visible, matchesSearch(facility.id, search)], ALPHABETICALLY, query);
   const { words } = search;
-  const conditions = [visibleAt(facility.id), matchesSearch(facility.id, { words })];
-  const members = words.length > 0 ? await listMembers(db, conditions, undefined, 20) : [];
+  const conditions = [visible, matchesSearch(facility.id, { words })];
+  const members = words.length > 0 ? await listMembers(db, conditions, ALPHABETICALLY, { limit: 20 }) : [];
   return { items: members.map((member) => ({ ...member, phoneLast4: null })), nextCursor: null };
 }

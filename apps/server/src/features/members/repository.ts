@@ -7,7 +7,6 @@ import { contains } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 import { isCurrentAt } from '../../records/members/groupRepository';
 import type { Place } from '../../records/members/groupRepository';
-import type { Member } from '../../records/members/repository';
 import type { Pass } from '../../records/passes/repository';
 
 const eb = expressionBuilder<Tables, 'members'>();
@@ -35,30 +34,6 @@ export function matchesSearch(
 }
 
 export const hasLevel = (levelId: string): Expression<SqlBool> => eb('members.levelId', '=', levelId);
-
-export type ListedMember = Pick<Member, 'id' | 'name' | 'searchName' | 'phone' | 'phoneLast4' | 'levelId'>;
-
-/** By name, from just after a name and id. */
-export function listMembers(
-  db: Db,
-  conditions: Expression<SqlBool>[],
-  after: [string, string] | undefined,
-  limit: number,
-): Promise<ListedMember[]> {
-  const byName = db.selectFrom('members').orderBy('searchName').orderBy('id');
-  // The page is found in the index alone. Asked for other columns too, PostgreSQL reads every row that it passes.
-  const page = byName
-    .select('id')
-    .where(eb.and(conditions))
-    .$if(after !== undefined, (query) =>
-      query.where(sql<SqlBool>`("searchName", id) > (${sql.join(after ?? [])})`),
-    )
-    .limit(limit);
-  return byName
-    .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId'])
-    .where('id', 'in', page)
-    .execute();
-}
 
 export type PassSummary = Pick<Pass, 'id' | 'memberId' | 'name' | 'remainingSessions' | 'endsOn'>;
 

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { DONE, done, id } from '../../http/fields';
 import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
+import { getMember } from '../../records/members/repository';
+import { deskMembershipView } from '../../records/passes/membershipView';
 import { findMemberNames, findMembers } from './findMembers';
 import { answerAboutRecord, readSeenRecords, seenRecord } from './ownRecords';
-import { readMember } from './readMember';
+import { readMember, readMemberPasses } from './readMember';
 import { addMember, changeMember, mergeIntoMember } from './saveMember';
 import {
   memberChanges,
@@ -22,9 +24,9 @@ export const memberRoutes = [
     path: '/facilities/:facilityId/members',
     access: 'operator',
     frontDesk: true,
-    summary: 'Members by name, searched and filtered',
+    summary: 'Members, searched, filtered and sorted, and how many match',
     query: memberQuery,
-    response: pageOf(memberRow),
+    response: pageOf(memberRow).extend({ total: z.int() }),
     handle: ({ context, actor, query }) => findMembers(context, actor, query),
   }),
   route({
@@ -53,10 +55,23 @@ export const memberRoutes = [
     path: '/facilities/:facilityId/members/:memberId',
     access: 'operator',
     frontDesk: true,
-    summary: 'A member with all their passes',
+    summary: 'A member with their next booking, last visit, balance and passes',
     response: memberView,
     handle: ({ context, actor, params }) =>
       readMember(context.database.db, actor.facility, params.memberId, context.clock.now()),
+  }),
+  route({
+    method: 'GET',
+    path: '/facilities/:facilityId/members/:memberId/memberships',
+    access: 'operator',
+    frontDesk: true,
+    summary: 'A member’s passes: current ones, then unpaid ones, then the rest',
+    query: z.object(pageFields),
+    response: pageOf(deskMembershipView),
+    async handle({ context: { database, clock }, actor: { facility }, params, query }) {
+      const { id: memberId } = await getMember(database.db, facility.id, params.memberId);
+      return readMemberPasses(database.db, facility, memberId, clock.now(), query);
+    },
   }),
   route({
     method: 'PATCH',

@@ -2,7 +2,6 @@ import { parsePhone } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
-import { newId } from '../../database/ids';
 import { personKey, takeLocks } from '../../database/locks';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
@@ -10,13 +9,13 @@ import { assertNotClosed } from '../../records/facilities/approval';
 import { countryOf } from '../../records/facilities/country';
 import { lockFacility } from '../../records/facilities/facility';
 import { getLevelInUse } from '../../records/loyalty/repository';
+import { changeContacts, typedContacts } from '../../records/members/changeContacts';
 import { firstPhoneOf, listContacts, listMembersReachedAt } from '../../records/members/contactRepository';
-import { assertNotDeleted } from '../../records/members/memberRecord';
+import { addDeskRecord, assertNotDeleted } from '../../records/members/memberRecord';
 import { findMergedInto } from '../../records/members/mergeRepository';
 import { nameColumns, phoneColumns } from '../../records/members/ownRepository';
-import { getMember, insertMember, updateMember } from '../../records/members/repository';
+import { getMember, updateMember } from '../../records/members/repository';
 import type { Member } from '../../records/members/repository';
-import { changeContacts, typedContacts } from './changeContacts';
 import { mergeMembers } from './mergeMembers';
 import type { Merge } from './mergeMembers';
 import { readMember } from './readMember';
@@ -73,13 +72,7 @@ async function beginSaving(tx: Tx, { clock }: Context, actor: StaffActor): Promi
 export const addMember = (context: Context, actor: StaffActor, input: NewMember): Promise<MemberView> =>
   context.database.write(async (tx) => {
     const saving = await beginSaving(tx, context, actor);
-    const member = await insertMember(tx, {
-      ...nameColumns(input.name),
-      id: newId(),
-      facilityId: actor.facility.id,
-      inflowSource: 'walkIn',
-      createdAt: saving.now,
-    });
+    const member = await addDeskRecord(tx, actor.facility.id, input.name, saving.now);
     return applyChanges(tx, member, input, saving);
   });
 

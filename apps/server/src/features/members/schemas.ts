@@ -1,19 +1,25 @@
-import { MEMBER_FILTERS, MEMBER_STATUSES } from '@facility/domain/passes/memberStatus';
+import {
+  MEMBER_FILTERS,
+  MEMBER_SORTS,
+  MEMBER_STATUSES,
+  SORT_ORDERS,
+} from '@facility/domain/passes/memberStatus';
 import { MAX_MEMBER_NOTES_LENGTH, MAX_SEARCH_LENGTH } from '@facility/domain/textLimits';
 import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { country, day, id, line, text, weeklyBlocks } from '../../http/fields';
 import { pageFields } from '../../http/paging';
 import { deskMembershipView } from '../../records/passes/membershipView';
+import { localMoment } from '../../records/sessions/sessionView';
 
 export const searchQuery = z.object({ ...pageFields, search: text(MAX_SEARCH_LENGTH).default('') });
 
 export const memberQuery = searchQuery.extend({
   status: z.enum(MEMBER_FILTERS).optional(),
   levelId: id.optional(),
+  sort: z.enum(MEMBER_SORTS).default('name').describe('`lastDay` is that of their current passes.'),
+  order: z.enum(SORT_ORDERS).default('asc'),
 });
-
-export const MAX_CONTACTS = 10;
 
 const memberDetails = z
   .object({
@@ -61,6 +67,7 @@ const memberFields = z.object({
   phoneText: z.string().nullable(),
   level: z.object({ id: z.string(), name: z.string() }).nullable(),
   status: z.enum(MEMBER_STATUSES),
+  joinedOn: day.nullable(),
 });
 
 export const memberRow = memberFields
@@ -79,6 +86,8 @@ export const memberName = z
   })
   .meta({ id: 'MemberName' });
 
+const visit = localMoment.extend({ bookingId: z.string(), sessionId: z.string(), className: z.string() });
+
 export const memberView = memberFields
   .extend({
     /** The first of `contacts`. */
@@ -91,8 +100,10 @@ export const memberView = memberFields
     availability: weeklyBlocks,
     notes: z.string(),
     mileage: z.int(),
-    joinedOn: day.nullable(),
-    memberships: z.array(deskMembershipView),
+    nextBooking: visit.nullable(),
+    lastVisit: visit.nullable(),
+    owed: z.int().describe('The balance of all their passes.'),
+    memberships: z.array(deskMembershipView).describe('The first page of the member’s `/memberships`.'),
   })
   .meta({ id: 'Member' });
 

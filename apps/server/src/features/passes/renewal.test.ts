@@ -59,3 +59,46 @@ it('leaves a pass that was given a day of its own', async () => {
   await owner.post(`${passPath(first)}/freezes`, { startsOn: '2026-09-16', endsOn: '2026-09-22' });
   expect(await daysOf(later)).toBe('12-01 12-30');
 });
+
+it('closes the gap when the held pass is refunded, transferred or voided', async () => {
+  const { first, sold, sell, month, daysOf, owner, facility, path, passPath, refund } = await withMonth();
+  const second = await sold();
+  const third = await sell({ passTypeId: month.id });
+  const fourth = await sold();
+  await refund(first, 0);
+  expect([await daysOf(second), await daysOf(fourth)]).toEqual(['09-16 10-15', '11-15 12-14']);
+  await owner.post(`${path}/sales/${third.id}/void`, { reason: 'Typed twice' });
+  expect(await daysOf(fourth)).toBe('10-16 11-14');
+  await owner.post(`${passPath(second)}/transfer`, { memberId: (await facility.member()).id });
+  expect(await daysOf(fourth)).toBe('09-16 10-15');
+});
+
+it('waits out the freeze of a pass that is refunded, and stays put if the pass stays usable', async () => {
+  const { first, sold, daysOf, owner, passPath, refund } = await withMonth();
+  const second = await sold();
+  await owner.post(`${passPath(first)}/freezes`, { startsOn: '2026-09-14', endsOn: '2026-09-20' });
+  await refund(first, 1000, { endsPass: false });
+  expect(await daysOf(second)).toBe('10-02 10-31');
+  await refund(first, 1000);
+  expect(await daysOf(second)).toBe('09-21 10-20');
+});
+
+it('follows the pass that the held one is changed for, and goes back when that is voided', async () => {
+  const { first, sold, daysOf, owner, member, path, passPath, period, yoga, ten, visit } = await withMonth();
+  const second = await sold();
+  const change = async (id, passTypeId, price) =>
+    (await owner.post(`${passPath(id)}/change`, { passTypeId, price, method: 'cash' })).membership;
+  const longer = await change(first, (await period([yoga], 60)).id, 300_000);
+  expect([await daysOf(longer.id), await daysOf(second)]).toEqual(['09-15 11-13', '11-14 12-13']);
+  const sale = await owner.get(`${path}/sales/${longer.purchaseId}`);
+  expect(sale.replacedPassName).toBe('30 days');
+  await owner.post(`${path}/sales/${sale.id}/void`, { reason: 'Wrong member' });
+  expect(await daysOf(second)).toBe('09-25 10-24');
+
+  const booking = await visit(second, '2026-09-26');
+  const fortnight = await change(first, (await period([yoga], 14)).id, 10_000);
+  expect(await daysOf(second)).toBe('09-29 10-28');
+  expect(await member.get(`/bookings/${booking.id}`)).toMatchObject({ pass: { id: fortnight.id } });
+  await change(fortnight.id, ten.id, 200_000);
+  expect(await daysOf(second)).toBe('09-29 10-28');
+});

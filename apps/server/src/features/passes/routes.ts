@@ -1,6 +1,7 @@
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import { day, id } from '../../http/fields';
+import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
 import { historyEntry, readPassHistory } from '../../records/passChanges/history';
 import { deskMembershipView, readMemberships } from '../../records/passes/membershipView';
@@ -43,10 +44,11 @@ export const passRoutes = [
     access: 'operator',
     frontDesk: true,
     summary: 'A pass’s visits and payments, as its holder sees them',
-    response: z.object({ items: z.array(historyEntry) }),
-    async handle({ context: { database, clock }, actor, params }) {
+    query: z.object(pageFields),
+    response: pageOf(historyEntry),
+    async handle({ context: { database, clock }, actor, params, query }) {
       const pass = await getPass(database.db, actor.facility.id, params.membershipId);
-      return { items: await readPassHistory(database.db, pass, clock.now()) };
+      return slicePage(await readPassHistory(database.db, pass, clock.now()), query);
     },
   }),
   route({

@@ -24,6 +24,7 @@ export async function getSale(db: Db, facilityId: string, paymentId: string): Pr
 export const listSalesBehindPasses = (
   db: Db,
   memberId: string,
+  { skip, take }: { skip: number; take: number },
 ): Promise<Pick<Sale, 'id' | 'passName' | 'amount' | 'paidAt'>[]> =>
   db
     .selectFrom('payments as sale')
@@ -35,6 +36,8 @@ export const listSalesBehindPasses = (
     .where('id', 'in', db.selectFrom('memberships').select('purchaseId').where('memberId', '=', memberId))
     .where('status', '=', 'paid')
     .orderBy('id', 'desc')
+    .limit(take)
+    .offset(skip)
     .$narrowType<{ paidAt: Instant }>()
     .execute();
 

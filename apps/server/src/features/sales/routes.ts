@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
+import { renewal } from '../../records/sales/deskOrder';
 import { balanceRoutes } from './balanceRoutes';
 import { correctSale } from './correctSale';
 import { creditSale, stateRenewal } from './creditSale';
 import { readMemberSales, readSale } from './saleView';
-import { listedSale, newCredit, newSale, reason, renewal, saleCorrection, saleView } from './schemas';
+import { listedSale, newCredit, newSale, reason, saleCorrection, saleView } from './schemas';
 import { sellPass } from './sellPass';
 import { voidSale } from './voidSale';
 
@@ -37,10 +39,10 @@ export const saleRoutes = [
     access: 'operator',
     frontDesk: true,
     summary: 'The sales behind a member’s passes',
-    response: z.object({ items: z.array(listedSale) }),
-    handle: async ({ context, actor, params }) => ({
-      items: await readMemberSales(context.database.db, actor.facility, params.memberId),
-    }),
+    query: z.object(pageFields),
+    response: pageOf(listedSale),
+    handle: ({ context, actor, params, query }) =>
+      readMemberSales(context.database.db, actor.facility, params.memberId, query),
   }),
   route({
     method: 'PATCH',

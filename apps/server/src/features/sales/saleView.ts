@@ -2,11 +2,14 @@ import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
+import { readPage } from '../../http/paging';
+import type { Page, PageRequest } from '../../http/paging';
 import { wordEntries } from '../../records/activity/entryView';
 import { listActivity } from '../../records/activity/readRepository';
 import type { Facility } from '../../records/facilities/facility';
 import { getMember } from '../../records/members/repository';
 import { shownName } from '../../records/members/shownName';
+import { getPass } from '../../records/passes/repository';
 import { isPaid, listRefundsOf } from '../../records/payments/saleRepository';
 import type { Sale } from '../../records/payments/saleRepository';
 import { showCredits } from '../../records/sales/credits';
@@ -29,7 +32,7 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
   const { timeZone, currency } = facility;
   const { sale, payments, writeOffs, pass, price } = await readWholeSale(db, facility.id, paymentId);
   const { owed, writtenOff } = pass;
-  const standing = payments.filter(({ status }) => status === sale.status);
+  const standing = payments.filter(isPaid);
   const refunds = await listRefundsOf(db, ...payments.map(({ id }) => id));
   const changes = await wordEntries(db, await listActivity(db, { subjectId: sale.id }), {
     facility,
@@ -40,6 +43,7 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
     ...showPayment(facility, sale),
     ...showCredits(sale, await listInstructors(db, facility.id)),
     ...{ currency, price, owed, writtenOff },
+    replacedPassName: pass.previousId && (await getPass(db, facility.id, pass.previousId)).name,
     amount: price - owed - writtenOff,
     mileageEarned: sum(standing.map(({ mileageEarned }) => mileageEarned)),
     refundedAmount: sum(standing.map(({ refundedAmount }) => refundedAmount)),
@@ -57,8 +61,15 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
   };
 }
 
-export async function readMemberSales(db: Db, facility: Facility, memberId: string): Promise<ListedSale[]> {
+export async function readMemberSales(
+  db: Db,
+  facility: Facility,
+  memberId: string,
+  request: PageRequest,
+): Promise<Page<ListedSale>> {
   await getMember(db, facility.id, memberId);
-  const sales = await listSalesBehindPasses(db, memberId);
-  return sales.map((sale) => ({ ...sale, paidOn: dayAt(sale.paidAt, facility.timeZone) }));
+  return readPage(request, async (part) => {
+    const sales = await listSalesBehindPasses(db, memberId, part);
+    return sales.map((sale) => ({ ...sale, paidOn: dayAt(sale.paidAt, facility.timeZone) }));
+  });
 }

@@ -1,36 +1,14 @@
 import { CURRENCIES } from '@facility/domain/money';
-import { MAX_PAYMENTS_AT_ONCE } from '@facility/domain/passes/sale';
 import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { amount, day, deskMethod, id, idempotencyKey, line } from '../../http/fields';
 import { creditFields, creditInput } from '../../records/sales/credits';
+import { deskOrder, tender } from '../../records/sales/deskOrder';
 
 export const reason = line(MAX_REASON_LENGTH);
 
-const tender = z.object({ amount: amount.min(1), method: deskMethod });
-
-export const renewal = z.boolean().nullable().describe('Null to follow the member’s earlier passes.');
-
-export const newSale = z.object({
-  memberId: id,
-  passTypeId: id,
-  amount: amount.describe('What is paid now, by `method`. For a deposit, give the price too.'),
-  method: deskMethod,
-  otherPayments: z
-    .array(tender)
-    .max(MAX_PAYMENTS_AT_ONCE - 1)
-    .optional()
-    .describe('More that is paid at the same time, as when card and cash are used together.'),
-  price: amount.optional().describe('The agreed price. What is paid now, unless given.'),
-  /** Today unless given. */
-  paidOn: day.optional(),
-  /** The day of payment unless given. */
-  startsOn: day.optional(),
-  ...creditInput,
-  renewal: renewal.optional(),
-  idempotencyKey: idempotencyKey.optional(),
-});
+export const newSale = deskOrder.extend({ memberId: id, idempotencyKey: idempotencyKey.optional() });
 
 export const newCredit = z.object(creditInput);
 
@@ -70,7 +48,11 @@ export const saleView = payment
     member: named,
     membershipId: z.string(),
     passName: z.string(),
-    price: z.int(),
+    replacedPassName: z
+      .string()
+      .nullable()
+      .describe('If the sale is the difference of a change: the pass that voiding it brings back.'),
+    price: z.int().describe('After coupon and mileage.'),
     amount: z.int().describe('All that has been paid: the price less what is owed or written off.'),
     owed: z.int().describe('The balance.'),
     writtenOff: z.int().describe('The write-offs, and any balance that was cleared when the pass ended.'),

@@ -2,6 +2,7 @@
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
+import { returnBenefits } from '../../records/loyalty/benefits';
 import { addMileage } from '../../records/loyalty/mileageRepository';
 import { readPassSnapshot } from '../../records/passChanges/lockPass';
 import { voidUnusedPass } from '../../records/passChanges/voidPass';
@@ -34,6 +35,7 @@ export const voidSale = (
     assertDeskSale(sale);
     await voidUnusedPass(tx, await readPassSnapshot(tx, facility, sale.membershipId, now), actor);
     for (const payment of payments) await strikeOut(edit, payment, reason);
+    await returnBenefits(tx, sale, now);
     await deriveFromPasses(tx, facility, sale.memberId);
     await edit.note(
       { code: 'sale.voided', ...saleThen({ ...sale, amount: price }, facility), reason },

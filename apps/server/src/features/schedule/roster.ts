@@ -1,6 +1,7 @@
 // Staff's changes to who is in a session. None is bound by the cancel window, and all by the month's lock.
+import { bookingStatusAt } from '@facility/domain/booking';
 import type { Instant } from '@facility/domain/calendar';
-import { found } from '@facility/domain/refusal';
+import { conflict, found } from '@facility/domain/refusal';
 import { rosterWindowsAt, whyCannotMark } from '@facility/domain/sessions/rules';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
@@ -8,6 +9,7 @@ import { personKey, takeLocks } from '../../database/locks';
 import type { StaffActor } from '../../http/access';
 import { markAttendance } from '../../records/bookings/attendance';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
+import { changeBooking } from '../../records/bookings/changeBooking';
 import { placeBooking } from '../../records/bookings/placeBooking';
 import { lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
@@ -15,19 +17,20 @@ import { whatIsGivenBack } from '../../records/passes/giveBack';
 import type { GivenBack } from '../../records/passes/giveBack';
 import { assertChangeable } from '../../records/sessions/changeable';
 import type { Session } from '../../records/sessions/repository';
+import type { SlotChoice } from '../../records/slots/schemas';
 import { getOwnSession } from './chosenSessions';
 import { findRosterCandidate, listRoster } from './rosterRepository';
 import type { RosterEntry } from './rosterRepository';
 import type { Attendance } from './schemas';
 
-interface OpenRoster {
+export interface OpenRoster {
   tx: Tx;
   facility: Facility;
   session: Session;
   now: Instant;
 }
 
-function withRoster<T>(
+export function withRoster<T>(
   { database, clock }: Context,
   actor: StaffActor,
   sessionId: string,
@@ -95,6 +98,48 @@ export function setAttendance(
     if (refusal) throw refusal;
     await markAttendance(tx, entry, status, { by: actor, now });
   });
+}
+
+/** Takes the bookings that staff had before them, so that someone who has booked since is not marked unseen. */
+export function markAllAttended(
+  context: Context,
+  actor: StaffActor,
+  sessionId: string,
+  bookingIds: string[],
+): Promise<{ marked: number }> {
+  const mark = async ({ tx, session, now }: OpenRoster): Promise<{ marked: number }> => {
+    const refusal = whyCannotMark('attended', rosterWindowsAt(session.startsAt, now));
+    if (refusal) throw refusal;
+    const entries = (await listRoster(tx, [session.id])).filter(
+      ({ id, status }) => status === 'reserved' && bookingIds.includes(id),
+    );
+    for (const entry of entries) await markAttendance(tx, entry, 'attended', { by: actor, now });
+    return { marked: entries.length };
+  };
+  return withRoster(context, actor, sessionId, mark, 'exclusive');
+}
+
+/** If the new session is refused, the old booking stands. */
+export function moveFromRoster(
+  context: Context,
+  actor: StaffActor,
+  { sessionId, bookingId }: { sessionId: string; bookingId: string },
+  slot: SlotChoice,
+): Promise<void> {
+  const move = async (roster: OpenRoster): Promise<void> => {
+    const { tx, facility, now } = roster;
+    const entry = await lockEntry(roster, bookingId);
+    if ('sessionId' in slot && slot.sessionId === sessionId) throw conflict('sameSession', 'slot');
+    if (bookingStatusAt(entry, now) !== 'reserved') throw conflict('notMovable');
+    const member = { id: entry.memberId, userId: entry.userId };
+    await changeBooking(tx, bookingId, slot, {
+      facilityId: facility.id,
+      member,
+      by: actor,
+      clock: context.clock,
+    });
+  };
+  return withRoster(context, actor, sessionId, move, 'exclusive');
 }
 
 export function removeFromRoster(

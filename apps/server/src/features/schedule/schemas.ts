@@ -91,6 +91,8 @@ export const sessionDetail = staffSessionView.extend({
   changing: z.boolean(),
   /** The caller assists at it, and so can only read the roster. */
   onlyAssisting: z.boolean(),
+  /** Made by booking free time, and so cancelled when its last member is taken off. */
+  onDemand: z.boolean(),
   checkInOpened: z.boolean(),
   started: z.boolean(),
   roster: z.array(
@@ -99,10 +101,13 @@ export const sessionDetail = staffSessionView.extend({
       memberId: z.string(),
       /** Null once they have deleted their account. */
       name: z.string().nullable(),
+      membershipId: z.string(),
       passName: z.string(),
       oneTime: z.boolean(),
       remainingSessions: z.int().nullable(),
       status: z.enum(BOOKING_STATUSES),
+      /** Nobody has recorded their attendance, though the clock may have made them a no-show. */
+      unmarked: z.boolean(),
       checkInMethod: z.enum(CHECK_IN_METHODS).nullable(),
     }),
   ),

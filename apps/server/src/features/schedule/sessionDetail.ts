@@ -33,6 +33,7 @@ export function readSessionDetail(
       following: session.cancelledAt === null ? sessions - 1 : sessions,
       monthLocked: isLocked(facility, view.day),
       changing: session.changeId !== null,
+      onDemand: session.onDemand === 1,
       onlyAssisting: isOnlyAssisting(actor, session),
       ...rosterWindowsAt(session.startsAt, now),
       roster: (await listRoster(db, [sessionId])).map((entry) => ({
@@ -40,6 +41,7 @@ export function readSessionDetail(
         bookingId: entry.id,
         name: entry.deletedAt === null ? entry.name : null,
         oneTime: entry.kind === 'oneTime',
+        unmarked: entry.status === 'reserved',
         status: bookingStatusAt(entry, now),
       })),
     };

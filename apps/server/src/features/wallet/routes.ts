@@ -85,6 +85,19 @@ export const walletRoutes = [
   }),
   route({
     method: 'GET',
+    path: '/facilities/:facilityId/memberships/:membershipId/slots',
+    access: 'operator',
+    frontDesk: true,
+    summary: 'What a member’s pass can book in the next 14 days, by day',
+    query: page.extend(narrowing),
+    response: pageOf(daySlots),
+    async handle({ context: { database, clock }, actor, params, query }) {
+      const pass = await getPass(database.db, actor.facility.id, params.membershipId);
+      return listPassSlots(database.db, pass, query, clock.now());
+    },
+  }),
+  route({
+    method: 'GET',
     path: '/me/benefits',
     access: 'signedIn',
     summary: 'The user’s level, mileage and coupons at each facility',

@@ -105,6 +105,7 @@ export async function fullFacility(studio: Studio) {
     writeOffId: writeOff.id,
     sessionId: session.id,
     bookingId: booking.id,
+    bookingIds: booking.id,
     ruleIds: rule.id,
     salesOf: instructor.id,
     assistantIds: assistant.id,

@@ -84,6 +84,14 @@ const SET_UP = {
   'POST ~/slot-bookings': ({ ids }) => ({ classTypeId: ids.spaceId }),
   'POST ~/pass-types': () => ({ body: { sessions: 5, days: 30 } }),
   'POST ~/sessions/{sessionId}/roster': emptySession,
+  'POST ~/sessions/{sessionId}/roster/{bookingId}/move': async (place) => ({
+    body: { slot: await emptySession(place) },
+  }),
+  'POST ~/sessions/{sessionId}/walk-ins': () => ({ body: { name: 'Walk-in' } }),
+  async 'POST ~/sessions/{sessionId}/attendance'({ facility, classType, pass }) {
+    const session = await facility.session(classType, { time: '07:00', day: facility.today() });
+    return { sessionId: session.id, body: { bookingIds: [(await facility.booking(pass, session)).id] } };
+  },
   'DELETE ~/instructors/{instructorId}': async ({ facility }) => ({
     instructorId: (await facility.instructor()).id,
   }),

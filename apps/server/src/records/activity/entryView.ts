@@ -7,6 +7,7 @@ import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { instructorNamesAt, listActivity } from './readRepository';
 import type { AuthoredEntry, EntrySelection } from './readRepository';
+import { listTransfers } from './transferRepository';
 
 export const entryView = z
   .object({
@@ -43,6 +44,23 @@ function whoDidIt({ byMember, userId }: AuthoredEntry, reader: Audience): EntryV
   return userId === null ? null : 'staff';
 }
 
+/** Staff are told who was at the other end of a transfer. The name is read now, so an erased one stays erased. */
+async function nameOtherHolders(db: Db, entries: AuthoredEntry[]): Promise<AuthoredEntry[]> {
+  const isTransfer = ({ what }: AuthoredEntry): boolean =>
+    (what.code === 'pass.ended' && what.state === 'transferred') ||
+    (what.code === 'pass.issued' && what.origin === 'transfer');
+  const transfers = await listTransfers(
+    db,
+    entries.filter(isTransfer).map(({ subjectId }) => subjectId),
+  );
+  return entries.map((entry) => {
+    if (!isTransfer(entry)) return entry;
+    const transfer = transfers.find(({ id }) => id === entry.subjectId);
+    const otherHolder = entry.what.code === 'pass.ended' ? transfer?.to : transfer?.from;
+    return otherHolder ? { ...entry, what: { ...entry.what, otherHolder } } : entry;
+  });
+}
+
 export async function wordEntries(
   db: Db,
   entries: AuthoredEntry[],
@@ -50,7 +68,7 @@ export async function wordEntries(
 ): Promise<EntryView[]> {
   const { facility, isStaff } = audience;
   const nameOf = await instructorNamesAt(db, [facility.id]);
-  return entries.map((entry) => {
+  return (isStaff ? await nameOtherHolders(db, entries) : entries).map((entry) => {
     const { id, what, subjectId, membershipId, sessions, authorName, at } = entry;
     return {
       id,

@@ -3,12 +3,13 @@ import { found } from '@facility/domain/refusal';
 import type { Tx } from '../../database/database';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
+import { aboutEntry, tell } from '../messages/tell';
 import { addToBalance } from '../passes/balanceRepository';
 import type { Pass } from '../passes/repository';
 import { classThen, getClass } from '../sessions/classRepository';
 import { resolveSlot } from '../slots/resolveSlot';
 import type { SlotChoice } from '../slots/schemas';
-import { aboutBooking } from './bookingEntry';
+import { aboutBooking, statementsOf } from './bookingEntry';
 import { releaseBookings } from './cancelBookings';
 import { bookerOf, spendPassOnSeat } from './placeBooking';
 import type { BookingRequest } from './placeBooking';
@@ -27,12 +28,19 @@ export async function changeBooking(
   const sessionId = await resolveSlot(tx, facilityId, slot, clock);
   const { session } = await spendPassOnSeat(tx, { ...request, sessionId, membershipId: old.membershipId });
   await reseatBooking(tx, bookingId, session, bookerOf(by));
-  await recordActivity(tx, {
+  const entry = {
     ...aboutBooking(old, session),
     what: { code: 'booking.changed', from: classThen(old), to: classThen(session) },
+    statements: by.byMember ? undefined : statementsOf(old, session),
     by,
     at: clock.now(),
-  });
+  } as const;
+  const recorded = await recordActivity(tx, [entry]);
+  if (!by.byMember)
+    await tell(
+      tx,
+      recorded.map((one) => aboutEntry(one, 'bookingMoved')),
+    );
 }
 
 /** For a change of pass: the booking keeps its seat, and the new pass pays for it. */

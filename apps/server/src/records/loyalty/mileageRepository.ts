@@ -1,4 +1,4 @@
-import { fromBasisPoints } from '@facility/domain/money';
+import { fromBasisPoints, sum } from '@facility/domain/money';
 import type { Db, Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import type { Row } from '../../database/tables';
@@ -15,6 +15,17 @@ export async function addMileage(tx: Tx, entry: MileageEntry): Promise<void> {
     .values({ reason: '', ...entry, id: newId() })
     .execute();
   await addToMileage(tx, entry.memberId, entry.delta);
+}
+
+export async function sumMileageGivenWith(db: Db, memberId: string, paymentIds: string[]): Promise<number> {
+  const entries = await db
+    .selectFrom('mileageEntries')
+    .select('delta')
+    .where('memberId', '=', memberId)
+    .where('paymentId', 'in', paymentIds)
+    .where('delta', '>', 0)
+    .execute();
+  return sum(entries.map(({ delta }) => delta));
 }
 
 /** The percentage of each payment that the member's level earns. */

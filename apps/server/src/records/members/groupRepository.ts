@@ -1,7 +1,12 @@
 // One definition of each group of members, so that a dashboard count equals the list that it opens.
 import { addDays, DAY } from '@facility/domain/calendar';
-import type { Instant } from '@facility/domain/calendar';
-import { EXPIRING_WITHIN_DAYS, MEMBER_STATUSES, NEW_FOR_DAYS } from '@facility/domain/passes/memberStatus';
+import type { Day, Instant } from '@facility/domain/calendar';
+import {
+  EXPIRING_WITHIN_DAYS,
+  LOW_SESSIONS,
+  MEMBER_STATUSES,
+  NEW_FOR_DAYS,
+} from '@facility/domain/passes/memberStatus';
 import type { MemberFilter, MemberStatus } from '@facility/domain/passes/memberStatus';
 import { dayAt } from '@facility/domain/zones';
 import { expressionBuilder, sql } from 'kysely';
@@ -45,24 +50,34 @@ export const isCurrentAt = (facility: Place, now: Instant): Condition =>
 const holds = (pass: Condition): Condition =>
   sql`exists (select 1 from memberships p where p."memberId" = members.id and ${pass})`;
 
-/** A member stands as well as their best pass. One that was used up, refunded or given away counts as expired. */
-function statusConditions(
+/**
+ * The last day of a member's current passes, or of those that meet `among`, which may leave out only tickets. Null if
+ * there is none. Their passes are read only where a ticket or one with no session left ends last.
+ */
+export const lastDayAt = (
   facility: Place,
   now: Instant,
-  holdsCurrent = holds(isCurrentAt(facility, now)),
-): Record<MemberStatus, Condition> {
+  among: Condition = sql`true`,
+): RawBuilder<Day | null> =>
+  sql`(case when coalesce(members."heldUntil", '') < ${dayAt(now, facility.timeZone)} then null
+    when members."usableUntil" = members."heldUntil" then members."usableUntil"
+    else (select max(p."endsOn") from memberships p
+      where p."memberId" = members.id and ${among} and ${isCurrentAt(facility, now)}) end)`;
+
+/** A member stands as well as their best pass. One that was used up, refunded or given away counts as expired. */
+function statusConditions(facility: Place, now: Instant): Record<MemberStatus, Condition> {
   const today = dayAt(now, facility.timeZone);
   const current = isCurrentAt(facility, now);
   const frozenIds = sql`(select "membershipId" from freezes where "endsOn" >= ${today} and "startsOn" <= ${today})`;
-  const active = holds(sql`${current} and p.id not in ${frozenIds}`);
-  const hasHeld = holds(sql`p.state <> 'voided'`);
+  const hasFrozen = sql`members.id in (select "memberId" from memberships p where id in ${frozenIds} and ${current})`;
+  const hasUnfrozen = holds(sql`${current} and p.id not in ${frozenIds}`);
+  const lastDay = lastDayAt(facility, now);
+  // CASE fixes the order, so that only the few members with a frozen pass have their passes read.
   return {
-    active,
-    // CASE fixes the order, so that only the few members with a frozen pass have their passes read.
-    frozen: sql`(case when members.id in (select "memberId" from memberships p where id in ${frozenIds} and ${current})
-      then not ${active} else false end)`,
-    expired: sql`(not ${holdsCurrent} and ${hasHeld})`,
-    noPass: sql`(not ${hasHeld})`,
+    active: sql`(case when ${hasFrozen} then ${hasUnfrozen} else ${lastDay} is not null end)`,
+    frozen: sql`(case when ${hasFrozen} then not ${hasUnfrozen} else false end)`,
+    expired: sql`(members."heldUntil" is not null and ${lastDay} is null)`,
+    noPass: sql`(members."heldUntil" is null)`,
   };
 }
 
@@ -73,23 +88,25 @@ export function statusAt(facility: Place, now: Instant): RawBuilder<MemberStatus
   return sql`(case ${sql.join(cases, sql` `)} end)`;
 }
 
-/** Their last current pass ends soon. A one-time ticket is no pass to renew. */
-function isExpiring(facility: Place, now: Instant): Condition {
-  const lastDay = addDays(dayAt(now, facility.timeZone), EXPIRING_WITHIN_DAYS);
-  const renewable = sql<SqlBool>`p.kind <> 'oneTime' and ${isCurrentAt(facility, now)}`;
-  return sql`members.id in (
-    select "memberId" from memberships p where "facilityId" = ${facility.id} and "endsOn" <= ${lastDay} and ${renewable}
-    ) and not ${holds(sql`p."endsOn" > ${lastDay} and ${renewable}`)}`;
+/** A one-time ticket is no pass to renew. */
+const RENEWABLE: Condition = sql`p.kind <> 'oneTime'`;
+
+/** Their only current pass has few sessions left. */
+function isRunningLow(facility: Place, now: Instant): Condition {
+  const today = dayAt(now, facility.timeZone);
+  return sql`(case when members."lowUntil" >= ${today} and members."lowUntil" >= coalesce(members."usableUntil", '')
+    then (select count(*) = 1 and coalesce(max(p."remainingSessions") <= ${LOW_SESSIONS}, false) from memberships p
+      where p."memberId" = members.id and ${RENEWABLE} and ${isCurrentAt(facility, now)})
+    else false end)`;
 }
 
 /** A condition on `members`. */
 export function matchesFilter(filter: MemberFilter, facility: Place, now: Instant): Expression<SqlBool> {
   if (filter === 'new') return eb('members.joinedAt', '>=', now - NEW_FOR_DAYS * DAY);
-  if (filter === 'expiring') return isExpiring(facility, now);
-  // A filter may go through every member, and then one list of the current passes costs a third of a look for each.
-  const holdsCurrent: Condition = sql`members.id in (
-    select "memberId" from memberships p where "facilityId" = ${facility.id} and ${isCurrentAt(facility, now)})`;
-  return statusConditions(facility, now, holdsCurrent)[filter];
+  if (filter === 'runningLow') return isRunningLow(facility, now);
+  if (filter !== 'expiring') return statusConditions(facility, now)[filter];
+  const soon = addDays(dayAt(now, facility.timeZone), EXPIRING_WITHIN_DAYS);
+  return sql`${lastDayAt(facility, now, RENEWABLE)} <= ${soon}`;
 }
 
 export async function readStatuses(
@@ -107,15 +124,14 @@ export async function readStatuses(
   return new Map(rows.map(({ id, status }) => [id, status]));
 }
 
-async function countMembers(db: Db, filter: MemberFilter, facility: Place, now: Instant): Promise<number> {
+export async function countMembers(db: Db, conditions: Expression<SqlBool>[]): Promise<number> {
   const { count } = await db
     .selectFrom('members')
     .select(eb.fn.countAll<number>().as('count'))
-    .where(visibleAt(facility.id))
-    .where(matchesFilter(filter, facility, now))
+    .where(eb.and(conditions))
     .executeTakeFirstOrThrow();
   return count;
 }
 
 export const countExpiringMembers = (db: Db, facility: Place, now: Instant): Promise<number> =>
-  countMembers(db, 'expiring', facility, now);
+  countMembers(db, [visibleAt(facility.id), matchesFilter('expiring', facility, now)]);

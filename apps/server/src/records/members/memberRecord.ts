@@ -47,6 +47,9 @@ export async function ensureMemberRecord(
   });
 }
 
+export const addDeskRecord = (tx: Tx, facilityId: string, name: string, now: Instant): Promise<Member> =>
+  insertMember(tx, { ...nameColumns(name), id: newId(), facilityId, inflowSource: 'walkIn', createdAt: now });
+
 export function assertNotDeleted(member: Member, field?: string): void {
   if (member.deletedAt !== null) throw conflict('memberDeleted', field);
 }

@@ -57,7 +57,9 @@ export async function readPassHistory(
   for (const { status, ...payment } of await listPassPayments(db, pass)) {
     if (status === 'failed' || status === 'reversed') continue;
     const amount = payment.type === 'refund' ? -payment.amount : payment.amount;
-    entries.push({ ...payment, ...on(payment.id, payment.paidAt ?? payment.createdAt), status, amount });
+    const mileageEarned = status === 'voided' ? 0 : payment.mileageEarned;
+    const when = on(payment.id, payment.paidAt ?? payment.createdAt);
+    entries.push({ ...payment, ...when, status, amount, mileageEarned });
   }
   for (const freeze of await listFreezes(db, [pass.id])) {
     entries.push({ ...freeze, ...on(freeze.id, freeze.createdAt), type: 'freeze' });

@@ -8,16 +8,14 @@ import { dayAt } from '@facility/domain/zones';
 import type { Db, Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { Clock } from '../../services/clock';
-import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
 import { cancelBookings } from '../bookings/cancelBookings';
 import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { getMember } from '../members/repository';
 import { isRefundPending } from '../passes/balanceRepository';
-import { aboutPass } from '../passes/passEntry';
 import { listRenewals } from '../passes/renewalDays';
-import { getPass, listFreezes, listPassBookings, updatePass } from '../passes/repository';
+import { getPass, listFreezes, listPassBookings } from '../passes/repository';
 import type { Freeze, Pass, PassBooking } from '../passes/repository';
 
 /** A pass at one moment, with what its value depends on. */
@@ -110,21 +108,4 @@ export async function dropBookings(
   why: { by: Author; now: Instant; cause: CancelCause },
 ): Promise<void> {
   await cancelBookings(tx, { ids: bookings.map(({ id }) => id) }, why);
-}
-
-/** The ended pass keeps its last balance, with its future bookings given back, as a record. Nothing more is owed on it. */
-export async function endPass(
-  tx: Tx,
-  { pass, future, now }: PassSnapshot,
-  state: Exclude<Pass['state'], 'active'>,
-  by: Author,
-): Promise<void> {
-  await dropBookings(tx, future, { by, now, cause: 'passEnded' });
-  await updatePass(tx, pass.id, { state, endedAt: now, owed: 0, writtenOff: pass.writtenOff + pass.owed });
-  await recordActivity(tx, {
-    ...aboutPass(pass),
-    what: { code: 'pass.ended', passName: pass.name, state },
-    by,
-    at: now,
-  });
 }

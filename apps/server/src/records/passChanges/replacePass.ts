@@ -8,7 +8,7 @@ import { moveToPass } from '../bookings/changeBooking';
 import { getPassType } from '../catalog/repository';
 import { issuePass } from '../passes/issuePass';
 import type { Pass } from '../passes/repository';
-import { endPass } from './lockPass';
+import { endPass } from './endPass';
 import type { PassSnapshot } from './lockPass';
 
 /** Issues the new pass and ends the old. The future bookings that the new one allows move, earliest first. */
@@ -46,6 +46,7 @@ export async function replacePass(
     { ...held, future: held.future.filter((booking) => !moving.includes(booking)) },
     'changed',
     by,
+    successor,
   );
   return successor;
 }

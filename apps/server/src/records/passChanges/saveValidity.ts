@@ -1,5 +1,6 @@
 import { bestPassFor } from '@facility/domain/booking';
 import { addDays } from '@facility/domain/calendar';
+import type { Day } from '@facility/domain/calendar';
 import { usableLengthOf, validityFrom } from '@facility/domain/passes/freeze';
 import type { Validity } from '@facility/domain/passes/freeze';
 import { isFrozenOn } from '@facility/domain/passes/status';
@@ -12,7 +13,7 @@ import { assertEndsInRange } from '../passes/assignable';
 import { aboutPass } from '../passes/passEntry';
 import { listRenewals } from '../passes/renewalDays';
 import { replaceFreezes, updatePass } from '../passes/repository';
-import type { Freeze } from '../passes/repository';
+import type { Freeze, Pass } from '../passes/repository';
 import { dayOf, dropBookings, readPassSnapshot } from './lockPass';
 import type { PassSnapshot } from './lockPass';
 
@@ -46,6 +47,37 @@ async function rehomeBookings(tx: Tx, chain: PassSnapshot[], by: Author): Promis
   }
 }
 
+interface Move {
+  /** The passes that the renewals now follow, which may take over their bookings. */
+  before: PassSnapshot[];
+  renewals: Pass[];
+  startsOn: Day;
+}
+
+/** Lays the renewals end to end from a day on, each with the days that it had. */
+export async function moveRenewals(
+  tx: Tx,
+  { facility, now }: PassSnapshot,
+  { before, renewals, startsOn: firstDay }: Move,
+  by: Author,
+): Promise<void> {
+  const chain = [...before];
+  let startsOn = firstDay;
+  for (const { id } of renewals) {
+    const next = await readPassSnapshot(tx, facility, id, now);
+    const moved = validityFrom(startsOn, usableLengthOf(next.pass, next.freezes), next.freezes);
+    chain.push(await store(tx, next, moved));
+    await recordActivity(tx, {
+      ...aboutPass(next.pass),
+      what: { code: 'pass.moved', passName: next.pass.name, startsOn, endsOn: moved.endsOn },
+      by,
+      at: now,
+    });
+    startsOn = addDays(moved.endsOn, 1);
+  }
+  await rehomeBookings(tx, chain, by);
+}
+
 /** Every change to the days of a locked pass ends here, so that its renewals and its bookings follow. */
 export async function saveValidity(
   tx: Tx,
@@ -53,21 +85,7 @@ export async function saveValidity(
   validity: Validity<Freeze>,
   by: Author,
 ): Promise<void> {
-  const { facility, now, today } = held;
-  const renewals = validity.endsOn === held.pass.endsOn ? [] : await listRenewals(tx, held.pass, today);
-  const chain = [await store(tx, held, validity)];
-  let lastDay = validity.endsOn;
-  for (const { id } of renewals) {
-    const next = await readPassSnapshot(tx, facility, id, now);
-    const moved = validityFrom(addDays(lastDay, 1), usableLengthOf(next.pass, next.freezes), next.freezes);
-    chain.push(await store(tx, next, moved));
-    lastDay = moved.endsOn;
-    await recordActivity(tx, {
-      ...aboutPass(next.pass),
-      what: { code: 'pass.moved', passName: next.pass.name, startsOn: moved.startsOn, endsOn: lastDay },
-      by,
-      at: now,
-    });
-  }
-  await rehomeBookings(tx, chain, by);
+  const renewals = validity.endsOn === held.pass.endsOn ? [] : await listRenewals(tx, held.pass, held.today);
+  const before = [await store(tx, held, validity)];
+  await moveRenewals(tx, held, { before, renewals, startsOn: addDays(validity.endsOn, 1) }, by);
 }

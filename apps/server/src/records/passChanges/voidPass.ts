@@ -6,7 +6,8 @@ import type { Author } from '../activity/repository';
 import { aboutPass } from '../passes/passEntry';
 import { getPass, updatePass } from '../passes/repository';
 import type { Pass } from '../passes/repository';
-import { assertAlterable, endPass } from './lockPass';
+import { endPass } from './endPass';
+import { assertAlterable } from './lockPass';
 import type { PassSnapshot } from './lockPass';
 
 /** Brings back the pass that a voided change had ended. */
@@ -31,7 +32,8 @@ export async function voidUnusedPass(tx: Tx, held: PassSnapshot, by: Author): Pr
   if (held.future.length > 0) {
     throw conflict('passBooked');
   }
-  await endPass(tx, held, 'voided', by);
-  if (held.pass.previousId)
-    await restorePass(tx, await getPass(tx, held.facility.id, held.pass.previousId), { by, now: held.now });
+  const { previousId } = held.pass;
+  const previous = previousId ? await getPass(tx, held.facility.id, previousId) : undefined;
+  if (previous) await restorePass(tx, previous, { by, now: held.now });
+  await endPass(tx, held, 'voided', by, previous);
 }

@@ -58,6 +58,9 @@ export const deskMembershipView = membershipView
     purchaseId: z.string().nullable(),
     actions: z.array(z.enum(PASS_ACTIONS)),
     memberName: z.string(),
+    /** The names of the members at the other end of a transfer. */
+    transferredTo: z.string().nullable(),
+    transferredFrom: z.string().nullable(),
   })
   .meta({ id: 'DeskMembership' });
 
@@ -92,6 +95,8 @@ export async function readMemberships(
       return {
         ...pass,
         memberName: shownName(pass.memberName),
+        transferredTo: pass.transferredTo === null ? null : shownName(pass.transferredTo),
+        transferredFrom: pass.transferredFrom === null ? null : shownName(pass.transferredFrom),
         today,
         status: membershipStatus(pass, freezes, today),
         remainingDays: pass.state === 'active' ? usableDaysFrom(today, pass, freezes) : 0,

@@ -7,7 +7,7 @@ import type { PassOffer } from './issuePass';
 import { listPeriodPasses } from './repository';
 import type { Pass } from './repository';
 
-const withCover = (pass: Pass): Pass & HeldCover => ({
+export const withCover = (pass: Pass): Pass & HeldCover => ({
   ...pass,
   classTypeIds: fromJson(pass.allowedClassTypeIds),
 });

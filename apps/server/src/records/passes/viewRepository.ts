@@ -1,13 +1,14 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { TRANSFERRED_FROM, TRANSFERRED_TO } from '../activity/transferRepository';
 import { futureBookingsAt } from '../members/groupRepository';
 import { seenBy } from '../members/sightRepository';
 import { PENDING_REFUNDS } from './balanceRepository';
 import type { Pass } from './repository';
 
 /** Every part that is given must hold. */
-export type MembershipSelection = { membershipId?: string; facilityId?: string } & (
+export type MembershipSelection = { membershipId?: string; ids?: string[]; facilityId?: string } & (
   | { userId: string; memberId?: undefined }
   | { memberId: string; userId?: undefined }
   | { membershipId: string; userId?: undefined; memberId?: undefined }
@@ -18,12 +19,14 @@ export interface ShownPass extends Pass, Pick<Row<'facilities'>, 'currency' | 't
   memberName: string;
   pendingRefunds: number;
   futureBookings: number;
+  transferredTo: string | null;
+  transferredFrom: string | null;
 }
 
 /** The one that ends last comes first. */
 export function listShownPasses(
   db: Db,
-  { userId, memberId, membershipId, facilityId }: MembershipSelection,
+  { userId, memberId, membershipId, ids, facilityId }: MembershipSelection,
   now: Instant,
 ): Promise<ShownPass[]> {
   let query = db
@@ -38,11 +41,13 @@ export function listShownPasses(
       'members.name as memberName',
     ])
     .select([PENDING_REFUNDS.as('pendingRefunds'), futureBookingsAt(now).as('futureBookings')])
+    .select([TRANSFERRED_TO.as('transferredTo'), TRANSFERRED_FROM.as('transferredFrom')])
     .orderBy('p.endsOn', 'desc')
     .orderBy('p.id', 'desc');
   if (userId) query = query.where(seenBy(userId));
   if (memberId) query = query.where('p.memberId', '=', memberId);
   if (membershipId) query = query.where('p.id', '=', membershipId);
+  if (ids) query = query.where('p.id', 'in', ids);
   if (facilityId) query = query.where('members.facilityId', '=', facilityId);
   return query.execute();
 }

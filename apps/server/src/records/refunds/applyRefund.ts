@@ -1,4 +1,5 @@
 import { monthOf } from '@facility/domain/calendar';
+import { sum } from '@facility/domain/money';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { mileageForRefund, mileageShare } from '@facility/domain/passes/mileage';
 import { remainingValueOf } from '@facility/domain/passes/value';
@@ -6,9 +7,10 @@ import type { Tx } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
-import { addMileage } from '../loyalty/mileageRepository';
+import { addMileage, sumMileageGivenWith } from '../loyalty/mileageRepository';
 import { returnCoupon } from '../loyalty/repository';
-import { endPass, usageOf } from '../passChanges/lockPass';
+import { endPass } from '../passChanges/endPass';
+import { usageOf } from '../passChanges/lockPass';
 import type { PassSnapshot } from '../passChanges/lockPass';
 import { replacePass } from '../passChanges/replacePass';
 import { listLineage } from '../passes/repository';
@@ -17,16 +19,18 @@ import { aboutPayment, saleThen } from '../payments/paymentEntry';
 import { listRefundParts } from '../payments/refundRepository';
 import { getPayment, updatePayment } from '../payments/repository';
 import type { Payment } from '../payments/repository';
+import { isPaid, listPaymentsOf, listRefundsOf } from '../payments/saleRepository';
 
-/** Mileage moves on the buyer's balance, whoever holds the pass now. */
-async function reverseMileage(
-  tx: Tx,
-  { memberId, mileageEarned, mileageUsed }: Payment,
-  shareOf: (mileage: number) => number,
-  entry: { paymentId: string; at: number },
-): Promise<void> {
-  await addMileage(tx, { ...entry, memberId, delta: -shareOf(mileageEarned), cause: 'takenBack' });
-  await addMileage(tx, { ...entry, memberId, delta: shareOf(mileageUsed), cause: 'returned' });
+/** The mileage that paid for a sale comes back in step with its money, whichever of its payments that comes from. */
+async function returnMileage(tx: Tx, sale: Payment, entry: { paymentId: string; at: number }): Promise<void> {
+  const { id, memberId, mileageUsed } = sale;
+  if (mileageUsed === 0) return;
+  const payments = (await listPaymentsOf(tx, id)).filter(isPaid);
+  const refunded = sum(payments.map(({ refundedAmount }) => refundedAmount));
+  const due = mileageShare(mileageUsed, refunded, sum(payments.map(({ amount }) => amount)));
+  const refundIds = (await listRefundsOf(tx, ...payments.map((payment) => payment.id))).map((one) => one.id);
+  const delta = Math.max(0, due - (await sumMileageGivenWith(tx, memberId, refundIds)));
+  await addMileage(tx, { ...entry, memberId, delta, cause: 'returned' });
 }
 
 export async function endAsRefunded(tx: Tx, held: PassSnapshot, by: Author): Promise<void> {
@@ -35,17 +39,18 @@ export async function endAsRefunded(tx: Tx, held: PassSnapshot, by: Author): Pro
   await endPass(tx, held, 'refunded', by);
   if (!pass.purchaseId) return;
 
-  const purchase = await getPayment(tx, pass.purchaseId);
+  const { id: paymentId, memberId, mileageUsed } = await getPayment(tx, pass.purchaseId);
+  const payments = (await listPaymentsOf(tx, paymentId)).filter(isPaid);
   const { unused, total } = remainingValueOf(pass, usageOf(held));
   // With no money paid there is no refunded share to follow, so mileage follows what is unused.
   // After a change of pass, that no longer says how much of the purchase was used.
-  if (purchase.amount === 0 && !(await listLineage(tx, pass)).some(({ origin }) => origin === 'change')) {
-    const entry = { paymentId: purchase.id, at: now };
-    await reverseMileage(tx, purchase, (mileage) => mileageShare(mileage, unused, total), entry);
+  const paidNothing = payments.every(({ amount }) => amount === 0);
+  if (paidNothing && !(await listLineage(tx, pass)).some(({ origin }) => origin === 'change')) {
+    const delta = mileageShare(mileageUsed, unused, total);
+    await addMileage(tx, { memberId, delta, cause: 'returned', paymentId, at: now });
   }
-  if (pass.kind === 'oneTime' && unused === total && purchase.refundedAmount === purchase.amount) {
-    await returnCoupon(tx, purchase.id);
-  }
+  const isAllBack = payments.every(({ amount, refundedAmount }) => refundedAmount === amount);
+  if (pass.kind === 'oneTime' && unused === total && isAllBack) await returnCoupon(tx, paymentId);
 }
 
 /** Everything that follows once the money has gone back. Until then a refund only reserves and blocks. */
@@ -65,10 +70,11 @@ export async function applyRefund(tx: Tx, held: PassSnapshot, first: Payment, by
     });
     if (!purchase) continue;
     const share = { amountPaid: purchase.amount, before: purchase.refundedAmount - amount, amount };
-    await reverseMileage(tx, purchase, (mileage) => mileageForRefund(mileage, share), {
-      paymentId: id,
-      at: now,
-    });
+    // Mileage moves on the buyer's balance, whoever holds the pass now.
+    const entry = { paymentId: id, at: now };
+    const delta = -mileageForRefund(purchase.mileageEarned, share);
+    await addMileage(tx, { ...entry, memberId: purchase.memberId, delta, cause: 'takenBack' });
+    await returnMileage(tx, purchase.saleId ? await getPayment(tx, purchase.saleId) : purchase, entry);
   }
   if (first.passChange) await replacePass(tx, held, fromJson(first.passChange), held.pass.purchaseId, by);
   else if (first.endsPass) await endAsRefunded(tx, held, by);

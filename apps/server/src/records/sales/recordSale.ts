@@ -28,7 +28,10 @@ export interface Tender {
 type SaleTerms = Pick<Sale, 'id' | 'facilityId' | 'memberId' | 'membershipId' | 'passName'> &
   Pick<Sale, 'instructorId' | 'shares' | 'renewal' | 'renewalStated'>;
 
-interface DeskPayment extends Tender {
+/** What came off the price. The sale's first payment holds them. */
+type Discounts = Partial<Pick<Sale, 'couponDiscount' | 'mileageUsed'>>;
+
+interface DeskPayment extends Tender, Discounts {
   /** The sale's own for its first payment. */
   id: string;
   paidAt: Instant;
@@ -62,6 +65,7 @@ export interface DeskSale {
   tenders: readonly Tender[];
   paidOn: Day;
   credits: readonly Credit[];
+  discounts?: Discounts;
   /** From the member's earlier passes unless given. */
   renewal?: boolean | null;
   userId: string;
@@ -79,7 +83,11 @@ export async function recordSale(tx: Tx, facility: Facility, pass: Pass, sale: D
   };
   const taken = { paidAt: paymentInstant(facility, paidOn, now), createdBy: userId, createdAt: now };
   for (const [index, tender] of tenders.entries()) {
-    await addDeskPayment(tx, terms, { ...tender, ...taken, id: index === 0 ? id : newId() });
+    await addDeskPayment(tx, terms, {
+      ...tender,
+      ...taken,
+      ...(index === 0 ? { id, ...sale.discounts } : { id: newId() }),
+    });
   }
   await deriveFromPasses(tx, facility, memberId);
 

@@ -15,6 +15,7 @@ const entryTitles = {
   bookingCancelled: ({ name }: Named): string => `Your booking for ${name} was cancelled`,
   seatGiven: ({ name }: Named): string => `You have a seat in ${name}`,
   seatFree: ({ name }: Named): string => `A seat is free in ${name}`,
+  bookingMoved: ({ name }: Named): string => `Your booking for ${name} was moved`,
   classGiven: ({ name }: Named): string => `You were put on ${name}`,
   classTaken: ({ name }: Named): string => `You were taken off ${name}`,
   receipt: ({ name }: Named): string => `Receipt for ${name}`,

@@ -11,6 +11,7 @@ import { lockedVersions } from './lockedVersions';
 import { memberNotes } from './memberNotes';
 import { memberStatus } from './memberStatus';
 import { messages } from './messages';
+import { passEnds } from './passEnds';
 import { payout } from './payout';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
@@ -50,6 +51,7 @@ export const format2: Step[] = [
   ...frontDesk,
   ...messages,
   ...memberNotes,
+  ...passEnds,
   ...changeMarks,
   ...waitlist,
 ];

@@ -1,6 +1,6 @@
 import type { Step } from '../statement';
 
-/** A member's status is read from their passes, where format 1 had triggers keep a summary of them. */
+/** Format 1's summary of a member's passes took a used-up one for current. `passEnds` makes today's. */
 export const memberStatus: Step[] = [
   {
     sqlite: ['drop trigger pass_added', 'drop trigger pass_altered'],

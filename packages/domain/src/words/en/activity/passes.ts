@@ -11,21 +11,26 @@ interface Days {
   endsOn: Day;
 }
 
-type Naming = (passName: string) => string;
+/** Never stored: it is filled in for staff as they read. */
+interface OtherHolder {
+  otherHolder?: string;
+}
+
+type Naming = (passName: string, otherHolder?: string) => string;
 
 const issued: Naming = (name) => `Issued ${name}`;
 
-const ORIGINS = {
+const ORIGINS: Record<'app' | 'desk' | 'carriedOver' | 'transfer' | 'change', Naming> = {
   app: issued,
   desk: issued,
   carriedOver: (name) => `Carried over ${name} from an earlier system`,
-  transfer: (name) => `Received ${name} by transfer`,
+  transfer: (name, from) => `Received ${name} by transfer${from ? ` from ${from}` : ''}`,
   change: (name) => `Issued ${name} in place of an earlier pass`,
-} satisfies Record<string, Naming>;
+};
 
 const ENDINGS: Record<Exclude<PassState, 'active'>, Naming> = {
   refunded: (name) => `Ended ${name} with a refund`,
-  transferred: (name) => `Transferred ${name} to another member`,
+  transferred: (name, to = 'another member') => `Transferred ${name} to ${to}`,
   changed: (name) => `Changed ${name} to another pass`,
   voided: (name) => `Voided ${name}`,
 };
@@ -43,10 +48,14 @@ function counted(count: number, unit: string): string {
 }
 
 export const passes = {
-  'pass.issued': (pass: OfPass & { origin: keyof typeof ORIGINS; valid?: Days }): string =>
-    `${ORIGINS[pass.origin](pass.passName)}${pass.valid ? `, valid ${days(pass.valid)}` : ''}.`,
-  'pass.ended': ({ passName, state }: OfPass & { state: keyof typeof ENDINGS }): string =>
-    `${ENDINGS[state](passName)}.`,
+  'pass.issued': (pass: OfPass & OtherHolder & { origin: keyof typeof ORIGINS; valid?: Days }): string =>
+    `${ORIGINS[pass.origin](pass.passName, pass.otherHolder)}${pass.valid ? `, valid ${days(pass.valid)}` : ''}.`,
+  'pass.ended': ({
+    passName,
+    state,
+    otherHolder,
+  }: OfPass & OtherHolder & { state: keyof typeof ENDINGS }): string =>
+    `${ENDINGS[state](passName, otherHolder)}.`,
   'pass.restored': ({ passName }: OfPass): string => `Brought back ${passName}, as its change was voided.`,
   'pass.frozen': (freeze: OfPass & Days & { lastDay?: Day }): string =>
     `Froze ${freeze.passName} ${days(freeze)}.${newEnd(freeze.lastDay)}`,

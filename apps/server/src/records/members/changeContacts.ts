@@ -2,8 +2,8 @@ import { formatContact, parseContact } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { conflict } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
-import { getUser } from '../../records/accounts/repository';
-import { releaseRecord } from '../../records/members/claimRepository';
+import { getUser } from '../accounts/repository';
+import { releaseRecord } from './claimRepository';
 import {
   firstPhoneOf,
   isPhone,
@@ -11,13 +11,19 @@ import {
   listMembersReachedAt,
   setContacts,
   signInsOf,
-} from '../../records/members/contactRepository';
-import type { MemberContact } from '../../records/members/contactRepository';
-import { phoneColumns } from '../../records/members/ownRepository';
-import { getMember, updateMember } from '../../records/members/repository';
-import type { Member } from '../../records/members/repository';
-import { MAX_CONTACTS } from './schemas';
-import type { MemberChanges } from './schemas';
+} from './contactRepository';
+import type { MemberContact } from './contactRepository';
+import { phoneColumns } from './ownRepository';
+import { getMember, updateMember } from './repository';
+import type { Member } from './repository';
+
+const MAX_CONTACTS = 10;
+
+/** The fields of a member's form that bear on their contacts. */
+type ContactChanges = Partial<
+  Record<'contact' | 'contactPhone' | 'email' | 'country', string> &
+    Record<'refuseShared' | 'merge', boolean> & { removeContacts: string[] }
+>;
 
 export interface TypedContact {
   value: string;
@@ -26,14 +32,14 @@ export interface TypedContact {
 
 const CONTACT_FIELDS = [['contact'], ['contactPhone', 'phone'], ['email', 'email']] as const;
 
-export const typedContacts = (input: MemberChanges): TypedContact[] =>
+export const typedContacts = (input: ContactChanges): TypedContact[] =>
   CONTACT_FIELDS.flatMap(([field, kind]) => {
     const contact = input[field];
     return contact ? { field, ...parseContactOfKind({ contact, kind, country: input.country }, field) } : [];
   });
 
 /** A phone number replaces only a phone number, and an address only an address. */
-function contactsToRemove(held: string[], typed: string[], input: MemberChanges): string[] {
+function contactsToRemove(held: string[], typed: string[], input: ContactChanges): string[] {
   if (input.removeContacts) {
     // One that is held is not parsed: it may have been saved when numbers were checked less strictly.
     return input.removeContacts.map(
@@ -58,7 +64,7 @@ async function assertNotListedAlready(
   db: Db,
   member: Member,
   { value, field }: TypedContact,
-  { refuseShared }: MemberChanges,
+  { refuseShared }: ContactChanges,
 ): Promise<void> {
   const others = (await listMembersReachedAt(db, member.facilityId, value)).filter(
     ({ id }) => id !== member.id,
@@ -81,7 +87,7 @@ async function releaseIfCutOff(tx: Tx, member: Member, kept: MemberContact[]): P
 }
 
 /** The caller holds the facility's exclusive lock, and the member's. */
-export async function changeContacts(tx: Tx, member: Member, input: MemberChanges): Promise<void> {
+export async function changeContacts(tx: Tx, member: Member, input: ContactChanges): Promise<void> {
   const typed = typedContacts(input);
   const values = [...new Set(typed.map(({ value }) => value))];
   const before = await listContacts(tx, member.id);
