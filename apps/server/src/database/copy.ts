@@ -21,14 +21,13 @@ type TableName = keyof Tables;
 // These rows can each be a megabyte.
 const BULKY_TABLES: TableName[] = ['photos'];
 
-/** In the order of their creation, which puts each after those that it points to. A copy makes its own marks. */
+/** In the order of their creation, which puts each after those that it points to. A copy's triggers make its marks and tallies. */
 export async function tablesOf(migrations: Step[][]): Promise<TableName[]> {
   const scratch = await connect({ engine: 'sqlite', file: ':memory:' });
   await migrate(scratch, migrations);
   const { rows } = await sql<{ name: TableName }>`
-    select name from sqlite_master where type = 'table' and name not in ('migrations', 'changeMarks') order by rowid`.execute(
-    scratch.db,
-  );
+    select name from sqlite_master where type = 'table' and 
+      name not in ('migrations', 'changeMarks', 'sessionTallies') order by rowid`.execute(scratch.db);
   await scratch.close();
   return rows.map(({ name }) => name);
 }

@@ -28,7 +28,11 @@ export function partFor<T extends Sale | Refund>(payment: T, sellers: readonly s
   if (!credits.some(isListed)) return undefined;
   if (credits.every(isListed)) return payment;
   const amount = totalOf(shareOut(payment.amount, credits).filter(isListed));
-  return { ...payment, amount, share: { of: payment.amount, credits: credits.filter(isListed) } };
+  // Not a spread, after which Node 20 gives each part a hidden class of its own, and reads all sales slowly.
+  return Object.assign({}, payment, {
+    amount,
+    share: { of: payment.amount, credits: credits.filter(isListed) },
+  });
 }
 
 export function creditedTo({ sales, refunds }: Payments, sellers: readonly string[]): Payments {

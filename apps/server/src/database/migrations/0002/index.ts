@@ -22,6 +22,7 @@ import { payTimelines } from './payTimelines';
 import { scheduleChanges } from './scheduleChanges';
 import { saleCredits } from './saleCredits';
 import { search } from './search';
+import { sessionTallies } from './sessionTallies';
 import { signInCodes } from './signInCodes';
 import { waitlist } from './waitlist';
 import { zoneRules } from './zoneRules';
@@ -54,4 +55,5 @@ export const format2: Step[] = [
   ...passEnds,
   ...changeMarks,
   ...waitlist,
+  ...sessionTallies,
 ];

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../database/database';
 import { datedIn } from './scope';
 import type { Scope } from './scope';
+import { BOOKING_VALUE } from './tallies';
 
 type Forfeit = Visit & { sessionId: string };
 
@@ -14,8 +15,7 @@ export async function listForfeits(db: Db, scope: Scope): Promise<Map<string, Fo
   const rows = await db
     .selectFrom('bookings')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
-    .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
-    .select(['sessionId', 'bookings.memberId', 'memberships.visitValue as value', 'capacity'])
+    .select(['sessionId', 'bookings.memberId', BOOKING_VALUE.as('value'), 'capacity'])
     .select(
       sql<string | null>`(select string_agg("memberId", ',') from bookings seat
         where seat."sessionId" = sessions.id and seat.status <> 'cancelled')`.as('seated'),

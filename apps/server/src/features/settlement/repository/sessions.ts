@@ -11,7 +11,7 @@ import { isAssistedBy } from '../../../records/sessions/staffRepository';
 import { listForfeits, withForfeits } from './forfeits';
 import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
-import { readTallies, selectTallies } from './tallies';
+import { BOOKING_VALUE, readTallies, selectTallies, STORED_TALLIES } from './tallies';
 import type { Detail } from './tallies';
 
 /** For some instructors, those that they lead or assist. */
@@ -30,6 +30,7 @@ export async function listSessions(
   now: Instant,
 ): Promise<SessionRecord[]> {
   const rows = await sessionsIn(db, scope)
+    .leftJoin(STORED_TALLIES, 'tallies.sessionId', 'sessions.id')
     .select(['id', 'classTypeId', 'instructorId', 'assistantIds', 'startsAt', 'endsAt', 'cancelledAt'])
     .select(selectTallies(details, now))
     .orderBy('startsAt')
@@ -62,8 +63,7 @@ export async function listSessions(
 export async function listVisits(db: Db, scope: Scope): Promise<Map<string, Visit[]>> {
   const rows = await sessionsIn(db, scope)
     .innerJoin('bookings', 'bookings.sessionId', 'sessions.id')
-    .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
-    .select(['bookings.sessionId', 'bookings.memberId', 'bookings.status', 'memberships.visitValue as value'])
+    .select(['bookings.sessionId', 'bookings.memberId', 'bookings.status', BOOKING_VALUE.as('value')])
     .where('bookings.status', '<>', 'cancelled')
     .$narrowType<{ status: VisitStatus }>()
     .execute();

@@ -14,18 +14,25 @@ export interface Detail {
   statuses: readonly VisitStatus[];
 }
 
+// A range, because for `=` SQLite goes to the table, at twice the cost of the index that holds the value.
+export const BOOKING_VALUE = sql<number>`(
+  select "visitValue" from memberships where id between bookings."membershipId" and bookings."membershipId")`;
+
 const AGGREGATES = {
   count: sql`count(*)`,
-  // A range, because for `=` SQLite goes to the table, at twice the cost of the index that holds the value.
-  value: sql`sum((
-    select "visitValue" from memberships where id between bookings."membershipId" and bookings."membershipId"))`,
-  memberIds: sql`string_agg("memberId", ',')`,
+  value: sql`sum(${BOOKING_VALUE})`,
+  memberIds: sql`string_agg("memberId" || ',', '')`,
 };
 
-const tally = (part: keyof Tally, status: VisitStatus): RawBuilder<unknown> =>
-  sql`(select ${AGGREGATES[part]} from bookings where "sessionId" = sessions.id and status = ${sql.lit(status)})`;
+/** Triggers keep it, and a session has no row until it has a visit: see `migrations/0002/sessionTallies.ts`. */
+export const STORED_TALLIES = sql<{ sessionId: string }>`"sessionTallies"`.as('tallies');
 
-/** Columns to select from `sessions`. Details are read only for their instructors' sessions that have begun. */
+const tally = (part: keyof Tally, status: VisitStatus): RawBuilder<unknown> =>
+  status === 'reserved'
+    ? sql`(select ${AGGREGATES[part]} from bookings where bookings."sessionId" = sessions.id and status = 'reserved')`
+    : sql.ref(`tallies.${status}_${part}`);
+
+/** Columns to select from `sessions` and `STORED_TALLIES`. Details are read only for their instructors' sessions that have begun. */
 export const selectTallies = (
   details: readonly Detail[],
   now: Instant,
@@ -49,14 +56,14 @@ class StoredTally implements Tally {
   ) {}
 
   get memberIds(): string[] {
-    return typeof this.joinedIds === 'string' ? this.joinedIds.split(',') : [];
+    return typeof this.joinedIds === 'string' ? this.joinedIds.split(',', this.count) : [];
   }
 }
 
 const NOBODY = new StoredTally(0, 0, null);
 
 const tallyOf = (count: unknown, value: unknown, memberIds: unknown): Tally =>
-  count === 0 ? NOBODY : new StoredTally(Number(count), Number(value ?? 0), memberIds);
+  count ? new StoredTally(Number(count), Number(value ?? 0), memberIds) : NOBODY;
 
 export const readTallies = (
   row: Record<`${VisitStatus}_${keyof Tally}`, unknown>,
