@@ -5,6 +5,7 @@ import { migrate } from './database/migrate';
 import { setOnce } from './database/settings';
 import type { Clock } from './services/clock';
 import type { CodeSender } from './services/codeSender';
+import type { MessageSender } from './services/messageSender';
 import type { PaymentService } from './services/paymentService';
 import { StartupError } from './startupError';
 
@@ -15,6 +16,8 @@ export interface Services {
   database: Database;
   clock: Clock;
   codeSender: CodeSender;
+  /** Local mode has none. */
+  messageSender?: MessageSender;
   /** Null where the operator has configured none: passes are then sold at the desk only. */
   payments: PaymentService | null;
   /** How long one call to the payment service is waited for. */

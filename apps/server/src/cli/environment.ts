@@ -89,6 +89,7 @@ const variables = z.object({
     .string()
     .regex(/^[ -~]+$/, 'must be plain ASCII. Look for curly quotes')
     .optional(),
+  SMS_MESSAGES: oneOf(['on', 'off']).default('off'),
   PAYMENT_MODULE: z.string().optional(),
   PAYMENT_TIMEOUT_MS: wholeNumber(100, 120_000).default(15_000),
   LOCAL_PAYMENT: oneOf(LOCAL_OUTCOMES).default('paid'),

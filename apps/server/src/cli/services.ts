@@ -41,15 +41,18 @@ export async function servicesFor(
       'Live mode needs TRUST_PROXY: the address of your proxy, such as 127.0.0.1, or none if visitors reach this server directly.',
     );
   }
+  const sendsTexts = environment.SMS_MESSAGES === 'on';
+  if (sendsTexts && !SMS_GATEWAY_URL) throw new StartupError('SMS_MESSAGES=on needs SMS_GATEWAY_URL.');
   const { liveCodeSender } = await import('../services/liveCodeSender');
+  const { liveMessageSender } = await import('../services/liveMessageSender');
   const from = environment.MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`;
+  const mail = SMTP_URL ? { url: SMTP_URL, from } : undefined;
+  const sms = SMS_GATEWAY_URL ? { url: SMS_GATEWAY_URL, token: environment.SMS_GATEWAY_TOKEN } : undefined;
   return {
     ...common,
     mode: 'live',
-    codeSender: liveCodeSender({
-      mail: SMTP_URL ? { url: SMTP_URL, from } : undefined,
-      sms: SMS_GATEWAY_URL ? { url: SMS_GATEWAY_URL, token: environment.SMS_GATEWAY_TOKEN } : undefined,
-    }),
+    codeSender: liveCodeSender({ mail, sms }),
+    messageSender: liveMessageSender({ mail, sms: sendsTexts ? sms : undefined }, PUBLIC_URL),
     payments: PAYMENT_MODULE
       ? await loadPaymentModule(PAYMENT_MODULE, { timeoutMs: common.paymentTimeoutMs, onTrouble })
       : null,

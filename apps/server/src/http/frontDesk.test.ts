@@ -33,7 +33,13 @@ const ALLOWED = [
   ...['POST /slot-bookings', 'GET /instructors/{instructorId}/shared-times', `POST ${SESSION}/roster`],
   ...[`PUT ${SESSION}/roster/{bookingId}`, `DELETE ${SESSION}/roster/{bookingId}`],
 
-  ...['GET /inquiries', `GET ${INQUIRY}`, `GET ${INQUIRY}/messages`, `POST ${INQUIRY}/messages`],
+  ...[
+    'GET /messages',
+    'GET /inquiries',
+    `GET ${INQUIRY}`,
+    `GET ${INQUIRY}/messages`,
+    `POST ${INQUIRY}/messages`,
+  ],
   `POST ${INQUIRY}/close`,
 
   ...['POST /kiosk', 'GET /dashboard', 'GET /till'],

@@ -7,6 +7,7 @@ import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-pro
 import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../context';
+import { serveStopPage } from '../features/alerts/stopPage';
 import { ROUTES } from '../features/routes';
 import { VERSION } from '../installation';
 import { tooManyAttempts } from '../records/accounts/attempts';
@@ -105,6 +106,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
   for (const route of ROUTES) mountRoute(app, context, route);
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   servePrivacyPage(app, options.privacyUrl);
+  await serveStopPage(app, context);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   await app.ready();
   return app;

@@ -1,43 +1,13 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { json, text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../../../scripts/freePort';
 import { studioForTest } from '../testing/forTest';
+import { startGateway, startMailServer } from '../testing/senders';
 import { liveCodeSender } from './liveCodeSender';
-
-async function startMailServer() {
-  const inbox = [];
-  const server = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo: ({ address }, _session, done) =>
-      done(address.startsWith('bounce') ? new Error(`No mailbox ${address}`) : undefined),
-    async onData(stream, { envelope }, done) {
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), message: await text(stream) });
-      done();
-    },
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
-  return { inbox, url: `smtp://127.0.0.1:${server.server.address().port}`, from: 'no-reply@studio.example' };
-}
-
-async function startGateway(status = 200) {
-  const posts = [];
-  const server = createServer(async (request, response) => {
-    posts.push({ authorization: request.headers.authorization, ...(await json(request)) });
-    response.writeHead(status).end();
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close().closeAllConnections());
-  return { posts, url: `http://127.0.0.1:${server.address().port}/send`, token: 'gateway-secret' };
-}
 
 async function liveStudio(senders, options = {}) {
   const log = [];
+  for (const sender of Object.values(senders)) onTestFinished(() => sender.close?.());
   const studio = await studioForTest({
     services: { mode: 'live', codeSender: liveCodeSender(senders), payments: null },
     logger: { level: 'info', stream: { write: (line) => log.push(line) } },

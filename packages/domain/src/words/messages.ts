@@ -44,9 +44,11 @@ function wordAlert(told: Told, nameOf: NameOf, words: MessageWords): Worded {
   };
 }
 
-/** The alert that a message is named after: news, such as a closure, before the classes that it touched. */
+/** The alert that a message is named after: news, such as a closure, before the classes that it touched, and a receipt last. */
 export const leadOf = <Alert extends { told: Told }>(alerts: readonly [Alert, ...Alert[]]): Alert =>
-  alerts.find(({ told }) => !('entry' in told)) ?? alerts[0];
+  alerts.find(({ told }) => !('entry' in told)) ??
+  alerts.find(({ told }) => told.code !== 'receipt') ??
+  alerts[0];
 
 export interface WordedMessage {
   title: string;

@@ -12,6 +12,13 @@ export const jobs = {
   resumed: 'The task goes on',
   dropped: 'Done. No money will move',
   kinds: {
+    messages: {
+      title: 'Messages not sent: {{name}}',
+      choice:
+        'They are in the app’s inbox, but were not sent by e-mail or text. Settings › Messages lists whom they are for.',
+      resume: 'Send them now',
+      drop: 'Do not send them',
+    },
     purchase: {
       title: 'Purchase of {{name}}',
       choice:

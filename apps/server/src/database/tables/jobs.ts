@@ -3,6 +3,8 @@ import type { Json } from './columns';
 
 /** Each kind of job, and what it needs to know besides its subject. They name people by id only. */
 export interface JobDetails {
+  /** Its subject is an action, whose alerts wait to be sent. */
+  messages: null;
   /** Its subject is a purchase that has issued nothing yet. */
   purchase: null;
   /** Its subject is a refund that the payment service has not confirmed. */

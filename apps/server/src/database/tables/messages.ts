@@ -47,8 +47,8 @@ export interface MessageTables {
     id: string;
     facilityId: string;
     actionId: string;
-    /** Whether `recipientId` is a member record's, an instructor's or an account's. */
-    audience: 'member' | 'instructor' | 'account';
+    /** Whether `recipientId` is a member record's, an instructor's, or for the other two an account's. */
+    audience: 'member' | 'instructor' | 'account' | 'administrator';
     recipientId: string;
     kind: AlertKind;
     /** The entry that says what happened. News has none, and keeps its values in `details`. */
@@ -62,6 +62,6 @@ export interface MessageTables {
     /** How often a sender has failed to take it. */
     tries: Generated<number>;
   };
-  /** A contact that used the link in a facility's e-mail to turn its messages off. */
-  stoppedContacts: { contactHash: string; facilityId: string };
+  /** A contact that used the link in a facility's e-mail to turn its messages off. `source` is its id, or `server`. */
+  stoppedContacts: { contactHash: string; source: string };
 }

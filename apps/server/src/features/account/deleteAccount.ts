@@ -13,6 +13,7 @@ import { updateMember } from '../../records/members/repository';
 import { listSeenRecords } from '../../records/members/sightRepository';
 import type { SeenRecord } from '../../records/members/sightRepository';
 import { eraseMessages } from '../../records/messages/erasureRepository';
+import { deleteStops, hashesOf } from '../../records/messages/stoppedRepository';
 import { eraseLockedNames } from '../../records/pay/erasureRepository';
 import { forgetInRepeats } from '../../records/repeats/repository';
 import { eraseFromStaff } from '../../records/staff/erasureRepository';
@@ -83,7 +84,7 @@ async function makeOwn(tx: Tx, userId: string, record: SeenRecord): Promise<void
 
 /** Erases the account's own member records, and those among the others that it says are its own too. */
 export async function deleteAccount(
-  { database, clock }: Context,
+  { database, clock, sign }: Context,
   userId: string,
   alsoMine: string[],
 ): Promise<void> {
@@ -114,6 +115,7 @@ export async function deleteAccount(
     await eraseLockedNames(tx, [userId, ...records]);
     await eraseMessages(tx, userId, records);
     await eraseWaiters(tx, userId, records);
+    await deleteStops(tx, hashesOf({ sign }, await getUser(tx, userId)));
     await eraseRecords(tx, records, now);
     await eraseLinks(tx, await getUser(tx, userId));
     await eraseFromStaff(tx, userId, now);

@@ -12,6 +12,7 @@ import { countAttempt } from '../../records/accounts/attempts';
 import { savePhotoHidden } from '../../records/facilities/moderationRepository';
 import { FIND_PUBLIC } from '../../records/facilities/publicRepository';
 import { deleteReports, saveReport, saveReviewHidden } from '../../records/messages/moderationRepository';
+import { tellAdministrators } from '../../records/messages/tellAdministrators';
 import { listReports } from './repository';
 import type { ReportView } from './schemas';
 
@@ -29,6 +30,7 @@ export async function report(
     await takeLocks(tx, { people: [userId] });
     const { facilityId } = found(await FIND_PUBLIC[about.kind](tx, about.subjectId), about.kind);
     await saveReport(tx, { ...about, id: newId(), userId, facilityId, createdAt: context.clock.now() });
+    await tellAdministrators(tx, context, facilityId, { code: 'reported' });
   });
 }
 

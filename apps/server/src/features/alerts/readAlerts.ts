@@ -34,6 +34,8 @@ export const alertView = classView.partial().extend({
   before: classView.nullable(),
   bookingId: id.nullable(),
   membershipId: id.nullable(),
+  /** Where it is to the user as an instructor. */
+  instructorId: id.nullable(),
   /** Of a class that the user teaches. */
   sessionId: id.nullable(),
   /** Of a statement. */
@@ -82,6 +84,7 @@ export async function readAlerts(
       lines,
       summary: lines.join(' '),
       before: from ? toClassView(from, nameOf) : null,
+      instructorId: lead.audience === 'instructor' ? lead.recipientId : null,
       sessionId: lead.audience === 'instructor' ? lead.subjectId : null,
       month: lead.told.code === 'statementLocked' ? lead.told.month : null,
       createdAt: iso(lead.createdAt),

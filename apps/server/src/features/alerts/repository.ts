@@ -63,3 +63,7 @@ export async function listInbox(
   const alerts = await listAlerts(db, inInboxOf(userId), isAmong('actionId', ids));
   return ids.flatMap((id) => asMessage(alerts.filter(({ actionId }) => actionId === id)));
 }
+
+export async function findFacilityName(db: Db, id: string): Promise<string | undefined> {
+  return (await db.selectFrom('facilities').select('name').where('id', '=', id).executeTakeFirst())?.name;
+}

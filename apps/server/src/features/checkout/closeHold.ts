@@ -16,6 +16,7 @@ import type { Facility } from '../../records/facilities/facility';
 import { SHORTEST_WAIT_MS } from '../../records/jobs/runner';
 import { returnBenefits } from '../../records/loyalty/benefits';
 import { addMileage, mileageRateOf } from '../../records/loyalty/mileageRepository';
+import { sendReceipt } from '../../records/messages/receipt';
 import { addToBalance } from '../../records/passes/balanceRepository';
 import { issuePass } from '../../records/passes/issuePass';
 import { endFollowUp, planFollowUp } from '../../records/payments/followUp';
@@ -116,12 +117,13 @@ export function confirmHold(
       by,
       now,
     });
-    await recordActivity(tx, {
+    const recorded = await recordActivity(tx, {
       ...aboutPayment({ ...payment, membershipId: pass.id }),
       what: { code: 'sale.paidInApp', ...saleThen(payment, facility) },
       by,
       at: now,
     });
+    await sendReceipt(tx, recorded);
     if (session) {
       await addToBalance(tx, pass.id, -1);
       const seat = { session: await getClass(tx, session.id), membershipId: pass.id, tookSession: true };

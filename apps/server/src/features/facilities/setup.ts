@@ -11,6 +11,7 @@ import { listPhotoIds } from '../../records/facilities/photoRepository';
 import { insertFacility, updateFacility } from '../../records/facilities/repository';
 import { saveZoneRules } from '../../records/facilities/zoneRulesRepository';
 import { changeCurrency, changeTimeZone, isCurrencyFixed } from './corrections';
+import { tellAdministrators } from '../../records/messages/tellAdministrators';
 import { approvalOfNew } from './newApproval';
 import { assertRoomToOwn } from './ownership';
 import type { FacilityChanges, NewFacility, SetupView } from './schemas';
@@ -72,6 +73,7 @@ export function createFacility(
       },
     });
     await saveZoneRules(tx, id, timeZone);
+    if (approval === 'waiting') await tellAdministrators(tx, context, id, { code: 'facilityWaits' });
     return readSetup(tx, id);
   });
 }

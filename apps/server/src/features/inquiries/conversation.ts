@@ -13,6 +13,7 @@ import { assertOpenToPublic } from '../../records/facilities/approval';
 import { getFacility } from '../../records/facilities/facility';
 import { clearReplyUnread, insertMessage, saveInquiry } from '../../records/messages/inquiryRepository';
 import type { Inquiry } from '../../records/messages/inquiryRepository';
+import { tell } from '../../records/messages/tell';
 import { findInquiry, listMessages } from './repository';
 
 const MESSAGES_PER_PERSON = { name: 'inquiry', allowed: 30, windowMs: HOUR };
@@ -60,7 +61,9 @@ export function answerInquiry(
   return database.write(async (tx) => {
     const thread = await lockThread(tx, facility.id, inquiryId);
     if (thread.status === 'blocked') throw conflict({ code: 'blocked.reply', name: thread.name });
-    return append(tx, { ...thread, status: 'answered', updatedAt: clock.now() }, body);
+    const at = clock.now();
+    await tell(tx, [{ facilityId: facility.id, to: { userId: thread.userId }, what: { code: 'reply' }, at }]);
+    return append(tx, { ...thread, status: 'answered', updatedAt: at }, body);
   });
 }
 
@@ -95,7 +98,7 @@ export function setBlocked(
 
 /** A reply that came after the message which the person saw stays unread. */
 export function markThreadRead(
-  { database }: Context,
+  { database, clock }: Context,
   { userId }: Pick<UserActor, 'userId'>,
   { facilityId, throughId }: { facilityId: string; throughId: string },
 ): Promise<void> {
@@ -104,6 +107,6 @@ export function markThreadRead(
     const thread = await findInquiry(tx, { facilityId, userId });
     if (!thread) return;
     const [newest] = await listMessages(tx, thread.id, undefined, 1);
-    if (newest?.id === throughId) await clearReplyUnread(tx, thread.id);
+    if (newest?.id === throughId) await clearReplyUnread(tx, thread, clock.now());
   });
 }

@@ -5,6 +5,7 @@ import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
+import { sendReceipt } from '../../records/messages/receipt';
 import { saleThen } from '../../records/payments/paymentEntry';
 import { deleteWriteOff, insertWriteOff } from '../../records/payments/writeOffRepository';
 import { addDeskPayment } from '../../records/sales/recordSale';
@@ -43,7 +44,8 @@ export const takePayment = (
       createdAt: now,
     });
     await restatePasses(edit);
-    await edit.note({ code: 'sale.paymentTaken', ...saleThen({ ...sale, amount }, facility) }, [{ paidAt }]);
+    const paid = saleThen({ ...sale, amount }, facility);
+    await sendReceipt(tx, await edit.note({ code: 'sale.paymentTaken', ...paid }, [{ paidAt }]));
   });
 
 /** It changes no income, sales or visit value, so it belongs to no month. */

@@ -28,7 +28,11 @@ export interface SaleEdit extends WholeSale {
   /** Those that are not voided, earliest first. */
   payments: Sale[];
   /** Records it in the pass's history, and on the credited statements of the months in which these were paid. */
-  note(what: Activity, touched: readonly Dated[], differing?: Partial<NewEntry>): Promise<unknown>;
+  note(
+    what: Activity,
+    touched: readonly Dated[],
+    differing?: Partial<NewEntry>,
+  ): Promise<(NewEntry & { id: string })[]>;
 }
 
 type Dated = Pick<Sale, 'paidAt'>;

@@ -1,9 +1,10 @@
 import { formatPhone } from '@facility/domain/contact';
-import { PAYMENT_METHODS } from '@facility/domain/vocabulary';
+import { DELIVERIES, PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
+import { deliveryOf } from '../../records/messages/delivery';
 import { findTicketRefund, listLostSeats } from './cancelledRosterRepository';
 import type { LostSeat } from './cancelledRosterRepository';
 import { getVisibleSession } from './chosenSessions';
@@ -19,6 +20,8 @@ const lostSeat = z.object({
   sessionReturned: z.boolean(),
   /** They have opened the alert, in an account whose own this record is. */
   seen: z.boolean(),
+  /** What became of the e-mail or text. Null once they have deleted their account. */
+  delivery: z.enum(DELIVERIES).nullable(),
   /** Of a one-time ticket. One whose method is not `app` is for the desk to hand back. */
   refund: z
     .object({
@@ -48,6 +51,8 @@ async function describeSeat(db: Db, seat: LostSeat, isOperator: boolean): Promis
     sessionReturned: seat.sessions > 0 && seat.passKind !== 'oneTime',
     // Until someone makes a record their own, staff are not to learn that an account sees it.
     seen: seat.readAt !== null && seat.userId !== null,
+    delivery:
+      seat.delivery && deliveryOf({ audience: 'member', delivery: seat.delivery, tries: seat.tries ?? 0 }),
     refund: isOperator ? await refundOf(db, seat) : null,
   };
 }
@@ -58,7 +63,7 @@ export const cancelledRosterRoute = route({
   access: 'staff',
   frontDesk: true,
   summary:
-    'Who lost a seat when a session was cancelled, with each ticket’s refund and who has seen the alert',
+    'Who lost a seat when a session was cancelled, with each ticket’s refund and whether the message reached them',
   query: z.object(pageFields),
   response: pageOf(lostSeat),
   handle: ({ context, actor, params, query }) =>

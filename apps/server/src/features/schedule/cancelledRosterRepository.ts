@@ -1,3 +1,4 @@
+import type { Nullable } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { IS_INDEXED_BY_SUBJECT, whatOf } from '../../records/activity/readRepository';
@@ -7,7 +8,7 @@ export interface LostSeat
     Pick<Row<'bookings'>, 'id' | 'memberId' | 'membershipId'>,
     Pick<Row<'members'>, 'name' | 'phone' | 'userId' | 'deletedAt'>,
     Pick<Row<'activity'>, 'sessions' | 'at'>,
-    Pick<Row<'alerts'>, 'readAt'> {
+    Nullable<Pick<Row<'alerts'>, 'readAt' | 'delivery' | 'tries'>> {
   passName: string;
   passKind: Row<'memberships'>['kind'];
 }
@@ -25,6 +26,7 @@ export async function listLostSeats(db: Db, sessionId: string): Promise<LostSeat
       on.onRef('alerts.recipientId', '=', 'bookings.memberId').onRef('alerts.activityId', '=', 'activity.id'),
     )
     .select(['bookings.id', 'bookings.memberId', 'bookings.membershipId', 'alerts.readAt'])
+    .select(['alerts.delivery', 'alerts.tries'])
     .select(['members.name', 'members.phone', 'members.userId', 'members.deletedAt'])
     .select(['memberships.name as passName', 'memberships.kind as passKind'])
     .select(['activity.kind', 'activity.details', 'activity.sessions', 'activity.at'])

@@ -8,9 +8,11 @@ import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { lockFacility } from '../../records/facilities/facility';
 import { isTouchedByJob } from '../../records/jobs/repository';
+import { tell } from '../../records/messages/tell';
 import { assertWithinReach, openBooks } from './books';
 import { draftOf, draftsOf } from './draft';
 import type { Draft } from './draft';
+import { listedStatements } from './draftViews';
 import { fingerprintOf } from './fingerprint';
 import { withAdvances } from './payout/draftAdvances';
 import { listAdvances } from './payout/repository';
@@ -75,4 +77,13 @@ export const lockMonth = ({ database, clock }: Context, request: LockRequest): P
       }
     }
     await storeRecord(tx, draft, userId);
+    await tell(
+      tx,
+      listedStatements(draft).map(({ work }) => ({
+        facilityId: facility.id,
+        to: { instructorId: work.payee.id },
+        what: { code: 'statementLocked', month },
+        at: view.now,
+      })),
+    );
   });

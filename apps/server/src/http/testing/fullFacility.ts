@@ -52,7 +52,7 @@ export async function fullFacility(studio: Studio) {
       audience: 'member',
       recipientId: member.id,
       kind: 'reply',
-      createdAt: 0,
+      createdAt: studio.clock.now(),
       delivery: 'notSent',
     })
     .execute();

@@ -13,6 +13,7 @@ import type { Session } from '../sessions/repository';
 import { followSessions } from '../waitlist/followSessions';
 import { aboutBooking, statementsOf } from './bookingEntry';
 import { listLiveBookings, markDeclinable } from './repository';
+import { tellInstructors } from './tellInstructors';
 
 interface Names {
   facility: Facility;
@@ -113,10 +114,11 @@ export async function recordSessionChanges(
     before: before && named(before),
     after: named(after),
   }));
-  await recordActivity(
+  const entries = await recordActivity(
     tx,
     withNames.flatMap((change) => sessionEntries(change, by)),
   );
+  await tellInstructors(tx, changes, entries, by);
   await tellThoseBooked(tx, withNames, by);
   const earlier = withNames.flatMap(({ before, after }) =>
     before ? { before, after, isNoticed: differ(before, after, NOTICED) } : [],

@@ -15,6 +15,8 @@ export interface JobHandler<Kind extends JobKind = JobKind> {
   run(context: Context, job: Job<Kind>): Promise<'done' | 'notYet'>;
   /** How long it is tried for, in milliseconds, before it stops and is shown to the operators. */
   patience: number;
+  /** For work that waits on others and can pile up: how many run side by side, apart from every other kind. */
+  atOnce?: number;
   describe(db: Db, job: Job<Kind>): Promise<JobSubject>;
   /** For work that leaves something half done if a person drops it. Gives the writes that tidy that up. */
   prepareDrop?(context: Context, job: Job<Kind>): Promise<(tx: Tx) => Promise<unknown>>;

@@ -1,4 +1,5 @@
 import type { Instant, Month } from '@facility/domain/calendar';
+import { sql } from 'kysely';
 import { EventEmitter } from 'node:events';
 import { afterCommit } from '../../database/afterCommit';
 import type { Db, Tx } from '../../database/database';
@@ -68,8 +69,20 @@ export async function isTouchedByJob(db: Db, facilityId: string, month: Month): 
   return job !== undefined;
 }
 
-export const listDueJobs = (db: Db, now: Instant, limit: number): Promise<{ id: string }[]> =>
-  db.selectFrom('jobs').select('id').where('runAt', '<=', now).orderBy('runAt').limit(limit).execute();
+export const listDueJobs = (
+  db: Db,
+  now: Instant,
+  { kinds, width }: { kinds: JobKind[]; width: number },
+): Promise<{ id: string }[]> =>
+  db
+    .selectFrom('jobs')
+    .select('id')
+    .where('runAt', '<=', now)
+    // As an expression, so that the index by time is used rather than the one by kind.
+    .where(sql`kind || ''`, 'in', kinds)
+    .orderBy('runAt')
+    .limit(width)
+    .execute();
 
 /** Undefined for all but one of the processes that try. */
 export async function leaseJob(tx: Tx, id: string, now: Instant, until: Instant): Promise<Job | undefined> {

@@ -1,5 +1,6 @@
 import { HOUR } from '@facility/domain/calendar';
 import type { Context } from '../../context';
+import type { JobKind } from '../../database/tables/jobs';
 import { handlerOf } from './handler';
 import type { JobHandlers } from './handler';
 import { jobEvents, leaseJob, listDueJobs, removeLeased, updateLeased } from './repository';
@@ -49,24 +50,38 @@ async function runJob({ context, handlers, report }: Runner, id: string): Promis
   });
 }
 
+/** A kind with a limit of its own takes no room from the others, which share theirs. */
+function lanesOf(handlers: JobHandlers): { kinds: JobKind[]; width: number }[] {
+  const kinds = Object.keys(handlers) as JobKind[];
+  const shared = { kinds: kinds.filter((kind) => !handlers[kind].atOnce), width: AT_ONCE };
+  const own = kinds.map((kind) => ({ kinds: [kind], width: handlers[kind].atOnce ?? 0 }));
+  return [shared, ...own].filter((lane) => lane.kinds.length > 0 && lane.width > 0);
+}
+
 /** Runs the jobs that are due, once, and waits for them. */
 export async function runDueJobs(runner: Runner): Promise<void> {
   const { database, clock } = runner.context;
-  const due = await listDueJobs(database.db, clock.now(), AT_ONCE);
-  await Promise.all(due.map(({ id }) => runJob(runner, id)));
+  const due = await Promise.all(
+    lanesOf(runner.handlers).map((lane) => listDueJobs(database.db, clock.now(), lane)),
+  );
+  await Promise.all(due.flat().map(({ id }) => runJob(runner, id)));
 }
 
 /** Runs jobs as they fall due, in any number of processes. Returns a function that lets those under way finish. */
 export function watchJobs(runner: Runner): () => Promise<void> {
   const { database, clock } = runner.context;
-  const running = new Map<string, Promise<void>>();
+  const lanes = lanesOf(runner.handlers).map((lane) => ({
+    ...lane,
+    running: new Map<string, Promise<void>>(),
+  }));
   let isStopping = false;
   let wake = (): void => {};
   const onDue = (): void => wake();
 
-  async function startDue(): Promise<void> {
-    for (const { id } of await listDueJobs(database.db, clock.now(), AT_ONCE)) {
-      if (running.size >= AT_ONCE || running.has(id)) continue;
+  async function startDue({ running, ...lane }: (typeof lanes)[number]): Promise<void> {
+    if (running.size >= lane.width) return;
+    for (const { id } of await listDueJobs(database.db, clock.now(), lane)) {
+      if (running.size >= lane.width || running.has(id)) continue;
       // Only a run that could be recorded looks for more at once: a full disk must not make this spin.
       const run = runJob(runner, id)
         .finally(() => running.delete(id))
@@ -79,11 +94,11 @@ export function watchJobs(runner: Runner): () => Promise<void> {
     while (!isStopping) {
       const woken = new Promise<void>((resolve) => (wake = resolve));
       const timer = setTimeout(wake, LOOK_EVERY_MS);
-      await startDue().catch(runner.report);
+      for (const lane of lanes) await startDue(lane).catch(runner.report);
       await woken;
       clearTimeout(timer);
     }
-    await Promise.all(running.values());
+    await Promise.all(lanes.flatMap(({ running }) => [...running.values()]));
   }
 
   jobEvents.on('due', onDue);

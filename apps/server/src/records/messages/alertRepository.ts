@@ -4,6 +4,8 @@ import type { Insertable, RawBuilder, SqlBool } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import type { Row, Tables } from '../../database/tables';
+import { addJob } from '../jobs/repository';
+import { notLeftBy } from '../members/departureRepository';
 import { seenBy } from '../members/sightRepository';
 
 export type NewAlertRow = Insertable<Tables['alerts']>;
@@ -17,7 +19,8 @@ export async function insertAlerts(tx: Tx, rows: readonly NewAlertRow[]): Promis
 export const inInboxOf = (userId: string): RawBuilder<SqlBool> => sql`alerts."recipientId" in (
   select id from members where ${seenBy(userId)}
   union all select id from instructors where "userId" = ${userId}
-  union all select id from users where id = ${userId})`;
+  union all select id from users where id = ${userId})
+  and (alerts.audience <> 'account' or ${notLeftBy(userId, 'alerts.facilityId')})`;
 
 export async function markAlertsRead(db: Db, userId: string, throughId: string, now: Instant): Promise<void> {
   await db
@@ -27,4 +30,51 @@ export async function markAlertsRead(db: Db, userId: string, throughId: string, 
     .where('id', '<=', throughId)
     .where('readAt', 'is', null)
     .execute();
+}
+
+/** Local mode sends nothing, and nor does a facility that waits or is suspended. */
+export async function readWhoSends(
+  db: Db,
+  facilityId: string,
+): Promise<{ server: boolean; facility: boolean }> {
+  const { mode, approval } = await db
+    .selectFrom(['facilities', 'settings'])
+    .select(['facilities.approval', 'settings.value as mode'])
+    .where('facilities.id', '=', facilityId)
+    .where('settings.key', '=', 'mode')
+    .executeTakeFirstOrThrow();
+  return { server: mode === 'live', facility: mode === 'live' && approval === 'approved' };
+}
+
+export const sendSoon = (tx: Tx, facilityId: string, actionId: string, now: Instant): Promise<void> =>
+  addJob(tx, { kind: 'messages', subjectId: actionId, facilityId, details: null }, { now });
+
+/** Written as a literal, which is how SQLite knows that the index of those waiting applies. */
+export const IS_WAITING = sql<SqlBool>`alerts.delivery = 'waiting'`;
+
+interface Addressed {
+  actionId: string;
+  recipientIds: string[];
+}
+
+const waitingIn = (tx: Tx, actionId: string) =>
+  tx.updateTable('alerts').where('actionId', '=', actionId).where(IS_WAITING);
+
+export async function saveDelivery(
+  tx: Tx,
+  { actionId, recipientIds }: Addressed,
+  delivery: Row<'alerts'>['delivery'],
+): Promise<void> {
+  await waitingIn(tx, actionId).where('recipientId', 'in', recipientIds).set({ delivery }).execute();
+}
+
+export async function countTry(tx: Tx, { actionId, recipientIds }: Addressed): Promise<void> {
+  await waitingIn(tx, actionId)
+    .where('recipientId', 'in', recipientIds)
+    .set((eb) => ({ tries: eb('tries', '+', 1) }))
+    .execute();
+}
+
+export async function giveUpWaiting(tx: Tx, actionId: string): Promise<void> {
+  await waitingIn(tx, actionId).set({ delivery: 'notSent' }).execute();
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@facility/domain/calendar';
 import type { Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 
@@ -16,6 +17,16 @@ export async function insertMessage(tx: Tx, message: Row<'inquiryMessages'>): Pr
   await tx.insertInto('inquiryMessages').values(message).execute();
 }
 
-export async function clearReplyUnread(tx: Tx, inquiryId: string): Promise<void> {
-  await tx.updateTable('inquiries').set({ replyUnread: 0 }).where('id', '=', inquiryId).execute();
+export async function clearReplyUnread(
+  tx: Tx,
+  { id, userId, facilityId }: Inquiry,
+  now: Instant,
+): Promise<void> {
+  await tx.updateTable('inquiries').set({ replyUnread: 0 }).where('id', '=', id).execute();
+  await tx
+    .updateTable('alerts')
+    .set({ readAt: now })
+    .where((eb) => eb.and({ recipientId: userId, facilityId, kind: 'reply' }))
+    .where('readAt', 'is', null)
+    .execute();
 }

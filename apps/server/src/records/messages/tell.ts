@@ -4,10 +4,10 @@ import { currentWrite } from '../../database/afterCommit';
 import type { Tx } from '../../database/database';
 import { newId } from '../../database/ids';
 import { toJson } from '../../database/tables/columns';
-import { insertAlerts } from './alertRepository';
+import { insertAlerts, readWhoSends, sendSoon } from './alertRepository';
 import type { NewAlertRow, Recipient } from './alertRepository';
 
-type To = { memberId: string } | { instructorId: string } | { userId: string };
+type To = { memberId: string } | { instructorId: string } | { userId: string } | { administratorId: string };
 
 export interface NewAlert {
   facilityId: string;
@@ -18,40 +18,58 @@ export interface NewAlert {
   at: Instant;
 }
 
-const actions = new WeakMap<object, string>();
+/** One write can touch several facilities, as an account's deletion does. It is then an action at each. */
+const actions = new WeakMap<object, string | Map<string, string>>();
 
 /**
  * For an action that takes several writes: call it first in each. Its messages go out once no other job has
  * `actionId` as its subject. Any other write is an action of its own.
  */
-export const continueAction = (tx: Tx, actionId: string): void => void actions.set(currentWrite(tx), actionId);
+export const continueAction = (tx: Tx, actionId: string): void =>
+  void actions.set(currentWrite(tx), actionId);
+
+function actionAt(tx: Tx, facilityId: string): string {
+  const known = actions.get(currentWrite(tx)) ?? new Map<string, string>();
+  if (typeof known === 'string') return known;
+  const actionId = known.get(facilityId) ?? newId();
+  actions.set(currentWrite(tx), known.set(facilityId, actionId));
+  return actionId;
+}
 
 function recipientOf(to: To): Recipient {
   if ('memberId' in to) return { audience: 'member', recipientId: to.memberId };
   if ('instructorId' in to) return { audience: 'instructor', recipientId: to.instructorId };
+  if ('administratorId' in to) return { audience: 'administrator', recipientId: to.administratorId };
   return { audience: 'account', recipientId: to.userId };
 }
 
-function toRow({ facilityId, to, what, bookingId, at }: NewAlert, actionId: string): NewAlertRow {
+function toRow(
+  { facilityId, to, what, bookingId, at }: NewAlert,
+  actionId: string,
+  isSent: boolean,
+): NewAlertRow {
   const { code, ...values } = what;
   return {
     ...{ id: newId(), facilityId, actionId, ...recipientOf(to), kind: code, bookingId, createdAt: at },
     ...('activityId' in what ? { activityId: what.activityId } : { details: toJson<object>(values) }),
     // Whoever paid knows that they did.
     readAt: code === 'receipt' ? at : null,
-    delivery: 'notSent',
+    delivery: isSent ? 'waiting' : 'notSent',
   };
 }
 
-/** Puts each alert in its person's inbox, and has each person sent one message for the whole action. */
+/** Puts each alert in its person's inbox, and has each person sent one message for the whole action. All are of one facility. */
 export async function tell(tx: Tx, alerts: readonly NewAlert[]): Promise<void> {
-  if (alerts.length === 0) return;
-  const actionId = actions.get(currentWrite(tx)) ?? newId();
-  continueAction(tx, actionId);
+  const [first] = alerts;
+  if (!first) return;
+  const actionId = actionAt(tx, first.facilityId);
+  const sends = await readWhoSends(tx, first.facilityId);
+  const isSent = 'administratorId' in first.to ? sends.server : sends.facility;
   await insertAlerts(
     tx,
-    alerts.map((alert) => toRow(alert, actionId)),
+    alerts.map((alert) => toRow(alert, actionId, isSent)),
   );
+  if (isSent) await sendSoon(tx, first.facilityId, actionId, first.at);
 }
 
 interface MembersEntry {

@@ -11,6 +11,7 @@ import { toFlag } from '../../database/tables/columns';
 import { recordActivity } from '../activity/repository';
 import type { Facility } from '../facilities/facility';
 import { addMileage, mileageRateOf } from '../loyalty/mileageRepository';
+import { sendReceipt } from '../messages/receipt';
 import { aboutPass } from '../passes/passEntry';
 import type { Pass } from '../passes/repository';
 import { creditColumns, creditedIds } from '../payments/credits';
@@ -96,7 +97,7 @@ export async function recordSale(tx: Tx, facility: Facility, pass: Pass, sale: D
     pass.owed > 0
       ? { code: 'sale.recordedWithDeposit', ...paid, price: paid.amount + pass.owed }
       : { code: 'sale.recorded', ...paid };
-  await recordActivity(tx, {
+  const recorded = await recordActivity(tx, {
     ...aboutPass(pass),
     subjectId: id,
     what,
@@ -104,4 +105,5 @@ export async function recordSale(tx: Tx, facility: Facility, pass: Pass, sale: D
     by: { userId },
     at: now,
   });
+  await sendReceipt(tx, recorded);
 }

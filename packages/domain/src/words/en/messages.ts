@@ -28,6 +28,14 @@ export interface Worded {
 
 /** The kinds of alert that have no entry, and carry their own values. Those are stored, and name people by id only. */
 const news = {
+  facilityWaits: (): Worded => ({
+    title: 'A new facility waits for approval',
+    text: 'Look at it under Settings › Administration.',
+  }),
+  reported: (): Worded => ({
+    title: 'Something was reported',
+    text: 'Judge it under Settings › Administration.',
+  }),
   reply: (): Worded => ({ title: 'You have a reply', text: 'Read the answer to your inquiry in the app.' }),
   statementLocked: ({ month }: { month: Month }): Worded => ({
     title: `Your statement for ${formatMonth(month)} is ready`,
@@ -35,10 +43,46 @@ const news = {
   }),
 };
 
+interface Whole {
+  facilityName: string;
+  title: string;
+  lines: string[];
+}
+
+type StopPage = Worded & { button: string };
+
+/** The page behind the link in an e-mail. */
+const stopPage = {
+  language: 'en',
+  server: 'Facility Booking',
+  on: ({ name }: Named): StopPage => ({
+    title: `Messages from ${name} are on`,
+    text: 'They tell you when a class is cancelled or changed, and bring your receipts and replies.',
+    button: 'Turn them off',
+  }),
+  off: ({ name }: Named): StopPage => ({
+    title: `Messages from ${name} are off`,
+    text: 'You will not be sent them, even when a class is cancelled. They still appear in the app, and sign-in codes still come.',
+    button: 'Turn them on again',
+  }),
+  badLink: 'This link does not work',
+  badLinkHint: 'Open the whole link from the e-mail, or turn messages off in the app’s Settings.',
+};
+
 export const messages = {
   entryTitles,
   news,
   severalTitle: ({ title, more }: { title: string; more: number }): string =>
     `${title}, with ${more} more ${more === 1 ? 'update' : 'updates'}`,
+  subject: ({ facilityName, title }: Whole): string => `${facilityName}: ${title}`,
+  text: ({ facilityName, title, lines }: Whole): string => `${facilityName}: ${title}. ${lines.join(' ')}`,
+  mail: ({ facilityName, lines, appUrl, stopUrl }: Whole & { appUrl: string; stopUrl: string }): string =>
+    [
+      lines.join('\n'),
+      facilityName,
+      `Open the app: ${appUrl}`,
+      `Replies to this e-mail are not read. Turn these messages off: ${stopUrl}`,
+    ].join('\n\n'),
+  stopPage,
   leftOut: ({ count }: { count: number }): string => `And ${count} more.`,
 };

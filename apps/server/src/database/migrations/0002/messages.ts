@@ -27,12 +27,14 @@ export const messages: Step[] = [
   `drop table "earlierAlerts"`,
   `create index alerts_by_recipient on alerts ("recipientId", "actionId")`,
   `create index alerts_by_facility on alerts ("facilityId", id)`,
+  `create index alerts_not_sent on alerts ("facilityId", id) where delivery <> 'sent'`,
+  `create index jobs_by_subject on jobs ("subjectId")`,
   `create index alerts_waiting on alerts ("actionId", tries, id) where delivery = 'waiting'`,
 
   `create table "stoppedContacts" (
     "contactHash" text not null,
-    "facilityId" text not null references facilities (id),
-    primary key ("contactHash", "facilityId")
+    source text not null,
+    primary key ("contactHash", source)
   )`,
   `alter table users add column "messagesOff" integer not null default 0`,
 ];

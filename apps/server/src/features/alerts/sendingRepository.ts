@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import type { Db } from '../../database/database';
+import type { Row } from '../../database/tables';
+import { IS_WAITING } from '../../records/messages/alertRepository';
+import { mayBe } from '../../records/members/sightRepository';
+import { isAmong, listAlerts } from './repository';
+import type { Alert } from './repository';
+
+/** Whether the action still has batches to carry out, each of which may add to its messages. */
+export async function isUnderWay(db: Db, actionId: string): Promise<boolean> {
+  const job = db
+    .selectFrom('jobs')
+    .select('id')
+    .where('subjectId', '=', actionId)
+    .where('kind', '<>', 'messages');
+  return (await job.executeTakeFirst()) !== undefined;
+}
+
+const waitingIn = (db: Db, actionId: string) =>
+  db.selectFrom('alerts').where('actionId', '=', actionId).where(IS_WAITING);
+
+export type Addressee = Pick<Row<'alerts'>, 'facilityId' | 'audience' | 'recipientId'>;
+const ADDRESSEE = ['facilityId', 'audience', 'recipientId'] as const;
+
+/** Those least often tried first, so that one that keeps failing holds up no other. A person can come up twice. */
+export const listNextWaiting = (db: Db, actionId: string, limit: number): Promise<Addressee[]> =>
+  waitingIn(db, actionId).select(ADDRESSEE).orderBy('tries').orderBy('id').limit(limit).execute();
+
+export async function countWaiting(db: Db, actionId: string): Promise<number> {
+  const { people } = await waitingIn(db, actionId)
+    .select((eb) => eb.fn.count<number>('recipientId').distinct().as('people'))
+    .executeTakeFirstOrThrow();
+  return Number(people);
+}
+
+/** The action's other recipients that may be reached at this contact: a family's records, or a member who also teaches. */
+export function listSharing(db: Db, actionId: string, contact: string): Promise<Addressee[]> {
+  const holder = sql`(select id from users where phone = ${contact} or email = ${contact})`;
+  return waitingIn(db, actionId)
+    .select(ADDRESSEE)
+    .distinct()
+    .where(
+      sql<boolean>`"recipientId" in (
+        select "memberId" from "memberContacts" where "opensWith" = ${contact}
+        union all select id from members where "userId" in ${holder}
+        union all select id from instructors where contact = ${contact} or "userId" in ${holder}
+        union all select id from users where id in ${holder})`,
+    )
+    .execute();
+}
+
+export const listWaitingFor = (db: Db, actionId: string, recipientIds: string[]): Promise<Alert[]> =>
+  listAlerts(db, isAmong('recipientId', recipientIds), isAmong('actionId', [actionId]), IS_WAITING);
+
+export const findMemberLink = (db: Db, id: string): Promise<Pick<Row<'members'>, 'userId'> | undefined> =>
+  db.selectFrom('members').select('userId').where('id', '=', id).executeTakeFirst();
+
+export const findInstructorLink = (
+  db: Db,
+  id: string,
+): Promise<Pick<Row<'instructors'>, 'userId' | 'contact' | 'declinedAt'> | undefined> =>
+  db
+    .selectFrom('instructors')
+    .select(['userId', 'contact', 'declinedAt'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+export async function mayBeMember(db: Db, userId: string, memberId: string): Promise<boolean> {
+  const account = db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where(mayBe(userId, sql`${memberId}`));
+  return (await account.executeTakeFirst()) !== undefined;
+}
