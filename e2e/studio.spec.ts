@@ -141,7 +141,7 @@ test('an owner adds a photo, changes the terms, archives a pass and hands the fa
   await expect(page.getByRole('img', { name: 'Photo 1' })).toHaveJSProperty('naturalWidth', 640);
   await look('facility-setup');
 
-  await press(/Cancelling and house rules/);
+  await press(/Booking and house rules/);
   await field('Cancel window').fill('12');
   await field('Refund fee').fill('7.5');
   await look('policies');

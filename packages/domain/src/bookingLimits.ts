@@ -1,8 +1,6 @@
 // What a facility lets a member book for themself. Staff are bound by neither limit.
 import { addDays } from './calendar';
 import type { Day } from './calendar';
-import { conflict } from './refusal';
-import type { Refusal } from './refusal';
 
 export const MAX_BOOK_AHEAD_DAYS = 730;
 export const MAX_CLASSES_PER_DAY = 24;
@@ -14,11 +12,6 @@ export interface BookingLimits {
   classesPerDay: number | null;
 }
 
-export function whyTooFarAhead(
-  days: BookingLimits['bookAheadDays'],
-  day: Day,
-  today: Day,
-): Refusal | undefined {
-  if (days === null || day <= addDays(today, days)) return undefined;
-  return conflict({ code: 'tooFarAhead', days, opensOn: addDays(day, -days) });
-}
+/** The day on which booking opens for `day`, if that is still to come. */
+export const opensLater = ({ bookAheadDays }: BookingLimits, day: Day, today: Day): Day | undefined =>
+  bookAheadDays === null || day <= addDays(today, bookAheadDays) ? undefined : addDays(day, -bookAheadDays);

@@ -45,5 +45,11 @@ export const useChangeBooking = (): Write<{ bookingId: string; slot: SlotChoice 
 export const useCancelBooking = (bookingId: string): Write<void, Booking> =>
   useApiMutation(() => api.POST('/bookings/{bookingId}/cancel', at(bookingId)), showsAtOnce);
 
+export const useForfeitBooking = (bookingId: string): Write<void, Booking> =>
+  useApiMutation(() => api.POST('/bookings/{bookingId}/cannot-come', at(bookingId)), showsAtOnce);
+
+export const useDeclineChange = (bookingId: string): Write<void, Booking> =>
+  useApiMutation(() => api.POST('/bookings/{bookingId}/decline', at(bookingId)), showsAtOnce);
+
 export const useRefundTicket = (bookingId: string): Write<void, Booking> =>
   useApiMutation(() => api.POST('/bookings/{bookingId}/refund', at(bookingId)), showsAtOnce);

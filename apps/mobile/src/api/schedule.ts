@@ -71,7 +71,7 @@ const usePath = (sessionId: string): { facilityId: string; sessionId: string } =
 });
 
 /** The desk keeps a roster open while people check in at the kiosk. */
-const ROSTER_REFRESH_MS = 15_000;
+export const ROSTER_REFRESH_MS = 15_000;
 
 export function useSessionDetail(sessionId: string): Query<SessionDetail> {
   const path = usePath(sessionId);

@@ -28,10 +28,10 @@ const MEMBERSHIP_TONES: Partial<Record<MembershipStatus, Tone>> = {
   refunded: 'warning',
 };
 
-export const bookingPill = (status: BookingStatus): { label: string; tone: Tone } => ({
-  label: nameOf('bookingStatus', status),
-  tone: BOOKING_TONES[status],
-});
+export const bookingPill = (status: BookingStatus, forfeited = false): { label: string; tone: Tone } =>
+  forfeited
+    ? { label: t('booking.cannotCome.done'), tone: 'warning' }
+    : { label: nameOf('bookingStatus', status), tone: BOOKING_TONES[status] };
 
 export const membershipPill = (status: MembershipStatus): { label: string; tone: Tone } => ({
   label: nameOf('membershipStatus', status),

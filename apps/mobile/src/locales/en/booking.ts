@@ -8,6 +8,7 @@ export const booking = {
     seatsLeft_other: '{{count}} seats left',
     full: 'Full',
     booked: 'Booked',
+    opensOn: 'Opens {{day}}',
     freeTimes_one: '{{count}} free time',
     freeTimes_other: '{{count}} free times',
     passOnly: 'Pass holders only',
@@ -112,6 +113,28 @@ export const booking = {
       atDesk: 'Your ticket is unused. It is valid on that day, or the desk can refund it.',
       pending: 'Your refund of {{amount}} is on its way.',
       refunded: '{{amount}} was refunded.',
+    },
+  },
+  cannotCome: {
+    action: 'I can’t come',
+    title: 'Give up your seat?',
+    message: {
+      sessions: 'Someone else can then have it. The session stays spent, and booking again takes another.',
+      period: 'Someone else can then have it.',
+      oneTime: 'Someone else can then have it. The ticket counts as used, and is not refunded.',
+    },
+    confirm: 'Give up seat',
+    done: 'Seat given up',
+    notice: 'You gave up this seat after the deadline, so it counts as used.',
+  },
+  decline: {
+    notice: 'The facility changed this session after you booked it. You can decline until it starts.',
+    action: 'Decline the change',
+    title: 'Decline the change?',
+    message: {
+      sessions: 'Your booking is cancelled, and the session goes back to your pass.',
+      period: 'Your booking is cancelled. You can book another with your pass.',
+      oneTime: 'Your booking is cancelled, and the ticket is refunded: at the desk, if you bought it there.',
     },
   },
   bookClass: {

@@ -27,13 +27,20 @@ export const facility = {
   openDays_zero: 'No hours set',
   openDays_one: 'Open {{count}} day a week',
   openDays_other: 'Open {{count}} days a week',
-  policies: 'Cancelling and house rules',
+  policies: 'Booking and house rules',
   policiesNote:
     'Checkout shows these terms. Passes that are already sold keep the terms they were sold with.',
   policiesSummary: 'Cancel until {{hours}} h before · {{fee}}% refund fee',
   cancelWindow: 'Cancel window',
   cancelWindowHint: 'Members can cancel or change a booking until this long before it starts.',
   hoursUnit: 'hours',
+  limits: 'Booking limits',
+  limitsNote:
+    'These hold for every pass from now on, and not for what staff book. Left empty, there is no limit.',
+  bookAhead: 'Days ahead',
+  bookAheadHint: 'With 7, a Monday’s classes open on the Monday before.',
+  classesPerDay: 'Classes a day',
+  classesPerDayHint: 'For one member. Private lessons count, and spaces do not.',
   refundFee: 'Refund fee',
   refundFeeHint:
     'A share of the amount paid, kept when a pass is refunded. Korea’s consumer standard allows up to 10%.',

@@ -30,3 +30,4 @@ export { teamPay } from './teamPay';
 export { timetable } from './timetable';
 export { venue } from './venue';
 export { vocabulary } from './vocabulary';
+export { waitlist } from './waitlist';

@@ -1,22 +1,22 @@
-import { cancelDeadline } from '@facility/domain/booking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookWithPass, useChangeBooking, useUpcomingBookings } from '../../api/bookings';
 import { useMembership, type Membership } from '../../api/memberships';
 import { useHolderName } from '../../api/ownRecords';
 import { usePassSlots, type SlotFilter } from '../../api/slots';
+import { usePlaces } from '../../api/waitlist';
 import { Banner, Button, confirm, ListPage, MissingPage, toast, toastError } from '../../components';
 import { usableData } from '../../components/states';
-import { formatLocalMoment, formatRelativeDay, formatTimeRange, joinFacts } from '../../locales';
+import { formatLocalMoment, formatRelativeDay, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { balanceOf } from '../Memberships/passFacts';
-import { entriesOf, keyOfEntry, type PickedSlot } from './slotEntries';
+import { isTooLateToCancel } from './bookingAt';
+import { PlaceRow } from './PlaceRow';
+import { entriesOf, keyOfEntry, whenOf, type PickedSlot, type SlotEntry } from './slotEntries';
 import { isCrowded, SlotFilters } from './SlotFilters';
 import { SlotRow } from './SlotRow';
+import { useAskToJoin } from './useAskToJoin';
 import { useOpenBooking } from './useOpenBooking';
-
-const isTooLateToCancel = (slot: PickedSlot, pass: Membership): boolean =>
-  Date.now() > cancelDeadline(Date.parse(slot.startsAt), pass.terms.cancelWindowHours);
 
 function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }): ReactNode {
   const { t } = useTranslation();
@@ -28,23 +28,20 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
   const change = useChangeBooking();
   const openBooking = useOpenBooking(pass.memberId);
   const moving = useUpcomingBookings().data?.find(({ id }) => id === bookingId)?.session;
+  const askToJoin = useAskToJoin(pass);
+  const places = usePlaces().data?.filter(({ memberId }) => memberId === pass.memberId);
   const holder = useHolderName(pass.memberId);
   const usedUp = !bookingId && pass.remainingSessions === 0;
 
   async function take(slot: PickedSlot): Promise<void> {
-    const { classType, instructor, day } = slot.entry;
+    const { classType } = slot.entry;
     const { name } = classType;
-    const when = joinFacts([
-      formatRelativeDay(day, pass.today),
-      formatTimeRange(slot.startTime, slot.endTime),
-      instructor?.name,
-    ]);
-    const terms = isTooLateToCancel(slot, pass)
+    const terms = isTooLateToCancel(slot, pass.terms)
       ? t('booking.checkout.tooLateToCancel')
       : t('booking.checkout.cancelWindow', { count: pass.terms.cancelWindowHours });
     const sure = await confirm({
       title: t(bookingId ? 'booking.bookClass.moveTitle' : 'booking.bookClass.reserveTitle', { name }),
-      message: `${when}\n\n${terms}`,
+      message: `${whenOf(slot, pass.today)}\n\n${terms}`,
       confirmLabel: t(bookingId ? 'booking.bookClass.move' : 'booking.bookClass.reserve'),
       cancelLabel: t('booking.bookClass.notNow'),
     });
@@ -59,6 +56,20 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
     // A class stays in the list, marked as booked, so that the next can be booked too.
     const staysListed = classType.kind === 'group' && pass.kind !== 'oneTime';
     if (!staysListed) nav.replace('BookingDetail', { bookingId: booked.id });
+  }
+
+  function rowOf(entry: SlotEntry): ReactNode {
+    const place = !bookingId && places?.find(({ session }) => session.id === keyOfEntry(entry));
+    if (place) return <PlaceRow place={place} />;
+    return (
+      <SlotRow
+        entry={entry}
+        disabled={book.isPending || change.isPending}
+        onOpenBooking={openBooking(entry)}
+        onPick={usedUp ? undefined : (slot) => take(slot).catch(toastError)}
+        onWait={usedUp || bookingId ? undefined : (slot) => askToJoin(slot).catch(toastError)}
+      />
+    );
   }
 
   return (
@@ -104,14 +115,7 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
       query={{ ...query, data: entries }}
       keyOf={keyOfEntry}
       sectionOf={(entry) => formatRelativeDay(entry.day, pass.today)}
-      renderItem={(entry) => (
-        <SlotRow
-          entry={entry}
-          disabled={book.isPending || change.isPending}
-          onOpenBooking={openBooking(entry)}
-          onPick={usedUp ? undefined : (slot) => take(slot).catch(toastError)}
-        />
-      )}
+      renderItem={rowOf}
       empty={{
         icon: 'calendar',
         title: t('booking.bookClass.none'),

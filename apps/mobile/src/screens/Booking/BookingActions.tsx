@@ -6,6 +6,7 @@ import { useCancelBooking, useRefundTicket, type Booking } from '../../api/booki
 import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../../components';
 import { useNav } from '../../navigation';
 import type { CurrentBooking } from './bookingAt';
+import { CannotCome } from './LateActions';
 
 const CANCEL_MESSAGES = {
   sessions: 'booking.detail.cancelSession',
@@ -51,6 +52,7 @@ export function ChangeOrCancel({ booking }: { booking: CurrentBooking }): ReactN
           onPress={askToCancel}
         />
       </Inline>
+      <CannotCome booking={booking} />
     </Stack>
   );
 }

@@ -19,6 +19,7 @@ import { RemindMe } from '../../notifications';
 import { useViewer } from '../../session';
 import { ChangeOrCancel, UnusedTicketActions } from './BookingActions';
 import { aged, awaitsCheckIn, useAgeOf } from './bookingAt';
+import { DeclineChange } from './LateActions';
 import { SavedCopyNotice } from './SavedCopyNotice';
 
 function Notices({ booking }: { booking: Booking }): ReactNode {
@@ -41,6 +42,7 @@ function Notices({ booking }: { booking: Booking }): ReactNode {
         />
       )}
       {status === 'noShow' && <Banner tone="warning" message={t('booking.detail.noShow')} />}
+      {booking.forfeited && <Banner tone="warning" message={t('booking.cannotCome.notice')} />}
       {booking.reviewed && <Banner tone="success" icon="star" message={t('booking.detail.reviewed')} />}
       {status === 'reserved' && !phoneLast4 && (
         <Banner
@@ -150,7 +152,7 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
       <SavedCopyNotice query={query} />
       <SummaryCard
         title={facility.name}
-        aside={<Pill {...bookingPill(status)} />}
+        aside={<Pill {...bookingPill(status, booking.forfeited)} />}
         figures={[
           {
             label: session.day === facility.today ? t('common.today') : formatWeekday(weekdayOf(session.day)),
@@ -159,6 +161,7 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
           { label: t('booking.detail.until', { time: session.endTime }), value: session.startTime },
         ]}
       />
+      <DeclineChange booking={booking} />
       <Notices booking={booking} />
       {status === 'reserved' && <RemindMe />}
       <Particulars booking={booking} />

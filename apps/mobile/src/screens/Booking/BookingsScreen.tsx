@@ -11,6 +11,7 @@ import { useViewer } from '../../session';
 import { WhoIsThis } from '../Account/WhoIsThis';
 import { canBookWith } from '../Memberships/passFacts';
 import { aged, awaitsCheckIn, useAgeOf } from './bookingAt';
+import { MyPlaces } from './PlaceRow';
 import { SavedCopyNotice } from './SavedCopyNotice';
 
 export const useHasBookingToday = (): boolean => useUpcomingBookings().data?.some(awaitsCheckIn) ?? false;
@@ -51,7 +52,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
       title={name}
       colour={colour}
       facts={[formatTimeRange(session.startTime, session.endTime), session.instructor?.name]}
-      pill={action ? undefined : bookingPill(status)}
+      pill={action ? undefined : bookingPill(status, booking.forfeited)}
       action={action}
       onPress={() => nav.go('BookingDetail', { bookingId })}
     >
@@ -116,6 +117,7 @@ export function BookingsScreen({ when }: ScreenProps<'Bookings'>): ReactNode {
           <SavedCopyNotice query={query} />
           <WhoIsThis />
           {!isPast && <Greeting upcoming={bookings ?? []} />}
+          {!isPast && <MyPlaces />}
         </>
       }
       query={{ ...query, data: bookings }}

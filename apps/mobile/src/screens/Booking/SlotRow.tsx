@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chips, Dialog, Row, Text, type PillProps } from '../../components';
-import { formatDayWithWeekday, formatTimeRange, joinFacts } from '../../locales';
+import { formatDayWithWeekday, formatShortDay, formatTimeRange, joinFacts } from '../../locales';
 import type { FreeEntry, PickedSlot, SlotEntry } from './slotEntries';
 import { seatsPill } from './seatsPill';
 
@@ -12,6 +12,8 @@ interface SlotRowProps {
   note?: string;
   /** Left out, the row only informs. */
   onPick?: (slot: PickedSlot) => unknown;
+  /** Given, a full class can be pressed too. */
+  onWait?: (slot: PickedSlot) => unknown;
   /** Given when the user already has a seat in it. */
   onOpenBooking?: () => unknown;
   disabled?: boolean;
@@ -64,11 +66,16 @@ function FreeTimeDialog(props: {
   );
 }
 
-export function SlotRow({ entry, value, note, onPick, onOpenBooking, disabled }: SlotRowProps): ReactNode {
+export function SlotRow(props: SlotRowProps): ReactNode {
+  const { entry, value, onOpenBooking, disabled } = props;
   const { t } = useTranslation();
   const [choosingTime, setChoosingTime] = useState(false);
   const { name: title, colour } = entry.classType;
   const row = { title, colour, value, disabled };
+  const { opensOn } = entry;
+  const { note, onPick, onWait }: Partial<SlotRowProps> = opensOn
+    ? { note: t('booking.slot.opensOn', { day: formatShortDay(opensOn) }) }
+    : props;
 
   if (!('sessionId' in entry)) {
     return (
@@ -92,16 +99,13 @@ export function SlotRow({ entry, value, note, onPick, onOpenBooking, disabled }:
     const pill: PillProps = { label: t('booking.slot.booked'), tone: 'accent', icon: 'check' };
     return <Row {...row} value={undefined} facts={facts} pill={pill} onPress={onOpenBooking} />;
   }
+  const choose = seatsLeft > 0 ? onPick : onWait;
   return (
     <Row
       {...row}
       facts={facts}
-      pill={seatsPill(seatsLeft)}
-      onPress={
-        onPick && seatsLeft > 0
-          ? () => onPick({ entry, choice: { sessionId }, startsAt, startTime, endTime })
-          : undefined
-      }
+      pill={seatsLeft === 0 && onWait ? { label: t('waitlist.fullJoin') } : seatsPill(seatsLeft)}
+      onPress={choose && (() => choose({ entry, choice: { sessionId }, startsAt, startTime, endTime }))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { bookingStatusAt } from '@facility/domain/booking';
+import { bookingStatusAt, cancelDeadline } from '@facility/domain/booking';
 import { addDays, DAY, minutesOf, MINUTE, type Instant } from '@facility/domain/calendar';
 import { useEffect, useState } from 'react';
 import type { Booking } from '../../api/bookings';
@@ -30,6 +30,11 @@ export function aged(booking: Booking, age: number): CurrentBooking {
     facility: { ...facility, today: addDays(facility.today, dayAt(now) - dayAt(now - age)) },
   };
 }
+
+export const isTooLateToCancel = (
+  slot: { startsAt: string },
+  terms: { cancelWindowHours: number },
+): boolean => Date.now() > cancelDeadline(Date.parse(slot.startsAt), terms.cancelWindowHours);
 
 export const awaitsCheckIn = ({ status, session, facility }: Booking): boolean =>
   status === 'reserved' && session.day <= facility.today;

@@ -1,10 +1,11 @@
 // The three forms that each change one part of a facility's settings.
+import { MAX_BOOK_AHEAD_DAYS, MAX_CLASSES_PER_DAY } from '@facility/domain/bookingLimits';
 import { MAX_HOUSE_RULES_LENGTH } from '@facility/domain/textLimits';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangeFacility, useFacilitySetup, type FacilitySetup } from '../../api/facility';
-import { Loaded, Text } from '../../components';
+import { Loaded, SectionTitle, Text } from '../../components';
 import {
   FormPage,
   NumberField,
@@ -84,10 +85,12 @@ export function FacilityPoliciesScreen(): ReactNode {
   return (
     <SettingsForm
       title={t('facility.policies')}
-      pick={({ cancelWindowHours, refundFeePct, houseRules }) => ({
+      pick={({ cancelWindowHours, refundFeePct, houseRules, bookAheadDays, classesPerDay }) => ({
         cancelWindowHours,
         refundFeePct,
         houseRules,
+        bookAheadDays,
+        classesPerDay,
       })}
     >
       {(form) => (
@@ -113,6 +116,26 @@ export function FacilityPoliciesScreen(): ReactNode {
             optional
             multiline
             maxLength={MAX_HOUSE_RULES_LENGTH}
+          />
+          <SectionTitle title={t('facility.limits')} />
+          <Text color="muted">{t('facility.limitsNote')}</Text>
+          <NumberField
+            form={form}
+            name="bookAheadDays"
+            label={t('facility.bookAhead')}
+            hint={t('facility.bookAheadHint')}
+            optional
+            min={1}
+            max={MAX_BOOK_AHEAD_DAYS}
+          />
+          <NumberField
+            form={form}
+            name="classesPerDay"
+            label={t('facility.classesPerDay')}
+            hint={t('facility.classesPerDayHint')}
+            optional
+            min={1}
+            max={MAX_CLASSES_PER_DAY}
           />
         </>
       )}

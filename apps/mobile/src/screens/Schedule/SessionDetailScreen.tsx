@@ -10,6 +10,7 @@ import { CancelledRoster } from './CancelledRoster';
 import { ChangesUnderWay } from './ChangesUnderWay';
 import { Roster } from './Roster';
 import { SessionActions } from './SessionActions';
+import { SessionQueue } from './SessionQueue';
 import { assistantNames, isFixed, teacherOf } from './sessionFacts';
 
 function Facts({ session }: { session: SessionDetail }): ReactNode {
@@ -81,6 +82,7 @@ export function SessionDetailScreen({ sessionId }: ScreenProps<'SessionDetail'>)
             )}
             <Facts session={session} />
             {!isCancelled && <Roster session={session} />}
+            {!isCancelled && session.classType.kind === 'group' && <SessionQueue session={session} />}
             {/* In a long series, its bookings are given back a moment after it is cancelled. */}
             {isCancelled && session.roster.length === 0 && <CancelledRoster sessionId={sessionId} />}
             {canChange && <SessionActions session={session} />}

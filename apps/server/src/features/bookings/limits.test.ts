@@ -26,8 +26,10 @@ test('a member books so many days ahead, by the facility’s days, and the desk 
     await member.try.post('/checkout/quote', { passTypeId: shop.ticket.id, slot }),
     await shop.buy(await studio.person(), far),
   ]) {
-    expect(body.message).toBe('Booking opens 2 days ahead. For this day, that is Sep 16, 2026.');
+    expect(body.message).toBe('Booking for that day opens on Sep 16, 2026.');
   }
+  const opensOn = async (day) => (await member.get(`${shop.path}/slots?day=${day}`)).opensOn;
+  expect([await opensOn('2026-09-17'), await opensOn('2026-09-18')]).toEqual([undefined, '2026-09-16']);
   expect((await atDesk(far)).status).toBe(201);
   studio.clock.set('2026-09-16T00:00:00+09:00');
   expect((await (await shop.holder()).book(far)).status).toBe(201);

@@ -22,6 +22,7 @@ export const placeView = z
     position: z.int(),
     facility: z.object({ id: z.string(), name: z.string(), today: day }),
     session: sessionView,
+    cancelWindowHours: z.number(),
     /** Until then a freed seat is booked for them. Null afterwards, when the first to book has it. */
     bookedForYouUntil: localMoment.nullable(),
   })
@@ -32,11 +33,13 @@ export type PlaceView = z.infer<typeof placeView>;
 async function toPlaceView(db: Db, place: OwnPlace, now: Instant): Promise<PlaceView> {
   const { facilityId, timeZone } = place;
   const session = found(await findSessionRow(db, facilityId, place.sessionId, now), 'session');
-  const cutOff = promotionCutOff(session.startsAt, fromJson(place.terms).cancelWindowHours);
+  const { cancelWindowHours } = fromJson(place.terms);
+  const cutOff = promotionCutOff(session.startsAt, cancelWindowHours);
   return {
     ...place,
     facility: { id: facilityId, name: place.facilityName, today: dayAt(now, timeZone) },
     session: toSessionView(session, timeZone),
+    cancelWindowHours,
     bookedForYouUntil: now <= cutOff ? toLocalMoment(cutOff, timeZone) : null,
   };
 }

@@ -1,4 +1,4 @@
-import { whyTooFarAhead } from '@facility/domain/bookingLimits';
+import { opensLater } from '@facility/domain/bookingLimits';
 import type { BookingLimits } from '@facility/domain/bookingLimits';
 import type { Instant } from '@facility/domain/calendar';
 import { conflict } from '@facility/domain/refusal';
@@ -9,14 +9,15 @@ import { countClassesWith } from './limitRepository';
 /** For whatever a member books themself, under their lock. `memberId` is absent for someone new to the facility. */
 export async function assertWithinLimits(
   db: Db,
-  { bookAheadDays, classesPerDay, timeZone }: BookingLimits & { timeZone: string },
+  limits: BookingLimits & { timeZone: string },
   session: { id: string; classTypeId: string; startsAt: Instant },
   { memberId, now }: { memberId: string | undefined; now: Instant },
 ): Promise<void> {
+  const { bookAheadDays, classesPerDay, timeZone } = limits;
   if (bookAheadDays === null && classesPerDay === null) return;
   const day = dayAt(session.startsAt, timeZone);
-  const tooFar = whyTooFarAhead(bookAheadDays, day, dayAt(now, timeZone));
-  if (tooFar) throw tooFar;
+  const opensOn = opensLater(limits, day, dayAt(now, timeZone));
+  if (opensOn) throw conflict({ code: 'tooFarAhead', opensOn });
   if (classesPerDay === null || memberId === undefined) return;
   if ((await countClassesWith(db, memberId, session, spanOfDays(day, day, timeZone), now)) > classesPerDay) {
     throw conflict({ code: 'dayIsFull', limit: classesPerDay });

@@ -1,6 +1,7 @@
+import { opensLater } from '@facility/domain/bookingLimits';
 import { daysFrom } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
-import { spanOfDays } from '@facility/domain/zones';
+import { dayAt, spanOfDays } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import type { Facility } from '../facilities/facility';
 import { slotLister } from './daySlots';
@@ -44,8 +45,10 @@ export function slotsIn(
   const listed: ListedSlots = { days: [], next: null, roomLeft: room };
   if (facility.closedAt !== null) return listed;
   const slotsOn = slotLister(timetable, facility, filter, now);
+  const today = dayAt(now, facility.timeZone);
   for (const day of daysFrom(filter.from, filter.to)) {
-    const slots: DaySlots = { day, sessions: [], free: [] };
+    const opensOn = opensLater(facility, day, today);
+    const slots: DaySlots = { day, opensOn, sessions: [], free: [] };
     for (const placed of slotsOn(day, start?.day === day ? start : undefined)) {
       if (bytesOf(placed) > listed.roomLeft) return { ...listed, next: placed.position };
       listed.roomLeft -= bytesOf(placed);

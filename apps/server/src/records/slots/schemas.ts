@@ -30,6 +30,8 @@ const time = { startsAt: instant, startTime: clockTime, endTime: clockTime };
 
 export const daySlots = z.object({
   day,
+  /** Given while the day is further ahead than the facility lets members book. */
+  opensOn: day.optional(),
   sessions: z.array(z.object({ sessionId: z.string(), ...offering, ...time, seatsLeft: z.int() })),
   free: z.array(z.object({ ...offering, minutes: z.int(), times: z.array(z.object(time)) })),
 });

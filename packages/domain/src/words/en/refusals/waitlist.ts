@@ -12,8 +12,8 @@ export const waitlist = {
   nothingToDecline: 'The facility has made no change that can be declined since this was booked.',
   seatIsFree: 'This class has a free seat, so you can book it now.',
   'sessionFull.waitlist': 'The free seat is going to the first person on the waitlist.',
-  tooFarAhead: ({ days, opensOn }: { days: number; opensOn: Day }): string =>
-    `Booking opens ${days} ${days === 1 ? 'day' : 'days'} ahead. For this day, that is ${formatDate(opensOn)}.`,
+  tooFarAhead: ({ opensOn }: { opensOn: Day }): string =>
+    `Booking for that day opens on ${formatDate(opensOn)}.`,
   waitlistFull: ({ limit }: { limit: number }): string =>
     `This waitlist already has ${limit} people. Choose another class.`,
 };
