@@ -12,6 +12,9 @@ export type FacilitySetup = Reply<typeof SETUP>;
 export type FacilityChanges = Body<typeof SETUP, 'patch'>;
 export type Dashboard = Reply<typeof DASHBOARD>;
 
+/** For what stays on a desk's screen all day, while others sell and book. */
+export const WHILE_OPEN = { refetchInterval: 30_000 };
+
 const useParams = (): { path: { facilityId: string } } => ({
   path: { facilityId: useFacility().facilityId },
 });
@@ -22,9 +25,9 @@ export const useTimeZones = (): Query<{ items: ItemOf<'/time-zones'>[] }> =>
 export const useCreateFacility = (): Write<Body<'/facilities'>, FacilitySetup> =>
   useApiMutation((body) => api.POST('/facilities', { body }));
 
-export function useFacilitySetup(): Query<FacilitySetup> {
+export function useFacilitySetup(enabled = true): Query<FacilitySetup> {
   const params = useParams();
-  return useApiQuery(['facilitySetup', params], () => api.GET(SETUP, { params }));
+  return useApiQuery(['facilitySetup', params], () => api.GET(SETUP, { params }), { enabled });
 }
 
 export function useChangeFacility(): Write<FacilityChanges> {
@@ -73,7 +76,7 @@ export function useReopenFacility(): Write {
   return useApiMutation(() => api.POST('/facilities/{facilityId}/reopen', { params }));
 }
 
-export function useDashboard(): Query<Dashboard> {
+export function useDashboard(options?: typeof WHILE_OPEN): Query<Dashboard> {
   const params = useParams();
-  return useApiQuery(['dashboard', params], () => api.GET(DASHBOARD, { params }));
+  return useApiQuery(['dashboard', params], () => api.GET(DASHBOARD, { params }), options);
 }

@@ -27,10 +27,15 @@ export interface ScheduleRange {
   instructorId?: string;
 }
 
-export function useSchedule(range: ScheduleRange & { limit?: number }): PagedQuery<ScheduledSession> {
+export function useSchedule(
+  range: ScheduleRange & { limit?: number },
+  options?: { refetchInterval: number },
+): PagedQuery<ScheduledSession> {
   const { facilityId } = useFacility();
-  return usePagedQuery(['schedule', facilityId, range], (cursor) =>
-    api.GET(SCHEDULE, { params: { path: { facilityId }, query: { ...range, cursor } } }),
+  return usePagedQuery(
+    ['schedule', facilityId, range],
+    (cursor) => api.GET(SCHEDULE, { params: { path: { facilityId }, query: { ...range, cursor } } }),
+    options,
   );
 }
 

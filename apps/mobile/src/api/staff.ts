@@ -76,6 +76,13 @@ export function useAddManager(): Write<Body<typeof MANAGERS>> {
   return useApiMutation((body) => api.POST(MANAGERS, { params: { path: { facilityId } }, body }));
 }
 
+export function useChangeRole(managerId: string): Write<{ deskOnly: boolean }> {
+  const { facilityId } = useFacility();
+  return useApiMutation((body) =>
+    api.PATCH(`${MANAGERS}/{managerId}`, { params: { path: { facilityId, managerId } }, body }),
+  );
+}
+
 export function useRemoveManager(): Write<string> {
   const { facilityId } = useFacility();
   return useApiMutation((managerId) =>

@@ -1,11 +1,12 @@
 import { getLocales } from 'expo-localization';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Tappable, Text } from '../components';
 // Hermes has no Intl.DisplayNames, so the names of the countries that the server knows are listed.
 import COUNTRIES from '../locales/en/countries.json';
+import { ViewerContext } from '../session';
 import { deviceValue, isOneOf } from '../storage/deviceValue';
 import { size, space } from '../theme';
 import { PickerDialog } from './PickerDialog';
@@ -27,11 +28,15 @@ const startingCountry = (): string =>
 interface ContactFieldProps<Values extends FieldValues> extends Omit<TextFieldProps<Values>, 'label'> {
   label?: string;
   phoneOnly?: boolean;
+  /** The user's own number, which starts in the device's country even while they work at a facility. */
+  own?: boolean;
 }
 
 /** The text goes to the server as typed, with the form's `country`, in which a number with no code is read. */
 export function ContactField<Values extends FieldValues>(props: ContactFieldProps<Values>): ReactNode {
-  const { phoneOnly, label, ...field } = props;
+  const { phoneOnly, own, label, ...field } = props;
+  const facility = useContext(ViewerContext)?.facility;
+  const deskCountry = own ? undefined : facility?.country;
   const countryName = 'country' as FieldPath<Values>;
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
@@ -39,8 +44,9 @@ export function ContactField<Values extends FieldValues>(props: ContactFieldProp
   const typed = String(useWatch({ control: field.form.control, name: field.name }) ?? '');
   const { resetField } = field.form;
   useEffect(() => {
-    if (country === null) resetField(countryName, { defaultValue: startingCountry() as never });
-  }, [country, countryName, resetField]);
+    if (country === null)
+      resetField(countryName, { defaultValue: (deskCountry ?? startingCountry()) as never });
+  }, [country, countryName, deskCountry, resetField]);
 
   return (
     <>
@@ -73,7 +79,7 @@ export function ContactField<Values extends FieldValues>(props: ContactFieldProp
           chosen={country ? [country] : []}
           onClose={() => setOpen(false)}
           onPick={(picked) => {
-            lastChosen.write(picked);
+            if (!deskCountry) lastChosen.write(picked);
             change(picked);
             field.form.clearErrors(field.name);
             setOpen(false);

@@ -21,14 +21,24 @@ export const catalog = {
     minutes: 'Length',
     minutesUnit: 'min',
     colour: 'Colour',
-    archivedHint: 'No new sessions or free slots. Sessions that exist stay.',
+    archivedHint:
+      'No new sessions or free slots. Sessions that exist stay. A pass that allows no other class goes off sale.',
     kindHint: {
       group: 'Members book the sessions that you put on the schedule.',
       private: 'Members book any time that an instructor of this sport is available.',
       space: 'A room or court. Members book it whenever it is free during opening hours.',
     },
   },
+  availability: { desk: 'Desk only', noClass: 'Not on sale', archived: 'Archived' },
+  firstTimer: {
+    only: 'First-timers only',
+    hint: 'For someone’s first pass at this facility, so sold to each person once.',
+    offer: 'First time here? {{name}} books this for {{price}}.',
+    take: 'Choose it',
+  },
   passType: {
+    deskOnlyHint: 'Kept out of every public list and price, and not sold in the app.',
+    noClass: 'Not on sale, since every class that it allows is archived.',
     add: 'New pass',
     edit: 'Edit pass',
     empty: 'No passes yet',

@@ -22,7 +22,7 @@ export const dashboard = {
     ticket: { label: 'Add a one-time pass', detail: 'So that newcomers can try a class' },
     instructor: {
       label: 'Add an instructor with pay',
-      detail: 'Their pay is worked out from the first class',
+      detail: 'Or add yourself, with no pay',
     },
     session: { label: 'Schedule a session', detail: 'Once, or every week' },
   },

@@ -14,7 +14,8 @@ export const loyalty = {
   rateHint: 'Of each payment.',
   earns: 'Rank {{rank}} · Earns {{pct}}% as mileage',
   archive: 'Archive level',
-  archiveMessage: 'Its members will have no level. They keep the mileage that they have earned.',
+  archiveMessage:
+    'Its members will have no level until you restore it. They keep the mileage that they have earned.',
   archived: 'Archived',
   restore: 'Restore level',
   levelSaved: 'Level saved',

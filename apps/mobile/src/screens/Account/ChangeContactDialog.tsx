@@ -40,7 +40,7 @@ function ContactStep({
       form={form}
       submitLabel={t('account.signIn.sendCode')}
     >
-      {channel === 'phone' ? <ContactField {...field} phoneOnly /> : <EmailField {...field} />}
+      {channel === 'phone' ? <ContactField {...field} phoneOnly own /> : <EmailField {...field} />}
     </FormDialog>
   );
 }

@@ -37,6 +37,7 @@ export function ProfileScreen(): ReactNode {
       />
       {!profile.phone && (
         <ContactField
+          own
           form={form}
           name="kioskPhone"
           phoneOnly

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Page, Panel, PanelRow, Row, Section } from '../../components';
 import { useNav } from '../../navigation';
-import { useIsCustomer, useViewer } from '../../session';
+import { useIsCustomer, useManages, useViewer } from '../../session';
 import { useAppearance } from '../../theme/appearance';
 import { AdministrationLink } from '../Administration/AdministrationLink';
 import { useUnread } from '../Messages/useUnread';
@@ -12,24 +12,34 @@ import { AccountSection } from './AccountSection';
 function OperatorLinks(): ReactNode {
   const { t } = useTranslation();
   const { go } = useNav();
+  const manages = useManages();
+  const timetables = (
+    <PanelRow icon="clock" label={t('account.settings.timetables')} onPress={() => go('Timetable')} />
+  );
   return (
     <>
-      <Section title={t('account.settings.facility')}>
-        <Panel>
-          <PanelRow
-            icon="facility"
-            label={t('account.settings.facilitySetup')}
-            onPress={() => go('FacilitySetup')}
-          />
-          <PanelRow icon="ticket" label={t('catalog.title')} onPress={() => go('Catalog')} />
-          <PanelRow icon="level" label={t('loyalty.levels')} onPress={() => go('Levels')} />
-          <PanelRow icon="staff" label={t('staff.title')} onPress={() => go('Staff')} />
-          <PanelRow icon="clock" label={t('account.settings.timetables')} onPress={() => go('Timetable')} />
-        </Panel>
-      </Section>
+      {manages && (
+        <Section title={t('account.settings.facility')}>
+          <Panel>
+            <PanelRow
+              icon="facility"
+              label={t('account.settings.facilitySetup')}
+              onPress={() => go('FacilitySetup')}
+            />
+            <PanelRow icon="ticket" label={t('catalog.title')} onPress={() => go('Catalog')} />
+            <PanelRow icon="level" label={t('loyalty.levels')} onPress={() => go('Levels')} />
+            <PanelRow icon="staff" label={t('staff.title')} onPress={() => go('Staff')} />
+            {timetables}
+          </Panel>
+        </Section>
+      )}
       <Section title={t('account.settings.frontDesk')}>
         <Panel>
-          <PanelRow icon="notice" label={t('messages.notices.title')} onPress={() => go('Notices')} />
+          {manages ? (
+            <PanelRow icon="notice" label={t('messages.notices.title')} onPress={() => go('Notices')} />
+          ) : (
+            timetables
+          )}
           <PanelRow icon="inquiry" label={t('messages.inquiries.title')} onPress={() => go('Inquiries')} />
           <PanelRow icon="kiosk" label={t('dashboard.kiosk')} onPress={() => go('Kiosk')} />
         </Panel>

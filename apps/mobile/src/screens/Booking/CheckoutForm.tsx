@@ -14,6 +14,7 @@ import { useNav } from '../../navigation';
 import { WhoIsThis } from '../Account/WhoIsThis';
 import { couponFacts } from '../Memberships/passFacts';
 import { BuyAtDeskNotice } from './BuyAtDeskNotice';
+import { FirstTimerOffer } from './FirstTimerOffer';
 import { OrderSummary } from './OrderSummary';
 import { useWaitingMessage } from './paymentParts';
 import { Terms } from './Terms';
@@ -124,6 +125,7 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
       <OrderSummary quote={quote} />
       <WhoIsThis facilityId={facility.id} />
       {usablePassId && goods.slot && <UsePassOffer membershipId={usablePassId} slot={goods.slot} />}
+      <FirstTimerOffer quote={quote} />
       {quote.needsName && (
         <TextField form={form} name="name" label={t('booking.checkout.name')} autoComplete="name" />
       )}

@@ -1,3 +1,4 @@
+import { isSoldAtDesk } from '@facility/domain/passes/onSale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClassTypes, usePassTypes } from '../../api/catalog';
@@ -71,21 +72,39 @@ function PassTypes(frame: PageProps): ReactNode {
       {...frame}
       query={asList(usePassTypes())}
       keyOf={({ id }) => id}
-      renderItem={({ id, name, kind, sessions, days, price, allowedClassTypeIds, archived }) => (
+      renderItem={({
+        id,
+        name,
+        kind,
+        sessions,
+        days,
+        price,
+        allowedClassTypeIds,
+        availability,
+        firstTimersOnly,
+      }) => (
         <Row
           title={name}
           leading={
             <IconTile
               name={kind === 'oneTime' ? 'ticket' : 'membership'}
-              tone={archived ? 'neutral' : 'accent'}
+              tone={isSoldAtDesk(availability) ? 'accent' : 'neutral'}
             />
           }
           facts={[
             kind === 'sessions' ? t('common.sessions', { count: sessions ?? 0 }) : nameOf('passKind', kind),
             days !== null && t('common.days', { count: days }),
+            firstTimersOnly && t('catalog.firstTimer.only'),
           ]}
           value={<Money amount={price} currency={currency} />}
-          pill={archived ? { label: t('catalog.archived') } : undefined}
+          pill={
+            availability === 'everywhere'
+              ? undefined
+              : {
+                  label: t(`catalog.availability.${availability}`),
+                  tone: availability === 'noClass' ? 'warning' : 'neutral',
+                }
+          }
           onPress={() => nav.go('PassTypeForm', { passTypeId: id })}
         >
           <Text variant="small" color="muted" numberOfLines={2}>

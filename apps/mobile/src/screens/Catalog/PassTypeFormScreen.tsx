@@ -51,6 +51,8 @@ function PassTypeForm(props: PassTypeFormProps): ReactNode {
       price: null,
       sessions: null,
       days: null,
+      deskOnly: false,
+      firstTimersOnly: false,
       allowedClassTypeIds: options.length === 1 ? options.map(({ value }) => value) : [],
     },
     onSubmit: (values) => save.mutateAsync(values),
@@ -60,6 +62,7 @@ function PassTypeForm(props: PassTypeFormProps): ReactNode {
   return (
     <FormPage title={title} form={form}>
       {saved && <Banner tone="neutral" message={t('catalog.passType.soldKeepTerms')} />}
+      {saved?.availability === 'noClass' && <Banner tone="warning" message={t('catalog.passType.noClass')} />}
       {options.length === 0 && (
         <Banner
           message={t('catalog.passType.needsClassType')}
@@ -111,6 +114,18 @@ function PassTypeForm(props: PassTypeFormProps): ReactNode {
         hint={t('catalog.passType.allowedHint')}
         options={options}
         onAdd={addClassType}
+      />
+      <SwitchField
+        form={form}
+        name="deskOnly"
+        label={t('catalog.availability.desk')}
+        hint={t('catalog.passType.deskOnlyHint')}
+      />
+      <SwitchField
+        form={form}
+        name="firstTimersOnly"
+        label={t('catalog.firstTimer.only')}
+        hint={t('catalog.firstTimer.hint')}
       />
       {saved && (
         <SwitchField

@@ -19,7 +19,7 @@ const STEPS = {
 export function Checklist({ steps }: { steps: Steps }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const unpaid = useInstructors().data?.items[0];
+  const unpaid = useInstructors().data?.items.find(({ isYou }) => !isYou);
   const left = steps.filter((item) => !item.done).map((item) => item.step);
   const done = steps.length - left.length;
   const progress = t('dashboard.checklist.progress', { done, total: steps.length });

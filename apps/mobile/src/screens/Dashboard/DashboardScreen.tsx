@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDashboard, type Dashboard } from '../../api/facility';
+import { useDashboard, WHILE_OPEN, type Dashboard } from '../../api/facility';
 import {
   BarChart,
   Columns,
@@ -16,11 +16,12 @@ import {
 } from '../../components';
 import { formatCount, formatDayWithWeekday, nameOf } from '../../locales';
 import { useNav } from '../../navigation';
-import { useFacility, useViewer } from '../../session';
+import { useFacility, useManages, useViewer } from '../../session';
 import { useIsWide } from '../../theme';
 import { Standing } from '../Facility/Standing';
 import { Checklist } from './Checklist';
 import { StoppedJobsNotice } from './StoppedJobsScreen';
+import { TodaysTill } from './tillParts';
 import { TodaysSessions } from './TodaysSessions';
 
 export function useHasOpenInquiries(): boolean {
@@ -58,6 +59,7 @@ function MemberCounts({ newMembers, expiringMembers }: Dashboard): ReactNode {
 function FrontDesk({ openInquiries, unreadNotices }: Dashboard): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const manages = useManages();
   return (
     <Panel>
       <PanelRow
@@ -66,12 +68,16 @@ function FrontDesk({ openInquiries, unreadNotices }: Dashboard): ReactNode {
         value={<Pill label={formatCount(openInquiries)} tone={openInquiries > 0 ? 'warning' : 'neutral'} />}
         onPress={() => nav.go('Inquiries')}
       />
-      <PanelRow
-        icon="notice"
-        label={t('dashboard.unreadNotices')}
-        value={<Pill label={formatCount(unreadNotices)} tone={unreadNotices > 0 ? 'accent' : 'neutral'} />}
-        onPress={() => nav.go('Notices')}
-      />
+      {manages ? (
+        <PanelRow
+          icon="notice"
+          label={t('dashboard.unreadNotices')}
+          value={<Pill label={formatCount(unreadNotices)} tone={unreadNotices > 0 ? 'accent' : 'neutral'} />}
+          onPress={() => nav.go('Notices')}
+        />
+      ) : (
+        <PanelRow icon="receipt" label={t('sales.balances.title')} onPress={() => nav.go('Balances')} />
+      )}
       <PanelRow icon="kiosk" label={t('dashboard.kiosk')} onPress={() => nav.go('Kiosk')} />
     </Panel>
   );
@@ -105,6 +111,7 @@ export function DashboardScreen(): ReactNode {
   const nav = useNav();
   const { name, closed } = useFacility();
   const isWide = useIsWide();
+  const manages = useManages();
   return (
     <Page
       wide
@@ -112,12 +119,14 @@ export function DashboardScreen(): ReactNode {
       subtitle={name}
       help={t('dashboard.help')}
       actions={
-        <IconButton icon="facility" label={t('facility.title')} onPress={() => nav.go('FacilitySetup')} />
+        manages && (
+          <IconButton icon="facility" label={t('facility.title')} onPress={() => nav.go('FacilitySetup')} />
+        )
       }
     >
       <Standing />
-      <StoppedJobsNotice />
-      <Loaded query={useDashboard()}>
+      {manages && <StoppedJobsNotice />}
+      <Loaded query={useDashboard(WHILE_OPEN)}>
         {(dashboard) => (
           <Columns
             left={
@@ -133,6 +142,7 @@ export function DashboardScreen(): ReactNode {
             right={
               <>
                 <TodaysSessions />
+                <TodaysTill />
                 {!isWide && <Inflow {...dashboard} />}
               </>
             }

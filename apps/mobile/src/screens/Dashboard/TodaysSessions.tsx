@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WHILE_OPEN } from '../../api/facility';
 import { useSchedule, type ScheduledSession } from '../../api/schedule';
 import { Button, IconTile, Loaded, Row, Section } from '../../components';
 import { useNav } from '../../navigation';
-import { useFacility } from '../../session';
+import { useFacility, useManages } from '../../session';
 import { SessionRow } from '../Schedule/SessionRow';
 
 const MOST_ROWS = 6;
@@ -18,7 +19,8 @@ export function TodaysSessions(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { today } = useFacility();
-  const query = useSchedule({ from: today, to: today, limit: 200 });
+  const manages = useManages();
+  const query = useSchedule({ from: today, to: today, limit: 200 }, WHILE_OPEN);
   const openSchedule = (): void => nav.go('Schedule', { day: today });
   const hasMore = (query.data?.length ?? 0) > MOST_ROWS;
   return (
@@ -32,7 +34,7 @@ export function TodaysSessions(): ReactNode {
             <Row
               leading={<IconTile name="calendar" tone="neutral" />}
               title={t('dashboard.nothingToday')}
-              facts={[t('dashboard.openSchedule')]}
+              facts={[manages && t('dashboard.openSchedule')]}
               onPress={openSchedule}
             />
           ) : (

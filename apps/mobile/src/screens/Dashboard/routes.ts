@@ -1,11 +1,13 @@
 import type { AreaRoutes } from '../../navigation/types';
 import { DashboardScreen, useHasOpenInquiries } from './DashboardScreen';
 import { StoppedJobsScreen } from './StoppedJobsScreen';
+import { TillScreen } from './TillScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Dashboard: undefined;
     StoppedJobs: undefined;
+    Till: { day?: string } | undefined;
   }
 }
 
@@ -18,4 +20,5 @@ export const dashboardRoutes = {
     useAttention: useHasOpenInquiries,
   },
   StoppedJobs: { path: 'dashboard/unfinished', component: StoppedJobsScreen, audience: 'operator' },
+  Till: { path: 'dashboard/till', component: TillScreen, audience: 'operator', frontDesk: true },
 } satisfies AreaRoutes;

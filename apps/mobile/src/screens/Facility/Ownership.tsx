@@ -30,7 +30,7 @@ function HandOverPicker({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const managers = useManagers();
   const handOver = useHandOver();
-  const candidates = managers.data?.items ?? [];
+  const candidates = managers.data?.items.filter(({ deskOnly }) => !deskOnly) ?? [];
 
   async function choose(managerId: string): Promise<void> {
     const name = candidates.find(({ id }) => id === managerId)?.name ?? '';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useFacilitySetup } from '../../api/facility';
 import { useAnswerHandOver } from '../../api/invitations';
 import { Banner, Button, confirm, Inline, Panel, Stack, Text, toast, toastError } from '../../components';
-import { useFacility } from '../../session';
+import { useFacility, useManages } from '../../session';
 
 function NotApproved({ approval }: { approval: 'waiting' | 'suspended' }): ReactNode {
   const { t } = useTranslation();
-  const reason = useFacilitySetup().data?.suspensionReason;
+  const reason = useFacilitySetup(useManages()).data?.suspensionReason;
   const message = t(`administration.standing.${approval}.message`);
   return (
     <Banner

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useWithdrawCoupon, type Coupon } from '../../api/loyalty';
 import { confirm, IconButton, PanelRow, Pill, toastError } from '../../components';
 import { joinFacts } from '../../locales';
-import { useFacility } from '../../session';
+import { useFacility, useManages } from '../../session';
 import { couponFacts } from '../Memberships/passFacts';
 
 /** `inherited` is a level's coupon on a member's page, where withdrawing it would take it from everyone. */
 export function CouponRow({ coupon, inherited }: { coupon: Coupon; inherited?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { currency } = useFacility();
+  const mayWithdraw = useManages() && !inherited;
   const withdrawal = useWithdrawCoupon(coupon.id);
   const label = t('loyalty.coupon.withdrawNamed', { name: coupon.name });
 
@@ -29,7 +30,7 @@ export function CouponRow({ coupon, inherited }: { coupon: Coupon; inherited?: b
         coupon.used ? (
           <Pill label={t('loyalty.coupon.used')} />
         ) : (
-          !inherited && <IconButton icon="delete" color="muted" label={label} onPress={withdraw} />
+          mayWithdraw && <IconButton icon="delete" color="muted" label={label} onPress={withdraw} />
         )
       }
     />

@@ -5,6 +5,7 @@ import { useChangeMember, type Member } from '../../api/members';
 import { Panel, PanelRow, Section, toast, toastError } from '../../components';
 import { PickerDialog } from '../../forms';
 import { useNav } from '../../navigation';
+import { useManages } from '../../session';
 import { CouponDialog } from './CouponDialog';
 import { CouponRow } from './CouponRow';
 import { MileageDialog } from './MileageDialog';
@@ -15,6 +16,7 @@ export function MemberBenefits({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { id: memberId } = member;
+  const manages = useManages();
   const levels = useLevelOptions();
   const coupons = useCoupons(memberId).data ?? [];
   const change = useChangeMember(memberId);
@@ -33,9 +35,11 @@ export function MemberBenefits({ member }: { member: Member }): ReactNode {
           icon="level"
           label={t('loyalty.level')}
           value={member.level?.name ?? t('loyalty.noLevel')}
-          onPress={() => (levels.length > 0 ? setOpen('level') : nav.go('Levels'))}
+          onPress={levels.length > 0 ? () => setOpen('level') : manages ? () => nav.go('Levels') : undefined}
         />
-        <PanelRow icon="mileage" label={t('loyalty.mileage.adjust')} onPress={() => setOpen('mileage')} />
+        {manages && (
+          <PanelRow icon="mileage" label={t('loyalty.mileage.adjust')} onPress={() => setOpen('mileage')} />
+        )}
         <PanelRow
           icon="history"
           label={t('loyalty.mileage.history')}
@@ -44,7 +48,9 @@ export function MemberBenefits({ member }: { member: Member }): ReactNode {
         {coupons.map((coupon) => (
           <CouponRow key={coupon.id} coupon={coupon} inherited={coupon.levelId !== null} />
         ))}
-        <PanelRow icon="add" label={t('loyalty.coupon.issue')} onPress={() => setOpen('coupon')} />
+        {manages && (
+          <PanelRow icon="add" label={t('loyalty.coupon.issue')} onPress={() => setOpen('coupon')} />
+        )}
       </Panel>
       {open === 'level' && (
         <PickerDialog<string | null>

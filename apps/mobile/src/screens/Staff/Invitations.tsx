@@ -6,7 +6,11 @@ import { Button, confirm, Inline, Row, Section, Text, toastError } from '../../c
 import { chooseFacility, chooseRole, useViewer, type Workplace } from '../../session';
 import { space } from '../../theme';
 
-function Invitation({ place: { facilityId, name, areaText, invitedAs } }: { place: Workplace }): ReactNode {
+function Invitation({
+  place: { facilityId, name, areaText, invitedAs, deskOnly },
+}: {
+  place: Workplace;
+}): ReactNode {
   const { t } = useTranslation();
   const { role } = useViewer();
   const { mutateAsync: answer, isPending } = useAnswerInvitation(facilityId);
@@ -28,7 +32,13 @@ function Invitation({ place: { facilityId, name, areaText, invitedAs } }: { plac
   }
 
   return (
-    <Row title={name} facts={[...invitedAs.map((as) => t(`invitations.as.${as}`)), areaText]}>
+    <Row
+      title={name}
+      facts={[
+        ...invitedAs.map((as) => t(as === 'manager' && deskOnly ? 'frontDesk.role' : `invitations.as.${as}`)),
+        areaText,
+      ]}
+    >
       <Inline wrap style={{ marginTop: space.xs }}>
         <Button
           compact

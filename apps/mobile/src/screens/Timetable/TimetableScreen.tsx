@@ -18,7 +18,7 @@ import {
 import { PickerButton } from '../../forms';
 import { formatDay } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
-import { useFacility, useViewer } from '../../session';
+import { useFacility, useManages, useViewer } from '../../session';
 import { MemberPicker } from '../Members/MemberPicker';
 import { SharedTimes } from './SharedTimes';
 import { WeekBars } from './WeekBars';
@@ -61,6 +61,7 @@ function Matching({ instructor }: { instructor: Instructor }): ReactNode {
 function Week({ instructor, isOwn }: { instructor: Instructor; isOwn: boolean }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const mayEdit = useManages() || isOwn;
   const { id: instructorId, availability, hasLeft, lastDay } = instructor;
   const ownLinks = isOwn && (
     <Panel>
@@ -95,11 +96,13 @@ function Week({ instructor, isOwn }: { instructor: Instructor; isOwn: boolean })
           ) : (
             <Text color="muted">{t('timetable.noAvailability')}</Text>
           )}
-          <Button
-            icon="edit"
-            label={t('timetable.editAvailability')}
-            onPress={() => nav.go('InstructorAvailability', { instructorId })}
-          />
+          {mayEdit && (
+            <Button
+              icon="edit"
+              label={t('timetable.editAvailability')}
+              onPress={() => nav.go('InstructorAvailability', { instructorId })}
+            />
+          )}
         </Section>
       }
       right={
@@ -117,6 +120,7 @@ export function TimetableScreen({ instructorId }: ScreenProps<'Timetable'>): Rea
   const nav = useNav();
   const facility = useFacility();
   const isOwn = useViewer().role === 'instructor';
+  const manages = useManages();
   const query = useInstructors();
   const wantedId = isOwn ? facility.instructorId : instructorId;
   const offered =
@@ -151,7 +155,11 @@ export function TimetableScreen({ instructorId }: ScreenProps<'Timetable'>): Rea
               icon="staff"
               title={t('timetable.noInstructors')}
               message={t('timetable.noInstructorsHint')}
-              action={{ label: t('staff.addInstructor'), onPress: () => nav.go('InstructorForm') }}
+              action={
+                manages
+                  ? { label: t('staff.addInstructor'), onPress: () => nav.go('InstructorForm') }
+                  : undefined
+              }
             />
           )
         }

@@ -14,6 +14,7 @@ export const timetableRoutes = {
     path: 'timetable',
     component: TimetableScreen,
     audience: 'staff',
+    frontDesk: true,
     parents: ['Settings'],
     inherits: ['instructorId'],
   },

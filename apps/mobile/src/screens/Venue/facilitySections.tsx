@@ -32,11 +32,12 @@ export function Passes({ facility }: { facility: FacilityPage }): ReactNode {
   return (
     <Section title={t('venue.passes')}>
       <Panel>
-        {passes.map(({ id, name, sessions, days, price, allowedClassTypeIds }) => (
+        {passes.map(({ id, name, sessions, days, price, allowedClassTypeIds, firstTimersOnly }) => (
           <PanelRow
             key={id}
             label={name}
             detail={joinFacts([
+              firstTimersOnly && t('catalog.firstTimer.only'),
               sessions !== null && t('common.sessions', { count: sessions }),
               days !== null && t('common.days', { count: days }),
               allowedClassNames(allowedClassTypeIds, facility.classTypes),

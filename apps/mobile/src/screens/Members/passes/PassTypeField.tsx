@@ -1,4 +1,5 @@
 import { formatMoney } from '@facility/domain/money';
+import { isSoldAtDesk } from '@facility/domain/passes/onSale';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { usePassTypes, type PassType } from '../../../api/catalog';
 import { Banner, Button, Loaded } from '../../../components';
 import { Field, PickerButton, PickerDialog, useField, type FieldProps } from '../../../forms';
 import { joinFacts } from '../../../locales';
-import { useFacility } from '../../../session';
+import { useFacility, useManages } from '../../../session';
 import { useAddPassTypeInPlace } from '../../Catalog/addInPlace';
 
 interface PassTypeFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -15,7 +16,7 @@ interface PassTypeFieldProps<Values extends FieldValues> extends FieldProps<Valu
   onChoose: (passType: PassType) => void;
 }
 
-export const isOnSale = (passType: PassType): boolean => !passType.archived;
+export const isOnSale = (passType: PassType): boolean => isSoldAtDesk(passType.availability);
 
 export const usePassType = (passTypeId: string | null): PassType | undefined =>
   usePassTypes().data?.items.find(({ id }) => id === passTypeId);
@@ -25,16 +26,18 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
   const { t } = useTranslation();
   const addPassType = useAddPassTypeInPlace();
   const { currency } = useFacility();
+  const manages = useManages();
   const query = usePassTypes();
   const [open, setOpen] = useState(false);
   const { value, error, change } = useField<string, Values>(props, (id) => !id && t('forms.chooseOne'));
   const passTypes = query.data?.items.filter(offers) ?? [];
   const chosen = usePassType(value);
-  const describe = ({ sessions, days, price }: PassType): string =>
+  const describe = ({ sessions, days, price, firstTimersOnly }: PassType): string =>
     joinFacts([
       sessions !== null && t('common.sessions', { count: sessions }),
       days !== null && t('common.days', { count: days }),
       formatMoney(price, currency),
+      firstTimersOnly && t('catalog.firstTimer.only'),
     ]);
 
   function choose(passType: PassType): void {
@@ -58,7 +61,7 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
           ) : (
             <Banner
               message={t('members.pass.none')}
-              action={<Button compact label={t('members.pass.create')} onPress={() => add('')} />}
+              action={manages && <Button compact label={t('members.pass.create')} onPress={() => add('')} />}
             />
           )
         }
@@ -73,7 +76,7 @@ export function PassTypeField<Values extends FieldValues>(props: PassTypeFieldPr
           }))}
           chosen={[value]}
           onPick={(picked) => passTypes.filter(({ id }) => id === picked).forEach(choose)}
-          onAdd={add}
+          onAdd={manages ? add : undefined}
           onClose={() => setOpen(false)}
         />
       )}
