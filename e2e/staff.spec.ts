@@ -44,7 +44,7 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   );
   expect(await Promise.all(totals)).toEqual([500_000, 1_000_000]);
 
-  await press('Add manager');
+  await press('Add manager or front desk');
   await field('Name').fill('Mina');
   await field('Phone or e-mail').fill('+82 10 5555 1234');
   await expect(dialog).toContainText('No message is sent.');
@@ -53,7 +53,7 @@ test('a newcomer adds an instructor with pay on one form, copies it, and adds a 
   await expect(button('Remove Mina')).toBeVisible();
   await look('staff');
   await press('Remove Mina');
-  await press('Remove manager');
+  await press('Remove access');
   await expect(page.getByText('Nobody but the owner runs this facility.')).toBeVisible();
 });
 

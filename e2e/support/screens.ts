@@ -10,12 +10,13 @@ const QUERIES: Record<string, string> = {
 
 function screensIn(file: string) {
   const source = readFileSync(join(SCREENS, file), 'utf8');
-  const screens = [...source.matchAll(/path: '([^']+)'[^}]*?audience: '(\w+)'/g)];
+  const screens = [...source.matchAll(/path: '([^']+)'[^}]*?audience: '(\w+)'([^}]*)/g)];
   if (screens.length !== source.match(/component:/g)?.length) {
     throw new Error(`${file} must spell out each screen's path and audience`);
   }
-  return screens.map(([, path = '', audience]) => ({
+  return screens.map(([, path = '', audience, rest = '']) => ({
     path,
+    frontDesk: rest.includes('frontDesk: true'),
     address: `/app/${path}${QUERIES[path] ?? ''}`,
     as:
       audience === 'anyone' && !path.startsWith('facility-setup') ? ('member' as const) : ('owner' as const),

@@ -2,6 +2,7 @@ import { linkingFor } from './linking';
 
 const VIEWERS = {
   operator: { role: 'operator', facility: {} },
+  desk: { role: 'operator', facility: { deskOnly: true } },
   instructor: { role: 'instructor', facility: {} },
   member: { role: 'member' },
 };
@@ -24,6 +25,8 @@ test.each([
   ['operator', 'staff/i/pay/rule?change=r', 'Settings > Staff > InstructorPay i > PayRule i r'],
   ['operator', 'staff/i/availability', 'Settings > Timetable i > InstructorAvailability i'],
   ['operator', 'settlement/2026-08/income', 'Settlement 2026-08 > Income 2026-08'],
+  ['desk', 'balances', 'Dashboard > Balances'],
+  ['desk', 'staff/i/pay', 'Dashboard > InstructorPay i'],
   ['instructor', 'staff/i/pay', 'Timetable i > InstructorPay i'],
   ['member', 'bookings/b/check-in', 'Bookings > BookingDetail b > CheckInCode b'],
   ['member', 'facilities/f/slots?day=d', 'Discover > FacilityDetail f > SlotPicker f d'],

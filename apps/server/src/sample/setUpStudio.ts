@@ -168,6 +168,7 @@ export async function setUpStudio(stage: Stage, openingDay: Day): Promise<Studio
     ['#4C3A8F', '#F6E7FF', '#2E2456', '#F59EC4'],
   );
   await addManager(stage, owner, { name: 'Max Sample', contact: 'manager@example.com' });
+  await addManager(stage, owner, { name: 'Fran Sample', contact: 'desk@example.com', deskOnly: true });
   const catalog = await addCatalog(stage, owner);
   const instructors = await hireInstructors(stage, owner);
 

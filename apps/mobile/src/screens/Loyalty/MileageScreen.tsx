@@ -6,12 +6,13 @@ import { useMember } from '../../api/members';
 import { ListPage, Money, Row } from '../../components';
 import { formatDay, joinFacts } from '../../locales';
 import type { ScreenProps } from '../../navigation';
-import { useFacility } from '../../session';
+import { useFacility, useManages } from '../../session';
 import { MileageDialog } from './MileageDialog';
 
 export function MileageScreen({ memberId }: ScreenProps<'Mileage'>): ReactNode {
   const { t } = useTranslation();
   const { currency } = useFacility();
+  const manages = useManages();
   const member = useMember(memberId).data;
   const [adjusting, setAdjusting] = useState(false);
   const balance = member && t('loyalty.mileage.balance', { amount: formatMoney(member.mileage, currency) });
@@ -29,7 +30,7 @@ export function MileageScreen({ memberId }: ScreenProps<'Mileage'>): ReactNode {
         />
       )}
       empty={{ icon: 'mileage', title: t('loyalty.mileage.none'), message: t('loyalty.mileage.noneHint') }}
-      add={{ label: t('loyalty.mileage.adjust'), onPress: () => setAdjusting(true) }}
+      add={manages ? { label: t('loyalty.mileage.adjust'), onPress: () => setAdjusting(true) } : undefined}
     >
       {adjusting && <MileageDialog memberId={memberId} onClose={() => setAdjusting(false)} />}
     </ListPage>
