@@ -11,9 +11,9 @@ export function contains(column: string, needle: string): RawBuilder<SqlBool> {
 
 /** Splits rows or ids so that one statement stays under both databases' limit on parameters. */
 export function inBatches<T>(items: readonly T[], size = 500): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+  const batches: T[][] = [];
+  for (let start = 0; start < items.length; start += size) batches.push(items.slice(start, start + size));
+  return batches;
 }
 
 /**

@@ -15,8 +15,13 @@ export interface Locks {
 
 const ORDER = ['facilities', 'people', 'sessions', 'passes'] as const;
 
+interface Lock {
+  kind: (typeof ORDER)[number];
+  id: string;
+}
+
 interface Held {
-  keys: Set<string>;
+  ids: Partial<Record<Lock['kind'], Set<string>>>;
   rank: number;
   exclusive: boolean;
 }
@@ -26,40 +31,57 @@ const heldBy = new WeakMap<Tx, Held>();
 export const personKey = (member: { id: string; userId: string | null }): string =>
   member.userId ?? member.id;
 
+const advisoryLocks = prepared(
+  (_db, keys: string[], shared: boolean[]) => sql`
+    select case when shared then pg_advisory_xact_lock_shared(hashtextextended(key, 0))
+      else pg_advisory_xact_lock(hashtextextended(key, 0)) end
+    from unnest(${keys}::text[], ${shared}::boolean[]) as wanted (key, shared)`,
+);
+
+/** Notes that these locks are held, and returns those that were not, in the order to take them. */
+function noteLocks(held: Held, locks: Locks): Lock[] {
+  if (locks.exclusive && !held.exclusive && held.rank >= 0)
+    throw new Error('An exclusive lock must come first');
+  held.exclusive ||= locks.exclusive ?? false;
+
+  const wanted: Lock[] = [];
+  ORDER.forEach((kind, rank) => {
+    const ids = locks[kind];
+    if (!ids || (held.exclusive && (kind === 'sessions' || kind === 'passes'))) return;
+    const earlierRank = held.rank;
+    for (const id of ids.length > 1 ? ids.toSorted() : ids) {
+      const heldIds = (held.ids[kind] ??= new Set());
+      if (heldIds.has(id)) continue;
+      if (rank <= earlierRank) throw new Error(`Locks on ${kind} asked for after ${ORDER[earlierRank]}`);
+      held.rank = rank;
+      heldIds.add(id);
+      wanted.push({ kind, id });
+    }
+  });
+  return wanted;
+}
+
 /**
  * Takes every lock but the account's. Each kind is taken in one call and in `ORDER`, so no two transactions can
  * wait for each other. Asking again for a held lock is free. Read what a lock guards only after taking it.
  * SQLite has one writer and needs no locks, but the order is checked there too, so every test run checks it.
  */
 export async function takeLocks(tx: Tx, locks: Locks): Promise<void> {
-  const held = heldBy.get(tx) ?? { keys: new Set<string>(), rank: -1, exclusive: false };
-  heldBy.set(tx, held);
-  if (locks.exclusive && !held.exclusive && held.rank >= 0)
-    throw new Error('An exclusive lock must come first');
-  held.exclusive ||= locks.exclusive ?? false;
-
-  const calls: { key: string; shared: boolean }[] = [];
-  for (const [rank, kind] of ORDER.entries()) {
-    const ids = locks[kind];
-    if (!ids || (held.exclusive && (kind === 'sessions' || kind === 'passes'))) continue;
-    const earlierRank = held.rank;
-    for (const id of ids.toSorted()) {
-      const key = `${kind} ${id}`;
-      if (held.keys.has(key)) continue;
-      if (rank <= earlierRank) throw new Error(`Locks on ${kind} asked for after ${ORDER[earlierRank]}`);
-      held.rank = rank;
-      held.keys.add(key);
-      calls.push({ key, shared: kind === 'facilities' && !held.exclusive });
-    }
-  }
-  if (calls.length === 0 || engineOf(tx) === 'sqlite') return;
-
-  await sql`
-    select case when shared then pg_advisory_xact_lock_shared(hashtextextended(key, 0))
-      else pg_advisory_xact_lock(hashtextextended(key, 0)) end
-    from unnest(${calls.map((call) => call.key)}::text[], ${calls.map((call) => call.shared)}::boolean[])
-      as wanted (key, shared)`.execute(tx);
+  let held = heldBy.get(tx);
+  if (!held) heldBy.set(tx, (held = { ids: {}, rank: -1, exclusive: false }));
+  const wanted = noteLocks(held, locks);
+  if (wanted.length === 0 || engineOf(tx) === 'sqlite') return;
+  const { exclusive } = held;
+  await advisoryLocks(
+    tx,
+    wanted.map(({ kind, id }) => `${kind} ${id}`),
+    wanted.map(({ kind }) => kind === 'facilities' && !exclusive),
+  );
 }
+
+/** What was read before a lock was taken, as it is now. On SQLite nobody else can have written in between. */
+export const rereadAfterLock = <T>(tx: Tx, earlier: T, read: () => Promise<T>): T | Promise<T> =>
+  engineOf(tx) === 'sqlite' ? earlier : read();
 
 const sharedAccountLock = prepared(
   (_db, key: string) => sql`select pg_advisory_xact_lock_shared(hashtextextended(${key}, 0))`,

@@ -3,7 +3,8 @@ import { engineOf } from './database';
 import type { Db } from './database';
 import type { Engine } from './migrations/statement';
 
-type Argument = string | number | null;
+/** Only PostgreSQL takes a list. */
+type Argument = string | number | null | string[] | boolean[];
 
 /**
  * A query that is built once, for paths where building it would cost more than running it. `build` is handed a
@@ -20,14 +21,16 @@ export function prepared<Args extends Argument[], Row>(
     const parameters = query.parameters.map((value) =>
       typeof value === 'symbol' ? args[places.indexOf(value)] : value,
     );
-    return db.executeQuery({ ...query, parameters });
+    return db.executeQuery({ sql: query.sql, query: query.query, queryId: query.queryId, parameters });
   };
 }
+
+const firstRow = <Row>({ rows }: QueryResult<Row>): Row | undefined => rows[0];
 
 /** The same, for a query that finds one row or none. */
 export function preparedRow<Args extends Argument[], Row>(
   build: (db: Db, ...args: Args) => Compilable<Row> | RawBuilder<Row>,
 ): (db: Db, ...args: Args) => Promise<Row | undefined> {
   const run = prepared(build);
-  return async (db, ...args) => (await run(db, ...args)).rows[0];
+  return (db, ...args) => run(db, ...args).then(firstRow);
 }

@@ -14,13 +14,22 @@ import { toRows } from './rows';
 import { CONNECTION_WAIT_MS, LOCK_WAIT_MS } from './waits';
 
 class ImmediateDriver extends SqliteDriver {
+  /** Whoever has the connection, and those who wait for it. */
+  private users = 0;
+
   /** There is one connection, and a transaction keeps it to its end. */
   override acquireConnection(): Promise<DatabaseConnection> {
     const turn = super.acquireConnection();
+    if (this.users++ === 0) return turn;
     return within(CONNECTION_WAIT_MS, turn, () => {
       void turn.then(() => this.releaseConnection());
       return timedOut('SQLite’s connection was not free in time');
     });
+  }
+
+  override releaseConnection(): Promise<void> {
+    this.users -= 1;
+    return super.releaseConnection();
   }
 
   override async beginTransaction(

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import type { Database } from '../database/database';
+import { withFirstWrite } from '../database/firstWrite';
 import { lockAccount } from '../database/locks';
 import { findDeletedAccount } from '../records/accounts/erasureRepository';
 import { signInRequired } from '../records/accounts/tokens';
@@ -13,16 +13,11 @@ import type { Route } from './route';
 export function guardAccount(context: Context, route: Route, actor: unknown): Context {
   if (route.method === 'GET' || route.access === 'public') return context;
   const { userId } = actor as UserActor;
-  let hasWritten = false;
-  const write: Database['write'] = async (work) => {
-    if (hasWritten) return context.database.write(work);
-    const result = await context.database.write(async (tx) => {
+  return withFirstWrite(context, (work) =>
+    context.database.write(async (tx) => {
       await lockAccount(tx, userId, route.deletesAccount ? 'exclusive' : 'shared');
       if (await findDeletedAccount(tx, userId)) throw signInRequired();
-      return work(tx);
-    });
-    hasWritten = true;
-    return result;
-  };
-  return { ...context, database: { ...context.database, write } };
+      return await work(tx);
+    }),
+  );
 }

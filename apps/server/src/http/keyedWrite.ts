@@ -36,6 +36,9 @@ export function readKey(route: Route, { headers, body }: FastifyRequest): string
   return key;
 }
 
+const withoutKey = (body: object | undefined): object =>
+  body && 'idempotencyKey' in body ? { ...body, idempotencyKey: undefined } : { ...body };
+
 export function handleOnce(route: Route, request: RouteRequest, key: string): Promise<unknown> {
   const { userId, signInId } = request.actor as UserActor;
   const { params, query, body } = request as Partial<Record<'params' | 'query' | 'body', object>>;
@@ -46,7 +49,7 @@ export function handleOnce(route: Route, request: RouteRequest, key: string): Pr
       route: `${route.method} ${route.path}`,
       params,
       query,
-      body: { ...body, idempotencyKey: undefined },
+      body: withoutKey(body),
       kiosk: route.access === 'kiosk' ? signInId : undefined,
     },
     movesMoney: route.movesMoney ?? false,

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, preValidationHookHandler } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { authorize } from './access';
@@ -8,6 +8,13 @@ import { day, id, month } from './fields';
 import { handleOnce, keyHeader, readKey, takesKey } from './keyedWrite';
 import type { FileReply, Route } from './route';
 import { assertApprovalAllows } from './unapproved';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: unknown;
+    idempotencyKey: string | undefined;
+  }
+}
 
 const PARAM_SCHEMAS: Record<string, z.ZodType> = { day, month };
 
@@ -31,11 +38,16 @@ const FILE_RESPONSE = {
   content: { 'application/octet-stream': { schema: z.string().meta({ format: 'binary' }) } },
 };
 
-export function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
+const noteKey =
+  (route: Route): preValidationHookHandler =>
+  (request, _reply, done) => {
+    request.idempotencyKey = readKey(route, request);
+    done();
+  };
+
+function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
   const status = route.status ?? 200;
   const params = paramsOf(route.path);
-  const actors = new WeakMap<FastifyRequest, unknown>();
-  const keys = new WeakMap<FastifyRequest, string | undefined>();
   app.route({
     method: route.method,
     url: route.path,
@@ -58,20 +70,21 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       const ids = request.params as Partial<Record<string, string>>;
       const actor = await authorize(context, route, request.headers.authorization, ids.facilityId);
       await assertApprovalAllows(context.database.db, route, ids, actor);
-      actors.set(request, actor);
+      request.actor = actor;
     },
-    preValidation: takesKey(route)
-      ? [async (request) => void keys.set(request, readKey(route, request))]
-      : [],
+    preValidation: takesKey(route) ? [noteKey(route)] : [],
     handler: async (request, reply) => {
-      const { params, query, body, ip } = request;
-      const actor = actors.get(request);
+      const { actor, idempotencyKey: key, params, query, body, ip } = request;
       const asked = { context: guardAccount(context, route, actor), actor, params, query, body, address: ip };
-      const key = keys.get(request);
       const result = await (key ? handleOnce(route, asked, key) : route.handle(asked));
       return route.response === 'file'
         ? sendFile(reply, result as FileReply)
         : reply.code(status).send(result);
     },
   });
+}
+
+export function mountRoutes(app: FastifyInstance, context: Context, routes: readonly Route[]): void {
+  app.decorateRequest('actor', null).decorateRequest('idempotencyKey', undefined);
+  for (const route of routes) mountRoute(app, context, route);
 }

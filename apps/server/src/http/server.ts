@@ -4,7 +4,6 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { serveStopPage } from '../features/alerts/stopPage';
@@ -15,9 +14,10 @@ import { BODY_LIMIT, limitBodies } from './bodies';
 import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { refuseRemote } from './localOnly';
-import { mountRoute } from './mountRoute';
+import { mountRoutes } from './mountRoute';
 import { servePrivacyPage } from './privacyPage';
 import { RequestCounts } from './requestCounts';
+import { securityHeaders } from './securityHeaders';
 import { serialize } from './serialize';
 import { validate } from './validation';
 import { serveWebApp } from './webApp';
@@ -53,9 +53,8 @@ export async function buildServer(context: Context, options: ServerOptions = {})
   drainOnClose(app);
   limitBodies(app);
   app.setValidatorCompiler<z.ZodType>(
-    ({ schema }) =>
-      (input) =>
-        validate(schema, input),
+    // The one header that is declared, the key, is checked by `readKey`.
+    ({ schema, httpPart }) => (httpPart === 'headers' ? () => true : (input) => validate(schema, input)),
   );
   app.setSerializerCompiler(serialize);
   app.setErrorHandler(sendError);
@@ -64,7 +63,12 @@ export async function buildServer(context: Context, options: ServerOptions = {})
   });
 
   const live = context.mode === 'live';
-  if (!live) app.addHook('onRequest', async (request) => refuseRemote(request, options.lan ?? false));
+  if (!live) {
+    app.addHook('onRequest', (request, _reply, done) => {
+      refuseRemote(request, options.lan ?? false);
+      done();
+    });
+  }
   if (options.rateLimit) {
     await app.register(rateLimit, {
       global: false,
@@ -76,23 +80,11 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     // Ahead of every route's own hook, so that requests with a bad token are counted too.
     app.addHook('onRequest', app.rateLimit());
   }
-  // Made once here, where Fastify's plugin would make it again for each request.
-  const addSecurityHeaders = helmet({
-    hsts: live,
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
+  const headers = securityHeaders(live);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    addSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -103,7 +95,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     transformObject: jsonSchemaTransformObject,
   });
 
-  for (const route of ROUTES) mountRoute(app, context, route);
+  mountRoutes(app, context, ROUTES);
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   servePrivacyPage(app, options.privacyUrl);
   await serveStopPage(app, context);

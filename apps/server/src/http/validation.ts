@@ -28,7 +28,11 @@ function reasonFor(issue: z.core.$ZodRawIssue): Reason {
 
 /** Checks one part of a request, and names the first field at fault. */
 export function validate(schema: z.ZodType, input: unknown): { value: unknown } | { error: Refusal } {
-  const result = schema.safeParse(input, { error: (issue) => because(reasonFor(issue)) });
+  // Zod is several times slower with options, and only a refusal needs them.
+  const plain = schema.safeParse(input);
+  const result = plain.success
+    ? plain
+    : schema.safeParse(input, { error: (issue) => because(reasonFor(issue)) });
   if (result.success) return { value: result.data };
   const [{ message, path }] = result.error.issues as [z.core.$ZodIssue];
   return { error: invalid(JSON.parse(message) as Reason, path.join('.') || undefined) };

@@ -4,7 +4,7 @@ import type { Instant } from '@facility/domain/calendar';
 import { conflict, found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
-import { personKey, takeLocks } from '../../database/locks';
+import { personKey, rereadAfterLock, takeLocks } from '../../database/locks';
 import { fromJson } from '../../database/tables/columns';
 import { asMember } from '../../records/activity/repository';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
@@ -26,10 +26,11 @@ export async function lockOwnBooking(
   nextSlot?: SlotChoice,
 ): Promise<{ facility: Facility; booking: OwnBooking }> {
   const read = async (): Promise<OwnBooking> => found(await findOwnBooking(tx, userId, bookingId), 'booking');
-  const facility = await lockFacilityForSlot(tx, (await read()).facilityId, nextSlot);
-  const holder = await read();
+  const first = await read();
+  const facility = await lockFacilityForSlot(tx, first.facilityId, nextSlot);
+  const holder = await rereadAfterLock(tx, first, read);
   await takeLocks(tx, { people: [userId, personKey({ id: holder.memberId, userId: holder.userId })] });
-  return { facility, booking: await read() };
+  return { facility, booking: await rereadAfterLock(tx, holder, read) };
 }
 
 function assertInTime(booking: OwnBooking, now: Instant): void {

@@ -33,8 +33,11 @@ export interface NewEntry {
   statements?: { instructorIds: readonly (string | null)[]; months: readonly Month[] };
 }
 
-function toRow({ what: { code, ...values }, by, ...entry }: NewEntry, id: string): Row<'activity'> {
-  const { facilityId, subjectId, memberId = null, membershipId = null, sessions = 0, at } = entry;
+type RecordedEntry = NewEntry & { id: string };
+
+function toRow(entry: RecordedEntry): Row<'activity'> {
+  const { code, ...values } = entry.what;
+  const { id, by, facilityId, subjectId, memberId = null, membershipId = null, sessions = 0, at } = entry;
   return {
     id,
     facilityId,
@@ -50,7 +53,7 @@ function toRow({ what: { code, ...values }, by, ...entry }: NewEntry, id: string
   };
 }
 
-const linksOf = ({ facilityId, statements }: NewEntry, activityId: string): Row<'statementActivity'>[] =>
+const linksOf = ({ id: activityId, facilityId, statements }: RecordedEntry): Row<'statementActivity'>[] =>
   [...new Set(statements?.instructorIds)]
     .filter((instructorId) => instructorId !== null)
     .flatMap((instructorId) =>
@@ -83,13 +86,15 @@ export async function recordActivity<Entry extends NewEntry>(
   tx: Tx,
   entries: Entry | Entry[],
 ): Promise<(Entry & { id: string })[]> {
-  const named = (Array.isArray(entries) ? entries : [entries]).map((entry) => ({ ...entry, id: newId() }));
-  for (const batch of inBatches(named.map((entry) => toRow(entry, entry.id)))) {
-    const [only, ...more] = batch;
-    if (only && more.length === 0) await insertOne(tx, ...COLUMNS.map((column) => only[column]));
+  const named = (Array.isArray(entries) ? entries : [entries]).map((entry) =>
+    Object.assign({}, entry, { id: newId() }),
+  );
+  for (const batch of inBatches(named.map(toRow))) {
+    const only = batch.length === 1 && batch[0];
+    if (only) await insertOne(tx, ...COLUMNS.map((column) => only[column]));
     else await tx.insertInto('activity').values(batch).execute();
   }
-  for (const batch of inBatches(named.flatMap((entry) => linksOf(entry, entry.id)))) {
+  for (const batch of inBatches(named.filter(({ statements }) => statements).flatMap(linksOf))) {
     await tx.insertInto('statementActivity').values(batch).execute();
   }
   return named;

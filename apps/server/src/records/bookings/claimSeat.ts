@@ -35,7 +35,8 @@ export function assertSessionBookable(
   assertChangeable(facility, session);
   if (byStaff) return;
   assertOpenToPublic(facility);
-  const refusal = whyMemberCannotBook({ ...session, onDemand: session.onDemand === 1 }, now);
+  const { startsAt, bookedCount, onDemand } = session;
+  const refusal = whyMemberCannotBook({ startsAt, bookedCount, onDemand: onDemand === 1 }, now);
   if (refusal) throw refusal;
 }
 

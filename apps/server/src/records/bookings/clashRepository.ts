@@ -5,7 +5,7 @@ import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
 import { preparedRow } from '../../database/prepared';
 import { MAX_SESSION_MINUTES } from '../catalog/limits';
-import { mayBe, seenBy } from '../members/sightRepository';
+import { mayBe, seenRecords } from '../members/sightRepository';
 
 export interface Booker {
   id: string;
@@ -15,8 +15,8 @@ export interface Booker {
 type Seat = Record<'sessionId' | 'memberId', string>;
 type Clash = RawBuilder<Seat>;
 
-const bookingsDuring = (from: Instant, until: Instant): Clash => sql`
-  select b."sessionId", b."memberId" from bookings b
+const bookingsDuring = (from: Instant, until: Instant, tables = sql`bookings b`): Clash => sql`
+  select b."sessionId", b."memberId" from ${tables}
   where b."endsAt" > ${from} and b."startsAt" < ${until}
     and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)} and b.status <> 'cancelled'`;
 
@@ -49,8 +49,9 @@ const clashOfPerson = preparedRow(
     return sql`
       ${bookingsDuring(from, until)} and b."memberId" = ${memberId}
       union all
-      ${bookingsDuring(from, until)} and b."bookedBy" = ${userId} and b."facilityId" <> ${facilityId}
-        and (select ${seenBy(userId, 'b.memberId')} and ${bothAreThem('b.memberId')})
+      ${bookingsDuring(from, until, sql`${seenRecords(userId)} as seen cross join bookings b`)}
+        and seen."facilityId" <> ${facilityId} and b."memberId" = seen.id and b."bookedBy" = ${userId}
+        and ${bothAreThem('b.memberId')}
       union all
       ${holdsDuring(from, until, now)} and (h."memberId" = ${memberId} or (
         select "createdBy" = ${userId} and "facilityId" <> ${facilityId} and ${bothAreThem('h.memberId')}

@@ -1,6 +1,6 @@
 import { found } from '@facility/domain/refusal';
 import type { Tx } from '../../database/database';
-import { takeLocks } from '../../database/locks';
+import { rereadAfterLock, takeLocks } from '../../database/locks';
 import { findOwnPass } from '../passes/balanceRepository';
 import type { Booker } from './clashRepository';
 
@@ -12,9 +12,10 @@ export async function lockOwnPass(
   exclusive = false,
 ): Promise<{ facilityId: string; member: Booker }> {
   const read = async () => found(await findOwnPass(tx, userId, membershipId), 'pass', 'membershipId');
-  const { facilityId } = await read();
+  const pass = await read();
+  const { facilityId } = pass;
   // Until the facility is locked, a merge or a deletion can still change whose the pass is.
   await takeLocks(tx, { facilities: [facilityId], exclusive });
-  const holder = await read();
+  const holder = await rereadAfterLock(tx, pass, read);
   return { facilityId, member: { id: holder.memberId, userId: holder.userId } };
 }

@@ -44,7 +44,7 @@ interface CheckedSeat extends PaidSeat {
 
 /** Takes every lock that a booking needs, and refuses one that the session, the pass or the facility's limits forbid. */
 export async function checkPassForSeat(tx: Tx, request: BookingRequest): Promise<CheckedSeat> {
-  const { facilityId, member, sessionId, membershipId } = request;
+  const { facilityId, member, sessionId, membershipId, hasTurn } = request;
   const bookedBy = bookerOf(request.by);
   const locks = {
     facilities: [facilityId],
@@ -53,20 +53,13 @@ export async function checkPassForSeat(tx: Tx, request: BookingRequest): Promise
     passes: membershipId ? [membershipId] : [],
   };
   await takeLocks(tx, locks);
-  const sessionRow = await findSessionToBook(tx, facilityId, sessionId);
+  // The row holds the facility's rules too.
+  const session = found(await findSessionToBook(tx, facilityId, sessionId), 'session', 'sessionId');
   const passes = await listBookablePasses(tx, member.id, membershipId);
-  const { timeZone, lockedThrough, closedAt, approval, bookAheadDays, classesPerDay, ...session } = found(
-    sessionRow,
-    'session',
-    'sessionId',
-  );
-  const seat = { ...request, bookedBy, now: request.clock.now() };
-  assertSessionBookable({ timeZone, lockedThrough, closedAt, approval }, session, {
-    now: seat.now,
-    byStaff: bookedBy === null,
-  });
+  const seat = { facilityId, member, bookedBy, hasTurn, now: request.clock.now() };
+  assertSessionBookable(session, session, { now: seat.now, byStaff: bookedBy === null });
 
-  const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, timeZone) };
+  const visit = { classTypeId: session.classTypeId, day: dayAt(session.startsAt, session.timeZone) };
   if (!membershipId) {
     const best = bestPassFor(passes, visit);
     if (!best) throw conflict('noUsablePass');
@@ -76,16 +69,9 @@ export async function checkPassForSeat(tx: Tx, request: BookingRequest): Promise
   const pass = found(passes[0], 'pass', 'membershipId');
   const refusal = whyPassCannotBook(pass, visit);
   if (refusal) throw refusal;
-  if (bookedBy !== null) {
-    const limits = { bookAheadDays, classesPerDay, timeZone };
-    await assertWithinLimits(tx, limits, session, { memberId: member.id, now: seat.now });
-  }
-  return {
-    session: { ...session, timeZone },
-    seat,
-    membershipId,
-    tookSession: pass.remainingSessions !== null,
-  };
+  if (bookedBy !== null)
+    await assertWithinLimits(tx, session, session, { memberId: member.id, now: seat.now });
+  return { session, seat, membershipId, tookSession: pass.remainingSessions !== null };
 }
 
 /** Takes the seat and the pass's session. */
@@ -109,8 +95,8 @@ export async function addBooking(
     createdAt: now,
   });
   await recordActivity(tx, {
-    ...aboutBooking(booking, session),
     what: { code: 'booking.made', ...classThen(session) },
+    ...aboutBooking(booking, session),
     sessions: tookSession ? -1 : 0,
     statements: by.byMember ? undefined : statementsOf(session),
     by,

@@ -5,7 +5,7 @@ import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
 import { prepared } from '../../database/prepared';
 import type { Row, RowChanges } from '../../database/tables';
-import { seenBy } from '../members/sightRepository';
+import { isSeenBy } from '../members/sightRepository';
 import type { ClassRow } from '../sessions/classRepository';
 
 const insertReserved = prepared(
@@ -144,7 +144,7 @@ export const findOwnBooking = (db: Db, userId: string, bookingId: string): Promi
     .selectAll('bookings')
     .select(['memberships.terms', 'members.userId', 'sessions.cancelledAt as sessionCancelledAt'])
     .where('bookings.id', '=', bookingId)
-    .where(seenBy(userId))
+    .where(isSeenBy(userId))
     .executeTakeFirst();
 
 export async function updateBooking(db: Db, id: string, changes: RowChanges<'bookings'>): Promise<void> {

@@ -5,9 +5,9 @@ import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { getUser } from '../accounts/repository';
 
-/** `column` holds a facility's id. */
-export const notLeftBy = (userId: string, column: string): RawBuilder<SqlBool> =>
-  sql`${sql.ref(column)} not in (select d."facilityId" from departures d where d."userId" = ${userId})`;
+/** `column` holds a facility's id, and is named with its table. */
+export const notLeftBy = (userId: string, column: `${string}.facilityId`): RawBuilder<SqlBool> =>
+  sql`not exists (select 1 from departures d where d."userId" = ${userId} and d."facilityId" = ${sql.ref(column)})`;
 
 export const findDeparture = (
   db: Db,

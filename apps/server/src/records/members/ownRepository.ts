@@ -44,7 +44,7 @@ export async function followProfile(tx: Tx, before: Row<'users'>, after: Row<'us
   const own = tx
     .updateTable('members')
     .where('userId', '=', after.id)
-    .where(notLeftBy(after.id, 'facilityId'));
+    .where(notLeftBy(after.id, 'members.facilityId'));
   const [oldNumber, number] = [checkInNumberOf(before), checkInNumberOf(after)];
   const changes = {
     ...(after.name !== before.name && nameColumns(after.name)),

@@ -6,15 +6,25 @@ import type { Row } from '../../database/tables';
 import { notLeftBy } from './departureRepository';
 
 /** The account's own records, and those that hold a contact which it has verified. */
-const linkedTo = (userId: string): RawBuilder<{ id: string }> => sql`(
-  select id, "facilityId" from members where "userId" = ${userId}
-  union all
-  select "memberId", "facilityId" from "memberContacts" where "opensWith" in (
-    (select phone from users where id = ${userId}), (select email from users where id = ${userId}))) as linked`;
+const linkedTo = (userId: string): RawBuilder<{ id: string }> => {
+  const holding = (contact: 'phone' | 'email') => sql`
+    select "memberId", "facilityId" from "memberContacts"
+    where "opensWith" = (select ${sql.ref(contact)} from users where id = ${userId})`;
+  return sql`(select id, "facilityId" from members where "userId" = ${userId}
+    union all ${holding('phone')} union all ${holding('email')}) as linked`;
+};
 
-/** The records linked to the account, but for those at a facility that it has left. `column` holds a member's id. */
+/** The records linked to the account, but for those at a facility that it has left. One may be listed twice. */
+export const seenRecords = (userId: string): RawBuilder<{ id: string; facilityId: string }> =>
+  sql`(select linked.id, linked."facilityId" from ${linkedTo(userId)} where ${notLeftBy(userId, 'linked.facilityId')})`;
+
+/** For a query that lists what the account sees. `column` holds a member's id. */
 export const seenBy = (userId: string, column = 'members.id'): RawBuilder<SqlBool> =>
-  sql`${sql.ref(column)} in (select linked.id from ${linkedTo(userId)} where ${notLeftBy(userId, 'linked.facilityId')})`;
+  sql`${sql.ref(column)} in (select seen.id from ${seenRecords(userId)} as seen)`;
+
+/** The same for a query that has found its one row of `members` already: it stops at the first link. */
+export const isSeenBy = (userId: string): RawBuilder<SqlBool> =>
+  sql`exists (select 1 from ${seenRecords(userId)} as seen where seen.id = members.id)`;
 
 /** Whether the account has not said that the record is someone else's, such as their child's. */
 export const mayBe = (userId: string, memberId: RawBuilder<unknown>): RawBuilder<SqlBool> =>
@@ -51,7 +61,7 @@ export async function listSeenRecords(db: Db, userId: string): Promise<SeenRecor
 }
 
 export async function seesRecord(db: Db, userId: string, memberId: string): Promise<boolean> {
-  const record = db.selectFrom('members').select('id').where('id', '=', memberId).where(seenBy(userId));
+  const record = db.selectFrom('members').select('id').where('id', '=', memberId).where(isSeenBy(userId));
   return (await record.executeTakeFirst()) !== undefined;
 }
 

@@ -5,7 +5,7 @@ import type { Db } from '../../database/database';
 import { prepared, preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
-import { seenBy } from '../members/sightRepository';
+import { isSeenBy } from '../members/sightRepository';
 
 export interface HeldPass extends BookablePass {
   id: string;
@@ -67,7 +67,7 @@ export const findOwnPass = preparedRow((db, userId: string, membershipId: string
     .innerJoin('members', 'members.id', 'memberships.memberId')
     .select(['memberships.facilityId', 'memberships.memberId', 'members.userId'])
     .where('memberships.id', '=', membershipId)
-    .where(seenBy(userId)),
+    .where(isSeenBy(userId)),
 );
 
 export async function isRefundPending(db: Db, membershipId: string): Promise<boolean> {

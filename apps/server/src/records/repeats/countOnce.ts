@@ -4,8 +4,9 @@ import { conflict } from '@facility/domain/refusal';
 import { hash } from 'node:crypto';
 import { validate as isId } from 'uuid';
 import type { Context } from '../../context';
-import type { Database, Tx } from '../../database/database';
+import type { Tx } from '../../database/database';
 import { isOutage } from '../../database/failures';
+import { withFirstWrite } from '../../database/firstWrite';
 import type { Row } from '../../database/tables';
 import { fromJson, toFlag } from '../../database/tables/columns';
 import { deleteExpiredRepeats, findRepeat, takeKey } from './repository';
@@ -50,19 +51,6 @@ function toStored(result: unknown): Pick<Row<'repeats'>, 'written' | 'hasText'> 
     : { written, hasText: toFlag(namesOfTexts.length > 0) };
 }
 
-function withFirstWrite(context: Context, first: Database['write']): Context {
-  let used = false;
-  const write: Database['write'] = (work) => {
-    if (used) return context.database.write(work);
-    used = true;
-    return first(work).catch((error: unknown) => {
-      used = false;
-      throw error;
-    });
-  };
-  return { ...context, database: { ...context.database, write } };
-}
-
 function isSameRequest({ requestHash, knownFields }: Repeat, request: KeyedRequest): boolean {
   if (knownFields === null) return requestHash === hashOf(request);
   const { route, params, body } = request.asked;
@@ -95,14 +83,9 @@ async function attempt(
       const result = await work(tx);
       const expiresAt = movesMoney ? null : context.clock.now() + KEY_LIFETIME;
       const paymentId = paymentOf.get(tx) ?? null;
+      const { written, hasText } = toStored(result);
       // Last, so that whoever holds the key waits for no other lock.
-      const isOurs = await takeKey(tx, key, {
-        userId,
-        requestHash,
-        paymentId,
-        expiresAt,
-        ...toStored(result),
-      });
+      const isOurs = await takeKey(tx, key, { userId, requestHash, paymentId, expiresAt, written, hasText });
       if (!isOurs) throw new KeyTaken();
       return result;
     });

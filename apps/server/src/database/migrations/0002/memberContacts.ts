@@ -46,5 +46,4 @@ export const memberContacts: Step[] = [
       select b.id from bookings b join sessions s on s.id = b."sessionId"
       where b.status = 'reserved' and s."onDemand" = 0
       except select "subjectId" from changes where subject = 'attendance')`,
-  `create index bookings_by_booker on bookings ("bookedBy", "endsAt") where "bookedBy" is not null`,
 ];
