@@ -46,12 +46,12 @@ test('the member and the desk see each step, and a cancelled class lists whom to
   await expect(button(/^Yoga.*Cancelled/)).toBeVisible();
 
   await app.open(`/app/sessions/${yoga.id}`, owner);
-  await expect(button(/Bo Lee.*2222.3333.*May not have seen the alert.*₩25,000.*Hand back/)).toBeVisible();
+  await expect(button(/Bo Lee.*2222.3333.*Not sent: only in the app.*₩25,000.*Hand back/)).toBeVisible();
   await expect(button(/Dan Cho.*Refund failed/)).toBeVisible();
   await expectAccessible(page);
   await button(/Dan Cho/).scrollIntoViewIfNeeded();
   await saveScreenshots(page, 'cancelled-roster');
-  await button(/Ana Souza.*Session returned.*Saw the alert/).click();
+  await button(/Ana Souza.*Session returned.*Seen in the app/).click();
   const calledOff = page.getByText(/^Yoga on .* at 19:00 was called off/);
   await expect(calledOff).toBeVisible();
   await expect(page.getByText(/09:05 · By the member/)).toBeVisible();

@@ -1,7 +1,7 @@
 import { api } from './client';
-import { useApiMutation, usePagedQuery, type PagedQuery, type Write } from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
 import { queryClient } from './queryClient';
-import type { ItemOf } from './types';
+import type { ItemOf, Reply } from './types';
 
 export type MemberAlert = ItemOf<'/me/alerts'>;
 
@@ -20,3 +20,19 @@ export const useMarkAlertsRead = (): Write<string> =>
     invalidates: [ALERTS],
     unprompted: true,
   });
+
+const SETTINGS = '/me/message-settings';
+
+export const useMessageSettings = (): Query<Reply<typeof SETTINGS>> =>
+  useApiQuery(['messageSettings'], () => api.GET(SETTINGS));
+
+export const useTurnMessages = (): Write<boolean> =>
+  useApiMutation((on) => api.PUT(SETTINGS, { body: { on } }), { invalidates: [['messageSettings']] });
+
+const SENT = '/facilities/{facilityId}/messages';
+export type SentMessage = ItemOf<typeof SENT>;
+
+export const useSentMessages = (facilityId: string, show: 'all' | 'unreached'): PagedQuery<SentMessage> =>
+  usePagedQuery(['sentMessages', facilityId, show], (cursor) =>
+    api.GET(SENT, { params: { path: { facilityId }, query: { cursor, show } } }),
+  );

@@ -5,6 +5,7 @@ import { useNav } from '../navigation';
 import { alertWords } from './alertWords';
 import { markReminders, useMarks } from './marks';
 import { NotificationStrip } from './NotificationStrip';
+import { useAlertTarget } from './useAlertTarget';
 
 interface AlertStripProps {
   /** Newest first. */
@@ -13,29 +14,31 @@ interface AlertStripProps {
   otherwise: ReactNode;
 }
 
-/** One banner for all that facilities did. A single alert opens its booking, and several the inbox. */
+/** One banner for all that facilities did. A single message opens what it is about, and several the inbox. */
 export function AlertStrip({ unread, otherwise }: AlertStripProps): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const marks = useMarks();
   const markRead = useMarkAlertsRead();
+  const targetOf = useAlertTarget();
   const [newest, ...earlier] = unread;
   if (!newest || marks[newest.id]) return otherwise;
 
-  const { title, body } = alertWords(newest);
+  const { title, body } = alertWords(newest, 1);
   const dismiss = (): void => markReminders([newest.id], 'dismissed');
-  function open({ id, bookingId }: MemberAlert): void {
+  const openSubject = earlier.length > 0 ? undefined : targetOf(newest);
+  function open(id: string): void {
     dismiss();
-    if (earlier.length > 0 || !bookingId) return nav.go('Reminders');
+    if (!openSubject) return nav.go('Reminders');
     markRead.mutate(id);
-    if (bookingId) nav.go('BookingDetail', { bookingId });
+    openSubject();
   }
   return (
     <NotificationStrip
-      kind="alert"
+      kind={newest.bookingId ? 'alert' : 'message'}
       title={title}
       body={earlier.length > 0 ? t('permissions.reminders.moreAlerts', { count: earlier.length }) : body}
-      onOpen={() => open(newest)}
+      onOpen={() => open(newest.id)}
       onDismiss={dismiss}
     />
   );

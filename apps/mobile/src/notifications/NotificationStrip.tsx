@@ -5,6 +5,7 @@ import { Strip } from '../components';
 const KINDS = {
   reminder: { icon: 'bell', tone: 'accent', name: 'banner', dismiss: 'dismiss' },
   alert: { icon: 'calendar', tone: 'warning', name: 'alertBanner', dismiss: 'dismissAlert' },
+  message: { icon: 'mail', tone: 'accent', name: 'messageBanner', dismiss: 'dismissAlert' },
 } as const;
 
 interface NotificationStripProps {

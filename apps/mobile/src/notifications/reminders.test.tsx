@@ -218,7 +218,7 @@ describe('an alert that arrives with the app open', () => {
     await elapse(20_000);
     await waitForScreen();
     expect(screen.getByRole('button', { name: /Class b was cancelled/ })).toHaveTextContent(
-      /And 1 more change/,
+      /And 1 more message/,
     );
     expect([minutesAhead(phone), [...phone.delivered]]).toEqual([[], [keptId]]);
 

@@ -11,9 +11,7 @@ export const activity = {
   cancelledRoster: {
     title: 'Who had booked',
     none: 'Nobody held a seat when it was cancelled.',
-    hint: 'The alert is only in the app. Phone those who may not have seen it.',
-    seen: 'Saw the alert',
-    notSeen: 'May not have seen the alert',
+    hint: 'Phone those whom the message has not reached.',
     noPhone: 'No phone number',
     returned: 'Session returned',
     handBack: 'Hand back',

@@ -11,11 +11,12 @@ export const jobs = {
   reference: 'Reference: {{subjectId}}',
   resumed: 'The task goes on',
   dropped: 'Done. No money will move',
+  droppedMessages: 'They will not be sent',
   kinds: {
     messages: {
       title: 'Messages not sent: {{name}}',
       choice:
-        'They are in the app’s inbox, but were not sent by e-mail or text. Settings › Messages lists whom they are for.',
+        'They are in the app’s inbox, but were not sent by e-mail or text. Settings › Sent messages lists whom they are for.',
       resume: 'Send them now',
       drop: 'Do not send them',
     },

@@ -1,4 +1,37 @@
 export const messages = {
+  settings: {
+    title: 'Messages',
+    switch: 'Also send them to me',
+    sentBy: {
+      email: 'They go to your e-mail address.',
+      phone: 'They go to your phone, as texts.',
+      none: 'This server has no way to send them to the contacts in your profile.',
+    },
+    off: 'You are not sent any, even when a class is cancelled.',
+    about:
+      'Facilities tell you of changes to your classes, and of receipts and replies. These always appear in your inbox.',
+    stopped: 'A link in an e-mail turned off messages from {{names}}.',
+    server: 'this server',
+    resume: 'Turn on',
+  },
+  sent: {
+    title: 'Sent messages',
+    help: 'People are told when you cancel or change a class, take a payment, reply or lock a month. Each message is in their inbox in the app, and goes out by e-mail, or by text where this server sends texts. None goes out in local mode, or while the facility is not approved.',
+    filter: 'Show',
+    show: { all: 'All', unreached: 'Not reached' },
+    none: { all: 'No messages yet', unreached: 'Nobody is left to reach' },
+    noneHint: 'When you cancel or change a class, this shows whom to phone.',
+  },
+  delivery: {
+    seen: 'Seen in the app',
+    sent: 'Message sent',
+    waiting: 'Message waiting to be sent',
+    retrying: 'Not reached yet: still trying',
+    refused: 'Not reached: their contact was refused',
+    noContact: 'Not reached: no contact to send to',
+    turnedOff: 'Not reached: they turned messages off',
+    notSent: 'Not sent: only in the app',
+  },
   notices: {
     title: 'Notices',
     help: 'A notice appears on your facility’s page and in your members’ Settings.\nThe count is of active members who have opened it in the app.',

@@ -29,6 +29,7 @@ function DecisionDialog({ job, onClose }: { job: StoppedJob; onClose: () => void
   const { t } = useTranslation();
   const { currency } = useFacility();
   const decide = useDecideJob(job.id);
+  const dropped = job.kind === 'messages' ? 'jobs.droppedMessages' : 'jobs.dropped';
   const button = (decision: Decision): ReactNode => (
     <Button
       kind={decision === 'resume' ? 'main' : 'danger'}
@@ -38,7 +39,7 @@ function DecisionDialog({ job, onClose }: { job: StoppedJob; onClose: () => void
       onPress={() =>
         decide.mutate(decision, {
           onSuccess() {
-            toast(t(decision === 'resume' ? 'jobs.resumed' : 'jobs.dropped'));
+            toast(t(decision === 'resume' ? 'jobs.resumed' : dropped));
             onClose();
           },
         })

@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListPage, Panel, Row, Segmented, Text } from '../../components';
 import { formatLeadTime, LEAD_MINUTES, setLeadMinutes, useLeadMinutes } from '../../notifications/leadTime';
 import { NotificationControl } from '../../notifications/RemindMe';
+import { useIsCustomer } from '../../session';
 import { useInbox } from './useInbox';
 
 export function RemindersScreen(): ReactNode {
   const { t } = useTranslation();
   const leadMinutes = useLeadMinutes();
+  // Staff come here for their messages alone.
+  const isCustomer = useIsCustomer();
   const inbox = useInbox();
   return (
     <ListPage
-      title={t('permissions.reminders.title')}
+      title={t(isCustomer ? 'permissions.reminders.title' : 'permissions.reminders.inbox')}
       query={inbox}
       keyOf={(item) => item.id}
-      sectionOf={() => t('permissions.reminders.inbox')}
+      sectionOf={isCustomer ? () => t('permissions.reminders.inbox') : undefined}
       renderItem={({ title, body, icon, tone, isNew, open }) => (
         <Row
           title={title}
@@ -25,7 +28,7 @@ export function RemindersScreen(): ReactNode {
         />
       )}
       top={
-        <Panel padded>
+        isCustomer && <Panel padded>
           <Text variant="subheading">{t('permissions.reminders.leadTime')}</Text>
           <Segmented
             label={t('permissions.reminders.leadTime')}
@@ -39,7 +42,7 @@ export function RemindersScreen(): ReactNode {
       empty={{
         icon: 'bell',
         title: t('permissions.reminders.empty'),
-        message: t('permissions.reminders.emptyHint'),
+        message: t(isCustomer ? 'permissions.reminders.emptyHint' : 'permissions.reminders.emptyHintForStaff'),
       }}
     />
   );

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAlerts, useMarkAlertsRead } from '../../api/alerts';
 import type { ListQuery } from '../../components';
-import { useNav } from '../../navigation';
 import { alertWords } from '../../notifications/alertWords';
 import { useDueReminders } from '../../notifications/inAppPush';
 import { markReminders, useMarks } from '../../notifications/marks';
+import { useAlertTarget } from '../../notifications/useAlertTarget';
 import { useOpenReminder } from '../../notifications/useOpenReminder';
 import type { IconName, Tone } from '../../theme';
 
@@ -16,12 +16,12 @@ interface InboxItem {
   icon: IconName;
   tone: Tone;
   isNew: boolean;
-  open(): void;
+  open?: () => void;
 }
 
 /** Due reminders, then the facilities' alerts. Seeing them reads them; they stay marked as new for this visit. */
 export function useInbox(): ListQuery<InboxItem> {
-  const nav = useNav();
+  const targetOf = useAlertTarget();
   const openReminder = useOpenReminder();
   const reminders = useDueReminders();
   const marks = useMarks();
@@ -56,10 +56,8 @@ export function useInbox(): ListQuery<InboxItem> {
     ...alerts.map((alert): Omit<InboxItem, 'isNew'> => ({
       id: alert.id,
       ...alertWords(alert),
-      icon: 'calendar',
-      tone: 'warning',
-      open: () =>
-        alert.bookingId ? nav.go('BookingDetail', { bookingId: alert.bookingId }) : nav.go('Bookings'),
+      ...(alert.className ? { icon: 'calendar', tone: 'warning' } : { icon: 'mail', tone: 'accent' }),
+      open: targetOf(alert),
     })),
   ].map((item) => ({ ...item, isNew: newIds.includes(item.id) }));
 

@@ -6,6 +6,7 @@ import { Loaded, Row, Section, ShowMore, Text } from '../../components';
 import { nameOf } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
+import { DeliveryNote } from '../Messages/DeliveryNote';
 
 const REFUND_TONES = { paid: 'success', pending: 'warning', failed: 'danger' } as const;
 
@@ -14,7 +15,7 @@ function LostSeatRow({ seat }: { seat: LostSeat }): ReactNode {
   const nav = useNav();
   const { currency } = useFacility();
   const isOperator = useViewer().role === 'operator';
-  const { memberId, name, phone, passName, sessionReturned, seen, refund } = seat;
+  const { memberId, name, phone, passName, sessionReturned, refund } = seat;
   const isOwed = refund !== null && refund.method !== 'app';
   const canReach = isOperator && name !== null;
   return (
@@ -39,9 +40,7 @@ function LostSeatRow({ seat }: { seat: LostSeat }): ReactNode {
       onPress={canReach ? () => nav.go('MemberDetail', { memberId }) : undefined}
     >
       {canReach && <Text variant="small">{phone ?? t('activity.cancelledRoster.noPhone')}</Text>}
-      <Text variant="small" color={seen ? 'muted' : 'warning'}>
-        {t(seen ? 'activity.cancelledRoster.seen' : 'activity.cancelledRoster.notSeen')}
-      </Text>
+      <DeliveryNote {...seat} />
       {refund?.status === 'failed' && (
         <Text variant="small" color="muted">
           {t('activity.cancelledRoster.failedHint')}
