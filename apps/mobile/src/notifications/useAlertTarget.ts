@@ -23,6 +23,7 @@ export function useAlertTarget(): (alert: MemberAlert) => Open {
     if (kind === 'facilityWaits' || kind === 'reported') {
       return viewer.profile.isAdministrator ? () => go('Administration') : undefined;
     }
+    if (kind === 'paymentInDoubt') return undefined;
     if (kind === 'receipt' && membershipId) return () => go('MembershipDetail', { membershipId });
     return () => go('Bookings');
   };

@@ -1,5 +1,6 @@
 import type { JobHandlers } from '../records/jobs/handler';
 import { messagesJob } from './alerts/sendMessages';
+import { tellIfUnattended } from './alerts/unattended';
 import { purchaseFollowUp } from './checkout/followUpPurchase';
 import { refundFollowUp } from './refunds/followUpRefund';
 import { scheduleChangeJob } from './schedule/runChange';
@@ -7,8 +8,8 @@ import { promotionJob } from './waitlist/promote';
 
 export const JOB_HANDLERS: JobHandlers = {
   messages: messagesJob,
-  purchase: purchaseFollowUp,
-  refund: refundFollowUp,
+  purchase: { ...purchaseFollowUp, onGiveUp: tellIfUnattended },
+  refund: { ...refundFollowUp, onGiveUp: tellIfUnattended },
   scheduleChange: scheduleChangeJob,
   waitlist: promotionJob,
 };

@@ -77,7 +77,7 @@ export const facility = {
   close: {
     title: 'Close facility',
     message:
-      'It leaves Discover and takes no more bookings. Upcoming sessions are cancelled, their members alerted in the app and their tickets refunded. You keep your records, and can still refund passes and settle pay.',
+      'It leaves Discover and takes no more bookings. Upcoming sessions are cancelled, their members told and their tickets refunded. You keep your records, and can still refund passes and settle pay.',
     sessions: 'Sessions to cancel',
     bookings: 'Bookings to give back',
     passes: 'Passes left for you to refund',

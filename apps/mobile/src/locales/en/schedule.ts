@@ -44,7 +44,7 @@ export const schedule = {
     followingHint_other:
       'The {{count}} later sessions become as this form shows, even those with a substitute. A new date moves those on the same weekday.',
     membersTold:
-      'If the time, class or instructor changes, those who have booked get an alert in the app. Their tickets move with it.',
+      'If the time, class or instructor changes, those who have booked get a message. Their tickets move with it.',
     needsClassType: 'Add a class type first',
     needsClassTypeHint: 'A session is one of your classes at a set time.',
     cancelUncovered: { title: 'Cancel bookings?', confirm: 'Save and cancel them' },
@@ -72,7 +72,7 @@ export const schedule = {
   cancel: {
     title: 'Cancel session',
     message:
-      'Those who have booked get the session back, or their ticket refunded, and an alert in the app. Not everyone uses the app, so the session will list whom to phone. This cannot be undone.',
+      'Those who have booked get the session back, or their ticket refunded, and a message. The session will list those whom it did not reach. This cannot be undone.',
     one: 'Cancel this session',
     following_one: 'Cancel this and {{count}} following',
     following_other: 'Cancel this and {{count}} following',

@@ -34,9 +34,18 @@ export function MessageSettingsScreen(): ReactNode {
               <Banner
                 tone="warning"
                 message={t('messages.settings.stopped', {
-                  names: [...new Set(stopped.map(({ name }) => name ?? t('messages.settings.server')))].join(', '),
+                  names: [...new Set(stopped.map(({ name }) => name ?? t('messages.settings.server')))].join(
+                    ', ',
+                  ),
                 })}
-                action={<Button compact kind="quiet" label={t('messages.settings.resume')} onPress={() => turn(true)} />}
+                action={
+                  <Button
+                    compact
+                    kind="quiet"
+                    label={t('messages.settings.resume')}
+                    onPress={() => turn(true)}
+                  />
+                }
               />
             )}
           </>

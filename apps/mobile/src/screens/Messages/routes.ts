@@ -21,7 +21,12 @@ declare module '../../navigation/types' {
 
 export const messagesRoutes = {
   MessageSettings: { path: 'settings/messages', component: MessageSettingsScreen, audience: 'anyone' },
-  SentMessages: { path: 'settings/sent-messages', component: SentMessagesScreen, audience: 'operator', frontDesk: true },
+  SentMessages: {
+    path: 'settings/sent-messages',
+    component: SentMessagesScreen,
+    audience: 'operator',
+    frontDesk: true,
+  },
   Notices: { path: 'notices', component: NoticesScreen, audience: 'operator' },
   MyNotices: { path: 'settings/notices', component: MyNoticesScreen, audience: 'anyone' },
   Inquiries: { path: 'inquiries', component: InquiriesScreen, audience: 'operator', frontDesk: true },

@@ -28,21 +28,25 @@ export function RemindersScreen(): ReactNode {
         />
       )}
       top={
-        isCustomer && <Panel padded>
-          <Text variant="subheading">{t('permissions.reminders.leadTime')}</Text>
-          <Segmented
-            label={t('permissions.reminders.leadTime')}
-            options={LEAD_MINUTES.map((count) => ({ value: count, label: formatLeadTime(count) }))}
-            value={leadMinutes}
-            onChange={setLeadMinutes}
-          />
-          <NotificationControl />
-        </Panel>
+        isCustomer && (
+          <Panel padded>
+            <Text variant="subheading">{t('permissions.reminders.leadTime')}</Text>
+            <Segmented
+              label={t('permissions.reminders.leadTime')}
+              options={LEAD_MINUTES.map((count) => ({ value: count, label: formatLeadTime(count) }))}
+              value={leadMinutes}
+              onChange={setLeadMinutes}
+            />
+            <NotificationControl />
+          </Panel>
+        )
       }
       empty={{
         icon: 'bell',
         title: t('permissions.reminders.empty'),
-        message: t(isCustomer ? 'permissions.reminders.emptyHint' : 'permissions.reminders.emptyHintForStaff'),
+        message: t(
+          isCustomer ? 'permissions.reminders.emptyHint' : 'permissions.reminders.emptyHintForStaff',
+        ),
       }}
     />
   );

@@ -265,3 +265,24 @@ test('users’ text stays text in the headers, the body and the page', async () 
   expect(headers['content-type']).toMatch(/^text\/plain/);
   expect((await studio.app.inject(headers['list-unsubscribe'].slice(1, -1))).body).toContain('&lt;b&gt;');
 });
+
+test('a payment that stays in doubt where no operator is left goes to the administrators', async () => {
+  const { mail, studio, shop, send, runner } = await givenLiveShop();
+  await studio.person(ADMINISTRATOR);
+  runner.handlers = {
+    ...runner.handlers,
+    refund: { ...runner.handlers.refund, run: async () => 'notYet', patience: 0 },
+  };
+  const giveUp = async (subjectId) => {
+    const job = { kind: 'refund', subjectId, facilityId: shop.id, details: null };
+    await studio.context.database.write((tx) => addJob(tx, job, { now: studio.clock.now() }));
+    await send();
+  };
+  await shop.owner.post(`${shop.path}/close`, {});
+  await giveUp('first');
+  await shop.owner.delete('/me');
+  await giveUp('second');
+  expect(mail.inbox).toMatchObject([
+    { to: [ADMINISTRATOR.contact], body: expect.stringContaining('second') },
+  ]);
+});

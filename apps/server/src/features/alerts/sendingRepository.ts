@@ -73,3 +73,18 @@ export async function mayBeMember(db: Db, userId: string, memberId: string): Pro
     .where(mayBe(userId, sql`${memberId}`));
   return (await account.executeTakeFirst()) !== undefined;
 }
+
+export async function hasOperator(db: Db, facilityId: string): Promise<boolean> {
+  const owner = db.selectFrom('facilities').select('ownerId as userId').where('id', '=', facilityId);
+  const managers = db
+    .selectFrom('managers')
+    .select('userId')
+    .where('facilityId', '=', facilityId)
+    .where('deskOnly', '=', 0);
+  const operator = db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', managers.unionAll(owner))
+    .where('deletedAt', 'is', null);
+  return (await operator.executeTakeFirst()) !== undefined;
+}

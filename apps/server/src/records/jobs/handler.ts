@@ -17,6 +17,8 @@ export interface JobHandler<Kind extends JobKind = JobKind> {
   patience: number;
   /** For work that waits on others and can pile up: how many run side by side, apart from every other kind. */
   atOnce?: number;
+  /** Runs in the write that stops it. */
+  onGiveUp?(tx: Tx, context: Context, job: Job): Promise<void>;
   describe(db: Db, job: Job<Kind>): Promise<JobSubject>;
   /** For work that leaves something half done if a person drops it. Gives the writes that tidy that up. */
   prepareDrop?(context: Context, job: Job<Kind>): Promise<(tx: Tx) => Promise<unknown>>;

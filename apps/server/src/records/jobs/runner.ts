@@ -39,14 +39,11 @@ async function runJob({ context, handlers, report }: Runner, id: string): Promis
 
   const now = clock.now();
   const dueFor = now - job.dueSince;
-  await database.write((tx) => {
+  await database.write(async (tx) => {
     if (outcome === 'done') return removeLeased(tx, job);
-    const gaveUp = dueFor >= handler.patience;
-    return updateLeased(
-      tx,
-      job,
-      gaveUp ? { stopped: 'gaveUp', runAt: null } : { runAt: now + waitAfter(dueFor) },
-    );
+    if (dueFor < handler.patience) return updateLeased(tx, job, { runAt: now + waitAfter(dueFor) });
+    await updateLeased(tx, job, { stopped: 'gaveUp', runAt: null });
+    return handler.onGiveUp?.(tx, context, job);
   });
 }
 

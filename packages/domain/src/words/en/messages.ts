@@ -36,6 +36,10 @@ const news = {
     title: 'Something was reported',
     text: 'Judge it under Settings › Administration.',
   }),
+  paymentInDoubt: ({ reference }: { reference: string }): Worded => ({
+    title: 'A payment could not be followed up',
+    text: `The facility has no operator left to decide about it. Look it up with the payment provider, under the reference ${reference}.`,
+  }),
   reply: (): Worded => ({ title: 'You have a reply', text: 'Read the answer to your inquiry in the app.' }),
   statementLocked: ({ month }: { month: Month }): Worded => ({
     title: `Your statement for ${formatMonth(month)} is ready`,
