@@ -41,6 +41,7 @@ function OperatorLinks(): ReactNode {
             timetables
           )}
           <PanelRow icon="inquiry" label={t('messages.inquiries.title')} onPress={() => go('Inquiries')} />
+          <PanelRow icon="mail" label={t('messages.sent.title')} onPress={() => go('SentMessages')} />
           <PanelRow icon="kiosk" label={t('dashboard.kiosk')} onPress={() => go('Kiosk')} />
         </Panel>
       </Section>
@@ -100,6 +101,7 @@ export function SettingsScreen(): ReactNode {
             value={t(`account.appearance.modes.${mode}`)}
             onPress={() => go('Appearance')}
           />
+          <PanelRow icon="mail" label={t('messages.settings.title')} onPress={() => go('MessageSettings')} />
           <PanelRow
             icon="shield"
             label={t('account.settings.permissions')}

@@ -25,7 +25,7 @@ interface Selection {
   limit: number;
 }
 
-/** The first alert of each of a facility's messages, newest first. */
+/** The last alert of each of a facility's messages, newest first. */
 export const listSent = (
   db: Db,
   { facilityId, unreached, withStatements, beforeId, limit }: Selection,
@@ -45,7 +45,7 @@ export const listSent = (
     .where('alerts.facilityId', '=', facilityId)
     .where('alerts.audience', '<>', 'administrator')
     .where(
-      sql<SqlBool>`alerts.id = (select min(same.id) from alerts same
+      sql<SqlBool>`alerts.id = (select max(same.id) from alerts same
         where same."recipientId" = alerts."recipientId" and same."actionId" = alerts."actionId")`,
     )
     .$if(unreached, (query) => query.where(UNREACHED))

@@ -5,13 +5,19 @@ import type { Context } from '../../context';
 import { inBatches } from '../../database/expressions';
 import { getFacility } from '../../records/facilities/facility';
 import type { JobHandler } from '../../records/jobs/handler';
-import { countTry, giveUpWaiting, saveDelivery, sendSoon } from '../../records/messages/alertRepository';
+import {
+  countTry,
+  giveUpWaiting,
+  saveDelivery,
+  sendSoon,
+  waitsFor,
+} from '../../records/messages/alertRepository';
 import type { MessageSender, NotTaken } from '../../services/messageSender';
 import { chooseContact } from './chooseContact';
 import type { Choice, Destination } from './chooseContact';
 import { compose } from './compose';
-import { asMessage } from './repository';
-import { countWaiting, isUnderWay, listNextWaiting, listSharing, listWaitingFor } from './sendingRepository';
+import { asMessage, listAlerts } from './repository';
+import { countWaiting, isUnderWay, listNextWaiting, listSharing } from './sendingRepository';
 import type { Addressee } from './sendingRepository';
 
 const ALERTS_IN_A_RUN = 20;
@@ -57,7 +63,7 @@ async function handOver(
 ): Promise<NotTaken | undefined> {
   const channel = 'contact' in choice ? choice.channel : choice.withheldFrom;
   if (!sender || down.has(channel)) return down.get(channel);
-  const [message] = asMessage(await listWaitingFor(context.database.db, actionId, recipientIds));
+  const [message] = asMessage(await listAlerts(context.database.db, waitsFor({ actionId, recipientIds })));
   // A withheld message waits with the rest while the sender is down, or it would stand out.
   const failure = await (message && 'contact' in choice
     ? sender.send(await compose(context, sender.publicUrl, message, choice))

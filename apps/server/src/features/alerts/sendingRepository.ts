@@ -1,10 +1,8 @@
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { IS_WAITING } from '../../records/messages/alertRepository';
+import { IS_WAITING, waitsFor } from '../../records/messages/alertRepository';
 import { mayBe } from '../../records/members/sightRepository';
-import { isAmong, listAlerts } from './repository';
-import type { Alert } from './repository';
 
 /** Whether the action still has batches to carry out, each of which may add to its messages. */
 export async function isUnderWay(db: Db, actionId: string): Promise<boolean> {
@@ -34,23 +32,23 @@ export async function countWaiting(db: Db, actionId: string): Promise<number> {
 }
 
 /** The action's other recipients that may be reached at this contact: a family's records, or a member who also teaches. */
-export function listSharing(db: Db, actionId: string, contact: string): Promise<Addressee[]> {
+export async function listSharing(db: Db, actionId: string, contact: string): Promise<Addressee[]> {
   const holder = sql`(select id from users where phone = ${contact} or email = ${contact})`;
-  return waitingIn(db, actionId)
+  const { rows } = await sql<{
+    id: string;
+  }>`select "memberId" as id from "memberContacts" where "opensWith" = ${contact}
+    union select id from members where "userId" in ${holder}
+    union select id from instructors where contact = ${contact} or "userId" in ${holder}
+    union select id from users where id in ${holder}`.execute(db);
+  if (rows.length < 2) return [];
+  const recipientIds = rows.map(({ id }) => id);
+  return db
+    .selectFrom('alerts')
     .select(ADDRESSEE)
     .distinct()
-    .where(
-      sql<boolean>`"recipientId" in (
-        select "memberId" from "memberContacts" where "opensWith" = ${contact}
-        union all select id from members where "userId" in ${holder}
-        union all select id from instructors where contact = ${contact} or "userId" in ${holder}
-        union all select id from users where id in ${holder})`,
-    )
+    .where(waitsFor({ actionId, recipientIds }))
     .execute();
 }
-
-export const listWaitingFor = (db: Db, actionId: string, recipientIds: string[]): Promise<Alert[]> =>
-  listAlerts(db, isAmong('recipientId', recipientIds), isAmong('actionId', [actionId]), IS_WAITING);
 
 export const findMemberLink = (db: Db, id: string): Promise<Pick<Row<'members'>, 'userId'> | undefined> =>
   db.selectFrom('members').select('userId').where('id', '=', id).executeTakeFirst();

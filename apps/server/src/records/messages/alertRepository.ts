@@ -57,24 +57,32 @@ interface Addressed {
   recipientIds: string[];
 }
 
-const waitingIn = (tx: Tx, actionId: string) =>
-  tx.updateTable('alerts').where('actionId', '=', actionId).where(IS_WAITING);
+/** Worded to keep off that index. Just after a large action PostgreSQL takes it to be empty, and would read all of it. */
+export const waitsFor = ({ actionId, recipientIds }: Addressed): RawBuilder<SqlBool> =>
+  sql`alerts."recipientId" in (${sql.join(recipientIds)}) and alerts."actionId" = ${actionId}
+    and alerts.delivery || '' = 'waiting'`;
 
 export async function saveDelivery(
   tx: Tx,
-  { actionId, recipientIds }: Addressed,
+  which: Addressed,
   delivery: Row<'alerts'>['delivery'],
 ): Promise<void> {
-  await waitingIn(tx, actionId).where('recipientId', 'in', recipientIds).set({ delivery }).execute();
+  await tx.updateTable('alerts').set({ delivery }).where(waitsFor(which)).execute();
 }
 
-export async function countTry(tx: Tx, { actionId, recipientIds }: Addressed): Promise<void> {
-  await waitingIn(tx, actionId)
-    .where('recipientId', 'in', recipientIds)
+export async function countTry(tx: Tx, which: Addressed): Promise<void> {
+  await tx
+    .updateTable('alerts')
     .set((eb) => ({ tries: eb('tries', '+', 1) }))
+    .where(waitsFor(which))
     .execute();
 }
 
 export async function giveUpWaiting(tx: Tx, actionId: string): Promise<void> {
-  await waitingIn(tx, actionId).set({ delivery: 'notSent' }).execute();
+  await tx
+    .updateTable('alerts')
+    .set({ delivery: 'notSent' })
+    .where('actionId', '=', actionId)
+    .where(IS_WAITING)
+    .execute();
 }
