@@ -19,6 +19,7 @@ export const waitlist = {
   left: 'You left the waitlist',
   waiting_one: '{{count}} waiting',
   waiting_other: '{{count}} waiting',
+  waitingNote: 'A seat that you free or add is offered to them first.',
   cannotCome: 'Can’t come',
   cannotComeNote: 'They gave up their seats after the deadline, so their sessions stay spent.',
 } as const;

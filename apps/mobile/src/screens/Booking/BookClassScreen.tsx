@@ -60,7 +60,8 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
 
   function rowOf(entry: SlotEntry): ReactNode {
     const place = !bookingId && places?.find(({ session }) => session.id === keyOfEntry(entry));
-    if (place) return <PlaceRow place={place} />;
+    // A free seat is booked like any other, with the pass that is open here.
+    if (place && place.session.status === 'full') return <PlaceRow place={place} />;
     return (
       <SlotRow
         entry={entry}

@@ -34,6 +34,7 @@ export function ChangeOrCancel({ booking }: { booking: CurrentBooking }): ReactN
 
   return (
     <Stack gap="sm">
+      <CannotCome booking={booking} />
       {closed && <Banner tone="warning" icon="lock" message={closed.message} />}
       <Inline>
         <Button
@@ -52,7 +53,6 @@ export function ChangeOrCancel({ booking }: { booking: CurrentBooking }): ReactN
           onPress={askToCancel}
         />
       </Inline>
-      <CannotCome booking={booking} />
     </Stack>
   );
 }

@@ -26,7 +26,7 @@ export function HistoryRow({ entry, currency, onPress }: HistoryRowProps): React
         title={entry.className}
         colour={entry.colour}
         facts={[entry.time, entry.instructorName]}
-        pill={bookingPill(entry.status)}
+        pill={bookingPill(entry.status, entry.forfeited)}
         onPress={onPress}
       />
     );

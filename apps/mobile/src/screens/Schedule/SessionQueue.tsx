@@ -40,6 +40,9 @@ export function SessionQueue({ session }: { session: SessionDetail }): ReactNode
               pill={{ label: t('waitlist.position', { position: index + 1 }), tone: 'warning' }}
             />
           ))}
+          <Text variant="small" color="muted">
+            {t('waitlist.waitingNote')}
+          </Text>
         </Section>
       )}
       {cannotCome.length > 0 && (

@@ -29,6 +29,9 @@ describe('"I can’t come"', () => {
     expect((await member.act('cannot-come')).body).toMatchObject({ status: 'cancelled', forfeited: true });
     expect((await member.act('cannot-come')).body.code).toBe('alreadyCancelled');
     expect([await shop.seats(session), await shop.balance(member.pass)]).toEqual([0, 9]);
+    expect(JSON.stringify(await member.get(`/me/memberships/${member.pass.id}/history`))).toContain(
+      '"forfeited":true',
+    );
     expect((await shop.owner.get(`${path}/waitlist`)).cannotCome).toMatchObject([{ name: member.name }]);
     expect((await member.book(await shop.session(shop.pilates, { time: '10:30' }))).status).toBe(201);
     const voided = await shop.owner.try.post(`${shop.path}/sales/${member.pass.purchaseId}/void`, {

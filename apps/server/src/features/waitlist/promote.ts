@@ -103,8 +103,8 @@ async function serveNext(
   const { session, queue, free } = seating;
   if (nextOf(queue)?.id !== waiter?.id) return 'again';
 
-  if (free > 0 && session.startsAt > now && session.cancelledAt === null && isOpenToPublic(facility)) {
-    if (session.changeId !== null) return 'notYet';
+  if (free > 0 && session.startsAt > now && session.cancelledAt === null) {
+    if (session.changeId !== null || !isOpenToPublic(facility)) return 'notYet';
     const isGiven =
       waiter &&
       (await giveSeat(context, tx, { facility, session, waiter }).catch((error: unknown) => {

@@ -179,6 +179,20 @@ describe('a freed seat', () => {
     expect([await waiting(), await told('seatGiven')]).toEqual([[], []]);
   });
 
+  test('at a suspended facility is kept for the first until it is approved again', async () => {
+    const { studio, session, seated, queue, roster } = await given();
+    const setApproval = (approval) => studio.db.updateTable('facilities').set({ approval }).execute();
+    await setApproval('suspended');
+    await seated[0].cancel();
+    await studio.runJobs();
+    expect(await roster()).toEqual([]);
+    await setApproval('approved');
+    expect((await queue[1].book(session)).body.code).toBe('sessionFull');
+    studio.clock.set(studio.clock.now() + MINUTE);
+    await studio.runJobs();
+    expect(await roster()).toEqual([queue[0].id]);
+  });
+
   test('is still booked for the first exactly at the cut-off', async () => {
     const { studio, seated, queue, roster } = await given();
     studio.clock.set(CUT_OFF);

@@ -19,6 +19,7 @@ export const historyEntry = z.discriminatedUnion('type', [
     colour: z.enum(CLASS_COLOURS),
     instructorName: z.string().nullable(),
     status: z.enum(BOOKING_STATUSES),
+    forfeited: z.boolean(),
   }),
   entry.extend({
     type: z.enum(['purchase', 'refund']),
@@ -70,6 +71,7 @@ export async function readPassHistory(
       ...on(visit.id, visit.startsAt),
       type: 'booking',
       status: bookingStatusAt(visit, now),
+      forfeited: visit.forfeited === 1,
     });
   }
   const next = await findSuccessor(db, pass);

@@ -3,7 +3,7 @@ import type { Row } from '../../database/tables';
 import { isBookedBy } from '../members/mergeRepository';
 import type { Pass } from '../passes/repository';
 
-export type BookedClass = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt'> &
+export type BookedClass = Pick<Row<'bookings'>, 'id' | 'status' | 'startsAt' | 'endsAt' | 'forfeited'> &
   Pick<Row<'classTypes'>, 'colour'> & { className: string; instructorName: string | null };
 
 export const listVisits = (db: Db, pass: Pass): Promise<BookedClass[]> =>
@@ -13,7 +13,7 @@ export const listVisits = (db: Db, pass: Pass): Promise<BookedClass[]> =>
     .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
     .leftJoin('instructors', 'instructors.id', 'sessions.instructorId')
     .select(['bookings.id', 'bookings.status', 'bookings.startsAt', 'bookings.endsAt', 'classTypes.colour'])
-    .select(['classTypes.name as className', 'instructors.name as instructorName'])
+    .select(['classTypes.name as className', 'instructors.name as instructorName', 'forfeited'])
     .where(isBookedBy(pass.memberId))
     .where('bookings.membershipId', '=', pass.id)
     .orderBy('bookings.id')

@@ -4,8 +4,8 @@ import { classAt, classDifferences } from './phrases';
 export const waitlist = {
   'waitlist.joined': (session: ClassThen): string => `Joined the waitlist of ${classAt(session)}.`,
   'waitlist.left': (session: ClassThen): string => `Left the waitlist of ${classAt(session)}.`,
-  'waitlist.removed': (session: ClassThen): string => `Taken off the waitlist of ${classAt(session)}.`,
-  'waitlist.promoted': (session: ClassThen): string => `Got a seat from the waitlist in ${classAt(session)}.`,
+  'waitlist.promoted': (session: ClassThen): string =>
+    `Got a seat in ${classAt(session)}, from the waitlist.`,
   'waitlist.seatFree': (session: ClassThen): string =>
     `A seat came free in ${classAt(session)}. The first to book has it.`,
   'waitlist.sessionChanged': (change: ClassChange, nameOf: NameOf): string =>
