@@ -64,7 +64,16 @@ export function blocksOn(week: readonly WeeklyBlock[], weekday: number): WeeklyB
     );
 }
 
-/** The same, each from its first slot of the day: hours that opened the evening before keep to their half hours. */
+/** Whether a session lies wholly within the hours. */
+export const isWithinHours = (
+  hours: readonly WeeklyBlock[],
+  { weekday, startTime, minutes }: { weekday: number; startTime: ClockTime; minutes: number },
+): boolean =>
+  blocksOn(mergeBlocks(hours), weekday).some(
+    ({ start, end }) => start <= startTime && minutesOf(startTime) + minutes <= minutesOf(end),
+  );
+
+/** A weekday's blocks, each from its first slot of the day: hours that opened the evening before keep to their half hours. */
 export function slotBlocksOn(week: readonly WeeklyBlock[], weekday: number): WeeklyBlock[] {
   const evening = week.find((block) => block.weekday === (weekday + 6) % 7 && block.end === MIDNIGHT);
   return blocksOn(week, weekday).map((block) =>

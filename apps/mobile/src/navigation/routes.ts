@@ -3,6 +3,7 @@ import { administrationRoutes } from '../screens/Administration/routes';
 import { bookingRoutes } from '../screens/Booking/routes';
 import { catalogRoutes } from '../screens/Catalog/routes';
 import { checkInRoutes } from '../screens/CheckIn/routes';
+import { closureRoutes } from '../screens/Closures/routes';
 import { dashboardRoutes } from '../screens/Dashboard/routes';
 import { discoverRoutes } from '../screens/Discover/routes';
 import { facilityRoutes } from '../screens/Facility/routes';
@@ -24,6 +25,7 @@ export const ROUTES: Required<AreaRoutes> = {
   ...bookingRoutes,
   ...catalogRoutes,
   ...checkInRoutes,
+  ...closureRoutes,
   ...dashboardRoutes,
   ...discoverRoutes,
   ...facilityRoutes,

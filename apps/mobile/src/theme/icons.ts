@@ -8,6 +8,7 @@ import { BarbellIcon } from 'phosphor-react-native/src/icons/Barbell';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
@@ -89,6 +90,7 @@ export const ICONS = {
   class: BarbellIcon,
   clock: ClockIcon,
   close: XIcon,
+  closure: CalendarXIcon,
   copy: CopyIcon,
   coupon: TagIcon,
   dashboard: SquaresFourIcon,

@@ -3,6 +3,7 @@ import { messagesJob } from './alerts/sendMessages';
 import { tellIfUnattended } from './alerts/unattended';
 import { purchaseFollowUp } from './checkout/followUpPurchase';
 import { refundFollowUp } from './refunds/followUpRefund';
+import { closureJob } from './schedule/closures/closureJob';
 import { scheduleChangeJob } from './schedule/runChange';
 import { promotionJob } from './waitlist/promote';
 
@@ -11,5 +12,6 @@ export const JOB_HANDLERS: JobHandlers = {
   purchase: { ...purchaseFollowUp, onGiveUp: tellIfUnattended },
   refund: { ...refundFollowUp, onGiveUp: tellIfUnattended },
   scheduleChange: scheduleChangeJob,
+  closure: closureJob,
   waitlist: promotionJob,
 };

@@ -23,6 +23,7 @@ import { repeatRoutes } from './repeats/routes';
 import { reviewRoutes } from './reviews/routes';
 import { saleRoutes } from './sales/routes';
 import { cancelledRosterRoute } from './schedule/cancelledRoster';
+import { closureRoutes } from './schedule/closures/routes';
 import { queueRoute } from './schedule/queue';
 import { rosterRoutes } from './schedule/rosterRoutes';
 import { scheduleRoutes } from './schedule/routes';
@@ -52,6 +53,7 @@ export const ROUTES: Route[] = [
   ...catalogRoutes,
   ...scheduleRoutes,
   ...rosterRoutes,
+  ...closureRoutes,
   cancelledRosterRoute,
   queueRoute,
   ...payRuleRoutes,

@@ -29,7 +29,7 @@ const EXCEPTIONS = {
     ),
   ],
   staff: [
-    ...['/schedule', '/schedule/days', '/sessions/{sessionId}', '/member-names'].map(
+    ...['/schedule', '/schedule/days', '/closures', '/sessions/{sessionId}', '/member-names'].map(
       (path) => `GET ${F}${path}`,
     ),
     `GET ${F}/instructors/{instructorId}/shared-times`,

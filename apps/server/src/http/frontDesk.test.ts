@@ -27,7 +27,13 @@ const ALLOWED = [
   ...[`GET ${PASS}`, `GET ${PASS}/history`, `GET ${PASS}/activity`],
   ...[`POST ${PASS}/freezes`, `POST ${PASS}/freezes/{freezeId}/end`],
 
-  ...['GET /schedule', 'GET /schedule/days', `GET ${SESSION}`, `GET ${SESSION}/cancelled-roster`],
+  ...[
+    'GET /schedule',
+    'GET /schedule/days',
+    'GET /closures',
+    `GET ${SESSION}`,
+    `GET ${SESSION}/cancelled-roster`,
+  ],
   `GET ${SESSION}/waitlist`,
 
   ...['POST /slot-bookings', 'GET /instructors/{instructorId}/shared-times', `POST ${SESSION}/roster`],

@@ -48,7 +48,12 @@ const WINDING_DOWN = [
 
 /** The writes under `/facilities/:facilityId` that its staff may still make. They can always read. */
 export const STILL_ALLOWED: Record<Exclude<Approval, 'approved'>, string[]> = {
-  waiting: [...HOUSEKEEPING, 'PATCH /sessions/:sessionId'],
+  waiting: [
+    ...HOUSEKEEPING,
+    'PATCH /sessions/:sessionId',
+    'POST /closures',
+    'POST /closures/:closureId/reopen',
+  ],
   suspended: [...HOUSEKEEPING, ...WINDING_DOWN],
 };
 

@@ -10,6 +10,7 @@ export const RECORDS = {
   activity: ['activity', 'statementActivity'],
   accounts: ['users', 'tokens', 'signInCodes', 'attempts'],
   facilities: ['facilities', 'photos', 'zoneRules'],
+  closures: ['closures'],
   catalog: ['classTypes', 'passTypes'],
   staff: ['managers', 'instructors', 'bankAccounts'],
   members: ['members', 'memberContacts', 'memberAnswers', 'departures'],

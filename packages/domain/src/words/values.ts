@@ -42,6 +42,7 @@ export type Thing =
   | 'advance'
   | 'booking'
   | 'class type'
+  | 'closure'
   | 'coupon'
   | 'expense'
   | 'facility'

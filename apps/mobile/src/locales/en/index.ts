@@ -5,6 +5,7 @@ export { backPay } from './backPay';
 export { booking } from './booking';
 export { catalog } from './catalog';
 export { checkIn } from './checkIn';
+export { closures } from './closures';
 export { common } from './common';
 export { dashboard } from './dashboard';
 export { discover } from './discover';

@@ -13,6 +13,13 @@ export const jobs = {
   dropped: 'Done. No money will move',
   droppedMessages: 'They will not be sent',
   kinds: {
+    closure: {
+      title: 'Closure: {{name}}',
+      choice:
+        'Some members have been told, and their passes are done. Either choice finishes the other passes. Choose whether those members are told too.',
+      resume: 'Finish, and tell them',
+      drop: 'Finish, without telling',
+    },
     messages: {
       title: 'Messages not sent: {{name}}',
       choice:

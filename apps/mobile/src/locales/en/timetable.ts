@@ -22,6 +22,7 @@ export const timetable = {
     stated: 'When {{name}} can come',
     noTimes: 'No open time on this day. A dot marks each day that has one.',
     noTimesInWeek: 'No open time this week.',
+    needsPass: 'There are open times this week, but {{name}} has no pass that can book them.',
     noLessons: 'There is no private class to book. The owner or a manager adds one under Passes and classes.',
     bookAt: 'Book {{lesson}} at {{time}}',
     confirmTitle: 'Book {{name}}?',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMemberships } from '../../api/memberships';
 import { useDaySlots, useSlotDays, type SlotFilter } from '../../api/slots';
 import { Banner, Button, daysAround, ListPage, MissingPage, WeekStrip } from '../../components';
-import { formatDayWithWeekday, formatRelativeDay } from '../../locales';
+import { formatDayRange, formatDayWithWeekday, formatRelativeDay } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { canBookWith } from '../Memberships/passFacts';
 import { BuyAtDeskNotice } from './BuyAtDeskNotice';
@@ -90,7 +90,9 @@ function SlotCalendar({
       }
       empty={{
         icon: 'calendar',
-        title: t('booking.slot.none'),
+        title: slots?.closure
+          ? t('closures.closedOn', { days: formatDayRange(slots.closure.startsOn, slots.closure.endsOn) })
+          : t('booking.slot.none'),
         message: t('booking.slot.noneHint'),
         action: nextOpen
           ? {

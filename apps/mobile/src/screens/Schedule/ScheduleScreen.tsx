@@ -1,11 +1,15 @@
 import { addDays, isDay, lastDayOf, monthOf, type Day } from '@facility/domain/calendar';
+import { lengthOf, sharedDays } from '@facility/domain/passes/status';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClosures } from '../../api/closures';
 import { useDayMarks, useSchedule, type ScheduleRange } from '../../api/schedule';
 import {
+  Banner,
   Button,
   daysAround,
   Empty,
+  IconButton,
   Inline,
   ListPage,
   Page,
@@ -17,8 +21,8 @@ import {
 } from '../../components';
 import { formatDayRange, formatRelativeDay, weekOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
-import { useFacility, useViewer } from '../../session';
-import { useIsWide } from '../../theme';
+import { useFacility, useManages, useViewer } from '../../session';
+import { space, useIsWide } from '../../theme';
 import { ChangesUnderWay } from './ChangesUnderWay';
 import { InstructorFilter } from './InstructorFilter';
 import { SessionRow } from './SessionRow';
@@ -57,6 +61,21 @@ function WeekSwitch({ day, onChange }: CalendarProps): ReactNode {
   );
 }
 
+function ClosedNotices({ from, to }: ScheduleRange): ReactNode {
+  const { t } = useTranslation();
+  return useClosures()
+    .data?.items.filter((closure) => lengthOf(sharedDays(closure, { startsOn: from, endsOn: to })) > 0)
+    .map(({ id, startsOn, endsOn }) => (
+      <Banner
+        key={id}
+        tone="warning"
+        icon="closure"
+        title={t('closures.closedOn', { days: formatDayRange(startsOn, endsOn) })}
+        message={t('closures.closedHint')}
+      />
+    ));
+}
+
 function Agenda({
   view,
   range,
@@ -86,6 +105,7 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
   const isWide = useIsWide();
   const facility = useFacility();
   const isOperator = useViewer().role === 'operator';
+  const manages = useManages();
   // Held here as well as in the address, so that being sent to another day keeps it.
   const [view, setView] = useState<View>(VIEWS.find((name) => name === params.view) ?? 'day');
   const isLeaver = useHasLeft();
@@ -102,21 +122,36 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
   const instructorId = isOperator ? params.instructorId : (facility.instructorId ?? undefined);
   const range = { ...daysOf(view, day), instructorId };
   const calendar = { view, day, instructorId, onChange: (chosen: Day) => nav.setParams({ day: chosen }) };
-  const addOn =
-    isOperator && !facility.closed
-      ? (on: Day) => nav.go('SessionForm', { day: on, instructorId })
-      : undefined;
+  const canChange = manages && !facility.closed;
+  const add = { label: t('schedule.add'), onPress: () => nav.go('SessionForm', { day, instructorId }) };
+  const closures = {
+    label: t('closures.title'),
+    icon: 'closure',
+    onPress: () => nav.go('Closures'),
+  } as const;
+  const isGrid = view === 'week' && isWide;
+  const show = (chosen: View, on = params.day): void => {
+    setView(chosen);
+    nav.setParams({ view: chosen, day: on });
+  };
   const Controls = isWide ? Inline : Stack;
   const frame = {
     title,
     wide: true,
-    actions: day !== facility.today && (
-      <Button
-        compact
-        kind="quiet"
-        label={t('common.today')}
-        onPress={() => nav.setParams({ day: undefined })}
-      />
+    actions: (
+      <Inline gap="xs" style={isGrid && { paddingRight: space.sm }}>
+        {day !== facility.today && (
+          <Button
+            compact
+            kind="quiet"
+            label={t('common.today')}
+            onPress={() => nav.setParams({ day: undefined })}
+          />
+        )}
+        {canChange && (isWide ? <Button compact kind="quiet" {...closures} /> : <IconButton {...closures} />)}
+        {/* The floating button would cover Sunday evening. */}
+        {canChange && isGrid && <Button compact kind="main" icon="add" {...add} />}
+      </Inline>
     ),
     toolbar: (
       <Controls gap="sm">
@@ -125,12 +160,14 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
             label={t('schedule.view')}
             options={VIEWS.map((value) => ({ value, label: t(`schedule.views.${value}`) }))}
             value={view}
-            onChange={(chosen) => {
-              setView(chosen);
-              nav.setParams({ view: chosen });
-            }}
+            onChange={(chosen) => show(chosen)}
           />
         </Stack>
+        {isGrid && (
+          <Stack grow>
+            <WeekSwitch {...calendar} />
+          </Stack>
+        )}
         {isOperator && (
           <Stack grow={isWide}>
             <InstructorFilter
@@ -142,21 +179,21 @@ export function ScheduleScreen(params: ScreenProps<'Schedule'>): ReactNode {
         )}
       </Controls>
     ),
-    add: addOn && { label: t('schedule.add'), onPress: () => addOn(day) },
   };
+  if (isGrid) {
+    return (
+      <Page {...frame}>
+        {manages && <ChangesUnderWay />}
+        <WeekBoard range={range} onOpenDay={(chosen) => show('day', chosen)} />
+      </Page>
+    );
+  }
   const top = (
     <Stack>
-      {isOperator && <ChangesUnderWay />}
+      {manages && <ChangesUnderWay />}
       {view === 'week' ? <WeekSwitch {...calendar} /> : <MarkedCalendar {...calendar} />}
+      <ClosedNotices {...range} />
     </Stack>
   );
-
-  return view === 'week' && isWide ? (
-    <Page {...frame}>
-      {top}
-      <WeekBoard range={range} onAdd={addOn} />
-    </Page>
-  ) : (
-    <Agenda {...frame} view={view} range={range} top={top} />
-  );
+  return <Agenda {...frame} add={canChange ? add : undefined} view={view} range={range} top={top} />;
 }

@@ -15,6 +15,7 @@ import {
 import { useAddClassTypeInPlace } from '../Catalog/addInPlace';
 import { classTypeOptions } from '../Catalog/classTypeOptions';
 import { useAddInstructorInPlace } from '../Staff/addInPlace';
+import { TimeNotices } from './TimeNotices';
 import { useInstructorOptions } from './useInstructorOptions';
 
 export interface SessionValues extends SessionTerms {
@@ -96,6 +97,7 @@ export function SessionFields({ form, classTypes, saved }: SessionFieldsProps): 
         />
         <NumberField form={form} name="capacity" label={t('catalog.classType.capacity')} min={1} />
       </FieldRow>
+      <TimeNotices form={form} />
       {!isSpace(classTypes, classTypeId) && (
         <>
           <SelectField

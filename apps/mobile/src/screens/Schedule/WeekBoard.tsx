@@ -1,117 +1,126 @@
-import { daysFrom, type Day } from '@facility/domain/calendar';
+import { clockTimeOf, daysFrom, type Day } from '@facility/domain/calendar';
+import { closureOn } from '@facility/domain/closures';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSchedule, type ScheduledSession, type ScheduleRange } from '../../api/schedule';
-import { Button, Inline, Loading, Missing, Pill, ShowMore, Stack, Tappable, Text } from '../../components';
-import { formatDayWithWeekday, formatTimeRange } from '../../locales';
-import { useNav } from '../../navigation';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useClosures } from '../../api/closures';
+import type { ScheduleRange } from '../../api/schedule';
+import { useEachDay } from '../../api/week';
+import { Loading, Missing, Tappable, Text } from '../../components';
+import { formatDayWithWeekday } from '../../locales';
 import { useFacility } from '../../session';
-import { corner, space, useTheme } from '../../theme';
-import { assistedBy, occupancyPill, teacherOf } from './sessionFacts';
+import { corner, size, space, useTheme } from '../../theme';
+import { axisFor, layOutDay } from './weekLayout';
+import { WeekTile } from './WeekTile';
 
-const TILES_A_PAGE = 20;
+/** The page's header and toolbar, the days' names, and the margins. */
+const ROOM_AROUND_HOURS = 204;
+const LEAST_HOUR_HEIGHT = 36;
+const AXIS_WIDTH = 48;
 
-function Tile({ session }: { session: ScheduledSession }): ReactNode {
-  const nav = useNav();
-  const { colors, classColours } = useTheme();
-  const staff = [teacherOf(session), assistedBy(session)].filter((line) => typeof line === 'string');
+function DayName({ day, note, onPress }: { day: Day; note: string | false; onPress: () => void }): ReactNode {
+  const { tones } = useTheme();
+  const isToday = useFacility().today === day;
   return (
-    <Tappable
-      onPress={() => nav.go('SessionDetail', { sessionId: session.id })}
-      style={[
-        styles.tile,
-        {
-          backgroundColor: colors.card,
-          borderColor: colors.border,
-          borderLeftColor: classColours[session.classType.colour],
-        },
-      ]}
-    >
-      <Text variant="label">{session.classType.name}</Text>
-      <Text variant="caption" color="muted">
-        {formatTimeRange(session.startTime, session.endTime)}
+    <Tappable onPress={onPress} style={[styles.dayName, isToday && { backgroundColor: tones.accent.ground }]}>
+      <Text variant="label" align="center" color={isToday ? 'accent' : 'text'}>
+        {formatDayWithWeekday(day)}
       </Text>
-      {staff.map((line) => (
-        <Text key={line} variant="caption" color="muted" numberOfLines={1}>
-          {line}
+      {note && (
+        <Text variant="caption" align="center" color="warning">
+          {note}
         </Text>
-      ))}
-      <Inline>
-        <Pill {...occupancyPill(session)} />
-      </Inline>
+      )}
     </Tappable>
   );
 }
 
-interface DayColumnProps {
-  day: Day;
-  instructorId?: string;
-  onAdd?: (day: Day) => void;
-}
-
-/** Each day pages by itself, so a crowded Monday cannot leave Sunday empty. */
-function DayColumn({ day, instructorId, onAdd }: DayColumnProps): ReactNode {
+/** A week as seven columns against a time axis, for a wide window. The hours are as high as the window allows. */
+export function WeekBoard({
+  range,
+  onOpenDay,
+}: {
+  range: ScheduleRange;
+  onOpenDay: (day: Day) => void;
+}): ReactNode {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
-  const isToday = useFacility().today === day;
-  const sessions = useSchedule({ from: day, to: day, instructorId, limit: TILES_A_PAGE });
-  const name = formatDayWithWeekday(day);
-  return (
-    <Stack grow gap="sm" role="group" aria-label={name}>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="label"
-        align="center"
-        color={isToday ? 'accent' : 'muted'}
-        style={[styles.dayName, { backgroundColor: isToday ? tones.accent.ground : colors.sunken }]}
-      >
-        {name}
-      </Text>
-      {sessions.isPending && <Loading />}
-      {sessions.data?.map((session) => (
-        <Tile key={session.id} session={session} />
-      ))}
-      <ShowMore query={sessions} />
-      {sessions.isError && (
-        <Button compact icon="refresh" label={t('common.retry')} onPress={sessions.refetch} />
-      )}
-      {onAdd && sessions.isSuccess && (
-        <Button
-          kind="quiet"
-          icon="add"
-          label={t('common.add')}
-          spokenLabel={t('schedule.addOn', { day: name })}
-          onPress={() => onAdd(day)}
-        />
-      )}
-    </Stack>
-  );
-}
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const queries = useEachDay(range);
+  const closures = useClosures().data?.items ?? [];
+  const failed = queries.find(({ data, error }) => !data && error);
+  if (failed)
+    return <Missing query={{ ...failed, refetch: () => queries.map((query) => query.refetch()) }} />;
+  if (queries.some(({ data }) => !data)) return <Loading />;
 
-/** A week as seven columns, for a wide window. */
-export function WeekBoard({ range, onAdd }: { range: ScheduleRange; onAdd?: (day: Day) => void }): ReactNode {
-  const { from, to, instructorId } = range;
-  // The first column's own query: when the server is out of reach, say so once and not seven times.
-  const first = useSchedule({ from, to: from, instructorId, limit: TILES_A_PAGE });
-  if (!first.data && first.errorUpdateCount > 0) return <Missing query={first} />;
+  const days = daysFrom(range.from, range.to).map((day, index) => {
+    const { items = [], nextCursor = null } = queries[index]?.data ?? {};
+    const tiles = layOutDay(items);
+    return {
+      day,
+      tiles,
+      hasMore: tiles.length < items.length || !!nextCursor,
+      isClosed: !!closureOn(closures, day),
+    };
+  });
+  const axis = axisFor(days.flatMap(({ tiles }) => tiles.map(({ session }) => session)));
+  const hours = Array.from({ length: (axis.to - axis.from) / 60 }, (_, index) => axis.from + 60 * index);
+  const hourHeight = Math.max(LEAST_HOUR_HEIGHT, Math.floor((height - ROOM_AROUND_HOURS) / hours.length));
+  const topOf = (minutes: number): number => ((minutes - axis.from) / 60) * hourHeight;
+  const hour = [styles.hour, { height: hourHeight, borderColor: colors.border }];
+
   return (
-    <Inline top>
-      {daysFrom(from, to).map((day) => (
-        <DayColumn key={day} day={day} instructorId={instructorId} onAdd={onAdd} />
-      ))}
-    </Inline>
+    <View style={[styles.board, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      <View style={[styles.row, styles.names]}>
+        {days.map(({ day, hasMore, isClosed }) => (
+          <DayName
+            key={day}
+            day={day}
+            note={isClosed ? t('closures.closed') : hasMore && t('schedule.seeAll')}
+            onPress={() => onOpenDay(day)}
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        <View aria-hidden style={styles.axis}>
+          {hours.map((start) => (
+            <View key={start} style={hour}>
+              <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1}>
+                {clockTimeOf(start)}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {days.map(({ day, tiles, isClosed }) => (
+          <View
+            key={day}
+            role="group"
+            aria-label={formatDayWithWeekday(day)}
+            style={[
+              styles.column,
+              { borderColor: colors.border },
+              isClosed && { backgroundColor: colors.sunken },
+            ]}
+          >
+            {hours.map((start) => (
+              <View key={start} style={hour} />
+            ))}
+            {tiles.map((placed) => (
+              <WeekTile key={placed.session.id} placed={placed} topOf={topOf} />
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dayName: { paddingVertical: space.sm, borderRadius: corner.control, overflow: 'hidden' },
-  tile: {
-    padding: space.sm,
-    gap: space.xs,
-    borderRadius: corner.control,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderLeftWidth: 4,
-  },
+  board: { borderRadius: corner.panel, borderWidth: StyleSheet.hairlineWidth, overflow: 'hidden' },
+  row: { flexDirection: 'row' },
+  names: { paddingLeft: AXIS_WIDTH },
+  dayName: { flex: 1, minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.xs },
+  axis: { width: AXIS_WIDTH },
+  column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
+  hour: { borderTopWidth: StyleSheet.hairlineWidth },
 });

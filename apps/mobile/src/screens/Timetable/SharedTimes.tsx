@@ -109,12 +109,13 @@ export function SharedTimes({ instructor, member }: Pairing): ReactNode {
         onChange={setChosen}
       />
       <Loaded query={query}>
-        {({ memberAvailability, sharedHours }) => (
+        {({ memberAvailability, sharedHours, needsPass }) => (
           <>
             {lessons.map((lesson) => (
               <LessonTimes key={lesson.classType.id} {...{ instructor, member, day, lesson }} />
             ))}
-            {lessons.length === 0 && (
+            {needsPass && <Banner tone="warning" message={t('timetable.match.needsPass', { name })} />}
+            {lessons.length === 0 && !needsPass && (
               <Text color="muted">
                 {t(
                   `timetable.match.${!offersLessons ? 'noLessons' : days.length > 0 ? 'noTimes' : 'noTimesInWeek'}`,

@@ -1,4 +1,5 @@
 import type { Day, Instant, Month, WeeklyBlock } from '@facility/domain/calendar';
+import type { ClosedDays } from '@facility/domain/closures';
 import type { Absence } from '@facility/domain/payRules/timeline';
 import type { Currency } from '@facility/domain/money';
 import type { Approval, ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
@@ -43,6 +44,8 @@ export interface FacilityTables {
     lockedThrough: Month | null;
     createdAt: Instant;
     closedAt: Instant | null;
+    /** A copy of its recent and coming `closures`, so that slots and sales need no query for them. */
+    closedDays: Json<ClosedDays[]> | null;
     approval: Generated<Approval>;
     suspensionReason: string | null;
   };

@@ -1,6 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { AccountTables } from './accounts';
 import type { ActivityTables } from './activity';
+import type { ClosureTables } from './closures';
 import type { FacilityTables } from './facilities';
 import type { JobTables } from './jobs';
 import type { LockedTables } from './locked';
@@ -16,6 +17,7 @@ export interface Tables
   extends
     AccountTables,
     ActivityTables,
+    ClosureTables,
     FacilityTables,
     MemberTables,
     ScheduleTables,

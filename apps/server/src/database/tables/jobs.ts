@@ -1,4 +1,4 @@
-import type { Instant, Month } from '@facility/domain/calendar';
+import type { Day, Instant, Month } from '@facility/domain/calendar';
 import type { Json } from './columns';
 
 /** Each kind of job, and what it needs to know besides its subject. They name people by id only. */
@@ -11,6 +11,8 @@ export interface JobDetails {
   refund: null;
   /** Its subject is a row of `scheduleChanges`. */
   scheduleChange: null;
+  /** Its subject is a closure's `actionId`. It has come as far as that session or pass, by time and id. */
+  closure: { closureId: string; afterSession?: [Instant, string]; afterPass?: [Day, string] };
   /** Its subject is a session that may have a seat for its waitlist. */
   waitlist: null;
 }

@@ -1,4 +1,5 @@
 import type { Day, Instant, WeeklyBlock } from '@facility/domain/calendar';
+import type { DayRange } from '@facility/domain/passes/status';
 import type { InflowSource, PassKind } from '@facility/domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from './columns';
@@ -101,6 +102,8 @@ export interface MemberTables {
     totalDays: number | null;
     startsOn: Day;
     endsOn: Day;
+    /** The closed days that `endsOn` makes up for, where they are not frozen: see `withClosureDays`. */
+    madeUp: Json<DayRange[]> | null;
     /** Frozen and expired are derived from the clock. */
     state: Generated<'active' | 'refunded' | 'transferred' | 'changed' | 'voided'>;
     origin: 'app' | 'desk' | 'carriedOver' | 'transfer' | 'change';

@@ -3,7 +3,7 @@ import type { BookingStatus, CheckInMethod } from '@facility/domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from './columns';
 
-export const CHANGE_KINDS = ['edit', 'cancel', 'close'] as const;
+export const CHANGE_KINDS = ['edit', 'cancel', 'close', 'closure'] as const;
 
 export interface ScheduleTables {
   sessions: {

@@ -5,6 +5,7 @@ import type { StaffActor } from '../../http/access';
 import { recordActivity } from '../../records/activity/repository';
 import { assertAlterable, dayOf, lockPass } from '../../records/passChanges/lockPass';
 import { saveValidity } from '../../records/passChanges/saveValidity';
+import { withClosureDays } from '../../records/passes/closureDays';
 import { readMembership } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
 import { aboutPass } from '../../records/passes/passEntry';
@@ -23,7 +24,7 @@ export const adjustPass = (
     const { pass, now } = held;
     assertAlterable(held, 'adjust');
     const { validity, balance } = afterAdjusting(pass, held, input);
-    const { startsOn, endsOn } = validity;
+    const { startsOn, endsOn } = withClosureDays(held, validity);
     const firstVisit = held.bookings.find((booking) => !held.future.includes(booking));
     if (firstVisit && startsOn > pass.startsOn && dayOf(firstVisit, held) < startsOn) {
       throw conflict({ code: 'usedOutsidePass', day: dayOf(firstVisit, held) }, 'startsOn');

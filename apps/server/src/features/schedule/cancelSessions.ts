@@ -14,40 +14,48 @@ import { countSelected } from '../../records/sessions/repository';
 import type { SessionSelection } from '../../records/sessions/repository';
 import { getOwnSession, inScope } from './chosenSessions';
 import { answerChange, beginChange } from './runChange';
+import type { Progress } from './runChange';
 import type { ScheduleOutcome } from './schemas';
 
 interface Cancelling extends Pick<ScheduleChange, 'kind' | 'classTypeId'> {
   selection: SessionSelection;
 }
 
+type Choose = (
+  tx: Tx,
+  facility: Facility,
+  change: Pick<ScheduleChange, 'id' | 'createdAt'>,
+) => Promise<Cancelling>;
+
 /**
  * Cancels at once the sessions that `choose` selects under the exclusive lock. Batches then give every booking back,
  * tell every member and refund every one-time ticket.
  */
-export async function cancelChosen(
-  context: Context,
-  actor: StaffActor,
-  choose: (tx: Tx, facility: Facility) => Promise<Cancelling>,
-): Promise<ScheduleOutcome> {
-  const begun = await context.database.write(async (tx) => {
+export function beginCancelling(context: Context, actor: StaffActor, choose: Choose): Promise<Progress> {
+  return context.database.write(async (tx) => {
     const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
-    const { selection, ...about } = await choose(tx, facility);
+    const named = { id: newId(), createdAt: context.clock.now() };
+    const { selection, ...about } = await choose(tx, facility, named);
     const { sessions, bookings, changing } = await countSelected(tx, selection);
     if (changing > 0) throw conflict('sessionChanging.some');
     const change = await insertChange(tx, {
       ...about,
-      id: newId(),
+      ...named,
       facilityId: facility.id,
       firstMonth: monthAt(selection.from, facility.timeZone),
       sessions,
       userId: actor.userId,
-      createdAt: context.clock.now(),
     });
     await markCancelled(tx, selection, change.id, change.createdAt);
     return beginChange(tx, facility, change, bookings);
   });
-  return answerChange(context, begun);
 }
+
+export const cancelChosen = async (
+  context: Context,
+  actor: StaffActor,
+  choose: Choose,
+): Promise<ScheduleOutcome> => answerChange(context, await beginCancelling(context, actor, choose));
 
 export const cancelSessions = (
   context: Context,

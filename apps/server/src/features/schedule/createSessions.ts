@@ -1,4 +1,5 @@
 import { MINUTE } from '@facility/domain/calendar';
+import { closureOn } from '@facility/domain/closures';
 import { found } from '@facility/domain/refusal';
 import { seriesDays } from '@facility/domain/series';
 import { dayAt, instantOf } from '@facility/domain/zones';
@@ -7,6 +8,7 @@ import { newId } from '../../database/ids';
 import type { StaffActor } from '../../http/access';
 import { recordSessionChanges } from '../../records/bookings/sessionChanges';
 import { assertNotClosed } from '../../records/facilities/approval';
+import { closedDaysOf } from '../../records/facilities/closedDays';
 import { lockFacility } from '../../records/facilities/facility';
 import { toAssistantIds } from '../../records/sessions/assistants';
 import { insertSessions } from '../../records/sessions/repository';
@@ -19,7 +21,7 @@ function toSaved(sessions: Session[], timeZone: string): SavedSessions {
   return { id, day: dayAt(startsAt, timeZone), sessionIds: sessions.map((session) => session.id) };
 }
 
-/** One session, or a weekly series. A clash on any day refuses the whole series. */
+/** One session, or a weekly series, which leaves out closed days. A clash on any day refuses the whole series. */
 export function createSessions(
   { database, clock }: Context,
   actor: StaffActor,
@@ -31,7 +33,11 @@ export function createSessions(
     const resources = await loadResources(tx, facility);
     const classType = resources.classType(input.classTypeId);
     const { instructorId = null, minutes = classType.minutes, capacity = classType.capacity } = input;
-    const days = input.repeat ? seriesDays(input.day, input.repeat) : [input.day];
+    const wanted = input.repeat ? seriesDays(input.day, input.repeat) : [input.day];
+    const closures = closedDaysOf(facility);
+    const open = wanted.filter((day) => !closureOn(closures, day));
+    // With no open day it is refused below, for the first closed one.
+    const days = open.length > 0 ? open : wanted;
     const seriesId = days.length > 1 ? newId() : null;
     const now = clock.now();
 

@@ -1,6 +1,7 @@
 // Whether sessions can stand where they are put. The caller holds the facility's exclusive lock.
 import { DAY, isDay, overlaps } from '@facility/domain/calendar';
 import type { Day, Instant } from '@facility/domain/calendar';
+import { closureOn } from '@facility/domain/closures';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { conflict, found, invalid } from '@facility/domain/refusal';
 import type { Refusal } from '@facility/domain/refusal';
@@ -11,6 +12,7 @@ import { clockTimeAt, dayAt, localTimeAt, spanOfDays } from '@facility/domain/zo
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { listClassTypeRows } from '../../records/catalog/repository';
+import { closedDaysOf } from '../../records/facilities/closedDays';
 import type { Facility } from '../../records/facilities/facility';
 import { assistantsOf, staffOf } from '../../records/sessions/assistants';
 import { listOccupying } from '../../records/sessions/occupancyRepository';
@@ -77,6 +79,9 @@ function assertUsable(resources: Resources, { before, after, arriving }: Claim):
   const day = dayAt(after.startsAt, facility.timeZone);
   if (!isDay(day)) throw invalid('endsTooLate.series', 'day');
   assertMonthOpen(facility, day, 'day');
+  if (isMoved({ before, after }) && closureOn(closedDaysOf(facility), day)) {
+    throw conflict({ code: 'closedThen.session', day }, 'day');
+  }
   for (const field of ['classTypeId', 'spaceId'] as const) {
     const id = after[field];
     if (id === null || id === before?.[field]) continue;

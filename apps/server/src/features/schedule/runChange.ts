@@ -20,6 +20,7 @@ import type { ScheduleChange } from '../../records/sessions/changeRepository';
 import { BATCH_WEIGHT, inWeighedBatches } from './batches';
 import { carryOutCancelling, carryOutEdit } from './carryOut';
 import { tallyTickets } from './changeRepository';
+import { queueClosure } from './closures/closureJob';
 import { loadResources } from './placement';
 import type { ScheduleOutcome } from './schemas';
 import { noteTickets, reserveTicketRefunds, sendTicketRefunds } from './ticketRefunds';
@@ -86,6 +87,8 @@ async function runBatch(
     ...(!inRequest && { inBackground: 1 }),
   });
   await (hasMore ? scheduleRest(tx, change, now, inRequest) : removeJob(tx, jobOf(change.id)));
+  if (!hasMore && change.kind === 'closure')
+    await queueClosure(tx, facility.id, { closureId: change.id }, now);
   return { changeId: change.id, refunds, hasMore };
 }
 

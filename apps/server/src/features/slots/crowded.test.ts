@@ -74,7 +74,8 @@ test('the pages of a day, and of a pass, list every slot once', async () => {
 });
 
 test('a week of shared times stops at a whole day, and says where to go on', async () => {
-  const { shop, teachers, member, small } = await given({ instructors: 1 });
+  const { shop, teachers, lessons, member, small } = await given({ instructors: 1 });
+  await shop.pass(member, await shop.passType(lessons));
   const from = (day) =>
     small(
       `${shop.path}/instructors/${teachers[0].id}/shared-times?memberId=${member.id}&from=${day}`,

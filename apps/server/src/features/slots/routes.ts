@@ -1,10 +1,12 @@
 import { daysBetween } from '@facility/domain/calendar';
+import { closureOn } from '@facility/domain/closures';
 import { invalid } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import { day } from '../../http/fields';
 import { pageFields, readCursor, writeCursor } from '../../http/paging';
 import { route } from '../../http/route';
+import { closedDaysOf } from '../../records/facilities/closedDays';
 import { slotPosition } from '../../records/slots/daySlots';
 import { slotsIn } from '../../records/slots/listSlots';
 import { answerFromTimetable } from '../../records/slots/rememberedSlots';
@@ -37,6 +39,7 @@ export const slotRoutes = [
             sessions: [],
             free: [],
             ...days[0],
+            closure: closureOn(closedDaysOf(facility), filter.from) ?? null,
             nextCursor: next && writeCursor(next),
             today: dayAt(now, facility.timeZone),
             currency: facility.currency,

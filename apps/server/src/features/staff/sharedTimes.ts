@@ -1,3 +1,4 @@
+import { bestPassFor } from '@facility/domain/booking';
 import { addDays, clockTimeOf, MINUTE, minutesOf, overlaps, weekdayOf } from '@facility/domain/calendar';
 import type { Day } from '@facility/domain/calendar';
 import { blocksOn, commonBlocks, mergeBlocks } from '@facility/domain/slots';
@@ -8,6 +9,7 @@ import { fromJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { day, weeklyBlocks } from '../../http/fields';
 import { getMember } from '../../records/members/repository';
+import { listBookablePasses } from '../../records/passes/balanceRepository';
 import { listSlots } from '../../records/slots/listSlots';
 import { daySlots } from '../../records/slots/schemas';
 import { reachInstructor } from './instructors';
@@ -20,13 +22,15 @@ export const sharedTimesView = z.object({
   memberAvailability: weeklyBlocks,
   /** The hours of the week that suit both, booked or not. */
   sharedHours: weeklyBlocks,
+  /** There are open times that suit the member, and their passes can book none of them. */
+  needsPass: z.boolean(),
   /** Only the days with a time that can be booked. */
   days: z.array(z.object({ day, lessons: daySlots.shape.free })),
   /** Null unless the week has more than one answer holds. Then it is the first day that was left out. */
   nextFrom: day.nullable(),
 });
 
-/** The instructor's free private lessons that fit the member's week and clash with none of their bookings here. */
+/** The instructor's free private lessons that fit the member's week and passes, and clash with none of their bookings here. */
 export async function readSharedTimes(
   { database: { db }, clock }: Context,
   actor: StaffActor,
@@ -65,10 +69,18 @@ export async function readSharedTimes(
         }))
         .filter((lesson) => lesson.times.length > 0),
     }));
+  const passes = await listBookablePasses(db, member.id);
+  const covered = days
+    .map(({ day, lessons }) => ({
+      day,
+      lessons: lessons.filter(({ classType }) => bestPassFor(passes, { classTypeId: classType.id, day })),
+    }))
+    .filter(({ lessons }) => lessons.length > 0);
   return {
     memberAvailability: stated,
     sharedHours: commonBlocks(stated, fromJson(instructor.availability)),
-    days: days.filter(({ lessons }) => lessons.length > 0),
+    needsPass: covered.length === 0 && days.some(({ lessons }) => lessons.length > 0),
+    days: covered,
     nextFrom: next?.day ?? null,
   };
 }

@@ -138,13 +138,13 @@ it('only the owner adds and removes managers, and removal works at once', async 
   expect((await mina.try.get(instructors)).status).toBe(403);
 });
 
-it('shared times fit both weeks, less what either has booked here, and can be booked', async () => {
+it('shared times fit both weeks and the member’s passes, less what either has booked here, and can be booked', async () => {
   const { facility, owner, instructors } = await givenStudio();
   const wednesdays = (start, end) => JSON.stringify([{ weekday: 3, start, end }]);
   const hana = await facility.instructor({ availability: wednesdays('09:00', '15:00') });
   const member = await facility.member({ availability: wednesdays('10:00', '18:00') });
   const lesson = await facility.classType({ kind: 'private', name: 'PT', capacity: 1 });
-  await facility.pass(member, await facility.passType([lesson]));
+  const lessons = await facility.pass(member, await facility.passType([lesson]));
   await facility.session(await facility.classType(), { time: '11:00', instructorId: hana.id });
   const boxing = await facility.classType({ name: 'Boxing' });
   const pass = await facility.pass(member, await facility.passType([boxing]));
@@ -152,7 +152,7 @@ it('shared times fit both weeks, less what either has booked here, and can be bo
 
   const read = (from = '2026-09-15') =>
     owner.get(`${instructors}/${hana.id}/shared-times?memberId=${member.id}&from=${from}`);
-  const startsOf = ({ lessons }) => lessons[0].times.map((time) => time.startTime);
+  const startsOf = (day) => day.lessons[0].times.map((time) => time.startTime);
   const { sharedHours, days } = await read();
   expect(sharedHours).toEqual([{ weekday: 3, start: '10:00', end: '15:00' }]);
   expect(days.map(({ day }) => day)).toEqual(['2026-09-16']);
@@ -165,4 +165,13 @@ it('shared times fit both weeks, less what either has booked here, and can be bo
     slot: { classTypeId: lesson.id, instructorId: hana.id, startsAt },
   });
   expect(startsOf((await read()).days[0])).toEqual(['10:00']);
+
+  await facility.classType({ kind: 'private', name: 'Duet', capacity: 2 });
+  expect(await read()).toMatchObject({
+    needsPass: false,
+    days: [{ lessons: [{ classType: { name: 'PT' } }] }],
+  });
+  const freeze = { startsOn: '2026-09-21', endsOn: '2026-09-27' };
+  await owner.post(`${facility.path}/memberships/${lessons.id}/freezes`, freeze);
+  expect(await read('2026-09-21')).toMatchObject({ needsPass: true, days: [] });
 });

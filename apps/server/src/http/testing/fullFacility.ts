@@ -81,6 +81,20 @@ export async function fullFacility(studio: Studio) {
       ...{ details: 'null', stopped: 'gaveUp', dueSince: 0, createdAt: studio.clock.now() },
     })
     .execute();
+  const closureId = newId();
+  await studio.db
+    .insertInto('closures')
+    .values({
+      ...{
+        id: closureId,
+        facilityId: facility.id,
+        startsOn: '2026-12-24',
+        endsOn: '2026-12-26',
+        extendsPasses: 0,
+      },
+      ...{ createdAt: 0, actionId: closureId, userId: owner.userId, actedAt: 0, members: 0, finishedAt: 0 },
+    })
+    .execute();
   // Not uploaded, since that starts a process, and the tests make hundreds of these facilities.
   const [photoId, bytes] = [newId(), await PHOTO];
   await studio.db
@@ -112,6 +126,7 @@ export async function fullFacility(studio: Studio) {
     freezeId: frozen.freezes[0].id,
     throughId: alertId,
     jobId,
+    closureId,
     placeId: place.id,
     reviewId,
     levelId: await add('/levels', { name: 'Gold', mileageRatePct: 2 }),

@@ -82,6 +82,7 @@ const SET_UP = {
   'POST ~/hand-over/accept': offeredToManager,
   'POST ~/hand-over/decline': offeredToManager,
   'POST ~/slot-bookings': ({ ids }) => ({ classTypeId: ids.spaceId }),
+  'POST ~/closures': () => ({ startsOn: '2026-09-16' }),
   'POST ~/pass-types': () => ({ body: { sessions: 5, days: 30 } }),
   'POST ~/sessions/{sessionId}/roster': emptySession,
   'POST ~/sessions/{sessionId}/roster/{bookingId}/move': async (place) => ({

@@ -24,10 +24,10 @@ export async function saveFreezes(
   by: Author,
 ): Promise<void> {
   const { pass, now } = held;
-  await saveValidity(tx, held, { startsOn: pass.startsOn, endsOn, freezes }, by);
+  const lastDay = await saveValidity(tx, held, { startsOn: pass.startsOn, endsOn, freezes }, by);
   await recordActivity(tx, {
     ...aboutPass(pass),
-    what: { code, passName: pass.name, startsOn: range.startsOn, endsOn: range.endsOn, lastDay: endsOn },
+    what: { code, passName: pass.name, startsOn: range.startsOn, endsOn: range.endsOn, lastDay },
     by,
     at: now,
   });

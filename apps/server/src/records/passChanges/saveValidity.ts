@@ -10,6 +10,7 @@ import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
 import { moveToPass } from '../bookings/changeBooking';
 import { assertEndsInRange } from '../passes/assignable';
+import { withClosureDays } from '../passes/closureDays';
 import { aboutPass } from '../passes/passEntry';
 import { listRenewals } from '../passes/renewalDays';
 import { replaceFreezes, updatePass } from '../passes/repository';
@@ -17,11 +18,8 @@ import type { Freeze, Pass } from '../passes/repository';
 import { dayOf, dropBookings, readPassSnapshot } from './lockPass';
 import type { PassSnapshot } from './lockPass';
 
-async function store(
-  tx: Tx,
-  held: PassSnapshot,
-  { freezes, ...days }: Validity<Freeze>,
-): Promise<PassSnapshot> {
+async function store(tx: Tx, held: PassSnapshot, validity: Validity<Freeze>): Promise<PassSnapshot> {
+  const { freezes, ...days } = withClosureDays(held, validity);
   assertEndsInRange(days.endsOn, 'endsOn');
   await replaceFreezes(tx, held.pass.id, freezes);
   await updatePass(tx, held.pass.id, days);
@@ -57,7 +55,7 @@ interface Move {
 /** Lays the renewals end to end from a day on, each with the days that it had. */
 export async function moveRenewals(
   tx: Tx,
-  { facility, now }: PassSnapshot,
+  { facility, now, today }: PassSnapshot,
   { before, renewals, startsOn: firstDay }: Move,
   by: Author,
 ): Promise<void> {
@@ -66,26 +64,30 @@ export async function moveRenewals(
   for (const { id } of renewals) {
     const next = await readPassSnapshot(tx, facility, id, now);
     const moved = validityFrom(startsOn, usableLengthOf(next.pass, next.freezes), next.freezes);
-    chain.push(await store(tx, next, moved));
+    const stored = await store(tx, { ...next, today }, moved);
+    const { endsOn } = stored.pass;
+    chain.push(stored);
     await recordActivity(tx, {
       ...aboutPass(next.pass),
-      what: { code: 'pass.moved', passName: next.pass.name, startsOn, endsOn: moved.endsOn },
+      what: { code: 'pass.moved', passName: next.pass.name, startsOn, endsOn },
       by,
       at: now,
     });
-    startsOn = addDays(moved.endsOn, 1);
+    startsOn = addDays(endsOn, 1);
   }
   await rehomeBookings(tx, chain, by);
 }
 
-/** Every change to the days of a locked pass ends here, so that its renewals and its bookings follow. */
+/** Every change to the days of a locked pass ends here, so that its renewals and bookings follow. Gives its last day. */
 export async function saveValidity(
   tx: Tx,
   held: PassSnapshot,
   validity: Validity<Freeze>,
   by: Author,
-): Promise<void> {
-  const renewals = validity.endsOn === held.pass.endsOn ? [] : await listRenewals(tx, held.pass, held.today);
+): Promise<Day> {
+  const { endsOn } = withClosureDays(held, validity);
+  const renewals = endsOn === held.pass.endsOn ? [] : await listRenewals(tx, held.pass, held.today);
   const before = [await store(tx, held, validity)];
-  await moveRenewals(tx, held, { before, renewals, startsOn: addDays(validity.endsOn, 1) }, by);
+  await moveRenewals(tx, held, { before, renewals, startsOn: addDays(endsOn, 1) }, by);
+  return endsOn;
 }

@@ -7,6 +7,7 @@ import { toJson } from '../../database/tables/columns';
 import type { PassTerms } from '../../database/tables/members';
 import type { Author } from '../activity/repository';
 import type { Facility } from '../facilities/facility';
+import { withClosureDays } from './closureDays';
 import { insertPass } from './repository';
 import type { Pass } from './repository';
 
@@ -44,6 +45,10 @@ export function issuePass(
   extras: Partial<NewRow<'memberships'>> = {},
 ): Promise<Pass> {
   const { facility, passType, value, startsOn } = order;
+  const { endsOn, madeUp } = withClosureDays(
+    { facility, pass: { kind: passType.kind, madeUp: null }, freezes: [], today: startsOn },
+    { startsOn, endsOn: lastValidDay(passType, startsOn), freezes: [] },
+  );
   return insertPass(
     tx,
     {
@@ -58,7 +63,9 @@ export function issuePass(
       remainingSessions: passType.sessions,
       totalDays: passType.days,
       startsOn,
-      endsOn: lastValidDay(passType, startsOn),
+      endsOn,
+      // A pass that is carried over brings its own last day.
+      madeUp: extras.endsOn ? null : madeUp,
       origin: order.origin,
       purchaseId: order.purchaseId,
       value,

@@ -56,6 +56,8 @@ export type MembershipView = z.infer<typeof membershipView>;
 export const deskMembershipView = membershipView
   .extend({
     purchaseId: z.string().nullable(),
+    /** The closed days that its last day makes up for. */
+    madeUp: z.array(z.object({ startsOn: day, endsOn: day })),
     actions: z.array(z.enum(PASS_ACTIONS)),
     memberName: z.string(),
     /** The names of the members at the other end of a transfer. */
@@ -94,6 +96,7 @@ export async function readMemberships(
       };
       return {
         ...pass,
+        madeUp: pass.madeUp ? fromJson(pass.madeUp) : [],
         memberName: shownName(pass.memberName),
         transferredTo: pass.transferredTo === null ? null : shownName(pass.transferredTo),
         transferredFrom: pass.transferredFrom === null ? null : shownName(pass.transferredFrom),

@@ -47,12 +47,19 @@ export async function countBusiestDay(db: Db, facilityId: string, span: Span): P
 export interface SessionSelection {
   of: ['id' | 'seriesId' | 'facilityId', string];
   from: Instant;
+  /** Leaves out those that start then or later. */
+  until?: Instant;
 }
 
 export const isSelected =
-  ({ of: [column, id], from }: SessionSelection) =>
+  ({ of: [column, id], from, until = Number.MAX_SAFE_INTEGER }: SessionSelection) =>
   (eb: ExpressionBuilder<Tables, 'sessions'>): ExpressionWrapper<Tables, 'sessions', SqlBool> =>
-    eb.and([eb(column, '=', id), eb('startsAt', '>=', from), eb('cancelledAt', 'is', null)]);
+    eb.and([
+      eb(column, '=', id),
+      eb('startsAt', '>=', from),
+      eb('startsAt', '<', until),
+      eb('cancelledAt', 'is', null),
+    ]);
 
 export const listSelected = (db: Db, selection: SessionSelection): Promise<Session[]> =>
   db.selectFrom('sessions').selectAll().where(isSelected(selection)).orderBy('startsAt').execute();

@@ -1,5 +1,6 @@
 import { addDays, MINUTE, weekdayOf } from '@facility/domain/calendar';
 import type { ClockTime, Day, Instant, Span } from '@facility/domain/calendar';
+import { closureOn } from '@facility/domain/closures';
 import {
   commonBlocks,
   FREE_SLOT_DAYS_AHEAD,
@@ -12,6 +13,7 @@ import type { Sport } from '@facility/domain/vocabulary';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import { fromJson } from '../../database/tables/columns';
 import { memoized } from '../../memoized';
+import { closedDaysOf } from '../facilities/closedDays';
 import type { Facility } from '../facilities/facility';
 import { staffOf } from '../sessions/assistants';
 import type { ClassType, Occupant, Teacher } from './repository';
@@ -65,6 +67,7 @@ export class FreeTime {
   on(day: Day, occupants: readonly Occupant[]): (provider: Provider) => FreeWindow[] {
     const { timeZone } = this.facility;
     if (day > addDays(dayAt(this.now, timeZone), FREE_SLOT_DAYS_AHEAD)) return () => [];
+    if (closureOn(closedDaysOf(this.facility), day)) return () => [];
     const hoursOf = this.hoursOn(weekdayOf(day));
     const instantAt = memoized((time: ClockTime) => instantOf(day, time, timeZone));
     const past = { startsAt: -Infinity, endsAt: this.now + 1 };

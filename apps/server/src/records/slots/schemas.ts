@@ -44,6 +44,8 @@ export const narrowing = { instructorId: id.optional(), classTypeId: id.optional
 export const publicDaySlots = daySlots.extend({
   /** Null unless the day has more than one answer holds. */
   nextCursor: z.string().nullable(),
+  /** The closure that the day lies in. */
+  closure: z.object({ startsOn: day, endsOn: day }).nullable(),
   today: day,
   currency: z.enum(CURRENCIES),
   canPayInApp: z.boolean(),

@@ -1,5 +1,7 @@
 import { formatMonth } from '../../calendar';
 import type { Month } from '../../calendar';
+import type { ClosedDays } from '../../closures';
+import { onDays } from './phrases';
 
 /** The class, as the reader knew it, or the pass. */
 interface Named {
@@ -35,6 +37,18 @@ const news = {
   reported: (): Worded => ({
     title: 'Something was reported',
     text: 'Judge it under Settings › Administration.',
+  }),
+  closed: (days: ClosedDays): Worded => ({
+    title: `We are closed ${onDays(days)}`,
+    text: days.extendsPasses
+      ? 'Nothing can be booked then, and bookings are given back. Passes are extended by the days that they lose.'
+      : 'Nothing can be booked then, and bookings are given back.',
+  }),
+  reopened: (days: ClosedDays): Worded => ({
+    title: `We are open ${onDays(days)} after all`,
+    text: days.extendsPasses
+      ? 'Bookings that were cancelled stay cancelled, so please book again. Passes are no longer extended for those days.'
+      : 'Bookings that were cancelled stay cancelled, so please book again.',
   }),
   paymentInDoubt: ({ reference }: { reference: string }): Worded => ({
     title: 'A payment could not be followed up',

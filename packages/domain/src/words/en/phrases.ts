@@ -1,6 +1,7 @@
 // Parts that several English sentences share.
 import { formatDate } from '../../calendar';
 import type { Day } from '../../calendar';
+import type { DayRange } from '../../passes/status';
 import type { PayRuleField } from '../../settlement/payRule';
 import type { LocalTime } from '../values';
 
@@ -10,6 +11,12 @@ export const when = ({ day, time }: LocalTime): string => `${formatDate(day)} at
 /** "at 10:00", with the day unless it is today. */
 export const atTime = ({ day, time }: LocalTime, today: Day): string =>
   day === today ? `at ${time}` : `at ${time} on ${formatDate(day)}`;
+
+/** "from Sep 15, 2026 to Sep 18, 2026", or "on Sep 15, 2026". */
+export const onDays = ({ startsOn, endsOn }: DayRange): string =>
+  startsOn === endsOn
+    ? `on ${formatDate(startsOn)}`
+    : `from ${formatDate(startsOn)} to ${formatDate(endsOn)}`;
 
 /** A wait, rounded up. */
 export function inWords(seconds: number): string {

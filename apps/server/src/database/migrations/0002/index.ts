@@ -4,6 +4,7 @@ import { activity } from './activity';
 import { adjustedPasses } from './adjustedPasses';
 import { backPay } from './backPay';
 import { changeMarks } from './changeMarks';
+import { closures } from './closures';
 import { frontDesk } from './frontDesk';
 import { jobs } from './jobs';
 import { joining } from './joining';
@@ -53,6 +54,7 @@ export const format2: Step[] = [
   ...messages,
   ...memberNotes,
   ...passEnds,
+  ...closures,
   ...changeMarks,
   ...waitlist,
   ...sessionTallies,

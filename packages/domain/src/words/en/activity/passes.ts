@@ -1,6 +1,7 @@
 import { formatDate } from '../../../calendar';
 import type { Day } from '../../../calendar';
 import type { PassState } from '../../../passes/status';
+import { onDays } from '../phrases';
 
 interface OfPass {
   passName: string;
@@ -35,11 +36,6 @@ const ENDINGS: Record<Exclude<PassState, 'active'>, Naming> = {
   voided: (name) => `Voided ${name}`,
 };
 
-const days = ({ startsOn, endsOn }: Days): string =>
-  startsOn === endsOn
-    ? `on ${formatDate(startsOn)}`
-    : `from ${formatDate(startsOn)} to ${formatDate(endsOn)}`;
-
 const newEnd = (lastDay?: Day): string => (lastDay ? ` Its last day is now ${formatDate(lastDay)}.` : '');
 
 function counted(count: number, unit: string): string {
@@ -49,7 +45,7 @@ function counted(count: number, unit: string): string {
 
 export const passes = {
   'pass.issued': (pass: OfPass & OtherHolder & { origin: keyof typeof ORIGINS; valid?: Days }): string =>
-    `${ORIGINS[pass.origin](pass.passName, pass.otherHolder)}${pass.valid ? `, valid ${days(pass.valid)}` : ''}.`,
+    `${ORIGINS[pass.origin](pass.passName, pass.otherHolder)}${pass.valid ? `, valid ${onDays(pass.valid)}` : ''}.`,
   'pass.ended': ({
     passName,
     state,
@@ -58,13 +54,15 @@ export const passes = {
     `${ENDINGS[state](passName, otherHolder)}.`,
   'pass.restored': ({ passName }: OfPass): string => `Brought back ${passName}, as its change was voided.`,
   'pass.frozen': (freeze: OfPass & Days & { lastDay?: Day }): string =>
-    `Froze ${freeze.passName} ${days(freeze)}.${newEnd(freeze.lastDay)}`,
+    `Froze ${freeze.passName} ${onDays(freeze)}.${newEnd(freeze.lastDay)}`,
   'pass.thawed': (freeze: OfPass & Days & { lastDay: Day }): string =>
-    `Ended the freeze of ${freeze.passName} ${days(freeze)}.${newEnd(freeze.lastDay)}`,
+    `Ended the freeze of ${freeze.passName} ${onDays(freeze)}.${newEnd(freeze.lastDay)}`,
   'pass.adjusted': (pass: OfPass & Days & { sessions: number; days: number; reason: string }): string =>
-    `Adjusted ${pass.passName}.${counted(pass.sessions, 'session')}${counted(pass.days, 'day')} It is valid ${days(pass)}.`,
+    `Adjusted ${pass.passName}.${counted(pass.sessions, 'session')}${counted(pass.days, 'day')} It is valid ${onDays(pass)}.`,
+  'pass.closureDays': ({ passName, days, lastDay }: OfPass & { days: number; lastDay: Day }): string =>
+    `${passName} ${days > 0 ? 'was extended for a closure' : 'was shortened, as closed days reopened'}.${counted(days, 'day')}${newEnd(lastDay)}`,
   'pass.moved': (pass: OfPass & Days): string =>
-    `${pass.passName} moved with the pass that it renews. It is valid ${days(pass)}.`,
+    `${pass.passName} moved with the pass that it renews. It is valid ${onDays(pass)}.`,
   'pass.sessionsReturned': ({ passName }: OfPass): string =>
     `A booking on the pass before ${passName} was cancelled.`,
 };

@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { bookings } from './bookings';
+import { closures } from './closures';
 import { facilities } from './facilities';
 import { input } from './input';
 import { passes } from './passes';
@@ -12,6 +13,7 @@ import { waitlist } from './waitlist';
 export const REFUSAL_AREAS = {
   accounts,
   bookings,
+  closures,
   facilities,
   input,
   passes,
@@ -25,6 +27,7 @@ export const REFUSAL_AREAS = {
 export const refusals = {
   ...accounts,
   ...bookings,
+  ...closures,
   ...facilities,
   ...input,
   ...passes,

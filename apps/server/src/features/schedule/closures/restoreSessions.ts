@@ -1,0 +1,44 @@
+import { addDays } from '@facility/domain/calendar';
+import type { Instant } from '@facility/domain/calendar';
+import { Refusal } from '@facility/domain/refusal';
+import { spanOfDays } from '@facility/domain/zones';
+import type { Tx } from '../../../database/database';
+import { recordSessionChanges } from '../../../records/bookings/sessionChanges';
+import type { Closure } from '../../../records/closures/repository';
+import type { Facility } from '../../../records/facilities/facility';
+import { updateSessions } from '../../../records/sessions/repository';
+import { assertPlaceable, loadResources } from '../placement';
+import { listCancelledAfter } from './repository';
+
+const SESSIONS_A_BATCH = 15;
+
+/**
+ * Puts reopened days' sessions back, empty. One that could not be added now, as when its instructor has left, stays
+ * cancelled. Gives the last that it looked at, if any was left.
+ */
+export async function restoreNextSessions(
+  tx: Tx,
+  facility: Facility,
+  closure: Closure,
+  after: [Instant, string] | undefined,
+  now: Instant,
+): Promise<[Instant, string] | undefined> {
+  if (closure.reopenedThrough === null || facility.closedAt !== null) return undefined;
+  const days = spanOfDays(addDays(closure.endsOn, 1), closure.reopenedThrough, facility.timeZone);
+  const span = { ...days, startsAt: Math.max(days.startsAt, now + 1) };
+  const sessions = await listCancelledAfter(tx, closure, span, after, SESSIONS_A_BATCH);
+  const resources = await loadResources(tx, facility);
+  for (const session of sessions) {
+    const placements = [{ after: { ...session, cancelledAt: null } }];
+    try {
+      await assertPlaceable(tx, resources, placements);
+    } catch (error) {
+      if (error instanceof Refusal) continue;
+      throw error;
+    }
+    await updateSessions(tx, [session.id], { cancelledAt: null });
+    await recordSessionChanges(tx, resources, placements, { userId: closure.userId, at: now });
+  }
+  const last = sessions.at(-1);
+  return last && [last.startsAt, last.id];
+}
