@@ -1,9 +1,10 @@
 import { DAY } from '@facility/domain/calendar';
-import type { Instant } from '@facility/domain/calendar';
+import type { Instant, Span } from '@facility/domain/calendar';
 import { sql } from 'kysely';
 import type { Db } from './database';
+import { prepared } from './prepared';
 
-export { MARKED_TABLES } from './migrations/0002/changeMarks';
+export { MARKED_FOR_SLOTS, MARKED_TABLES } from './migrations/0002/changeMarks';
 
 /**
  * If two readings are equal, nobody wrote between them to a row of `MARKED_TABLES` that is the facility's and is
@@ -12,6 +13,27 @@ export { MARKED_TABLES } from './migrations/0002/changeMarks';
 export async function changeMarksBefore(db: Db, facilityId: string, end: Instant): Promise<string> {
   const { rows } = await sql<{ marks: string | null }>`
     select string_agg(cast(mark as text), ',' order by day, mark) as marks from "changeMarks"
-    where "facilityId" = ${facilityId} and day <= ${Math.floor((end - 1) / DAY)}`.execute(db);
+    where "facilityId" = ${facilityId} and day between 0 and ${Math.floor((end - 1) / DAY)}`.execute(db);
   return rows[0]?.marks ?? '';
+}
+
+const selectMarks = prepared((_db, facilityId: string, firstDay: number, lastDay: number) => {
+  const marks = sql`select cast(mark as text) as mark from "changeMarks" where "facilityId" = ${facilityId}`;
+  return sql<{
+    mark: string;
+  }>`${marks} and day <= 0 union all ${marks} and day between ${firstDay} and ${lastDay}`;
+});
+
+/** The same for the rows of `MARKED_FOR_SLOTS` that are dated within `span`, or have no date. */
+export async function changeMarksDuring(db: Db, facilityId: string, span: Span): Promise<string> {
+  const { rows } = await selectMarks(
+    db,
+    facilityId,
+    Math.floor(span.startsAt / DAY),
+    Math.floor((span.endsAt - 1) / DAY),
+  );
+  return rows
+    .map(({ mark }) => mark)
+    .sort()
+    .join();
 }

@@ -3,11 +3,12 @@ import type { Instant, Span } from '@facility/domain/calendar';
 import { spanOfDays } from '@facility/domain/zones';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import { dataVersion } from '../../database/dataVersion';
+import { changeMarksDuring } from '../../database/changeMarks';
+import type { Db } from '../../database/database';
 import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import type { SlotFilter } from './listSlots';
-import { readPackedTimetable, unpackTimetable } from './repository';
+import { readTimetable, startsAround } from './repository';
 import type { Timetable } from './repository';
 
 export interface Question<Answer> {
@@ -20,12 +21,11 @@ export interface Question<Answer> {
 
 interface Remembered {
   answer: object;
-  /** All that it was made from, and how long the passing of time leaves it as it is. */
-  inputs: string[];
+  /** How long the passing of time leaves it as it is. */
   during: Span;
-  /** The database's version when the inputs were last read, and when a lapsed hold would next change them. */
-  version: string;
-  nextLapse: Instant;
+  /** When the sessions start that it was made from, and those days' marks at the time. */
+  reach: Span;
+  marks: string;
 }
 
 const memories = new WeakMap<Context, LRUCache<string, Remembered>>();
@@ -33,9 +33,8 @@ const memories = new WeakMap<Context, LRUCache<string, Remembered>>();
 const MEGABYTE = 1024 * 1024;
 
 /** In bytes, at most: a character takes two, and an answer is held both as objects and as it was sent. */
-const sizeOf = ({ inputs, answer }: Remembered, key: string): number =>
-  [key, ...inputs].reduce((bytes, text) => bytes + 2 * text.length, 0) +
-  3 * Buffer.byteLength(JSON.stringify(answer));
+const sizeOf = ({ marks, answer }: Remembered, key: string): number =>
+  2 * (key.length + marks.length) + 3 * Buffer.byteLength(JSON.stringify(answer));
 
 function memoryOf(context: Context): LRUCache<string, Remembered> {
   const memory =
@@ -49,46 +48,44 @@ function memoryOf(context: Context): LRUCache<string, Remembered> {
 const QUARTER = 15 * MINUTE;
 
 /** The first moment at which the same timetable can give other slots. */
-function nextChange({ occupants }: Timetable, now: Instant): Instant {
+function nextChange({ occupants, nextLapse }: Timetable, now: Instant): Instant {
   const nextStart = occupants.find(({ startsAt }) => startsAt > now)?.startsAt ?? Infinity;
-  return Math.min(nextStart, (Math.floor(now / QUARTER) + 1) * QUARTER);
+  return Math.min(nextStart, nextLapse ?? Infinity, (Math.floor(now / QUARTER) + 1) * QUARTER);
+}
+
+/** Reads in one snapshot, so that the marks count just the writes that the answer has seen. */
+async function workOut(context: Context, question: Question<object>, now: Instant): Promise<Remembered> {
+  const read = async (db: Db) => {
+    const facility = await getFacility(db, question.facilityId);
+    const filter = question.filterOf(facility, now);
+    const span = spanOfDays(filter.from, filter.to, facility.timeZone);
+    const reach = startsAround(span);
+    const marks = await changeMarksDuring(db, facility.id, reach);
+    return { facility, filter, reach, marks, timetable: await readTimetable(db, facility.id, span, now) };
+  };
+  const { facility, filter, reach, marks, timetable } = await context.database.snapshot(read);
+  const answer = Object.freeze(question.answer(timetable, facility, filter, now));
+  return { answer, during: { startsAt: now, endsAt: nextChange(timetable, now) }, reach, marks };
 }
 
 /**
  * An answer made from a facility's timetable. The last one is used again only if the database says that nothing has
- * been written since, or else gives the same timetable. So it is never out of date, whichever process wrote.
+ * been written to those days since. So it is never out of date, whichever process wrote.
  */
 export async function answerFromTimetable<Answer extends object>(
   context: Context,
   question: Question<Answer>,
 ): Promise<Answer> {
-  const { db } = context.database;
+  const { facilityId } = question;
   const memory = memoryOf(context);
-  const key = `${question.facilityId} ${question.key}`;
-  // Read first, so that a write which the timetable misses cannot be counted in it.
-  const version = await dataVersion(db);
+  const key = `${facilityId} ${question.key}`;
   const now = context.clock.now();
-  const kept = memory.get(key);
-  const last = kept && kept.during.startsAt <= now && now < kept.during.endsAt ? kept : undefined;
-  if (last?.version === version && now < last.nextLapse) return last.answer as Answer;
-
-  const facility = await getFacility(db, question.facilityId);
-  const filter = question.filterOf(facility, now);
-  const span = spanOfDays(filter.from, filter.to, facility.timeZone);
-  const { nextLapse, ...packed } = await readPackedTimetable(db, facility.id, span, now);
-  const inputs = [JSON.stringify(facility), ...Object.values(packed)];
-  const checked = { version, nextLapse: nextLapse ?? Infinity };
-  if (last?.inputs.every((text, index) => text === inputs[index])) {
-    return Object.assign(last, checked).answer as Answer;
+  const last = memory.get(key);
+  if (last && last.during.startsAt <= now && now < last.during.endsAt) {
+    const marks = await changeMarksDuring(context.database.db, facilityId, last.reach);
+    if (marks === last.marks) return last.answer as Answer;
   }
-
-  const timetable = unpackTimetable(packed);
-  const answer = Object.freeze(question.answer(timetable, facility, filter, now));
-  memory.set(key, {
-    ...checked,
-    answer,
-    inputs,
-    during: { startsAt: now, endsAt: nextChange(timetable, now) },
-  });
-  return answer;
+  const fresh = await workOut(context, question, now);
+  memory.set(key, fresh);
+  return fresh.answer as Answer;
 }

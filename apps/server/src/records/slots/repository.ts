@@ -43,12 +43,11 @@ export interface Timetable {
   tickets: ForSale[];
   /** The sessions that take up time within the span that was read, in order. */
   occupants: Occupant[];
-}
-
-export interface PackedTimetable extends Record<keyof Timetable, string> {
   /** When the next checkout's hold lapses, which frees its seat with nothing written. */
   nextLapse: Instant | null;
 }
+
+type PackedTimetable = Record<Exclude<keyof Timetable, 'nextLapse'>, string> & Pick<Timetable, 'nextLapse'>;
 
 const packTimetable = preparedRow(
   (db, facilityId: string, earliestStart: Instant, from: Instant, until: Instant, now: Instant) => {
@@ -69,7 +68,8 @@ const packTimetable = preparedRow(
       ${teachers.pack(db, sql`select * from instructors where ${here} and ${INSTRUCTOR_IS_PUBLIC}`)} as instructors,
       ${tickets.pack(db, oneTime)} as tickets,
       ${occupants.pack(db, sessions)} as occupants,
-      (select min("expiresAt") from holds where "expiresAt" > ${now}) as "nextLapse"`;
+      (select min("expiresAt") from holds where "expiresAt" > ${now}
+        and (select ${here} from sessions where id = holds."sessionId")) as "nextLapse"`;
   },
 );
 
@@ -79,32 +79,33 @@ export const withOverrun = ({ startsAt, endsAt }: Span): Span => ({
   endsAt: endsAt + MAX_SESSION_MINUTES * MINUTE,
 });
 
-export async function readPackedTimetable(
-  db: Db,
-  facilityId: string,
-  span: Span,
-  now: Instant,
-): Promise<PackedTimetable> {
-  const { startsAt, endsAt } = withOverrun(span);
-  const earliestStart = startsAt - MAX_SESSION_MINUTES * MINUTE;
-  return found(await packTimetable(db, facilityId, earliestStart, startsAt, endsAt, now), 'facility');
-}
+/** When the sessions start that a timetable of `span` can hold. */
+export const startsAround = (span: Span): Span => ({
+  startsAt: span.startsAt - MAX_SESSION_MINUTES * MINUTE,
+  endsAt: withOverrun(span).endsAt,
+});
 
 const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
 
-export const unpackTimetable = (packed: Record<keyof Timetable, string>): Timetable => ({
-  classTypes: classTypes.unpack(packed.classTypes).sort(byId),
-  instructors: teachers.unpack(packed.instructors).sort(byId),
-  tickets: tickets.unpack(packed.tickets),
-  occupants: occupants
-    .unpack(packed.occupants)
-    .filter((session) => !session.onDemand || session.bookedCount > 0)
-    .sort((a, b) => a.startsAt - b.startsAt || byId(a, b)),
-});
-
-export const readTimetable = async (
+export async function readTimetable(
   db: Db,
   facilityId: string,
   span: Span,
   now: Instant,
-): Promise<Timetable> => unpackTimetable(await readPackedTimetable(db, facilityId, span, now));
+): Promise<Timetable> {
+  const { startsAt: earliestStart, endsAt } = startsAround(span);
+  const packed = found(
+    await packTimetable(db, facilityId, earliestStart, span.startsAt, endsAt, now),
+    'facility',
+  );
+  return {
+    classTypes: classTypes.unpack(packed.classTypes).sort(byId),
+    instructors: teachers.unpack(packed.instructors).sort(byId),
+    tickets: tickets.unpack(packed.tickets),
+    occupants: occupants
+      .unpack(packed.occupants)
+      .filter((session) => !session.onDemand || session.bookedCount > 0)
+      .sort((a, b) => a.startsAt - b.startsAt || byId(a, b)),
+    nextLapse: packed.nextLapse,
+  };
+}

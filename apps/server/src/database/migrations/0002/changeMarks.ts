@@ -1,4 +1,4 @@
-// Every write to a table that pay is worked out from leaves a new mark on its facility and day (in UTC).
+// Every write to a table that pay or slots are worked out from leaves a new mark on its facility and day (in UTC).
 import type { Engine, Statement } from '../statement';
 
 /** The instant that a row is dated, as SQL. `row` is `old` or `new`. */
@@ -12,6 +12,11 @@ const midMonth: Dating = (row, engine) =>
     : `extract(epoch from (${row}.month || '-15')::date)::bigint * 1000`;
 /** Dated before every month. */
 const always: Dating = () => '0';
+/** The day before that, which pay does not look at. */
+const slotsOnly: Dating = () => '-86400000';
+
+const ofSession = (column: string, row: string): string =>
+  `(select "${column}" from sessions where id = ${row}."sessionId")`;
 
 const DATINGS = {
   sessions: atStart,
@@ -25,20 +30,43 @@ const DATINGS = {
   correctedCommissions: midMonth,
 };
 
-/** Those marked whole. Of `memberships`, only a change of "visitValue" is. */
+/** Those that pay may be worked out from, marked whole. Of `memberships`, only a change of "visitValue" is. */
 export const MARKED_TABLES = Object.keys(DATINGS);
 
-const ROWS = { insert: ['new'], update: ['old', 'new'], delete: ['old'] };
+const SLOT_DATINGS = {
+  facilities: slotsOnly,
+  passTypes: slotsOnly,
+  plannedSessions: atStart,
+  holds: (row: string) => ofSession('startsAt', row),
+};
+
+export const MARKED_FOR_SLOTS = [...MARKED_TABLES, ...Object.keys(SLOT_DATINGS)];
+
+function facilityOf(table: string, row: string): string {
+  if (table === 'holds') return ofSession('facilityId', row);
+  return table === 'facilities' ? `${row}.id` : `${row}."facilityId"`;
+}
+
+const ROWS = { insert: ['new'], update: ['new', 'old'], delete: ['old'] };
 
 function markAfter(table: string, name: string, event: string, rows: string[], dating: Dating): Statement {
   const trigger = `"mark_${table}_${name}"`;
-  const marks = (engine: Engine): string[] =>
-    rows.map((row) => `${row}."facilityId", ${dating(row, engine)} / 86400000`);
+  const marks = (engine: Engine): { place: string; when: string }[] => {
+    const placeOf = (row: string): string => `${facilityOf(table, row)}, ${dating(row, engine)} / 86400000`;
+    return rows.map((row, index) => ({
+      place: placeOf(row),
+      // A hold may have no session, and most updates leave a row on its day.
+      when: `${facilityOf(table, row)} is not null
+        ${index === 0 ? '' : `and (${placeOf('old')}) is distinct from (${placeOf('new')})`}`,
+    }));
+  };
   const onSqlite = marks('sqlite').map(
-    (mark) =>
-      `insert into "changeMarks" values (${mark}, random()) on conflict do update set mark = random();`,
+    ({ place, when }) =>
+      `insert into "changeMarks" select ${place}, random() where ${when} on conflict do update set mark = random();`,
   );
-  const onPostgres = marks('postgres').map((mark) => `perform mark_change(${mark});`);
+  const onPostgres = marks('postgres').map(
+    ({ place, when }) => `if ${when} then perform mark_change(${place}); end if;`,
+  );
   return {
     sqlite: [`create trigger ${trigger} after ${event} begin ${onSqlite.join(' ')} end`],
     postgres: [
@@ -73,7 +101,7 @@ export const changeMarks: Statement[] = [
         end $$`,
     ],
   },
-  ...Object.entries(DATINGS).flatMap(([table, dating]) =>
+  ...Object.entries({ ...DATINGS, ...SLOT_DATINGS }).flatMap(([table, dating]) =>
     Object.entries(ROWS).map(([event, rows]) =>
       markAfter(table, event, `${event} on "${table}" for each row`, rows, dating),
     ),
