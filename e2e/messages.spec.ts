@@ -60,6 +60,8 @@ test('an inquiry is answered, and one sent offline is kept and never replayed', 
     { body: 'Is there parking?' },
   ]);
 
+  // An open thread would read the reply as it comes.
+  await page.getByRole('button', { name: 'Back' }).click();
   const { page: desk, open } = await anotherDevice();
   await open('/app/inquiries', facility.owner);
   await saveScreenshots(desk, 'inquiries');
@@ -71,11 +73,14 @@ test('an inquiry is answered, and one sent offline is kept and never replayed', 
   await expect(desk.getByText('No open inquiries')).toBeVisible();
 
   await app.open('/app/discover');
+  const banner = page.getByRole('region', { name: 'New message' });
+  await expect(banner).toContainText('You have a reply');
   await page.getByRole('tab', { name: 'Settings, needs attention' }).click();
   await page.getByRole('button', { name: 'Inquiries, needs attention' }).click();
   await saveScreenshots(page, 'new-reply');
   await page.getByRole('button', { name: /New reply/ }).click();
   await expect(page.getByText('Yes, two hours free.').last()).toBeVisible();
+  await expect(banner).toBeHidden();
   await saveScreenshots(page, 'thread');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();

@@ -29,7 +29,7 @@ test('in live mode a cancellation is mailed, staff see who was not reached, and 
 
   await app.open(`/app/sessions/${session.id}`, shop.owner);
   await press('Cancel session');
-  await inDialog.press('Cancel session');
+  await inDialog.press('Cancel this session');
   await expect(button(/Ana Souza.*waiting to be sent/)).toBeVisible();
   await studio.runJobs();
   expect(mail.inbox.flatMap(({ to }) => to).sort()).toEqual(['ana@example.com', 'mina@example.com']);

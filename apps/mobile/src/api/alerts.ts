@@ -5,7 +5,7 @@ import type { ItemOf, Reply } from './types';
 
 export type MemberAlert = ItemOf<'/me/alerts'>;
 
-const ALERTS = ['alerts'];
+export const ALERTS = ['alerts'];
 
 export const useAlerts = (options?: { refetchInterval: number }): PagedQuery<MemberAlert> =>
   usePagedQuery(ALERTS, (cursor) => api.GET('/me/alerts', { params: { query: { cursor } } }), options);

@@ -1,3 +1,4 @@
+import { ALERTS } from './alerts';
 import { api } from './client';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
 import type { Body, ItemOf, Reply } from './types';
@@ -34,7 +35,7 @@ export const useInquire = (facilityId: string): Write<MessageInput> =>
 export const useMarkThreadRead = (facilityId: string): Write<string> =>
   useApiMutation(
     (throughId) => api.POST(`${OWN_THREAD}/read`, { params: { path: { facilityId } }, body: { throughId } }),
-    { invalidates: [OWN_THREADS], unprompted: true },
+    { invalidates: [OWN_THREADS, ALERTS], unprompted: true },
   );
 
 export const useInquiries = (facilityId: string, status: Inquiry['status']): PagedQuery<Inquiry> =>
