@@ -39,12 +39,15 @@ test('the desk sells a shared pass in parts, takes more, writes off the rest and
   await press('Record sale');
 
   await expect(text('₩470,000 still to pay')).toBeVisible();
-  await expect(button('Transfer: PT 10')).toBeHidden();
   await look('parts-member');
+  await expect(button(/^Take payment.*₩470,000/)).toBeVisible();
+  await press(/^PT 10/);
+  await expect(button('Refund: PT 10')).toBeVisible();
+  await expect(button('Transfer: PT 10')).toBeHidden();
   await press('Take payment: PT 10');
   await field('Amount paid').fill('400000');
   await press('Record payment');
-  await expect(text('₩70,000 still to pay')).toBeVisible();
+  await expect(text('₩70,000 still to pay').first()).toBeVisible();
   expect((await month()).instructors.map(({ netSales }) => netSales)).toEqual([420_000, 280_000]);
 
   await app.open('/app/settlement', owner);

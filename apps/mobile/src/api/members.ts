@@ -1,12 +1,22 @@
-import type { MemberFilter } from '@facility/domain/passes/memberStatus';
+import type { MemberFilter, MemberSort, SortOrder } from '@facility/domain/passes/memberStatus';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useFacility } from '../session';
 import { api } from './client';
-import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
+import {
+  useApiMutation,
+  useApiQuery,
+  useJoinedPages,
+  usePagedQuery,
+  type PagedQuery,
+  type Query,
+  type Write,
+} from './hooks';
 import type { Body, ItemOf, Reply } from './types';
 
 const MEMBERS = '/facilities/{facilityId}/members';
 const MEMBER = '/facilities/{facilityId}/members/{memberId}';
 const MERGE = '/facilities/{facilityId}/members/{memberId}/merge';
+const PASSES = '/facilities/{facilityId}/members/{memberId}/memberships';
 const NAMES = '/facilities/{facilityId}/member-names';
 
 export type Member = Reply<typeof MEMBER>;
@@ -14,15 +24,25 @@ export type MemberChanges = Body<typeof MEMBER, 'patch'>;
 export type MemberRow = ItemOf<typeof MEMBERS>;
 export type MemberName = ItemOf<typeof NAMES>;
 
+type Listing = Reply<typeof MEMBERS>;
+
+const asOneList = ({ pages }: { pages: Listing[] }): Omit<Listing, 'nextCursor'> => ({
+  items: pages.flatMap(({ items }) => items),
+  total: pages.at(-1)?.total ?? 0,
+});
+
 export function useMembers(filter: {
   search: string;
   status?: MemberFilter;
   levelId?: string;
-}): PagedQuery<MemberRow> {
+  sort: MemberSort;
+  order: SortOrder;
+}): UseInfiniteQueryResult<Omit<Listing, 'nextCursor'>> {
   const { facilityId } = useFacility();
-  return usePagedQuery(
+  return useJoinedPages(
     ['members', facilityId, filter],
     (cursor) => api.GET(MEMBERS, { params: { path: { facilityId }, query: { ...filter, cursor } } }),
+    asOneList,
     { keepPrevious: true },
   );
 }
@@ -36,13 +56,25 @@ export function useMemberNames(search: string): PagedQuery<MemberName> {
   );
 }
 
-export function useMember(memberId: string): Query<Member> {
+/** With no id it asks nothing. */
+export function useMember(memberId = ''): Query<Member> {
   const { facilityId } = useFacility();
   return useApiQuery(
     ['member', facilityId, memberId],
     () => api.GET(MEMBER, { params: { path: { facilityId, memberId } } }),
     // A member can book or cancel on their phone while the desk has them open.
-    { refetchInterval: 15_000 },
+    { refetchInterval: 15_000, enabled: memberId !== '' },
+  );
+}
+
+export function useMemberPasses(memberId: string, enabled: boolean): PagedQuery<ItemOf<typeof PASSES>> {
+  const path = { facilityId: useFacility().facilityId, memberId };
+  return usePagedQuery(
+    ['memberPasses', path],
+    (cursor) => api.GET(PASSES, { params: { path, query: { cursor } } }),
+    {
+      enabled,
+    },
   );
 }
 

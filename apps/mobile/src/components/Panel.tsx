@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { corner, size, space, useTheme, type IconName } from '../theme';
 import { Icon, IconTile } from './Icon';
 import { Rule } from './layout';
+import { isAmount } from './Money';
 import { AttentionDot } from './Pill';
 import { RowLabel } from './RowLabel';
 import { Tappable } from './Tappable';
@@ -65,7 +66,7 @@ export function PanelRow({
       )}
       <RowLabel label={label} detail={detail} danger={danger} />
       {typeof value === 'string' ? (
-        <Text color="muted" align="right" style={styles.value}>
+        <Text color="muted" align="right" style={!isAmount(value) && styles.value}>
           {value}
         </Text>
       ) : (
@@ -123,7 +124,14 @@ const styles = StyleSheet.create({
   padded: { paddingVertical: space.lg, gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, paddingVertical: 10 },
   value: { maxWidth: '50%' },
-  fact: { minHeight: size.touch, justifyContent: 'space-between' },
+  // A value that does not fit beside its label takes the next line, and breaks only if that is too short too.
+  fact: {
+    minHeight: size.touch,
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+  },
   factLabel: { flexShrink: 1, maxWidth: '65%' },
-  factValue: { flex: 1 },
+  factValue: { flexGrow: 1, maxWidth: '100%' },
 });

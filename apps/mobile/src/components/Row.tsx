@@ -5,6 +5,7 @@ import { joinFacts, type FactList } from '../locales/format';
 import { corner, space, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Stack } from './layout';
+import { isAmount } from './Money';
 import { Pill, type PillProps } from './Pill';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -48,7 +49,7 @@ export function Row(props: RowProps): ReactNode {
         {children}
       </Stack>
       {(value !== undefined || pill) && (
-        <Stack gap="xs" style={styles.end}>
+        <Stack gap="xs" style={[styles.end, !isAmount(value) && styles.half]}>
           {typeof value === 'string' ? <Text variant="subheading">{value}</Text> : value}
           {pill && <Pill {...pill} />}
         </Stack>
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
   },
   edge: { width: 4, alignSelf: 'stretch', borderRadius: 2, marginLeft: -space.xs },
   lines: { gap: 2 },
-  end: { alignItems: 'flex-end', maxWidth: '50%' },
+  end: { alignItems: 'flex-end' },
+  half: { maxWidth: '50%' },
   action: { paddingRight: space.md },
 });

@@ -42,7 +42,8 @@ export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode 
     : options.filter(({ label, detail = '' }) => searchNameOf(`${label} ${detail}`).includes(wanted));
   const isLong = onSearch !== undefined || options.length >= SEARCH_FROM;
   const name = search.trim();
-  const canAdd = onAdd && !options.some(({ label }) => searchNameOf(label) === wanted);
+  // What the server searches is people, who can share a name.
+  const canAdd = onAdd && (!!onSearch || !options.some(({ label }) => searchNameOf(label) === wanted));
 
   return (
     <Dialog

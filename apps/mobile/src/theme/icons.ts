@@ -14,6 +14,7 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { CaretUpDownIcon } from 'phosphor-react-native/src/icons/CaretUpDown';
 import { ChalkboardTeacherIcon } from 'phosphor-react-native/src/icons/ChalkboardTeacher';
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
@@ -31,6 +32,7 @@ import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimp
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
+import { FunnelSimpleIcon } from 'phosphor-react-native/src/icons/FunnelSimple';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
@@ -100,6 +102,7 @@ export const ICONS = {
   edit: PencilSimpleIcon,
   facility: StorefrontIcon,
   file: FileTextIcon,
+  filter: FunnelSimpleIcon,
   freeze: SnowflakeIcon,
   help: QuestionIcon,
   hide: EyeSlashIcon,
@@ -137,6 +140,7 @@ export const ICONS = {
   settlement: WalletIcon,
   shield: ShieldCheckIcon,
   signOut: SignOutIcon,
+  sort: CaretUpDownIcon,
   staff: ChalkboardTeacherIcon,
   star: StarIcon,
   ticket: TicketIcon,

@@ -29,6 +29,8 @@ interface ListPageProps<Item> extends FrameProps {
   children?: ReactNode;
   /** For a screen that words its own offline notice. */
   quiet?: boolean;
+  /** The rows of a table, with no gaps between them. */
+  dense?: boolean;
 }
 
 const ANIMATED_ROWS = 8;
@@ -39,7 +41,8 @@ export function loadMore({ hasNextPage, isFetching, error, fetchNextPage }: List
 
 /** A screen that is one virtualised list, with its paging, pull to refresh and every state. */
 export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
-  const { query, renderItem, listKey, keyOf, sectionOf, empty, top, children, quiet, ...frame } = props;
+  const { query, renderItem, listKey, keyOf, sectionOf, empty, top, children, quiet, dense, ...frame } =
+    props;
   const [pulled, setPulled] = useState(false);
   const items = usableData(query);
 
@@ -55,7 +58,7 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
     const opensSection =
       section !== undefined && (previous === undefined || sectionOf?.(previous) !== section);
     const row = (
-      <Stack gap="sm" style={styles.row}>
+      <Stack gap="sm" style={!dense && styles.row}>
         {opensSection && <SectionTitle title={section} />}
         {renderItem(item)}
       </Stack>

@@ -1,6 +1,6 @@
 export const sales = {
   price: 'Price',
-  priceHint: 'As agreed, after any discount.',
+  priceHint: 'As agreed, before any coupon or mileage.',
   paying: 'Payment',
   inFull: 'In full',
   inParts: 'Deposit or split',

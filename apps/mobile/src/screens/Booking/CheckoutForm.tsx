@@ -1,6 +1,5 @@
 import { formatMoney } from '@facility/domain/money';
 import { mileageEarned } from '@facility/domain/passes/mileage';
-import { billFor, type Bill } from '@facility/domain/pricing';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,29 +7,21 @@ import { useServerConfig } from '../../api/account';
 import { useBookWithPass, type SlotChoice } from '../../api/bookings';
 import type { Goods, Quote } from '../../api/checkout';
 import { isFor, isUnfinished, pay, usePayment } from '../../api/payment';
-import { Banner, Button, Fact, Panel, Section, Stack, Text, toastError } from '../../components';
-import { ContactField, FormPage, MoneyField, SelectField, TextField, useForm } from '../../forms';
+import { Banner, Button, Fact, Panel, Section, Text, toastError } from '../../components';
+import { ContactField, FormPage, TextField, useForm } from '../../forms';
 import { useNav } from '../../navigation';
 import { WhoIsThis } from '../Account/WhoIsThis';
-import { couponFacts } from '../Memberships/passFacts';
+import { BenefitFields, billWith, type BenefitValues } from '../Loyalty/BenefitFields';
 import { BuyAtDeskNotice } from './BuyAtDeskNotice';
 import { FirstTimerOffer } from './FirstTimerOffer';
 import { OrderSummary } from './OrderSummary';
 import { useWaitingMessage } from './paymentParts';
 import { Terms } from './Terms';
 
-interface Choices {
-  couponId: string | null;
-  mileage: number | null;
+interface Choices extends BenefitValues {
   name: string;
   kioskPhone: string;
   country: string | null;
-}
-
-function billOf(quote: Quote, couponId: string | null | undefined, mileage: number | null | undefined): Bill {
-  const coupon = quote.coupons.find(({ id }) => id === couponId);
-  const offered = typeof mileage === 'number' && mileage > 0 ? Math.min(mileage, quote.mileageBalance) : 0;
-  return billFor(quote.passType.price, coupon, offered);
 }
 
 function UsePassOffer({ membershipId, slot }: { membershipId: string; slot: SlotChoice }): ReactNode {
@@ -65,16 +56,16 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
   const waitsForAnother = !payment && isUnfinished(latest);
   const waiting = useWaitingMessage(payment?.name);
   const isStandIn = useServerConfig().data?.mode === 'local';
-  const { facility, passType, coupons, mileageBalance, termsVersion } = quote;
+  const { facility, passType, termsVersion } = quote;
   const money = (amount: number): string => formatMoney(amount, facility.currency);
 
   const form = useForm<Choices>({
     defaults: { couponId: null, mileage: null, name: '', kioskPhone: '', country: null },
     onSubmit(choices) {
-      const { total, mileageUsed } = billOf(quote, choices.couponId, choices.mileage);
+      const { total, couponId, mileageUsed } = billWith(quote, passType.price, choices);
       const order = {
         ...goods,
-        couponId: coupons.find(({ id }) => id === choices.couponId)?.id,
+        couponId,
         mileage: mileageUsed,
         expectedTotal: total,
         termsVersion,
@@ -85,8 +76,7 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
       return pay(order, quote.slot?.classType.name ?? passType.name);
     },
   });
-  const { couponId, mileage } = useWatch({ control: form.control });
-  const bill = billOf(quote, couponId, mileage);
+  const bill = billWith(quote, passType.price, useWatch({ control: form.control }));
   const earned = mileageEarned(bill.total, quote.mileageRatePct);
   const mustUseDesk = bill.total > 0 && !quote.canPayInApp;
   const isFinal = quote.slot?.canStillCancel === false;
@@ -139,43 +129,7 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
           hint={t('booking.checkout.phoneHint')}
         />
       )}
-      {coupons.length > 0 && (
-        <SelectField
-          form={form}
-          name="couponId"
-          optional
-          label={t('booking.checkout.coupon')}
-          placeholder={t('booking.checkout.noCoupon')}
-          options={coupons.map((coupon) => ({
-            value: coupon.id,
-            label: coupon.name,
-            detail: couponFacts(coupon, facility.currency),
-          }))}
-        />
-      )}
-      {mileageBalance > 0 && (
-        <Stack gap="sm">
-          <MoneyField
-            form={form}
-            name="mileage"
-            optional
-            max={mileageBalance}
-            currency={facility.currency}
-            label={t('booking.checkout.mileage')}
-            hint={t('booking.checkout.mileageBalance', { amount: money(mileageBalance) })}
-          />
-          <Button
-            compact
-            icon="mileage"
-            label={t('booking.checkout.useAllMileage')}
-            onPress={() =>
-              form.setValue('mileage', billOf(quote, couponId, mileageBalance).mileageUsed, {
-                shouldValidate: true,
-              })
-            }
-          />
-        </Stack>
-      )}
+      <BenefitFields form={form} spendable={quote} price={passType.price} currency={facility.currency} />
       <Section title={t('booking.checkout.bill')}>
         <Panel>
           <Fact label={passType.name} value={money(bill.price)} />

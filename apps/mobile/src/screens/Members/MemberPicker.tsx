@@ -11,11 +11,14 @@ interface MemberPickerProps {
   /** Members who cannot be chosen here. */
   exceptIds?: readonly string[];
   onPick: (member: MemberName) => void;
+  /** Offers to add someone who is not a member yet, and gets what was typed. */
+  onAdd?: (typed: string) => void;
   onClose: () => void;
 }
 
 /** A dialog that searches the facility's members. For an instructor it searches names only. */
-export function MemberPicker({ title, chosenId, exceptIds, onPick, onClose }: MemberPickerProps): ReactNode {
+export function MemberPicker(props: MemberPickerProps): ReactNode {
+  const { title, chosenId, exceptIds, onPick, onAdd, onClose } = props;
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
@@ -32,6 +35,7 @@ export function MemberPicker({ title, chosenId, exceptIds, onPick, onClose }: Me
       chosen={chosenId ? [chosenId] : []}
       onSearch={setTyped}
       onEndReached={() => loadMore(query)}
+      onAdd={onAdd}
       onClose={onClose}
       onPick={(id) => {
         const picked = members.find((member) => member.id === id);

@@ -3,7 +3,6 @@ import { INFLOW_SOURCES } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { hasCode } from '../../api';
 import { useAddMember, useChangeMember, useMember, type Member, type MemberChanges } from '../../api/members';
 import { confirm, IconButton, Panel, PanelRow, Section, WhenLoaded } from '../../components';
 import {
@@ -20,6 +19,7 @@ import {
 import { choicesOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useLevelOptions } from '../Loyalty/useLevelOptions';
+import { askingToShare } from './askingToShare';
 import { changesIn, removedContacts, valuesOf, type MemberValues } from './memberValues';
 
 function OtherContacts({ form }: { form: Form<MemberValues> }): ReactNode {
@@ -58,22 +58,10 @@ function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNod
   const { t } = useTranslation();
   const levels = useLevelOptions();
 
-  /** A slip of the finger would show this member's passes to another, so sharing a contact is asked about. */
-  const saveOrShare = (changes: MemberChanges, name: string): Promise<Member> =>
-    save({ ...changes, refuseShared: true }, name).catch(async (error: unknown) => {
-      if (!hasCode(error, 'contactShared')) throw error;
-      const isFamily = await confirm({
-        title: t('members.form.shareTitle'),
-        message: t('members.form.shareMessage', { reason: error.message }),
-        confirmLabel: t('members.form.share'),
-      });
-      if (!isFamily) throw error;
-      return save(changes, name);
-    });
-
   const form: Form<MemberValues> = useForm<MemberValues, Member>({
     defaults: valuesOf(member),
-    onSubmit: (values) => saveOrShare(changesIn(opened, values), values.name),
+    onSubmit: (values) =>
+      askingToShare((sharing) => save({ ...changesIn(opened, values), ...sharing }, values.name)),
     onSaved,
   });
   const opened = form.formState.defaultValues as MemberValues;

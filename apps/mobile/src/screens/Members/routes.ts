@@ -7,6 +7,7 @@ import { MergeMembersScreen } from './MergeMembersScreen';
 import { AssignPassScreen } from './passes/AssignPassScreen';
 import { CarryOverScreen } from './passes/CarryOverScreen';
 import { ChangePassScreen } from './passes/ChangePassScreen';
+import { DeskBookingScreen } from './passes/DeskBookingScreen';
 import { PassDetailScreen } from './passes/PassDetailScreen';
 import { RefundPassScreen } from './passes/RefundPassScreen';
 import { BalancesScreen } from './sales/BalancesScreen';
@@ -14,15 +15,17 @@ import { SaleDetailScreen } from './sales/SaleDetailScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    Members: { status?: string; levelId?: string; search?: string } | undefined;
+    Members:
+      Partial<Record<'status' | 'levelId' | 'search' | 'sort' | 'order' | 'chosenId', string>> | undefined;
     AddMember: undefined;
     MemberDetail: { memberId: string };
     EditMember: { memberId: string };
     MergeMembers: { memberId: string };
     MemberAvailability: { memberId: string };
-    AssignPass: { memberId: string };
+    AssignPass: { memberId: string; passTypeId?: string };
     CarryOver: { memberId: string };
     PassDetail: { membershipId: string };
+    DeskBooking: { membershipId: string; sessionId?: string; bookingId?: string };
     RefundPass: { membershipId: string };
     ChangePass: { membershipId: string };
     SaleDetail: { paymentId: string };
@@ -71,6 +74,12 @@ export const membersRoutes = {
     audience: 'operator',
     frontDesk: true,
     parents: ['Members'],
+  },
+  DeskBooking: {
+    path: 'member-passes/:membershipId/book',
+    component: DeskBookingScreen,
+    audience: 'operator',
+    frontDesk: true,
   },
   RefundPass: {
     path: 'member-passes/:membershipId/refund',

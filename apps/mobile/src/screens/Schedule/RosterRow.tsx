@@ -45,11 +45,15 @@ function EntryDialog({
   const removal = useRemoveFromRoster(session.id, entry.bookingId);
   const statuses: Attendance[] = ['attended', whyCannotMark('noShow', session) ? 'reserved' : 'noShow'];
   const tooEarly = whyCannotMark('attended', session);
+  const endsSession = session.onDemand && session.bookedCount === 1;
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
       title: t('schedule.roster.removeTitle', { name }),
-      message: t('schedule.roster.removeMessage'),
+      message: [
+        t('schedule.roster.removeMessage'),
+        ...(endsSession ? [t('members.roster.cancelsSession')] : []),
+      ].join('\n\n'),
       confirmLabel: t('common.remove'),
       danger: true,
     });
@@ -59,6 +63,15 @@ function EntryDialog({
       onClose();
       toast(t(`schedule.roster.removed.${givenBack}`), givenBack === 'nothing' ? 'danger' : 'success');
     }, toastError);
+  }
+
+  function move(): void {
+    onClose();
+    nav.go('DeskBooking', {
+      membershipId: entry.membershipId,
+      sessionId: session.id,
+      bookingId: entry.bookingId,
+    });
   }
 
   function openMember(): void {
@@ -72,6 +85,9 @@ function EntryDialog({
       onClose={onClose}
       footer={
         <>
+          {isOperator && entry.status === 'reserved' && (
+            <Button icon="transfer" label={t('members.move.title')} onPress={move} />
+          )}
           {isOperator && entry.name !== null && (
             <Button icon="person" label={t('schedule.roster.openMember')} onPress={openMember} />
           )}

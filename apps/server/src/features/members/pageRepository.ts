@@ -36,14 +36,15 @@ export const findLastVisit = (db: Db, memberId: string): Promise<Visit | undefin
     .orderBy('bookings.endsAt', 'desc')
     .executeTakeFirst();
 
-export async function sumOwedBy(db: Db, memberId: string): Promise<number> {
-  const { owed } = await db
+export const totalPasses = (db: Db, memberId: string): Promise<{ owed: number; passCount: number }> =>
+  db
     .selectFrom('memberships')
-    .select(({ fn }) => fn.coalesce(fn.sum<number>('owed'), sql.lit(0)).as('owed'))
+    .select(({ fn }) => [
+      fn.coalesce(fn.sum<number>('owed'), sql.lit(0)).as('owed'),
+      fn.countAll<number>().as('passCount'),
+    ])
     .where('memberId', '=', memberId)
     .executeTakeFirstOrThrow();
-  return owed;
-}
 
 /** Current ones first, then those that are not paid for, and within each the one that ends last. */
 export async function listPassIds(

@@ -15,7 +15,7 @@ import { shownName } from '../../records/members/shownName';
 import { readMemberships } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
 import { toLocalMoment } from '../../records/sessions/sessionView';
-import { findLastVisit, findNextBooking, listPassIds, sumOwedBy } from './pageRepository';
+import { findLastVisit, findNextBooking, listPassIds, totalPasses } from './pageRepository';
 import type { Visit } from './pageRepository';
 import type { MemberView } from './schemas';
 
@@ -66,7 +66,7 @@ export async function readMember(
     joinedOn: member.joinedAt === null ? null : dayAt(member.joinedAt, facility.timeZone),
     nextBooking: showVisit(await findNextBooking(db, memberId, now), facility),
     lastVisit: showVisit(await findLastVisit(db, memberId), facility),
-    owed: await sumOwedBy(db, memberId),
+    ...(await totalPasses(db, memberId)),
     memberships,
   };
 }

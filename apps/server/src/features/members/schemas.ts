@@ -103,6 +103,7 @@ export const memberView = memberFields
     nextBooking: visit.nullable(),
     lastVisit: visit.nullable(),
     owed: z.int().describe('The balance of all their passes.'),
+    passCount: z.int(),
     memberships: z.array(deskMembershipView).describe('The first page of the member’s `/memberships`.'),
   })
   .meta({ id: 'Member' });

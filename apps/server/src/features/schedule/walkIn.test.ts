@@ -92,6 +92,16 @@ test('a booking moves after the deadline and the member is told, or else it stan
   expect((await move(attended, evening)).body.code).toBe('notMovable');
 });
 
+test('the desk is offered days that members cannot book yet', async () => {
+  const { facility, member, ten, classAt, owner, staff, path, passPath } = await atTheDesk();
+  const pass = await facility.pass(member, ten);
+  await classAt('2026-09-25', '10:00');
+  await owner.patch(`${path}/setup`, { bookAheadDays: 3 });
+  const opening = async (who, address) => (await who.get(`${address}/slots`)).items.at(-1).opensOn;
+  expect(await opening(member, `/me/memberships/${pass.id}`)).toBe('2026-09-22');
+  expect(await opening(staff, passPath(pass.id))).toBeUndefined();
+});
+
 test('marking everyone leaves a recorded no-show, and someone who booked meanwhile', async () => {
   const { classAt, seat, rosterOf, coach, staff, path } = await atTheDesk();
   const [early, tomorrow] = [await classAt('2026-09-15', '07:00'), await classAt('2026-09-16', '07:00')];

@@ -93,7 +93,9 @@ export const walletRoutes = [
     response: pageOf(daySlots),
     async handle({ context: { database, clock }, actor, params, query }) {
       const pass = await getPass(database.db, actor.facility.id, params.membershipId);
-      return listPassSlots(database.db, pass, query, clock.now());
+      const { items, nextCursor } = await listPassSlots(database.db, pass, query, clock.now());
+      // The desk is not bound by how far ahead members may book.
+      return { items: items.map((slots) => ({ ...slots, opensOn: undefined })), nextCursor };
     },
   }),
   route({

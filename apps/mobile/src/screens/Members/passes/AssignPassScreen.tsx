@@ -7,9 +7,10 @@ import { DESK_METHODS } from '@facility/domain/vocabulary';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { usePassTypes, type PassType } from '../../../api/catalog';
 import { useMember } from '../../../api/members';
 import { useSellPass, type DeskMethod, type NewSale } from '../../../api/sales';
-import { Button, Inline, Money, Text, toast } from '../../../components';
+import { Button, toast, WhenLoaded } from '../../../components';
 import {
   ChoiceField,
   DateField,
@@ -23,14 +24,17 @@ import {
 import { choicesOf, formatDay } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
+import { BenefitFields, billWith, type BenefitValues, type Spendable } from '../../Loyalty/BenefitFields';
+import { AmountLine } from '../sales/AmountLine';
 import { askIfDatedLongAgo } from '../sales/askIfDatedLongAgo';
 import { CreditField } from '../sales/credit';
 import { RemovableRow } from '../sales/RemovableRow';
 import { kindOptions, MethodField, PaidOnField } from '../sales/saleFields';
+import { useSpendable } from '../sales/useSpendable';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
-import { useFirstDay } from './useFirstDay';
+import { useFirstDay } from './renewals';
 
-interface SaleValues {
+interface SaleValues extends BenefitValues {
   passTypeId: string;
   price: number;
   inParts: boolean;
@@ -43,21 +47,16 @@ interface SaleValues {
   renewal: boolean | null;
 }
 
-function toSale({ inParts, parts, ...sale }: SaleValues): Omit<NewSale, 'memberId'> {
+function toSale({ inParts, parts, ...sale }: SaleValues, spendable: Spendable): Omit<NewSale, 'memberId'> {
   const [first, ...otherPayments] = parts.map(({ amount, method }) => ({ amount: amount ?? 0, method }));
-  return { ...sale, amount: sale.price, ...(inParts && { ...first, otherPayments }) };
+  const { total, couponId, mileageUsed: mileage } = billWith(spendable, sale.price, sale);
+  return { ...sale, couponId, mileage, amount: total, ...(inParts && { ...first, otherPayments }) };
 }
 
-function useUnpaid({ control }: Form<SaleValues>): number {
-  const [price, parts] = useWatch({ control, name: ['price', 'parts'] });
-  return (price ?? 0) - sum(parts.map(({ amount }) => amount ?? 0));
-}
-
-function PartFields({ form }: { form: Form<SaleValues> }): ReactNode {
+function PartFields({ form, unpaid }: { form: Form<SaleValues>; unpaid: number }): ReactNode {
   const { t } = useTranslation();
   const { currency } = useFacility();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'parts' });
-  const unpaid = useUnpaid(form);
   return (
     <>
       {fields.map(({ id }, row) => {
@@ -96,19 +95,6 @@ function PartFields({ form }: { form: Form<SaleValues> }): ReactNode {
   );
 }
 
-function Unpaid({ form }: { form: Form<SaleValues> }): ReactNode {
-  const { t } = useTranslation();
-  const unpaid = useUnpaid(form);
-  return (
-    <Inline spread>
-      <Text variant="subheading" color={unpaid < 0 ? 'danger' : 'text'}>
-        {t(unpaid < 0 ? 'sales.over' : 'sales.later')}
-      </Text>
-      <Money variant="heading" amount={Math.abs(unpaid)} currency={useFacility().currency} />
-    </Inline>
-  );
-}
-
 /** Follows the chosen pass, until the operator types a day of their own. */
 function FirstDayField({ form, memberId }: { form: Form<SaleValues>; memberId: string }): ReactNode {
   const { t } = useTranslation();
@@ -131,15 +117,18 @@ function FirstDayField({ form, memberId }: { form: Form<SaleValues>; memberId: s
   return <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} hint={hint} />;
 }
 
-export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): ReactNode {
+function SaleForm({ memberId, renewed }: { memberId: string; renewed?: PassType }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { currency, today } = useFacility();
   const sell = useSellPass();
+  const spendable = useSpendable(memberId);
   const form = useForm<SaleValues>({
     defaults: {
-      passTypeId: null,
-      price: null,
+      passTypeId: renewed?.id ?? null,
+      price: renewed?.price ?? null,
+      couponId: null,
+      mileage: null,
       inParts: false,
       method: 'card',
       parts: [{ amount: null, method: 'card' }],
@@ -150,14 +139,16 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
     },
     async onSubmit(values) {
       await askIfDatedLongAgo(values.paidOn, today);
-      return sell.mutateAsync({ ...toSale(values), memberId });
+      return sell.mutateAsync({ ...toSale(values, spendable), memberId });
     },
     onSaved() {
       toast(t('members.assign.done'));
       nav.back();
     },
   });
-  const inParts = useWatch({ control: form.control, name: 'inParts' });
+  const { inParts, price, parts = [], ...benefits } = useWatch({ control: form.control });
+  const bill = billWith(spendable, price, benefits);
+  const unpaid = bill.total - sum(parts.map(({ amount }) => amount ?? 0));
   return (
     <FormPage
       title={t('members.assign.title')}
@@ -165,14 +156,25 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
       help={t('members.assign.help')}
       submitLabel={t('members.assign.submit')}
       form={form}
-      footer={inParts && <Unpaid form={form} />}
+      footer={
+        <>
+          {bill.total !== bill.price && <AmountLine label={t('members.assign.toPay')} amount={bill.total} />}
+          {inParts && (
+            <AmountLine
+              label={t(unpaid < 0 ? 'sales.over' : 'sales.later')}
+              amount={Math.abs(unpaid)}
+              danger={unpaid < 0}
+            />
+          )}
+        </>
+      }
     >
       <PassTypeField
         form={form}
         name="passTypeId"
         label={t('members.pass.type')}
         offers={isOnSale}
-        onChoose={({ price }) => form.setValue('price', price, { shouldValidate: true })}
+        onChoose={(chosen) => form.setValue('price', chosen.price, { shouldValidate: true })}
       />
       <MoneyField
         form={form}
@@ -181,6 +183,7 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
         hint={t('sales.priceHint')}
         currency={currency}
       />
+      <BenefitFields atDesk form={form} spendable={spendable} price={bill.price} currency={currency} />
       <ChoiceField
         form={form}
         name="inParts"
@@ -191,7 +194,7 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
         ]}
       />
       {inParts ? (
-        <PartFields form={form} />
+        <PartFields form={form} unpaid={unpaid} />
       ) : (
         <MethodField form={form} name="method" label={t('members.sale.method')} />
       )}
@@ -209,5 +212,23 @@ export function AssignPassScreen({ memberId }: ScreenProps<'AssignPass'>): React
         optional
       />
     </FormPage>
+  );
+}
+
+/** With a pass type, as from Renew, the form starts filled in. */
+export function AssignPassScreen({ memberId, passTypeId }: ScreenProps<'AssignPass'>): ReactNode {
+  const { t } = useTranslation();
+  const title = t('members.assign.title');
+  const passTypes = usePassTypes();
+  return (
+    <WhenLoaded title={title} query={useMember(memberId)}>
+      {() => (
+        <WhenLoaded title={title} query={passTypes}>
+          {({ items }) => (
+            <SaleForm memberId={memberId} renewed={items.find(({ id }) => id === passTypeId)} />
+          )}
+        </WhenLoaded>
+      )}
+    </WhenLoaded>
   );
 }

@@ -1,21 +1,30 @@
+import { isDay } from '@facility/domain/calendar';
 import type { Credit } from '@facility/domain/credits';
 import { formatMoney } from '@facility/domain/money';
 import { figuresOf } from '@facility/domain/passes/value';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useChangePass, useRefundQuote, type ChangeResult, type RefundQuote } from '../../../api/passes';
+import {
+  useChangePass,
+  useDeskPass,
+  useRefundQuote,
+  type ChangeResult,
+  type RefundQuote,
+} from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
-import { Banner, Inline, Money, Text, toast, WhenLoaded } from '../../../components';
+import { Banner, toast, WhenLoaded } from '../../../components';
 import { DateField, FormPage, MoneyField, useForm } from '../../../forms';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
+import { AmountLine } from '../sales/AmountLine';
 import { CreditField } from '../sales/credit';
 import { MethodField } from '../sales/saleFields';
 import { askingFirst } from './askingFirst';
 import { NewFigures } from './NewFigures';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
+import { useRenewalNotice } from './renewals';
 import { usePassCaption } from './usePassCaption';
 import { Working } from './Working';
 
@@ -31,7 +40,7 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const { t } = useTranslation();
   const nav = useNav();
   const { currency, today } = useFacility();
-  const change = useChangePass(membershipId);
+  const changing = useChangePass(membershipId);
   const [quoted, setQuoted] = useState(figuresOf(quote));
   const form = useForm<ChangeValues, ChangeResult>({
     defaults: {
@@ -41,13 +50,25 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       method: usualMethod(quote),
       credits: quote.sources[0]?.credits.map(({ instructorId, pct }) => ({ instructorId, pct })) ?? [],
     },
-    onSubmit: (values) => change.mutateAsync({ ...values, quoted }),
-    onSaved({ status }) {
+    onSubmit: (values) => changing.mutateAsync({ ...values, quoted }),
+    onSaved({ status, membership }) {
       toast(t(status === 'paid' ? 'members.change.done' : 'members.change.pending'));
-      nav.back();
+      // Back would show the pass that has just ended.
+      nav.finishAt('MemberDetail', { memberId: membership.memberId });
     },
   });
-  const [passTypeId, price] = useWatch({ control: form.control, name: ['passTypeId', 'price'] });
+  const [passTypeId, price, startsOn] = useWatch({
+    control: form.control,
+    name: ['passTypeId', 'price', 'startsOn'],
+  });
+  const pass = useDeskPass(membershipId).data;
+  const passType = usePassType(passTypeId);
+  const change = passType && isDay(startsOn ?? '') ? { passType, startsOn } : undefined;
+  const renewalNotice = useRenewalNotice(pass, change);
+  const warnings = [
+    pass?.freezes.some(({ endsOn }) => endsOn >= today) && t('members.change.dropsFreeze'),
+    change && renewalNotice,
+  ].filter((warning) => typeof warning === 'string');
   const difference = price === null ? 0 : price - quote.paidValue;
   const direction = t(difference < 0 ? 'members.change.toRefund' : 'members.change.toPay');
   const title = t('members.change.title');
@@ -58,18 +79,11 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       help={t('members.change.help')}
       submitLabel={title}
       form={askingFirst(form, {
-        title: t('members.change.confirm', { name: usePassType(passTypeId)?.name ?? '' }),
-        message: `${direction} ${formatMoney(Math.abs(difference), currency)}.`,
+        title: t('members.change.confirm', { name: passType?.name ?? '' }),
+        message: [`${direction} ${formatMoney(Math.abs(difference), currency)}.`, ...warnings].join('\n\n'),
         confirmLabel: title,
       })}
-      footer={
-        price !== null && (
-          <Inline spread>
-            <Text variant="subheading">{direction}</Text>
-            <Money variant="heading" amount={Math.abs(difference)} currency={currency} />
-          </Inline>
-        )
-      }
+      footer={price !== null && <AmountLine label={direction} amount={Math.abs(difference)} />}
     >
       <NewFigures
         quote={quote}
@@ -79,13 +93,16 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
           form.clearErrors();
         }}
       />
+      {warnings.map((warning) => (
+        <Banner key={warning} tone="warning" message={warning} />
+      ))}
       <Working quote={quote} />
       <PassTypeField
         form={form}
         name="passTypeId"
         label={t('members.change.newPass')}
         offers={isOnSale}
-        onChoose={(passType) => form.setValue('price', passType.price, { shouldValidate: true })}
+        onChoose={(chosen) => form.setValue('price', chosen.price, { shouldValidate: true })}
       />
       <MoneyField form={form} name="price" label={t('members.change.price')} currency={currency} />
       <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} />

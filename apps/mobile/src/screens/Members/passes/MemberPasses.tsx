@@ -1,27 +1,32 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Member } from '../../../api/members';
-import { Button, Panel, PanelRow, Pill, Section, Stack } from '../../../components';
+import { useMemberPasses, type Member } from '../../../api/members';
+import type { DeskPass } from '../../../api/passes';
+import { Button, Panel, PanelRow, Pill, Section, ShowMore } from '../../../components';
 import { formatDayRange } from '../../../locales';
 import { useNav } from '../../../navigation';
-import { space } from '../../../theme';
-import { balanceOf, passPill } from '../../Memberships/passFacts';
-import { PassActions } from './PassActions';
-
-type Pass = Member['memberships'][number];
+import { useManages } from '../../../session';
+import { balanceOf, passPill, stillToPay } from '../../Memberships/passFacts';
 
 const EARLIER_SHOWN = 3;
 
 /** One that is not paid for stays in sight after it has run out. */
-const needsTheDesk = ({ current, owed }: Pass): boolean => current || owed > 0;
+const needsTheDesk = ({ current, owed }: DeskPass): boolean => current || owed > 0;
 
-function PassLine({ pass }: { pass: Pass }): ReactNode {
+function PassLine({ pass }: { pass: DeskPass }): ReactNode {
+  const { t } = useTranslation();
   const nav = useNav();
-  const days = formatDayRange(pass.startsOn, pass.endsOn);
+  const lines = [
+    pass.current && balanceOf(pass),
+    formatDayRange(pass.startsOn, pass.endsOn),
+    stillToPay(pass),
+    pass.transferredFrom && t('members.transfer.fromName', { name: pass.transferredFrom }),
+    pass.transferredTo && t('members.transfer.done', { name: pass.transferredTo }),
+  ];
   return (
     <PanelRow
       label={pass.name}
-      detail={pass.current ? `${balanceOf(pass)}\n${days}` : days}
+      detail={lines.filter(Boolean).join('\n')}
       value={<Pill {...passPill(pass)} />}
       onPress={() => nav.go('PassDetail', { membershipId: pass.id })}
     />
@@ -31,37 +36,30 @@ function PassLine({ pass }: { pass: Pass }): ReactNode {
 export function MemberPasses({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const canCarryOver = useManages() && !member.deleted;
   const [showingAll, setShowingAll] = useState(false);
-  const current = member.memberships.filter(needsTheDesk);
-  const earlier = member.memberships.filter((pass) => !needsTheDesk(pass));
+  const all = useMemberPasses(member.id, showingAll);
+  const passes = (showingAll && all.data) || member.memberships;
+  const current = passes.filter(needsTheDesk);
+  const earlier = passes.filter((pass) => !needsTheDesk(pass));
+  const hidesSome = earlier.length > EARLIER_SHOWN || member.memberships.length < member.passCount;
   return (
     <>
       <Section title={t('members.detail.currentPasses')}>
-        {current.map((pass) => (
-          <Panel key={pass.id}>
-            <PassLine pass={pass} />
-            <Stack style={{ paddingVertical: space.md }}>
-              <PassActions pass={pass} />
-            </Stack>
-          </Panel>
-        ))}
-        {!member.deleted && (
-          <Panel>
-            {current.length === 0 && (
-              <PanelRow
-                icon="membership"
-                label={t('members.detail.noPass')}
-                detail={t('members.detail.noPassHint')}
-              />
-            )}
+        <Panel>
+          {current.map((pass) => (
+            <PassLine key={pass.id} pass={pass} />
+          ))}
+          {current.length === 0 && <PanelRow icon="membership" label={t('members.detail.noPass')} />}
+          {canCarryOver && (
             <PanelRow
               icon="download"
               label={t('members.carryOver.title')}
               detail={t('members.carryOver.hint')}
               onPress={() => nav.go('CarryOver', { memberId: member.id })}
             />
-          </Panel>
-        )}
+          )}
+        </Panel>
       </Section>
       {earlier.length > 0 && (
         <Section title={t('members.detail.earlierPasses')}>
@@ -70,10 +68,11 @@ export function MemberPasses({ member }: { member: Member }): ReactNode {
               <PassLine key={pass.id} pass={pass} />
             ))}
           </Panel>
-          {!showingAll && earlier.length > EARLIER_SHOWN && (
-            <Button kind="quiet" label={t('common.showMore')} onPress={() => setShowingAll(true)} />
-          )}
         </Section>
+      )}
+      {showingAll && <ShowMore query={all} />}
+      {!showingAll && hidesSome && (
+        <Button kind="quiet" label={t('common.showMore')} onPress={() => setShowingAll(true)} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { useEndFreeze, type DeskPass } from '../../../api/passes';
 import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../../../components';
 import { formatDay, formatDayRange } from '../../../locales';
 import { useNav } from '../../../navigation';
+import { useManages } from '../../../session';
 import type { IconName } from '../../../theme';
 import { isUnended, stillToPay } from '../../Memberships/passFacts';
 import { TakePaymentDialog } from '../sales/saleDialogs';
@@ -39,6 +40,7 @@ function FreezeNotice({ pass, freeze }: { pass: DeskPass; freeze: DeskPass['free
 export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const manages = useManages();
   const [open, setOpen] = useState<'freeze' | 'transfer' | 'pay'>();
   const close = (): void => setOpen(undefined);
   const { id: membershipId, name, owed, purchaseId } = pass;
@@ -78,14 +80,17 @@ export function PassActions({ pass }: { pass: DeskPass }): ReactNode {
         <Inline>
           {owed > 0 && button('pay', 'money', () => setOpen('pay'))}
           {pass.actions.includes('freeze') && button('freeze', 'freeze', () => setOpen('freeze'))}
-          {pass.actions.includes('change') &&
+          {manages &&
+            pass.actions.includes('change') &&
             button('change', 'repeat', () => nav.go('ChangePass', { membershipId }))}
         </Inline>
       )}
-      <Inline>
-        {pass.actions.includes('transfer') && button('transfer', 'transfer', () => setOpen('transfer'))}
-        {button('refund', 'refund', () => nav.go('RefundPass', { membershipId }))}
-      </Inline>
+      {manages && (
+        <Inline>
+          {pass.actions.includes('transfer') && button('transfer', 'transfer', () => setOpen('transfer'))}
+          {button('refund', 'refund', () => nav.go('RefundPass', { membershipId }))}
+        </Inline>
+      )}
       {open === 'pay' && purchaseId && <TakePaymentDialog saleId={purchaseId} owed={owed} onClose={close} />}
       {open === 'freeze' && <FreezeDialog pass={pass} onClose={close} />}
       {open === 'transfer' && <TransferDialog pass={pass} onClose={close} />}

@@ -5,6 +5,7 @@ import { useDeskPassActivity } from '../../../api/activity';
 import { useDeskPass, useDeskPassHistory, useVoidCarriedOver, type DeskPass } from '../../../api/passes';
 import { confirm, Fact, Panel, PanelRow, toast, toastError, WhenLoaded } from '../../../components';
 import { useNav, type ScreenProps } from '../../../navigation';
+import { useManages } from '../../../session';
 import { isUnended } from '../../Memberships/passFacts';
 import { PassHistoryPage } from '../../Memberships/PassHistoryPage';
 import { PassSummary } from '../../Memberships/PassSummary';
@@ -15,6 +16,7 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const voiding = useVoidCarriedOver(pass.id);
+  const manages = useManages();
   const [adjusting, setAdjusting] = useState(false);
   const { purchaseId, currency } = pass;
   const voidLabel = t('members.carryOver.void');
@@ -31,10 +33,14 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
       <Panel>
         <Fact label={t('members.pass.classes')} value={pass.classTypes.map(({ name }) => name).join(', ')} />
         <Fact label={t('members.pass.value')} value={formatMoney(pass.value, currency)} />
+        {!!pass.transferredFrom && (
+          <Fact label={t('members.transfer.fromLabel')} value={pass.transferredFrom} />
+        )}
+        {!!pass.transferredTo && <Fact label={t('members.transfer.toLabel')} value={pass.transferredTo} />}
         {pass.refundedValue > 0 && (
           <Fact label={t('members.sale.refunded')} value={formatMoney(-pass.refundedValue, currency)} />
         )}
-        {pass.actions.includes('adjust') && (
+        {manages && pass.actions.includes('adjust') && (
           <PanelRow
             icon="edit"
             label={t('members.adjust.title')}
@@ -46,11 +52,11 @@ function PassFacts({ pass }: { pass: DeskPass }): ReactNode {
           <PanelRow
             icon="receipt"
             label={t('members.pass.sale')}
-            detail={t('members.pass.saleHint')}
+            detail={manages ? t('members.pass.saleHint') : undefined}
             onPress={() => nav.go('SaleDetail', { paymentId: purchaseId })}
           />
         )}
-        {pass.origin === 'carriedOver' && isUnended(pass) && (
+        {manages && pass.origin === 'carriedOver' && isUnended(pass) && (
           <PanelRow danger icon="delete" label={voidLabel} onPress={voidPass} />
         )}
       </Panel>

@@ -4,7 +4,13 @@ import { MAX_REASON_LENGTH } from '@facility/domain/textLimits';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRefundPass, useRefundQuote, type RefundQuote, type RefundResult } from '../../../api/passes';
+import {
+  useDeskPass,
+  useRefundPass,
+  useRefundQuote,
+  type RefundQuote,
+  type RefundResult,
+} from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
 import { toast, WhenLoaded } from '../../../components';
 import { ChoiceField, FormPage, MoneyField, TextField, useForm } from '../../../forms';
@@ -14,6 +20,7 @@ import { MethodField } from '../sales/saleFields';
 import { askingFirst } from './askingFirst';
 import { NewFigures } from './NewFigures';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
+import { useRenewalNotice } from './renewals';
 import { usePassCaption } from './usePassCaption';
 import { cancelledBookings, Working } from './Working';
 
@@ -43,7 +50,8 @@ function RefundForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const money = { amount: formatMoney(amount, currency) };
   const clears =
     quote.owed > 0 && t('members.refund.clearsMessage', { amount: formatMoney(quote.owed, currency) });
-  const onEnding = [cancelledBookings(quote), clears].filter(Boolean).join(' ');
+  const renewalMoves = useRenewalNotice(useDeskPass(membershipId).data);
+  const onEnding = [cancelledBookings(quote), clears, renewalMoves].filter(Boolean).join(' ');
   const outcome = endsPass
     ? `${t('members.refund.endsMessage')} ${onEnding}`.trim()
     : t('members.refund.staysMessage');

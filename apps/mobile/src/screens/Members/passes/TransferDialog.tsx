@@ -7,10 +7,12 @@ import { Banner, Fact, Panel, toast } from '../../../components';
 import { Field, FormDialog, PickerButton, useField, useForm } from '../../../forms';
 import { formatDay } from '../../../locales';
 import { MemberPicker } from '../MemberPicker';
+import { useRenewalNotice } from './renewals';
 import { cancelledBookings, UnusedFact } from './Working';
 
 export function TransferDialog({ pass, onClose }: { pass: DeskPass; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const renewalMoves = useRenewalNotice(pass);
   const transfer = useTransferPass(pass.id);
   const quote = useRefundQuote(pass.id).data;
   const [picking, setPicking] = useState(false);
@@ -48,7 +50,11 @@ export function TransferDialog({ pass, onClose }: { pass: DeskPass; onClose: () 
               value={formatMoney(quote.remainingValue, pass.currency)}
             />
           </Panel>
-          <Banner message={`${t('members.transfer.note')} ${cancelledBookings(quote)}`.trim()} />
+          <Banner
+            message={[t('members.transfer.note'), cancelledBookings(quote), renewalMoves]
+              .filter(Boolean)
+              .join(' ')}
+          />
         </>
       )}
       {picking && (

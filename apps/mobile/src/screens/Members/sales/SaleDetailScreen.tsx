@@ -24,6 +24,7 @@ import {
 import { PickerDialog } from '../../../forms';
 import { formatDay, joinFacts, membershipPill, nameOf } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
+import { useManages } from '../../../session';
 import { creditNames, CreditPicker } from './credit';
 import { CorrectSaleDialog, VoidDialog } from './saleDialogs';
 import { kindOptions } from './saleFields';
@@ -60,6 +61,7 @@ function Summary({ sale }: { sale: Sale }): ReactNode {
 function Parties({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const canEdit = useManages() && isOpen(sale);
   const credit = useCreditSale(sale.id);
   const renewal = useStateRenewal(sale.id);
   const [picking, setPicking] = useState<'credit' | 'kind'>();
@@ -76,13 +78,13 @@ function Parties({ sale }: { sale: Sale }): ReactNode {
           icon="staff"
           label={t('members.sale.credit')}
           value={creditNames(sale.credits) || t('members.sale.nobody')}
-          onPress={isOpen(sale) ? () => setPicking('credit') : undefined}
+          onPress={canEdit ? () => setPicking('credit') : undefined}
         />
         <PanelRow
           icon="repeat"
           label={t('sales.kind.label')}
           value={t(sale.renewal ? 'sales.kind.renewal' : 'sales.kind.new')}
-          onPress={isOpen(sale) ? () => setPicking('kind') : undefined}
+          onPress={canEdit ? () => setPicking('kind') : undefined}
         />
         <PanelRow
           icon="person"
@@ -131,7 +133,7 @@ function Edits({ sale }: { sale: Sale }): ReactNode {
   const [open, setOpen] = useState<'correct' | 'void'>();
   const close = (): void => setOpen(undefined);
   const voiding = useVoidSale(sale.id);
-  if (sale.status === 'voided') return null;
+  if (!useManages() || sale.status === 'voided') return null;
   if (sale.locked) {
     const month = formatMonth(monthOf(sale.paidOn));
     return <Banner tone="neutral" icon="lock" message={t('members.sale.lockedNote', { month })} />;
@@ -142,7 +144,14 @@ function Edits({ sale }: { sale: Sale }): ReactNode {
       <Button grow icon="edit" label={t('members.sale.correct')} onPress={() => setOpen('correct')} />
       <Button grow kind="danger" label={t('members.sale.void')} onPress={() => setOpen('void')} />
       {open === 'correct' && <CorrectSaleDialog sale={sale} onClose={close} />}
-      {open === 'void' && <VoidDialog what="members.sale" voiding={voiding} onClose={close} />}
+      {open === 'void' && (
+        <VoidDialog
+          what="members.sale"
+          voiding={voiding}
+          warning={!!sale.replacedPassName && t('members.sale.voidRestores', { name: sale.replacedPassName })}
+          onClose={close}
+        />
+      )}
     </Inline>
   );
 }

@@ -14,6 +14,7 @@ import {
   toastError,
 } from '../../../components';
 import { formatDay, joinFacts, membershipPill, nameOf } from '../../../locales';
+import { useManages } from '../../../session';
 import { CorrectPaymentDialog, TakePaymentDialog, VoidDialog, WriteOffDialog } from './saleDialogs';
 
 function PaymentLine({ sale, payment }: { sale: Sale; payment: SalePayment }): ReactNode {
@@ -22,6 +23,7 @@ function PaymentLine({ sale, payment }: { sale: Sale; payment: SalePayment }): R
   const close = (): void => setOpen(undefined);
   const { id, status, amount, method, paidOn, locked, refundedAmount } = payment;
   const voiding = useVoidPayment(id);
+  const manages = useManages();
   const isPaid = status === 'paid';
   return (
     <>
@@ -36,7 +38,7 @@ function PaymentLine({ sale, payment }: { sale: Sale; payment: SalePayment }): R
             t('sales.payment.refunded', { amount: formatMoney(refundedAmount, sale.currency) }),
         ])}
         value={isPaid ? <Money amount={amount} currency={sale.currency} /> : membershipPill('voided').label}
-        onPress={isPaid && !locked ? () => setOpen('correct') : undefined}
+        onPress={manages && isPaid && !locked ? () => setOpen('correct') : undefined}
       />
       {open === 'correct' && (
         <CorrectPaymentDialog
@@ -52,6 +54,7 @@ function PaymentLine({ sale, payment }: { sale: Sale; payment: SalePayment }): R
 
 function WriteOffLine({ sale, writeOff }: { sale: Sale; writeOff: Sale['writeOffs'][number] }): ReactNode {
   const { t } = useTranslation();
+  const manages = useManages();
   const undoing = useUndoWriteOff(sale.id);
   const { id, amount, day, reason } = writeOff;
 
@@ -69,7 +72,7 @@ function WriteOffLine({ sale, writeOff }: { sale: Sale; writeOff: Sale['writeOff
       label={t('sales.writeOff.label')}
       detail={joinFacts([formatDay(day), reason])}
       value={<Money amount={amount} currency={sale.currency} />}
-      onPress={sale.status === 'paid' ? undo : undefined}
+      onPress={manages && sale.status === 'paid' ? undo : undefined}
     />
   );
 }
@@ -78,6 +81,7 @@ function WriteOffLine({ sale, writeOff }: { sale: Sale; writeOff: Sale['writeOff
 export function SalePayments({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState<'take' | 'writeOff'>();
+  const manages = useManages();
   const { id, payments, writeOffs, owed, currency } = sale;
   if (payments.length === 1 && sale.amount === sale.price) return null;
   const balance = { saleId: id, owed, onClose: () => setOpen(undefined) };
@@ -102,7 +106,7 @@ export function SalePayments({ sale }: { sale: Sale }): ReactNode {
       {owed > 0 && (
         <Inline>
           <Button grow kind="main" label={t('sales.payment.take')} onPress={() => setOpen('take')} />
-          <Button grow label={t('sales.writeOff.action')} onPress={() => setOpen('writeOff')} />
+          {manages && <Button grow label={t('sales.writeOff.action')} onPress={() => setOpen('writeOff')} />}
         </Inline>
       )}
       {open === 'take' && <TakePaymentDialog {...balance} />}

@@ -12,7 +12,7 @@ import {
   type Sale,
   type SalePayment,
 } from '../../../api/sales';
-import { Button, Text, toast } from '../../../components';
+import { Banner, Button, Text, toast } from '../../../components';
 import { ChoiceField, FormDialog, MoneyField, useForm } from '../../../forms';
 import { useFacility } from '../../../session';
 import { askIfDatedLongAgo } from './askIfDatedLongAgo';
@@ -116,9 +116,10 @@ export function CorrectPaymentDialog(
 interface VoidDialogProps extends Closable {
   what: 'members.sale' | 'sales.payment';
   voiding: Write<{ reason: string }>;
+  warning?: string | false;
 }
 
-export function VoidDialog({ what, voiding, onClose }: VoidDialogProps): ReactNode {
+export function VoidDialog({ what, voiding, warning, onClose }: VoidDialogProps): ReactNode {
   const { t } = useTranslation();
   const form = useForm<{ reason: string }>({
     defaults: { reason: '' },
@@ -129,6 +130,7 @@ export function VoidDialog({ what, voiding, onClose }: VoidDialogProps): ReactNo
   return (
     <FormDialog danger title={title} submitLabel={title} form={form} onClose={onClose}>
       <Text color="muted">{t(`${what}.voidNote`)}</Text>
+      {!!warning && <Banner tone="warning" message={warning} />}
       <ReasonField form={form} name="reason" autoFocus />
     </FormDialog>
   );

@@ -1,0 +1,51 @@
+import type { Day } from '@facility/domain/calendar';
+import { firstDayFor, renewalsOf, renewalStartAfter, type HeldCover } from '@facility/domain/passes/renewal';
+import { lastValidDay } from '@facility/domain/passes/status';
+import { t } from 'i18next';
+import type { PassType } from '../../../api/catalog';
+import { useMember } from '../../../api/members';
+import type { DeskPass } from '../../../api/passes';
+import { formatDay } from '../../../locales';
+import { useFacility } from '../../../session';
+import { isUnended } from '../../Memberships/passFacts';
+
+const withCover = (pass: DeskPass): DeskPass & HeldCover => ({
+  ...pass,
+  classTypeIds: pass.classTypes.map(({ id }) => id),
+});
+
+const coverOf = ({ id, kind, days, allowedClassTypeIds }: PassType) => ({
+  ...{ kind, days },
+  passTypeId: id,
+  classTypeIds: allowedClassTypeIds,
+});
+
+const useHeld = (memberId: string | undefined): (DeskPass & HeldCover)[] =>
+  (useMember(memberId).data?.memberships ?? []).filter(isUnended).map(withCover);
+
+/** Today, or for a renewal the day after the pass that the member holds. */
+export function useFirstDay(memberId: string, passType: PassType | undefined): Day {
+  const { today } = useFacility();
+  const held = useHeld(memberId);
+  return passType ? firstDayFor(coverOf(passType), held, today) : today;
+}
+
+/** Says where a waiting renewal will go if the pass ends, or is changed for another. False if none moves. */
+export function useRenewalNotice(
+  pass: DeskPass | undefined,
+  change?: { passType: PassType; startsOn: Day },
+): string | false {
+  const held = useHeld(pass?.memberId);
+  if (!pass || !isUnended(pass)) return false;
+  const [renewal] = renewalsOf(withCover(pass), held, pass.today);
+  if (!renewal) return false;
+  const replacement = change && {
+    ...coverOf(change.passType),
+    startsOn: change.startsOn,
+    endsOn: lastValidDay(change.passType, change.startsOn),
+  };
+  const day = renewalStartAfter({ pass, freezes: pass.freezes, today: pass.today, replacement }, renewal);
+  return (
+    day !== renewal.startsOn && t('members.pass.renewalMoves', { name: renewal.name, day: formatDay(day) })
+  );
+}
