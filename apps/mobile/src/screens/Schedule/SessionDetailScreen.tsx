@@ -5,7 +5,7 @@ import { useSessionDetail, type SessionDetail } from '../../api/schedule';
 import { Banner, Fact, IconButton, Loaded, Page, Panel } from '../../components';
 import { formatFullDay, formatTimeRange, joinFacts, nameOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
-import { useViewer } from '../../session';
+import { useManages } from '../../session';
 import { CancelledRoster } from './CancelledRoster';
 import { ChangesUnderWay } from './ChangesUnderWay';
 import { Roster } from './Roster';
@@ -47,8 +47,8 @@ export function SessionDetailScreen({ sessionId }: ScreenProps<'SessionDetail'>)
   const query = useSessionDetail(sessionId);
   const { classType, status, monthLocked } = query.data ?? {};
   const isCancelled = status === 'cancelled';
-  const isOperator = useViewer().role === 'operator';
-  const canChange = isOperator && !!query.data && !isFixed(query.data);
+  const manages = useManages();
+  const canChange = manages && !!query.data && !isFixed(query.data);
   return (
     <Page
       title={classType?.name ?? t('schedule.detail.title')}
@@ -68,7 +68,7 @@ export function SessionDetailScreen({ sessionId }: ScreenProps<'SessionDetail'>)
       <Loaded query={query}>
         {(session) => (
           <>
-            {isOperator && <ChangesUnderWay runningOnly />}
+            {manages && <ChangesUnderWay runningOnly />}
             {session.changing && !isCancelled && (
               <Banner tone="neutral" message={t('schedule.detail.changing')} />
             )}
