@@ -26,7 +26,7 @@ test.each([
   ['operator', 'staff/i/availability', 'Settings > Timetable i > InstructorAvailability i'],
   ['operator', 'settlement/2026-08/income', 'Settlement 2026-08 > Income 2026-08'],
   ['desk', 'balances', 'Dashboard > Balances'],
-  ['desk', 'staff/i/pay', 'Dashboard > InstructorPay i'],
+  ['desk', 'settlement/2026-08/income', 'Dashboard > Income 2026-08'],
   ['instructor', 'staff/i/pay', 'Timetable i > InstructorPay i'],
   ['member', 'bookings/b/check-in', 'Bookings > BookingDetail b > CheckInCode b'],
   ['member', 'facilities/f/slots?day=d', 'Discover > FacilityDetail f > SlotPicker f d'],

@@ -33,7 +33,7 @@ export const catalog = {
   firstTimer: {
     only: 'First-timers only',
     hint: 'For someone’s first pass at this facility, so sold to each person once.',
-    offer: 'First time here? {{name}} books this for {{price}}.',
+    offer: 'First time here? Book this with “{{name}}” for {{price}}.',
     take: 'Choose it',
   },
   passType: {

@@ -1,5 +1,5 @@
 import { parsePhone } from '@facility/domain/contact';
-import { conflict } from '@facility/domain/refusal';
+import { conflict, forbidden } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
@@ -63,7 +63,8 @@ async function applyChanges(
 }
 
 /** The lock is exclusive because a contact or a merge changes whose a record is, and so which lock guards it. */
-async function beginSaving(tx: Tx, { clock }: Context, actor: StaffActor): Promise<Merge> {
+async function beginSaving(tx: Tx, { clock }: Context, actor: StaffActor, merges = false): Promise<Merge> {
+  if (merges && actor.isFrontDesk) throw forbidden('notAllowed.operator');
   const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
   assertNotClosed(facility);
   return { facility, userId: actor.userId, now: clock.now() };
@@ -83,7 +84,7 @@ export const changeMember = (
   input: MemberChanges,
 ): Promise<MemberView> =>
   context.database.write(async (tx) => {
-    const saving = await beginSaving(tx, context, actor);
+    const saving = await beginSaving(tx, context, actor, input.merge);
     const member = await getMember(tx, actor.facility.id, memberId);
     assertNotDeleted(member);
     if ((input.notesWere ?? member.notes) !== member.notes) throw conflict('notesChanged', 'notes');

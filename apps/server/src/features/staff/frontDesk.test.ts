@@ -60,6 +60,14 @@ test('the facility is never on offer to the desk', async () => {
   expect((await dana.try.post(`${path}/hand-over/accept`)).body.code).toBe('noOffer');
 });
 
+test('the desk cannot merge members by way of editing one', async () => {
+  const { facility, path, dana } = await hire();
+  const [kept, other] = [await facility.member(), await facility.member()];
+  const merging = { name: 'Sam', contact: other.contact, merge: true };
+  expect((await dana.try.patch(`${path}/members/${kept.id}`, merging)).status).toBe(403);
+  expect((await dana.get(`${path}/members`)).items).toHaveLength(2);
+});
+
 test('a kiosk that the desk started works until they are removed', async () => {
   const { studio, owner, path, dana, record } = await hire();
   const kiosk = studio.clientWith((await dana.post(`${path}/kiosk`)).token);
