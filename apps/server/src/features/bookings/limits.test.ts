@@ -30,6 +30,9 @@ test('a member books so many days ahead, by the facility’s days, and the desk 
   }
   const opensOn = async (day) => (await member.get(`${shop.path}/slots?day=${day}`)).opensOn;
   expect([await opensOn('2026-09-17'), await opensOn('2026-09-18')]).toEqual([undefined, '2026-09-16']);
+  await shop.owner.patch(`${shop.path}/setup`, { bookAheadDays: 1 });
+  expect(await opensOn('2026-09-17')).toBe('2026-09-16');
+  await shop.owner.patch(`${shop.path}/setup`, { bookAheadDays: 2 });
   expect((await atDesk(far)).status).toBe(201);
   studio.clock.set('2026-09-16T00:00:00+09:00');
   expect((await (await shop.holder()).book(far)).status).toBe(201);

@@ -2,6 +2,7 @@ import { MINUTE } from '@facility/domain/calendar';
 import { describe, expect, test } from 'vitest';
 import { newId } from '../../database/ids';
 import { studioForTest } from '../../testing/forTest';
+import { givenLiveShop } from '../alerts/testing/liveShop';
 import { freeSlot } from '../bookings/testing/shop';
 import { CUT_OFF, givenFullClass, idsOf } from './testing/fullClass';
 
@@ -264,4 +265,18 @@ describe('a queue follows', () => {
     await queue[1].post(`/me/facilities/${shop.id}/leave`);
     expect(await waiting()).toEqual([queue[2].id]);
   });
+});
+
+test('in live mode, the one who gets the seat is sent an e-mail', async () => {
+  const { studio, mail, send } = await givenLiveShop();
+  const { seated, person } = await givenFullClass(studio, { waiting: 0 });
+  for (const contact of ['first@example.com', 'second@example.com']) await (await person({ contact })).join();
+  await seated[0].cancel();
+  await send();
+  expect(mail.inbox).toMatchObject([
+    {
+      to: ['first@example.com'],
+      body: expect.stringContaining('Got a seat in Yoga on Sep 16, 2026 at 10:00'),
+    },
+  ]);
 });
