@@ -114,9 +114,10 @@ test('an operator creates a weekly class, moves the rest of it, names a substitu
   await choose('Week');
   await press('Next week');
   await press('Next week');
-  await expect(page.getByRole('group', { name: 'Wed, Sep 30' })).toContainText('11:00–12:00');
+  const tile = page.getByRole('group', { name: 'Wed, Sep 30' }).getByRole('button', { name: '11:00–12:00' });
+  await expect(tile).toBeVisible();
   await page.reload();
-  await expect(page.getByRole('group', { name: 'Wed, Sep 30' })).toContainText('11:00–12:00');
+  await expect(tile).toBeVisible();
   await look('week');
 });
 
