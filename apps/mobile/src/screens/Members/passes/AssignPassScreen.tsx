@@ -2,7 +2,6 @@ import type { Day } from '@facility/domain/calendar';
 import type { Credit } from '@facility/domain/credits';
 import { sum } from '@facility/domain/money';
 import { MAX_PAYMENTS_AT_ONCE } from '@facility/domain/passes/sale';
-import { lastValidDay } from '@facility/domain/passes/status';
 import { DESK_METHODS } from '@facility/domain/vocabulary';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -32,7 +31,7 @@ import { RemovableRow } from '../sales/RemovableRow';
 import { kindOptions, MethodField, PaidOnField } from '../sales/saleFields';
 import { useSpendable } from '../sales/useSpendable';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
-import { useFirstDay } from './renewals';
+import { useFirstDay, useLastDay } from './renewals';
 
 interface SaleValues extends BenefitValues {
   passTypeId: string;
@@ -103,6 +102,7 @@ function FirstDayField({ form, memberId }: { form: Form<SaleValues>; memberId: s
   const [passTypeId, startsOn] = useWatch({ control, name: ['passTypeId', 'startsOn'] });
   const passType = usePassType(passTypeId);
   const suggested = useFirstDay(memberId, passType);
+  const lastDayOf = useLastDay();
   const filledIn = useRef(today);
   useEffect(() => {
     if (getValues('startsOn') === filledIn.current) setValue('startsOn', suggested);
@@ -111,7 +111,7 @@ function FirstDayField({ form, memberId }: { form: Form<SaleValues>; memberId: s
 
   const notes = [
     startsOn === suggested && suggested !== today && t('members.assign.renews'),
-    passType && startsOn && t('members.assign.lastDay', { day: formatDay(lastValidDay(passType, startsOn)) }),
+    passType && startsOn && t('members.assign.lastDay', { day: formatDay(lastDayOf(passType, startsOn)) }),
   ];
   const hint = notes.filter(Boolean).join(' ') || undefined;
   return <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} hint={hint} />;

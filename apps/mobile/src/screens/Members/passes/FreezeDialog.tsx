@@ -1,17 +1,24 @@
+import { makeUpForClosures, type ClosedDays } from '@facility/domain/closures';
 import { endAfterFreezing } from '@facility/domain/passes/freeze';
 import { lengthOf, type DayRange } from '@facility/domain/passes/status';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useClosures } from '../../../api/closures';
 import { messageOf } from '../../../api/errors';
 import { useFreezePass, type DeskPass } from '../../../api/passes';
 import { Banner, toast } from '../../../components';
 import { DateField, FormDialog, useForm } from '../../../forms';
 import { formatDay } from '../../../locales';
 
-function effectOf(pass: DeskPass, range: DayRange): string {
+function effectOf(pass: DeskPass, range: DayRange, closures: ClosedDays[]): string {
   try {
-    const day = formatDay(endAfterFreezing(pass, pass.freezes, range));
+    const frozen = {
+      ...pass,
+      endsOn: endAfterFreezing(pass, pass.freezes, range),
+      freezes: [...pass.freezes, range],
+    };
+    const day = formatDay(makeUpForClosures(frozen, pass, closures, pass.today).endsOn);
     return t('members.freeze.effect', { count: lengthOf(range), day });
   } catch (error) {
     return messageOf(error);
@@ -29,6 +36,7 @@ export function FreezeDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
     },
   });
   const [startsOn, endsOn] = useWatch({ control: form.control, name: ['startsOn', 'endsOn'] });
+  const closures = useClosures().data?.items ?? [];
   const title = t('members.freeze.title');
   return (
     <FormDialog title={title} submitLabel={title} form={form} onClose={onClose}>
@@ -42,7 +50,9 @@ export function FreezeDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
       <DateField form={form} name="endsOn" label={t('members.pass.endsOn')} min={startsOn} />
       <Banner
         icon="freeze"
-        message={startsOn && endsOn ? effectOf(pass, { startsOn, endsOn }) : t('members.freeze.prompt')}
+        message={
+          startsOn && endsOn ? effectOf(pass, { startsOn, endsOn }, closures) : t('members.freeze.prompt')
+        }
       />
     </FormDialog>
   );

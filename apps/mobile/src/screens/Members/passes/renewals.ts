@@ -1,8 +1,10 @@
 import type { Day } from '@facility/domain/calendar';
+import { makeUpForClosures } from '@facility/domain/closures';
 import { firstDayFor, renewalsOf, renewalStartAfter, type HeldCover } from '@facility/domain/passes/renewal';
 import { lastValidDay } from '@facility/domain/passes/status';
 import { t } from 'i18next';
 import type { PassType } from '../../../api/catalog';
+import { useClosures } from '../../../api/closures';
 import { useMember } from '../../../api/members';
 import type { DeskPass } from '../../../api/passes';
 import { formatDay } from '../../../locales';
@@ -30,19 +32,31 @@ export function useFirstDay(memberId: string, passType: PassType | undefined): D
   return passType ? firstDayFor(coverOf(passType), held, today) : today;
 }
 
+/** The last day of a pass that is sold now, with what it gains for planned closures. */
+export function useLastDay(): (passType: PassType, startsOn: Day) => Day {
+  const closures = useClosures().data?.items ?? [];
+  return (passType, startsOn) => {
+    const sold = { startsOn, endsOn: lastValidDay(passType, startsOn), freezes: [] };
+    return passType.kind === 'oneTime'
+      ? sold.endsOn
+      : makeUpForClosures(sold, { madeUp: [], freezes: [] }, closures, startsOn).endsOn;
+  };
+}
+
 /** Says where a waiting renewal will go if the pass ends, or is changed for another. False if none moves. */
 export function useRenewalNotice(
   pass: DeskPass | undefined,
   change?: { passType: PassType; startsOn: Day },
 ): string | false {
   const held = useHeld(pass?.memberId);
+  const lastDayOf = useLastDay();
   if (!pass || !isUnended(pass)) return false;
   const [renewal] = renewalsOf(withCover(pass), held, pass.today);
   if (!renewal) return false;
   const replacement = change && {
     ...coverOf(change.passType),
     startsOn: change.startsOn,
-    endsOn: lastValidDay(change.passType, change.startsOn),
+    endsOn: lastDayOf(change.passType, change.startsOn),
   };
   const day = renewalStartAfter({ pass, freezes: pass.freezes, today: pass.today, replacement }, renewal);
   return (
