@@ -36,7 +36,10 @@ export function useMemberActivity(memberId: string): PagedQuery<ActivityEntry> {
 
 export function useCancelledRoster(sessionId: string): PagedQuery<LostSeat> {
   const path = { facilityId: useFacility().facilityId, sessionId };
-  return usePagedQuery(['cancelledRoster', path], (cursor) =>
-    api.GET(CANCELLED_ROSTER, { params: { path, query: { cursor } } }),
+  return usePagedQuery(
+    ['cancelledRoster', path],
+    (cursor) => api.GET(CANCELLED_ROSTER, { params: { path, query: { cursor } } }),
+    // Its messages go out after the cancellation is answered.
+    { refetchInterval: 10_000 },
   );
 }

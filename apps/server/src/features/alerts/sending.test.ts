@@ -1,6 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@facility/domain/calendar';
 import { expect, test, vi } from 'vitest';
+import { readEnvironment } from '../../cli/environment';
 import { stopWorkUnderWay } from '../../cli/restored';
+import { servicesFor } from '../../cli/services';
 import { addJob } from '../../records/jobs/repository';
 import { watchJobs } from '../../records/jobs/runner';
 import { continueAction, tell } from '../../records/messages/tell';
@@ -285,4 +287,25 @@ test('a payment that stays in doubt where no operator is left goes to the admini
   expect(mail.inbox).toMatchObject([
     { to: [ADMINISTRATOR.contact], body: expect.stringContaining('second') },
   ]);
+});
+
+test('a closure is one message, headed by the closure, with the classes that it cancels', async () => {
+  const { mail, studio, shop, booked, send } = await givenLiveShop();
+  await booked('Ana', ['ana@example.com']);
+  const closure = { startsOn: '2026-09-16', endsOn: '2026-09-17', extendsPasses: true };
+  await shop.owner.post(`${shop.path}/closures`, closure);
+  for (let round = 0; round < 3; round++) await send().then(() => studio.clock.advance(MINUTE));
+  expect(mail.inbox).toMatchObject([
+    { subject: expect.stringMatching(/closed/i), body: expect.stringContaining('was called off') },
+  ]);
+});
+
+test('texts are sent only where SMS_MESSAGES is on', async () => {
+  const live = { PUBLIC_URL: 'https://studio.example', TRUST_PROXY: 'none', SMTP_URL: 'smtp://127.0.0.1' };
+  const channels = async (more) =>
+    (await servicesFor(readEnvironment({ ...live, ...more }))).messageSender.channels;
+  const gateway = { SMS_GATEWAY_URL: 'http://127.0.0.1/send' };
+  expect(await channels(gateway)).toEqual(['email']);
+  expect(await channels({ ...gateway, SMS_MESSAGES: 'ON' })).toEqual(['email', 'phone']);
+  await expect(channels({ SMS_MESSAGES: 'on' })).rejects.toThrow('needs SMS_GATEWAY_URL');
 });
