@@ -11,6 +11,7 @@ import { markAttendance } from '../../records/bookings/attendance';
 import { placeBooking } from '../../records/bookings/placeBooking';
 import { getPassType } from '../../records/catalog/repository';
 import { assertNotClosed } from '../../records/facilities/approval';
+import { countryOf } from '../../records/facilities/country';
 import { changeContacts } from '../../records/members/changeContacts';
 import { addDeskRecord, assertNotDeleted } from '../../records/members/memberRecord';
 import { getMember } from '../../records/members/repository';
@@ -49,7 +50,7 @@ async function findOrAdd({ tx, facility, now }: OpenRoster, input: WalkIn): Prom
     : await addDeskRecord(tx, facility.id, name, now);
   assertNotDeleted(member, 'memberId');
   await takeLocks(tx, { people: [personKey(member)] });
-  if (!memberId) await changeContacts(tx, member, input);
+  if (!memberId) await changeContacts(tx, member, { country: countryOf(facility), ...input });
   return member;
 }
 

@@ -81,7 +81,13 @@ test.each([
   ['Asia/Tokyo', 'JP', '090-1234-5678', '+81 90 1234 5678'],
   ['UTC', 'KR', '010-1234-5678', '+82 10 1234 5678'],
 ])('a facility in %s reads numbers in %s', async (timeZone, country, contact, read) => {
-  const { owner, path } = await (await studioForTest()).facility({ timeZone });
+  const facility = await (await studioForTest()).facility({ timeZone });
+  const { owner, path } = facility;
+  const yoga = await facility.classType();
+  const [session, passType] = [await facility.session(yoga), await facility.passType([yoga])];
+  const walkIn = { name: 'Kim', contactPhone: contact, passTypeId: passType.id, amount: 0, method: 'cash' };
+  const { memberId } = await owner.post(`${path}/sessions/${session.id}/walk-ins`, walkIn);
+  expect(JSON.stringify(await owner.get(`${path}/members/${memberId}`))).toContain(read);
   expect((await owner.get('/me')).workplaces).toMatchObject([{ country }]);
   for (const list of ['managers', 'instructors', 'members']) {
     expect(JSON.stringify(await owner.post(`${path}/${list}`, { name: 'Sam', contact })), list).toContain(
