@@ -1,6 +1,7 @@
 // Whose sales are whose: one instructor's part of the month's payments, or a team's.
 import { shareOut } from '../credits';
 import type { Credit } from '../credits';
+import { extended } from '../extended';
 import { fromBasisPoints, sum, toBasisPoints } from '../money';
 import { addTo } from './inputs';
 import type { Payments, Refund, Sale } from './inputs';
@@ -28,11 +29,7 @@ export function partFor<T extends Sale | Refund>(payment: T, sellers: readonly s
   if (!credits.some(isListed)) return undefined;
   if (credits.every(isListed)) return payment;
   const amount = totalOf(shareOut(payment.amount, credits).filter(isListed));
-  // Not a spread, after which Node 20 gives each part a hidden class of its own, and reads all sales slowly.
-  return Object.assign({}, payment, {
-    amount,
-    share: { of: payment.amount, credits: credits.filter(isListed) },
-  });
+  return extended(payment, { amount, share: { of: payment.amount, credits: credits.filter(isListed) } });
 }
 
 export function creditedTo({ sales, refunds }: Payments, sellers: readonly string[]): Payments {

@@ -1,5 +1,6 @@
 // What a draft shows. The lock stores exactly these, so a month reads the same before and after it.
 import { firstDayOf, lastDayOf } from '@facility/domain/calendar';
+import { extended } from '@facility/domain/extended';
 import { found } from '@facility/domain/refusal';
 import { transferOf } from '@facility/domain/settlement/advances';
 import { assists } from '@facility/domain/settlement/classes';
@@ -76,10 +77,8 @@ export const summaryOf = (draft: DraftWithAdvances): RecordedSummary => ({
   fingerprint: fingerprintOf(draft),
 });
 
-export const outcomeView = ({ session, ...outcome }: ClassOutcome, describe: Describer): RecordedOutcome => ({
-  ...describe.session(session),
-  ...outcome,
-});
+export const outcomeView = ({ session, ...outcome }: ClassOutcome, describe: Describer): RecordedOutcome =>
+  extended(describe.session(session), outcome);
 
 export const paymentsIn = (inputs: Payments, group: IncomeGroup): readonly (Sale | Refund)[] =>
   group === 'sales'

@@ -1,4 +1,5 @@
 // From a month's record to the API's answer. A draft comes this way too, so it reads the same once it is locked.
+import { extended } from '@facility/domain/extended';
 import type {
   RecordedAdjustment,
   RecordedFact,
@@ -10,10 +11,8 @@ import { iso } from '../../http/fields';
 import type { NameOf } from './names';
 import type { AdjustmentView, FactView, LineView, PaymentView, StatementBody } from './schemas';
 
-export const presentPayment = (payment: RecordedPayment, nameOf: NameOf): PaymentView => ({
-  ...payment,
-  memberName: nameOf(payment.memberId),
-});
+export const presentPayment = (payment: RecordedPayment, nameOf: NameOf): PaymentView =>
+  extended(payment, { memberName: nameOf(payment.memberId) });
 
 const presentAdjustment = (adjustment: RecordedAdjustment, nameOf: NameOf): AdjustmentView => ({
   ...adjustment,
@@ -42,7 +41,7 @@ export function presentFact(fact: RecordedFact, nameOf: NameOf): FactView {
   switch (fact.type) {
     case 'member':
     case 'visit':
-      return { ...fact, memberName: nameOf(fact.memberId) };
+      return extended(fact, { memberName: nameOf(fact.memberId) });
     case 'payment':
       return { ...fact, payment: presentPayment(fact.payment, nameOf) };
     case 'adjustment':

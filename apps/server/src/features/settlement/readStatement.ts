@@ -26,7 +26,7 @@ import { yearTo } from './readMonth';
 import { listLockedPay } from './repository/locked';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
-import { listVisits } from './repository/sessions';
+import { readVisits } from './repository/sessions';
 import type {
   ChangeView,
   ClassOutcomeView,
@@ -89,10 +89,8 @@ export async function readFacts(
   const { work, lines } = onlyStatement(draft);
   const line = lineIn(lines, lineId);
   if (!seesEveryone && restsOnTeam(line)) return teamTotal(line);
-  const visits = listsVisits(line)
-    ? await listVisits(db, scopeOf(facility, month, [instructorId]))
-    : undefined;
-  const facts = factsBehind(line, work, (sessionId) => visits?.get(sessionId) ?? []);
+  const visited = listsVisits(line) ? work.sessions : [];
+  const facts = factsBehind(line, work, await readVisits(db, scopeOf(facility, month), visited));
   const { items, nextCursor } = slicePage(facts, request);
   const payments = items.flatMap((fact) => {
     if (fact.type === 'sale') return [fact.sale];

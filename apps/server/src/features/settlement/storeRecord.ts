@@ -1,3 +1,4 @@
+import { extended } from '@facility/domain/extended';
 import { whyNotHeld } from '@facility/domain/settlement/classes';
 import { factsBehind } from '@facility/domain/settlement/facts';
 import type { VisitsOf } from '@facility/domain/settlement/facts';
@@ -19,15 +20,15 @@ import type { Presenter } from './names';
 import type { DraftWithAdvances } from './payout/draftAdvances';
 import { presentFact, presentPayment, presentStatement } from './present';
 import { scopeOf } from './repository/scope';
-import { listVisits } from './repository/sessions';
+import { readVisits } from './repository/sessions';
 
 const sessionInput = (
   { attended, noShow, reserved, ...session }: SessionRecord,
   visitsOf: VisitsOf,
-): SessionInput => ({
-  ...session,
-  visits: visitsOf(session.id).map(({ memberId, status, value }) => ({ memberId, status, value })),
-});
+): SessionInput =>
+  extended(session, {
+    visits: visitsOf(session.id).map(({ memberId, status, value }) => ({ memberId, status, value })),
+  });
 
 const saleInput = ({ id, day, amount, credits, kind }: Sale): SaleInput => ({
   id,
@@ -52,8 +53,7 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
   const { month } = inputs;
   const key = { facilityId: facility.id, month };
   const describe = await describerOf(draft, [...inputs.sales, ...inputs.refunds]);
-  const visits = await listVisits(tx, scopeOf(facility, month));
-  const visitsOf: VisitsOf = (sessionId) => visits.get(sessionId) ?? [];
+  const scope = scopeOf(facility, month);
   const people = new Set([lockedBy]);
 
   /** A list that names people comes with the way it is presented, which tells whose names to keep. */
@@ -66,7 +66,7 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
     return insertList(tx, key, list, items);
   }
 
-  const storeSessions = (instructorId: string | null, sessions: readonly SessionRecord[]): Promise<void> =>
+  const storeSessions = (instructorId: string | null, sessions: readonly SessionRecord[], visitsOf: VisitsOf): Promise<void> =>
     store(
       LISTS.sessionInputs(instructorId),
       sessions.map((session) => sessionInput(session, visitsOf)),
@@ -75,6 +75,8 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
   async function storeStatement(statement: Statement): Promise<void> {
     const { work, lines, payout } = statement;
     const instructorId = work.payee.id;
+    // One instructor's at a time: all of a large month's visits would take tens of megabytes.
+    const visitsOf = await readVisits(tx, scope, work.sessions);
     for (const line of lines) {
       const facts = factsBehind(line, work, visitsOf).map(describe.fact);
       await store(LISTS.facts(instructorId, line.id), facts, presentFact);
@@ -82,7 +84,7 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
     const outcomes = classOutcomes(statement).map((outcome) => outcomeView(outcome, describe));
     await store(LISTS.classes(instructorId), outcomes);
     await store(LISTS.netSales(instructorId), netSalesOf(work).map(describe.payment), presentPayment);
-    await storeSessions(instructorId, work.sessions);
+    await storeSessions(instructorId, work.sessions, visitsOf);
 
     const body = bodyOf(draft, statement, describe);
     peopleIn((nameOf) => presentStatement(body, nameOf), people);
@@ -105,7 +107,7 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
     return outcomeView({ session, held: !notHeld, reason: notHeld ?? 'noRule', missedBy: [] }, describe);
   });
   await store(LISTS.classes(null), outcomes);
-  await storeSessions(null, unassigned);
+  await storeSessions(null, unassigned, await readVisits(tx, scope, unassigned));
   for (const group of INCOME_GROUPS) {
     await store(LISTS.income(group), paymentsIn(inputs, group).map(describe.payment), presentPayment);
   }

@@ -1,6 +1,7 @@
 // What the files hold. All of it comes from the locked record, so an export never changes. For the same
 // reason it leaves out the day of payment, which is marked after the lock.
 import type { Day, Month } from '@facility/domain/calendar';
+import { extended } from '@facility/domain/extended';
 import type { Currency } from '@facility/domain/money';
 import { INCOME_GROUPS } from '@facility/domain/settlement/settle';
 import type { Db } from '../../../database/database';
@@ -46,7 +47,7 @@ async function* classesOf(
 ): AsyncGenerator<TaughtClass[]> {
   for (const { instructorId, instructorName } of teachers) {
     for await (const page of lockedClasses(db, facility, month, instructorId)) {
-      yield page.map((taught) => ({ ...taught, instructorName }));
+      yield page.map((taught) => extended(taught, { instructorName }));
     }
   }
 }

@@ -52,10 +52,10 @@ export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions
     const box: TextBox = { width: share * unit, align: right ? 'right' : 'left', lineGap: 1.5 };
     return {
       box,
-      texts: runs.map(({ text, size, ink = 'text' }) => ({ ink, ...setter.set(text, size, box) })),
+      texts: runs.map(({ text, size, ink = 'text' }) => ({ ink, text: setter.set(text, size, box) })),
     };
   });
-  const height = Math.max(...cells.map(({ texts }) => sum(texts.map((text) => text.height)))) + 2 * padding;
+  const height = Math.max(...cells.map(({ texts }) => sum(texts.map(({ text }) => text.height)))) + 2 * padding;
   if (makeRoom(pdf, height)) onNewPage?.();
 
   const top = pdf.y;
@@ -64,19 +64,19 @@ export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions
   let lastInk: Run['ink'];
   for (const { box, texts } of cells) {
     pdf.y = top + padding;
-    for (const { ink, draw } of texts) {
-      if (ink !== lastInk) pdf.fillColor(INK[ink]);
+    for (const { ink, text } of texts) {
+      if (ink !== lastInk) pdf.addContent(pdf.recordOnce(ink, () => pdf.fillColor(INK[ink])));
       lastInk = ink;
       pdf.x = left;
-      draw();
+      text.draw();
     }
     bottom = Math.max(bottom, pdf.y + padding);
     left += box.width + GUTTER;
   }
   pdf.y = bottom;
   if (rule) {
-    pdf.moveTo(MARGIN, pdf.y).lineTo(MARGIN + innerWidth(pdf), pdf.y);
-    pdf.lineWidth(0.5).stroke(INK[rule]);
+    const line = (): unknown => pdf.moveTo(0, 0).lineTo(innerWidth(pdf), 0).lineWidth(0.5).stroke(INK[rule]);
+    pdf.stamp(pdf.recordOnce(`${rule} line`, line), MARGIN, pdf.y);
   }
 }
 

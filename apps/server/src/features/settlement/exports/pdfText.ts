@@ -125,8 +125,12 @@ export class Typesetter {
       if (last?.font === font) last.text += more;
       else pieces.push({ font, text: more });
     };
+    const characters = visible.normalize().trimEnd();
+    if (characters && [...characters].every((character) => fontFor(character) === 'main')) {
+      return [{ font: 'main', text: characters }];
+    }
     // Spaces within one script stay in its piece, so that an Arabic name of several words is shaped as one.
-    for (const [, spaces = '', character = ''] of visible.normalize().matchAll(/( *)(\S)/gu)) {
+    for (const [, spaces = '', character = ''] of characters.matchAll(/( *)(\S)/gu)) {
       const found = fontFor(character);
       this.hasMissed ||= !found;
       const font = found ?? 'main';

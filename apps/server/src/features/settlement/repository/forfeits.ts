@@ -8,10 +8,8 @@ import { datedIn } from './scope';
 import type { Scope } from './scope';
 import { BOOKING_VALUE } from './tallies';
 
-type Forfeit = Visit & { sessionId: string };
-
 /** By session, whoever leads it. */
-export async function listForfeits(db: Db, scope: Scope): Promise<Map<string, Forfeit[]>> {
+export async function listForfeits(db: Db, scope: Scope): Promise<Map<string, Visit[]>> {
   const rows = await db
     .selectFrom('bookings')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
@@ -41,7 +39,7 @@ export async function listForfeits(db: Db, scope: Scope): Promise<Map<string, Fo
   );
 }
 
-export const withForfeits = (noShows: Tally, forfeits: Forfeit[] | undefined): Tally =>
+export const withForfeits = (noShows: Tally, forfeits: Visit[] | undefined): Tally =>
   forfeits
     ? {
         count: noShows.count + forfeits.length,

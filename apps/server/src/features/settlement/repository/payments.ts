@@ -9,7 +9,7 @@ import type { Row } from '../../../database/tables';
 import type { Flag } from '../../../database/tables/columns';
 import { creditsOf } from '../../../records/payments/credits';
 import type { CreditColumns } from '../../../records/payments/credits';
-import { datedIn, dayFinder, isPaid, namesInstructor } from './scope';
+import { datedIn, dayFinder, isPaid, namesInstructor, readByWeek } from './scope';
 import type { Scope } from './scope';
 
 /** For some instructors, their own sales and every shared one. */
@@ -35,27 +35,30 @@ function creditsReader(): (row: CreditColumns) => Sale['credits'] {
   };
 }
 
-async function readSales(query: ReturnType<typeof salesIn>, scope: Scope): Promise<Sale[]> {
-  const rows = await query
+const selectSales = (query: ReturnType<typeof salesIn>) =>
+  query
     .select(['id', 'instructorId', 'shares', 'renewal', 'amount', 'paidAt'])
     .orderBy('paidAt')
     .orderBy('id')
     .$narrowType<{ paidAt: NotNull }>()
     .execute();
+
+function saleReader(scope: Scope): (row: Awaited<ReturnType<typeof selectSales>>[number]) => Sale {
   const dayOf = dayFinder(scope);
   const readCredits = creditsReader();
-  return rows.map((row) => ({
+  return (row) => ({
     id: row.id,
     credits: readCredits(row),
     kind: kindOf(row.renewal),
     amount: row.amount,
     day: dayOf(row.paidAt),
-  }));
+  });
 }
 
-export function listSales(db: Db, scope: Scope, part?: { skip: number; take: number }): Promise<Sale[]> {
-  const all = salesIn(db, scope);
-  return readSales(part ? all.limit(part.take).offset(part.skip) : all, scope);
+export async function listSales(db: Db, scope: Scope, part?: { skip: number; take: number }): Promise<Sale[]> {
+  const saleOf = saleReader(scope);
+  if (part) return (await selectSales(salesIn(db, scope).limit(part.take).offset(part.skip))).map(saleOf);
+  return readByWeek(scope, (week) => selectSales(salesIn(db, week)), saleOf);
 }
 
 /** Always the whole facility's: an adjustment can name a sale that is credited to someone else. */
@@ -106,7 +109,7 @@ export async function netSalesIn(db: Db, scope: Scope): Promise<Map<string | nul
   const net = new Map(sums.map(({ instructorId, amount }) => [instructorId, amount]));
   const add = (instructorId: string, amount: number) =>
     net.set(instructorId, (net.get(instructorId) ?? 0) + amount);
-  const shared = await readSales(salesIn(db, scope).where('shares', 'is not', null), scope);
+  const shared = (await selectSales(salesIn(db, scope).where('shares', 'is not', null))).map(saleReader(scope));
   for (const [instructorId, parts] of byInstructor(shared)) add(instructorId, totalOf(parts));
   for (const [instructorId, parts] of byInstructor(await listRefunds(db, scope)))
     add(instructorId, -totalOf(parts));

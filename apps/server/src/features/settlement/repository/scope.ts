@@ -49,3 +49,20 @@ export function dayFinder({ month, timeZone, startsAt }: Scope): (instant: Insta
     return days[index] ?? firstDayOf(month);
   };
 }
+
+/** A little over a week, so that a month is four. */
+const PART_OF_MONTH = 8 * DAY;
+
+/** Other requests get their turn between the weeks, and only one week's rows are in memory at a time. */
+export async function readByWeek<Row, Item>(
+  scope: Scope,
+  read: (week: Scope) => Promise<Row[]>,
+  itemOf: (row: Row) => Item,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  for (let startsAt = scope.startsAt; startsAt < scope.endsAt; startsAt += PART_OF_MONTH) {
+    const endsAt = Math.min(scope.endsAt, startsAt + PART_OF_MONTH);
+    for (const row of await read({ ...scope, startsAt, endsAt })) items.push(itemOf(row));
+  }
+  return items;
+}

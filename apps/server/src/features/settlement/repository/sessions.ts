@@ -1,15 +1,18 @@
 import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
-import { groupBy } from '@facility/domain/settlement/inputs';
-import type { SessionRecord, Visit, VisitStatus } from '@facility/domain/settlement/inputs';
+import type { VisitsOf } from '@facility/domain/settlement/facts';
+import { addTo, groupBy, VISIT_STATUSES } from '@facility/domain/settlement/inputs';
+import type { SessionRecord, VisitStatus } from '@facility/domain/settlement/inputs';
 import type { ReviewContext } from '@facility/domain/settlement/review';
 import type { NotNull } from 'kysely';
 import type { Db } from '../../../database/database';
+import { inBatches } from '../../../database/expressions';
+import { memoized } from '../../../memoized';
 import { listClassTypeRows } from '../../../records/catalog/repository';
 import { assistantsOf } from '../../../records/sessions/assistants';
 import { isAssistedBy } from '../../../records/sessions/staffRepository';
 import { listForfeits, withForfeits } from './forfeits';
-import { datedIn, dayFinder, namesInstructor } from './scope';
+import { datedIn, dayFinder, namesInstructor, readByWeek } from './scope';
 import type { Scope } from './scope';
 import { BOOKING_VALUE, readTallies, selectTallies, STORED_TALLIES } from './tallies';
 import type { Detail } from './tallies';
@@ -29,24 +32,26 @@ export async function listSessions(
   details: readonly Detail[],
   now: Instant,
 ): Promise<SessionRecord[]> {
-  const rows = await sessionsIn(db, scope)
+  const classTypes = new Map((await listClassTypeRows(db, scope.facilityId)).map((type) => [type.id, type]));
+  const forfeits = await listForfeits(db, scope);
+  const dayOf = dayFinder(scope);
+  // Thousands of sessions have a few instructors between them, so each id is held once.
+  const sameId = memoized((id: string | null) => id);
+  const readWeek = (week: Scope) => sessionsIn(db, week)
     .leftJoin(STORED_TALLIES, 'tallies.sessionId', 'sessions.id')
     .select(['id', 'classTypeId', 'instructorId', 'assistantIds', 'startsAt', 'endsAt', 'cancelledAt'])
     .select(selectTallies(details, now))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
-  const classTypes = new Map((await listClassTypeRows(db, scope.facilityId)).map((type) => [type.id, type]));
-  const forfeits = await listForfeits(db, scope);
-  const dayOf = dayFinder(scope);
-  return rows.map((row) => {
+  return readByWeek(scope, readWeek, (row) => {
     const { attended, noShow, reserved } = readTallies(row);
     const classType = found(classTypes.get(row.classTypeId), 'class type');
     return {
       id: row.id,
       classTypeId: classType.id,
       kind: classType.kind,
-      instructorId: row.instructorId,
+      instructorId: sameId(row.instructorId),
       assistantIds: assistantsOf(row),
       startsAt: row.startsAt,
       endsAt: row.endsAt,
@@ -59,18 +64,21 @@ export async function listSessions(
   });
 }
 
-/** By session. */
-export async function listVisits(db: Db, scope: Scope): Promise<Map<string, Visit[]>> {
-  const rows = await sessionsIn(db, scope)
-    .innerJoin('bookings', 'bookings.sessionId', 'sessions.id')
-    .select(['bookings.sessionId', 'bookings.memberId', 'bookings.status', BOOKING_VALUE.as('value')])
-    .where('bookings.status', '<>', 'cancelled')
-    .$narrowType<{ status: VisitStatus }>()
-    .execute();
-  const forfeits = [...(await listForfeits(db, scope)).values()].flat();
-  const bySession = groupBy([...rows, ...forfeits], (row) => row.sessionId);
-  for (const visits of bySession.values()) visits.sort((a, b) => (a.memberId < b.memberId ? -1 : 1));
-  return bySession;
+/** The visits of these sessions, which are the scope's. */
+export async function readVisits(db: Db, scope: Scope, sessions: readonly { id: string }[]): Promise<VisitsOf> {
+  const visits = await listForfeits(db, scope);
+  for (const ids of inBatches(sessions.map(({ id }) => id))) {
+    const rows = await db
+      .selectFrom('bookings')
+      .select(['sessionId', 'memberId', 'status', BOOKING_VALUE.as('value')])
+      .where('sessionId', 'in', ids)
+      .where('status', 'in', VISIT_STATUSES)
+      .$narrowType<{ status: VisitStatus }>()
+      .execute();
+    for (const row of rows) addTo(visits, row.sessionId, row);
+  }
+  for (const own of visits.values()) own.sort((a, b) => (a.memberId < b.memberId ? -1 : 1));
+  return (sessionId) => visits.get(sessionId) ?? [];
 }
 
 /** By session: how many of its visits each of these instructors marked, as attended or as a no-show. */
