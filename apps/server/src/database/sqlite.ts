@@ -73,6 +73,8 @@ function withQuickRows(statement: Sqlite.Statement<[readonly unknown[]], unknown
 export function sqliteDialect(file: string, readonly = false): Dialect {
   const connection = new Sqlite(file, { readonly, timeout: LOCK_WAIT_MS });
   if (!readonly) connection.pragma('journal_mode = WAL');
+  // 2 MB in place of 16. Any write empties a reader's cache, and the system keeps the file's pages anyway.
+  if (readonly) connection.pragma('cache_size = -2000');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   // A page that many commits touch is then copied out of the log once, and savepoints need no file.
