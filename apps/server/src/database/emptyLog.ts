@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Database, Db } from './database';
 
 const RETRY_MS = 1000;
@@ -29,4 +30,14 @@ export async function emptyLog(database: Database): Promise<void> {
       () => false,
     );
   if (mustRetry) setTimeout(() => void emptyLog(database), RETRY_MS).unref();
+}
+
+/**
+ * For between the batches of long work. Left alone, SQLite copies its log into the file once that has 8,000 pages,
+ * and with pages as scattered as a batch's, every request then waits a tenth of a second.
+ */
+export async function foldLog({ engine, db }: Database): Promise<void> {
+  if (engine !== 'sqlite') return;
+  await yieldToOthers();
+  await sql`pragma wal_checkpoint(passive)`.execute(db);
 }
