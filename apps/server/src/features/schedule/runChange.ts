@@ -3,6 +3,7 @@ import { HOUR } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
+import { foldLog } from '../../database/emptyLog';
 import { getFacility, lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import type { JobHandler } from '../../records/jobs/handler';
@@ -118,6 +119,7 @@ async function goOn(context: Context, changeId: string, inRequest: boolean): Pro
     return runBatch(tx, facility, change, { now: context.clock.now(), inRequest });
   });
   await sendTicketRefunds(context, refunds);
+  if (hasMore) await foldLog(context.database);
   return hasMore;
 }
 
