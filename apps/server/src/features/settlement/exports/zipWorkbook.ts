@@ -1,8 +1,7 @@
-import { unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/node';
 import type { Row, SheetOptions } from 'write-excel-file/node';
 import type { WorkbookOrder, WorkbookPart } from './fileParts';
-import { zipDate } from './zipDate';
+import { redateZip } from './zipDate';
 
 export async function zipWorkbook({ day }: WorkbookOrder, parts: WorkbookPart[]): Promise<Uint8Array> {
   const sheets: (SheetOptions<Buffer> & { data: Row[] })[] = [];
@@ -10,7 +9,6 @@ export async function zipWorkbook({ day }: WorkbookOrder, parts: WorkbookPart[])
     if ('options' in part) sheets.push({ ...part.options, data: [] });
     else sheets.at(-1)?.data.push(...part.rows);
   }
-  // The library dates its files now. They are packed again, so that every download has the same bytes.
-  const written = await writeExcelFile(sheets.splice(0)).toBuffer();
-  return zipSync(unzipSync(written), { mtime: zipDate(day), level: 1 });
+  // The library dates its files now, and every download must have the same bytes.
+  return redateZip(await writeExcelFile(sheets.splice(0)).toBuffer(), day);
 }
