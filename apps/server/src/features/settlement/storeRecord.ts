@@ -66,7 +66,11 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
     return insertList(tx, key, list, items);
   }
 
-  const storeSessions = (instructorId: string | null, sessions: readonly SessionRecord[], visitsOf: VisitsOf): Promise<void> =>
+  const storeSessions = (
+    instructorId: string | null,
+    sessions: readonly SessionRecord[],
+    visitsOf: VisitsOf,
+  ): Promise<void> =>
     store(
       LISTS.sessionInputs(instructorId),
       sessions.map((session) => sessionInput(session, visitsOf)),

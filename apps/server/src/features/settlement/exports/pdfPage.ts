@@ -55,7 +55,8 @@ export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions
       texts: runs.map(({ text, size, ink = 'text' }) => ({ ink, text: setter.set(text, size, box) })),
     };
   });
-  const height = Math.max(...cells.map(({ texts }) => sum(texts.map(({ text }) => text.height)))) + 2 * padding;
+  const height =
+    Math.max(...cells.map(({ texts }) => sum(texts.map(({ text }) => text.height)))) + 2 * padding;
   if (makeRoom(pdf, height)) onNewPage?.();
 
   const top = pdf.y;

@@ -55,7 +55,11 @@ function saleReader(scope: Scope): (row: Awaited<ReturnType<typeof selectSales>>
   });
 }
 
-export async function listSales(db: Db, scope: Scope, part?: { skip: number; take: number }): Promise<Sale[]> {
+export async function listSales(
+  db: Db,
+  scope: Scope,
+  part?: { skip: number; take: number },
+): Promise<Sale[]> {
   const saleOf = saleReader(scope);
   if (part) return (await selectSales(salesIn(db, scope).limit(part.take).offset(part.skip))).map(saleOf);
   return readByWeek(scope, (week) => selectSales(salesIn(db, week)), saleOf);
@@ -109,7 +113,9 @@ export async function netSalesIn(db: Db, scope: Scope): Promise<Map<string | nul
   const net = new Map(sums.map(({ instructorId, amount }) => [instructorId, amount]));
   const add = (instructorId: string, amount: number) =>
     net.set(instructorId, (net.get(instructorId) ?? 0) + amount);
-  const shared = (await selectSales(salesIn(db, scope).where('shares', 'is not', null))).map(saleReader(scope));
+  const shared = (await selectSales(salesIn(db, scope).where('shares', 'is not', null))).map(
+    saleReader(scope),
+  );
   for (const [instructorId, parts] of byInstructor(shared)) add(instructorId, totalOf(parts));
   for (const [instructorId, parts] of byInstructor(await listRefunds(db, scope)))
     add(instructorId, -totalOf(parts));

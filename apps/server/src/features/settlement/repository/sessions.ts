@@ -37,13 +37,14 @@ export async function listSessions(
   const dayOf = dayFinder(scope);
   // Thousands of sessions have a few instructors between them, so each id is held once.
   const sameId = memoized((id: string | null) => id);
-  const readWeek = (week: Scope) => sessionsIn(db, week)
-    .leftJoin(STORED_TALLIES, 'tallies.sessionId', 'sessions.id')
-    .select(['id', 'classTypeId', 'instructorId', 'assistantIds', 'startsAt', 'endsAt', 'cancelledAt'])
-    .select(selectTallies(details, now))
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
+  const readWeek = (week: Scope) =>
+    sessionsIn(db, week)
+      .leftJoin(STORED_TALLIES, 'tallies.sessionId', 'sessions.id')
+      .select(['id', 'classTypeId', 'instructorId', 'assistantIds', 'startsAt', 'endsAt', 'cancelledAt'])
+      .select(selectTallies(details, now))
+      .orderBy('startsAt')
+      .orderBy('id')
+      .execute();
   return readByWeek(scope, readWeek, (row) => {
     const { attended, noShow, reserved } = readTallies(row);
     const classType = found(classTypes.get(row.classTypeId), 'class type');
@@ -65,7 +66,11 @@ export async function listSessions(
 }
 
 /** The visits of these sessions, which are the scope's. */
-export async function readVisits(db: Db, scope: Scope, sessions: readonly { id: string }[]): Promise<VisitsOf> {
+export async function readVisits(
+  db: Db,
+  scope: Scope,
+  sessions: readonly { id: string }[],
+): Promise<VisitsOf> {
   const visits = await listForfeits(db, scope);
   for (const ids of inBatches(sessions.map(({ id }) => id))) {
     const rows = await db
