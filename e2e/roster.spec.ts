@@ -82,7 +82,7 @@ test('the front desk seats a walk-in in 5 taps, moves a booking in 4 and renews 
     await expect(button(/Noor Haddad.*9 left.*Attended/)).toBeVisible();
   });
   const move = await tapsIn(page, async () => {
-    await press(/Minji Cho/);
+    await press(/Minji Cho.*Reserved/);
     await press('Move booking');
     await expect(button(/19:00–20:00/).first()).toBeVisible();
     await look('roster-move');
