@@ -47,10 +47,10 @@ export const monthAt = (instant: Instant, zone: string): Month => wallClock(inst
 export const clockTimeAt = (instant: Instant, zone: string): ClockTime =>
   wallClock(instant, zone).slice(11, 16);
 
-export const localTimeAt = (instant: Instant, zone: string): LocalTime => ({
-  day: dayAt(instant, zone),
-  time: clockTimeAt(instant, zone),
-});
+export function localTimeAt(instant: Instant, zone: string): LocalTime {
+  const clock = wallClock(instant, zone);
+  return { day: clock.slice(0, 10), time: clock.slice(11, 16) };
+}
 
 export const instantOf = (day: Day, time: ClockTime, zone: string): Instant =>
   instantShowing(Date.parse(`${day}T00:00:00Z`) + minutesOf(time) * MINUTE, zone);

@@ -1,6 +1,8 @@
 import { CompiledQuery } from 'kysely';
-import type { Kysely, Transaction } from 'kysely';
+import type { DatabaseConnection, Kysely, Transaction } from 'kysely';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isOutage } from './failures';
+import { handleForWrite } from './heldConnection';
 import type { Tables } from './tables';
 
 type Tx = Transaction<Tables>;
@@ -11,23 +13,29 @@ interface Write {
   reject(error: unknown): void;
 }
 
+/** While each turn of the event loop brings more writes, a commit waits for this many. It never waits idle. */
+const MAX_GATHERING_TURNS = 4;
+
 const SAVE = CompiledQuery.raw('savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to one_write');
 const RELEASE = CompiledQuery.raw('release one_write');
 
 /** Runs one write, undoing it alone if it throws. Returns how to answer its caller. */
-async function attempt(tx: Tx, { work, resolve, reject }: Write): Promise<() => void> {
-  await tx.executeQuery(SAVE);
-  // A handle of its own, since locks are tracked by handle.
-  const answer = await work(tx.withoutPlugins()).then(
+async function attempt(
+  tx: Tx,
+  connection: DatabaseConnection,
+  { work, resolve, reject }: Write,
+): Promise<() => void> {
+  await connection.executeQuery(SAVE);
+  const answer = await work(handleForWrite(tx, connection)).then(
     (result) => () => resolve(result),
     async (error: unknown) => {
       if (isOutage(error)) throw error;
-      await tx.executeQuery(UNDO);
+      await connection.executeQuery(UNDO);
       return () => reject(error);
     },
   );
-  await tx.executeQuery(RELEASE);
+  await connection.executeQuery(RELEASE);
   return answer;
 }
 
@@ -39,12 +47,17 @@ export function groupCommit(db: Kysely<Tables>): <T>(work: (tx: Tx) => Promise<T
   let waiting: Write[] = [];
 
   async function flush(): Promise<void> {
+    for (let turns = 0, seen = 0; turns < MAX_GATHERING_TURNS && seen < waiting.length; turns += 1) {
+      seen = waiting.length;
+      await nextTurn();
+    }
     const writes = waiting;
     waiting = [];
     try {
       const answers = await db.transaction().execute(async (tx) => {
+        const connection = await tx.getExecutor().provideConnection(async (own) => own);
         const ready: (() => void)[] = [];
-        for (const write of writes) ready.push(await attempt(tx, write));
+        for (const write of writes) ready.push(await attempt(tx, connection, write));
         return ready;
       });
       for (const answer of answers) answer();
@@ -55,7 +68,7 @@ export function groupCommit(db: Kysely<Tables>): <T>(work: (tx: Tx) => Promise<T
 
   return <T>(work: (tx: Tx) => Promise<T>) =>
     new Promise<T>((resolve, reject) => {
-      const write = { work: async (tx: Tx) => work(tx), resolve, reject };
-      if (waiting.push(write) === 1) setImmediate(() => void flush());
+      const write = { work: async (tx: Tx) => await work(tx), resolve, reject };
+      if (waiting.push(write) === 1) void flush();
     });
 }

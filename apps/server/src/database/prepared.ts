@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
 import type { CompiledQuery, Compilable, QueryResult, RawBuilder } from 'kysely';
 import { engineOf } from './database';
 import type { Db } from './database';
+import { runCompiled } from './heldConnection';
 import type { Engine } from './migrations/statement';
+import type { Row as TableRow, Tables } from './tables';
 
 /** Only PostgreSQL takes a list. */
 type Argument = string | number | null | string[] | boolean[];
@@ -21,7 +24,7 @@ export function prepared<Args extends Argument[], Row>(
     const parameters = query.parameters.map((value) =>
       typeof value === 'symbol' ? args[places.indexOf(value)] : value,
     );
-    return db.executeQuery({ sql: query.sql, query: query.query, queryId: query.queryId, parameters });
+    return runCompiled(db, { sql: query.sql, query: query.query, queryId: query.queryId, parameters });
   };
 }
 
@@ -33,4 +36,18 @@ export function preparedRow<Args extends Argument[], Row>(
 ): (db: Db, ...args: Args) => Promise<Row | undefined> {
   const run = prepared(build);
   return (db, ...args) => run(db, ...args).then(firstRow);
+}
+
+/** The same, for inserting these columns of one row. */
+export function preparedInsert<Table extends keyof Tables, Column extends keyof TableRow<Table> & string>(
+  table: Table,
+  columns: readonly Column[],
+): (db: Db, row: Pick<TableRow<Table>, Column>) => Promise<unknown> {
+  const names = sql.join(columns.map((column) => sql.ref(column)));
+  const insert = prepared(
+    (_db, ...values: Argument[]) =>
+      sql`insert into ${sql.table(table)} (${names}) values (${sql.join(values)})`,
+    columns.length,
+  );
+  return (db, row) => insert(db, ...columns.map((column) => row[column] as Argument));
 }

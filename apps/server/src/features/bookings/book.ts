@@ -14,11 +14,19 @@ export function bookWithPass(
   { database, clock }: Context,
   userId: string,
   { membershipId, slot }: { membershipId: string; slot: SlotChoice },
-): Promise<PlacedBooking> {
+): Promise<Pick<PlacedBooking, 'id' | 'sessionId'>> {
   return database.write(async (tx) => {
     const { facilityId, member } = await lockOwnPass(tx, userId, membershipId, makesSession(slot));
     const sessionId = await resolveSlot(tx, facilityId, slot, clock);
-    return placeBooking(tx, { facilityId, member, membershipId, sessionId, clock, by: asMember(userId) });
+    const { id } = await placeBooking(tx, {
+      facilityId,
+      member,
+      membershipId,
+      sessionId,
+      clock,
+      by: asMember(userId),
+    });
+    return { id, sessionId };
   });
 }
 

@@ -1,10 +1,9 @@
 import type { Instant, Month } from '@facility/domain/calendar';
 import type { Activity } from '@facility/domain/words/activity';
-import { sql } from 'kysely';
 import type { Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
-import { prepared } from '../../database/prepared';
+import { preparedInsert } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { toFlag, toJson } from '../../database/tables/columns';
 
@@ -60,7 +59,8 @@ const linksOf = ({ id: activityId, facilityId, statements }: RecordedEntry): Row
       [...new Set(statements?.months)].map((month) => ({ facilityId, month, instructorId, activityId })),
     );
 
-const COLUMNS = [
+// Every booking adds one entry.
+const insertOne = preparedInsert('activity', [
   'id',
   'facilityId',
   'kind',
@@ -72,14 +72,7 @@ const COLUMNS = [
   'userId',
   'byMember',
   'at',
-] as const;
-
-// Every booking adds one entry.
-const insertOne = prepared(
-  (_db, ...values: (string | number | null)[]) =>
-    sql`insert into activity (${sql.join(COLUMNS.map((column) => sql.ref(column)))}) values (${sql.join(values)})`,
-  COLUMNS.length,
-);
+]);
 
 /** Returns the entries, each with its id. */
 export async function recordActivity<Entry extends NewEntry>(
@@ -91,7 +84,7 @@ export async function recordActivity<Entry extends NewEntry>(
   );
   for (const batch of inBatches(named.map(toRow))) {
     const only = batch.length === 1 && batch[0];
-    if (only) await insertOne(tx, ...COLUMNS.map((column) => only[column]));
+    if (only) await insertOne(tx, only);
     else await tx.insertInto('activity').values(batch).execute();
   }
   for (const batch of inBatches(named.filter(({ statements }) => statements).flatMap(linksOf))) {

@@ -3,42 +3,35 @@ import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
-import { prepared } from '../../database/prepared';
+import { preparedInsert } from '../../database/prepared';
 import type { Row, RowChanges } from '../../database/tables';
 import { isSeenBy } from '../members/sightRepository';
 import type { ClassRow } from '../sessions/classRepository';
 
-const insertReserved = prepared(
-  (
-    _db,
-    id: string,
-    sessionId: string,
-    memberId: string,
-    membershipId: string,
-    bookedBy: string | null,
-    createdAt: Instant,
-  ) => sql`
-    insert into bookings (id, "memberId", "membershipId", "bookedBy", "createdAt", status, "sessionId", "facilityId", "startsAt", "endsAt")
-    select ${id}, ${memberId}, ${membershipId}, ${bookedBy}, ${createdAt}, 'reserved', id, "facilityId", "startsAt", "endsAt"
-    from sessions where id = ${sessionId}`,
-);
-
 export type TimedSession = Span & { id: string };
 export type PlacedBooking = Pick<Row<'bookings'>, 'id' | 'sessionId' | 'memberId' | 'membershipId'>;
 
+const insertReserved = preparedInsert('bookings', [
+  'id',
+  'facilityId',
+  'sessionId',
+  'startsAt',
+  'endsAt',
+  'status',
+  'memberId',
+  'membershipId',
+  'bookedBy',
+  'createdAt',
+]);
+
 export async function insertBooking(
   tx: Tx,
-  { id: sessionId }: TimedSession,
-  {
-    memberId,
-    membershipId,
-    bookedBy,
-    createdAt,
-  }: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'bookedBy' | 'createdAt'>,
+  { id: sessionId, facilityId, startsAt, endsAt }: TimedSession & { facilityId: string },
+  seat: Pick<Row<'bookings'>, 'memberId' | 'membershipId' | 'bookedBy' | 'createdAt'>,
 ): Promise<PlacedBooking> {
   const id = newId();
-  await insertReserved(tx, id, sessionId, memberId, membershipId, bookedBy, createdAt);
-  return { id, sessionId, memberId, membershipId };
+  await insertReserved(tx, { id, facilityId, sessionId, startsAt, endsAt, status: 'reserved', ...seat });
+  return { id, sessionId, memberId: seat.memberId, membershipId: seat.membershipId };
 }
 
 /** `forfeitedToo` takes in those whose holders could not come, and whose sessions are still spent. */
