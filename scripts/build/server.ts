@@ -7,7 +7,7 @@ import manifest from '../../package.json';
 
 const fromServer = createRequire(resolve('apps/server/package.json'));
 
-/** Writes dist/cli.js, its lazily loaded chunks, the programs that read photos and write exports, and the fonts that PDFs embed. */
+/** Writes dist/cli.js, its lazily loaded chunks, the programs that read uploads and write exports, and the fonts that PDFs embed. */
 export async function bundleServer(): Promise<void> {
   const previous = await readdir('dist').catch(() => []);
   for (const name of previous) if (name !== 'web') await rm(`dist/${name}`, { recursive: true });
@@ -16,6 +16,8 @@ export async function bundleServer(): Promise<void> {
     entryPoints: {
       cli: 'apps/server/src/cli/main.ts',
       photoProcess: 'apps/server/src/features/facilities/photoProcess.js',
+      importProcess: 'apps/server/src/features/imports/reading/importProcess.ts',
+      tableThread: 'apps/server/src/files/tableThread.ts',
       fileThread: 'apps/server/src/features/settlement/exports/fileThread.ts',
     },
     // Chunks sit beside cli.js, so `import.meta.url` leads to the same folder from all of them.

@@ -1,4 +1,5 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import type { CountryCode } from 'libphonenumber-js/max';
 import { invalid } from './refusal';
 import { tidy } from './typed/tidy';
 
@@ -18,11 +19,14 @@ const EMAIL = /^[^\s@<>(),;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 // The library allows seven digits after Korea's 010, as it must after 011, but every 010 number has eight.
 const KOREAN_MOBILE_CUT_SHORT = /^\+8210\d{7}$/;
 
+export function parsePhoneCountry(country: string): CountryCode {
+  const code = country.toUpperCase();
+  if (!isSupportedCountry(code)) throw invalid({ code: 'unknownCountry', country }, 'country');
+  return code;
+}
+
 export function parsePhone(typed: string, country: string = DEFAULT_COUNTRY, field = 'phone'): string {
-  const defaultCountry = country.toUpperCase();
-  if (!isSupportedCountry(defaultCountry)) {
-    throw invalid({ code: 'unknownCountry', country }, 'country');
-  }
+  const defaultCountry = parsePhoneCountry(country);
   const text = tidy(typed).replace(/^\(\s*\+/, '+(');
   const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
   if (!phone?.isValid() || KOREAN_MOBILE_CUT_SHORT.test(phone.number)) {

@@ -1,5 +1,7 @@
 /** The longest texts that the forms and the server take. */
 export const MAX_NAME_LENGTH = 80;
+/** A member's phone numbers and e-mail addresses together. */
+export const MAX_CONTACTS = 10;
 export const MAX_LEVEL_NAME_LENGTH = 40;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_AREA_LENGTH = 160;

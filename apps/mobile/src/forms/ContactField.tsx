@@ -13,7 +13,7 @@ import { PickerDialog } from './PickerDialog';
 import { TextField, type TextFieldProps } from './TextField';
 import { useField } from './useField';
 
-const OPTIONS = Object.entries(COUNTRIES).map(([value, label]) => ({ value, label }));
+export const COUNTRY_OPTIONS = Object.entries(COUNTRIES).map(([value, label]) => ({ value, label }));
 const isCountry = isOneOf(Object.keys(COUNTRIES));
 const lastChosen = deviceValue('contact.country', isCountry);
 
@@ -75,7 +75,7 @@ export function ContactField<Values extends FieldValues>(props: ContactFieldProp
       {open && (
         <PickerDialog
           title={t('forms.country')}
-          options={OPTIONS}
+          options={COUNTRY_OPTIONS}
           chosen={country ? [country] : []}
           onClose={() => setOpen(false)}
           onPick={(picked) => {

@@ -11,6 +11,7 @@ import { loyaltyRoutes } from '../screens/Loyalty/routes';
 import { membersRoutes } from '../screens/Members/routes';
 import { membershipsRoutes } from '../screens/Memberships/routes';
 import { messagesRoutes } from '../screens/Messages/routes';
+import { movingRoutes } from '../screens/Moving/routes';
 import { permissionsRoutes } from '../screens/Permissions/routes';
 import { scheduleRoutes } from '../screens/Schedule/routes';
 import { settlementRoutes } from '../screens/Settlement/routes';
@@ -33,6 +34,7 @@ export const ROUTES: Required<AreaRoutes> = {
   ...membersRoutes,
   ...membershipsRoutes,
   ...messagesRoutes,
+  ...movingRoutes,
   ...permissionsRoutes,
   ...scheduleRoutes,
   ...settlementRoutes,

@@ -11,6 +11,8 @@ import { checkoutRoutes } from './checkout/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { discoverRoutes } from './discover/routes';
 import { facilityRoutes } from './facilities/routes';
+import { tableExportRoutes } from './exports/routes';
+import { importRoutes } from './imports/routes';
 import { inquiryRoutes } from './inquiries/routes';
 import { JOB_HANDLERS } from './jobHandlers';
 import { jobRoutes } from './jobs/routes';
@@ -65,6 +67,8 @@ export const ROUTES: Route[] = [
   ...reviewRoutes,
   ...dashboardRoutes,
   ...memberRoutes,
+  ...importRoutes,
+  ...tableExportRoutes,
   ...loyaltyRoutes,
   ...saleRoutes,
   ...passRoutes,

@@ -34,6 +34,7 @@ export const RECORDS = {
   passChanges: [],
   sales: [],
   refunds: [],
+  imports: ['imports', 'importParts', 'importedRecords'],
   pay: [
     'payRules',
     'adjustments',

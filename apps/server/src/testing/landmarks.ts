@@ -13,7 +13,11 @@ export async function findLandmarks(owner: Client, member: Client) {
   const month = addMonths(monthOf(today), -1);
   const [{ instructorId }] = (await owner.get(`${path}/settlement/${month}`)).instructors;
   const inquiry = await member.post(`/me/inquiries/${facilityId}`, { body: 'Is there parking?' });
+  const list = { fileName: 'members.csv', base64: btoa('Name,Phone\nAna Sample,\nBo Sample,123') };
+  // The benchmark also starts earlier versions, which import nothing.
+  const { body: draft } = await owner.try.post(`${path}/imports`, list);
   return {
+    importId: draft.id,
     facilityId,
     today,
     month,

@@ -1,5 +1,7 @@
 // Every sentence that the server or a rule can say. A second language is another object of the type `Words`.
+import { tableExports } from './en/exports';
 import { files } from './en/files';
+import { imports } from './en/imports';
 import { messages } from './en/messages';
 import { mileage } from './en/mileage';
 import { pay } from './en/pay';
@@ -8,7 +10,18 @@ import { people } from './en/people';
 import { refusals } from './en/refusals';
 import { signIn } from './en/signIn';
 
-export const ENGLISH = { refusals, pay, payRules, mileage, files, people, signIn, messages };
+export const ENGLISH = {
+  refusals,
+  pay,
+  payRules,
+  mileage,
+  files,
+  imports,
+  exports: tableExports,
+  people,
+  signIn,
+  messages,
+};
 
 export type Words = typeof ENGLISH;
 

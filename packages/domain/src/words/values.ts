@@ -47,6 +47,7 @@ export type Thing =
   | 'expense'
   | 'facility'
   | 'freeze'
+  | 'import'
   | 'inquiry'
   | 'instructor'
   | 'level'

@@ -19,6 +19,7 @@ export { loyalty } from './loyalty';
 export { members } from './members';
 export { memberships } from './memberships';
 export { messages } from './messages';
+export { moving } from './moving';
 export { payment } from './payment';
 export { payout } from './payout';
 export { permissions } from './permissions';

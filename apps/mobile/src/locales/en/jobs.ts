@@ -27,6 +27,13 @@ export const jobs = {
       resume: 'Send them now',
       drop: 'Do not send them',
     },
+    import: {
+      title: 'Import of {{name}}',
+      choice:
+        'Let it go on, or end it where it is. Whoever it has added stays, and importing the file again adds the rest. A file that was only previewed is dropped either way.',
+      resume: 'Let it go on',
+      drop: 'End it here',
+    },
     purchase: {
       title: 'Purchase of {{name}}',
       choice:

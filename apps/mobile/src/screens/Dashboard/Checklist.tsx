@@ -42,6 +42,13 @@ export function Checklist({ steps }: { steps: Steps }): ReactNode {
             onPress={() => open(step)}
           />
         ))}
+        {/* A new studio has nobody to bring in, so this one is not counted. */}
+        <PanelRow
+          icon="members"
+          label={t('moving.importTitle')}
+          detail={t('moving.checklistDetail')}
+          onPress={() => nav.go('Moving')}
+        />
       </Panel>
     </Section>
   );

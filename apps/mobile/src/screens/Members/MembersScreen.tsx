@@ -123,6 +123,9 @@ export function MembersScreen(params: ScreenProps<'Members'>): ReactNode {
           {isRoomy && <View style={{ width: SEARCH_WIDTH }}>{searchBox}</View>}
           {isWide && <IconButton icon="personAdd" {...add} />}
           {manages && (
+            <IconButton icon="transfer" label={t('moving.title')} onPress={() => nav.go('Moving')} />
+          )}
+          {manages && (
             <IconButton icon="level" label={t('loyalty.levels')} onPress={() => nav.go('Levels')} />
           )}
         </>

@@ -3,6 +3,7 @@ import type { AccountTables } from './accounts';
 import type { ActivityTables } from './activity';
 import type { ClosureTables } from './closures';
 import type { FacilityTables } from './facilities';
+import type { ImportTables } from './imports';
 import type { JobTables } from './jobs';
 import type { LockedTables } from './locked';
 import type { MemberTables } from './members';
@@ -26,6 +27,7 @@ export interface Tables
     MessageTables,
     PayTables,
     JobTables,
+    ImportTables,
     RepeatTables,
     LockedTables {}
 

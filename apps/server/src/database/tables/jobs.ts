@@ -5,6 +5,8 @@ import type { Json } from './columns';
 export interface JobDetails {
   /** Its subject is an action, whose alerts wait to be sent. */
   messages: null;
+  /** Its subject is an import: a draft to drop, or one to carry out or undo. */
+  import: null;
   /** Its subject is a purchase that has issued nothing yet. */
   purchase: null;
   /** Its subject is a refund that the payment service has not confirmed. */

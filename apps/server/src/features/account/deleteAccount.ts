@@ -8,6 +8,7 @@ import { eraseAccount } from '../../records/accounts/erasureRepository';
 import { getUser } from '../../records/accounts/repository';
 import { asMember } from '../../records/activity/repository';
 import { cancelBookings } from '../../records/bookings/cancelBookings';
+import { eraseFromImports } from '../../records/imports/erasureRepository';
 import { eraseLinks, eraseRecords, listOwnRecordIds } from '../../records/members/erasureRepository';
 import { updateMember } from '../../records/members/repository';
 import { listSeenRecords } from '../../records/members/sightRepository';
@@ -116,6 +117,11 @@ export async function deleteAccount(
     await eraseMessages(tx, userId, records);
     await eraseWaiters(tx, userId, records);
     await deleteStops(tx, hashesOf({ sign }, await getUser(tx, userId)));
+    await eraseFromImports(
+      tx,
+      await getUser(tx, userId),
+      seen.map(({ facilityId }) => facilityId),
+    );
     await eraseRecords(tx, records, now);
     await eraseLinks(tx, await getUser(tx, userId));
     await eraseFromStaff(tx, userId, now);

@@ -9,6 +9,7 @@ import { archivedAt, assertFitsAmong } from '../../records/catalog/entries';
 import { availabilityOfRow } from '../../records/catalog/onSale';
 import { listClassTypeRows, listPassTypeRows, savePassType } from '../../records/catalog/repository';
 import { lockFacility } from '../../records/facilities/facility';
+import { coverFirstClasses } from '../../records/passes/bulkRepository';
 import type { NewPassType, PassTypeChanges, PassTypeView } from './schemas';
 
 type PassType = Row<'passTypes'>;
@@ -64,6 +65,8 @@ async function save(
   };
   assertFitsAmong(row, all, 'pass');
   await savePassType(tx, row);
+  if (all.some(({ id, allowedClassTypeIds }) => id === row.id && allowedClassTypeIds === '[]'))
+    await coverFirstClasses(tx, row);
   return toView(row, classTypes);
 }
 

@@ -38,6 +38,7 @@ export const passTypeChanges = passTypeFields.extend({ archived: z.boolean() }).
 
 export const passTypeView = passTypeFields.extend({
   id: z.string(),
+  allowedClassTypeIds: z.array(z.string()).describe('Empty if an import made it before there was any class.'),
   archived: z.boolean(),
   availability: z.enum(AVAILABILITIES).describe('Where it is on sale, or why it is not.'),
 });

@@ -2,13 +2,11 @@
 // nothing of its metadata. It is JavaScript because Node 20 starts a process from nothing else.
 import { readSync } from 'node:fs';
 import sharp from 'sharp';
+import { endAboveMegabytes } from '../../memoryCap.js';
 
 const { bytes, megapixels, longestSide, megabytes, unreadableExitCode } = JSON.parse(process.argv[2]);
 
-// The decoder works in other threads and cannot be interrupted, so this ends the process with it.
-setInterval(() => {
-  if (process.memoryUsage.rss() > megabytes * 1024 * 1024) process.kill(process.pid, 'SIGKILL');
-}, 2).unref();
+endAboveMegabytes(megabytes);
 
 sharp.cache(false);
 sharp.concurrency(1);

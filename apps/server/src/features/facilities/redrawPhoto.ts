@@ -1,7 +1,7 @@
 import { invalid } from '@facility/domain/refusal';
-import { execFile } from 'node:child_process';
 import type { ExecFileException } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
+import { runCapped } from '../../runCapped';
 import { takingTurns } from '../../turns';
 
 // The build puts it beside the bundle.
@@ -23,15 +23,11 @@ function explain(error: ExecFileException): Error {
 }
 
 const run = (original: Buffer): Promise<Buffer> =>
-  new Promise((resolve, reject) => {
-    const child = execFile(
-      process.execPath,
-      [PROGRAM, JSON.stringify({ ...SETTINGS, bytes: original.length, megabytes: megabytesAllowed() })],
-      { encoding: 'buffer', maxBuffer: Infinity, timeout: LONGEST_MS, killSignal: 'SIGKILL' },
-      (error, webp) => (error ? reject(explain(error)) : resolve(webp)),
-    );
-    // If it ends before it has read everything, its exit says why.
-    child.stdin?.on('error', () => {}).end(original);
+  runCapped({
+    args: [PROGRAM, JSON.stringify({ ...SETTINGS, bytes: original.length, megabytes: megabytesAllowed() })],
+    input: original,
+    longestMs: LONGEST_MS,
+    explain,
   });
 
 const photos = takingTurns(1);

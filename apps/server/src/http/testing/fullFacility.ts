@@ -102,7 +102,32 @@ export async function fullFacility(studio: Studio) {
     .values({ id: photoId, facilityId: facility.id, mediaType: 'image/png', bytes, createdAt: 0 })
     .execute();
 
+  const importId = newId();
+  const counts = {
+    newMembers: 0,
+    newPasses: 0,
+    knownMembers: 0,
+    knownPasses: 0,
+    leftOut: 0,
+    problems: 0,
+    toCheck: 0,
+  };
+  await studio.db
+    .insertInto('imports')
+    .values({
+      ...{
+        id: importId,
+        facilityId: facility.id,
+        userId: owner.userId,
+        fileName: 'members.csv',
+        state: 'done',
+      },
+      ...{ revision: 1, counts: JSON.stringify(counts), batches: 0, createdAt: studio.clock.now() },
+    })
+    .execute();
+
   const ids = {
+    importId,
     facilityId: facility.id,
     managerId: manager.id,
     instructorId: instructor.id,

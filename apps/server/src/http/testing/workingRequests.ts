@@ -42,6 +42,11 @@ async function august({ facility, owner, instructor }) {
   return { month: '2026-08', fingerprint: (await owner.get(address)).fingerprint };
 }
 
+const memberList = () => ({ fileName: 'members.csv', base64: btoa('Name,Notes\nNewcomer,Knee') });
+const draftImport = async ({ facility, owner }) => ({
+  importId: (await owner.post(`${facility.path}/imports`, memberList())).id,
+});
+
 /** Each returns values to use in place of the usual ones, optional fields as `body`, or another `caller`. `~` is a facility. */
 const SET_UP = {
   async 'PUT /me/contact'({ studio }) {
@@ -114,6 +119,10 @@ const SET_UP = {
   'DELETE ~/sales/{paymentId}/write-offs/{writeOffId}': withDeposit,
   'PATCH ~/payments/{paymentId}': () => ({ body: { amount: 150_000 } }),
   'POST ~/payments/{paymentId}/void': withDeposit,
+  'POST ~/imports': memberList,
+  'PATCH ~/imports/{importId}': draftImport,
+  'DELETE ~/imports/{importId}': draftImport,
+  'POST ~/imports/{importId}/commit': draftImport,
   'POST ~/carry-overs': () => ({ body: { remainingSessions: 5 } }),
   [`POST ${PASS}/void`]: async ({ facility, member, passType }) => ({
     membershipId: (await facility.pass(member, passType, { origin: 'carriedOver' })).id,

@@ -5,7 +5,11 @@ import type { Row } from '../../database/tables';
 import { addToMileage } from '../members/repository';
 
 type MileageEntry = Pick<Row<'mileageEntries'>, 'memberId' | 'delta' | 'at'> &
-  ({ reason: string } | { cause: NonNullable<Row<'mileageEntries'>['cause']>; paymentId: string });
+  (
+    | { reason: string }
+    | { cause: 'imported' }
+    | { cause: NonNullable<Row<'mileageEntries'>['cause']>; paymentId: string }
+  );
 
 /** The only way that a balance changes. Whoever spends mileage checks the balance under the person's lock. */
 export async function addMileage(tx: Tx, entry: MileageEntry): Promise<void> {

@@ -1,6 +1,7 @@
 import { formatContact, parseContact } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { conflict } from '@facility/domain/refusal';
+import { MAX_CONTACTS } from '@facility/domain/textLimits';
 import type { Db, Tx } from '../../database/database';
 import { getUser } from '../accounts/repository';
 import { releaseRecord } from './claimRepository';
@@ -16,8 +17,6 @@ import type { MemberContact } from './contactRepository';
 import { phoneColumns } from './ownRepository';
 import { getMember, updateMember } from './repository';
 import type { Member } from './repository';
-
-const MAX_CONTACTS = 10;
 
 /** The fields of a member's form that bear on their contacts. */
 type ContactChanges = Partial<

@@ -38,41 +38,44 @@ export const passTermsOf = ({ cancelWindowHours, refundFeePct, houseRules }: Fac
   houseRules,
 });
 
+/** A whole new pass, as its order makes it. */
+export function passColumns(order: PassOrder): Omit<NewRow<'memberships'>, 'id' | 'endsOn'> {
+  const { facility, passType, value, startsOn } = order;
+  return {
+    facilityId: facility.id,
+    memberId: order.memberId,
+    passTypeId: passType.id,
+    name: passType.name,
+    kind: passType.kind,
+    allowedClassTypeIds: passType.allowedClassTypeIds,
+    terms: toJson(order.terms ?? passTermsOf(facility)),
+    totalSessions: passType.sessions,
+    remainingSessions: passType.sessions,
+    totalDays: passType.days,
+    startsOn,
+    origin: order.origin,
+    purchaseId: order.purchaseId,
+    value,
+    visitValue: visitValueOf(value, passType.sessions),
+    createdAt: order.now,
+  };
+}
+
 /** Gives a member a whole new pass. `extras` are the columns in which a carried-over or changed one differs. */
 export function issuePass(
   tx: Tx,
   order: PassOrder,
   extras: Partial<NewRow<'memberships'>> = {},
 ): Promise<Pass> {
-  const { facility, passType, value, startsOn } = order;
+  const { facility, passType, startsOn } = order;
   const { endsOn, madeUp } = withClosureDays(
     { facility, pass: { kind: passType.kind, madeUp: null }, freezes: [], today: startsOn },
     { startsOn, endsOn: lastValidDay(passType, startsOn), freezes: [] },
   );
+  // A pass that is carried over brings its own last day.
   return insertPass(
     tx,
-    {
-      facilityId: facility.id,
-      memberId: order.memberId,
-      passTypeId: passType.id,
-      name: passType.name,
-      kind: passType.kind,
-      allowedClassTypeIds: passType.allowedClassTypeIds,
-      terms: toJson(order.terms ?? passTermsOf(facility)),
-      totalSessions: passType.sessions,
-      remainingSessions: passType.sessions,
-      totalDays: passType.days,
-      startsOn,
-      endsOn,
-      // A pass that is carried over brings its own last day.
-      madeUp: extras.endsOn ? null : madeUp,
-      origin: order.origin,
-      purchaseId: order.purchaseId,
-      value,
-      visitValue: visitValueOf(value, passType.sessions),
-      createdAt: order.now,
-      ...extras,
-    },
+    { endsOn, madeUp: extras.endsOn ? null : madeUp, ...passColumns(order), ...extras },
     order.by,
   );
 }

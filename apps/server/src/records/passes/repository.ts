@@ -7,7 +7,7 @@ import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
 import { isBookedBy } from '../members/mergeRepository';
 import { deriveJoining, updateMember } from '../members/repository';
-import { aboutPass } from './passEntry';
+import { issuingOf } from './passEntry';
 
 export type Pass = Row<'memberships'>;
 export type Freeze = Row<'freezes'>;
@@ -46,14 +46,7 @@ export async function insertPass(tx: Tx, pass: Omit<NewRow<'memberships'>, 'id'>
     .executeTakeFirstOrThrow();
   await updateMember(tx, pass.memberId, { listed: 1 });
   await deriveJoining(tx, pass.memberId);
-  const { name: passName, origin, startsOn, endsOn } = issued;
-  await recordActivity(tx, {
-    ...aboutPass(issued),
-    what: { code: 'pass.issued', passName, origin, valid: { startsOn, endsOn } },
-    sessions: issued.remainingSessions ?? 0,
-    by,
-    at: issued.createdAt,
-  });
+  await recordActivity(tx, issuingOf(issued, by));
   return issued;
 }
 

@@ -1,5 +1,6 @@
 /** Why a payment moved mileage, given the name of what was bought. */
 export const mileage = {
+  imported: (): string => 'Brought in by an import',
   earned: (passName: string): string => `Earned on ${passName}`,
   spent: (passName: string): string => `Spent on ${passName}`,
   notBought: (passName: string): string => `Returned: ${passName} was not bought`,

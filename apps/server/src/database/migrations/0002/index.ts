@@ -6,6 +6,7 @@ import { backPay } from './backPay';
 import { changeMarks } from './changeMarks';
 import { closures } from './closures';
 import { frontDesk } from './frontDesk';
+import { imports } from './imports';
 import { jobs } from './jobs';
 import { joining } from './joining';
 import { lockedVersions } from './lockedVersions';
@@ -53,6 +54,7 @@ export const format2: Step[] = [
   ...frontDesk,
   ...messages,
   ...memberNotes,
+  ...imports,
   ...passEnds,
   ...closures,
   ...changeMarks,

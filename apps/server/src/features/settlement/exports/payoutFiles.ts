@@ -3,9 +3,9 @@ import { lastDayOf } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import type { Words } from '@facility/domain/words/index';
 import type { Pay, TransfersView, YearView } from '../payout/schemas';
-import { money, text } from './columns';
-import type { Column } from './columns';
-import { writeCsv } from './csv';
+import { money, text } from '../../../files/columns';
+import type { Column } from '../../../files/columns';
+import { writeCsv } from '../../../files/csv';
 import { listSheet, writeSheets } from './sheets';
 import { instructorColumn, periodColumns, taxColumns } from './tables';
 

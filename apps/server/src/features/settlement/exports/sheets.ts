@@ -1,8 +1,9 @@
 import type { Day } from '@facility/domain/calendar';
-import { CURRENCY_DECIMALS, toMajorUnits } from '@facility/domain/money';
+import { toMajorUnits } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import type { Cell, Row, SheetOptions } from 'write-excel-file/node';
-import type { Column } from './columns';
+import { DAY_FORMAT, moneyFormatOf } from '../../../files/columns';
+import type { Column } from '../../../files/columns';
 import type { Pages } from './contents';
 import type { WorkbookPart } from './fileParts';
 import { writeInThread } from './writeInThread';
@@ -15,12 +16,14 @@ function cellOf<Item>(column: Column<Item>, item: Item, currency: Currency): Cel
   switch (column.type) {
     case 'money': {
       const amount = column.of(item);
-      const decimals = CURRENCY_DECIMALS[currency];
-      const format = decimals > 0 ? `#,##0.${'0'.repeat(decimals)}` : '#,##0';
-      return amount === null ? null : { value: toMajorUnits(amount, currency), format };
+      return amount === null
+        ? null
+        : { value: toMajorUnits(amount, currency), format: moneyFormatOf(currency) };
     }
-    case 'day':
-      return { value: new Date(`${column.of(item)}T00:00:00Z`), format: 'yyyy-mm-dd', align: 'left' };
+    case 'day': {
+      const day = column.of(item);
+      return day === null ? null : { value: new Date(day), format: DAY_FORMAT, align: 'left' };
+    }
     default:
       return column.of(item);
   }

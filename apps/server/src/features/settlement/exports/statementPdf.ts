@@ -7,7 +7,7 @@ import type { Words } from '@facility/domain/words/index';
 import { buffer } from 'node:stream/consumers';
 import { memoized } from '../../../memoized';
 import type { StatementView } from '../schemas';
-import type { Column } from './columns';
+import type { Column } from '../../../files/columns';
 import type { PdfOrder, PdfPart } from './fileParts';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
@@ -104,8 +104,8 @@ interface Locale {
 }
 
 function textOf<Item>(column: Column<Item>, item: Item, { formatDay, currency }: Locale): string {
-  if (column.type === 'day') return formatDay(column.of(item));
   const value = column.of(item) ?? '';
+  if (column.type === 'day' && value !== '') return formatDay(String(value));
   return column.type === 'money' && typeof value === 'number' ? formatMoney(value, currency) : String(value);
 }
 

@@ -6,8 +6,8 @@ import { TAX_KINDS } from '@facility/domain/settlement/withholding';
 import type { TaxKind } from '@facility/domain/settlement/withholding';
 import type { Words } from '@facility/domain/words/index';
 import type { ExpenseView, LineView, PaymentView, StatementView, TotalsView } from '../schemas';
-import { count, day, money, text } from './columns';
-import type { Column } from './columns';
+import { count, day, money, text } from '../../../files/columns';
+import type { Column } from '../../../files/columns';
 import type { TaughtClass } from './contents';
 
 export const instructorColumn = ({ files }: Words, width = 22): Column<{ instructorName: string | null }> =>

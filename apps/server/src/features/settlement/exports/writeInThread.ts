@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import { fromSource } from '../../../installation';
+import type { Worker } from 'node:worker_threads';
+import { startThread } from '../../../files/startThread';
 import { takingTurns } from '../../../turns';
 import type { FileOrder, PartOf, ThreadMessage } from './fileParts';
 
@@ -12,19 +12,9 @@ const files = takingTurns(1);
 
 let idle: { thread: Worker; timer: NodeJS.Timeout } | undefined;
 
-function startThread(): Worker {
-  // Far above any month's need. Limits make V8 collect sooner, which keeps the process small.
-  const resourceLimits = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 };
-  const options = { resourceLimits, execArgv: [] };
-  if (!fromSource) return new Worker(new URL('fileThread.js', import.meta.url), options);
-  const source = JSON.stringify(new URL('fileThread.ts', import.meta.url));
-  const viaTsx = `import('tsx/esm/api').then(({ register }) => (register(), import(${source})))`;
-  return new Worker(viaTsx, { ...options, eval: true });
-}
-
 function takeThread(): Worker {
   clearTimeout(idle?.timer);
-  const thread = idle?.thread ?? startThread();
+  const thread = idle?.thread ?? startThread('fileThread', import.meta.url);
   idle = undefined;
   thread.ref();
   return thread;

@@ -4,7 +4,7 @@ import { assertOwnOrOperator } from '../../../http/access';
 import { because, day, done, DONE, id, line, signedAmount } from '../../../http/fields';
 import { route } from '../../../http/route';
 import { reading } from '../books';
-import { fileReply } from '../exports/fileReply';
+import { fileReply } from '../../../files/fileReply';
 import { writeTransfers, writeYear } from '../exports/payoutFiles';
 import { addAdvance, removeAdvance } from './advances';
 import { readBankAccount, setBankAccount } from './bankAccount';

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { bookings } from './bookings';
 import { closures } from './closures';
 import { facilities } from './facilities';
+import { imports } from './imports';
 import { input } from './input';
 import { passes } from './passes';
 import { pay } from './pay';
@@ -15,6 +16,7 @@ export const REFUSAL_AREAS = {
   bookings,
   closures,
   facilities,
+  imports,
   input,
   passes,
   pay,
@@ -29,6 +31,7 @@ export const refusals = {
   ...bookings,
   ...closures,
   ...facilities,
+  ...imports,
   ...input,
   ...passes,
   ...pay,

@@ -1,4 +1,4 @@
-import type { DownloadedFile } from '../../../api';
+import type { DownloadedFile } from '../api';
 
 const TIME_TO_START = 60_000;
 

@@ -1,4 +1,4 @@
-import type { FileReply } from '../../../http/route';
+import type { FileReply } from '../http/route';
 
 const MEDIA_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -1,10 +1,10 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { onSignOut } from '../../../session';
+import { onSignOut } from '../session';
 import { saveFile } from './saveFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('../../../session', () => ({ onSignOut: jest.fn() }));
+jest.mock('../session', () => ({ onSignOut: jest.fn() }));
 
 const [[signOut]] = onSignOut.mock.calls;
 

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { DownloadedFile } from '../../../api';
-import { onSignOut } from '../../../session';
+import type { DownloadedFile } from '../api';
+import { onSignOut } from '../session';
 
 const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
 

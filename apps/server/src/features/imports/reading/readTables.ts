@@ -1,0 +1,89 @@
+// From bytes to tables. The content says what a file is, since some systems name an HTML page ".xls".
+import type { Cell, Table } from '@facility/domain/imports/cells';
+import { countHeadings, TITLE_ROWS } from '@facility/domain/imports/headings';
+import { optionNamed } from '@facility/domain/imports/interview';
+import type { Interview } from '@facility/domain/imports/interview';
+import { MAX_ROWS } from '@facility/domain/imports/limits';
+import { invalid } from '@facility/domain/refusal';
+import { CsvError, parse } from 'csv-parse/sync';
+import { isUtf8 } from 'node:buffer';
+
+const unreadable = (): Error => invalid('unreadableFile', 'base64');
+
+async function readWorkbook(bytes: Buffer): Promise<Table[]> {
+  const { default: readExcelFile } = await import('read-excel-file/node');
+  const sheets = await readExcelFile(bytes).catch(() => Promise.reject(unreadable()));
+  const toCell = (value: unknown): Cell => {
+    if (value instanceof Date) return value.toJSON() ? { day: value.toJSON().slice(0, 10) } : '?';
+    return typeof value === 'number' ? value : String(value ?? '');
+  };
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(toCell)) }));
+}
+
+const SAMPLE_BYTES = 64 * 1024;
+
+/** An older encoding can only be guessed, so the operator can choose another. */
+async function decode(bytes: Buffer, interview: Interview): Promise<string> {
+  if (isUtf8(bytes) && !bytes.includes(0)) return new TextDecoder().decode(bytes);
+  const [{ analyse }, { default: iconv }] = await Promise.all([import('chardet'), import('iconv-lite')]);
+  const start = bytes.includes(0) ? 0 : bytes.findIndex((byte) => byte > 127);
+  const from = Math.max(0, start - 1024);
+  const guesses = analyse(bytes.subarray(from, from + SAMPLE_BYTES)).map(({ name }): string => name);
+  const names = [...new Set(guesses)].filter((name) => iconv.encodingExists(name));
+  const options = names.map((name) => optionNamed(name, name));
+  const encoding = interview.choice({ id: 'encoding', about: 'encoding' }, options, names[0]) ?? names[0];
+  if (!encoding) throw unreadable();
+  return iconv.decode(bytes, encoding);
+}
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+// Blank rows count too, so there is room for one after every row.
+const MOST_RECORDS = 2 * MAX_ROWS + TITLE_ROWS;
+
+const parseCsv = (text: string, delimiter: string, more: { to: number; quote?: null }): string[][] =>
+  parse(text, {
+    delimiter,
+    record_delimiter: ['\r\r\n', '\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: delimiter !== '\t',
+    ...more,
+  });
+
+/** The one that gives the most known headings, or else the most cells. */
+function separatorOf(text: string): string {
+  const scores = SEPARATORS.map((separator) => {
+    const top = parseCsv(text.slice(0, SAMPLE_BYTES), separator, { to: TITLE_ROWS, quote: null });
+    return { separator, known: Math.max(1, ...top.map(countHeadings)), cells: top.flat().length };
+  });
+  return scores.sort((a, b) => b.known - a.known || b.cells - a.cells)[0]?.separator ?? ',';
+}
+
+/** Exports, ours too, put an apostrophe before what a spreadsheet would run, or write ="0101234" to keep a zero. */
+const unescaped = (cell: string): string =>
+  cell
+    .trim()
+    .replace(/^'(?=[=+\-@＝＋－＠])/, '')
+    .replace(/^="([\d +-]*)"$/, '$1');
+
+function readCsv(text: string): Table[] {
+  try {
+    const records = parseCsv(text, separatorOf(text), { to: MOST_RECORDS + 1 });
+    if (records.length > MOST_RECORDS) throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
+    return [{ name: '', rows: records.map((record) => record.map(unescaped)) }];
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw invalid({ code: 'unreadableFile.quote', row: Number(error.records) + 1 }, 'base64');
+  }
+}
+
+export async function readTables(bytes: Buffer, interview: Interview): Promise<Table[]> {
+  if (bytes.subarray(0, 4).toString('latin1') === 'PK\x03\x04') return readWorkbook(bytes);
+  const text = await decode(bytes, interview);
+  if (text.includes('\0') || text.startsWith('%PDF')) throw unreadable();
+  if (!/^\s*<[a-z!?]/i.test(text)) return readCsv(text);
+  const tables = (await import('./readHtml')).readHtmlTables(text);
+  if (tables.length === 0) throw unreadable();
+  return tables;
+}

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import type { Db } from '../../database/database';
+
+/**
+ * The members of a batch for whom something that it made has been used: a pass booked, queued with or changed, or a
+ * new member claimed, merged or given anything. What has been voided since counts for nothing.
+ */
+export async function listUsed(
+  db: Db,
+  importId: string,
+  batch: number,
+): Promise<{ id: string; name: string }[]> {
+  const { rows } = await sql<{ id: string; name: string }>`
+    select distinct m.id, m.name from "importedRecords" made
+    join members m on m.id = made."memberId"
+    left join memberships pass on pass.id = made."membershipId" and pass.state <> 'voided'
+    where made."importId" = ${importId} and made.batch = ${batch} and (
+      pass."memberId" <> m.id or pass.state <> 'active'
+      or exists (select 1 from activity a
+        where a."memberId" = m.id and a."membershipId" = pass.id and a.kind <> 'pass.issued')
+      or exists (select 1 from waitlist w where w."membershipId" = pass.id)
+      or (made."isNewMember" = 1 and (
+        m."userId" is not null or m."mergedInto" is not null
+        or exists (select 1 from members other where other."mergedInto" = m.id)
+        or exists (select 1 from payments p where p."memberId" = m.id)
+        or exists (select 1 from coupons c where c."memberId" = m.id)
+        or exists (select 1 from "mileageEntries" e where e."memberId" = m.id and coalesce(e.cause, '') <> 'imported')
+        or exists (select 1 from memberships other
+          left join "importedRecords" also on also."membershipId" = other.id
+          where other."memberId" = m.id and other.state <> 'voided' and coalesce(also."importId", '') <> ${importId}))))`.execute(
+    db,
+  );
+  return rows;
+}
+
+/** Of these pass types and levels, the ones that somebody holds. */
+export async function listHeld(db: Db, facilityId: string, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const levels = db
+    .selectFrom('members')
+    .select('levelId as id')
+    .where('facilityId', '=', facilityId)
+    .where('levelId', 'in', ids)
+    .$narrowType<{ id: string }>();
+  const held = await db
+    .selectFrom('memberships')
+    .select('passTypeId as id')
+    .where('facilityId', '=', facilityId)
+    .where('passTypeId', 'in', ids)
+    .where('state', '<>', 'voided')
+    .union(levels)
+    .execute();
+  return held.map(({ id }) => id);
+}

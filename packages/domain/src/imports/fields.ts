@@ -1,0 +1,34 @@
+/** What a column can hold. */
+export const FIELDS = [
+  'name',
+  'firstName',
+  'lastName',
+  'phone',
+  'email',
+  'otherContacts',
+  'kioskPhone',
+  'memberRef',
+  'notes',
+  'level',
+  'mileage',
+  'passName',
+  'status',
+  'startsOn',
+  'endsOn',
+  'totalSessions',
+  'remainingSessions',
+  'usedSessions',
+  'totalDays',
+  'price',
+  'currency',
+  'freezes',
+  'passRef',
+] as const;
+
+export type Field = (typeof FIELDS)[number];
+
+/** What each column holds, in the file's order. Null is not imported. */
+export type Columns = (Field | null)[];
+
+/** Several columns can hold these. */
+export const REPEATABLE: readonly Field[] = ['phone', 'email', 'otherContacts', 'notes'];

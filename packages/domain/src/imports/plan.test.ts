@@ -1,0 +1,206 @@
+import { expect, test } from 'vitest';
+import { codeOf, ENGLISH } from '../words';
+import { FIELDS } from './fields';
+import { matchColumns } from './headings';
+import { Interview } from './interview';
+import { planImport } from './plan';
+
+const PLACE = {
+  today: '2027-03-01',
+  timeZone: 'Asia/Seoul',
+  currency: 'KRW',
+  country: 'KR',
+  passTypes: [],
+  classTypes: [],
+};
+
+function plan(rows, { answers = {}, ...place } = {}) {
+  const interview = new Interview(answers);
+  const cells = rows.map((row) => (typeof row === 'string' ? row.split('|') : row));
+  const read = planImport([{ name: '', rows: cells }], { ...PLACE, ...place }, interview);
+  const open = interview.questions.filter(({ answer }) => answer === null).map(({ id }) => id);
+  const outcomes = read.rows.map(({ outcome, problems }) =>
+    problems[0] ? codeOf(problems[0].reason) : outcome,
+  );
+  return { ...read, open, outcomes, passes: read.people.flatMap(({ passes }) => passes) };
+}
+
+const USUAL = {
+  Name: 'Ana',
+  Pass: 'Ten',
+  Start: '2027-01-05',
+  End: '2027-06-30',
+  'Total sessions': '10',
+  'Sessions left': '4',
+  Price: '1000',
+};
+
+/** A row for each of the changes, and a column that is changed to null is left out. */
+function withCells(changes, options) {
+  const rows = [changes].flat().map((change, index) => ({ ...USUAL, Name: `Ana ${index}`, ...change }));
+  const headings = Object.keys(rows[0]).filter((heading) => rows[0][heading] !== null);
+  return plan([headings, ...rows.map((row) => headings.map((heading) => row[heading] ?? ''))], options);
+}
+
+test('each heading of our own files is matched to its field', () => {
+  expect(matchColumns(FIELDS.map((field) => ENGLISH.imports.fields[field]))).toEqual(FIELDS);
+});
+
+test.each([
+  ...[
+    '2027.2.24',
+    '2027. 2. 24.',
+    '24.02.2027',
+    '2/24/2027',
+    'Feb 24, 2027',
+    '24-Feb-27',
+    '2027년 2월 24일',
+    '27년 2월 24일',
+  ],
+  ...[
+    '20270224',
+    '2027-02-24 00:00:00',
+    '2/24/2027 12:00 AM',
+    '2027-02-24 (수)',
+    '2027-02-23T15:00:00Z',
+    '2/24/27',
+    '46442',
+  ],
+  ...[46442, { day: '2027-02-24' }],
+])('%j is 24 February 2027', (Start) => {
+  expect(withCells({ Start }).passes).toMatchObject([{ startsOn: '2027-02-24' }]);
+});
+
+test('the order of day and month is taken from any date that settles it, and is otherwise asked', () => {
+  const startOf = (...given) => withCells(...given).passes[0].startsOn;
+  expect(startOf({ Start: '1/2/2027', End: '6/30/2027' })).toBe('2027-01-02');
+  expect(startOf({ Start: '1/2/2027', End: '30/6/2027' })).toBe('2027-02-01');
+  expect(startOf({ Start: '27.02.01', End: '2027.6.30' })).toBe('2027-02-01');
+  const unsettled = { Start: '1/2/2027', End: '6/7/2027' };
+  expect(withCells(unsettled)).toMatchObject({ open: ['dateOrder'], outcomes: ['waiting'] });
+  expect(startOf(unsettled, { answers: { dateOrder: 'monthFirst' } })).toBe('2027-01-02');
+  expect(withCells({ Start: '15.01.27', End: '14.07.27' }).open).toEqual(['shortDateOrder']);
+
+  const mixed = [{ End: '30/6/2027' }, { End: '6/30/2027' }];
+  expect(withCells(mixed).open).toEqual(['dateOrder']);
+  expect(withCells(mixed, { answers: { dateOrder: 'dayFirst' } }).outcomes).toEqual([
+    'read',
+    'dateInOtherOrder',
+  ]);
+});
+
+test.each([
+  [{ Price: '1.150,50 €' }, 'EUR', 115_050],
+  [{ Price: 1150.1 }, 'EUR', 115_010],
+  [{ Price: '₩900,000' }, 'KRW', 900_000],
+  [{ Price: null, '금액 (만원)': '90' }, 'KRW', 900_000],
+])('%j in %s is %i', (cells, currency, value) => {
+  expect(withCells(cells, { currency }).passes).toMatchObject([{ value }]);
+});
+
+test.each([
+  [{ Price: 33.333 }, 'tooManyDecimals.amount'],
+  [{ Price: '$180' }, 'otherCurrency'],
+  [{ Currency: 'JPY' }, 'otherCurrency'],
+  [{ Price: '-5' }, 'negativePrice'],
+  [{ 'Sessions left': '11' }, 'balanceTooLarge'],
+  [{ 'Sessions left': '' }, 'balanceMissing.row'],
+  [{ 'Sessions left': '', 'Total sessions': '', Pass: '10 Class Pack' }, 'balanceMissing.row'],
+  [{ 'Sessions left': 'Unlimited' }, 'countsDisagree'],
+  [{ End: '2026-06-30' }, 'datesReversed'],
+  [{ End: '2072-06-30' }, 'passTooLong'],
+  [{ End: '2027-02-30' }, 'noSuchDate'],
+  [{ End: '2027-02-20', Status: 'Hold' }, 'holdHasLapsed'],
+  [{ Phone: '1.04E+09' }, 'badPhone.rounded'],
+  [{ Name: '' }, 'nameMissing'],
+  [{ Name: 'J\ufffdrgen' }, 'garbledText'],
+  [{ Freezes: '2027-07-01 ~ 2027-07-05' }, 'badFreezes'],
+  [{ End: '2027-02-28' }, 'leftOut'],
+  [{ 'Sessions left': '0' }, 'leftOut'],
+  [{ Status: '양도' }, 'leftOut'],
+  [{ Status: '만료 예정' }, 'read'],
+])('%j gives %s', (cells, outcome) => {
+  expect(withCells(cells).outcomes).toEqual([outcome]);
+});
+
+test('what the file lacks is asked, or comes with a notice from the pass type of that name', () => {
+  const lacking = { 'Total sessions': null, Price: null, End: null, Status: 'Cancelled' };
+  expect(withCells(lacking).open).toEqual(['status:cancelled', 'size:ten', 'days:ten', 'price:ten']);
+  const read = [{ totalSessions: 12, remainingSessions: 4, value: 600, endsOn: '2027-04-04' }];
+  const answers = { 'status:cancelled': 'running', 'size:ten': 12, 'days:ten': 90, 'price:ten': 600 };
+  expect(withCells(lacking, { answers })).toMatchObject({ open: [], passes: read });
+  expect(withCells(lacking, { answers: { ...answers, 'size:ten': 1.5 } }).open).toEqual(['size:ten']);
+
+  const passTypes = [{ name: 'TEN', kind: 'sessions', sessions: 12, days: 90, price: 600 }];
+  const known = withCells({ ...lacking, Status: null }, { passTypes });
+  expect(known).toMatchObject({ open: [], passes: read, passTypes: [] });
+  expect(known.rows[0].notices.map(codeOf)).toEqual(['sizeAssumed', 'lastDayAssumed', 'priceAssumed']);
+});
+
+test('a size follows from the sessions used, and two columns of prices are asked about', () => {
+  expect(withCells({ 'Total sessions': null, Used: '6' }).passes).toMatchObject([{ totalSessions: 10 }]);
+  expect(withCells({ Paid: '400' }).open).toEqual(['column:price']);
+  expect(withCells({ Paid: '400' }, { answers: { 'column:price': '7' } }).passes).toMatchObject([
+    { value: 400 },
+  ]);
+});
+
+test.each([
+  ['First name|Last name', 'Dana|Sample', 'Dana Sample'],
+  ['Name|Surname', 'Dana|Sample', 'Dana Sample'],
+  ['Name|Surname', 'Dana Sample|Sample', 'Dana Sample'],
+  ['Name|Surname', 'Leela|Lee', 'Leela Lee'],
+  ['성|이름', '김|샘플', '김샘플'],
+  ['Name|Phone', 'Sample, Dana|-', 'Dana Sample'],
+  ['Name|Phone', 'Dana Sample, Jr.|', 'Dana Sample, Jr.'],
+])('%s of %s is %s', (headings, row, name) => {
+  expect(plan([headings, row]).people).toMatchObject([{ name }]);
+});
+
+test('titles, totals, repeated headings and remarks are passed over, and a row with a cell too many is not read', () => {
+  const rows = [
+    'Members||',
+    '||',
+    'Name|Phone|Price',
+    'Ana||5',
+    'NAME|PHONE|PRICE',
+    'Bo||900|000',
+    'Total||5',
+    '||5',
+    'Printed: today||',
+  ];
+  expect(plan(rows).outcomes).toEqual([
+    'read',
+    'passedOver',
+    'tooManyCells',
+    'passedOver',
+    'passedOver',
+    'passedOver',
+  ]);
+});
+
+test('a list with no headings loses no row', () => {
+  expect(
+    plan(['Ana|010-4000-0001', 'Bo|010-4000-0002'], { answers: { 'column:name': '0' } }).people,
+  ).toHaveLength(2);
+});
+
+test('a name and a contact make a person, and rows with no contact match on name, pass and dates', () => {
+  const { people, outcomes } = withCells([
+    { Name: 'Ana', Phone: '1040000001', Email: '', Level: 'Gold' },
+    { Name: 'ANA', Email: 'a@example.com', Pass: 'Other' },
+    { Name: 'Ana', Phone: '+82 10-4000-0001', Email: 'A@example.com' },
+    { Name: 'Ana', Phone: '010-4000-0001', Pass: 'Third', Level: 'Silver' },
+    { Name: 'Child', Phone: '010-4000-0001' },
+    { Name: 'Ana', Phone: '010-4000-0002' },
+    ...[{ Name: 'Bo' }, { Name: 'Bo' }, { Name: 'Bo', Pass: 'Other' }],
+  ]);
+  expect(people.map(({ rows, passes }) => [rows, passes.length])).toEqual([
+    [[2, 3, 4], 2],
+    [[6], 1],
+    [[7], 1],
+    [[8, 9], 1],
+    [[10], 1],
+  ]);
+  expect(outcomes.slice(2, 4)).toEqual(['repeated', 'rowsDisagree']);
+});
