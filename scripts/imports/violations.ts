@@ -53,7 +53,7 @@ const LAYERS: IForbiddenRuleType[] = [
   {
     name: 'domain-has-no-io-or-framework',
     from: { path: DOMAIN, pathNot: TESTS },
-    to: { pathNot: [DOMAIN, 'node_modules/(moment-timezone|libphonenumber-js)/'] },
+    to: { pathNot: [DOMAIN, 'node_modules/(moment-timezone|libphonenumber-js|es-hangul)/'] },
   },
 ];
 

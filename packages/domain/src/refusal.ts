@@ -34,12 +34,12 @@ export class Refusal extends Error {
     readonly reason: Reason,
     readonly extras: RefusalExtras = {},
   ) {
-    super(say(ENGLISH.refusals, reason));
+    super(say(ENGLISH.refusals, reason, ENGLISH.formats));
     this.code = codeOf(reason).replace(/\..*/, '');
   }
 
   wordedIn(words: Words): string {
-    return say(words.refusals, this.reason);
+    return say(words.refusals, this.reason, words.formats);
   }
 }
 

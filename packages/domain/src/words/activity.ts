@@ -1,9 +1,9 @@
+import type { Formats } from '../formats';
 import type { NameOf } from './activityValues';
-import { activity, withReason } from './en/activity';
+import { ENGLISH } from './index';
+import type { Words } from './index';
 
-export const ENGLISH_ACTIVITY = { activity, withReason };
-
-type Sentences = typeof activity;
+type Sentences = Words['activity'];
 
 export type ActivityKind = keyof Sentences;
 
@@ -17,9 +17,9 @@ export interface Reader {
   isStaff: boolean;
 }
 
-export function wordActivity(what: Activity, { nameOf, isStaff }: Reader, words = ENGLISH_ACTIVITY): string {
-  const sentence: (values: never, names: NameOf) => string = words.activity[what.code];
-  const said = sentence(what as never, nameOf);
+export function wordActivity(what: Activity, { nameOf, isStaff }: Reader, words = ENGLISH): string {
+  const sentence: (values: never, formats: Formats, names: NameOf) => string = words.activity[what.code];
+  const said = sentence(what as never, words.formats, nameOf);
   return isStaff && what.reason ? words.withReason(said, what.reason) : said;
 }
 

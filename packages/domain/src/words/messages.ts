@@ -1,13 +1,10 @@
 // An alert tells one person one thing. A message is all of one action's alerts to one person.
-import { ENGLISH_ACTIVITY, wordActivity } from './activity';
+import { wordActivity } from './activity';
 import type { Activity } from './activity';
 import type { NameOf } from './activityValues';
 import type { Worded } from './en/messages';
 import { ENGLISH } from './index';
 import type { Words } from './index';
-
-export type MessageWords = Words & typeof ENGLISH_ACTIVITY;
-export const ENGLISH_MESSAGES: MessageWords = { ...ENGLISH, ...ENGLISH_ACTIVITY };
 
 type NewsSentences = Words['messages']['news'];
 
@@ -21,7 +18,7 @@ export const ALERT_KINDS = Object.keys({
 }) as AlertKind[];
 
 export type News = {
-  [Code in NewsKind]: { code: Code } & (Parameters<NewsSentences[Code]> extends [infer Values]
+  [Code in NewsKind]: { code: Code } & (Parameters<NewsSentences[Code]> extends [infer Values, ...unknown[]]
     ? Values
     : unknown);
 }[NewsKind];
@@ -36,8 +33,8 @@ function nameIn(entry: Activity): string {
   return from instanceof Object && 'className' in from ? String(from.className) : '';
 }
 
-function wordAlert(told: Told, nameOf: NameOf, words: MessageWords): Worded {
-  if (!('entry' in told)) return words.messages.news[told.code](told as never);
+function wordAlert(told: Told, nameOf: NameOf, words: Words): Worded {
+  if (!('entry' in told)) return words.messages.news[told.code](told as never, words.formats);
   return {
     title: words.messages.entryTitles[told.code]({ name: nameIn(told.entry) }),
     text: wordActivity(told.entry, { nameOf, isStaff: false }, words),
@@ -57,7 +54,7 @@ export interface WordedMessage {
 
 export function wordMessage(
   alerts: readonly [{ told: Told }, ...{ told: Told }[]],
-  { nameOf, words, mostLines }: { nameOf: NameOf; words: MessageWords; mostLines: number },
+  { nameOf, words, mostLines }: { nameOf: NameOf; words: Words; mostLines: number },
 ): WordedMessage {
   const lead = leadOf(alerts);
   const { title, text } = wordAlert(lead.told, nameOf, words);

@@ -1,5 +1,5 @@
-import { ENGLISH_MESSAGES } from '@facility/domain/words/messages';
-import type { MessageWords } from '@facility/domain/words/messages';
+import { ENGLISH } from '@facility/domain/words/index';
+import type { Words } from '@facility/domain/words/index';
 import type { Db } from '../../database/database';
 
 interface Reader {
@@ -10,5 +10,4 @@ interface Reader {
 }
 
 /** The one place that chooses the language of a message, in the inbox and when it is sent. */
-export const wordsFor: (db: Db, reader: Reader) => Promise<MessageWords> = () =>
-  Promise.resolve(ENGLISH_MESSAGES);
+export const wordsFor: (db: Db, reader: Reader) => Promise<Words> = () => Promise.resolve(ENGLISH);

@@ -18,11 +18,16 @@ const answer =
     const { database } = context;
     const key = String(query.key);
     const stop = readKey(context, key);
-    const { stopPage } = (await wordsFor(database.db, { userId: null, facilityId: stop?.source })).messages;
+    const { messages, formats } = await wordsFor(database.db, { userId: null, facilityId: stop?.source });
+    const { stopPage } = messages;
     reply.type(HTML).header('cache-control', 'no-store');
     if (!stop) {
       reply.code(404);
-      return plainPage(stopPage.badLink, `<p>${escapeHtml(stopPage.badLinkHint)}</p>`, stopPage.language);
+      return plainPage(
+        stopPage.badLink,
+        `<p>${escapeHtml(stopPage.badLinkHint)}</p>`,
+        formats.locale.language,
+      );
     }
     const { contactHash, source } = stop;
     if (turn)
@@ -37,7 +42,7 @@ const answer =
     return plainPage(
       title,
       `<p>${escapeHtml(text)}</p>${form}<button>${escapeHtml(button)}</button></form>`,
-      stopPage.language,
+      formats.locale.language,
     );
   };
 

@@ -18,7 +18,7 @@ import { assertDraft, readPart } from './draft';
 import type { ImportSummary, ImportView, RowView } from './schemas';
 
 export function wordProblem(words: Words, { field, text, reason }: Problem): string {
-  const cause = say(words.refusals, reason);
+  const cause = say(words.refusals, reason, words.formats);
   return field ? words.imports.problem({ field, text, cause }) : cause;
 }
 
@@ -40,7 +40,7 @@ function toRowView(words: Words, read: ShownRow, known: Record<'members' | 'pass
     })),
     notices: read.notices.map((notice) => ({
       code: codeOf(notice),
-      message: say(words.imports.notices, notice),
+      message: say(words.imports.notices, notice, words.formats),
     })),
     text: excerptOf(cells.filter(Boolean).join(' · '), 120),
   };
@@ -86,8 +86,11 @@ export async function readImport(db: Db, words: Words, facility: Facility, id: s
       questions: questions.map(({ about, options, ...question }) => ({
         ...question,
         code: codeOf(about),
-        message: say(words.imports.questions, about),
-        options: options.map(({ value, label }) => ({ value, label: say(words.imports.options, label) })),
+        message: say(words.imports.questions, about, words.formats),
+        options: options.map(({ value, label }) => ({
+          value,
+          label: say(words.imports.options, label, words.formats),
+        })),
       })),
       newPassTypes,
       newLevels,

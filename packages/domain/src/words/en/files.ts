@@ -1,8 +1,8 @@
 // What a locked month's files say, beside the statement's own words in `pay`.
-import { formatDate, formatMonth } from '../../calendar';
-import type { Day, Month } from '../../calendar';
+import type { Month } from '../../calendar';
 import type { Currency } from '../../money';
 import type { PaymentMethod } from '../../vocabulary';
+import { monthName } from './phrases';
 
 const methods: Record<PaymentMethod, string> = {
   app: 'In the app',
@@ -12,8 +12,6 @@ const methods: Record<PaymentMethod, string> = {
 };
 
 export const files = {
-  language: 'en',
-  day: formatDate,
   sheets: {
     summary: 'Summary',
     lines: 'Lines',
@@ -80,18 +78,18 @@ export const files = {
     credits.map(({ instructorName, pct }) => `${instructorName ?? ''} ${pct}%`).join(', '),
   sale: 'Sale',
   refund: (saleMonth: Month | null): string =>
-    saleMonth ? `Refund, sold in ${formatMonth(saleMonth)}` : 'Refund of a carried-over pass',
-  workbookTitle: (facilityName: string, month: Month): string => `${facilityName}: ${formatMonth(month)}`,
+    saleMonth ? `Refund, sold in ${monthName(saleMonth)}` : 'Refund of a carried-over pass',
+  workbookTitle: (facilityName: string, month: Month): string => `${facilityName}: ${monthName(month)}`,
   amountsIn: (currency: Currency): string => `Amounts in ${currency}`,
   pdf: {
     title: (instructorName: string, month: Month, facilityName: string): string =>
-      `${instructorName} · ${formatMonth(month)} · ${facilityName}`,
-    heading: (month: Month): string => `Pay statement for ${formatMonth(month)}`,
+      `${instructorName} · ${monthName(month)} · ${facilityName}`,
+    heading: (month: Month): string => `Pay statement for ${monthName(month)}`,
     classesHeld: 'Classes held',
     classesAssisted: 'Assisted',
     netSales: 'Net sales',
     locked: 'Locked',
-    lockedBy: (day: Day, author: string): string => `${formatDate(day)} by ${author}`,
+    lockedBy: (date: string, author: string): string => `${date} by ${author}`,
     noLines: 'No pay rule or adjustment in this month.',
     payout: 'Payout',
     payments: 'Sales and refunds',

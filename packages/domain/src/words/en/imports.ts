@@ -1,5 +1,5 @@
-import { formatDate } from '../../calendar';
 import type { Day } from '../../calendar';
+import type { Formats } from '../../formats';
 import type { Field } from '../../imports/fields';
 import { formatMoney } from '../../money';
 import type { Money, Named } from '../values';
@@ -7,8 +7,8 @@ import { IMPORT_FIELDS } from './importFields';
 
 const order =
   (words: string) =>
-  ({ day }: { day: Day | undefined }): string =>
-    day ? `${words}: ${formatDate(day)}` : words;
+  ({ day }: { day: Day | undefined }, formats: Formats): string =>
+    day ? `${words}: ${formats.date(day)}` : words;
 
 export const imports = {
   fields: IMPORT_FIELDS,

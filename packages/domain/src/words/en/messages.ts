@@ -1,7 +1,7 @@
-import { formatMonth } from '../../calendar';
 import type { Month } from '../../calendar';
 import type { ClosedDays } from '../../closures';
-import { onDays } from './phrases';
+import { onDays, monthName } from './phrases';
+import type { Formats } from '../../formats';
 
 /** The class, as the reader knew it, or the pass. */
 interface Named {
@@ -38,14 +38,14 @@ const news = {
     title: 'Something was reported',
     text: 'Judge it under Settings › Administration.',
   }),
-  closed: (days: ClosedDays): Worded => ({
-    title: `We are closed ${onDays(days)}`,
+  closed: (days: ClosedDays, formats: Formats): Worded => ({
+    title: `We are closed ${onDays(days, formats)}`,
     text: days.extendsPasses
       ? 'Nothing can be booked then, and bookings are given back. Passes are extended by the days that they lose.'
       : 'Nothing can be booked then, and bookings are given back.',
   }),
-  reopened: (days: ClosedDays): Worded => ({
-    title: `We are open ${onDays(days)} after all`,
+  reopened: (days: ClosedDays, formats: Formats): Worded => ({
+    title: `We are open ${onDays(days, formats)} after all`,
     text: days.extendsPasses
       ? 'Bookings that were cancelled stay cancelled, so please book again. Passes are no longer extended for those days.'
       : 'Bookings that were cancelled stay cancelled, so please book again.',
@@ -56,7 +56,7 @@ const news = {
   }),
   reply: (): Worded => ({ title: 'You have a reply', text: 'Read the answer to your inquiry in the app.' }),
   statementLocked: ({ month }: { month: Month }): Worded => ({
-    title: `Your statement for ${formatMonth(month)} is ready`,
+    title: `Your statement for ${monthName(month)} is ready`,
     text: 'The month is locked. Read your statement in the app.',
   }),
 };
@@ -71,7 +71,6 @@ type StopPage = Worded & { button: string };
 
 /** The page behind the link in an e-mail. */
 const stopPage = {
-  language: 'en',
   server: 'Facility Booking',
   on: ({ name }: Named): StopPage => ({
     title: `Messages from ${name} are on`,

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { payoutOf, payoutSteps } from '../../settlement/payout';
-import { pay } from './pay';
+import { ENGLISH } from '../index';
 
-const { lineWords, stepWords } = pay;
+const { lineWords, stepWords } = ENGLISH.pay;
 
 const SEPTEMBER = { month: '2026-09', currency: 'KRW' };
 const ruleLine = (rule, quantity, conditionMet = true) =>

@@ -1,5 +1,5 @@
 // A statement in words. The screens and the exported files all take them from here, so they cannot disagree.
-import { formatDate, formatMonth, lastDayOf } from '../../calendar';
+import { lastDayOf } from '../../calendar';
 import type { Month } from '../../calendar';
 import { formatMoney } from '../../money';
 import type { Currency } from '../../money';
@@ -11,6 +11,8 @@ import type { PayoutStep } from '../../settlement/payout';
 import type { PayRuleKind, PayRuleTerms } from '../../settlement/payRule';
 import type { TaxKind } from '../../settlement/withholding';
 import { ruleSentence, SALES_OF_KIND } from './payRules';
+import type { Formats } from '../../formats';
+import { monthName } from './phrases';
 
 const RULE_TITLES: Record<PayRuleKind, string> = {
   base: 'Base pay',
@@ -114,15 +116,15 @@ function ruleWorking(rule: PayRuleTerms, quantity: number, { month, currency }: 
 }
 
 /** Tells apart the two lines of a rule whose rate changed during the month. */
-function partOfMonth({ startsOn, endsOn }: PayRuleTerms, month: Month): string {
-  const from = startsOn > `${month}-01` ? ` from ${formatDate(startsOn)}` : '';
-  const until = endsOn !== undefined && endsOn < lastDayOf(month) ? ` until ${formatDate(endsOn)}` : '';
+function partOfMonth({ startsOn, endsOn }: PayRuleTerms, month: Month, formats: Formats): string {
+  const from = startsOn > `${month}-01` ? ` from ${formats.date(startsOn)}` : '';
+  const until = endsOn !== undefined && endsOn < lastDayOf(month) ? ` until ${formats.date(endsOn)}` : '';
   return from || until ? `,${from}${until}` : '';
 }
 
-function refundBasis({ memberName, passName, saleMonth, day }: NamedRefund): string {
-  const sold = saleMonth ? `, sold in ${formatMonth(saleMonth)}` : '';
-  return `${person(memberName)}’s ${passName}${sold}, refunded on ${formatDate(day)}`;
+function refundBasis({ memberName, passName, saleMonth, day }: NamedRefund, formats: Formats): string {
+  const sold = saleMonth ? `, sold in ${monthName(saleMonth)}` : '';
+  return `${person(memberName)}’s ${passName}${sold}, refunded on ${formats.date(day)}`;
 }
 
 const refundWorking = ({ pct }: PayRuleTerms, quantity: number, currency: Currency): string =>
@@ -139,7 +141,7 @@ function backPayWorking({ was, now }: BackPayWorking, period: Period): string {
   return `${after || 'Nothing'}${before ? `, in place of ${before}` : ''}`;
 }
 
-function lineWords(line: NamedLine, period: Period): LineWords {
+function lineWords(line: NamedLine, period: Period, formats: Formats): LineWords {
   const money = (amount = 0): string => formatMoney(amount, period.currency);
   switch (line.type) {
     case 'rule': {
@@ -151,36 +153,36 @@ function lineWords(line: NamedLine, period: Period): LineWords {
       return {
         title: ruleTitle(rule),
         working: working + (line.conditionMet ? '' : unmet),
-        basis: ruleSentence(rule, period.currency) + partOfMonth(rule, period.month),
+        basis: ruleSentence(rule, period.currency) + partOfMonth(rule, period.month, formats),
       };
     }
     case 'refund':
       return {
         title: 'Commission taken back',
         working: refundWorking(line.rule, line.quantity, period.currency),
-        basis: refundBasis(line.refund),
+        basis: refundBasis(line.refund, formats),
       };
     case 'teamRefund':
       return {
         title: 'Team commission taken back',
         working: refundWorking(line.rule, line.quantity, period.currency),
-        basis: `A refund of one of the team’s sales of ${formatMonth(line.saleMonth)}`,
+        basis: `A refund of one of the team’s sales of ${monthName(line.saleMonth)}`,
       };
     case 'adjustment': {
       const { reason, backPay, authorName, day, correctsMonth } = line.adjustment;
-      const corrects = correctsMonth ? `, to correct ${formatMonth(correctsMonth)}` : '';
+      const corrects = correctsMonth ? `, to correct ${monthName(correctsMonth)}` : '';
       const month = correctsMonth ?? period.month;
       return {
-        title: backPay ? `Back pay for ${formatMonth(month)}` : 'Adjustment',
+        title: backPay ? `Back pay for ${monthName(month)}` : 'Adjustment',
         working: backPay ? backPayWorking(backPay, { ...period, month }) : reason,
-        basis: `Added by ${author(authorName)} on ${formatDate(day)}${corrects}`,
+        basis: `Added by ${author(authorName)} on ${formats.date(day)}${corrects}`,
       };
     }
     case 'reversal':
       return {
         title: 'Adjustment reversed',
         working: `${money(-line.adjustment.amount)} × ${money(-line.quantity)} refunded ÷ ${money(line.saleAmount)}`,
-        basis: `${refundBasis(line.refund)}. The adjustment was: ${line.adjustment.reason}`,
+        basis: `${refundBasis(line.refund, formats)}. The adjustment was: ${line.adjustment.reason}`,
       };
   }
 }
@@ -196,9 +198,13 @@ const STEPS: Record<Exclude<PayoutStep['code'], 'tax' | 'advance'>, { label: str
   toTransfer: { label: 'To transfer' },
 };
 
-function stepWords(step: PayoutStep, currency: Currency): { label: string; working?: string } {
+function stepWords(
+  step: PayoutStep,
+  currency: Currency,
+  formats: Formats,
+): { label: string; working?: string } {
   if (step.code === 'advance') {
-    const day = formatDate(step.advance.paidOn);
+    const day = formats.date(step.advance.paidOn);
     return step.amount < 0
       ? { label: 'Advance', working: `Handed over on ${day}` }
       : { label: 'Advance paid back', working: `Received on ${day}` };

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import type { PayRuleTerms } from '../../settlement/payRule';
+import { ENGLISH } from '../index';
 import { bandedSentence, rulePeriod, ruleSentence } from './payRules';
 
 const startsOn = '2026-09-01';
@@ -81,7 +82,7 @@ it('words a table as one sentence, with the whole rate of each band', () => {
 });
 
 it('words the days in force', () => {
-  expect(rulePeriod({ kind: 'base', startsOn, endsOn: '2026-12-31' })).toBe(
+  expect(rulePeriod({ kind: 'base', startsOn, endsOn: '2026-12-31' }, ENGLISH.formats)).toBe(
     'from Sep 1, 2026 to Dec 31, 2026',
   );
 });

@@ -1,4 +1,3 @@
-import { formatDate } from '../../calendar';
 import { formatMoney } from '../../money';
 import type { Currency } from '../../money';
 import type { PayRuleTerms, SaleKind } from '../../settlement/payRule';
@@ -6,6 +5,7 @@ import type { Withholding } from '../../settlement/withholding';
 import type { BandedRule } from '../../payRules/bands';
 import type { NamedRate } from '../../payRules/names';
 import type { Days } from '../../payRules/spans';
+import type { Formats } from '../../formats';
 
 export const listOf = (items: readonly string[], joiner: 'and' | 'or'): string =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} ${joiner} ${items.at(-1)}` : items.join('');
@@ -106,8 +106,8 @@ export const ruleSentence = (
 ): string => bandedSentence({ terms: rule, higherBands: [] }, currency, rule.classTypeNames, rule.teamNames);
 
 /** "from Sep 1, 2026", "from Sep 1, 2026 to Sep 30, 2026". */
-export const rulePeriod = ({ startsOn, endsOn }: Days): string =>
-  `from ${formatDate(startsOn)}${endsOn ? ` to ${formatDate(endsOn)}` : ''}`;
+export const rulePeriod = ({ startsOn, endsOn }: Days, formats: Formats): string =>
+  `from ${formats.date(startsOn)}${endsOn ? ` to ${formats.date(endsOn)}` : ''}`;
 
 export function withholdingSentence(withholding: Withholding): string {
   switch (withholding.kind) {
@@ -120,4 +120,4 @@ export function withholdingSentence(withholding: Withholding): string {
   }
 }
 
-export const payRules = { bandedSentence, rateSentence, ruleSentence, rulePeriod, withholdingSentence };
+export const payRules = { bandedSentence, rateSentence, ruleSentence, withholdingSentence };

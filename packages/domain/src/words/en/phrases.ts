@@ -1,22 +1,28 @@
 // Parts that several English sentences share.
-import { formatDate } from '../../calendar';
-import type { Day } from '../../calendar';
+import type { Day, Month } from '../../calendar';
+import { formatsFor } from '../../formats';
+import type { Formats } from '../../formats';
+import { PLAIN_ENGLISH } from '../../locale';
 import type { DayRange } from '../../passes/status';
 import type { PayRuleField } from '../../settlement/payRule';
 import type { LocalTime } from '../values';
 
+/** "September 2026", wherever English is read. */
+export const monthName: (month: Month) => string = formatsFor(PLAIN_ENGLISH).month;
+
 /** "Sep 15, 2026 at 10:00". */
-export const when = ({ day, time }: LocalTime): string => `${formatDate(day)} at ${time}`;
+export const when = ({ day, time }: LocalTime, formats: Formats): string =>
+  `${formats.date(day)} at ${formats.time(time)}`;
 
 /** "at 10:00", with the day unless it is today. */
-export const atTime = ({ day, time }: LocalTime, today: Day): string =>
-  day === today ? `at ${time}` : `at ${time} on ${formatDate(day)}`;
+export const atTime = ({ day, time }: LocalTime, today: Day, formats: Formats): string =>
+  day === today ? `at ${formats.time(time)}` : `at ${formats.time(time)} on ${formats.date(day)}`;
 
 /** "from Sep 15, 2026 to Sep 18, 2026", or "on Sep 15, 2026". */
-export const onDays = ({ startsOn, endsOn }: DayRange): string =>
+export const onDays = ({ startsOn, endsOn }: DayRange, formats: Formats): string =>
   startsOn === endsOn
-    ? `on ${formatDate(startsOn)}`
-    : `from ${formatDate(startsOn)} to ${formatDate(endsOn)}`;
+    ? `on ${formats.date(startsOn)}`
+    : `from ${formats.date(startsOn)} to ${formats.date(endsOn)}`;
 
 /** A wait, rounded up. */
 export function inWords(seconds: number): string {

@@ -34,7 +34,7 @@ function drawHeading(setter: Typesetter, title: string, rows = 2): void {
 
 function drawMasthead(
   setter: Typesetter,
-  { files, pay }: Words,
+  { files, pay, formats }: Words,
   { facilityName, statement }: PdfOrder,
 ): void {
   const { instructorName, month, currency, payable, heldClasses, assistedClasses, netSales, lock } =
@@ -57,7 +57,7 @@ function drawMasthead(
     runs: [note(label), { text, size: 10 }],
     share,
   });
-  const locked = lock ? files.pdf.lockedBy(lock.day, pay.author(lock.byName)) : '';
+  const locked = lock ? files.pdf.lockedBy(formats.date(lock.day), pay.author(lock.byName)) : '';
   drawRow(
     setter,
     [
@@ -136,17 +136,17 @@ function drawList<Item>(
 /** Dated at the lock, so that every download has the same bytes. */
 export function drawStatement(words: Words, order: PdfOrder, parts: PdfPart[]): Promise<Buffer> {
   const { facilityName, statement } = order;
-  const { files } = words;
+  const { files, formats } = words;
   const title = files.pdf.title(statement.instructorName, statement.month, facilityName);
   const pdf = new StampingDocument({
     size: 'A4',
     margin: MARGIN,
-    lang: files.language,
+    lang: formats.locale.language,
     bufferPages: true,
     info: { Title: title, CreationDate: new Date(statement.lock?.at ?? 0) },
   });
   const setter = new Typesetter(pdf);
-  const locale = { formatDay: memoized(files.day), currency: statement.currency };
+  const locale = { formatDay: memoized(formats.date), currency: statement.currency };
   const classes = parts.flatMap((part) => ('classes' in part ? part.classes : []));
   const payments = parts.flatMap((part) => ('payments' in part ? part.payments : []));
   drawMasthead(setter, words, order);

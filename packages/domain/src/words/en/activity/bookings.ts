@@ -1,6 +1,7 @@
 import type { BookingStatus, CheckInMethod } from '../../../vocabulary';
 import type { CancelCause, ClassChange, ClassThen, NameOf } from '../../activityValues';
 import { classAt, classDifferences } from './phrases';
+import type { Formats } from '../../../formats';
 
 const STATUSES: Record<BookingStatus, string> = {
   reserved: 'reserved',
@@ -36,23 +37,31 @@ interface Cancellation extends ClassThen {
 }
 
 export const bookings = {
-  'booking.made': (session: ClassThen): string => `Booked ${classAt(session)}.`,
-  'booking.changed': ({ from, to }: ClassChange): string => `Changed ${classAt(from)} to ${classAt(to)}.`,
-  'booking.cancelled': ({ cause = 'member', was, ...session }: Cancellation): string =>
-    `${CANCELLATIONS[cause](classAt(session))}${was ? ` (was ${STATUSES[was]})` : ''}.`,
-  'booking.forfeited': (session: ClassThen): string =>
-    `Could not come to ${classAt(session)}, and gave up the seat.`,
-  'booking.checkedIn': ({ method, ...session }: ClassThen & { method: CheckInMethod }): string =>
-    `Checked in ${CHECK_INS[method]} for ${classAt(session)}.`,
-  'booking.marked': ({ was, is, ...session }: ClassThen & Record<'was' | 'is', BookingStatus>): string =>
-    `${classAt(session)}: changed from ${STATUSES[was]} to ${STATUSES[is]}.`,
-  'booking.sessionChanged': (change: ClassChange, nameOf: NameOf): string =>
-    `${classAt(change.from)}: ${classDifferences(change, nameOf).join(', ')}.`,
-  'booking.leftPass': (session: ClassThen): string => `${classAt(session)} went over to the new pass.`,
-  'booking.joinedPass': (session: ClassThen): string => `${classAt(session)} came over from the old pass.`,
+  'booking.made': (session: ClassThen, formats: Formats): string => `Booked ${classAt(session, formats)}.`,
+  'booking.changed': ({ from, to }: ClassChange, formats: Formats): string =>
+    `Changed ${classAt(from, formats)} to ${classAt(to, formats)}.`,
+  'booking.cancelled': ({ cause = 'member', was, ...session }: Cancellation, formats: Formats): string =>
+    `${CANCELLATIONS[cause](classAt(session, formats))}${was ? ` (was ${STATUSES[was]})` : ''}.`,
+  'booking.forfeited': (session: ClassThen, formats: Formats): string =>
+    `Could not come to ${classAt(session, formats)}, and gave up the seat.`,
+  'booking.checkedIn': (
+    { method, ...session }: ClassThen & { method: CheckInMethod },
+    formats: Formats,
+  ): string => `Checked in ${CHECK_INS[method]} for ${classAt(session, formats)}.`,
+  'booking.marked': (
+    { was, is, ...session }: ClassThen & Record<'was' | 'is', BookingStatus>,
+    formats: Formats,
+  ): string => `${classAt(session, formats)}: changed from ${STATUSES[was]} to ${STATUSES[is]}.`,
+  'booking.sessionChanged': (change: ClassChange, formats: Formats, nameOf: NameOf): string =>
+    `${classAt(change.from, formats)}: ${classDifferences(change, formats, nameOf).join(', ')}.`,
+  'booking.leftPass': (session: ClassThen, formats: Formats): string =>
+    `${classAt(session, formats)} went over to the new pass.`,
+  'booking.joinedPass': (session: ClassThen, formats: Formats): string =>
+    `${classAt(session, formats)} came over from the old pass.`,
 
   // Format 1 kept only a booking's last class, which need not be the one that was booked or changed.
-  'booking.madeEarlier': (last: ClassThen): string => `Made a booking, on record as ${classAt(last)}.`,
-  'booking.sessionChangedEarlier': (last: ClassThen): string =>
-    `The class or its time changed. The booking is on record as ${classAt(last)}.`,
+  'booking.madeEarlier': (last: ClassThen, formats: Formats): string =>
+    `Made a booking, on record as ${classAt(last, formats)}.`,
+  'booking.sessionChangedEarlier': (last: ClassThen, formats: Formats): string =>
+    `The class or its time changed. The booking is on record as ${classAt(last, formats)}.`,
 };

@@ -1,7 +1,7 @@
-import { formatDate } from '../../../calendar';
 import type { Day } from '../../../calendar';
 import type { PassState } from '../../../passes/status';
 import { onDays } from '../phrases';
+import type { Formats } from '../../../formats';
 
 interface OfPass {
   passName: string;
@@ -36,7 +36,8 @@ const ENDINGS: Record<Exclude<PassState, 'active'>, Naming> = {
   voided: (name) => `Voided ${name}`,
 };
 
-const newEnd = (lastDay?: Day): string => (lastDay ? ` Its last day is now ${formatDate(lastDay)}.` : '');
+const newEnd = (lastDay: Day | undefined, formats: Formats): string =>
+  lastDay ? ` Its last day is now ${formats.date(lastDay)}.` : '';
 
 function counted(count: number, unit: string): string {
   const size = Math.abs(count);
@@ -44,8 +45,11 @@ function counted(count: number, unit: string): string {
 }
 
 export const passes = {
-  'pass.issued': (pass: OfPass & OtherHolder & { origin: keyof typeof ORIGINS; valid?: Days }): string =>
-    `${ORIGINS[pass.origin](pass.passName, pass.otherHolder)}${pass.valid ? `, valid ${onDays(pass.valid)}` : ''}.`,
+  'pass.issued': (
+    pass: OfPass & OtherHolder & { origin: keyof typeof ORIGINS; valid?: Days },
+    formats: Formats,
+  ): string =>
+    `${ORIGINS[pass.origin](pass.passName, pass.otherHolder)}${pass.valid ? `, valid ${onDays(pass.valid, formats)}` : ''}.`,
   'pass.ended': ({
     passName,
     state,
@@ -53,16 +57,22 @@ export const passes = {
   }: OfPass & OtherHolder & { state: keyof typeof ENDINGS }): string =>
     `${ENDINGS[state](passName, otherHolder)}.`,
   'pass.restored': ({ passName }: OfPass): string => `Brought back ${passName}, as its change was voided.`,
-  'pass.frozen': (freeze: OfPass & Days & { lastDay?: Day }): string =>
-    `Froze ${freeze.passName} ${onDays(freeze)}.${newEnd(freeze.lastDay)}`,
-  'pass.thawed': (freeze: OfPass & Days & { lastDay: Day }): string =>
-    `Ended the freeze of ${freeze.passName} ${onDays(freeze)}.${newEnd(freeze.lastDay)}`,
-  'pass.adjusted': (pass: OfPass & Days & { sessions: number; days: number; reason: string }): string =>
-    `Adjusted ${pass.passName}.${counted(pass.sessions, 'session')}${counted(pass.days, 'day')} It is valid ${onDays(pass)}.`,
-  'pass.closureDays': ({ passName, days, lastDay }: OfPass & { days: number; lastDay: Day }): string =>
-    `${passName} ${days > 0 ? 'was extended for a closure' : 'was shortened, as closed days reopened'}.${counted(days, 'day')}${newEnd(lastDay)}`,
-  'pass.moved': (pass: OfPass & Days): string =>
-    `${pass.passName} moved with the pass that it renews. It is valid ${onDays(pass)}.`,
+  'pass.frozen': (freeze: OfPass & Days & { lastDay?: Day }, formats: Formats): string =>
+    `Froze ${freeze.passName} ${onDays(freeze, formats)}.${newEnd(freeze.lastDay, formats)}`,
+  'pass.thawed': (freeze: OfPass & Days & { lastDay: Day }, formats: Formats): string =>
+    `Ended the freeze of ${freeze.passName} ${onDays(freeze, formats)}.${newEnd(freeze.lastDay, formats)}`,
+  'pass.adjusted': (
+    pass: OfPass & Days & { sessions: number; days: number; reason: string },
+    formats: Formats,
+  ): string =>
+    `Adjusted ${pass.passName}.${counted(pass.sessions, 'session')}${counted(pass.days, 'day')} It is valid ${onDays(pass, formats)}.`,
+  'pass.closureDays': (
+    { passName, days, lastDay }: OfPass & { days: number; lastDay: Day },
+    formats: Formats,
+  ): string =>
+    `${passName} ${days > 0 ? 'was extended for a closure' : 'was shortened, as closed days reopened'}.${counted(days, 'day')}${newEnd(lastDay, formats)}`,
+  'pass.moved': (pass: OfPass & Days, formats: Formats): string =>
+    `${pass.passName} moved with the pass that it renews. It is valid ${onDays(pass, formats)}.`,
   'pass.sessionsReturned': ({ passName }: OfPass): string =>
     `A booking on the pass before ${passName} was cancelled.`,
 };

@@ -2,9 +2,11 @@ import { formatMoney } from '../../../money';
 import type { ClassChange, ClassThen, NameOf } from '../../activityValues';
 import type { Money } from '../../values';
 import { when } from '../phrases';
+import type { Formats } from '../../../formats';
 
 /** "Yoga on Sep 15, 2026 at 10:00". */
-export const classAt = (session: ClassThen): string => `${session.className} on ${when(session)}`;
+export const classAt = (session: ClassThen, formats: Formats): string =>
+  `${session.className} on ${when(session, formats)}`;
 
 export const money = ({ amount, currency }: Money): string => formatMoney(amount, currency);
 
@@ -15,8 +17,10 @@ export const fromTo = (what: string, from: string | number, to: string | number)
   from === to ? [] : [`${what} from ${from} to ${to}`];
 
 /** Each thing that a member would notice: "moved to Sep 16, 2026 at 11:00". */
-export const classDifferences = ({ from, to }: ClassChange, nameOf: NameOf): string[] => [
-  ...(when(from) === when(to) ? [] : [`moved to ${from.day === to.day ? to.time : when(to)}`]),
+export const classDifferences = ({ from, to }: ClassChange, formats: Formats, nameOf: NameOf): string[] => [
+  ...(when(from, formats) === when(to, formats)
+    ? []
+    : [`moved to ${from.day === to.day ? formats.time(to.time) : when(to, formats)}`]),
   ...(from.className === to.className ? [] : [`changed to ${to.className}`]),
   ...fromTo('length changed', from.minutes, to.minutes).map((part) => `${part} minutes`),
   ...(from.instructorId === to.instructorId

@@ -1,10 +1,10 @@
-import { formatDate } from '../../../calendar';
 import type { Day } from '../../../calendar';
 import type { Credit } from '../../../credits';
 import type { Currency } from '../../../money';
 import type { PaymentMethod } from '../../../vocabulary';
 import type { NameOf, SaleThen } from '../../activityValues';
 import { instructor, money } from './phrases';
+import type { Formats } from '../../../formats';
 
 const METHODS: Record<PaymentMethod, string> = {
   app: 'the app',
@@ -27,10 +27,10 @@ interface Correction {
   to: Typed;
 }
 
-function corrections({ currency, from, to }: Correction): string[] {
+function corrections({ currency, from, to }: Correction, formats: Formats): string[] {
   const fields: ((typed: Typed) => string)[] = [
     ({ amount }) => money({ amount, currency }),
-    ({ paidOn }) => formatDate(paidOn),
+    ({ paidOn }) => formats.date(paidOn),
     ({ method }) => METHODS[method],
   ];
   const changed = (show: (typed: Typed) => string): string[] =>
@@ -52,10 +52,14 @@ export const sales = {
   'sale.recordedWithDeposit': (sale: SaleThen & { price: number }): string =>
     `Recorded the sale of ${sale.passName} for ${money({ ...sale, amount: sale.price })}, with ${money(sale)} paid.`,
   'sale.paidInApp': (sale: SaleThen): string => `Paid ${money(sale)} in the app for ${sale.passName}.`,
-  'sale.corrected': (correction: Correction): string =>
-    `Corrected the sale of ${correction.passName}: ${corrections(correction).join(', ')}.`,
+  'sale.corrected': (correction: Correction, formats: Formats): string =>
+    `Corrected the sale of ${correction.passName}: ${corrections(correction, formats).join(', ')}.`,
   'sale.voided': (sale: SaleThen): string => `Voided the sale of ${sale.passName} for ${money(sale)}.`,
-  'sale.credited': (credit: { passName: string; from: Credit[]; to: Credit[] }, nameOf: NameOf): string =>
+  'sale.credited': (
+    credit: { passName: string; from: Credit[]; to: Credit[] },
+    _: Formats,
+    nameOf: NameOf,
+  ): string =>
     `Moved the credit for ${credit.passName} from ${credited(credit.from, nameOf)} to ${credited(credit.to, nameOf)}.`,
   /** Never stored: it is what an instructor reads of `sale.credited`. */
   'sale.ownCredit': ({ passName, from, to }: { passName: string; from: number; to: number }): string =>

@@ -1,8 +1,8 @@
-import { formatDate } from '../../../calendar';
 import type { Day } from '../../../calendar';
 import type { PassState } from '../../../passes/status';
 import type { LocalTime } from '../../values';
 import { atTime } from '../phrases';
+import type { Formats } from '../../../formats';
 
 export const bookings = {
   alreadyAttended: 'You have already checked in to this booking.',
@@ -18,10 +18,10 @@ export const bookings = {
     hours === 0
       ? 'Cancelling and changing closed at the start.'
       : `Cancelling and changing closed ${hours} ${hours === 1 ? 'hour' : 'hours'} before the start.`,
-  checkInClosed: ({ today, ...time }: LocalTime & { today: Day }): string =>
-    `Check-in closed ${atTime(time, today)}. Please ask at the desk.`,
-  checkInNotOpen: ({ today, ...time }: LocalTime & { today: Day }): string =>
-    `Check-in opens ${atTime(time, today)}.`,
+  checkInClosed: ({ today, ...time }: LocalTime & { today: Day }, formats: Formats): string =>
+    `Check-in closed ${atTime(time, today, formats)}. Please ask at the desk.`,
+  checkInNotOpen: ({ today, ...time }: LocalTime & { today: Day }, formats: Formats): string =>
+    `Check-in opens ${atTime(time, today, formats)}.`,
   classNotAllowed: 'This pass does not cover that class.',
   codeExpired: 'This code has expired. Show a fresh one from the app.',
   codeNotGenuine: 'This code is not genuine. Show the one in the app.',
@@ -36,9 +36,11 @@ export const bookings = {
   otherFacility: 'This code is for a booking at another facility.',
   'passEnded.booking': ({ state }: { state: PassState }): string =>
     `This pass was ${state}, so it cannot book.`,
-  passExpired: ({ day }: { day: Day }): string => `This pass’s last valid day is ${formatDate(day)}.`,
+  passExpired: ({ day }: { day: Day }, formats: Formats): string =>
+    `This pass’s last valid day is ${formats.date(day)}.`,
   passFrozen: 'This pass is frozen on that day.',
-  passNotStarted: ({ day }: { day: Day }): string => `This pass starts on ${formatDate(day)}.`,
+  passNotStarted: ({ day }: { day: Day }, formats: Formats): string =>
+    `This pass starts on ${formats.date(day)}.`,
   passUsedUp: 'This pass has no sessions left.',
   refundAtDesk: 'Only a ticket bought in the app is refunded here. Ask at the desk.',
   'refundPending.booking': 'This pass is being refunded, so it cannot book.',

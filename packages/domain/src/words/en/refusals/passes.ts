@@ -1,27 +1,27 @@
-import { formatDate } from '../../../calendar';
 import type { Day } from '../../../calendar';
 import { formatMoney } from '../../../money';
 import type { PassState } from '../../../passes/status';
 import type { Money, Named } from '../../values';
+import type { Formats } from '../../../formats';
 
 export const passes = {
-  alreadyFrozen: ({ first, last }: { first: Day; last: Day }): string =>
-    `The pass is already frozen from ${formatDate(first)} to ${formatDate(last)}.`,
+  alreadyFrozen: ({ first, last }: { first: Day; last: Day }, formats: Formats): string =>
+    `The pass is already frozen from ${formats.date(first)} to ${formats.date(last)}.`,
   alreadyMember: ({ name }: Named): string => `That person is already a member here, as ${name}.`,
-  alreadyOver: ({ day }: { day: Day }): string =>
-    `The pass would be over already, with ${formatDate(day)} as its last day.`,
+  alreadyOver: ({ day }: { day: Day }, formats: Formats): string =>
+    `The pass would be over already, with ${formats.date(day)} as its last day.`,
   balanceMissing: 'Enter the sessions that are left.',
   balanceTooLarge: ({ sessions }: { sessions: number }): string =>
     `The pass had only ${sessions} sessions to begin with.`,
   contactShared: ({ name }: Named): string => `${name} already has this contact.`,
   'contactShared.several': 'Several members share that contact. Choose one with Merge.',
-  datesReversed: ({ first, last }: { first: Day; last: Day }): string =>
-    `The last day, ${formatDate(last)}, cannot be before the first day, ${formatDate(first)}.`,
+  datesReversed: ({ first, last }: { first: Day; last: Day }, formats: Formats): string =>
+    `The last day, ${formats.date(last)}, cannot be before the first day, ${formats.date(first)}.`,
   endsTooLate: 'The pass would end after 2099. Check the year.',
   figuresChanged:
     'The pass has been used, booked or altered since this form was opened. Check the new figures.',
-  freezeOutsidePass: ({ first, last }: { first: Day; last: Day }): string =>
-    `Start the freeze while the pass is valid: ${formatDate(first)} to ${formatDate(last)}.`,
+  freezeOutsidePass: ({ first, last }: { first: Day; last: Day }, formats: Formats): string =>
+    `Start the freeze while the pass is valid: ${formats.date(first)} to ${formats.date(last)}.`,
   freezeOver: 'That freeze has already ended.',
   freezeTooLong: ({ limit }: { limit: number }): string => `A freeze lasts at most ${limit} days.`,
   madeByBuying: 'You made this record yourself, by buying.',
@@ -58,10 +58,10 @@ export const passes = {
     `A member can have ${limit} contacts. Remove one first.`,
   tooManyPasses: ({ limit }: { limit: number }): string =>
     `A member can have ${limit.toLocaleString('en')} passes and tickets, past ones included. The desk can add them as a new member.`,
-  usedInFreeze: ({ day }: { day: Day }): string =>
-    `The pass was used on ${formatDate(day)}. Start the freeze after that.`,
-  usedOutsidePass: ({ day }: { day: Day }): string =>
-    `The pass was used on ${formatDate(day)}, so it must still be valid on that day.`,
+  usedInFreeze: ({ day }: { day: Day }, formats: Formats): string =>
+    `The pass was used on ${formats.date(day)}. Start the freeze after that.`,
+  usedOutsidePass: ({ day }: { day: Day }, formats: Formats): string =>
+    `The pass was used on ${formats.date(day)}, so it must still be valid on that day.`,
   valueChanged: ({ amount, currency }: Money): string =>
     `The pass is now worth ${formatMoney(amount, currency)}. Check the difference again.`,
 };

@@ -1,9 +1,9 @@
-import { formatDate, formatMonth } from '../../../calendar';
 import type { Day, Month } from '../../../calendar';
 import { formatMoney } from '../../../money';
 import type { Currency } from '../../../money';
-import { RULE_FIELD_NAMES } from '../phrases';
+import { RULE_FIELD_NAMES, monthName } from '../phrases';
 import type { PayRuleField } from '../../../settlement/payRule';
+import type { Formats } from '../../../formats';
 
 export const pay = {
   aboveAdvanced: ({ amount, currency }: { amount: number; currency: Currency }): string =>
@@ -12,49 +12,50 @@ export const pay = {
       : 'No advance is left to pay back.',
   adjustmentInFuture: 'An adjustment that names a sale cannot be put in a future month.',
   accountNumberInvalid: 'Enter 4 to 34 digits or letters. Spaces and hyphens may stand between them.',
-  afterLastDay: ({ day }: { day: Day }): string => `That is after their last day, ${formatDate(day)}.`,
-  alreadyLocked: ({ month }: { month: Month }): string => `${formatMonth(month)} is already locked.`,
+  afterLastDay: ({ day }: { day: Day }, formats: Formats): string =>
+    `That is after their last day, ${formats.date(day)}.`,
+  alreadyLocked: ({ month }: { month: Month }): string => `${monthName(month)} is already locked.`,
   backPayStays:
     'Back pay follows its rate. To undo it, change the rate again from the same day, or delete the rate.',
   backPayTooOld: ({ month }: { month: Month }): string =>
-    `Back pay reaches no further back than ${formatMonth(month)}. For earlier months, add an adjustment.`,
+    `Back pay reaches no further back than ${monthName(month)}. For earlier months, add an adjustment.`,
   bandIncomplete: 'Fill this in.',
   'bandInvalid.edge': 'Start above the band before.',
   'bandInvalid.limited':
     'A rule with a least or a most for a class has one rate. Remove those, or the bands.',
   'bandInvalid.rate': 'Pay more than the band before.',
-  changeBeforeStart: ({ day }: { day: Day }): string =>
-    `The rule that this replaces only starts on ${formatDate(day)}. Choose that day or a later one.`,
-  'datesReversed.return': ({ day }: { day: Day }): string =>
-    `Choose a day after their last one, ${formatDate(day)}.`,
+  changeBeforeStart: ({ day }: { day: Day }, formats: Formats): string =>
+    `The rule that this replaces only starts on ${formats.date(day)}. Choose that day or a later one.`,
+  'datesReversed.return': ({ day }: { day: Day }, formats: Formats): string =>
+    `Choose a day after their last one, ${formats.date(day)}.`,
   draftChanged: 'The draft has changed since you opened it. Check the new figures, then lock.',
   earlierMonthOpen: ({ month }: { month: Month }): string =>
-    `Months lock in order. Lock ${formatMonth(month)} first.`,
+    `Months lock in order. Lock ${monthName(month)} first.`,
   invalidDay: 'Enter a real date.',
   monthLocked: ({ month }: { month: Month }): string =>
-    `${formatMonth(month)} is locked. To correct pay, add an adjustment to an open month.`,
+    `${monthName(month)} is locked. To correct pay, add an adjustment to an open month.`,
   'monthLocked.rate': ({ month }: { month: Month }): string =>
-    `${formatMonth(month)} is locked. Ask for back pay, which posts the difference as an adjustment, or choose an open day.`,
+    `${monthName(month)} is locked. Ask for back pay, which posts the difference as an adjustment, or choose an open day.`,
   monthNotEnded: ({ month }: { month: Month }): string =>
-    `${formatMonth(month)} can be locked once it has ended.`,
+    `${monthName(month)} can be locked once it has ended.`,
   monthNotLocked: ({ month }: { month: Month }): string =>
-    `${formatMonth(month)} is still a draft. Lock it first.`,
+    `${monthName(month)} is still a draft. Lock it first.`,
   monthStillOpen: ({ month }: { month: Month }): string =>
-    `${formatMonth(month)} is still open, so it can be corrected directly.`,
+    `${monthName(month)} is still open, so it can be corrected directly.`,
   monthTooFar: ({ month }: { month: Month }): string =>
-    `Settlement looks no further ahead than ${formatMonth(month)}.`,
+    `Settlement looks no further ahead than ${monthName(month)}.`,
   noRates: 'Enter at least one rate.',
   noShowsPending: ({ month }: { month: Month }): string =>
-    `${formatMonth(month)} can be locked 15 minutes after its last session ends, when no-shows are known.`,
-  nothingToCopy: ({ month }: { month: Month }): string => `${formatMonth(month)} has no expenses to copy.`,
+    `${monthName(month)} can be locked 15 minutes after its last session ends, when no-shows are known.`,
+  nothingToCopy: ({ month }: { month: Month }): string => `${monthName(month)} has no expenses to copy.`,
   'nothingToCopy.notLoaded': 'Their rules have not loaded yet. Try again.',
   'nothingToCopy.rules': 'That instructor has no current pay rules.',
   paidInFuture: 'The day of payment cannot be in the future.',
   paidTooEarly: ({ month }: { month: Month }): string =>
-    `The day of payment cannot be before ${formatMonth(month)}.`,
+    `The day of payment cannot be before ${monthName(month)}.`,
   payStartsLongAgo: 'Enter the day from which this app should work out their pay.',
-  returnDayNeeded: ({ day }: { day: Day }): string =>
-    `Their pay stopped after ${formatDate(day)}, and the next day is locked. Clear the last day, and give the day that they are paid again from.`,
+  returnDayNeeded: ({ day }: { day: Day }, formats: Formats): string =>
+    `Their pay stopped after ${formats.date(day)}, and the next day is locked. Clear the last day, and give the day that they are paid again from.`,
   'ruleFieldInvalid.count': ({ least, most }: { least: number; most: number }): string =>
     `Enter a whole number from ${least} to ${most.toLocaleString('en')}.`,
   'ruleFieldInvalid.fraction': 'That amount has too many decimals for the currency.',

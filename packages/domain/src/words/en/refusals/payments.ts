@@ -1,19 +1,20 @@
-import { formatDate, formatMonth } from '../../../calendar';
 import type { Day, Month } from '../../../calendar';
 import { formatMoney } from '../../../money';
 import type { Money, Named } from '../../values';
+import type { Formats } from '../../../formats';
+import { monthName } from '../phrases';
 
 export const payments = {
   aboveOwed: ({ amount, currency }: Money): string =>
     amount > 0 ? `Only ${formatMoney(amount, currency)} is still to pay.` : 'Nothing is left to pay.',
   abovePrice: ({ amount, currency }: Money): string =>
     `What is paid or written off would be ${formatMoney(amount, currency)} more than the price.`,
-  afterPayment: ({ day }: { day: Day }): string =>
-    `Part of this sale was paid on ${formatDate(day)}, so it cannot be dated later.`,
-  afterRefund: ({ day }: { day: Day }): string =>
-    `This sale was refunded on ${formatDate(day)}, so it cannot be dated later.`,
-  beforeSale: ({ day }: { day: Day }): string =>
-    `The pass was sold on ${formatDate(day)}, so a payment cannot be dated earlier.`,
+  afterPayment: ({ day }: { day: Day }, formats: Formats): string =>
+    `Part of this sale was paid on ${formats.date(day)}, so it cannot be dated later.`,
+  afterRefund: ({ day }: { day: Day }, formats: Formats): string =>
+    `This sale was refunded on ${formats.date(day)}, so it cannot be dated later.`,
+  beforeSale: ({ day }: { day: Day }, formats: Formats): string =>
+    `The pass was sold on ${formats.date(day)}, so a payment cannot be dated earlier.`,
   belowRefunds: ({ amount, currency }: Money): string =>
     `${formatMoney(amount, currency)} of this payment was refunded, so it cannot be less.`,
   'classNotAllowed.ticket': 'This ticket does not cover that class.',
@@ -75,5 +76,5 @@ export const payments = {
   tooMuchMileage: ({ amount, currency }: Money): string =>
     `A balance is at most ${formatMoney(amount, currency)}.`,
   visitValueLocked: ({ month }: { month: Month }): string =>
-    `This pass was used in ${formatMonth(month)}, which is locked, so its value cannot change. To correct pay, add an adjustment to an open month.`,
+    `This pass was used in ${monthName(month)}, which is locked, so its value cannot change. To correct pay, add an adjustment to an open month.`,
 };

@@ -1,5 +1,5 @@
-import { formatDate } from '../../../calendar';
 import type { Day } from '../../../calendar';
+import type { Formats } from '../../../formats';
 
 export const waitlist = {
   alreadyWaiting: 'You are already on the waitlist of this class.',
@@ -12,8 +12,8 @@ export const waitlist = {
   nothingToDecline: 'The facility has made no change that can be declined since this was booked.',
   seatIsFree: 'This class has a free seat, so you can book it now.',
   'sessionFull.waitlist': 'The free seat is going to the first person on the waitlist.',
-  tooFarAhead: ({ opensOn }: { opensOn: Day }): string =>
-    `Booking for that day opens on ${formatDate(opensOn)}.`,
+  tooFarAhead: ({ opensOn }: { opensOn: Day }, formats: Formats): string =>
+    `Booking for that day opens on ${formats.date(opensOn)}.`,
   waitlistFull: ({ limit }: { limit: number }): string =>
     `This waitlist already has ${limit} people. Choose another class.`,
 };
