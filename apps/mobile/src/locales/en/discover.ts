@@ -5,6 +5,7 @@ export const discover = {
   instructors: 'Instructors',
   sport: 'Sport',
   allSports: 'All sports',
+  search: { facilities: 'Search by name or area', instructors: 'Search by facility or area' },
   area: 'Search by area',
   showMap: 'Show map',
   showList: 'Show list',
@@ -28,7 +29,7 @@ export const discover = {
   },
   emptyHint: {
     sport: 'Try another sport, or look at them all.',
-    area: 'Try a wider area than “{{area}}”, such as the city.',
+    area: 'Nothing goes by “{{area}}”. Check the spelling, or try a wider area, such as the city.',
     none: 'They appear here as soon as a facility is set up.',
   },
   widen: { sport: 'Show all sports', area: 'Search everywhere' },

@@ -12,6 +12,7 @@ export { discover } from './discover';
 export { facility } from './facility';
 export { forms } from './forms';
 export { frontDesk } from './frontDesk';
+export { guest } from './guest';
 export { invitations } from './invitations';
 export { jobs } from './jobs';
 export { leaving } from './leaving';

@@ -17,6 +17,13 @@ export const venue = {
   timetable: 'Weekly timetable',
   unavailable: 'Not available',
   seeSlots: 'See open slots',
+  share: {
+    action: 'Share link',
+    copied: 'Link copied',
+    failed: 'The link could not be shared. It is {{link}}',
+    publicPage: 'Public page',
+    publicPageHint: 'Anyone with its link sees your schedule and prices.',
+  },
   reviews: {
     title: 'Reviews',
     none: 'No reviews yet. Only people who attended a class can write one.',

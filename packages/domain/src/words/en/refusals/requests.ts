@@ -29,6 +29,8 @@ export const requests = {
   noSuchPath: 'There is nothing at this address.',
   noSuchTime: 'Enter a time from 00:00 to 23:59.',
   notFound: ({ thing }: { thing: Thing }): string => `That ${thing} was not found.`,
+  'notFound.closed': 'This facility has closed.',
+  'notFound.departed': 'This instructor no longer teaches here.',
   numberTooLarge: 'That number is too large.',
   otherCurrency: ({ currency }: { currency: Currency }): string => `Enter the amount in ${currency}.`,
   shortYear: 'Write the year with four digits.',
