@@ -12,6 +12,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
       'What was done to each of your bookings, passes and payments, when, and from which account.',
       'Your reviews, inquiries and reports, the messages that you were sent, which of them and which notices you have read, whether you turned messages off, which records you said are yours, and which facilities you left.',
       'If you work at a facility: your role, and what you did to its bookings, passes, sales, sessions and pay. A member’s history shows your name beside what you did for them. For an instructor, also a profile, a timetable, pay rules, statements, and the bank account for their pay, which only they and the facility’s operators see.',
+      'A list of members that a facility uploads to import, until it is imported or for about an hour.',
       'For a few days, the answer to each change that you make, so that a request sent twice counts once. A record that a payment was asked for is kept for good.',
       'Sign-in codes and counts of attempts, in scrambled form. The server’s own log holds no names, contacts or network addresses, but the web server in front of it may log your network address.',
     ],

@@ -137,6 +137,13 @@ test('what the file lacks is asked, or comes with a notice from the pass type of
   expect(known.rows[0].notices.map(codeOf)).toEqual(['sizeAssumed', 'lastDayAssumed', 'priceAssumed']);
 });
 
+test('a pass with no counts is unlimited, which its first row says', () => {
+  const monthly = { Pass: 'Monthly', 'Total sessions': null, 'Sessions left': null };
+  const { rows, passes } = withCells([monthly, monthly]);
+  expect(passes).toMatchObject([{ totalSessions: null }, { totalSessions: null }]);
+  expect(rows.map(({ notices }) => notices.map(codeOf))).toEqual([['unlimitedAssumed'], []]);
+});
+
 test('a size follows from the sessions used, and two columns of prices are asked about', () => {
   expect(withCells({ 'Total sessions': null, Used: '6' }).passes).toMatchObject([{ totalSessions: 10 }]);
   expect(withCells({ Paid: '400' }).open).toEqual(['column:price']);

@@ -34,6 +34,8 @@ export interface PassReader {
   passTypes: Map<string, KnownPassType>;
   /** The folded names of the passes that some row counts sessions of. */
   counted: Set<string>;
+  /** Those of which a row has said so already. */
+  takenAsUnlimited: Set<string>;
   readDay(cell: Cell): Day;
   readPrice(cell: Cell): number;
 }
@@ -87,7 +89,12 @@ function sizeOf(reading: Reading, counts: Counts): Size | undefined {
   if (total === undefined && left === undefined) {
     const soundsCounted = reading.counted.has(key) || (NAMES_A_COUNT.test(key) && !NAMES_A_RATE.test(key));
     const isPeriod = known ? known.kind === 'period' : SAYS_UNLIMITED.test(key) || !soundsCounted;
-    if (isPeriod || row.verbatim) return PERIOD;
+    if (row.verbatim) return PERIOD;
+    if (isPeriod && !known && !SAYS_UNLIMITED.test(key) && !reading.takenAsUnlimited.has(key)) {
+      reading.takenAsUnlimited.add(key);
+      reading.notices.push({ code: 'unlimitedAssumed', name: reading.name });
+    }
+    if (isPeriod) return PERIOD;
   }
   if (left === undefined && used === undefined) return row.refuse('remainingSessions', 'balanceMissing.row');
 

@@ -69,6 +69,7 @@ export function readRows(layout: Layout, destination: Destination, interview: In
     interview,
     passTypes: new Map(destination.passTypes.map((type) => [foldForSearch(type.name), type])),
     counted: new Set([...counted].map(foldForSearch)),
+    takenAsUnlimited: new Set(),
     readDay: dayReader([...dates], destination.timeZone, interview),
     readPrice: amountReader('price'),
   };

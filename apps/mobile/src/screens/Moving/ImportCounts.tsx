@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Import } from '../../api/imports';
-import { Fact, Panel, SummaryCard } from '../../components';
+import { Panel, PanelRow, SummaryCard } from '../../components';
 import { formatCount, joinFacts } from '../../locales';
 
 const ASIDES = ['knownMembers', 'knownPasses', 'leftOut', 'problems'] as const;
 
 export function ImportCounts({ state, counts, preview }: Import): ReactNode {
   const { t } = useTranslation();
-  const facts = [
-    ...ASIDES.map((name) => [name, counts[name] > 0 ? formatCount(counts[name]) : ''] as const),
+  const asides = ASIDES.filter((name) => counts[name] > 0 && state !== 'undone');
+  const lists = [
     ['newPassTypes', joinFacts(preview?.newPassTypes.map(({ name }) => name) ?? [])] as const,
     ['newLevels', joinFacts(preview?.newLevels ?? [])] as const,
-  ].filter(([, value]) => value !== '' && state !== 'undone');
+  ].filter(([, names]) => names !== '');
   return (
     <>
       <SummaryCard
@@ -22,10 +22,13 @@ export function ImportCounts({ state, counts, preview }: Import): ReactNode {
           { label: t('moving.summary.passes'), value: formatCount(counts.newPasses) },
         ]}
       />
-      {facts.length > 0 && (
+      {asides.length + lists.length > 0 && (
         <Panel>
-          {facts.map(([name, value]) => (
-            <Fact key={name} label={t(`moving.summary.${name}`)} value={value} />
+          {asides.map((name) => (
+            <PanelRow key={name} label={t(`moving.summary.${name}`)} value={formatCount(counts[name])} />
+          ))}
+          {lists.map(([name, names]) => (
+            <PanelRow key={name} label={t(`moving.summary.${name}`)} detail={names} />
           ))}
         </Panel>
       )}

@@ -6,7 +6,7 @@ import { foldForSearch } from '@facility/domain/search';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
-import { emptyLog } from '../../database/emptyLog';
+import { emptyLog, foldLog } from '../../database/emptyLog';
 import { fromJson, toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { MAX_CATALOG_ITEMS } from '../../records/catalog/limits';
@@ -167,7 +167,7 @@ export const importJob: JobHandler<'import'> = {
       await deleteDraft(tx, subjectId);
       return false;
     });
-    if (!hasMore) await emptyLog(database);
+    await (hasMore ? foldLog : emptyLog)(database);
     return 'done';
   },
 

@@ -15,7 +15,7 @@ export const imports = {
 
   questions: {
     sheet: 'Which sheet holds the members?',
-    encoding: 'Which encoding is the file in? Change it only if names look wrong below.',
+    encoding: 'Which encoding is the file in? Change it only if names look wrong.',
     column: ({ field }: { field: Field }): string => `Which column holds “${IMPORT_FIELDS[field]}”?`,
     dateOrder: ({ example }: { example: string }): string => `Which date is ${example}?`,
     status: ({ text }: { text: string }): string => `What does the status “${text}” mean?`,
@@ -43,6 +43,8 @@ export const imports = {
     repeated: ({ row }: { row: number }): string => `The same pass as in row ${row}, so it comes in once.`,
     namesake: ({ row }: { row: number }): string =>
       `Row ${row} has the same name. With no contact to go by, they come in as two members, whom you can merge.`,
+    unlimitedAssumed: ({ name }: Named): string =>
+ `The file counts no sessions of “${name}”, so every such pass is unlimited. If it does count them, check the columns.`,
     sizeAssumed: ({ sessions }: { sessions: number }): string =>
       `The file gives no size, so it is your pass type’s: ${sessions}.`,
     priceAssumed: ({ amount, currency }: Money): string =>

@@ -1,7 +1,6 @@
 // From bytes to tables. The content says what a file is, since some systems name an HTML page ".xls".
 import type { Cell, Table } from '@facility/domain/imports/cells';
 import { countHeadings, TITLE_ROWS } from '@facility/domain/imports/headings';
-import { optionNamed } from '@facility/domain/imports/interview';
 import type { Interview } from '@facility/domain/imports/interview';
 import { MAX_ROWS } from '@facility/domain/imports/limits';
 import { invalid } from '@facility/domain/refusal';
@@ -21,20 +20,6 @@ async function readWorkbook(bytes: Buffer): Promise<Table[]> {
 }
 
 const SAMPLE_BYTES = 64 * 1024;
-
-/** An older encoding can only be guessed, so the operator can choose another. */
-async function decode(bytes: Buffer, interview: Interview): Promise<string> {
-  if (isUtf8(bytes) && !bytes.includes(0)) return new TextDecoder().decode(bytes);
-  const [{ analyse }, { default: iconv }] = await Promise.all([import('chardet'), import('iconv-lite')]);
-  const start = bytes.includes(0) ? 0 : bytes.findIndex((byte) => byte > 127);
-  const from = Math.max(0, start - 1024);
-  const guesses = analyse(bytes.subarray(from, from + SAMPLE_BYTES)).map(({ name }): string => name);
-  const names = [...new Set(guesses)].filter((name) => iconv.encodingExists(name));
-  const options = names.map((name) => optionNamed(name, name));
-  const encoding = interview.choice({ id: 'encoding', about: 'encoding' }, options, names[0]) ?? names[0];
-  if (!encoding) throw unreadable();
-  return iconv.decode(bytes, encoding);
-}
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -80,7 +65,9 @@ function readCsv(text: string): Table[] {
 
 export async function readTables(bytes: Buffer, interview: Interview): Promise<Table[]> {
   if (bytes.subarray(0, 4).toString('latin1') === 'PK\x03\x04') return readWorkbook(bytes);
-  const text = await decode(bytes, interview);
+  const text = isUtf8(bytes) && !bytes.includes(0)
+ ? new TextDecoder().decode(bytes)
+ : (await import('./otherEncodings')).decodeOther(bytes, interview);
   if (text.includes('\0') || text.startsWith('%PDF')) throw unreadable();
   if (!/^\s*<[a-z!?]/i.test(text)) return readCsv(text);
   const tables = (await import('./readHtml')).readHtmlTables(text);

@@ -1,0 +1,87 @@
+import { MOVING_DAY, sample } from '../apps/server/src/features/imports/testing/moving';
+import { controls, expect, test } from './support';
+
+test.use({ studioOptions: { now: MOVING_DAY } });
+
+const { files } = JSON.parse(sample('expected.json').toString());
+
+/** Each finds a time zone of the file's country. */
+const CITIES = { KR: 'Seoul', DE: 'Berlin', US: 'Chicago' };
+
+for (const [fileName, { country, currency, members, problems, notices }] of Object.entries(files)) {
+  test(`a new operator gets from ${fileName} to a member’s booking`, async ({ app, page, anotherDevice }) => {
+    test.setTimeout(180_000);
+    const { press, field, pick, choose, button, text, title, inDialog, look, download } = controls(page);
+    const [{ name, phone, passes }] = members;
+
+    await test.step('the operator sets a class up', async () => {
+      await app.signIn({ contact: 'rita@example.com', role: 'operator' });
+      await field('Your name').fill('Rita Owner');
+      await field('Facility name').fill('Riverside Yoga');
+      await field('Area or address').fill(CITIES[country]);
+      await press(/^Sports:/);
+      await page.getByRole('checkbox', { name: 'Yoga' }).click();
+      await press('Done');
+      await press(/^Time zone:/);
+      await page.getByRole('searchbox').fill(CITIES[country]);
+      await choose(new RegExp(`/${CITIES[country]}`));
+      await pick('Currency', currency);
+      await press('Create facility');
+      await press(/Add a class type/);
+      await field('Name').fill('Morning Flow');
+      await field('Capacity').fill('12');
+      await press('Save');
+      await press(/Schedule a session/);
+      await field('Date').fill('2027-03-03');
+      await field('Starts at').fill('10:00');
+      await press('Add to schedule');
+      await page.getByRole('tab', { name: 'Dashboard' }).click();
+    });
+
+    await test.step('imports the file', async () => {
+      await press(/^Import members/);
+      if (notices) await look('moving');
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Choose a file')]);
+      await chooser.setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer: sample(fileName) });
+      await expect(title('Check the import')).toBeVisible({ timeout: 30_000 });
+      await expect(text(name).first()).toBeVisible();
+      if (problems.length > 0) {
+        await choose(/^To check/);
+        await text('The phone number is too short.').scrollIntoViewIfNeeded();
+        await look('import-problems');
+        await press(/^Download the rows with problems/);
+        expect((await download(/^CSV/)).bytes.toString()).toContain('박샘플,010-4000-03');
+        await page.keyboard.press('Escape');
+      }
+      if (notices) {
+        await expect(button('Import')).toBeDisabled();
+        await look('import-question');
+        await press('Answer');
+        await field(/^How many sessions did “10er-Karte”/).fill('10');
+        await look('import-choices');
+        await inDialog.press('Apply');
+        await expect(text(/6 of 10 left · €1,150.50/)).toBeVisible({ timeout: 30_000 });
+      }
+      await press('Import');
+      await expect(title('Imported')).toBeVisible();
+      if (notices) {
+        await expect(button(/^Léa Sample/)).toBeVisible();
+        await look('import-done');
+      }
+      await press('See members');
+      await expect(button(new RegExp(name))).toBeVisible();
+    });
+
+    await test.step('and a member books on their pass', async () => {
+      const device = await anotherDevice();
+      const member = controls(device.page);
+      await device.signIn({ contact: phone, role: 'member' });
+      await device.open('/app/memberships');
+      await member.press('This is me');
+      await member.press(`Book a class with ${passes[0].name}`);
+      await member.press(/^Morning Flow/);
+      await member.inDialog.press('Reserve');
+      await expect(member.text('Morning Flow reserved')).toBeVisible();
+    });
+  });
+}
