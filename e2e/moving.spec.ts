@@ -42,7 +42,11 @@ for (const [fileName, { country, currency, members, problems, notices }] of Obje
       await press(/^Import members/);
       if (notices) await look('moving');
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Choose a file')]);
-      await chooser.setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer: sample(fileName) });
+      await chooser.setFiles({
+        name: fileName,
+        mimeType: 'application/octet-stream',
+        buffer: sample(fileName),
+      });
       await expect(title('Check the import')).toBeVisible({ timeout: 30_000 });
       await expect(text(name).first()).toBeVisible();
       if (problems.length > 0) {

@@ -12,12 +12,14 @@ export interface Table {
 
 export const textOf = (cell: Cell = ''): string => (typeof cell === 'object' ? cell.day : String(cell));
 
-export const isDash = (cell: Cell): boolean => typeof cell === 'string' && /^[-\s]*$/.test(tidy(cell));
+export const isDash = (cell: Cell): boolean =>
+  typeof cell === 'string' && !/[a-z\d]/i.test(cell) && /^[-\s]*$/.test(tidy(cell));
 
 const NOTHING = /^([-\s]*|n\/?a|none|null|nil|없음|해당 ?없음)$/;
 
 /** For a cell that holds no free text: a person can be called Na. */
-export const isNothing = (cell: Cell): boolean => typeof cell === 'string' && NOTHING.test(tidy(cell));
+export const isNothing = (cell: Cell): boolean =>
+  typeof cell === 'string' && !/[\d@]/.test(cell) && NOTHING.test(tidy(cell));
 
 /** Letters and digits alone, so that "E-mail:" is "email" and "남은 횟수" is "남은횟수". */
 export const wordOf = (text: string): string => tidy(text).replace(/[^\p{L}\p{N}]/gu, '');

@@ -14,7 +14,7 @@ type Order = (typeof ORDERS)[number];
 
 const TIME_OF_DAY =
   /(t|,? )(오[전후] ?)?\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|[+-]\d\d:?\d\d)?$/;
-const ZONED = /^\d{4}-\d\d-\d\dt(?!00:00)[\d:.]+(z|[+-]\d\d:\d\d)$/;
+const ZONED = /^\d{4}-\d\d-\d\dt(?!00:00)[\d:.]+(z|[+-]\d\d:\d\d)$/i;
 const THREE_NUMBERS = /^(\d{1,4}) ?([-./년 ]) ?(\d{1,2}) ?[-./월 ] ?(\d{1,4})(?![\d:])[^\da-z]*$/;
 const SHORT_YEAR_AFTER_MONTH = /^(\d{1,2}[- ][a-z]{3,9}[- ]|[a-z]{3,9}\.? \d{1,2}, ?)(\d\d)$/;
 
@@ -94,7 +94,7 @@ export function dayReader(cells: Cell[], timeZone: string, interview: Interview)
 
   return (cell) => {
     const date = typeof cell === 'string' ? byText.get(cell) : undefined;
-    if (date && ZONED.test(tidy(textOf(cell)))) return dayAt(Date.parse(textOf(cell)), timeZone);
+    if (date && ZONED.test(textOf(cell))) return dayAt(Date.parse(textOf(cell)), timeZone);
     if (date && ordersOf(date).length > 0) {
       const order = orderFor(date);
       const day = order && date.days[order];

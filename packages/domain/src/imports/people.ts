@@ -83,7 +83,7 @@ function toPerson(rows: PersonRow[]): Person {
   };
   const seen = new Map<string, number>();
   for (const row of rows) {
-    const earlier = row.pass && seen.get(sameness(row));
+    const earlier = row.pass && seen.size > 0 && seen.get(sameness(row));
     if (earlier && row.outcome === 'read') {
       Object.assign(row, { outcome: 'repeated', pass: null, notices: [{ code: 'repeated', row: earlier }] });
     }

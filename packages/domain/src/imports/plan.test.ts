@@ -175,11 +175,13 @@ test('titles, totals, repeated headings and remarks are passed over, and a row w
     'Total||5',
     '||5',
     'Printed: today||',
+    '***||',
   ];
   expect(plan(rows).outcomes).toEqual([
     'read',
     'passedOver',
     'tooManyCells',
+    'passedOver',
     'passedOver',
     'passedOver',
     'passedOver',

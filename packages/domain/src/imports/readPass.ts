@@ -6,7 +6,6 @@ import { lengthOf, sharedDays } from '../passes/status';
 import type { DayRange } from '../passes/status';
 import { usableLengthOf } from '../passes/freeze';
 import { invalid } from '../refusal';
-import { foldForSearch } from '../search';
 import { MAX_NAME_LENGTH } from '../textLimits';
 import { parseWholeNumber } from '../typed/numbers';
 import { tidy } from '../typed/tidy';
@@ -16,15 +15,7 @@ import type { Interview, Option } from './interview';
 import { MAX_DAYS, MAX_SESSIONS } from './limits';
 import type { Destination, KnownPassType, Notice, PassRead } from './reading';
 import type { RowCells } from './rowCells';
-import {
-  readCount,
-  readFreezes,
-  readLine,
-  SAYS_UNLIMITED,
-  standingOf,
-  STANDINGS,
-  statusWordOf,
-} from './values';
+import { readFreezes, readLine, SAYS_UNLIMITED, standingOf, STANDINGS, statusWordOf } from './values';
 import type { Standing } from './values';
 
 export interface PassReader {
@@ -37,6 +28,8 @@ export interface PassReader {
   /** Those of which a row has said so already. */
   takenAsUnlimited: Set<string>;
   readDay(cell: Cell): Day;
+  readCount(cell: Cell): number | 'unlimited';
+  keyOf(name: string): string;
   readPrice(cell: Cell): number;
 }
 
@@ -156,7 +149,9 @@ function readRunningPass(reading: Reading, standing: Standing): Omit<PassRead, '
     standing === 'onHold' ? row.refuse('endsOn', 'holdHasLapsed') : 'ended';
   if (last && last < destination.today) return lapsed();
 
-  const counts: Counts = Object.fromEntries(COUNT_FIELDS.map((field) => [field, row.read(field, readCount)]));
+  const counts: Counts = Object.fromEntries(
+    COUNT_FIELDS.map((field) => [field, row.read(field, reading.readCount)]),
+  );
   // Some systems write 0 of 0 for a pass that counts nothing.
   if (counts.totalSessions === 0) return row.refuse('totalSessions', 'noSessions');
   if (counts.remainingSessions === 0 && counts.totalSessions !== 'unlimited') {
@@ -212,6 +207,6 @@ export function readPass(
     ? row.read('passName', (cell) => readLine(cell, MAX_NAME_LENGTH))
     : interview.text({ id: 'passName', about: 'passName' });
   if (name === undefined) return undefined;
-  const key = foldForSearch(name);
+  const key = reader.keyOf(name);
   return readRunningPass({ row, name, key, known: reader.passTypes.get(key), notices, ...reader }, standing);
 }

@@ -1,3 +1,4 @@
+import { memoized } from '../memoized';
 import { foldForSearch } from '../search';
 import { tidy } from '../typed/tidy';
 import { isNothing, textOf, wordOf } from './cells';
@@ -13,7 +14,7 @@ import { CONTACT_FIELDS, readPerson } from './readPerson';
 import type { Destination, Notice, RowRead } from './reading';
 import { RowCells } from './rowCells';
 import type { Positions } from './rowCells';
-import { readAmount } from './values';
+import { readAmount, readCount } from './values';
 
 export interface Layout {
   rows: Cell[][];
@@ -26,20 +27,20 @@ const NAME_FIELDS = ['name', 'firstName', 'lastName'] as const;
 const TOTAL =
   /^((grand |sub-?)?totals?|sum|합 ?계|총 ?계|소 ?계|총 ?합계?|계|총)( ?(clients|members|customers|rows|인원|회원 ?수?))?( ?[:(\d].*)?$/;
 /** "Printed on 1 March 2027", "Source: front desk" or "※ 참고", with nothing beside it. */
-const REMARK = /^[#*※(]|:|\d{4}|^end of |^page \d/;
+const REMARK = /^[#*※(]|:|\d{4}|^end of |^page \d|^[^\p{L}\p{N}]+$/u;
 
-function isPassedOver(row: RowCells, headings: Cell[]): boolean {
+function isPassedOver(row: RowCells, headings: string[]): boolean {
   const filled = row.cells.filter((cell) => cell !== '');
-  const isHeading = (cell: Cell, index: number): boolean =>
-    wordOf(textOf(cell)) === wordOf(textOf(headings[index]));
+  const isHeading = (cell: Cell, index: number): boolean => wordOf(textOf(cell)) === headings[index];
   if (row.cells.every(isHeading)) return true;
   if (row.verbatim) return false;
   const first = tidy(textOf(filled[0]));
   if (filled.length === 1 && REMARK.test(first)) return true;
   if (!row.has(...NAME_FIELDS, ...CONTACT_FIELDS, 'passName', 'endsOn')) return true;
   const hasContact = CONTACT_FIELDS.some((field) => /@|\d{4}/.test(row.filled(field).map(textOf).join()));
+  if (hasContact || row.has('endsOn')) return false;
   const names = NAME_FIELDS.flatMap((field) => row.filled(field)).map((cell) => tidy(textOf(cell)));
-  return !hasContact && !row.has('endsOn') && [first, ...names].some((text) => TOTAL.test(text));
+  return [first, ...names].some((text) => TOTAL.test(text));
 }
 
 /** Every row below the headings that holds anything. */
@@ -54,8 +55,9 @@ export function readRows(layout: Layout, destination: Destination, interview: In
 
   function amountReader(field: Field): (cell: Cell) => number {
     const unit = unitOf(headings.cells[positions[field]?.[0] ?? -1] ?? '');
-    return (cell) => readAmount(cell, destination.currency, unit);
+    return memoized((cell) => readAmount(cell, destination.currency, unit));
   }
+  const headingWords = headings.cells.map((cell) => wordOf(textOf(cell)));
   const readMileage = amountReader('mileage');
   const dates = new Set<Cell>();
   const counted = new Set<string>();
@@ -71,6 +73,8 @@ export function readRows(layout: Layout, destination: Destination, interview: In
     counted: new Set([...counted].map(foldForSearch)),
     takenAsUnlimited: new Set(),
     readDay: dayReader([...dates], destination.timeZone, interview),
+    readCount: memoized(readCount),
+    keyOf: memoized(foldForSearch),
     readPrice: amountReader('price'),
   };
 
@@ -87,7 +91,7 @@ export function readRows(layout: Layout, destination: Destination, interview: In
       problems: row.problems,
       notices,
     };
-    if (isPassedOver(row, headings.cells)) return read;
+    if (isPassedOver(row, headingWords)) return read;
     // A separator that was not quoted, as in 900,000, moves every later cell into the wrong column.
     if (row.cells.slice(headings.cells.length).some((cell) => cell !== '')) row.refuse(null, 'tooManyCells');
     const misses = interview.misses;

@@ -1,3 +1,4 @@
+import { memoized } from '../memoized';
 import { CURRENCY_DECIMALS, fromBasisPoints, MAX_AMOUNT, type Currency } from '../money';
 import { invalid, type Reason } from '../refusal';
 import { tidy } from './tidy';
@@ -49,8 +50,9 @@ const LOCAL_SYMBOLS: Partial<Record<Currency, string[]>> = {
 };
 
 /** "₩", "$", or the code itself for a currency with no sign. */
-export const currencySymbol = (currency: Currency): string =>
-  new Intl.NumberFormat('en', { style: 'currency', currency }).format(0).replace(/[\d.\s]/g, '');
+export const currencySymbol = memoized((currency: Currency): string =>
+  new Intl.NumberFormat('en', { style: 'currency', currency }).format(0).replace(/[\d.\s]/g, ''),
+);
 
 /** "₩1,240,000", "1.240,50 €" or "-12.5", in minor units. */
 export function parseAmount(typed: string, currency: Currency): number {

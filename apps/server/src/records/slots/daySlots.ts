@@ -6,7 +6,7 @@ import { clockTimeAt, spanOfDays } from '@facility/domain/zones';
 import { z } from 'zod';
 import { fromJson } from '../../database/tables/columns';
 import { day, id, iso } from '../../http/fields';
-import { memoized } from '../../memoized';
+import { memoized } from '@facility/domain/memoized';
 import { onPublicSale } from '../catalog/onSale';
 import type { Facility } from '../facilities/facility';
 import { FreeTime, longestMinutesIn } from './freeTime';

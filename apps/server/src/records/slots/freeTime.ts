@@ -12,7 +12,7 @@ import type { FreeWindow } from '@facility/domain/slots';
 import type { Sport } from '@facility/domain/vocabulary';
 import { dayAt, instantOf } from '@facility/domain/zones';
 import { fromJson } from '../../database/tables/columns';
-import { memoized } from '../../memoized';
+import { memoized } from '@facility/domain/memoized';
 import { closedDaysOf } from '../facilities/closedDays';
 import type { Facility } from '../facilities/facility';
 import { staffOf } from '../sessions/assistants';

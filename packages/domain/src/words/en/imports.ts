@@ -44,7 +44,7 @@ export const imports = {
     namesake: ({ row }: { row: number }): string =>
       `Row ${row} has the same name. With no contact to go by, they come in as two members, whom you can merge.`,
     unlimitedAssumed: ({ name }: Named): string =>
- `The file counts no sessions of “${name}”, so every such pass is unlimited. If it does count them, check the columns.`,
+      `The file counts no sessions of “${name}”, so every such pass is unlimited. If it does count them, check the columns.`,
     sizeAssumed: ({ sessions }: { sessions: number }): string =>
       `The file gives no size, so it is your pass type’s: ${sessions}.`,
     priceAssumed: ({ amount, currency }: Money): string =>

@@ -65,9 +65,10 @@ function readCsv(text: string): Table[] {
 
 export async function readTables(bytes: Buffer, interview: Interview): Promise<Table[]> {
   if (bytes.subarray(0, 4).toString('latin1') === 'PK\x03\x04') return readWorkbook(bytes);
-  const text = isUtf8(bytes) && !bytes.includes(0)
- ? new TextDecoder().decode(bytes)
- : (await import('./otherEncodings')).decodeOther(bytes, interview);
+  const text =
+    isUtf8(bytes) && !bytes.includes(0)
+      ? new TextDecoder().decode(bytes)
+      : (await import('./otherEncodings')).decodeOther(bytes, interview);
   if (text.includes('\0') || text.startsWith('%PDF')) throw unreadable();
   if (!/^\s*<[a-z!?]/i.test(text)) return readCsv(text);
   const tables = (await import('./readHtml')).readHtmlTables(text);

@@ -3,7 +3,7 @@ import type { Font, Glyph, GlyphRun } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { pdfFontFile } from '../../../installation';
 import type { PdfFontName } from '../../../installation';
-import { memoized } from '../../../memoized';
+import { memoized } from '@facility/domain/memoized';
 
 /** With these the main font prints "4x4" as "4×4" and "->" as an arrow. */
 const SUBSTITUTIONS = ['calt', 'ccmp', 'clig', 'frac', 'numr', 'dnom'];

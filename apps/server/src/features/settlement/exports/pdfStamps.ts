@@ -1,6 +1,6 @@
 // Most of a table's cells repeat one above them, and setting a text costs far more than copying its operators.
 import PdfDocument from 'pdfkit';
-import { memoized } from '../../../memoized';
+import { memoized } from '@facility/domain/memoized';
 
 /** A drawing made at the origin, as PDF operators. */
 export type Stamp = string;

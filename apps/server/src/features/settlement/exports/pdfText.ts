@@ -1,7 +1,7 @@
 // pdfkit sets a text in one font, and a name can be in any script. This gives each character a font that has it.
 import type { Font } from 'fontkit';
 import type { PdfFontName } from '../../../installation';
-import { memoized } from '../../../memoized';
+import { memoized } from '@facility/domain/memoized';
 import { openFont } from './pdfFonts';
 import type { StampingDocument } from './pdfStamps';
 

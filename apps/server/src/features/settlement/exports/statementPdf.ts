@@ -5,7 +5,7 @@ import { advanceSteps } from '@facility/domain/settlement/advances';
 import { payoutSteps } from '@facility/domain/settlement/payout';
 import type { Words } from '@facility/domain/words/index';
 import { buffer } from 'node:stream/consumers';
-import { memoized } from '../../../memoized';
+import { memoized } from '@facility/domain/memoized';
 import type { StatementView } from '../schemas';
 import type { Column } from '../../../files/columns';
 import type { PdfOrder, PdfPart } from './fileParts';

@@ -7,7 +7,7 @@ import type { ReviewContext } from '@facility/domain/settlement/review';
 import type { NotNull } from 'kysely';
 import type { Db } from '../../../database/database';
 import { inBatches } from '../../../database/expressions';
-import { memoized } from '../../../memoized';
+import { memoized } from '@facility/domain/memoized';
 import { listClassTypeRows } from '../../../records/catalog/repository';
 import { assistantsOf } from '../../../records/sessions/assistants';
 import { isAssistedBy } from '../../../records/sessions/staffRepository';
