@@ -14,6 +14,16 @@ for (const [fileName, { country, currency, members, problems, notices }] of Obje
     const { press, field, pick, choose, button, text, title, inDialog, look, download } = controls(page);
     const [{ name, phone, passes }] = members;
 
+    async function chooseFile() {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Choose a file')]);
+      await chooser.setFiles({
+        name: fileName,
+        mimeType: 'application/octet-stream',
+        buffer: sample(fileName),
+      });
+      await expect(title('Check the import')).toBeVisible({ timeout: 30_000 });
+    }
+
     await test.step('the operator sets a class up', async () => {
       await app.signIn({ contact: 'rita@example.com', role: 'operator' });
       await field('Your name').fill('Rita Owner');
@@ -41,13 +51,7 @@ for (const [fileName, { country, currency, members, problems, notices }] of Obje
     await test.step('imports the file', async () => {
       await press(/^Import members/);
       if (notices) await look('moving');
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Choose a file')]);
-      await chooser.setFiles({
-        name: fileName,
-        mimeType: 'application/octet-stream',
-        buffer: sample(fileName),
-      });
-      await expect(title('Check the import')).toBeVisible({ timeout: 30_000 });
+      await chooseFile();
       await expect(text(name).first()).toBeVisible();
       if (problems.length > 0) {
         await choose(/^To check/);
@@ -66,11 +70,37 @@ for (const [fileName, { country, currency, members, problems, notices }] of Obje
         await inDialog.press('Apply');
         await expect(text(/6 of 10 left · €1,150.50/)).toBeVisible({ timeout: 30_000 });
       }
+      if (fileName.endsWith('.xlsx')) {
+        await press(/^Columns/);
+        await pick('메모', 'Not imported');
+        await look('import-columns');
+        await inDialog.press('Apply');
+        await expect(button(/^Columns.*메모/)).toBeVisible({ timeout: 30_000 });
+        await expect(text('무릎 주의')).toHaveCount(0);
+      }
       await press('Import');
       await expect(title('Imported')).toBeVisible();
       if (notices) {
         await expect(button(/^Léa Sample/)).toBeVisible();
         await look('import-done');
+      }
+      if (fileName.endsWith('.xls')) {
+        await press('Undo this import');
+        await inDialog.press('Undo');
+        await expect(title('Undone')).toBeVisible();
+        await app.open('/app/members');
+        await press('Import and export');
+        await chooseFile();
+        await press('Discard');
+        await chooseFile();
+        await press('Import');
+        await expect(title('Imported')).toBeVisible();
+        await press('Back');
+        await look('moving-earlier');
+        await press(/^Members With contacts/);
+        expect((await download(/^CSV/)).bytes.toString()).toContain(name);
+        await page.keyboard.press('Escape');
+        await press(/Imported$/);
       }
       await press('See members');
       await expect(button(new RegExp(name))).toBeVisible();

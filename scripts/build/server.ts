@@ -37,6 +37,8 @@ export async function bundleServer(): Promise<void> {
       js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
     },
     logLevel: 'warning',
+    // What it finds odd in a library's package.json is not ours to mend.
+    logOverride: { 'package.json': 'silent' },
   });
 
   for (const [name, { file, licence }] of Object.entries(PDF_FONTS)) {
