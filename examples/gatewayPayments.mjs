@@ -13,7 +13,10 @@ async function call(path, body) {
 }
 
 export default {
+  // A gateway with a page of its own answers `pending` with a `payUrl`, and sends the buyer back to `returnUrl`.
   purchase: (passTypeId, amount, options) => call('purchase', { passTypeId, amount, ...options }),
+  // Optional. Anyone can write `query`, so charge only what `expected` says.
+  confirm: (query, expected) => call('confirm', { query, ...expected }),
   refund: (paymentId, options) => call('refund', { paymentId, ...options }),
   lookup: (reference) => call('lookup', { reference }),
 };

@@ -13,6 +13,8 @@ export type Mode = 'local' | 'live';
 
 export interface Services {
   mode: Mode;
+  /** Local mode has none. */
+  publicUrl?: string;
   database: Database;
   clock: Clock;
   codeSender: CodeSender;

@@ -2,6 +2,7 @@ import { CURRENCIES, MAX_AMOUNT } from '@facility/domain/money';
 import { checkPaymentContract } from '../services/paymentContract';
 import { loadPaymentModule } from '../services/paymentModule';
 import { StartupError } from '../startupError';
+import { waitForBuyer } from './checkingBuyer';
 import type { Environment } from './environment';
 
 export async function checkPayments(
@@ -18,11 +19,12 @@ export async function checkPayments(
   if (!currency) throw new StartupError(`The currency must be one of ${CURRENCIES.join(', ')}.`);
 
   const service = await loadPaymentModule(PAYMENT_MODULE, { timeoutMs: PAYMENT_TIMEOUT_MS });
-  const clauses = await checkPaymentContract(service, amount, currency, PAYMENT_TIMEOUT_MS).catch(
-    ({ message }: Error) => {
+  const buyer = await waitForBuyer();
+  const clauses = await checkPaymentContract(service, amount, currency, PAYMENT_TIMEOUT_MS, buyer)
+    .catch(({ message }: Error) => {
       throw new StartupError(message);
-    },
-  );
+    })
+    .finally(buyer.close);
   for (const { promise, kept } of clauses) console.log(`${kept ? 'ok    ' : 'FAILED'}  ${promise}`);
   if (clauses.some(({ kept }) => !kept)) throw new StartupError('The module breaks the contract.');
   return 'The module keeps the contract.';

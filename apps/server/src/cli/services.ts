@@ -51,6 +51,7 @@ export async function servicesFor(
   return {
     ...common,
     mode: 'live',
+    publicUrl: PUBLIC_URL,
     codeSender: liveCodeSender({ mail, sms }),
     messageSender: liveMessageSender({ mail, sms: sendsTexts ? sms : undefined }, PUBLIC_URL),
     payments: PAYMENT_MODULE

@@ -75,7 +75,15 @@ function mountRoute(app: FastifyInstance, context: Context, route: Route): void 
     preValidation: takesKey(route) ? [noteKey(route)] : [],
     handler: async (request, reply) => {
       const { actor, idempotencyKey: key, params, query, body, ip } = request;
-      const asked = { context: guardAccount(context, route, actor), actor, params, query, body, address: ip };
+      const asked = {
+        context: guardAccount(context, route, actor),
+        actor,
+        params,
+        query,
+        body,
+        address: ip,
+        origin: `${request.protocol}://${request.host}`,
+      };
       const result = await (key ? handleOnce(route, asked, key) : route.handle(asked));
       return route.response === 'file'
         ? sendFile(reply, result as FileReply)

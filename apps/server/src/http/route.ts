@@ -28,6 +28,8 @@ interface Request<Path extends string, Rule extends Access, Query, Body> {
   body: Parsed<Body>;
   /** The client's network address. */
   address: string;
+  /** This server's address, as the client named it. */
+  origin: string;
 }
 
 type Answer<Response> = Promise<Response extends z.ZodType ? z.output<Response> : FileReply>;
@@ -65,6 +67,7 @@ export interface RouteRequest {
   query: unknown;
   body: unknown;
   address: string;
+  origin: string;
 }
 
 export interface Route extends Omit<

@@ -7,6 +7,8 @@ import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-pro
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { serveStopPage } from '../features/alerts/stopPage';
+import { serveProviderRoutes } from '../features/checkout/providerRoutes';
+import { serveStandInPage } from '../features/checkout/standInPage';
 import { ROUTES } from '../features/routes';
 import { VERSION } from '../installation';
 import { tooManyAttempts } from '../records/accounts/attempts';
@@ -99,6 +101,8 @@ export async function buildServer(context: Context, options: ServerOptions = {})
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   servePrivacyPage(app, options.privacyUrl);
   await serveStopPage(app, context);
+  await serveProviderRoutes(app, context);
+  await serveStandInPage(app, context);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   await app.ready();
   return app;

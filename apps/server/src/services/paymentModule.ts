@@ -12,11 +12,28 @@ const SIGN_IN_OF_ADDRESS = /\/\/\S*@/g;
 
 const result = z.object({
   status: z.enum(['paid', 'failed', 'pending']),
+  charged: z
+    .object({ reference: z.string(), amount: z.int().positive(), currency: z.string().toUpperCase() })
+    .nullish()
+    .transform((given) => given ?? undefined),
   providerRef: z
     .unknown()
     .optional()
     .transform((given) => String(given ?? '')),
 });
+
+// The app opens it, so `javascript:` or another app's address must never get through.
+const purchaseResult = result.extend({
+  payUrl: z
+    .url({ protocol: /^https?$/ })
+    .nullish()
+    .transform((given) => given ?? undefined),
+});
+
+const FAULTS: Partial<Record<PropertyKey, string>> = {
+  payUrl: 'a payUrl that is not an http or https address',
+  charged: 'a charged that lacks its reference, amount in minor units or currency',
+};
 
 export interface ModuleOptions {
   timeoutMs: number;
@@ -27,7 +44,7 @@ export interface ModuleOptions {
 /** An answer outside the contract may hide money that moved, so it throws, and counts as an unknown outcome. */
 function guarded(service: PaymentService, { timeoutMs, onTrouble }: ModuleOptions): PaymentService {
   async function ask<Answer>(
-    method: (typeof METHODS)[number],
+    method: keyof PaymentService,
     shape: z.ZodType<Answer>,
     call: () => Promise<unknown>,
   ): Promise<Answer | PaymentResult> {
@@ -36,7 +53,8 @@ function guarded(service: PaymentService, { timeoutMs, onTrouble }: ModuleOption
       try {
         const answer = shape.safeParse(await call());
         if (answer.success) return answer.data;
-        trouble = 'answered with no status of paid, failed or pending';
+        const fault = FAULTS[answer.error.issues[0]?.path[0] ?? ''];
+        trouble = `answered with ${fault ?? 'no status of paid, failed or pending'}`;
       } catch (error) {
         trouble = `threw “${String(error).replace(SIGN_IN_OF_ADDRESS, '//')}”`;
       }
@@ -48,8 +66,10 @@ function guarded(service: PaymentService, { timeoutMs, onTrouble }: ModuleOption
     throw new Error(sentence);
   }
 
+  const confirm = typeof service.confirm === 'function' ? service.confirm.bind(service) : undefined;
   return {
-    purchase: (...given) => ask('purchase', result, () => service.purchase(...given)),
+    purchase: (...given) => ask('purchase', purchaseResult, () => service.purchase(...given)),
+    confirm: confirm && ((...given) => ask('confirm', result, () => confirm(...given))),
     refund: (...given) => ask('refund', result, () => service.refund(...given)),
     lookup: (reference) => ask('lookup', result.nullable(), () => service.lookup(reference)),
   };

@@ -1,19 +1,47 @@
 import type { Currency } from '@facility/domain/money';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+export interface Charge {
+  reference: string;
+  amount: number;
+  currency: string;
+}
+
+export const isSameCharge = (one: Charge, other: Charge): boolean =>
+  one.reference === other.reference && one.amount === other.amount && one.currency === other.currency;
+
 export interface PaymentResult {
   providerRef: string;
   /** `pending` means that the outcome is not known yet. */
   status: 'paid' | 'failed' | 'pending';
+  /** With a purchase's `pending`: the provider's page, where the buyer pays. */
+  payUrl?: string;
+  /** With the `paid` of such a purchase: what the provider says that it took. */
+  charged?: Charge;
 }
+
+export interface PurchaseOptions {
+  reference: string;
+  currency: Currency;
+  description: string;
+  /** The same for all of one account's purchases. It tells nothing about them. */
+  payerId: string;
+  /** Where a provider's page sends the buyer afterwards, however it went. */
+  returnUrl: string;
+}
+
+/** What the buyer's browser came back with. Anyone could have written it. */
+export type ReturnQuery = Record<string, string>;
+
+/** Some providers send the buyer back with a form. */
+export const returnQueryOf = (path: string, form?: string): ReturnQuery =>
+  Object.fromEntries([...new URL(path, 'http://localhost').searchParams, ...new URLSearchParams(form)]);
 
 /** Called on the server only, and never inside a transaction. One reference moves money at most once. */
 export interface PaymentService {
-  purchase(
-    passTypeId: string,
-    amount: number,
-    options?: { reference: string; currency: Currency },
-  ): Promise<PaymentResult>;
+  purchase(passTypeId: string, amount: number, options?: PurchaseOptions): Promise<PaymentResult>;
+  /** For a provider that charges only when told to, once the buyer is back from its page. */
+  confirm?(query: ReturnQuery, expected: Charge): Promise<PaymentResult>;
   /** `paymentId` is the reference that the purchase was made with. With no options, all of it is refunded. */
   refund(paymentId: string, options?: { reference: string; amount: number }): Promise<PaymentResult>;
   /** What became of a purchase or a refund. Null if the service never received it. */

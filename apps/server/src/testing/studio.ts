@@ -39,7 +39,7 @@ export async function startStudio(options: StudioOptions = {}) {
   const database = await connect(store.address);
   const clock = new ManualClock(0);
   clock.set(options.now ?? TEST_NOW);
-  const payments = new LocalPayments('paid', 0);
+  const payments = new LocalPayments('paid', 0, clock);
   const context = await openContext({
     mode: 'local',
     database,

@@ -77,6 +77,8 @@ export interface PaymentTables {
     /** Where it holds a seat. Null for a pass, and once the seat has been given up. */
     sessionId: string | null;
     offer: Json<unknown>;
+    /** The provider's page, if the buyer was sent to one. */
+    payUrl: string | null;
     /** From then on it holds nothing and can only be released. */
     expiresAt: Instant;
   };

@@ -27,6 +27,7 @@ import type { Payment } from '../../records/payments/repository';
 import { getClass } from '../../records/sessions/classRepository';
 import { deriveFromPasses } from '../../records/sales/renewals';
 import { findSession, giveSeatsBack, removeUnbookedSlot } from '../../records/sessions/seatRepository';
+import { deleteWaiterOf } from '../../records/waitlist/repository';
 import type { Offer } from './offer';
 import { getBuyer } from './repository';
 
@@ -36,13 +37,18 @@ interface Taken {
   hold: Row<'holds'> | undefined;
 }
 
-async function takeHold(tx: Tx, paymentId: string): Promise<Taken> {
+export async function lockHold(tx: Tx, paymentId: string): Promise<Facility> {
   const facility = await lockFacility(tx, (await getPayment(tx, paymentId)).facilityId);
   // Read again under the lock: a merge moves a payment to another member.
   const { memberId, createdBy } = await getPayment(tx, paymentId);
   await takeLocks(tx, { people: [createdBy, personKey(await getBuyer(tx, memberId))] });
   const sessionId = (await findHold(tx, paymentId))?.sessionId;
   if (sessionId) await takeLocks(tx, { sessions: [sessionId] });
+  return facility;
+}
+
+async function takeHold(tx: Tx, paymentId: string): Promise<Taken> {
+  const facility = await lockHold(tx, paymentId);
   return { facility, hold: await removeHold(tx, paymentId), payment: await getPayment(tx, paymentId) };
 }
 
@@ -87,6 +93,8 @@ export function confirmHold(
 ): Promise<boolean> {
   return database.write(async (tx) => {
     const { facility, payment, hold } = await takeHold(tx, paymentId);
+    // The buyer's return and the follow-up can both hear that it was paid.
+    if (payment.status === 'paid') return true;
     const now = clock.now();
     const refuse = async (): Promise<false> => {
       if (hold) await giveEverythingBack(tx, payment, hold, now);
@@ -128,6 +136,7 @@ export function confirmHold(
       await addToBalance(tx, pass.id, -1);
       const seat = { session: await getClass(tx, session.id), membershipId: pass.id, tookSession: true };
       await addBooking(tx, seat, { memberId, by, now });
+      await deleteWaiterOf(tx, session.id, memberId);
     }
     const earned = mileageEarned(value, await mileageRateOf(tx, memberId));
     await addMileage(tx, { memberId, delta: earned, cause: 'earned', paymentId, at: now });

@@ -6,8 +6,9 @@ import { endFollowUp, FOLLOW_UP_PATIENCE } from '../../records/payments/followUp
 import { getPayment, updatePayment } from '../../records/payments/repository';
 import type { Payment } from '../../records/payments/repository';
 import { outcomeWithin } from '../../services/paymentService';
-import type { PaymentService } from '../../services/paymentService';
+import type { PaymentResult, PaymentService } from '../../services/paymentService';
 import { releaseHold } from './closeHold';
+import { endHoldIfDecided, findLiveHold, keepWaiting } from './payOnPage';
 
 /** A request that the payment service has not seen by then never reached it. */
 const LOST_AFTER = DAY;
@@ -19,7 +20,7 @@ const MOST_REFUND_ATTEMPTS = 1000;
 async function giveMoneyBack(
   payments: PaymentService,
   timeoutMs: number,
-  { id, amount }: Payment,
+  { id, amount }: Pick<Payment, 'id' | 'amount'>,
 ): Promise<boolean> {
   for (let attempt = 1; attempt <= MOST_REFUND_ATTEMPTS; attempt += 1) {
     const reference = `${id}-back-${attempt}`;
@@ -39,13 +40,14 @@ export async function followUpPurchase(context: Context, paymentId: string): Pro
   const payment = await getPayment(database.db, paymentId);
   if (payment.status !== 'failed' || payment.amount === 0) return 'done';
   if (!payments) return 'notYet';
-  const purchase =
+  const purchase: PaymentResult | null =
     payment.providerRef === null
       ? await outcomeWithin(paymentTimeoutMs, () => payments.lookup(paymentId))
       : { status: 'paid', providerRef: payment.providerRef };
   if (!purchase) return clock.now() - payment.createdAt >= LOST_AFTER ? 'done' : 'notYet';
   if (purchase.status === 'failed') return 'done';
-  if (purchase.status !== 'paid' || !(await giveMoneyBack(payments, paymentTimeoutMs, payment)))
+  const taken = { id: paymentId, amount: purchase.charged?.amount ?? payment.amount };
+  if (purchase.status !== 'paid' || !(await giveMoneyBack(payments, paymentTimeoutMs, taken)))
     return 'notYet';
   await database.write(async (tx) => {
     await updatePayment(tx, paymentId, { status: 'reversed', providerRef: purchase.providerRef });
@@ -57,7 +59,13 @@ export async function followUpPurchase(context: Context, paymentId: string): Pro
 export const purchaseFollowUp: JobHandler<'purchase'> = {
   patience: FOLLOW_UP_PATIENCE,
   describe: describePayment,
-  run: (context, { subjectId }) => followUpPurchase(context, subjectId),
+  async run(context, { subjectId }) {
+    const isHeld = await findLiveHold(context.database.db, subjectId, context.clock.now());
+    if (!isHeld) return followUpPurchase(context, subjectId);
+    // Each of these ends this job, or replaces it with the next.
+    if (!(await endHoldIfDecided(context, subjectId))) await keepWaiting(context, subjectId);
+    return 'notYet';
+  },
   prepareDrop: ({ clock }, { subjectId }) =>
     Promise.resolve(async (tx) => {
       await releaseHold(tx, subjectId, clock.now());

@@ -46,7 +46,8 @@ export function openHold(context: Context, userId: string, order: Order): Promis
       session = found(await findSession(tx, facility.id, sessionId), 'session', 'sessionId');
     }
     const offer = await offerFor(tx, facility, passType, { session, memberId: member.id, now });
-    if (session) await claimSeat(tx, session, { facilityId: facility.id, member, now, bookedBy: userId });
+    if (session)
+      await claimSeat(tx, session, { facilityId: facility.id, member, now, bookedBy: userId, isHeld: true });
 
     const { total, couponDiscount, mileageUsed } = await readBill(
       tx,

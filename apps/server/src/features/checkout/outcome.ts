@@ -1,3 +1,4 @@
+import type { Instant } from '@facility/domain/calendar';
 import { conflict, Refusal } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
@@ -6,6 +7,7 @@ import { getPayment } from '../../records/payments/repository';
 import type { Payment } from '../../records/payments/repository';
 import { findRepeat } from '../../records/repeats/repository';
 import { untilDecided } from '../../services/paymentService';
+import { findLiveHold } from './payOnPage';
 import { findTicketBookingId } from './repository';
 import type { Outcome, Receipt } from './schemas';
 
@@ -32,26 +34,42 @@ async function receiptOf(db: Db, payment: Payment): Promise<Receipt | null> {
   };
 }
 
+const findPayUrl = async (db: Db, { id, status }: Payment, now: Instant): Promise<string | undefined> =>
+  status === 'pending' ? ((await findLiveHold(db, id, now))?.payUrl ?? undefined) : undefined;
+
 /** A second tap waits here for the first one's outcome. */
 export async function awaitReceipt(
-  { database: { db }, paymentTimeoutMs }: Context,
+  { database: { db }, clock, paymentTimeoutMs }: Context,
   paymentId: string,
 ): Promise<Receipt> {
-  const read = (): Promise<Payment> => getPayment(db, paymentId);
+  async function read(): Promise<Payment> {
+    const payment = await getPayment(db, paymentId);
+    if (await findPayUrl(db, payment, clock.now())) throw new Refusal('paymentFailed', 'payOnPage');
+    return payment;
+  }
   const payment = await untilDecided(paymentTimeoutMs, await read(), read);
   const receipt = await receiptOf(db, payment);
   if (!receipt) throw await refusalFor(db, payment);
   return receipt;
 }
 
-/** What became of the user's latest checkout with this key. */
-export async function readOutcome(db: Db, userId: string, key: string): Promise<Outcome> {
+/** The user's latest checkout with this key. */
+export async function findCheckout(db: Db, userId: string, key: string): Promise<Payment | undefined> {
   const paymentId = (await findRepeat(db, userId, key))?.paymentId;
   const payment = paymentId ? await getPayment(db, paymentId) : undefined;
-  if (payment?.type !== 'purchase') return { status: 'notMade', receipt: null, failure: null };
+  return payment?.type === 'purchase' ? payment : undefined;
+}
+
+async function outcomeOf(db: Db, payment: Payment | undefined, now: Instant): Promise<Outcome> {
+  if (!payment) return { status: 'notMade', receipt: null, failure: null };
   const receipt = await receiptOf(db, payment);
   if (receipt) return { status: 'paid', receipt, failure: null };
   const { code, message } = await refusalFor(db, payment);
-  if (code === 'paymentInProgress') return { status: 'pending', receipt: null, failure: null };
+  if (code === 'paymentInProgress') {
+    return { status: 'pending', receipt: null, failure: null, payUrl: await findPayUrl(db, payment, now) };
+  }
   return { status: 'failed', receipt: null, failure: { code, message } };
 }
+
+export const readOutcome = ({ database, clock }: Context, userId: string, key: string): Promise<Outcome> =>
+  database.snapshot(async (db) => outcomeOf(db, await findCheckout(db, userId, key), clock.now()));

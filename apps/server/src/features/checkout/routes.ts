@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { idempotencyKey } from '../../http/fields';
 import { route } from '../../http/route';
 import { checkout } from './checkout';
-import { awaitReceipt, readOutcome } from './outcome';
+import { awaitReceipt, findCheckout, readOutcome } from './outcome';
+import { giveUp } from './payOnPage';
 import { quoteFor } from './quote';
 import { goods, order, outcome, quote, receipt } from './schemas';
 
@@ -26,7 +27,7 @@ export const checkoutRoutes = [
     response: receipt,
     status: 201,
     movesMoney: true,
-    handle: ({ context, actor, body }) => checkout(context, actor.userId, body),
+    handle: ({ context, actor, body, origin }) => checkout(context, actor.userId, body, origin),
     onRepeat: ({ context }, paymentId) => awaitReceipt(context, paymentId as string),
   }),
   route({
@@ -36,7 +37,19 @@ export const checkoutRoutes = [
     summary: 'What became of the checkout that was sent with an idempotency key',
     query: z.object({ key: idempotencyKey }),
     response: outcome,
-    handle: ({ context, actor, query }) =>
-      context.database.snapshot((db) => readOutcome(db, actor.userId, query.key)),
+    handle: ({ context, actor, query }) => readOutcome(context, actor.userId, query.key),
+  }),
+  route({
+    method: 'POST',
+    path: '/checkout/give-up',
+    access: 'signedIn',
+    summary: 'Give up the checkout with this key, if it waits on a provider’s page and has not been paid',
+    body: z.object({ key: idempotencyKey }),
+    response: outcome,
+    async handle({ context, actor: { userId }, body: { key } }) {
+      await giveUp(context, (await findCheckout(context.database.db, userId, key))?.id);
+      return readOutcome(context, userId, key);
+    },
+    onRepeat: ({ context, actor, body }) => readOutcome(context, actor.userId, body.key),
   }),
 ];

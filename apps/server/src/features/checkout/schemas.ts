@@ -20,6 +20,8 @@ export const order = goods.extend({
   name: line().optional(),
   kioskPhone: line(40).optional(),
   country,
+  /** Which app a provider's page leads back to. The web app unless given. */
+  returnTo: z.enum(['web', 'phone']).optional(),
   idempotencyKey: idempotencyKey.optional(),
 });
 
@@ -72,6 +74,8 @@ export const outcome = z.object({
   /** `notMade`: the order was refused, or has not arrived. */
   status: z.enum(['notMade', 'pending', 'paid', 'failed']),
   receipt: receipt.nullable(),
+  /** While it is pending: the provider's page, where the buyer has to pay. */
+  payUrl: z.string().optional(),
   failure: z.object({ code: z.string(), message: z.string() }).nullable(),
 });
 

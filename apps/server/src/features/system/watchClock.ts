@@ -7,7 +7,7 @@ import { endCodesBy, endTokensBy } from '../../records/accounts/deadlineReposito
 import { TOKEN_LIFETIME } from '../../records/accounts/tokens';
 import { endJobWaitsBy } from '../../records/jobs/repository';
 import { endHoldsBy } from '../../records/payments/deadlineRepository';
-import { holdLifetime } from '../../records/payments/holdLifetime';
+import { holdLifetime, PAGE_HOLD_LIFETIME } from '../../records/payments/holdLifetime';
 
 const INTERVAL_MS = 1000;
 
@@ -22,7 +22,7 @@ export async function pullInDeadlines(context: Context): Promise<void> {
   for (const kind of ['access', 'refresh', 'kiosk'] as const) {
     await endTokensBy(db, kind, now + TOKEN_LIFETIME[kind]);
   }
-  await endHoldsBy(db, now + holdLifetime(context));
+  await endHoldsBy(db, now + holdLifetime(context), now + PAGE_HOLD_LIFETIME);
   await endJobWaitsBy(db, now, now + holdLifetime(context));
 }
 

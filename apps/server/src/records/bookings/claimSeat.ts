@@ -9,7 +9,7 @@ import type { Facility } from '../facilities/facility';
 import { assertChangeable } from '../sessions/changeable';
 import { takeSeat, takeSeatIfFree } from '../sessions/seatRepository';
 import { hasSeatFor, readSeating } from '../waitlist/openSeats';
-import { deleteWaiters, setToldOfSeat } from '../waitlist/repository';
+import { deleteWaiterOf, setToldOfSeat } from '../waitlist/repository';
 import { findClash, findOwnClash } from './clashRepository';
 import type { Booker } from './clashRepository';
 import type { TimedSession } from './repository';
@@ -25,6 +25,8 @@ export interface SeatRequest {
   bookedBy: string | null;
   /** The waitlist has come to them: those ahead have been passed over. */
   hasTurn?: boolean;
+  /** The seat is only held while they pay, so their place on the waitlist stays. */
+  isHeld?: boolean;
 }
 
 export function assertSessionBookable(
@@ -56,17 +58,14 @@ export async function assertNoClash(
 
 /** For a session that looked full, or has a waitlist. Whoever gets a seat stops waiting for one. */
 async function claimContestedSeat(tx: Tx, sessionId: string, request: SeatRequest): Promise<void> {
-  const { facilityId, member, now, bookedBy, hasTurn } = request;
+  const { facilityId, member, now, bookedBy, hasTurn, isHeld } = request;
   const seating = await readSeating(tx, facilityId, sessionId, now);
   const queue = hasTurn ? [] : seating.queue;
   if (!(await hasSeatFor(tx, { ...seating, queue }, member.id, now))) {
     throw seating.free > 0 && bookedBy === null ? conflict('sessionFull.waitlist') : sessionFull();
   }
   await takeSeat(tx, sessionId);
-  await deleteWaiters(
-    tx,
-    seating.queue.filter(({ memberId }) => memberId === member.id),
-  );
+  if (!isHeld) await deleteWaiterOf(tx, sessionId, member.id);
   if (seating.free === 1) await setToldOfSeat(tx, sessionId, 0);
 }
 

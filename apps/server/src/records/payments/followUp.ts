@@ -11,7 +11,10 @@ type Payment = Pick<Row<'payments'>, 'id' | 'type' | 'facilityId'>;
 /** A bank can take a weekend to decide. */
 export const FOLLOW_UP_PATIENCE = 4 * DAY;
 
-const subjectOf = ({ id, type }: Payment): Pick<Job, 'kind' | 'subjectId'> => ({ kind: type, subjectId: id });
+const subjectOf = ({ id, type }: Omit<Payment, 'facilityId'>): Pick<Job, 'kind' | 'subjectId'> => ({
+  kind: type,
+  subjectId: id,
+});
 
 export const planFollowUp = (
   tx: Tx,
@@ -22,5 +25,5 @@ export const planFollowUp = (
 
 export const endFollowUp = (tx: Tx, payment: Payment): Promise<void> => removeJob(tx, subjectOf(payment));
 
-export const findFollowUp = (db: Db, payment: Payment): Promise<Job | undefined> =>
+export const findFollowUp = (db: Db, payment: Omit<Payment, 'facilityId'>): Promise<Job | undefined> =>
   findJob(db, subjectOf(payment));

@@ -42,6 +42,21 @@ export async function insertCheckout(
     .execute();
 }
 
+/** A hold that has lapsed stays so. */
+export async function keepHoldForPage(
+  tx: Tx,
+  paymentId: string,
+  now: Instant,
+  page: Pick<Row<'holds'>, 'payUrl' | 'expiresAt'>,
+): Promise<void> {
+  await tx
+    .updateTable('holds')
+    .set(page)
+    .where('paymentId', '=', paymentId)
+    .where('expiresAt', '>', now)
+    .execute();
+}
+
 export const findHold = (db: Db, paymentId: string): Promise<Row<'holds'> | undefined> =>
   db.selectFrom('holds').selectAll().where('paymentId', '=', paymentId).executeTakeFirst();
 

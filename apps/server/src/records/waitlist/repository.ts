@@ -39,6 +39,14 @@ export async function deleteWaiters(tx: Tx, waiters: readonly { id: string }[]):
   }
 }
 
+export async function deleteWaiterOf(tx: Tx, sessionId: string, memberId: string): Promise<void> {
+  await tx
+    .deleteFrom('waitlist')
+    .where('sessionId', '=', sessionId)
+    .where('memberId', '=', memberId)
+    .execute();
+}
+
 export async function setToldOfSeat(tx: Tx, sessionId: string, toldOfSeat: Flag): Promise<void> {
   await tx
     .updateTable('waitlist')

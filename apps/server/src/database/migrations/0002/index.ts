@@ -14,6 +14,7 @@ import { memberNotes } from './memberNotes';
 import { memberStatus } from './memberStatus';
 import { messages } from './messages';
 import { passEnds } from './passEnds';
+import { payPages } from './payPages';
 import { payout } from './payout';
 import { repeats } from './repeats';
 import { memberContacts } from './memberContacts';
@@ -60,4 +61,5 @@ export const format2: Step[] = [
   ...changeMarks,
   ...waitlist,
   ...sessionTallies,
+  ...payPages,
 ];

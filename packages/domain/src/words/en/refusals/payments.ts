@@ -47,6 +47,7 @@ export const payments = {
   paidLongAgo: 'That is more than two months back. Check the month and the year.',
   passChangedSince:
     'This pass was changed for another, whose price rests on this amount, so the amount cannot be corrected.',
+  payOnPage: 'Finish this payment on the payment provider’s page.',
   paymentFailed: 'The payment failed, and nothing was charged. Try again.',
   paymentInDoubt:
     'This payment was not finished, and nothing was bought. You may have been charged, so ask the facility before you pay again.',
