@@ -34,7 +34,7 @@ test('in live mode a cancellation is mailed, staff see who was not reached, and 
   await studio.runJobs();
   expect(mail.inbox.flatMap(({ to }) => to).sort()).toEqual(['ana@example.com', 'mina@example.com']);
   await page.reload();
-  await expect(button(/Ana Souza.*Message sent/)).toBeVisible();
+  await expect(button(/Ana Souza.*Sent, unless they opted out/)).toBeVisible();
   await expect(button(/Bo Lee.*no contact to send to/)).toBeVisible();
   await look('messages-roster');
 

@@ -54,7 +54,8 @@ export type CheckInMethod = (typeof CHECK_IN_METHODS)[number];
 export const DELIVERIES = [
   'waiting',
   'retrying',
-  'sent',
+  'sentIfWanted',
+  'inApp',
   'refused',
   'noContact',
   'turnedOff',

@@ -8,11 +8,13 @@ import { JOB_HANDLERS } from '../features/jobHandlers';
 import { getFacility } from '../records/facilities/facility';
 import { handlerOf } from '../records/jobs/handler';
 import { listStoppedJobs, stopEveryJob } from '../records/jobs/repository';
+import { dropStoppedToAdministrators } from '../records/messages/alertRepository';
 
 /** Only the current format keeps all such work in one table, so an older backup is brought up to it first. */
 export async function stopWorkUnderWay(tx: Tx): Promise<void> {
   await applyMigrations(tx, engineOf(tx));
   await stopEveryJob(tx, 'restored');
+  await dropStoppedToAdministrators(tx);
 }
 
 export async function describeStoppedWork(db: Db): Promise<string> {

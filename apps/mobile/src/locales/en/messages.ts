@@ -24,7 +24,8 @@ export const messages = {
   },
   delivery: {
     seen: 'Seen in the app',
-    sent: 'Message sent',
+    sentIfWanted: 'Sent, unless they opted out',
+    inApp: 'In the app, with their inquiry',
     waiting: 'Message waiting to be sent',
     retrying: 'Not reached yet: still trying',
     refused: 'Not reached: their contact was refused',

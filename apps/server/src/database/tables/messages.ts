@@ -56,9 +56,12 @@ export interface MessageTables {
     details: Json<object> | null;
     bookingId: string | null;
     createdAt: Instant;
+    /** When any account that sees it first opened it. */
     readAt: Instant | null;
+    /** Opened by the account that staff know to be the person's, which is all that they may learn. */
+    seen: Generated<Flag>;
     /** As staff may know it: see `features/alerts/chooseContact.ts`. */
-    delivery: Exclude<Delivery, 'retrying'>;
+    delivery: Exclude<Delivery, 'retrying' | 'inApp'>;
     /** How often a sender has failed to take it. */
     tries: Generated<number>;
   };

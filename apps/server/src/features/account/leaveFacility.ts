@@ -14,7 +14,8 @@ import { saveDeparture } from '../../records/members/departureRepository';
 import { listSeenRecords } from '../../records/members/sightRepository';
 import type { SeenRecord } from '../../records/members/sightRepository';
 import { localMoment, toLocalMoment } from '../../records/sessions/sessionView';
-import { eraseWaiters } from '../../records/waitlist/erasureRepository';
+import { leavePlaces } from '../../records/waitlist/leavePlaces';
+import { listPlacesOf } from '../../records/waitlist/repository';
 import { bookingFate, fateOnLeaving, heldPass, isSomeoneElses, readHeldPasses } from './holdings';
 import { isPayingAt, listUpcomingBookings } from './holdingsRepository';
 
@@ -101,10 +102,11 @@ export const leaveFacility = (
         (booking) => fateOnLeaving(booking, record, userId, now) === 'cancelled',
       );
       ids.push(...cancelled.map(({ id }) => id));
+      const places = await listPlacesOf(tx, record.id, now);
+      const theirs = places.filter(({ joinedBy }) => joinedBy === userId || !isSomeoneElses(record));
+      await leavePlaces(tx, theirs, userId, now);
     }
     await cancelBookings(tx, { ids }, { by: asMember(userId), now, cause: 'member' });
-    const own = records.filter((record) => !isSomeoneElses(record)).map(({ id }) => id);
-    await eraseWaiters(tx, userId, own, facilityId);
     await saveDeparture(tx, { userId, facilityId, leftAt: now });
     return { cancelledBookings: ids.length };
   });

@@ -1,5 +1,5 @@
 // Where a message goes, and what staff may be told of that. They must not learn that someone has left, or anything of an
-// account that has not made the record its own. So a message that such an account does not want is withheld, and reads as sent.
+// account that has not made the record its own. So a message that such an account does not want is withheld, and reads as any other.
 import type { Contact } from '@facility/domain/contact';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
@@ -70,7 +70,9 @@ export async function chooseContact(context: Context, to: Addressee): Promise<Ch
   const [first] = usable;
   if (!first) return { delivery: 'noContact' };
 
-  const hashes = contacts.map(({ opensWith }) => hashContact(context, opensWith));
+  // Someone who is written to at their own address is not silenced by a relative who shares the record.
+  const asked = own?.email ? contactsOf(own) : contacts;
+  const hashes = asked.map(({ opensWith }) => hashContact(context, opensWith));
   if ((await listStops(db, hashes)).some(({ source }) => source === sourceOf(to)))
     return { delivery: 'turnedOff' };
 

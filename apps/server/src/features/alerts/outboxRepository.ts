@@ -3,18 +3,13 @@ import type { SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 
-export interface Sent extends Pick<Row<'alerts'>, 'id' | 'actionId' | 'audience' | 'recipientId'> {
+export interface Sent extends Pick<Row<'alerts'>, 'id' | 'actionId' | 'audience' | 'recipientId' | 'seen'> {
   name: string | null;
   phone: string | null;
-  seen: SqlBool;
 }
 
-/** Only an account that staff know to be the person's can be said to have read it. A receipt is never unread. */
-const SEEN = sql<SqlBool>`(alerts."readAt" is not null and alerts.kind <> 'receipt'
-  and coalesce(members."userId", instructors."userId") is not null)`;
-
 /** The first part is the index's own condition. A receipt that had nowhere to go is no reason to phone anyone. */
-const UNREACHED = sql<SqlBool>`alerts.delivery <> 'sent' and alerts.audience <> 'account' and not ${SEEN}
+const UNREACHED = sql<SqlBool>`alerts.delivery <> 'sentIfWanted' and alerts.audience <> 'account' and alerts.seen = 0
   and (alerts.kind <> 'receipt' or alerts.delivery in ('waiting', 'refused'))`;
 
 interface Selection {
@@ -40,10 +35,11 @@ export const listSent = (
     .select(['alerts.id', 'alerts.actionId', 'alerts.audience', 'alerts.recipientId', 'members.phone'])
     .select((eb) => [
       eb.fn.coalesce('members.name', 'instructors.name', 'inquiries.name').as('name'),
-      SEEN.as('seen'),
+      'alerts.seen',
     ])
     .where('alerts.facilityId', '=', facilityId)
     .where('alerts.audience', '<>', 'administrator')
+    .where('members.deletedAt', 'is', null)
     .where(
       sql<SqlBool>`alerts.id = (select max(same.id) from alerts same
         where same."recipientId" = alerts."recipientId" and same."actionId" = alerts."actionId")`,

@@ -7,6 +7,7 @@ import { getFacility } from '../../records/facilities/facility';
 import type { JobHandler } from '../../records/jobs/handler';
 import {
   countTry,
+  dropStoppedToAdministrators,
   giveUpWaiting,
   saveDelivery,
   sendSoon,
@@ -86,7 +87,7 @@ async function deliver(run: Run, { choice, recipientIds }: Envelope): Promise<st
     return failure.reason;
   }
   const isRefused = failure && 'contact' in choice && !choice.isUnknownToStaff;
-  await database.write((tx) => saveDelivery(tx, which, isRefused ? 'refused' : 'sent'));
+  await database.write((tx) => saveDelivery(tx, which, isRefused ? 'refused' : 'sentIfWanted'));
   return undefined;
 }
 
@@ -116,6 +117,8 @@ export const messagesJob: JobHandler<'messages'> = {
     await database.write((tx) => sendSoon(tx, facilityId, actionId, clock.now()));
     return 'done';
   },
+
+  onGiveUp: dropStoppedToAdministrators,
 
   describe: async (db, { subjectId }) => ({
     name: String(await countWaiting(db, subjectId)),

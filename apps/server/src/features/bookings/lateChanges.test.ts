@@ -40,6 +40,42 @@ describe('"I can’t come"', () => {
     expect(voided.status).toBe(409);
   });
 
+  test('does not stand in the way of a freeze until the class starts', async () => {
+    const { studio, shop, booked } = await given();
+    const [early, late] = [await booked(), await booked()];
+    const freeze = ({ pass }) =>
+      shop.owner.try.post(`${shop.path}/memberships/${pass.id}/freezes`, {
+        startsOn: '2026-09-16',
+        endsOn: '2026-09-20',
+      });
+    studio.clock.set(LATE);
+    for (const member of [early, late]) await member.act('cannot-come');
+    expect([(await freeze(early)).body.code, await shop.balance(early.pass)]).toEqual([undefined, 9]);
+    studio.clock.set('2026-09-16T12:00:00+09:00');
+    expect((await freeze(late)).body.code).toBe('usedInFreeze');
+  });
+
+  test('is given back once by a closure, to the pass that it was transferred to, and lists no deleted account', async () => {
+    const { studio, shop, booked, path } = await given();
+    const [giver, gone, taker] = [await booked(), await booked(), await shop.member()];
+    studio.clock.set(LATE);
+    for (const member of [giver, gone]) await member.act('cannot-come');
+    await shop.owner.post(`${shop.path}/memberships/${giver.pass.id}/transfer`, { memberId: taker.id });
+    await gone.delete('/me');
+    await shop.owner.post(`${shop.path}/closures`, {
+      startsOn: '2026-09-16',
+      endsOn: '2026-09-16',
+      extendsPasses: true,
+    });
+    await studio.runJobs();
+
+    expect((await taker.get('/me/memberships')).items).toMatchObject([{ remainingSessions: 10 }]);
+    const told = (await shop.owner.get(`${shop.path}/messages`)).items.map(({ memberId }) => memberId);
+    expect([told.includes(giver.id), told.includes(gone.id)]).toEqual([true, false]);
+    const { items } = await shop.owner.get(`${path}/cancelled-roster`);
+    expect(items.find(({ memberId }) => memberId === gone.id)).toMatchObject({ name: null, delivery: null });
+  });
+
   test('is for group classes that have not started', async () => {
     const { studio, shop, booked } = await given();
     const court = await shop.court();

@@ -9,6 +9,7 @@ import { assertAlterable, dayOf, lockPass } from '../../records/passChanges/lock
 import { saveFreezes } from '../../records/passChanges/saveFreezes';
 import { readMembership } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
+import type { PassBooking } from '../../records/passes/repository';
 
 /** A freeze may start in the past, as long as the pass was not used on any of its days. */
 export const freezePass = (
@@ -23,7 +24,10 @@ export const freezePass = (
     assertAlterable(held, 'freeze');
     const endsOn = endAfterFreezing(pass, freezes, range);
     const inside = held.bookings.filter((booking) => isFrozenOn([range], dayOf(booking, held)));
-    const lastVisit = inside.filter((booking) => !held.future.includes(booking)).at(-1);
+    // A seat that was given up is no visit before its class starts. Its session stays spent.
+    const isAhead = (booking: PassBooking): boolean =>
+      held.future.includes(booking) || (booking.forfeited === 1 && booking.startsAt >= now);
+    const lastVisit = inside.findLast((booking) => !isAhead(booking));
     if (lastVisit) {
       throw conflict({ code: 'usedInFreeze', day: dayOf(lastVisit, held) }, 'startsOn');
     }

@@ -49,8 +49,7 @@ async function describeSeat(db: Db, seat: LostSeat, isOperator: boolean): Promis
     phone: isOperator && seat.phone !== null ? formatPhone(seat.phone) : null,
     passName: seat.passName,
     sessionReturned: seat.sessions > 0 && seat.passKind !== 'oneTime',
-    // Until someone makes a record their own, staff are not to learn that an account sees it.
-    seen: seat.readAt !== null && seat.userId !== null,
+    seen: seat.seen === 1,
     delivery:
       seat.delivery && deliveryOf({ audience: 'member', delivery: seat.delivery, tries: seat.tries ?? 0 }),
     refund: isOperator ? await refundOf(db, seat) : null,

@@ -6,9 +6,9 @@ import { IS_INDEXED_BY_SUBJECT, whatOf } from '../../records/activity/readReposi
 export interface LostSeat
   extends
     Pick<Row<'bookings'>, 'id' | 'memberId' | 'membershipId'>,
-    Pick<Row<'members'>, 'name' | 'phone' | 'userId' | 'deletedAt'>,
+    Pick<Row<'members'>, 'name' | 'phone' | 'deletedAt'>,
     Pick<Row<'activity'>, 'sessions' | 'at'>,
-    Nullable<Pick<Row<'alerts'>, 'readAt' | 'delivery' | 'tries'>> {
+    Nullable<Pick<Row<'alerts'>, 'seen' | 'delivery' | 'tries'>> {
   passName: string;
   passKind: Row<'memberships'>['kind'];
 }
@@ -23,11 +23,14 @@ export async function listLostSeats(db: Db, sessionId: string): Promise<LostSeat
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
     .leftJoin('alerts', (on) =>
-      on.onRef('alerts.recipientId', '=', 'bookings.memberId').onRef('alerts.activityId', '=', 'activity.id'),
+      on
+        .onRef('alerts.recipientId', '=', 'bookings.memberId')
+        .onRef('alerts.activityId', '=', 'activity.id')
+        .on('members.deletedAt', 'is', null),
     )
-    .select(['bookings.id', 'bookings.memberId', 'bookings.membershipId', 'alerts.readAt'])
+    .select(['bookings.id', 'bookings.memberId', 'bookings.membershipId', 'alerts.seen'])
     .select(['alerts.delivery', 'alerts.tries'])
-    .select(['members.name', 'members.phone', 'members.userId', 'members.deletedAt'])
+    .select(['members.name', 'members.phone', 'members.deletedAt'])
     .select(['memberships.name as passName', 'memberships.kind as passKind'])
     .select(['activity.kind', 'activity.details', 'activity.sessions', 'activity.at'])
     .where('bookings.sessionId', '=', sessionId)

@@ -1,10 +1,7 @@
 import { found } from '@facility/domain/refusal';
 import type { Context } from '../../context';
 import { takeLocks } from '../../database/locks';
-import { asMember } from '../../records/activity/repository';
-import { classThen, getClass } from '../../records/sessions/classRepository';
-import { recordPlaces } from '../../records/waitlist/entries';
-import { deleteWaiters } from '../../records/waitlist/repository';
+import { leavePlaces } from '../../records/waitlist/leavePlaces';
 import { findOwnPlace } from './repository';
 
 export function leaveWaitlist({ database, clock }: Context, userId: string, placeId: string): Promise<void> {
@@ -13,9 +10,6 @@ export function leaveWaitlist({ database, clock }: Context, userId: string, plac
     const { facilityId, sessionId } = await read();
     await takeLocks(tx, { facilities: [facilityId], sessions: [sessionId] });
     // It may just have become a seat.
-    const place = await read();
-    await deleteWaiters(tx, [place]);
-    const what = { code: 'waitlist.left', ...classThen(await getClass(tx, sessionId)) } as const;
-    await recordPlaces(tx, [{ place, what }], asMember(userId), clock.now());
+    await leavePlaces(tx, [await read()], userId, clock.now());
   });
 }

@@ -48,14 +48,21 @@ async function passFor(tx: Tx, facility: Facility, session: Session, waiter: Wai
   return getPass(tx, facility.id, pass.id);
 }
 
+/** Whoever joined may since have been taken off the record. Its own account still sees the place, and has kept it. */
+async function accountFor(tx: Tx, { id, memberId, joinedBy, userId }: Waiter): Promise<string> {
+  for (const account of [joinedBy, userId]) {
+    if (account && (await seesRecord(tx, account, memberId))) return account;
+  }
+  throw new PassedOver(id);
+}
+
 /** False if it is too late to book it without asking them. */
 async function giveSeat(
   { clock }: Context,
   tx: Tx,
   { facility, session, waiter }: { facility: Facility; session: Session; waiter: Waiter },
 ): Promise<boolean> {
-  // Their contact may have been taken off the record since they joined.
-  if (!(await seesRecord(tx, waiter.joinedBy, waiter.memberId))) throw new PassedOver(waiter.id);
+  const bookedBy = await accountFor(tx, waiter);
   const pass = await passFor(tx, facility, session, waiter);
   if (clock.now() > promotionCutOff(session.startsAt, fromJson(pass.terms).cancelWindowHours)) return false;
   const booking = await placeBooking(tx, {
@@ -64,7 +71,7 @@ async function giveSeat(
     membershipId: pass.id,
     sessionId: session.id,
     clock,
-    by: asMember(waiter.joinedBy),
+    by: asMember(bookedBy),
     hasTurn: true,
   });
   const what = { code: 'waitlist.promoted', ...classThen(await getClass(tx, session.id)) } as const;
@@ -113,6 +120,8 @@ async function serveNext(
     if (isGiven) return 'again';
     await announceSeat(tx, seating, now);
   }
+  // A lower capacity fills a class too, and the next free seat is then news again.
+  if (free === 0) await setToldOfSeat(tx, sessionId, 0);
   // Here and not by the runner, so that the seats open to everyone in the transaction that says so.
   await removeJob(tx, promotionJobOf(sessionId));
   return 'done';

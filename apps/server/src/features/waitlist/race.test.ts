@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { databaseAddressOf, readEnvironment } from '../../cli/environment';
 import { takeLocks } from '../../database/locks';
 import { LEASE_MS } from '../../records/jobs/runner';
@@ -9,6 +9,7 @@ import { POSTGRES_URL } from '../../testing/database';
 import { storageForTest, studioForTest } from '../../testing/forTest';
 import { startStudio } from '../../testing/studio';
 import { outcomes } from '../bookings/testing/shop';
+import { promotionJob } from './promote';
 import { givenFullClass, idsOf } from './testing/fullClass';
 
 /** On PostgreSQL, a second server on the same database. */
@@ -65,6 +66,56 @@ test('cancellations, outsiders and two servers’ jobs at once give each seat on
   expect(await full.told('seatGiven')).toEqual(idsOf(...queue.slice(0, 4)));
   expect(await shop.seats(session)).toBe(4);
   expect(await Promise.all(queue.map(({ pass }) => shop.balance(pass)))).toEqual([9, 9, 9, 9, 10, 10]);
+});
+
+/** Each insert into `table` dawdles, so that the other side acts between its check and its commit. */
+async function givenDawdling(table, withoutLocks) {
+  const studio = await studioForTest({ withoutLocks, logger: false });
+  const full = await givenFullClass(studio, { waiting: table === 'waitlist' ? 0 : 2 });
+  await sql`
+    create function dawdle() returns trigger language plpgsql as 'begin perform pg_sleep(0.5); return new; end';
+    create trigger dawdle before insert on ${sql.table(table)} for each row execute function dawdle()`.execute(
+    studio.db,
+  );
+  await Promise.all([1, 2].map(() => sql`select pg_sleep(0.01)`.execute(studio.db)));
+  const asleep = sql`select 1 from pg_stat_activity
+    where wait_event = 'PgSleep' and datname = current_database() and query like ${`insert into "${table}"%`}`;
+  const untilInserting = () =>
+    vi.waitUntil(async () => (await asleep.execute(studio.db)).rows.length > 0, 10_000);
+  return { studio, untilInserting, ...full };
+}
+
+describe.runIf(POSTGRES_URL).each([
+  ['with the locks', false],
+  ['control: without them', true],
+])('%s', (_name, withoutLocks) => {
+  test('two who join at once both get a place', async () => {
+    const { person, waiting } = await givenDawdling('waitlist', withoutLocks);
+    const people = [await person(), await person()];
+    await Promise.all(people.map((one) => one.join()));
+    expect(await waiting()).toHaveLength(withoutLocks ? 1 : 2);
+  });
+
+  test('a seat that is freed while someone joins goes to them', async () => {
+    const { studio, untilInserting, seated, person, roster } = await givenDawdling('waitlist', withoutLocks);
+    const member = await person();
+    await Promise.all([member.join(), untilInserting().then(seated[0].cancel)]);
+    await studio.runJobs();
+    expect(await roster()).toEqual(withoutLocks ? [] : [member.id]);
+  });
+
+  test('a promotion that runs twice at once gives the seat once', async () => {
+    const { studio, untilInserting, shop, seated, queue, roster } = await givenDawdling(
+      'bookings',
+      withoutLocks,
+    );
+    await seated[0].cancel();
+    const [job] = await shop.rows('jobs');
+    const promote = () => promotionJob.run(studio.context, job);
+    const [, second] = await Promise.allSettled([promote(), untilInserting().then(promote)]);
+    // Without the locks both pass the check, and only the constraint on seats stops the second.
+    expect([second.status, await roster()]).toEqual([withoutLocks ? 'rejected' : 'fulfilled', [queue[0].id]]);
+  });
 });
 
 test('a server that stops between a cancellation and its promotion keeps the seat for the first', async () => {

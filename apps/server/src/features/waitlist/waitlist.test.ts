@@ -224,6 +224,47 @@ describe('a freed seat', () => {
   });
 });
 
+test('a seat is news again after a lower capacity has filled the class', async () => {
+  const { studio, shop, path, seated, queue, told } = await given({ seats: 2, waiting: 1 });
+  studio.clock.set(Date.parse(CUT_OFF) + 1);
+  for (const step of [seated[0].cancel, () => shop.owner.patch(path, { capacity: 1 }), seated[1].cancel]) {
+    await step();
+    await studio.runJobs();
+  }
+  expect(await told('seatFree')).toEqual(idsOf(queue[0], queue[0]));
+});
+
+test('a place that a relative took outlives their contact, if the member has an account that shows it', async () => {
+  const { studio, shop, session, seated, person, roster } = await given({ waiting: 0 });
+  const relative = await studio.person({ contact: 'relative@example.com' });
+  const unclaimed = await shop.owner.post(`${shop.path}/members`, { name: 'Unclaimed' });
+  const member = await person();
+  for (const { id, pass } of [{ ...unclaimed, pass: await shop.pass(unclaimed, shop.tenPass) }, member]) {
+    await shop.owner.patch(`${shop.path}/members/${id}`, { email: 'relative@example.com' });
+    await relative.post('/waitlist', { membershipId: pass.id, slot: { sessionId: session.id } });
+    await shop.owner.patch(`${shop.path}/members/${id}`, { removeContacts: ['relative@example.com'] });
+  }
+  expect([await relative.get('/me/waitlist'), await member.places()]).toMatchObject([
+    { items: [] },
+    [{ position: 2 }],
+  ]);
+  await seated[0].cancel();
+  await studio.runJobs();
+  expect(await roster()).toEqual([member.id]);
+});
+
+test('to staff, leaving the facility looks like leaving the queue, and leaves past queues alone', async () => {
+  const { studio, shop, queue, waiting } = await given({ waiting: 3 });
+  const leave = (one) => one.post(`/me/facilities/${shop.id}/leave`);
+  await queue[0].delete(`/waitlist/${queue[0].placeId}`);
+  await leave(queue[1]);
+  studio.clock.set('2026-09-16T12:00:00+09:00');
+  await leave(queue[2]);
+  const left = (await shop.rows('activity')).filter(({ kind }) => kind === 'waitlist.left');
+  expect(left.map(({ memberId }) => memberId).sort()).toEqual(idsOf(queue[0], queue[1]));
+  expect(await waiting()).toEqual([queue[2].id]);
+});
+
 describe('a queue follows', () => {
   test('its class when that is cancelled', async () => {
     const { studio, shop, path, seated, queue, waiting, told } = await given();

@@ -4,7 +4,7 @@ import type { Insertable, RawBuilder, SqlBool } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import type { Row, Tables } from '../../database/tables';
-import { addJob } from '../jobs/repository';
+import { addJob, removeJob } from '../jobs/repository';
 import { notLeftBy } from '../members/departureRepository';
 import { seenBy } from '../members/sightRepository';
 
@@ -23,13 +23,11 @@ export const inInboxOf = (userId: string): RawBuilder<SqlBool> => sql`alerts."re
   and (alerts.audience <> 'account' or ${notLeftBy(userId, 'alerts.facilityId')})`;
 
 export async function markAlertsRead(db: Db, userId: string, throughId: string, now: Instant): Promise<void> {
-  await db
-    .updateTable('alerts')
-    .set({ readAt: now })
-    .where(inInboxOf(userId))
-    .where('id', '<=', throughId)
-    .where('readAt', 'is', null)
-    .execute();
+  const opened = db.updateTable('alerts').where(inInboxOf(userId)).where('id', '<=', throughId);
+  const isOwn = sql<SqlBool>`alerts."recipientId" in (
+    select id from members where "userId" = ${userId} union all select id from instructors where "userId" = ${userId})`;
+  await opened.set({ readAt: now }).where('readAt', 'is', null).execute();
+  await opened.set({ seen: 1 }).where('seen', '=', 0).where(isOwn).execute();
 }
 
 /** Local mode sends nothing, and nor does a facility that waits or is suspended. */
@@ -76,6 +74,24 @@ export async function countTry(tx: Tx, which: Addressed): Promise<void> {
     .set((eb) => ({ tries: eb('tries', '+', 1) }))
     .where(waitsFor(which))
     .execute();
+}
+
+/** No facility's operators may see or decide about the server's own messages. These stay in their readers' inboxes. */
+export async function dropStoppedToAdministrators(tx: Tx): Promise<void> {
+  const stopped = await tx
+    .selectFrom('jobs')
+    .select(['kind', 'subjectId'])
+    .where('kind', '=', 'messages')
+    .where('stopped', 'is not', null)
+    .where(
+      sql<SqlBool>`(select audience from alerts where "actionId" = jobs."subjectId" and ${IS_WAITING} limit 1)
+        = 'administrator'`,
+    )
+    .execute();
+  for (const job of stopped) {
+    await giveUpWaiting(tx, job.subjectId);
+    await removeJob(tx, job);
+  }
 }
 
 export async function giveUpWaiting(tx: Tx, actionId: string): Promise<void> {

@@ -7,6 +7,6 @@ export function deliveryOf({
   delivery,
   tries,
 }: Pick<Row<'alerts'>, 'audience' | 'delivery' | 'tries'>): Delivery {
-  if (audience === 'account' && delivery !== 'notSent') return 'sent';
+  if (audience === 'account') return 'inApp';
   return delivery === 'waiting' && tries > 0 ? 'retrying' : delivery;
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import type { NewRow, Row } from '../../database/tables';
@@ -28,6 +29,16 @@ export async function listWaiters(db: Db, sessionIds: readonly string[]): Promis
   }
   return waiters;
 }
+
+/** In classes that are still to come. */
+export const listPlacesOf = (db: Db, memberId: string, now: Instant): Promise<Row<'waitlist'>[]> =>
+  db
+    .selectFrom('waitlist')
+    .innerJoin('sessions', 'sessions.id', 'waitlist.sessionId')
+    .selectAll('waitlist')
+    .where('waitlist.memberId', '=', memberId)
+    .where('sessions.startsAt', '>', now)
+    .execute();
 
 export async function insertWaiter(tx: Tx, waiter: NewRow<'waitlist'>): Promise<void> {
   await tx.insertInto('waitlist').values(waiter).execute();

@@ -16,18 +16,19 @@ export const messages: Step[] = [
     "bookingId" text,
     "createdAt" bigint not null,
     "readAt" bigint,
+    seen integer not null default 0,
     delivery text not null,
     tries integer not null default 0
   )`,
   `insert into alerts (id, "facilityId", "actionId", audience, "recipientId", kind, "activityId", "bookingId",
-      "createdAt", "readAt", delivery)
+      "createdAt", "readAt", seen, delivery)
     select a.id, m."facilityId", a.id, 'member', a."memberId", a.kind, a."activityId", a."bookingId",
-      a."createdAt", a."readAt", 'notSent'
+      a."createdAt", a."readAt", case when a."readAt" is null or m."userId" is null then 0 else 1 end, 'notSent'
     from "earlierAlerts" a join members m on m.id = a."memberId"`,
   `drop table "earlierAlerts"`,
   `create index alerts_by_recipient on alerts ("recipientId", "actionId")`,
   `create index alerts_by_facility on alerts ("facilityId", id)`,
-  `create index alerts_not_sent on alerts ("facilityId", id) where delivery <> 'sent'`,
+  `create index alerts_not_sent on alerts ("facilityId", id) where delivery <> 'sentIfWanted'`,
   `create index jobs_by_subject on jobs ("subjectId")`,
   `create index alerts_waiting on alerts ("actionId", tries, id) where delivery = 'waiting'`,
 
