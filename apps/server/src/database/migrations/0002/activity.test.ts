@@ -28,6 +28,7 @@ function givenFormatOne() {
   );
   alert.run('00000000-0000-7000-8000-000000000001', moved.memberId, moved.id, 'sessionMoved', at);
   alert.run('00000000-0000-7000-8000-000000000002', cancelled.memberId, cancelled.id, 'sessionCancelled', at);
+  db.prepare(`update alerts set readAt = ? where bookingId = ?`).run(at, cancelled.id);
 
   const [facility] = rows(
     'select f.*, u.phone, u.email from facilities f join users u on u.id = f.ownerId where f.id = ?',
@@ -112,6 +113,6 @@ test('what format 1 knew becomes activity, and nothing else does', async () => {
     );
   }
   expect((await owner.get(`${path}/sessions/${cancelled.sessionId}/cancelled-roster`)).items).toMatchObject([
-    { bookingId: cancelled.id, sessionReturned: true },
+    { bookingId: cancelled.id, sessionReturned: true, seen: true },
   ]);
 });
