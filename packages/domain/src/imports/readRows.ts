@@ -16,7 +16,7 @@ import { RowCells } from './rowCells';
 import type { Positions } from './rowCells';
 import { readAmount, readCount } from './values';
 
-export interface Layout {
+export interface SheetToRead {
   rows: Cell[][];
   headings: Headings;
   positions: Positions;
@@ -44,7 +44,7 @@ function isPassedOver(row: RowCells, headings: string[]): boolean {
 }
 
 /** Every row below the headings that holds anything. */
-export function readRows(layout: Layout, destination: Destination, interview: Interview): RowRead[] {
+export function readRows(layout: SheetToRead, destination: Destination, interview: Interview): RowRead[] {
   const { headings, positions } = layout;
   // Only this product's own export has both.
   const verbatim = positions.otherContacts !== undefined && positions.freezes !== undefined;

@@ -8,7 +8,7 @@ import { takingTurns } from '../../../turns';
 import type { ProcessAnswer } from './importProcess';
 import type { FileRead, FileToRead } from './readFile';
 
-const LONGEST_MS = 20_000;
+const LONGEST_MS = 30_000;
 /** The first bounds what a workbook unpacks to, and the second what is made of it. */
 const MEGABYTES = 300;
 const HEAP = ['--max-old-space-size=200', '--max-semi-space-size=4'];
