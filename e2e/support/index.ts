@@ -15,14 +15,16 @@ interface Fixtures {
   sample: boolean;
   /** This test's own server, listening on loopback, with the same builders as the API tests. */
   studio: Studio & { url: string };
+  /** Other servers of the test's own that the browser may visit. */
+  otherOrigins: string[];
   /** Drives the app in `page`. */
   app: App;
   /** Opens another browser that shares nothing with the first, such as the kiosk's tablet. */
   anotherDevice: () => Promise<App>;
 }
 
-async function watched(page: Page, studio: Fixtures['studio']) {
-  const problems = watchForProblems(page.context(), studio.url);
+async function watched(page: Page, studio: Fixtures['studio'], otherOrigins: string[] = []) {
+  const problems = watchForProblems(page.context(), [studio.url, ...otherOrigins]);
   await page.clock.setSystemTime(studio.clock.now());
   return problems;
 }
@@ -30,6 +32,7 @@ async function watched(page: Page, studio: Fixtures['studio']) {
 export const test = base.extend<Fixtures>({
   studioOptions: [{}, { option: true }],
   sample: [false, { option: true }],
+  otherOrigins: [[], { option: true }],
 
   studio: async ({ studioOptions, sample }, use) => {
     const seeded = sample ? await sampleDatabase(studioOptions.now) : undefined;
@@ -43,8 +46,8 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ studio }, use) => use(studio.url),
 
-  page: async ({ page, studio }, use) => {
-    const problems = await watched(page, studio);
+  page: async ({ page, studio, otherOrigins }, use) => {
+    const problems = await watched(page, studio, otherOrigins);
     await use(page);
     expect(problems, 'problems in the browser').toEqual([]);
   },

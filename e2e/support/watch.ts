@@ -6,14 +6,15 @@ const BLOCKED = /Content Security Policy/i;
 const THROWN = /^\w*Error\b.*\n\s+at /s;
 
 /** Collects what must never happen in a test: an uncaught error, or a request to another host. */
-export function watchForProblems(context: BrowserContext, origin: string): string[] {
+export function watchForProblems(context: BrowserContext, origins: string[]): string[] {
   const problems: string[] = [];
   context.on('weberror', (event) =>
     problems.push(`Uncaught: ${event.error().stack ?? event.error().message}`),
   );
   context.on('request', (request) => {
     const url = new URL(request.url());
-    if (url.protocol.startsWith('http') && url.origin !== origin) problems.push(`Asked another host: ${url}`);
+    if (url.protocol.startsWith('http') && !origins.includes(url.origin))
+      problems.push(`Asked another host: ${url}`);
   });
   context.on('console', (message) => {
     const text = message.text();

@@ -9,5 +9,17 @@ export const payment = {
   paid: 'Your payment went through. Tap to see it.',
   failed: '{{name}} was not bought',
   notMade: 'The payment was not made, and nothing was charged. Try again.',
+  onPage: 'Finish your payment',
+  onPageHint:
+    'Pay for {{name}} on the payment page. It is kept for you for 10 minutes from when you began. If you have paid, this changes in a moment.',
+  onPageStrip: 'Your payment for {{name}} is not finished. Tap to go on or give up.',
+  openPage: 'Open the payment page',
+  giveUp: 'Give up',
+  giveUpTitle: 'Give up this payment?',
+  giveUpMessage: 'Nothing is bought, and any coupon and mileage come back to you.',
+  keepPaying: 'Keep it',
+  gaveUp: 'The payment was given up',
+  noneHere: 'No payment is under way here',
+  noneHereHint: 'If you paid, what you bought is with your bookings or memberships.',
   dismiss: 'Dismiss',
 } as const;

@@ -73,7 +73,7 @@ export function CheckoutForm({ goods, quote }: { goods: Goods; quote: Quote }): 
         kioskPhone: choices.kioskPhone || undefined,
         country: choices.country ?? undefined,
       };
-      return pay(order, quote.slot?.classType.name ?? passType.name);
+      return pay(order, { name: quote.slot?.classType.name ?? passType.name, facilityId: facility.id });
     },
   });
   const bill = billWith(quote, passType.price, useWatch({ control: form.control }));

@@ -8,6 +8,7 @@ import { forgetEndedPayment, isFor, isUnfinished, usePayment, type Payment } fro
 import { Banner, Empty, Missing, Page, toast } from '../../components';
 import { useNav, type ScreenProps } from '../../navigation';
 import { CheckoutForm } from './CheckoutForm';
+import { PayOnPage } from './PayOnPage';
 import { goodsOf, receiptTitle, useOpenReceipt, useWaitingMessage } from './paymentParts';
 
 /** Opens a paid payment's receipt, and forgets a failure once the user leaves the screen that showed it. */
@@ -38,6 +39,7 @@ export function CheckoutScreen(params: ScreenProps<'Checkout'>): ReactNode {
   // The user's own hold, and then their booking, would make the slot look taken and the coupon used.
   const quote = useQuote(goods, !isUnfinished(payment) && !isBought);
   const refused = isRefusal(quote.error);
+  if (payment?.status === 'onPage') return <PayOnPage name={payment.name} />;
   if (quote.data && !refused) return <CheckoutForm goods={goods} quote={quote.data} />;
 
   const failure = payment?.status === 'failed' ? payment.message : undefined;

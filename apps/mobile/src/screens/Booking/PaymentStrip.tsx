@@ -1,18 +1,21 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { forgetEndedPayment, isFor, resumePayment, usePayment } from '../../api/payment';
+import { askAboutPage, forgetEndedPayment, isFor, resumePayment, usePayment } from '../../api/payment';
 import { Strip } from '../../components';
-import { useOpenParams } from '../../navigation';
-import { goodsOf, receiptTitle, useOpenReceipt, useWaitingMessage } from './paymentParts';
+import { useNav, useOpenParams } from '../../navigation';
+import { onForeground } from '../../onForeground';
+import { checkoutOf, goodsOf, receiptTitle, useOpenReceipt, useWaitingMessage } from './paymentParts';
 
 /** Follows the user's payment on every screen but its own checkout, which does that itself. */
 export function PaymentStrip(): ReactNode {
   const { t } = useTranslation();
+  const nav = useNav();
   const payment = usePayment();
   const waiting = useWaitingMessage(payment?.name);
   const openReceipt = useOpenReceipt();
   const { facilityId, passTypeId, ...slot } = useOpenParams() ?? {};
   useEffect(resumePayment, []);
+  useEffect(() => onForeground(askAboutPage), []);
   const isAtItsCheckout =
     !!facilityId && !!passTypeId && isFor(payment, goodsOf({ ...slot, facilityId, passTypeId }));
   if (!payment || isAtItsCheckout) return null;
@@ -39,6 +42,16 @@ export function PaymentStrip(): ReactNode {
           icon="warning"
           title={t('payment.failed', { name: payment.name })}
           message={payment.message}
+        />
+      );
+    case 'onPage':
+      return (
+        <Strip
+          {...strip}
+          icon="card"
+          title={t('payment.onPage')}
+          message={t('payment.onPageStrip', { name: payment.name })}
+          onPress={() => nav.go('Checkout', checkoutOf(payment))}
         />
       );
     default:

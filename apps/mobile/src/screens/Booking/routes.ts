@@ -3,6 +3,7 @@ import { BookClassScreen } from './BookClassScreen';
 import { BookingDetailScreen } from './BookingDetailScreen';
 import { BookingsScreen, useHasBookingToday } from './BookingsScreen';
 import { CheckoutScreen } from './CheckoutScreen';
+import { PaymentReturnScreen } from './PaymentReturnScreen';
 import { SlotPickerScreen } from './SlotPickerScreen';
 
 declare module '../../navigation/types' {
@@ -17,6 +18,7 @@ declare module '../../navigation/types' {
       instructorId?: string;
       startsAt?: string;
     };
+    PaymentReturn: undefined;
     BookingDetail: { bookingId: string };
     Bookings: { when?: string } | undefined;
     /** With `bookingId`, that booking is moved. */
@@ -27,6 +29,7 @@ declare module '../../navigation/types' {
 export const bookingRoutes = {
   SlotPicker: { path: 'facilities/:facilityId/slots', component: SlotPickerScreen, audience: 'anyone' },
   Checkout: { path: 'facilities/:facilityId/checkout', component: CheckoutScreen, audience: 'anyone' },
+  PaymentReturn: { path: 'payment', component: PaymentReturnScreen, audience: 'anyone' },
   BookingDetail: { path: 'bookings/:bookingId', component: BookingDetailScreen, audience: 'anyone' },
   Bookings: {
     path: 'bookings',

@@ -29,7 +29,7 @@ import { deriveFromPasses } from '../../records/sales/renewals';
 import { findSession, giveSeatsBack, removeUnbookedSlot } from '../../records/sessions/seatRepository';
 import { deleteWaiterOf } from '../../records/waitlist/repository';
 import type { Offer } from './offer';
-import { getBuyer } from './repository';
+import { getBuyer, isPrivateClass } from './repository';
 
 interface Taken {
   facility: Facility;
@@ -85,6 +85,12 @@ export function failCheckout(
   });
 }
 
+/** A group class may have been given a substitute. */
+async function isStillAsSold(tx: Tx, session: Row<'sessions'>, sold: Offer['sold']): Promise<boolean> {
+  if (session.classTypeId !== sold?.classTypeId) return false;
+  return session.instructorId === sold.instructorId || !(await isPrivateClass(tx, session.classTypeId));
+}
+
 /** Issues the pass, and a ticket's booking. False if that can no longer be done: the money is then owed back. */
 export function confirmHold(
   { database, clock }: Context,
@@ -107,10 +113,11 @@ export function confirmHold(
     const { memberId, amount: value } = payment;
     const buyer = await getBuyer(tx, memberId);
     if (buyer.deletedAt !== null) return refuse();
-    const { startsAt, ...offer } = fromJson(hold.offer as Json<Offer>);
+    const { startsAt, sold, ...offer } = fromJson(hold.offer as Json<Offer>);
     const session = hold.sessionId ? await findSession(tx, facility.id, hold.sessionId) : undefined;
     if (startsAt !== null && (session?.cancelledAt !== null || session.startsAt !== startsAt))
       return refuse();
+    if (session && !(await isStillAsSold(tx, session, sold))) return refuse();
     // A merge of the buyer's records can have brought them a booking meanwhile.
     if (session && (await findClash(tx, memberId, session, now))) return refuse();
 

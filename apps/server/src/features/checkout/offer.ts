@@ -24,6 +24,8 @@ export interface Offer {
   startsOn: Day;
   /** When a ticket's session starts. */
   startsAt: Instant | null;
+  /** What a ticket's session is. */
+  sold?: Pick<Row<'sessions'>, 'classTypeId' | 'instructorId'>;
 }
 
 const digest = (value: unknown): string =>
@@ -46,7 +48,7 @@ export function assertOnSale(
 
 type OfferedSession = Pick<
   Row<'sessions'>,
-  'id' | 'classTypeId' | 'startsAt' | 'cancelledAt' | 'changeId' | 'onDemand' | 'bookedCount'
+  'id' | 'classTypeId' | 'instructorId' | 'startsAt' | 'cancelledAt' | 'changeId' | 'onDemand' | 'bookedCount'
 >;
 
 export async function offerFor(
@@ -66,7 +68,8 @@ export async function offerFor(
       throw conflict('classNotAllowed.ticket', 'passTypeId');
     }
     await assertWithinLimits(db, facility, session, { memberId, now });
-    return { ...offer, startsOn: dayAt(session.startsAt, facility.timeZone) };
+    const sold = { classTypeId: session.classTypeId, instructorId: session.instructorId };
+    return { ...offer, sold, startsOn: dayAt(session.startsAt, facility.timeZone) };
   }
   const today = dayAt(now, facility.timeZone);
   const startsOn = memberId ? await readFirstDay(db, memberId, passType, today) : today;

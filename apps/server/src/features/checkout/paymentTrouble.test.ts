@@ -178,6 +178,11 @@ describe('while someone is paying', () => {
       'the session is cancelled',
       ({ shop, session }) => shop.owner.post(`${shop.path}/sessions/${session.id}/cancel`, {}),
     ],
+    [
+      'it becomes another class',
+      ({ shop, session }) =>
+        shop.owner.patch(`${shop.path}/sessions/${session.id}`, { classTypeId: shop.pilates.id }),
+    ],
     ['they delete their account', ({ buyer }) => buyer.delete('/me')],
   ])('if %s, the money goes back', async (_, interfere) => {
     const scene = await given(LONG);

@@ -10,6 +10,11 @@ export async function getPassTypeById(db: Db, passTypeId: string): Promise<Row<'
 export const getBuyer = (db: Db, memberId: string): Promise<Row<'members'>> =>
   db.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirstOrThrow();
 
+export async function isPrivateClass(db: Db, classTypeId: string): Promise<boolean> {
+  const row = await db.selectFrom('classTypes').select('kind').where('id', '=', classTypeId).executeTakeFirst();
+  return row?.kind === 'private';
+}
+
 export async function findTicketBookingId(
   db: Db,
   memberId: string,
