@@ -31,7 +31,7 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
     title: 'Other services',
     points: [
       'Your phone number or e-mail address goes to the server’s text or mail provider, to deliver your sign-in code, and messages about your classes, payments, inquiries and pay. Turn those off under Settings › Messages, or by the link in an e-mail.',
-      'The server’s payment provider is told the amount and which pass it is for. Card details are never stored here.',
+      'The server’s payment provider is told the amount, which pass and facility it is for, and a code that is the same for all your payments and does not name you. Card details are never stored here.',
       'If you open the map, Google Maps learns which area is on screen. On Android the kiosk reads codes with Google’s ML Kit, which may send Google figures about its use, but no picture.',
     ],
   },

@@ -12,7 +12,7 @@ export function goodsOf(params: ScreenProps<'Checkout'>): Goods {
 }
 
 export function checkoutOf({ facilityId, goods }: Payment): ScreenProps<'Checkout'> {
-  const { passTypeId, slot } = JSON.parse(goods) as Goods;
+  const { passTypeId, slot } = JSON.parse(goods) as { passTypeId: string; slot?: object };
   return { facilityId, passTypeId, ...slot };
 }
 

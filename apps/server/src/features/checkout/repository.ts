@@ -11,7 +11,11 @@ export const getBuyer = (db: Db, memberId: string): Promise<Row<'members'>> =>
   db.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirstOrThrow();
 
 export async function isPrivateClass(db: Db, classTypeId: string): Promise<boolean> {
-  const row = await db.selectFrom('classTypes').select('kind').where('id', '=', classTypeId).executeTakeFirst();
+  const row = await db
+    .selectFrom('classTypes')
+    .select('kind')
+    .where('id', '=', classTypeId)
+    .executeTakeFirst();
   return row?.kind === 'private';
 }
 
