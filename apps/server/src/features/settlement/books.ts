@@ -13,6 +13,8 @@ import { getInstructor, listInstructors } from '../../records/staff/instructorRe
 import { inNameOrder } from '../../records/staff/nameOrder';
 import { keptResultsOf } from './keptResults';
 import type { KeptResults } from './keptResults';
+import { keptRowsOf } from './repository/keptRows';
+import type { KeptRows } from './repository/scope';
 import { listRules } from './statementRules';
 
 /** One moment's view of a facility. */
@@ -20,8 +22,9 @@ export interface Reading {
   db: Db;
   facility: Facility;
   now: Instant;
-  /** Left out, as the lock leaves it, every month is worked out afresh. */
+  /** Without these two, as the lock is, everything is read and worked out afresh. */
   kept?: KeptResults;
+  keptRows?: KeptRows;
 }
 
 /** What every month's draft starts from: the whole facility's, or some instructors' alone. */
@@ -47,7 +50,8 @@ export const reading = <T>(
 ): Promise<T> =>
   database.longSnapshot(async (db) => {
     const facility = await getFacility(db, facilityId);
-    const view = { db, facility, now: clock.now(), kept: keptResultsOf(database.db) };
+    const [kept, keptRows] = [keptResultsOf(database.db), keptRowsOf(database.db)];
+    const view = { db, facility, now: clock.now(), kept, keptRows };
     assertWithinReach(view, month);
     return read(view);
   });

@@ -6,6 +6,7 @@ import { studioForTest } from '../../testing/forTest';
 import { openBooks, reading } from './books';
 import { draftOf, outcomesOf } from './draft';
 import { keptResultsOf, recall } from './keptResults';
+import { keptRowsOf } from './repository/keptRows';
 import { monthPath, statementPath } from './testing/months';
 import { ACTIONS } from './testing/simulation/actions';
 import { worldOf } from './testing/simulation/world';
@@ -29,8 +30,17 @@ const figuresOf = async (books) => ({
   december: (await draftOf(books, '2026-12')).statements.map(({ payout }) => payout),
 });
 
+const rowsOf = async (books) => {
+  const drafts = [await draftOf(books, '2026-09'), await draftOf(books, '2026-10')];
+  return drafts.map(({ inputs: { sessions, sales } }) => ({ sessions, sales }));
+};
+
+const afresh = (read) => (books) => read({ ...books, kept: undefined, keptRows: undefined });
+
 async function expectFresh(world, step) {
-  const fresh = await readLater(world, (books) => figuresOf({ ...books, kept: undefined }));
+  const readNow = (read) => readAt(world, world.studio.clock.now(), read);
+  expect(await readNow(rowsOf), step).toEqual(await readNow(afresh(rowsOf)));
+  const fresh = await readLater(world, afresh(figuresOf));
   expect(await readLater(world, figuresOf), step).toEqual(fresh);
   return fresh;
 }
@@ -105,6 +115,17 @@ test('a write leaves the months before it kept', async () => {
   expect(await newlyKept()).toBe(2);
 });
 
+test('a sale makes a draft read its own days again, and no others', async () => {
+  const world = await openWorld();
+  world.studio.clock.advance(8 * DAY);
+  const salesNow = async () => (await readAt(world, world.studio.clock.now(), rowsOf))[0].sales;
+  const before = await salesNow();
+  await ACTIONS.sell[1](world);
+  const after = await salesNow();
+  expect(after.length).toBeGreaterThan(before.length);
+  expect(after.filter((sale) => before.includes(sale)).length).toBeGreaterThan(0);
+});
+
 test.each([
   ['is kept', 2 * DAY, 'sessions', 1],
   ['is not kept while its last class may still be running', 11 * HOUR, 'sessions', 2],
@@ -136,6 +157,8 @@ test('the lock takes nothing from what is kept', async () => {
   const results = keptResultsOf(studio.context.database.db);
   const wrongDebts = serialize(new Map([[instructor.id, -500]]));
   for (const key of [...results.keys()]) results.set(key, wrongDebts);
+  const wrongSale = { id: 'x', day: '2026-09-01', amount: 1, kind: 'new', credits: [] };
+  for (const kept of keptRowsOf(studio.context.database.db).values()) kept.items = [wrongSale];
   await facility.owner.post(`${path}/lock`, { fingerprint });
   expect(await facility.owner.get(statement)).toMatchObject({ state: 'locked', carriedIn: 0, payable: 900 });
 });

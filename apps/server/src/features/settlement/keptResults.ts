@@ -10,21 +10,17 @@ import { createHash } from 'node:crypto';
 import { deserialize, serialize } from 'node:v8';
 import { changeMarksBefore, MARKED_TABLES } from '../../database/changeMarks';
 import type { Db } from '../../database/database';
+import { keptWith } from '../../keptWith';
 import { MAX_SESSION_MINUTES } from '../../records/catalog/limits';
 import { RECORDS } from '../../records/order';
 import type { Books } from './books';
 
 export type KeptResults = LRUCache<string, Buffer>;
 
-const byDatabase = new WeakMap<Db, KeptResults>();
-
-export function keptResultsOf(db: Db): KeptResults {
-  const results: KeptResults =
-    byDatabase.get(db) ??
-    new LRUCache({ max: 10_000, maxSize: 8_000_000, sizeCalculation: ({ length }) => length });
-  byDatabase.set(db, results);
-  return results;
-}
+export const keptResultsOf = keptWith(
+  (): KeptResults =>
+    new LRUCache({ max: 10_000, maxSize: 8_000_000, sizeCalculation: ({ length }) => length }),
+);
 
 /** These are written only by a lock, which changes the facility, and with it the key. */
 const SEALED_TABLES = ['lockedMonths', 'lockedStatements', 'lockedLists'];
@@ -54,13 +50,13 @@ export async function recall<Result>(
   month: Month,
   calculate: (books: Books) => Promise<Result>,
 ): Promise<Result> {
-  const { db, now, kept, ...given } = books;
-  const { endsAt } = spanOfMonth(month, books.facility.timeZone);
+  const { db, now, kept, facility, instructors, rules, instructorIds } = books;
+  const { endsAt } = spanOfMonth(month, facility.timeZone);
   if (!kept || now < noShowAt(endsAt + MAX_SESSION_MINUTES * MINUTE)) return calculate(books);
 
   const key = createHash('sha256')
-    .update(JSON.stringify([what, month, given]))
-    .update(await changeMarksBefore(db, books.facility.id, endsAt))
+    .update(JSON.stringify([what, month, facility, instructors, rules, instructorIds]))
+    .update(await changeMarksBefore(db, facility.id, endsAt))
     .digest('base64');
   const found = kept.get(key);
   if (found) return deserialize(found) as Result;
@@ -68,6 +64,8 @@ export async function recall<Result>(
   let canKeep = true;
   const result = await calculate({
     ...books,
+    // These months pass by once, and would only push out the one that is being looked at.
+    keptRows: undefined,
     db: db.withPlugin(noticingUnmarked(db, () => (canKeep = false))),
   });
   if (canKeep) kept.set(key, serialize(result));

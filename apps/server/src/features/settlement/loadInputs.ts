@@ -14,6 +14,7 @@ import type { StoredAdjustment } from './repository/entries';
 import { listCommissionRules } from './repository/locked';
 import { listRefunds, listSales, netSalesIn } from './repository/payments';
 import { scopeOf } from './repository/scope';
+import type { Scope } from './repository/scope';
 import { listSessions } from './repository/sessions';
 import type { Detail } from './repository/tallies';
 import type { ExpenseView } from './schemas';
@@ -31,8 +32,8 @@ const TALLY_PARTS = [
   ['perMember', 'memberIds'],
 ] as const;
 
-function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
-  const inForce = rulesInForce(books.rules, month);
+function loadSessions(books: Books, scope: Scope): Promise<SessionRecord[]> {
+  const inForce = rulesInForce(books.rules, scope.month);
   const details = TALLY_PARTS.flatMap(([kind, part]): Detail[] => {
     const rules = inForce.filter((rule) => rule.kind === kind);
     const instructorIds = [...new Set(rules.map((rule) => rule.instructorId))];
@@ -40,7 +41,7 @@ function loadSessions(books: Books, month: Month): Promise<SessionRecord[]> {
     const statuses = rules.some((rule) => rule.countNoShows) ? VISIT_STATUSES : (['attended'] as const);
     return rules.length > 0 ? [{ part, instructorIds, ofAssisted, statuses }] : [];
   });
-  return listSessions(books.db, scopeOf(books.facility, month, books.instructorIds), details, books.now);
+  return listSessions(books.db, scope, details, books.now);
 }
 
 /** A locked month's rates come from its record; an open one's follow from its rules and net sales. */
@@ -82,13 +83,13 @@ export async function loadInputs(
   { withClasses } = { withClasses: true },
 ): Promise<LoadedInputs> {
   const { db, facility, now, rules } = books;
-  const scope = scopeOf(facility, month, books.instructorIds);
+  const scope = { ...scopeOf(facility, month, books.instructorIds), keptRows: books.keptRows };
   const refunds = await listRefunds(db, scope);
   const sellers = new Set([...books.instructors.map(({ id }) => id), ...rules.flatMap(sellersOf)]);
   const sales = await listSales(db, { ...scope, instructorIds: books.instructorIds && [...sellers] });
   const expenses = await listExpenses(db, facility.id, month);
   const adjustments = await listAdjustments(db, scope);
-  const sessions = withClasses ? await loadSessions(books, month) : [];
+  const sessions = withClasses ? await loadSessions(books, scope) : [];
   return {
     month,
     now,

@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { changeMarksDuring } from '../../database/changeMarks';
 import type { Db } from '../../database/database';
+import { keptWith } from '../../keptWith';
 import { getFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import type { SlotFilter } from './listSlots';
@@ -28,21 +29,15 @@ interface Remembered {
   marks: string;
 }
 
-const memories = new WeakMap<Context, LRUCache<string, Remembered>>();
-
 const MEGABYTE = 1024 * 1024;
 
 /** In bytes, at most: a character takes two, and an answer is held both as objects and as it was sent. */
 const sizeOf = ({ marks, answer }: Remembered, key: string): number =>
   2 * (key.length + marks.length) + 3 * Buffer.byteLength(JSON.stringify(answer));
 
-function memoryOf(context: Context): LRUCache<string, Remembered> {
-  const memory =
-    memories.get(context) ??
-    new LRUCache<string, Remembered>({ max: 2000, maxSize: 24 * MEGABYTE, sizeCalculation: sizeOf });
-  memories.set(context, memory);
-  return memory;
-}
+const memoryOf = keptWith(
+  () => new LRUCache<string, Remembered>({ max: 2000, maxSize: 24 * MEGABYTE, sizeCalculation: sizeOf }),
+);
 
 /** In every zone, free slots start and days turn on a quarter of an hour. */
 const QUARTER = 15 * MINUTE;

@@ -39,11 +39,8 @@ export async function listForfeits(db: Db, scope: Scope): Promise<Map<string, Vi
   );
 }
 
-export const withForfeits = (noShows: Tally, forfeits: Visit[] | undefined): Tally =>
-  forfeits
-    ? {
-        count: noShows.count + forfeits.length,
-        value: forfeits.reduce((total, { value }) => total + value, noShows.value),
-        memberIds: [...noShows.memberIds, ...forfeits.map(({ memberId }) => memberId)],
-      }
-    : noShows;
+export const withForfeits = (noShows: Tally, forfeits: Visit[]): Tally => ({
+  count: noShows.count + forfeits.length,
+  value: forfeits.reduce((total, { value }) => total + value, noShows.value),
+  memberIds: [...noShows.memberIds, ...forfeits.map(({ memberId }) => memberId)],
+});

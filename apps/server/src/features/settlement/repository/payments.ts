@@ -9,7 +9,8 @@ import type { Row } from '../../../database/tables';
 import type { Flag } from '../../../database/tables/columns';
 import { creditsOf } from '../../../records/payments/credits';
 import type { CreditColumns } from '../../../records/payments/credits';
-import { datedIn, dayFinder, isPaid, namesInstructor, readByWeek } from './scope';
+import { readInParts } from './keptRows';
+import { datedIn, dayFinder, isPaid, namesInstructor } from './scope';
 import type { Scope } from './scope';
 
 /** For some instructors, their own sales and every shared one. */
@@ -62,7 +63,8 @@ export async function listSales(
 ): Promise<Sale[]> {
   const saleOf = saleReader(scope);
   if (part) return (await selectSales(salesIn(db, scope).limit(part.take).offset(part.skip))).map(saleOf);
-  return readByWeek(scope, (week) => selectSales(salesIn(db, week)), saleOf);
+  const read = async (days: Scope): Promise<Sale[]> => (await selectSales(salesIn(db, days))).map(saleOf);
+  return readInParts(db, scope, { name: 'sales', read });
 }
 
 /** Always the whole facility's: an adjustment can name a sale that is credited to someone else. */

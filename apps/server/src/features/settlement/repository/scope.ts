@@ -3,7 +3,11 @@ import type { Day, Instant, Month, Span } from '@facility/domain/calendar';
 import { instantOf, spanOfMonth } from '@facility/domain/zones';
 import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
+import type { LRUCache } from 'lru-cache';
 import type { Facility } from '../../../records/facilities/facility';
+
+/** See `keptRows.ts`. */
+export type KeptRows = LRUCache<string, { version: string; items: readonly unknown[] }>;
 
 /** A facility's month, for every instructor or for some. */
 export interface Scope extends Span {
@@ -11,6 +15,7 @@ export interface Scope extends Span {
   timeZone: string;
   month: Month;
   instructorIds?: readonly string[];
+  keptRows?: KeptRows;
 }
 
 export const scopeOf = (facility: Facility, month: Month, instructorIds?: readonly string[]): Scope => ({
@@ -48,21 +53,4 @@ export function dayFinder({ month, timeZone, startsAt }: Scope): (instant: Insta
     while (index > 0 && instant < (starts[index] ?? Infinity)) index -= 1;
     return days[index] ?? firstDayOf(month);
   };
-}
-
-/** A little over a week, so that a month is four. */
-const PART_OF_MONTH = 8 * DAY;
-
-/** Other requests get their turn between the weeks, and only one week's rows are in memory at a time. */
-export async function readByWeek<Row, Item>(
-  scope: Scope,
-  read: (week: Scope) => Promise<Row[]>,
-  itemOf: (row: Row) => Item,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  for (let startsAt = scope.startsAt; startsAt < scope.endsAt; startsAt += PART_OF_MONTH) {
-    const endsAt = Math.min(scope.endsAt, startsAt + PART_OF_MONTH);
-    for (const row of await read({ ...scope, startsAt, endsAt })) items.push(itemOf(row));
-  }
-  return items;
 }

@@ -12,7 +12,8 @@ import { listClassTypeRows } from '../../../records/catalog/repository';
 import { assistantsOf } from '../../../records/sessions/assistants';
 import { isAssistedBy } from '../../../records/sessions/staffRepository';
 import { listForfeits, withForfeits } from './forfeits';
-import { datedIn, dayFinder, namesInstructor, readByWeek } from './scope';
+import { readInParts } from './keptRows';
+import { datedIn, dayFinder, namesInstructor } from './scope';
 import type { Scope } from './scope';
 import { BOOKING_VALUE, readTallies, selectTallies, STORED_TALLIES } from './tallies';
 import type { Detail } from './tallies';
@@ -37,15 +38,15 @@ export async function listSessions(
   const dayOf = dayFinder(scope);
   // Thousands of sessions have a few instructors between them, so each id is held once.
   const sameId = memoized((id: string | null) => id);
-  const readWeek = (week: Scope) =>
-    sessionsIn(db, week)
+  const selectRows = (part: Scope) =>
+    sessionsIn(db, part)
       .leftJoin(STORED_TALLIES, 'tallies.sessionId', 'sessions.id')
       .select(['id', 'classTypeId', 'instructorId', 'assistantIds', 'startsAt', 'endsAt', 'cancelledAt'])
       .select(selectTallies(details, now))
       .orderBy('startsAt')
       .orderBy('id')
       .execute();
-  return readByWeek(scope, readWeek, (row) => {
+  const sessionOf = (row: Awaited<ReturnType<typeof selectRows>>[number]): SessionRecord => {
     const { attended, noShow, reserved } = readTallies(row);
     const classType = found(classTypes.get(row.classTypeId), 'class type');
     return {
@@ -59,9 +60,19 @@ export async function listSessions(
       day: dayOf(row.startsAt),
       cancelled: row.cancelledAt !== null,
       attended,
-      noShow: withForfeits(noShow, forfeits.get(row.id)),
+      noShow,
       reserved,
     };
+  };
+  const sessions = await readInParts(db, scope, {
+    name: 'sessions',
+    read: async (part) => (await selectRows(part)).map(sessionOf),
+    // The time decides which sessions have begun, so it counts only for the part that it lies in.
+    dependsOn: ({ startsAt, endsAt }) => [details, Math.min(Math.max(now, startsAt), endsAt)],
+  });
+  return sessions.map((session) => {
+    const own = forfeits.get(session.id);
+    return own ? { ...session, noShow: withForfeits(session.noShow, own) } : session;
   });
 }
 
