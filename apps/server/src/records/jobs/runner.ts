@@ -33,8 +33,10 @@ async function runJob({ context, handlers, report }: Runner, id: string): Promis
   const renewing = setInterval(() => {
     renewed = database.write((tx) => updateLeased(tx, job, { runAt: clock.now() + LEASE_MS })).catch(report);
   }, LEASE_MS / 3);
-  const outcome = await handler.run(context, job).catch(report);
-  clearInterval(renewing);
+  const outcome = await handler
+    .run(context, job)
+    .finally(() => clearInterval(renewing))
+    .catch(report);
   await renewed;
 
   const now = clock.now();
