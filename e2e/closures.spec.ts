@@ -46,6 +46,7 @@ test('an operator sees a week of 45 classes at once, closes part of it, and reop
   const [first, second] = [await evening[0].boundingBox(), await evening[1].boundingBox()];
   expect(second.y).toBe(first.y);
   expect(second.x).toBeGreaterThanOrEqual(first.x + first.width);
+  expect(first.height).toBeGreaterThanOrEqual(44);
   await look('week-grid');
 
   await press('Closures');

@@ -15,7 +15,6 @@ import { WeekTile } from './WeekTile';
 
 /** The page's header and toolbar, the days' names, and the margins. */
 const ROOM_AROUND_HOURS = 204;
-const LEAST_HOUR_HEIGHT = 36;
 const AXIS_WIDTH = 48;
 
 function DayName({ day, note, onPress }: { day: Day; note: string | false; onPress: () => void }): ReactNode {
@@ -45,7 +44,7 @@ export function WeekBoard({
 }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const room = useWindowDimensions().height - ROOM_AROUND_HOURS;
   const queries = useEachDay(range);
   const closures = useClosures().data?.items ?? [];
   const failed = queries.find(({ data, error }) => !data && error);
@@ -53,9 +52,13 @@ export function WeekBoard({
     return <Missing query={{ ...failed, refetch: () => queries.map((query) => query.refetch()) }} />;
   if (queries.some(({ data }) => !data)) return <Loading />;
 
+  const { hours, topOf, shortest } = axisFor(
+    queries.flatMap(({ data }) => data?.items ?? []),
+    room,
+  );
   const days = daysFrom(range.from, range.to).map((day, index) => {
     const { items = [], nextCursor = null } = queries[index]?.data ?? {};
-    const tiles = layOutDay(items);
+    const tiles = layOutDay(items, shortest);
     return {
       day,
       tiles,
@@ -63,11 +66,7 @@ export function WeekBoard({
       isClosed: !!closureOn(closures, day),
     };
   });
-  const axis = axisFor(days.flatMap(({ tiles }) => tiles.map(({ session }) => session)));
-  const hours = Array.from({ length: (axis.to - axis.from) / 60 }, (_, index) => axis.from + 60 * index);
-  const hourHeight = Math.max(LEAST_HOUR_HEIGHT, Math.floor((height - ROOM_AROUND_HOURS) / hours.length));
-  const topOf = (minutes: number): number => ((minutes - axis.from) / 60) * hourHeight;
-  const hour = [styles.hour, { height: hourHeight, borderColor: colors.border }];
+  const hourOf = (height: number) => [styles.hour, { height, borderColor: colors.border }];
 
   return (
     <View style={[styles.board, { backgroundColor: colors.card, borderColor: colors.border }]}>
@@ -83,8 +82,8 @@ export function WeekBoard({
       </View>
       <View style={styles.row}>
         <View aria-hidden style={styles.axis}>
-          {hours.map((start) => (
-            <View key={start} style={hour}>
+          {hours.map(({ start, height }) => (
+            <View key={start} style={hourOf(height)}>
               <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1}>
                 {clockTimeOf(start)}
               </Text>
@@ -102,8 +101,8 @@ export function WeekBoard({
               isClosed && { backgroundColor: colors.sunken },
             ]}
           >
-            {hours.map((start) => (
-              <View key={start} style={hour} />
+            {hours.map(({ start, height }) => (
+              <View key={start} style={hourOf(height)} />
             ))}
             {tiles.map((placed) => (
               <WeekTile key={placed.session.id} placed={placed} topOf={topOf} />

@@ -1,7 +1,7 @@
 import { axisFor, layOutDay } from './weekLayout';
 
 const at = (...ranges) => ranges.map((range) => ({ startTime: range.slice(0, 5), endTime: range.slice(6) }));
-const lanesOf = (...ranges) => layOutDay(at(...ranges)).map(({ lane, lanes }) => `${lane + 1}/${lanes}`);
+const lanesOf = (...ranges) => layOutDay(at(...ranges), 40).map(({ lane, lanes }) => `${lane + 1}/${lanes}`);
 
 test('sessions share the width only while they overlap, and a freed lane is used again', () => {
   expect(lanesOf('09:00-11:00', '09:30-10:15', '10:15-11:00', '11:00-12:00')).toEqual([
@@ -24,6 +24,19 @@ test('short sessions do not cover each other, and a fifth at once is left out', 
 });
 
 test('the axis grows to hold early sessions, and ends at midnight', () => {
-  expect(axisFor([])).toEqual({ from: 7 * 60, to: 21 * 60 });
-  expect(axisFor(at('05:30-06:30', '23:45-00:45'))).toEqual({ from: 5 * 60, to: 24 * 60 });
+  const span = ({ hours }) => [hours[0].start / 60, hours.at(-1).start / 60 + 1];
+  expect(span(axisFor([], 600))).toEqual([7, 21]);
+  expect(span(axisFor(at('05:30-06:30', '23:45-00:45'), 600))).toEqual([5, 24]);
 });
+
+test.each([300, 596, 900, 1400])(
+  'in %i points every tile can be pressed, and idle hours give way',
+  (room) => {
+    const sessions = at('06:30-06:45', '10:00-10:50', '11:00-12:00', '19:40-20:10', '23:45-00:45');
+    const { topOf, shortest } = axisFor(sessions, room);
+    const tiles = layOutDay(sessions, shortest);
+    for (const { from, to } of tiles) expect(topOf(to) - topOf(from)).toBeGreaterThanOrEqual(45);
+    expect(tiles.map(({ lanes }) => lanes)).toEqual([1, 1, 1, 1, 1]);
+    expect(topOf(24 * 60)).toBeLessThanOrEqual(Math.max(room, 7 * 45 + 11 * 18));
+  },
+);
