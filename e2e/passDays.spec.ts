@@ -73,3 +73,44 @@ test('saving a name keeps a level that was set meanwhile', async ({ app, page, s
     .poll(() => owner.get(`${path}/members/${id}`))
     .toMatchObject({ name: 'Mina Park', level: { name: 'Gold' } });
 });
+
+test('a sale, a freeze and a change say the last day that a closure gives, and a stale renewal loses none', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { button, press, field, pick, text, inDialog, look } = controls(page);
+  const facility = await studio.facility();
+  const { owner, path } = facility;
+  const yoga = await facility.classType();
+  const month = await facility.passType([yoga], { name: 'Month', kind: 'period' });
+  await facility.passType([yoga], { name: 'Two months', kind: 'period', days: 60, price: 280_000 });
+  const member = await facility.member();
+  const pass = await facility.pass(member, month, { startsOn: '2026-09-01' });
+  await owner.post(`${path}/closures`, { startsOn: '2026-10-05', endsOn: '2026-10-11', extendsPasses: true });
+  const held = async () => (await owner.get(`${path}/members/${member.id}`)).memberships;
+
+  await app.open(`/app/members/${member.id}`, owner);
+  await press('Renew');
+  await expect(text(/Valid until .*Nov 6/)).toBeVisible();
+  await owner.post(`${path}/memberships/${pass.id}/freezes`, {
+    startsOn: '2026-09-20',
+    endsOn: '2026-09-21',
+  });
+  await press('Record sale');
+  await expect.poll(held).toMatchObject([{ startsOn: '2026-10-03', endsOn: '2026-11-08' }, {}]);
+
+  const [renewal] = await held();
+  await app.open(`/app/member-passes/${renewal.id}`, owner);
+  await button(/^Freeze/).click();
+  await inDialog.field('Last day').fill('2026-10-06');
+  await expect(text(/4 days\. The pass will end on .*Nov 10/)).toBeVisible();
+  await inDialog.press('Freeze pass');
+  await expect.poll(held).toMatchObject([{ endsOn: '2026-11-10' }, {}]);
+
+  await button(/^Change/).click();
+  await pick('New pass', 'Two months');
+  await expect(field('First day')).toHaveValue('2026-10-03');
+  await expect(text(/Valid until .*Dec 8/)).toBeVisible();
+  await look('pass-change-renewal');
+});

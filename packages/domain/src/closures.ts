@@ -3,8 +3,8 @@ import type { Day } from './calendar';
 import { sum } from './money';
 import { usableLengthOf, validityFrom } from './passes/freeze';
 import type { Validity } from './passes/freeze';
-import { lengthOf, sharedDays, usableDaysFrom } from './passes/status';
-import type { DayRange } from './passes/status';
+import { cutTo, lengthOf, sharedDays, usableDaysFrom } from './passes/status';
+import type { DayRange, DaysOff } from './passes/status';
 import { conflict, invalid } from './refusal';
 
 /** Well under a year, so that a mistyped year is refused. */
@@ -51,30 +51,22 @@ export function daysReopened(closure: DayRange, day: Day, today: Day): DayRange 
 const daysMadeUp = (madeUp: readonly DayRange[], freezes: readonly DayRange[]): number =>
   sum(madeUp.map((range) => usableDaysFrom(range.startsOn, range, freezes)));
 
-/** The closed days that a pass's last day makes up for, and the freezes that it had then. */
-interface MadeUp {
-  madeUp: readonly DayRange[];
-  freezes: readonly DayRange[];
-}
-
 /**
  * A pass's days once it makes up for the closures that it meets. What it was given for days from `from` on is worked
- * out afresh, so doing this twice adds nothing, and days that have reopened come off again.
+ * out afresh, so doing this twice adds nothing, and days that have reopened, or lie before its first day, come off again.
  *
  * Closed 10–16 January, a pass until the 12th lasts until the 19th: its three days come after the closure. One that
  * starts on the 14th gains three days.
  */
 export function makeUpForClosures<Freeze extends DayRange>(
   { startsOn, endsOn, freezes }: Validity<Freeze>,
-  before: MadeUp,
+  before: DaysOff,
   closures: readonly ClosedDays[],
   from: Day,
 ): Validity<Freeze> & { madeUp: DayRange[] } {
   const given = daysMadeUp(before.madeUp, before.freezes);
   const ownDays = usableLengthOf({ startsOn, endsOn }, freezes) - given;
-  const madeUp = before.madeUp
-    .map((range) => sharedDays(range, { startsOn: range.startsOn, endsOn: addDays(from, -1) }))
-    .filter((range) => lengthOf(range) > 0);
+  const madeUp = cutTo(before.madeUp, { startsOn, endsOn: addDays(from, -1) });
   const validity = (): Validity<Freeze> =>
     validityFrom(startsOn, Math.max(1, ownDays + daysMadeUp(madeUp, freezes)), freezes);
   for (const closure of closures.filter(({ extendsPasses }) => extendsPasses)) {

@@ -76,9 +76,9 @@ export function useAdjustPass(membershipId: string): Write<Body<typeof ADJUSTMEN
   return useApiMutation((body) => api.POST(ADJUSTMENTS, { params, body }));
 }
 
-export function useTransferPass(membershipId: string): Write<string> {
+export function useTransferPass(membershipId: string): Write<Body<typeof TRANSFER>> {
   const params = usePassParams(membershipId);
-  return useApiMutation((memberId) => api.POST(TRANSFER, { params, body: { memberId } }));
+  return useApiMutation((body) => api.POST(TRANSFER, { params, body }));
 }
 
 export function useChangePass(membershipId: string): Write<Body<typeof CHANGE>, ChangeResult> {

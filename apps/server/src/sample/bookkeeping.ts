@@ -83,7 +83,10 @@ export function choresOf(stage: Stage, studio: Studio, monthsBack: number): Chor
       async () =>
         (toTransfer = await sell(stage, studio, await visitor('Tess Sample', 2), passes.tenClasses, null)),
     ],
-    [`${month(1)}-12`, async () => transferPass(stage, owner, toTransfer, await visitor('Ravi Sample', 3))],
+    [
+      `${month(1)}-12`,
+      async () => transferPass(stage, owner, toTransfer, { memberId: await visitor('Ravi Sample', 3) }),
+    ],
     [
       `${month(1)}-21`,
       () =>

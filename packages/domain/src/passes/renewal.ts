@@ -46,6 +46,18 @@ export function renewalsOf<Pass extends HeldCover>(
   return next ? [next, ...renewalsOf(next, held, today)] : [];
 }
 
+/** A pass that has yet to start is changed from its own first day. Its renewals make way, and other passes do not. */
+export function firstDayOfChange<Pass extends HeldCover & { id: string }>(
+  sold: Cover & { days: number | null },
+  changed: Pass,
+  held: readonly Pass[],
+  today: Day,
+): Day {
+  const makingWay = [changed, ...renewalsOf(changed, held, today)].map(({ id }) => id);
+  const staying = held.filter(({ id }) => !makingWay.includes(id));
+  return firstDayFor(sold, staying, changed.startsOn > today ? changed.startsOn : today);
+}
+
 interface Ending {
   pass: DayRange;
   freezes: readonly DayRange[];

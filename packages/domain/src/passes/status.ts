@@ -51,3 +51,19 @@ export function usableDaysFrom(day: Day, pass: DayRange, freezes: readonly DayRa
   const rest = sharedDays(pass, { startsOn: day, endsOn: pass.endsOn });
   return lengthOf(rest) - sum(freezes.map((freeze) => lengthOf(sharedDays(rest, freeze))));
 }
+
+/** Cuts each range down to these days, and drops those with none left. */
+export const cutTo = <Range extends DayRange>(ranges: readonly Range[], days: DayRange): Range[] =>
+  ranges.map((range) => ({ ...range, ...sharedDays(range, days) })).filter((range) => lengthOf(range) > 0);
+
+/** The days that were added to a pass's end, since they could not be used. The two may overlap. */
+export interface DaysOff {
+  freezes: readonly DayRange[];
+  /** The closed days that it makes up for. */
+  madeUp: readonly DayRange[];
+}
+
+/** How many of its own days a pass has left, counting from `day`. A freeze or a closure leaves that as it was. */
+export const daysLeftFrom = (day: Day, pass: DayRange, { freezes, madeUp }: DaysOff): number =>
+  usableDaysFrom(day, pass, freezes) -
+  sum(cutTo(madeUp, pass).map((closed) => usableDaysFrom(day, closed, freezes)));

@@ -25,6 +25,7 @@ const period = (value) => ({ ...base, value, totalSessions: null, remainingSessi
 const onDay = (number, more = {}) => ({
   today: addDays(START, number - 1),
   freezes: [],
+  madeUp: [],
   futureBookings: 0,
   ...more,
 });

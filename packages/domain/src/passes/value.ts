@@ -1,8 +1,8 @@
 import { addDays } from '../calendar';
 import type { Day } from '../calendar';
 import { percentOf, scale } from '../money';
-import { lengthOf, usableDaysFrom } from './status';
-import type { DayRange, PassState } from './status';
+import { daysLeftFrom, lengthOf } from './status';
+import type { DayRange, DaysOff, PassState } from './status';
 
 export interface PassMoney {
   /** The agreed price of the whole pass. */
@@ -25,9 +25,8 @@ export interface ValuedPass extends DayRange, PassMoney, PassSize {
   totalDays: number | null;
 }
 
-export interface PassUse {
+export interface PassUse extends DaysOff {
   today: Day;
-  freezes: readonly DayRange[];
   /** Reserved and not started: their sessions count as unused. */
   futureBookings: number;
 }
@@ -72,7 +71,7 @@ export function remainingValueOf(pass: ValuedPass, use: PassUse): RemainingValue
   const total = soldSessionsOf(pass) ?? pass.totalDays ?? lengthOf(pass);
   const left =
     pass.remainingSessions === null
-      ? usableDaysFrom(addDays(use.today, 1), pass, use.freezes)
+      ? daysLeftFrom(addDays(use.today, 1), pass, use)
       : pass.remainingSessions + use.futureBookings;
   const unused = pass.state === 'active' ? Math.min(left, total) : 0;
   const { value: price, owed, writtenOff } = pass;

@@ -14,6 +14,7 @@ import { assertAsQuoted } from '../../records/passChanges/quoted';
 import { replacePass } from '../../records/passChanges/replacePass';
 import { assertFirstDay, getPassTypeOnSale } from '../../records/passes/assignable';
 import { readMembership } from '../../records/passes/membershipView';
+import { readFirstDayOfChange } from '../../records/passes/renewalDays';
 import { findSuccessor, getPass } from '../../records/passes/repository';
 import { creditsOf } from '../../records/payments/credits';
 import { getPayment } from '../../records/payments/repository';
@@ -29,11 +30,12 @@ async function planChange(tx: Tx, held: PassSnapshot, input: PassChangeInput): P
   assertNotClosed(facility);
   assertAlterable(held, 'change');
   assertNotDeleted(await getMember(tx, facility.id, pass.memberId));
-  const { passTypeId, startsOn = held.today, expectedDifference } = input;
+  const { passTypeId, expectedDifference } = input;
   const passType = await getPassTypeOnSale(tx, facility.id, passTypeId, {
     memberId: pass.memberId,
     now: held.now,
   });
+  const startsOn = input.startsOn ?? (await readFirstDayOfChange(tx, pass, passType, held.today));
   assertFirstDay(passType, startsOn, held.today);
   const value = input.price ?? passType.price;
   const movedValue = remainingValueOf(pass, usageOf(held)).paidValue;

@@ -1,6 +1,6 @@
 import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
-import { day, id } from '../../http/fields';
+import { day } from '../../http/fields';
 import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
 import { historyEntry, readPassHistory } from '../../records/passChanges/history';
@@ -10,7 +10,7 @@ import { adjustPass } from './adjustPass';
 import { carryOverPass, voidCarriedOverPass } from './carryOver';
 import { changePass } from './changePass';
 import { endFreeze, freezePass } from './freezePass';
-import { carriedOverPass, passAdjustment, passChange, passChangeResult } from './schemas';
+import { carriedOverPass, passAdjustment, passChange, passChangeResult, passTransfer } from './schemas';
 import { transferPass } from './transferPass';
 
 export const passRoutes = [
@@ -93,11 +93,10 @@ export const passRoutes = [
     path: '/facilities/:facilityId/memberships/:membershipId/transfer',
     access: 'operator',
     summary: 'Transfer what is left of a pass to another member',
-    body: z.object({ memberId: id }),
+    body: passTransfer,
     response: deskMembershipView,
     movesMoney: true,
-    handle: ({ context, actor, params, body }) =>
-      transferPass(context, actor, params.membershipId, body.memberId),
+    handle: ({ context, actor, params, body }) => transferPass(context, actor, params.membershipId, body),
   }),
   route({
     method: 'POST',

@@ -24,6 +24,7 @@ export const passChange = z.object({
   passTypeId: id,
   /** The agreed price of the new pass. The pass type's unless given. */
   price: amount.optional(),
+  /** Unless given: today or the old pass's first day, if later, and after any pass that the new one renews. */
   startsOn: day.optional(),
   /** How the difference is paid, either way. */
   method: deskMethod.default('cash'),
@@ -33,6 +34,8 @@ export const passChange = z.object({
   expectedDifference: signedAmount.optional(),
   quoted: quotedFigures.optional(),
 });
+
+export const passTransfer = z.object({ memberId: id, quoted: quotedFigures.optional() });
 
 export const passAdjustment = z.object({
   /** The corrected first day. The last day moves with it. */
@@ -54,5 +57,6 @@ export const passChangeResult = z.object({
 
 export type CarriedOverPass = z.infer<typeof carriedOverPass>;
 export type PassAdjustment = z.infer<typeof passAdjustment>;
+export type PassTransfer = z.infer<typeof passTransfer>;
 export type PassChangeInput = z.infer<typeof passChange>;
 export type PassChangeResult = z.infer<typeof passChangeResult>;

@@ -1,4 +1,4 @@
-import { lengthOf, sharedDays } from '@facility/domain/passes/status';
+import { cutTo, sharedDays } from '@facility/domain/passes/status';
 import { remainingValueOf } from '@facility/domain/passes/value';
 import { conflict } from '@facility/domain/refusal';
 import type { Context } from '../../context';
@@ -11,9 +11,12 @@ import { assertNotDeleted } from '../../records/members/memberRecord';
 import { getMember } from '../../records/members/repository';
 import { endPass } from '../../records/passChanges/endPass';
 import { assertAlterable, lockPass, usageOf } from '../../records/passChanges/lockPass';
+import { assertAsQuoted } from '../../records/passChanges/quoted';
+import { madeUpOf, toMadeUp } from '../../records/passes/closureDays';
 import { readMembership } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
 import { insertPass, replaceFreezes } from '../../records/passes/repository';
+import type { PassTransfer } from './schemas';
 
 /**
  * The new holder's pass is the old one carried on: the same size, value, refunds, terms and end date. No payment
@@ -23,7 +26,7 @@ export const transferPass = (
   { database, clock }: Context,
   actor: StaffActor,
   membershipId: string,
-  memberId: string,
+  { memberId, quoted }: PassTransfer,
 ): Promise<DeskMembershipView> =>
   database.write(async (tx) => {
     const { id: facilityId } = await lockFacility(tx, actor.facility.id);
@@ -36,6 +39,7 @@ export const transferPass = (
     if (memberId === pass.memberId) {
       throw conflict('sameHolder', 'memberId');
     }
+    assertAsQuoted(held, quoted);
     const { paidValue } = remainingValueOf(pass, usageOf(held));
 
     await endPass(tx, held, 'transferred', actor);
@@ -46,6 +50,7 @@ export const transferPass = (
         ...pass,
         ...rest,
         memberId,
+        madeUp: toMadeUp(cutTo(madeUpOf(pass), rest)),
         remainingSessions:
           pass.remainingSessions === null ? null : pass.remainingSessions + held.future.length,
         origin: 'transfer',
@@ -56,14 +61,12 @@ export const transferPass = (
       actor,
     );
     // The end date already includes the days still to be frozen, so they go with it.
-    const freezes = held.freezes
-      .map((freeze) => ({
-        ...sharedDays(freeze, rest),
-        id: newId(),
-        membershipId: successor.id,
-        createdAt: now,
-      }))
-      .filter((freeze) => lengthOf(freeze) > 0);
+    const freezes = cutTo(held.freezes, rest).map((freeze) => ({
+      ...freeze,
+      id: newId(),
+      membershipId: successor.id,
+      createdAt: now,
+    }));
     await replaceFreezes(tx, successor.id, freezes);
     return readMembership(tx, successor.id, now);
   });

@@ -54,3 +54,21 @@ test.each([0, 50_000, 150_000])('refunds return mileage in step, with %i paid fi
   await refund(membershipId, 75_000);
   expect(await mileage()).toBe(30_000);
 });
+
+test('a deposit that is handed back brings only its share of the mileage, until the pass ends', async () => {
+  const { sell, benefits, refund, mileage } = await withBenefits();
+  const { membershipId } = await sell({ ...benefits, amount: 50_000 });
+  await refund(membershipId, 50_000, { endsPass: false });
+  expect(await mileage()).toBe(10_000);
+  await refund(membershipId, 0);
+  expect(await mileage()).toBe(30_000);
+});
+
+test('a deposit’s refunds return no mileage twice', async () => {
+  const { sell, benefits, refund, mileage } = await withBenefits();
+  const { membershipId } = await sell({ ...benefits, amount: 50_000 });
+  await refund(membershipId, 25_000);
+  expect(await mileage()).toBe(15_000 + 500);
+  await refund(membershipId, 25_000);
+  expect(await mileage()).toBe(30_000);
+});

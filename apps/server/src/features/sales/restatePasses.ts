@@ -4,7 +4,7 @@ import { isLocked } from '@facility/domain/openMonth';
 import { remainingValueOf, soldSessionsOf, visitValueOf } from '@facility/domain/passes/value';
 import { conflict } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
-import { assertNoRefundPending, readPassSnapshot } from '../../records/passChanges/lockPass';
+import { assertNoRefundPending, readPassSnapshot, usageOf } from '../../records/passChanges/lockPass';
 import { updatePass } from '../../records/passes/repository';
 import { isPaid, listPaymentsOf } from '../../records/payments/saleRepository';
 import { listWriteOffs } from '../../records/payments/writeOffRepository';
@@ -29,7 +29,7 @@ export async function restatePasses(edit: SaleEdit, price = edit.price): Promise
   let movedValue: number | undefined;
   for (const { id } of await listPassesOfSale(tx, sale.id)) {
     const held = await readPassSnapshot(tx, facility, id, now);
-    const { pass, freezes } = held;
+    const { pass } = held;
     assertNoRefundPending(held);
     if (pass.state === 'changed') throw conflict('passChangedSince', 'amount');
     if (pass.state === 'transferred' && rest > 0) throw conflict('owedAfterTransfer', 'amount');
@@ -43,7 +43,7 @@ export async function restatePasses(edit: SaleEdit, price = edit.price): Promise
     const owed = pass.state === 'active' ? rest : 0;
     const money = { value, owed, writtenOff: writtenOff + rest - owed };
     await updatePass(tx, id, { ...money, visitValue, movedValue });
-    const use = { today: dayAt(pass.endedAt ?? now, facility.timeZone), freezes, futureBookings: 0 };
+    const use = { ...usageOf(held), today: dayAt(pass.endedAt ?? now, facility.timeZone), futureBookings: 0 };
     movedValue = remainingValueOf({ ...pass, ...money, state: 'active' }, use).paidValue;
   }
 }

@@ -70,7 +70,8 @@ function statusConditions(facility: Place, now: Instant): Record<MemberStatus, C
   const current = isCurrentAt(facility, now);
   const frozenIds = sql`(select "membershipId" from freezes where "endsOn" >= ${today} and "startsOn" <= ${today})`;
   const hasFrozen = sql`members.id in (select "memberId" from memberships p where id in ${frozenIds} and ${current})`;
-  const hasUnfrozen = holds(sql`${current} and p.id not in ${frozenIds}`);
+  // A renewal that waits for the frozen pass does not make them active.
+  const hasUnfrozen = holds(sql`${current} and p."startsOn" <= ${today} and p.id not in ${frozenIds}`);
   const lastDay = lastDayAt(facility, now);
   // CASE fixes the order, so that only the few members with a frozen pass have their passes read.
   return {

@@ -14,6 +14,7 @@ import { lockFacility } from '../facilities/facility';
 import type { Facility } from '../facilities/facility';
 import { getMember } from '../members/repository';
 import { isRefundPending } from '../passes/balanceRepository';
+import { madeUpOf } from '../passes/closureDays';
 import { listRenewals } from '../passes/renewalDays';
 import { getPass, listFreezes, listPassBookings } from '../passes/repository';
 import type { Freeze, Pass, PassBooking } from '../passes/repository';
@@ -82,9 +83,10 @@ export async function lockPass(
 export const dayOf = (booking: PassBooking, { facility }: PassSnapshot): Day =>
   dayAt(booking.startsAt, facility.timeZone);
 
-export const usageOf = ({ today, freezes, future }: PassSnapshot): PassUse => ({
+export const usageOf = ({ pass, today, freezes, future }: PassSnapshot): PassUse => ({
   today,
   freezes,
+  madeUp: madeUpOf(pass),
   futureBookings: future.length,
 });
 

@@ -1,5 +1,5 @@
-import type { Instant } from '@facility/domain/calendar';
 import { conflict } from '@facility/domain/refusal';
+import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
@@ -7,18 +7,24 @@ import { aboutPass } from '../passes/passEntry';
 import { getPass, updatePass } from '../passes/repository';
 import type { Pass } from '../passes/repository';
 import { endPass } from './endPass';
-import { assertAlterable } from './lockPass';
+import { assertAlterable, readPassSnapshot } from './lockPass';
 import type { PassSnapshot } from './lockPass';
+import { saveValidity } from './saveValidity';
 
-/** Brings back the pass that a voided change had ended. */
-async function restorePass(tx: Tx, pass: Pass, { by, now }: { by: Author; now: Instant }): Promise<void> {
-  await updatePass(tx, pass.id, { state: 'active', endedAt: null });
+/** Brings back the pass that a voided change had ended, with what closures have done since. */
+async function restorePass(tx: Tx, { facility, now }: PassSnapshot, id: string, by: Author): Promise<Pass> {
+  const ended = await readPassSnapshot(tx, facility, id, now);
+  const { pass, freezes } = ended;
+  await updatePass(tx, id, { state: 'active', endedAt: null });
+  const today = dayAt(pass.endedAt ?? now, facility.timeZone);
+  await saveValidity(tx, { ...ended, today }, { startsOn: pass.startsOn, endsOn: pass.endsOn, freezes }, by);
   await recordActivity(tx, {
     ...aboutPass(pass),
     what: { code: 'pass.restored', passName: pass.name },
     by,
     at: now,
   });
+  return getPass(tx, facility.id, id);
 }
 
 export async function voidUnusedPass(tx: Tx, held: PassSnapshot, by: Author): Promise<void> {
@@ -33,7 +39,6 @@ export async function voidUnusedPass(tx: Tx, held: PassSnapshot, by: Author): Pr
     throw conflict('passBooked');
   }
   const { previousId } = held.pass;
-  const previous = previousId ? await getPass(tx, held.facility.id, previousId) : undefined;
-  if (previous) await restorePass(tx, previous, { by, now: held.now });
+  const previous = previousId ? await restorePass(tx, held, previousId, by) : undefined;
   await endPass(tx, held, 'voided', by, previous);
 }

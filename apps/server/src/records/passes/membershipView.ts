@@ -1,7 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import { CURRENCIES } from '@facility/domain/money';
 import { PASS_ACTIONS, whyCannot } from '@facility/domain/passes/actions';
-import { isCurrentPass, membershipStatus, usableDaysFrom } from '@facility/domain/passes/status';
+import { daysLeftFrom, isCurrentPass, membershipStatus } from '@facility/domain/passes/status';
 import { found } from '@facility/domain/refusal';
 import { CLASS_COLOURS, MEMBERSHIP_STATUSES, PASS_KINDS } from '@facility/domain/vocabulary';
 import { dayAt } from '@facility/domain/zones';
@@ -10,6 +10,7 @@ import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import { day } from '../../http/fields';
 import { shownName } from '../members/shownName';
+import { madeUpOf } from './closureDays';
 import { listFreezes } from './repository';
 import { listClassLabels, listShownPasses } from './viewRepository';
 import type { MembershipSelection } from './viewRepository';
@@ -34,7 +35,7 @@ export const membershipView = z
     totalSessions: z.int().nullable(),
     remainingSessions: z.int().nullable(),
     totalDays: z.int().nullable(),
-    /** Today included, frozen days left out. */
+    /** Today included. Frozen days, and closed days that it makes up for, are left out. */
     remainingDays: z.int(),
     startsOn: day,
     endsOn: day,
@@ -91,18 +92,19 @@ export async function readMemberships(
       const use = {
         today,
         freezes,
+        madeUp: madeUpOf(pass),
         futureBookings: pass.futureBookings,
         refundPending: pass.pendingRefunds > 0,
       };
       return {
         ...pass,
-        madeUp: pass.madeUp ? fromJson(pass.madeUp) : [],
+        madeUp: use.madeUp,
         memberName: shownName(pass.memberName),
         transferredTo: pass.transferredTo === null ? null : shownName(pass.transferredTo),
         transferredFrom: pass.transferredFrom === null ? null : shownName(pass.transferredFrom),
         today,
         status: membershipStatus(pass, freezes, today),
-        remainingDays: pass.state === 'active' ? usableDaysFrom(today, pass, freezes) : 0,
+        remainingDays: pass.state === 'active' ? daysLeftFrom(today, pass, use) : 0,
         freezes,
         classTypes: classTypes.filter((classType) => allowed.includes(classType.id)),
         terms: fromJson(pass.terms),

@@ -1,4 +1,5 @@
 import { monthOf } from '@facility/domain/calendar';
+import type { Instant } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
 import { assertMonthOpen } from '@facility/domain/openMonth';
 import { mileageForRefund, mileageShare } from '@facility/domain/passes/mileage';
@@ -21,16 +22,19 @@ import { getPayment, updatePayment } from '../payments/repository';
 import type { Payment } from '../payments/repository';
 import { isPaid, listPaymentsOf, listRefundsOf } from '../payments/saleRepository';
 
-/** The mileage that paid for a sale comes back in step with its money, whichever of its payments that comes from. */
-async function returnMileage(tx: Tx, sale: Payment, entry: { paymentId: string; at: number }): Promise<void> {
+/**
+ * The mileage that paid for a sale comes back in step with its money, whichever of its payments that comes from.
+ * What is still `owed` is part of that money, so a deposit that is handed back does not bring all of it.
+ */
+async function returnMileage(tx: Tx, sale: Payment, owed: number, at: Instant): Promise<void> {
   const { id, memberId, mileageUsed } = sale;
   if (mileageUsed === 0) return;
   const payments = (await listPaymentsOf(tx, id)).filter(isPaid);
   const refunded = sum(payments.map(({ refundedAmount }) => refundedAmount));
-  const due = mileageShare(mileageUsed, refunded, sum(payments.map(({ amount }) => amount)));
+  const due = mileageShare(mileageUsed, refunded, sum(payments.map(({ amount }) => amount)) + owed);
   const refundIds = (await listRefundsOf(tx, ...payments.map((payment) => payment.id))).map((one) => one.id);
   const delta = Math.max(0, due - (await sumMileageGivenWith(tx, memberId, refundIds)));
-  await addMileage(tx, { ...entry, memberId, delta, cause: 'returned' });
+  await addMileage(tx, { memberId, delta, cause: 'returned', paymentId: refundIds.at(-1) ?? id, at });
 }
 
 export async function endAsRefunded(tx: Tx, held: PassSnapshot, by: Author): Promise<void> {
@@ -39,7 +43,9 @@ export async function endAsRefunded(tx: Tx, held: PassSnapshot, by: Author): Pro
   await endPass(tx, held, 'refunded', by);
   if (!pass.purchaseId) return;
 
-  const { id: paymentId, memberId, mileageUsed } = await getPayment(tx, pass.purchaseId);
+  const sale = await getPayment(tx, pass.purchaseId);
+  if (pass.owed > 0) await returnMileage(tx, sale, 0, now);
+  const { id: paymentId, memberId, mileageUsed } = sale;
   const payments = (await listPaymentsOf(tx, paymentId)).filter(isPaid);
   const { unused, total } = remainingValueOf(pass, usageOf(held));
   // With no money paid there is no refunded share to follow, so mileage follows what is unused.
@@ -71,10 +77,10 @@ export async function applyRefund(tx: Tx, held: PassSnapshot, first: Payment, by
     if (!purchase) continue;
     const share = { amountPaid: purchase.amount, before: purchase.refundedAmount - amount, amount };
     // Mileage moves on the buyer's balance, whoever holds the pass now.
-    const entry = { paymentId: id, at: now };
     const delta = -mileageForRefund(purchase.mileageEarned, share);
-    await addMileage(tx, { ...entry, memberId: purchase.memberId, delta, cause: 'takenBack' });
-    await returnMileage(tx, purchase.saleId ? await getPayment(tx, purchase.saleId) : purchase, entry);
+    await addMileage(tx, { memberId: purchase.memberId, delta, cause: 'takenBack', paymentId: id, at: now });
+    const sale = purchase.saleId ? await getPayment(tx, purchase.saleId) : purchase;
+    await returnMileage(tx, sale, held.pass.owed, now);
   }
   if (first.passChange) await replacePass(tx, held, fromJson(first.passChange), held.pass.purchaseId, by);
   else if (first.endsPass) await endAsRefunded(tx, held, by);

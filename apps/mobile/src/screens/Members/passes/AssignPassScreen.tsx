@@ -3,24 +3,15 @@ import type { Credit } from '@facility/domain/credits';
 import { sum } from '@facility/domain/money';
 import { MAX_PAYMENTS_AT_ONCE } from '@facility/domain/passes/sale';
 import { DESK_METHODS } from '@facility/domain/vocabulary';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePassTypes, type PassType } from '../../../api/catalog';
 import { useMember } from '../../../api/members';
 import { useSellPass, type DeskMethod, type NewSale } from '../../../api/sales';
 import { Button, toast, WhenLoaded } from '../../../components';
-import {
-  ChoiceField,
-  DateField,
-  FieldRow,
-  FormPage,
-  MoneyField,
-  SelectField,
-  useForm,
-  type Form,
-} from '../../../forms';
-import { choicesOf, formatDay } from '../../../locales';
+import { ChoiceField, FieldRow, FormPage, MoneyField, SelectField, useForm, type Form } from '../../../forms';
+import { choicesOf } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { BenefitFields, billWith, type BenefitValues, type Spendable } from '../../Loyalty/BenefitFields';
@@ -30,8 +21,9 @@ import { CreditField } from '../sales/credit';
 import { RemovableRow } from '../sales/RemovableRow';
 import { kindOptions, MethodField, PaidOnField } from '../sales/saleFields';
 import { useSpendable } from '../sales/useSpendable';
+import { FirstDayField } from './FirstDayField';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
-import { useFirstDay, useLastDay } from './renewals';
+import { useFirstDay } from './renewals';
 
 interface SaleValues extends BenefitValues {
   passTypeId: string;
@@ -94,36 +86,13 @@ function PartFields({ form, unpaid }: { form: Form<SaleValues>; unpaid: number }
   );
 }
 
-/** Follows the chosen pass, until the operator types a day of their own. */
-function FirstDayField({ form, memberId }: { form: Form<SaleValues>; memberId: string }): ReactNode {
-  const { t } = useTranslation();
-  const { today } = useFacility();
-  const { control, getValues, setValue } = form;
-  const [passTypeId, startsOn] = useWatch({ control, name: ['passTypeId', 'startsOn'] });
-  const passType = usePassType(passTypeId);
-  const suggested = useFirstDay(memberId, passType);
-  const lastDayOf = useLastDay();
-  const filledIn = useRef(today);
-  useEffect(() => {
-    if (getValues('startsOn') === filledIn.current) setValue('startsOn', suggested);
-    filledIn.current = suggested;
-  }, [suggested, getValues, setValue]);
-
-  const notes = [
-    startsOn === suggested && suggested !== today && t('members.assign.renews'),
-    passType && startsOn && t('members.assign.lastDay', { day: formatDay(lastDayOf(passType, startsOn)) }),
-  ];
-  const hint = notes.filter(Boolean).join(' ') || undefined;
-  return <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} hint={hint} />;
-}
-
 function SaleForm({ memberId, renewed }: { memberId: string; renewed?: PassType }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { currency, today } = useFacility();
   const sell = useSellPass();
   const spendable = useSpendable(memberId);
-  const form = useForm<SaleValues>({
+  const form: Form<SaleValues> = useForm<SaleValues>({
     defaults: {
       passTypeId: renewed?.id ?? null,
       price: renewed?.price ?? null,
@@ -139,14 +108,19 @@ function SaleForm({ memberId, renewed }: { memberId: string; renewed?: PassType 
     },
     async onSubmit(values) {
       await askIfDatedLongAgo(values.paidOn, today);
-      return sell.mutateAsync({ ...toSale(values, spendable), memberId });
+      // The server works it out afresh, as their pass may have been frozen or renewed since the form opened.
+      const isAsSuggested = values.startsOn === firstDay && values.paidOn === today;
+      const startsOn = isAsSuggested ? undefined : values.startsOn;
+      return sell.mutateAsync({ ...toSale(values, spendable), memberId, startsOn });
     },
     onSaved() {
       toast(t('members.assign.done'));
       nav.back();
     },
   });
-  const { inParts, price, parts = [], ...benefits } = useWatch({ control: form.control });
+  const { passTypeId, inParts, price, parts = [], ...benefits } = useWatch({ control: form.control });
+  const passType = usePassType(passTypeId ?? null);
+  const firstDay = useFirstDay(memberId, passType);
   const bill = billWith(spendable, price, benefits);
   const unpaid = bill.total - sum(parts.map(({ amount }) => amount ?? 0));
   return (
@@ -200,7 +174,7 @@ function SaleForm({ memberId, renewed }: { memberId: string; renewed?: PassType 
       )}
       <FieldRow hasDate>
         <PaidOnField form={form} name="paidOn" />
-        <FirstDayField form={form} memberId={memberId} />
+        <FirstDayField form={form} passType={passType} suggested={firstDay} renews={firstDay !== today} />
       </FieldRow>
       <CreditField form={form} name="credits" />
       <SelectField

@@ -14,17 +14,18 @@ import {
 } from '../../../api/passes';
 import type { DeskMethod } from '../../../api/sales';
 import { Banner, toast, WhenLoaded } from '../../../components';
-import { DateField, FormPage, MoneyField, useForm } from '../../../forms';
+import { FormPage, MoneyField, useForm, type Form } from '../../../forms';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { AmountLine } from '../sales/AmountLine';
 import { CreditField } from '../sales/credit';
 import { MethodField } from '../sales/saleFields';
 import { askingFirst } from './askingFirst';
+import { FirstDayField } from './FirstDayField';
 import { NewFigures } from './NewFigures';
 import { isOnSale, PassTypeField, usePassType } from './PassTypeField';
 import { isPaidAtDesk, RefundRoute, usualMethod } from './RefundRoute';
-import { useRenewalNotice } from './renewals';
+import { useFirstDayOfChange, useRenewalNotice } from './renewals';
 import { usePassCaption } from './usePassCaption';
 import { Working } from './Working';
 
@@ -42,7 +43,7 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
   const { currency, today } = useFacility();
   const changing = useChangePass(membershipId);
   const [quoted, setQuoted] = useState(figuresOf(quote));
-  const form = useForm<ChangeValues, ChangeResult>({
+  const form: Form<ChangeValues> = useForm<ChangeValues, ChangeResult>({
     defaults: {
       passTypeId: null,
       price: null,
@@ -50,7 +51,8 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       method: usualMethod(quote),
       credits: quote.sources[0]?.credits.map(({ instructorId, pct }) => ({ instructorId, pct })) ?? [],
     },
-    onSubmit: (values) => changing.mutateAsync({ ...values, quoted }),
+    onSubmit: ({ startsOn, ...values }) =>
+      changing.mutateAsync({ ...values, ...(startsOn !== firstDay && { startsOn }), quoted }),
     onSaved({ status, membership }) {
       toast(t(status === 'paid' ? 'members.change.done' : 'members.change.pending'));
       // Back would show the pass that has just ended.
@@ -63,6 +65,7 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
   });
   const pass = useDeskPass(membershipId).data;
   const passType = usePassType(passTypeId);
+  const firstDay = useFirstDayOfChange(pass, passType);
   const change = passType && isDay(startsOn ?? '') ? { passType, startsOn } : undefined;
   const renewalNotice = useRenewalNotice(pass, change);
   const warnings = [
@@ -105,7 +108,12 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
         onChoose={(chosen) => form.setValue('price', chosen.price, { shouldValidate: true })}
       />
       <MoneyField form={form} name="price" label={t('members.change.price')} currency={currency} />
-      <DateField form={form} name="startsOn" label={t('members.pass.startsOn')} />
+      <FirstDayField
+        form={form}
+        passType={passType}
+        suggested={firstDay}
+        renews={firstDay > today && firstDay !== pass?.startsOn}
+      />
       {difference > 0 && (
         <>
           <MethodField form={form} name="method" label={t('members.sale.method')} />

@@ -1,4 +1,5 @@
 import { formatMoney } from '@facility/domain/money';
+import { figuresOf } from '@facility/domain/passes/value';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberName } from '../../../api/members';
@@ -19,7 +20,7 @@ export function TransferDialog({ pass, onClose }: { pass: DeskPass; onClose: () 
   const [recipient, setRecipient] = useState<MemberName>();
   const form = useForm<{ memberId: string }>({
     defaults: { memberId: null },
-    onSubmit: ({ memberId }) => transfer.mutateAsync(memberId),
+    onSubmit: ({ memberId }) => transfer.mutateAsync({ memberId, quoted: quote && figuresOf(quote) }),
     onSaved() {
       toast(t('members.transfer.done', { name: recipient?.name ?? '' }));
       onClose();

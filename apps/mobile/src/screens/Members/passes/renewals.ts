@@ -1,6 +1,12 @@
 import type { Day } from '@facility/domain/calendar';
 import { makeUpForClosures } from '@facility/domain/closures';
-import { firstDayFor, renewalsOf, renewalStartAfter, type HeldCover } from '@facility/domain/passes/renewal';
+import {
+  firstDayFor,
+  firstDayOfChange,
+  renewalsOf,
+  renewalStartAfter,
+  type HeldCover,
+} from '@facility/domain/passes/renewal';
 import { lastValidDay } from '@facility/domain/passes/status';
 import { t } from 'i18next';
 import type { PassType } from '../../../api/catalog';
@@ -30,6 +36,12 @@ export function useFirstDay(memberId: string, passType: PassType | undefined): D
   const { today } = useFacility();
   const held = useHeld(memberId);
   return passType ? firstDayFor(coverOf(passType), held, today) : today;
+}
+
+export function useFirstDayOfChange(pass: DeskPass | undefined, passType: PassType | undefined): Day {
+  const { today } = useFacility();
+  const held = useHeld(pass?.memberId);
+  return pass && passType ? firstDayOfChange(coverOf(passType), withCover(pass), held, today) : today;
 }
 
 /** The last day of a pass that is sold now, with what it gains for planned closures. */
