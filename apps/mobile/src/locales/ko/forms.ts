@@ -1,0 +1,43 @@
+import type { forms as en } from '../en/forms';
+import type { Korean } from './twin';
+
+export const forms: Korean<typeof en> = {
+  optional: '선택',
+  required: '입력해 주세요.',
+  chooseOne: '하나를 선택해 주세요.',
+  chooseSome: '하나 이상 선택해 주세요.',
+  atLeast: '{{limit}} 이상으로 입력해 주세요.',
+  atMost: '{{limit}} 이하로 입력해 주세요.',
+  notBefore: '{{limit}}부터 선택할 수 있습니다.',
+  notAfter: '{{limit}}까지 선택할 수 있습니다.',
+  tooLong: '{{limit, number}}자까지 입력할 수 있습니다. 지금은 {{length, number}}자입니다.',
+  checkFields: '표시된 항목을 확인해 주세요.',
+  choose: '선택',
+  noMatches: '검색 결과가 없습니다',
+  addNew: '새로 추가',
+  addNamed: '“{{name}}” 추가',
+  openCalendar: '달력 열기',
+  dayFormat: '연-월-일',
+  timeFormat: '시:분',
+  contact: '전화번호 또는 이메일',
+  country: '국가',
+  discard: {
+    title: '저장하지 않고 나갈까요?',
+    message: '입력한 내용이 아직 저장되지 않았습니다.',
+    confirm: '나가기',
+    cancel: '계속 작성',
+  },
+  blocks: {
+    add: '{{weekday}} 시간 추가',
+    remove: '{{weekday}} 시간 삭제',
+    copy: '{{weekday}} 시간을 모든 요일에 복사',
+    from: '{{weekday}} 시작',
+    until: '{{weekday}} 종료',
+    none: '시간 없음',
+    backwards: '종료 시간은 시작 시간보다 늦거나 다음 날 정오 전이어야 합니다.',
+    nextDay: '다음 날 오전에 끝납니다.',
+    overlap: '같은 요일의 다른 시간과 겹칩니다.',
+    fix: '{{weekday}} 시간을 확인해 주세요.',
+    empty: '하루 이상 시간을 추가해 주세요.',
+  },
+};

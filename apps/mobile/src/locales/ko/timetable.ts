@@ -1,0 +1,36 @@
+import type { timetable as en } from '../en/timetable';
+import type { Korean } from './twin';
+
+export const timetable: Korean<typeof en> = {
+  title: '시간표',
+  help: '가능 시간은 매주 개인 레슨을 예약받을 수 있는 시간이며, 센터 운영 시간 안에서만 적용됩니다.\n회원을 선택하면 이미 잡힌 예약을 빼고 둘 다 가능한 시간이 표시됩니다. 시간을 누르면 회원의 수강권으로 예약됩니다.',
+  instructor: '강사',
+  noInstructors: '아직 강사가 없습니다',
+  noInstructorsHint: '강사를 추가한 뒤 여기서 주간 가능 시간을 입력해 주세요.',
+  availability: '주간 가능 시간',
+  editAvailability: '가능 시간 수정',
+  noAvailability: '가능 시간이 없어 개인 레슨을 예약할 수 없습니다.',
+  availabilityHint: '이미 예약된 레슨은 그대로 유지됩니다.',
+  off: '휴무',
+  ended: '마지막 근무일인 {{day}}에 끝난 시간표입니다.',
+  ownPay: '내 급여 규칙',
+  ownProfile: '내 종목과 소개',
+  match: {
+    title: '회원과 시간 맞추기',
+    member: '회원',
+    choose: '회원 선택',
+    hint: '둘 다 가능한 시간이 여기에 표시되며, 바로 예약할 수 있습니다.',
+    unstated: '{{name}} 님이 가능 시간을 입력하지 않아 빈 시간을 모두 표시합니다.',
+    nothingShared: '{{name}} 님의 가능 시간과 겹치는 시간이 없습니다.',
+    stated: '{{name}} 님이 올 수 있는 시간',
+    noTimes: '이날은 빈 시간이 없습니다. 빈 시간이 있는 날에는 점이 표시됩니다.',
+    noTimesInWeek: '이 주에는 빈 시간이 없습니다.',
+    needsPass: '이 주에 빈 시간은 있지만 {{name}} 님에게 예약할 수 있는 수강권이 없습니다.',
+    noLessons: '예약할 개인 레슨이 없습니다. 대표나 매니저가 “수강권과 수업”에서 추가할 수 있습니다.',
+    bookAt: '{{time}} {{lesson}} 예약',
+    confirmTitle: '{{name}} 님의 레슨을 예약할까요?',
+    confirmMessage: '{{day}} {{time}}, {{instructor}} 강사의 {{lesson}}입니다. 회원의 수강권으로 예약됩니다.',
+    confirm: '레슨 예약',
+    booked: '{{name}} 님의 레슨을 예약했습니다',
+  },
+};

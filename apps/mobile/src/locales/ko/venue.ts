@@ -1,0 +1,42 @@
+import type { venue as en } from '../en/venue';
+import type { Korean } from './twin';
+
+export const venue: Korean<typeof en> = {
+  facility: '센터',
+  instructor: '강사',
+  photo: '{{name}} 사진 {{number}}',
+  buyTicket: '1회권 구매',
+  ticketFrom: '1회권 {{price}}부터',
+  buyAtDesk: '1회권과 수강권은 데스크에서 구매할 수 있습니다. 방문은 문의해 주세요.',
+  noTickets: '이 센터는 1회권을 판매하지 않습니다. 방문은 문의해 주세요.',
+  slots: '예약 가능한 시간',
+  passes: '수강권',
+  instructors: '강사',
+  hours: '운영 시간',
+  closed: '휴무',
+  houseRules: '이용 규정',
+  thisWeek: '앞으로 7일의 수업',
+  noClasses: '앞으로 7일 동안 그룹 수업이 없습니다.',
+  timetable: '주간 시간표',
+  unavailable: '예약 불가',
+  seeSlots: '예약 가능한 시간 보기',
+  share: {
+    action: '링크 공유',
+    copied: '링크를 복사했습니다',
+    failed: '링크를 공유하지 못했습니다. 주소: {{link}}',
+    publicPage: '공개 페이지',
+    publicPageHint: '링크가 있으면 누구나 일정과 가격을 볼 수 있습니다.',
+  },
+  reviews: {
+    title: '후기',
+    none: '아직 후기가 없습니다. 후기는 수업에 출석한 분만 쓸 수 있습니다.',
+    formerMember: '탈퇴한 회원',
+    write: '후기 작성',
+    rating: '별점',
+    chooseStars: '별을 1개에서 5개까지 선택해 주세요.',
+    text: '후기 내용',
+    public: '이름 일부를 가린 채 누구에게나 공개됩니다. 예약마다 한 번만 쓸 수 있고, 수정할 수 없습니다.',
+    submit: '후기 등록',
+    thanks: '후기를 남겨 주셔서 감사합니다',
+  },
+};
