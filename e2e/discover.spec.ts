@@ -53,7 +53,7 @@ test('without location: by name, searched by area, and the area is remembered', 
   await expect(page.getByText('The map is in the phone app')).toBeVisible();
   await expect(cards(page)).toHaveText(BY_NAME);
 
-  await page.getByRole('searchbox', { name: 'Search by area' }).fill('seoul GANGNAM');
+  await page.getByRole('searchbox', { name: 'Search by name or area' }).fill('seoul GANGNAM');
   await expect(cards(page)).toHaveText([/Canopy/]);
   await page.reload();
   await expect(cards(page)).toHaveText([/Canopy/]);

@@ -32,7 +32,7 @@ for (const geolocation of ['granted', 'denied'] as const) {
       await change({ geolocation });
       if (geolocation === 'denied') {
         await page.getByRole('button', { name: 'Sort by distance' }).click();
-        await page.getByRole('searchbox', { name: 'Search by area' }).fill('mapo');
+        await page.getByRole('searchbox', { name: 'Search by name or area' }).fill('mapo');
       }
       await expect(cards.first()).toContainText(geolocation === 'granted' ? '340 m' : 'Han River Yoga');
       await cards.first().click();

@@ -1,6 +1,14 @@
-import { api } from './client';
+import { api, dataOf, type Call } from './client';
 import { everyPage } from './everyPage';
-import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
+import {
+  useApiMutation,
+  useApiQuery,
+  useOwnQuery,
+  usePagedQuery,
+  type PagedQuery,
+  type Query,
+  type Write,
+} from './hooks';
 import { KEPT, startingFromKept } from './offlineCopy';
 import { queryClient } from './queryClient';
 import type { Body, ItemOf, Reply } from './types';
@@ -15,16 +23,35 @@ const at = (bookingId: string): { params: { path: { bookingId: string } } } => (
 });
 const showsAtOnce = { onSuccess: (booking: Booking) => queryClient.setQueryData(keyOf(booking.id), booking) };
 
+const UPCOMING = [...LISTS, 'upcoming'];
+const PAST = [...LISTS, 'past'];
+
+const readPast = (cursor?: string): Call<Reply<'/me/bookings'>> =>
+  api.GET('/me/bookings', { params: { query: { when: 'past', cursor } } });
+
+/** A booking that has left the upcoming ones is among the past, and the device's copy must have it in one of them. */
+function followDepartures(upcoming: Booking[]): void {
+  const before = queryClient.getQueryData<Booking[]>(UPCOMING) ?? [];
+  if (before.every((known) => upcoming.some(({ id }) => id === known.id))) return;
+  void queryClient.prefetchInfiniteQuery({
+    queryKey: PAST,
+    queryFn: ({ pageParam }) => dataOf(readPast(pageParam)),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: Reply<'/me/bookings'>) => page.nextCursor,
+  });
+}
+
 /** All of them, soonest first. */
 export const useUpcomingBookings = (): Query<Booking[]> =>
-  useApiQuery([...LISTS, 'upcoming'], () =>
-    everyPage((page) => api.GET('/me/bookings', { params: { query: { when: 'upcoming', ...page } } })),
-  );
+  useOwnQuery(UPCOMING, async () => {
+    const data = await dataOf(everyPage((page) =>
+      api.GET('/me/bookings', { params: { query: { when: 'upcoming', ...page } } }),
+    ));
+    followDepartures(data);
+    return { data };
+  });
 
-export const usePastBookings = (): PagedQuery<Booking> =>
-  usePagedQuery([...LISTS, 'past'], (cursor) =>
-    api.GET('/me/bookings', { params: { query: { when: 'past', cursor } } }),
-  );
+export const usePastBookings = (): PagedQuery<Booking> => usePagedQuery(PAST, readPast);
 
 export const useBooking = (bookingId: string): Query<Booking> =>
   useApiQuery(

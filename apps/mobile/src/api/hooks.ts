@@ -12,6 +12,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useIsGuest } from '../session';
 import { dataOf, type Call } from './client';
 import { isOffline } from './errors';
 import { moveOn, useFollowUp } from './followUp';
@@ -61,6 +62,10 @@ export function useApiQuery<Data, Selected = Data>(
     ...options,
   });
 }
+
+/** A read of the user's own, for a screen that guests open too. A guest has no data, and asks for none. */
+export const useOwnQuery = <Data>(queryKey: QueryKey, call: () => Call<Data>): Query<Data> =>
+  useApiQuery(queryKey, call, { enabled: !useIsGuest() });
 
 /** An answer that comes in pages. Its `data` is what `join` makes of those loaded so far. */
 export function useJoinedPages<Page extends { nextCursor: string | null }, Joined>(

@@ -1,6 +1,6 @@
 import { api } from './client';
 import { everyPage } from './everyPage';
-import { useApiQuery, usePagedQuery, type PagedQuery, type Query } from './hooks';
+import { useApiQuery, useOwnQuery, usePagedQuery, type PagedQuery, type Query } from './hooks';
 import { KEPT, startingFromKept } from './offlineCopy';
 import type { ItemOf } from './types';
 
@@ -15,7 +15,7 @@ const LIST = [KEPT, 'memberships'];
 
 /** All of them, current ones first. */
 export const useMemberships = (): Query<Membership[]> =>
-  useApiQuery(LIST, () => everyPage((query) => api.GET('/me/memberships', { params: { query } })));
+  useOwnQuery(LIST, () => everyPage((query) => api.GET('/me/memberships', { params: { query } })));
 
 export const useMembership = (membershipId: string): Query<Membership> =>
   useApiQuery(
@@ -30,4 +30,4 @@ export const useMembershipHistory = (membershipId: string): PagedQuery<HistoryEn
   );
 
 export const useBenefits = (): Query<Benefits[]> =>
-  useApiQuery(['benefits'], () => everyPage((query) => api.GET('/me/benefits', { params: { query } })));
+  useApiQuery([KEPT, 'benefits'], () => everyPage((query) => api.GET('/me/benefits', { params: { query } })));

@@ -1,4 +1,4 @@
-// The user's own bookings and passes, kept on the device so that they can be read with no connection.
+// The user's own bookings, passes and benefits, kept on the device so that they can be read with no connection.
 import type { Query as CachedQuery, QueryKey } from '@tanstack/react-query';
 import { onSignOut, useSession } from '../session/store';
 import { deviceValue, isRecord } from '../storage/deviceValue';

@@ -1,6 +1,6 @@
 import { api } from './client';
 import { everyPage } from './everyPage';
-import { useApiMutation, useApiQuery, type Query, type Write } from './hooks';
+import { useApiMutation, useOwnQuery, type Query, type Write } from './hooks';
 import { KEPT } from './offlineCopy';
 import type { ItemOf } from './types';
 
@@ -8,7 +8,7 @@ export type SeenRecord = ItemOf<'/me/records'>;
 
 /** The member records that the user sees: their own, and any other that holds their phone number or e-mail. */
 export const useSeenRecords = (): Query<SeenRecord[]> =>
-  useApiQuery([KEPT, 'records'], () => everyPage((query) => api.GET('/me/records', { params: { query } })));
+  useOwnQuery([KEPT, 'records'], () => everyPage((query) => api.GET('/me/records', { params: { query } })));
 
 export const useAnswerAboutRecord = (): Write<{ memberId: string; isMe: boolean }> =>
   useApiMutation(({ memberId, isMe }) =>

@@ -1,7 +1,7 @@
 import { useFacility } from '../session';
 import { api } from './client';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery, type Query, type Write } from './hooks';
-import type { DaySlots, SlotFilter } from './slots';
+import type { DaySlots, PassSlotFilter } from './slots';
 import type { Body, ItemOf, Reply } from './types';
 
 const CARRY_OVERS = '/facilities/{facilityId}/carry-overs';
@@ -38,7 +38,7 @@ export function useDeskPassHistory(membershipId: string): PagedQuery<ItemOf<type
   );
 }
 
-export function useDeskPassSlots(membershipId: string, filter: SlotFilter): PagedQuery<DaySlots> {
+export function useDeskPassSlots(membershipId: string, filter: PassSlotFilter): PagedQuery<DaySlots> {
   const { path } = usePassParams(membershipId);
   return usePagedQuery(['deskPassSlots', path, filter], (cursor) =>
     api.GET(SLOTS, { params: { path, query: { ...filter, cursor } } }),

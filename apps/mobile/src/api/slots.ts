@@ -16,6 +16,12 @@ export interface SlotFilter {
   classTypeId?: string;
 }
 
+export interface PassSlotFilter extends SlotFilter {
+  from?: Day;
+  /** The booking that is being changed. */
+  moving?: string;
+}
+
 const asOneDay = ({ pages }: { pages: PublicDaySlots[] }): PublicDaySlots =>
   pages.reduce((earlier, page) => ({
     ...page,
@@ -44,7 +50,7 @@ export const useSlotDays = (
     { keepPrevious: true },
   );
 
-export const usePassSlots = (membershipId: string, filter: SlotFilter): PagedQuery<DaySlots> =>
+export const usePassSlots = (membershipId: string, filter: PassSlotFilter): PagedQuery<DaySlots> =>
   usePagedQuery(['passSlots', membershipId, filter], (cursor) =>
     api.GET(PASS_SLOTS, { params: { path: { membershipId }, query: { ...filter, cursor } } }),
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { isOffline, isRefusal, messageOf } from '../api/errors';
+import { hasCode, isOffline, isRefusal, messageOf } from '../api/errors';
 import { useIsInSight } from '../api/hooks';
 import { space, type IconName, type Tone } from '../theme';
 import { Banner } from './Banner';
@@ -52,7 +52,7 @@ export interface QueryLike<Data> {
   refetch: () => unknown;
 }
 
-/** What stands in for data that is not here: a spinner, or the failure with a way to try again. */
+/** What stands in for data that is not here: a spinner, or the failure, with a way to try again unless it is gone. */
 export function Missing({ query }: { query: QueryLike<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (!query.error) return <Loading />;
@@ -61,7 +61,11 @@ export function Missing({ query }: { query: QueryLike<unknown> }): ReactNode {
       icon={isOffline(query.error) ? 'offline' : 'warning'}
       tone="warning"
       title={messageOf(query.error)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: query.refetch }}
+      action={
+        hasCode(query.error, 'notFound')
+          ? undefined
+          : { label: t('common.retry'), icon: 'refresh', onPress: query.refetch }
+      }
     />
   );
 }

@@ -2,10 +2,9 @@ import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut, useProfileSync } from '../api/account';
 import { Button, Missing, Page } from '../components';
-import { SignInScreen } from '../screens/Account/SignInScreen';
 import { useSession, ViewerContext, workplacesFor } from '../session';
 import { forgetAddress } from './address';
-import { KioskNavigator, Navigator } from './Navigator';
+import { GuestNavigator, KioskNavigator, Navigator } from './Navigator';
 
 function SignedIn({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -48,9 +47,9 @@ function SignedIn({ children }: { children?: ReactNode }): ReactNode {
   );
 }
 
-/** Sign-in stands outside the navigator, so the address that was asked for is still there afterwards. */
+/** Signing in swaps the navigator and leaves the address, so the user lands where they were. */
 export function Entrance({ children }: { children?: ReactNode }): ReactNode {
   const { tokens, kiosk, epoch } = useSession();
   if (kiosk) return <KioskNavigator />;
-  return tokens ? <SignedIn key={epoch}>{children}</SignedIn> : <SignInScreen />;
+  return tokens ? <SignedIn key={epoch}>{children}</SignedIn> : <GuestNavigator key={epoch} />;
 }

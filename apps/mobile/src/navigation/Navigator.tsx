@@ -5,6 +5,7 @@ import {
   getFocusedRouteNameFromRoute,
   getPathFromState,
   NavigationContainer,
+  useNavigationContainerRef,
   type NavigationContainerProps,
   type NavigationHelpers,
   type ParamListBase,
@@ -14,11 +15,12 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../locales';
+import { SignInScreen } from '../screens/Account/SignInScreen';
 import { useViewer } from '../session';
 import { useIsWide, useTheme } from '../theme';
 import { rememberAddress } from './address';
-import { linkingFor, stackedScreensFor } from './linking';
-import { ScreenHost } from './ScreenHost';
+import { ALL_SCREENS, GUEST_LINKING, isOpenToGuest, linkingFor, stackedScreensFor } from './linking';
+import { HiddenWhenCovered, ScreenHost } from './ScreenHost';
 import { FloatingTabs, SideRail } from './TabBar';
 import { tabsFor } from './tabs';
 
@@ -34,9 +36,18 @@ function Container(
 ): ReactNode {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
+  const root = useNavigationContainerRef<ParamListBase>();
+  // On arrival too: a link is handed over only once, and must outlast a sign-in.
+  function remember(): void {
+    const state = root.getRootState();
+    if (state && props.linking) rememberAddress(getPathFromState(state, props.linking.config));
+  }
   return (
     <NavigationContainer
       {...props}
+      ref={root}
+      onReady={remember}
+      onStateChange={remember}
       documentTitle={{ formatter: (options) => joinFacts([options?.title, t('common.appName')]) }}
       theme={{
         ...DefaultTheme,
@@ -107,10 +118,7 @@ export function Navigator({ children }: { children?: ReactNode }): ReactNode {
   const viewer = useViewer();
   const [linking] = useState(() => linkingFor(viewer));
   return (
-    <Container
-      linking={linking}
-      onStateChange={(state) => state && rememberAddress(getPathFromState(state, linking.config))}
-    >
+    <Container linking={linking}>
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
         layout={(layout) => <RailLayout {...layout} above={children} />}
@@ -119,6 +127,29 @@ export function Navigator({ children }: { children?: ReactNode }): ReactNode {
         {stackedScreensFor(viewer).map((name) => (
           <Stack.Screen key={name} name={name}>
             {({ route }) => <ScreenHost route={route} place="stack" />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+    </Container>
+  );
+}
+
+/** A screen that needs an account shows sign-in at its own address, and so opens once that is done. */
+export function GuestNavigator(): ReactNode {
+  return (
+    <Container linking={GUEST_LINKING}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {['SignIn', ...ALL_SCREENS].map((name) => (
+          <Stack.Screen key={name} name={name}>
+            {({ route }) =>
+              isOpenToGuest(route) ? (
+                <ScreenHost route={route} place={name === 'Discover' ? 'alone' : 'stack'} />
+              ) : (
+                <HiddenWhenCovered>
+                  <SignInScreen />
+                </HiddenWhenCovered>
+              )
+            }
           </Stack.Screen>
         ))}
       </Stack.Navigator>

@@ -29,6 +29,12 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
   );
 }
 
+/** On the web a covered screen would otherwise still take the keyboard's focus. */
+export function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[{ flex: 1 }, isCovered && ({ visibility: 'hidden' } as object)]}>{children}</View>;
+}
+
 interface ScreenHostProps {
   route: { name: string; params?: object };
   place: 'tab' | 'stack' | 'alone';
@@ -50,15 +56,13 @@ export function ScreenHost({ route, place }: ScreenHostProps): ReactNode {
         : { tabBarRoom: place === 'tab' && !isWide ? tabBarRoom : undefined },
     [place, back, isWide, tabBarRoom],
   );
-  // On the web a covered screen would otherwise still take the keyboard's focus.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View style={[{ flex: 1 }, isCovered && ({ visibility: 'hidden' } as object)]}>
+    <HiddenWhenCovered>
       <PlacementContext value={placement}>
         <CrashGuard fallback={(retry) => <Crashed onRetry={retry} />}>
           <Screen {...route.params} />
         </CrashGuard>
       </PlacementContext>
-    </View>
+    </HiddenWhenCovered>
   );
 }

@@ -2,3 +2,4 @@ export type { ScreenProps } from './types';
 export { useNav, type Nav } from './useNav';
 export { useOpenParams } from './useOpenParams';
 export { useBackWhenSaved } from './useBackWhenSaved';
+export { useAskToSignIn } from './askToSignIn';

@@ -1,10 +1,13 @@
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import { isAtFrontDesk, type Viewer } from '../session';
 import { LINK_PREFIX, startingAddress } from './address';
-import { ancestorsOf } from './ancestors';
+import { ancestorsOf, type StackEntry } from './ancestors';
+import { isSigningIn, withoutSigningIn } from './askToSignIn';
 import { ROUTES } from './routes';
 import { tabsFor } from './tabs';
 import type { ScreenName } from './types';
+
+export const ALL_SCREENS = Object.keys(ROUTES) as ScreenName[];
 
 type Standing = Pick<Viewer, 'role' | 'facility'> & Partial<Pick<Viewer, 'profile'>>;
 
@@ -18,9 +21,7 @@ export function stackedScreensFor(viewer: Standing): ScreenName[] {
     operator: isStaff && viewer.role === 'operator',
     administrator: viewer.profile?.isAdministrator,
   };
-  return (Object.keys(ROUTES) as ScreenName[]).filter(
-    (name) => offered[ROUTES[name].audience] && !tabs.includes(name),
-  );
+  return ALL_SCREENS.filter((name) => offered[ROUTES[name].audience] && !tabs.includes(name));
 }
 
 export function isKeptFromDesk(name: ScreenName, viewer: Standing): boolean {
@@ -52,7 +53,8 @@ export function linkingFor(viewer: Standing): LinkingOptions<ParamListBase> {
   return {
     prefixes: [LINK_PREFIX],
     getInitialURL: startingAddress,
-    getStateFromPath: (path, config) => withAncestors(getStateFromPath(path, config), viewer),
+    getStateFromPath: (path, config) =>
+      withAncestors(getStateFromPath(withoutSigningIn(path), config), viewer),
     config: {
       path: 'app',
       initialRouteName: 'Tabs',
@@ -60,3 +62,28 @@ export function linkingFor(viewer: Standing): LinkingOptions<ParamListBase> {
     },
   };
 }
+
+const GUEST_SCREENS = ALL_SCREENS.filter((name) => ROUTES[name].guest);
+
+export const isOpenToGuest = ({ name, params }: StackEntry): boolean =>
+  GUEST_SCREENS.some((open) => open === name) && !isSigningIn(params);
+
+/** Beneath a public screen, or a sign-in that one leads to, are the public screens on the way from Discover. */
+function withGuestAncestors(state: LinkedState): LinkedState {
+  const opened = state?.routes[0];
+  if (!opened || opened.name === 'SignIn' || opened.name === 'Discover') return state;
+  const ancestors = ancestorsOf(opened, GUEST_SCREENS);
+  if (ancestors.length === 0 && !ROUTES[opened.name as ScreenName].guest) return state;
+  if (isSigningIn(opened.params))
+    ancestors.push({ name: opened.name, params: { ...opened.params, signIn: undefined } });
+  const routes = [{ name: 'Discover' }, ...ancestors, opened];
+  return { index: routes.length - 1, routes };
+}
+
+/** A guest has every address, so that none is lost on the way through sign-in. */
+export const GUEST_LINKING: LinkingOptions<ParamListBase> = {
+  prefixes: [LINK_PREFIX],
+  getInitialURL: startingAddress,
+  getStateFromPath: (path, config) => withGuestAncestors(getStateFromPath(path, config)),
+  config: { path: 'app', screens: { SignIn: '', ...pathsOf(ALL_SCREENS) } },
+};

@@ -20,6 +20,8 @@ export interface ScreenRoute<Name extends ScreenName> {
   audience: 'anyone' | 'staff' | 'operator' | 'administrator';
   /** Opens a `staff` or `operator` screen to the front desk, which is otherwise told that it is not theirs. */
   frontDesk?: true;
+  /** Opens an `anyone` screen to a guest, who is otherwise asked to sign in there. */
+  guest?: true;
   /**
    * What Back opens when the screen was reached by its address: the first of these that the viewer has.
    * By default, the screen with the longest path that this one's starts with.

@@ -2,7 +2,7 @@ import type { Day } from '@facility/domain/calendar';
 import type { Role } from '@facility/domain/vocabulary';
 import { createContext, useContext } from 'react';
 import { deviceToday } from '../locales/format';
-import type { Profile } from './store';
+import { useSession, type Profile } from './store';
 
 export { chooseFacility, chooseRole, onSignOut, useSession, type Profile } from './store';
 
@@ -23,6 +23,9 @@ export function useViewer(): Viewer {
   if (!viewer) throw new Error('This screen needs a signed-in user.');
   return viewer;
 }
+
+/** A guest has no viewer, so a screen that opens to guests asks this first. */
+export const useIsGuest = (): boolean => useSession(({ tokens }) => !tokens);
 
 export function useIsCustomer(): boolean {
   const { role } = useViewer();

@@ -55,6 +55,7 @@ import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SnowflakeIcon } from 'phosphor-react-native/src/icons/Snowflake';
@@ -138,6 +139,7 @@ export const ICONS = {
   search: MagnifyingGlassIcon,
   settings: GearSixIcon,
   settlement: WalletIcon,
+  share: ShareNetworkIcon,
   shield: ShieldCheckIcon,
   signOut: SignOutIcon,
   sort: CaretUpDownIcon,

@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import type { RawBuilder, SqlBool } from 'kysely';
 
 /** Whether a column holds `needle` as plain text. Fold both first: the databases differ on letter case. */
-export function contains(column: string, needle: string): RawBuilder<SqlBool> {
+export function contains(column: string | RawBuilder<string>, needle: string): RawBuilder<SqlBool> {
   const escaped = needle.replace(/[\\%_]/g, '\\$&');
   // With this clause PostgreSQL rewrites the pattern for every row.
   const clause = escaped === needle ? sql`` : sql`escape '\\'`;
-  return sql`${sql.ref(column)} like ${`%${escaped}%`} ${clause}`;
+  return sql`${typeof column === 'string' ? sql.ref(column) : column} like ${`%${escaped}%`} ${clause}`;
 }
 
 /** Splits rows or ids so that one statement stays under both databases' limit on parameters. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, space, useTheme } from '../../theme';
 import { Icon } from '../Icon';
+import { OnKeyboard } from '../keyboard';
 import { Inline } from '../layout';
 import { Text } from '../Text';
 import { usePrompts } from './prompts';
@@ -23,10 +24,11 @@ export function Toast({ overDialog }: { overDialog?: boolean }): ReactNode {
   }, [toast]);
   if (!toast) return null;
   const failed = toast.tone === 'danger';
-  // Good news keeps clear of the title. A failure must show with the keyboard open too.
-  const place = failed || overDialog ? { top: top + space.sm } : { bottom: bottom + ABOVE_CONTROLS };
+  // It keeps clear of the page's title, and of the keyboard.
+  const Shelf = overDialog ? View : OnKeyboard;
+  const place = overDialog ? { top: top + space.sm } : { bottom: bottom + ABOVE_CONTROLS };
   return (
-    <View style={[styles.shelf, place]}>
+    <Shelf style={[styles.shelf, place]}>
       <Inline
         role={failed ? 'alert' : 'status'}
         style={[
@@ -37,7 +39,7 @@ export function Toast({ overDialog }: { overDialog?: boolean }): ReactNode {
         <Icon name={failed ? 'warning' : 'checkCircle'} color={toast.tone} weight="fill" />
         <Text style={styles.message}>{toast.message}</Text>
       </Inline>
-    </View>
+    </Shelf>
   );
 }
 

@@ -6,7 +6,6 @@ export const discover = {
   sport: 'Sport',
   allSports: 'All sports',
   search: { facilities: 'Search by name or area', instructors: 'Search by facility or area' },
-  area: 'Search by area',
   showMap: 'Show map',
   showList: 'Show list',
   listInstead: '{{why}} Here is the list instead.',

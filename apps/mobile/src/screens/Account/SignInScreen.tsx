@@ -11,6 +11,7 @@ import { FieldScroller } from '../../components/keyboard';
 import { ContactField, SubmitButton, useForm } from '../../forms';
 import { corner, space, useIsWide, useTheme } from '../../theme';
 import { CodeField } from './CodeField';
+import { WayAround } from './guestParts';
 import { openPrivacyPolicy } from './privacyPolicy';
 import { RoleField } from './RoleField';
 import { SampleAccounts } from './SampleAccounts';
@@ -136,6 +137,7 @@ export function SignInScreen(): ReactNode {
         contentContainerStyle={[styles.form, isWide && styles.formWide]}
       >
         {!isWide && <Welcome isWide={false} />}
+        <WayAround />
         {applicant && sentTo ? (
           <CodeStep applicant={applicant} sentTo={sentTo} onBack={() => setStep({ applicant })} />
         ) : (

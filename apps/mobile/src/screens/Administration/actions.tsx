@@ -6,7 +6,8 @@ import { useReport, useSetHidden, useSuspendFacility, type Subject } from '../..
 import { Button, confirm, IconButton, Text, toast, toastError } from '../../components';
 import { FormDialog, TextField, useForm } from '../../forms';
 import { joinFacts } from '../../locales';
-import { useViewer } from '../../session';
+import { useAskToSignIn } from '../../navigation';
+import { useIsGuest, useViewer } from '../../session';
 
 interface ReasonDialogProps {
   words: Record<'title' | 'message' | 'label' | 'submit' | 'done', string> & { hint?: string };
@@ -97,7 +98,7 @@ function HideIcon(subject: Subject<'review' | 'photo'>): ReactNode {
 }
 
 /** An administrator hides a review or photo at once, in place of reporting it. */
-export function ReportButton({ kind, subjectId }: Subject): ReactNode {
+function ReportOrHide({ kind, subjectId }: Subject): ReactNode {
   const { t } = useTranslation();
   const { isAdministrator } = useViewer().profile;
   const [isOpen, setOpen] = useState(false);
@@ -116,4 +117,14 @@ export function ReportButton({ kind, subjectId }: Subject): ReactNode {
       {isOpen && <ReasonDialog words={words} write={write} onClose={() => setOpen(false)} />}
     </>
   );
+}
+
+function SignInToReport({ kind }: Subject): ReactNode {
+  const { t } = useTranslation();
+  const label = t(`administration.report.${kind}`);
+  return <IconButton icon="report" color="muted" label={label} onPress={useAskToSignIn()} />;
+}
+
+export function ReportButton(subject: Subject): ReactNode {
+  return useIsGuest() ? <SignInToReport {...subject} /> : <ReportOrHide {...subject} />;
 }

@@ -1,3 +1,4 @@
+import { isDay, type Day } from '@facility/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookWithPass, useChangeBooking, useUpcomingBookings } from '../../api/bookings';
@@ -11,6 +12,7 @@ import { formatLocalMoment, formatRelativeDay, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { balanceOf } from '../Memberships/passFacts';
 import { isTooLateToCancel } from './bookingAt';
+import { freezesAhead, PassLimits } from './PassLimits';
 import { PlaceRow } from './PlaceRow';
 import { entriesOf, keyOfEntry, whenOf, type PickedSlot, type SlotEntry } from './slotEntries';
 import { isCrowded, SlotFilters } from './SlotFilters';
@@ -18,11 +20,19 @@ import { SlotRow } from './SlotRow';
 import { useAskToJoin } from './useAskToJoin';
 import { useOpenBooking } from './useOpenBooking';
 
-function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }): ReactNode {
+function PassSlots({
+  pass,
+  bookingId,
+  from,
+}: {
+  pass: Membership;
+  bookingId?: string;
+  from?: Day;
+}): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const [filter, setFilter] = useState<SlotFilter>({});
-  const query = usePassSlots(pass.id, filter);
+  const query = usePassSlots(pass.id, { ...filter, from, moving: bookingId });
   const entries = query.data?.flatMap(entriesOf);
   const book = useBookWithPass();
   const change = useChangeBooking();
@@ -88,30 +98,33 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
         )
       }
       top={
-        moving ? (
-          <Banner
-            icon="transfer"
-            message={t('booking.bookClass.changing', {
-              name: moving.classType.name,
-              moment: formatLocalMoment({ day: moving.day, time: moving.startTime }),
-            })}
-          />
-        ) : (
-          usedUp && (
+        <>
+          {moving ? (
             <Banner
-              tone="warning"
-              message={t('booking.bookClass.usedUp')}
-              action={
-                <Button
-                  compact
-                  kind="quiet"
-                  label={t('booking.bookClass.buyAnother')}
-                  onPress={() => nav.go('FacilityDetail', { facilityId: pass.facilityId })}
-                />
-              }
+              icon="transfer"
+              message={t('booking.bookClass.changing', {
+                name: moving.classType.name,
+                moment: formatLocalMoment({ day: moving.day, time: moving.startTime }),
+              })}
             />
-          )
-        )
+          ) : (
+            usedUp && (
+              <Banner
+                tone="warning"
+                message={t('booking.bookClass.usedUp')}
+                action={
+                  <Button
+                    compact
+                    kind="quiet"
+                    label={t('booking.bookClass.buyAnother')}
+                    onPress={() => nav.go('FacilityDetail', { facilityId: pass.facilityId })}
+                  />
+                }
+              />
+            )
+          )}
+          <PassLimits pass={pass} />
+        </>
       }
       query={{ ...query, data: entries }}
       keyOf={keyOfEntry}
@@ -120,16 +133,18 @@ function PassSlots({ pass, bookingId }: { pass: Membership; bookingId?: string }
       empty={{
         icon: 'calendar',
         title: t('booking.bookClass.none'),
-        message: t('booking.bookClass.noneHint'),
+        message: pass.facilityClosed
+          ? undefined
+          : t(freezesAhead(pass).length > 0 ? 'booking.bookClass.frozenHint' : 'booking.bookClass.noneHint'),
       }}
     />
   );
 }
 
-export function BookClassScreen({ membershipId, bookingId }: ScreenProps<'BookClass'>): ReactNode {
+export function BookClassScreen({ membershipId, bookingId, day }: ScreenProps<'BookClass'>): ReactNode {
   const { t } = useTranslation();
   const query = useMembership(membershipId);
   const pass = usableData(query);
-  if (pass) return <PassSlots pass={pass} bookingId={bookingId} />;
+  if (pass) return <PassSlots pass={pass} bookingId={bookingId} from={day && isDay(day) ? day : undefined} />;
   return <MissingPage title={t('booking.bookClass.title')} query={query} />;
 }

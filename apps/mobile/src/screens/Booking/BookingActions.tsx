@@ -1,8 +1,7 @@
 import { whyCannotCancel } from '@facility/domain/booking';
-import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCancelBooking, useRefundTicket, type Booking } from '../../api/bookings';
+import { useCancelBooking } from '../../api/bookings';
 import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../../components';
 import { useNav } from '../../navigation';
 import type { CurrentBooking } from './bookingAt';
@@ -54,46 +53,5 @@ export function ChangeOrCancel({ booking }: { booking: CurrentBooking }): ReactN
         />
       </Inline>
     </Stack>
-  );
-}
-
-export function UnusedTicketActions({ booking, amount }: { booking: Booking; amount: number }): ReactNode {
-  const { t } = useTranslation();
-  const nav = useNav();
-  const { id, pass, session, facility, ticketRefund } = booking;
-  const refund = useRefundTicket(id);
-  const words = { amount: formatMoney(amount, facility.currency) };
-
-  async function askToRefund(): Promise<void> {
-    const sure = await confirm({
-      title: t('booking.detail.refundTitle'),
-      message: t('booking.detail.refundMessage', words),
-      confirmLabel: t('booking.detail.refund', words),
-      cancelLabel: t('booking.detail.keepTicket'),
-    });
-    if (sure) await refund.mutateAsync().catch(toastError);
-  }
-
-  return (
-    <Inline>
-      {session.day >= facility.today && (
-        <Button
-          grow
-          icon="repeat"
-          label={t('booking.detail.rebook')}
-          disabled={refund.isPending}
-          onPress={() => nav.replace('BookClass', { membershipId: pass.id })}
-        />
-      )}
-      {ticketRefund?.state === 'available' && (
-        <Button
-          grow
-          icon="refund"
-          label={t('booking.detail.refund', words)}
-          busy={refund.isPending}
-          onPress={askToRefund}
-        />
-      )}
-    </Inline>
   );
 }

@@ -1,5 +1,4 @@
 import { weekdayOf } from '@facility/domain/calendar';
-import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking, type Booking } from '../../api/bookings';
@@ -17,30 +16,23 @@ import {
 import { useNav, type ScreenProps } from '../../navigation';
 import { RemindMe } from '../../notifications';
 import { useViewer } from '../../session';
-import { ChangeOrCancel, UnusedTicketActions } from './BookingActions';
-import { aged, awaitsCheckIn, useAgeOf } from './bookingAt';
+import { ChangeOrCancel } from './BookingActions';
+import { aged, awaitsCheckIn, awaitsReview, useAgeOf } from './bookingAt';
 import { DeclineChange } from './LateActions';
 import { SavedCopyNotice } from './SavedCopyNotice';
+import { hasUnusedTicket, TicketRefundNotice, UnusedTicketActions } from './TicketRefund';
 
 function Notices({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { phoneLast4 } = useViewer().profile;
-  const { status, session, facility, ticketRefund } = booking;
+  const { status, session } = booking;
   return (
     <>
       {session.status === 'cancelled' && !session.onDemand && (
         <Banner tone="warning" message={t('booking.detail.byFacility')} />
       )}
-      {ticketRefund && (
-        <Banner
-          tone={ticketRefund.state === 'refunded' ? 'success' : 'accent'}
-          icon="ticket"
-          message={t(`booking.detail.ticket.${ticketRefund.state}`, {
-            amount: formatMoney(ticketRefund.amount, facility.currency),
-          })}
-        />
-      )}
+      <TicketRefundNotice booking={booking} />
       {status === 'noShow' && <Banner tone="warning" message={t('booking.detail.noShow')} />}
       {booking.forfeited && <Banner tone="warning" message={t('booking.cannotCome.notice')} />}
       {booking.reviewed && <Banner tone="success" icon="star" message={t('booking.detail.reviewed')} />}
@@ -117,7 +109,7 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
   const read = usableData(query);
   if (!read) return <MissingPage title={t('booking.detail.title')} query={query} />;
   const booking = aged(read, age);
-  const { status, session, facility, ticketRefund } = booking;
+  const { status, session, facility } = booking;
 
   function actions(): ReactNode {
     if (awaitsCheckIn(booking)) {
@@ -131,7 +123,7 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
       );
     }
     if (status === 'reserved') return <ChangeOrCancel booking={booking} />;
-    if (status === 'attended' && !booking.reviewed) {
+    if (awaitsReview(booking)) {
       return (
         <Button
           kind="main"
@@ -141,9 +133,7 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
         />
       );
     }
-    const canRebook = ticketRefund?.state === 'atDesk' && session.day >= facility.today;
-    if (ticketRefund?.state === 'available' || canRebook)
-      return <UnusedTicketActions booking={booking} amount={ticketRefund.amount} />;
+    if (hasUnusedTicket(booking)) return <UnusedTicketActions booking={booking} />;
     return undefined;
   }
 

@@ -10,13 +10,13 @@ import { InboxButton } from '../../notifications';
 import { useViewer } from '../../session';
 import { WhoIsThis } from '../Account/WhoIsThis';
 import { canBookWith } from '../Memberships/passFacts';
-import { aged, awaitsCheckIn, useAgeOf } from './bookingAt';
+import { aged, awaitsCheckIn, awaitsReview, useAgeOf, type CurrentBooking } from './bookingAt';
 import { MyPlaces } from './PlaceRow';
 import { SavedCopyNotice } from './SavedCopyNotice';
 
 export const useHasBookingToday = (): boolean => useUpcomingBookings().data?.some(awaitsCheckIn) ?? false;
 
-function BookingRow({ booking }: { booking: Booking }): ReactNode {
+function BookingRow({ booking }: { booking: CurrentBooking }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const { id: bookingId, status, session, facility } = booking;
@@ -34,7 +34,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
         />
       );
     }
-    if (status !== 'attended' || booking.reviewed) return undefined;
+    if (!awaitsReview(booking)) return undefined;
     return (
       <Button
         compact

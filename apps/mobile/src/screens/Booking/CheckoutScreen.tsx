@@ -48,7 +48,7 @@ export function CheckoutScreen(params: ScreenProps<'Checkout'>): ReactNode {
     ? { label: t('booking.checkout.seeBookings'), onPress: () => nav.go('Bookings') }
     : {
         label: t('booking.checkout.chooseAnother'),
-        onPress: () => nav.finishAt('SlotPicker', { facilityId }),
+        onPress: () => nav.finishAt('SlotPicker', { facilityId, day: params.day }),
       };
   return (
     <Page title={t('booking.checkout.title')}>

@@ -1,12 +1,14 @@
 import { isDay, type Day } from '@facility/domain/calendar';
+import { isFrozenOn } from '@facility/domain/passes/status';
 import { CLASS_KINDS } from '@facility/domain/vocabulary';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMemberships } from '../../api/memberships';
+import { useMemberships, type Membership } from '../../api/memberships';
 import { useDaySlots, useSlotDays, type SlotFilter } from '../../api/slots';
 import { Banner, Button, daysAround, ListPage, MissingPage, WeekStrip } from '../../components';
 import { formatDayRange, formatDayWithWeekday, formatRelativeDay } from '../../locales';
-import { useNav, type ScreenProps } from '../../navigation';
+import { useAskToSignIn, useNav, type ScreenProps } from '../../navigation';
+import { useIsGuest } from '../../session';
 import { canBookWith } from '../Memberships/passFacts';
 import { BuyAtDeskNotice } from './BuyAtDeskNotice';
 import { entriesOf, keyOfEntry } from './slotEntries';
@@ -15,10 +17,24 @@ import { TicketRow } from './TicketRow';
 import { useFirstOpenDay } from './useFirstOpenDay';
 import { useOpenBooking } from './useOpenBooking';
 
-function HeldPassNotice({ facilityId }: { facilityId: string }): ReactNode {
+function SignInNotice(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon="membership"
+      message={t('guest.havePass')}
+      action={<Button compact kind="quiet" label={t('account.signIn.title')} onPress={useAskToSignIn()} />}
+    />
+  );
+}
+
+const isValidOn = (pass: Membership, day: Day): boolean =>
+  canBookWith(pass) && pass.startsOn <= day && day <= pass.endsOn && !isFrozenOn(pass.freezes, day);
+
+function HeldPassNotice({ facilityId, day }: { facilityId: string; day: Day }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const pass = useMemberships().data?.find((held) => held.facilityId === facilityId && canBookWith(held));
+  const pass = useMemberships().data?.find((held) => held.facilityId === facilityId && isValidOn(held, day));
   if (!pass) return null;
   return (
     <Banner
@@ -29,7 +45,7 @@ function HeldPassNotice({ facilityId }: { facilityId: string }): ReactNode {
           compact
           kind="quiet"
           label={t('booking.slot.usePass')}
-          onPress={() => nav.go('BookClass', { membershipId: pass.id })}
+          onPress={() => nav.go('BookClass', { membershipId: pass.id, day })}
         />
       }
     />
@@ -44,6 +60,7 @@ function SlotCalendar({
 }: ScreenProps<'SlotPicker'> & { day: Day; today: Day }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
+  const isGuest = useIsGuest();
   const openBooking = useOpenBooking();
   const [filter, setFilter] = useState<SlotFilter>({});
   const shown = { ...filter, instructorId: instructorId ?? filter.instructorId };
@@ -84,7 +101,7 @@ function SlotCalendar({
               onChange={setFilter}
             />
           )}
-          <HeldPassNotice facilityId={facilityId} />
+          {isGuest ? <SignInNotice /> : <HeldPassNotice facilityId={facilityId} day={day} />}
           {slots?.canPayInApp === false && <BuyAtDeskNotice facilityId={facilityId} />}
         </>
       }

@@ -27,7 +27,8 @@ export function TicketRow({ entry, facilityId, shop, onOpenBooking }: TicketRowP
       onOpenBooking={onOpenBooking}
       onPick={
         shop.canPayInApp || ticket.price === 0
-          ? ({ choice }) => nav.go('Checkout', { facilityId, passTypeId: ticket.passTypeId, ...choice })
+          ? ({ choice }) =>
+              nav.go('Checkout', { facilityId, passTypeId: ticket.passTypeId, day: entry.day, ...choice })
           : undefined
       }
     />

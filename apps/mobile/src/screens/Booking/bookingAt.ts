@@ -38,3 +38,6 @@ export const isTooLateToCancel = (
 
 export const awaitsCheckIn = ({ status, session, facility }: Booking): boolean =>
   status === 'reserved' && session.day <= facility.today;
+
+export const awaitsReview = ({ status, reviewed, session, now }: CurrentBooking): boolean =>
+  status === 'attended' && !reviewed && now >= Date.parse(session.startsAt);

@@ -17,17 +17,24 @@ declare module '../../navigation/types' {
       classTypeId?: string;
       instructorId?: string;
       startsAt?: string;
+      /** The slot's day, to choose another on. */
+      day?: string;
     };
     PaymentReturn: undefined;
     BookingDetail: { bookingId: string };
     Bookings: { when?: string } | undefined;
-    /** With `bookingId`, that booking is moved. */
-    BookClass: { membershipId: string; bookingId?: string };
+    /** With `bookingId`, that booking is moved. With `day`, the list starts there. */
+    BookClass: { membershipId: string; bookingId?: string; day?: string };
   }
 }
 
 export const bookingRoutes = {
-  SlotPicker: { path: 'facilities/:facilityId/slots', component: SlotPickerScreen, audience: 'anyone' },
+  SlotPicker: {
+    path: 'facilities/:facilityId/slots',
+    component: SlotPickerScreen,
+    audience: 'anyone',
+    guest: true,
+  },
   Checkout: { path: 'facilities/:facilityId/checkout', component: CheckoutScreen, audience: 'anyone' },
   PaymentReturn: { path: 'payment', component: PaymentReturnScreen, audience: 'anyone' },
   BookingDetail: { path: 'bookings/:bookingId', component: BookingDetailScreen, audience: 'anyone' },

@@ -7,18 +7,22 @@ import { StaleNotice } from '../../components/states';
 import { useNav } from '../../navigation';
 import { InboxButton } from '../../notifications';
 import { mapObstacle, PlacesMap, useFeature, usePosition } from '../../permissions';
+import { useIsGuest } from '../../session';
+import { SignInButton } from '../Account/guestParts';
 import { byDistance, hasPosition } from './arrange';
-import { emptyStateOf } from './emptyState';
 import { ListingRow, openListing } from './ListingRow';
 import { DistanceControl, Filters } from './SearchControls';
+import { useEmptyState } from './useEmptyState';
 import { useSearch } from './useSearch';
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const [search, change] = useSearch();
-  const area = useDebounced(search.area.trim());
-  const query = useListings({ ...search, area });
+  const isGuest = useIsGuest();
+  const text = useDebounced(search.text.trim());
+  const sought = { ...search, text };
+  const query = useListings(sought);
   const feature = useFeature('sortByDistance');
   const whereabouts = usePosition(feature);
   const [view, setView] = useState<'list' | 'map' | 'failed'>('list');
@@ -34,7 +38,7 @@ export function DiscoverScreen(): ReactNode {
   const listings = useMemo(() => (data && origin ? byDistance(data, origin) : data), [data, origin]);
   const places = useMemo(() => data?.filter(hasPosition) ?? [], [data]);
 
-  const empty = emptyStateOf({ ...search, area }, change);
+  const empty = useEmptyState(sought, change, data?.length === 0);
   const noMap = view === 'failed' ? view : view === 'map' && mapObstacle();
   const frame = {
     title: t('discover.title'),
@@ -45,26 +49,22 @@ export function DiscoverScreen(): ReactNode {
           label={t(view === 'list' ? 'discover.showMap' : 'discover.showList')}
           onPress={() => setView(view === 'list' ? 'map' : 'list')}
         />
-        <InboxButton />
+        {isGuest ? <SignInButton /> : <InboxButton />}
       </>
     ),
+    toolbar: <Filters search={search} change={change} />,
   };
-  const controls = (
-    <>
-      <Filters search={search} change={change} />
-      <DistanceControl feature={feature} whereabouts={whereabouts} isSorted={!!origin} />
-    </>
-  );
+  const order = <DistanceControl feature={feature} whereabouts={whereabouts} isSorted={!!origin} />;
 
   if (view === 'map' && !noMap) {
     return (
       <Page {...frame} scroll={false}>
-        {controls}
+        {order}
         <StaleNotice query={query} />
         {data?.length === 0 && <Banner tone="neutral" message={empty.title} />}
         <PlacesMap
           places={places}
-          centre={area ? undefined : whereabouts.position}
+          centre={text ? undefined : whereabouts.position}
           onOpen={(id) => openListing(nav, search.kind, id)}
           onFailed={() => setView('failed')}
         />
@@ -76,11 +76,12 @@ export function DiscoverScreen(): ReactNode {
     <ListPage
       {...frame}
       query={{ ...query, data: listings }}
+      listKey={JSON.stringify(sought)}
       keyOf={(listing) => listing.id}
       renderItem={(listing) => <ListingRow listing={listing} approximate={whereabouts.approximate} />}
       top={
         <>
-          {controls}
+          {order}
           {noMap && (
             <Banner
               tone="neutral"

@@ -27,7 +27,11 @@ export function Filters({ search, change }: { search: ListingSearch; change: Cha
           />
         </Stack>
         <Stack grow={isWide}>
-          <SearchBox label={t('discover.area')} value={search.area} onChange={(area) => change({ area })} />
+          <SearchBox
+            label={t(`discover.search.${search.kind}`)}
+            value={search.text}
+            onChange={(text) => change({ text })}
+          />
         </Stack>
       </Pair>
       <Chips

@@ -8,5 +8,5 @@ declare module '../../navigation/types' {
 }
 
 export const discoverRoutes = {
-  Discover: { path: 'discover', component: DiscoverScreen, audience: 'anyone' },
+  Discover: { path: 'discover', component: DiscoverScreen, audience: 'anyone', guest: true },
 } satisfies AreaRoutes;

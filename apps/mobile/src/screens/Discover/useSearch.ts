@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import type { ListingSearch } from '../../api/discover';
-import { onSignOut } from '../../session';
+import { onSignOut, useSession } from '../../session';
 import { deviceValue, isString } from '../../storage/deviceValue';
 
-const lastArea = deviceValue('discover.area', isString);
-onSignOut(() => lastArea.clear());
+const lastText = deviceValue('discover.area', isString);
+// A guest's search outlasts their signing in.
+onSignOut(() => useSession.getState().tokens || lastText.clear());
 
 export type ChangeSearch = (change: Partial<ListingSearch>) => void;
 
-/** The area is remembered, so that someone without location does not type it on every visit. */
+/** The text is remembered, so that someone without location does not type it on every visit. */
 export function useSearch(): [ListingSearch, ChangeSearch] {
   const [search, setSearch] = useState<ListingSearch>(() => ({
     kind: 'facilities',
-    area: lastArea.read() ?? '',
+    text: lastText.read() ?? '',
   }));
   return [
     search,
     (change) => {
-      if (change.area !== undefined) lastArea.write(change.area);
+      if (change.text !== undefined) lastText.write(change.text);
       setSearch((before) => ({ ...before, ...change }));
     },
   ];

@@ -6,6 +6,7 @@ import { joinFacts } from '../../locales';
 import { useNav } from '../../navigation';
 import { NotForDesk } from '../../navigation/NotForDesk';
 import { isAtFrontDesk, useFacility, useViewer } from '../../session';
+import { PublicPage } from '../Venue/sharing';
 import { NewFacilityScreen } from './NewFacilityScreen';
 import { Ownership } from './Ownership';
 import { Photos } from './Photos';
@@ -47,6 +48,7 @@ function Overview(): ReactNode {
                 />
               </Panel>
             </Section>
+            <PublicPage />
             <Photos photoIds={setup.photoIds} />
             <Section title={t('facility.running')}>
               <Panel>

@@ -1,16 +1,32 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnPassActivity } from '../../api/activity';
+import { useBooking } from '../../api/bookings';
 import { useMembership, useMembershipHistory, type Membership } from '../../api/memberships';
-import { Button, Dialog, MissingPage, Panel, PanelRow } from '../../components';
+import { Button, Dialog, Inline, MissingPage, Panel, PanelRow } from '../../components';
 import { usableData } from '../../components/states';
 import { formatDayRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
+import { FacilityClosedNotice } from '../Booking/PassLimits';
 import { SavedCopyNotice } from '../Booking/SavedCopyNotice';
 import { Terms } from '../Booking/Terms';
+import { RefundTicketButton, TicketRefundNotice } from '../Booking/TicketRefund';
 import { canBookWith } from './passFacts';
 import { PassHistoryPage } from './PassHistoryPage';
 import { PassSummary } from './PassSummary';
+
+function WaitingRefund({ bookingId }: { bookingId: string }): ReactNode {
+  const booking = usableData(useBooking(bookingId));
+  if (!booking) return null;
+  return (
+    <>
+      <TicketRefundNotice booking={booking} />
+      <Inline>
+        <RefundTicketButton booking={booking} />
+      </Inline>
+    </>
+  );
+}
 
 function Overview({ pass }: { pass: Membership }): ReactNode {
   const { t } = useTranslation();
@@ -19,12 +35,16 @@ function Overview({ pass }: { pass: Membership }): ReactNode {
   return (
     <>
       <PassSummary pass={pass} />
+      <FacilityClosedNotice pass={pass} />
+      {pass.refundableBookingId && <WaitingRefund bookingId={pass.refundableBookingId} />}
       <Panel>
         <PanelRow
           icon="facility"
           label={pass.facilityName}
           detail={pass.classTypes.map(({ name }) => name).join(', ')}
-          onPress={() => nav.go('FacilityDetail', { facilityId: pass.facilityId })}
+          onPress={
+            pass.facilityClosed ? undefined : () => nav.go('FacilityDetail', { facilityId: pass.facilityId })
+          }
         />
         {pass.freezes.map(({ id, startsOn, endsOn }) => (
           <PanelRow
@@ -77,7 +97,8 @@ export function MembershipDetailScreen({ membershipId }: ScreenProps<'Membership
             onPress={() => nav.go('BookClass', { membershipId })}
           />
         ) : (
-          pass.kind !== 'oneTime' && (
+          pass.kind !== 'oneTime' &&
+          !pass.facilityClosed && (
             <Button
               icon="membership"
               label={t('booking.bookClass.buyAnother')}

@@ -19,11 +19,13 @@ function MembershipCard({ pass }: { pass: Membership }): ReactNode {
   const day = formatDay(pass.endsOn);
   const holder = useHolderName(pass.memberId);
   const bookable = canBookWith(pass);
+  const isPlain =
+    bookable && pass.status === 'active' && pass.startsOn <= pass.today && !pass.refundableBookingId;
   return (
     <Row
       title={name}
       facts={[holder, pass.facilityName, stillToPay(pass)]}
-      pill={bookable && pass.status === 'active' && pass.startsOn <= pass.today ? undefined : passPill(pass)}
+      pill={isPlain ? undefined : passPill(pass)}
       action={
         bookable && (
           <Button
@@ -63,8 +65,9 @@ export function MembershipsScreen(): ReactNode {
   const query = useMemberships();
   const benefits = useBenefits().data;
   // What can be booked with comes first, so that a used-up pass never hides a new one, and of those
-  // the one that lapses soonest.
-  const rank = (pass: Membership): number => Number(canBookWith(pass)) + Number(pass.current);
+  // the one that lapses soonest. A refund that waits heads the ended ones.
+  const rank = (pass: Membership): number =>
+    pass.current ? 2 + Number(canBookWith(pass)) : Number(!!pass.refundableBookingId);
   const passes =
     query.data &&
     [...query.data].sort(

@@ -10,7 +10,7 @@ export const isUnended = ({ status }: Membership): boolean =>
 
 /** A frozen pass can still book the days after its freeze. */
 export const canBookWith = (pass: Membership): boolean =>
-  pass.current && pass.remainingSessions !== 0 && !pass.refundPending;
+  pass.current && pass.remainingSessions !== 0 && !pass.refundPending && !pass.facilityClosed;
 
 /** "9 of 10 sessions left", "12 days left". */
 export const balanceOf = ({ remainingSessions, totalSessions, remainingDays }: Membership): string =>
@@ -23,6 +23,8 @@ export const stillToPay = ({ owed, currency }: Pick<Membership, 'owed' | 'curren
 
 export function passPill(pass: Membership): PillProps {
   if (pass.refundPending) return { label: t('memberships.refundPending'), tone: 'warning' };
+  if (pass.refundableBookingId) return { label: t('memberships.refundable'), tone: 'accent' };
+  if (pass.facilityClosed && pass.current) return { label: t('memberships.facilityClosed'), tone: 'warning' };
   if (pass.status !== 'active') return membershipPill(pass.status);
   if (pass.remainingSessions === 0)
     return { label: t(pass.kind === 'oneTime' ? 'booking.slot.booked' : 'memberships.usedUp') };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMarkNoticeRead, type Notice } from '../../api/notices';
 import { Dialog, Row, Text } from '../../components';
 import { formatDay, joinFacts } from '../../locales';
+import { useIsGuest } from '../../session';
 
 interface NoticeRowProps {
   notice: Notice & { unread?: boolean };
@@ -29,9 +30,10 @@ export function NoticeRow({ notice, fact, onPress }: NoticeRowProps & { onPress:
 export function ReadableNotice({ notice, fact }: NoticeRowProps): ReactNode {
   const [open, setOpen] = useState(false);
   const markRead = useMarkNoticeRead();
+  const isGuest = useIsGuest();
   function read(): void {
     setOpen(true);
-    if (notice.unread !== false) markRead.mutate(notice.id);
+    if (notice.unread !== false && !isGuest) markRead.mutate(notice.id);
   }
   return (
     <>

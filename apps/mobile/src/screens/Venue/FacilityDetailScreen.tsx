@@ -14,6 +14,7 @@ import {
   Text,
   WeeklyHours,
 } from '../../components';
+import { usableData } from '../../components/states';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useIsWide } from '../../theme';
 import { ReportButton } from '../Administration/actions';
@@ -22,6 +23,7 @@ import { FacilityNotices, Instructors, Passes } from './facilitySections';
 import { Introduction } from './Introduction';
 import { Photos } from './Photos';
 import { Reviews } from './Reviews';
+import { ShareButton } from './sharing';
 
 function Actions({ facility }: { facility: FacilityPage }): ReactNode {
   const { t } = useTranslation();
@@ -78,13 +80,21 @@ function Background({ facility: { id, openHours, terms } }: { facility: Facility
 export function FacilityDetailScreen({ facilityId }: ScreenProps<'FacilityDetail'>): ReactNode {
   const { t } = useTranslation();
   const query = useFacilityPage(facilityId);
+  const shown = usableData(query);
   const isWide = useIsWide();
   return (
     <Page
       wide
       title={query.data?.name ?? t('venue.facility')}
-      actions={query.data && <ReportButton kind="facility" subjectId={facilityId} />}
-      footer={query.data && <Actions facility={query.data} />}
+      actions={
+        shown && (
+          <>
+            <ShareButton facilityId={facilityId} />
+            <ReportButton kind="facility" subjectId={facilityId} />
+          </>
+        )
+      }
+      footer={shown && <Actions facility={shown} />}
     >
       <Loaded query={query}>
         {(facility) => (

@@ -13,6 +13,7 @@ import {
   Text,
   WeeklyHours,
 } from '../../components';
+import { usableData } from '../../components/states';
 import { formatRelativeDay, formatTimeRange } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useIsWide } from '../../theme';
@@ -45,7 +46,7 @@ export function InstructorDetailScreen({ instructorId }: ScreenProps<'Instructor
   const { t } = useTranslation();
   const { go } = useNav();
   const query = useInstructorPage(instructorId);
-  const facilityId = query.data?.facilityId;
+  const facilityId = usableData(query)?.facilityId;
   const isWide = useIsWide();
   const reviews = <Reviews of={{ instructorId }} />;
   return (

@@ -12,11 +12,17 @@ declare module '../../navigation/types' {
 }
 
 export const venueRoutes = {
-  FacilityDetail: { path: 'facilities/:facilityId', component: FacilityDetailScreen, audience: 'anyone' },
+  FacilityDetail: {
+    path: 'facilities/:facilityId',
+    component: FacilityDetailScreen,
+    audience: 'anyone',
+    guest: true,
+  },
   InstructorDetail: {
     path: 'instructors/:instructorId',
     component: InstructorDetailScreen,
     audience: 'anyone',
+    guest: true,
   },
   Review: { path: 'bookings/:bookingId/review', component: ReviewScreen, audience: 'anyone' },
 } satisfies AreaRoutes;

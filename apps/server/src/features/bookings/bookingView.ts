@@ -44,9 +44,15 @@ export const bookingView = z
     declinable: z.boolean(),
     checkIn: localMoment.extend({ method: z.enum(CHECK_IN_METHODS).nullable() }).nullable(),
     reviewed: z.boolean(),
-    /** On a cancelled booking whose one-time ticket is not booked again: what has become of the money. */
+    /** On a one-time ticket's last booking, once cancelled: what has become of the money. */
     ticketRefund: z
-      .object({ state: z.enum(['available', 'atDesk', 'pending', 'refunded']), amount: z.int() })
+      .object({
+        state: z.enum(['available', 'atDesk', 'pending', 'refunded']),
+        amount: z.int(),
+        /** What else paid for it, and comes back with the money. */
+        mileage: z.int(),
+        coupon: z.boolean(),
+      })
       .nullable(),
   })
   .meta({ id: 'Booking' });
@@ -54,11 +60,19 @@ export const bookingView = z
 export type BookingView = z.infer<typeof bookingView>;
 
 function ticketRefundOf(row: BookingRow): BookingView['ticketRefund'] {
-  if (row.status !== 'cancelled' || row.passKind !== 'oneTime') return null;
-  if (row.state === 'refunded') return { state: 'refunded', amount: row.refundedValue };
+  if (row.status !== 'cancelled' || row.ticketBookingId !== row.bookingId) return null;
+  const benefits = { mileage: row.mileageUsed ?? 0, coupon: !!row.couponDiscount };
+  if (row.state === 'refunded') {
+    const isWhole = row.refundedValue === row.value && !row.forfeited;
+    return {
+      state: 'refunded',
+      amount: row.refundedValue,
+      ...(isWhole ? benefits : { mileage: 0, coupon: false }),
+    };
+  }
   if (row.state !== 'active' || row.remainingSessions === 0) return null;
-  if (row.pendingRefunds > 0) return { state: 'pending', amount: row.value };
-  return { state: row.origin === 'app' ? 'available' : 'atDesk', amount: refundableOf(row) };
+  if (row.pendingRefunds > 0) return { state: 'pending', amount: row.value, ...benefits };
+  return { state: row.origin === 'app' ? 'available' : 'atDesk', amount: refundableOf(row), ...benefits };
 }
 
 function toBookingView(row: BookingRow, now: Instant): BookingView {

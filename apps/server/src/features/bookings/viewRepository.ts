@@ -7,6 +7,7 @@ import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { seenBy } from '../../records/members/sightRepository';
 import { PENDING_REFUNDS } from '../../records/passes/balanceRepository';
+import { TICKET_BOOKING } from '../../records/passes/viewRepository';
 import { seatsTaken } from '../../records/sessions/viewRepository';
 import type { SessionRow } from '../../records/sessions/viewRepository';
 
@@ -23,6 +24,9 @@ export interface BookingRow
   passKind: Row<'memberships'>['kind'];
   reviews: number;
   pendingRefunds: number;
+  ticketBookingId: string | null;
+  mileageUsed: number | null;
+  couponDiscount: number | null;
 }
 
 async function queryBookings(
@@ -41,6 +45,7 @@ async function queryBookings(
       f.name as "facilityName", f."areaText", f.currency, f."timeZone",
       p.name as "passName", p.kind as "passKind", p.terms, p."remainingSessions", p.state, p.origin, p.value,
       p.owed, p."writtenOff", p."refundedValue", ${PENDING_REFUNDS} as "pendingRefunds",
+      ${TICKET_BOOKING} as "ticketBookingId", sale."mileageUsed", sale."couponDiscount",
       (select count(*) from reviews where "bookingId" = b.id) as reviews
     from members m
     join bookings b on b."memberId" = m.id
@@ -48,6 +53,7 @@ async function queryBookings(
     join "classTypes" c on c.id = sessions."classTypeId"
     join facilities f on f.id = b."facilityId"
     join memberships p on p.id = b."membershipId"
+    left join payments sale on sale.id = p."purchaseId" and p.kind = 'oneTime' and p.origin <> 'transfer'
     left join instructors i on i.id = sessions."instructorId"
     where ${seenBy(userId, 'm.id')} ${rest}`.execute(db);
   return rows;

@@ -1,6 +1,6 @@
 import { addDays } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
-import { found } from '@facility/domain/refusal';
+import { found, Refusal } from '@facility/domain/refusal';
 import { hasLeft } from '@facility/domain/staff';
 import { dayAt, spanOfDays } from '@facility/domain/zones';
 import { z } from 'zod';
@@ -15,6 +15,7 @@ import { listPhotoIds } from '../../records/facilities/photoRepository';
 import { passTermsOf } from '../../records/passes/issuePass';
 import { toLocalSpan } from '../../records/sessions/sessionView';
 import {
+  findFormerInstructor,
   listFacilities,
   listGroupClasses,
   listInstructors,
@@ -71,8 +72,9 @@ export async function readFacilityPage(context: Context, facilityId: string): Pr
   const { db } = context.database;
   const now = context.clock.now();
   const [listed] = await toFacilityCards(db, await listFacilities(db, { facilityId }));
-  const card = found(listed, 'facility');
   const facility = await getFacility(db, facilityId);
+  if (facility.closedAt !== null) throw new Refusal('notFound', 'notFound.closed');
+  const card = found(listed, 'facility');
   const { description, timeZone, openHours } = facility;
 
   const { passTypes, ...offering } = await readOffering(db, facilityId);
@@ -100,13 +102,15 @@ export async function readInstructorPage(context: Context, instructorId: string)
   const { db } = context.database;
   const now = context.clock.now();
   const rows = await listInstructors(db, { instructorId });
-  const instructor = found(
-    rows.find((row) => stillTeaches(row, now)),
-    'instructor',
-  );
+  const instructor = rows.find((row) => stillTeaches(row, now));
+  if (!instructor) {
+    const { closedAt } = found(await findFormerInstructor(db, instructorId), 'instructor');
+    throw new Refusal('notFound', closedAt === null ? 'notFound.departed' : 'notFound.closed');
+  }
   const zone = instructor.timeZone;
   const today = dayAt(now, zone);
-  const sessions = await listGroupClasses(db, instructorId, spanOfDays(today, addDays(today, 6), zone));
+  const { endsAt } = spanOfDays(today, addDays(today, 6), zone);
+  const sessions = await listGroupClasses(db, instructorId, { startsAt: now + 1, endsAt });
   return {
     ...toCard(instructor),
     today,

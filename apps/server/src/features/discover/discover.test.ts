@@ -112,16 +112,20 @@ test('an instructor is listed through their last day, in the facility’s zone',
   expect(await namesAt(studio, '/instructors?sport=yoga')).toEqual(['Mina']);
   studio.clock.advance(1000);
   expect(await namesAt(studio, '/instructors')).toEqual(['joon']);
-  expect((await studio.nobody.try.get(`/instructors/${mina.id}`)).status).toBe(404);
+  expect(await studio.nobody.try.get(`/instructors/${mina.id}`)).toMatchObject({
+    status: 404,
+    body: { code: 'notFound', message: 'This instructor no longer teaches here.' },
+  });
 });
 
-test('a timetable has seven days of group classes, and no private lesson', async () => {
+test('a timetable has seven days of group classes still to start, and no private lesson', async () => {
   const studio = await studioForTest();
   const facility = await studio.facility();
   const { id: instructorId } = await facility.instructor();
   const yoga = await facility.classType();
   const inDays = (days) => ({ instructorId, day: addDays(facility.today(), days) });
   await facility.session(yoga, { ...inDays(6), time: '23:00', bookedCount: 4 });
+  await facility.session(yoga, { ...inDays(0), time: '07:00' });
   await facility.session(yoga, { ...inDays(7), time: '00:00' });
   await facility.session(yoga, { ...inDays(1), cancelledAt: 1 });
   await facility.session(await facility.classType({ kind: 'private' }), inDays(2));
@@ -129,4 +133,30 @@ test('a timetable has seven days of group classes, and no private lesson', async
   expect((await studio.nobody.get(`/instructors/${instructorId}`)).classes).toMatchObject([
     { className: 'Yoga', day: '2026-09-21', startTime: '23:00', seatsLeft: 6 },
   ]);
+});
+
+test.each([
+  ['JOES', ['Joe’s Café Gym']],
+  ["joe's cafe", ['Joe’s Café Gym']],
+  ['한강요가', ['한강 요가']],
+  ['gym busan', ['Joe’s Café Gym']],
+  ['gym seoul', []],
+  ['seoul', ['한강 요가']],
+  ['%', []],
+])('a search for %s looks in names and areas', async (words, names) => {
+  const studio = await studioForTest();
+  await studio.facility({ name: 'Joe’s Café Gym', areaText: 'Busan' });
+  await studio.facility({ name: '한강 요가', areaText: 'Seoul' });
+  expect(await namesAt(studio, `/facilities?search=${encodeURIComponent(words)}`)).toEqual(names);
+});
+
+test('the link to a closed facility, or to its instructor, says that it has closed', async () => {
+  const studio = await studioForTest();
+  const facility = await studio.facility({ closedAt: 1 });
+  for (const path of [facility.path, `/instructors/${(await facility.instructor()).id}`]) {
+    expect(await studio.nobody.try.get(path)).toMatchObject({
+      status: 404,
+      body: { code: 'notFound', message: 'This facility has closed.' },
+    });
+  }
 });

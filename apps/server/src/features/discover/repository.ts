@@ -14,6 +14,7 @@ import { INSTRUCTOR_IS_PUBLIC } from '../../records/staff/publicRepository';
 export interface Filter {
   sport?: Sport;
   area?: string;
+  search?: string;
   facilityId?: string;
   instructorId?: string;
   /** The sort name and id of the last row of the page before. */
@@ -39,23 +40,34 @@ export type InstructorRow = Place &
     timeZone: string;
   };
 
-/** Every word must be in the area, in any order: "seoul mapo gu" finds "Mapo-gu, Seoul". */
-function inArea(area: string): RawBuilder<SqlBool>[] {
-  const folded = foldForSearch(area);
-  const words = folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [folded];
-  return words.filter(Boolean).map((word) => contains('facilities.searchArea', word));
+/** Every word must be found, in any order: "seoul mapo gu" finds "Mapo-gu, Seoul". */
+function wordsOf(typed: string): string[] {
+  const folded = foldForSearch(typed);
+  return (folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [folded]).filter(Boolean);
 }
+
+/** So that "joes" and "hanriver" find "Joe’s Han River Gym". */
+const JOINED_NAME = [' ', '-', "'", '’'].reduce(
+  (name, mark) => sql<string>`replace(${name}, ${sql.lit(mark)}, '')`,
+  sql<string>`facilities."searchName"`,
+);
+
+const inArea = (word: string): RawBuilder<SqlBool> => contains('facilities.searchArea', word);
+
+const inAreaOrName = (word: string): RawBuilder<SqlBool> =>
+  sql`(${inArea(word)} or ${contains(JOINED_NAME, word)})`;
 
 function conditions(
   table: 'facilities' | 'instructors',
   sortName: RawBuilder<string>,
-  { sport, area = '', facilityId, instructorId, after }: Filter,
+  { sport, area = '', search = '', facilityId, instructorId, after }: Filter,
 ): RawBuilder<SqlBool> {
   const id = sql.ref(`${table}.id`);
   const all = [
     facilityIsPublic,
     sql`facilities."closedAt" is null`,
-    ...inArea(area),
+    ...wordsOf(area).map(inArea),
+    ...wordsOf(search).map(inAreaOrName),
     sport && contains(`${table}.sports`, `"${sport}"`),
     facilityId && sql`facilities.id = ${facilityId}`,
     instructorId && sql`${id} = ${instructorId}`,
@@ -107,6 +119,19 @@ export function listInstructors(db: Db, filter: Filter): Promise<InstructorRow[]
     .orderBy('instructors.id');
   return (filter.limit ? query.limit(filter.limit) : query).execute();
 }
+
+/** Whether an instructor who is not listed once was: they have left, or their facility has closed. */
+export const findFormerInstructor = (
+  db: Db,
+  instructorId: string,
+): Promise<Pick<Row<'facilities'>, 'closedAt'> | undefined> =>
+  db
+    .selectFrom('instructors')
+    .innerJoin('facilities', 'facilities.id', 'instructors.facilityId')
+    .select('facilities.closedAt')
+    .where('instructors.id', '=', instructorId)
+    .where(INSTRUCTOR_IS_PUBLIC)
+    .executeTakeFirst();
 
 export interface Offering {
   classTypes: Row<'classTypes'>[];

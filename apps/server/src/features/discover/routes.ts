@@ -8,7 +8,7 @@ export const discoverRoutes = [
     method: 'GET',
     path: '/facilities',
     access: 'public',
-    summary: 'Open facilities by sport and area, in order of name',
+    summary: 'Open facilities by sport, area and name, in order of name',
     query: searchQuery,
     response: pageOf(facilityCard),
     handle: ({ context, query }) => searchFacilities(context, query),

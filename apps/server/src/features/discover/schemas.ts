@@ -9,6 +9,8 @@ import { pageFields } from '../../http/paging';
 export const searchQuery = z.object({
   sport: z.enum(SPORTS).optional(),
   area: text(MAX_SEARCH_LENGTH).optional(),
+  /** Like `area`, but a word may also be in the facility’s name. */
+  search: text(MAX_SEARCH_LENGTH).optional(),
   cursor: pageFields.cursor,
   limit: z.coerce.number().int().min(1).max(500).default(50),
 });
@@ -69,7 +71,7 @@ export const instructorPage = instructorCard.extend({
   bio: z.string(),
   today: day,
   availability: weeklyBlocks,
-  /** Their group classes on the seven days from today. Private lessons are nobody else's business. */
+  /** Their group classes that are still to start on the seven days from today. Private lessons are nobody else's business. */
   classes: z.array(
     z.object({
       sessionId: id,

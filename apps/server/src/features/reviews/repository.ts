@@ -4,9 +4,8 @@ import { isNotHidden } from '../../records/facilities/publicRepository';
 import { seenBy } from '../../records/members/sightRepository';
 import { INSTRUCTOR_IS_PUBLIC } from '../../records/staff/publicRepository';
 
-export type ReviewedBooking = Pick<Row<'bookings'>, 'status' | 'memberId' | 'facilityId'> & {
-  instructorId: string | null;
-};
+export type ReviewedBooking = Pick<Row<'bookings'>, 'status' | 'memberId' | 'facilityId'> &
+  Pick<Row<'sessions'>, 'instructorId' | 'startsAt' | 'cancelledAt'>;
 
 export const findOwnBooking = (
   db: Db,
@@ -18,6 +17,7 @@ export const findOwnBooking = (
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
     .select(['bookings.status', 'bookings.memberId', 'bookings.facilityId', 'sessions.instructorId'])
+    .select(['sessions.startsAt', 'sessions.cancelledAt'])
     .where('bookings.id', '=', bookingId)
     .where(seenBy(userId))
     .executeTakeFirst();

@@ -13,7 +13,7 @@ async function setUp() {
     const session = await facility.session(yoga, { day: '2026-09-14', time: `${++hour}:00`, instructorId });
     return `/bookings/${(await facility.booking(pass, session, { status })).id}/review`;
   };
-  return { studio, facility, instructor, member, visit };
+  return { studio, facility, instructor, member, visit, yoga, pass };
 }
 
 test('a booking takes one review, even when two arrive together', async () => {
@@ -73,4 +73,30 @@ test('anyone reads reviews newest first, with the author masked', async () => {
   });
   const taught = await studio.nobody.get(`/instructors/${instructor.id}/reviews`);
   expect(taught.items.map(({ stars }) => stars)).toEqual([4, 5]);
+});
+
+test('someone who has checked in can review from the start of the class', async () => {
+  const { studio, facility, member, yoga, pass } = await setUp();
+  const session = await facility.session(yoga);
+  const path = `/bookings/${(await facility.booking(pass, session, { status: 'attended' })).id}/review`;
+  studio.clock.set(session.startsAt - 1);
+  expect((await member.try.post(path, { stars: 5 })).body).toMatchObject({
+    code: 'notAttended',
+    message: 'You can review a class once it has started.',
+  });
+  studio.clock.advance(1);
+  expect((await member.try.post(path, { stars: 5 })).status).toBe(201);
+});
+
+test('a review goes when its class is cancelled, and stays when its author is taken off the roster', async () => {
+  const { studio, facility, instructor, member, visit } = await setUp();
+  for (const stars of [5, 1]) await member.post(await visit(), { stars });
+  const [calledOff, removed] = await studio.db.selectFrom('bookings').selectAll().orderBy('startsAt').execute();
+  await facility.owner.post(`${facility.path}/sessions/${calledOff.sessionId}/cancel`, {});
+  await facility.owner.delete(`${facility.path}/sessions/${removed.sessionId}/roster/${removed.id}`);
+
+  for (const path of [facility.path, `/instructors/${instructor.id}`]) {
+    expect((await studio.nobody.get(path)).rating).toEqual({ average: 1, count: 1 });
+    expect((await studio.nobody.get(`${path}/reviews`)).items).toMatchObject([{ stars: 1 }]);
+  }
 });

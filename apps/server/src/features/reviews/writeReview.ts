@@ -15,8 +15,10 @@ export function writeReview(
     const read = async () => found(await findOwnBooking(tx, userId, bookingId), 'booking');
     // A merge moves a record's reviews, and a deletion erases them.
     await takeLocks(tx, { facilities: [(await read()).facilityId] });
-    const { status, ...about } = await read();
-    if (status !== 'attended') throw conflict('notAttended');
+    const { status, startsAt, cancelledAt, ...about } = await read();
+    if (status !== 'attended' || cancelledAt !== null) throw conflict('notAttended');
+    // Check-in opens before the start.
+    if (clock.now() < startsAt) throw conflict('notAttended.early');
     const review = {
       id: newId(),
       bookingId,

@@ -1,6 +1,7 @@
 import { BOOK_CLASS_DAYS, whyPassCannotBook } from '@facility/domain/booking';
 import { addDays, daysFrom } from '@facility/domain/calendar';
-import type { Instant } from '@facility/domain/calendar';
+import type { Day, Instant } from '@facility/domain/calendar';
+import { isFrozenOn } from '@facility/domain/passes/status';
 import { found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
@@ -15,23 +16,33 @@ import { slotPosition } from '../../records/slots/daySlots';
 import type { Narrowing } from '../../records/slots/daySlots';
 import { ANSWER_BYTES, listSlots } from '../../records/slots/listSlots';
 import type { DaySlots } from '../../records/slots/schemas';
+import { findOwnSlot } from './repository';
+
+interface Wanted extends PageRequest, Narrowing {
+  from?: Day;
+  /** A booking that is being changed. */
+  moving?: string;
+}
 
 /**
- * What the pass covers in the next 14 days, or in its first 14 if it starts later. A page ends with the day on
+ * What the pass covers in 14 days, from the first day on or after today and `from` on which it is valid. A page ends with the day on
  * which it reaches `limit` slots, or within a day that has more than an answer holds. A used-up pass still lists
  * them, since its bookings can be changed.
  */
 export async function listPassSlots(
   db: Db,
   { id, memberId, facilityId }: Row<'memberships'>,
-  { cursor, limit, ...narrowing }: PageRequest & Narrowing,
+  { cursor, limit, from, moving, ...narrowing }: Wanted,
   now: Instant,
 ): Promise<Page<DaySlots>> {
   const facility = await getFacility(db, facilityId);
   assertNotSuspended(facility);
   const pass = { ...found((await listBookablePasses(db, memberId, id))[0], 'pass'), remainingSessions: null };
   const today = dayAt(now, facility.timeZone);
-  const first = pass.startsOn > today ? pass.startsOn : today;
+  let first = [pass.startsOn, from ?? today].reduce((a, b) => (a > b ? a : b), today);
+  if (first > pass.endsOn) return { items: [], nextCursor: null };
+  while (isFrozenOn(pass.freezes, first)) first = addDays(first, 1);
+  const vacated = moving && (await findOwnSlot(db, id, moving))?.id;
   const last = addDays(first, BOOK_CLASS_DAYS - 1);
   const start = readCursor(cursor, slotPosition);
   const among = pass.allowedClassTypeIds;
@@ -40,7 +51,7 @@ export async function listPassSlots(
   // Day by day, so that a busy facility's first page does not read its whole fortnight.
   for (const day of daysFrom(start && start.day > first ? start.day : first, last)) {
     if (!among.some((classTypeId) => !whyPassCannotBook(pass, { classTypeId, day }))) continue;
-    const filter = { ...narrowing, among, from: day, to: day };
+    const filter = { ...narrowing, among, vacated, from: day, to: day };
     const listed = await listSlots(db, facility, filter, now, { start, room });
     days.push(...listed.days);
     if (listed.next) return { items: days, nextCursor: writeCursor(listed.next) };

@@ -23,3 +23,20 @@ export const listStandings = (db: Db, userId: string): Promise<Standing[]> =>
     .where('members.listed', '=', 1)
     .orderBy('members.id')
     .execute();
+
+/** The session that exists only for this booking of the pass, and so ends when the booking moves. */
+export const findOwnSlot = (
+  db: Db,
+  membershipId: string,
+  bookingId: string,
+): Promise<{ id: string } | undefined> =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+    .select('sessions.id')
+    .where('bookings.id', '=', bookingId)
+    .where('bookings.membershipId', '=', membershipId)
+    .where('bookings.status', '=', 'reserved')
+    .where('sessions.onDemand', '=', 1)
+    .where('sessions.bookedCount', '=', 1)
+    .executeTakeFirst();

@@ -2,6 +2,7 @@ import { found } from '@facility/domain/refusal';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { day, id } from '../../http/fields';
 import { pageFields, pageOf, slicePage } from '../../http/paging';
 import { route } from '../../http/route';
 import { entryView, readActivity } from '../../records/activity/entryView';
@@ -20,6 +21,12 @@ async function getOwnPass(db: Db, userId: string, membershipId: string): Promise
 }
 
 const page = z.object(pageFields);
+
+const slotQuery = page.extend({
+  ...narrowing,
+  from: day.optional().describe('Start on this day, in place of today'),
+  moving: id.optional().describe('A booking to be changed, whose own time then counts as free'),
+});
 
 export const walletRoutes = [
   route({
@@ -76,7 +83,7 @@ export const walletRoutes = [
     path: '/me/memberships/:membershipId/slots',
     access: 'signedIn',
     summary: 'What a pass can book in the next 14 days, by day',
-    query: page.extend(narrowing),
+    query: slotQuery,
     response: pageOf(daySlots),
     async handle({ context: { database, clock }, actor, params, query }) {
       const pass = await getOwnPass(database.db, actor.userId, params.membershipId);
@@ -89,7 +96,7 @@ export const walletRoutes = [
     access: 'operator',
     frontDesk: true,
     summary: 'What a member’s pass can book in the next 14 days, by day',
-    query: page.extend(narrowing),
+    query: slotQuery,
     response: pageOf(daySlots),
     async handle({ context: { database, clock }, actor, params, query }) {
       const pass = await getPass(database.db, actor.facility.id, params.membershipId);

@@ -21,6 +21,7 @@ export const membershipView = z
     id: z.string(),
     facilityId: z.string(),
     facilityName: z.string(),
+    facilityClosed: z.boolean(),
     currency: z.enum(CURRENCIES),
     /** The facility's day on which `status` and `remainingDays` were worked out. */
     today: day,
@@ -48,6 +49,8 @@ export const membershipView = z
     writtenOff: z.int(),
     refundedValue: z.int(),
     refundPending: z.boolean(),
+    /** On a ticket that its holder can refund, expired or not: the cancelled booking to ask through. */
+    refundableBookingId: z.string().nullable(),
   })
   .meta({ id: 'Membership' });
 
@@ -96,9 +99,17 @@ export async function readMemberships(
         futureBookings: pass.futureBookings,
         refundPending: pass.pendingRefunds > 0,
       };
+      const isRefundable =
+        pass.origin === 'app' &&
+        pass.state === 'active' &&
+        pass.remainingSessions !== 0 &&
+        !use.refundPending;
       return {
         ...pass,
         madeUp: use.madeUp,
+        facilityClosed: pass.closedAt !== null,
+        refundableBookingId: isRefundable ? pass.ticketBookingId : null,
+        madeUp: pass.madeUp ? fromJson(pass.madeUp) : [],
         memberName: shownName(pass.memberName),
         transferredTo: pass.transferredTo === null ? null : shownName(pass.transferredTo),
         transferredFrom: pass.transferredFrom === null ? null : shownName(pass.transferredFrom),

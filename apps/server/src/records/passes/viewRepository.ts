@@ -1,4 +1,5 @@
 import type { Instant } from '@facility/domain/calendar';
+import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { TRANSFERRED_FROM, TRANSFERRED_TO } from '../activity/transferRepository';
@@ -14,14 +15,20 @@ export type MembershipSelection = { membershipId?: string; ids?: string[]; facil
   | { membershipId: string; userId?: undefined; memberId?: undefined }
 );
 
-export interface ShownPass extends Pass, Pick<Row<'facilities'>, 'currency' | 'timeZone'> {
+export interface ShownPass extends Pass, Pick<Row<'facilities'>, 'currency' | 'timeZone' | 'closedAt'> {
   facilityName: string;
   memberName: string;
   pendingRefunds: number;
   futureBookings: number;
   transferredTo: string | null;
   transferredFrom: string | null;
+  ticketBookingId: string | null;
 }
+
+/** Of a ticket `p`, the booking that was made last. It alone speaks for the ticket's money. */
+export const TICKET_BOOKING = sql<string | null>`(case when p.kind = 'oneTime' then (
+  select made.id from bookings made where made."memberId" = p."memberId" and made."membershipId" = p.id
+  order by made."createdAt" desc, made.id desc limit 1) end)`;
 
 /** The one that ends last comes first. */
 export function listShownPasses(
@@ -38,10 +45,12 @@ export function listShownPasses(
       'facilities.name as facilityName',
       'facilities.currency',
       'facilities.timeZone',
+      'facilities.closedAt',
       'members.name as memberName',
     ])
     .select([PENDING_REFUNDS.as('pendingRefunds'), futureBookingsAt(now).as('futureBookings')])
     .select([TRANSFERRED_TO.as('transferredTo'), TRANSFERRED_FROM.as('transferredFrom')])
+    .select(TICKET_BOOKING.as('ticketBookingId'))
     .orderBy('p.endsOn', 'desc')
     .orderBy('p.id', 'desc');
   if (userId) query = query.where(seenBy(userId));

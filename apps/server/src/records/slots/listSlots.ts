@@ -63,10 +63,12 @@ export function slotsIn(
 export async function listSlots(
   db: Db,
   facility: Facility,
-  filter: SlotFilter,
+  { vacated, ...filter }: SlotFilter & { /** A session whose time counts as free. */ vacated?: string },
   now: Instant,
   part?: Part,
 ): Promise<ListedSlots> {
   const span = spanOfDays(filter.from, filter.to, facility.timeZone);
-  return slotsIn(await readTimetable(db, facility.id, span, now), facility, filter, now, part);
+  const timetable = await readTimetable(db, facility.id, span, now);
+  const occupants = timetable.occupants.filter(({ id }) => id !== vacated);
+  return slotsIn({ ...timetable, occupants }, facility, filter, now, part);
 }

@@ -3,6 +3,7 @@ import { assistants } from './assistants';
 import { activity } from './activity';
 import { adjustedPasses } from './adjustedPasses';
 import { backPay } from './backPay';
+import { cancelledReviews } from './cancelledReviews';
 import { changeMarks } from './changeMarks';
 import { closures } from './closures';
 import { frontDesk } from './frontDesk';
@@ -62,4 +63,5 @@ export const format2: Step[] = [
   ...waitlist,
   ...sessionTallies,
   ...payPages,
+  ...cancelledReviews,
 ];

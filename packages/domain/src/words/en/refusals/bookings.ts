@@ -32,6 +32,7 @@ export const bookings = {
   nobodyDue: 'Nobody with those digits is due to check in now. If you are, please ask at the desk.',
   notACheckInCode: 'That is not a check-in code. Open today’s booking in the app.',
   notAttended: 'You can review a class once you have attended it.',
+  'notAttended.early': 'You can review a class once it has started.',
   notStaff: 'Only this facility’s staff can sign in on its kiosk. Please use your own phone.',
   otherFacility: 'This code is for a booking at another facility.',
   'passEnded.booking': ({ state }: { state: PassState }): string =>

@@ -1,0 +1,39 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+import { startSession } from '../session/store';
+import { answerWith, launch, openApp, press, see, waitForScreen } from '../testing/openApp';
+
+const FACILITY = {
+  id: 'han',
+  name: 'Han River Yoga',
+  areaText: 'Mapo-gu, Seoul',
+  rating: null,
+  lowestTicketPrice: null,
+  ...{ sports: [], photoIds: [], openHours: [], instructors: [], classTypes: [], passTypes: [], terms: {} },
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  answerWith({ '/facilities/han': FACILITY, '/facilities/han/slot-days': { today: '2026-09-15', days: [] } });
+});
+
+test('a guest who opens a link asks for nothing private, and is on the same screen after signing in', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('facilitybooking://app/facilities/han');
+  await launch();
+  await see('Mapo-gu, Seoul');
+  await press('Report this facility');
+  await see('Sign in to continue');
+  expect(fetch.mock.calls.filter(([url]) => new URL(url).pathname.startsWith('/me'))).toEqual([]);
+
+  await act(async () => startSession({ token: 'token', refreshToken: 'refresh' }));
+  await see('Mapo-gu, Seoul');
+  await waitForScreen();
+  expect(screen.queryByText('Sign in to continue', { exact: false })).toBeNull();
+});
+
+test('a facility is shared by its address on the web', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openApp('/app/facilities/han');
+  await press('Share link');
+  expect(share).toHaveBeenCalledWith({ message: 'http://localhost:3000/app/facilities/han' });
+});
