@@ -1,7 +1,11 @@
 import { freeSlot, givenShop } from '../apps/server/src/features/bookings/testing/shop';
 import { controls, expect, test } from './support';
 
-test('a guest finds a facility, shares it, picks a slot and signs in to pay', async ({ app, page, studio }) => {
+test('a guest finds a facility, shares it, picks a slot and signs in to pay', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { press, choose, title, text, look, button } = controls(page);
   const shop = await givenShop(studio, { name: 'Han River Yoga' });
   const instructor = await shop.instructor({ name: 'Hana Seo' });
@@ -58,16 +62,20 @@ test('a guest finds a facility, shares it, picks a slot and signs in to pay', as
   await press('Choose another slot');
   await expect(page).toHaveURL(/slots\?day=2026-09-18/);
 
-  await app.open('/app/facility', shop.owner);
+  await app.open('/app/facility-setup', shop.owner);
   await press('Share link');
   await expect(page.getByRole('status')).toHaveText('Link copied');
   await look('operator-share');
 });
 
-test('a member signs in among the slots, books far ahead, and keeps it all offline', async ({ app, page, studio }) => {
+test('a member signs in among the slots, books far ahead, and keeps it all offline', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { press, text, look, button, inDialog, title, choose } = controls(page);
   const shop = await givenShop(studio);
-  const member = await shop.holder({ email: 'mina@example.com', mileage: 7000 });
+  const member = await shop.holder({ contact: 'mina@example.com', mileage: 7000 });
   await shop.session(shop.yoga, { day: '2026-10-01' });
   await app.open(`/app${shop.path}/slots?day=2026-10-01`);
   await press('Sign in');
@@ -93,7 +101,9 @@ test('a member signs in among the slots, books far ahead, and keeps it all offli
   await pastIsRead;
   await expect(page.getByRole('status')).toHaveText('Booking cancelled');
 
-  await page.route(/\/(me|bookings)\b/, (route) => (route.request().isNavigationRequest() ? route.continue() : route.abort()));
+  await page.route(/\/(me|bookings)\b/, (route) =>
+    route.request().isNavigationRequest() ? route.continue() : route.abort(),
+  );
   await page.goto('/app/memberships');
   await expect(text('₩7,000')).toBeVisible();
   await page.getByRole('tab', { name: 'Bookings' }).click();
@@ -102,7 +112,11 @@ test('a member signs in among the slots, books far ahead, and keeps it all offli
   await expect(button(/Yoga.*Cancelled/)).toBeVisible();
 });
 
-test('a court ticket moves by half an hour, is returned once expired, and its facility closes', async ({ app, page, studio }) => {
+test('a court ticket moves by half an hour, is returned once expired, and its facility closes', async ({
+  app,
+  page,
+  studio,
+}) => {
   const { press, text, look, button, inDialog, title, alert } = controls(page);
   const shop = await givenShop(studio);
   const court = await shop.court();

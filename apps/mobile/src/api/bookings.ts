@@ -44,9 +44,9 @@ function followDepartures(upcoming: Booking[]): void {
 /** All of them, soonest first. */
 export const useUpcomingBookings = (): Query<Booking[]> =>
   useOwnQuery(UPCOMING, async () => {
-    const data = await dataOf(everyPage((page) =>
-      api.GET('/me/bookings', { params: { query: { when: 'upcoming', ...page } } }),
-    ));
+    const data = await dataOf(
+      everyPage((page) => api.GET('/me/bookings', { params: { query: { when: 'upcoming', ...page } } })),
+    );
     followDepartures(data);
     return { data };
   });

@@ -21,7 +21,7 @@ test('a guest who opens a link asks for nothing private, and is on the same scre
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('facilitybooking://app/facilities/han');
   await launch();
   await see('Mapo-gu, Seoul');
-  await press('Report this facility');
+  await press('Report facility');
   await see('Sign in to continue');
   expect(fetch.mock.calls.filter(([url]) => new URL(url).pathname.startsWith('/me'))).toEqual([]);
 

@@ -91,7 +91,11 @@ test('someone who has checked in can review from the start of the class', async 
 test('a review goes when its class is cancelled, and stays when its author is taken off the roster', async () => {
   const { studio, facility, instructor, member, visit } = await setUp();
   for (const stars of [5, 1]) await member.post(await visit(), { stars });
-  const [calledOff, removed] = await studio.db.selectFrom('bookings').selectAll().orderBy('startsAt').execute();
+  const [calledOff, removed] = await studio.db
+    .selectFrom('bookings')
+    .selectAll()
+    .orderBy('startsAt')
+    .execute();
   await facility.owner.post(`${facility.path}/sessions/${calledOff.sessionId}/cancel`, {});
   await facility.owner.delete(`${facility.path}/sessions/${removed.sessionId}/roster/${removed.id}`);
 

@@ -100,8 +100,13 @@ test('a ticket’s refund is on the ticket and its last booking, and outlasts it
   expect(await ticket()).toMatchObject({ status: 'expired', refundableBookingId: last.id });
   expect((await buyer.get(`/bookings/${first}`)).ticketRefund).toBeNull();
   expect((await buyer.get(`/bookings/${last.id}`)).ticketRefund).toEqual({ state: 'available', ...refund });
-  expect((await buyer.post(`/bookings/${last.id}/refund`)).ticketRefund).toEqual({ state: 'refunded', ...refund });
+  expect((await buyer.post(`/bookings/${last.id}/refund`)).ticketRefund).toEqual({
+    state: 'refunded',
+    ...refund,
+  });
   expect((await buyer.get(`/bookings/${first}`)).ticketRefund).toBeNull();
   expect((await ticket()).refundableBookingId).toBeNull();
-  expect((await buyer.get('/me/benefits')).items).toMatchObject([{ mileage: 5000, coupons: [{ id: coupon.id }] }]);
+  expect((await buyer.get('/me/benefits')).items).toMatchObject([
+    { mileage: 5000, coupons: [{ id: coupon.id }] },
+  ]);
 });
