@@ -29,6 +29,7 @@ export function SignInButton(): ReactNode {
   return (
     <Button
       compact
+      kind="quiet"
       label={t('account.signIn.title')}
       onPress={() => navigation.dispatch(CommonActions.navigate('SignIn', undefined, { pop: true }))}
     />
