@@ -109,7 +109,6 @@ export async function readMemberships(
         madeUp: use.madeUp,
         facilityClosed: pass.closedAt !== null,
         refundableBookingId: isRefundable ? pass.ticketBookingId : null,
-        madeUp: pass.madeUp ? fromJson(pass.madeUp) : [],
         memberName: shownName(pass.memberName),
         transferredTo: pass.transferredTo === null ? null : shownName(pass.transferredTo),
         transferredFrom: pass.transferredFrom === null ? null : shownName(pass.transferredFrom),
