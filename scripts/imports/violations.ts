@@ -31,7 +31,7 @@ const SERVER_LAYERS: IForbiddenRuleType[] = [
   {
     name: 'records-have-no-routes',
     from: { path: inServer('records/'), pathNot: TESTS },
-    to: { path: inServer('http/'), pathNot: inServer('http/(fields|paging)\\.ts') },
+    to: { path: inServer('http/'), pathNot: inServer('http/(fields|shownFields|paging)\\.ts') },
   },
   {
     name: 'list-the-record-in-order',

@@ -1,4 +1,6 @@
 import { createHmac, randomBytes } from 'node:crypto';
+import { ENGLISH } from '@facility/domain/words/index';
+import type { Words } from '@facility/domain/words/index';
 import type { Database } from './database/database';
 import { emptyLog } from './database/emptyLog';
 import { migrate } from './database/migrate';
@@ -30,6 +32,8 @@ export interface Services {
 
 /** What every use case is given. */
 export interface Context extends Services {
+  /** Those that the request asks for. Outside a request they are English. */
+  words: Words;
   /** A keyed hash in hex. `purpose` keeps one use's signatures from passing for another's. */
   sign(purpose: string, text: string): string;
 }
@@ -52,6 +56,7 @@ export async function openContext(services: Services): Promise<Context> {
   const key = await setOnce(db, 'signingKey', newSigningKey());
   return {
     ...services,
+    words: ENGLISH,
     sign: (purpose, text) => createHmac('sha256', key).update(`${purpose}\n${text}`).digest('hex'),
   };
 }

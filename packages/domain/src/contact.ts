@@ -52,9 +52,21 @@ export const localDigitsOf = (contact: string): string | null =>
     ? null
     : (parsePhoneNumberFromString(contact)?.formatNational() ?? contact).replace(/\D/g, '');
 
-/** "+82 10 1234 5678". */
-export const formatPhone = (phone: string): string =>
-  parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+/** "+82 10 1234 5678", or "010-1234-5678" for a reader whose `home` is its country. */
+export function formatPhone(phone: string, home?: string): string {
+  const parsed = parsePhoneNumberFromString(phone);
+  return (
+    (home && parsed?.country === home ? parsed.formatNational() : parsed?.formatInternational()) ?? phone
+  );
+}
 
-/** A contact as people read it. Typed back in, it is the same contact. */
-export const formatContact = (value: string): string => (value.includes('@') ? value : formatPhone(value));
+/** A contact as people read it. Typed back in, with `home` as its country, it is the same contact. */
+export const formatContact = (value: string, home?: string): string =>
+  value.includes('@') ? value : formatPhone(value, home);
+
+/** Every way in which a contact is stored or shown. */
+export const spellingsOf = (value: string): string[] => [
+  value,
+  formatContact(value),
+  formatContact(value, parsePhoneNumberFromString(value)?.country),
+];

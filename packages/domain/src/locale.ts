@@ -38,3 +38,6 @@ export function chooseLocale(tags: readonly string[]): Locale | undefined {
 
 export const tagOf = ({ language, region, clock }: Locale): string =>
   [language, region, clock && `u-hc-h${clock === 12 ? 12 : 23}`].filter(Boolean).join('-');
+
+/** Reads what `tagOf` wrote. */
+export const localeOf = (tag: string): Locale => chooseLocale([tag]) ?? PLAIN_ENGLISH;

@@ -25,6 +25,12 @@ export interface RefusalExtras {
  */
 export type Reason = Saying<Words['refusals']>;
 
+export function wordReason(reason: Reason, { refusals, people, formats }: Words): string {
+  // A record's name is empty once its person has deleted their account.
+  const isErased = typeof reason === 'object' && 'name' in reason && reason.name === '';
+  return say(refusals, isErased ? { ...reason, name: people.deletedAccount } : reason, formats);
+}
+
 /** A request that the rules turn down. Its `message` is in English. */
 export class Refusal extends Error {
   readonly code: string;
@@ -34,12 +40,12 @@ export class Refusal extends Error {
     readonly reason: Reason,
     readonly extras: RefusalExtras = {},
   ) {
-    super(say(ENGLISH.refusals, reason, ENGLISH.formats));
+    super(wordReason(reason, ENGLISH));
     this.code = codeOf(reason).replace(/\..*/, '');
   }
 
   wordedIn(words: Words): string {
-    return say(words.refusals, this.reason, words.formats);
+    return wordReason(this.reason, words);
   }
 }
 

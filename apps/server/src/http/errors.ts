@@ -1,9 +1,9 @@
 import { conflict, invalid, Refusal } from '@facility/domain/refusal';
 import type { RefusalKind } from '@facility/domain/refusal';
-import { ENGLISH } from '@facility/domain/words/index';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isOutage, isUniqueViolation } from '../database/failures';
+import { wordsAskedFor } from './readerWords';
 
 export const errorBody = z
   .object({
@@ -52,7 +52,7 @@ function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error, request);
   const status = isClientError(error) ? error.statusCode : STATUS[refusal.kind];
-  const body = { code: refusal.code, message: refusal.wordedIn(ENGLISH), ...refusal.extras };
+  const body = { code: refusal.code, message: refusal.wordedIn(wordsAskedFor(request)), ...refusal.extras };
   if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
   void reply.code(status).type('application/json').send(body);
 }

@@ -1,5 +1,6 @@
 // The kinds of input that routes share, each with its limit.
 import { isDay, isMonth } from '@facility/domain/calendar';
+import { chooseLocale, localeOf, tagOf } from '@facility/domain/locale';
 import { MAX_AMOUNT, toBasisPoints } from '@facility/domain/money';
 import type { Reason } from '@facility/domain/refusal';
 import { MAX_NAME_LENGTH } from '@facility/domain/textLimits';
@@ -80,3 +81,11 @@ export const done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
 
 export const deskMethod = z.enum(DESK_METHODS);
+
+/** Stored without the parts that mean nothing here. */
+export const localeTag = z
+  .string()
+  .max(80)
+  .refine((tag) => chooseLocale([tag]), because('invalidInput.locale'))
+  .overwrite((tag) => tagOf(localeOf(tag)))
+  .describe('A language tag such as `ko-KR` or `en-US-u-hc-h23`.');

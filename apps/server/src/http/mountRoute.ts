@@ -1,12 +1,18 @@
+import type { Words } from '@facility/domain/words/index';
 import type { FastifyInstance, FastifyReply, preValidationHookHandler } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { countryOf } from '../records/facilities/country';
 import { authorize } from './access';
+import type { StaffActor } from './access';
 import { guardAccount } from './accountGuard';
 import { errorBody } from './errors';
 import { day, id, month } from './fields';
 import { handleOnce, keyHeader, readKey, takesKey } from './keyedWrite';
+import { wordsAskedFor } from './readerWords';
 import type { FileReply, Route } from './route';
+import { showerOf } from './shownFields';
+import type { Reader } from './shownFields';
 import { assertApprovalAllows } from './unapproved';
 
 declare module 'fastify' {
@@ -45,9 +51,18 @@ const noteKey =
     done();
   };
 
+/** Staff type a number with no code in their facility's country, so one is shown that way only where that is the reader's too. */
+function readerOf(words: Words, actor: unknown): Reader {
+  const { region } = words.formats.locale;
+  const facility = (actor as Partial<StaffActor> | null)?.facility;
+  return { words, home: facility && countryOf(facility) !== region ? undefined : region };
+}
+
 function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
   const status = route.status ?? 200;
   const params = paramsOf(route.path);
+  const show = route.response !== 'file' && showerOf(route.response);
+  const contextFor = (words: Words): Context => (words === context.words ? context : { ...context, words });
   app.route({
     method: route.method,
     url: route.path,
@@ -75,8 +90,9 @@ function mountRoute(app: FastifyInstance, context: Context, route: Route): void 
     preValidation: takesKey(route) ? [noteKey(route)] : [],
     handler: async (request, reply) => {
       const { actor, idempotencyKey: key, params, query, body, ip } = request;
+      const words = wordsAskedFor(request);
       const asked = {
-        context: guardAccount(context, route, actor),
+        context: guardAccount(contextFor(words), route, actor),
         actor,
         params,
         query,
@@ -87,7 +103,7 @@ function mountRoute(app: FastifyInstance, context: Context, route: Route): void 
       const result = await (key ? handleOnce(route, asked, key) : route.handle(asked));
       return route.response === 'file'
         ? sendFile(reply, result as FileReply)
-        : reply.code(status).send(result);
+        : reply.code(status).send(show ? show(result, readerOf(words, actor)) : result);
     },
   });
 }

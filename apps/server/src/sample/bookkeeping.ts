@@ -29,7 +29,9 @@ async function enterExpenses(stage: Stage, facilityId: string, month: Month): Pr
 
 async function lockAndPay(stage: Stage, { owner }: Studio, month: Month, day: Day): Promise<void> {
   const key = { facilityId: owner.facility.id, month };
-  const { fingerprint, instructors } = await reading(stage, key, (view) => readOverview(view, month));
+  const { fingerprint, instructors } = await reading(stage, key, (view) =>
+    readOverview(view, month, stage.words),
+  );
   await lockMonth(stage, { ...key, userId: owner.userId, fingerprint: found(fingerprint, 'statement') });
   for (const { instructorId } of instructors)
     await markPaid(stage, { ...key, instructorId }, day, owner.userId);

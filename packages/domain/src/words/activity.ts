@@ -1,6 +1,5 @@
 import type { Formats } from '../formats';
 import type { NameOf } from './activityValues';
-import { ENGLISH } from './index';
 import type { Words } from './index';
 
 type Sentences = Words['activity'];
@@ -17,7 +16,7 @@ export interface Reader {
   isStaff: boolean;
 }
 
-export function wordActivity(what: Activity, { nameOf, isStaff }: Reader, words = ENGLISH): string {
+export function wordActivity(what: Activity, { nameOf, isStaff }: Reader, words: Words): string {
   const sentence: (values: never, formats: Formats, names: NameOf) => string = words.activity[what.code];
   const said = sentence(what as never, words.formats, nameOf);
   return isStaff && what.reason ? words.withReason(said, what.reason) : said;

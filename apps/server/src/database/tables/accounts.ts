@@ -18,6 +18,8 @@ export interface AccountTables {
     availability: Generated<Json<WeeklyBlock[]>>;
     /** Nothing but sign-in codes is sent to them. Their inbox still fills. */
     messagesOff: Generated<Flag>;
+    /** How messages to them are written, as a tag such as `ko-KR`. Null until an app has said. */
+    locale: string | null;
     createdAt: Instant;
     deletedAt: Instant | null;
   };

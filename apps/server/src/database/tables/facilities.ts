@@ -34,6 +34,8 @@ export interface FacilityTables {
     searchArea: string;
     timeZone: string;
     currency: Currency;
+    /** A tag such as `ko-KR`: for its files, and for messages to people whose own is not known. */
+    locale: Generated<string>;
     openHours: Json<WeeklyBlock[]>;
     cancelWindowHours: Generated<number>;
     /** See `BookingLimits`. */

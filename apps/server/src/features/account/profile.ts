@@ -1,4 +1,4 @@
-import { formatPhone, lastFourDigits } from '@facility/domain/contact';
+import { lastFourDigits } from '@facility/domain/contact';
 import type { Contact } from '@facility/domain/contact';
 import { conflict } from '@facility/domain/refusal';
 import { ROLES } from '@facility/domain/vocabulary';
@@ -15,16 +15,18 @@ import { checkInNumberOf, followProfile } from '../../records/members/ownReposit
 import { listSeenRecords } from '../../records/members/sightRepository';
 import { dropStaffContact } from '../../records/staff/erasureRepository';
 import { readWorkplaces, workplaceView } from './workplaces';
+import { shownContact } from '../../http/shownFields';
 
 export const profileSchema = z.object({
   id: z.string(),
   role: z.enum(ROLES),
   name: z.string(),
-  phone: z.string().nullable(),
+  phone: shownContact.nullable(),
   email: z.string().nullable(),
-  kioskPhone: z.string().nullable(),
+  kioskPhone: shownContact.nullable(),
   phoneLast4: z.string().nullable(),
   availability: weeklyBlocks,
+  locale: z.string().nullable(),
   isAdministrator: z.boolean(),
   workplaces: z.array(workplaceView),
 });
@@ -34,8 +36,6 @@ export async function readProfile(context: Context, userId: string): Promise<z.i
   const phone = checkInNumberOf(user);
   return {
     ...user,
-    phone: user.phone && formatPhone(user.phone),
-    kioskPhone: user.kioskPhone && formatPhone(user.kioskPhone),
     phoneLast4: phone && lastFourDigits(phone),
     availability: fromJson(user.availability),
     isAdministrator: isAdministrator(context, user),

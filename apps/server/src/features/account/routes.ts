@@ -5,10 +5,11 @@ import {
   contactFields,
   contactKind,
   country,
-  done,
   DONE,
+  done,
   id,
   line,
+  localeTag,
   text,
   weeklyBlocks,
 } from '../../http/fields';
@@ -32,7 +33,7 @@ export const accountRoutes = [
     method: 'PATCH',
     path: '/me',
     access: 'signedIn',
-    summary: 'Change name, role, weekly availability or the kiosk number',
+    summary: 'Change name, role, weekly availability, the kiosk number or the language of messages',
     body: z
       .object({
         name: line(),
@@ -40,6 +41,7 @@ export const accountRoutes = [
         availability: weeklyBlocks,
         kioskPhone: text(40).describe('Empty removes it.'),
         country,
+        locale: localeTag,
       })
       .partial(),
     response: profileSchema,

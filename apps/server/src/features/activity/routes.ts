@@ -15,9 +15,9 @@ export const activityRoutes = [
     frontDesk: true,
     summary: 'What was done to a member’s bookings, passes and sales, and by whom, latest first',
     ...paged,
-    async handle({ context: { database }, actor: { facility }, params, query }) {
+    async handle({ context: { database, words }, actor: { facility }, params, query }) {
       const { id: memberId } = await getMember(database.db, facility.id, params.memberId);
-      return readActivity(database.db, { memberId }, { facility, isStaff: true }, query);
+      return readActivity(database.db, { memberId }, { facility, isStaff: true, words }, query);
     },
   }),
   route({
@@ -27,9 +27,9 @@ export const activityRoutes = [
     frontDesk: true,
     summary: 'Each step of a pass, latest first',
     ...paged,
-    async handle({ context: { database }, actor: { facility }, params, query }) {
+    async handle({ context: { database, words }, actor: { facility }, params, query }) {
       const { id: membershipId, memberId } = await getPass(database.db, facility.id, params.membershipId);
-      return readActivity(database.db, { memberId, membershipId }, { facility, isStaff: true }, query);
+      return readActivity(database.db, { memberId, membershipId }, { facility, isStaff: true, words }, query);
     },
   }),
 ];

@@ -1,4 +1,3 @@
-import { formatContact } from '@facility/domain/contact';
 import { found } from '@facility/domain/refusal';
 import type { Database, Db } from '../../database/database';
 import { takeLocks } from '../../database/locks';
@@ -15,7 +14,7 @@ const toView = (row: OwnedFacility): JudgedFacility => ({
   ...row,
   closed: row.closedAt !== null,
   createdAt: iso(row.createdAt),
-  ownerContacts: [row.phone, row.email].flatMap((contact) => (contact ? formatContact(contact) : [])),
+  ownerContacts: [row.phone, row.email].flatMap((contact) => contact ?? []),
 });
 
 export const readFacilitiesToJudge = (db: Db, filter: FacilityFilter): Promise<Page<JudgedFacility>> =>

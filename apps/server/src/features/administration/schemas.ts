@@ -3,6 +3,7 @@ import { APPROVALS, REPORT_KINDS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import { id, instant, text } from '../../http/fields';
 import { pageFields } from '../../http/paging';
+import { shownContact } from '../../http/shownFields';
 
 export const reason = text(MAX_REPORT_LENGTH).min(1);
 
@@ -23,7 +24,7 @@ export const judgedFacility = z.object({
   closed: z.boolean(),
   createdAt: instant,
   ownerName: z.string(),
-  ownerContacts: z.array(z.string()),
+  ownerContacts: z.array(shownContact),
 });
 export type JudgedFacility = z.output<typeof judgedFacility>;
 

@@ -20,13 +20,13 @@ export async function compose(
   const { db } = context.database;
   const lead = leadOf(alerts);
   const { id, facilityId, facilityName } = lead;
-  const words = await wordsFor(db, { userId, facilityId });
+  const words = await wordsFor(db, userId, facilityId);
   const nameOf = await instructorNamesAt(db, [facilityId]);
   const worded = { facilityName, ...wordMessage(alerts, { nameOf, words, mostLines: MOST_LINES[channel] }) };
   if (channel === 'phone') return { kind: channel, to, id, text: words.messages.text(worded) };
 
   const key = keyOf(context, { source: sourceOf(lead), contactHash: hashContact(context, to) });
-  const stopUrl = new URL(`${STOP_PATH}?key=${key}`, publicUrl).href;
+  const stopUrl = new URL(`${STOP_PATH}?lang=${words.formats.locale.language}&key=${key}`, publicUrl).href;
   const appUrl = new URL('/app/reminders', publicUrl).href;
   const [subject, text] = [
     words.messages.subject(worded),

@@ -2,12 +2,11 @@ import type { ClassThen, NameOf } from '@facility/domain/words/activityValues';
 import { ALERT_KINDS, leadOf, wordMessage } from '@facility/domain/words/messages';
 import type { Told } from '@facility/domain/words/messages';
 import { z } from 'zod';
-import type { Db } from '../../database/database';
+import type { Context } from '../../context';
 import { clockTime, day, id, instant, iso } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { instructorNamesAt } from '../../records/activity/readRepository';
-import { wordsFor } from './recipientWords';
 import { listInbox } from './repository';
 
 export const LINES_IN_A_LIST = 10;
@@ -62,7 +61,7 @@ const toClassView = (session: ClassThen, nameOf: NameOf): z.infer<typeof classVi
 });
 
 export async function readAlerts(
-  db: Db,
+  { database: { db }, words }: Context,
   userId: string,
   { cursor, limit }: PageRequest,
 ): Promise<Page<z.infer<typeof alertView>>> {
@@ -71,7 +70,6 @@ export async function readAlerts(
     db,
     messages.map(([{ facilityId }]) => facilityId),
   );
-  const words = await wordsFor(db, { userId });
   const views = messages.map((alerts) => {
     const lead = leadOf(alerts);
     const { from, to } = classesIn(lead.told);

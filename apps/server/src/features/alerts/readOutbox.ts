@@ -1,9 +1,8 @@
-import { formatPhone } from '@facility/domain/contact';
 import { DELIVERIES } from '@facility/domain/vocabulary';
 import { ALERT_KINDS, leadOf, wordMessage } from '@facility/domain/words/messages';
 import { localTimeAt } from '@facility/domain/zones';
 import { z } from 'zod';
-import type { Db } from '../../database/database';
+import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
 import { clockTime, day, id } from '../../http/fields';
 import { readCursor, toPage } from '../../http/paging';
@@ -12,8 +11,8 @@ import { instructorNamesAt } from '../../records/activity/readRepository';
 import { deliveryOf } from '../../records/messages/delivery';
 import { listSent } from './outboxRepository';
 import { LINES_IN_A_LIST } from './readAlerts';
-import { wordsFor } from './recipientWords';
 import { asMessage, isAmong, listAlerts } from './repository';
+import { shownContact } from '../../http/shownFields';
 
 export const sentMessage = z.object({
   id,
@@ -23,7 +22,7 @@ export const sentMessage = z.object({
   /** Whom it is to. */
   name: z.string().nullable(),
   memberId: id.nullable(),
-  phone: z.string().nullable(),
+  phone: shownContact.nullable(),
   delivery: z.enum(DELIVERIES),
   /** They have opened it, in an account that staff know to be theirs. */
   seen: z.boolean(),
@@ -32,8 +31,8 @@ export const sentMessage = z.object({
 });
 
 export async function readOutbox(
-  db: Db,
-  { facility, userId, isFrontDesk }: StaffActor,
+  { database: { db }, words }: Context,
+  { facility, isFrontDesk }: StaffActor,
   { cursor, limit, show }: PageRequest & { show: 'all' | 'unreached' },
 ): Promise<Page<z.infer<typeof sentMessage>>> {
   const rows = await listSent(db, {
@@ -50,7 +49,6 @@ export async function readOutbox(
     isAmong(column, [...new Set(items.map((sent) => sent[column]))]);
   const alerts = await listAlerts(db, among('recipientId'), among('actionId'));
   const nameOf = await instructorNamesAt(db, [facility.id]);
-  const words = await wordsFor(db, { userId, facilityId: facility.id });
   const views = items.flatMap(({ id, actionId, recipientId, audience, name, phone, seen }) =>
     asMessage(alerts.filter((alert) => alert.actionId === actionId && alert.recipientId === recipientId)).map(
       (message) => ({
@@ -58,7 +56,7 @@ export async function readOutbox(
         ...wordMessage(message, { nameOf, words, mostLines: LINES_IN_A_LIST }),
         ...localTimeAt(message[0].createdAt, facility.timeZone),
         memberId: audience === 'member' ? recipientId : null,
-        phone: phone && formatPhone(phone),
+        phone,
       }),
     ),
   );

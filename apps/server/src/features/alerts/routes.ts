@@ -15,7 +15,7 @@ export const alertRoutes = [
     summary: 'The inbox: one message for each thing that a facility did, newest first',
     query: z.object(pageFields),
     response: pageOf(alertView),
-    handle: ({ context, actor, query }) => readAlerts(context.database.db, actor.userId, query),
+    handle: ({ context, actor, query }) => readAlerts(context, actor.userId, query),
   }),
   route({
     method: 'POST',
@@ -59,6 +59,6 @@ export const alertRoutes = [
     summary: 'The facility’s messages, newest first, and what became of each',
     query: z.object({ ...pageFields, show: z.enum(['all', 'unreached']).default('all') }),
     response: pageOf(sentMessage),
-    handle: ({ context, actor, query }) => readOutbox(context.database.db, actor, query),
+    handle: ({ context, actor, query }) => readOutbox(context, actor, query),
   }),
 ];

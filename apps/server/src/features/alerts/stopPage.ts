@@ -3,8 +3,8 @@ import escapeHtml from 'escape-html';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
 import { HTML, plainPage } from '../../http/plainPage';
+import { wordsOfPage } from '../../http/readerWords';
 import { deleteStops, listStops, saveStop } from '../../records/messages/stoppedRepository';
-import { wordsFor } from './recipientWords';
 import { findFacilityName } from './repository';
 import { readKey, STOP_PATH } from './stopLink';
 
@@ -14,20 +14,17 @@ type Request = FastifyRequest<{ Querystring: { key?: unknown } }>;
 
 const answer =
   (context: Context, turn?: 'off' | 'on') =>
-  async ({ query }: Request, reply: FastifyReply): Promise<string> => {
+  async (request: Request, reply: FastifyReply): Promise<string> => {
     const { database } = context;
-    const key = String(query.key);
+    const key = String(request.query.key);
     const stop = readKey(context, key);
-    const { messages, formats } = await wordsFor(database.db, { userId: null, facilityId: stop?.source });
+    const { messages, formats } = wordsOfPage(request);
+    const { language } = formats.locale;
     const { stopPage } = messages;
     reply.type(HTML).header('cache-control', 'no-store');
     if (!stop) {
       reply.code(404);
-      return plainPage(
-        stopPage.badLink,
-        `<p>${escapeHtml(stopPage.badLinkHint)}</p>`,
-        formats.locale.language,
-      );
+      return plainPage(stopPage.badLink, `<p>${escapeHtml(stopPage.badLinkHint)}</p>`, language);
     }
     const { contactHash, source } = stop;
     if (turn)
@@ -38,11 +35,11 @@ const answer =
     const isOff = (await listStops(database.db, [contactHash])).some((other) => other.source === source);
     const name = (await findFacilityName(database.db, source)) ?? stopPage.server;
     const { title, text, button } = stopPage[isOff ? 'off' : 'on']({ name });
-    const form = `<form method="post" action="${isOff ? RESUME_PATH : STOP_PATH}?key=${escapeHtml(key)}">`;
+    const form = `<form method="post" action="${isOff ? RESUME_PATH : STOP_PATH}?key=${escapeHtml(key)}&amp;lang=${language}">`;
     return plainPage(
       title,
       `<p>${escapeHtml(text)}</p>${form}<button>${escapeHtml(button)}</button></form>`,
-      formats.locale.language,
+      language,
     );
   };
 

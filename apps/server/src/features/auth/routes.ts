@@ -1,4 +1,4 @@
-import { formatContact, parseContact } from '@facility/domain/contact';
+import { parseContact } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { ROLES } from '@facility/domain/vocabulary';
 import { z } from 'zod';
@@ -6,6 +6,7 @@ import { contactFields, contactKind, done, DONE, line } from '../../http/fields'
 import { route } from '../../http/route';
 import { CODE_LIFETIME, proveContact, requestCode } from '../../records/accounts/codes';
 import { endSignIn, refreshSignIn, signIn } from '../../records/accounts/signIn';
+import { shownContact } from '../../http/shownFields';
 
 const tokenPair = z.object({ token: z.string(), refreshToken: z.string() });
 
@@ -16,11 +17,11 @@ export const authRoutes = [
     access: 'public',
     summary: 'Send a sign-in code to a phone number or e-mail address',
     body: z.object({ ...contactFields, kind: contactKind }),
-    response: z.object({ sentTo: z.string(), expiresInSeconds: z.number() }),
+    response: z.object({ sentTo: shownContact, expiresInSeconds: z.number() }),
     handle: async ({ context, body, address }) => {
       const contact = parseContactOfKind(body);
       await requestCode(context, contact, address);
-      return { sentTo: formatContact(contact.value), expiresInSeconds: CODE_LIFETIME / 1000 };
+      return { sentTo: contact.value, expiresInSeconds: CODE_LIFETIME / 1000 };
     },
   }),
   route({

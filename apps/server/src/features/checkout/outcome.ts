@@ -1,5 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
 import { conflict, Refusal } from '@facility/domain/refusal';
+import type { Words } from '@facility/domain/words/index';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
 import { findFollowUp } from '../../records/payments/followUp';
@@ -60,16 +61,21 @@ export async function findCheckout(db: Db, userId: string, key: string): Promise
   return payment?.type === 'purchase' ? payment : undefined;
 }
 
-async function outcomeOf(db: Db, payment: Payment | undefined, now: Instant): Promise<Outcome> {
+async function outcomeOf(db: Db, payment: Payment | undefined, now: Instant, words: Words): Promise<Outcome> {
   if (!payment) return { status: 'notMade', receipt: null, failure: null };
   const receipt = await receiptOf(db, payment);
   if (receipt) return { status: 'paid', receipt, failure: null };
-  const { code, message } = await refusalFor(db, payment);
+  const refusal = await refusalFor(db, payment);
+  const { code } = refusal;
   if (code === 'paymentInProgress') {
     return { status: 'pending', receipt: null, failure: null, payUrl: await findPayUrl(db, payment, now) };
   }
-  return { status: 'failed', receipt: null, failure: { code, message } };
+  return { status: 'failed', receipt: null, failure: { code, message: refusal.wordedIn(words) } };
 }
 
-export const readOutcome = ({ database, clock }: Context, userId: string, key: string): Promise<Outcome> =>
-  database.snapshot(async (db) => outcomeOf(db, await findCheckout(db, userId, key), clock.now()));
+export const readOutcome = (
+  { database, clock, words }: Context,
+  userId: string,
+  key: string,
+): Promise<Outcome> =>
+  database.snapshot(async (db) => outcomeOf(db, await findCheckout(db, userId, key), clock.now(), words));

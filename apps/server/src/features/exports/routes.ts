@@ -1,4 +1,3 @@
-import { ENGLISH } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import { fileReply } from '../../files/fileReply';
@@ -9,6 +8,7 @@ import type { Route } from '../../http/route';
 import { bookingsTable, paymentsTable } from './historyTables';
 import { membersTable, passesTable } from './memberTables';
 import type { Source } from './source';
+import { wordsOf } from '../../records/facilities/language';
 
 const tableRoute = <Row>(
   name: string,
@@ -25,7 +25,7 @@ const tableRoute = <Row>(
     async handle({ context: { database, clock }, actor: { facility }, query: { format } }) {
       const now = clock.now();
       const today = dayAt(now, facility.timeZone);
-      const table = await tableOf({ db: database.db, words: ENGLISH, facility, now, today });
+      const table = await tableOf({ db: database.db, words: wordsOf(facility), facility, now, today });
       return fileReply(`${name}-${today}`, format, await streamTable(format, table, facility.currency));
     },
   });

@@ -18,7 +18,9 @@ export const facilityRoutes = [
     access: 'signedIn',
     summary: 'The time zones that a facility can be in',
     response: z.object({ items: z.array(timeZoneView) }),
-    handle: async ({ context }) => ({ items: await listTimeZones(context.clock.now()) }),
+    handle: async ({ context: { clock, words } }) => ({
+      items: await listTimeZones(clock.now(), words.formats.locale.language),
+    }),
   }),
   route({
     method: 'POST',

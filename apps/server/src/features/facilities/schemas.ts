@@ -1,4 +1,5 @@
 import { MAX_BOOK_AHEAD_DAYS, MAX_CLASSES_PER_DAY } from '@facility/domain/bookingLimits';
+import { LANGUAGES } from '@facility/domain/locale';
 import { CURRENCIES } from '@facility/domain/money';
 import { MAX_AREA_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_HOUSE_RULES_LENGTH } from '@facility/domain/textLimits';
 import { APPROVALS, SPORTS } from '@facility/domain/vocabulary';
@@ -14,6 +15,7 @@ const settings = z.object({
   sports: z.array(z.enum(SPORTS)).min(1, because('invalidInput.noSport')).max(SPORTS.length),
   timeZone: z.string().trim().max(64).refine(isTimeZone, because('invalidInput.timeZone')),
   currency: z.enum(CURRENCIES),
+  language: z.enum(LANGUAGES).describe('Of its files, and of messages to people whose own is not known.'),
   description: text(MAX_DESCRIPTION_LENGTH),
   position: position.nullable(),
   openHours: weeklyBlocks,

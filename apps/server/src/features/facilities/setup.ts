@@ -1,3 +1,5 @@
+import { localeOf, tagOf } from '@facility/domain/locale';
+import type { Locale } from '@facility/domain/locale';
 import { toBasisPoints } from '@facility/domain/money';
 import { foldForSearch } from '@facility/domain/search';
 import type { Context } from '../../context';
@@ -22,10 +24,11 @@ const FIRST_OPENING_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
   end: '22:00',
 }));
 
-function toColumns(changes: FacilityChanges): RowChanges<'facilities'> {
-  const { sports, position, openHours, refundFeePct, ...plain } = changes;
+function toColumns(changes: FacilityChanges, locale: Locale): RowChanges<'facilities'> {
+  const { sports, position, openHours, refundFeePct, language = locale.language, ...plain } = changes;
   return {
     ...plain,
+    locale: tagOf({ ...locale, language }),
     ...(plain.name && { searchName: foldForSearch(plain.name) }),
     ...(plain.areaText && { searchArea: foldForSearch(plain.areaText) }),
     ...(sports && { sports: toJson([...new Set(sports)]) }),
@@ -40,6 +43,7 @@ export async function readSetup(db: Db, facilityId: string): Promise<SetupView> 
   const { lat, lng } = facility;
   return {
     ...facility,
+    language: localeOf(facility.locale).language,
     position: lat === null || lng === null ? null : { lat, lng },
     photoIds: await listPhotoIds(db, facilityId),
     currencyFixed: await isCurrencyFixed(db, facility),
@@ -60,7 +64,7 @@ export function createFacility(
     const { name, areaText, timeZone, currency } = input;
     await insertFacility(tx, {
       ...{ searchName: '', searchArea: '', sports: toJson([]), openHours: toJson(FIRST_OPENING_HOURS) },
-      ...toColumns(input),
+      ...toColumns(input, context.words.formats.locale),
       ...{
         id,
         ownerId: userId,
@@ -88,7 +92,7 @@ export function changeFacility(
     const { currency = facility.currency, timeZone = facility.timeZone } = changes;
     if (currency !== facility.currency) await changeCurrency(tx, facility, currency);
     if (timeZone !== facility.timeZone) await changeTimeZone(tx, facility, timeZone, clock.now());
-    await updateFacility(tx, facility.id, toColumns(changes));
+    await updateFacility(tx, facility.id, toColumns(changes, localeOf(facility.locale)));
     return readSetup(tx, facility.id);
   });
 }

@@ -2,6 +2,7 @@ import { MINUTE } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { isTimeZone, offsetAt } from '@facility/domain/zones';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import type { Language } from '@facility/domain/locale';
 import { z } from 'zod';
 
 export const timeZoneView = z.object({
@@ -30,22 +31,23 @@ function offsetText(minutes: number): string {
 type NamedZone = Omit<TimeZoneView, 'offset'>;
 
 /** Naming 400 zones takes a tenth of a second, so other requests are let in between. */
-async function nameZones(now: Instant): Promise<NamedZone[]> {
+async function nameZones(now: Instant, language: Language): Promise<NamedZone[]> {
   const ids = Intl.supportedValuesOf('timeZone').map((id) => PRESENT_SPELLINGS[id] ?? id);
   const zones: NamedZone[] = [];
   for (const id of [...new Set([...ids, 'UTC'])].filter(isTimeZone).sort()) {
-    const parts = new Intl.DateTimeFormat('en', { timeZone: id, timeZoneName: 'longGeneric' }).formatToParts(
-      now,
-    );
+    const parts = new Intl.DateTimeFormat(language, {
+      timeZone: id,
+      timeZoneName: 'longGeneric',
+    }).formatToParts(now);
     zones.push({ id, name: parts.find((part) => part.type === 'timeZoneName')?.value ?? '' });
     await yieldToOthers();
   }
   return zones;
 }
 
-let named: Promise<NamedZone[]> | undefined;
+const named: Partial<Record<Language, Promise<NamedZone[]>>> = {};
 
-export async function listTimeZones(now: Instant): Promise<TimeZoneView[]> {
-  const zones = await (named ??= nameZones(now));
+export async function listTimeZones(now: Instant, language: Language): Promise<TimeZoneView[]> {
+  const zones = await (named[language] ??= nameZones(now, language));
   return zones.map((zone) => ({ ...zone, offset: offsetText(offsetAt(now, zone.id) / MINUTE) }));
 }

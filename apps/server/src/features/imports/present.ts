@@ -1,4 +1,3 @@
-import { formatContact } from '@facility/domain/contact';
 import { excerptOf } from '@facility/domain/imports/cells';
 import type { Problem } from '@facility/domain/imports/reading';
 import { codeOf, say } from '@facility/domain/words/index';
@@ -29,7 +28,7 @@ function toRowView(words: Words, read: ShownRow, known: Record<'members' | 'pass
     outcome,
     person: person && {
       ...person,
-      contacts: person.contacts.map((value) => ({ value, text: formatContact(value) })),
+      contacts: person.contacts.map((value) => ({ value, text: value })),
       isKnown: known.members.has(row),
     },
     pass: pass && outcome === 'read' ? { ...pass, isKnown: known.passes.has(row) } : null,

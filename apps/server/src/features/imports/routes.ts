@@ -1,4 +1,3 @@
-import { ENGLISH } from '@facility/domain/words/index';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { fileReply } from '../../files/fileReply';
@@ -23,6 +22,7 @@ import {
   upload,
 } from './schemas';
 import type { ImportView } from './schemas';
+import { wordsOf } from '../../records/facilities/language';
 
 const IMPORTS = '/facilities/:facilityId/imports';
 const IMPORT = `${IMPORTS}/:importId`;
@@ -33,7 +33,7 @@ interface Asked {
 }
 
 const view = ({ context, actor }: Asked, id: string): Promise<ImportView> =>
-  context.database.longSnapshot((db) => readImport(db, ENGLISH, actor.facility, id));
+  context.database.longSnapshot((db) => readImport(db, context.words, actor.facility, id));
 
 const viewInPath = (request: Asked & { params: { importId: string } }): Promise<ImportView> =>
   view(request, request.params.importId);
@@ -72,7 +72,8 @@ export const importRoutes = [
     query: z.object({ format: z.enum(['xlsx', 'csv']).default('xlsx') }),
     response: 'file',
     handle: async ({ actor, query: { format } }) => {
-      const table = { title: ENGLISH.exports.tables.members, columns: templateColumns(ENGLISH), pages: [] };
+      const words = wordsOf(actor.facility);
+      const table = { title: words.exports.tables.members, columns: templateColumns(words), pages: [] };
       return fileReply('members-template', format, await streamTable(format, table, actor.facility.currency));
     },
   }),
@@ -120,7 +121,7 @@ export const importRoutes = [
     response: pageOf(rowView),
     handle: ({ context, actor, params, query }) =>
       context.database.longSnapshot(async (db) =>
-        readRowPage(db, ENGLISH, await getImport(db, actor.facility.id, params.importId), query),
+        readRowPage(db, context.words, await getImport(db, actor.facility.id, params.importId), query),
       ),
   }),
   route({
@@ -129,12 +130,12 @@ export const importRoutes = [
     access: 'operator',
     summary: 'A draft’s rows with problems, as a CSV that can be put right and imported',
     response: 'file',
-    async handle({ context: { database }, actor: { facility }, params }) {
+    async handle({ context: { database, words }, actor: { facility }, params }) {
       const draft = await getImport(database.db, facility.id, params.importId);
       return fileReply(
         'rows-with-problems',
         'csv',
-        await streamProblemRows(database.db, ENGLISH, facility, draft),
+        await streamProblemRows(database.db, words, facility, draft),
       );
     },
   }),

@@ -28,7 +28,6 @@ import type { Import } from '../../records/imports/repository';
 import type { JobHandler } from '../../records/jobs/handler';
 import { addJob, findJob, removeJob } from '../../records/jobs/repository';
 import { listLevels } from '../../records/loyalty/repository';
-import { shownName } from '../../records/members/shownName';
 import { addBatch } from './addBatch';
 import { assertDraft, inUse, readAgain, readPart, saveReading } from './draft';
 import type { Confirmation } from './schemas';
@@ -142,7 +141,7 @@ export async function undoImport(
   const { state, batchesDone } = await getImport(database.db, facilityId, id);
   for (let batch = 0; state === 'done' && batch < batchesDone; batch += 1) {
     const [used] = await listUsed(database.db, id, batch);
-    if (used) throw conflict({ code: 'importUsed', name: shownName(used.name) });
+    if (used) throw conflict({ code: 'importUsed', name: used.name });
     await nextTurn();
   }
   await database.write(async (tx) => {

@@ -6,6 +6,7 @@ import { IMPORT_STATES } from '../../database/tables/imports';
 import { because, country, day, id, line, text } from '../../http/fields';
 import { pageOf } from '../../http/paging';
 import { MAX_CATALOG_ITEMS } from '../../records/catalog/limits';
+import { shownContact } from '../../http/shownFields';
 
 export const MAX_FILE_CHARACTERS = Math.ceil(MAX_FILE_BYTES / 3) * 4;
 
@@ -49,7 +50,7 @@ export const rowView = z.object({
   person: z
     .object({
       name: z.string(),
-      contacts: z.array(z.object({ value: z.string(), text: z.string() })),
+      contacts: z.array(z.object({ value: z.string(), text: shownContact })),
       notes: z.string(),
       level: z.string().nullable(),
       mileage: z.int().nullable(),

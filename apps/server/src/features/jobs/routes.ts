@@ -9,6 +9,7 @@ import type { Route } from '../../http/route';
 import { handlerOf } from '../../records/jobs/handler';
 import type { JobHandlers } from '../../records/jobs/handler';
 import { listStoppedJobs, removeStopped, resumeStopped } from '../../records/jobs/repository';
+import { shownName } from '../../http/shownFields';
 
 const STOPPED = '/facilities/:facilityId/stopped-jobs';
 const NOUN = 'unfinished task';
@@ -30,7 +31,7 @@ export const jobRoutes = (handlers: JobHandlers): Route[] => [
         wasRestored: z.boolean(),
         day,
         name: z.string(),
-        member: z.object({ id, name: z.string() }).nullable(),
+        member: z.object({ id, name: shownName }).nullable(),
         amount: z.int().nullable(),
       }),
     ),

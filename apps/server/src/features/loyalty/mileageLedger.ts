@@ -1,6 +1,5 @@
 import { MAX_AMOUNT } from '@facility/domain/money';
 import { conflict } from '@facility/domain/refusal';
-import { ENGLISH } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { StaffActor } from '../../http/access';
@@ -13,7 +12,7 @@ import { getMember } from '../../records/members/repository';
 import type { MileageAdjustment, MileageEntryView } from './schemas';
 
 export async function readMileageEntries(
-  { database: { db } }: Context,
+  { database: { db }, words }: Context,
   { facility }: StaffActor,
   memberId: string,
   { cursor, limit }: PageRequest,
@@ -22,7 +21,7 @@ export async function readMileageEntries(
   const entries = await listMileageEntries(db, memberId, readCursor(cursor, id), limit + 1);
   const views = entries.map((entry) => ({
     ...entry,
-    reason: entry.cause ? ENGLISH.mileage[entry.cause](entry.passName ?? '') : entry.reason,
+    reason: entry.cause ? words.mileage[entry.cause](entry.passName ?? '') : entry.reason,
     day: dayAt(entry.at, facility.timeZone),
   }));
   return toPage(views, limit, (entry) => entry.id);

@@ -1,4 +1,3 @@
-import { formatPhone } from '@facility/domain/contact';
 import { readMemberSearch } from '@facility/domain/passes/memberSearch';
 import type { MemberSort } from '@facility/domain/passes/memberStatus';
 import { dayAt } from '@facility/domain/zones';
@@ -61,7 +60,7 @@ export async function findMembers(
     total: query.cursor || nextCursor ? await countMembers(db, conditions) : items.length,
     items: items.map((member) => ({
       ...member,
-      phoneText: member.phone && formatPhone(member.phone),
+      phoneText: member.phone,
       level: levels.find((level) => level.id === member.levelId) ?? null,
       status: statuses.get(member.id) ?? 'noPass',
       joinedOn: member.joinedAt === null ? null : dayAt(member.joinedAt, facility.timeZone),

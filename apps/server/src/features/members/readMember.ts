@@ -1,5 +1,4 @@
 import type { Instant } from '@facility/domain/calendar';
-import { formatContact, formatPhone } from '@facility/domain/contact';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
@@ -11,7 +10,6 @@ import { isPhone, listContacts } from '../../records/members/contactRepository';
 import { readStatuses } from '../../records/members/groupRepository';
 import { findMergedInto } from '../../records/members/mergeRepository';
 import { getMember } from '../../records/members/repository';
-import { shownName } from '../../records/members/shownName';
 import { readMemberships } from '../../records/passes/membershipView';
 import type { DeskMembershipView } from '../../records/passes/membershipView';
 import { toLocalMoment } from '../../records/sessions/sessionView';
@@ -50,15 +48,15 @@ export async function readMember(
   const contacts = [...new Set((await listContacts(db, memberId)).map(({ contact }) => contact))];
   return {
     ...member,
-    name: shownName(member.name),
-    phoneText: member.phone && formatPhone(member.phone),
+    name: member.name,
+    phoneText: member.phone,
     level: member.levelId ? await getLevel(db, facility.id, member.levelId) : null,
     status: (await readStatuses(db, facility, [memberId], now)).get(memberId) ?? 'noPass',
     contact: contacts[0] ?? null,
     contacts: contacts.map((value) => ({
       kind: isPhone(value) ? 'phone' : 'email',
       value,
-      text: formatContact(value),
+      text: value,
     })),
     joinedInApp: member.joinedInApp === 1,
     deleted: member.deletedAt !== null,

@@ -11,6 +11,7 @@ import { country, day, id, line, text, weeklyBlocks } from '../../http/fields';
 import { pageFields } from '../../http/paging';
 import { deskMembershipView } from '../../records/passes/membershipView';
 import { localMoment } from '../../records/sessions/sessionView';
+import { shownContact, shownName } from '../../http/shownFields';
 
 export const searchQuery = z.object({ ...pageFields, search: text(MAX_SEARCH_LENGTH).default('') });
 
@@ -61,10 +62,10 @@ export const memberChanges = memberDetails.extend({
 
 const memberFields = z.object({
   id: z.string(),
-  name: z.string(),
+  name: shownName,
   phone: z.string().nullable(),
   /** The same number, spaced for reading. */
-  phoneText: z.string().nullable(),
+  phoneText: shownContact.nullable(),
   level: z.object({ id: z.string(), name: z.string() }).nullable(),
   status: z.enum(MEMBER_STATUSES),
   joinedOn: day.nullable(),
@@ -92,7 +93,7 @@ export const memberView = memberFields
   .extend({
     /** The first of `contacts`. */
     contact: z.string().nullable(),
-    contacts: z.array(z.object({ kind: z.enum(['phone', 'email']), value: z.string(), text: z.string() })),
+    contacts: z.array(z.object({ kind: z.enum(['phone', 'email']), value: z.string(), text: shownContact })),
     /** Whether a typed contact has an account is never told, since anyone can list a facility and type one. */
     joinedInApp: z.boolean(),
     deleted: z.boolean(),

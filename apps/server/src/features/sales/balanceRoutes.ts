@@ -2,7 +2,6 @@ import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import { pageFields, pageOf, readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { shownName } from '../../records/members/shownName';
 import { takePayment, undoWriteOff, writeOff } from './balance';
 import { listOwingSales, sumOwed } from './balanceRepository';
 import { correctPayment } from './correctSale';
@@ -74,7 +73,7 @@ export const balanceRoutes = [
       readPage(query, async (part) =>
         (await listOwingSales(context.database.db, facility.id, part)).map((sale) => ({
           ...sale,
-          memberName: shownName(sale.memberName),
+          memberName: sale.memberName,
           soldOn: dayAt(sale.paidAt, facility.timeZone),
         })),
       ),

@@ -48,7 +48,7 @@ export const statementsOf = (
 
 /** The lock is exclusive because one sale can stand behind the passes and visits of several people. */
 export async function editSale(
-  { database, clock }: Context,
+  { database, clock, words }: Context,
   actor: StaffActor,
   paymentId: string,
   edit: (sale: SaleEdit) => Promise<void>,
@@ -73,7 +73,7 @@ export async function editSale(
       });
     await edit({ ...whole, tx, facility, now, payment, payments: whole.payments.filter(isPaid), note });
   });
-  return database.snapshot((db) => readSale(db, actor.facility, paymentId));
+  return database.snapshot((db) => readSale(db, words, actor.facility, paymentId));
 }
 
 export function assertStillOpen({ facility }: SaleEdit, touched: readonly Dated[]): void {

@@ -31,7 +31,7 @@ export const saleRoutes = [
     summary: 'A sale with its payments, refunds and changes, by the id of any payment or refund',
     response: saleView,
     handle: ({ context, actor, params }) =>
-      context.database.snapshot((db) => readSale(db, actor.facility, params.paymentId)),
+      context.database.snapshot((db) => readSale(db, context.words, actor.facility, params.paymentId)),
   }),
   route({
     method: 'GET',

@@ -1,5 +1,6 @@
 import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
+import type { Words } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import { readPage } from '../../http/paging';
@@ -8,7 +9,6 @@ import { wordEntries } from '../../records/activity/entryView';
 import { listActivity } from '../../records/activity/readRepository';
 import type { Facility } from '../../records/facilities/facility';
 import { getMember } from '../../records/members/repository';
-import { shownName } from '../../records/members/shownName';
 import { getPass } from '../../records/passes/repository';
 import { isPaid, listRefundsOf } from '../../records/payments/saleRepository';
 import type { Sale } from '../../records/payments/saleRepository';
@@ -28,7 +28,12 @@ function showPayment(facility: Facility, payment: Sale): SaleView['payments'][nu
   };
 }
 
-export async function readSale(db: Db, facility: Facility, paymentId: string): Promise<SaleView> {
+export async function readSale(
+  db: Db,
+  words: Words,
+  facility: Facility,
+  paymentId: string,
+): Promise<SaleView> {
   const { timeZone, currency } = facility;
   const { sale, payments, writeOffs, pass, price } = await readWholeSale(db, facility.id, paymentId);
   const { owed, writtenOff } = pass;
@@ -37,6 +42,7 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
   const changes = await wordEntries(db, await listActivity(db, { subjectId: sale.id }), {
     facility,
     isStaff: true,
+    words,
   });
   return {
     ...sale,
@@ -49,7 +55,7 @@ export async function readSale(db: Db, facility: Facility, paymentId: string): P
     refundedAmount: sum(standing.map(({ refundedAmount }) => refundedAmount)),
     renewal: sale.renewal === 1,
     renewalStated: sale.renewalStated === 1,
-    member: { id: sale.memberId, name: shownName((await getMember(db, facility.id, sale.memberId)).name) },
+    member: { id: sale.memberId, name: (await getMember(db, facility.id, sale.memberId)).name },
     payments: payments.map((payment) => showPayment(facility, payment)),
     writeOffs: writeOffs.map((writeOff) => ({ ...writeOff, day: dayAt(writeOff.createdAt, timeZone) })),
     refunds: refunds.map((refund) => ({

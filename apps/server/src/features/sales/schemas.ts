@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { amount, day, deskMethod, id, idempotencyKey, line } from '../../http/fields';
 import { creditFields, creditInput } from '../../records/sales/credits';
 import { deskOrder, tender } from '../../records/sales/deskOrder';
+import { shownName } from '../../http/shownFields';
 
 export const reason = line(MAX_REASON_LENGTH);
 
@@ -40,7 +41,7 @@ const payment = z.object({
   refundedAmount: z.int(),
 });
 
-const named = z.object({ id: z.string(), name: z.string() });
+const named = z.object({ id: z.string(), name: shownName });
 
 /** Its id, method and day are its first payment's. */
 export const saleView = payment
@@ -94,7 +95,7 @@ export type SaleView = z.infer<typeof saleView>;
 export const owingSale = z.object({
   saleId: z.string(),
   memberId: z.string(),
-  memberName: z.string(),
+  memberName: shownName,
   passName: z.string(),
   soldOn: day,
   owed: z.int(),

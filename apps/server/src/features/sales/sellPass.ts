@@ -6,7 +6,7 @@ import { readSale } from './saleView';
 import type { NewSale, SaleView } from './schemas';
 
 export async function sellPass(
-  { database, clock }: Context,
+  { database, clock, words }: Context,
   actor: StaffActor,
   { memberId, ...order }: NewSale,
 ): Promise<SaleView> {
@@ -15,5 +15,5 @@ export async function sellPass(
     const counter = { facility, memberId, userId: actor.userId, now: clock.now() };
     return (await sellAtDesk(tx, counter, order)).saleId;
   });
-  return readSale(database.db, actor.facility, saleId);
+  return readSale(database.db, words, actor.facility, saleId);
 }

@@ -1,4 +1,3 @@
-import { formatPhone } from '@facility/domain/contact';
 import { DELIVERIES, PAYMENT_METHODS } from '@facility/domain/vocabulary';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
@@ -8,6 +7,7 @@ import { deliveryOf } from '../../records/messages/delivery';
 import { findTicketRefund, listLostSeats } from './cancelledRosterRepository';
 import type { LostSeat } from './cancelledRosterRepository';
 import { getVisibleSession } from './chosenSessions';
+import { shownContact } from '../../http/shownFields';
 
 const lostSeat = z.object({
   bookingId: z.string(),
@@ -15,7 +15,7 @@ const lostSeat = z.object({
   /** Null once they have deleted their account. */
   name: z.string().nullable(),
   /** For operators only, as is `refund`. */
-  phone: z.string().nullable(),
+  phone: shownContact.nullable(),
   passName: z.string(),
   sessionReturned: z.boolean(),
   /** They have opened the alert, in an account whose own this record is. */
@@ -46,7 +46,7 @@ async function describeSeat(db: Db, seat: LostSeat, isOperator: boolean): Promis
     bookingId: seat.id,
     memberId: seat.memberId,
     name: seat.deletedAt === null ? seat.name : null,
-    phone: isOperator && seat.phone !== null ? formatPhone(seat.phone) : null,
+    phone: isOperator ? seat.phone : null,
     passName: seat.passName,
     sessionReturned: seat.sessions > 0 && seat.passKind !== 'oneTime',
     seen: seat.seen === 1,

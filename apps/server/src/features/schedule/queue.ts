@@ -1,21 +1,21 @@
 import { z } from 'zod';
 import { route } from '../../http/route';
-import { shownName } from '../../records/members/shownName';
 import { getVisibleSession } from './chosenSessions';
 import { listForfeited, listQueue } from './queueRepository';
 import type { Listed } from './queueRepository';
+import { shownName } from '../../http/shownFields';
 
 const person = z.object({
   id: z.string(),
   memberId: z.string(),
   /** Null once they have deleted their account. */
-  name: z.string().nullable(),
+  name: shownName.nullable(),
   passName: z.string(),
 });
 
 const toPerson = (row: Listed): z.infer<typeof person> => ({
   ...row,
-  name: row.deletedAt === null ? shownName(row.name) : null,
+  name: row.deletedAt === null ? row.name : null,
 });
 
 export const queueRoute = route({

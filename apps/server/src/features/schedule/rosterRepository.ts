@@ -1,7 +1,6 @@
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import type { Row } from '../../database/tables';
-import { shownName } from '../../records/members/shownName';
 
 export interface RosterEntry
   extends
@@ -27,7 +26,7 @@ export async function listRoster(db: Db, sessionIds: string[]): Promise<RosterEn
       .orderBy('members.searchName')
       .orderBy('bookings.id')
       .execute();
-    for (const row of rows) entries.push({ ...row, name: shownName(row.name) });
+    for (const row of rows) entries.push(row);
   }
   return entries;
 }

@@ -5,6 +5,7 @@ import { CHANGE_KINDS } from '../../database/tables/schedule';
 import { because, clockTime, day, id } from '../../http/fields';
 import { capacity, minutes } from '../../records/catalog/limits';
 import { instructorLabel, sessionView } from '../../records/sessions/sessionView';
+import { shownName } from '../../http/shownFields';
 
 const sessionFields = z.object({
   classTypeId: id,
@@ -100,7 +101,7 @@ export const sessionDetail = staffSessionView.extend({
       bookingId: z.string(),
       memberId: z.string(),
       /** Null once they have deleted their account. */
-      name: z.string().nullable(),
+      name: shownName.nullable(),
       membershipId: z.string(),
       passName: z.string(),
       oneTime: z.boolean(),

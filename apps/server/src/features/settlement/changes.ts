@@ -2,6 +2,7 @@ import type { Month } from '@facility/domain/calendar';
 import type { Credit } from '@facility/domain/credits';
 import { subjectOf, wordActivity } from '@facility/domain/words/activity';
 import type { Activity } from '@facility/domain/words/activity';
+import type { Words } from '@facility/domain/words/index';
 import { localTimeAt } from '@facility/domain/zones';
 import type { Db } from '../../database/database';
 import { iso } from '../../http/fields';
@@ -31,6 +32,11 @@ function asReadBy(instructorId: string, what: Activity): Activity {
   return { code: 'sale.ownCredit', passName: what.passName, from: own(what.from), to: own(what.to) };
 }
 
+export interface ChangesReader {
+  isOperator: boolean;
+  words: Words;
+}
+
 type Change = Omit<ChangeView, 'memberName' | 'authorName'>;
 
 /** The recorded changes behind a statement, newest first. */
@@ -39,7 +45,7 @@ export async function listChanges(
   facility: Facility,
   month: Month,
   instructorId: string,
-  isOperator: boolean,
+  { isOperator, words }: ChangesReader,
 ): Promise<Change[]> {
   const nameOf = await instructorNamesAt(db, [facility.id]);
   const entries = await listStatementActivity(db, { facilityId: facility.id, month, instructorId });
@@ -47,7 +53,7 @@ export async function listChanges(
     id,
     subject: changeSubject(what),
     subjectId,
-    summary: wordActivity(isOperator ? what : asReadBy(instructorId, what), { nameOf, isStaff: true }),
+    summary: wordActivity(isOperator ? what : asReadBy(instructorId, what), { nameOf, isStaff: true }, words),
     memberId,
     authorId: (byMember ? memberId : userId) ?? '',
     at: iso(at),

@@ -2,8 +2,9 @@ import { noShowAt } from '@facility/domain/booking';
 import { addMonths } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
-import { conflict } from '@facility/domain/refusal';
+import { conflict, wordReason } from '@facility/domain/refusal';
 import type { Reason } from '@facility/domain/refusal';
+import type { Words } from '@facility/domain/words/index';
 import { monthAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import { lockFacility } from '../../records/facilities/facility';
@@ -33,11 +34,11 @@ async function findBlocker({ books, inputs: { month, sessions } }: Draft): Promi
   return isPending ? { code: 'noShowsPending', month } : undefined;
 }
 
-export async function whyNotLockable(draft: Draft): Promise<LockBlocker | null> {
+export async function whyNotLockable(draft: Draft, words: Words): Promise<LockBlocker | null> {
   const blocker = await findBlocker(draft);
   if (!blocker) return null;
   const { code, month } = blocker;
-  const { message } = conflict(blocker);
+  const message = wordReason(blocker, words);
   if (code !== 'earlierMonthOpen') return { code, message };
   return { code, message, month, cause: await findOpeningCause(draft.books.db, draft.books.facility, month) };
 }

@@ -23,7 +23,8 @@ export const monthRoutes = [
     access: 'operator',
     summary: 'A month’s income, expenses and result, with a row for each instructor',
     response: overview,
-    handle: ({ context, params }) => reading(context, params, (view) => readOverview(view, params.month)),
+    handle: ({ context, params }) =>
+      reading(context, params, (view) => readOverview(view, params.month, context.words)),
   }),
   route({
     method: 'GET',
@@ -71,7 +72,7 @@ export const monthRoutes = [
     response: overview,
     handle: async ({ context, actor, params, body }) => {
       await lockMonth(context, { ...params, ...body, userId: actor.userId });
-      return reading(context, params, (view) => readOverview(view, params.month));
+      return reading(context, params, (view) => readOverview(view, params.month, context.words));
     },
   }),
   route({

@@ -3,6 +3,7 @@ import { addMonths } from '@facility/domain/calendar';
 import type { Month } from '@facility/domain/calendar';
 import { isLocked } from '@facility/domain/openMonth';
 import type { IncomeGroup, MonthTotals } from '@facility/domain/settlement/settle';
+import type { Words } from '@facility/domain/words/index';
 import { monthAt } from '@facility/domain/zones';
 import { readPage, slicePage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
@@ -37,7 +38,7 @@ async function lockedBar({ db, facility }: Reading, month: Month): Promise<Chart
   return barOf(month, 'locked', await findLockedTotals(db, { facilityId: facility.id, month }));
 }
 
-export async function readOverview(view: Reading, month: Month): Promise<Overview> {
+export async function readOverview(view: Reading, month: Month, words: Words): Promise<Overview> {
   const { db, facility, now } = view;
   const currentMonth = monthAt(now, facility.timeZone);
   const before = addMonths(month, -1);
@@ -58,7 +59,7 @@ export async function readOverview(view: Reading, month: Month): Promise<Overvie
     currentMonth,
     state: 'draft',
     lock: null,
-    lockBlocker: await whyNotLockable(draft),
+    lockBlocker: await whyNotLockable(draft, words),
     previous: previous ? barOf(before, 'draft', previous.totals) : await lockedBar(view, before),
     instructors: instructors.map((row) => ({ ...row, paidOn: null })),
   };

@@ -14,6 +14,7 @@ import { getInstructor } from '../../records/staff/instructorRepository';
 import { openBooks } from './books';
 import type { Books, Reading } from './books';
 import { listChanges, presentChange } from './changes';
+import type { ChangesReader } from './changes';
 import { describerOf } from './describe';
 import { draftOf, outcomesOf } from './draft';
 import type { Draft } from './draft';
@@ -148,11 +149,11 @@ export async function readChanges(
   view: Reading,
   { month, instructorId }: StatementKey,
   request: PageRequest,
-  isOperator: boolean,
+  reader: ChangesReader,
 ): Promise<Page<ChangeView>> {
   const { db, facility } = view;
   await getInstructor(db, facility.id, instructorId);
-  const changes = await listChanges(db, facility, month, instructorId, isOperator);
+  const changes = await listChanges(db, facility, month, instructorId, reader);
   const { items, nextCursor } = slicePage(changes, request);
   return { items: await presentAll(currentNames(view), items, presentChange), nextCursor };
 }

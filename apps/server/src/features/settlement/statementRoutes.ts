@@ -93,7 +93,12 @@ export const statementRoutes = [
     query: z.object(pageFields),
     response: pageOf(changeView),
     handle: (request) =>
-      readingOwn(request, (view, key) => readChanges(view, key, request.query, request.actor.isOperator)),
+      readingOwn(request, (view, key) =>
+        readChanges(view, key, request.query, {
+          isOperator: request.actor.isOperator,
+          words: request.context.words,
+        }),
+      ),
   }),
   route({
     method: 'GET',

@@ -1,9 +1,7 @@
-import { formatContact } from '@facility/domain/contact';
 import { withRateNames } from '@facility/domain/payRules/names';
 import { standingOf } from '@facility/domain/payRules/story';
 import { hasLeft } from '@facility/domain/staff';
 import { SPORTS } from '@facility/domain/vocabulary';
-import { ENGLISH } from '@facility/domain/words/index';
 import { dayAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -17,11 +15,12 @@ import { listClassTypeRows } from '../../records/catalog/repository';
 import { listPayPlans } from '../../records/pay/ruleRepository';
 import { getInstructor, listInstructors } from '../../records/staff/instructorRepository';
 import { inNameOrder } from '../../records/staff/nameOrder';
+import { shownContact } from '../../http/shownFields';
 
 export const instructorView = z.object({
   id: z.string(),
   name: z.string(),
-  contact: z.string().nullable(),
+  contact: shownContact.nullable(),
   isYou: z.boolean(),
   sports: z.array(z.enum(SPORTS)),
   bio: z.string(),
@@ -43,7 +42,7 @@ export const toInstructorView = (
 ): InstructorView => ({
   id: row.id,
   name: row.name,
-  contact: actor.isFrontDesk ? null : row.contact && formatContact(row.contact),
+  contact: actor.isFrontDesk ? null : row.contact,
   isYou: row.id === actor.instructorId || row.userId === actor.userId,
   sports: fromJson(row.sports),
   bio: row.bio,
@@ -82,7 +81,7 @@ export async function readInstructors(
         rules.filter(({ standing }) => standing === wanted),
       );
       const pay = (current.length > 0 ? current : upcoming).map(({ shown }) =>
-        ENGLISH.payRules.rateSentence(withRateNames(shown.rate, lists), currency),
+        context.words.payRules.rateSentence(withRateNames(shown.rate, lists), currency),
       );
       return { ...toInstructorView(context, actor, row), pay };
     });

@@ -1,6 +1,4 @@
-import { formatContact } from '@facility/domain/contact';
 import { conflict, found } from '@facility/domain/refusal';
-import { ENGLISH } from '@facility/domain/words/index';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
@@ -11,13 +9,14 @@ import type { StaffActor } from '../../http/access';
 import { insertManager, listManagers, setDeskOnly, takeManager } from '../../records/staff/managerRepository';
 import { writeStaff } from './payRules/editRules';
 import { assertNotAmong, readStaffContact } from './staffContact';
+import { shownBy, shownContact } from '../../http/shownFields';
 
 const MAX_MANAGERS = 100;
 
 export const managerView = z.object({
   id: z.string(),
-  name: z.string(),
-  contact: z.string().nullable(),
+  name: shownBy((name, { words }) => name || words.people.formerOwner),
+  contact: shownContact.nullable(),
   isYou: z.boolean(),
   /** They work the front desk. */
   deskOnly: z.boolean(),
@@ -31,8 +30,8 @@ const toManagerView = (
   { id, name, contact, userId, deskOnly, offeredAt }: Row<'managers'>,
 ): ManagerView => ({
   id,
-  name: name || ENGLISH.people.formerOwner,
-  contact: contact && formatContact(contact),
+  name,
+  contact,
   isYou: id === actor.managerId || userId === actor.userId,
   deskOnly: deskOnly === 1,
   offered: offeredAt !== null,

@@ -67,13 +67,13 @@ export const walletRoutes = [
     summary: 'Each step of a pass, with who took it and the session taken or returned, latest first',
     query: page,
     response: pageOf(entryView),
-    async handle({ context: { database }, actor: { userId }, params: { membershipId }, query }) {
+    async handle({ context: { database, words }, actor: { userId }, params: { membershipId }, query }) {
       const { memberId, facilityId } = await getOwnPass(database.db, userId, membershipId);
       const facility = await getFacility(database.db, facilityId);
       return readActivity(
         database.db,
         { memberId, membershipId },
-        { facility, isStaff: false, userId },
+        { facility, isStaff: false, words, userId },
         query,
       );
     },

@@ -64,7 +64,7 @@ export async function requestCode(context: Context, contact: Contact, address: s
     { ...hashesOf(context, contact, address, code), expiresAt: clock.now() + CODE_LIFETIME },
     clock.now(),
   );
-  await codeSender.send(contact, code).catch(async (error: SendFailure) => {
+  await codeSender.send(contact, code, context.words).catch(async (error: SendFailure) => {
     // Or whoever tried again, as they were told to, would still be shut out once the sender is back.
     if (!error.mayHaveLeft) await uncountAttempt(context, requestsForContact);
     throw error;

@@ -10,7 +10,15 @@ export const findDeletedAccount = preparedRow((db, userId: string) =>
 export async function eraseAccount(tx: Tx, userId: string, now: Instant): Promise<void> {
   await tx
     .updateTable('users')
-    .set({ name: '', phone: null, email: null, kioskPhone: null, availability: '[]', deletedAt: now })
+    .set({
+      name: '',
+      phone: null,
+      email: null,
+      kioskPhone: null,
+      availability: '[]',
+      locale: null,
+      deletedAt: now,
+    })
     .where('id', '=', userId)
     .execute();
   // Afterwards, since that waited for any sign-in under way.

@@ -1,4 +1,5 @@
 import { ACTIVITY_SUBJECTS, subjectOf, wordActivity } from '@facility/domain/words/activity';
+import type { Words } from '@facility/domain/words/index';
 import { localTimeAt } from '@facility/domain/zones';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
@@ -35,6 +36,7 @@ export type EntryView = z.infer<typeof entryView>;
 export interface Audience {
   facility: { id: string; timeZone: string };
   isStaff: boolean;
+  words: Words;
   /** A member who reads their own history. */
   userId?: string;
 }
@@ -66,7 +68,7 @@ export async function wordEntries(
   entries: AuthoredEntry[],
   audience: Audience,
 ): Promise<EntryView[]> {
-  const { facility, isStaff } = audience;
+  const { facility, isStaff, words } = audience;
   const nameOf = await instructorNamesAt(db, [facility.id]);
   return (isStaff ? await nameOtherHolders(db, entries) : entries).map((entry) => {
     const { id, what, subjectId, membershipId, sessions, authorName, at } = entry;
@@ -75,7 +77,7 @@ export async function wordEntries(
       subject: subjectOf(what),
       subjectId,
       kind: what.code,
-      summary: wordActivity(what, { nameOf, isStaff }),
+      summary: wordActivity(what, { nameOf, isStaff }, words),
       membershipId,
       sessions,
       by: whoDidIt(entry, audience),

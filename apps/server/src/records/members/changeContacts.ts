@@ -1,4 +1,4 @@
-import { formatContact, parseContact } from '@facility/domain/contact';
+import { parseContact, spellingsOf } from '@facility/domain/contact';
 import { parseContactOfKind } from '@facility/domain/contactOfKind';
 import { conflict } from '@facility/domain/refusal';
 import { MAX_CONTACTS } from '@facility/domain/textLimits';
@@ -43,7 +43,7 @@ function contactsToRemove(held: string[], typed: string[], input: ContactChanges
     // One that is held is not parsed: it may have been saved when numbers were checked less strictly.
     return input.removeContacts.map(
       (contact) =>
-        held.find((one) => [one, formatContact(one)].includes(contact)) ??
+        held.find((one) => spellingsOf(one).includes(contact)) ??
         parseContact(contact, input.country, 'removeContacts').value,
     );
   }

@@ -14,6 +14,7 @@ export interface ProfileChanges {
   /** Empty removes it. */
   kioskPhone?: string;
   country?: string;
+  locale?: string;
 }
 
 /** Takes a transaction, since checkout asks for a missing name or kiosk number too. */
@@ -23,6 +24,12 @@ export async function changeProfile(tx: Tx, userId: string, changes: ProfileChan
   const typed = changes.kioskPhone;
   const kioskPhone = typed === '' ? null : typed && parsePhone(typed, changes.country, 'kioskPhone');
   const availability = changes.availability && toJson(changes.availability);
-  await updateUser(tx, userId, { name: changes.name, role: changes.role, kioskPhone, availability });
+  await updateUser(tx, userId, {
+    name: changes.name,
+    role: changes.role,
+    locale: changes.locale,
+    kioskPhone,
+    availability,
+  });
   await followProfile(tx, before, await getUser(tx, userId));
 }

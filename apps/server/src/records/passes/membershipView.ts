@@ -9,11 +9,11 @@ import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { fromJson } from '../../database/tables/columns';
 import { day } from '../../http/fields';
-import { shownName } from '../members/shownName';
 import { madeUpOf } from './closureDays';
 import { listFreezes } from './repository';
 import { listClassLabels, listShownPasses } from './viewRepository';
 import type { MembershipSelection } from './viewRepository';
+import { shownName } from '../../http/shownFields';
 
 /** A pass as its holder and the desk both see it. */
 export const membershipView = z
@@ -63,10 +63,10 @@ export const deskMembershipView = membershipView
     /** The closed days that its last day makes up for. */
     madeUp: z.array(z.object({ startsOn: day, endsOn: day })),
     actions: z.array(z.enum(PASS_ACTIONS)),
-    memberName: z.string(),
+    memberName: shownName,
     /** The names of the members at the other end of a transfer. */
-    transferredTo: z.string().nullable(),
-    transferredFrom: z.string().nullable(),
+    transferredTo: shownName.nullable(),
+    transferredFrom: shownName.nullable(),
   })
   .meta({ id: 'DeskMembership' });
 
@@ -109,9 +109,6 @@ export async function readMemberships(
         madeUp: use.madeUp,
         facilityClosed: pass.closedAt !== null,
         refundableBookingId: isRefundable ? pass.ticketBookingId : null,
-        memberName: shownName(pass.memberName),
-        transferredTo: pass.transferredTo === null ? null : shownName(pass.transferredTo),
-        transferredFrom: pass.transferredFrom === null ? null : shownName(pass.transferredFrom),
         today,
         status: membershipStatus(pass, freezes, today),
         remainingDays: pass.state === 'active' ? daysLeftFrom(today, pass, use) : 0,

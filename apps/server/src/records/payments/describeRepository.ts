@@ -1,6 +1,5 @@
 import type { Db } from '../../database/database';
 import type { JobSubject } from '../jobs/handler';
-import { shownName } from '../members/shownName';
 
 export async function describePayment(db: Db, { subjectId }: { subjectId: string }): Promise<JobSubject> {
   const { passName, amount, ...member } = await db
@@ -9,5 +8,5 @@ export async function describePayment(db: Db, { subjectId }: { subjectId: string
     .select(['passName', 'amount', 'members.id', 'members.name'])
     .where('payments.id', '=', subjectId)
     .executeTakeFirstOrThrow();
-  return { name: passName, amount, member: { ...member, name: shownName(member.name) } };
+  return { name: passName, amount, member };
 }

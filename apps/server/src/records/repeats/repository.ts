@@ -1,5 +1,5 @@
 import type { Instant } from '@facility/domain/calendar';
-import { formatContact } from '@facility/domain/contact';
+import { spellingsOf } from '@facility/domain/contact';
 import { sql } from 'kysely';
 import { hash } from 'node:crypto';
 import type { Db, Tx } from '../../database/database';
@@ -81,10 +81,7 @@ async function tracesOf(db: Db, userId: string): Promise<string[]> {
     .select('contact')
     .where('opensWith', 'in', signIns)
     .execute();
-  const contacts = [...new Set([...signIns, ...shown.map(({ contact }) => contact)])].flatMap((value) => [
-    value,
-    formatContact(value),
-  ]);
+  const contacts = [...new Set([...signIns, ...shown.map(({ contact }) => contact)])].flatMap(spellingsOf);
   return [userId, ...records.map(({ id }) => id), ...contacts];
 }
 

@@ -10,6 +10,7 @@ import { frontDesk } from './frontDesk';
 import { imports } from './imports';
 import { jobs } from './jobs';
 import { joining } from './joining';
+import { locales } from './locales';
 import { lockedVersions } from './lockedVersions';
 import { memberNotes } from './memberNotes';
 import { memberStatus } from './memberStatus';
@@ -64,4 +65,5 @@ export const format2: Step[] = [
   ...sessionTallies,
   ...payPages,
   ...cancelledReviews,
+  ...locales,
 ];

@@ -18,6 +18,7 @@ export type PdfPart = { classes: TaughtClass[] } | { payments: PaymentView[] };
 export interface PdfOrder {
   format: 'pdf';
   facilityName: string;
+  locale: string;
   statement: StatementView;
 }
 

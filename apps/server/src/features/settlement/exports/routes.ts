@@ -1,4 +1,4 @@
-import { ENGLISH } from '@facility/domain/words/index';
+import type { Words } from '@facility/domain/words/index';
 import { z } from 'zod';
 import { assertOwnOrOperator } from '../../../http/access';
 import { route } from '../../../http/route';
@@ -11,14 +11,15 @@ import { writeSheets } from './sheets';
 import { payoutColumns, periodColumns } from './tables';
 import { monthSheets } from './workbook';
 import { writeStatementPdf } from './writeStatementPdf';
+import { wordsOf } from '../../../records/facilities/language';
 
 const MONTH = '/facilities/:facilityId/settlement/:month';
 
-async function writeTables(format: 'xlsx' | 'csv', contents: Contents): Promise<Buffer> {
+async function writeTables(words: Words, format: 'xlsx' | 'csv', contents: Contents): Promise<Buffer> {
   const { statements, currency, lockedOn } = contents;
-  if (format === 'xlsx') return writeSheets(monthSheets(ENGLISH, contents), lockedOn);
+  if (format === 'xlsx') return writeSheets(monthSheets(words, contents), lockedOn);
   return writeCsv(
-    [...payoutColumns(ENGLISH, statements), ...periodColumns(ENGLISH, currency)],
+    [...payoutColumns(words, statements), ...periodColumns(words, currency)],
     statements,
     currency,
   );
@@ -40,7 +41,11 @@ export const exportRoutes = [
         return fileReply(`statements-${month}`, format, stream);
       }
       const contents = await monthContents(db, actor.facility, month);
-      return fileReply(`settlement-${month}`, format, await writeTables(format, contents));
+      return fileReply(
+        `settlement-${month}`,
+        format,
+        await writeTables(wordsOf(actor.facility), format, contents),
+      );
     },
   }),
   route({
@@ -54,7 +59,9 @@ export const exportRoutes = [
       assertOwnOrOperator(actor, instructorId);
       const contents = await statementContents(context.database.db, actor.facility, month, instructorId);
       const bytes =
-        format === 'pdf' ? await writeStatementPdf(contents) : await writeTables(format, contents);
+        format === 'pdf'
+          ? await writeStatementPdf(contents, actor.facility)
+          : await writeTables(wordsOf(actor.facility), format, contents);
       return fileReply(statementStem(contents.statements[0]), format, bytes);
     },
   }),

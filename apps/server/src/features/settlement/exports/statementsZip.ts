@@ -53,7 +53,10 @@ export async function streamStatementsZip(db: Db, facility: Facility, month: Mon
   const { instructors, lock } = await lockedOverview(db, facility, month);
   async function write({ instructorId }: { instructorId: string }): Promise<NamedFile> {
     const contents = await statementContents(db, facility, month, instructorId);
-    return { stem: statementStem(contents.statements[0]), bytes: await writeStatementPdf(contents) };
+    return {
+      stem: statementStem(contents.statements[0]),
+      bytes: await writeStatementPdf(contents, facility),
+    };
   }
   const files: AsyncIterable<NamedFile> = Readable.from(instructors).map(write, { concurrency: 2 });
   return Readable.from(zipped(files, lock.day), { objectMode: false });

@@ -58,9 +58,11 @@ export const lineColumns = ({ files: { columns }, pay }: Words): Column<Statemen
   text(columns.basis, 70, ({ statement, line }) => pay.lineWords(line, statement).basis),
 ];
 
-export const classColumns = ({ files, pay }: Words): Column<TaughtClass>[] => [
+export const classColumns = ({ files, pay, formats }: Words): Column<TaughtClass>[] => [
   day(files.columns.day),
-  text(files.columns.time, 15, (row) => `${row.startTime}–${row.endTime}`),
+  text(files.columns.time, formats.timeRange('11:30', '12:30').length + 4, (row) =>
+    formats.timeRange(row.startTime, row.endTime),
+  ),
   text(files.columns.class, 22, (row) => row.className),
   count(files.columns.minutes, (row) => row.minutes),
   count(files.columns.attended, (row) => row.attended),

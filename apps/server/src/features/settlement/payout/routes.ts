@@ -1,4 +1,3 @@
-import { ENGLISH } from '@facility/domain/words/index';
 import { z } from 'zod';
 import { assertOwnOrOperator } from '../../../http/access';
 import { because, day, done, DONE, id, line, signedAmount } from '../../../http/fields';
@@ -11,6 +10,7 @@ import { readBankAccount, setBankAccount } from './bankAccount';
 import { readTransfers } from './readTransfers';
 import { readYear } from './readYear';
 import { bankAccountView, transfersView, yearView } from './schemas';
+import { wordsOf } from '../../../records/facilities/language';
 
 const MONTH = '/facilities/:facilityId/settlement/:month';
 const ADVANCES = `${MONTH}/statements/:instructorId/advances`;
@@ -96,10 +96,14 @@ export const payoutRoutes = [
     summary: 'What is still to transfer for a locked month, as a file for the bank',
     query: tableFormat,
     response: 'file',
-    handle: async ({ context, params, query: { format } }) => {
+    handle: async ({ context, actor, params, query: { format } }) => {
       const { month } = params;
       const transfers = await reading(context, params, (view) => readTransfers(view, month));
-      return fileReply(`transfers-${month}`, format, await writeTransfers(ENGLISH, format, month, transfers));
+      return fileReply(
+        `transfers-${month}`,
+        format,
+        await writeTransfers(wordsOf(actor.facility), format, month, transfers),
+      );
     },
   }),
   route({
@@ -118,9 +122,13 @@ export const payoutRoutes = [
     summary: 'The locked pay of this month’s calendar year, as a file for the accountant',
     query: tableFormat,
     response: 'file',
-    handle: async ({ context, params, query: { format } }) => {
+    handle: async ({ context, actor, params, query: { format } }) => {
       const summary = await reading(context, params, (view) => readYear(view, params.month));
-      return fileReply(`pay-${summary.year}`, format, await writeYear(ENGLISH, format, summary));
+      return fileReply(
+        `pay-${summary.year}`,
+        format,
+        await writeYear(wordsOf(actor.facility), format, summary),
+      );
     },
   }),
 ];

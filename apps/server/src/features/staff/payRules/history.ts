@@ -70,11 +70,16 @@ export async function recordRateChanges(
 }
 
 export async function readPayHistory(
-  { database: { db } }: Context,
+  { database: { db }, words }: Context,
   actor: StaffActor,
   instructorId: string,
   request: PageRequest,
 ): Promise<Page<EntryView>> {
   await reachInstructor(db, actor, instructorId);
-  return readActivity(db, { subjectId: instructorId }, { facility: actor.facility, isStaff: true }, request);
+  return readActivity(
+    db,
+    { subjectId: instructorId },
+    { facility: actor.facility, isStaff: true, words },
+    request,
+  );
 }

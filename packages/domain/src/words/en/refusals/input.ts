@@ -13,6 +13,7 @@ export const input = {
   'invalidInput.key': 'An idempotency key is 8 to 64 letters, digits or dashes.',
   'invalidInput.last4': 'Enter the last four digits of your phone number.',
   'invalidInput.lineId': 'That is not the id of a line.',
+  'invalidInput.locale': 'Give a tag in English or Korean, such as en-US or ko-KR.',
   'invalidInput.midnight': 'A session starts by 23:59.',
   'invalidInput.month': 'Give a month from 2000 to 2099, as YYYY-MM.',
   'invalidInput.noClass': 'Choose at least one class.',

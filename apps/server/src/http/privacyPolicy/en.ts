@@ -1,13 +1,13 @@
 // People rely on this being true. Change it with whatever stores, shows or sends something new about a person.
 
-export const PRIVACY_INTRO =
+const intro =
   'Facility Booking keeps your bookings and passes on the server that you sign in to. It shows no advertising, and does not track you across other apps or sites.';
 
-export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
+const sections: { title: string; points: string[] }[] = [
   {
     title: 'What the server stores',
     points: [
-      'Your account: your phone number or e-mail address, and the name, check-in number and free times that you give.',
+      'Your account: your phone number or e-mail address, and the name, check-in number and free times that you give, and your app’s language, region and clock.',
       'Each facility’s record of you: your name and contacts, passes, bookings, attendance, payments, level, mileage and coupons. A facility can make such a record before you have an account.',
       'What was done to each of your bookings, passes and payments, when, and from which account.',
       'Your reviews, inquiries and reports, the messages that you were sent, which of them and which notices you have read, whether you turned messages off, which records you said are yours, and which facilities you left.',
@@ -56,3 +56,5 @@ export const PRIVACY_SECTIONS: { title: string; points: string[] }[] = [
     ],
   },
 ];
+
+export const policy = { title: 'Privacy policy', intro, sections };

@@ -1,0 +1,3 @@
+import { policy as english } from './en';
+
+export const policy: typeof english = english;
