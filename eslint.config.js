@@ -59,6 +59,20 @@ const UNTRANSLATED_TEXT = [
   'JSXAttribute[name.name=/^(label|title|placeholder|accessibilityLabel|accessibilityHint|aria-label)$/] > Literal[value=/[A-Za-z]{2}/]',
 ].map((selector) => ({ selector, message: 'Put the text in src/locales and show it with t().' }));
 
+const TIME_NAME = '/^(time|(start|end|opens|closes)Time)$/';
+const CLOCK_TIME = `:matches(Identifier[name=${TIME_NAME}], MemberExpression[property.name=${TIME_NAME}])`;
+const UNFORMATTED = [
+  `:matches(JSXElement, JSXAttribute[name.name!=${TIME_NAME}]) > JSXExpressionContainer > ${CLOCK_TIME}`,
+  `:matches(TemplateLiteral, ArrayExpression) > ${CLOCK_TIME}`,
+  `Property[key.name=/^(label|value|title|detail)$/] > ${CLOCK_TIME}.value`,
+  `CallExpression[callee.name='t'] > ObjectExpression > Property > ${CLOCK_TIME}.value`,
+  'CallExpression[callee.property.name=/^toLocale(Date|Time)String$/]',
+  "MemberExpression[object.name='Intl'][property.name='DateTimeFormat']",
+].map((selector) => ({
+  selector,
+  message: 'Show days and times through the formats, which follow the reader.',
+}));
+
 const SCROLLER_THAT_TAKES_TAPS = {
   selector:
     "JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList|FieldScroller)$/]:not(:has(> JSXAttribute[name.name='keyboardShouldPersistTaps']))",
@@ -105,7 +119,7 @@ export default defineConfig(
       // A schema and its type may share a name; tsc reports true redeclarations.
       '@typescript-eslint/no-redeclare': 'off',
       // Metro takes pictures, fonts and WebAssembly through require().
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|webp|ttf|wasm)$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|webp|ttf|woff2|wasm)$'] }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
@@ -131,6 +145,11 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...WALL_CLOCK] },
   },
   {
+    files: ['packages/domain/src/words/**/*.ts'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...WALL_CLOCK, ...UNFORMATTED] },
+  },
+  {
     files: ['apps/server/src/{features,records}/**/*.ts'],
     ignores: [...TESTS, '**/*{r,R}epository.ts', '**/repository/**'],
     rules: { 'no-restricted-syntax': ['error', ...WALL_CLOCK, ...SQL] },
@@ -139,7 +158,7 @@ export default defineConfig(
     files: ['apps/mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
-      'no-restricted-syntax': ['error', SCROLLER_THAT_TAKES_TAPS, ...UNTRANSLATED_TEXT],
+      'no-restricted-syntax': ['error', SCROLLER_THAT_TAKES_TAPS, ...UNTRANSLATED_TEXT, ...UNFORMATTED],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { paths: APP_IMPORTS, patterns: [PERMISSION_MODULES] },

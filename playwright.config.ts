@@ -14,7 +14,8 @@ export default defineConfig({
   use: {
     launchOptions,
     viewport: PHONE,
-    locale: 'en-US',
+    // A device in the United States with its 24-hour switch on. e2e/languages.spec.ts has the others.
+    locale: 'en-US-u-hc-h23',
     timezoneId: 'Asia/Seoul',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

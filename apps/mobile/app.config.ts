@@ -16,13 +16,15 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#7C3AED' },
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', lang: 'en' },
+  // What iOS says when it asks for a permission. Android words its own prompts.
+  locales: { ko: './src/locales/ko/phonePrompts.json' },
   // The paths in tsconfig.json point at type declarations, which Metro must not follow.
   experiments: { tsconfigPaths: false },
   plugins: [
     './plugins/buildProperties.js',
     './plugins/optionalPermissions.js',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_DARK }],
   ],
 };

@@ -6,8 +6,8 @@ const config = getDefaultConfig(__dirname);
 // The address is written into the code, and a cached file would still hold an earlier build's.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
-// The web QR decoder is served by us, not by a CDN.
-config.resolver.assetExts.push('wasm');
+// The web's QR decoder and Hangul font are served by us, not by a CDN.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 // Paper asks for an icon font, though none of its parts that we use draws an icon. react-native-calendars asks
 // for moment only for a prop type.

@@ -12,6 +12,7 @@ import { watchConnectivity } from './api/connectivity';
 import { queryClient } from './api/queryClient';
 import { DialogHost } from './components/dialogs/DialogHost';
 import { KeyboardProvider } from './components/keyboard';
+import { followDevice, useLanguage } from './locales/language';
 import { Entrance } from './navigation/Entrance';
 import { ReminderHost } from './notifications/ReminderHost';
 import { PaymentStrip } from './screens/Booking/PaymentStrip';
@@ -19,11 +20,13 @@ import { Themed } from './theme/Themed';
 
 void SplashScreen.preventAutoHideAsync();
 watchConnectivity();
+followDevice();
 
 export function App(): ReactNode {
   const [fontsLoaded, fontError] = useFonts({ Montserrat_600SemiBold, Outfit_400Regular, Poppins_700Bold });
   // A browser swaps the fonts in when they arrive.
-  const isReady = fontsLoaded || fontError !== null || Platform.OS === 'web';
+  const hasFonts = fontsLoaded || fontError !== null || Platform.OS === 'web';
+  const isReady = useLanguage((language) => language.isReady) && hasFonts;
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

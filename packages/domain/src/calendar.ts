@@ -59,12 +59,3 @@ export const clockTimeOf = (minutes: number): ClockTime =>
 
 /** Back-to-back spans do not overlap. */
 export const overlaps = (a: Span, b: Span): boolean => a.startsAt < b.endsAt && b.startsAt < a.endsAt;
-
-const MONTH_NAME = new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric', timeZone: 'UTC' });
-
-/** "September 2026". */
-export const formatMonth = (month: Month): string => MONTH_NAME.format(utcMidnight(firstDayOf(month)));
-
-/** "Sep 1, 2026". */
-export const formatDate = (day: Day): string =>
-  `${formatMonth(monthOf(day)).slice(0, 3)} ${Number(day.slice(8))}, ${day.slice(0, 4)}`;

@@ -27,12 +27,15 @@ export function dayFormat(locale: Locale, options: Intl.DateTimeFormatOptions): 
   };
 }
 
-function usualClock(locale: Locale): 12 | 24 {
-  // Plain English is read all over the world, and the 24-hour clock cannot be misread.
-  if (locale.language === 'en' && !locale.region) return 24;
-  const hour = new Intl.DateTimeFormat(intlTag(locale), { hour: 'numeric', timeZone: 'UTC' });
+/** The clock that is usual for a language tag. */
+export function clockOf(tag: string): 12 | 24 {
+  const hour = new Intl.DateTimeFormat(tag, { hour: 'numeric', timeZone: 'UTC' });
   return hour.format(Date.UTC(2001, 0, 1, 13)).includes('13') ? 24 : 12;
 }
+
+// Plain English is read all over the world, and the 24-hour clock cannot be misread.
+const usualClock = (locale: Locale): 12 | 24 =>
+  locale.language === 'en' && !locale.region ? 24 : clockOf(intlTag(locale));
 
 // Fixed here, because the spaces and words that `Intl` puts in a time differ from one engine to the next.
 const HALF_DAYS: Record<Language, { names: [string, string]; comeFirst: boolean }> = {

@@ -1,8 +1,11 @@
-import { useEffect } from 'react';
+import { tagOf } from '@facility/domain/locale';
+import { useEffect, useRef } from 'react';
+import { useShown } from '../locales/shown';
 import { endSession, setProfile, startSession, useSession, type Profile } from '../session/store';
 import { api, dataOf } from './client';
 import { useApiMutation, useApiQuery, type Query, type Write } from './hooks';
 import type { Body, Reply } from './types';
+import { newKey } from './unanswered';
 
 const PROFILE_REFRESH_MS = 5 * 60_000;
 
@@ -16,6 +19,20 @@ export function useProfileSync(): Query<Profile> {
   const query = useApiQuery(['me'], () => api.GET('/me'), { refetchInterval: PROFILE_REFRESH_MS });
   useEffect(() => query.data && setProfile(query.data), [query.data]);
   return query;
+}
+
+/** Tells the server how to write to this person. Once for each start or change, so that two devices do not take turns. */
+export function useLocaleSync(saved: Profile['locale'] | undefined): void {
+  const locale = useShown(({ formats }) => tagOf(formats.locale));
+  const told = useRef<string>(undefined);
+  useEffect(() => {
+    if (saved === undefined || told.current === locale) return;
+    const isKnown = told.current === undefined && saved === locale;
+    told.current = locale;
+    // With a key of its own, so that a lost answer is not reported as something that the user sent.
+    const headers = { 'idempotency-key': newKey() };
+    if (!isKnown) api.PATCH('/me', { body: { locale }, headers }).catch(() => (told.current = undefined));
+  }, [saved, locale]);
 }
 
 /** For a write whose next step needs the new profile, such as opening a facility that was just created. */

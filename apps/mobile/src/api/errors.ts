@@ -1,5 +1,6 @@
 import { Refusal } from '@facility/domain/refusal';
 import { t } from 'i18next';
+import { words } from '../locales/words';
 
 interface ErrorBody {
   code: string;
@@ -48,8 +49,10 @@ export const isRefusal = (error: unknown): boolean =>
 export const isKeyTaken = (error: unknown): error is ApiError =>
   hasCode(error, 'keyReused') || hasCode(error, 'alreadySaved');
 
-export const messageOf = (error: unknown): string =>
-  error instanceof ApiError || error instanceof Refusal ? error.message : t('common.unexpected');
+export function messageOf(error: unknown): string {
+  if (error instanceof Refusal) return error.wordedIn(words);
+  return error instanceof ApiError ? error.message : t('common.unexpected');
+}
 
 export function fieldOf(error: unknown): string | undefined {
   if (error instanceof Refusal) return error.extras.field;

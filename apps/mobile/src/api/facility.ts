@@ -3,6 +3,7 @@ import { api } from './client';
 import { useApiMutation, useApiQuery, type Query, type Write } from './hooks';
 import type { ScheduleOutcome } from './schedule';
 import type { Body, ItemOf, Reply } from './types';
+import { words } from '../locales/words';
 
 const SETUP = '/facilities/{facilityId}/setup';
 const CLOSE = '/facilities/{facilityId}/close';
@@ -20,7 +21,9 @@ const useParams = (): { path: { facilityId: string } } => ({
 });
 
 export const useTimeZones = (): Query<{ items: ItemOf<'/time-zones'>[] }> =>
-  useApiQuery(['timeZones'], () => api.GET('/time-zones'), { staleTime: 'static' });
+  useApiQuery(['timeZones', words.formats.locale.language], () => api.GET('/time-zones'), {
+    staleTime: 'static',
+  });
 
 export const useCreateFacility = (): Write<Body<'/facilities'>, FacilitySetup> =>
   useApiMutation((body) => api.POST('/facilities', { body }));

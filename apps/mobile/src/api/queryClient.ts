@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { useShown } from '../locales/shown';
 import { onSignOut } from '../session/store';
 
 // With `networkMode: 'always'` a request fails at once offline. The default would pause it and replay it later.
@@ -10,3 +11,6 @@ export const queryClient = new QueryClient({
 });
 
 onSignOut(() => queryClient.clear());
+
+// The server words its answers for the reader.
+useShown.subscribe(() => void queryClient.invalidateQueries());

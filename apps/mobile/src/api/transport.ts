@@ -1,3 +1,5 @@
+import { tagOf } from '@facility/domain/locale';
+import { words } from '../locales/words';
 import { endSession, renewTokens, updateKiosk, useSession, type Tokens } from '../session/store';
 import { apiUrl } from './address';
 import { ApiError, errorFrom, hasCode, offlineError } from './errors';
@@ -23,7 +25,7 @@ async function attempt<Result>(
   read: Reader<Result>,
   token?: string,
 ): Promise<Result> {
-  const headers: Record<string, string> = {};
+  const headers: Record<string, string> = { 'accept-language': tagOf(words.formats.locale) };
   if (token) headers.authorization = `Bearer ${token}`;
   if (body) headers['content-type'] = 'application/json';
   if (key) headers['idempotency-key'] = key;

@@ -1,9 +1,10 @@
-import { addMonths, formatMonth, type Month } from '@facility/domain/calendar';
+import { addMonths, type Month } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './Button';
 import { Inline } from './layout';
 import { Text } from './Text';
+import { formatMonth } from '../locales/format';
 
 interface PeriodSwitchProps {
   title: string;

@@ -25,6 +25,7 @@ export function Text({
   return (
     <PaperText
       maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...rest}
       variant={PAPER_VARIANTS[variant]}
       style={[{ color: colors[color] }, align && { textAlign: align }, style]}

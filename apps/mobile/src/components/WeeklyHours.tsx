@@ -9,8 +9,9 @@ export function WeeklyHours({ blocks, none }: { blocks: readonly WeeklyBlock[]; 
   for (const weekday of WEEKDAYS) {
     const ranges = blocks
       .filter((block) => block.weekday === weekday)
+      .sort((a, b) => a.start.localeCompare(b.start))
       .map(({ start, end }) => formatTimeRange(start, end));
-    const hours = ranges.sort().join(', ') || none;
+    const hours = ranges.join(', ') || none;
     const run = runs.at(-1);
     if (run?.hours === hours) run.last = weekday;
     else runs.push({ first: weekday, last: weekday, hours });

@@ -4,8 +4,7 @@ import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Tappable, Text } from '../components';
-// Hermes has no Intl.DisplayNames, so the names of the countries that the server knows are listed.
-import COUNTRIES from '../locales/en/countries.json';
+import { useShown } from '../locales/shown';
 import { ViewerContext } from '../session';
 import { deviceValue, isOneOf } from '../storage/deviceValue';
 import { size, space } from '../theme';
@@ -13,13 +12,14 @@ import { PickerDialog } from './PickerDialog';
 import { TextField, type TextFieldProps } from './TextField';
 import { useField } from './useField';
 
-export const COUNTRY_OPTIONS = Object.entries(COUNTRIES).map(([value, label]) => ({ value, label }));
-const isCountry = isOneOf(Object.keys(COUNTRIES));
+export const countryOptions = (): { value: string; label: string }[] =>
+  Object.entries(useShown.getState().countries).map(([value, label]) => ({ value, label }));
+const isCountry = isOneOf(Object.keys(useShown.getState().countries));
 const lastChosen = deviceValue('contact.country', isCountry);
 
-/** The one last chosen on this device, or else the device's own. */
-const startingCountry = (): string =>
-  lastChosen.read() ??
+/** The one last chosen on this device, or else the device's own. A saved number is shown as the device's country writes it. */
+const startingCountry = (isBlank: boolean): string =>
+  (isBlank ? lastChosen.read() : undefined) ??
   getLocales()
     .map((locale) => locale.regionCode)
     .find(isCountry) ??
@@ -42,11 +42,12 @@ export function ContactField<Values extends FieldValues>(props: ContactFieldProp
   const [open, setOpen] = useState(false);
   const { value: country, change } = useField<string, Values>({ form: field.form, name: countryName });
   const typed = String(useWatch({ control: field.form.control, name: field.name }) ?? '');
+  const isBlank = typed === '';
   const { resetField } = field.form;
   useEffect(() => {
     if (country === null)
-      resetField(countryName, { defaultValue: (deskCountry ?? startingCountry()) as never });
-  }, [country, countryName, deskCountry, resetField]);
+      resetField(countryName, { defaultValue: (deskCountry ?? startingCountry(isBlank)) as never });
+  }, [country, countryName, deskCountry, isBlank, resetField]);
 
   return (
     <>
@@ -75,7 +76,7 @@ export function ContactField<Values extends FieldValues>(props: ContactFieldProp
       {open && (
         <PickerDialog
           title={t('forms.country')}
-          options={COUNTRY_OPTIONS}
+          options={countryOptions()}
           chosen={country ? [country] : []}
           onClose={() => setOpen(false)}
           onPick={(picked) => {

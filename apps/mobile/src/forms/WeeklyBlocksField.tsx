@@ -6,9 +6,9 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, Inline, Input, Panel, Stack, Text } from '../components';
-import { formatWeekday, WEEKDAYS } from '../locales';
+import { formatTime, formatWeekday, WEEKDAYS } from '../locales';
 import { size, space } from '../theme';
-import { TIME_INPUT_MODE } from './dateFields';
+import { timeInputMode } from './dateFields';
 import { Field, FieldNote } from './Field';
 import { tryParse } from './ParsedField';
 import { useField, type FieldProps } from './useField';
@@ -63,17 +63,19 @@ export function WeeklyBlocksField<Values extends FieldValues>(props: FieldProps<
 
   function timeInput(block: WeeklyBlock, edge: Edge): ReactNode {
     const index = blocks.indexOf(block);
+    const read = readTime(block, edge).value;
+    const shown = read ? formatTime(read) : block[edge];
     return (
       <Stack grow style={styles.time}>
         <Input
           label={t(edge === 'start' ? 'forms.blocks.from' : 'forms.blocks.until', {
             weekday: formatWeekday(block.weekday),
           })}
-          inputMode={TIME_INPUT_MODE}
+          inputMode={timeInputMode()}
           maxLength={12}
           selectTextOnFocus
           style={styles.digits}
-          value={typing?.index === index && typing.edge === edge ? typing.text : block[edge]}
+          value={typing?.index === index && typing.edge === edge ? typing.text : shown}
           onBlur={() => setTyping(undefined)}
           onChangeText={(text) => {
             setTyping({ index, edge, text });

@@ -6,7 +6,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Dialog, IconButton, MonthGrid, MonthSwitch } from '../components';
-import { formatDay } from '../locales';
+import { formatDay, formatTime, words } from '../locales';
 import { useToday } from '../session';
 import { space } from '../theme';
 import { ParsedField } from './ParsedField';
@@ -92,18 +92,19 @@ export function DateField<Values extends FieldValues>({
   );
 }
 
-/** A phone's number pad has no colon, but "930" is read as 09:30. */
-export const TIME_INPUT_MODE = Platform.OS === 'web' ? 'text' : 'numeric';
+/** A phone's number pad has no colon, but "930" is read as 09:30. A 12-hour clock needs letters. */
+export const timeInputMode = (): 'text' | 'numeric' =>
+  Platform.OS !== 'web' && words.formats.locale.clock === 24 ? 'numeric' : 'text';
 
 export function TimeField<Values extends FieldValues>(field: FieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   return (
     <ParsedField
       {...field}
-      inputMode={TIME_INPUT_MODE}
-      placeholder={t('forms.timeFormat')}
+      inputMode={timeInputMode()}
+      placeholder={formatTime('10:00').replace('10:00', t('forms.timeFormat'))}
       parse={(text) => parseClockTime(text, 'start')}
-      print={String}
+      print={formatTime}
     />
   );
 }

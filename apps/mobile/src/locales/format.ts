@@ -9,19 +9,28 @@ import {
   type Day,
   type Month,
 } from '@facility/domain/calendar';
+import { dayFormat as dayFormatIn } from '@facility/domain/formats';
+import type { Locale } from '@facility/domain/locale';
 import { t } from 'i18next';
+import { words } from './words';
 
 export const FIRST_WEEKDAY = 1;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
-// A day is formatted as midnight UTC, so the device's zone cannot move it.
+/** Made again when the language or the region changes. */
 function dayFormat(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-  const format = new Intl.DateTimeFormat('en', { ...options, timeZone: 'UTC' });
-  return (day) => format.format(Date.parse(`${day}T00:00:00Z`));
+  let made: { locale: Locale; format: (day: Day) => string } | undefined;
+  return (day) => {
+    const { locale } = words.formats;
+    if (made?.locale !== locale) made = { locale, format: dayFormatIn(locale, options) };
+    return made.format(day);
+  };
 }
 
-/** "Sep 25, 2026". */
-export const formatDay = dayFormat({ year: 'numeric', month: 'short', day: 'numeric' });
+/** "Sep 25, 2026". The examples here are for the United States. */
+export const formatDay = (day: Day): string => words.formats.date(day);
+/** "September 2026". */
+export const formatMonth = (month: Month): string => words.formats.month(month);
 /** "Sep 25". */
 export const formatShortDay = dayFormat({ month: 'short', day: 'numeric' });
 /** "Fri, Sep 25". */
@@ -51,12 +60,23 @@ export const formatDayRange = (first: Day, last: Day): string =>
     ? formatDay(first)
     : `${first.slice(0, 4) === last.slice(0, 4) ? formatShortDay(first) : formatDay(first)} – ${formatDay(last)}`;
 
-/** "Fri, Sep 25, 07:00", at the facility. */
-export const formatLocalMoment = ({ day, time }: { day: Day; time: ClockTime }): string =>
-  `${formatDayWithWeekday(day)}, ${time}`;
+/** "7:30 PM", or "19:30" on a 24-hour clock. */
+export const formatTime = (time: ClockTime): string => words.formats.time(time);
 
-/** Times are shown on the 24-hour clock, as they come. */
-export const formatTimeRange = (start: ClockTime, end: ClockTime): string => `${start}–${end}`;
+export const formatTimeRange = (start: ClockTime, end: ClockTime): string =>
+  words.formats.timeRange(start, end);
+
+/** "7 PM", or "19:00": a whole hour on an axis. */
+export const formatHour = (time: ClockTime): string =>
+  formatTime(time) === time ? time : formatTime(time).replace(':00', '');
+
+/** "Sep 25, 2026, 7:00 AM", at the facility. */
+export const formatDatedTime = ({ day, time }: { day: Day; time: ClockTime }): string =>
+  `${formatDay(day)}, ${formatTime(time)}`;
+
+/** "Fri, Sep 25, 7:00 AM", at the facility. */
+export const formatLocalMoment = ({ day, time }: { day: Day; time: ClockTime }): string =>
+  `${formatDayWithWeekday(day)}, ${formatTime(time)}`;
 
 export function weekOf(day: Day): { from: Day; to: Day } {
   const from = addDays(day, -((weekdayOf(day) - FIRST_WEEKDAY + 7) % 7));
@@ -74,10 +94,10 @@ function onDeviceClock(instant: string | number): { day: Day; time: ClockTime } 
 
 export const deviceToday = (): Day => onDeviceClock(Date.now()).day;
 
-/** "Today, 14:05", on this device's clock. */
+/** "Today, 2:05 PM", on this device's clock. */
 export function formatMoment(instant: string | number): string {
   const { day, time } = onDeviceClock(instant);
-  return `${formatRelativeDay(day, deviceToday())}, ${time}`;
+  return `${formatRelativeDay(day, deviceToday())}, ${formatTime(time)}`;
 }
 
 export const formatCount = (count: number): string => count.toLocaleString('en');

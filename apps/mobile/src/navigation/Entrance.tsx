@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signOut, useProfileSync } from '../api/account';
+import { signOut, useLocaleSync, useProfileSync } from '../api/account';
 import { Button, Missing, Page } from '../components';
 import { useSession, ViewerContext, workplacesFor } from '../session';
 import { forgetAddress } from './address';
@@ -9,6 +9,7 @@ import { GuestNavigator, KioskNavigator, Navigator } from './Navigator';
 function SignedIn({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const query = useProfileSync();
+  useLocaleSync(query.data?.locale);
   const { profile, role, chosenFacilityId } = useSession();
   const viewer = useMemo(() => {
     if (!profile || !role) return undefined;

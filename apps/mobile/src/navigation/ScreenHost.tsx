@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { Empty, Page } from '../components';
 import { CrashGuard } from '../components/CrashGuard';
 import { PlacementContext } from '../components/page/frame';
+import { useShown } from '../locales/shown';
 import { ViewerContext } from '../session';
 import { size, useIsWide } from '../theme';
 import { isKeptFromDesk } from './linking';
@@ -47,6 +48,8 @@ export function ScreenHost({ route, place }: ScreenHostProps): ReactNode {
   const Screen =
     viewer && isKeptFromDesk(name, viewer) ? NotForDesk : (ROUTES[name].component as ComponentType<object>);
   const { back } = useNav();
+  // Draws the whole screen again in a new language, parts that use no hook for their words included.
+  useShown();
   const isWide = useIsWide();
   const tabBarRoom = size.tabBar + useTabBarGap();
   const placement = useMemo(

@@ -1,5 +1,6 @@
 import { addDays, MINUTE, type ClockTime, type Day, type Instant } from '@facility/domain/calendar';
 import { checkInClosesAt } from '@facility/domain/checkIn';
+import type { Formats } from '@facility/domain/formats';
 import { t } from 'i18next';
 import type { Booking } from '../api/bookings';
 import type { Membership } from '../api/memberships';
@@ -10,9 +11,9 @@ const PASS_NOTICE_DAYS = 7;
 /** On the device's own clock, so that it never wakes a traveller. */
 const PASS_NOTICE_TIME = '10:00';
 
-const onDevice = (day: Day, time: ClockTime): Instant => new Date(`${day}T${time}:00`).getTime();
+const onDevice = (day: Day, at: ClockTime): Instant => new Date(`${day}T${at}:00`).getTime();
 
-function classReminder({ id, session, facility }: Booking, leadMinutes: number): Reminder {
+function classReminder({ id, session, facility }: Booking, leadMinutes: number, formats: Formats): Reminder {
   const startsAt = Date.parse(session.startsAt);
   return {
     id: `class-${id}-${startsAt}`,
@@ -21,7 +22,7 @@ function classReminder({ id, session, facility }: Booking, leadMinutes: number):
     // The clock time and not "in an hour", since on Android its own time may be approximate.
     title: t('permissions.reminders.classTitle', {
       className: session.classType.name,
-      time: session.startTime,
+      time: formats.time(session.startTime),
     }),
     body: joinFacts([formatDayWithWeekday(session.day), facility.name]),
     target: { bookingId: id },
@@ -48,9 +49,10 @@ export const deriveReminders = (
   bookings: readonly Booking[],
   memberships: readonly Membership[],
   leadMinutes: number,
+  formats: Formats,
 ): Reminder[] => [
   ...bookings
     .filter(({ status }) => status === 'reserved')
-    .map((booking) => classReminder(booking, leadMinutes)),
+    .map((booking) => classReminder(booking, leadMinutes, formats)),
   ...memberships.filter(isWorthReminding).map(passReminder),
 ];

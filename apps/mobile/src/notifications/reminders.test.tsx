@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { queryClient } from '../api';
 import { signOut } from '../api/account';
-import { deviceToday } from '../locales';
+import { deviceToday, words } from '../locales';
 import { DENIED, fakePhone, GRANTED } from '../testing/fakePhone';
 import {
   answerWith,
@@ -67,7 +67,9 @@ test('reminders are for reserved classes, and for passes with something left sev
     { status: 'refunded' },
     { status: 'expired' },
   ];
-  expect(deriveReminders(bookings, [pass(9), ...spent.map((more) => pass(9, more))], 30)).toMatchObject([
+  expect(
+    deriveReminders(bookings, [pass(9), ...spent.map((more) => pass(9, more))], 30, words.formats),
+  ).toMatchObject([
     { title: 'Class reserved at 18:30', dueAt: NOW + DAY - 30 * MINUTE, target: { bookingId: 'reserved' } },
     { title: '10 sessions ends on Sep 24', body: '3 sessions left · Han River', dueAt: NOW + 2 * DAY + HOUR },
   ]);
@@ -147,7 +149,10 @@ test('the banner keeps off its own booking’s screen, and no other', async () =
 
 test('one notification that the system rejects does not cost the others', async () => {
   const phone = fakePhone();
-  await reconcile(systemPush, deriveReminders([booking('past', 0), booking('b', 2 * HOUR)], [], 60));
+  await reconcile(
+    systemPush,
+    deriveReminders([booking('past', 0), booking('b', 2 * HOUR)], [], 60, words.formats),
+  );
   expect(minutesAhead(phone)).toEqual([60]);
 });
 
@@ -207,7 +212,7 @@ describe('an alert that arrives with the app open', () => {
       booking('b', 62 * MINUTE),
       booking('c', 55 * MINUTE),
     ];
-    const [dueId, keptId] = deriveReminders([due, kept], [], 60).map(({ id }) => id);
+    const [dueId, keptId] = deriveReminders([due, kept], [], 60, words.formats).map(({ id }) => id);
     const server = answerWith({ '/me/bookings': listOf(due, kept, next) });
     await openApp('/app/settings/permissions');
     await see('Class a at 18:30');

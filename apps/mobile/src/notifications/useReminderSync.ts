@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useUpcomingBookings } from '../api/bookings';
 import { useMemberships } from '../api/memberships';
+import { useShown } from '../locales/shown';
 import { onForeground } from '../onForeground';
 import { useFeature } from '../permissions';
 import { onSignOut } from '../session';
@@ -26,9 +27,11 @@ export function useReminderSync(): void {
   const alarms = useFeature('punctualReminders').state.kind;
   const isInexact = isOn && alarms !== 'granted' && alarms !== 'checking';
   const leadMinutes = useLeadMinutes() + (isInexact ? INEXACT_MINUTES : 0);
+  // Another language or clock words the reminders anew, which schedules them again.
+  const { formats } = useShown();
   const reminders = useMemo(
-    () => deriveReminders(bookings ?? [], memberships ?? [], leadMinutes),
-    [bookings, memberships, leadMinutes],
+    () => deriveReminders(bookings ?? [], memberships ?? [], leadMinutes, formats),
+    [bookings, memberships, leadMinutes, formats],
   );
 
   useEffect(() => void reconcile(inAppPush, reminders), [reminders]);

@@ -1,15 +1,19 @@
 // What the app formats and reads, for scripts/phones/checkHermes.ts to run on two engines and compare.
-import { addMonths, daysFrom, formatDate, formatMonth, isDay } from '@facility/domain/calendar';
+import { addMonths, daysFrom, isDay } from '@facility/domain/calendar';
 import { maskName } from '@facility/domain/checkIn';
 import { formatPosition, metresBetween, parsePosition } from '@facility/domain/geo';
+import { localeOf } from '@facility/domain/locale';
 import { CURRENCIES, formatMoney, MAX_AMOUNT, percentOf, scale } from '@facility/domain/money';
 import { foldForSearch } from '@facility/domain/search';
 import { parseDay } from '@facility/domain/typed/days';
 import { amountText, parseAmount, parsePercent } from '@facility/domain/typed/numbers';
 import { parseClockTime } from '@facility/domain/typed/times';
+import { withParticle } from '@facility/domain/words/ko/particles';
+import { t } from 'i18next';
 import cases from '../../../../packages/domain/src/settlement/testing/cases.json';
 import * as format from '../locales/format';
-import '../locales/i18n';
+import { koreanPack } from '../locales/koreanPack';
+import { ENGLISH_PACK, showIn } from '../locales/shown';
 import { words } from '../locales/words';
 
 const DAYS = [...daysFrom('2027-12-26', '2028-01-03'), '2028-02-29', '2027-03-14'];
@@ -33,8 +37,8 @@ const orRefusal = (parse) => (typed) => {
 };
 
 probe('day', DAYS, (day) => [
-  formatDate(day),
-  formatMonth(addMonths(day.slice(0, 7), 1)),
+  format.formatDay(day),
+  format.formatMonth(addMonths(day.slice(0, 7), 1)),
   format.formatFullDay(day),
   format.formatRelativeDay(day, '2027-12-31'),
   format.formatDayRange('2027-03-14', day),
@@ -82,5 +86,20 @@ probe(
   ['37.5665, 126.978', '37°33′59″N 126°58′41″E', 'nowhere'],
   orRefusal((typed) => formatPosition(parsePosition(typed))),
 );
+
+probe('particle', ['요가', 'PT 10', 'Kim', '“수강권”', '₩20,000', 'Park'], (word) =>
+  withParticle(word, '을/를'),
+);
+probe('locale', ['en-US', 'en-GB', 'ko-KR', 'ko-KR-u-hc-h23'], (tag) => {
+  const locale = localeOf(tag);
+  showIn(locale, locale.language === 'ko' ? koreanPack() : ENGLISH_PACK);
+  return [
+    format.formatLocalMoment({ day: '2027-09-05', time: '19:30' }),
+    format.formatTimeRange('11:30', '12:20'),
+    parseClockTime(format.formatTime('00:05')),
+    t('common.days', { count: 1 }),
+    words.payRules.ruleSentence(RULES[0], 'KRW'),
+  ];
+});
 
 globalThis.print(JSON.stringify(results));

@@ -34,6 +34,7 @@ import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FunnelSimpleIcon } from 'phosphor-react-native/src/icons/FunnelSimple';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
@@ -112,6 +113,7 @@ export const ICONS = {
   info: InfoIcon,
   inquiry: ChatCircleIcon,
   kiosk: DeviceTabletIcon,
+  language: GlobeIcon,
   level: MedalIcon,
   list: ListBulletsIcon,
   location: MapPinIcon,

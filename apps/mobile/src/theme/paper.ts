@@ -7,10 +7,16 @@ const DISPLAY = 'Poppins_700Bold';
 const HEADING = 'Montserrat_600SemiBold';
 const BODY = 'Outfit_400Regular';
 
+/** On the web, once Korean is chosen. None of the three above has Hangul. */
+export const HANGUL = { regular: 'Pretendard_400Regular', bold: 'Pretendard_600SemiBold' };
+
 const type = (family: string, fontSize: number, lineHeight: number) =>
   ({
     // Phones fall back to the system font for scripts that a family lacks; a browser has to be told.
-    fontFamily: Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family,
+    fontFamily:
+      Platform.OS === 'web'
+        ? `${family}, ${family === BODY ? HANGUL.regular : HANGUL.bold}, system-ui, sans-serif`
+        : family,
     fontSize,
     lineHeight,
     // Each family is one weight already.

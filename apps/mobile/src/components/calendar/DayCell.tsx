@@ -3,6 +3,7 @@ import type { ClassColour } from '@facility/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatFullDay, formatWeekday, WEEKDAYS } from '../../locales/format';
+import { useShown } from '../../locales/shown';
 import { corner, size, useTheme } from '../../theme';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -52,6 +53,8 @@ export function DayCell({ date, choice }: { date: Day; choice: DayChoice }): Rea
 }
 
 export function WeekdayNames(): ReactNode {
+  // The calendar library would keep the old language's names.
+  useShown();
   return (
     <View aria-hidden style={styles.names}>
       {WEEKDAYS.map((weekday) => (

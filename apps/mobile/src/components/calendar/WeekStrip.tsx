@@ -3,7 +3,6 @@ import {
   addMonths,
   daysFrom,
   firstDayOf,
-  formatMonth,
   lastDayOf,
   monthOf,
   type Day,
@@ -11,7 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { weekOf } from '../../locales/format';
+import { formatMonth, weekOf } from '../../locales/format';
 import { corner, space, useTheme } from '../../theme';
 import { IconButton } from '../Button';
 import { Inline, Stack } from '../layout';

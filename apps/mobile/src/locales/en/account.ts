@@ -68,6 +68,7 @@ export const account = {
     label: 'When you can usually train',
     hint: 'Your facilities use this to match you with an instructor’s free times.',
   },
+  language: { title: 'Language', device: 'Same as this device' },
   appearance: {
     title: 'Appearance',
     theme: 'Theme',

@@ -15,6 +15,8 @@ export const facility = {
   timeZoneHint: 'Days, times and pay months follow it.',
   timeZoneKeeps: 'If you change it, sessions keep their day and time.',
   timeZoneFixed: 'Fixed, because a month is locked.',
+  language: 'Language of files',
+  languageHint: 'For statements and exports, and for messages to people who do not use the app.',
   currency: 'Currency',
   currencyHint: 'It is fixed after the first payment.',
   currencyKeeps: 'If you change it, prices and pay keep their figures. Nothing is converted.',

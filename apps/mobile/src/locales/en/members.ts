@@ -222,6 +222,8 @@ export const members = {
     price: 'Price of the new pass',
     toPay: 'Member pays',
     toRefund: 'Member gets back',
+    paysSentence: 'Member pays {{amount}}.',
+    getsBackSentence: 'Member gets back {{amount}}.',
     bookings: 'Future bookings that the new pass allows move to it. The others are cancelled.',
     dropsFreeze: 'The freeze ends with this pass. Freeze the new one if they are still away.',
     confirm: 'Change to {{name}}?',

@@ -71,6 +71,7 @@ export const account: Korean<typeof en> = {
     label: '평소 운동할 수 있는 시간',
     hint: '센터에서 강사의 빈 시간과 맞춰 볼 때 사용합니다.',
   },
+  language: { title: '언어', device: '기기 설정과 같게' },
   appearance: {
     title: '화면',
     theme: '테마',

@@ -9,7 +9,6 @@ export const discover: Korean<typeof en> = {
   sport: '종목',
   allSports: '모든 종목',
   search: { facilities: '이름 또는 지역으로 검색', instructors: '센터 또는 지역으로 검색' },
-  area: '지역으로 검색',
   showMap: '지도 보기',
   showList: '목록 보기',
   listInstead: '{{why}} 대신 목록을 표시합니다.',

@@ -19,6 +19,8 @@ export const facility: Korean<typeof en> = {
   timeZoneHint: '날짜, 시간, 정산 월의 기준이 됩니다.',
   timeZoneKeeps: '바꿔도 수업의 날짜와 시간은 그대로입니다.',
   timeZoneFixed: '마감한 달이 있어 바꿀 수 없습니다.',
+  language: '파일 언어',
+  languageHint: '정산서와 내보내기 파일, 앱을 쓰지 않는 분께 보내는 메시지에 쓰입니다.',
   currency: '통화',
   currencyHint: '첫 결제 뒤에는 바꿀 수 없습니다.',
   currencyKeeps: '바꿔도 가격과 급여의 숫자는 그대로이며, 환산하지 않습니다.',

@@ -219,6 +219,8 @@ export const members: Korean<typeof en> = {
     price: '새 수강권 판매가',
     toPay: '추가 결제액',
     toRefund: '환불액',
+    paysSentence: '회원이 {{amount, 을/를}} 결제합니다.',
+    getsBackSentence: '회원에게 {{amount, 을/를}} 환불합니다.',
     bookings: '예정된 예약 중 새 수강권으로 이용할 수 있는 것은 옮겨지고, 나머지는 취소됩니다.',
     dropsFreeze: '홀딩은 이 수강권과 함께 끝납니다. 계속 쉬는 회원이라면 새 수강권을 홀딩해 주세요.',
     confirm: '{{name, 으로/로}} 변경할까요?',

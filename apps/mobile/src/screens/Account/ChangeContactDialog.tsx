@@ -7,23 +7,33 @@ import { CodeField } from './CodeField';
 
 export type Channel = 'phone' | 'email';
 
+interface Typed {
+  contact: string;
+  country?: string;
+}
+
+interface Sent {
+  typed: Typed;
+  sentTo: string;
+}
+
 interface StepProps {
   channel: Channel;
-  /** Where the last code went. */
-  contact: string;
+  /** Where the last code went, as it was typed and as the server read it. */
+  sent: Sent;
   onClose: () => void;
 }
 
 function ContactStep({
   channel,
-  contact,
+  sent,
   onClose,
   onSent,
-}: StepProps & { onSent: (to: string) => void }): ReactNode {
+}: StepProps & { onSent: (sent: Sent) => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useForm<{ contact: string; country?: string }, string>({
-    defaults: { contact },
-    onSubmit: async (typed) => (await requestCode({ ...typed, kind: channel })).sentTo,
+  const form = useForm<Typed, Sent>({
+    defaults: sent.typed,
+    onSubmit: async (typed) => ({ typed, sentTo: (await requestCode({ ...typed, kind: channel })).sentTo }),
     onSaved: onSent,
   });
   const field = {
@@ -45,12 +55,12 @@ function ContactStep({
   );
 }
 
-function CodeStep({ channel, contact, onClose, onBack }: StepProps & { onBack: () => void }): ReactNode {
+function CodeStep({ channel, sent, onClose, onBack }: StepProps & { onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   const changeContact = useChangeContact();
   const form = useForm<{ code: string }>({
     defaults: { code: '' },
-    onSubmit: ({ code }) => changeContact.mutateAsync({ contact, kind: channel, code }),
+    onSubmit: ({ code }) => changeContact.mutateAsync({ ...sent.typed, kind: channel, code }),
     onSaved: () => {
       toast(t('common.saved'));
       onClose();
@@ -71,17 +81,20 @@ function CodeStep({ channel, contact, onClose, onBack }: StepProps & { onBack: (
         />
       }
     >
-      <CodeField form={form} sentTo={contact} />
+      <CodeField form={form} sentTo={sent.sentTo} />
     </FormDialog>
   );
 }
 
 /** A new contact counts only once its code has been entered. */
-export function ChangeContactDialog(props: Omit<StepProps, 'contact'>): ReactNode {
-  const [{ contact, isSent }, setStep] = useState({ contact: '', isSent: false });
+export function ChangeContactDialog(props: Omit<StepProps, 'sent'>): ReactNode {
+  const [{ sent, isSent }, setStep] = useState({
+    sent: { typed: { contact: '' }, sentTo: '' },
+    isSent: false,
+  });
   return isSent ? (
-    <CodeStep {...props} contact={contact} onBack={() => setStep({ contact, isSent: false })} />
+    <CodeStep {...props} sent={sent} onBack={() => setStep({ sent, isSent: false })} />
   ) : (
-    <ContactStep {...props} contact={contact} onSent={(to) => setStep({ contact: to, isSent: true })} />
+    <ContactStep {...props} sent={sent} onSent={(next) => setStep({ sent: next, isSent: true })} />
   );
 }

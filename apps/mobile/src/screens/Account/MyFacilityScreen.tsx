@@ -16,7 +16,7 @@ import {
   toast,
   toastError,
 } from '../../components';
-import { formatDay, joinFacts } from '../../locales';
+import { formatDay, formatTime, joinFacts } from '../../locales';
 import type { ScreenProps } from '../../navigation';
 import { HeldPassRow } from './HeldPassRow';
 
@@ -80,7 +80,7 @@ function BeforeLeaving({ records, currency }: Holdings): ReactNode {
                 key={id}
                 icon="booking"
                 label={className}
-                detail={joinFacts([formatDay(starts.day), starts.time])}
+                detail={joinFacts([formatDay(starts.day), formatTime(starts.time)])}
                 value={
                   <Pill
                     label={t(`leaving.fate.${onLeaving}`)}

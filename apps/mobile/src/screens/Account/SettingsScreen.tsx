@@ -8,6 +8,7 @@ import { AdministrationLink } from '../Administration/AdministrationLink';
 import { useUnread } from '../Messages/useUnread';
 import { Invitations } from '../Staff/Invitations';
 import { AccountSection } from './AccountSection';
+import { LanguagePicker } from './LanguagePicker';
 
 function OperatorLinks(): ReactNode {
   const { t } = useTranslation();
@@ -101,6 +102,11 @@ export function SettingsScreen(): ReactNode {
             value={t(`account.appearance.modes.${mode}`)}
             onPress={() => go('Appearance')}
           />
+          <LanguagePicker>
+            {({ title, name, open }) => (
+              <PanelRow icon="language" label={title} value={name} onPress={open} />
+            )}
+          </LanguagePicker>
           <PanelRow icon="mail" label={t('messages.settings.title')} onPress={() => go('MessageSettings')} />
           <PanelRow
             icon="shield"

@@ -12,6 +12,7 @@ import { ContactField, SubmitButton, useForm } from '../../forms';
 import { corner, space, useIsWide, useTheme } from '../../theme';
 import { CodeField } from './CodeField';
 import { WayAround } from './guestParts';
+import { LanguagePicker } from './LanguagePicker';
 import { openPrivacyPolicy } from './privacyPolicy';
 import { RoleField } from './RoleField';
 import { SampleAccounts } from './SampleAccounts';
@@ -64,7 +65,21 @@ function ContactStep({
       <RoleField form={form} />
       <SubmitButton form={form} submitLabel={t('account.signIn.sendCode')} />
       <SampleAccounts />
-      <Button kind="quiet" label={t('permissions.privacyPolicy')} onPress={openPrivacyPolicy} />
+      <Inline wrap>
+        <Button grow kind="quiet" label={t('permissions.privacyPolicy')} onPress={openPrivacyPolicy} />
+        <LanguagePicker>
+          {({ title, name, open }) => (
+            <Button
+              grow
+              kind="quiet"
+              icon="language"
+              label={name}
+              spokenLabel={`${title}: ${name}`}
+              onPress={open}
+            />
+          )}
+        </LanguagePicker>
+      </Inline>
     </>
   );
 }
@@ -84,7 +99,10 @@ function CodeStep({
     onSubmit: ({ code }) => signIn({ ...applicant, code }),
   });
   const resend = (): Promise<void> =>
-    requestCode({ contact: sentTo }).then(() => toast(t('account.signIn.resent')), toastError);
+    requestCode({ contact: applicant.contact, country: applicant.country }).then(
+      () => toast(t('account.signIn.resent')),
+      toastError,
+    );
   return (
     <>
       <Heading text={t('account.signIn.enterCode')} />

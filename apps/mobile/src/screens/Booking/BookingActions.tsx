@@ -6,6 +6,7 @@ import { Banner, Button, confirm, Inline, Stack, toast, toastError } from '../..
 import { useNav } from '../../navigation';
 import type { CurrentBooking } from './bookingAt';
 import { CannotCome } from './LateActions';
+import { messageOf } from '../../api';
 
 const CANCEL_MESSAGES = {
   sessions: 'booking.detail.cancelSession',
@@ -34,7 +35,7 @@ export function ChangeOrCancel({ booking }: { booking: CurrentBooking }): ReactN
   return (
     <Stack gap="sm">
       <CannotCome booking={booking} />
-      {closed && <Banner tone="warning" icon="lock" message={closed.message} />}
+      {closed && <Banner tone="warning" icon="lock" message={messageOf(closed)} />}
       <Inline>
         <Button
           grow

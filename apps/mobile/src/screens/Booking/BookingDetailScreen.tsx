@@ -9,6 +9,7 @@ import {
   bookingPill,
   formatLocalMoment,
   formatShortDay,
+  formatTime,
   formatWeekday,
   joinFacts,
   nameOf,
@@ -148,7 +149,10 @@ export function BookingDetailScreen({ bookingId }: ScreenProps<'BookingDetail'>)
             label: session.day === facility.today ? t('common.today') : formatWeekday(weekdayOf(session.day)),
             value: formatShortDay(session.day),
           },
-          { label: t('booking.detail.until', { time: session.endTime }), value: session.startTime },
+          {
+            label: t('booking.detail.until', { time: formatTime(session.endTime) }),
+            value: formatTime(session.startTime),
+          },
         ]}
       />
       <DeclineChange booking={booking} />

@@ -4,7 +4,7 @@ import { usePastBookings, useUpcomingBookings, type Booking } from '../../api/bo
 import { useMemberships } from '../../api/memberships';
 import { useHolderName } from '../../api/ownRecords';
 import { Button, ListPage, Row, Segmented, SummaryCard, Text } from '../../components';
-import { bookingPill, formatRelativeDay, formatTimeRange, joinFacts } from '../../locales';
+import { bookingPill, formatRelativeDay, formatTime, formatTimeRange, joinFacts } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { InboxButton } from '../../notifications';
 import { useViewer } from '../../session';
@@ -73,7 +73,7 @@ function Greeting({ upcoming }: { upcoming: Booking[] }): ReactNode {
     <SummaryCard
       title={name ? t('booking.list.greeting', { name }) : t('booking.list.title')}
       figures={[
-        { label: t('booking.list.next', { day }), value: next.session.startTime },
+        { label: t('booking.list.next', { day }), value: formatTime(next.session.startTime) },
         { label: t('booking.list.upcoming'), value: upcoming.length },
       ]}
     />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chips, Dialog, Row, Text, type PillProps } from '../../components';
-import { formatDayWithWeekday, formatShortDay, formatTimeRange, joinFacts } from '../../locales';
+import { formatDayWithWeekday, formatShortDay, formatTime, formatTimeRange, joinFacts } from '../../locales';
 import type { FreeEntry, PickedSlot, SlotEntry } from './slotEntries';
 import { seatsPill } from './seatsPill';
 
@@ -58,7 +58,10 @@ function FreeTimeDialog(props: {
       <Chips
         wrap
         label={t('booking.slot.startTime')}
-        options={entry.times.map((option) => ({ value: option.startsAt, label: option.startTime }))}
+        options={entry.times.map((option) => ({
+          value: option.startsAt,
+          label: formatTime(option.startTime),
+        }))}
         value={startsAt}
         onChange={setStartsAt}
       />

@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { useMemberCode, type MemberCode } from '../../api/checkIn';
 import { isRefusal } from '../../api/errors';
 import { Banner, Empty, Loaded, Missing, Page, Panel, Stack, Text, type QueryLike } from '../../components';
-import { formatRelativeDay, joinFacts } from '../../locales';
+import { formatRelativeDay, formatTime, joinFacts } from '../../locales';
 import type { ScreenProps } from '../../navigation';
 import { useToday, useViewer } from '../../session';
 import { corner, space } from '../../theme';
@@ -45,7 +45,7 @@ function CodeCard(props: { pass: MemberCode; receivedAt: number; query: QueryLik
             {pass.className}
           </Text>
           <Text color="muted" align="center">
-            {joinFacts([formatRelativeDay(pass.day, today), pass.startTime, pass.facilityName])}
+            {joinFacts([formatRelativeDay(pass.day, today), formatTime(pass.startTime), pass.facilityName])}
           </Text>
         </Stack>
         {isOver && (
@@ -66,7 +66,7 @@ function CodeCard(props: { pass: MemberCode; receivedAt: number; query: QueryLik
         )}
       </Panel>
       {state === 'early' && (
-        <Banner icon="clock" message={t('checkIn.code.opens', { time: pass.opensTime })} />
+        <Banner icon="clock" message={t('checkIn.code.opens', { time: formatTime(pass.opensTime) })} />
       )}
     </>
   );

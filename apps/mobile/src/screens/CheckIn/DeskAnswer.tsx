@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button, Icon, Inline, Row, Section, Stack, Text } from '../../components';
 import { corner, space, useTheme } from '../../theme';
 import type { Answer, Desk } from './useDesk';
+import { formatTime } from '../../locales';
 
 /** Large enough to read from a step away. */
 function Verdict({ ok, title, detail }: { ok: boolean; title: string; detail?: string }): ReactNode {
@@ -48,7 +49,10 @@ export function DeskAnswer({ answer, desk }: { answer: Answer; desk: Desk }): Re
       <Verdict
         ok
         title={t('checkIn.kiosk.welcome', { name: answer.maskedName })}
-        detail={t('checkIn.kiosk.checkedIn', { className: answer.className, time: answer.startTime })}
+        detail={t('checkIn.kiosk.checkedIn', {
+          className: answer.className,
+          time: formatTime(answer.startTime),
+        })}
       />
     );
   }
@@ -60,7 +64,7 @@ export function DeskAnswer({ answer, desk }: { answer: Answer; desk: Desk }): Re
           title={maskedName}
           facts={[
             className,
-            startTime,
+            formatTime(startTime),
             phoneEnding && t('checkIn.kiosk.phoneEnding', { digits: phoneEnding }),
           ]}
           onPress={() => desk.choose(answer, bookingId)}

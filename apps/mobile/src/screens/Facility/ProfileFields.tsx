@@ -10,6 +10,7 @@ import { StaleNotice } from '../../components/states';
 import { MultiSelectField, SelectField, TextField, type Form, type PickerOption } from '../../forms';
 import { choicesOf, joinFacts } from '../../locales';
 import { PositionField } from '../../permissions';
+import { LANGUAGE_OPTIONS } from '../Account/LanguagePicker';
 
 export type ProfileValues = Pick<
   FacilitySetup,
@@ -17,6 +18,8 @@ export type ProfileValues = Pick<
 > & {
   /** Asked for with a new facility, of an owner who has given none. */
   ownName?: string;
+  /** A new facility takes its owner's. */
+  language?: FacilitySetup['language'];
 };
 
 const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
@@ -92,6 +95,15 @@ export function ProfileFields({
         hint={t(`facility.currency${hintFor(saved?.currencyFixed)}`)}
         disabled={saved?.currencyFixed}
       />
+      {saved && (
+        <SelectField
+          form={form}
+          name="language"
+          label={t('facility.language')}
+          hint={t('facility.languageHint')}
+          options={LANGUAGE_OPTIONS}
+        />
+      )}
       <TextField
         form={form}
         name="description"

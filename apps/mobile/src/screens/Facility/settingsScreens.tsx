@@ -49,12 +49,13 @@ export function FacilityProfileScreen(): ReactNode {
   return (
     <SettingsForm<ProfileValues>
       title={t('facility.details')}
-      pick={({ name, areaText, sports, timeZone, currency, description, position }) => ({
+      pick={({ name, areaText, sports, timeZone, currency, language, description, position }) => ({
         name,
         areaText,
         sports,
         timeZone,
         currency,
+        language,
         description,
         position,
       })}

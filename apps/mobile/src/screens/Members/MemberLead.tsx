@@ -6,7 +6,7 @@ import { usePassTypes } from '../../api/catalog';
 import type { Member } from '../../api/members';
 import type { DeskPass } from '../../api/passes';
 import { Button, Inline, Panel, PanelRow, Pill, SummaryCard, Text } from '../../components';
-import { formatDay, formatRelativeDay, joinFacts } from '../../locales';
+import { formatDay, formatRelativeDay, formatTime, joinFacts } from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import { canBookWith, isUnended } from '../Memberships/passFacts';
@@ -56,7 +56,9 @@ function VisitLine({ member, which }: { member: Member; which: 'nextBooking' | '
     <PanelRow
       icon={which === 'nextBooking' ? 'booking' : 'checkCircle'}
       label={t(`members.detail.${which}`)}
-      detail={visit ? joinFacts([dayOf(visit.day), visit.time, visit.className]) : t('common.none')}
+      detail={
+        visit ? joinFacts([dayOf(visit.day), formatTime(visit.time), visit.className]) : t('common.none')
+      }
       onPress={visit ? () => nav.go('SessionDetail', { sessionId: visit.sessionId }) : undefined}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberActivity } from '../../api/activity';
 import { Loaded, Panel, Section, ShowMore, Text } from '../../components';
-import { formatDay } from '../../locales';
+import { formatDatedTime } from '../../locales';
 import { ActivityLine } from '../Memberships/ActivityLine';
 
 export function MemberTimeline({ memberId }: { memberId: string }): ReactNode {
@@ -17,7 +17,7 @@ export function MemberTimeline({ memberId }: { memberId: string }): ReactNode {
           ) : (
             <Panel>
               {entries.map((entry) => (
-                <ActivityLine key={entry.id} entry={entry} when={`${formatDay(entry.day)}, ${entry.time}`} />
+                <ActivityLine key={entry.id} entry={entry} when={formatDatedTime(entry)} />
               ))}
             </Panel>
           )

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HistoryEntry } from '../../api/memberships';
 import { IconTile, Money, Row } from '../../components';
-import { bookingPill, formatDayRange, nameOf } from '../../locales';
+import { bookingPill, formatDayRange, formatTime, nameOf } from '../../locales';
 
 interface HistoryRowProps {
   entry: HistoryEntry;
@@ -25,7 +25,7 @@ export function HistoryRow({ entry, currency, onPress }: HistoryRowProps): React
       <Row
         title={entry.className}
         colour={entry.colour}
-        facts={[entry.time, entry.instructorName]}
+        facts={[formatTime(entry.time), entry.instructorName]}
         pill={bookingPill(entry.status, entry.forfeited)}
         onPress={onPress}
       />
@@ -46,7 +46,7 @@ export function HistoryRow({ entry, currency, onPress }: HistoryRowProps): React
       <Row
         {...row}
         leading={<IconTile name="transfer" />}
-        facts={[entry.time, priced('valueMoved', entry.value)]}
+        facts={[formatTime(entry.time), priced('valueMoved', entry.value)]}
       />
     );
   }

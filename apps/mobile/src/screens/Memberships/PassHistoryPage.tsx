@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActivityEntry } from '../../api/activity';
 import type { HistoryEntry, Membership } from '../../api/memberships';
 import { ListPage, Panel, Segmented, type ListQuery } from '../../components';
-import { formatRelativeDay } from '../../locales';
+import { formatRelativeDay, formatTime } from '../../locales';
 import { ActivityLine } from './ActivityLine';
 import { HistoryRow } from './HistoryRow';
 
@@ -48,7 +48,7 @@ export function PassHistoryPage(props: PassHistoryPageProps): ReactNode {
       renderItem={(item) =>
         'summary' in item ? (
           <Panel>
-            <ActivityLine entry={item} when={item.time} />
+            <ActivityLine entry={item} when={formatTime(item.time)} />
           </Panel>
         ) : (
           <HistoryRow

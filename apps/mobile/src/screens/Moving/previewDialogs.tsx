@@ -14,7 +14,7 @@ import {
   useForm,
   type Form,
 } from '../../forms';
-import { COUNTRY_OPTIONS } from '../../forms/ContactField';
+import { countryOptions } from '../../forms/ContactField';
 import { words } from '../../locales/words';
 import { useFacility } from '../../session';
 
@@ -76,7 +76,12 @@ export function ChoicesDialog({ importId, preview, onClose }: DialogProps): Reac
         .map((field) => (
           <QuestionField key={field.question.id} form={form} {...field} />
         ))}
-      <SelectField form={form} name="country" label={t('moving.preview.country')} options={COUNTRY_OPTIONS} />
+      <SelectField
+        form={form}
+        name="country"
+        label={t('moving.preview.country')}
+        options={countryOptions()}
+      />
     </FormDialog>
   );
 }

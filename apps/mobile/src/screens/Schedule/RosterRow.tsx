@@ -108,7 +108,7 @@ function EntryDialog({
           onChange={(status) => status !== 'cancelled' && marking.mutate(status, { onSuccess: onClose })}
         />
       ) : (
-        <Text color="muted">{tooEarly.message}</Text>
+        <Text color="muted">{messageOf(tooEarly)}</Text>
       )}
       {marking.error && <Banner tone="danger" message={messageOf(marking.error)} />}
     </Dialog>

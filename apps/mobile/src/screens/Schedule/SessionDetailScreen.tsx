@@ -1,9 +1,9 @@
-import { formatMonth, monthOf } from '@facility/domain/calendar';
+import { monthOf } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionDetail, type SessionDetail } from '../../api/schedule';
 import { Banner, Fact, IconButton, Loaded, Page, Panel } from '../../components';
-import { formatFullDay, formatTimeRange, joinFacts, nameOf } from '../../locales';
+import { formatFullDay, formatMonth, formatTimeRange, joinFacts, nameOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useManages } from '../../session';
 import { CancelledRoster } from './CancelledRoster';

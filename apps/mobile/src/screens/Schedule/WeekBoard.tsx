@@ -7,7 +7,7 @@ import { useClosures } from '../../api/closures';
 import type { ScheduleRange } from '../../api/schedule';
 import { useEachDay } from '../../api/week';
 import { Loading, Missing, Tappable, Text } from '../../components';
-import { formatDayWithWeekday } from '../../locales';
+import { formatDayWithWeekday, formatHour } from '../../locales';
 import { useFacility } from '../../session';
 import { corner, size, space, useTheme } from '../../theme';
 import { axisFor, layOutDay } from './weekLayout';
@@ -85,7 +85,7 @@ export function WeekBoard({
           {hours.map(({ start, height }) => (
             <View key={start} style={hourOf(height)}>
               <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1}>
-                {clockTimeOf(start)}
+                {formatHour(clockTimeOf(start))}
               </Text>
             </View>
           ))}

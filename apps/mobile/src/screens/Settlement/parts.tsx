@@ -1,12 +1,12 @@
 // What the month's page and the statement's have in common.
-import { addMonths, formatMonth, type Month } from '@facility/domain/calendar';
+import { addMonths, type Month } from '@facility/domain/calendar';
 import { formatMoney, type Currency } from '@facility/domain/money';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MonthOverview } from '../../api/settlement';
 import { Icon, Inline, Money, Stack, Tappable, Text, type PillProps } from '../../components';
-import { formatDay, words } from '../../locales';
+import { formatDay, formatMonth, words } from '../../locales';
 import { size, space } from '../../theme';
 
 export const statePill = (state: MonthOverview['state']): PillProps =>
@@ -27,10 +27,10 @@ export const lockSentence = (lock: NonNullable<MonthOverview['lock']>): string =
 
 /** The change from the month before, which is a whole month even when this one is still running. */
 export function changeSentence(change: number, month: Month, running: Month, currency: Currency): string {
-  const before = formatMonth(addMonths(month, -1));
-  return t(`settlement.change.${change === 0 ? 'same' : change > 0 ? 'more' : 'less'}`, {
+  const direction = change === 0 ? 'same' : change > 0 ? 'more' : 'less';
+  return t(`settlement.change.${direction}${month === running ? 'Whole' : ''}`, {
     amount: formatMoney(Math.abs(change), currency),
-    month: month === running ? t('settlement.change.whole', { month: before }) : before,
+    month: formatMonth(addMonths(month, -1)),
   });
 }
 

@@ -1,5 +1,5 @@
 // A class and a payment look the same wherever a statement, the income or the review lists them.
-import { formatMonth, monthOf } from '@facility/domain/calendar';
+import { monthOf } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import { totalPct } from '@facility/domain/settlement/credited';
 import { t } from 'i18next';
@@ -7,7 +7,14 @@ import type { ReactNode } from 'react';
 import type { MonthPayment } from '../../api/settlement';
 import type { LeftOutClass } from '../../api/statements';
 import { Money, Row, Text } from '../../components';
-import { formatDayWithWeekday, formatShortDay, formatTimeRange, type FactList, words } from '../../locales';
+import {
+  formatDayWithWeekday,
+  formatMonth,
+  formatShortDay,
+  formatTimeRange,
+  words,
+  type FactList,
+} from '../../locales';
 import { useNav } from '../../navigation';
 import { useFacility } from '../../session';
 import { useOpenSession } from '../Schedule/useOpenSession';

@@ -1,10 +1,10 @@
-import { formatMonth, monthOf } from '@facility/domain/calendar';
+import { monthOf } from '@facility/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayTerms, type PayTerms } from '../../api/payRules';
 import { useLaterSessions } from '../../api/staff';
 import { Banner, Button, Columns, Loaded, Page, Panel, PanelRow, Section } from '../../components';
-import { formatDay, words } from '../../locales';
+import { formatDay, formatMonth, words } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
 import { useFacility, useViewer } from '../../session';
 import { BankAccountRow } from '../Settlement/payout/BankAccount';

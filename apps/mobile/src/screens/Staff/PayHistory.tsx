@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayHistory } from '../../api/payRules';
 import { Loaded, Panel, Section, ShowMore, Stack, Text } from '../../components';
-import { formatDay, joinFacts } from '../../locales';
+import { formatDatedTime, joinFacts } from '../../locales';
 import { space } from '../../theme';
 
 export function PayHistory({ instructorId }: { instructorId: string }): ReactNode {
@@ -20,7 +20,7 @@ export function PayHistory({ instructorId }: { instructorId: string }): ReactNod
                 <Stack key={id} gap="xs" style={{ paddingVertical: space.md }}>
                   <Text>{summary}</Text>
                   <Text variant="small" color="muted">
-                    {joinFacts([authorName ?? t('staff.pay.unnamed'), `${formatDay(day)}, ${time}`])}
+                    {joinFacts([authorName ?? t('staff.pay.unnamed'), formatDatedTime({ day, time })])}
                   </Text>
                 </Stack>
               ))}

@@ -1,9 +1,9 @@
-import { formatMonth, monthOf, type Day } from '@facility/domain/calendar';
+import { monthOf, type Day } from '@facility/domain/calendar';
 import { isLongAgo } from '@facility/domain/longAgo';
 import { invalid } from '@facility/domain/refusal';
 import { t } from 'i18next';
 import { confirm } from '../../components';
-import { formatDay } from '../../locales';
+import { formatDay, formatMonth } from '../../locales';
 
 /** For a form's `onSubmit`, before pay starts on `day`. A no leaves the form open, with the question on `field`. */
 export async function askIfLongAgo(day: Day, today: Day, field: string): Promise<void> {

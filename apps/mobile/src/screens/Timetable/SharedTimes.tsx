@@ -24,7 +24,7 @@ import {
   WeeklyHours,
   WeekStrip,
 } from '../../components';
-import { formatDayWithWeekday, formatTimeRange, joinFacts, weekOf } from '../../locales';
+import { formatDayWithWeekday, formatTime, formatTimeRange, joinFacts, weekOf } from '../../locales';
 import { useFacility } from '../../session';
 
 type Lesson = Times['days'][number]['lessons'][number];
@@ -67,8 +67,11 @@ function LessonTimes({ instructor, member, day, lesson }: Pairing & { day: Day; 
           <Button
             compact
             key={time.startsAt}
-            label={time.startTime}
-            spokenLabel={t('timetable.match.bookAt', { lesson: lesson.classType.name, time: time.startTime })}
+            label={formatTime(time.startTime)}
+            spokenLabel={t('timetable.match.bookAt', {
+              lesson: lesson.classType.name,
+              time: formatTime(time.startTime),
+            })}
             disabled={book.isPending}
             onPress={() => askToBook(time)}
           />

@@ -83,7 +83,12 @@ function ChangeForm({ membershipId, quote }: { membershipId: string; quote: Refu
       submitLabel={title}
       form={askingFirst(form, {
         title: t('members.change.confirm', { name: passType?.name ?? '' }),
-        message: [`${direction} ${formatMoney(Math.abs(difference), currency)}.`, ...warnings].join('\n\n'),
+        message: [
+          t(difference < 0 ? 'members.change.getsBackSentence' : 'members.change.paysSentence', {
+            amount: formatMoney(Math.abs(difference), currency),
+          }),
+          ...warnings,
+        ].join('\n\n'),
         confirmLabel: title,
       })}
       footer={price !== null && <AmountLine label={direction} amount={Math.abs(difference)} />}

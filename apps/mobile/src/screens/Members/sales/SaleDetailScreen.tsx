@@ -1,4 +1,4 @@
-import { formatMonth, monthOf } from '@facility/domain/calendar';
+import { monthOf } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ import {
   toastError,
 } from '../../../components';
 import { PickerDialog } from '../../../forms';
-import { formatDay, joinFacts, membershipPill, nameOf } from '../../../locales';
+import { formatDatedTime, formatDay, formatMonth, joinFacts, membershipPill, nameOf } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useManages } from '../../../session';
 import { creditNames, CreditPicker } from './credit';
@@ -186,7 +186,7 @@ function Trail({ sale: { refunds, changes, currency } }: { sale: Sale }): ReactN
               <Stack key={id} gap="none">
                 <Text>{summary}</Text>
                 <Text variant="small" color="muted">
-                  {joinFacts([authorName, `${formatDay(day)}, ${time}`])}
+                  {joinFacts([authorName, formatDatedTime({ day, time })])}
                 </Text>
               </Stack>
             ))}

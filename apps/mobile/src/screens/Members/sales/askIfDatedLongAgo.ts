@@ -1,9 +1,9 @@
-import { formatMonth, monthOf, type Day } from '@facility/domain/calendar';
+import { monthOf, type Day } from '@facility/domain/calendar';
 import { isLongAgo } from '@facility/domain/longAgo';
 import { invalid } from '@facility/domain/refusal';
 import { t } from 'i18next';
 import { confirm } from '../../../components';
-import { formatDay } from '../../../locales';
+import { formatDay, formatMonth } from '../../../locales';
 
 /** For a form's `onSubmit`. A no leaves the form open at its `paidOn`. */
 export async function askIfDatedLongAgo(paidOn: Day, today: Day): Promise<void> {

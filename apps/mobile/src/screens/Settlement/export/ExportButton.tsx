@@ -1,9 +1,10 @@
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { type Month } from '@facility/domain/calendar';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useFetchExport, type ExportFormat } from '../../../api/statements';
 import { Button, type ButtonProps } from '../../../components';
 import { DownloadDialog } from '../../../files/DownloadDialog';
+import { formatMonth } from '../../../locales';
 
 interface ExportProps {
   month: Month;

@@ -1,4 +1,3 @@
-import { formatMonth } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { useFacility } from '../../../session';
 import { useMonthParam } from '../months';
 import { PinnedTotal } from '../parts';
 import { ExpenseDialog } from './ExpenseDialog';
+import { formatMonth } from '../../../locales';
 
 export function ExpensesScreen(params: ScreenProps<'Expenses'>): ReactNode {
   const { t } = useTranslation();

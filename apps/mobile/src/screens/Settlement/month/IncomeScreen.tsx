@@ -1,4 +1,3 @@
-import { formatMonth } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMonthOverview, useMonthPayments } from '../../../api/settlement';
@@ -7,6 +6,7 @@ import { useNav, type ScreenProps } from '../../../navigation';
 import { useMonthParam } from '../months';
 import { PinnedTotal } from '../parts';
 import { PaymentRow } from '../rows';
+import { formatMonth } from '../../../locales';
 
 const GROUPS = ['sales', 'refunds', 'earlierRefunds'] as const;
 

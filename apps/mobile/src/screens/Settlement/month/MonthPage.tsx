@@ -1,4 +1,4 @@
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { type Month } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,7 @@ import { StatementPage } from '../statement/StatementPage';
 import { ExpensesSection, IncomeSection } from './accountSections';
 import { PayrollSection } from './PayrollSection';
 import { YearSection } from './YearSection';
+import { formatMonth } from '../../../locales';
 
 function ResultCard({ overview }: { overview: MonthOverview }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { type Month } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useYearChart } from '../../../api/settlement';
 import { BarChart, Loaded, Panel, Section } from '../../../components';
-import { formatShortMonth } from '../../../locales';
+import { formatMonth, formatShortMonth } from '../../../locales';
 import { useFacility } from '../../../session';
 import { useChartEnd } from '../months';
 

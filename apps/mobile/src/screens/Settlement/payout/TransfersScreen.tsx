@@ -1,11 +1,11 @@
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { type Month } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
 import { isLocked } from '@facility/domain/openMonth';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTransfers, type Transfer } from '../../../api/payout';
 import { Banner, Empty, ListPage, Money, Page, Row } from '../../../components';
-import { formatDay } from '../../../locales';
+import { formatDay, formatMonth } from '../../../locales';
 import type { ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { ExportButton } from '../export/ExportButton';

@@ -1,9 +1,8 @@
-import { formatMonth } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useYearOfPay, type YearOfPay } from '../../../api/payout';
 import { Empty, Fact, Loaded, Money, Page, Panel, Section } from '../../../components';
-import { words } from '../../../locales';
+import { formatMonth, words } from '../../../locales';
 import type { ScreenProps } from '../../../navigation';
 import { ExportButton } from '../export/ExportButton';
 import { useMonthParam } from '../months';

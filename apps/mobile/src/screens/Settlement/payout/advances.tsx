@@ -1,4 +1,3 @@
-import { formatMonth } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import type { Statement } from '../../../api/statements';
 import { Button, confirm, IconButton, Text, toastError } from '../../../components';
 import { ChoiceField, DateField, FormDialog, MoneyField, useForm } from '../../../forms';
 import { useFacility } from '../../../session';
+import { formatMonth } from '../../../locales';
 
 function AdvanceDialog({ statement, onClose }: { statement: Statement; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { type Month } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MonthOverview } from '../../../api/settlement';
 import { Panel, PanelRow } from '../../../components';
-import { formatDay } from '../../../locales';
+import { formatDay, formatMonth } from '../../../locales';
 import { useNav } from '../../../navigation';
 
 type Cause = NonNullable<NonNullable<MonthOverview['lockBlocker']>['cause']>;

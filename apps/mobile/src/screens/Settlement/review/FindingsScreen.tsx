@@ -1,4 +1,3 @@
-import { formatMonth } from '@facility/domain/calendar';
 import { REVIEW_KINDS } from '@facility/domain/settlement/review';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { ListPage, Text } from '../../../components';
 import type { ScreenProps } from '../../../navigation';
 import { useMonthParam } from '../months';
 import { FindingRow, keyOfFinding } from './FindingRow';
+import { formatMonth } from '../../../locales';
 
 export function FindingsScreen(params: ScreenProps<'Findings'>): ReactNode {
   const { t } = useTranslation();

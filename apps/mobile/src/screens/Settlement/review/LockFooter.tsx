@@ -1,4 +1,3 @@
-import { formatMonth } from '@facility/domain/calendar';
 import { formatMoney, sum } from '@facility/domain/money';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { useLockMonth, type MonthOverview } from '../../../api/settlement';
 import { Banner, Button, confirm, Stack, toast } from '../../../components';
 import { useNav } from '../../../navigation';
 import { BlockerCause } from './BlockerCause';
+import { formatMonth } from '../../../locales';
 
 const MOST_MOVES_SHOWN = 4;
 

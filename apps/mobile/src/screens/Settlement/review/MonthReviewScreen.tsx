@@ -1,4 +1,4 @@
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { type Month } from '@facility/domain/calendar';
 import { sum } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import {
 } from '../../../api/settlement';
 import { Banner, Button, Fact, Loaded, Money, Page, Panel, Section, Text } from '../../../components';
 import { usableData } from '../../../components/states';
-import { formatCount } from '../../../locales';
+import { formatCount, formatMonth } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useMonthParam } from '../months';
 import { lockSentence } from '../parts';

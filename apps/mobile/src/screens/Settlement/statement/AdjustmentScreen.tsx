@@ -1,4 +1,4 @@
-import { addMonths, formatMonth, type Month } from '@facility/domain/calendar';
+import { addMonths, type Month } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import { MAX_ADJUSTMENT_REASON_LENGTH } from '@facility/domain/textLimits';
 import { useState, type ReactNode } from 'react';
@@ -18,7 +18,7 @@ import {
   useForm,
   type Form,
 } from '../../../forms';
-import { formatDay, joinFacts } from '../../../locales';
+import { formatDay, formatMonth, joinFacts } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { MemberPicker } from '../../Members/MemberPicker';

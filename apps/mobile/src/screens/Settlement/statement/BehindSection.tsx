@@ -1,9 +1,9 @@
-import { addMonths, formatMonth } from '@facility/domain/calendar';
+import { addMonths } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Statement } from '../../../api/statements';
 import { Panel, PanelRow, Section } from '../../../components';
-import { formatCount, words } from '../../../locales';
+import { formatCount, formatMonth, words } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { useIsOperator } from '../months';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordedChanges } from '../../../api/statements';
 import { ListPage, Row, Text } from '../../../components';
-import { formatDay, joinFacts, words } from '../../../locales';
+import { formatDay, formatTime, joinFacts, words } from '../../../locales';
 import type { ScreenProps } from '../../../navigation';
 import { useMonthParam } from '../months';
 import { useStatementCaption } from './useStatementCaption';
@@ -26,7 +26,7 @@ export function ChangesScreen(params: ScreenProps<'StatementChanges'>): ReactNod
         >
           <Text>{summary}</Text>
           <Text variant="small" color="muted">
-            {t('settlement.changes.by', { time, name: words.pay.author(authorName) })}
+            {t('settlement.changes.by', { time: formatTime(time), name: words.pay.author(authorName) })}
           </Text>
         </Row>
       )}

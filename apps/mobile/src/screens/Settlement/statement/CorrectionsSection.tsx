@@ -1,9 +1,8 @@
-import { formatMonth } from '@facility/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCorrections, type Statement } from '../../../api/statements';
 import { Loaded, Money, Row, Section, Text } from '../../../components';
-import { formatDay, words } from '../../../locales';
+import { formatDay, formatMonth, words } from '../../../locales';
 import { useNav } from '../../../navigation';
 
 /** The adjustments, on later statements, that name this locked one. */

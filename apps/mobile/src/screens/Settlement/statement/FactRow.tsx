@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { LineFact, StatementLine } from '../../../api/statements';
 import { Money, Pill, Row } from '../../../components';
-import { formatDayRange, formatDayWithWeekday, nameOf, words } from '../../../locales';
+import { formatDayRange, formatDayWithWeekday, formatTime, nameOf, words } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { useFacility } from '../../../session';
 import { useOpenSession } from '../../Schedule/useOpenSession';
@@ -82,7 +82,7 @@ export function FactRow({ fact, line }: { fact: LineFact; line: StatementLine })
           title={words.pay.person(fact.memberName)}
           facts={[
             formatDayWithWeekday(fact.day),
-            fact.startTime,
+            formatTime(fact.startTime),
             fact.className,
             fact.noShow && nameOf('bookingStatus', 'noShow'),
             fact.quantity === 0 && t('settlement.line.noVisitValue'),

@@ -1,10 +1,10 @@
-import { addMonths, formatMonth, type Month } from '@facility/domain/calendar';
+import { addMonths, type Month } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStatementHistory, type Statement } from '../../../api/statements';
 import { BarChart, Loaded, Money, Panel, PanelRow, Section } from '../../../components';
-import { formatDay, formatShortMonth, joinFacts } from '../../../locales';
+import { formatDay, formatMonth, formatShortMonth, joinFacts } from '../../../locales';
 import { useChartEnd, useRunningMonth } from '../months';
 import { changeSentence, statePill } from '../parts';
 

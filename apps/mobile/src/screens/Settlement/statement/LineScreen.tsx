@@ -1,4 +1,3 @@
-import { formatMonth } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import { countsClasses } from '@facility/domain/settlement/payRule';
 import { useState, type ReactNode } from 'react';
@@ -24,7 +23,7 @@ import {
   toastError,
 } from '../../../components';
 import { usableData } from '../../../components/states';
-import { words } from '../../../locales';
+import { formatMonth, words } from '../../../locales';
 import { useNav, type ScreenProps } from '../../../navigation';
 import { useIsOperator, useMonthParam } from '../months';
 import { FactRow, keyOfFact } from './FactRow';

@@ -1,11 +1,11 @@
-import { formatMonth, type Month } from '@facility/domain/calendar';
+import { type Month } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStatement, type Statement } from '../../../api/statements';
 import { Columns, Loaded, Page, Panel, Pill, SummaryCard } from '../../../components';
 import { usableData } from '../../../components/states';
-import { formatCount, joinFacts } from '../../../locales';
+import { formatCount, formatMonth, joinFacts } from '../../../locales';
 import { useNav } from '../../../navigation';
 import { ExportButton } from '../export/ExportButton';
 import { useRunningMonth } from '../months';

@@ -1,6 +1,5 @@
-import { formatMonth } from '@facility/domain/calendar';
 import { useStatement, type StatementKey } from '../../../api/statements';
-import { joinFacts } from '../../../locales';
+import { formatMonth, joinFacts } from '../../../locales';
 
 /** "September 2026 · Hana Seo", under the title of a screen that belongs to a statement. */
 export const useStatementCaption = (key: StatementKey): string =>

@@ -1,10 +1,9 @@
-import { formatMonth } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackPayPreview, type BackPayMonth } from '../../../api/payRules';
 import { Banner, Fact, Inline, Loaded, Money, Rule, Section, Stack, Text, Toggle } from '../../../components';
-import { formatDay, words } from '../../../locales';
+import { formatDay, formatMonth, words } from '../../../locales';
 import { useFacility } from '../../../session';
 import type { PreviewProps } from './useEditing';
 

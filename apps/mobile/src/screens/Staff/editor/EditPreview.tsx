@@ -1,4 +1,4 @@
-import { addMonths, formatMonth, monthOf, type Month } from '@facility/domain/calendar';
+import { addMonths, monthOf, type Month } from '@facility/domain/calendar';
 import { formatMoney, sum } from '@facility/domain/money';
 import { MONTHS_AHEAD } from '@facility/domain/openMonth';
 import type { RuleEdit } from '@facility/domain/payRules/edits';
@@ -20,7 +20,7 @@ import {
   Text,
   useDebounced,
 } from '../../../components';
-import { words } from '../../../locales';
+import { formatMonth, words } from '../../../locales';
 import { useFacility } from '../../../session';
 import { BackPayPreview } from './BackPayPreview';
 import { RateChanges } from './RateChanges';
