@@ -8,7 +8,7 @@ export const HEADING_WORDS: Record<Field, string[]> = {
     'name, 이름',
     'member, client, customer, student, 회원, 고객',
   ],
-  firstName: ['first name, given name, forename, client first name, customer first name, member first name'],
+  firstName: ['first name, given name, forename, client first name, customer first name, member first name, 이름(성 제외)'],
   lastName: ['last name, surname, family name, client last name, customer last name, member last name, 성'],
   phone: [
     'mobile, mobile phone, mobile number, mobile no, cell, cell phone, 휴대폰, 휴대폰 번호, 휴대전화, 휴대전화 번호, 핸드폰, 핸드폰 번호',
@@ -19,7 +19,7 @@ export const HEADING_WORDS: Record<Field, string[]> = {
     'email, email address, customer email, client email, member email, mail, 이메일, 이메일 주소, 메일, 전자우편',
   ],
   otherContacts: ['other contacts, 다른 연락처'],
-  kioskPhone: ['check-in number, 출석 번호'],
+  kioskPhone: ['check-in number, 출석 번호, 체크인 번호'],
   memberRef: ['member id, client id, customer id, member no, member number, 회원 번호, 고객 번호, 회원 id'],
   notes: ['notes, note, memo, comments, comment, remarks, 메모, 비고, 특이사항'],
   level: ['level, member level, 등급, 회원 등급'],
@@ -52,6 +52,6 @@ export const HEADING_WORDS: Record<Field, string[]> = {
     'price, amount, total amount, price paid, amount paid, paid, cost, purchase price, 금액, 결제 금액, 가격, 판매 금액, 판매가, 구매 금액, 수강료',
   ],
   currency: ['currency, 통화'],
-  freezes: ['freezes, 정지 내역'],
-  passRef: ['pass id, 이용권 번호, 이용권 id'],
+  freezes: ['freezes, 정지 내역, 홀딩 내역'],
+  passRef: ['pass id, 수강권 id, 이용권 번호, 이용권 id'],
 };

@@ -1,5 +1,7 @@
 // What entries of activity hold. They are stored, so a field is only ever added, and as an optional one.
+import type { Day } from '../calendar';
 import type { Currency } from '../money';
+import type { PaymentMethod } from '../vocabulary';
 import type { LocalTime } from './values';
 
 /** A session as it stood at the time. */
@@ -7,6 +9,12 @@ export interface ClassThen extends LocalTime {
   className: string;
   minutes: number;
   instructorId: string | null;
+}
+
+export interface SessionThen extends ClassThen {
+  capacity: number;
+  spaceName: string | null;
+  assistantIds?: string[];
 }
 
 export interface ClassChange<Class = ClassThen> {
@@ -18,6 +26,20 @@ export interface SaleThen {
   passName: string;
   amount: number;
   currency: Currency;
+}
+
+interface TypedSale {
+  price: number;
+  amount: number;
+  paidOn: Day;
+  method: PaymentMethod;
+}
+
+export interface Correction {
+  passName: string;
+  currency: Currency;
+  from: TypedSale;
+  to: TypedSale;
 }
 
 /** Why a booking was cancelled. */

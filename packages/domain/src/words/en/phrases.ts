@@ -5,6 +5,7 @@ import type { Formats } from '../../formats';
 import { PLAIN_ENGLISH } from '../../locale';
 import type { DayRange } from '../../passes/status';
 import type { PayRuleField } from '../../settlement/payRule';
+import { waitOf } from '../figures';
 import type { LocalTime } from '../values';
 
 /** "September 2026", wherever English is read. */
@@ -24,11 +25,9 @@ export const onDays = ({ startsOn, endsOn }: DayRange, formats: Formats): string
     ? `on ${formats.date(startsOn)}`
     : `from ${formats.date(startsOn)} to ${formats.date(endsOn)}`;
 
-/** A wait, rounded up. */
 export function inWords(seconds: number): string {
-  const minutes = Math.ceil(seconds / 60);
-  if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`;
-  return minutes === 1 ? 'a minute' : `${minutes} minutes`;
+  const { count, unit } = waitOf(seconds);
+  return count === 1 ? `a ${unit}` : `${count} ${unit}s`;
 }
 
 /** The field `classTypeIds` reads "Class type". */

@@ -1,6 +1,6 @@
 import type { BookingStatus, CheckInMethod } from '../../../vocabulary';
-import type { CancelCause, ClassChange, ClassThen, NameOf } from '../../activityValues';
-import { classAt, classDifferences } from './phrases';
+import type { CancelCause, ClassChange, ClassThen } from '../../activityValues';
+import { classAt, classChanged } from './phrases';
 import type { Formats } from '../../../formats';
 
 const STATUSES: Record<BookingStatus, string> = {
@@ -52,8 +52,7 @@ export const bookings = {
     { was, is, ...session }: ClassThen & Record<'was' | 'is', BookingStatus>,
     formats: Formats,
   ): string => `${classAt(session, formats)}: changed from ${STATUSES[was]} to ${STATUSES[is]}.`,
-  'booking.sessionChanged': (change: ClassChange, formats: Formats, nameOf: NameOf): string =>
-    `${classAt(change.from, formats)}: ${classDifferences(change, formats, nameOf).join(', ')}.`,
+  'booking.sessionChanged': classChanged,
   'booking.leftPass': (session: ClassThen, formats: Formats): string =>
     `${classAt(session, formats)} went over to the new pass.`,
   'booking.joinedPass': (session: ClassThen, formats: Formats): string =>

@@ -1,6 +1,6 @@
-import { formatMoney } from '../../../money';
 import type { ClassChange, ClassThen, NameOf } from '../../activityValues';
-import type { Money } from '../../values';
+import { classDifferences } from '../../differences';
+import type { SessionPhrases } from '../../differences';
 import { when } from '../phrases';
 import type { Formats } from '../../../formats';
 
@@ -8,24 +8,21 @@ import type { Formats } from '../../../formats';
 export const classAt = (session: ClassThen, formats: Formats): string =>
   `${session.className} on ${when(session, formats)}`;
 
-export const money = ({ amount, currency }: Money): string => formatMoney(amount, currency);
-
 export const instructor = (id: string | null, nameOf: NameOf): string =>
   id === null ? 'nobody' : (nameOf(id) ?? 'a removed instructor');
 
-export const fromTo = (what: string, from: string | number, to: string | number): string[] =>
-  from === to ? [] : [`${what} from ${from} to ${to}`];
+export const changePhrases = (formats: Formats, nameOf: NameOf): SessionPhrases => ({
+  movedInDay: (time) => `moved to ${formats.time(time)}`,
+  moved: (to) => `moved to ${when(to, formats)}`,
+  className: (to) => `changed to ${to}`,
+  minutes: (from, to) => `length changed from ${from} to ${to} minutes`,
+  instructor: (from, to) => `instructor changed from ${instructor(from, nameOf)} to ${instructor(to, nameOf)}`,
+  assistantLeft: (id) => `${instructor(id, nameOf)} no longer assists`,
+  assistantAdded: (id) => `${instructor(id, nameOf)} added as an assistant`,
+  capacity: (from, to) => `seats changed from ${from} to ${to}`,
+  space: (from, to) => `space changed from ${from ?? 'none'} to ${to ?? 'none'}`,
+});
 
-/** Each thing that a member would notice: "moved to Sep 16, 2026 at 11:00". */
-export const classDifferences = ({ from, to }: ClassChange, formats: Formats, nameOf: NameOf): string[] => [
-  ...(when(from, formats) === when(to, formats)
-    ? []
-    : [`moved to ${from.day === to.day ? formats.time(to.time) : when(to, formats)}`]),
-  ...(from.className === to.className ? [] : [`changed to ${to.className}`]),
-  ...fromTo('length changed', from.minutes, to.minutes).map((part) => `${part} minutes`),
-  ...(from.instructorId === to.instructorId
-    ? []
-    : [
-        `instructor changed from ${instructor(from.instructorId, nameOf)} to ${instructor(to.instructorId, nameOf)}`,
-      ]),
-];
+/** "Yoga on Sep 15, 2026 at 10:00: moved to 11:00." */
+export const classChanged = (change: ClassChange, formats: Formats, nameOf: NameOf): string =>
+  `${classAt(change.from, formats)}: ${classDifferences(change, changePhrases(formats, nameOf)).join(', ')}.`;

@@ -1,9 +1,9 @@
-import type { Day } from '../../../calendar';
 import type { Credit } from '../../../credits';
-import type { Currency } from '../../../money';
 import type { PaymentMethod } from '../../../vocabulary';
-import type { NameOf, SaleThen } from '../../activityValues';
-import { instructor, money } from './phrases';
+import type { Correction, NameOf, SaleThen } from '../../activityValues';
+import { saleDifferences } from '../../differences';
+import { money } from '../../figures';
+import { instructor } from './phrases';
 import type { Formats } from '../../../formats';
 
 const METHODS: Record<PaymentMethod, string> = {
@@ -13,32 +13,13 @@ const METHODS: Record<PaymentMethod, string> = {
   bankTransfer: 'bank transfer',
 };
 
-interface Typed {
-  price: number;
-  amount: number;
-  paidOn: Day;
-  method: PaymentMethod;
-}
-
-interface Correction {
-  passName: string;
-  currency: Currency;
-  from: Typed;
-  to: Typed;
-}
-
-function corrections({ currency, from, to }: Correction, formats: Formats): string[] {
-  const fields: ((typed: Typed) => string)[] = [
-    ({ amount }) => money({ amount, currency }),
-    ({ paidOn }) => formats.date(paidOn),
-    ({ method }) => METHODS[method],
-  ];
-  const changed = (show: (typed: Typed) => string): string[] =>
-    show(from) === show(to) ? [] : [`${show(from)} to ${show(to)}`];
-  const isPlain = from.price === from.amount && to.price === to.amount;
-  const prices = isPlain ? [] : changed(({ price }) => money({ amount: price, currency }));
-  return [...prices.map((change) => `the price from ${change}`), ...fields.flatMap(changed)];
-}
+const corrections = (correction: Correction, formats: Formats): string[] =>
+  saleDifferences(correction, {
+    price: (from, to) => `the price from ${from} to ${to}`,
+    amount: (from, to) => `${from} to ${to}`,
+    paidOn: (from, to) => `${formats.date(from)} to ${formats.date(to)}`,
+    method: (from, to) => `${METHODS[from]} to ${METHODS[to]}`,
+  });
 
 /** "Hana", or "Hana (60%) and Joon (40%)". */
 function credited(credits: readonly Credit[], nameOf: NameOf): string {

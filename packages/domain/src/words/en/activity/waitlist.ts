@@ -1,5 +1,5 @@
 import type { ClassChange, ClassThen, NameOf } from '../../activityValues';
-import { classAt, classDifferences } from './phrases';
+import { classAt, classChanged } from './phrases';
 import type { Formats } from '../../../formats';
 
 export const waitlist = {
@@ -12,7 +12,7 @@ export const waitlist = {
   'waitlist.seatFree': (session: ClassThen, formats: Formats): string =>
     `A seat came free in ${classAt(session, formats)}. The first to book has it.`,
   'waitlist.sessionChanged': (change: ClassChange, formats: Formats, nameOf: NameOf): string =>
-    `On the waitlist of ${classAt(change.from, formats)}: ${classDifferences(change, formats, nameOf).join(', ')}.`,
+    `On the waitlist of ${classChanged(change, formats, nameOf)}`,
   'waitlist.sessionCancelled': (session: ClassThen, formats: Formats): string =>
     `${classAt(session, formats)} was called off, which ends its waitlist.`,
 };

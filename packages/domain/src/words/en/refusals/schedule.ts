@@ -1,4 +1,5 @@
 import type { Day, Month } from '../../../calendar';
+import { firstFew } from '../../figures';
 import type { Clash, LocalTime, Named } from '../../values';
 import { when, monthName } from '../phrases';
 import type { Formats } from '../../../formats';
@@ -31,7 +32,8 @@ export const schedule = {
     `${when(time, formats)} has already passed. ${seats === 1 ? 'The member who has booked becomes a no-show' : `The ${seats} members who have booked become no-shows`} unless you mark them as attended.`,
   notASpace: ({ name }: Named): string => `${name} is not a space.`,
   passesDoNotCover: ({ names, bookings }: { names: string[]; bookings: number }): string => {
-    const who = names.slice(0, 3).join(', ') + (names.length > 3 ? ` and ${names.length - 3} more` : '');
+    const { named, more } = firstFew(names);
+    const who = more > 0 ? `${named} and ${more} more` : named;
     const what = bookings === 1 ? 'That booking' : `Those ${bookings} bookings`;
     return `This change is not covered by the pass held by ${who}. ${what} would be cancelled and given back.`;
   },
