@@ -8,7 +8,9 @@ export const HEADING_WORDS: Record<Field, string[]> = {
     'name, 이름',
     'member, client, customer, student, 회원, 고객',
   ],
-  firstName: ['first name, given name, forename, client first name, customer first name, member first name, 이름(성 제외)'],
+  firstName: [
+    'first name, given name, forename, client first name, customer first name, member first name, 이름(성 제외)',
+  ],
   lastName: ['last name, surname, family name, client last name, customer last name, member last name, 성'],
   phone: [
     'mobile, mobile phone, mobile number, mobile no, cell, cell phone, 휴대폰, 휴대폰 번호, 휴대전화, 휴대전화 번호, 핸드폰, 핸드폰 번호',

@@ -1,15 +1,16 @@
 // What a pay rule's sentence has to say. A language puts the parts in its own order.
 import { formatMoney } from '../money';
 import type { Currency } from '../money';
-import { rateOf } from '../payRules/bands';
 import type { BandedRule, BandMeasure } from '../payRules/bands';
 import type { NamedRate } from '../payRules/names';
 import type { NamedRule } from '../settlement/namedLines';
 import type { PayRuleTerms } from '../settlement/payRule';
 
 /** Money and rates are formatted. A part that the rule lacks is undefined, and names that are not known are `[]`. */
-export interface RuleParts
-  extends Pick<PayRuleTerms, 'kind' | 'role' | 'saleKind' | 'threshold' | 'minHeads' | 'maxHeads' | 'countNoShows'> {
+export interface RuleParts extends Pick<
+  PayRuleTerms,
+  'kind' | 'role' | 'saleKind' | 'threshold' | 'minHeads' | 'maxHeads' | 'countNoShows'
+> {
   rate: string;
   classTypes?: readonly string[];
   team?: readonly string[];
@@ -23,7 +24,7 @@ export interface RuleParts
   steps: { rate: string; from: string }[];
 }
 
-export const formatRate = (terms: PayRuleTerms, currency: Currency, rate = rateOf(terms)): string =>
+export const formatRate = (terms: PayRuleTerms, currency: Currency, rate = terms.pct ?? terms.amount ?? 0): string =>
   terms.pct === undefined ? formatMoney(rate, currency) : `${rate}%`;
 
 export interface RuleSentences {

@@ -38,10 +38,13 @@ export const imports: typeof en = {
   notices: {
     onHold: '홀딩 중이던 수강권입니다. 홀딩 없이 가져오므로, 계속 쉬는 회원이면 다시 홀딩해 주세요.',
     repeated: ({ row }) => `${row}행과 같은 수강권이어서 한 번만 가져옵니다.`,
-    namesake: ({ row }) => `${row}행과 이름이 같습니다. 구별할 연락처가 없어 두 회원으로 가져오며, 나중에 병합할 수 있습니다.`,
-    unlimitedAssumed: ({ name }) => `파일에 “${name}”의 횟수가 없어 모두 무제한으로 가져옵니다. 횟수가 있는 수강권이면 열 지정을 확인해 주세요.`,
+    namesake: ({ row }) =>
+      `${row}행과 이름이 같습니다. 구별할 연락처가 없어 두 회원으로 가져오며, 나중에 병합할 수 있습니다.`,
+    unlimitedAssumed: ({ name }) =>
+      `파일에 “${name}”의 횟수가 없어 모두 무제한으로 가져옵니다. 횟수가 있는 수강권이면 열 지정을 확인해 주세요.`,
     sizeAssumed: ({ sessions }) => `파일에 총 횟수가 없어 수강권 상품과 같은 ${sessions}회로 가져옵니다.`,
-    priceAssumed: (price) => `파일에 가격이 없어 수강권 상품과 같은 ${withParticle(money(price), '으로/로')} 가져옵니다.`,
+    priceAssumed: (price) =>
+      `파일에 가격이 없어 수강권 상품과 같은 ${withParticle(money(price), '으로/로')} 가져옵니다.`,
     firstDayAssumed: ({ days }) => `파일에 시작일이 없어 유효 기간 ${days}일을 기준으로 계산했습니다.`,
     lastDayAssumed: ({ days }) => `파일에 만료일이 없어 유효 기간 ${days}일을 기준으로 계산했습니다.`,
   },

@@ -12,4 +12,16 @@ import { refusals } from './refusals';
 import { signIn } from './signIn';
 
 export const korean: Catalogue = {
-  refusals, activity, withReason, messages, pay, payRules, mileage, files, imports, exports: tableExports, people, signIn };
+  refusals,
+  activity,
+  withReason,
+  messages,
+  pay,
+  payRules,
+  mileage,
+  files,
+  imports,
+  exports: tableExports,
+  people,
+  signIn,
+};

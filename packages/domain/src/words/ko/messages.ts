@@ -43,7 +43,12 @@ export const messages: typeof en = {
   subject: ({ facilityName, title }) => `[${facilityName}] ${title}`,
   text: ({ facilityName, title, lines }) => `[${facilityName}] ${title}\n${lines.join(' ')}`,
   mail: ({ facilityName, lines, appUrl, stopUrl }) =>
-    [lines.join('\n'), facilityName, `앱 열기: ${appUrl}`, `발신 전용 메일입니다. 수신 거부: ${stopUrl}`].join('\n\n'),
+    [
+      lines.join('\n'),
+      facilityName,
+      `앱 열기: ${appUrl}`,
+      `발신 전용 메일입니다. 수신 거부: ${stopUrl}`,
+    ].join('\n\n'),
   stopPage: {
     server: 'Facility Booking',
     on: ({ name }) => ({

@@ -13,10 +13,22 @@ const team = (isTeam: boolean): string => (isTeam ? '팀 ' : '');
 const statement = statementWordsFrom({
   ruleSentence: payRules.ruleSentence,
   titles: {
-    base: '기본급', perMember: '지도 회원 수당', perGroupClass: '그룹 수업', excessClass: '초과 수업', excessSales: '매출 보너스',
-    salesPct: '매출 인센티브', perPrivateClass: '개인 레슨', perHour: '수업 시급', perAttendee: '인원 수당', lessonValuePct: '회당 금액 배분',
-    teamSalesPct: '팀 매출 인센티브', teamExcessSales: '팀 매출 보너스', refund: '매출 인센티브 환수', teamRefund: '팀 매출 인센티브 환수',
-    adjustment: '조정', reversal: '조정 환수',
+    base: '기본급',
+    perMember: '지도 회원 수당',
+    perGroupClass: '그룹 수업',
+    excessClass: '초과 수업',
+    excessSales: '매출 보너스',
+    salesPct: '매출 인센티브',
+    perPrivateClass: '개인 레슨',
+    perHour: '수업 시급',
+    perAttendee: '인원 수당',
+    lessonValuePct: '회당 금액 배분',
+    teamSalesPct: '팀 매출 인센티브',
+    teamExcessSales: '팀 매출 보너스',
+    refund: '매출 인센티브 환수',
+    teamRefund: '팀 매출 인센티브 환수',
+    adjustment: '조정',
+    reversal: '조정 환수',
   },
   narrowedTitles: {
     assistant: (title) => `${title}(보조)`,
@@ -43,16 +55,19 @@ const statement = statementWordsFrom({
     atLeast: (count, amount) => `수업 ${grouped(count)}회 × 최소 ${amount}`,
     atMost: (count, amount) => `수업 ${grouped(count)}회 × 최대 ${amount}`,
   },
-  notEarned: ({ working, onlyAbove, isTeam }) => `${working}, ${team(isTeam)}순매출이 ${onlyAbove} 이하여서 지급 없음`,
+  notEarned: ({ working, onlyAbove, isTeam }) =>
+    `${working}, ${team(isTeam)}순매출이 ${onlyAbove} 이하여서 지급 없음`,
   takenBack: ({ rate, refunded }) => `환불액 ${refunded}의 ${rate}`,
   reversed: ({ amount, refunded, sold }) => `${amount} × 환불액 ${refunded} ÷ ${sold}`,
   backPay: ({ was, now }) => `${was && `변경 전 ${was}, `}변경 후 ${now || '지급 없음'}`,
 
-  partOfMonth: (rule, { from, until }) => `${rule},${from ? ` ${from}부터` : ''}${until ? ` ${until}까지` : ''}`,
+  partOfMonth: (rule, { from, until }) =>
+    `${rule},${from ? ` ${from}부터` : ''}${until ? ` ${until}까지` : ''}`,
   refundBasis: ({ member, passName, soldIn, day }) =>
     `${member ? `${member} 님` : person(member)}의 ${passName}${soldIn ? `, ${soldIn} 판매` : ''}, ${day} 환불`,
   teamRefundBasis: (soldIn) => `${soldIn} 팀 판매분 중 1건 환불`,
-  adjustmentBasis: ({ by, day, corrects }) => `${corrects ? `${corrects} 정정분, ` : ''}${day} ${author(by)} 입력`,
+  adjustmentBasis: ({ by, day, corrects }) =>
+    `${corrects ? `${corrects} 정정분, ` : ''}${day} ${author(by)} 입력`,
   reversalBasis: (refund, reason) => `${refund}. 조정 사유: ${reason}`,
 
   steps: {

@@ -16,7 +16,8 @@ export const changePhrases = (formats: Formats, nameOf: NameOf): SessionPhrases 
   moved: (to) => `moved to ${when(to, formats)}`,
   className: (to) => `changed to ${to}`,
   minutes: (from, to) => `length changed from ${from} to ${to} minutes`,
-  instructor: (from, to) => `instructor changed from ${instructor(from, nameOf)} to ${instructor(to, nameOf)}`,
+  instructor: (from, to) =>
+    `instructor changed from ${instructor(from, nameOf)} to ${instructor(to, nameOf)}`,
   assistantLeft: (id) => `${instructor(id, nameOf)} no longer assists`,
   assistantAdded: (id) => `${instructor(id, nameOf)} added as an assistant`,
   capacity: (from, to) => `seats changed from ${from} to ${to}`,

@@ -4,9 +4,18 @@ import type { bookings as en } from '../../en/activity/bookings';
 import { withParticle } from '../particles';
 import { classAt, classChanged } from './phrases';
 
-const STATUSES: Record<BookingStatus, string> = { reserved: '예약', attended: '출석', noShow: '노쇼', cancelled: '취소' };
+const STATUSES: Record<BookingStatus, string> = {
+  reserved: '예약',
+  attended: '출석',
+  noShow: '노쇼',
+  cancelled: '취소',
+};
 
-const CHECK_INS: Record<CheckInMethod, string> = { last4: '전화번호로', qr: 'QR 코드로', staff: '데스크에서' };
+const CHECK_INS: Record<CheckInMethod, string> = {
+  last4: '전화번호로',
+  qr: 'QR 코드로',
+  staff: '데스크에서',
+};
 
 const CANCELLATIONS: Record<CancelCause, (session: string) => string> = {
   member: (session) => `${session} 예약을 취소했습니다`,
@@ -27,14 +36,18 @@ export const bookings: typeof en = {
     `${classAt(from, formats)} 예약을 ${withParticle(classAt(to, formats), '으로/로')} 변경했습니다.`,
   'booking.cancelled': ({ cause = 'member', was, ...session }, formats) =>
     `${CANCELLATIONS[cause](classAt(session, formats))}${was ? `(이전 상태: ${STATUSES[was]})` : ''}.`,
-  'booking.forfeited': (session, formats) => `${classAt(session, formats)} 불참을 알리고 자리를 내놓았습니다.`,
-  'booking.checkedIn': (session, formats) => `${classAt(session, formats)}에 ${CHECK_INS[session.method]} 체크인했습니다.`,
+  'booking.forfeited': (session, formats) =>
+    `${classAt(session, formats)} 불참을 알리고 자리를 내놓았습니다.`,
+  'booking.checkedIn': (session, formats) =>
+    `${classAt(session, formats)}에 ${CHECK_INS[session.method]} 체크인했습니다.`,
   'booking.marked': ({ was, is, ...session }, formats) =>
     `${classAt(session, formats)} 출석 상태를 ${STATUSES[was]}에서 ${withParticle(STATUSES[is], '으로/로')} 변경했습니다.`,
   'booking.sessionChanged': classChanged,
   'booking.leftPass': (session, formats) => `${classAt(session, formats)} 예약이 새 수강권으로 넘어갔습니다.`,
-  'booking.joinedPass': (session, formats) => `${classAt(session, formats)} 예약이 이전 수강권에서 넘어왔습니다.`,
-  'booking.madeEarlier': (last, formats) => `예약했습니다. 기록에 남은 수업은 ${classAt(last, formats)}입니다.`,
+  'booking.joinedPass': (session, formats) =>
+    `${classAt(session, formats)} 예약이 이전 수강권에서 넘어왔습니다.`,
+  'booking.madeEarlier': (last, formats) =>
+    `예약했습니다. 기록에 남은 수업은 ${classAt(last, formats)}입니다.`,
   'booking.sessionChangedEarlier': (last, formats) =>
     `수업 또는 시간이 변경되었습니다. 기록에 남은 수업은 ${classAt(last, formats)}입니다.`,
 };

@@ -8,7 +8,12 @@ import { waitlist } from './waitlist';
 
 export const activity: typeof en.activity = {
   sentence: ({ text }) => text,
-  ...bookings, ...passes, ...sales, ...sessions, ...pay, ...waitlist,
+  ...bookings,
+  ...passes,
+  ...sales,
+  ...sessions,
+  ...pay,
+  ...waitlist,
 };
 
 export const withReason: typeof en.withReason = (sentence, reason) => `${sentence} 사유: ${reason}`;

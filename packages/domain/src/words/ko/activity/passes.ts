@@ -51,6 +51,7 @@ export const passes: typeof en = {
     (days > 0
       ? `휴관으로 ${passName}의 기간이 ${days}일 연장되었습니다.`
       : `휴관이 취소되어 ${passName}의 기간이 ${-days}일 줄었습니다.`) + newEnd(lastDay, formats),
-  'pass.moved': (pass, formats) => `재등록 전 수강권에 맞춰 ${pass.passName}의 기간을 옮겼습니다.${validity(pass, formats)}`,
+  'pass.moved': (pass, formats) =>
+    `재등록 전 수강권에 맞춰 ${pass.passName}의 기간을 옮겼습니다.${validity(pass, formats)}`,
   'pass.sessionsReturned': ({ passName }) => `${passName} 이전에 쓰던 수강권의 예약이 취소되었습니다.`,
 };

@@ -5,7 +5,8 @@ import type { SessionPhrases } from '../../differences';
 import { when } from '../phrases';
 
 /** "2026년 9월 15일 오전 10:00 요가". */
-export const classAt = (session: ClassThen, formats: Formats): string => `${when(session, formats)} ${session.className}`;
+export const classAt = (session: ClassThen, formats: Formats): string =>
+  `${when(session, formats)} ${session.className}`;
 
 export const instructor = (id: string | null, nameOf: NameOf): string =>
   id === null ? '없음' : (nameOf(id) ?? '삭제된 강사');

@@ -33,7 +33,8 @@ export const sales: typeof en = {
   'sale.voided': (sale) => `${sale.passName} 판매(${money(sale)})를 무효 처리했습니다.`,
   'sale.credited': ({ passName, from, to }, _, nameOf) =>
     `${passName}의 담당 강사를 변경했습니다(${credited(from, nameOf)} → ${credited(to, nameOf)}).`,
-  'sale.ownCredit': ({ passName, from, to }) => `${passName}의 내 배분율이 ${from}%에서 ${to}%로 변경되었습니다.`,
+  'sale.ownCredit': ({ passName, from, to }) =>
+    `${passName}의 내 배분율이 ${from}%에서 ${to}%로 변경되었습니다.`,
   'sale.kindStated': ({ passName, renewal }) =>
     renewal === null
       ? `${passName} 판매의 재등록 여부를 이전 수강권에 따라 정하도록 했습니다.`
@@ -42,7 +43,8 @@ export const sales: typeof en = {
   'sale.paymentVoided': (payment) => `${payment.passName} 결제(${money(payment)})를 무효 처리했습니다.`,
   'sale.writtenOff': (part) => `${part.passName}의 미수금 ${amountOf(part)} 면제했습니다.`,
   'sale.writeOffUndone': (part) => `${part.passName}의 미수금 ${money(part)} 면제를 취소했습니다.`,
-  'sale.refundAsked': (refund) => `결제 대행사에 ${refund.passName} 대금 ${money(refund)}의 환불을 요청했습니다.`,
+  'sale.refundAsked': (refund) =>
+    `결제 대행사에 ${refund.passName} 대금 ${money(refund)}의 환불을 요청했습니다.`,
   'sale.refundFailed': (refund) => `${refund.passName} 대금 ${money(refund)}의 환불에 실패했습니다.`,
   'sale.refunded': (refund) => `${refund.passName} 대금 ${amountOf(refund)} 환불했습니다.`,
 };

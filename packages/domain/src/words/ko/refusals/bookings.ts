@@ -11,8 +11,12 @@ export const bookings: typeof en = {
   bookingCancelled: '취소된 예약입니다.',
   bookingOverlaps: '같은 시간에 다른 예약이 있습니다.',
   'bookingOverlaps.member': '이 회원은 같은 시간에 다른 예약이 있습니다.',
-  cancelWindowClosed: ({ hours }) => hours === 0 ? '취소와 변경은 시작 전까지만 할 수 있습니다.' : `취소와 변경은 시작 ${hours}시간 전까지만 할 수 있습니다.`,
-  checkInClosed: (time, formats) => `체크인이 ${timeOrDay(time, formats)}에 마감되었습니다. 데스크에 문의해 주세요.`,
+  cancelWindowClosed: ({ hours }) =>
+    hours === 0
+      ? '취소와 변경은 시작 전까지만 할 수 있습니다.'
+      : `취소와 변경은 시작 ${hours}시간 전까지만 할 수 있습니다.`,
+  checkInClosed: (time, formats) =>
+    `체크인이 ${timeOrDay(time, formats)}에 마감되었습니다. 데스크에 문의해 주세요.`,
   checkInNotOpen: (time, formats) => `체크인은 ${timeOrDay(time, formats)}부터 할 수 있습니다.`,
   classNotAllowed: '이 수강권으로 이용할 수 없는 수업입니다.',
   codeExpired: '만료된 코드입니다. 앱에서 새 코드를 보여 주세요.',

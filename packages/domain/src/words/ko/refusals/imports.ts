@@ -3,7 +3,8 @@ import { grouped } from '../../figures';
 import { IMPORT_FIELDS } from '../importFields';
 
 export const imports: typeof en = {
-  badFreezes: '홀딩 내역은 2027-01-05 ~ 2027-01-12 형식으로, 수강권 기간 안에서 서로 겹치지 않게 적어 주세요.',
+  badFreezes:
+    '홀딩 내역은 2027-01-05 ~ 2027-01-12 형식으로, 수강권 기간 안에서 서로 겹치지 않게 적어 주세요.',
   'badPhone.rounded': '스프레드시트에서 반올림된 전화번호입니다. 텍스트 형식으로 다시 입력해 주세요.',
   'badPhone.tooShort': '전화번호가 너무 짧습니다.',
   'balanceMissing.row': '잔여 횟수를 적거나 “무제한”이라고 적어 주세요.',
@@ -30,7 +31,8 @@ export const imports: typeof en = {
   'invalidInput.fileSize': ({ megabytes }) => `파일은 최대 ${megabytes}MB입니다. 나누어 가져와 주세요.`,
   questionOpen: ({ question }) => `미리 보기에 아직 알맞은 답이 없는 질문이 있습니다: ${question}`,
   tooManyColumns: ({ limit }) => `파일의 열은 최대 ${limit}개입니다.`,
-  tooManyNames: ({ field, limit }) => `“${IMPORT_FIELDS[field]}” 열의 값이 ${limit}가지를 넘습니다. 맞는 열인지 확인해 주세요.`,
+  tooManyNames: ({ field, limit }) =>
+    `“${IMPORT_FIELDS[field]}” 열의 값이 ${limit}가지를 넘습니다. 맞는 열인지 확인해 주세요.`,
   tooManyRows: ({ limit }) => `파일은 최대 ${grouped(limit)}행입니다. 나누어 가져와 주세요.`,
   unreadableFile: '읽을 수 있는 CSV나 XLSX 파일이 아닙니다. 스프레드시트에서 열어 XLSX로 저장해 주세요.',
   'unreadableFile.quote': ({ row }) => `${row}행의 따옴표가 닫히지 않아 그 뒤의 행을 구분할 수 없습니다.`,

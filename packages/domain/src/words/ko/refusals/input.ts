@@ -3,7 +3,14 @@ import { grouped } from '../../figures';
 import { fieldName } from '../fieldNames';
 import { withParticle } from '../particles';
 
-const TYPE_NAMES: Record<string, string> = { int: '정수', number: '숫자', string: '텍스트', boolean: '참 또는 거짓', array: '목록', object: 'JSON 객체' };
+const TYPE_NAMES: Record<string, string> = {
+  int: '정수',
+  number: '숫자',
+  string: '텍스트',
+  boolean: '참 또는 거짓',
+  array: '목록',
+  object: 'JSON 객체',
+};
 
 const UNITS: Record<string, string> = { string: '자', array: '개' };
 
@@ -31,8 +38,10 @@ export const input: typeof en = {
   'invalidInput.slot': 'sessionId를 보내거나, classTypeId와 빈 예약 시간의 startsAt을 함께 보내 주세요.',
   'invalidInput.time': '시간을 HH:mm 형식으로 입력해 주세요.',
   'invalidInput.timeZone': '시간대를 선택해 주세요(예: Asia/Seoul).',
-  'invalidInput.tooBig': ({ field, limit, type, inclusive }) => `${topic(field)} ${countOf(limit, type)} ${inclusive ? '이하여야' : '미만이어야'} 합니다.`,
-  'invalidInput.tooSmall': ({ field, limit, type, inclusive }) => `${topic(field)} ${countOf(limit, type)}${inclusive ? ' 이상이어야' : '보다 커야'} 합니다.`,
+  'invalidInput.tooBig': ({ field, limit, type, inclusive }) =>
+    `${topic(field)} ${countOf(limit, type)} ${inclusive ? '이하여야' : '미만이어야'} 합니다.`,
+  'invalidInput.tooSmall': ({ field, limit, type, inclusive }) =>
+    `${topic(field)} ${countOf(limit, type)}${inclusive ? ' 이상이어야' : '보다 커야'} 합니다.`,
   'invalidInput.type': ({ field, type }) => `${topic(field)} ${TYPE_NAMES[type] ?? type} 형식이어야 합니다.`,
   'invalidInput.zero': '0이 아닌 금액을 입력해 주세요.',
 };

@@ -4,17 +4,20 @@ import { withParticle } from '../particles';
 import { PASS_STATES } from '../phrases';
 
 export const passes: typeof en = {
-  alreadyFrozen: ({ first, last }, formats) => `${formats.date(first)}부터 ${formats.date(last)}까지 이미 홀딩된 수강권입니다.`,
+  alreadyFrozen: ({ first, last }, formats) =>
+    `${formats.date(first)}부터 ${formats.date(last)}까지 이미 홀딩된 수강권입니다.`,
   alreadyMember: ({ name }) => `이미 회원으로 등록된 ${name} 님입니다.`,
   alreadyOver: ({ day }, formats) => `만료일이 ${formats.date(day)}이 되어 이미 끝난 수강권이 됩니다.`,
   balanceMissing: '잔여 횟수를 입력해 주세요.',
   balanceTooLarge: ({ sessions }) => `이 수강권의 총 횟수는 ${sessions}회입니다. 그보다 많을 수 없습니다.`,
   contactShared: ({ name }) => `${name} 님이 이미 쓰는 연락처입니다.`,
   'contactShared.several': '여러 회원이 함께 쓰는 연락처입니다. 병합에서 한 명을 선택해 주세요.',
-  datesReversed: ({ first, last }, formats) => `종료일(${formats.date(last)})은 시작일(${formats.date(first)})보다 빠를 수 없습니다.`,
+  datesReversed: ({ first, last }, formats) =>
+    `종료일(${formats.date(last)})은 시작일(${formats.date(first)})보다 빠를 수 없습니다.`,
   endsTooLate: '만료일이 2099년을 넘습니다. 연도를 확인해 주세요.',
   figuresChanged: '이 화면을 연 뒤에 수강권이 사용, 예약 또는 수정되었습니다. 바뀐 내용을 확인해 주세요.',
-  freezeOutsidePass: ({ first, last }, formats) => `홀딩은 수강권 유효 기간(${formats.date(first)}~${formats.date(last)}) 안에 시작해 주세요.`,
+  freezeOutsidePass: ({ first, last }, formats) =>
+    `홀딩은 수강권 유효 기간(${formats.date(first)}~${formats.date(last)}) 안에 시작해 주세요.`,
   freezeOver: '이미 끝난 홀딩입니다.',
   freezeTooLong: ({ limit }) => `홀딩은 최대 ${limit}일까지 할 수 있습니다.`,
   madeByBuying: '직접 구매하면서 만든 회원 정보입니다.',
@@ -43,10 +46,15 @@ export const passes: typeof en = {
   ticketNotCarried: '횟수권과 기간권만 이관할 수 있습니다.',
   ticketNotFreezable: '1회권은 홀딩할 수 없습니다.',
   tooFewDays: ({ days }) => `수강권 기간인 ${days}일보다 적게 차감해 주세요.`,
-  tooFewSessionsLeft: ({ sessions }) => `잔여 횟수인 ${sessions}회까지만 차감할 수 있습니다. 예약 중인 횟수는 제외됩니다.`,
+  tooFewSessionsLeft: ({ sessions }) =>
+    `잔여 횟수인 ${sessions}회까지만 차감할 수 있습니다. 예약 중인 횟수는 제외됩니다.`,
   tooManyContacts: ({ limit }) => `연락처는 회원당 최대 ${limit}개입니다. 먼저 하나를 삭제해 주세요.`,
-  tooManyPasses: ({ limit }) => `수강권은 지난 것을 포함해 회원당 최대 ${grouped(limit)}개입니다. 데스크에서 새 회원으로 등록할 수 있습니다.`,
-  usedInFreeze: ({ day }, formats) => `${formats.date(day)}에 사용한 수강권입니다. 홀딩은 그다음 날부터 시작해 주세요.`,
-  usedOutsidePass: ({ day }, formats) => `${formats.date(day)}에 사용한 수강권이므로 그날이 유효 기간에 포함되어야 합니다.`,
-  valueChanged: (value) => `수강권의 잔여 가치가 ${withParticle(money(value), '으로/로')} 바뀌었습니다. 차액을 다시 확인해 주세요.`,
+  tooManyPasses: ({ limit }) =>
+    `수강권은 지난 것을 포함해 회원당 최대 ${grouped(limit)}개입니다. 데스크에서 새 회원으로 등록할 수 있습니다.`,
+  usedInFreeze: ({ day }, formats) =>
+    `${formats.date(day)}에 사용한 수강권입니다. 홀딩은 그다음 날부터 시작해 주세요.`,
+  usedOutsidePass: ({ day }, formats) =>
+    `${formats.date(day)}에 사용한 수강권이므로 그날이 유효 기간에 포함되어야 합니다.`,
+  valueChanged: (value) =>
+    `수강권의 잔여 가치가 ${withParticle(money(value), '으로/로')} 바뀌었습니다. 차액을 다시 확인해 주세요.`,
 };

@@ -6,8 +6,10 @@ import { withParticle } from '../particles';
 export const requests: typeof en = {
   alreadySaved: '이미 저장되었습니다. 새로 고쳐 확인해 주세요.',
   'alreadySaved.atOnce': '같은 내용이 방금 저장되었습니다. 새로 고쳐 확인해 주세요.',
-  ambiguousDate: ({ dayFirst, monthFirst }, formats) => `${formats.date(dayFirst)}인지 ${formats.date(monthFirst)}인지 알 수 없습니다. 연, 월, 일 순서로 입력해 주세요.`,
-  ambiguousNumber: ({ text, whole, decimals }) => `“${text}”의 기호가 천 단위인지 소수점인지 알 수 없습니다. ${withParticle(whole, '으로/로')} 쓰거나, 마침표 뒤에 소수를 ${decimals}자리까지만 써 주세요.`,
+  ambiguousDate: ({ dayFirst, monthFirst }) =>
+    `${dayFirst}인지 ${monthFirst}인지 알 수 없습니다. 연, 월, 일 순서로 입력해 주세요.`,
+  ambiguousNumber: ({ text, whole, decimals }) =>
+    `“${text}”의 기호가 천 단위인지 소수점인지 알 수 없습니다. ${withParticle(whole, '으로/로')} 쓰거나, 마침표 뒤에 소수를 ${decimals}자리까지만 써 주세요.`,
   badAddress: '주소 형식이 잘못되었거나 너무 깁니다.',
   badCursor: '이 목록의 커서가 아닙니다. 첫 페이지부터 다시 불러와 주세요.',
   badDate: '연도를 포함한 날짜를 입력해 주세요(예: 2026-09-25, 2026년 9월 25일).',
@@ -15,7 +17,8 @@ export const requests: typeof en = {
   badHour: '오전·오후를 붙이면 시는 1에서 12 사이여야 합니다.',
   badNumber: '숫자로 입력해 주세요(예: 25, 1,250).',
   badPercent: '0에서 100 사이의 비율을 입력해 주세요.',
-  badPhone: ({ country }) => `${country ? `선택한 국가(${country})의` : '올바른'} 전화번호가 아닙니다. 번호와 국가를 확인해 주세요.`,
+  badPhone: ({ country }) =>
+    `${country ? `선택한 국가(${country})의` : '올바른'} 전화번호가 아닙니다. 번호와 국가를 확인해 주세요.`,
   badTime: '시간을 입력해 주세요(예: 9:30, 18:00, 오후 6시).',
   codeNotSent: '인증번호를 보내지 못했습니다. 잠시 후 다시 시도해 주세요.',
   internal: '서버에 문제가 생겼습니다. 다시 시도해 주세요.',
@@ -38,7 +41,10 @@ export const requests: typeof en = {
     const { count, unit } = waitOf(seconds);
     return `시도 횟수가 너무 많습니다. ${count}${unit === 'hour' ? '시간' : '분'} 후에 다시 시도해 주세요.`;
   },
-  'tooManyDecimals.amount': ({ currency, decimals }) => decimals === 0 ? `${currency} 금액에는 소수점을 쓸 수 없습니다.` : `${currency} 금액은 소수점 이하 ${decimals}자리까지 입력할 수 있습니다.`,
+  'tooManyDecimals.amount': ({ currency, decimals }) =>
+    decimals === 0
+      ? `${currency} 금액에는 소수점을 쓸 수 없습니다.`
+      : `${currency} 금액은 소수점 이하 ${decimals}자리까지 입력할 수 있습니다.`,
   'tooManyDecimals.count': '정수를 입력해 주세요.',
   'tooManyDecimals.percentage': '비율은 소수점 둘째 자리까지 입력할 수 있습니다.',
   tooManyValues: ({ limit }) => `요청에 담긴 값이 ${grouped(limit)}개를 넘습니다.`,
