@@ -24,8 +24,11 @@ export interface RuleParts extends Pick<
   steps: { rate: string; from: string }[];
 }
 
-export const formatRate = (terms: PayRuleTerms, currency: Currency, rate = terms.pct ?? terms.amount ?? 0): string =>
-  terms.pct === undefined ? formatMoney(rate, currency) : `${rate}%`;
+export const formatRate = (
+  terms: PayRuleTerms,
+  currency: Currency,
+  rate = terms.pct ?? terms.amount ?? 0,
+): string => (terms.pct === undefined ? formatMoney(rate, currency) : `${rate}%`);
 
 export interface RuleSentences {
   /** "₩20,000 for each group class, rising to ₩25,000 from 6 heads". No dates, and no full stop. */

@@ -67,7 +67,16 @@ const fieldsOf = (kind) =>
   });
 
 const rule = () =>
-  oneOf(...PAY_RULE_KINDS.map((kind) => ({ kind, startsOn: day('2026-01-01'), endsOn: day(undefined), classTypeNames: names(), teamNames: names(), ...Object.fromEntries(fieldsOf(kind)) })));
+  oneOf(
+    ...PAY_RULE_KINDS.map((kind) => ({
+      kind,
+      startsOn: day('2026-01-01'),
+      endsOn: day(undefined),
+      classTypeNames: names(),
+      teamNames: names(),
+      ...Object.fromEntries(fieldsOf(kind)),
+    })),
+  );
 
 const rate = () => ({
   terms: rule(),
@@ -185,6 +194,7 @@ const causes = oneOf(
 
 /** The arguments of sentences that take something else, by the start of their path. The first that matches counts. */
 export const OTHER_ARGUMENTS: Record<string, unknown[]> = {
+  'refusals.unknownCountry': [{ country: text() }],
   'refusals.ruleField': [{ field: oneOf(...Object.keys(RULE_VALUES)), least: count(), most: count() }],
   'activity.booking.cancelled': [{ ...session(), cause: causes, was: status(undefined) }],
   'activity.sale.corrected': [{ passName: text(), currency: currency(), from: typedSale(), to: typedSale() }],

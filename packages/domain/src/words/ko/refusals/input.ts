@@ -28,6 +28,7 @@ export const input: typeof en = {
   'invalidInput.key': '중복 방지 키는 영문, 숫자, 하이픈 8~64자입니다.',
   'invalidInput.last4': '전화번호 뒤 4자리를 입력해 주세요.',
   'invalidInput.lineId': '정산 항목의 ID가 아닙니다.',
+  'invalidInput.locale': '영어나 한국어 언어 태그를 입력해 주세요(예: en-US, ko-KR).',
   'invalidInput.midnight': '수업은 23:59까지 시작해야 합니다.',
   'invalidInput.month': '2000년부터 2099년 사이의 달을 YYYY-MM 형식으로 입력해 주세요.',
   'invalidInput.noClass': '수업을 하나 이상 선택해 주세요.',
