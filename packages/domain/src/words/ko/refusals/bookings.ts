@@ -28,6 +28,7 @@ export const bookings: typeof en = {
   nobodyDue: '이 번호로 지금 체크인할 예약이 없습니다. 예약하셨다면 데스크에 문의해 주세요.',
   notACheckInCode: '체크인 코드가 아닙니다. 앱에서 오늘 예약을 열어 주세요.',
   notAttended: '후기는 수업에 출석한 뒤에 남길 수 있습니다.',
+  'notAttended.early': '후기는 수업이 시작된 뒤에 남길 수 있습니다.',
   notStaff: '키오스크에는 이 센터의 직원만 로그인할 수 있습니다. 본인 휴대폰을 이용해 주세요.',
   otherFacility: '다른 센터의 예약 코드입니다.',
   'passEnded.booking': ({ state }) => `${PASS_STATES[state]} 수강권으로는 예약할 수 없습니다.`,
