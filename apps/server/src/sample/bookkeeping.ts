@@ -4,6 +4,7 @@ import { found } from '@facility/domain/refusal';
 import { transferPass } from '../features/passes/transferPass';
 import { quoteRefund } from '../features/refunds/quoteRefund';
 import { refundPass } from '../features/refunds/refundPass';
+import { sellPass } from '../features/sales/sellPass';
 import { addAdjustment } from '../features/settlement/adjustments';
 import { reading } from '../features/settlement/books';
 import { addExpense } from '../features/settlement/expenses';
@@ -43,6 +44,25 @@ async function giveRaise(stage: Stage, { owner, instructors }: Studio, startsOn:
     type: 'change',
     ruleIds: rules.filter(({ kind }) => kind === 'perGroupClass').map(({ id }) => id),
     rules: [{ kind: 'perGroupClass', amount: 22_000, startsOn }],
+  });
+}
+
+/** A sale that two instructors share, with most of its price still owed. */
+async function takeDeposit(
+  stage: Stage,
+  { owner, passes, instructors }: Studio,
+  memberId: string,
+): Promise<void> {
+  await sellPass(stage, owner, {
+    memberId,
+    passTypeId: passes.training.id,
+    price: passes.training.price,
+    amount: 300_000,
+    method: 'cash',
+    credits: [
+      { instructorId: instructors.theo, pct: 70 },
+      { instructorId: instructors.hana, pct: 30 },
+    ],
   });
 }
 
@@ -99,6 +119,7 @@ export function choresOf(stage: Stage, studio: Studio, monthsBack: number): Chor
           owner.userId,
         ),
     ],
+    [`${month(1)}-26`, async () => takeDeposit(stage, studio, await visitor('Dara Sample', 4))],
     [
       firstDayOf(month(0)),
       async () => {

@@ -8,7 +8,7 @@ import { installSample } from './install';
 
 // An ordinary afternoon, and the minutes on either side of a month's turn in Seoul.
 test.each(['2026-09-15T05:10:00Z', '2026-12-31T14:50:00Z', '2027-02-28T15:01:00Z'])(
-  'the sample studio made at %s has pay to lock and a class to check in to',
+  'the sample studio made at %s has a team’s pay to lock, a balance, a waitlist and a class to check in to',
   async (now) => {
     const address = databaseAddressOf(readEnvironment(await storageForTest()));
     const database = await connect(address);
@@ -25,7 +25,15 @@ test.each(['2026-09-15T05:10:00Z', '2026-12-31T14:50:00Z', '2027-02-28T15:01:00Z
     expect(lockedThrough).toBe(addMonths(month, -2));
 
     const path = `/facilities/${facilityId}`;
-    expect((await owner.get(`${path}/settlement/${addMonths(month, -1)}`)).income).toBeGreaterThan(0);
+    const lastMonth = `${path}/settlement/${addMonths(month, -1)}`;
+    const { income, instructors } = await owner.get(lastMonth);
+    expect(income).toBeGreaterThan(0);
+    const lead = instructors.find(({ instructorName }) => instructorName === 'Hana Sample');
+    const { lines } = await owner.get(`${lastMonth}/statements/${lead.instructorId}`);
+    expect(lines.find(({ rule }) => rule?.salesOf).amount).toBeGreaterThan(0);
+    expect((await owner.get(`${path}/balances`)).items).toMatchObject([{ owed: 400_000 }]);
+    const [place] = (await member.get('/me/waitlist')).items;
+    expect((await owner.get(`${path}/sessions/${place.session.id}/waitlist`)).waiting).toHaveLength(3);
     const refunds = await owner.get(`${path}/settlement/${month}/income?group=earlierRefunds`);
     expect(refunds.items).toHaveLength(1);
 

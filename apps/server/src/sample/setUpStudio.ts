@@ -107,49 +107,49 @@ async function addCatalog(stage: Stage, owner: StaffActor): Promise<Pick<Studio,
 
 async function hireInstructors(stage: Stage, owner: StaffActor): Promise<Studio['instructors']> {
   const hire = async (input: NewInstructor): Promise<string> => (await addInstructor(stage, owner, input)).id;
-  const hired = {
-    hana: await hire({
-      name: INSTRUCTOR.name,
-      contact: INSTRUCTOR.contact,
-      sports: ['yoga', 'fitness'],
-      bio: 'Teaches steady, breath-led vinyasa for every level.',
-      availability: weekly([2, 4, 6], '13:00', '18:00'),
-      withholding: { kind: 'koreanFreelancer' },
-      rules: [
-        { kind: 'base', amount: 1_000_000 },
-        { kind: 'perGroupClass', amount: 20_000 },
-        { kind: 'excessClass', amount: 5000, threshold: 24 },
-        { kind: 'salesPct', pct: 5 },
-      ],
-    }),
-    jun: await hire({
-      name: 'Jun Sample',
-      contact: 'jun@example.com',
-      sports: ['pilates'],
-      bio: 'Small reformer groups, with an eye on posture.',
-      rules: [
-        { kind: 'perGroupClass', amount: 35_000 },
-        { kind: 'perGroupClass', amount: 5000, minHeads: 6 },
-        { kind: 'perMember', amount: 3000 },
-      ],
-    }),
-    theo: await hire({
-      name: 'Theo Sample',
-      contact: 'theo@example.com',
-      sports: ['fitness'],
-      bio: 'One-to-one strength training, from a first squat onward.',
-      availability: weekly([1, 2, 3, 4, 5], '13:00', '21:00'),
-      withholding: { kind: 'koreanFreelancer' },
-      rules: [
-        { kind: 'lessonValuePct', pct: 45, countNoShows: true },
-        { kind: 'salesPct', pct: 10 },
-        { kind: 'excessSales', amount: 100_000, threshold: 2_000_000 },
-      ],
-    }),
-  };
+  const jun = await hire({
+    name: 'Jun Sample',
+    contact: 'jun@example.com',
+    sports: ['pilates'],
+    bio: 'Small reformer groups, with an eye on posture.',
+    rules: [
+      { kind: 'perGroupClass', amount: 35_000 },
+      { kind: 'perGroupClass', amount: 5000, minHeads: 6 },
+      { kind: 'perMember', amount: 3000 },
+    ],
+  });
+  const theo = await hire({
+    name: 'Theo Sample',
+    contact: 'theo@example.com',
+    sports: ['fitness'],
+    bio: 'One-to-one strength training, from a first squat onward.',
+    availability: weekly([1, 2, 3, 4, 5], '13:00', '21:00'),
+    withholding: { kind: 'koreanFreelancer' },
+    rules: [
+      { kind: 'lessonValuePct', pct: 45, countNoShows: true },
+      { kind: 'perGroupClass', amount: 10_000, role: 'assistant' },
+      { kind: 'salesPct', pct: 10 },
+      { kind: 'excessSales', amount: 100_000, threshold: 2_000_000 },
+    ],
+  });
+  const hana = await hire({
+    name: INSTRUCTOR.name,
+    contact: INSTRUCTOR.contact,
+    sports: ['yoga', 'fitness'],
+    bio: 'Teaches steady, breath-led vinyasa for every level.',
+    availability: weekly([2, 4, 6], '13:00', '18:00'),
+    withholding: { kind: 'koreanFreelancer' },
+    rules: [
+      { kind: 'base', amount: 1_000_000 },
+      { kind: 'perGroupClass', amount: 20_000 },
+      { kind: 'excessClass', amount: 5000, threshold: 24 },
+      { kind: 'salesPct', pct: 5 },
+      { kind: 'salesPct', pct: 2, salesOf: [jun, theo] },
+    ],
+  });
   const userId = await signUp(stage, INSTRUCTOR);
   await stage.database.write((tx) => joinFacility(tx, userId, owner.facility.id));
-  return hired;
+  return { hana, jun, theo };
 }
 
 export async function setUpStudio(stage: Stage, openingDay: Day): Promise<Studio> {
@@ -173,16 +173,18 @@ export async function setUpStudio(stage: Stage, openingDay: Day): Promise<Studio
   const instructors = await hireInstructors(stage, owner);
 
   const { yoga, pilates, training } = catalog.classes;
-  const timetable: [classTypeId: string, instructorId: string, weekdays: number[], startTime: ClockTime][] = [
-    [yoga, instructors.hana, [1, 3, 5], '07:30'],
-    [yoga, instructors.hana, [2, 4], '19:30'],
-    [yoga, instructors.hana, [0, 6], '10:00'],
-    [pilates, instructors.jun, [1, 2, 3, 4, 5], '12:00'],
-    [training, instructors.theo, [1, 2, 3, 4, 5], '18:00'],
+  const { hana, jun, theo } = instructors;
+  const timetable: [classTypeId: string, taughtBy: string[], weekdays: number[], startTime: ClockTime][] = [
+    [yoga, [hana], [1, 3, 5], '07:30'],
+    [yoga, [hana], [2, 4], '19:30'],
+    [yoga, [hana, theo], [0, 6], '10:00'],
+    [pilates, [jun], [1, 2, 3, 4, 5], '12:00'],
+    [training, [theo], [1, 2, 3, 4, 5], '18:00'],
   ];
-  for (const [classTypeId, instructorId, weekdays, startTime] of timetable) {
+  for (const [classTypeId, [instructorId, ...assistantIds], weekdays, startTime] of timetable) {
     const repeat = { until: addDays(stage.today, classTypeId === training ? 7 : 56), weekdays };
-    await createSessions(stage, owner, { classTypeId, instructorId, day: openingDay, startTime, repeat });
+    const series = { classTypeId, instructorId, assistantIds, day: openingDay, startTime, repeat };
+    await createSessions(stage, owner, series);
   }
 
   const silver = await createLevel(stage, owner, { name: 'Silver', mileageRatePct: 1 });
