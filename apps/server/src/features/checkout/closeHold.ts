@@ -85,12 +85,6 @@ export function failCheckout(
   });
 }
 
-/** A group class may have been given a substitute. */
-async function isStillAsSold(tx: Tx, session: Row<'sessions'>, sold: Offer['sold']): Promise<boolean> {
-  if (session.classTypeId !== sold?.classTypeId) return false;
-  return session.instructorId === sold.instructorId || !(await isPrivateClass(tx, session.classTypeId));
-}
-
 /** Issues the pass, and a ticket's booking. False if that can no longer be done: the money is then owed back. */
 export function confirmHold(
   { database, clock }: Context,
@@ -113,11 +107,12 @@ export function confirmHold(
     const { memberId, amount: value } = payment;
     const buyer = await getBuyer(tx, memberId);
     if (buyer.deletedAt !== null) return refuse();
-    const { startsAt, sold, ...offer } = fromJson(hold.offer as Json<Offer>);
+    const { startsAt, taughtBy, ...offer } = fromJson(hold.offer as Json<Offer>);
     const session = hold.sessionId ? await findSession(tx, facility.id, hold.sessionId) : undefined;
     if (startsAt !== null && (session?.cancelledAt !== null || session.startsAt !== startsAt))
       return refuse();
-    if (session && !(await isStillAsSold(tx, session, sold))) return refuse();
+    const hasSubstitute = session !== undefined && session.instructorId !== taughtBy;
+    if (hasSubstitute && (await isPrivateClass(tx, session.classTypeId))) return refuse();
     // A merge of the buyer's records can have brought them a booking meanwhile.
     if (session && (await findClash(tx, memberId, session, now))) return refuse();
 

@@ -24,8 +24,8 @@ export interface Offer {
   startsOn: Day;
   /** When a ticket's session starts. */
   startsAt: Instant | null;
-  /** What a ticket's session is. */
-  sold?: Pick<Row<'sessions'>, 'classTypeId' | 'instructorId'>;
+  /** Who was to teach it. */
+  taughtBy?: string | null;
 }
 
 const digest = (value: unknown): string =>
@@ -68,8 +68,7 @@ export async function offerFor(
       throw conflict('classNotAllowed.ticket', 'passTypeId');
     }
     await assertWithinLimits(db, facility, session, { memberId, now });
-    const sold = { classTypeId: session.classTypeId, instructorId: session.instructorId };
-    return { ...offer, sold, startsOn: dayAt(session.startsAt, facility.timeZone) };
+    return { ...offer, taughtBy: session.instructorId, startsOn: dayAt(session.startsAt, facility.timeZone) };
   }
   const today = dayAt(now, facility.timeZone);
   const startsOn = memberId ? await readFirstDay(db, memberId, passType, today) : today;

@@ -161,6 +161,20 @@ describe('while someone is paying', () => {
     expect(payments.taken).toBe(30_000);
   });
 
+  test.each([
+    ['a group class is still bought', 'group', 201],
+    ['a private lesson is refunded', 'private', 409],
+  ])('given to another instructor, %s', async (_, kind, status) => {
+    const { shop, slowCheckout, payments } = await given(LONG);
+    const classType = await shop.classType({ name: 'Barre', kind, capacity: 1 });
+    const ticket = await shop.passType([classType], { kind: 'oneTime' });
+    const [first, second] = [await shop.instructor(), await shop.instructor()];
+    const session = await shop.session(classType, { time: '15:00', instructorId: first.id });
+    const finish = await slowCheckout(session, { passTypeId: ticket.id });
+    await shop.owner.patch(`${shop.path}/sessions/${session.id}`, { instructorId: second.id });
+    expect([(await finish()).status, payments.taken]).toEqual([status, status === 201 ? 18_000 : 0]);
+  });
+
   test('a hold left by a crash is released and refunded by any process', async () => {
     const { shop, session, slowCheckout, payments, followUpAfter, expectNothingKept } = await given(LONG);
     const finish = await slowCheckout();
@@ -177,11 +191,6 @@ describe('while someone is paying', () => {
     [
       'the session is cancelled',
       ({ shop, session }) => shop.owner.post(`${shop.path}/sessions/${session.id}/cancel`, {}),
-    ],
-    [
-      'it becomes another class',
-      ({ shop, session }) =>
-        shop.owner.patch(`${shop.path}/sessions/${session.id}`, { classTypeId: shop.pilates.id }),
     ],
     ['they delete their account', ({ buyer }) => buyer.delete('/me')],
   ])('if %s, the money goes back', async (_, interfere) => {

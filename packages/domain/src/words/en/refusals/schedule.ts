@@ -12,7 +12,7 @@ export const schedule = {
   badRange: ({ limit }: { limit: number }): string => `Ask for 1 to ${limit} days, with the first day first.`,
   capacityBelowBooked: ({ seats, ...time }: { seats: number } & LocalTime, formats: Formats): string =>
     `${seats} seats are booked on ${when(time, formats)}, so the capacity cannot be lower.`,
-  checkoutUnderWay: 'Someone is paying for this session right now. Try again in a minute.',
+  checkoutUnderWay: 'Someone is paying for this session right now. Try again in a few minutes.',
   dayFull: ({ day, limit }: { day: Day; limit: number }, formats: Formats): string =>
     `A day can have ${limit.toLocaleString('en')} sessions, and ${formats.date(day)} would have more.`,
   'endsTooLate.series': 'That would move a later session past 2099.',
