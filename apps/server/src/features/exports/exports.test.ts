@@ -98,15 +98,16 @@ const carried = (members) =>
   );
 
 test.each([
-  ['KRW', 1],
-  ['EUR', 2],
-  ['KWD', 3],
+  ['KRW', 'ko', 1],
+  ['EUR', 'en', 2],
+  ['KWD', 'en', 3],
 ])(
-  'random members in %s export, and import into an empty facility as they were',
+  'random members in %s export in %s, and import into an empty facility as they were',
   { timeout: 120_000 },
-  async (currency, seed) => {
+  async (currency, language, seed) => {
     const studio = await studioForTest({ now: MOVING_DAY });
     const from = await givenMover(studio, { currency });
+    await from.owner.patch(`${from.path}/setup`, { language });
     await fill(from, fc.sample(member, { numRuns: 40, seed }));
     const before = carried(await from.members());
     expect(before.length).toBeGreaterThan(25);

@@ -89,6 +89,7 @@ const FIELD_NAMES = new Map(
     mileageRatePct: '적립률',
     minutes: '수업 길이',
     month: '정산 월',
+    moving: '변경할 예약',
     name: '이름',
     notes: '메모',
     notesWere: '수정 전 메모',
