@@ -18,6 +18,7 @@ import {
 } from '../../forms';
 import { choicesOf } from '../../locales';
 import { useNav, type ScreenProps } from '../../navigation';
+import { useManages } from '../../session';
 import { useLevelOptions } from '../Loyalty/useLevelOptions';
 import { askingToShare } from './askingToShare';
 import { changesIn, removedContacts, valuesOf, type MemberValues } from './memberValues';
@@ -57,6 +58,7 @@ interface MemberFormProps {
 function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNode {
   const { t } = useTranslation();
   const levels = useLevelOptions();
+  const manages = useManages();
 
   const form: Form<MemberValues> = useForm<MemberValues, Member>({
     defaults: valuesOf(member),
@@ -119,7 +121,7 @@ function MemberForm({ title, member, save, onSaved }: MemberFormProps): ReactNod
         label={t('members.form.inflowSource')}
         options={choicesOf('inflowSource', INFLOW_SOURCES)}
       />
-      {levels.length > 0 && (
+      {manages && levels.length > 0 && (
         <SelectField
           form={form}
           name="levelId"

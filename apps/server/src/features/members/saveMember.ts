@@ -63,8 +63,15 @@ async function applyChanges(
 }
 
 /** The lock is exclusive because a contact or a merge changes whose a record is, and so which lock guards it. */
-async function beginSaving(tx: Tx, { clock }: Context, actor: StaffActor, merges = false): Promise<Merge> {
-  if (merges && actor.isFrontDesk) throw forbidden('notAllowed.operator');
+async function beginSaving(
+  tx: Tx,
+  { clock }: Context,
+  actor: StaffActor,
+  input: MemberChanges = {},
+): Promise<Merge> {
+  // A level brings coupons and mileage, which the front desk may not give.
+  if (actor.isFrontDesk && (input.merge || input.levelId !== undefined))
+    throw forbidden('notAllowed.operator');
   const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
   assertNotClosed(facility);
   return { facility, userId: actor.userId, now: clock.now() };
@@ -72,7 +79,7 @@ async function beginSaving(tx: Tx, { clock }: Context, actor: StaffActor, merges
 
 export const addMember = (context: Context, actor: StaffActor, input: NewMember): Promise<MemberView> =>
   context.database.write(async (tx) => {
-    const saving = await beginSaving(tx, context, actor);
+    const saving = await beginSaving(tx, context, actor, input);
     const member = await addDeskRecord(tx, actor.facility.id, input.name, saving.now);
     return applyChanges(tx, member, input, saving);
   });
@@ -84,7 +91,7 @@ export const changeMember = (
   input: MemberChanges,
 ): Promise<MemberView> =>
   context.database.write(async (tx) => {
-    const saving = await beginSaving(tx, context, actor, input.merge);
+    const saving = await beginSaving(tx, context, actor, input);
     const member = await getMember(tx, actor.facility.id, memberId);
     assertNotDeleted(member);
     if ((input.notesWere ?? member.notes) !== member.notes) throw conflict('notesChanged', 'notes');

@@ -68,6 +68,15 @@ test('the desk cannot merge members by way of editing one', async () => {
   expect((await dana.get(`${path}/members`)).items).toHaveLength(2);
 });
 
+test('the desk cannot give coupons and mileage by way of a level', async () => {
+  const { facility, owner, path, dana } = await hire();
+  const { id: levelId } = await owner.post(`${path}/levels`, { name: 'Gold', rank: 1, mileageRatePct: 10 });
+  const member = `${path}/members/${(await facility.member()).id}`;
+  expect((await dana.try.patch(member, { levelId })).status).toBe(403);
+  expect((await dana.try.post(`${path}/members`, { name: 'Sam', levelId })).status).toBe(403);
+  expect(await dana.patch(member, { name: 'Sam' })).toMatchObject({ name: 'Sam', level: null });
+});
+
 test('a kiosk that the desk started works until they are removed', async () => {
   const { studio, owner, path, dana, record } = await hire();
   const kiosk = studio.clientWith((await dana.post(`${path}/kiosk`)).token);
