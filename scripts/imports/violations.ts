@@ -61,6 +61,11 @@ const LAYERS: IForbiddenRuleType[] = [
 const LOADING: IForbiddenRuleType[] = [
   { name: 'no-cycles', from: {}, to: { circular: true } },
   {
+    name: 'korean-loads-only-when-chosen',
+    from: { path: APP, pathNot: [TESTS, 'locales/(ko/|koreanPack)'] },
+    to: { path: '/ko/|words/everyLanguage' },
+  },
+  {
     name: 'app-bundle-stays-small',
     from: { path: APP, pathNot: TESTS },
     to: { path: 'node_modules/(moment-timezone|zod|libphonenumber-js)/', reachable: true },
