@@ -120,7 +120,8 @@ function drawList<Item>(
   const blocks = (runOf: (column: Column<Item>) => Run): Block[] =>
     columns.map((column) => ({
       runs: [runOf(column)],
-      share: column.width,
+      // A sheet shows 2026-10-28, and a page as much as "2026년 10월 28일".
+      share: column.type === 'day' ? column.width + 4 : column.width,
       right: column.type === 'money' || column.type === 'count',
     }));
   const header = blocks((column) => ({ ...note(column.title), size: 8 }));
