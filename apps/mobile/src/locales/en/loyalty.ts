@@ -1,7 +1,7 @@
 export const loyalty = {
   levels: 'Levels and coupons',
   level: 'Level',
-  help: 'A member earns their level’s share of every payment as mileage, which they can spend at checkout in the app.\nEach member of a level can use its coupon once.',
+  help: 'A member earns their level’s share of every payment as mileage, which they can spend in the app or at the desk.\nEach member of a level can use its coupon once.',
   none: 'No levels yet',
   noneHint: 'Add a level to reward members with mileage and coupons.',
   noLevel: 'No level',
