@@ -66,7 +66,7 @@ export function WeeklyBlocksField<Values extends FieldValues>(props: FieldProps<
     const read = readTime(block, edge).value;
     const shown = read ? formatTime(read) : block[edge];
     return (
-      <Stack grow style={styles.time}>
+      <Stack grow style={styles.timeBox}>
         <Input
           label={t(edge === 'start' ? 'forms.blocks.from' : 'forms.blocks.until', {
             weekday: formatWeekday(block.weekday),
@@ -154,5 +154,5 @@ const styles = StyleSheet.create({
   none: { paddingVertical: 11 },
   // Takes back the box's padding, which would clip the last digit on a small phone.
   digits: { marginHorizontal: -space.md, textAlign: 'center' },
-  time: { maxWidth: 120 },
+  timeBox: { maxWidth: 120 },
 });
