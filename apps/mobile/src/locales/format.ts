@@ -55,10 +55,15 @@ export function formatRelativeDay(day: Day, today: Day): string {
   return day.slice(0, 4) === today.slice(0, 4) ? formatDayWithWeekday(day) : formatDay(day);
 }
 
-export const formatDayRange = (first: Day, last: Day): string =>
-  first === last
-    ? formatDay(first)
-    : `${first.slice(0, 4) === last.slice(0, 4) ? formatShortDay(first) : formatDay(first)} – ${formatDay(last)}`;
+/** Within one year, the year stands once, at its own end: "Sep 15 – Dec 13, 2026", "2026년 9월 15일 – 12월 13일". */
+export function formatDayRange(first: Day, last: Day): string {
+  if (first === last) return formatDay(first);
+  const year = first.slice(0, 4);
+  if (!last.startsWith(year)) return `${formatDay(first)} – ${formatDay(last)}`;
+  return formatDay(first).startsWith(year)
+    ? `${formatDay(first)} – ${formatShortDay(last)}`
+    : `${formatShortDay(first)} – ${formatDay(last)}`;
+}
 
 /** "7:30 PM", or "19:30" on a 24-hour clock. */
 export const formatTime = (time: ClockTime): string => words.formats.time(time);

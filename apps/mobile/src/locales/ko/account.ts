@@ -5,7 +5,7 @@ export const account: Korean<typeof en> = {
   signOut: '로그아웃',
   signIn: {
     title: '로그인',
-    tagline: '수업 예약부터 센터 운영, 정확한 정산까지.',
+    tagline: '수업 예약부터 센터 운영, 정확한\u00a0정산까지.',
     intro: '처음이신가요? 같은 인증번호로 계정이 만들어집니다.',
     role: '이용 유형',
     roles: {
@@ -64,7 +64,7 @@ export const account: Korean<typeof en> = {
     notMe: '다른 사람',
     title: '본인 회원 정보 확인',
     hint: '본인이라고 확인한 회원 정보에만 이름, 전화번호, 가능 시간이 센터에 전달됩니다.',
-    at: '{{facilityName}}의 {{name}}',
+    at: '{{name}} · {{facilityName}}',
   },
   availability: {
     title: '내 가능 시간',
@@ -95,7 +95,7 @@ export const account: Korean<typeof en> = {
     others: '이 회원도 본인인가요?',
     othersHint:
       '회원님의 전화번호나 이메일이 등록된 회원 정보입니다. 본인인 것을 켜면 함께 삭제됩니다. 자녀 등 나머지 회원 정보에서는 회원님의 연락처만 지워집니다.',
-    otherAt: '{{facility}}의 {{name}}',
+    otherAt: '{{name}} · {{facility}}',
     otherErased: '본인: 함께 삭제',
     otherKept: '수강권, 예약과 함께 유지',
     lost: '사라지는 항목',

@@ -2,7 +2,7 @@ import type { forms as en } from '../en/forms';
 import type { Korean } from './twin';
 
 export const forms: Korean<typeof en> = {
-  optional: '선택',
+  optional: '선택 사항',
   required: '입력해 주세요.',
   chooseOne: '하나를 선택해 주세요.',
   chooseSome: '하나 이상 선택해 주세요.',

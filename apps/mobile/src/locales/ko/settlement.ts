@@ -98,9 +98,9 @@ export const settlement: Korean<typeof en> = {
   },
   threshold: {
     classes: {
-      toGo: '현재 {{current}}회: {{toGo}}회를 더 하면 {{threshold}}회 초과',
-      missed: '{{current}}회: {{threshold}}회를 넘지 못함',
-      passed: '{{current}}회: {{threshold}}회 초과',
+      toGo: '현재 {{current}}: {{toGo}}회를 더 하면 {{threshold}}회 초과',
+      missed: '{{current}}: {{threshold}}회를 넘지 못함',
+      passed: '{{current}}: {{threshold}}회 초과',
     },
     netSales: {
       toGo: '순매출 {{threshold}} 초과까지 {{toGo}} 남음',

@@ -190,7 +190,7 @@ export const staff: Korean<typeof en> = {
     none: '없음',
     method: '원천징수 방식',
     percent: '비율 입력',
-    koreanFreelancer: '사업소득 3.3%',
+    koreanFreelancer: '프리랜서 3.3%',
     pct: '지급 총액 대비 비율',
     koreanHint: '소득세 3%와 그 10%인 지방소득세를 떼며, 각각 10원 미만은 버립니다.',
     scope: '마감 전인 모든 달에 적용됩니다. 마감한 달은 마감할 때의 방식을 유지합니다.',

@@ -43,7 +43,7 @@ export const vocabulary: Korean<typeof en> = {
     voided: '무효',
   },
   bookingStatus: { reserved: '예약', attended: '출석', noShow: '노쇼', cancelled: '취소' },
-  checkInMethod: { last4: '뒤 4자리', qr: 'QR 코드', staff: '직원 확인' },
+  checkInMethod: { last4: '번호 입력', qr: 'QR 코드', staff: '직원 확인' },
   inflowSource: { app: '앱', walkIn: '방문', referral: '소개', ad: '광고', other: '기타' },
   paymentMethod: { app: '앱 결제', cash: '현금', card: '카드', bankTransfer: '계좌이체' },
 };
