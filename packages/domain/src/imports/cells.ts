@@ -12,8 +12,7 @@ export interface Table {
 
 export const textOf = (cell: Cell = ''): string => (typeof cell === 'object' ? cell.day : String(cell));
 
-export const isDash = (cell: Cell): boolean =>
-  typeof cell === 'string' && !/[a-z\d]/i.test(cell) && /^[-\s]*$/.test(tidy(cell));
+export const isDash = (cell: Cell): boolean => /^[-\s]*$/.test(tidy(textOf(cell)));
 
 const NOTHING = /^([-\s]*|n\/?a|none|null|nil|없음|해당 ?없음)$/;
 
@@ -24,7 +23,9 @@ export const isNothing = (cell: Cell): boolean =>
 /** Letters and digits alone, so that "E-mail:" is "email" and "남은 횟수" is "남은횟수". */
 export const wordOf = (text: string): string => tidy(text).replace(/[^\p{L}\p{N}]/gu, '');
 
-export const withoutBrackets = (text: string): string => tidy(text).replace(/[([].*?[)\]]/g, '');
+/** Without the brackets whose contents are `aside`. Others change the meaning: "Remaining (days)" counts no sessions. */
+export const withoutAsides = (text: string, aside: RegExp): string =>
+  tidy(text).replace(/[([](.*?)[)\]]/g, (all, inside: string) => (aside.test(inside) ? '' : all));
 
 /** On one line, and cut between characters, for quoting a cell. */
 export const excerptOf = (cell: Cell | undefined, length = 60): string =>

@@ -1,6 +1,7 @@
 // "3/4/2027" is read in the order that the file's other dates show, and if none does, in the one that is answered.
 import { addDays, isDay } from '../calendar';
 import type { Day } from '../calendar';
+import { memoized } from '../memoized';
 import { invalid } from '../refusal';
 import { parseDay } from '../typed/days';
 import { tidy } from '../typed/tidy';
@@ -14,7 +15,7 @@ type Order = (typeof ORDERS)[number];
 
 const TIME_OF_DAY =
   /(t|,? )(오[전후] ?)?\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|[+-]\d\d:?\d\d)?$/;
-const ZONED = /^\d{4}-\d\d-\d\dt(?!00:00)[\d:.]+(z|[+-]\d\d:\d\d)$/i;
+const ZONED = /^\d{4}-\d\d-\d\d[t ](?!00:00)\d\d:[\d:.]+ ?(z|utc|[+-]\d\d:?\d\d)$/i;
 const THREE_NUMBERS = /^(\d{1,4}) ?([-./년 ]) ?(\d{1,2}) ?[-./월 ] ?(\d{1,4})(?![\d:])[^\da-z]*$/;
 const SHORT_YEAR_AFTER_MONTH = /^(\d{1,2}[- ][a-z]{3,9}[- ]|[a-z]{3,9}\.? \d{1,2}, ?)(\d\d)$/;
 
@@ -27,7 +28,8 @@ interface Numbered {
   /** What it would be in each order that gives a real date. */
   days: Partial<Record<Order, Day>>;
   separator: string;
-  year: 'first' | 'last' | 'short';
+  /** A `cell` is a workbook's own date, which the spreadsheet may have misread when it was typed. */
+  year: 'first' | 'last' | 'short' | 'cell';
 }
 
 function numbered(text: string): Numbered | undefined {
@@ -57,6 +59,48 @@ function ordersFitting(dates: Numbered[]): Order[] {
 
 const withoutTime = (typed: string): string => tidy(typed).replace(TIME_OF_DAY, '');
 
+function readUnnumbered(typed: string): Day {
+  const text = withoutTime(typed);
+  if (SERIAL.test(text)) return parseDay(addDays(DAY_ZERO, Math.floor(Number(text))));
+  return parseDay(text.replace(SHORT_YEAR_AFTER_MONTH, (_all, start, year) => `${start}20${year}`));
+}
+
+const yearOf = (day: Day): number => Number(day.slice(0, 4));
+
+/**
+ * "27.02.01" follows "2027.1.5", which is written with the same mark, and says nothing about "3/4/2027". But "15.06.27"
+ * does not follow it into 2015.
+ */
+function ordersOfShort(short: Numbered[], all: Numbered[]): Order[] {
+  const marks = new Set(short.map(({ separator }) => separator));
+  const alike = all.filter(({ separator }) => marks.has(separator));
+  const years = new Set(
+    alike.flatMap(({ year, days }) => (year === 'short' ? [] : Object.values(days).map(yearOf))),
+  );
+  const isNear = (day?: Day): boolean => !!day && [-1, 0, 1].some((more) => years.has(yearOf(day) + more));
+  const followed = ordersFitting(alike).filter((order) => short.every(({ days }) => isNear(days[order])));
+  return followed.length > 0 ? followed : ordersFitting(short);
+}
+
+/**
+ * A spreadsheet that expects the month first makes 4 March of 3/4/2027, and leaves 25/4/2027 as text. Where a
+ * workbook's dates divide just so, this gives its own as they were typed.
+ */
+function asTyped(own: Day[], texts: Numbered[]): Map<Day, Numbered | undefined> {
+  const [order, other] = ordersFitting(texts);
+  const wereLeft = order && !other && texts.every((date) => ordersOf(date).length === 1);
+  if (!wereLeft || own.some((day) => Number(day.slice(8)) > 12)) return new Map();
+  return new Map(
+    own.map((day) => {
+      const [year, month, date] = day.split('-');
+      const typed = numbered((order === 'dayFirst' ? [month, date, year] : [date, month, year]).join('/'));
+      return [day, typed && { ...typed, year: 'cell' }];
+    }),
+  );
+}
+
+const QUESTION_IDS = { first: '', last: 'dateOrder', short: 'shortDateOrder', cell: 'cellDateOrder' };
+
 /** `cells` are all the dates of the file. */
 export function dayReader(cells: Cell[], timeZone: string, interview: Interview): (cell: Cell) => Day {
   const byText = new Map<string, Numbered | undefined>();
@@ -65,13 +109,17 @@ export function dayReader(cells: Cell[], timeZone: string, interview: Interview)
   }
   const all = [...byText.values()].filter((date) => date !== undefined).filter((date) => ordersOf(date)[0]);
   const withYear = (year: Numbered['year']): Numbered[] => all.filter((date) => date.year === year);
+  const byDay = asTyped(
+    cells.flatMap((cell) => (typeof cell === 'object' ? cell.day : [])),
+    withYear('last'),
+  );
+  all.push(...[...byDay.values()].filter((date) => date !== undefined));
 
-  // "27.02.01" follows "2027.1.5", which is written with the same mark. It says nothing about "3/4/2027".
-  const shortMarks = new Set(withYear('short').map(({ separator }) => separator));
   const orders = {
     first: ['yearFirst'] as Order[],
     last: ordersFitting(withYear('last')),
-    short: ordersFitting(all.filter(({ separator }) => shortMarks.has(separator))),
+    short: ordersOfShort(withYear('short'), all),
+    cell: ['dayFirst', 'monthFirst'] as Order[],
   };
 
   function orderFor(date: Numbered): Order | undefined {
@@ -86,14 +134,16 @@ export function dayReader(cells: Cell[], timeZone: string, interview: Interview)
       value,
       label: { code: value, day: example.days[value] },
     }));
-    const id = date.year === 'short' ? 'shortDateOrder' : 'dateOrder';
+    const id = QUESTION_IDS[date.year];
     const answer = interview.choice({ id, about: { code: 'dateOrder', example: example.text } }, options);
     return (answer as Order | undefined) ?? ordersOf(date)[0];
   }
   const examples: Partial<Record<Numbered['year'], Numbered>> = {};
 
+  const readOther = memoized(readUnnumbered);
+
   return (cell) => {
-    const date = typeof cell === 'string' ? byText.get(cell) : undefined;
+    const date = typeof cell === 'object' ? byDay.get(cell.day) : byText.get(textOf(cell));
     if (date && ZONED.test(textOf(cell))) return dayAt(Date.parse(textOf(cell)), timeZone);
     if (date && ordersOf(date).length > 0) {
       const order = orderFor(date);
@@ -101,8 +151,6 @@ export function dayReader(cells: Cell[], timeZone: string, interview: Interview)
       if (!day) throw invalid('dateInOtherOrder');
       return day;
     }
-    const text = withoutTime(textOf(cell));
-    if (SERIAL.test(text)) return parseDay(addDays(DAY_ZERO, Math.floor(Number(text))));
-    return parseDay(text.replace(SHORT_YEAR_AFTER_MONTH, (_all, start, year) => `${start}20${year}`));
+    return readOther(textOf(cell));
   };
 }

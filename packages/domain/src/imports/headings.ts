@@ -1,5 +1,6 @@
+import { CURRENCY_DECIMALS } from '../money';
 import { tidy } from '../typed/tidy';
-import { textOf, withoutBrackets, wordOf } from './cells';
+import { textOf, withoutAsides, wordOf } from './cells';
 import type { Cell } from './cells';
 import { FIELDS, REPEATABLE } from './fields';
 import type { Columns, Field } from './fields';
@@ -16,8 +17,20 @@ const MEANINGS = new Map(
   ),
 );
 
+const CURRENCY = `(?:\\b(?:${Object.keys(CURRENCY_DECIMALS).join('|').toLowerCase()})\\b|[a-z]{0,2}\\p{Sc})`;
+const UNITS = "[만천]? ?원|thousands|'?000s?|cents|회|p|sessions|credits|visits|classes";
+const FORMATS = '[ymd]{1,4}([-./ ]?[ymd]{1,4}){2}|010[-\\dx*]*';
+const REMARKS =
+  'required|optional|필수|선택|\\*|s|mobile|cell|home|휴대폰|핸드폰|inc\\w*\\.? (vat|tax)|(vat|부가세) ?포함';
+
+/** What a heading can have in brackets, and still mean the same. */
+const ASIDE = new RegExp(
+  `^((in |단위 ?:? ?)?(${CURRENCY}|${UNITS})[ ,]*){1,2}$|^(${FORMATS}|${REMARKS})$`,
+  'u',
+);
+
 const meaningOf = (cell: Cell): { field: Field; rank: number } | undefined =>
-  MEANINGS.get(wordOf(textOf(cell))) ?? MEANINGS.get(wordOf(withoutBrackets(textOf(cell))));
+  MEANINGS.get(wordOf(textOf(cell))) ?? MEANINGS.get(wordOf(withoutAsides(textOf(cell), ASIDE)));
 
 export function matchColumns(headings: Cell[]): Columns {
   const meanings = headings.map(meaningOf);
@@ -44,6 +57,16 @@ export interface Headings {
   known: number;
 }
 
+/** A title's "(단위: 만원)" holds for the amounts below it, so it is put into their headings. */
+function withUnitOfTitle(cells: Cell[], title: Cell[][]): Cell[] {
+  const unit = /단위 ?:? ?([만천]) ?원/.exec(tidy(title.flat().map(textOf).join(' ')))?.[1];
+  const isAmount = (text: string): boolean =>
+    meaningOf(text)?.field === 'price' || /[액가격료비]$/.test(text);
+  return cells.map((cell) =>
+    unit && isAmount(textOf(cell)) && !/\W원\W/.test(textOf(cell)) ? `${textOf(cell)} (${unit}원)` : cell,
+  );
+}
+
 /** The row with the most known headings, or else the fullest. A list that starts with a person has none. */
 export function findHeadings(rows: Cell[][]): Headings {
   const top = rows.slice(0, TITLE_ROWS);
@@ -53,7 +76,7 @@ export function findHeadings(rows: Cell[][]): Headings {
   const known = Math.max(0, ...counts);
   const index = counts.indexOf(known);
   if (known > 1 || (known === 1 && !holdsData(top[index] ?? []))) {
-    return { cells: top[index] ?? [], firstRow: index + 1, known };
+    return { cells: withUnitOfTitle(top[index] ?? [], top.slice(0, index)), firstRow: index + 1, known };
   }
   const first = top.findIndex((row) => countFilled(row) * 2 > fullest);
   const cells = top[first] ?? [];
@@ -61,6 +84,10 @@ export function findHeadings(rows: Cell[][]): Headings {
   const width = Math.max(...top.map((row) => row.length));
   return { cells: Array<Cell>(width).fill(''), firstRow: first, known: 0 };
 }
+
+/** The currency's code or sign, if the heading has one: "Price (USD)". */
+export const currencyIn = (heading: Cell): string | undefined =>
+  new RegExp(`${CURRENCY}|(?<=[(만천] ?)원`, 'u').exec(tidy(textOf(heading)))?.[0];
 
 /** What a column's amounts are counted in, if its heading says: "금액 (만원)" is in ten thousands. */
 export function unitOf(heading: Cell): number {

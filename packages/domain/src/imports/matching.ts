@@ -53,7 +53,8 @@ export function matchPeople(people: Person[], members: KnownMember[]): Match[] {
   }
   return people.map((person) => {
     const { contacts, passes } = person;
-    const namesakes = byName.get(searchNameOf(person.name)) ?? [];
+    const namesakes = byName.get(searchNameOf(person.name));
+    if (!namesakes) return { person, memberId: null, newPasses: passes };
     const holdsAny = (member: KnownMember): boolean => notHeld(passes, member.passes).length < passes.length;
     // A pass tells namesakes apart only where one of the two has no contact: many buy the same pass on one day.
     const fitting =

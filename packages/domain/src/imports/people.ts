@@ -52,7 +52,7 @@ const sameness = ({ pass, passRef }: RowRead): string =>
 function join(person: Person, { person: read, pass }: PersonRow): [Field | null, Reason] | undefined {
   const row = person.rows[0] ?? 0;
   const [level, mileage] = [person.level ?? read.level, person.mileage ?? read.mileage];
-  if (foldForSearch(read.level ?? level ?? '') !== foldForSearch(level ?? '')) {
+  if (read.level && level && foldForSearch(read.level) !== foldForSearch(level)) {
     return ['level', { code: 'rowsDisagree', row }];
   }
   if ((read.mileage ?? mileage) !== mileage) return ['mileage', { code: 'rowsDisagree', row }];
@@ -77,9 +77,16 @@ function join(person: Person, { person: read, pass }: PersonRow): [Field | null,
 }
 
 function toPerson(rows: PersonRow[]): Person {
+  const name = rows[0]?.person.name ?? '';
   const person: Person = {
-    name: rows[0]?.person.name ?? '',
-    ...{ contacts: [], kioskPhone: null, notes: '', level: null, mileage: null, rows: [], passes: [] },
+    name,
+    contacts: [],
+    kioskPhone: null,
+    notes: '',
+    level: null,
+    mileage: null,
+    rows: [],
+    passes: [],
   };
   const seen = new Map<string, number>();
   for (const row of rows) {

@@ -63,6 +63,8 @@ test.each([
     '2/24/2027 12:00 AM',
     '2027-02-24 (수)',
     '2027-02-23T15:00:00Z',
+    '2027-02-23 15:00:00 UTC',
+    '2027-02-23 10:00:00 -0500',
     '2/24/27',
     '46442',
   ],
@@ -89,7 +91,65 @@ test('the order of day and month is taken from any date that settles it, and is 
   ]);
 });
 
+test('a short year follows the long ones only to a year near theirs', () => {
+  expect(withCells({ Start: '2027-01-05', End: '15-06-27' }).open).toEqual(['shortDateOrder']);
+  expect(withCells({ Start: '2027-01-05', End: '27-06-15' }).passes).toMatchObject([
+    { endsOn: '2027-06-15' },
+  ]);
+});
+
+test('dates that a spreadsheet may have read the wrong way round are asked about', () => {
+  const halfRead = { Start: { day: '2027-03-02' }, End: '25/6/2027' };
+  const startOf = (cellDateOrder) => withCells(halfRead, { answers: { cellDateOrder } }).passes[0].startsOn;
+  expect(withCells(halfRead).open).toEqual(['cellDateOrder']);
+  expect([startOf('dayFirst'), startOf('monthFirst')]).toEqual(['2027-02-03', '2027-03-02']);
+  expect(withCells([halfRead, { Start: { day: '2027-01-13' } }]).open).toEqual([]);
+});
+
 test.each([
+  ['Remaining (days)', null],
+  ['잔여(일)', null],
+  ['Price (per session)', null],
+  ['금액(미수)', null],
+  ['Phone (emergency)', null],
+  ['이름(강사)', null],
+  ['잔여 횟수(회)', 'remainingSessions'],
+  ['Price (incl. VAT)', 'price'],
+  ['Price [in €]', 'price'],
+  ['금액(단위: 천원)', 'price'],
+  ['Start date (DD/MM/YYYY)', 'startsOn'],
+  ['이름(필수)', 'name'],
+])('the heading %s is %s', (heading, field) => {
+  expect(matchColumns([heading])).toEqual([field]);
+});
+
+test('a unit in the title holds for the prices', () => {
+  const rows = [
+    '회원 명단||||(단위: 만원)',
+    '성명|이용권|시작일|종료일|금액',
+    '김샘플|자유|2027.1.5|2027.5.4|90',
+  ];
+  expect(plan(rows).passes).toMatchObject([{ value: 900_000 }]);
+});
+
+test('an amount that its unquoted separator split is not read, though the last column is blank', () => {
+  const rows = ['Name|Price|Notes', 'Ana|900|500|', 'Bo|900|000', 'Cy|900|Locker 1|'];
+  expect(plan(rows).outcomes).toEqual(['tooManyCells', 'tooManyCells', 'read']);
+});
+
+test.each(['Total paid', 'January total', '그룹 소계', '평균', '총 금액'])(
+  'a row of “%s” is no member',
+  (name) => {
+    expect(plan(['Name|Price', 'Sum Totaro|5', `${name}|5`]).outcomes).toEqual(['read', 'passedOver']);
+  },
+);
+
+test.each([
+  [{ Price: '1,234' }, 'KRW', 1234],
+  [{ Price: '1.234' }, 'KRW', 1234],
+  [{ Price: '$1,234' }, 'USD', 123_400],
+  [{ Price: null, '금액 (만원)': '50,000원' }, 'KRW', 50_000],
+  [{ Price: null, 'Price (EUR)': '5', Currency: '€' }, 'EUR', 500],
   [{ Price: '1.150,50 €' }, 'EUR', 115_050],
   [{ Price: 1150.1 }, 'EUR', 115_010],
   [{ Price: '₩900,000' }, 'KRW', 900_000],
@@ -102,6 +162,18 @@ test.each([
   [{ Price: 33.333 }, 'tooManyDecimals.amount'],
   [{ Price: '$180' }, 'otherCurrency'],
   [{ Currency: 'JPY' }, 'otherCurrency'],
+  [{ Currency: '$' }, 'otherCurrency'],
+  [{ Currency: 'Won' }, 'read'],
+  [{ Price: null, 'Price (USD)': '180' }, 'otherCurrency'],
+  [{ Used: '3' }, 'countsDisagree'],
+  [{ 'Total sessions': 46_392 }, 'countsDisagree'],
+  [{ 'Sessions left': '10.000' }, 'badNumber'],
+  [{ 'Sessions left': '4.00' }, 'read'],
+  [{ Pass: 'Monthly', 'Total sessions': null, 'Sessions left': '0' }, 'noSessions'],
+  [{ Pass: '10 Class Pack', 'Total sessions': null, 'Sessions left': '0' }, 'leftOut'],
+  [{ Status: 'Active (frozen)' }, 'waiting'],
+  [{ Status: '사용중 (39일 남음)' }, 'read'],
+  [{ Name: '〃' }, 'nameMissing'],
   [{ Price: '-5' }, 'negativePrice'],
   [{ 'Sessions left': '11' }, 'balanceTooLarge'],
   [{ 'Sessions left': '' }, 'balanceMissing.row'],
@@ -158,6 +230,7 @@ test.each([
   ['Name|Surname', 'Dana Sample|Sample', 'Dana Sample'],
   ['Name|Surname', 'Leela|Lee', 'Leela Lee'],
   ['성|이름', '김|샘플', '김샘플'],
+  ['성명|연락처', '김샘플, 이샘플|', '김샘플, 이샘플'],
   ['Name|Phone', 'Sample, Dana|-', 'Dana Sample'],
   ['Name|Phone', 'Dana Sample, Jr.|', 'Dana Sample, Jr.'],
 ])('%s of %s is %s', (headings, row, name) => {

@@ -15,7 +15,15 @@ import type { Interview, Option } from './interview';
 import { MAX_DAYS, MAX_SESSIONS } from './limits';
 import type { Destination, KnownPassType, Notice, PassRead } from './reading';
 import type { RowCells } from './rowCells';
-import { readFreezes, readLine, SAYS_UNLIMITED, standingOf, STANDINGS, statusWordOf } from './values';
+import {
+  assertCurrency,
+  readFreezes,
+  readLine,
+  SAYS_UNLIMITED,
+  standingOf,
+  STANDINGS,
+  statusWordOf,
+} from './values';
 import type { Standing } from './values';
 
 export interface PassReader {
@@ -52,7 +60,7 @@ const NAMES_A_RATE = /week|\/ ?wk|주 ?\d/;
 const STANDING_OPTIONS = STANDINGS.map((value): Option => ({ value, label: value }));
 
 function readStanding(row: RowCells, interview: Interview): Standing {
-  const [cell] = row.filled('status');
+  const cell = row.cell('status');
   if (cell === undefined) return 'running';
   const word = statusWordOf(cell).slice(0, MAX_NAME_LENGTH);
   const asked = { id: `status:${word}`, about: { code: 'status', text: word } } as const;
@@ -72,16 +80,19 @@ function missingSize({ known, interview, key, name, notices }: Reading): number 
   return known.sessions;
 }
 
+const soundsCounted = ({ counted, key }: Reading): boolean =>
+  counted.has(key) || (NAMES_A_COUNT.test(key) && !NAMES_A_RATE.test(key));
+
 function sizeOf(reading: Reading, counts: Counts): Size | undefined {
   const { row, key, known } = reading;
   const { totalSessions: total, remainingSessions: left, usedSessions: used } = counts;
-  if (total === 'unlimited') return PERIOD;
+  const isCounted = (count?: number | 'unlimited'): boolean => typeof count === 'number' && count > 0;
+  if (total === 'unlimited') return isCounted(left) ? row.refuse('totalSessions', 'countsDisagree') : PERIOD;
   if (left === 'unlimited') return total ? row.refuse('remainingSessions', 'countsDisagree') : PERIOD;
   if (used === 'unlimited') return row.refuse('usedSessions', 'countsDisagree');
 
   if (total === undefined && left === undefined) {
-    const soundsCounted = reading.counted.has(key) || (NAMES_A_COUNT.test(key) && !NAMES_A_RATE.test(key));
-    const isPeriod = known ? known.kind === 'period' : SAYS_UNLIMITED.test(key) || !soundsCounted;
+    const isPeriod = known ? known.kind === 'period' : SAYS_UNLIMITED.test(key) || !soundsCounted(reading);
     if (row.verbatim) return PERIOD;
     if (isPeriod && !known && !SAYS_UNLIMITED.test(key) && !reading.takenAsUnlimited.has(key)) {
       reading.takenAsUnlimited.add(key);
@@ -92,6 +103,7 @@ function sizeOf(reading: Reading, counts: Counts): Size | undefined {
   if (left === undefined && used === undefined) return row.refuse('remainingSessions', 'balanceMissing.row');
 
   const sum = left === undefined || used === undefined ? undefined : left + used;
+  if (sum !== undefined && sum !== (total ?? sum)) return row.refuse('usedSessions', 'countsDisagree');
   // Until the size is answered, the row waits, and any that fits will do.
   const totalSessions = total ?? sum ?? missingSize(reading) ?? MAX_SESSIONS;
   const remainingSessions = left ?? totalSessions - (used ?? 0);
@@ -128,7 +140,7 @@ function areWithin(pass: DayRange, freezes: DayRange[]): boolean {
     freezes.some((other) => other !== one && lengthOf(sharedDays(one, other)) > 0);
   const fits = (one: DayRange): boolean =>
     lengthOf(one) > 0 && lengthOf(sharedDays(pass, one)) === lengthOf(one) && !clashes(one);
-  return freezes.every(fits) && usableLengthOf(pass, freezes) > 0;
+  return freezes.every(fits);
 }
 
 function readDays(cell: Cell): number {
@@ -137,7 +149,7 @@ function readDays(cell: Cell): number {
   return days;
 }
 
-function readRunningPass(reading: Reading, standing: Standing): Omit<PassRead, 'row'> | 'ended' | undefined {
+function readRunningPass(reading: Reading, standing: Standing): PassRead | 'ended' | undefined {
   const { row, name, readDay, destination, notices } = reading;
   const before = row.problems.length;
   const first = row.read('startsOn', readDay);
@@ -149,16 +161,21 @@ function readRunningPass(reading: Reading, standing: Standing): Omit<PassRead, '
     standing === 'onHold' ? row.refuse('endsOn', 'holdHasLapsed') : 'ended';
   if (last && last < destination.today) return lapsed();
 
-  const counts: Counts = Object.fromEntries(
-    COUNT_FIELDS.map((field) => [field, row.read(field, reading.readCount)]),
-  );
+  const counts: Counts = {};
+  for (const field of COUNT_FIELDS) counts[field] = row.read(field, reading.readCount);
   // Some systems write 0 of 0 for a pass that counts nothing.
   if (counts.totalSessions === 0) return row.refuse('totalSessions', 'noSessions');
   if (counts.remainingSessions === 0 && counts.totalSessions !== 'unlimited') {
     const isPeriod = reading.known?.kind === 'period' || SAYS_UNLIMITED.test(reading.key);
-    if (counts.totalSessions !== undefined || !isPeriod) return 'ended';
+    if (counts.totalSessions !== undefined) return 'ended';
+    // With no sign that it ever had sessions, the 0 may be all that a system can write for a month's pass.
+    if (!isPeriod)
+      return reading.known || soundsCounted(reading)
+        ? 'ended'
+        : row.refuse('remainingSessions', 'noSessions');
     counts.totalSessions = 'unlimited';
   }
+  row.read('currency', (cell) => assertCurrency(cell, destination.currency));
   const price = row.read('price', reading.readPrice);
   const freezes = row.read('freezes', readFreezes) ?? [];
   const totalDays = row.read('totalDays', readDays);
@@ -170,15 +187,20 @@ function readRunningPass(reading: Reading, standing: Standing): Omit<PassRead, '
 
   const days = daysOf(reading, first, last);
   if (days.endsOn < destination.today) return lapsed();
-  if (!isDay(days.endsOn) || lengthOf(days) > MAX_DAYS) return row.refuse('endsOn', 'passTooLong');
-  if (!areWithin(days, freezes)) return row.refuse('freezes', 'badFreezes');
+  const length = lengthOf(days);
+  if (length > MAX_DAYS || (!last && !isDay(days.endsOn))) return row.refuse('endsOn', 'passTooLong');
+  const usable = freezes.length > 0 ? usableLengthOf(days, freezes) : length;
+  if (usable < 1 || !areWithin(days, freezes)) return row.refuse('freezes', 'badFreezes');
   const wasOnHold = standing === 'onHold' && freezes.length === 0;
   if (wasOnHold) notices.push('onHold');
   return {
+    row: row.number,
     name,
-    ...days,
-    ...size,
-    totalDays: totalDays ?? usableLengthOf(days, freezes),
+    startsOn: days.startsOn,
+    endsOn: days.endsOn,
+    totalSessions: size.totalSessions,
+    remainingSessions: size.remainingSessions,
+    totalDays: totalDays ?? usable,
     value: price ?? missingPrice(reading),
     freezes,
     wasOnHold,
@@ -191,17 +213,11 @@ export function readPass(
   reader: PassReader,
   row: RowCells,
   notices: Notice[],
-): Omit<PassRead, 'row'> | 'ended' | undefined {
+): PassRead | 'ended' | undefined {
   if (!row.has('passName', 'endsOn', ...COUNT_FIELDS)) return undefined;
-  const { interview, destination } = reader;
+  const { interview } = reader;
   const standing = readStanding(row, interview);
   if (standing === 'ended') return 'ended';
-  const [currency] = row.filled('currency');
-  if (currency !== undefined && /^[a-z]{3}$/.test(tidy(textOf(currency)))) {
-    if (tidy(textOf(currency)) !== tidy(destination.currency)) {
-      return row.refuse('currency', { code: 'otherCurrency', currency: destination.currency });
-    }
-  }
 
   const name = row.has('passName')
     ? row.read('passName', (cell) => readLine(cell, MAX_NAME_LENGTH))

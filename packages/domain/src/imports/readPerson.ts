@@ -8,6 +8,9 @@ import { inSpokenOrder, joinName, readContacts, readLine, readText } from './val
 
 export const CONTACT_FIELDS = ['phone', 'email', 'otherContacts'] as const;
 
+/** "As above", which is no name. */
+const DITTO = /^(["'”〃↑]+|ditto|same( as above)?|상동|동일)$/i;
+
 const isKoreanWith = (name: string, familyName: string): boolean =>
   /^\p{sc=Hangul}{3,}$/u.test(name) && name.startsWith(familyName);
 
@@ -23,12 +26,15 @@ function readName(row: RowCells): string {
 
 export function readPerson(row: RowCells, country: string, readMileage: (cell: Cell) => number): PersonRead {
   const name = readName(row);
-  if (name === '' && row.problems.length === 0) row.refuse('name', 'nameMissing');
+  const isDitto = !row.verbatim && DITTO.test(name);
+  if ((name === '' || isDitto) && row.problems.length === 0) row.refuse('name', 'nameMissing');
   if (name.length > MAX_NAME_LENGTH)
     row.refuse('name', { code: 'textTooLong', limit: MAX_NAME_LENGTH }, name);
 
-  const listed = CONTACT_FIELDS.flatMap((field) => row.readAll(field, (cell) => readContacts(cell, country)));
-  const contacts = [...new Set(listed.flat())];
+  const listed: string[] = [];
+  for (const field of CONTACT_FIELDS)
+    row.readAll(field, (cell) => listed.push(...readContacts(cell, country)));
+  const contacts = [...new Set(listed)];
   if (contacts.length > MAX_CONTACTS) row.refuse(null, { code: 'tooManyContacts', limit: MAX_CONTACTS });
   return {
     name,

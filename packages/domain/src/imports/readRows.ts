@@ -5,7 +5,7 @@ import { isNothing, textOf, wordOf } from './cells';
 import type { Cell } from './cells';
 import { dayReader } from './dates';
 import type { Field } from './fields';
-import { unitOf } from './headings';
+import { currencyIn, unitOf } from './headings';
 import type { Headings } from './headings';
 import type { Interview } from './interview';
 import { COUNT_FIELDS, readPass } from './readPass';
@@ -14,7 +14,7 @@ import { CONTACT_FIELDS, readPerson } from './readPerson';
 import type { Destination, Notice, RowRead } from './reading';
 import { RowCells } from './rowCells';
 import type { Positions } from './rowCells';
-import { readAmount, readCount } from './values';
+import { assertCurrency, readAmount, readCount } from './values';
 
 export interface SheetToRead {
   rows: Cell[][];
@@ -26,21 +26,36 @@ const NAME_FIELDS = ['name', 'firstName', 'lastName'] as const;
 
 const TOTAL =
   /^((grand |sub-?)?totals?|sum|합 ?계|총 ?계|소 ?계|총 ?합계?|계|총)( ?(clients|members|customers|rows|인원|회원 ?수?))?( ?[:(\d].*)?$/;
+/** "Total paid", "January total", "그룹 소계" or "평균". */
+const SUMMARY =
+  /^(totals?|average|avg)\b|\b(sub-?)?totals?:?$|(합계|소계|총계|누계|평균)(?![가-힣])|^총 ?(금액|매출|결제)/;
 /** "Printed on 1 March 2027", "Source: front desk" or "※ 참고", with nothing beside it. */
 const REMARK = /^[#*※(]|:|\d{4}|^end of |^page \d|^[^\p{L}\p{N}]+$/u;
 
 function isPassedOver(row: RowCells, headings: string[]): boolean {
-  const filled = row.cells.filter((cell) => cell !== '');
   const isHeading = (cell: Cell, index: number): boolean => wordOf(textOf(cell)) === headings[index];
   if (row.cells.every(isHeading)) return true;
   if (row.verbatim) return false;
+  const filled = row.cells.filter((cell) => cell !== '');
   const first = tidy(textOf(filled[0]));
   if (filled.length === 1 && REMARK.test(first)) return true;
-  if (!row.has(...NAME_FIELDS, ...CONTACT_FIELDS, 'passName', 'endsOn')) return true;
+  if (row.cell('endsOn') !== undefined) return false;
+  if (!row.has(...NAME_FIELDS, ...CONTACT_FIELDS, 'passName')) return true;
   const hasContact = CONTACT_FIELDS.some((field) => /@|\d{4}/.test(row.filled(field).map(textOf).join()));
-  if (hasContact || row.has('endsOn')) return false;
+  if (hasContact) return false;
   const names = NAME_FIELDS.flatMap((field) => row.filled(field)).map((cell) => tidy(textOf(cell)));
-  return [first, ...names].some((text) => TOTAL.test(text));
+  return [first, ...names].some((text) => TOTAL.test(text) || SUMMARY.test(text));
+}
+
+/**
+ * A separator that was not quoted, as in 900,000, moves every later cell into the wrong column. If the last column
+ * is blank, only the amount's two halves show it.
+ */
+function isShifted({ cells }: RowCells, width: number, price: number | undefined): boolean {
+  if (cells.findLastIndex((cell) => cell !== '') >= width) return true;
+  const [amount, next] = price === undefined ? [] : [cells[price], cells[price + 1]];
+  if (typeof amount !== 'string' || typeof next !== 'string' || !/^\D*\d{1,3}$/.test(amount)) return false;
+  return (cells.length > width ? /^\d{3}(\.\d+)?\D?$/ : /^000(\.\d+)?\D?$/).test(next);
 }
 
 /** Every row below the headings that holds anything. */
@@ -48,23 +63,26 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
   const { headings, positions } = layout;
   // Only this product's own export has both.
   const verbatim = positions.otherContacts !== undefined && positions.freezes !== undefined;
-  const filled = layout.rows.flatMap((cells, index) =>
-    index < headings.firstRow || cells.every(isNothing) ? [] : { number: index + 1, cells },
-  );
-  const rowOf = ({ cells }: { cells: Cell[] }): RowCells => new RowCells(cells, positions, verbatim);
+  const filled = layout.rows
+    .map((cells, index) => new RowCells(index + 1, cells, positions, verbatim))
+    .filter(({ number, cells }) => number > headings.firstRow && !cells.every(isNothing));
 
   function amountReader(field: Field): (cell: Cell) => number {
-    const unit = unitOf(headings.cells[positions[field]?.[0] ?? -1] ?? '');
-    return memoized((cell) => readAmount(cell, destination.currency, unit));
+    const heading = headings.cells[positions[field]?.[0] ?? -1] ?? '';
+    const [unit, mark = ''] = [unitOf(heading), currencyIn(heading)];
+    return memoized((cell) => {
+      assertCurrency(mark, destination.currency);
+      return readAmount(cell, destination.currency, unit);
+    });
   }
   const headingWords = headings.cells.map((cell) => wordOf(textOf(cell)));
   const readMileage = amountReader('mileage');
   const dates = new Set<Cell>();
   const counted = new Set<string>();
-  for (const row of filled.map(rowOf)) {
-    for (const cell of [...row.filled('startsOn'), ...row.filled('endsOn')]) dates.add(cell);
-    const hasCount = COUNT_FIELDS.some((field) => /^[1-9]\d{0,2}(\D|$)/.test(textOf(row.filled(field)[0])));
-    if (hasCount) counted.add(textOf(row.filled('passName')[0]));
+  for (const row of filled) {
+    dates.add(row.cell('startsOn') ?? '').add(row.cell('endsOn') ?? '');
+    const hasCount = COUNT_FIELDS.some((field) => /^[1-9]\d{0,2}(\D|$)/.test(textOf(row.cell(field))));
+    if (hasCount) counted.add(textOf(row.cell('passName')));
   }
   const reader: PassReader = {
     destination,
@@ -78,22 +96,20 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     readPrice: amountReader('price'),
   };
 
-  return filled.map((source): RowRead => {
-    const row = rowOf(source);
+  return filled.map((row): RowRead => {
     const notices: Notice[] = [];
     const read: RowRead = {
-      row: source.number,
+      row: row.number,
       outcome: 'passedOver',
       person: null,
       pass: null,
-      memberRef: textOf(row.filled('memberRef')[0]),
-      passRef: textOf(row.filled('passRef')[0]),
+      memberRef: textOf(row.cell('memberRef')),
+      passRef: textOf(row.cell('passRef')),
       problems: row.problems,
       notices,
     };
     if (isPassedOver(row, headingWords)) return read;
-    // A separator that was not quoted, as in 900,000, moves every later cell into the wrong column.
-    if (row.cells.slice(headings.cells.length).some((cell) => cell !== '')) row.refuse(null, 'tooManyCells');
+    if (isShifted(row, headings.cells.length, positions.price?.[0])) row.refuse(null, 'tooManyCells');
     const misses = interview.misses;
     read.person = readPerson(row, destination.country, readMileage);
     const before = row.problems.length;
@@ -103,7 +119,7 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     if (isWaiting) [row.problems.length, notices.length] = [before, 0];
 
     if (row.problems.length > 0) return { ...read, outcome: 'problem', notices: [] };
-    read.pass = typeof pass === 'object' ? { row: read.row, ...pass } : null;
+    read.pass = typeof pass === 'object' ? pass : null;
     read.outcome = isWaiting ? 'waiting' : pass === 'ended' ? 'leftOut' : 'read';
     return read;
   });

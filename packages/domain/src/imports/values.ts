@@ -6,8 +6,8 @@ import type { DayRange } from '../passes/status';
 import { invalid, Refusal } from '../refusal';
 import { parseDay } from '../typed/days';
 import { parseAmount, parseWholeNumber } from '../typed/numbers';
-import { tidy, withoutInvisible } from '../typed/tidy';
-import { textOf, withoutBrackets } from './cells';
+import { isPlain, tidy } from '../typed/tidy';
+import { textOf, withoutAsides, wordOf } from './cells';
 import type { Cell } from './cells';
 import { MAX_SESSIONS, UNLIMITED_FROM } from './limits';
 
@@ -15,7 +15,8 @@ import { MAX_SESSIONS, UNLIMITED_FROM } from './limits';
 const GARBLED = /(?![\t\n\r])\p{Cc}|\p{Cs}|[\uFFFD-\uFFFF]/u;
 
 export function readText(cell: Cell, limit: number): string {
-  const text = textOf(cell).replace(/\r\n?/g, '\n').trim().normalize();
+  const typed = textOf(cell).trim();
+  const text = isPlain(typed) ? typed : typed.replace(/\r\n?/g, '\n').normalize();
   if (GARBLED.test(text)) throw invalid('garbledText');
   if (text.length > limit) throw invalid({ code: 'textTooLong', limit });
   return text;
@@ -32,8 +33,11 @@ export const joinName = (first: string, last: string): string =>
 
 /** "Sample, Dana" is Dana Sample, and "Dana Sample, Jr." stays. */
 export function inSpokenOrder(name: string): string {
-  const [last = '', first, ...more] = name.split(',').map((part) => part.trim());
-  return first === undefined || more.length > 0 || AFTER_A_NAME.test(first) ? name : joinName(first, last);
+  if (!name.includes(',')) return name;
+  const [last = '', first = '', ...more] = name.split(',').map((part) => part.trim());
+  // No Korean family name is that long, so these are two people.
+  const isList = more.length > 0 || /^\p{sc=Hangul}{3,}$/u.test(last);
+  return isList || AFTER_A_NAME.test(first) ? name : joinName(first, last);
 }
 
 function attempt<T>(read: () => T): T | Refusal {
@@ -72,19 +76,29 @@ export function readCount(cell: Cell): number | 'unlimited' {
   if (SAYS_UNLIMITED.test(text)) return 'unlimited';
   if (typeof cell === 'number' && !Number.isInteger(cell)) throw invalid('tooManyDecimals.count');
   if (typeof cell === 'object') throw invalid('badNumber');
-  // Nobody has a thousand sessions and writes "10.000" for it: that is ten.
-  const digits = text.replace(/ ?(회|번|x|(session|visit|credit|class|classe)s?)$/, '').replace(/\.0+$/, '');
+  const digits = text.replace(/ ?(회|번|x|(session|visit|credit|class|classe)s?)$/, '');
+  // "10.000" is ten, or another system's way to say unlimited.
+  if (/^\d+\.000$/.test(digits)) throw invalid('badNumber');
   const count = parseWholeNumber(digits);
   if (count >= UNLIMITED_FROM) return 'unlimited';
   if (count < 0 || count > MAX_SESSIONS) throw invalid({ code: 'countOutOfRange', limit: MAX_SESSIONS });
   return count;
 }
 
+/** Amounts that a file says are in another currency would come in as so many of ours. */
+export function assertCurrency(cell: Cell, currency: Currency): void {
+  const mark = tidy(textOf(cell));
+  if (/^[a-z]{3}$|\p{Sc}|^원$/u.test(mark) && attempt(() => parseAmount(`0${mark}`, currency)) !== 0) {
+    throw invalid({ code: 'otherCurrency', currency });
+  }
+}
+
 /** In minor units. `unit` is what the column's heading says that they are counted in. */
 export function readAmount(cell: Cell, currency: Currency, unit: number): number {
   if (typeof cell === 'object') throw invalid('badNumber');
   const decimals = CURRENCY_DECIMALS[currency];
-  const exact = unit * (typeof cell === 'number' ? cell * 10 ** decimals : parseAmount(cell, currency));
+  const scale = textOf(cell).includes('원') ? 1 : unit;
+  const exact = scale * (typeof cell === 'number' ? cell * 10 ** decimals : parseAmount(cell, currency));
   const amount = Math.round(exact);
   // A workbook's 1150.1 is not quite that.
   if (Math.abs(exact - amount) > 0.001) throw invalid({ code: 'tooManyDecimals.amount', currency, decimals });
@@ -103,9 +117,9 @@ const STATUS_WORDS: Record<Standing, RegExp> = {
     /^(expired|ended|completed?|finished|usedup|refunded|transferred|terminated|void(ed)?|(기간|이용|사용)?(만료|종료)됨?|(환불|양도|소진|해지|취소)(됨|완료)?|(사용|이용)완료)$/,
 };
 
-/** "사용중 (39일 남음)" is "사용중". */
+/** "사용중 (39일 남음)" is "사용중", but "Active (frozen)" is not "active". */
 export const statusWordOf = (cell: Cell): string =>
-  withoutBrackets(withoutInvisible(textOf(cell))).replace(/[^\p{L}\p{N}]/gu, '') || tidy(textOf(cell));
+  wordOf(withoutAsides(textOf(cell), /\d/)) || tidy(textOf(cell));
 
 /** "Cancelled" is not known: many systems say it of a pass that runs on, but will not renew. */
 export const standingOf = (word: string): Standing | undefined =>

@@ -6,11 +6,15 @@ export const withoutInvisible = (typed: string): string => typed.replace(INVISIB
 
 export const isBlank = (typed: string): boolean => withoutInvisible(typed).trim() === '';
 
-/** Lower case, plain digits and dashes, single spaces, and nothing invisible. */
-export const tidy = (typed: string): string =>
+/** ASCII and Hangul syllables with single spaces. Most text is, and has nothing to normalise but its case. */
+export const isPlain = (text: string): boolean => !/[^ -~가-힣]| {2}/.test(text);
+
+const normalized = (typed: string): string =>
   withoutInvisible(typed)
     .normalize('NFKC')
     .replace(/[\u2212\u2013\u2014]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+    .replace(/\s+/g, ' ');
+
+/** Lower case, plain digits and dashes, single spaces, and nothing invisible. */
+export const tidy = (typed: string): string =>
+  (isPlain(typed) ? typed : normalized(typed)).trim().toLowerCase();

@@ -1,6 +1,7 @@
 import type { Field } from '@facility/domain/imports/fields';
 import type { Words } from '@facility/domain/words/index';
 import type { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../../database/database';
 import { text } from '../../files/columns';
 import type { Column } from '../../files/columns';
@@ -35,7 +36,8 @@ export async function streamProblemRows(
     for (let position = 0; ; position += 1) {
       const bytes = await findPart(db, draft.id, 'toCheck', position);
       if (!bytes) return;
-      yield (await unpackPart<'toCheck'>(bytes)).filter(({ outcome }) => outcome === 'problem');
+      await nextTurn();
+      yield unpackPart<'toCheck'>(bytes).filter(({ outcome }) => outcome === 'problem');
     }
   }
   const columns: Column<ShownRow>[] = [

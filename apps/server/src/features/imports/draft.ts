@@ -5,6 +5,7 @@ import { parsePhoneCountry } from '@facility/domain/contact';
 import { conflict, found } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
 import { dayAt } from '@facility/domain/zones';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Context } from '../../context';
@@ -61,7 +62,8 @@ async function compareWithMembers(db: Db, facilityId: string, batches: Part[]) {
   const rows = { knownMemberRows: [] as number[], knownPassRows: [] as number[] };
   const wanted = { passes: new Set<string>(), levels: new Set<string>() };
   for (const { bytes } of batches) {
-    const people = await unpackPart<'people'>(bytes);
+    await nextTurn();
+    const people = unpackPart<'people'>(bytes);
     const known = await listKnownMembers(db, { id: '', facilityId }, people);
     for (const { person, memberId, newPasses } of matchPeople(people, known)) {
       const held = person.passes.filter((pass) => !newPasses.includes(pass));

@@ -1,10 +1,15 @@
 import { HOUR } from '@facility/domain/calendar';
 import { strToU8, zipSync } from 'fflate';
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { LEASE_MS } from '../../records/jobs/runner';
 import { leaseJob } from '../../records/jobs/repository';
-import { studioForTest } from '../../testing/forTest';
+import { withKey } from '../../testing/client';
+import { rowsMatching } from '../../testing/dump';
+import { folderForTest, studioForTest } from '../../testing/forTest';
 import { crowd, givenMover, HEADINGS, MOVING_DAY } from './testing/moving';
 
 const ANA = `${HEADINGS}\nAna Sample,010-4000-0001,Ten,2027-02-01,2027-06-30,10,4,200000`;
@@ -132,6 +137,30 @@ test('undoing takes back what was added and no more, and the file can then be im
   expect(await mover.members()).toMatchObject([{ id: known.id, name: 'Person 0', status: 'noPass' }]);
   expect((await owner.get(`${path}/pass-types`)).items).toMatchObject([{ archived: true }]);
   expect((await mover.bringIn(crowd(250))).counts).toEqual(counts);
+});
+
+test('an undone import leaves no name, contact or note, in the tables or in SQLite’s files', async () => {
+  const folder = folderForTest();
+  const address = { engine: 'sqlite', file: join(folder, 'facility.sqlite') };
+  const studio = await studioForTest({ now: MOVING_DAY, address });
+  const { owner, imports, bodyOf, members } = await givenMover(studio);
+  const traces = /zelda|quixote|7777[- ]?8888|bad knee/i;
+  const holding = () =>
+    readdirSync(folder).filter((name) => traces.test(readFileSync(join(folder, name), 'latin1')));
+  const send = (url, body) => owner.post(url, body, withKey(randomUUID()));
+  const file = `${HEADINGS},E-mail,Notes,Mileage,Status
+    Zelda Quixote,010-7777-8888,Ten,2027-02-01,2027-06-30,10,4,200000,zelda@example.com,Bad knee,500,Hold`;
+
+  const { id } = await send(imports, bodyOf(file));
+  for (const attempt of ['first', 'second']) {
+    expect((await send(`${imports}/${id}/commit`, {})).counts.newPasses, attempt).toBe(1);
+  }
+  expect(await members()).toMatchObject([{ name: 'Zelda Quixote', mileage: 500 }]);
+  expect(holding()).not.toEqual([]);
+  expect((await send(`${imports}/${id}/undo`, {})).state).toBe('undone');
+  expect(await rowsMatching(studio.db, traces)).toEqual([]);
+  expect(holding()).toEqual([]);
+  expect((await owner.try.post(`${imports}/${id}/commit`, {})).body.code).toBe('importNotDraft');
 });
 
 test('a draft is dropped when discarded, when replaced, and an hour after its last change', async () => {

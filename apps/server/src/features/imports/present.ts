@@ -57,7 +57,7 @@ export async function readRowPage(
   const { knownMemberRows, knownPassRows } = await readPart(db, draft.id, 'preview');
   const known = { members: new Set(knownMemberRows), passes: new Set(knownPassRows) };
   const bytes = await findPart(db, draft.id, list, position);
-  const rows = bytes ? await unpackPart<typeof list>(bytes) : [];
+  const rows = bytes ? unpackPart<typeof list>(bytes) : [];
   return {
     items: rows.map((row) => toRowView(words, row, known)),
     nextCursor: (await findPart(db, draft.id, list, position + 1)) ? writeCursor(position + 1) : null,

@@ -5,7 +5,7 @@ import { conflict } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '../../context';
-import type { Tx } from '../../database/database';
+import type { Database, Tx } from '../../database/database';
 import { emptyLog, foldLog } from '../../database/emptyLog';
 import { fromJson, toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
@@ -85,6 +85,10 @@ async function step(tx: Tx, facility: Facility, work: Import, now: Instant): Pro
   return false;
 }
 
+/** After the last batch, no copy of the file, or of a member who was taken back, may stay in the log. */
+const tidyLog = (database: Database, hasMore: boolean): Promise<void> =>
+  (hasMore ? foldLog : emptyLog)(database);
+
 async function assertRoomInCatalog(tx: Tx, facilityId: string, terms: PartContents['terms']): Promise<void> {
   const lists = [
     ['pass', await listPassTypeRows(tx, facilityId), terms.newPassTypes.map(({ name }) => name)],
@@ -130,7 +134,7 @@ export async function confirmImport(
     const counts = toJson({ ...fromJson(read.counts), newMembers: 0, newPasses: 0 });
     return step(tx, facility, { ...read, state: 'running', userId, counts }, clock.now());
   });
-  if (!hasMore) await emptyLog(database);
+  await tidyLog(database, hasMore);
 }
 
 export async function undoImport(
@@ -144,13 +148,14 @@ export async function undoImport(
     if (used) throw conflict({ code: 'importUsed', name: used.name });
     await nextTurn();
   }
-  await database.write(async (tx) => {
+  const hasMore = await database.write(async (tx) => {
     const facility = await lockFacility(tx, facilityId, 'exclusive');
     const done = await getImport(tx, facilityId, id);
-    if (done.state === 'undoing' || done.state === 'undone') return;
+    if (done.state === 'undoing' || done.state === 'undone') return true;
     if (done.state !== 'done' || state !== 'done') throw conflict('importNotFinished');
-    await step(tx, facility, { ...done, state: 'undoing', userId }, clock.now());
+    return step(tx, facility, { ...done, state: 'undoing', userId }, clock.now());
   });
+  await tidyLog(database, hasMore);
 }
 
 export const importJob: JobHandler<'import'> = {
@@ -166,7 +171,7 @@ export const importJob: JobHandler<'import'> = {
       await deleteDraft(tx, subjectId);
       return false;
     });
-    await (hasMore ? foldLog : emptyLog)(database);
+    await tidyLog(database, hasMore);
     return 'done';
   },
 

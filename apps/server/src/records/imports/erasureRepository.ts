@@ -35,7 +35,7 @@ export async function eraseFromImports(tx: Tx, account: Row<'users'>, facilityId
       .where((eb) => eb.and(key))
       .executeTakeFirst();
     if (!part) continue;
-    const others = (await unpackPart<'people'>(part.bytes)).filter(
+    const others = unpackPart<'people'>(part.bytes).filter(
       ({ contacts, kioskPhone }) => ![...contacts, kioskPhone].some((one) => one && signIns.includes(one)),
     );
     const { contacts, bytes } = packPeople(position, others);

@@ -5,8 +5,7 @@ import type { Answers, Question } from '@facility/domain/imports/interview';
 import type { ColumnRead } from '@facility/domain/imports/plan';
 import type { NewPassType, Person, RowRead } from '@facility/domain/imports/reading';
 import type { Currency } from '@facility/domain/money';
-import { promisify } from 'node:util';
-import { gunzip, gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Row } from '../../database/tables';
 
 /** What the operator has said about the file. */
@@ -62,10 +61,9 @@ export const packPeople = (position: number, people: Person[]): Part =>
     'people',
     position,
     people,
-    people.flatMap(({ contacts, kioskPhone }) => [...contacts, kioskPhone ?? []].flat()),
+    people.flatMap(({ contacts, kioskPhone }) => (kioskPhone ? [...contacts, kioskPhone] : contacts)),
   );
 
-export const unpackPart = async <List extends keyof PartContents>(
-  bytes: Buffer,
-): Promise<PartContents[List]> =>
-  JSON.parse((await promisify(gunzip)(bytes)).toString()) as PartContents[List];
+/** A part is small, and handing it to another thread would cost more than unpacking it. */
+export const unpackPart = <List extends keyof PartContents>(bytes: Buffer): PartContents[List] =>
+  JSON.parse(gunzipSync(bytes).toString()) as PartContents[List];

@@ -4,7 +4,7 @@ import { localDigitsOf } from '@facility/domain/contact';
 import type { Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
 import type { NewRow } from '../../database/tables';
-import { nameColumns, phoneColumns } from './ownRepository';
+import { eraseRecords } from './erasureRepository';
 
 export async function insertMembers(
   tx: Tx,
@@ -27,15 +27,5 @@ export async function insertMembers(
 }
 
 /** Empties and hides members who were never used. Deleting a row would have SQLite read every table that can point to one. */
-export async function withdrawMembers(tx: Tx, memberIds: string[], now: Instant): Promise<void> {
-  for (const ids of inBatches(memberIds)) {
-    await tx.deleteFrom('memberContacts').where('memberId', 'in', ids).execute();
-    await tx.deleteFrom('memberAnswers').where('memberId', 'in', ids).execute();
-    await tx
-      .updateTable('members')
-      .set({ ...nameColumns(''), ...phoneColumns(null) })
-      .set({ notes: '', availability: '[]', levelId: null, listed: 0, deletedAt: now })
-      .where('id', 'in', ids)
-      .execute();
-  }
-}
+export const withdrawMembers = (tx: Tx, memberIds: string[], now: Instant): Promise<void> =>
+  eraseRecords(tx, memberIds, now, { levelId: null, listed: 0 });

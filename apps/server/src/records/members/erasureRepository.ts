@@ -1,6 +1,7 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Db, Tx } from '../../database/database';
-import type { Row } from '../../database/tables';
+import { inBatches } from '../../database/expressions';
+import type { Row, RowChanges } from '../../database/tables';
 import { firstPhoneOf, isPhone, listContacts, signInsOf } from './contactRepository';
 import { nameColumns, phoneColumns } from './ownRepository';
 
@@ -14,15 +15,20 @@ export async function listOwnRecordIds(db: Db, userId: string): Promise<string[]
 }
 
 /** The rows stay, because payments, bookings and statements point to them. */
-export async function eraseRecords(tx: Tx, memberIds: string[], now: Instant): Promise<void> {
-  for (const memberId of memberIds) {
-    await tx.deleteFrom('memberContacts').where('memberId', '=', memberId).execute();
-    await tx.deleteFrom('memberAnswers').where('memberId', '=', memberId).execute();
+export async function eraseRecords(
+  tx: Tx,
+  memberIds: string[],
+  now: Instant,
+  more: RowChanges<'members'> = {},
+): Promise<void> {
+  for (const ids of inBatches(memberIds)) {
+    await tx.deleteFrom('memberContacts').where('memberId', 'in', ids).execute();
+    await tx.deleteFrom('memberAnswers').where('memberId', 'in', ids).execute();
     await tx
       .updateTable('members')
       .set({ ...nameColumns(''), ...phoneColumns(null) })
-      .set({ userId: null, availability: '[]', notes: '', deletedAt: now })
-      .where('id', '=', memberId)
+      .set({ userId: null, availability: '[]', notes: '', deletedAt: now, ...more })
+      .where('id', 'in', ids)
       .execute();
   }
 }

@@ -12,6 +12,8 @@ const LONGEST_MS = 30_000;
 /** The first bounds what a workbook unpacks to, and the second what is made of it. */
 const MEGABYTES = 300;
 const HEAP = ['--max-old-space-size=200', '--max-semi-space-size=4'];
+/** V8's helper threads would take cores from the server, and cost more time and memory in all. */
+const ONE_CORE = '--single-threaded';
 
 // The build puts it beside the bundle.
 const PROGRAM = fileURLToPath(new URL(`importProcess.${fromSource ? 'ts' : 'js'}`, import.meta.url));
@@ -22,7 +24,7 @@ const files = takingTurns(1);
 export async function readInProcess(file: FileToRead): Promise<FileRead> {
   const output = await files.runExclusive(() =>
     runCapped({
-      args: [...HEAP, ...LOADER, PROGRAM, String(MEGABYTES)],
+      args: [...HEAP, ONE_CORE, ...LOADER, PROGRAM, String(MEGABYTES)],
       input: serialize(file),
       longestMs: LONGEST_MS,
       // V8 aborts when its heap is full.

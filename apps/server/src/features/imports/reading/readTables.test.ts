@@ -29,6 +29,13 @@ test.each([
   expect((await rowsOf(iconv.encode(text, encoding, { addBOM })))[1]).toEqual(['김샘플', '그룹 수업']);
 });
 
+test('what a spreadsheet puts around a number or before a formula is taken off', async () => {
+  expect(await rowsOf(`Name,Phone\n'=Bo,="010 4000"`)).toEqual([
+    ['Name', 'Phone'],
+    ['=Bo', '010 4000'],
+  ]);
+});
+
 test('a cell of HTML that spans rows holds for each, and one that spans columns keeps the others in place', async () => {
   const html = '<table><tr><td rowspan=2>Ana &amp; Bo<td colspan=2>a<br>b<td>c<tr><td>d<td>e<td>f</table>';
   expect(await rowsOf(html)).toEqual([

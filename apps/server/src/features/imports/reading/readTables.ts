@@ -36,30 +36,32 @@ const parseCsv = (text: string, delimiter: string, more: { to: number; quote?: n
     ...more,
   });
 
-/** The one that gives the most known headings, or else the most cells. */
-function separatorOf(text: string): string {
+/** The separator is the one that gives the most known headings, or else the most cells. */
+function layoutOf(text: string): { separator: string; width: number } {
   const scores = SEPARATORS.map((separator) => {
     const top = parseCsv(text.slice(0, SAMPLE_BYTES), separator, { to: TITLE_ROWS, quote: null });
-    return { separator, known: Math.max(1, ...top.map(countHeadings)), cells: top.flat().length };
+    const counts = top.map(countHeadings);
+    const width = top[counts.lastIndexOf(Math.max(...counts))]?.length ?? 1;
+    return { separator, width, known: Math.max(1, ...counts), cells: top.flat().length };
   });
-  return scores.sort((a, b) => b.known - a.known || b.cells - a.cells)[0]?.separator ?? ',';
+  return scores.sort((a, b) => b.known - a.known || b.cells - a.cells)[0] ?? { separator: ',', width: 1 };
 }
 
 /** Exports, ours too, put an apostrophe before what a spreadsheet would run, or write ="0101234" to keep a zero. */
 const unescaped = (cell: string): string =>
-  cell
-    .trim()
-    .replace(/^'(?=[=+\-@＝＋－＠])/, '')
-    .replace(/^="([\d +-]*)"$/, '$1');
+  cell.trim().replace(/^'(?=[=+\-@＝＋－＠])|^="([\d +-]*)"$/, '$1');
 
 function readCsv(text: string): Table[] {
   try {
-    const records = parseCsv(text, separatorOf(text), { to: MOST_RECORDS + 1 });
+    const { separator, width } = layoutOf(text);
+    // The parser builds an error for each record that is not as wide as the first, which after a title is all of them.
+    const ruler = `${separator.repeat(width - 1)}\n`;
+    const records = parseCsv(ruler + text, separator, { to: MOST_RECORDS + 2 }).slice(1);
     if (records.length > MOST_RECORDS) throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
     return [{ name: '', rows: records.map((record) => record.map(unescaped)) }];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw invalid({ code: 'unreadableFile.quote', row: Number(error.records) + 1 }, 'base64');
+    throw invalid({ code: 'unreadableFile.quote', row: Number(error.records) }, 'base64');
   }
 }
 
