@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: 'Facility Booking',
   slug: 'facility-booking',
   scheme: 'facilitybooking',
-  version: '0.1.0',
+  version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
