@@ -9,13 +9,21 @@ export const BODY_LIMIT = 256 * 1024;
 const MAX_DEPTH = 20;
 const MAX_VALUES = 10_000;
 
+/** Leaps over a text with no escapes. A file's base64 is megabytes, which are slow to step through. */
+function endOfPlainText(json: string, quoteAt: number): number {
+  const end = json.indexOf('"', quoteAt + 1);
+  return end < 0 || json.slice(quoteAt, end).includes('\\') ? quoteAt : end - 1;
+}
+
 /** Parsing and checking cost by the value, not by the byte, so values are counted first. */
 function refusalOfShape(json: string): Refusal | undefined {
   let [depth, values, inText] = [0, 1, false];
   for (let at = 0; at < json.length; at += 1) {
     const character = json[at];
-    if (character === '"') inText = !inText;
-    else if (inText) at += character === '\\' ? 1 : 0;
+    if (character === '"') {
+      inText = !inText;
+      if (inText) at = endOfPlainText(json, at);
+    } else if (inText) at += character === '\\' ? 1 : 0;
     else if (character === ']' || character === '}') depth -= 1;
     else if (character === '[' || character === '{' || character === ',') {
       depth += character === ',' ? 0 : 1;

@@ -184,6 +184,7 @@ test.each([
   [{ End: '2027-02-30' }, 'noSuchDate'],
   [{ End: '2027-02-20', Status: 'Hold' }, 'holdHasLapsed'],
   [{ Phone: '1.04E+09' }, 'badPhone.rounded'],
+  [{ Phone: '010-4000-0001(모)' }, 'badPhone'],
   [{ Name: '' }, 'nameMissing'],
   [{ Name: 'J\ufffdrgen' }, 'garbledText'],
   [{ Freezes: '2027-07-01 ~ 2027-07-05' }, 'badFreezes'],

@@ -63,9 +63,11 @@ export function readContacts(cell: Cell, country: string): string[] {
   const text = tidy(textOf(cell)).replace(/^'|^mailto:|(?<=^\d{7,})\.0+$/g, '');
   const parts = text.split(/;|, | \/ |,(?=\S+@)/).filter((part) => part.trim() !== '');
   return parts.map((part) => {
-    const contact = attempt(() => parseContact(part, country));
+    // A number with a word beside it is a bad number, not a bad address.
+    const isNumber = !part.includes('@') && /\d{3}/.test(part);
+    const contact = attempt(() => (isNumber ? parsePhone(part, country) : parseContact(part, country).value));
     if (contact instanceof Refusal) throw whyNoPhone(part, country, contact);
-    return contact.value;
+    return contact;
   });
 }
 
