@@ -19,7 +19,7 @@ export interface SlotFilter {
 export interface PassSlotFilter extends SlotFilter {
   from?: Day;
   /** The booking that is being changed. */
-  moving?: string;
+  bookingId?: string;
 }
 
 const asOneDay = ({ pages }: { pages: PublicDaySlots[] }): PublicDaySlots =>

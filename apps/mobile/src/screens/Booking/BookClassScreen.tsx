@@ -32,7 +32,7 @@ function PassSlots({
   const { t } = useTranslation();
   const nav = useNav();
   const [filter, setFilter] = useState<SlotFilter>({});
-  const query = usePassSlots(pass.id, { ...filter, from, moving: bookingId });
+  const query = usePassSlots(pass.id, { ...filter, from, bookingId });
   const entries = query.data?.flatMap(entriesOf);
   const book = useBookWithPass();
   const change = useChangeBooking();

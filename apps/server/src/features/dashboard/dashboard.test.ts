@@ -77,7 +77,7 @@ it('lists only the setup steps that the facility needs', async () => {
   expect(await left()).toEqual([]);
 });
 
-test('an owner who teaches for no pay finishes the instructor step', async () => {
+it('an owner who teaches for no pay finishes the instructor step', async () => {
   const facility = await (await studioForTest()).facility();
   const { owner, path } = facility;
   await owner.post(`${path}/instructors`, { name: 'Me', isYou: true, sports: ['yoga'] });

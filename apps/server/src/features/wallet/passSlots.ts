@@ -21,7 +21,7 @@ import { findOwnSlot } from './repository';
 interface Wanted extends PageRequest, Narrowing {
   from?: Day;
   /** A booking that is being changed. */
-  moving?: string;
+  bookingId?: string;
 }
 
 /**
@@ -32,7 +32,7 @@ interface Wanted extends PageRequest, Narrowing {
 export async function listPassSlots(
   db: Db,
   { id, memberId, facilityId }: Row<'memberships'>,
-  { cursor, limit, from, moving, ...narrowing }: Wanted,
+  { cursor, limit, from, bookingId, ...narrowing }: Wanted,
   now: Instant,
 ): Promise<Page<DaySlots>> {
   const facility = await getFacility(db, facilityId);
@@ -42,7 +42,7 @@ export async function listPassSlots(
   let first = [pass.startsOn, from ?? today].reduce((a, b) => (a > b ? a : b), today);
   if (first > pass.endsOn) return { items: [], nextCursor: null };
   while (isFrozenOn(pass.freezes, first)) first = addDays(first, 1);
-  const vacated = moving && (await findOwnSlot(db, id, moving))?.id;
+  const vacated = bookingId && (await findOwnSlot(db, id, bookingId))?.id;
   const last = addDays(first, BOOK_CLASS_DAYS - 1);
   const start = readCursor(cursor, slotPosition);
   const among = pass.allowedClassTypeIds;

@@ -25,7 +25,7 @@ const page = z.object(pageFields);
 const slotQuery = page.extend({
   ...narrowing,
   from: day.optional().describe('Start on this day, in place of today'),
-  moving: id.optional().describe('A booking to be changed, whose own time then counts as free'),
+  bookingId: id.optional().describe('A booking to be changed, whose own time then counts as free'),
 });
 
 export const walletRoutes = [

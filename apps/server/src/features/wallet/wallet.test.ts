@@ -76,8 +76,8 @@ test('a court can be moved into its own time, and into nobody else’s', async (
     return items[0].free[0].times.map(({ startTime }) => startTime);
   };
   expect(await offered(mina, '')).not.toContain('10:30');
-  expect(await offered(joon, `&moving=${id}`)).not.toContain('10:30');
-  expect(await offered(mina, `&moving=${id}`)).toContain('10:30');
+  expect(await offered(joon, `&bookingId=${id}`)).not.toContain('10:30');
+  expect(await offered(mina, `&bookingId=${id}`)).toContain('10:30');
   const moved = await mina.post(`/bookings/${id}/change`, { slot: freeSlot(court, '10:30') });
   expect(moved.session.startTime).toBe('10:30');
 });

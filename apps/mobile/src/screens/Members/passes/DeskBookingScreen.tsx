@@ -49,7 +49,7 @@ function PassSlots({ pass, moving }: { pass: DeskPass; moving?: Record<'sessionI
   const { t } = useTranslation();
   const nav = useNav();
   const [filter, setFilter] = useState<SlotFilter>({});
-  const query = useDeskPassSlots(pass.id, { ...filter, moving: moving?.bookingId });
+  const query = useDeskPassSlots(pass.id, { ...filter, bookingId: moving?.bookingId });
   const entries = query.data?.flatMap(entriesOf).filter((entry) => keyOfEntry(entry) !== moving?.sessionId);
   const [move, bookSession, bookFreeTime] = [useMoveBooking(), useBookOnPass(), useBookForMember()];
   const words = moving ? 'members.move' : 'members.book';
