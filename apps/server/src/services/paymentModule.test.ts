@@ -22,3 +22,19 @@ test.each([
   expect((await desk.refund(membershipId, 1000)).body.status).toBe('pending');
   expect(told).toEqual([expect.stringContaining(`PAYMENT_MODULE’s refund ${why}`)]);
 });
+
+test('what a module hands on from its provider beside another status, or with a refund, is ignored', async () => {
+  const file = join(folderForTest(), 'payments.mjs');
+  const answer = (more) => `async () => (${JSON.stringify({ providerRef: 'r', ...more })})`;
+  writeFileSync(
+    file,
+    `export default {
+      purchase: ${answer({ status: 'paid', payUrl: '' })},
+      lookup: ${answer({ status: 'failed', charged: { amount: 0 } })},
+      refund: ${answer({ status: 'paid', charged: -1000 })},
+    };`,
+  );
+  const payments = await loadPaymentModule(file, { timeoutMs: 1000 });
+  const answers = [payments.purchase('pass', 1000), payments.lookup('one'), payments.refund('one')];
+  expect((await Promise.all(answers)).map(({ status }) => status)).toEqual(['paid', 'failed', 'paid']);
+});

@@ -10,25 +10,31 @@ const METHODS = ['purchase', 'refund', 'lookup'] as const;
 /** `fetch` quotes an address that it refuses, password and all. */
 const SIGN_IN_OF_ADDRESS = /\/\/\S*@/g;
 
-const result = z.object({
+const optional = <Value>(shape: z.ZodType<Value>) => shape.nullish().transform((given) => given ?? undefined);
+
+const plainResult = z.object({
   status: z.enum(['paid', 'failed', 'pending']),
-  charged: z
-    .object({ reference: z.string(), amount: z.int().positive(), currency: z.string().toUpperCase() })
-    .nullish()
-    .transform((given) => given ?? undefined),
   providerRef: z
     .unknown()
     .optional()
     .transform((given) => String(given ?? '')),
 });
 
-// The app opens it, so `javascript:` or another app's address must never get through.
-const purchaseResult = result.extend({
-  payUrl: z
-    .url({ protocol: /^https?$/ })
-    .nullish()
-    .transform((given) => given ?? undefined),
+// A field is read only beside the status that it belongs to: a module may hand on all that its provider said.
+const paid = plainResult.extend({
+  status: z.literal('paid'),
+  charged: optional(
+    z.object({ reference: z.string(), amount: z.int().positive(), currency: z.string().toUpperCase() }),
+  ),
 });
+const failed = plainResult.extend({ status: z.literal('failed') });
+const pending = plainResult.extend({ status: z.literal('pending') });
+
+// The app opens it, so `javascript:` or another app's address must never get through.
+const onPage = pending.extend({ payUrl: optional(z.url({ protocol: /^https?$/ })) });
+
+const result = z.discriminatedUnion('status', [paid, failed, pending]);
+const purchaseResult = z.discriminatedUnion('status', [paid, failed, onPage]);
 
 const FAULTS: Partial<Record<PropertyKey, string>> = {
   payUrl: 'a payUrl that is not an http or https address',
@@ -70,7 +76,7 @@ function guarded(service: PaymentService, { timeoutMs, onTrouble }: ModuleOption
   return {
     purchase: (...given) => ask('purchase', purchaseResult, () => service.purchase(...given)),
     confirm: confirm && ((...given) => ask('confirm', result, () => confirm(...given))),
-    refund: (...given) => ask('refund', result, () => service.refund(...given)),
+    refund: (...given) => ask('refund', plainResult, () => service.refund(...given)),
     lookup: (reference) => ask('lookup', result.nullable(), () => service.lookup(reference)),
   };
 }

@@ -15,8 +15,8 @@ export interface JobDetails {
   scheduleChange: null;
   /** Its subject is a closure's `actionId`. It has come as far as that session or pass, by time and id. */
   closure: { closureId: string; afterSession?: [Instant, string]; afterPass?: [Day, string] };
-  /** Its subject is a session that may have a seat for its waitlist. */
-  waitlist: null;
+  /** Its subject is a session that may have a seat for its waitlist. What it tells people is part of that action. */
+  waitlist: { actionId: string };
 }
 
 export type JobKind = keyof JobDetails;

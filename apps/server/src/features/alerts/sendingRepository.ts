@@ -1,16 +1,21 @@
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
+import { toJson } from '../../database/tables/columns';
 import { IS_WAITING, waitsFor } from '../../records/messages/alertRepository';
 import { mayBe } from '../../records/members/sightRepository';
 
-/** Whether the action still has batches to carry out, each of which may add to its messages. */
+/** Whether the action still has batches to carry out or seats to give to a waitlist, each of which may add to its messages. */
 export async function isUnderWay(db: Db, actionId: string): Promise<boolean> {
   const job = db
     .selectFrom('jobs')
     .select('id')
-    .where('subjectId', '=', actionId)
-    .where('kind', '<>', 'messages');
+    .where('kind', '<>', 'messages')
+    .where((eb) =>
+      eb('subjectId', '=', actionId).or(
+        eb.and({ kind: 'waitlist', details: toJson<unknown>({ actionId }) }).and('stopped', 'is', null),
+      ),
+    );
   return (await job.executeTakeFirst()) !== undefined;
 }
 

@@ -1,6 +1,8 @@
 // The two ways in which a hold ends. Whichever takes the buyer's lock first wins, and the other finds no hold.
 import type { Instant } from '@facility/domain/calendar';
 import { mileageEarned } from '@facility/domain/passes/mileage';
+import { isLocked } from '@facility/domain/openMonth';
+import { dayAt } from '@facility/domain/zones';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
@@ -19,6 +21,7 @@ import { addMileage, mileageRateOf } from '../../records/loyalty/mileageReposito
 import { sendReceipt } from '../../records/messages/receipt';
 import { addToBalance } from '../../records/passes/balanceRepository';
 import { issuePass } from '../../records/passes/issuePass';
+import { readFirstDay } from '../../records/passes/renewalDays';
 import { endFollowUp, planFollowUp } from '../../records/payments/followUp';
 import { findHold, removeHold } from '../../records/payments/holdRepository';
 import { aboutPayment, saleThen } from '../../records/payments/paymentEntry';
@@ -85,6 +88,19 @@ export function failCheckout(
   });
 }
 
+/** A buyer on a provider's page may be late for the class. A group class may have been given a substitute. */
+async function isStillAsSold(
+  tx: Tx,
+  facility: Facility,
+  session: Row<'sessions'>,
+  { startsAt, startsOn, taughtBy }: Offer,
+  now: Instant,
+): Promise<boolean> {
+  if (session.cancelledAt !== null || session.startsAt !== startsAt) return false;
+  if (session.endsAt <= now || isLocked(facility, startsOn)) return false;
+  return session.instructorId === taughtBy || !(await isPrivateClass(tx, session.classTypeId));
+}
+
 /** Issues the pass, and a ticket's booking. False if that can no longer be done: the money is then owed back. */
 export function confirmHold(
   { database, clock }: Context,
@@ -107,18 +123,23 @@ export function confirmHold(
     const { memberId, amount: value } = payment;
     const buyer = await getBuyer(tx, memberId);
     if (buyer.deletedAt !== null) return refuse();
-    const { startsAt, taughtBy, ...offer } = fromJson(hold.offer as Json<Offer>);
+    const offer = fromJson(hold.offer as Json<Offer>);
     const session = hold.sessionId ? await findSession(tx, facility.id, hold.sessionId) : undefined;
-    if (startsAt !== null && (session?.cancelledAt !== null || session.startsAt !== startsAt))
+    if (offer.startsAt !== null && !(session && (await isStillAsSold(tx, facility, session, offer, now))))
       return refuse();
-    const hasSubstitute = session !== undefined && session.instructorId !== taughtBy;
-    if (hasSubstitute && (await isPrivateClass(tx, session.classTypeId))) return refuse();
     // A merge of the buyer's records can have brought them a booking meanwhile.
     if (session && (await findClash(tx, memberId, session, now))) return refuse();
 
     const by = asMember(payment.createdBy);
+    const { passType, terms } = offer;
+    // While they paid, midnight may have passed, or they may have got another pass that this one now follows.
+    const startsOn = session
+      ? offer.startsOn
+      : await readFirstDay(tx, memberId, passType, dayAt(now, facility.timeZone));
     const pass = await issuePass(tx, {
-      ...offer,
+      passType,
+      terms,
+      startsOn,
       facility,
       memberId,
       origin: 'app',

@@ -270,6 +270,55 @@ test.each([
   expect(await state()).toMatchObject(NOTHING);
 });
 
+test('a period pass that is paid for after another was sold follows it, and loses no day', async () => {
+  const { provider, openPage, comeBack, shop, member, rows } = await given();
+  const month = await shop.passType([shop.yoga], { kind: 'period', sessions: null, days: 30 });
+  const order = { passTypeId: month.id, slot: undefined, mileage: 0 };
+  const pages = [await openPage(order), await openPage({ ...order, idempotencyKey: 'other-device' })];
+  for (const page of pages) await comeBack(provider.choose(page, 'paid'));
+  const passes = (await rows('memberships')).filter(({ memberId }) => memberId === member.id);
+  expect(passes.map(({ startsOn, endsOn }) => [startsOn, endsOn]).sort()).toEqual([
+    ['2026-09-15', '2026-10-14'],
+    ['2026-10-15', '2026-11-13'],
+  ]);
+});
+
+test.each([
+  ['has begun is bought', 60, {}, BOUGHT],
+  ['is over is refunded', 5, {}, NOTHING],
+  ['lies in a month that was locked is refunded', 60, { lockedThrough: '2026-09' }, NOTHING],
+])('a class that meanwhile %s', async (_, minutes, facility, expected) => {
+  const { provider, openPage, comeBack, state, wait, studio, session } = await given();
+  const { db, clock } = studio();
+  const startsAt = clock.now() + MINUTE;
+  const times = { startsAt, endsAt: startsAt + minutes * MINUTE };
+  await db.updateTable('sessions').set(times).where('id', '=', session.id).execute();
+  const payUrl = await openPage();
+  clock.advance(8 * MINUTE);
+  await db
+    .updateTable('facilities')
+    .set({ lockedThrough: null, ...facility })
+    .execute();
+  await comeBack(provider.choose(payUrl, 'paid'));
+  await wait(5000);
+  expect(await state()).toMatchObject(expected);
+});
+
+test('a seat that is only being paid for is not called a booking', async () => {
+  const { openPage, order, shop, session, member } = await given();
+  await openPage();
+  expect((await order({ idempotencyKey: 'other-device' })).body).toMatchObject({
+    code: 'alreadyBooked',
+    message: expect.stringContaining('begun to pay'),
+  });
+  const pass = await shop.pass(member, shop.tenPass);
+  const added = await shop.owner.try.post(`${shop.path}/sessions/${session.id}/roster`, {
+    memberId: member.id,
+    membershipId: pass.id,
+  });
+  expect(added.body.message).toContain('is paying for this session');
+});
+
 test('a webhook is not believed, and many calls make one question', async () => {
   const { provider, openPage, webhook, comeBack, state, studio } = await given();
   const payUrl = await openPage();

@@ -17,6 +17,7 @@ import type { Facility } from '../../records/facilities/facility';
 import type { JobHandler } from '../../records/jobs/handler';
 import { removeJob } from '../../records/jobs/repository';
 import { seesRecord } from '../../records/members/sightRepository';
+import { continueAction } from '../../records/messages/tell';
 import { listBookablePasses } from '../../records/passes/balanceRepository';
 import { getPass } from '../../records/passes/repository';
 import type { Pass } from '../../records/passes/repository';
@@ -130,13 +131,14 @@ async function serveNext(
 export const promotionJob: JobHandler<'waitlist'> = {
   patience: DAY,
 
-  async run(context, { facilityId, subjectId: sessionId }) {
+  async run(context, { facilityId, subjectId: sessionId, details }) {
     const passedOver = new Set<string>();
     for (;;) {
       try {
-        const step = await context.database.write((tx) =>
-          serveNext(context, tx, { facilityId, sessionId }, passedOver),
-        );
+        const step = await context.database.write((tx) => {
+          continueAction(tx, details.actionId);
+          return serveNext(context, tx, { facilityId, sessionId }, passedOver);
+        });
         if (step !== 'again') return step;
       } catch (error) {
         if (!(error instanceof PassedOver)) throw error;

@@ -321,3 +321,43 @@ test('in live mode, the one who gets the seat is sent an e-mail', async () => {
     },
   ]);
 });
+
+test.each([
+  [
+    'raising a series’ capacity',
+    ({ shop, first }) =>
+      shop.owner.patch(`${shop.path}/sessions/${first}`, { scope: 'following', capacity: 2 }),
+  ],
+  [
+    'freezing a pass with several bookings',
+    ({ shop, seated }) =>
+      shop.owner.post(`${shop.path}/memberships/${seated.pass.id}/freezes`, {
+        startsOn: '2026-09-16',
+        endsOn: '2026-10-01',
+      }),
+  ],
+])('%s tells someone who gets three seats once', async (_, freeSeats) => {
+  const { studio, shop, mail, send } = await givenLiveShop();
+  const { sessionIds } = await shop.owner.post(`${shop.path}/sessions`, {
+    ...{ classTypeId: shop.pilates.id, day: '2026-09-17', startTime: '15:00', capacity: 1 },
+    repeat: { weekdays: [4], until: '2026-10-01' },
+  });
+  const [seated, waiting] = [await shop.holder(), await shop.holder({ contact: 'next@example.com' })];
+  for (const sessionId of sessionIds) {
+    await seated.book({ sessionId });
+    await waiting.post('/waitlist', { membershipId: waiting.pass.id, slot: { sessionId } });
+  }
+  await freeSeats({ shop, seated, first: sessionIds[0] });
+
+  // One queue is served late, as by a process that crashed.
+  const last = studio.db.updateTable('jobs').where('subjectId', '=', sessionIds[2]);
+  await last.set({ runAt: studio.clock.now() + MINUTE }).execute();
+  await send();
+  for (const wait of [MINUTE, MINUTE]) {
+    studio.clock.advance(wait);
+    await send();
+  }
+  const sent = mail.inbox.filter(({ to }) => to[0] === 'next@example.com');
+  expect(sent.map(({ body }) => body.match(/Got a seat/g).length)).toEqual([3]);
+  expect((await waiting.get('/me/alerts')).items).toHaveLength(1);
+});

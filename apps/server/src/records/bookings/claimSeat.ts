@@ -51,9 +51,9 @@ export async function assertNoClash(
     ? findClash(db, member.id, session, now)
     : findOwnClash(db, { userId: bookedBy, memberId: member.id, facilityId }, session, now));
   if (clash === undefined) return;
-  throw clash === session.id
-    ? conflict(bookedBy === null ? 'alreadyBooked.member' : 'alreadyBooked')
-    : conflict(bookedBy === null ? 'bookingOverlaps.member' : 'bookingOverlaps');
+  const code = clash.sessionId === session.id ? 'alreadyBooked' : 'bookingOverlaps';
+  if (clash.isHeld) throw conflict(bookedBy === null ? `${code}.memberPaying` : `${code}.paying`);
+  throw conflict(bookedBy === null ? `${code}.member` : code);
 }
 
 /** For a session that looked full, or has a waitlist. Whoever gets a seat stops waiting for one. */

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
 import { preparedRow } from '../../database/prepared';
+import type { Flag } from '../../database/tables/columns';
 import { MAX_SESSION_MINUTES } from '../catalog/limits';
 import { mayBe, seenRecords } from '../members/sightRepository';
 
@@ -12,17 +13,23 @@ export interface Booker {
   userId: string | null;
 }
 
-type Seat = Record<'sessionId' | 'memberId', string>;
+interface Seat {
+  sessionId: string;
+  memberId: string;
+  /** It is not booked yet, but being paid for. */
+  isHeld: Flag;
+}
+
 type Clash = RawBuilder<Seat>;
 
 const bookingsDuring = (from: Instant, until: Instant, tables = sql`bookings b`): Clash => sql`
-  select b."sessionId", b."memberId" from ${tables}
+  select b."sessionId", b."memberId", 0 as "isHeld" from ${tables}
   where b."endsAt" > ${from} and b."startsAt" < ${until}
     and b."endsAt" < cast(${until} as bigint) + ${sql.lit(MAX_SESSION_MINUTES * MINUTE)} and b.status <> 'cancelled'`;
 
 // Holds are few. With a join, the planners would start from the sessions.
 const holdsDuring = (from: Instant, until: Instant, now: Instant): Clash => sql`
-  select h."sessionId", h."memberId" from holds h
+  select h."sessionId", h."memberId", 1 as "isHeld" from holds h
   where h."expiresAt" > ${now} and (select s."endsAt" > ${from} and s."startsAt" < ${until} and s."cancelledAt" is null
     from sessions s where s.id = h."sessionId")`;
 
@@ -61,12 +68,12 @@ const clashOfPerson = preparedRow(
 );
 
 /** A session that the record has booked, or is paying for, during `span`. */
-export const findClash = async (
+export const findClash = (
   db: Db,
   memberId: string,
   { startsAt, endsAt }: Span,
   now: Instant,
-): Promise<string | undefined> => (await clashOfRecord(db, memberId, startsAt, endsAt, now))?.sessionId;
+): Promise<Seat | undefined> => clashOfRecord(db, memberId, startsAt, endsAt, now);
 
 /** All such sessions, for the members of one roster. */
 export async function listClashes(
@@ -87,10 +94,9 @@ export async function listClashes(
  * The same for someone who is booking, with what they booked for themself at other facilities. What staff booked
  * there never counts, or any facility could fill a stranger's days.
  */
-export const findOwnClash = async (
+export const findOwnClash = (
   db: Db,
   { userId, memberId, facilityId }: Record<'userId' | 'memberId' | 'facilityId', string>,
   { startsAt, endsAt }: Span,
   now: Instant,
-): Promise<string | undefined> =>
-  (await clashOfPerson(db, memberId, startsAt, endsAt, now, userId, facilityId))?.sessionId;
+): Promise<Seat | undefined> => clashOfPerson(db, memberId, startsAt, endsAt, now, userId, facilityId);

@@ -22,13 +22,14 @@ export interface NewAlert {
 const actions = new WeakMap<object, string | Map<string, string>>();
 
 /**
- * For an action that takes several writes: call it first in each. Its messages go out once no other job has
- * `actionId` as its subject. Any other write is an action of its own.
+ * For an action that takes several writes: call it first in each. Its messages go out once no job is left that
+ * carries it on (`isUnderWay`). Any other write is an action of its own.
  */
 export const continueAction = (tx: Tx, actionId: string): void =>
   void actions.set(currentWrite(tx), actionId);
 
-function actionAt(tx: Tx, facilityId: string): string {
+/** The action that this write belongs to. */
+export function actionAt(tx: Tx, facilityId: string): string {
   const known = actions.get(currentWrite(tx)) ?? new Map<string, string>();
   if (typeof known === 'string') return known;
   const actionId = known.get(facilityId) ?? newId();

@@ -8,12 +8,20 @@ export const bookings = {
   alreadyAttended: 'You have already checked in to this booking.',
   alreadyBooked: 'You already have a seat in this session.',
   'alreadyBooked.member': 'This member already has a seat in this session.',
+  'alreadyBooked.memberPaying':
+    'This member is paying for this session in the app. Try again in a few minutes.',
+  'alreadyBooked.paying':
+    'You have begun to pay for this session. Finish or give up that payment, or try again in a few minutes.',
   alreadyCancelled: 'This booking is already cancelled.',
   alreadyCheckedIn: 'You’re already checked in.',
   alreadyReviewed: 'You have already reviewed this booking.',
   bookingCancelled: 'This booking was cancelled.',
   bookingOverlaps: 'You already have a booking at that time.',
   'bookingOverlaps.member': 'This member already has a booking at that time.',
+  'bookingOverlaps.memberPaying':
+    'This member is paying in the app for a session at that time. Try again in a few minutes.',
+  'bookingOverlaps.paying':
+    'You have begun to pay for a session at that time. Finish or give up that payment, or try again in a few minutes.',
   cancelWindowClosed: ({ hours }: { hours: number }): string =>
     hours === 0
       ? 'Cancelling and changing closed at the start.'

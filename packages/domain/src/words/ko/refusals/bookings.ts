@@ -5,12 +5,20 @@ export const bookings: typeof en = {
   alreadyAttended: '이미 체크인한 예약입니다.',
   alreadyBooked: '이미 예약한 수업입니다.',
   'alreadyBooked.member': '이 수업을 이미 예약한 회원입니다.',
+  'alreadyBooked.memberPaying':
+    '이 회원이 앱에서 이 수업을 결제하고 있습니다. 몇 분 뒤에 다시 시도해 주세요.',
+  'alreadyBooked.paying':
+    '이 수업의 결제가 진행 중입니다. 결제를 마치거나 취소해 주세요. 아니면 몇 분 뒤에 다시 시도해 주세요.',
   alreadyCancelled: '이미 취소된 예약입니다.',
   alreadyCheckedIn: '이미 체크인했습니다.',
   alreadyReviewed: '이미 후기를 남긴 예약입니다.',
   bookingCancelled: '취소된 예약입니다.',
   bookingOverlaps: '같은 시간에 다른 예약이 있습니다.',
   'bookingOverlaps.member': '이 회원은 같은 시간에 다른 예약이 있습니다.',
+  'bookingOverlaps.memberPaying':
+    '이 회원이 앱에서 같은 시간의 수업을 결제하고 있습니다. 몇 분 뒤에 다시 시도해 주세요.',
+  'bookingOverlaps.paying':
+    '같은 시간의 수업 결제가 진행 중입니다. 결제를 마치거나 취소해 주세요. 아니면 몇 분 뒤에 다시 시도해 주세요.',
   cancelWindowClosed: ({ hours }) =>
     hours === 0
       ? '취소와 변경은 시작 전까지만 할 수 있습니다.'
