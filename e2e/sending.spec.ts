@@ -12,7 +12,7 @@ const test = base.extend<{ mail: Awaited<ReturnType<typeof startMailServer>> }>(
   studioOptions: ({ mail }, use) => use({ services: liveServices({ mail }) }),
 });
 
-test('in live mode a cancellation is mailed, staff see who was not reached, and messages can be turned off', async ({
+test('in live mode a guest signs in and waits, a seat and a cancellation are mailed, staff see who was not reached, and messages can be turned off', async ({
   app,
   page,
   studio,
@@ -24,8 +24,30 @@ test('in live mode a cancellation is mailed, staff see who was not reached, and 
   const session = await shop.session(shop.yoga, { instructorId: mina.id });
   const ana = await shop.holder({ name: 'Ana Souza', contact: 'ana@example.com' });
   const others = [{ name: 'Bo Lee' }, { name: 'Cy Oh', contact: 'bounce@example.com' }];
-  for (const member of [ana, ...(await Promise.all(others.map((who) => shop.holder(who))))])
-    await member.book(session);
+  const [bo, cy] = await Promise.all(others.map((who) => shop.holder(who)));
+  for (const member of [ana, bo, cy]) await member.book(session);
+
+  const full = await shop.session(shop.pilates, { day: '2026-09-18', capacity: 1 });
+  const { body: seat } = await bo.book(full);
+  await app.open(`/app${shop.path}`);
+  await press('Buy one-time ticket');
+  await press('Friday, September 18, 2026');
+  await press('Sign in');
+  await app.signIn(
+    { contact: 'ana@example.com', role: 'member' },
+    () => /\d{6}/.exec(mail.inbox.pop().body)[0],
+  );
+  await expect(page).toHaveURL(/slots\?day=2026-09-18$/);
+  await press('Book with it');
+  await press(/^Pilates.*join waitlist/);
+  await inDialog.press('Join waitlist');
+  await expect(button(/^Pilates.*No. 1 in line/)).toBeVisible();
+  await bo.post(`/bookings/${seat.id}/cancel`);
+  await studio.runJobs();
+  await studio.runJobs();
+  expect(mail.inbox.splice(0)).toMatchObject([
+    { to: ['ana@example.com'], subject: 'Test Studio: You have a seat in Pilates' },
+  ]);
 
   await app.open(`/app/sessions/${session.id}`, shop.owner);
   await press('Cancel session');

@@ -30,13 +30,14 @@ export function driveApp(page: Page, studio: Studio) {
     },
 
     /** Signs in through the real screen. A new account is left at the question about its name. */
-    async signIn({ contact, role }: { contact: string; role: string }) {
+    async signIn({ contact, role }: { contact: string; role: string }, readCode = () => STAND_IN_CODE) {
       if (page.url() === 'about:blank') await this.open();
       await page.getByRole('textbox', { name: /phone|e-mail/i }).fill(contact);
       await page.getByRole('radio', { name: new RegExp(`^${role}`, 'i') }).click();
       await page.getByRole('button', { name: 'Send code' }).click();
       const code = page.getByRole('textbox', { name: 'Code' });
-      await code.fill(STAND_IN_CODE);
+      await expect(code).toBeVisible();
+      await code.fill(readCode());
       await page.getByRole('button', { name: 'Sign in', exact: true }).click();
       await expect(code).toBeHidden();
     },

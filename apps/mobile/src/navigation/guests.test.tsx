@@ -1,7 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
-import { startSession } from '../session/store';
-import { answerWith, launch, openApp, press, see, waitForScreen } from '../testing/openApp';
+import { endSession, startSession } from '../session/store';
+import {
+  answerWith,
+  launch,
+  openApp,
+  PATIENCE,
+  press,
+  requestsTo,
+  see,
+  waitForScreen,
+} from '../testing/openApp';
 
 const FACILITY = {
   id: 'han',
@@ -36,4 +45,21 @@ test('a facility is shared by its address on the web', async () => {
   await openApp('/app/facilities/han');
   await press('Share link');
   expect(share).toHaveBeenCalledWith({ message: 'http://localhost:3000/app/facilities/han' });
+});
+
+test('a guest’s search outlasts signing in, but not signing out', async () => {
+  const sportSought = () => new URL(requestsTo('/facilities').at(-1)[0]).searchParams.get('sport');
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('facilitybooking://app/discover');
+  await launch();
+  await press('Boxing', 'radio');
+
+  fetch.mockClear();
+  await act(async () => startSession({ token: 'token', refreshToken: 'refresh' }));
+  await screen.findByRole('tab', { name: 'Bookings' }, PATIENCE);
+  await waitForScreen();
+  expect(sportSought()).toBe('boxing');
+
+  await act(async () => endSession({ byChoice: true }));
+  await press('Look around without signing in');
+  expect(sportSought()).toBeNull();
 });

@@ -1,25 +1,26 @@
-import { useState } from 'react';
+import { create } from 'zustand';
 import type { ListingSearch } from '../../api/discover';
 import { onSignOut, useSession } from '../../session';
 import { deviceValue, isString } from '../../storage/deviceValue';
 
+/** Remembered, so that someone without location does not type it on every visit. */
 const lastText = deviceValue('discover.area', isString);
-// A guest's search outlasts their signing in.
-onSignOut(() => useSession.getState().tokens || lastText.clear());
+
+const firstSearch = (): ListingSearch => ({ kind: 'facilities', text: lastText.read() ?? '' });
+
+// Kept outside the screen, which signing in replaces, so that a guest's search outlasts that.
+const useKeptSearch = create(firstSearch);
+onSignOut(() => {
+  if (useSession.getState().tokens) return;
+  lastText.clear();
+  useKeptSearch.setState(firstSearch(), true);
+});
 
 export type ChangeSearch = (change: Partial<ListingSearch>) => void;
 
-/** The text is remembered, so that someone without location does not type it on every visit. */
-export function useSearch(): [ListingSearch, ChangeSearch] {
-  const [search, setSearch] = useState<ListingSearch>(() => ({
-    kind: 'facilities',
-    text: lastText.read() ?? '',
-  }));
-  return [
-    search,
-    (change) => {
-      if (change.text !== undefined) lastText.write(change.text);
-      setSearch((before) => ({ ...before, ...change }));
-    },
-  ];
-}
+const changeSearch: ChangeSearch = (change) => {
+  if (change.text !== undefined) lastText.write(change.text);
+  useKeptSearch.setState(change);
+};
+
+export const useSearch = (): [ListingSearch, ChangeSearch] => [useKeptSearch(), changeSearch];
