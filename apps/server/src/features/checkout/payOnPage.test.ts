@@ -359,7 +359,7 @@ test.each(['javascript:alert(1)', 'otherapp://pay', '/pay'])('the page %s is ref
   expect(provider.trouble).toEqual([expect.stringContaining('not an http or https address')]);
 });
 
-test('only local mode has the stand-in’s page', async () => {
+test('only local mode has the stand-in’s page, in its reader’s language', async () => {
   for (const [mode, status] of [
     ['local', 200],
     ['live', 404],
@@ -370,7 +370,11 @@ test('only local mode has the stand-in’s page', async () => {
     const buyer = await shop.member();
     await shop.buy(buyer, await shop.session(shop.yoga), { idempotencyKey: 'one-order' });
     const { payUrl } = await buyer.get('/checkout?key=one-order');
-    expect((await studio.nobody.try.get(new URL(payUrl).pathname)).status).toBe(status);
+    const page = await studio.app.inject({
+      url: new URL(payUrl).pathname,
+      headers: { 'accept-language': 'ko' },
+    });
+    expect([page.statusCode, page.body.includes('모의 결제 페이지')]).toEqual([status, mode === 'local']);
   }
 });
 

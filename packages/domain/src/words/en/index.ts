@@ -9,6 +9,7 @@ import { payRules } from './payRules';
 import { people } from './people';
 import { refusals } from './refusals';
 import { signIn } from './signIn';
+import { standInPage } from './standInPage';
 
 export const english = {
   refusals,
@@ -23,4 +24,5 @@ export const english = {
   exports: tableExports,
   people,
   signIn,
+  standInPage,
 };

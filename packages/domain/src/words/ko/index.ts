@@ -10,6 +10,7 @@ import { payRules } from './payRules';
 import { people } from './people';
 import { refusals } from './refusals';
 import { signIn } from './signIn';
+import { standInPage } from './standInPage';
 
 export const korean: Catalogue = {
   refusals,
@@ -24,4 +25,5 @@ export const korean: Catalogue = {
   exports: tableExports,
   people,
   signIn,
+  standInPage,
 };
