@@ -11,6 +11,7 @@ import {
   see,
   waitForScreen,
 } from '../testing/openApp';
+import { rememberAddress } from './address';
 
 const FACILITY = {
   id: 'han',
@@ -49,7 +50,7 @@ test('a facility is shared by its address on the web', async () => {
 
 test('a guest’s search outlasts signing in, but not signing out', async () => {
   const sportSought = () => new URL(requestsTo('/facilities').at(-1)[0]).searchParams.get('sport');
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('facilitybooking://app/discover');
+  rememberAddress('/app/discover');
   await launch();
   await press('Boxing', 'radio');
 
