@@ -73,7 +73,7 @@ export const formatTimeRange = (start: ClockTime, end: ClockTime): string =>
 
 /** "7 PM", or "19:00": a whole hour on an axis. */
 export const formatHour = (time: ClockTime): string =>
-  formatTime(time) === time ? time : formatTime(time).replace(':00', '');
+  formatTime(time) === time ? time : t('common.wholeHour', { hour: formatTime(time).replace(':00', '') });
 
 /** "Sep 25, 2026, 7:00 AM", at the facility. */
 export const formatDatedTime = ({ day, time }: { day: Day; time: ClockTime }): string =>

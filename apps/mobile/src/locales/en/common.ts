@@ -39,6 +39,8 @@ export const common = {
   rating_one: 'Rated {{average}} of 5 in {{count}} review',
   rating_other: 'Rated {{average}} of 5 in {{count}} reviews',
   noReviews: 'No reviews yet',
+  /** `hour` is "7 PM". */
+  wholeHour: '{{hour}}',
   minutes: '{{count}} min',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

@@ -5,7 +5,7 @@ export const activity: Korean<typeof en> = {
   title: '활동 내역',
   none: '예약, 수강권, 결제 내역이 처리한 사람과 함께 여기에 표시됩니다.',
   show: '내역',
-  views: { steps: '전체 내역', visits: '이용·결제' },
+  views: { steps: '전체 내역', visits: '이용/결제' },
   by: { you: '본인 처리', member: '회원 처리', staff: '직원 처리', named: '{{name}} 처리' },
   taken_other: '−{{count}}회',
   given_other: '+{{count}}회',

@@ -88,7 +88,7 @@ export const booking: Korean<typeof en> = {
     until: '{{time}} 종료',
     instructor: '강사',
     checkedIn: '체크인',
-    cancelUntil: '취소·변경 기한',
+    cancelUntil: '취소/변경 기한',
     checkIn: '체크인',
     change: '예약 변경',
     cancel: '예약 취소',

@@ -12,7 +12,7 @@ export const facility: Korean<typeof en> = {
   ownNameHint: '마감과 변경 기록에서 직원에게 보입니다.',
   name: '센터 이름',
   area: '지역 또는 주소',
-  areaHint: '검색에 쓰이므로 시·구와 동네 이름을 넣어 주세요.',
+  areaHint: '검색에 쓰이므로 시/구와 동네 이름을 넣어 주세요.',
   sports: '종목',
   description: '센터 소개',
   timeZone: '시간대',

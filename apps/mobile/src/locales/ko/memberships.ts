@@ -6,7 +6,7 @@ export const memberships: Korean<typeof en> = {
   detailTitle: '수강권',
   none: '아직 수강권이 없습니다. 센터를 찾아보세요',
   current: '이용 중',
-  ended: '소진·종료',
+  ended: '소진/종료',
   usedUp: '소진',
   refundPending: '환불 중',
   refundable: '환불 가능',

@@ -50,6 +50,6 @@ export const payout: Korean<typeof en> = {
     none: '{{year}}년에 마감한 급여가 없습니다',
     noneNext: '마감한 달부터 여기에 집계됩니다.',
     xlsx: '강사별 연간 합계와 월별 내역을 시트별로 정리',
-    csv: '강사별·월별 지급 총액, 세금, 실지급액',
+    csv: '강사별/월별 지급 총액, 세금, 실지급액',
   },
 };

@@ -54,7 +54,7 @@ export const permissions: Korean<typeof en> = {
     scanCode: {
       control: 'QR 코드 스캔',
       reason: '카메라를 사용합니다. 사진은 저장하지 않습니다.',
-      fallback: '키패드나 USB·블루투스 스캐너로 체크인할 수 있습니다.',
+      fallback: '키패드나 USB/블루투스 스캐너로 체크인할 수 있습니다.',
     },
     reminders: {
       control: '미리 알림 받기',

@@ -6,7 +6,7 @@ export const sales: Korean<typeof en> = {
   priceHint: '쿠폰과 마일리지를 적용하기 전의 약정 금액입니다.',
   paying: '결제',
   inFull: '전액 결제',
-  inParts: '계약금·분할',
+  inParts: '계약금/분할',
   deposit: '계약금',
   amount: '결제 금액',
   part: '결제 {{number}}',
@@ -57,7 +57,7 @@ export const sales: Korean<typeof en> = {
     offSales: '{{names}} 강사의 매출에서 차감',
   },
   kind: {
-    label: '신규·재등록',
+    label: '신규/재등록',
     new: '신규',
     renewal: '재등록',
     derived: '이전 수강권으로 판단',

@@ -275,7 +275,7 @@ export const settlement: Korean<typeof en> = {
     formats: {
       pdf: {
         name: 'PDF 정산서',
-        about: '항목, 지급액, 수업, 판매를 담은 인쇄·전달용',
+        about: '항목, 지급액, 수업, 판매를 담은 인쇄/전달용',
         making: '1/2단계: 페이지를 만드는 중…',
       },
       zip: {

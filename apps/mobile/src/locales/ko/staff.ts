@@ -3,7 +3,7 @@ import type { Korean } from './twin';
 
 export const staff: Korean<typeof en> = {
   title: '직원과 급여',
-  help: '강사는 자기 시간표, 출석부, 급여만 볼 수 있습니다.\n매니저는 매니저 추가·삭제, 센터 넘기기, 폐업을 빼고 대표와 같은 일을 할 수 있습니다.\n각자 여기에 입력한 전화번호나 이메일로 로그인합니다.',
+  help: '강사는 자기 시간표, 출석부, 급여만 볼 수 있습니다.\n매니저는 매니저 추가/삭제, 센터 넘기기, 폐업을 빼고 대표와 같은 일을 할 수 있습니다.\n각자 여기에 입력한 전화번호나 이메일로 로그인합니다.',
   instructors: '강사',
   former: '퇴사한 강사',
   noInstructors: '아직 강사가 없습니다',
@@ -15,7 +15,7 @@ export const staff: Korean<typeof en> = {
   leaves: '{{day}}까지 근무',
   managers: {
     title: '매니저와 데스크',
-    add: '매니저·데스크 추가',
+    add: '매니저/데스크 추가',
     none: '대표 혼자 운영하고 있습니다.',
     ownerOnly: '추가, 삭제, 역할 변경은 대표만 할 수 있습니다.',
     role: '역할',
@@ -111,7 +111,7 @@ export const staff: Korean<typeof en> = {
     noneOwn: '급여는 대표나 매니저가 설정합니다.',
     noneRunning: '오늘 적용 중인 규칙이 없어 수업과 판매에 급여가 붙지 않습니다.',
     add: '규칙 추가',
-    template: '템플릿 사용·복사',
+    template: '템플릿 사용/복사',
     from: '{{day}}부터',
     terms: '근무 조건',
     statement: '정산서',

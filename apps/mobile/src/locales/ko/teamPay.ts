@@ -24,7 +24,7 @@ export const teamPay: Korean<typeof en> = {
     ptShare: 'PT 배분',
     copy: '다른 강사 복사',
     perHead: '인원당',
-    renewals: '신규·재등록',
+    renewals: '신규/재등록',
     assistant: '보조 강사',
     teamLead: '팀장',
   },

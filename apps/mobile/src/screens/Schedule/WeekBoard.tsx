@@ -15,7 +15,7 @@ import { WeekTile } from './WeekTile';
 
 /** The page's header and toolbar, the days' names, and the margins. */
 const ROOM_AROUND_HOURS = 204;
-const AXIS_WIDTH = 48;
+const AXIS_WIDTH = 58;
 
 function DayName({ day, note, onPress }: { day: Day; note: string | false; onPress: () => void }): ReactNode {
   const { tones } = useTheme();
