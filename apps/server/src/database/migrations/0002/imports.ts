@@ -38,4 +38,5 @@ export const imports: Statement[] = [
   `create index imported_members on "importedRecords" ("memberId", "importId")`,
   `create index imported_passes on "importedRecords" ("membershipId")`,
   `create index imported_on_hold on "importedRecords" ("importId", batch, position) where "wasOnHold" = 1`,
+  `create index passes_by_type on memberships ("passTypeId")`,
 ];
