@@ -39,15 +39,15 @@ export const HEADING_WORDS: Record<Field, string[]> = {
     'last day, end date, end, ends, ends on, expiration date, expiration, expiry date, expiry, expires, expires on, valid until, valid to, last expiration date, membership end date, 종료일, 종료일자, 만료일, 만료일자, 만기일, 수강권 종료일, 이용권 종료일, 회원권 종료일, 이용 종료일',
   ],
   totalSessions: [
-    'total sessions, total credits, total visits, total classes, sessions purchased, credits purchased, visits purchased, classes purchased, pass size, 총 횟수, 전체 횟수, 등록 횟수, 구매 횟수, 총 회차, 전체 회차',
+    'total sessions, total credits, total visits, total classes, sessions purchased, credits purchased, visits purchased, classes purchased, pass size, total lessons, lessons purchased, sessions total, credits total, sessions bought, credits bought, 결제 횟수, 계약 횟수, 총 횟수, 전체 횟수, 등록 횟수, 구매 횟수, 총 회차, 전체 회차',
     'purchased',
   ],
   remainingSessions: [
-    'sessions left, credits left, visits left, classes left, sessions remaining, credits remaining, visits remaining, classes remaining, remaining sessions, remaining credits, remaining visits, remaining classes, 남은 횟수, 잔여 횟수, 남은 회차, 잔여 회차',
+    'sessions left, credits left, visits left, classes left, sessions remaining, credits remaining, visits remaining, classes remaining, remaining sessions, remaining credits, remaining visits, remaining classes, lessons left, lessons remaining, remaining lessons, punches left, session balance, class balance, sessions available, credits available, available sessions, available credits, unused sessions, unused credits, 잔여 회수, 잔여 수업, 남은 수업, 잔여 세션, 남은 횟수, 잔여 횟수, 남은 회차, 잔여 회차',
     'remaining, left, 잔여',
   ],
   usedSessions: [
-    'sessions used, credits used, visits used, classes used, used sessions, used, 사용 횟수, 이용 횟수, 사용 회차',
+    'sessions used, credits used, visits used, classes used, used sessions, used credits, used visits, lessons used, used, 차감 횟수, 사용 횟수, 이용 횟수, 사용 회차',
   ],
   totalDays: ['days sold, 판매 일수'],
   price: [

@@ -29,7 +29,7 @@ const ASIDE = new RegExp(
   'u',
 );
 
-const meaningOf = (cell: Cell): { field: Field; rank: number } | undefined =>
+export const meaningOf = (cell: Cell): { field: Field; rank: number } | undefined =>
   MEANINGS.get(wordOf(textOf(cell))) ?? MEANINGS.get(wordOf(withoutAsides(textOf(cell), ASIDE)));
 
 export function matchColumns(headings: Cell[]): Columns {
@@ -45,7 +45,7 @@ export function matchColumns(headings: Cell[]): Columns {
 export const countHeadings = (row: Cell[]): number =>
   new Set(row.flatMap((cell) => meaningOf(cell)?.field ?? [])).size;
 
-const countFilled = (row: Cell[]): number => row.filter((cell) => cell !== '').length;
+export const countFilled = (row: Cell[]): number => row.filter((cell) => cell !== '').length;
 
 /** A date, an address or a long number is in no heading. */
 const holdsData = (row: Cell[]): boolean => row.some((cell) => /@|\d{4}/.test(textOf(cell)));
@@ -58,7 +58,7 @@ export interface Headings {
 }
 
 /** A title's "(단위: 만원)" holds for the amounts below it, so it is put into their headings. */
-function withUnitOfTitle(cells: Cell[], title: Cell[][]): Cell[] {
+export function withUnitOfTitle(cells: Cell[], title: Cell[][]): Cell[] {
   const unit = /단위 ?:? ?([만천]) ?원/.exec(tidy(title.flat().map(textOf).join(' ')))?.[1];
   const isAmount = (text: string): boolean =>
     meaningOf(text)?.field === 'price' || /[액가격료비]$/.test(text);
@@ -67,14 +67,24 @@ function withUnitOfTitle(cells: Cell[], title: Cell[][]): Cell[] {
   );
 }
 
-/** The row with the most known headings, or else the fullest. A list that starts with a person has none. */
+/** Headings with a person below them, unlike a title's "Client: all, Status: active". */
+function startsTable([row = [], next = []]: Cell[][]): boolean {
+  const fields = row.map((cell) => (textOf(cell).endsWith(':') ? undefined : meaningOf(cell)?.field));
+  const name = fields.findIndex((field) => field === 'name' || field === 'firstName');
+  const hasPerson = (next[name] ?? '') !== '' && countHeadings(next) < 2;
+  return hasPerson && countHeadings(row) > 1 && !holdsData(row);
+}
+
+/** The first table's headings: the row with the most known ones, or else the fullest. A list that starts with a person has none. */
 export function findHeadings(rows: Cell[][]): Headings {
   const top = rows.slice(0, TITLE_ROWS);
   const fullest = Math.max(0, ...top.map(countFilled));
   // A title such as "Members" or "Status: all" is one known word in a row of its own.
   const counts = top.map((row) => (countFilled(row) * 3 > fullest ? countHeadings(row) : 0));
-  const known = Math.max(0, ...counts);
-  const index = counts.indexOf(known);
+  const best = counts.indexOf(Math.max(0, ...counts));
+  const earlier = top.findIndex((_row, index) => index < best && startsTable(top.slice(index, best)));
+  const index = earlier === -1 ? best : earlier;
+  const known = earlier === -1 ? (counts[best] ?? 0) : countHeadings(top[earlier] ?? []);
   if (known > 1 || (known === 1 && !holdsData(top[index] ?? []))) {
     return { cells: withUnitOfTitle(top[index] ?? [], top.slice(0, index)), firstRow: index + 1, known };
   }

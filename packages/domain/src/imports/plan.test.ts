@@ -287,3 +287,79 @@ test('a name and a contact make a person, and rows with no contact match on name
   ]);
   expect(outcomes.slice(2, 4)).toEqual(['repeated', 'rowsDisagree']);
 });
+
+const UNCOUNTED = { Pass: 'Reformer', 'Total sessions': null, 'Sessions left': null };
+
+test.each([
+  ['Credits', '7'],
+  ['횟수', '7회'],
+  ['Guthaben', 7],
+])('an unmatched column %s of %j is asked about before a pass is unlimited', (heading, cell) => {
+  const row = { ...UNCOUNTED, [heading]: cell };
+  const id = `counts:5:${heading.toLowerCase()}`;
+  expect(withCells(row)).toMatchObject({ open: [id], outcomes: ['waiting'] });
+  const answered = (answer) => withCells(row, { answers: { [id]: answer, 'size:reformer': 10 } });
+  expect(answered('remainingSessions')).toMatchObject({
+    open: [],
+    passes: [{ totalSessions: 10, remainingSessions: 7 }],
+  });
+  expect(answered('noCount')).toMatchObject({ open: [], passes: [{ totalSessions: null }] });
+  expect(answered('totalSessions').outcomes).toEqual(['balanceMissing.row']);
+});
+
+test('numbers are not asked about where they cannot make a pass unlimited', () => {
+  expect(withCells({ Credits: '7' }).open).toEqual([]);
+  expect(withCells({ ...UNCOUNTED, Pass: 'Unlimited month', Visits: '7' }).open).toEqual([]);
+  expect(withCells([1, 2].map((No) => ({ ...UNCOUNTED, No, Age: 30 }))).open).toEqual([]);
+  expect(withCells({ ...UNCOUNTED, 'Total lessons': '9', 'Available credits': '7' })).toMatchObject({
+    open: [],
+    passes: [{ totalSessions: 9, remainingSessions: 7 }],
+  });
+});
+
+const FIRST_TABLE = [
+  'Name|Pass|Start|End|Total sessions|Sessions left|Price',
+  'Ana|Ten|2027-01-05|2027-06-30|10|4|1000',
+];
+
+test('a second table is read by its own headings, also where it has more of them', () => {
+  const { outcomes, people } = plan([
+    ...FIRST_TABLE,
+    '',
+    'Private lessons',
+    'Price|Credits left|Total sessions|Pass|Member name|Start|End|Email',
+    '2000|3|20|Twenty|Bo|2027-01-05|2027-06-30|bo@example.com',
+    '2|000|3|20|Twenty|Cy|2027-01-05|2027-06-30',
+    ...FIRST_TABLE.map((row) => row.replace('Ana', 'Di')),
+  ]);
+  expect(outcomes).toEqual([
+    'read',
+    'passedOver',
+    'passedOver',
+    'read',
+    'tooManyCells',
+    'passedOver',
+    'read',
+  ]);
+  const ten = [{ name: 'Ten', totalSessions: 10, remainingSessions: 4, value: 1000 }];
+  const twenty = [{ name: 'Twenty', totalSessions: 20, remainingSessions: 3, value: 2000 }];
+  expect(people).toMatchObject([
+    { name: 'Ana', passes: ten },
+    { name: 'Bo', contacts: ['bo@example.com'], passes: twenty },
+    { name: 'Di', passes: ten },
+  ]);
+});
+
+test.each([
+  'Pass|Name|Start|End|Total sessions|Credits|Price',
+  'Pass|Name|Start|End|Total sessions|Sessions left|금액 (만원)',
+])('the rows of a second table headed %s are problems', (headings) => {
+  const { rows, open, people } = plan([...FIRST_TABLE, headings, 'Ten|Bo|2027-01-05|2027-06-30|10|4|30']);
+  expect(rows[2].problems).toMatchObject([{ reason: { code: 'otherHeadings', row: 3 } }]);
+  expect({ open, people }).toMatchObject({ open: [], people: [{ name: 'Ana' }] });
+});
+
+test('a repeated heading is no name, and a person with two heading words starts no table', () => {
+  expect(plan(['Name', 'Ana', 'Name', 'Bo']).outcomes).toEqual(['read', 'passedOver', 'read']);
+  expect(plan(['Name|Level|Notes', 'Ana|Gold|', 'Bo|Member|Paid', 'Cy||']).people).toHaveLength(3);
+});

@@ -2,11 +2,11 @@
 import { invalid } from '../refusal';
 import { foldForSearch } from '../search';
 import { excerptOf } from './cells';
-import type { Table } from './cells';
+import type { Cell, Table } from './cells';
+import { askAboutCounts } from './countColumns';
 import { FIELDS, REPEATABLE } from './fields';
 import type { Columns, Field } from './fields';
 import { findHeadings, matchColumns } from './headings';
-import type { Headings } from './headings';
 import { optionNamed } from './interview';
 import type { Interview, Option } from './interview';
 import { MAX_COLUMNS, MAX_NAMES, MAX_ROWS } from './limits';
@@ -15,6 +15,8 @@ import { offerOf } from './reading';
 import type { Destination, NewPassType, PassRead, Person, RowRead } from './reading';
 import { readRows } from './readRows';
 import type { Positions } from './rowCells';
+import { isInDoubt, joinSections } from './sections';
+import type { Line } from './sections';
 
 export interface ColumnRead {
   heading: string;
@@ -24,8 +26,8 @@ export interface ColumnRead {
 }
 
 export interface Plan {
-  table: Table;
-  headings: Headings;
+  headings: Cell[];
+  lines: Line[];
   columns: ColumnRead[];
   rows: RowRead[];
   people: Person[];
@@ -42,6 +44,14 @@ function chooseTable(tables: Table[], interview: Interview): Table {
   const table = answer === undefined ? choices[0] : tables[Number(answer)];
   if (!table) throw invalid('emptyFile', 'base64');
   return table;
+}
+
+/** A lower table's own column takes no field from the first table. */
+function matchAll(headings: Cell[], firstWidth: number): Columns {
+  const first = matchColumns(headings.slice(0, firstWidth));
+  const isFree = (field: Field): boolean => REPEATABLE.includes(field) || !first.includes(field);
+  const more = matchColumns(headings.slice(firstWidth));
+  return [...first, ...more.map((field) => (field && isFree(field) ? field : null))];
 }
 
 /** Where two columns claim one field, or none holds a name, the operator says which does. */
@@ -98,20 +108,25 @@ export function planImport(
   assigned?: Columns,
 ): Plan {
   const table = chooseTable(tables, interview);
-  const headings = findHeadings(table.rows);
-  const below = table.rows.slice(headings.firstRow).filter((row) => row.some((cell) => cell !== ''));
-  if (below.length === 0) throw invalid('emptyFile', 'base64');
-  if (below.length > MAX_ROWS) throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
-  const examples = headings.cells.map((heading, index) => ({
+  const first = findHeadings(table.rows);
+  const { headings, lines } = joinSections(table.rows, first);
+  if (lines.length === 0) throw invalid('emptyFile', 'base64');
+  if (lines.length > MAX_ROWS) throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
+  const examples = headings.map((heading, index) => ({
     heading: excerptOf(heading),
-    example: excerptOf(below.find((row) => (row[index] ?? '') !== '')?.[index]),
+    example: excerptOf(
+      lines.find(({ cells, isHeading }) => !isHeading && (cells[index] ?? '') !== '')?.cells[index],
+    ),
   }));
   const width = examples.findLastIndex(({ heading, example }) => heading || example) + 1;
   if (width > MAX_COLUMNS) throw invalid({ code: 'tooManyColumns', limit: MAX_COLUMNS }, 'base64');
 
   const shown = examples.slice(0, width);
-  const matched = matchColumns(headings.cells);
-  const claims = shown.map((_column, index) => (assigned ?? matched)[index] ?? null);
+  const matched = matchAll(headings, first.cells.length);
+  const given = shown.map((_column, index) => (assigned ?? matched)[index] ?? null);
+  const inDoubt = new Set(lines.filter((line) => isInDoubt(line, given, first.cells.length)));
+  const sure = lines.filter((line) => !line.isHeading && !inDoubt.has(line)).map(({ cells }) => cells);
+  const { claims, waiting } = askAboutCounts(headings, sure, given, interview);
   const positions = settlePositions(shown, claims, interview);
   const columns = shown.map((column, index) => ({
     ...column,
@@ -119,15 +134,17 @@ export function planImport(
   }));
 
   const hasNames = positions.name ?? positions.firstName;
-  const rows = hasNames ? readRows({ rows: table.rows, headings, positions }, destination, interview) : [];
+  const rows = hasNames
+    ? readRows({ lines, headings, positions, inDoubt, waiting }, destination, interview)
+    : [];
   const statuses = interview.questions.filter(({ id }) => id.startsWith('status:'));
   distinct(statuses, ({ id }) => id, 'status');
   const people = gatherPeople(rows);
   const passes = people.flatMap((person) => person.passes);
   const levels = people.flatMap(({ level }) => level ?? []);
   return {
-    table,
     headings,
+    lines,
     columns,
     rows,
     people,

@@ -1,12 +1,11 @@
 import { memoized } from '../memoized';
 import { foldForSearch } from '../search';
 import { tidy } from '../typed/tidy';
-import { isNothing, textOf, wordOf } from './cells';
+import { isNothing, textOf } from './cells';
 import type { Cell } from './cells';
 import { dayReader } from './dates';
 import type { Field } from './fields';
 import { currencyIn, unitOf } from './headings';
-import type { Headings } from './headings';
 import type { Interview } from './interview';
 import { COUNT_FIELDS, readPass } from './readPass';
 import type { PassReader } from './readPass';
@@ -14,12 +13,17 @@ import { CONTACT_FIELDS, readPerson } from './readPerson';
 import type { Destination, Notice, RowRead } from './reading';
 import { RowCells } from './rowCells';
 import type { Positions } from './rowCells';
+import type { Line } from './sections';
 import { assertCurrency, readAmount, readCount } from './values';
 
 export interface SheetToRead {
-  rows: Cell[][];
-  headings: Headings;
+  lines: Line[];
+  headings: Cell[];
   positions: Positions;
+  /** Those whose table has other headings than the first. */
+  inDoubt: Set<Line>;
+  /** The cells of those that wait to hear what a column counts. */
+  waiting: Set<Cell[]>;
 }
 
 const NAME_FIELDS = ['name', 'firstName', 'lastName'] as const;
@@ -32,9 +36,7 @@ const SUMMARY =
 /** "Printed on 1 March 2027", "Source: front desk" or "※ 참고", with nothing beside it. */
 const REMARK = /^[#*※(]|:|\d{4}|^end of |^page \d|^[^\p{L}\p{N}]+$/u;
 
-function isPassedOver(row: RowCells, headings: string[]): boolean {
-  const isHeading = (cell: Cell, index: number): boolean => wordOf(textOf(cell)) === headings[index];
-  if (row.cells.every(isHeading)) return true;
+function isPassedOver(row: RowCells): boolean {
   if (row.verbatim) return false;
   const filled = row.cells.filter((cell) => cell !== '');
   const first = tidy(textOf(filled[0]));
@@ -51,9 +53,10 @@ function isPassedOver(row: RowCells, headings: string[]): boolean {
  * A separator that was not quoted, as in 900,000, moves every later cell into the wrong column. If the last column
  * is blank, only the amount's two halves show it.
  */
-function isShifted({ cells }: RowCells, width: number, price: number | undefined): boolean {
+function isShifted({ written: cells, section: { places } }: Line, pricePlace = -1): boolean {
+  const [width, price] = [places.length, places.indexOf(pricePlace)];
   if (cells.findLastIndex((cell) => cell !== '') >= width) return true;
-  const [amount, next] = price === undefined ? [] : [cells[price], cells[price + 1]];
+  const [amount, next] = price === -1 ? [] : [cells[price], cells[price + 1]];
   if (typeof amount !== 'string' || typeof next !== 'string' || !/^\D*\d{1,3}$/.test(amount)) return false;
   return (cells.length > width ? /^\d{3}(\.\d+)?\D?$/ : /^000(\.\d+)?\D?$/).test(next);
 }
@@ -63,23 +66,22 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
   const { headings, positions } = layout;
   // Only this product's own export has both.
   const verbatim = positions.otherContacts !== undefined && positions.freezes !== undefined;
-  const filled = layout.rows
-    .map((cells, index) => new RowCells(index + 1, cells, positions, verbatim))
-    .filter(({ number, cells }) => number > headings.firstRow && !cells.every(isNothing));
+  const filled = layout.lines.filter(({ cells }) => !cells.every(isNothing));
+  const rowOf = ({ number, cells }: Line): RowCells => new RowCells(number, cells, positions, verbatim);
 
   function amountReader(field: Field): (cell: Cell) => number {
-    const heading = headings.cells[positions[field]?.[0] ?? -1] ?? '';
+    const heading = headings[positions[field]?.[0] ?? -1] ?? '';
     const [unit, mark = ''] = [unitOf(heading), currencyIn(heading)];
     return memoized((cell) => {
       assertCurrency(mark, destination.currency);
       return readAmount(cell, destination.currency, unit);
     });
   }
-  const headingWords = headings.cells.map((cell) => wordOf(textOf(cell)));
   const readMileage = amountReader('mileage');
   const dates = new Set<Cell>();
   const counted = new Set<string>();
-  for (const row of filled) {
+  for (const line of filled) {
+    const row = rowOf(line);
     dates.add(row.cell('startsOn') ?? '').add(row.cell('endsOn') ?? '');
     const hasCount = COUNT_FIELDS.some((field) => /^[1-9]\d{0,2}(\D|$)/.test(textOf(row.cell(field))));
     if (hasCount) counted.add(textOf(row.cell('passName')));
@@ -96,7 +98,8 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     readPrice: amountReader('price'),
   };
 
-  return filled.map((row): RowRead => {
+  return filled.map((line): RowRead => {
+    const row = rowOf(line);
     const notices: Notice[] = [];
     const read: RowRead = {
       row: row.number,
@@ -108,13 +111,18 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
       problems: row.problems,
       notices,
     };
-    if (isPassedOver(row, headingWords)) return read;
-    if (isShifted(row, headings.cells.length, positions.price?.[0])) row.refuse(null, 'tooManyCells');
+    if (line.isHeading) return read;
+    if (layout.inDoubt.has(line)) {
+      row.refuse(null, { code: 'otherHeadings', row: line.section.row });
+      return { ...read, outcome: 'problem' };
+    }
+    if (isPassedOver(row)) return read;
+    if (isShifted(line, positions.price?.[0])) row.refuse(null, 'tooManyCells');
     const misses = interview.misses;
     read.person = readPerson(row, destination.country, readMileage);
     const before = row.problems.length;
     const pass = readPass(reader, row, notices);
-    const isWaiting = interview.misses > misses;
+    const isWaiting = interview.misses > misses || (pass !== 'ended' && layout.waiting.has(line.cells));
     // What was read with a stand-in for the answer proves nothing.
     if (isWaiting) [row.problems.length, notices.length] = [before, 0];
 

@@ -10,6 +10,8 @@ const order =
   ({ day }: { day: Day | undefined }, formats: Formats): string =>
     day ? `${words}: ${formats.date(day)}` : words;
 
+type Column = { number: number; heading: string; example: string };
+
 export const imports = {
   fields: IMPORT_FIELDS,
 
@@ -17,6 +19,8 @@ export const imports = {
     sheet: 'Which sheet holds the members?',
     encoding: 'Which encoding is the file in? Change it only if names look wrong.',
     column: ({ field }: { field: Field }): string => `Which column holds “${IMPORT_FIELDS[field]}”?`,
+    counts: ({ number, heading, example }: Column): string =>
+      `What does the column “${heading || number}” count? It holds numbers such as ${example}.`,
     dateOrder: ({ example }: { example: string }): string => `Which date is ${example}?`,
     status: ({ text }: { text: string }): string => `What does the status “${text}” mean?`,
     passName: 'Some passes have no name in the file. What are they called?',
@@ -28,11 +32,15 @@ export const imports = {
 
   options: {
     named: ({ text }: { text: string }): string => text,
-    column: ({ number, heading, example }: { number: number; heading: string; example: string }): string =>
+    column: ({ number, heading, example }: Column): string =>
       `${heading || `Column ${number}`}${example && ` (${example})`}`,
     dayFirst: order('Day first'),
     monthFirst: order('Month first'),
     yearFirst: order('Year first'),
+    totalSessions: 'The sessions that the pass was sold with',
+    remainingSessions: 'The sessions that are left',
+    usedSessions: 'The sessions that were used',
+    noCount: 'Something else, so passes with no count are unlimited',
     running: 'The pass is running',
     onHold: 'The pass is on hold',
     ended: 'The pass has ended, so leave it out',

@@ -46,22 +46,23 @@ const needsALook = ({ outcome, notices }: RowRead): boolean =>
 export async function readFile({ gzipped, destination, settings }: FileToRead): Promise<FileRead> {
   const interview = new Interview(settings.answers);
   const tables = await readTables(gunzipSync(gzipped), interview);
-  const { table, headings, columns, rows, people, passTypes, levels } = planImport(
+  const { lines, headings, columns, rows, people, passTypes, levels } = planImport(
     tables,
     destination,
     interview,
     settings.columns,
   );
+  const cellsByRow = new Map(lines.map(({ number, cells }) => [number, cells]));
   const withCells = (read: RowRead): ShownRow =>
     read.person && read.outcome !== 'problem'
       ? read
-      : { cells: table.rows[read.row - 1]?.map(textOf), ...read };
+      : { cells: cellsByRow.get(read.row)?.map(textOf), ...read };
   const toCheck = rows.filter(needsALook);
   const countOf = (wanted: RowRead['outcome']): number =>
     rows.filter(({ outcome }) => outcome === wanted).length;
   return {
     columns,
-    headings: headings.cells.map(textOf),
+    headings: headings.map(textOf),
     questions: interview.questions,
     counts: { leftOut: countOf('leftOut'), problems: countOf('problem'), toCheck: toCheck.length },
     passTypes,

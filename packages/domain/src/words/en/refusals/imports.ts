@@ -19,6 +19,8 @@ export const imports = {
   nameMissing: 'The row has no name.',
   negativePrice: 'A price cannot be negative.',
   noSessions: 'A pass has at least one session. If it counts none, write “Unlimited”.',
+  otherHeadings: ({ row }: { row: number }): string =>
+    `The table that starts in row ${row} has other headings than the first. Import it as a file of its own.`,
   passTooLong: 'The pass would last more than ten years. Check the years.',
   rowsDisagree: ({ row }: { row: number }): string => `Row ${row} gives another for the same person.`,
   textTooLong: ({ limit }: Limit): string => `It is longer than ${limit.toLocaleString('en')} characters.`,

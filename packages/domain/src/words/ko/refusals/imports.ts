@@ -16,6 +16,8 @@ export const imports: typeof en = {
   nameMissing: '이름이 없는 행입니다.',
   negativePrice: '가격은 음수일 수 없습니다.',
   noSessions: '총 횟수는 1회 이상이어야 합니다. 횟수 제한이 없으면 “무제한”이라고 적어 주세요.',
+  otherHeadings: ({ row }) =>
+    `${row}행에서 시작하는 표는 첫 번째 표와 제목이 다릅니다. 별도의 파일로 가져와 주세요.`,
   passTooLong: '수강권 기간이 10년을 넘습니다. 연도를 확인해 주세요.',
   rowsDisagree: ({ row }) => `같은 사람인데 ${row}행에는 다른 값이 적혀 있습니다.`,
   textTooLong: ({ limit }) => `${grouped(limit)}자를 넘습니다.`,
