@@ -8,22 +8,13 @@ import { usableLengthOf } from '../passes/freeze';
 import { invalid } from '../refusal';
 import { MAX_NAME_LENGTH } from '../textLimits';
 import { parseWholeNumber } from '../typed/numbers';
-import { tidy } from '../typed/tidy';
 import { textOf } from './cells';
 import type { Cell } from './cells';
 import type { Interview, Option } from './interview';
 import { MAX_DAYS, MAX_SESSIONS } from './limits';
 import type { Destination, KnownPassType, Notice, PassRead } from './reading';
 import type { RowCells } from './rowCells';
-import {
-  assertCurrency,
-  readFreezes,
-  readLine,
-  SAYS_UNLIMITED,
-  standingOf,
-  STANDINGS,
-  statusWordOf,
-} from './values';
+import { assertCurrency, readFreezes, SAYS_UNLIMITED, standingOf, STANDINGS, statusWordOf } from './values';
 import type { Standing } from './values';
 
 export interface PassReader {
@@ -36,6 +27,8 @@ export interface PassReader {
   /** Those of which a row has said so already. */
   takenAsUnlimited: Set<string>;
   readDay(cell: Cell): Day;
+  readLastDay(cell: Cell): Day | undefined;
+  readName(cell: Cell): string;
   readCount(cell: Cell): number | 'unlimited';
   keyOf(name: string): string;
   readPrice(cell: Cell): number;
@@ -52,7 +45,7 @@ interface Reading extends PassReader {
 
 export const COUNT_FIELDS = ['totalSessions', 'remainingSessions', 'usedSessions'] as const;
 
-const NEVER_ENDS = /^(never|no expir\w*|unlimited|무제한|무기한)$|\b(9999|2999)\b/;
+export const NEVER_ENDS = /^(never|no expir\w*|unlimited|무제한|무기한)$|\b(9999|2999)\b/;
 /** "10 Class Pack" and "그룹 30회", but not "3 classes a week" or "주 3회". */
 const NAMES_A_COUNT = /\d+[ -]?(회|x\b|er\b|class|session|visit|credit|lesson)|\b(pack|punch)/;
 const NAMES_A_RATE = /week|\/ ?wk|주 ?\d/;
@@ -153,9 +146,7 @@ function readRunningPass(reading: Reading, standing: Standing): PassRead | 'ende
   const { row, name, readDay, destination, notices } = reading;
   const before = row.problems.length;
   const first = row.read('startsOn', readDay);
-  const last = row.read('endsOn', (cell) =>
-    NEVER_ENDS.test(tidy(textOf(cell))) ? undefined : readDay(cell),
-  );
+  const last = row.read('endsOn', reading.readLastDay);
   if (first && last && last < first) return row.refuse('endsOn', { code: 'datesReversed', first, last });
   const lapsed = (): 'ended' | undefined =>
     standing === 'onHold' ? row.refuse('endsOn', 'holdHasLapsed') : 'ended';
@@ -220,7 +211,7 @@ export function readPass(
   if (standing === 'ended') return 'ended';
 
   const name = row.has('passName')
-    ? row.read('passName', (cell) => readLine(cell, MAX_NAME_LENGTH))
+    ? row.read('passName', reader.readName)
     : interview.text({ id: 'passName', about: 'passName' });
   if (name === undefined) return undefined;
   const key = reader.keyOf(name);

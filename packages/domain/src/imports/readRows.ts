@@ -1,5 +1,6 @@
 import { memoized } from '../memoized';
 import { foldForSearch } from '../search';
+import { MAX_NAME_LENGTH } from '../textLimits';
 import { tidy } from '../typed/tidy';
 import { isNothing, textOf } from './cells';
 import type { Cell } from './cells';
@@ -7,14 +8,14 @@ import { dayReader } from './dates';
 import type { Field } from './fields';
 import { currencyIn, unitOf } from './headings';
 import type { Interview } from './interview';
-import { COUNT_FIELDS, readPass } from './readPass';
+import { COUNT_FIELDS, NEVER_ENDS, readPass } from './readPass';
 import type { PassReader } from './readPass';
 import { CONTACT_FIELDS, readPerson } from './readPerson';
 import type { Destination, Notice, RowRead } from './reading';
 import { RowCells } from './rowCells';
 import type { Positions } from './rowCells';
 import type { Line } from './sections';
-import { assertCurrency, readAmount, readCount } from './values';
+import { assertCurrency, readAmount, readCount, readLine } from './values';
 
 export interface SheetToRead {
   lines: Line[];
@@ -38,10 +39,12 @@ const REMARK = /^[#*※(]|:|\d{4}|^end of |^page \d|^[^\p{L}\p{N}]+$/u;
 
 function isPassedOver(row: RowCells): boolean {
   if (row.verbatim) return false;
+  const hasLastDay = row.cell('endsOn') !== undefined;
+  if (hasLastDay && row.has(...NAME_FIELDS)) return false;
   const filled = row.cells.filter((cell) => cell !== '');
   const first = tidy(textOf(filled[0]));
   if (filled.length === 1 && REMARK.test(first)) return true;
-  if (row.cell('endsOn') !== undefined) return false;
+  if (hasLastDay) return false;
   if (!row.has(...NAME_FIELDS, ...CONTACT_FIELDS, 'passName')) return true;
   const hasContact = CONTACT_FIELDS.some((field) => /@|\d{4}/.test(row.filled(field).map(textOf).join()));
   if (hasContact) return false;
@@ -78,6 +81,7 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     });
   }
   const readMileage = amountReader('mileage');
+  const neverEnds = memoized((cell: Cell) => NEVER_ENDS.test(tidy(textOf(cell))));
   const dates = new Set<Cell>();
   const counted = new Set<string>();
   for (const line of filled) {
@@ -86,13 +90,16 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     const hasCount = COUNT_FIELDS.some((field) => /^[1-9]\d{0,2}(\D|$)/.test(textOf(row.cell(field))));
     if (hasCount) counted.add(textOf(row.cell('passName')));
   }
+  const readDay = dayReader([...dates], destination.timeZone, interview);
   const reader: PassReader = {
     destination,
     interview,
     passTypes: new Map(destination.passTypes.map((type) => [foldForSearch(type.name), type])),
     counted: new Set([...counted].map(foldForSearch)),
     takenAsUnlimited: new Set(),
-    readDay: dayReader([...dates], destination.timeZone, interview),
+    readDay,
+    readLastDay: (cell) => (neverEnds(cell) ? undefined : readDay(cell)),
+    readName: memoized((cell) => readLine(cell, MAX_NAME_LENGTH)),
     readCount: memoized(readCount),
     keyOf: memoized(foldForSearch),
     readPrice: amountReader('price'),

@@ -46,7 +46,9 @@ export class RowCells {
   }
 
   has(...fields: Field[]): boolean {
-    return fields.some((field) => this.filled(field).length > 0);
+    return fields.some((field) =>
+      this.positions[field]?.some((position) => this.holds(field, this.cells[position] ?? '')),
+    );
   }
 
   /** Undefined if it is blank, or has a problem. */
@@ -56,9 +58,12 @@ export class RowCells {
   }
 
   readAll<T>(field: Field, reader: (cell: Cell) => T): T[] {
-    return this.filled(field)
-      .map((cell) => this.attempt(field, cell, reader))
-      .filter((value) => value !== undefined);
+    const values: T[] = [];
+    for (const cell of this.filled(field)) {
+      const value = this.attempt(field, cell, reader);
+      if (value !== undefined) values.push(value);
+    }
+    return values;
   }
 
   private attempt<T>(field: Field, cell: Cell, reader: (cell: Cell) => T): T | undefined {

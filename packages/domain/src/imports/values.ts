@@ -60,8 +60,10 @@ function whyNoPhone(text: string, country: string, refusal: Refusal): Refusal {
 /** One phone number or e-mail address, or several in a list. */
 export function readContacts(cell: Cell, country: string): string[] {
   // A spreadsheet makes 1040000001.0 of a number, and a link of an address.
-  const text = tidy(textOf(cell)).replace(/^'|^mailto:|(?<=^\d{7,})\.0+$/g, '');
-  const parts = text.split(/;|, | \/ |,(?=\S+@)/).filter((part) => part.trim() !== '');
+  const text = tidy(textOf(cell)).replace(/^(?:'|mailto:|(\d{7,})\.0+$)/, '$1');
+  const parts = (/[;,/]/.test(text) ? text.split(/;|, | \/ |,(?=\S+@)/) : [text]).filter(
+    (part) => part.trim() !== '',
+  );
   return parts.map((part) => {
     // A number with a word beside it is a bad number, not a bad address.
     const isNumber = !part.includes('@') && /\d{3}/.test(part);

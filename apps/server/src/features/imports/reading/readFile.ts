@@ -52,11 +52,14 @@ export async function readFile({ gzipped, destination, settings }: FileToRead): 
     interview,
     settings.columns,
   );
-  const cellsByRow = new Map(lines.map(({ number, cells }) => [number, cells]));
+  const unread = new Set(
+    rows.filter(({ person, outcome }) => !person || outcome === 'problem').map(({ row }) => row),
+  );
+  const cellsByRow = new Map(
+    lines.filter(({ number }) => unread.has(number)).map(({ number, cells }) => [number, cells]),
+  );
   const withCells = (read: RowRead): ShownRow =>
-    read.person && read.outcome !== 'problem'
-      ? read
-      : { cells: cellsByRow.get(read.row)?.map(textOf), ...read };
+    unread.has(read.row) ? { cells: cellsByRow.get(read.row)?.map(textOf), ...read } : read;
   const toCheck = rows.filter(needsALook);
   const countOf = (wanted: RowRead['outcome']): number =>
     rows.filter(({ outcome }) => outcome === wanted).length;

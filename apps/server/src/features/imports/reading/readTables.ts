@@ -27,9 +27,10 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const MOST_RECORDS = 2 * MAX_ROWS + TITLE_ROWS;
 
 const parseCsv = (text: string, delimiter: string, more: { to: number; quote?: null }): string[][] =>
-  parse(text, {
+  // The parser tries every kind of line end at every byte, so it is given one.
+  parse(text.replace(/\r\r\n|\r\n?/g, '\n'), {
     delimiter,
-    record_delimiter: ['\r\r\n', '\r\n', '\n', '\r'],
+    record_delimiter: '\n',
     relax_column_count: true,
     relax_quotes: true,
     ltrim: delimiter !== '\t',
@@ -49,7 +50,7 @@ function layoutOf(text: string): { separator: string; width: number } {
 
 /** Exports, ours too, put an apostrophe before what a spreadsheet would run, or write ="0101234" to keep a zero. */
 const unescaped = (cell: string): string =>
-  cell.trim().replace(/^'(?=[=+\-@＝＋－＠])|^="([\d +-]*)"$/, '$1');
+  /['=]/.test(cell) ? cell.trim().replace(/^'(?=[=+\-@＝＋－＠])|^="([\d +-]*)"$/, '$1') : cell.trim();
 
 function readCsv(text: string): Table[] {
   try {
@@ -58,7 +59,9 @@ function readCsv(text: string): Table[] {
     const ruler = `${separator.repeat(width - 1)}\n`;
     const records = parseCsv(ruler + text, separator, { to: MOST_RECORDS + 2 }).slice(1);
     if (records.length > MOST_RECORDS) throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
-    return [{ name: '', rows: records.map((record) => record.map(unescaped)) }];
+    // In place, so that a long file is not held twice.
+    records.forEach((record, index) => (records[index] = record.map(unescaped)));
+    return [{ name: '', rows: records }];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw invalid({ code: 'unreadableFile.quote', row: Number(error.records) }, 'base64');
