@@ -2,6 +2,7 @@
 import { tidy } from '../typed/tidy';
 import { excerptOf, isNothing, textOf, wordOf } from './cells';
 import type { Cell } from './cells';
+import { isOwnExport } from './fields';
 import type { Columns } from './fields';
 import type { Interview, Option } from './interview';
 import { COUNT_FIELDS } from './readPass';
@@ -39,7 +40,7 @@ export function askAboutCounts(
   interview: Interview,
 ): { claims: Columns; waiting: Set<Cell[]> } {
   const waiting = new Set<Cell[]>();
-  if (!claims.includes(null)) return { claims, waiting };
+  if (!claims.includes(null) || isOwnExport(claims)) return { claims, waiting };
   const has = (row: Cell[], ...fields: Columns): boolean =>
     claims.some((claim, index) => fields.includes(claim) && !isNothing(row[index] ?? ''));
   const uncounted = rows.filter(

@@ -30,5 +30,9 @@ export type Field = (typeof FIELDS)[number];
 /** What each column holds, in the file's order. Null is not imported. */
 export type Columns = (Field | null)[];
 
+/** Only this product's own export has both. */
+export const isOwnExport = (fields: readonly (string | null)[]): boolean =>
+  fields.includes('otherContacts') && fields.includes('freezes');
+
 /** Several columns can hold these. */
 export const REPEATABLE: readonly Field[] = ['phone', 'email', 'otherContacts', 'notes'];

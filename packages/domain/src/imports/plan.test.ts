@@ -309,6 +309,7 @@ test.each([
 
 test('numbers are not asked about where they cannot make a pass unlimited', () => {
   expect(withCells({ Credits: '7' }).open).toEqual([]);
+  expect(withCells({ ...UNCOUNTED, 'Other contacts': '', Freezes: '', Owed: '0' }).open).toEqual([]);
   expect(withCells({ ...UNCOUNTED, Pass: 'Unlimited month', Visits: '7' }).open).toEqual([]);
   expect(withCells([1, 2].map((No) => ({ ...UNCOUNTED, No, Age: 30 }))).open).toEqual([]);
   expect(withCells({ ...UNCOUNTED, 'Total lessons': '9', 'Available credits': '7' })).toMatchObject({

@@ -5,6 +5,7 @@ import { tidy } from '../typed/tidy';
 import { isNothing, textOf } from './cells';
 import type { Cell } from './cells';
 import { dayReader } from './dates';
+import { isOwnExport } from './fields';
 import type { Field } from './fields';
 import { currencyIn, unitOf } from './headings';
 import type { Interview } from './interview';
@@ -67,8 +68,7 @@ function isShifted({ written: cells, section: { places } }: Line, pricePlace = -
 /** Every row below the headings that holds anything. */
 export function readRows(layout: SheetToRead, destination: Destination, interview: Interview): RowRead[] {
   const { headings, positions } = layout;
-  // Only this product's own export has both.
-  const verbatim = positions.otherContacts !== undefined && positions.freezes !== undefined;
+  const verbatim = isOwnExport(Object.keys(positions));
   const filled = layout.lines.filter(({ cells }) => !cells.every(isNothing));
   const rowOf = ({ number, cells }: Line): RowCells => new RowCells(number, cells, positions, verbatim);
 
