@@ -1,4 +1,4 @@
-import { MEMBER, OPERATOR } from '../apps/server/src/sample/people';
+import { INSTRUCTOR, MEMBER, OPERATOR } from '../apps/server/src/sample/people';
 import { fillIn, findLandmarks } from '../apps/server/src/testing/landmarks';
 import { controls, expect, saveScreenshots, test } from './support';
 import { allScreens } from './support/screens';
@@ -40,6 +40,36 @@ test.describe('in the sample studio', () => {
       }
     }
     expect(faults).toEqual([]);
+  });
+
+  test('nor have a guest’s, an instructor’s and a running kiosk’s', async ({ app, page, studio }) => {
+    const { button, press } = controls(page);
+    const typed = await typedInto(studio, []);
+    async function expectKorean(name: string) {
+      await expect(page.getByRole('progressbar', { name: '불러오는 중' })).toHaveCount(0);
+      expect(await faultsInKorean(page, typed), name).toEqual([]);
+      await saveScreenshots(page, `ko-${name}`);
+    }
+
+    await app.open('/app/discover');
+    await expect(button(/^Riverside/)).toBeVisible();
+    await expectKorean('guest-discover');
+    await press(/^Riverside/);
+    await expect(page.getByRole('heading', { level: 1, name: /^Riverside/ })).toBeVisible();
+    await expectKorean('guest-facility');
+
+    await app.open('/', await studio.person(INSTRUCTOR));
+    for (const name of ['일정', '시간표', '정산', '설정']) {
+      await page.getByRole('tab', { name }).click();
+      await expectKorean(`instructor-${name}`);
+    }
+
+    await app.open('/app/kiosk', await studio.person(OPERATOR));
+    await press('키오스크 시작');
+    for (const digit of '0000') await press(digit);
+    await press('체크인');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expectKorean('kiosk-running');
   });
 });
 
