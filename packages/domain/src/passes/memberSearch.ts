@@ -27,8 +27,9 @@ function readNumber(typed: string): Pick<MemberSearch, 'localDigits' | 'internat
     const withoutTrunk = digitsOf(typed.replace(/^(\(?\+\d{1,3}\D+)0/, '$1'));
     return { international: [...new Set([`+${digits}`, `+${withoutTrunk}`])] };
   }
-  const isLong = digits.length >= MIN_INTERNATIONAL_DIGITS;
-  return { localDigits: digits, international: isLong ? [`+${digits.replace(/^00/, '')}`] : [] };
+  // No country code begins with a zero.
+  const isInternational = digits.length >= MIN_INTERNATIONAL_DIGITS && /^(00)?[1-9]/.test(digits);
+  return { localDigits: digits, international: isInternational ? [`+${digits.replace(/^00/, '')}`] : [] };
 }
 
 /** Reads a search box that takes a name, a phone number or part of one, or an e-mail address. */

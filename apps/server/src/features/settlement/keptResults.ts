@@ -6,7 +6,7 @@ import type { Month } from '@facility/domain/calendar';
 import { spanOfMonth } from '@facility/domain/zones';
 import type { KyselyPlugin } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { createHash } from 'node:crypto';
+import { createHash, hash } from 'node:crypto';
 import { deserialize, serialize } from 'node:v8';
 import { changeMarksBefore, MARKED_TABLES } from '../../database/changeMarks';
 import type { Db } from '../../database/database';
@@ -40,6 +40,11 @@ const noticingUnmarked = (db: Db, notice: () => void): KyselyPlugin => ({
   transformResult: async ({ result }) => result,
 });
 
+/** A chart asks for twelve months with the same books. */
+const digestOf = keptWith(({ facility, instructors, rules, instructorIds }: Books) =>
+  hash('sha256', JSON.stringify([facility, instructors, rules, instructorIds])),
+);
+
 /**
  * `calculate`'s result for a month. It may use the books that it is given, and rows dated up to that month's end.
  * Nothing is kept if it reads an unmarked table, or while the passing of time can still turn a booking into a no-show.
@@ -50,12 +55,12 @@ export async function recall<Result>(
   month: Month,
   calculate: (books: Books) => Promise<Result>,
 ): Promise<Result> {
-  const { db, now, kept, facility, instructors, rules, instructorIds } = books;
+  const { db, now, kept, facility } = books;
   const { endsAt } = spanOfMonth(month, facility.timeZone);
   if (!kept || now < noShowAt(endsAt + MAX_SESSION_MINUTES * MINUTE)) return calculate(books);
 
   const key = createHash('sha256')
-    .update(JSON.stringify([what, month, facility, instructors, rules, instructorIds]))
+    .update(JSON.stringify([what, month, digestOf(books)]))
     .update(await changeMarksBefore(db, facility.id, endsAt))
     .digest('base64');
   const found = kept.get(key);
