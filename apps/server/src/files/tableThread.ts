@@ -3,6 +3,7 @@ import { toMajorUnits } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import ExcelJS from 'exceljs';
 import { once } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { workerData } from 'node:worker_threads';
 import { DAY_FORMAT, moneyFormatOf } from './columns';
 import type { Column } from './columns';
@@ -17,6 +18,9 @@ type Value = string | number | null;
 
 /** A sheet ends at row 1,048,576, so a longer table goes on in another. */
 const ROWS_A_SHEET = 1_000_000;
+
+/** ExcelJS does not wait for its packer, which takes one piece in each turn of the event loop. The rest would pile up. */
+const ROWS_A_TURN = 20;
 
 const { title, columns, currency } = workerData as TableLayout;
 const FORMATS = { text: '@', count: '0', day: DAY_FORMAT, money: moneyFormatOf(currency) };
@@ -55,6 +59,7 @@ for await (const chunk of process.stdin.setEncoding('utf8') as AsyncIterable<str
     }
     sheet.addRow(values.map(cellOf)).commit();
     written += 1;
+    if (written % ROWS_A_TURN === 0) await nextTurn();
   }
   if (process.stdout.writableNeedDrain) await once(process.stdout, 'drain');
 }
