@@ -10,9 +10,9 @@ const PROGRAM = fileURLToPath(new URL('photoProcess.js', import.meta.url));
 const SETTINGS = { megapixels: 64, longestSide: 1600, unreadableExitCode: 65 };
 const LONGEST_MS = 15_000;
 
-/** Of 500 MB in all, what the server leaves, less a margin. The least is enough for any photo from a phone. */
+/** Of 500 MB in all, what the server leaves, less a margin for the next upload. The least is enough for any photo from a phone. */
 const megabytesAllowed = (): number =>
-  Math.max(190, Math.min(260, 450 - process.memoryUsage.rss() / 1024 / 1024));
+  Math.max(160, Math.min(260, 430 - process.memoryUsage.rss() / 1024 / 1024));
 
 function explain(error: ExecFileException): Error {
   if (error.code === SETTINGS.unreadableExitCode) {
