@@ -15,7 +15,7 @@ export const keptRowsOf = keptWith(
     new LRUCache({ max: 2000, maxSize: MAX_ROWS, sizeCalculation: ({ items }) => items.length + 1 }),
 );
 
-const PART_OF_MONTH = 4 * DAY;
+const PART_OF_MONTH = 2 * DAY;
 
 export interface PartReader<Item> {
   name: 'sessions' | 'sales';
