@@ -12,7 +12,7 @@ const LONGEST_MS = 15_000;
 
 /** Of 500 MB in all, what the server leaves, less a margin for the next upload. The least is enough for any photo from a phone. */
 const megabytesAllowed = (): number =>
-  Math.max(160, Math.min(260, 430 - process.memoryUsage.rss() / 1024 / 1024));
+  Math.max(140, Math.min(260, 430 - process.memoryUsage.rss() / 1024 / 1024));
 
 function explain(error: ExecFileException): Error {
   if (error.code === SETTINGS.unreadableExitCode) {
