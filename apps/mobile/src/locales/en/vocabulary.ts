@@ -1,3 +1,5 @@
+import { bookingStatus, membershipStatus, paymentMethod } from '@facility/domain/words/en/lists';
+
 /** Names for the lists in `@facility/domain/vocabulary`. */
 export const vocabulary = {
   role: { consumer: 'Consumer', member: 'Member', operator: 'Operator', instructor: 'Instructor' },
@@ -31,17 +33,9 @@ export const vocabulary = {
     slate: 'Slate',
   },
   passKind: { sessions: 'Session pass', period: 'Period pass', oneTime: 'One-time ticket' },
-  membershipStatus: {
-    active: 'Active',
-    frozen: 'Frozen',
-    expired: 'Expired',
-    refunded: 'Refunded',
-    transferred: 'Transferred',
-    changed: 'Changed',
-    voided: 'Voided',
-  },
-  bookingStatus: { reserved: 'Reserved', attended: 'Attended', noShow: 'No-show', cancelled: 'Cancelled' },
+  membershipStatus,
+  bookingStatus,
   checkInMethod: { last4: 'Last 4 digits', qr: 'QR code', staff: 'By staff' },
   inflowSource: { app: 'App', walkIn: 'Walk-in', referral: 'Referral', ad: 'Ad', other: 'Other' },
-  paymentMethod: { app: 'In the app', cash: 'Cash', card: 'Card', bankTransfer: 'Bank transfer' },
+  paymentMethod,
 } as const;

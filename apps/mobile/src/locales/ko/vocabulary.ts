@@ -1,3 +1,4 @@
+import { bookingStatus, membershipStatus, paymentMethod } from '@facility/domain/words/ko/lists';
 import type { vocabulary as en } from '../en/vocabulary';
 import type { Korean } from './twin';
 
@@ -33,17 +34,9 @@ export const vocabulary: Korean<typeof en> = {
     slate: '회색',
   },
   passKind: { sessions: '횟수권', period: '기간권', oneTime: '1회권' },
-  membershipStatus: {
-    active: '이용 중',
-    frozen: '홀딩',
-    expired: '만료',
-    refunded: '환불',
-    transferred: '양도',
-    changed: '변경',
-    voided: '무효',
-  },
-  bookingStatus: { reserved: '예약', attended: '출석', noShow: '노쇼', cancelled: '취소' },
+  membershipStatus,
+  bookingStatus,
   checkInMethod: { last4: '번호 입력', qr: 'QR 코드', staff: '직원 확인' },
   inflowSource: { app: '앱', walkIn: '방문', referral: '소개', ad: '광고', other: '기타' },
-  paymentMethod: { app: '앱 결제', cash: '현금', card: '카드', bankTransfer: '계좌이체' },
+  paymentMethod,
 };

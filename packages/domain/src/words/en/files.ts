@@ -1,15 +1,8 @@
 // What a locked month's files say, beside the statement's own words in `pay`.
 import type { Month } from '../../calendar';
 import type { Currency } from '../../money';
-import type { PaymentMethod } from '../../vocabulary';
+import { paymentMethod } from './lists';
 import { monthName } from './phrases';
-
-const methods: Record<PaymentMethod, string> = {
-  app: 'In the app',
-  cash: 'Cash',
-  card: 'Card',
-  bankTransfer: 'Bank transfer',
-};
 
 export const files = {
   sheets: {
@@ -69,7 +62,7 @@ export const files = {
     expenses: 'Expenses',
     result: 'Result',
   },
-  methods,
+  methods: paymentMethod,
   counted: 'Counted',
   roles: { instructor: 'Instructor', assistant: 'Assistant' },
   saleKinds: { new: 'New', renewal: 'Renewal' },

@@ -1,4 +1,5 @@
 import { files as en } from '../en/files';
+import { paymentMethod } from './lists';
 import { monthName } from './phrases';
 
 export const files: typeof en = {
@@ -59,7 +60,7 @@ export const files: typeof en = {
     expenses: '지출',
     result: '손익',
   },
-  methods: { app: '앱 결제', cash: '현금', card: '카드', bankTransfer: '계좌이체' },
+  methods: paymentMethod,
   counted: '반영',
   roles: { instructor: '강사', assistant: '보조 강사' },
   saleKinds: { new: '신규', renewal: '재등록' },

@@ -1,15 +1,9 @@
-import type { BookingStatus, CheckInMethod } from '../../../vocabulary';
+import type { CheckInMethod } from '../../../vocabulary';
 import type { CancelCause } from '../../activityValues';
 import type { bookings as en } from '../../en/activity/bookings';
+import { bookingStatus } from '../lists';
 import { withParticle } from '../particles';
 import { classAt, classChanged } from './phrases';
-
-const STATUSES: Record<BookingStatus, string> = {
-  reserved: '예약',
-  attended: '출석',
-  noShow: '노쇼',
-  cancelled: '취소',
-};
 
 const CHECK_INS: Record<CheckInMethod, string> = {
   last4: '전화번호로',
@@ -35,13 +29,13 @@ export const bookings: typeof en = {
   'booking.changed': ({ from, to }, formats) =>
     `${classAt(from, formats)} 예약을 ${withParticle(classAt(to, formats), '으로/로')} 변경했습니다.`,
   'booking.cancelled': ({ cause = 'member', was, ...session }, formats) =>
-    `${CANCELLATIONS[cause](classAt(session, formats))}${was ? `(이전 상태: ${STATUSES[was]})` : ''}.`,
+    `${CANCELLATIONS[cause](classAt(session, formats))}${was ? `(이전 상태: ${bookingStatus[was]})` : ''}.`,
   'booking.forfeited': (session, formats) =>
     `${classAt(session, formats)} 불참을 알리고 자리를 내놓았습니다.`,
   'booking.checkedIn': (session, formats) =>
     `${classAt(session, formats)}에 ${CHECK_INS[session.method]} 체크인했습니다.`,
   'booking.marked': ({ was, is, ...session }, formats) =>
-    `${classAt(session, formats)} 출석 상태를 ${STATUSES[was]}에서 ${withParticle(STATUSES[is], '으로/로')} 변경했습니다.`,
+    `${classAt(session, formats)} 출석 상태를 ${bookingStatus[was]}에서 ${withParticle(bookingStatus[is], '으로/로')} 변경했습니다.`,
   'booking.sessionChanged': classChanged,
   'booking.leftPass': (session, formats) => `${classAt(session, formats)} 예약이 새 수강권으로 넘어갔습니다.`,
   'booking.joinedPass': (session, formats) =>
