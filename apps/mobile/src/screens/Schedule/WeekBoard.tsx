@@ -2,7 +2,7 @@ import { clockTimeOf, daysFrom, type Day } from '@facility/domain/calendar';
 import { closureOn } from '@facility/domain/closures';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClosures } from '../../api/closures';
 import type { ScheduleRange } from '../../api/schedule';
 import { useEachDay } from '../../api/week';
@@ -10,18 +10,28 @@ import { Loading, Missing, Tappable, Text } from '../../components';
 import { formatDayWithWeekday, formatHour } from '../../locales';
 import { useFacility } from '../../session';
 import { corner, size, space, useTheme } from '../../theme';
-import { axisFor, layOutDay } from './weekLayout';
+import { axisFor, layOutDay, widthFor } from './weekLayout';
 import { WeekTile } from './WeekTile';
 
 /** The page's header and toolbar, the days' names, and the margins. */
 const ROOM_AROUND_HOURS = 204;
 const AXIS_WIDTH = 58;
 
-function DayName({ day, note, onPress }: { day: Day; note: string | false; onPress: () => void }): ReactNode {
+interface DayNameProps {
+  day: Day;
+  note: string | false;
+  width: number;
+  onPress: () => void;
+}
+
+function DayName({ day, note, width, onPress }: DayNameProps): ReactNode {
   const { tones } = useTheme();
   const isToday = useFacility().today === day;
   return (
-    <Tappable onPress={onPress} style={[styles.dayName, isToday && { backgroundColor: tones.accent.ground }]}>
+    <Tappable
+      onPress={onPress}
+      style={[styles.dayName, { width }, isToday && { backgroundColor: tones.accent.ground }]}
+    >
       <Text variant="label" align="center" color={isToday ? 'accent' : 'text'}>
         {formatDayWithWeekday(day)}
       </Text>
@@ -34,7 +44,10 @@ function DayName({ day, note, onPress }: { day: Day; note: string | false; onPre
   );
 }
 
-/** A week as seven columns against a time axis, for a wide window. The hours are as high as the window allows. */
+/**
+ * A week as seven columns against a time axis, for a wide window. The hours are as high as the window allows.
+ * A busy day is wider, and a week that is too wide scrolls sideways.
+ */
 export function WeekBoard({
   range,
   onOpenDay,
@@ -62,6 +75,7 @@ export function WeekBoard({
     return {
       day,
       tiles,
+      width: widthFor(tiles),
       hasMore: tiles.length < items.length || !!nextCursor,
       isClosed: !!closureOn(closures, day),
     };
@@ -69,12 +83,18 @@ export function WeekBoard({
   const hourOf = (height: number) => [styles.hour, { height, borderColor: colors.border }];
 
   return (
-    <View style={[styles.board, { backgroundColor: colors.card, borderColor: colors.border }]}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      style={[styles.board, { backgroundColor: colors.card, borderColor: colors.border }]}
+      contentContainerStyle={styles.week}
+    >
       <View style={[styles.row, styles.names]}>
-        {days.map(({ day, hasMore, isClosed }) => (
+        {days.map(({ day, width, hasMore, isClosed }) => (
           <DayName
             key={day}
             day={day}
+            width={width}
             note={isClosed ? t('closures.closed') : hasMore && t('schedule.seeAll')}
             onPress={() => onOpenDay(day)}
           />
@@ -90,14 +110,14 @@ export function WeekBoard({
             </View>
           ))}
         </View>
-        {days.map(({ day, tiles, isClosed }) => (
+        {days.map(({ day, tiles, width, isClosed }) => (
           <View
             key={day}
             role="group"
             aria-label={formatDayWithWeekday(day)}
             style={[
               styles.column,
-              { borderColor: colors.border },
+              { width, borderColor: colors.border },
               isClosed && { backgroundColor: colors.sunken },
             ]}
           >
@@ -110,16 +130,17 @@ export function WeekBoard({
           </View>
         ))}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { borderRadius: corner.panel, borderWidth: StyleSheet.hairlineWidth, overflow: 'hidden' },
+  board: { flexGrow: 0, borderRadius: corner.panel, borderWidth: StyleSheet.hairlineWidth },
+  week: { flexGrow: 1, flexDirection: 'column' },
   row: { flexDirection: 'row' },
   names: { paddingLeft: AXIS_WIDTH },
-  dayName: { flex: 1, minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.xs },
+  dayName: { flexGrow: 1, minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.xs },
   axis: { width: AXIS_WIDTH },
-  column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
+  column: { flexGrow: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   hour: { borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -32,6 +32,8 @@ const DAY_END = 24 * 60;
 const LEAST_TILE_HEIGHT = 45;
 /** Room for its label. */
 const LEAST_IDLE_HOUR_HEIGHT = 18;
+/** A target of 44 points, and the gaps beside it. */
+const LEAST_LANE_WIDTH = 47;
 const MOST_LANES = 4;
 
 /** One that runs past midnight is drawn up to it. */
@@ -83,3 +85,7 @@ export function layOutDay<Session extends Timed>(
   }
   return groups.flatMap(({ laneEnds, tiles }) => tiles.map((tile) => ({ ...tile, lanes: laneEnds.length })));
 }
+
+/** The least width of a day's column: room for its name, and for each tile to be pressed. */
+export const widthFor = (tiles: readonly { lanes: number }[]): number =>
+  LEAST_LANE_WIDTH * Math.max(2, ...tiles.map(({ lanes }) => lanes));
