@@ -45,7 +45,7 @@ test('the desk finds members, adds a walk-in and sells them a pass', async ({ ap
   await field('Phone').fill('+82 10-8765-4321');
   await press('Add member');
 
-  await press('Sell');
+  await press('Assign pass');
   await pick('Pass:', 'Yoga 20');
   await expect(field('Price')).toHaveValue('360,000');
   await field('Price').fill('330,000');

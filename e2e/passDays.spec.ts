@@ -25,7 +25,7 @@ test('the desk finds a member, renews and adjusts a pass, and is stopped from a 
   await expect(button(/Zoe/)).toBeHidden();
 
   await button(/Orla/).click();
-  await press('Sell');
+  await press('Assign pass');
   await pick('Pass:', 'Month');
   await expect(page.getByText(/The day after the pass that they hold. Valid until .*Oct 24/)).toBeVisible();
   await look('pass-renewal');

@@ -126,7 +126,7 @@ test('the front desk seats a walk-in in 5 taps, moves a booking in 4 and renews 
   await inDialog.press('Book');
   await expect(button(/Next booking.*11:00/)).toBeVisible();
 
-  await press('Sell');
+  await press('Assign pass');
   await pick('Pass:', '10 sessions');
   await pick('Coupon:', 'Autumn');
   await press('Use all mileage');

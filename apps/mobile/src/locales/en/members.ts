@@ -154,7 +154,6 @@ export const members = {
   assign: {
     title: 'Assign pass',
     help: 'This records a sale at the desk. The price sets what each lesson is worth, and money counts on the day that it is paid.\nFor a deposit, or card and cash together, choose “Deposit or split”.\nWhoever is credited gets each payment in their net sales.',
-    sell: 'Sell',
     renew: 'Renew',
     mileageBalance: 'They have {{amount}}.',
     toPay: 'After coupon and mileage',

@@ -152,7 +152,6 @@ export const members: Korean<typeof en> = {
   assign: {
     title: '수강권 등록',
     help: '데스크 판매를 기록합니다. 판매가로 회당 금액이 정해지고, 수입은 결제한 날에 반영됩니다.\n계약금을 받거나 카드와 현금을 함께 받으려면 “계약금/분할”을 선택해 주세요.\n각 결제는 담당 강사의 순매출에 들어갑니다.',
-    sell: '판매',
     renew: '재등록',
     mileageBalance: '보유 마일리지는 {{amount}}입니다.',
     toPay: '쿠폰/마일리지 적용 후',

@@ -141,7 +141,7 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
         <Button
           grow
           kind={usable || passTypeId ? 'secondary' : 'main'}
-          label={t('members.assign.sell')}
+          label={t('members.assign.title')}
           onPress={() => nav.go('AssignPass', { memberId })}
         />
       </Inline>
