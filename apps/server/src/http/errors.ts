@@ -1,5 +1,5 @@
 import { conflict, invalid, Refusal } from '@facility/domain/refusal';
-import type { RefusalKind } from '@facility/domain/refusal';
+import type { Reason, RefusalKind } from '@facility/domain/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isOutage, isUniqueViolation } from '../database/failures';
@@ -30,6 +30,14 @@ const STATUS: Record<RefusalKind, number> = {
 const isClientError = (error: FastifyError | Refusal): error is FastifyError & { statusCode: number } =>
   'statusCode' in error && error.statusCode !== undefined && error.statusCode < 500;
 
+/** By Fastify's code, since its messages are in English alone. */
+const UNREADABLE: Record<string, Reason> = {
+  FST_ERR_CTP_EMPTY_JSON_BODY: 'unreadableRequest.notJson',
+  FST_ERR_CTP_INVALID_JSON_BODY: 'unreadableRequest.notJson',
+  FST_ERR_CTP_INVALID_CONTENT_LENGTH: 'unreadableRequest.length',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'unreadableRequest.mediaType',
+};
+
 function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     if (error.kind === 'unavailable')
@@ -39,7 +47,7 @@ function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   if (error.statusCode === 413) {
     return invalid({ code: 'tooLarge', kilobytes: Math.round(request.routeOptions.bodyLimit / 1024) });
   }
-  if (isClientError(error)) return invalid({ code: 'unreadableRequest', detail: error.message });
+  if (isClientError(error)) return invalid(UNREADABLE[error.code] ?? 'unreadableRequest');
   if (isUniqueViolation(error)) return conflict('alreadySaved.atOnce');
   // Only these parts: a database error's other fields quote the row, phone numbers included.
   request.log.error({ code: error.code, stack: error.stack }, 'request failed');

@@ -1,3 +1,4 @@
+import { latinIn } from '@facility/domain/words/testing/latin';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seededRandom } from '../seededRandom';
 import { startStudio } from '../testing/studio';
@@ -7,6 +8,9 @@ import { example, fieldsOf, readOperations, send } from './testing/requests';
 const SEED = process.env.FUZZ_SEED ?? '1';
 /** How many of the values below each field is sent. */
 const VALUES_EACH = Number(process.env.FUZZ_VALUES ?? 4);
+
+/** What was sent, as a refusal repeats it. */
+const QUOTED = /“.*?”/gs;
 
 const nested = (depth) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
 const cursorOf = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -70,16 +74,20 @@ test.each(
   const random = seededRandom(`${SEED} ${operation.name}`);
   const place = operation.method === 'get' ? shared : await fullFacility(studio);
   const caller = await rightfulCaller(place, operation.access);
+  let sends = 0;
   for (const field of fieldsToTry(operation)) {
     const odd = Array.from(
       { length: VALUES_EACH },
       () => ODD_VALUES[Math.floor(random() * ODD_VALUES.length)],
     );
     for (const value of [...odd, ...extremesOf(field)]) {
+      const language = (sends += 1) % 2 ? 'ko' : 'en';
       const { status, body } = await send(
         caller,
         operation,
         example(operation.schema, place.values, { way: field.way, value }),
+        undefined,
+        { 'accept-language': language },
       );
       const sent = `${field.way.join('.')} = ${JSON.stringify(value)?.slice(0, 60)}`;
       expect(status, sent).toBeLessThan(500);
@@ -88,6 +96,8 @@ test.each(
           code: expect.any(String),
           message: expect.stringMatching(/^.{5,400}$/s),
         });
+      if (status >= 400 && language === 'ko')
+        expect(latinIn(body.message.replaceAll(QUOTED, '')), `${sent}: ${body.message}`).toBeUndefined();
     }
   }
 });

@@ -4,11 +4,9 @@ import { expect, test } from 'vitest';
 import { formatsFor } from '../formats';
 import { english } from './en';
 import { korean } from './ko';
+import { latinIn } from './testing/latin';
+import { badParticleIn, ENDINGS } from './testing/particles';
 import { NAMED_VALUES, OneOf, OTHER_ARGUMENTS } from './testing/samples';
-
-/** Names of formats and products, examples, and what a program has to send. */
-const STAYS_LATIN =
-  /QR|PDF|CSV|XLSX|Excel|JSON|JPEG|PNG|WebP|[KM]B|\bID\b|KRW|USD|\b(KR|US)\b|Facility Booking|name@example\.com|Asia\/Seoul|en-US|ko-KR|YYYY-MM(-DD)?|HH:mm|sessionId|classTypeId|startsAt|Idempotency-Key|PUBLIC_URL/g;
 
 const isTree = (value) => typeof value === 'object' && value !== null;
 
@@ -56,6 +54,13 @@ function reader(language) {
 
 const [inEnglish, inKorean] = [reader('en'), reader('ko')];
 
+/** The same values, with this in place of every text that a person typed. */
+function typedAs(text, values) {
+  if (!isTree(values)) return ['가람', '나래'].includes(values) ? text : values;
+  const parts = Object.entries(values).map(([key, part]) => [key, typedAs(text, part)]);
+  return Array.isArray(values) ? parts.map(([, part]) => part) : Object.fromEntries(parts);
+}
+
 function faultsOf(path, en, ko) {
   const other = Object.entries(OTHER_ARGUMENTS).find(([start]) => path.startsWith(start))?.[1];
   const trials =
@@ -64,10 +69,12 @@ function faultsOf(path, en, ko) {
   for (const { values, neighbours } of trials) {
     const [said, twin] = [inEnglish(en, values), inKorean(ko, values)];
     if (/undefined|NaN/.test(said)) return [`${path} needs a value in testing/samples.ts`];
-    const latin = /[a-z]+/i.exec(twin.replace(STAYS_LATIN, ''));
-    if (latin) faults.add(`${path} holds "${latin[0]}"`);
-    if (/을\(를\)|은\(는\)|이\(가\)|\(으\)로|와\(과\)/.test(twin))
-      faults.add(`${path} leaves a particle open`);
+    const latin = latinIn(twin);
+    if (latin) faults.add(`${path} holds "${latin}"`);
+    for (const ending of typeof ko === 'function' ? Object.keys(ENDINGS) : ['']) {
+      const particle = badParticleIn(inKorean(ko, typedAs(ending, values)));
+      if (particle) faults.add(`${path} has the particle of "${particle}"`);
+    }
     for (const next of neighbours)
       if (inEnglish(en, next.values) !== said && inKorean(ko, next.values) === twin)
         faults.add(`${path} leaves out ${next.name}`);
@@ -76,7 +83,7 @@ function faultsOf(path, en, ko) {
 }
 
 test.each(Object.keys(english))(
-  'Korean %s use every value that the English do, and hold no English',
+  'Korean %s use every value that the English do, hold no English, and fit each particle to its word',
   { timeout: 60_000 },
   (area) => {
     const twins = new Map(leavesOf(korean[area], [area]));
@@ -90,4 +97,13 @@ test('a value that is left out, or English that is left in, is found', () => {
   const en = english.refusals.closureTooLong;
   expect(faultsOf('it', en, ({ days }) => `${days}일은 너무 깁니다.`)).toEqual(['it leaves out limit']);
   expect(faultsOf('it', en, en)).toEqual(['it holds "That"']);
+});
+
+test('a particle that is doubled, or is fixed after a name, is found', () => {
+  const faultsWith = (particle) =>
+    faultsOf('it', english.refusals.archived, ({ name }) => `${name}${particle} 보관했습니다.`);
+  expect(faultsWith('을(를)')).toContain('it has the particle of "을(를"');
+  expect(faultsWith('을')).toContain('it has the particle of "Park을"');
+  expect(faultsWith('를')).toContain('it has the particle of "Room 3를"');
+  expect(faultsWith(' 님을')).toEqual([]);
 });

@@ -76,8 +76,14 @@ export function example(schema, values, target = undefined, name = '') {
 
 const asText = (value) => (typeof value === 'string' ? value : (JSON.stringify(value) ?? '')).toWellFormed();
 
-export function send(client: Client, { method, template }, { path, query, body }, key = newId()) {
+export function send(
+  client: Client,
+  { method, template },
+  { path, query, body },
+  key = newId(),
+  headers = {},
+) {
   const url = template.replace(/\{(\w+)\}/g, (_match, name) => encodeURIComponent(asText(path[name])));
   const search = new URLSearchParams(Object.entries(query).map(([key, value]) => [key, asText(value)]));
-  return client.try[method](`${url}?${search}`, body, withKey(key));
+  return client.try[method](`${url}?${search}`, body, { ...withKey(key), ...headers });
 }

@@ -137,7 +137,7 @@ export const NAMED_VALUES = {
   ...session(),
   ...each(
     text,
-    'name passName facilityName title text example heading cause question detail reference code appUrl stopUrl whole',
+    'name passName facilityName title text example heading cause question reference code appUrl stopUrl whole',
   ),
   ...each(
     count,

@@ -48,7 +48,11 @@ export const requests = {
     `The request has more than ${limit.toLocaleString('en')} values.`,
   unknownCountry: ({ country }: { country: string }): string =>
     `“${country}” is not a two-letter country code.`,
-  unreadableRequest: ({ detail }: { detail: string }): string => `The request could not be read: ${detail}.`,
+  unreadableRequest: 'The request could not be read. Check its address and headers.',
   'unreadableRequest.brokenOff': 'The request was broken off.',
+  'unreadableRequest.length': 'The request’s body is not as long as its Content-Length header says.',
+  'unreadableRequest.mediaType':
+    'Send the request’s body as JSON, with the header Content-Type: application/json.',
+  'unreadableRequest.notJson': 'The request’s body is empty, or is not valid JSON.',
   yearOutOfRange: 'Enter a year from 2000 to 2099.',
 };

@@ -10,6 +10,7 @@ const TYPE_NAMES: Record<string, string> = {
   boolean: '참 또는 거짓',
   array: '목록',
   object: 'JSON 객체',
+  record: 'JSON 객체',
 };
 
 const UNITS: Record<string, string> = { string: '자', array: '개' };
@@ -19,7 +20,9 @@ const countOf = (limit: number, type: string): string => grouped(limit) + (UNITS
 
 export const input: typeof en = {
   invalidInput: ({ field }) => `${fieldName(field)}의 형식이 올바르지 않습니다.`,
-  'invalidInput.choice': ({ field, choices }) => `${topic(field)} ${choices.join(', ')} 중 하나여야 합니다.`,
+  // The choices are the API's own English names, which a program finds in the OpenAPI document.
+  'invalidInput.choice': ({ field, choices: { length } }) =>
+    `${topic(field)} 정해진 ${length > 1 ? `${length}가지 값 중 하나여야` : '값이어야'} 합니다.`,
   'invalidInput.controlCharacters': '입력한 내용에서 제어 문자를 지워 주세요.',
   'invalidInput.country': '국가는 영문 두 글자로 입력해 주세요(예: KR).',
   'invalidInput.day': '2000년부터 2099년 사이의 실제 날짜를 YYYY-MM-DD 형식으로 입력해 주세요.',
@@ -43,6 +46,7 @@ export const input: typeof en = {
     `${topic(field)} ${countOf(limit, type)} ${inclusive ? '이하여야' : '미만이어야'} 합니다.`,
   'invalidInput.tooSmall': ({ field, limit, type, inclusive }) =>
     `${topic(field)} ${countOf(limit, type)}${inclusive ? ' 이상이어야' : '보다 커야'} 합니다.`,
-  'invalidInput.type': ({ field, type }) => `${topic(field)} ${TYPE_NAMES[type] ?? type} 형식이어야 합니다.`,
+  'invalidInput.type': ({ field, type }) =>
+    `${topic(field)} ${TYPE_NAMES[type] ?? '정해진'} 형식이어야 합니다.`,
   'invalidInput.zero': '0이 아닌 금액을 입력해 주세요.',
 };

@@ -49,7 +49,10 @@ export const requests: typeof en = {
   'tooManyDecimals.percentage': '비율은 소수점 둘째 자리까지 입력할 수 있습니다.',
   tooManyValues: ({ limit }) => `요청에 담긴 값이 ${grouped(limit)}개를 넘습니다.`,
   unknownCountry: ({ country }) => `${withParticle(`“${country}”`, '은/는')} 두 글자 국가 코드가 아닙니다.`,
-  unreadableRequest: ({ detail }) => `요청을 읽을 수 없습니다(${detail}).`,
+  unreadableRequest: '요청을 읽을 수 없습니다. 주소와 헤더를 확인해 주세요.',
   'unreadableRequest.brokenOff': '요청이 중간에 끊겼습니다.',
+  'unreadableRequest.length': '요청 본문의 길이가 헤더에 적힌 길이와 다릅니다.',
+  'unreadableRequest.mediaType': '요청 본문은 JSON으로 보내고, 헤더의 콘텐츠 유형도 JSON으로 지정해 주세요.',
+  'unreadableRequest.notJson': '요청 본문이 비어 있거나 올바른 JSON이 아닙니다.',
   yearOutOfRange: '2000년부터 2099년 사이의 연도를 입력해 주세요.',
 };
