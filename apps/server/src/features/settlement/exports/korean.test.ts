@@ -83,3 +83,15 @@ test('a month’s files in Korean have the English ones’ figures, and no Engli
       .match(/[a-z]+/gi),
   ).toBeNull();
 });
+
+test('a PDF breaks Korean lines between words', async () => {
+  const studio = await studioForTest({ now: at('2026-08-20') });
+  const facility = await studio.facility();
+  const minji = await facility.instructor();
+  const statement = statementPath(facility, '2026-07', minji);
+  const reason = Array(12).fill('기구필라테스 워크숍수당').join(' ');
+  await facility.owner.post(`${statement}/adjustments`, { amount: 50_000, reason });
+  await lock(facility, '2026-07');
+  // The reader puts a space where a line ends.
+  expect(await readPdf(await facility.owner.get(`${statement}/export`))).toContain(reason);
+});

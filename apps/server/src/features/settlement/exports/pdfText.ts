@@ -18,6 +18,9 @@ const FALLBACKS: [PdfFontName, RegExp][] = [
 /** A text that fits its box at this share of its size is set smaller rather than broken. */
 const LEAST_SCALE = 0.85;
 
+/** Korean has spaces between its words, yet Unicode's rules break it at any syllable. pdfkit's types lack this value. */
+const BETWEEN_WORDS = { lineBreak: 'whitespace' as unknown as boolean };
+
 const fontFor = memoized((character: string): PdfFontName | undefined => {
   const has = (name: PdfFontName): boolean =>
     openFont(name).hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
@@ -74,7 +77,8 @@ export class Typesetter {
       (width * LEAST_SCALE > box.width && box.align === 'left') ||
       pieces.some(({ font }) => font !== 'main')
     ) {
-      return { height: pdf.heightOfString(printed, box), draw: () => this.flow(pieces, size, box) };
+      const wrapping = /\p{Script=Hangul}/u.test(printed) ? { ...box, ...BETWEEN_WORDS } : box;
+      return { height: pdf.heightOfString(printed, wrapping), draw: () => this.flow(pieces, size, wrapping) };
     }
     // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
     const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
