@@ -157,7 +157,7 @@ test('passes, bookings and payments are listed, and users’ text stays text', a
   ]);
   expect(await rowsOf('payments')).toMatchObject([
     { Member, Payment: 'Payment', Amount: '120.50', Method: 'Cash', 'Credited to': 'Ines' },
-    { Payment: 'Refund', Amount: '-20.00' },
+    { Payment: 'Refund', Amount: '-20.00', 'Credited to': 'Ines' },
   ]);
   const workbook = await new ExcelJS.Workbook().xlsx.load(await download('payments', 'xlsx'));
   expect(workbook.getWorksheet('Payments').getRow(2).values.slice(1, 7)).toEqual([

@@ -116,7 +116,10 @@ export async function* bookingPages(db: Db, facilityId: string): AsyncGenerator<
   }
 }
 
-export type ListedPayment = Row<'payments'> & { paidAt: number; memberName: string };
+export type ListedPayment = Pick<
+  Row<'payments'>,
+  'id' | 'memberId' | 'membershipId' | 'passName' | 'type' | 'amount' | 'method' | 'instructorId' | 'shares'
+> & { paidAt: number; memberName: string };
 
 /** Only money that has moved, so that the amounts add up to the facility's income. */
 export const paymentPages = (db: Db, facilityId: string): AsyncGenerator<ListedPayment[]> =>
@@ -124,8 +127,12 @@ export const paymentPages = (db: Db, facilityId: string): AsyncGenerator<ListedP
     db
       .selectFrom('payments as p')
       .innerJoin('members as m', 'm.id', 'p.memberId')
-      .selectAll('p')
-      .select('m.name as memberName')
+      // A refund is set against whoever its purchase is credited to.
+      .innerJoin('payments as purchase', (on) =>
+        on.on((eb) => eb('purchase.id', '=', eb.fn.coalesce('p.refundOf', 'p.id'))),
+      )
+      .select(['p.id', 'p.memberId', 'p.membershipId', 'p.passName', 'p.type', 'p.amount', 'p.method'])
+      .select(['p.paidAt', 'm.name as memberName', 'purchase.instructorId', 'purchase.shares'])
       .where('p.facilityId', '=', facilityId)
       .where('p.status', '=', 'paid')
       .where(after('p.paidAt', 'p.id', last?.paidAt ?? 0, last?.id))
