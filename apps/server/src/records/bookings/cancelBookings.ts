@@ -9,7 +9,6 @@ import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import { recordActivity } from '../activity/repository';
 import type { Author } from '../activity/repository';
-import { hideReviewsOf } from '../messages/reviewRepository';
 import { aboutEntry, tell } from '../messages/tell';
 import { addToBalance } from '../passes/balanceRepository';
 import { giveSessionsBack } from '../passes/giveBack';
@@ -85,16 +84,6 @@ export async function cancelBookings(
 ): Promise<LiveBooking[]> {
   const cancelled = await releaseBookings(tx, which, { by, now });
   const causeOf = (id: string): CancelCause => (typeof why === 'function' ? why(id) : why);
-  // Taking someone off a roster leaves their review, or it would be a way to be rid of a bad one.
-  const calledOff = cancelled.filter(
-    ({ id, startsAt, status }) =>
-      (status === 'attended' || startsAt <= now) && causeOf(id) === 'sessionCancelled',
-  );
-  await hideReviewsOf(
-    tx,
-    calledOff.map(({ id }) => id),
-    now,
-  );
   const entries = cancelled.map((booking) => {
     const cause = causeOf(booking.id);
     const status = bookingStatusAt(booking, now);

@@ -1,6 +1,4 @@
-import type { Instant } from '@facility/domain/calendar';
 import type { Tx } from '../../database/database';
-import { inBatches } from '../../database/expressions';
 import type { NewRow } from '../../database/tables';
 
 /** False if the booking has a review already. */
@@ -12,15 +10,4 @@ export async function insertReview(tx: Tx, review: NewRow<'reviews'>): Promise<b
     .returning('id')
     .executeTakeFirst();
   return inserted !== undefined;
-}
-
-export async function hideReviewsOf(tx: Tx, bookingIds: string[], hiddenAt: Instant): Promise<void> {
-  for (const batch of inBatches(bookingIds)) {
-    await tx
-      .updateTable('reviews')
-      .set({ hiddenAt })
-      .where('bookingId', 'in', batch)
-      .where('hiddenAt', 'is', null)
-      .execute();
-  }
 }
