@@ -72,6 +72,11 @@ describe.each(BUILDS)('$name', ({ settings, hasKeys, isLan }) => {
     });
   });
 
+  test('iOS has each of those sentences in Korean', () => {
+    const purposes = Object.keys(project.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+    expect(project.koreanPrompts.match(/\w+(?="? = ".*[가-힣])/g).sort()).toEqual(purposes.sort());
+  });
+
   test('iOS has no entitlement and no background mode, so a free account can sign it', () => {
     expect([project.entitlements, project.infoPlist.UIBackgroundModes]).toEqual([{}, undefined]);
   });

@@ -11,7 +11,14 @@ export const fromApp = createRequire(join(APP, 'package.json'));
 const { AndroidConfig } = fromApp('expo/config-plugins');
 const plist = createRequire(fromApp.resolve('expo/config-plugins'))('@expo/plist').default;
 
-const INPUTS = ['app.config.ts', 'package.json', 'react-native.config.js', 'assets', 'plugins'];
+const INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'react-native.config.js',
+  'assets',
+  'plugins',
+  'src/locales/ko/phonePrompts.json',
+];
 
 /** Runs one of Expo's commands offline, with these settings and none from the shell. */
 export function expo(args, { bin = 'cli', cwd = APP, settings = {} } = {}) {
@@ -37,6 +44,7 @@ export async function prebuild(settings) {
     return {
       infoPlist: { ...plist.parse(await read('ios/FacilityBooking/Info.plist')) },
       entitlements: { ...plist.parse(await read('ios/FacilityBooking/FacilityBooking.entitlements')) },
+      koreanPrompts: await read('ios/FacilityBooking/Supporting/ko.lproj/InfoPlist.strings'),
       appDelegate: await read('ios/FacilityBooking/AppDelegate.swift'),
       podfile: await read('ios/Podfile'),
       manifest,
