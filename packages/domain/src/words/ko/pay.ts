@@ -42,7 +42,8 @@ const statement = statementWordsFrom({
     perMember: ({ quantity, rate }) => `회원 ${grouped(quantity)}명 × ${rate}`,
     perGroupClass: ({ quantity, rate }) => `그룹 수업 ${grouped(quantity)}회 × ${rate}`,
     perPrivateClass: ({ quantity, rate }) => `개인 레슨 ${grouped(quantity)}회 × ${rate}`,
-    excessClass: ({ quantity, threshold, rate }) => `${threshold}회 초과분 ${grouped(quantity)}회 × ${rate}`,
+    excessClass: ({ quantity, threshold, rate }) =>
+      `초과 수업 ${grouped(quantity)}회(기준 ${threshold}회) × ${rate}`,
     excessSales: ({ isTeam, sum, isAbove, bonusAbove }) =>
       `${team(isTeam)}순매출 ${withParticle(sum, '으로/로')} 기준 ${bonusAbove} ${isAbove ? '초과' : '이하'}`,
     salesPct: ({ rate, sum, isTeam, saleKind }) => `${team(isTeam)}${OF_KIND[saleKind]}매출 ${sum}의 ${rate}`,
