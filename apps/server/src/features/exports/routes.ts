@@ -11,7 +11,7 @@ import type { Source } from './source';
 import { wordsOf } from '../../records/facilities/language';
 
 const tableRoute = <Row>(
-  name: string,
+  name: keyof Source['words']['exports']['tables'],
   summary: string,
   tableOf: (source: Source) => LongTable<Row> | Promise<LongTable<Row>>,
 ): Route =>
@@ -25,8 +25,13 @@ const tableRoute = <Row>(
     async handle({ context: { database, clock }, actor: { facility }, query: { format } }) {
       const now = clock.now();
       const today = dayAt(now, facility.timeZone);
-      const table = await tableOf({ db: database.db, words: wordsOf(facility), facility, now, today });
-      return fileReply(`${name}-${today}`, format, await streamTable(format, table, facility.currency));
+      const words = wordsOf(facility);
+      const table = await tableOf({ db: database.db, words, facility, now, today });
+      return fileReply(
+        `${words.files.names[name]}-${today}`,
+        format,
+        await streamTable(format, table, facility.currency),
+      );
     },
   });
 

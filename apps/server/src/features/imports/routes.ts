@@ -74,7 +74,11 @@ export const importRoutes = [
     handle: async ({ actor, query: { format } }) => {
       const words = wordsOf(actor.facility);
       const table = { title: words.exports.tables.members, columns: templateColumns(words), pages: [] };
-      return fileReply('members-template', format, await streamTable(format, table, actor.facility.currency));
+      return fileReply(
+        words.files.names.template,
+        format,
+        await streamTable(format, table, actor.facility.currency),
+      );
     },
   }),
   route({
@@ -133,7 +137,7 @@ export const importRoutes = [
     async handle({ context: { database, words }, actor: { facility }, params }) {
       const draft = await getImport(database.db, facility.id, params.importId);
       return fileReply(
-        'rows-with-problems',
+        words.files.names.problemRows,
         'csv',
         await streamProblemRows(database.db, words, facility, draft),
       );

@@ -5,6 +5,20 @@ import { paymentMethod } from './lists';
 import { monthName } from './phrases';
 
 export const files = {
+  /** How a file's name starts. */
+  names: {
+    settlement: 'settlement',
+    statement: 'statement',
+    statements: 'statements',
+    transfers: 'transfers',
+    year: 'pay',
+    members: 'members',
+    passes: 'passes',
+    bookings: 'bookings',
+    payments: 'payments',
+    template: 'members-template',
+    problemRows: 'rows-with-problems',
+  },
   sheets: {
     summary: 'Summary',
     lines: 'Lines',

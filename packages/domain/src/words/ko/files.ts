@@ -3,6 +3,19 @@ import { paymentMethod } from './lists';
 import { monthName } from './phrases';
 
 export const files: typeof en = {
+  names: {
+    settlement: '정산',
+    statement: '정산서',
+    statements: '전체-정산서',
+    transfers: '이체-목록',
+    year: '연간-급여',
+    members: '회원',
+    passes: '수강권',
+    bookings: '예약',
+    payments: '결제',
+    template: '회원-양식',
+    problemRows: '문제가-있는-행',
+  },
   sheets: {
     summary: '요약',
     lines: '항목',

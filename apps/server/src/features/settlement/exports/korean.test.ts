@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { studioForTest } from '../../../testing/forTest';
 import { lock, monthPath, statementPath } from '../testing/months';
-import { readCsv, readPdf, readWorkbook } from './testing/readers';
+import { readCsv, readPdf, readWorkbook, readZip } from './testing/readers';
 
 const at = (day) => Date.parse(`${day}T03:00:00Z`);
 
@@ -94,4 +94,29 @@ test('a PDF breaks Korean lines between words', async () => {
   await lock(facility, '2026-07');
   // The reader puts a space where a line ends.
   expect(await readPdf(await facility.owner.get(`${statement}/export`))).toContain(reason);
+});
+
+test('a Korean facility’s files have Korean names', async () => {
+  const studio = await studioForTest({ now: at('2026-08-20') });
+  const facility = await studio.facility();
+  const { owner, path } = facility;
+  const minji = await facility.instructor({ name: '김민지' });
+  await facility.payRule(minji, { kind: 'base', amount: 1000, startsOn: '2026-07-01' });
+  await lock(facility, '2026-07');
+  await owner.patch(`${path}/setup`, { language: 'ko' });
+  const month = monthPath(facility, '2026-07');
+  for (const [file, name] of [
+    [`${month}/export?format=csv`, '정산-2026-07.csv'],
+    [`${month}/export?format=zip`, '전체-정산서-2026-07.zip'],
+    [`${statementPath(facility, '2026-07', minji)}/export`, '정산서-2026-07-김민지.pdf'],
+    [`${month}/transfers/export?format=csv`, '이체-목록-2026-07.csv'],
+    [`${month}/year/export?format=csv`, '연간-급여-2026.csv'],
+    [`${path}/exports/passes?format=csv`, '수강권-2026-08-20.csv'],
+    [`${path}/import-template?format=csv`, '회원-양식.csv'],
+  ]) {
+    const { headers } = await owner.try.get(file);
+    expect(decodeURIComponent(headers['content-disposition'])).toContain(`''${name}`);
+  }
+  const zipped = await readZip(await owner.get(`${month}/export?format=zip`));
+  expect(Object.keys(zipped)).toEqual(['정산서-2026-07-김민지.pdf']);
 });

@@ -35,16 +35,17 @@ export const exportRoutes = [
     response: 'file',
     handle: async ({ context, actor, params: { month }, query: { format } }) => {
       const { db } = context.database;
+      const words = wordsOf(actor.facility);
       if (format === 'zip') {
         const { streamStatementsZip } = await import('./statementsZip');
         const stream = await streamStatementsZip(db, actor.facility, month);
-        return fileReply(`statements-${month}`, format, stream);
+        return fileReply(`${words.files.names.statements}-${month}`, format, stream);
       }
       const contents = await monthContents(db, actor.facility, month);
       return fileReply(
-        `settlement-${month}`,
+        `${words.files.names.settlement}-${month}`,
         format,
-        await writeTables(wordsOf(actor.facility), format, contents),
+        await writeTables(words, format, contents),
       );
     },
   }),
@@ -58,11 +59,12 @@ export const exportRoutes = [
     handle: async ({ context, actor, params: { month, instructorId }, query: { format } }) => {
       assertOwnOrOperator(actor, instructorId);
       const contents = await statementContents(context.database.db, actor.facility, month, instructorId);
+      const words = wordsOf(actor.facility);
       const bytes =
         format === 'pdf'
           ? await writeStatementPdf(contents, actor.facility)
-          : await writeTables(wordsOf(actor.facility), format, contents);
-      return fileReply(statementStem(contents.statements[0]), format, bytes);
+          : await writeTables(words, format, contents);
+      return fileReply(statementStem(words, contents.statements[0]), format, bytes);
     },
   }),
 ];

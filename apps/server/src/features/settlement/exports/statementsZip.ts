@@ -3,6 +3,7 @@ import { Zip, ZipPassThrough } from 'fflate';
 import { Readable } from 'node:stream';
 import type { Db } from '../../../database/database';
 import type { Facility } from '../../../records/facilities/facility';
+import { wordsOf } from '../../../records/facilities/language';
 import { assertLocked, lockedOverview } from '../lockedRecord';
 import { statementContents } from './contents';
 import { statementStem } from './fileName';
@@ -54,7 +55,7 @@ export async function streamStatementsZip(db: Db, facility: Facility, month: Mon
   async function write({ instructorId }: { instructorId: string }): Promise<NamedFile> {
     const contents = await statementContents(db, facility, month, instructorId);
     return {
-      stem: statementStem(contents.statements[0]),
+      stem: statementStem(wordsOf(facility), contents.statements[0]),
       bytes: await writeStatementPdf(contents, facility),
     };
   }

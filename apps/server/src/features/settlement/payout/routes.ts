@@ -99,10 +99,11 @@ export const payoutRoutes = [
     handle: async ({ context, actor, params, query: { format } }) => {
       const { month } = params;
       const transfers = await reading(context, params, (view) => readTransfers(view, month));
+      const words = wordsOf(actor.facility);
       return fileReply(
-        `transfers-${month}`,
+        `${words.files.names.transfers}-${month}`,
         format,
-        await writeTransfers(wordsOf(actor.facility), format, month, transfers),
+        await writeTransfers(words, format, month, transfers),
       );
     },
   }),
@@ -124,10 +125,11 @@ export const payoutRoutes = [
     response: 'file',
     handle: async ({ context, actor, params, query: { format } }) => {
       const summary = await reading(context, params, (view) => readYear(view, params.month));
+      const words = wordsOf(actor.facility);
       return fileReply(
-        `pay-${summary.year}`,
+        `${words.files.names.year}-${summary.year}`,
         format,
-        await writeYear(wordsOf(actor.facility), format, summary),
+        await writeYear(words, format, summary),
       );
     },
   }),
