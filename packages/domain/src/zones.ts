@@ -21,6 +21,12 @@ const toOffset = (minutesBehindUtc: number): number => 0 - Math.round(minutesBeh
 export const offsetAt = (instant: Instant, zone: string): number =>
   toOffset(rulesOf(zone).utcOffset(instant));
 
+/** The library keeps the rules of each zone that it is asked about, 8 MB for them all. Loading them again lets those go. */
+export async function forgetZones(): Promise<void> {
+  const packed = await import('moment-timezone/data/packed/latest.json', { with: { type: 'json' } });
+  moment.tz.load(packed.default);
+}
+
 /** A zone's rules in a form that can be stored: each offset, and the instant at which it ends, if it does. */
 export type OffsetTable = [until: Instant | null, offset: number][];
 

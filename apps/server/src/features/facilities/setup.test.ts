@@ -48,6 +48,16 @@ describe('setting up a facility', () => {
     expect((await owner.try.patch(`${path}/setup`, { timeZone: 'Seoul' })).body.field).toBe('timeZone');
   });
 
+  it('lists each zone with the offset that it has today', async () => {
+    const studio = await studioForTest();
+    const offsetOn = async (day) => {
+      studio.clock.set(Date.parse(day));
+      const { owner } = await studio.facility();
+      return (await owner.get('/time-zones')).items.find(({ id }) => id === 'Europe/London').offset;
+    };
+    expect([await offsetOn('2027-01-15'), await offsetOn('2027-07-15')]).toEqual(['GMT+0', 'GMT+1']);
+  });
+
   it('keeps the typed figures when the currency is corrected, until a payment exists', async () => {
     const facility = await (await studioForTest()).facility();
     const { owner, path } = facility;

@@ -1,6 +1,6 @@
 import { MINUTE } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
-import { isTimeZone, offsetAt } from '@facility/domain/zones';
+import { forgetZones, isTimeZone, offsetAt } from '@facility/domain/zones';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Language } from '@facility/domain/locale';
 import { z } from 'zod';
@@ -28,26 +28,31 @@ function offsetText(minutes: number): string {
   return `GMT${minutes < 0 ? '-' : '+'}${hours}${rest > 0 ? `:${rest}` : ''}`;
 }
 
-type NamedZone = Omit<TimeZoneView, 'offset'>;
-
 /** Naming 400 zones takes a tenth of a second, so other requests are let in between. */
-async function nameZones(now: Instant, language: Language): Promise<NamedZone[]> {
+async function describeZones(now: Instant, language: Language): Promise<TimeZoneView[]> {
   const ids = Intl.supportedValuesOf('timeZone').map((id) => PRESENT_SPELLINGS[id] ?? id);
-  const zones: NamedZone[] = [];
+  const zones: TimeZoneView[] = [];
   for (const id of [...new Set([...ids, 'UTC'])].filter(isTimeZone).sort()) {
     const parts = new Intl.DateTimeFormat(language, {
       timeZone: id,
       timeZoneName: 'longGeneric',
     }).formatToParts(now);
-    zones.push({ id, name: parts.find((part) => part.type === 'timeZoneName')?.value ?? '' });
+    const name = parts.find((part) => part.type === 'timeZoneName')?.value ?? '';
+    zones.push({ id, name, offset: offsetText(offsetAt(now, id) / MINUTE) });
     await yieldToOthers();
   }
+  await forgetZones();
   return zones;
 }
 
-const named: Partial<Record<Language, Promise<NamedZone[]>>> = {};
+/** Clocks are changed on the hour or the half hour, so a list holds until the next. */
+const HALF_HOUR = 30 * MINUTE;
 
-export async function listTimeZones(now: Instant, language: Language): Promise<TimeZoneView[]> {
-  const zones = await (named[language] ??= nameZones(now, language));
-  return zones.map((zone) => ({ ...zone, offset: offsetText(offsetAt(now, zone.id) / MINUTE) }));
+const lists: Partial<Record<Language, { halfHour: number; zones: Promise<TimeZoneView[]> }>> = {};
+
+export function listTimeZones(now: Instant, language: Language): Promise<TimeZoneView[]> {
+  const halfHour = Math.floor(now / HALF_HOUR);
+  if (lists[language]?.halfHour !== halfHour)
+    lists[language] = { halfHour, zones: describeZones(now, language) };
+  return lists[language].zones;
 }
