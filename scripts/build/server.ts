@@ -7,6 +7,9 @@ import manifest from '../../package.json';
 
 const fromServer = createRequire(resolve('apps/server/package.json'));
 
+/** Fastify asks for these only if it is given no compilers (`http/zodCompilers.ts`). They would be a fifth of the bundle. */
+const NEVER_LOADED = ['@fastify/ajv-compiler', '@fastify/fast-json-stringify-compiler'];
+
 /** Writes dist/cli.js, its lazily loaded chunks, the programs that read uploads and write exports, and the fonts that PDFs embed. */
 export async function bundleServer(): Promise<void> {
   const previous = await readdir('dist').catch(() => []);
@@ -31,7 +34,7 @@ export async function bundleServer(): Promise<void> {
     minifyWhitespace: true,
     lineLimit: 160,
     legalComments: 'linked',
-    external: Object.keys(manifest.dependencies),
+    external: [...Object.keys(manifest.dependencies), ...NEVER_LOADED],
     // Bundled CommonJS packages still call `require` for Node's built-ins.
     banner: {
       js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",

@@ -15,7 +15,7 @@ function fieldsIn(schema) {
 
 test('every field of a request has a Korean name, which its refusal uses', async () => {
   const studio = await studioForTest();
-  const fields = Object.values(studio.app.swagger().paths)
+  const fields = Object.values((await studio.nobody.get('/openapi.json')).paths)
     .flatMap(Object.values)
     .flatMap(({ parameters = [], requestBody }) => [
       ...parameters.filter((one) => one.in !== 'header').map(({ name }) => name),

@@ -12,4 +12,5 @@ const context = await openContext({
   payments: null,
   paymentTimeoutMs: 0,
 });
-process.stdout.write(JSON.stringify((await buildServer(context)).swagger()));
+const app = await buildServer(context);
+process.stdout.write((await app.inject('/openapi.json')).body);

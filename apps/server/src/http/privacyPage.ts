@@ -20,7 +20,7 @@ function pageIn(language: Language): string {
 /** The one address that the apps open, so that a host can change its policy without building them again. */
 export function servePrivacyPage(app: FastifyInstance, hostsOwn?: string): void {
   const own = hostsOwn ? new URL(hostsOwn) : undefined;
-  app.get(PATH, { schema: { hide: true } }, (request, reply) => {
+  app.get(PATH, (request, reply) => {
     const leadsBackHere = own?.pathname === PATH && own.host === request.host;
     if (own && !leadsBackHere) return reply.redirect(own.href);
     const { language } = wordsOfPage(request).formats.locale;

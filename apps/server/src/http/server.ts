@@ -1,16 +1,11 @@
 import { invalid, Refusal } from '@facility/domain/refusal';
-import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify';
-import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
 import type { Context } from '../context';
 import { serveStopPage } from '../features/alerts/stopPage';
 import { serveProviderRoutes } from '../features/checkout/providerRoutes';
 import { serveStandInPage } from '../features/checkout/standInPage';
 import { ROUTES } from '../features/routes';
-import { VERSION } from '../installation';
 import { tooManyAttempts } from '../records/accounts/attempts';
 import { BODY_LIMIT, limitBodies } from './bodies';
 import { drainOnClose } from './drain';
@@ -20,9 +15,8 @@ import { mountRoutes } from './mountRoute';
 import { servePrivacyPage } from './privacyPage';
 import { RequestCounts } from './requestCounts';
 import { securityHeaders } from './securityHeaders';
-import { serialize } from './serialize';
-import { validate } from './validation';
 import { serveWebApp } from './webApp';
+import { ZOD_COMPILERS } from './zodCompilers';
 
 export interface ServerOptions {
   webRoot?: string;
@@ -42,11 +36,20 @@ const describeRequest = (request: FastifyRequest): { method: string; url?: strin
   url: request.routeOptions.url,
 });
 
+function serveApiDocument(app: FastifyInstance, context: Context): void {
+  let document: Promise<string> | undefined;
+  app.get('/openapi.json', (_request, reply) => {
+    reply.type('application/json');
+    return (document ??= import('./openApi').then(({ describeApi }) => describeApi(context, ROUTES)));
+  });
+}
+
 export async function buildServer(context: Context, options: ServerOptions = {}): Promise<FastifyInstance> {
   const app = Fastify({
     logger: options.logger ? { ...options.logger, serializers: { req: describeRequest } } : false,
     trustProxy: options.trustProxy ?? false,
     bodyLimit: BODY_LIMIT,
+    schemaController: ZOD_COMPILERS,
     requestTimeout: 60_000,
     frameworkErrors: (_error, request, reply) => sendError(invalid('badAddress'), request, reply),
     // Requests that arrive during a shutdown are served, rather than refused in Fastify's own error shape.
@@ -54,11 +57,6 @@ export async function buildServer(context: Context, options: ServerOptions = {})
   });
   drainOnClose(app);
   limitBodies(app);
-  app.setValidatorCompiler<z.ZodType>(
-    // The one header that is declared, the key, is checked by `readKey`.
-    ({ schema, httpPart }) => (httpPart === 'headers' ? () => true : (input) => validate(schema, input)),
-  );
-  app.setSerializerCompiler(serialize);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('notFound', 'noSuchPath');
@@ -72,7 +70,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     });
   }
   if (options.rateLimit) {
-    await app.register(rateLimit, {
+    await app.register(import('@fastify/rate-limit'), {
       global: false,
       max: options.rateLimit,
       timeWindow: 60_000,
@@ -87,18 +85,9 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     reply.headers(headers);
     done();
   });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Facility Booking', version: VERSION },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-    transformObject: jsonSchemaTransformObject,
-  });
 
   mountRoutes(app, context, ROUTES);
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  serveApiDocument(app, context);
   servePrivacyPage(app, options.privacyUrl);
   await serveStopPage(app, context);
   await serveProviderRoutes(app, context);

@@ -16,8 +16,6 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     },
   });
   for (const path of ['/app', '/app/*']) {
-    app.get(path, { schema: { hide: true } }, (_request, reply): FastifyReply =>
-      reply.sendFile('index.html'),
-    );
+    app.get(path, (_request, reply): FastifyReply => reply.sendFile('index.html'));
   }
 }

@@ -50,10 +50,9 @@ export async function serveStopPage(app: FastifyInstance, context: Context): Pro
     pages.addContentTypeParser('*', { parseAs: 'buffer', bodyLimit: 4096 }, (_request, _body, parsed) =>
       parsed(null),
     );
-    const hidden = { schema: { hide: true } };
-    for (const path of [STOP_PATH, RESUME_PATH]) pages.get(path, hidden, answer(context));
-    pages.post(STOP_PATH, hidden, answer(context, 'off'));
-    pages.post(RESUME_PATH, hidden, answer(context, 'on'));
+    for (const path of [STOP_PATH, RESUME_PATH]) pages.get(path, answer(context));
+    pages.post(STOP_PATH, answer(context, 'off'));
+    pages.post(RESUME_PATH, answer(context, 'on'));
     done();
   });
 }

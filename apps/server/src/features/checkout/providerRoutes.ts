@@ -30,7 +30,6 @@ export async function serveProviderRoutes(app: FastifyInstance, context: Context
     routes.route<{ Params: Record<'to' | 'paymentId', string>; Body?: string }>({
       method: ['GET', 'POST'],
       url: `${RETURN_PATH}/:to/:paymentId`,
-      schema: { hide: true },
       exposeHeadRoute: false,
       async handler({ params, url, body }, reply) {
         const [paymentId] = referencesIn(params.paymentId);
@@ -42,7 +41,7 @@ export async function serveProviderRoutes(app: FastifyInstance, context: Context
     });
 
     // Providers name the order in fields of their own, so our references are picked out of the text.
-    routes.post<{ Body?: string }>('/payments/webhook', { schema: { hide: true } }, async ({ url, body }) => {
+    routes.post<{ Body?: string }>('/payments/webhook', async ({ url, body }) => {
       for (const reference of referencesIn(`${url} ${body}`)) await hurryFollowUp(context, reference);
       return {};
     });

@@ -1,0 +1,16 @@
+import type { FastifySchemaCompiler, FastifyServerOptions } from 'fastify';
+import type { z } from 'zod';
+import { serialize } from './serialize';
+import { validate } from './validation';
+
+// The one header that is declared, the key, is checked by `readKey`.
+const check: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart }) =>
+  httpPart === 'headers' ? () => true : (input) => validate(schema, input);
+
+/**
+ * Given as an option, these keep Fastify from loading its own compilers, which the build leaves out. Its types
+ * describe only those.
+ */
+export const ZOD_COMPILERS = {
+  compilersFactory: { buildValidator: () => check, buildSerializer: () => serialize },
+} as unknown as FastifyServerOptions['schemaController'];
