@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { clockTimeAt, instantOf, isTimeZone, offsetAt, offsetIn, offsetTableOf } from './zones';
+import { offsetIn } from './offsetTable';
+import { clockTimeAt, instantOf, isTimeZone, offsetAt, offsetTableOf } from './zones';
 
 test.each([
   ['America/Vancouver', '2027-01-10', '19:00', '-07:00'],

@@ -3,6 +3,7 @@
 import moment from 'moment-timezone';
 import { addDays, firstDayOf, lastDayOf, MINUTE, minutesOf } from './calendar';
 import type { ClockTime, Day, Instant, Month, Span } from './calendar';
+import type { OffsetTable } from './offsetTable';
 import type { LocalTime } from './words/values';
 
 const NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
@@ -27,9 +28,6 @@ export async function forgetZones(): Promise<void> {
   moment.tz.load(packed.default);
 }
 
-/** A zone's rules in a form that can be stored: each offset, and the instant at which it ends, if it does. */
-export type OffsetTable = [until: Instant | null, offset: number][];
-
 export function offsetTableOf(zone: string): OffsetTable {
   const { untils, offsets } = rulesOf(zone);
   return offsets.map((minutesBehind, index) => [
@@ -37,9 +35,6 @@ export function offsetTableOf(zone: string): OffsetTable {
     toOffset(minutesBehind),
   ]);
 }
-
-export const offsetIn = (table: OffsetTable, instant: Instant): number =>
-  table.find(([until]) => until === null || instant < until)?.[1] ?? 0;
 
 /** When the zone's clocks show what a clock on UTC shows at `reading`. A time that is skipped moves forward. */
 export const instantShowing = (reading: number, zone: string): Instant =>

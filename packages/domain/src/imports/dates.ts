@@ -1,11 +1,12 @@
 // "3/4/2027" is read in the order that the file's other dates show, and if none does, in the one that is answered.
 import { addDays, isDay } from '../calendar';
-import type { Day } from '../calendar';
+import type { Day, Instant } from '../calendar';
 import { memoized } from '../memoized';
+import { offsetIn } from '../offsetTable';
+import type { OffsetTable } from '../offsetTable';
 import { invalid } from '../refusal';
 import { parseDay } from '../typed/days';
 import { tidy } from '../typed/tidy';
-import { dayAt } from '../zones';
 import { textOf } from './cells';
 import type { Cell } from './cells';
 import type { Interview, Option } from './interview';
@@ -65,6 +66,9 @@ function readUnnumbered(typed: string): Day {
   return parseDay(text.replace(SHORT_YEAR_AFTER_MONTH, (_all, start, year) => `${start}20${year}`));
 }
 
+const dayIn = (offsets: OffsetTable, instant: Instant): Day =>
+  new Date(instant + offsetIn(offsets, instant)).toISOString().slice(0, 10);
+
 const yearOf = (day: Day): number => Number(day.slice(0, 4));
 
 /**
@@ -102,7 +106,7 @@ function asTyped(own: Day[], texts: Numbered[]): Map<Day, Numbered | undefined> 
 const QUESTION_IDS = { first: '', last: 'dateOrder', short: 'shortDateOrder', cell: 'cellDateOrder' };
 
 /** `cells` are all the dates of the file. */
-export function dayReader(cells: Cell[], timeZone: string, interview: Interview): (cell: Cell) => Day {
+export function dayReader(cells: Cell[], offsets: OffsetTable, interview: Interview): (cell: Cell) => Day {
   const byText = new Map<string, Numbered | undefined>();
   for (const cell of cells) {
     if (typeof cell === 'string' && !byText.has(cell)) byText.set(cell, numbered(withoutTime(cell)));
@@ -144,7 +148,7 @@ export function dayReader(cells: Cell[], timeZone: string, interview: Interview)
 
   return (cell) => {
     const date = typeof cell === 'object' ? byDay.get(cell.day) : byText.get(textOf(cell));
-    if (date && ZONED.test(textOf(cell))) return dayAt(Date.parse(textOf(cell)), timeZone);
+    if (date && ZONED.test(textOf(cell))) return dayIn(offsets, Date.parse(textOf(cell)));
     if (date && ordersOf(date).length > 0) {
       const order = orderFor(date);
       const day = order && date.days[order];

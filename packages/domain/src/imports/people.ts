@@ -1,6 +1,6 @@
 // Rows with the same name and a contact in common are one person. The same contact under another name is family.
 import type { Reason } from '../refusal';
-import { foldForSearch, searchNameOf } from '../search';
+import { foldForSearch } from '../search';
 import { MAX_CONTACTS, MAX_MEMBER_NOTES_LENGTH } from '../textLimits';
 import type { Field } from './fields';
 import { MAX_PASSES_EACH } from './limits';
@@ -39,7 +39,7 @@ function groupNamesakes(rows: PersonRow[]): PersonRow[][] {
   return [...groups.values()];
 }
 
-function addTo<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
+export function addTo<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
   const list = lists.get(key);
   if (list) list.push(item);
   else lists.set(key, [item]);
@@ -106,22 +106,17 @@ function toPerson(rows: PersonRow[]): Person {
   return person;
 }
 
-/** In the file's order. It marks the rows that repeat or contradict an earlier one. */
+const bringsPerson = (row: RowRead): row is PersonRow => row.person !== null && row.outcome !== 'problem';
+
+/** From all the rows of one name. It marks those that repeat or contradict an earlier one. */
 export function gatherPeople(rows: RowRead[]): Person[] {
-  const byName = new Map<string, PersonRow[]>();
-  for (const row of rows) {
-    if (row.person && row.outcome !== 'problem')
-      addTo(byName, searchNameOf(row.person.name), row as PersonRow);
+  const namesakes = rows.filter(bringsPerson);
+  const groups = namesakes.length === 1 ? [namesakes] : groupNamesakes(namesakes);
+  for (const group of groups) {
+    const [first] = group;
+    const other = groups[groups[0] === group ? 1 : 0]?.[0];
+    const isInDoubt = group.every(({ person, memberRef }) => person.contacts.length === 0 && !memberRef);
+    if (first && other && isInDoubt) first.notices.push({ code: 'namesake', row: other.row });
   }
-  const people = [...byName.values()].flatMap((namesakes) => {
-    const groups = namesakes.length === 1 ? [namesakes] : groupNamesakes(namesakes);
-    for (const group of groups) {
-      const [first] = group;
-      const other = groups[groups[0] === group ? 1 : 0]?.[0];
-      const isInDoubt = group.every(({ person, memberRef }) => person.contacts.length === 0 && !memberRef);
-      if (first && other && isInDoubt) first.notices.push({ code: 'namesake', row: other.row });
-    }
-    return groups.map(toPerson);
-  });
-  return people.filter(({ rows }) => rows.length > 0).sort((a, b) => (a.rows[0] ?? 0) - (b.rows[0] ?? 0));
+  return groups.map(toPerson).filter((person) => person.rows.length > 0);
 }

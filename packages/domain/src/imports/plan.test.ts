@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { codeOf, ENGLISH } from '../words';
+import { offsetTableOf } from '../zones';
 import { FIELDS } from './fields';
 import { matchColumns } from './headings';
 import { Interview } from './interview';
@@ -7,7 +8,7 @@ import { planImport } from './plan';
 
 const PLACE = {
   today: '2027-03-01',
-  timeZone: 'Asia/Seoul',
+  offsets: offsetTableOf('Asia/Seoul'),
   currency: 'KRW',
   country: 'KR',
   passTypes: [],
@@ -17,7 +18,12 @@ const PLACE = {
 function plan(rows, { answers = {}, ...place } = {}) {
   const interview = new Interview(answers);
   const cells = rows.map((row) => (typeof row === 'string' ? row.split('|') : row));
-  const read = planImport([{ name: '', rows: cells }], { ...PLACE, ...place }, interview);
+  const { findings, ...layout } = planImport([{ name: '', rows: cells }], { ...PLACE, ...place }, interview);
+  // As each was when it was handed on.
+  const found = Array.from(findings, (finding) => structuredClone(finding));
+  const all = (kind) => found.flatMap((finding) => finding[kind] ?? []);
+  const people = all('person').sort((a, b) => a.rows[0] - b.rows[0]);
+  const read = { ...layout, ...found.at(-1), rows: all('row'), people };
   const open = interview.questions.filter(({ answer }) => answer === null).map(({ id }) => id);
   const outcomes = read.rows.map(({ outcome, problems }) =>
     problems[0] ? codeOf(problems[0].reason) : outcome,
@@ -358,6 +364,13 @@ test.each([
   const { rows, open, people } = plan([...FIRST_TABLE, headings, 'Ten|Bo|2027-01-05|2027-06-30|10|4|30']);
   expect(rows[2].problems).toMatchObject([{ reason: { code: 'otherHeadings', row: 3 } }]);
   expect({ open, people }).toMatchObject({ open: [], people: [{ name: 'Ana' }] });
+});
+
+test('people are handed on once their name’s last row is read, and rows in order once nothing can change them', () => {
+  const rows = ['Name|Notes', 'Ana|', 'Bo|', 'Cy|', 'Bo|Knee', 'Di|'].map((row) => row.split('|'));
+  const { findings } = planImport([{ name: '', rows }], PLACE, new Interview({}));
+  const order = Array.from(findings, ({ kind, row, person }) => row?.row ?? person?.name ?? kind);
+  expect(order).toEqual(['Ana', 2, 'Cy', 'Bo', 3, 4, 5, 'Di', 6, 'catalog']);
 });
 
 test('a repeated heading is no name, and a person with two heading words starts no table', () => {

@@ -1,4 +1,5 @@
 // From a file's tables to the people and passes that it would add. The same input always gives the same plan.
+import { memoized } from '../memoized';
 import { invalid } from '../refusal';
 import { foldForSearch } from '../search';
 import { excerptOf } from './cells';
@@ -6,17 +7,17 @@ import type { Cell, Table } from './cells';
 import { askAboutCounts } from './countColumns';
 import { FIELDS, REPEATABLE } from './fields';
 import type { Columns, Field } from './fields';
+import { findRowsAndPeople } from './findings';
+import type { Finding } from './findings';
 import { findHeadings, matchColumns } from './headings';
 import { optionNamed } from './interview';
 import type { Interview, Option } from './interview';
 import { MAX_COLUMNS, MAX_NAMES, MAX_ROWS } from './limits';
-import { gatherPeople } from './people';
 import { offerOf } from './reading';
-import type { Destination, NewPassType, PassRead, Person, RowRead } from './reading';
-import { readRows } from './readRows';
+import type { Destination, NewPassType, PassRead } from './reading';
+import { rowReader } from './readRows';
 import type { Positions } from './rowCells';
 import { isInDoubt, joinSections } from './sections';
-import type { Line } from './sections';
 
 export interface ColumnRead {
   heading: string;
@@ -27,12 +28,9 @@ export interface ColumnRead {
 
 export interface Plan {
   headings: Cell[];
-  lines: Line[];
   columns: ColumnRead[];
-  rows: RowRead[];
-  people: Person[];
-  passTypes: NewPassType[];
-  levels: string[];
+  /** The rows are read as these are taken, and only then has the interview all its questions. */
+  findings: Generator<Finding>;
 }
 
 function chooseTable(tables: Table[], interview: Interview): Table {
@@ -78,19 +76,16 @@ function settlePositions(
   return positions;
 }
 
-function distinct<Item>(items: Item[], nameOf: (item: Item) => string, field: Field): Item[] {
-  const firsts = new Map(items.toReversed().map((item) => [nameOf(item), item]));
-  const folded = new Map([...firsts].map(([name, item]) => [foldForSearch(name), item]));
-  if (folded.size > MAX_NAMES) throw invalid({ code: 'tooManyNames', field, limit: MAX_NAMES }, 'base64');
-  return [...folded.values()].reverse();
+function assertFew(count: number, field: Field): void {
+  if (count > MAX_NAMES) throw invalid({ code: 'tooManyNames', field, limit: MAX_NAMES }, 'base64');
 }
 
 /** Each takes its terms from the first pass of its name. */
-function newPassTypes(passes: PassRead[], destination: Destination, interview: Interview): NewPassType[] {
+function newPassTypes(firsts: PassRead[], destination: Destination, interview: Interview): NewPassType[] {
   const known = new Set(destination.passTypes.map(({ name }) => foldForSearch(name)));
   const options = destination.classTypes.map(({ id, name }) => optionNamed(id, name));
   const groupClasses = destination.classTypes.filter(({ isGroup }) => isGroup).map(({ id }) => id);
-  return distinct(passes, ({ name }) => name, 'passName')
+  return firsts
     .filter(({ name }) => !known.has(foldForSearch(name)))
     .map((pass) => {
       const { name } = pass;
@@ -98,6 +93,28 @@ function newPassTypes(passes: PassRead[], destination: Destination, interview: I
       const chosen = options.length > 0 ? interview.choices(asked, options, groupClasses) : [];
       return { ...offerOf(pass), classTypeIds: [...new Set(chosen)] };
     });
+}
+
+/** Passes them on, and then gives the pass types and levels that their rows name. */
+function* withCatalog(
+  findings: Iterable<Finding>,
+  destination: Destination,
+  interview: Interview,
+): Generator<Finding> {
+  const [passes, levels] = [new Map<string, PassRead>(), new Map<string, string>()];
+  const keyOf = memoized(foldForSearch);
+  for (const finding of findings) {
+    yield finding;
+    if (finding.kind !== 'row' || finding.row.outcome === 'problem') continue;
+    const { pass, person } = finding.row;
+    if (pass && !passes.has(keyOf(pass.name))) passes.set(keyOf(pass.name), pass);
+    if (person?.level && !levels.has(keyOf(person.level))) levels.set(keyOf(person.level), person.level);
+  }
+  assertFew(interview.questions.filter(({ id }) => id.startsWith('status:')).length, 'status');
+  assertFew(passes.size, 'passName');
+  assertFew(levels.size, 'level');
+  const passTypes = newPassTypes([...passes.values()], destination, interview);
+  yield { kind: 'catalog', passTypes, levels: [...levels.values()] };
 }
 
 /** `assigned` replaces the matching of columns by their headings. */
@@ -134,21 +151,8 @@ export function planImport(
   }));
 
   const hasNames = positions.name ?? positions.firstName;
-  const rows = hasNames
-    ? readRows({ lines, headings, positions, inDoubt, waiting }, destination, interview)
+  const found = hasNames
+    ? findRowsAndPeople(rowReader({ lines, headings, positions, inDoubt, waiting }, destination, interview))
     : [];
-  const statuses = interview.questions.filter(({ id }) => id.startsWith('status:'));
-  distinct(statuses, ({ id }) => id, 'status');
-  const people = gatherPeople(rows);
-  const passes = people.flatMap((person) => person.passes);
-  const levels = people.flatMap(({ level }) => level ?? []);
-  return {
-    headings,
-    lines,
-    columns,
-    rows,
-    people,
-    passTypes: newPassTypes(passes, destination, interview),
-    levels: distinct(levels, (name) => name, 'level'),
-  };
+  return { headings, columns, findings: withCatalog(found, destination, interview) };
 }

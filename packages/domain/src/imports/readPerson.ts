@@ -14,7 +14,7 @@ const DITTO = /^(["'”〃↑]+|ditto|same( as above)?|상동|동일)$/i;
 const isKoreanWith = (name: string, familyName: string): boolean =>
   /^\p{sc=Hangul}{3,}$/u.test(name) && name.startsWith(familyName);
 
-function readName(row: RowCells): string {
+export function readName(row: RowCells): string {
   const [whole = '', first, last = ''] = (['name', 'firstName', 'lastName'] as const).map((field) =>
     row.read(field, (cell) => readLine(cell, MAX_NAME_LENGTH)),
   );

@@ -1,5 +1,5 @@
 import { memoized } from '../memoized';
-import { foldForSearch } from '../search';
+import { foldForSearch, searchNameOf } from '../search';
 import { MAX_NAME_LENGTH } from '../textLimits';
 import { tidy } from '../typed/tidy';
 import { isNothing, textOf } from './cells';
@@ -11,7 +11,7 @@ import { currencyIn, unitOf } from './headings';
 import type { Interview } from './interview';
 import { COUNT_FIELDS, NEVER_ENDS, readPass } from './readPass';
 import type { PassReader } from './readPass';
-import { CONTACT_FIELDS, readPerson } from './readPerson';
+import { CONTACT_FIELDS, readName, readPerson } from './readPerson';
 import type { Destination, Notice, RowRead } from './reading';
 import { RowCells } from './rowCells';
 import type { Positions } from './rowCells';
@@ -26,6 +26,15 @@ export interface SheetToRead {
   inDoubt: Set<Line>;
   /** The cells of those that wait to hear what a column counts. */
   waiting: Set<Cell[]>;
+}
+
+export interface RowReader {
+  /** Every row below the headings that holds anything. */
+  lines: Line[];
+  /** The same for namesakes. */
+  nameOf(line: Line): string;
+  /** For each line once, in their order. */
+  read(line: Line): RowRead;
 }
 
 const NAME_FIELDS = ['name', 'firstName', 'lastName'] as const;
@@ -65,8 +74,7 @@ function isShifted({ written: cells, section: { places } }: Line, pricePlace = -
   return (cells.length > width ? /^\d{3}(\.\d+)?\D?$/ : /^000(\.\d+)?\D?$/).test(next);
 }
 
-/** Every row below the headings that holds anything. */
-export function readRows(layout: SheetToRead, destination: Destination, interview: Interview): RowRead[] {
+export function rowReader(layout: SheetToRead, destination: Destination, interview: Interview): RowReader {
   const { headings, positions } = layout;
   const verbatim = isOwnExport(Object.keys(positions));
   const filled = layout.lines.filter(({ cells }) => !cells.every(isNothing));
@@ -90,7 +98,7 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     const hasCount = COUNT_FIELDS.some((field) => /^[1-9]\d{0,2}(\D|$)/.test(textOf(row.cell(field))));
     if (hasCount) counted.add(textOf(row.cell('passName')));
   }
-  const readDay = dayReader([...dates], destination.timeZone, interview);
+  const readDay = dayReader([...dates], destination.offsets, interview);
   const reader: PassReader = {
     destination,
     interview,
@@ -105,7 +113,7 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     readPrice: amountReader('price'),
   };
 
-  return filled.map((line): RowRead => {
+  function readRow(line: Line): RowRead {
     const row = rowOf(line);
     const notices: Notice[] = [];
     const read: RowRead = {
@@ -137,5 +145,6 @@ export function readRows(layout: SheetToRead, destination: Destination, intervie
     read.pass = typeof pass === 'object' ? pass : null;
     read.outcome = isWaiting ? 'waiting' : pass === 'ended' ? 'leftOut' : 'read';
     return read;
-  });
+  }
+  return { lines: filled, nameOf: (line) => searchNameOf(readName(rowOf(line))), read: readRow };
 }

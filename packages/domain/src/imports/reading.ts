@@ -1,6 +1,7 @@
 // What a file is read into.
 import type { Day } from '../calendar';
 import type { Currency } from '../money';
+import type { OffsetTable } from '../offsetTable';
 import type { DayRange } from '../passes/status';
 import type { Reason } from '../refusal';
 import type { PassKind } from '../vocabulary';
@@ -18,7 +19,8 @@ export interface KnownPassType {
 /** What reading needs to know of the facility. It lists nothing that is archived. */
 export interface Destination {
   today: Day;
-  timeZone: string;
+  /** Its zone's, so that the reader need not load every zone's rules. */
+  offsets: OffsetTable;
   currency: Currency;
   /** Of phone numbers with no country code. */
   country: string;

@@ -3,7 +3,7 @@ import type { ClosedDays } from '@facility/domain/closures';
 import type { Absence } from '@facility/domain/payRules/timeline';
 import type { Currency } from '@facility/domain/money';
 import type { Approval, ClassColour, ClassKind, PassKind, Sport } from '@facility/domain/vocabulary';
-import type { OffsetTable } from '@facility/domain/zones';
+import type { OffsetTable } from '@facility/domain/offsetTable';
 import type { Generated } from 'kysely';
 import type { Flag, Json } from './columns';
 

@@ -2,14 +2,8 @@
 // so a 19:00 class stored under the old rules would read 20:00. It is moved by an hour, and stays at 19:00.
 import { DAY, MINUTE } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
-import {
-  dayAt,
-  instantShowing,
-  offsetAt,
-  offsetIn,
-  offsetTableOf,
-  spanOfMonth,
-} from '@facility/domain/zones';
+import { offsetIn } from '@facility/domain/offsetTable';
+import { dayAt, instantShowing, offsetAt, offsetTableOf, spanOfMonth } from '@facility/domain/zones';
 import type { Database, Tx } from '../../database/database';
 import { fromJson, toJson } from '../../database/tables/columns';
 import { lockFacility } from '../../records/facilities/facility';

@@ -1,10 +1,9 @@
 // A draft is a file that has been read, and that has changed nothing yet.
 import { HOUR } from '@facility/domain/calendar';
-import { matchPeople } from '@facility/domain/imports/matching';
 import { parsePhoneCountry } from '@facility/domain/contact';
 import { conflict, found } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
-import { dayAt } from '@facility/domain/zones';
+import { dayAt, offsetTableOf } from '@facility/domain/zones';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
@@ -35,7 +34,7 @@ import {
 import type { Import } from '../../records/imports/repository';
 import { addJob } from '../../records/jobs/repository';
 import { listLevels } from '../../records/loyalty/repository';
-import { listKnownMembers } from './knownRepository';
+import { Comparison } from './comparison';
 import { readInProcess } from './reading/readInProcess';
 import type { DraftChanges, Upload } from './schemas';
 
@@ -57,29 +56,6 @@ export interface Reading extends Pick<Import, 'counts' | 'batches'> {
   parts: Part[];
 }
 
-async function compareWithMembers(db: Db, facilityId: string, batches: Part[]) {
-  const counts = { newMembers: 0, newPasses: 0, knownMembers: 0, knownPasses: 0 };
-  const rows = { knownMemberRows: [] as number[], knownPassRows: [] as number[] };
-  const wanted = { passes: new Set<string>(), levels: new Set<string>() };
-  for (const { bytes } of batches) {
-    await nextTurn();
-    const people = unpackPart<'people'>(bytes);
-    const known = await listKnownMembers(db, { id: '', facilityId }, people);
-    for (const { person, memberId, newPasses } of matchPeople(people, known)) {
-      const held = person.passes.filter((pass) => !newPasses.includes(pass));
-      counts[memberId ? 'knownMembers' : 'newMembers'] += 1;
-      counts.newPasses += newPasses.length;
-      counts.knownPasses += held.length;
-      rows.knownPassRows.push(...held.map(({ row }) => row));
-      for (const { name } of newPasses) wanted.passes.add(name);
-      if (memberId) rows.knownMemberRows.push(...person.rows);
-      else if (person.level) wanted.levels.add(person.level);
-    }
-  }
-  const folded = (names: Set<string>): Set<string> => new Set([...names].map(foldForSearch));
-  return { counts, rows, passNames: folded(wanted.passes), levelNames: folded(wanted.levels) };
-}
-
 async function read(
   { database: { db }, clock }: Context,
   { id: facilityId, timeZone, currency }: Facility,
@@ -95,19 +71,29 @@ async function read(
   const country = parsePhoneCountry(settings.country);
   const destination = {
     today: dayAt(clock.now(), timeZone),
-    timeZone,
+    offsets: offsetTableOf(timeZone),
     currency,
     country,
     passTypes,
     classTypes,
   };
-  const { columns, headings, questions, ...file } = await readInProcess({ gzipped, destination, settings });
-  const batches = file.parts.filter(({ list }) => list === 'people');
-  const { counts, rows, passNames, levelNames } = await compareWithMembers(db, facilityId, batches);
+  const parts: Part[] = [];
+  const comparison = new Comparison(db, facilityId);
+  async function take(part: Part): Promise<void> {
+    parts.push(part);
+    if (part.list !== 'people') return;
+    await nextTurn();
+    await comparison.add(unpackPart<'people'>(part.bytes));
+  }
+  const { columns, headings, questions, ...file } = await readInProcess(
+    { gzipped, destination, settings },
+    take,
+  );
+  const { counts, rows, passNames, levelNames } = comparison;
   for (const { name } of inUse(await listLevels(db, facilityId))) levelNames.delete(foldForSearch(name));
   return {
     counts: toJson({ ...counts, ...file.counts }),
-    batches: batches.length,
+    batches: parts.filter(({ list }) => list === 'people').length,
     parts: [
       packPart('preview', 0, { settings, columns, headings, questions, ...rows }),
       packPart('terms', 0, {
@@ -116,7 +102,7 @@ async function read(
         knownPassTypes: passTypes.map(({ id, name }) => ({ id, name })),
         newLevels: file.levels.filter((name) => levelNames.has(foldForSearch(name))),
       }),
-      ...file.parts,
+      ...parts,
     ],
   };
 }

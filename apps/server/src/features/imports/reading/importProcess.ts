@@ -1,20 +1,25 @@
-// Reads one uploaded file from standard input, and writes what it would import, or why it is refused.
+// Is sent one uploaded file. It sends back the parts of its plan as they are made, and then the rest, or why it is refused.
 import { Refusal } from '@facility/domain/refusal';
 import type { Reason } from '@facility/domain/refusal';
-import { buffer } from 'node:stream/consumers';
-import { deserialize, serialize } from 'node:v8';
+import { once } from 'node:events';
 import { endAboveMegabytes } from '../../../memoryCap.js';
+import type { Part } from '../../../records/imports/parts';
 import { readFile } from './readFile';
 import type { FileRead, FileToRead } from './readFile';
 
-export type ProcessAnswer = FileRead | { refused: Reason };
+export type ReaderMessage = { part: Part } | { read: FileRead } | { refused: Reason };
+
+const send = (message: ReaderMessage): Promise<void> =>
+  new Promise((resolve, reject) =>
+    process.send?.(message, (error: Error | null) => (error ? reject(error) : resolve())),
+  );
 
 endAboveMegabytes(Number(process.argv[2]));
 
-const answer: ProcessAnswer = await readFile(deserialize(await buffer(process.stdin)) as FileToRead).catch(
-  (error: unknown) => {
-    if (error instanceof Refusal) return { refused: error.reason };
-    throw error;
-  },
-);
-process.stdout.write(serialize(answer));
+const [file] = (await once(process, 'message')) as [FileToRead];
+try {
+  await send({ read: await readFile(file, (part) => send({ part })) });
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  await send({ refused: error.reason });
+}

@@ -3,7 +3,6 @@ import { Interview } from '@facility/domain/imports/interview';
 import { planImport } from '@facility/domain/imports/plan';
 import type { Destination, NewPassType, Person, RowRead } from '@facility/domain/imports/reading';
 import { gunzipSync } from 'node:zlib';
-import { inBatches } from '../../../database/expressions';
 import type { ImportCounts } from '../../../database/tables/imports';
 import { packPart, packPeople } from '../../../records/imports/parts';
 import type { ImportSettings, Part, PartContents, ShownRow } from '../../../records/imports/parts';
@@ -19,66 +18,65 @@ export interface FileRead extends Pick<PartContents['preview'], 'columns' | 'hea
   counts: Pick<ImportCounts, 'leftOut' | 'problems' | 'toCheck'>;
   passTypes: NewPassType[];
   levels: string[];
-  parts: Part[];
 }
 
 const ROWS_A_PAGE = 50;
 /** How much one transaction takes on. A person counts as one, and so does each of their passes. */
 const BATCH_WEIGHT = 200;
 
-function inWeighedBatches(people: Person[]): Person[][] {
-  const batches: Person[][] = [];
-  let weight = Infinity;
-  for (const person of people) {
-    if (weight >= BATCH_WEIGHT) {
-      batches.push([]);
-      weight = 0;
-    }
-    batches.at(-1)?.push(person);
-    weight += 1 + person.passes.length;
+/** Collects a list's items, and hands on a part whenever they weigh `full`. */
+function packer<Item>(full: number, handOn: (position: number, items: Item[]) => void) {
+  let [items, weight, position] = [[] as Item[], 0, 0];
+  function flush(): void {
+    if (items.length > 0) handOn(position++, items);
+    [items, weight] = [[], 0];
   }
-  return batches;
+  function add(item: Item, itsWeight = 1): void {
+    items.push(item);
+    weight += itsWeight;
+    if (weight >= full) flush();
+  }
+  return { add, flush };
 }
 
 const needsALook = ({ outcome, notices }: RowRead): boolean =>
   outcome === 'problem' || outcome === 'passedOver' || notices.length > 0;
 
-export async function readFile({ gzipped, destination, settings }: FileToRead): Promise<FileRead> {
+export async function readFile(
+  { gzipped, destination, settings }: FileToRead,
+  send: (part: Part) => Promise<void>,
+): Promise<FileRead> {
   const interview = new Interview(settings.answers);
   const tables = await readTables(gunzipSync(gzipped), interview);
-  const { lines, headings, columns, rows, people, passTypes, levels } = planImport(
-    tables,
-    destination,
-    interview,
-    settings.columns,
+  const { headings, columns, findings } = planImport(tables, destination, interview, settings.columns);
+
+  const ready: Part[] = [];
+  const sendReady = (): Promise<unknown> => Promise.all(ready.splice(0).map(send));
+  const people = packer<Person>(BATCH_WEIGHT, (position, batch) => ready.push(packPeople(position, batch)));
+  const rows = packer<ShownRow>(ROWS_A_PAGE, (position, page) =>
+    ready.push(packPart('rows', position, page)),
   );
-  const unread = new Set(
-    rows.filter(({ person, outcome }) => !person || outcome === 'problem').map(({ row }) => row),
-  );
-  const cellsByRow = new Map(
-    lines.filter(({ number }) => unread.has(number)).map(({ number, cells }) => [number, cells]),
-  );
-  const withCells = (read: RowRead): ShownRow =>
-    unread.has(read.row) ? { cells: cellsByRow.get(read.row)?.map(textOf), ...read } : read;
-  const toCheck = rows.filter(needsALook);
-  const countOf = (wanted: RowRead['outcome']): number =>
-    rows.filter(({ outcome }) => outcome === wanted).length;
-  return {
-    columns,
-    headings: headings.map(textOf),
-    questions: interview.questions,
-    counts: { leftOut: countOf('leftOut'), problems: countOf('problem'), toCheck: toCheck.length },
-    passTypes,
-    levels,
-    parts: [
-      ...inBatches(rows, ROWS_A_PAGE).map((page, position) =>
-        packPart('rows', position, page.map(withCells)),
-      ),
-      ...inBatches(toCheck, ROWS_A_PAGE).map((page, position) => {
-        const contacts = page.flatMap(({ person }) => person?.contacts ?? []);
-        return packPart('toCheck', position, page.map(withCells), contacts);
-      }),
-      ...inWeighedBatches(people).map((batch, position) => packPeople(position, batch)),
-    ],
-  };
+  const toCheck = packer<ShownRow>(ROWS_A_PAGE, (position, page) => {
+    const contacts = page.flatMap(({ person }) => person?.contacts ?? []);
+    ready.push(packPart('toCheck', position, page, contacts));
+  });
+  const counts = { leftOut: 0, problems: 0, toCheck: 0 };
+  let catalog: Pick<FileRead, 'passTypes' | 'levels'> = { passTypes: [], levels: [] };
+  for (const finding of findings) {
+    if (finding.kind === 'person') people.add(finding.person, 1 + finding.person.passes.length);
+    else if (finding.kind === 'catalog') catalog = { passTypes: finding.passTypes, levels: finding.levels };
+    else {
+      const { row, cells } = finding;
+      const shown = row.person && row.outcome !== 'problem' ? row : { cells: cells.map(textOf), ...row };
+      rows.add(shown);
+      if (needsALook(row)) toCheck.add(shown);
+      counts.toCheck += Number(needsALook(row));
+      counts.leftOut += Number(row.outcome === 'leftOut');
+      counts.problems += Number(row.outcome === 'problem');
+    }
+    if (ready.length > 0) await sendReady();
+  }
+  for (const list of [people, rows, toCheck]) list.flush();
+  await sendReady();
+  return { columns, headings: headings.map(textOf), questions: interview.questions, counts, ...catalog };
 }
