@@ -62,6 +62,8 @@ export interface MemberTables {
     contact: string;
     /** `contact` through `localDigitsOf`. */
     localDigits: string | null;
+    /** A phone number other than the member's `phone`. Triggers keep it. */
+    isOtherNumber: Generated<Flag>;
     /**
      * Whoever has verified this sees the record. It differs from `contact` once an account that sees the record,
      * but whose own it is not, has changed that contact: staff are not to learn of it.

@@ -40,7 +40,7 @@ async function readPage(
 }
 
 export async function findMembers(
-  { database: { db }, clock }: Context,
+  { database, clock }: Context,
   { facility }: StaffActor,
   query: MemberQuery,
 ): Promise<Page<MemberRow> & { total: number }> {
@@ -49,8 +49,9 @@ export async function findMembers(
   if (query.levelId) conditions.push(hasLevel(query.levelId));
   if (query.status) conditions.push(matchesFilter(query.status, facility, now));
   const sorting = sortingBy(query.sort, query.order, facility, now);
-  const { items, nextCursor } = await readPage(db, conditions, sorting, query);
+  const { items, nextCursor } = await database.snapshot((db) => readPage(db, conditions, sorting, query));
 
+  const { db } = database;
   const levels = await listLevels(db, facility.id);
   const ids = items.map((member) => member.id);
   const statuses = await readStatuses(db, facility, ids, now);

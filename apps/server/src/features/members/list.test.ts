@@ -79,11 +79,18 @@ test('every filter, total and order agrees with the members’ own pages, whatev
   };
   for (const [sort, keyOf] of Object.entries(keys)) {
     for (const order of ['asc', 'desc']) {
-      const { items } = await everyPage(owner, `${path}/members?limit=7&sort=${sort}&order=${order}`);
+      const address = `${path}/members?sort=${sort}&order=${order}`;
+      const { items } = await everyPage(owner, `${address}&limit=7`);
       const known = items.map(keyOf).filter(Boolean).sort();
       if (order === 'desc') known.reverse();
       expect(idsOf(items).sort()).toEqual(ids.toSorted());
       expect(items.slice(0, known.length).map(keyOf), `${sort} ${order}`).toEqual(known);
+      // Short pages are found from a sample, and one that holds everyone is not.
+      for (const filter of ['search=', 'search=bo', 'status=active']) {
+        const whole = await owner.get(`${address}&${filter}&limit=200`);
+        const paged = await everyPage(owner, `${address}&${filter}&limit=2`);
+        expect(idsOf(paged.items), `${sort} ${order} ${filter}`).toEqual(idsOf(whole.items));
+      }
     }
   }
 }, 60_000);

@@ -1,5 +1,6 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { MemberSort, SortOrder } from '@facility/domain/passes/memberStatus';
+import { dayAt } from '@facility/domain/zones';
 import { expressionBuilder, sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
@@ -12,21 +13,86 @@ const eb = expressionBuilder<Tables, 'members'>();
 
 type SortKey = string | number;
 
+/** A day that members are sorted by, before their name. */
+interface SortDay {
+  facilityId: string;
+  key: RawBuilder<SortKey>;
+  /** Those who have no such day get a key that is not between these, and so come last either way round. */
+  lowest: SortKey;
+  highest: SortKey;
+  /** Has an index, and is the key of most members. */
+  column: 'heldUntil' | 'joinedAt';
+  /** From that index, at least the members whose key is within these. */
+  mayBeWithin(low: SortKey, high: SortKey): RawBuilder<SqlBool>;
+}
+
 export interface Sorting {
-  /** Comes before the name. */
-  key?: RawBuilder<SortKey>;
+  day?: SortDay;
   order: SortOrder;
 }
 
-/** Those who have no such day come last, either way round. */
 export function sortingBy(sort: MemberSort, order: SortOrder, facility: Place, now: Instant): Sorting {
   const isUp = order === 'asc';
-  const keys = {
-    name: undefined,
-    lastDay: sql<string>`coalesce(${lastDayAt(facility, now)}, ${sql.lit(isUp ? 'none' : '')})`,
-    joined: sql<number>`coalesce(members."joinedAt", ${sql.lit(isUp ? Number.MAX_SAFE_INTEGER : 0)})`,
+  const days: Partial<Record<MemberSort, SortDay>> = {
+    lastDay: {
+      facilityId: facility.id,
+      key: sql`coalesce(${lastDayAt(facility, now)}, ${sql.lit(isUp ? 'none' : '')})`,
+      lowest: dayAt(now, facility.timeZone),
+      highest: '9999-12-31',
+      column: 'heldUntil',
+      mayBeWithin: (low, high) => sql`"heldUntil" >= ${low} and coalesce("usableUntil", '') <= ${high}`,
+    },
+    joined: {
+      facilityId: facility.id,
+      key: sql`coalesce(members."joinedAt", ${sql.lit(isUp ? Number.MAX_SAFE_INTEGER : 0)})`,
+      lowest: isUp ? Number.MIN_SAFE_INTEGER : 0,
+      highest: Number.MAX_SAFE_INTEGER,
+      column: 'joinedAt',
+      mayBeWithin: (low, high) => sql`"joinedAt" >= ${low} and "joinedAt" <= ${high}`,
+    },
   };
-  return { key: keys[sort], order };
+  return { day: days[sort], order };
+}
+
+interface Part {
+  /** The sort's key if it has one, a name and an id. */
+  after?: SortKey[];
+  limit: number;
+}
+
+const SAMPLED_PAGES = 4;
+
+/**
+ * Saves sorting every member. If the next few in the day's index hold a page of matches, the last of them ending on
+ * 3 March, then nobody on the real page ends after 3 March. Where they hold less, nothing is ruled out.
+ */
+async function narrowToPage(
+  db: Db,
+  conditions: Expression<SqlBool>[],
+  { day, order }: Required<Sorting>,
+  { after: [start] = [], limit }: Part,
+): Promise<Expression<SqlBool>[]> {
+  const isUp = order === 'asc';
+  const [low, high] = isUp ? [start ?? day.lowest, day.highest] : [day.lowest, start ?? day.highest];
+  const isWithin = (value: Expression<unknown>): RawBuilder<SqlBool> =>
+    sql`${value} > ${low} and ${value} < ${high}`;
+  const sample = db
+    .selectFrom('members')
+    .selectAll()
+    .where('facilityId', '=', day.facilityId)
+    .where(isWithin(sql.ref(day.column)))
+    .orderBy(day.column, order)
+    .limit(SAMPLED_PAGES * limit);
+  const last = await db
+    .selectFrom(sample.as('members'))
+    .select(day.key.as('key'))
+    .where(eb.and([...conditions, isWithin(day.key)]))
+    .orderBy('key', order)
+    .limit(1)
+    .offset(limit - 1)
+    .executeTakeFirst();
+  if (!last) return [];
+  return [isUp ? day.mayBeWithin(low, last.key) : day.mayBeWithin(last.key, high)];
 }
 
 export interface ListedMember extends Pick<
@@ -36,27 +102,28 @@ export interface ListedMember extends Pick<
   sortKey?: SortKey;
 }
 
-/** From just after a position: the sort's key if it has one, a name and an id. */
-export function listMembers(
+/** With a day to sort by, `db` must be a snapshot. */
+export async function listMembers(
   db: Db,
   conditions: Expression<SqlBool>[],
-  { key, order }: Sorting,
-  { after, limit }: { after?: SortKey[]; limit: number },
+  { day, order }: Sorting,
+  { after, limit }: Part,
 ): Promise<ListedMember[]> {
-  const keys = [...(key ? [key] : []), sql.ref('searchName'), sql.ref('id')];
+  const keys = [...(day ? [day.key] : []), sql.ref('searchName'), sql.ref('id')];
   const sorted = keys.reduce((query, one) => query.orderBy(one, order), db.selectFrom('members'));
   const beyond = order === 'asc' ? sql`>` : sql`<`;
+  const narrowing = day ? await narrowToPage(db, conditions, { day, order }, { after, limit }) : [];
   // The page is found in the index alone. Asked for other columns too, PostgreSQL reads every row that it passes.
   const page = sorted
     .select('id')
-    .where(eb.and(conditions))
+    .where(eb.and([...narrowing, ...conditions]))
     .$if(after !== undefined, (query) =>
       query.where(sql<SqlBool>`(${sql.join(keys)}) ${beyond} (${sql.join(after ?? [])})`),
     )
     .limit(limit);
   return sorted
     .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId', 'joinedAt'])
-    .select(key ? [key.as('sortKey')] : [])
+    .select(day ? [day.key.as('sortKey')] : [])
     .where('id', 'in', page)
     .execute();
 }

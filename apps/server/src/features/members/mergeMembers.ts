@@ -1,7 +1,6 @@
 // One person is one member of a facility, or per-member pay would count them twice.
 import type { Instant } from '@facility/domain/calendar';
-import { isLocked } from '@facility/domain/openMonth';
-import { dayAt } from '@facility/domain/zones';
+import { spanOfMonth } from '@facility/domain/zones';
 import type { Tx } from '../../database/database';
 import { personKey, takeLocks } from '../../database/locks';
 import type { RowChanges } from '../../database/tables';
@@ -55,8 +54,10 @@ const EMPTIED = {
 /** Of several seats in one session of an open month, the one that was attended stays, or else the first. */
 async function cancelSecondSeats(tx: Tx, records: Member[], { facility, userId, now }: Merge): Promise<void> {
   const memberIds = records.map(({ id }) => id);
-  const seats = (await listSeats(tx, memberIds))
-    .filter(({ startsAt }) => !isLocked(facility, dayAt(startsAt, facility.timeZone)))
+  const { lockedThrough, timeZone } = facility;
+  const openSince = lockedThrough ? spanOfMonth(lockedThrough, timeZone).endsAt : Number.MIN_SAFE_INTEGER;
+  const seats = (await listSeats(tx, memberIds, openSince))
+    .filter(({ startsAt }) => startsAt >= openSince)
     .sort(
       (a, b) => Number(b.status === 'attended') - Number(a.status === 'attended') || (a.id < b.id ? -1 : 1),
     );
@@ -118,7 +119,7 @@ export async function mergeMembers(tx: Tx, keptId: string, otherId: string, merg
   for (const move of [movePayments, moveBenefits, movePasses, moveBookings, moveWaiters, moveEarlierMerges])
     await move(tx, otherId, keptId);
   await deriveFromPasses(tx, merge.facility, keptId);
-  await moveMessages(tx, other, keptId);
+  await moveMessages(tx, otherId, keptId);
   await mergeContacts(tx, kept, other);
   await updateMember(tx, otherId, { ...EMPTIED, mergedInto: keptId });
   await updateMember(tx, keptId, details);

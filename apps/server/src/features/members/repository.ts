@@ -16,20 +16,18 @@ export function matchesSearch(
   facilityId: string,
   { words, localDigits = '', international = [], email }: MemberSearch,
 ): Expression<SqlBool> {
-  const typed = [
+  const numbers = [
     ...(localDigits.length >= 4 ? [contains('memberContacts.localDigits', localDigits)] : []),
-    ...international
-      .filter((start) => start.length > 4)
-      .map((start) => eb.and([contains('contact', start), eb.not(contains('contact', '@'))])),
-    ...(email ? [contains('contact', email)] : []),
+    ...international.filter((start) => start.length > 4).map((start) => contains('contact', start)),
   ];
-  const holders = sql<SqlBool>`members.id in (
-    select "memberId" from "memberContacts" where "facilityId" = ${facilityId} and ${eb.or(typed)})`;
+  const hasContact = (matching: Expression<SqlBool>): Expression<SqlBool> =>
+    sql`members.id in (select "memberId" from "memberContacts" where "facilityId" = ${facilityId} and ${matching})`;
   return eb.or([
     eb.and(words.map((word) => contains('members.searchName', word))),
     ...(localDigits ? [contains('members.localDigits', localDigits)] : []),
     ...international.map((start) => contains('members.phone', start)),
-    ...(typed.length > 0 ? [holders] : []),
+    ...(numbers.length > 0 ? [hasContact(sql`"isOtherNumber" = 1 and ${eb.or(numbers)}`)] : []),
+    ...(email ? [hasContact(contains('contact', email))] : []),
   ]);
 }
 

@@ -61,10 +61,17 @@ it('finds those, and only those, whose number holds the typed digits', async () 
   await expectRunsFound(async (search) => (await names(search)).filter((name) => name !== 'Minji'));
 });
 
-it('finds a contact that is not the kiosk number by its first digits', async () => {
+it('finds a contact that is not the kiosk number by its first digits, whichever of them changed last', async () => {
   const { owner, path } = await deskForTest();
+  const names = namesAt(owner, path);
   await owner.post(`${path}/members`, { name: 'Two', contact: '+447911123456', phone: '+14155552671' });
-  expect(await namesAt(owner, path)('0791')).toEqual(['Two']);
+  expect(await names('0791')).toEqual(['Two']);
+
+  const { id } = await owner.post(`${path}/members`, { name: 'Three', contact: '+390236618300' });
+  await owner.patch(`${path}/members/${id}`, { phone: '+14155552671' });
+  expect([await names('0236'), await names('+3902')]).toEqual([['Three'], ['Three']]);
+  await owner.patch(`${path}/members/${id}`, { contact: '+821020057319' });
+  expect([await names('0236'), await names('0102005')]).toEqual([[], ['Three']]);
 });
 
 it('searches what format 1 stored in the same way', async () => {

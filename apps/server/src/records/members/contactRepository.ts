@@ -1,4 +1,5 @@
 import { localDigitsOf } from '@facility/domain/contact';
+import { sql } from 'kysely';
 import type { Db, Tx } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { findDeparture, notLeftBy } from './departureRepository';
@@ -65,11 +66,12 @@ export function listMembersReachedAt(db: Db, facilityId: string, contact: string
     .where('contact', '=', contact)
     .unionAll(
       db
-        .selectFrom(accounts.as('accounts'))
-        .innerJoin('members', 'members.userId', 'accounts.userId')
-        .select('members.id')
-        .where('members.facilityId', '=', facilityId)
-        .where('members.listed', '=', 1),
+        .selectFrom('members')
+        .select('id')
+        .where('userId', 'in', accounts)
+        // As an expression, so that SQLite starts from the accounts and not from all of the facility's members.
+        .where(sql`"facilityId" || ''`, '=', facilityId)
+        .where('listed', '=', 1),
     );
   return db.selectFrom('members').selectAll().where('id', 'in', reached).orderBy('id').execute();
 }

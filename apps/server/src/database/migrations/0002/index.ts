@@ -12,6 +12,7 @@ import { jobs } from './jobs';
 import { joining } from './joining';
 import { locales } from './locales';
 import { lockedVersions } from './lockedVersions';
+import { memberLookups } from './memberLookups';
 import { memberNotes } from './memberNotes';
 import { memberStatus } from './memberStatus';
 import { messages } from './messages';
@@ -66,4 +67,5 @@ export const format2: Step[] = [
   ...payPages,
   ...cancelledReviews,
   ...locales,
+  ...memberLookups,
 ];
