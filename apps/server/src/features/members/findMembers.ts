@@ -11,7 +11,7 @@ import { readCursor, toPage } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
 import { listLevels } from '../../records/loyalty/repository';
 import { countMembers, matchesFilter, readStatuses, visibleAt } from '../../records/members/groupRepository';
-import { listMembers, sortingBy } from './listRepository';
+import { isBeyond, listMembers, sortingBy } from './listRepository';
 import type { ListedMember, Sorting } from './listRepository';
 import { hasLevel, listCurrentPasses, matchesSearch } from './repository';
 import type { MemberName, MemberQuery, MemberRow, SearchQuery } from './schemas';
@@ -39,6 +39,22 @@ async function readPage(
   );
 }
 
+async function countAll(
+  db: Db,
+  conditions: Expression<SqlBool>[],
+  { day, order }: Sorting,
+  { items, nextCursor }: Page<ListedMember>,
+  isFirstPage: boolean,
+): Promise<number> {
+  if (isFirstPage && !nextCursor) return items.length;
+  const last = items.at(-1);
+  if (!isFirstPage || day || !last) return countMembers(db, conditions);
+  // A search may have read most names to fill its page, and need not read those again.
+  return (
+    items.length + (await countMembers(db, [...conditions, isBeyond([last.searchName, last.id], order)]))
+  );
+}
+
 export async function findMembers(
   { database, clock }: Context,
   { facility }: StaffActor,
@@ -49,7 +65,10 @@ export async function findMembers(
   if (query.levelId) conditions.push(hasLevel(query.levelId));
   if (query.status) conditions.push(matchesFilter(query.status, facility, now));
   const sorting = sortingBy(query.sort, query.order, facility, now);
-  const { items, nextCursor } = await database.snapshot((db) => readPage(db, conditions, sorting, query));
+  const { items, nextCursor, total } = await database.snapshot(async (db) => {
+    const page = await readPage(db, conditions, sorting, query);
+    return { ...page, total: await countAll(db, conditions, sorting, page, !query.cursor) };
+  });
 
   const { db } = database;
   const levels = await listLevels(db, facility.id);
@@ -58,7 +77,7 @@ export async function findMembers(
   const current = await listCurrentPasses(db, facility, ids, now);
   return {
     nextCursor,
-    total: query.cursor || nextCursor ? await countMembers(db, conditions) : items.length,
+    total,
     items: items.map((member) => ({
       ...member,
       phoneText: member.phone,

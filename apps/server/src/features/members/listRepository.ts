@@ -22,6 +22,8 @@ interface SortDay {
   highest: SortKey;
   /** Has an index, and is the key of most members. */
   column: 'heldUntil' | 'joinedAt';
+  /** The key of those who have such a day, if it is just a column, whose index then gives the order. */
+  plainKey?: RawBuilder<SortKey>;
   /** From that index, at least the members whose key is within these. */
   mayBeWithin(low: SortKey, high: SortKey): RawBuilder<SqlBool>;
 }
@@ -48,6 +50,7 @@ export function sortingBy(sort: MemberSort, order: SortOrder, facility: Place, n
       lowest: isUp ? Number.MIN_SAFE_INTEGER : 0,
       highest: Number.MAX_SAFE_INTEGER,
       column: 'joinedAt',
+      plainKey: sql.ref('joinedAt'),
       mayBeWithin: (low, high) => sql`"joinedAt" >= ${low} and "joinedAt" <= ${high}`,
     },
   };
@@ -95,6 +98,19 @@ async function narrowToPage(
   return [isUp ? day.mayBeWithin(low, last.key) : day.mayBeWithin(last.key, high)];
 }
 
+const keysAfter = (key?: RawBuilder<SortKey>): RawBuilder<unknown>[] => [
+  ...(key ? [key] : []),
+  sql.ref('searchName'),
+  sql.ref('id'),
+];
+
+export const isBeyond = (
+  position: SortKey[],
+  order: SortOrder,
+  key?: RawBuilder<SortKey>,
+): RawBuilder<SqlBool> =>
+  sql`(${sql.join(keysAfter(key))}) ${order === 'asc' ? sql`>` : sql`<`} (${sql.join(position)})`;
+
 export interface ListedMember extends Pick<
   Member,
   'id' | 'name' | 'searchName' | 'phone' | 'phoneLast4' | 'levelId' | 'joinedAt'
@@ -109,21 +125,18 @@ export async function listMembers(
   { day, order }: Sorting,
   { after, limit }: Part,
 ): Promise<ListedMember[]> {
-  const keys = [...(day ? [day.key] : []), sql.ref('searchName'), sql.ref('id')];
-  const sorted = keys.reduce((query, one) => query.orderBy(one, order), db.selectFrom('members'));
-  const beyond = order === 'asc' ? sql`>` : sql`<`;
   const narrowing = day ? await narrowToPage(db, conditions, { day, order }, { after, limit }) : [];
+  const key = (narrowing.length > 0 && day?.plainKey) || day?.key;
+  const keys = keysAfter(key);
+  const sorted = keys.reduce((query, one) => query.orderBy(one, order), db.selectFrom('members'));
   // The page is found in the index alone. Asked for other columns too, PostgreSQL reads every row that it passes.
   const page = sorted
     .select('id')
-    .where(eb.and([...narrowing, ...conditions]))
-    .$if(after !== undefined, (query) =>
-      query.where(sql<SqlBool>`(${sql.join(keys)}) ${beyond} (${sql.join(after ?? [])})`),
-    )
+    .where(eb.and([...narrowing, ...conditions, ...(after ? [isBeyond(after, order, key)] : [])]))
     .limit(limit);
   return sorted
     .select(['id', 'name', 'searchName', 'phone', 'phoneLast4', 'levelId', 'joinedAt'])
-    .select(day ? [day.key.as('sortKey')] : [])
+    .select(key ? [key.as('sortKey')] : [])
     .where('id', 'in', page)
     .execute();
 }

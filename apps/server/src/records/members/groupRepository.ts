@@ -75,7 +75,8 @@ function statusConditions(facility: Place, now: Instant): Record<MemberStatus, C
   const lastDay = lastDayAt(facility, now);
   // CASE fixes the order, so that only the few members with a frozen pass have their passes read.
   return {
-    active: sql`(case when ${hasFrozen} then ${hasUnfrozen} else ${lastDay} is not null end)`,
+    active: sql`(case when ${hasFrozen} then ${hasUnfrozen}
+      when members."usableUntil" >= ${today} then true else ${lastDay} is not null end)`,
     frozen: sql`(case when ${hasFrozen} then not ${hasUnfrozen} else false end)`,
     expired: sql`(members."heldUntil" is not null and ${lastDay} is null)`,
     noPass: sql`(members."heldUntil" is null)`,

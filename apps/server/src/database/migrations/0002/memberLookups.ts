@@ -31,6 +31,8 @@ export const memberLookups: Step[] = [
   `create index other_numbers on "memberContacts" ("facilityId", "isOtherNumber", contact, "localDigits", "memberId")
     where "isOtherNumber" = 1`,
 
-  'create index members_by_last_day on members ("facilityId", "heldUntil", "usableUntil")',
+  'create index members_by_last_day on members ("facilityId", "heldUntil", "usableUntil", listed, "deletedAt", id)',
+  'drop index members_by_joining',
+  'create index members_by_joining on members ("facilityId", "joinedAt", "searchName", id)',
   'create index reviews_by_member on reviews ("memberId")',
 ];
