@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { formatOne } from '../../../testing/formatOne';
 
-test('the upgrade takes a cancelled session’s reviews out of the rating', async () => {
+test('the upgrade takes out of the rating only a review that was written before a cancelled class began', async () => {
   const { add, member, facilityId, upgrade } = await formatOne();
   const made = { facilityId, createdAt: 0 };
   const memberId = await member('Mina');
@@ -29,16 +29,17 @@ test('the upgrade takes a cancelled session’s reviews out of the rating', asyn
     value: 0,
     visitValue: 0,
   });
-  for (const [stars, cancelledAt, status] of [
-    [5, 1, 'cancelled'],
-    [2, null, 'attended'],
+  for (const [stars, cancelledAt, status, createdAt] of [
+    [5, 1, 'cancelled', 0],
+    [2, null, 'attended', 0],
+    [1, 9000, 'cancelled', 8000],
   ]) {
     const times = { startsAt: stars * 1000, endsAt: stars * 1000 + 500 };
     const sessionId = await add('sessions', { ...made, ...times, classTypeId, capacity: 5, cancelledAt });
     const bookingId = await add('bookings', { ...made, ...times, sessionId, memberId, membershipId, status });
-    await add('reviews', { ...made, bookingId, memberId, stars, body: '' });
+    await add('reviews', { ...made, bookingId, memberId, stars, body: '', createdAt });
   }
 
   const studio = await upgrade();
-  expect((await studio.nobody.get(`/facilities/${facilityId}`)).rating).toEqual({ average: 2, count: 1 });
+  expect((await studio.nobody.get(`/facilities/${facilityId}`)).rating).toEqual({ average: 1.5, count: 2 });
 });
