@@ -9,7 +9,7 @@ import { DESK_METHODS } from '@facility/domain/vocabulary';
 import { hasPossibleEnd } from '@facility/domain/slots';
 import { z } from 'zod';
 
-/** The message of a check. Zod takes only text there, so the reason travels as JSON, and `validate` reads it back. */
+/** The message of a check. Zod takes only text there, so the reason travels as JSON, and `validatorOf` reads it back. */
 export const because = (reason: Reason): string => JSON.stringify(reason);
 
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;

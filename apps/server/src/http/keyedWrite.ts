@@ -5,7 +5,7 @@ import type { UserActor } from '../records/accounts/tokens';
 import { countOnce } from '../records/repeats/countOnce';
 import { idempotencyKey } from './fields';
 import type { Route, RouteRequest } from './route';
-import { validate } from './validation';
+import { validatorOf } from './validation';
 
 const HEADER = 'Idempotency-Key';
 
@@ -20,16 +20,16 @@ export const keyHeader = z.object({
 export const takesKey = ({ method, access, onlyReads }: Route): boolean =>
   method !== 'GET' && access !== 'public' && !onlyReads;
 
-const givenKey = z.object({ idempotencyKey: idempotencyKey.optional() });
+const checkKey = validatorOf(z.object({ idempotencyKey: idempotencyKey.optional() }));
 
 /** Call it before validation, which drops a body's key where the route does not declare one. */
 export function readKey(route: Route, { headers, body }: FastifyRequest): string | undefined {
   // The IETF's draft puts the header's value in quotes.
-  const inHeader = headers[HEADER.toLowerCase()]?.toString().replace(/^"(.*)"$/, '$1');
+  const inHeader = headers['idempotency-key']?.toString().replace(/^"|"$/g, '');
   const inBody = (body as { idempotencyKey?: unknown } | null | undefined)?.idempotencyKey;
-  const checked = validate(givenKey, { idempotencyKey: inBody ?? inHeader });
+  const checked = checkKey({ idempotencyKey: inBody ?? inHeader });
   if ('error' in checked) throw checked.error;
-  const key = (checked.value as z.infer<typeof givenKey>).idempotencyKey;
+  const key = checked.value.idempotencyKey;
   if (!key && route.body instanceof z.ZodObject && 'idempotencyKey' in route.body.shape) {
     throw invalid('invalidInput.noKey', 'idempotencyKey');
   }

@@ -1,6 +1,7 @@
 import { invalid } from '@facility/domain/refusal';
 import type { Reason, Refusal } from '@facility/domain/refusal';
 import type { z } from 'zod';
+import { compiledOnUse } from './compiled';
 import { because } from './fields';
 
 function reasonFor(issue: z.core.$ZodRawIssue): Reason {
@@ -27,13 +28,16 @@ function reasonFor(issue: z.core.$ZodRawIssue): Reason {
 }
 
 /** Checks one part of a request, and names the first field at fault. */
-export function validate(schema: z.ZodType, input: unknown): { value: unknown } | { error: Refusal } {
-  // Zod is several times slower with options, and only a refusal needs them.
-  const plain = schema.safeParse(input);
-  const result = plain.success
-    ? plain
-    : schema.safeParse(input, { error: (issue) => because(reasonFor(issue)) });
-  if (result.success) return { value: result.data };
-  const [{ message, path }] = result.error.issues as [z.core.$ZodIssue];
-  return { error: invalid(JSON.parse(message) as Reason, path.join('.') || undefined) };
+export function validatorOf<T>(schema: z.ZodType<T>): (input: unknown) => { value: T } | { error: Refusal } {
+  const compiled = compiledOnUse(schema);
+  return (input) => {
+    // Zod is several times slower with options, and only a refusal needs them.
+    const plain = compiled().safeParse(input);
+    const result = plain.success
+      ? plain
+      : schema.safeParse(input, { error: (issue) => because(reasonFor(issue)) });
+    if (result.success) return { value: result.data };
+    const [{ message, path }] = result.error.issues as [z.core.$ZodIssue];
+    return { error: invalid(JSON.parse(message) as Reason, path.join('.') || undefined) };
+  };
 }
