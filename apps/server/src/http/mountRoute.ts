@@ -67,6 +67,7 @@ function mountRoute(app: FastifyInstance, context: Context, route: Route): void 
     method: route.method,
     url: route.path,
     bodyLimit: route.bodyLimit,
+    config: { answersJson: route.response !== 'file' },
     // Fastify would write the whole file to answer a HEAD.
     exposeHeadRoute: route.response !== 'file',
     schema: {

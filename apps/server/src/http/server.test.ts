@@ -77,3 +77,15 @@ test('/ and every screen address open the web app, under security headers', asyn
   expect(await nobody.try.get('/missing.js')).toMatchObject({ status: 404, body: ERROR_SHAPE });
   expect((await nobody.get('/openapi.json')).paths).toHaveProperty(['/auth/otp/verify', 'post']);
 });
+
+test('JSON is sent with a policy that lets it load nothing, and a page with all of its own', async () => {
+  const { owner, path } = await (await studioForTest()).facility();
+  for (const url of ['/me', `${path}/members/not-an-id`]) {
+    expect((await owner.try.get(url)).headers).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'cross-origin-resource-policy': 'same-origin',
+      'x-content-type-options': 'nosniff',
+    });
+  }
+  expect((await owner.try.get('/privacy')).headers).toMatchObject({ 'x-frame-options': 'SAMEORIGIN' });
+});

@@ -14,7 +14,7 @@ import { refuseRemote } from './localOnly';
 import { mountRoutes } from './mountRoute';
 import { servePrivacyPage } from './privacyPage';
 import { RequestCounts } from './requestCounts';
-import { securityHeaders } from './securityHeaders';
+import { addSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
 import { ZOD_COMPILERS } from './zodCompilers';
 
@@ -80,11 +80,7 @@ export async function buildServer(context: Context, options: ServerOptions = {})
     // Ahead of every route's own hook, so that requests with a bad token are counted too.
     app.addHook('onRequest', app.rateLimit());
   }
-  const headers = securityHeaders(live);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
-  });
+  addSecurityHeaders(app, live);
 
   mountRoutes(app, context, ROUTES);
   serveApiDocument(app, context);
