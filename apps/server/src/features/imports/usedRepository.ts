@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
+import { IS_INDEXED } from '../../records/activity/readRepository';
 
 /**
  * The members of a batch for whom something that it made has been used: a pass booked, queued with or changed, or a
@@ -16,8 +17,9 @@ export async function listUsed(
     left join memberships pass on pass.id = made."membershipId" and pass.state <> 'voided'
     where made."importId" = ${importId} and made.batch = ${batch} and (
       pass."memberId" <> m.id or pass.state <> 'active'
-      or exists (select 1 from activity a
-        where a."memberId" = m.id and a."membershipId" = pass.id and a.kind <> 'pass.issued')
+      or exists (select 1 from bookings b where b."memberId" = m.id and b."membershipId" = pass.id)
+      or exists (select 1 from activity
+        where "memberId" = m.id and "membershipId" = pass.id and kind <> 'pass.issued' and ${IS_INDEXED})
       or exists (select 1 from waitlist w where w."membershipId" = pass.id)
       or (made."isNewMember" = 1 and (
         m."userId" is not null or m."mergedInto" is not null

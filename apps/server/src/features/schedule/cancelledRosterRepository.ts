@@ -1,7 +1,7 @@
 import type { Nullable } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
-import { IS_INDEXED_BY_SUBJECT, whatOf } from '../../records/activity/readRepository';
+import { IS_INDEXED, whatOf } from '../../records/activity/readRepository';
 
 export interface LostSeat
   extends
@@ -17,9 +17,7 @@ export interface LostSeat
 export async function listLostSeats(db: Db, sessionId: string): Promise<LostSeat[]> {
   const rows = await db
     .selectFrom('bookings')
-    .innerJoin('activity', (on) =>
-      on.onRef('activity.subjectId', '=', 'bookings.id').on(IS_INDEXED_BY_SUBJECT),
-    )
+    .innerJoin('activity', (on) => on.onRef('activity.subjectId', '=', 'bookings.id').on(IS_INDEXED))
     .innerJoin('members', 'members.id', 'bookings.memberId')
     .innerJoin('memberships', 'memberships.id', 'bookings.membershipId')
     .leftJoin('alerts', (on) =>

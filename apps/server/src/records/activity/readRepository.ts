@@ -2,6 +2,7 @@ import type { Instant, Month } from '@facility/domain/calendar';
 import type { Activity } from '@facility/domain/words/activity';
 import type { NameOf } from '@facility/domain/words/activityValues';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 import { fromJson } from '../../database/tables/columns';
@@ -16,8 +17,11 @@ export const whatOf = ({ kind, details }: Pick<Row<'activity'>, 'kind' | 'detail
 
 const toEntry = <More>(row: Row<'activity'> & More): Entry & More => ({ ...row, what: whatOf(row) });
 
-/** Written as a literal, which is how SQLite knows that the index by subject applies. */
-export const IS_INDEXED_BY_SUBJECT = sql<boolean>`activity.kind <> 'booking.made'`;
+/**
+ * The indexes by subject and by member leave out `booking.made`, which has its booking's id. Written as a literal,
+ * which is how SQLite knows that they apply.
+ */
+export const IS_INDEXED = sql<boolean>`activity.kind <> 'booking.made'`;
 
 /** A member goes by their record's name. Null once it is erased. */
 const AUTHOR_NAME = sql<string | null>`nullif(case when activity."byMember" = 1
@@ -34,27 +38,39 @@ export type EntrySelection =
   /** Those of records that were merged into this one too. */
   | { memberId: string; membershipId?: string };
 
+type Listed = { id: string; at: Instant };
+
+async function entriesOfMember(
+  db: Db,
+  { memberId, membershipId }: { memberId: string; membershipId?: string },
+): Promise<RawBuilder<Listed>> {
+  const merged = await db.selectFrom('members').select('id').where('mergedInto', '=', memberId).execute();
+  const records = sql.join([memberId, ...merged.map(({ id }) => id)]);
+  const ofPass = membershipId ? sql`and activity."membershipId" = ${membershipId}` : sql``;
+  return sql`
+    select id, at from activity where "memberId" in (${records}) and ${IS_INDEXED} ${ofPass}
+    union all
+    select activity.id, at from bookings join activity on activity.id = bookings.id
+    where bookings."memberId" in (${records}) and not ${IS_INDEXED} ${ofPass}`;
+}
+
 /** Latest first. */
 export async function listActivity(
   db: Db,
   which: EntrySelection,
   { before, limit }: { before?: Position; limit?: number } = {},
 ): Promise<AuthoredEntry[]> {
-  let query = db.selectFrom('activity').selectAll().select(AUTHOR_NAME.as('authorName'));
-  if ('subjectId' in which) {
-    query = query.where('subjectId', '=', which.subjectId).where(IS_INDEXED_BY_SUBJECT);
-  } else {
-    const merged = await db
-      .selectFrom('members')
-      .select('id')
-      .where('mergedInto', '=', which.memberId)
-      .execute();
-    query = query.where('memberId', 'in', [which.memberId, ...merged.map(({ id }) => id)]);
-    if (which.membershipId) query = query.where('membershipId', '=', which.membershipId);
-  }
-  if (before) query = query.where(sql<boolean>`(at, id) < (${before[0]}, ${before[1]})`);
-  if (limit) query = query.limit(limit);
-  return (await query.orderBy('at', 'desc').orderBy('id', 'desc').execute()).map(toEntry);
+  const entries =
+    'subjectId' in which
+      ? sql<Listed>`select id, at from activity where "subjectId" = ${which.subjectId} and ${IS_INDEXED}`
+      : await entriesOfMember(db, which);
+  const { rows } = await sql<Row<'activity'> & Pick<AuthoredEntry, 'authorName'>>`
+    select activity.*, ${AUTHOR_NAME} as "authorName" from (
+      select id from (${entries}) as listed ${before ? sql`where (at, id) < (${before[0]}, ${before[1]})` : sql``}
+      order by at desc, id desc ${limit ? sql`limit ${limit}` : sql``}
+    ) as page join activity on activity.id = page.id
+    order by at desc, activity.id desc`.execute(db);
+  return rows.map(toEntry);
 }
 
 /** Latest first, once for each statement that lists it. */

@@ -80,7 +80,7 @@ export async function recordActivity<Entry extends NewEntry>(
   entries: Entry | Entry[],
 ): Promise<(Entry & { id: string })[]> {
   const named = (Array.isArray(entries) ? entries : [entries]).map((entry) =>
-    Object.assign({}, entry, { id: newId() }),
+    Object.assign({}, entry, { id: entry.what.code === 'booking.made' ? entry.subjectId : newId() }),
   );
   for (const batch of inBatches(named.map(toRow))) {
     const only = batch.length === 1 && batch[0];

@@ -39,7 +39,8 @@ export const activity: Step[] = [
   `alter table alerts add column "activityId" text not null default ''`,
   ...activityFromFormat1,
   `drop table changes`,
-  `create index activity_by_member on activity ("memberId", at) where "memberId" is not null`,
+  // The commonest entry has its booking's id, and is found through that.
+  `create index activity_by_member on activity ("memberId", at) where "memberId" is not null and kind <> 'booking.made'`,
   `create index activity_by_subject on activity ("subjectId") where kind <> 'booking.made'`,
   {
     sqlite: [],
