@@ -40,8 +40,15 @@ export function offsetTableOf(zone: string): OffsetTable {
 export const instantShowing = (reading: number, zone: string): Instant =>
   reading - toOffset(rulesOf(zone).parse(reading));
 
-const wallClock = (instant: Instant, zone: string): string =>
-  new Date(instant + offsetAt(instant, zone)).toISOString();
+/** One instant is often asked for its day, then its month and its time. */
+let lastRead = { instant: NaN, zone: '', clock: '' };
+
+function wallClock(instant: Instant, zone: string): string {
+  if (instant !== lastRead.instant || zone !== lastRead.zone) {
+    lastRead = { instant, zone, clock: new Date(instant + offsetAt(instant, zone)).toISOString() };
+  }
+  return lastRead.clock;
+}
 
 export const dayAt = (instant: Instant, zone: string): Day => wallClock(instant, zone).slice(0, 10);
 export const monthAt = (instant: Instant, zone: string): Month => wallClock(instant, zone).slice(0, 7);

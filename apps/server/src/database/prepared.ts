@@ -9,21 +9,23 @@ import type { Row as TableRow, Tables } from './tables';
 /** Only PostgreSQL takes a list. */
 type Argument = string | number | null | string[] | boolean[];
 
+class Place {
+  constructor(readonly index: number) {}
+}
+
 /**
  * A query that is built once, for paths where building it would cost more than running it. `build` is handed a
- * symbol for each argument, so it may only pass them on as values: it cannot compute with them or branch on them.
+ * `Place` for each argument, so it may only pass them on as values: it cannot compute with them or branch on them.
  */
 export function prepared<Args extends Argument[], Row>(
   build: (db: Db, ...args: Args) => Compilable<Row> | RawBuilder<Row>,
   argumentCount = build.length - 1,
 ): (db: Db, ...args: Args) => Promise<QueryResult<Row>> {
-  const places: unknown[] = Array.from({ length: argumentCount }, () => Symbol('argument'));
+  const places = Array.from({ length: argumentCount }, (_, index) => new Place(index));
   const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {};
   return (db, ...args) => {
-    const query = (compiled[engineOf(db)] ??= build(db, ...(places as Args)).compile(db));
-    const parameters = query.parameters.map((value) =>
-      typeof value === 'symbol' ? args[places.indexOf(value)] : value,
-    );
+    const query = (compiled[engineOf(db)] ??= build(db, ...(places as unknown as Args)).compile(db));
+    const parameters = query.parameters.map((value) => (value instanceof Place ? args[value.index] : value));
     return runCompiled(db, { sql: query.sql, query: query.query, queryId: query.queryId, parameters });
   };
 }
