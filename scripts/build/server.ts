@@ -20,6 +20,7 @@ export async function bundleServer(): Promise<void> {
       cli: 'apps/server/src/cli/main.ts',
       photoProcess: 'apps/server/src/features/facilities/photoProcess.js',
       importProcess: 'apps/server/src/features/imports/reading/importProcess.ts',
+      foldThread: 'apps/server/src/database/foldThread.ts',
       tableThread: 'apps/server/src/files/tableThread.ts',
       fileThread: 'apps/server/src/features/settlement/exports/fileThread.ts',
     },

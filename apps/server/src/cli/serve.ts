@@ -4,6 +4,7 @@ import { openContext } from '../context';
 import type { Context, Services } from '../context';
 import { connect } from '../database/database';
 import type { DatabaseAddress } from '../database/database';
+import { watchLog } from '../database/emptyLog';
 import { versionOf } from '../database/migrate';
 import { followZoneRules } from '../features/facilities/followZoneRules';
 import { JOB_HANDLERS } from '../features/jobHandlers';
@@ -90,6 +91,7 @@ export async function serve(environment: Environment, { empty, lan }: ServeFlags
   const localHost = lan ? '0.0.0.0' : '127.0.0.1';
   const addresses = await listen(app, live ? environment.HOST : localHost, environment.PORT);
   const stopWatchingClock = watchClock(context, app.log);
+  const stopWatchingLog = watchLog(database);
   const stopWatching = watchJobs({
     context,
     handlers: JOB_HANDLERS,
@@ -101,6 +103,7 @@ export async function serve(environment: Environment, { empty, lan }: ServeFlags
     await app.close();
     await stopWatching();
     await stopWatchingClock();
+    stopWatchingLog();
     await database.close();
     // The operator's payment module may keep connections open.
     process.exit(0);

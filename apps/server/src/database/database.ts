@@ -2,6 +2,8 @@ import { Kysely, SqliteAdapter } from 'kysely';
 import type { Transaction } from 'kysely';
 import { withAfterCommit } from './afterCommit';
 import { groupCommit } from './groupCommit';
+import { logFolder } from './logFolder';
+import type { LogFolder } from './logFolder';
 import type { Engine } from './migrations/statement';
 import type { Tables } from './tables';
 
@@ -22,6 +24,8 @@ export interface Database {
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** The same for reads that can take long, such as a draft. Other requests go on meanwhile. */
   longSnapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Only a SQLite file that is written to has one. */
+  log?: LogFolder;
   close(): Promise<void>;
 }
 
@@ -38,17 +42,18 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
   const write: Database['write'] =
     address.engine === 'sqlite' ? groupCommit(db) : (work) => db.transaction().execute(work);
   const snapshot: Database['snapshot'] = (work) => snapshots.execute(work);
-  const readers =
-    address.engine === 'sqlite' && address.file !== ':memory:'
-      ? (await import('./sqliteReaders')).sqliteReaders(address.file)
-      : undefined;
+  const onDisk = address.engine === 'sqlite' && address.file !== ':memory:';
+  const readers = onDisk ? (await import('./sqliteReaders')).sqliteReaders(address.file) : undefined;
+  const log = onDisk && !address.readOnly ? logFolder(db, address.file) : undefined;
   return {
     engine: address.engine,
     db,
     write: withAfterCommit(write),
     snapshot,
     longSnapshot: readers?.longSnapshot ?? snapshot,
+    log,
     async close() {
+      await log?.close();
       // The last connection to close folds the log into the file, which a reader cannot.
       await readers?.close();
       await db.destroy();

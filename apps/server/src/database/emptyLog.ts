@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Database, Db } from './database';
+import { FEW_PAGES } from './logFolder';
 
 const RETRY_MS = 1000;
+const WATCH_MS = 100;
+/** Fewer are copied sooner than a thread starts. */
+const MANY_PAGES = 2000;
 
 /** False while another process, such as a backup, still reads from it. Waiting for that would stall every request. */
 async function tryToEmpty(db: Db): Promise<boolean> {
@@ -21,10 +24,11 @@ async function tryToEmpty(db: Db): Promise<boolean> {
  * today's, now or as soon as it can. After a failure, the next start or erasure does it.
  */
 export async function emptyLog(database: Database): Promise<void> {
-  if (database.engine !== 'sqlite') return;
-  const mustRetry = await database.db
-    .connection()
-    .execute(tryToEmpty)
+  const { db, log } = database;
+  if (!log) return;
+  const mustRetry = await log
+    .fold(MANY_PAGES)
+    .then(() => db.connection().execute(tryToEmpty))
     .then(
       (emptied) => !emptied,
       () => false,
@@ -32,12 +36,11 @@ export async function emptyLog(database: Database): Promise<void> {
   if (mustRetry) setTimeout(() => void emptyLog(database), RETRY_MS).unref();
 }
 
-/**
- * For between the batches of long work. Left alone, SQLite copies its log into the file once that has 8,000 pages,
- * and with pages as scattered as a batch's, every request then waits a tenth of a second.
- */
-export async function foldLog({ engine, db }: Database): Promise<void> {
-  if (engine !== 'sqlite') return;
-  await yieldToOthers();
-  await sql`pragma wal_checkpoint(passive)`.execute(db);
+/** Long work calls this between batches, so that it cannot write faster than the log is folded. */
+export const foldLog = async ({ log }: Database): Promise<void> => log?.fold(MANY_PAGES);
+
+/** Keeps the log short until the function that it returns is called. */
+export function watchLog({ log }: Database): () => void {
+  const timer = setInterval(() => void log?.fold(FEW_PAGES).catch(() => {}), WATCH_MS).unref();
+  return () => clearInterval(timer);
 }

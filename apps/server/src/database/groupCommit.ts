@@ -13,9 +13,6 @@ interface Write {
   reject(error: unknown): void;
 }
 
-/** While each turn of the event loop brings more writes, a commit waits for this many. It never waits idle. */
-const MAX_GATHERING_TURNS = 4;
-
 const SAVE = CompiledQuery.raw('savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to one_write');
 const RELEASE = CompiledQuery.raw('release one_write');
@@ -45,25 +42,27 @@ async function attempt(
  */
 export function groupCommit(db: Kysely<Tables>): <T>(work: (tx: Tx) => Promise<T>) => Promise<T> {
   let waiting: Write[] = [];
+  /** The last commit, until it is synced. The next could not be synced sooner, so it gathers writes meanwhile. */
+  let syncing: Promise<unknown> | undefined;
 
   async function flush(): Promise<void> {
-    for (let turns = 0, seen = 0; turns < MAX_GATHERING_TURNS && seen < waiting.length; turns += 1) {
-      seen = waiting.length;
-      await nextTurn();
-    }
+    await syncing;
+    await nextTurn();
     const writes = waiting;
     waiting = [];
-    try {
-      const answers = await db.transaction().execute(async (tx) => {
+    const answered: Promise<void> = db
+      .transaction()
+      .execute(async (tx) => {
         const connection = await tx.getExecutor().provideConnection(async (own) => own);
-        const ready: (() => void)[] = [];
-        for (const write of writes) ready.push(await attempt(tx, connection, write));
-        return ready;
-      });
-      for (const answer of answers) answer();
-    } catch (error) {
-      for (const { reject } of writes) reject(error);
-    }
+        const answers: (() => void)[] = [];
+        for (const write of writes) answers.push(await attempt(tx, connection, write));
+        syncing = answered;
+        return answers;
+      })
+      .then(
+        (answers) => answers.forEach((answer) => answer()),
+        (error: unknown) => writes.forEach(({ reject }) => reject(error)),
+      );
   }
 
   return <T>(work: (tx: Tx) => Promise<T>) =>

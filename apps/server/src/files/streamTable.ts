@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { takingTurns } from '../turns';
 import type { Column } from './columns';
 import { streamCsv } from './csv';
-import { startThread } from './startThread';
+import { startThread } from '../startThread';
 import type { TableLayout } from './tableThread';
 
 export interface LongTable<Row> {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
-import { startThread } from '../../../files/startThread';
+import { startThread } from '../../../startThread';
 import { takingTurns } from '../../../turns';
 import type { FileOrder, PartOf, ThreadMessage } from './fileParts';
 

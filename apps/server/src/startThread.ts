@@ -1,6 +1,6 @@
 import { Worker } from 'node:worker_threads';
 import type { WorkerOptions } from 'node:worker_threads';
-import { fromSource } from '../installation';
+import { fromSource } from './installation';
 
 /** Runs the program of that name: beside the module at `beside`, or where the build puts it, beside the bundle. */
 export function startThread(name: string, beside: string, more: WorkerOptions = {}): Worker {

@@ -1,0 +1,91 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import fs, { copyFileSync, fstatSync, statSync, symlinkSync } from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
+import { join } from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { folderForTest } from '../testing/forTest';
+import { connect } from './database';
+import { foldLog, watchLog } from './emptyLog';
+
+/** Until the test ends, each sync waits for its `done`. */
+function holdSyncs() {
+  const syncs = [];
+  const spy = vi.spyOn(fs, 'fdatasync').mockImplementation((fd, done) => syncs.push({ fd, done }));
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
+  });
+  return syncs;
+}
+
+async function notes(throughLink = false) {
+  const folder = folderForTest();
+  const [file, link] = [join(folder, 'notes.sqlite'), join(folder, 'link.sqlite')];
+  new Sqlite(file).exec('create table notes (body)').close();
+  symlinkSync(file, link);
+  const database = await connect({ engine: 'sqlite', file: throughLink ? link : file });
+  onTestFinished(() => database.close());
+  const add = (bytes = 1) =>
+    database.write((tx) => sql`insert into notes values (zeroblob(${bytes}))`.execute(tx));
+  const count = async () => (await sql`select count(*) as n from notes`.execute(database.db)).rows[0].n;
+  function countWithoutLog() {
+    copyFileSync(file, `${file}.copy`);
+    const copy = new Sqlite(`${file}.copy`);
+    const rows = copy.prepare('select count(*) from notes').pluck().get();
+    copy.close();
+    return rows;
+  }
+  return { database, file, add, count, countWithoutLog };
+}
+
+test('a write is answered only when the log is synced, and reads go on meanwhile', async () => {
+  const { file, add, count } = await notes(true);
+  const syncs = holdSyncs();
+  const answered = [];
+  const first = add().then(() => answered.push('first'));
+  await expect.poll(() => syncs).toHaveLength(1);
+  expect(fstatSync(syncs[0].fd).ino).toBe(statSync(`${file}-wal`).ino);
+  expect(await count()).toBe(1);
+
+  const later = [add(), add()].map((write) => write.then(() => answered.push('later')));
+  expect(answered).toEqual([]);
+  syncs[0].done();
+  await first;
+  await expect.poll(() => syncs).toHaveLength(2);
+  expect(answered).toEqual(['first']);
+  syncs[1].done();
+  await Promise.all(later);
+  expect(syncs).toHaveLength(2);
+});
+
+test('a statement outside a transaction syncs by itself, also after one that failed', async () => {
+  const { database, add } = await notes();
+  const FULL = [{ synchronous: 2 }];
+  const setting = async () => (await sql`pragma synchronous`.execute(database.db)).rows;
+  await add();
+  expect(await setting()).toEqual(FULL);
+  const diskFull = Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' });
+  await expect(database.write(() => Promise.reject(diskFull))).rejects.toBe(diskFull);
+  expect(await setting()).toEqual(FULL);
+});
+
+test('a watched log is copied into the file', async () => {
+  const { database, file, add } = await notes();
+  await add(2_000_000);
+  expect(statSync(file).size).toBeLessThan(2_000_000);
+  const stopWatching = watchLog(database);
+  await expect.poll(() => statSync(file).size, { timeout: 20_000 }).toBeGreaterThan(2_000_000);
+  stopWatching();
+});
+
+test('long work keeps the log short', async () => {
+  const { database, file, add, countWithoutLog } = await notes();
+  for (let batch = 0; batch < 4; batch += 1) {
+    await add(10_000_000);
+    await foldLog(database);
+  }
+  expect(statSync(`${file}-wal`).size).toBeLessThan(11_000_000);
+  expect(countWithoutLog()).toBe(4);
+});

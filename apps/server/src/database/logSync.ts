@@ -1,0 +1,49 @@
+// `synchronous = FULL` differs from `NORMAL` only in syncing the write-ahead log after each commit, on the thread
+// that answers requests. For a transaction, this makes that sync on another.
+import type Sqlite from 'better-sqlite3';
+import { closeSync, fdatasync, openSync, realpathSync } from 'node:fs';
+import { timedOut, within } from '../within';
+import { STATEMENT_MS } from './waits';
+
+export interface LogSync {
+  beforeTransaction(): void;
+  /** Resolves when all that has been committed is on the disk. Commits made during one sync share the next. */
+  afterTransaction(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/**
+ * A failure ends the process. The system may have dropped the pages and report success for the next sync, while
+ * SQLite goes on showing them. Only a restart, which reads the log again, is safe.
+ */
+const syncFile = (descriptor: number): Promise<void> =>
+  new Promise((resolve) =>
+    fdatasync(descriptor, (cause) => {
+      if (cause) throw new Error('The disk failed while a change was being saved.', { cause });
+      resolve();
+    }),
+  );
+
+export function syncLogOf(connection: Sqlite.Database): LogSync {
+  // SQLite makes the log at the first read, and keeps it while this connection is open.
+  connection.pragma('schema_version');
+  // It lies beside the file itself, wherever a link to that may be.
+  const log = openSync(`${realpathSync(connection.name)}-wal`, 'r+');
+  let last: Promise<void> = Promise.resolve();
+  let next: Promise<void> | undefined;
+
+  function sync(): Promise<void> {
+    next = undefined;
+    return syncFile(log);
+  }
+
+  return {
+    beforeTransaction: () => void connection.exec('pragma synchronous = NORMAL'),
+    afterTransaction() {
+      connection.exec('pragma synchronous = FULL');
+      next ??= last = last.then(sync);
+      return within(STATEMENT_MS, next, () => timedOut('The disk did not sync in time'));
+    },
+    close: () => last.then(() => closeSync(log)),
+  };
+}
