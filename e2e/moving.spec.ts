@@ -1,4 +1,4 @@
-import { MOVING_DAY, sample } from '../apps/server/src/features/imports/testing/moving';
+import { givenMover, MOVING_DAY, sample } from '../apps/server/src/features/imports/testing/moving';
 import { controls, expect, test } from './support';
 
 test.use({ studioOptions: { now: MOVING_DAY } });
@@ -119,3 +119,36 @@ for (const [fileName, { country, currency, members, problems, notices }] of Obje
     });
   });
 }
+
+test('an operator says what a column counts, and where another table starts', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { press, choose, pick, button, text, inDialog, look } = controls(page);
+  const { owner, preview } = await givenMover(studio);
+  const file = [
+    'Name,Pass,First day,Last day,Total sessions,Credits,Price',
+    'Ana Sample,Reformer,2027-02-01,2027-06-30,,7,200000',
+    '',
+    'Wer,Karte,Beginn,Ende,Rest,Gesamt,Preis',
+    'Bo Sample,Reformer,2027-02-01,2027-06-30,10,20,200000',
+  ];
+  const { id } = await preview(file.join('\n'));
+  await app.open(`/app/import-export/${id}`, owner);
+  await expect(button('Import')).toBeDisabled();
+  await look('import-count-asked');
+  await press('Answer');
+  await pick('Is row 4 the headings', /^Yes/);
+  await press(/^What does the column “Credits” count/);
+  await look('import-count-options');
+  await choose('The sessions that are left');
+  await look('import-count-answered');
+  await inDialog.press('Apply');
+  await press('Answer');
+  await inDialog.field(/^How many sessions did “Reformer”/).fill('10');
+  await inDialog.press('Apply');
+  await expect(text(/7 of 10 left/)).toBeVisible({ timeout: 30_000 });
+  await expect(text(/starts in row 4 has other headings/)).toBeVisible();
+  await look('import-count-read');
+});

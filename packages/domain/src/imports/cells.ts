@@ -20,6 +20,9 @@ const NOTHING = /^([-\s]*|n\/?a|none|null|nil|없음|해당 ?없음)$/;
 export const isNothing = (cell: Cell): boolean =>
   typeof cell === 'string' && !/[\d@]/.test(cell) && NOTHING.test(tidy(cell));
 
+/** An address, or a number or date with no letter in it. */
+export const isData = (cell: Cell): boolean => /@|^\P{L}*\d\P{L}*$/u.test(textOf(cell));
+
 /** Letters and digits alone, so that "E-mail:" is "email" and "남은 횟수" is "남은횟수". */
 export const wordOf = (text: string): string => tidy(text).replace(/[^\p{L}\p{N}]/gu, '');
 

@@ -366,6 +366,35 @@ test.each([
   expect({ open, people }).toMatchObject({ open: [], people: [{ name: 'Ana' }] });
 });
 
+test.each([
+  ['table:beginn-ende-rest-gesamt-preis', ['Wer|Karte|Beginn|Ende|Rest|Gesamt|Preis']],
+  ['table:beginn-name', ['Name|Karte|Beginn']],
+  ['table:beginn', ['', 'Wer|Karte|Beginn']],
+  ['table:name', ['', 'Name|Karte']],
+])('%s is asked of a second table whose headings are not known', (id, headings) => {
+  // Its cells would pass for the first table's.
+  const rows = [...FIRST_TABLE, ...headings, 'Bo|Ten|2027-01-05|2027-06-30|10|10|30'];
+  expect(plan(rows).open).toEqual([id]);
+  const answered = (answer) => plan(rows, { answers: { [id]: answer } });
+  expect(answered('newTable')).toMatchObject({ open: [], people: [{ name: 'Ana' }] });
+  expect(answered('newTable').outcomes).toEqual([
+    'read',
+    'passedOver',
+    expect.stringMatching(/otherHeadings/),
+  ]);
+  expect(answered('sameTable').people.at(-1).name).toBe('Bo');
+});
+
+test('a person with words for numbers is seldom asked about, and alike rows once', () => {
+  const openWith = (...rows) => plan([...FIRST_TABLE, ...rows, FIRST_TABLE[1].replace('Ana', 'Zoe')]).open;
+  expect(openWith('Bo|Ten|soon', '', 'Cy|Ten|Jan 5, 2027|Jun 30, 2027|Unlimited|n/a|free')).toEqual([]);
+  expect(openWith('Bo|Ten|soon|later', 'Cy|Ten|soon|later')).toEqual(['table:soon-later']);
+  expect(openWith(...Array.from({ length: 30 }, (_, n) => `Bo|Ten|soon|${'x'.repeat(n + 1)}`))).toHaveLength(
+    21,
+  );
+  expect(plan([...FIRST_TABLE, '', 'Checked by|Kim|front desk']).open).toEqual([]);
+});
+
 test('people are handed on once their name’s last row is read, and rows in order once nothing can change them', () => {
   const rows = ['Name|Notes', 'Ana|', 'Bo|', 'Cy|', 'Bo|Knee', 'Di|'].map((row) => row.split('|'));
   const { findings } = planImport([{ name: '', rows }], PLACE, new Interview({}));
@@ -373,7 +402,10 @@ test('people are handed on once their name’s last row is read, and rows in ord
   expect(order).toEqual(['Ana', 2, 'Cy', 'Bo', 3, 4, 5, 'Di', 6, 'catalog']);
 });
 
-test('a repeated heading is no name, and a person with two heading words starts no table', () => {
+test('a repeated heading is no name, and a person with two heading words need not start a table', () => {
   expect(plan(['Name', 'Ana', 'Name', 'Bo']).outcomes).toEqual(['read', 'passedOver', 'read']);
-  expect(plan(['Name|Level|Notes', 'Ana|Gold|', 'Bo|Member|Paid', 'Cy||']).people).toHaveLength(3);
+  const answers = { 'table:member-paid': 'sameTable' };
+  expect(plan(['Name|Level|Notes', 'Ana|Gold|', 'Bo|Member|Paid', 'Cy||'], { answers }).people).toHaveLength(
+    3,
+  );
 });

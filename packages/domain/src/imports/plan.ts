@@ -126,7 +126,7 @@ export function planImport(
 ): Plan {
   const table = chooseTable(tables, interview);
   const first = findHeadings(table.rows);
-  const { headings, lines } = joinSections(table.rows, first);
+  const { headings, lines } = joinSections(table.rows, first, interview);
   if (lines.length === 0) throw invalid('emptyFile', 'base64');
   if (lines.length > MAX_ROWS) throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
   const examples = headings.map((heading, index) => ({

@@ -1,11 +1,13 @@
 // A sheet can hold several tables, one below another. Each is read by its own headings, and all become one.
 import { invalid } from '../refusal';
-import { textOf, wordOf } from './cells';
+import { isData, textOf, wordOf } from './cells';
 import type { Cell } from './cells';
 import type { Columns } from './fields';
 import { countFilled, currencyIn, meaningOf, unitOf, withUnitOfTitle } from './headings';
 import type { Headings } from './headings';
+import type { Interview } from './interview';
 import { MAX_COLUMNS } from './limits';
+import { askingAboutHeadings, figureColumns } from './strangeHeadings';
 
 export interface Section {
   /** The row of its headings, as a spreadsheet numbers it. */
@@ -22,16 +24,14 @@ export interface Line {
   /** In the file's order. */
   written: Cell[];
   section: Section;
-  /** A lower table's headings or title. */
+  /** A lower table's headings or title, or a row that waits to hear whether it is. */
   isHeading: boolean;
 }
 
-const DATA = /@|^\P{L}*\d\P{L}*$/u;
-
 function isHeadingRow(row: Cell[], firstWords: Set<string>, isAfterGap: boolean): boolean {
   const isFirstWord = (cell: Cell): boolean => firstWords.has(wordOf(textOf(cell)));
-  if (row.some((cell) => DATA.test(textOf(cell)) && !isFirstWord(cell))) return false;
-  const words = [...new Set(row.filter((cell) => !DATA.test(textOf(cell))))];
+  if (row.some((cell) => isData(cell) && !isFirstWord(cell))) return false;
+  const words = [...new Set(row.filter((cell) => !isData(cell)))];
   const repeated = words.filter(isFirstWord).length;
   if (firstWords.size === 1 && repeated === countFilled(row)) return true;
   // A person's row can have two by chance, such as the level "Member" and the pass "Package".
@@ -66,19 +66,31 @@ function rearranged({ written, section: { places } }: Line, width: number): Cell
 }
 
 /** The rows below the first headings that hold anything, and the headings of all tables. */
-export function joinSections(rows: Cell[][], first: Headings): { headings: Cell[]; lines: Line[] } {
+export function joinSections(
+  rows: Cell[][],
+  first: Headings,
+  interview: Interview,
+): { headings: Cell[]; lines: Line[] } {
   const headings = [...first.cells];
   const firstWords = new Set(headings.map((cell) => wordOf(textOf(cell))).filter(Boolean));
   const firstTitle = rows.slice(0, first.firstRow);
   const top: Section = { row: first.firstRow, places: headings.map((_heading, index) => index) };
+  const lastIndex = rows.findLastIndex((row) => countFilled(row) > 0);
   const lines: Line[] = [];
+  const saysItIsHeadings = askingAboutHeadings(interview);
   let section = top;
+  let figures: number[] | undefined;
   rows.forEach((written, index) => {
     if (index < first.firstRow || written.every((cell) => cell === '')) return;
     const above = lines.at(-1);
     const isBelowTitle = above !== undefined && countFilled(above.written) === 1;
-    const isHeading = isHeadingRow(written, firstWords, isBelowTitle || above?.number !== index);
-    if (isHeading) {
+    const isAfterGap = isBelowTitle || above?.number !== index;
+    const startsTable =
+      isHeadingRow(written, firstWords, isAfterGap) ||
+      (!!figures &&
+        index < lastIndex &&
+        saysItIsHeadings({ number: index + 1, cells: written, figures, isAfterGap }));
+    if (startsTable) {
       const title = lines.slice(-2).map((line) => line.written);
       const own = withUnitOfTitle(written, /단위/.test(title.flat().map(textOf).join()) ? title : firstTitle);
       if (Math.max(own.findLastIndex(Boolean), headings.findLastIndex(Boolean)) >= MAX_COLUMNS) {
@@ -89,9 +101,14 @@ export function joinSections(rows: Cell[][], first: Headings): { headings: Cell[
       // Right above a page's repeated headings, a lone cell is rather someone's name.
       if (isBelowTitle && (!isRepeat || (lines.at(-2)?.number ?? first.firstRow) < above.number - 1))
         above.isHeading = true;
-      if (!isRepeat) section = { row: index + 1, places };
+      if (!isRepeat) [section, figures] = [{ row: index + 1, places }, undefined];
+    } else if (!figures && countFilled(written) > 1) {
+      figures = figureColumns(
+        section.places.map((place) => headings[place] ?? ''),
+        written,
+      );
     }
-    lines.push({ number: index + 1, cells: written, written, section, isHeading });
+    lines.push({ number: index + 1, cells: written, written, section, isHeading: startsTable !== false });
   });
   if (section !== top) for (const line of lines) line.cells = rearranged(line, headings.length);
   return { headings, lines };

@@ -21,6 +21,8 @@ export const imports = {
     column: ({ field }: { field: Field }): string => `Which column holds “${IMPORT_FIELDS[field]}”?`,
     counts: ({ number, heading, example }: Column): string =>
       `What does the column “${heading || number}” count? It holds numbers such as ${example}.`,
+    table: ({ row, text }: { row: number; text: string }): string =>
+      `Is row ${row} the headings of another table? It reads “${text}”.`,
     dateOrder: ({ example }: { example: string }): string => `Which date is ${example}?`,
     status: ({ text }: { text: string }): string => `What does the status “${text}” mean?`,
     passName: 'Some passes have no name in the file. What are they called?',
@@ -41,6 +43,8 @@ export const imports = {
     remainingSessions: 'The sessions that are left',
     usedSessions: 'The sessions that were used',
     noCount: 'Something else, so passes with no count are unlimited',
+    newTable: 'Yes, another table starts there',
+    sameTable: 'No, the table above goes on',
     running: 'The pass is running',
     onHold: 'The pass is on hold',
     ended: 'The pass has ended, so leave it out',

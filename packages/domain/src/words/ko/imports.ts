@@ -17,6 +17,7 @@ export const imports: typeof en = {
     column: ({ field }) => `“${IMPORT_FIELDS[field]}” 항목은 어느 열에 있나요?`,
     counts: ({ number, heading, example }) =>
       `“${heading || `${number}번째`}” 열의 숫자(예: ${example})는 무엇인가요?`,
+    table: ({ row, text }) => `${row}행(“${text}”)은 다른 표의 제목 행인가요?`,
     dateOrder: ({ example }) => `${withParticle(example, '은/는')} 어느 날짜인가요?`,
     status: ({ text }) => `“${text}” 상태는 무슨 뜻인가요?`,
     passName: '파일에 이름이 없는 수강권이 있습니다. 어떤 이름으로 가져올까요?',
@@ -36,6 +37,8 @@ export const imports: typeof en = {
     remainingSessions: '잔여 횟수',
     usedSessions: '사용 횟수',
     noCount: '횟수가 아님(횟수가 없는 수강권은 무제한)',
+    newTable: '예, 여기서 다른 표가 시작됩니다',
+    sameTable: '아니요, 위의 표가 이어집니다',
     running: '이용 중인 수강권',
     onHold: '홀딩 중인 수강권',
     ended: '종료된 수강권(가져오지 않음)',
