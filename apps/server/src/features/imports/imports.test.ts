@@ -139,6 +139,19 @@ test('undoing takes back what was added and no more, and the file can then be im
   expect((await mover.bringIn(crowd(250))).counts).toEqual(counts);
 });
 
+test('undoing keeps the pass type and the level that somebody else has', async () => {
+  const { mover, owner, path, imports } = await given();
+  const row = (name, pass, level) => `${name},,${pass},2027-02-01,2027-06-30,10,4,200000,${level}`;
+  const fileOf = (...rows) => [`${HEADINGS},Level`, ...rows].join('\n');
+  const { id } = await mover.bringIn(fileOf(row('Ana', 'Kept', 'Kept'), row('Bo', 'Spare', 'Spare')));
+  await mover.bringIn(fileOf(row('Cy', 'Kept', 'Kept')));
+  await owner.post(`${imports}/${id}/undo`);
+  for (const list of ['pass-types', 'levels']) {
+    const { items } = await owner.get(`${path}/${list}`);
+    expect(items.filter(({ archived }) => !archived)).toMatchObject([{ name: 'Kept' }]);
+  }
+});
+
 test('an undone import leaves no name, contact or note, in the tables or in SQLite’s files', async () => {
   const folder = folderForTest();
   const address = { engine: 'sqlite', file: join(folder, 'facility.sqlite') };

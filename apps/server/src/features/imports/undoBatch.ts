@@ -10,7 +10,7 @@ import { withdrawMembers } from '../../records/members/bulkRepository';
 import { voidPasses } from '../../records/passes/bulkRepository';
 import { deriveFromPasses } from '../../records/sales/renewals';
 import { inUse } from './draft';
-import { listHeld, listUsed } from './usedRepository';
+import { isPassTypeHeld, listHeldLevels, listUsed } from './usedRepository';
 
 /** Takes back the last batch that stands. Someone who has used their pass since the undoing began keeps everything. */
 export async function undoBatch(
@@ -38,12 +38,16 @@ export async function undoBatch(
 
 /** The pass types and levels that it made, unless somebody else has come to hold one. */
 export async function archiveMade(tx: Tx, { facilityId, made }: Import, now: Instant): Promise<void> {
-  const held = await listHeld(tx, facilityId, fromJson(made));
-  const isSpare = ({ id }: { id: string }): boolean => fromJson(made).includes(id) && !held.includes(id);
-  for (const passType of inUse(await listPassTypeRows(tx, facilityId)).filter(isSpare)) {
-    await savePassType(tx, { ...passType, archivedAt: now });
+  const wasMade = ({ id }: { id: string }): boolean => fromJson(made).includes(id);
+  for (const passType of inUse(await listPassTypeRows(tx, facilityId)).filter(wasMade)) {
+    if (!(await isPassTypeHeld(tx, passType.id))) await savePassType(tx, { ...passType, archivedAt: now });
   }
-  for (const level of inUse(await listLevels(tx, facilityId)).filter(isSpare)) {
-    await saveLevel(tx, { ...level, archivedAt: now });
-  }
+  const levels = inUse(await listLevels(tx, facilityId)).filter(wasMade);
+  const held = await listHeldLevels(
+    tx,
+    facilityId,
+    levels.map(({ id }) => id),
+  );
+  for (const level of levels)
+    if (!held.includes(level.id)) await saveLevel(tx, { ...level, archivedAt: now });
 }

@@ -35,22 +35,25 @@ export async function listUsed(
   return rows;
 }
 
-/** Of these pass types and levels, the ones that somebody holds. */
-export async function listHeld(db: Db, facilityId: string, ids: string[]): Promise<string[]> {
+/** By the type's own index: with the facility in the query, SQLite would read all of its passes. */
+export const isPassTypeHeld = async (db: Db, passTypeId: string): Promise<boolean> =>
+  (await db
+    .selectFrom('memberships')
+    .select('id')
+    .where('passTypeId', '=', passTypeId)
+    .where('state', '<>', 'voided')
+    .limit(1)
+    .executeTakeFirst()) !== undefined;
+
+/** Of these levels, the ones that somebody has. */
+export async function listHeldLevels(db: Db, facilityId: string, ids: string[]): Promise<(string | null)[]> {
   if (ids.length === 0) return [];
-  const levels = db
+  const held = await db
     .selectFrom('members')
-    .select('levelId as id')
+    .select('levelId')
+    .distinct()
     .where('facilityId', '=', facilityId)
     .where('levelId', 'in', ids)
-    .$narrowType<{ id: string }>();
-  const held = await db
-    .selectFrom('memberships')
-    .select('passTypeId as id')
-    .where('facilityId', '=', facilityId)
-    .where('passTypeId', 'in', ids)
-    .where('state', '<>', 'voided')
-    .union(levels)
     .execute();
-  return held.map(({ id }) => id);
+  return held.map(({ levelId }) => levelId);
 }
