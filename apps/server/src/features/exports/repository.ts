@@ -1,15 +1,15 @@
 // Each table a page at a time, by an index, so that no query grows with the facility.
 import type { Day } from '@facility/domain/calendar';
 import { sql } from 'kysely';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Db } from '../../database/database';
 import type { Row } from '../../database/tables';
 
-/** SQLite answers at once, so without the pause no other request would be heard until the last page. */
+/** SQLite answers at once, so other requests are heard only in the pause. One turn would give each only its next step. */
 async function* pagesOf<Item>(read: (last: Item | undefined) => Promise<Item[]>): AsyncGenerator<Item[]> {
   for (let page = await read(undefined); page.length > 0; page = await read(page.at(-1))) {
     yield page;
-    await nextTurn();
+    await sleep(1);
   }
 }
 
@@ -32,7 +32,7 @@ export const memberPages = (db: Db, facilityId: string): AsyncGenerator<ListedMe
       .where(after('m.searchName', 'm.id', last?.searchName ?? '', last?.id))
       .orderBy('m.searchName')
       .orderBy('m.id')
-      .limit(100)
+      .limit(50)
       .execute(),
   );
 
