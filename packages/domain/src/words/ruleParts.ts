@@ -46,14 +46,21 @@ export interface RuleSentences {
 export function ruleSentencesFrom(sentence: (parts: RuleParts) => string): RuleSentences {
   const bandedSentence: RuleSentences['bandedSentence'] = (rule, currency, classTypes = [], team = []) => {
     const { terms, measure, higherBands } = rule;
+    const { kind, role, saleKind, threshold, minHeads, maxHeads, countNoShows } = terms;
     const ifAny = (amount?: number): string | undefined =>
       amount === undefined ? undefined : formatMoney(amount, currency);
     return sentence({
-      ...terms,
+      kind,
+      role,
+      saleKind,
+      threshold,
+      minHeads,
+      maxHeads,
+      countNoShows,
       rate: formatRate(terms, currency),
       classTypes: terms.classTypeIds && classTypes,
       team: terms.salesOf && team,
-      bonusAbove: formatMoney(terms.threshold ?? 0, currency),
+      bonusAbove: formatMoney(threshold ?? 0, currency),
       onlyAbove: ifAny(terms.aboveNetSales),
       least: ifAny(terms.minAmount),
       most: ifAny(terms.maxAmount),

@@ -44,11 +44,11 @@ async function countAll(
   conditions: Expression<SqlBool>[],
   { day, order }: Sorting,
   { items, nextCursor }: Page<ListedMember>,
-  isFirstPage: boolean,
+  { cursor, search }: MemberQuery,
 ): Promise<number> {
-  if (isFirstPage && !nextCursor) return items.length;
+  if (!cursor && !nextCursor) return items.length;
   const last = items.at(-1);
-  if (!isFirstPage || day || !last) return countMembers(db, conditions);
+  if (cursor || !search || day || !last) return countMembers(db, conditions);
   // A search may have read most names to fill its page, and need not read those again.
   return (
     items.length + (await countMembers(db, [...conditions, isBeyond([last.searchName, last.id], order)]))
@@ -67,7 +67,7 @@ export async function findMembers(
   const sorting = sortingBy(query.sort, query.order, facility, now);
   const { items, nextCursor, total } = await database.snapshot(async (db) => {
     const page = await readPage(db, conditions, sorting, query);
-    return { ...page, total: await countAll(db, conditions, sorting, page, !query.cursor) };
+    return { ...page, total: await countAll(db, conditions, sorting, page, query) };
   });
 
   const { db } = database;

@@ -20,14 +20,16 @@ export function matchesSearch(
     ...(localDigits.length >= 4 ? [contains('memberContacts.localDigits', localDigits)] : []),
     ...international.filter((start) => start.length > 4).map((start) => contains('contact', start)),
   ];
-  const hasContact = (matching: Expression<SqlBool>): Expression<SqlBool> =>
-    sql`members.id in (select "memberId" from "memberContacts" where "facilityId" = ${facilityId} and ${matching})`;
+  const holders = (matching: Expression<SqlBool>): Expression<unknown> =>
+    sql`(select "memberId" from "memberContacts" where "facilityId" = ${facilityId} and ${matching})`;
+  const byNumber = holders(sql`"isOtherNumber" = 1 and ${eb.or(numbers)}`);
   return eb.or([
     eb.and(words.map((word) => contains('members.searchName', word))),
     ...(localDigits ? [contains('members.localDigits', localDigits)] : []),
     ...international.map((start) => contains('members.phone', start)),
-    ...(numbers.length > 0 ? [hasContact(sql`"isOtherNumber" = 1 and ${eb.or(numbers)}`)] : []),
-    ...(email ? [hasContact(contains('contact', email))] : []),
+    // Most often there is none, and then no member need be looked for among them.
+    ...(numbers.length > 0 ? [sql<SqlBool>`(exists ${byNumber} and members.id in ${byNumber})`] : []),
+    ...(email ? [sql<SqlBool>`members.id in ${holders(contains('contact', email))}`] : []),
   ]);
 }
 

@@ -3,7 +3,8 @@ import { HOUR } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
-import { foldLog } from '../../database/emptyLog';
+import { whileTimeLasts, writeBatch } from '../../database/pace';
+import type { HasTime } from '../../database/pace';
 import { getFacility, lockFacility } from '../../records/facilities/facility';
 import type { Facility } from '../../records/facilities/facility';
 import type { JobHandler } from '../../records/jobs/handler';
@@ -18,7 +19,7 @@ import {
   updateChange,
 } from '../../records/sessions/changeRepository';
 import type { ScheduleChange } from '../../records/sessions/changeRepository';
-import { BATCH_WEIGHT, inWeighedBatches } from './batches';
+import { BATCH_WEIGHT, inWeighedBatches, STEP_WEIGHT } from './batches';
 import { carryOutCancelling, carryOutEdit } from './carryOut';
 import { tallyTickets } from './changeRepository';
 import { queueClosure } from './closures/closureJob';
@@ -46,40 +47,46 @@ const scheduleRest = (tx: Tx, change: ScheduleChange, now: Instant, inRequest: b
     { now, runAt: inRequest ? now + LEASE_MS : now },
   );
 
+interface Batch {
+  now: Instant;
+  inRequest: boolean;
+  hasTime: HasTime;
+}
+
 async function carryOutNext(
   tx: Tx,
   facility: Facility,
   change: ScheduleChange,
-  now: Instant,
+  { now, hasTime }: Batch,
 ): Promise<Pick<ScheduleChange, 'done' | 'cancelledBookings'>> {
-  const [sessions] = inWeighedBatches(await listMarked(tx, change.id, BATCH_WEIGHT), (session) => session);
-  if (!sessions) return change;
+  const [batch] = inWeighedBatches(await listMarked(tx, change.id, BATCH_WEIGHT), (session) => session);
+  if (!batch) return change;
   const carryOut = change.kind === 'edit' ? carryOutEdit : carryOutCancelling;
-  const cancelled = await carryOut(tx, await loadResources(tx, facility), change, sessions, now);
-  await unmark(
-    tx,
-    sessions.map(({ id }) => id),
-  );
-  await noteTickets(tx, change, cancelled);
-  return {
-    done: change.done + sessions.length,
-    cancelledBookings: change.cancelledBookings + cancelled.length,
-  };
+  const resources = await loadResources(tx, facility);
+  let { done, cancelledBookings } = change;
+  const steps = inWeighedBatches(batch, (session) => session, STEP_WEIGHT);
+  for (const sessions of whileTimeLasts(steps, hasTime)) {
+    const cancelled = await carryOut(tx, resources, change, sessions, now);
+    await unmark(
+      tx,
+      sessions.map(({ id }) => id),
+    );
+    await noteTickets(tx, change, cancelled);
+    done += sessions.length;
+    cancelledBookings += cancelled.length;
+  }
+  return { done, cancelledBookings };
 }
 
-async function runBatch(
-  tx: Tx,
-  facility: Facility,
-  change: ScheduleChange,
-  { now, inRequest }: { now: Instant; inRequest: boolean },
-): Promise<Progress> {
+async function runBatch(tx: Tx, facility: Facility, change: ScheduleChange, batch: Batch): Promise<Progress> {
+  const { now, inRequest, hasTime } = batch;
   continueAction(tx, change.id);
   const ticketsWait = async (): Promise<boolean> =>
     (await listUnrefundedTickets(tx, change.id, 1)).length > 0;
   const { done, cancelledBookings } = (await ticketsWait())
     ? change
-    : await carryOutNext(tx, facility, change, now);
-  const refunds = await reserveTicketRefunds(tx, facility, change, now);
+    : await carryOutNext(tx, facility, change, batch);
+  const refunds = await reserveTicketRefunds(tx, facility, change, now, hasTime);
   const hasMore = (await listMarked(tx, change.id, 1)).length > 0 || (await ticketsWait());
   await updateChange(tx, change.id, {
     done,
@@ -102,7 +109,7 @@ export async function beginChange(
 ): Promise<Progress> {
   const now = change.createdAt;
   if (change.sessions <= 1 || change.sessions + bookings <= BATCH_WEIGHT) {
-    return runBatch(tx, facility, change, { now, inRequest: true });
+    return runBatch(tx, facility, change, { now, inRequest: true, hasTime: () => true });
   }
   await scheduleRest(tx, change, now, true);
   return { changeId: change.id, refunds: [], hasMore: true };
@@ -110,16 +117,15 @@ export async function beginChange(
 
 /** Says whether there is more that can be done. */
 async function goOn(context: Context, changeId: string, inRequest: boolean): Promise<boolean> {
-  const { refunds, hasMore } = await context.database.write(async (tx) => {
+  const { refunds, hasMore } = await writeBatch(context, async (tx, hasTime) => {
     const facility = await lockFacility(tx, (await getChange(tx, changeId)).facilityId, 'exclusive');
     const change = await getChange(tx, changeId);
     // A repeated request comes here too, and must not do what waits for a person's decision.
     const isIdle = change.finishedAt !== null || (await findJob(tx, jobOf(changeId)))?.stopped;
     if (isIdle) return { refunds: [], hasMore: false };
-    return runBatch(tx, facility, change, { now: context.clock.now(), inRequest });
+    return runBatch(tx, facility, change, { now: context.clock.now(), inRequest, hasTime });
   });
   await sendTicketRefunds(context, refunds);
-  if (hasMore) await foldLog(context.database);
   return hasMore;
 }
 

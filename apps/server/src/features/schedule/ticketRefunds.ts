@@ -2,6 +2,8 @@
 import type { Instant } from '@facility/domain/calendar';
 import type { Context } from '../../context';
 import type { Tx } from '../../database/database';
+import { whileTimeLasts } from '../../database/pace';
+import type { HasTime } from '../../database/pace';
 import type { LiveBooking } from '../../records/bookings/repository';
 import type { Facility } from '../../records/facilities/facility';
 import { completeRefund } from '../../records/refunds/completeRefund';
@@ -28,9 +30,10 @@ export async function reserveTicketRefunds(
   facility: Facility,
   { id, userId, refundsTickets }: ScheduleChange,
   now: Instant,
+  hasTime: HasTime,
 ): Promise<string[]> {
   const refundIds: string[] = [];
-  for (const ticket of await listUnrefundedTickets(tx, id, TICKETS_A_BATCH)) {
+  for (const ticket of whileTimeLasts(await listUnrefundedTickets(tx, id, TICKETS_A_BATCH), hasTime)) {
     const { membershipId } = ticket;
     const refundId = refundsTickets
       ? await reserveTicketRefund(tx, { facility, membershipId, by: { userId }, now })

@@ -51,12 +51,10 @@ function sessionEntries({ before, after }: SessionChange<Named>, by: Stamp): New
   if (after.cancelledAt !== null)
     return entry({ code: 'session.cancelled', late, ...classThen(after) }, late);
   if (!differ(before, after, [...NOTICED, 'assistantIds', 'capacity', 'spaceId'])) return [];
-  const whole = ({ capacity, spaceName, ...session }: Named) => ({
-    ...classThen(session),
-    capacity,
-    spaceName,
-    assistantIds: assistantsOf(session),
-  });
+  const whole = (session: Named) => {
+    const { capacity, spaceName } = session;
+    return Object.assign(classThen(session), { capacity, spaceName, assistantIds: assistantsOf(session) });
+  };
   return entry(
     { code: 'session.changed', from: whole(before), to: whole(after) },
     differ(before, after, ['instructorId', 'assistantIds']) || (late && differ(before, after, NOTICED)),
@@ -104,11 +102,11 @@ export async function recordSessionChanges(
   by: Stamp,
 ): Promise<void> {
   const named = (session: Session): Named => ({
-    ...session,
     timeZone: names.facility.timeZone,
     className: names.classType(session.classTypeId).name,
     kind: names.classType(session.classTypeId).kind,
     spaceName: session.spaceId && names.classType(session.spaceId).name,
+    ...session,
   });
   const withNames = changes.map(({ before, after }) => ({
     before: before && named(before),

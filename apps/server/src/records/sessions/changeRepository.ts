@@ -3,8 +3,9 @@ import type { Instant } from '@facility/domain/calendar';
 import { found } from '@facility/domain/refusal';
 import type { Db, Tx } from '../../database/database';
 import { inBatches } from '../../database/expressions';
+import { insertRows } from '../../database/insertRows';
 import type { NewRow, Row, RowChanges } from '../../database/tables';
-import { isSelected } from './repository';
+import { isSelected, updateSessions } from './repository';
 import type { Session, SessionSelection } from './repository';
 
 export type ScheduleChange = Row<'scheduleChanges'>;
@@ -37,31 +38,29 @@ export async function markCancelled(
   await tx.updateTable('sessions').set({ changeId, cancelledAt }).where(isSelected(selection)).execute();
 }
 
-/** Statements of one small size are prepared once, which takes longer than running them. */
-const ROWS_A_STATEMENT = 50;
-
 export async function markPlanned(tx: Tx, changeId: string, sessions: Session[]): Promise<void> {
-  for (const batch of inBatches(sessions, ROWS_A_STATEMENT)) {
-    const rows = batch.map((session) => {
-      const { id, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity } =
-        session;
-      return {
-        id,
-        changeId,
-        facilityId,
-        classTypeId,
-        instructorId,
-        assistantIds,
-        spaceId,
-        startsAt,
-        endsAt,
-        capacity,
-      };
-    });
-    const ids = batch.map(({ id }) => id);
-    await tx.insertInto('plannedSessions').values(rows).execute();
-    await tx.updateTable('sessions').set({ changeId }).where('id', 'in', ids).execute();
-  }
+  const rows = sessions.map((session) => {
+    const { id, facilityId, classTypeId, instructorId, assistantIds, spaceId, startsAt, endsAt, capacity } =
+      session;
+    return {
+      id,
+      changeId,
+      facilityId,
+      classTypeId,
+      instructorId,
+      assistantIds,
+      spaceId,
+      startsAt,
+      endsAt,
+      capacity,
+    };
+  });
+  await insertRows(tx, 'plannedSessions', rows);
+  await updateSessions(
+    tx,
+    sessions.map(({ id }) => id),
+    { changeId },
+  );
 }
 
 /** The sessions that a change has yet to reach, earliest first. */

@@ -4,13 +4,13 @@ import { sql } from 'kysely';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { Db } from '../../database/database';
 import { inBatches } from '../../database/expressions';
+import { insertRows } from '../../database/insertRows';
 import type { Row, RowChanges, Tables } from '../../database/tables';
 
 export type Session = Row<'sessions'>;
 
-export async function insertSessions(db: Db, sessions: Session[]): Promise<void> {
-  for (const batch of inBatches(sessions)) await db.insertInto('sessions').values(batch).execute();
-}
+export const insertSessions = (db: Db, sessions: Session[]): Promise<void> =>
+  insertRows(db, 'sessions', sessions);
 
 /** How many of the facility's sessions start at each instant within `span`. */
 export const countStarts = (

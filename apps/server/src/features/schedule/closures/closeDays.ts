@@ -28,7 +28,7 @@ import { beginCancelling } from '../cancelSessions';
 import { answerChange } from '../runChange';
 import type { ScheduleOutcome } from '../schemas';
 import { queueClosure } from './closureJob';
-import { countHolders, isEditMovingInto } from './repository';
+import { countHolders, countPassesDuring, isEditMovingInto } from './repository';
 import type { ClosurePreview, ClosureView } from './schemas';
 
 /** Refuses days that cannot be closed. A session that has started stays as it is. */
@@ -39,15 +39,18 @@ function sessionsToCancel(facility: Facility, range: DayRange, now: Instant): Re
   return { of: ['facilityId', facility.id], from: Math.max(startsAt, now + 1), until: endsAt };
 }
 
-export async function previewClosure(
-  { database: { db }, clock }: Context,
+export const previewClosure = (
+  { database, clock }: Context,
   { facility }: StaffActor,
   range: DayRange,
-): Promise<ClosurePreview> {
-  const now = clock.now();
-  const { sessions, bookings } = await countSelected(db, sessionsToCancel(facility, range, now));
-  return { days: lengthOf(range), sessions, bookings, ...(await countHolders(db, facility, range, now)) };
-}
+): Promise<ClosurePreview> =>
+  database.longSnapshot(async (db) => {
+    const now = clock.now();
+    const { sessions, bookings } = await countSelected(db, sessionsToCancel(facility, range, now));
+    const members = await countHolders(db, facility, now);
+    const passes = await countPassesDuring(db, facility, range, now);
+    return { days: lengthOf(range), sessions, bookings, members, passes };
+  });
 
 /** Its sessions are a schedule change. The last batch of that queues the rest: see `closureJob`. */
 export async function closeDays(
@@ -55,7 +58,7 @@ export async function closeDays(
   actor: StaffActor,
   { extendsPasses, ...range }: ClosedDays,
 ): Promise<ScheduleOutcome & { id: string }> {
-  const { members } = await countHolders(context.database.db, actor.facility, range, context.clock.now());
+  const members = await countHolders(context.database.db, actor.facility, context.clock.now());
   const begun = await beginCancelling(context, actor, async (tx, facility, { id, createdAt }) => {
     const selection = sessionsToCancel(facility, range, createdAt);
     if (await isEditMovingInto(tx, facility.id, { startsAt: selection.from, endsAt: selection.until })) {
@@ -78,12 +81,7 @@ export async function reopenDays(
   closureId: string,
   day: Day,
 ): Promise<void> {
-  const { members } = await countHolders(
-    database.db,
-    actor.facility,
-    { startsOn: day, endsOn: day },
-    clock.now(),
-  );
+  const members = await countHolders(database.db, actor.facility, clock.now());
   await database.write(async (tx) => {
     const facility = await lockFacility(tx, actor.facility.id, 'exclusive');
     const closure = await getClosure(tx, facility.id, closureId);

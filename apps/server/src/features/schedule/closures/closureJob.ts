@@ -3,6 +3,8 @@ import { HOUR } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { monthAt } from '@facility/domain/zones';
 import type { Tx } from '../../../database/database';
+import { writeBatch } from '../../../database/pace';
+import type { HasTime } from '../../../database/pace';
 import type { JobDetails } from '../../../database/tables/jobs';
 import { getClosure, updateClosure } from '../../../records/closures/repository';
 import { getFacility, lockFacility } from '../../../records/facilities/facility';
@@ -24,7 +26,7 @@ export async function queueClosure(
   await addJob(tx, { kind: 'closure', subjectId: actionId, facilityId, details, touchesFrom }, { now });
 }
 
-async function runBatch(tx: Tx, started: Job<'closure'>, now: Instant): Promise<void> {
+async function runBatch(tx: Tx, started: Job<'closure'>, now: Instant, hasTime: HasTime): Promise<void> {
   const facility = await lockFacility(tx, started.facilityId, 'exclusive');
   // Read again, since another process may have run this batch meanwhile.
   const job = (await findJob(tx, started)) as Job<'closure'> | undefined;
@@ -33,12 +35,11 @@ async function runBatch(tx: Tx, started: Job<'closure'>, now: Instant): Promise<
   const closure = await getClosure(tx, facility.id, closureId);
   continueAction(tx, closure.actionId);
 
-  const lastSession = afterPass
-    ? undefined
-    : await restoreNextSessions(tx, facility, closure, afterSession, now);
+  const batch = { facility, closure, now, hasTime };
+  const lastSession = afterPass ? undefined : await restoreNextSessions(tx, batch, afterSession);
   if (lastSession) return queueClosure(tx, facility.id, { closureId, afterSession: lastSession }, now);
 
-  const { told, last } = await reachNextHolders(tx, facility, closure, afterPass, now);
+  const { told, last } = await reachNextHolders(tx, batch, afterPass);
   await updateClosure(tx, closureId, { told: closure.told + told, finishedAt: last ? null : now });
   await (last ? queueClosure(tx, facility.id, { closureId, afterPass: last }, now) : removeJob(tx, job));
 }
@@ -46,8 +47,8 @@ async function runBatch(tx: Tx, started: Job<'closure'>, now: Instant): Promise<
 export const closureJob: JobHandler<'closure'> = {
   patience: HOUR,
 
-  async run({ database, clock }, job) {
-    await database.write((tx) => runBatch(tx, job, clock.now()));
+  async run(context, job) {
+    await writeBatch(context, (tx, hasTime) => runBatch(tx, job, context.clock.now(), hasTime));
     return 'done';
   },
 

@@ -5,6 +5,8 @@ import type { News } from '@facility/domain/words/messages';
 import { dayAt } from '@facility/domain/zones';
 import type { Tx } from '../../../database/database';
 import { personKey, takeLocks } from '../../../database/locks';
+import { whileTimeLasts } from '../../../database/pace';
+import type { HasTime } from '../../../database/pace';
 import { recordActivity } from '../../../records/activity/repository';
 import type { NewEntry } from '../../../records/activity/repository';
 import type { Closure } from '../../../records/closures/repository';
@@ -16,17 +18,16 @@ import { withClosureDays } from '../../../records/passes/closureDays';
 import { aboutPass } from '../../../records/passes/passEntry';
 import { listFreezes, updatePass } from '../../../records/passes/repository';
 import type { Pass } from '../../../records/passes/repository';
-import { findRenewing, findTold, listPassesAfter } from './repository';
+import { findRenewing, findTold, listLastBookings, listPassesAfter } from './repository';
 import type { PassWithHolder } from './repository';
 
 const PASSES_A_BATCH = 100;
-/** How many passes one counts as if its renewals or bookings may have to follow it. */
-const FOLLOWED_WEIGHT = 8;
 
-interface Batch {
+export interface Batch {
   facility: Facility;
   closure: Closure;
   now: Instant;
+  hasTime: HasTime;
 }
 
 const entryFor = ({ closure, now }: Batch, pass: Pass, lastDay: Day): NewEntry => ({
@@ -38,14 +39,17 @@ const entryFor = ({ closure, now }: Batch, pass: Pass, lastDay: Day): NewEntry =
 
 /** Gives those that it got to. */
 async function extendPasses(tx: Tx, batch: Batch, passes: PassWithHolder[]): Promise<PassWithHolder[]> {
-  const { facility, closure, now } = batch;
+  const { facility, closure, now, hasTime } = batch;
   // Also when the job runs on a later day.
   const today = dayAt(closure.actedAt, facility.timeZone);
-  const renewing = await findRenewing(
-    tx,
-    passes.map(({ memberId }) => memberId),
-    today,
-  );
+  const memberIds = passes.map(({ memberId }) => memberId);
+  const renewing = await findRenewing(tx, memberIds, today);
+  let lastBookings: Map<string, Instant> | undefined;
+  async function isBookedAfter(pass: Pass, day: Day): Promise<boolean> {
+    lastBookings ??= await listLastBookings(tx, memberIds, now);
+    const startsAt = lastBookings.get(pass.id);
+    return startsAt !== undefined && dayAt(startsAt, facility.timeZone) > day;
+  }
   const freezesOf = groupBy(
     await listFreezes(
       tx,
@@ -57,19 +61,18 @@ async function extendPasses(tx: Tx, batch: Batch, passes: PassWithHolder[]): Pro
 
   const reached: PassWithHolder[] = [];
   const entries: NewEntry[] = [];
-  let room = PASSES_A_BATCH;
-  for (const pass of passes) {
-    if (room-- <= 0) break;
+  for (const pass of whileTimeLasts(passes, hasTime)) {
     reached.push(pass);
     const freezes = freezesOf.get(pass.id) ?? [];
     const { endsOn, madeUp } = withClosureDays({ facility, pass, freezes, today }, { ...pass, freezes });
     if (madeUp === pass.madeUp) continue;
-    if (endsOn >= pass.endsOn && !renewing.has(pass.memberId)) {
+    // Reading a pass whole takes ten times as long, and is only for when something else may have to follow it.
+    const mayLose = endsOn < pass.endsOn && (freezes.length > 0 || (await isBookedAfter(pass, endsOn)));
+    if (!mayLose && !renewing.has(pass.memberId)) {
       await updatePass(tx, pass.id, { endsOn, madeUp });
       if (endsOn !== pass.endsOn) entries.push(entryFor(batch, pass, endsOn));
       continue;
     }
-    room -= FOLLOWED_WEIGHT;
     const held = { ...(await readPassSnapshot(tx, facility, pass.id, now)), today };
     const validity = { startsOn: held.pass.startsOn, endsOn: held.pass.endsOn, freezes: held.freezes };
     const lastDay = await saveValidity(tx, held, validity, { userId: closure.userId });
@@ -99,12 +102,10 @@ async function tellHolders(tx: Tx, { facility, closure, now }: Batch, passes: Pa
 /** Extends the next passes and tells their holders. A pass that it moved comes up again, and is then left alone. */
 export async function reachNextHolders(
   tx: Tx,
-  facility: Facility,
-  closure: Closure,
+  batch: Batch,
   after: [Day, string] | undefined,
-  now: Instant,
 ): Promise<{ told: number; last?: [Day, string] }> {
-  const batch = { facility, closure, now };
+  const { facility, closure } = batch;
   const passes = await listPassesAfter(tx, facility, closure, after, PASSES_A_BATCH);
   if (passes.length === 0) return { told: 0 };
   const reached = closure.extendsPasses ? await extendPasses(tx, batch, passes) : passes;

@@ -5,28 +5,36 @@ import { sql } from 'kysely';
 import type { Db } from '../../../database/database';
 import type { Closure } from '../../../records/closures/repository';
 import type { Facility } from '../../../records/facilities/facility';
-import { isCurrentAt } from '../../../records/members/groupRepository';
+import { countMembers, isCurrentAt, lastDayAt } from '../../../records/members/groupRepository';
 import type { Pass } from '../../../records/passes/repository';
 import type { Session } from '../../../records/sessions/repository';
 
-export const countHolders = (
+/** Those who hold a current pass. */
+export const countHolders = (db: Db, facility: Facility, now: Instant): Promise<number> =>
+  countMembers(db, [sql`"facilityId" = ${facility.id} and ${lastDayAt(facility, now)} is not null`]);
+
+/** The current passes that can be used on one of these days. */
+export async function countPassesDuring(
   db: Db,
   facility: Facility,
   { startsOn, endsOn }: DayRange,
   now: Instant,
-): Promise<Record<'members' | 'passes', number>> =>
-  db
+): Promise<number> {
+  const { passes } = await db
     .selectFrom('memberships as p')
-    .select([
-      sql<number>`count(distinct p."memberId")`.as('members'),
-      sql<number>`count(case when p.kind <> 'oneTime' and p."startsOn" <= ${endsOn} and p."endsOn" >= ${startsOn}
-        and not exists (select 1 from freezes f
-          where f."membershipId" = p.id and f."startsOn" <= ${startsOn} and f."endsOn" >= ${endsOn})
-        then 1 end)`.as('passes'),
-    ])
+    .select((eb) => eb.fn.countAll<number>().as('passes'))
     .where('p.facilityId', '=', facility.id)
+    .where('p.endsOn', '>=', startsOn)
+    .where('p.startsOn', '<=', endsOn)
+    .where('p.kind', '<>', 'oneTime')
     .where(isCurrentAt(facility, now))
+    .where(
+      sql<boolean>`p.id not in (
+        select "membershipId" from freezes f where f."endsOn" >= ${endsOn} and f."startsOn" <= ${startsOn})`,
+    )
     .executeTakeFirstOrThrow();
+  return passes;
+}
 
 export type PassWithHolder = Pass & { userId: string | null };
 
@@ -70,6 +78,23 @@ export async function findRenewing(db: Db, memberIds: string[], day: Day): Promi
     .where('kind', '=', 'period')
     .execute();
   return new Set(rows.map(({ memberId }) => memberId));
+}
+
+/** By pass, when the last booking starts that these members still have ahead. */
+export async function listLastBookings(
+  db: Db,
+  memberIds: string[],
+  now: Instant,
+): Promise<Map<string, Instant>> {
+  const bookings = await db
+    .selectFrom('bookings')
+    .select(['membershipId', 'startsAt'])
+    .where('memberId', 'in', memberIds)
+    .where('endsAt', '>', now)
+    .where('status', '=', 'reserved')
+    .orderBy('startsAt')
+    .execute();
+  return new Map(bookings.map(({ membershipId, startsAt }) => [membershipId, startsAt]));
 }
 
 export async function findTold(db: Db, memberIds: string[], actionId: string): Promise<Set<string>> {

@@ -3,11 +3,11 @@ import type { Instant } from '@facility/domain/calendar';
 import { Refusal } from '@facility/domain/refusal';
 import { spanOfDays } from '@facility/domain/zones';
 import type { Tx } from '../../../database/database';
+import { whileTimeLasts } from '../../../database/pace';
 import { recordSessionChanges } from '../../../records/bookings/sessionChanges';
-import type { Closure } from '../../../records/closures/repository';
-import type { Facility } from '../../../records/facilities/facility';
 import { updateSessions } from '../../../records/sessions/repository';
 import { assertPlaceable, loadResources } from '../placement';
+import type { Batch } from './reachHolders';
 import { listCancelledAfter } from './repository';
 
 const SESSIONS_A_BATCH = 15;
@@ -18,17 +18,17 @@ const SESSIONS_A_BATCH = 15;
  */
 export async function restoreNextSessions(
   tx: Tx,
-  facility: Facility,
-  closure: Closure,
+  { facility, closure, now, hasTime }: Batch,
   after: [Instant, string] | undefined,
-  now: Instant,
 ): Promise<[Instant, string] | undefined> {
   if (closure.reopenedThrough === null || facility.closedAt !== null) return undefined;
   const days = spanOfDays(addDays(closure.endsOn, 1), closure.reopenedThrough, facility.timeZone);
   const span = { ...days, startsAt: Math.max(days.startsAt, now + 1) };
   const sessions = await listCancelledAfter(tx, closure, span, after, SESSIONS_A_BATCH);
   const resources = await loadResources(tx, facility);
-  for (const session of sessions) {
+  let last: [Instant, string] | undefined;
+  for (const session of whileTimeLasts(sessions, hasTime)) {
+    last = [session.startsAt, session.id];
     const placements = [{ after: { ...session, cancelledAt: null } }];
     try {
       await assertPlaceable(tx, resources, placements);
@@ -39,6 +39,5 @@ export async function restoreNextSessions(
     await updateSessions(tx, [session.id], { cancelledAt: null });
     await recordSessionChanges(tx, resources, placements, { userId: closure.userId, at: now });
   }
-  const last = sessions.at(-1);
-  return last && [last.startsAt, last.id];
+  return last;
 }
