@@ -26,13 +26,15 @@ class PlainRun {
   }
 }
 
+const hasMark = (text: string): boolean => /\p{M}/u.test(text);
+
 /** Sets one glyph after another, unless a word has a combining mark. Shaping every word takes half of a PDF's time. */
 function asTyped(font: Font): Font {
   const shape = font.layout.bind(font);
   const features = Object.fromEntries(SUBSTITUTIONS.map((tag) => [tag, false]));
   const glyphOf = memoized((character: string) => font.glyphForCodePoint(character.codePointAt(0) ?? 0));
   font.layout = (text) =>
-    /\p{M}/u.test(text) ? shape(text, features) : (new PlainRun([...text].map(glyphOf)) as GlyphRun);
+    hasMark(text) ? shape(text, features) : (new PlainRun([...text].map(glyphOf)) as GlyphRun);
   return font;
 }
 
@@ -41,3 +43,16 @@ export const openFont = memoized((name: PdfFontName): Font => {
   const font = readFont(readFileSync(pdfFontFile(name))) as Font;
   return name === 'main' ? asTyped(font) : font;
 });
+
+const advanceOf = memoized(
+  (character: string) => openFont('main').glyphForCodePoint(character.codePointAt(0) ?? 0).advanceWidth,
+);
+
+/** In the main font. */
+export function widthPerPointOf(text: string): number {
+  const font = openFont('main');
+  if (hasMark(text)) return font.layout(text).advanceWidth / font.unitsPerEm;
+  let width = 0;
+  for (const character of text) width += advanceOf(character);
+  return width / font.unitsPerEm;
+}

@@ -1,5 +1,6 @@
 // Rows of text on A4 pages.
 import { sum } from '@facility/domain/money';
+import type { Stamp, StampingDocument } from './pdfStamps';
 import type { TextBox, Typesetter } from './pdfText';
 
 export const INK = {
@@ -44,41 +45,54 @@ export function makeRoom(pdf: Pdf, height: number): boolean {
   return full;
 }
 
+/** Puts them side by side across the page. */
+export function inColumns<Column extends Omit<Block, 'runs'>>(
+  pdf: Pdf,
+  columns: Column[],
+): { column: Column; left: number; box: TextBox }[] {
+  const unit = (innerWidth(pdf) - GUTTER * (columns.length - 1)) / sum(columns.map(({ share }) => share));
+  let next = MARGIN;
+  return columns.map((column) => {
+    const [left, width] = [next, column.share * unit];
+    next += width + GUTTER;
+    return { column, left, box: { width, align: column.right ? 'right' : 'left', lineGap: 1.5 } };
+  });
+}
+
+export const inkStamp = (pdf: StampingDocument, ink: keyof typeof INK): Stamp =>
+  pdf.recordOnce(ink, () => pdf.fillColor(INK[ink]));
+
+export function drawRule(pdf: StampingDocument, ink: keyof typeof INK): void {
+  const line = (): unknown => pdf.moveTo(0, 0).lineTo(innerWidth(pdf), 0).lineWidth(0.5).stroke(INK[ink]);
+  pdf.stamp(pdf.recordOnce(`${ink} line`, line), MARGIN, pdf.y);
+}
+
 export function drawRow(setter: Typesetter, blocks: Block[], options: RowOptions = {}): void {
   const { pdf } = setter;
   const { padding = 7, rule = 'rule', onNewPage } = options;
-  const unit = (innerWidth(pdf) - GUTTER * (blocks.length - 1)) / sum(blocks.map(({ share }) => share));
-  const cells = blocks.map(({ runs, share, right }) => {
-    const box: TextBox = { width: share * unit, align: right ? 'right' : 'left', lineGap: 1.5 };
-    return {
-      box,
-      texts: runs.map(({ text, size, ink = 'text' }) => ({ ink, text: setter.set(text, size, box) })),
-    };
-  });
+  const cells = inColumns(pdf, blocks).map(({ column, left, box }) => ({
+    left,
+    texts: column.runs.map(({ text, size, ink = 'text' }) => ({ ink, text: setter.set(text, size, box) })),
+  }));
   const height =
     Math.max(...cells.map(({ texts }) => sum(texts.map(({ text }) => text.height)))) + 2 * padding;
   if (makeRoom(pdf, height)) onNewPage?.();
 
   const top = pdf.y;
-  let left = MARGIN;
   let bottom = top;
   let lastInk: Run['ink'];
-  for (const { box, texts } of cells) {
+  for (const { left, texts } of cells) {
     pdf.y = top + padding;
     for (const { ink, text } of texts) {
-      if (ink !== lastInk) pdf.addContent(pdf.recordOnce(ink, () => pdf.fillColor(INK[ink])));
+      if (ink !== lastInk) pdf.addContent(inkStamp(pdf, ink));
       lastInk = ink;
       pdf.x = left;
       text.draw();
     }
     bottom = Math.max(bottom, pdf.y + padding);
-    left += box.width + GUTTER;
   }
   pdf.y = bottom;
-  if (rule) {
-    const line = (): unknown => pdf.moveTo(0, 0).lineTo(innerWidth(pdf), 0).lineWidth(0.5).stroke(INK[rule]);
-    pdf.stamp(pdf.recordOnce(`${rule} line`, line), MARGIN, pdf.y);
-  }
+  if (rule) drawRule(pdf, rule);
 }
 
 export function drawFooters(

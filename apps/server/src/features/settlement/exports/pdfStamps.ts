@@ -7,6 +7,11 @@ export type Stamp = string;
 
 const rounded = (value: number): number => Math.round(value * 1000) / 1000;
 
+export function moved(stamp: Stamp, x: number, y: number, scale = 1): Stamp {
+  const size = rounded(scale);
+  return `q ${size} 0 0 ${size} ${rounded(x)} ${rounded(y)} cm ${stamp} Q`;
+}
+
 export class StampingDocument extends PdfDocument {
   private readonly recorded = new Map<string, Stamp>();
   private recording: string[] | undefined;
@@ -18,6 +23,11 @@ export class StampingDocument extends PdfDocument {
     if (held) held.push(operators);
     else super.addContent(operators);
     return this;
+  }
+
+  /** pdfkit measures each text twice as it draws it, to move on past it. A recording stays where it began. */
+  override widthOfString(text: string, options?: PDFKit.Mixins.TextOptions): number {
+    return this.recording ? 0 : super.widthOfString(text, options);
   }
 
   override end(): void {
@@ -39,8 +49,7 @@ export class StampingDocument extends PdfDocument {
   }
 
   stamp(stamp: Stamp, x: number, y: number, scale = 1): void {
-    const size = rounded(scale);
-    this.addContent(`q ${size} 0 0 ${size} ${rounded(x)} ${rounded(y)} cm ${stamp} Q`);
+    this.addContent(moved(stamp, x, y, scale));
   }
 
   /** Draws the first time that it is given this name, and from then on repeats those operators. */

@@ -2,8 +2,9 @@
 import type { Font } from 'fontkit';
 import type { PdfFontName } from '../../../installation';
 import { memoized } from '@facility/domain/memoized';
-import { openFont } from './pdfFonts';
-import type { StampingDocument } from './pdfStamps';
+import { openFont, widthPerPointOf } from './pdfFonts';
+import { moved } from './pdfStamps';
+import type { Stamp, StampingDocument } from './pdfStamps';
 
 /** Printed in place of a character that no font here has. */
 export const MISSING = '□';
@@ -20,6 +21,9 @@ const LEAST_SCALE = 0.85;
 
 /** Korean has spaces between its words, yet Unicode's rules break it at any syllable. pdfkit's types lack this value. */
 const BETWEEN_WORDS = { lineBreak: 'whitespace' as unknown as boolean };
+
+/** Most texts are only ASCII and whole Hangul syllables, which need no tidying. */
+const PLAIN = /^[ -~\uAC00-\uD7A3]+(?<! )$/;
 
 const fontFor = memoized((character: string): PdfFontName | undefined => {
   const has = (name: PdfFontName): boolean =>
@@ -38,6 +42,8 @@ interface SetText {
   height: number;
   /** Draws at the document's position, and moves that to below the text. */
   draw(): void;
+  /** Only for one line in the main font. */
+  stampAt?(x: number, y: number): Stamp;
 }
 
 interface Piece {
@@ -54,12 +60,13 @@ export class Typesetter {
   private readonly measure = memoized((text: string) => {
     const pieces = this.piecesOf(text);
     const printed = pieces.map((piece) => piece.text).join('');
-    return { pieces, printed, widthPerPoint: this.pdf.fontSize(1).widthOfString(printed) };
+    return { pieces, printed, widthPerPoint: widthPerPointOf(printed) };
   });
 
+  /** With features, pdfkit lays a text out whole and keeps none of its words. */
   private readonly stampsIn = memoized((size: number) =>
     memoized((printed: string) =>
-      this.pdf.record(() => this.pdf.fontSize(size).text(printed, 0, 0, { lineBreak: false })),
+      this.pdf.record(() => this.pdf.fontSize(size).text(printed, 0, 0, { lineBreak: false, features: [] })),
     ),
   );
 
@@ -82,12 +89,14 @@ export class Typesetter {
     }
     // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
     const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
+    const indent = box.align === 'right' ? Math.max(0, box.width - width) : 0;
+    const stampAt = (x: number, y: number): Stamp =>
+      moved(this.stampsIn(size)(printed), x + indent, y, Math.min(1, box.width / width));
     const draw = (): void => {
-      const left = pdf.x + (box.align === 'right' ? Math.max(0, box.width - width) : 0);
-      pdf.stamp(this.stampsIn(size)(printed), left, pdf.y, Math.min(1, box.width / width));
+      pdf.addContent(stampAt(pdf.x, pdf.y));
       pdf.y += height;
     };
-    return { height, draw };
+    return { height, draw, stampAt };
   }
 
   private flow(pieces: Piece[], size: number, box: TextBox): void {
@@ -122,6 +131,7 @@ export class Typesetter {
   }
 
   private piecesOf(text: string): Piece[] {
+    if (PLAIN.test(text)) return [{ font: 'main', text }];
     const visible = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').replace(/\s/g, ' ');
     const pieces: Piece[] = [];
     const add = (font: PdfFontName, more: string): void => {

@@ -1,4 +1,3 @@
-import type { Day } from '@facility/domain/calendar';
 import { formatMoney } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import { advanceSteps } from '@facility/domain/settlement/advances';
@@ -12,6 +11,8 @@ import type { PdfOrder, PdfPart } from './fileParts';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
 import { StampingDocument } from './pdfStamps';
+import { drawTable } from './pdfTable';
+import type { TableLocale } from './pdfTable';
 import { MISSING, Typesetter } from './pdfText';
 import { classColumns, paymentColumns, roleColumn, saleKindColumn, shareColumns } from './tables';
 
@@ -98,40 +99,16 @@ function drawPay(setter: Typesetter, { files, pay }: Words, statement: Statement
   }
 }
 
-interface Locale {
-  formatDay: (day: Day) => string;
-  currency: Currency;
-}
-
-function textOf<Item>(column: Column<Item>, item: Item, { formatDay, currency }: Locale): string {
-  const value = column.of(item) ?? '';
-  if (column.type === 'day' && value !== '') return formatDay(String(value));
-  return column.type === 'money' && typeof value === 'number' ? formatMoney(value, currency) : String(value);
-}
-
 function drawList<Item>(
   setter: Typesetter,
   title: string,
   columns: Column<Item>[],
   items: Item[],
-  locale: Locale,
+  locale: TableLocale,
 ): void {
   if (items.length === 0) return;
-  const blocks = (runOf: (column: Column<Item>) => Run): Block[] =>
-    columns.map((column) => ({
-      runs: [runOf(column)],
-      // A sheet shows 2026-10-28, and a page as much as "2026년 10월 28일".
-      share: column.type === 'day' ? column.width + 4 : column.width,
-      right: column.type === 'money' || column.type === 'count',
-    }));
-  const header = blocks((column) => ({ ...note(column.title), size: 8 }));
-  const drawHeader = (): void => drawRow(setter, header, { padding: 4 });
   drawHeading(setter, title);
-  drawHeader();
-  for (const item of items) {
-    const row = blocks((column) => ({ text: textOf(column, item, locale), size: 8 }));
-    drawRow(setter, row, { padding: 3, onNewPage: drawHeader });
-  }
+  drawTable(setter, columns, items, locale);
 }
 
 /** Dated at the lock, so that every download has the same bytes. */
