@@ -27,7 +27,7 @@ import { yearTo } from './readMonth';
 import { listLockedPay } from './repository/locked';
 import { currentNames } from './repository/names';
 import { scopeOf } from './repository/scope';
-import { readVisits } from './repository/sessions';
+import { visitsReader } from './repository/sessions';
 import type {
   ChangeView,
   ClassOutcomeView,
@@ -91,7 +91,8 @@ export async function readFacts(
   const line = lineIn(lines, lineId);
   if (!seesEveryone && restsOnTeam(line)) return teamTotal(line);
   const visited = listsVisits(line) ? work.sessions : [];
-  const facts = factsBehind(line, work, await readVisits(db, scopeOf(facility, month), visited));
+  const readVisits = await visitsReader(db, scopeOf(facility, month));
+  const facts = factsBehind(line, work, await readVisits(visited));
   const { items, nextCursor } = slicePage(facts, request);
   const payments = items.flatMap((fact) => {
     if (fact.type === 'sale') return [fact.sale];

@@ -20,7 +20,7 @@ import type { Presenter } from './names';
 import type { DraftWithAdvances } from './payout/draftAdvances';
 import { presentFact, presentPayment, presentStatement } from './present';
 import { scopeOf } from './repository/scope';
-import { readVisits } from './repository/sessions';
+import { visitsReader } from './repository/sessions';
 
 const sessionInput = (
   { attended, noShow, reserved, ...session }: SessionRecord,
@@ -53,7 +53,7 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
   const { month } = inputs;
   const key = { facilityId: facility.id, month };
   const describe = await describerOf(draft, [...inputs.sales, ...inputs.refunds]);
-  const scope = scopeOf(facility, month);
+  const readVisits = await visitsReader(tx, scopeOf(facility, month));
   const people = new Set([lockedBy]);
 
   /** A list that names people comes with the way it is presented, which tells whose names to keep. */
@@ -80,7 +80,7 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
     const { work, lines, payout } = statement;
     const instructorId = work.payee.id;
     // One instructor's at a time: all of a large month's visits would take tens of megabytes.
-    const visitsOf = await readVisits(tx, scope, work.sessions);
+    const visitsOf = await readVisits(work.sessions);
     for (const line of lines) {
       const facts = factsBehind(line, work, visitsOf).map(describe.fact);
       await store(LISTS.facts(instructorId, line.id), facts, presentFact);
@@ -111,7 +111,7 @@ export async function storeRecord(tx: Tx, draft: DraftWithAdvances, lockedBy: st
     return outcomeView({ session, held: !notHeld, reason: notHeld ?? 'noRule', missedBy: [] }, describe);
   });
   await store(LISTS.classes(null), outcomes);
-  await storeSessions(null, unassigned, await readVisits(tx, scope, unassigned));
+  await storeSessions(null, unassigned, await readVisits(unassigned));
   for (const group of INCOME_GROUPS) {
     await store(LISTS.income(group), paymentsIn(inputs, group).map(describe.payment), presentPayment);
   }

@@ -24,14 +24,13 @@ export async function insertList<Item>(
   list: LockedList<Item>,
   items: readonly Item[],
 ): Promise<void> {
-  const parts = inBatches(items, PART_SIZE).map((part, index): NewRow<'lockedLists'> => ({
-    ...key,
-    version,
-    list: list.name,
-    part: index,
-    items: toJson(part),
-  }));
-  for (const rows of inBatches(parts, 20)) await tx.insertInto('lockedLists').values(rows).execute();
+  // A part is tens of kilobytes, and SQLite copies the rows of one insert to a temporary table if there are several.
+  for (const [part, some] of inBatches(items, PART_SIZE).entries()) {
+    await tx
+      .insertInto('lockedLists')
+      .values({ ...key, version, list: list.name, part, items: toJson(some) })
+      .execute();
+  }
 }
 
 export async function insertStatement(tx: Tx, row: Unversioned<'lockedStatements'>): Promise<void> {

@@ -76,25 +76,27 @@ export async function listSessions(
   });
 }
 
-/** The visits of these sessions, which are the scope's. */
-export async function readVisits(
+/** Gives what reads the visits of some of the scope's sessions. */
+export async function visitsReader(
   db: Db,
   scope: Scope,
-  sessions: readonly { id: string }[],
-): Promise<VisitsOf> {
-  const visits = await listForfeits(db, scope);
-  for (const ids of inBatches(sessions.map(({ id }) => id))) {
-    const rows = await db
-      .selectFrom('bookings')
-      .select(['sessionId', 'memberId', 'status', BOOKING_VALUE.as('value')])
-      .where('sessionId', 'in', ids)
-      .where('status', 'in', VISIT_STATUSES)
-      .$narrowType<{ status: VisitStatus }>()
-      .execute();
-    for (const row of rows) addTo(visits, row.sessionId, row);
-  }
-  for (const own of visits.values()) own.sort((a, b) => (a.memberId < b.memberId ? -1 : 1));
-  return (sessionId) => visits.get(sessionId) ?? [];
+): Promise<(sessions: readonly { id: string }[]) => Promise<VisitsOf>> {
+  const forfeits = await listForfeits(db, scope);
+  return async (sessions) => {
+    const visits = new Map(sessions.map(({ id }) => [id, [...(forfeits.get(id) ?? [])]]));
+    for (const ids of inBatches([...visits.keys()])) {
+      const rows = await db
+        .selectFrom('bookings')
+        .select(['sessionId', 'memberId', 'status', BOOKING_VALUE.as('value')])
+        .where('sessionId', 'in', ids)
+        .where('status', 'in', VISIT_STATUSES)
+        .$narrowType<{ status: VisitStatus }>()
+        .execute();
+      for (const row of rows) addTo(visits, row.sessionId, row);
+    }
+    for (const own of visits.values()) own.sort((a, b) => (a.memberId < b.memberId ? -1 : 1));
+    return (sessionId) => visits.get(sessionId) ?? [];
+  };
 }
 
 /** By session: how many of its visits each of these instructors marked, as attended or as a no-show. */
