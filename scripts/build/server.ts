@@ -21,8 +21,8 @@ export async function bundleServer(): Promise<void> {
       photoProcess: 'apps/server/src/features/facilities/photoProcess.js',
       importProcess: 'apps/server/src/features/imports/reading/importProcess.ts',
       foldThread: 'apps/server/src/database/foldThread.ts',
-      tableThread: 'apps/server/src/files/tableThread.ts',
-      fileThread: 'apps/server/src/features/settlement/exports/fileThread.ts',
+      workbookThread: 'apps/server/src/files/workbookThread.ts',
+      pdfThread: 'apps/server/src/features/settlement/exports/pdfThread.ts',
     },
     // Chunks sit beside cli.js, so `import.meta.url` leads to the same folder from all of them.
     outdir: 'dist',

@@ -5,6 +5,7 @@ import { extended } from '@facility/domain/extended';
 import type { Currency } from '@facility/domain/money';
 import { INCOME_GROUPS } from '@facility/domain/settlement/settle';
 import type { Db } from '../../../database/database';
+import type { Pages } from '../../../files/sheets';
 import type { Facility } from '../../../records/facilities/facility';
 import {
   lockedClasses,
@@ -17,8 +18,6 @@ import {
 import type { ClassOutcomeView, ExpenseView, PaymentView, StatementView, TotalsView } from '../schemas';
 
 export type TaughtClass = ClassOutcomeView & { instructorName: string | null };
-
-export type Pages<Item> = AsyncIterable<Item[]> | Item[][];
 
 export interface Contents {
   facilityName: string;

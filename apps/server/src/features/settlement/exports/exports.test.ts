@@ -4,7 +4,10 @@ import { buffer } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { studioForTest } from '../../../testing/forTest';
 import { lock, monthPath, statementPath } from '../testing/months';
+import { text } from '../../../files/columns';
+import { listSheet } from '../../../files/sheets';
 import { readCsv, readPdf, readWorkbook, readZip, recordsOf } from './testing/readers';
+import { writeSheets } from './writeInThread';
 
 const MONTH = '2026-08';
 const at = (day) => Date.parse(`${day}T03:00:00Z`);
@@ -243,6 +246,12 @@ describe('the ZIP of statements', () => {
 });
 
 describe('every export', () => {
+  it('leaves out of a workbook the characters that XML cannot hold', async () => {
+    const sheet = listSheet('Names', [text('Name', 20, (name) => name)], [['Kim\uFFFF\u0007 <Minji>']]);
+    const bytes = await writeSheets([sheet], 'KRW', '2026-09-02');
+    expect(await readWorkbook(bytes)).toEqual({ Names: [['Name'], ['Kim <Minji>']] });
+  });
+
   it('stays the same after renames, a new rate, a refund and the payout', async () => {
     const { studio, facility, owner, minji, member, yoga, monthFile, ownFile } = await lockedAugust();
     const files = async () => [

@@ -6,8 +6,9 @@ import type { Pay, TransfersView, YearView } from '../payout/schemas';
 import { money, text } from '../../../files/columns';
 import type { Column } from '../../../files/columns';
 import { writeCsv } from '../../../files/csv';
-import { listSheet, writeSheets } from './sheets';
+import { listSheet } from '../../../files/sheets';
 import { instructorColumn, periodColumns, taxColumns } from './tables';
+import { writeSheets } from './writeInThread';
 
 export type TableFormat = 'xlsx' | 'csv';
 
@@ -29,7 +30,7 @@ export async function writeTransfers(
     ...periodColumns(words, currency),
   ];
   if (format === 'csv') return writeCsv(columns, rows, currency);
-  return writeSheets([listSheet(sheets.transfers, columns, [rows], currency)], lastDayOf(month));
+  return writeSheets([listSheet(sheets.transfers, columns, [rows])], currency, lastDayOf(month));
 }
 
 /** The CSV has the months alone, so that its columns can be summed. */
@@ -48,10 +49,8 @@ export async function writeYear(words: Words, format: TableFormat, summary: Year
   const monthColumns: Column<(typeof months)[number]>[] = [...payColumns, ...periodColumns(words, currency)];
   if (format === 'csv') return writeCsv(monthColumns, months, currency);
   return writeSheets(
-    [
-      listSheet(sheets.year, payColumns, [instructors], currency),
-      listSheet(sheets.months, monthColumns, [months], currency),
-    ],
+    [listSheet(sheets.year, payColumns, [instructors]), listSheet(sheets.months, monthColumns, [months])],
+    currency,
     `${year}-12-31`,
   );
 }

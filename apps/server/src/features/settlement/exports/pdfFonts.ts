@@ -38,7 +38,7 @@ function asTyped(font: Font): Font {
   return font;
 }
 
-/** A font is kept as long as the thread that writes files, which ends when it is idle. */
+/** A font is kept as long as the thread that draws PDFs, which ends when it is idle. */
 export const openFont = memoized((name: PdfFontName): Font => {
   const font = readFont(readFileSync(pdfFontFile(name))) as Font;
   return name === 'main' ? asTyped(font) : font;

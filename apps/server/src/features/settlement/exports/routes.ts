@@ -7,9 +7,9 @@ import type { Contents } from './contents';
 import { writeCsv } from '../../../files/csv';
 import { statementStem } from './fileName';
 import { fileReply } from '../../../files/fileReply';
-import { writeSheets } from './sheets';
 import { payoutColumns, periodColumns } from './tables';
 import { monthSheets } from './workbook';
+import { writeSheets } from './writeInThread';
 import { writeStatementPdf } from './writeStatementPdf';
 import { wordsOf } from '../../../records/facilities/language';
 
@@ -17,7 +17,7 @@ const MONTH = '/facilities/:facilityId/settlement/:month';
 
 async function writeTables(words: Words, format: 'xlsx' | 'csv', contents: Contents): Promise<Buffer> {
   const { statements, currency, lockedOn } = contents;
-  if (format === 'xlsx') return writeSheets(monthSheets(words, contents), lockedOn);
+  if (format === 'xlsx') return writeSheets(monthSheets(words, contents), currency, lockedOn);
   return writeCsv(
     [...payoutColumns(words, statements), ...periodColumns(words, currency)],
     statements,

@@ -5,9 +5,9 @@ import { payoutSteps } from '@facility/domain/settlement/payout';
 import type { Words } from '@facility/domain/words/index';
 import { buffer } from 'node:stream/consumers';
 import { memoized } from '@facility/domain/memoized';
-import type { StatementView } from '../schemas';
+import type { PaymentView, StatementView } from '../schemas';
 import type { Column } from '../../../files/columns';
-import type { PdfOrder, PdfPart } from './fileParts';
+import type { TaughtClass } from './contents';
 import { drawFooters, drawRow, INK, makeRoom, MARGIN } from './pdfPage';
 import type { Block, Run } from './pdfPage';
 import { StampingDocument } from './pdfStamps';
@@ -15,6 +15,14 @@ import { drawTable } from './pdfTable';
 import type { TableLocale } from './pdfTable';
 import { MISSING, Typesetter } from './pdfText';
 import { classColumns, paymentColumns, roleColumn, saleKindColumn, shareColumns } from './tables';
+
+export interface PdfOrder {
+  facilityName: string;
+  locale: string;
+  statement: StatementView;
+  classes: TaughtClass[];
+  payments: PaymentView[];
+}
 
 const note = (text: string): Run => ({ text, size: 8.5, ink: 'muted' });
 
@@ -112,8 +120,8 @@ function drawList<Item>(
 }
 
 /** Dated at the lock, so that every download has the same bytes. */
-export function drawStatement(words: Words, order: PdfOrder, parts: PdfPart[]): Promise<Buffer> {
-  const { facilityName, statement } = order;
+export function drawStatement(words: Words, order: PdfOrder): Promise<Buffer> {
+  const { facilityName, statement, classes, payments } = order;
   const { files, formats } = words;
   const title = files.pdf.title(statement.instructorName, statement.month, facilityName);
   const pdf = new StampingDocument({
@@ -125,8 +133,6 @@ export function drawStatement(words: Words, order: PdfOrder, parts: PdfPart[]): 
   });
   const setter = new Typesetter(pdf);
   const locale = { formatDay: memoized(formats.date), currency: statement.currency };
-  const classes = parts.flatMap((part) => ('classes' in part ? part.classes : []));
-  const payments = parts.flatMap((part) => ('payments' in part ? part.payments : []));
   drawMasthead(setter, words, order);
   drawPay(setter, words, statement);
   // A page is narrow, so a column that would say the same of every row is left off.

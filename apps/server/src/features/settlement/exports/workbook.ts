@@ -1,8 +1,7 @@
 import type { Words } from '@facility/domain/words/index';
-import type { Row } from 'write-excel-file/node';
+import { listSheet, tableOf } from '../../../files/sheets';
+import type { Rows, Sheet } from '../../../files/sheets';
 import type { Contents } from './contents';
-import { listSheet, tableOf, widthsOf } from './sheets';
-import type { Sheet } from './sheets';
 import {
   accountEntries,
   bookkeepingColumns,
@@ -18,35 +17,32 @@ import {
   shareColumns,
 } from './tables';
 
-async function* summaryOf(words: Words, contents: Contents): AsyncGenerator<Row[]> {
+async function* summaryOf(words: Words, contents: Contents): AsyncGenerator<Rows> {
   const { facilityName, month, currency, statements, accounts } = contents;
-  yield [
-    [{ value: words.files.workbookTitle(facilityName, month), fontWeight: 'bold' }],
-    [words.files.amountsIn(currency)],
-    [],
-  ];
+  yield { looks: ['title'], rows: [[words.files.workbookTitle(facilityName, month)]] };
+  yield { looks: ['text'], rows: [[words.files.amountsIn(currency)], []] };
   if (accounts) {
-    yield* tableOf(entryColumns(words, 'facility'), [accountEntries(words, accounts.totals)], currency);
-    yield [[]];
+    yield* tableOf(entryColumns(words, 'facility'), [accountEntries(words, accounts.totals)]);
+    yield { looks: [], rows: [[]] };
   }
-  yield* tableOf(payoutColumns(words, statements), [statements], currency);
+  yield* tableOf(payoutColumns(words, statements), [statements]);
 }
 
 export function monthSheets(words: Words, contents: Contents): Sheet[] {
-  const { statements, accounts, currency } = contents;
+  const { statements, accounts } = contents;
   const { sheets } = words.files;
   return [
     {
-      sheet: sheets.summary,
-      columns: widthsOf(payoutColumns(words, statements)),
-      pages: summaryOf(words, contents),
+      name: sheets.summary,
+      columns: payoutColumns(words, statements),
+      isList: false,
+      content: summaryOf(words, contents),
     },
-    listSheet(sheets.lines, lineColumns(words), [linesOf(statements)], currency),
+    listSheet(sheets.lines, lineColumns(words), [linesOf(statements)]),
     listSheet(
       sheets.classes,
       [instructorColumn(words), ...classColumns(words), roleColumn(words)],
       contents.classes(),
-      currency,
     ),
     listSheet(
       sheets.payments,
@@ -57,10 +53,7 @@ export function monthSheets(words: Words, contents: Contents): Sheet[] {
         ...(accounts ? [] : shareColumns(words)),
       ],
       contents.payments(),
-      currency,
     ),
-    ...(accounts
-      ? [listSheet(sheets.expenses, entryColumns(words, 'expense'), [accounts.expenses], currency)]
-      : []),
+    ...(accounts ? [listSheet(sheets.expenses, entryColumns(words, 'expense'), [accounts.expenses])] : []),
   ];
 }

@@ -1,10 +1,16 @@
+import type { Day } from '@facility/domain/calendar';
+import type { Currency } from '@facility/domain/money';
 import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
 import type { Worker } from 'node:worker_threads';
+import type { Sheet } from '../../../files/sheets';
+import { streamWorkbook } from '../../../files/streamWorkbook';
 import { startThread } from '../../../startThread';
 import { takingTurns } from '../../../turns';
-import type { FileOrder, PartOf, ThreadMessage } from './fileParts';
+import type { PdfOrder } from './statementPdf';
+import { redateZip } from './zipDate';
 
-/** Long enough to get from one statement of a ZIP to the next. The thread's memory ends with it. */
+/** Long enough to get from one statement of a ZIP to the next. The PDF thread's memory ends with it. */
 const IDLE_MS = 2000;
 
 /** One file at a time, so that many downloads at once take no more memory than one. */
@@ -14,7 +20,7 @@ let idle: { thread: Worker; timer: NodeJS.Timeout } | undefined;
 
 function takeThread(): Worker {
   clearTimeout(idle?.timer);
-  const thread = idle?.thread ?? startThread('fileThread', import.meta.url);
+  const thread = idle?.thread ?? startThread('pdfThread', import.meta.url);
   idle = undefined;
   thread.ref();
   return thread;
@@ -26,24 +32,24 @@ function keepForNext(thread: Worker): void {
   idle = { thread, timer };
 }
 
-/** The parts go a page at a time, so that only the thread ever holds a whole month. */
-export const writeInThread = <Order extends FileOrder>(
-  order: Order,
-  parts: AsyncIterable<PartOf<Order>> | PartOf<Order>[],
-): Promise<Buffer> =>
+export const writePdf = (order: PdfOrder): Promise<Buffer> =>
   files.runExclusive(async () => {
     const thread = takeThread();
-    const send = (message: ThreadMessage): void => thread.postMessage(message);
-    async function sendAll(): Promise<void> {
-      for await (const part of parts) send({ part });
-      send({ order });
-    }
     try {
-      const [[bytes]] = await Promise.all([once(thread, 'message') as Promise<[Uint8Array]>, sendAll()]);
+      thread.postMessage(order);
+      const [bytes] = (await once(thread, 'message')) as [Uint8Array];
       keepForNext(thread);
       return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
     } catch (error) {
       await thread.terminate();
       throw error;
     }
+  });
+
+/** Dated `day` throughout, so that every download has the same bytes. */
+export const writeSheets = (sheets: Sheet[], currency: Currency, day: Day): Promise<Buffer> =>
+  files.runExclusive(async () => {
+    if (idle) await takeThread().terminate();
+    const { file, ended } = streamWorkbook(sheets, { currency, day, sharesTexts: true });
+    return redateZip(await buffer(file).finally(() => ended), day);
   });

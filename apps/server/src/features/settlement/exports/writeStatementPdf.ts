@@ -1,15 +1,22 @@
+import type { Pages } from '../../../files/sheets';
 import type { StatementContents } from './contents';
-import type { PdfPart } from './fileParts';
-import { writeInThread } from './writeInThread';
+import { writePdf } from './writeInThread';
+
+async function allOf<Item>(pages: Pages<Item>): Promise<Item[]> {
+  const items: Item[] = [];
+  for await (const page of pages) items.push(...page);
+  return items;
+}
 
 /** One instructor's lists are short, so they are read before the turn, while the thread draws another's. */
-export async function writeStatementPdf(
-  contents: StatementContents,
+export const writeStatementPdf = async (
+  { facilityName, statements: [statement], classes, payments }: StatementContents,
   { locale }: { locale: string },
-): Promise<Buffer> {
-  const parts: PdfPart[] = [];
-  for await (const classes of contents.classes()) parts.push({ classes });
-  for await (const payments of contents.payments()) parts.push({ payments });
-  const [statement] = contents.statements;
-  return writeInThread({ format: 'pdf', facilityName: contents.facilityName, locale, statement }, parts);
-}
+): Promise<Buffer> =>
+  writePdf({
+    facilityName,
+    locale,
+    statement,
+    classes: await allOf(classes()),
+    payments: await allOf(payments()),
+  });

@@ -1,4 +1,4 @@
-// Readers that share no code with the writers.
+// Readers that share none of our code with the writers.
 import { parse } from 'csv-parse/sync';
 import ExcelJS from 'exceljs';
 import JSZip from 'jszip';
