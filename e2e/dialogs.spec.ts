@@ -29,3 +29,23 @@ test('Escape closes the top dialog, the focus stays inside it, and comes back to
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(opener).toBeFocused();
 });
+
+test('a picker that is opened from a list page scrolls to its far options, and gives the focus back', async ({
+  app,
+  page,
+  studio,
+}) => {
+  const { press, dialog, inDialog } = controls(page);
+  await app.open('/app/staff', (await studio.facility()).owner);
+  await press(/^Add .*manager/i);
+  await inDialog.press(/^Country/);
+  await dialog.getByRole('radio').first().hover();
+  const far = dialog.getByRole('radio', { name: 'Canada' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await expect(far).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 10_000 });
+  await far.click();
+  await expect(inDialog.button(/^Country/)).toContainText('CA');
+  await expect(inDialog.button(/^Country/)).toBeFocused();
+});

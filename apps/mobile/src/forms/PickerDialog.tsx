@@ -2,8 +2,9 @@ import { searchNameOf } from '@facility/domain/search';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Button, Dialog, Icon, Rule, SearchBox, Stack, Tappable, Text } from '../components';
+import { AppPortal } from '../components/dialogs/AppPortal';
 import { corner, size, space, useTheme } from '../theme';
 
 export interface PickerOption<Value> {
@@ -31,7 +32,7 @@ interface PickerDialogProps<Value> {
 
 const SEARCH_FROM = 8;
 
-export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode {
+function Picker<Value>(props: PickerDialogProps<Value>): ReactNode {
   const { title, options, chosen, onPick, onClose, multiple, onAdd, onSearch, onEndReached, empty } = props;
   const { t } = useTranslation();
   const { colors, classColours } = useTheme();
@@ -132,6 +133,15 @@ export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode 
       />
     </Dialog>
   );
+}
+
+/**
+ * Opened from within a page's list, a browser's modal still counts as part of that list, and its own would not scroll.
+ * On a phone every dialog already goes through the portal.
+ */
+export function PickerDialog<Value>(props: PickerDialogProps<Value>): ReactNode {
+  const picker = <Picker {...props} />;
+  return Platform.OS === 'web' ? <AppPortal>{picker}</AppPortal> : picker;
 }
 
 const styles = StyleSheet.create({

@@ -1,25 +1,9 @@
 // On phones a dialog is a layer in the app's own window, never a native modal. iOS freezes when two of those open
 // or close together, and one that closes takes with it any share sheet that it presented.
-import {
-  NavigationContainerRefContext,
-  NavigationContext,
-  NavigationRouteContext,
-} from '@react-navigation/native';
-import {
-  use,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  type Context,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { ViewerContext } from '../../session';
-import { PlacementContext } from '../page/frame';
 import { CoveredContext, lastPressedControl } from '../reach';
+import { AppPortal } from './AppPortal';
 import { useDialogStack } from './stack';
 
 export interface LayerProps {
@@ -30,15 +14,6 @@ export interface LayerProps {
   onClose: () => void;
   children: ReactNode;
 }
-
-/** A portal draws its content beside the navigator, so each context that is provided inside that is handed over. */
-const HANDED_OVER = [
-  NavigationContainerRefContext,
-  NavigationContext,
-  NavigationRouteContext,
-  ViewerContext,
-  PlacementContext,
-] as Context<unknown>[];
 
 function readOut(view: RefObject<View | null> | undefined): void {
   if (view?.current) AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
@@ -76,21 +51,21 @@ export function Layer({ heading, isOnTop, onClose, children }: LayerProps): Reac
     return () => subscription.remove();
   }, [isOnTop]);
 
-  let content = (
-    <View
-      testID="dialog"
-      onAccessibilityEscape={onClose}
-      onLayout={() => {
-        if (!wasRead.current) readOut(heading);
-        wasRead.current = true;
-      }}
-      style={styles.fill}
-    >
-      <Beneath covered={!isOnTop}>{children}</Beneath>
-    </View>
+  return (
+    <AppPortal>
+      <View
+        testID="dialog"
+        onAccessibilityEscape={onClose}
+        onLayout={() => {
+          if (!wasRead.current) readOut(heading);
+          wasRead.current = true;
+        }}
+        style={styles.fill}
+      >
+        <Beneath covered={!isOnTop}>{children}</Beneath>
+      </View>
+    </AppPortal>
   );
-  for (const Provider of HANDED_OVER) content = <Provider value={use(Provider)}>{content}</Provider>;
-  return <Portal>{content}</Portal>;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
