@@ -75,13 +75,16 @@ export const formatTimeRange = (start: ClockTime, end: ClockTime): string =>
 export const formatHour = (time: ClockTime): string =>
   formatTime(time) === time ? time : t('common.wholeHour', { hour: formatTime(time).replace(':00', '') });
 
+const atTime = (day: string, time: ClockTime): string =>
+  t('common.dayAndTime', { day, time: formatTime(time) });
+
 /** "Sep 25, 2026, 7:00 AM", at the facility. */
 export const formatDatedTime = ({ day, time }: { day: Day; time: ClockTime }): string =>
-  `${formatDay(day)}, ${formatTime(time)}`;
+  atTime(formatDay(day), time);
 
 /** "Fri, Sep 25, 7:00 AM", at the facility. */
 export const formatLocalMoment = ({ day, time }: { day: Day; time: ClockTime }): string =>
-  `${formatDayWithWeekday(day)}, ${formatTime(time)}`;
+  atTime(formatDayWithWeekday(day), time);
 
 export function weekOf(day: Day): { from: Day; to: Day } {
   const from = addDays(day, -((weekdayOf(day) - FIRST_WEEKDAY + 7) % 7));
@@ -102,7 +105,7 @@ export const deviceToday = (): Day => onDeviceClock(Date.now()).day;
 /** "Today, 2:05 PM", on this device's clock. */
 export function formatMoment(instant: string | number): string {
   const { day, time } = onDeviceClock(instant);
-  return `${formatRelativeDay(day, deviceToday())}, ${formatTime(time)}`;
+  return atTime(formatRelativeDay(day, deviceToday()), time);
 }
 
 export const formatCount = (count: number): string => count.toLocaleString('en');

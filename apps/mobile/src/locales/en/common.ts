@@ -40,6 +40,7 @@ export const common = {
   rating_other: 'Rated {{average}} of 5 in {{count}} reviews',
   noReviews: 'No reviews yet',
   /** `hour` is "7 PM". */
+  dayAndTime: '{{day}}, {{time}}',
   wholeHour: '{{hour}}',
   minutes: '{{count}} min',
   days_one: '{{count}} day',

@@ -193,6 +193,8 @@ export const members = {
   freeze: {
     action: 'Freeze',
     title: 'Freeze pass',
+    startsOn: 'First day',
+    endsOn: 'Last day',
     effect_one: '{{count}} day. The pass will end on {{day}}, and bookings on that day are cancelled.',
     effect_other: '{{count}} days. The pass will end on {{day}}, and bookings on those days are cancelled.',
     prompt: 'The pass ends later by as many days as it is frozen.',

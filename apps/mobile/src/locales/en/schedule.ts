@@ -122,6 +122,7 @@ export const schedule = {
     openMember: 'Open member',
     remove: 'Remove from roster',
     removeTitle: 'Remove {{name}}?',
+    removeConfirm: 'Remove',
     removeMessage: 'The seat is freed, and the session goes back on their pass if that can still take it.',
     removed: {
       toPass: 'Removed. The session is back on their pass.',

@@ -77,7 +77,7 @@ export const account: Korean<typeof en> = {
     theme: '테마',
     accent: '강조 색상',
     modes: { system: '시스템', light: '라이트', dark: '다크' },
-    accents: { violet: '보라', teal: '청록', rose: '장미', blue: '파랑' },
+    accents: { violet: '보라', teal: '청록', rose: '로즈', blue: '파랑' },
   },
   noFacility: {
     title: '환영합니다',
@@ -85,7 +85,7 @@ export const account: Korean<typeof en> = {
     message:
       '센터의 대표나 매니저에게 {{contact, 으로/로}} 강사 등록을 요청해 주세요. 등록되면 수업과 급여가 여기에 표시됩니다.',
     check: '다시 확인',
-    notYet: '아직 등록한 센터가 없습니다',
+    notYet: '아직 강사로 등록된 센터가 없습니다',
   },
   deletion: {
     title: '계정 삭제',

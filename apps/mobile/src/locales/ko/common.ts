@@ -40,6 +40,7 @@ export const common: Korean<typeof en> = {
   stars_other: '별 {{count}}개',
   rating_other: '5점 만점에 {{average}}점, 후기 {{count}}개',
   noReviews: '아직 후기 없음',
+  dayAndTime: '{{day}} {{time}}',
   wholeHour: '{{hour}}시',
   minutes: '{{count}}분',
   days_other: '{{count}}일',

@@ -5,7 +5,7 @@ export const jobs: Korean<typeof en> = {
   title: '미완료 작업',
   waiting: '끝내지 못한 작업이 결정을 기다리고 있습니다.',
   review: '확인',
-  none: '결정할 작업이 없습니다',
+  none: '미완료 작업이 없습니다',
   noneHint: '환불처럼 끝내지 못한 작업이 생기면 여기에 표시됩니다.',
   gaveUp: '중단',
   restored: '복원',

@@ -49,8 +49,8 @@ export const members: Korean<typeof en> = {
     action: '예약',
     title: '수업 예약',
     needsPass: '예약하려면 잔여 횟수가 있는 수강권이 필요합니다.',
-    confirm: '{{name}} 님을 {{className}}에 예약할까요?',
-    done: '{{name}} 님을 {{className}}에 예약했습니다',
+    confirm: '{{name}} 님의 {{className}} 예약을 등록할까요?',
+    done: '{{name}} 님의 {{className}} 예약을 등록했습니다',
     none: '이 수강권으로 예약할 수업이 없습니다',
     noneHint: '앞으로 14일의 수업만 표시됩니다. 그 뒤의 수업은 출석부에서 회원을 추가해 주세요.',
   },
@@ -162,7 +162,7 @@ export const members: Korean<typeof en> = {
   },
   carryOver: {
     title: '수강권 이관',
-    hint: '이전 프로그램의 수강권을 남은 그대로',
+    hint: '이전 프로그램에서 쓰던 수강권 옮겨 오기',
     note: '판매로 잡히지 않습니다. 원래 가격과 횟수/기간으로 강사의 회당 금액과 환불액을 계산합니다.',
     originalPrice: '원래 가격',
     totalSessions: '구매 횟수',
@@ -191,6 +191,8 @@ export const members: Korean<typeof en> = {
   freeze: {
     action: '홀딩',
     title: '수강권 홀딩',
+    startsOn: '홀딩 시작일',
+    endsOn: '홀딩 종료일',
     effect_other: '{{count}}일 동안 홀딩합니다. 만료일은 {{day, 이/가}} 되고, 홀딩 기간의 예약은 취소됩니다.',
     prompt: '홀딩한 일수만큼 만료일이 늦춰집니다.',
     done: '수강권을 홀딩했습니다',

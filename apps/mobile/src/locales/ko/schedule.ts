@@ -113,7 +113,8 @@ export const schedule: Korean<typeof en> = {
     markAttended: '{{name}} 님 출석 표시',
     openMember: '회원 보기',
     remove: '출석부에서 빼기',
-    removeTitle: '{{name}} 님을 뺄까요?',
+    removeTitle: '{{name}} 님을 출석부에서 뺄까요?',
+    removeConfirm: '빼기',
     removeMessage: '자리가 비고, 수강권에 돌려줄 수 있으면 횟수가 복구됩니다.',
     removed: {
       toPass: '출석부에서 빼고 수강권 횟수를 복구했습니다.',

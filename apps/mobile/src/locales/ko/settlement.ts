@@ -98,19 +98,19 @@ export const settlement: Korean<typeof en> = {
   },
   threshold: {
     classes: {
-      toGo: '현재 {{current}}: {{toGo}}회를 더 하면 {{threshold}}회 초과',
-      missed: '{{current}}: {{threshold}}회를 넘지 못함',
-      passed: '{{current}}: {{threshold}}회 초과',
+      toGo: '현재 {{current}}, {{toGo}}회 더 하면 기준 {{threshold}}회 초과',
+      missed: '{{current, 으로/로}} 기준 {{threshold}}회 이하',
+      passed: '{{current, 으로/로}} 기준 {{threshold}}회 초과',
     },
     netSales: {
       toGo: '순매출 {{threshold}} 초과까지 {{toGo}} 남음',
       missed: '{{threshold}} 초과에 {{toGo}} 부족',
-      passed: '순매출 {{current}}: {{threshold}} 초과',
+      passed: '순매출 {{current, 으로/로}} 기준 {{threshold}} 초과',
     },
     teamSales: {
       toGo: '팀 순매출 {{threshold}} 초과까지 {{toGo}} 남음',
       missed: '팀 순매출 {{threshold}} 초과에 {{toGo}} 부족',
-      passed: '팀 순매출 {{current}}: {{threshold}} 초과',
+      passed: '팀 순매출 {{current, 으로/로}} 기준 {{threshold}} 초과',
     },
   },
   line: {

@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@facility/domain/money';
+import { CURRENCIES, type Currency } from '@facility/domain/money';
 import { MAX_AREA_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '@facility/domain/textLimits';
 import { currencySymbol } from '@facility/domain/typed/numbers';
 import { SPORTS } from '@facility/domain/vocabulary';
@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useTimeZones, type FacilitySetup } from '../../api/facility';
 import { StaleNotice } from '../../components/states';
 import { MultiSelectField, SelectField, TextField, type Form, type PickerOption } from '../../forms';
-import { choicesOf, joinFacts } from '../../locales';
+import { choicesOf, joinFacts, nameOf } from '../../locales';
 import { PositionField } from '../../permissions';
 import { LANGUAGE_OPTIONS } from '../Account/LanguagePicker';
 
@@ -22,10 +22,12 @@ export type ProfileValues = Pick<
   language?: FacilitySetup['language'];
 };
 
-const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
-  value,
-  label: currencySymbol(value) === value ? value : `${value} (${currencySymbol(value)})`,
-}));
+const currencyOptions = (): PickerOption<Currency>[] =>
+  CURRENCIES.map((value) => ({
+    value,
+    label: currencySymbol(value) === value ? value : `${value} (${currencySymbol(value)})`,
+    detail: nameOf('currency', value),
+  }));
 
 const zoneLabel = (id: string): string => id.replaceAll('_', ' ');
 
@@ -91,7 +93,7 @@ export function ProfileFields({
         form={form}
         name="currency"
         label={t('facility.currency')}
-        options={CURRENCY_OPTIONS}
+        options={currencyOptions()}
         hint={t(`facility.currency${hintFor(saved?.currencyFixed)}`)}
         disabled={saved?.currencyFixed}
       />

@@ -194,8 +194,9 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1, minWidth: 0 },
   left: { width: 64 },
-  lastDay: { width: 92 },
-  joined: { width: 92 },
+  // Room for "2026년 12월 30일".
+  lastDay: { width: 104 },
+  joined: { width: 104 },
   level: { width: 64 },
   status: { width: 92 },
 });

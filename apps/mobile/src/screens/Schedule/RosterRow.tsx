@@ -54,7 +54,7 @@ function EntryDialog({
         t('schedule.roster.removeMessage'),
         ...(endsSession ? [t('members.roster.cancelsSession')] : []),
       ].join('\n\n'),
-      confirmLabel: t('common.remove'),
+      confirmLabel: t('schedule.roster.removeConfirm'),
       danger: true,
     });
     if (!isSure) return;

@@ -43,11 +43,11 @@ export function FreezeDialog({ pass, onClose }: { pass: DeskPass; onClose: () =>
       <DateField
         form={form}
         name="startsOn"
-        label={t('members.pass.startsOn')}
+        label={t('members.freeze.startsOn')}
         min={pass.startsOn}
         max={pass.endsOn}
       />
-      <DateField form={form} name="endsOn" label={t('members.pass.endsOn')} min={startsOn} />
+      <DateField form={form} name="endsOn" label={t('members.freeze.endsOn')} min={startsOn} />
       <Banner
         icon="freeze"
         message={
