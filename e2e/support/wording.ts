@@ -1,3 +1,4 @@
+import { CURRENCIES } from '@facility/domain/money';
 import type { Page } from '@playwright/test';
 import type { Studio } from '../../apps/server/src/testing/studio';
 import { waitForScreen } from './waitForScreen';
@@ -7,7 +8,16 @@ const TYPED =
   /^(name|title|body|text|label|reason|bio|description|areaText|houseRules|notes|fileName|bank|holder)$/;
 /** What Korean writes in Latin letters too. */
 const LATIN_IN_KOREAN =
-  /Facility Booking|English|\S+@\S+|https?:\S+|\b(QR|PDF|CSV|XLSX|ZIP|Excel|PT|USB|JPEG|PNG|WebP|KRW?|Asia\/Seoul)\b|(?<=\d ?)(KB|MB|km|m)\b/g;
+  /Facility Booking|English|\S+@\S+|https?:\S+|\b(ID|QR|PDF|CSV|XLSX|ZIP|Excel|PT|USB|JPEG|PNG|WebP|KRW?|GMT)\b|(?<=\d ?)(KB|MB|km|m)\b/g;
+/** A file's name, a time zone's id, and a currency's code and sign. */
+const CODES = new RegExp(
+  [
+    /\S+\.(csv|xlsx|pdf|zip)\b/.source,
+    /\b(Africa|America|Asia|Europe)\/[\w -]+/.source,
+    `\\b(${CURRENCIES.join('|')})\\b( \\(\\S+\\))?`,
+  ].join('|'),
+  'g',
+);
 /** A masked name, or the initials in an avatar. */
 const PART_OF_A_NAME = /\S*\*\S*|^\p{Lu}{1,2}$/gu;
 
@@ -25,7 +35,7 @@ export async function typedInto({ db }: Studio, more: string[] = []): Promise<st
   return [...typed].filter(Boolean).sort((a, b) => b.length - a.length);
 }
 
-/** Runs in the page: all that it shows or says to a screen reader, and whether each piece has room. */
+/** Runs in the page: what it, or its top dialog, shows or says to a screen reader that has Latin letters or lacks room. */
 function readScreen() {
   const pieces = [{ text: document.title, isCutOff: false }];
 
@@ -57,7 +67,8 @@ function readScreen() {
     return input.clientWidth > 1 && pen.measureText(input.value || input.placeholder).width > room + 1;
   }
 
-  for (const element of document.body.querySelectorAll('*')) {
+  const top = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  for (const element of top.querySelectorAll('*')) {
     if (!element.checkVisibility({ visibilityProperty: true })) continue;
     for (const name of ['aria-label', 'aria-valuetext', 'alt', 'title', 'placeholder']) {
       pieces.push({ text: element.getAttribute(name) ?? '', isCutOff: false });
@@ -71,19 +82,26 @@ function readScreen() {
       pieces.push({ text: node.data, isCutOff: words.some((word) => lacksRoom(node, word)) });
     }
   }
-  return pieces;
+  return pieces.filter(({ text, isCutOff }) => isCutOff || /[a-z]/i.test(text));
 }
 
 /** The current screen's English, and its text that is cut off, leaving out what people typed. */
-export async function faultsInKorean(page: Page, typed: string[]): Promise<string[]> {
-  await waitForScreen(page);
+export async function faultsNow(page: Page, typed: string[]): Promise<string[]> {
   const faults = (await page.evaluate(readScreen)).flatMap(({ text, isCutOff }) => {
     const ours = typed.reduce((rest, theirs) => rest.replaceAll(theirs, ' '), text);
-    const english = /[a-z]/i.test(ours.replace(LATIN_IN_KOREAN, '').replace(PART_OF_A_NAME, ''));
+    const english = /[a-z]/i.test(
+      ours.replace(CODES, '').replace(LATIN_IN_KOREAN, '').replace(PART_OF_A_NAME, ''),
+    );
     return [
       ...(english ? [`English: ${text}`] : []),
       ...(isCutOff && /[\p{L}\d]/u.test(ours) ? [`Cut off: ${text}`] : []),
     ];
   });
   return [...new Set(faults)];
+}
+
+/** The same, once the screen has stopped changing. */
+export async function faultsInKorean(page: Page, typed: string[]): Promise<string[]> {
+  await waitForScreen(page);
+  return faultsNow(page, typed);
 }
