@@ -24,8 +24,8 @@ function setDevice(tags, uses24hourClock) {
 test.each([
   [['en-US'], false, 'Wed, Sep 16, 7:30 PM'],
   [['en-US'], true, 'Wed, Sep 16, 19:30'],
-  [['ko-KR'], false, '9월 16일 (수), 오후 7:30'],
-  [['ja-JP', 'ko-JP'], true, '9월 16일 (수), 19:30'],
+  [['ko-KR'], false, '9월 16일 (수) 오후 7:30'],
+  [['ja-JP', 'ko-JP'], true, '9월 16일 (수) 19:30'],
   [['cy-GB'], true, expect.stringMatching(/^Wed,? 16 Sept?, 19:30$/)],
 ])('a phone in %j, with the 24-hour switch %j', async (tags, isFullClock, shown) => {
   await setDevice(tags, isFullClock);
