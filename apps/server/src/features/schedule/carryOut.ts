@@ -45,7 +45,11 @@ export async function carryOutEdit(
 ): Promise<LiveBooking[]> {
   const { userId } = change;
   const { timeZone } = resources.facility;
-  const plan = new Map((await listPlanned(tx, change)).map((planned) => [planned.id, planned]));
+  // Only someone who has booked can meet the rest of the plan.
+  const needed = sessions.some(({ bookedCount }) => bookedCount > 0)
+    ? undefined
+    : sessions.map(({ id }) => id);
+  const plan = new Map((await listPlanned(tx, change, needed)).map((planned) => [planned.id, planned]));
   const placements = sessions.map((before) => ({
     before,
     after: { ...before, ...found(plan.get(before.id), 'session') },

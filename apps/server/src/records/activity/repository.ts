@@ -1,8 +1,8 @@
 import type { Instant, Month } from '@facility/domain/calendar';
 import type { Activity } from '@facility/domain/words/activity';
 import type { Tx } from '../../database/database';
-import { inBatches } from '../../database/expressions';
 import { newId } from '../../database/ids';
+import { insertRows } from '../../database/insertRows';
 import { preparedInsert } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 import { toFlag, toJson } from '../../database/tables/columns';
@@ -82,13 +82,10 @@ export async function recordActivity<Entry extends NewEntry>(
   const named = (Array.isArray(entries) ? entries : [entries]).map((entry) =>
     Object.assign({}, entry, { id: entry.what.code === 'booking.made' ? entry.subjectId : newId() }),
   );
-  for (const batch of inBatches(named.map(toRow))) {
-    const only = batch.length === 1 && batch[0];
-    if (only) await insertOne(tx, only);
-    else await tx.insertInto('activity').values(batch).execute();
-  }
-  for (const batch of inBatches(named.filter(({ statements }) => statements).flatMap(linksOf))) {
-    await tx.insertInto('statementActivity').values(batch).execute();
-  }
+  const rows = named.map(toRow);
+  const only = rows.length === 1 && rows[0];
+  await (only ? insertOne(tx, only) : insertRows(tx, 'activity', rows));
+  const links = named.filter(({ statements }) => statements).flatMap(linksOf);
+  if (links.length > 0) await insertRows(tx, 'statementActivity', links);
   return named;
 }

@@ -73,11 +73,15 @@ export const listMarked = (db: Db, changeId: string, limit: number): Promise<Ses
     .limit(limit)
     .execute();
 
-export const listPlanned = (db: Db, { id, facilityId }: ScheduleChange): Promise<PlannedSession[]> =>
+export const listPlanned = (
+  db: Db,
+  { id, facilityId }: ScheduleChange,
+  sessionIds?: string[],
+): Promise<PlannedSession[]> =>
   db
     .selectFrom('plannedSessions')
     .selectAll()
-    .where('facilityId', '=', facilityId)
+    .where((eb) => (sessionIds ? eb('id', 'in', sessionIds) : eb('facilityId', '=', facilityId)))
     .where('changeId', '=', id)
     .execute();
 

@@ -1,4 +1,7 @@
+import { addDays } from '@facility/domain/calendar';
 import { describe, expect, it } from 'vitest';
+import { newId } from '../../../database/ids';
+import { insertRows } from '../../../database/insertRows';
 import { stopEveryJob } from '../../../records/jobs/repository';
 import { withKey } from '../../../testing/client';
 import { studioForTest } from '../../../testing/forTest';
@@ -258,6 +261,21 @@ describe('a large closure', () => {
     expect(active.map(({ endsOn }) => endsOn)).toEqual(Array(MEMBERS).fill('2026-11-06'));
     expect((await all('activity')).filter(({ kind }) => kind === 'pass.closureDays')).toHaveLength(MEMBERS);
   }
+
+  it('counts each of thousands of passes once in its preview', async () => {
+    const { studio, owner, closures, member, holding, all } = await given();
+    await holding('2026-09-01', '2026-09-20');
+    const [pass] = await all('memberships');
+    const holders = [];
+    while (holders.length < 100) holders.push(await member());
+    const passes = Array.from({ length: 4500 }, (_, index) => ({
+      ...pass,
+      ...{ id: newId(), memberId: holders[index % 100].id, endsOn: addDays(WEEK.startsOn, index % 30) },
+    }));
+    await insertRows(studio.db, 'memberships', passes);
+    const preview = await owner.get(`${closures}/preview?startsOn=${WEEK.startsOn}&endsOn=${WEEK.endsOn}`);
+    expect(preview).toMatchObject({ members: 101, passes: 4500 });
+  });
 
   it('goes on after a crash, a repeat and transfers, and keeps the month from locking', async () => {
     const world = await halfWay();

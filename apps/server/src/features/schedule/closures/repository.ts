@@ -1,3 +1,4 @@
+import { addDays } from '@facility/domain/calendar';
 import type { Day, Instant, Span } from '@facility/domain/calendar';
 import type { DayRange } from '@facility/domain/passes/status';
 import { dayAt } from '@facility/domain/zones';
@@ -13,27 +14,41 @@ import type { Session } from '../../../records/sessions/repository';
 export const countHolders = (db: Db, facility: Facility, now: Instant): Promise<number> =>
   countMembers(db, [sql`"facilityId" = ${facility.id} and ${lastDayAt(facility, now)} is not null`]);
 
-/** The current passes that can be used on one of these days. */
+const PASSES_A_COUNT = 4000;
+
+/** The current passes that can be used on one of these days. It takes a statement for every few thousand. */
 export async function countPassesDuring(
   db: Db,
   facility: Facility,
   { startsOn, endsOn }: DayRange,
   now: Instant,
 ): Promise<number> {
-  const { passes } = await db
-    .selectFrom('memberships as p')
-    .select((eb) => eb.fn.countAll<number>().as('passes'))
-    .where('p.facilityId', '=', facility.id)
-    .where('p.endsOn', '>=', startsOn)
+  const passes = db.selectFrom('memberships as p').where('p.facilityId', '=', facility.id);
+  const usable = passes
+    .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('p.startsOn', '<=', endsOn)
     .where('p.kind', '<>', 'oneTime')
-    .where(isCurrentAt(facility, now))
     .where(
       sql<boolean>`p.id not in (
         select "membershipId" from freezes f where f."endsOn" >= ${endsOn} and f."startsOn" <= ${startsOn})`,
-    )
-    .executeTakeFirstOrThrow();
-  return passes;
+    );
+  let total = 0;
+  for (let from: Day | undefined = startsOn; from;) {
+    const [through]: { endsOn: Day }[] = await passes
+      .select('endsOn')
+      .where('endsOn', '>=', from)
+      .orderBy('endsOn')
+      .limit(1)
+      .offset(PASSES_A_COUNT)
+      .execute();
+    // This bound comes first, since SQLite searches the index by only one of the two.
+    const ending = usable.where('endsOn', '>=', from).where(isCurrentAt(facility, now));
+    total += (
+      await (through ? ending.where('endsOn', '<=', through.endsOn) : ending).executeTakeFirstOrThrow()
+    ).count;
+    from = through && addDays(through.endsOn, 1);
+  }
+  return total;
 }
 
 export type PassWithHolder = Pass & { userId: string | null };
