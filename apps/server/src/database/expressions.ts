@@ -9,6 +9,15 @@ export function contains(column: string | RawBuilder<string>, needle: string): R
   return sql`${typeof column === 'string' ? sql.ref(column) : column} like ${`%${escaped}%`} ${clause}`;
 }
 
+/**
+ * Whether stored JSON has `value`, an id or a contact, as one of its strings. SQLite tries a pattern wherever it finds its
+ * first character, and quotes are everywhere. So the part from a rarer character on is looked for first.
+ */
+export function hasJsonString(column: string, value: string): RawBuilder<SqlBool> {
+  const tail = value.slice(Math.max(0, value.search(/[-+@]/)));
+  return sql`(${sql.ref(column)} like ${`%${tail}"%`} and ${sql.ref(column)} like ${`%"${value}"%`})`;
+}
+
 /** Splits rows or ids so that one statement stays under both databases' limit on parameters. */
 export function inBatches<T>(items: readonly T[], size = 500): T[][] {
   const batches: T[][] = [];

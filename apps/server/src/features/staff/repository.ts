@@ -1,9 +1,8 @@
 import type { Instant, Span } from '@facility/domain/calendar';
-import type { Credit } from '@facility/domain/credits';
 import type { ClassColour } from '@facility/domain/vocabulary';
 import type { Db } from '../../database/database';
+import { hasJsonString } from '../../database/expressions';
 import type { Row } from '../../database/tables';
-import type { Json } from '../../database/tables/columns';
 import { isOnSchedule, isTaughtBy } from '../../records/sessions/staffRepository';
 
 export interface TaughtSession extends Span {
@@ -64,7 +63,7 @@ export async function isOnRecord(db: Db, { id, facilityId }: InstructorKey): Pro
     .select('shares')
     .where('facilityId', '=', facilityId)
     .where('shares', 'is not', null)
-    .where('shares', 'like', `%"${id}"%` as Json<Credit[]>)
+    .where(hasJsonString('shares', id))
     .limit(1)
     .executeTakeFirst();
   return shared !== undefined || isOnSchedule(db, facilityId, id);

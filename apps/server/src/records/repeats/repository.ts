@@ -3,6 +3,7 @@ import { spellingsOf } from '@facility/domain/contact';
 import { sql } from 'kysely';
 import { hash } from 'node:crypto';
 import type { Db, Tx } from '../../database/database';
+import { hasJsonString } from '../../database/expressions';
 import { prepared, preparedRow } from '../../database/prepared';
 import type { Row } from '../../database/tables';
 
@@ -96,7 +97,7 @@ export async function forgetInRepeats(tx: Tx, userId: string): Promise<void> {
     .set({ written: null, hasText: 0 })
     .where('hasText', '=', sql.lit(1))
     .where((eb) =>
-      eb.or([eb('userId', '=', userId), ...traces.map((trace) => eb('written', 'like', `%"${trace}"%`))]),
+      eb.or([eb('userId', '=', userId), ...traces.map((trace) => hasJsonString('written', trace))]),
     )
     .execute();
 }
