@@ -25,9 +25,9 @@ export class StampingDocument extends PdfDocument {
     return this;
   }
 
-  /** pdfkit measures each text twice as it draws it, to move on past it. A recording stays where it began. */
+  /** pdfkit measures an unbroken text twice as it draws it, to move on past it. A recording stays where it began. */
   override widthOfString(text: string, options?: PDFKit.Mixins.TextOptions): number {
-    return this.recording ? 0 : super.widthOfString(text, options);
+    return this.recording && options?.lineBreak === false ? 0 : super.widthOfString(text, options);
   }
 
   override end(): void {

@@ -42,7 +42,7 @@ interface SetText {
   height: number;
   /** Draws at the document's position, and moves that to below the text. */
   draw(): void;
-  /** Only for one line in the main font. */
+  /** Only for a text in the main font, which every page lists. */
   stampAt?(x: number, y: number): Stamp;
 }
 
@@ -80,18 +80,28 @@ export class Typesetter {
     const { pieces, printed, widthPerPoint } = this.measure(text);
     const pdf = this.pdf.fontSize(size);
     const width = widthPerPoint * size;
-    if (
-      (width * LEAST_SCALE > box.width && box.align === 'left') ||
-      pieces.some(({ font }) => font !== 'main')
-    ) {
-      const wrapping = /\p{Script=Hangul}/u.test(printed) ? { ...box, ...BETWEEN_WORDS } : box;
-      return { height: pdf.heightOfString(printed, wrapping), draw: () => this.flow(pieces, size, wrapping) };
+    const isInMain = pieces.every(({ font }) => font === 'main');
+    if (isInMain && (width * LEAST_SCALE <= box.width || box.align === 'right')) {
+      // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
+      const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
+      const indent = box.align === 'right' ? Math.max(0, box.width - width) : 0;
+      const scale = Math.min(1, box.width / width);
+      return this.stamped(height, (x, y) => moved(this.stampsIn(size)(printed), x + indent, y, scale));
     }
-    // Nearly every cell is one line, and looking for its breaks would take longer than drawing it.
-    const height = printed ? pdf.currentLineHeight(true) + box.lineGap : 0;
-    const indent = box.align === 'right' ? Math.max(0, box.width - width) : 0;
-    const stampAt = (x: number, y: number): Stamp =>
-      moved(this.stampsIn(size)(printed), x + indent, y, Math.min(1, box.width / width));
+    const wrapping = /\p{Script=Hangul}/u.test(printed) ? { ...box, ...BETWEEN_WORDS } : box;
+    const draw = (): void => this.flow(pieces, size, wrapping);
+    if (!isInMain) return { height: pdf.heightOfString(printed, wrapping), draw };
+    let height = 0;
+    const lines = pdf.record(() => {
+      Object.assign(pdf, { x: 0, y: 0 });
+      draw();
+      height = pdf.y;
+    });
+    return this.stamped(height, (x, y) => moved(lines, x, y));
+  }
+
+  private stamped(height: number, stampAt: NonNullable<SetText['stampAt']>): SetText {
+    const { pdf } = this;
     const draw = (): void => {
       pdf.addContent(stampAt(pdf.x, pdf.y));
       pdf.y += height;
