@@ -15,6 +15,9 @@ export interface LongTable<Row> {
 
 const workbooks = takingTurns(1);
 
+/** It takes 5 MB less and a tenth longer. */
+const SMALL_HEAP = { maxYoungGenerationSizeMb: 6 };
+
 /** Written as it is downloaded, so that a table of any length takes little memory. A failure breaks the download off. */
 export async function streamTable<Row>(
   format: 'xlsx' | 'csv',
@@ -23,7 +26,7 @@ export async function streamTable<Row>(
 ): Promise<Readable> {
   if (format === 'csv') return streamCsv(columns, pages, currency);
   const [, release] = await workbooks.acquire();
-  const { file, ended } = streamWorkbook([listSheet(title, columns, pages)], { currency });
+  const { file, ended } = streamWorkbook([listSheet(title, columns, pages)], { currency }, SMALL_HEAP);
   void ended.then(release);
   return file;
 }

@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import type { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import type { ResourceLimits } from 'node:worker_threads';
 import type { Sheet } from './sheets';
 import { startThread } from '../startThread';
 import type { WorkbookOptions } from './workbookThread';
@@ -12,8 +13,14 @@ const STALLED_MS = 20_000;
 export function streamWorkbook(
   sheets: Sheet[],
   workerData: WorkbookOptions,
+  resourceLimits?: ResourceLimits,
 ): { file: Readable; ended: Promise<unknown> } {
-  const thread = startThread('workbookThread', import.meta.url, { workerData, stdin: true, stdout: true });
+  const thread = startThread('workbookThread', import.meta.url, {
+    workerData,
+    resourceLimits,
+    stdin: true,
+    stdout: true,
+  });
   const file = new PassThrough();
   const fail = (error: Error): void => void file.destroy(error);
   const stalled = setTimeout(() => fail(new Error('The download has stalled')), STALLED_MS);
