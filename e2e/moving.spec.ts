@@ -139,7 +139,7 @@ test('an operator says what a column counts, and where another table starts', as
   await expect(button('Import')).toBeDisabled();
   await look('import-count-asked');
   await press('Answer');
-  await pick('Is row 4 the headings', /^Yes/);
+  await pick('Does another table start in row 4', /^Yes/);
   await press(/^What does the column “Credits” count/);
   await look('import-count-options');
   await choose('The sessions that are left');

@@ -8,12 +8,12 @@ import { fromJson } from '../../database/tables/columns';
 /** By contact wherever there is one, since a name can be hundreds of members'. */
 async function listCandidateIds(db: Db, facilityId: string, people: Person[]): Promise<string[]> {
   const contacts = people.flatMap((person) => person.contacts);
-  const namesOf = (some: Person[]): string[] => ['', ...some.map(({ name }) => searchNameOf(name))];
+  // A list cannot be empty. No stored name is a space, while every erased member's is blank.
+  const namesOf = (some: Person[]): string[] => [' ', ...some.map(({ name }) => searchNameOf(name) || ' ')];
   const named = db
     .selectFrom('members')
     .select((eb) => eb.fn.coalesce('mergedInto', 'id').as('id'))
-    .where('facilityId', '=', facilityId)
-    .where('searchName', '<>', '');
+    .where('facilityId', '=', facilityId);
   const rows = await named
     .where('searchName', 'in', namesOf(people.filter((person) => person.contacts.length === 0)))
     .union(

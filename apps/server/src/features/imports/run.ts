@@ -6,7 +6,9 @@ import { foldForSearch } from '@facility/domain/search';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Database, Tx } from '../../database/database';
-import { emptyLog, foldLog } from '../../database/emptyLog';
+import { emptyLog } from '../../database/emptyLog';
+import { FEW_PAGES } from '../../database/logFolder';
+import { writeBatch } from '../../database/pace';
 import { fromJson, toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { MAX_CATALOG_ITEMS } from '../../records/catalog/limits';
@@ -86,8 +88,9 @@ async function step(tx: Tx, facility: Facility, work: Import, now: Instant): Pro
 }
 
 /** After the last batch, no copy of the file, or of a member who was taken back, may stay in the log. */
-const tidyLog = (database: Database, hasMore: boolean): Promise<void> =>
-  (hasMore ? foldLog : emptyLog)(database);
+async function tidyLog(database: Database, hasMore: boolean): Promise<void> {
+  if (!hasMore) await emptyLog(database);
+}
 
 async function assertRoomInCatalog(tx: Tx, facilityId: string, terms: PartContents['terms']): Promise<void> {
   const lists = [
@@ -162,7 +165,7 @@ export const importJob: JobHandler<'import'> = {
   patience: HOUR,
 
   async run({ database, clock }, { subjectId, facilityId, lease }) {
-    const hasMore = await database.write(async (tx) => {
+    const hasMore = await writeBatch({ database, clock }, async (tx) => {
       const facility = await lockFacility(tx, facilityId, 'exclusive');
       const work = await findImport(tx, facilityId, subjectId);
       // A draft that was changed meanwhile has a later job, and a batch that another run did has left its own.
@@ -171,6 +174,8 @@ export const importJob: JobHandler<'import'> = {
       await deleteDraft(tx, subjectId);
       return false;
     });
+    // Off the main thread first, or a request would wait for the last batch and for the copying of many.
+    if (!hasMore) await database.log?.fold(FEW_PAGES);
     await tidyLog(database, hasMore);
     return 'done';
   },

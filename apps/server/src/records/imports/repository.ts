@@ -61,7 +61,9 @@ export async function deleteDraft(tx: Tx, id: string): Promise<void> {
 }
 
 export async function insertParts(tx: Tx, importId: string, parts: Part[]): Promise<void> {
-  for (const batch of inBatches(parts.map((part) => ({ importId, ...part })))) {
+  // A few at a time, since the database copies all of a statement's values.
+  const rows = parts.map((part) => ({ importId, ...part }));
+  for (const batch of inBatches(rows, 20)) {
     await tx.insertInto('importParts').values(batch).execute();
   }
 }

@@ -22,7 +22,7 @@ export const imports = {
     counts: ({ number, heading, example }: Column): string =>
       `What does the column “${heading || number}” count? It holds numbers such as ${example}.`,
     table: ({ row, text }: { row: number; text: string }): string =>
-      `Is row ${row} the headings of another table? It reads “${text}”.`,
+      `Does another table start in row ${row}? It reads “${text}”.`,
     dateOrder: ({ example }: { example: string }): string => `Which date is ${example}?`,
     status: ({ text }: { text: string }): string => `What does the status “${text}” mean?`,
     passName: 'Some passes have no name in the file. What are they called?',
@@ -43,7 +43,7 @@ export const imports = {
     remainingSessions: 'The sessions that are left',
     usedSessions: 'The sessions that were used',
     noCount: 'Something else, so passes with no count are unlimited',
-    newTable: 'Yes, another table starts there',
+    newTable: 'Yes, those are its headings',
     sameTable: 'No, the table above goes on',
     running: 'The pass is running',
     onHold: 'The pass is on hold',
