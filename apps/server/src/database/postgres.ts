@@ -24,8 +24,8 @@ const statementNames = new Map<string, string>();
 
 /** Naming a statement lets each connection parse and plan it once. Long lists, of many different values, vary too much. */
 function nameOf(text: string, values: readonly unknown[]): string | undefined {
-  const worthKeeping = values.length > 0 && new Set(values).size <= MAX_PREPARED_PARAMETERS;
-  if (worthKeeping && !statementNames.has(text) && statementNames.size < MAX_PREPARED) {
+  const hasRoom = !statementNames.has(text) && statementNames.size < MAX_PREPARED;
+  if (hasRoom && values.length > 0 && new Set(values).size <= MAX_PREPARED_PARAMETERS) {
     statementNames.set(text, `statement ${statementNames.size}`);
   }
   return statementNames.get(text);
