@@ -24,6 +24,8 @@ export interface Database {
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** The same for reads that can take long, such as a draft. Other requests go on meanwhile. */
   longSnapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** On SQLite a read can see a write just before it is on the disk. This waits until all that was seen is there. */
+  untilSynced(): Promise<void>;
   /** Only a SQLite file that is written to has one. */
   log?: LogFolder;
   close(): Promise<void>;
@@ -51,6 +53,8 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
     write: withAfterCommit(write),
     snapshot,
     longSnapshot: readers?.longSnapshot ?? snapshot,
+    // Syncs are made in order, so an empty write's comes after all others.
+    untilSynced: async () => log && write(async () => {}),
     log,
     async close() {
       await log?.close();

@@ -28,7 +28,7 @@ export async function emptyLog(database: Database): Promise<void> {
   if (!log) return;
   const mustRetry = await log
     .fold(MANY_PAGES)
-    .then(() => db.connection().execute(tryToEmpty))
+    .then(() => log.betweenFolds(() => db.connection().execute(tryToEmpty)))
     .then(
       (emptied) => !emptied,
       () => false,

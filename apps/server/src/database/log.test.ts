@@ -3,10 +3,13 @@ import { sql } from 'kysely';
 import fs, { copyFileSync, fstatSync, statSync, symlinkSync } from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { folderForTest } from '../testing/forTest';
+import { countOnce } from '../records/repeats/countOnce';
+import { folderForTest, studioForTest } from '../testing/forTest';
 import { connect } from './database';
-import { foldLog, watchLog } from './emptyLog';
+import { emptyLog, foldLog, watchLog } from './emptyLog';
+import { FEW_PAGES } from './logFolder';
 
 /** Until the test ends, each sync waits for its `done`. */
 function holdSyncs() {
@@ -70,6 +73,41 @@ test('a statement outside a transaction syncs by itself, also after one that fai
   await expect(database.write(() => Promise.reject(diskFull))).rejects.toBe(diskFull);
   expect(await setting()).toEqual(FULL);
 });
+
+test('a repeat is not answered before the first request is on the disk', async () => {
+  const file = join(folderForTest(), 'studio.sqlite');
+  const { context, person } = await studioForTest({ address: { engine: 'sqlite', file } });
+  const request = {
+    userId: (await person()).userId,
+    key: 'the-one-key',
+    asked: { route: 'POST /check-in' },
+    movesMoney: false,
+    handle: ({ database }) => database.write(async () => 'checked in'),
+    onRepeat: async (written) => written,
+  };
+  const syncs = holdSyncs();
+  const first = countOnce(context, request);
+  await expect.poll(() => syncs).toHaveLength(1);
+  const again = countOnce(context, request);
+  const early = await Promise.race([again, sleep(200, 'unanswered')]);
+  vi.mocked(fs.fdatasync).mockImplementation((_fd, done) => done(null));
+  syncs[0].done();
+  expect(early).toBe('unanswered');
+  expect(await again).toEqual(await first);
+});
+
+test('the log is emptied at once, also when a fold begins just then', async () => {
+  const { database, file, add } = await notes();
+  for (let round = 0; round < 6; round += 1) {
+    await add(6_000_000);
+    await Promise.all([
+      database.log.fold(FEW_PAGES),
+      emptyLog(database).then(() => expect(statSync(`${file}-wal`).size).toBe(0)),
+      // Another request has the connection while the thread gets going.
+      database.snapshot(() => sleep(round)),
+    ]);
+  }
+}, 30_000);
 
 test('a watched log is copied into the file', async () => {
   const { database, file, add } = await notes();

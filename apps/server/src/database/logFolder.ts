@@ -7,6 +7,8 @@ import type { Db } from './database';
 export interface LogFolder {
   /** Copies the log into the database file, if at least that many of its pages are not there yet. */
   fold(leastPages: number): Promise<void>;
+  /** SQLite refuses a checkpoint while the thread makes one, so `work` runs when it is idle, and keeps it so. */
+  betweenFolds<T>(work: () => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 
@@ -28,7 +30,7 @@ async function measureLog(db: Db): Promise<{ pages: number; unfolded: number }> 
 export function logFolder(db: Db, file: string): LogFolder {
   let thread: Worker | undefined;
   let idle: NodeJS.Timeout | undefined;
-  let folding: Promise<void> | undefined;
+  let folding: Promise<unknown> | undefined;
 
   async function endThread(): Promise<void> {
     clearTimeout(idle);
@@ -62,6 +64,12 @@ export function logFolder(db: Db, file: string): LogFolder {
       await (folding ??= foldAll()
         .catch(endThread)
         .finally(() => (folding = undefined)));
+    },
+    async betweenFolds(work) {
+      while (folding) await folding;
+      const result = work();
+      folding = Promise.allSettled([result]).finally(() => (folding = undefined));
+      return result;
     },
     async close() {
       await folding;

@@ -178,6 +178,21 @@ test('a member’s timeline follows a merge with no entry edited, and pages with
   expect(paged).toEqual(await timeline());
 });
 
+test('a merged record’s bookings are in the timeline once, whether they moved or were a second seat', async () => {
+  const { owner, path, ana, sell, session, yoga, book, rows, timeline } = await given();
+  const [shared, other] = [await session(yoga), await session(yoga, { day: '2026-09-18' })];
+  await book(shared);
+  const twin = await owner.post(`${path}/members`, { name: 'Ana S.' });
+  await sell(twin);
+  for (const { id } of [shared, other])
+    await owner.post(`${path}/sessions/${id}/roster`, { memberId: twin.id });
+  await owner.post(`${path}/members/${ana.id}/merge`, { otherId: twin.id });
+
+  const entries = (await rows('activity')).filter(({ memberId }) => memberId !== null);
+  expect(entries.filter(({ kind }) => kind === 'booking.made')).toHaveLength(3);
+  expect((await timeline()).map(({ id }) => id)).toEqual(entries.map(({ id }) => id).sort());
+});
+
 test('a refused change leaves no entry', async () => {
   const { ana, session, yoga, book, rows } = await given();
   const { id } = await book(await session(yoga));

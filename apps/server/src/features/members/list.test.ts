@@ -90,6 +90,7 @@ test('every filter, total and order agrees with the members’ own pages, whatev
         const whole = await owner.get(`${address}&${filter}&limit=200`);
         const paged = await everyPage(owner, `${address}&${filter}&limit=2`);
         expect(idsOf(paged.items), `${sort} ${order} ${filter}`).toEqual(idsOf(whole.items));
+        expect(paged.totals, `${sort} ${order} ${filter}`).toEqual([whole.items.length]);
       }
     }
   }

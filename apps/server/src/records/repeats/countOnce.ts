@@ -58,10 +58,11 @@ function isSameRequest({ requestHash, knownFields }: Repeat, request: KeyedReque
   return Object.entries(fromJson(knownFields)).every(([name, value]) => fields[name] === value);
 }
 
-function answerAgain(context: Context, request: KeyedRequest, earlier: Repeat): Promise<unknown> {
+async function answerAgain(context: Context, request: KeyedRequest, earlier: Repeat): Promise<unknown> {
   if (!isSameRequest(earlier, request)) {
     throw conflict('keyReused');
   }
+  await context.database.untilSynced();
   if (earlier.written === null) throw conflict('alreadySaved');
   const { result } = fromJson(earlier.written);
   if (request.onRepeat) return request.onRepeat(result);
