@@ -47,6 +47,11 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
   const onDisk = address.engine === 'sqlite' && address.file !== ':memory:';
   const readers = onDisk ? (await import('./sqliteReaders')).sqliteReaders(address.file) : undefined;
   const log = onDisk && !address.readOnly ? logFolder(db, address.file) : undefined;
+  async function closeConnections(): Promise<void> {
+    // The last connection to close folds the log into the file, which a reader cannot.
+    await readers?.close();
+    await db.destroy();
+  }
   return {
     engine: address.engine,
     db,
@@ -56,11 +61,6 @@ export async function connect(address: DatabaseAddress): Promise<Database> {
     // Syncs are made in order, so an empty write's comes after all others.
     untilSynced: async () => log && write(async () => {}),
     log,
-    async close() {
-      await log?.close();
-      // The last connection to close folds the log into the file, which a reader cannot.
-      await readers?.close();
-      await db.destroy();
-    },
+    close: () => log?.close(closeConnections) ?? closeConnections(),
   };
 }

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { once } from 'node:events';
+import { open } from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
 import type { Worker } from 'node:worker_threads';
 import { startThread } from '../startThread';
 import type { Db } from './database';
@@ -9,7 +11,8 @@ export interface LogFolder {
   fold(leastPages: number): Promise<void>;
   /** SQLite refuses a checkpoint while the thread makes one, so `work` runs when it is idle, and keeps it so. */
   betweenFolds<T>(work: () => Promise<T>): Promise<T>;
-  close(): Promise<void>;
+  /** Closes the connections in between, in the only order that is safe. */
+  close(closeConnections: () => Promise<void>): Promise<void>;
 }
 
 /** So many take a few milliseconds to copy. */
@@ -31,6 +34,8 @@ export function logFolder(db: Db, file: string): LogFolder {
   let thread: Worker | undefined;
   let idle: NodeJS.Timeout | undefined;
   let folding: Promise<unknown> | undefined;
+  /** Closing any handle on the file drops SQLite's locks on it, so there is one, which outlasts the connections. */
+  let handle: FileHandle | undefined;
 
   async function endThread(): Promise<void> {
     clearTimeout(idle);
@@ -44,6 +49,9 @@ export function logFolder(db: Db, file: string): LogFolder {
     thread ??= startThread('foldThread', import.meta.url, { workerData: file });
     thread.postMessage('fold');
     await once(thread, 'message');
+    // SQLite leaves the copy unsynced if a commit came during it, and the last one would then sync them all.
+    handle ??= await open(file, 'r+');
+    await handle.datasync();
     idle = setTimeout(() => void endThread(), IDLE_MS).unref();
   }
 
@@ -71,9 +79,11 @@ export function logFolder(db: Db, file: string): LogFolder {
       folding = Promise.allSettled([result]).finally(() => (folding = undefined));
       return result;
     },
-    async close() {
+    async close(closeConnections) {
       await folding;
       await endThread();
+      await closeConnections();
+      await handle?.close();
     },
   };
 }
