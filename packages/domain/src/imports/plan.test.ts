@@ -395,6 +395,20 @@ test('a person with words for numbers is seldom asked about, and alike rows once
   expect(plan([...FIRST_TABLE, '', 'Checked by|Kim|front desk']).open).toEqual([]);
 });
 
+test('a level that is also a heading is no sign of another table, where people above have it', () => {
+  const rows = ['Name|Level|Notes', 'Ana|Member|', 'Bo||', 'Cy|Member|', 'Di|Member|Paid', 'Ed|Gold|'];
+  expect(plan(rows)).toMatchObject({ open: [], outcomes: Array(5).fill('read') });
+});
+
+test('too many rows are refused before any is asked about', () => {
+  const rows = [...FIRST_TABLE, ...Array(30_000).fill('Bo|Ten|soon|later')].map((row) => row.split('|'));
+  const interview = new Interview({});
+  expect(() => planImport([{ name: '', rows }], PLACE, interview)).toThrow(
+    expect.objectContaining({ reason: { code: 'tooManyRows', limit: 30_000 } }),
+  );
+  expect(interview.questions).toEqual([]);
+});
+
 test('people are handed on once their name’s last row is read, and rows in order once nothing can change them', () => {
   const rows = ['Name|Notes', 'Ana|', 'Bo|', 'Cy|', 'Bo|Knee', 'Di|'].map((row) => row.split('|'));
   const { findings } = planImport([{ name: '', rows }], PLACE, new Interview({}));

@@ -12,7 +12,7 @@ import type { Finding } from './findings';
 import { findHeadings, matchColumns } from './headings';
 import { optionNamed } from './interview';
 import type { Interview, Option } from './interview';
-import { MAX_COLUMNS, MAX_NAMES, MAX_ROWS } from './limits';
+import { MAX_COLUMNS, MAX_NAMES } from './limits';
 import { offerOf } from './reading';
 import type { Destination, NewPassType, PassRead } from './reading';
 import { rowReader } from './readRows';
@@ -128,7 +128,6 @@ export function planImport(
   const first = findHeadings(table.rows);
   const { headings, lines } = joinSections(table.rows, first, interview);
   if (lines.length === 0) throw invalid('emptyFile', 'base64');
-  if (lines.length > MAX_ROWS) throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
   const examples = headings.map((heading, index) => ({
     heading: excerptOf(heading),
     example: excerptOf(

@@ -6,7 +6,7 @@ import type { Columns } from './fields';
 import { countFilled, currencyIn, meaningOf, unitOf, withUnitOfTitle } from './headings';
 import type { Headings } from './headings';
 import type { Interview } from './interview';
-import { MAX_COLUMNS } from './limits';
+import { MAX_COLUMNS, MAX_ROWS } from './limits';
 import { askingAboutHeadings, figureColumns } from './strangeHeadings';
 
 export interface Section {
@@ -27,6 +27,11 @@ export interface Line {
   /** A lower table's headings or title, or a row that waits to hear whether it is. */
   isHeading: boolean;
 }
+
+/** How far up a row's words are looked for among people's. */
+const NEAR_LINES = 100;
+
+const isFilled = (row: Cell[]): boolean => row.some((cell) => cell !== '');
 
 function isHeadingRow(row: Cell[], firstWords: Set<string>, isAfterGap: boolean): boolean {
   const isFirstWord = (cell: Cell): boolean => firstWords.has(wordOf(textOf(cell)));
@@ -71,17 +76,24 @@ export function joinSections(
   first: Headings,
   interview: Interview,
 ): { headings: Cell[]; lines: Line[] } {
+  if (rows.slice(first.firstRow).filter(isFilled).length > MAX_ROWS) {
+    throw invalid({ code: 'tooManyRows', limit: MAX_ROWS }, 'base64');
+  }
   const headings = [...first.cells];
   const firstWords = new Set(headings.map((cell) => wordOf(textOf(cell))).filter(Boolean));
   const firstTitle = rows.slice(0, first.firstRow);
   const top: Section = { row: first.firstRow, places: headings.map((_heading, index) => index) };
-  const lastIndex = rows.findLastIndex((row) => countFilled(row) > 0);
+  const lastIndex = rows.findLastIndex(isFilled);
   const lines: Line[] = [];
   const saysItIsHeadings = askingAboutHeadings(interview);
+  const isUsual = (cell: Cell, column: number): boolean =>
+    lines
+      .slice(-NEAR_LINES)
+      .some(({ written, isHeading }) => written[column] === cell && !isHeading && countFilled(written) > 1);
   let section = top;
   let figures: number[] | undefined;
   rows.forEach((written, index) => {
-    if (index < first.firstRow || written.every((cell) => cell === '')) return;
+    if (index < first.firstRow || !isFilled(written)) return;
     const above = lines.at(-1);
     const isBelowTitle = above !== undefined && countFilled(above.written) === 1;
     const isAfterGap = isBelowTitle || above?.number !== index;
@@ -89,7 +101,7 @@ export function joinSections(
       isHeadingRow(written, firstWords, isAfterGap) ||
       (!!figures &&
         index < lastIndex &&
-        saysItIsHeadings({ number: index + 1, cells: written, figures, isAfterGap }));
+        saysItIsHeadings({ number: index + 1, cells: written, figures, isAfterGap, isUsual }));
     if (startsTable) {
       const title = lines.slice(-2).map((line) => line.written);
       const own = withUnitOfTitle(written, /단위/.test(title.flat().map(textOf).join()) ? title : firstTitle);

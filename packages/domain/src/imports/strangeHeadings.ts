@@ -41,6 +41,8 @@ export interface Suspect {
   /** The `figureColumns` of the table above it. */
   figures: number[];
   isAfterGap: boolean;
+  /** Whether a person above has that cell there too, as many have the level "Member". */
+  isUsual: (cell: Cell, column: number) => boolean;
 }
 
 /**
@@ -49,12 +51,13 @@ export interface Suspect {
  */
 export function askingAboutHeadings(interview: Interview): (row: Suspect) => boolean | undefined {
   const ids = new Set<string>();
-  return ({ number, cells, figures, isAfterGap }) => {
+  return ({ number, cells, figures, isAfterGap, isUsual }) => {
     if (countFilled(cells) < 2 || cells.some(isData)) return false;
     const below = figures.map((index) => cells[index] ?? '');
     const strays = below.filter(isStrayWord);
     if (below.filter(hasFigure).length > strays.length) return false;
-    const signs = [...new Set([...strays, ...cells.filter(meaningOf)])];
+    const known = cells.filter((cell, column) => meaningOf(cell) && !isUsual(cell, column));
+    const signs = [...new Set([...strays, ...known])];
     if (signs.length + Number(isAfterGap) < 2) return false;
 
     const own = `table:${excerptOf(signs.map((cell) => wordOf(textOf(cell))).join('-'))}`;
