@@ -223,6 +223,14 @@ test('a preview in another currency than the facility now has is refused', async
   expect((await owner.try.post(`${imports}/${id}/commit`, {})).body.code).toBe('importChanged');
 });
 
+test('a file that is refused after its people were handed on leaves the earlier draft as it was', async () => {
+  const { mover, owner, imports } = await given();
+  const earlier = await mover.preview(crowd(3));
+  const manyPasses = crowd(500).replaceAll('Ten', (_name, at) => `Pass ${at}`);
+  expect((await owner.try.post(imports, mover.bodyOf(manyPasses))).body.code).toBe('tooManyNames');
+  expect(await owner.get(`${imports}/${earlier.id}`)).toEqual(earlier);
+});
+
 test('files past the limits, or of another kind, are refused with the cause', async () => {
   const { mover, owner, imports } = await given();
   const codeFor = async (file) => (await owner.try.post(imports, mover.bodyOf(file))).body.code;
