@@ -25,7 +25,7 @@ const checkKey = validatorOf(z.object({ idempotencyKey: idempotencyKey.optional(
 /** Call it before validation, which drops a body's key where the route does not declare one. */
 export function readKey(route: Route, { headers, body }: FastifyRequest): string | undefined {
   // The IETF's draft puts the header's value in quotes.
-  const inHeader = headers['idempotency-key']?.toString().replace(/^"|"$/g, '');
+  const inHeader = headers[HEADER.toLowerCase()]?.toString().replace(/^"(.*)"$/, '$1');
   const inBody = (body as { idempotencyKey?: unknown } | null | undefined)?.idempotencyKey;
   const checked = checkKey({ idempotencyKey: inBody ?? inHeader });
   if ('error' in checked) throw checked.error;

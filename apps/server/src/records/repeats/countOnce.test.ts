@@ -150,3 +150,11 @@ test('a key lasts three days, and for good if it moved money', async () => {
   expect([await noticesAfter(KEY_LIFETIME - 1), await noticesAfter(400 * DAY)]).toEqual([1, 2]);
   expect((await owner.post(`${path}/sales`, sale)).id).toBe(sold.id);
 });
+
+test('a key with a quote at one end only is refused', async () => {
+  const desk = await deskForTest();
+  for (const key of ['"the-one-key', 'the-one-key"']) {
+    expect((await desk.owner.try.post(`${desk.path}/notices`, NOTICE, withKey(key))).status).toBe(400);
+  }
+  expect(await noticesOf(desk)).toBe(0);
+});
