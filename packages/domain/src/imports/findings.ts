@@ -1,6 +1,7 @@
 // A long file is handed on while it is read, so that little of it is held, and the server can work on it meanwhile.
+import { addTo } from '../settlement/inputs';
 import type { Cell } from './cells';
-import { addTo, gatherPeople } from './people';
+import { gatherPeople } from './people';
 import type { NewPassType, Person, RowRead } from './reading';
 import type { RowReader } from './readRows';
 

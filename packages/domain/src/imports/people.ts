@@ -1,6 +1,7 @@
 // Rows with the same name and a contact in common are one person. The same contact under another name is family.
 import type { Reason } from '../refusal';
 import { foldForSearch } from '../search';
+import { addTo } from '../settlement/inputs';
 import { MAX_CONTACTS, MAX_MEMBER_NOTES_LENGTH } from '../textLimits';
 import type { Field } from './fields';
 import { MAX_PASSES_EACH } from './limits';
@@ -37,12 +38,6 @@ function groupNamesakes(rows: PersonRow[]): PersonRow[][] {
   const groups = new Map<string, PersonRow[]>();
   for (const row of rows) addTo(groups, leaderOf(linksOf(row)[0] ?? ''), row);
   return [...groups.values()];
-}
-
-export function addTo<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
 }
 
 const sameness = ({ pass, passRef }: RowRead): string =>

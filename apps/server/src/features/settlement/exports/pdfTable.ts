@@ -4,6 +4,7 @@ import { memoized } from '@facility/domain/memoized';
 import { formatMoney } from '@facility/domain/money';
 import type { Currency } from '@facility/domain/money';
 import type { Column } from '../../../files/columns';
+import type { Value } from '../../../files/sheets';
 import { drawRow, drawRule, inColumns, inkStamp, makeRoom } from './pdfPage';
 import type { Block } from './pdfPage';
 import type { Typesetter } from './pdfText';
@@ -12,8 +13,6 @@ export interface TableLocale {
   formatDay: (day: Day) => string;
   currency: Currency;
 }
-
-type Value = string | number | null;
 
 const SIZE = 8;
 const PADDING = 3;
