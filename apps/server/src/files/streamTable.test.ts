@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import readExcelFile from 'read-excel-file/node';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { readWorkbook } from '../features/settlement/exports/testing/readers';
 import { text } from './columns';
@@ -47,4 +48,10 @@ test('the next workbook waits ten seconds for a slow one, which is broken off on
   const failure = once(slow, 'error');
   vi.advanceTimersByTime(20_000);
   expect(await failure).toMatchObject([{ message: 'The download has stalled' }]);
+});
+
+test('text that looks like a spreadsheet’s own escape reads back as it was typed', async () => {
+  const names = ['_x0041_', '_x005F_x0041_', '_x0041_x0042_', 'a_x00e9_b', '_x41_ snake_case'];
+  const [{ data }] = await readExcelFile(await buffer(await start([names])));
+  expect(data.flat()).toEqual(['Name', ...names]);
 });

@@ -47,10 +47,13 @@ const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
 });
 if (day) workbook.created = workbook.modified = new Date(day);
 
+/** ExcelJS lets two characters through that XML cannot hold, and `_x0041_`, which a spreadsheet would read as "A". */
+const escaped = (text: string): string =>
+  text.replace(/[\uFFFE\uFFFF]/g, '').replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+
 function cellValueOf(value: string | number, look: Look): string | number | Date {
   if (look === 'day') return new Date(value);
-  // XML cannot hold these two, and ExcelJS lets them through.
-  if (typeof value === 'string') return value.replace(/[\uFFFE\uFFFF]/g, '');
+  if (typeof value === 'string') return escaped(value);
   return look === 'money' ? toMajorUnits(value, currency) : value;
 }
 
