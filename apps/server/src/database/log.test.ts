@@ -3,12 +3,13 @@ import { sql } from 'kysely';
 import fs, { copyFileSync, fstatSync, statSync, symlinkSync } from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { countOnce } from '../records/repeats/countOnce';
 import { folderForTest, studioForTest } from '../testing/forTest';
 import { connect } from './database';
 import { emptyLog, foldLog, watchLog } from './emptyLog';
+import { giveWay } from './giveWay';
 import { FEW_PAGES } from './logFolder';
 
 /** Until the test ends, each sync waits for its `done`. */
@@ -63,15 +64,31 @@ test('a write is answered only when the log is synced, and reads go on meanwhile
   expect(syncs).toHaveLength(2);
 });
 
-test('a statement outside a transaction syncs by itself, also after one that failed', async () => {
-  const { database, add } = await notes();
-  const FULL = [{ synchronous: 2 }];
-  const setting = async () => (await sql`pragma synchronous`.execute(database.db)).rows;
-  await add();
-  expect(await setting()).toEqual(FULL);
-  const diskFull = Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' });
-  await expect(database.write(() => Promise.reject(diskFull))).rejects.toBe(diskFull);
-  expect(await setting()).toEqual(FULL);
+test('a statement outside a transaction waits for a sync too, but a read or a look at the log asks for none', async () => {
+  const { database, count } = await notes();
+  const syncs = holdSyncs();
+  for (const statement of [sql`insert into notes values (1)`, sql`delete from notes returning body`]) {
+    const answered = vi.fn();
+    const written = statement.execute(database.db).then(answered);
+    await expect.poll(() => syncs).toHaveLength(1);
+    expect(answered).not.toHaveBeenCalled();
+    syncs.pop().done();
+    await written;
+  }
+  await count();
+  await database.snapshot((db) => sql`select * from notes`.execute(db));
+  await foldLog(database);
+  expect(syncs).toEqual([]);
+});
+
+test('a write that comes during long work is answered in its next pause', async () => {
+  const { add } = await notes();
+  // The disk takes longer than the pause's turns of the event loop, and less than its limit.
+  holdSyncs().push = ({ done }) => setTimeout(done, 1);
+  const answered = vi.fn();
+  void nextTurn().then(add).then(answered);
+  await giveWay();
+  expect(answered).toHaveBeenCalled();
 });
 
 test('a repeat is not answered before the first request is on the disk', async () => {

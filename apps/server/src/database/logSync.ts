@@ -1,36 +1,44 @@
 // `synchronous = FULL` differs from `NORMAL` only in syncing the write-ahead log after each commit, on the thread
-// that answers requests. For a transaction, this makes that sync on another.
+// that answers requests. This makes that sync on another.
 import type Sqlite from 'better-sqlite3';
 import { closeSync, fdatasync, openSync, realpathSync } from 'node:fs';
 import { timedOut, within } from '../within';
 import { STATEMENT_MS } from './waits';
 
 export interface LogSync {
-  beforeTransaction(): void;
-  /** Resolves when all that has been committed is on the disk. Commits made during one sync share the next. */
-  afterTransaction(): Promise<void>;
+  noteWrite(): void;
+  /** If a write was noted, resolves when all that has been committed is on the disk. Commits made during one sync share the next. */
+  syncWrites(): Promise<void> | undefined;
   close(): Promise<void>;
 }
+
+let underWay: Promise<void> | undefined;
+
+/** The sync that writes are waiting for, if any are. */
+export const syncUnderWay = (): Promise<void> | undefined => underWay;
 
 /**
  * A failure ends the process. The system may have dropped the pages and report success for the next sync, while
  * SQLite goes on showing them. Only a restart, which reads the log again, is safe.
  */
 const syncFile = (descriptor: number): Promise<void> =>
-  new Promise((resolve) =>
+  (underWay = new Promise((resolve) =>
     fdatasync(descriptor, (cause) => {
       if (cause) throw new Error('The disk failed while a change was being saved.', { cause });
+      underWay = undefined;
       resolve();
     }),
-  );
+  ));
 
 export function syncLogOf(connection: Sqlite.Database): LogSync {
+  connection.pragma('synchronous = NORMAL');
   // SQLite makes the log at the first read, and keeps it while this connection is open.
   connection.pragma('schema_version');
   // It lies beside the file itself, wherever a link to that may be.
   const log = openSync(`${realpathSync(connection.name)}-wal`, 'r+');
   let last: Promise<void> = Promise.resolve();
   let next: Promise<void> | undefined;
+  let hasWritten = false;
 
   function sync(): Promise<void> {
     next = undefined;
@@ -38,9 +46,10 @@ export function syncLogOf(connection: Sqlite.Database): LogSync {
   }
 
   return {
-    beforeTransaction: () => void connection.exec('pragma synchronous = NORMAL'),
-    afterTransaction() {
-      connection.exec('pragma synchronous = FULL');
+    noteWrite: () => void (hasWritten = true),
+    syncWrites() {
+      if (!hasWritten) return undefined;
+      hasWritten = false;
       next ??= last = last.then(sync);
       return within(STATEMENT_MS, next, () => timedOut('The disk did not sync in time'));
     },

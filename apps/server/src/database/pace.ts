@@ -1,16 +1,13 @@
 import { Mutex } from 'async-mutex';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Tx } from './database';
 import { foldLog } from './emptyLog';
+import { giveWay } from './giveWay';
 
 /**
  * For a batch's steps. What it does before and after them takes about as long again. On PostgreSQL it holds up only
  * its own facility, and each statement is a round trip.
  */
 const STEPS_MS = { sqlite: 12, postgres: 40 };
-
-/** A request that came during a batch needs this many turns of the event loop to be read, written and answered. */
-const TURNS_FOR_OTHERS = 8;
 
 /** SQLite's writes share a commit, so a request would wait for every batch that came with it. */
 const oneAtATime = new Mutex();
@@ -31,7 +28,7 @@ export async function writeBatch<T>(
   if (database.engine !== 'sqlite') return write();
   await foldLog(database);
   return oneAtATime.runExclusive(async () => {
-    for (let turn = 0; turn < TURNS_FOR_OTHERS; turn += 1) await nextTurn();
+    await giveWay();
     return write();
   });
 }

@@ -40,12 +40,13 @@ function withQuickRows(statement: Sqlite.Statement<[readonly unknown[]], unknown
   };
 }
 
+const CHECKPOINT = /^pragma wal_checkpoint/;
+
 export function sqliteDialect(file: string, readonly = false): Dialect {
   const connection = new Sqlite(file, { readonly, timeout: LOCK_WAIT_MS });
   if (!readonly) connection.pragma('journal_mode = WAL');
   // In kilobytes. The system keeps the file's pages anyway, and any write empties a reader's cache.
   connection.pragma(`cache_size = ${readonly ? -2000 : -8000}`);
-  connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   // Only if `watchLog` has fallen far behind, or in a command that has none.
   connection.pragma('wal_autocheckpoint = 20000');
@@ -53,20 +54,26 @@ export function sqliteDialect(file: string, readonly = false): Dialect {
   connection.pragma('temp_store = MEMORY');
   // Erased names must not linger in free pages.
   connection.pragma('secure_delete = ON');
-  const statements = new LRUCache<string, SqliteStatement>({
+  const log = readonly || connection.memory ? undefined : syncLogOf(connection);
+  const statements = new LRUCache<string, { statement: SqliteStatement; writes: boolean }>({
     max: 500,
-    memoMethod: (text) => withQuickRows(connection.prepare(text)),
+    memoMethod(text) {
+      const statement = connection.prepare<[readonly unknown[]], unknown[]>(text);
+      // A checkpoint counts as a write, but syncs for itself.
+      return { statement: withQuickRows(statement), writes: !statement.readonly && !CHECKPOINT.test(text) };
+    },
   });
   const database = {
-    prepare: (text: string) => statements.memo(text),
+    prepare(text: string) {
+      const { statement, writes } = statements.memo(text);
+      if (writes) log?.noteWrite();
+      return statement;
+    },
     close: () => connection.close(),
     // Tells Kysely that a disk error has already rolled back, so that it reports that error and not its own.
     get inTransaction() {
       return connection.inTransaction;
     },
   };
-  return new ImmediateDialect(
-    { database },
-    readonly || connection.memory ? undefined : syncLogOf(connection),
-  );
+  return new ImmediateDialect({ database }, log);
 }

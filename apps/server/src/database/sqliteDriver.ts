@@ -7,11 +7,10 @@ import { CONNECTION_WAIT_MS } from './waits';
 const BEGIN_READ = CompiledQuery.raw('begin');
 const BEGIN_WRITE = CompiledQuery.raw('begin immediate');
 
-/** A transaction that writes gives up the connection at its commit, and ends once `log` has synced that. */
+/** Whatever writes gives up the connection at its commit, and ends once `log` has synced that. */
 export class ImmediateDriver extends SqliteDriver {
   /** Whoever has the connection, and those who wait for it. */
   private users = 0;
-  private isWriting = false;
 
   constructor(
     config: SqliteDialectConfig,
@@ -34,21 +33,13 @@ export class ImmediateDriver extends SqliteDriver {
     connection: DatabaseConnection,
     settings?: TransactionSettings,
   ): Promise<void> {
-    const readsOnly = settings?.accessMode === 'read only';
-    if (!readsOnly) {
-      this.isWriting = true;
-      this.log?.beforeTransaction();
-    }
-    await connection.executeQuery(readsOnly ? BEGIN_READ : BEGIN_WRITE);
+    await connection.executeQuery(settings?.accessMode === 'read only' ? BEGIN_READ : BEGIN_WRITE);
   }
 
   override async releaseConnection(): Promise<void> {
-    try {
-      return this.isWriting ? this.log?.afterTransaction() : undefined;
-    } finally {
-      this.isWriting = false;
-      this.passOn();
-    }
+    const synced = this.log?.syncWrites();
+    this.passOn();
+    await synced;
   }
 
   override async destroy(): Promise<void> {

@@ -1,21 +1,20 @@
 import { Kysely } from 'kysely';
 import type { KyselyPlugin } from 'kysely';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from './database';
+import { giveWay } from './giveWay';
 import { sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
 
 const MAX_READERS = 3;
 const TURN_MS = 10;
 
-/** SQLite works on the thread that answers requests, so a long read stops now and then to let them in. */
 function givingWay(): KyselyPlugin {
   let turnEnds = performance.now() + TURN_MS;
   return {
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
       if (performance.now() < turnEnds) return result;
-      await sleep(1);
+      await giveWay();
       turnEnds = performance.now() + TURN_MS;
       return result;
     },

@@ -1,15 +1,14 @@
 // Each table a page at a time, by an index, so that no query grows with the facility.
 import type { Day } from '@facility/domain/calendar';
 import { sql } from 'kysely';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Db } from '../../database/database';
+import { giveWay } from '../../database/giveWay';
 import type { Row } from '../../database/tables';
 
-/** SQLite answers at once, so other requests are heard only in the pause. One turn would give each only its next step. */
 async function* pagesOf<Item>(read: (last: Item | undefined) => Promise<Item[]>): AsyncGenerator<Item[]> {
   for (let page = await read(undefined); page.length > 0; page = await read(page.at(-1))) {
     yield page;
-    await sleep(1);
+    await giveWay();
   }
 }
 

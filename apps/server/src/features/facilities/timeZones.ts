@@ -1,9 +1,9 @@
 import { MINUTE } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { forgetZones, isTimeZone, offsetAt } from '@facility/domain/zones';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Language } from '@facility/domain/locale';
 import { z } from 'zod';
+import { giveWay } from '../../database/giveWay';
 
 export const timeZoneView = z.object({
   id: z.string(),
@@ -39,7 +39,7 @@ async function describeZones(now: Instant, language: Language): Promise<TimeZone
     }).formatToParts(now);
     const name = parts.find((part) => part.type === 'timeZoneName')?.value ?? '';
     zones.push({ id, name, offset: offsetText(offsetAt(now, id) / MINUTE) });
-    await yieldToOthers();
+    await giveWay();
   }
   await forgetZones();
   return zones;

@@ -1,8 +1,8 @@
 import type { Field } from '@facility/domain/imports/fields';
 import type { Words } from '@facility/domain/words/index';
 import type { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../../database/database';
+import { giveWay } from '../../database/giveWay';
 import { text } from '../../files/columns';
 import type { Column } from '../../files/columns';
 import { streamCsv } from '../../files/csv';
@@ -36,7 +36,7 @@ export async function streamProblemRows(
     for (let position = 0; ; position += 1) {
       const bytes = await findPart(db, draft.id, 'toCheck', position);
       if (!bytes) return;
-      await nextTurn();
+      await giveWay();
       yield unpackPart<'toCheck'>(bytes).filter(({ outcome }) => outcome === 'problem');
     }
   }

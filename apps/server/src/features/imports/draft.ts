@@ -4,12 +4,12 @@ import { parsePhoneCountry } from '@facility/domain/contact';
 import { conflict, found } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
 import { dayAt, offsetTableOf } from '@facility/domain/zones';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Context } from '../../context';
 import type { Db, Tx } from '../../database/database';
 import { emptyLog } from '../../database/emptyLog';
+import { giveWay } from '../../database/giveWay';
 import { newId } from '../../database/ids';
 import { toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
@@ -82,7 +82,7 @@ async function read(
   async function take(part: Part): Promise<void> {
     parts.push(part);
     if (part.list !== 'people') return;
-    await nextTurn();
+    await giveWay();
     await comparison.add(unpackPart<'people'>(part.bytes));
   }
   const { columns, headings, questions, ...file } = await readInProcess(

@@ -3,10 +3,10 @@ import { HOUR } from '@facility/domain/calendar';
 import type { Instant } from '@facility/domain/calendar';
 import { conflict } from '@facility/domain/refusal';
 import { foldForSearch } from '@facility/domain/search';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Database, Tx } from '../../database/database';
 import { emptyLog } from '../../database/emptyLog';
+import { giveWay } from '../../database/giveWay';
 import { FEW_PAGES } from '../../database/logFolder';
 import { writeBatch } from '../../database/pace';
 import { fromJson, toJson } from '../../database/tables/columns';
@@ -149,7 +149,7 @@ export async function undoImport(
   for (let batch = 0; state === 'done' && batch < batchesDone; batch += 1) {
     const [used] = await listUsed(database.db, id, batch);
     if (used) throw conflict({ code: 'importUsed', name: used.name });
-    await nextTurn();
+    await giveWay();
   }
   const hasMore = await database.write(async (tx) => {
     const facility = await lockFacility(tx, facilityId, 'exclusive');

@@ -6,8 +6,8 @@ import { transferOf } from '@facility/domain/settlement/advances';
 import { payoutOf } from '@facility/domain/settlement/payout';
 import type { IncomeGroup } from '@facility/domain/settlement/settle';
 import { dayAt } from '@facility/domain/zones';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Db } from '../../database/database';
+import { giveWay } from '../../database/giveWay';
 import type { RecordedStatement, RecordedSummary } from '../../database/tables/lockedRecord/version2';
 import { iso } from '../../http/fields';
 import { readPage } from '../../http/paging';
@@ -169,7 +169,7 @@ async function* pagesOf<Item, View>(
   for (let start = 0; ; start += PART_SIZE) {
     const items = await readList(db, key, list, start, PART_SIZE);
     if (items.length > 0) yield await presentAll(namesAtLock(db, key.facilityId, key.month), items, present);
-    await yieldToOthers();
+    await giveWay();
     if (items.length < PART_SIZE) return;
   }
 }

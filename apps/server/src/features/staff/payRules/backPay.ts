@@ -6,8 +6,8 @@ import type { PayPlan } from '@facility/domain/payRules/timeline';
 import { invalid } from '@facility/domain/refusal';
 import { backPayReckoner } from '@facility/domain/settlement/backPay';
 import type { BackPay } from '@facility/domain/settlement/backPay';
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { Db } from '../../../database/database';
+import { giveWay } from '../../../database/giveWay';
 import { newId } from '../../../database/ids';
 import { toJson } from '../../../database/tables/columns';
 import type { Facility } from '../../../records/facilities/facility';
@@ -38,7 +38,7 @@ export async function reckonBackPay(
   const months: BackPay[] = [];
   for (let month = monthOf(first.startsOn); month <= last; month = addMonths(month, 1)) {
     months.push(reckon(await lockedWorkload(db, facility, month, instructorId)));
-    await yieldToOthers();
+    await giveWay();
   }
   return months;
 }
