@@ -29,11 +29,13 @@ function rateOn(periods: readonly Period[], day: Day): BandedRule | undefined {
 /** Every stretch of days on which the two plans pay differently, earliest first. */
 export function changesBetween(was: PayPlan, is: PayPlan, reckoning: Reckoning): RateChange[] {
   const ids = new Set([...was.timelines, ...is.timelines].map(({ id }) => id));
+  const isSameEmployment = was.lastDay === is.lastDay && was.absences === is.absences;
   const changes = [...ids].flatMap((timelineId) => {
-    const [old = [], now = []] = [was, is].map((plan) => {
-      const timeline = plan.timelines.find(({ id }) => id === timelineId);
-      return timeline && periodsOf(timeline, plan, reckoning);
-    });
+    const [earlier, later] = [was, is].map(({ timelines }) => timelines.find(({ id }) => id === timelineId));
+    // An edit hands on the timelines that it leaves alone.
+    if (earlier === later && isSameEmployment) return [];
+    const old = earlier ? periodsOf(earlier, was, reckoning) : [];
+    const now = later ? periodsOf(later, is, reckoning) : [];
     return stretchesOf(
       [...old, ...now].flatMap(turnsOf),
       (day) => {

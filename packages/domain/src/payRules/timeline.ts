@@ -1,6 +1,7 @@
 // What is stored is each rate as it was agreed, and the instructor's time away. The days that a rate pays on follow from those.
 import { addDays } from '../calendar';
 import type { Day } from '../calendar';
+import { extended } from '../extended';
 import type { PayRuleTerms } from '../settlement/payRule';
 import { stackBands } from './bands';
 import type { BandedRule } from './bands';
@@ -106,7 +107,7 @@ export function periodsOf(timeline: Timeline, employment: Employment, reckoning:
     ...ends.map((end) => addDays(end, 1)),
     ...turnsAway(timeline, employment),
   ];
-  return stretchesOf(turns, rateOn).map(({ value, ...days }) => ({ ...days, rate: value }));
+  return stretchesOf(turns, rateOn).map(({ value, ...days }) => extended(days, { rate: value }));
 }
 
 /** A rate that pays again after a break adds the number of the period to its id, since each period gives a line. */
@@ -124,12 +125,9 @@ export function rulesOfTimeline(
     const count = (counts.get(rate) ?? 0) + 1;
     counts.set(rate, count);
     const suffix = count > 1 ? `${PERIOD_MARK}${count}` : '';
-    return stackBands(rate).map((terms, band) => ({
-      ...terms,
-      id: `${rate.ids[band]}${suffix}`,
-      startsOn,
-      endsOn,
-    }));
+    return stackBands(rate).map((terms, band) =>
+      extended(terms, { id: `${rate.ids[band]}${suffix}`, startsOn, endsOn }),
+    );
   });
 }
 

@@ -1,3 +1,4 @@
+import { extended } from '@facility/domain/extended';
 import { fromBasisPoints } from '@facility/domain/money';
 import { rulesOf } from '@facility/domain/payRules/timeline';
 import type { Employment, PayPlan, Timeline } from '@facility/domain/payRules/timeline';
@@ -62,7 +63,7 @@ export async function getPayPlan(db: Db, instructor: Row<'instructors'>): Promis
 /** The rules with their days, as the calculation takes them. */
 export const listPayRules = async (db: Db, facilityId: string, instructorId?: string): Promise<PayRule[]> =>
   (await listPayPlans(db, facilityId, instructorId)).flatMap((plan) =>
-    rulesOf(plan).map((rule) => ({ ...rule, instructorId: plan.instructorId })),
+    rulesOf(plan).map((rule) => extended(rule, { instructorId: plan.instructorId })),
   );
 
 /** Writes the timelines that are not the ones in `before`, and deletes those that are gone. */
@@ -105,10 +106,16 @@ export async function deleteRulesOf(db: Db, facilityId: string, instructorId: st
 }
 
 /** Every rate of the facility as it was entered, in force or not. */
-export const listRates = async (
+export async function listRates(
   db: Db,
   facilityId: string,
-): Promise<(Timeline['rates'][number] & { instructorId: string })[]> =>
-  (await listPayPlans(db, facilityId)).flatMap(({ instructorId, timelines }) =>
-    timelines.flatMap(({ rates }) => rates.map((rate) => ({ ...rate, instructorId }))),
+): Promise<(Timeline['rates'][number] & { instructorId: string })[]> {
+  const rows = await db
+    .selectFrom('payRules')
+    .select(['instructorId', 'rates'])
+    .where('facilityId', '=', facilityId)
+    .execute();
+  return rows.flatMap(({ instructorId, rates }) =>
+    fromJson(rates).map((rate) => extended(rate, { instructorId })),
   );
+}

@@ -39,10 +39,10 @@ async function readPart<Item>(db: Db, part: Scope, reader: PartReader<Item>): Pr
 
 /** Other requests get their turn between the parts. */
 export async function readInParts<Item>(db: Db, scope: Scope, reader: PartReader<Item>): Promise<Item[]> {
-  let items: Item[] = [];
+  const parts: (readonly Item[])[] = [];
   for (let startsAt = scope.startsAt; startsAt < scope.endsAt; startsAt += PART_OF_MONTH) {
     const endsAt = Math.min(scope.endsAt, startsAt + PART_OF_MONTH);
-    items = items.concat(await readPart(db, { ...scope, startsAt, endsAt }, reader));
+    parts.push(await readPart(db, { ...scope, startsAt, endsAt }, reader));
   }
-  return items;
+  return Array<Item>().concat(...parts);
 }
