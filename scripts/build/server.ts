@@ -18,6 +18,7 @@ export async function bundleServer(): Promise<void> {
   await build({
     entryPoints: {
       cli: 'apps/server/src/cli/main.ts',
+      serverThread: 'apps/server/src/cli/serverThread.ts',
       photoProcess: 'apps/server/src/features/facilities/photoProcess.js',
       importProcess: 'apps/server/src/features/imports/reading/importProcess.ts',
       foldThread: 'apps/server/src/database/foldThread.ts',

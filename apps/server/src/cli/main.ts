@@ -2,20 +2,20 @@
 import { APPROVALS } from '@facility/domain/vocabulary';
 import type { Approval } from '@facility/domain/vocabulary';
 import { Argument, Command, Option } from 'commander';
-import { assertNoServerRunning } from '../database/soleUse';
-import { goLive } from '../features/system/goLive';
 import { VERSION } from '../installation';
-import { StartupError } from '../startupError';
-import { checkPayments } from './checkPayments';
-import { backup, copyToPostgres, restore } from './copying';
-import { databaseAddressOf, readEnvironment } from './environment';
+import { isStartupError } from '../startupError';
+import type * as Commands from './commands';
 import type { Environment } from './environment';
-import { approve, listFacilities, suspend } from './facilities';
-import { withDatabase } from './openDatabase';
-import { serve } from './serve';
 import type { ServeFlags } from './serve';
+import { serveInThread } from './serveInThread';
 
-const environment = (): Environment => readEnvironment(process.env);
+/** Loaded only when one is run, or the server's code would be in memory twice. */
+async function run(
+  command: (all: typeof Commands, environment: Environment) => Promise<string>,
+): Promise<void> {
+  const all = await import('./commands');
+  console.log(await command(all, all.readEnvironment(process.env)));
+}
 
 const program = new Command('facility-booking')
   .description('Booking, memberships and instructor settlement for fitness studios.')
@@ -40,64 +40,59 @@ program
   )
   .allowExcessArguments()
   .action((flags: ServeFlags, { args: [mistyped] }: Command) =>
-    mistyped ? program.error(`error: unknown command '${mistyped}'`) : serve(environment(), flags),
+    mistyped ? program.error(`error: unknown command '${mistyped}'`) : serveInThread(flags),
   );
 
 program
   .command('backup <file>')
   .description('write the whole database to a new file; the server can keep running')
-  .action(async (file: string) => console.log(await backup(environment(), file)));
+  .action((file: string) => run(({ backup }, environment) => backup(environment, file)));
 
 program
   .command('restore <file>')
   .description('load a backup into a new, empty database')
-  .action(async (file: string) => console.log(await restore(environment(), file)));
+  .action((file: string) => run(({ restore }, environment) => restore(environment, file)));
 
 program
   .command('go-live')
   .description('turn a local database into a live one; stop the server first')
-  .action(async () => {
-    await withDatabase(databaseAddressOf(environment()), {}, async (database) => {
-      // It would go on signing people in with the stand-in code.
-      await assertNoServerRunning(database);
-      await goLive(database);
-    });
-    console.log('The database is live, and everyone is signed out. Start the server with PUBLIC_URL.');
-  });
+  .action(() => run(({ makeLive }, environment) => makeLive(environment)));
 
 program
   .command('facilities')
   .description('list the facilities with their ids and owners, newest first')
   .addArgument(new Argument('[approval]', 'only these').choices(APPROVALS))
-  .action(async (approval?: Approval) => console.log(await listFacilities(environment(), approval)));
+  .action((approval?: Approval) =>
+    run(({ listFacilities }, environment) => listFacilities(environment, approval)),
+  );
 
 program
   .command('approve <id>')
   .description('approve a waiting facility, or lift its suspension')
-  .action(async (id: string) => console.log(await approve(environment(), id)));
+  .action((id: string) => run(({ approve }, environment) => approve(environment, id)));
 
 program
   .command('suspend <id> <reason...>')
   .description('suspend a facility; its operators see the reason')
-  .action(async (id: string, words: string[]) =>
-    console.log(await suspend(environment(), id, words.join(' '))),
+  .action((id: string, words: string[]) =>
+    run(({ suspend }, environment) => suspend(environment, id, words.join(' '))),
   );
 
 program
   .command('copy-to-postgres')
   .description('copy the database in DATA_DIR to an empty one at DATABASE_URL; stop the server first')
-  .action(async () => console.log(await copyToPostgres(environment())));
+  .action(() => run(({ copyToPostgres }, environment) => copyToPostgres(environment)));
 
 program
   .command('check-payments <amount> <currency>')
   .description('test PAYMENT_MODULE with one purchase, which it refunds; use your provider’s sandbox')
   .action(async (amount: string, currency: string) => {
-    console.log(await checkPayments(environment(), amount, currency));
+    await run(({ checkPayments }, environment) => checkPayments(environment, amount, currency));
     // The module may keep connections open.
     process.exit(0);
   });
 
 await program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof StartupError ? error.message : error);
+  console.error(isStartupError(error) ? error.message : error);
   process.exit(1);
 });

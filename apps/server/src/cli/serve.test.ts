@@ -1,6 +1,9 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { clientAt, signInAt } from '../testing/client';
 import { runCommand, startServerProcess } from '../testing/command';
+import { POSTGRES_URL } from '../testing/database';
 import { storageForTest } from '../testing/forTest';
 import { databaseAddressOf, readEnvironment } from './environment';
 import { withDatabase } from './openDatabase';
@@ -61,3 +64,27 @@ test('a database that the tables cannot be made in stops the start with one sent
     output: expect.stringMatching(/^The database at .+ could not be set up: .+ already exists\.\n$/),
   });
 });
+
+/** Loaded into each thread. Syncs fail once the file beside it exists. */
+const FAILING_DISK = `const fs = require('node:fs');
+  const { fdatasync } = fs;
+  fs.fdatasync = (fd, done) =>
+    fs.existsSync(__filename + '.fails') ? process.nextTick(done, new Error('EIO')) : fdatasync(fd, done);`;
+
+test.skipIf(POSTGRES_URL)(
+  'a failed sync ends the server with no answer, and leaves the log to the next',
+  async () => {
+    const storage = await storageForTest();
+    const disk = join(storage.DATA_DIR, 'disk.cjs');
+    writeFileSync(disk, FAILING_DISK);
+    const first = await serve({ ...storage, NODE_OPTIONS: `--require "${disk}"` });
+    const token = await signInAt(first.url, 'ana@example.com');
+    await clientAt(first.url, token).patch('/me', { name: 'Ana' });
+
+    writeFileSync(`${disk}.fails`, '');
+    await expect(clientAt(first.url, token).try.patch('/me', { availability: [] })).rejects.toThrow();
+    expect((await first.ended).output).toContain('The disk failed while a change was being saved: EIO');
+    expect(existsSync(join(storage.DATA_DIR, 'facility.sqlite-wal'))).toBe(true);
+    expect((await clientAt((await serve(storage)).url, token).get('/me')).name).toBe('Ana');
+  },
+);

@@ -1,7 +1,7 @@
 // `synchronous = FULL` differs from `NORMAL` only in syncing the write-ahead log after each commit, on the thread
 // that answers requests. This makes that sync on another.
 import type Sqlite from 'better-sqlite3';
-import { closeSync, fdatasync, openSync, realpathSync } from 'node:fs';
+import { closeSync, fdatasync, openSync, realpathSync, writeSync } from 'node:fs';
 import { timedOut, within } from '../within';
 import { STATEMENT_MS } from './waits';
 
@@ -18,13 +18,21 @@ let underWay: Promise<void> | undefined;
 export const syncUnderWay = (): Promise<void> | undefined => underWay;
 
 /**
- * A failure ends the process. The system may have dropped the pages and report success for the next sync, while
- * SQLite goes on showing them. Only a restart, which reads the log again, is safe.
+ * After a failed sync the system may have dropped the pages and report success for the next, while SQLite goes on
+ * showing them. Only a restart, which reads the log again, is safe. An orderly end would copy the log into the file.
  */
+function endAtOnce({ message }: Error): void {
+  try {
+    writeSync(2, `The disk failed while a change was being saved: ${message}\n`);
+  } finally {
+    process.kill(process.pid, 'SIGKILL');
+  }
+}
+
 const syncFile = (descriptor: number): Promise<void> =>
   (underWay = new Promise((resolve) =>
-    fdatasync(descriptor, (cause) => {
-      if (cause) throw new Error('The disk failed while a change was being saved.', { cause });
+    fdatasync(descriptor, (failure) => {
+      if (failure) return endAtOnce(failure);
       underWay = undefined;
       resolve();
     }),

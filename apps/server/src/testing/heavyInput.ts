@@ -1,5 +1,5 @@
 // Input that is within the limits and as costly as can be, and a watch on what it does to the built server.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { crc32, createDeflate } from 'node:zlib';
@@ -50,6 +50,9 @@ function readProc(path: string): string {
   }
 }
 
+const threadsOf = (pid: number): string[] =>
+  readProc(`${pid}/status`) ? readdirSync(`/proc/${pid}/task`) : [];
+
 const megabytesOf = (pid: number | string, measure: 'VmRSS' | 'VmHWM'): number =>
   Number(new RegExp(`${measure}:\\s*(\\d+)`).exec(readProc(`${pid}/status`))?.[1] ?? 0) / 1024;
 
@@ -65,8 +68,8 @@ export async function peakMegabytes(
   let peak = 0;
   const look = (): void => {
     // Until it has started its own program, a child is a view of its parent's memory.
-    const children = readProc(`${pid}/task/${pid}/children`)
-      .split(' ')
+    const children = threadsOf(pid)
+      .flatMap((thread) => readProc(`${pid}/task/${thread}/children`).split(' '))
       .filter((child) => child && readProc(`${child}/cmdline`) !== readProc(`${pid}/cmdline`));
     const held = children.reduce(
       (sum, child) => sum + megabytesOf(child, 'VmHWM'),
