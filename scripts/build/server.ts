@@ -37,6 +37,8 @@ export async function bundleServer(): Promise<void> {
     lineLimit: 160,
     legalComments: 'linked',
     external: [...Object.keys(manifest.dependencies), ...NEVER_LOADED],
+    // The same library, not rewritten for old browsers. Jest cannot load that build, so the source names the other.
+    alias: { 'libphonenumber-js/max': 'libphonenumber-js/max/es6' },
     // Bundled CommonJS packages still call `require` for Node's built-ins.
     banner: {
       js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",

@@ -18,6 +18,8 @@ export function streamWorkbook(
   const thread = startThread('workbookThread', import.meta.url, {
     workerData,
     resourceLimits,
+    // One of ExcelJS's packages calls `new Buffer`, and each workbook would put a warning into the log.
+    execArgv: ['--no-deprecation'],
     stdin: true,
     stdout: true,
   });
