@@ -4,7 +4,9 @@ import { FEW_PAGES } from './logFolder';
 
 const RETRY_MS = 1000;
 const WATCH_MS = 100;
-/** Fewer are copied sooner than a thread starts. */
+/** So many hold up other requests for less than a hundredth of a second, and are copied sooner than a thread starts. */
+const LEFT_TO_EMPTYING = 500;
+/** Long work stops for the folding when the log is this far ahead. */
 const MANY_PAGES = 2000;
 
 /** False while another process, such as a backup, still reads from it. Waiting for that would stall every request. */
@@ -27,7 +29,7 @@ export async function emptyLog(database: Database): Promise<void> {
   const { db, log } = database;
   if (!log) return;
   const mustRetry = await log
-    .fold(MANY_PAGES)
+    .fold(LEFT_TO_EMPTYING)
     .then(() => log.betweenFolds(() => db.connection().execute(tryToEmpty)))
     .then(
       (emptied) => !emptied,

@@ -7,8 +7,8 @@ import type { Context } from '../../context';
 import type { Database, Tx } from '../../database/database';
 import { emptyLog } from '../../database/emptyLog';
 import { giveWay } from '../../database/giveWay';
-import { FEW_PAGES } from '../../database/logFolder';
 import { writeBatch } from '../../database/pace';
+import { noteGrowth } from '../../database/statistics';
 import { fromJson, toJson } from '../../database/tables/columns';
 import type { StaffActor } from '../../http/access';
 import { MAX_CATALOG_ITEMS } from '../../records/catalog/limits';
@@ -161,22 +161,27 @@ export async function undoImport(
   await tidyLog(database, hasMore);
 }
 
+const GROWING_TABLES = ['members', 'memberContacts', 'memberships', 'importedRecords'] as const;
+/** In batches. At each, the import has added several times what it had at the one before. */
+const MILESTONES = [5, 25, 125];
+
 export const importJob: JobHandler<'import'> = {
   patience: HOUR,
 
   async run({ database, clock }, { subjectId, facilityId, lease }) {
+    let hasGrown = false;
     const hasMore = await writeBatch({ database, clock }, async (tx) => {
       const facility = await lockFacility(tx, facilityId, 'exclusive');
       const work = await findImport(tx, facilityId, subjectId);
       // A draft that was changed meanwhile has a later job, and a batch that another run did has left its own.
       if (!work || (await findJob(tx, importJobOf(subjectId)))?.lease !== lease) return true;
+      hasGrown = work.state === 'running' && MILESTONES.includes(work.batchesDone);
       if (work.state !== 'draft') return step(tx, facility, work, clock.now());
       await deleteDraft(tx, subjectId);
       return false;
     });
-    // Off the main thread first, or a request would wait for the last batch and for the copying of many.
-    if (!hasMore) await database.log?.fold(FEW_PAGES);
     await tidyLog(database, hasMore);
+    if (hasGrown) await noteGrowth(database, GROWING_TABLES);
     return 'done';
   },
 
