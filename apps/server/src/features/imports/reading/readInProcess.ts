@@ -10,9 +10,12 @@ import type { ReaderMessage } from './importProcess';
 import type { FileRead, FileToRead } from './readFile';
 
 const LONGEST_MS = 30_000;
-/** The first bounds what a workbook unpacks to, and the second what is made of it. */
-const MEGABYTES = 250;
-const HEAP = ['--max-old-space-size=160', '--max-semi-space-size=4'];
+/**
+ * The first bounds what a workbook unpacks to, and the second what is made of it. Our own export of 30,000 rows in
+ * Korean, which must import again, needs four fifths of this.
+ */
+const MEGABYTES = 320;
+const HEAP = ['--max-old-space-size=200', '--max-semi-space-size=4'];
 /** Compiling beside the reading saves a fifth of its time. More threads would take cores from the server. */
 const ONE_HELPER = '--v8-pool-size=1';
 
