@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { once } from 'node:events';
 import { open } from 'node:fs/promises';
 import type { FileHandle } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Worker } from 'node:worker_threads';
 import { startThread } from '../startThread';
 import type { Db } from './database';
@@ -22,6 +23,8 @@ const LONG_LOG_PAGES = 8000;
 const MOST_CATCHING_UP = 2;
 /** The thread's memory ends with it. */
 const IDLE_MS = 5000;
+/** After a failure. Starting a thread ten times a second would take half a core. */
+const RETRY_MS = 1000;
 
 async function measureLog(db: Db): Promise<{ pages: number; unfolded: number }> {
   const { rows } = await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(db);
@@ -70,7 +73,7 @@ export function logFolder(db: Db, file: string): LogFolder {
       if (!folding && (await measureLog(db)).unfolded < leastPages) return;
       // A failure, such as a full disk, loses nothing: the pages stay in the log.
       await (folding ??= foldAll()
-        .catch(endThread)
+        .catch(() => endThread().then(() => sleep(RETRY_MS)))
         .finally(() => (folding = undefined)));
     },
     async betweenFolds(work) {

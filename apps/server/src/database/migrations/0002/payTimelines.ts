@@ -15,8 +15,8 @@ const midnight = (day: string): number => Date.parse(`${day}T00:00:00Z`);
 const dayAfter = (day: string): string => new Date(midnight(day) + 86_400_000).toISOString().slice(0, 10);
 
 /** As format 1's history wrote a day: "Aug 16, 2026". */
-const DAY_NAME = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
-const nameOf = (day: string): string => DAY_NAME.format(midnight(day));
+const nameOf = (day: string): string =>
+  new Date(midnight(day)).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
 
 const overlaps = (earlier: Piece, later: Piece): boolean => (earlier.endsOn ?? 'never') >= later.startsOn;
 
