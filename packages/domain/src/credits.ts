@@ -1,3 +1,4 @@
+import { extended } from './extended';
 import { percentOf, sum, toBasisPoints } from './money';
 import { invalid } from './refusal';
 
@@ -16,13 +17,8 @@ export const soleCredit = (instructorId: string | null): Credit[] =>
 export function shareOut(amount: number, credits: readonly Credit[]): (Credit & { amount: number })[] {
   const [first, ...others] = credits;
   if (!first) return [];
-  const shares = others.map(({ instructorId, pct }) => ({
-    instructorId,
-    pct,
-    amount: percentOf(amount, pct),
-  }));
-  const rest = amount - sum(shares.map((share) => share.amount));
-  return [{ instructorId: first.instructorId, pct: first.pct, amount: rest }, ...shares];
+  const shares = others.map((credit) => extended(credit, { amount: percentOf(amount, credit.pct) }));
+  return [extended(first, { amount: amount - sum(shares.map((share) => share.amount)) }), ...shares];
 }
 
 /** Percentages for `count` equal shares: 33.34, 33.33 and 33.33. */
