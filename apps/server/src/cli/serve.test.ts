@@ -88,3 +88,18 @@ test.skipIf(POSTGRES_URL)(
     expect((await clientAt((await serve(storage)).url, token).get('/me')).name).toBe('Ana');
   },
 );
+
+const MODULE = `process.on('SIGTERM', () => console.log('The module was told'));
+  export default { purchase() {}, refund() {}, lookup() {} };`;
+
+test('a payment module hears of the stop, and the log is whole', async () => {
+  const storage = await storageForTest();
+  const PAYMENT_MODULE = join(storage.DATA_DIR, 'payments.mjs');
+  writeFileSync(PAYMENT_MODULE, MODULE);
+  const server = await serve({ ...storage, ...LIVE, PAYMENT_MODULE });
+  await Promise.all(Array.from({ length: 200 }, () => clientAt(server.url).get('/config')));
+  const { exitCode, output } = await server.stop();
+  expect(exitCode).toBe(0);
+  expect(output).toContain('The module was told');
+  expect(output.match(/request completed/g)).toHaveLength(200);
+});

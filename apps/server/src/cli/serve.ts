@@ -90,7 +90,8 @@ export async function serve(
     webRoot: WEB_ROOT,
     privacyUrl: environment.PRIVACY_URL,
     lan,
-    logger: { level: environment.LOG_LEVEL ?? (live ? 'info' : 'warn') },
+    // In a thread, the logger's own stream is not flushed at the end, and this one is.
+    logger: { level: environment.LOG_LEVEL ?? (live ? 'info' : 'warn'), stream: process.stdout },
     ...(live && { trustProxy: environment.TRUST_PROXY, rateLimit: environment.RATE_LIMIT_PER_MINUTE }),
   });
   const localHost = lan ? '0.0.0.0' : '127.0.0.1';
