@@ -1,6 +1,7 @@
 // Backup, restore and the move to PostgreSQL are one copy between different places.
 import { existsSync, renameSync, rmSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { open } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
 import { copyDatabase } from '../database/copy';
 import type { CopyOptions, Progress } from '../database/copy';
 import type { Database, DatabaseAddress } from '../database/database';
@@ -47,6 +48,13 @@ function copy(
   });
 }
 
+/** A new name is on the disk only once its folder is. Windows cannot sync a folder. */
+async function syncFolderOf(file: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const folder = await open(dirname(file));
+  await folder.sync().finally(() => folder.close());
+}
+
 /** A backup is a SQLite file, whichever database it came from. It takes its name only once it is whole. */
 export async function backup(environment: Environment, name: string): Promise<string> {
   const file = resolve(name);
@@ -60,6 +68,7 @@ export async function backup(environment: Environment, name: string): Promise<st
       { after: (target) => sealBackup(target, partial) },
     );
     renameSync(partial, file);
+    await syncFolderOf(file);
     return `Backed up ${rows} from ${nameOf(source)} to ${file}.`;
   } finally {
     if (existsSync(partial)) rmSync(partial);
