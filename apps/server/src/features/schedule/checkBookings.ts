@@ -2,8 +2,8 @@
 // write, a batch at a time and under no lock, and the write reads only the sessions that have changed since.
 import type { Instant } from '@facility/domain/calendar';
 import { conflict, Refusal } from '@facility/domain/refusal';
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { Db } from '../../database/database';
+import { giveWay } from '../../database/giveWay';
 import { inWeighedBatches } from './batches';
 import { affectsBookings, judgeBookings } from './judgeBookings';
 import type { Plan, Verdict } from './judgeBookings';
@@ -38,7 +38,7 @@ export async function checkBookingsAhead(
   const checked = new Map<string, string[]>();
   const plan = planOf(placements);
   for (const batch of batchesOf(withBookings(placements))) {
-    await letOthersIn();
+    await giveWay();
     const verdicts = await judgeBookings(db, resources, batch, plan, now);
     if (refusalAmong(verdicts)) break;
     for (const placement of batch) {

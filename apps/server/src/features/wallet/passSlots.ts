@@ -4,8 +4,8 @@ import type { Day, Instant } from '@facility/domain/calendar';
 import { isFrozenOn } from '@facility/domain/passes/status';
 import { found } from '@facility/domain/refusal';
 import { dayAt } from '@facility/domain/zones';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Db } from '../../database/database';
+import { giveWay } from '../../database/giveWay';
 import type { Row } from '../../database/tables';
 import { readCursor, writeCursor } from '../../http/paging';
 import type { Page, PageRequest } from '../../http/paging';
@@ -57,7 +57,7 @@ export async function listPassSlots(
     if (listed.next) return { items: days, nextCursor: writeCursor(listed.next) };
     const slots = days.reduce((count, { sessions, free }) => count + sessions.length + free.length, 0);
     room = slots < limit ? listed.roomLeft : 0;
-    await letOthersRun();
+    await giveWay();
   }
   return { items: days, nextCursor: null };
 }
