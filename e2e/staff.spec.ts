@@ -109,6 +109,10 @@ test('a raise is typed as bands, tried on a locked month, and saved with back pa
   await page.getByRole('switch', { name: 'Post this as back pay' }).click();
   await expect(alert('August 2026 is locked')).toHaveCount(0);
   await look('back-pay');
+  await press('Next month');
+  await expect(preview).toContainText('Difference+₩5,000');
+  await text('₩0 → ₩5,000').scrollIntoViewIfNeeded();
+  await saveScreenshots(page, 'back-pay-tried');
   await press('Save rule');
   await expect(button(/rising to ₩25,000 from 2 heads/)).toContainText(
     'From Aug 5, 2026 · As back pay before Sep 1, 2026',

@@ -55,9 +55,11 @@ export function useSetWithholding(instructorId: string): Write<Withholding> {
   );
 }
 
-export function usePayPreview(instructorId: string, month: Month, rules: DatedRule[]): Query<PayPreview> {
+export function usePayPreview(
+  instructorId: string,
+  month: Month,
+  body: { rules: DatedRule[]; edit?: RuleEdit },
+): Query<PayPreview> {
   const path = { ...useInstructorPath(instructorId), month };
-  return useApiQuery(['payPreview', path, rules], () =>
-    api.POST(PREVIEW, { params: { path }, body: { rules } }),
-  );
+  return useApiQuery(['payPreview', path, body], () => api.POST(PREVIEW, { params: { path }, body }));
 }

@@ -1,4 +1,4 @@
-import { firstDayOf, monthOf } from '../calendar';
+import { addMonths, firstDayOf, monthOf } from '../calendar';
 import type { Month } from '../calendar';
 import { isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
@@ -17,7 +17,7 @@ export interface Trial {
   /** As agreed, so those that bring back pay too. */
   changes: RateChange[];
   reachesLocked: boolean;
-  /** The first month whose rule lines change. */
+  /** The first month whose statement changes. Back pay goes on the first open one. */
   firstMonth?: Month;
 }
 
@@ -30,13 +30,10 @@ export function tryEdit(before: PayPlan, edit: RuleEdit, { lockedThrough }: Lock
   );
   const changes = changesBetween(before, after, 'agreed');
   const [first] = changesBetween(before, after, 'paid');
-  return {
-    before,
-    after,
-    changes,
-    reachesLocked: changes.some(({ startsOn }) => isLocked({ lockedThrough }, startsOn)),
-    firstMonth: first && monthOf(first.startsOn),
-  };
+  const reachesLocked = changes.some(({ startsOn }) => isLocked({ lockedThrough }, startsOn));
+  const firstMonth =
+    reachesLocked && lockedThrough ? addMonths(lockedThrough, 1) : first && monthOf(first.startsOn);
+  return { before, after, changes, reachesLocked, firstMonth };
 }
 
 export interface RulesToPreview {

@@ -33,6 +33,8 @@ export interface Books extends Reading {
   rules: PayRule[];
   /** Set when only these instructors' statements are wanted. The facility's totals then mean nothing. */
   instructorIds?: string[];
+  /** For a trial of one instructor's rules: their back pay, and the locked months' rates that it would correct. */
+  unsaved?: { adjustments: Row<'adjustments'>[]; commissions: Map<Month, PayRule[] | undefined> };
 }
 
 export function assertWithinReach({ facility, now }: Omit<Reading, 'db'>, month: Month): void {

@@ -47,6 +47,8 @@ function loadSessions(books: Books, scope: Scope): Promise<SessionRecord[]> {
 /** A locked month's rates come from its record; an open one's follow from its rules and net sales. */
 async function commissionsPaid(books: Books, month: Month): Promise<PayRule[]> {
   const { db, facility } = books;
+  const corrected = books.unsaved?.commissions.get(month);
+  if (corrected) return corrected;
   if (isLocked(facility, month)) {
     return listCommissionRules(
       db,
@@ -88,7 +90,8 @@ export async function loadInputs(
   const sellers = new Set([...books.instructors.map(({ id }) => id), ...rules.flatMap(sellersOf)]);
   const sales = await listSales(db, { ...scope, instructorIds: books.instructorIds && [...sellers] });
   const expenses = await listExpenses(db, facility.id, month);
-  const adjustments = await listAdjustments(db, scope);
+  const unsaved = books.unsaved?.adjustments.filter((adjustment) => adjustment.month === month) ?? [];
+  const adjustments = [...(await listAdjustments(db, scope)), ...unsaved];
   const sessions = withClasses ? await loadSessions(books, scope) : [];
   return {
     month,

@@ -8,7 +8,7 @@ import { pageFields, pageOf } from '../../http/paging';
 import { route } from '../../http/route';
 import { listCorrections } from '../../records/pay/correctionRepository';
 import type { StatementKey } from '../../records/pay/entryRepository';
-import { correctionView, payRuleTerms } from '../../records/pay/schemas';
+import { correctionView, payRuleTerms, ruleEdit } from '../../records/pay/schemas';
 import { getInstructor } from '../../records/staff/instructorRepository';
 import { addAdjustment, removeAdjustment } from './adjustments';
 import { reading } from './books';
@@ -125,10 +125,16 @@ export const statementRoutes = [
     path: `${STATEMENT}/preview`,
     access: 'operator',
     summary: 'What the month, even a locked one, would pay under this whole list of rules; saves nothing',
-    body: z.object({ rules: z.array(payRuleTerms.extend({ id: lineId.optional() })).max(1000) }),
+    body: z.object({
+      rules: z.array(payRuleTerms.extend({ id: lineId.optional() })).max(1000),
+      edit: ruleEdit
+        .optional()
+        .describe('The edit that gives these rules. An open month then counts its back pay too.'),
+    }),
     response: previewView,
     onlyReads: true,
-    handle: (request) => readingOwn(request, (view, key) => previewRules(view, key, request.body.rules)),
+    handle: (request) =>
+      readingOwn(request, (view, key) => previewRules(view, key, request.actor.userId, request.body)),
   }),
   route({
     method: 'POST',

@@ -26,6 +26,17 @@ export const payRuleTerms = z.object({
 export const RULE_ID_PATTERN = /^[0-9a-f-]{36}(_\d{1,4})?$/;
 export const ruleId = z.string().regex(RULE_ID_PATTERN, because('invalidInput.id'));
 
+const rules = z.array(payRuleTerms).min(1).max(100);
+const ruleIds = z.array(ruleId).min(1).max(100);
+const edit = z.object({ version: z.string().max(64).optional(), backPay: z.boolean().optional() });
+export const ruleEdit = z.discriminatedUnion('type', [
+  edit.extend({ type: z.literal('add'), rules }),
+  edit.extend({ type: z.literal('change'), ruleIds, rules }),
+  edit.extend({ type: z.literal('correct'), ruleIds, rules }),
+  edit.extend({ type: z.literal('end'), ruleIds, endsOn: payRuleTerms.shape.endsOn }),
+  edit.extend({ type: z.literal('remove'), ruleIds }),
+]);
+
 export const bandedRule = z.object({
   terms: payRuleTerms,
   measure: z.enum(['heads', 'sales']).optional(),

@@ -30,8 +30,12 @@ function ChangedLines({ before, after }: PayPreview): ReactNode {
   const { t } = useTranslation();
   const { currency } = before;
   // By wording and not by id, so that a band which the edit leaves alone cancels out.
-  const wordsFor = (line: PayPreview['after']['lines'][number]): string =>
-    line.type === 'rule' ? words.payRules.ruleSentence(line.rule, currency) : t('staff.preview.refund');
+  function wordsFor(line: PayPreview['after']['lines'][number]): string {
+    if (line.type === 'rule') return words.payRules.ruleSentence(line.rule, currency);
+    if (line.type !== 'adjustment') return t('staff.preview.refund');
+    // One entered by hand is the same before and after, and so is never shown.
+    return line.adjustment.backPay ? t('backPay.title') : line.id;
+  }
   const amountIn = ({ lines }: PayPreview['after'], words: string): number =>
     sum(lines.filter((line) => wordsFor(line) === words).map((line) => line.amount));
   const changed = [...new Set([...before.lines, ...after.lines].map(wordsFor))]
@@ -61,11 +65,12 @@ function Figures({
   month,
   rules,
   asIf,
-}: RulesToPreview & { instructorId: string; month: Month }): ReactNode {
+  edit,
+}: RulesToPreview & { instructorId: string; month: Month; edit?: RuleEdit }): ReactNode {
   const { t } = useTranslation();
   const { currency, today } = useFacility();
   return (
-    <Loaded query={usePayPreview(instructorId, month, rules)}>
+    <Loaded query={usePayPreview(instructorId, month, { rules, edit })}>
       {(preview) => (
         <>
           {asIf && <Text variant="small">{t('staff.preview.asIf', { month: formatMonth(month) })}</Text>}
@@ -131,7 +136,12 @@ export function EditPreview({ edit, editing, clearRefusal }: PreviewProps): Reac
       {trial.reachesLocked && <BackPayPreview {...{ edit, editing, clearRefusal }} />}
       <Section title={t('staff.preview.title')}>
         <MonthSwitch month={month} onChange={editing.onMonth} />
-        <Figures instructorId={terms.instructorId} month={month} {...rulesToPreview(trial, month)} />
+        <Figures
+          instructorId={terms.instructorId}
+          month={month}
+          edit={trial.reachesLocked ? edit : undefined}
+          {...rulesToPreview(trial, month)}
+        />
       </Section>
     </>
   );

@@ -1,3 +1,4 @@
+import { rulesToPreview, tryEdit } from '@facility/domain/payRules/preview';
 import { ENGLISH } from '@facility/domain/words/index';
 import { expect, test } from 'vitest';
 import { OPERATOR } from '../../../sample/people';
@@ -138,6 +139,32 @@ test('a refund takes back the corrected rate, whether it was locked before the c
     [SEPTEMBER, OCTOBER, NOVEMBER].map(async (month) => (await owner.get(statement(month))).total),
   );
   expect(totals[0] + totals[1] + totals[2]).toBe(20_000);
+});
+
+test.each([
+  ['that goes on', {}],
+  ['that ended in the locked month', { endsOn: '2026-09-30' }],
+])('trying a back-dated rate %s shows what saving it does to each open month', async (_name, terms) => {
+  const { studio, owner, pay, commissionOf, save, refund, statement } = await given();
+  studio.clock.set('2026-11-02T03:00:00Z');
+  await refund(150_000);
+  const edit = commissionOf(12, terms);
+  const saved = await owner.get(pay);
+  const trial = tryEdit(saved, edit, saved);
+  expect(trial.firstMonth).toBe(OCTOBER);
+
+  const tried = [];
+  for (const month of [OCTOBER, NOVEMBER]) {
+    const { rules } = rulesToPreview(trial, month);
+    tried.push(await owner.post(`${statement(month)}/preview`, { rules, edit }));
+  }
+  expect(tried.map(({ difference }) => difference)).toEqual([4_000, -3_000]);
+  expect((await owner.get(statement(OCTOBER))).total).toBe(tried[0].before.total);
+
+  await save(edit);
+  for (const [index, month] of [OCTOBER, NOVEMBER].entries()) {
+    expect((await owner.get(statement(month))).total).toBe(tried[index].after.total);
+  }
 });
 
 test('a team’s commission that only back pay ever paid is taken back too', async () => {

@@ -4,10 +4,10 @@ import type { Context } from '../../../context';
 import type { StaffActor } from '../../../http/access';
 import { month } from '../../../http/fields';
 import { getFacility } from '../../../records/facilities/facility';
+import { postingMonth, reckonBackPay } from '../../../records/pay/backPay';
 import { listCorrections } from '../../../records/pay/correctionRepository';
 import { backPayWorking, correctionView } from '../../../records/pay/schemas';
 import { getInstructor } from '../../../records/staff/instructorRepository';
-import { postingMonth, reckonBackPay } from './backPay';
 import { planEdit } from './editRules';
 import type { VersionedEdit } from './editRules';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageFields, pageOf } from '../../../http/paging';
 import { route } from '../../../http/route';
 import { entryView } from '../../../records/activity/entryView';
-import { payRuleTerms, ruleId, withholding } from '../../../records/pay/schemas';
+import { ruleEdit, withholding } from '../../../records/pay/schemas';
 import { editPayRules } from './editRules';
 import { readPayHistory } from './history';
 import { payTermsView, readPayTerms } from './payTerms';
@@ -10,17 +10,6 @@ import { backPayPreview, previewBackPay } from './previewBackPay';
 import { setWithholding } from './setWithholding';
 
 const PAY = '/facilities/:facilityId/instructors/:instructorId/pay';
-
-const rules = z.array(payRuleTerms).min(1).max(100);
-const ruleIds = z.array(ruleId).min(1).max(100);
-const edit = z.object({ version: z.string().max(64).optional(), backPay: z.boolean().optional() });
-const ruleEdit = z.discriminatedUnion('type', [
-  edit.extend({ type: z.literal('add'), rules }),
-  edit.extend({ type: z.literal('change'), ruleIds, rules }),
-  edit.extend({ type: z.literal('correct'), ruleIds, rules }),
-  edit.extend({ type: z.literal('end'), ruleIds, endsOn: payRuleTerms.shape.endsOn }),
-  edit.extend({ type: z.literal('remove'), ruleIds }),
-]);
 
 export const payRuleRoutes = [
   route({
