@@ -11,9 +11,11 @@ export { MARKED_FOR_SLOTS, MARKED_TABLES } from './migrations/0002/changeMarks';
  * dated before `end`. Triggers leave the marks, so this holds for any code and any process.
  */
 export async function changeMarksBefore(db: Db, facilityId: string, end: Instant): Promise<string> {
+  // In the index's order, which needs no sorting. Another order would only pass for a change.
   const { rows } = await sql<{ marks: string | null }>`
-    select string_agg(cast(mark as text), ',' order by day, mark) as marks from "changeMarks"
-    where "facilityId" = ${facilityId} and day between 0 and ${Math.floor((end - 1) / DAY)}`.execute(db);
+    select string_agg(cast(mark as text), ',') as marks from (
+      select mark from "changeMarks" where "facilityId" = ${facilityId} and day between 0 and ${Math.floor((end - 1) / DAY)}
+      order by day, mark) as ordered`.execute(db);
   return rows[0]?.marks ?? '';
 }
 
