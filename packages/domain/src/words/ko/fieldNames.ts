@@ -44,6 +44,7 @@ const FIELD_NAMES = new Map(
     deskOnly: '데스크 전용 여부',
     discountAmount: '할인 금액',
     discountPct: '할인율',
+    edit: '규칙 변경',
     email: '이메일',
     end: '종료 시간',
     endsOn: '종료일',
