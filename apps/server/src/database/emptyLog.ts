@@ -4,7 +4,7 @@ import { FEW_PAGES } from './logFolder';
 
 const RETRY_MS = 1000;
 const WATCH_MS = 100;
-/** So many hold up other requests for less than a hundredth of a second, and are copied sooner than a thread starts. */
+/** Fewer are copied sooner than a thread starts. */
 const LEFT_TO_EMPTYING = 500;
 /** Long work stops for the folding when the log is this far ahead. */
 const MANY_PAGES = 2000;
