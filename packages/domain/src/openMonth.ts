@@ -1,4 +1,4 @@
-import { monthOf } from './calendar';
+import { addMonths, monthOf } from './calendar';
 import type { Day, Month } from './calendar';
 import { conflict } from './refusal';
 
@@ -12,6 +12,10 @@ export const MONTHS_AHEAD = 12;
 
 export const isLocked = ({ lockedThrough }: LockState, date: Day | Month): boolean =>
   lockedThrough !== null && monthOf(date) <= lockedThrough;
+
+/** Null while no month is locked. */
+export const firstOpenMonth = ({ lockedThrough }: LockState): Month | null =>
+  lockedThrough && addMonths(lockedThrough, 1);
 
 export function assertMonthOpen(facility: LockState, date: Day | Month, field?: string): void {
   if (isLocked(facility, date)) {

@@ -1,6 +1,6 @@
-import { addMonths, firstDayOf, monthOf } from '../calendar';
+import { firstDayOf, monthOf } from '../calendar';
 import type { Month } from '../calendar';
-import { isLocked } from '../openMonth';
+import { firstOpenMonth, isLocked } from '../openMonth';
 import type { LockState } from '../openMonth';
 import { stackBands } from './bands';
 import { changesBetween } from './difference';
@@ -32,7 +32,7 @@ export function tryEdit(before: PayPlan, edit: RuleEdit, { lockedThrough }: Lock
   const [first] = changesBetween(before, after, 'paid');
   const reachesLocked = changes.some(({ startsOn }) => isLocked({ lockedThrough }, startsOn));
   const firstMonth =
-    reachesLocked && lockedThrough ? addMonths(lockedThrough, 1) : first && monthOf(first.startsOn);
+    (reachesLocked ? firstOpenMonth({ lockedThrough }) : null) ?? (first && monthOf(first.startsOn));
   return { before, after, changes, reachesLocked, firstMonth };
 }
 

@@ -1,5 +1,5 @@
 import { addMonths, monthOf } from '@facility/domain/calendar';
-import type { Month } from '@facility/domain/calendar';
+import { firstOpenMonth } from '@facility/domain/openMonth';
 import { firstLockedChange } from '@facility/domain/payRules/difference';
 import { rulesOf } from '@facility/domain/payRules/timeline';
 import type { PayPlan } from '@facility/domain/payRules/timeline';
@@ -41,16 +41,13 @@ export async function reckonBackPay(
   return months;
 }
 
-export const postingMonth = ({ lockedThrough }: Facility): Month | null =>
-  lockedThrough && addMonths(lockedThrough, 1);
-
 /** One for each month whose pay differs. */
 export function backPayAdjustments(
   owed: readonly BackPay[],
   facility: Facility,
   by: Pick<Row<'adjustments'>, 'instructorId' | 'createdBy' | 'createdAt'>,
 ): Row<'adjustments'>[] {
-  const postedIn = postingMonth(facility);
+  const postedIn = firstOpenMonth(facility);
   if (!postedIn) return [];
   return owed
     .filter(({ amount }) => amount !== 0)

@@ -1,10 +1,11 @@
+import { firstOpenMonth } from '@facility/domain/openMonth';
 import { totalOf } from '@facility/domain/settlement/credited';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { StaffActor } from '../../../http/access';
 import { month } from '../../../http/fields';
 import { getFacility } from '../../../records/facilities/facility';
-import { postingMonth, reckonBackPay } from '../../../records/pay/backPay';
+import { reckonBackPay } from '../../../records/pay/backPay';
 import { listCorrections } from '../../../records/pay/correctionRepository';
 import { backPayWorking, correctionView } from '../../../records/pay/schemas';
 import { getInstructor } from '../../../records/staff/instructorRepository';
@@ -44,7 +45,7 @@ export const previewBackPay = (
       owed.map((each) => each.month),
     );
     return {
-      postedIn: postingMonth(facility),
+      postedIn: firstOpenMonth(facility),
       total: totalOf(owed),
       months: owed.map((each) => ({
         month: each.month,
